@@ -1,0 +1,1 @@
+module.exports = { content: [], presets: [require('nativewind/preset')], darkMode: 'media' };
