@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import type { Person } from './people';
+
+/** A quick call in a direct conversation, which has at most one at a time. */
+export interface QuickCall {
+  id: string;
+  conversationId: string;
+  caller: Person;
+  /** A call that rang out, or that the caller gave up, is `missed`. */
+  state: 'ringing' | 'answered' | 'declined' | 'missed';
+  expiresAt: string;
+}
+
+export const CallReply = z.object({ action: z.enum(['answer', 'decline', 'cancel']) });
+export type CallReply = z.infer<typeof CallReply>;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { Id, Seq, Timestamp } from './basics';
+import { TEXT_LIMITS } from './limits';
+import { Role } from './members';
+import { Message } from './messages';
+import { Person } from './people';
+import { InterestTag, InterestTags } from './tags';
+import { tidyParagraphs, typedText } from './text';
+
+/** What is the same for every member. */
+export const ConversationFacts = z.object({
+  id: Id,
+  type: z.enum(['direct', 'group']),
+  name: z.string().nullable(),
+  description: z.string().nullable(),
+  tags: z.array(InterestTag),
+  isPublic: z.boolean(),
+  ownerId: Id.nullable(),
+  memberCount: z.int(),
+});
+export type ConversationFacts = z.infer<typeof ConversationFacts>;
+
+/** Something a member is told about a conversation, until they dismiss it. */
+export const Notice = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('added'), byName: z.string(), at: Timestamp }),
+  z.object({ kind: z.literal('madePublic'), at: Timestamp }),
+  z.object({ kind: z.literal('missedCall'), at: Timestamp }),
+]);
+export type Notice = z.infer<typeof Notice>;
+
+/** A conversation as one member sees it. */
+export const Conversation = ConversationFacts.extend({
+  /** The other person in a direct conversation; null in groups and after they delete their account. */
+  peer: Person.nullable(),
+  /** False in a direct conversation whose two people are no longer contacts. */
+  canSend: z.boolean(),
+  role: Role,
+  muted: z.boolean(),
+  notice: Notice.nullable(),
+  joinedAt: Timestamp,
+  /** The last seq when this member joined: nothing up to it plays by itself or counts as unread. */
+  joinedSeq: Seq,
+  /** The lowest seq this member can still fetch; `lastSeq + 1` when there is none. */
+  firstSeq: Seq,
+  lastSeq: Seq,
+  /** As of `lastSeq`. Counting stops at `MAX_UNREAD_COUNT`. */
+  unreadCount: z.int(),
+  lastMessage: Message.nullable(),
+  /** The creation time until the first message. */
+  lastMessageAt: Timestamp,
+});
+export type Conversation = z.infer<typeof Conversation>;
+
+export const MAX_UNREAD_COUNT = 1000;
+
+/** The same words after a removal, a block or a deleted account, so that a block stays private. */
+export const READ_ONLY_REASON = 'You can no longer send messages in this chat.';
+
+const groupFields = {
+  name: typedText('The name', TEXT_LIMITS.groupName),
+  description: typedText('The description', TEXT_LIMITS.description, tidyParagraphs),
+  tags: InterestTags,
+  isPublic: z.boolean(),
+};
+
+export const GroupForm = z.object(groupFields);
+export type GroupForm = z.infer<typeof GroupForm>;
+
+export const GroupCreation = GroupForm.extend({
+  description: groupFields.description.nullish(),
+  tags: groupFields.tags.default([]),
+  isPublic: groupFields.isPublic.default(false),
+});
+export type GroupCreation = z.infer<typeof GroupCreation>;
+
+export const GroupPatch = GroupForm.extend({
+  description: groupFields.description.nullable(),
+}).partial();
+export type GroupPatch = z.infer<typeof GroupPatch>;
+
+/** Without `seq`, everything so far is read. */
+export const ReadMark = z.object({ conversationId: Id, seq: Seq.optional() });
+export type ReadMark = z.infer<typeof ReadMark>;
+
+export const Speaking = z.object({ conversationId: Id, speaking: z.boolean() });
+export type Speaking = z.infer<typeof Speaking>;

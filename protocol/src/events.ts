@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { Id, type WireBytes } from './basics';
+import type { QuickCall } from './calls';
+import type { Conversation, ConversationFacts, ReadMark, Speaking } from './conversations';
+import type { Problem } from './errors';
+import type { LocationShare, LocationUpdate } from './location';
+import type { Piece, SlotDiscard } from './media';
+import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
+import type { Account } from './people';
+
+/** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
+export type Delivery = (Message & { clip?: WireBytes }) | HiddenMessage;
+
+export const Receipt = z.object({ messageId: Id });
+export type Receipt = z.infer<typeof Receipt>;
+
+/** Any client event but `send` may pass a Socket.IO callback to learn how it went. */
+export type Outcome = (outcome: { error?: Problem }) => void;
+
+export interface ClientEvents {
+  /** Answered by `ack`. One socket's sends are handled in the order they arrive. */
+  send: (request: SendRequest) => void;
+  piece: (piece: Piece, outcome?: Outcome) => void;
+  /** Gives up a slot and its pieces, after a cancelled or too-short hold. */
+  discard: (slot: SlotDiscard, outcome?: Outcome) => void;
+  /** Confirms someone else's voice message: no push tone for it, and its bytes leave the window. */
+  received: (receipt: Receipt, outcome?: Outcome) => void;
+  read: (mark: ReadMark, outcome?: Outcome) => void;
+  'member.speaking': (state: Speaking, outcome?: Outcome) => void;
+  'location.update': (update: LocationUpdate, outcome?: Outcome) => void;
+}
+
+export interface ServerEvents {
+  /** Sent once the socket is listening: whatever is committed after it is delivered live. */
+  welcome: (hello: { serverTime: string; user: Account; blockedIds: string[] }) => void;
+  /** Live events may have been lost, so catch up as after a reconnect. */
+  resync: () => void;
+  ack: (ack: Ack) => void;
+  /** Goes to every member's phones, the sender's too. */
+  message: (delivery: Delivery) => void;
+  'member.speaking': (state: Speaking & { userId: string }) => void;
+  /** Your own view of a conversation is new or changed: joined, role, mute, notice, canSend. */
+  conversation: (conversation: Conversation) => void;
+  /** A group's details, members or roles changed. */
+  'conversation.changed': (facts: ConversationFacts) => void;
+  'conversation.gone': (gone: {
+    conversationId: string;
+    reason: 'left' | 'removed' | 'deleted';
+  }) => void;
+  /** Another of your phones read up to `seq`. */
+  read: (mark: Required<ReadMark>) => void;
+  account: (user: Account) => void;
+  'contacts.changed': () => void;
+  'blocks.changed': (blocks: { blockedIds: string[] }) => void;
+  location: (share: LocationShare) => void;
+  'location.ended': (share: { conversationId: string; userId: string }) => void;
+  /** To both people at each change, and after `welcome` while a call still rings. */
+  call: (call: QuickCall) => void;
+}

@@ -1,0 +1,66 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const KIB = 1024;
+export const MIB = 1024 * KIB;
+
+/** Lengths in characters as people see them. */
+export const TEXT_LIMITS = {
+  displayName: { min: 2, max: 30 },
+  groupName: { min: 2, max: 40 },
+  description: { min: 0, max: 200 },
+  message: { min: 1, max: 2000 },
+  search: { min: 0, max: 80 },
+} as const;
+
+export const MAX_TAGS = 5;
+export const MAX_GROUP_MEMBERS = 500;
+export const HISTORY_KEPT_MS = 180 * DAY;
+export const DECLINED_REQUEST_PAUSE_MS = 7 * DAY;
+export const CALL_RING_MS = 30 * SECOND;
+
+export const SIGN_IN_CODE = { digits: 6, lifeMs: 10 * MINUTE, maxTries: 5 } as const;
+
+export const CLIP = {
+  minMs: 500,
+  maxMs: 60 * SECOND,
+  /** A minute at the stated bit rate is 480 KiB; the rest is room for recorders that pad or overshoot. */
+  maxBytes: MIB,
+  contentType: 'audio/mp4',
+  sampleRate: 48_000,
+  bitRate: 64_000,
+  waveformBars: 24,
+} as const;
+
+export const PHOTO = { maxBytes: 10 * MIB, longEdgePx: 2048 } as const;
+export const VIDEO = { maxBytes: 50 * MIB, maxMs: 60 * SECOND } as const;
+
+export const MEDIA_LINK_LIFE_MS = HOUR;
+export const UNCLAIMED_SLOT_LIFE_MS = DAY;
+
+export const SOCKET = {
+  pingEveryMs: 10 * SECOND,
+  /** Either side gives a silent link up after this long. */
+  silenceLimitMs: 28 * SECOND,
+  /**
+   * Clip bytes that may be on their way unconfirmed, in each direction. On a 2G link this takes
+   * about 6 s to drain, so pings still get through behind it.
+   */
+  windowBytes: 32 * KIB,
+  maxPieceBytes: 8 * KIB,
+  /** Clips that one socket may have in pieces at once; one more drops the oldest. */
+  maxOpenClips: 4,
+  /** A phone that has not confirmed a clip by then gets the push tone. */
+  confirmWithinMs: 5 * SECOND,
+} as const;
+
+export const PAGE_SIZE = { messages: 40, maxMessages: 200, groups: 20 } as const;
+
+export const SHARING = {
+  minutes: [15, 60, 480],
+  movingEveryMs: 15 * SECOND,
+  stillEveryMs: 60 * SECOND,
+  movedMetres: 20,
+  staleAfterMs: 5 * MINUTE,
+} as const;

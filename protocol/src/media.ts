@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { Id } from './basics';
+import { CLIP, MIB, PHOTO, SECOND, SOCKET, VIDEO } from './limits';
+
+export const MediaKind = z.enum(['voice', 'photo', 'video']);
+export type MediaKind = z.infer<typeof MediaKind>;
+
+/** Each kind's size limit, and the words with which app and server both refuse what is past it. */
+export const MEDIA_LIMITS = {
+  voice: {
+    maxBytes: CLIP.maxBytes,
+    refusal: `Clips can be up to ${CLIP.maxMs / SECOND} seconds and ${CLIP.maxBytes / MIB} MB.`,
+  },
+  photo: { maxBytes: PHOTO.maxBytes, refusal: `Photos can be up to ${PHOTO.maxBytes / MIB} MB.` },
+  video: {
+    maxBytes: VIDEO.maxBytes,
+    refusal: `Videos can be up to ${VIDEO.maxMs / SECOND} seconds and ${VIDEO.maxBytes / MIB} MB.`,
+  },
+} as const satisfies Record<MediaKind, { maxBytes: number; refusal: string }>;
+
+export const SlotRequest = z.object({
+  kind: MediaKind,
+  /** A hint only: the server judges a file by its content. */
+  contentType: z.string().regex(/^[\x20-\x7e]{1,100}$/),
+  size: z.int().positive().optional(),
+});
+export type SlotRequest = z.infer<typeof SlotRequest>;
+
+export interface Slot {
+  mediaKey: string;
+  /** Signed, so the `PUT` needs no token. */
+  uploadUrl: string;
+}
+
+/** Part of a clip that is still being recorded. A later piece overwrites what it overlaps. */
+export const Piece = z.object({
+  mediaKey: Id,
+  offset: z.int().nonnegative(),
+  bytes: z.custom<Uint8Array>(
+    (value) =>
+      value instanceof Uint8Array && value.length > 0 && value.length <= SOCKET.maxPieceBytes,
+    `A piece holds 1 to ${SOCKET.maxPieceBytes} bytes.`,
+  ),
+});
+export type Piece = z.infer<typeof Piece>;
+
+export const SlotDiscard = z.object({ mediaKey: Id });
+export type SlotDiscard = z.infer<typeof SlotDiscard>;

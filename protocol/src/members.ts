@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { Id } from './basics';
+import { MAX_GROUP_MEMBERS } from './limits';
+import type { Person } from './people';
+
+export const Role = z.enum(['owner', 'admin', 'member']);
+export type Role = z.infer<typeof Role>;
+
+export interface Member extends Omit<Person, 'id'> {
+  userId: string;
+  role: Role;
+  joinedAt: string;
+}
+
+export const Invitation = z.object({ userIds: z.array(Id).min(1).max(MAX_GROUP_MEMBERS) });
+
+/** `role` is set on someone else, and `owner` hands the group over. The rest is set on yourself. */
+export const MemberPatch = z.object({ role: Role, muted: z.boolean(), notice: z.null() }).partial();
+export type MemberPatch = z.infer<typeof MemberPatch>;
+
+// Who may do what. The server enforces these, and the app offers only what they allow.
+
+export const mayEditGroup = (actor: Role): boolean => actor === 'owner';
+
+export const mayInvite = (actor: Role): boolean => actor !== 'member';
+
+export function mayRemove(actor: Role, target: Role): boolean {
+  return target === 'member' ? actor !== 'member' : target === 'admin' && actor === 'owner';
+}
+
+export function mayChangeRole(actor: Role, from: Role, to: Role): boolean {
+  if (from === 'owner' || from === to) return false;
+  return actor === 'owner' || (actor === 'admin' && to === 'admin');
+}

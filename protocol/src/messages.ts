@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { Id, Seq, Timestamp } from './basics';
+import type { Problem } from './errors';
+import { CLIP, PAGE_SIZE, TEXT_LIMITS } from './limits';
+import { Position } from './location';
+import { tidyParagraphs, typedText } from './text';
+
+export const MessageKind = z.enum(['voice', 'text', 'photo', 'video', 'location']);
+export type MessageKind = z.infer<typeof MessageKind>;
+
+/** A clip's waveform: its loudness from start to end, 0 to 100. */
+export const Levels = z
+  .array(z.number().min(0).max(100).overwrite(Math.round))
+  .length(CLIP.waveformBars);
+
+export const MessageText = typedText('The message', TEXT_LIMITS.message, tidyParagraphs);
+
+export const Message = z.object({
+  id: Id,
+  conversationId: Id,
+  seq: Seq,
+  /** Null once the sender has deleted their account. */
+  senderId: Id.nullable(),
+  senderName: z.string(),
+  senderAvatarUrl: z.string().nullable(),
+  kind: MessageKind,
+  body: z.string().nullable(),
+  mediaKey: Id.nullable(),
+  mediaUrl: z.string().nullable(),
+  posterUrl: z.string().nullable(),
+  /** Pixels of a photo, or of a video's poster. */
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  durationMs: z.int().nullable(),
+  levels: Levels.nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  clientId: Id,
+  /** `sending` and `failed` exist only in a phone's outbox. */
+  status: z.literal('sent'),
+  createdAt: Timestamp,
+});
+export type Message = z.infer<typeof Message>;
+
+/** Stands in for a message from someone you blocked, so that your numbering has no gap. */
+export interface HiddenMessage {
+  conversationId: string;
+  seq: number;
+  hidden: true;
+}
+
+export type HistoryEntry = Message | HiddenMessage;
+
+export const isVisible = <Entry extends HistoryEntry>(
+  entry: Entry,
+): entry is Exclude<Entry, HiddenMessage> => !('hidden' in entry);
+
+const Addressed = z.object({ clientId: Id, conversationId: Id });
+const DurationMs = z.number().nonnegative().optional();
+
+export const SendRequest = z.discriminatedUnion('kind', [
+  Addressed.extend({ kind: z.literal('text'), body: MessageText }),
+  Addressed.extend({
+    kind: z.literal('voice'),
+    mediaKey: Id,
+    durationMs: DurationMs,
+    levels: Levels.optional(),
+    /** Given when the clip came in pieces: what they must add up to. */
+    size: z.int().positive().optional(),
+    sha256: z.hash('sha256').toLowerCase().optional(),
+  }),
+  Addressed.extend({ kind: z.literal('photo'), mediaKey: Id }),
+  Addressed.extend({
+    kind: z.literal('video'),
+    mediaKey: Id,
+    posterKey: Id.optional(),
+    durationMs: DurationMs,
+  }),
+  Addressed.extend({ kind: z.literal('location'), ...Position.shape }),
+]);
+export type SendRequest = z.infer<typeof SendRequest>;
+
+export type Ack = { clientId: string; message: Message } | { clientId: string; error: Problem };
+
+const Digits = z.string().regex(/^\d+$/, 'Expected a whole number.').transform(Number);
+const Bound = z
+  .preprocess((value) => (value === '' ? undefined : value), Digits.pipe(Seq).optional())
+  .optional();
+
+/**
+ * A page is always oldest first. With `after` it holds what follows that seq; otherwise what
+ * precedes `before`, or the newest. `next` continues in the same direction.
+ */
+export const HistoryQuery = z
+  .object({
+    before: Bound,
+    after: Bound,
+    limit: Digits.pipe(z.int().min(1).max(PAGE_SIZE.maxMessages)).default(PAGE_SIZE.messages),
+  })
+  .refine(
+    ({ before, after }) => before === undefined || after === undefined,
+    'Give before or after, not both.',
+  );
+export type HistoryQuery = z.infer<typeof HistoryQuery>;

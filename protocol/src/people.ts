@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { Id, Timestamp } from './basics';
+import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
+import { InterestTag, InterestTags } from './tags';
+import { typedText } from './text';
+
+export const DELETED_USER_NAME = 'Deleted user';
+
+/** All that members see of each other. */
+export const Person = z.object({
+  id: Id,
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  interestTags: z.array(InterestTag),
+});
+export type Person = z.infer<typeof Person>;
+
+/** The signed-in user's own record. */
+export const Account = Person.extend({
+  email: z.string(),
+  userCode: z.string(),
+  profileComplete: z.boolean(),
+  createdAt: Timestamp,
+});
+export type Account = z.infer<typeof Account>;
+
+/** Full-width keyboards and copying from mail add width, spaces and invisible marks. */
+const unpasted = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+const compacted = (text: string) => unpasted(text).replace(/[\s\p{Pd}]/gu, '');
+
+// Arabic, Persian, Devanagari, Bengali and Thai keypads type their own digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const withAsciiDigits = (text: string) =>
+  text.replace(/\p{Nd}/gu, (digit) => {
+    const value = ZEROS.map((zero) => digit.charCodeAt(0) - zero).find((n) => n >= 0 && n <= 9);
+    return String(value ?? digit);
+  });
+
+const BAD_EMAIL = 'Enter an email address, like name@example.com.';
+export const Email = z
+  .string(BAD_EMAIL)
+  .max(254, { error: BAD_EMAIL, abort: true })
+  .overwrite((text) => unpasted(text).toLowerCase())
+  .regex(
+    /^[\p{L}\p{M}\p{N}_'+&=#-]+(\.[\p{L}\p{M}\p{N}_'+&=#-]+)*@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
+    BAD_EMAIL,
+  );
+
+const BAD_SIGN_IN_CODE = `The code has ${SIGN_IN_CODE.digits} digits.`;
+export const SignInCode = z
+  .string(BAD_SIGN_IN_CODE)
+  .overwrite((text) => withAsciiDigits(compacted(text)))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), BAD_SIGN_IN_CODE);
+
+export const CodeRequest = z.object({ email: Email });
+export const SignInRequest = z.object({ email: Email, code: SignInCode });
+
+export const Session = z.object({ token: z.string(), user: Account });
+export type Session = z.infer<typeof Session>;
+
+/** User codes leave out 0, 1, I, L and O, which are mistaken for each other. */
+export const USER_CODE = { length: 8, alphabet: '23456789ABCDEFGHJKMNPQRSTUVWXYZ' } as const;
+
+const BAD_USER_CODE = `A code has ${USER_CODE.length} letters and digits.`;
+export const UserCode = z
+  .string(BAD_USER_CODE)
+  .overwrite((text) => withAsciiDigits(compacted(text)).toUpperCase())
+  .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), BAD_USER_CODE);
+
+export const ProfileForm = z.object({
+  displayName: typedText('Your name', TEXT_LIMITS.displayName),
+  interestTags: InterestTags,
+});
+
+export const AccountPatch = ProfileForm.extend({
+  /** An uploaded `photo` slot, or null to remove the avatar. */
+  avatarKey: Id.nullable(),
+  /** Belongs to the phone that sends it, and goes when that phone signs out. */
+  pushToken: z
+    .string()
+    .regex(/^[\x20-\x7e]{1,1024}$/)
+    .nullable(),
+}).partial();
+export type AccountPatch = z.infer<typeof AccountPatch>;
