@@ -1,0 +1,62 @@
+export type Permission = 'granted' | 'denied' | 'unasked';
+
+export interface Microphone {
+  /** Never prompts. */
+  permission(): Promise<Permission>;
+  askPermission(): Promise<Permission>;
+  /**
+   * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once sound is really
+   * being captured. Never called before the last recording has finished.
+   */
+  open(events: RecordingEvents): Promise<Recording>;
+}
+
+export interface RecordingEvents {
+  /** Loudness in dBFS, at a steady rate of 20 or more readings a second. */
+  onLevel(decibels: number): void;
+  /** The system ended or paused the recording. `finish` is still called. */
+  onInterrupted(): void;
+}
+
+export interface Recording {
+  /** What the growing file holds from `offset` on. May be empty, and may still change. */
+  readFrom(offset: number): Promise<Uint8Array>;
+  /** Turns the microphone off, deletes the recorder's own file and returns the whole clip. */
+  finish(): Promise<Uint8Array>;
+}
+
+export interface Player {
+  /** Plays one local file. Never called while another is playing. */
+  play(uri: string, fromMs: number, events: PlayerEvents): Sound;
+  /** Names the file likely to be played next, for a player that gains from decoding ahead. */
+  prepare?(uri: string): void;
+}
+
+/** None of these is called from inside `play`, or after `onEnd` or `stop`. */
+export interface PlayerEvents {
+  /** Several times a second while sound comes out. */
+  onProgress(positionMs: number): void;
+  /** `failed` blames the file; `interrupted` blames the moment, as during a phone call. */
+  onEnd(outcome: 'finished' | 'failed' | 'interrupted'): void;
+}
+
+export interface Sound {
+  /** Silences it at once and returns the position reached, in milliseconds. */
+  stop(): number;
+}
+
+/** The background audio session that keeps the app alive while the phone is locked. */
+export interface Standby {
+  /** Only called while the app is visible, and again at each return, so it must bear repeating. */
+  start(events: StandbyEvents): void;
+  stop(): void;
+  /** Sets the two lines on the lock screen. */
+  describe(title: string, detail: string): void;
+}
+
+export interface StandbyEvents {
+  /** About once a second, also while JavaScript timers are frozen. */
+  onPulse(): void;
+  /** The lock screen's Pause or Play was pressed. */
+  onPausedChange(paused: boolean): void;
+}

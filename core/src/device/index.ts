@@ -1,0 +1,28 @@
+import type { Microphone, Player, Standby } from './audio';
+import type { FileStore, KeyValueStore, Uploader } from './storage';
+import type { Clock, Cryptography, Lifecycle, PushGateway } from './system';
+
+export * from './audio';
+export * from './storage';
+export * from './system';
+
+/** All that the radio needs from a phone. */
+export interface Device {
+  clock: Clock;
+  /** From 0 up to 1, for jitter. */
+  random(): number;
+  crypto: Cryptography;
+  lifecycle: Lifecycle;
+  /** The keychain, readable while the phone is locked. */
+  secrets: KeyValueStore;
+  storage: KeyValueStore;
+  /** Files that stay until the app removes them. */
+  documents: FileStore;
+  /** Files that the system may remove at any time. */
+  cache: FileStore;
+  upload: Uploader;
+  microphone: Microphone;
+  player: Player;
+  standby: Standby;
+  push: PushGateway;
+}

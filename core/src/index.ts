@@ -1,0 +1,18 @@
+export { createClient, type Client, type ClientState } from './client';
+export * from './device';
+export type { Note } from './happenings';
+export type { PlaybackState } from './listening/playback';
+export { isUnheard, type QueueState } from './listening/queueState';
+export { QUEUE_LIMIT } from './listening/rules';
+export type { SavedVoice } from './listening/savedVoices';
+export type { LocalMessage } from './localMessage';
+export { createApi, type Api } from './net/api';
+export { explain } from './net/replies';
+export { createServerTransport } from './net/serverTransport';
+export * from './net/transport';
+export type { Attachment, Outgoing } from './outbox/outgoing';
+export type { Radio } from './radio';
+export { titleOf } from './sync/directory';
+export type { Timeline, TimelineState } from './sync/timeline';
+export { RUN_ON_MS } from './talk/capture';
+export type { HoldState } from './talk/hold';

@@ -1,0 +1,57 @@
+import { MIB } from '@farhail/protocol';
+import type { FileStore } from '../device';
+
+export const CLIP_CACHE = { maxBytes: 40 * MIB, maxFiles: 400 };
+
+export type ClipCache = Awaited<ReturnType<typeof openClipCache>>;
+
+/** Clips on the phone by message id. The least recently used go first. */
+export async function openClipCache(files: FileStore, folder: string) {
+  // A Map keeps insertion order, so the first entry is the stalest.
+  const sizes = new Map(
+    (await files.list(folder)).map(({ name, size }) => [`${folder}/${name}`, size]),
+  );
+  let totalBytes = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+  // iOS tells a file's type by its extension.
+  const pathOf = (messageId: string) => `${folder}/${messageId}.m4a`;
+
+  function unlist(path: string) {
+    totalBytes -= sizes.get(path) ?? 0;
+    sizes.delete(path);
+  }
+
+  function listAsNewest(path: string, size = sizes.get(path) ?? 0) {
+    unlist(path);
+    sizes.set(path, size);
+    totalBytes += size;
+  }
+
+  function evict(path: string) {
+    unlist(path);
+    return files.remove(path);
+  }
+
+  return {
+    evict: (messageId: string) => evict(pathOf(messageId)),
+
+    /** The clip's address, or null if it is not here: the system may empty the cache at any time. */
+    async find(messageId: string): Promise<string | null> {
+      const path = pathOf(messageId);
+      if (!sizes.has(path) || !(await files.exists(path))) return null;
+      listAsNewest(path);
+      return files.uri(path);
+    },
+
+    async put(messageId: string, bytes: Uint8Array): Promise<string> {
+      for (const stalest of sizes.keys()) {
+        if (totalBytes + bytes.length <= CLIP_CACHE.maxBytes && sizes.size < CLIP_CACHE.maxFiles)
+          break;
+        await evict(stalest);
+      }
+      const path = pathOf(messageId);
+      await files.write(path, bytes);
+      listAsNewest(path, bytes.length);
+      return files.uri(path);
+    },
+  };
+}

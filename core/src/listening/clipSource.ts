@@ -1,0 +1,71 @@
+import { CLIP, SECOND, type Message } from '@farhail/protocol';
+import type { LocalMessage } from '../localMessage';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import { withFreshLinks } from '../net/mediaLinks';
+import { isFinalRefusal } from '../net/replies';
+import { Unreachable } from '../net/transport';
+import type { ClipCache } from './clipCache';
+
+export type ClipSource = ReturnType<typeof createClipSource>;
+
+// A 2G link is slower than speech itself.
+const downloadTimeoutMs = ({ durationMs }: LocalMessage) =>
+  10 * SECOND + 3 * (durationMs ?? CLIP.maxMs);
+
+/** Gets a clip's sound onto the phone, once, however many ask for it. */
+export function createClipSource({
+  api,
+  connection,
+  cache,
+}: {
+  api: Api;
+  connection: Connection;
+  cache: ClipCache;
+}) {
+  const underway = new Map<string, Promise<string>>();
+
+  function once(messageId: string, fetchClip: () => Promise<string>) {
+    const work = underway.get(messageId) ?? fetchClip().finally(() => underway.delete(messageId));
+    underway.set(messageId, work);
+    return work;
+  }
+
+  async function download(clip: LocalMessage): Promise<Uint8Array> {
+    if (!connection.isOnline()) throw new Unreachable();
+    const signal = connection.signal();
+    const from = ({ mediaUrl }: LocalMessage) =>
+      api.download(mediaUrl ?? '', downloadTimeoutMs(clip), signal);
+    try {
+      return await from(clip);
+    } catch {
+      // Renewing also tells a bad network, which is waited out, from a bad clip, which is not.
+      const renewed = await withFreshLinks(api, clip, signal).catch((error: unknown) => {
+        throw isFinalRefusal(error) ? error : new Unreachable();
+      });
+      return from(renewed).catch((cause: unknown) => {
+        throw signal.aborted
+          ? new Unreachable()
+          : new Error('The clip would not download.', { cause });
+      });
+    }
+  }
+
+  return {
+    /** The clip's local address. Rejects with `Unreachable` only if the network is to blame. */
+    locate: async (clip: LocalMessage): Promise<string> =>
+      clip.fileUri ??
+      once(
+        clip.id,
+        async () => (await cache.find(clip.id)) ?? cache.put(clip.id, await download(clip)),
+      ),
+
+    /** Keeps the bytes that rode on a message. If that fails, the clip is downloaded like any other. */
+    keep({ id }: Message, bytes: Uint8Array) {
+      once(id, async () => (await cache.find(id)) ?? cache.put(id, bytes)).catch(() => {});
+    },
+
+    /** Forgets a copy that would not play. */
+    distrust: ({ id }: LocalMessage) => void cache.evict(id).catch(() => {}),
+  };
+}

@@ -1,0 +1,202 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Cancel } from '../device';
+import type { Happenings } from '../happenings';
+import type { LocalMessage } from '../localMessage';
+import type { Queue } from './queue';
+import { startTurn, type Turn, type TurnParts, type TurnPhase } from './turn';
+
+export interface PlaybackState {
+  /** The clip that has the speaker, or is next in line for it. */
+  clip: LocalMessage | null;
+  /** Whether it was asked for by hand, and not by the queue. */
+  isReplay: boolean;
+  /** `held` while a pause, a hold, a video or a catch-up keeps it silent, or there is no clip. */
+  phase: TurnPhase | 'held';
+  /** The listener's own pause of the queue. It is never stored. */
+  paused: boolean;
+  /** What "Replay last" plays. */
+  last: LocalMessage | null;
+}
+
+interface Cue {
+  clip: LocalMessage;
+  fromMs: number;
+}
+
+export type Playback = ReturnType<typeof createPlayback>;
+
+interface Parts extends TurnParts {
+  queue: Queue;
+  happenings: Happenings;
+}
+
+/** Gives the phone's one speaker to one sound at a time: the queue, a replay or a video. */
+export function createPlayback(parts: Parts) {
+  const { queue, happenings } = parts;
+  const state = createStore<PlaybackState>(() => ({
+    clip: null,
+    isReplay: false,
+    phase: 'held',
+    paused: false,
+    last: null,
+  }));
+  // A store of its own, so that a moving waveform redraws nothing else.
+  const progress = createStore(() => ({ positionMs: 0 }));
+  const silencers = new Set<object>();
+  const queueHolders = new Set<object>();
+  const startHolders = new Set<object>();
+  let replaying: Cue | null = null;
+  let queued: Cue | null = null;
+  let active: { cue: Cue; turn: Turn; phase: TurnPhase } | null = null;
+  let evictBorrower: Cancel | null = null;
+
+  function deserving(): Cue | null {
+    if (silencers.size) return null;
+    if (replaying) return replaying;
+    if (state.getState().paused || queueHolders.size) return null;
+    return startHolders.size && !queue.state.getState().begun ? null : queued;
+  }
+
+  /** Brings the speaker in line with the state. Every change ends here. */
+  function settle() {
+    const head = queue.head();
+    if (queued?.clip !== head) queued = head && { clip: head, fromMs: 0 };
+    const cue = deserving();
+    if (active && active.cue !== cue) {
+      active.cue.fromMs = active.turn.stop();
+      active = null;
+    }
+    if (cue && !active) active = { cue, phase: 'loading', turn: start(cue) };
+
+    const before = state.getState();
+    const shown = replaying ?? queued;
+    const next = {
+      ...before,
+      clip: shown?.clip ?? null,
+      isReplay: !!replaying,
+      phase: active?.phase ?? ('held' as const),
+    };
+    if (next.clip !== before.clip) progress.setState({ positionMs: shown?.fromMs ?? 0 });
+    if (!shallow(before, next)) state.setState(next);
+  }
+
+  function start(cue: Cue): Turn {
+    const { clip } = cue;
+    return startTurn(parts, clip, cue.fromMs, {
+      onProgress: (positionMs) => progress.setState({ positionMs }),
+      onPhase(phase) {
+        // A replay that waited for the network would hold up the queue, and then startle.
+        if (cue === replaying && phase === 'offline') return finish(cue, 'unplayable');
+        if (active) active.phase = phase;
+        if (cue === queued && phase === 'playing') queue.begin(clip.id);
+        settle();
+      },
+      onEnd: (outcome) => finish(cue, outcome),
+    });
+  }
+
+  function finish(cue: Cue, outcome: 'heard' | 'unplayable' | 'skipped') {
+    const { clip } = cue;
+    const wasReplay = cue === replaying;
+    if (wasReplay) replaying = null;
+    else if (outcome !== 'unplayable') state.setState({ last: clip });
+
+    if (outcome === 'heard') queue.heard(clip);
+    else if (!wasReplay) queue.skip(clip.id);
+    settle();
+    if (outcome === 'unplayable') {
+      happenings.emit('note', {
+        kind: outcome,
+        senderName: clip.senderName,
+        conversationId: clip.conversationId,
+      });
+    }
+  }
+
+  function claim(holders: Set<object>): Cancel {
+    const holder = {};
+    holders.add(holder);
+    settle();
+    return () => {
+      if (holders.delete(holder)) settle();
+    };
+  }
+
+  function setReplay(clip: LocalMessage | null) {
+    replaying = clip && { clip, fromMs: 0 };
+    if (clip) evictBorrower?.();
+    settle();
+  }
+
+  function setPaused(paused: boolean) {
+    state.setState({ paused });
+    if (paused) replaying = null;
+    active?.turn.nudge();
+    settle();
+  }
+
+  queue.state.subscribe(({ marks }) => {
+    const { last } = state.getState();
+    if (last && !marks[last.conversationId]) state.setState({ last: null });
+    settle();
+  });
+
+  return {
+    state,
+    progress,
+    pause: () => setPaused(true),
+    resume: () => setPaused(false),
+
+    /** Plays a clip from its start. The queue waits, and then goes on. */
+    replay: (clip: LocalMessage) => setReplay(clip),
+    replayLast: () => setReplay(state.getState().last),
+
+    /** Ends the replay or, without one, the queue's present clip. */
+    skip() {
+      const cue = replaying ?? queued;
+      if (cue) finish(cue, 'skipped');
+    },
+
+    skipAll() {
+      replaying = null;
+      queue.skipAll();
+    },
+
+    /** Goes on now, if the network or an interruption was in the way. */
+    nudge() {
+      active?.turn.nudge();
+      settle();
+    },
+
+    /** No sound of any kind until the result is called. */
+    silence() {
+      const release = claim(silencers);
+      evictBorrower?.();
+      return release;
+    },
+
+    /** Stops the queue, in mid-clip if need be, until the result is called. */
+    holdQueue: () => claim(queueHolders),
+
+    /** Lets the present clip end, but begins no other until the result is called. */
+    holdNextClip: () => claim(startHolders),
+
+    /** Lends the speaker to a video. `onEvicted` must silence it: a hold or replay comes first. */
+    lend(onEvicted: () => void): Cancel {
+      replaying = null;
+      const release = claim(queueHolders);
+      evictBorrower?.();
+      const giveBack = () => {
+        if (evictBorrower === evict) evictBorrower = null;
+        release();
+      };
+      const evict = () => {
+        onEvicted();
+        giveBack();
+      };
+      evictBorrower = evict;
+      return giveBack;
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import type { Conversation, Message } from '@farhail/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { Shelf } from '../storage/records';
+import { fromRecords, QueueRecord, toRecords, type Mark, type QueueState } from './queueState';
+import {
+  inPlayOrder,
+  isOthersClip,
+  isWelcome,
+  playsAutomatically,
+  QUEUE_LIMIT,
+  type Listener,
+} from './rules';
+import { withoutSeq, withSeqs } from './seqRanges';
+
+export type Queue = Awaited<ReturnType<typeof openQueue>>;
+
+/**
+ * The one queue over all conversations. Cursors live here too: stored in the same write as the
+ * clips they cover, they let no restart lose a clip or queue it twice.
+ */
+export async function openQueue({ shelf, listener }: { shelf: Shelf; listener: () => Listener }) {
+  const stored = shelf.records('queue', QueueRecord);
+  const loaded = fromRecords(await stored.load());
+  const state = createStore<QueueState>(() => loaded);
+  const { getState } = state;
+
+  function change(patch: Partial<QueueState>) {
+    stored.saveSoon(() => toRecords(getState()));
+    state.setState(patch);
+  }
+
+  function marksWith(conversationId: string, patch: (mark: Mark) => Partial<Mark>) {
+    const { marks } = getState();
+    const mark = marks[conversationId];
+    return mark ? { ...marks, [conversationId]: { ...mark, ...patch(mark) } } : marks;
+  }
+
+  function without(leaves: (clip: Message) => boolean) {
+    const { begun, waiting } = getState();
+    return {
+      begun: begun && leaves(begun) ? null : begun,
+      waiting: waiting.filter((clip) => !leaves(clip)),
+    };
+  }
+
+  function markFor({ id, joinedSeq, firstSeq, lastSeq }: Conversation): Mark {
+    const { hasSynced, marks } = getState();
+    const mark = marks[id] ?? { cursor: hasSynced ? 0 : lastSeq, unheard: [], overflowed: 0 };
+    return { ...mark, cursor: Math.max(mark.cursor, joinedSeq, firstSeq - 1) };
+  }
+
+  return {
+    state,
+    /** The clip to play, or to go on with. */
+    head: (): Message | null => getState().begun ?? getState().waiting[0] ?? null,
+    cursorOf: (conversationId: string): number | undefined =>
+      getState().marks[conversationId]?.cursor,
+
+    /** Follows exactly these conversations, as the server has just listed them. */
+    followOnly(conversations: Conversation[]) {
+      const marks: QueueState['marks'] = {};
+      for (const conversation of conversations) {
+        const mark = markFor(conversation);
+        // A server restored from a backup numbers again from an earlier seq.
+        marks[conversation.id] = { ...mark, cursor: Math.min(mark.cursor, conversation.lastSeq) };
+      }
+      change({ hasSynced: true, marks, ...without((clip) => !marks[clip.conversationId]) });
+    },
+
+    follow(conversation: Conversation) {
+      const { marks } = getState();
+      // Before the first list, a stored mark would make a new phone pass for a synced one.
+      if (getState().hasSynced)
+        change({ marks: { ...marks, [conversation.id]: markFor(conversation) } });
+    },
+
+    forget(conversationId: string) {
+      const { [conversationId]: _forgotten, ...marks } = getState().marks;
+      change({ marks, ...without((clip) => clip.conversationId === conversationId) });
+    },
+
+    /** Takes in all that a conversation holds between its cursor and `cursor`. */
+    advance(conversationId: string, cursor: number, messages: Message[]) {
+      const ears = listener();
+      const clips = messages.filter((message) => isOthersClip(message, ears.userId));
+      const seqs = clips.map((clip) => clip.seq);
+      const marks = {
+        ...marksWith(conversationId, ({ unheard }) => ({
+          cursor,
+          unheard: withSeqs(unheard, seqs),
+        })),
+      };
+      const due = clips.filter((clip) => playsAutomatically(clip, ears));
+      if (!due.length) return change({ marks });
+
+      const merged = [...getState().waiting, ...due].sort(inPlayOrder);
+      for (const pushedOut of merged.slice(0, -QUEUE_LIMIT)) {
+        const mark = marks[pushedOut.conversationId];
+        if (mark) marks[pushedOut.conversationId] = { ...mark, overflowed: mark.overflowed + 1 };
+      }
+      change({ marks, waiting: merged.slice(-QUEUE_LIMIT) });
+    },
+
+    /** Drops what no longer qualifies, after a mute, a block or a change of settings. */
+    prune() {
+      const ears = listener();
+      const { begun, waiting } = getState();
+      const kept = without(
+        (clip) => !(clip === begun ? isWelcome : playsAutomatically)(clip, ears),
+      );
+      if (kept.begun !== begun || kept.waiting.length < waiting.length) change(kept);
+    },
+
+    begin(messageId: string) {
+      const begun = getState().waiting.find((clip) => clip.id === messageId);
+      if (begun) change({ ...without((clip) => clip === begun), begun });
+    },
+
+    /** The clip played to its end, from the queue or by hand. */
+    heard({ id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>) {
+      const marks = marksWith(conversationId, ({ unheard }) => ({
+        unheard: withoutSeq(unheard, seq),
+      }));
+      change({ marks, ...without((clip) => clip.id === id) });
+    },
+
+    /** A skipped clip keeps its unheard dot, and can be played from Chat. */
+    skip: (messageId: string) => change(without((clip) => clip.id === messageId)),
+    skipAll: () => change(without(() => true)),
+
+    clearOverflow(conversationId: string) {
+      if (!getState().marks[conversationId]?.overflowed) return;
+      change({ marks: marksWith(conversationId, () => ({ overflowed: 0 })) });
+    },
+  };
+}

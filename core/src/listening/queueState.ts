@@ -1,0 +1,58 @@
+import { Id, Message, Seq } from '@farhail/protocol';
+import { z } from 'zod';
+import { hasSeq } from './seqRanges';
+
+/** How far this phone has got in one conversation. */
+const Mark = z.object({
+  /** Every seq up to here is accounted for. */
+  cursor: Seq,
+  /** Others' clips that have not played to the end. */
+  unheard: z.array(z.tuple([Seq, Seq])),
+  /** Clips that the queue's limit pushed out since Chat was last open. */
+  overflowed: z.int(),
+});
+export type Mark = z.infer<typeof Mark>;
+
+export interface QueueState {
+  /** False on a new phone, whose cursors start at the present. */
+  hasSynced: boolean;
+  marks: Record<string, Mark>;
+  /** The clip that has begun and not ended. Nothing goes ahead of it. */
+  begun: Message | null;
+  /** In play order. */
+  waiting: Message[];
+}
+
+export const QueueRecord = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('synced') }),
+  Mark.extend({ type: z.literal('mark'), conversationId: Id }),
+  z.object({ type: z.literal('clip'), state: z.enum(['playing', 'queued']), message: Message }),
+]);
+type QueueRecord = z.infer<typeof QueueRecord>;
+
+export function toRecords({ hasSynced, marks, begun, waiting }: QueueState): QueueRecord[] {
+  const records: QueueRecord[] = hasSynced ? [{ type: 'synced' }] : [];
+  for (const [conversationId, mark] of Object.entries(marks))
+    records.push({ type: 'mark', conversationId, ...mark });
+  if (begun) records.push({ type: 'clip', state: 'playing', message: begun });
+  for (const message of waiting) records.push({ type: 'clip', state: 'queued', message });
+  return records;
+}
+
+export function fromRecords(records: QueueRecord[]): QueueState {
+  const state: QueueState = { hasSynced: records.length > 0, marks: {}, begun: null, waiting: [] };
+  for (const record of records) {
+    if (record.type === 'mark') state.marks[record.conversationId] = Mark.parse(record);
+    if (record.type !== 'clip') continue;
+    if (record.state === 'playing') state.begun = record.message;
+    else state.waiting.push(record.message);
+  }
+  return state;
+}
+
+export function isUnheard(
+  { marks }: QueueState,
+  { conversationId, seq }: Pick<Message, 'conversationId' | 'seq'>,
+): boolean {
+  return hasSeq(marks[conversationId]?.unheard ?? [], seq);
+}

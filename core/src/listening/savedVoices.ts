@@ -1,0 +1,79 @@
+import { Message, Timestamp } from '@farhail/protocol';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../device';
+import type { Shelf } from '../storage/records';
+import { titleOf, type Directory } from '../sync/directory';
+import type { Scheduler } from '../time/scheduler';
+import type { ClipSource } from './clipSource';
+import type { Playback } from './playback';
+
+/** Holds its own copy of all it shows, since it outlives the message and the group. */
+const SavedVoice = z.object({
+  message: Message,
+  conversationTitle: z.string(),
+  localPath: z.string(),
+  savedAt: Timestamp,
+});
+export type SavedVoice = z.infer<typeof SavedVoice>;
+
+interface Parts {
+  device: Device;
+  scheduler: Scheduler;
+  shelf: Shelf;
+  folder: string;
+  directory: Directory;
+  source: ClipSource;
+  playback: Playback;
+}
+
+export async function openSavedVoices({
+  device,
+  scheduler,
+  shelf,
+  folder,
+  directory,
+  source,
+  playback,
+}: Parts) {
+  const stored = shelf.records('saved', SavedVoice);
+  const loaded = await stored.load();
+  /** Most recently saved first. */
+  const state = createStore(() => ({ voices: loaded }));
+  const allBut = (messageId: string) =>
+    state.getState().voices.filter((voice) => voice.message.id !== messageId);
+
+  function store(voices: SavedVoice[]) {
+    state.setState({ voices });
+    return stored.save(() => state.getState().voices);
+  }
+
+  return {
+    state,
+
+    async save(message: Message) {
+      const conversation = directory.find(message.conversationId);
+      const voice: SavedVoice = {
+        message: Message.parse(message),
+        conversationTitle: conversation ? titleOf(conversation) : message.senderName,
+        localPath: `${folder}/${message.id}.m4a`,
+        savedAt: new Date(scheduler.serverNow()).toISOString(),
+      };
+      await device.documents.copyFrom(await source.locate(message), voice.localPath);
+      await store([voice, ...allBut(message.id)]).catch((error: unknown) => {
+        state.setState({ voices: allBut(message.id) });
+        throw error;
+      });
+    },
+
+    play: ({ message, localPath }: SavedVoice) =>
+      playback.replay({ ...message, fileUri: device.documents.uri(localPath) }),
+
+    async remove({ message, localPath }: SavedVoice) {
+      if (playback.state.getState().clip?.fileUri === device.documents.uri(localPath))
+        playback.skip();
+      await store(allBut(message.id));
+      await device.documents.remove(localPath);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { Problem } from '@farhail/protocol';
+import { create } from 'axios';
+import { io } from 'socket.io-client';
+import { Unreachable, type Transport } from './transport';
+
+const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
+
+export function createServerTransport(serverUrl: string): Transport {
+  const baseURL = serverUrl.replace(/\/+$/, '');
+  const http = create({ baseURL, allowAbsoluteUrls: false, maxRedirects: 0, validateStatus: null });
+
+  return {
+    resolve: (url) => baseURL + url,
+
+    request: ({ method, path, timeoutMs, token, query, body, binary, signal }) =>
+      http
+        .request<unknown>({
+          method,
+          url: path,
+          params: query,
+          data: body,
+          signal,
+          // On a phone this timeout is native, so it also fires while JavaScript timers are frozen.
+          timeout: timeoutMs,
+          headers: token ? bearer(token) : {},
+          responseType: binary ? 'arraybuffer' : 'json',
+        })
+        .catch(() => {
+          throw new Unreachable();
+        }),
+
+    dial(token, { onEvent, onPing, onClose }) {
+      const socket = io(baseURL, {
+        transports: ['websocket'],
+        forceNew: true,
+        // Socket.IO's own retries run on timers that a locked phone freezes.
+        reconnection: false,
+        extraHeaders: bearer(token),
+        // Browsers cannot set a header on a WebSocket.
+        auth: { token },
+      });
+      socket.onAny(onEvent);
+      socket.io.on('ping', onPing);
+      socket.on('disconnect', () => onClose('lost'));
+      socket.on('connect_error', (error: Error & { data?: Problem }) =>
+        onClose(error.data?.code === 'unauthorized' ? 'refused' : 'lost'),
+      );
+      return {
+        emit: (name: string, ...args: unknown[]) => void socket.emit(name, ...args),
+        hangUp() {
+          socket.io.off('ping', onPing);
+          socket.offAny().off().disconnect();
+        },
+      };
+    },
+  };
+}

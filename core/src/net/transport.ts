@@ -1,0 +1,47 @@
+import type { ClientEvents, ServerEvents } from '@farhail/protocol';
+
+/** The server gave no answer. Unlike a `Refusal`, this says nothing about the request itself. */
+export class Unreachable extends Error {
+  override readonly name = 'Unreachable';
+
+  constructor() {
+    super('Can’t reach Farhail. Check your connection and try again.');
+  }
+}
+
+export interface HttpRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  timeoutMs: number;
+  token?: string;
+  query?: Record<string, string | number | undefined>;
+  body?: unknown;
+  /** The reply is wanted as bytes. */
+  binary?: boolean;
+  signal?: AbortSignal;
+}
+
+/** One socket, from dialling to its end. It never reconnects by itself. */
+export interface Line {
+  emit<Name extends keyof ClientEvents>(name: Name, ...args: Parameters<ClientEvents[Name]>): void;
+  /** No handler is called after this. */
+  hangUp(): void;
+}
+
+export interface LineHandlers {
+  onEvent<Name extends keyof ServerEvents>(
+    name: Name,
+    ...args: Parameters<ServerEvents[Name]>
+  ): void;
+  onPing(): void;
+  onClose(reason: 'lost' | 'refused'): void;
+}
+
+/** The wire to one server. */
+export interface Transport {
+  /** Resolves with any answer, and rejects with `Unreachable` when there is none. */
+  request(request: HttpRequest): Promise<{ status: number; data: unknown }>;
+  dial(token: string, handlers: LineHandlers): Line;
+  /** Makes a URL from a reply absolute. */
+  resolve(url: string): string;
+}

@@ -1,0 +1,114 @@
+import { CLIP, SOCKET } from '@farhail/protocol';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import { Unreachable } from '../net/transport';
+
+/** One clip on its way to the server in pieces. It lives no longer than the socket it began on. */
+export interface ClipStream {
+  /** Bytes appended so far. */
+  length(): number;
+  append(bytes: Uint8Array): void;
+  /** Sends whatever the finished file has that is new or changed. */
+  complete(file: Uint8Array): void;
+  /** Resolves with the mediaKey once every piece has left, so that `send` can follow at once. */
+  flushed(): Promise<string>;
+  isBroken(): boolean;
+  /** After the server has answered `send`. */
+  close(): void;
+  discard(): void;
+}
+
+export type ClipStreams = ReturnType<typeof createClipStreams>;
+
+interface Span {
+  offset: number;
+  bytes: Uint8Array;
+}
+
+export function createClipStreams({ api, connection }: { api: Api; connection: Connection }) {
+  const opened = new Set<ClipStream>();
+  const unconfirmed: { size: number; confirmed: Promise<void> }[] = [];
+  // All clips share one line, so an earlier clip never waits behind a later one's pieces.
+  let line = Promise.resolve();
+
+  async function roomFor(size: number) {
+    while (unconfirmed.reduce((sum, piece) => sum + piece.size, size) > SOCKET.windowBytes) {
+      await unconfirmed.shift()?.confirmed;
+    }
+  }
+
+  function open(): ClipStream {
+    const signal = connection.signal();
+    const slot = api.takeSlot({ kind: 'voice', contentType: CLIP.contentType }, signal);
+    const appended: Span[] = [];
+    let length = 0;
+    let lastPiece = Promise.resolve();
+    let failure: Error | null = null;
+    const fail = (error: Error) => void (failure ??= error);
+    const isBroken = () => failure !== null || signal.aborted || !opened.has(stream);
+    slot.catch(fail);
+
+    async function emitPiece({ offset, bytes }: Span) {
+      const { mediaKey } = await slot;
+      if (!isBroken()) await roomFor(bytes.length);
+      if (isBroken()) return;
+      const confirmed = connection.ask('piece', { mediaKey, offset, bytes }).catch(fail);
+      unconfirmed.push({ size: bytes.length, confirmed });
+    }
+
+    function enqueue({ offset, bytes }: Span) {
+      for (let start = 0; start < bytes.length; start += SOCKET.maxPieceBytes) {
+        const piece = {
+          offset: offset + start,
+          bytes: bytes.slice(start, start + SOCKET.maxPieceBytes),
+        };
+        lastPiece = line = line.then(() => emitPiece(piece)).catch(fail);
+      }
+    }
+
+    const stream: ClipStream = {
+      isBroken,
+      length: () => length,
+      append(bytes) {
+        const span = { offset: length, bytes };
+        appended.push(span);
+        length += bytes.length;
+        enqueue(span);
+      },
+      complete(file) {
+        appended.forEach((span) => enqueue(changedPart(span, file)));
+        enqueue({ offset: length, bytes: file.subarray(length) });
+      },
+      async flushed() {
+        const { mediaKey } = await slot;
+        await lastPiece;
+        if (isBroken()) throw failure ?? new Unreachable();
+        return mediaKey;
+      },
+      close: () => void opened.delete(stream),
+      discard() {
+        if (!opened.delete(stream)) return;
+        slot.then(({ mediaKey }) => connection.emit('discard', { mediaKey }), fail);
+      },
+    };
+    opened.add(stream);
+    return stream;
+  }
+
+  return {
+    open,
+    /** A stream for a clip still being recorded, if the link has room beside the outbox's own. */
+    openAhead: (): ClipStream | null =>
+      connection.isOnline() && opened.size < SOCKET.maxOpenClips - 1 ? open() : null,
+  };
+}
+
+/** The stretch of the finished file that differs from what was sent, such as a patched header. */
+function changedPart({ offset, bytes }: Span, file: Uint8Array): Span {
+  const final = file.subarray(offset, offset + bytes.length);
+  let start = 0;
+  let end = final.length;
+  while (start < end && final[start] === bytes[start]) start++;
+  while (start < end && final[end - 1] === bytes[end - 1]) end--;
+  return { offset: offset + start, bytes: final.subarray(start, end) };
+}

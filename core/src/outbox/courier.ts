@@ -1,0 +1,122 @@
+import { Refusal, SECOND, type Message, type SendRequest } from '@farhail/protocol';
+import type { Cancel, Device } from '../device';
+import type { Connection } from '../net/connection';
+import type { PutFile } from '../net/fileUpload';
+import { Unreachable } from '../net/transport';
+import type { Scheduler } from '../time/scheduler';
+import type { ClipStream, ClipStreams } from './clipStreams';
+import { filesOf, type Outgoing } from './outgoing';
+
+const ACK_TIMEOUT_MS = 30 * SECOND;
+
+export interface Attempt {
+  /** The pieces that left during the hold. */
+  stream?: ClipStream;
+  /** Aborted when the message leaves the outbox. */
+  abort: AbortController;
+  onProgress(fraction: number): void;
+}
+
+/** Makes one try at getting a message to the server. */
+export type Courier = (item: Outgoing, attempt: Attempt) => Promise<Message>;
+
+interface Parts {
+  device: Device;
+  scheduler: Scheduler;
+  connection: Connection;
+  streams: ClipStreams;
+  putFile: PutFile;
+}
+
+export function createCourier({ device, scheduler, connection, streams, putFile }: Parts): Courier {
+  function send(request: SendRequest, { abort }: Attempt) {
+    const cleanups: Cancel[] = [];
+    return connection
+      .whileOnline<Message>((resolve, reject) => {
+        if (abort.signal.aborted) throw new Unreachable();
+        cleanups.push(
+          scheduler.after(ACK_TIMEOUT_MS, () => reject(new Unreachable())),
+          connection.on('ack', (ack) => {
+            if (ack.clientId !== request.clientId) return;
+            if ('error' in ack) reject(Refusal.from(ack.error));
+            else resolve(ack.message);
+          }),
+        );
+        connection.emit('send', request);
+      })
+      .finally(() => cleanups.forEach((cleanUp) => cleanUp()));
+  }
+
+  async function sendClip(
+    request: Omit<Extract<SendRequest, { kind: 'voice' }>, 'mediaKey'>,
+    path: string,
+    attempt: Attempt,
+  ) {
+    const bytes = await device.documents.read(path);
+    let { stream } = attempt;
+    if (!stream || stream.isBroken()) {
+      stream?.discard();
+      stream = attempt.stream = streams.open();
+      stream.complete(bytes);
+    }
+    const [mediaKey, digest] = await Promise.all([stream.flushed(), device.crypto.sha256(bytes)]);
+    const message = await send(
+      { ...request, mediaKey, size: bytes.length, sha256: toHex(digest) },
+      attempt,
+    );
+    // After a lost ack the first message is returned, and this slot is left to be discarded.
+    if (message.mediaKey === mediaKey) stream.close();
+    return message;
+  }
+
+  async function deliver({ clientId, conversationId, content }: Outgoing, attempt: Attempt) {
+    const address = { clientId, conversationId };
+    for (const path of filesOf(content)) {
+      if (!(await device.documents.exists(path)))
+        throw new Refusal('not_found', 'Its file is no longer on this phone.');
+    }
+    if (content.kind === 'text' || content.kind === 'location')
+      return send({ ...address, ...content }, attempt);
+    if (content.kind === 'voice') {
+      const { path, ...clip } = content;
+      return sendClip({ ...address, ...clip }, path, attempt);
+    }
+
+    const put = (
+      kind: 'photo' | 'video',
+      path: string,
+      contentType: string,
+      onProgress = attempt.onProgress,
+    ) =>
+      putFile(kind, {
+        uri: device.documents.uri(path),
+        contentType,
+        onProgress,
+        signal: attempt.abort.signal,
+      });
+    const posterPath = content.kind === 'video' ? content.posterPath : undefined;
+    const posterKey = posterPath && (await put('photo', posterPath, 'image/jpeg', () => {}));
+    const mediaKey = await put(content.kind, content.path, content.contentType);
+    return content.kind === 'photo'
+      ? send({ ...address, kind: 'photo', mediaKey }, attempt)
+      : send(
+          { ...address, kind: 'video', mediaKey, posterKey, durationMs: content.durationMs },
+          attempt,
+        );
+  }
+
+  return async (item, attempt) => {
+    const link = connection.signal();
+    const giveUp = () => attempt.abort.abort();
+    link.addEventListener('abort', giveUp);
+    try {
+      return await deliver(item, attempt);
+    } finally {
+      link.removeEventListener('abort', giveUp);
+      attempt.stream?.discard();
+    }
+  };
+}
+
+const toHex = (digest: ArrayBuffer) =>
+  Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');

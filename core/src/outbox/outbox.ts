@@ -1,0 +1,186 @@
+import { MessageText, type Message, type Position } from '@farhail/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { Happenings } from '../happenings';
+import type { Shelf } from '../storage/records';
+import type { ClipStream } from './clipStreams';
+import type { Courier } from './courier';
+import { createLane, type LaneParts } from './lane';
+import { filesOf, isBulky, Outgoing, type Attachment, type Content } from './outgoing';
+
+export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
+
+interface Parts extends LaneParts {
+  shelf: Shelf;
+  folder: string;
+  courier: Courier;
+  happenings: Happenings;
+}
+
+interface RecordedClip {
+  bytes: Uint8Array;
+  durationMs: number;
+  levels: number[];
+  stream: ClipStream | null;
+}
+
+/** Messages that the server has not confirmed. Each `add…` resolves once its message is stored. */
+export async function openOutbox(parts: Parts) {
+  const { device, scheduler, connection, shelf, folder, courier, happenings } = parts;
+  const stored = shelf.records('outbox', Outgoing);
+  const loaded = await stored.load();
+  const state = createStore(() => ({ items: loaded }));
+  // A store of its own, so that a moving progress bar redraws nothing else.
+  const upload = createStore<{ clientId: string | null; fraction: number }>(() => ({
+    clientId: null,
+    fraction: 0,
+  }));
+  const beingStored = new Set<Outgoing>();
+  const streams = new Map<string, ClipStream>();
+  const attempts = new Map<string, AbortController>();
+
+  const items = () => state.getState().items;
+  const snapshot = () => [...items(), ...beingStored];
+  const newPath = (extension: string) => `${folder}/${device.crypto.randomUuid()}.${extension}`;
+  const removeFiles = (content: Content) =>
+    Promise.allSettled(filesOf(content).map((path) => device.documents.remove(path)));
+
+  function update(matches: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
+    state.setState({
+      items: items().map((item) => (matches(item) ? { ...item, ...patch } : item)),
+    });
+    stored.saveSoon(snapshot);
+  }
+
+  function takeStream(clientId: string) {
+    const stream = streams.get(clientId);
+    streams.delete(clientId);
+    return stream;
+  }
+
+  function remove(clientId: string) {
+    const item = items().find((candidate) => candidate.clientId === clientId);
+    if (!item) return;
+    attempts.get(clientId)?.abort();
+    takeStream(clientId)?.discard();
+    state.setState({ items: items().filter((other) => other !== item) });
+    // If the list cannot be written it still names the files, so they stay.
+    stored.save(snapshot).then(
+      () => removeFiles(item.content),
+      () => {},
+    );
+  }
+
+  function confirm(message: Message) {
+    if (!items().some((item) => item.clientId === message.clientId)) return;
+    happenings.emit('sent', message);
+    remove(message.clientId);
+  }
+
+  async function send(item: Outgoing) {
+    const { clientId } = item;
+    const abort = new AbortController();
+    const onProgress = (fraction: number) => upload.setState({ clientId, fraction });
+    attempts.set(clientId, abort);
+    try {
+      confirm(await courier(item, { stream: takeStream(clientId), abort, onProgress }));
+    } finally {
+      attempts.delete(clientId);
+      if (isBulky(item)) upload.setState({ clientId: null, fraction: 0 });
+    }
+  }
+
+  function fail({ clientId }: Outgoing, failure: string) {
+    takeStream(clientId)?.discard();
+    update((item) => item.clientId === clientId, { failure });
+  }
+
+  // Photos and videos have a lane of their own, so they never hold up talk.
+  const lanes = [false, true].map((bulky) => {
+    const waiting = () => items().filter((item) => !item.failure && isBulky(item) === bulky);
+    return createLane(parts, { waiting, send, fail });
+  });
+  const tryNow = () => lanes.forEach((tryLane) => tryLane());
+
+  async function add(
+    conversationId: string,
+    content: Content,
+    writeFiles?: () => Promise<void>,
+    stream?: ClipStream | null,
+  ) {
+    const item: Outgoing = {
+      clientId: device.crypto.randomUuid(),
+      conversationId,
+      content,
+      createdAt: new Date(scheduler.serverNow()).toISOString(),
+      tryingSince: scheduler.now(),
+      failure: null,
+    };
+    try {
+      await writeFiles?.();
+      beingStored.add(item);
+      await stored.save(snapshot);
+    } catch (error) {
+      void removeFiles(content);
+      throw error;
+    } finally {
+      beingStored.delete(item);
+    }
+    if (stream) streams.set(item.clientId, stream);
+    state.setState({ items: [...items(), item] });
+    tryNow();
+  }
+
+  function retry(matches: (item: Outgoing) => boolean) {
+    update((item) => item.failure !== null && matches(item), {
+      failure: null,
+      tryingSince: scheduler.now(),
+    });
+    tryNow();
+  }
+
+  connection.state.subscribe(tryNow);
+  // After a lost ack, the message itself is the proof that it arrived.
+  happenings.on('messages', (_conversationId, messages) => messages.forEach(confirm));
+
+  return {
+    state,
+    upload,
+    tryNow,
+    remove,
+    retry: (clientId: string) => retry((item) => item.clientId === clientId),
+    retryAll: () => retry(() => true),
+
+    addText: async (conversationId: string, text: string) =>
+      add(conversationId, { kind: 'text', body: MessageText.parse(text) }),
+
+    addLocation: (conversationId: string, { lat, lng }: Position) =>
+      add(conversationId, { kind: 'location', lat, lng }),
+
+    addClip(conversationId: string, { bytes, stream, ...clip }: RecordedClip) {
+      const path = newPath('m4a');
+      return add(
+        conversationId,
+        { kind: 'voice', path, ...clip },
+        () => device.documents.write(path, bytes),
+        stream,
+      );
+    },
+
+    addAttachment(conversationId: string, { uri, ...attachment }: Attachment) {
+      const path = newPath(attachment.kind === 'photo' ? 'jpg' : 'mp4');
+      const copy = () => device.documents.copyFrom(uri, path);
+      if (attachment.kind === 'photo') return add(conversationId, { ...attachment, path }, copy);
+
+      const { posterUri, ...video } = attachment;
+      const posterPath = newPath('jpg');
+      return add(
+        conversationId,
+        { ...video, path, posterPath: posterUri && posterPath },
+        async () => {
+          await copy();
+          if (posterUri) await device.documents.copyFrom(posterUri, posterPath);
+        },
+      );
+    },
+  };
+}

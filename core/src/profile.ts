@@ -1,0 +1,53 @@
+import type { Account, AccountPatch } from '@farhail/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from './device';
+import type { Api } from './net/api';
+import type { Connection } from './net/connection';
+import type { PutFile } from './net/fileUpload';
+
+interface Parts {
+  device: Device;
+  api: Api;
+  connection: Connection;
+  putFile: PutFile;
+}
+
+export interface ProfileChange extends Pick<AccountPatch, 'displayName' | 'interestTags'> {
+  /** A new photo, or null to remove the present one. */
+  avatar?: { uri: string; contentType: string } | null;
+}
+
+/** The signed-in user's own record, and this phone's push token on it. */
+export function createProfile({ device, api, connection, putFile }: Parts, account: Account) {
+  const state = createStore<Account>(() => account);
+  let pushToken: Promise<string | null> | null = null;
+  let pushTokenSent = false;
+
+  async function registerForPush() {
+    // The system's question about notifications waits until the user has a profile.
+    if (pushTokenSent || !state.getState().profileComplete) return;
+    const token = await (pushToken ??= device.push.register());
+    if (token) await api.patchAccount({ pushToken: token });
+    pushTokenSent = true;
+  }
+
+  function accept(user: Account) {
+    state.setState(user);
+    // After a failure it is tried again on the next connect.
+    registerForPush().catch(() => {});
+  }
+
+  connection.on('welcome', ({ user }) => accept(user));
+  connection.on('account', (user) => state.setState(user));
+
+  return {
+    state,
+
+    async save({ avatar, ...fields }: ProfileChange) {
+      const avatarKey =
+        avatar &&
+        (await putFile('photo', { ...avatar, signal: connection.signal(), onProgress() {} }));
+      accept(await api.patchAccount({ ...fields, avatarKey }));
+    },
+  };
+}

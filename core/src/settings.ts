@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Shelf } from './storage/records';
+
+const Preferences = z.object({
+  receiveAll: z.boolean(),
+  autoPlayLocked: z.boolean(),
+  /** The conversation on Talk. It stays set when that one is gone, so Talk can ask for a choice. */
+  tunedTo: z.string().nullable(),
+});
+export type Preferences = z.infer<typeof Preferences>;
+
+const DEFAULTS: Preferences = { receiveAll: true, autoPlayLocked: true, tunedTo: null };
+
+export type Settings = Awaited<ReturnType<typeof openSettings>>;
+
+export async function openSettings(shelf: Shelf) {
+  const stored = shelf.records('settings', Preferences);
+  const [preferences = DEFAULTS] = await stored.load();
+  const state = createStore<Preferences>(() => preferences);
+
+  function change(patch: Partial<Preferences>) {
+    stored.saveSoon(() => [state.getState()]);
+    state.setState(patch);
+  }
+
+  return { state, change, tuneTo: (conversationId: string) => change({ tunedTo: conversationId }) };
+}

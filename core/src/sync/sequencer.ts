@@ -1,0 +1,107 @@
+import { isVisible, PAGE_SIZE, type HistoryEntry } from '@farhail/protocol';
+import type { Happenings } from '../happenings';
+import type { Queue } from '../listening/queue';
+import type { Api } from '../net/api';
+import type { Scheduler } from '../time/scheduler';
+import type { Directory } from './directory';
+
+// Most gaps are two live messages that swapped places, and close by themselves.
+const GAP_PATIENCE_MS = 300;
+
+export interface SequencerParts {
+  api: Api;
+  scheduler: Scheduler;
+  directory: Directory;
+  queue: Queue;
+  happenings: Happenings;
+}
+
+export type Sequencer = ReturnType<typeof createSequencer>;
+
+/**
+ * Lets each message through once and in order, however it arrives: drops repeats, holds early ones
+ * back and fetches gaps. It does nothing more once `signal` aborts.
+ */
+export function createSequencer(
+  { api, scheduler, directory, queue, happenings }: SequencerParts,
+  signal: AbortSignal,
+  onLost: () => void,
+) {
+  const early = new Map<string, Map<number, HistoryEntry>>();
+  const beingFilled = new Set<string>();
+
+  function release(conversationId: string, entries: HistoryEntry[], upTo: number) {
+    const cursor = queue.cursorOf(conversationId);
+    if (cursor === undefined || upTo <= cursor) return;
+    const messages = entries.filter(({ seq }) => seq > cursor).filter(isVisible);
+    queue.advance(conversationId, upTo, messages);
+    directory.advance(conversationId, upTo, messages);
+    happenings.emit('messages', conversationId, messages);
+  }
+
+  function releaseEarly(conversationId: string) {
+    const held = early.get(conversationId);
+    let upTo = queue.cursorOf(conversationId);
+    if (!held || upTo === undefined) return;
+    const run: HistoryEntry[] = [];
+    for (let entry; (entry = held.get(upTo + 1)); upTo++) run.push(entry);
+    for (const seq of held.keys()) if (seq <= upTo) held.delete(seq);
+    if (!held.size) early.delete(conversationId);
+    release(conversationId, run, upTo);
+  }
+
+  const highestKnown = (conversationId: string) =>
+    Math.max(
+      directory.find(conversationId)?.lastSeq ?? 0,
+      ...(early.get(conversationId)?.keys() ?? []),
+    );
+
+  const isBehind = (conversationId: string) =>
+    highestKnown(conversationId) > (queue.cursorOf(conversationId) ?? 0);
+
+  /** Fetches what a conversation is known to have past its cursor. Asks nothing if that is nothing. */
+  async function fill(conversationId: string) {
+    beingFilled.add(conversationId);
+    try {
+      while (!signal.aborted && isBehind(conversationId)) {
+        const after = queue.cursorOf(conversationId);
+        if (after === undefined)
+          throw new Error('A message came from a conversation that is not listed.');
+        const known = highestKnown(conversationId);
+        const { items, next } = await api.history(
+          conversationId,
+          { after, limit: PAGE_SIZE.maxMessages },
+          signal,
+        );
+        if (signal.aborted) return;
+        // What the server leaves out of a page has expired, and will never come.
+        release(conversationId, items, next ?? Math.max(known, items.at(-1)?.seq ?? 0));
+        releaseEarly(conversationId);
+      }
+    } finally {
+      beingFilled.delete(conversationId);
+    }
+  }
+
+  function review(conversationId: string) {
+    releaseEarly(conversationId);
+    if (!isBehind(conversationId) || beingFilled.has(conversationId)) return;
+    beingFilled.add(conversationId);
+    scheduler.after(GAP_PATIENCE_MS, () => void fill(conversationId).catch(onLost));
+  }
+
+  return {
+    fill,
+    review,
+    forget: (conversationId: string) => void early.delete(conversationId),
+
+    accept(entry: HistoryEntry) {
+      const { conversationId, seq } = entry;
+      early.set(
+        conversationId,
+        (early.get(conversationId) ?? new Map<number, HistoryEntry>()).set(seq, entry),
+      );
+      review(conversationId);
+    },
+  };
+}

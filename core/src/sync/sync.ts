@@ -1,0 +1,149 @@
+import { isVisible, type Conversation, type Delivery, type HistoryEntry } from '@farhail/protocol';
+import pLimit from 'p-limit';
+import type { ClipSource } from '../listening/clipSource';
+import type { Playback } from '../listening/playback';
+import { isOthersClip } from '../listening/rules';
+import type { Device } from '../device';
+import type { Connection } from '../net/connection';
+import { backoffMs } from '../time/backoff';
+import type { Reading } from './reading';
+import { createSequencer, type Sequencer, type SequencerParts } from './sequencer';
+
+const PARALLEL_FETCHES = 8;
+
+export type Sync = ReturnType<typeof createSync>;
+
+type Change = (sequencer: Sequencer) => void;
+
+interface Parts extends SequencerParts {
+  device: Device;
+  userId: string;
+  connection: Connection;
+  playback: Playback;
+  source: ClipSource;
+  reading: Reading;
+}
+
+/** Keeps the phone in step with the server: catches up on each connect, then follows live events. */
+export function createSync(parts: Parts) {
+  const {
+    device,
+    userId,
+    api,
+    scheduler,
+    connection,
+    directory,
+    queue,
+    playback,
+    source,
+    reading,
+    happenings,
+  } = parts;
+  const retry = scheduler.alarm(() => void catchUp());
+  let round = new AbortController();
+  // Null while the list is being fetched. Changes then wait, since the list may predate them.
+  let sequencer: Sequencer | null = null;
+  let postponed: Change[] = [];
+  let failures = 0;
+
+  function endRound() {
+    round.abort();
+    retry.clear();
+    sequencer = null;
+    // The next list is asked for after these happened, so it covers them.
+    postponed = [];
+  }
+
+  async function catchUp() {
+    endRound();
+    const { signal } = (round = new AbortController());
+    const tryAgain = () => {
+      if (!signal.aborted) retry.set(backoffMs(++failures, device.random()));
+    };
+    const fresh = createSequencer(parts, signal, tryAgain);
+    const limit = pLimit(PARALLEL_FETCHES);
+    const fill = (conversations: Conversation[]) =>
+      Promise.all(conversations.map(({ id }) => limit(() => fresh.fill(id))));
+    // Missed clips of all conversations are merged before the first of them plays.
+    const letPlay = playback.holdNextClip();
+    try {
+      await reading.flush();
+      const { items } = await api.conversations(signal);
+      if (signal.aborted) return;
+      directory.replaceAll(items);
+      queue.followOnly(items);
+      sequencer = fresh;
+      postponed.splice(0).forEach((change) => change(fresh));
+
+      await fill(items.filter(({ muted }) => !muted));
+      letPlay();
+      await fill(items.filter(({ muted }) => muted));
+      failures = 0;
+    } catch {
+      tryAgain();
+    } finally {
+      letPlay();
+    }
+  }
+
+  function apply(change: Change) {
+    if (sequencer) change(sequencer);
+    else postponed.push(change);
+  }
+
+  function adopt(conversation: Conversation) {
+    // Screens may show it at once; its messages wait their turn.
+    if (!sequencer) directory.put(conversation);
+    apply((current) => {
+      directory.put(conversation);
+      queue.follow(conversation);
+      current.review(conversation.id);
+    });
+    return conversation;
+  }
+
+  function drop(conversationId: string) {
+    const forget = () => {
+      directory.remove(conversationId);
+      queue.forget(conversationId);
+    };
+    if (!sequencer) forget();
+    apply((current) => {
+      forget();
+      current.forget(conversationId);
+    });
+  }
+
+  function unload(delivery: Delivery): HistoryEntry {
+    if (!isVisible(delivery)) return delivery;
+    const { clip, ...message } = delivery;
+    if (clip) source.keep(message, new Uint8Array(clip));
+    if (isOthersClip(message, userId)) connection.emit('received', { messageId: message.id });
+    return message;
+  }
+
+  connection.state.subscribe(endRound);
+  connection.on('welcome', ({ blockedIds }) => {
+    directory.setBlocked(blockedIds);
+    void catchUp();
+    playback.nudge();
+  });
+  connection.on('resync', () => void catchUp());
+  connection.on('blocks.changed', ({ blockedIds }) => directory.setBlocked(blockedIds));
+  connection.on('conversation', adopt);
+  connection.on('conversation.changed', (facts) => apply(() => directory.patch(facts)));
+  connection.on('read', ({ conversationId, seq }) =>
+    apply(() => directory.markRead(conversationId, seq)),
+  );
+  connection.on('conversation.gone', ({ conversationId, reason }) => {
+    const conversation = directory.find(conversationId);
+    drop(conversationId);
+    if (conversation && reason !== 'left') happenings.emit('note', { kind: reason, conversation });
+  });
+  connection.on('message', (delivery) => {
+    const entry = unload(delivery);
+    apply((current) => current.accept(entry));
+  });
+
+  return { adopt, drop };
+}

@@ -1,0 +1,128 @@
+import { isVisible, PAGE_SIZE, type Message } from '@farhail/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { Cancel } from '../device';
+import type { Happenings } from '../happenings';
+import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
+import type { Directory } from './directory';
+
+const REMEMBERED_TIMELINES = 10;
+
+export interface TimelineState {
+  /** Oldest first. Until `newest` is ready these are only what the phone remembers. */
+  messages: Message[];
+  newest: 'loading' | 'ready' | 'failed';
+  older: 'more' | 'loading' | 'failed' | 'none';
+}
+
+export type Timeline = ReturnType<typeof createTimeline>;
+
+interface Parts {
+  api: Api;
+  connection: Connection;
+  directory: Directory;
+  happenings: Happenings;
+}
+
+/** Gives each conversation's timeline, remembering the last few so that Chat reopens at once. */
+export function createTimelines(parts: Parts): (conversationId: string) => Timeline {
+  const recent = new Map<string, Timeline>();
+  return (conversationId) => {
+    const timeline = recent.get(conversationId) ?? createTimeline(parts, conversationId);
+    recent.delete(conversationId);
+    recent.set(conversationId, timeline);
+    for (const stale of [...recent.keys()].slice(0, -REMEMBERED_TIMELINES)) recent.delete(stale);
+    return timeline;
+  };
+}
+
+function createTimeline({ api, connection, directory, happenings }: Parts, conversationId: string) {
+  const state = createStore<TimelineState>(() => ({
+    messages: [],
+    newest: 'loading',
+    older: 'none',
+  }));
+  let before: number | null = null;
+  let generation = 0;
+  // What came live since the newest page was asked for, and so may be missing from it.
+  let live: Message[] = [];
+
+  function merged(...lists: Message[][]) {
+    const { blockedIds } = directory.state.getState();
+    const firstSeq = directory.find(conversationId)?.firstSeq ?? 0;
+    const bySeq = new Map(lists.flat().map((message) => [message.seq, message]));
+    return [...bySeq.values()]
+      .filter(({ seq, senderId }) => seq >= firstSeq && !blockedIds.includes(senderId ?? ''))
+      .sort((a, b) => a.seq - b.seq);
+  }
+
+  function append(messages: Message[]) {
+    if (state.getState().newest === 'loading') live.push(...messages);
+    state.setState((now) => ({ messages: merged(messages, now.messages) }));
+  }
+
+  /** Reads on past pages that hold nothing but hidden messages. */
+  async function pageBefore(
+    seq: number | undefined,
+  ): Promise<{ messages: Message[]; next: number | null }> {
+    const { items, next } = await api.history(conversationId, { before: seq });
+    const messages = items.filter(isVisible);
+    return messages.length || next === null ? { messages, next } : pageBefore(next);
+  }
+
+  async function load(edge: 'newest' | 'older', seq?: number) {
+    const mine = generation;
+    state.setState({ [edge]: 'loading' });
+    const page = await pageBefore(seq).catch(() => null);
+    if (mine !== generation) return;
+    if (!page) return state.setState({ [edge]: 'failed' });
+    before = page.next;
+    state.setState(({ messages }) => ({
+      messages: merged(edge === 'newest' ? live : messages, page.messages),
+      newest: 'ready',
+      older: page.next === null ? 'none' : 'more',
+    }));
+  }
+
+  function reload() {
+    generation++;
+    live = [];
+    state.setState({ older: 'none' });
+    void load('newest');
+  }
+
+  return {
+    state,
+    reload,
+
+    loadOlder() {
+      const { older } = state.getState();
+      if (before !== null && (older === 'more' || older === 'failed')) void load('older', before);
+    },
+
+    /** Loads the newest page and keeps it current until the result is called. */
+    follow(): Cancel {
+      const lastMessage = directory.find(conversationId)?.lastMessage;
+      append(lastMessage ? [lastMessage] : []);
+      reload();
+      const subscriptions = [
+        happenings.on('messages', (id, messages) => id === conversationId && append(messages)),
+        happenings.on(
+          'sent',
+          (message) => message.conversationId === conversationId && append([message]),
+        ),
+        connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
+        connection.on('blocks.changed', reload),
+      ];
+      return () => {
+        subscriptions.forEach((cancel) => cancel());
+        generation++;
+        state.setState(({ messages }) => ({
+          messages: messages.slice(-PAGE_SIZE.messages),
+          newest: 'loading',
+          older: 'none',
+        }));
+      };
+    },
+  };
+}
