@@ -1,0 +1,44 @@
+import { systemClock, type Device } from '@farhail/core';
+import { memoryFiles, memoryKeyValues, readFromDisk, type MemoryDisk } from './memoryStores';
+
+const nothing = () => {};
+const never = () => nothing;
+
+/** A phone with no screen, always awake, that keeps everything in memory. The caller brings the sound. */
+export function headlessDevice(
+  disk: MemoryDisk,
+  parts: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
+): Device {
+  return {
+    clock: systemClock,
+    random: Math.random,
+    crypto: {
+      randomUuid: () => crypto.randomUUID(),
+      sha256: (bytes) => crypto.subtle.digest('SHA-256', new Uint8Array(bytes)),
+    },
+    lifecycle: { isVisible: () => true, onVisibleChange: never, onNetworkChange: never },
+    secrets: memoryKeyValues(),
+    storage: memoryKeyValues(),
+    documents: memoryFiles(disk, 'documents'),
+    cache: memoryFiles(disk, 'cache'),
+    async upload({ uri, url, contentType, signal }) {
+      const body = new Uint8Array(readFromDisk(disk, uri));
+      const reply = await fetch(url, {
+        method: 'PUT',
+        headers: { 'Content-Type': contentType },
+        body,
+        signal,
+      });
+      return { status: reply.status, body: await reply.text() };
+    },
+    standby: { start: nothing, stop: nothing, describe: nothing },
+    push: {
+      register: async () => null,
+      onTap: never,
+      onReceive: never,
+      show: nothing,
+      dismiss: nothing,
+    },
+    ...parts,
+  };
+}

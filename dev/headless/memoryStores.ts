@@ -1,0 +1,38 @@
+import type { FileStore, KeyValueStore } from '@farhail/core';
+
+export function memoryKeyValues(values = new Map<string, string>()): KeyValueStore {
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  };
+}
+
+/** Files by their address, shared by every store of one device. */
+export type MemoryDisk = Map<string, Uint8Array>;
+
+export function readFromDisk(disk: MemoryDisk, uri: string): Uint8Array {
+  const bytes = disk.get(uri);
+  if (!bytes) throw new Error(`There is no file at ${uri}.`);
+  return bytes;
+}
+
+export function memoryFiles(disk: MemoryDisk, root: string): FileStore {
+  const uri = (path: string) => `memory://${root}/${path}`;
+  const within = (folder: string) => [...disk].filter(([key]) => key.startsWith(`${uri(folder)}/`));
+  return {
+    uri,
+    exists: async (path) => disk.has(uri(path)),
+    read: async (path) => readFromDisk(disk, uri(path)),
+    write: async (path, bytes) => void disk.set(uri(path), bytes),
+    copyFrom: async (from, path) => void disk.set(uri(path), readFromDisk(disk, from)),
+    list: async (folder) =>
+      within(folder).map(([key, { length }]) => ({
+        name: key.slice(uri(folder).length + 1),
+        size: length,
+      })),
+    async remove(path) {
+      if (!disk.delete(uri(path))) within(path).forEach(([key]) => disk.delete(key));
+    },
+  };
+}

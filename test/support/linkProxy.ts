@@ -1,0 +1,97 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+
+export interface LinkShape {
+  roundTripMs: number;
+  upBitsPerSecond: number;
+  downBitsPerSecond: number;
+}
+
+export const LINKS = {
+  loopback: { roundTripMs: 0, upBitsPerSecond: Infinity, downBitsPerSecond: Infinity },
+  mobile: { roundTripMs: 100, upBitsPerSecond: 1e6, downBitsPerSecond: 5e6 },
+  twoG: { roundTripMs: 500, upBitsPerSecond: 50e3, downBitsPerSecond: 50e3 },
+} satisfies Record<string, LinkShape>;
+
+// Bytes are passed on in bursts of this much airtime, so a slow transfer trickles and is not silent.
+const BURST_MS = 100;
+
+/** One direction of the link. All connections share its bandwidth, as a phone's do. */
+function direction(bitsPerSecond: number, delayMs: number) {
+  const bytesPerMs = bitsPerSecond / 8000;
+  const onTheWay: { dueAt: number; deliver(): void }[] = [];
+  let freeAt = 0;
+
+  function deliverDue() {
+    while (onTheWay.length && onTheWay[0].dueAt <= performance.now() + 0.5)
+      onTheWay.shift()?.deliver();
+    if (onTheWay.length) setTimeout(deliverDue, onTheWay[0].dueAt - performance.now()).unref();
+  }
+
+  function carry(size: number, deliver: () => void) {
+    freeAt = Math.max(freeAt, performance.now()) + size / bytesPerMs;
+    if (onTheWay.push({ dueAt: freeAt + delayMs, deliver }) === 1) deliverDue();
+  }
+
+  return { carry, burstBytes: Math.ceil(bytesPerMs * BURST_MS) };
+}
+
+/** One phone's link to a server on loopback: shaped like a mobile network, and able to fail. */
+export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS.loopback) {
+  const up = direction(shape.upBitsPerSecond, shape.roundTripMs / 2);
+  const down = direction(shape.downBitsPerSecond, shape.roundTripMs / 2);
+  const sockets = new Set<Socket>();
+  const deaf = new WeakSet<Socket>();
+  let condition: 'open' | 'cut' | 'silent' = 'open';
+
+  function relay(from: Socket, to: Socket, { carry, burstBytes }: typeof up) {
+    sockets.add(from);
+    if (condition === 'silent') deaf.add(from);
+    from.on('error', () => {});
+    from.on('data', (bytes) => {
+      for (let start = 0; start < bytes.length; start += burstBytes) {
+        const burst = bytes.subarray(start, start + burstBytes);
+        carry(burst.length, () => !deaf.has(from) && to.writable && to.write(burst));
+      }
+    });
+    from.on('close', () => {
+      sockets.delete(from);
+      carry(0, () => !deaf.has(from) && to.end());
+    });
+  }
+
+  const proxy = createServer({ noDelay: true }, (phone) => {
+    if (condition === 'cut') return phone.destroy();
+    const server = connect({
+      host: '127.0.0.1',
+      port: Number(new URL(serverUrl).port),
+      noDelay: true,
+    });
+    relay(phone, server, up);
+    relay(server, phone, down);
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  /** Ends every connection and refuses new ones, like airplane mode. */
+  function cut() {
+    condition = 'cut';
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    cut,
+    /** Drops all traffic and closes nothing, like a tunnel. Those connections never recover. */
+    silence() {
+      condition = 'silent';
+      sockets.forEach((socket) => deaf.add(socket));
+    },
+    restore() {
+      condition = 'open';
+    },
+    async close() {
+      cut();
+      await once(proxy.close(), 'close');
+    },
+  };
+}
