@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { StyleSheet, Text, View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { monogramOf } from '../../utils/monogram';
+import { Icon, type IconName } from './Icon';
+import type { Tone } from './Text';
+
+interface Props {
+  name: string;
+  /** A link from the server, or a local file. */
+  url?: string | null;
+  size?: number;
+}
+
+/** The initials lie under the photo, so they show while it loads and if it fails. */
+export function Avatar({ name, url, size = 48 }: Props) {
+  const { api } = useRadio();
+  // A link's signature changes each time it is issued, and the picture does not.
+  const cacheKey = url?.split('?')[0];
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full bg-fillBlue"
+      style={{ width: size, height: size }}
+    >
+      <Text
+        allowFontScaling={false}
+        className="font-bold text-white"
+        style={{ fontSize: Math.round(size * 0.36) }}
+      >
+        {monogramOf(name)}
+      </Text>
+      {!!url && (
+        <Image
+          alt=""
+          accessibilityLabel=""
+          source={{ uri: url.startsWith('/') ? api.resolve(url) : url, cacheKey }}
+          recyclingKey={cacheKey}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Takes an avatar's place in a row that is about a thing and not a person. */
+export function IconDisc({
+  icon,
+  tone = 'inkBlue',
+  size = 40,
+}: {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${tone === 'inkBlue' ? 'bg-mine' : 'bg-quiet'}`}
+      style={{ width: size, height: size }}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  red: { ground: 'bg-fillRed', tone: 'white' },
+  blue: { ground: 'bg-fillBlue', tone: 'white' },
+  tinted: { ground: 'bg-mine', tone: 'inkBlue' },
+  quiet: { ground: 'bg-quiet', tone: 'inkSoft' },
+} as const;
+
+const HIGHEST_COUNT = 99;
+
+interface Props {
+  /** A count, of which zero draws nothing, or a word such as a role or a tag. */
+  value: number | string;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+}
+
+export function Badge({ value, kind = 'red', icon }: Props) {
+  if (!value) return null;
+  const { ground, tone } = KINDS[kind];
+  const isCount = typeof value === 'number';
+  return (
+    <View
+      className={`min-w-5 flex-row items-center justify-center gap-1 rounded-full py-0.5 ${isCount ? 'px-1.5' : 'px-2'} ${ground}`}
+    >
+      {icon && <Icon name={icon} size={14} tone={tone} />}
+      <Text variant="tag" tone={tone} tight>
+        {isCount && value > HIGHEST_COUNT ? `${HIGHEST_COUNT}+` : value}
+      </Text>
+    </View>
+  );
+}

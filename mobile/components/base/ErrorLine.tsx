@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { announce } from '../../utils/announce';
+import { Icon } from './Icon';
+import { Pill } from './Pill';
+import { Text } from './Text';
+
+interface Props {
+  message: string | null | undefined;
+  onRetry?: () => unknown;
+  className?: string;
+}
+
+/** An error beside content that stays. Without a message it draws nothing. */
+export function ErrorLine({ message, onRetry, className = '' }: Props) {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <View className={`flex-row items-center gap-2 ${className}`}>
+      <Icon name="error-outline" size={18} tone="inkRed" />
+      <Text role="alert" variant="second" tone="inkRed" className="flex-1">
+        {message}
+      </Text>
+      {onRetry && <Pill label="Retry" kind="second" size="row" onPress={onRetry} />}
+    </View>
+  );
+}

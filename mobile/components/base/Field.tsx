@@ -1,0 +1,77 @@
+import { characterCount, tidyLine, tidyParagraphs } from '@farhail/protocol';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { ErrorLine } from './ErrorLine';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+
+interface FieldProps extends InputProps {
+  label: string;
+  /** Shows a counter. Typing past it is refused by the form's schema, and never cut off. */
+  max?: number;
+  hint?: string;
+  error?: string;
+}
+
+export function Counter({ count, max }: { count: number; max: number }) {
+  return (
+    <Text variant={count > max ? 'tag' : 'caption'} tone={count > max ? 'inkRed' : 'inkSoft'}>
+      {count.toLocaleString('en')}/{max.toLocaleString('en')}
+    </Text>
+  );
+}
+
+export function Field({ label, max, hint, error, className = '', ...input }: FieldProps) {
+  const tidy = input.multiline ? tidyParagraphs : tidyLine;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-end justify-between">
+        <Text aria-hidden variant="label" className="shrink">
+          {label}
+        </Text>
+        {max !== undefined && <Counter count={characterCount(tidy(input.value ?? ''))} max={max} />}
+      </View>
+      <Input
+        aria-label={label}
+        aria-invalid={!!error}
+        accessibilityHint={error ?? hint}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`rounded-lg border bg-well px-3 py-2.5 ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-inkRed focus:border-inkRed' : 'border-line focus:border-inkBlue'} ${className}`}
+        {...input}
+      />
+      <ErrorLine message={error} />
+      {!!hint && !error && (
+        <Text variant="caption" tone="inkSoft">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Parsed> extends FieldProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+/** A `Field` whose text and error belong to a react-hook-form form. */
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...rest
+}: FormFieldProps<Values, Parsed>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+// Enough for a field's error, and for a pill that follows the field.
+const ROOM_UNDER_FIELD = 120;
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the foot, and rides on the keyboard. */
+  footer?: ReactNode;
+  centred?: boolean;
+}
+
+/** Scrolls a form, keeping the focused field and the footer above the keyboard. */
+export function FormFrame({ children, footer, centred }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={Math.max(ROOM_UNDER_FIELD, footerHeight + ROOM_UNDER_FIELD / 2)}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className={`grow gap-5 ${centred ? 'justify-center p-6' : 'p-4'}`}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            className="gap-2 border-t border-line bg-page px-4 py-3"
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useAction } from '../../hooks/useAction';
+import { Icon, Spinner, type IconName } from './Icon';
+import type { Tone } from './Text';
+import { Touch } from './Touch';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  /** If it returns a promise, the button is busy until that settles and toasts a rejection. */
+  onPress: () => unknown;
+  tone?: Tone;
+  /** A blue disc, for the main action. */
+  filled?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, tone = 'ink', filled, disabled }: Props) {
+  const { run, busy } = useAction(onPress);
+  const ink = filled ? 'white' : tone;
+  return (
+    <Touch
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => run()}
+      className={`items-center justify-center rounded-full ${filled ? 'bg-fillBlue' : ''} ${disabled ? 'opacity-40' : ''}`}
+    >
+      {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} />}
+    </Touch>
+  );
+}

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { Icon, Spinner, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+const KINDS = {
+  main: { ground: 'bg-fillBlue', tone: 'white' },
+  second: { ground: 'bg-quiet', tone: 'ink' },
+  danger: { ground: 'bg-fillRed', tone: 'white' },
+  link: { ground: '', tone: 'inkBlue' },
+} as const;
+
+const SIZES = {
+  main: { shape: 'min-h-[52px] px-6 py-2', variant: 'rowTitle', icon: 22 },
+  row: { shape: 'min-h-9 px-3.5 py-1', variant: 'label', icon: 18 },
+} as const;
+
+export interface PillProps {
+  label: string;
+  /** If it returns a promise, the pill is busy until that settles and toasts a rejection. */
+  onPress?: () => unknown;
+  kind?: keyof typeof KINDS;
+  size?: keyof typeof SIZES;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** A fuller name, such as "Join Hill Walkers". */
+  'aria-label'?: string;
+  className?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  kind = 'main',
+  size = 'main',
+  icon,
+  disabled,
+  className = '',
+  ...props
+}: PillProps) {
+  const action = useAction(onPress);
+  const busy = props.busy || action.busy;
+  const ground = disabled && kind !== 'link' ? 'bg-quiet' : KINDS[kind].ground;
+  const tone = disabled ? 'inkSoft' : KINDS[kind].tone;
+  return (
+    <Touch
+      aria-label={props['aria-label'] ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => busy || action.run()}
+      className={`justify-center rounded-full ${className}`}
+    >
+      <View className={`justify-center rounded-full ${SIZES[size].shape} ${ground}`}>
+        <View className={`flex-row items-center justify-center gap-1.5 ${busy ? 'opacity-0' : ''}`}>
+          {icon && <Icon name={icon} size={SIZES[size].icon} tone={tone} />}
+          <Text
+            variant={SIZES[size].variant}
+            tone={tone}
+            tight={size === 'row'}
+            className="shrink text-center"
+          >
+            {label}
+          </Text>
+        </View>
+        {busy && (
+          <View className="absolute inset-0 items-center justify-center">
+            <Spinner tone={tone} />
+          </View>
+        )}
+      </View>
+    </Touch>
+  );
+}

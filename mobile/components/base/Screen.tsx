@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoTo } from '../../hooks/useGoTo';
+import { ConnectionStrip } from './ConnectionStrip';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** Takes the title's place, as a search field does. */
+  heading?: ReactNode;
+  back?: boolean;
+  /** Controls at the header's right. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A signed-in screen: header, connection strip and content, all clear of the phone's edges. */
+export function Screen({ title, heading, back, actions, children }: Props) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const goTo = useGoTo();
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      role="main"
+      aria-label={title}
+      className="flex-1 bg-page"
+      style={{ paddingBottom: isAboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="border-b border-line bg-bar" style={{ paddingTop: top }}>
+        <View
+          className={`min-h-14 flex-row items-center ${back ? 'pl-1' : 'pl-4'} ${actions ? 'pr-1.5' : 'pr-4'}`}
+        >
+          {back && <IconButton icon="arrow-back" label="Back" onPress={goTo.back} />}
+          <View className={`flex-1 ${back ? 'pl-1' : ''}`}>
+            {heading || (
+              <Text role="heading" variant="header" tight numberOfLines={1} className="text-left">
+                {title}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </View>
+      </View>
+      <ConnectionStrip />
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}
+
+/** A screen without a header, for before sign-in and for when the app cannot go on. */
+export function BareScreen({ children }: { children?: ReactNode }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+      {children}
+    </View>
+  );
+}

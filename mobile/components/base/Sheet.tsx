@@ -1,0 +1,118 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../hooks/usePalette';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE = { duration: 220 };
+const GAP_ABOVE = 56;
+
+export interface SheetProps {
+  open: boolean;
+  /** Must set `open` to false. */
+  onClose: () => void;
+  /** Its name for screen readers, and its heading unless `untitled`. */
+  title: string;
+  untitled?: boolean;
+  /** Runs from edge to edge, as rows need, and scrolls when it is taller than the screen. */
+  children: ReactNode;
+}
+
+export function Sheet(props: SheetProps) {
+  const { open } = props;
+  const [isMounted, setMounted] = useState(open);
+  if (open && !isMounted) setMounted(true);
+
+  useEffect(() => {
+    if (open || !isMounted) return;
+    const slideOut = setTimeout(() => setMounted(false), SLIDE.duration);
+    return () => clearTimeout(slideOut);
+  }, [open, isMounted]);
+
+  return isMounted ? <SlidingSheet {...props} /> : null;
+}
+
+function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const index = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
+
+  useEffect(() => {
+    if (open) return;
+    const closing = sheet.current;
+    Keyboard.dismiss();
+    closing?.close();
+    return () => closing?.expand();
+  }, [open]);
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, fade]}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          className="flex-1 bg-scrim web:outline-none"
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        <View style={styles.aboveKeyboard}>
+          <BottomSheet
+            ref={sheet}
+            enablePanDownToClose
+            animatedIndex={index}
+            animationConfigs={SLIDE}
+            topInset={insets.top + GAP_ABOVE}
+            onClose={open ? onClose : undefined}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={[styles.sheet, { backgroundColor: palette.panel }]}
+            // By default the sheet is one element, which hides its content from screen readers.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                pointerEvents={open ? 'auto' : 'none'}
+                style={{ paddingBottom: insets.bottom + 16 }}
+              >
+                <Lingering isLeaving={!open}>
+                  {!untitled && (
+                    <Text role="heading" variant="title" className="px-4 pb-3 text-center">
+                      {title}
+                    </Text>
+                  )}
+                  {children}
+                </Lingering>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+function Handle() {
+  return <View className="mb-3 mt-2.5 h-1 w-10 self-center rounded-full bg-inkSoft opacity-40" />;
+}
+
+/** Keeps the last content while the sheet slides away, though its subject is already gone. */
+const Lingering = memo(
+  function Lingering({ children }: { isLeaving: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_before, { isLeaving }) => isLeaving,
+);
+
+const styles = StyleSheet.create({
+  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+});

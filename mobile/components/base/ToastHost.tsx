@@ -1,0 +1,33 @@
+import { resolveValue, useToaster } from '@backpackapp-io/react-native-toast';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+
+const BELOW_HEADER = 68;
+
+/** Draws the newest toast. The library's own view hides itself when a screen reader is on. */
+export function ToastHost() {
+  const [newest] = useToaster().toasts;
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      role="status"
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ top: top + BELOW_HEADER }}
+    >
+      {newest?.visible && (
+        <Animated.View key={newest.id} entering={FadeInUp.duration(150)}>
+          {/* The dark scheme's ink is translucent, so it needs a ground of its own. */}
+          <View className="rounded-[22px] bg-page shadow-lg">
+            <View className="rounded-[22px] bg-ink px-5 py-3">
+              <Text variant="label" tone="page" className="text-center">
+                {resolveValue(newest.message, newest)}
+              </Text>
+            </View>
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useRef, useState } from 'react';
+import { showFailure } from '../utils/toasts';
+
+/** Runs an action one at a time. While its promise is open it is busy, and a rejection is shown. */
+export function useAction<Args extends unknown[]>(
+  action: ((...args: Args) => unknown) | undefined,
+  onFailure: (error: unknown) => void = showFailure,
+) {
+  const [busy, setBusy] = useState(false);
+  // The second tap of a double tap can come before the render that `busy` causes.
+  const running = useRef(false);
+
+  function run(...args: Args) {
+    if (running.current) return;
+    const result = action?.(...args);
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    void result.catch(onFailure).finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return { run, busy };
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useRadio } from '../context/radio';
+import type { StackNavigation } from '../navigation/routes';
+
+// Returns to the screen if it is already open, so that the stack never grows in circles.
+const REUSE = { pop: true };
+
+/** The journeys that several screens offer. */
+export function useGoTo() {
+  const navigation = useNavigation<StackNavigation>();
+  const { settings } = useRadio();
+  return useMemo(
+    () => ({
+      /** Opens Talk, making the given conversation the active one. */
+      talk(conversationId?: string) {
+        if (conversationId) settings.tuneTo(conversationId);
+        navigation.navigate('Tabs', { screen: 'Talk' }, REUSE);
+      },
+      chat: (conversationId: string) => navigation.navigate('Chat', { conversationId }, REUSE),
+      members: (conversationId: string) =>
+        navigation.navigate('Members', { conversationId }, REUSE),
+      conversations: () => navigation.navigate('Tabs', { screen: 'Conversations' }, REUSE),
+      findGroups: () => navigation.navigate('FindGroups'),
+      newGroup: () => navigation.navigate('GroupForm'),
+      addContact: () =>
+        navigation.navigate('Tabs', { screen: 'Contacts', params: { adding: true } }, REUSE),
+      back() {
+        // A second tap lands while the screen is still sliding away.
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    }),
+    [navigation, settings],
+  );
+}

@@ -1,0 +1,21 @@
+import { SECOND } from '@farhail/protocol';
+import { useEffect, useState } from 'react';
+import { useRadio } from '../context/radio';
+
+const REFRESH_MS = 30 * SECOND;
+
+/** The server's time, fresh enough for ages and day names. */
+export function useServerNow(): number {
+  const { scheduler, connection } = useRadio();
+  const [now, setNow] = useState(scheduler.serverNow);
+  useEffect(() => {
+    const refresh = () => setNow(scheduler.serverNow());
+    const timer = setInterval(refresh, REFRESH_MS);
+    const unsubscribe = connection.on('welcome', refresh);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [scheduler, connection]);
+  return now;
+}

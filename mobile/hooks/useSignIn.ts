@@ -1,0 +1,65 @@
+import { explain, Unreachable } from '@farhail/core';
+import { CodeRequest, Refusal, SignInRequest } from '@farhail/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useServices } from '../context/services';
+import { showToast } from '../utils/toasts';
+import { useAction } from './useAction';
+
+type Request = 'sendCode' | 'resend' | 'signIn';
+
+export function useSignIn() {
+  const { client } = useServices();
+  const addressForm = useForm({ resolver: zodResolver(CodeRequest), defaultValues: { email: '' } });
+  const codeForm = useForm({
+    resolver: zodResolver(SignInRequest),
+    defaultValues: { email: '', code: '' },
+  });
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [latest, setLatest] = useState<Request>('sendCode');
+  const [failure, setFailure] = useState<unknown>(null);
+
+  async function mailCode(email: string) {
+    await client.requestCode(email);
+    codeForm.reset({ email, code: '' });
+    setSentTo(email);
+  }
+
+  const requests: Record<Request, () => Promise<unknown>> = {
+    sendCode: addressForm.handleSubmit(({ email }) => mailCode(email)),
+    signIn: codeForm.handleSubmit(({ email, code }) => client.signIn(email, code)),
+    async resend() {
+      await mailCode(codeForm.getValues('email'));
+      showToast('We sent you a new code.');
+    },
+  };
+
+  // One action for all three, so that the keyboard's Go and a tap cannot both get through.
+  const { run, busy } = useAction(
+    (request: Request) => {
+      setLatest(request);
+      setFailure(null);
+      return requests[request]();
+    },
+    (error) => {
+      if (!(error instanceof Refusal) || error.code !== 'wrong_code') return setFailure(error);
+      codeForm.setError('code', { message: error.message }, { shouldFocus: true });
+    },
+  );
+
+  return {
+    addressControl: addressForm.control,
+    codeControl: codeForm.control,
+    /** Null while the address is being asked for. */
+    sentTo,
+    run,
+    running: busy ? latest : null,
+    failure: failure ? explain(failure) : null,
+    retry: failure instanceof Unreachable ? () => run(latest) : undefined,
+    changeAddress() {
+      setFailure(null);
+      setSentTo(null);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { useStore } from 'zustand';
+import { BareScreen, EmptyState, Pill } from '../components/base';
+import { RadioProvider } from '../context/radio';
+import { useServices } from '../context/services';
+import { SignInScreen } from '../screens/SignInScreen';
+import { Navigator } from './Navigator';
+
+/** Chooses what the app shows from who is signed in. */
+export function Gate() {
+  const { client } = useServices();
+  const state = useStore(client.state);
+  switch (state.phase) {
+    case 'starting':
+      return <BareScreen />;
+    case 'unreadable':
+      return (
+        <BareScreen>
+          <EmptyState
+            icon="sd-card-alert"
+            title="Farhail can’t open its data"
+            message="Nothing was lost. Check that your phone has free space and the newest Farhail, then try again."
+          >
+            <Pill label="Retry" onPress={client.start} />
+          </EmptyState>
+        </BareScreen>
+      );
+    case 'signedOut':
+      return <SignInScreen wasRefused={state.wasRefused} />;
+    case 'signedIn':
+      return (
+        <RadioProvider key={state.radio.userId} radio={state.radio}>
+          <Navigator />
+        </RadioProvider>
+      );
+  }
+}

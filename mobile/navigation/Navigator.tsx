@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useStore } from 'zustand';
+import { PALETTES } from '../constants/palette';
+import { useRadio } from '../context/radio';
+import { useMembersRefresh } from '../hooks/useMembers';
+import { useNotes } from '../hooks/useNotes';
+import { usePalette } from '../hooks/usePalette';
+import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { ChatScreen } from '../screens/ChatScreen';
+import { FindGroupsScreen } from '../screens/FindGroupsScreen';
+import { GroupFormScreen } from '../screens/GroupFormScreen';
+import { InvitePickerScreen } from '../screens/InvitePickerScreen';
+import { MemberListScreen } from '../screens/MemberListScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Every signed-in screen. Until the profile is complete, its setup is the only one. */
+export function Navigator() {
+  const hasProfile = useStore(useRadio().profile.state, (account) => account.profileComplete);
+  const palette = usePalette();
+  useNotes();
+  useMembersRefresh();
+
+  const theme = {
+    ...DefaultTheme,
+    dark: palette === PALETTES.dark,
+    colors: { ...DefaultTheme.colors, background: palette.page, card: palette.bar },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasProfile ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen
+              name="Chat"
+              component={ChatScreen}
+              getId={({ params }) => params.conversationId}
+            />
+            <Stack.Screen name="FindGroups" component={FindGroupsScreen} />
+            <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+            <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
+            <Stack.Screen name="Members" component={MemberListScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

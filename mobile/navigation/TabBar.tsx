@@ -1,0 +1,77 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Badge, Icon, Text, Touch, type IconName } from '../components/base';
+import { useRequestBadge } from '../hooks/useRequestBadge';
+import { useUnreadTotal } from '../hooks/useUnreadTotal';
+import { counted } from '../utils/words';
+import type { TabRoutes } from './routes';
+
+interface Tab {
+  name: keyof TabRoutes;
+  icon: IconName;
+  count?: number;
+  countOf?: string;
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const tabs: Tab[] = [
+    { name: 'Talk', icon: 'mic' },
+    { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countOf: 'unread message' },
+    { name: 'Contacts', icon: 'people', count: useRequestBadge(), countOf: 'request' },
+    { name: 'Settings', icon: 'settings' },
+  ];
+  const current = state.routes[state.index]?.name;
+  return (
+    <View role="navigation" className="bg-panel" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="flex-row">
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            {...tab}
+            isCurrent={tab.name === current}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function TabButton({
+  name,
+  icon,
+  count = 0,
+  countOf = '',
+  isCurrent,
+  onPress,
+}: Tab & { isCurrent: boolean; onPress: () => void }) {
+  const tone = isCurrent ? 'inkBlue' : 'inkSoft';
+  return (
+    <Touch
+      role="tab"
+      aria-label={name}
+      aria-selected={isCurrent}
+      accessibilityHint={count ? counted(count, countOf) : undefined}
+      onPress={onPress}
+      className="flex-1 items-center gap-0.5 pb-1 pt-1.5"
+    >
+      <View
+        className={`h-7 w-14 items-center justify-center overflow-visible rounded-full ${isCurrent ? 'bg-mine' : 'bg-panel'}`}
+      >
+        <Icon name={icon} size={22} tone={tone} />
+        <View className="absolute -top-1 left-8 w-12 items-start">
+          <Badge value={count} />
+        </View>
+      </View>
+      {/* "Conversations" is wider than a quarter of a small phone, and its neighbours have room. */}
+      <Text
+        variant={isCurrent ? 'tag' : 'caption'}
+        tone={tone}
+        maxFontSizeMultiplier={1.15}
+        className="pointer-events-none w-28 text-center"
+      >
+        {name}
+      </Text>
+    </Touch>
+  );
+}

@@ -1,0 +1,37 @@
+import type { InterestTag } from '@farhail/protocol';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Talk: undefined;
+  Conversations: undefined;
+  /** `adding` is set by the "Add contact" buttons of other screens. */
+  Contacts: { adding?: boolean } | undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Chat: { conversationId: string };
+  FindGroups: undefined;
+  /** Edits the group if there is a `conversationId`; otherwise creates one, perhaps prefilled. */
+  GroupForm: { conversationId?: string; name?: string; tags?: InterestTag[] } | undefined;
+  InvitePicker: { conversationId: string; isNewGroup?: boolean };
+  Members: { conversationId: string };
+  Profile: undefined;
+  BlockedPeople: undefined;
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;

@@ -1,0 +1,9 @@
+import { Screen, SkeletonRows } from '../components/base';
+
+export function ProfileScreen() {
+  return (
+    <Screen title="Profile" back>
+      <SkeletonRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { MINUTE, SIGN_IN_CODE } from '@farhail/protocol';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import mark from '../assets/icon.png';
+import { BareScreen, ErrorLine, FormField, FormFrame, Pill, Text } from '../components/base';
+import { useSignIn } from '../hooks/useSignIn';
+
+type SignIn = ReturnType<typeof useSignIn>;
+
+export function SignInScreen({ wasRefused }: { wasRefused: boolean }) {
+  const signIn = useSignIn();
+  return (
+    <BareScreen>
+      <FormFrame centred>
+        <View aria-hidden className="self-center overflow-hidden rounded-[22px]">
+          <Image source={mark} accessibilityLabel="" style={{ width: 88, height: 88 }} />
+        </View>
+        {signIn.sentTo ? (
+          <CodeStep {...signIn} />
+        ) : (
+          <AddressStep {...signIn} wasRefused={wasRefused} />
+        )}
+      </FormFrame>
+    </BareScreen>
+  );
+}
+
+function AddressStep({
+  addressControl,
+  run,
+  running,
+  failure,
+  retry,
+  wasRefused,
+}: SignIn & { wasRefused: boolean }) {
+  return (
+    <>
+      <View className="gap-2 pb-2">
+        <Text role="heading" variant="lead" className="text-center">
+          Farhail
+        </Text>
+        <Text tone="inkSoft" className="text-center">
+          {wasRefused
+            ? 'Your session has ended. Sign in again to keep talking.'
+            : 'Hold one button and your whole group hears you, at any distance.'}
+        </Text>
+      </View>
+      <FormField
+        control={addressControl}
+        name="email"
+        label="Email address"
+        placeholder="name@example.com"
+        hint="We’ll email you a code. New here? It creates your account."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => run('sendCode')}
+      />
+      <ErrorLine message={failure} onRetry={retry} />
+      <Pill label="Send code" busy={running === 'sendCode'} onPress={() => run('sendCode')} />
+    </>
+  );
+}
+
+function CodeStep({ codeControl, sentTo, run, running, failure, retry, changeAddress }: SignIn) {
+  return (
+    <>
+      <View className="gap-2 pb-2">
+        <Text role="heading" variant="lead" className="text-center">
+          Check your email
+        </Text>
+        <Text tone="inkSoft" className="text-center">
+          We sent a {SIGN_IN_CODE.digits}-digit code to <Text variant="rowTitle">{sentTo}</Text>
+        </Text>
+      </View>
+      <FormField
+        control={codeControl}
+        name="code"
+        label="Code"
+        hint={`It works for ${SIGN_IN_CODE.lifeMs / MINUTE} minutes.`}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="go"
+        onSubmitEditing={() => run('signIn')}
+        className="tracking-[4px]"
+      />
+      <ErrorLine message={failure} onRetry={retry} />
+      <View className="gap-2">
+        <Pill label="Sign in" busy={running === 'signIn'} onPress={() => run('signIn')} />
+        <View className="flex-row flex-wrap justify-center">
+          <Pill
+            label="Send again"
+            kind="link"
+            size="row"
+            busy={running === 'resend'}
+            onPress={() => run('resend')}
+          />
+          <Pill label="Change address" kind="link" size="row" onPress={changeAddress} />
+        </View>
+      </View>
+    </>
+  );
+}

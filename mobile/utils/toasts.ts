@@ -1,0 +1,13 @@
+import { toast } from '@backpackapp-io/react-native-toast';
+import { explain } from '@farhail/core';
+import { announce } from './announce';
+
+const SHORTEST_MS = 2000;
+const MS_PER_CHARACTER = 70;
+
+export function showToast(text: string) {
+  toast(text, { duration: Math.max(SHORTEST_MS, text.length * MS_PER_CHARACTER) });
+  announce(text);
+}
+
+export const showFailure = (error: unknown) => showToast(explain(error));
