@@ -1,0 +1,5 @@
+/** Metro turns an imported sound into the number of a bundled asset. */
+declare module '*.m4a' {
+  const asset: number;
+  export default asset;
+}

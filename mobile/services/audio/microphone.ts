@@ -1,0 +1,136 @@
+import type { Microphone, Permission, Recording, RecordingEvents } from '@farhail/core';
+import { CLIP } from '@farhail/protocol';
+import {
+  AudioModule,
+  AudioQuality,
+  getRecordingPermissionsAsync,
+  IOSOutputFormat,
+  requestRecordingPermissionsAsync,
+  type AudioRecorder,
+  type PermissionResponse,
+  type RecordingOptionsAndroid,
+  type RecordingOptionsIos,
+} from 'expo-audio';
+import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { discard } from '../files';
+import type { AudioSession } from './session';
+
+const METER_EVERY_MS = 40;
+const CLOSE_WITHIN_MS = 300;
+
+// The recorder's constructor takes the platform's options beside the common ones, not nested.
+const OPTIONS = {
+  extension: '.m4a',
+  sampleRate: CLIP.sampleRate,
+  bitRate: CLIP.bitRate,
+  numberOfChannels: 1,
+  isMeteringEnabled: true,
+  ...Platform.select<RecordingOptionsAndroid | RecordingOptionsIos>({
+    android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+    ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.MAX },
+  }),
+};
+
+/** Android asks a second time after a first "Don't allow", so that one is not yet a denial. */
+function permissionOf({ granted, canAskAgain }: PermissionResponse): Permission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'unasked' : 'denied';
+}
+
+export function createMicrophone(session: AudioSession): Microphone {
+  return {
+    permission: () => getRecordingPermissionsAsync().then(permissionOf),
+    askPermission: () => requestRecordingPermissionsAsync().then(permissionOf),
+    open: (events) => record(session, events),
+  };
+}
+
+/**
+ * Each hold gets a native recorder of its own, because only releasing one is sure to turn it off:
+ * the library starts a prepared or paused recorder by itself when the app comes back to the front.
+ */
+async function record(session: AudioSession, events: RecordingEvents): Promise<Recording> {
+  const recorder = new AudioModule.AudioRecorder(OPTIONS);
+
+  function close() {
+    const { uri } = recorder;
+    recorder.release();
+    // This can take seconds, so the clip does not wait. The next sound sets the mode again.
+    session.allowRecording(false).catch(() => {});
+    if (uri) discard(new File(uri));
+  }
+
+  try {
+    await session.allowRecording(true);
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    // iOS reports no error when it fails to start.
+    if (!recorder.isRecording || !recorder.uri) throw new Error('The recorder did not start.');
+  } catch (error) {
+    close();
+    throw error;
+  }
+
+  const file = new File(recorder.uri);
+  const stop = watch(recorder, events);
+  return {
+    readFrom: async (offset) => readTail(file, offset),
+    finish: () =>
+      stop()
+        .then(() => file.bytes())
+        .finally(close),
+  };
+}
+
+/** Reports levels and interruptions. The result stops the recorder and waits for a whole file. */
+function watch(recorder: AudioRecorder, events: RecordingEvents): () => Promise<void> {
+  let isWatching = true;
+  const poller = setInterval(() => {
+    // A phone call pauses the recorder without any event.
+    if (!recorder.isRecording) return interrupt();
+    const { metering } = recorder.getStatus();
+    if (metering !== undefined) events.onLevel(metering);
+  }, METER_EVERY_MS);
+
+  let onClosed: (isWhole: boolean) => void;
+  const closed = new Promise<boolean>((resolve) => (onClosed = resolve));
+  // The recorder's only event is its end, asked for or not.
+  const subscription = recorder.addListener('recordingStatusUpdate', ({ hasError, url }) => {
+    onClosed(!hasError && !!url);
+    if (isWatching) interrupt();
+  });
+
+  function unwatch() {
+    isWatching = false;
+    clearInterval(poller);
+  }
+
+  function interrupt() {
+    unwatch();
+    events.onInterrupted();
+  }
+
+  return async () => {
+    unwatch();
+    try {
+      // On Android this resolves even if it failed, and only the event tells.
+      await recorder.stop();
+      // iOS has closed the file by now, and may send no event after an interruption.
+      if (Platform.OS === 'ios') setTimeout(() => onClosed(true), CLOSE_WITHIN_MS);
+      if (!(await closed)) throw new Error('The recorder could not finish the clip.');
+    } finally {
+      subscription.remove();
+    }
+  };
+}
+
+function readTail(file: File, offset: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(CLIP.maxBytes);
+  } finally {
+    handle.close();
+  }
+}

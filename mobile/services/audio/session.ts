@@ -1,0 +1,68 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioSource,
+  type AudioStatus,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+
+export type AudioSession = ReturnType<typeof createAudioSession>;
+
+/** The phone's one audio mode, which the microphone, clips and standby share. */
+export function createAudioSession() {
+  let allowsRecording = false;
+  let wasApplied = false;
+
+  /** Comes before any sound: the default mode stops others' music, and on iOS video changes it. */
+  async function apply() {
+    // On Android every call also turns the speakerphone on, even during a phone call.
+    if (wasApplied && Platform.OS === 'android') return;
+    // A field that is left out goes back to its default.
+    await setAudioModeAsync({
+      allowsRecording,
+      allowsBackgroundRecording: false,
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      shouldRouteThroughEarpiece: false,
+      // Other apps get their volume back only when nothing plays, and standby always plays.
+      interruptionMode: 'mixWithOthers',
+    });
+    wasApplied = true;
+  }
+
+  return {
+    apply,
+
+    /** On for a hold only, since on iOS it puts Bluetooth headsets into call quality. */
+    allowRecording(allowed: boolean) {
+      allowsRecording = allowed;
+      return apply();
+    },
+  };
+}
+
+export type LoadedSound = ReturnType<typeof loadSound>;
+
+/** A native player for one sound. After `unload` it is silent for good and reports nothing. */
+export function loadSound(
+  source: AudioSource,
+  updateInterval: number,
+  onStatus: (status: AudioStatus) => void,
+) {
+  // Otherwise iOS ends the audio session just after a sound, even under a new recording.
+  const player = createAudioPlayer(source, { updateInterval, keepAudioSessionActive: true });
+  const subscription = player.addListener('playbackStatusUpdate', onStatus);
+  return {
+    player,
+    unload() {
+      subscription.remove();
+      player.pause();
+      // The first only unregisters the player, and on Android the second only frees it.
+      player.remove();
+      player.release();
+    },
+  };
+}
+
+/** Unlike `!status.playing`, this is false while a player waits for data. */
+export const isPaused = (status: AudioStatus): boolean => status.timeControlStatus === 'paused';

@@ -1,0 +1,39 @@
+import { createClient, createServerTransport, systemClock, type Device } from '@farhail/core';
+import { Paths } from 'expo-file-system';
+import { createMicrophone } from './audio/microphone';
+import { createPlayer } from './audio/player';
+import { createAudioSession } from './audio/session';
+import { createStandby } from './audio/standby';
+import { crypto } from './crypto';
+import { createFileStore } from './files';
+import { secrets, storage } from './keyValue';
+import { lifecycle } from './lifecycle';
+import { createPushGateway } from './push';
+import { system } from './system';
+import type { Services } from './types';
+import { upload } from './upload';
+
+/** The radio's view of a real phone. It makes no sound and asks for nothing until it is used. */
+export function phoneDevice(): Device {
+  const session = createAudioSession();
+  return {
+    clock: systemClock,
+    random: Math.random,
+    crypto,
+    lifecycle,
+    secrets,
+    storage,
+    documents: createFileStore(Paths.document),
+    cache: createFileStore(Paths.cache),
+    upload,
+    microphone: createMicrophone(session),
+    player: createPlayer(session),
+    standby: createStandby(session),
+    push: createPushGateway(),
+  };
+}
+
+/** The entry point starts the client. */
+export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
+  return { client: createClient(device, createServerTransport(serverUrl)), system };
+}

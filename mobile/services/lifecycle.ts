@@ -1,0 +1,32 @@
+import type { Lifecycle } from '@farhail/core';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+
+const summaryOf = ({ type, isInternetReachable }: NetworkState) => `${type} ${isInternetReachable}`;
+
+export const lifecycle: Lifecycle = {
+  isVisible: () => AppState.currentState === 'active',
+
+  onVisibleChange(handler) {
+    let visible = lifecycle.isVisible();
+    // iOS passes through `inactive` on its way to the background.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (visible === (state === 'active')) return;
+      visible = !visible;
+      handler(visible);
+    });
+    return () => subscription.remove();
+  },
+
+  onNetworkChange(handler) {
+    let known: string | undefined;
+    // iOS opens with an event for the present state, but Android's first one may be a change.
+    void getNetworkStateAsync().then((state) => (known ??= summaryOf(state)));
+    const subscription = addNetworkStateListener((state) => {
+      const before = known;
+      known = summaryOf(state);
+      if (before && before !== known) handler();
+    });
+    return () => subscription.remove();
+  },
+};

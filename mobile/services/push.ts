@@ -1,0 +1,102 @@
+import type { PushGateway } from '@farhail/core';
+import { PUSH_TEXT, PushAlert } from '@farhail/protocol';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { lifecycle } from './lifecycle';
+
+/** An alert's kind is also the id of its Android channel. The tones are bundled by app.json. */
+const CHANNELS = {
+  clip: { name: 'Waiting clips', sound: 'clip.wav' },
+  call: { name: 'Calls', sound: 'call.wav' },
+} satisfies Record<PushAlert['kind'], { name: string; sound: string }>;
+
+const alertOf = ({ request }: Notifications.Notification) =>
+  PushAlert.safeParse(request.content.data).data;
+
+/** Comes first: Android fixes a channel's tone at creation, and asks permission only if one exists. */
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  for (const [id, channel] of Object.entries(CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(id, {
+      ...channel,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+async function present(alert: PushAlert) {
+  await createChannels();
+  await Notifications.scheduleNotificationAsync({
+    identifier: alert.kind,
+    content: { ...PUSH_TEXT[alert.kind], data: alert, sound: CHANNELS[alert.kind].sound },
+    trigger: { channelId: alert.kind },
+  });
+}
+
+async function withdraw(kind: PushAlert['kind']) {
+  for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+    if (alertOf(shown)?.kind === kind)
+      await Notifications.dismissNotificationAsync(shown.request.identifier);
+  }
+}
+
+/** The system asks only while it counts the app as in front, which lasts a little past locking. */
+async function handleNotification(notification: Notifications.Notification) {
+  const hidden = !lifecycle.isVisible();
+  return {
+    shouldShowBanner: hidden,
+    shouldShowList: hidden,
+    shouldPlaySound: hidden || alertOf(notification)?.kind === 'call',
+    shouldSetBadge: false,
+  };
+}
+
+export function createPushGateway(): PushGateway {
+  Notifications.setNotificationHandler({ handleNotification });
+  let changes = Promise.resolve();
+  // A dismissal must not overtake what it dismisses. Without permission both may fail.
+  const inTurn = (change: () => Promise<void>) =>
+    void (changes = changes.then(change).catch(() => {}));
+
+  return {
+    show: (alert) => inTurn(() => present(alert)),
+    dismiss: (kind) => inTurn(() => withdraw(kind)),
+
+    async register() {
+      await createChannels();
+      const { granted } = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      if (!granted) return null;
+      // This rejects in a build with no push vendor.
+      const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
+      return token && String(token.data);
+    },
+
+    onReceive(handler) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        const alert = alertOf(notification);
+        if (alert) handler(alert);
+      });
+      return () => subscription.remove();
+    },
+
+    onTap(handler) {
+      function deliver(response: Notifications.NotificationResponse | null) {
+        const alert = response && alertOf(response.notification);
+        if (alert) handler(alert);
+      }
+      // The library keeps the last tap. It is left there only while it is the one that started the
+      // app, so each first listener gets it and the next account or a rebuilt screen does not.
+      queueMicrotask(() => deliver(Notifications.getLastNotificationResponse()));
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        Notifications.clearLastNotificationResponse();
+        deliver(response);
+      });
+      return () => {
+        subscription.remove();
+        Notifications.clearLastNotificationResponse();
+      };
+    },
+  };
+}
