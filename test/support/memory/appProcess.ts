@@ -1,0 +1,70 @@
+import type { Clock, Line, Transport } from '@farhail/core';
+
+export type AppProcess = ReturnType<typeof createAppProcess>;
+
+/** One run of the app, and what a phone can do to it: freeze its timers, suspend it or kill it. */
+export function createAppProcess(clock: Clock) {
+  const lines = new Set<Line>();
+  let state: 'running' | 'timersFrozen' | 'suspended' | 'dead' = 'running';
+  let held: { work(): void; isTimer: boolean }[] = [];
+
+  function run(work: () => void, isTimer = false) {
+    if (state === 'running' || (state === 'timersFrozen' && !isTimer)) work();
+    else if (state !== 'dead') held.push({ work, isTimer });
+  }
+
+  /** The same result, as soon as the app is able to take it. */
+  const receive = <Value>(promise: Promise<Value>) =>
+    new Promise<Value>((resolve, reject) => {
+      promise.then(
+        (value) => run(() => resolve(value)),
+        (error) => run(() => reject(error)),
+      );
+    });
+
+  return {
+    run,
+    receive,
+    isDead: () => state === 'dead',
+
+    become(next: typeof state) {
+      if (state === 'dead') return;
+      state = next;
+      if (next === 'dead') lines.forEach((line) => line.hangUp());
+      const waiting = held;
+      held = [];
+      waiting.forEach(({ work, isTimer }) => run(work, isTimer));
+    },
+
+    setTimer(delayMs: number, work: () => void) {
+      let cancelled = false;
+      const cancel = clock.setTimer(delayMs, () => run(() => cancelled || work(), true));
+      return () => {
+        cancelled = true;
+        cancel();
+      };
+    },
+
+    connect: (transport: Transport): Transport => ({
+      resolve: transport.resolve,
+      request: (request) =>
+        state === 'dead' ? new Promise(() => {}) : receive(transport.request(request)),
+      dial(token, handlers) {
+        const whileOpen = (work: () => void) => run(() => lines.has(line) && work());
+        const line = transport.dial(token, {
+          onEvent: (name, ...args) => whileOpen(() => handlers.onEvent(name, ...args)),
+          onPing: () => whileOpen(handlers.onPing),
+          onClose: (reason) => whileOpen(() => handlers.onClose(reason)),
+        });
+        lines.add(line);
+        return {
+          emit: line.emit,
+          hangUp() {
+            lines.delete(line);
+            line.hangUp();
+          },
+        };
+      },
+    }),
+  };
+}

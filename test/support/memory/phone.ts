@@ -1,0 +1,149 @@
+import { createHash, randomInt } from 'node:crypto';
+import {
+  createClient,
+  type Client,
+  type Clock,
+  type Device,
+  type Note,
+  type StandbyEvents,
+  type Transport,
+} from '@farhail/core';
+import type { PushAlert } from '@farhail/protocol';
+import { createNanoEvents } from 'nanoevents';
+import { headlessDevice } from '../../../dev/headless/device';
+import { createAppProcess } from './appProcess';
+import { createChance, type Chance } from './chance';
+import { createFakeDisk } from './disk';
+import { createFakeMicrophone, createFakeSpeaker, type decodeClip, type encodeClip } from './sound';
+
+export interface PhoneOptions {
+  clock: Clock;
+  transport: Transport;
+  chance?: Chance;
+  encode?: typeof encodeClip;
+  decode?: typeof decodeClip;
+  /** Used in place of the fake ones. */
+  parts?: Partial<Device>;
+}
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/** A phone that runs the real radio, with a handle on all that can happen to one. */
+export function createFakePhone({
+  clock,
+  transport,
+  chance = createChance(randomInt(2 ** 31)),
+  encode,
+  decode,
+  parts,
+}: PhoneOptions) {
+  const disk = createFakeDisk(clock);
+  const microphone = createFakeMicrophone(clock, encode);
+  const speaker = createFakeSpeaker(clock, disk.files, decode);
+  let app = createAppProcess(clock);
+  let system = createNanoEvents();
+  let visible = true;
+
+  const announce = (event: string, value?: unknown) => app.run(() => system.emit(event, value));
+
+  const device = (): Device =>
+    headlessDevice(disk.files, {
+      ...disk.attach(app),
+      microphone: microphone.attach(app),
+      player: speaker.attach(app),
+      clock: { now: () => clock.now() + phone.clockAheadMs, setTimer: app.setTimer },
+      random: chance.next,
+      crypto: {
+        randomUuid: chance.uuid,
+        // Web Crypto answers from another thread, which fake time cannot wait for.
+        sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
+      },
+      lifecycle: {
+        isVisible: () => visible,
+        onVisibleChange: (handler) => system.on('visible', handler),
+        onNetworkChange: (handler) => system.on('network', handler),
+      },
+      standby: {
+        start: (events) => void (phone.standby = events),
+        stop: () => void (phone.standby = null),
+        describe: (...lines) => void (phone.lockScreen = lines),
+      },
+      push: {
+        register: async () => phone.pushToken,
+        onTap: (handler) => system.on('tap', handler),
+        onReceive: (handler) => system.on('push', handler),
+        show: (alert) => void phone.tones.push(alert),
+        dismiss() {},
+      },
+      ...parts,
+    });
+
+  const phone = {
+    disk,
+    microphone,
+    speaker,
+    client: undefined as unknown as Client,
+    pushToken: `push-${chance.uuid()}`,
+    clockAheadMs: 0,
+    /** Set while the background audio session is on. */
+    standby: null as StandbyEvents | null,
+    lockScreen: [] as string[],
+    /** Every notification that sounded. */
+    tones: [] as PushAlert[],
+    notes: [] as Note[],
+
+    isSignedIn: () => !app.isDead() && phone.client?.state.getState().phase === 'signedIn',
+
+    get radio() {
+      const state = phone.client.state.getState();
+      if (state.phase !== 'signedIn') throw new Error(`The app is ${state.phase}.`);
+      return state.radio;
+    },
+
+    /** Starts the app, after killing it if it runs. */
+    launch() {
+      phone.kill();
+      app = createAppProcess(clock);
+      system = createNanoEvents();
+      visible = true;
+      phone.client = createClient(device(), app.connect(transport));
+      phone.client.state.subscribe((state) => {
+        if (state.phase === 'signedIn')
+          state.radio.happenings.on('note', (note) => phone.notes.push(note));
+      });
+      return phone.client.start();
+    },
+
+    /** Ends the app between any two steps, with no warning. */
+    kill() {
+      app.become('dead');
+      speaker.interrupt();
+      microphone.isOn = false;
+      phone.standby = null;
+    },
+
+    lock: () => announce('visible', (visible = false)),
+    /** As on locked Android: events still arrive, but no timer fires. */
+    freezeTimers: () => app.become('timersFrozen'),
+    /** As on iOS: nothing runs, and the socket stays open. */
+    suspend: () => app.become('suspended'),
+
+    unlock() {
+      app.become('running');
+      announce('visible', (visible = true));
+    },
+
+    noticeNetworkChange: () => announce('network'),
+
+    receivePush(alert: PushAlert) {
+      phone.tones.push(alert);
+      announce('push', alert);
+    },
+
+    tapPush(alert: PushAlert) {
+      phone.unlock();
+      announce('tap', alert);
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,203 @@
+import type { Clock, LineHandlers } from '@farhail/core';
+import {
+  MEDIA_LINK_LIFE_MS,
+  Refusal,
+  SOCKET,
+  type Account,
+  type Conversation,
+  type HistoryEntry,
+  type Message,
+} from '@farhail/protocol';
+import type { Chance } from './chance';
+import { encodeClip } from './sound';
+
+interface Group {
+  name: string;
+  createdAt: string;
+  members: Map<string, { joinedSeq: number; joinedAt: string; muted: boolean }>;
+  messages: Message[];
+  /** Messages below this have expired. */
+  firstSeq: number;
+}
+
+export interface ServerSocket {
+  userId: string;
+  emit: LineHandlers['onEvent'];
+}
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
+
+/** What the in-memory server knows and does. It has groups only, and checks little but membership. */
+export function createMemoryServer(clock: Clock, chance: Chance) {
+  const accounts = new Map<string, Account>();
+  const blocks = new Map<string, string[]>();
+  const groups = new Map<string, Group>();
+  const media = new Map<string, Uint8Array>();
+  const sockets = new Set<ServerSocket>();
+
+  const timestamp = () => new Date(clock.now()).toISOString();
+  const blockedBy = (userId: string) => blocks.get(userId) ?? [];
+  const to =
+    (userId: string): ServerSocket['emit'] =>
+    (name, ...args) =>
+      sockets.forEach((socket) => socket.userId === userId && socket.emit(name, ...args));
+
+  function membership(conversationId: string, userId: string) {
+    const group = groups.get(conversationId);
+    const member = group?.members.get(userId);
+    if (!group || !member) throw new Refusal('not_a_member', 'You are not in this conversation.');
+    return { group, member };
+  }
+
+  function entryFor(userId: string, message: Message): HistoryEntry {
+    const { conversationId, seq, senderId, mediaKey } = message;
+    if (blockedBy(userId).includes(senderId!)) return { conversationId, seq, hidden: true };
+    return {
+      ...message,
+      mediaUrl: mediaKey && `/media/${mediaKey}/${clock.now() + MEDIA_LINK_LIFE_MS}`,
+    };
+  }
+
+  function viewOf(id: string, userId: string): Conversation {
+    const { group, member } = membership(id, userId);
+    const visible = group.messages.filter(({ senderId }) => !blockedBy(userId).includes(senderId!));
+    const readSeq = Math.max(member.joinedSeq, server.readSeqs.get(id + userId) ?? 0);
+    return {
+      ...member,
+      id,
+      type: 'group',
+      name: group.name,
+      description: null,
+      tags: [],
+      isPublic: true,
+      ownerId: null,
+      memberCount: group.members.size,
+      peer: null,
+      canSend: true,
+      role: 'member',
+      notice: null,
+      firstSeq: group.firstSeq,
+      lastSeq: group.messages.length,
+      unreadCount: visible.filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
+        .length,
+      lastMessage: visible.at(-1) ?? null,
+      lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
+    };
+  }
+
+  const server = {
+    clock,
+    accounts,
+    groups,
+    media,
+    sockets,
+    /** User ids by token. */
+    tokens: new Map<string, string>(),
+    /** Slots that were taken, and neither used nor given up. */
+    slots: new Set<string>(),
+    readSeqs: new Map<string, number>(),
+    newId: chance.uuid,
+    timestamp,
+    blockedBy,
+    to,
+    membership,
+    entryFor,
+    viewOf,
+    messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
+
+    /** The id of the person with this name, who signs in as `<name>@example.com` with any code. */
+    person(displayName: string): string {
+      const known = [...accounts.values()].find((account) => account.displayName === displayName);
+      if (known) return known.id;
+      const id = chance.uuid();
+      accounts.set(id, {
+        id,
+        displayName,
+        email: `${displayName}@example.com`,
+        avatarUrl: null,
+        interestTags: [],
+        userCode: 'ABCD2345',
+        profileComplete: true,
+        createdAt: timestamp(),
+      });
+      return id;
+    },
+
+    group(name: string, userIds: string[]): string {
+      const id = chance.uuid();
+      groups.set(id, {
+        name,
+        createdAt: timestamp(),
+        members: new Map(),
+        messages: [],
+        firstSeq: 1,
+      });
+      userIds.forEach((userId) => server.admit(id, userId));
+      return id;
+    },
+
+    admit(conversationId: string, userId: string) {
+      const { members, messages } = groups.get(conversationId)!;
+      if (members.has(userId)) return;
+      members.set(userId, { joinedSeq: messages.length, joinedAt: timestamp(), muted: false });
+      to(userId)('conversation', viewOf(conversationId, userId));
+    },
+
+    expel(conversationId: string, userId: string, reason: 'left' | 'removed' = 'removed') {
+      if (groups.get(conversationId)!.members.delete(userId))
+        to(userId)('conversation.gone', { conversationId, reason });
+    },
+
+    setMuted(conversationId: string, userId: string, muted: boolean) {
+      membership(conversationId, userId).member.muted = muted;
+      to(userId)('conversation', viewOf(conversationId, userId));
+    },
+
+    setBlocked(userId: string, blockedIds: string[]) {
+      blocks.set(userId, blockedIds);
+      to(userId)('blocks.changed', { blockedIds });
+    },
+
+    /** Numbers a message, keeps it and delivers it. */
+    post(conversationId: string, senderId: string, content: Partial<Message>): Message {
+      const { group } = membership(conversationId, senderId);
+      const message: Message = {
+        id: chance.uuid(),
+        clientId: chance.uuid(),
+        conversationId,
+        seq: group.messages.length + 1,
+        senderId,
+        senderName: accounts.get(senderId)!.displayName,
+        senderAvatarUrl: null,
+        kind: 'text',
+        ...{ body: null, mediaKey: null, mediaUrl: null, posterUrl: null, lat: null, lng: null },
+        ...{ width: null, height: null, durationMs: null, levels: null },
+        status: 'sent',
+        createdAt: timestamp(),
+        ...content,
+      };
+      group.messages.push(message);
+      const clip = message.kind === 'voice' ? media.get(message.mediaKey!) : undefined;
+      for (const userId of group.members.keys()) {
+        const entry = entryFor(userId, message);
+        const rides = clip && clip.length <= SOCKET.windowBytes && userId !== senderId;
+        to(userId)('message', rides && 'id' in entry ? { ...entry, clip } : entry);
+      }
+      return message;
+    },
+
+    /** A clip from someone who needs no phone in the test. */
+    say(
+      conversationId: string,
+      senderId: string,
+      words: string,
+      durationMs = 1000,
+      bytes = encodeClip(words, durationMs),
+    ) {
+      const mediaKey = chance.uuid();
+      media.set(mediaKey, bytes);
+      return server.post(conversationId, senderId, { kind: 'voice', mediaKey, durationMs });
+    },
+  };
+  return server;
+}

@@ -1,0 +1,92 @@
+import type { HttpRequest } from '@farhail/core';
+import { ERROR_STATUS, PAGE_SIZE, Refusal, type HistoryQuery } from '@farhail/protocol';
+import type { MemoryServer } from './server';
+
+export const refusalReply = (refusal: Refusal) => ({
+  status: ERROR_STATUS[refusal.code],
+  data: { error: refusal.toProblem() },
+});
+
+/** Answers the routes that the radio itself calls. */
+export function answerRequest(server: MemoryServer, request: HttpRequest) {
+  try {
+    for (const [route, answer] of Object.entries(routes(server, request))) {
+      const pattern = `^${route.replace(/:\w+/g, '([^/]+)')}$`;
+      const match = `${request.method} ${request.path}`.match(pattern);
+      if (match) return { status: 200, data: answer(match[1], match[2]) };
+    }
+    throw new Refusal('not_found', 'There is no such route.');
+  } catch (error) {
+    if (error instanceof Refusal) return refusalReply(error);
+    throw error;
+  }
+}
+
+function routes(
+  server: MemoryServer,
+  { token = '', query, body }: HttpRequest,
+): Record<string, (first: string, second: string) => unknown> {
+  const fields = body as { email: string; name: string; muted: boolean };
+
+  function me() {
+    const userId = server.tokens.get(token);
+    if (!userId) throw new Refusal('unauthorized', 'Sign in again.');
+    return userId;
+  }
+
+  return {
+    'GET /media/:key/:expiry'(key, expiry) {
+      if (Number(expiry) < server.clock.now())
+        throw new Refusal('bad_link', 'The link has expired.');
+      if (!server.media.has(key)) throw new Refusal('not_found', 'The file is gone.');
+      return server.media.get(key);
+    },
+    'POST /media'() {
+      const mediaKey = me() && server.newId();
+      server.slots.add(mediaKey);
+      return { mediaKey, uploadUrl: `/media/${mediaKey}` };
+    },
+    'GET /conversations'() {
+      const userId = me();
+      const mine = [...server.groups].filter(([, { members }]) => members.has(userId));
+      return { items: mine.map(([id]) => server.viewOf(id, userId)), next: null };
+    },
+    'GET /conversations/:id/messages': (id) => history(server, id, me(), query ?? {}),
+    'POST /conversations': () => server.viewOf(server.group(fields.name, [me()]), me()),
+    'POST /conversations/:id/join'(id) {
+      server.admit(id, me());
+      return server.viewOf(id, me());
+    },
+    'PATCH /conversations/:id/members/:me'(id) {
+      server.setMuted(id, me(), fields.muted);
+      return server.viewOf(id, me());
+    },
+    'DELETE /conversations/:id/members/:me': (id) => server.expel(id, me(), 'left'),
+    'POST /auth/code'() {},
+    'POST /auth/signin'() {
+      const user = server.accounts.get(server.person(fields.email.split('@')[0]))!;
+      const session = { token: server.newId(), user };
+      server.tokens.set(session.token, user.id);
+      return session;
+    },
+    'POST /auth/signout': () => me() && server.tokens.delete(token),
+    'GET /me': () => server.accounts.get(me()),
+    'PATCH /me': () => server.accounts.get(me()),
+    'DELETE /me': () => me() && server.tokens.delete(token),
+  };
+}
+
+function history(
+  server: MemoryServer,
+  id: string,
+  userId: string,
+  { after, before = Infinity, limit = PAGE_SIZE.messages }: Partial<HistoryQuery>,
+) {
+  const { messages, firstSeq } = server.membership(id, userId).group;
+  const range = messages.slice(Math.max(after ?? 0, firstSeq - 1), before - 1);
+  const page = after === undefined ? range.slice(-limit) : range.slice(0, limit);
+  return {
+    items: page.map((message) => server.entryFor(userId, message)),
+    next: range.length > limit ? page.at(after === undefined ? 0 : -1)!.seq : null,
+  };
+}

@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { Piece, Refusal, SendRequest, SOCKET, type ClientEvents } from '@farhail/protocol';
+import type { MemoryServer, ServerSocket } from './server';
+
+/** The server's end of one socket. Pieces live no longer than it does. */
+export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
+  const { userId, emit } = socket;
+  const openClips = new Map<string, Piece[]>();
+
+  function assemble({ mediaKey, size = 0, sha256 }: Extract<SendRequest, { kind: 'voice' }>) {
+    const file = Buffer.alloc(size);
+    for (const { offset, bytes } of openClips.get(mediaKey) ?? [])
+      Buffer.from(bytes).copy(file, offset);
+    openClips.delete(mediaKey);
+    if (createHash('sha256').update(file).digest('hex') === sha256)
+      server.media.set(mediaKey, new Uint8Array(file));
+  }
+
+  function write(request: SendRequest) {
+    const { messages } = server.membership(request.conversationId, userId).group;
+    const first = messages.find(
+      (one) => one.clientId === request.clientId && one.senderId === userId,
+    );
+    if (first) return first;
+    if (request.kind === 'voice') assemble(request);
+    if (
+      'mediaKey' in request &&
+      !(server.media.has(request.mediaKey) && server.slots.delete(request.mediaKey))
+    )
+      throw new Refusal('upload_incomplete', 'The upload did not finish.');
+    return server.post(request.conversationId, userId, request);
+  }
+
+  const events: Partial<ClientEvents> = {
+    send(request) {
+      const { clientId } = request;
+      try {
+        const message = write(SendRequest.parse(request));
+        emit('ack', { clientId, message: { ...message, ...server.entryFor(userId, message) } });
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        emit('ack', { clientId, error: error.toProblem() });
+      }
+    },
+    piece(piece) {
+      openClips.set(piece.mediaKey, [...(openClips.get(piece.mediaKey) ?? []), Piece.parse(piece)]);
+      if (openClips.size > SOCKET.maxOpenClips) openClips.delete([...openClips.keys()][0]);
+    },
+    discard({ mediaKey }) {
+      openClips.delete(mediaKey);
+      server.slots.delete(mediaKey);
+    },
+    read({ conversationId, seq = server.messagesIn(conversationId).length }) {
+      server.readSeqs.set(conversationId + userId, seq);
+      server.to(userId)('read', { conversationId, seq });
+    },
+    'member.speaking'(state) {
+      for (const memberId of server.groups.get(state.conversationId)!.members.keys())
+        if (memberId !== userId) server.to(memberId)('member.speaking', { ...state, userId });
+    },
+  };
+
+  server.sockets.add(socket);
+  emit('welcome', {
+    serverTime: server.timestamp(),
+    user: server.accounts.get(userId)!,
+    blockedIds: server.blockedBy(userId),
+  });
+  return { events, close: () => void server.sockets.delete(socket) };
+}

@@ -1,0 +1,159 @@
+import type { Clock, Microphone, Permission, Player } from '@farhail/core';
+import { CLIP } from '@farhail/protocol';
+import type { AppProcess } from './appProcess';
+
+const BYTES_PER_MS = CLIP.bitRate / 8000;
+const HEADER_BYTES = 32;
+const LEVEL_EVERY_MS = 50;
+const PROGRESS_EVERY_MS = 250;
+
+/** Stands for an AAC file: as large as one, with its length and words in a header. */
+export function encodeClip(words: string, durationMs: number): Uint8Array {
+  const file = Buffer.alloc(HEADER_BYTES + durationMs * BYTES_PER_MS, `${words}~`);
+  file.write(`${durationMs}|${words}|`.padEnd(HEADER_BYTES));
+  return new Uint8Array(file);
+}
+
+export function decodeClip(bytes: Uint8Array): { words: string; durationMs: number } | null {
+  const [length, words] = Buffer.from(bytes.subarray(0, HEADER_BYTES)).toString().split('|');
+  const durationMs = Number(length);
+  return bytes.length === HEADER_BYTES + durationMs * BYTES_PER_MS ? { words, durationMs } : null;
+}
+
+export type FakeMicrophone = ReturnType<typeof createFakeMicrophone>;
+
+/** A recorder that writes as it goes and patches its header last, as an MP4 muxer does. */
+export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
+  const microphone = {
+    /** What the next recording holds. */
+    words: 'hello',
+    decibels: -20,
+    permission: 'granted' as Permission,
+    /** What the user says to the prompt, a second after it opens. */
+    answer: 'granted' as Permission,
+    startsInMs: 0,
+    writesAsItGoes: true,
+    fault: null as 'open' | 'read' | 'finish' | 'empty' | null,
+    isOn: false,
+    /** Every finished recording. */
+    takes: [] as { words: string; bytes: Uint8Array }[],
+    interrupt: () => {},
+
+    attach(app: AppProcess): Microphone {
+      const wait = (ms: number) => app.receive(new Promise<void>((go) => clock.setTimer(ms, go)));
+      return {
+        permission: async () => microphone.permission,
+        askPermission: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
+        async open({ onLevel, onInterrupted }) {
+          const { words } = microphone;
+          if (microphone.isOn || microphone.fault === 'open') throw new Error('No microphone.');
+          microphone.isOn = true;
+          if (microphone.startsInMs) await wait(microphone.startsInMs);
+          const startedAt = clock.now();
+          const soFar = () => encode(words, clock.now() - startedAt);
+          const measure = () => {
+            onLevel(microphone.decibels);
+            stopMeter = app.setTimer(LEVEL_EVERY_MS, measure);
+          };
+          let stopMeter = app.setTimer(LEVEL_EVERY_MS, measure);
+          microphone.interrupt = () => app.run(onInterrupted);
+          return {
+            async readFrom(offset) {
+              if (microphone.fault === 'read') throw new Error('The file is locked.');
+              if (!microphone.writesAsItGoes) return new Uint8Array();
+              return soFar().fill(0, 0, HEADER_BYTES).slice(offset);
+            },
+            async finish() {
+              microphone.isOn = false;
+              stopMeter();
+              if (microphone.fault === 'finish') throw new Error('The recorder stopped badly.');
+              const bytes = microphone.fault === 'empty' ? new Uint8Array() : soFar();
+              microphone.takes.push({ words, bytes });
+              return bytes;
+            },
+          };
+        },
+      };
+    },
+  };
+  return microphone;
+}
+
+/** One unbroken stretch of sound. */
+export interface Stretch {
+  words: string;
+  bytes: Uint8Array;
+  fromMs: number;
+  startedAt: number;
+  endedAt: number | null;
+  reachedEnd: boolean;
+}
+
+/** A speaker that plays what the file really holds, and keeps a record of it. */
+export function createFakeSpeaker(
+  clock: Clock,
+  files: Map<string, Uint8Array>,
+  decode = decodeClip,
+) {
+  const speaker = {
+    stretches: [] as Stretch[],
+    /** `call` refuses to play; `stuck` takes the file and is never heard from again. */
+    fault: null as 'call' | 'stuck' | null,
+    /** The words of each clip that played to its end. */
+    heard: () => speaker.stretches.filter((one) => one.reachedEnd).map((one) => one.words),
+    sounding: () => speaker.stretches.filter((one) => !one.endedAt).map((one) => one.words),
+    interrupt: () => {},
+
+    attach: (app: AppProcess): Player => ({
+      play(uri, fromMs, { onProgress, onEnd }) {
+        let stopped = false;
+        const tell = (news: () => void) => app.run(() => stopped || news());
+        const bytes = files.get(uri);
+        const clip = bytes && decode(bytes);
+        if (!clip || speaker.fault) {
+          const outcome = speaker.fault ? 'interrupted' : 'failed';
+          if (speaker.fault !== 'stuck') clock.setTimer(0, () => tell(() => onEnd(outcome)));
+          return { stop: () => ((stopped = true), fromMs) };
+        }
+
+        const startedAt = clock.now();
+        const stretch: Stretch = {
+          words: clip.words,
+          bytes,
+          fromMs,
+          startedAt,
+          endedAt: null,
+          reachedEnd: false,
+        };
+        const position = () => fromMs + (stretch.endedAt ?? clock.now()) - startedAt;
+        const halt = () => {
+          cancelStep();
+          stretch.endedAt ??= clock.now();
+        };
+        const nextStep = () =>
+          clock.setTimer(Math.min(PROGRESS_EVERY_MS, clip.durationMs - position()), () => {
+            const reachedMs = position();
+            stretch.reachedEnd = reachedMs >= clip.durationMs;
+            if (stretch.reachedEnd) halt();
+            else cancelStep = nextStep();
+            tell(() => (reachedMs < clip.durationMs ? onProgress(reachedMs) : onEnd('finished')));
+          });
+        let cancelStep = nextStep();
+        speaker.stretches.push(stretch);
+        speaker.interrupt = () => {
+          if (stretch.endedAt) return;
+          halt();
+          tell(() => onEnd('interrupted'));
+        };
+        return {
+          stop() {
+            stopped = true;
+            halt();
+            return position();
+          },
+        };
+      },
+    }),
+  };
+  return speaker;
+}
