@@ -1,4 +1,5 @@
-import { systemClock, type Device } from '@farhail/core';
+import type { Device } from '@farhail/core';
+import { plainParts } from '../plainParts';
 import { memoryFiles, memoryKeyValues, readFromDisk, type MemoryDisk } from './memoryStores';
 
 const nothing = () => {};
@@ -10,12 +11,7 @@ export function headlessDevice(
   parts: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
 ): Device {
   return {
-    clock: systemClock,
-    random: Math.random,
-    crypto: {
-      randomUuid: () => crypto.randomUUID(),
-      sha256: (bytes) => crypto.subtle.digest('SHA-256', new Uint8Array(bytes)),
-    },
+    ...plainParts,
     lifecycle: { isVisible: () => true, onVisibleChange: never, onNetworkChange: never },
     secrets: memoryKeyValues(),
     storage: memoryKeyValues(),
@@ -31,7 +27,6 @@ export function headlessDevice(
       });
       return { status: reply.status, body: await reply.text() };
     },
-    standby: { start: nothing, stop: nothing, describe: nothing },
     push: {
       register: async () => null,
       onTap: never,

@@ -3,5 +3,6 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
+  configPath: './tailwind.config.cjs',
   inlineRem: 16,
 });

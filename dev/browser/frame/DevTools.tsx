@@ -1,0 +1,109 @@
+import type { Radio } from '@farhail/core';
+import { Pill, Text } from '@farhail/mobile/components/base';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { ECHO_GROUP } from '../../demo/groups';
+import { DEMO_PEOPLE, emailOf, firstNameOf, TEST_LOGINS } from '../../demo/people';
+import { TestLogins } from '../../demo/TestLogins';
+import type { BrowserPhone } from '../phone';
+import { Inbox } from './Inbox';
+
+function Card({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View className="gap-1.5 rounded-[20px] border border-line bg-page p-4">
+      <Text variant="rowTitle">{title}</Text>
+      {children}
+    </View>
+  );
+}
+
+function Hint({ children }: PropsWithChildren) {
+  return (
+    <Text variant="second" tone="inkSoft">
+      {children}
+    </Text>
+  );
+}
+
+async function tuneToEcho({ api, directory, memberships, settings }: Radio) {
+  const known = directory.state
+    .getState()
+    .conversations.find(
+      ({ name, peer }) =>
+        name === ECHO_GROUP.name || peer?.displayName === DEMO_PEOPLE.echo.displayName,
+    );
+  if (known) return settings.tuneTo(known.id);
+  const [group] = (await api.findGroups({ q: ECHO_GROUP.name })).items;
+  if (group) await memberships.join(group.id);
+}
+
+function RadioTools({ phone: { push, cache }, radio }: { phone: BrowserPhone; radio: Radio }) {
+  const { profileComplete } = useStore(radio.profile.state);
+  const { tunedTo } = useStore(radio.settings.state);
+  if (!profileComplete) return null;
+  return (
+    <>
+      <Card title="On your own">
+        <Hint>Hold the big button and speak, and Echo plays it back.</Hint>
+        <Pill
+          label="Tune to Echo"
+          kind="second"
+          size="row"
+          onPress={() => tuneToEcho(radio)}
+          className="self-start"
+        />
+      </Card>
+      <Card title="This phone">
+        <Hint>A hidden tab acts as a locked phone.</Hint>
+        <View className="flex-row gap-2">
+          <Pill label="Empty cache" kind="second" size="row" onPress={cache.empty} />
+          {tunedTo && (
+            <Pill
+              label="Test push"
+              kind="second"
+              size="row"
+              onPress={() => push.deliver({ kind: 'clip', conversationId: tunedTo })}
+            />
+          )}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+export function DevTools({ phone }: { phone: BrowserPhone }) {
+  const { services, serverUrl } = phone;
+  const state = useStore(services.client.state);
+  const radio = state.phase === 'signedIn' ? state.radio : null;
+  const [first, second] = TEST_LOGINS;
+  const other = radio?.profile.state.getState().email === emailOf(second) ? first : second;
+  return (
+    <View className="gap-3">
+      <View className="gap-1 px-1 pb-1">
+        <Text variant="header">Development tools</Text>
+        <Hint>None of this is in the release.</Hint>
+      </View>
+      {state.phase === 'signedOut' && (
+        <>
+          <Card title="Test logins">
+            <Hint>Three people who know each other.</Hint>
+            <TestLogins client={services.client} serverUrl={serverUrl} />
+          </Card>
+          <Card title="Inbox">
+            <Inbox serverUrl={serverUrl} />
+          </Card>
+        </>
+      )}
+      {radio && <RadioTools phone={phone} radio={radio} />}
+      <Card title="A second person">
+        <Hint>Each tab is a phone of its own.</Hint>
+        <a href={`?as=${other}`} target="_blank" rel="noreferrer" className="self-start py-2">
+          <Text variant="label" tone="inkBlue" className="underline">
+            Open {firstNameOf(other)} in a new tab
+          </Text>
+        </a>
+      </Card>
+    </View>
+  );
+}

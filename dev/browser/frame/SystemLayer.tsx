@@ -1,0 +1,47 @@
+import { Row, type RowProps } from '@farhail/mobile/components/base';
+import { PUSH_TEXT } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { BrowserPhone } from '../phone';
+import { SystemSettings } from './SystemSettings';
+
+function Banner(props: RowProps) {
+  return (
+    <View className="mt-2 overflow-hidden rounded-[20px] border border-line bg-panel shadow-lg">
+      <Row {...props} />
+    </View>
+  );
+}
+
+/** What a phone's system draws over an app. */
+export function SystemLayer({ phone: { screen, speaker, push } }: { phone: BrowserPhone }) {
+  const { showsSettings } = useStore(screen);
+  const { isBlocked } = useStore(speaker.state);
+  const { alerts } = useStore(push.tray);
+  return (
+    <>
+      {showsSettings && (
+        <SystemSettings onLeave={() => screen.setState({ showsSettings: false })} />
+      )}
+      <View className="absolute inset-x-2 top-0">
+        {isBlocked && (
+          <Banner
+            icon="volume-off"
+            title="Tap to turn on sound"
+            detail="The browser is holding it back."
+            onPress={speaker.turnOn}
+          />
+        )}
+        {alerts.map((alert) => (
+          <Banner
+            key={alert.kind}
+            icon="notifications"
+            title={PUSH_TEXT[alert.kind].title}
+            detail={PUSH_TEXT[alert.kind].body}
+            onPress={() => push.tap(alert)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

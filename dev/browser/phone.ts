@@ -1,0 +1,53 @@
+import { createClient, createServerTransport, type Device } from '@farhail/core';
+import type { Services } from '@farhail/mobile/services/types';
+import { plainParts } from '../plainParts';
+import { browserMicrophone } from './audio/microphone';
+import { browserPlayer } from './audio/player';
+import { createSpeaker } from './audio/speaker';
+import { browserLifecycle } from './lifecycle';
+import { createLocalPush } from './localPush';
+import { browserKeyValues, openBrowserFiles } from './stores';
+import { browserUpload } from './upload';
+
+export type BrowserPhone = Awaited<ReturnType<typeof openBrowserPhone>>;
+
+/** A browser tab standing in for a phone: the app's services, and the system around them. */
+export async function openBrowserPhone(name: string, serverUrl: string) {
+  const speaker = createSpeaker();
+  const push = createLocalPush(`${name}:${crypto.randomUUID()}`, speaker.chime);
+  const { screen, lifecycle } = browserLifecycle();
+  const [documents, cache] = await Promise.all([
+    openBrowserFiles(`${name}/documents`),
+    openBrowserFiles(`${name}/cache`),
+  ]);
+
+  const device: Device = {
+    ...plainParts,
+    lifecycle,
+    secrets: browserKeyValues(`${name}/secrets`),
+    storage: browserKeyValues(`${name}/storage`),
+    documents,
+    cache,
+    upload: browserUpload,
+    microphone: browserMicrophone(speaker.context),
+    player: browserPlayer(speaker),
+    push: push.gateway,
+  };
+
+  const services: Services = {
+    client: createClient(device, createServerTransport(serverUrl)),
+    system: {
+      openSettings: () => screen.setState({ showsSettings: true }),
+      // A computer has nothing to buzz with.
+      buzz() {},
+      copyText: (text) => navigator.clipboard.writeText(text),
+    },
+  };
+
+  speaker.state.subscribe((now, before) => {
+    const state = services.client.state.getState();
+    if (before.isBlocked && !now.isBlocked && state.phase === 'signedIn') state.radio.wake();
+  });
+
+  return { services, serverUrl, speaker, push, screen, cache };
+}

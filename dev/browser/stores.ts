@@ -1,0 +1,71 @@
+import type { FileStore, KeyValueStore } from '@farhail/core';
+import { createStore, delMany, entries, set } from 'idb-keyval';
+
+export function browserKeyValues(name: string): KeyValueStore {
+  return {
+    get: async (key) => localStorage.getItem(`${name}/${key}`),
+    set: async (key, value) => localStorage.setItem(`${name}/${key}`, value),
+    remove: async (key) => localStorage.removeItem(`${name}/${key}`),
+  };
+}
+
+export const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+interface StoredFile {
+  blob: Blob;
+  writtenAt: number;
+}
+
+/** Files in IndexedDB. Each has a `blob:` address, which images, players and uploads all take. */
+export async function openBrowserFiles(
+  name: string,
+): Promise<FileStore & { empty(): Promise<void> }> {
+  const database = createStore(name, 'files');
+  // A Map keeps insertion order, so the oldest file comes first.
+  const files = new Map<string, { blob: Blob; uri: string }>();
+  const within = (folder: string) => [...files].filter(([path]) => path.startsWith(`${folder}/`));
+
+  function forget(path: string) {
+    const file = files.get(path);
+    if (file) URL.revokeObjectURL(file.uri);
+    files.delete(path);
+  }
+
+  function remember(path: string, blob: Blob) {
+    forget(path);
+    files.set(path, { blob, uri: URL.createObjectURL(blob) });
+  }
+
+  async function put(path: string, blob: Blob) {
+    await set(path, { blob, writtenAt: Date.now() } satisfies StoredFile, database);
+    remember(path, blob);
+  }
+
+  function removeAll(paths: string[]) {
+    paths.forEach(forget);
+    return delMany(paths, database);
+  }
+
+  (await entries<string, StoredFile>(database))
+    .sort(([, a], [, b]) => a.writtenAt - b.writtenAt)
+    .forEach(([path, { blob }]) => remember(path, blob));
+
+  return {
+    uri: (path) => files.get(path)?.uri ?? `blob:${location.origin}/${path}`,
+    exists: async (path) => files.has(path),
+    async read(path) {
+      const file = files.get(path);
+      if (!file) throw new Error(`There is no file at ${path}.`);
+      return new Uint8Array(await file.blob.arrayBuffer());
+    },
+    write: (path, bytes) => put(path, new Blob([new Uint8Array(bytes)])),
+    copyFrom: async (uri, path) => put(path, await blobAt(uri)),
+    remove: (path) => removeAll([path, ...within(path).map(([inner]) => inner)]),
+    list: async (folder) =>
+      within(folder).map(([path, { blob }]) => ({
+        name: path.slice(folder.length + 1),
+        size: blob.size,
+      })),
+    empty: () => removeAll([...files.keys()]),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Radio } from '@farhail/core';
+import { CLIP } from '@farhail/protocol';
+import { signInMember } from './member';
+
+function repeat(bytes: Uint8Array, { userId, playback, directory, outbox }: Radio) {
+  const { clip } = playback.state.getState();
+  const conversation = clip && directory.find(clip.conversationId);
+  // Invited to someone else's group, Echo stays quiet.
+  if (!conversation || (conversation.type === 'group' && conversation.ownerId !== userId)) return;
+  outbox
+    .addClip(conversation.id, {
+      bytes,
+      durationMs: clip.durationMs ?? 0,
+      levels: clip.levels ?? Array<number>(CLIP.waveformBars).fill(0),
+      stream: null,
+    })
+    .catch(console.error);
+}
+
+/** Echo is an ordinary member who sends back each clip, so that one person can try the whole path. */
+export const startEcho = (serverUrl: string) => signInMember('echo', serverUrl, repeat);

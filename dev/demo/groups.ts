@@ -1,0 +1,137 @@
+import type { InterestTag } from '@farhail/protocol';
+import type clips from './clips/index.json';
+import type { DemoLogin } from './people';
+
+export type DemoLine = [speaker: DemoLogin, said: string | { clip: keyof typeof clips }];
+
+export interface DemoGroup {
+  name: string;
+  description: string;
+  tags: InterestTag[];
+  members: [owner: DemoLogin, ...others: DemoLogin[]];
+  lines: DemoLine[];
+}
+
+/** It has no tags, so it is never suggested ahead of a group with people in it. */
+export const ECHO_GROUP: DemoGroup = {
+  name: 'Echo Test',
+  description: 'Say anything, and Echo plays it back to you.',
+  tags: [],
+  members: ['echo'],
+  lines: [['echo', { clip: 'echo' }]],
+};
+
+/** Public groups, from the one that talked longest ago. */
+export const DEMO_GROUPS: DemoGroup[] = [
+  ECHO_GROUP,
+  {
+    name: 'Harbour Anglers',
+    description: 'Tides, bait and who is taking a boat out.',
+    tags: ['fishing', 'boating'],
+    members: ['piotr', 'ravi', 'tomas'],
+    lines: [
+      ['piotr', 'High water is at 6:40 tomorrow. One seat free.'],
+      ['ravi', 'Mine! I’ll bring the coffee.'],
+    ],
+  },
+  {
+    name: 'Riverside Caretakers',
+    description: 'Building staff along the river lend each other tools, keys and a hand.',
+    tags: ['property', 'security', 'construction'],
+    members: ['piotr', 'ingrid'],
+    lines: [['ingrid', 'The lift in block C is running again.']],
+  },
+  {
+    name: 'Café Polyglot',
+    description: 'Practise a language out loud, a minute at a time. Beginners welcome.',
+    tags: ['languages', 'travel'],
+    members: ['noor', 'tomas', 'yuki', 'grace'],
+    lines: [
+      ['noor', 'This week: describe your breakfast.'],
+      ['tomas', 'Um café e um pastel de nata, como sempre.'],
+    ],
+  },
+  {
+    name: 'School Run Parents',
+    description: 'Running late? Someone here can fetch yours too.',
+    tags: ['family', 'driving'],
+    members: ['grace', 'piotr', 'ingrid'],
+    lines: [['grace', 'Swimming ends half an hour early today.']],
+  },
+  {
+    name: 'Powder Hounds',
+    description: 'Snow reports from the first lift, and partners for the climb up.',
+    tags: ['skiing', 'climbing', 'sports'],
+    members: ['yuki', 'ingrid'],
+    lines: [['yuki', '30 cm overnight on the north side ❄️']],
+  },
+  {
+    name: 'Festival Kitchen Crew',
+    description: 'Cooks, runners and volunteers for the summer weekends.',
+    tags: ['catering', 'events', 'volunteering', 'music'],
+    members: ['grace', 'ingrid', 'piotr', 'yuki'],
+    lines: [
+      ['grace', { clip: 'service' }],
+      ['ingrid', 'Two more runners are on their way.'],
+    ],
+  },
+  {
+    name: 'Sunday Spinners',
+    description: 'Easy rides and runs with a cake stop. Nobody gets dropped.',
+    tags: ['cycling', 'running', 'sports'],
+    members: ['yuki', 'grace', 'tomas'],
+    lines: [['yuki', '55 km this week, and flat, I promise.']],
+  },
+  {
+    name: 'Night Cabs',
+    description: 'Ranks, closures and company for the late shift.',
+    tags: ['taxi', 'driving', 'business'],
+    members: ['piotr', 'tomas', 'grace'],
+    lines: [
+      ['piotr', { clip: 'station-rank' }],
+      ['tomas', 'Four minutes away.'],
+    ],
+  },
+  {
+    name: 'Long Haul Lounge',
+    description: 'Road reports and chatter from the cab.',
+    tags: ['trucking', 'driving', 'logistics'],
+    members: ['tomas', 'ravi', 'piotr', 'ingrid'],
+    lines: [
+      ['tomas', { clip: 'roadworks' }],
+      ['ravi', 'Thanks, that spared me an hour.'],
+    ],
+  },
+  {
+    name: 'Vans and Trails',
+    description: 'Drive out on Friday, walk all Saturday, sleep where the view is.',
+    tags: ['camping', 'driving', 'hiking', 'offroad', 'travel'],
+    members: ['ingrid', 'tomas', 'yuki', 'noor', 'grace'],
+    lines: [
+      ['ingrid', { clip: 'campsite' }],
+      ['tomas', 'Is the track fine without four-wheel drive?'],
+      ['ingrid', 'Yes, as long as it stays dry.'],
+    ],
+  },
+  {
+    name: 'Parcel Run East',
+    description: 'Dispatch and drivers on the eastern rounds.',
+    tags: ['logistics', 'delivery', 'driving'],
+    members: ['ravi', 'marta', 'tomas', 'piotr'],
+    lines: [
+      ['ravi', 'Forty stops each today. Shout if you fall behind.'],
+      ['tomas', { clip: 'loading-bay' }],
+    ],
+  },
+  {
+    name: 'Ridge Ramblers',
+    description: 'Weekend routes, weather from the top, and lifts to the trailhead.',
+    tags: ['hiking', 'camping', 'climbing'],
+    members: ['marta', 'ravi', 'noor', 'yuki', 'ingrid', 'tomas', 'grace'],
+    lines: [
+      ['marta', 'Saturday: the ridge loop, 14 km. Who’s in?'],
+      ['noor', 'Me! I have three seats from the station.'],
+      ['yuki', { clip: 'trailhead' }],
+    ],
+  },
+];

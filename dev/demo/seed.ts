@@ -1,0 +1,89 @@
+import { readFile } from 'node:fs/promises';
+import type { Radio } from '@farhail/core';
+import clips from './clips/index.json' with { type: 'json' };
+import { DEMO_GROUPS, type DemoGroup, type DemoLine } from './groups';
+import { signInMember } from './member';
+import { DEMO_PEOPLE, TEST_LOGINS, type DemoLogin } from './people';
+
+type Cast = Record<DemoLogin, Radio>;
+
+const CONTACTS: [DemoLogin, DemoLogin][] = [
+  ['marta', 'yuki'],
+  ['ravi', 'tomas'],
+  ['noor', 'ingrid'],
+  ['ravi', 'noor'],
+  ['marta', 'noor'],
+  ['marta', 'ravi'],
+];
+
+function outboxDrained({ outbox }: Radio): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = outbox.state.subscribe(({ items: [unsent] }) => {
+      if (unsent && !unsent.failure) return;
+      unsubscribe();
+      if (unsent?.failure) reject(new Error(unsent.failure));
+      else resolve();
+    });
+  });
+}
+
+async function say(cast: Cast, conversationId: string, [speaker, said]: DemoLine) {
+  const { outbox } = cast[speaker];
+  const drained = outboxDrained(cast[speaker]);
+  if (typeof said === 'string') {
+    await outbox.addText(conversationId, said);
+  } else {
+    const bytes = await readFile(new URL(`clips/${said.clip}.m4a`, import.meta.url));
+    await outbox.addClip(conversationId, { ...clips[said.clip], bytes, stream: null });
+  }
+  await drained;
+}
+
+/** Makes two people contacts, and gives their direct conversation. */
+async function introduce(one: Radio, other: Radio) {
+  const ask = (from: Radio, to: Radio) =>
+    from.api.askContact({ userCode: to.profile.state.getState().userCode });
+  const { items } = await one.api.contacts();
+  const known = items.find(({ person }) => person.id === other.userId) ?? (await ask(one, other));
+  const { conversationId } = known.conversationId ? known : await ask(other, one);
+  return one.api.conversation(conversationId ?? '');
+}
+
+async function found(cast: Cast, { members, lines, ...details }: DemoGroup) {
+  const [owner, ...others] = members;
+  const { api } = cast[owner];
+  const group =
+    (await api.conversations()).items.find(({ name }) => name === details.name) ??
+    (await api.foundGroup({ ...details, isPublic: true }));
+  for (const login of others.slice(group.memberCount - 1)) await cast[login].api.join(group.id);
+  for (const line of lines.slice(group.lastSeq)) await say(cast, group.id, line);
+}
+
+async function populate(cast: Cast) {
+  for (const [one, other] of CONTACTS) await introduce(cast[one], cast[other]);
+  for (const group of DEMO_GROUPS) await found(cast, group);
+  // Echo speaks last, so each test login's Talk opens on it.
+  for (const login of TEST_LOGINS) {
+    const { id, lastSeq } = await introduce(cast.echo, cast[login]);
+    if (!lastSeq) await say(cast, id, ['echo', { clip: 'echo' }]);
+  }
+}
+
+/**
+ * Makes the demo people and groups through the API, once. Each step skips what is already there, so
+ * a run that was stopped goes on at the next start. Echo's interest comes last, and marks the end.
+ */
+export async function seedOnce(serverUrl: string, echo: Radio): Promise<void> {
+  if (echo.profile.state.getState().interestTags.length) return;
+  const cast = { echo } as Cast;
+  try {
+    for (const login of Object.keys(DEMO_PEOPLE) as DemoLogin[]) {
+      cast[login] ??= await signInMember(login, serverUrl);
+      await cast[login].profile.save(DEMO_PEOPLE[login]);
+    }
+    await populate(cast);
+    await echo.profile.save({ interestTags: ['music'] });
+  } finally {
+    for (const radio of Object.values(cast)) if (radio !== echo) await radio.close();
+  }
+}

@@ -1,0 +1,33 @@
+import { SIGN_IN_CODE } from '@farhail/protocol';
+import axios from 'axios';
+import { emailOf, type DemoLogin } from './people';
+
+export interface InboxMail {
+  to: string;
+  text: string;
+}
+
+interface Door<Entered> {
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<Entered>;
+}
+
+/** The last mail that the dev server sent to an address or, without one, to anyone. */
+export async function readInbox(serverUrl: string, to?: string): Promise<InboxMail | null> {
+  const { data } = await axios.get<InboxMail | null>(`${serverUrl}/dev/inbox`, { params: { to } });
+  return data;
+}
+
+export const codeIn = (mail: InboxMail | null): string =>
+  new RegExp(`\\b\\d{${SIGN_IN_CODE.digits}}\\b`).exec(mail?.text ?? '')?.[0] ?? '';
+
+/** The ordinary sign-in, with the mailed code read from the dev inbox. */
+export async function signInAs<Entered>(
+  login: DemoLogin,
+  door: Door<Entered>,
+  serverUrl: string,
+): Promise<Entered> {
+  const email = emailOf(login);
+  await door.requestCode(email);
+  return door.signIn(email, codeIn(await readInbox(serverUrl, email)));
+}

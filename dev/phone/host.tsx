@@ -1,0 +1,24 @@
+import { phoneServices } from '@farhail/mobile/services';
+import { startBehindSplash } from '@farhail/mobile/services/splash';
+import { View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { TestLoginBar } from '../demo/TestLogins';
+import type { OpenHost } from '../host';
+
+export const openHost: OpenHost = async (serverUrl) => {
+  const services = phoneServices(serverUrl);
+  void startBehindSplash(services.client);
+  return {
+    services,
+    Surround: ({ children }) => (
+      <View className="flex-1">
+        {children}
+        <TestLoginBar
+          client={services.client}
+          serverUrl={serverUrl}
+          bottomInset={initialWindowMetrics?.insets.bottom}
+        />
+      </View>
+    ),
+  };
+};
