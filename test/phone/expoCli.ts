@@ -1,0 +1,22 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Runs Expo's command line on the release app, offline, and returns what it printed. */
+export function expoInRelease(args: string[], settings: Record<string, string> = {}): string {
+  return execFileSync(process.execPath, [cli, ...args], {
+    cwd: new URL('../../mobile', import.meta.url),
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_PUBLIC_SERVER_URL: 'https://talk.example.com',
+      ...settings,
+    },
+  });
+}
