@@ -1,0 +1,26 @@
+import { AccountPatch } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema';
+import { accountOf } from '../../domain/accounts';
+import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
+import { eraseSlots } from '../../domain/media/slots';
+import { assignPushToken } from '../../domain/sessions';
+import { handler } from '../../middleware/handler';
+
+export const patchAccount = handler({ body: AccountPatch }, async ({ body, caller }, services) => {
+  const { avatarKey, pushToken, ...profile } = body;
+  const { userId, sessionId } = caller;
+  const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
+
+  const unusedSlots = await services.transact(async (tx) => {
+    if (Object.keys(profile).length)
+      await tx.update(users).set(profile).where(eq(users.id, userId));
+    if (pushToken !== undefined) await assignPushToken(tx, sessionId, pushToken);
+    return avatarKey === undefined ? [] : swapAvatar(tx, userId, avatar);
+  });
+  services.tasks.run(eraseSlots(services, unusedSlots));
+
+  const account = await accountOf(services, caller);
+  services.notify([userId], 'account', account);
+  return account;
+});

@@ -1,0 +1,21 @@
+import { sealSlot } from '../../domain/media/intake';
+import { checkSize, reopenSlot, reserveSlot } from '../../domain/media/slots';
+import { stage } from '../../domain/media/staging';
+import type { Handler } from '../../middleware/handler';
+
+export const fillSlot: Handler = async (request, response, services) => {
+  const key = String(request.params.key);
+  services.links.verify('upload', key, request.query);
+  const slot = await reserveSlot(services, key);
+  try {
+    checkSize(slot.kind, Number(request.headers['content-length'] ?? 0));
+    // Left open on a refusal, so that the phone gets the reason and not a broken connection.
+    const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
+    await stage(slot.kind, body, (upload) => sealSlot(services, slot, upload));
+  } catch (error) {
+    request.resume();
+    await reopenSlot(services.db, key);
+    throw error;
+  }
+  response.status(204).end();
+};

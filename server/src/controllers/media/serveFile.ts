@@ -1,0 +1,50 @@
+import { pipeline } from 'node:stream/promises';
+import { MEDIA_LINK_LIFE_MS, Refusal, SECOND } from '@farhail/protocol';
+import type { Request, Response } from 'express';
+import { CONTENT_TYPES, splitFileName, type Format } from '../../domain/media/formats';
+import { describeError, Outage } from '../../faults';
+import type { Handler } from '../../middleware/handler';
+import type { ByteRange } from '../../storage/mediaStore';
+
+const storeIsAway = Outage.of('media store');
+
+/** One range is honoured. HTTP lets a server answer anything else with the whole file. */
+function rangeOf(request: Request, size: number): ByteRange | 'unsatisfiable' | undefined {
+  const ranges = request.range(size, { combine: true });
+  if (typeof ranges !== 'object') return Number(ranges) === -1 ? 'unsatisfiable' : undefined;
+  return ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+function writeHead(response: Response, format: Format, size: number, range?: ByteRange) {
+  return response.writeHead(range ? 206 : 200, {
+    'Content-Type': CONTENT_TYPES[format],
+    'Content-Length': range ? range.end - range.start + 1 : size,
+    'Accept-Ranges': 'bytes',
+    'Cache-Control': `private, max-age=${MEDIA_LINK_LIFE_MS / SECOND}, immutable`,
+    ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${size}` }),
+  });
+}
+
+/** The link says all there is to know, so a download never touches the database. */
+export const serveFile: Handler = async (request, response, { links, store, hotClips }) => {
+  const file = String(request.params.file);
+  links.verify('download', file, request.query);
+  const { key, format } = splitFileName(file);
+
+  const clip = format === 'm4a' ? await hotClips.fetch(key).catch(storeIsAway) : undefined;
+  const size = clip?.length ?? (await store.size(key).catch(storeIsAway));
+  if (size === null) throw new Refusal('not_found', 'This file is no longer available.');
+  const range = rangeOf(request, size);
+  if (range === 'unsatisfiable')
+    return void response.writeHead(416, { 'Content-Range': `bytes */${size}` }).end();
+  if (clip)
+    return void writeHead(response, format, size, range).end(
+      range ? clip.subarray(range.start, range.end + 1) : clip,
+    );
+
+  const bytes = await store.read(key, range).catch(storeIsAway);
+  await pipeline(bytes, writeHead(response, format, size, range)).catch((error: unknown) => {
+    // A player hangs up in the middle whenever it seeks.
+    if (describeError(error).code !== 'ERR_STREAM_PREMATURE_CLOSE') storeIsAway(error);
+  });
+};

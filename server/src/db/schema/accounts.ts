@@ -1,0 +1,45 @@
+import { isNotNull } from 'drizzle-orm';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment, tagList } from './columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  userCode: text().notNull().unique('users_user_code_unique'),
+  /** Empty until the profile is set up. */
+  displayName: text().notNull().default(''),
+  avatarFile: text(),
+  interestTags: tagList(),
+  createdAt: moment().notNull().defaultNow(),
+});
+
+/** A column whose row goes when that account does. */
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** One signed-in phone. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userReference(),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    pushToken: text(),
+    /** When it last got the push tone; cleared once it shows that it is awake. */
+    tonedAt: moment(),
+    createdAt: moment().notNull().defaultNow(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.pushToken).where(isNotNull(table.pushToken)),
+  ],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: moment().notNull(),
+});

@@ -1,0 +1,19 @@
+import type { QuickCall } from '@farhail/protocol';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { userReference } from './accounts';
+import { moment } from './columns';
+import { conversationReference } from './conversations';
+
+/** The latest quick call of each direct conversation. */
+export const calls = pgTable(
+  'calls',
+  {
+    conversationId: conversationReference().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
+    callerId: userReference(),
+    calleeId: userReference(),
+    state: text().$type<QuickCall['state']>().notNull().default('ringing'),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.callerId), index().on(table.calleeId)],
+);

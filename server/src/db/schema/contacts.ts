@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { userReference } from './accounts';
+import { moment } from './columns';
+
+export const contacts = pgTable(
+  'contacts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    requesterId: userReference(),
+    addresseeId: userReference(),
+    status: text().$type<'pending' | 'accepted' | 'declined'>().notNull().default('pending'),
+    createdAt: moment().notNull().defaultNow(),
+    answeredAt: moment(),
+  },
+  ({ requesterId, addresseeId }) => [
+    uniqueIndex('contacts_pair_index').on(
+      sql`least(${requesterId}, ${addresseeId})`,
+      sql`greatest(${requesterId}, ${addresseeId})`,
+    ),
+    index().on(requesterId),
+    index().on(addresseeId),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: userReference(),
+    blockedId: userReference(),
+    createdAt: moment().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
+);

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './calls';
+export * from './contacts';
+export * from './conversations';
+export * from './media';
+export * from './messages';
+export * from './shares';

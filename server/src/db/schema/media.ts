@@ -1,0 +1,38 @@
+import type { MediaKind } from '@farhail/protocol';
+import { isNotNull, sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { moment } from './columns';
+import { messages } from './messages';
+
+/**
+ * Every upload slot, and so every stored file. A row outlives whatever used it, which is how the
+ * sweep finds the files of deleted messages, groups and accounts.
+ */
+export const slots = pgTable(
+  'slots',
+  {
+    key: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    kind: text().$type<MediaKind>().notNull(),
+    /** `filling` has one writer, `sealed` is checked and stored, `spent` was claimed or given up. */
+    state: text().$type<'open' | 'filling' | 'sealed' | 'spent'>().notNull().default('open'),
+    size: integer().notNull().default(0),
+    file: text(),
+    width: integer(),
+    height: integer(),
+    durationMs: integer(),
+    messageId: uuid().references(() => messages.id, { onDelete: 'set null' }),
+    avatarOf: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: moment().notNull().defaultNow(),
+  },
+  (table) => [
+    index().on(table.ownerId, table.size),
+    index().on(table.messageId).where(isNotNull(table.messageId)),
+    index().on(table.avatarOf).where(isNotNull(table.avatarOf)),
+    index('slots_unused_index')
+      .on(table.createdAt)
+      .where(sql`${table.messageId} is null and ${table.avatarOf} is null`),
+  ],
+);
+export type SlotRow = typeof slots.$inferSelect;

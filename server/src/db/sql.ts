@@ -1,0 +1,11 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+
+/** Like `inArray`, but as one parameter however long the list is. */
+export const isAnyOf = (column: SQLWrapper, ids: readonly string[]) =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+/** The row of a statement that always gives exactly one. */
+export function theRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('A statement that always returns a row returned none.');
+  return row;
+}

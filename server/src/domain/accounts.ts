@@ -1,0 +1,34 @@
+import { randomInt } from 'node:crypto';
+import { USER_CODE, type Account } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { sessions, users } from '../db/schema';
+import type { Reader } from '../services';
+import { toAccount } from './people';
+import { signedOut, type Caller } from './sessions';
+
+const randomUserCode = () =>
+  Array.from(
+    { length: USER_CODE.length },
+    () => USER_CODE.alphabet[randomInt(USER_CODE.alphabet.length)],
+  ).join('');
+
+export async function findOrRegister(db: Database, email: string) {
+  // A second round is needed only if the random code is someone else's.
+  for (;;) {
+    await db.insert(users).values({ email, userCode: randomUserCode() }).onConflictDoNothing();
+    const [user] = await db.select().from(users).where(eq(users.email, email));
+    if (user) return user;
+  }
+}
+
+/** Refuses if the caller has signed out in the meantime. */
+export async function accountOf({ db, links }: Reader, { sessionId }: Caller): Promise<Account> {
+  const [row] = await db
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sessionId));
+  if (!row) throw signedOut();
+  return toAccount(row.user, links);
+}

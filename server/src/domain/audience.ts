@@ -1,0 +1,53 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { blocks, memberships } from '../db/schema';
+import { theRow } from '../db/sql';
+
+/** A conversation's members by how one sender reaches them. Each is in exactly one list. */
+export interface Audience {
+  listening: string[];
+  /** The sender, and those who muted the conversation. */
+  quiet: string[];
+  /** Those who blocked the sender. */
+  blocking: string[];
+}
+
+export const everyoneIn = ({ listening, quiet, blocking }: Audience) => [
+  ...listening,
+  ...quiet,
+  ...blocking,
+];
+
+// One row of JSON costs far less to read than 500 rows.
+const idsWhere = (condition: SQL) =>
+  sql<string[]>`coalesce(json_agg(${memberships.userId}) filter (where ${condition}), '[]')`;
+
+export async function audienceOf(
+  db: Database,
+  conversationId: string,
+  senderId: string,
+): Promise<Audience> {
+  const isQuiet = sql`(${memberships.muted} or ${memberships.userId} = ${senderId})`;
+  const isBlocking = sql`(${blocks.blockerId} is not null)`;
+  return db
+    .select({
+      listening: idsWhere(sql`not ${isBlocking} and not ${isQuiet}`),
+      quiet: idsWhere(sql`not ${isBlocking} and ${isQuiet}`),
+      blocking: idsWhere(isBlocking),
+    })
+    .from(memberships)
+    .leftJoin(
+      blocks,
+      sql`${blocks.blockerId} = ${memberships.userId} and ${blocks.blockedId} = ${senderId}`,
+    )
+    .where(eq(memberships.conversationId, conversationId))
+    .then(theRow);
+}
+
+export async function memberIdsOf(db: Database, conversationId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.conversationId, conversationId));
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,125 @@
+import { MAX_UNREAD_COUNT, type Conversation, type ConversationFacts } from '@farhail/protocol';
+import { and, desc, eq, gt, gte, not, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { conversations, memberships, messages, users, type ConversationRow } from '../db/schema';
+import { isAnyOf } from '../db/sql';
+import type { Reader, Services } from '../services';
+import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guard';
+import type { Links } from './links';
+import { toMessage } from './messageView';
+import { personColumns, toPerson } from './people';
+import { areInTouch, hasBlocked } from './relations';
+
+const lastMessages = alias(messages, 'last_messages');
+const senders = alias(users, 'senders');
+const isDirect = sql`${conversations.type} = 'direct'`;
+
+const isVisibleToMember = and(
+  eq(messages.conversationId, memberships.conversationId),
+  gte(messages.seq, visibleFromSeq),
+  not(hasBlocked(memberships.userId, messages.senderId)),
+);
+
+const isUnread = and(
+  isVisibleToMember,
+  gt(messages.seq, sql`greatest(${memberships.readSeq}, ${memberships.joinedSeq})`),
+  sql`${messages.senderId} is distinct from ${memberships.userId}`,
+);
+
+/** One statement, so that the counts, the last message and `lastSeq` agree with each other. */
+function selectViews(db: Database, which: SQL | undefined) {
+  const newest = db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(isVisibleToMember)
+    .orderBy(desc(messages.seq))
+    .limit(1)
+    .as('newest');
+  return db
+    .select({
+      conversation: conversations,
+      membership: memberships,
+      peer: personColumns,
+      last: lastMessages,
+      sender: { displayName: senders.displayName, avatarFile: senders.avatarFile },
+      firstSeq: visibleFromSeq,
+      canSend: sql<boolean>`case when ${isDirect} then ${areInTouch(memberships.userId, users.id)} else true end`,
+      unreadCount: sql<number>`(
+        select count(*)::int from (
+          select from ${messages} where ${isUnread} order by ${messages.seq} limit ${MAX_UNREAD_COUNT}
+        ) unread
+      )`,
+    })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .leftJoin(users, eq(users.id, sql`case when ${isDirect} then ${peerId} end`))
+    .leftJoinLateral(newest, sql`true`)
+    .leftJoin(lastMessages, eq(lastMessages.id, newest.id))
+    .leftJoin(senders, eq(senders.id, lastMessages.senderId))
+    .where(which);
+}
+
+export function toFacts(conversation: ConversationRow): ConversationFacts {
+  const { id, type, name, description, tags, isPublic, ownerId, memberCount } = conversation;
+  return { id, type, name, description, tags, isPublic, ownerId, memberCount };
+}
+
+function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {
+  const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadCount } = row;
+  const { role, muted, notice, joinedAt, joinedSeq } = membership;
+  return {
+    ...toFacts(conversation),
+    peer: peer && toPerson(peer, links),
+    canSend,
+    role,
+    muted,
+    notice,
+    joinedAt: joinedAt.toISOString(),
+    joinedSeq,
+    firstSeq,
+    lastSeq: conversation.lastSeq,
+    unreadCount,
+    lastMessage: last && toMessage(last, sender, links),
+    lastMessageAt: (last ?? conversation).createdAt.toISOString(),
+  };
+}
+
+/** All of a person's conversations, most recently active first. */
+export async function viewAll({ db, links }: Reader, userId: string): Promise<Conversation[]> {
+  const rows = await selectViews(db, eq(memberships.userId, userId));
+  return rows
+    .map((row) => toView(row, links))
+    .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
+}
+
+export async function viewOne(
+  { db, links }: Reader,
+  conversationId: string,
+  userId: string,
+): Promise<Conversation> {
+  const [row] = await selectViews(db, isMembership(conversationId, userId));
+  if (!row) throw noSuchConversation();
+  return toView(row, links);
+}
+
+/** After a commit: sends each of these members their own view, on all their phones. */
+export async function announceViews(
+  { db, links, notify }: Services,
+  conversationId: string,
+  userIds: string[],
+) {
+  const which = and(
+    eq(memberships.conversationId, conversationId),
+    isAnyOf(memberships.userId, userIds),
+  );
+  for (const row of await selectViews(db, which))
+    notify([row.membership.userId], 'conversation', toView(row, links));
+}
+
+/** After a commit: the caller's view, for the reply, which their other phones get too. */
+export async function announceOwnView(services: Services, conversationId: string, userId: string) {
+  const view = await viewOne(services, conversationId, userId);
+  services.notify([userId], 'conversation', view);
+  return view;
+}

@@ -1,0 +1,79 @@
+import { READ_ONLY_REASON, Refusal } from '@farhail/protocol';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { conversations, memberships, type ConversationRow, type MembershipRow } from '../db/schema';
+import { areInTouch } from './relations';
+
+export interface Standing {
+  conversation: ConversationRow;
+  membership: MembershipRow;
+  /** The lowest seq that this member can still fetch. */
+  firstSeq: number;
+}
+
+export const noSuchConversation = () =>
+  new Refusal('not_found', 'This conversation is no longer available.');
+
+export const isMembership = (conversationId: string, userId: string) =>
+  and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
+
+export const visibleFromSeq = sql<number>`greatest(${conversations.firstSeq}, ${memberships.firstSeq})`;
+
+const others = alias(memberships, 'others');
+
+/** In a query on `memberships`: the other person of a direct conversation, if they still exist. */
+export const peerId = sql<string | null>`${new QueryBuilder({ casing: 'snake_case' })
+  .select({ id: others.userId })
+  .from(others)
+  .where(
+    and(
+      eq(others.conversationId, memberships.conversationId),
+      ne(others.userId, memberships.userId),
+    ),
+  )
+  .limit(1)}`;
+
+/**
+ * Sending, and every change to who may send or hear, takes this lock first. Read members in a later
+ * statement: this one's snapshot dates from before it waited.
+ */
+export async function lockConversation(tx: Database, id: string): Promise<ConversationRow> {
+  const [conversation] = await tx
+    .select()
+    .from(conversations)
+    .where(eq(conversations.id, id))
+    .for('no key update');
+  if (!conversation) throw noSuchConversation();
+  return conversation;
+}
+
+/** The one membership guard. To an outsider, anything but a public group looks like nothing at all. */
+export async function requireMember(
+  db: Database,
+  conversationId: string,
+  userId: string,
+): Promise<Standing> {
+  const [row] = await db
+    .select({ conversation: conversations, membership: memberships, firstSeq: visibleFromSeq })
+    .from(conversations)
+    .leftJoin(memberships, isMembership(conversationId, userId))
+    .where(eq(conversations.id, conversationId));
+  if (row?.membership) return { ...row, membership: row.membership };
+  throw row?.conversation.isPublic
+    ? new Refusal('not_a_member', 'You are not a member of this group.')
+    : noSuchConversation();
+}
+
+/** The guard for whatever reaches the others: a direct conversation also needs the two to be in touch. */
+export async function requireSender(
+  db: Database,
+  conversationId: string,
+  userId: string,
+): Promise<Standing> {
+  const standing = await requireMember(db, conversationId, userId);
+  if (standing.conversation.type === 'group') return standing;
+  const inTouch = and(isMembership(conversationId, userId), areInTouch(userId, peerId));
+  if (!(await db.$count(memberships, inTouch))) throw new Refusal('read_only', READ_ONLY_REASON);
+  return standing;
+}

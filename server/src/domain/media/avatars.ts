@@ -1,0 +1,52 @@
+import { buffer } from 'node:stream/consumers';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { slots, users } from '../../db/schema';
+import { theRow } from '../../db/sql';
+import { Outage } from '../../faults';
+import type { Services } from '../../services';
+import { sealSlot } from './intake';
+import { inspectAvatar } from './pictures';
+import { lockSealedSlot, spendSlots } from './slots';
+
+interface Avatar {
+  photoKey: string;
+  key: string;
+  file: string | null;
+}
+
+/** Stores a small copy of an uploaded photo, in a slot of its own. */
+export async function drawAvatar(
+  services: Services,
+  ownerId: string,
+  photoKey: string,
+): Promise<Avatar> {
+  const { db, store } = services;
+  await lockSealedSlot(db, photoKey, ownerId, 'photo');
+  const photo = await store.read(photoKey).then(buffer).catch(Outage.of('media store'));
+  const slot = await db
+    .insert(slots)
+    .values({ ownerId, kind: 'photo', state: 'filling' })
+    .returning()
+    .then(theRow);
+  const { key, file } = await sealSlot(services, slot, photo, inspectAvatar);
+  return { photoKey, key, file };
+}
+
+/** Returns the slots that this leaves unused: the avatar before, and the full-size photo. */
+export async function swapAvatar(tx: Database, userId: string, avatar: Avatar | null) {
+  await tx
+    .update(users)
+    .set({ avatarFile: avatar?.file ?? null })
+    .where(eq(users.id, userId));
+  const former = await tx
+    .update(slots)
+    .set({ avatarOf: null })
+    .where(eq(slots.avatarOf, userId))
+    .returning();
+  if (!avatar) return former;
+  const photo = await lockSealedSlot(tx, avatar.photoKey, userId, 'photo');
+  await spendSlots(tx, [photo.key]);
+  await spendSlots(tx, [avatar.key], { avatarOf: userId });
+  return [...former, photo];
+}

@@ -1,0 +1,14 @@
+import type { Content } from '../../storage/mediaStore';
+import type { Format } from './formats';
+
+/** An upload that passed its checks: what to store, and what is known about it. */
+export interface Inspected {
+  content: Content;
+  format: Format;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+}
+
+/** Judges a file by its content alone, and rejects with a `Refusal` that names what is wrong. */
+export type Inspect = (upload: Content) => Promise<Inspected>;

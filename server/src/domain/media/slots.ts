@@ -1,0 +1,118 @@
+import { MEDIA_LIMITS, MIB, Refusal, type MediaKind } from '@farhail/protocol';
+import { and, eq, ne, sum } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { slots, type SlotRow } from '../../db/schema';
+import { isAnyOf, theRow } from '../../db/sql';
+import { Outage } from '../../faults';
+import type { Services } from '../../services';
+
+export const tooLarge = (kind: MediaKind) => new Refusal('too_large', MEDIA_LIMITS[kind].refusal);
+export const incomplete = () =>
+  new Refusal('upload_incomplete', 'The upload did not finish. Send it again.');
+const notYours = () => new Refusal('forbidden', 'That upload is not yours.');
+const usedUp = () => new Refusal('conflict', 'That upload has already been used.');
+
+export function checkSize(kind: MediaKind, size: number) {
+  if (size > MEDIA_LIMITS[kind].maxBytes) throw tooLarge(kind);
+}
+
+async function checkQuota({ db, limits }: Services, ownerId: string) {
+  const [stored] = await db
+    .select({ bytes: sum(slots.size) })
+    .from(slots)
+    .where(eq(slots.ownerId, ownerId));
+  if (Number(stored?.bytes) < limits.storedBytes) return;
+  const megabytes = Math.ceil(limits.storedBytes / MIB).toLocaleString('en');
+  throw new Refusal(
+    'limit_reached',
+    `Your ${megabytes} MB of storage is full. Space comes back as old messages expire.`,
+  );
+}
+
+export async function openSlot(
+  services: Services,
+  ownerId: string,
+  kind: MediaKind,
+): Promise<SlotRow> {
+  await checkQuota(services, ownerId);
+  return services.db.insert(slots).values({ ownerId, kind }).returning().then(theRow);
+}
+
+export const isSlotIn = (state: SlotRow['state'], key: string) =>
+  and(eq(slots.key, key), eq(slots.state, state));
+
+/**
+ * Makes the caller a slot's only writer. A signed link has already proved whose it is; a socket
+ * gives its `writerId`. Until it is sealed, the slot counts as full against its owner's storage.
+ */
+export async function reserveSlot(
+  services: Services,
+  key: string,
+  writerId?: string,
+): Promise<SlotRow> {
+  const { db } = services;
+  const [slot] = await db.select().from(slots).where(eq(slots.key, key));
+  if (!slot?.ownerId) throw incomplete();
+  if (writerId && slot.ownerId !== writerId) throw notYours();
+  await checkQuota(services, slot.ownerId);
+  const [reserved] = await db
+    .update(slots)
+    .set({ state: 'filling', size: MEDIA_LIMITS[slot.kind].maxBytes })
+    .where(isSlotIn('open', key))
+    .returning();
+  if (!reserved) throw usedUp();
+  return reserved;
+}
+
+export async function reopenSlot(db: Database, key: string) {
+  await db.update(slots).set({ state: 'open', size: 0 }).where(isSlotIn('filling', key));
+}
+
+/** Locks a sealed slot for the one message or avatar that it will serve. */
+export async function lockSealedSlot(
+  tx: Database,
+  key: string,
+  ownerId: string,
+  kind: MediaKind,
+): Promise<SlotRow> {
+  const [slot] = await tx.select().from(slots).where(eq(slots.key, key)).for('update');
+  if (!slot) throw incomplete();
+  if (slot.ownerId !== ownerId) throw notYours();
+  if (slot.kind !== kind) throw new Refusal('bad_media', `That is not a ${kind} upload.`);
+  if (slot.state === 'spent') throw usedUp();
+  if (slot.state !== 'sealed') throw incomplete();
+  return slot;
+}
+
+/** A slot that is spent on nothing is left for `eraseSlots`. */
+export async function spendSlots(
+  tx: Database,
+  keys: string[],
+  on: { messageId?: string; avatarOf?: string } = {},
+) {
+  if (keys.length)
+    await tx
+      .update(slots)
+      .set({ state: 'spent', ...on })
+      .where(isAnyOf(slots.key, keys));
+}
+
+/** Files go first: if the store is away, the rows remain and the next sweep tries again. */
+export async function eraseSlots({ db, store, hotClips }: Services, spent: Pick<SlotRow, 'key'>[]) {
+  const keys = spent.map(({ key }) => key);
+  for (const key of keys) {
+    await store.remove(key).catch(Outage.of('media store'));
+    hotClips.delete(key);
+  }
+  if (keys.length) await db.delete(slots).where(isAnyOf(slots.key, keys));
+}
+
+/** Gives up one's own slot, unless a message or an avatar has claimed it. */
+export async function discardSlot(services: Services, key: string, ownerId: string) {
+  const spent = await services.db
+    .update(slots)
+    .set({ state: 'spent' })
+    .where(and(eq(slots.key, key), eq(slots.ownerId, ownerId), ne(slots.state, 'spent')))
+    .returning({ key: slots.key });
+  await eraseSlots(services, spent);
+}

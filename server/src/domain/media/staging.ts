@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { Refusal, type MediaKind } from '@farhail/protocol';
+import { Outage } from '../../faults';
+import type { Content } from '../../storage/mediaStore';
+import { checkSize, incomplete } from './slots';
+
+async function* withinLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
+  let size = 0;
+  try {
+    for await (const chunk of chunks) {
+      checkSize(kind, (size += chunk.length));
+      yield chunk;
+    }
+  } catch (error) {
+    throw error instanceof Refusal ? error : incomplete();
+  }
+}
+
+/** Holds an upload while `accept` looks at it: a clip in memory, anything larger in a temporary file. */
+export async function stage(
+  kind: MediaKind,
+  body: AsyncIterable<Buffer>,
+  accept: (upload: Content) => Promise<unknown>,
+) {
+  const chunks = withinLimit(kind, body);
+  if (kind === 'voice') return accept(await buffer(chunks));
+
+  const path = join(tmpdir(), `farhail-upload-${randomUUID()}`);
+  try {
+    await writeFile(path, chunks, { mode: 0o600, flag: 'wx' }).catch((error: unknown) => {
+      throw error instanceof Refusal ? error : new Outage('media store', error);
+    });
+    return await accept({ path, size: (await stat(path)).size });
+  } finally {
+    await rm(path, { force: true });
+  }
+}

@@ -1,0 +1,110 @@
+import type { Message, SendRequest } from '@farhail/protocol';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { conversations, messages, users } from '../db/schema';
+import { theRow } from '../db/sql';
+import type { Reader, Services } from '../services';
+import { audienceOf, everyoneIn, type Audience } from './audience';
+import { lockConversation, requireSender } from './guard';
+import { lockSealedSlot, spendSlots } from './media/slots';
+import { toMessage } from './messageView';
+import { personColumns } from './people';
+import { signedOut } from './sessions';
+
+export interface Posted {
+  message: Message;
+  /** Null for a repeat, which has had its audience. */
+  audience: Audience | null;
+}
+
+/** The sender, and the message that they have already sent under this `clientId`, if any. */
+export async function findEarlier({ db, links }: Reader, senderId: string, clientId: string) {
+  const [row] = await db
+    .select({ sender: personColumns, message: messages })
+    .from(users)
+    .leftJoin(messages, and(eq(messages.senderId, users.id), eq(messages.clientId, clientId)))
+    .where(eq(users.id, senderId));
+  if (!row) throw signedOut();
+  return { sender: row.sender, earlier: row.message && toMessage(row.message, row.sender, links) };
+}
+
+/** What the message says. Facts about a file come from the file, never from the sender. */
+async function contentOf(tx: Database, senderId: string, request: SendRequest) {
+  if (request.kind === 'text') return { slotKeys: [], body: request.body };
+  if (request.kind === 'location') return { slotKeys: [], lat: request.lat, lng: request.lng };
+  const media = await lockSealedSlot(tx, request.mediaKey, senderId, request.kind);
+  const posterKey = request.kind === 'video' ? request.posterKey : undefined;
+  const poster = posterKey ? await lockSealedSlot(tx, posterKey, senderId, 'photo') : undefined;
+  return {
+    slotKeys: poster ? [media.key, poster.key] : [media.key],
+    mediaFile: media.file,
+    posterFile: poster?.file,
+    width: (poster ?? media).width,
+    height: (poster ?? media).height,
+    durationMs: media.durationMs,
+    levels: request.kind === 'voice' ? request.levels : undefined,
+  };
+}
+
+/** The next seq, and a time that is later than the last message's even if the clock was set back. */
+const takeNextPlace = (tx: Database, conversationId: string) =>
+  tx
+    .update(conversations)
+    .set({
+      lastSeq: sql`${conversations.lastSeq} + 1`,
+      lastMessageAt: sql`greatest(clock_timestamp(), ${conversations.lastMessageAt} + interval '1 millisecond')`,
+    })
+    .where(eq(conversations.id, conversationId))
+    .returning({
+      seq: conversations.lastSeq,
+      createdAt: sql`${conversations.lastMessageAt}`.mapWith(messages.createdAt),
+    })
+    .then(theRow);
+
+async function write(
+  { db: tx, links }: Reader,
+  senderId: string,
+  request: SendRequest,
+): Promise<Posted> {
+  const { conversationId, clientId, kind } = request;
+  await lockConversation(tx, conversationId);
+  const { sender, earlier } = await findEarlier({ db: tx, links }, senderId, clientId);
+  if (earlier) return { message: earlier, audience: null };
+
+  await requireSender(tx, conversationId, senderId);
+  const { slotKeys, ...content } = await contentOf(tx, senderId, request);
+  const place = await takeNextPlace(tx, conversationId);
+  const row = await tx
+    .insert(messages)
+    .values({ conversationId, senderId, clientId, kind, ...place, ...content })
+    .returning()
+    .then(theRow);
+  await spendSlots(tx, slotKeys, { messageId: row.id });
+  return {
+    message: toMessage(row, sender, links),
+    audience: await audienceOf(tx, conversationId, senderId),
+  };
+}
+
+/** Commits a message once, however often it is sent, and says who was a member at that moment. */
+export async function post(
+  services: Services,
+  senderId: string,
+  request: SendRequest,
+): Promise<Posted> {
+  const { transact, links, notify, tasks } = services;
+  let written: Posted | undefined;
+  try {
+    return await transact(
+      async (tx) => (written = await write({ db: tx, links }, senderId, request)),
+    );
+  } catch (error) {
+    const audience = written?.audience;
+    if (audience) {
+      // The commit may have gone through unheard. Its lock comes free once that is settled.
+      const settled = transact((tx) => lockConversation(tx, request.conversationId));
+      tasks.run(settled.finally(() => notify(everyoneIn(audience), 'resync')));
+    }
+    throw error;
+  }
+}

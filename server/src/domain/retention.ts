@@ -1,0 +1,85 @@
+import { HISTORY_KEPT_MS, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
+import { and, eq, inArray, isNull, lt, lte, max, or, sql } from 'drizzle-orm';
+import { conversations, messages, shares, signInCodes, slots } from '../db/schema';
+import type { Services } from '../services';
+import { eraseSlots } from './media/slots';
+
+const BATCH = 500;
+
+/** Removes one batch, and says whether there may be more. Several servers can run it at once. */
+type Chore = (services: Services) => Promise<boolean>;
+
+const ago = (ms: number) => new Date(Date.now() - ms);
+
+/** Messages go from the start of a conversation, together with the move of its `firstSeq`. */
+const expireMessages: Chore = ({ transact }) =>
+  transact(async (tx) => {
+    const isExpired = lt(messages.createdAt, ago(HISTORY_KEPT_MS));
+    const [due] = await tx
+      .select({ id: conversations.id, firstSeq: conversations.firstSeq, oldestSeq: messages.seq })
+      .from(messages)
+      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+      .where(isExpired)
+      .orderBy(messages.createdAt)
+      .limit(1)
+      .for('no key update', { of: conversations, skipLocked: true });
+    if (!due) return false;
+
+    const isHere = eq(messages.conversationId, due.id);
+    const [batch] = await tx
+      .select({ lastSeq: max(messages.seq) })
+      .from(messages)
+      .where(and(isHere, isExpired, lt(messages.seq, due.firstSeq + BATCH)));
+    const upTo = Math.max(batch?.lastSeq ?? due.oldestSeq, due.firstSeq - 1);
+    await tx.delete(messages).where(and(isHere, lte(messages.seq, upTo)));
+    await tx
+      .update(conversations)
+      .set({ firstSeq: upTo + 1 })
+      .where(eq(conversations.id, due.id));
+    return true;
+  });
+
+/** Abandoned uploads, and files whose message, group or account is gone. */
+const eraseUnusedFiles: Chore = async (services) => {
+  const { db } = services;
+  const isGivenUp = or(eq(slots.state, 'spent'), lt(slots.createdAt, ago(UNCLAIMED_SLOT_LIFE_MS)));
+  const batch = db
+    .select({ key: slots.key })
+    .from(slots)
+    .where(and(isNull(slots.messageId), isNull(slots.avatarOf), isGivenUp))
+    .limit(BATCH)
+    .for('update', { skipLocked: true });
+  const spent = await db
+    .update(slots)
+    .set({ state: 'spent' })
+    .where(inArray(slots.key, batch))
+    .returning({ key: slots.key });
+  await eraseSlots(services, spent);
+  return spent.length >= BATCH;
+};
+
+const deleteExpired =
+  (table: typeof signInCodes | typeof shares): Chore =>
+  async ({ db }) => {
+    const rowId = sql`ctid`;
+    const batch = db
+      .select({ rowId })
+      .from(table)
+      .where(lt(table.expiresAt, new Date()))
+      .limit(BATCH)
+      .for('update', { skipLocked: true });
+    const { rowCount } = await db.delete(table).where(inArray(rowId, batch));
+    return (rowCount ?? 0) >= BATCH;
+  };
+
+export async function sweep(services: Services) {
+  for (const chore of [
+    deleteExpired(signInCodes),
+    deleteExpired(shares),
+    expireMessages,
+    eraseUnusedFiles,
+  ]) {
+    let hasMore = true;
+    while (hasMore && !services.tasks.isStopping()) hasMore = await chore(services);
+  }
+}

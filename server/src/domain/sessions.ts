@@ -1,0 +1,54 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { Refusal } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { sessions } from '../db/schema';
+import { isAnyOf } from '../db/sql';
+
+/** Who is asking, and from which of their phones. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export const signedOut = () => new Refusal('unauthorized', 'Sign in to continue.');
+
+const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export const bearerToken = (header: string | undefined) =>
+  /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];
+
+export async function openSession(db: Database, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db.insert(sessions).values({ userId, tokenHash: hashOf(token) });
+  return token;
+}
+
+export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
+  if (typeof token !== 'string') throw signedOut();
+  const [caller] = await db
+    .select({ userId: sessions.userId, sessionId: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, hashOf(token)));
+  if (!caller) throw signedOut();
+  return caller;
+}
+
+export async function endSession(db: Database, sessionId: string) {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function liveSessionIds(db: Database, among: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(isAnyOf(sessions.id, among));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** A push token names one phone, so it leaves whichever session held it before. */
+export async function assignPushToken(tx: Database, sessionId: string, pushToken: string | null) {
+  if (pushToken)
+    await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
+  await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+}

@@ -1,0 +1,10 @@
+// What an entry point other than index.ts needs to run the server with parts of its own.
+export { pino as createLog } from 'pino';
+export { Outage } from './faults';
+export { DEFAULT_LIMITS, type Limits } from './limits';
+export type { Mail, Mailer } from './mail/mailer';
+export type { PushSender } from './push/pushSender';
+export { startServer, type RunningServer, type ServerParts } from './server';
+export { explainStartFailure } from './startFailure';
+export { openDiskStore } from './storage/diskStore';
+export type { MediaStore } from './storage/mediaStore';

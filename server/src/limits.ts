@@ -1,0 +1,78 @@
+import { DAY, HOUR, KIB, MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
+
+export const MAX_BODY_BYTES = 64 * KIB;
+/** The longest text, in the longest emoji, is just under 96 KiB. */
+export const MAX_FRAME_BYTES = 128 * KIB;
+
+/** How many of each thing, in how long. They count per account unless the name says otherwise. */
+const RATES = {
+  codesPerEmail: [10, HOUR],
+  dailyCodesPerEmail: [30, DAY],
+  codesPerAddress: [1000, HOUR],
+  signInsPerAddress: [3000, HOUR],
+  requests: [1200, MINUTE],
+  connections: [120, MINUTE],
+  events: [1200, MINUTE],
+  sends: [100, 10 * SECOND],
+  uploads: [100, 20 * SECOND],
+  searches: [180, MINUTE],
+  newGroups: [100, HOUR],
+  contactRequests: [200, HOUR],
+  calls: [20, MINUTE],
+} as const;
+export type Rate = keyof typeof RATES;
+
+const CAPS = { storedBytes: 5120 * MIB, groupsPerAccount: 500, socketsPerAccount: 20 };
+
+export type Limits = Record<Rate | keyof typeof CAPS, number>;
+
+const perRate = <Value>(valueOf: (rate: Rate) => Value) =>
+  Object.fromEntries(Object.keys(RATES).map((rate) => [rate, valueOf(rate as Rate)])) as Record<
+    Rate,
+    Value
+  >;
+
+export const DEFAULT_LIMITS: Limits = { ...perRate((rate) => RATES[rate][0]), ...CAPS };
+
+export type Limiter = ReturnType<typeof createLimiter>;
+
+/** With Redis all servers count together, and each counts alone while Redis is away. */
+export function createLimiter(limits: Limits, redis?: object) {
+  const counters = perRate((rate) => {
+    const options = {
+      keyPrefix: `farhail:${rate}`,
+      points: limits[rate],
+      duration: RATES[rate][1] / SECOND,
+    };
+    const inMemory = new RateLimiterMemory(options);
+    if (!redis) return inMemory;
+    return new RateLimiterRedis({
+      ...options,
+      storeClient: redis,
+      useRedisPackage: true,
+      insuranceLimiter: inMemory,
+    });
+  });
+
+  return {
+    /** Counts one use by `key`, or refuses with `rate_limited`. */
+    async spend(rate: Rate, key: string) {
+      await counters[rate].consume(key).catch((denial: unknown) => {
+        if (!(denial instanceof RateLimiterRes)) throw denial;
+        const waitMs = Math.max(denial.msBeforeNext, 1);
+        throw new Refusal('rate_limited', `Too many tries. Try again ${inWords(waitMs)}.`, waitMs);
+      });
+    },
+
+    /** Gives back a use that failed through no fault of the caller. */
+    refund: (rate: Rate, key: string) => counters[rate].reward(key),
+  };
+}
+
+function inWords(waitMs: number) {
+  if (waitMs <= MINUTE) return 'in a minute';
+  return waitMs <= HOUR
+    ? `in ${Math.ceil(waitMs / MINUTE)} minutes`
+    : `in ${Math.ceil(waitMs / HOUR)} hours`;
+}

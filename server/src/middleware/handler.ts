@@ -1,0 +1,52 @@
+import { Id } from '@farhail/protocol';
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { bearerToken, requireCaller, type Caller } from '../domain/sessions';
+import type { Rate } from '../limits';
+import type { Services } from '../services';
+import { readJson } from './json';
+import { parse } from './parse';
+
+export type Handler = (request: Request, response: Response, services: Services) => Promise<void>;
+
+export const IdParams = z.object({ id: Id });
+
+interface Schemas<Params, Query, Body> {
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+}
+
+type Action<Input> = (input: Input, services: Services) => Promise<unknown>;
+
+function reply(response: Response, result: unknown) {
+  response.set('Cache-Control', 'no-store');
+  if (result === undefined) response.status(204).end();
+  else response.json(result);
+}
+
+/** A route for signed-in people. What the action returns is the reply; what it throws, the refusal. */
+export function handler<Params = undefined, Query = undefined, Body = undefined>(
+  schemas: Schemas<Params, Query, Body> & { rate?: Rate },
+  action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
+): Handler {
+  return async (request, response, services) => {
+    const caller = await requireCaller(services.db, bearerToken(request.headers.authorization));
+    await services.limiter.spend(schemas.rate ?? 'requests', caller.userId);
+    const params = (schemas.params && parse(schemas.params, request.params)) as Params;
+    const query = (schemas.query && parse(schemas.query, request.query)) as Query;
+    const body = (schemas.body && parse(schemas.body, await readJson(request, response))) as Body;
+    reply(response, await action({ params, query, body, caller }, services));
+  };
+}
+
+/** A route that needs no token, and so is limited by the caller's network address. */
+export function openHandler<Body>(
+  schemas: { body: z.ZodType<Body>; rate: Rate },
+  action: Action<Body>,
+): Handler {
+  return async (request, response, services) => {
+    await services.limiter.spend(schemas.rate, request.ip ?? '');
+    reply(response, await action(parse(schemas.body, await readJson(request, response)), services));
+  };
+}

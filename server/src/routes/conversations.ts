@@ -1,0 +1,10 @@
+import { listConversations } from '../controllers/conversations/listConversations';
+import { showConversation } from '../controllers/conversations/showConversation';
+import { showHistory } from '../controllers/conversations/showHistory';
+import type { Route } from './route';
+
+export const conversationRoutes: Route[] = [
+  ['get', '/conversations', listConversations],
+  ['get', '/conversations/:id', showConversation],
+  ['get', '/conversations/:id/messages', showHistory],
+];

@@ -1,0 +1,4 @@
+import { health } from '../controllers/system/health';
+import type { Route } from './route';
+
+export const systemRoutes: Route[] = [['get', '/health', health]];

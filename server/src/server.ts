@@ -1,0 +1,127 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import { MINUTE, SECOND } from '@farhail/protocol';
+import type { Logger } from 'pino';
+import { applyMigrations, openDatabase } from './db/database';
+import { createLinks, createSigner } from './domain/links';
+import { sweep } from './domain/retention';
+import { describeError } from './faults';
+import { createHttpServer, mountRoutes, type HttpOptions } from './http';
+import { createLimiter, DEFAULT_LIMITS, type Limits } from './limits';
+import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/pushSender';
+import { routes } from './routes';
+import type { Services } from './services';
+import { acceptPhones, createIo } from './socket';
+import { createNotifier } from './socket/notifier';
+import { connectRedis, joinPeers } from './socket/peers';
+import { createPhones } from './socket/phones';
+import { listeners, topics } from './socket/topics';
+import { createHotClips } from './storage/hotClips';
+import type { MediaStore } from './storage/mediaStore';
+import { createTasks } from './tasks';
+
+// The same place from src/ and from the bundle in dist/.
+const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+const SWEEP_EVERY_MS = 10 * MINUTE;
+const DRAIN_WITHIN_MS = 8 * SECOND;
+
+export interface ServerParts extends HttpOptions {
+  databaseUrl: string;
+  secret: string;
+  host: string;
+  /** 0 takes any free port. */
+  port: number;
+  mailer: Mailer;
+  store: MediaStore;
+  log: Logger;
+  pushSender?: PushSender;
+  /** Joins the other servers that use this Redis. */
+  redisUrl?: string;
+  limits?: Partial<Limits>;
+}
+
+export interface RunningServer {
+  url: string;
+  /** All that it answers, as in `GET /conversations/:id` and `member.speaking`. */
+  routes: string[];
+  events: string[];
+  /** Removes what has expired without waiting for the next round. */
+  sweep(): Promise<void>;
+  /** Finishes what is under way, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const { databaseUrl, redisUrl, mailer, store, pushSender } = parts;
+  const log = parts.log.child({}, { serializers: { err: describeError } });
+  await applyMigrations(databaseUrl, MIGRATIONS);
+  const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
+  const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
+  const { app, server } = createHttpServer();
+  const io = createIo(server, parts.allowedOrigins);
+  const sign = createSigner(parts.secret);
+  const limits = { ...DEFAULT_LIMITS, ...parts.limits };
+  const services: Services = {
+    ...database,
+    ...createNotifier(io),
+    sign,
+    links: createLinks(sign),
+    limits,
+    limiter: createLimiter(limits, redis?.commands),
+    mailer,
+    store,
+    hotClips: createHotClips(store),
+    pushSender,
+    io,
+    phones: createPhones(),
+    hasPeers: Boolean(redis),
+    tasks: createTasks(log),
+    log,
+  };
+
+  let closing: Promise<void> | undefined;
+  const close = () => (closing ??= drain(server, services).then(redis?.close).then(closeDatabase));
+
+  try {
+    mountRoutes(app, services, parts);
+    acceptPhones(services);
+    if (redis) await joinPeers(services, redis);
+    await once(server.listen({ port: parts.port, host: parts.host, backlog: 4096 }), 'listening');
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  services.tasks.repeat(SWEEP_EVERY_MS, () => sweep(services));
+  topics.forEach((topic) => topic.afterStart?.(services));
+
+  return {
+    url: urlOf(server),
+    routes: routes.map(([method, path]) => `${method.toUpperCase()} ${path}`),
+    events: [...listeners.keys()],
+    sweep: () => sweep(services),
+    close,
+  };
+}
+
+function urlOf(server: Server) {
+  const { address, family, port } = server.address() as AddressInfo;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+/** Sends that have arrived are committed, acknowledged and delivered before any socket closes. */
+async function drain(server: Server, { io, tasks }: Services) {
+  const deadline = AbortSignal.timeout(DRAIN_WITHIN_MS);
+  const isLate = once(deadline, 'abort');
+  const closed = new Promise((resolve) => server.close(resolve));
+  await Promise.race([tasks.drain(), isLate]);
+  io.local.disconnectSockets(true);
+  // A kept-alive connection would stay open after its last reply.
+  const reaper = setInterval(() => server.closeIdleConnections(), 50);
+  await Promise.race([closed.then(tasks.drain), isLate]);
+  clearInterval(reaper);
+  io.engine.close();
+  server.closeAllConnections();
+}

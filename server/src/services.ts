@@ -1,0 +1,36 @@
+import type { Logger } from 'pino';
+import type { Database, Transact } from './db/database';
+import type { Links, Sign } from './domain/links';
+import type { Limiter, Limits } from './limits';
+import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/pushSender';
+import type { Io } from './socket/io';
+import type { Notifier } from './socket/notifier';
+import type { Phones } from './socket/phones';
+import type { HotClips } from './storage/hotClips';
+import type { MediaStore } from './storage/mediaStore';
+import type { Tasks } from './tasks';
+
+/** Enough to read something and show it. */
+export interface Reader {
+  db: Database;
+  links: Links;
+}
+
+/** What every handler is given. */
+export interface Services extends Reader, Notifier {
+  transact: Transact;
+  sign: Sign;
+  limits: Limits;
+  limiter: Limiter;
+  mailer: Mailer;
+  store: MediaStore;
+  hotClips: HotClips;
+  pushSender?: PushSender;
+  io: Io;
+  phones: Phones;
+  /** Whether other servers may hold some of the sockets. */
+  hasPeers: boolean;
+  tasks: Tasks;
+  log: Logger;
+}

@@ -1,0 +1,36 @@
+import type { IncomingMessage } from 'node:http';
+import { Refusal } from '@farhail/protocol';
+import { bearerToken, requireCaller } from '../domain/sessions';
+import { problemFor } from '../faults';
+import type { Services } from '../services';
+import type { PhoneSocket } from './io';
+
+/** React Native sends an Origin too, but only a phone can set the bearer header on a WebSocket. */
+export const isAllowedOrigin = (
+  { headers: { origin, authorization } }: IncomingMessage,
+  allowed: string[],
+) => !origin || Boolean(bearerToken(authorization)) || allowed.includes(origin);
+
+async function identify(socket: PhoneSocket, { db, limiter, limits, phones }: Services) {
+  const { headers, auth } = socket.handshake;
+  const caller = await requireCaller(db, bearerToken(headers.authorization) ?? auth.token);
+  await limiter.spend('connections', caller.userId);
+  if (phones.of(caller.userId).length >= limits.socketsPerAccount)
+    throw new Refusal(
+      'limit_reached',
+      `An account can be connected from up to ${limits.socketsPerAccount} phones.`,
+    );
+  socket.data = caller;
+}
+
+/** A refusal reaches the phone as `connect_error`, with the Problem as its `data`. */
+export const checkHandshake =
+  (services: Services) => (socket: PhoneSocket, next: (error?: Error) => void) => {
+    identify(socket, services).then(
+      () => next(),
+      (error) => {
+        const problem = problemFor(error, services.log);
+        next(Object.assign(new Error(problem.message), { data: problem }));
+      },
+    );
+  };

@@ -1,0 +1,106 @@
+import type { IncomingMessage, Server as HttpServer } from 'node:http';
+import { MIB, SECOND, SOCKET, type Outcome, type Problem } from '@farhail/protocol';
+import { Server } from 'socket.io';
+import { accountOf } from '../domain/accounts';
+import { reserveSlot } from '../domain/media/slots';
+import { blockedIdsOf } from '../domain/relations';
+import { MAX_FRAME_BYTES } from '../limits';
+import { endBurst } from '../push/tones';
+import type { Services } from '../services';
+import { checkHandshake, isAllowedOrigin } from './handshake';
+import type { Io, PhoneSocket } from './io';
+import { createLane } from './lane';
+import { sessionRoom, userRoom } from './notifier';
+import type { Phone } from './phones';
+import { createClipBuffers, createPieces, type ClipBuffers } from './pieces';
+import { createReceipts } from './receipts';
+import { listeners, topics } from './topics';
+
+const MAX_UNWRITTEN_BYTES = MIB;
+const UNKNOWN_EVENT: Problem = { code: 'invalid', message: 'The server does not know this event.' };
+
+export const createIo = (server: HttpServer, allowedOrigins: string[] = []): Io =>
+  new Server(server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+    connectTimeout: 30 * SECOND,
+    pingInterval: SOCKET.pingEveryMs,
+    pingTimeout: SOCKET.silenceLimitMs - SOCKET.pingEveryMs,
+    allowRequest: (request: IncomingMessage, decide) =>
+      decide(null, isAllowedOrigin(request, allowedOrigins)),
+  });
+
+export function acceptPhones(services: Services) {
+  const clipBuffers = createClipBuffers();
+  services.io.use(checkHandshake(services));
+  services.io.on('connection', (socket) =>
+    serve(createPhone(socket, clipBuffers, services), services),
+  );
+}
+
+function createPhone(socket: PhoneSocket, clipBuffers: ClipBuffers, services: Services): Phone {
+  const caller = socket.data;
+  return {
+    caller,
+    socket,
+    log: services.log.child({ socketId: socket.id }),
+    pieces: createPieces(clipBuffers, async (mediaKey) => {
+      await services.limiter.spend('events', caller.userId);
+      return reserveSlot(services, mediaKey, caller.userId);
+    }),
+    receipts: createReceipts(),
+    speakingIn: new Set(),
+    lanes: { sends: createLane(), speaking: createLane() },
+  };
+}
+
+function serve(phone: Phone, services: Services) {
+  const { socket, caller } = phone;
+  const { phones, tasks } = services;
+  phones.add(phone);
+  void socket.join([userRoom(caller.userId), sessionRoom(caller.sessionId)]);
+  dropIfNotReading(phone);
+
+  socket.onAny((name: string, ...args: unknown[]) => {
+    const answer = typeof args.at(-1) === 'function' ? (args.pop() as Outcome) : undefined;
+    const handle = listeners.get(name);
+    if (handle) tasks.run(handle(args[0], phone, services).then(answer));
+    else answer?.({ error: UNKNOWN_EVENT });
+  });
+  socket.on('disconnect', () => {
+    phones.remove(phone);
+    for (const topic of topics)
+      if (topic.afterDisconnect) tasks.run(topic.afterDisconnect(phone, services));
+  });
+  tasks.run(welcome(phone, services));
+}
+
+/** The account is read once the socket is in its rooms, so neither a change nor a sign-out slips by. */
+async function welcome(phone: Phone, services: Services) {
+  const { socket, caller } = phone;
+  try {
+    const [user, blockedIds] = await Promise.all([
+      accountOf(services, caller),
+      blockedIdsOf(services.db, caller.userId),
+      endBurst(services, caller.sessionId),
+    ]);
+    socket.emit('welcome', { serverTime: new Date().toISOString(), user, blockedIds });
+  } catch (error) {
+    socket.disconnect(true);
+    throw error;
+  }
+  for (const topic of topics) await topic.afterWelcome?.(phone, services);
+}
+
+/** Events for a phone that does not read would pile up here. Once dropped, it catches up by itself. */
+function dropIfNotReading({ socket: { conn }, log }: Phone) {
+  let unwritten = 0;
+  conn.on('drain', () => (unwritten = 0));
+  conn.on('packetCreate', ({ data }: { data?: string | Buffer }) => {
+    unwritten += data?.length ?? 0;
+    if (unwritten <= MAX_UNWRITTEN_BYTES) return;
+    log.warn('Dropped a socket that is not reading');
+    conn.close(true);
+  });
+}

@@ -1,0 +1,23 @@
+import { Piece, Receipt, SlotDiscard } from '@farhail/protocol';
+import { discardSlot } from '../../domain/media/slots';
+import { endBurst } from '../../push/tones';
+import { listener, type Topic } from '../topic';
+
+export const clipTopic: Topic = {
+  events: {
+    piece: listener({ schema: Piece, rate: null }, (piece, { pieces }) => pieces.add(piece)),
+
+    discard: listener({ schema: SlotDiscard }, ({ mediaKey }, { pieces, caller }, services) => {
+      pieces.drop(mediaKey);
+      return discardSlot(services, mediaKey, caller.userId);
+    }),
+
+    received: listener(
+      { schema: Receipt, rate: null },
+      ({ messageId }, { receipts, caller }, services) =>
+        receipts.confirm(messageId) && endBurst(services, caller.sessionId),
+    ),
+  },
+
+  afterDisconnect: async ({ pieces }) => pieces.dropAll(),
+};

@@ -1,0 +1,59 @@
+import { ReadMark, SendRequest } from '@farhail/protocol';
+import { z } from 'zod';
+import { requireMember } from '../../domain/guard';
+import { advanceReadMark } from '../../domain/history';
+import { sealSlot } from '../../domain/media/intake';
+import { findEarlier, post } from '../../domain/posting';
+import type { Services } from '../../services';
+import { deliver } from '../delivery';
+import { userRoom } from '../notifier';
+import type { Phone } from '../phones';
+import { listener, type Listener, type Topic } from '../topic';
+
+/** As much as is needed to address an `ack`, however broken the rest may be. */
+const Labelled = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
+
+/** Stores a clip that came in pieces, and returns its bytes. */
+async function sealPieces(request: SendRequest, { pieces, caller }: Phone, services: Services) {
+  if (request.kind !== 'voice') return undefined;
+  try {
+    const clip = await pieces.assemble(request);
+    if (clip) await sealSlot(services, clip.slot, clip.bytes);
+    return clip?.bytes;
+  } catch (error) {
+    // A repeat gets the first message back, whatever became of its own upload.
+    const { earlier } = await findEarlier(services, caller.userId, request.clientId);
+    if (!earlier) throw error;
+    return undefined;
+  }
+}
+
+const accept = listener(
+  { schema: SendRequest, rate: 'sends', lane: 'sends' },
+  async (request, phone, services) => {
+    const clip = await sealPieces(request, phone, services);
+    const { message, audience } = await post(services, phone.caller.userId, request);
+    phone.socket.emit('ack', { clientId: request.clientId, message });
+    if (audience) deliver(services, message, audience, clip);
+  },
+);
+
+const send: Listener = async (payload, phone, services) => {
+  const { error } = await accept(payload, phone, services);
+  if (error) phone.socket.emit('ack', { ...Labelled.parse(payload), error });
+  return { error };
+};
+
+const read = listener(
+  { schema: ReadMark },
+  async ({ conversationId, seq }, { caller, socket }, { db }) => {
+    const readSeq = await advanceReadMark(
+      db,
+      await requireMember(db, conversationId, caller.userId),
+      seq,
+    );
+    socket.to(userRoom(caller.userId)).emit('read', { conversationId, seq: readSeq });
+  },
+);
+
+export const messageTopic: Topic = { events: { send, read } };

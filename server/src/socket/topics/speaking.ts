@@ -1,0 +1,36 @@
+import { Speaking } from '@farhail/protocol';
+import { audienceOf } from '../../domain/audience';
+import { requireSender } from '../../domain/guard';
+import type { Services } from '../../services';
+import type { Phone } from '../phones';
+import { listener, type Topic } from '../topic';
+
+async function announce(
+  { conversationId, speaking }: Speaking,
+  phone: Phone,
+  { db, notify, phones }: Services,
+) {
+  const { userId } = phone.caller;
+  // Someone who was removed in mid-sentence may still say that they have stopped.
+  const wasSpeaking = !speaking && phone.speakingIn.delete(conversationId);
+  if (!wasSpeaking) await requireSender(db, conversationId, userId);
+  if (speaking) phone.speakingIn.add(conversationId);
+
+  const { listening, quiet } = await audienceOf(db, conversationId, userId);
+  // A dead socket is noticed late, when its owner may be talking on a new one.
+  const goesOn =
+    !speaking && phones.of(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
+  if (goesOn) return;
+  const others = [...listening, ...quiet].filter((id) => id !== userId);
+  notify(others, 'member.speaking', { conversationId, userId, speaking });
+}
+
+export const speakingTopic: Topic = {
+  events: { 'member.speaking': listener({ schema: Speaking, lane: 'speaking' }, announce) },
+
+  afterDisconnect: (phone, services) =>
+    phone.lanes.speaking(async () => {
+      for (const conversationId of phone.speakingIn)
+        await announce({ conversationId, speaking: false }, phone, services);
+    }, Infinity),
+};

@@ -1,0 +1,30 @@
+import { describeError, Outage } from './faults';
+
+const DATABASE_ADVICE: Record<string, string> = {
+  '28P01': 'PostgreSQL refused the login. Check the user and password in DATABASE_URL.',
+  '28000': 'PostgreSQL refused the login. Check the user and password in DATABASE_URL.',
+  '3D000': 'The database named in DATABASE_URL does not exist. Create it first.',
+  ECONNREFUSED: 'No PostgreSQL server answers at DATABASE_URL. Start it, or correct the address.',
+};
+
+const SETTINGS_OF: Record<Outage['part'], string> = {
+  database: 'DATABASE_URL',
+  'media store': 'MEDIA_DIR or the S3_ settings',
+  'mail server': 'SMTP_URL',
+  'Redis server': 'REDIS_URL',
+};
+
+/** Why the server could not start, as one line that says what to do. */
+export function explainStartFailure(error: unknown): string {
+  const { code = '', message } = describeError(error);
+  if (error instanceof Outage) {
+    const advice = error.part === 'database' ? DATABASE_ADVICE[code] : undefined;
+    return `${advice ?? `Can’t use the ${error.part}. Check ${SETTINGS_OF[error.part]}.`} (${message})`;
+  }
+  const { port, syscall } = error as { port?: number; syscall?: string };
+  if (code === 'EADDRINUSE')
+    return `Port ${port} is in use. Stop what is using it, or set PORT to another.`;
+  return syscall === 'listen' || syscall === 'getaddrinfo'
+    ? `Can’t listen there. Check HOST and PORT. (${message})`
+    : message;
+}

@@ -1,0 +1,18 @@
+import { buffer } from 'node:stream/consumers';
+import { MIB, MINUTE } from '@farhail/protocol';
+import { LRUCache } from 'lru-cache';
+import type { MediaStore } from './mediaStore';
+
+export type HotClips = LRUCache<string, Buffer>;
+
+/** A whole group downloads a new clip in the same instant: they share one copy, read at most once. */
+export const createHotClips = (store: MediaStore): HotClips =>
+  new LRUCache<string, Buffer>({
+    maxSize: 24 * MIB,
+    sizeCalculation: (clip) => Math.max(clip.length, 1),
+    ttl: 2 * MINUTE,
+    // A read that is pushed out of the cache still answers those who wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: async (key) =>
+      (await store.size(key)) === null ? undefined : buffer(await store.read(key)),
+  });

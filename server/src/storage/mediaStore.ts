@@ -1,0 +1,23 @@
+import type { Readable } from 'node:stream';
+
+/** Bytes in memory, or a file on this machine that is too large for that. */
+export type Content = Buffer | { path: string; size: number };
+
+export const sizeOf = (content: Content) =>
+  Buffer.isBuffer(content) ? content.length : content.size;
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface MediaStore {
+  /** Resolves once the file would survive a power cut. */
+  put(key: string, content: Content): Promise<void>;
+  /** Null if there is no such file. */
+  size(key: string): Promise<number | null>;
+  read(key: string, range?: ByteRange): Promise<Readable>;
+  /** Removing a missing file is no error. */
+  remove(key: string): Promise<void>;
+}

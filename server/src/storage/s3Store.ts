@@ -1,0 +1,53 @@
+import { MIB } from '@farhail/protocol';
+import { describeError, Outage } from '../faults';
+import type { MediaStore } from './mediaStore';
+
+export interface S3Settings {
+  endpoint: string;
+  bucket: string;
+  accessKey: string;
+  secretKey: string;
+  region?: string;
+}
+
+export async function openS3Store({
+  endpoint,
+  bucket,
+  ...account
+}: S3Settings): Promise<MediaStore> {
+  // Loaded on demand: a server that stores on disk should not pay its memory.
+  const { Client } = await import('minio');
+  const { hostname, port, protocol } = new URL(endpoint);
+  const client = new Client({
+    ...account,
+    endPoint: hostname,
+    port: port ? Number(port) : undefined,
+    useSSL: protocol === 'https:',
+    // The client holds one part in memory, and S3 allows none smaller.
+    partSize: 5 * MIB,
+  });
+  const exists = await client.bucketExists(bucket).catch(Outage.of('media store'));
+  if (!exists) throw new Outage('media store', `there is no bucket named ${bucket}`);
+
+  return {
+    async put(key, content) {
+      if (Buffer.isBuffer(content)) await client.putObject(bucket, key, content);
+      else await client.fPutObject(bucket, key, content.path);
+    },
+
+    async size(key) {
+      try {
+        return (await client.statObject(bucket, key)).size;
+      } catch (error) {
+        if (describeError(error).code === 'NotFound') return null;
+        throw error;
+      }
+    },
+
+    read: (key, range) =>
+      range
+        ? client.getPartialObject(bucket, key, range.start, range.end - range.start + 1)
+        : client.getObject(bucket, key),
+    remove: (key) => client.removeObject(bucket, key),
+  };
+}

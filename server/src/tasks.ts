@@ -1,0 +1,45 @@
+import type { Logger } from 'pino';
+import { problemFor } from './faults';
+
+export type Tasks = ReturnType<typeof createTasks>;
+
+/** Work that no HTTP reply waits for. Failures are logged, and closing the server waits for it. */
+export function createTasks(log: Logger) {
+  const running = new Set<Promise<unknown>>();
+  const timers = new Set<NodeJS.Timeout>();
+  let isStopping = false;
+
+  function run(work: Promise<unknown>) {
+    const task = work.catch((error) => problemFor(error, log)).finally(() => running.delete(task));
+    running.add(task);
+  }
+
+  /** Never runs if the server closes first. */
+  function after(delayMs: number, work: () => Promise<unknown>) {
+    if (isStopping) return;
+    const timer = setTimeout(() => {
+      timers.delete(timer);
+      run(work());
+    }, delayMs);
+    timers.add(timer);
+  }
+
+  /** Runs now, and again `pauseMs` after each run ends. */
+  function repeat(pauseMs: number, work: () => Promise<unknown>) {
+    const round = (): Promise<unknown> => work().finally(() => after(pauseMs, round));
+    run(round());
+  }
+
+  return {
+    run,
+    after,
+    repeat,
+    isStopping: () => isStopping,
+
+    async drain() {
+      isStopping = true;
+      timers.forEach(clearTimeout);
+      while (running.size) await Promise.all(running);
+    },
+  };
+}

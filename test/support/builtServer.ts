@@ -1,0 +1,104 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import type { Limits } from '@farhail/server';
+import { createHome, lastCode, TEST_SECRET, type Home } from './server';
+import { startSmtpListener } from './smtp';
+
+const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
+const KEPT_LOG_LINES = 10_000;
+
+let built: Promise<unknown> | undefined;
+
+/** Runs the production bundle with exactly these settings, building it first, once per process. */
+export async function runBuiltServer(env: Record<string, string>, nodeArgs: string[] = []) {
+  await (built ??= promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIR }));
+  const child = spawn(process.execPath, [...nodeArgs, 'dist/index.js'], { cwd: SERVER_DIR, env });
+  const abandon = () => child.kill('SIGKILL');
+  process.once('exit', abandon);
+  const exited = once(child, 'close').then(([code]) => {
+    process.off('exit', abandon);
+    return code as number | null;
+  });
+
+  const logLines: string[] = [];
+  const listening = new Promise<string | null>((resolve) => {
+    void exited.then(() => resolve(null));
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        if (logLines.push(line) > 2 * KEPT_LOG_LINES) logLines.splice(0, KEPT_LOG_LINES);
+        if (line.includes('Farhail is listening')) resolve(JSON.parse(line).url);
+      });
+    }
+  });
+  return { child, logLines, exited, url: await listening };
+}
+
+interface Options {
+  home?: Home;
+  limits?: Partial<Limits>;
+  env?: Record<string, string>;
+  nodeArgs?: string[];
+}
+
+export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
+
+/** The production server as a child process, mailing its codes to a real SMTP listener. */
+export async function startBuiltServer({
+  home: sharedHome,
+  limits = {},
+  env,
+  nodeArgs,
+}: Options = {}) {
+  const home = sharedHome ?? (await createHome());
+  const smtp = await startSmtpListener();
+  const settings = {
+    DATABASE_URL: home.database.url,
+    SECRET: TEST_SECRET,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'Farhail <codes@farhail.example>',
+    MEDIA_DIR: home.mediaDir,
+    PORT: '0',
+    LIMITS: Object.entries(limits)
+      .map((pair) => pair.join('='))
+      .join(),
+    ...env,
+  };
+  let run: Awaited<ReturnType<typeof runBuiltServer>>;
+
+  async function start() {
+    run = await runBuiltServer(settings, nodeArgs);
+    if (!run.url) throw new Error(`The server did not start: ${run.logLines.join('\n')}`);
+    settings.PORT = new URL(run.url).port;
+    return run.url;
+  }
+
+  function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    run.child.kill(signal);
+    return run.exited;
+  }
+
+  async function close() {
+    await stop();
+    await smtp.close();
+    if (!sharedHome) await home.remove();
+  }
+
+  return {
+    url: await start().catch((error) => close().then(() => Promise.reject(error))),
+    home,
+    database: home.database,
+    settings,
+    smtp,
+    pid: () => run.child.pid,
+    logLines: () => run.logLines,
+    codeFor: (email: string) => lastCode(smtp.mails, email),
+    /** Resolves with the exit code. */
+    stop,
+    /** Starts it again, on the same port and data. */
+    start,
+    close,
+  };
+}

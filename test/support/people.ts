@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { createApi, createServerTransport } from '@farhail/core';
+import {
+  Refusal,
+  type Account,
+  type AccountPatch,
+  type GroupCreation,
+  type MediaKind,
+} from '@farhail/protocol';
+import { connectPhone } from './phone';
+
+/** The in-process server or the built one. */
+interface Server {
+  url: string;
+  codeFor(email: string): string | undefined;
+}
+
+export type TestPerson = ReturnType<typeof personAt>;
+
+/** Any request, for when the status matters or the input is one that `api` would not send. */
+export async function rawRequest(
+  url: string,
+  method: string,
+  path: string,
+  { token, body, headers }: { token?: string; body?: unknown; headers?: object } = {},
+) {
+  const response = await fetch(url + path, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+    body: body === undefined ? undefined : JSON.stringify(body),
+  });
+  const text = await response.text();
+  const isJson = response.headers.get('Content-Type')?.includes('json');
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: isJson ? JSON.parse(text) : text,
+  };
+}
+
+/** A session as used at `url`, which may be a proxy or a second server. */
+export function personAt(url: string, { token, user }: { token: string; user: Account }) {
+  const api = createApi(createServerTransport(url), { token, onRefused() {} });
+  return {
+    id: user.id,
+    email: user.email,
+    token,
+    user,
+    api,
+    request: (method: string, path: string, body?: unknown) =>
+      rawRequest(url, method, path, { token, body }),
+    connect: () => connectPhone(url, token),
+
+    /** The plain flow: a slot and a `PUT`. Resolves with the mediaKey, or rejects with the refusal. */
+    async upload(kind: MediaKind, bytes: Uint8Array) {
+      const { mediaKey, uploadUrl } = await api.takeSlot({
+        kind,
+        contentType: 'application/octet-stream',
+      });
+      const response = await fetch(url + uploadUrl, { method: 'PUT', body: bytes });
+      if (!response.ok) throw Refusal.from((await response.json()).error);
+      return mediaKey;
+    },
+  };
+}
+
+/** Signs in by mailed code and, given a name, sets up the profile. The same `email` again is a second phone. */
+export async function signIn(
+  server: Server,
+  displayName?: string,
+  { email = `${randomUUID()}@example.com`, ...profile }: AccountPatch & { email?: string } = {},
+) {
+  const guest = createApi(createServerTransport(server.url));
+  await guest.requestCode(email);
+  const person = personAt(server.url, await guest.signIn(email, server.codeFor(email)));
+  if (!displayName) return person;
+  return { ...person, user: await person.api.patchAccount({ displayName, ...profile }) };
+}
+
+/** A public group that `members` have joined. Resolves with the owner's view of it. */
+export async function groupOf(
+  owner: TestPerson,
+  members: TestPerson[] = [],
+  details: Partial<GroupCreation> = {},
+) {
+  const { id } = await owner.api.foundGroup({
+    name: 'Fleet North',
+    tags: [],
+    isPublic: true,
+    ...details,
+  });
+  for (const member of members) await member.api.join(id);
+  return owner.api.conversation(id);
+}

@@ -1,0 +1,98 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { Refusal, SOCKET, type Ack, type Message, type Problem } from '@farhail/protocol';
+import { io } from 'socket.io-client';
+
+const PATIENCE_MS = 30_000;
+
+export type TestPhone = Awaited<ReturnType<typeof connectPhone>>;
+
+/** A raw socket that remembers every event. Resolves after `welcome`, or rejects with the refusal. */
+export async function connectPhone(url: string, token?: string, options = {}) {
+  const extraHeaders = token ? { Authorization: `Bearer ${token}` } : {};
+  const socket = io(url, {
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+    extraHeaders,
+    ...options,
+  });
+  const events: { name: string; payload: unknown }[] = [];
+  socket.onAny((name, payload) => events.push({ name, payload }));
+  const heard = (name: string) =>
+    events.filter((event) => event.name === name).map(({ payload }) => payload);
+
+  function next(name: string, matches = (_payload) => true) {
+    return new Promise((resolve, reject) => {
+      function settle(how, value) {
+        clearTimeout(timer);
+        socket.off(name, onEvent).off('disconnect', onEnd).off('connect_error', onEnd);
+        how(value);
+      }
+      const onEvent = (payload) => matches(payload) && settle(resolve, payload);
+      const onEnd = (reason) =>
+        settle(
+          reject,
+          reason.data ? Refusal.from(reason.data) : new Error(`No "${name}" came: ${reason}`),
+        );
+      const timer = setTimeout(onEnd, PATIENCE_MS, 'waited too long');
+      socket.on(name, onEvent).on('disconnect', onEnd).on('connect_error', onEnd);
+    });
+  }
+
+  function trySend(request: object): Promise<Ack> {
+    if (!socket.connected) return Promise.reject(new Error('The socket is closed.'));
+    const labelled = { clientId: randomUUID(), ...request };
+    const ack = next('ack', ({ clientId }) => clientId === labelled.clientId);
+    socket.emit('send', labelled);
+    return ack;
+  }
+
+  async function send(request: object): Promise<Message> {
+    const ack = await trySend(request);
+    if ('error' in ack) throw Refusal.from(ack.error);
+    return ack.message;
+  }
+
+  const ask = (name: string, payload?: unknown): Promise<{ error?: Problem }> =>
+    socket.timeout(PATIENCE_MS).emitWithAck(name, payload);
+
+  return {
+    welcome: await next('welcome'),
+    socket,
+    events,
+    /** The payloads of every such event so far. */
+    heard,
+    /** The next such event. */
+    next,
+    /** The first such event, whether it has come already or is still to come. */
+    async waitFor(name: string, matches = (_payload) => true) {
+      const past = heard(name).filter(matches);
+      return past.length ? past[0] : next(name, matches);
+    },
+    /** Emits an event and resolves with its outcome: `{}` or `{ error }`. */
+    ask,
+    /** A round trip: whatever the server had sent before it has arrived afterwards. */
+    settle: () => ask('received', { messageId: randomUUID() }),
+    /** Resolves with the `ack`. A `clientId` is made up unless given. */
+    trySend,
+    /** Resolves with the message, or rejects with the refusal. */
+    send,
+    say: (conversationId: string, body: string) => send({ conversationId, kind: 'text', body }),
+    /** Emits a clip's pieces without waiting, and returns the fields that `send` needs for it. */
+    emitPieces(mediaKey: string, clip: Uint8Array) {
+      for (let offset = 0; offset < clip.length; offset += SOCKET.maxPieceBytes)
+        socket.emit('piece', {
+          mediaKey,
+          offset,
+          bytes: clip.subarray(offset, offset + SOCKET.maxPieceBytes),
+        });
+      return {
+        kind: 'voice',
+        mediaKey,
+        size: clip.length,
+        sha256: createHash('sha256').update(clip).digest('hex'),
+      };
+    },
+    close: () => void socket.disconnect(),
+  };
+}

@@ -1,0 +1,84 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { PushAlert } from '@farhail/protocol';
+import {
+  createLog,
+  DEFAULT_LIMITS,
+  openDiskStore,
+  startServer,
+  type Mail,
+  type ServerParts,
+} from '@farhail/server';
+import { createTestDatabase } from './database';
+
+export const TEST_SECRET = 'a-secret-that-only-tests-ever-use';
+
+/** Pass as `limits` where a test or benchmark does more than a person could. */
+export const NO_LIMITS = Object.fromEntries(
+  Object.keys(DEFAULT_LIMITS).map((name) => [name, 1e15]),
+);
+
+/** What a server keeps. Two servers, or one before and after a restart, can share it. */
+export type Home = Awaited<ReturnType<typeof createHome>>;
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function createHome() {
+  const database = await createTestDatabase();
+  const mediaDir = await mkdtemp(join(tmpdir(), 'farhail-media-'));
+  return {
+    database,
+    mediaDir,
+    async remove() {
+      await database.drop();
+      await rm(mediaDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** The code in the last mail to an address. */
+export const lastCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
+  mails.findLast(({ to }) => to === email)?.text.match(/code is (\d+)/)?.[1];
+
+/** The real server in this process, on a free port, with its mail, pushes and log kept for the test. */
+export async function startTestServer({
+  home: sharedHome,
+  ...parts
+}: Partial<ServerParts> & { home?: Home } = {}) {
+  const home = sharedHome ?? (await createHome());
+  const mails: Mail[] = [];
+  const pushes: ({ pushToken: string } & PushAlert)[] = [];
+  const logLines: string[] = [];
+  const server = await startServer({
+    databaseUrl: home.database.url,
+    secret: TEST_SECRET,
+    host: '127.0.0.1',
+    port: 0,
+    mailer: { send: async (mail) => void mails.push(mail) },
+    pushSender: { send: async (pushToken, alert) => void pushes.push({ pushToken, ...alert }) },
+    store: await openDiskStore(home.mediaDir),
+    log: createLog(
+      {},
+      {
+        write(line) {
+          logLines.push(line);
+          if (line.includes('Unexpected failure')) process.stderr.write(line);
+        },
+      },
+    ),
+    ...parts,
+  });
+  return {
+    ...server,
+    home,
+    database: home.database,
+    mails,
+    pushes,
+    logLines,
+    codeFor: (email: string) => lastCode(mails, email),
+    async close() {
+      await server.close();
+      if (!sharedHome) await home.remove();
+    },
+  };
+}
