@@ -45,6 +45,19 @@ export default defineConfig(
     files: ['**/*.config.js', '**/jest.setup.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
+  {
+    files: ['{protocol,core,mobile}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'throwIfAborted'].map((property) => ({
+          property,
+          message: 'Browsers have this, but phones do not.',
+        })),
+      ],
+    },
+  },
   boundary('protocol', ['core', 'mobile', 'server'], phoneLibraries),
   boundary('core', ['mobile', 'server'], phoneLibraries),
   boundary('mobile', ['server']),
