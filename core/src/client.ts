@@ -25,6 +25,7 @@ export function createClient(device: Device, transport: Transport) {
   const state = createStore<ClientState>(() => ({ phase: 'starting' }));
   const lastAccount = createShelf(device.storage, 'farhail').records('account', Account);
   const anonymous = createApi(transport);
+  let starting: Promise<void> | null = null;
   let endSession:
     ((farewell: Farewell, request: (radio: Radio) => Promise<void>) => Promise<void>) | null = null;
 
@@ -81,20 +82,24 @@ export function createClient(device: Device, transport: Transport) {
     return user && { token, user };
   }
 
+  async function resume() {
+    if (state.getState().phase === 'signedIn') return;
+    state.setState({ phase: 'starting' }, true);
+    try {
+      const session = await storedSession();
+      if (session) await enter(session);
+      else state.setState({ phase: 'signedOut', wasRefused: false }, true);
+    } catch {
+      state.setState({ phase: 'unreadable' }, true);
+    }
+  }
+
   return {
     state,
     requestCode: anonymous.requestCode,
 
-    async start() {
-      state.setState({ phase: 'starting' }, true);
-      try {
-        const session = await storedSession();
-        if (session) await enter(session);
-        else state.setState({ phase: 'signedOut', wasRefused: false }, true);
-      } catch {
-        state.setState({ phase: 'unreadable' }, true);
-      }
-    },
+    /** Bears repeating, as when Android rebuilds the screen of an app that is still running. */
+    start: () => (starting ??= resume().finally(() => (starting = null))),
 
     async signIn(email: string, code: string) {
       const session = await anonymous.signIn(email, code);

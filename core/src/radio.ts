@@ -1,6 +1,7 @@
 import type { Account, Message } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import type { Device } from './device';
+import { openDrafts } from './drafts';
 import type { Happenings } from './happenings';
 import { openClipCache } from './listening/clipCache';
 import { createClipSource } from './listening/clipSource';
@@ -93,6 +94,7 @@ export async function openRadio(
   });
   const hold = createHold({ ...listening, streams, outbox });
   const profile = createProfile(base, account);
+  const drafts = await openDrafts(shelf);
   await hold.checkPermission();
 
   fetchAhead(listening);
@@ -132,6 +134,7 @@ export async function openRadio(
     directory,
     memberships: createMemberships({ ...base, sync }),
     reading,
+    drafts,
     timelineOf: createTimelines(base),
     speakers: trackSpeakers(base),
     hold,

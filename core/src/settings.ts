@@ -7,10 +7,17 @@ const Preferences = z.object({
   autoPlayLocked: z.boolean(),
   /** The conversation on Talk. It stays set when that one is gone, so Talk can ask for a choice. */
   tunedTo: z.string().nullable(),
+  /** Groups whose welcome card was closed. */
+  dismissedWelcomes: z.array(z.string()),
 });
 export type Preferences = z.infer<typeof Preferences>;
 
-const DEFAULTS: Preferences = { receiveAll: true, autoPlayLocked: true, tunedTo: null };
+const DEFAULTS: Preferences = {
+  receiveAll: true,
+  autoPlayLocked: true,
+  tunedTo: null,
+  dismissedWelcomes: [],
+};
 
 export type Settings = Awaited<ReturnType<typeof openSettings>>;
 

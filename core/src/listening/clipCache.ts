@@ -31,6 +31,18 @@ export async function openClipCache(files: FileStore, folder: string) {
     return files.remove(path);
   }
 
+  /** On a full phone, old clips give way. */
+  async function write(path: string, bytes: Uint8Array): Promise<void> {
+    try {
+      await files.write(path, bytes);
+    } catch (error) {
+      const [stalest] = sizes.keys();
+      if (!stalest) throw error;
+      await evict(stalest);
+      await write(path, bytes);
+    }
+  }
+
   return {
     evict: (messageId: string) => evict(pathOf(messageId)),
 
@@ -49,7 +61,7 @@ export async function openClipCache(files: FileStore, folder: string) {
         await evict(stalest);
       }
       const path = pathOf(messageId);
-      await files.write(path, bytes);
+      await write(path, bytes);
       listAsNewest(path, bytes.length);
       return files.uri(path);
     },

@@ -29,9 +29,10 @@ export function listenWhileLocked({
   let pausedFromLockScreen = false;
 
   function setLockScreenPause(paused: boolean) {
-    if (paused) playback.pause();
-    else if (pausedFromLockScreen) playback.resume();
+    const wasPaused = pausedFromLockScreen;
     pausedFromLockScreen = paused;
+    if (paused) playback.pause();
+    else if (wasPaused) playback.resume();
   }
 
   function describe() {
@@ -78,9 +79,11 @@ export function listenWhileLocked({
       (now, before) => now.autoPlayLocked !== before.autoPlayLocked && settle(),
     ),
     queue.state.subscribe(announceWaitingClips),
-    playback.state.subscribe(
-      (now, before) => (now.clip !== before.clip || now.paused !== before.paused) && describe(),
-    ),
+    playback.state.subscribe((now, before) => {
+      // Android's notification shade can pause the standby while the app stays in front.
+      if (pausedFromLockScreen && !now.paused) settle();
+      else if (now.clip !== before.clip || now.paused !== before.paused) describe();
+    }),
     push.onReceive(({ kind }) => (toneSounded ||= kind === 'clip' && !lifecycle.isVisible())),
     push.onTap(({ kind }) => kind === 'clip' && playback.resume()),
   ];

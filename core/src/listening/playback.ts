@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Cancel } from '../device';
 import type { Happenings } from '../happenings';
 import type { LocalMessage } from '../localMessage';
+import type { Directory } from '../sync/directory';
 import type { Queue } from './queue';
 import { startTurn, type Turn, type TurnParts, type TurnPhase } from './turn';
 
@@ -28,12 +29,13 @@ export type Playback = ReturnType<typeof createPlayback>;
 
 interface Parts extends TurnParts {
   queue: Queue;
+  directory: Directory;
   happenings: Happenings;
 }
 
 /** Gives the phone's one speaker to one sound at a time: the queue, a replay or a video. */
 export function createPlayback(parts: Parts) {
-  const { queue, happenings } = parts;
+  const { queue, directory, happenings } = parts;
   const state = createStore<PlaybackState>(() => ({
     clip: null,
     isReplay: false,
@@ -136,10 +138,11 @@ export function createPlayback(parts: Parts) {
     settle();
   }
 
-  queue.state.subscribe(({ marks }) => {
+  queue.state.subscribe(settle);
+  directory.state.subscribe(({ blockedIds }) => {
     const { last } = state.getState();
-    if (last && !marks[last.conversationId]) state.setState({ last: null });
-    settle();
+    if (last && (!directory.find(last.conversationId) || blockedIds.includes(last.senderId ?? '')))
+      state.setState({ last: null });
   });
 
   return {

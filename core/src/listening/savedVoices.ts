@@ -52,6 +52,7 @@ export async function openSavedVoices({
     state,
 
     async save(message: Message) {
+      if (state.getState().voices.some((voice) => voice.message.id === message.id)) return;
       const conversation = directory.find(message.conversationId);
       const voice: SavedVoice = {
         message: Message.parse(message),
@@ -60,8 +61,9 @@ export async function openSavedVoices({
         savedAt: new Date(scheduler.serverNow()).toISOString(),
       };
       await device.documents.copyFrom(await source.locate(message), voice.localPath);
-      await store([voice, ...allBut(message.id)]).catch((error: unknown) => {
+      await store([voice, ...allBut(message.id)]).catch(async (error: unknown) => {
         state.setState({ voices: allBut(message.id) });
+        await device.documents.remove(voice.localPath);
         throw error;
       });
     },

@@ -36,8 +36,14 @@ export function startTurn(
   events: TurnEvents,
 ) {
   const retry = scheduler.alarm(() => void attempt());
-  // Some failures never reach the app as an event.
-  const overdue = scheduler.alarm(() => end('unplayable'));
+  // Some failures never reach the app as an event. The grace is a second step, so that the player
+  // has all of it after the app was suspended.
+  const overdue = scheduler.alarm(() => {
+    if (inGrace) return end('unplayable');
+    inGrace = true;
+    overdue.set(END_GRACE_MS);
+  });
+  let inGrace = false;
   let resumeAtMs = fromMs;
   let sound: Sound | null = null;
   let tries = 0;
@@ -78,7 +84,8 @@ export function startTurn(
     const onProgress = (positionMs: number) => {
       if (positionMs <= reachedMs) return;
       reachedMs = positionMs;
-      overdue.set((clip.durationMs ?? CLIP.maxMs) - positionMs + END_GRACE_MS);
+      inGrace = false;
+      overdue.set(Math.max(0, (clip.durationMs ?? CLIP.maxMs) - positionMs));
       events.onProgress(positionMs);
     };
     sound = device.player.play(uri, resumeAtMs, {

@@ -40,12 +40,15 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   let line: Line | null = null;
   let lifetime = new AbortController();
   let failures = 0;
+  let closed = false;
 
   const isOnline = () => state.getState().link === 'online';
 
   function noteSignOfLife() {
-    silence.set(SOCKET.silenceLimitMs);
+    // This comes first: a socket that was silent for too long, by a suspension or by a clock that
+    // jumped ahead, is given up, and the next one brings the server's time.
     scheduler.tick();
+    if (line) silence.set(SOCKET.silenceLimitMs);
   }
 
   function dial() {
@@ -56,7 +59,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
       onClose: (reason) => (reason === 'refused' ? credentials.onRefused() : lose()),
       onEvent(name, ...args) {
         noteSignOfLife();
-        events.emit(name, ...args);
+        if (line) events.emit(name, ...args);
       },
     });
   }
@@ -120,7 +123,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
 
     /** Dials unless a socket is open or opening, cutting any backoff short. */
     connect() {
-      if (!line) dial();
+      if (!line && !closed) dial();
     },
 
     /** A socket rarely survives a change of network, and only dialling anew finds out quickly. */
@@ -130,6 +133,9 @@ export function createConnection({ device, transport, scheduler, credentials }: 
       dial();
     },
 
-    close: () => hangUp('offline'),
+    close() {
+      closed = true;
+      hangUp('offline');
+    },
   };
 }

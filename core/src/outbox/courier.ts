@@ -59,7 +59,11 @@ export function createCourier({ device, scheduler, connection, streams, putFile 
       stream = attempt.stream = streams.open();
       stream.complete(bytes);
     }
-    const [mediaKey, digest] = await Promise.all([stream.flushed(), device.crypto.sha256(bytes)]);
+    const [mediaKey, digest] = await Promise.all([
+      // A clip that is deleted, or turns out to have arrived, must not keep the link busy.
+      abortable(attempt.abort.signal, stream.discard, stream.flushed),
+      device.crypto.sha256(bytes),
+    ]);
     const message = await send(
       { ...request, mediaKey, size: bytes.length, sha256: toHex(digest) },
       attempt,
@@ -105,17 +109,19 @@ export function createCourier({ device, scheduler, connection, streams, putFile 
         );
   }
 
-  return async (item, attempt) => {
-    const link = connection.signal();
-    const giveUp = () => attempt.abort.abort();
-    link.addEventListener('abort', giveUp);
-    try {
-      return await deliver(item, attempt);
-    } finally {
-      link.removeEventListener('abort', giveUp);
-      attempt.stream?.discard();
-    }
-  };
+  return (item, attempt) =>
+    abortable(
+      connection.signal(),
+      () => attempt.abort.abort(),
+      () => deliver(item, attempt),
+    ).finally(() => attempt.stream?.discard());
+}
+
+/** Runs `work`, and calls `stop` if the signal is aborted before it ends. */
+function abortable<Result>(signal: AbortSignal, stop: () => void, work: () => Promise<Result>) {
+  if (signal.aborted) stop();
+  signal.addEventListener('abort', stop);
+  return work().finally(() => signal.removeEventListener('abort', stop));
 }
 
 const toHex = (digest: ArrayBuffer) =>

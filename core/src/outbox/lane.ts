@@ -27,10 +27,12 @@ export function createLane({ device, scheduler, connection }: LaneParts, work: W
   const wake = scheduler.alarm(tryNow);
   let busy = false;
   let failures = 0;
+  let answeredAt = -Infinity;
 
   // Only a stuck lane gives messages up: one that is draining, however slowly, fails none.
   function restStuck(restMs: number) {
-    const timeLeft = (item: Outgoing) => item.tryingSince + GIVE_UP_AFTER_MS - scheduler.now();
+    const timeLeft = (item: Outgoing) =>
+      Math.max(item.tryingSince, answeredAt) + GIVE_UP_AFTER_MS - scheduler.now();
     for (const item of work.waiting()) if (timeLeft(item) <= 0) work.fail(item, GAVE_UP);
     if (work.waiting().length) wake.set(Math.min(restMs, ...work.waiting().map(timeLeft)));
     else failures = 0;
@@ -44,9 +46,11 @@ export function createLane({ device, scheduler, connection }: LaneParts, work: W
         const link = connection.signal();
         try {
           await work.send(item);
+          answeredAt = scheduler.now();
           failures = 0;
         } catch (error) {
           if (error instanceof Refusal && error.code === 'rate_limited') {
+            answeredAt = scheduler.now();
             return wake.set(error.retryAfterMs ?? backoffMs(1, device.random()));
           }
           if (isFinalRefusal(error)) work.fail(item, error.message);

@@ -5,7 +5,14 @@ import type { Shelf } from '../storage/records';
 import type { ClipStream } from './clipStreams';
 import type { Courier } from './courier';
 import { createLane, type LaneParts } from './lane';
-import { filesOf, isBulky, Outgoing, type Attachment, type Content } from './outgoing';
+import {
+  filesOf,
+  isBulky,
+  Outgoing,
+  removeStrayFiles,
+  type Attachment,
+  type Content,
+} from './outgoing';
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
@@ -27,7 +34,12 @@ interface RecordedClip {
 export async function openOutbox(parts: Parts) {
   const { device, scheduler, connection, shelf, folder, courier, happenings } = parts;
   const stored = shelf.records('outbox', Outgoing);
-  const loaded = await stored.load();
+  // The clock may have been set back since these were stored.
+  const loaded = (await stored.load()).map((item) => ({
+    ...item,
+    tryingSince: Math.min(item.tryingSince, scheduler.now()),
+  }));
+  await removeStrayFiles(device.documents, folder, loaded);
   const state = createStore(() => ({ items: loaded }));
   // A store of its own, so that a moving progress bar redraws nothing else.
   const upload = createStore<{ clientId: string | null; fraction: number }>(() => ({
@@ -37,6 +49,7 @@ export async function openOutbox(parts: Parts) {
   const beingStored = new Set<Outgoing>();
   const streams = new Map<string, ClipStream>();
   const attempts = new Map<string, AbortController>();
+  let talkWritten: Promise<unknown> = Promise.resolve();
 
   const items = () => state.getState().items;
   const snapshot = () => [...items(), ...beingStored];
@@ -104,7 +117,7 @@ export async function openOutbox(parts: Parts) {
   async function add(
     conversationId: string,
     content: Content,
-    writeFiles?: () => Promise<void>,
+    writeFiles = async () => {},
     stream?: ClipStream | null,
   ) {
     const item: Outgoing = {
@@ -116,7 +129,10 @@ export async function openOutbox(parts: Parts) {
       failure: null,
     };
     try {
-      await writeFiles?.();
+      // A text must not overtake a clip whose file is still being written.
+      await (isBulky(item)
+        ? writeFiles()
+        : (talkWritten = talkWritten.then(writeFiles, writeFiles)));
       beingStored.add(item);
       await stored.save(snapshot);
     } catch (error) {

@@ -49,6 +49,15 @@ export function filesOf(content: Content): string[] {
     : [content.path];
 }
 
+/** A crash between writing a file and listing it, or between the reverse steps, leaves it behind. */
+export async function removeStrayFiles(documents: FileStore, folder: string, items: Outgoing[]) {
+  const listed = new Set(items.flatMap(({ content }) => filesOf(content)));
+  const paths = (await documents.list(folder)).map(({ name }) => `${folder}/${name}`);
+  await Promise.allSettled(
+    paths.filter((path) => !listed.has(path)).map((path) => documents.remove(path)),
+  );
+}
+
 const NO_CONTENT = {
   body: null,
   mediaKey: null,

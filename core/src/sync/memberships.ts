@@ -1,22 +1,33 @@
 import type { GroupCreation, GroupPatch, MemberPatch } from '@farhail/protocol';
 import type { Api } from '../net/api';
 import type { Settings } from '../settings';
+import type { Directory } from './directory';
 import type { Sync } from './sync';
 
 interface Parts {
   api: Api;
   userId: string;
   settings: Settings;
+  directory: Directory;
   sync: Sync;
 }
 
 /** Changes to the user's own conversations. Each shows on the phone as soon as the server agrees. */
-export function createMemberships({ api, userId, settings, sync }: Parts) {
+export function createMemberships({ api, userId, settings, directory, sync }: Parts) {
+  /** A reply is left out if the socket spoke meanwhile: it tells the same, and what came after. */
+  async function change<Reply>(id: string, request: Promise<Reply>, apply: (reply: Reply) => void) {
+    const before = directory.find(id);
+    const reply = await request;
+    if (directory.find(id) === before) apply(reply);
+    return reply;
+  }
+
   const patchOwn = (id: string, patch: MemberPatch) =>
-    api.patchMember(id, userId, patch).then(sync.adopt);
+    change(id, api.patchMember(id, userId, patch), sync.adopt);
 
   async function enter(entering: ReturnType<Api['join']>) {
-    const conversation = sync.adopt(await entering);
+    const conversation = await entering;
+    if (!directory.find(conversation.id)) sync.adopt(conversation);
     settings.tuneTo(conversation.id);
     return conversation;
   }
@@ -24,10 +35,10 @@ export function createMemberships({ api, userId, settings, sync }: Parts) {
   return {
     create: (group: GroupCreation) => enter(api.foundGroup(group)),
     join: (id: string) => enter(api.join(id)),
-    edit: (id: string, patch: GroupPatch) => api.patchGroup(id, patch).then(sync.adopt),
+    edit: (id: string, patch: GroupPatch) => change(id, api.patchGroup(id, patch), sync.adopt),
     setMuted: (id: string, muted: boolean) => patchOwn(id, { muted }),
     dismissNotice: (id: string) => patchOwn(id, { notice: null }),
-    leave: (id: string) => api.dropMember(id, userId).then(() => sync.drop(id)),
+    leave: (id: string) => change(id, api.dropMember(id, userId), () => sync.drop(id)),
     deleteGroup: (id: string) => api.deleteGroup(id).then(() => sync.drop(id)),
   };
 }

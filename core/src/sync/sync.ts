@@ -61,7 +61,8 @@ export function createSync(parts: Parts) {
       if (!signal.aborted) retry.set(backoffMs(++failures, device.random()));
     };
     const fresh = createSequencer(parts, signal, tryAgain);
-    const limit = pLimit(PARALLEL_FETCHES);
+    // On a slow link, pages fetched side by side can all time out.
+    const limit = pLimit(failures ? 1 : PARALLEL_FETCHES);
     const fill = (conversations: Conversation[]) =>
       Promise.all(conversations.map(({ id }) => limit(() => fresh.fill(id))));
     // Missed clips of all conversations are merged before the first of them plays.
@@ -99,7 +100,6 @@ export function createSync(parts: Parts) {
       queue.follow(conversation);
       current.review(conversation.id);
     });
-    return conversation;
   }
 
   function drop(conversationId: string) {
@@ -129,7 +129,11 @@ export function createSync(parts: Parts) {
     playback.nudge();
   });
   connection.on('resync', () => void catchUp());
-  connection.on('blocks.changed', ({ blockedIds }) => directory.setBlocked(blockedIds));
+  connection.on('blocks.changed', ({ blockedIds }) => {
+    directory.setBlocked(blockedIds);
+    // Last messages and unread counts leave out whoever is blocked.
+    void catchUp();
+  });
   connection.on('conversation', adopt);
   connection.on('conversation.changed', (facts) => apply(() => directory.patch(facts)));
   connection.on('read', ({ conversationId, seq }) =>

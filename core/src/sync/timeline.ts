@@ -1,5 +1,6 @@
 import { isVisible, PAGE_SIZE, type Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Cancel } from '../device';
 import type { Happenings } from '../happenings';
 import type { Api } from '../net/api';
@@ -44,6 +45,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   }));
   let before: number | null = null;
   let generation = 0;
+  let followers = 0;
   // What came live since the newest page was asked for, and so may be missing from it.
   let live: Message[] = [];
 
@@ -102,6 +104,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
 
     /** Loads the newest page and keeps it current until the result is called. */
     follow(): Cancel {
+      followers++;
       const lastMessage = directory.find(conversationId)?.lastMessage;
       append(lastMessage ? [lastMessage] : []);
       reload();
@@ -112,10 +115,13 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
           (message) => message.conversationId === conversationId && append([message]),
         ),
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
-        connection.on('blocks.changed', reload),
+        directory.state.subscribe(
+          (now, was) => shallow(now.blockedIds, was.blockedIds) || reload(),
+        ),
       ];
       return () => {
         subscriptions.forEach((cancel) => cancel());
+        if (--followers) return;
         generation++;
         state.setState(({ messages }) => ({
           messages: messages.slice(-PAGE_SIZE.messages),

@@ -74,10 +74,11 @@ export async function capture(
     press.hurried,
     new Promise<void>((done) => scheduler.after(RUN_ON_MS, done)),
   ]);
-  const bytes = await recording.finish().catch((error: unknown) => {
+  const bytes = await recording.finish().catch(() => null);
+  if (!bytes?.length) {
     stream?.discard();
-    throw error;
-  });
+    return { kind: 'recorderFailed' };
+  }
   await lastRead;
   // The last pieces leave while the clip is being stored.
   stream?.complete(bytes);

@@ -16,6 +16,16 @@ export function createScheduler(clock: Clock) {
   const deadlines = new Set<Deadline>();
   let serverAheadMs = 0;
   let stopped = false;
+  let lastReading = clock.now();
+  let setBackMs = 0;
+
+  /** For durations. It never runs backwards, even when the phone's clock is set back. */
+  function now() {
+    const reading = clock.now();
+    setBackMs += Math.max(0, lastReading - reading);
+    lastReading = reading;
+    return reading + setBackMs;
+  }
 
   function after(delayMs: number, run: () => void): Cancel {
     if (stopped) return () => {};
@@ -28,7 +38,7 @@ export function createScheduler(clock: Clock) {
       cancel();
       run();
     };
-    const deadline: Deadline = { dueAt: clock.now() + delayMs, fire, cancel };
+    const deadline: Deadline = { dueAt: now() + delayMs, fire, cancel };
     const cancelTimer = clock.setTimer(delayMs, fire);
     deadlines.add(deadline);
     return cancel;
@@ -36,12 +46,12 @@ export function createScheduler(clock: Clock) {
 
   return {
     after,
-    now: () => clock.now(),
+    now,
     /** For ages and expiry, whatever the phone's own clock says. */
-    serverNow: () => clock.now() + serverAheadMs,
+    serverNow: () => now() + serverAheadMs,
 
     setServerTime(serverTime: string) {
-      serverAheadMs = Date.parse(serverTime) - clock.now();
+      serverAheadMs = Date.parse(serverTime) - now();
     },
 
     /** One deadline that can be moved: setting it again replaces the last. */
@@ -57,7 +67,7 @@ export function createScheduler(clock: Clock) {
     },
 
     tick() {
-      const due = [...deadlines].filter(({ dueAt }) => dueAt <= clock.now());
+      const due = [...deadlines].filter(({ dueAt }) => dueAt <= now());
       due.sort((a, b) => a.dueAt - b.dueAt).forEach((deadline) => deadline.fire());
     },
 

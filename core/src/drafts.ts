@@ -1,0 +1,19 @@
+import { Id } from '@farhail/protocol';
+import { z } from 'zod';
+import type { Shelf } from './storage/records';
+
+/** Text typed in Chat and not sent yet, by conversation. It outlives the app. */
+export async function openDrafts(shelf: Shelf) {
+  const stored = shelf.records('drafts', z.tuple([Id, z.string()]));
+  const drafts = new Map(await stored.load());
+
+  return {
+    get: (conversationId: string): string => drafts.get(conversationId) ?? '',
+
+    set(conversationId: string, text: string) {
+      if (text) drafts.set(conversationId, text);
+      else drafts.delete(conversationId);
+      stored.saveSoon(() => [...drafts]);
+    },
+  };
+}

@@ -1,0 +1,159 @@
+import { MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { memoryFiles } from '../../../dev/headless/memoryStores';
+import { createCrew } from '../../../test/support/memory/world';
+import { CLIP_CACHE, openClipCache } from './clipCache';
+import { isUnheard } from './queueState';
+
+// Too long to ride on its message.
+const LONG_MS = 5 * SECOND;
+const downloadsOf = (phone) =>
+  phone.link.requests.filter((route) => route.startsWith('GET /media'));
+
+test('a short clip needs no download, and a long one needs exactly one', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  say(north, 'long', LONG_MS);
+  say(north, 'short', 3000);
+  await pass(10 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['long', 'short']);
+  expect(downloadsOf(ben)).toHaveLength(1);
+});
+
+test('waiting clips are fetched ahead, so they play on in a tunnel', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ['X', 'Y', 'Z'].forEach((words) => say(north, words, LONG_MS));
+  await pass(SECOND);
+  ben.link.cut();
+  await pass(20 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+});
+
+test('a clip with a 61-minute-old link is renewed and played', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.radio.playback.pause();
+  say(north, 'old');
+  await pass(61 * MINUTE);
+  ben.disk.emptyCache();
+  ben.radio.playback.resume();
+  await pass(2 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['old']);
+  expect(downloadsOf(ben)).toHaveLength(2);
+});
+
+test.each([
+  ['corrupt', (server, clip) => server.media.set(clip.mediaKey, new Uint8Array(99))],
+  ['missing', (server, clip) => server.media.delete(clip.mediaKey)],
+])('a %s clip is skipped with a note, and never blocks the queue', async (_, spoil) => {
+  const { ben, north, pass, say, server } = await createCrew();
+  const clip = say(north, 'bad', LONG_MS);
+  spoil(server, clip);
+  say(north, 'good');
+  await pass(3 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['good']);
+  expect(ben.notes).toMatchObject([{ kind: 'unplayable', senderName: 'Cy' }]);
+  expect(isUnheard(ben.radio.queue.state.getState(), clip)).toBe(true);
+});
+
+test('a damaged copy in the cache is fetched anew', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.radio.playback.pause();
+  say(north, 'X');
+  await pass();
+  ben.disk.files.set(ben.disk.filesUnder('clips')[0], new Uint8Array(9));
+  ben.radio.playback.resume();
+  await pass(3 * SECOND);
+  expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
+});
+
+test('a download that fails once or twice is tried again', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.link.refuses = (route) =>
+    route.startsWith('GET /media') && downloadsOf(ben).length < 3
+      ? new Refusal('unavailable', 'Busy.')
+      : undefined;
+  say(north, 'X', LONG_MS);
+  await pass(10 * SECOND);
+  expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
+});
+
+test.each(['cut', 'silence'])(
+  'a clip whose download meets a %s waits for the network',
+  async (fault) => {
+    const { ben, north, pass, say } = await createCrew();
+    ben.link.bytesPerMs = 20;
+    say(north, 'X', LONG_MS);
+    say(north, 'Y');
+    await pass(SECOND);
+    ben.link[fault]();
+    await pass(5 * MINUTE);
+    expect(ben.radio.playback.state.getState().phase).toBe('offline');
+
+    await ben.reconnect();
+    await pass(10 * SECOND);
+    expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y'], []]);
+  },
+);
+
+test('a replay that needs the network says so at once, and does not play later', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  say(north, 'X');
+  await pass(2 * SECOND);
+  ben.disk.emptyCache();
+  ben.link.cut();
+  ben.radio.playback.replayLast();
+  await pass();
+  expect(ben.notes).toMatchObject([{ kind: 'unplayable' }]);
+
+  await ben.reconnect();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
+test('a listener with a full disk is told, keeps the dot, and hears again once there is room', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.disk.isFull = true;
+  const clip = say(north, 'X');
+  await pass(3 * SECOND);
+  ben.disk.isFull = false;
+  say(north, 'Y');
+  await pass(3 * SECOND);
+  await ben.restart();
+
+  expect(ben.notes).toMatchObject([{ kind: 'unplayable' }]);
+  expect(ben.speaker.heard()).toEqual(['Y']);
+  expect(isUnheard(ben.radio.queue.state.getState(), clip)).toBe(true);
+});
+
+test.each([
+  { limit: 'size', bytes: MIB, room: CLIP_CACHE.maxBytes / MIB },
+  { limit: 'number of files', bytes: 10, room: CLIP_CACHE.maxFiles },
+])(
+  'the cache keeps to its $limit over restarts, and drops what was used least lately',
+  async ({ bytes, room }) => {
+    const disk = new Map();
+    const open = () => openClipCache(memoryFiles(disk, 'cache'), 'clips');
+    const clip = new Uint8Array(bytes);
+    const before = await open();
+    for (let index = 0; index < room; index++) await before.put(`${index}`, clip);
+    const cache = await open();
+    await cache.find('0');
+    await cache.put('new', clip);
+
+    expect(disk.size).toBe(room);
+    expect(await cache.find('0')).not.toBeNull();
+    expect(await cache.find('1')).toBeNull();
+  },
+);
+
+test('on a phone that has filled up, old clips make room for a new one', async () => {
+  const disk = new Map();
+  const files = memoryFiles(disk, 'cache');
+  const write = (path, bytes) =>
+    disk.size < 3 ? files.write(path, bytes) : Promise.reject(new Error('Full.'));
+  const cache = await openClipCache({ ...files, write }, 'clips');
+  for (const id of ['a', 'b', 'c', 'd']) await cache.put(id, new Uint8Array(10));
+  expect(await cache.find('d')).not.toBeNull();
+});

@@ -1,0 +1,61 @@
+import { SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/support/memory/world';
+import { Unreachable } from '../net/transport';
+
+const voicesOf = (phone) => phone.radio.savedVoices.state.getState().voices;
+
+async function afterHearing() {
+  const crew = await createCrew();
+  const clip = crew.say(crew.north, 'keep');
+  await crew.pass(2 * SECOND);
+  return { ...crew, clip, save: () => crew.finish(crew.ben.radio.savedVoices.save(clip)) };
+}
+
+test('a saved voice outlives the cache, the group and a restart, and plays offline', async () => {
+  const { ben, north, pass, save, server } = await afterHearing();
+  await save();
+  server.expel(north, ben.id);
+  await pass();
+  ben.disk.emptyCache();
+  ben.link.cut();
+  await ben.restart();
+  expect(voicesOf(ben)).toMatchObject([
+    { conversationTitle: 'North', message: { senderName: 'Cy' } },
+  ]);
+
+  ben.radio.savedVoices.play(voicesOf(ben)[0]);
+  await pass(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['keep', 'keep']);
+});
+
+test('saving a voice again keeps the one copy, even on a full disk', async () => {
+  const { ben, save } = await afterHearing();
+  await Promise.all([save(), save()]);
+  ben.disk.isFull = true;
+  await save();
+  expect(voicesOf(ben)).toHaveLength(1);
+  expect(ben.disk.filesUnder('saved')).toHaveLength(1);
+});
+
+test('a save that fails for want of network or room says so, and lists nothing', async () => {
+  const { ben, save } = await afterHearing();
+  ben.disk.isFull = true;
+  await expect(save()).rejects.toThrow('No space');
+  ben.disk.emptyCache();
+  ben.link.cut();
+  await expect(save()).rejects.toThrow(Unreachable);
+  expect([...voicesOf(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+});
+
+test('deleting a saved voice stops it and frees its file', async () => {
+  const { ben, pass, save } = await afterHearing();
+  await save();
+  ben.radio.savedVoices.play(voicesOf(ben)[0]);
+  await pass();
+  await ben.radio.savedVoices.remove(voicesOf(ben)[0]);
+  expect(ben.speaker.sounding()).toEqual([]);
+
+  await ben.restart();
+  expect([...voicesOf(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+});

@@ -1,0 +1,90 @@
+import { DAY, MINUTE, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/support/memory/world';
+
+const linkOf = (phone) => phone.radio.connection.state.getState().link;
+
+test('a quiet link that still carries pings is left alone', async () => {
+  const { ben, pass } = await createCrew();
+  await pass(10 * MINUTE);
+  expect([linkOf(ben), ben.link.dialledAt.length]).toEqual(['online', 1]);
+});
+
+test('a link that drops everything is noticed within 30 s, and missed clips arrive once', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.link.silence();
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await pass(30 * SECOND);
+  expect(linkOf(ben)).toBe('offline');
+
+  ben.link.restore();
+  await pass(MINUTE);
+  expect([linkOf(ben), ben.speaker.heard()]).toEqual(['online', ['X', 'Y']]);
+});
+
+test('phones cut off together dial after about 2, 4, 8 … 60 s, but not in step', async () => {
+  const { ana, ben, pass, time } = await createCrew();
+  for (const { link } of [ana, ben]) {
+    link.dialledAt = [time.now()];
+    link.cut();
+  }
+  await pass(3.1 * MINUTE);
+
+  const { dialledAt } = ben.link;
+  [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) =>
+    expect((dialledAt[index + 1] - dialledAt[index]) / (seconds * SECOND)).toBeCloseTo(0.95, 1),
+  );
+  expect(ana.link.dialledAt).not.toEqual(dialledAt);
+});
+
+test.each([
+  ['the network returns', 'noticeNetworkChange'],
+  ['the app comes to the front', 'unlock'],
+])('at the longest backoff, socket and outbox go at once when %s', async (_, wake) => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.link.cut();
+  await ana.talk(north, 'waiting');
+  ana.lock();
+  await pass(2.5 * MINUTE);
+  ana.link.restore();
+  ana[wake]();
+  await pass();
+  expect([linkOf(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
+});
+
+test('a change of network replaces the dead socket at once, with no warning', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  const links = [];
+  ben.radio.connection.state.subscribe(({ link }) => links.push(link));
+  ben.link.silence();
+  say(north, 'X');
+  await ben.reconnect();
+  await pass(SECOND);
+  expect([links, ben.speaker.heard()]).toEqual([['connecting', 'online'], ['X']]);
+});
+
+test.each([3 * DAY, -3 * DAY])(
+  'a phone whose clock is %i ms off goes by the server’s time',
+  async (aheadMs) => {
+    const { ana, ben, north, pass, say, time } = await createCrew();
+    ben.clockAheadMs = aheadMs;
+    await ben.restart();
+    expect(Math.abs(ben.radio.scheduler.serverNow() - time.now())).toBeLessThan(SECOND);
+
+    say(north, 'X', 6000);
+    await ben.talk(north, 'Y');
+    await pass(10 * SECOND);
+    expect([ben.speaker.heard(), ana.speaker.heard()]).toEqual([['X'], ['X', 'Y']]);
+  },
+);
+
+test.each([3 * DAY, -3 * DAY])(
+  'a clock moved by %i ms while the app runs does not misdate anything',
+  async (aheadMs) => {
+    const { ben, pass, time } = await createCrew();
+    ben.clockAheadMs = aheadMs;
+    await pass(15 * SECOND);
+    expect(Math.abs(ben.radio.scheduler.serverNow() - time.now())).toBeLessThan(15 * SECOND);
+    expect(linkOf(ben)).toBe('online');
+  },
+);

@@ -1,0 +1,232 @@
+import { DAY, MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/support/memory/world';
+
+const itemsOf = ({ radio }) => radio.outbox.state.getState().items.map(radio.asLocalMessage);
+const statusesOf = (phone) => itemsOf(phone).map(({ status }) => status);
+const refuseSends = (phone, refusal) =>
+  (phone.link.refuses = (name) => (name === 'send' ? refusal() : undefined));
+
+function pick(phone, size = 1000) {
+  phone.disk.files.set('picked://file', new Uint8Array(size));
+  return { uri: 'picked://file', contentType: 'image/jpeg', width: 4, height: 3 };
+}
+
+test('a clip and a text made offline survive a restart, and are each sent once', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.link.cut();
+  await ana.talk(north, 'tunnel');
+  await ana.radio.outbox.addText(north, 'On my way');
+  await ana.restart();
+  expect(statusesOf(ana)).toEqual(['sending', 'sending']);
+
+  await ana.reconnect();
+  await pass(MINUTE);
+  expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }, { body: 'On my way' }]);
+  expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+});
+
+test('three clips made offline outlive an emptied cache, and arrive in order', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.link.cut();
+  for (const words of ['one', 'two', 'three']) await ana.talk(north, words);
+  ana.disk.emptyCache();
+  await ana.reconnect();
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['one', 'two', 'three']);
+});
+
+test('a clip is stored before its send leaves', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  const storedAtSend = [];
+  ana.disk.delayMs = () => SECOND;
+  ana.link.refuses = (name, request) =>
+    void (
+      name === 'send' &&
+      storedAtSend.push([...ana.disk.values.values()].join().includes(request.clientId))
+    );
+  await ana.talk(north, 'safe');
+  await pass(10 * SECOND);
+
+  expect(storedAtSend).toEqual([true]);
+  expect(server.messagesIn(north)).toHaveLength(1);
+});
+
+test('a clip sent again after a lost ack and a restart is heard once, and counts once', async () => {
+  const { ana, ben, north, pass, server } = await createCrew();
+  ana.link.copiesOf = (name) => (name === 'welcome' ? [0] : []);
+  await ana.talk(north, 'once');
+  expect(statusesOf(ana)).toEqual(['sending']);
+
+  ana.link.copiesOf = () => [0];
+  await ana.restart();
+  await pass(MINUTE);
+  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(ben.speaker.heard()).toEqual(['once']);
+  expect(ben.radio.directory.find(north).unreadCount).toBe(1);
+  expect([...itemsOf(ana), ...server.slots]).toEqual([]);
+});
+
+test('a send that nothing answers is made again', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.link.copiesOf = () => [];
+  await ana.radio.outbox.addText(north, 'Anyone?');
+  await pass();
+  ana.link.copiesOf = () => [0];
+  await pass(MINUTE);
+
+  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(itemsOf(ana)).toEqual([]);
+});
+
+test('a failing server is tried again after 2, 4, 8 … 60 s, each a little early at most', async () => {
+  const { ana, north, pass } = await createCrew();
+  ana.link.latencyMs = () => 0;
+  refuseSends(ana, () => new Refusal('internal', 'Something broke.'));
+  await ana.radio.outbox.addText(north, 'Hello');
+  await pass(3.1 * MINUTE);
+
+  const tries = ana.link.emitted.filter(({ name }) => name === 'send');
+  [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) => {
+    const waitMs = tries[index + 1].at - tries[index].at;
+    expect(waitMs).toBeLessThanOrEqual(seconds * SECOND);
+    expect(waitMs).toBeGreaterThanOrEqual(seconds * SECOND * 0.9);
+  });
+});
+
+test('after 10 minutes a message fails, holds nothing up, and is kept until retried', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.link.cut();
+  await ana.talk(north, 'old');
+  await pass(10 * MINUTE - SECOND);
+  expect(statusesOf(ana)).toEqual(['sending']);
+  await pass(SECOND);
+  await ana.restart();
+  await ana.reconnect();
+  await ana.talk(north, 'new');
+  expect(statusesOf(ana)).toEqual(['failed']);
+
+  ana.radio.outbox.retryAll();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['new', 'old']);
+});
+
+test('a final refusal fails at once and says why, and deleting the message frees its file', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  server.expel(north, ana.id);
+  await ana.talk(north, 'too late');
+  expect(itemsOf(ana)).toMatchObject([
+    { status: 'failed', failure: 'You are not in this conversation.' },
+  ]);
+
+  ana.radio.outbox.remove(itemsOf(ana)[0].clientId);
+  await pass();
+  expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+});
+
+test('a rate-limited outbox is slowed and never failed, even if the link drops for a moment', async () => {
+  const { ana, north, pass, server, time } = await createCrew();
+  const texts = Array.from({ length: 15 }, (_, index) => `Text ${index}`);
+  let allowedAt = 0;
+  refuseSends(ana, () => {
+    if (time.now() < allowedAt)
+      return new Refusal('rate_limited', 'Slow down.', allowedAt - time.now());
+    allowedAt = time.now() + MINUTE;
+  });
+  for (const text of texts) await ana.radio.outbox.addText(north, text);
+  await pass(11 * MINUTE);
+  ana.link.cut();
+  await ana.reconnect();
+  await pass(5 * MINUTE);
+
+  expect(server.messagesIn(north).map(({ body }) => body)).toEqual(texts);
+});
+
+test('a photo on a slow link never holds up voice or text', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.link.bytesPerMs = 50;
+  await ana.radio.outbox.addAttachment(north, { kind: 'photo', ...pick(ana, 2 * MIB) });
+  await ana.talk(north, 'look');
+  await ana.radio.outbox.addText(north, 'Coming');
+  await pass(MINUTE);
+  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
+});
+
+test('a video whose upload dies in a tunnel is sent once afterwards, with its poster', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  const video = {
+    kind: 'video',
+    durationMs: 5000,
+    posterUri: 'picked://poster',
+    ...pick(ana, MIB),
+  };
+  ana.disk.files.set(video.posterUri, new Uint8Array(7));
+  ana.link.bytesPerMs = 100;
+  await ana.radio.outbox.addAttachment(north, video);
+  await pass(3 * SECOND);
+  ana.link.silence();
+  ana.link.restore();
+  await pass(MINUTE);
+
+  const sizes = server
+    .messagesIn(north)
+    .map((sent) => [sent.mediaKey, sent.posterKey].map((key) => server.media.get(key).length));
+  expect(sizes).toEqual([[MIB, 7]]);
+  expect(ana.disk.filesUnder('outbox')).toEqual([]);
+});
+
+test('a text made while a clip is still being written to a slow disk follows the clip', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.disk.delayMs = () => SECOND;
+  await ana.talk(north, 'first');
+  void ana.radio.outbox.addText(north, 'Second');
+  await pass(MINUTE);
+  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
+});
+
+test('a message whose file has gone fails with the reason, and the next one is sent', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.link.cut();
+  await ana.talk(north, 'gone');
+  ana.disk.files.clear();
+  await ana.talk(north, 'kept');
+  await ana.reconnect();
+  await pass(5 * SECOND);
+
+  expect(itemsOf(ana)).toMatchObject([{ failure: 'Its file is no longer on this phone.' }]);
+  expect(ben.speaker.heard()).toEqual(['kept']);
+});
+
+test('a text that is too long or cannot be stored is refused, and never sent later', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  await expect(ana.radio.outbox.addText(north, 'x'.repeat(2001))).rejects.toThrow('2,000');
+  ana.disk.isFull = true;
+  await expect(ana.radio.outbox.addText(north, 'No room')).rejects.toThrow('No space');
+  ana.disk.isFull = false;
+  await ana.radio.outbox.addLocation(north, { lat: 47, lng: 11 });
+  await pass();
+  expect(server.messagesIn(north)).toMatchObject([{ kind: 'location', lat: 47, lng: 11 }]);
+});
+
+test('a file that a crash left behind is cleared at the next launch', async () => {
+  const { ana, north, pass } = await createCrew();
+  ana.disk.delayMs = () => SECOND;
+  void ana.radio.outbox.addAttachment(north, { kind: 'photo', ...pick(ana) });
+  await pass(SECOND);
+  expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
+
+  ana.disk.delayMs = () => 0;
+  await ana.restart();
+  expect(ana.disk.filesUnder('outbox')).toEqual([]);
+});
+
+test('a message made while the clock was far ahead still fails after 10 minutes', async () => {
+  const { ana, north, pass } = await createCrew();
+  ana.link.cut();
+  ana.clockAheadMs = 400 * DAY;
+  await ana.radio.outbox.addText(north, 'From the future');
+  ana.clockAheadMs = 0;
+  await ana.restart();
+  await pass(10 * MINUTE);
+  expect(statusesOf(ana)).toEqual(['failed']);
+});

@@ -1,0 +1,66 @@
+import { SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/support/memory/world';
+
+function rewrite(phone, list, change) {
+  const key = `farhail.${phone.id}.${list}`;
+  phone.kill();
+  phone.disk.values.set(key, change(phone.disk.values.get(key)));
+}
+
+test('one unreadable message in the outbox does not cost the others', async () => {
+  const { ana, north, server } = await createCrew();
+  ana.link.cut();
+  for (const text of ['One', 'Two', 'Three']) await ana.radio.outbox.addText(north, text);
+  rewrite(ana, 'outbox', (text) => text.replace('"Two"', '\0\0'));
+  ana.link.restore();
+  await ana.restart();
+  expect(server.messagesIn(north).map(({ body }) => body)).toEqual(['One', 'Three']);
+});
+
+test('one unreadable clip in the queue does not cost the others', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  const [, damaged] = ['X', 'Y', 'Z'].map((words) => say(north, words));
+  await pass();
+  rewrite(ben, 'queue', (text) => text.replace(damaged.id, 'not an id'));
+  await ben.restart();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Z']);
+});
+
+test('a phone whose every list is garbage starts afresh, still signed in', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  say(north, 'before');
+  await pass(2 * SECOND);
+  for (const key of ben.disk.values.keys()) ben.disk.values.set(key, '{"\n[]\nnull');
+  await ben.restart();
+  say(north, 'after');
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['before', 'after']);
+});
+
+test('what a newer version stored is left untouched, and opens once it can be read', async () => {
+  const { ben, finish } = await createCrew();
+  rewrite(ben, 'queue', (text) => text.replace('{"format":1}', '{"format":2}'));
+  const before = new Map(ben.disk.values);
+  await ben.restart();
+  expect(ben.client.state.getState()).toEqual({ phase: 'unreadable' });
+  expect(ben.disk.values).toEqual(before);
+
+  before.forEach((text, key) =>
+    ben.disk.values.set(key, text.replace('{"format":2}', '{"format":1}')),
+  );
+  await finish(ben.client.start());
+  expect(ben.isSignedIn()).toBe(true);
+});
+
+test('what is stored does not grow with the clips played', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  const sizes = [];
+  for (let count = 1; count <= 90; count++) {
+    say(north, 'X', 500);
+    await pass(6 * SECOND);
+    sizes.push([...ben.disk.values.values()].join('').length);
+  }
+  expect(sizes[89]).toBe(sizes[10]);
+});

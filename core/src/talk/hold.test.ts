@@ -1,0 +1,235 @@
+import { CLIP, HOUR, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { encodeClip } from '../../../test/support/memory/sound';
+import { createCrew } from '../../../test/support/memory/world';
+import { RUN_ON_MS } from './capture';
+
+const phaseOf = (phone) => phone.radio.hold.state.getState().phase;
+const played = (phone) => phone.speaker.stretches.map(({ bytes }) => bytes);
+
+test('a clip is heard whole by the others, with its last word, and never by the talker', async () => {
+  const { ana, ben, north, pass, phoneOf } = await createCrew();
+  const anasTablet = await phoneOf('Ana');
+  await ana.talk(north, 'over', 3000);
+  await ana.talk(north, 'next');
+  await pass(10 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['over', 'next']);
+  expect(played(ben)[0]).toEqual(encodeClip('over', 3000 + RUN_ON_MS));
+  expect([...played(ana), ...played(anasTablet)]).toEqual([]);
+});
+
+test('a clip goes to the conversation shown at the press', async () => {
+  const { ana, north, south, pass, server } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(SECOND);
+  ana.radio.settings.tuneTo(south);
+  ana.radio.hold.press(south);
+  await pass(3 * SECOND);
+  ana.radio.hold.release();
+  await pass();
+
+  expect(server.messagesIn(north)).toMatchObject([{ durationMs: 4000 + RUN_ON_MS }]);
+  expect(server.messagesIn(south)).toEqual([]);
+});
+
+test.each([
+  ['an unmounted screen', (phone) => phone.radio.hold.cutShort()],
+  ['a call', (phone) => phone.microphone.interrupt()],
+  ['the lock button', (phone) => (phone.freezeTimers(), phone.lock())],
+])(
+  'a hold cut short by %s stops the microphone at once and sends what was said',
+  async (_, cut) => {
+    const { ana, ben, north, pass } = await createCrew();
+    ana.radio.hold.press(north);
+    await pass(2000);
+    expect(ben.radio.speakers.getState()[north]).toEqual([ana.id]);
+
+    cut(ana);
+    await pass(0);
+    expect(ana.microphone.isOn).toBe(false);
+    await pass(5 * SECOND);
+    expect(played(ben)).toEqual([encodeClip('hello', 2000)]);
+    expect(ben.radio.speakers.getState()[north]).toEqual([]);
+  },
+);
+
+test('a phone locked just after the release still sends its clip, though timers freeze', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(SECOND);
+  ana.radio.hold.release();
+  await pass(RUN_ON_MS / 2);
+  ana.lock();
+  ana.freezeTimers();
+  await pass(3 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['hello']);
+});
+
+test('the press that opens the permission prompt sends nothing, and the next hold works', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.microphone.permission = 'unasked';
+  await ana.restart();
+  await ana.talk(north, 'prompt', 600);
+  await pass(2 * SECOND);
+  expect([phaseOf(ana), ana.microphone.isOn, ana.notes]).toEqual(['idle', false, []]);
+
+  await ana.talk(north, 'allowed');
+  await pass(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['allowed']);
+});
+
+test('a microphone allowed in system settings is noticed on return', async () => {
+  const { ana, pass } = await createCrew();
+  ana.microphone.permission = 'denied';
+  await ana.restart();
+  expect(ana.radio.hold.access.getState().permission).toBe('denied');
+
+  ana.lock();
+  ana.microphone.permission = 'granted';
+  ana.unlock();
+  await pass();
+  expect(ana.radio.hold.access.getState().permission).toBe('granted');
+});
+
+test('the go-ahead waits for a slow recorder, and all that follows it is in the clip', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.microphone.startsInMs = 700;
+  ana.radio.hold.press(north);
+  expect(phaseOf(ana)).toBe('opening');
+  await pass(699);
+  expect([phaseOf(ana), ben.radio.speakers.getState()]).toEqual(['opening', {}]);
+  await pass(1);
+  expect(phaseOf(ana)).toBe('recording');
+
+  await pass(SECOND);
+  ana.radio.hold.release();
+  await pass();
+  expect(played(ben)).toEqual([encodeClip('hello', SECOND + RUN_ON_MS)]);
+});
+
+test('a recorder that starts after the release is stopped', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.microphone.startsInMs = 700;
+  await ana.talk(north, 'late', 300);
+  await pass(SECOND);
+
+  expect([phaseOf(ana), ana.microphone.isOn]).toEqual(['idle', false]);
+  expect(ana.notes).toEqual([{ kind: 'tooShort' }]);
+  expect(server.messagesIn(north)).toEqual([]);
+});
+
+test.each([
+  { hold: 'too-short', holdMs: CLIP.minMs - 1, end: 'release', notes: [{ kind: 'tooShort' }] },
+  { hold: 'cancelled', holdMs: 3000, end: 'cancel', notes: [] },
+])('a $hold hold leaves nothing anywhere', async ({ holdMs, end, notes }) => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(holdMs);
+  expect(server.slots.size).toBe(1);
+  ana.radio.hold[end]();
+  await pass(SECOND);
+
+  expect(ana.notes).toEqual(notes);
+  expect(ana.microphone.isOn).toBe(false);
+  expect([...server.slots, ...server.messagesIn(north), ...ana.disk.files]).toEqual([]);
+});
+
+test('a hold of exactly half a second is sent', async () => {
+  const { ana, north, server } = await createCrew();
+  await ana.talk(north, 'yes', CLIP.minMs);
+  expect(server.messagesIn(north)).toHaveLength(1);
+});
+
+test('at 60 s the clip is sent once, and the finger still down records nothing more', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(CLIP.maxMs);
+  expect([phaseOf(ana), ana.microphone.isOn]).toEqual(['idle', false]);
+
+  await pass(5 * SECOND);
+  ana.radio.hold.release();
+  await pass(SECOND);
+  expect(server.messagesIn(north)).toMatchObject([{ durationMs: CLIP.maxMs }]);
+  expect(ana.notes).toEqual([]);
+});
+
+test('holds and taps in quick succession never open the microphone twice', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.microphone.startsInMs = 80;
+  for (const holdMs of [1000, 20, 0, 90, 1000, 1000]) {
+    ana.radio.hold.press(north);
+    await pass(holdMs);
+    ana.radio.hold.release();
+  }
+  await pass(SECOND);
+
+  expect(server.messagesIn(north)).toHaveLength(3);
+  expect(ana.notes).toEqual(Array(3).fill({ kind: 'tooShort' }));
+  expect(ana.microphone.isOn).toBe(false);
+});
+
+test.each([
+  ['will not start', 'open'],
+  ['fails to stop', 'finish'],
+  ['leaves an empty file', 'empty'],
+])('a recorder that %s is reported at once, and the radio goes on', async (_, fault) => {
+  const { ana, ben, north, pass, say, server } = await createCrew();
+  ana.microphone.fault = fault;
+  await ana.talk(north, 'lost');
+  expect(ana.notes).toEqual([{ kind: 'recorderFailed' }]);
+  expect([...server.slots]).toEqual([]);
+
+  ana.microphone.fault = null;
+  await ana.talk(north, 'again');
+  say(north, 'answer');
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['again', 'answer']);
+  expect(ana.speaker.heard()).toEqual(['answer']);
+});
+
+test('a full disk is reported at once, and nobody gets half a clip', async () => {
+  const { ana, north, server } = await createCrew();
+  ana.disk.isFull = true;
+  await ana.talk(north, 'no room');
+
+  expect(ana.notes).toEqual([{ kind: 'clipNotStored' }]);
+  expect([...server.slots, ...server.messagesIn(north)]).toEqual([]);
+});
+
+test('the waveform follows how loud the talker really was', async () => {
+  const { ana, north, pass, server } = await createCrew();
+  ana.radio.hold.press(north);
+  for (const decibels of [-Infinity, -25, 0]) {
+    ana.microphone.decibels = decibels;
+    await pass(1200);
+  }
+  expect(ana.radio.hold.meter.getState().level).toBe(100);
+  await ana.radio.hold.cutShort();
+  await pass();
+
+  expect(server.messagesIn(north)[0].levels).toEqual(
+    [0, 50, 100].flatMap((level) => Array(8).fill(level)),
+  );
+});
+
+test('the speaking indicator clears by itself when the talker vanishes', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(SECOND);
+  ana.kill();
+  expect(ben.radio.speakers.getState()[north]).toEqual([ana.id]);
+  await pass(CLIP.maxMs + 2 * SECOND);
+  expect(ben.radio.speakers.getState()[north]).toEqual([]);
+});
+
+test('a clock set back in mid-hold does not lose the clip', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(SECOND);
+  ana.clockAheadMs = -HOUR;
+  await pass(SECOND);
+  ana.radio.hold.release();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['hello']);
+});
