@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Badge, Icon, Text, Touch, type IconName } from '../components/base';
+import { NowPlayingLine } from '../components/listening';
 import { useRequestBadge } from '../hooks/useRequestBadge';
 import { useUnreadTotal } from '../hooks/useUnreadTotal';
 import { counted } from '../utils/words';
@@ -23,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const current = state.routes[state.index]?.name;
   return (
     <View role="navigation" className="bg-panel" style={{ paddingBottom: insets.bottom }}>
+      {current !== 'Talk' && <NowPlayingLine />}
       <View role="tablist" className="flex-row">
         {tabs.map((tab) => (
           <TabButton

@@ -1,9 +1,55 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { IconButton, Screen } from '../components/base';
+import {
+  ChatTitle,
+  Composer,
+  GoneChat,
+  NoticeLine,
+  Timeline,
+  WelcomeCard,
+} from '../components/chat';
+import { MuteButton } from '../components/conversations';
+import { NowPlayingLine } from '../components/listening';
+import { useChat } from '../hooks/useChat';
+import type { StackProps } from '../navigation/routes';
 
-export function ChatScreen() {
+export function ChatScreen({ route }: StackProps<'Chat'>) {
+  const { conversation, timeline, welcome, goTo } = useChat(route.params.conversationId);
+  if (!conversation) return <GoneChat unsent={timeline.unsent} />;
   return (
-    <Screen title="Chat" back>
-      <SkeletonRows />
+    <Screen
+      back
+      title="Chat"
+      heading={<ChatTitle conversation={conversation} />}
+      actions={
+        <>
+          <MuteButton conversation={conversation} />
+          <IconButton
+            icon="record-voice-over"
+            label="Open in Talk"
+            tone="inkBlue"
+            onPress={() => goTo.talk(conversation.id)}
+          />
+        </>
+      }
+    >
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+        {conversation.notice && (
+          <NoticeLine conversation={conversation} notice={conversation.notice} />
+        )}
+        <View className="flex-1">
+          <Timeline
+            conversation={conversation}
+            timeline={timeline}
+            footer={
+              welcome && <WelcomeCard conversation={conversation} onDismiss={welcome.dismiss} />
+            }
+          />
+          <NowPlayingLine exceptId={conversation.id} className="absolute inset-x-0 top-0" />
+        </View>
+        <Composer conversation={conversation} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

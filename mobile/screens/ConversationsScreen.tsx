@@ -1,9 +1,70 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { FlashList } from '@shopify/flash-list';
+import {
+  EmptyState,
+  IconButton,
+  Pill,
+  Screen,
+  SearchField,
+  SkeletonRows,
+} from '../components/base';
+import { ConversationRow, NewMenu, NoConversations } from '../components/conversations';
+import { useConversationList } from '../hooks/useConversationList';
+
+// By default the list would keep its place, and hide a conversation that has just moved to the top.
+const LET_ROWS_MOVE = { disabled: true };
 
 export function ConversationsScreen() {
+  const { conversations, hasAny, query, setQuery, now, goTo } = useConversationList();
+  const isSearching = query !== null;
   return (
-    <Screen title="Conversations">
-      <SkeletonRows />
+    <Screen
+      title="Conversations"
+      heading={
+        isSearching && (
+          <SearchField
+            label="Search conversations"
+            autoFocus
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
+      }
+      actions={
+        isSearching ? (
+          <Pill label="Cancel" kind="link" size="row" onPress={() => setQuery(null)} />
+        ) : (
+          hasAny && (
+            <>
+              <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
+              <IconButton icon="explore" label="Find groups" onPress={goTo.findGroups} />
+              <NewMenu />
+            </>
+          )
+        )
+      }
+    >
+      {!hasAny && <NoConversations skeleton={<SkeletonRows />} />}
+      {hasAny && !conversations.length && (
+        <EmptyState
+          icon="search-off"
+          title="No conversation has that name"
+          message="Check the spelling, or look among the public groups."
+        >
+          <Pill label="Find groups" onPress={goTo.findGroups} />
+        </EmptyState>
+      )}
+      {conversations.length > 0 && (
+        <FlashList
+          data={conversations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <ConversationRow conversation={item} now={now} onOpen={goTo.chat} />
+          )}
+          maintainVisibleContentPosition={LET_ROWS_MOVE}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,48 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { EmptyState, IconButton, Pill, Screen } from '../components/base';
+import { NoConversations } from '../components/conversations';
+import { NowPlayingLine } from '../components/listening';
+import { Alerts, Channel, Switcher, SwitcherTitle, TalkSkeleton } from '../components/talk';
+import { useGoTo } from '../hooks/useGoTo';
+import { useTalk } from '../hooks/useTalk';
 
 export function TalkScreen() {
+  const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } =
+    useTalk();
+  const goTo = useGoTo();
   return (
-    <Screen title="Talk">
-      <SkeletonRows />
+    <Screen
+      title="Talk"
+      heading={conversation && <SwitcherTitle conversation={conversation} onPress={openSwitcher} />}
+      actions={
+        conversation && (
+          <IconButton
+            icon="chat-bubble-outline"
+            label="Open chat"
+            onPress={() => goTo.chat(conversation.id)}
+          />
+        )
+      }
+    >
+      {conversation ? <Channel conversation={conversation} fit={fit} /> : <Alerts />}
+      {!hasAny && <NoConversations skeleton={<TalkSkeleton fit={fit} />} />}
+      {hasAny && !conversation && (
+        <>
+          <EmptyState
+            icon="swap-horiz"
+            title="Where do you want to talk?"
+            message="You’re no longer in the conversation that was open here."
+          >
+            <Pill label="Choose a conversation" onPress={openSwitcher} />
+          </EmptyState>
+          <NowPlayingLine />
+        </>
+      )}
+      <Switcher
+        open={isSwitching}
+        onClose={closeSwitcher}
+        activeId={conversation?.id}
+        onChoose={switchTo}
+      />
     </Screen>
   );
 }

@@ -8,6 +8,10 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 export const isolated = (name: string): string =>
   RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
 
+type Part = string | false | null | undefined;
+
 /** Joins the parts that are present into one accessible name. */
-export const spoken = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(', ');
+export const spoken = (...parts: Part[]): string => parts.filter(Boolean).join(', ');
+
+/** Joins the parts that are present into one line. */
+export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(' · ');

@@ -3,8 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useOffline } from '../../hooks/useOffline';
 import { announce } from '../../utils/announce';
 import { Text } from './Text';
 
@@ -15,7 +14,7 @@ const SLIDE = { duration: 300 };
 const ONE_LINE = 28;
 
 export function ConnectionStrip() {
-  const isOffline = useStore(useRadio().connection.state, ({ link }) => link === 'offline');
+  const isOffline = useOffline();
   const isFocused = useIsFocused();
   const [isOpen, setOpen] = useState(isOffline);
   const [height, setHeight] = useState(ONE_LINE);

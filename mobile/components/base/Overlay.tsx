@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -35,5 +35,17 @@ export function Overlay({ label, onClose, children }: Props) {
     >
       {content}
     </Modal>
+  );
+}
+
+/** Dims what lies under an overlay, and closes it when tapped. */
+export function Scrim({ onPress }: { onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Close"
+      onPress={onPress}
+      className="absolute inset-0 bg-scrim web:outline-none"
+    />
   );
 }

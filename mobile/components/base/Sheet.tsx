@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
-import { Overlay } from './Overlay';
+import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
 
 const SLIDE = { duration: 220 };
@@ -54,12 +54,7 @@ function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) 
   return (
     <Overlay label={title} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={onClose}
-          className="flex-1 bg-scrim web:outline-none"
-        />
+        <Scrim onPress={onClose} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
         <View style={styles.aboveKeyboard}>

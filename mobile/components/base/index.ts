@@ -2,6 +2,7 @@ export { Avatar, IconDisc } from './Avatar';
 export { Badge } from './Badge';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DropDown } from './DropDown';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorLine } from './ErrorLine';
 export { Counter, Field, FormField } from './Field';

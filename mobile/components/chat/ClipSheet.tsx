@@ -1,0 +1,21 @@
+import type { LocalMessage } from '@farhail/core';
+import { useRadio } from '../../context/radio';
+import { isolated } from '../../utils/words';
+import { Row, Sheet } from '../base';
+
+export function ClipSheet({ clip, onClose }: { clip: LocalMessage | null; onClose: () => void }) {
+  const { playback, userId } = useRadio();
+  const title =
+    clip && clip.senderId !== userId ? `Clip from ${isolated(clip.senderName)}` : 'Your clip';
+
+  function replay() {
+    if (clip) playback.replay(clip);
+    onClose();
+  }
+
+  return (
+    <Sheet open={!!clip} onClose={onClose} title={title}>
+      <Row icon="replay" title="Replay" onPress={replay} />
+    </Sheet>
+  );
+}

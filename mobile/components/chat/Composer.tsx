@@ -1,0 +1,64 @@
+import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDraft } from '../../hooks/useChat/useDraft';
+import { useMicrophoneDenied } from '../../hooks/useHold';
+import { Counter, ErrorLine, IconButton, Input, Text } from '../base';
+import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
+
+const COUNTER_FROM = 0.9;
+
+export function Composer({ conversation }: { conversation: Conversation }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    // Its ground runs on under the home bar, which the screen keeps clear.
+    <View
+      className="border-t border-line bg-panel"
+      style={{ marginBottom: -bottom, paddingBottom: bottom }}
+    >
+      {conversation.canSend ? (
+        <Entry conversationId={conversation.id} />
+      ) : (
+        <Text variant="second" tone="inkSoft" className="p-5 text-center">
+          {READ_ONLY_REASON}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Entry({ conversationId }: { conversationId: string }) {
+  const { text, length, max, error, change, send } = useDraft(conversationId);
+  const isDenied = useMicrophoneDenied();
+  return (
+    <View className="gap-1 p-2">
+      {isDenied && <MicrophoneDenied />}
+      {(length >= max * COUNTER_FROM || !!error) && (
+        <View className="flex-row items-center justify-end gap-3 px-2 pb-1">
+          <ErrorLine message={error} className="flex-1" />
+          <Counter count={length} max={max} />
+        </View>
+      )}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1">
+          <Input
+            multiline
+            aria-label="Message"
+            aria-invalid={!!error}
+            placeholder="Message"
+            value={text}
+            onChangeText={change}
+            className="max-h-32 min-h-11 rounded-[22px] border border-line bg-well px-4 py-[11px] focus:border-inkBlue web:[field-sizing:content]"
+          />
+          {/* Over the field and not in its place, so that an open keyboard stays and the button with it. */}
+          <LevelPill className="absolute inset-0" />
+        </View>
+        {length ? (
+          <IconButton filled icon="send" label="Send" disabled={!!error} onPress={send} />
+        ) : (
+          <HoldButton atEdge conversationId={conversationId} size={44} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { useRadio } from '../../context/radio';
+import { ConfirmSheet } from '../base';
+
+/** Open while `clientIds` names something. */
+export function DeleteUnsentSheet({
+  clientIds,
+  onClose,
+}: {
+  clientIds: string[];
+  onClose: () => void;
+}) {
+  const { outbox } = useRadio();
+  return (
+    <ConfirmSheet
+      open={clientIds.length > 0}
+      onClose={onClose}
+      title={
+        clientIds.length > 1
+          ? `Delete ${clientIds.length} unsent messages?`
+          : 'Delete this unsent message?'
+      }
+      message="You can’t get an unsent message back."
+      confirmLabel="Delete"
+      onConfirm={() => clientIds.forEach((clientId) => outbox.remove(clientId))}
+    />
+  );
+}

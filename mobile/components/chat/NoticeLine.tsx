@@ -1,0 +1,73 @@
+import { titleOf } from '@farhail/core';
+import type { Conversation, Notice } from '@farhail/protocol';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useServerNow } from '../../hooks/useServerNow';
+import { noticeSummary } from '../../utils/conversationWords';
+import { dayOf, timeOfDay } from '../../utils/time';
+import { dotted, isolated } from '../../utils/words';
+import { ConfirmSheet, Icon, IconButton, Pill, Text } from '../base';
+
+export function NoticeLine({
+  conversation,
+  notice,
+}: {
+  conversation: Conversation;
+  notice: Notice;
+}) {
+  const { memberships } = useRadio();
+  const { icon, text } = noticeSummary(notice);
+  const when = dotted(dayOf(notice.at, useServerNow()), timeOfDay(notice.at));
+  return (
+    <View className="border-b border-line bg-panel py-1 pl-4 pr-1.5">
+      <View className="flex-row items-center gap-3">
+        <Icon name={icon} tone={notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'} />
+        <View className="flex-1 py-1">
+          <Text variant="label" tight>
+            {text}
+          </Text>
+          <Text variant="caption" tone="inkSoft" tight>
+            {notice.kind === 'madePublic'
+              ? 'Anyone can join and hear what is said from now on.'
+              : when}
+          </Text>
+        </View>
+        <IconButton
+          icon="close"
+          label="Dismiss notice"
+          tone="inkSoft"
+          onPress={() => memberships.dismissNotice(conversation.id)}
+        />
+      </View>
+      {notice.kind === 'added' && <WaysOut conversation={conversation} />}
+    </View>
+  );
+}
+
+function WaysOut({ conversation }: { conversation: Conversation }) {
+  const { memberships } = useRadio();
+  const goTo = useGoTo();
+  const [isLeaving, setLeaving] = useState(false);
+  const { id, muted } = conversation;
+  return (
+    <View className="flex-row gap-2 pb-0.5 pl-9">
+      <Pill
+        label={muted ? 'Unmute' : 'Mute'}
+        kind="second"
+        size="row"
+        onPress={() => memberships.setMuted(id, !muted)}
+      />
+      <Pill label="Leave" kind="second" size="row" onPress={() => setLeaving(true)} />
+      <ConfirmSheet
+        open={isLeaving}
+        onClose={() => setLeaving(false)}
+        title={`Leave ${isolated(titleOf(conversation))}?`}
+        message="You will no longer hear this group or see its messages."
+        confirmLabel="Leave group"
+        onConfirm={() => memberships.leave(id).then(goTo.conversations)}
+      />
+    </View>
+  );
+}

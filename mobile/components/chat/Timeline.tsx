@@ -1,0 +1,110 @@
+import { Unreachable, type LocalMessage } from '@farhail/core';
+import type { Conversation } from '@farhail/protocol';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useNewestInView } from '../../hooks/useChat/useNewestInView';
+import type { ChatTimeline } from '../../hooks/useChat/useTimeline';
+import { EmptyState, ErrorLine, ErrorState, IconButton, SkeletonRows, Spinner } from '../base';
+import { ClipSheet } from './ClipSheet';
+import { DeleteUnsentSheet } from './DeleteUnsentSheet';
+import { TimelineEntry } from './TimelineEntry';
+
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
+
+interface Props {
+  conversation: Conversation;
+  timeline: ChatTimeline;
+  /** Follows the newest message. */
+  footer: ReactElement | null;
+}
+
+export function Timeline(props: Props) {
+  const { conversation, timeline, footer } = props;
+  if (timeline.rows.length) return <Messages {...props} />;
+  if (timeline.newest === 'loading') return <SkeletonRows />;
+  if (timeline.newest === 'failed') {
+    return (
+      <ErrorState
+        title="Messages didn’t load"
+        error={new Unreachable()}
+        onRetry={timeline.reload}
+      />
+    );
+  }
+  if (footer)
+    return <ScrollView contentContainerClassName="grow justify-end pt-3">{footer}</ScrollView>;
+  return (
+    <EmptyState
+      icon="mic"
+      title="No messages yet"
+      message={
+        conversation.canSend
+          ? 'Hold the microphone to send the first clip.'
+          : 'Nothing was said in this chat.'
+      }
+    />
+  );
+}
+
+function Messages({ conversation, timeline, footer }: Props) {
+  const { rows, unsent, older, loadOlder } = timeline;
+  const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
+    unsent.at(-1)?.clientId,
+  );
+  const [chosenClip, setChosenClip] = useState<LocalMessage | null>(null);
+  const [doomed, setDoomed] = useState<LocalMessage | null>(null);
+  return (
+    <View className="flex-1" onLayout={onResize}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ message }) => message.kind}
+        renderItem={({ item: { key, ...row } }) => (
+          <TimelineEntry
+            {...row}
+            inGroup={conversation.type === 'group'}
+            onMore={setChosenClip}
+            onDelete={setDoomed}
+          />
+        )}
+        ListHeaderComponent={<OlderEdge {...timeline} />}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        onStartReached={older === 'more' ? loadOlder : undefined}
+        onStartReachedThreshold={0.5}
+        onScroll={onScroll}
+        onContentSizeChange={onResize}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      {isScrolledBack && (
+        <View className="absolute bottom-3 right-2 rounded-full border border-line bg-panel shadow-md">
+          <IconButton icon="keyboard-arrow-down" label="Go to the newest message" onPress={toEnd} />
+        </View>
+      )}
+      <ClipSheet clip={chosenClip} onClose={() => setChosenClip(null)} />
+      <DeleteUnsentSheet
+        clientIds={doomed ? [doomed.clientId] : []}
+        onClose={() => setDoomed(null)}
+      />
+    </View>
+  );
+}
+
+/** Always the same height, so that the messages under it do not jump. */
+function OlderEdge({ newest, older, reload, loadOlder }: ChatTimeline) {
+  const state = newest === 'ready' ? older : newest;
+  return (
+    <View className="min-h-11 justify-center px-4">
+      {state === 'loading' && <Spinner label="Loading earlier messages" />}
+      {state === 'failed' && (
+        <ErrorLine
+          message="Earlier messages didn’t load."
+          onRetry={newest === 'ready' ? loadOlder : reload}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,116 @@
+import type { LocalMessage } from '@farhail/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useServerNow } from '../../hooks/useServerNow';
+import { dayOf, timeOfDay } from '../../utils/time';
+import type { TimelineRow } from '../../utils/timelineRows';
+import { Avatar, Icon, IconButton, Pill, Text } from '../base';
+import { BUBBLES } from './bubbles';
+
+interface Props extends Omit<TimelineRow, 'key'> {
+  inGroup: boolean;
+  onMore: (message: LocalMessage) => void;
+  onDelete: (message: LocalMessage) => void;
+}
+
+export const TimelineEntry = memo(function TimelineEntry(props: Props) {
+  const { message, startsDay, endsRun } = props;
+  const isOwn = message.senderId === useRadio().userId;
+  return (
+    <View className={`px-3 ${endsRun ? 'pb-2.5' : 'pb-1'}`}>
+      {startsDay && <DaySeparator at={message.createdAt} />}
+      {isOwn ? <OwnEntry {...props} /> : <OthersEntry {...props} />}
+    </View>
+  );
+});
+
+function DaySeparator({ at }: { at: string }) {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <View className="h-px flex-1 bg-line" />
+      <Text role="heading" aria-level={2} variant="tag" tone="inkSoft">
+        {dayOf(at, useServerNow())}
+      </Text>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}
+
+function OthersEntry({ message, startsRun, endsRun, inGroup, onMore }: Props) {
+  const Content = BUBBLES[message.kind];
+  return (
+    <View className="flex-row gap-2">
+      {inGroup && (
+        <View className="w-10">
+          {startsRun && (
+            <Avatar name={message.senderName} url={message.senderAvatarUrl} size={40} />
+          )}
+        </View>
+      )}
+      <View className="flex-1 items-start gap-1">
+        {inGroup && startsRun && (
+          <Text variant="strip" tone="inkSoft" numberOfLines={1} className="max-w-[85%] px-1">
+            {message.senderName}
+          </Text>
+        )}
+        <View className="max-w-[85%]">
+          <Content message={message} isOwn={false} onMore={onMore} />
+        </View>
+        {endsRun && <RunFoot message={message} />}
+      </View>
+    </View>
+  );
+}
+
+function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
+  const Content = BUBBLES[message.kind];
+  return (
+    <View className="items-end gap-1">
+      <View className="w-full flex-row items-end justify-end">
+        <DeliveryMark message={message} />
+        <View className="max-w-[85%]">
+          <Content message={message} isOwn onMore={onMore} />
+        </View>
+      </View>
+      {message.status === 'failed' ? (
+        <View className="w-full flex-row items-center justify-end gap-2">
+          <Text variant="caption" tone="inkRed" className="shrink text-right">
+            Not sent. {message.failure}
+          </Text>
+          <Pill label="Delete" kind="second" size="row" onPress={() => onDelete(message)} />
+        </View>
+      ) : (
+        endsRun && <RunFoot message={message} />
+      )}
+    </View>
+  );
+}
+
+function DeliveryMark({ message: { status, clientId } }: { message: LocalMessage }) {
+  const { outbox } = useRadio();
+  if (status === 'failed') {
+    return (
+      <IconButton
+        icon="refresh"
+        label="Retry"
+        tone="inkRed"
+        onPress={() => outbox.retry(clientId)}
+      />
+    );
+  }
+  const isSent = status === 'sent';
+  return (
+    <View accessible role="img" aria-label={isSent ? 'Sent' : 'Sending'} className="p-1.5">
+      <Icon name={isSent ? 'check' : 'schedule'} size={16} tone="inkSoft" />
+    </View>
+  );
+}
+
+function RunFoot({ message }: { message: LocalMessage }) {
+  return (
+    <Text variant="caption" tone="inkSoft" className="px-1">
+      {message.status === 'sending' ? 'Sending' : timeOfDay(message.createdAt)}
+    </Text>
+  );
+}

@@ -1,0 +1,29 @@
+import type { LocalMessage } from '@farhail/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export interface BubbleProps {
+  message: LocalMessage;
+  isOwn: boolean;
+  /** Opens the sheet of what can be done with the message. */
+  onMore: (message: LocalMessage) => void;
+}
+
+/** The shape that every kind of message sits in. */
+export function Bubble({
+  isOwn,
+  className,
+  children,
+}: {
+  isOwn: boolean;
+  className: string;
+  children: ReactNode;
+}) {
+  return (
+    <View
+      className={`rounded-[18px] border-[1.2px] ${isOwn ? 'border-mineEdge bg-mine' : 'border-tile bg-tile'} ${className}`}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import type { MessageKind } from '@farhail/protocol';
+import type { ComponentType } from 'react';
+import type { BubbleProps } from './Bubble';
+import { SummaryBubble } from './SummaryBubble';
+import { TextBubble } from './TextBubble';
+import { VoiceBubble } from './VoiceBubble';
+
+export const BUBBLES: Record<MessageKind, ComponentType<BubbleProps>> = {
+  voice: VoiceBubble,
+  text: TextBubble,
+  photo: SummaryBubble,
+  video: SummaryBubble,
+  location: SummaryBubble,
+};

@@ -1,0 +1,33 @@
+import { Unreachable } from '@farhail/core';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { useOffline } from '../../hooks/useOffline';
+import { useWaysIn } from '../../hooks/useWaysIn';
+import { EmptyState, ErrorState, Pill } from '../base';
+
+/** For when there is no conversation to show: the list is loading, out of reach or really empty. */
+export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
+  const { directory, wake } = useRadio();
+  const isKnown = useStore(directory.state, (state) => state.isKnown);
+  const isOffline = useOffline();
+  const waysIn = useWaysIn();
+
+  if (!isKnown) {
+    if (!isOffline) return skeleton;
+    return (
+      <ErrorState title="Your conversations didn’t load" error={new Unreachable()} onRetry={wake} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="record-voice-over"
+      title="Nobody to talk to yet"
+      message="Start a group, find one that shares your interests, or add someone by their code."
+    >
+      {waysIn.map(({ label, icon, go }, index) => (
+        <Pill key={label} label={label} icon={icon} kind={index ? 'second' : 'main'} onPress={go} />
+      ))}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,5 @@
+export { ConversationRow } from './ConversationRow';
+export { MuteButton } from './MuteButton';
+export { NewMenu } from './NewMenu';
+export { NoConversations } from './NoConversations';
+export { UnreadBadge } from './UnreadBadge';

@@ -1,0 +1,3 @@
+export { HoldButton } from './HoldButton';
+export { LevelPill } from './LevelPill';
+export { MicrophoneDenied } from './MicrophoneDenied';

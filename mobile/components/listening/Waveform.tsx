@@ -1,0 +1,82 @@
+import type { LocalMessage } from '@farhail/core';
+import { CLIP, SECOND } from '@farhail/protocol';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { Path, Svg } from 'react-native-svg';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { usePalette } from '../../hooks/usePalette';
+import { minutesAndSeconds } from '../../utils/time';
+import { NATURAL_WAVE_WIDTH, WAVE, waveformPath } from '../../utils/waveformPath';
+import { Text } from '../base';
+
+const GLIDE = { duration: 150, easing: Easing.linear };
+
+interface Props {
+  clip: Pick<LocalMessage, 'levels' | 'durationMs'>;
+  /** Whether this is the clip that has the speaker. Only that one follows the progress. */
+  isCurrent: boolean;
+}
+
+export function Waveform({
+  clip,
+  isCurrent,
+  width = NATURAL_WAVE_WIDTH,
+}: Props & { width?: number }) {
+  const { inkBlue } = usePalette();
+  const bars = (
+    <Svg width={width} height={WAVE.height}>
+      <Path
+        d={waveformPath(clip.levels, width)}
+        stroke={inkBlue}
+        strokeWidth={WAVE.barWidth}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+  return (
+    <View aria-hidden>
+      <View className={isCurrent ? 'opacity-30' : 'opacity-100'}>{bars}</View>
+      {isCurrent && (
+        <PlayedPart pointsPerMs={width / (clip.durationMs || CLIP.maxMs)}>{bars}</PlayedPart>
+      )}
+    </View>
+  );
+}
+
+function PlayedPart({ pointsPerMs, children }: { pointsPerMs: number; children: ReactNode }) {
+  const { progress } = useRadio().playback;
+  const playedMs = useSharedValue(progress.getState().positionMs);
+  useEffect(
+    () =>
+      progress.subscribe(({ positionMs }, before) =>
+        playedMs.set(positionMs > before.positionMs ? withTiming(positionMs, GLIDE) : positionMs),
+      ),
+    [progress, playedMs],
+  );
+  const reveal = useAnimatedStyle(() => ({ width: playedMs.get() * pointsPerMs }));
+  return (
+    <Animated.View style={[{ position: 'absolute', overflow: 'hidden' }, reveal]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** A clip's length or, while it has the speaker, how far it has played. */
+export function ClipTime({ clip, isCurrent }: Props) {
+  const length = minutesAndSeconds(clip.durationMs ?? 0);
+  const played = useStore(useRadio().playback.progress, ({ positionMs }) =>
+    isCurrent ? minutesAndSeconds(positionMs - (positionMs % SECOND)) : null,
+  );
+  return (
+    <Text variant="tag" tone="inkSoft" tight style={{ fontVariant: ['tabular-nums'] }}>
+      {played ? `${played} / ${length}` : length}
+    </Text>
+  );
+}

@@ -1,0 +1,69 @@
+import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useHold, useMicrophoneDenied } from '../../hooks/useHold';
+import type { Fit } from '../../hooks/useTalk';
+import { useTalkCaption } from '../../hooks/useTalkCaption';
+import { Icon, Text } from '../base';
+import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
+import { Banner } from '../listening';
+import { Alerts } from './Alerts';
+import { MemberStrip } from './MemberStrip';
+
+/** Talk with a conversation tuned in. All that comes and goes scrolls above a button that stays put. */
+export function Channel({ conversation, fit }: { conversation: Conversation; fit: Fit }) {
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingTop: fit.foot / 3 }}>
+        <MemberStrip key={conversation.id} conversation={conversation} size={fit.face} />
+        <MakesWayForHold when={fit.isCramped}>
+          <Banner activeId={conversation.id} />
+        </MakesWayForHold>
+        <MakesWayForHold when>
+          <Alerts />
+        </MakesWayForHold>
+      </ScrollView>
+      <View className="items-center pt-1" style={{ paddingBottom: fit.foot }}>
+        <HoldButton
+          conversationId={conversation.id}
+          size={fit.button}
+          disabled={!conversation.canSend}
+        />
+        <LevelPill className="absolute -top-[68px] h-[50px] w-[204px]" />
+        <View className="h-11 justify-center">
+          <Caption canSend={conversation.canSend} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+function MakesWayForHold({ when, children }: { when: boolean; children: ReactNode }) {
+  const isLive = useHold().phase === 'recording';
+  return (
+    <View className={when && isLive ? 'pointer-events-none opacity-0' : 'opacity-100'}>
+      {children}
+    </View>
+  );
+}
+
+function Caption({ canSend }: { canSend: boolean }) {
+  const isDenied = useMicrophoneDenied();
+  const { text, tone, icon } = useTalkCaption();
+  if (!canSend) {
+    return (
+      <Text variant="second" tone="inkSoft" tight className="px-4 text-center">
+        {READ_ONLY_REASON}
+      </Text>
+    );
+  }
+  if (isDenied) return <MicrophoneDenied />;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text variant="rowTitle" tone={tone} tight>
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Conversation } from '@farhail/protocol';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useStripFaces, type Face } from '../../hooks/useStripFaces';
+import { shortName } from '../../utils/conversationWords';
+import { spoken } from '../../utils/words';
+import { Avatar, Icon, PulseRings, Text, Touch } from '../base';
+
+export function MemberStrip({ conversation, size }: { conversation: Conversation; size: number }) {
+  const { faces, moreCount, isLoading } = useStripFaces(conversation);
+  const goTo = useGoTo();
+  if (isLoading) return <StripSkeleton size={size} />;
+
+  const seats = faces.map((face) => <FaceSeat key={face.id} face={face} size={size} />);
+  if (conversation.type === 'direct')
+    return <View className="flex-row justify-center py-2.5">{seats}</View>;
+
+  const talkers = faces
+    .filter((face) => face.isSpeaking)
+    .map((face) => `${face.displayName} is talking`);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName="grow justify-center"
+    >
+      <Touch
+        aria-label={spoken('Members', ...talkers)}
+        onPress={() => goTo.members(conversation.id)}
+        className="flex-row px-2 py-2.5"
+      >
+        {seats}
+        <Seat size={size} caption="See all" tone="inkBlue">
+          <View className="flex-1 items-center justify-center rounded-full bg-tile">
+            {moreCount ? (
+              <Text variant="tag" tone="inkBlue" allowFontScaling={false}>
+                +{moreCount}
+              </Text>
+            ) : (
+              <Icon name="more-horiz" tone="inkBlue" />
+            )}
+          </View>
+        </Seat>
+      </Touch>
+    </ScrollView>
+  );
+}
+
+export function StripSkeleton({ size }: { size: number }) {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      className="flex-row justify-center py-2.5"
+    >
+      {[0, 1, 2, 3].map((seat) => (
+        <Seat key={seat} size={size} caption={'\u00a0'}>
+          <View className="flex-1 rounded-full bg-quiet" />
+        </Seat>
+      ))}
+    </View>
+  );
+}
+
+function FaceSeat({ face, size }: { face: Face; size: number }) {
+  const { displayName, avatarUrl, isSpeaking, isOwn } = face;
+  const name = isOwn ? 'You' : shortName(displayName);
+  return (
+    <Seat
+      size={size}
+      caption={isSpeaking ? 'Talking' : name}
+      tone={isSpeaking ? 'inkGreen' : undefined}
+    >
+      {isSpeaking && <PulseRings colour="inkGreen" />}
+      {isSpeaking && (
+        <View className="absolute -inset-1 rounded-full border-2 border-inkGreen bg-page" />
+      )}
+      <Avatar name={displayName} url={avatarUrl} size={size} />
+    </Seat>
+  );
+}
+
+interface SeatProps {
+  size: number;
+  caption: string;
+  tone?: 'inkGreen' | 'inkBlue';
+  children: ReactNode;
+}
+
+function Seat({ size, caption, tone, children }: SeatProps) {
+  return (
+    <View className="items-center gap-1.5" style={{ width: size + 16 }}>
+      <View style={{ width: size, height: size }}>{children}</View>
+      <Text variant={tone ? 'tag' : 'caption'} tone={tone ?? 'inkSoft'} tight numberOfLines={1}>
+        {caption}
+      </Text>
+    </View>
+  );
+}

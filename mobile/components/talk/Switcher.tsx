@@ -1,0 +1,100 @@
+import { titleOf } from '@farhail/core';
+import type { Conversation } from '@farhail/protocol';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { useSpeakers } from '../../hooks/useSpeakers';
+import { useUnreadTotal } from '../../hooks/useUnreadTotal';
+import { conversationByline, conversationLabel } from '../../utils/conversationWords';
+import { spoken } from '../../utils/words';
+import { Avatar, Badge, DropDown, Icon, Row, Text, Touch } from '../base';
+import { UnreadBadge } from '../conversations';
+
+const LABEL = 'Switch conversation';
+
+/** Talk's title. Its count is what is unread in the other conversations. */
+export function SwitcherTitle({
+  conversation,
+  onPress,
+}: {
+  conversation: Conversation;
+  onPress: () => void;
+}) {
+  const title = titleOf(conversation);
+  const elsewhere = useUnreadTotal(conversation.id);
+  return (
+    <Touch
+      aria-label={spoken(title, LABEL, elsewhere > 0 && `${elsewhere} unread in others`)}
+      onPress={onPress}
+      className="flex-row items-center gap-3 py-1 pr-1"
+    >
+      <Avatar name={title} url={conversation.peer?.avatarUrl} size={40} />
+      <View className="flex-1">
+        <View className="flex-row items-center">
+          <Text variant="title" tight numberOfLines={1} className="shrink text-left">
+            {title}
+          </Text>
+          <Icon name="expand-more" />
+          <Badge value={elsewhere} />
+        </View>
+        <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
+          {conversationByline(conversation)}
+        </Text>
+      </View>
+    </Touch>
+  );
+}
+
+interface Props {
+  activeId?: string;
+  onChoose: (conversationId: string) => void;
+}
+
+export function Switcher({
+  open,
+  onClose,
+  ...choices
+}: Props & { open: boolean; onClose: () => void }) {
+  return (
+    <DropDown label={LABEL} open={open} onClose={onClose}>
+      <Choices {...choices} />
+    </DropDown>
+  );
+}
+
+function Choices(props: Props) {
+  const { conversations } = useStore(useRadio().directory.state);
+  // A new message must not move a row from under the finger.
+  const [order] = useState(() => conversations.map(({ id }) => id));
+  return (
+    <FlatList
+      data={[...conversations].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id))}
+      renderItem={({ item }) => <Choice conversation={item} {...props} />}
+    />
+  );
+}
+
+function Choice({ conversation, activeId, onChoose }: Props & { conversation: Conversation }) {
+  const { id, peer, muted } = conversation;
+  const isActive = id === activeId;
+  const isLive = useSpeakers(id).length > 0;
+  return (
+    <View className={isActive ? 'bg-mine' : ''}>
+      <Row
+        aria-label={spoken(conversationLabel(conversation), isActive && 'active')}
+        leading={<Avatar name={titleOf(conversation)} url={peer?.avatarUrl} />}
+        title={titleOf(conversation)}
+        detail={isLive ? 'Talking…' : conversationByline(conversation)}
+        onPress={() => onChoose(id)}
+        trailing={
+          <View className="flex-row items-center gap-2">
+            {muted && <Icon name="volume-off" size={20} tone="inkSoft" />}
+            <UnreadBadge conversation={conversation} />
+            {isActive && <Icon name="check" tone="inkBlue" />}
+          </View>
+        }
+      />
+    </View>
+  );
+}

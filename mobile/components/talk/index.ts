@@ -1,0 +1,4 @@
+export { Alerts } from './Alerts';
+export { Channel } from './Channel';
+export { Switcher, SwitcherTitle } from './Switcher';
+export { TalkSkeleton } from './TalkSkeleton';

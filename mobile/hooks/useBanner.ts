@@ -1,0 +1,71 @@
+import { useStore } from 'zustand';
+import type { IconName } from '../components/base';
+import { useRadio } from '../context/radio';
+import { clipByline, currentClip } from '../utils/listeningWords';
+import { dotted, isolated } from '../utils/words';
+import { useConversationFact, useConversationTitle } from './useConversation';
+import { useServerNow } from './useServerNow';
+
+export interface Headline {
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+/** What Talk's banner says and offers. An action that does not apply just now is undefined. */
+export function useBanner(activeId: string | undefined) {
+  const { playback, settings, memberships } = useRadio();
+  const state = useStore(playback.state);
+  const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
+  const isMuted = useConversationFact(activeId, ({ muted }) => muted);
+  const now = useServerNow();
+  const clip = currentClip(state);
+  // Clips are short, so Reply outlasts the one it answers.
+  const latest = clip ?? state.last;
+  const source = useConversationTitle(latest?.conversationId);
+
+  function headline(): Headline {
+    if (clip) {
+      const detail = clipByline(clip, now, state.phase);
+      return {
+        icon: state.isReplay ? 'replay' : 'volume-up',
+        title: source ?? clip.senderName,
+        detail,
+      };
+    }
+    if (state.paused)
+      return { icon: 'pause-circle', title: 'Paused', detail: 'Clips wait for you' };
+    if (isMuted) return { icon: 'volume-off', title: 'Muted', detail: 'Clips here won’t play' };
+    const heardLast =
+      latest &&
+      `Last: ${dotted(...new Set([source, latest.senderName].map((name) => name && isolated(name))))}`;
+    return receiveAll
+      ? {
+          icon: 'sensors',
+          title: 'Listening to all channels',
+          detail: heardLast ?? 'Clips play in turn as they come',
+        }
+      : {
+          icon: 'hearing',
+          title: 'Listening here only',
+          detail: heardLast ?? 'Other channels show a count',
+        };
+  }
+
+  return {
+    clip,
+    headline: headline(),
+    isPaused: state.paused,
+    togglePause: state.paused ? playback.resume : playback.pause,
+    skip: state.clip ? playback.skip : undefined,
+    replayLast: state.last ? playback.replayLast : undefined,
+    reply:
+      latest && source && latest.conversationId !== activeId
+        ? () => settings.tuneTo(latest.conversationId)
+        : undefined,
+    unmute:
+      activeId && isMuted && !clip && !state.paused
+        ? () => memberships.setMuted(activeId, false)
+        : undefined,
+  };
+}

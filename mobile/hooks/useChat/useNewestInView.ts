@@ -1,0 +1,37 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { TimelineRow } from '../../utils/timelineRows';
+
+const NEAR_END = 120;
+
+/** Keeps the list at its end as messages and the keyboard come, unless the user has scrolled back. */
+export function useNewestInView(ownNewestId: string | undefined) {
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const lastOffset = useRef(0);
+  const [isScrolledBack, setScrolledBack] = useState(false);
+  const toEnd = () => list.current?.scrollToEnd({ animated: false });
+
+  useEffect(() => {
+    if (ownNewestId) list.current?.scrollToEnd({ animated: false });
+  }, [ownNewestId]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const offset = nativeEvent.contentOffset.y;
+    const fromEnd = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height - offset;
+    // Content that grows also moves the end away, so only a move upwards counts as the user's.
+    if (fromEnd <= NEAR_END) setScrolledBack(false);
+    else if (offset < lastOffset.current) setScrolledBack(true);
+    lastOffset.current = offset;
+  }
+
+  return {
+    list,
+    isScrolledBack,
+    toEnd,
+    onScroll,
+    onResize() {
+      if (!isScrolledBack) toEnd();
+    },
+  };
+}

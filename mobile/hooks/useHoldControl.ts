@@ -1,0 +1,100 @@
+import type { Radio } from '@farhail/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import type { PressableProps } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useRadio } from '../context/radio';
+import { useServices } from '../context/services';
+
+/** A rectangle, measured from the button's top left corner. */
+export interface Area {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+const ANY_DRIFT = 10_000;
+const AIM_SLACK = 12;
+
+const isOn = ({ left, top, width, height }: Area, { x, y }: { x: number; y: number }) =>
+  Math.abs(x - left - width / 2) <= width / 2 + AIM_SLACK &&
+  Math.abs(y - top - height / 2) <= height / 2 + AIM_SLACK;
+
+function createControl(
+  hold: Radio['hold'],
+  conversationId: string,
+  cancelArea: Area,
+  onAim: (isOnCancel: boolean) => void,
+) {
+  let isTouched = false;
+
+  // In a browser the gesture also follows a held Space or Enter.
+  const gesture = Gesture.LongPress()
+    .withTestId('talk')
+    .minDuration(0)
+    .maxDistance(ANY_DRIFT)
+    .shouldCancelWhenOutside(false)
+    .runOnJS(true)
+    .onBegin(() => {
+      isTouched = true;
+      hold.press(conversationId);
+    })
+    .onTouchesMove(({ allTouches }) => onAim(allTouches.some((touch) => isOn(cancelArea, touch))))
+    .onFinalize((finger, wasLifted) => {
+      if (isOn(cancelArea, finger)) hold.cancel();
+      else if (wasLifted) hold.release();
+      else void hold.cutShort();
+      onAim(false);
+      // A lifted Space key is followed at once by a click, which must start nothing.
+      setTimeout(() => (isTouched = false));
+    });
+
+  function toggle() {
+    if (hold.state.getState().phase === 'idle') hold.press(conversationId);
+    else hold.release();
+  }
+
+  // VoiceOver sends a tap, TalkBack an action, and a browser's screen reader a click of no pointer.
+  const screenReader: PressableProps = {
+    accessibilityHint: 'Activate to start, talk after the buzz, and activate again to send.',
+    accessibilityActions: [
+      { name: 'activate', label: 'Start or send a clip' },
+      { name: 'cancel', label: 'Cancel the clip' },
+    ],
+    onAccessibilityTap: toggle,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      nativeEvent.actionName === 'activate' ? toggle() : hold.cancel(),
+    onPress({ nativeEvent }) {
+      if (!isTouched && 'detail' in nativeEvent && nativeEvent.detail === 0) toggle();
+    },
+  };
+
+  return { gesture, screenReader };
+}
+
+/** Ties a talk button to the radio's hold, for fingers, keys and screen readers. */
+export function useHoldControl(conversationId: string, cancelArea: Area) {
+  const { hold } = useRadio();
+  const { system } = useServices();
+  const [isOnCancel, setOnCancel] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      const unsubscribe = hold.state.subscribe(({ phase }) => {
+        if (phase === 'recording') system.buzz();
+      });
+      // A button that is covered or gone will never see the finger lift.
+      return () => {
+        unsubscribe();
+        if (hold.state.getState().phase !== 'idle') void hold.cutShort();
+      };
+    }, [hold, system]),
+  );
+
+  const control = useMemo(
+    () => createControl(hold, conversationId, cancelArea, setOnCancel),
+    [hold, conversationId, cancelArea],
+  );
+  return { ...control, isOnCancel };
+}

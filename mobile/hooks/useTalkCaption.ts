@@ -1,0 +1,60 @@
+import { RUN_ON_MS } from '@farhail/core';
+import { SECOND } from '@farhail/protocol';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { IconName, Tone } from '../components/base';
+import { useRadio } from '../context/radio';
+import { useHold } from './useHold';
+import { useOffline } from './useOffline';
+
+interface Caption {
+  text: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+const CAPTIONS = {
+  idle: { text: 'Hold to talk', tone: 'ink' },
+  opening: { text: 'Wait for the buzz', tone: 'inkSoft' },
+  recording: { text: 'Release to send', tone: 'inkRed' },
+  // Whether there is a clip to send is known only once the microphone has closed.
+  closing: { text: '', tone: 'ink' },
+  sending: { text: 'Sending', tone: 'inkSoft', icon: 'schedule' },
+  sent: { text: 'Sent', tone: 'inkGreen', icon: 'check' },
+} satisfies Record<string, Caption>;
+
+const SHOWN_FOR_MS = { closing: 3 * RUN_ON_MS, sent: 2 * SECOND };
+
+function usePassingMoment() {
+  const { hold, happenings, scheduler } = useRadio();
+  const [moment, setMoment] = useState<keyof typeof SHOWN_FOR_MS | null>(null);
+
+  useEffect(() => {
+    const end = scheduler.alarm(() => setMoment(null));
+    const begin = (next: keyof typeof SHOWN_FOR_MS) => {
+      setMoment(next);
+      end.set(SHOWN_FOR_MS[next]);
+    };
+    const undo = [
+      hold.state.subscribe(({ phase }) => phase === 'idle' && begin('closing')),
+      happenings.on('sent', ({ kind }) => kind === 'voice' && begin('sent')),
+      end.clear,
+    ];
+    return () => undo.forEach((cancel) => cancel());
+  }, [hold, happenings, scheduler]);
+
+  return moment;
+}
+
+/** The words under the talk button, from the press until the server has the clip. */
+export function useTalkCaption(): Caption {
+  const { outbox } = useRadio();
+  const { phase } = useHold();
+  const moment = usePassingMoment();
+  const isOffline = useOffline();
+  const hasClipUnderway = useStore(outbox.state, ({ items }) =>
+    items.some(({ content, failure }) => content.kind === 'voice' && !failure),
+  );
+  if (phase !== 'idle') return CAPTIONS[phase];
+  return CAPTIONS[hasClipUnderway && !isOffline ? 'sending' : (moment ?? 'idle')];
+}

@@ -1,0 +1,48 @@
+import type { LocalMessage } from '@farhail/core';
+import { MINUTE } from '@farhail/protocol';
+import { isSameDay } from 'date-fns/isSameDay';
+
+const RUN_GAP_MS = 5 * MINUTE;
+
+/** A run is one person's messages in quick succession: named once, with one time under it. */
+export interface TimelineRow {
+  key: string;
+  message: LocalMessage;
+  startsDay: boolean;
+  startsRun: boolean;
+  endsRun: boolean;
+}
+
+/** Unlike the id, this is the same before and after the server has the message. */
+export const keyOf = ({ senderId, clientId }: LocalMessage): string => `${senderId} ${clientId}`;
+
+const inOneRun = (earlier?: LocalMessage, later?: LocalMessage) =>
+  !!earlier &&
+  !!later &&
+  earlier.senderId === later.senderId &&
+  earlier.status === later.status &&
+  isSameDay(earlier.createdAt, later.createdAt) &&
+  Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < RUN_GAP_MS;
+
+/** The history, then what is still in the outbox. `isWhole` says that nothing older exists. */
+export function timelineRows(
+  history: LocalMessage[],
+  unsent: LocalMessage[],
+  isWhole: boolean,
+): TimelineRow[] {
+  const arrived = new Set(history.map(keyOf));
+  const messages = [...history, ...unsent.filter((message) => !arrived.has(keyOf(message)))];
+  return messages.map((message, index) => {
+    const before = messages[index - 1];
+    return {
+      key: keyOf(message),
+      message,
+      // A failed message stays at the end however old it is, and must not turn the days back.
+      startsDay: before
+        ? message.createdAt > before.createdAt && !isSameDay(before.createdAt, message.createdAt)
+        : isWhole,
+      startsRun: !inOneRun(before, message),
+      endsRun: !inOneRun(message, messages[index + 1]),
+    };
+  });
+}
