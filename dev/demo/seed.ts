@@ -1,20 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Radio } from '@farhail/core';
 import clips from './clips/index.json' with { type: 'json' };
-import { DEMO_GROUPS, type DemoGroup, type DemoLine } from './groups';
+import { DEMO_CHATS, DEMO_GROUPS, type DemoGroup, type DemoLine } from './conversations';
 import { signInMember } from './member';
-import { DEMO_PEOPLE, TEST_LOGINS, type DemoLogin } from './people';
+import { DEMO_PEOPLE, type DemoLogin } from './people';
 
 type Cast = Record<DemoLogin, Radio>;
-
-const CONTACTS: [DemoLogin, DemoLogin][] = [
-  ['marta', 'yuki'],
-  ['ravi', 'tomas'],
-  ['noor', 'ingrid'],
-  ['ravi', 'noor'],
-  ['marta', 'noor'],
-  ['marta', 'ravi'],
-];
 
 function outboxDrained({ outbox }: Radio): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -60,12 +51,10 @@ async function found(cast: Cast, { members, lines, ...details }: DemoGroup) {
 }
 
 async function populate(cast: Cast) {
-  for (const [one, other] of CONTACTS) await introduce(cast[one], cast[other]);
   for (const group of DEMO_GROUPS) await found(cast, group);
-  // Echo speaks last, so each test login's Talk opens on it.
-  for (const login of TEST_LOGINS) {
-    const { id, lastSeq } = await introduce(cast.echo, cast[login]);
-    if (!lastSeq) await say(cast, id, ['echo', { clip: 'echo' }]);
+  for (const { to, line } of DEMO_CHATS) {
+    const { id, lastSeq } = await introduce(cast[line[0]], cast[to]);
+    if (!lastSeq) await say(cast, id, line);
   }
 }
 

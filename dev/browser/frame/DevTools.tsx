@@ -3,7 +3,7 @@ import { Pill, Text } from '@farhail/mobile/components/base';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { ECHO_GROUP } from '../../demo/groups';
+import { ECHO_GROUP } from '../../demo/conversations';
 import { DEMO_PEOPLE, emailOf, firstNameOf, TEST_LOGINS } from '../../demo/people';
 import { TestLogins } from '../../demo/TestLogins';
 import type { BrowserPhone } from '../phone';

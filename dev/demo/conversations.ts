@@ -1,6 +1,6 @@
 import type { InterestTag } from '@farhail/protocol';
 import type clips from './clips/index.json';
-import type { DemoLogin } from './people';
+import { TEST_LOGINS, type DemoLogin } from './people';
 
 export type DemoLine = [speaker: DemoLogin, said: string | { clip: keyof typeof clips }];
 
@@ -134,4 +134,20 @@ export const DEMO_GROUPS: DemoGroup[] = [
       ['yuki', { clip: 'trailhead' }],
     ],
   },
+];
+
+interface DemoChat {
+  to: DemoLogin;
+  line: DemoLine;
+}
+
+/** Pairs of contacts. Echo speaks last, so each test login's Talk opens on it. */
+export const DEMO_CHATS: DemoChat[] = [
+  { to: 'marta', line: ['yuki', 'I still have your head torch.'] },
+  { to: 'ravi', line: ['tomas', 'Can you swap Thursday with me?'] },
+  { to: 'noor', line: ['ingrid', 'The lake pitch is ours until Sunday.'] },
+  { to: 'ravi', line: ['noor', 'I’ll pick you up at ten past eight.'] },
+  { to: 'noor', line: ['marta', 'Bring gloves, it’s windy on top.'] },
+  { to: 'marta', line: ['ravi', 'Your van is fuelled and at bay one.'] },
+  ...TEST_LOGINS.map((to): DemoChat => ({ to, line: ['echo', { clip: 'echo' }] })),
 ];

@@ -1,0 +1,41 @@
+import { createLog, openDiskStore, startServer, type ServerParts } from '@farhail/server';
+import { startEcho } from '../demo/echo';
+import { seedOnce } from '../demo/seed';
+import { createInbox } from './inbox';
+
+// Every click on a test login asks for a code.
+const CODES_ALLOWED = 10_000;
+
+interface Settings extends Pick<ServerParts, 'databaseUrl' | 'host' | 'port' | 'allowedOrigins'> {
+  mediaDir: string;
+  print: (line: string) => void;
+}
+
+/** The real server, with an inbox for mail, the terminal for pushes, the demo data and Echo. */
+export async function startDevServer({ mediaDir, print, ...parts }: Settings) {
+  let isSeeded = false;
+  const inbox = createInbox((line) => isSeeded && print(line));
+  const server = await startServer({
+    ...parts,
+    secret: 'no-secret-at-all-since-anyone-can-read-the-dev-inbox',
+    mailer: inbox.mailer,
+    extraRoutes: inbox.routes,
+    pushSender: { send: async (token, { kind }) => print(`Push for a ${kind}, to ${token}`) },
+    store: await openDiskStore(mediaDir),
+    log: createLog({ level: 'warn' }),
+    limits: { codesPerEmail: CODES_ALLOWED, dailyCodesPerEmail: CODES_ALLOWED },
+  });
+
+  const echo = await startEcho(server.url);
+  await seedOnce(server.url, echo);
+  inbox.forgetLatest();
+  isSeeded = true;
+
+  return {
+    url: server.url,
+    async close() {
+      await echo.close();
+      await server.close();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { fileURLToPath } from 'node:url';
+import { explainStartFailure, Outage } from '@farhail/server';
+import { readAddresses } from './launch/addresses';
+import { startWebApp } from './launch/webApp';
+import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, devDatabaseUrl } from './server/database';
+import { startDevServer } from './server/devServer';
+
+const DATABASE_HINT = `DATABASE_URL, in the environment or in .env, names a role with CREATEDB; it defaults to ${DEFAULT_DATABASE_URL}.`;
+
+const running: (() => Promise<void>)[] = [];
+let isEnding = false;
+
+async function end(failure?: string) {
+  if (isEnding) return;
+  isEnding = true;
+  if (failure) console.error(failure);
+  await Promise.allSettled(running.map((stop) => stop()));
+  process.exit(failure ? 1 : 0);
+}
+
+async function start() {
+  const addresses = await readAddresses();
+  const databaseUrl = devDatabaseUrl();
+  if (!URL.canParse(databaseUrl))
+    throw new Error(`That is no PostgreSQL address. ${DATABASE_HINT}`);
+  await createDatabaseIfMissing(databaseUrl);
+
+  console.log('Starting Farhail. The first build takes about a minute.');
+  const webApp = startWebApp(addresses);
+  running.push(webApp.stop);
+  // Ctrl-C reaches Expo too, which then ends well.
+  void webApp.succeeded.then((well) => end(well ? undefined : 'Expo stopped.'));
+
+  const server = await startDevServer({
+    databaseUrl,
+    host: addresses.host,
+    port: addresses.port,
+    allowedOrigins: addresses.webOrigins,
+    mediaDir: fileURLToPath(new URL('.data/media', import.meta.url)),
+    print: console.log,
+  });
+  running.push(server.close);
+
+  await webApp.build();
+  console.log(`\nFarhail is ready. Open ${addresses.webUrl}\n`);
+  console.log(`Its API is on port ${addresses.port}. Sign-in codes show here. Ctrl-C stops both.`);
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end());
+
+await start().catch((error: unknown) =>
+  end(explainStartFailure(error) + (error instanceof Outage ? ` ${DATABASE_HINT}` : '')),
+);
