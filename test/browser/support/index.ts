@@ -1,0 +1,57 @@
+import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+import { startLinkProxy } from '../../support/linkProxy';
+import type { TestPerson } from '../../support/people';
+import { startTestServer, type TestServer } from '../../support/server';
+import { TONES } from './ear';
+import { openPhone, type Phone } from './phone';
+import { webUrl } from './webApp';
+
+export { expect };
+export { groupOf, signIn } from '../../support/people';
+export { sendTone } from './clips';
+
+type Link = Awaited<ReturnType<typeof startLinkProxy>>;
+
+interface Fixtures {
+  /** The real server, on a database that is this test's alone. */
+  server: TestServer;
+  /** A way to the server that the test can cut. */
+  link: Link;
+  /** Opens a phone with a tone of its own: signed in as `person`, or on Sign-in without one. */
+  phoneOf(
+    person?: TestPerson | null,
+    options?: BrowserContextOptions & { via?: { url: string } },
+  ): Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+  // eslint-disable-next-line no-empty-pattern
+  async server({}, provide) {
+    const server = await startTestServer({ allowedOrigins: [new URL(webUrl()).origin] });
+    await provide(server);
+    await server.close();
+  },
+
+  async link({ server }, provide) {
+    const link = await startLinkProxy(server.url);
+    await provide(link);
+    await link.close();
+  },
+
+  async phoneOf({ browser, server }, provide) {
+    const pageErrors: Error[] = [];
+    let opened = 0;
+    await provide((person, { via = server, ...options } = {}) =>
+      openPhone(browser, {
+        serverUrl: via.url,
+        token: person?.token,
+        hertz: TONES[opened++ % TONES.length],
+        onPageError: (error) => pageErrors.push(error),
+        ...options,
+      }),
+    );
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(pageErrors, 'errors thrown in the pages').toEqual([]);
+  },
+});
