@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Id, Timestamp } from './basics';
 import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
 import { InterestTag, InterestTags } from './tags';
-import { typedText } from './text';
+import { typedText, withAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
@@ -32,19 +32,15 @@ const unpasted = (text: string) =>
     .trim();
 const compacted = (text: string) => unpasted(text).replace(/[\s\p{Pd}]/gu, '');
 
-// Arabic, Persian, Devanagari, Bengali and Thai keypads type their own digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-const withAsciiDigits = (text: string) =>
-  text.replace(/\p{Nd}/gu, (digit) => {
-    const value = ZEROS.map((zero) => digit.charCodeAt(0) - zero).find((n) => n >= 0 && n <= 9);
-    return String(value ?? digit);
-  });
+/** Undoes what keyboards do unasked: a curled apostrophe, an East Asian full stop, a Turkish capital. */
+const plainAddress = (text: string) =>
+  unpasted(text).replaceAll('’', "'").replaceAll('。', '.').replaceAll('İ', 'i').toLowerCase();
 
 const BAD_EMAIL = 'Enter an email address, like name@example.com.';
 export const Email = z
   .string(BAD_EMAIL)
   .max(254, { error: BAD_EMAIL, abort: true })
-  .overwrite((text) => unpasted(text).toLowerCase())
+  .overwrite(plainAddress)
   .regex(
     /^[\p{L}\p{M}\p{N}_'+&=#-]+(\.[\p{L}\p{M}\p{N}_'+&=#-]+)*@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
     BAD_EMAIL,

@@ -8,17 +8,30 @@ export const characterCount = (text: string): number => countGraphemes(text);
 const MAX_UNITS_PER_CHARACTER = 16;
 // PostgreSQL can store neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
-// Controls, zero-width spaces and direction overrides ride along with pasted text. Joiners stay:
-// emoji and Persian need them.
-const PASTED_DEBRIS = /(?![\t\n\r])[\p{Cc}\u200B\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// Controls, soft hyphens, zero-width spaces and direction overrides ride along with pasted text.
+// Joiners stay: emoji and Persian need them.
+const PASTED_DEBRIS = /(?![\t\n])[\p{Cc}\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
+// A paragraph in two scripts may need these. In a name they would only pad its length.
+const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
 export function tidyParagraphs(text: string): string {
-  const tidy = text.replace(PASTED_DEBRIS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  const tidy = text.replace(LINE_BREAK, '\n').replace(PASTED_DEBRIS, '').normalize('NFC').trim();
   return INVISIBLE.test(tidy) ? '' : tidy;
 }
 
-export const tidyLine = (text: string): string => tidyParagraphs(text).replace(/\s+/g, ' ');
+export const tidyLine = (text: string): string =>
+  tidyParagraphs(text.replace(DIRECTION_MARKS, '')).replace(/\s+/g, ' ');
+
+/** Many keypads type their own script's digits, which Unicode always lists in runs from 0 to 9. */
+export const withAsciiDigits = (text: string): string =>
+  text.replace(/\p{Nd}/gu, (digit) => {
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let place = 0;
+    while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - place - 1))) place++;
+    return String(place % 10);
+  });
 
 /** Text that a person typed: tidied, then measured. `subject` opens the refusal, as in "The name". */
 export function typedText(
@@ -41,7 +54,7 @@ export function typedText(
     .refine((text) => characterCount(text) <= max, tooLong);
 }
 
-// Letters that Unicode does not split into a base and an accent.
+// Letters that Unicode does not split into a base and an accent, or that keyboards disagree on.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -52,21 +65,28 @@ const PLAIN_LETTERS: Record<string, string> = {
   þ: 'th',
   ł: 'l',
   ħ: 'h',
-  ı: 'i',
+  ə: 'e',
   ς: 'σ',
+  ک: 'ك',
+  ی: 'ي',
 };
 
 /** The form in which text is searched: no case, accents or punctuation, and one space between words. */
 export function foldForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(
-      /(?=\p{M})\p{Diacritic}|[\p{Default_Ignorable_Code_Point}\u0640\u0653-\u0655'’ʼ]/gu,
-      '',
-    )
-    .replace(/[ßæœøđðþłħıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[^\p{L}\p{M}\p{N}\p{So}]+/gu, ' ')
-    .normalize('NFC')
-    .trim();
+  return (
+    withAsciiDigits(text)
+      // Typed as an apostrophe, it would decompose into a space.
+      .replaceAll('´', '')
+      .normalize('NFKD')
+      .toUpperCase()
+      .toLowerCase()
+      .replace(
+        /(?=\p{M})\p{Diacritic}|[\p{Default_Ignorable_Code_Point}\u0640\u0653-\u0655'’‘ʼʻ`]/gu,
+        '',
+      )
+      .replace(/\p{L}/gu, (letter) => PLAIN_LETTERS[letter] ?? letter)
+      .replace(/[^\p{L}\p{M}\p{N}\p{So}]+/gu, ' ')
+      .normalize('NFC')
+      .trim()
+  );
 }

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Email, SignInCode, USER_CODE, UserCode } from './people';
+import { InterestTags } from './tags';
+
+const refusalOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
+
+test.each([
+  [' Ana@Example.COM\n', 'ana@example.com'],
+  ['ａｎａ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'ana@example.com'],
+  ['ana@example。com', 'ana@example.com'],
+  ['\u202Aana@example.com\u202C\u200B', 'ana@example.com'],
+  ['o’brien+fleet@mail.example.com', "o'brien+fleet@mail.example.com"],
+  ['İnci@example.com', 'inci@example.com'],
+  ['Jo\u0308rg@Bücher.example', 'jörg@bücher.example'],
+  ['用户@例子.example', '用户@例子.example'],
+])('the address %j signs in as %s', (typed, address) => {
+  expect(Email.parse(typed)).toBe(address);
+  expect(Email.parse(address)).toBe(address);
+});
+
+test.each([
+  '',
+  'ana',
+  'ana@example',
+  'ana@example..com',
+  'ana maria@example.com',
+  'ana@example.com,ben@example.com',
+  'Ana <ana@example.com>',
+  'ana@example.com\nben@example.com',
+  `${'a'.repeat(250)}@example.com`,
+  null,
+])('%j is not one address, and the refusal shows one', (typed) => {
+  expect(refusalOf(Email, typed)).toContain('name@example.com');
+});
+
+test('a sign-in code can be typed on the keypad of any script', () => {
+  for (const numberingSystem of Intl.supportedValuesOf('numberingSystem')) {
+    for (const code of [102938, 475665]) {
+      const typed = code.toLocaleString('en', { numberingSystem, useGrouping: false });
+      if (/^\p{Nd}+$/u.test(typed))
+        expect(SignInCode.safeParse(typed).data, numberingSystem).toBe(`${code}`);
+    }
+  }
+});
+
+test.each(['012 345', ' 012-345\n', '012\u2011345', '\u200E012345'])(
+  'the code %j is 012345',
+  (typed) => {
+    expect(SignInCode.parse(typed)).toBe('012345');
+  },
+);
+
+test.each(['12345', '1234567', '12345O', 123456])('the code %j is refused', (typed) => {
+  expect(refusalOf(SignInCode, typed)).toBe('The code has 6 digits.');
+});
+
+test('a user code is the same in any case and width, with any spaces and dashes', () => {
+  const wide = (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+  const keystroke = fc.tuple(
+    fc.constantFrom(...USER_CODE.alphabet),
+    fc.constantFrom(String, wide, (letter) => letter.toLowerCase()),
+    fc.constantFrom('', '', ' ', '-', '–', '\u00A0', '\u200B'),
+  );
+  const keystrokes = fc.array(keystroke, {
+    minLength: USER_CODE.length,
+    maxLength: USER_CODE.length,
+  });
+  fc.assert(
+    fc.property(keystrokes, (keys) => {
+      const typed = keys.map(([letter, style, gap]) => style(letter) + gap).join('');
+      expect(UserCode.parse(typed)).toBe(keys.map(([letter]) => letter).join(''));
+      expect(refusalOf(UserCode, `${typed}A`)).toBe('A code has 8 letters and digits.');
+    }),
+    { seed: 1 },
+  );
+});
+
+test('interests are counted without repeats, and come only from the list', () => {
+  const five = ['hiking', 'driving', 'travel', 'taxi', 'family'];
+  expect(InterestTags.parse([...five, ' Hiking '])).toEqual(five);
+  expect(refusalOf(InterestTags, [...five, 'music'])).toBe('Pick up to 5 interests.');
+  expect(refusalOf(InterestTags, ['knitting'])).toBe('Pick interests from the list.');
+});
