@@ -1,0 +1,181 @@
+import { RUN_ON_MS } from '@farhail/core';
+import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
+import { decodeClip } from '../support/memory/sound';
+import type { Actor, Stage, Utterance } from './stage';
+
+type Act = (stage: Stage, actor: Actor, conversationId: string) => void;
+
+const inHand =
+  (act: Act): Act =>
+  (stage, actor, conversationId) =>
+    void (
+      actor.app === 'inFront' &&
+      actor.phone.isSignedIn() &&
+      !actor.isTalking &&
+      act(stage, actor, conversationId)
+    );
+
+// The person sees the error, and the server's record says what came of the request.
+const mayFail = (request: Promise<unknown>) => void request.catch(() => {});
+
+function utter({ actors }: Stage, actor: Actor, conversationId: string) {
+  const words = `${actors.indexOf(actor)}.${actor.utterances.length}`;
+  const utterance: Utterance = { words, conversationId };
+  actor.utterances.push(utterance);
+  return utterance;
+}
+
+/** Follows what the screens of a newly started app show. */
+export function watchScreens({ time }: Stage, actor: Actor) {
+  const { radio, disk } = actor.phone;
+  let goAheadAt = Infinity;
+  radio.happenings.on('messages', (_id, messages) =>
+    messages.forEach(({ id }) => actor.knownAt.set(id, time.now())),
+  );
+  radio.hold.state.subscribe(({ phase }) => {
+    if (phase === 'idle') actor.holds.at(-1)!.to = time.now();
+    if (phase === 'idle' && time.now() - goAheadAt >= CLIP.minMs)
+      actor.utterances.at(-1)!.finishedAt = time.now();
+    goAheadAt = phase === 'recording' ? time.now() : Infinity;
+  });
+  radio.outbox.state.subscribe(({ items }) => {
+    for (const { body, fileUri } of items
+      .filter((item) => item.failure)
+      .map(radio.asLocalMessage)) {
+      const words = body ?? decodeClip(disk.files.get(fileUri!)!)!.words;
+      actor.utterances.find((utterance) => utterance.words === words)!.hasFailed = true;
+    }
+  });
+}
+
+function stopRunning({ time, storingTakesMs }: Stage, actor: Actor, app: 'suspended' | 'dead') {
+  const settledAt = time.now() - storingTakesMs;
+  if (actor.app !== 'suspended' && actor.awakeSince <= settledAt) actor.storedUpTo = settledAt;
+  actor.app = app;
+}
+
+export function bringToFront(stage: Stage, actor: Actor) {
+  if (actor.app === 'dead' || actor.app === 'suspended') actor.awakeSince = stage.time.now();
+  if (actor.app === 'dead') void actor.phone.launch().then(() => watchScreens(stage, actor));
+  else actor.phone.unlock();
+  actor.app = 'inFront';
+}
+
+const later = ({ time, chance }: Stage, longestMs: number, run: () => void) =>
+  void time.setTimer(chance.between(0, chance.pick([longestMs / 10, longestMs])), run);
+
+const talk = inHand((stage, actor, conversationId) => {
+  const { chance, time } = stage;
+  const { microphone, radio, client } = actor.phone;
+  const utterance = utter(stage, actor, conversationId);
+  const holdMs = chance.oneIn(8) ? chance.between(4000, 6000) : chance.between(300, 2000);
+  actor.isTalking = true;
+  actor.holds.push({ from: time.now(), to: time.now() });
+  microphone.words = utterance.words;
+  radio.hold.press(conversationId);
+  time.setTimer(holdMs + RUN_ON_MS + 1, () => (actor.isTalking = false));
+  time.setTimer(holdMs, () => {
+    if (actor.app === 'dead' || actor.phone.client !== client) return;
+    utterance.wasCancelled = radio.hold.state.getState().phase !== 'idle' && chance.oneIn(10);
+    radio.hold[utterance.wasCancelled ? 'cancel' : 'release']();
+  });
+});
+
+const write = inHand((stage, actor, conversationId) => {
+  const utterance = utter(stage, actor, conversationId);
+  void actor.phone.radio.outbox
+    .addText(conversationId, utterance.words)
+    .then(() => (utterance.finishedAt = stage.time.now()));
+});
+
+const chatter: Act = ({ chance, dee, server }, _actor, conversationId) => {
+  for (let left = chance.oneIn(100) ? 55 : chance.between(1, 3); left; left--)
+    server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
+};
+
+const loseLink: Act = (stage, { phone }) => {
+  phone.link[stage.chance.pick(['cut', 'cut', 'silence'] as const)]();
+  later(stage, stage.chance.oneIn(50) ? 12 * MINUTE : 10 * SECOND, () => {
+    phone.link.restore();
+    if (!stage.chance.oneIn(3)) phone.noticeNetworkChange();
+  });
+};
+
+const pocket: Act = (stage, actor) => {
+  if (actor.app !== 'inFront') return;
+  actor.app = 'locked';
+  actor.phone.lock();
+  if (stage.chance.oneIn(3)) {
+    stopRunning(stage, actor, 'suspended');
+    actor.phone.suspend();
+  } else actor.phone.freezeTimers();
+  later(stage, 40 * SECOND, () => bringToFront(stage, actor));
+};
+
+const kill: Act = (stage, actor) => {
+  if (actor.app === 'dead') return;
+  stopRunning(stage, actor, 'dead');
+  actor.unstored.push({ from: actor.storedUpTo, to: stage.time.now() });
+  actor.phone.kill();
+  later(stage, 8 * SECOND, () => bringToFront(stage, actor));
+};
+
+const takeCall: Act = (stage, { phone: { speaker, microphone } }) => {
+  speaker.fault = 'call';
+  speaker.interrupt();
+  microphone.interrupt();
+  later(stage, 8 * SECOND, () => (speaker.fault = null));
+};
+
+const pause = inHand((stage, { phone }) => {
+  phone.radio.playback.pause();
+  later(stage, 8 * SECOND, () => phone.isSignedIn() && phone.radio.playback.resume());
+});
+
+const skip = inHand((_stage, { phone, skippedIds }) => {
+  const { clip } = phone.radio.playback.state.getState();
+  if (clip) skippedIds.add(clip.id);
+  phone.radio.playback.skip();
+});
+
+const memberOf = ({ server }: Stage, { phone }: Actor, id: string) =>
+  server.groups.get(id)!.members.get(phone.id);
+
+const changeHere = inHand((stage, actor, id) => {
+  const { memberships } = actor.phone.radio;
+  const member = memberOf(stage, actor, id);
+  if (!member) mayFail(memberships.join(id));
+  else
+    mayFail(
+      stage.chance.oneIn(3) ? memberships.leave(id) : memberships.setMuted(id, !member.muted),
+    );
+});
+
+/** Done by an admin or on another phone, so it also happens while this one is away. Most are undone. */
+const changeElsewhere: Act = (stage, actor, id) => {
+  const { chance, server } = stage;
+  const userId = actor.phone.id;
+  const otherId = chance.pick([...server.accounts.keys()].filter((one) => one !== userId));
+  const set = chance.pick([
+    (on: boolean) => (on ? server.expel(id, userId) : server.admit(id, userId)),
+    (on: boolean) => memberOf(stage, actor, id) && server.setMuted(id, userId, on),
+    (on: boolean) => server.setBlocked(userId, on ? [otherId] : []),
+  ]);
+  set(true);
+  if (!chance.oneIn(5)) later(stage, 10 * SECOND, () => set(false));
+};
+
+const weighted: [Act, number][] = [
+  [talk, 16],
+  [write, 3],
+  [chatter, 4],
+  [loseLink, 5],
+  [kill, 4],
+  [pocket, 2],
+  [changeElsewhere, 3],
+  [changeHere, 2],
+  [takeCall, 1],
+  [pause, 1],
+  [skip, 1],
+];
+export const ACTS = weighted.flatMap(([act, weight]) => Array<Act>(weight).fill(act));

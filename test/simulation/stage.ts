@@ -1,0 +1,78 @@
+import { createWorld, type WorldPhone } from '../support/memory/world';
+
+/** From one moment to another. One that has not ended runs to infinity. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** A clip or text that someone made. Its words are unique. */
+export interface Utterance {
+  words: string;
+  conversationId: string;
+  /** When the hold ended or the text was stored, if it was meant to be sent. */
+  finishedAt?: number;
+  wasCancelled?: boolean;
+  hasFailed?: boolean;
+}
+
+export type Actor = ReturnType<typeof actorOf>;
+export type Stage = Awaited<ReturnType<typeof setStage>>;
+
+/** A phone, and a record of what its owner did and saw. */
+const actorOf = (phone: WorldPhone) => ({
+  phone,
+  app: 'inFront' as 'inFront' | 'locked' | 'suspended' | 'dead',
+  isTalking: false,
+  utterances: [] as Utterance[],
+  holds: [] as Span[],
+  skippedIds: new Set<string>(),
+  /** When each message last came through to the app. */
+  knownAt: new Map<string, number>(),
+  awakeSince: 0,
+  storedUpTo: 0,
+  /** The last moments before each kill, which may not have reached the disk. */
+  unstored: [] as Span[],
+});
+
+/** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the weather. */
+export async function setStage(seed: number) {
+  const world = createWorld(seed);
+  const { chance, server, time } = world;
+  const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
+  const groups = ['North', 'South', 'East'].map((name) =>
+    server.group(name, [dee, ...others.filter(() => !chance.oneIn(5))]),
+  );
+  const actors: Actor[] = [];
+  for (const name of ['Ana', 'Ana', 'Ben', 'Cy']) actors.push(actorOf(await world.phoneOf(name)));
+
+  const slowestDiskMs = chance.pick([0, 5, 30, 150]);
+  const faultOdds = chance.pick([4, 10, 40]);
+  for (const { phone } of actors) {
+    const slowestLinkMs = chance.pick([5, 60, 500]);
+    phone.disk.delayMs = () => chance.between(0, slowestDiskMs);
+    phone.link.latencyMs = () => chance.between(1, slowestLinkMs);
+    phone.link.bytesPerMs = chance.pick([6, 125, Infinity]);
+    phone.microphone.startsInMs = chance.pick([0, 60, 400]);
+    phone.microphone.writesAsItGoes = !chance.oneIn(4);
+    phone.link.refuses = (name, piece) =>
+      void (name === 'piece' && chance.oneIn(faultOdds * 10) && piece.bytes.fill(1));
+    phone.link.copiesOf = (name) => {
+      if ((name !== 'ack' && name !== 'message') || !chance.oneIn(faultOdds)) return [0];
+      const late = chance.between(1, 2000);
+      const copies = chance.pick([[], [late], [0, late]]);
+      if (name === 'message' && !copies.length)
+        time.setTimer(5 * late, () => server.to(phone.id)('resync'));
+      return copies;
+    };
+  }
+
+  return {
+    ...world,
+    dee,
+    groups,
+    actors,
+    /** The longest that a change can wait behind other writes. */
+    storingTakesMs: 16 * slowestDiskMs + 200,
+  };
+}
