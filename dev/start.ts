@@ -7,6 +7,8 @@ import { startDevServer } from './server/devServer';
 
 const DATABASE_HINT = `DATABASE_URL, in the environment or in .env, names a role with CREATEDB; it defaults to ${DEFAULT_DATABASE_URL}.`;
 
+const ORPHAN_CHECK_MS = 200;
+
 const running: (() => Promise<void>)[] = [];
 let isEnding = false;
 
@@ -47,6 +49,9 @@ async function start() {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end());
+// npm passes a signal only to its shell, which dies without passing it on.
+const shell = process.ppid;
+setInterval(() => process.ppid === shell || void end(), ORPHAN_CHECK_MS);
 
 await start().catch((error: unknown) =>
   end(explainStartFailure(error) + (error instanceof Outage ? ` ${DATABASE_HINT}` : '')),
