@@ -1,9 +1,48 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { Avatar, EmptyState, Pill, Row, Screen, Text } from '../components/base';
+import { Fetched, RowList } from '../components/lists';
+import { useBlocks, useContactChanges } from '../hooks/useContacts';
+import { spoken } from '../utils/words';
 
 export function BlockedPeopleScreen() {
+  const blocks = useBlocks();
+  const { unblock } = useContactChanges();
   return (
-    <Screen title="Blocked people" back>
-      <SkeletonRows />
+    <Screen back title="Blocked people">
+      <Fetched what="Blocked people" request={blocks}>
+        {blocks.data?.length ? (
+          <RowList
+            data={blocks.data}
+            ListHeaderComponent={
+              <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+                You don’t hear these people, and they can’t reach you. Unblocking someone doesn’t
+                make them a contact again.
+              </Text>
+            }
+            renderItem={({ item: { id, displayName, avatarUrl } }) => (
+              <Row
+                leading={<Avatar name={displayName} url={avatarUrl} />}
+                title={displayName}
+                actions={
+                  <Pill
+                    key={id}
+                    label="Unblock"
+                    aria-label={spoken('Unblock', displayName)}
+                    kind="second"
+                    size="row"
+                    onPress={() => unblock(id)}
+                  />
+                }
+              />
+            )}
+          />
+        ) : (
+          <EmptyState
+            icon="block"
+            title="Nobody is blocked"
+            message="To block someone, open their card in Contacts or among a group’s members."
+          />
+        )}
+      </Fetched>
     </Screen>
   );
 }

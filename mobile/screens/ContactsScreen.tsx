@@ -1,9 +1,54 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { EmptyState, IconButton, Pill, Screen, SectionTitle } from '../components/base';
+import { AddByCodeSheet, ContactEntry, OwnCode, PersonSheet } from '../components/contacts';
+import { Fetched, RowList } from '../components/lists';
+import { useContactList } from '../hooks/useContactList';
+import type { TabProps } from '../navigation/routes';
 
-export function ContactsScreen() {
+export function ContactsScreen(props: TabProps<'Contacts'>) {
+  const { request, rows, card, openCard, closeCard, isAdding, setAdding, codeForm } =
+    useContactList(props);
+  const hasAny = rows.length > 0;
   return (
-    <Screen title="Contacts">
-      <SkeletonRows />
+    <Screen
+      title="Contacts"
+      actions={
+        hasAny && (
+          <IconButton
+            icon="person-add"
+            label="Add contact"
+            tone="inkBlue"
+            onPress={() => setAdding(true)}
+          />
+        )
+      }
+    >
+      {!hasAny && <OwnCode />}
+      <Fetched what="Contacts" request={request}>
+        {hasAny ? (
+          <RowList
+            data={rows}
+            ListHeaderComponent={OwnCode}
+            getItemType={(row) => ('heading' in row ? 'heading' : row.status)}
+            renderItem={({ item }) =>
+              'heading' in item ? (
+                <SectionTitle>{item.heading}</SectionTitle>
+              ) : (
+                <ContactEntry contact={item} onMore={openCard} />
+              )
+            }
+          />
+        ) : (
+          <EmptyState
+            icon="people"
+            title="No contacts yet"
+            message="Give someone your code or enter theirs. You can also add people you meet in public groups."
+          >
+            <Pill label="Add contact" icon="person-add" onPress={() => setAdding(true)} />
+          </EmptyState>
+        )}
+      </Fetched>
+      <AddByCodeSheet open={isAdding} onClose={() => setAdding(false)} form={codeForm} />
+      <PersonSheet card={card} onClose={closeCard} />
     </Screen>
   );
 }

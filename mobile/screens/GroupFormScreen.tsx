@@ -1,9 +1,65 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { TEXT_LIMITS } from '@farhail/protocol';
+import { Controller } from 'react-hook-form';
+import { ConfirmSheet, FormField, FormFrame, Screen } from '../components/base';
+import { DiscardSheet, Submit } from '../components/forms';
+import { GroupGone, VisibilityField } from '../components/groups';
+import { InterestField } from '../components/profile';
+import { useGroupForm } from '../hooks/useGroupForm';
+import type { StackProps } from '../navigation/routes';
 
-export function GroupFormScreen() {
+export function GroupFormScreen(props: StackProps<'GroupForm'>) {
+  const { control, guard, isNew, isGone, isPrivateNow, ownInterests, submission, publicWarning } =
+    useGroupForm(props);
+  const title = isNew ? 'New group' : 'Edit group';
+  if (isGone) return <GroupGone title={title} />;
   return (
-    <Screen title="Group" back>
-      <SkeletonRows />
+    <Screen back title={title}>
+      <FormFrame
+        footer={<Submit label={isNew ? 'Create group' : 'Save'} submission={submission} />}
+      >
+        <FormField
+          control={control}
+          name="name"
+          label="Group name"
+          placeholder="Your team, trip or topic"
+          max={TEXT_LIMITS.groupName.max}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <FormField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="What do you talk about? (optional)"
+          max={TEXT_LIMITS.description.max}
+          multiline
+        />
+        <Controller
+          control={control}
+          name="isPublic"
+          render={({ field }) => (
+            <VisibilityField
+              isPublic={field.value}
+              onChange={field.onChange}
+              hasPrivatePast={isPrivateNow}
+            />
+          )}
+        />
+        <InterestField
+          control={control}
+          name="tags"
+          first={ownInterests}
+          hint="A public group is suggested to people who share them."
+        />
+      </FormFrame>
+      <ConfirmSheet
+        {...publicWarning}
+        kind="main"
+        title="Make this group public?"
+        message="Anyone will be able to find it, join and listen. Members are told, and their live location sharing ends. People who join by themselves won’t see earlier messages."
+        confirmLabel="Make public"
+      />
+      <DiscardSheet guard={guard} />
     </Screen>
   );
 }

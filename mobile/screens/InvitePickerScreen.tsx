@@ -1,9 +1,75 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EmptyState, Pill, Screen, SearchField } from '../components/base';
+import { DiscardSheet, Submit } from '../components/forms';
+import { ChosenTray, GroupGone, InviteeRow } from '../components/groups';
+import { Fetched, NoMatch, RowList } from '../components/lists';
+import { useInvitePicker } from '../hooks/useInvitePicker';
+import type { StackProps } from '../navigation/routes';
+import { counted } from '../utils/words';
 
-export function InvitePickerScreen() {
+const TITLE = 'Invite contacts';
+
+export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePicker'>) {
+  const picker = useInvitePicker(params);
+  if (picker.isGone) return <GroupGone title={TITLE} />;
   return (
-    <Screen title="Invite" back>
-      <SkeletonRows />
+    <Screen
+      back
+      title={TITLE}
+      actions={
+        params.isNewGroup && <Pill label="Skip" kind="link" size="row" onPress={picker.finish} />
+      }
+    >
+      <Fetched what="Contacts" request={picker.request}>
+        {picker.hasContacts ? (
+          <Choice {...picker} />
+        ) : (
+          <EmptyState
+            icon="group-add"
+            title="No contacts to invite yet"
+            message="Add people by their code first, then invite them from the group’s member list."
+          >
+            <Pill label="Add contact" icon="person-add" onPress={picker.addContact} />
+          </EmptyState>
+        )}
+      </Fetched>
+      <DiscardSheet guard={picker.guard} />
     </Screen>
+  );
+}
+
+function Choice({
+  query,
+  setQuery,
+  rows,
+  chosen,
+  toggle,
+  submission,
+}: ReturnType<typeof useInvitePicker>) {
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+      <SearchField
+        label="Search contacts"
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4 my-2"
+      />
+      <RowList
+        startsOverWith={query}
+        data={rows}
+        renderItem={({ item }) => <InviteeRow invitee={item} onToggle={toggle} />}
+        ListEmptyComponent={<NoMatch what="contact" />}
+      />
+      {chosen.length > 0 && (
+        <View className="gap-2 border-t border-line px-4 py-3">
+          <ChosenTray people={chosen} onRemove={toggle} />
+          <Submit
+            label={`Invite ${counted(chosen.length, 'person', 'people')}`}
+            submission={submission}
+          />
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }

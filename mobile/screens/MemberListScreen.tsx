@@ -1,9 +1,71 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { View } from 'react-native';
+import { Chip, EmptyState, Pill, Screen, SearchField, Text } from '../components/base';
+import { GroupGone } from '../components/groups';
+import { Fetched, NoMatch, RowList } from '../components/lists';
+import { ExitSheets, GroupSummary, MemberCard, MemberEntry } from '../components/members';
+import { useMemberList, type MemberListing } from '../hooks/useMemberList';
+import type { StackProps } from '../navigation/routes';
+import { counted } from '../utils/words';
 
-export function MemberListScreen() {
+export function MemberListScreen(props: StackProps<'Members'>) {
+  const list = useMemberList(props);
+  const { group, request, rows, query, setQuery, card } = list;
+  if (!group) return <GroupGone title="Members" />;
   return (
-    <Screen title="Members" back>
-      <SkeletonRows />
+    <Screen
+      back
+      title="Members"
+      heading={<SearchField label="Search members" value={query} onChangeText={setQuery} />}
+    >
+      <Fetched what="Members" request={request}>
+        <RowList
+          startsOverWith={query}
+          data={rows}
+          renderItem={({ item }) => <MemberEntry member={item} onOpen={card.open} />}
+          ListHeaderComponent={
+            <>
+              {!query && <GroupSummary {...list} group={group} />}
+              <Filter {...list} />
+            </>
+          }
+          ListEmptyComponent={
+            query ? (
+              <NoMatch what={list.likeMe ? 'member like you' : 'member'} />
+            ) : (
+              <NobodyLikeMe {...list} />
+            )
+          }
+        />
+      </Fetched>
+      <MemberCard group={group} member={card.chosen} onClose={card.close} />
+      <ExitSheets {...list} group={group} />
     </Screen>
+  );
+}
+
+function Filter({ request, rows, likeMe, setLikeMe }: MemberListing) {
+  const total = request.data?.length ?? 0;
+  return (
+    <View className="flex-row items-center justify-between gap-2 px-4 pt-1">
+      <Text role="heading" aria-level={2} variant="label" tone="inkBlue" className="shrink">
+        {rows.length < total && `${rows.length} of `}
+        {counted(total, 'member')}
+      </Text>
+      {(total > 1 || likeMe) && (
+        <Chip label="Like me" icon="interests" chosen={likeMe} onPress={() => setLikeMe(!likeMe)} />
+      )}
+    </View>
+  );
+}
+
+function NobodyLikeMe({ pickInterests }: MemberListing) {
+  return (
+    <EmptyState
+      icon="interests"
+      title="No shared interests yet"
+      message="Members show here when they have an interest that you picked too."
+    >
+      <Pill label="Pick interests" onPress={pickInterests} />
+    </EmptyState>
   );
 }

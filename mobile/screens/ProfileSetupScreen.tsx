@@ -1,9 +1,19 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { useState } from 'react';
+import { Pill, Screen } from '../components/base';
+import { ProfileFields } from '../components/profile';
+import { SignOutSheet } from '../components/settings';
+import { useProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileSetupScreen() {
+  const form = useProfileForm();
+  const [isSigningOut, setSigningOut] = useState(false);
   return (
-    <Screen title="Set up your profile">
-      <SkeletonRows />
+    <Screen
+      title="Profile setup"
+      actions={<Pill label="Sign out" kind="link" size="row" onPress={() => setSigningOut(true)} />}
+    >
+      <ProfileFields form={form} />
+      <SignOutSheet open={isSigningOut} onClose={() => setSigningOut(false)} />
     </Screen>
   );
 }

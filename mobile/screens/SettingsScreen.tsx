@@ -1,9 +1,60 @@
-import { Screen, SkeletonRows } from '../components/base';
+import { ScrollView } from 'react-native';
+import { Avatar, Icon, Row, Screen, SectionTitle, SwitchRow } from '../components/base';
+import { TagList } from '../components/profile';
+import { DeleteAccountSheet, MuteSection, SignOutSheet } from '../components/settings';
+import { useSettings } from '../hooks/useSettings';
+import type { TabProps } from '../navigation/routes';
+import { counted, spoken } from '../utils/words';
 
-export function SettingsScreen() {
+const CHEVRON = <Icon name="chevron-right" tone="inkSoft" />;
+
+export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
+  const { account, preferences, change, blockedCount, question, ask } = useSettings();
   return (
     <Screen title="Settings">
-      <SkeletonRows />
+      <ScrollView contentContainerClassName="py-2">
+        <Row
+          aria-label={spoken('Edit profile', account.displayName)}
+          leading={<Avatar name={account.displayName} url={account.avatarUrl} size={56} />}
+          title={account.displayName}
+          detail={account.email}
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('Profile')}
+        >
+          <TagList tags={account.interestTags} shared={[]} />
+        </Row>
+
+        <SectionTitle>Listening</SectionTitle>
+        <SwitchRow
+          icon="cell-tower"
+          title="Receive all channels"
+          detail="Hear every conversation, not only the one open in Talk."
+          value={preferences.receiveAll}
+          onChange={(receiveAll) => change({ receiveAll })}
+        />
+        <SwitchRow
+          icon="screen-lock-portrait"
+          title="Auto-play when locked"
+          detail="Keep playing clips with the screen off or in another app."
+          value={preferences.autoPlayLocked}
+          onChange={(autoPlayLocked) => change({ autoPlayLocked })}
+        />
+
+        <MuteSection onOpenAll={() => navigation.navigate('GroupMutes')} />
+
+        <SectionTitle>Account</SectionTitle>
+        <Row
+          icon="block"
+          title="Blocked people"
+          detail={blockedCount ? counted(blockedCount, 'person', 'people') : undefined}
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
+        <Row icon="logout" title="Sign out" onPress={() => ask('signOut')} />
+        <Row danger icon="delete-forever" title="Delete account" onPress={() => ask('delete')} />
+      </ScrollView>
+      <SignOutSheet open={question === 'signOut'} onClose={() => ask(null)} />
+      <DeleteAccountSheet open={question === 'delete'} onClose={() => ask(null)} />
     </Screen>
   );
 }

@@ -1,12 +1,73 @@
-import type { Conversation } from '@farhail/protocol';
-import { counted } from '../../utils/words';
-import { Text } from '../base';
+import { mayInvite, type Conversation } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useContactStep } from '../../hooks/useContactStep';
+import { useGroupWelcome } from '../../hooks/useGroupWelcome';
+import { sharedInWords, tagLabel } from '../../utils/interests';
+import type { RosterEntry } from '../../utils/roster';
+import { counted, spoken } from '../../utils/words';
+import { Avatar, Pill, Row, SectionTitle, Text } from '../base';
+import { MemberCard } from '../members';
 
-/** Invites a first hello in a group's Chat. */
-export function GroupWelcome({ conversation }: { conversation: Conversation }) {
+/** Invites a first hello in a group's Chat, and introduces the members most like the user. */
+export function GroupWelcome({ conversation: group }: { conversation: Conversation }) {
+  const { closest, likeMindedCount, card, seeLikeMinded, invite } = useGroupWelcome(group.id);
+  const others = group.memberCount - 1;
   return (
-    <Text variant="second" tone="inkSoft" className="p-4">
-      Hold the microphone and say hello to {counted(conversation.memberCount, 'member')}.
-    </Text>
+    <View role="region" aria-label="Welcome" className={closest.length ? 'pb-1' : 'pb-4'}>
+      <View className="gap-1 px-4 pt-3">
+        <Text role="heading" variant="title" className="pr-8">
+          {others ? 'Say hello' : 'It’s just you so far'}
+        </Text>
+        <Text variant="second" tone="inkSoft">
+          {others
+            ? `Hold the microphone below and introduce yourself to ${counted(others, 'person', 'people')}.`
+            : 'Bring in your contacts, or hold the microphone to leave them a first clip.'}
+        </Text>
+        {!others && mayInvite(group.role) && (
+          <Pill
+            label="Invite contacts"
+            icon="person-add"
+            size="row"
+            onPress={invite}
+            className="mt-1 self-start"
+          />
+        )}
+      </View>
+      {closest.length > 0 && <SectionTitle>Most in common with you</SectionTitle>}
+      {closest.map((member) => (
+        <Introduction key={member.id} member={member} mayAsk={group.isPublic} onOpen={card.open} />
+      ))}
+      {likeMindedCount > closest.length && (
+        <Pill
+          label={`See all ${likeMindedCount} people like you`}
+          kind="link"
+          size="row"
+          onPress={seeLikeMinded}
+        />
+      )}
+      <MemberCard group={group} member={card.chosen} onClose={card.close} />
+    </View>
+  );
+}
+
+interface IntroductionProps {
+  member: RosterEntry;
+  mayAsk: boolean;
+  onOpen: (userId: string) => void;
+}
+
+function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
+  const { id, displayName, avatarUrl, sharedTags } = member;
+  const step = useContactStep(member, mayAsk);
+  return (
+    <Row
+      aria-label={spoken(displayName, sharedInWords(sharedTags))}
+      leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
+      title={displayName}
+      detail={sharedTags.map(tagLabel).join(', ')}
+      detailLines={2}
+      actions={step && <Pill {...step} icon={undefined} size="row" />}
+      onPress={() => onOpen(id)}
+    />
   );
 }

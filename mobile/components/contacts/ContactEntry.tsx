@@ -1,0 +1,76 @@
+import { tagsInCommon, type Contact } from '@farhail/protocol';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import { bondOf, useContactChanges } from '../../hooks/useContacts';
+import { useGoTo } from '../../hooks/useGoTo';
+import { spoken } from '../../utils/words';
+import { Avatar, IconButton, Pill, Row, type PillProps } from '../base';
+import { TagList } from '../profile';
+
+interface Props {
+  contact: Contact;
+  onMore: (contactId: string) => void;
+}
+
+/** A contact, who opens Talk, or a request with its answers. */
+export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Props) {
+  const { id, person, conversationId } = contact;
+  const { accept, decline, drop } = useContactChanges();
+  const { interestTags } = useAccount();
+  const goTo = useGoTo();
+
+  const name = person.displayName;
+  const who = { title: name, leading: <Avatar name={name} url={person.avatarUrl} /> };
+  const tags = (
+    <TagList tags={person.interestTags} shared={tagsInCommon(person.interestTags, interestTags)} />
+  );
+  const more = (
+    <IconButton
+      icon="more-horiz"
+      label={`More about ${name}`}
+      tone="inkSoft"
+      onPress={() => onMore(id)}
+    />
+  );
+  const answer = (label: string, change: typeof accept, look: Partial<PillProps>) => (
+    <Pill
+      key={label + id}
+      label={label}
+      aria-label={spoken(label, name)}
+      size="row"
+      onPress={() => change(contact)}
+      {...look}
+    />
+  );
+
+  switch (bondOf(contact)) {
+    case 'contact':
+      return (
+        <Row
+          {...who}
+          aria-label={`Talk to ${name}`}
+          actions={more}
+          onPress={() => conversationId && goTo.talk(conversationId)}
+        >
+          {tags}
+        </Row>
+      );
+    case 'outgoing':
+      return (
+        <Row {...who} detail="Requested" actions={answer('Take back', drop, { kind: 'second' })} />
+      );
+    case 'incoming':
+      return (
+        <>
+          <Row {...who} actions={more}>
+            {tags}
+          </Row>
+          <View className="-mt-1.5 flex-row gap-2 pb-1 pl-[76px] pr-4">
+            {answer('Accept', accept, { className: 'flex-1' })}
+            {answer('Decline', decline, { kind: 'second', className: 'flex-1' })}
+          </View>
+        </>
+      );
+  }
+});

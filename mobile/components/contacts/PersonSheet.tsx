@@ -1,0 +1,92 @@
+import type { InterestTag, Person } from '@farhail/protocol';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAttempt } from '../../hooks/useAttempt';
+import type { PersonAction } from '../../hooks/useBlockAction';
+import { useContactStep } from '../../hooks/useContactStep';
+import { showToast } from '../../utils/toasts';
+import { counted, dotted } from '../../utils/words';
+import { ConfirmSheet, ErrorLine, Pill, Row, Sheet } from '../base';
+import { Portrait } from '../profile';
+
+export interface PersonCard {
+  person: Person;
+  /** Their role, or what they are to the user. */
+  standing: string;
+  sharedTags: InterestTag[];
+  /** Whether the card may offer Add contact. */
+  mayAsk: boolean;
+  actions: PersonAction[];
+}
+
+/** A person's card, which gives way to a question before anything that cannot be undone. */
+export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () => void }) {
+  const [asked, setAsked] = useState<PersonAction | null>(null);
+  const { title = '', message = '', confirmLabel = '', done = '' } = asked?.question ?? {};
+
+  function ask(action: PersonAction) {
+    setAsked(action);
+    onClose();
+  }
+
+  return (
+    <>
+      <Sheet untitled open={!!card} onClose={onClose} title={card?.person.displayName ?? ''}>
+        {card && <Card {...card} onAsk={ask} />}
+      </Sheet>
+      <ConfirmSheet
+        open={!!asked}
+        onClose={() => setAsked(null)}
+        title={title}
+        message={message}
+        confirmLabel={confirmLabel}
+        kind={asked?.danger ? 'danger' : 'main'}
+        onConfirm={async () => {
+          await asked?.run();
+          showToast(done);
+        }}
+      />
+    </>
+  );
+}
+
+function Card({
+  person,
+  standing,
+  sharedTags,
+  mayAsk,
+  actions,
+  onAsk,
+}: PersonCard & { onAsk: (action: PersonAction) => void }) {
+  const step = useContactStep(person, mayAsk);
+  const { attempt, failure } = useAttempt();
+  return (
+    <View className="gap-4">
+      <Portrait
+        name={person.displayName}
+        avatarUrl={person.avatarUrl}
+        byline={dotted(
+          standing,
+          sharedTags.length > 0 && counted(sharedTags.length, 'shared interest'),
+        )}
+        tags={person.interestTags}
+        shared={sharedTags}
+      />
+      <ErrorLine message={failure} className="px-6" />
+      {step && <Pill {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />}
+      {actions.length > 0 && (
+        <View className="border-t border-line px-2 pt-1">
+          {actions.map((action) => (
+            <Row
+              key={action.label}
+              icon={action.icon}
+              title={action.label}
+              danger={action.danger}
+              onPress={() => (action.question ? onAsk(action) : attempt(action.run))}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { FoundList } from './FoundList';
+export { PreviewSheet } from './PreviewSheet';

@@ -1,0 +1,2 @@
+export { DiscardSheet } from './DiscardSheet';
+export { Submit } from './Submit';

@@ -1,0 +1,35 @@
+import type { Person } from '@farhail/protocol';
+import { ScrollView, View } from 'react-native';
+import { Avatar, Icon, Touch } from '../base';
+
+/** Those picked so far, newest first. A tap takes one out again. */
+export function ChosenTray({
+  people,
+  onRemove,
+}: {
+  people: Person[];
+  onRemove: (id: string) => void;
+}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 pb-1"
+    >
+      {people.toReversed().map(({ id, displayName, avatarUrl }) => (
+        <Touch
+          key={id}
+          aria-label={`Don’t invite ${displayName}`}
+          onPress={() => onRemove(id)}
+          className="pr-1.5"
+        >
+          <Avatar name={displayName} url={avatarUrl} size={44} />
+          <View className="absolute right-0 top-0 rounded-full border-2 border-page bg-quiet">
+            <Icon name="close" size={14} />
+          </View>
+        </Touch>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,18 @@
+import { useGoTo } from '../../hooks/useGoTo';
+import { EmptyState, Pill, Screen } from '../base';
+
+/** Takes the place of a group's screen when the user loses the group while looking at it. */
+export function GroupGone({ title }: { title: string }) {
+  const goTo = useGoTo();
+  return (
+    <Screen back title={title}>
+      <EmptyState
+        icon="group-off"
+        title="You’re no longer in this group"
+        message="You left or were removed, or the group was deleted."
+      >
+        <Pill label="Back to conversations" onPress={goTo.conversations} />
+      </EmptyState>
+    </Screen>
+  );
+}

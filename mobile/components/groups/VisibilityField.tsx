@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { Segments, Text } from '../base';
+
+const LABEL = 'Who can join';
+const OPTIONS = [
+  { value: false, label: 'Private', icon: 'lock' },
+  { value: true, label: 'Public', icon: 'public' },
+] as const;
+
+interface Props {
+  isPublic: boolean;
+  onChange: (isPublic: boolean) => void;
+  /** What was said while a group was private stays closed to those who join by themselves. */
+  hasPrivatePast: boolean;
+}
+
+export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
+  const publicMeans = `Anyone can find this group, join it and hear ${hasPrivatePast ? 'what is said from now on' : 'its history'}.`;
+  return (
+    <View className="gap-1.5">
+      <Text aria-hidden variant="label">
+        {LABEL}
+      </Text>
+      <Segments label={LABEL} options={OPTIONS} value={isPublic} onChange={onChange} />
+      <Text variant="second" tone="inkSoft" className="min-h-10">
+        {isPublic
+          ? publicMeans
+          : 'Only people who are invited can join. The group never shows in Find groups.'}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ErrorLine, ErrorState, SkeletonRows } from '../base';
+
+interface Props {
+  /** A plural that opens a sentence, such as "Members". */
+  what: string;
+  request: Pick<UseQueryResult, 'data' | 'error' | 'isRefetchError'> & { refetch: () => unknown };
+  children: ReactNode;
+}
+
+/** Stands in for a list from the server until it is there, and keeps it if a refresh fails. */
+export function Fetched({ what, request, children }: Props) {
+  const { data, error, isRefetchError, refetch } = request;
+  if (!data) {
+    if (!error) return <SkeletonRows />;
+    return <ErrorState title={`${what} didn’t load`} error={error} onRetry={refetch} />;
+  }
+  return (
+    <>
+      {isRefetchError && (
+        <ErrorLine message={`${what} may be out of date.`} onRetry={refetch} className="px-4" />
+      )}
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { Fetched } from './Fetched';
+export { NoMatch } from './NoMatch';
+export { RowList } from './RowList';

@@ -1,0 +1,65 @@
+import { titleOf } from '@farhail/core';
+import type { Conversation } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useGoTo } from '../../hooks/useGoTo';
+import type { MemberListing } from '../../hooks/useMemberList';
+import { isolated } from '../../utils/words';
+import { ConfirmSheet, Pill, Sheet, Text } from '../base';
+
+interface LeaveProps {
+  group: Conversation;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function LeaveSheet({ group, ...sheet }: LeaveProps) {
+  const { memberships } = useRadio();
+  const goTo = useGoTo();
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title={`Leave ${isolated(titleOf(group))}?`}
+      message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation to come back.'}`}
+      confirmLabel="Leave"
+      onConfirm={() => memberships.leave(group.id).then(goTo.conversations)}
+    />
+  );
+}
+
+/** The questions before leaving or deleting a group. An owner cannot simply leave. */
+export function ExitSheets({
+  group,
+  exit,
+  setExit,
+}: Pick<MemberListing, 'exit' | 'setExit'> & { group: Conversation }) {
+  const { memberships } = useRadio();
+  const goTo = useGoTo();
+  const close = () => setExit(null);
+  const isOwner = group.role === 'owner';
+  const isAlone = group.memberCount === 1;
+  return (
+    <>
+      <LeaveSheet group={group} open={exit === 'leave' && !isOwner} onClose={close} />
+      <Sheet title="You own this group" open={exit === 'leave' && isOwner} onClose={close}>
+        <View className="gap-3 px-6">
+          <Text tone="inkSoft" className="pb-2 text-center">
+            {isAlone
+              ? 'You’re its only member, so the way to leave is to delete it.'
+              : 'Before you leave, tap a member and choose Transfer ownership, or delete the group for everyone.'}
+          </Text>
+          <Pill label={isAlone ? 'Keep the group' : 'Back to members'} onPress={close} />
+          <Pill label="Delete group" kind="second" onPress={() => setExit('delete')} />
+        </View>
+      </Sheet>
+      <ConfirmSheet
+        open={exit === 'delete'}
+        onClose={close}
+        title={`Delete ${isolated(titleOf(group))}?`}
+        message="The group and all its messages are deleted for every member. This can’t be undone."
+        confirmLabel="Delete"
+        onConfirm={() => memberships.deleteGroup(group.id).then(goTo.conversations)}
+      />
+    </>
+  );
+}

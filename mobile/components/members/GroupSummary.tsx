@@ -1,0 +1,81 @@
+import { titleOf } from '@farhail/core';
+import {
+  MAX_GROUP_MEMBERS,
+  mayEditGroup,
+  mayInvite,
+  tagsInCommon,
+  type Conversation,
+} from '@farhail/protocol';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import type { MemberListing } from '../../hooks/useMemberList';
+import { Icon, Row, Spinner, Text, Touch, type IconName } from '../base';
+import { Portrait } from '../profile';
+
+type Props = Pick<MemberListing, 'invite' | 'edit' | 'setExit'> & { group: Conversation };
+
+/** The group and what can be done to it. It leads the list, whose end may be 500 rows away. */
+export function GroupSummary({ group, invite, edit, setExit }: Props) {
+  const { memberships } = useRadio();
+  const { interestTags } = useAccount();
+  const { id, role, muted, tags } = group;
+  const isFull = group.memberCount >= MAX_GROUP_MEMBERS;
+  return (
+    <View className="pt-4">
+      <Portrait
+        name={titleOf(group)}
+        byline={group.isPublic ? 'Public group' : 'Private group'}
+        description={group.description}
+        tags={tags}
+        shared={tagsInCommon(tags, interestTags)}
+      />
+      <View className="flex-row gap-2 px-4 pb-2 pt-4">
+        <Tile
+          icon={muted ? 'volume-off' : 'volume-up'}
+          verb={muted ? 'Unmute' : 'Mute'}
+          onPress={() => memberships.setMuted(id, !muted)}
+        />
+        {mayEditGroup(role) && <Tile icon="edit" verb="Edit" onPress={edit} />}
+        <Tile danger icon="logout" verb="Leave" onPress={() => setExit('leave')} />
+        {mayEditGroup(role) && (
+          <Tile danger icon="delete-outline" verb="Delete" onPress={() => setExit('delete')} />
+        )}
+      </View>
+      {mayInvite(role) &&
+        (isFull ? (
+          <Row icon="groups" title="The group is full" detail="Remove someone to make room." />
+        ) : (
+          <Row icon="person-add" title="Invite contacts" onPress={invite} />
+        ))}
+    </View>
+  );
+}
+
+interface TileProps {
+  icon: IconName;
+  verb: string;
+  danger?: boolean;
+  onPress: () => unknown;
+}
+
+function Tile({ icon, verb, danger, onPress }: TileProps) {
+  const { run, busy } = useAction(onPress);
+  const tone = danger ? 'inkRed' : 'inkBlue';
+  return (
+    <Touch
+      aria-label={`${verb} group`}
+      aria-busy={busy}
+      onPress={() => run()}
+      className="flex-1 items-center gap-0.5 rounded-[18px] bg-tile py-2"
+    >
+      <View className="h-6 justify-center">
+        {busy ? <Spinner tone={tone} /> : <Icon name={icon} size={22} tone={tone} />}
+      </View>
+      <Text variant="strip" tone={tone} tight>
+        {verb}
+      </Text>
+    </Touch>
+  );
+}

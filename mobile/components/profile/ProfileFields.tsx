@@ -1,0 +1,43 @@
+import { TEXT_LIMITS, tidyLine } from '@farhail/protocol';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { ProfileEditing } from '../../hooks/useProfileForm';
+import { Avatar, FormField, FormFrame, Icon } from '../base';
+import { Submit } from '../forms';
+import { InterestField } from './InterestField';
+
+export function ProfileFields({ form }: { form: ProfileEditing }) {
+  return (
+    <FormFrame footer={<Submit label="Save" submission={form.submission} />}>
+      <View className="items-center">
+        <ProfilePicture {...form} />
+      </View>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Display name"
+        placeholder="What should people call you?"
+        max={TEXT_LIMITS.displayName.max}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <InterestField
+        control={form.control}
+        name="interestTags"
+        hint="We use them to suggest groups and people like you. Your groups and contacts can see them."
+      />
+    </FormFrame>
+  );
+}
+
+function ProfilePicture({ control, avatarUrl }: ProfileEditing) {
+  const name = tidyLine(useWatch({ control, name: 'displayName' }));
+  if (name || avatarUrl) return <Avatar name={name} url={avatarUrl} size={96} />;
+  return (
+    <View className="size-24 items-center justify-center rounded-full bg-mine">
+      <Icon name="person" size={52} tone="inkBlue" />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { titleOf } from '@farhail/core';
+import type { Conversation } from '@farhail/protocol';
+import { memo } from 'react';
+import { useRadio } from '../../context/radio';
+import { conversationByline } from '../../utils/conversationWords';
+import { Avatar, SwitchRow } from '../base';
+
+export const GroupMuteRow = memo(function GroupMuteRow({ group }: { group: Conversation }) {
+  const { memberships } = useRadio();
+  const title = titleOf(group);
+  return (
+    <SwitchRow
+      // A recycled row must not carry another group's switch position.
+      key={group.id}
+      aria-label={`Mute ${title}`}
+      leading={<Avatar name={title} size={40} />}
+      title={title}
+      detail={conversationByline(group)}
+      value={group.muted}
+      onChange={(muted) => memberships.setMuted(group.id, muted)}
+    />
+  );
+});

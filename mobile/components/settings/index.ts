@@ -1,0 +1,3 @@
+export { DeleteAccountSheet, SignOutSheet } from './AccountSheets';
+export { GroupMuteRow } from './GroupMuteRow';
+export { MuteSection } from './MuteSection';

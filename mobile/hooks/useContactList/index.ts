@@ -1,0 +1,36 @@
+import type { Contact } from '@farhail/protocol';
+import { useMemo } from 'react';
+import type { TabProps } from '../../navigation/routes';
+import { useChosen } from '../useChosen';
+import { bondOf, useContacts, type Bond } from '../useContacts';
+import { useCodeForm } from './useCodeForm';
+import { useContactCard } from './useContactCard';
+
+const SECTIONS: { id: Bond; heading: string }[] = [
+  { id: 'incoming', heading: 'Requests' },
+  { id: 'outgoing', heading: 'Waiting for an answer' },
+  { id: 'contact', heading: 'Your contacts' },
+];
+
+const inSections = (contacts: Contact[]) =>
+  SECTIONS.flatMap((section) => {
+    const rows = contacts.filter((contact) => bondOf(contact) === section.id);
+    return rows.length ? [section, ...rows] : [];
+  });
+
+export function useContactList({ navigation, route }: TabProps<'Contacts'>) {
+  const request = useContacts();
+  const { chosen, open, close } = useChosen(request.data);
+  const setAdding = (adding: boolean) => navigation.setParams({ adding });
+  return {
+    request,
+    rows: useMemo(() => inSections(request.data ?? []), [request.data]),
+    card: useContactCard(chosen),
+    openCard: open,
+    closeCard: close,
+    isAdding: !!route.params?.adding,
+    setAdding,
+    // The form outlives its sheet, so a code survives a stray tap beside it.
+    codeForm: useCodeForm(() => setAdding(false)),
+  };
+}

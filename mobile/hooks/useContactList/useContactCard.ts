@@ -1,0 +1,49 @@
+import { tagsInCommon, type Contact } from '@farhail/protocol';
+import type { PersonCard } from '../../components/contacts';
+import { isolated } from '../../utils/words';
+import { useAccount } from '../useAccount';
+import { useBlockAction, type PersonAction } from '../useBlockAction';
+import { bondOf, useContactChanges, type Bond } from '../useContacts';
+import { useGoTo } from '../useGoTo';
+
+const STANDINGS: Record<Bond, string> = {
+  contact: 'Contact',
+  incoming: 'Wants to be your contact',
+  outgoing: 'Hasn’t answered yet',
+};
+
+export function useContactCard(contact: Contact | undefined): PersonCard | undefined {
+  const { interestTags } = useAccount();
+  const { drop } = useContactChanges();
+  const blockAction = useBlockAction();
+  const goTo = useGoTo();
+  if (!contact) return undefined;
+
+  const { person, conversationId } = contact;
+  const name = isolated(person.displayName);
+  const onceAccepted: PersonAction[] = conversationId
+    ? [
+        { icon: 'chat-bubble-outline', label: 'Open chat', run: () => goTo.chat(conversationId) },
+        {
+          icon: 'person-remove',
+          label: 'Remove contact',
+          danger: true,
+          question: {
+            title: `Remove ${name}?`,
+            message:
+              'Your chat stays, but neither of you can send to it until you are contacts again.',
+            confirmLabel: 'Remove',
+            done: `${name} is no longer your contact.`,
+          },
+          run: () => drop(contact),
+        },
+      ]
+    : [];
+  return {
+    person,
+    standing: STANDINGS[bondOf(contact)],
+    sharedTags: tagsInCommon(person.interestTags, interestTags),
+    mayAsk: false,
+    actions: [...onceAccepted, blockAction(person)],
+  };
+}

@@ -1,0 +1,38 @@
+import type { Person } from '@farhail/protocol';
+import type { PillProps } from '../components/base';
+import { spoken } from '../utils/words';
+import { bondOf, useContactChanges, useContacts } from './useContacts';
+import { useGoTo } from './useGoTo';
+
+/** The one next step towards talking with a person, as a pill. Null if there is none. */
+export function useContactStep(person: Person, mayAsk: boolean): PillProps | null {
+  const contacts = useContacts();
+  const { ask, accept } = useContactChanges();
+  const goTo = useGoTo();
+  const contact = contacts.data?.find((known) => known.person.id === person.id);
+  const step = (pill: PillProps) => ({
+    ...pill,
+    'aria-label': spoken(pill.label, person.displayName),
+  });
+
+  if (!contact) {
+    if (!mayAsk || contacts.isPending) return null;
+    return step({
+      label: 'Add contact',
+      icon: 'person-add',
+      onPress: () => ask({ userId: person.id }),
+    });
+  }
+  switch (bondOf(contact)) {
+    case 'outgoing':
+      return step({ label: 'Requested', icon: 'schedule', disabled: true });
+    case 'incoming':
+      return step({ label: 'Accept', icon: 'check', onPress: () => accept(contact) });
+    case 'contact':
+      return step({
+        label: 'Talk',
+        icon: 'mic',
+        onPress: () => contact.conversationId && goTo.talk(contact.conversationId),
+      });
+  }
+}

@@ -1,0 +1,68 @@
+import { explain } from '@farhail/core';
+import { Refusal, type ErrorCode, type GroupListing } from '@farhail/protocol';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useRadio } from '../../context/radio';
+import { useAction } from '../useAction';
+import { useGoTo } from '../useGoTo';
+
+export type Standing = GroupListing['standing'] | 'gone';
+
+/** A listing, with all that the phone has learnt of the group since. */
+export interface FoundGroup extends Omit<GroupListing, 'standing'> {
+  standing: Standing;
+  isJoining: boolean;
+  /** Why the last try to join failed, if trying again may help. */
+  failure: string | null;
+}
+
+const STANDING_AFTER: Partial<Record<ErrorCode, Standing>> = {
+  group_full: 'full',
+  removed: 'removed',
+  not_found: 'gone',
+};
+
+export const standingAfter = (error: unknown) =>
+  error instanceof Refusal ? STANDING_AFTER[error.code] : undefined;
+
+export function useJoining(listings: GroupListing[] = []) {
+  const { memberships, directory } = useRadio();
+  const navigation = useNavigation();
+  const goTo = useGoTo();
+  const [joiningId, setJoiningId] = useState<string>();
+  // Kept by listing and not by id, so that a newer word from the server takes a refusal's place.
+  const [errors, setErrors] = useState(new Map<GroupListing | undefined, unknown>());
+  const ownGroupSizes = useStore(
+    directory.state,
+    useShallow(
+      ({ conversations }) => new Map(conversations.map(({ id, memberCount }) => [id, memberCount])),
+    ),
+  );
+
+  const { run: join, busy } = useAction(async (id: string) => {
+    const listing = listings.find((group) => group.id === id);
+    const note = (error: unknown) => setErrors((known) => new Map(known).set(listing, error));
+    setJoiningId(id);
+    note(null);
+    await memberships.join(id).then(() => navigation.isFocused() && goTo.chat(id), note);
+  });
+
+  function asFound(listing: GroupListing): FoundGroup {
+    const isJoining = busy && listing.id === joiningId;
+    const memberCount = ownGroupSizes.get(listing.id);
+    if (memberCount)
+      return { ...listing, memberCount, standing: 'member', isJoining, failure: null };
+
+    const error = errors.get(listing);
+    const refused = standingAfter(error);
+    const standing = refused ?? (listing.standing === 'member' ? 'open' : listing.standing);
+    return { ...listing, standing, isJoining, failure: error && !refused ? explain(error) : null };
+  }
+
+  return {
+    groups: listings.map(asFound),
+    enter: ({ id, standing }: FoundGroup) => (standing === 'member' ? goTo.chat(id) : join(id)),
+  };
+}

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRadio } from '../../context/radio';
+import { standingAfter, type FoundGroup } from './useJoining';
+
+/** Starts from the row's data, and takes in what the server says of the group now. */
+export function usePreview(listed: FoundGroup) {
+  const { api } = useRadio();
+  const { data, error, isPending } = useQuery({
+    queryKey: ['preview', listed.id],
+    queryFn: () => api.previewGroup(listed.id),
+    gcTime: 0,
+  });
+  // A refused join is newer than the preview, which was fetched when the sheet opened.
+  const standing =
+    listed.standing === 'open'
+      ? (standingAfter(error) ?? data?.standing ?? 'open')
+      : listed.standing;
+  return {
+    group: { ...listed, ...data, standing },
+    likeMindedCount: data?.likeMindedCount,
+    isPending,
+  };
+}

@@ -1,0 +1,62 @@
+import { GroupForm } from '@farhail/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useRadio } from '../../context/radio';
+import type { StackProps } from '../../navigation/routes';
+import { useAccount } from '../useAccount';
+import { useSubmission } from '../useAttempt';
+import { useConversation } from '../useConversation';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { useFounding } from './useFounding';
+
+export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
+  const { conversationId, ...prefilled } = route.params ?? {};
+  const { memberships } = useRadio();
+  const group = useConversation(conversationId);
+  const found = useFounding();
+  const [isWarning, setWarning] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(GroupForm),
+    defaultValues: {
+      name: group?.name ?? prefilled.name ?? '',
+      description: group?.description ?? '',
+      tags: group?.tags ?? prefilled.tags ?? [],
+      isPublic: group?.isPublic ?? false,
+    },
+  });
+  const isGone = !!conversationId && !group;
+  const isPrivateNow = group?.isPublic === false;
+  const guard = useLeaveGuard(formState.isDirty && !isGone);
+
+  async function save(details: GroupForm) {
+    if (conversationId) {
+      await memberships.edit(conversationId, details);
+      guard.leaveSaved(navigation.goBack);
+    } else {
+      const { id } = await found(details);
+      guard.leaveSaved(() =>
+        navigation.replace('InvitePicker', { conversationId: id, isNewGroup: true }),
+      );
+    }
+  }
+
+  return {
+    control,
+    guard,
+    isNew: !conversationId,
+    isGone,
+    isPrivateNow,
+    ownInterests: useAccount().interestTags,
+    submission: useSubmission(
+      handleSubmit((details) =>
+        isPrivateNow && details.isPublic ? setWarning(true) : save(details),
+      ),
+    ),
+    publicWarning: {
+      open: isWarning,
+      onClose: () => setWarning(false),
+      onConfirm: handleSubmit(save),
+    },
+  };
+}

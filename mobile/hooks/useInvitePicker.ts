@@ -1,0 +1,77 @@
+import { MAX_GROUP_MEMBERS, type Person } from '@farhail/protocol';
+import { useState } from 'react';
+import { useRadio } from '../context/radio';
+import type { StackProps } from '../navigation/routes';
+import { named, toggled } from '../utils/lists';
+import { showToast } from '../utils/toasts';
+import { counted } from '../utils/words';
+import { useSubmission } from './useAttempt';
+import { useContacts } from './useContacts';
+import { useConversationFact } from './useConversation';
+import { useGoTo } from './useGoTo';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useMembers } from './useMembers';
+
+export interface Invitee extends Person {
+  state: 'free' | 'chosen' | 'member' | 'noRoom';
+}
+
+export function useInvitePicker({
+  conversationId,
+  isNewGroup,
+}: StackProps<'InvitePicker'>['route']['params']) {
+  const { api } = useRadio();
+  const goTo = useGoTo();
+  const request = useContacts();
+  const members = useMembers(conversationId);
+  const memberCount = useConversationFact(conversationId, (group) => group.memberCount);
+  const [query, setQuery] = useState('');
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+
+  const people = (request.data ?? [])
+    .filter(({ status }) => status === 'accepted')
+    .map(({ person }) => person);
+  const memberIds = new Set(members.data?.map(({ userId }) => userId));
+  // Someone who was ticked may since have joined, or stopped being a contact.
+  const chosen = tickedIds.flatMap((id) =>
+    people.filter((person) => person.id === id && !memberIds.has(id)),
+  );
+  const isFull = (memberCount ?? 0) + chosen.length >= MAX_GROUP_MEMBERS;
+  const isGone = memberCount === undefined;
+  const guard = useLeaveGuard(chosen.length > 0 && !isGone);
+  const finish = () => guard.leaveSaved(isNewGroup ? () => goTo.talk(conversationId) : goTo.back);
+
+  function stateOf({ id }: Person): Invitee['state'] {
+    if (memberIds.has(id)) return 'member';
+    if (tickedIds.includes(id)) return 'chosen';
+    return isFull ? 'noRoom' : 'free';
+  }
+
+  const submission = useSubmission(async () => {
+    await api.invite(
+      conversationId,
+      chosen.map(({ id }) => id),
+    );
+    void members.refetch();
+    showToast(`${counted(chosen.length, 'person', 'people')} added.`);
+    finish();
+  });
+
+  return {
+    request,
+    isGone,
+    hasContacts: people.length > 0,
+    query,
+    setQuery,
+    rows: named(people, ({ displayName }) => displayName, query).map((person) => ({
+      ...person,
+      state: stateOf(person),
+    })),
+    chosen,
+    toggle: (id: string) => setTickedIds((ids) => toggled(ids, id)),
+    submission,
+    guard,
+    finish,
+    addContact: goTo.addContact,
+  };
+}

@@ -1,0 +1,55 @@
+import { mayChangeRole, mayRemove, type Conversation, type Role } from '@farhail/protocol';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRadio } from '../context/radio';
+import type { RosterEntry } from '../utils/roster';
+import { isolated } from '../utils/words';
+import { useBlockAction, type PersonAction } from './useBlockAction';
+import { membersKey } from './useMembers';
+
+/** What the user's role lets them do to one member. */
+export function useMemberActions(
+  group: Conversation,
+  member: RosterEntry | undefined,
+): PersonAction[] {
+  const { api } = useRadio();
+  const queries = useQueryClient();
+  const blockAction = useBlockAction();
+  if (!member || member.isMe) return [];
+
+  const name = isolated(member.displayName);
+  const refresh = () => queries.invalidateQueries({ queryKey: membersKey(group.id) });
+  const appoint = (role: Role, action: Omit<PersonAction, 'run'>) =>
+    mayChangeRole(group.role, member.role, role) && {
+      ...action,
+      run: () => api.patchMember(group.id, member.id, { role }).then(refresh),
+    };
+
+  const actions: (PersonAction | false)[] = [
+    appoint('admin', { icon: 'add-moderator', label: 'Make admin' }),
+    appoint('member', { icon: 'remove-moderator', label: 'Dismiss as admin' }),
+    appoint('owner', {
+      icon: 'vpn-key',
+      label: 'Transfer ownership',
+      question: {
+        title: `Make ${name} the owner?`,
+        message: 'You stay in the group, but only they can edit it, delete it or hand it back.',
+        confirmLabel: 'Transfer',
+        done: `${name} now owns the group.`,
+      },
+    }),
+    mayRemove(group.role, member.role) && {
+      icon: 'person-remove',
+      label: 'Remove from group',
+      danger: true,
+      question: {
+        title: `Remove ${name}?`,
+        message: 'They stop hearing the group at once, and can’t come back unless invited.',
+        confirmLabel: 'Remove',
+        done: `${name} was removed.`,
+      },
+      run: () => api.dropMember(group.id, member.id).then(refresh),
+    },
+    blockAction(member),
+  ];
+  return actions.filter((action) => action !== false);
+}

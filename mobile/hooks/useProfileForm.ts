@@ -1,0 +1,31 @@
+import { ProfileForm } from '@farhail/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useRadio } from '../context/radio';
+import { useAccount } from './useAccount';
+import { useSubmission } from './useAttempt';
+import { useGoTo } from './useGoTo';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export type ProfileEditing = ReturnType<typeof useProfileForm>;
+
+export function useProfileForm() {
+  const { profile } = useRadio();
+  const { displayName, interestTags, avatarUrl, profileComplete } = useAccount();
+  const goTo = useGoTo();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(ProfileForm),
+    defaultValues: { displayName: profileComplete ? displayName : '', interestTags },
+  });
+  const guard = useLeaveGuard(formState.isDirty && profileComplete);
+
+  const submission = useSubmission(
+    handleSubmit(async (fields) => {
+      await profile.save(fields);
+      // After the first save, the navigator itself swaps the setup for Talk.
+      if (profileComplete) guard.leaveSaved(goTo.back);
+    }),
+  );
+
+  return { control, avatarUrl, submission, guard };
+}
