@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { MINUTE, SECOND } from '@farhail/protocol';
+import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { applyMigrations, openDatabase } from './db/database';
 import { createLinks, createSigner } from './domain/links';
@@ -26,6 +27,7 @@ import { createTasks } from './tasks';
 // The same place from src/ and from the bundle in dist/.
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 const SWEEP_EVERY_MS = 10 * MINUTE;
+const REMEMBERED_DELIVERIES = 20_000;
 const DRAIN_WITHIN_MS = 8 * SECOND;
 
 export interface ServerParts extends HttpOptions {
@@ -78,6 +80,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     io,
     phones: createPhones(),
     hasPeers: Boolean(redis),
+    deliveredIds: new LRUCache({ max: REMEMBERED_DELIVERIES }),
     tasks: createTasks(log),
     log,
   };

@@ -1,3 +1,4 @@
+import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Database, Transact } from './db/database';
 import type { Links, Sign } from './domain/links';
@@ -31,6 +32,8 @@ export interface Services extends Reader, Notifier {
   phones: Phones;
   /** Whether other servers may hold some of the sockets. */
   hasPeers: boolean;
+  /** The latest messages that this server has handed to its phones. */
+  deliveredIds: LRUCache<string, true>;
   tasks: Tasks;
   log: Logger;
 }

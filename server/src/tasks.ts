@@ -1,3 +1,4 @@
+import { Refusal } from '@farhail/protocol';
 import type { Logger } from 'pino';
 import { problemFor } from './faults';
 
@@ -35,6 +36,10 @@ export function createTasks(log: Logger) {
     after,
     repeat,
     isStopping: () => isStopping,
+
+    refuseIfStopping() {
+      if (isStopping) throw new Refusal('unavailable', 'The server is restarting.');
+    },
 
     async drain() {
       isStopping = true;

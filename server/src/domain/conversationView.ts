@@ -103,19 +103,17 @@ export async function viewOne(
   return toView(row, links);
 }
 
-/** After a commit: sends each of these members their own view, on all their phones. */
-export async function announceViews(
-  { db, links, notify }: Services,
-  conversationId: string,
-  userIds: string[],
-) {
-  const which = and(
-    eq(memberships.conversationId, conversationId),
-    isAnyOf(memberships.userId, userIds),
-  );
+/** After a commit: sends the member of each such membership their own view, on all their phones. */
+export async function announceViewsWhere({ db, links, notify }: Services, which: SQL | undefined) {
   for (const row of await selectViews(db, which))
     notify([row.membership.userId], 'conversation', toView(row, links));
 }
+
+export const announceViews = (services: Services, conversationId: string, userIds: string[]) =>
+  announceViewsWhere(
+    services,
+    and(eq(memberships.conversationId, conversationId), isAnyOf(memberships.userId, userIds)),
+  );
 
 /** After a commit: the caller's view, for the reply, which their other phones get too. */
 export async function announceOwnView(services: Services, conversationId: string, userId: string) {

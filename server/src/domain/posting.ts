@@ -1,4 +1,4 @@
-import type { Message, SendRequest } from '@farhail/protocol';
+import { Refusal, type Message, type SendRequest } from '@farhail/protocol';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { conversations, messages, users } from '../db/schema';
@@ -74,11 +74,12 @@ async function write(
   await requireSender(tx, conversationId, senderId);
   const { slotKeys, ...content } = await contentOf(tx, senderId, request);
   const place = await takeNextPlace(tx, conversationId);
-  const row = await tx
+  const [row] = await tx
     .insert(messages)
     .values({ conversationId, senderId, clientId, kind, ...place, ...content })
-    .returning()
-    .then(theRow);
+    .onConflictDoNothing({ target: [messages.senderId, messages.clientId] })
+    .returning();
+  if (!row) throw new Refusal('conflict', 'This message was sent to another conversation.');
   await spendSlots(tx, slotKeys, { messageId: row.id });
   return {
     message: toMessage(row, sender, links),

@@ -1,6 +1,6 @@
 import { HISTORY_KEPT_MS, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
 import { and, eq, inArray, isNull, lt, lte, max, or, sql } from 'drizzle-orm';
-import { conversations, messages, shares, signInCodes, slots } from '../db/schema';
+import { conversations, messages, shownPages, signInCodes, slots } from '../db/schema';
 import type { Services } from '../services';
 import { eraseSlots } from './media/slots';
 
@@ -59,7 +59,7 @@ const eraseUnusedFiles: Chore = async (services) => {
 };
 
 const deleteExpired =
-  (table: typeof signInCodes | typeof shares): Chore =>
+  (table: typeof signInCodes | typeof shownPages): Chore =>
   async ({ db }) => {
     const rowId = sql`ctid`;
     const batch = db
@@ -75,7 +75,7 @@ const deleteExpired =
 export async function sweep(services: Services) {
   for (const chore of [
     deleteExpired(signInCodes),
-    deleteExpired(shares),
+    deleteExpired(shownPages),
     expireMessages,
     eraseUnusedFiles,
   ]) {

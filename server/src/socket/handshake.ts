@@ -11,7 +11,7 @@ export const isAllowedOrigin = (
   allowed: string[],
 ) => !origin || Boolean(bearerToken(authorization)) || allowed.includes(origin);
 
-async function identify(socket: PhoneSocket, { db, limiter, limits, phones }: Services) {
+async function identify(socket: PhoneSocket, { db, limiter, limits, phones, tasks }: Services) {
   const { headers, auth } = socket.handshake;
   const caller = await requireCaller(db, bearerToken(headers.authorization) ?? auth.token);
   await limiter.spend('connections', caller.userId);
@@ -20,6 +20,7 @@ async function identify(socket: PhoneSocket, { db, limiter, limits, phones }: Se
       'limit_reached',
       `An account can be connected from up to ${limits.socketsPerAccount} phones.`,
     );
+  tasks.refuseIfStopping();
   socket.data = caller;
 }
 

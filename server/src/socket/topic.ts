@@ -1,4 +1,4 @@
-import { Refusal, type ClientEvents, type Outcome, type Problem } from '@farhail/protocol';
+import type { ClientEvents, Outcome } from '@farhail/protocol';
 import type { z } from 'zod';
 import type { Caller } from '../domain/sessions';
 import { problemFor } from '../faults';
@@ -37,10 +37,9 @@ export function listener<Payload>(
   { schema, rate = 'events', lane }: Options<Payload>,
   action: (payload: Payload, phone: Phone, services: Services) => unknown,
 ): Listener {
-  return async (raw, phone, services): Promise<{ error?: Problem }> => {
+  return async (raw, phone, services) => {
     try {
-      if (services.tasks.isStopping())
-        throw new Refusal('unavailable', 'The server is restarting.');
+      services.tasks.refuseIfStopping();
       const payload = parse(schema, raw);
       const act = async () => {
         if (rate) await services.limiter.spend(rate, phone.caller.userId);

@@ -1,6 +1,10 @@
-import { MIB } from '@farhail/protocol';
+import http from 'node:http';
+import https from 'node:https';
+import { MIB, SECOND } from '@farhail/protocol';
 import { describeError, Outage } from '../faults';
 import type { MediaStore } from './mediaStore';
+
+const SILENCE_LIMIT_MS = 25 * SECOND;
 
 export interface S3Settings {
   endpoint: string;
@@ -10,6 +14,14 @@ export interface S3Settings {
   region?: string;
 }
 
+/** The client has no timeout of its own, and a store that goes silent would hold up a talker for ever. */
+const impatient = (transport: typeof http | typeof https) => ({
+  request: ((options: http.RequestOptions, onResponse: () => void) => {
+    const request = transport.request({ ...options, timeout: SILENCE_LIMIT_MS }, onResponse);
+    return request.on('timeout', () => request.destroy(new Error('The store stopped answering.')));
+  }) as typeof http.request,
+});
+
 export async function openS3Store({
   endpoint,
   bucket,
@@ -18,11 +30,13 @@ export async function openS3Store({
   // Loaded on demand: a server that stores on disk should not pay its memory.
   const { Client } = await import('minio');
   const { hostname, port, protocol } = new URL(endpoint);
+  const useSSL = protocol === 'https:';
   const client = new Client({
     ...account,
     endPoint: hostname,
     port: port ? Number(port) : undefined,
-    useSSL: protocol === 'https:',
+    useSSL,
+    transport: impatient(useSSL ? https : http),
     // The client holds one part in memory, and S3 allows none smaller.
     partSize: 5 * MIB,
   });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { PHOTO, Refusal } from '@farhail/protocol';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
-import sharp, { type ResizeOptions } from 'sharp';
+import type { ResizeOptions } from 'sharp';
 import type { Content } from '../../storage/mediaStore';
 import type { Inspect, Inspected } from './inspection';
 
@@ -12,8 +12,6 @@ const READABLE = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 
 // Each picture occupies one of Node's four worker threads, which clips need for their disk writes.
 const inTurn = pLimit(2);
-// No picture is seen twice, so a cache would only hold memory.
-sharp.cache(false);
 
 async function checkType(bytes: Buffer) {
   const type = await fileTypeFromBuffer(bytes);
@@ -26,6 +24,9 @@ async function checkType(bytes: Buffer) {
 /** Drawing a picture afresh turns it upright and leaves all its metadata behind. */
 async function redraw(bytes: Buffer, size: ResizeOptions): Promise<Inspected> {
   await checkType(bytes);
+  // Loaded with the first picture, since it takes 30 MB. None is seen twice, so nothing is cached.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
   const picture = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height, hasAlpha } = await picture.metadata();
   if (width * height > MAX_MEGAPIXELS * 1e6)

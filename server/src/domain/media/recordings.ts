@@ -1,27 +1,43 @@
-import { CLIP, Refusal, SECOND, VIDEO } from '@farhail/protocol';
-import { BufferSource, EncodedPacketSink, FilePathSource, Input, MP4, QTFF } from 'mediabunny';
+import { CLIP, MIB, Refusal, SECOND, VIDEO } from '@farhail/protocol';
+import { BufferSource, FilePathSource, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny';
 import type { Content } from '../../storage/mediaStore';
+import { claimedFragmentSamples } from './fragments';
 import type { Inspect } from './inspection';
 import { tooLarge } from './slots';
 
 // Encoders pad and trim, and a recorder takes a moment to start and to stop.
 const SHORTFALL_MS = 200;
 const OVERRUN_MS = 900;
+const HEADER_SLACK_MS = 500;
+// Both are several times what a minute of slow motion with spatial sound has.
+const MAX_SAMPLES = 100_000;
+const MAX_TRACKS = 32;
 
+// A failed read-ahead shows up again if those bytes are needed.
+const FILE_READING = { maxCacheSize: MIB, handleUnhandledError() {} };
+// Its remarks about odd files would land between the server's JSON lines.
+Logging.level = LogLevel.Silent;
+
+/** Null unless the file is an MP4 or MOV with such a track, and is as long as its header says. */
 async function probe(upload: Content, type: 'audio' | 'video') {
+  if ((await claimedFragmentSamples(upload)) > MAX_SAMPLES) return null;
   const source = Buffer.isBuffer(upload)
     ? new BufferSource(upload)
-    : new FilePathSource(upload.path);
+    : new FilePathSource(upload.path, FILE_READING);
   const input = new Input({ source, formats: [MP4, QTFF] });
   try {
     const tracks = await input.getTracks();
     const track = tracks.find((candidate) => candidate.type === type);
-    if (!track || !(await new EncodedPacketSink(track).getPacket(Infinity))) return null;
+    if (!track || tracks.length > MAX_TRACKS) return null;
+    const statedMs = ((await input.getDurationFromMetadata()) ?? 0) * SECOND;
+    const durationMs = Math.round((await input.computeDuration()) * SECOND);
+    const isWhole = durationMs > Math.max(0, statedMs - HEADER_SLACK_MS);
+    if (!isWhole) return null;
     return {
       codec: await track.getCodec(),
       isAlone: tracks.length === 1,
       isQuickTime: (await input.getFormat()) === QTFF,
-      durationMs: Math.round((await input.computeDuration()) * SECOND),
+      durationMs,
     };
   } catch {
     return null;

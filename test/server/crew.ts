@@ -1,0 +1,84 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { CLIP } from '@farhail/protocol';
+import { groupOf, signIn } from '../support/people';
+
+export const fixture = (path: string) =>
+  readFileSync(new URL(`../fixtures/${path}`, import.meta.url));
+
+/** About 9 KB, so three fit a socket's window, and about 26 KB, so one does. */
+export const SHORT_CLIP = fixture('audio/tone-700hz-1s.m4a');
+export const SPEECH = fixture('audio/speech-3s.m4a');
+
+/** The same recording, grown to `size` by a box that players skip. */
+export function padded(mp4: Buffer, size: number) {
+  const file = Buffer.concat([mp4], size);
+  file.writeUInt32BE(size - mp4.length, mp4.length);
+  file.write('free', mp4.length + 4);
+  return file;
+}
+
+/** A person and their open socket, as one. */
+export async function online(person) {
+  const phone = await person.connect();
+  const takeSlot = async () =>
+    (await person.api.takeSlot({ kind: 'voice', contentType: CLIP.contentType })).mediaKey;
+  return {
+    ...person,
+    ...phone,
+    takeSlot,
+    seqs: () =>
+      phone
+        .heard('message')
+        .map(({ seq }) => seq)
+        .sort((a, b) => a - b),
+    receive: ({ conversationId, seq }) =>
+      phone.waitFor(
+        'message',
+        (entry) => entry.conversationId === conversationId && entry.seq === seq,
+      ),
+    /** Sends a clip as the app does: its pieces, and `send` right behind them. */
+    talk: async (conversationId: string, clip = SHORT_CLIP, extra = {}) =>
+      phone.send({ conversationId, ...phone.emitPieces(await takeSlot(), clip), ...extra }),
+  };
+}
+
+/** A new public group that Ana owns, with Ben and Cy in it and all three connected. */
+export async function crew(server) {
+  const people = await Promise.all(['Ana', 'Ben', 'Cy'].map((name) => signIn(server, name)));
+  const { id } = await groupOf(people[0], people.slice(1));
+  const [ana, ben, cy] = await Promise.all(people.map(online));
+  return { id, ana, ben, cy };
+}
+
+export const upTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
+
+export const storedKeys = ({ home }) =>
+  readdirSync(home.mediaDir, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name);
+
+export async function download({ url }, link: string, headers = {}) {
+  const response = await fetch(url + link, { headers });
+  return {
+    status: response.status,
+    headers: response.headers,
+    bytes: Buffer.from(await response.arrayBuffer()),
+  };
+}
+
+export async function wholeHistory({ api }, conversationId: string) {
+  const entries = [];
+  for (let after = 0; after !== null;) {
+    const { items, next } = await api.history(conversationId, { after, limit: 200 });
+    entries.push(...items);
+    after = next;
+  }
+  return entries;
+}
+
+/** The code of the refusal that an attempt ends in. */
+export const refusalOf = (attempt: Promise<unknown>) =>
+  attempt.then(
+    () => 'accepted',
+    (error) => error.code ?? error,
+  );

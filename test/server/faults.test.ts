@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { afterAll, expect, test } from 'vitest';
+import { startFaultyProxy } from '../support/faultyProxy';
+import { createHome, NO_LIMITS, startTestServer } from '../support/server';
+import { crew, download, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+
+const home = await createHome();
+const postgres = await startFaultyProxy(home.database.url);
+const server = await startTestServer({
+  home,
+  databaseUrl: postgres.url,
+  limits: NO_LIMITS,
+  pushSender: { send: (pushToken) => Promise.reject(new Error(`Unknown token ${pushToken}`)) },
+});
+afterAll(async () => {
+  await server.close();
+  await postgres.close();
+  await home.remove();
+});
+
+const log = () => server.logLines.join('');
+const health = async () => (await fetch(`${server.url}/health`)).status;
+
+test('when the answer to a commit is lost, listeners are told to catch up and the retry is no second message', async () => {
+  const { id, ana, ben } = await crew(server);
+  const request = {
+    clientId: randomUUID(),
+    conversationId: id,
+    kind: 'text',
+    body: 'Did you get this?',
+  };
+  postgres.loseAnswerTo('commit', request.body);
+  expect(await refusalOf(ana.send(request))).toBe('unavailable');
+
+  await ben.waitFor('resync');
+  const caughtUp = await wholeHistory(ben, id);
+  expect(caughtUp).toEqual([await ana.send(request)]);
+});
+
+test('database connections dropped during talk lose and double nothing', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  const outcomes = new Set();
+  cy.socket.on('message', ({ seq }) => seq % 2 && postgres.dropConnections());
+
+  async function talkOn(talker) {
+    for (const clientId of upTo(15).map(() => randomUUID())) {
+      for (let outcome; outcome !== 'accepted'; outcomes.add(outcome))
+        outcome = await refusalOf(talker.talk(id, SHORT_CLIP, { clientId }));
+    }
+  }
+  await Promise.all([ana, ben].map(talkOn));
+  cy.socket.off('message');
+
+  expect([...outcomes].sort()).toEqual(['accepted', 'unavailable']);
+  await expect
+    .poll(async () => (await wholeHistory(cy, id)).map(({ seq }) => seq))
+    .toEqual(upTo(30));
+  expect(cy.seqs()).toEqual([...new Set(cy.seqs())]);
+  await expect.poll(() => cy.seqs().length + cy.heard('resync').length).toBeGreaterThanOrEqual(30);
+});
+
+test('while the database is away the server says so, logs no address, and then carries on', async () => {
+  const { id, ana, ben } = await crew(server);
+  postgres.cut();
+  expect(await health()).toBe(503);
+  await expect(ana.say(id, 'Hello?')).rejects.toThrow('database is unavailable');
+  expect(await refusalOf(ana.api.requestCode(ana.email))).toBe('unavailable');
+  expect(await refusalOf(ana.connect())).toBe('unavailable');
+
+  postgres.restore();
+  await expect.poll(health).toBe(200);
+  expect(await ben.receive(await ana.talk(id))).toMatchObject({ seq: 1 });
+  expect(log()).toContain('The database is unavailable');
+  expect(log()).not.toContain('@example.com');
+});
+
+test('while the media store is away no clip is acknowledged, text still flows, and then clips do too', async () => {
+  const { id, ana, ben } = await crew(server);
+  await rename(home.mediaDir, `${home.mediaDir}-away`);
+  await writeFile(home.mediaDir, 'not a folder');
+  await expect(ana.talk(id)).rejects.toThrow('media store is unavailable');
+  expect(await refusalOf(ana.upload('voice', SHORT_CLIP))).toBe('unavailable');
+  await ana.say(id, 'Typing instead');
+
+  await rm(home.mediaDir);
+  await rename(`${home.mediaDir}-away`, home.mediaDir);
+  const { seq, mediaUrl } = await ben.receive(await ana.talk(id));
+  expect([seq, (await download(server, mediaUrl)).status]).toEqual([2, 200]);
+});
+
+test('a failing push sender costs no clip, and its token stays out of the log', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  cy.close();
+  await cy.api.patchAccount({ pushToken: 'token-of-cy' });
+  await ben.receive(await ana.talk(id));
+  await expect.poll(log).toContain('A push failed');
+  expect(log()).not.toContain('token-of-cy');
+});

@@ -1,0 +1,85 @@
+import { KIB } from '@farhail/protocol';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { rawRequest, signIn } from '../support/people';
+import { createHome, startTestServer } from '../support/server';
+import { crew, online, refusalOf, SHORT_CLIP, upTo } from './crew';
+
+const home = await createHome();
+afterAll(home.remove);
+
+async function serverWith(parts = {}) {
+  const server = await startTestServer({ home, ...parts });
+  onTestFinished(server.close);
+  return server;
+}
+
+const askCode = ({ url }, email, headers = {}) =>
+  rawRequest(url, 'POST', '/auth/code', { body: { email }, headers });
+
+test('two hundred drivers behind one address all sign in', async () => {
+  const server = await serverWith();
+  const drivers = [];
+  while (drivers.length < 200)
+    drivers.push(...(await Promise.all(upTo(20).map(() => signIn(server)))));
+  expect(new Set(drivers.map(({ user }) => user.userCode)).size).toBe(200);
+});
+
+test('one mailbox gets ten codes an hour, however its address is typed', async () => {
+  const server = await serverWith();
+  await Promise.all(upTo(10).map(() => askCode(server, 'busy@example.com')));
+  const { status, headers, body } = await askCode(server, 'BUSY@example.com');
+  expect([status, server.mails.length]).toEqual([429, 10]);
+  expect(body.error.message).toMatch(/Try again in (59|60) minutes/);
+  expect(Number(headers.get('Retry-After'))).toBe(Math.ceil(body.error.retryAfterMs / 1000));
+});
+
+test.each([
+  ['is ignored without a proxy', undefined, [204, 429, 429]],
+  ['is believed only as far as the proxy wrote it', 1, [204, 204, 429]],
+])('a forwarded address %s', async (_, trustProxy, expected) => {
+  const server = await serverWith({ trustProxy, limits: { codesPerAddress: 1 } });
+  const statuses = [];
+  for (const forwarded of ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.1'])
+    statuses.push(
+      (await askCode(server, 'driver@example.com', { 'X-Forwarded-For': forwarded })).status,
+    );
+  expect(statuses).toEqual(expected);
+});
+
+test('someone who sends or uploads too fast is told when to go on, and nobody else is slowed', async () => {
+  const { id, ana, ben } = await crew(await serverWith({ limits: { sends: 1, uploads: 1 } }));
+  const tooFast = await Promise.allSettled([
+    ana.say(id, '1'),
+    ana.say(id, '2'),
+    ana.takeSlot(),
+    ana.takeSlot(),
+  ]);
+  const slowDown = { code: 'rate_limited', retryAfterMs: expect.any(Number), isFinal: false };
+  expect(tooFast.flatMap(({ reason }) => reason ?? [])).toMatchObject([slowDown, slowDown]);
+  expect((await ben.talk(id)).seq).toBe(2);
+});
+
+test('an account whose storage is full is told so, and can go on once there is room', async () => {
+  const server = await serverWith({ limits: { storedBytes: SHORT_CLIP.length } });
+  const { id, ana } = await crew(server);
+  const takenEarlier = await ana.takeSlot();
+  const mediaKey = await ana.upload('voice', SHORT_CLIP);
+  await expect(ana.takeSlot()).rejects.toThrow('storage is full');
+  expect(
+    await refusalOf(ana.send({ conversationId: id, ...ana.emitPieces(takenEarlier, SHORT_CLIP) })),
+  ).toBe('limit_reached');
+  await ana.ask('discard', { mediaKey });
+  expect(await refusalOf(ana.talk(id))).toBe('accepted');
+});
+
+test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {
+  const ana = await online(await signIn(await serverWith({ limits: { socketsPerAccount: 1 } })));
+  expect(await refusalOf(ana.connect())).toBe('limit_reached');
+  expect(
+    (await ana.request('PATCH', '/me', { displayName: 'x'.repeat(64 * KIB) })).body.error.code,
+  ).toBe('too_large');
+
+  ana.socket.emit('send', 'x'.repeat(128 * KIB));
+  await expect.poll(() => ana.socket.connected).toBe(false);
+  await expect.poll(() => refusalOf(ana.connect())).toBe('accepted');
+});

@@ -1,0 +1,196 @@
+import { randomUUID } from 'node:crypto';
+import { Conversation, MAX_UNREAD_COUNT, Message, READ_ONLY_REASON } from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { groupOf, signIn } from '../support/people';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import { crew, online, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+
+const server = await startTestServer({ limits: NO_LIMITS });
+afterAll(server.close);
+
+const text = (conversationId, body = 'Hello') => ({ conversationId, kind: 'text', body });
+
+test('people talking at once get one gapless order, which keeps each sender’s own and that of time', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await Promise.all([ana, ben].flatMap((talker) => upTo(25).map((n) => talker.say(id, `${n}`))));
+
+  await expect.poll(cy.seqs).toEqual(upTo(50));
+  const history = await wholeHistory(cy, id);
+  const times = history.map(({ createdAt }) => createdAt);
+  expect(times).toEqual([...new Set(times)].sort());
+  for (const talker of [ana, ben]) {
+    const own = history.filter(({ senderId }) => senderId === talker.id);
+    expect(own.map(({ body }) => Number(body))).toEqual(upTo(25));
+  }
+  expect(Message.strict().parse(history[0])).toEqual(history[0]);
+});
+
+test('a message is never dated before the one ahead of it, even after the clock is set back', async () => {
+  const { id, ana } = await crew(server);
+  const ahead = new Date(Date.now() + 3_600_000);
+  await server.database.query('update conversations set last_message_at = $1 where id = $2', [
+    ahead,
+    id,
+  ]);
+  expect(Date.parse((await ana.say(id, 'Later')).createdAt)).toBeGreaterThan(ahead.getTime());
+});
+
+test('a clip sent again, even from two sockets at once, is stored and delivered once', async () => {
+  const { id, ana, ben } = await crew(server);
+  const again = await ana.connect();
+  const request = {
+    clientId: randomUUID(),
+    conversationId: id,
+    kind: 'voice',
+    mediaKey: await ana.upload('voice', SHORT_CLIP),
+  };
+  const copies = await Promise.all([ana.send(request), again.send(request)]);
+  copies.push(
+    await ana.talk(id, SHORT_CLIP, { clientId: request.clientId, sha256: '0'.repeat(64) }),
+  );
+
+  expect(new Set(copies.map((message) => message.id)).size).toBe(1);
+  await ben.receive(await ana.say(id, 'Next'));
+  expect(ben.seqs()).toEqual([1, 2]);
+  expect((await ben.api.conversation(id)).unreadCount).toBe(2);
+});
+
+test('two people may use the same clientId', async () => {
+  const { id, ana, ben } = await crew(server);
+  const request = { ...text(id), clientId: randomUUID() };
+  await ana.send(request);
+  expect(await ben.send(request)).toMatchObject({ seq: 2, senderId: ben.id });
+});
+
+test('a send that makes no sense, or comes from an outsider, is answered and writes nothing', async () => {
+  const { id, ana } = await crew(server);
+  const secret = await groupOf(ana, [], { isPublic: false });
+  const outsider = await online(await signIn(server, 'Olga'));
+
+  await expect(ana.say(id, 'x'.repeat(2001))).rejects.toThrow('up to 2,000 characters');
+  await expect(ana.send({ conversationId: id, kind: 'location', lat: 91, lng: 0 })).rejects.toThrow(
+    'not on the map',
+  );
+  ana.socket.emit('send', null);
+  expect(await ana.next('ack')).toMatchObject({ error: { code: 'invalid' } });
+  expect(await ana.ask('error', 'no such event')).toMatchObject({ error: { code: 'invalid' } });
+  expect(await refusalOf(outsider.say(id, 'Hi'))).toBe('not_a_member');
+  const { error } = await outsider.trySend(text(secret.id));
+  expect(error).toEqual((await outsider.trySend(text(randomUUID()))).error);
+  expect((await ana.say(id, '👨‍👩‍👧‍👦'.repeat(2000))).seq).toBe(1);
+});
+
+test('a flood of sends is cut to a bounded backlog, and each one is answered', async () => {
+  const { id, ana } = await crew(server);
+  const lock = await server.database.hold('select from conversations where id = $1 for update', [
+    id,
+  ]);
+  const flood = Promise.all(upTo(120).map((n) => ana.trySend(text(id, `${n}`))));
+  await ana.settle();
+  await lock.release();
+
+  const acks = await flood;
+  const accepted = acks.filter(({ message }) => message);
+  expect(accepted.map(({ message }) => message.seq)).toEqual(upTo(accepted.length));
+  expect(acks.at(-1).error).toMatchObject({
+    code: 'rate_limited',
+    retryAfterMs: expect.any(Number),
+  });
+});
+
+test('history pages back and forth by seq', async () => {
+  const { id, ana, ben } = await crew(server);
+  await Promise.all(upTo(5).map((n) => ana.say(id, `${n}`)));
+  async function page(query) {
+    const { items, next } = await ben.api.history(id, { limit: 2, ...query });
+    return [items.map(({ seq }) => seq), next];
+  }
+  expect(await page({})).toEqual([[4, 5], 4]);
+  expect(await page({ before: 4 })).toEqual([[2, 3], 2]);
+  expect(await page({ before: 2 })).toEqual([[1], null]);
+  expect(await page({ after: 1 })).toEqual([[2, 3], 3]);
+  expect(await page({ after: 3 })).toEqual([[4, 5], null]);
+  expect(await page({ after: 2 ** 31 - 1 })).toEqual([[], null]);
+});
+
+test('unread counts others’ messages since joining, and only `read` lowers it, on every phone', async () => {
+  const { id, ana } = await crew(server);
+  await ana.say(id, 'Before');
+  const dee = await online(await signIn(server, 'Dee'));
+  const tablet = await dee.connect();
+  expect(await dee.api.join(id)).toMatchObject({ joinedSeq: 1, firstSeq: 1, unreadCount: 0 });
+  for (const talker of [ana, dee, ana]) await talker.say(id, 'After');
+  await dee.api.history(id, {});
+  const unread = async () =>
+    Conversation.strict().parse((await dee.api.conversations()).items[0]).unreadCount;
+
+  expect(await unread()).toBe(2);
+  await dee.ask('read', { conversationId: id, seq: 2 });
+  await dee.ask('read', { conversationId: id, seq: 0 });
+  expect(await unread()).toBe(1);
+  expect(await tablet.waitFor('read')).toEqual({ conversationId: id, seq: 2 });
+  await dee.ask('read', { conversationId: id, seq: 99 });
+  await ana.say(id, 'One more');
+  expect(await unread()).toBe(1);
+});
+
+test('counting unread messages stops at the limit', async () => {
+  const { id, ben } = await crew(server);
+  await server.database.fillWithTexts(id, MAX_UNREAD_COUNT + 5);
+  expect(await ben.api.conversation(id)).toMatchObject({
+    unreadCount: MAX_UNREAD_COUNT,
+    lastMessage: { senderName: 'Deleted user' },
+  });
+});
+
+test('of someone you blocked you get a seq and nothing else, while others hear them', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await cy.say(id, 'Morning');
+  await ana.api.block(ben.id);
+  await ben.ask('member.speaking', { conversationId: id, speaking: true });
+  const clip = await ben.talk(id);
+
+  const hidden = { conversationId: id, seq: 2, hidden: true };
+  expect(await ana.receive(clip)).toEqual(hidden);
+  expect((await wholeHistory(ana, id))[1]).toEqual(hidden);
+  expect(await ana.api.conversation(id)).toMatchObject({
+    lastSeq: 2,
+    unreadCount: 1,
+    lastMessage: { body: 'Morning' },
+  });
+  expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
+  expect([ana, cy].map(({ heard }) => heard('member.speaking').length)).toEqual([0, 1]);
+});
+
+test('a direct chat carries talk only while the two are contacts', async () => {
+  const { ana, ben } = await crew(server);
+  await ana.api.askContact({ userId: ben.id });
+  const { id: contactId, conversationId } = await ben.api.askContact({ userId: ana.id });
+  await ben.receive(await ana.talk(conversationId));
+  expect(await ana.api.conversation(conversationId)).toMatchObject({
+    canSend: true,
+    peer: { id: ben.id },
+  });
+
+  await ben.api.dropContact(contactId);
+  await expect(ana.say(conversationId, 'Hello?')).rejects.toThrow(READ_ONLY_REASON);
+  expect((await ana.ask('member.speaking', { conversationId, speaking: true })).error.code).toBe(
+    'read_only',
+  );
+  expect(await ana.api.conversation(conversationId)).toMatchObject({ canSend: false, lastSeq: 1 });
+});
+
+test('starting and stopping are never swapped, and a talker who vanishes has stopped', async () => {
+  const { id, ana, ben } = await crew(server);
+  const states = upTo(21).map((n) => n % 2 === 1);
+  for (const speaking of states)
+    ana.socket.emit('member.speaking', { conversationId: id, speaking });
+  await ana.settle();
+  ana.close();
+  const expected = [...states, false].map((speaking) => ({
+    conversationId: id,
+    userId: ana.id,
+    speaking,
+  }));
+  await expect.poll(() => ben.heard('member.speaking')).toEqual(expected);
+});

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from 'vitest';
+import { siblingUrl } from '../../dev/server/database';
+import { runBuiltServer, startBuiltServer } from '../support/builtServer';
+import { startFaultyProxy } from '../support/faultyProxy';
+import { rawRequest, signIn } from '../support/people';
+import { crew, download, online, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+
+const server = await startBuiltServer();
+afterAll(server.close);
+
+/** All that a server which cannot start prints. */
+async function complaintWith(settings) {
+  const { exited, logLines } = await runBuiltServer(settings);
+  expect([await exited, logLines.length]).toEqual([1, 1]);
+  return logLines[0];
+}
+
+test('someone signs in by real mail and is heard, and the log tells of it without a secret', async () => {
+  const { id, ana, ben } = await crew(server);
+  const { mediaUrl } = await ben.receive(await ana.talk(id));
+  await ana.api.patchAccount({ pushToken: 'token-of-ana' });
+  const { bytes, headers } = await download(server, mediaUrl);
+  expect(bytes.equals(SHORT_CLIP)).toBe(true);
+  expect(server.smtp.mails[0].from).toBe('codes@farhail.example');
+
+  const requestIds = () => server.logLines().map((line) => JSON.parse(line).req?.id);
+  await expect.poll(requestIds).toContain(headers.get('X-Request-Id'));
+  const secrets = [
+    ana.email,
+    `"${server.codeFor(ana.email)}"`,
+    ana.token,
+    'token-of-ana',
+    mediaUrl.split('signature=')[1],
+  ];
+  expect(secrets.filter((secret) => server.logLines().join().includes(secret))).toEqual([]);
+});
+
+test('the production server has no inbox and lets no web page in', async () => {
+  const { status, headers } = await rawRequest(server.url, 'GET', '/dev/inbox', {
+    headers: { Origin: 'http://localhost:8081' },
+  });
+  expect([status, headers.get('Access-Control-Allow-Origin')]).toEqual([404, null]);
+});
+
+test('every missing or wrong setting is named, in one line', async () => {
+  expect(await complaintWith({ SECRET: 'short', PORT: 'eighty', S3_BUCKET: 'talk' })).toMatch(
+    /DATABASE_URL is not set; SECRET must have at least 32.*SMTP_URL is not.*MAIL_FROM is not.*PORT must.*S3_ENDPOINT is not/,
+  );
+});
+
+test('no database, a refused login and a port in use each get one line that says what to do', async () => {
+  const { url } = server.database;
+  const closed = await startFaultyProxy(url);
+  await closed.close();
+  const withDatabase = (DATABASE_URL) => complaintWith({ ...server.settings, DATABASE_URL });
+
+  expect(await withDatabase(closed.url)).toContain('No PostgreSQL server answers');
+  expect(await withDatabase(siblingUrl(url, 'farhail_never_made'))).toContain(
+    'does not exist. Create it',
+  );
+  expect(
+    await withDatabase(Object.assign(new URL(url), { username: 'farhail_nobody' }).href),
+  ).toContain('refused the login');
+  expect(await complaintWith(server.settings)).toContain(`Port ${server.settings.PORT} is in use`);
+});
+
+test('while mail is down sign-in says so, and those tries count against nobody', async () => {
+  const email = 'patient@example.com';
+  server.smtp.refuseWith(451, `4.3.0 <${email}>: try again later`);
+  await Promise.all(
+    upTo(10).map(() =>
+      expect(signIn(server, 'Pat', { email })).rejects.toThrow('mail server is unavailable'),
+    ),
+  );
+  server.smtp.refuseWith(550, '5.1.1 No such mailbox');
+  await expect(signIn(server)).rejects.toThrow('Check its spelling');
+  server.smtp.accept();
+
+  expect((await signIn(server, 'Pat', { email })).user.profileComplete).toBe(true);
+  await expect.poll(() => server.logLines().join()).toContain('try again later');
+  expect(server.logLines().join()).not.toContain(email);
+});
+
+test('on SIGTERM, sends that have arrived are acknowledged and delivered before the server exits', async () => {
+  const { id, ana, ben } = await crew(server);
+  const lock = await server.database.hold('select from conversations where id = $1 for update', [
+    id,
+  ]);
+  const underWay = Promise.all(upTo(5).map((n) => ana.say(id, `${n}`)));
+  await ana.settle();
+  const exited = server.stop('SIGTERM');
+  await expect.poll(() => server.logLines().join()).toContain('Finishing what is under way');
+  expect(await refusalOf(ben.say(id, 'Too late'))).toBe('unavailable');
+  await lock.release();
+
+  expect((await underWay).map(({ seq }) => seq)).toEqual(upTo(5));
+  expect(await exited).toBe(0);
+  expect(ben.seqs()).toEqual(upTo(5));
+  await server.start();
+});
+
+test('killed in mid-talk and started again, it has every acknowledged clip, once', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  const outboxes = [ana, ben].map((talker) => ({
+    talker,
+    unsent: upTo(10).map(() => randomUUID()),
+  }));
+  const acknowledged = [];
+  async function drain({ talker, unsent }) {
+    const { talk } = await online(talker);
+    for (; unsent.length; unsent.shift())
+      acknowledged.push(await talk(id, SHORT_CLIP, { clientId: unsent[0] }));
+  }
+  const killed = cy.receive({ conversationId: id, seq: 7 }).then(() => server.stop('SIGKILL'));
+  await Promise.allSettled([killed, ...outboxes.map(drain)]);
+  await server.start();
+  await Promise.all(outboxes.map(drain));
+
+  const history = await wholeHistory(cy, id);
+  expect(history.map(({ seq }) => seq)).toEqual(upTo(20));
+  expect(new Set(history.map((message) => message.id))).toEqual(
+    new Set(acknowledged.map((message) => message.id)),
+  );
+  for (const { mediaUrl } of history)
+    expect((await download(server, mediaUrl)).bytes.equals(SHORT_CLIP)).toBe(true);
+});

@@ -1,0 +1,87 @@
+import sharp from 'sharp';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { groupOf } from '../support/people';
+import { startTestServer } from '../support/server';
+import { crew, download, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { query, fillWithTexts } = server.database;
+
+const ageMessages = (conversationId, days) =>
+  query(
+    `update messages set created_at = created_at - $2 * interval '1 day' where conversation_id = $1`,
+    [conversationId, days],
+  );
+
+test('two servers sweeping at once remove what is over 180 days old, with its files, and no more', async () => {
+  const second = await startTestServer({ home: server.home });
+  onTestFinished(second.close);
+  const { id, ana, ben } = await crew(server);
+  await fillWithTexts(id, 1200);
+  const expired = await ana.talk(id);
+  await ageMessages(id, 2);
+  const kept = await ana.talk(id);
+  await ageMessages(id, 179);
+
+  await Promise.all([server.sweep(), second.sweep()]);
+  expect((await wholeHistory(ben, id)).map(({ seq }) => seq)).toEqual([kept.seq]);
+  expect(await query('select seq from messages where conversation_id = $1', [id])).toEqual([
+    { seq: kept.seq },
+  ]);
+  expect(await ben.api.conversation(id)).toMatchObject({ firstSeq: kept.seq, unreadCount: 1 });
+  expect(storedKeys(server)).not.toContain(expired.mediaKey);
+  expect((await download(server, kept.mediaUrl)).status).toBe(200);
+
+  await ageMessages(id, 2);
+  await server.sweep();
+  expect(await ben.api.conversation(id)).toMatchObject({
+    firstSeq: kept.seq + 1,
+    lastSeq: kept.seq,
+    lastMessage: null,
+  });
+  expect((await download(server, kept.mediaUrl)).status).toBe(404);
+});
+
+test('an upload that nobody sent goes after a day, and an expired code at once', async () => {
+  const { ana } = await crew(server);
+  const [abandoned, fresh] = [
+    await ana.upload('voice', SHORT_CLIP),
+    await ana.upload('voice', SHORT_CLIP),
+  ];
+  await query(`update slots set created_at = now() - interval '25 hours' where key = $1`, [
+    abandoned,
+  ]);
+  await ana.api.requestCode('old@example.com');
+  await query(`update sign_in_codes set expires_at = now() - interval '1 minute'`);
+  await ana.api.requestCode('new@example.com');
+
+  await server.sweep();
+  expect(storedKeys(server).filter((key) => [abandoned, fresh].includes(key))).toEqual([fresh]);
+  expect(await query('select email from sign_in_codes')).toEqual([{ email: 'new@example.com' }]);
+});
+
+test('the files of a deleted group and a deleted account’s avatar go, but that person’s clips stay', async () => {
+  const { id, ana, ben } = await crew(server);
+  const doomed = await groupOf(ana);
+  const lost = await ana.talk(doomed.id);
+  const kept = await ben.talk(id);
+  const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  const { avatarUrl } = await ben.api.patchAccount({ avatarKey: await ben.upload('photo', photo) });
+  const statuses = () =>
+    Promise.all(
+      [lost.mediaUrl, avatarUrl, kept.mediaUrl].map(
+        async (link) => (await download(server, link)).status,
+      ),
+    );
+  await query(`update slots set created_at = now() - interval '2 days'`);
+  await server.sweep();
+  expect(await statuses()).toEqual([200, 200, 200]);
+
+  await ana.api.deleteGroup(doomed.id);
+  await ben.api.deleteAccount();
+  await server.sweep();
+  expect(await statuses()).toEqual([404, 404, 200]);
+});

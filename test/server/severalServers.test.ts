@@ -1,0 +1,213 @@
+import { randomUUID } from 'node:crypto';
+import { MIB } from '@farhail/protocol';
+import { Client } from 'minio';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { openS3Store } from '../../server/src/storage/s3Store';
+import { startFaultyProxy } from '../support/faultyProxy';
+import { groupOf, personAt, rawRequest, signIn } from '../support/people';
+import { createHome, startTestServer } from '../support/server';
+import {
+  download,
+  fixture,
+  online,
+  padded,
+  refusalOf,
+  SHORT_CLIP,
+  upTo,
+  wholeHistory,
+} from './crew';
+
+const NEEDED = ['TEST_REDIS_URL', 'TEST_S3_ENDPOINT', 'TEST_S3_ACCESS_KEY', 'TEST_S3_SECRET_KEY'];
+const missing = NEEDED.filter((name) => !process.env[name]);
+const [redisUrl, endpoint, accessKey, secretKey] = NEEDED.map((name) => process.env[name]);
+
+test.runIf(process.env.CI)('CI has the Redis and the S3 store that two servers need', () => {
+  expect(missing).toEqual([]);
+});
+
+async function createBucket() {
+  const { hostname, port, protocol } = new URL(endpoint);
+  const client = new Client({
+    endPoint: hostname,
+    port: Number(port),
+    useSSL: protocol === 'https:',
+    accessKey,
+    secretKey,
+  });
+  const name = `farhail-test-${randomUUID()}`;
+  await client.makeBucket(name);
+  const keys = async () =>
+    (await client.listObjectsV2(name).toArray()).map((object) => object.name);
+  async function remove() {
+    await client.removeObjects(name, await keys());
+    await client.removeBucket(name);
+  }
+  return { name, keys, remove };
+}
+
+describe.skipIf(missing.length)('two servers on one database, Redis and S3 store', () => {
+  let home, bucket, east, west;
+
+  async function startOne() {
+    const [redis, s3] = await Promise.all([
+      startFaultyProxy(redisUrl, 6379),
+      startFaultyProxy(endpoint, 80),
+    ]);
+    const store = await openS3Store({
+      endpoint: s3.url,
+      bucket: bucket.name,
+      accessKey,
+      secretKey,
+    });
+    return {
+      ...(await startTestServer({
+        home,
+        store,
+        redisUrl: redis.url,
+        limits: { codesPerAddress: 1e9, signInsPerAddress: 1e9 },
+      })),
+      redis,
+      s3,
+    };
+  }
+
+  beforeAll(async () => {
+    [home, bucket] = await Promise.all([createHome(), createBucket()]);
+    [east, west] = await Promise.all([startOne(), startOne()]);
+  });
+
+  afterAll(async () => {
+    for (const server of [east, west])
+      for (const part of [server, server.redis, server.s3]) await part.close();
+    await Promise.all([home.remove(), bucket.remove()]);
+  });
+
+  /** Ana is connected to the east server and Ben to the west one. */
+  async function apart() {
+    const [ana, ben] = await Promise.all([
+      signIn(east, 'Ana').then(online),
+      signIn(west, 'Ben').then(online),
+    ]);
+    return { ana, ben, id: (await groupOf(ana, [ben])).id };
+  }
+
+  test('give one order, and take a message sent to both only once', async () => {
+    const { id, ana, ben } = await apart();
+    const anaInTheWest = await personAt(west.url, ana).connect();
+    const requests = upTo(10).map((n) => ({
+      clientId: randomUUID(),
+      conversationId: id,
+      kind: 'text',
+      body: `${n}`,
+    }));
+    await Promise.all([ana, anaInTheWest, ben].flatMap(({ send }) => requests.map(send)));
+    for (const { seqs } of [ana, ben]) await expect.poll(seqs).toEqual(upTo(20));
+  });
+
+  test('carry speaking, a clip and a video across', async () => {
+    const { id, ana, ben } = await apart();
+    await ana.ask('member.speaking', { conversationId: id, speaking: true });
+    const { clip, mediaUrl } = await ben.receive(await ana.talk(id));
+    expect(ben.heard('member.speaking')).toEqual([
+      { conversationId: id, userId: ana.id, speaking: true },
+    ]);
+    expect(
+      [clip, (await download(west, mediaUrl)).bytes].map((bytes) => SHORT_CLIP.equals(bytes)),
+    ).toEqual([true, true]);
+
+    const video = padded(fixture('media/video-2s.mp4'), 12 * MIB);
+    const sent = await ana.send({
+      conversationId: id,
+      kind: 'video',
+      mediaKey: await ana.upload('video', video),
+    });
+    expect((await download(west, sent.mediaUrl)).bytes.equals(video)).toBe(true);
+    expect((await download(west, sent.mediaUrl, { Range: 'bytes=0-1' })).bytes).toEqual(
+      video.subarray(0, 2),
+    );
+    expect((await download(west, sent.mediaUrl, { Range: 'bytes=40-99' })).bytes).toEqual(
+      video.subarray(40, 100),
+    );
+
+    await ana.api.deleteGroup(id);
+    await west.sweep();
+    expect(await bucket.keys()).toEqual([]);
+    expect((await download(east, sent.mediaUrl)).status).toBe(404);
+  });
+
+  test('honour a removal and a sign-out made on the other', async () => {
+    const { id, ana, ben } = await apart();
+    const other = await groupOf(ana, [ben]);
+    await ana.api.dropMember(id, ben.id);
+    await ana.talk(id);
+    await ben.receive(await ana.say(other.id, 'Still in this one'));
+    expect(ben.heard('message')).toMatchObject([{ conversationId: other.id }]);
+
+    await personAt(east.url, ben).api.signOut();
+    await expect.poll(() => ben.socket.connected).toBe(false);
+  });
+
+  test('sound one tone for an absent or frozen phone, and none for one that confirms to the other', async () => {
+    const { id, ana, ben } = await apart();
+    const [absent, frozen] = await Promise.all([
+      signIn(west, 'Absent'),
+      signIn(west, 'Frozen').then(online),
+    ]);
+    for (const { api, user } of [ben, absent, frozen])
+      await Promise.all([api.join(id), api.patchAccount({ pushToken: user.displayName })]);
+    ben.socket.on('message', (message) => ben.socket.emit('received', { messageId: message.id }));
+    await ana.talk(id);
+    const tones = () => [east, west].map(({ pushes }) => pushes.map(({ pushToken }) => pushToken));
+    await expect.poll(tones).toEqual([['Absent'], ['Frozen']]);
+  });
+
+  test('count limits together', async () => {
+    const body = { email: `${randomUUID()}@example.com` };
+    const replies = await Promise.all(
+      upTo(14).map((n) => rawRequest((n % 2 ? east : west).url, 'POST', '/auth/code', { body })),
+    );
+    expect(replies.filter(({ status }) => status === 429)).toHaveLength(4);
+  });
+
+  test.each(['talker', 'listener'])(
+    'have phones catch up, and end a missed sign-out, after the %s’s server lost Redis',
+    async (side) => {
+      const { id, ana, ben } = await apart();
+      const leaver = await online(await signIn(west, 'Leaver'));
+      const { redis } = side === 'talker' ? east : west;
+      redis.cut();
+      const missed = await ana.talk(id);
+      await personAt(east.url, leaver).api.signOut();
+      redis.restore();
+
+      await ben.waitFor('resync');
+      expect(await wholeHistory(ben, id)).toMatchObject([{ id: missed.id }]);
+      await expect.poll(() => leaver.socket.connected).toBe(false);
+      await ben.receive(await ana.talk(id));
+      expect(ben.seqs()).toEqual([2]);
+    },
+  );
+
+  test('have phones catch up when a message is repeated whose first server died before sending it out', async () => {
+    const { id, ana, ben } = await apart();
+    const request = { clientId: randomUUID(), conversationId: id, kind: 'text', body: 'Anyone?' };
+    const doomed = await startTestServer({ home });
+    const first = await (await personAt(doomed.url, ana).connect()).send(request);
+    await doomed.close();
+
+    expect((await ana.send(request)).id).toBe(first.id);
+    await ben.waitFor('resync');
+    expect(ben.seqs()).toEqual([]);
+  });
+
+  test('say so while the store is away, and carry on after', async () => {
+    const { id, ana, ben } = await apart();
+    east.s3.cut();
+    expect(await refusalOf(ana.talk(id))).toBe('unavailable');
+    expect(
+      await refusalOf(ana.upload('video', padded(fixture('media/video-2s.mp4'), 6 * MIB))),
+    ).toBe('unavailable');
+    east.s3.restore();
+    expect(await ben.receive(await ana.talk(id))).toMatchObject({ seq: 1 });
+  });
+});

@@ -1,0 +1,164 @@
+import { rm } from 'node:fs/promises';
+import { CLIP, KIB, SOCKET } from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import {
+  crew,
+  download,
+  fixture,
+  padded,
+  refusalOf,
+  SHORT_CLIP,
+  SPEECH,
+  storedKeys,
+  upTo,
+} from './crew';
+
+const server = await startTestServer({ limits: NO_LIMITS });
+afterAll(server.close);
+
+const piece = (mediaKey, offset = 0, bytes = Buffer.alloc(16, 1)) => ({ mediaKey, offset, bytes });
+const slotsOf = ({ id }) => server.database.query('select from slots where owner_id = $1', [id]);
+
+test('a clip whose header is patched last reaches listeners whole, with the length that the file has', async () => {
+  const { id, ana, ben } = await crew(server);
+  const mediaKey = await ana.takeSlot();
+  const levels = upTo(CLIP.waveformBars);
+  expect(await ana.ask('piece', piece(mediaKey))).toEqual({});
+  const sent = await ana.send({
+    conversationId: id,
+    ...ana.emitPieces(mediaKey, SPEECH),
+    durationMs: 59_000,
+    levels,
+  });
+
+  const { clip, ...message } = await ben.receive(sent);
+  expect(message).toEqual(sent);
+  expect(message).toMatchObject({ senderName: 'Ana', durationMs: 3000, levels });
+  expect(SPEECH.equals(clip)).toBe(true);
+  expect(SPEECH.equals((await download(server, message.mediaUrl)).bytes)).toBe(true);
+});
+
+test('a clip does not ride along to its sender, or to someone who muted the group', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await cy.api.patchMember(id, 'me', { muted: true });
+  const sent = await ana.talk(id);
+  const deliveries = await Promise.all([ana, ben, cy].map(({ receive }) => receive(sent)));
+  expect(deliveries.map((delivery) => 'clip' in delivery)).toEqual([false, true, false]);
+});
+
+test('clips stop riding along once a listener’s window is full, until that listener confirms them', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  const ridesTo = async (message) =>
+    Promise.all([ben, cy].map(async ({ receive }) => 'clip' in (await receive(message))));
+  const first = await ana.talk(id, SPEECH);
+  await cy.ask('received', { messageId: first.id });
+  expect(await ridesTo(await ana.talk(id, SPEECH))).toEqual([false, true]);
+
+  await ben.ask('received', { messageId: first.id });
+  await cy.ask('received', { messageId: first.id });
+  expect(await ridesTo(await ana.talk(id, SPEECH))).toEqual([true, false]);
+});
+
+test('a crowd downloads a long new clip without the disk or the database', async () => {
+  const { id, ana, ben } = await crew(server);
+  const long = padded(SPEECH, 480 * KIB);
+  const delivery = await ben.receive(await ana.talk(id, long));
+  expect(delivery).not.toHaveProperty('clip');
+
+  await rm(server.home.mediaDir, { recursive: true });
+  const lock = await server.database.hold('lock table slots, messages, sessions');
+  const copies = await Promise.all(upTo(20).map(() => download(server, delivery.mediaUrl)));
+  await lock.release();
+  expect(copies.filter(({ bytes }) => bytes.equals(long))).toHaveLength(20);
+});
+
+test.each([
+  ['another hash', { sha256: 'a'.repeat(64) }],
+  ['more bytes', { size: SHORT_CLIP.length + 40 * KIB }],
+  ['fewer bytes', { size: SHORT_CLIP.length - 1 }],
+])(
+  'pieces that should add up to %s are refused, and the clip sent again is heard once',
+  async (_, claim) => {
+    const { id, ana, ben } = await crew(server);
+    const clientId = crypto.randomUUID();
+    expect(await refusalOf(ana.talk(id, SHORT_CLIP, { clientId, ...claim }))).toBe(
+      'upload_incomplete',
+    );
+    await ben.receive(await ana.talk(id, SHORT_CLIP, { clientId }));
+    expect(ben.seqs()).toEqual([1]);
+  },
+);
+
+test('nobody can fill, send or discard someone else’s slot', async () => {
+  const { id, ana, ben } = await crew(server);
+  const mediaKey = await ana.takeSlot();
+  expect((await ben.ask('piece', piece(mediaKey))).error.code).toBe('forbidden');
+  expect(
+    await refusalOf(ben.send({ conversationId: id, ...ben.emitPieces(mediaKey, SPEECH) })),
+  ).toBe('forbidden');
+  await ben.ask('discard', { mediaKey });
+  const sent = await ana.send({ conversationId: id, ...ana.emitPieces(mediaKey, SHORT_CLIP) });
+  expect(SHORT_CLIP.equals((await ben.receive(sent)).clip)).toBe(true);
+});
+
+test('a socket holds only so much: no piece past the size limit, and no more than a few clips', async () => {
+  const { id, ana } = await crew(server);
+  const [oldest, ...newer] = await Promise.all(upTo(SOCKET.maxOpenClips + 1).map(ana.takeSlot));
+  expect((await ana.ask('piece', piece(oldest, CLIP.maxBytes - 15))).error.code).toBe('too_large');
+  const [dropped, kept] = [oldest, ...newer].map((mediaKey) => ({
+    conversationId: id,
+    ...ana.emitPieces(mediaKey, SHORT_CLIP),
+  }));
+  expect(await refusalOf(ana.send(dropped))).toBe('upload_incomplete');
+  expect(await refusalOf(ana.send(kept))).toBe('accepted');
+});
+
+test('a cancelled hold leaves nothing behind, while a clip that was sent cannot be discarded or overwritten', async () => {
+  const { id, ana, ben } = await crew(server);
+  const cancelled = await ana.takeSlot();
+  const uploaded = await ana.upload('voice', SPEECH);
+  ana.emitPieces(cancelled, SPEECH);
+  await Promise.all([cancelled, uploaded].map((mediaKey) => ana.ask('discard', { mediaKey })));
+  await ben.settle();
+  expect([await slotsOf(ana), ben.seqs()]).toEqual([[], []]);
+  expect(storedKeys(server)).not.toContain(uploaded);
+
+  const { mediaKey } = await ana.talk(id);
+  await ana.ask('discard', { mediaKey });
+  expect((await ana.ask('piece', piece(mediaKey))).error.code).toBe('conflict');
+  expect(await refusalOf(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
+    'conflict',
+  );
+  expect(storedKeys(server)).toContain(mediaKey);
+});
+
+test.each([
+  ['just under half a second', 'accepted', fixture('media/silence-0.48s.m4a')],
+  ['just over a minute', 'accepted', fixture('media/silence-60.3s.m4a')],
+  ['a tenth of a second', 'bad_media', fixture('media/silence-0.1s.m4a')],
+  ['62 seconds', 'too_large', fixture('media/silence-62s.m4a')],
+  ['too many bytes', 'too_large', padded(SPEECH, CLIP.maxBytes + 1)],
+  ['MP3 sound', 'bad_media', fixture('media/mp3-inside.m4a')],
+  ['video', 'bad_media', fixture('media/video-2s.mp4')],
+  ['half a file', 'bad_media', SPEECH.subarray(0, 12_000)],
+  ['plain text', 'bad_media', Buffer.from('Not a recording')],
+])('a clip of %s is %s, in pieces and by PUT alike', async (_, outcome, clip) => {
+  const { id, ana } = await crew(server);
+  expect(await refusalOf(ana.talk(id, clip))).toBe(outcome);
+  expect(await refusalOf(ana.upload('voice', clip))).toBe(outcome);
+});
+
+test('a listener who stops reading is dropped, and the others go on hearing', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  const { ws } = ben.socket.io.engine.transport;
+  const isDropped = () => server.logLines.some((line) => line.includes('not reading'));
+  ws.pause();
+  // The kernel's own buffers take several megabytes before the server holds anything.
+  for (let sent = 0; sent < 1000 && !isDropped(); sent++) await ana.say(id, '👨‍👩‍👧‍👦'.repeat(2000));
+  ws.resume();
+
+  expect(isDropped()).toBe(true);
+  await expect.poll(() => ben.socket.connected).toBe(false);
+  expect(await cy.receive(await ana.talk(id))).toHaveProperty('clip');
+});
