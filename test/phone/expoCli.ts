@@ -1,14 +1,13 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs Expo's command line on the release app, offline, and returns what it printed. */
 export function expoInRelease(args: string[], settings: Record<string, string> = {}): string {
-  return execFileSync(process.execPath, [cli, ...args], {
+  const { status, stdout, stderr } = spawnSync(process.execPath, [cli, ...args], {
     cwd: new URL('../../mobile', import.meta.url),
     encoding: 'utf8',
-    stdio: 'pipe',
     env: {
       ...process.env,
       CI: '1',
@@ -19,4 +18,6 @@ export function expoInRelease(args: string[], settings: Record<string, string> =
       ...settings,
     },
   });
+  if (status !== 0) throw new Error(`expo ${args[0]} failed.\n${stdout}${stderr}`);
+  return stdout;
 }

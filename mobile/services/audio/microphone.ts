@@ -51,6 +51,7 @@ export function createMicrophone(session: AudioSession): Microphone {
  * the library starts a prepared or paused recorder by itself when the app comes back to the front.
  */
 async function record(session: AudioSession, events: RecordingEvents): Promise<Recording> {
+  // eslint-disable-next-line import/namespace -- it is a native module, which the rule cannot see into
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
 
   function close() {

@@ -1,0 +1,123 @@
+import { File } from 'expo-file-system';
+import { decodeClip } from '../../support/memory/sound';
+import { isIos, natively, os, SharedObject } from './os';
+
+const LOADS_IN_MS = 20;
+const BUNDLED_SILENCE = { words: null, durationMs: 30_000 };
+
+function decode(source) {
+  if (!source.uri) return BUNDLED_SILENCE;
+  const file = new File(source.uri);
+  if (!file.exists || (isIos && file.extension !== '.m4a')) return null;
+  return decodeClip(file.bytesSync());
+}
+
+/** After expo-audio's AudioPlayer.swift, AudioPlayer.kt and BaseAudioPlayer.kt. */
+export class AudioPlayer extends SharedObject {
+  loop = false;
+  playing = false;
+  isLoaded = false;
+  content = null;
+  private positionMs = 0;
+  private sound = null;
+  private cancelStep = () => {};
+
+  constructor(
+    source,
+    private options,
+  ) {
+    super();
+    os.players.add(this);
+    os.time.setTimer(LOADS_IN_MS, () => {
+      this.content = decode(source);
+      this.isLoaded = !!this.content;
+      // An error comes once, and no end follows it.
+      this.report({ error: this.content ? null : 'Source error' });
+      if (this.content && this.playing) this.begin();
+    });
+  }
+
+  play() {
+    this.assertUsable();
+    if (isIos && os.isInCall) throw new Error('Session activation failed');
+    if (this.playing) return;
+    this.playing = true;
+    if (this.isLoaded) this.begin();
+  }
+
+  pause() {
+    this.assertUsable();
+    if (!this.playing) return;
+    this.halt();
+    this.report();
+  }
+
+  async seekTo(seconds: number, before?: number, after?: number) {
+    if (isIos && !this.isLoaded) throw new Error('The item is not ready to seek.');
+    await natively();
+    this.positionMs = isIos && (before !== 0 || after !== 0) ? 0 : seconds * 1000;
+    this.report();
+  }
+
+  setActiveForLockScreen(_active: true, metadata) {
+    if (os.isLocked) throw new Error('Not allowed to start a service from the background');
+    os.mediaService = { player: this, metadata, starts: (os.mediaService?.starts ?? 0) + 1 };
+  }
+
+  updateLockScreenMetadata(metadata) {
+    if (os.mediaService?.player === this) os.mediaService.metadata = metadata;
+  }
+
+  clearLockScreenControls() {
+    if (os.mediaService?.player === this) os.mediaService = null;
+  }
+
+  remove() {
+    this.assertUsable();
+    os.players.delete(this);
+  }
+
+  private begin() {
+    this.sound = { words: this.content.words, fromMs: this.positionMs, reachedEnd: false };
+    if (this.sound.words) os.sounds.push(this.sound);
+    this.tick();
+  }
+
+  /** Ticks come only while it plays. */
+  private tick() {
+    this.report();
+    const { durationMs } = this.content;
+    const stepMs = Math.min(this.options.updateInterval, durationMs - this.positionMs);
+    this.cancelStep = os.time.setTimer(stepMs, () => {
+      this.positionMs += stepMs;
+      if (this.loop) this.positionMs %= durationMs;
+      if (this.positionMs < durationMs) return this.tick();
+      this.sound.reachedEnd = true;
+      this.halt();
+      // The time observer also fires when the rate drops to zero.
+      if (isIos) this.report();
+      this.report({ didJustFinish: true });
+    });
+  }
+
+  private halt() {
+    this.playing = false;
+    this.cancelStep();
+    if (isIos && !this.options.keepAudioSessionActive)
+      os.time.setTimer(100, () => os.recorders.forEach((recorder) => recorder.pause()));
+  }
+
+  private report(news = {}) {
+    const playing = this.playing && this.isLoaded;
+    this.emit('playbackStatusUpdate', {
+      playing,
+      timeControlStatus: playing ? 'playing' : 'paused',
+      isLoaded: this.isLoaded,
+      currentTime: this.positionMs / 1000,
+      duration: (this.content?.durationMs ?? 0) / 1000,
+      didJustFinish: false,
+      error: null,
+      ...news,
+    });
+  }
+}

@@ -1,0 +1,91 @@
+import { File, Paths } from 'expo-file-system';
+import { encodeClip } from '../../support/memory/sound';
+import { isIos, natively, os, SharedObject } from './os';
+
+const FLUSH_EVERY_MS = 100;
+const HEADER_BYTES = 32;
+
+/**
+ * After expo-audio's AudioRecorder.swift and AudioRecorder.kt, at their least helpful: every
+ * recording goes to one path, and its header is right only after a good stop.
+ */
+export class AudioRecorder extends SharedObject {
+  uri = '';
+  state: 'idle' | 'prepared' | 'recording' | 'paused' = 'idle';
+  private words = os.microphone.words;
+  private recordedMs = 0;
+  private cancelFlush = () => {};
+
+  constructor(readonly options) {
+    super();
+    os.recorders.add(this);
+  }
+
+  get isRecording() {
+    this.assertUsable();
+    return this.state === 'recording';
+  }
+
+  getStatus() {
+    return this.isRecording && this.options.isMeteringEnabled ? { metering: -20 } : {};
+  }
+
+  async prepareToRecordAsync() {
+    await natively(30);
+    if (!isIos && this.state !== 'idle') throw new Error('AudioRecorder has already been prepared');
+    const file = new File(Paths.cache, 'Audio', `recording${this.options.extension}`);
+    file.create({ intermediates: true, overwrite: true });
+    this.uri = file.uri;
+    this.state = 'prepared';
+  }
+
+  record() {
+    if (!os.microphone.granted) throw new Error('Recording permission has not been granted');
+    if (isIos && !os.audioModes.at(-1)?.allowsRecording) throw new Error('Recording not allowed');
+    if (os.microphone.fault === 'start') {
+      if (isIos) return;
+      throw new Error('start failed');
+    }
+    this.state = 'recording';
+    this.flushLater();
+  }
+
+  pause() {
+    if (this.state === 'recording') this.state = 'paused';
+    this.cancelFlush();
+  }
+
+  async stop() {
+    this.assertUsable();
+    await natively();
+    if (isIos && this.state === 'prepared') return;
+    const isSilent = isIos && os.isInCall;
+    const hasError = os.microphone.fault === 'stop';
+    this.pause();
+    this.state = 'idle';
+    if (!hasError) new File(this.uri).write(encodeClip(this.words, this.recordedMs));
+    if (!isSilent) this.reportEnd(hasError);
+  }
+
+  reportEnd(hasError: boolean) {
+    this.emit('recordingStatusUpdate', {
+      isFinished: true,
+      hasError,
+      url: hasError ? null : this.uri,
+    });
+  }
+
+  release() {
+    this.pause();
+    os.recorders.delete(this);
+    super.release();
+  }
+
+  private flushLater() {
+    this.cancelFlush = os.time.setTimer(FLUSH_EVERY_MS, () => {
+      this.recordedMs += FLUSH_EVERY_MS;
+      new File(this.uri).write(encodeClip(this.words, this.recordedMs).fill(0, 0, HEADER_BYTES));
+      this.flushLater();
+    });
+  }
+}

@@ -1,0 +1,71 @@
+import { createNanoEvents } from 'nanoevents';
+import { Platform } from 'react-native';
+import { createFakeTime } from '../../support/memory/time';
+
+export const isIos = Platform.OS === 'ios';
+
+const justBooted = () => ({
+  time: createFakeTime(),
+  /** What the system tells the libraries. */
+  events: createNanoEvents(),
+  isLocked: false,
+  isInCall: false,
+  network: { type: 'WIFI', isInternetReachable: true },
+
+  /** What the user answers to any permission prompt. */
+  allowsPrompts: true,
+  microphone: {
+    granted: true,
+    denials: 0,
+    /** What the next recording holds. */
+    words: 'hello',
+    fault: null as 'start' | 'stop' | null,
+  },
+  audioModes: [],
+  players: new Set(),
+  recorders: new Set(),
+  /** Each clip that came out of the speaker. */
+  sounds: [] as { words: string; fromMs: number; reachedEnd: boolean }[],
+  /** Android's media service, while it runs. */
+  mediaService: null,
+
+  keychain: new Map(),
+  pushToken: null as string | null,
+  channels: new Map(),
+  /** Notifications on show, by identifier. */
+  tray: new Map(),
+  tones: [] as string[],
+  lastTap: null,
+});
+
+/** The state of the phone beneath the library fakes. */
+export const os = justBooted();
+
+export const reboot = () => Object.assign(os, justBooted());
+
+/** Native work takes a moment, and needs no JavaScript timer. */
+export const natively = (ms = 5) => new Promise<void>((done) => os.time.setTimer(ms, done));
+
+export const listen = (event: string, listener) => ({ remove: os.events.on(event, listener) });
+
+/** An Expo shared object: its events reach JavaScript later, and it is unusable once released. */
+export class SharedObject {
+  private events = createNanoEvents();
+  private isReleased = false;
+
+  addListener(event: string, listener) {
+    return { remove: this.events.on(event, listener) };
+  }
+
+  release() {
+    this.isReleased = true;
+  }
+
+  protected emit(event: string, payload: object) {
+    os.time.setTimer(1, () => this.events.emit(event, payload));
+  }
+
+  protected assertUsable() {
+    if (this.isReleased) throw new Error('Cannot use shared object that was already released');
+  }
+}

@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
+import { scheduleNotificationAsync } from './fakes/notifications';
+import { isIos, listen, os, reboot } from './fakes/os';
+import { installTimers } from './fakes/timers';
+
+export { isIos, os };
+
+// Importing this file gives each test a new phone: unlocked, empty and on a fake clock.
+let timers: ReturnType<typeof installTimers>;
+
+beforeEach(async () => {
+  reboot();
+  timers = installTimers();
+  Object.assign(AppState, { currentState: 'active', addEventListener: listen });
+  [Paths.document, Paths.cache].forEach(empty);
+  await AsyncStorage.clear();
+});
+afterEach(() => timers.uninstall());
+
+export const pass = (ms = 400) => os.time.pass(ms);
+
+/** Lets a moment pass, since native work does not end while the clock stands still. */
+export async function finish<Value>(work: Promise<Value>): Promise<Value> {
+  work.catch(() => {});
+  await pass();
+  return work;
+}
+
+export const empty = (folder: Directory) => folder.list().forEach((entry) => entry.delete());
+
+export const filesIn = (folder: Directory): string[] =>
+  folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
+
+/** The words of each clip that played to its end. */
+export const heard = () => os.sounds.filter((sound) => sound.reachedEnd).map(({ words }) => words);
+
+export const playingNow = () => [...os.players].filter((player) => player.playing);
+
+export function moveAppTo(state: 'active' | 'inactive' | 'background') {
+  AppState.currentState = state;
+  os.events.emit('change', state);
+}
+
+/** Android freezes JavaScript timers. iOS keeps them running for as long as the app runs. */
+export function lock({ freezeTimers = !isIos } = {}) {
+  os.isLocked = true;
+  os.recorders.forEach((recorder) => recorder.pause());
+  const mayPlay = os.audioModes.at(-1)?.shouldPlayInBackground && (isIos || os.mediaService);
+  if (!mayPlay) playingNow().forEach((player) => player.pause());
+  if (freezeTimers) timers.freeze();
+  if (isIos) moveAppTo('inactive');
+  moveAppTo('background');
+}
+
+export function unlock() {
+  os.isLocked = false;
+  for (const recorder of os.recorders)
+    if (recorder.state === 'paused' || (isIos && recorder.state === 'prepared')) recorder.record();
+  timers.thaw();
+  moveAppTo('active');
+}
+
+/** A phone call, as iOS handles it. The result hangs up. */
+export function takeCall() {
+  const interrupted = playingNow();
+  os.isInCall = true;
+  [...interrupted, ...os.recorders].forEach((device) => device.pause());
+  return ({ resumes }: { resumes: boolean }) => {
+    os.isInCall = false;
+    if (resumes) interrupted.forEach((player) => os.players.has(player) && player.play());
+  };
+}
+
+export function changeNetwork(type: string, isInternetReachable = type !== 'NONE') {
+  os.network = { type, isInternetReachable };
+  os.events.emit('network', os.network);
+}
+
+export const receivePush = (data: { kind: string }) =>
+  finish(
+    scheduleNotificationAsync({
+      identifier: `push-${os.time.now()}`,
+      content: { data, sound: `${data.kind}.wav` },
+      trigger: { channelId: data.kind },
+    }),
+  );
+
+export function tapNotification() {
+  const [[identifier, notification]] = os.tray;
+  os.tray.delete(identifier);
+  os.lastTap = { notification };
+  unlock();
+  os.events.emit('tap', os.lastTap);
+}

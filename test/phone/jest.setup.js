@@ -1,0 +1,17 @@
+// Libraries that ship a fake use it, as expo-file-system does through jest-expo. Ours are in fakes/.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-crypto', () => require('./fakes/crypto'));
+jest.mock('expo-network', () => require('./fakes/network'));
+jest.mock('expo-notifications', () => require('./fakes/notifications'));
+jest.mock('expo-secure-store', () => require('./fakes/secureStore'));

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { phoneDevice } from '../../mobile/services';
+import { finish, lock, moveAppTo, os, pass, receivePush, tapNotification } from './handset';
+
+const clip = { kind: 'clip', conversationId: randomUUID() };
+const call = { ...clip, kind: 'call' };
+
+test('a phone has a push token only with a vendor and the user’s permission', async () => {
+  const { push } = phoneDevice();
+  expect(await finish(push.register())).toBeNull();
+  os.pushToken = 'token';
+  expect(await finish(push.register())).toBe('token');
+  os.allowsPrompts = false;
+  expect(await finish(push.register())).toBeNull();
+});
+
+test('clips and calls each have their own tone, from the very first notification', async () => {
+  const { push } = phoneDevice();
+  lock();
+  push.show(clip);
+  push.show(call);
+  await pass();
+  expect(os.tones).toEqual(['clip.wav', 'call.wav']);
+});
+
+test('dismissing one kind takes down its pushed and local notifications, and no other', async () => {
+  const { push } = phoneDevice();
+  lock();
+  await receivePush(clip);
+  push.show(call);
+  push.show(clip);
+  push.dismiss('clip');
+  await pass();
+  expect([...os.tray.keys()]).toEqual(['call']);
+});
+
+test('with the app in front a pushed clip wakes the radio silently, and only a call rings', async () => {
+  const { push } = phoneDevice();
+  const received = jest.fn();
+  await finish(push.register());
+  push.onReceive(received);
+  await receivePush(clip);
+  await receivePush({ kind: 'unknown' });
+  await receivePush(call);
+  expect(received.mock.calls).toEqual([[clip], [call]]);
+  expect(os.tones).toEqual(['call.wav']);
+  expect(os.tray.size).toBe(0);
+});
+
+test('a notification is shown while the app is on its way out of sight', async () => {
+  const { push } = phoneDevice();
+  moveAppTo('inactive');
+  push.show(clip);
+  await pass();
+  expect([os.tray.size, os.tones]).toEqual([1, ['clip.wav']]);
+});
+
+test('the tap that started the app reaches each listener once, and not the next account', async () => {
+  lock();
+  await receivePush(call);
+  tapNotification();
+
+  const { push } = phoneDevice();
+  const [first, second, nextAccount] = [jest.fn(), jest.fn(), jest.fn()];
+  const cancels = [push.onTap(first)];
+  await pass();
+  cancels.push(push.onTap(second));
+  await pass();
+  cancels.forEach((cancel) => cancel());
+  push.onTap(nextAccount);
+  await pass();
+
+  expect([first.mock.calls, second.mock.calls]).toEqual([[[call]], [[call]]]);
+  expect(nextAccount).not.toHaveBeenCalled();
+});

@@ -1,0 +1,257 @@
+import { createClient } from '@farhail/core';
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { Paths } from 'expo-file-system';
+import { phoneDevice } from '../../mobile/services';
+import { createChance } from '../support/memory/chance';
+import { createMemoryLink } from '../support/memory/link';
+import { createMemoryServer } from '../support/memory/server';
+import { decodeClip } from '../support/memory/sound';
+import {
+  changeNetwork,
+  empty,
+  finish,
+  heard,
+  isIos,
+  lock,
+  os,
+  pass,
+  playingNow,
+  receivePush,
+  takeCall,
+  tapNotification,
+  unlock,
+} from './handset';
+
+/** The real radio on the real adapters, signed in as Ana, who shares a group with Ben. */
+async function signedIn() {
+  const server = createMemoryServer(os.time, createChance(1));
+  const ben = server.person('Ben');
+  const group = server.group('Fleet North', [server.person('Ana'), ben]);
+  const link = createMemoryLink(server);
+  let client;
+
+  function launch() {
+    client = createClient(phoneDevice(), link.transport);
+    return finish(client.start());
+  }
+  const radio = () => client.state.getState().radio;
+
+  await launch();
+  await finish(client.signIn('Ana@example.com', '000000'));
+  return {
+    group,
+    link,
+    radio,
+    launch,
+    signOut: () => finish(client.signOut()),
+    benSays: (...clip) => server.say(group, ben, ...clip),
+    sent: () =>
+      server
+        .messagesIn(group)
+        .map(({ body, mediaKey }) => body ?? decodeClip(server.media.get(mediaKey)).words),
+    async talk(words) {
+      os.microphone.words = words;
+      radio().hold.press(group);
+      await pass(SECOND);
+      radio().hold.release();
+      await pass();
+    },
+  };
+}
+
+test('acceptance check 7: a clip that arrives while the phone is locked plays without unlocking', async () => {
+  const { benSays } = await signedIn();
+  const timer = jest.fn();
+  lock({ freezeTimers: true });
+  setTimeout(timer, 0);
+  await pass(5 * MINUTE);
+
+  benSays('short', SECOND);
+  benSays('long', 10 * SECOND);
+  await pass(12 * SECOND);
+
+  expect(heard()).toEqual(['short', 'long']);
+  expect(timer).not.toHaveBeenCalled();
+  expect(os.tones).toEqual([]);
+});
+
+test('with timers frozen, standby alone notices a dead link, reconnects and plays what was missed', async () => {
+  const { link, radio, benSays } = await signedIn();
+  lock({ freezeTimers: true });
+  link.silence();
+  benSays('missed');
+  await pass(30 * SECOND);
+  expect(radio().connection.isOnline()).toBe(false);
+  await pass(2 * MINUTE);
+
+  link.restore();
+  await pass(90 * SECOND);
+  expect(heard()).toEqual(['missed']);
+});
+
+test('with timers frozen, standby alone sends the outbox, once and in order', async () => {
+  const { link, radio, group, talk, sent } = await signedIn();
+  link.cut();
+  await talk('clip');
+  await radio().outbox.addText(group, 'text');
+  lock({ freezeTimers: true });
+  await pass(2 * MINUTE);
+  expect(sent()).toEqual([]);
+
+  link.restore();
+  await pass(90 * SECOND);
+  expect(sent()).toEqual(['clip', 'text']);
+});
+
+test('with timers frozen, a clip that will not play does not block the next', async () => {
+  const { benSays } = await signedIn();
+  lock({ freezeTimers: true });
+  benSays('corrupt', SECOND, new Uint8Array(10));
+  benSays('next');
+  await pass(10 * SECOND);
+  expect(heard()).toEqual(['next']);
+});
+
+test('locking in mid-hold turns the microphone off and sends what was said', async () => {
+  const { radio, group, sent } = await signedIn();
+  radio().hold.press(group);
+  await pass(2 * SECOND);
+  lock();
+  await pass();
+  expect(os.recorders.size).toBe(0);
+  expect(sent()).toEqual(['hello']);
+});
+
+test('three clips made offline on one recorder path survive an emptied cache, in order', async () => {
+  const { link, talk, sent } = await signedIn();
+  link.cut();
+  changeNetwork('NONE');
+  for (const words of ['one', 'two', 'three']) await talk(words);
+  empty(Paths.cache);
+  await pass(2 * MINUTE);
+
+  link.restore();
+  changeNetwork('CELLULAR');
+  await pass(2 * SECOND);
+  expect(sent()).toEqual(['one', 'two', 'three']);
+});
+
+test('tapping the push tone of a closed app plays the stored queue, then what was missed', async () => {
+  const { radio, group, launch, benSays } = await signedIn();
+  radio().playback.pause();
+  benSays('stored');
+  await pass();
+  lock();
+  await finish(radio().close());
+  benSays('missed');
+  await receivePush({ kind: 'clip', conversationId: group });
+  expect(heard()).toEqual([]);
+
+  tapNotification();
+  await launch();
+  await pass(3 * SECOND);
+  expect(heard()).toEqual(['stored', 'missed']);
+  expect(os.tones).toEqual(['clip.wav']);
+});
+
+test('with locked auto-play off, clips wait behind one tone, and its tap resumes even a paused queue', async () => {
+  const { radio, benSays } = await signedIn();
+  radio().settings.change({ autoPlayLocked: false });
+  radio().playback.pause();
+  lock();
+  benSays('one');
+  benSays('two');
+  await pass(5 * SECOND);
+  expect(playingNow()).toEqual([]);
+  expect(os.tones).toEqual(['clip.wav']);
+
+  tapNotification();
+  await pass(3 * SECOND);
+  expect(heard()).toEqual(['one', 'two']);
+});
+
+test('an app that the system starts while the phone is locked still has its session', async () => {
+  const { radio, launch } = await signedIn();
+  lock();
+  await finish(radio().close());
+  await launch();
+  expect(radio().connection.isOnline()).toBe(true);
+});
+
+test('signing out ends standby and takes the token off the phone', async () => {
+  const { signOut } = await signedIn();
+  expect(playingNow()).toHaveLength(1);
+  await signOut();
+  await pass(5 * SECOND);
+  expect([os.players.size, os.mediaService, os.keychain.size]).toEqual([0, null, 0]);
+});
+
+if (isIos) {
+  test.each([true, false])(
+    'a clip cut by a phone call is heard once afterwards (the system resumes sound: %s)',
+    async (resumes) => {
+      const { benSays } = await signedIn();
+      lock();
+      benSays('one', 3 * SECOND);
+      await pass(2 * SECOND);
+      const hangUp = takeCall();
+      await pass(MINUTE);
+      expect(heard()).toEqual([]);
+
+      hangUp({ resumes });
+      await pass(10 * SECOND);
+      expect(heard()).toEqual(['one']);
+      expect(playingNow()).toHaveLength(1);
+    },
+  );
+
+  test('unplugging headphones does not end standby', async () => {
+    const { radio } = await signedIn();
+    lock();
+    playingNow()[0].pause();
+    await pass(50);
+    expect(playingNow()).toHaveLength(1);
+    expect(radio().playback.state.getState().paused).toBe(false);
+  });
+} else {
+  test('the media service starts once, and the lock screen names who is talking', async () => {
+    const { benSays } = await signedIn();
+    lock();
+    unlock();
+    await pass();
+    lock();
+    benSays('one');
+    await pass();
+    expect(os.mediaService.starts).toBe(1);
+    expect(os.mediaService.metadata).toEqual({ title: 'Fleet North', artist: 'Ben' });
+  });
+
+  test.each([
+    ['its Play', () => os.mediaService.player.play()],
+    ['opening the app', unlock],
+  ])('the lock screen’s Pause holds the queue until %s', async (_name, goOn) => {
+    const { benSays } = await signedIn();
+    lock();
+    os.mediaService.player.pause();
+    await pass();
+    benSays('one');
+    await pass(5 * SECOND);
+    expect(playingNow()).toEqual([]);
+    expect(os.sounds).toEqual([]);
+    expect(os.mediaService.metadata.artist).toBe('Listening is paused');
+
+    goOn();
+    await pass(2 * SECOND);
+    expect(heard()).toEqual(['one']);
+    expect(playingNow()).toHaveLength(1);
+  });
+
+  test('Resume in the app, after Pause in the notification, brings standby back', async () => {
+    const { radio } = await signedIn();
+    os.mediaService.player.pause();
+    await pass();
+    radio().playback.resume();
+    await pass();
+    expect(playingNow()).toHaveLength(1);
+  });
+}
