@@ -57,8 +57,10 @@ CREATE TABLE "conversations" (
 	"type" text NOT NULL,
 	"name" text,
 	"search_name" text DEFAULT '' NOT NULL,
+	"search_key" text DEFAULT '' NOT NULL,
 	"description" text,
 	"tags" text[] DEFAULT '{}' NOT NULL,
+	"tag_sets" integer[] DEFAULT '{}' NOT NULL,
 	"is_public" boolean DEFAULT false NOT NULL,
 	"owner_id" uuid,
 	"pair_key" text,
@@ -67,6 +69,7 @@ CREATE TABLE "conversations" (
 	"public_from_seq" integer DEFAULT 1 NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp (3) with time zone,
+	"talked_hour" timestamp (3) with time zone GENERATED ALWAYS AS (case when is_public and last_seq >= public_from_seq then date_trunc('hour', last_message_at at time zone 'UTC') at time zone 'UTC' end) STORED,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "conversations_pair_key_unique" UNIQUE("pair_key")
 );
@@ -77,6 +80,7 @@ CREATE TABLE "memberships" (
 	"role" text DEFAULT 'member' NOT NULL,
 	"muted" boolean DEFAULT false NOT NULL,
 	"notice" jsonb,
+	"invited_by" uuid,
 	"joined_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"joined_seq" integer DEFAULT 0 NOT NULL,
 	"first_seq" integer DEFAULT 1 NOT NULL,
@@ -88,6 +92,14 @@ CREATE TABLE "removals" (
 	"conversation_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	CONSTRAINT "removals_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "shown_pages" (
+	"search_id" uuid NOT NULL,
+	"page" integer NOT NULL,
+	"group_ids" uuid[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shown_pages_search_id_page_pk" PRIMARY KEY("search_id","page")
 );
 --> statement-breakpoint
 CREATE TABLE "slots" (
@@ -147,6 +159,7 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_addressee_id_users_id_fk" FOREIG
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removals" ADD CONSTRAINT "removals_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -160,14 +173,19 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "calls_caller_id_index" ON "calls" USING btree ("caller_id");--> statement-breakpoint
 CREATE INDEX "calls_callee_id_index" ON "calls" USING btree ("callee_id");--> statement-breakpoint
+CREATE INDEX "calls_expires_at_index" ON "calls" USING btree ("expires_at") WHERE "calls"."state" = 'ringing';--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_pair_index" ON "contacts" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "contacts_requester_id_index" ON "contacts" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "contacts_addressee_id_index" ON "contacts" USING btree ("addressee_id");--> statement-breakpoint
 CREATE INDEX "conversations_owner_id_index" ON "conversations" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "conversations_search_index" ON "conversations" USING gin ("search_name" gin_trgm_ops) WHERE "conversations"."is_public";--> statement-breakpoint
-CREATE INDEX "conversations_tags_index" ON "conversations" USING gin ("tags") WHERE "conversations"."is_public";--> statement-breakpoint
+CREATE INDEX "conversations_talked_hour_index" ON "conversations" USING btree ("talked_hour");--> statement-breakpoint
+CREATE INDEX "conversations_size_index" ON "conversations" USING btree ("member_count","id") WHERE "conversations"."is_public";--> statement-breakpoint
+CREATE INDEX "conversations_name_index" ON "conversations" USING btree (length(replace("search_name", ' ', '')),replace("search_name", ' ', '')) WHERE "conversations"."is_public";--> statement-breakpoint
+CREATE INDEX "conversations_search_index" ON "conversations" USING gin ("search_key" gin_trgm_ops) WITH (fastupdate=off) WHERE "conversations"."is_public";--> statement-breakpoint
+CREATE INDEX "conversations_tags_index" ON "conversations" USING gin ("tag_sets") WITH (fastupdate=off) WHERE "conversations"."is_public";--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_invited_by_index" ON "memberships" USING btree ("invited_by") WHERE "memberships"."invited_by" is not null;--> statement-breakpoint
 CREATE INDEX "removals_user_id_index" ON "removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "slots_owner_id_size_index" ON "slots" USING btree ("owner_id","size");--> statement-breakpoint
 CREATE INDEX "slots_message_id_index" ON "slots" USING btree ("message_id") WHERE "slots"."message_id" is not null;--> statement-breakpoint
@@ -176,4 +194,6 @@ CREATE INDEX "slots_unused_index" ON "slots" USING btree ("created_at") WHERE "s
 CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_created_at_index" ON "messages" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "shares_session_id_index" ON "shares" USING btree ("session_id");
+CREATE INDEX "shares_session_id_index" ON "shares" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "shares_user_id_index" ON "shares" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "shares_expires_at_index" ON "shares" USING btree ("expires_at");

@@ -96,3 +96,9 @@ export async function groupOf(
   for (const member of members) await member.api.join(id);
   return owner.api.conversation(id);
 }
+
+/** Makes two people contacts. Resolves with the contact as `other` lists it, with its `conversationId`. */
+export async function befriend(one: TestPerson, other: TestPerson) {
+  await one.api.askContact({ userCode: other.user.userCode });
+  return other.api.askContact({ userCode: one.user.userCode });
+}

@@ -1,4 +1,12 @@
+import { dropMember } from '../controllers/members/dropMember';
+import { invite } from '../controllers/members/invite';
+import { listMembers } from '../controllers/members/listMembers';
 import { patchMember } from '../controllers/members/patchMember';
 import type { Route } from './route';
 
-export const memberRoutes: Route[] = [['patch', '/conversations/:id/members/:userId', patchMember]];
+export const memberRoutes: Route[] = [
+  ['get', '/conversations/:id/members', listMembers],
+  ['post', '/conversations/:id/members', invite],
+  ['patch', '/conversations/:id/members/:userId', patchMember],
+  ['delete', '/conversations/:id/members/:userId', dropMember],
+];

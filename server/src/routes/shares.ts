@@ -1,3 +1,12 @@
+import { listShares } from '../controllers/shares/listShares';
+import { moveShare } from '../controllers/shares/moveShare';
+import { startShare } from '../controllers/shares/startShare';
+import { stopShare } from '../controllers/shares/stopShare';
 import type { Route } from './route';
 
-export const shareRoutes: Route[] = [];
+export const shareRoutes: Route[] = [
+  ['get', '/conversations/:id/shares', listShares],
+  ['post', '/conversations/:id/shares', startShare],
+  ['patch', '/conversations/:id/shares', moveShare],
+  ['delete', '/conversations/:id/shares', stopShare],
+];

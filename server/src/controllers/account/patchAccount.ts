@@ -2,6 +2,7 @@ import { AccountPatch } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { accountOf } from '../../domain/accounts';
+import { announceProfile } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
 import { assignPushToken } from '../../domain/sessions';
@@ -22,5 +23,7 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
 
   const account = await accountOf(services, caller);
   services.notify([userId], 'account', account);
+  if (Object.keys(profile).length || avatarKey !== undefined)
+    await announceProfile(services, userId);
   return account;
 });

@@ -1,27 +1,23 @@
-import { foldForSearch, GroupCreation } from '@farhail/protocol';
+import { GroupCreation } from '@farhail/protocol';
 import { conversations } from '../../db/schema';
 import { theRow } from '../../db/sql';
+import { commit, lockPeople } from '../../domain/change';
 import { announceOwnView } from '../../domain/conversationView';
-import { admit } from '../../domain/groups';
+import { columnsFor } from '../../domain/groups/details';
+import { admit } from '../../domain/groups/roster';
 import { handler } from '../../middleware/handler';
 
 export const foundGroup = handler(
   { body: GroupCreation, rate: 'newGroups' },
-  async ({ body, caller: { userId } }, services) => {
-    const { id } = await services.transact(async (tx) => {
-      const group = await tx
+  ({ body, caller: { userId } }, services) =>
+    commit(services, async (change) => {
+      await lockPeople(change, userId);
+      const group = await change.db
         .insert(conversations)
-        .values({
-          ...body,
-          description: body.description || null,
-          type: 'group',
-          ownerId: userId,
-          searchName: foldForSearch(body.name),
-        })
+        .values({ ...columnsFor(body), type: 'group', ownerId: userId })
         .returning()
         .then(theRow);
-      return admit(tx, group, [userId], { role: 'owner' });
-    });
-    return announceOwnView(services, id, userId);
-  },
+      await admit(change, group, [userId], { role: 'owner' });
+      return announceOwnView(change, group.id, userId);
+    }),
 );

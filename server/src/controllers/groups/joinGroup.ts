@@ -1,19 +1,28 @@
-import { memberIdsOf } from '../../domain/audience';
-import { announceOwnView, toFacts } from '../../domain/conversationView';
-import { admit } from '../../domain/groups';
+import { Refusal } from '@farhail/protocol';
+import { and, eq } from 'drizzle-orm';
+import { removals } from '../../db/schema';
+import { commit, lockPeople } from '../../domain/change';
+import { announceOwnView } from '../../domain/conversationView';
+import { admit } from '../../domain/groups/roster';
 import { lockConversation, requireMember } from '../../domain/guard';
 import { handler, IdParams } from '../../middleware/handler';
 
 export const joinGroup = handler(
   { params: IdParams },
-  async ({ params: { id }, caller: { userId } }, services) => {
-    const { group, memberIds } = await services.transact(async (tx) => {
-      const locked = await lockConversation(tx, id);
-      if (!locked.isPublic) await requireMember(tx, id, userId);
-      const group = await admit(tx, locked, [userId], { firstSeq: locked.publicFromSeq });
-      return { group, memberIds: await memberIdsOf(tx, id) };
-    });
-    services.notify(memberIds, 'conversation.changed', toFacts(group));
-    return announceOwnView(services, id, userId);
-  },
+  ({ params: { id }, caller: { userId } }, services) =>
+    commit(services, async (change) => {
+      const { db } = change;
+      await lockPeople(change, userId);
+      const group = await lockConversation(db, id);
+      if (!group.isPublic) await requireMember(db, id, userId);
+      if (
+        await db.$count(removals, and(eq(removals.conversationId, id), eq(removals.userId, userId)))
+      )
+        throw new Refusal(
+          'removed',
+          'You were removed from this group, and need an invitation to come back.',
+        );
+      await admit(change, group, [userId], { firstSeq: group.publicFromSeq });
+      return announceOwnView(change, id, userId);
+    }),
 );

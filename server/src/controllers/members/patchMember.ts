@@ -1,21 +1,40 @@
-import { Id, MemberPatch, Refusal } from '@farhail/protocol';
-import { z } from 'zod';
+import { mayChangeRole, MemberPatch, Refusal, type Role } from '@farhail/protocol';
 import { memberships } from '../../db/schema';
+import { commit, type Change } from '../../domain/change';
 import { announceOwnView } from '../../domain/conversationView';
-import { isMembership, requireMember } from '../../domain/guard';
-import { handler, IdParams } from '../../middleware/handler';
+import { appoint, roleOf } from '../../domain/groups/roles';
+import { isMembership, lockConversation, requireMember, type Standing } from '../../domain/guard';
+import { handler } from '../../middleware/handler';
+import { isOneself, MemberParams } from './memberParams';
 
-const MemberParams = IdParams.extend({ userId: Id.or(z.literal('me')) });
+async function changeRole(
+  change: Change,
+  { conversation, membership }: Standing,
+  userId: string,
+  role: Role,
+) {
+  const current = await roleOf(change, conversation.id, userId);
+  if (!mayChangeRole(membership.role, current, role))
+    throw new Refusal(
+      'forbidden',
+      current === role ? 'They already have that role.' : 'You cannot give them that role.',
+    );
+  await appoint(change, conversation, userId, role);
+}
 
 export const patchMember = handler(
-  { params: MemberParams, body: MemberPatch.omit({ role: true }).strict() },
-  async ({ params, body, caller: { userId } }, services) => {
-    const { db } = services;
-    await requireMember(db, params.id, userId);
-    if (params.userId !== 'me' && params.userId !== userId)
-      throw new Refusal('forbidden', 'You can change this only for yourself.');
-    if (Object.keys(body).length)
-      await db.update(memberships).set(body).where(isMembership(params.id, userId));
-    return announceOwnView(services, params.id, userId);
-  },
+  { params: MemberParams, body: MemberPatch },
+  ({ params: { id, userId }, body: { role, ...own }, caller }, services) =>
+    commit(services, async (change) => {
+      const { db } = change;
+      await lockConversation(db, id);
+      const standing = await requireMember(db, id, caller.userId);
+      const isOwn = isOneself(userId, caller);
+      if (Object.keys(own).length) {
+        if (!isOwn) throw new Refusal('forbidden', 'You can change this only for yourself.');
+        await db.update(memberships).set(own).where(isMembership(id, caller.userId));
+      }
+      if (role) await changeRole(change, standing, isOwn ? caller.userId : userId, role);
+      return announceOwnView(change, id, caller.userId);
+    }),
 );

@@ -1,4 +1,5 @@
 import type { QuickCall } from '@farhail/protocol';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from './accounts';
 import { moment } from './columns';
@@ -15,5 +16,12 @@ export const calls = pgTable(
     state: text().$type<QuickCall['state']>().notNull().default('ringing'),
     expiresAt: moment().notNull(),
   },
-  (table) => [index().on(table.callerId), index().on(table.calleeId)],
+  (table) => [
+    index().on(table.callerId),
+    index().on(table.calleeId),
+    index()
+      .on(table.expiresAt)
+      .where(sql`${table.state} = 'ringing'`),
+  ],
 );
+export type CallRow = typeof calls.$inferSelect;

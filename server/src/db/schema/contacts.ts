@@ -22,6 +22,7 @@ export const contacts = pgTable(
     index().on(addresseeId),
   ],
 );
+export type ContactRecord = typeof contacts.$inferSelect;
 
 export const blocks = pgTable(
   'blocks',

@@ -1,5 +1,5 @@
 import type { ConversationFacts, Notice, Role } from '@farhail/protocol';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -13,6 +13,8 @@ import {
 import { userReference, users } from './accounts';
 import { moment, tagList } from './columns';
 
+export const withoutSpaces = (column: SQLWrapper) => sql`replace(${column}, ' ', '')`;
+
 export const conversations = pgTable(
   'conversations',
   {
@@ -21,8 +23,12 @@ export const conversations = pgTable(
     name: text(),
     /** The name as `foldForSearch` gives it. */
     searchName: text().notNull().default(''),
+    /** The name as the trigram index needs it: see `searchKeyOf`. */
+    searchKey: text().notNull().default(''),
     description: text(),
     tags: tagList(),
+    /** Every combination of its tags: see `tagSetsOf`. */
+    tagSets: integer().array().notNull().default([]),
     isPublic: boolean().notNull().default(false),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** A direct conversation's two user ids, sorted, so that a pair only ever has one. */
@@ -34,17 +40,34 @@ export const conversations = pgTable(
     publicFromSeq: integer().notNull().default(1),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: moment(),
+    /**
+     * When it last talked in public. Ranking indexes this in place of `lastMessageAt`, so that only
+     * an hour's first message touches any index of this table.
+     */
+    talkedHour: moment().generatedAlwaysAs(
+      sql`case when is_public and last_seq >= public_from_seq then date_trunc('hour', last_message_at at time zone 'UTC') at time zone 'UTC' end`,
+    ),
     createdAt: moment().notNull().defaultNow(),
   },
-  (table) => [
-    index().on(table.ownerId),
-    index('conversations_search_index')
-      .using('gin', table.searchName.op('gin_trgm_ops'))
-      .where(sql`${table.isPublic}`),
-    index('conversations_tags_index')
-      .using('gin', table.tags)
-      .where(sql`${table.isPublic}`),
-  ],
+  (table) => {
+    const isListed = sql`${table.isPublic}`;
+    const letters = withoutSpaces(table.searchName);
+    // Every search would have to read through a list of pending entries.
+    const atOnce = { fastupdate: 'off' };
+    return [
+      index().on(table.ownerId),
+      index().on(table.talkedHour),
+      index('conversations_size_index').on(table.memberCount, table.id).where(isListed),
+      index('conversations_name_index')
+        .on(sql`length(${letters})`, letters)
+        .where(isListed),
+      index('conversations_search_index')
+        .using('gin', table.searchKey.op('gin_trgm_ops'))
+        .with(atOnce)
+        .where(isListed),
+      index('conversations_tags_index').using('gin', table.tagSets).with(atOnce).where(isListed),
+    ];
+  },
 );
 export type ConversationRow = typeof conversations.$inferSelect;
 
@@ -62,6 +85,7 @@ export const memberships = pgTable(
     role: text().$type<Role>().notNull().default('member'),
     muted: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
+    invitedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     joinedAt: moment()
       .notNull()
       .default(sql`clock_timestamp()`),
@@ -74,6 +98,7 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
     index().on(table.userId),
+    index().on(table.invitedBy).where(isNotNull(table.invitedBy)),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;
@@ -86,4 +111,16 @@ export const removals = pgTable(
     primaryKey({ columns: [table.conversationId, table.userId] }),
     index().on(table.userId),
   ],
+);
+
+/** The pages that someone has scrolled past in one search for groups. */
+export const shownPages = pgTable(
+  'shown_pages',
+  {
+    searchId: uuid().notNull(),
+    page: integer().notNull(),
+    groupIds: uuid().array().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.searchId, table.page] })],
 );

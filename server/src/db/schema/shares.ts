@@ -27,5 +27,8 @@ export const shares = pgTable(
       foreignColumns: [memberships.conversationId, memberships.userId],
     }).onDelete('cascade'),
     index().on(table.sessionId),
+    index().on(table.userId),
+    index().on(table.expiresAt),
   ],
 );
+export type ShareRow = typeof shares.$inferSelect;

@@ -1,3 +1,21 @@
-import type { Topic } from '../topic';
+import { LocationUpdate, SECOND } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import { shares } from '../../db/schema';
+import { commit } from '../../domain/change';
+import { endExpiredShares, endShares, recordFix } from '../../domain/shares';
+import { listener, type Topic } from '../topic';
 
-export const locationTopic: Topic = { events: {} };
+export const locationTopic: Topic = {
+  events: {
+    // Fixes that arrive together keep their order, in the lane that holds up no clip.
+    'location.update': listener(
+      { schema: LocationUpdate, lane: 'speaking' },
+      (update, { caller }, services) => recordFix(services, caller, update),
+    ),
+  },
+
+  afterStart: (services) => services.tasks.repeat(SECOND, () => endExpiredShares(services)),
+
+  beforeSignOut: ({ sessionId }, services) =>
+    commit(services, (change) => endShares(change, eq(shares.sessionId, sessionId))),
+};

@@ -1,0 +1,12 @@
+import type { Member, Page } from '@farhail/protocol';
+import { rosterOf } from '../../domain/groups/roster';
+import { requireMember } from '../../domain/guard';
+import { handler, IdParams } from '../../middleware/handler';
+
+export const listMembers = handler(
+  { params: IdParams },
+  async ({ params, caller }, services): Promise<Page<Member>> => {
+    await requireMember(services.db, params.id, caller.userId);
+    return { items: await rosterOf(services, params.id), next: null };
+  },
+);

@@ -1,0 +1,17 @@
+import type { LocationShare, Page } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import { shares } from '../../db/schema';
+import { requireMember } from '../../domain/guard';
+import { sharesSeenBy } from '../../domain/shares';
+import { handler, IdParams } from '../../middleware/handler';
+
+export const listShares = handler(
+  { params: IdParams },
+  async ({ params: { id }, caller: { userId } }, services): Promise<Page<LocationShare>> => {
+    await requireMember(services.db, id, userId);
+    return {
+      items: await sharesSeenBy(services, userId, eq(shares.conversationId, id)),
+      next: null,
+    };
+  },
+);

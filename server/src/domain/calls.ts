@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import {
+  CALL_RING_MS,
+  Refusal,
+  type CallReply,
+  type Notice,
+  type QuickCall,
+} from '@farhail/protocol';
+import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
+import { calls, memberships, users, type CallRow } from '../db/schema';
+import { theRow } from '../db/sql';
+import type { Reader, Services } from '../services';
+import { memberIdsOf } from './audience';
+import { commit, type Change } from './change';
+import { announceOwnView } from './conversationView';
+import { isMembership, lockConversation, requireSender } from './guard';
+import { personColumns, toPerson } from './people';
+
+const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } as const;
+type Outcome = (typeof OUTCOMES)[CallReply['action']];
+
+const isRinging = eq(calls.state, 'ringing');
+const isCallIn = (conversationId: string) => eq(calls.conversationId, conversationId);
+const hasRungOut = () => and(isRinging, lte(calls.expiresAt, new Date()));
+export const isCallWith = (userId: string) =>
+  or(eq(calls.callerId, userId), eq(calls.calleeId, userId));
+
+async function readCalls({ db, links }: Reader, which: SQL | undefined): Promise<QuickCall[]> {
+  const { id, conversationId, state, expiresAt } = calls;
+  const rows = await db
+    .select({ id, conversationId, state, expiresAt, caller: personColumns })
+    .from(calls)
+    .innerJoin(users, eq(users.id, calls.callerId))
+    .where(which);
+  return rows.map((row) => ({
+    ...row,
+    caller: toPerson(row.caller, links),
+    expiresAt: row.expiresAt.toISOString(),
+  }));
+}
+
+export const ringingCallsOf = (reader: Reader, userId: string) =>
+  readCalls(reader, and(isCallWith(userId), isRinging, gt(calls.expiresAt, new Date())));
+
+const callIn = (reader: Reader, conversationId: string) =>
+  readCalls(reader, isCallIn(conversationId)).then(theRow);
+
+async function announceCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
+  change.notify([callerId, calleeId], 'call', await callIn(change, conversationId));
+}
+
+/** Ends those of these calls that still ring. Their conversations must be locked. */
+export async function endCalls(change: Change, which: SQL | undefined, state: Outcome = 'missed') {
+  const { db } = change;
+  const ended = await db.update(calls).set({ state }).where(and(which, isRinging)).returning();
+  // Taking or declining a call also settles one that was missed before it.
+  const notice: Notice | null =
+    state === 'missed' ? { kind: 'missedCall', at: new Date().toISOString() } : null;
+  for (const call of ended) {
+    await announceCall(change, call);
+    await db
+      .update(memberships)
+      .set({ notice })
+      .where(isMembership(call.conversationId, call.calleeId));
+    await announceOwnView(change, call.conversationId, call.calleeId);
+  }
+}
+
+/** Locks a direct conversation, and gives its latest call as it stands now. */
+async function lockLine(change: Change, conversationId: string, userId: string) {
+  const { db } = change;
+  const { type } = await lockConversation(db, conversationId);
+  await requireSender(db, conversationId, userId);
+  if (type !== 'direct') throw new Refusal('forbidden', 'Calls are between two contacts.');
+  await endCalls(change, and(isCallIn(conversationId), hasRungOut()));
+  const [latest] = await db.select().from(calls).where(isCallIn(conversationId));
+  return latest;
+}
+
+/** Calling someone who is calling you answers them. Calling again while it rings changes nothing. */
+export async function placeCall(change: Change, conversationId: string, callerId: string) {
+  const { db } = change;
+  const latest = await lockLine(change, conversationId, callerId);
+  if (latest?.state === 'ringing') {
+    if (latest.calleeId === callerId) await endCalls(change, isCallIn(conversationId), 'answered');
+    return { call: await callIn(change, conversationId) };
+  }
+
+  const calleeId = theRow((await memberIdsOf(db, conversationId)).filter((id) => id !== callerId));
+  const expiresAt = new Date(Date.now() + CALL_RING_MS);
+  const row: CallRow = {
+    id: randomUUID(),
+    conversationId,
+    callerId,
+    calleeId,
+    state: 'ringing',
+    expiresAt,
+  };
+  await db.insert(calls).values(row).onConflictDoUpdate({ target: calls.conversationId, set: row });
+  await announceCall(change, row);
+  return { call: await callIn(change, conversationId), rungId: calleeId };
+}
+
+/** A reply that comes too late is harmless, except that a call that is over cannot be answered. */
+export async function settleCall(
+  change: Change,
+  conversationId: string,
+  userId: string,
+  { action }: CallReply,
+) {
+  const latest = await lockLine(change, conversationId, userId);
+  if (!latest) throw new Refusal('not_found', 'Nobody is calling.');
+  if (userId !== (action === 'cancel' ? latest.callerId : latest.calleeId))
+    throw new Refusal('forbidden', `Only the other person can ${action} this call.`);
+  await endCalls(change, isCallIn(conversationId), OUTCOMES[action]);
+  const call = await callIn(change, conversationId);
+  if (action === 'answer' && call.state !== 'answered')
+    throw new Refusal('conflict', 'This call has ended.');
+  return call;
+}
+
+/** The deadline is in the database, so a call rings out whichever server placed it. */
+export async function endRungOutCalls(services: Services) {
+  for (const { conversationId } of await services.db.select().from(calls).where(hasRungOut()))
+    await commit(services, async (change) => {
+      await lockConversation(change.db, conversationId);
+      await endCalls(change, and(isCallIn(conversationId), hasRungOut()));
+    });
+}

@@ -1,0 +1,66 @@
+import type { Contact } from '@farhail/protocol';
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { contacts, conversations, memberships, users } from '../../db/schema';
+import type { Reader, Services } from '../../services';
+import { announceViewsWhere } from '../conversationView';
+import { personColumns, toPerson } from '../people';
+import { pairKeyOf } from './directChats';
+
+const { id, requesterId, addresseeId, status, createdAt } = contacts;
+
+/** A declined request is kept only to time its pause. Neither person can see or touch it. */
+export const isListedFor = (userId: string) =>
+  and(or(eq(requesterId, userId), eq(addresseeId, userId)), ne(status, 'declined'));
+
+export async function contactsOf(
+  { db, links }: Reader,
+  userId: string,
+  which?: SQL,
+): Promise<Contact[]> {
+  const otherId = sql`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
+  const isTheirChat = eq(conversations.pairKey, pairKeyOf(requesterId, addresseeId));
+  const rows = await db
+    .select({
+      id,
+      requesterId,
+      addresseeId,
+      status: sql<Contact['status']>`${status}`,
+      createdAt,
+      person: personColumns,
+      conversationId: conversations.id,
+    })
+    .from(contacts)
+    .innerJoin(users, eq(users.id, otherId))
+    .leftJoin(conversations, and(eq(status, 'accepted'), isTheirChat))
+    .where(and(isListedFor(userId), which))
+    .orderBy(createdAt, id);
+  return rows.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    person: toPerson(row.person, links),
+  }));
+}
+
+/** Has everyone who lists this person read their list again. */
+export async function tellContactsOf(services: Services, userId: string) {
+  const listed = await contactsOf(services, userId);
+  services.notify(
+    listed.map(({ person }) => person.id),
+    'contacts.changed',
+  );
+}
+
+/** A new name, picture or interest shows in the other half of each direct chat, and in Contacts. */
+export async function announceProfile(services: Services, userId: string) {
+  const directChats = services.db
+    .select({ id: conversations.id })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .where(and(eq(memberships.userId, userId), eq(conversations.type, 'direct')));
+  const isPeer = and(
+    inArray(memberships.conversationId, directChats),
+    ne(memberships.userId, userId),
+  );
+  await announceViewsWhere(services, isPeer);
+  await tellContactsOf(services, userId);
+}

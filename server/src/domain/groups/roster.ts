@@ -1,0 +1,126 @@
+import { MAX_GROUP_MEMBERS, Refusal, Role, type Member } from '@farhail/protocol';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
+import {
+  conversations,
+  memberships,
+  users,
+  type ConversationRow,
+  type MembershipRow,
+} from '../../db/schema';
+import { isAnyOf, theRow } from '../../db/sql';
+import type { Reader } from '../../services';
+import { memberIdsOf } from '../audience';
+import type { Change } from '../change';
+import { toFacts } from '../conversationView';
+import { isMembership, lockConversation, requireMember } from '../guard';
+import { personColumns, toPerson } from '../people';
+import { endShares, isShare } from '../shares';
+
+type Terms = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
+
+/** Everyone by seniority: the owner, then admins, then by time of joining. */
+export async function rosterOf({ db, links }: Reader, conversationId: string): Promise<Member[]> {
+  const { role, joinedAt } = memberships;
+  const rows = await db
+    .select({ ...personColumns, role, joinedAt })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.conversationId, conversationId))
+    .orderBy(sql`array_position(${sql.param(Role.options)}::text[], ${role})`, joinedAt, users.id);
+  return rows.map((row) => {
+    const { id, ...person } = toPerson(row, links);
+    return { userId: id, ...person, role: row.role, joinedAt: row.joinedAt.toISOString() };
+  });
+}
+
+/** Locks a group, and gives the standing of the member who is about to change it. */
+export async function lockGroup({ db }: Change, groupId: string, userId: string) {
+  await lockConversation(db, groupId);
+  const standing = await requireMember(db, groupId, userId);
+  if (standing.conversation.type !== 'group')
+    throw new Refusal('forbidden', 'This can be done only in a group.');
+  return standing;
+}
+
+/** Changes a locked conversation, and tells its members. */
+export async function revise(
+  { db, notify }: Change,
+  id: string,
+  values: Partial<typeof conversations.$inferInsert>,
+) {
+  const row = await db
+    .update(conversations)
+    .set(values)
+    .where(eq(conversations.id, id))
+    .returning()
+    .then(theRow);
+  notify(await memberIdsOf(db, id), 'conversation.changed', toFacts(row));
+}
+
+async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) {
+  const [overLimit] = await db
+    .select({ name: users.displayName })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(isAnyOf(memberships.userId, userIds), eq(conversations.type, 'group')))
+    .groupBy(users.id)
+    .having(gt(count(), limits.groupsPerAccount));
+  if (overLimit)
+    throw new Refusal(
+      'limit_reached',
+      `An account can be in up to ${limits.groupsPerAccount} groups, and ${overLimit.name} is in that many.`,
+    );
+}
+
+/** Adds people to a locked group, leaving any who are in it as they are. Returns those who are new. */
+export async function admit(
+  change: Change,
+  group: ConversationRow,
+  userIds: string[],
+  terms: Terms,
+) {
+  const { id: conversationId, lastSeq: joinedSeq } = group;
+  const rows = await change.db
+    .insert(memberships)
+    .values(userIds.map((userId) => ({ conversationId, userId, joinedSeq, ...terms })))
+    .onConflictDoNothing()
+    .returning({ userId: memberships.userId });
+  const addedIds = rows.map(({ userId }) => userId);
+  if (!addedIds.length) return addedIds;
+
+  const memberCount = group.memberCount + addedIds.length;
+  if (memberCount > MAX_GROUP_MEMBERS) {
+    const room = MAX_GROUP_MEMBERS - group.memberCount;
+    const state = room ? `has room for only ${room} more` : 'is full';
+    throw new Refusal(
+      'group_full',
+      `This group ${state}. A group can have up to ${MAX_GROUP_MEMBERS} members.`,
+    );
+  }
+  await checkGroupsPerAccount(change, addedIds);
+  await revise(change, conversationId, { memberCount });
+  return addedIds;
+}
+
+/** Takes a member out of a locked conversation, with their pin. */
+export async function release(
+  change: Change,
+  { id: conversationId, memberCount }: ConversationRow,
+  userId: string,
+  reason: 'left' | 'removed',
+) {
+  await endShares(change, isShare({ conversationId, userId }));
+  await change.db.delete(memberships).where(isMembership(conversationId, userId));
+  change.notify([userId], 'conversation.gone', { conversationId, reason });
+  await revise(change, conversationId, { memberCount: memberCount - 1 });
+}
+
+/** Deletes a locked conversation with all that is in it. The sweep then removes its files. */
+export async function dissolve({ db, notify }: Change, conversationId: string) {
+  notify(await memberIdsOf(db, conversationId), 'conversation.gone', {
+    conversationId,
+    reason: 'deleted',
+  });
+  await db.delete(conversations).where(eq(conversations.id, conversationId));
+}

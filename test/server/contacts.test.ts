@@ -1,0 +1,240 @@
+import { randomUUID } from 'node:crypto';
+import { READ_ONLY_REASON } from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { befriend, groupOf } from '../support/people';
+import { startTestServer } from '../support/server';
+import { crew, refusalOf } from './crew';
+import { eventsDuring, FIX, meet, replyTo, pinsSeenBy, sharePin } from './social';
+
+const REQUESTS_ALLOWED = 10;
+const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOWED } });
+afterAll(() => server.close());
+
+const ask = (from, to) => from.api.askContact({ userCode: to.user.userCode });
+const listOf = async (person) => (await person.api.contacts()).items;
+
+test('a request by a sloppily typed code arrives live, and accepting opens a direct chat', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const typed = ` ${ben.user.userCode.toLowerCase().replace(/^.{4}/, '$& - ')}`;
+  const request = await ana.api.askContact({ userCode: typed });
+  expect(request).toMatchObject({
+    status: 'pending',
+    conversationId: null,
+    person: { id: ben.id },
+  });
+  expect(await ask(ana, ben)).toEqual(request);
+  await ben.waitFor('contacts.changed');
+  expect(await refusalOf(ana.api.answerContact(request.id, { status: 'accepted' }))).toBe(
+    'forbidden',
+  );
+
+  await ben.api.answerContact(request.id, { status: 'accepted' });
+  const chat = await ana.waitFor('conversation');
+  expect(chat).toMatchObject({
+    type: 'direct',
+    canSend: true,
+    memberCount: 2,
+    peer: { displayName: 'Ben' },
+  });
+  expect(await listOf(ben)).toMatchObject([
+    { status: 'accepted', conversationId: chat.id, person: { id: ana.id } },
+  ]);
+  await ben.receive(await ana.talk(chat.id));
+});
+
+test('your own code and an unknown one each get their own message, and guessing is cut off', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  expect(await refusalOf(ask(ana, ana))).toBe('own_code');
+  for (let guess = 1; guess < REQUESTS_ALLOWED; guess++)
+    expect(await refusalOf(ana.api.askContact({ userCode: `0000000${guess}` }))).toBe(
+      'unknown_code',
+    );
+  expect(await refusalOf(ask(ana, ben))).toBe('rate_limited');
+});
+
+test('someone can be asked without their code only from a public group that both are in', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  expect(await ben.api.askContact({ userId: cy.id })).toMatchObject({ status: 'pending' });
+  await ana.api.patchGroup(id, { isPublic: false });
+  await groupOf(ana);
+  const refusal = await replyTo(ben.api.askContact({ userId: ana.id }));
+  expect(refusal.code).toBe('forbidden');
+  expect(await replyTo(ben.api.askContact({ userId: randomUUID() }))).toEqual(refusal);
+});
+
+test('two people who ask each other at once become contacts with one direct chat', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  await Promise.all([1, 2, 3, 4].flatMap(() => [ask(ana, ben), ask(ben, ana)]));
+  const [{ conversationId }] = await listOf(ana);
+  for (const person of [ana, ben]) {
+    expect(await listOf(person)).toMatchObject([{ status: 'accepted', conversationId }]);
+    expect((await person.api.conversations()).items).toMatchObject([{ id: conversationId }]);
+  }
+});
+
+test('a declined request cannot be repeated for 7 days, whatever the asker tries', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const { id } = await ask(ana, ben);
+  await ben.api.answerContact(id, { status: 'declined' });
+  expect([await listOf(ana), await listOf(ben)]).toEqual([[], []]);
+  expect(await refusalOf(ana.api.dropContact(id))).toBe('not_found');
+  await ana.api.block(ben.id);
+  await ana.api.unblock(ben.id);
+
+  const declinedAgo = (time) =>
+    server.database.query('update contacts set answered_at = now() - $2::interval where id = $1', [
+      id,
+      time,
+    ]);
+  await declinedAgo('167 hours');
+  expect(await refusalOf(ask(ana, ben))).toBe('forbidden');
+  await declinedAgo('169 hours');
+  expect(await ask(ana, ben)).toMatchObject({ status: 'pending' });
+});
+
+test('whoever declined can ask at once, and can take that request back', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  await ben.api.answerContact((await ask(ana, ben)).id, { status: 'declined' });
+  const request = await ask(ben, ana);
+  expect(request).toMatchObject({ status: 'pending', requesterId: ben.id });
+  await ben.api.dropContact(request.id);
+  expect(await refusalOf(ana.api.answerContact(request.id, { status: 'accepted' }))).toBe(
+    'not_found',
+  );
+});
+
+test('removing a contact makes the chat read-only on both phones, and reconnecting reuses it', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const { id, conversationId } = await befriend(ana, ben);
+  await ana.say(conversationId, 'Hello');
+  await ana.api.dropContact(id);
+  for (const person of [ana, ben]) {
+    await person.waitFor('conversation', ({ canSend }) => !canSend);
+    await expect(person.say(conversationId, 'Still there?')).rejects.toThrow(READ_ONLY_REASON);
+  }
+  const reopened = ben.next('conversation');
+  await befriend(ben, ana);
+  expect(await reopened).toMatchObject({
+    id: conversationId,
+    canSend: true,
+    lastMessage: { body: 'Hello' },
+  });
+});
+
+test('a direct chat keeps its two members', async () => {
+  const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
+  const { conversationId: id } = await befriend(ana, ben);
+  await befriend(ana, cy);
+  const { api } = ana;
+  const attempts = [
+    api.invite(id, [cy.id]),
+    api.dropMember(id, ana.id),
+    api.dropMember(id, ben.id),
+    api.patchMember(id, ben.id, { role: 'owner' }),
+    api.patchGroup(id, { isPublic: true }),
+    api.deleteGroup(id),
+  ];
+  expect(new Set(await Promise.all(attempts.map(refusalOf)))).toEqual(new Set(['forbidden']));
+  expect(await refusalOf(cy.api.join(id))).toBe('not_found');
+});
+
+test('a new name reaches the other half of a direct chat, and a push token reaches nobody', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  await befriend(ana, ben);
+  expect(
+    await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
+  ).toMatchObject([
+    { name: 'conversation', payload: { peer: { displayName: 'Anna' } } },
+    { name: 'contacts.changed' },
+  ]);
+  expect(await eventsDuring(ben, () => ana.api.patchAccount({ pushToken: 'anas' }))).toEqual([]);
+});
+
+test('a blocked person cannot invite, ask or talk directly, and is silent for the blocker alone', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  const { conversationId } = await befriend(ana, ben);
+  const bens = await groupOf(ben);
+  await ana.api.block(ben.id);
+  expect(await ana.waitFor('blocks.changed')).toEqual({ blockedIds: [ben.id] });
+  expect((await ana.api.blocks()).items).toMatchObject([{ displayName: 'Ben' }]);
+
+  expect(await refusalOf(ben.api.invite(bens.id, [ana.id]))).toBe('forbidden');
+  expect(await refusalOf(ben.api.askContact({ userId: ana.id }))).toBe('forbidden');
+  expect(await refusalOf(ben.talk(conversationId))).toBe('read_only');
+  await expect(ask(ana, ben)).rejects.toThrow(/Unblock/);
+  const clip = await ben.talk(id);
+  expect(await ana.receive(clip)).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
+  expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
+
+  await ana.api.unblock(ben.id);
+  expect(await listOf(ana)).toEqual([]);
+  expect(await befriend(ben, ana)).toMatchObject({ conversationId });
+});
+
+test('neither side of a block sees the other’s pin, until it is lifted', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await sharePin(ana, id);
+  await sharePin(ben, id);
+  await ana.api.block(ben.id);
+  for (const [one, other] of [
+    [ana, ben],
+    [ben, ana],
+  ]) {
+    expect(await one.waitFor('location.ended')).toEqual({ conversationId: id, userId: other.id });
+    expect(await eventsDuring(one, () => other.api.moveShare(id, { ...FIX, lat: 1 }))).toEqual([]);
+    expect(await pinsSeenBy(one, id)).toMatchObject([{ userId: one.id }]);
+  }
+  expect(await pinsSeenBy(cy, id)).toHaveLength(2);
+  expect(await eventsDuring(ben, () => ana.api.unblock(ben.id))).toMatchObject([
+    { name: 'location', payload: { userId: ana.id, lat: 1 } },
+  ]);
+});
+
+/** All that Ben hears as Ana turns away from him, and is then told when he tries to reach her. */
+async function asBenSeesIt(begin, turnAway, { asksAgain }) {
+  const { id, ana, ben } = await crew(server);
+  const tie = await begin(ben, ana);
+  const own = await groupOf(ben);
+  const events = await eventsDuring(ben, () => turnAway(ana.api, tie.id, ben.id));
+  const chat = tie.conversationId ?? randomUUID();
+  const { api } = ben;
+  const attempts = [
+    ...[
+      api.contacts(),
+      api.blocks(),
+      api.conversations(),
+      api.members(id),
+      api.members(chat),
+      api.previewGroup(id),
+    ],
+    ...[
+      api.invite(own.id, [ana.id]),
+      api.dropContact(tie.id),
+      api.ring(chat),
+      api.startShare(chat, { minutes: 15 }),
+      ben.say(chat, 'Why?'),
+    ],
+    ...(asksAgain ? [ask(ben, ana), api.askContact({ userId: ana.id })] : []),
+  ];
+  const replies = await Promise.all(attempts.map(replyTo));
+  return JSON.stringify({ events, replies }, null, 1).replace(
+    /[\da-f-]{36}|\d{4}-[\d-]+T[\d:.]+Z/g,
+    '',
+  );
+}
+
+const block = (api, _tieId, userId) => api.block(userId);
+
+test('to a contact, being blocked looks exactly like being removed', async () => {
+  const remove = (api, tieId) => api.dropContact(tieId);
+  const blocked = await asBenSeesIt(befriend, block, { asksAgain: false });
+  expect(blocked).toBe(await asBenSeesIt(befriend, remove, { asksAgain: false }));
+  expect(blocked).toContain(READ_ONLY_REASON);
+});
+
+test('to someone who asks, being blocked looks exactly like being declined', async () => {
+  const decline = (api, tieId) => api.answerContact(tieId, { status: 'declined' });
+  const blocked = await asBenSeesIt(ask, block, { asksAgain: true });
+  expect(blocked).toBe(await asBenSeesIt(ask, decline, { asksAgain: true }));
+  expect(blocked).not.toMatch(/block/i);
+});

@@ -1,0 +1,41 @@
+import { signIn } from '../support/people';
+import { online } from './crew';
+
+export const FIX = { lat: 47.2, lng: 11.4, accuracyM: 5, ageMs: 0 };
+
+/** New people, each with an open socket. */
+export const meet = (server, ...names: string[]) =>
+  Promise.all(names.map(async (name) => online(await signIn(server, name))));
+
+/** The reply, or the whole Problem if it is a refusal. */
+export const replyTo = (request: Promise<unknown>) =>
+  request.catch((refusal) => refusal.toProblem());
+
+/** All that reaches a phone while `work` runs. */
+export async function eventsDuring(phone, work: () => Promise<unknown>) {
+  await phone.settle();
+  const before = phone.events.length;
+  await work();
+  await phone.settle();
+  return phone.events.slice(before);
+}
+
+/** Adds members who never sign in, faster than joining would. */
+export const addExtras = (server, groupId: string, count: number) =>
+  server.database.query(
+    `with extras as (
+       insert into users (email, user_code, display_name, interest_tags)
+       select gen_random_uuid(), gen_random_uuid(), 'Extra ' || n, '{gaming}' from generate_series(1, $2) n
+       returning id
+     ), counted as (update conversations set member_count = member_count + $2 where id = $1)
+     insert into memberships (conversation_id, user_id) select $1, id from extras`,
+    [groupId, count],
+  );
+
+export async function sharePin(person, conversationId: string) {
+  await person.api.startShare(conversationId, { minutes: 15 });
+  await person.api.moveShare(conversationId, FIX);
+}
+
+export const pinsSeenBy = async (person, conversationId: string) =>
+  (await person.api.shares(conversationId)).items;
