@@ -1,8 +1,8 @@
 import { titleOf } from '@farhail/core';
-import { foldForSearch } from '@farhail/protocol';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useRadio } from '../context/radio';
+import { named } from '../utils/lists';
 import { useGoTo } from './useGoTo';
 import { useServerNow } from './useServerNow';
 
@@ -10,13 +10,8 @@ export function useConversationList() {
   const all = useStore(useRadio().directory.state, ({ conversations }) => conversations);
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
-  const wanted = foldForSearch(query ?? '');
-  const conversations = useMemo(
-    () => (wanted ? all.filter((one) => foldForSearch(titleOf(one)).includes(wanted)) : all),
-    [all, wanted],
-  );
   return {
-    conversations,
+    conversations: named(all, titleOf, query ?? ''),
     hasAny: all.length > 0,
     query,
     setQuery,

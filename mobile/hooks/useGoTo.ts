@@ -17,7 +17,8 @@ export function useGoTo() {
         if (conversationId) settings.tuneTo(conversationId);
         navigation.navigate('Tabs', { screen: 'Talk' }, REUSE);
       },
-      chat: (conversationId: string) => navigation.navigate('Chat', { conversationId }, REUSE),
+      chat: (conversationId: string, atSeq?: number) =>
+        navigation.navigate('Chat', { conversationId, atSeq }, REUSE),
       members: (conversationId: string) =>
         navigation.navigate('Members', { conversationId }, REUSE),
       conversations: () => navigation.navigate('Tabs', { screen: 'Conversations' }, REUSE),

@@ -2,7 +2,7 @@ import type { Radio } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { PressableProps } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useRadio } from '../context/radio';
 import { useServices } from '../context/services';
 
@@ -28,6 +28,14 @@ function createControl(
   onAim: (isOnCancel: boolean) => void,
 ) {
   let isTouched = false;
+  let isOnCancel = false;
+
+  function aim(isAimed: boolean) {
+    isOnCancel = isAimed;
+    onAim(isAimed);
+  }
+  const follow = ({ changedTouches }: GestureTouchEvent) =>
+    aim(changedTouches.some((touch) => isOn(cancelArea, touch)));
 
   // In a browser the gesture also follows a held Space or Enter.
   const gesture = Gesture.LongPress()
@@ -39,13 +47,14 @@ function createControl(
     .onBegin(() => {
       isTouched = true;
       hold.press(conversationId);
+      aim(false);
     })
-    .onTouchesMove(({ allTouches }) => onAim(allTouches.some((touch) => isOn(cancelArea, touch))))
-    .onFinalize((finger, wasLifted) => {
-      if (isOn(cancelArea, finger)) hold.cancel();
+    .onTouchesMove(follow)
+    .onTouchesUp(follow)
+    .onFinalize((_event, wasLifted) => {
+      if (isOnCancel) hold.cancel();
       else if (wasLifted) hold.release();
       else void hold.cutShort();
-      onAim(false);
       // A lifted Space key is followed at once by a click, which must start nothing.
       setTimeout(() => (isTouched = false));
     });

@@ -4,20 +4,22 @@ import { useStore } from 'zustand';
 import { useRadio } from '../context/radio';
 import { useConversation } from './useConversation';
 
-/** Sizes for the phone's height. `isCramped` means that a hold's pills must cover the banner. */
-const FITS = {
-  small: { button: 124, face: 40, foot: 0, isCramped: true },
-  medium: { button: 176, face: 48, foot: 4, isCramped: true },
-  large: { button: 176, face: 56, foot: 24, isCramped: false },
-};
-export type Fit = (typeof FITS)[keyof typeof FITS];
+export interface Fit {
+  button: number;
+  face: number;
+  /** The room under the button's caption. */
+  foot: number;
+  /** Whether a hold's pills need the banner's place. */
+  isCramped: boolean;
+}
 
-// It depends on the phone alone, so nothing that comes and goes on the screen can move the button.
+/** Sizes follow the phone's height alone, so nothing that comes and goes can move the button. */
 function useFit(): Fit {
   const { top, bottom } = useSafeAreaInsets();
   const height = useSafeAreaFrame().height - top - bottom;
-  if (height < 640) return FITS.small;
-  return height < 820 ? FITS.medium : FITS.large;
+  if (height < 640) return { button: 128, face: 40, foot: 0, isCramped: true };
+  if (height < 750) return { button: 176, face: 48, foot: (height - 640) / 4, isCramped: true };
+  return { button: 176, face: 56, foot: Math.min(72, (height - 680) / 2), isCramped: false };
 }
 
 export function useTalk() {

@@ -10,6 +10,7 @@ import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { FindGroupsScreen } from '../screens/FindGroupsScreen';
 import { GroupFormScreen } from '../screens/GroupFormScreen';
+import { GroupMutesScreen } from '../screens/GroupMutesScreen';
 import { InvitePickerScreen } from '../screens/InvitePickerScreen';
 import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -47,6 +48,7 @@ export function Navigator() {
             <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
             <Stack.Screen name="Members" component={MemberListScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="GroupMutes" component={GroupMutesScreen} />
             <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
           </>
         ) : (

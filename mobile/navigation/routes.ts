@@ -17,13 +17,15 @@ export type TabRoutes = {
 export type StackRoutes = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Chat: { conversationId: string };
+  /** Opens at the message numbered `atSeq`, or else at the newest. */
+  Chat: { conversationId: string; atSeq?: number };
   FindGroups: undefined;
   /** Edits the group if there is a `conversationId`; otherwise creates one, perhaps prefilled. */
   GroupForm: { conversationId?: string; name?: string; tags?: InterestTag[] } | undefined;
   InvitePicker: { conversationId: string; isNewGroup?: boolean };
-  Members: { conversationId: string };
+  Members: { conversationId: string; likeMe?: boolean };
   Profile: undefined;
+  GroupMutes: undefined;
   BlockedPeople: undefined;
 };
 

@@ -15,7 +15,7 @@ import { useChat } from '../hooks/useChat';
 import type { StackProps } from '../navigation/routes';
 
 export function ChatScreen({ route }: StackProps<'Chat'>) {
-  const { conversation, timeline, welcome, goTo } = useChat(route.params.conversationId);
+  const { conversation, timeline, welcome, goTo } = useChat(route.params);
   if (!conversation) return <GoneChat unsent={timeline.unsent} />;
   return (
     <Screen

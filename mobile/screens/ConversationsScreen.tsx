@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   EmptyState,
   IconButton,
@@ -8,10 +7,8 @@ import {
   SkeletonRows,
 } from '../components/base';
 import { ConversationRow, NewMenu, NoConversations } from '../components/conversations';
+import { RowList } from '../components/lists';
 import { useConversationList } from '../hooks/useConversationList';
-
-// By default the list would keep its place, and hide a conversation that has just moved to the top.
-const LET_ROWS_MOVE = { disabled: true };
 
 export function ConversationsScreen() {
   const { conversations, hasAny, query, setQuery, now, goTo } = useConversationList();
@@ -54,15 +51,12 @@ export function ConversationsScreen() {
         </EmptyState>
       )}
       {conversations.length > 0 && (
-        <FlashList
+        <RowList
           data={conversations}
-          keyExtractor={({ id }) => id}
+          startsOverWith={query ?? ''}
           renderItem={({ item }) => (
             <ConversationRow conversation={item} now={now} onOpen={goTo.chat} />
           )}
-          maintainVisibleContentPosition={LET_ROWS_MOVE}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       )}
     </Screen>

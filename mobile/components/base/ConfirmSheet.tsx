@@ -1,6 +1,5 @@
-import { explain } from '@farhail/core';
-import { useState } from 'react';
 import { View } from 'react-native';
+import { useAttempt } from '../../hooks/useAttempt';
 import { ErrorLine } from './ErrorLine';
 import { Pill } from './Pill';
 import { Sheet, type SheetProps } from './Sheet';
@@ -30,17 +29,12 @@ function Question({
   onConfirm,
   onClose,
 }: Omit<Props, 'open' | 'title'>) {
-  const [failure, setFailure] = useState<string>();
-
-  async function confirm() {
-    setFailure(undefined);
-    try {
+  const { attempt, failure } = useAttempt();
+  const confirm = () =>
+    attempt(async () => {
       await onConfirm();
       onClose();
-    } catch (error) {
-      setFailure(explain(error));
-    }
-  }
+    });
 
   return (
     <View className="gap-3 px-6">

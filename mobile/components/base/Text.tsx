@@ -27,7 +27,7 @@ const TONES = {
 export type Tone = keyof typeof TONES;
 
 /** How far text in bars and on the talk controls follows the system's font size. */
-export const TIGHT_FONT_SCALE = 1.3;
+const TIGHT_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -45,6 +45,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={tight ? TIGHT_FONT_SCALE : 2}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...rest}

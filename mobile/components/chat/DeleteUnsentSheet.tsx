@@ -19,7 +19,7 @@ export function DeleteUnsentSheet({
           ? `Delete ${clientIds.length} unsent messages?`
           : 'Delete this unsent message?'
       }
-      message="You can’t get an unsent message back."
+      message="This can’t be undone."
       confirmLabel="Delete"
       onConfirm={() => clientIds.forEach((clientId) => outbox.remove(clientId))}
     />

@@ -5,7 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useNewestInView } from '../../hooks/useChat/useNewestInView';
 import type { ChatTimeline } from '../../hooks/useChat/useTimeline';
-import { EmptyState, ErrorLine, ErrorState, IconButton, SkeletonRows, Spinner } from '../base';
+import { useOffline } from '../../hooks/useOffline';
+import {
+  EmptyState,
+  ErrorLine,
+  ErrorState,
+  IconButton,
+  SkeletonRows,
+  Spinner,
+  Text,
+} from '../base';
 import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
 import { TimelineEntry } from './TimelineEntry';
@@ -21,6 +30,7 @@ interface Props {
 
 export function Timeline(props: Props) {
   const { conversation, timeline, footer } = props;
+  if (timeline.isSeeking) return <SkeletonRows />;
   if (timeline.rows.length) return <Messages {...props} />;
   if (timeline.newest === 'loading') return <SkeletonRows />;
   if (timeline.newest === 'failed') {
@@ -48,9 +58,9 @@ export function Timeline(props: Props) {
 }
 
 function Messages({ conversation, timeline, footer }: Props) {
-  const { rows, unsent, older, loadOlder } = timeline;
+  const { rows, startIndex, older, loadOlder } = timeline;
   const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
-    unsent.at(-1)?.clientId,
+    startIndex !== undefined,
   );
   const [chosenClip, setChosenClip] = useState<LocalMessage | null>(null);
   const [doomed, setDoomed] = useState<LocalMessage | null>(null);
@@ -59,6 +69,7 @@ function Messages({ conversation, timeline, footer }: Props) {
       <FlashList
         ref={list}
         data={rows}
+        initialScrollIndex={startIndex}
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message.kind}
         renderItem={({ item: { key, ...row } }) => (
@@ -95,11 +106,17 @@ function Messages({ conversation, timeline, footer }: Props) {
 
 /** Always the same height, so that the messages under it do not jump. */
 function OlderEdge({ newest, older, reload, loadOlder }: ChatTimeline) {
+  const isOffline = useOffline();
   const state = newest === 'ready' ? older : newest;
   return (
     <View className="min-h-11 justify-center px-4">
       {state === 'loading' && <Spinner label="Loading earlier messages" />}
-      {state === 'failed' && (
+      {state === 'failed' && isOffline && (
+        <Text variant="caption" tone="inkSoft" className="text-center">
+          Earlier messages load when you’re connected.
+        </Text>
+      )}
+      {state === 'failed' && !isOffline && (
         <ErrorLine
           message="Earlier messages didn’t load."
           onRetry={newest === 'ready' ? loadOlder : reload}

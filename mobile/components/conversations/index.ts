@@ -1,3 +1,4 @@
+export { Byline } from './Byline';
 export { ConversationRow } from './ConversationRow';
 export { MuteButton } from './MuteButton';
 export { NewMenu } from './NewMenu';

@@ -11,6 +11,7 @@ const NAME = 'Hold to talk';
 // Far enough that a drifting thumb does not get there.
 const CANCEL = { gap: 84, width: 204, height: 48 };
 const PRESSED_SCALE = 0.94;
+const RING_WIDTH = 14;
 
 const DISCS = {
   ready: { ground: 'bg-fillBlue', icon: 'mic', tone: 'white' },
@@ -51,7 +52,7 @@ function WorkingButton({ conversationId, size, atEdge }: Props) {
 
   return (
     <View>
-      {isLive && <PulseRings colour="fillRed" reach={1.25} />}
+      {isLive && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
       <GestureDetector gesture={gesture}>
         <Pressable role="button" aria-label={NAME} className="rounded-full" {...screenReader}>
           <Animated.View style={sink}>
@@ -85,7 +86,7 @@ function CancelTarget({ area, isAimedAt }: { area: Area; isAimedAt: boolean }) {
       style={area}
     >
       <View
-        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full px-3 ${isAimedAt ? 'bg-ink' : 'bg-quiet'}`}
+        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-line px-3 ${isAimedAt ? 'bg-ink' : 'bg-quiet'}`}
       >
         <Icon name={isAimedAt ? 'delete' : 'close'} size={20} tone={tone} />
         <Text

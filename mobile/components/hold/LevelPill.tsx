@@ -11,7 +11,7 @@ import { useHold } from '../../hooks/useHold';
 import { minutesAndSeconds } from '../../utils/time';
 import { Text } from '../base';
 
-const SILENCE = Array.from({ length: 20 }, () => 0);
+const SILENCE = Array.from({ length: 28 }, () => 0);
 const BAR = { lowest: 3, highest: 26 };
 const COUNTDOWN_MS = 10 * SECOND;
 const TICK_MS = 200;
@@ -75,7 +75,13 @@ function Timer({ startedAt }: { startedAt: number }) {
 
   const leftMs = Math.max(0, CLIP.maxMs - seconds * SECOND);
   return (
-    <Text variant="rowTitle" tone="white" tight style={{ fontVariant: ['tabular-nums'] }}>
+    <Text
+      variant="rowTitle"
+      tone="white"
+      tight
+      className="shrink-0"
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
       {leftMs > COUNTDOWN_MS ? minutesAndSeconds(seconds * SECOND) : `${leftMs / SECOND} s left`}
     </Text>
   );

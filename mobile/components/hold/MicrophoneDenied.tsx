@@ -5,7 +5,7 @@ import { Pill, Text } from '../base';
 export function MicrophoneDenied() {
   const { system } = useServices();
   return (
-    <View className="flex-row items-center justify-center gap-3 px-3">
+    <View className="flex-row items-center justify-center gap-3">
       <Text variant="second" tone="inkSoft" tight className="shrink">
         Microphone is blocked
       </Text>

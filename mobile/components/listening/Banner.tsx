@@ -39,7 +39,7 @@ export function Banner({ activeId }: { activeId?: string }) {
       <View className="h-6 justify-center px-3">
         {clip ? <Progress clip={clip} /> : <View className="h-px bg-line" />}
       </View>
-      <View className="flex-row pb-1">
+      <View className="flex-row px-1 pb-1.5">
         <Control icon="replay" label="Replay last" onPress={replayLast} />
         <Control
           icon={isPaused ? 'play-arrow' : 'pause'}

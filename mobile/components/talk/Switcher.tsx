@@ -9,7 +9,7 @@ import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { conversationByline, conversationLabel } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
 import { Avatar, Badge, DropDown, Icon, Row, Text, Touch } from '../base';
-import { UnreadBadge } from '../conversations';
+import { Byline, UnreadBadge } from '../conversations';
 
 const LABEL = 'Switch conversation';
 
@@ -32,15 +32,13 @@ export function SwitcherTitle({
       <Avatar name={title} url={conversation.peer?.avatarUrl} size={40} />
       <View className="flex-1">
         <View className="flex-row items-center">
-          <Text variant="title" tight numberOfLines={1} className="shrink text-left">
+          <Text role="heading" variant="title" tight numberOfLines={1} className="shrink text-left">
             {title}
           </Text>
           <Icon name="expand-more" />
           <Badge value={elsewhere} />
         </View>
-        <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
-          {conversationByline(conversation)}
-        </Text>
+        <Byline conversation={conversation} />
       </View>
     </Touch>
   );

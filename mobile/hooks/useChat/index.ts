@@ -1,15 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useRadio } from '../../context/radio';
+import type { StackRoutes } from '../../navigation/routes';
 import { useConversation } from '../useConversation';
 import { useGoTo } from '../useGoTo';
 import { useTimeline } from './useTimeline';
 import { useWelcome } from './useWelcome';
 
-export function useChat(conversationId: string) {
+export function useChat(params: StackRoutes['Chat']) {
+  const { conversationId } = params;
   const { reading } = useRadio();
   const conversation = useConversation(conversationId);
-  const timeline = useTimeline(conversationId, !!conversation);
+  const timeline = useTimeline(params, !!conversation);
   const welcome = useWelcome(conversation, timeline);
   useFocusEffect(useCallback(() => reading.view(conversationId), [reading, conversationId]));
   return { conversation, timeline, welcome, goTo: useGoTo() };

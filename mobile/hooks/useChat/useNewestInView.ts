@@ -1,20 +1,29 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useRadio } from '../../context/radio';
 import type { TimelineRow } from '../../utils/timelineRows';
 
 const NEAR_END = 120;
 
-/** Keeps the list at its end as messages and the keyboard come, unless the user has scrolled back. */
-export function useNewestInView(ownNewestId: string | undefined) {
+/**
+ * Keeps the list at its end as messages and the keyboard come. Scrolling back stops that, until the
+ * user returns or sends something.
+ */
+export function useNewestInView(startsScrolledBack: boolean) {
+  const { outbox } = useRadio();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const lastOffset = useRef(0);
-  const [isScrolledBack, setScrolledBack] = useState(false);
+  const [isScrolledBack, setScrolledBack] = useState(startsScrolledBack);
   const toEnd = () => list.current?.scrollToEnd({ animated: false });
 
-  useEffect(() => {
-    if (ownNewestId) list.current?.scrollToEnd({ animated: false });
-  }, [ownNewestId]);
+  useEffect(
+    () =>
+      outbox.state.subscribe(({ items }, before) => {
+        if (items.length > before.items.length) list.current?.scrollToEnd({ animated: false });
+      }),
+    [outbox],
+  );
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const offset = nativeEvent.contentOffset.y;

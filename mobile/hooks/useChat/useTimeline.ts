@@ -2,9 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useRadio } from '../../context/radio';
+import type { StackRoutes } from '../../navigation/routes';
 import { timelineRows } from '../../utils/timelineRows';
 
-export function useTimeline(conversationId: string, isMember: boolean) {
+export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
   const { timelineOf, outbox, asLocalMessage } = useRadio();
   const timeline = useMemo(() => timelineOf(conversationId), [timelineOf, conversationId]);
   useEffect(() => (isMember ? timeline.follow() : undefined), [timeline, isMember]);
@@ -20,8 +21,24 @@ export function useTimeline(conversationId: string, isMember: boolean) {
     [messages, unsent, asLocalMessage, isWhole],
   );
 
+  const isPastStart = atSeq !== undefined && (messages[0]?.seq ?? Infinity) > atSeq;
+  useEffect(() => {
+    if (isPastStart && older === 'more') timeline.loadOlder();
+  }, [isPastStart, older, messages, timeline]);
+
   return {
     rows,
+    /** Whether older pages must still be read to reach `atSeq`. */
+    isSeeking:
+      atSeq !== undefined &&
+      (newest === 'loading' || (isPastStart && (older === 'more' || older === 'loading'))),
+    startIndex:
+      atSeq === undefined
+        ? undefined
+        : Math.max(
+            0,
+            messages.findLastIndex(({ seq }) => seq < atSeq),
+          ),
     unsent,
     newest,
     older,
