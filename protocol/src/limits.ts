@@ -44,10 +44,12 @@ export const SOCKET = {
   /** Either side gives a silent link up after this long. */
   silenceLimitMs: 28 * SECOND,
   /**
-   * Clip bytes that may be on their way unconfirmed, in each direction. On a 2G link this takes
+   * Clip bytes that a talker may have on their way unconfirmed. On a 2G link this takes
    * about 6 s to drain, so pings still get through behind it.
    */
   windowBytes: 32 * KIB,
+  /** The same towards a listener. It starts at the most that 2G survives, then follows the link. */
+  listenerWindow: { startBytes: 64 * KIB, minBytes: 32 * KIB, maxBytes: 256 * KIB },
   maxPieceBytes: 8 * KIB,
   /** Clips that one socket may have in pieces at once; one more drops the oldest. */
   maxOpenClips: 4,

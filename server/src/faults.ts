@@ -50,7 +50,7 @@ const withoutAddresses = (text: string) => text.replace(/[^\s/]+@\S+/g, '[addres
 export function describeError(error: unknown): { message: string; code?: string; stack?: string } {
   if (!(error instanceof Error)) return { message: withoutAddresses(String(error)) };
   const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
-  if (cause) return describeError(cause);
+  if (cause instanceof Error || typeof cause === 'string') return describeError(cause);
   return {
     message: withoutAddresses(error.message),
     code: 'code' in error ? String(error.code) : undefined,

@@ -5,8 +5,8 @@ import { groupOf, signIn } from '../support/people';
 export const fixture = (path: string) =>
   readFileSync(new URL(`../fixtures/${path}`, import.meta.url));
 
-/** About 9 KB, so three fit a socket's window, and about 26 KB, so one does. */
 export const SHORT_CLIP = fixture('audio/tone-700hz-1s.m4a');
+/** About 26 KB, so two fit a new listener's window. */
 export const SPEECH = fixture('audio/speech-3s.m4a');
 
 /** The same recording, grown to `size` by a box that players skip. */

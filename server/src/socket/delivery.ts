@@ -8,7 +8,7 @@ import type { Phone } from './phones';
 /** Sends a committed message to its audience, wherever they are connected, and wakes those who are not. */
 export function deliver(services: Services, message: Message, audience: Audience, bytes?: Buffer) {
   const { io, hasPeers, pushSender, tasks } = services;
-  const clip = bytes && bytes.length <= SOCKET.windowBytes ? bytes : undefined;
+  const clip = bytes && bytes.length <= SOCKET.listenerWindow.maxBytes ? bytes : undefined;
   if (hasPeers) io.serverSideEmit('deliver', message, audience, clip?.toString('base64') ?? null);
   deliverHere(services, message, audience, clip);
   if (pushSender && message.kind === 'voice') tasks.run(wakeAbsent(services, message, audience));
@@ -35,10 +35,11 @@ export function deliverHere(
     rooms.length && services.io.local.to(rooms).emit('message', delivery);
   const { id, conversationId, seq, kind } = message;
   const listeners = listening.flatMap(services.phones.of);
+  const now = performance.now();
   const withClip: string[] = [];
   const withoutClip = quiet.map(userRoom);
   for (const { socket, receipts } of listeners) {
-    const hasRoom = kind === 'voice' && receipts.expect(id, clip?.length);
+    const hasRoom = kind === 'voice' && receipts.expect(id, now, clip?.length);
     (hasRoom ? withClip : withoutClip).push(socket.id);
   }
   emit(withClip, { ...message, clip });

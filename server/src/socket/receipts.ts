@@ -1,26 +1,38 @@
 import { SOCKET } from '@farhail/protocol';
 
+const { startBytes, minBytes, maxBytes } = SOCKET.listenerWindow;
+
 export type Receipts = ReturnType<typeof createReceipts>;
 
-/** The clips that one socket has been told of and has not confirmed, with the bytes that rode along. */
+/**
+ * The clips that one socket has been told of and has not confirmed. The bytes that rode along with
+ * them stay within a window: what this link was last seen to carry in the time a receipt may take.
+ */
 export function createReceipts() {
-  const unconfirmed = new Map<string, number>();
+  const unconfirmed = new Map<string, { bytes: number; sentAt: number }>();
+  let windowBytes = startBytes;
   let bytesOnTheWay = 0;
   let wasLate = false;
 
   return {
     /** Starts to wait for a receipt. Says whether `clipBytes` fit the window, and counts them if so. */
-    expect(messageId: string, clipBytes = Infinity): boolean {
-      const fits = bytesOnTheWay + clipBytes <= SOCKET.windowBytes;
-      unconfirmed.set(messageId, fits ? clipBytes : 0);
-      if (fits) bytesOnTheWay += clipBytes;
+    expect(messageId: string, now: number, clipBytes = Infinity): boolean {
+      const fits = bytesOnTheWay + clipBytes <= windowBytes;
+      const bytes = fits ? clipBytes : 0;
+      unconfirmed.set(messageId, { bytes, sentAt: now });
+      bytesOnTheWay += bytes;
       return fits;
     },
 
     /** Says whether the phone has just woken, after being late. */
-    confirm(messageId: string): boolean {
-      bytesOnTheWay -= unconfirmed.get(messageId) ?? 0;
+    confirm(messageId: string, now: number): boolean {
+      const clip = unconfirmed.get(messageId);
       unconfirmed.delete(messageId);
+      if (clip?.bytes) {
+        bytesOnTheWay -= clip.bytes;
+        const carried = (clip.bytes * SOCKET.confirmWithinMs) / (now - clip.sentAt);
+        windowBytes = Math.min(Math.max(carried, minBytes), maxBytes);
+      }
       const hasWoken = wasLate;
       wasLate = false;
       return hasWoken;
@@ -28,10 +40,12 @@ export function createReceipts() {
 
     /** At the deadline: says whether the receipt is missing. Attached bytes count until it comes. */
     expire(messageId: string): boolean {
-      const bytes = unconfirmed.get(messageId);
-      if (bytes === undefined) return false;
-      if (bytes === 0) unconfirmed.delete(messageId);
-      return (wasLate = true);
+      const clip = unconfirmed.get(messageId);
+      if (!clip) return false;
+      if (!clip.bytes) unconfirmed.delete(messageId);
+      windowBytes = minBytes;
+      wasLate = true;
+      return true;
     },
   };
 }

@@ -1,6 +1,7 @@
 import http from 'node:http';
 import https from 'node:https';
 import { MIB, SECOND } from '@farhail/protocol';
+import pLimit from 'p-limit';
 import { describeError, Outage } from '../faults';
 import type { MediaStore } from './mediaStore';
 
@@ -37,16 +38,19 @@ export async function openS3Store({
     port: port ? Number(port) : undefined,
     useSSL,
     transport: impatient(useSSL ? https : http),
-    // The client holds one part in memory, and S3 allows none smaller.
+    // The smallest that S3 allows.
     partSize: 5 * MIB,
   });
   const exists = await client.bucketExists(bucket).catch(Outage.of('media store'));
   if (!exists) throw new Outage('media store', `there is no bucket named ${bucket}`);
 
+  // Each file on its way holds a few parts in memory. Clips never wait in this line.
+  const inTurn = pLimit(2);
+
   return {
     async put(key, content) {
       if (Buffer.isBuffer(content)) await client.putObject(bucket, key, content);
-      else await client.fPutObject(bucket, key, content.path);
+      else await inTurn(() => client.fPutObject(bucket, key, content.path));
     },
 
     async size(key) {

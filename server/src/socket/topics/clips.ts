@@ -15,7 +15,7 @@ export const clipTopic: Topic = {
     received: listener(
       { schema: Receipt, rate: null },
       ({ messageId }, { receipts, caller }, services) =>
-        receipts.confirm(messageId) && endBurst(services, caller.sessionId),
+        receipts.confirm(messageId, performance.now()) && endBurst(services, caller.sessionId),
     ),
   },
 

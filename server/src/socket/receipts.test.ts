@@ -1,0 +1,30 @@
+import { KIB } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createReceipts } from './receipts';
+
+const hasRoomForExactly = (receipts, kibibytes) =>
+  !receipts.expect('larger', 0, kibibytes * KIB + 1) &&
+  receipts.expect('exact', 0, kibibytes * KIB);
+
+test('a new listener is sent no more than a 2G link survives', () => {
+  expect(hasRoomForExactly(createReceipts(), 64)).toBe(true);
+});
+
+test.each([
+  [150, 256],
+  [1000, 120],
+  [4700, 32],
+])('a listener who took %i ms over a 24 KiB clip has room for %i KiB', (tookMs, kibibytes) => {
+  const receipts = createReceipts();
+  receipts.expect('first', 9000, 24 * KIB);
+  receipts.confirm('first', 9000 + tookMs);
+  expect(hasRoomForExactly(receipts, kibibytes)).toBe(true);
+});
+
+test('a missed receipt shrinks the window, and its bytes still count', () => {
+  const receipts = createReceipts();
+  receipts.expect('missed', 0, 24 * KIB);
+  receipts.expire('missed');
+  receipts.confirm('never sent', 6000);
+  expect(hasRoomForExactly(receipts, 8)).toBe(true);
+});
