@@ -4,13 +4,18 @@ import { spoken } from '../utils/words';
 import { bondOf, useContactChanges, useContacts } from './useContacts';
 import { useGoTo } from './useGoTo';
 
+interface ContactStep extends PillProps {
+  /** What the pill answers, where its label does not say. */
+  note?: string;
+}
+
 /** The one next step towards talking with a person, as a pill. Null if there is none. */
-export function useContactStep(person: Person, mayAsk: boolean): PillProps | null {
+export function useContactStep(person: Person, mayAsk: boolean): ContactStep | null {
   const contacts = useContacts();
   const { ask, accept } = useContactChanges();
   const goTo = useGoTo();
   const contact = contacts.data?.find((known) => known.person.id === person.id);
-  const step = (pill: PillProps) => ({
+  const step = (pill: ContactStep) => ({
     ...pill,
     'aria-label': spoken(pill.label, person.displayName),
   });
@@ -27,7 +32,12 @@ export function useContactStep(person: Person, mayAsk: boolean): PillProps | nul
     case 'outgoing':
       return step({ label: 'Requested', icon: 'schedule', disabled: true });
     case 'incoming':
-      return step({ label: 'Accept', icon: 'check', onPress: () => accept(contact) });
+      return step({
+        label: 'Accept',
+        icon: 'check',
+        note: 'Wants to be your contact',
+        onPress: () => accept(contact),
+      });
     case 'contact':
       return step({
         label: 'Talk',

@@ -24,6 +24,8 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
     setQuery,
     likeMe,
     setLikeMe,
+    // Someone who came for the people, or is searching them, needs the room.
+    showsSummary: !query && !route.params.likeMe,
     card: useChosen(everyone),
     exit,
     setExit,

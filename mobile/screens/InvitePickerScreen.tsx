@@ -30,7 +30,13 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
             title="No contacts to invite yet"
             message="Add people by their code first, then invite them from the group’s member list."
           >
-            <Pill label="Add contact" icon="person-add" onPress={picker.addContact} />
+            {params.isNewGroup && <Pill label="Start talking" icon="mic" onPress={picker.finish} />}
+            <Pill
+              label="Add contact"
+              icon="person-add"
+              kind={params.isNewGroup ? 'second' : 'main'}
+              onPress={picker.addContact}
+            />
           </EmptyState>
         )}
       </Fetched>

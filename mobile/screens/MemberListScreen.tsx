@@ -24,7 +24,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
           renderItem={({ item }) => <MemberEntry member={item} onOpen={card.open} />}
           ListHeaderComponent={
             <>
-              {!query && <GroupSummary {...list} group={group} />}
+              {list.showsSummary && <GroupSummary {...list} group={group} />}
               <Filter {...list} />
             </>
           }

@@ -1,3 +1,4 @@
+import { MAX_TAGS } from '@farhail/protocol';
 import { ScrollView } from 'react-native';
 import { Avatar, Icon, Row, Screen, SectionTitle, SwitchRow } from '../components/base';
 import { TagList } from '../components/profile';
@@ -21,7 +22,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           trailing={CHEVRON}
           onPress={() => navigation.navigate('Profile')}
         >
-          <TagList tags={account.interestTags} shared={[]} />
+          <TagList tags={account.interestTags} shared={[]} fillTo={MAX_TAGS} />
         </Row>
 
         <SectionTitle>Listening</SectionTitle>

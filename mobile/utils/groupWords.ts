@@ -1,7 +1,12 @@
-import type { GroupListing } from '@farhail/protocol';
+import { DAY, type GroupListing } from '@farhail/protocol';
 import { ageOf } from './time';
 
-export const lastTalkOf = (
-  { lastMessageAt }: Pick<GroupListing, 'lastMessageAt'>,
-  now: number,
-): string => (lastMessageAt ? `Talked ${ageOf(lastMessageAt, now) ?? 'just now'}` : 'No talk yet');
+type Talked = Pick<GroupListing, 'lastMessageAt'>;
+
+export function lastTalkOf({ lastMessageAt }: Talked, now: number): string {
+  if (!lastMessageAt) return 'No talk yet';
+  return `Talked ${ageOf(lastMessageAt, now)?.replace(/minutes?/, 'min') ?? 'just now'}`;
+}
+
+export const isLively = ({ lastMessageAt }: Talked, now: number): boolean =>
+  !!lastMessageAt && now - Date.parse(lastMessageAt) < DAY;

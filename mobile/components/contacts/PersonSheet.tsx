@@ -6,7 +6,7 @@ import type { PersonAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
 import { showToast } from '../../utils/toasts';
 import { counted, dotted } from '../../utils/words';
-import { ConfirmSheet, ErrorLine, Pill, Row, Sheet } from '../base';
+import { ConfirmSheet, ErrorLine, Pill, Row, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
 
 export interface PersonCard {
@@ -72,6 +72,11 @@ function Card({
         tags={person.interestTags}
         shared={sharedTags}
       />
+      {!!step?.note && (
+        <Text variant="label" className="-mb-2 px-6 text-center">
+          {step.note}
+        </Text>
+      )}
       <ErrorLine message={failure} className="px-6" />
       {step && <Pill {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />}
       {actions.length > 0 && (

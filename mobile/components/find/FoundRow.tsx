@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
-import { lastTalkOf } from '../../utils/groupWords';
+import { isLively, lastTalkOf } from '../../utils/groupWords';
 import { sharedInWords } from '../../utils/interests';
 import { counted, spoken } from '../../utils/words';
-import { Avatar, ErrorLine, Pill, Row, Text } from '../base';
+import { Avatar, ErrorLine, Pill, Text, Touch } from '../base';
 import { TagList } from '../profile';
 import { STANDINGS } from './standings';
 
@@ -14,40 +14,53 @@ interface Props {
   onEnter: (group: FoundGroup) => void;
 }
 
+/** Not a plain `Row`: on a small phone, the description and tags need the room under the pill. */
 export function FoundRow({ group, now, onPreview, onEnter }: Props) {
-  const { id, name, description, tags, sharedTags, standing } = group;
+  const { id, name, description, tags, sharedTags, standing, failure } = group;
   const { label, whyNot } = STANDINGS[standing];
-  const facts = [counted(group.memberCount, 'member'), lastTalkOf(group, now)];
+  const size = counted(group.memberCount, 'member');
+  const lastTalk = lastTalkOf(group, now);
   return (
-    <View className="py-1">
-      <Row
-        aria-label={spoken(name, ...facts, sharedInWords(sharedTags))}
-        leading={<Avatar name={name} />}
-        title={name}
+    <View>
+      <Touch
+        aria-label={spoken(name, size, lastTalk, sharedInWords(sharedTags))}
         onPress={() => onPreview(id)}
-        actions={
-          <Pill
-            label={label}
-            aria-label={`${label} ${name}`}
-            size="row"
-            kind={standing === 'open' ? 'main' : 'second'}
-            busy={group.isJoining}
-            disabled={!!whyNot}
-            onPress={() => onEnter(group)}
-          />
-        }
+        className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
       >
-        <Text variant="caption" tone="inkSoft">
-          {facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ')}
-        </Text>
-        {!!description && (
-          <Text variant="second" numberOfLines={1} className="text-left">
-            {description}
-          </Text>
-        )}
-        <TagList tags={tags} shared={sharedTags} />
-      </Row>
-      <ErrorLine message={whyNot ?? group.failure} className="pb-1 pl-[76px] pr-4" />
+        <Avatar name={name} />
+        <View className="flex-1 gap-1">
+          <View className={`min-h-11 justify-center ${whyNot ? 'pr-24' : 'pr-[76px]'}`}>
+            <Text variant="rowTitle" numberOfLines={2} className="text-left">
+              {name}
+            </Text>
+            <View className="flex-row flex-wrap gap-x-2">
+              <Text variant="caption" tone="inkSoft">
+                {size}
+              </Text>
+              <Text variant="tag" tone={isLively(group, now) ? 'inkGreen' : 'inkSoft'}>
+                {lastTalk}
+              </Text>
+            </View>
+          </View>
+          {!!description && (
+            <Text variant="second" numberOfLines={2} className="text-left">
+              {description}
+            </Text>
+          )}
+          <TagList tags={tags} shared={sharedTags} fillTo={3} />
+        </View>
+      </Touch>
+      <Pill
+        label={label}
+        aria-label={`${label} ${name}`}
+        size="row"
+        kind={standing === 'open' ? 'main' : 'second'}
+        busy={group.isJoining}
+        disabled={!!whyNot}
+        onPress={() => onEnter(group)}
+        className="absolute right-4 top-3"
+      />
+      <ErrorLine message={failure && (whyNot ?? failure)} className="pb-2 pl-[76px] pr-4" />
     </View>
   );
 }

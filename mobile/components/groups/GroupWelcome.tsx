@@ -64,10 +64,13 @@ function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
       aria-label={spoken(displayName, sharedInWords(sharedTags))}
       leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
       title={displayName}
-      detail={sharedTags.map(tagLabel).join(', ')}
-      detailLines={2}
+
       actions={step && <Pill {...step} icon={undefined} size="row" />}
       onPress={() => onOpen(id)}
-    />
+    >
+      <Text variant="tag" tone="inkBlue">
+        {sharedTags.map(tagLabel).join(', ')}
+      </Text>
+    </Row>
   );
 }

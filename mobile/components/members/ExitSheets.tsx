@@ -21,7 +21,7 @@ export function LeaveSheet({ group, ...sheet }: LeaveProps) {
       {...sheet}
       title={`Leave ${isolated(titleOf(group))}?`}
       message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation to come back.'}`}
-      confirmLabel="Leave"
+      confirmLabel="Leave group"
       onConfirm={() => memberships.leave(group.id).then(goTo.conversations)}
     />
   );

@@ -33,17 +33,12 @@ export function InterestField<Values extends FieldValues, Parsed>({
         </Text>
       </View>
       <Text variant="second" tone="inkSoft">
-        {hint}
+        Pick up to {MAX_TAGS}. {hint}
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
         <InterestChips value={chosen} onChange={onChange} first={first} />
       </View>
       <ErrorLine message={fieldState.error?.message} />
-      {isFull && (
-        <Text variant="caption" tone="inkSoft">
-          You can pick up to {MAX_TAGS}. Remove one to pick another.
-        </Text>
-      )}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function ProfileFields({ form }: { form: ProfileEditing }) {
       <InterestField
         control={form.control}
         name="interestTags"
-        hint="We use them to suggest groups and people like you. Your groups and contacts can see them."
+        hint="We use them to suggest groups and people like you, and others can see them."
       />
     </FormFrame>
   );

@@ -4,36 +4,33 @@ import { INTEREST_ICONS } from '../../constants/interests';
 import { mineFirst, tagLabel } from '../../utils/interests';
 import { Badge } from '../base';
 
-const TAGS_IN_A_ROW = 2;
-
 interface Props {
   tags: InterestTag[];
-  /** Those the user has too. They come first, in blue and with a tick. */
+  /** Those the user has too. They all show, first, in blue and with a tick. */
   shared: InterestTag[];
-  /** A card has room for every tag. A row shows the shared ones, and counts what else does not fit. */
+  /** Every tag, centred and with its icon. */
   onCard?: boolean;
+  /** Other tags follow until there are this many. */
+  fillTo?: number;
 }
 
-export function TagList({ tags, shared, onCard }: Props) {
+export function TagList({ tags, shared, onCard, fillTo = onCard ? tags.length : 2 }: Props) {
   if (!tags.length) return null;
-  const room = onCard ? tags.length : Math.max(shared.length, TAGS_IN_A_ROW);
+  const shown = mineFirst(tags, shared).slice(0, Math.max(shared.length, fillTo));
   return (
     <View className={`flex-row flex-wrap ${onCard ? 'justify-center gap-1.5' : 'gap-1 py-0.5'}`}>
-      {mineFirst(tags, shared)
-        .slice(0, room)
-        .map((tag) =>
-          shared.includes(tag) ? (
-            <Badge key={tag} value={tagLabel(tag)} kind="tinted" icon="check" />
-          ) : (
-            <Badge
-              key={tag}
-              value={tagLabel(tag)}
-              kind="quiet"
-              icon={onCard ? INTEREST_ICONS[tag] : undefined}
-            />
-          ),
-        )}
-      {tags.length > room && <Badge value={`+${tags.length - room}`} kind="quiet" />}
+      {shown.map((tag) =>
+        shared.includes(tag) ? (
+          <Badge key={tag} value={tagLabel(tag)} kind="tinted" icon="check" />
+        ) : (
+          <Badge
+            key={tag}
+            value={tagLabel(tag)}
+            kind="quiet"
+            icon={onCard ? INTEREST_ICONS[tag] : undefined}
+          />
+        ),
+      )}
     </View>
   );
 }

@@ -3,14 +3,8 @@ import type { PersonCard } from '../../components/contacts';
 import { isolated } from '../../utils/words';
 import { useAccount } from '../useAccount';
 import { useBlockAction, type PersonAction } from '../useBlockAction';
-import { bondOf, useContactChanges, type Bond } from '../useContacts';
+import { useContactChanges } from '../useContacts';
 import { useGoTo } from '../useGoTo';
-
-const STANDINGS: Record<Bond, string> = {
-  contact: 'Contact',
-  incoming: 'Wants to be your contact',
-  outgoing: 'Hasn’t answered yet',
-};
 
 export function useContactCard(contact: Contact | undefined): PersonCard | undefined {
   const { interestTags } = useAccount();
@@ -19,7 +13,7 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
   const goTo = useGoTo();
   if (!contact) return undefined;
 
-  const { person, conversationId } = contact;
+  const { person, status, conversationId } = contact;
   const name = isolated(person.displayName);
   const onceAccepted: PersonAction[] = conversationId
     ? [
@@ -41,7 +35,7 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
     : [];
   return {
     person,
-    standing: STANDINGS[bondOf(contact)],
+    standing: status === 'accepted' ? 'Contact' : '',
     sharedTags: tagsInCommon(person.interestTags, interestTags),
     mayAsk: false,
     actions: [...onceAccepted, blockAction(person)],

@@ -14,7 +14,7 @@ export type Standing = GroupListing['standing'] | 'gone';
 export interface FoundGroup extends Omit<GroupListing, 'standing'> {
   standing: Standing;
   isJoining: boolean;
-  /** Why the last try to join failed, if trying again may help. */
+  /** Why the last try to join failed. */
   failure: string | null;
 }
 
@@ -56,9 +56,9 @@ export function useJoining(listings: GroupListing[] = []) {
       return { ...listing, memberCount, standing: 'member', isJoining, failure: null };
 
     const error = errors.get(listing);
-    const refused = standingAfter(error);
-    const standing = refused ?? (listing.standing === 'member' ? 'open' : listing.standing);
-    return { ...listing, standing, isJoining, failure: error && !refused ? explain(error) : null };
+    const standing =
+      standingAfter(error) ?? (listing.standing === 'member' ? 'open' : listing.standing);
+    return { ...listing, standing, isJoining, failure: error ? explain(error) : null };
   }
 
   return {

@@ -10,11 +10,11 @@ export function usePreview(listed: FoundGroup) {
     queryFn: () => api.previewGroup(listed.id),
     gcTime: 0,
   });
-  // A refused join is newer than the preview, which was fetched when the sheet opened.
-  const standing =
-    listed.standing === 'open'
-      ? (standingAfter(error) ?? data?.standing ?? 'open')
-      : listed.standing;
+  // A join, refused or not, is newer than the preview, which was fetched when the sheet opened.
+  const hasTried = listed.standing === 'member' || !!listed.failure;
+  const standing = hasTried
+    ? listed.standing
+    : (standingAfter(error) ?? data?.standing ?? listed.standing);
   return {
     group: { ...listed, ...data, standing },
     likeMindedCount: data?.likeMindedCount,

@@ -1,0 +1,94 @@
+import { befriend } from '../support/people';
+import { expect, groupOf, sendTone, signIn, test } from './support';
+import { buttonIn, labelsFromTheTop, openMembers, sheetOf } from './support/social';
+
+test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and sees its bubble', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const [anns, bos] = await Promise.all([
+    phoneOf(ann),
+    phoneOf(bo, { permissions: ['clipboard-read', 'clipboard-write'] }),
+  ]);
+
+  await bos.openTab('Contacts');
+  await bos.button('Copy your code').click();
+  await expect(bos.page.getByText('Your code is copied.')).toBeVisible();
+  const code = await bos.page.evaluate(() => navigator.clipboard.readText());
+  await anns.button('Add contact').click();
+  await anns.page
+    .getByLabel('Their code')
+    .fill(` ${code.slice(0, 4)} – ${code.slice(4)} `.toLowerCase());
+  await anns.button('Send request').click();
+  await bos.button('Accept, Ann').click();
+
+  await anns.button('Talk to Bo').click();
+  await bos.hears(await anns.talk(3000));
+
+  // The hold also lasts for as long as the test takes to start the tone and to let go.
+  const { durationMs } = (await bo.api.conversations()).items[0].lastMessage;
+  expect(durationMs).toBeGreaterThanOrEqual(3000);
+  await bos.openTab('Conversations');
+  await buttonIn(bos.screen('Conversations'), /^Ann/).click();
+  await expect(
+    bos.screen('Chat').getByText(`0:0${Math.round(durationMs / 1000)}`, { exact: true }),
+  ).toBeVisible();
+});
+
+test('requests arrive live and can be accepted, declined or taken back, and a contact can be removed', async ({
+  server,
+  phoneOf,
+}) => {
+  const [nia, zed, emile, bo, cy, dee] = await Promise.all(
+    ['Nia', 'Zed', 'Émile', 'bo', 'Cy', 'Dee'].map((name) => signIn(server, name)),
+  );
+  for (const contact of [zed, bo]) await befriend(nia, contact);
+  await nia.api.askContact({ userCode: dee.user.userCode });
+  const phone = await phoneOf(nia);
+  const tab = phone.page.getByRole('tab', { name: 'Contacts' });
+  const contacts = () => labelsFromTheTop(phone.button(/^Talk to /));
+
+  for (const asker of [emile, cy]) await asker.api.askContact({ userCode: nia.user.userCode });
+  await expect(tab).toContainText('2');
+  await tab.click();
+  for (const answer of ['Accept, Émile', 'Decline, Cy', 'Take back, Dee']) {
+    await phone.button(answer).click();
+    await expect(phone.button(answer)).toBeHidden();
+  }
+  await expect(tab).not.toContainText(/\d/);
+  await expect.poll(contacts).toEqual(['Talk to bo', 'Talk to Émile', 'Talk to Zed']);
+
+  await phone.button('More about Zed').click();
+  await phone.button(/Remove contact/).click();
+  await buttonIn(sheetOf(phone, 'Remove Zed?'), 'Remove').click();
+  await expect.poll(contacts).toEqual(['Talk to bo', 'Talk to Émile']);
+  for (const stranger of [cy, dee, zed]) expect((await stranger.api.contacts()).items).toEqual([]);
+});
+
+test('a blocked member is not heard until they are unblocked in Settings', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, bo, cy] = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => signIn(server, name)));
+  const group = await groupOf(cy, [ann, bo]);
+  const phone = await phoneOf(ann);
+
+  const members = await openMembers(phone);
+  await buttonIn(members, 'Bo').click();
+  await buttonIn(sheetOf(phone, 'Bo'), 'Block').click();
+  await buttonIn(sheetOf(phone, 'Block Bo?'), 'Block').click();
+  await expect(buttonIn(members, 'Bo, Blocked')).toBeVisible();
+  await sendTone(bo, group, 700, 1000);
+  await sendTone(cy, group, 1100, 1000);
+  await phone.hears({ hertz: 1100, ms: 1000 });
+
+  await buttonIn(members, 'Back').click();
+  await buttonIn(phone.screen('Chat'), 'Back').click();
+  await phone.openTab('Settings');
+  await phone.button(/^Blocked people/).click();
+  await phone.button('Unblock, Bo').click();
+  await expect(phone.screen('Blocked people')).toContainText('Nobody is blocked');
+  await sendTone(bo, group, 1700, 1000);
+  await phone.hears({ hertz: 1100, ms: 1000 }, { hertz: 1700, ms: 1000 });
+});

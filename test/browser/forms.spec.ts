@@ -1,0 +1,125 @@
+import { Unreachable } from '@farhail/core';
+import { befriend } from '../support/people';
+import { expect, signIn, test } from './support';
+import { buttonIn, doubleTap, sheetOf } from './support/social';
+
+const NO_SERVER = new Unreachable().message;
+
+/** The server does what it is asked, and the phone never learns of it. */
+const loseNextReply = (page, path) =>
+  page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('the profile form refuses bad input under its field and keeps what was typed', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  const nia = await signIn(server);
+  const phone = await phoneOf(nia, { via: link });
+  const { page, button } = phone;
+  const name = page.getByLabel('Display name');
+  const alert = page.getByRole('alert');
+
+  await name.fill(' \u200b  ');
+  await button('Save').click();
+  await expect(alert).toHaveText('Your name needs at least 2 characters.');
+  await name.fill('🇳🇴'.repeat(31));
+  await expect(alert).toHaveText('Your name can have up to 30 characters.');
+  await name.fill('  Nia \u00a0 Adé ');
+  for (const tag of ['Hiking', 'Driving', 'Travel', 'Taxi', 'Family'])
+    await page.getByRole('checkbox', { name: tag }).click();
+  await expect(page.getByRole('checkbox', { name: 'Camping' })).toBeDisabled();
+
+  link.cut();
+  await button('Save').click();
+  await expect(alert).toHaveText(NO_SERVER);
+  await button('Sign out').click();
+  await buttonIn(sheetOf(phone, 'Sign out?'), 'Cancel').click();
+  link.restore();
+  await button('Save').click();
+  await phone.openTab('Settings');
+  expect(await nia.api.account()).toMatchObject({
+    displayName: 'Nia Adé',
+    interestTags: ['hiking', 'driving', 'travel', 'taxi', 'family'],
+  });
+
+  await button(/^Edit profile/).click();
+  await name.fill('Someone else');
+  await button('Back').click();
+  await button('Cancel').click();
+  await expect(name).toHaveValue('Someone else');
+  await button('Back').click();
+  await button('Discard').click();
+  await expect(button('Edit profile, Nia Adé')).toBeVisible();
+});
+
+test('a group is created and a contact invited once, through bad input, double taps and lost replies', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  await befriend(ann, bo);
+  const { page, button, screen } = await phoneOf(ann);
+  await button('Create group').click();
+  const form = screen('New group');
+  const create = buttonIn(form, 'Create group');
+
+  await form.getByLabel('Group name').fill('   ');
+  await form.getByLabel('Description').fill('x'.repeat(201));
+  await create.click();
+  await expect(form.getByRole('alert')).toHaveText([
+    'The name needs at least 2 characters.',
+    'The description can have up to 200 characters.',
+  ]);
+
+  await loseNextReply(page, '/conversations');
+  await form.getByLabel('Group name').fill('  Fleet   North ');
+  await form.getByLabel('Description').fill('Days');
+  await doubleTap(create);
+  await expect(form.getByRole('alert')).toHaveText([NO_SERVER]);
+
+  await form.getByLabel('Description').fill(' Nights\n');
+  await doubleTap(create);
+
+  const picker = screen('Invite contacts');
+  await picker.getByRole('checkbox', { name: 'Bo' }).click();
+  await expect(buttonIn(picker, 'Don’t invite Bo')).toBeVisible();
+  await page.route('**/members', (route) => route.abort());
+  await buttonIn(picker, 'Invite 1 person').click();
+  await expect(picker.getByRole('alert')).toHaveText(NO_SERVER);
+  await page.unroute('**/members');
+  await doubleTap(buttonIn(picker, 'Invite 1 person'));
+
+  await expect(screen('Talk')).toContainText(/Fleet North.*2 members/);
+  const groups = (await ann.api.conversations()).items.filter(({ type }) => type === 'group');
+  expect(groups).toMatchObject([{ name: 'Fleet North', description: 'Nights', isPublic: false }]);
+});
+
+test('a short code, your own and an unknown one each get their own message, and a request goes once', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const phone = await phoneOf(ann, { via: link });
+  await phone.button('Add contact').click();
+  const sheet = sheetOf(phone, 'Add a contact');
+  async function isRefused(code, words) {
+    await sheet.getByLabel('Their code').fill(code);
+    await sheet.getByLabel('Their code').press('Enter');
+    await expect(sheet.getByRole('alert')).toHaveText([words]);
+  }
+
+  await isRefused('ABC', 'A code has 8 letters and digits.');
+  await isRefused(ann.user.userCode, /your own/);
+  await isRefused('2222-2222', /Nobody|No one/);
+  link.cut();
+  await isRefused(bo.user.userCode, NO_SERVER);
+
+  link.restore();
+  const posts = [];
+  phone.page.on('request', (request) => request.method() === 'POST' && posts.push(request.url()));
+  await doubleTap(buttonIn(sheet, 'Send request'));
+  await expect(phone.button('Take back, Bo')).toBeVisible();
+  expect(posts).toEqual([`${link.url}/contacts`]);
+});

@@ -1,0 +1,96 @@
+import { expect, groupOf, signIn, test } from './support';
+import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
+
+test('someone who knows nobody is talking in a group within three taps, and ends up with a contact', async ({
+  server,
+  phoneOf,
+}) => {
+  const ann = await signIn(server, 'Ann', { interestTags: ['hiking'] });
+  await groupOf(ann, [], { name: 'Hill Walkers', tags: ['hiking', 'camping'] });
+  const [anns, nias] = await Promise.all([phoneOf(ann), phoneOf()]);
+  const { page, button } = nias;
+
+  await page.getByLabel('Email address').fill('nia@example.com');
+  await button('Send code').click();
+  await button('Sign in').waitFor();
+  await page.getByRole('textbox', { name: 'Code' }).fill(server.codeFor('nia@example.com'));
+  await button('Sign in').click();
+  await page.getByLabel('Display name').fill('Nia');
+  for (const name of ['Hiking', 'Driving']) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByText('2 of 5')).toBeVisible();
+  await button('Save').click();
+
+  const taps = await page.evaluateHandle(() => {
+    const taps = { count: 0 };
+    addEventListener('pointerdown', () => taps.count++, { capture: true });
+    return taps;
+  });
+  await button('Find groups').click();
+  await button('Join Hill Walkers').click();
+  await expect(nias.screen('Chat')).toContainText('Say hello');
+  const hello = await nias.talk();
+  expect(await taps.jsonValue()).toEqual({ count: 3 });
+  await anns.hears(hello);
+
+  await buttonIn(nias.screen('Chat'), /, Members$/).click();
+  await button('Ann, Owner, in common: hiking').click();
+  await button('Add contact, Ann').click();
+  await expect(button('Requested, Ann')).toBeDisabled();
+  await expect(anns.page.getByRole('tab', { name: 'Contacts' })).toContainText('1');
+  await anns.openTab('Contacts');
+  await anns.button('Accept, Nia').click();
+
+  await button('Talk, Ann').click();
+  await anns.hears(hello, await nias.talk(1000, 1900));
+  const direct = (await ann.api.conversations()).items.find(({ type }) => type === 'direct');
+  expect(direct.lastMessage).toMatchObject({ kind: 'voice', senderName: 'Nia' });
+});
+
+test('in a group of 200, the three who share my tags come first, with those tags and Add contact', async ({
+  server,
+  phoneOf,
+}) => {
+  const group = await groupOf(await signIn(server, 'Owen'), [], {
+    name: 'Hill Walkers',
+    description: 'Weekend routes and lifts',
+    tags: ['hiking', 'driving'],
+  });
+  await addCrowd(server, group.id, 196);
+  const kindred = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
+  for (const [name, interestTags] of Object.entries(kindred))
+    await (await signIn(server, name, { interestTags })).api.join(group.id);
+  const phone = await phoneOf(await signIn(server, 'Nia', { interestTags: ['hiking', 'driving'] }));
+
+  await phone.button('Find groups').click();
+  await phone.button(/^Hill Walkers, 200 members/).click();
+  const preview = sheetOf(phone, 'Hill Walkers');
+  for (const words of [
+    'Weekend routes and lifts',
+    '2 shared interests',
+    '3 members share an interest with you',
+  ])
+    await expect(preview).toContainText(words);
+  await buttonIn(preview, 'Join').click();
+
+  const three = [
+    'Zoë, in common: hiking, driving',
+    'Ann, in common: hiking',
+    'Cy, in common: driving',
+  ];
+  const chat = phone.screen('Chat');
+  await expect.poll(() => labelsFromTheTop(buttonIn(chat, /in common/))).toEqual(three);
+  await expect(buttonIn(chat, /^Zoë/)).toContainText(/Hiking.*Driving/);
+  await expect(buttonIn(chat, /^Add contact, /)).toHaveCount(3);
+  await expect(buttonIn(chat, 'Mute Hill Walkers')).toBeVisible();
+  await buttonIn(chat, 'Add contact, Zoë').click();
+  await expect(buttonIn(chat, 'Requested, Zoë')).toBeDisabled();
+
+  await buttonIn(chat, /, Members$/).click();
+  const members = phone.screen('Members');
+  const rows = () => labelsFromTheTop(buttonIn(members, /^(Owen|Nia|Member|Zoë|Ann|Cy)/));
+  await expect.poll(async () => (await rows()).slice(0, 4)).toEqual(['Owen, Owner', ...three]);
+  await members.getByRole('checkbox', { name: 'Like me' }).click();
+  await expect.poll(rows).toEqual(three);
+  await members.getByRole('searchbox').fill(' ZOE ');
+  await expect.poll(rows).toEqual([three[0]]);
+});

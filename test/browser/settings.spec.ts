@@ -1,0 +1,73 @@
+import { expect, groupOf, signIn, test } from './support';
+import { buttonIn, sheetOf } from './support/social';
+
+test('one group among 200 is muted by a search and a tap', async ({ server, phoneOf }) => {
+  const ann = await signIn(server, 'Ann');
+  const wanted = await groupOf(ann, [], { name: 'Ötztal Café' });
+  await server.database.query(
+    `with depots as (
+       insert into conversations (type, name, member_count)
+       select 'group', 'Depot ' || n, 1 from generate_series(1, 199) n returning id
+     )
+     insert into memberships (conversation_id, user_id) select id, $1 from depots`,
+    [ann.id],
+  );
+  const { page, button, openTab } = await phoneOf(ann);
+
+  await openTab('Settings');
+  await expect(button('Sign out')).toBeInViewport();
+  await button(/^Choose groups to mute/).click();
+  await page.getByRole('searchbox').fill('cafe');
+  await page.getByRole('switch', { name: 'Mute Ötztal Café' }).click();
+  await button('Back').click();
+
+  await expect(button(/^Choose groups to mute/)).toContainText('1 of 200 muted');
+  expect((await ann.api.conversation(wanted.id)).muted).toBe(true);
+});
+
+test('signing out warns of unsent messages, loses none while the server is away, and ends the session', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  const ann = await signIn(server, 'Ann');
+  const group = await groupOf(ann);
+  const phone = await phoneOf(ann, { via: link });
+  const question = sheetOf(phone, 'Sign out?');
+
+  link.cut();
+  await phone.talk();
+  await phone.openTab('Settings');
+  await phone.button('Sign out').click();
+  await expect(question).toContainText('You have 1 unsent message');
+  await buttonIn(question, 'Sign out anyway').click();
+  await expect(question.getByRole('alert')).toBeVisible();
+
+  link.restore();
+  await phone.noticeNetwork();
+  await expect(question).not.toContainText('unsent');
+  expect((await ann.api.conversation(group.id)).lastSeq).toBe(1);
+  await buttonIn(question, 'Sign out').click();
+
+  await expect(phone.page.getByLabel('Email address')).toBeVisible();
+  await expect(ann.api.account()).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('deleting the account asks first, and leaves the group to its other member', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const group = await groupOf(ann, [bo]);
+  const phone = await phoneOf(ann);
+
+  await phone.openTab('Settings');
+  await phone.button('Delete account').click();
+  const question = sheetOf(phone, 'Delete your account?');
+  await expect(question).toContainText('This can’t be undone.');
+  expect((await ann.api.account()).id).toBe(ann.id);
+  await buttonIn(question, 'Delete account').click();
+
+  await expect(phone.page.getByLabel('Email address')).toBeVisible();
+  expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'owner', memberCount: 1 });
+});
