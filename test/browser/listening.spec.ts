@@ -21,3 +21,92 @@ test('acceptance check 4, ordered floor: two who talk at once are heard whole, o
   await bos.hears(said[ann.id]);
   await anns.hears(said[bo.id], await sendTone(cy, group, 1700));
 });
+
+test('acceptance check 6, all-channel reception: another group plays under its own name, and once muted only counts', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
+  const g2 = await groupOf(ann, [cy], { name: 'G2' });
+  const g1 = await groupOf(ann, [cy], { name: 'G1' });
+  const cys = await phoneOf(cy);
+  await expect(cys.screen('Talk')).toContainText('G1');
+
+  const banner = cys.page.getByRole('region', { name: 'Now playing' });
+  const [fromG2] = await Promise.all([
+    sendTone(ann, g2, 700, 2500),
+    expect(banner).toContainText('G2'),
+  ]);
+  await cys.hears(fromG2);
+
+  await cys.openTab('Conversations');
+  await cys.button('Mute G2').click();
+  await expect(cys.button(/^G2, 1 unread, muted/)).toBeVisible();
+  await sendTone(ann, g2, 1100);
+  await cys.hears(fromG2, await sendTone(ann, g1, 1700));
+  await expect(cys.button(/^G2, 2 unread, muted/)).toBeVisible();
+});
+
+test('Pause holds clips back, and Skip, Replay last and Skip all each do as they say', async ({
+  server,
+  phoneOf,
+}) => {
+  const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
+  const group = await groupOf(ann, [cy]);
+  const cys = await phoneOf(cy);
+
+  await cys.button('Pause').click();
+  await sendTone(ann, group, 700);
+  const second = await sendTone(ann, group, 1100);
+  await expect(cys.button('2 waiting')).toBeVisible();
+  await cys.button('Skip').click();
+  await cys.button('Resume').click();
+  await cys.hears(second);
+
+  await expect(cys.button('Replay last')).toBeEnabled();
+  await cys.button('Pause').click();
+  await sendTone(ann, group, 500);
+  await sendTone(ann, group, 900);
+  await cys.button('2 waiting').click();
+  await cys.button('Skip all').click();
+  await cys.button('Resume').click();
+  await cys.button('Replay last').click();
+  await cys.hears(second, second, await sendTone(ann, group, 1700));
+
+  await cys.button('Open chat').click();
+  await expect(cys.button(/^Play clip from Ann.*unheard$/)).toHaveCount(3);
+});
+
+test('Reply sends the next clip to the group that was just heard', async ({ server, phoneOf }) => {
+  const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
+  const shared = await groupOf(ann, [cy], { name: 'Shared' });
+  await groupOf(cy, [], { name: 'Alone' });
+  const [anns, cys] = await Promise.all([phoneOf(ann), phoneOf(cy)]);
+
+  await cys.talk(600, 500);
+  await cys.hears(await sendTone(ann, shared, 700));
+  await cys.button('Reply').click();
+  await anns.hears(await cys.talk());
+});
+
+test('a clip that arrives during a hold waits for the release', async ({ server, phoneOf }) => {
+  const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
+  const group = await groupOf(ann, [cy]);
+  const cys = await phoneOf(cy);
+
+  await cys.press();
+  const note = await sendTone(ann, group, 1100);
+  await cys.hum({ hertz: 700, ms: 1000 });
+  await cys.hears();
+  await cys.release();
+  await cys.hears(note);
+});
+
+test('a hidden tab goes on playing, like a locked phone', async ({ server, phoneOf }) => {
+  const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
+  const group = await groupOf(ann, [cy]);
+  const cys = await phoneOf(cy);
+
+  await cys.setLocked(true);
+  await cys.hears(await sendTone(ann, group, 700), await sendTone(ann, group, 1100));
+});

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 import { startLinkProxy } from '../../support/linkProxy';
 import type { TestPerson } from '../../support/people';
-import { startTestServer, type TestServer } from '../../support/server';
+import { createHome, startTestServer, type Home, type TestServer } from '../../support/server';
 import { TONES } from './ear';
 import { openPhone, type Phone } from './phone';
 import { webUrl } from './webApp';
@@ -13,7 +13,8 @@ export { sendTone } from './clips';
 type Link = Awaited<ReturnType<typeof startLinkProxy>>;
 
 interface Fixtures {
-  /** The real server, on a database that is this test's alone. */
+  /** A database and a media folder that are this test's alone. */
+  home: Home;
   server: TestServer;
   /** A way to the server that the test can cut. */
   link: Link;
@@ -27,8 +28,14 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
   // eslint-disable-next-line no-empty-pattern
-  async server({}, provide) {
-    const server = await startTestServer({ allowedOrigins: [new URL(webUrl()).origin] });
+  async home({}, provide) {
+    const home = await createHome();
+    await provide(home);
+    await home.remove();
+  },
+
+  async server({ home }, provide) {
+    const server = await startTestServer({ home, allowedOrigins: [webUrl()] });
     await provide(server);
     await server.close();
   },

@@ -35,6 +35,8 @@ function systemOf(page: Page) {
     emptyCache: () => page.evaluate(() => window.farhailPhone.cache.empty()),
     setLocked: (isLocked: boolean) =>
       page.evaluate((isLocked) => window.farhailPhone.screen.setState({ isLocked }), isLocked),
+    /** What a phone is told when its network comes back. */
+    noticeNetwork: () => page.evaluate(() => dispatchEvent(new Event('online'))),
     isMicrophoneOn: () => page.evaluate(() => window.mouth.isMicrophoneOn()),
 
     /** On a new phone, only what is said after this plays by itself. */
@@ -98,10 +100,22 @@ async function listenerOf(page: Page) {
   return { heard, hears };
 }
 
-/** The app on a phone-sized page of its own, with a tone for a voice and an ear at its speaker. */
+/** Gives a page that has not loaded yet a tone for a voice, and an ear at its speaker. */
+export async function equip(page: Page, hertz = TONES[0]) {
+  return {
+    page,
+    context: page.context(),
+    ...screenOf(page),
+    ...systemOf(page),
+    ...talkerOf(page, hertz),
+    ...(await listenerOf(page)),
+  };
+}
+
+/** The app on a phone-sized page with storage of its own. */
 export async function openPhone(
   browser: Browser,
-  { serverUrl, token, hertz = TONES[0], onPageError, ...options }: PhoneOptions,
+  { serverUrl, token, hertz, onPageError, ...options }: PhoneOptions,
 ) {
   const localStorage = token ? [{ name: 'phone-1/secrets/farhail.token', value: token }] : [];
   const context = await browser.newContext({
@@ -115,16 +129,8 @@ export async function openPhone(
   // A file saved during a run must not reload the page under test.
   if (process.env.WEB_URL) await context.routeWebSocket(/\/(hot|message)$/, () => {});
 
-  const page = await context.newPage();
-  const phone = {
-    context,
-    page,
-    ...screenOf(page),
-    ...systemOf(page),
-    ...talkerOf(page, hertz),
-    ...(await listenerOf(page)),
-  };
-  await page.goto(webUrl());
+  const phone = await equip(await context.newPage(), hertz);
+  await phone.page.goto(webUrl());
   if (token) await phone.untilListening();
   return phone;
 }

@@ -1,0 +1,70 @@
+import { startDevServer } from '../../dev/server/devServer';
+import { expect, test as base } from './support';
+import { equip } from './support/phone';
+import { webUrl } from './support/webApp';
+
+const WIDE = { viewport: { width: 1280, height: 720 } };
+
+const test = base.extend({
+  async server({ home }, provide) {
+    const server = await startDevServer({
+      databaseUrl: home.database.url,
+      mediaDir: home.mediaDir,
+      host: '127.0.0.1',
+      port: 0,
+      allowedOrigins: [webUrl()],
+      print() {},
+    });
+    await provide(server);
+    await server.close();
+  },
+});
+
+test('a test login opens on Echo, who plays a clip back', async ({ phoneOf }) => {
+  const phone = await phoneOf();
+  await phone.button('Test login Marta').click();
+  await phone.hears(await phone.talk());
+});
+
+test('a new account finds its code beside the phone, and Echo one click away', async ({
+  phoneOf,
+}) => {
+  const phone = await phoneOf(null, WIDE);
+  const { page, button } = phone;
+  await page.getByLabel('Email address').fill('new@example.com');
+  await button('Send code').click();
+  await page.getByLabel('Code', { exact: true }).fill(await page.getByText(/^\d{6}$/).innerText());
+  await button('Sign in').click();
+  await page.getByLabel('Display name').fill('Nia');
+  await button('Save').click();
+
+  await button('Tune to Echo').click();
+  await phone.hears(await phone.talk());
+});
+
+test('a second tab is a second person, also after a reload, whose clips wait for sound to be turned on', async ({
+  phoneOf,
+}) => {
+  const marta = await phoneOf(null, WIDE);
+  await marta.button('Test login Marta').click();
+  await marta.openTab('Conversations');
+  await marta.button(/^Ridge Ramblers/).click();
+  const link = marta.page.getByRole('link', { name: 'Open Ravi in a new tab' });
+
+  const ravi = await equip(await marta.context.newPage());
+  await ravi.page.goto(await link.evaluate(({ href }) => href));
+  await ravi.untilListening();
+  // Any look at the page from here would count as a touch, so the page itself tells.
+  await ravi.page.addInitScript(() =>
+    setInterval(() => {
+      if (document.body?.innerText.includes('Tap to turn on sound')) console.debug('offered');
+    }, 100),
+  );
+  await ravi.page.reload();
+
+  const note = await marta.talk();
+  await ravi.page.waitForEvent('console', (line) => line.text() === 'offered');
+  await ravi.hears();
+  await ravi.page.mouse.click(1, 1);
+  await ravi.hears(note);
+});

@@ -1,0 +1,62 @@
+import { expect, groupOf, sendTone, signIn, test } from './support';
+
+const OFFLINE = 'No network – clips will send when connected';
+
+test('acceptance check 8, offline outbox: a clip and a text outlast a restart, and are sent exactly once', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const group = await groupOf(ann, [bo]);
+  const [anns, bos] = await Promise.all([phoneOf(ann, { via: link }), phoneOf(bo)]);
+  const marks = (name: string) => anns.screen('Chat').getByRole('img', { name, exact: true });
+
+  link.cut();
+  await expect(anns.screen('Talk').getByText(OFFLINE)).toBeVisible();
+  const note = await anns.talk();
+  await anns.button('Open chat').click();
+  await expect(marks('Sending')).toHaveCount(1);
+  await anns.page.getByRole('textbox', { name: 'Message' }).fill('In the tunnel');
+  await anns.button('Send').click();
+  await expect(marks('Sending')).toHaveCount(2);
+
+  await anns.emptyCache();
+  await anns.page.reload();
+  await anns.button('Open chat').click();
+  await expect(marks('Sending')).toHaveCount(2);
+
+  link.restore();
+  await anns.noticeNetwork();
+  await expect(marks('Sent')).toHaveCount(2);
+  await expect(marks('Sending')).toHaveCount(0);
+  await bos.hears(note, await anns.talk(600, 1300));
+  const { items } = await bo.api.history(group.id, {});
+  expect(items.map(({ kind, body }) => body ?? kind)).toEqual(['voice', 'In the tunnel', 'voice']);
+});
+
+test('clips missed in two groups play once and in order after a restart', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const north = await groupOf(ann, [bo], { name: 'North' });
+  const south = await groupOf(ann, [bo], { name: 'South' });
+  const bos = await phoneOf(bo, { via: link });
+  const before = await sendTone(ann, north, 500);
+  await expect(bos.button('Replay last')).toBeEnabled();
+  await bos.hears(before);
+
+  link.cut();
+  const missed = [
+    await sendTone(ann, south, 700),
+    await sendTone(ann, north, 1100),
+    await sendTone(ann, south, 1700),
+  ];
+  await bos.page.reload();
+  await expect(bos.screen('Talk').getByText(OFFLINE)).toBeVisible();
+  link.restore();
+  await bos.noticeNetwork();
+  await bos.hears(before, ...missed);
+});

@@ -1,0 +1,39 @@
+import { expect, groupOf, signIn, test } from './support';
+
+test('acceptance check 1, empty start: a new user signs in, sets up a profile and is offered three ways in', async ({
+  server,
+  phoneOf,
+}) => {
+  const { page, button, screen } = await phoneOf();
+  await page.getByLabel('Email address').fill('new@example.com');
+  await button('Send code').click();
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await code.waitFor();
+  await code.fill(server.codeFor('new@example.com'));
+  await button('Sign in').click();
+
+  await page.getByLabel('Display name').fill('Nia');
+  await button('Save').click();
+
+  for (const name of ['Create group', 'Find groups', 'Add contact'])
+    await expect(screen('Talk').getByRole('button', { name })).toBeVisible();
+});
+
+test('a refused token returns to Sign-in, and is forgotten', async ({ server, link, phoneOf }) => {
+  const ann = await signIn(server, 'Ann');
+  await groupOf(ann);
+  const { page, talkButton, noticeNetwork } = await phoneOf(ann, { via: link });
+
+  link.cut();
+  await ann.api.signOut();
+  await page.reload();
+  await expect(talkButton).toBeEnabled();
+
+  link.restore();
+  await noticeNetwork();
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+
+  link.cut();
+  await page.reload();
+  await expect(page.getByLabel('Email address')).toBeVisible();
+});
