@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Email, SignInCode, USER_CODE, UserCode } from './people';
 import { InterestTags } from './tags';

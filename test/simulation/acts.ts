@@ -29,9 +29,19 @@ function utter({ actors }: Stage, actor: Actor, conversationId: string) {
 export function watchScreens({ time }: Stage, actor: Actor) {
   const { radio, disk } = actor.phone;
   let goAheadAt = Infinity;
-  radio.happenings.on('messages', (_id, messages) =>
-    messages.forEach(({ id }) => actor.knownAt.set(id, time.now())),
-  );
+  const shownIds = new Set<string>();
+  radio.connection.on('conversation.gone', () => shownIds.clear());
+  radio.happenings.on('messages', (_id, messages) => {
+    for (const { id } of messages) {
+      actor.showedTwice ||= shownIds.has(id);
+      shownIds.add(id);
+      actor.knownAt.set(id, time.now());
+    }
+  });
+  radio.playback.state.subscribe(({ clip, phase }) => {
+    if (phase === 'playing' && !actor.beganAt.has(clip!.id))
+      actor.beganAt.set(clip!.id, time.now());
+  });
   radio.hold.state.subscribe(({ phase }) => {
     if (phase === 'idle') actor.holds.at(-1)!.to = time.now();
     if (phase === 'idle' && time.now() - goAheadAt >= CLIP.minMs)
@@ -88,9 +98,17 @@ const write = inHand((stage, actor, conversationId) => {
     .then(() => (utterance.finishedAt = stage.time.now()));
 });
 
-const chatter: Act = ({ chance, dee, server }, _actor, conversationId) => {
-  for (let left = chance.oneIn(100) ? 55 : chance.between(1, 3); left; left--)
-    server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
+/** Clips in such quick succession that they cross each other, and whatever is being fetched. */
+const chatter: Act = (stage, _actor, conversationId) => {
+  const { chance, dee, server } = stage;
+  const say = () => server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
+  for (let left = chance.oneIn(200) ? 60 : chance.between(1, 4); left; left--)
+    later(stage, 2 * SECOND, say);
+};
+
+export const redialAmidChatter: Act = (stage, actor, conversationId) => {
+  chatter(stage, actor, conversationId);
+  later(stage, SECOND, actor.phone.noticeNetworkChange);
 };
 
 const loseLink: Act = (stage, { phone }) => {
@@ -168,7 +186,8 @@ const changeElsewhere: Act = (stage, actor, id) => {
 const weighted: [Act, number][] = [
   [talk, 16],
   [write, 3],
-  [chatter, 4],
+  [chatter, 2],
+  [redialAmidChatter, 2],
   [loseLink, 5],
   [kill, 4],
   [pocket, 2],

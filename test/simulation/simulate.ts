@@ -1,13 +1,11 @@
 import { ok } from 'node:assert';
 import { MINUTE, SECOND, type Message } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
-import { ACTS, bringToFront, watchScreens } from './acts';
+import { ACTS, bringToFront, redialAmidChatter, watchScreens } from './acts';
 import { checkListener } from './checkListener';
 import { checkTalker } from './checkTalker';
 import { setStage, type Stage } from './stage';
 import { watchStanding } from './standing';
-
-const STEPS = 60;
 
 /** Plays out one seed and throws if a promise was broken. Returns how many clips were heard. */
 export async function simulate(seed: number): Promise<number> {
@@ -16,11 +14,13 @@ export async function simulate(seed: number): Promise<number> {
   const standing = watchStanding(stage);
   actors.forEach((actor) => watchScreens(stage, actor));
 
-  for (let step = 0; step < STEPS; step++) {
+  for (let steps = chance.between(5, 55); steps; steps--) {
     chance.pick(ACTS)(stage, chance.pick(actors), chance.pick(groups));
     await pass(chance.oneIn(300) ? 11 * MINUTE : chance.between(1, chance.pick([50, 2 * SECOND])));
     actors.forEach(({ app, phone }) => app === 'locked' && phone.standby?.onPulse());
   }
+  // Last, because any later catch-up would hide what this one lost.
+  redialAmidChatter(stage, chance.pick(actors), chance.pick(groups));
   await calmDown(stage);
 
   const evidence = { stage, standing, accepted: acceptedBy(stage) };

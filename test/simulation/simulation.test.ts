@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { simulate } from './simulate';
 
 // One seed or a range, as in `SEEDS=1-10000 npx vitest run test/simulation`.
-const [first, last = first] = (process.env.SEEDS ?? '1-100').split('-').map(Number);
+const [first, last = first] = (process.env.SEEDS ?? '1-200').split('-').map(Number);
 const seeds = last - first + 1;
 
 test(

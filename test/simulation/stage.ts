@@ -29,6 +29,9 @@ const actorOf = (phone: WorldPhone) => ({
   skippedIds: new Set<string>(),
   /** When each message last came through to the app. */
   knownAt: new Map<string, number>(),
+  /** When each clip first went to the player, which in a phone call makes no sound yet. */
+  beganAt: new Map<string, number>(),
+  showedTwice: false,
   awakeSince: 0,
   storedUpTo: 0,
   /** The last moments before each kill, which may not have reached the disk. */
@@ -47,7 +50,7 @@ export async function setStage(seed: number) {
   for (const name of ['Ana', 'Ana', 'Ben', 'Cy']) actors.push(actorOf(await world.phoneOf(name)));
 
   const slowestDiskMs = chance.pick([0, 5, 30, 150]);
-  const faultOdds = chance.pick([4, 10, 40]);
+  const faultOdds = chance.pick([3, 10, Infinity]);
   for (const { phone } of actors) {
     const slowestLinkMs = chance.pick([5, 60, 500]);
     phone.disk.delayMs = () => chance.between(0, slowestDiskMs);

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createCrew } from '../../../test/support/memory/world';
 import { isUnheard } from './queueState';

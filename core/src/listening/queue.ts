@@ -10,7 +10,7 @@ import {
   QUEUE_LIMIT,
   type Listener,
 } from './rules';
-import { withoutSeq, withSeqs } from './seqRanges';
+import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
 
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
@@ -23,6 +23,13 @@ export async function openQueue({ shelf, listener }: { shelf: Shelf; listener: (
   const loaded = fromRecords(await stored.load());
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
+  // On a slow link the news of a removal can come after clips of the membership that followed it.
+  const formerMarks = new Map<string, Mark>();
+
+  function wasHeardBefore({ conversationId, seq }: Message) {
+    const mark = formerMarks.get(conversationId);
+    return !!mark && seq <= mark.cursor && !hasSeq(mark.unheard, seq);
+  }
 
   function change(patch: Partial<QueueState>) {
     stored.saveSoon(() => toRecords(getState()));
@@ -75,14 +82,17 @@ export async function openQueue({ shelf, listener }: { shelf: Shelf; listener: (
     },
 
     forget(conversationId: string) {
-      const { [conversationId]: _forgotten, ...marks } = getState().marks;
+      const { [conversationId]: former, ...marks } = getState().marks;
+      if (former) formerMarks.set(conversationId, former);
       change({ marks, ...without((clip) => clip.conversationId === conversationId) });
     },
 
     /** Takes in all that a conversation holds between its cursor and `cursor`. */
     advance(conversationId: string, cursor: number, messages: Message[]) {
       const ears = listener();
-      const clips = messages.filter((message) => isOthersClip(message, ears.userId));
+      const clips = messages.filter(
+        (message) => isOthersClip(message, ears.userId) && !wasHeardBefore(message),
+      );
       const seqs = clips.map((clip) => clip.seq);
       const marks = {
         ...marksWith(conversationId, ({ unheard }) => ({

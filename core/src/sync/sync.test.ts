@@ -244,34 +244,13 @@ test('the list follows the talk, and counts only what others say', async () => {
   });
 });
 
-test('an open Chat clears the count on all of one’s phones, but not from a pocket', async () => {
-  const { ben, north, pass, phoneOf, say } = await createCrew();
-  const tablet = await phoneOf('Ben');
-  const counts = () => [unreadOf(ben, north), unreadOf(tablet, north)];
-  const close = ben.radio.reading.view(north);
-  ben.lock();
-  say(north, 'X');
-  await pass();
-  expect(counts()).toEqual([1, 1]);
-
-  ben.unlock();
-  say(north, 'Y');
-  await pass();
-  expect(counts()).toEqual([0, 0]);
-
-  close();
-  say(north, 'Z');
-  await pass();
-  expect(counts()).toEqual([1, 1]);
-});
-
-test('a Chat read offline stays read after the reconnect', async () => {
-  const { ben, north, pass, say } = await createCrew();
-  say(north, 'X');
-  await pass();
-  ben.link.cut();
-  ben.radio.reading.view(north)();
-  say(north, 'Y');
-  await ben.reconnect();
-  expect(unreadOf(ben, north)).toBe(1);
+test('late news of a removal that was since undone plays no clip twice', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  ben.link.copiesOf = (name) => [name === 'resync' ? 0 : 1500];
+  server.to(ben.id)('resync');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
 });

@@ -17,11 +17,12 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
   }
 
   function write(request: SendRequest) {
-    const { messages } = server.membership(request.conversationId, userId).group;
+    const messages = server.messagesIn(request.conversationId);
     const first = messages.find(
       (one) => one.clientId === request.clientId && one.senderId === userId,
     );
     if (first) return first;
+    server.membership(request.conversationId, userId);
     if (request.kind === 'voice') assemble(request);
     if (
       'mediaKey' in request &&
