@@ -16,11 +16,20 @@ export const LINKS = {
 // Bytes are passed on in bursts of this much airtime, so a slow transfer trickles and is not silent.
 const BURST_MS = 100;
 
-/** One direction of the link. All connections share its bandwidth, as a phone's do. */
+interface Burst {
+  size: number;
+  queuedAt: number;
+  deliver(): void;
+}
+
+/** One direction of the link. Connections take turns, so a download slows the socket but never stops it. */
 function direction(bitsPerSecond: number, delayMs: number) {
   const bytesPerMs = bitsPerSecond / 8000;
+  // A Map keeps insertion order, so the first entry has the next turn.
+  const waiting = new Map<Socket, Burst[]>();
   const onTheWay: { dueAt: number; deliver(): void }[] = [];
   let freeAt = 0;
+  let nextTurn: NodeJS.Timeout | undefined;
 
   function deliverDue() {
     while (onTheWay.length && onTheWay[0].dueAt <= performance.now() + 0.5)
@@ -28,9 +37,24 @@ function direction(bitsPerSecond: number, delayMs: number) {
     if (onTheWay.length) setTimeout(deliverDue, onTheWay[0].dueAt - performance.now()).unref();
   }
 
-  function carry(size: number, deliver: () => void) {
-    freeAt = Math.max(freeAt, performance.now()) + size / bytesPerMs;
-    if (onTheWay.push({ dueAt: freeAt + delayMs, deliver }) === 1) deliverDue();
+  /** Books airtime a burst ahead, so that a late timer wastes none. */
+  function transmit() {
+    clearTimeout(nextTurn);
+    for (const [from, bursts] of waiting) {
+      const waitMs = freeAt - BURST_MS - performance.now();
+      if (waitMs > 0) return void (nextTurn = setTimeout(transmit, waitMs).unref());
+      const { size, queuedAt, deliver } = bursts.shift()!;
+      waiting.delete(from);
+      if (bursts.length) waiting.set(from, bursts);
+      freeAt = Math.max(freeAt, queuedAt) + size / bytesPerMs;
+      if (onTheWay.push({ dueAt: freeAt + delayMs, deliver }) === 1) deliverDue();
+    }
+  }
+
+  function carry(from: Socket, size: number, deliver: () => void) {
+    if (!waiting.has(from)) waiting.set(from, []);
+    waiting.get(from)!.push({ size, queuedAt: performance.now(), deliver });
+    transmit();
   }
 
   return { carry, burstBytes: Math.ceil(bytesPerMs * BURST_MS) };
@@ -51,12 +75,12 @@ export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS
     from.on('data', (bytes) => {
       for (let start = 0; start < bytes.length; start += burstBytes) {
         const burst = bytes.subarray(start, start + burstBytes);
-        carry(burst.length, () => !deaf.has(from) && to.writable && to.write(burst));
+        carry(from, burst.length, () => !deaf.has(from) && to.writable && to.write(burst));
       }
     });
     from.on('close', () => {
       sockets.delete(from);
-      carry(0, () => !deaf.has(from) && to.end());
+      carry(from, 0, () => !deaf.has(from) && to.end());
     });
   }
 
