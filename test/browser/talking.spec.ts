@@ -111,7 +111,7 @@ test('a touch that the system cancels sends what was said, and ends the hold for
   pair: { talker, listener, clips },
 }) => {
   const note = { hertz: 700, ms: 2000 };
-  const indicator = listener.screen('Talk').getByText('Talking');
+  const indicator = listener.screen('Talk').getByText('Talking', { exact: true });
   const finger = await fingerOn(talker.talkButton);
   await expect(indicator).toBeVisible();
   expect(await talker.isMicrophoneOn()).toBe(true);

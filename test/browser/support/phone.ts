@@ -112,6 +112,17 @@ export async function equip(page: Page, hertz = TONES[0]) {
   };
 }
 
+/** Runs in the page, so that a file saved during a run against a dev server does not reload it. */
+function ignoreHotReloads() {
+  window.WebSocket = class extends WebSocket {
+    constructor(...args) {
+      super(...args);
+      if (/\/(hot|message)$/.test(this.url))
+        this.addEventListener('message', (event) => event.stopImmediatePropagation());
+    }
+  };
+}
+
 /** The app on a phone-sized page with storage of its own. */
 export async function openPhone(
   browser: Browser,
@@ -125,9 +136,12 @@ export async function openPhone(
     ...options,
   });
   context.on('weberror', (failure) => onPageError(failure.error()));
+  // React only logs an error that a boundary has caught.
+  context.on('console', (line) => {
+    if (line.type() === 'error' && /Error: /.test(line.text())) onPageError(new Error(line.text()));
+  });
   await context.addInitScript((url) => (window.farhailServerUrl = url), serverUrl);
-  // A file saved during a run must not reload the page under test.
-  if (process.env.WEB_URL) await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  await context.addInitScript(ignoreHotReloads);
 
   const phone = await equip(await context.newPage(), hertz);
   await phone.page.goto(webUrl());
