@@ -17,7 +17,7 @@ import { routes } from './routes';
 import type { Services } from './services';
 import { acceptPhones, createIo } from './socket';
 import { createNotifier } from './socket/notifier';
-import { connectRedis, joinPeers } from './socket/peers';
+import { openRedis, joinPeers } from './socket/peers';
 import { createPhones } from './socket/phones';
 import { listeners, topics } from './socket/topics';
 import { createHotClips } from './storage/hotClips';
@@ -60,7 +60,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { databaseUrl, redisUrl, mailer, store, pushSender } = parts;
   const log = parts.log.child({}, { serializers: { err: describeError } });
   await applyMigrations(databaseUrl, MIGRATIONS);
-  const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
+  const redis = redisUrl ? await openRedis(redisUrl, log) : undefined;
   const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
   const { app, server } = createHttpServer();
   const io = createIo(server, parts.allowedOrigins);

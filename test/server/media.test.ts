@@ -1,7 +1,7 @@
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { MEDIA_LIMITS, MEDIA_LINK_LIFE_MS, MIB, VIDEO } from '@farhail/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';

@@ -188,6 +188,15 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     },
   );
 
+  test('notice a Redis link that has gone silent, and deliver all the same', async () => {
+    const { id, ana, ben } = await apart();
+    east.redis.silence();
+    const chatter = setInterval(() => ana.socket.emit('read', { conversationId: id }), 500);
+    await ana.say(id, 'Anyone?').finally(() => clearInterval(chatter));
+    await ben.waitFor('resync');
+    await expect.poll(() => ana.say(id, 'And now?').then(ben.seqs)).not.toEqual([]);
+  });
+
   test('have phones catch up when a message is repeated whose first server died before sending it out', async () => {
     const { id, ana, ben } = await apart();
     const request = { clientId: randomUUID(), conversationId: id, kind: 'text', body: 'Anyone?' };

@@ -39,6 +39,8 @@ export async function startFaultyProxy(targetUrl: string, defaultPort = 5432) {
     dropConnections,
     /** Drops every connection and refuses new ones until `restore`. */
     cut,
+    /** The open connections stay open but carry nothing more. New ones work. */
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
     restore: () => void (isCut = false),
     /** On the connection that carries `after`, the next `text` arrives but its answer never does. */
     loseAnswerTo: (text: string, after: string) => void (trap = { text, after }),

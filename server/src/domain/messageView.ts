@@ -1,11 +1,11 @@
 import { DELETED_USER_NAME, type Message } from '@farhail/protocol';
-import type { MessageRow } from '../db/schema';
+import type { StoredMessage } from '../db/schema';
 import type { Links } from './links';
 import { splitFileName } from './media/formats';
 import type { PersonRow } from './people';
 
 export function toMessage(
-  { mediaFile, posterFile, createdAt, ...stored }: MessageRow,
+  { mediaFile, posterFile, createdAt, ...stored }: StoredMessage,
   sender: Pick<PersonRow, 'displayName' | 'avatarFile'> | null,
   links: Links,
 ): Message {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farhail/protocol';
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { Logger } from 'pino';
@@ -6,9 +7,12 @@ import { Outage } from '../faults';
 import type { Services } from '../services';
 import { deliverHere, isConnectedHere } from './delivery';
 
-export type Redis = Awaited<ReturnType<typeof connectRedis>>;
+const PING_EVERY_MS = 2 * SECOND;
+const SILENCE_LIMIT_MS = 6 * SECOND;
 
-export async function connectRedis(url: string, log: Logger) {
+export type Redis = Awaited<ReturnType<typeof openRedis>>;
+
+export async function openRedis(url: string, log: Logger) {
   // Loaded on demand: a single server should not pay its memory.
   const { createClient } = await import('redis');
   let hasStarted = false;
@@ -17,8 +21,8 @@ export async function connectRedis(url: string, log: Logger) {
     url,
     // Nothing waits for Redis to return: phones catch up from the database instead.
     disableOfflineQueue: true,
-    pingInterval: 2 * SECOND,
-    socket: { socketTimeout: 6 * SECOND, reconnectStrategy: () => hasStarted && SECOND / 2 },
+    pingInterval: PING_EVERY_MS,
+    socket: { socketTimeout: SILENCE_LIMIT_MS, reconnectStrategy: () => hasStarted && SECOND / 2 },
   });
   const subscriptions = commands.duplicate();
   const clients = [commands, subscriptions];
@@ -61,29 +65,48 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
   io.on('whichAreConnected', (sessionIds, answer) =>
     answer(sessionIds.filter((id) => isConnectedHere(services, id))),
   );
-  io.on('recover', () => tasks.run(recover(services)));
+  io.on('recover', () => recover(services));
 
   // While this server was cut off, events were lost both to it and from it.
   function onReady() {
     if (!commands.isReady || !subscriptions.isReady) return;
     log.info('The Redis server is back');
     io.serverSideEmit('recover');
-    tasks.run(recover(services));
+    recover(services);
   }
   commands.on('ready', onReady);
   subscriptions.on('ready', onReady);
+  tasks.repeat(PING_EVERY_MS, () => redialIfSilent(commands));
   // Its answer comes after those to the adapter's subscriptions.
   await subscriptions.ping();
 }
 
+/** The socket's own timeout counts writes as signs of life, and a busy server never stops writing. */
+async function redialIfSilent(commands: Redis['commands']) {
+  const answer = commands.ping().catch(() => 'already redialling');
+  if (await Promise.race([answer, sleep(SILENCE_LIMIT_MS, null, { ref: false })])) return;
+  commands.destroy();
+  // It keeps trying until it connects or the server closes.
+  commands.connect().catch(() => {});
+}
+
 /** Has this server's phones catch up, and ends the sockets whose sign-out it may have missed. */
-async function recover({ io, db, phones }: Services) {
-  io.local.emit('resync');
-  const connected = phones.all();
-  const live = await liveSessionIds(
-    db,
-    connected.map(({ caller }) => caller.sessionId),
-  );
-  for (const { caller, socket } of connected)
-    if (!live.has(caller.sessionId)) socket.disconnect(true);
+function recover(services: Services) {
+  services.io.local.emit('resync');
+  services.tasks.run(dropSignedOut(services));
+}
+
+async function dropSignedOut(services: Services) {
+  const connected = services.phones.all();
+  try {
+    const live = await liveSessionIds(
+      services.db,
+      connected.map(({ caller }) => caller.sessionId),
+    );
+    for (const { caller, socket } of connected)
+      if (!live.has(caller.sessionId)) socket.disconnect(true);
+  } catch (error) {
+    services.tasks.after(5 * SECOND, () => dropSignedOut(services));
+    throw error;
+  }
 }

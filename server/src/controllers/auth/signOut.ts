@@ -4,6 +4,7 @@ import { topics } from '../../socket/topics';
 
 export const signOut = handler({}, async ({ caller }, services) => {
   for (const topic of topics) await topic.beforeSignOut?.(caller, services);
-  await endSession(services.db, caller.sessionId);
-  services.hangUp({ sessionId: caller.sessionId });
+  const { sessionId } = caller;
+  // Even if only the database's answer was lost, no socket outlives the session.
+  await endSession(services.db, sessionId).finally(() => services.hangUp({ sessionId }));
 });

@@ -8,6 +8,8 @@ export const fillSlot: Handler = async (request, response, services) => {
   services.links.verify('upload', key, request.query);
   const slot = await reserveSlot(services, key);
   try {
+    // A refused upload leaves its slot open, so tries have to count as well as slots.
+    await services.limiter.spend('uploads', slot.ownerId ?? key);
     checkSize(slot.kind, Number(request.headers['content-length'] ?? 0));
     // Left open on a refusal, so that the phone gets the reason and not a broken connection.
     const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;

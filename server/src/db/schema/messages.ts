@@ -40,4 +40,4 @@ export const messages = pgTable(
     index().on(table.createdAt),
   ],
 );
-export type MessageRow = typeof messages.$inferSelect;
+export type StoredMessage = typeof messages.$inferSelect;
