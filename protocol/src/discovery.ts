@@ -12,7 +12,7 @@ export const GroupQuery = z.object({
     .transform((list) => list.split(',').filter(Boolean))
     .pipe(InterestTags)
     .default([]),
-  cursor: z.string().max(400).optional(),
+  cursor: z.string().max(600).optional(),
 });
 export type GroupQuery = z.infer<typeof GroupQuery>;
 
