@@ -135,6 +135,17 @@ test.each([
   expect([...server.slots, ...server.messagesIn(north), ...ana.disk.files]).toEqual([]);
 });
 
+test('a hold cut short while the finger rests on Cancel is not sent, and the next one is', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(2 * SECOND);
+  ana.radio.hold.aim.setState({ isOnCancel: true });
+  ana.microphone.interrupt();
+  await ana.talk(north, 'meant');
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['meant']);
+});
+
 test('a hold of exactly half a second is sent', async () => {
   const { ana, north, server } = await createCrew();
   await ana.talk(north, 'yes', CLIP.minMs);

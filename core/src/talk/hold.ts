@@ -24,6 +24,8 @@ export function createHold(parts: Parts) {
   const access = createStore<{ permission: Permission }>(() => ({ permission: 'unasked' }));
   // A store of its own, because it changes many times a second.
   const meter = createStore(() => ({ level: 0 }));
+  // Set by the screen. While the finger rests on Cancel, any ending throws the clip away.
+  const aim = createStore(() => ({ isOnCancel: false }));
   const unfinished = new Set<Press>();
   let microphoneFree = Promise.resolve();
   let latest: Press | null = null;
@@ -58,6 +60,7 @@ export function createHold(parts: Parts) {
     state,
     access,
     meter,
+    aim,
     checkPermission,
 
     press(conversationId: string) {
@@ -66,7 +69,8 @@ export function createHold(parts: Parts) {
         void learnPermission(device.microphone.askPermission());
         return;
       }
-      const press = createPress(conversationId, scheduler.now);
+      aim.setState({ isOnCancel: false });
+      const press = createPress(conversationId, scheduler.now, () => aim.getState().isOnCancel);
       const endSilence = playback.silence();
       latest = press;
       unfinished.add(press);

@@ -4,7 +4,7 @@ export type Ending = 'released' | 'cancelled' | 'cut';
 export type Press = ReturnType<typeof createPress>;
 
 /** One touch of the talk button. It may end before the microphone has even opened for it. */
-export function createPress(conversationId: string, now: () => number) {
+export function createPress(conversationId: string, now: () => number, isOnCancel: () => boolean) {
   let end!: (outcome: { how: Ending; at: number }) => void;
   let hurry!: () => void;
   const press = {
@@ -17,7 +17,7 @@ export function createPress(conversationId: string, now: () => number) {
     hurried: new Promise<void>((resolve) => (hurry = resolve)),
     end(how: Ending) {
       press.isOver = true;
-      end({ how, at: now() });
+      end({ how: isOnCancel() ? 'cancelled' : how, at: now() });
       if (how === 'cut') hurry();
     },
   };
