@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
 import { useRadio } from '../context/radio';
-import { clipByline, currentClip } from '../utils/listeningWords';
+import { clipHeading, currentClip } from '../utils/listeningWords';
 import { dotted, isolated } from '../utils/words';
 import { useConversationFact, useConversationTitle } from './useConversation';
-import { useServerNow } from './useServerNow';
 
 export interface Headline {
   icon: IconName;
@@ -14,11 +13,10 @@ export interface Headline {
 
 /** What Talk's banner says and offers. An action that does not apply just now is undefined. */
 export function useBanner(activeId: string | undefined) {
-  const { playback, settings, memberships } = useRadio();
+  const { playback, settings, memberships, scheduler } = useRadio();
   const state = useStore(playback.state);
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
-  const now = useServerNow();
   const clip = currentClip(state);
   // Clips are short, so Reply outlasts the one it answers.
   const latest = clip ?? state.last;
@@ -26,12 +24,8 @@ export function useBanner(activeId: string | undefined) {
 
   function headline(): Headline {
     if (clip) {
-      const detail = clipByline(clip, now, state.phase);
-      return {
-        icon: state.isReplay ? 'replay' : 'volume-up',
-        title: source ?? clip.senderName,
-        detail,
-      };
+      const heading = clipHeading(clip, source, scheduler.serverNow(), state.phase);
+      return { icon: state.isReplay ? 'replay' : 'volume-up', ...heading };
     }
     if (state.paused)
       return { icon: 'pause-circle', title: 'Paused', detail: 'Clips wait for you' };

@@ -1,6 +1,6 @@
 import type { HoldState } from '@farhail/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 import { useRadio } from '../context/radio';
 
 const IDLE: HoldState = { phase: 'idle' };
@@ -10,6 +10,9 @@ export function useHold(): HoldState {
   const isFocused = useIsFocused();
   return useStore(useRadio().hold.state, (state) => (isFocused ? state : IDLE));
 }
+
+/** Whether the holding finger is on the Cancel target. There is only ever one hold. */
+export const useOnCancel = create<boolean>(() => false);
 
 export const useMicrophoneDenied = (): boolean =>
   useStore(useRadio().hold.access, ({ permission }) => permission === 'denied');

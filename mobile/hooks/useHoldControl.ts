@@ -1,10 +1,11 @@
 import type { Radio } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { PressableProps } from 'react-native';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useRadio } from '../context/radio';
 import { useServices } from '../context/services';
+import { useOnCancel } from './useHold';
 
 /** A rectangle, measured from the button's top left corner. */
 export interface Area {
@@ -21,21 +22,11 @@ const isOn = ({ left, top, width, height }: Area, { x, y }: { x: number; y: numb
   Math.abs(x - left - width / 2) <= width / 2 + AIM_SLACK &&
   Math.abs(y - top - height / 2) <= height / 2 + AIM_SLACK;
 
-function createControl(
-  hold: Radio['hold'],
-  conversationId: string,
-  cancelArea: Area,
-  onAim: (isOnCancel: boolean) => void,
-) {
-  let isTouched = false;
-  let isOnCancel = false;
-
-  function aim(isAimed: boolean) {
-    isOnCancel = isAimed;
-    onAim(isAimed);
-  }
+function createControl(hold: Radio['hold'], conversationId: string, cancelArea: Area) {
+  // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
+  const finger = { isDown: false };
   const follow = ({ changedTouches }: GestureTouchEvent) =>
-    aim(changedTouches.some((touch) => isOn(cancelArea, touch)));
+    useOnCancel.setState(changedTouches.some((touch) => isOn(cancelArea, touch)));
 
   // In a browser the gesture also follows a held Space or Enter.
   const gesture = Gesture.LongPress()
@@ -45,18 +36,18 @@ function createControl(
     .shouldCancelWhenOutside(false)
     .runOnJS(true)
     .onBegin(() => {
-      isTouched = true;
+      finger.isDown = true;
       hold.press(conversationId);
-      aim(false);
+      useOnCancel.setState(false);
     })
     .onTouchesMove(follow)
     .onTouchesUp(follow)
     .onFinalize((_event, wasLifted) => {
-      if (isOnCancel) hold.cancel();
+      if (useOnCancel.getState()) hold.cancel();
       else if (wasLifted) hold.release();
       else void hold.cutShort();
       // A lifted Space key is followed at once by a click, which must start nothing.
-      setTimeout(() => (isTouched = false));
+      setTimeout(() => (finger.isDown = false));
     });
 
   function toggle() {
@@ -75,7 +66,7 @@ function createControl(
     onAccessibilityAction: ({ nativeEvent }) =>
       nativeEvent.actionName === 'activate' ? toggle() : hold.cancel(),
     onPress({ nativeEvent }) {
-      if (!isTouched && 'detail' in nativeEvent && nativeEvent.detail === 0) toggle();
+      if (!finger.isDown && 'detail' in nativeEvent && nativeEvent.detail === 0) toggle();
     },
   };
 
@@ -86,7 +77,6 @@ function createControl(
 export function useHoldControl(conversationId: string, cancelArea: Area) {
   const { hold } = useRadio();
   const { system } = useServices();
-  const [isOnCancel, setOnCancel] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -101,9 +91,8 @@ export function useHoldControl(conversationId: string, cancelArea: Area) {
     }, [hold, system]),
   );
 
-  const control = useMemo(
-    () => createControl(hold, conversationId, cancelArea, setOnCancel),
+  return useMemo(
+    () => createControl(hold, conversationId, cancelArea),
     [hold, conversationId, cancelArea],
   );
-  return { ...control, isOnCancel };
 }

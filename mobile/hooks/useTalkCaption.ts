@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { IconName, Tone } from '../components/base';
 import { useRadio } from '../context/radio';
-import { useHold } from './useHold';
+import { useHold, useOnCancel } from './useHold';
 import { useOffline } from './useOffline';
 
 interface Caption {
@@ -17,6 +17,7 @@ const CAPTIONS = {
   idle: { text: 'Hold to talk', tone: 'ink' },
   opening: { text: 'Wait for the buzz', tone: 'inkSoft' },
   recording: { text: 'Release to send', tone: 'inkRed' },
+  cancelling: { text: 'Nothing will be sent', tone: 'inkSoft' },
   // Whether there is a clip to send is known only once the microphone has closed.
   closing: { text: '', tone: 'ink' },
   sending: { text: 'Sending', tone: 'inkSoft', icon: 'schedule' },
@@ -50,11 +51,13 @@ function usePassingMoment() {
 export function useTalkCaption(): Caption {
   const { outbox } = useRadio();
   const { phase } = useHold();
+  const isOnCancel = useOnCancel();
   const moment = usePassingMoment();
   const isOffline = useOffline();
   const hasClipUnderway = useStore(outbox.state, ({ items }) =>
     items.some(({ content, failure }) => content.kind === 'voice' && !failure),
   );
+  if (phase === 'recording' && isOnCancel) return CAPTIONS.cancelling;
   if (phase !== 'idle') return CAPTIONS[phase];
   return CAPTIONS[hasClipUnderway && !isOffline ? 'sending' : (moment ?? 'idle')];
 }

@@ -11,10 +11,14 @@ const OBSTACLES: Partial<Record<PlaybackState['phase'], string>> = {
 export const currentClip = ({ clip, paused, isReplay }: PlaybackState): LocalMessage | null =>
   paused && !isReplay ? null : clip;
 
-/** "Mia · 5 minutes ago". */
-export const clipByline = (
+/** A clip's own conversation, and under it "Mia · 5 minutes ago". */
+export function clipHeading(
   clip: LocalMessage,
+  source: string | undefined,
   now: number,
   phase?: PlaybackState['phase'],
-): string =>
-  dotted(isolated(clip.senderName), phase && OBSTACLES[phase], ageOf(clip.createdAt, now));
+) {
+  const title = source ?? clip.senderName;
+  const sender = title === clip.senderName ? 'Direct' : isolated(clip.senderName);
+  return { title, detail: dotted(sender, phase && OBSTACLES[phase], ageOf(clip.createdAt, now)) };
+}

@@ -56,8 +56,8 @@ function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) 
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
         <Scrim onPress={onClose} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
-        <View style={styles.aboveKeyboard}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+        <View pointerEvents="box-none" className="flex-1">
           <BottomSheet
             ref={sheet}
             enablePanDownToClose
@@ -108,6 +108,5 @@ const Lingering = memo(
 );
 
 const styles = StyleSheet.create({
-  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
   sheet: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
 });

@@ -1,14 +1,13 @@
-import { titleOf } from '@farhail/core';
 import type { Conversation, Notice } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRadio } from '../../context/radio';
-import { useGoTo } from '../../hooks/useGoTo';
 import { useServerNow } from '../../hooks/useServerNow';
 import { noticeSummary } from '../../utils/conversationWords';
 import { dayOf, timeOfDay } from '../../utils/time';
-import { dotted, isolated } from '../../utils/words';
-import { ConfirmSheet, Icon, IconButton, Pill, Text } from '../base';
+import { dotted } from '../../utils/words';
+import { Icon, IconButton, Pill, Text } from '../base';
+import { LeaveSheet } from '../members';
 
 export function NoticeLine({
   conversation,
@@ -48,7 +47,6 @@ export function NoticeLine({
 
 function WaysOut({ conversation }: { conversation: Conversation }) {
   const { memberships } = useRadio();
-  const goTo = useGoTo();
   const [isLeaving, setLeaving] = useState(false);
   const { id, muted } = conversation;
   return (
@@ -60,14 +58,7 @@ function WaysOut({ conversation }: { conversation: Conversation }) {
         onPress={() => memberships.setMuted(id, !muted)}
       />
       <Pill label="Leave" kind="second" size="row" onPress={() => setLeaving(true)} />
-      <ConfirmSheet
-        open={isLeaving}
-        onClose={() => setLeaving(false)}
-        title={`Leave ${isolated(titleOf(conversation))}?`}
-        message="You will no longer hear this group or see its messages."
-        confirmLabel="Leave group"
-        onConfirm={() => memberships.leave(id).then(goTo.conversations)}
-      />
+      <LeaveSheet group={conversation} open={isLeaving} onClose={() => setLeaving(false)} />
     </View>
   );
 }

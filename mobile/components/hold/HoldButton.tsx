@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useHold, useMicrophoneDenied } from '../../hooks/useHold';
+import { useHold, useMicrophoneDenied, useOnCancel } from '../../hooks/useHold';
 import { useHoldControl, type Area } from '../../hooks/useHoldControl';
 import { Icon, PulseRings, Text } from '../base';
 
@@ -44,7 +44,7 @@ function WorkingButton({ conversationId, size, atEdge }: Props) {
     const { gap, width, height } = CANCEL;
     return { width, height, top: -gap - height, left: (size - width) / (atEdge ? 1 : 2) };
   }, [size, atEdge]);
-  const { gesture, screenReader, isOnCancel } = useHoldControl(conversationId, cancelArea);
+  const { gesture, screenReader } = useHoldControl(conversationId, cancelArea);
   const sink = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(phase === 'idle' ? 1 : PRESSED_SCALE, { duration: 90 }) }],
   }));
@@ -60,7 +60,7 @@ function WorkingButton({ conversationId, size, atEdge }: Props) {
           </Animated.View>
         </Pressable>
       </GestureDetector>
-      {isLive && <CancelTarget area={cancelArea} isAimedAt={isOnCancel} />}
+      {isLive && <CancelTarget area={cancelArea} />}
     </View>
   );
 }
@@ -77,7 +77,8 @@ function Disc({ look, size }: { look: keyof typeof DISCS; size: number }) {
   );
 }
 
-function CancelTarget({ area, isAimedAt }: { area: Area; isAimedAt: boolean }) {
+function CancelTarget({ area }: { area: Area }) {
+  const isAimedAt = useOnCancel();
   const tone = isAimedAt ? 'page' : 'ink';
   return (
     <View

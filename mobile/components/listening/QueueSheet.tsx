@@ -4,7 +4,7 @@ import { useRadio } from '../../context/radio';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
-import { clipByline } from '../../utils/listeningWords';
+import { clipHeading } from '../../utils/listeningWords';
 import { minutesAndSeconds } from '../../utils/time';
 import { counted, dotted } from '../../utils/words';
 import { Avatar, Pill, Row, Sheet, Text } from '../base';
@@ -56,11 +56,11 @@ function WaitingClips({ onSkipped }: { onSkipped: () => void }) {
 }
 
 function WaitingClip({ clip, now }: { clip: Message; now: number }) {
+  const source = useConversationTitle(clip.conversationId);
   return (
     <Row
       leading={<Avatar name={clip.senderName} url={clip.senderAvatarUrl} />}
-      title={useConversationTitle(clip.conversationId) ?? clip.senderName}
-      detail={clipByline(clip, now)}
+      {...clipHeading(clip, source, now)}
       trailing={
         <Text variant="tag" tone="inkSoft">
           {minutesAndSeconds(clip.durationMs ?? 0)}

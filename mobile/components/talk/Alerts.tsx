@@ -1,4 +1,4 @@
-import type { Outgoing } from '@farhail/core';
+import { titleOf, type Outgoing } from '@farhail/core';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +7,8 @@ import { useGoTo } from '../../hooks/useGoTo';
 import { useOffline } from '../../hooks/useOffline';
 import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
-import { counted } from '../../utils/words';
+import { noticeSummary } from '../../utils/conversationWords';
+import { counted, dotted, isolated } from '../../utils/words';
 import { Icon, Pill, Text, Touch, type IconName, type Tone } from '../base';
 
 const countOf = (items: Outgoing[]) =>
@@ -16,12 +17,15 @@ const countOf = (items: Outgoing[]) =>
     items.every(({ content }) => content.kind === 'voice') ? 'clip' : 'message',
   );
 
-/** What has not gone out or was not played, each leading to the chat that holds it. */
+/** What has not gone out, was not played or is news, each leading to the chat that holds it. */
 export function Alerts() {
-  const { outbox } = useRadio();
+  const { outbox, directory } = useRadio();
   const { items } = useStore(outbox.state);
   const isOffline = useOffline();
   const skipped = useSkippedClips();
+  const noticed = useStore(directory.state, ({ conversations }) =>
+    conversations.find(({ notice }) => notice),
+  );
   const goTo = useGoTo();
   const failed = items.filter((item) => item.failure);
   const unsent = items.filter((item) => !item.failure);
@@ -53,6 +57,14 @@ export function Alerts() {
           tone="inkBlue"
           text={`${counted(skipped.count, 'older clip')} skipped`}
           onPress={skipped.open}
+        />
+      )}
+      {noticed?.notice && (
+        <Alert
+          icon={noticeSummary(noticed.notice).icon}
+          tone="inkBlue"
+          text={dotted(isolated(titleOf(noticed)), noticeSummary(noticed.notice).text)}
+          onPress={() => goTo.chat(noticed.id)}
         />
       )}
     </View>

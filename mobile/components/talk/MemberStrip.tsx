@@ -19,19 +19,19 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
   const talkers = faces
     .filter((face) => face.isSpeaking)
     .map((face) => `${face.displayName} is talking`);
+  const openMembers = () => goTo.members(conversation.id);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="grow justify-center"
-    >
-      <Touch
-        aria-label={spoken('Members', ...talkers)}
-        onPress={() => goTo.members(conversation.id)}
-        className="flex-row px-2 py-2.5"
-      >
-        {seats}
+    <View className="flex-row justify-center pr-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
+        <Touch
+          aria-label={spoken('Members', ...talkers)}
+          onPress={openMembers}
+          className="flex-row py-2.5 pl-2"
+        >
+          {seats}
+        </Touch>
+      </ScrollView>
+      <Touch onPress={openMembers} className="py-2.5">
         <Seat size={size} caption="See all" tone="inkBlue">
           <View className="flex-1 items-center justify-center rounded-full bg-tile">
             {moreCount ? (
@@ -44,7 +44,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
           </View>
         </Seat>
       </Touch>
-    </ScrollView>
+    </View>
   );
 }
 
