@@ -6,6 +6,7 @@ export { isUnheard, type QueueState } from './listening/queueState';
 export { QUEUE_LIMIT } from './listening/rules';
 export type { SavedVoice } from './listening/savedVoices';
 export type { LocalMessage } from './localMessage';
+export * from './location';
 export { createApi, type Api } from './net/api';
 export { explain } from './net/replies';
 export { createServerTransport } from './net/serverTransport';

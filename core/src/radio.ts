@@ -1,5 +1,7 @@
 import type { Account, Message } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
+import { createCalls } from './calls/calls';
+import { ringForCalls } from './calls/ringer';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
 import type { Happenings } from './happenings';
@@ -11,6 +13,9 @@ import { createPlayback } from './listening/playback';
 import { openQueue } from './listening/queue';
 import type { Listener } from './listening/rules';
 import { openSavedVoices } from './listening/savedVoices';
+import { createPins } from './location/pins';
+import { openSharing } from './location/sharing';
+import { openWhereabouts } from './location/whereabouts';
 import { createApi, type Credentials } from './net/api';
 import { createConnection } from './net/connection';
 import { createPutFile } from './net/fileUpload';
@@ -96,6 +101,9 @@ export async function openRadio(
   const profile = createProfile(base, account);
   const drafts = await openDrafts(shelf);
   await hold.checkPermission();
+  const calls = createCalls(base);
+  const whereabouts = await openWhereabouts(base);
+  const sharing = await openSharing({ ...base, whereabouts });
 
   fetchAhead(listening);
   settings.state.subscribe(queue.prune);
@@ -113,6 +121,8 @@ export async function openRadio(
 
   const attachments = [
     listenWhileLocked(listening),
+    ringForCalls({ ...base, calls, hold }),
+    whereabouts.close,
     device.lifecycle.onNetworkChange(connection.redial),
     device.lifecycle.onVisibleChange((visible) => {
       if (visible) wake();
@@ -142,6 +152,10 @@ export async function openRadio(
     queue,
     playback,
     savedVoices,
+    calls,
+    whereabouts,
+    sharing,
+    pinsOf: (conversationId: string) => createPins(base, conversationId),
     /** Tries now whatever is waiting for a retry. */
     wake,
     withFreshLinks: (message: Pick<Message, 'conversationId' | 'seq'>) =>
@@ -154,6 +168,7 @@ export async function openRadio(
       attachments.forEach((detach) => detach());
       connection.close();
       await hold.cutShort();
+      await sharing.close();
       scheduler.stop();
       await shelf.close();
     },

@@ -6,6 +6,7 @@ import { browserPlayer } from './audio/player';
 import { createSpeaker } from './audio/speaker';
 import { browserLifecycle } from './lifecycle';
 import { createLocalPush } from './localPush';
+import { browserLocator } from './locator';
 import { browserKeyValues, openBrowserFiles } from './stores';
 import { browserUpload } from './upload';
 
@@ -32,6 +33,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
     microphone: browserMicrophone(speaker.context),
     player: browserPlayer(speaker),
     push: push.gateway,
+    locator: browserLocator(),
   };
 
   const services: Services = {

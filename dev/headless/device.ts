@@ -34,6 +34,15 @@ export function headlessDevice(
       show: nothing,
       dismiss: nothing,
     },
+    locator: {
+      permission: async () => 'denied',
+      askPermission: async () => 'denied',
+      locate: () => Promise.reject(new Error('A headless phone is nowhere.')),
+      watch: never,
+      startTask: async () => {},
+      stopTask: async () => {},
+      onFix: never,
+    },
     ...parts,
   };
 }

@@ -8,6 +8,7 @@ import { crypto } from './crypto';
 import { createFileStore } from './files';
 import { secrets, storage } from './keyValue';
 import { lifecycle } from './lifecycle';
+import { locator } from './location';
 import { createPushGateway } from './push';
 import { system } from './system';
 import type { Services } from './types';
@@ -30,6 +31,7 @@ export function phoneDevice(): Device {
     player: createPlayer(session),
     standby: createStandby(session),
     push: createPushGateway(),
+    locator,
   };
 }
 

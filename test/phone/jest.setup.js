@@ -12,6 +12,8 @@ jest.mock(
 
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
+jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-task-manager', () => require('./fakes/taskManager'));

@@ -1,8 +1,10 @@
 import type { Microphone, Player, Standby } from './audio';
+import type { Locator } from './location';
 import type { FileStore, KeyValueStore, Uploader } from './storage';
 import type { Clock, Cryptography, Lifecycle, PushGateway } from './system';
 
 export * from './audio';
+export * from './location';
 export * from './storage';
 export * from './system';
 
@@ -25,4 +27,5 @@ export interface Device {
   player: Player;
   standby: Standby;
   push: PushGateway;
+  locator: Locator;
 }

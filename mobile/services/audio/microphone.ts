@@ -1,4 +1,4 @@
-import type { Microphone, Permission, Recording, RecordingEvents } from '@farhail/core';
+import type { Microphone, Recording, RecordingEvents } from '@farhail/core';
 import { CLIP } from '@farhail/protocol';
 import {
   AudioModule,
@@ -7,13 +7,13 @@ import {
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
-  type PermissionResponse,
   type RecordingOptionsAndroid,
   type RecordingOptionsIos,
 } from 'expo-audio';
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { discard } from '../files';
+import { permissionOf } from '../permission';
 import type { AudioSession } from './session';
 
 const METER_EVERY_MS = 40;
@@ -31,12 +31,6 @@ const OPTIONS = {
     ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.MAX },
   }),
 };
-
-/** Android asks a second time after a first "Don't allow", so that one is not yet a denial. */
-function permissionOf({ granted, canAskAgain }: PermissionResponse): Permission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'unasked' : 'denied';
-}
 
 export function createMicrophone(session: AudioSession): Microphone {
   return {

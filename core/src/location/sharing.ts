@@ -1,0 +1,174 @@
+import { Id, MINUTE, ShareRequest, Timestamp } from '@farhail/protocol';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Cancel, Device } from '../device';
+import { isFinalRefusal } from '../net/replies';
+import type { Shelf } from '../storage/records';
+import type { Directory } from '../sync/directory';
+import { backoffMs } from '../time/backoff';
+import { startBeacon, type BeaconParts } from './beacon';
+import { notLocated } from './whereabouts';
+
+const OwnShare = ShareRequest.extend({
+  conversationId: Id,
+  expiresAt: Timestamp,
+  /** The same moment by the phone's clock, which is all there is after a restart with no network. */
+  endsAt: z.number(),
+});
+export type OwnShare = z.infer<typeof OwnShare>;
+
+interface SharingState {
+  shares: OwnShare[];
+  /** Conversations where the user has stopped, and the server has yet to hear of it. */
+  stopping: string[];
+}
+
+interface Parts extends BeaconParts {
+  device: Device;
+  userId: string;
+  shelf: Shelf;
+  directory: Directory;
+}
+
+/** The live shares of this phone. The location task runs while there is one, and no longer. */
+export async function openSharing(parts: Parts) {
+  const { device, userId, shelf, api, connection, scheduler, directory, whereabouts } = parts;
+  const storedShares = shelf.records('shares', OwnShare);
+  const storedStops = shelf.records('share-stops', Id);
+  const [resumed, stopping] = await Promise.all([storedShares.load(), storedStops.load()]);
+  const state = createStore<SharingState>(() => ({ shares: [], stopping }));
+  const running = new Map<string, Cancel[]>();
+  // A stop must never overtake a start, or the reverse: neither on the phone nor on the server.
+  const onPhone = pLimit(1);
+  const onServer = pLimit(1);
+  const retry = scheduler.alarm(() => void onServer(tellStops));
+  let failures = 0;
+  let closed = false;
+
+  const shares = () => state.getState().shares;
+  const sharesBut = (id: string) => shares().filter(({ conversationId }) => conversationId !== id);
+  const stoppingBut = (id: string) => state.getState().stopping.filter((other) => other !== id);
+  const sharedIds = () => [...running.keys()];
+
+  function change(patch: Partial<SharingState>) {
+    state.setState(patch);
+    storedStops.saveSoon(() => state.getState().stopping);
+    storedShares.saveSoon(shares);
+  }
+
+  const alignTask = () =>
+    onPhone(async () => {
+      if (!running.size) await device.locator.stopTask();
+      // Android lets the task start only from the foreground.
+      else if (device.lifecycle.isVisible()) await device.locator.startTask();
+    });
+  // After a failure it is tried again when the app next comes to the front.
+  const alignTaskQuietly = () => alignTask().catch(() => {});
+
+  function halt(conversationId: string) {
+    running.get(conversationId)?.forEach((cancel) => cancel());
+    running.delete(conversationId);
+  }
+
+  function drop(conversationId: string) {
+    halt(conversationId);
+    change({ shares: sharesBut(conversationId) });
+    void alignTaskQuietly();
+  }
+
+  function run(share: OwnShare) {
+    const { conversationId, endsAt, minutes } = share;
+    const end = () => drop(conversationId);
+    if (closed || endsAt <= scheduler.now()) return end();
+    halt(conversationId);
+    running.set(conversationId, [
+      scheduler.after(endsAt - scheduler.now(), end),
+      startBeacon(parts, { conversationId, startedAt: endsAt - minutes * MINUTE, onRefused: end }),
+    ]);
+    change({
+      shares: [...sharesBut(conversationId), share],
+      stopping: stoppingBut(conversationId),
+    });
+  }
+
+  /** Works with no network: nothing more is sent, and the pin goes as soon as the server can be told. */
+  function stop(conversationId: string) {
+    change({ stopping: [...stoppingBut(conversationId), conversationId] });
+    drop(conversationId);
+    void onServer(tellStops);
+  }
+
+  async function tellStops() {
+    for (const conversationId of state.getState().stopping) {
+      try {
+        await api.stopShare(conversationId);
+      } catch (error) {
+        if (!isFinalRefusal(error)) return retry.set(backoffMs(++failures, device.random()));
+      }
+      failures = 0;
+      change({ stopping: stoppingBut(conversationId) });
+    }
+  }
+
+  /** Word of an end may be about the share before this one, so the server is asked. */
+  async function dropIfEnded(conversationId: string) {
+    if (!running.has(conversationId)) return;
+    const live = await api.shares(conversationId).catch(() => null);
+    if (!live?.items.some((share) => share.userId === userId)) drop(conversationId);
+  }
+
+  function stopIfForbidden() {
+    if (!whereabouts.isAllowed()) sharedIds().forEach(stop);
+  }
+
+  // Each share gets its end by the server's clock, and sends its latest fix at once.
+  connection.on('welcome', () => {
+    for (const share of shares()) {
+      const leftMs = Date.parse(share.expiresAt) - scheduler.serverNow();
+      run({ ...share, endsAt: scheduler.now() + leftMs });
+    }
+    void onServer(tellStops);
+  });
+  connection.on('location.ended', (ended) => {
+    if (ended.userId === userId) void onServer(dropIfEnded, ended.conversationId);
+  });
+  directory.state.subscribe(({ isKnown }) => {
+    for (const id of sharedIds()) if (isKnown && !directory.find(id)) drop(id);
+  });
+  whereabouts.state.subscribe(stopIfForbidden);
+  const unsubscribe = device.lifecycle.onVisibleChange(() => void alignTaskQuietly());
+
+  resumed.filter(({ conversationId }) => !stopping.includes(conversationId)).forEach(run);
+  stopIfForbidden();
+  void alignTaskQuietly();
+
+  return {
+    state,
+    stop,
+
+    /** Does nothing if the user refuses the permission. Starting again sets a new end. */
+    async start(conversationId: string, minutes: OwnShare['minutes']) {
+      if (!(await whereabouts.ask())) return;
+      await onServer(async () => {
+        const wasRunning = running.has(conversationId);
+        const { expiresAt } = await api.startShare(conversationId, { minutes });
+        const wasStoppedMeanwhile =
+          wasRunning && state.getState().stopping.includes(conversationId);
+        if (wasStoppedMeanwhile) return;
+        run({ conversationId, minutes, expiresAt, endsAt: scheduler.now() + minutes * MINUTE });
+      });
+      await alignTask().catch(() => {
+        stop(conversationId);
+        throw notLocated();
+      });
+    },
+
+    async close() {
+      closed = true;
+      unsubscribe();
+      sharedIds().forEach(drop);
+      await alignTaskQuietly();
+    },
+  };
+}

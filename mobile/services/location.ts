@@ -1,0 +1,70 @@
+import type { Locator } from '@farhail/core';
+import { SECOND, type Fix } from '@farhail/protocol';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { permissionOf } from './permission';
+
+const TASK = 'farhail.sharing';
+
+// A resting phone must report too, or its pin would turn grey. iOS ignores the interval.
+const STEADY = { accuracy: Location.Accuracy.High, timeInterval: 5 * SECOND, distanceInterval: 0 };
+
+const TASK_OPTIONS: Location.LocationTaskOptions = {
+  ...STEADY,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  // With this service, Android needs only the permission for "while using the app".
+  foregroundService: {
+    notificationTitle: 'Sharing your location',
+    notificationBody: 'Open Farhail to stop.',
+  },
+};
+
+const handlers = new Set<(fix: Fix) => void>();
+
+const fixOf = ({ coords, timestamp }: Location.LocationObject): Fix => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: coords.accuracy ?? 0,
+  ageMs: Date.now() - timestamp,
+});
+
+function report(location: Location.LocationObject | undefined) {
+  const fix = location && fixOf(location);
+  // iOS marks a position that means nothing with a negative accuracy.
+  if (fix && fix.accuracyM >= 0) handlers.forEach((handler) => handler(fix));
+}
+
+// At the top level, because the system may start the app only to deliver these. An error has no data.
+defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) =>
+  report(data?.locations?.at(-1)),
+);
+
+export const locator: Locator = {
+  permission: () => Location.getForegroundPermissionsAsync().then(permissionOf),
+  askPermission: () => Location.requestForegroundPermissionsAsync().then(permissionOf),
+  locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(fixOf),
+
+  watch() {
+    const options = { ...STEADY, mayShowUserSettingsDialog: false };
+    // With location switched off, the map just has no own dot.
+    const watching = Location.watchPositionAsync(options, report).catch(() => null);
+    return () => void watching.then((subscription) => subscription?.remove());
+  },
+
+  async startTask() {
+    // Android would start the task all the same, and never bring a fix.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off.');
+    await Location.startLocationUpdatesAsync(TASK, TASK_OPTIONS);
+  },
+
+  async stopTask() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK))
+      await Location.stopLocationUpdatesAsync(TASK);
+  },
+
+  onFix(handler) {
+    handlers.add(handler);
+    return () => void handlers.delete(handler);
+  },
+};

@@ -1,0 +1,91 @@
+import { isIos, natively, os } from './os';
+import { executors } from './taskManager';
+
+export const Accuracy = { High: 4 };
+
+const ANDROID_DEFAULT_STEP_M = 100;
+const METRES_PER_DEGREE = 111_195;
+
+const switchedOn = () => ({
+  isOn: true,
+  granted: false,
+  denials: 0,
+  latitude: 47,
+  /** Options by name. Like the system's own list, it outlives the app. */
+  tasks: new Map(),
+  watches: new Set<(location) => void>(),
+});
+
+const receivers = new WeakMap<object, ReturnType<typeof switchedOn>>();
+
+/** The state of the phone's location service, which is new after each reboot. */
+export function gps() {
+  if (!receivers.has(os.events)) receivers.set(os.events, switchedOn());
+  return receivers.get(os.events);
+}
+
+const reading = ({ accuracy = 5, ageMs = 0 } = {}) => ({
+  coords: { latitude: gps().latitude, longitude: 11, accuracy },
+  timestamp: Date.now() - ageMs,
+});
+
+/** Moves the phone north, and has the system tell whoever asked for such a step. */
+export function walk(metres: number, quality?: Parameters<typeof reading>[0]) {
+  gps().latitude += metres / METRES_PER_DEGREE;
+  if (!os.isLocked) gps().watches.forEach((watch) => watch(reading(quality)));
+  for (const [name, options] of gps().tasks) {
+    const isPaused = isIos && !metres && (options.pausesUpdatesAutomatically ?? true);
+    const step = options.distanceInterval ?? (isIos ? 0 : ANDROID_DEFAULT_STEP_M);
+    if (!isPaused && metres >= step)
+      executors.get(name)({ data: { locations: [reading(quality)] }, error: null });
+  }
+}
+
+export const loseSignal = () =>
+  Promise.all(
+    [...gps().tasks.keys()].map((name) =>
+      executors.get(name)({ data: null, error: { code: 0, message: 'Location unknown' } }),
+    ),
+  );
+
+export const getForegroundPermissionsAsync = async () => ({
+  granted: gps().granted,
+  canAskAgain: gps().denials < (isIos ? 1 : 2),
+});
+
+export async function requestForegroundPermissionsAsync() {
+  if (os.allowsPrompts) gps().granted = true;
+  else gps().denials++;
+  return getForegroundPermissionsAsync();
+}
+
+export const hasServicesEnabledAsync = async () => gps().isOn;
+
+async function requireAccess({ needsService = true } = {}) {
+  await natively();
+  if (!gps().granted) throw new Error('Not authorized to use location services');
+  if (needsService && !gps().isOn) throw new Error('Location services are disabled');
+}
+
+export const getCurrentPositionAsync = () => requireAccess().then(() => reading());
+
+export async function watchPositionAsync(_options, callback) {
+  await requireAccess();
+  gps().watches.add(callback);
+  return { remove: () => gps().watches.delete(callback) };
+}
+
+export async function startLocationUpdatesAsync(name: string, options) {
+  await requireAccess({ needsService: isIos });
+  if (!isIos && !options.foregroundService)
+    throw new Error('Not authorized to use background location services');
+  if (!isIos && os.isLocked) throw new Error('Couldn’t start the foreground service');
+  gps().tasks.set(name, options);
+}
+
+export const hasStartedLocationUpdatesAsync = async (name: string) => gps().tasks.has(name);
+
+export async function stopLocationUpdatesAsync(name: string) {
+  await natively();
+  if (!gps().tasks.delete(name)) throw new Error(`Task '${name}' not found`);
+}
