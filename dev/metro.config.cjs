@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 

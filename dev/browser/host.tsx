@@ -27,7 +27,8 @@ export const openHost: OpenHost = async (devServerUrl) => {
   if (login) {
     // Otherwise a reload would undo a sign-out.
     history.replaceState(null, '', location.pathname);
-    if (client.state.getState().phase === 'signedOut') await signInAs(login, client, serverUrl);
+    if (client.state.getState().phase === 'signedOut')
+      await signInAs(login, client, serverUrl).catch(console.error);
   }
 
   return {

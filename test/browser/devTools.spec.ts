@@ -1,5 +1,5 @@
 import { startDevServer } from '../../dev/server/devServer';
-import { expect, test as base } from './support';
+import { test as base } from './support';
 import { equip } from './support/phone';
 import { webUrl } from './support/webApp';
 
