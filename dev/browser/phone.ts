@@ -7,6 +7,7 @@ import { createSpeaker } from './audio/speaker';
 import { browserLifecycle } from './lifecycle';
 import { createLocalPush } from './localPush';
 import { browserLocator } from './locator';
+import { browserMedia } from './media';
 import { browserKeyValues, openBrowserFiles } from './stores';
 import { browserUpload } from './upload';
 
@@ -38,6 +39,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
 
   const services: Services = {
     client: createClient(device, createServerTransport(serverUrl)),
+    media: browserMedia(device.microphone),
     system: {
       openSettings: () => screen.setState({ showsSettings: true }),
       // A computer has nothing to buzz with.

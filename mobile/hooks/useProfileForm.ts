@@ -1,5 +1,7 @@
+import type { Attachment } from '@farhail/core';
 import { ProfileForm } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useRadio } from '../context/radio';
 import { useAccount } from './useAccount';
@@ -17,15 +19,23 @@ export function useProfileForm() {
     resolver: zodResolver(ProfileForm),
     defaultValues: { displayName: profileComplete ? displayName : '', interestTags },
   });
-  const guard = useLeaveGuard(formState.isDirty && profileComplete);
+  const [avatar, setAvatar] = useState<Attachment | null>();
+  const hasNewAvatar = avatar !== undefined;
+  const guard = useLeaveGuard((formState.isDirty || hasNewAvatar) && profileComplete);
 
   const submission = useSubmission(
     handleSubmit(async (fields) => {
-      await profile.save(fields);
+      await profile.save({ ...fields, avatar });
       // After the first save, the navigator itself swaps the setup for Talk.
       if (profileComplete) guard.leaveSaved(goTo.back);
     }),
   );
 
-  return { control, avatarUrl, submission, guard };
+  return {
+    control,
+    avatarUrl: hasNewAvatar ? avatar?.uri : avatarUrl,
+    setAvatar,
+    submission,
+    guard,
+  };
 }

@@ -15,6 +15,8 @@ import { InvitePickerScreen } from '../screens/InvitePickerScreen';
 import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { SavedVoicesScreen } from '../screens/SavedVoicesScreen';
+import { ViewerScreen } from '../screens/ViewerScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -50,6 +52,8 @@ export function Navigator() {
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="GroupMutes" component={GroupMutesScreen} />
             <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+            <Stack.Screen name="SavedVoices" component={SavedVoicesScreen} />
+            <Stack.Screen name="Viewer" component={ViewerScreen} />
           </>
         ) : (
           <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />

@@ -27,6 +27,9 @@ export type StackRoutes = {
   Profile: undefined;
   GroupMutes: undefined;
   BlockedPeople: undefined;
+  SavedVoices: undefined;
+  /** A photo or video of the open Chat, by the key of its row. */
+  Viewer: { conversationId: string; rowKey: string };
 };
 
 export type StackNavigation = NativeStackNavigationProp<StackRoutes>;

@@ -40,6 +40,12 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           value={preferences.autoPlayLocked}
           onChange={(autoPlayLocked) => change({ autoPlayLocked })}
         />
+        <Row
+          icon="bookmark-border"
+          title="Saved voices"
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('SavedVoices')}
+        />
 
         <MuteSection onOpenAll={() => navigation.navigate('GroupMutes')} />
 

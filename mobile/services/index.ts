@@ -9,6 +9,7 @@ import { createFileStore } from './files';
 import { secrets, storage } from './keyValue';
 import { lifecycle } from './lifecycle';
 import { locator } from './location';
+import { createMediaTools } from './media';
 import { createPushGateway } from './push';
 import { system } from './system';
 import type { Services } from './types';
@@ -37,5 +38,9 @@ export function phoneDevice(): Device {
 
 /** The entry point starts the client. */
 export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
-  return { client: createClient(device, createServerTransport(serverUrl)), system };
+  return {
+    client: createClient(device, createServerTransport(serverUrl)),
+    media: createMediaTools(device.microphone),
+    system,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Client } from '@farhail/core';
+import type { MediaTools } from './media/types';
 
 export interface SystemTools {
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
@@ -13,4 +14,5 @@ export interface Services {
   /** Started by the entry point: it lives on while Android destroys and rebuilds the screens. */
   client: Client;
   system: SystemTools;
+  media: MediaTools;
 }

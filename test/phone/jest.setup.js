@@ -17,3 +17,10 @@ jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
+
+jest.mock('expo-camera', () => require('./fakes/media/camera'));
+jest.mock('expo-image-manipulator', () => require('./fakes/media/manipulator'));
+jest.mock('expo-image-picker', () => require('./fakes/media/picker'));
+jest.mock('expo-video', () => require('./fakes/media/video'));
+jest.mock('expo-video-thumbnails', () => require('./fakes/media/thumbnails'));
+jest.mock('react-native-compressor', () => require('./fakes/media/compressor'));

@@ -2,6 +2,7 @@ import type { LocalMessage } from '@farhail/core';
 import { useRadio } from '../../context/radio';
 import { isolated } from '../../utils/words';
 import { Row, Sheet } from '../base';
+import { SaveClipRow } from './SaveClip';
 
 export function ClipSheet({ clip, onClose }: { clip: LocalMessage | null; onClose: () => void }) {
   const { playback, userId } = useRadio();
@@ -15,6 +16,7 @@ export function ClipSheet({ clip, onClose }: { clip: LocalMessage | null; onClos
 
   return (
     <Sheet open={!!clip} onClose={onClose} title={title}>
+      {clip && <SaveClipRow clip={clip} onDone={onClose} />}
       <Row icon="replay" title="Replay" onPress={replay} />
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { useDraft } from '../../hooks/useChat/useDraft';
 import { useMicrophoneDenied } from '../../hooks/useHold';
 import { Counter, ErrorLine, IconButton, Input, Text } from '../base';
 import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
+import { AttachButton } from './AttachButton';
 
 const COUNTER_FROM = 0.9;
 
@@ -39,7 +40,8 @@ function Entry({ conversationId }: { conversationId: string }) {
           <Counter count={length} max={max} />
         </View>
       )}
-      <View className="flex-row items-end gap-2">
+      <View className="flex-row items-end gap-1.5">
+        <AttachButton conversationId={conversationId} />
         <View className="flex-1">
           <Input
             multiline

@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import type { ProfileEditing } from '../../hooks/useProfileForm';
 import { Avatar, FormField, FormFrame, Icon } from '../base';
 import { Submit } from '../forms';
+import { AvatarField } from './AvatarField';
 import { InterestField } from './InterestField';
 
 export function ProfileFields({ form }: { form: ProfileEditing }) {
   return (
     <FormFrame footer={<Submit label="Save" submission={form.submission} />}>
       <View className="items-center">
-        <ProfilePicture {...form} />
+        <AvatarField hasPhoto={!!form.avatarUrl} onChange={form.setAvatar}>
+          <ProfilePicture {...form} />
+        </AvatarField>
       </View>
       <FormField
         control={form.control}

@@ -2,12 +2,12 @@ import { isUnheard } from '@farhail/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRadio } from '../../../context/radio';
-import { currentClip } from '../../../utils/listeningWords';
+import { useClipPhase } from '../../../hooks/useClipPhase';
 import { wholeSeconds } from '../../../utils/time';
-import { keyOf } from '../../../utils/timelineRows';
 import { counted, spoken } from '../../../utils/words';
-import { Icon, Spinner, Touch } from '../../base';
-import { ClipTime, Waveform } from '../../listening';
+import { Touch } from '../../base';
+import { ClipTime, PlayDisc, Waveform } from '../../listening';
+import { SaveClipButton } from '../SaveClip';
 import { Bubble, type BubbleProps } from './Bubble';
 
 const MORE = [{ name: 'longpress', label: 'More' }];
@@ -15,41 +15,35 @@ const MORE = [{ name: 'longpress', label: 'More' }];
 export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
   const { playback, queue } = useRadio();
   const unheard = useStore(queue.state, (state) => isUnheard(state, message));
-  const phase = useStore(playback.state, (state) => {
-    const clip = currentClip(state);
-    return clip && keyOf(clip) === keyOf(message) ? state.phase : null;
-  });
+  const phase = useClipPhase(message);
   const isCurrent = phase !== null;
 
   return (
-    <Touch
-      aria-label={spoken(
-        `${isCurrent ? 'Stop' : 'Play'} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
-        counted(wholeSeconds(message.durationMs ?? 0), 'second'),
-        unheard && 'unheard',
-      )}
-      onPress={() => (isCurrent ? playback.skip() : playback.replay(message))}
-      onLongPress={() => onMore(message)}
-      accessibilityActions={MORE}
-      onAccessibilityAction={() => onMore(message)}
-      className="rounded-[18px]"
-    >
-      <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
-        <View className="size-11 items-center justify-center rounded-full bg-fillBlue">
-          {phase === 'loading' || phase === 'offline' ? (
-            <Spinner tone="white" />
-          ) : (
-            <Icon name={isCurrent ? 'stop' : 'play-arrow'} size={26} tone="white" />
-          )}
-        </View>
-        <View className="gap-1">
-          <Waveform clip={message} isCurrent={isCurrent} />
-          <View className="flex-row items-center gap-1.5">
-            <ClipTime clip={message} isCurrent={isCurrent} />
-            {unheard && <View className="size-2 rounded-full bg-inkRed" />}
+    <View>
+      <Touch
+        aria-label={spoken(
+          `${isCurrent ? 'Stop' : 'Play'} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
+          counted(wholeSeconds(message.durationMs ?? 0), 'second'),
+          unheard && 'unheard',
+        )}
+        onPress={() => (isCurrent ? playback.skip() : playback.replay(message))}
+        onLongPress={() => onMore(message)}
+        accessibilityActions={MORE}
+        onAccessibilityAction={() => onMore(message)}
+        className="rounded-[18px]"
+      >
+        <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
+          <PlayDisc phase={phase} />
+          <View className="gap-1">
+            <Waveform clip={message} isCurrent={isCurrent} />
+            <View className="flex-row items-center gap-1.5">
+              <ClipTime clip={message} isCurrent={isCurrent} />
+              {unheard && <View className="size-2 rounded-full bg-inkRed" />}
+            </View>
           </View>
-        </View>
-      </Bubble>
-    </Touch>
+        </Bubble>
+      </Touch>
+      <SaveClipButton key={message.id} clip={message} />
+    </View>
   );
 }

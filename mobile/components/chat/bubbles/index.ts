@@ -1,6 +1,7 @@
 import type { MessageKind } from '@farhail/protocol';
 import type { ComponentType } from 'react';
 import type { BubbleProps } from './Bubble';
+import { PictureBubble } from './PictureBubble';
 import { SummaryBubble } from './SummaryBubble';
 import { TextBubble } from './TextBubble';
 import { VoiceBubble } from './VoiceBubble';
@@ -8,7 +9,7 @@ import { VoiceBubble } from './VoiceBubble';
 export const BUBBLES: Record<MessageKind, ComponentType<BubbleProps>> = {
   voice: VoiceBubble,
   text: TextBubble,
-  photo: SummaryBubble,
-  video: SummaryBubble,
+  photo: PictureBubble,
+  video: PictureBubble,
   location: SummaryBubble,
 };

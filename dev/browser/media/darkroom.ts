@@ -1,0 +1,51 @@
+import { redraw } from '@farhail/mobile/services/media/redraw';
+import type { Darkroom } from '@farhail/mobile/services/media/types';
+import { SECOND } from '@farhail/protocol';
+import {
+  ALL_FORMATS,
+  BlobSource,
+  BufferTarget,
+  CanvasSink,
+  Conversion,
+  Input,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
+import { blobAt } from '../stores';
+
+const openVideo = async (uri: string) =>
+  new Input({ source: new BlobSource(await blobAt(uri)), formats: ALL_FORMATS });
+
+/** Phones read HEIC by themselves, and Chromium does not. */
+const redrawHeic: Darkroom['redraw'] = async (uri, fit) => {
+  const { heicTo } = await import('heic-to');
+  const readable = URL.createObjectURL(
+    await heicTo({ blob: await blobAt(uri), type: 'image/png' }),
+  );
+  return redraw(readable, fit).finally(() => URL.revokeObjectURL(readable));
+};
+
+export const browserDarkroom: Darkroom = {
+  bytesIn: async (uri) => (await blobAt(uri)).size,
+  redraw: (uri, fit) => redraw(uri, fit).catch(() => redrawHeic(uri, fit)),
+  durationMsOf: async (uri) => (await (await openVideo(uri)).computeDuration()) * SECOND,
+  discard: (uri) => URL.revokeObjectURL(uri),
+
+  async posterOf(uri) {
+    const track = await (await openVideo(uri)).getPrimaryVideoTrack();
+    const frame = track && (await new CanvasSink(track).getCanvas(await track.getFirstTimestamp()));
+    if (!(frame?.canvas instanceof HTMLCanvasElement)) throw new Error('The file has no picture.');
+    const { width, height } = frame.canvas;
+    return { uri: frame.canvas.toDataURL('image/jpeg', 0.7), width, height };
+  },
+
+  /** Only repacks it, which leaves the metadata behind. A phone also makes it smaller. */
+  async compress(uri, { signal, onProgress }) {
+    const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+    const conversion = await Conversion.init({ input: await openVideo(uri), output, tags: {} });
+    conversion.onProgress = onProgress;
+    signal.addEventListener('abort', () => void conversion.cancel());
+    await conversion.execute();
+    return URL.createObjectURL(new Blob([output.target.buffer!], { type: 'video/mp4' }));
+  },
+};

@@ -1,0 +1,22 @@
+import { library } from '@farhail/mobile/services/media/library';
+import { Projector } from '@farhail/mobile/services/media/Projector';
+import type { Access, MediaTools } from '@farhail/mobile/services/media/types';
+import { Camera, type PermissionResponse } from 'expo-camera';
+import { BrowserViewfinder } from './BrowserViewfinder';
+import { browserDarkroom } from './darkroom';
+
+// On the web the library says that it can always ask again, though a browser asks only once.
+const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'unasked' } as const;
+const byStatus = ({ status }: PermissionResponse) => PERMISSIONS[status];
+
+export const browserMedia = (microphone: Access): MediaTools => ({
+  library,
+  camera: {
+    permission: () => Camera.getCameraPermissionsAsync().then(byStatus),
+    askPermission: () => Camera.requestCameraPermissionsAsync().then(byStatus),
+  },
+  microphone,
+  darkroom: browserDarkroom,
+  Viewfinder: BrowserViewfinder,
+  Projector,
+});

@@ -1,0 +1,104 @@
+import type { LocalMessage } from '@farhail/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRadio } from '../../../context/radio';
+import { useMediaLink } from '../../../hooks/useMediaLink';
+import type { StackNavigation } from '../../../navigation/routes';
+import { wholeSeconds } from '../../../utils/time';
+import { keyOf } from '../../../utils/timelineRows';
+import { counted, spoken } from '../../../utils/words';
+import { Icon, IconButton, Text, Touch } from '../../base';
+import { LinkedPicture, ProgressBar, VideoLength } from '../../media';
+import { DeleteUnsentSheet } from '../DeleteUnsentSheet';
+import { Bubble, type BubbleProps } from './Bubble';
+
+// The width fits beside an avatar on the narrowest phone. Past the heights, a picture is cropped.
+const FRAME = { width: 208, minHeight: 104, maxHeight: 280 };
+
+function frameOf({ width, height }: LocalMessage) {
+  const natural = Math.round((FRAME.width * (height ?? 3)) / (width ?? 4));
+  return {
+    width: FRAME.width,
+    height: Math.min(Math.max(natural, FRAME.minHeight), FRAME.maxHeight),
+  };
+}
+
+/** A photo, or a video's poster. */
+export function PictureBubble({ message, isOwn }: BubbleProps) {
+  return (
+    // The list reuses rows, and one message's picture must never stand in for the next one's.
+    <Bubble key={keyOf(message)} isOwn={isOwn} className="overflow-hidden">
+      <Preview message={message} isOwn={isOwn} />
+      {message.status === 'sending' && <UploadLine message={message} />}
+    </Bubble>
+  );
+}
+
+function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
+  const { kind, conversationId, senderName, durationMs } = message;
+  const isVideo = kind === 'video';
+  const navigation = useNavigation<StackNavigation>();
+  const link = useMediaLink(message, isVideo ? 'poster' : 'file');
+  const [isLoaded, setLoaded] = useState(false);
+  return (
+    <Touch
+      aria-label={spoken(
+        `${isVideo ? 'Play' : 'Open'} ${isOwn ? `your ${kind}` : `${kind} from ${senderName}`}`,
+        isVideo && counted(wholeSeconds(durationMs ?? 0), 'second'),
+      )}
+      onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: keyOf(message) })}
+    >
+      <View className="items-center justify-center gap-1" style={frameOf(message)}>
+        {!isVideo && (link.hasFailed || !isLoaded) && <Absence hasFailed={link.hasFailed} />}
+        {!link.hasFailed && <LinkedPicture link={link} onLoad={() => setLoaded(true)} />}
+        {isVideo && (
+          <>
+            <View className="size-12 items-center justify-center rounded-full bg-scrim">
+              <Icon name="play-arrow" size={30} tone="white" />
+            </View>
+            <VideoLength durationMs={durationMs ?? 0} />
+          </>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+function Absence({ hasFailed }: { hasFailed: boolean }) {
+  return (
+    <>
+      <Icon name={hasFailed ? 'broken-image' : 'image'} size={32} tone="inkSoft" />
+      {hasFailed && (
+        <Text variant="caption" tone="inkSoft" tight>
+          The photo didn’t load
+        </Text>
+      )}
+    </>
+  );
+}
+
+function UploadLine({ message: { clientId, kind } }: { message: LocalMessage }) {
+  const [isAsking, setAsking] = useState(false);
+  const percent = useStore(useRadio().outbox.upload, (upload) =>
+    upload.clientId === clientId ? Math.floor(100 * upload.fraction) : null,
+  );
+  return (
+    <View className="flex-row items-center pl-3" style={{ width: FRAME.width }}>
+      <View className="flex-1 gap-1 py-1.5">
+        <Text variant="tag" tone="inkSoft" tight style={{ fontVariant: ['tabular-nums'] }}>
+          {percent === null ? 'Waiting to upload' : `Uploading ${percent}%`}
+        </Text>
+        <ProgressBar label={`Uploading the ${kind}`} fraction={(percent ?? 0) / 100} />
+      </View>
+      <IconButton
+        icon="close"
+        label={`Don’t send this ${kind}`}
+        tone="inkSoft"
+        onPress={() => setAsking(true)}
+      />
+      <DeleteUnsentSheet clientIds={isAsking ? [clientId] : []} onClose={() => setAsking(false)} />
+    </View>
+  );
+}

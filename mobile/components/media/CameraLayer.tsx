@@ -1,0 +1,113 @@
+import { SECOND, VIDEO } from '@farhail/protocol';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../context/services';
+import { useCapture } from '../../hooks/useCapture';
+import type { ShotChoice } from '../../hooks/useShotChoice';
+import type { ViewfinderProps } from '../../services/media/types';
+import { minutesAndSeconds } from '../../utils/time';
+import { ErrorLine, IconButton, Overlay, Segments, Text, Touch } from '../base';
+import { MicrophoneDenied } from '../hold';
+
+const KINDS = [
+  { value: 'photo', label: 'Photo' },
+  { value: 'video', label: 'Video' },
+] as const;
+
+const SHUTTERS = {
+  photo: { label: 'Take photo', shape: 'size-14 rounded-full bg-fillBlue' },
+  video: { label: 'Start filming', shape: 'size-14 rounded-full bg-fillRed' },
+  filming: { label: 'Stop filming', shape: 'size-7 rounded-md bg-fillRed' },
+};
+
+interface Props {
+  choice: ShotChoice;
+  startsFacing: ViewfinderProps['facing'];
+}
+
+export function CameraLayer(props: Props) {
+  if (props.choice.step.name !== 'camera') return null;
+  return (
+    <Overlay label="Camera" onClose={props.choice.close}>
+      <OpenCamera {...props} />
+    </Overlay>
+  );
+}
+
+function OpenCamera({ choice, startsFacing }: Props) {
+  const { Viewfinder } = useServices().media;
+  const { top, bottom } = useSafeAreaInsets();
+  const [facing, setFacing] = useState(startsFacing);
+  const { lens, phase, failure, setKind, pressShutter, ...view } = useCapture(choice.accept);
+  const isFilming = phase === 'capturing' && view.kind === 'video';
+  const isUsable = phase === 'ready' || isFilming;
+  const shutter = SHUTTERS[isFilming ? 'filming' : view.kind];
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View className="min-h-14 flex-row items-center gap-1 px-1">
+        <IconButton icon="close" label="Close the camera" onPress={choice.close} />
+        <Text role="heading" variant="header" tight className="flex-1">
+          Camera
+        </Text>
+        <IconButton
+          icon="cameraswitch"
+          label={`Switch to the ${facing === 'back' ? 'front' : 'back'} camera`}
+          disabled={phase === 'capturing'}
+          onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+        />
+      </View>
+      <View className="flex-1 overflow-hidden bg-quiet">
+        <Viewfinder ref={lens} facing={facing} {...view} />
+      </View>
+      <View className="items-center gap-3 p-4">
+        <ErrorLine message={failure} className="self-stretch" />
+        {view.kind === 'video' && !view.hasSound && <MicrophoneDenied />}
+        {choice.kinds.includes('video') && (
+          <View className="min-h-11 w-52 justify-center">
+            {isFilming ? (
+              <FilmClock />
+            ) : (
+              <Segments
+                label="What to capture"
+                options={KINDS}
+                value={view.kind}
+                onChange={(kind) => void setKind(kind)}
+              />
+            )}
+          </View>
+        )}
+        <Touch
+          aria-label={shutter.label}
+          disabled={!isUsable}
+          onPress={pressShutter}
+          className={`size-[72px] items-center justify-center rounded-full border-[3px] border-inkSoft ${isUsable ? '' : 'opacity-40'}`}
+        >
+          <View className={shutter.shape} />
+        </Touch>
+      </View>
+    </View>
+  );
+}
+
+function FilmClock() {
+  const [filmedMs, setFilmedMs] = useState(0);
+  useEffect(() => {
+    const startedAt = Date.now();
+    const tick = setInterval(() => setFilmedMs(Date.now() - startedAt), SECOND);
+    return () => clearInterval(tick);
+  }, []);
+  return (
+    <Text
+      role="timer"
+      variant="rowTitle"
+      tone="inkRed"
+      tight
+      className="text-center"
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {minutesAndSeconds(Math.min(filmedMs, VIDEO.maxMs))} / {minutesAndSeconds(VIDEO.maxMs)}
+    </Text>
+  );
+}

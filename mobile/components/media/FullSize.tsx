@@ -1,0 +1,73 @@
+import { explain, type LocalMessage } from '@farhail/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
+import { useRadio } from '../../context/radio';
+import { useServices } from '../../context/services';
+import { useMediaLink, type MediaLink } from '../../hooks/useMediaLink';
+import type { Size } from '../../services/media/types';
+import { EmptyState, Pill, Spinner } from '../base';
+import { LinkedPicture } from './LinkedPicture';
+
+export function FullSize({ message }: { message: LocalMessage }) {
+  const link = useMediaLink(message, 'file');
+  if (link.hasFailed) {
+    return (
+      <EmptyState
+        icon="broken-image"
+        title={`The ${message.kind} didn’t load`}
+        message={
+          link.error ? explain(link.error) : 'The connection broke, or this phone can’t open it.'
+        }
+      >
+        <Pill label="Retry" onPress={link.retry} />
+      </EmptyState>
+    );
+  }
+  return message.kind === 'video' ? <Film link={link} /> : <Photo message={message} link={link} />;
+}
+
+function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
+  const { Projector } = useServices().media;
+  const { playback } = useRadio();
+  // It stops as the screen starts to leave, so that iOS's audio mode has settled before any hold.
+  const isFocused = useIsFocused();
+  return (
+    <View className="flex-1 bg-[#000]">
+      {isFocused && !!uri && (
+        <Projector key={attempt} uri={uri} borrowSpeaker={playback.lend} onFailure={onFailure} />
+      )}
+    </View>
+  );
+}
+
+function Photo({ message, link }: { message: LocalMessage; link: MediaLink }) {
+  const [room, setRoom] = useState<Size>();
+  const [isLoaded, setLoaded] = useState(false);
+  return (
+    <View
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      {!isLoaded && (
+        <View className="absolute inset-0 justify-center">
+          <Spinner label="Loading the photo" />
+        </View>
+      )}
+      {room && (
+        <ResumableZoom>
+          <View style={fitContainer((message.width ?? 1) / (message.height ?? 1), room)}>
+            <LinkedPicture
+              link={link}
+              label={`Photo from ${message.senderName}`}
+              contentFit="contain"
+              allowDownscaling={false}
+              onLoad={() => setLoaded(true)}
+            />
+          </View>
+        </ResumableZoom>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+export { CameraLayer } from './CameraLayer';
+export { FullSize } from './FullSize';
+export { LinkedPicture } from './LinkedPicture';
+export { ProgressBar } from './ProgressBar';
+export { isInSheet, ShotSteps } from './ShotSteps';
+export { VideoLength } from './VideoLength';

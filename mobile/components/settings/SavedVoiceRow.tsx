@@ -1,0 +1,52 @@
+import type { SavedVoice } from '@farhail/core';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useClipPhase } from '../../hooks/useClipPhase';
+import { useServerNow } from '../../hooks/useServerNow';
+import { dayOf, timeOfDay, wholeSeconds } from '../../utils/time';
+import { counted, spoken } from '../../utils/words';
+import { IconButton, Row, Text } from '../base';
+import { ClipTime, PlayDisc, Waveform } from '../listening';
+
+const WAVE_WIDTH = 96;
+
+export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete: () => void }) {
+  const { savedVoices, playback } = useRadio();
+  const { message, conversationTitle } = voice;
+  const { senderName, createdAt, durationMs } = message;
+  const phase = useClipPhase(message);
+  const isCurrent = phase !== null;
+  const where = conversationTitle === senderName ? 'Direct' : conversationTitle;
+  const when = spoken(dayOf(createdAt, useServerNow()), timeOfDay(createdAt));
+
+  return (
+    <Row
+      aria-label={spoken(
+        `${isCurrent ? 'Stop' : 'Play'} clip from ${senderName}`,
+        where,
+        when,
+        counted(wholeSeconds(durationMs ?? 0), 'second'),
+      )}
+      leading={<PlayDisc phase={phase} />}
+      title={senderName}
+      detail={where}
+      onPress={() => (isCurrent ? playback.skip() : savedVoices.play(voice))}
+      actions={
+        <IconButton
+          icon="delete-outline"
+          label={spoken(`Delete clip from ${senderName}`, when)}
+          tone="inkSoft"
+          onPress={onDelete}
+        />
+      }
+    >
+      <Text variant="caption" tone="inkSoft" className="text-left">
+        {when}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 py-1">
+        <Waveform clip={message} isCurrent={isCurrent} width={WAVE_WIDTH} />
+        <ClipTime clip={message} isCurrent={isCurrent} />
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useRadio } from '../context/radio';
+import { useServices } from '../context/services';
+import type { Lens, Shot, ShotKind } from '../services/media/types';
+
+const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
+const NOT_CAPTURED = 'The camera didn’t capture that. Try again.';
+
+const isInFront = () => AppState.currentState !== 'background';
+function onAppState(notify: () => void) {
+  const subscription = AppState.addEventListener('change', notify);
+  return () => subscription.remove();
+}
+
+/** Clips wait while the camera is set to film, but not for a phone that was pocketed that way. */
+function useQuietSet(isSetToFilm: boolean) {
+  const { playback } = useRadio();
+  const isQuiet = useSyncExternalStore(onAppState, isInFront) && isSetToFilm;
+  useEffect(() => (isQuiet ? playback.silence() : undefined), [isQuiet, playback]);
+}
+
+/** An open camera. Whatever is still being captured when it closes is thrown away. */
+export function useCapture(onShot: (shot: Shot) => unknown) {
+  const { microphone, darkroom } = useServices().media;
+  const { hold } = useRadio();
+  const lens = useRef<Lens>(null);
+  const shutter = useRef<AbortController>(null);
+  const [mode, setMode] = useState({ kind: 'photo' as ShotKind, hasSound: false });
+  const [phase, setPhase] = useState<'starting' | 'ready' | 'capturing'>('starting');
+  const [failure, setFailure] = useState<string | null>(null);
+  const { kind } = mode;
+  useQuietSet(kind === 'video');
+
+  async function capture(camera: Lens) {
+    shutter.current = new AbortController();
+    setFailure(null);
+    setPhase('capturing');
+    try {
+      const uri = await (kind === 'photo'
+        ? camera.takePhoto()
+        : camera.film(shutter.current.signal));
+      if (lens.current) onShot({ kind, uri, source: 'camera' });
+      else darkroom.discard(uri);
+    } catch {
+      shutter.current = null;
+      setFailure(NOT_CAPTURED);
+      setPhase('ready');
+    }
+  }
+
+  return {
+    ...mode,
+    lens,
+    phase,
+    failure,
+    onReady: () => setPhase((now) => (now === 'starting' ? 'ready' : now)),
+    onFailure: () => setFailure(NOT_STARTED),
+
+    async setKind(wanted: ShotKind) {
+      const hasSound = wanted === 'video' && (await microphone.askPermission()) === 'granted';
+      setMode({ kind: wanted, hasSound });
+      await hold.checkPermission();
+    },
+
+    pressShutter() {
+      if (shutter.current) shutter.current.abort();
+      else if (lens.current) void capture(lens.current);
+    },
+  };
+}

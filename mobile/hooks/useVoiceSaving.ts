@@ -1,0 +1,32 @@
+import { Unreachable, type LocalMessage } from '@farhail/core';
+import { Refusal } from '@farhail/protocol';
+import { useStore } from 'zustand';
+import { useRadio } from '../context/radio';
+import { showToast } from '../utils/toasts';
+
+const NOT_SAVED = 'The clip wasn’t saved. Check that your phone has free space, and try again.';
+
+/** Saves a clip in Chat, or takes that back. Only one that the server has can be saved. */
+export function useVoiceSaving(clip: LocalMessage) {
+  const { savedVoices } = useRadio();
+  const saved = useStore(savedVoices.state, ({ voices }) =>
+    voices.find(({ message }) => message.id === clip.id),
+  );
+  const { status } = clip;
+  if (status !== 'sent') return null;
+
+  const save = () =>
+    savedVoices.save({ ...clip, status }).then(
+      () => 'Saved to Settings › Saved voices',
+      (error: unknown) =>
+        error instanceof Refusal || error instanceof Unreachable ? error.message : NOT_SAVED,
+    );
+
+  return {
+    isSaved: !!saved,
+    toggle: () =>
+      (saved ? savedVoices.remove(saved).then(() => 'Removed from saved voices') : save()).then(
+        showToast,
+      ),
+  };
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { ConfirmSheet, EmptyState, Screen, Text } from '../components/base';
+import { RowList } from '../components/lists';
+import { SavedVoiceRow } from '../components/settings';
+import { useRadio } from '../context/radio';
+import { useChosen } from '../hooks/useChosen';
+
+export function SavedVoicesScreen() {
+  const { savedVoices } = useRadio();
+  const { voices } = useStore(savedVoices.state);
+  const rows = useMemo(() => voices.map((voice) => ({ id: voice.message.id, voice })), [voices]);
+  const { chosen, open, close } = useChosen(rows);
+  return (
+    <Screen back title="Saved voices">
+      {rows.length ? (
+        <RowList
+          data={rows}
+          ListHeaderComponent={
+            <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+              These stay on this phone until you delete them, and play without a network.
+            </Text>
+          }
+          renderItem={({ item }) => (
+            <SavedVoiceRow voice={item.voice} onDelete={() => open(item.id)} />
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon="bookmark-border"
+          title="No saved voices"
+          message="To keep a clip on this phone, tap the bookmark on it in a chat."
+        />
+      )}
+      <ConfirmSheet
+        open={!!chosen}
+        onClose={close}
+        title="Delete this saved voice?"
+        message="If it’s no longer in its chat, you can’t get it back."
+        confirmLabel="Delete"
+        onConfirm={() => chosen && savedVoices.remove(chosen.voice)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LocalMessage } from '@farhail/core';
+import { EmptyState, Screen, Text } from '../components/base';
+import { NowPlayingLine } from '../components/listening';
+import { FullSize } from '../components/media';
+import { useTimeline } from '../hooks/useChat/useTimeline';
+import { useConversation } from '../hooks/useConversation';
+import { useServerNow } from '../hooks/useServerNow';
+import type { StackProps } from '../navigation/routes';
+import { dayOf, timeOfDay } from '../utils/time';
+
+export function ViewerScreen({ route }: StackProps<'Viewer'>) {
+  const { conversationId, rowKey } = route.params;
+  const conversation = useConversation(conversationId);
+  // The Chat underneath keeps the timeline current.
+  const { rows } = useTimeline({ conversationId }, false);
+  const message = conversation && rows.find(({ key }) => key === rowKey)?.message;
+  if (!message) {
+    return (
+      <Screen back title="Photo or video">
+        <EmptyState
+          icon="hide-image"
+          title="It’s no longer here"
+          message="The message is gone, or you’re no longer in its conversation."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      back
+      title={message.kind === 'video' ? 'Video' : 'Photo'}
+      heading={<Credit {...message} />}
+    >
+      <FullSize message={message} />
+      <NowPlayingLine className="absolute inset-x-0 top-0" />
+    </Screen>
+  );
+}
+
+function Credit({ senderName, createdAt }: LocalMessage) {
+  return (
+    <>
+      <Text role="heading" variant="rowTitle" tight numberOfLines={1} className="text-left">
+        {senderName}
+      </Text>
+      <Text variant="caption" tone="inkSoft" tight>
+        {dayOf(createdAt, useServerNow())}, {timeOfDay(createdAt)}
+      </Text>
+    </>
+  );
+}

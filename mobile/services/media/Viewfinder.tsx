@@ -1,0 +1,46 @@
+import { MIB, SECOND, VIDEO } from '@farhail/protocol';
+import { CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+import type { ViewfinderProps } from './types';
+
+// A full minute then stays well within the size limit.
+const BITS_PER_SECOND = 4_000_000;
+
+const FILMING = {
+  maxDuration: VIDEO.maxMs / SECOND,
+  maxFileSize: VIDEO.maxBytes - MIB,
+  // iOS ignores the bit rate unless a codec is named.
+  codec: 'avc1',
+} as const;
+
+function uriOf(capture?: { uri: string }) {
+  if (!capture) throw new Error('The camera is not open.');
+  return capture.uri;
+}
+
+export function Viewfinder({ ref, kind, facing, hasSound, onReady, onFailure }: ViewfinderProps) {
+  const camera = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => uriOf(await camera.current?.takePictureAsync({ quality: 0.9 })),
+    async film(stop) {
+      stop.addEventListener('abort', () => camera.current?.stopRecording());
+      return uriOf(await camera.current?.recordAsync(FILMING));
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={{ flex: 1 }}
+      mode={kind === 'photo' ? 'picture' : 'video'}
+      facing={facing}
+      mute={!hasSound}
+      videoQuality="720p"
+      videoBitrate={BITS_PER_SECOND}
+      // The app never turns, but a phone held sideways should still give an upright picture.
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={onFailure}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { SECOND } from '@farhail/protocol';
+import { File } from 'expo-file-system';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { getVideoMetaData, Video } from 'react-native-compressor';
+import { discard } from '../files';
+import { redraw } from './redraw';
+import type { Darkroom } from './types';
+
+const VIDEO_LONG_EDGE_PX = 1280;
+const PROGRESS_EVERY_PERCENT = 2;
+
+export const darkroom: Darkroom = {
+  redraw,
+  bytesIn: async (uri) => new File(uri).size,
+  posterOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
+  durationMsOf: async (uri) => (await getVideoMetaData(uri)).duration * SECOND,
+  discard: (uri) => discard(new File(uri)),
+
+  async compress(uri, { signal, onProgress }) {
+    const compressed = await Video.compress(
+      uri,
+      {
+        maxSize: VIDEO_LONG_EDGE_PX,
+        progressDivider: PROGRESS_EVERY_PERCENT,
+        getCancellationId: (id) =>
+          signal.addEventListener('abort', () => Video.cancelCompression(id)),
+      },
+      onProgress,
+    );
+    // This is how iOS reports a failure, and the original still says where it was filmed.
+    if (compressed === uri) throw new Error('The video could not be compressed.');
+    return compressed;
+  },
+};

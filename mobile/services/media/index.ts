@@ -1,0 +1,16 @@
+import { Camera } from 'expo-camera';
+import { permissionOf } from '../permission';
+import { darkroom } from './darkroom';
+import { library } from './library';
+import { Projector } from './Projector';
+import type { Access, MediaTools } from './types';
+import { Viewfinder } from './Viewfinder';
+
+const camera: Access = {
+  permission: () => Camera.getCameraPermissionsAsync().then(permissionOf),
+  askPermission: () => Camera.requestCameraPermissionsAsync().then(permissionOf),
+};
+
+export function createMediaTools(microphone: Access): MediaTools {
+  return { library, camera, microphone, darkroom, Viewfinder, Projector };
+}

@@ -1,0 +1,76 @@
+import type { Cancel, Microphone } from '@farhail/core';
+import type { ComponentType, Ref } from 'react';
+
+export type ShotKind = 'photo' | 'video';
+
+/** A photo or video as it was picked or captured: always a copy that the app may delete. */
+export interface Shot {
+  kind: ShotKind;
+  uri: string;
+  source: 'library' | 'camera';
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Picture extends Size {
+  uri: string;
+}
+
+export interface Job {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** Measures and converts files. Whatever it makes is a new file, without the original's metadata. */
+export interface Darkroom {
+  bytesIn(uri: string): Promise<number>;
+  /** `fit` is given the upright size. Transparency is kept. */
+  redraw(uri: string, fit: (size: Size) => Size): Promise<Picture & { contentType: string }>;
+  /** A video's first frame, upright, as a JPEG. Rejects if the file has no picture. */
+  posterOf(uri: string): Promise<Picture>;
+  /** Like `compress`, only for a file that gave a poster: iOS hangs or crashes on any other. */
+  durationMsOf(uri: string): Promise<number>;
+  /** Makes an MP4. */
+  compress(uri: string, job: Job): Promise<string>;
+  discard(uri: string): void;
+}
+
+export type Access = Pick<Microphone, 'permission' | 'askPermission'>;
+
+export interface Lens {
+  takePhoto(): Promise<string>;
+  /** Films until `stop` is aborted or a video's limits are reached. */
+  film(stop: AbortSignal): Promise<string>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<Lens>;
+  kind: ShotKind;
+  facing: 'back' | 'front';
+  hasSound: boolean;
+  onReady: () => void;
+  onFailure: () => void;
+}
+
+export interface ProjectorProps {
+  uri: string;
+  /** Called whenever it starts to play, with a way to pause it. The result is called when it stops. */
+  borrowSpeaker: (pause: () => void) => Cancel;
+  onFailure: () => void;
+}
+
+export interface MediaTools {
+  library: Access & {
+    /** Null if the user chose nothing. */
+    pick(kinds: ShotKind[]): Promise<Shot | null>;
+  };
+  camera: Access;
+  microphone: Access;
+  darkroom: Darkroom;
+  Viewfinder: ComponentType<ViewfinderProps>;
+  /** Plays a video as soon as it can, with the system's controls. */
+  Projector: ComponentType<ProjectorProps>;
+}

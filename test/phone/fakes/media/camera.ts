@@ -1,0 +1,44 @@
+import { Component } from 'react';
+import { isIos, natively, os } from '../os';
+import { cached, permissionCalls } from './album';
+
+const [getCameraPermissionsAsync, requestCameraPermissionsAsync] = permissionCalls('camera');
+export const Camera = { getCameraPermissionsAsync, requestCameraPermissionsAsync };
+
+const OVERSHOOT_MS = 70;
+
+export class CameraView extends Component {
+  stopRecording = () => {};
+  private onUnmount = () => {};
+
+  componentDidMount() {
+    void natively().then(this.props.onCameraReady);
+  }
+
+  componentWillUnmount() {
+    this.onUnmount();
+  }
+
+  /** Fifty megapixels. */
+  takePictureAsync = async () => ({
+    uri: cached({ type: 'image', width: 8160, height: 6120, isTurned: true, bytes: 14e6 }),
+  });
+
+  async recordAsync({ maxDuration }) {
+    const { mode, mute } = this.props;
+    if (mode !== 'video') throw new Error('Camera is not ready yet.');
+    if (!mute && !os.microphone.granted) throw new Error('Missing permissions: RECORD_AUDIO');
+    const startedAt = os.time.now();
+    await new Promise((resolve, reject) => {
+      this.stopRecording = resolve;
+      this.onUnmount = isIos ? () => reject(new Error('Camera unmounted')) : resolve;
+      void natively(maxDuration * 1000 + OVERSHOOT_MS).then(resolve);
+    });
+    const seconds = (os.time.now() - startedAt) / 1000;
+    return { uri: cached({ type: 'video', width: 1280, height: 720, isTurned: true, seconds }) };
+  }
+
+  render() {
+    return null;
+  }
+}

@@ -1,0 +1,28 @@
+import { isIos, natively } from '../os';
+import { album, cached, decode } from './album';
+
+const running = new Set<string>();
+
+export async function getVideoMetaData(uri: string) {
+  // iOS never answers for a file without a picture.
+  if (isIos && album.facts.get(uri).fault === 'unreadable') await new Promise(() => {});
+  return { duration: decode(uri).seconds };
+}
+
+async function compress(uri: string, { maxSize = 640, getCancellationId }, onProgress) {
+  const id = String(album.compressions++);
+  running.add(id);
+  getCancellationId?.(id);
+  const { width, height, seconds, fault } = decode(uri);
+  for (const fraction of [0.5, 1]) {
+    await natively(100);
+    if (!running.has(id)) throw new Error('compression has been cancelled');
+    onProgress?.(fraction);
+  }
+  if (fault && isIos) return uri;
+  if (fault) throw new Error('The codec failed.');
+  const scale = Math.min(1, maxSize / Math.max(width, height));
+  return cached({ type: 'video', width: width * scale, height: height * scale, seconds });
+}
+
+export const Video = { compress, cancelCompression: (id: string) => running.delete(id) };

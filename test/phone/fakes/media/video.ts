@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { natively, SharedObject } from '../os';
+import { album } from './album';
+
+class VideoPlayer extends SharedObject {
+  status = 'loading';
+  playing = false;
+  audioMixingMode = 'doNotMix';
+
+  constructor(uri: string) {
+    super();
+    album.inMemory.add(this);
+    void natively().then(() => this.setStatus(uri.includes('expired') ? 'error' : 'readyToPlay'));
+  }
+
+  play = () => this.setPlaying(true);
+  pause = () => this.setPlaying(false);
+
+  setStatus(status: string) {
+    this.status = status;
+    this.emit('statusChange', { status });
+  }
+
+  release() {
+    super.release();
+    album.inMemory.delete(this);
+  }
+
+  private setPlaying(isPlaying: boolean) {
+    this.assertUsable();
+    if (isPlaying !== this.playing) this.emit('playingChange', { isPlaying });
+    this.playing = isPlaying;
+  }
+}
+
+export function useVideoPlayer(uri: string, setup) {
+  const [player] = useState(() => {
+    const created = new VideoPlayer(uri);
+    setup(created);
+    return created;
+  });
+  useEffect(() => () => player.release(), [player]);
+  return player;
+}
+
+export const VideoView = () => null;
