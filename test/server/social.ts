@@ -1,6 +1,12 @@
+import sharp from 'sharp';
 import { signIn } from '../support/people';
 import { online } from './crew';
 
+export const PICTURE = await sharp({
+  create: { width: 8, height: 8, channels: 3, background: 'blue' },
+})
+  .png()
+  .toBuffer();
 export const FIX = { lat: 47.2, lng: 11.4, accuracyM: 5, ageMs: 0 };
 
 /** New people, each with an open socket. */

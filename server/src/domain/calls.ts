@@ -6,7 +6,7 @@ import {
   type Notice,
   type QuickCall,
 } from '@farhail/protocol';
-import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, type SQL } from 'drizzle-orm';
 import { calls, memberships, users, type CallRow } from '../db/schema';
 import { theRow } from '../db/sql';
 import type { Reader, Services } from '../services';
@@ -46,23 +46,38 @@ const callIn = (reader: Reader, conversationId: string) =>
   readCalls(reader, isCallIn(conversationId)).then(theRow);
 
 async function announceCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
-  change.notify([callerId, calleeId], 'call', await callIn(change, conversationId));
+  const call = await callIn(change, conversationId);
+  change.notify([callerId, calleeId], 'call', call);
+  return call;
+}
+
+async function setNotice(
+  change: Change,
+  conversationId: string,
+  userId: string,
+  notice: Notice | null,
+) {
+  const isNews = notice ? undefined : isNotNull(memberships.notice);
+  const { rowCount } = await change.db
+    .update(memberships)
+    .set({ notice })
+    .where(and(isMembership(conversationId, userId), isNews));
+  if (rowCount) await announceOwnView(change, conversationId, userId);
 }
 
 /** Ends those of these calls that still ring. Their conversations must be locked. */
 export async function endCalls(change: Change, which: SQL | undefined, state: Outcome = 'missed') {
-  const { db } = change;
-  const ended = await db.update(calls).set({ state }).where(and(which, isRinging)).returning();
-  // Taking or declining a call also settles one that was missed before it.
+  const ended = await change.db
+    .update(calls)
+    .set({ state })
+    .where(and(which, isRinging))
+    .returning();
+  // Answering or declining settles an earlier missed call, as calling back does.
   const notice: Notice | null =
     state === 'missed' ? { kind: 'missedCall', at: new Date().toISOString() } : null;
   for (const call of ended) {
     await announceCall(change, call);
-    await db
-      .update(memberships)
-      .set({ notice })
-      .where(isMembership(call.conversationId, call.calleeId));
-    await announceOwnView(change, call.conversationId, call.calleeId);
+    await setNotice(change, call.conversationId, call.calleeId, notice);
   }
 }
 
@@ -97,8 +112,8 @@ export async function placeCall(change: Change, conversationId: string, callerId
     expiresAt,
   };
   await db.insert(calls).values(row).onConflictDoUpdate({ target: calls.conversationId, set: row });
-  await announceCall(change, row);
-  return { call: await callIn(change, conversationId), rungId: calleeId };
+  await setNotice(change, conversationId, callerId, null);
+  return { call: await announceCall(change, row), rungId: calleeId };
 }
 
 /** A reply that comes too late is harmless, except that a call that is over cannot be answered. */

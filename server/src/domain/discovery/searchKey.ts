@@ -1,4 +1,5 @@
-import { like } from 'drizzle-orm';
+import { foldForSearch } from '@farhail/protocol';
+import { and, like } from 'drizzle-orm';
 import { conversations, withoutSpaces } from '../../db/schema';
 
 export const TRIGRAM = 3;
@@ -13,13 +14,22 @@ export const lettersOf = (folded: string) => [...folded.replaceAll(' ', '')];
 const inAscii = (folded: string) =>
   folded.replace(/[^a-z0-9 ]/gu, (letter) => Number(letter.codePointAt(0)).toString(36));
 
+/** The punctuation that folding drops, each mark as a word of its own. */
+const marksIn = (text: string) =>
+  [...new Set(text)]
+    .filter((mark) => mark !== ' ' && !foldForSearch(mark))
+    .map((mark) => SPACER + SPACER + inAscii(mark));
+
 /**
- * What the trigram index holds of a name: its words, the words run together, and its letters set
- * apart, which gives one or two letters a trigram too. "go far" is " go far gofar 0g0o0f0a0r0".
+ * What the trigram index holds of a name: its words, the words run together, its letters set apart,
+ * which gives one or two letters a trigram too, and its marks. "Go far!" is
+ * " go far gofar 0g0o0f0a0r0 00x".
  */
-export function searchKeyOf(folded: string): string {
+export function searchKeyOf(name: string): string {
+  const folded = foldForSearch(name);
   const letters = lettersOf(folded);
-  return inAscii(` ${folded} ${letters.join('')} ${['', ...letters, ''].join(SPACER)}`);
+  const apart = ['', ...letters, ''].join(SPACER);
+  return inAscii(['', folded, letters.join(''), apart, ...marksIn(name)].join(' '));
 }
 
 function spellingOf(part: string) {
@@ -35,3 +45,5 @@ function spellingOf(part: string) {
  * the edge of a word. Spellings can coincide, so the name itself must be checked as well.
  */
 export const mayHold = (part: string) => like(conversations.searchKey, `%${spellingOf(part)}%`);
+
+export const mayHoldMarks = (text: string) => and(...marksIn(text).map(mayHold));

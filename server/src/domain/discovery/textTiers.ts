@@ -2,7 +2,7 @@ import { foldForSearch, INTEREST_TAGS } from '@farhail/protocol';
 import { and, eq, like, or, sql } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
 import type { Tier } from './ranking';
-import { lettersOf, mayHold, nameLetters, TRIGRAM } from './searchKey';
+import { lettersOf, mayHold, mayHoldMarks, nameLetters, TRIGRAM } from './searchKey';
 import { slipTiers } from './slips';
 import { tagTier } from './tagSets';
 
@@ -39,7 +39,7 @@ export function textTiers(typed: string): Tier[] {
     return [
       ...(meansTag && typed.length === 1 ? tagHolds('') : []),
       and(sql`length(${nameLetters}) = 0`, eq(name, typed)),
-      sql`strpos(${name}, ${typed}) > 0`,
+      and(mayHoldMarks(typed), sql`strpos(${name}, ${typed}) > 0`),
     ];
 
   const isWholeName = sql`length(${nameLetters}) = ${letters.length} and ${nameLetters} = ${text}`;

@@ -10,11 +10,10 @@ import { revise } from './roster';
 
 /** The columns for these details, with those that search derives from them. */
 export function columnsFor({ name, description, tags, isPublic }: GroupPatch) {
-  const searchName = name && foldForSearch(name);
   return {
     name,
-    searchName,
-    searchKey: searchName && searchKeyOf(searchName),
+    searchName: name && foldForSearch(name),
+    searchKey: name && searchKeyOf(name),
     description: description === '' ? null : description,
     tags,
     tagSets: tags && tagSetsOf(tags),

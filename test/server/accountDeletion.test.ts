@@ -1,0 +1,120 @@
+import { DELETED_USER_NAME, READ_ONLY_REASON } from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { befriend, groupOf, signIn } from '../support/people';
+import { startTestServer } from '../support/server';
+import { crew, download, refusalOf } from './crew';
+import { meet, PICTURE, sharePin } from './social';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+test('when the owner deletes the account the group has a new owner, and old clips show “Deleted user”', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await ana.talk(id);
+  await ana.api.deleteAccount();
+
+  await ben.waitFor('conversation', ({ role }) => role === 'owner');
+  await cy.settle();
+  expect(cy.heard('conversation.changed').at(-1)).toMatchObject({
+    ownerId: ben.id,
+    memberCount: 2,
+  });
+  const [clip] = (await cy.api.history(id, {})).items;
+  expect(clip).toMatchObject({ senderId: null, senderName: DELETED_USER_NAME });
+  await server.sweep();
+  expect((await download(server, clip.mediaUrl)).status).toBe(200);
+});
+
+test('an admin inherits before a longer-standing member, and the last one out takes the group along', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await ana.api.patchMember(id, cy.id, { role: 'admin' });
+  await ana.api.deleteAccount();
+  expect((await ben.api.conversation(id)).ownerId).toBe(cy.id);
+  await Promise.all([ben.api.deleteAccount(), cy.api.deleteAccount()]);
+  expect(await server.database.query('select from conversations where id = $1', [id])).toEqual([]);
+});
+
+test('every token and socket ends, and the address starts afresh', async () => {
+  const { ana } = await crew(server);
+  const tablet = await signIn(server, undefined, { email: ana.email });
+  const sockets = [ana.socket, (await tablet.connect()).socket];
+  await tablet.api.deleteAccount();
+
+  await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
+  for (const attempt of [ana.api.account, tablet.api.account, ana.connect])
+    expect(await refusalOf(attempt())).toBe('unauthorized');
+  const again = await signIn(server, undefined, { email: ana.email });
+  expect([again.user.profileComplete, (await again.api.conversations()).items]).toEqual([
+    false,
+    [],
+  ]);
+});
+
+test('a direct chat turns read-only on the other phone, and its call stops ringing', async () => {
+  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const { conversationId: id } = await befriend(ana, ben);
+  await ana.say(id, 'Goodbye');
+  await ben.api.ring(id);
+  await ben.settle();
+  const listChanged = ben.next('contacts.changed');
+  await ana.api.deleteAccount();
+
+  expect(await ben.waitFor('conversation', ({ canSend }) => !canSend)).toMatchObject({
+    peer: null,
+    lastMessage: { senderName: DELETED_USER_NAME },
+  });
+  await ben.waitFor('call', ({ state }) => state === 'missed');
+  await listChanged;
+  expect((await ben.api.contacts()).items).toEqual([]);
+  await expect(ben.say(id, 'Wait')).rejects.toThrow(READ_ONLY_REASON);
+});
+
+test('nothing in the database names the person afterwards, and their picture is gone', async () => {
+  const [zora, ben, cy] = await meet(server, 'Zora Quill', 'Ben', 'Cy');
+  const { avatarUrl } = await zora.api.patchAccount({
+    avatarKey: await zora.upload('photo', PICTURE),
+    pushToken: 'zoras-phone',
+  });
+  const { conversationId } = await befriend(zora, ben);
+  const { id } = await groupOf(zora, [cy]);
+  await zora.api.invite(id, [ben.id]);
+  await Promise.all([
+    zora.talk(id),
+    sharePin(zora, id),
+    zora.api.ring(conversationId),
+    zora.api.block(cy.id),
+    cy.api.block(zora.id),
+  ]);
+  await zora.api.deleteAccount();
+
+  const [{ everything }] = await server.database.query(
+    `select schema_to_xml('public', false, false, '')::text as everything`,
+  );
+  expect(everything).toContain(ben.email);
+  for (const trace of [zora.id, zora.email, zora.user.userCode, 'Zora Quill', 'zoras-phone'])
+    expect(everything.includes(trace), trace).toBe(false);
+  await expect.poll(async () => (await download(server, avatarUrl)).status).toBe(404);
+});
+
+test('deleting an account in the midst of its own and others’ changes leaves every group whole', async () => {
+  const { id, ana, ben, cy } = await crew(server);
+  await befriend(ana, ben);
+  const [open, closed] = [await groupOf(cy), await groupOf(ana)];
+  const attempts = [
+    ben.api.join(open.id),
+    ana.api.invite(closed.id, [ben.id]),
+    ben.api.deleteAccount(),
+    ben.api.foundGroup({ name: 'Last words' }),
+    ana.api.patchMember(id, ben.id, { role: 'owner' }),
+    cy.api.askContact({ userId: ben.id }),
+    ben.api.startShare(id, { minutes: 15 }),
+    ben.api.deleteAccount(),
+  ];
+  for (const code of await Promise.all(attempts.map(refusalOf)))
+    expect(['accepted', 'unauthorized', 'forbidden', 'not_found']).toContain(code);
+  const broken = await server.database.query(
+    `select id from conversations left join memberships on conversation_id = id where type = 'group' group by id
+     having count(user_id) <> member_count or count(*) filter (where role = 'owner' and user_id = owner_id) <> 1`,
+  );
+  expect(broken).toEqual([]);
+});
