@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRadio } from '../context/radio';
-import type { StackNavigation } from '../navigation/routes';
+import type { SentPlace, StackNavigation } from '../navigation/routes';
 
 // Returns to the screen if it is already open, so that the stack never grows in circles.
 const REUSE = { pop: true };
@@ -19,6 +19,8 @@ export function useGoTo() {
       },
       chat: (conversationId: string, atSeq?: number) =>
         navigation.navigate('Chat', { conversationId, atSeq }, REUSE),
+      map: (conversationId: string, place?: SentPlace) =>
+        navigation.navigate('MapTalk', { conversationId, place }, REUSE),
       members: (conversationId: string) =>
         navigation.navigate('Members', { conversationId }, REUSE),
       conversations: () => navigation.navigate('Tabs', { screen: 'Conversations' }, REUSE),

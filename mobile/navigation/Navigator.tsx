@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
+import { CallSheets } from '../components/calls';
 import { PALETTES } from '../constants/palette';
 import { useRadio } from '../context/radio';
 import { useMembersRefresh } from '../hooks/useMembers';
@@ -12,6 +13,7 @@ import { FindGroupsScreen } from '../screens/FindGroupsScreen';
 import { GroupFormScreen } from '../screens/GroupFormScreen';
 import { GroupMutesScreen } from '../screens/GroupMutesScreen';
 import { InvitePickerScreen } from '../screens/InvitePickerScreen';
+import { MapTalkScreen } from '../screens/MapTalkScreen';
 import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
@@ -45,6 +47,11 @@ export function Navigator() {
               component={ChatScreen}
               getId={({ params }) => params.conversationId}
             />
+            <Stack.Screen
+              name="MapTalk"
+              component={MapTalkScreen}
+              getId={({ params }) => params.conversationId}
+            />
             <Stack.Screen name="FindGroups" component={FindGroupsScreen} />
             <Stack.Screen name="GroupForm" component={GroupFormScreen} />
             <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
@@ -59,6 +66,7 @@ export function Navigator() {
           <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
         )}
       </Stack.Navigator>
+      <CallSheets />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import type { InterestTag } from '@farhail/protocol';
+import type { InterestTag, Position } from '@farhail/protocol';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -14,11 +14,19 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** A location message, as the map shows it. */
+export interface SentPlace extends Position {
+  id: string;
+  senderName: string;
+  when: string;
+}
+
 export type StackRoutes = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Opens at the message numbered `atSeq`, or else at the newest. */
   Chat: { conversationId: string; atSeq?: number };
+  MapTalk: { conversationId: string; place?: SentPlace };
   FindGroups: undefined;
   /** Edits the group if there is a `conversationId`; otherwise creates one, perhaps prefilled. */
   GroupForm: { conversationId?: string; name?: string; tags?: InterestTag[] } | undefined;

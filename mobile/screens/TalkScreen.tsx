@@ -1,28 +1,27 @@
-import { EmptyState, IconButton, Pill, Screen } from '../components/base';
+import { EmptyState, Pill, Screen } from '../components/base';
 import { NoConversations } from '../components/conversations';
 import { NowPlayingLine } from '../components/listening';
-import { Alerts, Channel, Switcher, SwitcherTitle, TalkSkeleton } from '../components/talk';
-import { useGoTo } from '../hooks/useGoTo';
+import { SharingLine } from '../components/map';
+import {
+  Alerts,
+  Channel,
+  Switcher,
+  SwitcherTitle,
+  TalkActions,
+  TalkSkeleton,
+} from '../components/talk';
 import { useTalk } from '../hooks/useTalk';
 
 export function TalkScreen() {
   const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } =
     useTalk();
-  const goTo = useGoTo();
   return (
     <Screen
       title="Talk"
       heading={conversation && <SwitcherTitle conversation={conversation} onPress={openSwitcher} />}
-      actions={
-        conversation && (
-          <IconButton
-            icon="chat-bubble-outline"
-            label="Open chat"
-            onPress={() => goTo.chat(conversation.id)}
-          />
-        )
-      }
+      actions={conversation && <TalkActions conversation={conversation} />}
     >
+      <SharingLine />
       {conversation ? <Channel conversation={conversation} fit={fit} /> : <Alerts />}
       {!hasAny && <NoConversations skeleton={<TalkSkeleton fit={fit} />} />}
       {hasAny && !conversation && (

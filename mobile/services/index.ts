@@ -11,6 +11,7 @@ import { lifecycle } from './lifecycle';
 import { locator } from './location';
 import { createMediaTools } from './media';
 import { createPushGateway } from './push';
+import { streetMapFor } from './streetMap';
 import { system } from './system';
 import type { Services } from './types';
 import { upload } from './upload';
@@ -40,6 +41,7 @@ export function phoneDevice(): Device {
 export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
   return {
     client: createClient(device, createServerTransport(serverUrl)),
+    StreetMap: streetMapFor(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     media: createMediaTools(device.microphone),
     system,
   };

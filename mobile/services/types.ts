@@ -1,5 +1,7 @@
 import type { Client } from '@farhail/core';
 import type { MediaTools } from './media/types';
+import type { ComponentType } from 'react';
+import type { StreetMapProps } from '../components/map/canvas';
 
 export interface SystemTools {
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
@@ -14,5 +16,7 @@ export interface Services {
   /** Started by the entry point: it lives on while Android destroys and rebuilds the screens. */
   client: Client;
   system: SystemTools;
+  /** Without one, pins show on the plain map. */
+  StreetMap?: ComponentType<StreetMapProps>;
   media: MediaTools;
 }

@@ -5,7 +5,7 @@ import { WORLD_SIZE, ZOOM } from './geometry';
 /** One place, or several that would overlap on the screen. */
 export interface Cluster<Place> extends Position {
   /** In the order they were given, so the first names the cluster for as long as it holds together. */
-  members: Place[];
+  members: [Place, ...Place[]];
   /** The zoom at which it comes apart. Null for one place, and for several at one spot. */
   splitsAt: number | null;
 }
@@ -38,7 +38,7 @@ export function clustersOf<Place extends Position>(
     return {
       lat,
       lng,
-      members: order.flatMap((at) => places[at] ?? []),
+      members: order.map((at) => places[at]) as Cluster<Place>['members'],
       splitsAt: splitsAt > ZOOM.max ? null : splitsAt,
     };
   });

@@ -33,7 +33,7 @@ export function toPoint({ lat, lng }: Position): Point {
 
 export const toPosition = ({ x, y }: Point): Position => ({
   lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / DEGREE,
-  lng: (x - 0.5) * 360,
+  lng: (x - Math.floor(x) - 0.5) * 360,
 });
 
 export function metresBetween(from: Position, to: Position): number {

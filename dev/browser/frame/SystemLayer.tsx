@@ -15,9 +15,11 @@ function Banner(props: RowProps) {
 
 /** What a phone's system draws over an app. */
 export function SystemLayer({ phone: { screen, speaker, push } }: { phone: BrowserPhone }) {
-  const { showsSettings } = useStore(screen);
+  const { showsSettings, isLocked } = useStore(screen);
   const { isBlocked } = useStore(speaker.state);
   const { alerts } = useStore(push.tray);
+  // An app in front shows a call by itself, and the system only rings.
+  const shown = alerts.filter(({ kind }) => kind !== 'call' || isLocked || showsSettings);
   return (
     <>
       {showsSettings && (
@@ -32,7 +34,7 @@ export function SystemLayer({ phone: { screen, speaker, push } }: { phone: Brows
             onPress={speaker.turnOn}
           />
         )}
-        {alerts.map((alert) => (
+        {shown.map((alert) => (
           <Banner
             key={alert.kind}
             icon="notifications"

@@ -1,3 +1,4 @@
 export { HoldButton } from './HoldButton';
+export { HoldCaption } from './HoldCaption';
 export { LevelPill } from './LevelPill';
 export { MicrophoneDenied } from './MicrophoneDenied';

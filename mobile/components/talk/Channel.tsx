@@ -1,11 +1,9 @@
-import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
+import type { Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useHold, useMicrophoneDenied } from '../../hooks/useHold';
+import { useHold } from '../../hooks/useHold';
 import type { Fit } from '../../hooks/useTalk';
-import { useTalkCaption } from '../../hooks/useTalkCaption';
-import { Icon, Text } from '../base';
-import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
+import { HoldButton, HoldCaption, LevelPill } from '../hold';
 import { Banner } from '../listening';
 import { Alerts } from './Alerts';
 import { MemberStrip } from './MemberStrip';
@@ -31,7 +29,7 @@ export function Channel({ conversation, fit }: { conversation: Conversation; fit
         />
         <LevelPill className="absolute -top-[68px] h-[50px] w-[204px]" />
         <View className="h-11 justify-center">
-          <Caption canSend={conversation.canSend} />
+          <HoldCaption canSend={conversation.canSend} />
         </View>
       </View>
     </>
@@ -43,27 +41,6 @@ function MakesWayForHold({ when, children }: { when: boolean; children: ReactNod
   return (
     <View className={when && isLive ? 'pointer-events-none opacity-0' : 'opacity-100'}>
       {children}
-    </View>
-  );
-}
-
-function Caption({ canSend }: { canSend: boolean }) {
-  const isDenied = useMicrophoneDenied();
-  const { text, tone, icon } = useTalkCaption();
-  if (!canSend) {
-    return (
-      <Text variant="second" tone="inkSoft" tight className="px-4 text-center">
-        {READ_ONLY_REASON}
-      </Text>
-    );
-  }
-  if (isDenied) return <MicrophoneDenied />;
-  return (
-    <View className="flex-row items-center gap-1.5">
-      {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="rowTitle" tone={tone} tight>
-        {text}
-      </Text>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 export { Alerts } from './Alerts';
 export { Channel } from './Channel';
 export { Switcher, SwitcherTitle } from './Switcher';
+export { TalkActions } from './TalkActions';
 export { TalkSkeleton } from './TalkSkeleton';

@@ -1,6 +1,7 @@
 import type { MessageKind } from '@farhail/protocol';
 import type { ComponentType } from 'react';
 import type { BubbleProps } from './Bubble';
+import { LocationBubble } from './LocationBubble';
 import { PictureBubble } from './PictureBubble';
 import { SummaryBubble } from './SummaryBubble';
 import { TextBubble } from './TextBubble';
@@ -11,5 +12,5 @@ export const BUBBLES: Record<MessageKind, ComponentType<BubbleProps>> = {
   text: TextBubble,
   photo: PictureBubble,
   video: PictureBubble,
-  location: SummaryBubble,
+  location: LocationBubble,
 };

@@ -1,0 +1,91 @@
+import { titleOf } from '@farhail/core';
+import type { QuickCall } from '@farhail/protocol';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRadio } from '../../context/radio';
+import { useCalls } from '../../hooks/useCalls';
+import { useConversation } from '../../hooks/useConversation';
+import { announce } from '../../utils/announce';
+import { spoken } from '../../utils/words';
+import { Avatar, Pill, PulseRings, Sheet, Text } from '../base';
+
+/** Lies over every screen. Swiping a call away silences it, so that no stray tap declines one. */
+export function CallSheets() {
+  const { calls } = useRadio();
+  const { incoming, outgoing } = useCalls();
+  return (
+    <>
+      <Sheet untitled title="Outgoing call" open={!!outgoing} onClose={calls.hangUp}>
+        {outgoing && <Outgoing call={outgoing} />}
+      </Sheet>
+      <Sheet
+        untitled
+        title="Incoming call"
+        open={!!incoming}
+        onClose={() => calls.state.getState().incoming.forEach(calls.ignore)}
+      >
+        {incoming && <Incoming key={incoming.id} call={incoming} />}
+      </Sheet>
+    </>
+  );
+}
+
+function Incoming({ call }: { call: QuickCall }) {
+  const { calls } = useRadio();
+  const { displayName, avatarUrl } = call.caller;
+  return (
+    <CallCard name={displayName} url={avatarUrl} status="is calling you" isRinging>
+      <Pill label="Answer" icon="call" onPress={() => calls.answer(call)} />
+      <Pill label="Decline" icon="call-end" kind="second" onPress={() => calls.decline(call)} />
+    </CallCard>
+  );
+}
+
+function Outgoing({ call: { conversationId, state } }: { call: QuickCall }) {
+  const { calls } = useRadio();
+  const conversation = useConversation(conversationId);
+  const who = {
+    name: conversation ? titleOf(conversation) : '',
+    url: conversation?.peer?.avatarUrl,
+  };
+  if (state === 'declined' || state === 'missed') {
+    return (
+      <CallCard {...who} status={state === 'declined' ? 'declined your call' : 'didn’t answer'}>
+        <Pill label="Call again" icon="call" onPress={() => calls.ring(conversationId)} />
+        <Pill label="Back to Talk" kind="second" onPress={calls.hangUp} />
+      </CallCard>
+    );
+  }
+  return (
+    <CallCard {...who} status="Ringing…" isRinging>
+      <Pill label="Cancel" icon="call-end" kind="danger" onPress={calls.hangUp} />
+    </CallCard>
+  );
+}
+
+interface CardProps {
+  name: string;
+  url?: string | null;
+  status: string;
+  isRinging?: boolean;
+  children: ReactNode;
+}
+
+function CallCard({ name, url, status, isRinging, children }: CardProps) {
+  useEffect(() => announce(spoken(name, status)), [name, status]);
+  return (
+    <View className="px-6 pt-5">
+      <View className="self-center">
+        {isRinging && <PulseRings colour="fillBlue" />}
+        <Avatar name={name} url={url} size={96} />
+      </View>
+      <Text role="heading" variant="lead" className="pt-5 text-center">
+        {name}
+      </Text>
+      <Text tone="inkSoft" className="text-center">
+        {status}
+      </Text>
+      <View className="gap-3 pt-6">{children}</View>
+    </View>
+  );
+}

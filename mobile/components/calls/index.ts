@@ -1,0 +1,1 @@
+export { CallSheets } from './CallSheets';

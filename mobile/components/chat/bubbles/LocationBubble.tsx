@@ -1,0 +1,46 @@
+import { Position } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useRadio } from '../../../context/radio';
+import { useGoTo } from '../../../hooks/useGoTo';
+import { timeOrDayOf } from '../../../utils/time';
+import { Icon, Text, Touch } from '../../base';
+import { Bubble, type BubbleProps } from './Bubble';
+
+// Four decimals are about ten metres.
+const degrees = (value: number, plus: string, minus: string) =>
+  `${Math.abs(value).toFixed(4)}°\u00a0${value < 0 ? minus : plus}`;
+
+export function LocationBubble({ message, isOwn }: BubbleProps) {
+  const { scheduler } = useRadio();
+  const goTo = useGoTo();
+  const { id, conversationId, senderName, createdAt } = message;
+  const { lat, lng } = Position.parse(message);
+
+  function open() {
+    const when = timeOrDayOf(createdAt, scheduler.serverNow());
+    goTo.map(conversationId, { id, lat, lng, senderName, when });
+  }
+
+  return (
+    <Touch
+      aria-label={isOwn ? 'Your location' : `Location from ${senderName}`}
+      accessibilityHint="Opens the map"
+      onPress={open}
+      className="rounded-[18px]"
+    >
+      <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
+        <View className="size-11 items-center justify-center rounded-full bg-fillGreen">
+          <Icon name="place" tone="white" />
+        </View>
+        <View className="shrink">
+          <Text variant="rowTitle" className="text-left">
+            Location
+          </Text>
+          <Text variant="caption" tone="inkSoft" className="text-left">
+            {degrees(lat, 'N', 'S')}, {degrees(lng, 'E', 'W')}
+          </Text>
+        </View>
+      </Bubble>
+    </Touch>
+  );
+}

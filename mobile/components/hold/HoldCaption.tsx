@@ -1,0 +1,28 @@
+import { READ_ONLY_REASON } from '@farhail/protocol';
+import { View } from 'react-native';
+import { useMicrophoneDenied } from '../../hooks/useHold';
+import { useTalkCaption } from '../../hooks/useTalkCaption';
+import { Icon, Text } from '../base';
+import { MicrophoneDenied } from './MicrophoneDenied';
+
+/** What the talk button is doing, or why it is off. */
+export function HoldCaption({ canSend }: { canSend: boolean }) {
+  const isDenied = useMicrophoneDenied();
+  const { text, tone, icon } = useTalkCaption();
+  if (!canSend) {
+    return (
+      <Text variant="second" tone="inkSoft" tight className="px-4 text-center">
+        {READ_ONLY_REASON}
+      </Text>
+    );
+  }
+  if (isDenied) return <MicrophoneDenied />;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text variant="rowTitle" tone={tone} tight>
+        {text}
+      </Text>
+    </View>
+  );
+}

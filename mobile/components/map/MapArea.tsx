@@ -1,0 +1,47 @@
+import type { Size } from '@farhail/core';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { useMapTalk } from '../../hooks/useMapTalk';
+import type { StackRoutes } from '../../navigation/routes';
+import { counted } from '../../utils/words';
+import { ErrorLine, Text } from '../base';
+import { NowPlayingLine } from '../listening';
+import { PeopleMap } from './PeopleMap';
+
+function headcount(others: number, isSharing: boolean) {
+  if (!others) return isSharing ? 'Only you are sharing' : 'Nobody is sharing';
+  return `${isSharing ? `You and ${counted(others, 'other')}` : counted(others, 'person', 'people')} sharing`;
+}
+
+/** The map with all that floats over it. */
+export const MapArea = memo(function MapArea({ conversationId, place }: StackRoutes['MapTalk']) {
+  const { pins, own, isSharing, status, reload } = useMapTalk(conversationId);
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      role="region"
+      aria-label="Map"
+      // A covered screen has no size in a browser.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      className="flex-1 overflow-hidden bg-well web:overflow-clip"
+    >
+      {size && <PeopleMap size={size} pins={pins} own={own} place={place} />}
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
+        <NowPlayingLine />
+        {status === 'failed' ? (
+          <ErrorLine
+            message={pins.length ? 'Pins may be out of date.' : 'Pins didn’t load.'}
+            onRetry={reload}
+            className="border-b border-line bg-panel px-4"
+          />
+        ) : (
+          <View className="pointer-events-none m-2 self-start rounded-full border border-line bg-bar px-3 py-1">
+            <Text variant="strip" tone="inkSoft" tight>
+              {status === 'loading' ? 'Loading pins…' : headcount(pins.length, isSharing)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});

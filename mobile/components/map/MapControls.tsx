@@ -1,0 +1,63 @@
+import { metresPerPixel, ZOOM, zoomedBy, type Viewpoint } from '@farhail/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { distance } from '../../utils/mapWords';
+import { IconButton, Text } from '../base';
+
+const LONGEST_SCALE = 96;
+
+function Floating({ children }: { children: ReactNode }) {
+  return <View className="rounded-full border border-line bg-bar shadow-sm">{children}</View>;
+}
+
+interface Props {
+  view: Viewpoint;
+  onGlide: (view: Viewpoint) => void;
+  onFit?: () => void;
+  onLocate?: () => unknown;
+}
+
+export function MapControls({ view, onGlide, onFit, onLocate }: Props) {
+  return (
+    <View pointerEvents="box-none" className="absolute bottom-2 right-2 gap-2">
+      {(onFit || onLocate) && (
+        <Floating>
+          {onFit && <IconButton icon="zoom-out-map" label="Show everyone" onPress={onFit} />}
+          {onLocate && <IconButton icon="my-location" label="Show where I am" onPress={onLocate} />}
+        </Floating>
+      )}
+      <Floating>
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          disabled={view.zoom >= ZOOM.max}
+          onPress={() => onGlide(zoomedBy(view, 1))}
+        />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          disabled={view.zoom <= ZOOM.min}
+          onPress={() => onGlide(zoomedBy(view, -1))}
+        />
+      </Floating>
+    </View>
+  );
+}
+
+/** With no streets, only this tells how far apart the pins are. */
+export function ScaleBar({ view }: { view: Viewpoint }) {
+  const longest = LONGEST_SCALE * metresPerPixel(view);
+  const unit = 10 ** Math.floor(Math.log10(longest));
+  const metres = unit * ([5, 2].find((step) => step * unit <= longest) ?? 1);
+  return (
+    <View aria-hidden className="pointer-events-none absolute bottom-3 left-4">
+      <Text variant="caption" tone="inkSoft" tight>
+        {distance(metres)}
+      </Text>
+      <View
+        className="h-1.5 border-x border-b border-inkSoft"
+        style={{ width: (LONGEST_SCALE * metres) / longest }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Pin } from '@farhail/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { pinAge, shortSpan } from '../../utils/mapWords';
+import { monogramOf } from '../../utils/monogram';
+import { counted, spoken } from '../../utils/words';
+import { Avatar, Icon, PulseRings, Text, Touch } from '../base';
+import { MARKER_BOX } from './canvas';
+
+const BOX = { width: MARKER_BOX.width, height: MARKER_BOX.height };
+
+function Mark({ name, age, children }: { name?: string; age?: string; children: ReactNode }) {
+  return (
+    <View pointerEvents="box-none" className="items-center" style={BOX}>
+      {children}
+      {!!name && (
+        <View aria-hidden className="pointer-events-none items-center rounded-lg bg-page px-1.5">
+          <Text variant="tag" tight numberOfLines={1} className="max-w-[72px]">
+            {name}
+          </Text>
+          {!!age && (
+            <Text variant="caption" tone="inkSoft" tight>
+              {age}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Disc({ className, children }: { className: string; children: ReactNode }) {
+  return (
+    <View className={`size-11 items-center justify-center rounded-full border-2 ${className}`}>
+      {children}
+    </View>
+  );
+}
+
+function Face({ pins }: { pins: [Pin, ...Pin[]] }) {
+  const [{ person }] = pins;
+  const isStale = pins.every((pin) => pin.isStale);
+  if (pins.length === 1 && !isStale) {
+    return (
+      <Disc className="border-page bg-page">
+        <Avatar name={person.displayName} url={person.avatarUrl} size={40} />
+      </Disc>
+    );
+  }
+  return (
+    <Disc className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
+      <Text variant="label" tone={isStale ? 'inkSoft' : 'inkBlue'} allowFontScaling={false}>
+        {pins.length > 1 ? pins.length : monogramOf(person.displayName)}
+      </Text>
+    </Disc>
+  );
+}
+
+/** One person, or the count of several. It is grey once stale, and pulses while one of them talks. */
+export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: () => void }) {
+  const [first] = pins;
+  const only = pins.length === 1 ? first : undefined;
+  const isTalking = useStore(useRadio().speakers, (speakers) =>
+    pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
+  );
+  const name = only?.person.displayName;
+  return (
+    <Mark name={name} age={only?.isStale ? `${shortSpan(only.ageMs)} ago` : undefined}>
+      <Touch
+        aria-label={spoken(
+          name ?? counted(pins.length, 'person', 'people'),
+          only?.isStale && `last seen ${pinAge(only)}`,
+          isTalking && 'talking',
+        )}
+        onPress={onPress}
+        className="rounded-full"
+      >
+        {isTalking && <PulseRings colour="inkGreen" reach={1.7} />}
+        <Face pins={pins} />
+      </Touch>
+    </Mark>
+  );
+}
+
+export function OwnDot() {
+  return (
+    <Mark>
+      <View
+        accessible
+        role="img"
+        aria-label="You are here"
+        className="size-11 items-center justify-center"
+      >
+        <View className="absolute inset-0 rounded-full bg-fillBlue opacity-20" />
+        <View className="size-5 rounded-full border-[3px] border-white bg-fillBlue" />
+      </View>
+    </Mark>
+  );
+}
+
+/** The position in a location message. */
+export function PlaceMark({ senderName, when }: { senderName: string; when: string }) {
+  return (
+    <Mark name={senderName} age={when}>
+      <View accessible role="img" aria-label={spoken(`Location from ${senderName}`, when)}>
+        <Disc className="border-page bg-fillGreen">
+          <Icon name="place" tone="white" />
+        </Disc>
+      </View>
+    </Mark>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  clustersOf,
+  isInView,
+  viewOfAll,
+  ZOOM,
+  type Cluster,
+  type Pin,
+  type Size,
+} from '@farhail/core';
+import type { Position } from '@farhail/protocol';
+import { Suspense, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { useServices } from '../../context/services';
+import { useViewpoint } from '../../hooks/useMapTalk/useViewpoint';
+import type { SentPlace } from '../../navigation/routes';
+import { MARKER_BOX, type Marker } from './canvas';
+import { MapControls, ScaleBar } from './MapControls';
+import { OwnDot, PeopleMark, PlaceMark } from './Marks';
+import { PinSheet } from './PinSheet';
+import { PlainMap } from './PlainMap';
+
+const CLUSTER_RADIUS = 72;
+
+interface Props {
+  size: Size;
+  pins: Pin[];
+  own: Position | null;
+  place?: SentPlace;
+}
+
+export function PeopleMap({ size, pins, own, place }: Props) {
+  const { StreetMap } = useServices();
+  const { whereabouts } = useRadio();
+  const isDenied = useStore(whereabouts.state, ({ permission }) => permission === 'denied');
+  const [hasStreets, setHasStreets] = useState(false);
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const opened = pins.filter(({ userId }) => openIds.includes(userId));
+  if (openIds.length && !opened.length) setOpenIds([]);
+
+  const everyone = useMemo(() => [...pins, own, place].filter((one) => !!one), [pins, own, place]);
+  const { goal, view, room, onMove, glideTo, fitEveryone, handOver } = useViewpoint(
+    size,
+    everyone,
+    place,
+  );
+  const zoom = Math.floor(view.zoom);
+
+  const people = useMemo(() => {
+    function open({ members, splitsAt }: Cluster<Pin>) {
+      if (splitsAt === null) return setOpenIds(members.map(({ userId }) => userId));
+      const closer = viewOfAll(members, room, ZOOM.max);
+      glideTo({ ...closer, zoom: Math.max(closer.zoom, splitsAt) });
+    }
+    return clustersOf(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
+      ...cluster,
+      id: cluster.members[0].userId,
+      content: <PeopleMark pins={cluster.members} onPress={() => open(cluster)} />,
+    }));
+  }, [pins, zoom, room, glideTo]);
+
+  // Past the edges too, so that a marker is there before it slides in.
+  const reach = {
+    width: size.width + 2 * MARKER_BOX.width,
+    height: size.height + 2 * MARKER_BOX.width,
+  };
+  const markers: Marker[] = [
+    ...(own ? [{ ...own, id: 'own', content: <OwnDot /> }] : []),
+    ...people.filter((marker) => isInView(marker, view, reach)),
+    ...(place ? [{ ...place, id: 'place', content: <PlaceMark {...place} /> }] : []),
+  ];
+
+  return (
+    <>
+      {StreetMap && (
+        <Suspense>
+          <StreetMap
+            goal={goal}
+            markers={hasStreets ? markers : []}
+            onMove={onMove}
+            onReady={() => {
+              setHasStreets(true);
+              handOver();
+            }}
+          />
+        </Suspense>
+      )}
+      {!hasStreets && <PlainMap goal={goal} markers={markers} onMove={onMove} size={size} />}
+      {!hasStreets && everyone.length > 0 && <ScaleBar view={view} />}
+      <MapControls
+        view={view}
+        onGlide={glideTo}
+        onFit={everyone.length ? fitEveryone : undefined}
+        onLocate={
+          isDenied
+            ? undefined
+            : async () => glideTo(viewOfAll([own ?? (await whereabouts.locate())], room))
+        }
+      />
+    </>
+  );
+}

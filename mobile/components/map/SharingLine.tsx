@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+import { useConversationTitle } from '../../hooks/useConversation';
+import { useGoTo } from '../../hooks/useGoTo';
+import { timeOfDay } from '../../utils/time';
+import { counted, dotted, isolated } from '../../utils/words';
+import { Icon, Pill, Text, Touch } from '../base';
+
+/** Shown for as long as this phone shares anywhere, so that no share is forgotten. */
+export function SharingLine() {
+  const { sharing } = useRadio();
+  const { shares } = useStore(sharing.state);
+  const latest = shares.at(-1);
+  const title = isolated(useConversationTitle(latest?.conversationId) ?? '');
+  const goTo = useGoTo();
+  if (!latest) return null;
+  const isOnly = shares.length === 1;
+  return (
+    <View className="flex-row items-center gap-2 border-b border-line bg-panel pr-4">
+      <Touch
+        accessibilityHint="Opens the map"
+        onPress={() => goTo.map(latest.conversationId)}
+        className="flex-1 flex-row items-center gap-3 py-1 pl-4"
+      >
+        <Icon name="share-location" tone="inkBlue" />
+        <View className="flex-1">
+          <Text variant="label" tight numberOfLines={1} className="text-left">
+            Sharing your location
+          </Text>
+          <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
+            {isOnly
+              ? dotted(`Until ${timeOfDay(latest.expiresAt)}`, title)
+              : `In ${counted(shares.length, 'conversation')}`}
+          </Text>
+        </View>
+      </Touch>
+      <Pill
+        label={isOnly ? 'Stop' : 'Stop all'}
+        aria-label={isOnly ? 'Stop sharing' : 'Stop all sharing'}
+        kind="second"
+        size="row"
+        onPress={() => shares.forEach(({ conversationId }) => sharing.stop(conversationId))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Viewpoint } from '@farhail/core';
+import type { Position } from '@farhail/protocol';
+import type { ReactElement } from 'react';
+
+/** Every marker is drawn in this box. Its position lies in the middle, `anchorY` below the top. */
+export const MARKER_BOX = { width: 120, height: 92, anchorY: 22 };
+
+export const GLIDE_MS = 250;
+
+export interface Marker extends Position {
+  id: string;
+  content: ReactElement;
+}
+
+/** What the plain map and the street map have in common. */
+export interface CanvasProps {
+  /** The map starts here, and glides to each new one. */
+  goal: Viewpoint;
+  /** Bottom first. */
+  markers: Marker[];
+  /** Called for each frame in which the user moves the map. */
+  onMove: (view: Viewpoint) => void;
+}
+
+export interface StreetMapProps extends CanvasProps {
+  /** It can show markers from now on. Until then, the plain map covers it. */
+  onReady: () => void;
+}

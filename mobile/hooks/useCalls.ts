@@ -1,0 +1,43 @@
+import { titleOf } from '@farhail/core';
+import { SECOND } from '@farhail/protocol';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { useRadio } from '../context/radio';
+import { useServices } from '../context/services';
+import { showToast } from '../utils/toasts';
+import { isolated } from '../utils/words';
+import { useGoTo } from './useGoTo';
+
+const BUZZ_EVERY_MS = SECOND;
+
+/** Mounted once. It buzzes while a call rings, and opens Talk when one is answered. */
+export function useCalls() {
+  const { calls, hold, directory, userId } = useRadio();
+  const { system } = useServices();
+  const goTo = useGoTo();
+  const { incoming, outgoing } = useStore(calls.state);
+  // A sheet would take the touch from a finger that is holding the talk button.
+  const ringing = useStore(hold.state, ({ phase }) => (phase === 'idle' ? incoming[0] : undefined));
+
+  useEffect(() => {
+    if (!ringing) return;
+    Keyboard.dismiss();
+    system.buzz();
+    const timer = setInterval(system.buzz, BUZZ_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [ringing, system]);
+
+  useEffect(
+    () =>
+      calls.onConnected(({ caller, conversationId }) => {
+        const conversation = directory.find(conversationId);
+        goTo.talk();
+        if (conversation && caller.id === userId)
+          showToast(`${isolated(titleOf(conversation))} answered. Hold to talk.`);
+      }),
+    [calls, directory, goTo, userId],
+  );
+
+  return { incoming: ringing, outgoing: ringing ? null : outgoing };
+}

@@ -1,0 +1,36 @@
+import type { OwnShare } from '@farhail/core';
+import { SHARING, type Conversation } from '@farhail/protocol';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useRadio } from '../../context/radio';
+
+export const useOwnShare = (conversationId: string): OwnShare | undefined =>
+  useStore(useRadio().sharing.state, ({ shares }) =>
+    shares.find((share) => share.conversationId === conversationId),
+  );
+
+export function useShareControl({ id, isPublic }: Conversation) {
+  const { sharing, whereabouts } = useRadio();
+  const share = useOwnShare(id);
+  const [chosen, setChosen] = useState(share?.minutes ?? SHARING.minutes[0]);
+  const [isWarning, setWarning] = useState(false);
+  const start = () => sharing.start(id, chosen);
+
+  return {
+    share,
+    minutes: share?.minutes ?? chosen,
+    isDenied: useStore(whereabouts.state, ({ permission }) => permission === 'denied'),
+    warning: { open: isWarning, onClose: () => setWarning(false), onConfirm: start },
+
+    toggle(isOn: boolean) {
+      if (!isOn) return sharing.stop(id);
+      return isPublic ? setWarning(true) : start();
+    },
+
+    /** During a share, the new duration runs from now. */
+    async choose(minutes: OwnShare['minutes']) {
+      if (share) await sharing.start(id, minutes);
+      setChosen(minutes);
+    },
+  };
+}

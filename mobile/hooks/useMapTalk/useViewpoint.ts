@@ -1,0 +1,58 @@
+import { isInView, viewOfAll, type Size, type Viewpoint } from '@farhail/core';
+import type { Position } from '@farhail/protocol';
+import { useCallback, useMemo, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+const CATCH_UP_EVERY_MS = 150;
+// Keeps pins and their names clear of the edges and of the buttons.
+const MARGIN = { width: 190, height: 150 };
+
+interface Framing {
+  goal: Viewpoint;
+  view: Viewpoint;
+  /** Those whom the map framed by itself. Null once the user has taken over. */
+  framed: Position[] | null;
+}
+
+/** Where the map looks. It keeps `everyone` in view until the user moves it, or opened it `at` a place. */
+export function useViewpoint(size: Size, everyone: Position[], at?: Position) {
+  const room = useMemo(
+    () => ({ width: size.width - MARGIN.width, height: size.height - MARGIN.height }),
+    [size],
+  );
+  const lookAt = (goal: Viewpoint, framed: Framing['framed']) => ({ goal, view: goal, framed });
+  const frameEveryone = () => lookAt(viewOfAll(everyone, room), everyone);
+  const [{ goal, view, framed }, setFraming] = useState<Framing>(() =>
+    at ? lookAt(viewOfAll([at], room), null) : frameEveryone(),
+  );
+
+  const hasOutgrown = (before: Position[]) =>
+    everyone.length > before.length || everyone.some((one) => !isInView(one, view, size));
+  if (framed && framed !== everyone && hasOutgrown(framed)) setFraming(frameEveryone());
+
+  const onMove = useThrottledCallback(
+    (moved: Viewpoint) => setFraming((last) => ({ ...last, view: moved, framed: null })),
+    CATCH_UP_EVERY_MS,
+  );
+  const glideTo = useCallback(
+    (next: Viewpoint) => {
+      onMove.cancel();
+      setFraming({ goal: next, view: next, framed: null });
+    },
+    [onMove],
+  );
+
+  return {
+    goal,
+    view,
+    room,
+    onMove,
+    glideTo,
+    fitEveryone() {
+      onMove.cancel();
+      setFraming(frameEveryone());
+    },
+    /** Brings a map that has just appeared to where the last one was left. */
+    handOver: () => setFraming((last) => ({ ...last, goal: { ...last.view } })),
+  };
+}

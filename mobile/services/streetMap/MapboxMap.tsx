@@ -1,0 +1,78 @@
+import { toPoint, toPosition, ZOOM, type Viewpoint } from '@farhail/core';
+import {
+  Camera,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  StyleURL,
+  type MapState,
+} from '@rnmapbox/maps';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GLIDE_MS, MARKER_BOX, type StreetMapProps } from '../../components/map/canvas';
+
+const ANCHOR = { x: 0.5, y: MARKER_BOX.anchorY / MARKER_BOX.height };
+// Beside the logo, since the app's own buttons take the right-hand corner.
+const ATTRIBUTION = { bottom: 8, left: 96 };
+
+function stopAt(view: Viewpoint) {
+  const { lat, lng } = toPosition(view);
+  return { centerCoordinate: [lng, lat], zoomLevel: view.zoom };
+}
+
+/** The token comes first: on Android, switching telemetry off makes a map, which needs one. */
+export async function prepareMapbox(token: string) {
+  await setAccessToken(token);
+  setTelemetryEnabled(false);
+}
+
+export function MapboxMap({ goal, markers, onMove, onReady }: StreetMapProps) {
+  const camera = useRef<Camera>(null);
+  const isInHand = useRef(false);
+  const [start] = useState(() => stopAt(goal));
+
+  useEffect(() => {
+    isInHand.current = false;
+    camera.current?.setCamera({ ...stopAt(goal), animationDuration: GLIDE_MS });
+  }, [goal]);
+
+  function follow({ properties: { center, zoom }, gestures }: MapState) {
+    // A flung map goes on moving after the gesture has ended.
+    isInHand.current ||= gestures.isGestureActive;
+    const [lng = 0, lat = 0] = center;
+    if (isInHand.current) onMove({ ...toPoint({ lat, lng }), zoom });
+  }
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={useColorScheme() === 'dark' ? StyleURL.Dark : StyleURL.Street}
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      attributionPosition={ATTRIBUTION}
+      onCameraChanged={follow}
+      onDidFinishLoadingStyle={onReady}
+    >
+      <Camera
+        ref={camera}
+        defaultSettings={start}
+        minZoomLevel={ZOOM.min}
+        maxZoomLevel={ZOOM.max}
+      />
+      {markers.map(({ id, lat, lng, content }) => (
+        <MarkerView
+          key={id}
+          coordinate={[lng, lat]}
+          anchor={ANCHOR}
+          allowOverlap
+          pointerEvents="box-none"
+        >
+          {content}
+        </MarkerView>
+      ))}
+    </MapView>
+  );
+}
