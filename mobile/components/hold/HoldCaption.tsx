@@ -6,7 +6,7 @@ import { Icon, Text } from '../base';
 import { MicrophoneDenied } from './MicrophoneDenied';
 
 /** What the talk button is doing, or why it is off. */
-export function HoldCaption({ canSend }: { canSend: boolean }) {
+export function HoldCaption({ canSend, narrow }: { canSend: boolean; narrow?: boolean }) {
   const isDenied = useMicrophoneDenied();
   const { text, tone, icon } = useTalkCaption();
   if (!canSend) {
@@ -16,11 +16,11 @@ export function HoldCaption({ canSend }: { canSend: boolean }) {
       </Text>
     );
   }
-  if (isDenied) return <MicrophoneDenied />;
+  if (isDenied) return <MicrophoneDenied stacked={narrow} />;
   return (
     <View className="flex-row items-center gap-1.5">
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="rowTitle" tone={tone} tight>
+      <Text variant="rowTitle" tone={tone} tight className="shrink">
         {text}
       </Text>
     </View>

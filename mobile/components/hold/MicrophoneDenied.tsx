@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { Pill, Text } from '../base';
 
-export function MicrophoneDenied() {
+export function MicrophoneDenied({ stacked }: { stacked?: boolean }) {
   const { system } = useServices();
   return (
-    <View className="flex-row items-center justify-center gap-3">
+    <View className={stacked ? 'items-end' : 'flex-row items-center justify-center gap-3'}>
       <Text variant="second" tone="inkSoft" tight className="shrink">
         Microphone is blocked
       </Text>

@@ -7,7 +7,7 @@ export function TalkBar({ conversation: { id, canSend } }: { conversation: Conve
     <View className="flex-row items-center gap-4 px-4 py-3">
       <View className="flex-1 items-end gap-1.5">
         <LevelPill className="h-11 w-full max-w-[204px]" />
-        <HoldCaption canSend={canSend} />
+        <HoldCaption narrow canSend={canSend} />
       </View>
       <HoldButton atEdge conversationId={id} size={86} disabled={!canSend} />
     </View>
