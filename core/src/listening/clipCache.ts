@@ -55,14 +55,14 @@ export async function openClipCache(files: FileStore, folder: string) {
     },
 
     async put(messageId: string, bytes: Uint8Array): Promise<string> {
-      for (const stalest of sizes.keys()) {
-        if (totalBytes + bytes.length <= CLIP_CACHE.maxBytes && sizes.size < CLIP_CACHE.maxFiles)
-          break;
-        await evict(stalest);
-      }
       const path = pathOf(messageId);
       await write(path, bytes);
       listAsNewest(path, bytes.length);
+      for (const stalest of sizes.keys()) {
+        if (totalBytes <= CLIP_CACHE.maxBytes && sizes.size <= CLIP_CACHE.maxFiles) break;
+        // The new clip does not wait for this.
+        evict(stalest).catch(() => {});
+      }
       return files.uri(path);
     },
   };

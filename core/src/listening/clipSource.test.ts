@@ -140,7 +140,7 @@ test.each([
     for (let index = 0; index < room; index++) await before.put(`${index}`, clip);
     const cache = await open();
     await cache.find('0');
-    await cache.put('new', clip);
+    await Promise.all([cache.put('new', clip), cache.put('newer', clip)]);
 
     expect(disk.size).toBe(room);
     expect(await cache.find('0')).not.toBeNull();
