@@ -18,4 +18,11 @@ function repeat(bytes: Uint8Array, { userId, playback, directory, outbox }: Radi
 }
 
 /** Echo is an ordinary member who sends back each clip, so that one person can try the whole path. */
-export const startEcho = (serverUrl: string) => signInMember('echo', serverUrl, repeat);
+export async function startEcho(serverUrl: string): Promise<Radio> {
+  const echo = await signInMember('echo', serverUrl, repeat);
+  echo.connection.on('call', ({ state, conversationId }) => {
+    if (state === 'ringing')
+      echo.api.replyToCall(conversationId, { action: 'answer' }).catch(console.error);
+  });
+  return echo;
+}
