@@ -1,6 +1,6 @@
 import type { HoldState } from '@farhail/core';
 import { useIsFocused } from '@react-navigation/native';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { useRadio } from '../context/radio';
 
 const IDLE: HoldState = { phase: 'idle' };
@@ -11,8 +11,8 @@ export function useHold(): HoldState {
   return useStore(useRadio().hold.state, (state) => (isFocused ? state : IDLE));
 }
 
-/** Whether the holding finger is on the Cancel target. There is only ever one hold. */
-export const useOnCancel = create<boolean>(() => false);
+/** Whether the holding finger is on the Cancel target. */
+export const useOnCancel = (): boolean => useStore(useRadio().hold.aim, (aim) => aim.isOnCancel);
 
 export const useMicrophoneDenied = (): boolean =>
   useStore(useRadio().hold.access, ({ permission }) => permission === 'denied');

@@ -5,7 +5,6 @@ import type { PressableProps } from 'react-native';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useRadio } from '../context/radio';
 import { useServices } from '../context/services';
-import { useOnCancel } from './useHold';
 
 /** A rectangle, measured from the button's top left corner. */
 export interface Area {
@@ -26,7 +25,7 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
   // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
   const finger = { isDown: false };
   const follow = ({ changedTouches }: GestureTouchEvent) =>
-    useOnCancel.setState(changedTouches.some((touch) => isOn(cancelArea, touch)));
+    hold.aim.setState({ isOnCancel: changedTouches.some((touch) => isOn(cancelArea, touch)) });
 
   // In a browser the gesture also follows a held Space or Enter.
   const gesture = Gesture.LongPress()
@@ -38,13 +37,11 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
     .onBegin(() => {
       finger.isDown = true;
       hold.press(conversationId);
-      useOnCancel.setState(false);
     })
     .onTouchesMove(follow)
     .onTouchesUp(follow)
     .onFinalize((_event, wasLifted) => {
-      if (useOnCancel.getState()) hold.cancel();
-      else if (wasLifted) hold.release();
+      if (wasLifted) hold.release();
       else void hold.cutShort();
       // A lifted Space key is followed at once by a click, which must start nothing.
       setTimeout(() => (finger.isDown = false));
