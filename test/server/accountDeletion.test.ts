@@ -118,3 +118,24 @@ test('deleting an account in the midst of its own and others’ changes leaves e
   );
   expect(broken).toEqual([]);
 });
+
+test('a deletion goes through while another phone is saving the profile', async () => {
+  const { id, ben } = await crew(server);
+  const { hold, query } = server.database;
+  const untilWaiting = (count) =>
+    expect
+      .poll(() =>
+        query(
+          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        ),
+      )
+      .toHaveLength(count);
+
+  const busyGroup = await hold('select from conversations where id = $1 for update', [id]);
+  const deletion = refusalOf(ben.api.deleteAccount());
+  await untilWaiting(1);
+  const saving = refusalOf(ben.api.patchAccount({ pushToken: 'bens-tablet', avatarKey: null }));
+  await untilWaiting(2);
+  await busyGroup.release();
+  expect([await deletion, await saving]).toEqual(['accepted', 'unauthorized']);
+});

@@ -2,6 +2,7 @@ import { AccountPatch } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { accountOf } from '../../domain/accounts';
+import { commit, lockPeople } from '../../domain/change';
 import { announceProfile } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
@@ -13,11 +14,13 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
   const { userId, sessionId } = caller;
   const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
 
-  const unusedSlots = await services.transact(async (tx) => {
+  const unusedSlots = await commit(services, async (change) => {
+    const { db } = change;
+    await lockPeople(change, userId);
     if (Object.keys(profile).length)
-      await tx.update(users).set(profile).where(eq(users.id, userId));
-    if (pushToken !== undefined) await assignPushToken(tx, sessionId, pushToken);
-    return avatarKey === undefined ? [] : swapAvatar(tx, userId, avatar);
+      await db.update(users).set(profile).where(eq(users.id, userId));
+    if (pushToken !== undefined) await assignPushToken(db, sessionId, pushToken);
+    return avatarKey === undefined ? [] : swapAvatar(db, userId, avatar);
   });
   services.tasks.run(eraseSlots(services, unusedSlots));
 
