@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRadio } from '../context/radio';
 import { alphabetical } from '../utils/lists';
+import { refresh } from '../utils/refresh';
 
 const CONTACTS = { queryKey: ['contacts'] };
 const BLOCKS = { queryKey: ['blocks'] };
@@ -37,8 +38,8 @@ export function useContactsRefresh() {
   const queries = useQueryClient();
   useEffect(() => {
     const stops = [
-      connection.on('contacts.changed', () => void queries.invalidateQueries(CONTACTS)),
-      connection.on('blocks.changed', () => void queries.invalidateQueries(BLOCKS)),
+      connection.on('contacts.changed', () => void refresh(queries, CONTACTS)),
+      connection.on('blocks.changed', () => void refresh(queries, BLOCKS)),
     ];
     return () => stops.forEach((stop) => stop());
   }, [connection, queries]);
@@ -51,7 +52,7 @@ export function useContactChanges() {
 
   async function shown<Reply>(request: Promise<Reply>, lists = [CONTACTS]) {
     const reply = await request;
-    await Promise.all(lists.map((list) => queries.invalidateQueries(list)));
+    await Promise.all(lists.map((list) => refresh(queries, list)));
     return reply;
   }
 

@@ -49,8 +49,14 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
   const tab = phone.page.getByRole('tab', { name: 'Contacts' });
   const contacts = () => labelsFromTheTop(phone.button(/^Talk to /));
 
-  for (const asker of [emile, cy]) await asker.api.askContact({ userCode: nia.user.userCode });
-  await expect(tab).toContainText('2');
+  // The first request comes while the list is still loading, and the second once it is shown.
+  await phone.page.route('**/contacts', () => {}, { times: 1 });
+  await Promise.all([phone.page.waitForRequest('**/contacts'), phone.page.reload()]);
+  await phone.untilListening();
+  for (const [before, asker] of [emile, cy].entries()) {
+    await asker.api.askContact({ userCode: nia.user.userCode });
+    await expect(tab).toContainText(String(before + 1));
+  }
   await tab.click();
   for (const answer of ['Accept, Émile', 'Decline, Cy', 'Take back, Dee']) {
     await phone.button(answer).click();

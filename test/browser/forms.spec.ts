@@ -58,9 +58,9 @@ test('a group is created and a contact invited once, through bad input, double t
   phoneOf,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  await befriend(ann, bo);
   const { page, button, screen } = await phoneOf(ann);
   await button('Create group').click();
+  await befriend(ann, bo);
   const form = screen('New group');
   const create = buttonIn(form, 'Create group');
 

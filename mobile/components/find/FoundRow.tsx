@@ -1,3 +1,4 @@
+import { tidyLine } from '@farhail/protocol';
 import { View } from 'react-native';
 import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
 import { isLively, lastTalkOf } from '../../utils/groupWords';
@@ -44,7 +45,7 @@ export function FoundRow({ group, now, onPreview, onEnter }: Props) {
           </View>
           {!!description && (
             <Text variant="second" numberOfLines={2} className="text-left">
-              {description}
+              {tidyLine(description)}
             </Text>
           )}
           <TagList tags={tags} shared={sharedTags} fillTo={3} />
