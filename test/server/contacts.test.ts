@@ -204,7 +204,7 @@ async function asBenSeesIt(begin, turnAway, { asksAgain }) {
       api.blocks(),
       api.conversations(),
       api.members(id),
-      api.members(chat),
+      api.members(chat).then(({ items }) => items.find(({ userId }) => userId === ana.id)),
       api.previewGroup(id),
     ],
     ...[
