@@ -2,6 +2,7 @@ import type { Radio } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { refresh } from '../utils/refresh';
 
 const RadioContext = createContext<Radio | null>(null);
 
@@ -23,14 +24,8 @@ const createQueries = () =>
 export function RadioProvider({ radio, children }: { radio: Radio; children: ReactNode }) {
   const [queries] = useState(createQueries);
 
-  useEffect(
-    () => radio.connection.on('welcome', () => void queries.invalidateQueries()),
-    [radio, queries],
-  );
-  useEffect(
-    () => radio.connection.on('resync', () => void queries.invalidateQueries()),
-    [radio, queries],
-  );
+  useEffect(() => radio.connection.on('welcome', () => void refresh(queries)), [radio, queries]);
+  useEffect(() => radio.connection.on('resync', () => void refresh(queries)), [radio, queries]);
   // Screens let go of their queries after this clean-up, and each would start a timer.
   useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);
 

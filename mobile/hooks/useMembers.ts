@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRadio } from '../context/radio';
+import { refresh } from '../utils/refresh';
 
 export const membersKey = (conversationId: string) => ['members', conversationId];
 
@@ -21,7 +22,7 @@ export function useMembersRefresh() {
     () =>
       connection.on(
         'conversation.changed',
-        ({ id }) => void queries.invalidateQueries({ queryKey: membersKey(id) }),
+        ({ id }) => void refresh(queries, { queryKey: membersKey(id) }),
       ),
     [connection, queries],
   );
