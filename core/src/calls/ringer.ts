@@ -1,7 +1,7 @@
 import { SECOND } from '@farhail/protocol';
-import type { StoreApi } from 'zustand/vanilla';
 import type { Cancel, Device } from '../device';
-import type { HoldState } from '../talk/hold';
+import { RUN_ON_MS } from '../talk/capture';
+import type { Hold } from '../talk/hold';
 import type { Scheduler } from '../time/scheduler';
 import type { Calls } from './calls';
 
@@ -11,7 +11,7 @@ interface Parts {
   device: Device;
   scheduler: Scheduler;
   calls: Calls;
-  hold: { state: StoreApi<HoldState> };
+  hold: Hold;
 }
 
 /**
@@ -23,10 +23,7 @@ export function ringForCalls({ device: { push }, scheduler, calls, hold }: Parts
   let conversationId: string | undefined;
 
   function ring() {
-    if (!conversationId) {
-      again.clear();
-      return push.dismiss('call');
-    }
+    if (!conversationId) return;
     push.show({ kind: 'call', conversationId });
     again.set(RING_EVERY_MS);
   }
@@ -35,7 +32,10 @@ export function ringForCalls({ device: { push }, scheduler, calls, hold }: Parts
     const before = conversationId;
     const isTalking = hold.state.getState().phase !== 'idle';
     conversationId = isTalking ? undefined : calls.state.getState().incoming[0]?.conversationId;
-    if (conversationId !== before) ring();
+    if (conversationId === before) return;
+    // The microphone runs on for a moment after a release.
+    if (conversationId) again.set(3 * RUN_ON_MS);
+    else push.dismiss('call');
   }
 
   const subscriptions = [calls.state.subscribe(settle), hold.state.subscribe(settle), again.clear];

@@ -97,6 +97,7 @@ export function PeopleMap({ size, pins, own, place }: Props) {
             : async () => glideTo(viewOfAll([own ?? (await whereabouts.locate())], room))
         }
       />
+      <PinSheet pins={opened} own={own} onClose={() => setOpenIds([])} />
     </>
   );
 }

@@ -15,7 +15,7 @@ export function PlainMap({ goal, markers, onMove, size }: CanvasProps & { size: 
   const { live, gesture } = usePanAndPinch(goal, size, onMove);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="absolute inset-0 bg-well">
+      <View testID="plain-map" collapsable={false} className="absolute inset-0 bg-well">
         <Grid live={live} size={size} />
         {markers.map((marker) => (
           <Placed key={marker.id} marker={marker} live={live} />

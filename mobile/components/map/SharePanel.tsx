@@ -28,7 +28,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         {isDenied ? (
           <View className="flex-row items-center gap-3">
             <Text variant="second" tone="inkSoft" tight className="flex-1">
-              Allow it in settings to be on the map.
+              Allow it to be on the map.
             </Text>
             <Pill label="Open settings" size="row" onPress={system.openSettings} />
           </View>

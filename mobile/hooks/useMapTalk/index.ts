@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
-import { useOwnShare } from './useShareControl';
 
 /** Who is on the map. Both the pins and the phone's own position are followed only while it shows. */
 export function useMapTalk(conversationId: string) {
@@ -10,7 +9,6 @@ export function useMapTalk(conversationId: string) {
   const board = useMemo(() => pinsOf(conversationId), [pinsOf, conversationId]);
   const { pins, status } = useStore(board.state);
   const { fix, permission } = useStore(whereabouts.state);
-  const isSharing = !!useOwnShare(conversationId);
 
   useFocusEffect(board.follow);
   useFocusEffect(
@@ -21,13 +19,10 @@ export function useMapTalk(conversationId: string) {
   );
 
   return {
-    // The dot stands for this phone. The user gets a pin only when another of their phones shares.
-    pins: useMemo(
-      () => pins.filter((pin) => !isSharing || pin.userId !== userId),
-      [pins, isSharing, userId],
-    ),
+    // The user is a dot, and needs no pin.
+    pins: useMemo(() => pins.filter((pin) => pin.userId !== userId), [pins, userId]),
     own: fix,
-    isSharing,
+    isSharing: pins.some((pin) => pin.userId === userId),
     status,
     reload: board.reload,
   };

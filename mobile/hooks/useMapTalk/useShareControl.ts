@@ -4,14 +4,11 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
 
-export const useOwnShare = (conversationId: string): OwnShare | undefined =>
-  useStore(useRadio().sharing.state, ({ shares }) =>
-    shares.find((share) => share.conversationId === conversationId),
-  );
-
 export function useShareControl({ id, isPublic }: Conversation) {
   const { sharing, whereabouts } = useRadio();
-  const share = useOwnShare(id);
+  const share = useStore(sharing.state, ({ shares }) =>
+    shares.find(({ conversationId }) => conversationId === id),
+  );
   const [chosen, setChosen] = useState(share?.minutes ?? SHARING.minutes[0]);
   const [isWarning, setWarning] = useState(false);
   const start = () => sharing.start(id, chosen);

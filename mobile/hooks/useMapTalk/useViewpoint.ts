@@ -5,7 +5,7 @@ import { useThrottledCallback } from 'use-debounce';
 
 const CATCH_UP_EVERY_MS = 150;
 // Keeps pins and their names clear of the edges and of the buttons.
-const MARGIN = { width: 190, height: 150 };
+const MARGIN = { width: 170, height: 130 };
 
 interface Framing {
   goal: Viewpoint;

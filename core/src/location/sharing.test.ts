@@ -1,0 +1,113 @@
+import { HOUR, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createFakeLocator, placeAt } from '../../../test/support/memory/locator';
+import { grantShares } from '../../../test/support/memory/shares';
+import { createCrew } from '../../../test/support/memory/world';
+
+async function sharer() {
+  const crew = await createCrew();
+  const gps = createFakeLocator();
+  const phone = await crew.phoneOf('Cy', { locator: gps.locator });
+  const share = (id = crew.north, minutes = 15) => phone.radio.sharing.start(id, minutes);
+  return { ...crew, ...grantShares(phone.link, crew.server), gps, phone, share };
+}
+
+test.each([
+  ['driving', 10, [0, 15, 30, 45, 60, 75, 90, 105, 120]],
+  ['strolling 20 m in 41 s', 0.49, [0, 41, 82, 123]],
+  ['resting', 0, [0, 60, 120]],
+])('a phone that is %s keeps its own pace, with a fix each second', async (_, speed, seconds) => {
+  const { gps, share, pass, time, sentFixes } = await sharer();
+  await share();
+  const start = time.now();
+  for (let second = 0; second < 130; second++) {
+    gps.fixAt(second * speed);
+    await pass(SECOND);
+  }
+  expect(sentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
+});
+
+test('a move that comes too soon goes out when its time comes, with its true age', async () => {
+  const { gps, share, pass, sentFixes } = await sharer();
+  await share();
+  gps.fixAt(0);
+  await pass(5 * SECOND);
+  gps.fixAt(100);
+  gps.fixAt(50, 2 * SECOND);
+  await pass(2 * MINUTE);
+  expect(sentFixes().map(({ payload }) => payload)).toMatchObject([
+    { ...placeAt(0), ageMs: 0 },
+    { ...placeAt(100), ageMs: 10 * SECOND },
+  ]);
+});
+
+test('where the phone was before the share began is never sent', async () => {
+  const { gps, share, pass, sentFixes } = await sharer();
+  await share();
+  gps.fixAt(0, HOUR);
+  await pass(2 * MINUTE);
+  expect(sentFixes()).toEqual([]);
+});
+
+test('the task runs until the last share ends, by the server’s clock', async () => {
+  const { gps, phone, share, south, pass } = await sharer();
+  await share();
+  await share(south, 60);
+  await pass();
+  phone.clockAheadMs = -3 * HOUR;
+  await phone.restart();
+  await pass(59 * MINUTE);
+  expect(phone.radio.sharing.state.getState().shares).toMatchObject([{ conversationId: south }]);
+  expect(gps.hasTask).toBe(true);
+  await pass(MINUTE);
+  expect(gps.hasTask).toBe(false);
+});
+
+test.each([
+  ['share_ended', false],
+  ['not_a_member', false],
+  ['not_found', false],
+  ['read_only', false],
+  ['unavailable', true],
+])('after a fix is refused as %s, the task goes on: %s', async (code, goesOn) => {
+  const { gps, phone, share, pass, sentFixes } = await sharer();
+  await share();
+  phone.link.refuses = () => new Refusal(code, 'No.');
+  gps.fixAt(0);
+  await pass(20 * SECOND);
+  expect(gps.hasTask).toBe(goesOn);
+  expect(sentFixes()).toHaveLength(goesOn ? 2 : 1);
+});
+
+test('a share that ran out while the app was dead loses its task at the next launch', async () => {
+  const { gps, phone, share, pass } = await sharer();
+  await share();
+  await pass();
+  phone.kill();
+  await pass(16 * MINUTE);
+  expect(gps.hasTask).toBe(true);
+  phone.link.cut();
+  await phone.restart();
+  expect(gps.hasTask).toBe(false);
+});
+
+test('taking the permission away ends the share, and no new one starts', async () => {
+  const { gps, phone, share, pass } = await sharer();
+  await share();
+  phone.lock();
+  gps.permission = 'denied';
+  phone.unlock();
+  await pass();
+  await share();
+  expect(gps.hasTask).toBe(false);
+  expect(phone.radio.sharing.state.getState()).toEqual({ shares: [], stopping: [] });
+  await expect(phone.radio.whereabouts.locate()).rejects.toThrow('Location is blocked');
+});
+
+test('a phone that finds no position says so', async () => {
+  const { phone, pass } = await sharer();
+  await Promise.all([
+    expect(phone.radio.whereabouts.locate()).rejects.toThrow('can’t tell where you are'),
+    pass(MINUTE),
+  ]);
+});

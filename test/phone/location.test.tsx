@@ -1,0 +1,85 @@
+import { createClient } from '@farhail/core';
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { phoneDevice } from '../../mobile/services';
+import { locator } from '../../mobile/services/location';
+import { createChance } from '../support/memory/chance';
+import { createMemoryLink } from '../support/memory/link';
+import { createMemoryServer } from '../support/memory/server';
+import { grantShares } from '../support/memory/shares';
+import { gps, loseSignal, walk } from './fakes/location';
+import { finish, isIos, lock, os, pass } from './handset';
+
+let radio;
+afterEach(() => finish(radio.close()));
+
+/** The real radio on the real adapters. */
+async function signedIn() {
+  const server = createMemoryServer(os.time, createChance(1));
+  const group = server.group('Fleet North', [server.person('Ana')]);
+  const link = createMemoryLink(server);
+  const client = createClient(phoneDevice(), link.transport);
+  await finish(client.start());
+  await finish(client.signIn('Ana@example.com', '000000'));
+  radio = client.state.getState().radio;
+  return {
+    ...grantShares(link, server),
+    share: () => finish(radio.sharing.start(group, 15)),
+    shares: () => radio.sharing.state.getState().shares,
+  };
+}
+
+test('a locked phone at rest reports each minute on frozen timers, and stops at 15 minutes', async () => {
+  const { share, sentFixes } = await signedIn();
+  await share();
+  lock({ freezeTimers: true });
+  for (let ms = 0; ms < 16 * MINUTE; ms += 5 * SECOND) {
+    walk(0);
+    await pass(5 * SECOND);
+  }
+  expect(sentFixes()).toHaveLength(15);
+  expect(gps().tasks.size).toBe(0);
+});
+
+test('a fix keeps its age, and an error or a meaningless position sends nothing', async () => {
+  const { share, sentFixes } = await signedIn();
+  await share();
+  await loseSignal();
+  walk(0, { accuracy: -1 });
+  walk(0, { ageMs: 30 * SECOND });
+  expect(sentFixes()).toMatchObject([
+    { payload: { lat: 47, lng: 11, accuracyM: 5, ageMs: 30 * SECOND } },
+  ]);
+});
+
+test('a refused prompt starts no share, and Android may ask once more', async () => {
+  const { share, shares } = await signedIn();
+  os.allowsPrompts = false;
+  await share();
+  expect(shares()).toEqual([]);
+  expect(radio.whereabouts.state.getState().permission).toBe(isIos ? 'denied' : 'unasked');
+});
+
+test('with location switched off, sharing and locating both say so', async () => {
+  const { share, shares } = await signedIn();
+  gps().isOn = false;
+  await expect(share()).rejects.toThrow('Check that location is on');
+  await expect(finish(radio.whereabouts.locate())).rejects.toThrow('Check that location is on');
+  expect(shares()).toEqual([]);
+
+  gps().isOn = true;
+  expect(await finish(radio.whereabouts.locate())).toMatchObject({ lat: 47, lng: 11 });
+});
+
+test('an open map follows the phone, and one closed at once leaves nothing running', async () => {
+  gps().granted = true;
+  await signedIn();
+  const closeMap = locator.watch();
+  await pass();
+  walk(0);
+  expect(radio.whereabouts.state.getState().fix).toMatchObject({ lat: 47, lng: 11 });
+
+  closeMap();
+  locator.watch()();
+  await pass();
+  expect(gps().watches.size).toBe(0);
+});

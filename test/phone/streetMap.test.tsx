@@ -1,0 +1,68 @@
+import { HOUR, SECOND } from '@farhail/protocol';
+import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
+import { App } from '../../mobile/App';
+import { phoneServices } from '../../mobile/services';
+import { placeAt } from '../support/memory/locator';
+import { grantShares } from '../support/memory/shares';
+import { createCrew } from '../support/memory/world';
+import { native } from './fakes/mapbox';
+
+jest.mock('@rnmapbox/maps', () => jest.requireActual('./fakes/mapbox'));
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+const button = (name, root = screen) => root.getByRole('button', { name });
+
+/** The whole app on Ana's phone, on the map of North, where Cy is sharing. */
+async function openMap(token) {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
+  const { ana, cy, north, server, time, pass } = await createCrew();
+  grantShares(ana.link, server);
+  await renderAsync(
+    <App services={{ ...phoneServices('https://127.0.0.1'), client: ana.client }} />,
+  );
+  await act(() => pass());
+  await fireEventAsync.press(button('Open map'));
+  const layout = { width: 390, height: 560 };
+  await fireEventAsync(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout } });
+  server.to(ana.id)('location', {
+    ...placeAt(0),
+    userId: cy,
+    conversationId: north,
+    person: server.accounts.get(cy),
+    updatedAt: server.timestamp(),
+    expiresAt: new Date(time.now() + HOUR).toISOString(),
+  });
+  await act(() => pass(SECOND));
+}
+
+test('without a token Mapbox never starts, and the pins are on the plain map', async () => {
+  await openMap(' ');
+  expect(button('Cy')).toBeOnTheScreen();
+  expect(screen.queryByTestId('mapbox')).toBeNull();
+  expect(native.token).toBeNull();
+});
+
+test('Mapbox starts with no telemetry, gets the pins once it has a style, and obeys the buttons', async () => {
+  await openMap('pk.test');
+  const mapbox = () => screen.getByTestId('mapbox');
+  expect(native).toMatchObject({ token: 'pk.test', hasTelemetry: false });
+  expect(button('Cy')).toBeOnTheScreen();
+  expect(screen.queryByTestId('mapbox-marker')).toBeNull();
+
+  await fireEventAsync(mapbox(), 'didFinishLoadingStyle');
+  const marker = screen.getByTestId('mapbox-marker');
+  const stopAt = (lng, lat, zoomLevel) => ({
+    centerCoordinate: [expect.closeTo(lng, 5), expect.closeTo(lat, 5)],
+    zoomLevel,
+  });
+  expect(button('Cy', within(marker))).toBe(button('Cy'));
+  expect(marker.props.coordinate).toEqual([11, 47]);
+  expect(native.cameraStops.at(-1)).toMatchObject(stopAt(11, 47, 15));
+
+  await fireEventAsync(mapbox(), 'cameraChanged', {
+    properties: { center: [12, 48], zoom: 9 },
+    gestures: { isGestureActive: true },
+  });
+  await fireEventAsync.press(button('Zoom in'));
+  expect(native.cameraStops.at(-1)).toMatchObject(stopAt(12, 48, 10));
+});

@@ -1,0 +1,32 @@
+import type { Locator, Permission } from '@farhail/core';
+import { createNanoEvents } from 'nanoevents';
+
+const METRES_PER_DEGREE = 111_195;
+
+export const placeAt = (metresNorth: number) => ({
+  lat: 47 + metresNorth / METRES_PER_DEGREE,
+  lng: 11,
+  accuracyM: 5,
+});
+
+/** A phone's location service. Like the real one's, its task outlives the app. */
+export function createFakeLocator() {
+  const events = createNanoEvents();
+  const gps = {
+    permission: 'granted' as Permission,
+    hasTask: false,
+    fixAt: (metresNorth: number, ageMs = 0) =>
+      events.emit('fix', { ...placeAt(metresNorth), ageMs }),
+
+    locator: {
+      permission: async () => gps.permission,
+      askPermission: async () => gps.permission,
+      locate: () => new Promise((resolve) => events.on('fix', resolve)),
+      watch: () => () => {},
+      startTask: async () => void (gps.hasTask = true),
+      stopTask: async () => void (gps.hasTask = false),
+      onFix: (handler) => events.on('fix', handler),
+    } satisfies Locator,
+  };
+  return gps;
+}
