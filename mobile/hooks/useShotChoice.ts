@@ -8,9 +8,14 @@ import { develop, discardDeveloped } from '../utils/attachments';
 
 const NOT_PICKED = 'That file couldn’t be opened as a photo or video.';
 
+interface Failure {
+  message: string;
+  onRetry?: () => void;
+}
+
 type Step =
   | { name: 'closed' | 'library' | 'camera' }
-  | { name: 'menu'; denied: Record<Shot['source'], boolean>; failure?: string }
+  | { name: 'menu'; denied: Record<Shot['source'], boolean>; failure?: Failure }
   | { name: 'developing'; kind: ShotKind; fraction: number };
 
 const CLOSED: Step = { name: 'closed' };
@@ -21,15 +26,16 @@ export type ShotChoice = ReturnType<typeof useShotChoice>;
 export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachment) => void) {
   const { media } = useServices();
   const [step, setStep] = useState(CLOSED);
-  const developing = useRef<AbortController>(null);
+  // Aborted when the shot in hand is done with, for whatever reason.
+  const inHand = useRef<AbortController>(null);
 
   const close = useCallback(() => {
-    developing.current?.abort();
+    inHand.current?.abort();
     setStep(CLOSED);
   }, []);
   useFocusEffect(useCallback(() => close, [close]));
 
-  async function showMenu(failure?: string) {
+  async function showMenu(failure?: Failure) {
     const isDenied = async (source: Shot['source']) =>
       (await media[source].permission()) === 'denied';
     const denied = { library: await isDenied('library'), camera: await isDenied('camera') };
@@ -37,8 +43,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
     setStep({ name: 'menu', denied, failure });
   }
 
-  async function accept(shot: Shot) {
-    const { signal } = (developing.current = new AbortController());
+  async function tryToDevelop(shot: Shot, signal: AbortSignal) {
     function onProgress(fraction: number) {
       if (!signal.aborted) setStep({ name: 'developing', kind: shot.kind, fraction });
     }
@@ -46,12 +51,20 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
     try {
       const attachment = await develop(media.darkroom, shot, { signal, onProgress });
       if (signal.aborted) return discardDeveloped(media.darkroom, attachment);
-      developing.current = null;
-      setStep(CLOSED);
+      close();
       onReady(attachment);
     } catch (error) {
-      if (!signal.aborted) await showMenu(explain(error));
+      // What the camera captured exists nowhere else.
+      const onRetry = shot.source === 'camera' ? () => void tryToDevelop(shot, signal) : undefined;
+      if (!signal.aborted) await showMenu({ message: explain(error), onRetry });
     }
+  }
+
+  function accept(shot: Shot) {
+    inHand.current?.abort();
+    const { signal } = (inHand.current = new AbortController());
+    signal.addEventListener('abort', () => media.darkroom.discard(shot.uri));
+    return tryToDevelop(shot, signal);
   }
 
   async function openSource(source: Shot['source']) {
@@ -60,7 +73,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
     if (source === 'camera') return;
     void media.library.pick(kinds).then(
       (shot) => (shot ? accept(shot) : close()),
-      () => showMenu(NOT_PICKED),
+      () => showMenu({ message: NOT_PICKED }),
     );
   }
 

@@ -8,7 +8,7 @@ const UNREADABLE = {
   video: 'This video can’t be read. It may be damaged, or not an MP4 or MOV file.',
 };
 const NOT_COMPRESSED =
-  'This video couldn’t be converted for sending. Check that your phone has free space.';
+  'This video couldn’t be converted. Check that your phone has free space, and keep Farhail open meanwhile.';
 
 const pastLimit = (kind: ShotKind, measure: string) =>
   new Refusal('too_large', `This ${kind} is ${measure}. ${MEDIA_LIMITS[kind].refusal}`);
@@ -45,6 +45,7 @@ async function developVideo(darkroom: Darkroom, original: string, job: Job): Pro
   // A camera that stops at the limit overshoots by a frame or two.
   if (wholeSeconds(durationMs) > wholeSeconds(VIDEO.maxMs))
     throw pastLimit('video', `${minutesAndSeconds(durationMs)} long`);
+  if (job.signal.aborted) throw new Error('The video is no longer wanted.');
 
   const uri = await darkroom.compress(original, job).catch(refuseWith(NOT_COMPRESSED));
   // Taken from the result, since a frame of the original may be many times larger.
@@ -59,15 +60,11 @@ async function developVideo(darkroom: Darkroom, original: string, job: Job): Pro
   };
 }
 
-/** Makes a shot fit to send, or rejects with a refusal that says why not. The shot is used up. */
+/** Makes a shot fit to send, or rejects with a refusal that says why not. */
 export async function develop(darkroom: Darkroom, shot: Shot, job: Job): Promise<Attachment> {
-  try {
-    // Nobody can ask the camera for a smaller file, and it is about to shrink anyway.
-    if (shot.source === 'library') await checkBytes(darkroom, shot);
-    return await (shot.kind === 'photo' ? developPhoto : developVideo)(darkroom, shot.uri, job);
-  } finally {
-    darkroom.discard(shot.uri);
-  }
+  // Nobody can ask the camera for a smaller file, and it is about to shrink anyway.
+  if (shot.source === 'library') await checkBytes(darkroom, shot);
+  return (shot.kind === 'photo' ? developPhoto : developVideo)(darkroom, shot.uri, job);
 }
 
 export function discardDeveloped(darkroom: Darkroom, attachment: Attachment) {

@@ -56,7 +56,7 @@ function Photo({ message, link }: { message: LocalMessage; link: MediaLink }) {
         </View>
       )}
       {room && (
-        <ResumableZoom>
+        <ResumableZoom maxScale={4}>
           <View style={fitContainer((message.width ?? 1) / (message.height ?? 1), room)}>
             <LinkedPicture
               link={link}

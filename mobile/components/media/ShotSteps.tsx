@@ -17,7 +17,7 @@ export function ShotSteps({ choice, children }: { choice: ShotChoice; children?:
   if (step.name !== 'menu') return null;
   return (
     <>
-      <ErrorLine message={step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />
+      {step.failure && <ErrorLine {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />}
       {!step.denied.library && (
         <Row
           icon="photo-library"

@@ -17,15 +17,16 @@ export const darkroom: Darkroom = {
   discard: (uri) => discard(new File(uri)),
 
   async compress(uri, { signal, onProgress }) {
-    const compressed = await Video.compress(
-      uri,
-      {
-        maxSize: VIDEO_LONG_EDGE_PX,
-        progressDivider: PROGRESS_EVERY_PERCENT,
-        getCancellationId: (id) =>
-          signal.addEventListener('abort', () => Video.cancelCompression(id)),
-      },
-      onProgress,
+    let id = '';
+    const cancel = () => Video.cancelCompression(id);
+    const options = {
+      maxSize: VIDEO_LONG_EDGE_PX,
+      progressDivider: PROGRESS_EVERY_PERCENT,
+      getCancellationId: (given: string) => (id = given),
+    };
+    signal.addEventListener('abort', cancel);
+    const compressed = await Video.compress(uri, options, onProgress).finally(() =>
+      signal.removeEventListener('abort', cancel),
     );
     // This is how iOS reports a failure, and the original still says where it was filmed.
     if (compressed === uri) throw new Error('The video could not be compressed.');

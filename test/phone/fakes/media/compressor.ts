@@ -1,4 +1,4 @@
-import { isIos, natively } from '../os';
+import { isIos, natively, os } from '../os';
 import { album, cached, decode } from './album';
 
 const running = new Set<string>();
@@ -19,7 +19,8 @@ async function compress(uri: string, { maxSize = 640, getCancellationId }, onPro
     if (!running.has(id)) throw new Error('compression has been cancelled');
     onProgress?.(fraction);
   }
-  if (fault && isIos) return uri;
+  // iOS takes the encoder from an app in the background, and any failure gives the original back.
+  if (isIos && (fault || os.isLocked)) return uri;
   if (fault) throw new Error('The codec failed.');
   const scale = Math.min(1, maxSize / Math.max(width, height));
   return cached({ type: 'video', width: width * scale, height: height * scale, seconds });

@@ -7,10 +7,10 @@ class VideoPlayer extends SharedObject {
   playing = false;
   audioMixingMode = 'doNotMix';
 
-  constructor(uri: string) {
+  constructor() {
     super();
     album.inMemory.add(this);
-    void natively().then(() => this.setStatus(uri.includes('expired') ? 'error' : 'readyToPlay'));
+    void natively().then(() => this.setStatus('readyToPlay'));
   }
 
   play = () => this.setPlaying(true);
@@ -33,9 +33,9 @@ class VideoPlayer extends SharedObject {
   }
 }
 
-export function useVideoPlayer(uri: string, setup) {
+export function useVideoPlayer(_uri: string, setup) {
   const [player] = useState(() => {
-    const created = new VideoPlayer(uri);
+    const created = new VideoPlayer();
     setup(created);
     return created;
   });

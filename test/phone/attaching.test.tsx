@@ -1,0 +1,199 @@
+import { createClient } from '@farhail/core';
+import { SECOND } from '@farhail/protocol';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { App } from '../../mobile/App';
+import { phoneDevice, phoneServices } from '../../mobile/services';
+import { createChance } from '../support/memory/chance';
+import { createMemoryLink } from '../support/memory/link';
+import { createMemoryServer } from '../support/memory/server';
+import { album, emptyAlbum } from './fakes/media/album';
+import * as handset from './handset';
+
+// The real sheet's animations cannot run here once time passes.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+const { filesIn, heard, isIos, os } = handset;
+const pass = (ms) => act(() => handset.pass(ms));
+const button = (name) => screen.queryByRole('button', { name });
+
+async function tap(name, role = 'button') {
+  await fireEventAsync.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+beforeEach(emptyAlbum);
+
+/** The whole app on the real adapters, in the Chat of a group that Ana shares with Ben. */
+async function inChat() {
+  const server = createMemoryServer(os.time, createChance(1));
+  const group = server.group('Fleet North', ['Ana', 'Ben'].map(server.person));
+  const link = createMemoryLink(server);
+  const device = phoneDevice();
+  device.upload = ({ uri, url, signal }) => link.put(url, new File(uri).bytesSync(), signal);
+  const client = createClient(device, link.transport);
+  await handset.finish(client.start());
+  await handset.finish(client.signIn('Ana@example.com', '000000'));
+
+  const system = { openSettings: jest.fn(), buzz() {} };
+  await renderAsync(
+    <App services={{ ...phoneServices('https://127.0.0.1', device), client, system }} />,
+  );
+  await tap('Open chat');
+  return {
+    system,
+    group,
+    radio: client.state.getState().radio,
+    sent: () => server.messagesIn(group),
+    benSays: (words) => act(async () => void server.say(group, server.person('Ben'), words)),
+  };
+}
+
+async function pickVideo() {
+  album.choice = { type: 'video', width: 1920, height: 1080, seconds: 5 };
+  await tap('Attach');
+  await tap('Choose a photo or video');
+}
+
+async function setCameraToFilm() {
+  await tap('Attach');
+  await tap('Use the camera');
+  await tap('Video', 'radio');
+}
+
+test('with photos denied only the camera is offered, and with both denied only the settings', async () => {
+  const { system } = await inChat();
+  os.allowsPrompts = false;
+  const refuse = async (name) => {
+    await tap(name);
+    if (!isIos) await tap(name);
+    expect(button(name)).toBeNull();
+  };
+  await tap('Attach');
+  await refuse('Choose a photo or video');
+  await refuse('Use the camera');
+  expect(screen.getByText(/use your photos or the camera/)).toBeOnTheScreen();
+
+  await tap('Open settings');
+  expect(system.openSettings).toHaveBeenCalledTimes(1);
+  album.library.granted = true;
+  await tap('Attach');
+  expect(button('Choose a photo or video')).toBeOnTheScreen();
+});
+
+test('a video that a full phone cannot store stays on show, and goes at the second try', async () => {
+  const { sent } = await inChat();
+  await pickVideo();
+  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left'));
+  await tap('Send video');
+  expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+
+  await tap('Send video');
+  await pass();
+  expect(sent()).toMatchObject([{ kind: 'video', durationMs: 5000 }]);
+  expect([...filesIn(Paths.cache), ...filesIn(Paths.document)]).toEqual([]);
+});
+
+test('a playing video keeps clips waiting, stops for a hold, and is freed on leaving', async () => {
+  const { radio, group, benSays, sent } = await inChat();
+  await pickVideo();
+  await tap('Send video');
+  await tap('Play your video, 5 seconds');
+  const [video] = album.inMemory;
+  expect(video).toMatchObject({ playing: true, audioMixingMode: 'mixWithOthers' });
+  await benSays('over');
+  await pass(3 * SECOND);
+  expect(heard()).toEqual([]);
+
+  await act(async () => radio.hold.press(group));
+  expect(video.playing).toBe(false);
+  await pass(SECOND);
+  await act(async () => radio.hold.release());
+  await pass(3 * SECOND);
+  expect(sent().map(({ kind }) => kind)).toEqual(['video', 'voice', 'voice']);
+  expect(heard()).toEqual(['over']);
+
+  await tap('Back');
+  expect(album.inMemory.size).toBe(0);
+});
+
+test('a video that fails again on a fresh link says so, lets clips play, and can be retried', async () => {
+  const { benSays } = await inChat();
+  await pickVideo();
+  await tap('Send video');
+  await tap('Play your video, 5 seconds');
+  await benSays('over');
+  for (const playersLeft of [1, 0]) {
+    album.inMemory.forEach((video) => video.setStatus('error'));
+    await pass();
+    await pass();
+    expect(album.inMemory.size).toBe(playersLeft);
+  }
+  await pass(2 * SECOND);
+  expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
+  expect(heard()).toEqual(['over']);
+
+  await tap('Retry');
+  await pass();
+  expect([...album.inMemory]).toMatchObject([{ playing: true }]);
+});
+
+test('the camera’s own photo is never refused for its size', async () => {
+  const { sent } = await inChat();
+  for (const name of ['Attach', 'Use the camera', 'Take photo', 'Send photo']) await tap(name);
+  expect(sent()).toMatchObject([{ kind: 'photo' }]);
+});
+
+test('filming ends by itself at the limit, and no clip plays into it', async () => {
+  const { benSays, sent } = await inChat();
+  await setCameraToFilm();
+  await tap('Start filming');
+  await benSays('over');
+  await pass(59 * SECOND);
+  expect(heard()).toEqual([]);
+
+  await pass(2 * SECOND);
+  await tap('Send video');
+  await pass(2 * SECOND);
+  expect(sent().at(-1)).toMatchObject({ kind: 'video', durationMs: 60_070 });
+  expect(heard()).toEqual(['over']);
+});
+
+test('a film is not lost when the phone is locked while it is being converted', async () => {
+  const { sent } = await inChat();
+  await setCameraToFilm();
+  await tap('Start filming');
+  await fireEventAsync.press(button('Stop filming'));
+  await act(async () => handset.lock());
+  await pass();
+  await act(async () => handset.unlock());
+
+  if (isIos) await tap('Retry');
+  await tap('Send video');
+  expect(sent()).toMatchObject([{ kind: 'video' }]);
+  expect(filesIn(Paths.cache)).toEqual([]);
+});
+
+test('a phone that is locked with the camera set to film still plays clips', async () => {
+  const { benSays } = await inChat();
+  await setCameraToFilm();
+  await act(async () => handset.lock());
+  await benSays('over');
+  await pass(3 * SECOND);
+  expect(heard()).toEqual(['over']);
+});
+
+test('with the microphone denied the camera films without sound, and closing it keeps nothing', async () => {
+  await inChat();
+  Object.assign(os.microphone, { granted: false, denials: 2 });
+  await setCameraToFilm();
+  await tap('Start filming');
+  expect(button('Stop filming')).toBeOnTheScreen();
+
+  await tap('Close the camera');
+  expect(button('Send video')).toBeNull();
+  expect(filesIn(Paths.cache)).toEqual([]);
+});
