@@ -3,7 +3,6 @@ import type { ComponentType } from 'react';
 import type { BubbleProps } from './Bubble';
 import { LocationBubble } from './LocationBubble';
 import { PictureBubble } from './PictureBubble';
-import { SummaryBubble } from './SummaryBubble';
 import { TextBubble } from './TextBubble';
 import { VoiceBubble } from './VoiceBubble';
 
