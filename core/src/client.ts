@@ -23,7 +23,7 @@ type Farewell = 'refused' | 'signedOut' | 'deleted';
 /** Who is signed in on this phone, and their radio. */
 export function createClient(device: Device, transport: Transport) {
   const state = createStore<ClientState>(() => ({ phase: 'starting' }));
-  const lastAccount = createShelf(device.storage, 'farhail').records('account', Account);
+  const lastAccount = createShelf(device, 'farhail').records('account', Account);
   const anonymous = createApi(transport);
   let starting: Promise<void> | null = null;
   let endSession:

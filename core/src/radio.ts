@@ -53,7 +53,7 @@ export async function openRadio(
     saved: `${userId}/saved`,
     clips: `${userId}/clips`,
   };
-  const shelf = createShelf(device.storage, `farhail.${userId}`);
+  const shelf = createShelf(device, `farhail.${userId}`);
   const scheduler = createScheduler(device.clock);
   const happenings: Happenings = createNanoEvents();
   const api = createApi(transport, credentials);

@@ -6,7 +6,7 @@ export interface Microphone {
   askPermission(): Promise<Permission>;
   /**
    * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once sound is really
-   * being captured. Never called before the last recording has finished.
+   * being captured. Never called before the last recording has finished or been given up.
    */
   open(events: RecordingEvents): Promise<Recording>;
 }

@@ -23,7 +23,7 @@ export interface Cryptography {
 }
 
 export interface Lifecycle {
-  /** Whether the app is in front on an unlocked screen. */
+  /** Whether the app is in front on an unlocked screen. On iOS a system panel may cover it. */
   isVisible(): boolean;
   onVisibleChange(handler: (visible: boolean) => void): Cancel;
   /** The network came, went or changed its kind. Never called for a repeat of the same state. */

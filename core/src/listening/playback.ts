@@ -88,8 +88,8 @@ export function createPlayback(parts: Parts) {
     return startTurn(parts, clip, cue.fromMs, {
       onProgress: (positionMs) => progress.setState({ positionMs }),
       onPhase(phase) {
-        // A replay that waited for the network would hold up the queue, and then startle.
-        if (cue === replaying && phase === 'offline') return finish(cue, 'unplayable');
+        // A replay that waited out a tunnel or a call would hold up the queue, and then startle.
+        if (cue === replaying && phase !== 'playing') return finish(cue, 'unplayable');
         if (active) active.phase = phase;
         if (cue === queued && phase === 'playing') queue.begin(clip.id);
         settle();
@@ -140,9 +140,12 @@ export function createPlayback(parts: Parts) {
 
   queue.state.subscribe(settle);
   directory.state.subscribe(({ blockedIds }) => {
+    // A clip with a file of its own is saved or unsent, and stays the user's.
+    const isOutOfReach = ({ fileUri, conversationId, senderId }: LocalMessage) =>
+      !fileUri && (!directory.find(conversationId) || blockedIds.includes(senderId ?? ''));
     const { last } = state.getState();
-    if (last && (!directory.find(last.conversationId) || blockedIds.includes(last.senderId ?? '')))
-      state.setState({ last: null });
+    if (last && isOutOfReach(last)) state.setState({ last: null });
+    if (replaying && isOutOfReach(replaying.clip)) setReplay(null);
   });
 
   return {

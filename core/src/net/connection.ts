@@ -43,6 +43,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   let closed = false;
 
   const isOnline = () => state.getState().link === 'online';
+  const isOffline = () => state.getState().link === 'offline';
 
   function noteSignOfLife() {
     // This comes first: a socket that was silent for too long, by a suspension or by a clock that
@@ -78,6 +79,13 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   function lose() {
     hangUp('offline');
     retry.set(backoffMs(++failures, device.random()));
+  }
+
+  function redial() {
+    if (closed) return;
+    hangUp(isOffline() ? 'offline' : 'connecting');
+    failures = 0;
+    dial();
   }
 
   /** Waits for an answer that can only come over the present socket. */
@@ -121,17 +129,13 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     /** Aborts when the present socket ends, so that requests do not hang on a dead network. */
     signal: () => lifetime.signal,
 
-    /** Dials unless a socket is open or opening, cutting any backoff short. */
+    /** Dials now, unless a socket is open or is a first try. Any other try may be into a tunnel. */
     connect() {
-      if (!line && !closed) dial();
+      if (!line || isOffline()) redial();
     },
 
     /** A socket rarely survives a change of network, and only dialling anew finds out quickly. */
-    redial() {
-      hangUp(state.getState().link === 'offline' ? 'offline' : 'connecting');
-      failures = 0;
-      dial();
-    },
+    redial,
 
     close() {
       closed = true;

@@ -23,7 +23,7 @@ interface Parts extends LaneParts {
   happenings: Happenings;
 }
 
-interface RecordedClip {
+export interface RecordedClip {
   bytes: Uint8Array;
   durationMs: number;
   levels: number[];
@@ -49,7 +49,7 @@ export async function openOutbox(parts: Parts) {
   const beingStored = new Set<Outgoing>();
   const streams = new Map<string, ClipStream>();
   const attempts = new Map<string, AbortController>();
-  let talkWritten: Promise<unknown> = Promise.resolve();
+  let clipAhead: Promise<unknown> = Promise.resolve();
 
   const items = () => state.getState().items;
   const snapshot = () => [...items(), ...beingStored];
@@ -76,11 +76,8 @@ export async function openOutbox(parts: Parts) {
     attempts.get(clientId)?.abort();
     takeStream(clientId)?.discard();
     state.setState({ items: items().filter((other) => other !== item) });
-    // If the list cannot be written it still names the files, so they stay.
-    stored.save(snapshot).then(
-      () => removeFiles(item.content),
-      () => {},
-    );
+    // The files go even if the list cannot be written, or a restart would send a deleted clip.
+    void Promise.allSettled([stored.save(snapshot)]).then(() => removeFiles(item.content));
   }
 
   function confirm(message: Message) {
@@ -117,7 +114,7 @@ export async function openOutbox(parts: Parts) {
   async function add(
     conversationId: string,
     content: Content,
-    writeFiles = async () => {},
+    prepare: () => Promise<unknown>,
     stream?: ClipStream | null,
   ) {
     const item: Outgoing = {
@@ -129,10 +126,7 @@ export async function openOutbox(parts: Parts) {
       failure: null,
     };
     try {
-      // A text must not overtake a clip whose file is still being written.
-      await (isBulky(item)
-        ? writeFiles()
-        : (talkWritten = talkWritten.then(writeFiles, writeFiles)));
+      await prepare();
       beingStored.add(item);
       await stored.save(snapshot);
     } catch (error) {
@@ -166,11 +160,18 @@ export async function openOutbox(parts: Parts) {
     retry: (clientId: string) => retry((item) => item.clientId === clientId),
     retryAll: () => retry(() => true),
 
+    /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
+    keepPlaceFor<Result>(storeClip: () => Promise<Result>) {
+      const storing = storeClip();
+      clipAhead = storing.catch(() => {});
+      return storing;
+    },
+
     addText: async (conversationId: string, text: string) =>
-      add(conversationId, { kind: 'text', body: MessageText.parse(text) }),
+      add(conversationId, { kind: 'text', body: MessageText.parse(text) }, () => clipAhead),
 
     addLocation: (conversationId: string, { lat, lng }: Position) =>
-      add(conversationId, { kind: 'location', lat, lng }),
+      add(conversationId, { kind: 'location', lat, lng }, () => clipAhead),
 
     addClip(conversationId: string, { bytes, stream, ...clip }: RecordedClip) {
       const path = newPath('m4a');

@@ -1,15 +1,17 @@
+import { SECOND } from '@farhail/protocol';
 import { z } from 'zod';
-import type { KeyValueStore } from '../device';
+import type { Cancel, Device } from '../device';
 import { parseJson } from './parseJson';
 
 const STORAGE_FORMAT = 1;
+const REWRITE_AFTER_MS = 5 * SECOND;
 const Header = z.object({ format: z.int() });
 
 export interface Records<Item> {
   load(): Promise<Item[]>;
   /** Resolves once `snapshot`, or a later one, is stored. Saves made meanwhile share one write. */
   save(snapshot: () => Item[]): Promise<void>;
-  /** Saves without waiting. After a failure, the next save writes everything again. */
+  /** Saves without waiting. A list that could not be written is tried again until it is. */
   saveSoon(snapshot: () => Item[]): void;
 }
 
@@ -19,7 +21,7 @@ export type Shelf = ReturnType<typeof createShelf>;
  * Named lists of records under one prefix. Each list is one atomic value: a line with the format
  * version, then a line of JSON per record, so that a damaged record costs no other.
  */
-export function createShelf(storage: KeyValueStore, prefix: string) {
+export function createShelf({ storage, clock }: Device, prefix: string) {
   // One write at a time, so that lists reach the disk in the order they changed.
   let writes: Promise<unknown> = Promise.resolve();
   let closed = false;
@@ -29,24 +31,30 @@ export function createShelf(storage: KeyValueStore, prefix: string) {
   function records<Item>(name: string, schema: z.ZodType<Item>): Records<Item> {
     let latest: () => Item[];
     let nextWrite: Promise<void> | null = null;
+    let cancelRewrite: Cancel | undefined;
     names.add(name);
 
-    function save(snapshot: () => Item[]) {
+    const saveSoon = (snapshot: () => Item[]) => void save(snapshot).catch(() => {});
+
+    function save(snapshot: () => Item[]): Promise<void> {
       if (closed) return Promise.reject(new Error('The account is signed out.'));
       latest = snapshot;
       if (nextWrite) return nextWrite;
       nextWrite = writes.then(() => {
         nextWrite = null;
+        cancelRewrite?.();
         const lines = [{ format: STORAGE_FORMAT }, ...latest()].map((line) => JSON.stringify(line));
         return storage.set(keyOf(name), lines.join('\n'));
       });
-      writes = nextWrite.catch(() => {});
+      writes = nextWrite.catch(() => {
+        cancelRewrite = clock.setTimer(REWRITE_AFTER_MS, () => saveSoon(latest));
+      });
       return nextWrite;
     }
 
     return {
       save,
-      saveSoon: (snapshot) => void save(snapshot).catch(() => {}),
+      saveSoon,
       async load() {
         const [header, ...lines] = ((await storage.get(keyOf(name))) ?? '')
           .split('\n')

@@ -3,9 +3,10 @@ import type { Device, Recording } from '../device';
 import type { Note } from '../happenings';
 import type { Connection } from '../net/connection';
 import type { ClipStream, ClipStreams } from '../outbox/clipStreams';
-import type { Outbox } from '../outbox/outbox';
+import type { Outbox, RecordedClip } from '../outbox/outbox';
 import type { Scheduler } from '../time/scheduler';
 import type { Press } from './press';
+import { startRecording } from './recorder';
 import { levelOf, waveformOf } from './waveform';
 
 /** Sound is still on its way through the recorder at release; stopping at once cuts the last word. */
@@ -41,9 +42,11 @@ export async function capture(
   if (press.isOver) return dropped();
 
   const readings: number[] = [];
-  const recording = await device.microphone.open({
+  const recording = await startRecording(device.microphone, scheduler, {
     onInterrupted: () => press.end('cut'),
     onLevel(decibels) {
+      // A clock that is set back costs the hold no more than the time since this reading.
+      scheduler.tick();
       readings.push(decibels);
       events.onLevel(levelOf(decibels));
     },
@@ -70,30 +73,36 @@ export async function capture(
     return dropped(recording);
   }
 
-  await Promise.race([
+  const runOn = Promise.race([
     press.hurried,
     new Promise<void>((done) => scheduler.after(RUN_ON_MS, done)),
   ]);
-  const bytes = await recording.finish().catch(() => null);
-  if (!bytes?.length) {
-    stream?.discard();
-    return { kind: 'recorderFailed' };
-  }
-  await lastRead;
-  // The last pieces leave while the clip is being stored.
-  stream?.complete(bytes);
-  try {
-    await outbox.addClip(conversationId, {
+  return outbox.keepPlaceFor(async () => {
+    const bytes = await runOn.then(recording.finish).catch(() => new Uint8Array());
+    await lastRead;
+    const note = await store(outbox, conversationId, {
       bytes,
       durationMs,
       levels: waveformOf(readings),
       stream,
     });
-    return null;
-  } catch {
-    stream?.discard();
-    return { kind: 'clipNotStored' };
-  }
+    if (note) stream?.discard();
+    return note;
+  });
+}
+
+async function store(
+  outbox: Outbox,
+  conversationId: string,
+  clip: RecordedClip,
+): Promise<Note | null> {
+  if (!clip.bytes.length) return { kind: 'recorderFailed' };
+  // The last pieces leave while the clip is being stored.
+  clip.stream?.complete(clip.bytes);
+  return outbox.addClip(conversationId, clip).then(
+    () => null,
+    () => ({ kind: 'clipNotStored' }),
+  );
 }
 
 /** Feeds the growing file to the stream. The returned function reads once more, and stops. */

@@ -64,7 +64,8 @@ export function createHold(parts: Parts) {
     checkPermission,
 
     press(conversationId: string) {
-      if (latest && !latest.isOver) return;
+      // A touch can reach the app after the lock button did.
+      if ((latest && !latest.isOver) || !device.lifecycle.isVisible()) return;
       if (access.getState().permission !== 'granted') {
         void learnPermission(device.microphone.askPermission());
         return;

@@ -32,6 +32,8 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
     /** What the user says to the prompt, a second after it opens. */
     answer: 'granted' as Permission,
     startsInMs: 0,
+    /** How long it takes to close its file, after the sound has stopped. */
+    closesInMs: 0,
     writesAsItGoes: true,
     fault: null as 'open' | 'read' | 'finish' | 'empty' | null,
     isOn: false,
@@ -69,6 +71,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
               if (microphone.fault === 'finish') throw new Error('The recorder stopped badly.');
               const bytes = microphone.fault === 'empty' ? new Uint8Array() : soFar();
               microphone.takes.push({ words, bytes });
+              if (microphone.closesInMs) await wait(microphone.closesInMs);
               return bytes;
             },
           };
