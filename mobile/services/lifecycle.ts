@@ -5,13 +5,13 @@ import { AppState } from 'react-native';
 const summaryOf = ({ type, isInternetReachable }: NetworkState) => `${type} ${isInternetReachable}`;
 
 export const lifecycle: Lifecycle = {
-  isVisible: () => AppState.currentState === 'active',
+  // iOS says `inactive` under Control Centre or a permission prompt, where listening goes on.
+  isVisible: () => AppState.currentState !== 'background',
 
   onVisibleChange(handler) {
     let visible = lifecycle.isVisible();
-    // iOS passes through `inactive` on its way to the background.
     const subscription = AppState.addEventListener('change', (state) => {
-      if (visible === (state === 'active')) return;
+      if (visible === (state !== 'background')) return;
       visible = !visible;
       handler(visible);
     });

@@ -1,8 +1,7 @@
 import type { PushGateway } from '@farhail/core';
 import { PUSH_TEXT, PushAlert } from '@farhail/protocol';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
-import { lifecycle } from './lifecycle';
+import { AppState, Platform } from 'react-native';
 
 /** An alert's kind is also the id of its Android channel. The tones are bundled by app.json. */
 const CHANNELS = {
@@ -42,7 +41,7 @@ async function withdraw(kind: PushAlert['kind']) {
 
 /** The system asks only while it counts the app as in front, which lasts a little past locking. */
 async function handleNotification(notification: Notifications.Notification) {
-  const hidden = !lifecycle.isVisible();
+  const hidden = AppState.currentState !== 'active';
   return {
     shouldShowBanner: hidden,
     shouldShowList: hidden,

@@ -62,6 +62,13 @@ export function unlock() {
   moveAppTo('active');
 }
 
+/** No JavaScript timer fires for a while, as under a heavy render. */
+export async function stallJavaScript(ms: number) {
+  timers.freeze();
+  await pass(ms);
+  timers.thaw();
+}
+
 /** A phone call, as iOS handles it. The result hangs up. */
 export function takeCall() {
   const interrupted = playingNow();

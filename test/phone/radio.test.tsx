@@ -1,5 +1,5 @@
 import { createClient } from '@farhail/core';
-import { MINUTE, SECOND } from '@farhail/protocol';
+import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
 import { Paths } from 'expo-file-system';
 import { phoneDevice } from '../../mobile/services';
 import { createChance } from '../support/memory/chance';
@@ -13,7 +13,9 @@ import {
   heard,
   isIos,
   lock,
+  moveAppTo,
   os,
+  stallJavaScript,
   pass,
   playingNow,
   receivePush,
@@ -39,6 +41,7 @@ async function signedIn() {
   await launch();
   await finish(client.signIn('Ana@example.com', '000000'));
   return {
+    server,
     group,
     link,
     radio,
@@ -120,6 +123,18 @@ test('locking in mid-hold turns the microphone off and sends what was said', asy
   await pass();
   expect(os.recorders.size).toBe(0);
   expect(sent()).toEqual(['hello']);
+});
+
+test('a full-length hold on an app too busy to end it is still short enough to send', async () => {
+  const { radio, group, server } = await signedIn();
+  radio().settings.change({ autoPlayLocked: false });
+  radio().hold.press(group);
+  await pass(CLIP.maxMs - 100);
+  await stallJavaScript(3 * SECOND);
+  await pass(2 * SECOND);
+
+  const [{ mediaKey }] = server.messagesIn(group);
+  expect(decodeClip(server.media.get(mediaKey)).durationMs).toBeLessThan(CLIP.maxMs + 800);
 });
 
 test('three clips made offline on one recorder path survive an emptied cache, in order', async () => {
@@ -205,6 +220,25 @@ if (isIos) {
     },
   );
 
+  test('Control Centre over the app neither stops a clip nor sounds a tone', async () => {
+    const { radio, benSays } = await signedIn();
+    radio().settings.change({ autoPlayLocked: false });
+    benSays('one', 3 * SECOND);
+    await pass(SECOND);
+    moveAppTo('inactive');
+    await pass(3 * SECOND);
+    expect([heard(), os.tones]).toEqual([['one'], []]);
+  });
+
+  test('Control Centre over the app ends a hold, and sends what was said', async () => {
+    const { radio, group, sent } = await signedIn();
+    radio().hold.press(group);
+    await pass(2 * SECOND);
+    moveAppTo('inactive');
+    await pass();
+    expect([os.recorders.size, sent()]).toEqual([0, ['hello']]);
+  });
+
   test('unplugging headphones does not end standby', async () => {
     const { radio } = await signedIn();
     lock();
@@ -244,6 +278,16 @@ if (isIos) {
     await pass(2 * SECOND);
     expect(heard()).toEqual(['one']);
     expect(playingNow()).toHaveLength(1);
+  });
+
+  test('opening the app brings standby back after a car or the media panel stopped it', async () => {
+    await signedIn();
+    lock();
+    os.mediaService.player.stopFromOutside();
+    await pass();
+    unlock();
+    await pass();
+    expect(playingNow()).toMatchObject([{ isLoaded: true }]);
   });
 
   test('Resume in the app, after Pause in the notification, brings standby back', async () => {

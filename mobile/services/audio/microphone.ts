@@ -1,5 +1,5 @@
 import type { Microphone, Recording, RecordingEvents } from '@farhail/core';
-import { CLIP } from '@farhail/protocol';
+import { CLIP, SECOND } from '@farhail/protocol';
 import {
   AudioModule,
   AudioQuality,
@@ -11,13 +11,15 @@ import {
   type RecordingOptionsIos,
 } from 'expo-audio';
 import { File, FileMode } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { discard } from '../files';
 import { permissionOf } from '../permission';
 import type { AudioSession } from './session';
 
 const METER_EVERY_MS = 40;
 const CLOSE_WITHIN_MS = 300;
+// The radio ends a hold first. If its timer is late, this keeps the clip one that the server takes.
+const STOP_BY_ITSELF_MS = CLIP.maxMs + 600;
 
 // The recorder's constructor takes the platform's options beside the common ones, not nested.
 const OPTIONS = {
@@ -59,7 +61,7 @@ async function record(session: AudioSession, events: RecordingEvents): Promise<R
   try {
     await session.allowRecording(true);
     await recorder.prepareToRecordAsync();
-    recorder.record();
+    recorder.record({ forDuration: STOP_BY_ITSELF_MS / SECOND });
     // iOS reports no error when it fails to start.
     if (!recorder.isRecording || !recorder.uri) throw new Error('The recorder did not start.');
   } catch (error) {
@@ -96,8 +98,12 @@ function watch(recorder: AudioRecorder, events: RecordingEvents): () => Promise<
     if (isWatching) interrupt();
   });
 
+  // Nobody can see or end a hold under Control Centre, which the radio does not count as hidden.
+  const leaving = AppState.addEventListener('change', (state) => state === 'active' || interrupt());
+
   function unwatch() {
     isWatching = false;
+    leaving.remove();
     clearInterval(poller);
   }
 

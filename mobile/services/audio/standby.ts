@@ -15,6 +15,8 @@ interface Loop extends LoadedSound {
   events: StandbyEvents;
   phase: 'starting' | 'playing' | 'paused';
   showsControls: boolean;
+  /** After an error, or Android's media Stop, `play` does nothing until the sound is loaded again. */
+  isUnloaded: boolean;
 }
 
 /** Loops silence: a playing app is not suspended, and its status ticks come without any timer. */
@@ -31,6 +33,8 @@ export function createStandby(session: AudioSession): Standby {
       loop.player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
       loop.showsControls = true;
     }
+    if (loop.isUnloaded) loop.player.replace(silence);
+    loop.isUnloaded = false;
     loop.player.loop = true;
     loop.player.play();
   }
@@ -45,6 +49,7 @@ export function createStandby(session: AudioSession): Standby {
   function onStatus(status: AudioStatus) {
     if (!loop) return;
     const { events, phase } = loop;
+    if (status.error || status.playbackState === 'idle') loop.isUnloaded = true;
     if (status.playing) {
       clearTimeout(restart);
       loop.phase = 'playing';
@@ -65,6 +70,7 @@ export function createStandby(session: AudioSession): Standby {
         events,
         phase: 'starting',
         showsControls: false,
+        isUnloaded: false,
       };
       loop.events = events;
       insist();

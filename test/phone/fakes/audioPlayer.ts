@@ -18,6 +18,7 @@ export class AudioPlayer extends SharedObject {
   playing = false;
   isLoaded = false;
   content = null;
+  private isIdle = false;
   private positionMs = 0;
   private sound = null;
   private cancelStep = () => {};
@@ -28,6 +29,11 @@ export class AudioPlayer extends SharedObject {
   ) {
     super();
     os.players.add(this);
+    this.replace(source);
+  }
+
+  replace(source) {
+    this.isIdle = false;
     os.time.setTimer(LOADS_IN_MS, () => {
       this.content = decode(source);
       this.isLoaded = !!this.content;
@@ -49,6 +55,14 @@ export class AudioPlayer extends SharedObject {
     this.assertUsable();
     if (!this.playing) return;
     this.halt();
+    this.report();
+  }
+
+  /** Android's media Stop, as from a car. Only a new source makes the player sound again. */
+  stopFromOutside() {
+    this.halt();
+    this.isLoaded = false;
+    this.isIdle = true;
     this.report();
   }
 
@@ -113,6 +127,7 @@ export class AudioPlayer extends SharedObject {
       playing,
       timeControlStatus: playing ? 'playing' : 'paused',
       isLoaded: this.isLoaded,
+      playbackState: this.isIdle ? 'idle' : 'ready',
       currentTime: this.positionMs / 1000,
       duration: (this.content?.durationMs ?? 0) / 1000,
       didJustFinish: false,

@@ -14,6 +14,7 @@ export class AudioRecorder extends SharedObject {
   state: 'idle' | 'prepared' | 'recording' | 'paused' = 'idle';
   private words = os.microphone.words;
   private recordedMs = 0;
+  private limitSeconds = Infinity;
   private cancelFlush = () => {};
 
   constructor(readonly options) {
@@ -39,7 +40,8 @@ export class AudioRecorder extends SharedObject {
     this.state = 'prepared';
   }
 
-  record() {
+  record({ forDuration = this.limitSeconds } = {}) {
+    this.limitSeconds = forDuration;
     if (!os.microphone.granted) throw new Error('Recording permission has not been granted');
     if (isIos && !os.audioModes.at(-1)?.allowsRecording) throw new Error('Recording not allowed');
     if (os.microphone.fault === 'start') {
@@ -85,7 +87,8 @@ export class AudioRecorder extends SharedObject {
     this.cancelFlush = os.time.setTimer(FLUSH_EVERY_MS, () => {
       this.recordedMs += FLUSH_EVERY_MS;
       new File(this.uri).write(encodeClip(this.words, this.recordedMs).fill(0, 0, HEADER_BYTES));
-      this.flushLater();
+      if (this.recordedMs < this.limitSeconds * 1000) this.flushLater();
+      else void this.stop();
     });
   }
 }
