@@ -55,7 +55,7 @@ test.each([
   ['This photo can’t be read', { ...PHOTO, fault: 'unreadable' }],
   ['This video can’t be read', { ...VIDEO, fault: 'unreadable' }],
 ])('"%s" is said before anything is compressed', async (reason, facts) => {
-  await expect(picked(facts)).rejects.toThrow(reason);
+  await expect(finish(picked(facts))).rejects.toThrow(reason);
   expect(album.compressions).toBe(0);
   expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
 });
