@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
+import { useStillPress } from '../../hooks/useMapTalk/useStillPress';
 import { pinAge, shortSpan } from '../../utils/mapWords';
 import { monogramOf } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
@@ -65,6 +66,7 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
   const isTalking = useStore(useRadio().speakers, (speakers) =>
     pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
   );
+  const press = useStillPress(onPress);
   const name = only?.person.displayName;
   return (
     <Mark name={name} age={only?.isStale ? `${shortSpan(only.ageMs)} ago` : undefined}>
@@ -74,7 +76,7 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
           only?.isStale && `last seen ${pinAge(only)}`,
           isTalking && 'talking',
         )}
-        onPress={onPress}
+        {...press}
         className="rounded-full"
       >
         {isTalking && <PulseRings colour="inkGreen" reach={1.7} />}

@@ -28,7 +28,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         {isDenied ? (
           <View className="flex-row items-center gap-3">
             <Text variant="second" tone="inkSoft" tight className="flex-1">
-              Allow it to be on the map.
+              To share, allow it in your settings.
             </Text>
             <Pill label="Open settings" size="row" onPress={system.openSettings} />
           </View>
