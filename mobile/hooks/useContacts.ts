@@ -1,12 +1,8 @@
 import type { Contact, ContactRequest, Page } from '@farhail/protocol';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useRadio } from '../context/radio';
 import { alphabetical } from '../utils/lists';
-import { refresh } from '../utils/refresh';
-
-const CONTACTS = { queryKey: ['contacts'] };
-const BLOCKS = { queryKey: ['blocks'] };
+import { LISTS, refresh } from '../utils/queries';
 
 export type Bond = 'contact' | 'incoming' | 'outgoing';
 
@@ -21,28 +17,19 @@ const byName = ({ items }: Page<Contact>) =>
 /** Contacts and open requests, from A to Z. */
 export function useContacts() {
   const { api } = useRadio();
-  return useQuery({ ...CONTACTS, queryFn: () => api.contacts().then(byName) });
+  return useQuery({ queryKey: LISTS.contacts, queryFn: () => api.contacts().then(byName) });
 }
+
+/** How many contact requests wait for the user's answer. */
+export const useRequestCount = (): number =>
+  useContacts().data?.filter((contact) => bondOf(contact) === 'incoming').length ?? 0;
 
 export function useBlocks() {
   const { api } = useRadio();
   return useQuery({
-    ...BLOCKS,
+    queryKey: LISTS.blocks,
     queryFn: async () => alphabetical((await api.blocks()).items, ({ displayName }) => displayName),
   });
-}
-
-/** Mounted once, so that both lists follow the server whether or not they are on screen. */
-export function useContactsRefresh() {
-  const { connection } = useRadio();
-  const queries = useQueryClient();
-  useEffect(() => {
-    const stops = [
-      connection.on('contacts.changed', () => void refresh(queries, CONTACTS)),
-      connection.on('blocks.changed', () => void refresh(queries, BLOCKS)),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [connection, queries]);
 }
 
 /** Each change settles once the lists show it, so that a control never flicks back to its old state. */
@@ -50,7 +37,7 @@ export function useContactChanges() {
   const { api } = useRadio();
   const queries = useQueryClient();
 
-  async function shown<Reply>(request: Promise<Reply>, lists = [CONTACTS]) {
+  async function shown<Reply>(request: Promise<Reply>, lists = [LISTS.contacts]) {
     const reply = await request;
     await Promise.all(lists.map((list) => refresh(queries, list)));
     return reply;
@@ -61,7 +48,7 @@ export function useContactChanges() {
     accept: ({ id }: Contact) => shown(api.answerContact(id, { status: 'accepted' })),
     decline: ({ id }: Contact) => shown(api.answerContact(id, { status: 'declined' })),
     drop: ({ id }: Contact) => shown(api.dropContact(id)),
-    block: (userId: string) => shown(api.block(userId), [CONTACTS, BLOCKS]),
-    unblock: (userId: string) => shown(api.unblock(userId), [BLOCKS]),
+    block: (userId: string) => shown(api.block(userId), [LISTS.contacts, LISTS.blocks]),
+    unblock: (userId: string) => shown(api.unblock(userId), [LISTS.blocks]),
   };
 }

@@ -1,10 +1,10 @@
 import { mayChangeRole, mayRemove, type Conversation, type Role } from '@farhail/protocol';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRadio } from '../context/radio';
+import { LISTS, refresh } from '../utils/queries';
 import type { RosterEntry } from '../utils/roster';
 import { isolated } from '../utils/words';
 import { useBlockAction, type PersonAction } from './useBlockAction';
-import { membersKey } from './useMembers';
 
 /** What the user's role lets them do to one member. */
 export function useMemberActions(
@@ -17,11 +17,11 @@ export function useMemberActions(
   if (!member || member.isMe) return [];
 
   const name = isolated(member.displayName);
-  const refresh = () => queries.invalidateQueries({ queryKey: membersKey(group.id) });
+  const shown = () => refresh(queries, LISTS.members(group.id));
   const appoint = (role: Role, action: Omit<PersonAction, 'run'>) =>
     mayChangeRole(group.role, member.role, role) && {
       ...action,
-      run: () => api.patchMember(group.id, member.id, { role }).then(refresh),
+      run: () => api.patchMember(group.id, member.id, { role }).then(shown),
     };
 
   const actions: (PersonAction | false)[] = [
@@ -47,7 +47,7 @@ export function useMemberActions(
         confirmLabel: 'Remove',
         done: `${name} was removed.`,
       },
-      run: () => api.dropMember(group.id, member.id).then(refresh),
+      run: () => api.dropMember(group.id, member.id).then(shown),
     },
     blockAction(member),
   ];

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { CallSheets } from '../components/calls';
 import { PALETTES } from '../constants/palette';
 import { useRadio } from '../context/radio';
-import { useMembersRefresh } from '../hooks/useMembers';
 import { useNotes } from '../hooks/useNotes';
 import { usePalette } from '../hooks/usePalette';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
@@ -29,7 +28,6 @@ export function Navigator() {
   const hasProfile = useStore(useRadio().profile.state, (account) => account.profileComplete);
   const palette = usePalette();
   useNotes();
-  useMembersRefresh();
 
   const theme = {
     ...DefaultTheme,

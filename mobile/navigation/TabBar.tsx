@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Badge, Icon, Text, Touch, type IconName } from '../components/base';
 import { NowPlayingLine } from '../components/listening';
-import { useRequestBadge } from '../hooks/useRequestBadge';
+import { useRequestCount } from '../hooks/useContacts';
 import { useUnreadTotal } from '../hooks/useUnreadTotal';
 import { counted } from '../utils/words';
 import type { TabRoutes } from './routes';
@@ -18,7 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const tabs: Tab[] = [
     { name: 'Talk', icon: 'mic' },
     { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countOf: 'unread message' },
-    { name: 'Contacts', icon: 'people', count: useRequestBadge(), countOf: 'request' },
+    { name: 'Contacts', icon: 'people', count: useRequestCount(), countOf: 'request' },
     { name: 'Settings', icon: 'settings' },
   ];
   const current = state.routes[state.index]?.name;
