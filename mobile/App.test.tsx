@@ -52,6 +52,17 @@ test('the buzz and "Release to send" wait until a slow microphone is capturing',
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
+test('the press that asks for the microphone sends nothing, and says to hold again', async () => {
+  const { ana, server, north, pass } = await openApp();
+  ana.microphone.permission = 'unasked';
+  await act(ana.radio.hold.checkPermission);
+  await finger.down();
+  await finger.up();
+  await pass(1500);
+  expect(screen.getByText(/Hold again to talk/)).toBeOnTheScreen();
+  expect(server.messagesIn(north)).toEqual([]);
+});
+
 test.each([
   ['another screen covers Talk', () => tap('Open chat')],
   ['the screen unmounts', () => screen.unmountAsync()],

@@ -5,6 +5,7 @@ import type { PressableProps } from 'react-native';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useRadio } from '../context/radio';
 import { useServices } from '../context/services';
+import { showToast } from '../utils/toasts';
 
 /** A rectangle, measured from the button's top left corner. */
 export interface Area {
@@ -21,6 +22,17 @@ const isOn = ({ left, top, width, height }: Area, { x, y }: { x: number; y: numb
   Math.abs(x - left - width / 2) <= width / 2 + AIM_SLACK &&
   Math.abs(y - top - height / 2) <= height / 2 + AIM_SLACK;
 
+/** The very first press only opens the system's prompt, and the talker must learn that nobody heard it. */
+function press(hold: Radio['hold'], conversationId: string) {
+  if (hold.access.getState().permission === 'unasked') {
+    const unsubscribe = hold.access.subscribe(({ permission }) => {
+      unsubscribe();
+      if (permission === 'granted') showToast('The microphone is ready. Hold again to talk.');
+    });
+  }
+  hold.press(conversationId);
+}
+
 function createControl(hold: Radio['hold'], conversationId: string, cancelArea: Area) {
   // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
   const finger = { isDown: false };
@@ -36,7 +48,7 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
     .runOnJS(true)
     .onBegin(() => {
       finger.isDown = true;
-      hold.press(conversationId);
+      press(hold, conversationId);
     })
     .onTouchesMove(follow)
     .onTouchesUp(follow)
@@ -48,7 +60,7 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
     });
 
   function toggle() {
-    if (hold.state.getState().phase === 'idle') hold.press(conversationId);
+    if (hold.state.getState().phase === 'idle') press(hold, conversationId);
     else hold.release();
   }
 
