@@ -1,8 +1,10 @@
 import { titleOf } from '@farhail/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useRadio } from '../context/radio';
 import { named } from '../utils/lists';
+import { useBackButton } from './useBackButton';
 import { useGoTo } from './useGoTo';
 import { useServerNow } from './useServerNow';
 
@@ -10,6 +12,7 @@ export function useConversationList() {
   const all = useStore(useRadio().directory.state, ({ conversations }) => conversations);
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
+  useBackButton(useIsFocused() && query !== null, () => setQuery(null));
   return {
     conversations: named(all, titleOf, query ?? ''),
     hasAny: all.length > 0,

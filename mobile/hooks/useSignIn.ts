@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
 import { useAction } from './useAction';
+import { useBackButton } from './useBackButton';
 
 type Request = 'sendCode' | 'resend' | 'signIn';
 
@@ -48,6 +49,12 @@ export function useSignIn() {
     },
   );
 
+  function changeAddress() {
+    setFailure(null);
+    setSentTo(null);
+  }
+  useBackButton(!!sentTo, changeAddress);
+
   return {
     addressControl: addressForm.control,
     codeControl: codeForm.control,
@@ -57,9 +64,6 @@ export function useSignIn() {
     running: busy ? latest : null,
     failure: failure ? explain(failure) : null,
     retry: failure instanceof Unreachable ? () => run(latest) : undefined,
-    changeAddress() {
-      setFailure(null);
-      setSentTo(null);
-    },
+    changeAddress,
   };
 }

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,12 +21,14 @@ interface Props {
 /** A signed-in screen: header, connection strip and content, all clear of the phone's edges. */
 export function Screen({ title, heading, back, actions, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const route = useRoute();
   const goTo = useGoTo();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View
       role="main"
       aria-label={title}
+      testID={route.name}
       className="flex-1 bg-page"
       style={{ paddingBottom: isAboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
     >

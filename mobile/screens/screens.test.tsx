@@ -1,0 +1,111 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { createCrew } from '../../test/support/memory/world';
+import { routeNames } from '../../test/support/routeNames';
+import { App } from '../App';
+import { createMediaTools } from '../services/media';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+const button = (name) => screen.getByRole('button', { name });
+const testOnAndroid = Platform.OS === 'android' ? test : () => {};
+
+/** Fills the lists that the in-memory server does not keep, so that their rows mount too. */
+function answerLists({ server, ana, cy, north }) {
+  const person = server.accounts.get(cy);
+  const tags = ['hiking'];
+  const lists = {
+    members: [{ ...person, userId: cy, role: 'member' }],
+    contacts: [{ id: cy, person, status: 'accepted', conversationId: north }],
+    blocks: [person],
+    groups: [
+      { id: 'hills', name: 'Hills', tags, sharedTags: tags, memberCount: 8, standing: 'open' },
+    ],
+    shares: [],
+  };
+  const { request } = ana.link.transport;
+  ana.link.transport.request = async (call) => {
+    const items = lists[call.path.split('/').at(-1)];
+    return items ? { status: 200, data: { items, next: null, basis: 'interests' } } : request(call);
+  };
+}
+
+async function openApp() {
+  const crew = await createCrew();
+  const { client, microphone } = crew.ana;
+  answerLists(crew);
+  await renderAsync(<App services={{ client, system: {}, media: createMediaTools(microphone) }} />);
+
+  // The first moment brings the server's replies, and the second hands them to the screens.
+  const settle = () => act(() => crew.pass().then(() => jest.advanceTimersByTime(0)));
+  async function tap(name, role = 'button') {
+    await fireEventAsync.press(screen.getByRole(role, { name }));
+    await settle();
+  }
+  await settle();
+  return { ...crew, settle, tap };
+}
+
+test('every screen mounts with its content', async () => {
+  const { server, ana, cy, north, say, settle, tap } = await openApp();
+  const mounted = new Set();
+  async function visit(opener, content, role) {
+    if (opener) await tap(opener, role);
+    expect(screen.getAllByText(content)).not.toEqual([]);
+    mounted.add(screen.getByTestId(/^[A-Z]/).props.testID);
+  }
+  const peek = (opener, content) => visit(opener, content).then(() => tap('Back'));
+
+  server.post(north, cy, { kind: 'photo', mediaKey: server.newId(), width: 4, height: 3 });
+  say(north, 'hello');
+  server.to(ana.id)('conversation', { ...server.viewOf(north, ana.id), role: 'owner' });
+  await settle();
+  await visit(null, 'Hold to talk');
+  await peek('Open map', 'Nobody is sharing');
+  await visit('Open chat', 'Say hello');
+  await tap('Save clip');
+  await peek('Open photo from Cy', /^Today, /);
+  await visit('North, Members', 'Cy');
+  await peek('Edit group', 'Hiking');
+  await peek('Invite contacts', 'Already in the group');
+  await tap('Back');
+  await tap('Back');
+
+  for (const name of ['East', 'West', 'Yard', 'Depot']) server.group(name, [ana.id]);
+  await visit('Conversations', 'Depot', 'tab');
+  await peek('Find groups', 'Hills');
+  await visit('Contacts', 'Cy', 'tab');
+  await visit('Settings', 'Receive all channels', 'tab');
+  await peek(/^Edit profile/, 'Hiking');
+  await peek('Saved voices', 'Cy');
+  await peek(/Choose groups/, 'Depot');
+  await peek('Blocked people', 'Unblock');
+
+  await act(async () => ana.radio.profile.state.setState({ profileComplete: false }));
+  await visit(null, 'Profile setup');
+  expect([...mounted].sort()).toEqual(routeNames());
+
+  void ana.client.signOut();
+  await settle();
+  expect(button('Send code')).toBeOnTheScreen();
+});
+
+testOnAndroid(
+  'the back button closes a search, and leads from the code to the address',
+  async () => {
+    const { ana, settle, tap } = await openApp();
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await tap('Conversations', 'tab');
+    await tap('Search');
+    await pressBack();
+    expect(button('Search')).toBeOnTheScreen();
+
+    void ana.client.signOut();
+    await settle();
+    await fireEventAsync.changeText(screen.getByLabelText('Email address'), 'ana@example.com');
+    await tap('Send code');
+    expect(button('Sign in')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue('ana@example.com');
+  },
+);
