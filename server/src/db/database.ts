@@ -40,6 +40,8 @@ export function openDatabase(url: string, log: Logger) {
     // The first clip after a quiet spell should not wait for a new connection.
     min: 3,
     keepAlive: true,
+    // Compiling a long list's query takes far longer than running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECT_WITHIN_MS,
     query_timeout: ANSWER_WITHIN_MS,
     // A server that vanishes in a transaction must not keep a conversation locked.

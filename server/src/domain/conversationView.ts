@@ -1,5 +1,5 @@
 import { MAX_UNREAD_COUNT, type Conversation, type ConversationFacts } from '@farhail/protocol';
-import { and, desc, eq, gt, gte, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { conversations, memberships, messages, users, type ConversationRow } from '../db/schema';
@@ -9,7 +9,7 @@ import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guar
 import type { Links } from './links';
 import { toMessage } from './messageView';
 import { personColumns, toPerson } from './people';
-import { areInTouch, hasBlocked } from './relations';
+import { areInTouch, blockedBy } from './relations';
 
 const lastMessages = alias(messages, 'last_messages');
 const senders = alias(users, 'senders');
@@ -18,7 +18,8 @@ const isDirect = sql`${conversations.type} = 'direct'`;
 const isVisibleToMember = and(
   eq(messages.conversationId, memberships.conversationId),
   gte(messages.seq, visibleFromSeq),
-  not(hasBlocked(memberships.userId, messages.senderId)),
+  // As `not exists`, this would be a join, for which PostgreSQL reads and sorts the whole history.
+  sql`(${messages.senderId} = any(${blockedBy(memberships.userId)})) is not true`,
 );
 
 const isUnread = and(
@@ -45,9 +46,11 @@ function selectViews(db: Database, which: SQL | undefined) {
       sender: { displayName: senders.displayName, avatarFile: senders.avatarFile },
       firstSeq: visibleFromSeq,
       canSend: sql<boolean>`case when ${isDirect} then ${areInTouch(memberships.userId, users.id)} else true end`,
+      // Given a limit that it cannot foresee, the planner picks a scan that can stop early.
       unreadCount: sql<number>`(
         select count(*)::int from (
-          select from ${messages} where ${isUnread} order by ${messages.seq} limit ${MAX_UNREAD_COUNT}
+          select from ${messages} where ${isUnread} order by ${messages.seq}
+          limit (select ${MAX_UNREAD_COUNT}::int)
         ) unread
       )`,
     })
@@ -103,7 +106,7 @@ export async function viewOne(
   return toView(row, links);
 }
 
-/** After a commit: sends the member of each such membership their own view, on all their phones. */
+/** Sends the member of each such membership their own view, on all their phones. */
 export async function announceViewsWhere({ db, links, notify }: Services, which: SQL | undefined) {
   for (const row of await selectViews(db, which))
     notify([row.membership.userId], 'conversation', toView(row, links));
@@ -115,7 +118,7 @@ export const announceViews = (services: Services, conversationId: string, userId
     and(eq(memberships.conversationId, conversationId), isAnyOf(memberships.userId, userIds)),
   );
 
-/** After a commit: the caller's view, for the reply, which their other phones get too. */
+/** The caller's view, for the reply, which their other phones get too. */
 export async function announceOwnView(services: Services, conversationId: string, userId: string) {
   const view = await viewOne(services, conversationId, userId);
   services.notify([userId], 'conversation', view);

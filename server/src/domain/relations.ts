@@ -25,6 +25,9 @@ export const areInTouch = (one: Someone, other: Someone) =>
     and not ${eitherHasBlocked(one, other)}
   )`;
 
+export const blockedBy = (blocker: Someone) =>
+  sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blocker)})`;
+
 export async function blockedIdsOf(db: Database, userId: string): Promise<string[]> {
   const rows = await db
     .select({ id: blocks.blockedId })

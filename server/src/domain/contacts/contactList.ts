@@ -1,5 +1,5 @@
 import type { Contact } from '@farhail/protocol';
-import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { contacts, conversations, memberships, users } from '../../db/schema';
 import type { Reader, Services } from '../../services';
 import { announceViewsWhere } from '../conversationView';
@@ -58,7 +58,8 @@ export async function announceProfile(services: Services, userId: string) {
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
     .where(and(eq(memberships.userId, userId), eq(conversations.type, 'direct')));
   const isPeer = and(
-    inArray(memberships.conversationId, directChats),
+    // An array is applied first. With `in`, a view may be built for every membership on the server.
+    sql`${memberships.conversationId} = any(array(${directChats}))`,
     ne(memberships.userId, userId),
   );
   await announceViewsWhere(services, isPeer);
