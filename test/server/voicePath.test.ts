@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { CLIP, KIB, SOCKET } from '@farhail/protocol';
+import { parseBuffer } from 'music-metadata';
 import { afterAll, expect, test } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import {
@@ -13,6 +14,8 @@ import {
   storedKeys,
   upTo,
 } from './crew';
+
+const BARE_AAC = fixture('media/tone-1s.aac');
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -135,6 +138,7 @@ test.each([
   ['a tenth of a second', 'bad_media', fixture('media/silence-0.1s.m4a')],
   ['62 seconds', 'too_large', fixture('media/silence-62s.m4a')],
   ['too many bytes', 'too_large', padded(SPEECH, CLIP.maxBytes + 1)],
+  ['over a minute of .aac', 'too_large', Buffer.concat(Array(70).fill(BARE_AAC))],
   ['MP3 sound', 'bad_media', fixture('media/mp3-inside.m4a')],
   ['video', 'bad_media', fixture('media/video-2s.mp4')],
   ['half a file', 'bad_media', SPEECH.subarray(0, 12_000)],
@@ -143,6 +147,17 @@ test.each([
   const { id, ana } = await crew(server);
   expect(await refusalOf(ana.talk(id, clip))).toBe(outcome);
   expect(await refusalOf(ana.upload('voice', clip))).toBe(outcome);
+});
+
+test('a clip recorded as .aac reaches listeners as the .m4a that phones play', async () => {
+  const { id, ana, ben } = await crew(server);
+  const { clip, mediaUrl, durationMs } = await ben.receive(await ana.talk(id, BARE_AAC));
+  expect((await download(server, mediaUrl)).bytes).toEqual(clip);
+  expect((await parseBuffer(clip)).format).toMatchObject({
+    codec: 'MPEG-4/AAC',
+    sampleRate: CLIP.sampleRate,
+  });
+  expect(Math.abs(durationMs - 1000)).toBeLessThan(100);
 });
 
 test('a listener who stops reading is dropped, and the others go on hearing', async () => {

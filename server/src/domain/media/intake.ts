@@ -21,7 +21,7 @@ export async function sealSlot(
   { key, kind }: SlotRow,
   upload: Content,
   inspect = INSPECTORS[kind],
-): Promise<SlotRow> {
+): Promise<SlotRow & { clip?: Buffer }> {
   const { content, format, ...facts } = await inspect(upload);
   await store.put(key, content).catch(Outage.of('media store'));
   const [sealed] = await db
@@ -34,6 +34,7 @@ export async function sealSlot(
     await store.remove(key).catch(Outage.of('media store'));
     throw incomplete();
   }
-  if (kind === 'voice' && Buffer.isBuffer(content)) hotClips.set(key, content);
-  return sealed;
+  const clip = kind === 'voice' && Buffer.isBuffer(content) ? content : undefined;
+  if (clip) hotClips.set(key, clip);
+  return { ...sealed, clip };
 }

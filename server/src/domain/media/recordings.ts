@@ -1,6 +1,7 @@
 import { CLIP, MIB, Refusal, SECOND, VIDEO } from '@farhail/protocol';
 import { BufferSource, FilePathSource, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny';
 import type { Content } from '../../storage/mediaStore';
+import { wrapBareAac } from './bareAac';
 import { claimedFragmentSamples } from './fragments';
 import type { Inspect } from './inspection';
 import { tooLarge } from './slots';
@@ -8,6 +9,7 @@ import { tooLarge } from './slots';
 // Encoders pad and trim, and a recorder takes a moment to start and to stop.
 const SHORTFALL_MS = 200;
 const OVERRUN_MS = 900;
+const LONGEST_CLIP_MS = CLIP.maxMs + OVERRUN_MS;
 const HEADER_SLACK_MS = 500;
 // Both are several times what a minute of slow motion with spatial sound has.
 const MAX_SAMPLES = 100_000;
@@ -46,12 +48,16 @@ async function probe(upload: Content, type: 'audio' | 'video') {
   }
 }
 
-export const inspectClip: Inspect = async (content) => {
+export const inspectClip: Inspect = async (upload) => {
+  // What cannot be read here is refused below.
+  const content = Buffer.isBuffer(upload)
+    ? await wrapBareAac(upload, LONGEST_CLIP_MS).catch(() => upload)
+    : upload;
   const clip = await probe(content, 'audio');
   if (clip?.codec !== 'aac' || !clip.isAlone)
-    throw new Refusal('bad_media', 'A clip must be whole AAC sound in an MP4 file.');
+    throw new Refusal('bad_media', 'A clip must be whole AAC sound, as .m4a or .aac.');
   const { durationMs } = clip;
-  if (durationMs > CLIP.maxMs + OVERRUN_MS) throw tooLarge('voice');
+  if (durationMs > LONGEST_CLIP_MS) throw tooLarge('voice');
   if (durationMs < CLIP.minMs - SHORTFALL_MS)
     throw new Refusal('bad_media', `A clip must last at least ${CLIP.minMs / SECOND} seconds.`);
   return { content, format: 'm4a', durationMs };

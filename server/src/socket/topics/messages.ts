@@ -13,13 +13,12 @@ import { listener, type Listener, type Topic } from '../topic';
 /** As much as is needed to address an `ack`, however broken the rest may be. */
 const Labelled = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
-/** Stores a clip that came in pieces, and returns its bytes. */
+/** Stores a clip that came in pieces, and returns it as stored. */
 async function sealPieces(request: SendRequest, { pieces, caller }: Phone, services: Services) {
   if (request.kind !== 'voice') return undefined;
   try {
-    const clip = await pieces.assemble(request);
-    if (clip) await sealSlot(services, clip.slot, clip.bytes);
-    return clip?.bytes;
+    const whole = await pieces.assemble(request);
+    return whole ? (await sealSlot(services, whole.slot, whole.bytes)).clip : undefined;
   } catch (error) {
     // A repeat gets the first message back, whatever became of its own upload.
     const { earlier } = await findEarlier(services, caller.userId, request.clientId);
