@@ -44,10 +44,11 @@ export async function audienceOf(
     .then(theRow);
 }
 
-export async function memberIdsOf(db: Database, conversationId: string): Promise<string[]> {
-  const rows = await db
-    .select({ id: memberships.userId })
+export async function memberIdsOf(db: Database, conversationId: string, which = sql`true`) {
+  const { ids } = await db
+    .select({ ids: idsWhere(which) })
     .from(memberships)
-    .where(eq(memberships.conversationId, conversationId));
-  return rows.map(({ id }) => id);
+    .where(eq(memberships.conversationId, conversationId))
+    .then(theRow);
+  return ids;
 }

@@ -1,9 +1,9 @@
 import { MINUTE, Refusal, type LocationShare, type LocationUpdate } from '@farhail/protocol';
-import { and, eq, gt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, not, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
-import { theRow } from '../db/sql';
 import type { Reader, Services } from '../services';
+import { memberIdsOf } from './audience';
 import { commit, lockPeople, type Change } from './change';
 import { lockConversation, requireSender } from './guard';
 import { personColumns, toPerson } from './people';
@@ -45,19 +45,8 @@ export async function sharesSeenBy(
   }));
 }
 
-async function viewersOf(db: Database, { conversationId, userId }: ShareKey) {
-  const { ids } = await db
-    .select({ ids: sql<string[] | null>`json_agg(${memberships.userId})` })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.conversationId, conversationId),
-        not(eitherHasBlocked(userId, memberships.userId)),
-      ),
-    )
-    .then(theRow);
-  return ids ?? [];
-}
+const viewersOf = (db: Database, { conversationId, userId }: ShareKey) =>
+  memberIdsOf(db, conversationId, not(eitherHasBlocked(userId, memberships.userId)));
 
 async function announceShare(change: Change, key: ShareKey) {
   const [share] = await sharesSeenBy(change, key.userId, isShare(key));

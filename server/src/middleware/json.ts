@@ -12,5 +12,7 @@ export async function readJson(request: Request, response: Response): Promise<un
       ? new Refusal('too_large', `A request can be up to ${MAX_BODY_BYTES / KIB} KB.`)
       : new Refusal('invalid', 'The request is not valid JSON.');
   });
+  if (request.body === undefined)
+    throw new Refusal('invalid', 'The request needs a body of type application/json.');
   return request.body as unknown;
 }
