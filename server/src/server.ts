@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { applyMigrations, openDatabase } from './db/database';
 import { createLinks, createSigner } from './domain/links';
+import { createQuotaCheck } from './domain/media/quota';
 import { sweep } from './domain/retention';
 import { describeError } from './faults';
 import { createHttpServer, mountRoutes, type HttpOptions } from './http';
@@ -73,6 +74,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     links: createLinks(sign),
     limits,
     limiter: createLimiter(limits, redis?.commands),
+    checkQuota: createQuotaCheck(database.db, limits.storedBytes),
     mailer,
     store,
     hotClips: createHotClips(store),

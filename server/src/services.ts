@@ -2,6 +2,7 @@ import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Database, Transact } from './db/database';
 import type { Links, Sign } from './domain/links';
+import type { CheckQuota } from './domain/media/quota';
 import type { Limiter, Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/pushSender';
@@ -24,6 +25,7 @@ export interface Services extends Reader, Notifier {
   sign: Sign;
   limits: Limits;
   limiter: Limiter;
+  checkQuota: CheckQuota;
   mailer: Mailer;
   store: MediaStore;
   hotClips: HotClips;

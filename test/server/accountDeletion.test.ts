@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { DELETED_USER_NAME, READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { befriend, groupOf, signIn } from '../support/people';
@@ -138,4 +140,17 @@ test('a deletion goes through while another phone is saving the profile', async 
   await untilWaiting(2);
   await busyGroup.release();
   expect([await deletion, await saving]).toEqual(['accepted', 'unauthorized']);
+});
+
+test('asking for an upload slot just as the account goes is no fault', async () => {
+  const ana = await signIn(server);
+  const headers = { Authorization: `Bearer ${ana.token}`, 'Content-Type': 'application/json' };
+  const asking = request(`${server.url}/media`, { method: 'POST', headers });
+  const replied = once(asking, 'response');
+  // The token is checked before the body is read.
+  asking.flushHeaders();
+  await ana.api.deleteAccount();
+  asking.end(JSON.stringify({ kind: 'voice', contentType: 'audio/mp4' }));
+  const [reply] = await replied;
+  expect([200, 401]).toContain(reply.resume().statusCode);
 });

@@ -1,6 +1,6 @@
 import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { rawRequest, signIn } from '../support/people';
+import { personAt, rawRequest, signIn } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import { crew, online, refusalOf, SHORT_CLIP, upTo } from './crew';
 
@@ -70,6 +70,25 @@ test('an account whose storage is full is told so, and can go on once there is r
   ).toBe('limit_reached');
   await ana.ask('discard', { mediaKey });
   expect(await refusalOf(ana.talk(id))).toBe('accepted');
+});
+
+test('storage counts old and new files on every server, and comes back when old ones go', async () => {
+  const limits = { storedBytes: 2 * SHORT_CLIP.length };
+  const [first, second] = [await serverWith({ limits }), await serverWith({ limits })];
+  const ana = await online(await signIn(first));
+  const [{ key }] = await home.database.query(
+    `insert into slots (owner_id, kind, size, avatar_of, created_at)
+     values ($1, 'voice', $2, $1, now() - interval '2 days') returning key`,
+    [ana.id, SHORT_CLIP.length],
+  );
+  const tooLate = await ana.ask('piece', { mediaKey: key, offset: 0, bytes: Buffer.from('clip') });
+  expect(tooLate.error.code).toBe('upload_incomplete');
+  await ana.takeSlot();
+
+  await personAt(second.url, ana).upload('voice', SHORT_CLIP);
+  expect(await refusalOf(ana.takeSlot())).toBe('limit_reached');
+  await home.database.query('delete from slots where key = $1', [key]);
+  expect(await refusalOf(ana.takeSlot())).toBe('accepted');
 });
 
 test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {

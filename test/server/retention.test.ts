@@ -1,8 +1,9 @@
+import { DELETED_USER_NAME } from '@farhail/protocol';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { groupOf } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, download, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
+import { crew, download, refusalOf, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -84,4 +85,33 @@ test('the files of a deleted group and a deleted account’s avatar go, but that
   await ben.api.deleteAccount();
   await server.sweep();
   expect(await statuses()).toEqual([404, 404, 200]);
+});
+
+test('a long history is out of sight as soon as its sender or group is deleted, and then swept', async () => {
+  const { id, ana, ben } = await crew(server);
+  await fillWithTexts(id, 1200);
+  await query(
+    `with theirs as (update messages set sender_id = $2 where conversation_id = $1 returning id)
+     insert into slots (owner_id, kind, state, message_id) select $2, 'voice', 'spent', id from theirs`,
+    [id, ben.id],
+  );
+  const isStored = async (text) =>
+    (
+      await query(
+        `select strpos(schema_to_xml('public', false, false, '')::text, $1) > 0 as found`,
+        [text],
+      )
+    )[0].found;
+
+  await ben.api.deleteAccount();
+  expect(
+    (await wholeHistory(ana, id)).map(({ senderId, senderName }) => [senderId, senderName]),
+  ).toEqual(Array(1200).fill([null, DELETED_USER_NAME]));
+  await Promise.all([server.sweep(), server.sweep()]);
+  expect([await isStored(ben.id), await isStored(id)]).toEqual([false, true]);
+
+  await ana.api.deleteGroup(id);
+  expect(await refusalOf(ana.api.history(id, {}))).toBe('not_found');
+  await Promise.all([server.sweep(), server.sweep()]);
+  expect(await isStored(id)).toBe(false);
 });

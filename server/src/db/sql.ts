@@ -4,6 +4,8 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 export const isAnyOf = (column: SQLWrapper, ids: readonly string[]) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
+export const ago = (ms: number) => new Date(Date.now() - ms);
+
 /** The row of a statement that always gives exactly one. */
 export function theRow<Row>([row]: Row[]): Row {
   if (!row) throw new Error('A statement that always returns a row returned none.');

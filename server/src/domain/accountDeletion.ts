@@ -1,38 +1,66 @@
 import { DELETED_USER_NAME } from '@farhail/protocol';
-import { and, eq, sql } from 'drizzle-orm';
-import { conversations, memberships, users, type ConversationRow } from '../db/schema';
-import { isAnyOf, theRow } from '../db/sql';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { conversations, memberships, shares, users } from '../db/schema';
+import { isAnyOf } from '../db/sql';
 import { endCalls, isCallWith } from './calls';
 import { lockPeople, type Change } from './change';
 import { tellContactsOf } from './contacts/contactList';
-import { announceViewsWhere } from './conversationView';
-import { appoint } from './groups/roles';
-import { dissolve, release, rosterOf } from './groups/roster';
-import { isMembership } from './guard';
+import { announceViewsWhere, toFacts } from './conversationView';
+import { BY_SENIORITY, dissolve } from './groups/roster';
+import { clearLeftovers } from './leftovers';
+import { endShares } from './shares';
+
+const { conversationId } = memberships;
 
 /** In order of id, so that two people deleting their accounts cannot each wait for the other. */
-async function lockConversationsOf({ db }: Change, userId: string) {
-  const rows = await db
-    .select({ conversation: conversations })
+const lockConversationsOf = ({ db }: Change, userId: string) =>
+  db
+    .select({ id: conversations.id, type: conversations.type, ownerId: conversations.ownerId })
     .from(memberships)
-    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .innerJoin(conversations, eq(conversations.id, conversationId))
     .where(eq(memberships.userId, userId))
     .orderBy(conversations.id)
     .for('no key update', { of: conversations });
-  return rows.map(({ conversation }) => conversation);
+
+function appointHeirs({ db }: Change, groupIds: string[]) {
+  const heirs = db
+    .selectDistinctOn([conversationId], { conversationId, userId: memberships.userId })
+    .from(memberships)
+    .where(isAnyOf(conversationId, groupIds))
+    .orderBy(conversationId, ...BY_SENIORITY);
+  return db
+    .update(memberships)
+    .set({ role: 'owner' })
+    .where(sql`(${conversationId}, ${memberships.userId}) in ${heirs}`);
 }
 
-/** The most senior of those who stay takes over from an owner. If nobody stays, nothing does. */
-async function withdraw(change: Change, conversation: ConversationRow, userId: string) {
-  const { id, ownerId, memberCount } = conversation;
-  // They may have been removed while this change waited for the lock.
-  if (!(await change.db.$count(memberships, isMembership(id, userId)))) return;
-  if (memberCount === 1) return dissolve(change, id);
-  if (ownerId === userId) {
-    const [, ...heirs] = await rosterOf(change, id);
-    await appoint(change, conversation, theRow(heirs).userId, 'owner');
-  }
-  await release(change, conversation, userId, 'left');
+/** Brings these conversations in line with who is left in them. If nobody is, nothing stays. */
+async function recount(change: Change, ids: string[]) {
+  const { db, notify } = change;
+  const { userId, role } = memberships;
+  const staying = db
+    .select({
+      conversationId,
+      ids: sql<string[]>`array_agg(${userId})`.as('ids'),
+      owner: sql`(array_agg(${userId}) filter (where ${role} = 'owner'))[1]`.as('owner'),
+    })
+    .from(memberships)
+    .where(isAnyOf(conversationId, ids))
+    .groupBy(conversationId)
+    .as('staying');
+  const kept = await db
+    .update(conversations)
+    .set({
+      memberCount: sql`cardinality(${staying.ids})`,
+      ownerId: sql`${staying.owner}`,
+      pairKey: null,
+    })
+    .from(staying)
+    .where(eq(conversations.id, staying.conversationId))
+    .returning({ ...getTableColumns(conversations), memberIds: staying.ids });
+  for (const row of kept) notify(row.memberIds, 'conversation.changed', toFacts(row));
+  const keptIds = new Set(kept.map(({ id }) => id));
+  for (const id of ids) if (!keptIds.has(id)) await dissolve(change, id);
 }
 
 const forgetInviter = ({ db }: Change, userId: string) =>
@@ -49,11 +77,27 @@ export async function eraseAccount(change: Change, userId: string) {
   await lockPeople(change, userId);
   const joined = await lockConversationsOf(change, userId);
   const directIds = joined.filter(({ type }) => type === 'direct').map(({ id }) => id);
+  const ownedIds = joined.filter(({ ownerId }) => ownerId === userId).map(({ id }) => id);
   await endCalls(change, isCallWith(userId));
-  for (const conversation of joined) await withdraw(change, conversation, userId);
+  await endShares(change, eq(shares.userId, userId));
+
+  // Nobody can talk in these conversations meanwhile, so they are left all at once.
+  const left = await db
+    .delete(memberships)
+    .where(eq(memberships.userId, userId))
+    .returning({ id: conversationId });
+  await appointHeirs(change, ownedIds);
+  await recount(
+    change,
+    left.map(({ id }) => id),
+  );
   await tellContactsOf(change, userId);
   await forgetInviter(change, userId);
-  await db.update(conversations).set({ pairKey: null }).where(isAnyOf(conversations.id, directIds));
   await db.delete(users).where(eq(users.id, userId));
-  await announceViewsWhere(change, isAnyOf(memberships.conversationId, directIds));
+  await clearLeftovers(db, userId);
+  await announceViewsWhere(change, isAnyOf(conversationId, directIds));
+  await announceViewsWhere(
+    change,
+    and(isAnyOf(conversationId, ownedIds), eq(memberships.role, 'owner')),
+  );
 }

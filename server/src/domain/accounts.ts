@@ -14,10 +14,10 @@ const randomUserCode = () =>
   ).join('');
 
 export async function findOrRegister(db: Database, email: string) {
-  // A second round is needed only if the random code is someone else's.
+  // A second round is needed only if the random code is someone else's, or the account is just going.
   for (;;) {
     await db.insert(users).values({ email, userCode: randomUserCode() }).onConflictDoNothing();
-    const [user] = await db.select().from(users).where(eq(users.email, email));
+    const [user] = await db.select().from(users).where(eq(users.email, email)).for('key share');
     if (user) return user;
   }
 }

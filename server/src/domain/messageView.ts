@@ -11,6 +11,7 @@ export function toMessage(
 ): Message {
   return {
     ...stored,
+    senderId: sender && stored.senderId,
     senderName: sender?.displayName ?? DELETED_USER_NAME,
     senderAvatarUrl: links.download(sender?.avatarFile ?? null),
     mediaKey: mediaFile && splitFileName(mediaFile).key,

@@ -1,15 +1,19 @@
 import { HISTORY_KEPT_MS, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
 import { and, eq, inArray, isNull, lt, lte, max, or, sql } from 'drizzle-orm';
-import { conversations, messages, shownPages, signInCodes, slots } from '../db/schema';
+import { conversations, leftovers, messages, shownPages, signInCodes, slots } from '../db/schema';
+import { ago } from '../db/sql';
 import type { Services } from '../services';
+import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
-
-const BATCH = 500;
 
 /** Removes one batch, and says whether there may be more. Several servers can run it at once. */
 type Chore = (services: Services) => Promise<boolean>;
 
-const ago = (ms: number) => new Date(Date.now() - ms);
+const finishDeletions: Chore = async ({ db }) => {
+  const [due] = await db.select().from(leftovers).limit(1);
+  if (due) await clearLeftovers(db, due.id);
+  return Boolean(due);
+};
 
 /** Messages go from the start of a conversation, together with the move of its `firstSeq`. */
 const expireMessages: Chore = ({ transact }) =>
@@ -76,6 +80,7 @@ export async function sweep(services: Services) {
   for (const chore of [
     deleteExpired(signInCodes),
     deleteExpired(shownPages),
+    finishDeletions,
     expireMessages,
     eraseUnusedFiles,
   ]) {

@@ -13,7 +13,7 @@ export const slots = pgTable(
   'slots',
   {
     key: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    ownerId: uuid(),
     kind: text().$type<MediaKind>().notNull(),
     /** `filling` has one writer, `sealed` is checked and stored, `spent` was claimed or given up. */
     state: text().$type<'open' | 'filling' | 'sealed' | 'spent'>().notNull().default('open'),
@@ -27,7 +27,7 @@ export const slots = pgTable(
     createdAt: moment().notNull().defaultNow(),
   },
   (table) => [
-    index().on(table.ownerId, table.size),
+    index().on(table.ownerId, table.createdAt, table.size),
     index().on(table.messageId).where(isNotNull(table.messageId)),
     index().on(table.avatarOf).where(isNotNull(table.avatarOf)),
     index('slots_unused_index')

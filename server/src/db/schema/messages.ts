@@ -9,17 +9,16 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
 import { moment } from './columns';
-import { conversationReference } from './conversations';
 
+/** A message can outlast its conversation or its sender for a while: see `leftovers`. */
 export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey().defaultRandom(),
-    conversationId: conversationReference(),
+    conversationId: uuid().notNull(),
     seq: integer().notNull(),
-    senderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    senderId: uuid(),
     clientId: uuid().notNull(),
     kind: text().$type<MessageKind>().notNull(),
     body: text(),

@@ -13,12 +13,19 @@ import { memberIdsOf } from '../audience';
 import type { Change } from '../change';
 import { toFacts } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
+import { clearLeftovers } from '../leftovers';
 import { personColumns, toPerson } from '../people';
 import { endShares, isShare } from '../shares';
 
 type Terms = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
 
-/** Everyone by seniority: the owner, then admins, then by time of joining. */
+/** The owner, then admins, then by time of joining. */
+export const BY_SENIORITY = [
+  sql`array_position(${sql.param(Role.options)}::text[], ${memberships.role})`,
+  memberships.joinedAt,
+  memberships.userId,
+];
+
 export async function rosterOf({ db, links }: Reader, conversationId: string): Promise<Member[]> {
   const { role, joinedAt } = memberships;
   const rows = await db
@@ -26,7 +33,7 @@ export async function rosterOf({ db, links }: Reader, conversationId: string): P
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.conversationId, conversationId))
-    .orderBy(sql`array_position(${sql.param(Role.options)}::text[], ${role})`, joinedAt, users.id);
+    .orderBy(...BY_SENIORITY);
   return rows.map((row) => {
     const { id, ...person } = toPerson(row, links);
     return { userId: id, ...person, role: row.role, joinedAt: row.joinedAt.toISOString() };
@@ -123,4 +130,5 @@ export async function dissolve({ db, notify }: Change, conversationId: string) {
     reason: 'deleted',
   });
   await db.delete(conversations).where(eq(conversations.id, conversationId));
+  await clearLeftovers(db, conversationId);
 }

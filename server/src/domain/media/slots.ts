@@ -1,8 +1,8 @@
-import { MEDIA_LIMITS, MIB, Refusal, type MediaKind } from '@farhail/protocol';
-import { and, eq, ne, sum } from 'drizzle-orm';
+import { MEDIA_LIMITS, Refusal, UNCLAIMED_SLOT_LIFE_MS, type MediaKind } from '@farhail/protocol';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { slots, type SlotRow } from '../../db/schema';
-import { isAnyOf, theRow } from '../../db/sql';
+import { ago, isAnyOf, theRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 
@@ -16,26 +16,13 @@ export function checkSize(kind: MediaKind, size: number) {
   if (size > MEDIA_LIMITS[kind].maxBytes) throw tooLarge(kind);
 }
 
-async function checkQuota({ db, limits }: Services, ownerId: string) {
-  const [stored] = await db
-    .select({ bytes: sum(slots.size) })
-    .from(slots)
-    .where(eq(slots.ownerId, ownerId));
-  if (Number(stored?.bytes) < limits.storedBytes) return;
-  const megabytes = Math.ceil(limits.storedBytes / MIB).toLocaleString('en');
-  throw new Refusal(
-    'limit_reached',
-    `Your ${megabytes} MB of storage is full. Space comes back as old messages expire.`,
-  );
-}
-
 export async function openSlot(
-  services: Services,
+  { db, checkQuota }: Services,
   ownerId: string,
   kind: MediaKind,
 ): Promise<SlotRow> {
-  await checkQuota(services, ownerId);
-  return services.db.insert(slots).values({ ownerId, kind }).returning().then(theRow);
+  await checkQuota(ownerId);
+  return db.insert(slots).values({ ownerId, kind }).returning().then(theRow);
 }
 
 export const isSlotIn = (state: SlotRow['state'], key: string) =>
@@ -46,15 +33,14 @@ export const isSlotIn = (state: SlotRow['state'], key: string) =>
  * gives its `writerId`. Until it is sealed, the slot counts as full against its owner's storage.
  */
 export async function reserveSlot(
-  services: Services,
+  { db, checkQuota }: Services,
   key: string,
   writerId?: string,
 ): Promise<SlotRow> {
-  const { db } = services;
   const [slot] = await db.select().from(slots).where(eq(slots.key, key));
-  if (!slot?.ownerId) throw incomplete();
+  if (!slot?.ownerId || slot.createdAt < ago(UNCLAIMED_SLOT_LIFE_MS)) throw incomplete();
   if (writerId && slot.ownerId !== writerId) throw notYours();
-  await checkQuota(services, slot.ownerId);
+  await checkQuota(slot.ownerId);
   const [reserved] = await db
     .update(slots)
     .set({ state: 'filling', size: MEDIA_LIMITS[slot.kind].maxBytes })
