@@ -15,5 +15,5 @@ export type { Attachment, Outgoing } from './outbox/outgoing';
 export type { Radio } from './radio';
 export { titleOf } from './sync/directory';
 export type { Timeline, TimelineState } from './sync/timeline';
-export { RUN_ON_MS } from './talk/capture';
+export { MICROPHONE_OFF_AFTER_MS, RUN_ON_MS } from './talk/capture';
 export type { HoldState } from './talk/hold';

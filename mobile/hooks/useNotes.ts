@@ -1,11 +1,9 @@
-import { RUN_ON_MS, titleOf, type Note } from '@farhail/core';
+import { MICROPHONE_OFF_AFTER_MS, titleOf, type Note } from '@farhail/core';
 import { useEffect } from 'react';
 import { useRadio } from '../context/radio';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
-
-const MICROPHONE_OFF_AFTER_MS = 3 * RUN_ON_MS;
 
 function wordsFor(note: Note): string {
   switch (note.kind) {

@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import type { Cancel, Device } from '../device';
-import { RUN_ON_MS } from '../talk/capture';
+import { MICROPHONE_OFF_AFTER_MS } from '../talk/capture';
 import type { Hold } from '../talk/hold';
 import type { Scheduler } from '../time/scheduler';
 import type { Calls } from './calls';
@@ -33,8 +33,7 @@ export function ringForCalls({ device: { push }, scheduler, calls, hold }: Parts
     const isTalking = hold.state.getState().phase !== 'idle';
     conversationId = isTalking ? undefined : calls.state.getState().incoming[0]?.conversationId;
     if (conversationId === before) return;
-    // The microphone runs on for a moment after a release.
-    if (conversationId) again.set(3 * RUN_ON_MS);
+    if (conversationId) again.set(MICROPHONE_OFF_AFTER_MS);
     else push.dismiss('call');
   }
 

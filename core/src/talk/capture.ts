@@ -11,6 +11,8 @@ import { levelOf, waveformOf } from './waveform';
 
 /** Sound is still on its way through the recorder at release; stopping at once cuts the last word. */
 export const RUN_ON_MS = 100;
+/** A sound that starts this long after a release stays out of the clip. */
+export const MICROPHONE_OFF_AFTER_MS = 3 * RUN_ON_MS;
 const FOLLOW_EVERY_MS = 250;
 
 export interface CaptureParts {
