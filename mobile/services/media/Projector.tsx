@@ -41,5 +41,13 @@ export function Projector({ uri, borrowSpeaker, onFailure }: ProjectorProps) {
     };
   }, [player, borrowSpeaker]);
 
-  return <VideoView player={player} style={FILL} contentFit="contain" playsInline />;
+  return (
+    <VideoView
+      player={player}
+      style={FILL}
+      contentFit="contain"
+      playsInline
+      fullscreenOptions={{ enable: true }}
+    />
+  );
 }
