@@ -80,7 +80,7 @@ export async function openRadio(
     blockedIds: directory.state.getState().blockedIds,
     hasMuted: (conversationId) => directory.find(conversationId)?.muted ?? false,
   });
-  const queue = await openQueue({ shelf, listener });
+  const queue = await openQueue({ ...base, listener });
   const source = createClipSource({
     ...base,
     cache: await openClipCache(device.cache, folders.clips),

@@ -65,6 +65,19 @@ test('a clock set back during a hold with no network does not make the clip too 
   expect([ana.notes, ben.speaker.heard()]).toEqual([[], ['hello']]);
 });
 
+test('a clock set forward in mid-hold does not end the hold', async () => {
+  const { ana, ben, north, pass } = await createCrew();
+  ana.radio.hold.press(north);
+  await pass(SECOND);
+  ana.clockAheadMs = HOUR;
+  await pass(12 * SECOND);
+  expect(ana.microphone.isOn).toBe(true);
+
+  ana.radio.hold.release();
+  await pass(20 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['hello']);
+});
+
 test.each([DAY, -DAY])(
   'a locked phone whose clock moves by %i ms in mid-clip plays on',
   async (aheadMs) => {
@@ -111,6 +124,19 @@ test('an app killed again and again as it starts still hears each missed clip on
   }
   await pass(10 * SECOND);
   expect(ben.speaker.heard()).toEqual(said);
+});
+
+test('a damaged cursor neither replays a group’s history nor loses what was missed', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  say(north, 'before');
+  await pass(MINUTE);
+  ben.kill();
+  const key = `farhail.${ben.id}.queue`;
+  ben.disk.values.set(key, ben.disk.values.get(key).replace(north, '?'));
+  say(north, 'missed');
+  await ben.restart();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['before', 'missed']);
 });
 
 test('a clip heard on a full phone is not played again after room is made and the app restarts', async () => {

@@ -1,6 +1,7 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Shelf } from '../storage/records';
+import type { Directory } from '../sync/directory';
 import { fromRecords, QueueRecord, toRecords, type Mark, type QueueState } from './queueState';
 import {
   inPlayOrder,
@@ -14,13 +15,25 @@ import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
 
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
+interface Parts {
+  shelf: Shelf;
+  directory: Directory;
+  listener: () => Listener;
+}
+
+const markAt = (cursor: number): Mark => ({ cursor, unheard: [], overflowed: 0 });
+
 /**
  * The one queue over all conversations. Cursors live here too: stored in the same write as the
  * clips they cover, they let no restart lose a clip or queue it twice.
  */
-export async function openQueue({ shelf, listener }: { shelf: Shelf; listener: () => Listener }) {
+export async function openQueue({ shelf, directory, listener }: Parts) {
   const stored = shelf.records('queue', QueueRecord);
-  const loaded = fromRecords(await stored.load());
+  let isDamaged = false;
+  const loaded = fromRecords(await stored.load(() => (isDamaged = true)));
+  // A conversation that lost its mark would pass for a new one, and its history would play again.
+  for (const { id, lastSeq } of isDamaged ? directory.state.getState().conversations : [])
+    loaded.marks[id] ??= markAt(lastSeq);
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
   // On a slow link the news of a removal can come after clips of the membership that followed it.
@@ -52,7 +65,7 @@ export async function openQueue({ shelf, listener }: { shelf: Shelf; listener: (
 
   function markFor({ id, joinedSeq, firstSeq, lastSeq }: Conversation): Mark {
     const { hasSynced, marks } = getState();
-    const mark = marks[id] ?? { cursor: hasSynced ? 0 : lastSeq, unheard: [], overflowed: 0 };
+    const mark = marks[id] ?? markAt(hasSynced ? 0 : lastSeq);
     return { ...mark, cursor: Math.max(mark.cursor, joinedSeq, firstSeq - 1) };
   }
 

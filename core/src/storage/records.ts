@@ -8,7 +8,8 @@ const REWRITE_AFTER_MS = 5 * SECOND;
 const Header = z.object({ format: z.int() });
 
 export interface Records<Item> {
-  load(): Promise<Item[]>;
+  /** Leaves out what cannot be read, and says so through `onDamage`. */
+  load(onDamage?: () => void): Promise<Item[]>;
   /** Resolves once `snapshot`, or a later one, is stored. Saves made meanwhile share one write. */
   save(snapshot: () => Item[]): Promise<void>;
   /** Saves without waiting. A list that could not be written is tried again until it is. */
@@ -55,7 +56,7 @@ export function createShelf({ storage, clock }: Device, prefix: string) {
     return {
       save,
       saveSoon,
-      async load() {
+      async load(onDamage) {
         const [header, ...lines] = ((await storage.get(keyOf(name))) ?? '')
           .split('\n')
           .map(parseJson);
@@ -64,6 +65,7 @@ export function createShelf({ storage, clock }: Device, prefix: string) {
         }
         return lines.flatMap((line) => {
           const record = schema.safeParse(line);
+          if (!record.success) onDamage?.();
           return record.success ? [record.data] : [];
         });
       },

@@ -60,7 +60,8 @@ export async function capture(
   connection.emit('member.speaking', { conversationId, speaking: true });
   const stream = streams.openAhead();
   const stopFollowing = stream && follow(recording, stream, scheduler);
-  const cancelLimit = scheduler.after(CLIP.maxMs, () => press.end('cut'));
+  // Timers run while the app is in front, and unlike a deadline they ignore a clock set forward.
+  const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('cut'));
 
   const { how, at } = await press.ended;
   cancelLimit();

@@ -9,7 +9,7 @@ interface Deadline {
 }
 
 /**
- * Every delay in the radio goes through here. Android freezes JavaScript timers on a locked phone,
+ * Delays that also end on a locked phone. Android freezes JavaScript timers there,
  * so whatever still wakes the app (player status, socket pings, location) calls `tick`.
  */
 export function createScheduler(clock: Clock) {
