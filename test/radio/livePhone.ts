@@ -18,7 +18,7 @@ export function clipSaying(words: string) {
   return new Uint8Array(Buffer.concat([TONE, box]));
 }
 
-function decode(bytes: Uint8Array) {
+export function decode(bytes: Uint8Array) {
   const words = Buffer.from(bytes.subarray(TONE.length + BOX_HEADER_BYTES)).toString();
   return Buffer.compare(bytes, clipSaying(words)) ? null : { words, durationMs: PLAYS_FOR_MS };
 }

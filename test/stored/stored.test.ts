@@ -1,0 +1,114 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createServerTransport, systemClock } from '@farhail/core';
+import { MINUTE } from '@farhail/protocol';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { clipSaying, decode } from '../radio/livePhone';
+import { startLinkProxy } from '../support/linkProxy';
+import { createFakeLocator } from '../support/memory/locator';
+import { createFakePhone } from '../support/memory/phone';
+import { personAt } from '../support/people';
+import { createHome, startTestServer } from '../support/server';
+import { fixtureOf, releases } from './fixture';
+import { phoneView, serverView } from './views';
+
+const readMigration = (name) =>
+  readFileSync(new URL(`../../server/migrations/${name}`, import.meta.url), 'utf8');
+const hashOf = (sql) => createHash('sha256').update(sql.replaceAll('\r\n', '\n')).digest('hex');
+
+describe.each(releases())('what Farhail %s stored', (release) => {
+  const fixture = fixtureOf(release);
+  const expected = fixture.expected();
+
+  async function restoredHome() {
+    const home = await createHome();
+    onTestFinished(home.remove);
+    await fixture.restoreServer(home);
+    return home;
+  }
+
+  /** It runs on the day of the fixture, or its messages and shares would have expired. */
+  async function upgradedServer() {
+    vi.useFakeTimers({
+      toFake: ['Date'],
+      now: new Date(expected.writtenAt),
+      shouldAdvanceTime: true,
+    });
+    onTestFinished(() => vi.useRealTimers());
+    const server = await startTestServer({ home: await restoredHome() });
+    onTestFinished(server.close);
+    return { url: server.url, ana: personAt(server.url, expected.session) };
+  }
+
+  test('its migrations are unchanged, and later ones are dated after them', async () => {
+    const { database } = await restoredHome();
+    const released = await database.query(
+      'select hash, created_at::float8 as "when" from drizzle.__drizzle_migrations order by id',
+    );
+    const { entries } = JSON.parse(readMigration('meta/_journal.json'));
+    expect(entries.length, `A migration of ${release} was removed`).toBeGreaterThanOrEqual(
+      released.length,
+    );
+
+    entries.forEach(({ tag, when }, index) => {
+      if (released[index]) {
+        expect(
+          { hash: hashOf(readMigration(`${tag}.sql`)), when },
+          `${tag} was released in ${release} and never runs again: undo the edit, and add a migration`,
+        ).toEqual(released[index]);
+      } else {
+        expect(
+          when,
+          `${tag} is dated before the one it follows, so upgrades would skip it`,
+        ).toBeGreaterThan(entries[index - 1].when);
+      }
+    });
+  });
+
+  test('the server opens its database and media, and shows everything as it was', async () => {
+    const { ana } = await upgradedServer();
+    expect(await serverView(ana)).toMatchObject(expected.server);
+  });
+
+  test('the app opens its phone store with no network, and then goes on where it stopped', async () => {
+    const { url, ana } = await upgradedServer();
+    const link = await startLinkProxy(url);
+    onTestFinished(link.close);
+    const gps = createFakeLocator();
+    const phone = createFakePhone({
+      clock: systemClock,
+      transport: createServerTransport(link.url),
+      decode,
+      parts: { locator: gps.locator },
+    });
+    onTestFinished(phone.kill);
+    fixture.restorePhone(phone);
+    link.cut();
+    await phone.launch();
+    const { radio, speaker } = phone;
+    expect(phoneView(radio)).toMatchObject(expected.phone);
+
+    await expect.poll(speaker.heard).toEqual(['begun', 'waiting']);
+    radio.savedVoices.play(radio.savedVoices.state.getState().voices[0]);
+    await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard']);
+    expect(gps.hasTask).toBe(true);
+
+    link.restore();
+    phone.noticeNetworkChange();
+    await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard', 'missed']);
+    await expect
+      .poll(() => radio.outbox.state.getState().items)
+      .toMatchObject([{ content: { body: 'Refused' } }]);
+    const { lastSeq } = expected.server.conversations[expected.group];
+    const { items } = await ana.api.history(expected.group, { after: lastSeq });
+    expect(items.map(({ kind }) => kind).sort()).toEqual([
+      'location',
+      'photo',
+      'text',
+      'video',
+      'voice',
+    ]);
+    const { mediaUrl } = items.find(({ kind }) => kind === 'voice');
+    expect(await ana.api.download(mediaUrl, MINUTE)).toEqual(clipSaying('unsent'));
+  });
+});

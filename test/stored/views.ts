@@ -1,0 +1,48 @@
+import { createHash } from 'node:crypto';
+import type { Radio } from '@farhail/core';
+import { MINUTE } from '@farhail/protocol';
+import type { TestPerson } from '../support/people';
+
+const SIGNED_LINK = /\/media\/[^"]+/g;
+
+/** All that the server shows one person, with each link replaced by a hash of the file behind it. */
+export async function serverView({ api }: TestPerson) {
+  const conversations = {};
+  for (const conversation of (await api.conversations()).items) {
+    const { id } = conversation;
+    conversations[id] = {
+      ...conversation,
+      members: (await api.members(id)).items,
+      messages: (await api.history(id, {})).items,
+      shares: (await api.shares(id)).items,
+    };
+  }
+  let text = JSON.stringify({
+    account: await api.account(),
+    contacts: (await api.contacts()).items,
+    blocks: (await api.blocks()).items,
+    foundByName: (await api.findGroups({ q: 'otztal' })).items,
+    foundByTag: (await api.findGroups({ tags: ['hiking'] })).items,
+    conversations,
+  });
+  for (const link of new Set(text.match(SIGNED_LINK))) {
+    const file = await api.download(link, MINUTE);
+    text = text.replaceAll(link, createHash('sha256').update(file).digest('hex'));
+  }
+  return JSON.parse(text);
+}
+
+/** All that a radio knows with no network. */
+export function phoneView(radio: Radio) {
+  const { conversations } = radio.directory.state.getState();
+  return {
+    profile: radio.profile.state.getState(),
+    settings: radio.settings.state.getState(),
+    conversations,
+    drafts: conversations.map(({ id }) => radio.drafts.get(id)),
+    outbox: radio.outbox.state.getState(),
+    queue: radio.queue.state.getState(),
+    savedVoices: radio.savedVoices.state.getState(),
+    sharing: radio.sharing.state.getState(),
+  };
+}

@@ -1,0 +1,131 @@
+// Uses the product for a moment, and keeps what it stored as the fixture of the present version.
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CLIP, SECOND } from '@farhail/protocol';
+import { clipSaying, livePhone, until } from '../radio/livePhone';
+import { createFakeLocator } from '../support/memory/locator';
+import { befriend, groupOf, signIn } from '../support/people';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import { fixtureOf } from './fixture';
+import { phoneView, serverView } from './views';
+
+// The list of conversations is stored a few seconds after it changes.
+const ALL_STORED_MS = 7 * SECOND;
+
+const read = (path: string) => readFileSync(new URL(`../../${path}`, import.meta.url));
+const { version } = JSON.parse(read('package.json').toString());
+const picture = read('mobile/assets/notification-icon.png');
+const video = read('test/fixtures/media/video-2s.mp4');
+const server = await startTestServer({ limits: NO_LIMITS });
+
+/** Ana, with every kind of tie to others, in a group that holds every kind of message. */
+async function populate() {
+  const names = ['Ana', 'Ben', 'Blocked', 'Removed', 'Gone', 'Asking 李'];
+  const people = await Promise.all(names.map((name) => signIn(server, name)));
+  const [ana, ben, blocked, removed, gone, asking] = people;
+  const avatarKey = await ana.upload('photo', picture);
+  await ana.api.patchAccount({ interestTags: ['hiking'], avatarKey });
+  const { id: group } = await groupOf(ben, [ana, blocked, removed, gone], {
+    name: 'Ötztal Café',
+    description: 'Walks, then cake 🍰',
+    tags: ['hiking', 'driving'],
+  });
+  const { conversationId: direct } = await befriend(ana, ben);
+  const { id: quiet } = await groupOf(ben, [], { name: 'Night shift', isPublic: false });
+  await ben.api.invite(quiet, [ana.id]);
+  await ana.api.patchMember(quiet, ana.id, { muted: true });
+
+  for (const person of [blocked, gone]) await (await person.connect()).say(group, 'It’s me');
+  await ana.api.block(blocked.id);
+  await ben.api.dropMember(group, removed.id);
+  await ben.api.patchMember(group, ana.id, { role: 'admin' });
+  await gone.api.deleteAccount();
+  await asking.api.askContact({ userCode: ana.user.userCode });
+  await ben.api.ring(direct);
+  await ben.api.replyToCall(direct, { action: 'cancel' });
+
+  const socket = await ben.connect();
+  const send = (content: object) => socket.send({ conversationId: group, ...content });
+  const attach = async (kind, bytes, more = {}) =>
+    send({ kind, mediaKey: await ben.upload(kind, bytes), ...more });
+  await send({ kind: 'text', body: "Gate 'B'\nمرحبا" });
+  await send({ kind: 'location', lat: 47.08, lng: 10.97 });
+  await attach('photo', picture);
+  await attach('video', video, { posterKey: await ben.upload('photo', picture) });
+  const benSays = (words: string) =>
+    attach('voice', clipSaying(words), { levels: Array(CLIP.waveformBars).fill(60) });
+  return { ana, group, direct, benSays };
+}
+
+async function listen({ radio, speaker }, benSays) {
+  const heard = await benSays('heard');
+  await until(() => speaker.heard().length);
+  await radio.savedVoices.save(heard);
+  speaker.fault = 'call';
+  for (const words of ['skipped', 'begun', 'waiting']) await benSays(words);
+  await until(() => radio.queue.state.getState().waiting.length === 2);
+  radio.playback.skip();
+}
+
+async function fillOutbox(phone, group: string) {
+  const { outbox } = phone.radio;
+  const size = { width: 96, height: 96 };
+  phone.disk.files.set('picture', picture).set('video', video);
+  await phone.talk(group, 'unsent');
+  await outbox.addText(group, 'Unsent');
+  await outbox.addLocation(group, { lat: 47, lng: 11 });
+  for (const attachment of [
+    { kind: 'photo', uri: 'picture', contentType: 'image/png' },
+    {
+      kind: 'video',
+      uri: 'video',
+      contentType: 'video/mp4',
+      durationMs: 2000,
+      posterUri: 'picture',
+    },
+  ])
+    await outbox.addAttachment(group, { ...attachment, ...size });
+  ['picture', 'video'].forEach((uri) => phone.disk.files.delete(uri));
+}
+
+try {
+  const { ana, group, direct, benSays } = await populate();
+  const gps = createFakeLocator();
+  const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
+  const { radio } = phone;
+  radio.settings.change({
+    receiveAll: false,
+    autoPlayLocked: false,
+    tunedTo: group,
+    dismissedWelcomes: [group],
+  });
+  radio.drafts.set(direct, 'Half a\nthought');
+  await listen(phone, benSays);
+
+  const { id: deleted } = await groupOf(ana);
+  await ana.api.deleteGroup(deleted);
+  await radio.outbox.addText(deleted, 'Refused');
+  await until(() => phone.unsent()[0].failure);
+
+  for (const id of [group, direct]) await radio.sharing.start(id, 480);
+  gps.fixAt(0);
+  while (!(await ana.api.shares(direct)).items[0].lat) await sleep(20);
+
+  phone.link.cut();
+  radio.sharing.stop(direct);
+  await fillOutbox(phone, group);
+  await benSays('missed');
+  await sleep(ALL_STORED_MS);
+  await phone.switchOff();
+
+  fixtureOf(version).write(server.home, phone, {
+    writtenAt: new Date(),
+    group,
+    session: { token: ana.token, user: ana.user },
+    server: await serverView(ana),
+    phone: phoneView(radio),
+  });
+  console.log(`Wrote test/fixtures/stored/${version}.`);
+} finally {
+  await server.close();
+}
