@@ -197,3 +197,13 @@ test('with the microphone denied the camera films without sound, and closing it 
   expect(button('Send video')).toBeNull();
   expect(filesIn(Paths.cache)).toEqual([]);
 });
+
+test('the attach menu sends the phone’s position once, and closes', async () => {
+  const { sent } = await inChat();
+  await tap('Attach');
+  await tap(/^Send my location/);
+  await pass(3 * SECOND);
+  await pass();
+  expect(sent()).toMatchObject([{ kind: 'location', lat: expect.any(Number) }]);
+  expect(button('Use the camera')).toBeNull();
+});
