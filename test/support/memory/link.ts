@@ -10,8 +10,6 @@ import type { MemoryServer } from './server';
 import { answerRequest, refusalReply } from './serverRoutes';
 import { acceptSocket } from './serverSocket';
 
-export type MemoryLink = ReturnType<typeof createMemoryLink>;
-
 /** One phone's way to the in-memory server. Set its fields to make it slow or faulty. */
 export function createMemoryLink(server: MemoryServer) {
   const { clock } = server;

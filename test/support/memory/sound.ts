@@ -20,8 +20,6 @@ export function decodeClip(bytes: Uint8Array): { words: string; durationMs: numb
   return bytes.length === HEADER_BYTES + durationMs * BYTES_PER_MS ? { words, durationMs } : null;
 }
 
-export type FakeMicrophone = ReturnType<typeof createFakeMicrophone>;
-
 /** A recorder that writes as it goes and patches its header last, as an MP4 muxer does. */
 export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
   const microphone = {

@@ -4,8 +4,6 @@ import { setImmediate } from 'node:timers';
 const nextTurn = setImmediate;
 const promisesSettled = () => new Promise((resolve) => nextTurn(resolve));
 
-export type FakeTime = ReturnType<typeof createFakeTime>;
-
 /** A `Clock` that moves only when told to. */
 export function createFakeTime(start = Date.parse('2030-06-01T08:00:00Z')) {
   // The next one due is last.
