@@ -20,7 +20,7 @@ import { OwnDot, PeopleMark, PlaceMark } from './Marks';
 import { PinSheet } from './PinSheet';
 import { PlainMap } from './PlainMap';
 
-const CLUSTER_RADIUS = 72;
+const CLUSTER_RADIUS = 60;
 
 interface Props {
   size: Size;
