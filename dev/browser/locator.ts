@@ -11,16 +11,21 @@ const fixOf = ({ coords }: GeolocationPosition): Fix => ({
   ageMs: 0,
 });
 
+const askBrowser = () =>
+  new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject),
+  );
+
 /** The browser's geolocation. Its developer tools can set any position, under Sensors. */
 export function browserLocator(): Locator {
   const events = createNanoEvents<{ fix: (fix: Fix) => void }>();
+  let watches = 0;
   let stopTask: Cancel | undefined;
+  /** The position, for as long as a watch keeps it current. */
+  let fix: Fix | null = null;
 
-  const locate = () =>
-    new Promise<GeolocationPosition>((resolve, reject) =>
-      // While a watch is open, asking for a newer position than its last one waits for a move.
-      navigator.geolocation.getCurrentPosition(resolve, reject, { maximumAge: Infinity }),
-    ).then(fixOf);
+  // Beside an open watch, the browser would not answer until the position changes.
+  const locate = async () => fix ?? fixOf(await askBrowser());
 
   async function permission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -29,7 +34,7 @@ export function browserLocator(): Locator {
 
   /** A browser reports only a move, so the position is repeated as a resting phone would. */
   function watch() {
-    let fix: Fix | null = null;
+    watches++;
     const report = () => fix && events.emit('fix', fix);
     const timer = setInterval(report, REPEAT_EVERY_MS);
     const id = navigator.geolocation.watchPosition(
@@ -40,6 +45,7 @@ export function browserLocator(): Locator {
       () => (fix = null),
     );
     return () => {
+      if (--watches === 0) fix = null;
       clearInterval(timer);
       navigator.geolocation.clearWatch(id);
     };
