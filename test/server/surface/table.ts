@@ -33,14 +33,17 @@ const onBystander =
 const inDirectChat =
   (body?: object) =>
   ({ contact }) => ({ params: { id: contact.conversationId }, body });
-const message = (conversationId: string, content: object = { kind: 'text', body: 'Hello' }) => ({
+export const message = (
+  conversationId: string,
+  content: object = { kind: 'text', body: 'Hello' },
+) => ({
   body: { clientId: randomUUID(), conversationId, ...content },
 });
 
-const VOICE_SLOT = { kind: 'voice', contentType: CLIP.contentType, size: SHORT_CLIP.length };
+export const VOICE_SLOT = { kind: 'voice', contentType: CLIP.contentType, size: SHORT_CLIP.length };
 const ownersSlot = ({ people }) => people.owner.api.takeSlot(VOICE_SLOT);
 
-function signedLink(param: string, link: string) {
+export function signedLink(param: string, link: string) {
   const [path, query] = link.split('?');
   return {
     params: { [param]: path.split('/').at(-1) },
