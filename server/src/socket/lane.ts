@@ -1,7 +1,7 @@
 import { Refusal, SECOND } from '@farhail/protocol';
 import pLimit from 'p-limit';
 
-export const MAX_BACKLOG = 100;
+const MAX_BACKLOG = 100;
 
 /** Runs its jobs one at a time, in the order given, and refuses more once too many are waiting. */
 export type Lane = <Result>(job: () => Promise<Result>, maxBacklog?: number) => Promise<Result>;
