@@ -19,6 +19,20 @@ test('a phone call that takes the network too is followed by every clip, in orde
   expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y', 'Z'], []]);
 });
 
+test('a late, earlier clip goes ahead of one that a phone call has kept silent', async () => {
+  const { ben, north, south, pass, say } = await createCrew();
+  ben.speaker.fault = 'call';
+  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? SECOND : 0];
+  say(south, 'late');
+  await pass();
+  say(north, 'silent');
+  await pass(MINUTE);
+
+  ben.speaker.fault = null;
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['late', 'silent']);
+});
+
 test('with locked auto-play off, a replay cut by a phone call does not sound from the pocket', async () => {
   const { ben, north, pass, say } = await createCrew();
   ben.radio.settings.change({ autoPlayLocked: false });

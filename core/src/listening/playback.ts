@@ -92,6 +92,7 @@ export function createPlayback(parts: Parts) {
         if (cue === replaying && phase !== 'playing') return finish(cue, 'unplayable');
         if (active) active.phase = phase;
         if (cue === queued && phase === 'playing') queue.begin(clip.id);
+        if (phase === 'interrupted' && !progress.getState().positionMs) queue.putBack();
         settle();
       },
       onEnd: (outcome) => finish(cue, outcome),

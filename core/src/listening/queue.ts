@@ -139,6 +139,12 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
       if (begun) change({ ...without((clip) => clip === begun), begun });
     },
 
+    /** The begun clip made no sound after all, so it waits in its place like any other. */
+    putBack() {
+      const { begun, waiting } = getState();
+      if (begun) change({ begun: null, waiting: [begun, ...waiting].sort(inPlayOrder) });
+    },
+
     /** The clip played to its end, from the queue or by hand. */
     heard({ id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>) {
       const marks = marksWith(conversationId, ({ unheard }) => ({
