@@ -51,7 +51,7 @@ export const Conversation = ConversationFacts.extend({
 });
 export type Conversation = z.infer<typeof Conversation>;
 
-export const MAX_UNREAD_COUNT = 1000;
+export const MAX_UNREAD_COUNT = 100;
 
 /** The same words after a removal, a block or a deleted account, so that a block stays private. */
 export const READ_ONLY_REASON = 'You can no longer send messages in this chat.';
