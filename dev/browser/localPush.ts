@@ -3,8 +3,6 @@ import type { PushAlert } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 
-export type LocalPush = ReturnType<typeof createLocalPush>;
-
 /** Push with no vendor: a test button delivers it, and the frame draws its notification. */
 export function createLocalPush(token: string, soundTone: () => void) {
   const events = createNanoEvents<Record<'tap' | 'receive', (alert: PushAlert) => void>>();

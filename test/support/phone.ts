@@ -4,8 +4,6 @@ import { io } from 'socket.io-client';
 
 const PATIENCE_MS = 30_000;
 
-export type TestPhone = Awaited<ReturnType<typeof connectPhone>>;
-
 /** A raw socket that remembers every event. Resolves after `welcome`, or rejects with the refusal. */
 export async function connectPhone(url: string, token?: string, options = {}) {
   const extraHeaders = token ? { Authorization: `Bearer ${token}` } : {};
