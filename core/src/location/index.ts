@@ -1,4 +1,4 @@
 export { clustersOf, type Cluster } from './clusters';
 export * from './geometry';
-export type { Pin, PinsState } from './pins';
+export type { Pin } from './pins';
 export type { OwnShare } from './sharing';
