@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
 import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 const SLIDE = { duration: 220 };
 const GAP_ABOVE = 56;
@@ -15,6 +16,8 @@ export interface SheetProps {
   open: boolean;
   /** Must set `open` to false. */
   onClose: () => void;
+  /** It has slid in, so a field in it can take the focus. */
+  onOpened?: () => void;
   /** Its name for screen readers, and its heading unless `untitled`. */
   title: string;
   untitled?: boolean;
@@ -36,7 +39,7 @@ export function Sheet(props: SheetProps) {
   return isMounted ? <SlidingSheet {...props} /> : null;
 }
 
-function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) {
+function SlidingSheet({ open, onClose, onOpened, title, untitled, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -65,6 +68,7 @@ function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) 
             animationConfigs={SLIDE}
             topInset={insets.top + GAP_ABOVE}
             onClose={open ? onClose : undefined}
+            onChange={(at) => open && at === 0 && onOpened?.()}
             handleComponent={Handle}
             backgroundComponent={null}
             style={[styles.sheet, { backgroundColor: palette.panel }]}
@@ -91,6 +95,7 @@ function SlidingSheet({ open, onClose, title, untitled, children }: SheetProps) 
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
+      {open && <ToastHost />}
     </Overlay>
   );
 }

@@ -10,9 +10,9 @@ interface Props {
   form: CodeForm;
 }
 
-export function AddByCodeSheet({ form: { control, submission }, ...sheet }: Props) {
+export function AddByCodeSheet({ form: { control, focus, submission }, ...sheet }: Props) {
   return (
-    <Sheet title="Add a contact" {...sheet}>
+    <Sheet title="Add a contact" onOpened={focus} {...sheet}>
       <View className="gap-4 px-6">
         <FormField
           control={control}
@@ -20,7 +20,6 @@ export function AddByCodeSheet({ form: { control, submission }, ...sheet }: Prop
           label="Their code"
           placeholder={`${USER_CODE.length} letters and digits`}
           hint="They’ll find it at the top of their Contacts tab."
-          autoFocus
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

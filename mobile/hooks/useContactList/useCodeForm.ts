@@ -13,7 +13,7 @@ export type CodeForm = ReturnType<typeof useCodeForm>;
 
 export function useCodeForm(onSent: () => void) {
   const { ask } = useContactChanges();
-  const { control, handleSubmit, reset, setError } = useForm({
+  const { control, handleSubmit, reset, setError, setFocus } = useForm({
     resolver,
     defaultValues: { userCode: '' },
   });
@@ -33,5 +33,9 @@ export function useCodeForm(onSent: () => void) {
     }
   }
 
-  return { control, submission: useSubmission(handleSubmit(send)) };
+  return {
+    control,
+    focus: () => setFocus('userCode'),
+    submission: useSubmission(handleSubmit(send)),
+  };
 }
