@@ -21,8 +21,9 @@ export function useGoTo() {
         navigation.navigate('Chat', { conversationId, atSeq }, REUSE),
       map: (conversationId: string, place?: SentPlace) =>
         navigation.navigate('MapTalk', { conversationId, place }, REUSE),
-      members: (conversationId: string) =>
-        navigation.navigate('Members', { conversationId }, REUSE),
+      members: (conversationId: string, filter?: { likeMe: boolean }) =>
+        navigation.navigate('Members', { conversationId, ...filter }, REUSE),
+      invite: (conversationId: string) => navigation.navigate('InvitePicker', { conversationId }),
       conversations: () => navigation.navigate('Tabs', { screen: 'Conversations' }, REUSE),
       findGroups: () => navigation.navigate('FindGroups'),
       newGroup: () => navigation.navigate('GroupForm'),

@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import type { StackNavigation } from '../navigation/routes';
 import { useChosen } from './useChosen';
+import { useGoTo } from './useGoTo';
 import { useRoster } from './useRoster';
 
 const INTRODUCED = 3;
 
 export function useGroupWelcome(conversationId: string) {
-  const navigation = useNavigation<StackNavigation>();
+  const goTo = useGoTo();
   const { likeMinded } = useRoster(conversationId);
   return {
     closest: likeMinded.slice(0, INTRODUCED),
     likeMindedCount: likeMinded.length,
     card: useChosen(likeMinded),
-    seeLikeMinded: () => navigation.navigate('Members', { conversationId, likeMe: true }),
-    invite: () => navigation.navigate('InvitePicker', { conversationId }),
+    seeLikeMinded: () => goTo.members(conversationId, { likeMe: true }),
+    invite: () => goTo.invite(conversationId),
   };
 }

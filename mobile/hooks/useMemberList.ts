@@ -3,6 +3,7 @@ import type { StackProps } from '../navigation/routes';
 import { named } from '../utils/lists';
 import { useChosen } from './useChosen';
 import { useConversation } from './useConversation';
+import { useGoTo } from './useGoTo';
 import { useRoster } from './useRoster';
 
 export type MemberListing = ReturnType<typeof useMemberList>;
@@ -11,6 +12,7 @@ export type Exit = 'leave' | 'delete';
 
 export function useMemberList({ navigation, route }: StackProps<'Members'>) {
   const { conversationId } = route.params;
+  const goTo = useGoTo();
   const { request, everyone, likeMinded } = useRoster(conversationId);
   const [query, setQuery] = useState('');
   const [likeMe, setLikeMe] = useState(!!route.params.likeMe);
@@ -29,7 +31,7 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
     card: useChosen(everyone),
     exit,
     setExit,
-    invite: () => navigation.navigate('InvitePicker', { conversationId }),
+    invite: () => goTo.invite(conversationId),
     edit: () => navigation.navigate('GroupForm', { conversationId }),
     pickInterests: () => navigation.navigate('Profile'),
   };

@@ -42,9 +42,7 @@ export function ChatScreen({ route }: StackProps<'Chat'>) {
           <Timeline
             conversation={conversation}
             timeline={timeline}
-            footer={
-              welcome && <WelcomeCard conversation={conversation} onDismiss={welcome.dismiss} />
-            }
+            footer={welcome && <WelcomeCard group={conversation} {...welcome} />}
           />
           <NowPlayingLine exceptId={conversation.id} className="absolute inset-x-0 top-0" />
         </View>

@@ -28,7 +28,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
           <EmptyState
             icon="group-add"
             title="No contacts to invite yet"
-            message="Add people by their code first, then invite them from the group’s member list."
+            message="Only contacts can be invited. Add people by their code, or give them yours, and invite them afterwards."
           >
             {params.isNewGroup && <Pill label="Start talking" icon="mic" onPress={picker.finish} />}
             <Pill

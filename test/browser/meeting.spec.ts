@@ -32,7 +32,7 @@ test('someone who knows nobody is talking in a group within three taps, and ends
   expect(await taps.jsonValue()).toEqual({ count: 3 });
   await anns.hears(hello);
 
-  await buttonIn(nias.screen('Chat'), /, Members$/).click();
+  await button('1 member shares your interests').click();
   await button('Ann, Owner, in common: hiking').click();
   await button('Add contact, Ann').click();
   await expect(button('Requested, Ann')).toBeDisabled();

@@ -1,4 +1,4 @@
-import type { Conversation } from '@farhail/protocol';
+import { mayInvite, type Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGoTo } from '../../hooks/useGoTo';
@@ -20,6 +20,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
     .filter((face) => face.isSpeaking)
     .map((face) => `${face.displayName} is talking`);
   const openMembers = () => goTo.members(conversation.id);
+  const needsCompany = conversation.memberCount === 1 && mayInvite(conversation.role);
   return (
     <View className="flex-row justify-center pr-2">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
@@ -31,15 +32,18 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
           {seats}
         </Touch>
       </ScrollView>
-      <Touch onPress={openMembers} className="py-2.5">
-        <Seat size={size} caption="See all" tone="inkBlue">
+      <Touch
+        onPress={needsCompany ? () => goTo.invite(conversation.id) : openMembers}
+        className="py-2.5"
+      >
+        <Seat size={size} caption={needsCompany ? 'Invite' : 'See all'} tone="inkBlue">
           <View className="flex-1 items-center justify-center rounded-full bg-tile">
             {moreCount ? (
               <Text variant="tag" tone="inkBlue" allowFontScaling={false}>
                 +{moreCount}
               </Text>
             ) : (
-              <Icon name="more-horiz" tone="inkBlue" />
+              <Icon name={needsCompany ? 'person-add' : 'more-horiz'} tone="inkBlue" />
             )}
           </View>
         </Seat>

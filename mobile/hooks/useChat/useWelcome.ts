@@ -1,23 +1,28 @@
 import type { Conversation } from '@farhail/protocol';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
 import type { ChatTimeline } from './useTimeline';
 
-/** A group welcomes the user until they have sent something there or dismissed it. */
+/** A group welcomes the user until they dismiss that, or leave the Chat where they first spoke. */
 export function useWelcome(
   conversation: Conversation | undefined,
   { rows, newest, isWhole }: ChatTimeline,
 ) {
   const { settings, directory, userId } = useRadio();
   const dismissed = useStore(settings.state, (preferences) => preferences.dismissedWelcomes);
+  const [isNewcomer, setNewcomer] = useState(false);
   if (conversation?.type !== 'group' || newest !== 'ready' || dismissed.includes(conversation.id))
     return null;
 
   const reachesJoining = isWhole || (rows[0]?.message.seq ?? 0) <= conversation.joinedSeq + 1;
-  if (!reachesJoining || rows.some(({ message }) => message.senderId === userId)) return null;
+  const hasSpoken = rows.some(({ message }) => message.senderId === userId);
+  if (reachesJoining && !hasSpoken && !isNewcomer) setNewcomer(true);
+  if (!isNewcomer) return null;
 
   const stillJoined = dismissed.filter((id) => directory.find(id));
   return {
-    dismiss: () => settings.change({ dismissedWelcomes: [...stillJoined, conversation.id] }),
+    hasSpoken,
+    onDismiss: () => settings.change({ dismissedWelcomes: [...stillJoined, conversation.id] }),
   };
 }
