@@ -37,7 +37,7 @@ export function useBanner(activeId: string | undefined) {
       ? {
           icon: 'sensors',
           title: 'Listening to all channels',
-          detail: heardLast ?? 'Clips play in turn as they come',
+          detail: heardLast ?? 'Clips play as they come',
         }
       : {
           icon: 'hearing',

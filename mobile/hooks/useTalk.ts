@@ -18,6 +18,7 @@ function useFit(): Fit {
   const { top, bottom } = useSafeAreaInsets();
   const height = useSafeAreaFrame().height - top - bottom;
   if (height < 640) return { button: 128, face: 40, foot: 0, isCramped: true };
+  if (height < 700) return { button: 148, face: 44, foot: 0, isCramped: true };
   if (height < 750) return { button: 176, face: 48, foot: (height - 640) / 4, isCramped: true };
   return { button: 176, face: 56, foot: Math.min(72, (height - 680) / 2), isCramped: false };
 }

@@ -55,23 +55,18 @@ function TabButton({
       aria-selected={isCurrent}
       accessibilityHint={count ? counted(count, countOf) : undefined}
       onPress={onPress}
-      className="flex-1 items-center gap-0.5 pb-1 pt-1.5"
+      className="grow items-center gap-0.5 pb-1 pt-1.5"
     >
       <View
         className={`h-7 w-14 items-center justify-center overflow-visible rounded-full ${isCurrent ? 'bg-mine' : 'bg-panel'}`}
       >
         <Icon name={icon} size={22} tone={tone} />
         <View className="absolute -top-1 left-8 w-12 items-start">
-          <Badge value={count} />
+          <Badge fixed value={count} />
         </View>
       </View>
-      {/* "Conversations" is wider than a quarter of a small phone, and its neighbours have room. */}
-      <Text
-        variant={isCurrent ? 'tag' : 'caption'}
-        tone={tone}
-        maxFontSizeMultiplier={1.15}
-        className="pointer-events-none w-28 text-center"
-      >
+      {/* One weight for all, since a tab is as wide as its name needs. */}
+      <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.15}>
         {name}
       </Text>
     </Touch>

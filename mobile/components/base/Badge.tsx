@@ -16,9 +16,11 @@ interface Props {
   value: number | string;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  /** Ignores the system's font size, for a badge that would cover the icon it lies on. */
+  fixed?: boolean;
 }
 
-export function Badge({ value, kind = 'red', icon }: Props) {
+export function Badge({ value, kind = 'red', icon, fixed }: Props) {
   if (!value) return null;
   const { ground, tone } = KINDS[kind];
   const isCount = typeof value === 'number';
@@ -27,7 +29,7 @@ export function Badge({ value, kind = 'red', icon }: Props) {
       className={`min-w-5 flex-row items-center justify-center gap-1 rounded-full py-0.5 ${isCount ? 'px-1.5' : 'px-2'} ${ground}`}
     >
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="tag" tone={tone} tight>
+      <Text variant="tag" tone={tone} tight allowFontScaling={!fixed}>
         {isCount && value > HIGHEST_COUNT ? `${HIGHEST_COUNT}+` : value}
       </Text>
     </View>

@@ -9,7 +9,7 @@ import { Touch } from './Touch';
 export interface RowProps extends AccessibilityProps {
   title: string;
   detail?: string;
-  /** How many lines the detail may take; 0 for all it needs. */
+  /** How many lines the detail may take; 0 for all it needs, as it has without an avatar. */
   detailLines?: number;
   /** An avatar. A row that has an `icon` instead is lower. */
   leading?: ReactNode;
@@ -29,8 +29,8 @@ export interface RowProps extends AccessibilityProps {
 export function Row({
   title,
   detail,
-  detailLines = 1,
   leading,
+  detailLines = leading ? 1 : 0,
   icon,
   danger,
   children,

@@ -39,7 +39,14 @@ export function Screen({ title, heading, back, actions, children }: Props) {
           {back && <IconButton icon="arrow-back" label="Back" onPress={goTo.back} />}
           <View className={`flex-1 ${back ? 'pl-1' : ''}`}>
             {heading || (
-              <Text role="heading" variant="header" tight numberOfLines={1} className="text-left">
+              <Text
+                role="heading"
+                variant="header"
+                tight
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className="text-left"
+              >
                 {title}
               </Text>
             )}

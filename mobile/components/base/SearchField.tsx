@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { TIGHT_FONT_SCALE } from './Text';
 
 interface Props extends InputProps {
   /** Its name, and the words it shows while empty. */
@@ -22,6 +23,7 @@ export function SearchField({ label, className = '', ...input }: Props) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         className="relative min-h-11 flex-1"
         {...input}
       />

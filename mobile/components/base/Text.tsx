@@ -27,7 +27,7 @@ const TONES = {
 export type Tone = keyof typeof TONES;
 
 /** How far text in bars and on the talk controls follows the system's font size. */
-const TIGHT_FONT_SCALE = 1.3;
+export const TIGHT_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;

@@ -1,7 +1,7 @@
 import { titleOf } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
 import { useSpeakers } from '../../hooks/useSpeakers';
@@ -34,6 +34,8 @@ export const ConversationRow = memo(function ConversationRow({ conversation, now
   const title = titleOf(conversation);
   const { icon, text, tone, at } = useSecondLine(conversation);
   const when = timeOrDayOf(at, now);
+  // Large text leaves room for only a few letters beside the time.
+  const titleLines = useWindowDimensions().fontScale > 1.2 ? 2 : 1;
   return (
     <View className="flex-row items-center pr-1.5">
       <Touch
@@ -44,7 +46,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, now
         <Avatar name={title} url={conversation.peer?.avatarUrl} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="rowTitle" numberOfLines={1} className="flex-1 text-left">
+            <Text variant="rowTitle" numberOfLines={titleLines} className="flex-1 text-left">
               {title}
             </Text>
             <Text variant="caption" tone="inkSoft" tight>

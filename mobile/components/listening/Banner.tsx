@@ -26,7 +26,7 @@ export function Banner({ activeId }: { activeId?: string }) {
             onPress={() => goTo.chat(clip.conversationId)}
             className="flex-1"
           >
-            <Heading {...headline} />
+            <Heading {...headline} isName />
           </Touch>
         ) : (
           <View className="flex-1">
@@ -53,7 +53,13 @@ export function Banner({ activeId }: { activeId?: string }) {
   );
 }
 
-function Heading({ icon, title, detail, isSilent }: Headline & { isSilent?: boolean }) {
+interface HeadingProps extends Headline {
+  isSilent?: boolean;
+  /** A name may be too long to shrink into the line, so it is cut off. */
+  isName?: boolean;
+}
+
+function Heading({ icon, title, detail, isSilent, isName }: HeadingProps) {
   return (
     <View className="min-h-11 flex-row items-center gap-2.5">
       <Icon name={icon} tone={isSilent ? 'inkRed' : 'inkBlue'} />
@@ -63,6 +69,7 @@ function Heading({ icon, title, detail, isSilent }: Headline & { isSilent?: bool
           tone={isSilent ? 'inkRed' : 'ink'}
           tight
           numberOfLines={1}
+          adjustsFontSizeToFit={!isName}
           className="text-left"
         >
           {title}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRadio } from '../../context/radio';
 import { useStillPress } from '../../hooks/useMapTalk/useStillPress';
+import { shortName } from '../../utils/conversationWords';
 import { pinAge, shortSpan } from '../../utils/mapWords';
 import { monogramOf } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
@@ -19,7 +20,7 @@ function Mark({ name, age, children }: { name?: string; age?: string; children: 
       {!!name && (
         <View aria-hidden className="pointer-events-none items-center rounded-lg bg-page px-1.5">
           <Text variant="tag" tight numberOfLines={1} className="max-w-[72px]">
-            {name}
+            {shortName(name)}
           </Text>
           {!!age && (
             <Text variant="caption" tone="inkSoft" tight>

@@ -19,7 +19,7 @@ export function ProfileFields({ form }: { form: ProfileEditing }) {
         control={form.control}
         name="displayName"
         label="Display name"
-        placeholder="What should people call you?"
+        placeholder="Name or call sign"
         max={TEXT_LIMITS.displayName.max}
         autoComplete="name"
         autoCapitalize="words"

@@ -1,5 +1,5 @@
 import type { Conversation } from '@farhail/protocol';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHold } from '../../hooks/useHold';
 import type { Fit } from '../../hooks/useTalk';
@@ -10,9 +10,19 @@ import { MemberStrip } from './MemberStrip';
 
 /** Talk with a conversation tuned in. All that comes and goes scrolls above a button that stays put. */
 export function Channel({ conversation, fit }: { conversation: Conversation; fit: Fit }) {
+  const upper = useRef<ScrollView>(null);
+  // Where not everything fits, the faces give way, and never the word that a clip was not sent.
+  const showAlerts = () => upper.current?.scrollToEnd({ animated: false });
+
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingTop: fit.foot / 3 }}>
+      <ScrollView
+        ref={upper}
+        onLayout={showAlerts}
+        onContentSizeChange={showAlerts}
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ paddingTop: fit.foot / 3 }}
+      >
         <MemberStrip key={conversation.id} conversation={conversation} size={fit.face} />
         <MakesWayForHold when={fit.isCramped}>
           <Banner activeId={conversation.id} />
