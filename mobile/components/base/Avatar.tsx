@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useRadio } from '../../context/radio';
 import { monogramOf } from '../../utils/monogram';
@@ -12,15 +13,17 @@ interface Props {
   size?: number;
 }
 
-/** The initials lie under the photo, so they show while it loads and if it fails. */
+/** The initials show while the photo loads and if it fails, but never through a see-through one. */
 export function Avatar({ name, url, size = 48 }: Props) {
   const { api } = useRadio();
   // A link's signature changes each time it is issued, and the picture does not.
   const cacheKey = url?.split('?')[0];
+  const [loadedKey, setLoadedKey] = useState<string>();
+  const hasPhoto = !!cacheKey && cacheKey === loadedKey;
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full bg-fillBlue"
+      className={`items-center justify-center overflow-hidden rounded-full ${hasPhoto ? 'bg-white' : 'bg-fillBlue'}`}
       style={{ width: size, height: size }}
     >
       <Text
@@ -28,7 +31,7 @@ export function Avatar({ name, url, size = 48 }: Props) {
         className="font-bold text-white"
         style={{ fontSize: Math.round(size * 0.36) }}
       >
-        {monogramOf(name)}
+        {!hasPhoto && monogramOf(name)}
       </Text>
       {!!url && (
         <Image
@@ -36,6 +39,7 @@ export function Avatar({ name, url, size = 48 }: Props) {
           accessibilityLabel=""
           source={{ uri: url.startsWith('/') ? api.resolve(url) : url, cacheKey }}
           recyclingKey={cacheKey}
+          onLoad={() => setLoadedKey(cacheKey)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -53,8 +53,14 @@ function WorkingButton({ conversationId, size, atEdge }: Props) {
   return (
     <View>
       {isLive && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
+      {/* Without a layer of its own, Chromium paints the disc's square into the rings. */}
       <GestureDetector gesture={gesture}>
-        <Pressable role="button" aria-label={NAME} className="rounded-full" {...screenReader}>
+        <Pressable
+          role="button"
+          aria-label={NAME}
+          className="rounded-full web:will-change-transform"
+          {...screenReader}
+        >
           <Animated.View style={sink}>
             <Disc look={isLive ? 'live' : 'ready'} size={size} />
           </Animated.View>
