@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '../components/base';
+import { FootPanel, Screen } from '../components/base';
 import { ChatTitle } from '../components/chat';
 import { GroupGone } from '../components/groups';
 import { MapArea, SharePanel, TalkBar } from '../components/map';
@@ -11,18 +9,14 @@ const TITLE = 'Map talk';
 
 export function MapTalkScreen({ route: { params } }: StackProps<'MapTalk'>) {
   const conversation = useConversation(params.conversationId);
-  const { bottom } = useSafeAreaInsets();
   if (!conversation) return <GroupGone title={TITLE} />;
   return (
     <Screen back title={TITLE} heading={<ChatTitle conversation={conversation} />}>
       <MapArea key={params.place?.id} {...params} />
-      <View
-        className="border-t border-line bg-panel"
-        style={{ marginBottom: -bottom, paddingBottom: bottom }}
-      >
+      <FootPanel>
         {conversation.canSend && <SharePanel conversation={conversation} />}
         <TalkBar conversation={conversation} />
-      </View>
+      </FootPanel>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ export interface Summary {
   text: string;
 }
 
-export function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
+function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
   const length = minutesAndSeconds(durationMs ?? 0);
   switch (kind) {
     case 'text':

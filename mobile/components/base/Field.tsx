@@ -21,7 +21,7 @@ export function Counter({ count, max }: { count: number; max: number }) {
   );
 }
 
-export function Field({ label, max, hint, error, className = '', ...input }: FieldProps) {
+function Field({ label, max, hint, error, className = '', ...input }: FieldProps) {
   const tidy = input.multiline ? tidyParagraphs : tidyLine;
   return (
     <View className="gap-1.5">

@@ -1,11 +1,12 @@
-export { Avatar, IconDisc } from './Avatar';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DropDown } from './DropDown';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorLine } from './ErrorLine';
-export { Counter, Field, FormField } from './Field';
+export { Counter, FormField } from './Field';
+export { FootPanel } from './FootPanel';
 export { FormFrame } from './FormFrame';
 export { Icon, Spinner, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,22 +1,16 @@
 import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDraft } from '../../hooks/useChat/useDraft';
 import { useMicrophoneDenied } from '../../hooks/useHold';
-import { Counter, ErrorLine, IconButton, Input, Text } from '../base';
+import { Counter, ErrorLine, FootPanel, IconButton, Input, Text } from '../base';
 import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
 import { AttachButton } from './AttachButton';
 
 const COUNTER_FROM = 0.9;
 
 export function Composer({ conversation }: { conversation: Conversation }) {
-  const { bottom } = useSafeAreaInsets();
   return (
-    // Its ground runs on under the home bar, which the screen keeps clear.
-    <View
-      className="border-t border-line bg-panel"
-      style={{ marginBottom: -bottom, paddingBottom: bottom }}
-    >
+    <FootPanel>
       {conversation.canSend ? (
         <Entry conversationId={conversation.id} />
       ) : (
@@ -24,7 +18,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           {READ_ONLY_REASON}
         </Text>
       )}
-    </View>
+    </FootPanel>
   );
 }
 

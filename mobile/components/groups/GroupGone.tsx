@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { useGoTo } from '../../hooks/useGoTo';
 import { EmptyState, Pill, Screen } from '../base';
 
 /** Takes the place of a group's screen when the user loses the group while looking at it. */
-export function GroupGone({ title }: { title: string }) {
+export function GroupGone({ title, children }: { title: string; children?: ReactNode }) {
   const goTo = useGoTo();
   return (
     <Screen back title={title}>
@@ -12,6 +13,7 @@ export function GroupGone({ title }: { title: string }) {
         message="You left or were removed, or the group was deleted."
       >
         <Pill label="Back to conversations" onPress={goTo.conversations} />
+        {children}
       </EmptyState>
     </Screen>
   );

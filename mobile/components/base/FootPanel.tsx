@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Controls at a screen's foot. Their ground runs on under the home bar, which the screen keeps clear. */
+export function FootPanel({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="border-t border-line bg-panel"
+      style={{ marginBottom: -bottom, paddingBottom: bottom }}
+    >
+      {children}
+    </View>
+  );
+}
