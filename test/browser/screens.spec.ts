@@ -1,0 +1,161 @@
+import { befriend } from '../support/people';
+import { routeNames } from '../support/routeNames';
+import { expect, groupOf, sendTone, signIn, test } from './support';
+import { accessFaults } from './support/access';
+import { choose, twoHalves } from './support/pictures';
+
+const EMAIL = 'ann@example.com';
+const HERE = { lat: 47, lng: 11 };
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 640 },
+  permissions: ['microphone', 'camera', 'geolocation'],
+  geolocation: { latitude: 47.002, longitude: 11.002 },
+};
+
+/** Gives every screen of Ann's something to show. She owns Fleet North, where Bo has been busy. */
+async function furnish(server, photo) {
+  const interestTags = ['hiking', 'driving'];
+  const ann = await signIn(server, 'Ann', { email: EMAIL, interestTags });
+  const [bo, cy, di, ed] = await Promise.all(
+    ['Bo', 'Cy', 'Di', 'Ed'].map((name) => signIn(server, name, { interestTags })),
+  );
+  const details = { tags: interestTags, description: 'Routes, lifts and road news' };
+  const group = await groupOf(ann, [bo], details);
+  await groupOf(bo, [cy], { ...details, name: 'Hill Walkers' });
+  for (const name of ['Depot', 'Harbour', 'Night Shift', 'Yard'])
+    await groupOf(bo, [ann], { name });
+  const direct = await befriend(ann, cy);
+  await cy.api.invite((await groupOf(cy, [], { name: 'Lake Tour' })).id, [ann.id]);
+  await di.api.askContact({ userCode: ann.user.userCode });
+  await ed.api.askContact({ userCode: ann.user.userCode });
+  await ann.api.block(ed.id);
+
+  const bos = await bo.connect();
+  const send = (content) => bos.send({ conversationId: group.id, ...content });
+  await send({ kind: 'photo', mediaKey: await bo.upload('photo', photo) });
+  await send({ kind: 'location', ...HERE });
+  await send({ kind: 'text', body: 'Gate 4 is closed' });
+  bos.close();
+  await bo.api.startShare(group.id, { minutes: 60 });
+  await bo.api.moveShare(group.id, { ...HERE, accuracyM: 5, ageMs: 0 });
+  return { bo, cy, group, directId: direct.conversationId };
+}
+
+test('every screen and main sheet passes axe in light and dark, with targets of 44 points', async ({
+  server,
+  link,
+  phoneOf,
+}) => {
+  test.slow();
+  const phone = await phoneOf(null, { ...SMALL_PHONE, via: link });
+  const { page, button, screen, openTab } = phone;
+  const photo = await twoHalves(400, 200).jpeg().toBuffer();
+  const visited = new Set();
+  const dialog = page.getByRole('dialog');
+  const tap = (name) => button(name).click();
+
+  /** Checks the page, once `landmark` shows that its content is there. */
+  async function inspect(landmark) {
+    await expect(landmark).toBeVisible();
+    // A sheet that gives way to another loses its role while it slides out.
+    await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
+    expect.soft(await accessFaults(page), `beside ${landmark}`).toEqual([]);
+    visited.add(await page.getByRole('main').getAttribute('data-testid'));
+  }
+  const visit = (opener, landmark) => tap(opener).then(() => inspect(landmark));
+  const peek = (opener, landmark) => visit(opener, landmark).then(() => tap('Back'));
+  async function sheet(opener, click = {}) {
+    if (opener) await button(opener).click(click);
+    await inspect(dialog);
+    await page.keyboard.press('Escape');
+    await expect(dialog).toBeHidden();
+  }
+
+  await page.getByLabel('Email address').fill(EMAIL);
+  await inspect(button('Send code'));
+  await visit('Send code', button('Sign in'));
+  await page.getByLabel('Code', { exact: true }).fill(server.codeFor(EMAIL));
+  await tap('Sign in');
+  await visit('Save', page.getByRole('alert'));
+  await page.getByLabel('Display name').fill('Ann');
+  await visit('Save', button('Create group'));
+
+  const { bo, cy, group, directId } = await furnish(server, photo);
+  await inspect(button('Members'));
+  await phone.press();
+  await inspect(page.getByText('Release to send'));
+  await page.getByText('Slide here to cancel').hover({ force: true });
+  await phone.release();
+  await sendTone(bo, group, 700, 40_000);
+  await sendTone(bo, group, 900, 3000);
+  await inspect(page.getByRole('region', { name: 'Now playing' }));
+  await tap('Pause');
+  await sheet(/^\d waiting/);
+  await sheet(/Switch conversation/);
+
+  await visit('Open map', button('Bo'));
+  await sheet('Bo');
+  await page.getByRole('switch').click();
+  await tap('Share for 15 min');
+  await visit('Back', button('Stop sharing'));
+
+  await visit('Open chat', button('Dismiss welcome'));
+  await visit('Dismiss welcome', button('Location from Bo'));
+  await button('Save clip').last().click();
+  await sheet(/^Play clip from Bo, 3 seconds/, { delay: 1000 });
+  await peek('Open photo from Bo', screen('Photo').getByRole('img'));
+  await visit('Attach', dialog);
+  await choose(phone, { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await inspect(button('Send photo'));
+  await tap('Cancel');
+  await tap('Attach');
+  await visit('Use the camera', button('Take photo'));
+  await tap('Close the camera');
+
+  await visit('Fleet North, Members', button(/^Bo/));
+  await sheet(/^Bo/);
+  await sheet('Leave group');
+  await peek('Edit group', button('Save'));
+  await tap('Invite contacts');
+  await page.getByRole('checkbox', { name: 'Cy' }).click();
+  await inspect(button('Invite 1 person'));
+  await visit('Back', dialog);
+  await tap('Discard');
+  await tap('Back');
+  await tap('Back');
+
+  await openTab('Conversations');
+  await inspect(button(/^Lake Tour/));
+  await sheet('New conversation');
+  await peek(/^Lake Tour/, button('Dismiss welcome'));
+  await visit('Find groups', button('Join Hill Walkers'));
+  await sheet(/^Hill Walkers/);
+  await tap('Back');
+
+  await openTab('Settings');
+  await inspect(button('Saved voices'));
+  await peek(/^Edit profile/, button('Save'));
+  await peek('Saved voices', button(/^Play clip/));
+  await peek(/^Choose groups/, page.getByRole('switch', { name: 'Mute Depot' }));
+  await peek(/^Blocked people/, button('Unblock, Ed'));
+  await sheet('Delete account');
+
+  await openTab('Contacts');
+  await inspect(button('Accept, Di'));
+  await sheet('Add contact');
+  await sheet('More about Cy');
+  await tap('Talk to Cy');
+  await sheet('Call Cy');
+  await cy.api.ring(directId);
+  await button('Answer').waitFor();
+
+  link.cut();
+  await tap('Answer');
+  await expect(dialog.getByRole('status')).toContainText('reach Farhail');
+  await sheet();
+  await phone.talk(700);
+  await inspect(button('1 clip waiting to send'));
+  await visit('Open chat', page.getByRole('img', { name: 'Sending' }));
+
+  expect([...visited].filter(Boolean).sort()).toEqual(routeNames());
+});
