@@ -90,6 +90,16 @@ test('every screen mounts with its content', async () => {
   expect(button('Send code')).toBeOnTheScreen();
 });
 
+test('a screen that fails to draw offers a way back to Talk', async () => {
+  const { ana, tap } = await openApp();
+  const log = jest.spyOn(console, 'error').mockImplementation();
+  ana.radio.timelineOf = () => null;
+  await tap('Open chat');
+  await tap('Back to Farhail');
+  expect(button('Hold to talk')).toBeOnTheScreen();
+  log.mockRestore();
+});
+
 testOnAndroid(
   'the back button closes a search, and leads from the code to the address',
   async () => {
