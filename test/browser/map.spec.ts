@@ -138,7 +138,9 @@ test('a hold that drifts over the map makes one whole clip and leaves the map wh
   await sharer('Cy', 0);
   const [anns, bos] = await Promise.all([phoneOf(ann, { hasTouch: true }), phoneOf(bo)]);
   await anns.button('Open map').click();
-  const pin = await centreOf(anns.button('Cy'));
+  // The map first glides to its only pin.
+  const pin = await centreOf(mapOf(anns));
+  await expect.poll(() => centreOf(anns.button('Cy'))).toEqual(pin);
   const notes = [
     { hertz: 700, ms: 600 },
     { hertz: 1300, ms: 1000 },
