@@ -15,6 +15,7 @@ import {
   Spinner,
   Text,
 } from '../base';
+import { ListCell } from '../lists';
 import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
 import { TimelineEntry } from './TimelineEntry';
@@ -67,6 +68,7 @@ function Messages({ conversation, timeline, footer }: Props) {
   return (
     <View className="flex-1" onLayout={onResize}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={rows}
         initialScrollIndex={startIndex}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { ListCell } from './ListCell';
 
 // By default the list would keep its place, and hide a row that has just arrived at the top.
 const LET_ROWS_MOVE = { disabled: true };
@@ -21,6 +22,7 @@ export function RowList<Item extends { id: string }>({ startsOverWith, ...props 
     <FlashList
       ref={list}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
