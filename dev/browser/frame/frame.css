@@ -52,3 +52,9 @@
 body :not(.dev-tools) {
   scrollbar-width: none;
 }
+
+/* On a phone a covered screen keeps its size. With none, its list would mount every row. */
+.phone-screen [style*='display: none']:has(main) {
+  display: flex !important;
+  visibility: hidden;
+}
