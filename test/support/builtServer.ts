@@ -4,10 +4,12 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Limits } from '@farhail/server';
+import manifest from '../../package.json' with { type: 'json' };
 import { createHome, lastCode, TEST_SECRET, type Home } from './server';
 import { startSmtpListener } from './smtp';
 
 const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
+const START_OPTIONS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const KEPT_LOG_LINES = 10_000;
 
 let built: Promise<unknown> | undefined;
@@ -15,7 +17,10 @@ let built: Promise<unknown> | undefined;
 /** Runs the production bundle with exactly these settings, building it first, once per process. */
 export async function runBuiltServer(env: Record<string, string>, nodeArgs: string[] = []) {
   await (built ??= promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIR }));
-  const child = spawn(process.execPath, [...nodeArgs, 'dist/index.js'], { cwd: SERVER_DIR, env });
+  const child = spawn(process.execPath, [...START_OPTIONS, ...nodeArgs, 'dist/index.js'], {
+    cwd: SERVER_DIR,
+    env,
+  });
   const abandon = () => child.kill('SIGKILL');
   process.once('exit', abandon);
   const exited = once(child, 'close').then(([code]) => {

@@ -1,7 +1,7 @@
 import { Refusal, SECOND } from '@farhail/protocol';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { Outage } from '../faults';
 
@@ -51,11 +51,16 @@ export function openDatabase(url: string, log: Logger) {
   // A connection that is in use reports its loss through its next query.
   pool.on('connect', (client) => client.on('error', () => {}));
 
+  // One for each connection, so that its prepared queries outlast a transaction.
+  const handles = new WeakMap<PoolClient, NodePgDatabase>();
+
   // Drizzle's own pooled transaction would hand a timed-out connection back, still in mid-query.
   const transact: Transact = async (work) => {
     const client = await pool.connect().catch(Outage.of('database'));
+    const tx = handles.get(client) ?? drizzle(client, dialect);
+    handles.set(client, tx);
     try {
-      const result = await drizzle(client, dialect).transaction(work);
+      const result = await tx.transaction(() => work(tx));
       client.release();
       return result;
     } catch (error) {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { USER_CODE, type Account } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema';
 import type { Reader } from '../services';
 import { toAccount } from './people';
@@ -22,13 +23,17 @@ export async function findOrRegister(db: Database, email: string) {
   }
 }
 
-/** Refuses if the caller has signed out in the meantime. */
-export async function accountOf({ db, links }: Reader, { sessionId }: Caller): Promise<Account> {
-  const [row] = await db
+const selectSignedIn = prepared((db, sessionId) =>
+  db
     .select({ user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
+    .where(eq(sessions.id, sessionId)),
+);
+
+/** Refuses if the caller has signed out in the meantime. */
+export async function accountOf({ db, links }: Reader, { sessionId }: Caller): Promise<Account> {
+  const [row] = await selectSignedIn(db, sessionId);
   if (!row) throw signedOut();
   return toAccount(row.user, links);
 }

@@ -1,5 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { blocks, memberships } from '../db/schema';
 import { theRow } from '../db/sql';
 
@@ -22,11 +23,7 @@ export const everyoneIn = ({ listening, quiet, blocking }: Audience) => [
 const idsWhere = (condition: SQL) =>
   sql<string[]>`coalesce(json_agg(${memberships.userId}) filter (where ${condition}), '[]')`;
 
-export async function audienceOf(
-  db: Database,
-  conversationId: string,
-  senderId: string,
-): Promise<Audience> {
+const selectAudience = prepared((db, conversationId, senderId) => {
   const isQuiet = sql`(${memberships.muted} or ${memberships.userId} = ${senderId})`;
   const isBlocking = sql`(${blocks.blockerId} is not null)`;
   return db
@@ -40,9 +37,14 @@ export async function audienceOf(
       blocks,
       sql`${blocks.blockerId} = ${memberships.userId} and ${blocks.blockedId} = ${senderId}`,
     )
-    .where(eq(memberships.conversationId, conversationId))
-    .then(theRow);
-}
+    .where(eq(memberships.conversationId, conversationId));
+});
+
+export const audienceOf = (
+  db: Database,
+  conversationId: string,
+  senderId: string,
+): Promise<Audience> => selectAudience(db, conversationId, senderId).then(theRow);
 
 export async function memberIdsOf(db: Database, conversationId: string, which = sql`true`) {
   const { ids } = await db

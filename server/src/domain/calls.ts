@@ -6,7 +6,9 @@ import {
   type Notice,
   type QuickCall,
 } from '@farhail/protocol';
-import { and, eq, gt, isNotNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { calls, memberships, users, type CallRow } from '../db/schema';
 import { theRow } from '../db/sql';
 import type { Reader, Services } from '../services';
@@ -14,6 +16,7 @@ import { memberIdsOf } from './audience';
 import { commit, type Change } from './change';
 import { announceOwnView } from './conversationView';
 import { isMembership, lockConversation, requireSender } from './guard';
+import type { Links } from './links';
 import { personColumns, toPerson } from './people';
 
 const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } as const;
@@ -22,28 +25,33 @@ type Outcome = (typeof OUTCOMES)[CallReply['action']];
 const isRinging = eq(calls.state, 'ringing');
 const isCallIn = (conversationId: string) => eq(calls.conversationId, conversationId);
 const hasRungOut = () => and(isRinging, lte(calls.expiresAt, new Date()));
-export const isCallWith = (userId: string) =>
+export const isCallWith = (userId: string | SQLWrapper) =>
   or(eq(calls.callerId, userId), eq(calls.calleeId, userId));
 
-async function readCalls({ db, links }: Reader, which: SQL | undefined): Promise<QuickCall[]> {
+function selectCalls(db: Database, which: SQL | undefined) {
   const { id, conversationId, state, expiresAt } = calls;
-  const rows = await db
+  return db
     .select({ id, conversationId, state, expiresAt, caller: personColumns })
     .from(calls)
     .innerJoin(users, eq(users.id, calls.callerId))
     .where(which);
-  return rows.map((row) => ({
-    ...row,
-    caller: toPerson(row.caller, links),
-    expiresAt: row.expiresAt.toISOString(),
-  }));
 }
 
-export const ringingCallsOf = (reader: Reader, userId: string) =>
-  readCalls(reader, and(isCallWith(userId), isRinging, gt(calls.expiresAt, new Date())));
+const toCall = (row: Awaited<ReturnType<typeof selectCalls>>[number], links: Links): QuickCall => ({
+  ...row,
+  caller: toPerson(row.caller, links),
+  expiresAt: row.expiresAt.toISOString(),
+});
 
-const callIn = (reader: Reader, conversationId: string) =>
-  readCalls(reader, isCallIn(conversationId)).then(theRow);
+const selectRinging = prepared((db, userId, now) =>
+  selectCalls(db, and(isCallWith(userId), isRinging, gt(calls.expiresAt, now))),
+);
+
+export const ringingCallsOf = async ({ db, links }: Reader, userId: string) =>
+  (await selectRinging(db, userId, new Date())).map((row) => toCall(row, links));
+
+const callIn = async ({ db, links }: Reader, conversationId: string) =>
+  toCall(theRow(await selectCalls(db, isCallIn(conversationId))), links);
 
 async function announceCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
   const call = await callIn(change, conversationId);

@@ -2,6 +2,7 @@ import { MAX_UNREAD_COUNT, type Conversation, type ConversationFacts } from '@fa
 import { and, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { conversations, memberships, messages, users, type ConversationRow } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import type { Reader, Services } from '../services';
@@ -88,9 +89,11 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
   };
 }
 
+const selectViewsOf = prepared((db, userId) => selectViews(db, eq(memberships.userId, userId)));
+
 /** All of a person's conversations, most recently active first. */
 export async function viewAll({ db, links }: Reader, userId: string): Promise<Conversation[]> {
-  const rows = await selectViews(db, eq(memberships.userId, userId));
+  const rows = await selectViewsOf(db, userId);
   return rows
     .map((row) => toView(row, links))
     .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));

@@ -1,7 +1,8 @@
 import { READ_ONLY_REASON, Refusal } from '@farhail/protocol';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { conversations, memberships, type ConversationRow, type MembershipRow } from '../db/schema';
 import { areInTouch } from './relations';
 
@@ -15,7 +16,7 @@ export interface Standing {
 export const noSuchConversation = () =>
   new Refusal('not_found', 'This conversation is no longer available.');
 
-export const isMembership = (conversationId: string, userId: string) =>
+export const isMembership = (conversationId: string | SQLWrapper, userId: string | SQLWrapper) =>
   and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
 
 export const visibleFromSeq = sql<number>`greatest(${conversations.firstSeq}, ${memberships.firstSeq})`;
@@ -34,19 +35,27 @@ export const peerId = sql<string | null>`${new QueryBuilder({ casing: 'snake_cas
   )
   .limit(1)}`;
 
+const selectForUpdate = prepared((tx, id) =>
+  tx.select().from(conversations).where(eq(conversations.id, id)).for('no key update'),
+);
+
 /**
  * Sending, and every change to who may send or hear, takes this lock first. Read members in a later
  * statement: this one's snapshot dates from before it waited.
  */
 export async function lockConversation(tx: Database, id: string): Promise<ConversationRow> {
-  const [conversation] = await tx
-    .select()
-    .from(conversations)
-    .where(eq(conversations.id, id))
-    .for('no key update');
+  const [conversation] = await selectForUpdate(tx, id);
   if (!conversation) throw noSuchConversation();
   return conversation;
 }
+
+const selectStanding = prepared((db, conversationId, userId) =>
+  db
+    .select({ conversation: conversations, membership: memberships, firstSeq: visibleFromSeq })
+    .from(conversations)
+    .leftJoin(memberships, isMembership(conversationId, userId))
+    .where(eq(conversations.id, conversationId)),
+);
 
 /** The one membership guard. To an outsider, anything but a public group looks like nothing at all. */
 export async function requireMember(
@@ -54,11 +63,7 @@ export async function requireMember(
   conversationId: string,
   userId: string,
 ): Promise<Standing> {
-  const [row] = await db
-    .select({ conversation: conversations, membership: memberships, firstSeq: visibleFromSeq })
-    .from(conversations)
-    .leftJoin(memberships, isMembership(conversationId, userId))
-    .where(eq(conversations.id, conversationId));
+  const [row] = await selectStanding(db, conversationId, userId);
   if (row?.membership) return { ...row, membership: row.membership };
   throw row?.conversation.isPublic
     ? new Refusal('not_a_member', 'You are not a member of this group.')

@@ -1,6 +1,7 @@
 import type { HistoryEntry, HistoryQuery, Page } from '@farhail/protocol';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { memberships, messages, users } from '../db/schema';
 import type { Reader } from '../services';
 import { isMembership, type Standing } from './guard';
@@ -23,15 +24,8 @@ function pageRange(
   return { from, to, next: from > firstSeq ? from : null };
 }
 
-export async function historyPage(
-  { db, links }: Reader,
-  standing: Standing,
-  query: HistoryQuery,
-): Promise<Page<HistoryEntry, number>> {
-  const { conversationId, userId } = standing.membership;
-  const { from, to, next } = pageRange(standing, query);
-  if (from > to) return { items: [], next: null };
-  const rows = await db
+const selectRange = prepared((db, conversationId, userId, from, to) =>
+  db
     .select({
       message: messages,
       sender: personColumns,
@@ -40,7 +34,18 @@ export async function historyPage(
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(and(eq(messages.conversationId, conversationId), between(messages.seq, from, to)))
-    .orderBy(messages.seq);
+    .orderBy(messages.seq),
+);
+
+export async function historyPage(
+  { db, links }: Reader,
+  standing: Standing,
+  query: HistoryQuery,
+): Promise<Page<HistoryEntry, number>> {
+  const { conversationId, userId } = standing.membership;
+  const { from, to, next } = pageRange(standing, query);
+  if (from > to) return { items: [], next: null };
+  const rows = await selectRange(db, conversationId, userId, from, to);
   const items = rows.map(({ message, sender, isHidden }): HistoryEntry =>
     isHidden
       ? { conversationId, seq: message.seq, hidden: true }

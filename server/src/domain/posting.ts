@@ -1,6 +1,7 @@
 import { Refusal, type Message, type SendRequest } from '@farhail/protocol';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { conversations, messages, users } from '../db/schema';
 import { theRow } from '../db/sql';
 import type { Reader, Services } from '../services';
@@ -17,13 +18,17 @@ export interface Posted {
   audience: Audience | null;
 }
 
-/** The sender, and the message that they have already sent under this `clientId`, if any. */
-export async function findEarlier({ db, links }: Reader, senderId: string, clientId: string) {
-  const [row] = await db
+const selectEarlier = prepared((db, senderId, clientId) =>
+  db
     .select({ sender: personColumns, message: messages })
     .from(users)
     .leftJoin(messages, and(eq(messages.senderId, users.id), eq(messages.clientId, clientId)))
-    .where(eq(users.id, senderId));
+    .where(eq(users.id, senderId)),
+);
+
+/** The sender, and the message that they have already sent under this `clientId`, if any. */
+export async function findEarlier({ db, links }: Reader, senderId: string, clientId: string) {
+  const [row] = await selectEarlier(db, senderId, clientId);
   if (!row) throw signedOut();
   return { sender: row.sender, earlier: row.message && toMessage(row.message, row.sender, links) };
 }
@@ -47,7 +52,7 @@ async function contentOf(tx: Database, senderId: string, request: SendRequest) {
 }
 
 /** The next seq, and a time that is later than the last message's even if the clock was set back. */
-const takeNextPlace = (tx: Database, conversationId: string) =>
+const takeNextPlace = prepared((tx, conversationId) =>
   tx
     .update(conversations)
     .set({
@@ -58,8 +63,8 @@ const takeNextPlace = (tx: Database, conversationId: string) =>
     .returning({
       seq: conversations.lastSeq,
       createdAt: sql`${conversations.lastMessageAt}`.mapWith(messages.createdAt),
-    })
-    .then(theRow);
+    }),
+);
 
 async function write(
   { db: tx, links }: Reader,
@@ -73,7 +78,7 @@ async function write(
 
   await requireSender(tx, conversationId, senderId);
   const { slotKeys, ...content } = await contentOf(tx, senderId, request);
-  const place = await takeNextPlace(tx, conversationId);
+  const place = theRow(await takeNextPlace(tx, conversationId));
   const [row] = await tx
     .insert(messages)
     .values({ conversationId, senderId, clientId, kind, ...place, ...content })

@@ -1,5 +1,6 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { blocks, contacts } from '../db/schema';
 
 /** A user id, or a column that holds one. */
@@ -28,10 +29,11 @@ export const areInTouch = (one: Someone, other: Someone) =>
 export const blockedBy = (blocker: Someone) =>
   sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blocker)})`;
 
+const selectBlocked = prepared((db, userId) =>
+  db.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),
+);
+
 export async function blockedIdsOf(db: Database, userId: string): Promise<string[]> {
-  const rows = await db
-    .select({ id: blocks.blockedId })
-    .from(blocks)
-    .where(eq(blocks.blockerId, userId));
+  const rows = await selectBlocked(db, userId);
   return rows.map(({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Refusal } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 
@@ -24,12 +25,16 @@ export async function openSession(db: Database, userId: string): Promise<string>
   return token;
 }
 
-export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
-  if (typeof token !== 'string') throw signedOut();
-  const [caller] = await db
+const selectCaller = prepared((db, tokenHash) =>
+  db
     .select({ userId: sessions.userId, sessionId: sessions.id })
     .from(sessions)
-    .where(eq(sessions.tokenHash, hashOf(token)));
+    .where(eq(sessions.tokenHash, tokenHash)),
+);
+
+export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
+  if (typeof token !== 'string') throw signedOut();
+  const [caller] = await selectCaller(db, hashOf(token));
   if (!caller) throw signedOut();
   return caller;
 }

@@ -1,6 +1,7 @@
 import { MEDIA_LIMITS, Refusal, UNCLAIMED_SLOT_LIFE_MS, type MediaKind } from '@farhail/protocol';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { slots, type SlotRow } from '../../db/schema';
 import { ago, isAnyOf, theRow } from '../../db/sql';
 import { Outage } from '../../faults';
@@ -16,17 +17,23 @@ export function checkSize(kind: MediaKind, size: number) {
   if (size > MEDIA_LIMITS[kind].maxBytes) throw tooLarge(kind);
 }
 
+const insertSlot = prepared((db, ownerId, kind) =>
+  db.insert(slots).values({ ownerId, kind }).returning(),
+);
+
 export async function openSlot(
   { db, checkQuota }: Services,
   ownerId: string,
   kind: MediaKind,
 ): Promise<SlotRow> {
   await checkQuota(ownerId);
-  return db.insert(slots).values({ ownerId, kind }).returning().then(theRow);
+  return insertSlot(db, ownerId, kind).then(theRow);
 }
 
 export const isSlotIn = (state: SlotRow['state'], key: string) =>
   and(eq(slots.key, key), eq(slots.state, state));
+
+const selectSlot = prepared((db, key) => db.select().from(slots).where(eq(slots.key, key)));
 
 /**
  * Makes the caller a slot's only writer. A signed link has already proved whose it is; a socket
@@ -37,7 +44,7 @@ export async function reserveSlot(
   key: string,
   writerId?: string,
 ): Promise<SlotRow> {
-  const [slot] = await db.select().from(slots).where(eq(slots.key, key));
+  const [slot] = await selectSlot(db, key);
   if (!slot?.ownerId || slot.createdAt < ago(UNCLAIMED_SLOT_LIFE_MS)) throw incomplete();
   if (writerId && slot.ownerId !== writerId) throw notYours();
   await checkQuota(slot.ownerId);
@@ -54,6 +61,10 @@ export async function reopenSlot(db: Database, key: string) {
   await db.update(slots).set({ state: 'open', size: 0 }).where(isSlotIn('filling', key));
 }
 
+const lockSlot = prepared((tx, key) =>
+  tx.select().from(slots).where(eq(slots.key, key)).for('update'),
+);
+
 /** Locks a sealed slot for the one message or avatar that it will serve. */
 export async function lockSealedSlot(
   tx: Database,
@@ -61,7 +72,7 @@ export async function lockSealedSlot(
   ownerId: string,
   kind: MediaKind,
 ): Promise<SlotRow> {
-  const [slot] = await tx.select().from(slots).where(eq(slots.key, key)).for('update');
+  const [slot] = await lockSlot(tx, key);
   if (!slot) throw incomplete();
   if (slot.ownerId !== ownerId) throw notYours();
   if (slot.kind !== kind) throw new Refusal('bad_media', `That is not a ${kind} upload.`);
