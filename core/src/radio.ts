@@ -98,6 +98,7 @@ export async function openRadio(
     courier: createCourier({ ...base, streams }),
   });
   const hold = createHold({ ...listening, streams, outbox });
+  const speakers = trackSpeakers(base);
   const profile = createProfile(base, account);
   const drafts = await openDrafts(shelf);
   await hold.checkPermission();
@@ -120,6 +121,7 @@ export async function openRadio(
   }
 
   const attachments = [
+    speakers.stop,
     listenWhileLocked(listening),
     ringForCalls({ ...base, calls, hold }),
     whereabouts.close,
@@ -146,7 +148,7 @@ export async function openRadio(
     reading,
     drafts,
     timelineOf: createTimelines(base),
-    speakers: trackSpeakers(base),
+    speakers: speakers.state,
     hold,
     outbox,
     queue,

@@ -14,6 +14,9 @@ export type Delivery = (Message & { clip?: WireBytes }) | HiddenMessage;
 export const Receipt = z.object({ messageId: Id });
 export type Receipt = z.infer<typeof Receipt>;
 
+export const Visibility = z.object({ visible: z.boolean() });
+export type Visibility = z.infer<typeof Visibility>;
+
 /** Any client event but `send` may pass a Socket.IO callback to learn how it went. */
 export type Outcome = (outcome: { error?: Problem }) => void;
 
@@ -27,6 +30,8 @@ export interface ClientEvents {
   received: (receipt: Receipt, outcome?: Outcome) => void;
   read: (mark: ReadMark, outcome?: Outcome) => void;
   'member.speaking': (state: Speaking, outcome?: Outcome) => void;
+  /** A socket starts as visible. One that is not gets no `member.speaking`, and all else as usual. */
+  visibility: (state: Visibility, outcome?: Outcome) => void;
   'location.update': (update: LocationUpdate, outcome?: Outcome) => void;
 }
 

@@ -26,6 +26,24 @@ test('a frozen app with an open socket gets one tone for three clips, and a tap 
   expect([ben.tones, ben.traffic.dials]).toEqual([[], 1]);
 });
 
+test('a locked phone hears a clip but is spared its speaking indicator, until it is unlocked', async () => {
+  const { id, phones } = await crewOn(server, 'Ana', 'Ben');
+  const [ana, ben] = phones;
+  const indicators = [];
+  const untilServerKnows = () => ben.radio.connection.ask('read', { conversationId: id });
+  ben.radio.connection.on('member.speaking', ({ speaking }) => indicators.push(speaking));
+  ben.lock();
+  await untilServerKnows();
+  await ana.talk(id, 'pocket');
+  await expect.poll(ben.speaker.heard).toEqual(['pocket']);
+  expect(indicators).toEqual([]);
+
+  ben.unlock();
+  await untilServerKnows();
+  await ana.talk(id, 'hand');
+  await expect.poll(() => indicators).toEqual([true, false]);
+});
+
 test.each(['before', 'after'])(
   'a link cut in mid-hold, and back %s the release, loses nothing',
   async (when) => {

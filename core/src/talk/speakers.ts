@@ -1,20 +1,20 @@
 import { CLIP, SECOND } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Cancel } from '../device';
+import type { Cancel, Device } from '../device';
 import type { Connection } from '../net/connection';
 import type { Scheduler } from '../time/scheduler';
 
 // Past the longest clip, so the end of a hold was lost on the way.
 const FORGET_AFTER_MS = CLIP.maxMs + 2 * SECOND;
 
-/** The ids of the others who are holding the button, by conversation, in the order they began. */
-export function trackSpeakers({
-  connection,
-  scheduler,
-}: {
+interface Parts {
+  device: Device;
   connection: Connection;
   scheduler: Scheduler;
-}) {
+}
+
+/** The ids of the others who are holding the button, by conversation, in the order they began. */
+export function trackSpeakers({ device, connection, scheduler }: Parts) {
   const state = createStore<Record<string, string[] | undefined>>(() => ({}));
   const expiries = new Map<string, Cancel>();
 
@@ -36,5 +36,12 @@ export function trackSpeakers({
     set(conversationId, userId, speaking),
   );
   connection.state.subscribe(() => state.setState({}, true));
-  return state;
+
+  // A phone in a pocket shows no speakers, so the server need not wake its network for them.
+  function setVisible(visible: boolean) {
+    if (!visible) state.setState({}, true);
+    connection.emit('visibility', { visible });
+  }
+  connection.on('welcome', () => device.lifecycle.isVisible() || setVisible(false));
+  return { state, stop: device.lifecycle.onVisibleChange(setVisible) };
 }

@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
 import type { Io, PhoneSocket } from './io';
 import { createLane } from './lane';
-import { sessionRoom, userRoom } from './notifier';
+import { sessionRoom, userRoom, watchingRoom } from './notifier';
 import type { Phone } from './phones';
 import { createClipBuffers, createPieces, type ClipBuffers } from './pieces';
 import { createReceipts } from './receipts';
@@ -59,7 +59,11 @@ function serve(phone: Phone, services: Services) {
   const { socket, caller } = phone;
   const { phones, tasks } = services;
   phones.add(phone);
-  void socket.join([userRoom(caller.userId), sessionRoom(caller.sessionId)]);
+  void socket.join([
+    userRoom(caller.userId),
+    watchingRoom(caller.userId),
+    sessionRoom(caller.sessionId),
+  ]);
   dropIfNotReading(phone);
 
   socket.onAny((name: string, ...args: unknown[]) => {

@@ -2,6 +2,8 @@ import type { ServerEvents } from '@farhail/protocol';
 import type { Io } from './io';
 
 export const userRoom = (userId: string) => `user:${userId}`;
+/** Those of a person's phones that have the app in view. */
+export const watchingRoom = (userId: string) => `watching:${userId}`;
 export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
 
 export interface Notifier {

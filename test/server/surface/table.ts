@@ -220,6 +220,7 @@ const TABLE = [
   ['received', ANY_ACCOUNT, () => ({ body: { messageId: randomUUID() } })],
   ['read', MEMBERS, aboutGroup({ seq: 1 })],
   ['member.speaking', MEMBERS, aboutGroup({ speaking: false })],
+  ['visibility', ANY_ACCOUNT, () => ({ body: { visible: true } })],
   ['location.update', MEMBERS, aboutGroup(FIX)],
 ];
 

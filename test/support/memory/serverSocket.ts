@@ -55,6 +55,7 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       server.readSeqs.set(conversationId + userId, seq);
       server.to(userId)('read', { conversationId, seq });
     },
+    visibility() {},
     'member.speaking'(state) {
       for (const memberId of server.groups.get(state.conversationId)!.members.keys())
         if (memberId !== userId) server.to(memberId)('member.speaking', { ...state, userId });

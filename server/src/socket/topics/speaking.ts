@@ -1,14 +1,15 @@
-import { Speaking } from '@farhail/protocol';
+import { Speaking, Visibility } from '@farhail/protocol';
 import { audienceOf } from '../../domain/audience';
 import { requireSender } from '../../domain/guard';
 import type { Services } from '../../services';
+import { watchingRoom } from '../notifier';
 import type { Phone } from '../phones';
 import { listener, type Topic } from '../topic';
 
 async function announce(
   { conversationId, speaking }: Speaking,
   phone: Phone,
-  { db, notify, phones }: Services,
+  { db, io, phones }: Services,
 ) {
   const { userId } = phone.caller;
   // Someone who was removed in mid-sentence may still say that they have stopped.
@@ -22,11 +23,17 @@ async function announce(
     !speaking && phones.of(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
   if (goesOn) return;
   const others = [...listening, ...quiet].filter((id) => id !== userId);
-  notify(others, 'member.speaking', { conversationId, userId, speaking });
+  if (others.length)
+    io.to(others.map(watchingRoom)).emit('member.speaking', { conversationId, userId, speaking });
 }
 
 export const speakingTopic: Topic = {
-  events: { 'member.speaking': listener({ schema: Speaking, lane: 'speaking' }, announce) },
+  events: {
+    'member.speaking': listener({ schema: Speaking, lane: 'speaking' }, announce),
+    visibility: listener({ schema: Visibility, rate: null }, ({ visible }, { socket, caller }) =>
+      socket[visible ? 'join' : 'leave'](watchingRoom(caller.userId)),
+    ),
+  },
 
   afterDisconnect: (phone, services) =>
     phone.lanes.speaking(async () => {
