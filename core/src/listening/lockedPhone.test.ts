@@ -75,7 +75,7 @@ test.each([10 * SECOND, 5 * MINUTE])(
     ben.suspend();
     ['X', 'Y', 'Z'].forEach((words) => say(north, words));
     await pass(frozenMs);
-    expect(ben.link.emitted).toEqual([]);
+    expect(ben.link.emitted.map(({ name }) => name)).toEqual(['visibility']);
 
     ben.tapPush({ kind: 'clip', conversationId: north });
     await pass(3500);
