@@ -59,6 +59,8 @@ export interface ServerEvents {
   'blocks.changed': (blocks: { blockedIds: string[] }) => void;
   location: (share: LocationShare) => void;
   'location.ended': (share: { conversationId: string; userId: string }) => void;
+  /** Every share in the conversation has ended. */
+  'location.cleared': (event: { conversationId: string }) => void;
   /** To both people at each change, and after `welcome` while a call still rings. */
   call: (call: QuickCall) => void;
 }

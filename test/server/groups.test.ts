@@ -124,7 +124,7 @@ test('a stranger who joins a group that turned public gets none of the earlier m
 
   await ana.api.patchGroup(id, { isPublic: true });
   await ben.waitFor('conversation', ({ notice }) => notice?.kind === 'madePublic');
-  await ben.waitFor('location.ended');
+  expect(await ben.waitFor('location.cleared')).toEqual({ conversationId: id });
   expect(await refusalOf(ben.api.moveShare(id, FIX))).toBe('share_ended');
 
   expect((await stranger.api.previewGroup(id)).lastMessageAt).toBeNull();

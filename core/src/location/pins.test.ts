@@ -62,3 +62,26 @@ test('a slow list does not bring back a pin that went meanwhile', async () => {
   expect(board.state.getState().status).toBe('live');
   expect(pins()).toEqual([]);
 });
+
+test('location.cleared removes every pin', async () => {
+  const { ben, share, fix, tell, pins } = await openMap();
+  await tell('location', fix(0));
+  await tell('location', { ...fix(50), userId: ben.id });
+  await tell('location.cleared', { conversationId: share.conversationId });
+  expect(pins()).toEqual([]);
+});
+
+test('location.cleared for another conversation removes no pin', async () => {
+  const { south, fix, tell, pins } = await openMap();
+  await tell('location', fix(0));
+  await tell('location.cleared', { conversationId: south });
+  expect(pins()).toHaveLength(1);
+});
+
+test('a fix that arrives after location.cleared restores no pin', async () => {
+  const { share, fix, tell, pins } = await openMap();
+  await tell('location', fix(0));
+  await tell('location.cleared', { conversationId: share.conversationId });
+  await tell('location', fix(100));
+  expect(pins()).toEqual([]);
+});

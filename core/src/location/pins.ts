@@ -88,6 +88,11 @@ export function createPins({ api, connection, scheduler }: Parts, conversationId
     apply(() => shares.delete(userId));
   }
 
+  function removeAllPins() {
+    for (const { userId, expiresAt } of shares.values()) stopped.set(userId, expiresAt);
+    apply(() => shares.clear());
+  }
+
   return {
     state,
     reload: load,
@@ -97,6 +102,7 @@ export function createPins({ api, connection, scheduler }: Parts, conversationId
       const subscriptions = [
         connection.on('location', (share) => isHere(share) && move(share)),
         connection.on('location.ended', (ended) => isHere(ended) && remove(ended.userId)),
+        connection.on('location.cleared', (event) => isHere(event) && removeAllPins()),
         connection.on('welcome', () => void load()),
         connection.on('resync', () => void load()),
         redraw.clear,

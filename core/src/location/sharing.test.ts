@@ -79,6 +79,14 @@ test.each([
   expect(sentFixes()).toHaveLength(goesOn ? 2 : 1);
 });
 
+test('location.cleared stops the location task', async () => {
+  const { gps, phone, share, server, north, pass } = await sharer();
+  await share();
+  server.to(phone.id)('location.cleared', { conversationId: north });
+  await pass(SECOND);
+  expect(gps.hasTask).toBe(false);
+});
+
 test('a share that ran out while the app was dead loses its task at the next launch', async () => {
   const { gps, phone, share, pass } = await sharer();
   await share();

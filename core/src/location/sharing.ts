@@ -133,6 +133,9 @@ export async function openSharing(parts: Parts) {
   connection.on('location.ended', (ended) => {
     if (ended.userId === userId) void onServer(dropIfEnded, ended.conversationId);
   });
+  connection.on('location.cleared', ({ conversationId }) => {
+    void onServer(dropIfEnded, conversationId);
+  });
   directory.state.subscribe(({ isKnown }) => {
     for (const id of sharedIds()) if (isKnown && !directory.find(id)) drop(id);
   });

@@ -122,6 +122,12 @@ export async function endShares({ db, notify }: Change, which: SQL | undefined) 
   for (const key of ended) notify(await viewersOf(db, key), 'location.ended', key);
 }
 
+/** Emits one event per member, where `endShares` would emit one per member for each share. */
+export async function endAllShares({ db, notify }: Change, conversationId: string) {
+  await db.delete(shares).where(eq(shares.conversationId, conversationId));
+  notify(await memberIdsOf(db, conversationId), 'location.cleared', { conversationId });
+}
+
 /** Whichever server deletes a share is the one that announces its end. */
 export async function endExpiredShares(services: Services) {
   for (const share of await services.db.select().from(shares).where(hasExpired())) {

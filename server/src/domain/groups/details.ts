@@ -1,11 +1,11 @@
 import { foldForSearch, type GroupPatch } from '@farhail/protocol';
 import { and, eq, ne } from 'drizzle-orm';
-import { memberships, shares, type ConversationRow } from '../../db/schema';
+import { memberships, type ConversationRow } from '../../db/schema';
 import type { Change } from '../change';
 import { announceViews } from '../conversationView';
 import { searchKeyOf } from '../discovery/searchKey';
 import { tagSetsOf } from '../discovery/tagSets';
-import { endShares } from '../shares';
+import { endAllShares } from '../shares';
 import { revise } from './roster';
 
 /** The columns for these details, with those that search derives from them. */
@@ -27,7 +27,7 @@ export async function editDetails(change: Change, group: ConversationRow, patch:
   const columns = columnsFor({ isPublic: group.isPublic, ...patch });
   if (group.isPublic || !patch.isPublic) return revise(change, id, columns);
 
-  await endShares(change, eq(shares.conversationId, id));
+  await endAllShares(change, id);
   await revise(change, id, { ...columns, publicFromSeq: lastSeq + 1 });
   const told = await change.db
     .update(memberships)
