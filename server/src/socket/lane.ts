@@ -7,12 +7,20 @@ const MAX_BACKLOG = 100;
 export type Lane = <Result>(job: () => Promise<Result>, maxBacklog?: number) => Promise<Result>;
 
 export function createLane(): Lane {
-  let inTurn: pLimit.Limit | undefined;
+  // Allocated only while jobCount is above 0: each socket has two lanes, and most are idle.
+  let runSerially: pLimit.Limit | undefined;
+  let jobCount = 0;
+
   return async (job, maxBacklog = MAX_BACKLOG) => {
-    // Most sockets only ever listen.
-    inTurn ??= pLimit(1);
-    if (inTurn.pendingCount >= maxBacklog)
+    runSerially ??= pLimit(1);
+    if (runSerially.pendingCount >= maxBacklog)
       throw new Refusal('rate_limited', 'Too much at once. Try again in a moment.', SECOND);
-    return inTurn(job);
+    jobCount += 1;
+    try {
+      return await runSerially(job);
+    } finally {
+      jobCount -= 1;
+      if (jobCount === 0) runSerially = undefined;
+    }
   };
 }
