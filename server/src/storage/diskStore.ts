@@ -4,10 +4,10 @@ import { dirname, join } from 'node:path';
 import { describeError, Outage } from '../faults';
 import type { MediaStore } from './mediaStore';
 
-const PRIVATE_FOLDER = { recursive: true, mode: 0o700 } as const;
+const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 } as const;
 
 export async function openDiskStore(root: string): Promise<MediaStore> {
-  await mkdir(root, PRIVATE_FOLDER)
+  await mkdir(root, DIRECTORY_OPTIONS)
     .then(() => access(root, constants.W_OK))
     .catch(Outage.of('media store'));
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);
@@ -15,10 +15,18 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   return {
     async put(key, content) {
       const path = pathOf(key);
-      if (await mkdir(dirname(path), PRIVATE_FOLDER)) await flushFolder(root);
-      const bytes = Buffer.isBuffer(content) ? content : createReadStream(content.path);
-      await writeFile(path, bytes, { flush: true });
-      await flushFolder(dirname(path));
+      if (await mkdir(dirname(path), DIRECTORY_OPTIONS)) await syncDirectory(root);
+      const file = await open(path, 'w');
+      try {
+        const bytes = Buffer.isBuffer(content) ? content : createReadStream(content.path);
+        // The directory entry exists once the file is open, so both fsync calls can overlap.
+        await Promise.all([
+          writeFile(file, bytes).then(() => file.sync()),
+          syncDirectory(dirname(path)),
+        ]);
+      } finally {
+        await file.close();
+      }
     },
 
     async size(key) {
@@ -35,9 +43,9 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   };
 }
 
-/** A new file's name is durable only once its folder is. Windows cannot flush one. */
-async function flushFolder(path: string) {
+/** A new file's name is durable only after an fsync of its directory, which Windows lacks. */
+async function syncDirectory(path: string) {
   if (process.platform === 'win32') return;
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+  const directory = await open(path);
+  await directory.sync().finally(() => directory.close());
 }
