@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { DELETED_USER_NAME } from '@farhail/protocol';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { conversations, memberships, shares, users } from '../db/schema';
+import { blocks, conversations, memberships, shares, users } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import { endCalls, isCallWith } from './calls';
 import { lockPeople, type Change } from './change';
@@ -71,7 +72,25 @@ const forgetInviter = ({ db }: Change, userId: string) =>
     })
     .where(and(eq(memberships.invitedBy, userId), sql`${memberships.notice} ->> 'kind' = 'added'`));
 
-/** Sessions, contacts and blocks go with the account's row, and its messages lose their sender. */
+/**
+ * Copies every block against `userId` to a random id, so that messages moved to that id stay hidden
+ * from the blockers. Returns the id, or null if nobody has blocked `userId`.
+ */
+async function copyBlocksToAnonymousId({ db }: Change, userId: string): Promise<string | null> {
+  const anonymousId = randomUUID();
+  const copies = db
+    .select({
+      blockerId: blocks.blockerId,
+      blockedId: sql`${anonymousId}::uuid`.as('blocked_id'),
+      createdAt: blocks.createdAt,
+    })
+    .from(blocks)
+    .where(eq(blocks.blockedId, userId));
+  const { rowCount } = await db.insert(blocks).select(copies);
+  return rowCount ? anonymousId : null;
+}
+
+/** Deleting the user row cascades to its sessions, contacts and own blocks. Messages are anonymised. */
 export async function eraseAccount(change: Change, userId: string) {
   const { db } = change;
   await lockPeople(change, userId);
@@ -94,7 +113,8 @@ export async function eraseAccount(change: Change, userId: string) {
   await tellContactsOf(change, userId);
   await forgetInviter(change, userId);
   await db.delete(users).where(eq(users.id, userId));
-  await clearLeftovers(db, userId);
+  const anonymousId = await copyBlocksToAnonymousId(change, userId);
+  await clearLeftovers(db, userId, anonymousId);
   await announceViewsWhere(change, isAnyOf(conversationId, directIds));
   await announceViewsWhere(
     change,

@@ -1,13 +1,16 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { leftovers, messages, slots } from '../db/schema';
+import { blocks, leftovers, messages, slots } from '../db/schema';
 
 /** The most rows that one statement clears away. */
 export const BATCH = 500;
 
-/** A deleted conversation's messages go, and a deleted account's lose their sender: one batch of either. */
-export async function clearLeftovers(db: Database, id: string) {
+/**
+ * Processes one batch. If `id` was a conversation, deletes its messages; if it was an account, sets
+ * their `senderId` to `anonymousId`.
+ */
+export async function clearLeftovers(db: Database, id: string, anonymousId: string | null = null) {
   // In the order of an index, so that no batch reads through the table.
   const isNext = (key: PgColumn, holder: PgColumn, order: PgColumn) =>
     inArray(
@@ -24,7 +27,7 @@ export async function clearLeftovers(db: Database, id: string) {
     await db.delete(messages).where(isNext(messages.id, messages.conversationId, messages.seq)),
     await db
       .update(messages)
-      .set({ senderId: null })
+      .set({ senderId: anonymousId })
       .where(isNext(messages.id, messages.senderId, messages.clientId)),
     await db
       .update(slots)
@@ -32,7 +35,10 @@ export async function clearLeftovers(db: Database, id: string) {
       .where(isNext(slots.key, slots.ownerId, slots.createdAt)),
   ];
   // The sweep goes on with whatever remains.
-  if (cleared.some(({ rowCount }) => (rowCount ?? 0) >= BATCH))
-    await db.insert(leftovers).values({ id }).onConflictDoNothing();
-  else await db.delete(leftovers).where(eq(leftovers.id, id));
+  if (cleared.some(({ rowCount }) => (rowCount ?? 0) >= BATCH)) {
+    await db.insert(leftovers).values({ id, anonymousId }).onConflictDoNothing();
+    return;
+  }
+  await db.delete(blocks).where(eq(blocks.blockedId, id));
+  await db.delete(leftovers).where(eq(leftovers.id, id));
 }

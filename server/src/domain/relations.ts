@@ -1,7 +1,7 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
-import { blocks, contacts } from '../db/schema';
+import { blocks, contacts, users } from '../db/schema';
 
 /** A user id, or a column that holds one. */
 type Someone = string | SQLWrapper;
@@ -29,8 +29,13 @@ export const areInTouch = (one: Someone, other: Someone) =>
 export const blockedBy = (blocker: Someone) =>
   sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blocker)})`;
 
+// The join excludes blocks against deleted accounts.
 const selectBlocked = prepared((db, userId) =>
-  db.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),
+  db
+    .select({ id: blocks.blockedId })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(eq(blocks.blockerId, userId)),
 );
 
 export async function blockedIdsOf(db: Database, userId: string): Promise<string[]> {

@@ -1,6 +1,17 @@
 import { HISTORY_KEPT_MS, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
-import { and, eq, inArray, isNull, lt, lte, max, or, sql } from 'drizzle-orm';
-import { conversations, leftovers, messages, shownPages, signInCodes, slots } from '../db/schema';
+import { and, eq, inArray, isNull, lt, lte, max, notExists, or, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import {
+  blocks,
+  conversations,
+  leftovers,
+  messages,
+  shownPages,
+  signInCodes,
+  slots,
+  users,
+} from '../db/schema';
 import { ago } from '../db/sql';
 import type { Services } from '../services';
 import { BATCH, clearLeftovers } from './leftovers';
@@ -11,7 +22,7 @@ type Chore = (services: Services) => Promise<boolean>;
 
 const finishDeletions: Chore = async ({ db }) => {
   const [due] = await db.select().from(leftovers).limit(1);
-  if (due) await clearLeftovers(db, due.id);
+  if (due) await clearLeftovers(db, due.id, due.anonymousId);
   return Boolean(due);
 };
 
@@ -62,19 +73,34 @@ const eraseUnusedFiles: Chore = async (services) => {
   return spent.length >= BATCH;
 };
 
+/** Deletes up to `BATCH` rows that match `condition`, and returns whether more may remain. */
+async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefined) {
+  const rowId = sql`ctid`;
+  const batch = db
+    .select({ rowId })
+    .from(table)
+    .where(condition)
+    .limit(BATCH)
+    .for('update', { skipLocked: true });
+  const { rowCount } = await db.delete(table).where(inArray(rowId, batch));
+  return (rowCount ?? 0) >= BATCH;
+}
+
 const deleteExpired =
   (table: typeof signInCodes | typeof shownPages): Chore =>
-  async ({ db }) => {
-    const rowId = sql`ctid`;
-    const batch = db
-      .select({ rowId })
-      .from(table)
-      .where(lt(table.expiresAt, new Date()))
-      .limit(BATCH)
-      .for('update', { skipLocked: true });
-    const { rowCount } = await db.delete(table).where(inArray(rowId, batch));
-    return (rowCount ?? 0) >= BATCH;
-  };
+  ({ db }) =>
+    deleteBatch(db, table, lt(table.expiresAt, new Date()));
+
+/** Deletes blocks against deleted accounts that have no messages left to hide. */
+const deleteUnusedBlocks: Chore = ({ db }) =>
+  deleteBatch(
+    db,
+    blocks,
+    and(
+      notExists(db.select().from(users).where(eq(users.id, blocks.blockedId))),
+      notExists(db.select().from(messages).where(eq(messages.senderId, blocks.blockedId))),
+    ),
+  );
 
 export async function sweep(services: Services) {
   for (const chore of [
@@ -82,6 +108,7 @@ export async function sweep(services: Services) {
     deleteExpired(shownPages),
     finishDeletions,
     expireMessages,
+    deleteUnusedBlocks,
     eraseUnusedFiles,
   ]) {
     let hasMore = true;

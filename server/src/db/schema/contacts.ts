@@ -28,7 +28,8 @@ export const blocks = pgTable(
   'blocks',
   {
     blockerId: userReference(),
-    blockedId: userReference(),
+    /** No foreign key: a block outlives the blocked account for as long as its messages exist. */
+    blockedId: uuid().notNull(),
     createdAt: moment().notNull().defaultNow(),
   },
   (table) => [
