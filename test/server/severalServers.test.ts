@@ -4,7 +4,7 @@ import { Client } from 'minio';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openS3Store } from '../../server/src/storage/s3Store';
 import { startFaultyProxy } from '../support/faultyProxy';
-import { groupOf, personAt, rawRequest, signIn } from '../support/people';
+import { befriend, groupOf, personAt, rawRequest, signIn } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import {
   download,
@@ -133,6 +133,17 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await west.sweep();
     expect(await bucket.keys()).toEqual([]);
     expect((await download(east, sent.mediaUrl)).status).toBe(404);
+  });
+
+  test('relay a call and its answer', async () => {
+    const { ana, ben } = await apart();
+    const { conversationId } = await befriend(ana, ben);
+    await ana.api.ring(conversationId);
+    await ben.waitFor('call');
+    await ben.api.replyToCall(conversationId, { action: 'answer' });
+    await expect
+      .poll(() => ana.heard('call').map(({ state }) => state))
+      .toEqual(['ringing', 'answered']);
   });
 
   test('honour a removal and a sign-out made on the other', async () => {
