@@ -1,5 +1,5 @@
 import { MEDIA_LIMITS, Refusal, UNCLAIMED_SLOT_LIFE_MS, type MediaKind } from '@farhail/protocol';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { slots, type SlotRow } from '../../db/schema';
@@ -30,10 +30,18 @@ export async function openSlot(
   return insertSlot(db, ownerId, kind).then(theRow);
 }
 
-export const isSlotIn = (state: SlotRow['state'], key: string) =>
+export const isSlotIn = (state: SlotRow['state'], key: string | Placeholder) =>
   and(eq(slots.key, key), eq(slots.state, state));
 
 const selectSlot = prepared((db, key) => db.select().from(slots).where(eq(slots.key, key)));
+
+const markSlotFilling = prepared((db, key, size) =>
+  db
+    .update(slots)
+    .set({ state: 'filling', size: sql`${size}` })
+    .where(isSlotIn('open', key))
+    .returning(),
+);
 
 /**
  * Makes the caller a slot's only writer. A signed link has already proved whose it is; a socket
@@ -48,11 +56,7 @@ export async function reserveSlot(
   if (!slot?.ownerId || slot.createdAt < ago(UNCLAIMED_SLOT_LIFE_MS)) throw incomplete();
   if (writerId && slot.ownerId !== writerId) throw notYours();
   await checkQuota(slot.ownerId);
-  const [reserved] = await db
-    .update(slots)
-    .set({ state: 'filling', size: MEDIA_LIMITS[slot.kind].maxBytes })
-    .where(isSlotIn('open', key))
-    .returning();
+  const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes);
   if (!reserved) throw usedUp();
   return reserved;
 }
