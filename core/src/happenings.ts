@@ -8,6 +8,8 @@ export type Note =
   /** A recorded clip could not be stored, most likely because the phone is full. */
   | { kind: 'clipNotStored' }
   | { kind: 'unplayable'; senderName: string; conversationId: string }
+  /** The user's location share ended because its group turned public. */
+  | { kind: 'shareCleared'; conversation: Conversation }
   | { kind: 'removed' | 'deleted'; conversation: Conversation };
 
 /** What the radio's parts tell each other and the app. */

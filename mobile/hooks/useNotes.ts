@@ -15,6 +15,8 @@ function wordsFor(note: Note): string {
       return 'Your clip wasn’t sent. Free some space on your phone and try again.';
     case 'unplayable':
       return `A clip from ${isolated(note.senderName)} couldn’t be played.`;
+    case 'shareCleared':
+      return `${isolated(titleOf(note.conversation))} is now public, so your location sharing ended.`;
     case 'removed':
       return `You were removed from ${isolated(titleOf(note.conversation))}.`;
     case 'deleted':

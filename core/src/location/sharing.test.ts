@@ -87,6 +87,15 @@ test('location.cleared stops the location task', async () => {
   expect(gps.hasTask).toBe(false);
 });
 
+test('location.cleared notifies the user only where they were sharing', async () => {
+  const { phone, share, server, north, south, pass } = await sharer();
+  await share(north);
+  for (const conversationId of [north, south])
+    server.to(phone.id)('location.cleared', { conversationId });
+  await pass(SECOND);
+  expect(phone.notes).toMatchObject([{ kind: 'shareCleared', conversation: { id: north } }]);
+});
+
 test('a share that ran out while the app was dead loses its task at the next launch', async () => {
   const { gps, phone, share, pass } = await sharer();
   await share();

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Cancel, Device } from '../device';
+import type { Happenings } from '../happenings';
 import { isFinalRefusal } from '../net/replies';
 import type { Shelf } from '../storage/records';
 import type { Directory } from '../sync/directory';
@@ -29,6 +30,7 @@ interface Parts extends BeaconParts {
   userId: string;
   shelf: Shelf;
   directory: Directory;
+  happenings: Happenings;
 }
 
 /** The live shares of this phone. The location task runs while there is one, and no longer. */
@@ -134,6 +136,9 @@ export async function openSharing(parts: Parts) {
     if (ended.userId === userId) void onServer(dropIfEnded, ended.conversationId);
   });
   connection.on('location.cleared', ({ conversationId }) => {
+    const conversation = directory.find(conversationId);
+    if (!conversation || !running.has(conversationId)) return;
+    parts.happenings.emit('note', { kind: 'shareCleared', conversation });
     void onServer(dropIfEnded, conversationId);
   });
   directory.state.subscribe(({ isKnown }) => {
