@@ -1,5 +1,5 @@
 import { DAY, MIB, Refusal, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
-import { and, eq, gte, lt, sum, type BinaryOperator } from 'drizzle-orm';
+import { and, eq, gte, lt, sql, sum } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -8,20 +8,16 @@ import { ago, theRow } from '../../db/sql';
 
 const REMEMBERED_ACCOUNTS = 20_000;
 
-/** Prepares the total size of an owner's slots for which `compare(createdAt, cutoff)` is true. */
-function prepareSizeSum(compare: BinaryOperator) {
-  const selectSum = prepared((db, ownerId, cutoff) =>
-    db
-      .select({ bytes: sum(slots.size) })
-      .from(slots)
-      .where(and(eq(slots.ownerId, ownerId), compare(slots.createdAt, cutoff))),
-  );
-  return async (db: Database, ownerId: string, cutoff: Date) =>
-    Number(theRow(await selectSum(db, ownerId, cutoff)).bytes);
-}
+const selectTotalSize = (db: Database) =>
+  db.select({ bytes: sql`coalesce(${sum(slots.size)}, 0)`.mapWith(Number) }).from(slots);
 
-const sumBytesBefore = prepareSizeSum(lt);
-const sumBytesSince = prepareSizeSum(gte);
+const sumSlotsBefore = prepared((db, ownerId, cutoff) =>
+  selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), lt(slots.createdAt, cutoff))),
+);
+
+const sumSlotsSince = prepared((db, ownerId, cutoff) =>
+  selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), gte(slots.createdAt, cutoff))),
+);
 
 /** Refuses if this account's storage is full. */
 export type CheckQuota = (ownerId: string) => Promise<void>;
@@ -36,7 +32,8 @@ export function createQuotaCheck(db: Database, maxBytes: number): CheckQuota {
     ttl: DAY,
     async fetchMethod(ownerId) {
       const until = ago(UNCLAIMED_SLOT_LIFE_MS);
-      return { until, bytes: await sumBytesBefore(db, ownerId, until) };
+      const { bytes } = theRow(await sumSlotsBefore(db, ownerId, until));
+      return { until, bytes };
     },
   });
 
@@ -44,7 +41,8 @@ export function createQuotaCheck(db: Database, maxBytes: number): CheckQuota {
     // Nobody is refused without a fresh count.
     for (const forceRefresh of [false, true]) {
       const { until, bytes } = await settled.forceFetch(ownerId, { forceRefresh });
-      if (bytes + (await sumBytesSince(db, ownerId, until)) < maxBytes) return;
+      const recent = theRow(await sumSlotsSince(db, ownerId, until));
+      if (bytes + recent.bytes < maxBytes) return;
     }
     const megabytes = Math.ceil(maxBytes / MIB).toLocaleString('en');
     throw new Refusal(
