@@ -8,7 +8,8 @@ export const BATCH = 500;
 
 /**
  * Processes one batch. If `id` was a conversation, deletes its messages; if it was an account, sets
- * their `senderId` to `anonymousId`.
+ * their `senderId` to `anonymousId`. Blocks against `id` hide the unprocessed messages, so they are
+ * deleted after the last batch.
  */
 export async function clearLeftovers(db: Database, id: string, anonymousId: string | null = null) {
   // In the order of an index, so that no batch reads through the table.

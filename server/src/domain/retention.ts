@@ -18,16 +18,16 @@ import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
 
 /** Removes one batch, and says whether there may be more. Several servers can run it at once. */
-type Chore = (services: Services) => Promise<boolean>;
+type SweepStep = (services: Services) => Promise<boolean>;
 
-const finishDeletions: Chore = async ({ db }) => {
+const finishDeletions: SweepStep = async ({ db }) => {
   const [due] = await db.select().from(leftovers).limit(1);
   if (due) await clearLeftovers(db, due.id, due.anonymousId);
   return Boolean(due);
 };
 
 /** Messages go from the start of a conversation, together with the move of its `firstSeq`. */
-const expireMessages: Chore = ({ transact }) =>
+const expireMessages: SweepStep = ({ transact }) =>
   transact(async (tx) => {
     const isExpired = lt(messages.createdAt, ago(HISTORY_KEPT_MS));
     const [due] = await tx
@@ -55,7 +55,7 @@ const expireMessages: Chore = ({ transact }) =>
   });
 
 /** Abandoned uploads, and files whose message, group or account is gone. */
-const eraseUnusedFiles: Chore = async (services) => {
+const eraseUnusedFiles: SweepStep = async (services) => {
   const { db } = services;
   const isGivenUp = or(eq(slots.state, 'spent'), lt(slots.createdAt, ago(UNCLAIMED_SLOT_LIFE_MS)));
   const batch = db
@@ -87,12 +87,12 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
 }
 
 const deleteExpired =
-  (table: typeof signInCodes | typeof shownPages): Chore =>
+  (table: typeof signInCodes | typeof shownPages): SweepStep =>
   ({ db }) =>
     deleteBatch(db, table, lt(table.expiresAt, new Date()));
 
 /** Deletes blocks against deleted accounts that have no messages left to hide. */
-const deleteUnusedBlocks: Chore = ({ db }) =>
+const deleteUnusedBlocks: SweepStep = ({ db }) =>
   deleteBatch(
     db,
     blocks,
@@ -103,7 +103,7 @@ const deleteUnusedBlocks: Chore = ({ db }) =>
   );
 
 export async function sweep(services: Services) {
-  for (const chore of [
+  for (const runStep of [
     deleteExpired(signInCodes),
     deleteExpired(shownPages),
     finishDeletions,
@@ -112,6 +112,6 @@ export async function sweep(services: Services) {
     eraseUnusedFiles,
   ]) {
     let hasMore = true;
-    while (hasMore && !services.tasks.isStopping()) hasMore = await chore(services);
+    while (hasMore && !services.tasks.isStopping()) hasMore = await runStep(services);
   }
 }

@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { createLane } from './lane';
 
 test('a job added after the first one finished runs after those still queued', async () => {
-  const runInLane = createLane();
+  const enqueueJob = createLane();
   const finishedJobs = [];
   const addJob = (name, durationMs) =>
-    runInLane(async () => {
+    enqueueJob(async () => {
       await sleep(durationMs);
       finishedJobs.push(name);
     });
@@ -20,7 +20,7 @@ test('a job added after the first one finished runs after those still queued', a
 });
 
 test('a lane accepts jobs after one has failed', async () => {
-  const runInLane = createLane();
-  await expect(runInLane(() => Promise.reject(new Error('job failed')))).rejects.toThrow();
-  expect(await runInLane(async () => 'result')).toBe('result');
+  const enqueueJob = createLane();
+  await expect(enqueueJob(() => Promise.reject(new Error('job failed')))).rejects.toThrow();
+  expect(await enqueueJob(async () => 'result')).toBe('result');
 });
