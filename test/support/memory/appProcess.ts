@@ -5,6 +5,7 @@ export type AppProcess = ReturnType<typeof createAppProcess>;
 /** One run of the app, and what a phone can do to it: freeze its timers, suspend it or kill it. */
 export function createAppProcess(clock: Clock) {
   const lines = new Set<Line>();
+  const timerCancellers = new Set<() => void>();
   let state: 'running' | 'timersFrozen' | 'suspended' | 'dead' = 'running';
   let held: { work(): void; isTimer: boolean }[] = [];
 
@@ -30,7 +31,10 @@ export function createAppProcess(clock: Clock) {
     become(next: typeof state) {
       if (state === 'dead') return;
       state = next;
-      if (next === 'dead') lines.forEach((line) => line.hangUp());
+      if (next === 'dead') {
+        lines.forEach((line) => line.hangUp());
+        timerCancellers.forEach((cancel) => cancel());
+      }
       const waiting = held;
       held = [];
       waiting.forEach(({ work, isTimer }) => run(work, isTimer));
@@ -38,9 +42,14 @@ export function createAppProcess(clock: Clock) {
 
     setTimer(delayMs: number, work: () => void) {
       let cancelled = false;
-      const cancel = clock.setTimer(delayMs, () => run(() => cancelled || work(), true));
+      const cancel = clock.setTimer(delayMs, () => {
+        timerCancellers.delete(cancel);
+        run(() => cancelled || work(), true);
+      });
+      timerCancellers.add(cancel);
       return () => {
         cancelled = true;
+        timerCancellers.delete(cancel);
         cancel();
       };
     },
