@@ -40,6 +40,11 @@ async function populate() {
   await ben.api.dropMember(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
   await gone.api.deleteAccount();
+  const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
+  await blockedThenDeleted.api.join(group);
+  await (await blockedThenDeleted.connect()).say(group, 'Spam');
+  await ana.api.block(blockedThenDeleted.id);
+  await blockedThenDeleted.api.deleteAccount();
   await asking.api.askContact({ userCode: ana.user.userCode });
   await ben.api.ring(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
