@@ -37,6 +37,7 @@ export function followServer(queries: QueryClient, connection: Radio['connection
     connection.on('welcome', () => void refresh(queries)),
     connection.on('resync', () => void refresh(queries)),
     connection.on('contacts.changed', () => void refresh(queries, LISTS.contacts)),
+    connection.on('user.deleted', () => void refresh(queries, LISTS.blocks)),
     connection.on('blocks.changed', () => void refresh(queries, LISTS.blocks)),
     connection.on('conversation.changed', ({ id }) => void refresh(queries, LISTS.members(id))),
   ];

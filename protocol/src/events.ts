@@ -55,6 +55,8 @@ export interface ServerEvents {
   /** Another of your phones read up to `seq`. */
   read: (mark: Required<ReadMark>) => void;
   account: (user: Account) => void;
+  /** Another account was deleted. Sent to the members of its conversations and to its blockers. */
+  'user.deleted': (event: { userId: string }) => void;
   'contacts.changed': () => void;
   'blocks.changed': (blocks: { blockedIds: string[] }) => void;
   location: (share: LocationShare) => void;

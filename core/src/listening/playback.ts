@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Cancel } from '../device';
 import type { Happenings } from '../happenings';
 import type { LocalMessage } from '../localMessage';
+import { anonymizeMessage } from '../sync/anonymizeMessage';
 import type { Directory } from '../sync/directory';
 import type { Queue } from './queue';
 import { startTurn, type Turn, type TurnParts, type TurnPhase } from './turn';
@@ -158,6 +159,11 @@ export function createPlayback(parts: Parts) {
     /** Plays a clip from its start. The queue waits, and then goes on. */
     replay: (clip: LocalMessage) => setReplay(clip),
     replayLast: () => setReplay(state.getState().last),
+
+    anonymizeSender(deletedUserId: string) {
+      const { last } = state.getState();
+      if (last) state.setState({ last: anonymizeMessage(last, deletedUserId) });
+    },
 
     /** Ends the replay or, without one, the queue's present clip. */
     skip() {

@@ -1,6 +1,7 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Shelf } from '../storage/records';
+import { anonymizeMessage } from '../sync/anonymizeMessage';
 import type { Directory } from '../sync/directory';
 import { fromRecords, QueueRecord, toRecords, type Mark, type QueueState } from './queueState';
 import {
@@ -132,6 +133,11 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
         (clip) => !(clip === begun ? isWelcome : playsAutomatically)(clip, ears),
       );
       if (kept.begun !== begun || kept.waiting.length < waiting.length) change(kept);
+    },
+
+    /** Leaves `begun` unchanged: playback would take a new object for a new clip, and restart it. */
+    anonymizeSender(deletedUserId: string) {
+      change({ waiting: getState().waiting.map((clip) => anonymizeMessage(clip, deletedUserId)) });
     },
 
     begin(messageId: string) {

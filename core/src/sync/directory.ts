@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Cancel } from '../device';
 import type { Shelf } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
+import { anonymizeMessage } from './anonymizeMessage';
 
 // The server restates counts and last messages on every connect, so storing them can wait.
 const LAZY_SAVE_MS = 5 * SECOND;
@@ -105,6 +106,17 @@ export async function openDirectory({
           ...allBut(id),
         ],
         { lazily: true },
+      );
+    },
+
+    removeDeletedUser(deletedUserId: string) {
+      const blockedIds = state.getState().blockedIds.filter((id) => id !== deletedUserId);
+      state.setState({ blockedIds });
+      set(
+        all().map(({ lastMessage, ...conversation }) => ({
+          ...conversation,
+          lastMessage: lastMessage && anonymizeMessage(lastMessage, deletedUserId),
+        })),
       );
     },
 

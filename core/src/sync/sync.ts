@@ -134,6 +134,13 @@ export function createSync(parts: Parts) {
     // Last messages and unread counts leave out whoever is blocked.
     void catchUp();
   });
+  connection.on('user.deleted', ({ userId: deletedUserId }) =>
+    apply(() => {
+      directory.removeDeletedUser(deletedUserId);
+      queue.anonymizeSender(deletedUserId);
+      playback.anonymizeSender(deletedUserId);
+    }),
+  );
   connection.on('conversation', adopt);
   connection.on('conversation.changed', (facts) => apply(() => directory.patch(facts)));
   connection.on('read', ({ conversationId, seq }) =>

@@ -5,6 +5,7 @@ import type { Cancel } from '../device';
 import type { Happenings } from '../happenings';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
+import { anonymizeMessage } from './anonymizeMessage';
 import type { Directory } from './directory';
 
 const REMEMBERED_TIMELINES = 10;
@@ -63,6 +64,12 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     state.setState((now) => ({ messages: merged(messages, now.messages) }));
   }
 
+  function anonymizeSender(deletedUserId: string) {
+    state.setState(({ messages }) => ({
+      messages: messages.map((message) => anonymizeMessage(message, deletedUserId)),
+    }));
+  }
+
   /** Reads on past pages that hold nothing but hidden messages. */
   async function pageBefore(
     seq: number | undefined,
@@ -115,6 +122,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
           (message) => message.conversationId === conversationId && append([message]),
         ),
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
+        connection.on('user.deleted', ({ userId }) => anonymizeSender(userId)),
         directory.state.subscribe(
           (now, was) => shallow(now.blockedIds, was.blockedIds) || reload(),
         ),

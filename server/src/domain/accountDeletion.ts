@@ -72,6 +72,23 @@ const forgetInviter = ({ db }: Change, userId: string) =>
     })
     .where(and(eq(memberships.invitedBy, userId), sql`${memberships.notice} ->> 'kind' = 'added'`));
 
+async function notifyOfDeletion({ db, notify }: Change, userId: string, conversationIds: string[]) {
+  const members = db
+    .select({ id: memberships.userId })
+    .from(memberships)
+    .where(isAnyOf(conversationId, conversationIds));
+  const blockers = db
+    .select({ id: blocks.blockerId })
+    .from(blocks)
+    .where(eq(blocks.blockedId, userId));
+  const recipients = await members.union(blockers);
+  notify(
+    recipients.map(({ id }) => id),
+    'user.deleted',
+    { userId },
+  );
+}
+
 /**
  * Copies every block against `userId` to a random id, so that messages moved to that id stay hidden
  * from the blockers. Returns the id, or null if nobody has blocked `userId`.
@@ -105,11 +122,10 @@ export async function eraseAccount(change: Change, userId: string) {
     .delete(memberships)
     .where(eq(memberships.userId, userId))
     .returning({ id: conversationId });
+  const leftIds = left.map(({ id }) => id);
   await appointHeirs(change, ownedIds);
-  await recount(
-    change,
-    left.map(({ id }) => id),
-  );
+  await recount(change, leftIds);
+  await notifyOfDeletion(change, userId, leftIds);
   await tellContactsOf(change, userId);
   await forgetInviter(change, userId);
   await db.delete(users).where(eq(users.id, userId));

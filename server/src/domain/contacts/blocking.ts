@@ -56,7 +56,9 @@ export async function imposeBlock(change: Change, blockerId: string, blockedId: 
 }
 
 export async function liftBlock(change: Change, blockerId: string, blockedId: string) {
-  await lockPeople(change, blockerId, [blockedId]);
+  const existingIds = await lockPeople(change, blockerId, [blockedId]);
+  // A block against a deleted account is permanent.
+  if (!existingIds.has(blockedId)) return;
   const { rowCount } = await change.db.delete(blocks).where(isBlock(blockerId, blockedId));
   if (!rowCount) return;
   await announceBlocks(change, blockerId);

@@ -1,0 +1,12 @@
+import { DELETED_USER_NAME, type Message } from '@farhail/protocol';
+
+type SenderFields = Pick<Message, 'senderId' | 'senderName'>;
+
+/** Removes the sender from `message` if it is `deletedUserId`; otherwise returns the same object. */
+export function anonymizeMessage<Item extends SenderFields>(
+  message: Item,
+  deletedUserId: string,
+): Item {
+  if (message.senderId !== deletedUserId) return message;
+  return { ...message, senderId: null, senderName: DELETED_USER_NAME, senderAvatarUrl: null };
+}

@@ -1,0 +1,60 @@
+import { DELETED_USER_NAME } from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/server';
+import { crewOn } from './crew';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+/** Two connected phones in one group. The listener has received a clip from the sender. */
+async function deliverClip({ isPaused = false } = {}) {
+  const { id: groupId, phones } = await crewOn(server, 'Ana', 'Ben');
+  const [listener, sender] = phones;
+  if (isPaused) listener.radio.playback.pause();
+  await sender.talk(groupId, 'hello');
+  await expect.poll(() => listener.radio.queue.cursorOf(groupId)).toBe(1);
+  return { groupId, listener, sender };
+}
+
+test('an open timeline renames a sender who deletes the account', async () => {
+  const { groupId, listener, sender } = await deliverClip();
+  const timeline = listener.radio.timelineOf(groupId);
+  timeline.follow();
+  await expect.poll(() => timeline.state.getState().newest).toBe('ready');
+  await sender.client.deleteAccount();
+  await expect
+    .poll(() => timeline.state.getState().messages)
+    .toMatchObject([{ senderId: null, senderName: DELETED_USER_NAME }]);
+});
+
+test('the conversation list renames that sender', async () => {
+  const { groupId, listener, sender } = await deliverClip();
+  await sender.client.deleteAccount();
+  await expect
+    .poll(() => listener.radio.directory.find(groupId).lastMessage.senderName)
+    .toBe(DELETED_USER_NAME);
+});
+
+test('the last played clip renames that sender', async () => {
+  const { listener, sender } = await deliverClip();
+  await expect.poll(listener.speaker.heard).toEqual(['hello']);
+  await sender.client.deleteAccount();
+  await expect
+    .poll(() => listener.radio.playback.state.getState().last.senderName)
+    .toBe(DELETED_USER_NAME);
+});
+
+test('a queued clip renames that sender', async () => {
+  const { listener, sender } = await deliverClip({ isPaused: true });
+  await sender.client.deleteAccount();
+  await expect.poll(() => listener.radio.queue.head().senderName).toBe(DELETED_USER_NAME);
+});
+
+test('a deleted account is removed from blockedIds', async () => {
+  const { listener, sender } = await deliverClip();
+  const getBlockedIds = () => listener.radio.directory.state.getState().blockedIds;
+  await listener.radio.api.block(sender.radio.userId);
+  await expect.poll(getBlockedIds).toHaveLength(1);
+  await sender.client.deleteAccount();
+  await expect.poll(getBlockedIds).toEqual([]);
+});
