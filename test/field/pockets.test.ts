@@ -33,6 +33,22 @@ test('a late, earlier clip goes ahead of one that a phone call has kept silent',
   expect(ben.speaker.heard()).toEqual(['late', 'silent']);
 });
 
+test('a clip interrupted in its first second resumes before a late, earlier clip', async () => {
+  const { ben, north, south, pass, say } = await createCrew();
+  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? 5 * SECOND : 0];
+  say(south, 'late');
+  await pass();
+  say(north, 'interrupted', 3 * SECOND);
+  await pass(0.7 * SECOND);
+  ben.speaker.fault = 'call';
+  ben.speaker.interrupt();
+  await pass(MINUTE);
+
+  ben.speaker.fault = null;
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['interrupted', 'late']);
+});
+
 test('with locked auto-play off, a replay cut by a phone call does not sound from the pocket', async () => {
   const { ben, north, pass, say } = await createCrew();
   ben.radio.settings.change({ autoPlayLocked: false });

@@ -24,6 +24,8 @@ export interface PlaybackState {
 interface Cue {
   clip: LocalMessage;
   fromMs: number;
+  /** True once the player has reported a position above 0, even if a rewind has reset it since. */
+  hasProgressed?: boolean;
 }
 
 export type Playback = ReturnType<typeof createPlayback>;
@@ -87,13 +89,16 @@ export function createPlayback(parts: Parts) {
   function start(cue: Cue): Turn {
     const { clip } = cue;
     return startTurn(parts, clip, cue.fromMs, {
-      onProgress: (positionMs) => progress.setState({ positionMs }),
+      onProgress(positionMs) {
+        if (positionMs > 0) cue.hasProgressed = true;
+        progress.setState({ positionMs });
+      },
       onPhase(phase) {
         // A replay that waited out a tunnel or a call would hold up the queue, and then startle.
         if (cue === replaying && phase !== 'playing') return finish(cue, 'unplayable');
         if (active) active.phase = phase;
         if (cue === queued && phase === 'playing') queue.begin(clip.id);
-        if (phase === 'interrupted' && !progress.getState().positionMs) queue.putBack();
+        if (phase === 'interrupted' && !cue.hasProgressed) queue.putBack();
         settle();
       },
       onEnd: (outcome) => finish(cue, outcome),

@@ -88,6 +88,8 @@ export interface Stretch {
   startedAt: number;
   endedAt: number | null;
   reachedEnd: boolean;
+  /** Interrupted before the first progress event, so the app cannot know that it started. */
+  wasUnreported?: boolean;
 }
 
 /** A speaker that plays what the file really holds, and keeps a record of it. */
@@ -144,6 +146,7 @@ export function createFakeSpeaker(
         speaker.interrupt = () => {
           if (stretch.endedAt) return;
           halt();
+          stretch.wasUnreported = fromMs === 0 && position() < PROGRESS_EVERY_MS;
           tell(() => onEnd('interrupted'));
         };
         return {
