@@ -49,6 +49,23 @@ test('a clip interrupted in its first second resumes before a late, earlier clip
   expect(ben.speaker.heard()).toEqual(['interrupted', 'late']);
 });
 
+test('a clip paused before its first progress event resumes before a late, earlier clip', async () => {
+  const { ben, north, south, pass, say } = await createCrew();
+  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? 5 * SECOND : 0];
+  say(south, 'late');
+  await pass();
+  say(north, 'paused', 3 * SECOND);
+  await pass(0.2 * SECOND);
+  ben.radio.playback.pause();
+  ben.speaker.fault = 'call';
+  ben.radio.playback.resume();
+  await pass(MINUTE);
+
+  ben.speaker.fault = null;
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['paused', 'late']);
+});
+
 test('with locked auto-play off, a replay cut by a phone call does not sound from the pocket', async () => {
   const { ben, north, pass, say } = await createCrew();
   ben.radio.settings.change({ autoPlayLocked: false });

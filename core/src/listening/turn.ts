@@ -56,7 +56,11 @@ export function startTurn(
     over = true;
     retry.clear();
     overdue.clear();
-    if (sound) resumeAtMs = rewound(sound.stop());
+    if (sound) {
+      const positionMs = sound.stop();
+      events.onProgress(positionMs);
+      resumeAtMs = rewound(positionMs);
+    }
     sound = null;
     return resumeAtMs;
   }
