@@ -69,10 +69,10 @@ function checkSound({ holds, unstored }: Actor, played: Played[]) {
 
 function checkOrder({ knownAt, beganAt }: Actor, played: Played[]) {
   played.forEach(({ words, clip, reachedEnd, wasUnreported }, index) => {
-    if (wasUnreported) return;
     for (const next of played.slice(index + 1)) {
       if (next.clip === clip) {
         ok(!reachedEnd, `${words} was played twice`);
+        if (wasUnreported) continue;
         ok(played[index + 1].clip === clip, `${played[index + 1].words} cut into ${words}`);
       } else if (next.clip.conversationId === clip.conversationId) {
         ok(clip.seq < next.clip.seq, `${words} was played before ${next.words}`);
