@@ -61,7 +61,7 @@ export interface ServerEvents {
   'blocks.changed': (blocks: { blockedIds: string[] }) => void;
   location: (share: LocationShare) => void;
   'location.ended': (share: { conversationId: string; userId: string }) => void;
-  /** Every share in the conversation has ended. */
+  /** The group turned public, which ended every share in it. */
   'location.cleared': (event: { conversationId: string }) => void;
   /** To both people at each change, and after `welcome` while a call still rings. */
   call: (call: QuickCall) => void;
