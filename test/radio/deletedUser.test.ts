@@ -27,6 +27,31 @@ test('an open timeline renames a sender who deletes the account', async () => {
     .toMatchObject([{ senderId: null, senderName: DELETED_USER_NAME }]);
 });
 
+async function openAndCloseTimeline(timeline) {
+  const close = timeline.follow();
+  await expect.poll(() => timeline.state.getState().newest).toBe('ready');
+  close();
+  expect(timeline.state.getState().messages).toHaveLength(1);
+  return timeline;
+}
+
+test('a closed timeline renames that sender', async () => {
+  const { groupId, listener, sender } = await deliverClip();
+  const timeline = await openAndCloseTimeline(listener.radio.timelineOf(groupId));
+  await sender.client.deleteAccount();
+  await expect
+    .poll(() => timeline.state.getState().messages)
+    .toMatchObject([{ senderId: null, senderName: DELETED_USER_NAME }]);
+});
+
+test('a closed timeline removes the messages of a blocked sender who deletes the account', async () => {
+  const { groupId, listener, sender } = await deliverClip();
+  const timeline = await openAndCloseTimeline(listener.radio.timelineOf(groupId));
+  await listener.radio.api.block(sender.radio.userId);
+  await sender.client.deleteAccount();
+  await expect.poll(() => timeline.state.getState().messages).toEqual([]);
+});
+
 test('the conversation list renames that sender', async () => {
   const { groupId, listener, sender } = await deliverClip();
   await sender.client.deleteAccount();

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@farhail/protocol';
+import { DELETED_USER_NAME, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test, vi } from 'vitest';
 import { createCrew } from '../../../test/support/memory/world';
 import { isUnheard } from './queueState';
@@ -195,4 +195,45 @@ test('a playing clip changes only its progress, so no screen is drawn again', as
 
   expect(playback.progress.getState().positionMs).toBe(3000);
   expect(redraw).not.toHaveBeenCalled();
+});
+
+/** Ben's phone is 1 s into a 4 s clip from Cy. */
+async function startClipFromCy() {
+  const { ben, cy, north, pass, say, server } = await createCrew();
+  const message = say(north, 'hello', 4 * SECOND);
+  await pass(SECOND);
+  const deleteSender = () => server.to(ben.id)('user.deleted', { userId: cy });
+  return { ben, playback: ben.radio.playback, message, pass, deleteSender };
+}
+
+test('the playing clip renames a sender who deletes the account', async () => {
+  const { playback, pass, deleteSender } = await startClipFromCy();
+  deleteSender();
+  await pass();
+  expect(playback.state.getState().clip.senderName).toBe(DELETED_USER_NAME);
+});
+
+test('a replayed clip renames a sender who deletes the account', async () => {
+  const { playback, message, pass, deleteSender } = await startClipFromCy();
+  playback.replay(message);
+  deleteSender();
+  await pass();
+  expect(playback.state.getState().clip.senderName).toBe(DELETED_USER_NAME);
+});
+
+test('renaming the sender does not restart the playing clip', async () => {
+  const { ben, pass, deleteSender } = await startClipFromCy();
+  deleteSender();
+  await pass(10 * SECOND);
+  expect(ben.speaker.stretches).toMatchObject([{ fromMs: 0, reachedEnd: true }]);
+});
+
+test('renaming the sender keeps the position of a paused clip', async () => {
+  const { playback, pass, deleteSender } = await startClipFromCy();
+  playback.pause();
+  const expected = playback.progress.getState().positionMs;
+  deleteSender();
+  await pass();
+  expect(expected).toBeGreaterThan(0);
+  expect(playback.progress.getState().positionMs).toBe(expected);
 });

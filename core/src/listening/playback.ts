@@ -53,6 +53,7 @@ export function createPlayback(parts: Parts) {
   const startHolders = new Set<object>();
   let replaying: Cue | null = null;
   let queued: Cue | null = null;
+  let lastShown: Cue | null = null;
   let active: { cue: Cue; turn: Turn; phase: TurnPhase } | null = null;
   let evictBorrower: Cancel | null = null;
 
@@ -66,7 +67,9 @@ export function createPlayback(parts: Parts) {
   /** Brings the speaker in line with the state. Every change ends here. */
   function settle() {
     const head = queue.head();
-    if (queued?.clip !== head) queued = head && { clip: head, fromMs: 0 };
+    // Compared by id, so that a change to the sender's name does not restart the clip.
+    if (head && queued?.clip.id === head.id) queued.clip = head;
+    else queued = head && { clip: head, fromMs: 0 };
     const cue = deserving();
     if (active && active.cue !== cue) {
       active.cue.fromMs = active.turn.stop();
@@ -82,7 +85,8 @@ export function createPlayback(parts: Parts) {
       isReplay: !!replaying,
       phase: active?.phase ?? ('held' as const),
     };
-    if (next.clip !== before.clip) progress.setState({ positionMs: shown?.fromMs ?? 0 });
+    if (shown !== lastShown) progress.setState({ positionMs: shown?.fromMs ?? 0 });
+    lastShown = shown;
     if (!shallow(before, next)) state.setState(next);
   }
 
@@ -168,6 +172,8 @@ export function createPlayback(parts: Parts) {
     anonymizeSender(deletedUserId: string) {
       const { last } = state.getState();
       if (last) state.setState({ last: anonymizeMessage(last, deletedUserId) });
+      if (replaying) replaying.clip = anonymizeMessage(replaying.clip, deletedUserId);
+      settle();
     },
 
     /** Ends the replay or, without one, the queue's present clip. */

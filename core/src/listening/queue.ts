@@ -135,9 +135,12 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
       if (kept.begun !== begun || kept.waiting.length < waiting.length) change(kept);
     },
 
-    /** Leaves `begun` unchanged: playback would take a new object for a new clip, and restart it. */
     anonymizeSender(deletedUserId: string) {
-      change({ waiting: getState().waiting.map((clip) => anonymizeMessage(clip, deletedUserId)) });
+      const { begun, waiting } = getState();
+      change({
+        begun: begun && anonymizeMessage(begun, deletedUserId),
+        waiting: waiting.map((clip) => anonymizeMessage(clip, deletedUserId)),
+      });
     },
 
     begin(messageId: string) {

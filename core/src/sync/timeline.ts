@@ -29,6 +29,15 @@ interface Parts {
 /** Gives each conversation's timeline, remembering the last few so that Chat reopens at once. */
 export function createTimelines(parts: Parts): (conversationId: string) => Timeline {
   const recent = new Map<string, Timeline>();
+  // A closed timeline is shown again before it reloads, so these two changes must reach it too.
+  parts.connection.on('user.deleted', ({ userId }) =>
+    recent.forEach((timeline) => timeline.anonymizeSender(userId)),
+  );
+  parts.directory.state.subscribe((current, previous) => {
+    if (!shallow(current.blockedIds, previous.blockedIds))
+      recent.forEach((timeline) => timeline.removeHiddenMessages());
+  });
+
   return (conversationId) => {
     const timeline = recent.get(conversationId) ?? createTimeline(parts, conversationId);
     recent.delete(conversationId);
@@ -103,6 +112,8 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   return {
     state,
     reload,
+    anonymizeSender,
+    removeHiddenMessages: () => state.setState(({ messages }) => ({ messages: merged(messages) })),
 
     loadOlder() {
       const { older } = state.getState();
