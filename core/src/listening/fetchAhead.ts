@@ -1,4 +1,3 @@
-import type { Message } from '@farhail/protocol';
 import type { Device } from '../device';
 import type { Connection } from '../net/connection';
 import type { ClipSource } from './clipSource';
@@ -13,24 +12,31 @@ interface Parts {
 
 /** Downloads waiting clips one by one in play order, so that they still play in the next tunnel. */
 export function fetchAhead({ device, connection, queue, source }: Parts): void {
-  // Null marks a clip that was tried in vain. Playback deals with it when its turn comes.
-  let located = new WeakMap<Message, string | null>();
+  // Null marks a failed download, which playback retries when it reaches that clip.
+  const uriByClipId = new Map<string, string | null>();
   let busy = false;
 
-  const nextUntried = () => queue.state.getState().waiting.find((clip) => !located.has(clip));
+  const nextUntried = () => queue.state.getState().waiting.find(({ id }) => !uriByClipId.has(id));
+
+  function removeDequeuedEntries() {
+    const { waiting } = queue.state.getState();
+    for (const clipId of uriByClipId.keys())
+      if (!waiting.some(({ id }) => id === clipId)) uriByClipId.delete(clipId);
+  }
 
   function prepareNext() {
     const [next] = queue.state.getState().waiting;
-    const uri = next && located.get(next);
+    const uri = next && uriByClipId.get(next.id);
     if (uri) device.player.prepare?.(uri);
   }
 
   async function run() {
+    removeDequeuedEntries();
     prepareNext();
     if (busy) return;
     busy = true;
     for (let clip; (clip = nextUntried());) {
-      located.set(clip, await source.locate(clip).catch(() => null));
+      uriByClipId.set(clip.id, await source.locate(clip).catch(() => null));
       prepareNext();
     }
     busy = false;
@@ -38,7 +44,7 @@ export function fetchAhead({ device, connection, queue, source }: Parts): void {
 
   queue.state.subscribe(() => void run());
   connection.on('welcome', () => {
-    located = new WeakMap();
+    uriByClipId.clear();
     void run();
   });
 }
