@@ -55,6 +55,14 @@ test('a clip sent again, even from two sockets at once, is stored and delivered 
   expect((await ben.api.conversation(id)).unreadCount).toBe(2);
 });
 
+test('a duplicate send returns the stored message after its sender was removed', async () => {
+  const { id, ana, ben } = await crew(server);
+  const request = { ...text(id), clientId: randomUUID() };
+  const expected = await ben.send(request);
+  await ana.api.dropMember(id, ben.id);
+  expect(await ben.send(request)).toEqual(expected);
+});
+
 test('two people may use the same clientId', async () => {
   const { id, ana, ben } = await crew(server);
   const request = { ...text(id), clientId: randomUUID() };

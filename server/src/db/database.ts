@@ -40,6 +40,8 @@ export function openDatabase(url: string, log: Logger) {
     // The first clip after a quiet spell should not wait for a new connection.
     min: 3,
     keepAlive: true,
+    // Queries that a transaction starts together share one round trip.
+    pipeline: true,
     // Compiling a long list's query takes far longer than running it.
     options: '-c jit=off',
     connectionTimeoutMillis: CONNECT_WITHIN_MS,

@@ -73,11 +73,19 @@ async function write(
 ): Promise<Posted> {
   const { conversationId, clientId, kind } = request;
   await lockConversation(tx, conversationId);
-  const { sender, earlier } = await findEarlier({ db: tx, links }, senderId, clientId);
-  if (earlier) return { message: earlier, audience: null };
+  const duplicateQuery = findEarlier({ db: tx, links }, senderId, clientId);
+  const permissionQuery = requireSender(tx, conversationId, senderId);
+  const contentQuery = contentOf(tx, senderId, request);
+  const audienceQuery = audienceOf(tx, conversationId, senderId);
+  // All must settle before a return or throw, or one could use tx after the transaction has ended.
+  await Promise.allSettled([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
 
-  await requireSender(tx, conversationId, senderId);
-  const { slotKeys, ...content } = await contentOf(tx, senderId, request);
+  const { sender, earlier } = await duplicateQuery;
+  if (earlier) return { message: earlier, audience: null };
+  await permissionQuery;
+  const { slotKeys, ...content } = await contentQuery;
+  const audience = await audienceQuery;
+
   const place = theRow(await takeNextPlace(tx, conversationId));
   const [row] = await tx
     .insert(messages)
@@ -86,10 +94,7 @@ async function write(
     .returning();
   if (!row) throw new Refusal('conflict', 'This message was sent to another conversation.');
   await spendSlots(tx, slotKeys, { messageId: row.id });
-  return {
-    message: toMessage(row, sender, links),
-    audience: await audienceOf(tx, conversationId, senderId),
-  };
+  return { message: toMessage(row, sender, links), audience };
 }
 
 /** Commits a message once, however often it is sent, and says who was a member at that moment. */
