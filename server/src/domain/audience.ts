@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { blocks, memberships } from '../db/schema';
@@ -46,11 +46,12 @@ export const audienceOf = (
   senderId: string,
 ): Promise<Audience> => selectAudience(db, conversationId, senderId).then(theRow);
 
-export async function memberIdsOf(db: Database, conversationId: string, which = sql`true`) {
+export async function memberIdsOf(db: Database, conversationId: string, condition?: SQL) {
   const { ids } = await db
-    .select({ ids: idsWhere(which) })
+    .select({ ids: sql<string[]>`coalesce(json_agg(${memberships.userId}), '[]')` })
     .from(memberships)
-    .where(eq(memberships.conversationId, conversationId))
+    // In a FILTER clause, PostgreSQL would run a subquery of `condition` once per member.
+    .where(and(eq(memberships.conversationId, conversationId), condition))
     .then(theRow);
   return ids;
 }
