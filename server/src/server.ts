@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { LRUCache } from 'lru-cache';
@@ -29,7 +30,7 @@ import { createTasks } from './tasks';
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 const SWEEP_EVERY_MS = 10 * MINUTE;
 const REMEMBERED_DELIVERIES = 20_000;
-const DRAIN_WITHIN_MS = 8 * SECOND;
+const SHUTDOWN_TIMEOUT_MS = 8 * SECOND;
 
 export interface ServerParts extends HttpOptions {
   databaseUrl: string;
@@ -87,8 +88,16 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     log,
   };
 
+  async function shutDown() {
+    const deadline = sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false });
+    await drain(server, services, deadline);
+    redis?.close();
+    // The pool waits for running queries, whose own timeout is longer than the deadline.
+    await Promise.race([closeDatabase(), deadline]);
+  }
+
   let closing: Promise<void> | undefined;
-  const close = () => (closing ??= drain(server, services).then(redis?.close).then(closeDatabase));
+  const close = () => (closing ??= shutDown());
 
   try {
     mountRoutes(app, services, parts);
@@ -117,15 +126,13 @@ function urlOf(server: Server) {
 }
 
 /** Sends that have arrived are committed, acknowledged and delivered before any socket closes. */
-async function drain(server: Server, { io, tasks }: Services) {
-  const deadline = AbortSignal.timeout(DRAIN_WITHIN_MS);
-  const isLate = once(deadline, 'abort');
+async function drain(server: Server, { io, tasks }: Services, deadline: Promise<void>) {
   const closed = new Promise((resolve) => server.close(resolve));
-  await Promise.race([tasks.drain(), isLate]);
+  await Promise.race([tasks.drain(), deadline]);
   io.local.disconnectSockets(true);
   // A kept-alive connection would stay open after its last reply.
   const reaper = setInterval(() => server.closeIdleConnections(), 50);
-  await Promise.race([closed.then(tasks.drain), isLate]);
+  await Promise.race([closed.then(tasks.drain), deadline]);
   clearInterval(reaper);
   io.engine.close();
   server.closeAllConnections();

@@ -100,6 +100,23 @@ test('on SIGTERM, sends that have arrived are acknowledged and delivered before 
   await server.start();
 });
 
+test('on SIGTERM, the server exits without waiting for a blocked query to time out', async () => {
+  const { id, ana } = await crew(server);
+  const lock = await server.database.hold('select from conversations where id = $1 for update', [
+    id,
+  ]);
+  ana.say(id, 'Blocked').catch(() => {});
+  await ana.settle();
+  // As a supervisor would: after the 8 s shutdown timeout, and before the 20 s query timeout.
+  const killTimer = setTimeout(() => server.stop('SIGKILL'), 16_000);
+  const exitCode = await server.stop('SIGTERM');
+  clearTimeout(killTimer);
+  await lock.release();
+  await server.start();
+
+  expect(exitCode).toBe(0);
+});
+
 test('killed in mid-talk and started again, it has every acknowledged clip, once', async () => {
   const { id, ana, ben, cy } = await crew(server);
   const outboxes = [ana, ben].map((talker) => ({
