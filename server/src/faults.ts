@@ -31,6 +31,8 @@ function partThatFailed(error: unknown): Outage['part'] | undefined {
   return isOurMistake ? undefined : 'database';
 }
 
+export const isOutage = (error: unknown) => partThatFailed(error) !== undefined;
+
 /** What the phone is told about any failure. All but refusals are logged. */
 export function problemFor(error: unknown, log: Logger): Problem {
   if (error instanceof Refusal) return error.toProblem();

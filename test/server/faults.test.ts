@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startFaultyProxy } from '../support/faultyProxy';
+import { befriend } from '../support/people';
 import { createHome, NO_LIMITS, startTestServer } from '../support/server';
 import { crew, download, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
 
@@ -96,4 +97,21 @@ test('a failing push sender costs no clip, and its token stays out of the log', 
   await ben.receive(await ana.talk(id));
   await expect.poll(log).toContain('A push failed');
   expect(log()).not.toContain('token-of-cy');
+});
+
+test('a cancelled query in a direct send is reported as unavailable', async () => {
+  const { ana, ben } = await crew(server);
+  const { conversationId } = await befriend(ana, ben);
+  const mediaKey = await ana.upload('voice', SHORT_CLIP);
+  const lock = await home.database.hold('select from slots where key = $1 for update', [mediaKey]);
+  onTestFinished(lock.release);
+
+  const refusal = refusalOf(ana.send({ conversationId, kind: 'voice', mediaKey }));
+  const cancelBlockedQueries = () =>
+    home.database.query(
+      `select pg_cancel_backend(pid) from pg_stat_activity
+       where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+  await expect.poll(cancelBlockedQueries).toHaveLength(1);
+  expect(await refusal).toBe('unavailable');
 });

@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { conversations, messages, users } from '../db/schema';
 import { theRow } from '../db/sql';
+import { isOutage } from '../faults';
 import type { Reader, Services } from '../services';
 import { audienceOf, everyoneIn, type Audience } from './audience';
 import { lockConversation, requireSender } from './guard';
@@ -52,7 +53,7 @@ async function contentOf(tx: Database, senderId: string, request: SendRequest) {
 }
 
 /** The next seq, and a time that is later than the last message's even if the clock was set back. */
-const takeNextPlace = prepared((tx, conversationId) =>
+const allocateSeq = prepared((tx, conversationId) =>
   tx
     .update(conversations)
     .set({
@@ -66,6 +67,15 @@ const takeNextPlace = prepared((tx, conversationId) =>
     }),
 );
 
+/**
+ * Waits until all `queries` have settled, so that none outlives the transaction. An outage is thrown
+ * first: it aborts the transaction, and the queries behind it fail with a misleading error.
+ */
+async function waitForQueries(queries: Promise<unknown>[]) {
+  for (const result of await Promise.allSettled(queries))
+    if (result.status === 'rejected' && isOutage(result.reason)) throw result.reason;
+}
+
 async function write(
   { db: tx, links }: Reader,
   senderId: string,
@@ -77,8 +87,7 @@ async function write(
   const permissionQuery = requireSender(tx, conversationId, senderId);
   const contentQuery = contentOf(tx, senderId, request);
   const audienceQuery = audienceOf(tx, conversationId, senderId);
-  // All must settle before a return or throw, or one could use tx after the transaction has ended.
-  await Promise.allSettled([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
+  await waitForQueries([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
 
   const { sender, earlier } = await duplicateQuery;
   if (earlier) return { message: earlier, audience: null };
@@ -86,10 +95,10 @@ async function write(
   const { slotKeys, ...content } = await contentQuery;
   const audience = await audienceQuery;
 
-  const place = theRow(await takeNextPlace(tx, conversationId));
+  const { seq, createdAt } = theRow(await allocateSeq(tx, conversationId));
   const [row] = await tx
     .insert(messages)
-    .values({ conversationId, senderId, clientId, kind, ...place, ...content })
+    .values({ conversationId, senderId, clientId, kind, seq, createdAt, ...content })
     .onConflictDoNothing({ target: [messages.senderId, messages.clientId] })
     .returning();
   if (!row) throw new Refusal('conflict', 'This message was sent to another conversation.');
