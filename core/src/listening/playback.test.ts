@@ -202,8 +202,9 @@ async function startClipFromCy() {
   const { ben, cy, north, pass, say, server } = await createCrew();
   const message = say(north, 'hello', 4 * SECOND);
   await pass(SECOND);
-  const deleteSender = () => server.to(ben.id)('user.deleted', { userId: cy });
-  return { ben, playback: ben.radio.playback, message, pass, deleteSender };
+  const emitToBen = server.to(ben.id);
+  const deleteSender = () => emitToBen('user.deleted', { userId: cy });
+  return { ben, playback: ben.radio.playback, message, pass, deleteSender, emitToBen };
 }
 
 test('the playing clip renames a sender who deletes the account', async () => {
@@ -236,4 +237,13 @@ test('renaming the sender keeps the position of a paused clip', async () => {
   await pass();
   expect(expected).toBeGreaterThan(0);
   expect(playback.progress.getState().positionMs).toBe(expected);
+});
+
+test('the playing clip renames a sender who is deleted between two catch-ups', async () => {
+  const { playback, pass, deleteSender, emitToBen } = await startClipFromCy();
+  emitToBen('resync');
+  deleteSender();
+  emitToBen('resync');
+  await pass();
+  expect(playback.state.getState().clip.senderName).toBe(DELETED_USER_NAME);
 });

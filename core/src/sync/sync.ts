@@ -114,6 +114,19 @@ export function createSync(parts: Parts) {
     });
   }
 
+  function removeDeletedUser(deletedUserId: string) {
+    const anonymizeClips = () => {
+      queue.anonymizeSender(deletedUserId);
+      playback.anonymizeSender(deletedUserId);
+    };
+    // A postponed change can be discarded, and the next list does not cover queued clips.
+    if (!sequencer) anonymizeClips();
+    apply(() => {
+      directory.removeDeletedUser(deletedUserId);
+      anonymizeClips();
+    });
+  }
+
   function unload(delivery: Delivery): HistoryEntry {
     if (!isVisible(delivery)) return delivery;
     const { clip, ...message } = delivery;
@@ -134,13 +147,7 @@ export function createSync(parts: Parts) {
     // Last messages and unread counts leave out whoever is blocked.
     void catchUp();
   });
-  connection.on('user.deleted', ({ userId: deletedUserId }) =>
-    apply(() => {
-      directory.removeDeletedUser(deletedUserId);
-      queue.anonymizeSender(deletedUserId);
-      playback.anonymizeSender(deletedUserId);
-    }),
-  );
+  connection.on('user.deleted', (deleted) => removeDeletedUser(deleted.userId));
   connection.on('conversation', adopt);
   connection.on('conversation.changed', (facts) => apply(() => directory.patch(facts)));
   connection.on('read', ({ conversationId, seq }) =>

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@farhail/protocol';
+import { DELETED_USER_NAME, PAGE_SIZE } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createCrew } from '../../../test/support/memory/world';
 
@@ -121,4 +121,18 @@ test('closing one of two screens on the same Chat leaves the other whole', async
   await pass();
   closeSecond();
   expect(timeline.state.getState()).toMatchObject({ newest: 'ready', older: 'more' });
+});
+
+test('a page that arrives after its sender was deleted does not restore the name', async () => {
+  const { ben, cy, north, pass, say, server } = await createCrew();
+  say(north, 'hello');
+  await pass();
+  const timeline = ben.radio.timelineOf(north);
+  timeline.follow();
+  server.to(ben.id)('user.deleted', { userId: cy });
+  await pass();
+  expect(timeline.state.getState()).toMatchObject({
+    newest: 'ready',
+    messages: [{ senderName: DELETED_USER_NAME }],
+  });
 });

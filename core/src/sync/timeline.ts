@@ -58,6 +58,13 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   let followers = 0;
   // What came live since the newest page was asked for, and so may be missing from it.
   let live: Message[] = [];
+  // A page that was requested before a deletion still has the sender's name.
+  const deletedUserIds = new Set<string>();
+
+  function anonymizeIfDeleted(message: Message) {
+    const { senderId } = message;
+    return senderId && deletedUserIds.has(senderId) ? anonymizeMessage(message, senderId) : message;
+  }
 
   function merged(...lists: Message[][]) {
     const { blockedIds } = directory.state.getState();
@@ -65,6 +72,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     const bySeq = new Map(lists.flat().map((message) => [message.seq, message]));
     return [...bySeq.values()]
       .filter(({ seq, senderId }) => seq >= firstSeq && !blockedIds.includes(senderId ?? ''))
+      .map(anonymizeIfDeleted)
       .sort((a, b) => a.seq - b.seq);
   }
 
@@ -74,9 +82,8 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   }
 
   function anonymizeSender(deletedUserId: string) {
-    state.setState(({ messages }) => ({
-      messages: messages.map((message) => anonymizeMessage(message, deletedUserId)),
-    }));
+    deletedUserIds.add(deletedUserId);
+    state.setState(({ messages }) => ({ messages: messages.map(anonymizeIfDeleted) }));
   }
 
   /** Reads on past pages that hold nothing but hidden messages. */
