@@ -45,7 +45,7 @@ export function deliverHere(
   emit(withClip, { ...message, clip });
   emit(withoutClip, message);
   emit(blocking.map(userRoom), { conversationId, seq, hidden: true });
-  services.deliveredIds.set(id, true);
+  if (services.hasPeers) services.deliveredIds.set(id, true);
   if (kind === 'voice' && listeners.length) wakeLate(services, message, listeners);
 }
 
