@@ -59,6 +59,13 @@ export function createSequencer(
   const isBehind = (conversationId: string) =>
     highestKnown(conversationId) > (queue.cursorOf(conversationId) ?? 0);
 
+  async function getPageAfter(conversationId: string, after: number) {
+    const lastMessage = directory.find(conversationId)?.lastMessage;
+    // A single missed message came with the conversation list, so it needs no request.
+    if (lastMessage?.seq === after + 1) return { items: [lastMessage], next: lastMessage.seq };
+    return api.history(conversationId, { after, limit: PAGE_SIZE.maxMessages }, signal);
+  }
+
   /** Fetches what a conversation is known to have past its cursor. Asks nothing if that is nothing. */
   async function fill(conversationId: string) {
     beingFilled.add(conversationId);
@@ -68,11 +75,7 @@ export function createSequencer(
         if (after === undefined)
           throw new Error('A message came from a conversation that is not listed.');
         const known = highestKnown(conversationId);
-        const { items, next } = await api.history(
-          conversationId,
-          { after, limit: PAGE_SIZE.maxMessages },
-          signal,
-        );
+        const { items, next } = await getPageAfter(conversationId, after);
         if (signal.aborted) return;
         // What the server leaves out of a page has expired, and will never come.
         release(conversationId, items, next ?? Math.max(known, items.at(-1)?.seq ?? 0));

@@ -46,6 +46,16 @@ test('a phone told to resync finds what it never got', async () => {
   expect(ben.speaker.heard()).toEqual(['X']);
 });
 
+test('a single missed clip plays without a history request', async () => {
+  const { ben, north, pass, say } = await createCrew();
+  ben.link.cut();
+  say(north, 'X');
+  await ben.reconnect();
+  await pass(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(fetchesOf(ben)).toEqual([]);
+});
+
 test('missed clips of all conversations are merged before the first one plays', async () => {
   const { ben, cy, north, south, pass, say, server } = await createCrew();
   ben.link.cut();
@@ -65,6 +75,7 @@ test('catching up asks nothing about a conversation where nothing happened', asy
   const { ben, north, say } = await createCrew();
   ben.kill();
   say(north, 'X');
+  say(north, 'Y');
   await ben.restart();
   expect(fetchesOf(ben)).toEqual([`GET /conversations/${north}/messages`]);
 });

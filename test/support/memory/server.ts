@@ -80,7 +80,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       lastSeq: group.messages.length,
       unreadCount: visible.filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
         .length,
-      lastMessage: visible.at(-1) ?? null,
+      lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
     };
   }
