@@ -45,6 +45,7 @@ export async function openDirectory({
     isKnown: loaded.length > 0,
     blockedIds: [],
   }));
+  const deletedUserIds = new Set<string>();
   let cancelLazySave: Cancel | null = null;
 
   const all = () => state.getState().conversations;
@@ -72,6 +73,7 @@ export async function openDirectory({
   return {
     state,
     find,
+    deletedUserIds,
     replaceAll: (conversations: Conversation[]) => set(conversations, { isKnown: true }),
     remove: (id: string) => set(allBut(id)),
     setBlocked: (blockedIds: string[]) => state.setState({ blockedIds }),
@@ -110,6 +112,7 @@ export async function openDirectory({
     },
 
     removeDeletedUser(deletedUserId: string) {
+      deletedUserIds.add(deletedUserId);
       const blockedIds = state.getState().blockedIds.filter((id) => id !== deletedUserId);
       state.setState({ blockedIds });
       set(

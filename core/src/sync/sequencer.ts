@@ -3,6 +3,7 @@ import type { Happenings } from '../happenings';
 import type { Queue } from '../listening/queue';
 import type { Api } from '../net/api';
 import type { Scheduler } from '../time/scheduler';
+import { anonymizeIfDeleted } from './anonymizeMessage';
 import type { Directory } from './directory';
 
 // Most gaps are two live messages that swapped places, and close by themselves.
@@ -33,7 +34,10 @@ export function createSequencer(
   function release(conversationId: string, entries: HistoryEntry[], upTo: number) {
     const cursor = queue.cursorOf(conversationId);
     if (cursor === undefined || upTo <= cursor) return;
-    const messages = entries.filter(({ seq }) => seq > cursor).filter(isVisible);
+    const messages = entries
+      .filter(({ seq }) => seq > cursor && seq <= upTo)
+      .filter(isVisible)
+      .map((message) => anonymizeIfDeleted(message, directory.deletedUserIds));
     queue.advance(conversationId, upTo, messages);
     directory.advance(conversationId, upTo, messages);
     happenings.emit('messages', conversationId, messages);
@@ -78,7 +82,8 @@ export function createSequencer(
         const { items, next } = await getPageAfter(conversationId, after);
         if (signal.aborted) return;
         // What the server leaves out of a page has expired, and will never come.
-        release(conversationId, items, next ?? Math.max(known, items.at(-1)?.seq ?? 0));
+        // Messages past `known` wait for their events, which keep the order across conversations.
+        release(conversationId, items, Math.min(next ?? known, known));
         releaseEarly(conversationId);
       }
     } finally {

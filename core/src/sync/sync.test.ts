@@ -1,4 +1,4 @@
-import { MINUTE, PAGE_SIZE, Refusal, SECOND } from '@farhail/protocol';
+import { DELETED_USER_NAME, MINUTE, PAGE_SIZE, Refusal, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createCrew } from '../../../test/support/memory/world';
 
@@ -264,4 +264,32 @@ test('late news of a removal that was since undone plays no clip twice', async (
   ['X', 'Y'].forEach((words) => say(north, words));
   await pass(10 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+});
+
+test('a history page does not put a clip ahead of an older one whose event is delayed', async () => {
+  const { ben, cy, north, south, pass, say, server, time } = await createCrew();
+  ben.link.cut();
+  for (const id of [north, south, south]) server.post(id, cy, { body: 'Hi' });
+  delayReply(ben, 'GET /conversations', time);
+  await ben.reconnect();
+  ben.link.copiesOf = () => [2 * SECOND];
+  say(north, 'older');
+  await pass();
+  say(south, 'newer');
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['older', 'newer']);
+});
+
+test('a history page that arrives after its sender was deleted queues clips without the name', async () => {
+  const { ben, cy, north, pass, say, server, time } = await createCrew();
+  ben.radio.playback.pause();
+  ben.link.cut();
+  say(north, 'X');
+  say(north, 'Y');
+  delayReply(ben, `GET /conversations/${north}/messages`, time);
+  await ben.reconnect();
+  server.to(ben.id)('user.deleted', { userId: cy });
+  await pass(2 * SECOND);
+  const senderNames = ben.radio.queue.state.getState().waiting.map((clip) => clip.senderName);
+  expect(senderNames).toEqual([DELETED_USER_NAME, DELETED_USER_NAME]);
 });

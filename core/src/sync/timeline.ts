@@ -5,7 +5,7 @@ import type { Cancel } from '../device';
 import type { Happenings } from '../happenings';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
-import { anonymizeMessage } from './anonymizeMessage';
+import { anonymizeIfDeleted } from './anonymizeMessage';
 import type { Directory } from './directory';
 
 const REMEMBERED_TIMELINES = 10;
@@ -58,13 +58,8 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   let followers = 0;
   // What came live since the newest page was asked for, and so may be missing from it.
   let live: Message[] = [];
-  // A page that was requested before a deletion still has the sender's name.
+  // Separate from the directory's set, which is updated late during a catch-up.
   const deletedUserIds = new Set<string>();
-
-  function anonymizeIfDeleted(message: Message) {
-    const { senderId } = message;
-    return senderId && deletedUserIds.has(senderId) ? anonymizeMessage(message, senderId) : message;
-  }
 
   function merged(...lists: Message[][]) {
     const { blockedIds } = directory.state.getState();
@@ -72,7 +67,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     const bySeq = new Map(lists.flat().map((message) => [message.seq, message]));
     return [...bySeq.values()]
       .filter(({ seq, senderId }) => seq >= firstSeq && !blockedIds.includes(senderId ?? ''))
-      .map(anonymizeIfDeleted)
+      .map((message) => anonymizeIfDeleted(message, deletedUserIds))
       .sort((a, b) => a.seq - b.seq);
   }
 
@@ -83,7 +78,9 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
 
   function anonymizeSender(deletedUserId: string) {
     deletedUserIds.add(deletedUserId);
-    state.setState(({ messages }) => ({ messages: messages.map(anonymizeIfDeleted) }));
+    state.setState(({ messages }) => ({
+      messages: messages.map((message) => anonymizeIfDeleted(message, deletedUserIds)),
+    }));
   }
 
   /** Reads on past pages that hold nothing but hidden messages. */
@@ -140,6 +137,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
           (message) => message.conversationId === conversationId && append([message]),
         ),
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
+        // A followed timeline may have been evicted from the recent ones.
         connection.on('user.deleted', ({ userId }) => anonymizeSender(userId)),
         directory.state.subscribe(
           (now, was) => shallow(now.blockedIds, was.blockedIds) || reload(),
