@@ -97,7 +97,8 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
 
     forget(conversationId: string) {
       const { [conversationId]: former, ...marks } = getState().marks;
-      if (former) formerMarks.set(conversationId, former);
+      const formerCursor = formerMarks.get(conversationId)?.cursor ?? 0;
+      if (former && former.cursor >= formerCursor) formerMarks.set(conversationId, former);
       change({ marks, ...without((clip) => clip.conversationId === conversationId) });
     },
 

@@ -1,4 +1,4 @@
-import type { GroupCreation, GroupPatch, MemberPatch } from '@farhail/protocol';
+import type { Conversation, GroupCreation, GroupPatch, MemberPatch } from '@farhail/protocol';
 import type { Api } from '../net/api';
 import type { Settings } from '../settings';
 import type { Directory } from './directory';
@@ -22,8 +22,14 @@ export function createMemberships({ api, userId, settings, directory, sync }: Pa
     return reply;
   }
 
+  /** Leaves the messages that `reply` counts to their events, which are ordered across conversations. */
+  function applyUpdate(reply: Conversation) {
+    const { lastSeq, lastMessage, lastMessageAt, unreadCount } = directory.find(reply.id) ?? reply;
+    sync.adopt({ ...reply, lastSeq, lastMessage, lastMessageAt, unreadCount });
+  }
+
   const patchOwn = (id: string, patch: MemberPatch) =>
-    change(id, api.patchMember(id, userId, patch), sync.adopt);
+    change(id, api.patchMember(id, userId, patch), applyUpdate);
 
   async function enter(entering: ReturnType<Api['join']>) {
     const conversation = await entering;
@@ -35,7 +41,7 @@ export function createMemberships({ api, userId, settings, directory, sync }: Pa
   return {
     create: (group: GroupCreation) => enter(api.foundGroup(group)),
     join: (id: string) => enter(api.join(id)),
-    edit: (id: string, patch: GroupPatch) => change(id, api.patchGroup(id, patch), sync.adopt),
+    edit: (id: string, patch: GroupPatch) => change(id, api.patchGroup(id, patch), applyUpdate),
     setMuted: (id: string, muted: boolean) => patchOwn(id, { muted }),
     dismissNotice: (id: string) => patchOwn(id, { notice: null }),
     leave: (id: string) => change(id, api.dropMember(id, userId), () => sync.drop(id)),

@@ -7,7 +7,7 @@ import { anonymizeIfDeleted } from './anonymizeMessage';
 import type { Directory } from './directory';
 
 // Most gaps are two live messages that swapped places, and close by themselves.
-const GAP_PATIENCE_MS = 300;
+const GAP_TIMEOUT_MS = 300;
 
 export interface SequencerParts {
   api: Api;
@@ -29,7 +29,8 @@ export function createSequencer(
   onLost: () => void,
 ) {
   const early = new Map<string, Map<number, HistoryEntry>>();
-  const beingFilled = new Set<string>();
+  const scheduledFills = new Set<string>();
+  const runningFills = new Map<string, Promise<void>>();
 
   function release(conversationId: string, entries: HistoryEntry[], upTo: number) {
     const cursor = queue.cursorOf(conversationId);
@@ -70,32 +71,40 @@ export function createSequencer(
     return api.history(conversationId, { after, limit: PAGE_SIZE.maxMessages }, signal);
   }
 
-  /** Fetches what a conversation is known to have past its cursor. Asks nothing if that is nothing. */
-  async function fill(conversationId: string) {
-    beingFilled.add(conversationId);
-    try {
-      while (!signal.aborted && isBehind(conversationId)) {
-        const after = queue.cursorOf(conversationId);
-        if (after === undefined)
-          throw new Error('A message came from a conversation that is not listed.');
-        const known = highestKnown(conversationId);
-        const { items, next } = await getPageAfter(conversationId, after);
-        if (signal.aborted) return;
-        // What the server leaves out of a page has expired, and will never come.
-        // Messages past `known` wait for their events, which keep the order across conversations.
-        release(conversationId, items, Math.min(next ?? known, known));
-        releaseEarly(conversationId);
-      }
-    } finally {
-      beingFilled.delete(conversationId);
+  async function fetchMissingPages(conversationId: string) {
+    while (!signal.aborted && isBehind(conversationId)) {
+      const after = queue.cursorOf(conversationId);
+      if (after === undefined)
+        throw new Error('A message came from a conversation that is not listed.');
+      const known = highestKnown(conversationId);
+      const { items, next } = await getPageAfter(conversationId, after);
+      if (signal.aborted) return;
+      // A removal and re-add reset the cursor, so this page no longer starts at it.
+      if ((queue.cursorOf(conversationId) ?? after) < after) continue;
+      // What the server leaves out of a page has expired, and will never come.
+      // Messages past `known` wait for their events, which keep the order across conversations.
+      release(conversationId, items, Math.min(next ?? known, known));
+      releaseEarly(conversationId);
     }
+  }
+
+  /** Fetches what a conversation is known to have past its cursor. Concurrent calls share requests. */
+  function fill(conversationId: string) {
+    const running =
+      runningFills.get(conversationId) ??
+      fetchMissingPages(conversationId).finally(() => runningFills.delete(conversationId));
+    runningFills.set(conversationId, running);
+    return running;
   }
 
   function review(conversationId: string) {
     releaseEarly(conversationId);
-    if (!isBehind(conversationId) || beingFilled.has(conversationId)) return;
-    beingFilled.add(conversationId);
-    scheduler.after(GAP_PATIENCE_MS, () => void fill(conversationId).catch(onLost));
+    if (!isBehind(conversationId) || scheduledFills.has(conversationId)) return;
+    scheduledFills.add(conversationId);
+    scheduler.after(GAP_TIMEOUT_MS, () => {
+      scheduledFills.delete(conversationId);
+      fill(conversationId).catch(onLost);
+    });
   }
 
   return {

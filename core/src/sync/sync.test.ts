@@ -1,23 +1,12 @@
 import { DELETED_USER_NAME, MINUTE, PAGE_SIZE, Refusal, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
+import { delayReply } from '../../../test/support/memory/delayReply';
 import { createCrew } from '../../../test/support/memory/world';
 
 const fetchesOf = (phone) => phone.link.requests.filter((route) => route.endsWith('/messages'));
 const namesOf = (phone) =>
   phone.radio.directory.state.getState().conversations.map(({ name }) => name);
 const unreadOf = (phone, id) => phone.radio.directory.find(id).unreadCount;
-
-/** Holds back the reply to the next request for `route`, while events go on arriving. */
-function delayReply({ link }, route, time) {
-  const { request } = link.transport;
-  link.transport.request = async (call) => {
-    if (!`${call.method} ${call.path}`.startsWith(route)) return request(call);
-    link.transport.request = request;
-    const reply = await request(call);
-    await new Promise((resolve) => time.setTimer(SECOND, resolve));
-    return reply;
-  };
-}
 
 test('repeated and swapped events are heard once and in order, with no request', async () => {
   const { ben, north, pass, say } = await createCrew();
@@ -292,4 +281,57 @@ test('a history page that arrives after its sender was deleted queues clips with
   await pass(2 * SECOND);
   const senderNames = ben.radio.queue.state.getState().waiting.map((clip) => clip.senderName);
   expect(senderNames).toEqual([DELETED_USER_NAME, DELETED_USER_NAME]);
+});
+
+test('the reply to a membership change does not put a clip ahead of an older one', async () => {
+  const { ben, north, south, pass, say } = await createCrew();
+  ben.link.copiesOf = () => [2 * SECOND];
+  say(north, 'older');
+  await pass();
+  say(south, 'newer');
+  void ben.radio.memberships.dismissNotice(south);
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['older', 'newer']);
+});
+
+test('a late removal event during a list request plays no clip twice', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  server.to(ben.id)('resync');
+  ben.link.copiesOf = () => [4 * SECOND];
+  server.to(ben.id)('resync');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await pass(20 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+});
+
+test('a history page requested before a late removal event skips no clip', async () => {
+  const { ben, cy, north, pass, say, server, time } = await createCrew();
+  const historyRoute = `GET /conversations/${north}/messages`;
+  delayReply(ben, historyRoute, time);
+  server.to(ben.id)('resync');
+  ben.link.copiesOf = (name) => [name === 'message' ? 3000 : 1500];
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  say(north, 'X');
+  for (let count = 0; count <= PAGE_SIZE.maxMessages; count++)
+    server.post(north, cy, { body: 'Hi' });
+  await pass(SECOND / 2);
+  // The removal event arrives while the second page is in flight.
+  delayReply(ben, historyRoute, time);
+  await pass(MINUTE);
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
+test('a live message during the list request causes no duplicate history request', async () => {
+  const { ben, north, pass, say, time } = await createCrew();
+  ben.link.cut();
+  ['X', 'Y'].forEach((words) => say(north, words));
+  delayReply(ben, 'GET /conversations', time);
+  await ben.reconnect();
+  delayReply(ben, `GET /conversations/${north}/messages`, time);
+  say(north, 'Z');
+  await pass(10 * SECOND);
+  expect(fetchesOf(ben)).toHaveLength(1);
 });

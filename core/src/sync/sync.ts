@@ -45,28 +45,33 @@ export function createSync(parts: Parts) {
   let sequencer: Sequencer | null = null;
   let postponed: Change[] = [];
   let failures = 0;
+  let isRetryScheduled = false;
 
   function endRound() {
     round.abort();
     retry.clear();
+    isRetryScheduled = false;
     sequencer = null;
     // The next list is asked for after these happened, so it covers them.
     postponed = [];
   }
 
+  function scheduleRetry(signal: AbortSignal) {
+    if (signal.aborted || isRetryScheduled) return;
+    isRetryScheduled = true;
+    retry.set(backoffMs(++failures, device.random()));
+  }
+
   async function catchUp() {
+    // Missed clips of all conversations are merged before the first of them plays.
+    const letPlay = playback.holdNextClip();
     endRound();
     const { signal } = (round = new AbortController());
-    const tryAgain = () => {
-      if (!signal.aborted) retry.set(backoffMs(++failures, device.random()));
-    };
-    const fresh = createSequencer(parts, signal, tryAgain);
+    const fresh = createSequencer(parts, signal, () => scheduleRetry(signal));
     // On a slow link, pages fetched side by side can all time out.
     const limit = pLimit(failures ? 1 : PARALLEL_FETCHES);
     const fill = (conversations: Conversation[]) =>
       Promise.all(conversations.map(({ id }) => limit(() => fresh.fill(id))));
-    // Missed clips of all conversations are merged before the first of them plays.
-    const letPlay = playback.holdNextClip();
     try {
       await reading.flush();
       const { items } = await api.conversations(signal);
@@ -81,7 +86,10 @@ export function createSync(parts: Parts) {
       await fill(items.filter(({ muted }) => muted));
       failures = 0;
     } catch {
-      tryAgain();
+      scheduleRetry(signal);
+      // Playback waits for the first retry only, so that a lasting failure blocks no other conversation.
+      if (failures === 1 && !signal.aborted)
+        await new Promise((resolve) => signal.addEventListener('abort', resolve));
     } finally {
       letPlay();
     }
@@ -160,6 +168,8 @@ export function createSync(parts: Parts) {
   });
   connection.on('message', (delivery) => {
     const entry = unload(delivery);
+    // The server is working again, and this message cannot play before the list is fetched.
+    if (!sequencer && isRetryScheduled) void catchUp();
     apply((current) => current.accept(entry));
   });
 

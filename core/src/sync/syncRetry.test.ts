@@ -1,0 +1,59 @@
+import { Refusal, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/support/memory/world';
+
+function failRequests(phone, failingRoute, count = Infinity) {
+  phone.link.refuses = (route) =>
+    route === failingRoute && count-- > 0 ? new Refusal('unavailable', 'Try again.') : undefined;
+}
+
+/** Ben is offline while clips 1 and 2 are sent to South, and clip 3 to North. */
+async function createCrewWithMissedClips() {
+  const crew = await createCrew();
+  const { ben, north, south, pass, say } = crew;
+  ben.link.cut();
+  for (const [index, conversationId] of [south, south, north].entries()) {
+    say(conversationId, `${index + 1}`);
+    await pass();
+  }
+  return crew;
+}
+
+test('missed clips keep their order when one history request fails once', async () => {
+  const { ben, south, pass } = await createCrewWithMissedClips();
+  failRequests(ben, `GET /conversations/${south}/messages`, 1);
+  await ben.reconnect();
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['1', '2', '3']);
+});
+
+test('a history request that keeps failing does not block other conversations', async () => {
+  const { ben, south, pass } = await createCrewWithMissedClips();
+  failRequests(ben, `GET /conversations/${south}/messages`);
+  await ben.reconnect();
+  await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['3']);
+});
+
+test('a live clip does not wait for the backoff of a failed list request', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  failRequests(ben, 'GET /conversations');
+  server.to(ben.id)('resync');
+  await pass(65 * SECOND);
+  ben.link.refuses = () => undefined;
+  say(north, 'live');
+  await pass(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['live']);
+});
+
+test('steady traffic in an unlisted conversation does not postpone the retry', async () => {
+  const { ben, cy, pass, say, server } = await createCrew();
+  ben.link.copiesOf = (name) => (name === 'conversation' ? [] : [0]);
+  const east = server.group('East', [cy, ben.id]);
+  say(east, 'X');
+  for (let count = 0; count < 10; count++) {
+    server.post(east, cy, { body: 'Hi' });
+    await pass(SECOND);
+  }
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
