@@ -21,6 +21,9 @@ export function explainStartFailure(error: unknown): string {
     const advice = error.part === 'database' ? DATABASE_ADVICE[code] : undefined;
     return `${advice ?? `Can’t use the ${error.part}. Check ${SETTINGS_OF[error.part]}.`} (${message})`;
   }
+  // The other URLs are validated with the settings; this one is left to the PostgreSQL driver.
+  if (code === 'ERR_INVALID_URL')
+    return 'DATABASE_URL is not a valid URL. Percent-encode its password.';
   const { port, syscall } = error as { port?: number; syscall?: string };
   if (code === 'EADDRINUSE')
     return `Port ${port} is in use. Stop what is using it, or set PORT to another.`;

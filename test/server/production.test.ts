@@ -65,6 +65,13 @@ test('no database, a refused login and a port in use each get one line that says
   expect(await complaintWith(server.settings)).toContain(`Port ${server.settings.PORT} is in use`);
 });
 
+test('an unencoded # in the database password gets one line that says what to do', async () => {
+  const DATABASE_URL = 'postgres://farhail:top#secret@127.0.0.1/farhail';
+  expect(await complaintWith({ ...server.settings, DATABASE_URL })).toContain(
+    'DATABASE_URL is not a valid URL. Percent-encode its password.',
+  );
+});
+
 test('while mail is down sign-in says so, and those tries count against nobody', async () => {
   const email = 'patient@example.com';
   server.smtp.refuseWith(451, `4.3.0 <${email}>: try again later`);
