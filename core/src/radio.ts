@@ -160,7 +160,7 @@ export async function openRadio(
     pinsOf: (conversationId: string) => createPins(base, conversationId),
     /** Tries now whatever is waiting for a retry. */
     wake,
-    withFreshLinks: (message: Pick<Message, 'conversationId' | 'seq'>) =>
+    withFreshLinks: (message: Pick<Message, 'id' | 'conversationId' | 'seq'>) =>
       withFreshLinks(api, message),
     asLocalMessage: (item: Outgoing) =>
       asLocalMessage(item, profile.state.getState(), device.documents),

@@ -48,6 +48,8 @@ export const Conversation = ConversationFacts.extend({
   lastMessage: Message.nullable(),
   /** The creation time until the first message. */
   lastMessageAt: Timestamp,
+  /** The server's latest restore from a backup. It has reused the seqs above this `lastSeq`. */
+  restore: z.object({ at: Timestamp, lastSeq: Seq }).nullable().default(null),
 });
 export type Conversation = z.infer<typeof Conversation>;
 

@@ -4,9 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
-import { applyMigrations, openDatabase } from './db/database';
+import { openDatabase, prepareDatabase } from './db/database';
 import { createLinks, createSigner } from './domain/links';
 import { createQuotaCheck } from './domain/media/quota';
 import { sweep } from './domain/retention';
@@ -29,7 +28,6 @@ import { createTasks } from './tasks';
 // The same place from src/ and from the bundle in dist/.
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 const SWEEP_EVERY_MS = 10 * MINUTE;
-const REMEMBERED_DELIVERIES = 20_000;
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND;
 
 export interface ServerParts extends HttpOptions {
@@ -61,7 +59,7 @@ export interface RunningServer {
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { databaseUrl, redisUrl, mailer, store, pushSender } = parts;
   const log = parts.log.child({}, { serializers: { err: describeError } });
-  await applyMigrations(databaseUrl, MIGRATIONS);
+  await prepareDatabase(databaseUrl, MIGRATIONS);
   const redis = redisUrl ? await openRedis(redisUrl, log) : undefined;
   const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
   const { app, server } = createHttpServer();
@@ -83,7 +81,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     io,
     phones: createPhones(),
     hasPeers: Boolean(redis),
-    deliveredIds: new LRUCache({ max: REMEMBERED_DELIVERIES }),
+    deliveredMessages: new Map(),
     tasks: createTasks(log),
     log,
   };

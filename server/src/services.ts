@@ -1,4 +1,3 @@
-import type { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Database, Transact } from './db/database';
 import type { Links, Sign } from './domain/links';
@@ -34,8 +33,8 @@ export interface Services extends Reader, Notifier {
   phones: Phones;
   /** Whether other servers may hold some of the sockets. */
   hasPeers: boolean;
-  /** The latest messages that this server has handed to its phones. */
-  deliveredIds: LRUCache<string, true>;
+  /** With peers: `createdAt` in ms, by id, of the recent messages that this server has delivered. */
+  deliveredMessages: Map<string, number>;
   tasks: Tasks;
   log: Logger;
 }

@@ -3,7 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Shelf } from '../storage/records';
 import { anonymizeMessage } from '../sync/anonymizeMessage';
 import type { Directory } from '../sync/directory';
-import { fromRecords, QueueRecord, toRecords, type Mark, type QueueState } from './queueState';
+import {
+  applyRestore,
+  fromRecords,
+  QueueRecord,
+  toRecords,
+  type Mark,
+  type QueueState,
+} from './queueState';
 import {
   inPlayOrder,
   isOthersClip,
@@ -42,7 +49,9 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
 
   function wasHeardBefore({ conversationId, seq }: Message) {
     const mark = formerMarks.get(conversationId);
-    return !!mark && seq <= mark.cursor && !hasSeq(mark.unheard, seq);
+    if (!mark) return false;
+    const { cursor, unheard } = applyRestore(mark, directory.find(conversationId)?.restore ?? null);
+    return seq <= cursor && !hasSeq(unheard, seq);
   }
 
   function change(patch: Partial<QueueState>) {
@@ -64,9 +73,9 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
     };
   }
 
-  function markFor({ id, joinedSeq, firstSeq, lastSeq }: Conversation): Mark {
+  function markFor({ id, joinedSeq, firstSeq, lastSeq, restore }: Conversation): Mark {
     const { hasSynced, marks } = getState();
-    const mark = marks[id] ?? markAt(hasSynced ? 0 : lastSeq);
+    const mark = applyRestore(marks[id] ?? markAt(hasSynced ? 0 : lastSeq), restore);
     return { ...mark, cursor: Math.max(mark.cursor, joinedSeq, firstSeq - 1) };
   }
 
@@ -82,7 +91,7 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
       const marks: QueueState['marks'] = {};
       for (const conversation of conversations) {
         const mark = markFor(conversation);
-        // A server restored from a backup numbers again from an earlier seq.
+        // The cursor exceeds `lastSeq` after a restore that the server could not detect.
         marks[conversation.id] = { ...mark, cursor: Math.min(mark.cursor, conversation.lastSeq) };
       }
       change({ hasSynced: true, marks, ...without((clip) => !marks[clip.conversationId]) });

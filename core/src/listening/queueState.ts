@@ -1,6 +1,6 @@
-import { Id, Message, Seq } from '@farhail/protocol';
+import { Id, Message, Seq, Timestamp, type Conversation } from '@farhail/protocol';
 import { z } from 'zod';
-import { hasSeq } from './seqRanges';
+import { hasSeq, removeSeqsAbove } from './seqRanges';
 
 /** How far this phone has got in one conversation. */
 const Mark = z.object({
@@ -10,8 +10,23 @@ const Mark = z.object({
   unheard: z.array(z.tuple([Seq, Seq])),
   /** Clips that the queue's limit pushed out since Chat was last open. */
   overflowed: z.int(),
+  /** The conversation's `restore.at` as last seen. Undefined until the server has listed it. */
+  restoredAt: Timestamp.nullish(),
 });
 export type Mark = z.infer<typeof Mark>;
+
+/** Rewinds `mark` if the server has been restored from a backup since `mark.restoredAt`. */
+export function applyRestore(mark: Mark, restore: Conversation['restore']): Mark {
+  const restoredAt = restore?.at ?? null;
+  if (!restore || mark.restoredAt === undefined || mark.restoredAt === restoredAt)
+    return { ...mark, restoredAt };
+  return {
+    ...mark,
+    restoredAt,
+    cursor: Math.min(mark.cursor, restore.lastSeq),
+    unheard: removeSeqsAbove(mark.unheard, restore.lastSeq),
+  };
+}
 
 export interface QueueState {
   /** False on a new phone, whose cursors start at the present. */

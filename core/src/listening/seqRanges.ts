@@ -27,3 +27,9 @@ export function withoutSeq(ranges: SeqRanges, seq: number): SeqRanges {
     ])
     .filter(([first, last]) => first <= last);
 }
+
+export function removeSeqsAbove(ranges: SeqRanges, maxSeq: number): SeqRanges {
+  return ranges
+    .filter(([first]) => first <= maxSeq)
+    .map(([first, last]) => [first, Math.min(last, maxSeq)]);
+}

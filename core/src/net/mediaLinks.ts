@@ -4,11 +4,11 @@ import type { Api } from './api';
 /** The same message with newly signed links, since each lasts only an hour. */
 export async function withFreshLinks(
   api: Api,
-  { conversationId, seq }: Pick<Message, 'conversationId' | 'seq'>,
+  { id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>,
   signal?: AbortSignal,
 ): Promise<Message> {
   const { items } = await api.history(conversationId, { after: seq - 1, limit: 1 }, signal);
-  const message = items.filter(isVisible).find((item) => item.seq === seq);
+  const message = items.filter(isVisible).find((item) => item.id === id);
   if (!message) throw new Refusal('not_found', 'This message is no longer available.');
   return message;
 }

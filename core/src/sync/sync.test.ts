@@ -209,7 +209,7 @@ test('expired history is not waited for', async () => {
   expect(ben.speaker.heard()).toEqual(['kept']);
 });
 
-test('a server restored from a backup is heard again at once', async () => {
+test('a cursor above the server’s lastSeq is rewound', async () => {
   const { ben, north, pass, say, server } = await createCrew();
   say(north, 'before');
   await pass(2 * SECOND);

@@ -6,7 +6,7 @@ import type { Happenings } from '../happenings';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { anonymizeIfDeleted } from './anonymizeMessage';
-import type { Directory } from './directory';
+import type { Directory, DirectoryState } from './directory';
 
 const REMEMBERED_TIMELINES = 10;
 
@@ -113,6 +113,15 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     void load('newest');
   }
 
+  const getRestoreTime = ({ conversations }: DirectoryState) =>
+    conversations.find(({ id }) => id === conversationId)?.restore?.at;
+
+  function reloadIfInvalidated(current: DirectoryState, previous: DirectoryState) {
+    const restoreTime = getRestoreTime(current);
+    const wasRestored = restoreTime !== undefined && restoreTime !== getRestoreTime(previous);
+    if (wasRestored || !shallow(current.blockedIds, previous.blockedIds)) reload();
+  }
+
   return {
     state,
     reload,
@@ -139,9 +148,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
         // A followed timeline may have been evicted from the recent ones.
         connection.on('user.deleted', ({ userId }) => anonymizeSender(userId)),
-        directory.state.subscribe(
-          (now, was) => shallow(now.blockedIds, was.blockedIds) || reload(),
-        ),
+        directory.state.subscribe(reloadIfInvalidated),
       ];
       return () => {
         subscriptions.forEach((cancel) => cancel());

@@ -19,7 +19,7 @@ export function prepared<Places extends Placeholder[], Result>(
     sql.placeholder(String(at)),
   ) as Places;
   const statements = new WeakMap<Database, Statement<Result>>();
-  return (db: Database, ...values: { [At in keyof Places]: string | number | Date }) => {
+  return (db: Database, ...values: { [At in keyof Places]: string | number | Date | null }) => {
     const statement = statements.get(db) ?? build(db, ...places).prepare(UNNAMED);
     statements.set(db, statement);
     return statement.execute(Object.fromEntries(values.entries()));

@@ -43,7 +43,7 @@ const selectAudience = prepared((db, conversationId, senderId) => {
 export const audienceOf = (
   db: Database,
   conversationId: string,
-  senderId: string,
+  senderId: string | null,
 ): Promise<Audience> => selectAudience(db, conversationId, senderId).then(theRow);
 
 export async function memberIdsOf(db: Database, conversationId: string, condition?: SQL) {

@@ -1,5 +1,5 @@
 import { SOCKET, type Delivery, type Message } from '@farhail/protocol';
-import { memberIdsOf, type Audience } from '../domain/audience';
+import type { Audience } from '../domain/audience';
 import { pushablePhones, soundTone } from '../push/tones';
 import type { Services } from '../services';
 import { sessionRoom, userRoom } from './notifier';
@@ -12,16 +12,6 @@ export function deliver(services: Services, message: Message, audience: Audience
   if (hasPeers) io.serverSideEmit('deliver', message, audience, clip?.toString('base64') ?? null);
   deliverHere(services, message, audience, clip);
   if (pushSender && message.kind === 'voice') tasks.run(wakeAbsent(services, message, audience));
-}
-
-/** A repeat is never sent out again. But if it is news here, its server died just after the commit. */
-export async function checkRepeat(
-  { db, deliveredIds, hasPeers, notify }: Services,
-  { id, conversationId }: Message,
-) {
-  if (!hasPeers || deliveredIds.has(id)) return;
-  notify(await memberIdsOf(db, conversationId), 'resync');
-  deliveredIds.set(id, true);
 }
 
 /** Each of a message's three forms is one broadcast, and so is encoded once. */
@@ -45,7 +35,7 @@ export function deliverHere(
   emit(withClip, { ...message, clip });
   emit(withoutClip, message);
   emit(blocking.map(userRoom), { conversationId, seq, hidden: true });
-  if (services.hasPeers) services.deliveredIds.set(id, true);
+  if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
   if (kind === 'voice' && listeners.length) wakeLate(services, message, listeners);
 }
 

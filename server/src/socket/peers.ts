@@ -2,10 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farhail/protocol';
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { Logger } from 'pino';
-import { liveSessionIds } from '../domain/sessions';
 import { Outage } from '../faults';
 import type { Services } from '../services';
 import { deliverHere, isConnectedHere } from './delivery';
+import { dropSignedOut } from './dropSignedOut';
+import { pollMissedMessages } from './missedMessages';
 
 const PING_EVERY_MS = 2 * SECOND;
 const SILENCE_LIMIT_MS = 6 * SECOND;
@@ -79,6 +80,7 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
   tasks.repeat(PING_EVERY_MS, () => redialIfSilent(commands));
   // Its answer comes after those to the adapter's subscriptions.
   await subscriptions.ping();
+  await pollMissedMessages(services);
 }
 
 /** The socket's own timeout counts writes as signs of life, and a busy server never stops writing. */
@@ -94,19 +96,4 @@ async function redialIfSilent(commands: Redis['commands']) {
 function recover(services: Services) {
   services.io.local.emit('resync');
   services.tasks.run(dropSignedOut(services));
-}
-
-async function dropSignedOut(services: Services) {
-  const connected = services.phones.all();
-  try {
-    const live = await liveSessionIds(
-      services.db,
-      connected.map(({ caller }) => caller.sessionId),
-    );
-    for (const { caller, socket } of connected)
-      if (!live.has(caller.sessionId)) socket.disconnect(true);
-  } catch (error) {
-    services.tasks.after(5 * SECOND, () => dropSignedOut(services));
-    throw error;
-  }
 }

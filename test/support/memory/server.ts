@@ -18,6 +18,7 @@ interface Group {
   messages: Message[];
   /** Messages below this have expired. */
   firstSeq: number;
+  restore?: Conversation['restore'];
 }
 
 export interface ServerSocket {
@@ -82,6 +83,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         .length,
       lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
+      restore: group.restore ?? null,
     };
   }
 
@@ -104,6 +106,13 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     entryFor,
     viewOf,
     messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
+
+    /** Undoes the messages above `lastSeq`, as a restore from a backup does. */
+    restoreGroup(conversationId: string, lastSeq: number) {
+      const group = groups.get(conversationId)!;
+      group.messages.length = lastSeq;
+      group.restore = { at: timestamp(), lastSeq };
+    },
 
     /** The id of the person with this name, who signs in as `<name>@example.com` with any code. */
     person(displayName: string): string {

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './calls';
 export * from './contacts';
 export * from './conversations';
+export * from './databaseIdentity';
 export * from './leftovers';
 export * from './media';
 export * from './messages';

@@ -5,7 +5,7 @@ import { advanceReadMark } from '../../domain/history';
 import { sealSlot } from '../../domain/media/intake';
 import { findEarlier, post } from '../../domain/posting';
 import type { Services } from '../../services';
-import { checkRepeat, deliver } from '../delivery';
+import { deliver } from '../delivery';
 import { userRoom } from '../notifier';
 import type { Phone } from '../phones';
 import { listener, type Listener, type Topic } from '../topic';
@@ -34,7 +34,6 @@ const accept = listener(
     const { message, audience } = await post(services, phone.caller.userId, request);
     phone.socket.emit('ack', { clientId: request.clientId, message });
     if (audience) deliver(services, message, audience, clip);
-    else services.tasks.run(checkRepeat(services, message));
   },
 );
 

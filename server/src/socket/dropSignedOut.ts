@@ -1,0 +1,19 @@
+import { SECOND } from '@farhail/protocol';
+import { liveSessionIds } from '../domain/sessions';
+import type { Services } from '../services';
+
+/** Disconnects this server's sockets whose session no longer exists. Retries until it succeeds. */
+export async function dropSignedOut(services: Services) {
+  const connected = services.phones.all();
+  try {
+    const live = await liveSessionIds(
+      services.db,
+      connected.map(({ caller }) => caller.sessionId),
+    );
+    for (const { caller, socket } of connected)
+      if (!live.has(caller.sessionId)) socket.disconnect(true);
+  } catch (error) {
+    services.tasks.after(5 * SECOND, () => dropSignedOut(services));
+    throw error;
+  }
+}

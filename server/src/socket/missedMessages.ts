@@ -1,0 +1,74 @@
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { between, eq, lt, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { memberships, messages, users } from '../db/schema';
+import { theRow } from '../db/sql';
+import { audienceOf, memberIdsOf } from '../domain/audience';
+import { toMessage } from '../domain/messageView';
+import { personColumns } from '../domain/people';
+import type { Services } from '../services';
+import { deliverHere } from './delivery';
+import { dropSignedOut } from './dropSignedOut';
+
+const POLL_INTERVAL_MS = 3 * SECOND;
+// A younger message may still be in transit through Redis.
+const MIN_AGE_MS = 3 * SECOND;
+// `createdAt` is set before the commit, so consecutive polls overlap by more than the query timeouts.
+const OVERLAP_MS = 2 * MINUTE;
+
+async function getDatabaseTime(db: Database) {
+  const { rows } = await db.execute<{ now: string }>(sql`select to_json(now()) as now`);
+  return Date.parse(theRow(rows).now);
+}
+
+const selectMessagesBetween = (db: Database, startTime: number, endTime: number) =>
+  db
+    .select({ id: messages.id, createdAt: messages.createdAt })
+    .from(messages)
+    .where(between(messages.createdAt, new Date(startTime), new Date(endTime)))
+    .orderBy(messages.createdAt);
+
+/** Delivers a stored message to the current members who had joined before it was sent. */
+async function deliverStoredMessage(services: Services, messageId: string) {
+  const { db, links } = services;
+  const [row] = await db
+    .select({ message: messages, sender: personColumns })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.senderId))
+    .where(eq(messages.id, messageId));
+  if (!row) return;
+  const { conversationId, senderId, seq } = row.message;
+  const audience = await audienceOf(db, conversationId, senderId);
+  const memberIds = new Set(await memberIdsOf(db, conversationId, lt(memberships.joinedSeq, seq)));
+  const wasMember = (userId: string) => memberIds.has(userId);
+  deliverHere(services, toMessage(row.message, row.sender, links), {
+    listening: audience.listening.filter(wasMember),
+    quiet: audience.quiet.filter(wasMember),
+    blocking: audience.blocking.filter(wasMember),
+  });
+}
+
+/**
+ * Polls the database for messages that never came through Redis, and delivers them. Their server
+ * was cut off from Redis, or exited after the commit, and may never be able to report that.
+ */
+export async function pollMissedMessages(services: Services) {
+  const { db, deliveredMessages, tasks } = services;
+  let lastPollTime = await getDatabaseTime(db);
+  // Phones fetch messages from before this server's start when they connect.
+  const earlierMessages = await selectMessagesBetween(db, lastPollTime - OVERLAP_MS, lastPollTime);
+  for (const { id, createdAt } of earlierMessages) deliveredMessages.set(id, createdAt.getTime());
+
+  tasks.repeat(POLL_INTERVAL_MS, async () => {
+    const now = await getDatabaseTime(db);
+    const recent = await selectMessagesBetween(db, lastPollTime - OVERLAP_MS, now - MIN_AGE_MS);
+    const missed = recent.filter(({ id }) => !deliveredMessages.has(id));
+    // Sign-outs were lost along with these messages.
+    if (missed.length) await dropSignedOut(services);
+    for (const { id } of missed) await deliverStoredMessage(services, id);
+
+    lastPollTime = now;
+    for (const [id, createdAt] of deliveredMessages)
+      if (createdAt < now - OVERLAP_MS) deliveredMessages.delete(id);
+  });
+}
