@@ -28,6 +28,10 @@ export const Notice = z.discriminatedUnion('kind', [
 ]);
 export type Notice = z.infer<typeof Notice>;
 
+/** A restore of the server from a backup, after which it reused the seqs above `lastSeq`. */
+export const Restore = z.object({ at: Timestamp, lastSeq: Seq });
+export type Restore = z.infer<typeof Restore>;
+
 /** A conversation as one member sees it. */
 export const Conversation = ConversationFacts.extend({
   /** The other person in a direct conversation; null in groups and after they delete their account. */
@@ -48,8 +52,8 @@ export const Conversation = ConversationFacts.extend({
   lastMessage: Message.nullable(),
   /** The creation time until the first message. */
   lastMessageAt: Timestamp,
-  /** The server's latest restore from a backup. It has reused the seqs above this `lastSeq`. */
-  restore: z.object({ at: Timestamp, lastSeq: Seq }).nullable().default(null),
+  /** Oldest first. A 1.0.0 server leaves it out. */
+  restores: z.array(Restore).optional(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 

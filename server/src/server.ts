@@ -59,7 +59,7 @@ export interface RunningServer {
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { databaseUrl, redisUrl, mailer, store, pushSender } = parts;
   const log = parts.log.child({}, { serializers: { err: describeError } });
-  await prepareDatabase(databaseUrl, MIGRATIONS);
+  await prepareDatabase(databaseUrl, MIGRATIONS, log);
   const redis = redisUrl ? await openRedis(redisUrl, log) : undefined;
   const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
   const { app, server } = createHttpServer();

@@ -58,5 +58,5 @@ test.skipIf(isPgDumpMissing)('an offline phone hears the clips sent after a rest
 
 test('a plain restart is not reported as a restore', async () => {
   const { conversation } = await sendClipsAcrossRestart({ isRestored: false });
-  expect(conversation.restore).toBeNull();
+  expect(conversation.restores).toEqual([]);
 });

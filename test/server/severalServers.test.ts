@@ -228,6 +228,13 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     expect(ben.seqs()).toEqual([1, 2]);
   });
 
+  test('deliver an unpublished clip whose sender has deleted their account', async () => {
+    const { id, ana, ben } = await apart();
+    const unpublished = await runOnIsolatedServer(ana, ({ talk }) => talk(id));
+    await ana.api.deleteAccount();
+    expect(await ben.receive(unpublished)).toMatchObject({ id: unpublished.id });
+  });
+
   test('do not deliver messages from before their own start', async () => {
     const { id, ana, ben } = await apart();
     await ana.say(id, 'Before');

@@ -70,6 +70,13 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     expect(await serverView(ana)).toMatchObject(expected.server);
   });
 
+  test('the server reports its dump as a restore', async () => {
+    const { ana } = await upgradedServer();
+    const { items } = await ana.api.conversations();
+    const { lastSeq, restores } = items.find(({ id }) => id === expected.group);
+    expect(restores).toMatchObject([{ lastSeq }]);
+  });
+
   test('the app opens its phone store with no network, and then goes on where it stopped', async () => {
     const { url, ana } = await upgradedServer();
     const link = await startLinkProxy(url);

@@ -4,7 +4,7 @@ import type { Shelf } from '../storage/records';
 import { anonymizeMessage } from '../sync/anonymizeMessage';
 import type { Directory } from '../sync/directory';
 import {
-  applyRestore,
+  applyRestores,
   fromRecords,
   QueueRecord,
   toRecords,
@@ -50,7 +50,7 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
   function wasHeardBefore({ conversationId, seq }: Message) {
     const mark = formerMarks.get(conversationId);
     if (!mark) return false;
-    const { cursor, unheard } = applyRestore(mark, directory.find(conversationId)?.restore ?? null);
+    const { cursor, unheard } = applyRestores(mark, directory.find(conversationId)?.restores);
     return seq <= cursor && !hasSeq(unheard, seq);
   }
 
@@ -73,9 +73,9 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
     };
   }
 
-  function markFor({ id, joinedSeq, firstSeq, lastSeq, restore }: Conversation): Mark {
+  function markFor({ id, joinedSeq, firstSeq, lastSeq, restores }: Conversation): Mark {
     const { hasSynced, marks } = getState();
-    const mark = applyRestore(marks[id] ?? markAt(hasSynced ? 0 : lastSeq), restore);
+    const mark = applyRestores(marks[id] ?? markAt(hasSynced ? 0 : lastSeq), restores);
     return { ...mark, cursor: Math.max(mark.cursor, joinedSeq, firstSeq - 1) };
   }
 

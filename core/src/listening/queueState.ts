@@ -10,22 +10,23 @@ const Mark = z.object({
   unheard: z.array(z.tuple([Seq, Seq])),
   /** Clips that the queue's limit pushed out since Chat was last open. */
   overflowed: z.int(),
-  /** The conversation's `restore.at` as last seen. Undefined until the server has listed it. */
+  /** The latest restore that `cursor` accounts for. Undefined until the server has sent `restores`. */
   restoredAt: Timestamp.nullish(),
 });
 export type Mark = z.infer<typeof Mark>;
 
-/** Rewinds `mark` if the server has been restored from a backup since `mark.restoredAt`. */
-export function applyRestore(mark: Mark, restore: Conversation['restore']): Mark {
-  const restoredAt = restore?.at ?? null;
-  if (!restore || mark.restoredAt === undefined || mark.restoredAt === restoredAt)
-    return { ...mark, restoredAt };
-  return {
-    ...mark,
-    restoredAt,
-    cursor: Math.min(mark.cursor, restore.lastSeq),
-    unheard: removeSeqsAbove(mark.unheard, restore.lastSeq),
-  };
+/** Rewinds `mark` for each of `restores` that is later than `mark.restoredAt`. */
+export function applyRestores(mark: Mark, restores: Conversation['restores']): Mark {
+  if (!restores) return mark;
+  const { restoredAt } = mark;
+  const latestRestoreAt = restores.at(-1)?.at ?? null;
+  if (restoredAt === undefined) return { ...mark, restoredAt: latestRestoreAt };
+
+  const newRestores = restores.filter(({ at }) => restoredAt === null || at > restoredAt);
+  if (!newRestores.length) return mark;
+  const cursor = Math.min(mark.cursor, ...newRestores.map(({ lastSeq }) => lastSeq));
+  const unheard = removeSeqsAbove(mark.unheard, cursor);
+  return { ...mark, cursor, unheard, restoredAt: latestRestoreAt };
 }
 
 export interface QueueState {

@@ -16,6 +16,34 @@ test('a restore rewinds the cursor only once', async () => {
   expect(ben.speaker.heard()).toEqual(['undone', 'new']);
 });
 
+test('a phone that was offline through two restores rewinds to the lower seq', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  say(north, 'undone');
+  await pass(2 * SECOND);
+  ben.link.cut();
+  server.restoreGroup(north, 0);
+  say(north, 'new');
+  await pass();
+  server.restoreGroup(north, 1);
+  await ben.reconnect();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['undone', 'new']);
+});
+
+test('a list without restores does not cause a second rewind', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  server.restoreGroup(north, 0);
+  await ben.reconnect();
+  say(north, 'X');
+  const group = server.groups.get(north);
+  for (const restores of [undefined, group.restores]) {
+    group.restores = restores;
+    await ben.reconnect();
+    await pass(5 * SECOND);
+  }
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
 test('a new phone does not replay the clips sent since an earlier restore', async () => {
   const { north, pass, phoneOf, say, server } = await createCrew();
   server.restoreGroup(north, 0);

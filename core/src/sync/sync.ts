@@ -3,13 +3,17 @@ import pLimit from 'p-limit';
 import type { ClipSource } from '../listening/clipSource';
 import type { Playback } from '../listening/playback';
 import { isOthersClip } from '../listening/rules';
-import type { Device } from '../device';
+import type { Cancel, Device } from '../device';
 import type { Connection } from '../net/connection';
 import { backoffMs } from '../time/backoff';
 import type { Reading } from './reading';
 import { createSequencer, type Sequencer, type SequencerParts } from './sequencer';
 
 const PARALLEL_FETCHES = 8;
+// After this many retries playback resumes, so that one failing conversation blocks no other.
+const MAX_RETRIES_BEFORE_PLAYBACK = 2;
+// A live message shortens a longer backoff to that of this many failures.
+const LIVE_MESSAGE_BACKOFF_FAILURES = 3;
 
 export type Sync = ReturnType<typeof createSync>;
 
@@ -45,27 +49,33 @@ export function createSync(parts: Parts) {
   let sequencer: Sequencer | null = null;
   let postponed: Change[] = [];
   let failures = 0;
-  let isRetryScheduled = false;
+  // Null unless a retry is scheduled.
+  let earliestRetryTime: number | null = null;
+  let releasePlayback: Cancel | undefined;
 
   function endRound() {
     round.abort();
     retry.clear();
-    isRetryScheduled = false;
+    earliestRetryTime = null;
+    releasePlayback?.();
     sequencer = null;
     // The next list is asked for after these happened, so it covers them.
     postponed = [];
   }
 
   function scheduleRetry(signal: AbortSignal) {
-    if (signal.aborted || isRetryScheduled) return;
-    isRetryScheduled = true;
-    retry.set(backoffMs(++failures, device.random()));
+    if (signal.aborted || earliestRetryTime !== null) return;
+    const jitter = device.random();
+    retry.set(backoffMs(++failures, jitter));
+    earliestRetryTime =
+      scheduler.now() + backoffMs(Math.min(failures, LIVE_MESSAGE_BACKOFF_FAILURES), jitter);
   }
 
   async function catchUp() {
     // Missed clips of all conversations are merged before the first of them plays.
     const letPlay = playback.holdNextClip();
     endRound();
+    releasePlayback = letPlay;
     const { signal } = (round = new AbortController());
     const fresh = createSequencer(parts, signal, () => scheduleRetry(signal));
     // On a slow link, pages fetched side by side can all time out.
@@ -87,11 +97,7 @@ export function createSync(parts: Parts) {
       failures = 0;
     } catch {
       scheduleRetry(signal);
-      // Playback waits for the first retry only, so that a lasting failure blocks no other conversation.
-      if (failures === 1 && !signal.aborted)
-        await new Promise((resolve) => signal.addEventListener('abort', resolve));
-    } finally {
-      letPlay();
+      if (failures > MAX_RETRIES_BEFORE_PLAYBACK) letPlay();
     }
   }
 
@@ -169,7 +175,8 @@ export function createSync(parts: Parts) {
   connection.on('message', (delivery) => {
     const entry = unload(delivery);
     // The server is working again, and this message cannot play before the list is fetched.
-    if (!sequencer && isRetryScheduled) void catchUp();
+    if (!sequencer && earliestRetryTime !== null)
+      retry.set(Math.max(0, earliestRetryTime - scheduler.now()));
     apply((current) => current.accept(entry));
   });
 

@@ -19,11 +19,11 @@ async function createCrewWithMissedClips() {
   return crew;
 }
 
-test('missed clips keep their order when one history request fails once', async () => {
+test('missed clips keep their order when one history request fails twice', async () => {
   const { ben, south, pass } = await createCrewWithMissedClips();
-  failRequests(ben, `GET /conversations/${south}/messages`, 1);
+  failRequests(ben, `GET /conversations/${south}/messages`, 2);
   await ben.reconnect();
-  await pass(10 * SECOND);
+  await pass(15 * SECOND);
   expect(ben.speaker.heard()).toEqual(['1', '2', '3']);
 });
 
@@ -42,8 +42,20 @@ test('a live clip does not wait for the backoff of a failed list request', async
   await pass(65 * SECOND);
   ben.link.refuses = () => undefined;
   say(north, 'live');
-  await pass(2 * SECOND);
+  await pass(10 * SECOND);
   expect(ben.speaker.heard()).toEqual(['live']);
+});
+
+test('live messages do not cause a list request each while the list keeps failing', async () => {
+  const { ben, cy, north, pass, server } = await createCrew();
+  failRequests(ben, 'GET /conversations');
+  server.to(ben.id)('resync');
+  for (let count = 0; count < 60; count++) {
+    server.post(north, cy, { body: 'Hi' });
+    await pass(SECOND);
+  }
+  const listRequests = ben.link.requests.filter((route) => route === 'GET /conversations');
+  expect(listRequests.length).toBeLessThan(15);
 });
 
 test('steady traffic in an unlisted conversation does not postpone the retry', async () => {

@@ -114,7 +114,7 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   }
 
   const getRestoreTime = ({ conversations }: DirectoryState) =>
-    conversations.find(({ id }) => id === conversationId)?.restore?.at;
+    conversations.find(({ id }) => id === conversationId)?.restores?.at(-1)?.at;
 
   function reloadIfInvalidated(current: DirectoryState, previous: DirectoryState) {
     const restoreTime = getRestoreTime(current);

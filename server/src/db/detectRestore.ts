@@ -1,24 +1,34 @@
 import { ne, sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
 import type { Database } from './database';
 import { conversations, databaseIdentity } from './schema';
 
-// A dump carries neither value: another cluster has its own identifier, and a new table a new OID.
-const CURRENT_IDENTITY = sql`(
-  select system_identifier || '/' || 'database_identity'::regclass::oid from pg_control_system()
+// A dump carries none of these: the cluster's identifier, the database's OID and a table's OID.
+const CURRENT_IDENTITY = sql`concat_ws(
+  '/',
+  (select system_identifier from pg_control_system()),
+  (select oid from pg_database where datname = current_database()),
+  'database_identity'::regclass::oid
 )`;
 
 /**
- * A database restored from a dump reuses the seqs of the messages sent after the dump. If this is
- * one, records each conversation's `lastSeq`, so that phones can rewind their cursors to it.
+ * A restored database reuses the seqs of the messages sent after its dump. Unless the stored identity
+ * is the current one, records each conversation's `lastSeq`, so that phones can rewind to it.
  */
-export async function detectRestore(tx: Database) {
-  const outdatedIdentities = await tx
-    .delete(databaseIdentity)
-    .where(ne(databaseIdentity.value, CURRENT_IDENTITY))
+export async function detectRestore(tx: Database, log: Logger) {
+  await tx.delete(databaseIdentity).where(ne(databaseIdentity.value, CURRENT_IDENTITY));
+  const [newIdentity] = await tx
+    .insert(databaseIdentity)
+    .values({ value: CURRENT_IDENTITY })
+    .onConflictDoNothing()
     .returning();
-  await tx.insert(databaseIdentity).values({ value: CURRENT_IDENTITY }).onConflictDoNothing();
-  if (outdatedIdentities.length)
-    await tx
-      .update(conversations)
-      .set({ restoredAt: sql`now()`, restoredSeq: conversations.lastSeq });
+  if (!newIdentity) return;
+
+  const restore = sql`jsonb_build_object(
+    'at', ${new Date().toISOString()}::text, 'lastSeq', ${conversations.lastSeq}
+  )`;
+  const { rowCount: conversationCount } = await tx
+    .update(conversations)
+    .set({ restores: sql`${conversations.restores} || ${restore}` });
+  if (conversationCount) log.info({ conversationCount }, 'Treating the database as restored');
 }

@@ -24,7 +24,7 @@ const idsWhere = (condition: SQL) =>
   sql<string[]>`coalesce(json_agg(${memberships.userId}) filter (where ${condition}), '[]')`;
 
 const selectAudience = prepared((db, conversationId, senderId) => {
-  const isQuiet = sql`(${memberships.muted} or ${memberships.userId} = ${senderId})`;
+  const isQuiet = sql`(${memberships.muted} or ${memberships.userId} is not distinct from ${senderId})`;
   const isBlocking = sql`(${blocks.blockerId} is not null)`;
   return db
     .select({

@@ -71,7 +71,6 @@ export function toFacts(conversation: ConversationRow): ConversationFacts {
 
 function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {
   const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadCount } = row;
-  const { restoredAt, restoredSeq } = conversation;
   const { role, muted, notice, joinedAt, joinedSeq } = membership;
   return {
     ...toFacts(conversation),
@@ -87,7 +86,7 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
     unreadCount,
     lastMessage: last && toMessage(last, sender, links),
     lastMessageAt: (last ?? conversation).createdAt.toISOString(),
-    restore: restoredAt && { at: restoredAt.toISOString(), lastSeq: restoredSeq },
+    restores: conversation.restores,
   };
 }
 

@@ -18,7 +18,7 @@ interface Group {
   messages: Message[];
   /** Messages below this have expired. */
   firstSeq: number;
-  restore?: Conversation['restore'];
+  restores: Conversation['restores'];
 }
 
 export interface ServerSocket {
@@ -83,7 +83,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         .length,
       lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
-      restore: group.restore ?? null,
+      restores: group.restores,
     };
   }
 
@@ -111,7 +111,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     restoreGroup(conversationId: string, lastSeq: number) {
       const group = groups.get(conversationId)!;
       group.messages.length = lastSeq;
-      group.restore = { at: timestamp(), lastSeq };
+      group.restores = [...group.restores, { at: timestamp(), lastSeq }];
     },
 
     /** The id of the person with this name, who signs in as `<name>@example.com` with any code. */
@@ -140,6 +140,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         members: new Map(),
         messages: [],
         firstSeq: 1,
+        restores: [],
       });
       userIds.forEach((userId) => server.admit(id, userId));
       return id;

@@ -1,4 +1,4 @@
-import type { ConversationFacts, Notice, Role } from '@farhail/protocol';
+import type { ConversationFacts, Notice, Restore, Role } from '@farhail/protocol';
 import { isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
@@ -40,9 +40,7 @@ export const conversations = pgTable(
     publicFromSeq: integer().notNull().default(1),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: moment(),
-    /** When the database was last restored from a dump, and `lastSeq` at that time. */
-    restoredAt: moment(),
-    restoredSeq: integer().notNull().default(0),
+    restores: jsonb().$type<Restore[]>().notNull().default([]),
     /**
      * When it last talked in public. Ranking indexes this in place of `lastMessageAt`, so that only
      * an hour's first message touches any index of this table.
