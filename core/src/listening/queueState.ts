@@ -10,14 +10,15 @@ const Mark = z.object({
   unheard: z.array(z.tuple([Seq, Seq])),
   /** Clips that the queue's limit pushed out since Chat was last open. */
   overflowed: z.int(),
-  /** The latest restore that `cursor` accounts for. Undefined until the server has sent `restores`. */
+  /** The latest restore that `cursor` accounts for. Undefined unless the server has sent `restores`. */
   restoredAt: Timestamp.nullish(),
 });
 export type Mark = z.infer<typeof Mark>;
 
 /** Rewinds `mark` for each of `restores` that is later than `mark.restoredAt`. */
 export function applyRestores(mark: Mark, restores: Conversation['restores']): Mark {
-  if (!restores) return mark;
+  // A server without `restores` can move the cursor past a restore that another has recorded.
+  if (!restores) return { ...mark, restoredAt: undefined };
   const { restoredAt } = mark;
   const latestRestoreAt = restores.at(-1)?.at ?? null;
   if (restoredAt === undefined) return { ...mark, restoredAt: latestRestoreAt };

@@ -44,6 +44,19 @@ test('a list without restores does not cause a second rewind', async () => {
   expect(ben.speaker.heard()).toEqual(['X']);
 });
 
+test('clips heard through a server without restores are not replayed after its upgrade', async () => {
+  const { ben, north, pass, say, server } = await createCrew();
+  const group = server.groups.get(north);
+  group.restores = undefined;
+  await ben.reconnect();
+  say(north, 'X');
+  await pass(2 * SECOND);
+  group.restores = [{ at: server.timestamp(), lastSeq: 0 }];
+  await ben.reconnect();
+  await pass(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
 test('a new phone does not replay the clips sent since an earlier restore', async () => {
   const { north, pass, phoneOf, say, server } = await createCrew();
   server.restoreGroup(north, 0);

@@ -1,4 +1,10 @@
-import { isVisible, type Conversation, type Delivery, type HistoryEntry } from '@farhail/protocol';
+import {
+  isVisible,
+  SECOND,
+  type Conversation,
+  type Delivery,
+  type HistoryEntry,
+} from '@farhail/protocol';
 import pLimit from 'p-limit';
 import type { ClipSource } from '../listening/clipSource';
 import type { Playback } from '../listening/playback';
@@ -10,8 +16,8 @@ import type { Reading } from './reading';
 import { createSequencer, type Sequencer, type SequencerParts } from './sequencer';
 
 const PARALLEL_FETCHES = 8;
-// After this many retries playback resumes, so that one failing conversation blocks no other.
-const MAX_RETRIES_BEFORE_PLAYBACK = 2;
+// A failure after this long resumes playback, so that one failing conversation blocks no other.
+const RETRY_HOLD_TIMEOUT_MS = 5 * SECOND;
 // A live message shortens a longer backoff to that of this many failures.
 const LIVE_MESSAGE_BACKOFF_FAILURES = 3;
 
@@ -49,6 +55,7 @@ export function createSync(parts: Parts) {
   let sequencer: Sequencer | null = null;
   let postponed: Change[] = [];
   let failures = 0;
+  let firstAttemptTime = 0;
   // Null unless a retry is scheduled.
   let earliestRetryTime: number | null = null;
   let releasePlayback: Cancel | undefined;
@@ -76,6 +83,7 @@ export function createSync(parts: Parts) {
     const letPlay = playback.holdNextClip();
     endRound();
     releasePlayback = letPlay;
+    if (failures === 0) firstAttemptTime = scheduler.now();
     const { signal } = (round = new AbortController());
     const fresh = createSequencer(parts, signal, () => scheduleRetry(signal));
     // On a slow link, pages fetched side by side can all time out.
@@ -97,7 +105,7 @@ export function createSync(parts: Parts) {
       failures = 0;
     } catch {
       scheduleRetry(signal);
-      if (failures > MAX_RETRIES_BEFORE_PLAYBACK) letPlay();
+      if (scheduler.now() - firstAttemptTime > RETRY_HOLD_TIMEOUT_MS) letPlay();
     }
   }
 

@@ -1,4 +1,4 @@
-import { Refusal, SECOND } from '@farhail/protocol';
+import { MINUTE, Refusal, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createCrew } from '../../../test/support/memory/world';
 
@@ -32,6 +32,19 @@ test('a history request that keeps failing does not block other conversations', 
   failRequests(ben, `GET /conversations/${south}/messages`);
   await ben.reconnect();
   await pass(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['3']);
+});
+
+test('a history request that times out blocks other conversations only once', async () => {
+  const { ben, pass, time } = await createCrewWithMissedClips();
+  const { request } = ben.link.transport;
+  ben.link.transport.request = async (call) => {
+    if (!call.path.endsWith('/messages')) return request(call);
+    await new Promise((resolve) => time.setTimer(MINUTE, resolve));
+    throw new Error('The request timed out.');
+  };
+  await ben.reconnect();
+  await pass(MINUTE + 5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['3']);
 });
 
