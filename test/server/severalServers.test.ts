@@ -197,8 +197,10 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
       await ben.waitFor('resync');
       expect(await wholeHistory(ben, id)).toMatchObject([{ id: missed.id }]);
       await expect.poll(() => leaver.socket.connected).toBe(false);
+      await ben.receive(missed);
       // Only a message that came through Redis carries its clip.
       expect(await ben.receive(await ana.talk(id))).toHaveProperty('clip');
+      expect(ben.seqs()).toEqual([1, 2]);
     },
   );
 
