@@ -3,7 +3,7 @@ import { systemClock, type Device } from '@farhail/core';
 const nothing = () => {};
 
 /** The parts of a device that are the same in Node and in a browser. */
-export const plainParts: Pick<Device, 'clock' | 'random' | 'crypto' | 'standby'> = {
+export const plainParts: Pick<Device, 'clock' | 'random' | 'crypto' | 'backgroundAudio'> = {
   clock: systemClock,
   random: Math.random,
   crypto: {
@@ -11,5 +11,5 @@ export const plainParts: Pick<Device, 'clock' | 'random' | 'crypto' | 'standby'>
     sha256: (bytes) => crypto.subtle.digest('SHA-256', new Uint8Array(bytes)),
   },
   // Neither needs an audio session to stay awake.
-  standby: { start: nothing, stop: nothing, describe: nothing },
+  backgroundAudio: { start: nothing, stop: nothing, setLockScreenMetadata: nothing },
 };

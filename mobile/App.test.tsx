@@ -2,7 +2,7 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { Profiler } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createCrew } from '../test/support/memory/world';
+import { createGroupFixture } from '../test/support/memory/environment';
 import { App } from './App';
 
 // The radio runs on the crew's clock. With the other timers stopped, nothing else can cause a render.
@@ -22,7 +22,7 @@ const finger = {
 
 /** The whole app on Ana's phone, tuned to North. Ben listens on his. */
 async function openApp() {
-  const crew = await createCrew();
+  const crew = await createGroupFixture();
   const system = { buzz: jest.fn(), openSettings: jest.fn() };
   const onRender = jest.fn();
   await renderAsync(
@@ -30,35 +30,35 @@ async function openApp() {
       <App services={{ client: crew.ana.client, system }} />
     </Profiler>,
   );
-  const pass = (ms) => act(() => crew.pass(ms));
-  await pass();
-  return { ...crew, pass, system, onRender };
+  const advanceTime = (ms) => act(() => crew.advanceTime(ms));
+  await advanceTime();
+  return { ...crew, advanceTime, system, onRender };
 }
 
 test('the buzz and "Release to send" wait until a slow microphone is capturing', async () => {
-  const { ana, pass, system } = await openApp();
+  const { ana, advanceTime, system } = await openApp();
   ana.microphone.startsInMs = 700;
   await finger.down();
-  await pass(600);
+  await advanceTime(600);
   expect(system.buzz).not.toHaveBeenCalled();
   expect(screen.queryByText('Release to send')).toBeNull();
 
-  await pass(200);
+  await advanceTime(200);
   expect(system.buzz).toHaveBeenCalledTimes(1);
   expect(screen.getByText('Release to send')).toBeOnTheScreen();
-  await pass(1000);
+  await advanceTime(1000);
   await finger.up();
-  await pass(500);
+  await advanceTime(500);
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
 test('the press that asks for the microphone sends nothing, and says to hold again', async () => {
-  const { ana, server, north, pass } = await openApp();
-  ana.microphone.permission = 'unasked';
-  await act(ana.radio.hold.checkPermission);
+  const { ana, server, north, advanceTime } = await openApp();
+  ana.microphone.permission = 'undetermined';
+  await act(ana.session.pushToTalk.checkPermission);
   await finger.down();
   await finger.up();
-  await pass(1500);
+  await advanceTime(1500);
   expect(screen.getByText(/Hold again to talk/)).toBeOnTheScreen();
   expect(server.messagesIn(north)).toEqual([]);
 });
@@ -67,43 +67,43 @@ test.each([
   ['another screen covers Talk', () => tap('Open chat')],
   ['the screen unmounts', () => screen.unmountAsync()],
 ])('when %s in a hold, the microphone stops and what was said is sent', async (_, interrupt) => {
-  const { ana, server, north, pass } = await openApp();
+  const { ana, server, north, advanceTime } = await openApp();
   await finger.down();
-  await pass(2000);
+  await advanceTime(2000);
   await interrupt();
-  await pass();
+  await advanceTime();
   expect(ana.microphone.isOn).toBe(false);
   expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }]);
 });
 
 test('a finger that drifts 60 past the edge still sends, and one that lifts on Cancel does not', async () => {
-  const { server, north, pass } = await openApp();
+  const { server, north, advanceTime } = await openApp();
   for (const [y, words] of [
     [-108, 'Nothing will be sent'],
     [-60, 'Release to send'],
   ]) {
     await finger.down();
-    await pass(1000);
+    await advanceTime(1000);
     await finger.slideTo(70, y);
     expect(screen.getByText(words)).toBeOnTheScreen();
     await finger.up();
-    await pass(500);
+    await advanceTime(500);
   }
   expect(server.messagesIn(north)).toHaveLength(1);
 });
 
 test('the click that a browser adds to a lifted Space key does not open the microphone again', async () => {
-  const { ana, pass } = await openApp();
+  const { ana, advanceTime } = await openApp();
   await finger.down();
-  await pass(1000);
+  await advanceTime(1000);
   await finger.up();
   await fireEventAsync.press(button('Hold to talk'), { nativeEvent: { detail: 0 } });
-  await pass(500);
+  await advanceTime(500);
   expect(ana.microphone.isOn).toBe(false);
 });
 
 test('a screen reader starts and sends with one activation each, and says nothing in between', async () => {
-  const { server, north, south, ana, pass } = await openApp();
+  const { server, north, south, ana, advanceTime } = await openApp();
   const say = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   const activate = () =>
     Platform.OS === 'ios'
@@ -114,30 +114,30 @@ test('a screen reader starts and sends with one activation each, and says nothin
 
   await activate();
   server.expel(south, ana.id);
-  await pass(1000);
+  await advanceTime(1000);
   expect(say).not.toHaveBeenCalled();
 
   await activate();
-  await pass(1000);
+  await advanceTime(1000);
   expect(say.mock.calls).toEqual([['You were removed from South.']]);
   expect(server.messagesIn(north)).toHaveLength(1);
 });
 
 test('a playing clip redraws only when its second changes', async () => {
-  const { say, south, pass, onRender } = await openApp();
+  const { say, south, advanceTime, onRender } = await openApp();
   say(south, 'a long story', 10_000);
-  await pass(1500);
+  await advanceTime(1500);
   expect(screen.getByLabelText('Now playing')).toHaveTextContent(/South.*Cy.*0:01 \/ 0:10/);
 
   onRender.mockClear();
-  for (let step = 0; step < 30; step++) await pass(100);
+  for (let step = 0; step < 30; step++) await advanceTime(100);
   expect(onRender).toHaveBeenCalledTimes(3);
 });
 
 test('when the active conversation is gone, Talk asks for a choice and picks none', async () => {
-  const { server, north, ana, pass } = await openApp();
+  const { server, north, ana, advanceTime } = await openApp();
   server.expel(north, ana.id);
-  await pass();
+  await advanceTime();
   expect(screen.queryByRole('button', { name: 'Hold to talk' })).toBeNull();
 
   await tap('Choose a conversation');
@@ -146,22 +146,22 @@ test('when the active conversation is gone, Talk asks for a choice and picks non
 });
 
 test('opening Chat clears the unread count, and only playing a clip clears its dot', async () => {
-  const { server, say, south, ana, pass } = await openApp();
+  const { server, say, south, ana, advanceTime } = await openApp();
   server.setMuted(south, ana.id, true);
   say(south, 'hello', 2000);
-  await pass();
+  await advanceTime();
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Conversations' }));
   await tap(/^South, 1 unread, muted, Cy: Voice 0:02/);
-  await pass();
-  expect(ana.radio.directory.find(south).unreadCount).toBe(0);
+  await advanceTime();
+  expect(ana.session.conversationStore.find(south).unreadCount).toBe(0);
 
   await tap('Play clip from Cy, 2 seconds, unheard');
-  await pass(2500);
+  await advanceTime(2500);
   expect(button('Play clip from Cy, 2 seconds')).toBeOnTheScreen();
 });
 
 test('typed text outlasts leaving Chat, and a double tap on Send makes one bubble', async () => {
-  const { server, north, ana, pass } = await openApp();
+  const { server, north, ana, advanceTime } = await openApp();
   await tap('Open chat');
   await fireEventAsync.changeText(field(), 'Gate 4');
   await tap('Back');
@@ -171,7 +171,7 @@ test('typed text outlasts leaving Chat, and a double tap on Send makes one bubbl
   await act(async () => ana.link.cut());
   const { onClick } = button('Send').props;
   await act(async () => [onClick({}), onClick({})]);
-  await pass();
+  await advanceTime();
   expect(screen.getAllByLabelText('Sending')).toHaveLength(1);
 
   await act(ana.reconnect);
@@ -181,12 +181,12 @@ test('typed text outlasts leaving Chat, and a double tap on Send makes one bubbl
 });
 
 test('text that a full phone cannot store returns to the field', async () => {
-  const { ana, pass } = await openApp();
+  const { ana, advanceTime } = await openApp();
   await tap('Open chat');
   await fireEventAsync.changeText(field(), 'Gate 4');
   ana.disk.isFull = true;
   await tap('Send');
-  await pass();
+  await advanceTime();
   expect(field()).toHaveDisplayValue('Gate 4');
   expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
 });

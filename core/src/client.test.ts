@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../test/support/memory/world';
-import { Unreachable } from './net/transport';
+import { createGroupFixture } from '../../test/support/memory/environment';
+import { NetworkError } from './net/transport';
 
 const tracesOf = ({ disk }, userId) =>
   [...disk.values, ...disk.files.keys()]
@@ -10,127 +10,131 @@ const tracesOf = ({ disk }, userId) =>
 
 /** Ben has a saved voice, a waiting clip, a draft and a failed clip. */
 async function withBelongings() {
-  const crew = await createCrew();
-  const { ben, north, south, finish, say, server } = crew;
-  ben.radio.playback.pause();
-  await finish(ben.radio.savedVoices.save(say(north, 'private')));
-  ben.radio.drafts.set(north, 'Half a thought');
+  const crew = await createGroupFixture();
+  const { ben, north, south, awaitWithFakeTime, say, server } = crew;
+  ben.session.playback.pause();
+  await awaitWithFakeTime(ben.session.savedVoices.save(say(north, 'private')));
+  ben.session.drafts.set(north, 'Half a thought');
   server.expel(south, ben.id);
   await ben.talk(south, 'unsent');
   return crew;
 }
 
 test('with no server, a stored session opens on the last known conversations', async () => {
-  const { ben, pass } = await createCrew();
+  const { ben, advanceTime } = await createGroupFixture();
   ben.link.cut();
   await ben.restart();
-  await pass(MINUTE);
-  expect(ben.radio.directory.state.getState()).toMatchObject({
+  await advanceTime(MINUTE);
+  expect(ben.session.conversationStore.state.getState()).toMatchObject({
     isKnown: true,
     conversations: [{ name: 'North' }, { name: 'South' }],
   });
 });
 
 test('with no server, signing out or in fails clearly and changes nothing', async () => {
-  const { ben, finish } = await createCrew();
+  const { ben, awaitWithFakeTime } = await createGroupFixture();
   ben.link.cut();
-  await expect(finish(ben.client.signOut())).rejects.toThrow(Unreachable);
+  await expect(awaitWithFakeTime(ben.client.signOut())).rejects.toThrow(NetworkError);
   expect(ben.isSignedIn()).toBe(true);
 
   await ben.reconnect();
-  await finish(ben.client.signOut());
+  await awaitWithFakeTime(ben.client.signOut());
   ben.link.cut();
-  await expect(ben.signIn('Ben')).rejects.toThrow(Unreachable);
+  await expect(ben.signIn('Ben')).rejects.toThrow(NetworkError);
   expect(ben.isSignedIn()).toBe(false);
 });
 
 test('a refused token returns to sign-in, and what was unsent goes when its owner is back', async () => {
-  const { ana, ben, north, pass, server } = await createCrew();
+  const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ben.link.cut();
   await ben.talk(north, 'kept');
   server.tokens.delete(ben.disk.secrets.get('farhail.token'));
   await ben.reconnect();
-  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasRefused: true });
+  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasUnauthorized: true });
   expect(ben.disk.secrets.size).toBe(0);
 
   await ben.signIn('Ben');
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   expect(ana.speaker.heard()).toEqual(['kept']);
 });
 
 test('after a refused token, the next account sends nothing of the last one’s', async () => {
-  const { ben, north, pass, server } = await createCrew();
+  const { ben, north, advanceTime, server } = await createGroupFixture();
   ben.link.cut();
   await ben.talk(north, 'Ben’s');
   server.tokens.clear();
   await ben.reconnect();
   await ben.signIn('Cy');
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toEqual([]);
 });
 
 test('signing out stops the sound, the microphone, the background session and the socket', async () => {
-  const { ben, north, finish, pass, say, server } = await createCrew();
-  const { radio } = ben;
+  const { ben, north, awaitWithFakeTime, advanceTime, say, server } = await createGroupFixture();
+  const { session } = ben;
   say(north, 'X', 4000);
-  await pass();
-  radio.hold.press(north);
-  await pass(SECOND);
-  await finish(ben.client.signOut());
-  radio.wake();
-  await pass(MINUTE);
+  await advanceTime();
+  session.pushToTalk.press(north);
+  await advanceTime(SECOND);
+  await awaitWithFakeTime(ben.client.signOut());
+  session.retryPendingWork();
+  await advanceTime(MINUTE);
 
-  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasRefused: false });
-  expect([ben.speaker.heard(), ben.microphone.isOn, ben.standby]).toEqual([[], false, null]);
+  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasUnauthorized: false });
+  expect([ben.speaker.heard(), ben.microphone.isOn, ben.backgroundAudio]).toEqual([
+    [],
+    false,
+    null,
+  ]);
   expect([server.sockets.size, ben.link.dialledAt.length]).toEqual([1, 1]);
   expect([...ben.disk.files]).toEqual([]);
 });
 
 test('the next account sees nothing of the last one’s, whose saved voices wait for them', async () => {
-  const { ben, north, finish, pass } = await withBelongings();
-  await finish(ben.client.signOut());
+  const { ben, north, awaitWithFakeTime, advanceTime } = await withBelongings();
+  await awaitWithFakeTime(ben.client.signOut());
   expect(tracesOf(ben, ben.id).filter((name) => !/saved|settings/.test(name))).toEqual([]);
 
   await ben.signIn('Ana');
-  await pass(5 * SECOND);
-  const { outbox, savedVoices, drafts } = ben.radio;
+  await advanceTime(5 * SECOND);
+  const { outbox, savedVoices, drafts } = ben.session;
   expect([outbox.state.getState().items, savedVoices.state.getState().voices]).toEqual([[], []]);
   expect([drafts.get(north), ben.speaker.stretches]).toEqual(['', []]);
 
-  await finish(ben.client.signOut());
+  await awaitWithFakeTime(ben.client.signOut());
   await ben.signIn('Ben');
-  ben.radio.savedVoices.play(ben.radio.savedVoices.state.getState().voices[0]);
-  await pass(5 * SECOND);
+  ben.session.savedVoices.play(ben.session.savedVoices.state.getState().voices[0]);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['private']);
 });
 
 test('deleting the account leaves nothing of it on the phone', async () => {
-  const { ben, finish } = await withBelongings();
-  await finish(ben.client.deleteAccount());
+  const { ben, awaitWithFakeTime } = await withBelongings();
+  await awaitWithFakeTime(ben.client.deleteAccount());
   expect([...tracesOf(ben, ben.id), ...ben.disk.secrets]).toEqual([]);
 });
 
 test('a draft outlives the app until it is cleared', async () => {
-  const { ben, north, south, pass } = await createCrew();
-  ben.radio.drafts.set(north, 'Two\nlines ');
-  ben.radio.drafts.set(south, 'Sent');
-  ben.radio.drafts.set(south, '');
-  await pass();
+  const { ben, north, south, advanceTime } = await createGroupFixture();
+  ben.session.drafts.set(north, 'Two\nlines ');
+  ben.session.drafts.set(south, 'Sent');
+  ben.session.drafts.set(south, '');
+  await advanceTime();
   await ben.restart();
-  expect([north, south].map(ben.radio.drafts.get)).toEqual(['Two\nlines ', '']);
+  expect([north, south].map(ben.session.drafts.get)).toEqual(['Two\nlines ', '']);
 });
 
 test('starting twice opens one radio, so a clip is not played twice', async () => {
-  const { ben, north, finish, pass, say } = await createCrew();
-  await finish(Promise.all([ben.launch(), ben.client.start()]));
-  await finish(ben.client.start());
+  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
+  await awaitWithFakeTime(Promise.all([ben.launch(), ben.client.start()]));
+  await awaitWithFakeTime(ben.client.start());
   say(north, 'X');
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X']);
 });
 
 test('the push token is given to the server once', async () => {
-  const { ben } = await createCrew();
+  const { ben } = await createGroupFixture();
   const patches = [];
   ben.link.refuses = (route, body) => void (route === 'PATCH /me' && patches.push(body));
   await ben.restart();

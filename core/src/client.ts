@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from './device';
 import { createApi } from './net/api';
 import type { Transport } from './net/transport';
-import { openRadio, type Radio } from './radio';
-import { createShelf } from './storage/records';
+import { openClientSession, type ClientSession } from './clientSession';
+import { createRecordStore } from './storage/records';
 
 const TOKEN_KEY = 'farhail.token';
 
@@ -13,61 +13,66 @@ export type ClientState =
   /** The phone's storage would not open. Nothing was overwritten, and `start` tries again. */
   | { phase: 'unreadable' }
   /** `wasRefused` when the server ended the session, and not the user. */
-  | { phase: 'signedOut'; wasRefused: boolean }
-  | { phase: 'signedIn'; radio: Radio };
+  | { phase: 'signedOut'; wasUnauthorized: boolean }
+  | { phase: 'signedIn'; session: ClientSession };
 
 export type Client = ReturnType<typeof createClient>;
 
-type Farewell = 'refused' | 'signedOut' | 'deleted';
+type SessionEndReason = 'refused' | 'signedOut' | 'deleted';
 
 /** Who is signed in on this phone, and their radio. */
 export function createClient(device: Device, transport: Transport) {
   const state = createStore<ClientState>(() => ({ phase: 'starting' }));
-  const lastAccount = createShelf(device, 'farhail').records('account', Account);
+  const lastAccount = createRecordStore(device, 'farhail').records('account', Account);
   const anonymous = createApi(transport);
   let starting: Promise<void> | null = null;
   let endSession:
-    ((farewell: Farewell, request: (radio: Radio) => Promise<void>) => Promise<void>) | null = null;
+    | ((
+        endReason: SessionEndReason,
+        request: (session: ClientSession) => Promise<void>,
+      ) => Promise<void>)
+    | null = null;
 
-  async function enter({ token, user }: Session) {
+  async function startSession({ token, user }: Session) {
     // Ending a session makes the server refuse its token, sometimes before the reply arrives.
-    let farewell: Farewell = 'refused';
+    let endReason: SessionEndReason = 'refused';
     let left: Promise<void> | null = null;
-    const leaveOnce = () => (left ??= leave());
-    const opening = openRadio(
+    const closeSessionOnce = () => (left ??= closeSession());
+    const opening = openClientSession(
       device,
       transport,
-      { token, onRefused: () => void leaveOnce() },
+      { token, onUnauthorized: () => void closeSessionOnce() },
       user,
     );
 
-    async function leave() {
-      const radio = await opening;
-      await radio.close();
+    async function closeSession() {
+      const session = await opening;
+      await session.close();
       // After a refusal the outbox and queue stay, for when the same person signs in again.
-      const erased = farewell !== 'refused' && radio.erase({ keepSaved: farewell === 'signedOut' });
+      const erased =
+        endReason !== 'refused' && session.erase({ keepSaved: endReason === 'signedOut' });
       await Promise.allSettled([
         device.secrets.remove(TOKEN_KEY),
         lastAccount.save(() => []),
         Promise.resolve(erased),
       ]);
-      state.setState({ phase: 'signedOut', wasRefused: farewell === 'refused' }, true);
+      state.setState({ phase: 'signedOut', wasUnauthorized: endReason === 'refused' }, true);
     }
 
-    const radio = await opening;
-    radio.profile.state.subscribe((account) => {
-      if (!left) lastAccount.saveSoon(() => [account]);
+    const session = await opening;
+    session.profile.state.subscribe((account) => {
+      if (!left) lastAccount.scheduleSave(() => [account]);
     });
     endSession = async (intended, request) => {
-      farewell = intended;
-      await request(radio).catch((error: unknown) => {
+      endReason = intended;
+      await request(session).catch((error: unknown) => {
         if (left) return;
-        farewell = 'refused';
+        endReason = 'refused';
         throw error;
       });
-      await leaveOnce();
+      await closeSessionOnce();
     };
-    state.setState({ phase: 'signedIn', radio }, true);
+    state.setState({ phase: 'signedIn', session }, true);
   }
 
   async function storedSession(): Promise<Session | null> {
@@ -76,7 +81,7 @@ export function createClient(device: Device, transport: Transport) {
     const [stored] = await lastAccount.load();
     const user =
       stored ??
-      (await createApi(transport, { token, onRefused() {} })
+      (await createApi(transport, { token, onUnauthorized() {} })
         .account()
         .catch(() => null));
     return user && { token, user };
@@ -86,9 +91,9 @@ export function createClient(device: Device, transport: Transport) {
     if (state.getState().phase === 'signedIn') return;
     state.setState({ phase: 'starting' }, true);
     try {
-      const session = await storedSession();
-      if (session) await enter(session);
-      else state.setState({ phase: 'signedOut', wasRefused: false }, true);
+      const authSession = await storedSession();
+      if (authSession) await startSession(authSession);
+      else state.setState({ phase: 'signedOut', wasUnauthorized: false }, true);
     } catch {
       state.setState({ phase: 'unreadable' }, true);
     }
@@ -102,12 +107,12 @@ export function createClient(device: Device, transport: Transport) {
     start: () => (starting ??= resume().finally(() => (starting = null))),
 
     async signIn(email: string, code: string) {
-      const session = await anonymous.signIn(email, code);
+      const authSession = await anonymous.signIn(email, code);
       // In this order, a crash never pairs one person's token with another's account.
       await device.secrets.remove(TOKEN_KEY);
-      await lastAccount.save(() => [session.user]);
-      await device.secrets.set(TOKEN_KEY, session.token);
-      await enter(session);
+      await lastAccount.save(() => [authSession.user]);
+      await device.secrets.set(TOKEN_KEY, authSession.token);
+      await startSession(authSession);
     },
 
     /** Needs the server, since only it can end the token, its push tone and its location shares. */

@@ -1,10 +1,10 @@
 import { Id } from '@farhail/protocol';
 import { z } from 'zod';
-import type { Shelf } from './storage/records';
+import type { RecordStore } from './storage/records';
 
 /** Text typed in Chat and not sent yet, by conversation. It outlives the app. */
-export async function openDrafts(shelf: Shelf) {
-  const stored = shelf.records('drafts', z.tuple([Id, z.string()]));
+export async function openDrafts(recordStore: RecordStore) {
+  const stored = recordStore.records('drafts', z.tuple([Id, z.string()]));
   const drafts = new Map(await stored.load());
 
   return {
@@ -13,7 +13,7 @@ export async function openDrafts(shelf: Shelf) {
     set(conversationId: string, text: string) {
       if (text) drafts.set(conversationId, text);
       else drafts.delete(conversationId);
-      stored.saveSoon(() => [...drafts]);
+      stored.scheduleSave(() => [...drafts]);
     },
   };
 }

@@ -5,7 +5,7 @@ import type { Api } from './net/api';
 import type { Connection } from './net/connection';
 import type { PutFile } from './net/fileUpload';
 
-interface Parts {
+interface Dependencies {
   device: Device;
   api: Api;
   connection: Connection;
@@ -18,7 +18,10 @@ export interface ProfileChange extends Pick<AccountPatch, 'displayName' | 'inter
 }
 
 /** The signed-in user's own record, and this phone's push token on it. */
-export function createProfile({ device, api, connection, putFile }: Parts, account: Account) {
+export function createProfile(
+  { device, api, connection, putFile }: Dependencies,
+  account: Account,
+) {
   const state = createStore<Account>(() => account);
   let pushToken: Promise<string | null> | null = null;
   let pushTokenSent = false;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Shelf } from './storage/records';
+import type { RecordStore } from './storage/records';
 
 const Preferences = z.object({
   receiveAll: z.boolean(),
@@ -21,15 +21,19 @@ const DEFAULTS: Preferences = {
 
 export type Settings = Awaited<ReturnType<typeof openSettings>>;
 
-export async function openSettings(shelf: Shelf) {
-  const stored = shelf.records('settings', Preferences);
+export async function openSettings(recordStore: RecordStore) {
+  const stored = recordStore.records('settings', Preferences);
   const [preferences = DEFAULTS] = await stored.load();
   const state = createStore<Preferences>(() => preferences);
 
   function change(patch: Partial<Preferences>) {
-    stored.saveSoon(() => [state.getState()]);
+    stored.scheduleSave(() => [state.getState()]);
     state.setState(patch);
   }
 
-  return { state, change, tuneTo: (conversationId: string) => change({ tunedTo: conversationId }) };
+  return {
+    state,
+    change,
+    selectConversation: (conversationId: string) => change({ tunedTo: conversationId }),
+  };
 }

@@ -1,10 +1,10 @@
-import type { Cancel, Locator } from '@farhail/core';
-import { SECOND, type Fix } from '@farhail/protocol';
+import type { Disposer, LocationProvider } from '@farhail/core';
+import { SECOND, type LocationFix } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 
 const REPEAT_EVERY_MS = 5 * SECOND;
 
-const fixOf = ({ coords }: GeolocationPosition): Fix => ({
+const fixOf = ({ coords }: GeolocationPosition): LocationFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
@@ -17,19 +17,19 @@ const askBrowser = () =>
   );
 
 /** The browser's geolocation. Its developer tools can set any position, under Sensors. */
-export function browserLocator(): Locator {
-  const events = createNanoEvents<{ fix: (fix: Fix) => void }>();
+export function browserLocator(): LocationProvider {
+  const events = createNanoEvents<{ fix: (fix: LocationFix) => void }>();
   let watches = 0;
-  let stopTask: Cancel | undefined;
+  let stopTask: Disposer | undefined;
   /** The position, for as long as a watch keeps it current. */
-  let fix: Fix | null = null;
+  let fix: LocationFix | null = null;
 
   // Beside an open watch, the browser would not answer until the position changes.
   const locate = async () => fix ?? fixOf(await askBrowser());
 
   async function permission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
-    return state === 'prompt' ? 'unasked' : state;
+    return state === 'prompt' ? 'undetermined' : state;
   }
 
   /** A browser reports only a move, so the position is repeated as a resting phone would. */
@@ -53,7 +53,7 @@ export function browserLocator(): Locator {
 
   return {
     permission,
-    askPermission: () => locate().then(permission, permission),
+    requestAccess: () => locate().then(permission, permission),
     locate,
     watch,
     startTask: async () => void (stopTask ??= watch()),

@@ -50,7 +50,8 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
 
   speaker.state.subscribe((now, before) => {
     const state = services.client.state.getState();
-    if (before.isBlocked && !now.isBlocked && state.phase === 'signedIn') state.radio.wake();
+    if (before.isBlocked && !now.isBlocked && state.phase === 'signedIn')
+      state.session.retryPendingWork();
   });
 
   return { services, serverUrl, speaker, push, screen, cache };

@@ -1,10 +1,10 @@
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import { CLIP } from '@farhail/protocol';
 import { signInMember } from './member';
 
-function repeat(bytes: Uint8Array, { userId, playback, directory, outbox }: Radio) {
+function repeat(bytes: Uint8Array, { userId, playback, conversationStore, outbox }: ClientSession) {
   const { clip } = playback.state.getState();
-  const conversation = clip && directory.find(clip.conversationId);
+  const conversation = clip && conversationStore.find(clip.conversationId);
   // Invited to someone else's group, Echo stays quiet.
   if (!conversation || (conversation.type === 'group' && conversation.ownerId !== userId)) return;
   outbox
@@ -18,7 +18,7 @@ function repeat(bytes: Uint8Array, { userId, playback, directory, outbox }: Radi
 }
 
 /** Echo is an ordinary member who sends back each clip, so that one person can try the whole path. */
-export async function startEcho(serverUrl: string): Promise<Radio> {
+export async function startEcho(serverUrl: string): Promise<ClientSession> {
   const echo = await signInMember('echo', serverUrl, repeat);
   echo.connection.on('call', ({ state, conversationId }) => {
     if (state === 'ringing')

@@ -1,4 +1,9 @@
-import { createClient, createServerTransport, type Player, type Radio } from '@farhail/core';
+import {
+  createClient,
+  createServerTransport,
+  type Player,
+  type ClientSession,
+} from '@farhail/core';
 import { headlessDevice } from '../headless/device';
 import { readFromDisk, type MemoryDisk } from '../headless/memoryStores';
 import type { DemoLogin } from './people';
@@ -8,13 +13,13 @@ import { signInAs } from './signIn';
 export async function signInMember(
   login: DemoLogin,
   serverUrl: string,
-  hear: (bytes: Uint8Array, radio: Radio) => void = () => {},
-): Promise<Radio> {
+  hear: (bytes: Uint8Array, session: ClientSession) => void = () => {},
+): Promise<ClientSession> {
   const disk: MemoryDisk = new Map();
   const player: Player = {
     play(uri, _fromMs, { onEnd }) {
       const ending = setTimeout(() => {
-        hear(readFromDisk(disk, uri), radio());
+        hear(readFromDisk(disk, uri), session());
         onEnd('finished');
       });
       return {
@@ -29,18 +34,18 @@ export async function signInMember(
     player,
     microphone: {
       permission: async () => 'denied',
-      askPermission: async () => 'denied',
+      requestAccess: async () => 'denied',
       open: () => Promise.reject(new Error('Demo people have no microphone.')),
     },
   });
   const client = createClient(device, createServerTransport(serverUrl));
 
-  function radio() {
+  function session() {
     const state = client.state.getState();
     if (state.phase !== 'signedIn') throw new Error(`The server signed ${login} out.`);
-    return state.radio;
+    return state.session;
   }
 
   await signInAs(login, client, serverUrl);
-  return radio();
+  return session();
 }

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import clips from './clips/index.json' with { type: 'json' };
 import { DEMO_CHATS, DEMO_GROUPS, type DemoGroup, type DemoLine } from './conversations';
 import { signInMember } from './member';
 import { DEMO_PEOPLE, type DemoLogin } from './people';
 
-type Cast = Record<DemoLogin, Radio>;
+type Cast = Record<DemoLogin, ClientSession>;
 
-function outboxDrained({ outbox }: Radio): Promise<void> {
+function outboxDrained({ outbox }: ClientSession): Promise<void> {
   return new Promise((resolve, reject) => {
     const unsubscribe = outbox.state.subscribe(({ items: [unsent] }) => {
       if (unsent && !unsent.failure) return;
@@ -31,9 +31,9 @@ async function say(cast: Cast, conversationId: string, [speaker, said]: DemoLine
 }
 
 /** Makes two people contacts, and gives their direct conversation. */
-async function introduce(one: Radio, other: Radio) {
-  const ask = (from: Radio, to: Radio) =>
-    from.api.askContact({ userCode: to.profile.state.getState().userCode });
+async function introduce(one: ClientSession, other: ClientSession) {
+  const ask = (from: ClientSession, to: ClientSession) =>
+    from.api.createContactRequest({ userCode: to.profile.state.getState().userCode });
   const { items } = await one.api.contacts();
   const known = items.find(({ person }) => person.id === other.userId) ?? (await ask(one, other));
   const { conversationId } = known.conversationId ? known : await ask(other, one);
@@ -45,7 +45,7 @@ async function found(cast: Cast, { members, lines, ...details }: DemoGroup) {
   const { api } = cast[owner];
   const group =
     (await api.conversations()).items.find(({ name }) => name === details.name) ??
-    (await api.foundGroup({ ...details, isPublic: true }));
+    (await api.createGroupConversation({ ...details, isPublic: true }));
   for (const login of others.slice(group.memberCount - 1)) await cast[login].api.join(group.id);
   for (const line of lines.slice(group.lastSeq)) await say(cast, group.id, line);
 }
@@ -62,7 +62,7 @@ async function populate(cast: Cast) {
  * Makes the demo people and groups through the API, once. Each step skips what is already there, so
  * a run that was stopped goes on at the next start. Echo's interest comes last, and marks the end.
  */
-export async function seedOnce(serverUrl: string, echo: Radio): Promise<void> {
+export async function seedOnce(serverUrl: string, echo: ClientSession): Promise<void> {
   if (echo.profile.state.getState().interestTags.length) return;
   const cast = { echo } as Cast;
   try {
@@ -73,6 +73,6 @@ export async function seedOnce(serverUrl: string, echo: Radio): Promise<void> {
     await populate(cast);
     await echo.profile.save({ interestTags: ['music'] });
   } finally {
-    for (const radio of Object.values(cast)) if (radio !== echo) await radio.close();
+    for (const session of Object.values(cast)) if (session !== echo) await session.close();
   }
 }

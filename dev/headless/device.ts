@@ -36,7 +36,7 @@ export function headlessDevice(
     },
     locator: {
       permission: async () => 'denied',
-      askPermission: async () => 'denied',
+      requestAccess: async () => 'denied',
       locate: () => Promise.reject(new Error('A headless phone is nowhere.')),
       watch: never,
       startTask: async () => {},

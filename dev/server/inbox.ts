@@ -1,4 +1,4 @@
-import { Email, Refusal } from '@farhail/protocol';
+import { Email, ApiError } from '@farhail/protocol';
 import type { Mail, Mailer } from '@farhail/server';
 import { Router } from 'express';
 import { codeIn } from '../demo/signIn';
@@ -20,7 +20,7 @@ export function createInbox(print: (line: string) => void) {
     response.set('Cache-Control', 'no-store');
     if (to === undefined) return void response.json(latest);
     const mail = byAddress.get(Email.safeParse(to).data ?? '');
-    if (!mail) throw new Refusal('not_found', 'No mail has gone to that address.');
+    if (!mail) throw new ApiError('not_found', 'No mail has gone to that address.');
     response.json(mail);
   });
 

@@ -1,5 +1,5 @@
 import type { Account } from '@farhail/protocol';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
-export const useAccount = (): Account => useStore(useRadio().profile.state);
+export const useAccount = (): Account => useStore(useClientSession().profile.state);

@@ -1,6 +1,6 @@
 import type { Attachment } from '@farhail/core';
 import { useEffect, useRef, useState } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { discardDeveloped } from '../utils/attachments';
 import { useShotChoice } from './useShotChoice';
@@ -12,7 +12,7 @@ export type Attaching = ReturnType<typeof useAttaching>;
 /** Chat's photo or video. It is shown once more before it goes, since nothing sent can be taken back. */
 export function useAttaching(conversationId: string) {
   const { media } = useServices();
-  const { outbox } = useRadio();
+  const { outbox } = useClientSession();
   const [ready, setReady] = useState<{ attachment: Attachment; failure?: string } | null>(null);
   const choice = useShotChoice(['photo', 'video'], (attachment) => setReady({ attachment }));
   const storing = useRef(Promise.resolve());

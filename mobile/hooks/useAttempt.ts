@@ -1,4 +1,4 @@
-import { explain } from '@farhail/core';
+import { getUserErrorMessage } from '@farhail/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from './useAction';
@@ -13,7 +13,7 @@ export function useAttempt() {
     try {
       await action();
     } catch (error) {
-      setFailure(explain(error));
+      setFailure(getUserErrorMessage(error));
     }
   };
   return { attempt, failure };

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { clipHeading, currentClip } from '../utils/listeningWords';
 import { dotted, isolated } from '../utils/words';
 import { useConversationFact, useConversationTitle } from './useConversation';
@@ -13,7 +13,7 @@ export interface Headline {
 
 /** What Talk's banner says and offers. An action that does not apply just now is undefined. */
 export function useBanner(activeId: string | undefined) {
-  const { playback, settings, memberships, scheduler } = useRadio();
+  const { playback, settings, memberships, scheduler } = useClientSession();
   const state = useStore(playback.state);
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
@@ -55,7 +55,7 @@ export function useBanner(activeId: string | undefined) {
     replayLast: state.last ? playback.replayLast : undefined,
     reply:
       latest && source && latest.conversationId !== activeId
-        ? () => settings.tuneTo(latest.conversationId)
+        ? () => settings.selectConversation(latest.conversationId)
         : undefined,
     unmute:
       activeId && isMuted && !clip && !state.paused

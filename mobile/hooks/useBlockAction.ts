@@ -1,7 +1,7 @@
-import type { Person } from '@farhail/protocol';
+import type { PublicProfile } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { isolated } from '../utils/words';
 import { useContactChanges } from './useContacts';
 
@@ -16,8 +16,11 @@ export interface PersonAction {
 }
 
 /** Block or Unblock, whichever applies to the person. */
-export function useBlockAction(): (person: Person) => PersonAction {
-  const blockedIds = useStore(useRadio().directory.state, (state) => state.blockedIds);
+export function useBlockAction(): (person: PublicProfile) => PersonAction {
+  const blockedIds = useStore(
+    useClientSession().conversationStore.state,
+    (state) => state.blockedIds,
+  );
   const { block, unblock } = useContactChanges();
   return ({ id, displayName }) => {
     if (blockedIds.includes(id))

@@ -1,9 +1,9 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
@@ -13,12 +13,14 @@ const BUZZ_EVERY_MS = SECOND;
 
 /** Mounted once. It buzzes while a call rings, and opens Talk when one is answered. */
 export function useCalls() {
-  const { calls, hold, directory, userId } = useRadio();
+  const { calls, pushToTalk, conversationStore, userId } = useClientSession();
   const { system } = useServices();
   const goTo = useGoTo();
   const { incoming, outgoing } = useStore(calls.state);
   // A sheet would take the touch from a finger that is holding the talk button.
-  const ringing = useStore(hold.state, ({ phase }) => (phase === 'idle' ? incoming[0] : undefined));
+  const ringing = useStore(pushToTalk.state, ({ phase }) =>
+    phase === 'idle' ? incoming[0] : undefined,
+  );
 
   useEffect(() => {
     if (!ringing) return;
@@ -31,12 +33,12 @@ export function useCalls() {
   useEffect(
     () =>
       calls.onConnected(({ caller, conversationId }) => {
-        const conversation = directory.find(conversationId);
+        const conversation = conversationStore.find(conversationId);
         goTo.talk();
         if (conversation && caller.id === userId)
-          showToast(`${isolated(titleOf(conversation))} answered. Hold to talk.`);
+          showToast(`${isolated(getConversationTitle(conversation))} answered. Hold to talk.`);
       }),
-    [calls, directory, goTo, userId],
+    [calls, conversationStore, goTo, userId],
   );
 
   return { incoming: ringing, outgoing: ringing ? null : outgoing };

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import type { Lens, Shot, ShotKind } from '../services/media/types';
 
@@ -15,7 +15,7 @@ function onAppState(notify: () => void) {
 
 /** Clips wait while the camera is set to film, but not for a phone that was pocketed that way. */
 function useQuietSet(isSetToFilm: boolean) {
-  const { playback } = useRadio();
+  const { playback } = useClientSession();
   const isQuiet = useSyncExternalStore(onAppState, isInFront) && isSetToFilm;
   useEffect(() => (isQuiet ? playback.silence() : undefined), [isQuiet, playback]);
 }
@@ -23,7 +23,7 @@ function useQuietSet(isSetToFilm: boolean) {
 /** An open camera. Whatever is still being captured when it closes is thrown away. */
 export function useCapture(onShot: (shot: Shot) => unknown) {
   const { microphone, darkroom } = useServices().media;
-  const { hold } = useRadio();
+  const { pushToTalk } = useClientSession();
   const lens = useRef<Lens>(null);
   const shutter = useRef<AbortController>(null);
   const [mode, setMode] = useState({ kind: 'photo' as ShotKind, hasSound: false });
@@ -58,9 +58,9 @@ export function useCapture(onShot: (shot: Shot) => unknown) {
     onFailure: () => setFailure(NOT_STARTED),
 
     async setKind(wanted: ShotKind) {
-      const hasSound = wanted === 'video' && (await microphone.askPermission()) === 'granted';
+      const hasSound = wanted === 'video' && (await microphone.requestAccess()) === 'granted';
       setMode({ kind: wanted, hasSound });
-      await hold.checkPermission();
+      await pushToTalk.checkPermission();
     },
 
     pressShutter() {

@@ -1,4 +1,4 @@
-import type { Person } from '@farhail/protocol';
+import type { PublicProfile } from '@farhail/protocol';
 import type { PillProps } from '../components/base';
 import { spoken } from '../utils/words';
 import { bondOf, useContactChanges, useContacts } from './useContacts';
@@ -10,7 +10,7 @@ interface ContactStep extends PillProps {
 }
 
 /** The one next step towards talking with a person, as a pill. Null if there is none. */
-export function useContactStep(person: Person, mayAsk: boolean): ContactStep | null {
+export function useContactStep(person: PublicProfile, mayAsk: boolean): ContactStep | null {
   const contacts = useContacts();
   const { ask, accept } = useContactChanges();
   const goTo = useGoTo();

@@ -1,6 +1,6 @@
 import type { Contact, ContactRequest, Page } from '@farhail/protocol';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { alphabetical } from '../utils/lists';
 import { LISTS, refresh } from '../utils/queries';
 
@@ -16,7 +16,7 @@ const byName = ({ items }: Page<Contact>) =>
 
 /** Contacts and open requests, from A to Z. */
 export function useContacts() {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   return useQuery({ queryKey: LISTS.contacts, queryFn: () => api.contacts().then(byName) });
 }
 
@@ -25,7 +25,7 @@ export const useRequestCount = (): number =>
   useContacts().data?.filter((contact) => bondOf(contact) === 'incoming').length ?? 0;
 
 export function useBlocks() {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   return useQuery({
     queryKey: LISTS.blocks,
     queryFn: async () => alphabetical((await api.blocks()).items, ({ displayName }) => displayName),
@@ -34,7 +34,7 @@ export function useBlocks() {
 
 /** Each change settles once the lists show it, so that a control never flicks back to its old state. */
 export function useContactChanges() {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   const queries = useQueryClient();
 
   async function shown<Reply>(request: Promise<Reply>, lists = [LISTS.contacts]) {
@@ -44,10 +44,10 @@ export function useContactChanges() {
   }
 
   return {
-    ask: (whom: ContactRequest) => shown(api.askContact(whom)),
-    accept: ({ id }: Contact) => shown(api.answerContact(id, { status: 'accepted' })),
-    decline: ({ id }: Contact) => shown(api.answerContact(id, { status: 'declined' })),
-    drop: ({ id }: Contact) => shown(api.dropContact(id)),
+    ask: (whom: ContactRequest) => shown(api.createContactRequest(whom)),
+    accept: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'accepted' })),
+    decline: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'declined' })),
+    drop: ({ id }: Contact) => shown(api.deleteContact(id)),
     block: (userId: string) => shown(api.block(userId), [LISTS.contacts, LISTS.blocks]),
     unblock: (userId: string) => shown(api.unblock(userId), [LISTS.blocks]),
   };

@@ -1,14 +1,14 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
 /** One fact about a conversation. Unlike the whole of it, a fact stays the same as messages come. */
 export function useConversationFact<Fact>(
   conversationId: string | null | undefined,
   pick: (conversation: Conversation) => Fact,
 ): Fact | undefined {
-  return useStore(useRadio().directory.state, ({ conversations }) => {
+  return useStore(useClientSession().conversationStore.state, ({ conversations }) => {
     const conversation = conversations.find(({ id }) => id === conversationId);
     return conversation && pick(conversation);
   });
@@ -19,4 +19,4 @@ export const useConversation = (conversationId: string | null | undefined) =>
   useConversationFact(conversationId, (conversation) => conversation);
 
 export const useConversationTitle = (conversationId: string | null | undefined) =>
-  useConversationFact(conversationId, titleOf);
+  useConversationFact(conversationId, getConversationTitle);

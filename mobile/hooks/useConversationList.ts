@@ -1,20 +1,23 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { named } from '../utils/lists';
 import { useBackButton } from './useBackButton';
 import { useGoTo } from './useGoTo';
 import { useServerNow } from './useServerNow';
 
 export function useConversationList() {
-  const all = useStore(useRadio().directory.state, ({ conversations }) => conversations);
+  const all = useStore(
+    useClientSession().conversationStore.state,
+    ({ conversations }) => conversations,
+  );
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   useBackButton(useIsFocused() && query !== null, () => setQuery(null));
   return {
-    conversations: named(all, titleOf, query ?? ''),
+    conversations: named(all, getConversationTitle, query ?? ''),
     hasAny: all.length > 0,
     query,
     setQuery,

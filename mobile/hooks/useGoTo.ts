@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import type { SentPlace, StackNavigation } from '../navigation/routes';
 
 // Returns to the screen if it is already open, so that the stack never grows in circles.
@@ -9,12 +9,12 @@ const REUSE = { pop: true };
 /** The journeys that several screens offer. */
 export function useGoTo() {
   const navigation = useNavigation<StackNavigation>();
-  const { settings } = useRadio();
+  const { settings } = useClientSession();
   return useMemo(
     () => ({
       /** Opens Talk, making the given conversation the active one. */
       talk(conversationId?: string) {
-        if (conversationId) settings.tuneTo(conversationId);
+        if (conversationId) settings.selectConversation(conversationId);
         navigation.navigate('Tabs', { screen: 'Talk' }, REUSE);
       },
       chat: (conversationId: string, atSeq?: number) =>

@@ -1,9 +1,9 @@
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { PressableProps } from 'react-native';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
 
@@ -23,21 +23,27 @@ const isOn = ({ left, top, width, height }: Area, { x, y }: { x: number; y: numb
   Math.abs(y - top - height / 2) <= height / 2 + AIM_SLACK;
 
 /** The very first press only opens the system's prompt, and the talker must learn that nobody heard it. */
-function press(hold: Radio['hold'], conversationId: string) {
-  if (hold.access.getState().permission === 'unasked') {
-    const unsubscribe = hold.access.subscribe(({ permission }) => {
+function press(pushToTalk: ClientSession['pushToTalk'], conversationId: string) {
+  if (pushToTalk.access.getState().permission === 'undetermined') {
+    const unsubscribe = pushToTalk.access.subscribe(({ permission }) => {
       unsubscribe();
       if (permission === 'granted') showToast('The microphone is ready. Hold again to talk.');
     });
   }
-  hold.press(conversationId);
+  pushToTalk.press(conversationId);
 }
 
-function createControl(hold: Radio['hold'], conversationId: string, cancelArea: Area) {
+function createControl(
+  pushToTalk: ClientSession['pushToTalk'],
+  conversationId: string,
+  cancelArea: Area,
+) {
   // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
   const finger = { isDown: false };
   const follow = ({ changedTouches }: GestureTouchEvent) =>
-    hold.aim.setState({ isOnCancel: changedTouches.some((touch) => isOn(cancelArea, touch)) });
+    pushToTalk.aim.setState({
+      isOnCancel: changedTouches.some((touch) => isOn(cancelArea, touch)),
+    });
 
   // In a browser the gesture also follows a held Space or Enter.
   const gesture = Gesture.LongPress()
@@ -48,20 +54,20 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
     .runOnJS(true)
     .onBegin(() => {
       finger.isDown = true;
-      press(hold, conversationId);
+      press(pushToTalk, conversationId);
     })
     .onTouchesMove(follow)
     .onTouchesUp(follow)
     .onFinalize((_event, wasLifted) => {
-      if (wasLifted) hold.release();
-      else void hold.cutShort();
+      if (wasLifted) pushToTalk.release();
+      else void pushToTalk.interruptRecording();
       // A lifted Space key is followed at once by a click, which must start nothing.
       setTimeout(() => (finger.isDown = false));
     });
 
   function toggle() {
-    if (hold.state.getState().phase === 'idle') press(hold, conversationId);
-    else hold.release();
+    if (pushToTalk.state.getState().phase === 'idle') press(pushToTalk, conversationId);
+    else pushToTalk.release();
   }
 
   // VoiceOver sends a tap, TalkBack an action, and a browser's screen reader a click of no pointer.
@@ -73,7 +79,7 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
     ],
     onAccessibilityTap: toggle,
     onAccessibilityAction: ({ nativeEvent }) =>
-      nativeEvent.actionName === 'activate' ? toggle() : hold.cancel(),
+      nativeEvent.actionName === 'activate' ? toggle() : pushToTalk.cancel(),
     onPress({ nativeEvent }) {
       if (!finger.isDown && 'detail' in nativeEvent && nativeEvent.detail === 0) toggle();
     },
@@ -84,24 +90,24 @@ function createControl(hold: Radio['hold'], conversationId: string, cancelArea: 
 
 /** Ties a talk button to the radio's hold, for fingers, keys and screen readers. */
 export function useHoldControl(conversationId: string, cancelArea: Area) {
-  const { hold } = useRadio();
+  const { pushToTalk } = useClientSession();
   const { system } = useServices();
 
   useFocusEffect(
     useCallback(() => {
-      const unsubscribe = hold.state.subscribe(({ phase }) => {
+      const unsubscribe = pushToTalk.state.subscribe(({ phase }) => {
         if (phase === 'recording') system.buzz();
       });
       // A button that is covered or gone will never see the finger lift.
       return () => {
         unsubscribe();
-        if (hold.state.getState().phase !== 'idle') void hold.cutShort();
+        if (pushToTalk.state.getState().phase !== 'idle') void pushToTalk.interruptRecording();
       };
-    }, [hold, system]),
+    }, [pushToTalk, system]),
   );
 
   return useMemo(
-    () => createControl(hold, conversationId, cancelArea),
-    [hold, conversationId, cancelArea],
+    () => createControl(pushToTalk, conversationId, cancelArea),
+    [pushToTalk, conversationId, cancelArea],
   );
 }

@@ -1,6 +1,6 @@
-import { MAX_GROUP_MEMBERS, type Person } from '@farhail/protocol';
+import { MAX_GROUP_MEMBERS, type PublicProfile } from '@farhail/protocol';
 import { useState } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import type { StackProps } from '../navigation/routes';
 import { named, toggled } from '../utils/lists';
 import { showToast } from '../utils/toasts';
@@ -12,7 +12,7 @@ import { useGoTo } from './useGoTo';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useMembers } from './useMembers';
 
-export interface Invitee extends Person {
+export interface Invitee extends PublicProfile {
   state: 'free' | 'chosen' | 'member' | 'noRoom';
 }
 
@@ -20,7 +20,7 @@ export function useInvitePicker({
   conversationId,
   isNewGroup,
 }: StackProps<'InvitePicker'>['route']['params']) {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   const goTo = useGoTo();
   const request = useContacts();
   const members = useMembers(conversationId);
@@ -41,7 +41,7 @@ export function useInvitePicker({
   const guard = useLeaveGuard(chosen.length > 0 && !isGone);
   const finish = () => guard.leaveSaved(isNewGroup ? () => goTo.talk(conversationId) : goTo.back);
 
-  function stateOf({ id }: Person): Invitee['state'] {
+  function stateOf({ id }: PublicProfile): Invitee['state'] {
     if (memberIds.has(id)) return 'member';
     if (tickedIds.includes(id)) return 'chosen';
     return isFull ? 'noRoom' : 'free';

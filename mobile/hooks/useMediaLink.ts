@@ -1,7 +1,7 @@
 import type { LocalMessage } from '@farhail/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
 const PARTS = {
   file: { own: 'fileUri', link: 'mediaUrl' },
@@ -15,11 +15,11 @@ export type MediaLink = ReturnType<typeof useMediaLink>;
  * fresh one fails too, the next try waits for Retry or for the connection to come back.
  */
 export function useMediaLink(message: LocalMessage, part: keyof typeof PARTS) {
-  const { api, withFreshLinks } = useRadio();
+  const { api, refreshSignedUrls } = useClientSession();
   const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
   const renewal = useQuery({
     queryKey: ['link', message.id, part],
-    queryFn: () => withFreshLinks(message),
+    queryFn: () => refreshSignedUrls(message),
     enabled: ({ state }) => message.status === 'sent' && state.dataUpdatedAt === failedAttempt,
   });
   const attempt = renewal.dataUpdatedAt;

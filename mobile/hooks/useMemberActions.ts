@@ -1,6 +1,11 @@
-import { mayChangeRole, mayRemove, type Conversation, type Role } from '@farhail/protocol';
+import {
+  canChangeRole,
+  canRemoveGroupMember,
+  type Conversation,
+  type Role,
+} from '@farhail/protocol';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { LISTS, refresh } from '../utils/queries';
 import type { RosterEntry } from '../utils/roster';
 import { isolated } from '../utils/words';
@@ -11,7 +16,7 @@ export function useMemberActions(
   group: Conversation,
   member: RosterEntry | undefined,
 ): PersonAction[] {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   const queries = useQueryClient();
   const blockAction = useBlockAction();
   if (!member || member.isMe) return [];
@@ -19,7 +24,7 @@ export function useMemberActions(
   const name = isolated(member.displayName);
   const shown = () => refresh(queries, LISTS.members(group.id));
   const appoint = (role: Role, action: Omit<PersonAction, 'run'>) =>
-    mayChangeRole(group.role, member.role, role) && {
+    canChangeRole(group.role, member.role, role) && {
       ...action,
       run: () => api.patchMember(group.id, member.id, { role }).then(shown),
     };
@@ -37,7 +42,7 @@ export function useMemberActions(
         done: `${name} now owns the group.`,
       },
     }),
-    mayRemove(group.role, member.role) && {
+    canRemoveGroupMember(group.role, member.role) && {
       icon: 'person-remove',
       label: 'Remove from group',
       danger: true,
@@ -47,7 +52,7 @@ export function useMemberActions(
         confirmLabel: 'Remove',
         done: `${name} was removed.`,
       },
-      run: () => api.dropMember(group.id, member.id).then(shown),
+      run: () => api.deleteMembership(group.id, member.id).then(shown),
     },
     blockAction(member),
   ];

@@ -1,11 +1,11 @@
-import { MICROPHONE_OFF_AFTER_MS, titleOf, type Note } from '@farhail/core';
+import { MICROPHONE_OFF_AFTER_MS, getConversationTitle, type UserNotice } from '@farhail/core';
 import { useEffect } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
 
-function wordsFor(note: Note): string {
+function wordsFor(note: UserNotice): string {
   switch (note.kind) {
     case 'tooShort':
       return 'Hold to talk';
@@ -16,23 +16,23 @@ function wordsFor(note: Note): string {
     case 'unplayable':
       return `A clip from ${isolated(note.senderName)} couldn’t be played.`;
     case 'shareCleared':
-      return `${isolated(titleOf(note.conversation))} is now public, so your location sharing ended.`;
+      return `${isolated(getConversationTitle(note.conversation))} is now public, so your location sharing ended.`;
     case 'removed':
-      return `You were removed from ${isolated(titleOf(note.conversation))}.`;
+      return `You were removed from ${isolated(getConversationTitle(note.conversation))}.`;
     case 'deleted':
-      return `${isolated(titleOf(note.conversation))} was deleted.`;
+      return `${isolated(getConversationTitle(note.conversation))} was deleted.`;
   }
 }
 
 /** Shows the radio's notes as toasts, and keeps the screen reader quiet while the user talks. */
 export function useNotes() {
-  const { happenings, hold, scheduler } = useRadio();
+  const { sessionEvents, pushToTalk, scheduler } = useClientSession();
 
-  useEffect(() => happenings.on('note', (note) => showToast(wordsFor(note))), [happenings]);
+  useEffect(() => sessionEvents.on('note', (note) => showToast(wordsFor(note))), [sessionEvents]);
 
   useEffect(() => {
-    const resume = scheduler.alarm(resumeAnnouncements);
-    const unsubscribe = hold.state.subscribe(({ phase }) => {
+    const resume = scheduler.createTimer(resumeAnnouncements);
+    const unsubscribe = pushToTalk.state.subscribe(({ phase }) => {
       if (phase === 'idle') return resume.set(MICROPHONE_OFF_AFTER_MS);
       resume.clear();
       postponeAnnouncements();
@@ -41,5 +41,5 @@ export function useNotes() {
       unsubscribe();
       resumeAnnouncements();
     };
-  }, [hold, scheduler]);
+  }, [pushToTalk, scheduler]);
 }

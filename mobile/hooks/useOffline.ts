@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
 export const useOffline = (): boolean =>
-  useStore(useRadio().connection.state, ({ link }) => link === 'offline');
+  useStore(useClientSession().connection.state, ({ link }) => link === 'offline');

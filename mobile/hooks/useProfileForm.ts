@@ -3,7 +3,7 @@ import { ProfileForm } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useAccount } from './useAccount';
 import { useSubmission } from './useAttempt';
 import { useGoTo } from './useGoTo';
@@ -12,7 +12,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 export type ProfileEditing = ReturnType<typeof useProfileForm>;
 
 export function useProfileForm() {
-  const { profile } = useRadio();
+  const { profile } = useClientSession();
   const { displayName, interestTags, avatarUrl, profileComplete } = useAccount();
   const goTo = useGoTo();
   const { control, handleSubmit, formState } = useForm({

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { likeMindedIn, rosterOf } from '../utils/roster';
 import { useAccount } from './useAccount';
 import { useMembers } from './useMembers';
@@ -9,7 +9,10 @@ import { useMembers } from './useMembers';
 export function useRoster(conversationId: string) {
   const request = useMembers(conversationId);
   const me = useAccount();
-  const blockedIds = useStore(useRadio().directory.state, (state) => state.blockedIds);
+  const blockedIds = useStore(
+    useClientSession().conversationStore.state,
+    (state) => state.blockedIds,
+  );
   const everyone = useMemo(
     () => rosterOf(request.data ?? [], me, blockedIds),
     [request.data, me, blockedIds],

@@ -1,12 +1,12 @@
 import { SECOND } from '@farhail/protocol';
 import { useEffect, useState } from 'react';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
 const REFRESH_MS = 30 * SECOND;
 
 /** The server's time, fresh enough for ages and day names. */
 export function useServerNow(): number {
-  const { scheduler, connection } = useRadio();
+  const { scheduler, connection } = useClientSession();
   const [now, setNow] = useState(scheduler.serverNow);
   useEffect(() => {
     const refresh = () => setNow(scheduler.serverNow());

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useAccount } from './useAccount';
 
 export function useSettings() {
-  const { settings, directory } = useRadio();
+  const { settings, conversationStore } = useClientSession();
   const [question, ask] = useState<'signOut' | 'delete' | null>(null);
   return {
     account: useAccount(),
     preferences: useStore(settings.state),
     change: settings.change,
-    blockedCount: useStore(directory.state, ({ blockedIds }) => blockedIds.length),
+    blockedCount: useStore(conversationStore.state, ({ blockedIds }) => blockedIds.length),
     question,
     ask,
   };

@@ -1,4 +1,4 @@
-import { explain, type Attachment } from '@farhail/core';
+import { getUserErrorMessage, type Attachment } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -56,7 +56,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
     } catch (error) {
       // What the camera captured exists nowhere else.
       const onRetry = shot.source === 'camera' ? () => void tryToDevelop(shot, signal) : undefined;
-      if (!signal.aborted) await showMenu({ message: explain(error), onRetry });
+      if (!signal.aborted) await showMenu({ message: getUserErrorMessage(error), onRetry });
     }
   }
 
@@ -68,7 +68,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
   }
 
   async function openSource(source: Shot['source']) {
-    if ((await media[source].askPermission()) !== 'granted') return showMenu();
+    if ((await media[source].requestAccess()) !== 'granted') return showMenu();
     setStep({ name: source });
     if (source === 'camera') return;
     void media.library.pick(kinds).then(

@@ -1,5 +1,5 @@
-import { explain, Unreachable } from '@farhail/core';
-import { CodeRequest, Refusal, SignInRequest } from '@farhail/protocol';
+import { getUserErrorMessage, NetworkError } from '@farhail/core';
+import { CodeRequest, ApiError, SignInRequest } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,7 +44,7 @@ export function useSignIn() {
       return requests[request]();
     },
     (error) => {
-      if (!(error instanceof Refusal) || error.code !== 'wrong_code') return setFailure(error);
+      if (!(error instanceof ApiError) || error.code !== 'wrong_code') return setFailure(error);
       codeForm.setError('code', { message: error.message }, { shouldFocus: true });
     },
   );
@@ -62,8 +62,8 @@ export function useSignIn() {
     sentTo,
     run,
     running: busy ? latest : null,
-    failure: failure ? explain(failure) : null,
-    retry: failure instanceof Unreachable ? () => run(latest) : undefined,
+    failure: failure ? getUserErrorMessage(failure) : null,
+    retry: failure instanceof NetworkError ? () => run(latest) : undefined,
     changeAddress,
   };
 }

@@ -1,11 +1,11 @@
 import { QUEUE_LIMIT } from '@farhail/core';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useGoTo } from './useGoTo';
 
 /** The clips that the queue's limit pushed out, and the way to the first of them. */
 export function useSkippedClips() {
-  const { queue, directory } = useRadio();
+  const { queue, conversationStore } = useClientSession();
   const goTo = useGoTo();
   const count = useStore(queue.state, ({ marks }) =>
     Object.values(marks).reduce((sum, { overflowed }) => sum + overflowed, 0),
@@ -13,7 +13,7 @@ export function useSkippedClips() {
 
   function open() {
     const { marks } = queue.state.getState();
-    const conversation = directory.state
+    const conversation = conversationStore.state
       .getState()
       .conversations.find(({ id }) => marks[id]?.overflowed);
     if (!conversation) return;

@@ -1,9 +1,9 @@
-import type { Conversation, Person } from '@farhail/protocol';
+import type { Conversation, PublicProfile } from '@farhail/protocol';
 import { useAccount } from './useAccount';
 import { useMembers } from './useMembers';
 import { useSpeakers } from './useSpeakers';
 
-export interface Face extends Pick<Person, 'id' | 'displayName' | 'avatarUrl'> {
+export interface Face extends Pick<PublicProfile, 'id' | 'displayName' | 'avatarUrl'> {
   isSpeaking: boolean;
   isOwn: boolean;
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useConversation } from './useConversation';
 
 export interface Fit {
@@ -24,19 +24,19 @@ function useFit(): Fit {
 }
 
 export function useTalk() {
-  const { settings, directory } = useRadio();
+  const { settings, conversationStore } = useClientSession();
   const tunedTo = useStore(settings.state, (preferences) => preferences.tunedTo);
   const [isSwitching, setSwitching] = useState(false);
   return {
     /** Undefined when there is none yet, or the user is no longer in it. */
     conversation: useConversation(tunedTo),
-    hasAny: useStore(directory.state, ({ conversations }) => conversations.length > 0),
+    hasAny: useStore(conversationStore.state, ({ conversations }) => conversations.length > 0),
     fit: useFit(),
     isSwitching,
     openSwitcher: () => setSwitching(true),
     closeSwitcher: () => setSwitching(false),
     switchTo(conversationId: string) {
-      settings.tuneTo(conversationId);
+      settings.selectConversation(conversationId);
       setSwitching(false);
     },
   };

@@ -1,9 +1,9 @@
-import { RUN_ON_MS } from '@farhail/core';
+import { POST_ROLL_MS } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { IconName, Tone } from '../components/base';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useHold, useOnCancel } from './useHold';
 import { useOffline } from './useOffline';
 
@@ -24,32 +24,32 @@ const CAPTIONS = {
   sent: { text: 'Sent', tone: 'inkGreen', icon: 'check' },
 } satisfies Record<string, Caption>;
 
-const SHOWN_FOR_MS = { closing: 3 * RUN_ON_MS, sent: 2 * SECOND };
+const SHOWN_FOR_MS = { closing: 3 * POST_ROLL_MS, sent: 2 * SECOND };
 
 function usePassingMoment() {
-  const { hold, happenings, scheduler } = useRadio();
+  const { pushToTalk, sessionEvents, scheduler } = useClientSession();
   const [moment, setMoment] = useState<keyof typeof SHOWN_FOR_MS | null>(null);
 
   useEffect(() => {
-    const end = scheduler.alarm(() => setMoment(null));
+    const end = scheduler.createTimer(() => setMoment(null));
     const begin = (next: keyof typeof SHOWN_FOR_MS) => {
       setMoment(next);
       end.set(SHOWN_FOR_MS[next]);
     };
     const undo = [
-      hold.state.subscribe(({ phase }) => phase === 'idle' && begin('closing')),
-      happenings.on('sent', ({ kind }) => kind === 'voice' && begin('sent')),
+      pushToTalk.state.subscribe(({ phase }) => phase === 'idle' && begin('closing')),
+      sessionEvents.on('sent', ({ kind }) => kind === 'voice' && begin('sent')),
       end.clear,
     ];
     return () => undo.forEach((cancel) => cancel());
-  }, [hold, happenings, scheduler]);
+  }, [pushToTalk, sessionEvents, scheduler]);
 
   return moment;
 }
 
 /** The words under the talk button, from the press until the server has the clip. */
 export function useTalkCaption(): Caption {
-  const { outbox } = useRadio();
+  const { outbox } = useClientSession();
   const { phase } = useHold();
   const isOnCancel = useOnCancel();
   const moment = usePassingMoment();

@@ -1,14 +1,14 @@
-import { Unreachable, type LocalMessage } from '@farhail/core';
-import { Refusal } from '@farhail/protocol';
+import { NetworkError, type LocalMessage } from '@farhail/core';
+import { ApiError } from '@farhail/protocol';
 import { useStore } from 'zustand';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { showToast } from '../utils/toasts';
 
 const NOT_SAVED = 'The clip wasn’t saved. Check that your phone has free space, and try again.';
 
 /** Saves a clip in Chat, or takes that back. Only one that the server has can be saved. */
 export function useVoiceSaving(clip: LocalMessage) {
-  const { savedVoices } = useRadio();
+  const { savedVoices } = useClientSession();
   const saved = useStore(savedVoices.state, ({ voices }) =>
     voices.find(({ message }) => message.id === clip.id),
   );
@@ -19,7 +19,7 @@ export function useVoiceSaving(clip: LocalMessage) {
     savedVoices.save({ ...clip, status }).then(
       () => 'Saved to Settings › Saved voices',
       (error: unknown) =>
-        error instanceof Refusal || error instanceof Unreachable ? error.message : NOT_SAVED,
+        error instanceof ApiError || error instanceof NetworkError ? error.message : NOT_SAVED,
     );
 
   return {

@@ -1,11 +1,11 @@
 import type { Message } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 
 /** The queue in play order, without the clip that is having its turn. */
 export function useWaitingClips(): Message[] {
-  const { queue, playback } = useRadio();
+  const { queue, playback } = useClientSession();
   const currentId = useStore(playback.state, ({ clip, paused }) => (paused ? null : clip?.id));
   return useStore(
     queue.state,

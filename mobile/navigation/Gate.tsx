@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { BareScreen, EmptyState, Pill } from '../components/base';
-import { RadioProvider } from '../context/radio';
+import { ClientSessionProvider } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { SignInScreen } from '../screens/SignInScreen';
 import { Navigator } from './Navigator';
@@ -25,12 +25,12 @@ export function Gate() {
         </BareScreen>
       );
     case 'signedOut':
-      return <SignInScreen wasRefused={state.wasRefused} />;
+      return <SignInScreen wasUnauthorized={state.wasUnauthorized} />;
     case 'signedIn':
       return (
-        <RadioProvider key={state.radio.userId} radio={state.radio}>
+        <ClientSessionProvider key={state.session.userId} session={state.session}>
           <Navigator />
-        </RadioProvider>
+        </ClientSessionProvider>
       );
   }
 }

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
 import { CallSheets } from '../components/calls';
 import { PALETTES } from '../constants/palette';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useNotes } from '../hooks/useNotes';
 import { usePalette } from '../hooks/usePalette';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
@@ -25,7 +25,10 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** Every signed-in screen. Until the profile is complete, its setup is the only one. */
 export function Navigator() {
-  const hasProfile = useStore(useRadio().profile.state, (account) => account.profileComplete);
+  const hasProfile = useStore(
+    useClientSession().profile.state,
+    (account) => account.profileComplete,
+  );
   const palette = usePalette();
   useNotes();
 

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { Badge, Icon, Text, Touch, type IconName } from '../components/base';
+import { Badge, Icon, Text, BasePressable, type IconName } from '../components/base';
 import { NowPlayingLine } from '../components/listening';
 import { useRequestCount } from '../hooks/useContacts';
 import { useUnreadTotal } from '../hooks/useUnreadTotal';
@@ -49,7 +49,7 @@ function TabButton({
 }: Tab & { isCurrent: boolean; onPress: () => void }) {
   const tone = isCurrent ? 'inkBlue' : 'inkSoft';
   return (
-    <Touch
+    <BasePressable
       role="tab"
       aria-label={name}
       aria-selected={isCurrent}
@@ -69,6 +69,6 @@ function TabButton({
       <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.15}>
         {name}
       </Text>
-    </Touch>
+    </BasePressable>
   );
 }

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 import { ConfirmSheet, EmptyState, Screen, Text } from '../components/base';
 import { RowList } from '../components/lists';
 import { SavedVoiceRow } from '../components/settings';
-import { useRadio } from '../context/radio';
+import { useClientSession } from '../context/clientSession';
 import { useChosen } from '../hooks/useChosen';
 
 export function SavedVoicesScreen() {
-  const { savedVoices } = useRadio();
+  const { savedVoices } = useClientSession();
   const { voices } = useStore(savedVoices.state);
   const rows = useMemo(() => voices.map((voice) => ({ id: voice.message.id, voice })), [voices]);
   const { chosen, open, close } = useChosen(rows);

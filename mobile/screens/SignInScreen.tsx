@@ -7,7 +7,7 @@ import { useSignIn } from '../hooks/useSignIn';
 
 type SignIn = ReturnType<typeof useSignIn>;
 
-export function SignInScreen({ wasRefused }: { wasRefused: boolean }) {
+export function SignInScreen({ wasUnauthorized }: { wasUnauthorized: boolean }) {
   const signIn = useSignIn();
   return (
     <BareScreen>
@@ -18,7 +18,7 @@ export function SignInScreen({ wasRefused }: { wasRefused: boolean }) {
         {signIn.sentTo ? (
           <CodeStep {...signIn} />
         ) : (
-          <AddressStep {...signIn} wasRefused={wasRefused} />
+          <AddressStep {...signIn} wasUnauthorized={wasUnauthorized} />
         )}
       </FormFrame>
     </BareScreen>
@@ -31,8 +31,8 @@ function AddressStep({
   running,
   failure,
   retry,
-  wasRefused,
-}: SignIn & { wasRefused: boolean }) {
+  wasUnauthorized,
+}: SignIn & { wasUnauthorized: boolean }) {
   return (
     <>
       <View className="gap-2 pb-2">
@@ -40,7 +40,7 @@ function AddressStep({
           Farhail
         </Text>
         <Text tone="inkSoft" className="text-center">
-          {wasRefused
+          {wasUnauthorized
             ? 'Your session has ended. Sign in again to keep talking.'
             : 'Hold one button and your whole group hears you, at any distance.'}
         </Text>
@@ -79,7 +79,7 @@ function CodeStep({ codeControl, sentTo, run, running, failure, retry, changeAdd
         control={codeControl}
         name="code"
         label="Code"
-        hint={`It works for ${SIGN_IN_CODE.lifeMs / MINUTE} minutes.`}
+        hint={`It works for ${SIGN_IN_CODE.ttlMs / MINUTE} minutes.`}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -6,7 +6,7 @@ import { useTimeline } from '../hooks/useChat/useTimeline';
 import { useConversation } from '../hooks/useConversation';
 import { useServerNow } from '../hooks/useServerNow';
 import type { StackProps } from '../navigation/routes';
-import { dayOf, timeOfDay } from '../utils/time';
+import { formatDayLabel, formatClockTime } from '../utils/time';
 
 export function ViewerScreen({ route }: StackProps<'Viewer'>) {
   const { conversationId, rowKey } = route.params;
@@ -44,7 +44,7 @@ function Credit({ senderName, createdAt }: LocalMessage) {
         {senderName}
       </Text>
       <Text variant="caption" tone="inkSoft" tight>
-        {dayOf(createdAt, useServerNow())}, {timeOfDay(createdAt)}
+        {formatDayLabel(createdAt, useServerNow())}, {formatClockTime(createdAt)}
       </Text>
     </>
   );

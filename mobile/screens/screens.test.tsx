@@ -1,6 +1,6 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { createCrew } from '../../test/support/memory/world';
+import { createGroupFixture } from '../../test/support/memory/environment';
 import { routeNames } from '../../test/support/routeNames';
 import { App } from '../App';
 import { createMediaTools } from '../services/media';
@@ -31,13 +31,13 @@ function answerLists({ server, ana, cy, north }) {
 }
 
 async function openApp() {
-  const crew = await createCrew();
+  const crew = await createGroupFixture();
   const { client, microphone } = crew.ana;
   answerLists(crew);
   await renderAsync(<App services={{ client, system: {}, media: createMediaTools(microphone) }} />);
 
   // The first moment brings the server's replies, and the second hands them to the screens.
-  const settle = () => act(() => crew.pass().then(() => jest.advanceTimersByTime(0)));
+  const settle = () => act(() => crew.advanceTime().then(() => jest.advanceTimersByTime(0)));
   async function tap(name, role = 'button') {
     await fireEventAsync.press(screen.getByRole(role, { name }));
     await settle();
@@ -81,7 +81,7 @@ test('every screen mounts with its content', async () => {
   await peek(/Choose groups/, 'Depot');
   await peek('Blocked people', 'Unblock');
 
-  await act(async () => ana.radio.profile.state.setState({ profileComplete: false }));
+  await act(async () => ana.session.profile.state.setState({ profileComplete: false }));
   await visit(null, 'Profile setup');
   expect([...mounted].sort()).toEqual(routeNames());
 
@@ -93,7 +93,7 @@ test('every screen mounts with its content', async () => {
 test('a screen that fails to draw offers a way back to Talk', async () => {
   const { ana, tap } = await openApp();
   const log = jest.spyOn(console, 'error').mockImplementation();
-  ana.radio.timelineOf = () => null;
+  ana.session.getTimeline = () => null;
   await tap('Open chat');
   await tap('Back to Farhail');
   expect(button('Hold to talk')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { Paths } from 'expo-file-system';
 import { createMicrophone } from './audio/microphone';
 import { createPlayer } from './audio/player';
 import { createAudioSession } from './audio/session';
-import { createStandby } from './audio/standby';
+import { createBackgroundAudio } from './audio/backgroundAudio';
 import { crypto } from './crypto';
 import { createFileStore } from './files';
 import { secrets, storage } from './keyValue';
@@ -18,7 +18,7 @@ import { upload } from './upload';
 
 /** The radio's view of a real phone. It makes no sound and asks for nothing until it is used. */
 export function phoneDevice(): Device {
-  const session = createAudioSession();
+  const audioSession = createAudioSession();
   return {
     clock: systemClock,
     random: Math.random,
@@ -29,9 +29,9 @@ export function phoneDevice(): Device {
     documents: createFileStore(Paths.document),
     cache: createFileStore(Paths.cache),
     upload,
-    microphone: createMicrophone(session),
-    player: createPlayer(session),
-    standby: createStandby(session),
+    microphone: createMicrophone(audioSession),
+    player: createPlayer(audioSession),
+    backgroundAudio: createBackgroundAudio(audioSession),
     push: createPushGateway(),
     locator,
   };

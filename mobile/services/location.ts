@@ -1,5 +1,5 @@
-import type { Locator } from '@farhail/core';
-import { SECOND, type Fix } from '@farhail/protocol';
+import type { LocationProvider } from '@farhail/core';
+import { SECOND, type LocationFix } from '@farhail/protocol';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { permissionOf } from './permission';
@@ -20,9 +20,9 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-const handlers = new Set<(fix: Fix) => void>();
+const handlers = new Set<(fix: LocationFix) => void>();
 
-const fixOf = ({ coords, timestamp }: Location.LocationObject): Fix => ({
+const fixOf = ({ coords, timestamp }: Location.LocationObject): LocationFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy ?? 0,
@@ -40,9 +40,9 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
   report(data?.locations?.at(-1)),
 );
 
-export const locator: Locator = {
+export const locator: LocationProvider = {
   permission: () => Location.getForegroundPermissionsAsync().then(permissionOf),
-  askPermission: () => Location.requestForegroundPermissionsAsync().then(permissionOf),
+  requestAccess: () => Location.requestForegroundPermissionsAsync().then(permissionOf),
   locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(fixOf),
 
   watch() {

@@ -4,5 +4,5 @@ import type { PermissionResponse } from 'expo';
 /** Android asks a second time after a first "Don't allow", so that one is not yet a denial. */
 export function permissionOf({ granted, canAskAgain }: PermissionResponse): Permission {
   if (granted) return 'granted';
-  return canAskAgain ? 'unasked' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }

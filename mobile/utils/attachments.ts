@@ -1,7 +1,7 @@
 import type { Attachment } from '@farhail/core';
-import { MEDIA_LIMITS, MIB, PHOTO, Refusal, VIDEO } from '@farhail/protocol';
+import { MEDIA_LIMITS, MIB, PHOTO, ApiError, VIDEO } from '@farhail/protocol';
 import type { Darkroom, Job, Shot, ShotKind, Size } from '../services/media/types';
-import { minutesAndSeconds, wholeSeconds } from './time';
+import { formatMinutesSeconds, roundToSeconds } from './time';
 
 const UNREADABLE = {
   photo: 'This photo can’t be read. It may be damaged, or not a JPEG, PNG, WebP or HEIC file.',
@@ -11,10 +11,10 @@ const NOT_COMPRESSED =
   'This video couldn’t be converted. Check that your phone has free space, and keep Farhail open meanwhile.';
 
 const pastLimit = (kind: ShotKind, measure: string) =>
-  new Refusal('too_large', `This ${kind} is ${measure}. ${MEDIA_LIMITS[kind].refusal}`);
+  new ApiError('too_large', `This ${kind} is ${measure}. ${MEDIA_LIMITS[kind].refusal}`);
 
 const refuseWith = (reason: string) => (): never => {
-  throw new Refusal('bad_media', reason);
+  throw new ApiError('bad_media', reason);
 };
 
 function withinLongEdge({ width, height }: Size): Size {
@@ -43,8 +43,8 @@ async function measureVideo(darkroom: Darkroom, uri: string) {
 async function developVideo(darkroom: Darkroom, original: string, job: Job): Promise<Attachment> {
   const durationMs = await measureVideo(darkroom, original).catch(refuseWith(UNREADABLE.video));
   // A camera that stops at the limit overshoots by a frame or two.
-  if (wholeSeconds(durationMs) > wholeSeconds(VIDEO.maxMs))
-    throw pastLimit('video', `${minutesAndSeconds(durationMs)} long`);
+  if (roundToSeconds(durationMs) > roundToSeconds(VIDEO.maxMs))
+    throw pastLimit('video', `${formatMinutesSeconds(durationMs)} long`);
   if (job.signal.aborted) throw new Error('The video is no longer wanted.');
 
   const uri = await darkroom.compress(original, job).catch(refuseWith(NOT_COMPRESSED));

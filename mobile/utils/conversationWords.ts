@@ -1,7 +1,12 @@
-import { titleOf, type LocalMessage } from '@farhail/core';
-import { DELETED_USER_NAME, tidyLine, type Conversation, type Notice } from '@farhail/protocol';
+import { getConversationTitle, type LocalMessage } from '@farhail/core';
+import {
+  DELETED_USER_NAME,
+  normalizeLine,
+  type Conversation,
+  type Notice,
+} from '@farhail/protocol';
 import type { IconName } from '../components/base';
-import { minutesAndSeconds } from './time';
+import { formatMinutesSeconds } from './time';
 import { counted, dotted, isolated, spoken } from './words';
 
 export interface Summary {
@@ -10,10 +15,10 @@ export interface Summary {
 }
 
 function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
-  const length = minutesAndSeconds(durationMs ?? 0);
+  const length = formatMinutesSeconds(durationMs ?? 0);
   switch (kind) {
     case 'text':
-      return { text: tidyLine(body ?? '') };
+      return { text: normalizeLine(body ?? '') };
     case 'voice':
       return { icon: 'mic', text: `Voice ${length}` };
     case 'photo':
@@ -66,7 +71,7 @@ export function shortName(name: string): string {
 /** "Fleet North, 3 unread, muted". */
 export const conversationLabel = (conversation: Conversation): string =>
   spoken(
-    titleOf(conversation),
+    getConversationTitle(conversation),
     conversation.unreadCount > 0 && `${conversation.unreadCount} unread`,
     conversation.muted && 'muted',
   );

@@ -1,11 +1,11 @@
 import { DAY, type GroupListing } from '@farhail/protocol';
-import { ageOf } from './time';
+import { formatAge } from './time';
 
 type Talked = Pick<GroupListing, 'lastMessageAt'>;
 
 export function lastTalkOf({ lastMessageAt }: Talked, now: number): string {
   if (!lastMessageAt) return 'No talk yet';
-  return `Talked ${ageOf(lastMessageAt, now)?.replace(/minutes?/, 'min') ?? 'just now'}`;
+  return `Talked ${formatAge(lastMessageAt, now)?.replace(/minutes?/, 'min') ?? 'just now'}`;
 }
 
 export const isLively = ({ lastMessageAt }: Talked, now: number): boolean =>

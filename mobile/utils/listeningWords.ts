@@ -1,5 +1,5 @@
 import type { LocalMessage, PlaybackState } from '@farhail/core';
-import { ageOf } from './time';
+import { formatAge } from './time';
 import { dotted, isolated } from './words';
 
 const OBSTACLES: Partial<Record<PlaybackState['phase'], string>> = {
@@ -20,5 +20,8 @@ export function clipHeading(
 ) {
   const title = source ?? clip.senderName;
   const sender = title === clip.senderName ? 'Direct' : isolated(clip.senderName);
-  return { title, detail: dotted(sender, phase && OBSTACLES[phase], ageOf(clip.createdAt, now)) };
+  return {
+    title,
+    detail: dotted(sender, phase && OBSTACLES[phase], formatAge(clip.createdAt, now)),
+  };
 }

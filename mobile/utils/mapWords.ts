@@ -1,6 +1,6 @@
 import type { Pin } from '@farhail/core';
 import { HOUR, MINUTE } from '@farhail/protocol';
-import { ageOf } from './time';
+import { formatAge } from './time';
 
 /** "15 min", "8 h". */
 export const shortSpan = (ms: number): string =>
@@ -14,4 +14,4 @@ export function distance(metres: number): string {
 
 /** "just now", "10 minutes ago". */
 export const pinAge = ({ updatedAt, ageMs }: Pin): string =>
-  ageOf(updatedAt, Date.parse(updatedAt) + ageMs) ?? 'just now';
+  formatAge(updatedAt, Date.parse(updatedAt) + ageMs) ?? 'just now';

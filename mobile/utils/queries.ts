@@ -1,4 +1,4 @@
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
@@ -32,7 +32,7 @@ export async function refresh(queries: QueryClient, queryKey?: QueryKey) {
 }
 
 /** Keeps what was fetched current, whether or not it is on screen, until the result is called. */
-export function followServer(queries: QueryClient, connection: Radio['connection']) {
+export function followServer(queries: QueryClient, connection: ClientSession['connection']) {
   const stops = [
     connection.on('welcome', () => void refresh(queries)),
     connection.on('resync', () => void refresh(queries)),

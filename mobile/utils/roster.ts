@@ -1,13 +1,13 @@
 import {
-  tagsInCommon,
+  intersectTags,
   type InterestTag,
   type Member,
-  type Person,
+  type PublicProfile,
   type Role,
 } from '@farhail/protocol';
 
 /** A member as the user sees them. */
-export interface RosterEntry extends Person {
+export interface RosterEntry extends PublicProfile {
   role: Role;
   isMe: boolean;
   isBlocked: boolean;
@@ -25,13 +25,17 @@ const RANK: Record<Role, number> = { owner: 0, admin: 1, member: 2 };
 const moreInCommon = (a: RosterEntry, b: RosterEntry) => b.sharedTags.length - a.sharedTags.length;
 
 /** The owner and admins, then those with most in common with `me`. */
-export function rosterOf(members: Member[], me: Person, blockedIds: string[]): RosterEntry[] {
+export function rosterOf(
+  members: Member[],
+  me: PublicProfile,
+  blockedIds: string[],
+): RosterEntry[] {
   return members
     .map(({ userId: id, ...member }) => {
       const isMe = id === me.id;
       const isBlocked = blockedIds.includes(id);
       const sharedTags =
-        isMe || isBlocked ? [] : tagsInCommon(member.interestTags, me.interestTags);
+        isMe || isBlocked ? [] : intersectTags(member.interestTags, me.interestTags);
       // The user's own profile may be newer than the list.
       const { displayName, avatarUrl, interestTags } = isMe ? me : member;
       return {

@@ -12,18 +12,18 @@ const weekday = formatter({ weekday: 'long' });
 const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
 const fullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
-export const timeOfDay = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatClockTime = formatter({ hour: 'numeric', minute: '2-digit' });
 
-export const wholeSeconds = (durationMs: number): number => Math.round(durationMs / SECOND);
+export const roundToSeconds = (durationMs: number): number => Math.round(durationMs / SECOND);
 
 /** "0:07". */
-export function minutesAndSeconds(durationMs: number): string {
-  const seconds = wholeSeconds(durationMs);
+export function formatMinutesSeconds(durationMs: number): string {
+  const seconds = roundToSeconds(durationMs);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 /** "Today", "Yesterday", "Monday", then dates. */
-export function dayOf(at: string, now: number): string {
+export function formatDayLabel(at: string, now: number): string {
   const daysAgo = differenceInCalendarDays(now, at);
   if (daysAgo < 1) return 'Today';
   if (daysAgo < 2) return 'Yesterday';
@@ -31,11 +31,11 @@ export function dayOf(at: string, now: number): string {
   return isSameYear(at, now) ? dayAndMonth(at) : fullDate(at);
 }
 
-export const timeOrDayOf = (at: string, now: number): string =>
-  differenceInCalendarDays(now, at) < 1 ? timeOfDay(at) : dayOf(at, now);
+export const formatTimeOrDay = (at: string, now: number): string =>
+  differenceInCalendarDays(now, at) < 1 ? formatClockTime(at) : formatDayLabel(at, now);
 
 /** "5 minutes ago", or null within the first minute. */
-export const ageOf = (at: string, now: number): string | null =>
+export const formatAge = (at: string, now: number): string | null =>
   now - Date.parse(at) < MINUTE
     ? null
     : formatDistanceStrict(at, now, { addSuffix: true, roundingMethod: 'floor' });

@@ -1,5 +1,5 @@
 import { toast } from '@backpackapp-io/react-native-toast';
-import { explain } from '@farhail/core';
+import { getUserErrorMessage } from '@farhail/core';
 import { announce } from './announce';
 
 const SHORTEST_MS = 2000;
@@ -10,4 +10,4 @@ export function showToast(text: string) {
   announce(text);
 }
 
-export const showFailure = (error: unknown) => showToast(explain(error));
+export const showFailure = (error: unknown) => showToast(getUserErrorMessage(error));

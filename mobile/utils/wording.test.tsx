@@ -1,5 +1,5 @@
 import { monogramOf } from './monogram';
-import { ageOf, dayOf, minutesAndSeconds } from './time';
+import { formatAge, formatDayLabel, formatMinutesSeconds } from './time';
 
 test.each([
   ['fleet north team', 'FN'],
@@ -17,12 +17,15 @@ test.each([
 });
 
 test('a clip just short of a minute reads 1:00, and the shortest one 0:01', () => {
-  expect([59_800, 3100, 500].map(minutesAndSeconds)).toEqual(['1:00', '0:03', '0:01']);
+  expect([59_800, 3100, 500].map(formatMinutesSeconds)).toEqual(['1:00', '0:03', '0:01']);
 });
 
 test('a clip has an age only once it is a minute old, and a day ends at midnight', () => {
   const at = new Date(2027, 0, 6, 23, 59, 30);
   const after = (seconds) => [at.toISOString(), at.getTime() + seconds * 1000];
-  expect([ageOf(...after(59)), ageOf(...after(170))]).toEqual([null, '2 minutes ago']);
-  expect([dayOf(...after(29)), dayOf(...after(31))]).toEqual(['Today', 'Yesterday']);
+  expect([formatAge(...after(59)), formatAge(...after(170))]).toEqual([null, '2 minutes ago']);
+  expect([formatDayLabel(...after(29)), formatDayLabel(...after(31))]).toEqual([
+    'Today',
+    'Yesterday',
+  ]);
 });

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import type { Person } from './people';
+import type { PublicProfile } from './people';
 
 /** A quick call in a direct conversation, which has at most one at a time. */
 export interface QuickCall {
   id: string;
   conversationId: string;
-  caller: Person;
+  caller: PublicProfile;
   /** A call that rang out, or that the caller gave up, is `missed`. */
   state: 'ringing' | 'answered' | 'declined' | 'missed';
   expiresAt: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id } from './basics';
-import { UserCode, type Person } from './people';
+import { UserCode, type PublicProfile } from './people';
 
 /** A request or an accepted contact. Declined requests and blocks are never listed here. */
 export interface Contact {
@@ -10,7 +10,7 @@ export interface Contact {
   status: 'pending' | 'accepted';
   createdAt: string;
   /** The other one of the two. */
-  person: Person;
+  person: PublicProfile;
   /** The pair's one direct conversation, once accepted. */
   conversationId: string | null;
 }

@@ -3,12 +3,12 @@ import { Id, Seq, Timestamp } from './basics';
 import { TEXT_LIMITS } from './limits';
 import { Role } from './members';
 import { Message } from './messages';
-import { Person } from './people';
+import { PublicProfile } from './people';
 import { InterestTag, InterestTags } from './tags';
-import { tidyParagraphs, typedText } from './text';
+import { normalizeMultilineText, createTextSchema } from './text';
 
 /** What is the same for every member. */
-export const ConversationFacts = z.object({
+export const ConversationMetadata = z.object({
   id: Id,
   type: z.enum(['direct', 'group']),
   name: z.string().nullable(),
@@ -18,7 +18,7 @@ export const ConversationFacts = z.object({
   ownerId: Id.nullable(),
   memberCount: z.int(),
 });
-export type ConversationFacts = z.infer<typeof ConversationFacts>;
+export type ConversationMetadata = z.infer<typeof ConversationMetadata>;
 
 /** Something a member is told about a conversation, until they dismiss it. */
 export const Notice = z.discriminatedUnion('kind', [
@@ -33,9 +33,9 @@ export const Restore = z.object({ at: Timestamp, lastSeq: Seq });
 export type Restore = z.infer<typeof Restore>;
 
 /** A conversation as one member sees it. */
-export const Conversation = ConversationFacts.extend({
+export const Conversation = ConversationMetadata.extend({
   /** The other person in a direct conversation; null in groups and after they delete their account. */
-  peer: Person.nullable(),
+  peer: PublicProfile.nullable(),
   /** False in a direct conversation whose two people are no longer contacts. */
   canSend: z.boolean(),
   role: Role,
@@ -63,8 +63,8 @@ export const MAX_UNREAD_COUNT = 100;
 export const READ_ONLY_REASON = 'You can no longer send messages in this chat.';
 
 const groupFields = {
-  name: typedText('The name', TEXT_LIMITS.groupName),
-  description: typedText('The description', TEXT_LIMITS.description, tidyParagraphs),
+  name: createTextSchema('The name', TEXT_LIMITS.groupName),
+  description: createTextSchema('The description', TEXT_LIMITS.description, normalizeMultilineText),
   tags: InterestTags,
   isPublic: z.boolean(),
 };
@@ -85,8 +85,8 @@ export const GroupPatch = GroupForm.extend({
 export type GroupPatch = z.infer<typeof GroupPatch>;
 
 /** Without `seq`, everything so far is read. */
-export const ReadMark = z.object({ conversationId: Id, seq: Seq.optional() });
-export type ReadMark = z.infer<typeof ReadMark>;
+export const ReadPosition = z.object({ conversationId: Id, seq: Seq.optional() });
+export type ReadPosition = z.infer<typeof ReadPosition>;
 
 export const Speaking = z.object({ conversationId: Id, speaking: z.boolean() });
 export type Speaking = z.infer<typeof Speaking>;

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import type { Page } from './basics';
 import { TEXT_LIMITS } from './limits';
 import { InterestTags, type InterestTag } from './tags';
-import { typedText } from './text';
+import { createTextSchema } from './text';
 
 /** A group must match `q` and carry every one of `tags`. With neither, the reply is suggestions. */
 export const GroupQuery = z.object({
-  q: typedText('A search', TEXT_LIMITS.search).default(''),
+  q: createTextSchema('A search', TEXT_LIMITS.search).default(''),
   tags: z
     .string()
     .transform((list) => list.split(',').filter(Boolean))

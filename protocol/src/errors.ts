@@ -28,17 +28,17 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** `message` is written for the person holding the phone, and the app shows it as it is. */
-export const Problem = z.object({
+export const ApiErrorBody = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   retryAfterMs: z.number().optional(),
 });
-export type Problem = z.infer<typeof Problem>;
+export type ApiErrorBody = z.infer<typeof ApiErrorBody>;
 
-export const ErrorReply = z.object({ error: Problem });
-export type ErrorReply = z.infer<typeof ErrorReply>;
+export const ErrorResponse = z.object({ error: ApiErrorBody });
+export type ErrorResponse = z.infer<typeof ErrorResponse>;
 
-const PASSING: readonly ErrorCode[] = [
+const RETRYABLE_ERROR_CODES: readonly ErrorCode[] = [
   'upload_incomplete',
   'bad_link',
   'rate_limited',
@@ -47,8 +47,8 @@ const PASSING: readonly ErrorCode[] = [
 ];
 
 /** A "no" from the server: thrown there, and thrown again on the phone that receives it. */
-export class Refusal extends Error {
-  override readonly name = 'Refusal';
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
 
   constructor(
     readonly code: ErrorCode,
@@ -58,16 +58,16 @@ export class Refusal extends Error {
     super(message);
   }
 
-  static from({ code, message, retryAfterMs }: Problem): Refusal {
-    return new Refusal(code, message, retryAfterMs);
+  static from({ code, message, retryAfterMs }: ApiErrorBody): ApiError {
+    return new ApiError(code, message, retryAfterMs);
   }
 
   /** Whether trying the same thing again, with a fresh slot or link, is pointless. */
-  get isFinal(): boolean {
-    return !PASSING.includes(this.code);
+  get isPermanent(): boolean {
+    return !RETRYABLE_ERROR_CODES.includes(this.code);
   }
 
-  toProblem(): Problem {
+  toErrorBody(): ApiErrorBody {
     return { code: this.code, message: this.message, retryAfterMs: this.retryAfterMs };
   }
 }

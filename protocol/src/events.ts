@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { Id, type WireBytes } from './basics';
 import type { QuickCall } from './calls';
-import type { Conversation, ConversationFacts, ReadMark, Speaking } from './conversations';
-import type { Problem } from './errors';
+import type { Conversation, ConversationMetadata, ReadPosition, Speaking } from './conversations';
+import type { ApiErrorBody } from './errors';
 import type { LocationShare, LocationUpdate } from './location';
-import type { Piece, SlotDiscard } from './media';
+import type { UploadChunk, SlotDiscard } from './media';
 import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
 import type { Account } from './people';
 
 /** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
-export type Delivery = (Message & { clip?: WireBytes }) | HiddenMessage;
+export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
 
 export const Receipt = z.object({ messageId: Id });
 export type Receipt = z.infer<typeof Receipt>;
@@ -18,21 +18,21 @@ export const Visibility = z.object({ visible: z.boolean() });
 export type Visibility = z.infer<typeof Visibility>;
 
 /** Any client event but `send` may pass a Socket.IO callback to learn how it went. */
-export type Outcome = (outcome: { error?: Problem }) => void;
+export type AckCallback = (outcome: { error?: ApiErrorBody }) => void;
 
 export interface ClientEvents {
   /** Answered by `ack`. One socket's sends are handled in the order they arrive. */
   send: (request: SendRequest) => void;
-  piece: (piece: Piece, outcome?: Outcome) => void;
+  piece: (piece: UploadChunk, outcome?: AckCallback) => void;
   /** Gives up a slot and its pieces, after a cancelled or too-short hold. */
-  discard: (slot: SlotDiscard, outcome?: Outcome) => void;
+  discard: (slot: SlotDiscard, outcome?: AckCallback) => void;
   /** Confirms someone else's voice message: no push tone for it, and its bytes leave the window. */
-  received: (receipt: Receipt, outcome?: Outcome) => void;
-  read: (mark: ReadMark, outcome?: Outcome) => void;
-  'member.speaking': (state: Speaking, outcome?: Outcome) => void;
+  received: (receipt: Receipt, outcome?: AckCallback) => void;
+  read: (mark: ReadPosition, outcome?: AckCallback) => void;
+  'member.speaking': (state: Speaking, outcome?: AckCallback) => void;
   /** A socket starts as visible. One that is not gets no `member.speaking`, and all else as usual. */
-  visibility: (state: Visibility, outcome?: Outcome) => void;
-  'location.update': (update: LocationUpdate, outcome?: Outcome) => void;
+  visibility: (state: Visibility, outcome?: AckCallback) => void;
+  'location.update': (update: LocationUpdate, outcome?: AckCallback) => void;
 }
 
 export interface ServerEvents {
@@ -42,18 +42,18 @@ export interface ServerEvents {
   resync: () => void;
   ack: (ack: Ack) => void;
   /** Goes to every member's phones, the sender's too. */
-  message: (delivery: Delivery) => void;
+  message: (delivery: MessageEventPayload) => void;
   'member.speaking': (state: Speaking & { userId: string }) => void;
   /** Your own view of a conversation is new or changed: joined, role, mute, notice, canSend. */
   conversation: (conversation: Conversation) => void;
   /** A group's details, members or roles changed. */
-  'conversation.changed': (facts: ConversationFacts) => void;
+  'conversation.changed': (facts: ConversationMetadata) => void;
   'conversation.gone': (gone: {
     conversationId: string;
     reason: 'left' | 'removed' | 'deleted';
   }) => void;
   /** Another of your phones read up to `seq`. */
-  read: (mark: Required<ReadMark>) => void;
+  read: (mark: Required<ReadPosition>) => void;
   account: (user: Account) => void;
   /** Another account was deleted. Sent to the members of its conversations and to its blockers. */
   'user.deleted': (event: { userId: string }) => void;

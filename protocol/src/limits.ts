@@ -16,11 +16,11 @@ export const TEXT_LIMITS = {
 
 export const MAX_TAGS = 5;
 export const MAX_GROUP_MEMBERS = 500;
-export const HISTORY_KEPT_MS = 180 * DAY;
-export const DECLINED_REQUEST_PAUSE_MS = 7 * DAY;
+export const HISTORY_RETENTION_MS = 180 * DAY;
+export const DECLINED_REQUEST_COOLDOWN_MS = 7 * DAY;
 export const CALL_RING_MS = 30 * SECOND;
 
-export const SIGN_IN_CODE = { digits: 6, lifeMs: 10 * MINUTE, maxTries: 5 } as const;
+export const SIGN_IN_CODE = { digits: 6, ttlMs: 10 * MINUTE, maxTries: 5 } as const;
 
 export const CLIP = {
   minMs: 500,
@@ -36,13 +36,13 @@ export const CLIP = {
 export const PHOTO = { maxBytes: 10 * MIB, longEdgePx: 2048 } as const;
 export const VIDEO = { maxBytes: 50 * MIB, maxMs: 60 * SECOND } as const;
 
-export const MEDIA_LINK_LIFE_MS = HOUR;
-export const UNCLAIMED_SLOT_LIFE_MS = DAY;
+export const SIGNED_URL_TTL_MS = HOUR;
+export const UNUSED_SLOT_TTL_MS = DAY;
 
 export const SOCKET = {
-  pingEveryMs: 10 * SECOND,
+  pingIntervalMs: 10 * SECOND,
   /** Either side gives a silent link up after this long. */
-  silenceLimitMs: 28 * SECOND,
+  idleTimeoutMs: 28 * SECOND,
   /**
    * Clip bytes that a talker may have on their way unconfirmed. On a 2G link this takes
    * about 6 s to drain, so pings still get through behind it.
@@ -50,19 +50,19 @@ export const SOCKET = {
   windowBytes: 32 * KIB,
   /** The same towards a listener. It starts at the most that 2G survives, then follows the link. */
   listenerWindow: { startBytes: 64 * KIB, minBytes: 32 * KIB, maxBytes: 256 * KIB },
-  maxPieceBytes: 8 * KIB,
+  maxChunkBytes: 8 * KIB,
   /** Clips that one socket may have in pieces at once; one more drops the oldest. */
   maxOpenClips: 4,
   /** A phone that has not confirmed a clip by then gets the push tone. */
-  confirmWithinMs: 5 * SECOND,
+  receiptTimeoutMs: 5 * SECOND,
 } as const;
 
 export const PAGE_SIZE = { messages: 40, maxMessages: 200, groups: 20 } as const;
 
 export const SHARING = {
   minutes: [15, 60, 480],
-  movingEveryMs: 15 * SECOND,
-  stillEveryMs: 60 * SECOND,
+  movingIntervalMs: 15 * SECOND,
+  stationaryIntervalMs: 60 * SECOND,
   movedMetres: 20,
   staleAfterMs: 5 * MINUTE,
 } as const;

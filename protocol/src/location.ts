@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Id } from './basics';
 import { DAY, SHARING } from './limits';
-import type { Person } from './people';
+import type { PublicProfile } from './people';
 
 const OFF_THE_MAP = 'That position is not on the map.';
 export const Position = z.object({
@@ -10,14 +10,14 @@ export const Position = z.object({
 });
 export type Position = z.infer<typeof Position>;
 
-export const Fix = Position.extend({
+export const LocationFix = Position.extend({
   accuracyM: z.number().min(0).max(1_000_000),
   /** An age and not a time, so that a wrong phone clock cannot misdate the pin. */
   ageMs: z.number().min(0).max(DAY).default(0),
 });
-export type Fix = z.infer<typeof Fix>;
+export type LocationFix = z.infer<typeof LocationFix>;
 
-export const LocationUpdate = Fix.extend({ conversationId: Id });
+export const LocationUpdate = LocationFix.extend({ conversationId: Id });
 export type LocationUpdate = z.infer<typeof LocationUpdate>;
 
 export const ShareRequest = z.object({ minutes: z.literal(SHARING.minutes) });
@@ -27,7 +27,7 @@ export type ShareRequest = z.infer<typeof ShareRequest>;
 export interface LocationShare {
   userId: string;
   conversationId: string;
-  person: Person;
+  person: PublicProfile;
   lat: number | null;
   lng: number | null;
   accuracyM: number | null;

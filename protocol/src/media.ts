@@ -26,23 +26,23 @@ export const SlotRequest = z.object({
 });
 export type SlotRequest = z.infer<typeof SlotRequest>;
 
-export interface Slot {
+export interface UploadSlot {
   mediaKey: string;
   /** Signed, so the `PUT` needs no token. */
   uploadUrl: string;
 }
 
 /** Part of a clip that is still being recorded. A later piece overwrites what it overlaps. */
-export const Piece = z.object({
+export const UploadChunk = z.object({
   mediaKey: Id,
   offset: z.int().nonnegative(),
   bytes: z.custom<Uint8Array>(
     (value) =>
-      value instanceof Uint8Array && value.length > 0 && value.length <= SOCKET.maxPieceBytes,
-    `A piece holds 1 to ${SOCKET.maxPieceBytes} bytes.`,
+      value instanceof Uint8Array && value.length > 0 && value.length <= SOCKET.maxChunkBytes,
+    `A piece holds 1 to ${SOCKET.maxChunkBytes} bytes.`,
   ),
 });
-export type Piece = z.infer<typeof Piece>;
+export type UploadChunk = z.infer<typeof UploadChunk>;
 
 export const SlotDiscard = z.object({ mediaKey: Id });
 export type SlotDiscard = z.infer<typeof SlotDiscard>;

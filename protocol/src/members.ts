@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { Id } from './basics';
 import { MAX_GROUP_MEMBERS } from './limits';
-import type { Person } from './people';
+import type { PublicProfile } from './people';
 
 export const Role = z.enum(['owner', 'admin', 'member']);
 export type Role = z.infer<typeof Role>;
 
-export interface Member extends Omit<Person, 'id'> {
+export interface Member extends Omit<PublicProfile, 'id'> {
   userId: string;
   role: Role;
   joinedAt: string;
@@ -20,15 +20,15 @@ export type MemberPatch = z.infer<typeof MemberPatch>;
 
 // Who may do what. The server enforces these, and the app offers only what they allow.
 
-export const mayEditGroup = (actor: Role): boolean => actor === 'owner';
+export const canEditGroup = (actor: Role): boolean => actor === 'owner';
 
-export const mayInvite = (actor: Role): boolean => actor !== 'member';
+export const canInviteMember = (actor: Role): boolean => actor !== 'member';
 
-export function mayRemove(actor: Role, target: Role): boolean {
+export function canRemoveGroupMember(actor: Role, target: Role): boolean {
   return target === 'member' ? actor !== 'member' : target === 'admin' && actor === 'owner';
 }
 
-export function mayChangeRole(actor: Role, from: Role, to: Role): boolean {
+export function canChangeRole(actor: Role, from: Role, to: Role): boolean {
   if (from === 'owner' || from === to) return false;
   return actor === 'owner' || (actor === 'admin' && to === 'admin');
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { Id, Seq, Timestamp } from './basics';
-import type { Problem } from './errors';
+import type { ApiErrorBody } from './errors';
 import { CLIP, PAGE_SIZE, TEXT_LIMITS } from './limits';
 import { Position } from './location';
-import { tidyParagraphs, typedText } from './text';
+import { normalizeMultilineText, createTextSchema } from './text';
 
 export const MessageKind = z.enum(['voice', 'text', 'photo', 'video', 'location']);
 export type MessageKind = z.infer<typeof MessageKind>;
@@ -13,7 +13,11 @@ export const Levels = z
   .array(z.number().min(0).max(100).overwrite(Math.round))
   .length(CLIP.waveformBars);
 
-export const MessageText = typedText('The message', TEXT_LIMITS.message, tidyParagraphs);
+export const MessageText = createTextSchema(
+  'The message',
+  TEXT_LIMITS.message,
+  normalizeMultilineText,
+);
 
 export const Message = z.object({
   id: Id,
@@ -80,7 +84,8 @@ export const SendRequest = z.discriminatedUnion('kind', [
 ]);
 export type SendRequest = z.infer<typeof SendRequest>;
 
-export type Ack = { clientId: string; message: Message } | { clientId: string; error: Problem };
+export type Ack =
+  { clientId: string; message: Message } | { clientId: string; error: ApiErrorBody };
 
 const Digits = z.string().regex(/^\d+$/, 'Expected a whole number.').transform(Number);
 const Bound = z

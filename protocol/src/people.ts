@@ -2,21 +2,21 @@ import { z } from 'zod';
 import { Id, Timestamp } from './basics';
 import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
 import { InterestTag, InterestTags } from './tags';
-import { typedText, withAsciiDigits } from './text';
+import { createTextSchema, withAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
 /** All that members see of each other. */
-export const Person = z.object({
+export const PublicProfile = z.object({
   id: Id,
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   interestTags: z.array(InterestTag),
 });
-export type Person = z.infer<typeof Person>;
+export type PublicProfile = z.infer<typeof PublicProfile>;
 
 /** The signed-in user's own record. */
-export const Account = Person.extend({
+export const Account = PublicProfile.extend({
   email: z.string(),
   userCode: z.string(),
   profileComplete: z.boolean(),
@@ -68,7 +68,7 @@ export const UserCode = z
   .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), BAD_USER_CODE);
 
 export const ProfileForm = z.object({
-  displayName: typedText('Your name', TEXT_LIMITS.displayName),
+  displayName: createTextSchema('Your name', TEXT_LIMITS.displayName),
   interestTags: InterestTags,
 });
 

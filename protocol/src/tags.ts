@@ -45,7 +45,7 @@ export const InterestTags = z
   .transform((tags) => [...new Set(tags)])
   .refine((tags) => tags.length <= MAX_TAGS, `Pick up to ${MAX_TAGS} interests.`);
 
-export function tagsInCommon(
+export function intersectTags(
   theirs: readonly InterestTag[],
   mine: readonly InterestTag[],
 ): InterestTag[] {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MessageText } from './messages';
 import { ProfileForm } from './people';
-import { characterCount, foldForSearch, tidyLine, tidyParagraphs } from './text';
+import { countCharacters, foldForSearch, normalizeLine, normalizeMultilineText } from './text';
 
 const Name = ProfileForm.shape.displayName;
 const refusalOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
@@ -76,7 +76,7 @@ test.each([
   SCOTLAND,
   KISS,
 ])('a message holds exactly 2,000 of %s', (character) => {
-  expect(characterCount(MessageText.parse(character.repeat(2000)))).toBe(2000);
+  expect(countCharacters(MessageText.parse(character.repeat(2000)))).toBe(2000);
   expect(refusalOf(MessageText, character.repeat(2001))).toBe(
     'The message can have up to 2,000 characters.',
   );
@@ -131,14 +131,14 @@ test.each(['登山俱乐部', '등산', 'किताब', 'เดิน', '🚕
 
 test('text that the app has tidied is not changed again by the server', () => {
   holds(typed, (text) => {
-    for (const tidy of [tidyLine, tidyParagraphs, foldForSearch])
+    for (const tidy of [normalizeLine, normalizeMultilineText, foldForSearch])
       expect(tidy(tidy(text))).toBe(tidy(text));
   });
 });
 
 test('composed and decomposed spellings are stored and searched alike', () => {
   holds(typed, (text) => {
-    for (const tidy of [tidyLine, foldForSearch])
+    for (const tidy of [normalizeLine, foldForSearch])
       expect(tidy(text.normalize('NFD'))).toBe(tidy(text.normalize('NFC')));
   });
 });

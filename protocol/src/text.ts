@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** Length as people see it: a flag or a family emoji is one character. */
-export const characterCount = (text: string): number => countGraphemes(text);
+export const countCharacters = (text: string): number => countGraphemes(text);
 
 // The longest emoji take 15 code units, so this bounds the size of any honest text.
 const MAX_UNITS_PER_CHARACTER = 16;
@@ -16,13 +16,13 @@ const PASTED_DEBRIS = /(?![\t\n])[\p{Cc}\u00AD\u200B\u202A-\u202E\u2060\u2066-\u
 const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
-export function tidyParagraphs(text: string): string {
+export function normalizeMultilineText(text: string): string {
   const tidy = text.replace(LINE_BREAK, '\n').replace(PASTED_DEBRIS, '').normalize('NFC').trim();
   return INVISIBLE.test(tidy) ? '' : tidy;
 }
 
-export const tidyLine = (text: string): string =>
-  tidyParagraphs(text.replace(DIRECTION_MARKS, '')).replace(/\s+/g, ' ');
+export const normalizeLine = (text: string): string =>
+  normalizeMultilineText(text.replace(DIRECTION_MARKS, '')).replace(/\s+/g, ' ');
 
 /** Many keypads type their own script's digits, which Unicode always lists in runs from 0 to 9. */
 export const withAsciiDigits = (text: string): string =>
@@ -34,10 +34,10 @@ export const withAsciiDigits = (text: string): string =>
   });
 
 /** Text that a person typed: tidied, then measured. `subject` opens the refusal, as in "The name". */
-export function typedText(
+export function createTextSchema(
   subject: string,
   { min, max }: { min: number; max: number },
-  tidy = tidyLine,
+  tidy = normalizeLine,
 ) {
   const tooLong = `${subject} can have up to ${max.toLocaleString('en')} characters.`;
   const tooShort =
@@ -50,8 +50,8 @@ export function typedText(
       abort: true,
     })
     .overwrite(tidy)
-    .refine((text) => characterCount(text) >= min, tooShort)
-    .refine((text) => characterCount(text) <= max, tooLong);
+    .refine((text) => countCharacters(text) >= min, tooShort)
+    .refine((text) => countCharacters(text) <= max, tooLong);
 }
 
 // Letters that Unicode does not split into a base and an accent, or that keyboards disagree on.

@@ -1,4 +1,4 @@
-import { Refusal, type Problem } from '@farhail/protocol';
+import { ApiError, type ApiErrorBody } from '@farhail/protocol';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
@@ -34,8 +34,8 @@ function partThatFailed(error: unknown): Outage['part'] | undefined {
 export const isOutage = (error: unknown) => partThatFailed(error) !== undefined;
 
 /** What the phone is told about any failure. All but refusals are logged. */
-export function problemFor(error: unknown, log: Logger): Problem {
-  if (error instanceof Refusal) return error.toProblem();
+export function problemFor(error: unknown, log: Logger): ApiErrorBody {
+  if (error instanceof ApiError) return error.toErrorBody();
   const part = partThatFailed(error);
   log.error({ err: error }, part ? `The ${part} is unavailable` : 'Unexpected failure');
   return part

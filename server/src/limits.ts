@@ -1,4 +1,4 @@
-import { DAY, HOUR, KIB, MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { DAY, HOUR, KIB, MIB, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
 export const MAX_BODY_BYTES = 64 * KIB;
@@ -61,7 +61,7 @@ export function createLimiter(limits: Limits, redis?: object) {
       await counters[rate].consume(key).catch((denial: unknown) => {
         if (!(denial instanceof RateLimiterRes)) throw denial;
         const waitMs = Math.max(denial.msBeforeNext, 1);
-        throw new Refusal('rate_limited', `Too many tries. Try again ${inWords(waitMs)}.`, waitMs);
+        throw new ApiError('rate_limited', `Too many tries. Try again ${inWords(waitMs)}.`, waitMs);
       });
     },
 

@@ -8,7 +8,7 @@ import type { Logger } from 'pino';
 import { openDatabase, prepareDatabase } from './db/database';
 import { createLinks, createSigner } from './domain/links';
 import { createQuotaCheck } from './domain/media/quota';
-import { sweep } from './domain/retention';
+import { runCleanup } from './domain/retention';
 import { describeError } from './faults';
 import { createHttpServer, mountRoutes, type HttpOptions } from './http';
 import { createLimiter, DEFAULT_LIMITS, type Limits } from './limits';
@@ -16,10 +16,10 @@ import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/pushSender';
 import { routes } from './routes';
 import type { Services } from './services';
-import { acceptPhones, createIo } from './socket';
+import { acceptConnections, createIo } from './socket';
 import { createNotifier } from './socket/notifier';
 import { openRedis, joinPeers } from './socket/peers';
-import { createPhones } from './socket/phones';
+import { createConnectionRegistry } from './socket/connections';
 import { listeners, topics } from './socket/topics';
 import { createHotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
@@ -51,7 +51,7 @@ export interface RunningServer {
   routes: string[];
   events: string[];
   /** Removes what has expired without waiting for the next round. */
-  sweep(): Promise<void>;
+  runCleanup(): Promise<void>;
   /** Finishes what is under way, then lets go of everything. */
   close(): Promise<void>;
 }
@@ -79,7 +79,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     hotClips: createHotClips(store),
     pushSender,
     io,
-    phones: createPhones(),
+    connections: createConnectionRegistry(),
     hasPeers: Boolean(redis),
     deliveredMessages: new Map(),
     tasks: createTasks(log),
@@ -99,21 +99,21 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
 
   try {
     mountRoutes(app, services, parts);
-    acceptPhones(services);
+    acceptConnections(services);
     if (redis) await joinPeers(services, redis);
     await once(server.listen({ port: parts.port, host: parts.host, backlog: 4096 }), 'listening');
   } catch (error) {
     await close();
     throw error;
   }
-  services.tasks.repeat(SWEEP_EVERY_MS, () => sweep(services));
+  services.tasks.repeat(SWEEP_EVERY_MS, () => runCleanup(services));
   topics.forEach((topic) => topic.afterStart?.(services));
 
   return {
     url: urlOf(server),
     routes: routes.map(([method, path]) => `${method.toUpperCase()} ${path}`),
     events: [...listeners.keys()],
-    sweep: () => sweep(services),
+    runCleanup: () => runCleanup(services),
     close,
   };
 }

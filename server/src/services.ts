@@ -7,19 +7,19 @@ import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/pushSender';
 import type { Io } from './socket/io';
 import type { Notifier } from './socket/notifier';
-import type { Phones } from './socket/phones';
+import type { ConnectionRegistry } from './socket/connections';
 import type { HotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
 import type { Tasks } from './tasks';
 
 /** Enough to read something and show it. */
-export interface Reader {
+export interface QueryContext {
   db: Database;
   links: Links;
 }
 
 /** What every handler is given. */
-export interface Services extends Reader, Notifier {
+export interface Services extends QueryContext, Notifier {
   transact: Transact;
   sign: Sign;
   limits: Limits;
@@ -30,7 +30,7 @@ export interface Services extends Reader, Notifier {
   hotClips: HotClips;
   pushSender?: PushSender;
   io: Io;
-  phones: Phones;
+  connections: ConnectionRegistry;
   /** Whether other servers may hold some of the sockets. */
   hasPeers: boolean;
   /** With peers: `createdAt` in ms, by id, of the recent messages that this server has delivered. */

@@ -1,4 +1,4 @@
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import type { Logger } from 'pino';
 import { problemFor } from './faults';
 
@@ -38,7 +38,7 @@ export function createTasks(log: Logger) {
     isStopping: () => isStopping,
 
     refuseIfStopping() {
-      if (isStopping) throw new Refusal('unavailable', 'The server is restarting.');
+      if (isStopping) throw new ApiError('unavailable', 'The server is restarting.');
     },
 
     async drain() {

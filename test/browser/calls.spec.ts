@@ -1,12 +1,12 @@
-import { befriend } from '../support/people';
-import { expect, groupOf, signIn, test as base } from './support';
+import { createAcceptedContact } from '../support/people';
+import { expect, createTestGroup, signIn, test as base } from './support';
 
 const test = base.extend({
   async contacts({ server }, provide) {
     const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-    const { conversationId: id } = await befriend(ann, bo);
+    const { conversationId: id } = await createAcceptedContact(ann, bo);
     // So that Bo's phone opens tuned to something else.
-    await groupOf(bo);
+    await createTestGroup(bo);
     await provide({ ann, bo, id });
   },
 });
@@ -16,9 +16,9 @@ const outgoing = ({ page }) => page.getByRole('dialog', { name: 'Outgoing call' 
 
 test('a call rings over any screen, and Answer puts both in that Talk', async ({
   contacts: { ann, bo },
-  phoneOf,
+  createTestClient,
 }) => {
-  const [anns, bos] = await Promise.all([phoneOf(ann), phoneOf(bo)]);
+  const [anns, bos] = await Promise.all([createTestClient(ann), createTestClient(bo)]);
   await bos.button('Open chat').click();
   await anns.button('Call Bo').click();
   await expect(outgoing(anns)).toContainText('Ringing');
@@ -33,9 +33,9 @@ test('a call rings over any screen, and Answer puts both in that Talk', async ({
 test('the caller can cancel, and is told of a decline and of no answer', async ({
   contacts: { ann, bo, id },
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const anns = await phoneOf(ann);
+  const anns = await createTestClient(ann);
   await anns.button('Call Bo').click();
   await expect(outgoing(anns)).toContainText('Ringing');
   await bo.api.replyToCall(id, { action: 'decline' });
@@ -56,9 +56,9 @@ test('the caller can cancel, and is told of a decline and of no answer', async (
 
 test('a locked phone rings with a notification that leads to Decline, and a missed call shows', async ({
   contacts: { ann, bo, id },
-  phoneOf,
+  createTestClient,
 }) => {
-  const bos = await phoneOf(bo);
+  const bos = await createTestClient(bo);
   const notification = bos.button(/A contact is calling you/);
   await bos.setLocked(true);
   await ann.api.ring(id);

@@ -1,15 +1,15 @@
-import { befriend } from '../support/people';
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { createAcceptedContact } from '../support/people';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { buttonIn, labelsFromTheTop, openMembers, sheetOf } from './support/social';
 
 test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and sees its bubble', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const [anns, bos] = await Promise.all([
-    phoneOf(ann),
-    phoneOf(bo, { permissions: ['clipboard-read', 'clipboard-write'] }),
+    createTestClient(ann),
+    createTestClient(bo, { permissions: ['clipboard-read', 'clipboard-write'] }),
   ]);
 
   await bos.openTab('Contacts');
@@ -38,14 +38,14 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
 
 test('requests arrive live and can be accepted, declined or taken back, and a contact can be removed', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [nia, zed, emile, bo, cy, dee] = await Promise.all(
     ['Nia', 'Zed', 'Émile', 'bo', 'Cy', 'Dee'].map((name) => signIn(server, name)),
   );
-  for (const contact of [zed, bo]) await befriend(nia, contact);
-  await nia.api.askContact({ userCode: dee.user.userCode });
-  const phone = await phoneOf(nia);
+  for (const contact of [zed, bo]) await createAcceptedContact(nia, contact);
+  await nia.api.createContactRequest({ userCode: dee.user.userCode });
+  const phone = await createTestClient(nia);
   const tab = phone.page.getByRole('tab', { name: 'Contacts' });
   const contacts = () => labelsFromTheTop(phone.button(/^Talk to /));
 
@@ -54,7 +54,7 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
   await Promise.all([phone.page.waitForRequest('**/contacts'), phone.page.reload()]);
   await phone.untilListening();
   for (const [before, asker] of [emile, cy].entries()) {
-    await asker.api.askContact({ userCode: nia.user.userCode });
+    await asker.api.createContactRequest({ userCode: nia.user.userCode });
     await expect(tab).toContainText(String(before + 1));
   }
   await tab.click();
@@ -74,11 +74,11 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
 
 test('a blocked member is not heard until they are unblocked in Settings', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo, cy] = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => signIn(server, name)));
-  const group = await groupOf(cy, [ann, bo]);
-  const phone = await phoneOf(ann);
+  const group = await createTestGroup(cy, [ann, bo]);
+  const phone = await createTestClient(ann);
 
   const members = await openMembers(phone);
   await buttonIn(members, 'Bo').click();

@@ -20,16 +20,16 @@ const test = base.extend({
   },
 });
 
-test('a test login opens on Echo, who plays a clip back', async ({ phoneOf }) => {
-  const phone = await phoneOf();
+test('a test login opens on Echo, who plays a clip back', async ({ createTestClient }) => {
+  const phone = await createTestClient();
   await phone.button('Test login Marta').click();
   await phone.hears(await phone.talk());
 });
 
 test('a new account finds its code beside the phone, and Echo one click away', async ({
-  phoneOf,
+  createTestClient,
 }) => {
-  const phone = await phoneOf(null, WIDE);
+  const phone = await createTestClient(null, WIDE);
   const { page, button } = phone;
   await page.getByLabel('Email address').fill('new@example.com');
   await button('Send code').click();
@@ -43,9 +43,9 @@ test('a new account finds its code beside the phone, and Echo one click away', a
 });
 
 test('a second tab is a second person, also after a reload, whose clips wait for sound to be turned on', async ({
-  phoneOf,
+  createTestClient,
 }) => {
-  const marta = await phoneOf(null, WIDE);
+  const marta = await createTestClient(null, WIDE);
   await marta.button('Test login Marta').click();
   await marta.openTab('Conversations');
   await marta.button(/^Ridge Ramblers/).click();

@@ -1,5 +1,5 @@
 import { MAX_GROUP_MEMBERS, PAGE_SIZE } from '@farhail/protocol';
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
 
 const GROUP_ROW = /, \d+ members?, /;
@@ -14,10 +14,10 @@ async function openFind({ screen }) {
 
 test('acceptance check 2, group creation: a public group shows in Conversations and a stranger finds it by tag', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const anns = await phoneOf(ann);
+  const anns = await createTestClient(ann);
   await anns.button('Create group').click();
   const form = anns.screen('New group');
   await form.getByLabel('Group name').fill('Fleet North');
@@ -32,8 +32,8 @@ test('acceptance check 2, group creation: a public group shows in Conversations 
   await anns.openTab('Conversations');
   await expect(buttonIn(anns.screen('Conversations'), /^Fleet North/)).toBeVisible();
 
-  await groupOf(ann, [], { name: 'Hill Walkers', tags: ['hiking'] });
-  const { find, names, search } = await openFind(await phoneOf(bo));
+  await createTestGroup(ann, [], { name: 'Hill Walkers', tags: ['hiking'] });
+  const { find, names, search } = await openFind(await createTestClient(bo));
   await find.getByRole('checkbox', { name: 'Logistics' }).click();
   await expect.poll(names).toEqual(['Fleet North']);
   await find.getByRole('checkbox', { name: 'Logistics' }).click();
@@ -42,13 +42,25 @@ test('acceptance check 2, group creation: a public group shows in Conversations 
   await expect.poll(names).toEqual(['Fleet North']);
 });
 
-test('suggestions say why, and follow new interests at once', async ({ server, phoneOf }) => {
+test('suggestions say why, and follow new interests at once', async ({
+  server,
+  createTestClient,
+}) => {
   const ann = await signIn(server, 'Ann');
-  await groupOf(ann, [], { name: 'Hill Walkers', tags: ['hiking'] });
-  await groupOf(ann, [], { name: 'Road Trips', tags: ['hiking', 'driving'] });
-  await groupOf(ann, [], { name: 'Hidden Valley', tags: ['hiking', 'driving'], isPublic: false });
-  await sendTone(ann, await groupOf(ann, [], { name: 'Night Cabs', tags: ['taxi'] }), 1100, 1000);
-  const phone = await phoneOf(await signIn(server, 'Nia'));
+  await createTestGroup(ann, [], { name: 'Hill Walkers', tags: ['hiking'] });
+  await createTestGroup(ann, [], { name: 'Road Trips', tags: ['hiking', 'driving'] });
+  await createTestGroup(ann, [], {
+    name: 'Hidden Valley',
+    tags: ['hiking', 'driving'],
+    isPublic: false,
+  });
+  await sendTone(
+    ann,
+    await createTestGroup(ann, [], { name: 'Night Cabs', tags: ['taxi'] }),
+    1100,
+    1000,
+  );
+  const phone = await createTestClient(await signIn(server, 'Nia'));
 
   const { find, rows } = await openFind(phone);
   await expect(find.getByRole('heading', { name: 'Lively groups' })).toBeVisible();
@@ -70,11 +82,11 @@ test('suggestions say why, and follow new interests at once', async ({ server, p
 
 test('a slow old answer never replaces a newer one, and no result offers to create the group', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann');
-  for (const name of ['Hill Walkers', 'Ötztal Café']) await groupOf(ann, [], { name });
-  const phone = await phoneOf(await signIn(server, 'Nia'));
+  for (const name of ['Hill Walkers', 'Ötztal Café']) await createTestGroup(ann, [], { name });
+  const phone = await createTestClient(await signIn(server, 'Nia'));
   const { find, names, search } = await openFind(phone);
   const results = find.getByRole('region', { name: 'Results' });
   await expect.poll(names).toHaveLength(2);
@@ -107,12 +119,12 @@ test('a slow old answer never replaces a newer one, and no result offers to crea
 
 test('scrolling reaches every group, also after a page or the search has failed', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann');
   const depots = Array.from({ length: PAGE_SIZE.groups + 3 }, (_, at) => `Depot ${at + 1}`);
-  for (const name of depots) await groupOf(ann, [], { name });
-  const phone = await phoneOf(await signIn(server, 'Nia'));
+  for (const name of depots) await createTestGroup(ann, [], { name });
+  const phone = await createTestClient(await signIn(server, 'Nia'));
   const { find, names, search } = await openFind(phone);
   const seen = new Set();
   async function scroll() {
@@ -137,13 +149,13 @@ test('scrolling reaches every group, also after a page or the search has failed'
 
 test('a group that filled up, turned private or was deleted says so where Join was', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann');
   const [packed, shy, brief] = await Promise.all(
-    ['Packed', 'Shy', 'Brief'].map((name) => groupOf(ann, [], { name })),
+    ['Packed', 'Shy', 'Brief'].map((name) => createTestGroup(ann, [], { name })),
   );
-  const phone = await phoneOf(await signIn(server, 'Nia'));
+  const phone = await createTestClient(await signIn(server, 'Nia'));
   const { find, names } = await openFind(phone);
   await expect.poll(names).toHaveLength(3);
   await addCrowd(server, packed.id, MAX_GROUP_MEMBERS - 1);

@@ -1,9 +1,9 @@
-import { Unreachable } from '@farhail/core';
-import { befriend } from '../support/people';
+import { NetworkError } from '@farhail/core';
+import { createAcceptedContact } from '../support/people';
 import { expect, signIn, test } from './support';
 import { buttonIn, doubleTap, sheetOf } from './support/social';
 
-const NO_SERVER = new Unreachable().message;
+const NO_SERVER = new NetworkError().message;
 
 /** The server does what it is asked, and the phone never learns of it. */
 const loseNextReply = (page, path) =>
@@ -12,10 +12,10 @@ const loseNextReply = (page, path) =>
 test('the profile form refuses bad input under its field and keeps what was typed', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const nia = await signIn(server);
-  const phone = await phoneOf(nia, { via: link });
+  const phone = await createTestClient(nia, { via: link });
   const { page, button } = phone;
   const name = page.getByLabel('Display name');
   const alert = page.getByRole('alert');
@@ -55,12 +55,12 @@ test('the profile form refuses bad input under its field and keeps what was type
 
 test('a group is created and a contact invited once, through bad input, double taps and lost replies', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const { page, button, screen } = await phoneOf(ann);
+  const { page, button, screen } = await createTestClient(ann);
   await button('Create group').click();
-  await befriend(ann, bo);
+  await createAcceptedContact(ann, bo);
   const form = screen('New group');
   const create = buttonIn(form, 'Create group');
 
@@ -98,10 +98,10 @@ test('a group is created and a contact invited once, through bad input, double t
 test('a short code, your own and an unknown one each get their own message, and a request goes once', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const phone = await phoneOf(ann, { via: link });
+  const phone = await createTestClient(ann, { via: link });
   await phone.button('Add contact').click();
   const sheet = sheetOf(phone, 'Add a contact');
   async function isRefused(code, words) {

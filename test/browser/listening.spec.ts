@@ -1,13 +1,13 @@
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 
 test('acceptance check 4, ordered floor: two who talk at once are heard whole, one after the other, in server order', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const people = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => signIn(server, name)));
   const [ann, bo, cy] = people;
-  const group = await groupOf(ann, [bo, cy]);
-  const [anns, bos, cys] = await Promise.all(people.map((person) => phoneOf(person)));
+  const group = await createTestGroup(ann, [bo, cy]);
+  const [anns, bos, cys] = await Promise.all(people.map((person) => createTestClient(person)));
 
   await Promise.all([anns.press(), bos.press()]);
   const said = { [ann.id]: { hertz: 700, ms: 2000 }, [bo.id]: { hertz: 1100, ms: 2000 } };
@@ -24,12 +24,12 @@ test('acceptance check 4, ordered floor: two who talk at once are heard whole, o
 
 test('acceptance check 6, all-channel reception: another group plays under its own name, and once muted only counts', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
-  const g2 = await groupOf(ann, [cy], { name: 'G2' });
-  const g1 = await groupOf(ann, [cy], { name: 'G1' });
-  const cys = await phoneOf(cy);
+  const g2 = await createTestGroup(ann, [cy], { name: 'G2' });
+  const g1 = await createTestGroup(ann, [cy], { name: 'G1' });
+  const cys = await createTestClient(cy);
   await expect(cys.screen('Talk')).toContainText('G1');
 
   const banner = cys.page.getByRole('region', { name: 'Now playing' });
@@ -49,11 +49,11 @@ test('acceptance check 6, all-channel reception: another group plays under its o
 
 test('Pause holds clips back, and Skip, Replay last and Skip all each do as they say', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
-  const group = await groupOf(ann, [cy]);
-  const cys = await phoneOf(cy);
+  const group = await createTestGroup(ann, [cy]);
+  const cys = await createTestClient(cy);
 
   await cys.button('Pause').click();
   await sendTone(ann, group, 700);
@@ -77,11 +77,14 @@ test('Pause holds clips back, and Skip, Replay last and Skip all each do as they
   await expect(cys.button(/^Play clip from Ann.*unheard$/)).toHaveCount(3);
 });
 
-test('Reply sends the next clip to the group that was just heard', async ({ server, phoneOf }) => {
+test('Reply sends the next clip to the group that was just heard', async ({
+  server,
+  createTestClient,
+}) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
-  const shared = await groupOf(ann, [cy], { name: 'Shared' });
-  await groupOf(cy, [], { name: 'Alone' });
-  const [anns, cys] = await Promise.all([phoneOf(ann), phoneOf(cy)]);
+  const shared = await createTestGroup(ann, [cy], { name: 'Shared' });
+  await createTestGroup(cy, [], { name: 'Alone' });
+  const [anns, cys] = await Promise.all([createTestClient(ann), createTestClient(cy)]);
 
   await cys.talk(600, 500);
   await cys.hears(await sendTone(ann, shared, 700));
@@ -89,10 +92,13 @@ test('Reply sends the next clip to the group that was just heard', async ({ serv
   await anns.hears(await cys.talk());
 });
 
-test('a clip that arrives during a hold waits for the release', async ({ server, phoneOf }) => {
+test('a clip that arrives during a hold waits for the release', async ({
+  server,
+  createTestClient,
+}) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
-  const group = await groupOf(ann, [cy]);
-  const cys = await phoneOf(cy);
+  const group = await createTestGroup(ann, [cy]);
+  const cys = await createTestClient(cy);
 
   await cys.press();
   const note = await sendTone(ann, group, 1100);
@@ -102,10 +108,10 @@ test('a clip that arrives during a hold waits for the release', async ({ server,
   await cys.hears(note);
 });
 
-test('a hidden tab goes on playing, like a locked phone', async ({ server, phoneOf }) => {
+test('a hidden tab goes on playing, like a locked phone', async ({ server, createTestClient }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
-  const group = await groupOf(ann, [cy]);
-  const cys = await phoneOf(cy);
+  const group = await createTestGroup(ann, [cy]);
+  const cys = await createTestClient(cy);
 
   await cys.setLocked(true);
   await cys.hears(await sendTone(ann, group, 700), await sendTone(ann, group, 1100));

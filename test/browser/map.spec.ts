@@ -1,6 +1,6 @@
 import { MINUTE } from '@farhail/protocol';
 import { placeAt } from '../support/memory/locator';
-import { expect, groupOf, signIn, test as base } from './support';
+import { expect, createTestGroup, signIn, test as base } from './support';
 import { centreOf, fingerOn } from './support/finger';
 
 const geolocationAt = (metres) => ({ latitude: placeAt(metres).lat, longitude: placeAt(0).lng });
@@ -9,14 +9,14 @@ const LOCATED = { permissions: ['microphone', 'geolocation'], geolocation: geolo
 const test = base.extend({
   async crew({ server }, provide) {
     const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-    const { id } = await groupOf(ann, [bo]);
+    const { id } = await createTestGroup(ann, [bo]);
 
     /** One more member, who shares and needs no phone. */
     async function sharer(name, metresNorth, ageMs = 0) {
       const { api } = await signIn(server, name);
       await api.join(id);
       await api.startShare(id, { minutes: 60 });
-      await api.moveShare(id, { ...placeAt(metresNorth), ageMs });
+      await api.updateSharedLocation(id, { ...placeAt(metresNorth), ageMs });
     }
     await provide({ ann, bo, id, sharer });
   },
@@ -28,9 +28,9 @@ const mapOf = ({ page }) => page.getByRole('region', { name: 'Map', exact: true 
 test('acceptance check 10, map talk: B sees A’s pin and talks from the map, and the pin expires', async ({
   crew: { ann, bo, id },
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const [anns, bos] = await Promise.all([phoneOf(ann, LOCATED), phoneOf(bo)]);
+  const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
   await Promise.all([anns, bos].map((phone) => phone.button('Open map').click()));
   await expect(mapOf(bos)).toContainText('Nobody is sharing');
 
@@ -52,10 +52,10 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
 
 test('a share goes on after a restart, and Talk shows it until Stop', async ({
   crew: { ann, id },
-  phoneOf,
+  createTestClient,
 }) => {
   const shared = async () => (await ann.api.shares(id)).items;
-  const anns = await phoneOf(ann, LOCATED);
+  const anns = await createTestClient(ann, LOCATED);
   await anns.button('Open map').click();
   await anns.page.getByRole('radio', { name: '8 h' }).click();
   await shareSwitch(anns).click();
@@ -74,9 +74,9 @@ test('a share goes on after a restart, and Talk shows it until Stop', async ({
 
 test('with location denied the map says why, and shows a 10-minute-old fix grey with its age', async ({
   crew: { ann, sharer },
-  phoneOf,
+  createTestClient,
 }) => {
-  const anns = await phoneOf(ann);
+  const anns = await createTestClient(ann);
   await anns.button('Open map').click();
   await expect(anns.screen('Map talk')).toContainText('Location is blocked');
   await expect(shareSwitch(anns)).not.toBeChecked();
@@ -92,10 +92,10 @@ test('with location denied the map says why, and shows a 10-minute-old fix grey 
 
 test('the plain map opens clusters, lists people at one spot, pans, pinches and fits everyone', async ({
   crew: { ann, sharer },
-  phoneOf,
+  createTestClient,
 }) => {
   await Promise.all([sharer('Cy', 0), sharer('Di', 0), sharer('Ed', 300), sharer('Flo', 90_000)]);
-  const anns = await phoneOf(ann, { hasTouch: true });
+  const anns = await createTestClient(ann, { hasTouch: true });
   const { page, button } = anns;
   await button('Open map').click();
   await button('3 people').tap();
@@ -133,10 +133,13 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
 
 test('a hold that drifts over the map makes one whole clip and leaves the map where it was', async ({
   crew: { ann, bo, sharer },
-  phoneOf,
+  createTestClient,
 }) => {
   await sharer('Cy', 0);
-  const [anns, bos] = await Promise.all([phoneOf(ann, { hasTouch: true }), phoneOf(bo)]);
+  const [anns, bos] = await Promise.all([
+    createTestClient(ann, { hasTouch: true }),
+    createTestClient(bo),
+  ]);
   await anns.button('Open map').click();
   // The map first glides to its only pin.
   const pin = await centreOf(mapOf(anns));
@@ -159,10 +162,10 @@ test('a hold that drifts over the map makes one whole clip and leaves the map wh
 
 test('a location sent from Chat opens the map at that place, and starts no share', async ({
   crew: { ann, bo, sharer },
-  phoneOf,
+  createTestClient,
 }) => {
   await sharer('Cy', 90_000);
-  const [anns, bos] = await Promise.all([phoneOf(ann, LOCATED), phoneOf(bo)]);
+  const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
   await Promise.all([anns, bos].map((phone) => phone.button('Open chat').click()));
   await anns.button('Attach').click();
   await anns.button(/location/i).click();

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import {
   choose,
   describePicture,
@@ -12,10 +12,10 @@ import {
 const PORTRAIT_VIDEO = fixture('portrait-located-20s.mov', 'video/quicktime');
 
 /** Ann has the group's Chat open. Bo needs no page to fetch what she sends. */
-async function inChat(server, phoneOf, options = {}) {
+async function inChat(server, createTestClient, options = {}) {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const group = await groupOf(ann, [bo]);
-  const anns = await phoneOf(ann, options);
+  const group = await createTestGroup(ann, [bo]);
+  const anns = await createTestClient(ann, options);
   await anns.button('Open chat').click();
   const history = async () => (await bo.api.history(group.id, {})).items;
 
@@ -38,9 +38,9 @@ async function inChat(server, phoneOf, options = {}) {
 
 test('acceptance check 11, media: a 70 MB video is refused with its limit, and a 5 MB photo is shown', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { anns, history, attach, confirm } = await inChat(server, phoneOf);
+  const { anns, history, attach, confirm } = await inChat(server, createTestClient);
   const hugeVideo = test.info().outputPath('holiday.mp4');
   await writeFile(hugeVideo, paddedTo(70, fixture('video-2s.mp4').buffer));
   const sideways = await twoHalves(2400, 1200)
@@ -88,9 +88,9 @@ test('acceptance check 11, media: a 70 MB video is refused with its limit, and a
 
 test('a see-through PNG, a WebP and a HEIC arrive as they looked, and no larger', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { send } = await inChat(server, phoneOf);
+  const { send } = await inChat(server, createTestClient);
   const arrived = async (file) => describePicture((await send(file)).bytes);
   const png = await twoHalves(200, 100, '#0000').png().toBuffer();
   const webp = await twoHalves(200, 100).webp().toBuffer();
@@ -111,9 +111,9 @@ test('a see-through PNG, a WebP and a HEIC arrive as they looked, and no larger'
 
 test('a portrait MOV arrives upright with no location, and clips wait while it plays', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { anns, bo, group, send } = await inChat(server, phoneOf);
+  const { anns, bo, group, send } = await inChat(server, createTestClient);
   const video = await send(PORTRAIT_VIDEO);
   expect(video).toMatchObject({ width: 90, height: 160 });
   expect([PORTRAIT_VIDEO.buffer, video.bytes].map((bytes) => bytes.includes('+47.07'))).toEqual([
@@ -141,9 +141,9 @@ test('a portrait MOV arrives upright with no location, and clips wait while it p
 test('an interrupted upload stays in sending, outlasts a restart and arrives once', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { anns, history, attach } = await inChat(server, phoneOf, { via: link });
+  const { anns, history, attach } = await inChat(server, createTestClient, { via: link });
   const network = await anns.context.newCDPSession(anns.page);
   const limitUploadTo = (uploadThroughput) =>
     network.send('Network.emulateNetworkConditions', {
@@ -174,9 +174,9 @@ test('an interrupted upload stays in sending, outlasts a restart and arrives onc
 
 test('links that have expired are renewed, for a poster and for its video', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { anns, send } = await inChat(server, phoneOf);
+  const { anns, send } = await inChat(server, createTestClient);
   await send(PORTRAIT_VIDEO);
   // The newest page now comes as if it had been read long ago. A renewal asks with a query.
   await anns.page.route('**/messages', async (route) => {
@@ -199,8 +199,8 @@ test('links that have expired are renewed, for a poster and for its video', asyn
   expect(refused.size).toBe(2);
 });
 
-test('the camera takes a photo and films a video', async ({ server, phoneOf }) => {
-  const { anns, confirm } = await inChat(server, phoneOf, {
+test('the camera takes a photo and films a video', async ({ server, createTestClient }) => {
+  const { anns, confirm } = await inChat(server, createTestClient, {
     permissions: ['microphone', 'camera'],
   });
   async function openCamera() {
@@ -223,10 +223,10 @@ test('the camera takes a photo and films a video', async ({ server, phoneOf }) =
 
 test('a profile photo is added at setup, then changed, then removed', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server);
-  const anns = await phoneOf(ann);
+  const anns = await createTestClient(ann);
   const profileRow = anns.button('Edit profile, Ann');
   const squareOf = async (edge) => ({
     name: 'me.jpg',

@@ -1,13 +1,13 @@
-import { expect, groupOf, signIn, test } from './support';
+import { expect, createTestGroup, signIn, test } from './support';
 import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
 
 test('someone who knows nobody is talking in a group within three taps, and ends up with a contact', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann', { interestTags: ['hiking'] });
-  await groupOf(ann, [], { name: 'Hill Walkers', tags: ['hiking', 'camping'] });
-  const [anns, nias] = await Promise.all([phoneOf(ann), phoneOf()]);
+  await createTestGroup(ann, [], { name: 'Hill Walkers', tags: ['hiking', 'camping'] });
+  const [anns, nias] = await Promise.all([createTestClient(ann), createTestClient()]);
   const { page, button } = nias;
 
   await page.getByLabel('Email address').fill('nia@example.com');
@@ -48,9 +48,9 @@ test('someone who knows nobody is talking in a group within three taps, and ends
 
 test('in a group of 200, the three who share my tags come first, with those tags and Add contact', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const group = await groupOf(await signIn(server, 'Owen'), [], {
+  const group = await createTestGroup(await signIn(server, 'Owen'), [], {
     name: 'Hill Walkers',
     description: 'Weekend routes and lifts',
     tags: ['hiking', 'driving'],
@@ -59,7 +59,9 @@ test('in a group of 200, the three who share my tags come first, with those tags
   const kindred = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
   for (const [name, interestTags] of Object.entries(kindred))
     await (await signIn(server, name, { interestTags })).api.join(group.id);
-  const phone = await phoneOf(await signIn(server, 'Nia', { interestTags: ['hiking', 'driving'] }));
+  const phone = await createTestClient(
+    await signIn(server, 'Nia', { interestTags: ['hiking', 'driving'] }),
+  );
 
   await phone.button('Find groups').click();
   await phone.button(/^Hill Walkers, 200 members/).click();

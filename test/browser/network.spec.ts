@@ -1,15 +1,18 @@
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 
 const OFFLINE = 'No network – clips will send when connected';
 
 test('acceptance check 8, offline outbox: a clip and a text outlast a restart, and are sent exactly once', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const group = await groupOf(ann, [bo]);
-  const [anns, bos] = await Promise.all([phoneOf(ann, { via: link }), phoneOf(bo)]);
+  const group = await createTestGroup(ann, [bo]);
+  const [anns, bos] = await Promise.all([
+    createTestClient(ann, { via: link }),
+    createTestClient(bo),
+  ]);
   const marks = (name: string) => anns.screen('Chat').getByRole('img', { name, exact: true });
 
   link.cut();
@@ -38,12 +41,12 @@ test('acceptance check 8, offline outbox: a clip and a text outlast a restart, a
 test('clips missed in two groups play once and in order after a restart', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const north = await groupOf(ann, [bo], { name: 'North' });
-  const south = await groupOf(ann, [bo], { name: 'South' });
-  const bos = await phoneOf(bo, { via: link });
+  const north = await createTestGroup(ann, [bo], { name: 'North' });
+  const south = await createTestGroup(ann, [bo], { name: 'South' });
+  const bos = await createTestClient(bo, { via: link });
   const before = await sendTone(ann, north, 500);
   await expect(bos.button('Replay last')).toBeEnabled();
   await bos.hears(before);

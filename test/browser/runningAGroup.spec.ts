@@ -1,5 +1,5 @@
-import { befriend } from '../support/people';
-import { expect, groupOf, signIn, test } from './support';
+import { createAcceptedContact } from '../support/people';
+import { expect, createTestGroup, signIn, test } from './support';
 import { buttonIn, openMembers, sheetOf } from './support/social';
 
 async function openCard(phone, name) {
@@ -11,12 +11,12 @@ const actionsOn = (card) => buttonIn(card, /admin|ownership|Remove|Block/);
 
 test('inviting, editing, promoting, removing, handing over, leaving and deleting show live on another phone', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo, cy] = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => signIn(server, name)));
-  await groupOf(ann, [], { name: 'Alps Tour', isPublic: false });
-  const [anns, bos] = await Promise.all([phoneOf(ann), phoneOf(bo)]);
-  for (const contact of [bo, cy]) await befriend(ann, contact);
+  await createTestGroup(ann, [], { name: 'Alps Tour', isPublic: false });
+  const [anns, bos] = await Promise.all([createTestClient(ann), createTestClient(bo)]);
+  for (const contact of [bo, cy]) await createAcceptedContact(ann, contact);
   const annsList = await openMembers(anns);
   const bosList = bos.screen('Members');
 

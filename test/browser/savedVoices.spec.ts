@@ -1,13 +1,13 @@
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 
 test('acceptance check 9, save and replay: a saved clip plays with no cache, group or network', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const group = await groupOf(ann, [bo]);
-  const bos = await phoneOf(bo, { via: link });
+  const group = await createTestGroup(ann, [bo]);
+  const bos = await createTestClient(bo, { via: link });
   const short = await sendTone(ann, group, 500);
   const long = await sendTone(ann, group, 1100, 2000);
   await bos.hears(short, long);

@@ -1,6 +1,6 @@
-import { befriend } from '../support/people';
+import { createAcceptedContact } from '../support/people';
 import { routeNames } from '../support/routeNames';
-import { expect, groupOf, sendTone, signIn, test } from './support';
+import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { accessFaults } from './support/access';
 import { choose, twoHalves } from './support/pictures';
 
@@ -20,14 +20,14 @@ async function furnish(server, photo) {
     ['Bo', 'Cy', 'Di', 'Ed'].map((name) => signIn(server, name, { interestTags })),
   );
   const details = { tags: interestTags, description: 'Routes, lifts and road news' };
-  const group = await groupOf(ann, [bo], details);
-  await groupOf(bo, [cy], { ...details, name: 'Hill Walkers' });
+  const group = await createTestGroup(ann, [bo], details);
+  await createTestGroup(bo, [cy], { ...details, name: 'Hill Walkers' });
   for (const name of ['Depot', 'Harbour', 'Night Shift', 'Yard'])
-    await groupOf(bo, [ann], { name });
-  const direct = await befriend(ann, cy);
-  await cy.api.invite((await groupOf(cy, [], { name: 'Lake Tour' })).id, [ann.id]);
-  await di.api.askContact({ userCode: ann.user.userCode });
-  await ed.api.askContact({ userCode: ann.user.userCode });
+    await createTestGroup(bo, [ann], { name });
+  const direct = await createAcceptedContact(ann, cy);
+  await cy.api.invite((await createTestGroup(cy, [], { name: 'Lake Tour' })).id, [ann.id]);
+  await di.api.createContactRequest({ userCode: ann.user.userCode });
+  await ed.api.createContactRequest({ userCode: ann.user.userCode });
   await ann.api.block(ed.id);
 
   const bos = await bo.connect();
@@ -37,17 +37,17 @@ async function furnish(server, photo) {
   await send({ kind: 'text', body: 'Gate 4 is closed' });
   bos.close();
   await bo.api.startShare(group.id, { minutes: 60 });
-  await bo.api.moveShare(group.id, { ...HERE, accuracyM: 5, ageMs: 0 });
+  await bo.api.updateSharedLocation(group.id, { ...HERE, accuracyM: 5, ageMs: 0 });
   return { bo, cy, group, directId: direct.conversationId };
 }
 
 test('every screen and main sheet passes axe in light and dark, with targets of 44 points', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   test.slow();
-  const phone = await phoneOf(null, { ...SMALL_PHONE, via: link });
+  const phone = await createTestClient(null, { ...SMALL_PHONE, via: link });
   const { page, button, screen, openTab } = phone;
   const photo = await twoHalves(400, 200).jpeg().toBuffer();
   const visited = new Set();

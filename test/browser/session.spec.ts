@@ -1,10 +1,10 @@
-import { expect, groupOf, signIn, test } from './support';
+import { expect, createTestGroup, signIn, test } from './support';
 
 test('acceptance check 1, empty start: a new user signs in, sets up a profile and is offered three ways in', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
-  const { page, button, screen } = await phoneOf();
+  const { page, button, screen } = await createTestClient();
   await page.getByLabel('Email address').fill('new@example.com');
   await button('Send code').click();
   const code = page.getByRole('textbox', { name: 'Code' });
@@ -19,10 +19,14 @@ test('acceptance check 1, empty start: a new user signs in, sets up a profile an
     await expect(screen('Talk').getByRole('button', { name })).toBeVisible();
 });
 
-test('a refused token returns to Sign-in, and is forgotten', async ({ server, link, phoneOf }) => {
+test('a refused token returns to Sign-in, and is forgotten', async ({
+  server,
+  link,
+  createTestClient,
+}) => {
   const ann = await signIn(server, 'Ann');
-  await groupOf(ann);
-  const { page, talkButton, noticeNetwork } = await phoneOf(ann, { via: link });
+  await createTestGroup(ann);
+  const { page, talkButton, noticeNetwork } = await createTestClient(ann, { via: link });
 
   link.cut();
   await ann.api.signOut();

@@ -1,9 +1,9 @@
-import { expect, groupOf, signIn, test } from './support';
+import { expect, createTestGroup, signIn, test } from './support';
 import { buttonIn, sheetOf } from './support/social';
 
-test('one group among 200 is muted by a search and a tap', async ({ server, phoneOf }) => {
+test('one group among 200 is muted by a search and a tap', async ({ server, createTestClient }) => {
   const ann = await signIn(server, 'Ann');
-  const wanted = await groupOf(ann, [], { name: 'Ötztal Café' });
+  const wanted = await createTestGroup(ann, [], { name: 'Ötztal Café' });
   await server.database.query(
     `with depots as (
        insert into conversations (type, name, member_count)
@@ -12,7 +12,7 @@ test('one group among 200 is muted by a search and a tap', async ({ server, phon
      insert into memberships (conversation_id, user_id) select id, $1 from depots`,
     [ann.id],
   );
-  const { page, button, openTab } = await phoneOf(ann);
+  const { page, button, openTab } = await createTestClient(ann);
 
   await openTab('Settings');
   await expect(button('Sign out')).toBeInViewport();
@@ -28,11 +28,11 @@ test('one group among 200 is muted by a search and a tap', async ({ server, phon
 test('signing out warns of unsent messages, loses none while the server is away, and ends the session', async ({
   server,
   link,
-  phoneOf,
+  createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann');
-  const group = await groupOf(ann);
-  const phone = await phoneOf(ann, { via: link });
+  const group = await createTestGroup(ann);
+  const phone = await createTestClient(ann, { via: link });
   const question = sheetOf(phone, 'Sign out?');
 
   link.cut();
@@ -55,11 +55,11 @@ test('signing out warns of unsent messages, loses none while the server is away,
 
 test('deleting the account asks first, and leaves the group to its other member', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const group = await groupOf(ann, [bo]);
-  const phone = await phoneOf(ann);
+  const group = await createTestGroup(ann, [bo]);
+  const phone = await createTestClient(ann);
 
   await phone.openTab('Settings');
   await phone.button('Delete account').click();

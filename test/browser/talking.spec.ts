@@ -1,12 +1,15 @@
 import { parseBuffer } from 'music-metadata';
-import { expect, groupOf, signIn, test as base } from './support';
+import { expect, createTestGroup, signIn, test as base } from './support';
 import { centreOf, fingerOn } from './support/finger';
 
 const test = base.extend({
-  async pair({ server, phoneOf }, provide) {
+  async pair({ server, createTestClient }, provide) {
     const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-    const group = await groupOf(ann, [bo]);
-    const [talker, listener] = await Promise.all([phoneOf(ann, { hasTouch: true }), phoneOf(bo)]);
+    const group = await createTestGroup(ann, [bo]);
+    const [talker, listener] = await Promise.all([
+      createTestClient(ann, { hasTouch: true }),
+      createTestClient(bo),
+    ]);
     const clips = async () =>
       (await bo.api.history(group.id, {})).items.filter(({ kind }) => kind === 'voice');
     await provide({ bo, group, talker, listener, clips });
@@ -127,11 +130,14 @@ test('a touch that the system cancels sends what was said, and ends the hold for
 
 test('acceptance check 12, permission denied: the button is disabled, and its link opens the system settings', async ({
   server,
-  phoneOf,
+  createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  await groupOf(ann, [bo]);
-  const [anns, bos] = await Promise.all([phoneOf(ann, { permissions: [] }), phoneOf(bo)]);
+  await createTestGroup(ann, [bo]);
+  const [anns, bos] = await Promise.all([
+    createTestClient(ann, { permissions: [] }),
+    createTestClient(bo),
+  ]);
   await expect(anns.talkButton).toBeDisabled();
 
   await anns.button('Open settings').click();

@@ -17,12 +17,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 const { filesIn, heard, isIos, os } = handset;
-const pass = (ms) => act(() => handset.pass(ms));
+const advanceTime = (ms) => act(() => handset.advanceTime(ms));
 const button = (name) => screen.queryByRole('button', { name });
 
 async function tap(name, role = 'button') {
   await fireEventAsync.press(screen.getByRole(role, { name }));
-  await pass();
+  await advanceTime();
 }
 
 beforeEach(emptyAlbum);
@@ -35,8 +35,8 @@ async function inChat() {
   const device = phoneDevice();
   device.upload = ({ uri, url, signal }) => link.put(url, new File(uri).bytesSync(), signal);
   const client = createClient(device, link.transport);
-  await handset.finish(client.start());
-  await handset.finish(client.signIn('Ana@example.com', '000000'));
+  await handset.awaitWithFakeTime(client.start());
+  await handset.awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
 
   const system = { openSettings: jest.fn(), buzz() {} };
   await renderAsync(
@@ -46,7 +46,7 @@ async function inChat() {
   return {
     system,
     group,
-    radio: client.state.getState().radio,
+    session: client.state.getState().session,
     sent: () => server.messagesIn(group),
     benSays: (words) => act(async () => void server.say(group, server.person('Ben'), words)),
   };
@@ -92,27 +92,27 @@ test('a video that a full phone cannot store stays on show, and goes at the seco
   expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
 
   await tap('Send video');
-  await pass();
+  await advanceTime();
   expect(sent()).toMatchObject([{ kind: 'video', durationMs: 5000 }]);
   expect([...filesIn(Paths.cache), ...filesIn(Paths.document)]).toEqual([]);
 });
 
 test('a playing video keeps clips waiting, stops for a hold, and is freed on leaving', async () => {
-  const { radio, group, benSays, sent } = await inChat();
+  const { session, group, benSays, sent } = await inChat();
   await pickVideo();
   await tap('Send video');
   await tap('Play your video, 5 seconds');
   const [video] = album.inMemory;
   expect(video).toMatchObject({ playing: true, audioMixingMode: 'mixWithOthers' });
   await benSays('over');
-  await pass(3 * SECOND);
+  await advanceTime(3 * SECOND);
   expect(heard()).toEqual([]);
 
-  await act(async () => radio.hold.press(group));
+  await act(async () => session.pushToTalk.press(group));
   expect(video.playing).toBe(false);
-  await pass(SECOND);
-  await act(async () => radio.hold.release());
-  await pass(3 * SECOND);
+  await advanceTime(SECOND);
+  await act(async () => session.pushToTalk.release());
+  await advanceTime(3 * SECOND);
   expect(sent().map(({ kind }) => kind)).toEqual(['video', 'voice', 'voice']);
   expect(heard()).toEqual(['over']);
 
@@ -128,16 +128,16 @@ test('a video that fails again on a fresh link says so, lets clips play, and can
   await benSays('over');
   for (const playersLeft of [1, 0]) {
     album.inMemory.forEach((video) => video.setStatus('error'));
-    await pass();
-    await pass();
+    await advanceTime();
+    await advanceTime();
     expect(album.inMemory.size).toBe(playersLeft);
   }
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
   expect(heard()).toEqual(['over']);
 
   await tap('Retry');
-  await pass();
+  await advanceTime();
   expect([...album.inMemory]).toMatchObject([{ playing: true }]);
 });
 
@@ -152,12 +152,12 @@ test('filming ends by itself at the limit, and no clip plays into it', async () 
   await setCameraToFilm();
   await tap('Start filming');
   await benSays('over');
-  await pass(59 * SECOND);
+  await advanceTime(59 * SECOND);
   expect(heard()).toEqual([]);
 
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   await tap('Send video');
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   expect(sent().at(-1)).toMatchObject({ kind: 'video', durationMs: 60_070 });
   expect(heard()).toEqual(['over']);
 });
@@ -168,7 +168,7 @@ test('a film is not lost when the phone is locked while it is being converted', 
   await tap('Start filming');
   await fireEventAsync.press(button('Stop filming'));
   await act(async () => handset.lock());
-  await pass();
+  await advanceTime();
   await act(async () => handset.unlock());
 
   if (isIos) await tap('Retry');
@@ -182,7 +182,7 @@ test('a phone that is locked with the camera set to film still plays clips', asy
   await setCameraToFilm();
   await act(async () => handset.lock());
   await benSays('over');
-  await pass(3 * SECOND);
+  await advanceTime(3 * SECOND);
   expect(heard()).toEqual(['over']);
 });
 
@@ -202,8 +202,8 @@ test('the attach menu sends the phone’s position once, and closes', async () =
   const { sent } = await inChat();
   await tap('Attach');
   await tap(/^Send my location/);
-  await pass(3 * SECOND);
-  await pass();
+  await advanceTime(3 * SECOND);
+  await advanceTime();
   expect(sent()).toMatchObject([{ kind: 'location', lat: expect.any(Number) }]);
   expect(button('Use the camera')).toBeNull();
 });

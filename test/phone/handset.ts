@@ -19,12 +19,12 @@ beforeEach(async () => {
 });
 afterEach(() => timers.uninstall());
 
-export const pass = (ms = 400) => os.time.pass(ms);
+export const advanceTime = (ms = 400) => os.time.advanceTime(ms);
 
 /** Lets a moment pass, since native work does not end while the clock stands still. */
-export async function finish<Value>(work: Promise<Value>): Promise<Value> {
+export async function awaitWithFakeTime<Value>(work: Promise<Value>): Promise<Value> {
   work.catch(() => {});
-  await pass();
+  await advanceTime();
   return work;
 }
 
@@ -65,7 +65,7 @@ export function unlock() {
 /** No JavaScript timer fires for a while, as under a heavy render. */
 export async function stallJavaScript(ms: number) {
   timers.freeze();
-  await pass(ms);
+  await advanceTime(ms);
   timers.thaw();
 }
 
@@ -86,7 +86,7 @@ export function changeNetwork(type: string, isInternetReachable = type !== 'NONE
 }
 
 export const receivePush = (data: { kind: string }) =>
-  finish(
+  awaitWithFakeTime(
     scheduleNotificationAsync({
       identifier: `push-${os.time.now()}`,
       content: { data, sound: `${data.kind}.wav` },

@@ -1,5 +1,5 @@
 import { lifecycle } from '../../mobile/services/lifecycle';
-import { changeNetwork, lock, pass, unlock } from './handset';
+import { changeNetwork, lock, advanceTime, unlock } from './handset';
 
 test('locking and unlocking are each reported once', () => {
   const seen = [];
@@ -20,7 +20,7 @@ test('a change of network is reported, but not the state at launch or a repeat',
   changeNetwork('NONE');
   const changed = jest.fn();
   lifecycle.onNetworkChange(changed);
-  await pass();
+  await advanceTime();
   expect(changed).toHaveBeenCalledTimes(0);
 
   changeNetwork('CELLULAR');

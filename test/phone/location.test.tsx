@@ -7,10 +7,10 @@ import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
 import { grantShares } from '../support/memory/shares';
 import { gps, loseSignal, walk } from './fakes/location';
-import { finish, isIos, lock, os, pass } from './handset';
+import { awaitWithFakeTime, isIos, lock, os, advanceTime } from './handset';
 
-let radio;
-afterEach(() => finish(radio.close()));
+let session;
+afterEach(() => awaitWithFakeTime(session.close()));
 
 /** The real radio on the real adapters. */
 async function signedIn() {
@@ -18,13 +18,13 @@ async function signedIn() {
   const group = server.group('Fleet North', [server.person('Ana')]);
   const link = createMemoryLink(server);
   const client = createClient(phoneDevice(), link.transport);
-  await finish(client.start());
-  await finish(client.signIn('Ana@example.com', '000000'));
-  radio = client.state.getState().radio;
+  await awaitWithFakeTime(client.start());
+  await awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
+  session = client.state.getState().session;
   return {
     ...grantShares(link, server),
-    share: () => finish(radio.sharing.start(group, 15)),
-    shares: () => radio.sharing.state.getState().shares,
+    share: () => awaitWithFakeTime(session.sharing.start(group, 15)),
+    shares: () => session.sharing.state.getState().shares,
   };
 }
 
@@ -34,7 +34,7 @@ test('a locked phone at rest reports each minute on frozen timers, and stops at 
   lock({ freezeTimers: true });
   for (let ms = 0; ms < 16 * MINUTE; ms += 5 * SECOND) {
     walk(0);
-    await pass(5 * SECOND);
+    await advanceTime(5 * SECOND);
   }
   expect(sentFixes()).toHaveLength(15);
   expect(gps().tasks.size).toBe(0);
@@ -56,30 +56,37 @@ test('a refused prompt starts no share, and Android may ask once more', async ()
   os.allowsPrompts = false;
   await share();
   expect(shares()).toEqual([]);
-  expect(radio.whereabouts.state.getState().permission).toBe(isIos ? 'denied' : 'unasked');
+  expect(session.locationTracker.state.getState().permission).toBe(
+    isIos ? 'denied' : 'undetermined',
+  );
 });
 
 test('with location switched off, sharing and locating both say so', async () => {
   const { share, shares } = await signedIn();
   gps().isOn = false;
   await expect(share()).rejects.toThrow('Check that location is on');
-  await expect(finish(radio.whereabouts.locate())).rejects.toThrow('Check that location is on');
+  await expect(awaitWithFakeTime(session.locationTracker.locate())).rejects.toThrow(
+    'Check that location is on',
+  );
   expect(shares()).toEqual([]);
 
   gps().isOn = true;
-  expect(await finish(radio.whereabouts.locate())).toMatchObject({ lat: 47, lng: 11 });
+  expect(await awaitWithFakeTime(session.locationTracker.locate())).toMatchObject({
+    lat: 47,
+    lng: 11,
+  });
 });
 
 test('an open map follows the phone, and one closed at once leaves nothing running', async () => {
   gps().granted = true;
   await signedIn();
   const closeMap = locator.watch();
-  await pass();
+  await advanceTime();
   walk(0);
-  expect(radio.whereabouts.state.getState().fix).toMatchObject({ lat: 47, lng: 11 });
+  expect(session.locationTracker.state.getState().fix).toMatchObject({ lat: 47, lng: 11 });
 
   closeMap();
   locator.watch()();
-  await pass();
+  await advanceTime();
   expect(gps().watches.size).toBe(0);
 });

@@ -1,11 +1,20 @@
 import { Paths } from 'expo-file-system';
 import { phoneDevice } from '../../mobile/services';
 import { decodeClip, encodeClip } from '../support/memory/sound';
-import { filesIn, finish, isIos, lock, os, pass, takeCall, unlock } from './handset';
+import {
+  filesIn,
+  awaitWithFakeTime,
+  isIos,
+  lock,
+  os,
+  advanceTime,
+  takeCall,
+  unlock,
+} from './handset';
 
 async function hold(device = phoneDevice()) {
   const events = { onLevel: jest.fn(), onInterrupted: jest.fn() };
-  return { ...events, recording: await finish(device.microphone.open(events)) };
+  return { ...events, recording: await awaitWithFakeTime(device.microphone.open(events)) };
 }
 
 function expectNothingLeft() {
@@ -24,7 +33,7 @@ test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorde
     ...(isIos ? { outputFormat: 'aac ' } : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
   });
 
-  expect(decodeClip(await finish(recording.finish())).words).toBe('hello');
+  expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
   expect(onInterrupted).not.toHaveBeenCalled();
   expectNothingLeft();
 });
@@ -32,12 +41,12 @@ test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorde
 test('loudness is read at least 20 times a second, and no more once the hold is over', async () => {
   const { recording, onLevel } = await hold();
   onLevel.mockClear();
-  await pass(1000);
+  await advanceTime(1000);
   expect(onLevel.mock.calls.length).toBeGreaterThanOrEqual(20);
   expect(onLevel).toHaveBeenLastCalledWith(-20);
 
   onLevel.mockClear();
-  await finish(recording.finish());
+  await awaitWithFakeTime(recording.finish());
   expect(onLevel).not.toHaveBeenCalled();
 });
 
@@ -45,10 +54,10 @@ test('the growing file can be read piece by piece during the hold', async () => 
   const { recording } = await hold();
   const first = await recording.readFrom(0);
   expect(await recording.readFrom(first.length)).toHaveLength(0);
-  await pass(500);
+  await advanceTime(500);
   const second = await recording.readFrom(first.length);
 
-  const whole = await finish(recording.finish());
+  const whole = await awaitWithFakeTime(recording.finish());
   expect(second.length).toBeGreaterThan(0);
   expect(second).toEqual(whole.slice(first.length));
 });
@@ -61,29 +70,29 @@ test('a recorder that does not start gives no go-ahead, and the next hold works'
 
   os.microphone.fault = null;
   const { recording } = await hold(device);
-  expect(decodeClip(await finish(recording.finish()))).not.toBeNull();
+  expect(decodeClip(await awaitWithFakeTime(recording.finish()))).not.toBeNull();
 });
 
 test('a half-written recording is never passed off as a clip', async () => {
   const { recording } = await hold();
   os.microphone.fault = 'stop';
-  await expect(finish(recording.finish())).rejects.toThrow('could not finish');
+  await expect(awaitWithFakeTime(recording.finish())).rejects.toThrow('could not finish');
   expectNothingLeft();
 });
 
 test('a recorder that fails in mid-hold ends the hold at once', async () => {
   const { recording, onInterrupted } = await hold();
   [...os.recorders][0].reportEnd(true);
-  await pass(10);
+  await advanceTime(10);
   expect(onInterrupted).toHaveBeenCalledTimes(1);
-  await expect(finish(recording.finish())).rejects.toThrow('could not finish');
+  await expect(awaitWithFakeTime(recording.finish())).rejects.toThrow('could not finish');
   expectNothingLeft();
 });
 
 test('locking in mid-hold keeps what was said, and unlocking does not turn the microphone on', async () => {
   const { recording } = await hold();
   lock();
-  expect(decodeClip(await finish(recording.finish())).words).toBe('hello');
+  expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
   unlock();
   expectNothingLeft();
 });
@@ -92,7 +101,7 @@ test('a press that silences a playing clip is not cut off by that clip’s end',
   const device = phoneDevice();
   await device.cache.write('x.m4a', encodeClip('x', 5000));
   const sound = device.player.play(device.cache.uri('x.m4a'), 0, { onProgress() {}, onEnd() {} });
-  await pass();
+  await advanceTime();
   sound.stop();
   const { onInterrupted } = await hold(device);
   expect(onInterrupted).not.toHaveBeenCalled();
@@ -102,9 +111,9 @@ test('the microphone counts as denied only when the system will not ask again', 
   const { microphone } = phoneDevice();
   os.microphone.granted = false;
   os.allowsPrompts = false;
-  expect(await microphone.permission()).toBe('unasked');
-  expect(await microphone.askPermission()).toBe(isIos ? 'denied' : 'unasked');
-  expect(await microphone.askPermission()).toBe('denied');
+  expect(await microphone.permission()).toBe('undetermined');
+  expect(await microphone.requestAccess()).toBe(isIos ? 'denied' : 'undetermined');
+  expect(await microphone.requestAccess()).toBe('denied');
 
   os.microphone.granted = true;
   expect(await microphone.permission()).toBe('granted');
@@ -114,16 +123,16 @@ if (isIos) {
   test('a phone call ends the hold, and what was said is kept', async () => {
     const { recording, onInterrupted } = await hold();
     takeCall();
-    await pass(100);
+    await advanceTime(100);
     expect(onInterrupted).toHaveBeenCalledTimes(1);
-    expect(decodeClip(await finish(recording.finish())).words).toBe('hello');
+    expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
     expectNothingLeft();
   });
 } else {
   test('talking does not set the audio mode again, which would put a call on the loudspeaker', async () => {
     const device = phoneDevice();
-    await finish((await hold(device)).recording.finish());
-    await finish((await hold(device)).recording.finish());
+    await awaitWithFakeTime((await hold(device)).recording.finish());
+    await awaitWithFakeTime((await hold(device)).recording.finish());
     expect(os.audioModes).toHaveLength(1);
   });
 }

@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { phoneDevice } from '../../mobile/services';
-import { finish, lock, moveAppTo, os, pass, receivePush, tapNotification } from './handset';
+import {
+  awaitWithFakeTime,
+  lock,
+  moveAppTo,
+  os,
+  advanceTime,
+  receivePush,
+  tapNotification,
+} from './handset';
 
 const clip = { kind: 'clip', conversationId: randomUUID() };
 const call = { ...clip, kind: 'call' };
 
 test('a phone has a push token only with a vendor and the user’s permission', async () => {
   const { push } = phoneDevice();
-  expect(await finish(push.register())).toBeNull();
+  expect(await awaitWithFakeTime(push.register())).toBeNull();
   os.pushToken = 'token';
-  expect(await finish(push.register())).toBe('token');
+  expect(await awaitWithFakeTime(push.register())).toBe('token');
   os.allowsPrompts = false;
-  expect(await finish(push.register())).toBeNull();
+  expect(await awaitWithFakeTime(push.register())).toBeNull();
 });
 
 test('clips and calls each have their own tone, from the very first notification', async () => {
@@ -19,7 +27,7 @@ test('clips and calls each have their own tone, from the very first notification
   lock();
   push.show(clip);
   push.show(call);
-  await pass();
+  await advanceTime();
   expect(os.tones).toEqual(['clip.wav', 'call.wav']);
 });
 
@@ -30,14 +38,14 @@ test('dismissing one kind takes down its pushed and local notifications, and no 
   push.show(call);
   push.show(clip);
   push.dismiss('clip');
-  await pass();
+  await advanceTime();
   expect([...os.tray.keys()]).toEqual(['call']);
 });
 
 test('with the app in front a pushed clip wakes the radio silently, and only a call rings', async () => {
   const { push } = phoneDevice();
   const received = jest.fn();
-  await finish(push.register());
+  await awaitWithFakeTime(push.register());
   push.onReceive(received);
   await receivePush(clip);
   await receivePush({ kind: 'unknown' });
@@ -51,7 +59,7 @@ test('a notification is shown while the app is on its way out of sight', async (
   const { push } = phoneDevice();
   moveAppTo('inactive');
   push.show(clip);
-  await pass();
+  await advanceTime();
   expect([os.tray.size, os.tones]).toEqual([1, ['clip.wav']]);
 });
 
@@ -63,12 +71,12 @@ test('the tap that started the app reaches each listener once, and not the next 
   const { push } = phoneDevice();
   const [first, second, nextAccount] = [jest.fn(), jest.fn(), jest.fn()];
   const cancels = [push.onTap(first)];
-  await pass();
+  await advanceTime();
   cancels.push(push.onTap(second));
-  await pass();
+  await advanceTime();
   cancels.forEach((cancel) => cancel());
   push.onTap(nextAccount);
-  await pass();
+  await advanceTime();
 
   expect([first.mock.calls, second.mock.calls]).toEqual([[[call]], [[call]]]);
   expect(nextAccount).not.toHaveBeenCalled();

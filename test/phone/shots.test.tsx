@@ -4,7 +4,7 @@ import { darkroom } from '../../mobile/services/media/darkroom';
 import { library } from '../../mobile/services/media/library';
 import { develop, discardDeveloped } from '../../mobile/utils/attachments';
 import { album, emptyAlbum } from './fakes/media/album';
-import { filesIn, finish, pass } from './handset';
+import { filesIn, awaitWithFakeTime, advanceTime } from './handset';
 
 beforeEach(emptyAlbum);
 
@@ -37,7 +37,7 @@ test.each([
 
 test('a video is compressed with progress, and gets a poster and its length in milliseconds', async () => {
   const onProgress = jest.fn();
-  const video = await finish(picked({ ...VIDEO, isTurned: true }, { onProgress }));
+  const video = await awaitWithFakeTime(picked({ ...VIDEO, isTurned: true }, { onProgress }));
   const upright = { width: 720, height: 1280 };
   expect(video).toMatchObject({ kind: 'video', durationMs: 12_500, ...upright });
   expect(album.facts.get(video.uri)).toEqual({ type: 'video', seconds: 12.5, ...upright });
@@ -55,23 +55,23 @@ test.each([
   ['This photo can’t be read', { ...PHOTO, fault: 'unreadable' }],
   ['This video can’t be read', { ...VIDEO, fault: 'unreadable' }],
 ])('"%s" is said before anything is compressed', async (reason, facts) => {
-  await expect(finish(picked(facts))).rejects.toThrow(reason);
+  await expect(awaitWithFakeTime(picked(facts))).rejects.toThrow(reason);
   expect(album.compressions).toBe(0);
   expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
 });
 
 test('a video that will not compress is refused, since the original holds its location', async () => {
   const video = picked({ ...VIDEO, fault: 'incompressible' });
-  await expect(finish(video)).rejects.toThrow('couldn’t be converted');
+  await expect(awaitWithFakeTime(video)).rejects.toThrow('couldn’t be converted');
 });
 
 test('cancelling stops the compressor, or keeps it from starting', async () => {
   const cancel = new AbortController();
   const underway = picked(VIDEO, { signal: cancel.signal });
-  await pass(50);
+  await advanceTime(50);
   cancel.abort();
-  await expect(finish(underway)).rejects.toThrow();
-  await expect(finish(picked(VIDEO, { signal: cancel.signal }))).rejects.toThrow();
+  await expect(awaitWithFakeTime(underway)).rejects.toThrow();
+  await expect(awaitWithFakeTime(picked(VIDEO, { signal: cancel.signal }))).rejects.toThrow();
   expect(album.compressions).toBe(1);
   expect(filesIn(Paths.cache)).toEqual([]);
 });

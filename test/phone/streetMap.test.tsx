@@ -4,7 +4,7 @@ import { App } from '../../mobile/App';
 import { phoneServices } from '../../mobile/services';
 import { placeAt } from '../support/memory/locator';
 import { grantShares } from '../support/memory/shares';
-import { createCrew } from '../support/memory/world';
+import { createGroupFixture } from '../support/memory/environment';
 import { native } from './fakes/mapbox';
 
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./fakes/mapbox'));
@@ -15,12 +15,12 @@ const button = (name, root = screen) => root.getByRole('button', { name });
 /** The whole app on Ana's phone, on the map of North, where Cy is sharing. */
 async function openMap(token) {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
-  const { ana, cy, north, server, time, pass } = await createCrew();
+  const { ana, cy, north, server, time, advanceTime } = await createGroupFixture();
   grantShares(ana.link, server);
   await renderAsync(
     <App services={{ ...phoneServices('https://127.0.0.1'), client: ana.client }} />,
   );
-  await act(() => pass());
+  await act(() => advanceTime());
   await fireEventAsync.press(button('Open map'));
   const layout = { width: 390, height: 560 };
   await fireEventAsync(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout } });
@@ -32,7 +32,7 @@ async function openMap(token) {
     updatedAt: server.timestamp(),
     expiresAt: new Date(time.now() + HOUR).toISOString(),
   });
-  await act(() => pass(SECOND));
+  await act(() => advanceTime(SECOND));
 }
 
 test('without a token Mapbox never starts, and the pins are on the plain map', async () => {

@@ -2,16 +2,16 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { DELETED_USER_NAME, READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { befriend, groupOf, signIn } from '../support/people';
+import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, download, refusalOf } from './crew';
+import { createConnectedGroup, download, getErrorCode } from './crew';
 import { meet, PICTURE, sharePin } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 test('when the owner deletes the account the group has a new owner, and old clips show “Deleted user”', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await ana.talk(id);
   await ana.api.deleteAccount();
 
@@ -23,12 +23,12 @@ test('when the owner deletes the account the group has a new owner, and old clip
   });
   const [clip] = (await cy.api.history(id, {})).items;
   expect(clip).toMatchObject({ senderId: null, senderName: DELETED_USER_NAME });
-  await server.sweep();
+  await server.runCleanup();
   expect((await download(server, clip.mediaUrl)).status).toBe(200);
 });
 
 test('an admin inherits before a longer-standing member, and the last one out takes the group along', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await ana.api.patchMember(id, cy.id, { role: 'admin' });
   await ana.api.deleteAccount();
   expect((await ben.api.conversation(id)).ownerId).toBe(cy.id);
@@ -37,14 +37,14 @@ test('an admin inherits before a longer-standing member, and the last one out ta
 });
 
 test('every token and socket ends, and the address starts afresh', async () => {
-  const { ana } = await crew(server);
+  const { ana } = await createConnectedGroup(server);
   const tablet = await signIn(server, undefined, { email: ana.email });
   const sockets = [ana.socket, (await tablet.connect()).socket];
   await tablet.api.deleteAccount();
 
   await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
   for (const attempt of [ana.api.account, tablet.api.account, ana.connect])
-    expect(await refusalOf(attempt())).toBe('unauthorized');
+    expect(await getErrorCode(attempt())).toBe('unauthorized');
   const again = await signIn(server, undefined, { email: ana.email });
   expect([again.user.profileComplete, (await again.api.conversations()).items]).toEqual([
     false,
@@ -54,7 +54,7 @@ test('every token and socket ends, and the address starts afresh', async () => {
 
 test('a direct chat turns read-only on the other phone, and its call stops ringing', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  const { conversationId: id } = await befriend(ana, ben);
+  const { conversationId: id } = await createAcceptedContact(ana, ben);
   await ana.say(id, 'Goodbye');
   await ben.api.ring(id);
   await ben.settle();
@@ -77,8 +77,8 @@ test('nothing in the database names the person afterwards, and their picture is 
     avatarKey: await zora.upload('photo', PICTURE),
     pushToken: 'zoras-phone',
   });
-  const { conversationId } = await befriend(zora, ben);
-  const { id } = await groupOf(zora, [cy]);
+  const { conversationId } = await createAcceptedContact(zora, ben);
+  const { id } = await createTestGroup(zora, [cy]);
   await zora.api.invite(id, [ben.id]);
   await Promise.all([
     zora.talk(id),
@@ -99,20 +99,20 @@ test('nothing in the database names the person afterwards, and their picture is 
 });
 
 test('deleting an account in the midst of its own and others’ changes leaves every group whole', async () => {
-  const { id, ana, ben, cy } = await crew(server);
-  await befriend(ana, ben);
-  const [open, closed] = [await groupOf(cy), await groupOf(ana)];
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
+  await createAcceptedContact(ana, ben);
+  const [open, closed] = [await createTestGroup(cy), await createTestGroup(ana)];
   const attempts = [
     ben.api.join(open.id),
     ana.api.invite(closed.id, [ben.id]),
     ben.api.deleteAccount(),
-    ben.api.foundGroup({ name: 'Last words' }),
+    ben.api.createGroupConversation({ name: 'Last words' }),
     ana.api.patchMember(id, ben.id, { role: 'owner' }),
-    cy.api.askContact({ userId: ben.id }),
+    cy.api.createContactRequest({ userId: ben.id }),
     ben.api.startShare(id, { minutes: 15 }),
     ben.api.deleteAccount(),
   ];
-  for (const code of await Promise.all(attempts.map(refusalOf)))
+  for (const code of await Promise.all(attempts.map(getErrorCode)))
     expect(['accepted', 'unauthorized', 'forbidden', 'not_found']).toContain(code);
   const broken = await server.database.query(
     `select id from conversations left join memberships on conversation_id = id where type = 'group' group by id
@@ -122,7 +122,7 @@ test('deleting an account in the midst of its own and others’ changes leaves e
 });
 
 test('a deletion goes through while another phone is saving the profile', async () => {
-  const { id, ben } = await crew(server);
+  const { id, ben } = await createConnectedGroup(server);
   const { hold, query } = server.database;
   const untilWaiting = (count) =>
     expect
@@ -134,9 +134,9 @@ test('a deletion goes through while another phone is saving the profile', async 
       .toHaveLength(count);
 
   const busyGroup = await hold('select from conversations where id = $1 for update', [id]);
-  const deletion = refusalOf(ben.api.deleteAccount());
+  const deletion = getErrorCode(ben.api.deleteAccount());
   await untilWaiting(1);
-  const saving = refusalOf(ben.api.patchAccount({ pushToken: 'bens-tablet', avatarKey: null }));
+  const saving = getErrorCode(ben.api.patchAccount({ pushToken: 'bens-tablet', avatarKey: null }));
   await untilWaiting(2);
   await busyGroup.release();
   expect([await deletion, await saving]).toEqual(['accepted', 'unauthorized']);

@@ -1,8 +1,8 @@
 import { CALL_RING_MS } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { befriend, groupOf, personAt } from '../support/people';
+import { createAcceptedContact, createTestGroup, personAt } from '../support/people';
 import { startTestServer } from '../support/server';
-import { refusalOf } from './crew';
+import { getErrorCode } from './crew';
 import { meet } from './social';
 
 const server = await startTestServer();
@@ -10,7 +10,7 @@ afterAll(() => server.close());
 
 async function contacts() {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  const contact = await befriend(ana, ben);
+  const contact = await createAcceptedContact(ana, ben);
   return { id: contact.conversationId, contact, ana, ben };
 }
 
@@ -60,7 +60,7 @@ test.each([
     const { id, ana, ben } = pair;
     await ana.api.ring(id);
     const other = pair[who] === ana ? ben : ana;
-    expect(await refusalOf(other.api.replyToCall(id, { action }))).toBe('forbidden');
+    expect(await getErrorCode(other.api.replyToCall(id, { action }))).toBe('forbidden');
     await pair[who].api.replyToCall(id, { action });
     expect(await ana.api.replyToCall(id, { action: 'cancel' })).toMatchObject({ state });
     for (const phone of [ana, ben]) expect(await statesHeardBy(phone)).toEqual(['ringing', state]);
@@ -75,7 +75,7 @@ test('a call rings out as missed though the server that placed it is gone, and c
   await other.close();
   await letRingOut(id);
 
-  expect(await refusalOf(ben.api.replyToCall(id, { action: 'answer' }))).toBe('conflict');
+  expect(await getErrorCode(ben.api.replyToCall(id, { action: 'answer' }))).toBe('conflict');
   await ben.waitFor('conversation', ({ notice }) => notice?.kind === 'missedCall');
   expect(await statesHeardBy(ana)).toEqual(['missed']);
   expect((await ana.api.conversation(id)).notice).toBeNull();
@@ -99,9 +99,11 @@ test('two people who call each other at once, on two servers, are in one answere
 
 test('only a contact can be called, and a call stops ringing when the contact ends', async () => {
   const { id, contact, ana, ben } = await contacts();
-  expect(await refusalOf(ana.api.ring((await groupOf(ana, [ben])).id))).toBe('forbidden');
+  expect(await getErrorCode(ana.api.ring((await createTestGroup(ana, [ben])).id))).toBe(
+    'forbidden',
+  );
   await ana.api.ring(id);
-  await ben.api.dropContact(contact.id);
+  await ben.api.deleteContact(contact.id);
   expect(await statesHeardBy(ben)).toEqual(['ringing', 'missed']);
-  expect(await refusalOf(ana.api.ring(id))).toBe('read_only');
+  expect(await getErrorCode(ana.api.ring(id))).toBe('read_only');
 });

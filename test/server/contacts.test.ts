@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { befriend, groupOf } from '../support/people';
+import { createAcceptedContact, createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, refusalOf } from './crew';
+import { createConnectedGroup, getErrorCode } from './crew';
 import { eventsDuring, FIX, meet, replyTo, pinsSeenBy, sharePin } from './social';
 
 const REQUESTS_ALLOWED = 10;
 const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOWED } });
 afterAll(() => server.close());
 
-const ask = (from, to) => from.api.askContact({ userCode: to.user.userCode });
+const ask = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
 const listOf = async (person) => (await person.api.contacts()).items;
 
 test('a request by a sloppily typed code arrives live, and accepting opens a direct chat', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
   const typed = ` ${ben.user.userCode.toLowerCase().replace(/^.{4}/, '$& - ')}`;
-  const request = await ana.api.askContact({ userCode: typed });
+  const request = await ana.api.createContactRequest({ userCode: typed });
   expect(request).toMatchObject({
     status: 'pending',
     conversationId: null,
@@ -24,11 +24,11 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
   });
   expect(await ask(ana, ben)).toEqual(request);
   await ben.waitFor('contacts.changed');
-  expect(await refusalOf(ana.api.answerContact(request.id, { status: 'accepted' }))).toBe(
-    'forbidden',
-  );
+  expect(
+    await getErrorCode(ana.api.respondToContactRequest(request.id, { status: 'accepted' })),
+  ).toBe('forbidden');
 
-  await ben.api.answerContact(request.id, { status: 'accepted' });
+  await ben.api.respondToContactRequest(request.id, { status: 'accepted' });
   const chat = await ana.waitFor('conversation');
   expect(chat).toMatchObject({
     type: 'direct',
@@ -44,22 +44,24 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
 
 test('your own code and an unknown one each get their own message, and guessing is cut off', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  expect(await refusalOf(ask(ana, ana))).toBe('own_code');
+  expect(await getErrorCode(ask(ana, ana))).toBe('own_code');
   for (let guess = 1; guess < REQUESTS_ALLOWED; guess++)
-    expect(await refusalOf(ana.api.askContact({ userCode: `0000000${guess}` }))).toBe(
+    expect(await getErrorCode(ana.api.createContactRequest({ userCode: `0000000${guess}` }))).toBe(
       'unknown_code',
     );
-  expect(await refusalOf(ask(ana, ben))).toBe('rate_limited');
+  expect(await getErrorCode(ask(ana, ben))).toBe('rate_limited');
 });
 
 test('someone can be asked without their code only from a public group that both are in', async () => {
-  const { id, ana, ben, cy } = await crew(server);
-  expect(await ben.api.askContact({ userId: cy.id })).toMatchObject({ status: 'pending' });
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
+  expect(await ben.api.createContactRequest({ userId: cy.id })).toMatchObject({
+    status: 'pending',
+  });
   await ana.api.patchGroup(id, { isPublic: false });
-  await groupOf(ana);
-  const refusal = await replyTo(ben.api.askContact({ userId: ana.id }));
+  await createTestGroup(ana);
+  const refusal = await replyTo(ben.api.createContactRequest({ userId: ana.id }));
   expect(refusal.code).toBe('forbidden');
-  expect(await replyTo(ben.api.askContact({ userId: randomUUID() }))).toEqual(refusal);
+  expect(await replyTo(ben.api.createContactRequest({ userId: randomUUID() }))).toEqual(refusal);
 });
 
 test('two people who ask each other at once become contacts with one direct chat', async () => {
@@ -75,9 +77,9 @@ test('two people who ask each other at once become contacts with one direct chat
 test('a declined request cannot be repeated for 7 days, whatever the asker tries', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
   const { id } = await ask(ana, ben);
-  await ben.api.answerContact(id, { status: 'declined' });
+  await ben.api.respondToContactRequest(id, { status: 'declined' });
   expect([await listOf(ana), await listOf(ben)]).toEqual([[], []]);
-  expect(await refusalOf(ana.api.dropContact(id))).toBe('not_found');
+  expect(await getErrorCode(ana.api.deleteContact(id))).toBe('not_found');
   await ana.api.block(ben.id);
   await ana.api.unblock(ben.id);
 
@@ -87,33 +89,33 @@ test('a declined request cannot be repeated for 7 days, whatever the asker tries
       time,
     ]);
   await declinedAgo('167 hours');
-  expect(await refusalOf(ask(ana, ben))).toBe('forbidden');
+  expect(await getErrorCode(ask(ana, ben))).toBe('forbidden');
   await declinedAgo('169 hours');
   expect(await ask(ana, ben)).toMatchObject({ status: 'pending' });
 });
 
 test('whoever declined can ask at once, and can take that request back', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  await ben.api.answerContact((await ask(ana, ben)).id, { status: 'declined' });
+  await ben.api.respondToContactRequest((await ask(ana, ben)).id, { status: 'declined' });
   const request = await ask(ben, ana);
   expect(request).toMatchObject({ status: 'pending', requesterId: ben.id });
-  await ben.api.dropContact(request.id);
-  expect(await refusalOf(ana.api.answerContact(request.id, { status: 'accepted' }))).toBe(
-    'not_found',
-  );
+  await ben.api.deleteContact(request.id);
+  expect(
+    await getErrorCode(ana.api.respondToContactRequest(request.id, { status: 'accepted' })),
+  ).toBe('not_found');
 });
 
 test('removing a contact makes the chat read-only on both phones, and reconnecting reuses it', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  const { id, conversationId } = await befriend(ana, ben);
+  const { id, conversationId } = await createAcceptedContact(ana, ben);
   await ana.say(conversationId, 'Hello');
-  await ana.api.dropContact(id);
+  await ana.api.deleteContact(id);
   for (const person of [ana, ben]) {
     await person.waitFor('conversation', ({ canSend }) => !canSend);
     await expect(person.say(conversationId, 'Still there?')).rejects.toThrow(READ_ONLY_REASON);
   }
   const reopened = ben.next('conversation');
-  await befriend(ben, ana);
+  await createAcceptedContact(ben, ana);
   expect(await reopened).toMatchObject({
     id: conversationId,
     canSend: true,
@@ -123,24 +125,24 @@ test('removing a contact makes the chat read-only on both phones, and reconnecti
 
 test('a direct chat keeps its two members', async () => {
   const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
-  const { conversationId: id } = await befriend(ana, ben);
-  await befriend(ana, cy);
+  const { conversationId: id } = await createAcceptedContact(ana, ben);
+  await createAcceptedContact(ana, cy);
   const { api } = ana;
   const attempts = [
     api.invite(id, [cy.id]),
-    api.dropMember(id, ana.id),
-    api.dropMember(id, ben.id),
+    api.deleteMembership(id, ana.id),
+    api.deleteMembership(id, ben.id),
     api.patchMember(id, ben.id, { role: 'owner' }),
     api.patchGroup(id, { isPublic: true }),
     api.deleteGroup(id),
   ];
-  expect(new Set(await Promise.all(attempts.map(refusalOf)))).toEqual(new Set(['forbidden']));
-  expect(await refusalOf(cy.api.join(id))).toBe('not_found');
+  expect(new Set(await Promise.all(attempts.map(getErrorCode)))).toEqual(new Set(['forbidden']));
+  expect(await getErrorCode(cy.api.join(id))).toBe('not_found');
 });
 
 test('a new name reaches the other half of a direct chat, and a push token reaches nobody', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  await befriend(ana, ben);
+  await createAcceptedContact(ana, ben);
   expect(
     await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
   ).toMatchObject([
@@ -151,16 +153,16 @@ test('a new name reaches the other half of a direct chat, and a push token reach
 });
 
 test('a blocked person cannot invite, ask or talk directly, and is silent for the blocker alone', async () => {
-  const { id, ana, ben, cy } = await crew(server);
-  const { conversationId } = await befriend(ana, ben);
-  const bens = await groupOf(ben);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
+  const { conversationId } = await createAcceptedContact(ana, ben);
+  const bens = await createTestGroup(ben);
   await ana.api.block(ben.id);
   expect(await ana.waitFor('blocks.changed')).toEqual({ blockedIds: [ben.id] });
   expect((await ana.api.blocks()).items).toMatchObject([{ displayName: 'Ben' }]);
 
-  expect(await refusalOf(ben.api.invite(bens.id, [ana.id]))).toBe('forbidden');
-  expect(await refusalOf(ben.api.askContact({ userId: ana.id }))).toBe('forbidden');
-  expect(await refusalOf(ben.talk(conversationId))).toBe('read_only');
+  expect(await getErrorCode(ben.api.invite(bens.id, [ana.id]))).toBe('forbidden');
+  expect(await getErrorCode(ben.api.createContactRequest({ userId: ana.id }))).toBe('forbidden');
+  expect(await getErrorCode(ben.talk(conversationId))).toBe('read_only');
   await expect(ask(ana, ben)).rejects.toThrow(/Unblock/);
   const clip = await ben.talk(id);
   expect(await ana.receive(clip)).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
@@ -168,11 +170,11 @@ test('a blocked person cannot invite, ask or talk directly, and is silent for th
 
   await ana.api.unblock(ben.id);
   expect(await listOf(ana)).toEqual([]);
-  expect(await befriend(ben, ana)).toMatchObject({ conversationId });
+  expect(await createAcceptedContact(ben, ana)).toMatchObject({ conversationId });
 });
 
 test('neither side of a block sees the other’s pin, until it is lifted', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await sharePin(ana, id);
   await sharePin(ben, id);
   await ana.api.block(ben.id);
@@ -181,7 +183,9 @@ test('neither side of a block sees the other’s pin, until it is lifted', async
     [ben, ana],
   ]) {
     expect(await one.waitFor('location.ended')).toEqual({ conversationId: id, userId: other.id });
-    expect(await eventsDuring(one, () => other.api.moveShare(id, { ...FIX, lat: 1 }))).toEqual([]);
+    expect(
+      await eventsDuring(one, () => other.api.updateSharedLocation(id, { ...FIX, lat: 1 })),
+    ).toEqual([]);
     expect(await pinsSeenBy(one, id)).toMatchObject([{ userId: one.id }]);
   }
   expect(await pinsSeenBy(cy, id)).toHaveLength(2);
@@ -192,9 +196,9 @@ test('neither side of a block sees the other’s pin, until it is lifted', async
 
 /** All that Ben hears as Ana turns away from him, and is then told when he tries to reach her. */
 async function asBenSeesIt(begin, turnAway, { asksAgain }) {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const tie = await begin(ben, ana);
-  const own = await groupOf(ben);
+  const own = await createTestGroup(ben);
   const events = await eventsDuring(ben, () => turnAway(ana.api, tie.id, ben.id));
   const chat = tie.conversationId ?? randomUUID();
   const { api } = ben;
@@ -209,12 +213,12 @@ async function asBenSeesIt(begin, turnAway, { asksAgain }) {
     ],
     ...[
       api.invite(own.id, [ana.id]),
-      api.dropContact(tie.id),
+      api.deleteContact(tie.id),
       api.ring(chat),
       api.startShare(chat, { minutes: 15 }),
       ben.say(chat, 'Why?'),
     ],
-    ...(asksAgain ? [ask(ben, ana), api.askContact({ userId: ana.id })] : []),
+    ...(asksAgain ? [ask(ben, ana), api.createContactRequest({ userId: ana.id })] : []),
   ];
   const replies = await Promise.all(attempts.map(replyTo));
   return JSON.stringify({ events, replies }, null, 1).replace(
@@ -226,14 +230,14 @@ async function asBenSeesIt(begin, turnAway, { asksAgain }) {
 const block = (api, _tieId, userId) => api.block(userId);
 
 test('to a contact, being blocked looks exactly like being removed', async () => {
-  const remove = (api, tieId) => api.dropContact(tieId);
-  const blocked = await asBenSeesIt(befriend, block, { asksAgain: false });
-  expect(blocked).toBe(await asBenSeesIt(befriend, remove, { asksAgain: false }));
+  const remove = (api, tieId) => api.deleteContact(tieId);
+  const blocked = await asBenSeesIt(createAcceptedContact, block, { asksAgain: false });
+  expect(blocked).toBe(await asBenSeesIt(createAcceptedContact, remove, { asksAgain: false }));
   expect(blocked).toContain(READ_ONLY_REASON);
 });
 
 test('to someone who asks, being blocked looks exactly like being declined', async () => {
-  const decline = (api, tieId) => api.answerContact(tieId, { status: 'declined' });
+  const decline = (api, tieId) => api.respondToContactRequest(tieId, { status: 'declined' });
   const blocked = await asBenSeesIt(ask, block, { asksAgain: true });
   expect(blocked).toBe(await asBenSeesIt(ask, decline, { asksAgain: true }));
   expect(blocked).not.toMatch(/block/i);

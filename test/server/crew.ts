@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { CLIP } from '@farhail/protocol';
-import { groupOf, signIn } from '../support/people';
+import { createTestGroup, signIn } from '../support/people';
 
 export const fixture = (path: string) =>
   readFileSync(new URL(`../fixtures/${path}`, import.meta.url));
@@ -20,12 +20,12 @@ export function padded(mp4: Buffer, size: number) {
 /** A person and their open socket, as one. */
 export async function online(person) {
   const phone = await person.connect();
-  const takeSlot = async () =>
-    (await person.api.takeSlot({ kind: 'voice', contentType: CLIP.contentType })).mediaKey;
+  const createUploadSlot = async () =>
+    (await person.api.createUploadSlot({ kind: 'voice', contentType: CLIP.contentType })).mediaKey;
   return {
     ...person,
     ...phone,
-    takeSlot,
+    createUploadSlot,
     seqs: () =>
       phone
         .heard('message')
@@ -38,14 +38,14 @@ export async function online(person) {
       ),
     /** Sends a clip as the app does: its pieces, and `send` right behind them. */
     talk: async (conversationId: string, clip = SHORT_CLIP, extra = {}) =>
-      phone.send({ conversationId, ...phone.emitPieces(await takeSlot(), clip), ...extra }),
+      phone.send({ conversationId, ...phone.emitPieces(await createUploadSlot(), clip), ...extra }),
   };
 }
 
 /** A new public group that Ana owns, with Ben and Cy in it and all three connected. */
-export async function crew(server) {
+export async function createConnectedGroup(server) {
   const people = await Promise.all(['Ana', 'Ben', 'Cy'].map((name) => signIn(server, name)));
-  const { id } = await groupOf(people[0], people.slice(1));
+  const { id } = await createTestGroup(people[0], people.slice(1));
   const [ana, ben, cy] = await Promise.all(people.map(online));
   return { id, ana, ben, cy };
 }
@@ -77,7 +77,7 @@ export async function wholeHistory({ api }, conversationId: string) {
 }
 
 /** The code of the refusal that an attempt ends in. */
-export const refusalOf = (attempt: Promise<unknown>) =>
+export const getErrorCode = (attempt: Promise<unknown>) =>
   attempt.then(
     () => 'accepted',
     (error) => error.code ?? error,

@@ -2,7 +2,7 @@ import { DELETED_USER_NAME } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { BATCH } from '../../server/src/domain/leftovers';
 import { startTestServer } from '../support/server';
-import { crew, wholeHistory } from './crew';
+import { createConnectedGroup, wholeHistory } from './crew';
 
 const MULTI_BATCH_COUNT = BATCH + 20;
 
@@ -11,7 +11,12 @@ afterAll(() => server.close());
 
 /** A group in which `blocker` has blocked `sender`, who has sent `messageCount` texts. */
 async function createGroupWithBlock(messageCount = 1) {
-  const { id: groupId, ana: blocker, ben: sender, cy: otherMember } = await crew(server);
+  const {
+    id: groupId,
+    ana: blocker,
+    ben: sender,
+    cy: otherMember,
+  } = await createConnectedGroup(server);
   await blocker.api.block(sender.id);
   await server.database.query(
     `with updated as (update conversations set last_seq = $3 where id = $1)
@@ -62,7 +67,7 @@ test('messages past the first batch are hidden before the sweep', async () => {
 test('messages past the first batch are hidden after the sweep', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock(MULTI_BATCH_COUNT);
   await sender.api.deleteAccount();
-  await server.sweep();
+  await server.runCleanup();
   expect(await countHiddenMessages(blocker, groupId)).toBe(MULTI_BATCH_COUNT);
 });
 
@@ -75,7 +80,7 @@ test('unblocking a deleted account reveals no message', async () => {
 
 test('a blocker who shares no conversation with the account gets user.deleted', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock();
-  await sender.api.dropMember(groupId, sender.id);
+  await sender.api.deleteMembership(groupId, sender.id);
   await sender.api.deleteAccount();
   expect(await blocker.waitFor('user.deleted')).toEqual({ userId: sender.id });
 });
@@ -93,12 +98,12 @@ test('the sweep deletes a block once the deleted account has no messages', async
   const { groupId, blocker, sender } = await createGroupWithBlock();
   await sender.api.deleteAccount();
   await blocker.api.deleteGroup(groupId);
-  await server.sweep();
+  await server.runCleanup();
   expect(await selectBlockRows(blocker.id)).toHaveLength(0);
 });
 
 test('the sweep keeps a block against an existing account that has no messages', async () => {
   const { blocker } = await createGroupWithBlock(0);
-  await server.sweep();
+  await server.runCleanup();
   expect(await selectBlockRows(blocker.id)).toHaveLength(1);
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MAX_GROUP_MEMBERS, tagsInCommon } from '@farhail/protocol';
+import { DAY, MAX_GROUP_MEMBERS, intersectTags } from '@farhail/protocol';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { MANY_MATCHES } from '../../server/src/domain/discovery/ranking';
-import { groupOf, signIn } from '../support/people';
+import { createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { refusalOf } from './crew';
+import { getErrorCode } from './crew';
 import { addExtras, meet, replyTo } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
@@ -17,7 +17,7 @@ const INTERESTS = ['hiking', 'driving'];
 const me = await signIn(server, 'Me', { interestTags: INTERESTS });
 
 async function group(name, tags = [], { members = 1, talked = '', isPublic = true } = {}) {
-  const { id } = await owner.api.foundGroup({ name, tags, isPublic });
+  const { id } = await owner.api.createGroupConversation({ name, tags, isPublic });
   if (members > 1) await addExtras(server, id, members - 1);
   if (talked) {
     await owner.say(id, 'Hello');
@@ -63,8 +63,8 @@ test('groups I am in, full ones and ones I was removed from are not suggested, a
   await me.api.join(await group('Club mine', INTERESTS));
   await group('Club full', INTERESTS, { members: MAX_GROUP_MEMBERS });
   await group('Club open', INTERESTS, { members: 9 });
-  const { id } = await groupOf(owner, [me], { name: 'Club former', tags: INTERESTS });
-  await owner.api.dropMember(id, me.id);
+  const { id } = await createTestGroup(owner, [me], { name: 'Club former', tags: INTERESTS });
+  await owner.api.deleteMembership(id, me.id);
   expect(namesIn(await me.api.findGroups({}))).toEqual(['Club open']);
   const { items } = await me.api.findGroups({ q: 'club' });
   expect(items.map(({ standing }) => standing)).toEqual(['full', 'open', 'member', 'removed']);
@@ -115,10 +115,12 @@ test('in a group of 200 the preview counts the three who share my tags, and join
   await me.api.join(id);
   expect(await me.api.previewGroup(id)).toMatchObject({ standing: 'member', likeMindedCount: 3 });
   const alike = (await me.api.members(id)).items.filter(
-    ({ userId, interestTags }) => userId !== me.id && tagsInCommon(interestTags, INTERESTS).length,
+    ({ userId, interestTags }) => userId !== me.id && intersectTags(interestTags, INTERESTS).length,
   );
   expect(alike).toHaveLength(3);
-  expect(await me.api.askContact({ userId: alike[0].userId })).toMatchObject({ status: 'pending' });
+  expect(await me.api.createContactRequest({ userId: alike[0].userId })).toMatchObject({
+    status: 'pending',
+  });
 });
 
 test('a private group looks as if it did not exist, to its owner’s search too', async () => {
@@ -199,7 +201,7 @@ test('a page can be asked for again, and a search left for over a day says so', 
   expect(await me.api.findGroups({ cursor })).toEqual(second);
 
   await query(`update shown_pages set expires_at = expires_at - interval '25 hours'`);
-  await server.sweep();
+  await server.runCleanup();
   await expect(me.api.findGroups({ cursor: second.next })).rejects.toThrow(/Search again/);
-  expect(await refusalOf(me.api.findGroups({ cursor: 'interests.1.' }))).toBe('invalid');
+  expect(await getErrorCode(me.api.findGroups({ cursor: 'interests.1.' }))).toBe('invalid');
 });

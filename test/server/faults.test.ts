@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startFaultyProxy } from '../support/faultyProxy';
-import { befriend } from '../support/people';
+import { createAcceptedContact } from '../support/people';
 import { createHome, NO_LIMITS, startTestServer } from '../support/server';
-import { crew, download, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+import {
+  createConnectedGroup,
+  download,
+  getErrorCode,
+  SHORT_CLIP,
+  upTo,
+  wholeHistory,
+} from './crew';
 
 const home = await createHome();
 const postgres = await startFaultyProxy(home.database.url);
@@ -24,7 +31,7 @@ const log = () => server.logLines.join('');
 const health = async () => (await fetch(`${server.url}/health`)).status;
 
 test('when the answer to a commit is lost, listeners are told to catch up and the retry is no second message', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const request = {
     clientId: randomUUID(),
     conversationId: id,
@@ -32,7 +39,7 @@ test('when the answer to a commit is lost, listeners are told to catch up and th
     body: 'Did you get this?',
   };
   postgres.loseAnswerTo('commit', request.body);
-  expect(await refusalOf(ana.send(request))).toBe('unavailable');
+  expect(await getErrorCode(ana.send(request))).toBe('unavailable');
 
   await ben.waitFor('resync');
   const caughtUp = await wholeHistory(ben, id);
@@ -40,14 +47,14 @@ test('when the answer to a commit is lost, listeners are told to catch up and th
 });
 
 test('database connections dropped during talk lose and double nothing', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   const outcomes = new Set();
   cy.socket.on('message', ({ seq }) => seq % 2 && postgres.dropConnections());
 
   async function talkOn(talker) {
     for (const clientId of upTo(15).map(() => randomUUID())) {
       for (let outcome; outcome !== 'accepted'; outcomes.add(outcome))
-        outcome = await refusalOf(talker.talk(id, SHORT_CLIP, { clientId }));
+        outcome = await getErrorCode(talker.talk(id, SHORT_CLIP, { clientId }));
     }
   }
   await Promise.all([ana, ben].map(talkOn));
@@ -62,12 +69,12 @@ test('database connections dropped during talk lose and double nothing', async (
 });
 
 test('while the database is away the server says so, logs no address, and then carries on', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   postgres.cut();
   expect(await health()).toBe(503);
   await expect(ana.say(id, 'Hello?')).rejects.toThrow('database is unavailable');
-  expect(await refusalOf(ana.api.requestCode(ana.email))).toBe('unavailable');
-  expect(await refusalOf(ana.connect())).toBe('unavailable');
+  expect(await getErrorCode(ana.api.requestCode(ana.email))).toBe('unavailable');
+  expect(await getErrorCode(ana.connect())).toBe('unavailable');
 
   postgres.restore();
   await expect.poll(health).toBe(200);
@@ -77,11 +84,11 @@ test('while the database is away the server says so, logs no address, and then c
 });
 
 test('while the media store is away no clip is acknowledged, text still flows, and then clips do too', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await rename(home.mediaDir, `${home.mediaDir}-away`);
   await writeFile(home.mediaDir, 'not a folder');
   await expect(ana.talk(id)).rejects.toThrow('media store is unavailable');
-  expect(await refusalOf(ana.upload('voice', SHORT_CLIP))).toBe('unavailable');
+  expect(await getErrorCode(ana.upload('voice', SHORT_CLIP))).toBe('unavailable');
   await ana.say(id, 'Typing instead');
 
   await rm(home.mediaDir);
@@ -91,7 +98,7 @@ test('while the media store is away no clip is acknowledged, text still flows, a
 });
 
 test('a failing push sender costs no clip, and its token stays out of the log', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   cy.close();
   await cy.api.patchAccount({ pushToken: 'token-of-cy' });
   await ben.receive(await ana.talk(id));
@@ -100,13 +107,13 @@ test('a failing push sender costs no clip, and its token stays out of the log', 
 });
 
 test('a cancelled query in a direct send is reported as unavailable', async () => {
-  const { ana, ben } = await crew(server);
-  const { conversationId } = await befriend(ana, ben);
+  const { ana, ben } = await createConnectedGroup(server);
+  const { conversationId } = await createAcceptedContact(ana, ben);
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
   const lock = await home.database.hold('select from slots where key = $1 for update', [mediaKey]);
   onTestFinished(lock.release);
 
-  const refusal = refusalOf(ana.send({ conversationId, kind: 'voice', mediaKey }));
+  const refusal = getErrorCode(ana.send({ conversationId, kind: 'voice', mediaKey }));
   const cancelBlockedQueries = () =>
     home.database.query(
       `select pg_cancel_backend(pid) from pg_stat_activity

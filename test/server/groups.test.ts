@@ -1,8 +1,8 @@
 import { MAX_GROUP_MEMBERS } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { befriend, groupOf, signIn } from '../support/people';
+import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, refusalOf } from './crew';
+import { createConnectedGroup, getErrorCode } from './crew';
 import { addExtras, eventsDuring, FIX, meet, replyTo, pinsSeenBy, sharePin } from './social';
 
 const server = await startTestServer({ limits: { groupsPerAccount: 3 } });
@@ -27,7 +27,7 @@ test('a new group is private, and its details are tidied', async () => {
 });
 
 test('an edit reaches every member, and leaves the other details alone', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await ana.api.patchGroup(id, { description: 'Night shift', tags: ['taxi'] });
   await ana.api.patchGroup(id, {});
   await ana.api.patchGroup(id, { name: 'Fleet South' });
@@ -37,7 +37,7 @@ test('an edit reaches every member, and leaves the other details alone', async (
 });
 
 test('joining twice, even at once, changes nothing', async () => {
-  const { id, ana } = await crew(server);
+  const { id, ana } = await createConnectedGroup(server);
   const dee = await signIn(server, 'Dee');
   await Promise.all([dee.api.join(id), dee.api.join(id)]);
   expect(await ana.api.join(id)).toMatchObject({ role: 'owner', memberCount: 4 });
@@ -45,26 +45,26 @@ test('joining twice, even at once, changes nothing', async () => {
 
 test('of 20 people racing for the 500th place, one gets it', async () => {
   const [ana, friend] = await meet(server, 'Ana', 'Friend');
-  await befriend(ana, friend);
-  const { id } = await groupOf(ana);
+  await createAcceptedContact(ana, friend);
+  const { id } = await createTestGroup(ana);
   await addExtras(server, id, MAX_GROUP_MEMBERS - 2);
   const racers = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
 
-  const codes = await Promise.all(racers.map((racer) => refusalOf(racer.api.join(id))));
+  const codes = await Promise.all(racers.map((racer) => getErrorCode(racer.api.join(id))));
   expect(codes.toSorted()).toEqual(['accepted', ...Array(19).fill('group_full')]);
   expect((await ana.api.members(id)).items).toHaveLength(MAX_GROUP_MEMBERS);
-  expect(await refusalOf(ana.api.invite(id, [friend.id]))).toBe('group_full');
+  expect(await getErrorCode(ana.api.invite(id, [friend.id]))).toBe('group_full');
 
   const winner = racers[codes.indexOf('accepted')];
   expect((await winner.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
-  await winner.api.dropMember(id, winner.id);
+  await winner.api.deleteMembership(id, winner.id);
   expect((await friend.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
 });
 
 test('an invited contact is added at once, is told by whom, and sees the history as read', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  await befriend(ana, ben);
-  const { id } = await groupOf(ana, [], { isPublic: false });
+  await createAcceptedContact(ana, ben);
+  const { id } = await createTestGroup(ana, [], { isPublic: false });
   await ana.say(id, 'Earlier');
   await ana.api.invite(id, [ben.id, ben.id]);
 
@@ -82,42 +82,42 @@ test('an invited contact is added at once, is told by whom, and sees the history
 
 test('an invitation that includes a stranger adds nobody', async () => {
   const [ana, ben, stranger] = await meet(server, 'Ana', 'Ben', 'Stranger');
-  await befriend(ana, ben);
-  await ana.api.askContact({ userCode: stranger.user.userCode });
-  const { id } = await groupOf(ana);
-  expect(await refusalOf(ana.api.invite(id, [ben.id, stranger.id]))).toBe('forbidden');
+  await createAcceptedContact(ana, ben);
+  await ana.api.createContactRequest({ userCode: stranger.user.userCode });
+  const { id } = await createTestGroup(ana);
+  expect(await getErrorCode(ana.api.invite(id, [ben.id, stranger.id]))).toBe('forbidden');
   expect((await ana.api.members(id)).items).toHaveLength(1);
 });
 
 test('someone removed while connected gets no further clip, pin or link, and cannot join until invited', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await ana.api.patchMember(id, cy.id, { role: 'admin' });
   await sharePin(ana, id);
   await sharePin(ben, id);
-  await cy.api.dropMember(id, ben.id);
+  await cy.api.deleteMembership(id, ben.id);
   expect(await ben.waitFor('conversation.gone')).toEqual({ conversationId: id, reason: 'removed' });
   expect(await ana.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
 
   const afterwards = await eventsDuring(ben, async () => {
     await ana.ask('member.speaking', { conversationId: id, speaking: true });
     await cy.receive(await ana.talk(id));
-    await ana.api.moveShare(id, FIX);
+    await ana.api.updateSharedLocation(id, FIX);
     await ana.api.patchGroup(id, { name: 'Without Ben' });
   });
   expect(afterwards).toEqual([]);
-  expect(await refusalOf(ben.api.history(id, {}))).toBe('not_a_member');
-  expect(await refusalOf(ben.api.join(id))).toBe('removed');
+  expect(await getErrorCode(ben.api.history(id, {}))).toBe('not_a_member');
+  expect(await getErrorCode(ben.api.join(id))).toBe('removed');
 
-  await befriend(ana, ben);
+  await createAcceptedContact(ana, ben);
   await ana.api.invite(id, [ben.id]);
-  await ben.api.dropMember(id, ben.id);
+  await ben.api.deleteMembership(id, ben.id);
   expect(await ben.api.join(id)).toMatchObject({ memberCount: 3 });
 });
 
 test('a stranger who joins a group that turned public gets none of the earlier messages or pins', async () => {
   const [ana, ben, stranger] = await meet(server, 'Ana', 'Ben', 'Stranger');
-  await befriend(ana, ben);
-  const { id } = await groupOf(ana, [], { isPublic: false });
+  await createAcceptedContact(ana, ben);
+  const { id } = await createTestGroup(ana, [], { isPublic: false });
   await ana.api.invite(id, [ben.id]);
   await ana.say(id, 'The gate code is 4711');
   await sharePin(ben, id);
@@ -125,7 +125,7 @@ test('a stranger who joins a group that turned public gets none of the earlier m
   await ana.api.patchGroup(id, { isPublic: true });
   await ben.waitFor('conversation', ({ notice }) => notice?.kind === 'madePublic');
   expect(await ben.waitFor('location.cleared')).toEqual({ conversationId: id });
-  expect(await refusalOf(ben.api.moveShare(id, FIX))).toBe('share_ended');
+  expect(await getErrorCode(ben.api.updateSharedLocation(id, FIX))).toBe('share_ended');
 
   expect((await stranger.api.previewGroup(id)).lastMessageAt).toBeNull();
   expect(await stranger.api.join(id)).toMatchObject({
@@ -137,7 +137,7 @@ test('a stranger who joins a group that turned public gets none of the earlier m
   await ana.say(id, 'Welcome');
   // Saving the form again is not a second turn.
   await ana.api.patchGroup(id, { isPublic: true });
-  await stranger.api.dropMember(id, stranger.id);
+  await stranger.api.deleteMembership(id, stranger.id);
   await stranger.api.join(id);
   for (const query of [{}, { after: 0 }])
     expect((await stranger.api.history(id, query)).items).toMatchObject([{ body: 'Welcome' }]);
@@ -145,9 +145,9 @@ test('a stranger who joins a group that turned public gets none of the earlier m
 });
 
 test('handing a group over leaves one owner, and the former one free to go', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   const codes = await Promise.all(
-    [ben, cy].map((heir) => refusalOf(ana.api.patchMember(id, heir.id, { role: 'owner' }))),
+    [ben, cy].map((heir) => getErrorCode(ana.api.patchMember(id, heir.id, { role: 'owner' }))),
   );
   expect(codes.toSorted()).toEqual(['accepted', 'forbidden']);
   const [heir, other] = codes[0] === 'accepted' ? [ben, cy] : [cy, ben];
@@ -159,28 +159,30 @@ test('handing a group over leaves one owner, and the former one free to go', asy
     { userId: ana.id, role: 'admin' },
     { userId: other.id, role: 'member' },
   ]);
-  await ana.api.dropMember(id, ana.id);
+  await ana.api.deleteMembership(id, ana.id);
   expect(await ana.waitFor('conversation.gone')).toMatchObject({ reason: 'left' });
   await other.waitFor('conversation.changed', ({ memberCount }) => memberCount === 2);
 });
 
 test('a deleted group goes from every phone, and from search', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await ben.talk(id);
   await sharePin(ben, id);
   await ana.api.deleteGroup(id);
   expect(await ben.waitFor('conversation.gone')).toEqual({ conversationId: id, reason: 'deleted' });
   expect((await ben.api.conversations()).items).toEqual([]);
-  expect(await refusalOf(ben.api.previewGroup(id))).toBe('not_found');
+  expect(await getErrorCode(ben.api.previewGroup(id))).toBe('not_found');
 });
 
 test('an account is held to its number of groups, however it gets into them', async () => {
   const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
-  await befriend(ana, cy);
-  const groups = await Promise.all([ana, ana, ben, ben, ben].map((owner) => groupOf(owner)));
-  const codes = await Promise.all(groups.slice(1).map(({ id }) => refusalOf(cy.api.join(id))));
+  await createAcceptedContact(ana, cy);
+  const groups = await Promise.all(
+    [ana, ana, ben, ben, ben].map((owner) => createTestGroup(owner)),
+  );
+  const codes = await Promise.all(groups.slice(1).map(({ id }) => getErrorCode(cy.api.join(id))));
   expect(codes.toSorted()).toEqual(['accepted', 'accepted', 'accepted', 'limit_reached']);
-  expect(await refusalOf(groupOf(cy))).toBe('limit_reached');
+  expect(await getErrorCode(createTestGroup(cy))).toBe('limit_reached');
   expect((await replyTo(ana.api.invite(groups[0].id, [cy.id]))).message).toMatch(
     /3 groups, and Cy/,
   );

@@ -2,7 +2,7 @@ import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { personAt, rawRequest, signIn } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
-import { crew, online, refusalOf, SHORT_CLIP, upTo } from './crew';
+import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo } from './crew';
 
 const home = await createHome();
 afterAll(home.remove);
@@ -47,29 +47,33 @@ test.each([
 });
 
 test('someone who sends or uploads too fast is told when to go on, and nobody else is slowed', async () => {
-  const { id, ana, ben } = await crew(await serverWith({ limits: { sends: 1, uploads: 1 } }));
+  const { id, ana, ben } = await createConnectedGroup(
+    await serverWith({ limits: { sends: 1, uploads: 1 } }),
+  );
   const tooFast = await Promise.allSettled([
     ana.say(id, '1'),
     ana.say(id, '2'),
-    ana.takeSlot(),
-    ana.takeSlot(),
+    ana.createUploadSlot(),
+    ana.createUploadSlot(),
   ]);
-  const slowDown = { code: 'rate_limited', retryAfterMs: expect.any(Number), isFinal: false };
+  const slowDown = { code: 'rate_limited', retryAfterMs: expect.any(Number), isPermanent: false };
   expect(tooFast.flatMap(({ reason }) => reason ?? [])).toMatchObject([slowDown, slowDown]);
   expect((await ben.talk(id)).seq).toBe(2);
 });
 
 test('an account whose storage is full is told so, and can go on once there is room', async () => {
   const server = await serverWith({ limits: { storedBytes: SHORT_CLIP.length } });
-  const { id, ana } = await crew(server);
-  const takenEarlier = await ana.takeSlot();
+  const { id, ana } = await createConnectedGroup(server);
+  const takenEarlier = await ana.createUploadSlot();
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
-  await expect(ana.takeSlot()).rejects.toThrow('storage is full');
+  await expect(ana.createUploadSlot()).rejects.toThrow('storage is full');
   expect(
-    await refusalOf(ana.send({ conversationId: id, ...ana.emitPieces(takenEarlier, SHORT_CLIP) })),
+    await getErrorCode(
+      ana.send({ conversationId: id, ...ana.emitPieces(takenEarlier, SHORT_CLIP) }),
+    ),
   ).toBe('limit_reached');
   await ana.ask('discard', { mediaKey });
-  expect(await refusalOf(ana.talk(id))).toBe('accepted');
+  expect(await getErrorCode(ana.talk(id))).toBe('accepted');
 });
 
 test('storage counts old and new files on every server, and comes back when old ones go', async () => {
@@ -83,22 +87,22 @@ test('storage counts old and new files on every server, and comes back when old 
   );
   const tooLate = await ana.ask('piece', { mediaKey: key, offset: 0, bytes: Buffer.from('clip') });
   expect(tooLate.error.code).toBe('upload_incomplete');
-  await ana.takeSlot();
+  await ana.createUploadSlot();
 
   await personAt(second.url, ana).upload('voice', SHORT_CLIP);
-  expect(await refusalOf(ana.takeSlot())).toBe('limit_reached');
+  expect(await getErrorCode(ana.createUploadSlot())).toBe('limit_reached');
   await home.database.query('delete from slots where key = $1', [key]);
-  expect(await refusalOf(ana.takeSlot())).toBe('accepted');
+  expect(await getErrorCode(ana.createUploadSlot())).toBe('accepted');
 });
 
 test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {
   const ana = await online(await signIn(await serverWith({ limits: { socketsPerAccount: 1 } })));
-  expect(await refusalOf(ana.connect())).toBe('limit_reached');
+  expect(await getErrorCode(ana.connect())).toBe('limit_reached');
   expect(
     (await ana.request('PATCH', '/me', { displayName: 'x'.repeat(64 * KIB) })).body.error.code,
   ).toBe('too_large');
 
   ana.socket.emit('send', 'x'.repeat(128 * KIB));
   await expect.poll(() => ana.socket.connected).toBe(false);
-  await expect.poll(() => refusalOf(ana.connect())).toBe('accepted');
+  await expect.poll(() => getErrorCode(ana.connect())).toBe('accepted');
 });

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, Problem } from '@farhail/protocol';
+import { ERROR_STATUS, ApiErrorBody } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { setStage } from './surface/stage';
@@ -110,7 +110,7 @@ function holesIn(use) {
 
 function expectClearRefusal(error, what = '') {
   expect(error, `${what} was accepted`).toBeDefined();
-  const { code, message } = Problem.parse(error);
+  const { code, message } = ApiErrorBody.parse(error);
   expect(ERROR_STATUS[code], `${what}: ${message}`).toBeLessThan(500);
   expect(message, what).toMatch(/^\p{Lu}.{8,120}\.$/u);
 }

@@ -1,15 +1,23 @@
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
-import { MEDIA_LIMITS, MEDIA_LINK_LIFE_MS, MIB, VIDEO } from '@farhail/protocol';
+import { MEDIA_LIMITS, SIGNED_URL_TTL_MS, MIB, VIDEO } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { crew, download, fixture, padded, refusalOf, SHORT_CLIP, storedKeys } from './crew';
+import {
+  createConnectedGroup,
+  download,
+  fixture,
+  padded,
+  getErrorCode,
+  SHORT_CLIP,
+  storedKeys,
+} from './crew';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
-const { id, ana, ben } = await crew(server);
+const { id, ana, ben } = await createConnectedGroup(server);
 
 const MOVIE = fixture('media/video-2s.mp4');
 const FRAGMENTED = fixture('media/fragmented-2s.mp4');
@@ -34,7 +42,8 @@ async function share(kind, bytes, extra = {}) {
   return { message, ...(await download(server, message.mediaUrl)) };
 }
 
-const takeSlot = (kind, size?) => ana.api.takeSlot({ kind, contentType: 'text/html', size });
+const createUploadSlot = (kind, size?) =>
+  ana.api.createUploadSlot({ kind, contentType: 'text/html', size });
 const put = (link, body) => fetch(server.url + link, { method: 'PUT', body, duplex: 'half' });
 
 test('a large sideways photo arrives upright, 2,048 px long and without its position', async () => {
@@ -129,8 +138,8 @@ test.each([
   'a %s of %i MB is refused with the limit, whatever size was declared',
   async (kind, megabytes) => {
     const error = { code: 'too_large', message: MEDIA_LIMITS[kind].refusal };
-    await expect(takeSlot(kind, megabytes * MIB)).rejects.toMatchObject(error);
-    const { mediaKey, uploadUrl } = await takeSlot(kind, 1000);
+    await expect(createUploadSlot(kind, megabytes * MIB)).rejects.toMatchObject(error);
+    const { mediaKey, uploadUrl } = await createUploadSlot(kind, 1000);
     const unannounced = Readable.from(Array(megabytes).fill(Buffer.alloc(MIB)));
     for (const body of [Buffer.alloc(megabytes * MIB), unannounced])
       expect(await (await put(uploadUrl, body)).json()).toEqual({ error });
@@ -148,14 +157,14 @@ test('a damaged recording is accepted or refused, and never troubles the server'
     const damaged = Buffer.from(original);
     for (const [offset, byte] of changes) damaged[original.indexOf('moov') + offset] = byte;
     expect(['accepted', 'bad_media', 'too_large']).toContain(
-      await refusalOf(ana.upload(kind, damaged)),
+      await getErrorCode(ana.upload(kind, damaged)),
     );
   });
   await fc.assert(property, { seed: 6, numRuns: 60 });
 });
 
 test('an interrupted upload cannot be sent; tried again it serves one message, and only its owner’s', async () => {
-  const { mediaKey, uploadUrl } = await takeSlot('photo');
+  const { mediaKey, uploadUrl } = await createUploadSlot('photo');
   const photo = { conversationId: id, kind: 'photo', mediaKey };
   const state = async () =>
     (await server.database.query('select state from slots where key = $1', [mediaKey]))[0].state;
@@ -167,15 +176,15 @@ test('an interrupted upload cannot be sent; tried again it serves one message, a
   await expect.poll(state).toBe('filling');
   broken.destroy();
   await expect.poll(state).toBe('open');
-  expect(await refusalOf(ana.send(photo))).toBe('upload_incomplete');
+  expect(await getErrorCode(ana.send(photo))).toBe('upload_incomplete');
 
   expect([(await put(uploadUrl, JPEG)).status, (await put(uploadUrl, JPEG)).status]).toEqual([
     204, 409,
   ]);
-  expect(await refusalOf(ben.send(photo))).toBe('forbidden');
-  expect(await refusalOf(ben.api.patchAccount({ avatarKey: mediaKey }))).toBe('forbidden');
-  expect(await refusalOf(ana.send({ ...photo, kind: 'voice' }))).toBe('bad_media');
-  expect([await refusalOf(ana.send(photo)), await refusalOf(ana.send(photo))]).toEqual([
+  expect(await getErrorCode(ben.send(photo))).toBe('forbidden');
+  expect(await getErrorCode(ben.api.patchAccount({ avatarKey: mediaKey }))).toBe('forbidden');
+  expect(await getErrorCode(ana.send({ ...photo, kind: 'voice' }))).toBe('bad_media');
+  expect([await getErrorCode(ana.send(photo)), await getErrorCode(ana.send(photo))]).toEqual([
     'accepted',
     'conflict',
   ]);
@@ -183,7 +192,7 @@ test('an interrupted upload cannot be sent; tried again it serves one message, a
 
 test('a link is refused when it is altered, used the other way or an hour old', async () => {
   const { message, status } = await share('photo', JPEG);
-  const { mediaKey, uploadUrl } = await takeSlot('photo');
+  const { mediaKey, uploadUrl } = await createUploadSlot('photo');
   const { mediaUrl } = message;
   const altered = [
     mediaUrl.split('?')[0],
@@ -197,7 +206,7 @@ test('a link is refused when it is altered, used the other way or an hour old', 
   for (const link of altered) expect((await download(server, link)).status).toBe(403);
   expect((await put(mediaUrl, JPEG)).status).toBe(403);
 
-  const clock = vi.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + MEDIA_LINK_LIFE_MS);
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + SIGNED_URL_TTL_MS);
   onTestFinished(() => clock.mockRestore());
   expect((await download(server, mediaUrl)).status).toBe(403);
 });

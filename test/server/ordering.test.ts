@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Conversation, MAX_UNREAD_COUNT, Message, READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { groupOf, signIn } from '../support/people';
+import { createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { crew, online, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo, wholeHistory } from './crew';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -11,7 +11,7 @@ afterAll(server.close);
 const text = (conversationId, body = 'Hello') => ({ conversationId, kind: 'text', body });
 
 test('people talking at once get one gapless order, which keeps each sender’s own and that of time', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await Promise.all([ana, ben].flatMap((talker) => upTo(25).map((n) => talker.say(id, `${n}`))));
 
   await expect.poll(cy.seqs).toEqual(upTo(50));
@@ -26,7 +26,7 @@ test('people talking at once get one gapless order, which keeps each sender’s 
 });
 
 test('a message is never dated before the one ahead of it, even after the clock is set back', async () => {
-  const { id, ana } = await crew(server);
+  const { id, ana } = await createConnectedGroup(server);
   const ahead = new Date(Date.now() + 3_600_000);
   await server.database.query('update conversations set last_message_at = $1 where id = $2', [
     ahead,
@@ -36,7 +36,7 @@ test('a message is never dated before the one ahead of it, even after the clock 
 });
 
 test('a clip sent again, even from two sockets at once, is stored and delivered once', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const again = await ana.connect();
   const request = {
     clientId: randomUUID(),
@@ -56,23 +56,23 @@ test('a clip sent again, even from two sockets at once, is stored and delivered 
 });
 
 test('a duplicate send returns the stored message after its sender was removed', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const request = { ...text(id), clientId: randomUUID() };
   const expected = await ben.send(request);
-  await ana.api.dropMember(id, ben.id);
+  await ana.api.deleteMembership(id, ben.id);
   expect(await ben.send(request)).toEqual(expected);
 });
 
 test('two people may use the same clientId', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const request = { ...text(id), clientId: randomUUID() };
   await ana.send(request);
   expect(await ben.send(request)).toMatchObject({ seq: 2, senderId: ben.id });
 });
 
 test('a send that makes no sense, or comes from an outsider, is answered and writes nothing', async () => {
-  const { id, ana } = await crew(server);
-  const secret = await groupOf(ana, [], { isPublic: false });
+  const { id, ana } = await createConnectedGroup(server);
+  const secret = await createTestGroup(ana, [], { isPublic: false });
   const outsider = await online(await signIn(server, 'Olga'));
 
   await expect(ana.say(id, 'x'.repeat(2001))).rejects.toThrow('up to 2,000 characters');
@@ -82,14 +82,14 @@ test('a send that makes no sense, or comes from an outsider, is answered and wri
   ana.socket.emit('send', null);
   expect(await ana.next('ack')).toMatchObject({ error: { code: 'invalid' } });
   expect(await ana.ask('error', 'no such event')).toMatchObject({ error: { code: 'invalid' } });
-  expect(await refusalOf(outsider.say(id, 'Hi'))).toBe('not_a_member');
+  expect(await getErrorCode(outsider.say(id, 'Hi'))).toBe('not_a_member');
   const { error } = await outsider.trySend(text(secret.id));
   expect(error).toEqual((await outsider.trySend(text(randomUUID()))).error);
   expect((await ana.say(id, '👨‍👩‍👧‍👦'.repeat(2000))).seq).toBe(1);
 });
 
 test('a flood of sends is cut to a bounded backlog, and each one is answered', async () => {
-  const { id, ana } = await crew(server);
+  const { id, ana } = await createConnectedGroup(server);
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
@@ -107,7 +107,7 @@ test('a flood of sends is cut to a bounded backlog, and each one is answered', a
 });
 
 test('history pages back and forth by seq', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await Promise.all(upTo(5).map((n) => ana.say(id, `${n}`)));
   async function page(query) {
     const { items, next } = await ben.api.history(id, { limit: 2, ...query });
@@ -122,7 +122,7 @@ test('history pages back and forth by seq', async () => {
 });
 
 test('unread counts others’ messages since joining, and only `read` lowers it, on every phone', async () => {
-  const { id, ana } = await crew(server);
+  const { id, ana } = await createConnectedGroup(server);
   await ana.say(id, 'Before');
   const dee = await online(await signIn(server, 'Dee'));
   const tablet = await dee.connect();
@@ -143,7 +143,7 @@ test('unread counts others’ messages since joining, and only `read` lowers it,
 });
 
 test('counting unread messages stops at the limit', async () => {
-  const { id, ben } = await crew(server);
+  const { id, ben } = await createConnectedGroup(server);
   await server.database.fillWithTexts(id, MAX_UNREAD_COUNT + 5);
   expect(await ben.api.conversation(id)).toMatchObject({
     unreadCount: MAX_UNREAD_COUNT,
@@ -152,7 +152,7 @@ test('counting unread messages stops at the limit', async () => {
 });
 
 test('of someone you blocked you get a seq and nothing else, while others hear them', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await cy.say(id, 'Morning');
   await ana.api.block(ben.id);
   await ben.ask('member.speaking', { conversationId: id, speaking: true });
@@ -171,16 +171,16 @@ test('of someone you blocked you get a seq and nothing else, while others hear t
 });
 
 test('a direct chat carries talk only while the two are contacts', async () => {
-  const { ana, ben } = await crew(server);
-  await ana.api.askContact({ userId: ben.id });
-  const { id: contactId, conversationId } = await ben.api.askContact({ userId: ana.id });
+  const { ana, ben } = await createConnectedGroup(server);
+  await ana.api.createContactRequest({ userId: ben.id });
+  const { id: contactId, conversationId } = await ben.api.createContactRequest({ userId: ana.id });
   await ben.receive(await ana.talk(conversationId));
   expect(await ana.api.conversation(conversationId)).toMatchObject({
     canSend: true,
     peer: { id: ben.id },
   });
 
-  await ben.api.dropContact(contactId);
+  await ben.api.deleteContact(contactId);
   await expect(ana.say(conversationId, 'Hello?')).rejects.toThrow(READ_ONLY_REASON);
   expect((await ana.ask('member.speaking', { conversationId, speaking: true })).error.code).toBe(
     'read_only',
@@ -189,7 +189,7 @@ test('a direct chat carries talk only while the two are contacts', async () => {
 });
 
 test('starting and stopping are never swapped, and a talker who vanishes has stopped', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const states = upTo(21).map((n) => n % 2 === 1);
   for (const speaking of states)
     ana.socket.emit('member.speaking', { conversationId: id, speaking });

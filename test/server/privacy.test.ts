@@ -36,7 +36,7 @@ async function attempt({ name, isEvent }, actor: string, { query, body, ...rest 
     });
   const outcome = phones[actor]
     ? await phones[actor].ask(name, body)
-    : await connectPhone(server.url, token).catch((refusal) => ({ error: refusal.toProblem() }));
+    : await connectPhone(server.url, token).catch((refusal) => ({ error: refusal.toErrorBody() }));
   return { ...outcome, text: JSON.stringify(outcome) };
 }
 

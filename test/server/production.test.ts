@@ -4,7 +4,15 @@ import { siblingUrl } from '../../dev/server/database';
 import { runBuiltServer, startBuiltServer } from '../support/builtServer';
 import { startFaultyProxy } from '../support/faultyProxy';
 import { rawRequest, signIn } from '../support/people';
-import { crew, download, online, refusalOf, SHORT_CLIP, upTo, wholeHistory } from './crew';
+import {
+  createConnectedGroup,
+  download,
+  online,
+  getErrorCode,
+  SHORT_CLIP,
+  upTo,
+  wholeHistory,
+} from './crew';
 
 const server = await startBuiltServer();
 afterAll(server.close);
@@ -17,7 +25,7 @@ async function complaintWith(settings) {
 }
 
 test('someone signs in by real mail and is heard, and the log tells of it without a secret', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const { mediaUrl } = await ben.receive(await ana.talk(id));
   await ana.api.patchAccount({ pushToken: 'token-of-ana' });
   const { bytes, headers } = await download(server, mediaUrl);
@@ -90,7 +98,7 @@ test('while mail is down sign-in says so, and those tries count against nobody',
 });
 
 test('on SIGTERM, sends that have arrived are acknowledged and delivered before the server exits', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
@@ -98,7 +106,7 @@ test('on SIGTERM, sends that have arrived are acknowledged and delivered before 
   await ana.settle();
   const exited = server.stop('SIGTERM');
   await expect.poll(() => server.logLines().join()).toContain('Finishing what is under way');
-  expect(await refusalOf(ben.say(id, 'Too late'))).toBe('unavailable');
+  expect(await getErrorCode(ben.say(id, 'Too late'))).toBe('unavailable');
   await lock.release();
 
   expect((await underWay).map(({ seq }) => seq)).toEqual(upTo(5));
@@ -108,7 +116,7 @@ test('on SIGTERM, sends that have arrived are acknowledged and delivered before 
 });
 
 test('on SIGTERM, the server exits without waiting for a blocked query to time out', async () => {
-  const { id, ana } = await crew(server);
+  const { id, ana } = await createConnectedGroup(server);
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
@@ -125,7 +133,7 @@ test('on SIGTERM, the server exits without waiting for a blocked query to time o
 });
 
 test('killed in mid-talk and started again, it has every acknowledged clip, once', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   const outboxes = [ana, ben].map((talker) => ({
     talker,
     unsent: upTo(10).map(() => randomUUID()),

@@ -1,7 +1,7 @@
 import { afterAll, describe, test } from 'vitest';
 import { signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, online } from './crew';
+import { createConnectedGroup, online } from './crew';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -27,7 +27,7 @@ describe.concurrent('the push tone', () => {
   test('goes to a phone with no socket, but not to the sender’s, a muted, a blocking or a signed-out one', async ({
     expect,
   }) => {
-    const { id, ana, ben } = await crew(server);
+    const { id, ana, ben } = await createConnectedGroup(server);
     const [away, muted, blocking, signedOut] = await Promise.all(
       [id, id, id, id].map(absentMember),
     );
@@ -49,7 +49,7 @@ describe.concurrent('the push tone', () => {
   test('sounds once for a burst that a frozen phone does not confirm, and again after it has woken', async ({
     expect,
   }) => {
-    const { id, ana, ben, cy } = await crew(server);
+    const { id, ana, ben, cy } = await createConnectedGroup(server);
     const [frozen, awake] = await Promise.all([withPush(ben), withPush(cy)]);
     awake.socket.on('message', (message) =>
       awake.socket.emit('received', { messageId: message.id }),
@@ -71,7 +71,7 @@ describe.concurrent('the push tone', () => {
   test('sounds again for a phone that has connected and gone away since its last one', async ({
     expect,
   }) => {
-    const { id, ana } = await crew(server);
+    const { id, ana } = await createConnectedGroup(server);
     const away = await absentMember(id);
     await ana.talk(id);
     await expect.poll(away.tones).toBe(1);
@@ -81,7 +81,7 @@ describe.concurrent('the push tone', () => {
   });
 
   test('stops for an account when another one signs in on that phone', async ({ expect }) => {
-    const { id, ana } = await crew(server);
+    const { id, ana } = await createConnectedGroup(server);
     const [former, witness] = await Promise.all([id, id].map(absentMember));
     await withPush(await signIn(server, 'Next'), former.pushToken);
     await ana.talk(id);

@@ -1,9 +1,16 @@
 import { DELETED_USER_NAME } from '@farhail/protocol';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { groupOf } from '../support/people';
+import { createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, download, refusalOf, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
+import {
+  createConnectedGroup,
+  download,
+  getErrorCode,
+  SHORT_CLIP,
+  storedKeys,
+  wholeHistory,
+} from './crew';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -18,14 +25,14 @@ const ageMessages = (conversationId, days) =>
 test('two servers sweeping at once remove what is over 180 days old, with its files, and no more', async () => {
   const second = await startTestServer({ home: server.home });
   onTestFinished(second.close);
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await fillWithTexts(id, 1200);
   const expired = await ana.talk(id);
   await ageMessages(id, 2);
   const kept = await ana.talk(id);
   await ageMessages(id, 179);
 
-  await Promise.all([server.sweep(), second.sweep()]);
+  await Promise.all([server.runCleanup(), second.runCleanup()]);
   expect((await wholeHistory(ben, id)).map(({ seq }) => seq)).toEqual([kept.seq]);
   expect(await query('select seq from messages where conversation_id = $1', [id])).toEqual([
     { seq: kept.seq },
@@ -35,7 +42,7 @@ test('two servers sweeping at once remove what is over 180 days old, with its fi
   expect((await download(server, kept.mediaUrl)).status).toBe(200);
 
   await ageMessages(id, 2);
-  await server.sweep();
+  await server.runCleanup();
   expect(await ben.api.conversation(id)).toMatchObject({
     firstSeq: kept.seq + 1,
     lastSeq: kept.seq,
@@ -45,7 +52,7 @@ test('two servers sweeping at once remove what is over 180 days old, with its fi
 });
 
 test('an upload that nobody sent goes after a day, and an expired code at once', async () => {
-  const { ana } = await crew(server);
+  const { ana } = await createConnectedGroup(server);
   const [abandoned, fresh] = [
     await ana.upload('voice', SHORT_CLIP),
     await ana.upload('voice', SHORT_CLIP),
@@ -57,14 +64,14 @@ test('an upload that nobody sent goes after a day, and an expired code at once',
   await query(`update sign_in_codes set expires_at = now() - interval '1 minute'`);
   await ana.api.requestCode('new@example.com');
 
-  await server.sweep();
+  await server.runCleanup();
   expect(storedKeys(server).filter((key) => [abandoned, fresh].includes(key))).toEqual([fresh]);
   expect(await query('select email from sign_in_codes')).toEqual([{ email: 'new@example.com' }]);
 });
 
 test('the files of a deleted group and a deleted account’s avatar go, but that person’s clips stay', async () => {
-  const { id, ana, ben } = await crew(server);
-  const doomed = await groupOf(ana);
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const doomed = await createTestGroup(ana);
   const lost = await ana.talk(doomed.id);
   const kept = await ben.talk(id);
   const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
@@ -78,17 +85,17 @@ test('the files of a deleted group and a deleted account’s avatar go, but that
       ),
     );
   await query(`update slots set created_at = now() - interval '2 days'`);
-  await server.sweep();
+  await server.runCleanup();
   expect(await statuses()).toEqual([200, 200, 200]);
 
   await ana.api.deleteGroup(doomed.id);
   await ben.api.deleteAccount();
-  await server.sweep();
+  await server.runCleanup();
   expect(await statuses()).toEqual([404, 404, 200]);
 });
 
 test('a long history is out of sight as soon as its sender or group is deleted, and then swept', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await fillWithTexts(id, 1200);
   await query(
     `with theirs as (update messages set sender_id = $2 where conversation_id = $1 returning id)
@@ -107,11 +114,11 @@ test('a long history is out of sight as soon as its sender or group is deleted, 
   expect(
     (await wholeHistory(ana, id)).map(({ senderId, senderName }) => [senderId, senderName]),
   ).toEqual(Array(1200).fill([null, DELETED_USER_NAME]));
-  await Promise.all([server.sweep(), server.sweep()]);
+  await Promise.all([server.runCleanup(), server.runCleanup()]);
   expect([await isStored(ben.id), await isStored(id)]).toEqual([false, true]);
 
   await ana.api.deleteGroup(id);
-  expect(await refusalOf(ana.api.history(id, {}))).toBe('not_found');
-  await Promise.all([server.sweep(), server.sweep()]);
+  expect(await getErrorCode(ana.api.history(id, {}))).toBe('not_found');
+  await Promise.all([server.runCleanup(), server.runCleanup()]);
   expect(await isStored(id)).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
-import { befriend, groupOf, signIn } from '../support/people';
+import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { refusalOf } from './crew';
+import { getErrorCode } from './crew';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -12,10 +12,10 @@ const [owner, admin, member, otherAdmin, otherMember, friend] = await Promise.al
   ),
 );
 const actors = [owner, admin, member];
-for (const actor of actors) await befriend(actor, friend);
+for (const actor of actors) await createAcceptedContact(actor, friend);
 
 async function freshGroup() {
-  const { id } = await groupOf(owner, [admin, member, otherAdmin, otherMember]);
+  const { id } = await createTestGroup(owner, [admin, member, otherAdmin, otherMember]);
   for (const person of [admin, otherAdmin])
     await owner.api.patchMember(id, person.id, { role: 'admin' });
   return id;
@@ -31,7 +31,7 @@ const stateOf = (id: string) =>
 const remove =
   (target) =>
   ({ api }, id) =>
-    api.dropMember(id, target.id);
+    api.deleteMembership(id, target.id);
 const make =
   (target, role) =>
   ({ api }, id) =>
@@ -67,7 +67,7 @@ test.each([
   // Lowest role first: a refusal changes nothing, so the group serves again.
   for (const [at, actor] of [...actors.entries()].reverse()) {
     const before = await stateOf(id);
-    expect(await refusalOf(act(actor, id)), actor.user.displayName).toBe(expected[at]);
+    expect(await getErrorCode(act(actor, id)), actor.user.displayName).toBe(expected[at]);
     const state = expect(await stateOf(id));
     (expected[at] === ok ? state.not : state).toEqual(before);
     if (expected[at] === ok && at > 0) id = await freshGroup();

@@ -40,7 +40,7 @@ const SPELLINGS = {
   K9: ['k9', '9k', 'k8', 'k99'],
 };
 const NAMES = Object.keys(SPELLINGS);
-const found = (name, tags = []) => me.api.foundGroup({ name, tags, isPublic: true });
+const found = (name, tags = []) => me.api.createGroupConversation({ name, tags, isPublic: true });
 for (const name of NAMES) await found(name);
 
 const search = async (q: string) => (await me.api.findGroups({ q })).items.map(({ name }) => name);

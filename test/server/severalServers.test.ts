@@ -4,14 +4,20 @@ import { Client } from 'minio';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { openS3Store } from '../../server/src/storage/s3Store';
 import { startFaultyProxy } from '../support/faultyProxy';
-import { befriend, groupOf, personAt, rawRequest, signIn } from '../support/people';
+import {
+  createAcceptedContact,
+  createTestGroup,
+  personAt,
+  rawRequest,
+  signIn,
+} from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import {
   download,
   fixture,
   online,
   padded,
-  refusalOf,
+  getErrorCode,
   SHORT_CLIP,
   upTo,
   wholeHistory,
@@ -91,7 +97,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
       signIn(east, 'Ana').then(online),
       signIn(west, 'Ben').then(online),
     ]);
-    return { ana, ben, id: (await groupOf(ana, [ben])).id };
+    return { ana, ben, id: (await createTestGroup(ana, [ben])).id };
   }
 
   test('give one order, and take a message sent to both only once', async () => {
@@ -133,14 +139,14 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     );
 
     await ana.api.deleteGroup(id);
-    await west.sweep();
+    await west.runCleanup();
     expect(await bucket.keys()).toEqual([]);
     expect((await download(east, sent.mediaUrl)).status).toBe(404);
   });
 
   test('relay a call and its answer', async () => {
     const { ana, ben } = await apart();
-    const { conversationId } = await befriend(ana, ben);
+    const { conversationId } = await createAcceptedContact(ana, ben);
     await ana.api.ring(conversationId);
     await ben.waitFor('call');
     await ben.api.replyToCall(conversationId, { action: 'answer' });
@@ -151,8 +157,8 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
 
   test('honour a removal and a sign-out made on the other', async () => {
     const { id, ana, ben } = await apart();
-    const other = await groupOf(ana, [ben]);
-    await ana.api.dropMember(id, ben.id);
+    const other = await createTestGroup(ana, [ben]);
+    await ana.api.deleteMembership(id, ben.id);
     await ana.talk(id);
     await ben.receive(await ana.say(other.id, 'Still in this one'));
     expect(ben.heard('message')).toMatchObject([{ conversationId: other.id }]);
@@ -268,9 +274,9 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   test('say so while the store is away, and carry on after', async () => {
     const { id, ana, ben } = await apart();
     east.s3.cut();
-    expect(await refusalOf(ana.talk(id))).toBe('unavailable');
+    expect(await getErrorCode(ana.talk(id))).toBe('unavailable');
     expect(
-      await refusalOf(ana.upload('video', padded(fixture('media/video-2s.mp4'), 6 * MIB))),
+      await getErrorCode(ana.upload('video', padded(fixture('media/video-2s.mp4'), 6 * MIB))),
     ).toBe('unavailable');
     east.s3.restore();
     expect(await ben.receive(await ana.talk(id))).toMatchObject({ seq: 1 });

@@ -1,8 +1,8 @@
 import { MINUTE } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { befriend, signIn } from '../support/people';
+import { createAcceptedContact, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { crew, refusalOf } from './crew';
+import { createConnectedGroup, getErrorCode } from './crew';
 import { eventsDuring, FIX, pinsSeenBy, sharePin } from './social';
 
 const server = await startTestServer();
@@ -11,7 +11,7 @@ afterAll(() => server.close());
 const minutesFromNow = (time: string) => Math.round((Date.parse(time) - Date.now()) / MINUTE);
 
 test('a pin follows its latest fix on every member’s map, and leaves no trail', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const share = await ana.api.startShare(id, { minutes: 15 });
   expect([share.lat, minutesFromNow(share.expiresAt)]).toEqual([null, 15]);
   await Promise.all(
@@ -25,18 +25,20 @@ test('a pin follows its latest fix on every member’s map, and leaves no trail'
 });
 
 test('a 10-minute-old fix keeps its true age, and an older one never moves the pin', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await ana.api.startShare(id, { minutes: 60 });
-  await ana.api.moveShare(id, { ...FIX, ageMs: 10 * MINUTE });
+  await ana.api.updateSharedLocation(id, { ...FIX, ageMs: 10 * MINUTE });
   expect(
-    await eventsDuring(ben, () => ana.api.moveShare(id, { ...FIX, lat: 0, ageMs: 12 * MINUTE })),
+    await eventsDuring(ben, () =>
+      ana.api.updateSharedLocation(id, { ...FIX, lat: 0, ageMs: 12 * MINUTE }),
+    ),
   ).toEqual([]);
   const [pin] = await pinsSeenBy(ben, id);
   expect([pin.lat, minutesFromNow(pin.updatedAt)]).toEqual([FIX.lat, -10]);
 });
 
 test('a pin goes at expiry though its phone is frozen, and a later fix is refused', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ana, id);
   await server.database.query(
     `update shares set expires_at = expires_at - interval '16 minutes' where user_id = $1`,
@@ -52,9 +54,9 @@ test('a pin goes at expiry though its phone is frozen, and a later fix is refuse
 });
 
 test('no fix restarts a stopped share, even one that races the stop', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ana, id);
-  const move = () => refusalOf(ana.api.moveShare(id, FIX));
+  const move = () => getErrorCode(ana.api.updateSharedLocation(id, FIX));
   const events = await eventsDuring(ben, () =>
     Promise.all([move(), move(), ana.api.stopShare(id), move(), move()]),
   );
@@ -64,11 +66,11 @@ test('no fix restarts a stopped share, even one that races the stop', async () =
 });
 
 test.each([
-  ['leaving', ({ api }, id) => api.dropMember(id, 'me').then(() => api.join(id))],
+  ['leaving', ({ api }, id) => api.deleteMembership(id, 'me').then(() => api.join(id))],
   ['signing out', ({ api }) => api.signOut()],
   ['deleting the account', ({ api }) => api.deleteAccount()],
 ])('%s takes the pin away', async (_way, end) => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ben, id);
   await end(ben, id);
   expect(await ana.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
@@ -76,29 +78,31 @@ test.each([
 });
 
 test('a share belongs to the phone that last started it', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const tablet = await signIn(server, undefined, { email: ben.email });
   await sharePin(tablet, id);
   await sharePin(ben, id);
-  expect(await refusalOf(tablet.api.moveShare(id, FIX))).toBe('share_ended');
+  expect(await getErrorCode(tablet.api.updateSharedLocation(id, FIX))).toBe('share_ended');
   await tablet.api.signOut();
   expect(await pinsSeenBy(ana, id)).toHaveLength(1);
 });
 
 test('a share in a direct chat ends with the contact', async () => {
-  const { ana, ben } = await crew(server);
-  const { id, conversationId } = await befriend(ana, ben);
+  const { ana, ben } = await createConnectedGroup(server);
+  const { id, conversationId } = await createAcceptedContact(ana, ben);
   await sharePin(ana, conversationId);
-  await ana.api.dropContact(id);
+  await ana.api.deleteContact(id);
   await ben.waitFor('location.ended');
-  expect(await refusalOf(ana.api.moveShare(conversationId, FIX))).toBe('read_only');
+  expect(await getErrorCode(ana.api.updateSharedLocation(conversationId, FIX))).toBe('read_only');
   expect(await pinsSeenBy(ben, conversationId)).toEqual([]);
 });
 
 test('impossible coordinates and durations are refused', async () => {
-  const { id, ana } = await crew(server);
-  expect(await refusalOf(ana.api.startShare(id, { minutes: 600 }))).toBe('invalid');
+  const { id, ana } = await createConnectedGroup(server);
+  expect(await getErrorCode(ana.api.startShare(id, { minutes: 600 }))).toBe('invalid');
   await sharePin(ana, id);
   for (const position of [{ lat: 90.1 }, { lng: -181 }])
-    await expect(ana.api.moveShare(id, { ...FIX, ...position })).rejects.toThrow(/not on the map/);
+    await expect(ana.api.updateSharedLocation(id, { ...FIX, ...position })).rejects.toThrow(
+      /not on the map/,
+    );
 });

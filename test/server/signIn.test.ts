@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
 import { connectPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
-import { online, refusalOf, upTo } from './crew';
+import { online, getErrorCode, upTo } from './crew';
 
 const PAGE = 'http://localhost:8081';
 const server = await startTestServer({ allowedOrigins: [PAGE] });
@@ -72,8 +72,8 @@ test('signing out ends that phone’s token and socket, and leaves the other pho
   await first.api.signOut();
 
   await expect.poll(() => first.socket.connected).toBe(false);
-  expect(await refusalOf(first.api.account())).toBe('unauthorized');
-  expect(await refusalOf(first.connect())).toBe('unauthorized');
+  expect(await getErrorCode(first.api.account())).toBe('unauthorized');
+  expect(await getErrorCode(first.connect())).toBe('unauthorized');
   await second.api.patchAccount({ displayName: 'Evelyn' });
   expect(await second.waitFor('account')).toMatchObject({ id: first.id, displayName: 'Evelyn' });
 });
@@ -100,8 +100,8 @@ test('only a listed page may use the server from a browser, while a phone’s ow
       'Access-Control-Allow-Origin',
     );
 
-  expect(await refusalOf(fromPhone)).toBe('accepted');
-  expect(await refusalOf(fromPage(PAGE))).toBe('accepted');
+  expect(await getErrorCode(fromPhone)).toBe('accepted');
+  expect(await getErrorCode(fromPage(PAGE))).toBe('accepted');
   await expect(fromPage('https://other.example')).rejects.toThrow('websocket error');
   expect([await allowedFor(PAGE), await allowedFor('https://other.example')]).toEqual([PAGE, null]);
 });

@@ -15,7 +15,7 @@ export const meet = (server, ...names: string[]) =>
 
 /** The reply, or the whole Problem if it is a refusal. */
 export const replyTo = (request: Promise<unknown>) =>
-  request.catch((refusal) => refusal.toProblem());
+  request.catch((refusal) => refusal.toErrorBody());
 
 /** All that reaches a phone while `work` runs. */
 export async function eventsDuring(phone, work: () => Promise<unknown>) {
@@ -40,7 +40,7 @@ export const addExtras = (server, groupId: string, count: number) =>
 
 export async function sharePin(person, conversationId: string) {
   await person.api.startShare(conversationId, { minutes: 15 });
-  await person.api.moveShare(conversationId, FIX);
+  await person.api.updateSharedLocation(conversationId, FIX);
 }
 
 export const pinsSeenBy = async (person, conversationId: string) =>

@@ -4,11 +4,11 @@ import { parseBuffer } from 'music-metadata';
 import { afterAll, expect, test } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import {
-  crew,
+  createConnectedGroup,
   download,
   fixture,
   padded,
-  refusalOf,
+  getErrorCode,
   SHORT_CLIP,
   SPEECH,
   storedKeys,
@@ -24,8 +24,8 @@ const piece = (mediaKey, offset = 0, bytes = Buffer.alloc(16, 1)) => ({ mediaKey
 const slotsOf = ({ id }) => server.database.query('select from slots where owner_id = $1', [id]);
 
 test('a clip whose header is patched last reaches listeners whole, with the length that the file has', async () => {
-  const { id, ana, ben } = await crew(server);
-  const mediaKey = await ana.takeSlot();
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const mediaKey = await ana.createUploadSlot();
   const levels = upTo(CLIP.waveformBars);
   expect(await ana.ask('piece', piece(mediaKey))).toEqual({});
   const sent = await ana.send({
@@ -43,7 +43,7 @@ test('a clip whose header is patched last reaches listeners whole, with the leng
 });
 
 test('a clip does not ride along to its sender, or to someone who muted the group', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   await cy.api.patchMember(id, 'me', { muted: true });
   const sent = await ana.talk(id);
   const deliveries = await Promise.all([ana, ben, cy].map(({ receive }) => receive(sent)));
@@ -51,7 +51,7 @@ test('a clip does not ride along to its sender, or to someone who muted the grou
 });
 
 test('clips stop riding along once a listener’s window is full, until that listener confirms them', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   const ridesTo = async (message) =>
     Promise.all([ben, cy].map(async ({ receive }) => 'clip' in (await receive(message))));
   const earlier = [await ana.talk(id, SPEECH), await ana.talk(id, SPEECH)];
@@ -60,7 +60,7 @@ test('clips stop riding along once a listener’s window is full, until that lis
 });
 
 test('a crowd downloads a long new clip without the disk or the database', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const long = padded(SPEECH, 480 * KIB);
   const delivery = await ben.receive(await ana.talk(id, long));
   expect(delivery).not.toHaveProperty('clip');
@@ -79,9 +79,9 @@ test.each([
 ])(
   'pieces that should add up to %s are refused, and the clip sent again is heard once',
   async (_, claim) => {
-    const { id, ana, ben } = await crew(server);
+    const { id, ana, ben } = await createConnectedGroup(server);
     const clientId = crypto.randomUUID();
-    expect(await refusalOf(ana.talk(id, SHORT_CLIP, { clientId, ...claim }))).toBe(
+    expect(await getErrorCode(ana.talk(id, SHORT_CLIP, { clientId, ...claim }))).toBe(
       'upload_incomplete',
     );
     await ben.receive(await ana.talk(id, SHORT_CLIP, { clientId }));
@@ -90,11 +90,11 @@ test.each([
 );
 
 test('nobody can fill, send or discard someone else’s slot', async () => {
-  const { id, ana, ben } = await crew(server);
-  const mediaKey = await ana.takeSlot();
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const mediaKey = await ana.createUploadSlot();
   expect((await ben.ask('piece', piece(mediaKey))).error.code).toBe('forbidden');
   expect(
-    await refusalOf(ben.send({ conversationId: id, ...ben.emitPieces(mediaKey, SPEECH) })),
+    await getErrorCode(ben.send({ conversationId: id, ...ben.emitPieces(mediaKey, SPEECH) })),
   ).toBe('forbidden');
   await ben.ask('discard', { mediaKey });
   const sent = await ana.send({ conversationId: id, ...ana.emitPieces(mediaKey, SHORT_CLIP) });
@@ -102,20 +102,22 @@ test('nobody can fill, send or discard someone else’s slot', async () => {
 });
 
 test('a socket holds only so much: no piece past the size limit, and no more than a few clips', async () => {
-  const { id, ana } = await crew(server);
-  const [oldest, ...newer] = await Promise.all(upTo(SOCKET.maxOpenClips + 1).map(ana.takeSlot));
+  const { id, ana } = await createConnectedGroup(server);
+  const [oldest, ...newer] = await Promise.all(
+    upTo(SOCKET.maxOpenClips + 1).map(ana.createUploadSlot),
+  );
   expect((await ana.ask('piece', piece(oldest, CLIP.maxBytes - 15))).error.code).toBe('too_large');
   const [dropped, kept] = [oldest, ...newer].map((mediaKey) => ({
     conversationId: id,
     ...ana.emitPieces(mediaKey, SHORT_CLIP),
   }));
-  expect(await refusalOf(ana.send(dropped))).toBe('upload_incomplete');
-  expect(await refusalOf(ana.send(kept))).toBe('accepted');
+  expect(await getErrorCode(ana.send(dropped))).toBe('upload_incomplete');
+  expect(await getErrorCode(ana.send(kept))).toBe('accepted');
 });
 
 test('a cancelled hold leaves nothing behind, while a clip that was sent cannot be discarded or overwritten', async () => {
-  const { id, ana, ben } = await crew(server);
-  const cancelled = await ana.takeSlot();
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const cancelled = await ana.createUploadSlot();
   const uploaded = await ana.upload('voice', SPEECH);
   ana.emitPieces(cancelled, SPEECH);
   await Promise.all([cancelled, uploaded].map((mediaKey) => ana.ask('discard', { mediaKey })));
@@ -126,7 +128,7 @@ test('a cancelled hold leaves nothing behind, while a clip that was sent cannot 
   const { mediaKey } = await ana.talk(id);
   await ana.ask('discard', { mediaKey });
   expect((await ana.ask('piece', piece(mediaKey))).error.code).toBe('conflict');
-  expect(await refusalOf(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
+  expect(await getErrorCode(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
     'conflict',
   );
   expect(storedKeys(server)).toContain(mediaKey);
@@ -144,13 +146,13 @@ test.each([
   ['half a file', 'bad_media', SPEECH.subarray(0, 12_000)],
   ['plain text', 'bad_media', Buffer.from('Not a recording')],
 ])('a clip of %s is %s, in pieces and by PUT alike', async (_, outcome, clip) => {
-  const { id, ana } = await crew(server);
-  expect(await refusalOf(ana.talk(id, clip))).toBe(outcome);
-  expect(await refusalOf(ana.upload('voice', clip))).toBe(outcome);
+  const { id, ana } = await createConnectedGroup(server);
+  expect(await getErrorCode(ana.talk(id, clip))).toBe(outcome);
+  expect(await getErrorCode(ana.upload('voice', clip))).toBe(outcome);
 });
 
 test('a clip recorded as .aac reaches listeners as the .m4a that phones play', async () => {
-  const { id, ana, ben } = await crew(server);
+  const { id, ana, ben } = await createConnectedGroup(server);
   const { clip, mediaUrl, durationMs } = await ben.receive(await ana.talk(id, BARE_AAC));
   expect((await download(server, mediaUrl)).bytes).toEqual(clip);
   expect((await parseBuffer(clip)).format).toMatchObject({
@@ -161,7 +163,7 @@ test('a clip recorded as .aac reaches listeners as the .m4a that phones play', a
 });
 
 test('a listener who stops reading is dropped, and the others go on hearing', async () => {
-  const { id, ana, ben, cy } = await crew(server);
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
   const { ws } = ben.socket.io.engine.transport;
   const isDropped = () => server.logLines.some((line) => line.includes('not reading'));
   ws.pause();

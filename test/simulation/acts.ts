@@ -1,4 +1,4 @@
-import { RUN_ON_MS } from '@farhail/core';
+import { POST_ROLL_MS } from '@farhail/core';
 import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
 import type { Actor, Stage, Utterance } from './stage';
@@ -27,31 +27,31 @@ function utter({ actors }: Stage, actor: Actor, conversationId: string) {
 
 /** Follows what the screens of a newly started app show. */
 export function watchScreens({ time }: Stage, actor: Actor) {
-  const { radio, disk } = actor.phone;
+  const { session, disk } = actor.phone;
   let goAheadAt = Infinity;
   const shownIds = new Set<string>();
-  radio.connection.on('conversation.gone', () => shownIds.clear());
-  radio.happenings.on('messages', (_id, messages) => {
+  session.connection.on('conversation.gone', () => shownIds.clear());
+  session.sessionEvents.on('messages', (_id, messages) => {
     for (const { id } of messages) {
       actor.showedTwice ||= shownIds.has(id);
       shownIds.add(id);
       actor.knownAt.set(id, time.now());
     }
   });
-  radio.playback.state.subscribe(({ clip, phase }) => {
+  session.playback.state.subscribe(({ clip, phase }) => {
     if (phase === 'playing' && !actor.beganAt.has(clip!.id))
       actor.beganAt.set(clip!.id, time.now());
   });
-  radio.hold.state.subscribe(({ phase }) => {
+  session.pushToTalk.state.subscribe(({ phase }) => {
     if (phase === 'idle') actor.holds.at(-1)!.to = time.now();
     if (phase === 'idle' && time.now() - goAheadAt >= CLIP.minMs)
       actor.utterances.at(-1)!.finishedAt = time.now();
     goAheadAt = phase === 'recording' ? time.now() : Infinity;
   });
-  radio.outbox.state.subscribe(({ items }) => {
+  session.outbox.state.subscribe(({ items }) => {
     for (const { body, fileUri } of items
       .filter((item) => item.failure)
-      .map(radio.asLocalMessage)) {
+      .map(session.asLocalMessage)) {
       const words = body ?? decodeClip(disk.files.get(fileUri!)!)!.words;
       actor.utterances.find((utterance) => utterance.words === words)!.hasFailed = true;
     }
@@ -76,24 +76,25 @@ const later = ({ time, chance }: Stage, longestMs: number, run: () => void) =>
 
 const talk = inHand((stage, actor, conversationId) => {
   const { chance, time } = stage;
-  const { microphone, radio, client } = actor.phone;
+  const { microphone, session, client } = actor.phone;
   const utterance = utter(stage, actor, conversationId);
   const holdMs = chance.oneIn(8) ? chance.between(4000, 6000) : chance.between(300, 2000);
   actor.isTalking = true;
   actor.holds.push({ from: time.now(), to: time.now() });
   microphone.words = utterance.words;
-  radio.hold.press(conversationId);
-  time.setTimer(holdMs + RUN_ON_MS + 1, () => (actor.isTalking = false));
+  session.pushToTalk.press(conversationId);
+  time.setTimer(holdMs + POST_ROLL_MS + 1, () => (actor.isTalking = false));
   time.setTimer(holdMs, () => {
     if (actor.app === 'dead' || actor.phone.client !== client) return;
-    utterance.wasCancelled = radio.hold.state.getState().phase !== 'idle' && chance.oneIn(10);
-    radio.hold[utterance.wasCancelled ? 'cancel' : 'release']();
+    utterance.wasCancelled =
+      session.pushToTalk.state.getState().phase !== 'idle' && chance.oneIn(10);
+    session.pushToTalk[utterance.wasCancelled ? 'cancel' : 'release']();
   });
 });
 
 const write = inHand((stage, actor, conversationId) => {
   const utterance = utter(stage, actor, conversationId);
-  void actor.phone.radio.outbox
+  void actor.phone.session.outbox
     .addText(conversationId, utterance.words)
     .then(() => (utterance.finishedAt = stage.time.now()));
 });
@@ -146,21 +147,21 @@ const takeCall: Act = (stage, { phone: { speaker, microphone } }) => {
 };
 
 const pause = inHand((stage, { phone }) => {
-  phone.radio.playback.pause();
-  later(stage, 8 * SECOND, () => phone.isSignedIn() && phone.radio.playback.resume());
+  phone.session.playback.pause();
+  later(stage, 8 * SECOND, () => phone.isSignedIn() && phone.session.playback.resume());
 });
 
 const skip = inHand((_stage, { phone, skippedIds }) => {
-  const { clip } = phone.radio.playback.state.getState();
+  const { clip } = phone.session.playback.state.getState();
   if (clip) skippedIds.add(clip.id);
-  phone.radio.playback.skip();
+  phone.session.playback.skip();
 });
 
 const memberOf = ({ server }: Stage, { phone }: Actor, id: string) =>
   server.groups.get(id)!.members.get(phone.id);
 
 const changeHere = inHand((stage, actor, id) => {
-  const { memberships } = actor.phone.radio;
+  const { memberships } = actor.phone.session;
   const member = memberOf(stage, actor, id);
   if (!member) mayFail(memberships.join(id));
   else

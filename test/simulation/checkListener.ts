@@ -85,7 +85,7 @@ function checkOrder({ knownAt, beganAt }: Actor, played: Played[]) {
 
 function checkNothingLost({ accepted, standing }: Evidence, actor: Actor, played: Played[]) {
   const { phone, skippedIds, unstored } = actor;
-  const queue = phone.radio.queue.state.getState();
+  const queue = phone.session.queue.state.getState();
   const unexplained = new Map<string, number>();
 
   for (const [words, clip] of accepted) {

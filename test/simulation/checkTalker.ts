@@ -43,7 +43,7 @@ export function checkTalker({ stage, standing, accepted }: Evidence, actor: Acto
     lastSeqs.set(conversationId, message.seq);
   }
 
-  const { items } = phone.radio.outbox.state.getState();
+  const { items } = phone.session.outbox.state.getState();
   ok(
     items.every(({ failure }) => failure),
     'a message is still sending',

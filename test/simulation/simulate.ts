@@ -10,14 +10,16 @@ import { watchStanding } from './standing';
 /** Plays out one seed and throws if a promise was broken. Returns how many clips were heard. */
 export async function simulate(seed: number): Promise<number> {
   const stage = await setStage(seed);
-  const { actors, groups, chance, pass } = stage;
+  const { actors, groups, chance, advanceTime } = stage;
   const standing = watchStanding(stage);
   actors.forEach((actor) => watchScreens(stage, actor));
 
   for (let steps = chance.between(5, 55); steps; steps--) {
     chance.pick(ACTS)(stage, chance.pick(actors), chance.pick(groups));
-    await pass(chance.oneIn(300) ? 11 * MINUTE : chance.between(1, chance.pick([50, 2 * SECOND])));
-    actors.forEach(({ app, phone }) => app === 'locked' && phone.standby?.onPulse());
+    await advanceTime(
+      chance.oneIn(300) ? 11 * MINUTE : chance.between(1, chance.pick([50, 2 * SECOND])),
+    );
+    actors.forEach(({ app, phone }) => app === 'locked' && phone.backgroundAudio?.onHeartbeat());
   }
   // Last, because any later catch-up would hide what this one lost.
   redialAmidChatter(stage, chance.pick(actors), chance.pick(groups));
@@ -43,9 +45,9 @@ async function calmDown(stage: Stage) {
     actor.phone.link.copiesOf = () => [0];
     if (actor.app !== 'inFront') bringToFront(stage, actor);
   }
-  await stage.pass(2 * MINUTE);
-  stage.actors.forEach(({ phone }) => phone.radio.outbox.retryAll());
-  await stage.pass(3 * MINUTE);
+  await stage.advanceTime(2 * MINUTE);
+  stage.actors.forEach(({ phone }) => phone.session.outbox.retryAll());
+  await stage.advanceTime(3 * MINUTE);
 }
 
 function acceptedBy({ server, groups }: Stage) {

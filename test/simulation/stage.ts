@@ -1,4 +1,4 @@
-import { createWorld, type WorldPhone } from '../support/memory/world';
+import { createTestEnvironment, type TestClient } from '../support/memory/environment';
 
 /** From one moment to another. One that has not ended runs to infinity. */
 export interface Span {
@@ -20,7 +20,7 @@ export type Actor = ReturnType<typeof actorOf>;
 export type Stage = Awaited<ReturnType<typeof setStage>>;
 
 /** A phone, and a record of what its owner did and saw. */
-const actorOf = (phone: WorldPhone) => ({
+const actorOf = (phone: TestClient) => ({
   phone,
   app: 'inFront' as 'inFront' | 'locked' | 'suspended' | 'dead',
   isTalking: false,
@@ -40,14 +40,15 @@ const actorOf = (phone: WorldPhone) => ({
 
 /** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the weather. */
 export async function setStage(seed: number) {
-  const world = createWorld(seed);
-  const { chance, server, time } = world;
+  const environment = createTestEnvironment(seed);
+  const { chance, server, time } = environment;
   const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
   const groups = ['North', 'South', 'East'].map((name) =>
     server.group(name, [dee, ...others.filter(() => !chance.oneIn(5))]),
   );
   const actors: Actor[] = [];
-  for (const name of ['Ana', 'Ana', 'Ben', 'Cy']) actors.push(actorOf(await world.phoneOf(name)));
+  for (const name of ['Ana', 'Ana', 'Ben', 'Cy'])
+    actors.push(actorOf(await environment.createTestClient(name)));
 
   const slowestDiskMs = chance.pick([0, 5, 30, 150]);
   const faultOdds = chance.pick([3, 10, Infinity]);
@@ -71,7 +72,7 @@ export async function setStage(seed: number) {
   }
 
   return {
-    ...world,
+    ...environment,
     dee,
     groups,
     actors,

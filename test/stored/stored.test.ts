@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createServerTransport, systemClock } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { clipSaying, decode } from '../radio/livePhone';
+import { clipSaying, decode } from '../integration/livePhone';
 import { startLinkProxy } from '../support/linkProxy';
 import { createFakeLocator } from '../support/memory/locator';
 import { createFakePhone } from '../support/memory/phone';
@@ -92,11 +92,11 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     fixture.restorePhone(phone);
     link.cut();
     await phone.launch();
-    const { radio, speaker } = phone;
-    expect(phoneView(radio)).toMatchObject(expected.phone);
+    const { session, speaker } = phone;
+    expect(phoneView(session)).toMatchObject(expected.phone);
 
     await expect.poll(speaker.heard).toEqual(['begun', 'waiting']);
-    radio.savedVoices.play(radio.savedVoices.state.getState().voices[0]);
+    session.savedVoices.play(session.savedVoices.state.getState().voices[0]);
     await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard']);
     expect(gps.hasTask).toBe(true);
 
@@ -104,7 +104,7 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     phone.noticeNetworkChange();
     await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard', 'missed']);
     await expect
-      .poll(() => radio.outbox.state.getState().items)
+      .poll(() => session.outbox.state.getState().items)
       .toMatchObject([{ content: { body: 'Refused' } }]);
     const { lastSeq } = expected.server.conversations[expected.group];
     const { items } = await ana.api.history(expected.group, { after: lastSeq });

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import type { TestPerson } from '../support/people';
 
@@ -33,16 +33,16 @@ export async function serverView({ api }: TestPerson) {
 }
 
 /** All that a radio knows with no network. */
-export function phoneView(radio: Radio) {
-  const { conversations } = radio.directory.state.getState();
+export function phoneView(session: ClientSession) {
+  const { conversations } = session.conversationStore.state.getState();
   return {
-    profile: radio.profile.state.getState(),
-    settings: radio.settings.state.getState(),
+    profile: session.profile.state.getState(),
+    settings: session.settings.state.getState(),
     conversations,
-    drafts: conversations.map(({ id }) => radio.drafts.get(id)),
-    outbox: radio.outbox.state.getState(),
-    queue: radio.queue.state.getState(),
-    savedVoices: radio.savedVoices.state.getState(),
-    sharing: radio.sharing.state.getState(),
+    drafts: conversations.map(({ id }) => session.drafts.get(id)),
+    outbox: session.outbox.state.getState(),
+    queue: session.queue.state.getState(),
+    savedVoices: session.savedVoices.state.getState(),
+    sharing: session.sharing.state.getState(),
   };
 }

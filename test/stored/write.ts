@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CLIP, SECOND } from '@farhail/protocol';
-import { clipSaying, livePhone, until } from '../radio/livePhone';
+import { clipSaying, livePhone, waitUntil } from '../integration/livePhone';
 import { createFakeLocator } from '../support/memory/locator';
-import { befriend, groupOf, signIn } from '../support/people';
+import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { fixtureOf } from './fixture';
 import { phoneView, serverView } from './views';
@@ -25,19 +25,19 @@ async function populate() {
   const [ana, ben, blocked, removed, gone, asking] = people;
   const avatarKey = await ana.upload('photo', picture);
   await ana.api.patchAccount({ interestTags: ['hiking'], avatarKey });
-  const { id: group } = await groupOf(ben, [ana, blocked, removed, gone], {
+  const { id: group } = await createTestGroup(ben, [ana, blocked, removed, gone], {
     name: 'Ötztal Café',
     description: 'Walks, then cake 🍰',
     tags: ['hiking', 'driving'],
   });
-  const { conversationId: direct } = await befriend(ana, ben);
-  const { id: quiet } = await groupOf(ben, [], { name: 'Night shift', isPublic: false });
+  const { conversationId: direct } = await createAcceptedContact(ana, ben);
+  const { id: quiet } = await createTestGroup(ben, [], { name: 'Night shift', isPublic: false });
   await ben.api.invite(quiet, [ana.id]);
   await ana.api.patchMember(quiet, ana.id, { muted: true });
 
   for (const person of [blocked, gone]) await (await person.connect()).say(group, 'It’s me');
   await ana.api.block(blocked.id);
-  await ben.api.dropMember(group, removed.id);
+  await ben.api.deleteMembership(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
   await gone.api.deleteAccount();
   const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
@@ -45,7 +45,7 @@ async function populate() {
   await (await blockedThenDeleted.connect()).say(group, 'Spam');
   await ana.api.block(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
-  await asking.api.askContact({ userCode: ana.user.userCode });
+  await asking.api.createContactRequest({ userCode: ana.user.userCode });
   await ben.api.ring(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
 
@@ -62,18 +62,18 @@ async function populate() {
   return { ana, group, direct, benSays };
 }
 
-async function listen({ radio, speaker }, benSays) {
+async function listen({ session, speaker }, benSays) {
   const heard = await benSays('heard');
-  await until(() => speaker.heard().length);
-  await radio.savedVoices.save(heard);
+  await waitUntil(() => speaker.heard().length);
+  await session.savedVoices.save(heard);
   speaker.fault = 'call';
   for (const words of ['skipped', 'begun', 'waiting']) await benSays(words);
-  await until(() => radio.queue.state.getState().waiting.length === 2);
-  radio.playback.skip();
+  await waitUntil(() => session.queue.state.getState().waiting.length === 2);
+  session.playback.skip();
 }
 
 async function fillOutbox(phone, group: string) {
-  const { outbox } = phone.radio;
+  const { outbox } = phone.session;
   const size = { width: 96, height: 96 };
   phone.disk.files.set('picture', picture).set('video', video);
   await phone.talk(group, 'unsent');
@@ -97,27 +97,27 @@ try {
   const { ana, group, direct, benSays } = await populate();
   const gps = createFakeLocator();
   const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
-  const { radio } = phone;
-  radio.settings.change({
+  const { session } = phone;
+  session.settings.change({
     receiveAll: false,
     autoPlayLocked: false,
     tunedTo: group,
     dismissedWelcomes: [group],
   });
-  radio.drafts.set(direct, 'Half a\nthought');
+  session.drafts.set(direct, 'Half a\nthought');
   await listen(phone, benSays);
 
-  const { id: deleted } = await groupOf(ana);
+  const { id: deleted } = await createTestGroup(ana);
   await ana.api.deleteGroup(deleted);
-  await radio.outbox.addText(deleted, 'Refused');
-  await until(() => phone.unsent()[0].failure);
+  await session.outbox.addText(deleted, 'Refused');
+  await waitUntil(() => phone.unsent()[0].failure);
 
-  for (const id of [group, direct]) await radio.sharing.start(id, 480);
+  for (const id of [group, direct]) await session.sharing.start(id, 480);
   gps.fixAt(0);
   while (!(await ana.api.shares(direct)).items[0].lat) await sleep(20);
 
   phone.link.cut();
-  radio.sharing.stop(direct);
+  session.sharing.stop(direct);
   await fillOutbox(phone, group);
   await benSays('missed');
   await sleep(ALL_STORED_MS);
@@ -128,7 +128,7 @@ try {
     group,
     session: { token: ana.token, user: ana.user },
     server: await serverView(ana),
-    phone: phoneView(radio),
+    phone: phoneView(session),
   });
   console.log(`Wrote test/fixtures/stored/${version}.`);
 } finally {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi, createServerTransport } from '@farhail/core';
 import {
-  Refusal,
+  ApiError,
   type Account,
   type AccountPatch,
   type GroupCreation,
@@ -44,7 +44,7 @@ export async function rawRequest(
 
 /** A session as used at `url`, which may be a proxy or a second server. */
 export function personAt(url: string, { token, user }: { token: string; user: Account }) {
-  const api = createApi(createServerTransport(url), { token, onRefused() {} });
+  const api = createApi(createServerTransport(url), { token, onUnauthorized() {} });
   return {
     id: user.id,
     email: user.email,
@@ -57,12 +57,12 @@ export function personAt(url: string, { token, user }: { token: string; user: Ac
 
     /** The plain flow: a slot and a `PUT`. Resolves with the mediaKey, or rejects with the refusal. */
     async upload(kind: MediaKind, bytes: Uint8Array) {
-      const { mediaKey, uploadUrl } = await api.takeSlot({
+      const { mediaKey, uploadUrl } = await api.createUploadSlot({
         kind,
         contentType: 'application/octet-stream',
       });
       const response = await fetch(url + uploadUrl, { method: 'PUT', body: bytes });
-      if (!response.ok) throw Refusal.from((await response.json()).error);
+      if (!response.ok) throw ApiError.from((await response.json()).error);
       return mediaKey;
     },
   };
@@ -82,12 +82,12 @@ export async function signIn(
 }
 
 /** A public group that `members` have joined. Resolves with the owner's view of it. */
-export async function groupOf(
+export async function createTestGroup(
   owner: TestPerson,
   members: TestPerson[] = [],
   details: Partial<GroupCreation> = {},
 ) {
-  const { id } = await owner.api.foundGroup({
+  const { id } = await owner.api.createGroupConversation({
     name: 'Fleet North',
     tags: [],
     isPublic: true,
@@ -98,7 +98,7 @@ export async function groupOf(
 }
 
 /** Makes two people contacts. Resolves with the contact as `other` lists it, with its `conversationId`. */
-export async function befriend(one: TestPerson, other: TestPerson) {
-  await one.api.askContact({ userCode: other.user.userCode });
-  return other.api.askContact({ userCode: one.user.userCode });
+export async function createAcceptedContact(one: TestPerson, other: TestPerson) {
+  await one.api.createContactRequest({ userCode: other.user.userCode });
+  return other.api.createContactRequest({ userCode: one.user.userCode });
 }

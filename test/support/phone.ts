@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { Refusal, SOCKET, type Ack, type Message, type Problem } from '@farhail/protocol';
+import { ApiError, SOCKET, type Ack, type Message, type ApiErrorBody } from '@farhail/protocol';
 import { io } from 'socket.io-client';
 
 const PATIENCE_MS = 30_000;
@@ -30,7 +30,7 @@ export async function connectPhone(url: string, token?: string, options = {}) {
       const onEnd = (reason) =>
         settle(
           reject,
-          reason.data ? Refusal.from(reason.data) : new Error(`No "${name}" came: ${reason}`),
+          reason.data ? ApiError.from(reason.data) : new Error(`No "${name}" came: ${reason}`),
         );
       const timer = setTimeout(onEnd, PATIENCE_MS, 'waited too long');
       socket.on(name, onEvent).on('disconnect', onEnd).on('connect_error', onEnd);
@@ -47,11 +47,11 @@ export async function connectPhone(url: string, token?: string, options = {}) {
 
   async function send(request: object): Promise<Message> {
     const ack = await trySend(request);
-    if ('error' in ack) throw Refusal.from(ack.error);
+    if ('error' in ack) throw ApiError.from(ack.error);
     return ack.message;
   }
 
-  const ask = (name: string, payload?: unknown): Promise<{ error?: Problem }> =>
+  const ask = (name: string, payload?: unknown): Promise<{ error?: ApiErrorBody }> =>
     socket.timeout(PATIENCE_MS).emitWithAck(name, payload);
 
   return {
@@ -78,11 +78,11 @@ export async function connectPhone(url: string, token?: string, options = {}) {
     say: (conversationId: string, body: string) => send({ conversationId, kind: 'text', body }),
     /** Emits a clip's pieces without waiting, and returns the fields that `send` needs for it. */
     emitPieces(mediaKey: string, clip: Uint8Array) {
-      for (let offset = 0; offset < clip.length; offset += SOCKET.maxPieceBytes)
+      for (let offset = 0; offset < clip.length; offset += SOCKET.maxChunkBytes)
         socket.emit('piece', {
           mediaKey,
           offset,
-          bytes: clip.subarray(offset, offset + SOCKET.maxPieceBytes),
+          bytes: clip.subarray(offset, offset + SOCKET.maxChunkBytes),
         });
       return {
         kind: 'voice',

@@ -1,10 +1,10 @@
 import { SECOND, type QuickCall } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import type { Cancel } from '../device';
+import type { Disposer } from '../device';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
-import { isFinalRefusal } from '../net/replies';
+import { isPermanentApiError } from '../net/responses';
 import type { Settings } from '../settings';
 import type { Scheduler } from '../time/scheduler';
 
@@ -18,7 +18,7 @@ export interface CallsState {
   outgoing: QuickCall | null;
 }
 
-interface Parts {
+interface Dependencies {
   userId: string;
   api: Api;
   connection: Connection;
@@ -29,10 +29,10 @@ interface Parts {
 export type Calls = ReturnType<typeof createCalls>;
 
 /** Quick calls. An answered one is over at once: all it does is tune two phones to each other. */
-export function createCalls({ userId, api, connection, scheduler, settings }: Parts) {
+export function createCalls({ userId, api, connection, scheduler, settings }: Dependencies) {
   const state = createStore<CallsState>(() => ({ incoming: [], outgoing: null }));
   const events = createNanoEvents<{ connected: (call: QuickCall) => void }>();
-  const deadlines = new Map<string, Cancel>();
+  const deadlines = new Map<string, Disposer>();
   // Replies and events overtake each other, and a call that is over must not ring again.
   const over = new Map<string, QuickCall>();
 
@@ -77,7 +77,7 @@ export function createCalls({ userId, api, connection, scheduler, settings }: Pa
   function connect(call: QuickCall) {
     end(call);
     hangUp();
-    settings.tuneTo(call.conversationId);
+    settings.selectConversation(call.conversationId);
     events.emit('connected', call);
   }
 
@@ -106,7 +106,7 @@ export function createCalls({ userId, api, connection, scheduler, settings }: Pa
   return {
     state,
     /** This phone placed or answered a call, and is now tuned to its conversation. */
-    onConnected: (handler: (call: QuickCall) => void): Cancel => events.on('connected', handler),
+    onConnected: (handler: (call: QuickCall) => void): Disposer => events.on('connected', handler),
     hangUp,
     /** Silences a call on this phone alone. The caller hears it ring out. */
     ignore: end,
@@ -121,7 +121,7 @@ export function createCalls({ userId, api, connection, scheduler, settings }: Pa
       try {
         connect(await api.replyToCall(call.conversationId, { action: 'answer' }));
       } catch (error) {
-        if (isFinalRefusal(error)) end(call);
+        if (isPermanentApiError(error)) end(call);
         throw error;
       }
     },

@@ -1,25 +1,30 @@
 import { SECOND } from '@farhail/protocol';
-import type { Cancel, Device } from '../device';
+import type { Disposer, Device } from '../device';
 import { MICROPHONE_OFF_AFTER_MS } from '../talk/capture';
-import type { Hold } from '../talk/hold';
+import type { PushToTalk } from '../talk/pushToTalk';
 import type { Scheduler } from '../time/scheduler';
 import type { Calls } from './calls';
 
 const RING_EVERY_MS = 6 * SECOND;
 
-interface Parts {
+interface Dependencies {
   device: Device;
   scheduler: Scheduler;
   calls: Calls;
-  hold: Hold;
+  pushToTalk: PushToTalk;
 }
 
 /**
  * Rings through the system's notifications, which obey the silent switch and need no screen.
  * It waits while the user talks, or the tone would be in the clip.
  */
-export function ringForCalls({ device: { push }, scheduler, calls, hold }: Parts): Cancel {
-  const again = scheduler.alarm(ring);
+export function ringForCalls({
+  device: { push },
+  scheduler,
+  calls,
+  pushToTalk,
+}: Dependencies): Disposer {
+  const again = scheduler.createTimer(ring);
   let conversationId: string | undefined;
 
   function ring() {
@@ -30,14 +35,18 @@ export function ringForCalls({ device: { push }, scheduler, calls, hold }: Parts
 
   function settle() {
     const before = conversationId;
-    const isTalking = hold.state.getState().phase !== 'idle';
+    const isTalking = pushToTalk.state.getState().phase !== 'idle';
     conversationId = isTalking ? undefined : calls.state.getState().incoming[0]?.conversationId;
     if (conversationId === before) return;
     if (conversationId) again.set(MICROPHONE_OFF_AFTER_MS);
     else push.dismiss('call');
   }
 
-  const subscriptions = [calls.state.subscribe(settle), hold.state.subscribe(settle), again.clear];
+  const subscriptions = [
+    calls.state.subscribe(settle),
+    pushToTalk.state.subscribe(settle),
+    again.clear,
+  ];
   return () => {
     subscriptions.forEach((cancel) => cancel());
     push.dismiss('call');

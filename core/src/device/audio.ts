@@ -1,9 +1,9 @@
-export type Permission = 'granted' | 'denied' | 'unasked';
+export type Permission = 'granted' | 'denied' | 'undetermined';
 
 export interface Microphone {
   /** Never prompts. */
   permission(): Promise<Permission>;
-  askPermission(): Promise<Permission>;
+  requestAccess(): Promise<Permission>;
   /**
    * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once sound is really
    * being captured. Never called before the last recording has finished or been given up.
@@ -27,7 +27,7 @@ export interface Recording {
 
 export interface Player {
   /** Plays one local file. Never called while another is playing. */
-  play(uri: string, fromMs: number, events: PlayerEvents): Sound;
+  play(uri: string, fromMs: number, events: PlayerEvents): PlaybackHandle;
   /** Names the file likely to be played next, for a player that gains from decoding ahead. */
   prepare?(uri: string): void;
 }
@@ -40,23 +40,23 @@ export interface PlayerEvents {
   onEnd(outcome: 'finished' | 'failed' | 'interrupted'): void;
 }
 
-export interface Sound {
+export interface PlaybackHandle {
   /** Silences it at once and returns the position reached, in milliseconds. */
   stop(): number;
 }
 
 /** The background audio session that keeps the app alive while the phone is locked. */
-export interface Standby {
+export interface BackgroundAudio {
   /** Only called while the app is visible, and again at each return, so it must bear repeating. */
-  start(events: StandbyEvents): void;
+  start(events: BackgroundAudioEvents): void;
   stop(): void;
   /** Sets the two lines on the lock screen. */
-  describe(title: string, detail: string): void;
+  setLockScreenMetadata(title: string, detail: string): void;
 }
 
-export interface StandbyEvents {
+export interface BackgroundAudioEvents {
   /** About once a second, also while JavaScript timers are frozen. */
-  onPulse(): void;
+  onHeartbeat(): void;
   /** The lock screen's Pause or Play was pressed. */
   onPausedChange(paused: boolean): void;
 }

@@ -1,5 +1,5 @@
-import type { Microphone, Player, Standby } from './audio';
-import type { Locator } from './location';
+import type { Microphone, Player, BackgroundAudio } from './audio';
+import type { LocationProvider } from './location';
 import type { FileStore, KeyValueStore, Uploader } from './storage';
 import type { Clock, Cryptography, Lifecycle, PushGateway } from './system';
 
@@ -25,7 +25,7 @@ export interface Device {
   upload: Uploader;
   microphone: Microphone;
   player: Player;
-  standby: Standby;
+  backgroundAudio: BackgroundAudio;
   push: PushGateway;
-  locator: Locator;
+  locator: LocationProvider;
 }

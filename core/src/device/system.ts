@@ -1,12 +1,12 @@
 import type { PushAlert } from '@farhail/protocol';
 
 /** Undoes what returned it: a timer, a subscription or a claim. */
-export type Cancel = () => void;
+export type Disposer = () => void;
 
 export interface Clock {
   now(): number;
   /** May be frozen while the phone is locked. */
-  setTimer(delayMs: number, run: () => void): Cancel;
+  setTimer(delayMs: number, run: () => void): Disposer;
 }
 
 export const systemClock: Clock = {
@@ -25,17 +25,17 @@ export interface Cryptography {
 export interface Lifecycle {
   /** Whether the app is in front on an unlocked screen. On iOS a system panel may cover it. */
   isVisible(): boolean;
-  onVisibleChange(handler: (visible: boolean) => void): Cancel;
+  onVisibleChange(handler: (visible: boolean) => void): Disposer;
   /** The network came, went or changed its kind. Never called for a repeat of the same state. */
-  onNetworkChange(handler: () => void): Cancel;
+  onNetworkChange(handler: () => void): Disposer;
 }
 
 export interface PushGateway {
   /** Asks for permission, and gives this phone's push token if it can have one. */
   register(): Promise<string | null>;
   /** Also called once for the tap that started the app. */
-  onTap(handler: (alert: PushAlert) => void): Cancel;
-  onReceive(handler: (alert: PushAlert) => void): Cancel;
+  onTap(handler: (alert: PushAlert) => void): Disposer;
+  onReceive(handler: (alert: PushAlert) => void): Disposer;
   /** Shows a notification with its tone, from the phone itself. */
   show(alert: PushAlert): void;
   dismiss(kind: PushAlert['kind']): void;

@@ -1,7 +1,7 @@
-import { MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { MIB, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { memoryFiles } from '../../../dev/headless/memoryStores';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 import { CLIP_CACHE, openClipCache } from './clipCache';
 import { isUnheard } from './queueState';
 
@@ -11,32 +11,32 @@ const downloadsOf = (phone) =>
   phone.link.requests.filter((route) => route.startsWith('GET /media'));
 
 test('a short clip needs no download, and a long one needs exactly one', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'long', LONG_MS);
   say(north, 'short', 3000);
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['long', 'short']);
   expect(downloadsOf(ben)).toHaveLength(1);
 });
 
 test('waiting clips are fetched ahead, so they play on in a tunnel', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ['X', 'Y', 'Z'].forEach((words) => say(north, words, LONG_MS));
-  await pass(SECOND);
+  await advanceTime(SECOND);
   ben.link.cut();
-  await pass(20 * SECOND);
+  await advanceTime(20 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
 });
 
 test('a clip with a 61-minute-old link is renewed and played', async () => {
-  const { ben, north, pass, say } = await createCrew();
-  ben.radio.playback.pause();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.session.playback.pause();
   say(north, 'old');
-  await pass(61 * MINUTE);
+  await advanceTime(61 * MINUTE);
   ben.disk.emptyCache();
-  ben.radio.playback.resume();
-  await pass(2 * SECOND);
+  ben.session.playback.resume();
+  await advanceTime(2 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['old']);
   expect(downloadsOf(ben)).toHaveLength(2);
@@ -46,85 +46,85 @@ test.each([
   ['corrupt', (server, clip) => server.media.set(clip.mediaKey, new Uint8Array(99))],
   ['missing', (server, clip) => server.media.delete(clip.mediaKey)],
 ])('a %s clip is skipped with a note, and never blocks the queue', async (_, spoil) => {
-  const { ben, north, pass, say, server } = await createCrew();
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
   const clip = say(north, 'bad', LONG_MS);
   spoil(server, clip);
   say(north, 'good');
-  await pass(3 * SECOND);
+  await advanceTime(3 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['good']);
   expect(ben.notes).toMatchObject([{ kind: 'unplayable', senderName: 'Cy' }]);
-  expect(isUnheard(ben.radio.queue.state.getState(), clip)).toBe(true);
+  expect(isUnheard(ben.session.queue.state.getState(), clip)).toBe(true);
 });
 
 test('a damaged copy in the cache is fetched anew', async () => {
-  const { ben, north, pass, say } = await createCrew();
-  ben.radio.playback.pause();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.session.playback.pause();
   say(north, 'X');
-  await pass();
+  await advanceTime();
   ben.disk.files.set(ben.disk.filesUnder('clips')[0], new Uint8Array(9));
-  ben.radio.playback.resume();
-  await pass(3 * SECOND);
+  ben.session.playback.resume();
+  await advanceTime(3 * SECOND);
   expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
 });
 
 test('a download that fails once or twice is tried again', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.refuses = (route) =>
     route.startsWith('GET /media') && downloadsOf(ben).length < 3
-      ? new Refusal('unavailable', 'Busy.')
+      ? new ApiError('unavailable', 'Busy.')
       : undefined;
   say(north, 'X', LONG_MS);
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
   expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
 });
 
 test.each(['cut', 'silence'])(
   'a clip whose download meets a %s waits for the network',
   async (fault) => {
-    const { ben, north, pass, say } = await createCrew();
+    const { ben, north, advanceTime, say } = await createGroupFixture();
     ben.link.bytesPerMs = 20;
     say(north, 'X', LONG_MS);
     say(north, 'Y');
-    await pass(SECOND);
+    await advanceTime(SECOND);
     ben.link[fault]();
-    await pass(5 * MINUTE);
-    expect(ben.radio.playback.state.getState().phase).toBe('offline');
+    await advanceTime(5 * MINUTE);
+    expect(ben.session.playback.state.getState().phase).toBe('offline');
 
     await ben.reconnect();
-    await pass(10 * SECOND);
+    await advanceTime(10 * SECOND);
     expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y'], []]);
   },
 );
 
 test('a replay that needs the network says so at once, and does not play later', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'X');
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   ben.disk.emptyCache();
   ben.link.cut();
-  ben.radio.playback.replayLast();
-  await pass();
+  ben.session.playback.replayLast();
+  await advanceTime();
   expect(ben.notes).toMatchObject([{ kind: 'unplayable' }]);
 
   await ben.reconnect();
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X']);
 });
 
 test('a listener with a full disk is told, keeps the dot, and hears again once there is room', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.disk.isFull = true;
   const clip = say(north, 'X');
-  await pass(3 * SECOND);
+  await advanceTime(3 * SECOND);
   ben.disk.isFull = false;
   say(north, 'Y');
-  await pass(3 * SECOND);
+  await advanceTime(3 * SECOND);
   await ben.restart();
 
   expect(ben.notes).toMatchObject([{ kind: 'unplayable' }]);
   expect(ben.speaker.heard()).toEqual(['Y']);
-  expect(isUnheard(ben.radio.queue.state.getState(), clip)).toBe(true);
+  expect(isUnheard(ben.session.queue.state.getState(), clip)).toBe(true);
 });
 
 test.each([

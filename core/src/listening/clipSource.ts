@@ -2,9 +2,9 @@ import { CLIP, SECOND, type Message } from '@farhail/protocol';
 import type { LocalMessage } from '../localMessage';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
-import { withFreshLinks } from '../net/mediaLinks';
-import { isFinalRefusal } from '../net/replies';
-import { Unreachable } from '../net/transport';
+import { refreshSignedUrls } from '../net/mediaLinks';
+import { isPermanentApiError } from '../net/responses';
+import { NetworkError } from '../net/transport';
 import type { ClipCache } from './clipCache';
 
 export type ClipSource = ReturnType<typeof createClipSource>;
@@ -32,7 +32,7 @@ export function createClipSource({
   }
 
   async function download(clip: LocalMessage): Promise<Uint8Array> {
-    if (!connection.isOnline()) throw new Unreachable();
+    if (!connection.isOnline()) throw new NetworkError();
     const signal = connection.signal();
     const from = ({ mediaUrl }: LocalMessage) =>
       api.download(mediaUrl ?? '', downloadTimeoutMs(clip), signal);
@@ -40,19 +40,19 @@ export function createClipSource({
       return await from(clip);
     } catch {
       // Renewing also tells a bad network, which is waited out, from a bad clip, which is not.
-      const renewed = await withFreshLinks(api, clip, signal).catch((error: unknown) => {
-        throw isFinalRefusal(error) ? error : new Unreachable();
+      const renewed = await refreshSignedUrls(api, clip, signal).catch((error: unknown) => {
+        throw isPermanentApiError(error) ? error : new NetworkError();
       });
       return from(renewed).catch((cause: unknown) => {
         throw signal.aborted
-          ? new Unreachable()
+          ? new NetworkError()
           : new Error('The clip would not download.', { cause });
       });
     }
   }
 
   return {
-    /** The clip's local address. Rejects with `Unreachable` only if the network is to blame. */
+    /** The clip's local address. Rejects with `NetworkError` only if the network is to blame. */
     locate: async (clip: LocalMessage): Promise<string> =>
       clip.fileUri ??
       once(

@@ -1,12 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Cancel } from '../device';
-import type { Happenings } from '../happenings';
+import type { Disposer } from '../device';
+import type { SessionEventEmitter } from '../sessionEvents';
 import type { LocalMessage } from '../localMessage';
-import { anonymizeMessage } from '../sync/anonymizeMessage';
-import type { Directory } from '../sync/directory';
+import { anonymizeMessage } from '../conversations/anonymizeMessage';
+import type { ConversationStore } from '../conversations/conversationStore';
 import type { Queue } from './queue';
-import { startTurn, type Turn, type TurnParts, type TurnPhase } from './turn';
+import {
+  startClipPlayback,
+  type ClipPlayback,
+  type ClipPlaybackDependencies,
+  type ClipPlaybackPhase,
+} from './clipPlayback';
 
 export interface PlaybackState {
   /** The clip that has the speaker, or is next in line for it. */
@@ -14,7 +19,7 @@ export interface PlaybackState {
   /** Whether it was asked for by hand, and not by the queue. */
   isReplay: boolean;
   /** `held` while a pause, a hold, a video or a catch-up keeps it silent, or there is no clip. */
-  phase: TurnPhase | 'held';
+  phase: ClipPlaybackPhase | 'held';
   /** The listener's own pause of the queue. It is never stored. */
   paused: boolean;
   /** What "Replay last" plays. */
@@ -30,15 +35,15 @@ interface Cue {
 
 export type Playback = ReturnType<typeof createPlayback>;
 
-interface Parts extends TurnParts {
+interface Dependencies extends ClipPlaybackDependencies {
   queue: Queue;
-  directory: Directory;
-  happenings: Happenings;
+  conversationStore: ConversationStore;
+  sessionEvents: SessionEventEmitter;
 }
 
 /** Gives the phone's one speaker to one sound at a time: the queue, a replay or a video. */
-export function createPlayback(parts: Parts) {
-  const { queue, directory, happenings } = parts;
+export function createPlayback(parts: Dependencies) {
+  const { queue, conversationStore, sessionEvents } = parts;
   const state = createStore<PlaybackState>(() => ({
     clip: null,
     isReplay: false,
@@ -54,8 +59,8 @@ export function createPlayback(parts: Parts) {
   let replaying: Cue | null = null;
   let queued: Cue | null = null;
   let lastShown: Cue | null = null;
-  let active: { cue: Cue; turn: Turn; phase: TurnPhase } | null = null;
-  let evictBorrower: Cancel | null = null;
+  let active: { cue: Cue; turn: ClipPlayback; phase: ClipPlaybackPhase } | null = null;
+  let evictBorrower: Disposer | null = null;
 
   function deserving(): Cue | null {
     if (silencers.size) return null;
@@ -90,9 +95,9 @@ export function createPlayback(parts: Parts) {
     if (!shallow(before, next)) state.setState(next);
   }
 
-  function start(cue: Cue): Turn {
+  function start(cue: Cue): ClipPlayback {
     const { clip } = cue;
-    return startTurn(parts, clip, cue.fromMs, {
+    return startClipPlayback(parts, clip, cue.fromMs, {
       onProgress(positionMs) {
         if (positionMs > 0) cue.hasProgressed = true;
         progress.setState({ positionMs });
@@ -102,7 +107,7 @@ export function createPlayback(parts: Parts) {
         if (cue === replaying && phase !== 'playing') return finish(cue, 'unplayable');
         if (active) active.phase = phase;
         if (cue === queued && phase === 'playing') queue.begin(clip.id);
-        if (phase === 'interrupted' && !cue.hasProgressed) queue.putBack();
+        if (phase === 'interrupted' && !cue.hasProgressed) queue.requeueStartedClip();
         settle();
       },
       onEnd: (outcome) => finish(cue, outcome),
@@ -119,7 +124,7 @@ export function createPlayback(parts: Parts) {
     else if (!wasReplay) queue.skip(clip.id);
     settle();
     if (outcome === 'unplayable') {
-      happenings.emit('note', {
+      sessionEvents.emit('note', {
         kind: outcome,
         senderName: clip.senderName,
         conversationId: clip.conversationId,
@@ -127,7 +132,7 @@ export function createPlayback(parts: Parts) {
     }
   }
 
-  function claim(holders: Set<object>): Cancel {
+  function claim(holders: Set<object>): Disposer {
     const holder = {};
     holders.add(holder);
     settle();
@@ -145,15 +150,15 @@ export function createPlayback(parts: Parts) {
   function setPaused(paused: boolean) {
     state.setState({ paused });
     if (paused) replaying = null;
-    active?.turn.nudge();
+    active?.turn.retryIfStalled();
     settle();
   }
 
   queue.state.subscribe(settle);
-  directory.state.subscribe(({ blockedIds }) => {
+  conversationStore.state.subscribe(({ blockedIds }) => {
     // A clip with a file of its own is saved or unsent, and stays the user's.
     const isOutOfReach = ({ fileUri, conversationId, senderId }: LocalMessage) =>
-      !fileUri && (!directory.find(conversationId) || blockedIds.includes(senderId ?? ''));
+      !fileUri && (!conversationStore.find(conversationId) || blockedIds.includes(senderId ?? ''));
     const { last } = state.getState();
     if (last && isOutOfReach(last)) state.setState({ last: null });
     if (replaying && isOutOfReach(replaying.clip)) setReplay(null);
@@ -188,8 +193,8 @@ export function createPlayback(parts: Parts) {
     },
 
     /** Goes on now, if the network or an interruption was in the way. */
-    nudge() {
-      active?.turn.nudge();
+    retryIfStalled() {
+      active?.turn.retryIfStalled();
       settle();
     },
 
@@ -201,13 +206,13 @@ export function createPlayback(parts: Parts) {
     },
 
     /** Stops the queue, in mid-clip if need be, until the result is called. */
-    holdQueue: () => claim(queueHolders),
+    acquireQueueLock: () => claim(queueHolders),
 
     /** Lets the present clip end, but begins no other until the result is called. */
-    holdNextClip: () => claim(startHolders),
+    acquireStartLock: () => claim(startHolders),
 
     /** Lends the speaker to a video. `onEvicted` must silence it: a hold or replay comes first. */
-    lend(onEvicted: () => void): Cancel {
+    acquireAudioFocus(onEvicted: () => void): Disposer {
       replaying = null;
       const release = claim(queueHolders);
       evictBorrower?.();

@@ -1,147 +1,147 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 import { isUnheard } from './queueState';
 import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
 
-const queueOf = (phone) => phone.radio.queue.state.getState();
+const queueOf = (phone) => phone.session.queue.state.getState();
 const dotsOf = (phone, clips) => clips.map((clip) => isUnheard(queueOf(phone), clip));
 
 test('a late, earlier clip goes ahead of waiting ones, never into the one playing', async () => {
-  const { ben, north, south, pass, say } = await createCrew();
+  const { ben, north, south, advanceTime, say } = await createGroupFixture();
   ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? SECOND : 0];
   say(south, 'late');
-  await pass();
+  await advanceTime();
   say(north, 'playing', 3000);
   say(north, 'waiting');
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
   expect(ben.speaker.stretches.map(({ words }) => words)).toEqual(['playing', 'late', 'waiting']);
 });
 
 test('clips of the same millisecond wait in the same order on every phone', async () => {
-  const { ana, ben, north, south, pass, say } = await createCrew();
+  const { ana, ben, north, south, advanceTime, say } = await createGroupFixture();
   say(north, 'first');
-  await pass();
+  await advanceTime();
   ben.link.copiesOf = (_name, { conversationId }) => [conversationId === north ? 50 : 0];
   say(north, 'north');
   say(south, 'south');
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
 
   expect(ana.speaker.heard()).toHaveLength(3);
   expect(ben.speaker.heard()).toEqual(ana.speaker.heard());
 });
 
 test('of 120 missed clips the newest 50 play, and 70 are counted and still playable', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   const words = Array.from({ length: 120 }, (_, index) => `clip ${index}`);
   ben.link.cut();
   const clips = words.map((word) => say(north, word, 500));
   await ben.reconnect();
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
 
   expect(ben.speaker.heard()).toEqual(words.slice(70));
   expect(ben.tones).toEqual([]);
   expect(queueOf(ben).marks[north].overflowed).toBe(70);
   expect(dotsOf(ben, clips)).toEqual(words.map((_, index) => index < 70));
 
-  ben.radio.reading.view(north);
-  ben.radio.playback.replay(clips[0]);
-  await pass(SECOND);
+  ben.session.reading.view(north);
+  ben.session.playback.replay(clips[0]);
+  await advanceTime(SECOND);
   expect(ben.speaker.heard().at(-1)).toBe('clip 0');
   expect(queueOf(ben).marks[north].overflowed).toBe(0);
 });
 
 test('of three skipped clips, the two not played from Chat keep their dots after a restart', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   const clips = ['X', 'Y', 'Z'].map((words) => say(north, words));
-  await pass();
-  ben.radio.playback.skipAll();
-  ben.radio.reading.view(north);
-  ben.radio.playback.replay(clips[1]);
-  await pass(2 * SECOND);
+  await advanceTime();
+  ben.session.playback.skipAll();
+  ben.session.reading.view(north);
+  ben.session.playback.replay(clips[1]);
+  await advanceTime(2 * SECOND);
   await ben.restart();
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
 
   expect(dotsOf(ben, clips)).toEqual([true, false, true]);
   expect(ben.speaker.heard()).toEqual(['Y']);
-  expect(ben.radio.directory.find(north).unreadCount).toBe(0);
+  expect(ben.session.conversationStore.find(north).unreadCount).toBe(0);
 });
 
 test('a restart in mid-clip, with no network, plays that clip and the rest, and no earlier one', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ['X', 'Y', 'Z'].forEach((words) => say(north, words));
-  await pass(1500);
+  await advanceTime(1500);
   ben.link.cut();
   await ben.restart();
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
 });
 
 test('a muted conversation never plays, even when active, and its unread count rises', async () => {
-  const { ben, north, finish, pass, say } = await createCrew();
-  ben.radio.settings.tuneTo(north);
-  await finish(ben.radio.memberships.setMuted(north, true));
+  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
+  ben.session.settings.selectConversation(north);
+  await awaitWithFakeTime(ben.session.memberships.setMuted(north, true));
   const clip = say(north, 'muted');
-  await pass();
-  await finish(ben.radio.memberships.setMuted(north, false));
+  await advanceTime();
+  await awaitWithFakeTime(ben.session.memberships.setMuted(north, false));
 
   expect(ben.speaker.stretches).toEqual([]);
-  expect(ben.radio.directory.find(north).unreadCount).toBe(1);
+  expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
   expect(dotsOf(ben, [clip])).toEqual([true]);
 });
 
 test('with receiveAll off only the active conversation plays, and the others count', async () => {
-  const { ben, north, south, pass, say } = await createCrew();
-  ben.radio.settings.change({ receiveAll: false, tunedTo: north });
+  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  ben.session.settings.change({ receiveAll: false, tunedTo: north });
   say(south, 'other');
   say(north, 'active');
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['active']);
-  expect(ben.radio.directory.find(south).unreadCount).toBe(1);
+  expect(ben.session.conversationStore.find(south).unreadCount).toBe(1);
 });
 
 test.each([
-  ['muting', ({ ben, south }) => ben.radio.memberships.setMuted(south, true)],
-  ['leaving', ({ ben, south }) => ben.radio.memberships.leave(south)],
+  ['muting', ({ ben, south }) => ben.session.memberships.setMuted(south, true)],
+  ['leaving', ({ ben, south }) => ben.session.memberships.leave(south)],
   ['a removal', ({ ben, south, server }) => server.expel(south, ben.id)],
   ['a block', ({ ben, cy, server }) => server.setBlocked(ben.id, [cy])],
-  ['turning receiveAll off', ({ ben }) => ben.radio.settings.change({ receiveAll: false })],
+  ['turning receiveAll off', ({ ben }) => ben.session.settings.change({ receiveAll: false })],
 ])('%s takes waiting clips out of the queue at once', async (_, change) => {
-  const crew = await createCrew();
-  const { ana, ben, north, south, pass, say, server } = crew;
+  const crew = await createGroupFixture();
+  const { ana, ben, north, south, advanceTime, say, server } = crew;
   server.say(north, ana.id, 'playing');
-  await pass();
+  await advanceTime();
   say(south, 'unwanted');
   const wanted = server.say(north, ana.id, 'wanted');
-  await pass();
+  await advanceTime();
   change(crew);
-  await pass();
+  await advanceTime();
 
   expect(queueOf(ben).waiting).toMatchObject([{ id: wanted.id }]);
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['playing', 'wanted']);
 });
 
 test('switching channel lets the present clip end, and muting does not', async () => {
-  const { ben, north, south, finish, pass, say } = await createCrew();
+  const { ben, north, south, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
   say(north, 'X', 4000);
-  await pass();
-  ben.radio.settings.change({ receiveAll: false, tunedTo: south });
+  await advanceTime();
+  ben.session.settings.change({ receiveAll: false, tunedTo: south });
   expect(ben.speaker.sounding()).toEqual(['X']);
-  await finish(ben.radio.memberships.setMuted(north, true));
+  await awaitWithFakeTime(ben.session.memberships.setMuted(north, true));
   expect(ben.speaker.sounding()).toEqual([]);
 });
 
 test('each phone of one account hears a clip, and has its own dots', async () => {
-  const { ben, north, pass, phoneOf, say } = await createCrew();
-  const tablet = await phoneOf('Ben');
+  const { ben, north, advanceTime, createTestClient, say } = await createGroupFixture();
+  const tablet = await createTestClient('Ben');
   const clip = say(north, 'X');
-  await pass();
+  await advanceTime();
   expect([ben.speaker.sounding(), tablet.speaker.sounding()]).toEqual([['X'], ['X']]);
-  tablet.radio.playback.skip();
-  await pass(2 * SECOND);
+  tablet.session.playback.skip();
+  await advanceTime(2 * SECOND);
   expect([dotsOf(ben, [clip]), dotsOf(tablet, [clip])]).toEqual([[false], [true]]);
 });
 

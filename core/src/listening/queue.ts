@@ -1,8 +1,8 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Shelf } from '../storage/records';
-import { anonymizeMessage } from '../sync/anonymizeMessage';
-import type { Directory } from '../sync/directory';
+import type { RecordStore } from '../storage/records';
+import { anonymizeMessage } from '../conversations/anonymizeMessage';
+import type { ConversationStore } from '../conversations/conversationStore';
 import {
   applyRestores,
   fromRecords,
@@ -12,21 +12,21 @@ import {
   type QueueState,
 } from './queueState';
 import {
-  inPlayOrder,
+  comparePlaybackOrder,
   isOthersClip,
-  isWelcome,
-  playsAutomatically,
+  canContinuePlaying,
+  shouldAutoplay,
   QUEUE_LIMIT,
-  type Listener,
+  type AutoplayContext,
 } from './rules';
 import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
 
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
-interface Parts {
-  shelf: Shelf;
-  directory: Directory;
-  listener: () => Listener;
+interface Dependencies {
+  recordStore: RecordStore;
+  conversationStore: ConversationStore;
+  listener: () => AutoplayContext;
 }
 
 const markAt = (cursor: number): Mark => ({ cursor, unheard: [], overflowed: 0 });
@@ -35,12 +35,14 @@ const markAt = (cursor: number): Mark => ({ cursor, unheard: [], overflowed: 0 }
  * The one queue over all conversations. Cursors live here too: stored in the same write as the
  * clips they cover, they let no restart lose a clip or queue it twice.
  */
-export async function openQueue({ shelf, directory, listener }: Parts) {
-  const stored = shelf.records('queue', QueueRecord);
-  let isDamaged = false;
-  const loaded = fromRecords(await stored.load(() => (isDamaged = true)));
+export async function openQueue({ recordStore, conversationStore, listener }: Dependencies) {
+  const stored = recordStore.records('queue', QueueRecord);
+  let hasInvalidRecords = false;
+  const loaded = fromRecords(await stored.load(() => (hasInvalidRecords = true)));
   // A conversation that lost its mark would pass for a new one, and its history would play again.
-  for (const { id, lastSeq } of isDamaged ? directory.state.getState().conversations : [])
+  for (const { id, lastSeq } of hasInvalidRecords
+    ? conversationStore.state.getState().conversations
+    : [])
     loaded.marks[id] ??= markAt(lastSeq);
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
@@ -50,12 +52,15 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
   function wasHeardBefore({ conversationId, seq }: Message) {
     const mark = formerMarks.get(conversationId);
     if (!mark) return false;
-    const { cursor, unheard } = applyRestores(mark, directory.find(conversationId)?.restores);
+    const { cursor, unheard } = applyRestores(
+      mark,
+      conversationStore.find(conversationId)?.restores,
+    );
     return seq <= cursor && !hasSeq(unheard, seq);
   }
 
   function change(patch: Partial<QueueState>) {
-    stored.saveSoon(() => toRecords(getState()));
+    stored.scheduleSave(() => toRecords(getState()));
     state.setState(patch);
   }
 
@@ -83,7 +88,7 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
     state,
     /** The clip to play, or to go on with. */
     head: (): Message | null => getState().begun ?? getState().waiting[0] ?? null,
-    cursorOf: (conversationId: string): number | undefined =>
+    getCursor: (conversationId: string): number | undefined =>
       getState().marks[conversationId]?.cursor,
 
     /** Follows exactly these conversations, as the server has just listed them. */
@@ -124,10 +129,10 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
           unheard: withSeqs(unheard, seqs),
         })),
       };
-      const due = clips.filter((clip) => playsAutomatically(clip, ears));
+      const due = clips.filter((clip) => shouldAutoplay(clip, ears));
       if (!due.length) return change({ marks });
 
-      const merged = [...getState().waiting, ...due].sort(inPlayOrder);
+      const merged = [...getState().waiting, ...due].sort(comparePlaybackOrder);
       for (const pushedOut of merged.slice(0, -QUEUE_LIMIT)) {
         const mark = marks[pushedOut.conversationId];
         if (mark) marks[pushedOut.conversationId] = { ...mark, overflowed: mark.overflowed + 1 };
@@ -140,7 +145,7 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
       const ears = listener();
       const { begun, waiting } = getState();
       const kept = without(
-        (clip) => !(clip === begun ? isWelcome : playsAutomatically)(clip, ears),
+        (clip) => !(clip === begun ? canContinuePlaying : shouldAutoplay)(clip, ears),
       );
       if (kept.begun !== begun || kept.waiting.length < waiting.length) change(kept);
     },
@@ -159,9 +164,9 @@ export async function openQueue({ shelf, directory, listener }: Parts) {
     },
 
     /** The begun clip made no sound after all, so it waits in its place like any other. */
-    putBack() {
+    requeueStartedClip() {
       const { begun, waiting } = getState();
-      if (begun) change({ begun: null, waiting: [begun, ...waiting].sort(inPlayOrder) });
+      if (begun) change({ begun: null, waiting: [begun, ...waiting].sort(comparePlaybackOrder) });
     },
 
     /** The clip played to its end, from the queue or by hand. */

@@ -2,7 +2,7 @@ import type { Message } from '@farhail/protocol';
 
 export const QUEUE_LIMIT = 50;
 
-export interface Listener {
+export interface AutoplayContext {
   userId: string;
   blockedIds: readonly string[];
   receiveAll: boolean;
@@ -14,23 +14,24 @@ export const isOthersClip = (message: Message, userId: string): boolean =>
   message.kind === 'voice' && message.senderId !== userId;
 
 /** Whether a clip that has begun may go on. Switching channel lets it end; muting does not. */
-export function isWelcome(clip: Message, listener: Listener): boolean {
+export function canContinuePlaying(clip: Message, listener: AutoplayContext): boolean {
   return (
     !listener.hasMuted(clip.conversationId) && !listener.blockedIds.includes(clip.senderId ?? '')
   );
 }
 
 /** Whether someone else's clip plays by itself. The only place that decides this. */
-export function playsAutomatically(clip: Message, listener: Listener): boolean {
+export function shouldAutoplay(clip: Message, listener: AutoplayContext): boolean {
   return (
-    isWelcome(clip, listener) && (listener.receiveAll || clip.conversationId === listener.tunedTo)
+    canContinuePlaying(clip, listener) &&
+    (listener.receiveAll || clip.conversationId === listener.tunedTo)
   );
 }
 
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** Server order, with ties broken the same way on every phone. */
-export function inPlayOrder(a: Message, b: Message): number {
+export function comparePlaybackOrder(a: Message, b: Message): number {
   return (
     compareText(a.createdAt, b.createdAt) ||
     compareText(a.conversationId, b.conversationId) ||

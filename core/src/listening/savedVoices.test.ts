@@ -1,22 +1,26 @@
 import { SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
-import { Unreachable } from '../net/transport';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+import { NetworkError } from '../net/transport';
 
-const voicesOf = (phone) => phone.radio.savedVoices.state.getState().voices;
+const voicesOf = (phone) => phone.session.savedVoices.state.getState().voices;
 
 async function afterHearing() {
-  const crew = await createCrew();
+  const crew = await createGroupFixture();
   const clip = crew.say(crew.north, 'keep');
-  await crew.pass(2 * SECOND);
-  return { ...crew, clip, save: () => crew.finish(crew.ben.radio.savedVoices.save(clip)) };
+  await crew.advanceTime(2 * SECOND);
+  return {
+    ...crew,
+    clip,
+    save: () => crew.awaitWithFakeTime(crew.ben.session.savedVoices.save(clip)),
+  };
 }
 
 test('a saved voice outlives the cache, the group and a restart, and plays offline', async () => {
-  const { ben, north, pass, save, server } = await afterHearing();
+  const { ben, north, advanceTime, save, server } = await afterHearing();
   await save();
   server.expel(north, ben.id);
-  await pass();
+  await advanceTime();
   ben.disk.emptyCache();
   ben.link.cut();
   await ben.restart();
@@ -24,8 +28,8 @@ test('a saved voice outlives the cache, the group and a restart, and plays offli
     { conversationTitle: 'North', message: { senderName: 'Cy' } },
   ]);
 
-  ben.radio.savedVoices.play(voicesOf(ben)[0]);
-  await pass(2 * SECOND);
+  ben.session.savedVoices.play(voicesOf(ben)[0]);
+  await advanceTime(2 * SECOND);
   expect(ben.speaker.heard()).toEqual(['keep', 'keep']);
 });
 
@@ -44,16 +48,16 @@ test('a save that fails for want of network or room says so, and lists nothing',
   await expect(save()).rejects.toThrow('No space');
   ben.disk.emptyCache();
   ben.link.cut();
-  await expect(save()).rejects.toThrow(Unreachable);
+  await expect(save()).rejects.toThrow(NetworkError);
   expect([...voicesOf(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
 });
 
 test('deleting a saved voice stops it and frees its file', async () => {
-  const { ben, pass, save } = await afterHearing();
+  const { ben, advanceTime, save } = await afterHearing();
   await save();
-  ben.radio.savedVoices.play(voicesOf(ben)[0]);
-  await pass();
-  await ben.radio.savedVoices.remove(voicesOf(ben)[0]);
+  ben.session.savedVoices.play(voicesOf(ben)[0]);
+  await advanceTime();
+  await ben.session.savedVoices.remove(voicesOf(ben)[0]);
   expect(ben.speaker.sounding()).toEqual([]);
 
   await ben.restart();

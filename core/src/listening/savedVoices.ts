@@ -2,8 +2,8 @@ import { Message, Timestamp } from '@farhail/protocol';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device';
-import type { Shelf } from '../storage/records';
-import { titleOf, type Directory } from '../sync/directory';
+import type { RecordStore } from '../storage/records';
+import { getConversationTitle, type ConversationStore } from '../conversations/conversationStore';
 import type { Scheduler } from '../time/scheduler';
 import type { ClipSource } from './clipSource';
 import type { Playback } from './playback';
@@ -17,12 +17,12 @@ const SavedVoice = z.object({
 });
 export type SavedVoice = z.infer<typeof SavedVoice>;
 
-interface Parts {
+interface Dependencies {
   device: Device;
   scheduler: Scheduler;
-  shelf: Shelf;
+  recordStore: RecordStore;
   folder: string;
-  directory: Directory;
+  conversationStore: ConversationStore;
   source: ClipSource;
   playback: Playback;
 }
@@ -30,13 +30,13 @@ interface Parts {
 export async function openSavedVoices({
   device,
   scheduler,
-  shelf,
+  recordStore,
   folder,
-  directory,
+  conversationStore,
   source,
   playback,
-}: Parts) {
-  const stored = shelf.records('saved', SavedVoice);
+}: Dependencies) {
+  const stored = recordStore.records('saved', SavedVoice);
   const loaded = await stored.load();
   /** Most recently saved first. */
   const state = createStore(() => ({ voices: loaded }));
@@ -53,10 +53,10 @@ export async function openSavedVoices({
 
     async save(message: Message) {
       if (state.getState().voices.some((voice) => voice.message.id === message.id)) return;
-      const conversation = directory.find(message.conversationId);
+      const conversation = conversationStore.find(message.conversationId);
       const voice: SavedVoice = {
         message: Message.parse(message),
-        conversationTitle: conversation ? titleOf(conversation) : message.senderName,
+        conversationTitle: conversation ? getConversationTitle(conversation) : message.senderName,
         localPath: `${folder}/${message.id}.m4a`,
         savedAt: new Date(scheduler.serverNow()).toISOString(),
       };

@@ -2,15 +2,15 @@ import { HOUR, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { placeAt } from '../../../test/support/memory/locator';
 import { grantShares } from '../../../test/support/memory/shares';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
 /** Ben's map of North, on a phone whose clock is two hours fast. Cy shares for 15 minutes. */
 async function openMap() {
-  const { ben, cy, north, south, server, time, pass } = await createCrew();
+  const { ben, cy, north, south, server, time, advanceTime } = await createGroupFixture();
   grantShares(ben.link, server);
   ben.clockAheadMs = 2 * HOUR;
   await ben.restart();
-  const board = ben.radio.pinsOf(north);
+  const board = ben.session.createPinStore(north);
   board.follow();
 
   const stamp = (inMs) => new Date(time.now() + inMs).toISOString();
@@ -18,20 +18,29 @@ async function openMap() {
   const fix = (metres, ageMs = 0) => ({ ...share, ...placeAt(metres), updatedAt: stamp(-ageMs) });
   async function tell(event, payload) {
     server.to(ben.id)(event, payload);
-    await pass(SECOND);
+    await advanceTime(SECOND);
   }
-  return { ben, board, south, share, fix, tell, pass, pins: () => board.state.getState().pins };
+  return {
+    ben,
+    board,
+    south,
+    share,
+    fix,
+    tell,
+    advanceTime,
+    pins: () => board.state.getState().pins,
+  };
 }
 
 test('a pin turns grey after 5 minutes and goes at its end, even with no network', async () => {
-  const { ben, fix, tell, pass, pins } = await openMap();
+  const { ben, fix, tell, advanceTime, pins } = await openMap();
   await tell('location', fix(0));
   ben.link.cut();
-  await pass(4.9 * MINUTE);
+  await advanceTime(4.9 * MINUTE);
   expect(pins()).toMatchObject([{ isStale: false }]);
-  await pass(10 * MINUTE);
+  await advanceTime(10 * MINUTE);
   expect(pins()).toMatchObject([{ isStale: true }]);
-  await pass(5.1 * SECOND);
+  await advanceTime(5.1 * SECOND);
   expect(pins()).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import { SECOND, SHARING, type LocationShare } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Cancel } from '../device';
+import type { Disposer } from '../device';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import type { Scheduler } from '../time/scheduler';
@@ -21,7 +21,7 @@ export interface PinsState {
   status: 'loading' | 'live' | 'failed';
 }
 
-interface Parts {
+interface Dependencies {
   api: Api;
   connection: Connection;
   scheduler: Scheduler;
@@ -30,9 +30,9 @@ interface Parts {
 const isLocated = (share: LocationShare): share is Located => share.updatedAt !== null;
 
 /** Everyone who is sharing in one conversation, kept current from `follow` until it is cancelled. */
-export function createPins({ api, connection, scheduler }: Parts, conversationId: string) {
+export function createPins({ api, connection, scheduler }: Dependencies, conversationId: string) {
   const state = createStore<PinsState>(() => ({ pins: [], status: 'loading' }));
-  const redraw = scheduler.alarm(publish);
+  const redraw = scheduler.createTimer(publish);
   /** By user, the end that their stopped share would have had. */
   const stopped = new Map<string, string | undefined>();
   let shares = new Map<string, LocationShare>();
@@ -97,7 +97,7 @@ export function createPins({ api, connection, scheduler }: Parts, conversationId
     state,
     reload: load,
 
-    follow(): Cancel {
+    follow(): Disposer {
       const isHere = (event: { conversationId: string }) => event.conversationId === conversationId;
       const subscriptions = [
         connection.on('location', (share) => isHere(share) && move(share)),

@@ -1,14 +1,14 @@
-import { HOUR, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { HOUR, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createFakeLocator, placeAt } from '../../../test/support/memory/locator';
 import { grantShares } from '../../../test/support/memory/shares';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
 async function sharer() {
-  const crew = await createCrew();
+  const crew = await createGroupFixture();
   const gps = createFakeLocator();
-  const phone = await crew.phoneOf('Cy', { locator: gps.locator });
-  const share = (id = crew.north, minutes = 15) => phone.radio.sharing.start(id, minutes);
+  const phone = await crew.createTestClient('Cy', { locator: gps.locator });
+  const share = (id = crew.north, minutes = 15) => phone.session.sharing.start(id, minutes);
   return { ...crew, ...grantShares(phone.link, crew.server), gps, phone, share };
 }
 
@@ -17,24 +17,24 @@ test.each([
   ['strolling 20 m in 41 s', 0.49, [0, 41, 82, 123]],
   ['resting', 0, [0, 60, 120]],
 ])('a phone that is %s keeps its own pace, with a fix each second', async (_, speed, seconds) => {
-  const { gps, share, pass, time, sentFixes } = await sharer();
+  const { gps, share, advanceTime, time, sentFixes } = await sharer();
   await share();
   const start = time.now();
   for (let second = 0; second < 130; second++) {
     gps.fixAt(second * speed);
-    await pass(SECOND);
+    await advanceTime(SECOND);
   }
   expect(sentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
 });
 
 test('a move that comes too soon goes out when its time comes, with its true age', async () => {
-  const { gps, share, pass, sentFixes } = await sharer();
+  const { gps, share, advanceTime, sentFixes } = await sharer();
   await share();
   gps.fixAt(0);
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   gps.fixAt(100);
   gps.fixAt(50, 2 * SECOND);
-  await pass(2 * MINUTE);
+  await advanceTime(2 * MINUTE);
   expect(sentFixes().map(({ payload }) => payload)).toMatchObject([
     { ...placeAt(0), ageMs: 0 },
     { ...placeAt(100), ageMs: 10 * SECOND },
@@ -42,24 +42,24 @@ test('a move that comes too soon goes out when its time comes, with its true age
 });
 
 test('where the phone was before the share began is never sent', async () => {
-  const { gps, share, pass, sentFixes } = await sharer();
+  const { gps, share, advanceTime, sentFixes } = await sharer();
   await share();
   gps.fixAt(0, HOUR);
-  await pass(2 * MINUTE);
+  await advanceTime(2 * MINUTE);
   expect(sentFixes()).toEqual([]);
 });
 
 test('the task runs until the last share ends, by the server’s clock', async () => {
-  const { gps, phone, share, south, pass } = await sharer();
+  const { gps, phone, share, south, advanceTime } = await sharer();
   await share();
   await share(south, 60);
-  await pass();
+  await advanceTime();
   phone.clockAheadMs = -3 * HOUR;
   await phone.restart();
-  await pass(59 * MINUTE);
-  expect(phone.radio.sharing.state.getState().shares).toMatchObject([{ conversationId: south }]);
+  await advanceTime(59 * MINUTE);
+  expect(phone.session.sharing.state.getState().shares).toMatchObject([{ conversationId: south }]);
   expect(gps.hasTask).toBe(true);
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
   expect(gps.hasTask).toBe(false);
 });
 
@@ -70,38 +70,38 @@ test.each([
   ['read_only', false],
   ['unavailable', true],
 ])('after a fix is refused as %s, the task goes on: %s', async (code, goesOn) => {
-  const { gps, phone, share, pass, sentFixes } = await sharer();
+  const { gps, phone, share, advanceTime, sentFixes } = await sharer();
   await share();
-  phone.link.refuses = () => new Refusal(code, 'No.');
+  phone.link.refuses = () => new ApiError(code, 'No.');
   gps.fixAt(0);
-  await pass(20 * SECOND);
+  await advanceTime(20 * SECOND);
   expect(gps.hasTask).toBe(goesOn);
   expect(sentFixes()).toHaveLength(goesOn ? 2 : 1);
 });
 
 test('location.cleared stops the location task', async () => {
-  const { gps, phone, share, server, north, pass } = await sharer();
+  const { gps, phone, share, server, north, advanceTime } = await sharer();
   await share();
   server.to(phone.id)('location.cleared', { conversationId: north });
-  await pass(SECOND);
+  await advanceTime(SECOND);
   expect(gps.hasTask).toBe(false);
 });
 
 test('location.cleared notifies the user only where they were sharing', async () => {
-  const { phone, share, server, north, south, pass } = await sharer();
+  const { phone, share, server, north, south, advanceTime } = await sharer();
   await share(north);
   for (const conversationId of [north, south])
     server.to(phone.id)('location.cleared', { conversationId });
-  await pass(SECOND);
+  await advanceTime(SECOND);
   expect(phone.notes).toMatchObject([{ kind: 'shareCleared', conversation: { id: north } }]);
 });
 
 test('a share that ran out while the app was dead loses its task at the next launch', async () => {
-  const { gps, phone, share, pass } = await sharer();
+  const { gps, phone, share, advanceTime } = await sharer();
   await share();
-  await pass();
+  await advanceTime();
   phone.kill();
-  await pass(16 * MINUTE);
+  await advanceTime(16 * MINUTE);
   expect(gps.hasTask).toBe(true);
   phone.link.cut();
   await phone.restart();
@@ -109,22 +109,22 @@ test('a share that ran out while the app was dead loses its task at the next lau
 });
 
 test('taking the permission away ends the share, and no new one starts', async () => {
-  const { gps, phone, share, pass } = await sharer();
+  const { gps, phone, share, advanceTime } = await sharer();
   await share();
   phone.lock();
   gps.permission = 'denied';
   phone.unlock();
-  await pass();
+  await advanceTime();
   await share();
   expect(gps.hasTask).toBe(false);
-  expect(phone.radio.sharing.state.getState()).toEqual({ shares: [], stopping: [] });
-  await expect(phone.radio.whereabouts.locate()).rejects.toThrow('Location is blocked');
+  expect(phone.session.sharing.state.getState()).toEqual({ shares: [], stopping: [] });
+  await expect(phone.session.locationTracker.locate()).rejects.toThrow('Location is blocked');
 });
 
 test('a phone that finds no position says so', async () => {
-  const { phone, pass } = await sharer();
+  const { phone, advanceTime } = await sharer();
   await Promise.all([
-    expect(phone.radio.whereabouts.locate()).rejects.toThrow('can’t tell where you are'),
-    pass(MINUTE),
+    expect(phone.session.locationTracker.locate()).rejects.toThrow('can’t tell where you are'),
+    advanceTime(MINUTE),
   ]);
 });

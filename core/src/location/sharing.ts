@@ -2,14 +2,14 @@ import { Id, MINUTE, ShareRequest, Timestamp } from '@farhail/protocol';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Cancel, Device } from '../device';
-import type { Happenings } from '../happenings';
-import { isFinalRefusal } from '../net/replies';
-import type { Shelf } from '../storage/records';
-import type { Directory } from '../sync/directory';
-import { backoffMs } from '../time/backoff';
-import { startBeacon, type BeaconParts } from './beacon';
-import { notLocated } from './whereabouts';
+import type { Disposer, Device } from '../device';
+import type { SessionEventEmitter } from '../sessionEvents';
+import { isPermanentApiError } from '../net/responses';
+import type { RecordStore } from '../storage/records';
+import type { ConversationStore } from '../conversations/conversationStore';
+import { computeBackoffMs } from '../time/backoff';
+import { startLocationReporter, type LocationReporterDependencies } from './locationReporter';
+import { notLocated } from './locationTracker';
 
 const OwnShare = ShareRequest.extend({
   conversationId: Id,
@@ -25,26 +25,35 @@ interface SharingState {
   stopping: string[];
 }
 
-interface Parts extends BeaconParts {
+interface Dependencies extends LocationReporterDependencies {
   device: Device;
   userId: string;
-  shelf: Shelf;
-  directory: Directory;
-  happenings: Happenings;
+  recordStore: RecordStore;
+  conversationStore: ConversationStore;
+  sessionEvents: SessionEventEmitter;
 }
 
 /** The live shares of this phone. The location task runs while there is one, and no longer. */
-export async function openSharing(parts: Parts) {
-  const { device, userId, shelf, api, connection, scheduler, directory, whereabouts } = parts;
-  const storedShares = shelf.records('shares', OwnShare);
-  const storedStops = shelf.records('share-stops', Id);
+export async function openSharing(parts: Dependencies) {
+  const {
+    device,
+    userId,
+    recordStore,
+    api,
+    connection,
+    scheduler,
+    conversationStore,
+    locationTracker,
+  } = parts;
+  const storedShares = recordStore.records('shares', OwnShare);
+  const storedStops = recordStore.records('share-stops', Id);
   const [resumed, stopping] = await Promise.all([storedShares.load(), storedStops.load()]);
   const state = createStore<SharingState>(() => ({ shares: [], stopping }));
-  const running = new Map<string, Cancel[]>();
+  const running = new Map<string, Disposer[]>();
   // A stop must never overtake a start, or the reverse: neither on the phone nor on the server.
   const onPhone = pLimit(1);
   const onServer = pLimit(1);
-  const retry = scheduler.alarm(() => void onServer(tellStops));
+  const retry = scheduler.createTimer(() => void onServer(tellStops));
   let failures = 0;
   let closed = false;
 
@@ -55,8 +64,8 @@ export async function openSharing(parts: Parts) {
 
   function change(patch: Partial<SharingState>) {
     state.setState(patch);
-    storedStops.saveSoon(() => state.getState().stopping);
-    storedShares.saveSoon(shares);
+    storedStops.scheduleSave(() => state.getState().stopping);
+    storedShares.scheduleSave(shares);
   }
 
   const alignTask = () =>
@@ -86,7 +95,11 @@ export async function openSharing(parts: Parts) {
     halt(conversationId);
     running.set(conversationId, [
       scheduler.after(endsAt - scheduler.now(), end),
-      startBeacon(parts, { conversationId, startedAt: endsAt - minutes * MINUTE, onRefused: end }),
+      startLocationReporter(parts, {
+        conversationId,
+        startedAt: endsAt - minutes * MINUTE,
+        onRejected: end,
+      }),
     ]);
     change({
       shares: [...sharesBut(conversationId), share],
@@ -106,7 +119,8 @@ export async function openSharing(parts: Parts) {
       try {
         await api.stopShare(conversationId);
       } catch (error) {
-        if (!isFinalRefusal(error)) return retry.set(backoffMs(++failures, device.random()));
+        if (!isPermanentApiError(error))
+          return retry.set(computeBackoffMs(++failures, device.random()));
       }
       failures = 0;
       change({ stopping: stoppingBut(conversationId) });
@@ -121,7 +135,7 @@ export async function openSharing(parts: Parts) {
   }
 
   function stopIfForbidden() {
-    if (!whereabouts.isAllowed()) sharedIds().forEach(stop);
+    if (!locationTracker.isAllowed()) sharedIds().forEach(stop);
   }
 
   // Each share gets its end by the server's clock, and sends its latest fix at once.
@@ -136,15 +150,15 @@ export async function openSharing(parts: Parts) {
     if (ended.userId === userId) void onServer(dropIfEnded, ended.conversationId);
   });
   connection.on('location.cleared', ({ conversationId }) => {
-    const conversation = directory.find(conversationId);
+    const conversation = conversationStore.find(conversationId);
     if (!conversation || !running.has(conversationId)) return;
-    parts.happenings.emit('note', { kind: 'shareCleared', conversation });
+    parts.sessionEvents.emit('note', { kind: 'shareCleared', conversation });
     void onServer(dropIfEnded, conversationId);
   });
-  directory.state.subscribe(({ isKnown }) => {
-    for (const id of sharedIds()) if (isKnown && !directory.find(id)) drop(id);
+  conversationStore.state.subscribe(({ isKnown }) => {
+    for (const id of sharedIds()) if (isKnown && !conversationStore.find(id)) drop(id);
   });
-  whereabouts.state.subscribe(stopIfForbidden);
+  locationTracker.state.subscribe(stopIfForbidden);
   const unsubscribe = device.lifecycle.onVisibleChange(() => void alignTaskQuietly());
 
   resumed.filter(({ conversationId }) => !stopping.includes(conversationId)).forEach(run);
@@ -157,7 +171,7 @@ export async function openSharing(parts: Parts) {
 
     /** Does nothing if the user refuses the permission. Starting again sets a new end. */
     async start(conversationId: string, minutes: OwnShare['minutes']) {
-      if (!(await whereabouts.ask())) return;
+      if (!(await locationTracker.ask())) return;
       await onServer(async () => {
         const wasRunning = running.has(conversationId);
         const { expiresAt } = await api.startShare(conversationId, { minutes });

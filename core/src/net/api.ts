@@ -1,5 +1,5 @@
 import {
-  Refusal,
+  ApiError,
   SECOND,
   type Account,
   type AccountPatch,
@@ -8,7 +8,7 @@ import {
   type ContactAnswer,
   type ContactRequest,
   type Conversation,
-  type Fix,
+  type LocationFix,
   type GroupCreation,
   type GroupPage,
   type GroupPatch,
@@ -20,15 +20,15 @@ import {
   type Member,
   type MemberPatch,
   type Page,
-  type Person,
+  type PublicProfile,
   type QuickCall,
   type Session,
   type ShareRequest,
-  type Slot,
+  type UploadSlot,
   type SlotRequest,
   type WireBytes,
 } from '@farhail/protocol';
-import { dataOf } from './replies';
+import { parseResponse } from './responses';
 import type { HttpRequest, Transport } from './transport';
 
 const TIMEOUT_MS = 15 * SECOND;
@@ -39,10 +39,10 @@ export type Api = ReturnType<typeof createApi>;
 
 export interface Credentials {
   token: string;
-  onRefused(): void;
+  onUnauthorized(): void;
 }
 
-/** Every REST route. Each call rejects with a `Refusal` or `Unreachable`. */
+/** Every REST route. Each call rejects with an `ApiError` or `NetworkError`. */
 export function createApi(transport: Transport, credentials?: Credentials) {
   async function call<Reply = void>(
     method: HttpRequest['method'],
@@ -51,11 +51,11 @@ export function createApi(transport: Transport, credentials?: Credentials) {
   ): Promise<Reply> {
     const token = credentials?.token;
     try {
-      return dataOf(
+      return parseResponse(
         await transport.request({ method, path, token, timeoutMs: TIMEOUT_MS, ...options }),
       ) as Reply;
     } catch (error) {
-      if (error instanceof Refusal && error.code === 'unauthorized') credentials?.onRefused();
+      if (error instanceof ApiError && error.code === 'unauthorized') credentials?.onUnauthorized();
       throw error;
     }
   }
@@ -75,7 +75,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
 
     conversations: (signal?: AbortSignal) => list<Page<Conversation>>('/conversations', { signal }),
     conversation: (id: string) => call<Conversation>('GET', `/conversations/${id}`),
-    foundGroup: (body: GroupCreation) => call<Conversation>('POST', '/conversations', { body }),
+    createGroupConversation: (body: GroupCreation) =>
+      call<Conversation>('POST', '/conversations', { body }),
     patchGroup: (id: string, body: GroupPatch) =>
       call<Conversation>('PATCH', `/conversations/${id}`, { body }),
     deleteGroup: (id: string) => call('DELETE', `/conversations/${id}`),
@@ -90,7 +91,7 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     patchMember: (id: string, userId: string, body: MemberPatch) =>
       call<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
     /** With your own id, this is leaving. */
-    dropMember: (id: string, userId: string) =>
+    deleteMembership: (id: string, userId: string) =>
       call('DELETE', `/conversations/${id}/members/${userId}`),
 
     findGroups: ({ q, tags, cursor }: Partial<GroupQuery>, signal?: AbortSignal) =>
@@ -98,16 +99,17 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     previewGroup: (id: string) => call<GroupPreview>('GET', `/groups/${id}`),
 
     contacts: () => list<Page<Contact>>('/contacts'),
-    askContact: (body: ContactRequest) => call<Contact>('POST', '/contacts', { body }),
-    answerContact: (id: string, body: ContactAnswer) => call('PATCH', `/contacts/${id}`, { body }),
+    createContactRequest: (body: ContactRequest) => call<Contact>('POST', '/contacts', { body }),
+    respondToContactRequest: (id: string, body: ContactAnswer) =>
+      call('PATCH', `/contacts/${id}`, { body }),
     /** Removes a contact, or takes back your own request. */
-    dropContact: (id: string) => call('DELETE', `/contacts/${id}`),
-    blocks: () => list<Page<Person>>('/blocks'),
+    deleteContact: (id: string) => call('DELETE', `/contacts/${id}`),
+    blocks: () => list<Page<PublicProfile>>('/blocks'),
     block: (userId: string) => call('POST', '/blocks', { body: { userId } }),
     unblock: (userId: string) => call('DELETE', `/blocks/${userId}`),
 
-    takeSlot: (body: SlotRequest, signal?: AbortSignal) =>
-      call<Slot>('POST', '/media', { body, signal }),
+    createUploadSlot: (body: SlotRequest, signal?: AbortSignal) =>
+      call<UploadSlot>('POST', '/media', { body, signal }),
     download: async (url: string, timeoutMs: number, signal?: AbortSignal) =>
       new Uint8Array(
         await call<WireBytes>('GET', url, { token: undefined, binary: true, timeoutMs, signal }),
@@ -117,7 +119,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     startShare: (id: string, body: ShareRequest) =>
       call<LocationShare>('POST', `/conversations/${id}/shares`, { body }),
     /** The same as the `location.update` event, for when there is no socket. */
-    moveShare: (id: string, body: Fix) => call('PATCH', `/conversations/${id}/shares`, { body }),
+    updateSharedLocation: (id: string, body: LocationFix) =>
+      call('PATCH', `/conversations/${id}/shares`, { body }),
     stopShare: (id: string) => call('DELETE', `/conversations/${id}/shares`),
 
     ring: (id: string) => call<QuickCall>('POST', `/conversations/${id}/call`),

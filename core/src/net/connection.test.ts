@@ -1,34 +1,34 @@
 import { DAY, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const linkOf = (phone) => phone.radio.connection.state.getState().link;
+const linkOf = (phone) => phone.session.connection.state.getState().link;
 
 test('a quiet link that still carries pings is left alone', async () => {
-  const { ben, pass } = await createCrew();
-  await pass(10 * MINUTE);
+  const { ben, advanceTime } = await createGroupFixture();
+  await advanceTime(10 * MINUTE);
   expect([linkOf(ben), ben.link.dialledAt.length]).toEqual(['online', 1]);
 });
 
 test('a link that drops everything is noticed within 30 s, and missed clips arrive once', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.silence();
   ['X', 'Y'].forEach((words) => say(north, words));
-  await pass(30 * SECOND);
+  await advanceTime(30 * SECOND);
   expect(linkOf(ben)).toBe('offline');
 
   ben.link.restore();
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
   expect([linkOf(ben), ben.speaker.heard()]).toEqual(['online', ['X', 'Y']]);
 });
 
 test('phones cut off together dial after about 2, 4, 8 … 60 s, but not in step', async () => {
-  const { ana, ben, pass, time } = await createCrew();
+  const { ana, ben, advanceTime, time } = await createGroupFixture();
   for (const { link } of [ana, ben]) {
     link.dialledAt = [time.now()];
     link.cut();
   }
-  await pass(3.1 * MINUTE);
+  await advanceTime(3.1 * MINUTE);
 
   const { dialledAt } = ben.link;
   [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) =>
@@ -40,40 +40,40 @@ test('phones cut off together dial after about 2, 4, 8 … 60 s, but not in step
 test.each([
   ['the network returns', 'noticeNetworkChange'],
   ['the app comes to the front', 'unlock'],
-])('at the longest backoff, socket and outbox go at once when %s', async (_, wake) => {
-  const { ana, north, pass, server } = await createCrew();
+])('at the longest backoff, socket and outbox go at once when %s', async (_, retryPendingWork) => {
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'waiting');
   ana.lock();
-  await pass(2.5 * MINUTE);
+  await advanceTime(2.5 * MINUTE);
   ana.link.restore();
-  ana[wake]();
-  await pass();
+  ana[retryPendingWork]();
+  await advanceTime();
   expect([linkOf(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
 });
 
 test('a change of network replaces the dead socket at once, with no warning', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   const links = [];
-  ben.radio.connection.state.subscribe(({ link }) => links.push(link));
+  ben.session.connection.state.subscribe(({ link }) => links.push(link));
   ben.link.silence();
   say(north, 'X');
   await ben.reconnect();
-  await pass(SECOND);
+  await advanceTime(SECOND);
   expect([links, ben.speaker.heard()]).toEqual([['connecting', 'online'], ['X']]);
 });
 
 test.each([3 * DAY, -3 * DAY])(
   'a phone whose clock is %i ms off goes by the server’s time',
   async (aheadMs) => {
-    const { ana, ben, north, pass, say, time } = await createCrew();
+    const { ana, ben, north, advanceTime, say, time } = await createGroupFixture();
     ben.clockAheadMs = aheadMs;
     await ben.restart();
-    expect(Math.abs(ben.radio.scheduler.serverNow() - time.now())).toBeLessThan(SECOND);
+    expect(Math.abs(ben.session.scheduler.serverNow() - time.now())).toBeLessThan(SECOND);
 
     say(north, 'X', 6000);
     await ben.talk(north, 'Y');
-    await pass(10 * SECOND);
+    await advanceTime(10 * SECOND);
     expect([ben.speaker.heard(), ana.speaker.heard()]).toEqual([['X'], ['X', 'Y']]);
   },
 );
@@ -81,10 +81,10 @@ test.each([3 * DAY, -3 * DAY])(
 test.each([3 * DAY, -3 * DAY])(
   'a clock moved by %i ms while the app runs does not misdate anything',
   async (aheadMs) => {
-    const { ben, pass, time } = await createCrew();
+    const { ben, advanceTime, time } = await createGroupFixture();
     ben.clockAheadMs = aheadMs;
-    await pass(15 * SECOND);
-    expect(Math.abs(ben.radio.scheduler.serverNow() - time.now())).toBeLessThan(15 * SECOND);
+    await advanceTime(15 * SECOND);
+    expect(Math.abs(ben.session.scheduler.serverNow() - time.now())).toBeLessThan(15 * SECOND);
     expect(linkOf(ben)).toBe('online');
   },
 );

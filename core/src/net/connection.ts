@@ -1,29 +1,29 @@
 import {
-  Refusal,
+  ApiError,
   SECOND,
   SOCKET,
   type ClientEvents,
-  type Outcome,
+  type AckCallback,
   type ServerEvents,
 } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device';
-import { backoffMs } from '../time/backoff';
+import { computeBackoffMs } from '../time/backoff';
 import type { Scheduler } from '../time/scheduler';
 import type { Credentials } from './api';
-import { Unreachable, type Line, type Transport } from './transport';
+import { NetworkError, type SocketHandle, type Transport } from './transport';
 
 const DIAL_TIMEOUT_MS = 15 * SECOND;
 
 /** `connecting` is a first try that has not failed yet, so it needs no warning. */
-export type Link = 'connecting' | 'online' | 'offline';
+export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 export type Connection = ReturnType<typeof createConnection>;
 
 type Question = Exclude<keyof ClientEvents, 'send'>;
 
-interface Parts {
+interface Dependencies {
   device: Device;
   transport: Transport;
   scheduler: Scheduler;
@@ -31,13 +31,13 @@ interface Parts {
 }
 
 /** Keeps one socket to the server: dials, notices a dead link, and dials again with backoff. */
-export function createConnection({ device, transport, scheduler, credentials }: Parts) {
-  const state = createStore<{ link: Link }>(() => ({ link: 'connecting' }));
+export function createConnection({ device, transport, scheduler, credentials }: Dependencies) {
+  const state = createStore<{ link: ConnectionStatus }>(() => ({ link: 'connecting' }));
   const events = createNanoEvents<ServerEvents>();
   const unanswered = new Set<(error: Error) => void>();
-  const silence = scheduler.alarm(lose);
-  const retry = scheduler.alarm(dial);
-  let line: Line | null = null;
+  const silence = scheduler.createTimer(lose);
+  const retry = scheduler.createTimer(openSocket);
+  let line: SocketHandle | null = null;
   let lifetime = new AbortController();
   let failures = 0;
   let closed = false;
@@ -49,15 +49,15 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     // This comes first: a socket that was silent for too long, by a suspension or by a clock that
     // jumped ahead, is given up, and the next one brings the server's time.
     scheduler.tick();
-    if (line) silence.set(SOCKET.silenceLimitMs);
+    if (line) silence.set(SOCKET.idleTimeoutMs);
   }
 
-  function dial() {
+  function openSocket() {
     retry.clear();
     silence.set(DIAL_TIMEOUT_MS);
-    line = transport.dial(credentials.token, {
+    line = transport.openSocket(credentials.token, {
       onPing: noteSignOfLife,
-      onClose: (reason) => (reason === 'refused' ? credentials.onRefused() : lose()),
+      onClose: (reason) => (reason === 'refused' ? credentials.onUnauthorized() : lose()),
       onEvent(name, ...args) {
         noteSignOfLife();
         if (line) events.emit(name, ...args);
@@ -65,27 +65,27 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     });
   }
 
-  function hangUp(link: Exclude<Link, 'online'>) {
+  function disconnect(link: Exclude<ConnectionStatus, 'online'>) {
     silence.clear();
     retry.clear();
-    line?.hangUp();
+    line?.disconnect();
     line = null;
     lifetime.abort();
     lifetime = new AbortController();
-    unanswered.forEach((fail) => fail(new Unreachable()));
+    unanswered.forEach((fail) => fail(new NetworkError()));
     state.setState({ link });
   }
 
   function lose() {
-    hangUp('offline');
-    retry.set(backoffMs(++failures, device.random()));
+    disconnect('offline');
+    retry.set(computeBackoffMs(++failures, device.random()));
   }
 
-  function redial() {
+  function reconnect() {
     if (closed) return;
-    hangUp(isOffline() ? 'offline' : 'connecting');
+    disconnect(isOffline() ? 'offline' : 'connecting');
     failures = 0;
-    dial();
+    openSocket();
   }
 
   /** Waits for an answer that can only come over the present socket. */
@@ -95,13 +95,13 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     let fail: (error: Error) => void;
     return new Promise<Answer>((resolve, reject) => {
       fail = reject;
-      if (!isOnline()) throw new Unreachable();
+      if (!isOnline()) throw new NetworkError();
       unanswered.add(fail);
       start(resolve, reject);
     }).finally(() => unanswered.delete(fail));
   }
 
-  const emit: Line['emit'] = (name, ...args) => {
+  const emit: SocketHandle['emit'] = (name, ...args) => {
     if (isOnline()) line?.emit(name, ...args);
   };
 
@@ -122,7 +122,8 @@ export function createConnection({ device, transport, scheduler, credentials }: 
 
     ask: <Name extends Question>(name: Name, payload: Parameters<ClientEvents[Name]>[0]) =>
       whileOnline<void>((resolve, reject) => {
-        const outcome: Outcome = ({ error }) => (error ? reject(Refusal.from(error)) : resolve());
+        const outcome: AckCallback = ({ error }) =>
+          error ? reject(ApiError.from(error)) : resolve();
         emit<Question>(name, ...([payload, outcome] as Parameters<ClientEvents[Question]>));
       }),
 
@@ -131,15 +132,15 @@ export function createConnection({ device, transport, scheduler, credentials }: 
 
     /** Dials now, unless a socket is open or is a first try. Any other try may be into a tunnel. */
     connect() {
-      if (!line || isOffline()) redial();
+      if (!line || isOffline()) reconnect();
     },
 
     /** A socket rarely survives a change of network, and only dialling anew finds out quickly. */
-    redial,
+    reconnect,
 
     close() {
       closed = true;
-      hangUp('offline');
+      disconnect('offline');
     },
   };
 }

@@ -1,14 +1,14 @@
-import { isVisible, Refusal, type Message } from '@farhail/protocol';
+import { isVisible, ApiError, type Message } from '@farhail/protocol';
 import type { Api } from './api';
 
 /** The same message with newly signed links, since each lasts only an hour. */
-export async function withFreshLinks(
+export async function refreshSignedUrls(
   api: Api,
   { id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>,
   signal?: AbortSignal,
 ): Promise<Message> {
   const { items } = await api.history(conversationId, { after: seq - 1, limit: 1 }, signal);
   const message = items.filter(isVisible).find((item) => item.id === id);
-  if (!message) throw new Refusal('not_found', 'This message is no longer available.');
+  if (!message) throw new ApiError('not_found', 'This message is no longer available.');
   return message;
 }

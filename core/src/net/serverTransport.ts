@@ -1,7 +1,7 @@
-import type { Problem } from '@farhail/protocol';
+import type { ApiErrorBody } from '@farhail/protocol';
 import { create } from 'axios';
 import { io } from 'socket.io-client';
-import { Unreachable, type Transport } from './transport';
+import { NetworkError, type Transport } from './transport';
 
 const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
 
@@ -26,10 +26,10 @@ export function createServerTransport(serverUrl: string): Transport {
           responseType: binary ? 'arraybuffer' : 'json',
         })
         .catch(() => {
-          throw new Unreachable();
+          throw new NetworkError();
         }),
 
-    dial(token, { onEvent, onPing, onClose }) {
+    openSocket(token, { onEvent, onPing, onClose }) {
       const socket = io(baseURL, {
         transports: ['websocket'],
         forceNew: true,
@@ -42,12 +42,12 @@ export function createServerTransport(serverUrl: string): Transport {
       socket.onAny(onEvent);
       socket.io.on('ping', onPing);
       socket.on('disconnect', () => onClose('lost'));
-      socket.on('connect_error', (error: Error & { data?: Problem }) =>
+      socket.on('connect_error', (error: Error & { data?: ApiErrorBody }) =>
         onClose(error.data?.code === 'unauthorized' ? 'refused' : 'lost'),
       );
       return {
         emit: (name: string, ...args: unknown[]) => void socket.emit(name, ...args),
-        hangUp() {
+        disconnect() {
           socket.io.off('ping', onPing);
           socket.offAny().off().disconnect();
         },

@@ -1,8 +1,8 @@
 import type { ClientEvents, ServerEvents } from '@farhail/protocol';
 
-/** The server gave no answer. Unlike a `Refusal`, this says nothing about the request itself. */
-export class Unreachable extends Error {
-  override readonly name = 'Unreachable';
+/** The server gave no answer. Unlike an `ApiError`, this says nothing about the request itself. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
 
   constructor() {
     super('Can’t reach Farhail. Check your connection and try again.');
@@ -22,13 +22,13 @@ export interface HttpRequest {
 }
 
 /** One socket, from dialling to its end. It never reconnects by itself. */
-export interface Line {
+export interface SocketHandle {
   emit<Name extends keyof ClientEvents>(name: Name, ...args: Parameters<ClientEvents[Name]>): void;
   /** No handler is called after this. */
-  hangUp(): void;
+  disconnect(): void;
 }
 
-export interface LineHandlers {
+export interface SocketHandlers {
   onEvent<Name extends keyof ServerEvents>(
     name: Name,
     ...args: Parameters<ServerEvents[Name]>
@@ -39,9 +39,9 @@ export interface LineHandlers {
 
 /** The wire to one server. */
 export interface Transport {
-  /** Resolves with any answer, and rejects with `Unreachable` when there is none. */
+  /** Resolves with any answer, and rejects with `NetworkError` when there is none. */
   request(request: HttpRequest): Promise<{ status: number; data: unknown }>;
-  dial(token: string, handlers: LineHandlers): Line;
+  openSocket(token: string, handlers: SocketHandlers): SocketHandle;
   /** Makes a URL from a reply absolute. */
   resolve(url: string): string;
 }

@@ -1,6 +1,6 @@
 import { CLIP, KIB, MINUTE, SECOND, SOCKET } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
 const TWO_G_BYTES_PER_MS = 6;
 
@@ -9,19 +9,19 @@ const bytesSent = (phone) =>
 const sameBytes = (a, b) => Buffer.compare(a.bytes, b.bytes) === 0;
 
 test('a clip leaves while it is spoken, so only its tail and header are left at release', async () => {
-  const { ana, ben, north, pass } = await createCrew();
-  ana.radio.hold.press(north);
-  await pass(15 * SECOND);
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
+  ana.session.pushToTalk.press(north);
+  await advanceTime(15 * SECOND);
   const duringHold = bytesSent(ana);
-  ana.radio.hold.release();
-  await pass(SECOND);
+  ana.session.pushToTalk.release();
+  await advanceTime(SECOND);
 
   expect(bytesSent(ana) - duringHold).toBeLessThan(KIB);
   expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test('the last piece and the send leave back to back', async () => {
-  const { ana, north } = await createCrew();
+  const { ana, north } = await createGroupFixture();
   await ana.talk(north, 'quick', 3000);
   const [piece, send] = ana.link.emitted.slice(-2);
   expect([piece.name, send.name, send.at - piece.at]).toEqual(['piece', 'send', 0]);
@@ -31,20 +31,20 @@ test.each([
   ['writes nothing until it stops', { writesAsItGoes: false }],
   ['cannot be read while it records', { fault: 'read' }],
 ])('a recorder that %s loses nothing', async (_, recorder) => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   Object.assign(ana.microphone, recorder);
   await ana.talk(north, 'whole', 9000);
-  await pass(SECOND);
+  await advanceTime(SECOND);
   expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent twice', async () => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   const words = ['a', 'b', 'c', 'd', 'e', 'f', 'g'];
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   ana.microphone.writesAsItGoes = false;
   for (const word of words) await ana.talk(north, word, word === 'a' ? CLIP.maxMs : 3000);
-  await pass(4 * MINUTE);
+  await advanceTime(4 * MINUTE);
 
   expect(ana.link.mostUnconfirmed).toBe(SOCKET.windowBytes);
   expect(bytesSent(ana)).toBe(
@@ -54,11 +54,11 @@ test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent 
 });
 
 test('a 40 s clip on a slow link is heard before the 1 s clip that follows it', async () => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   await ana.talk(north, 'long', 40 * SECOND);
   await ana.talk(north, 'short');
-  await pass(2 * MINUTE);
+  await advanceTime(2 * MINUTE);
   expect(ben.speaker.heard()).toEqual(['long', 'short']);
 });
 
@@ -68,14 +68,14 @@ test.each([
 ])(
   'a link cut in mid-hold, and back %s the release, ends with the clip heard once',
   async (_, restMs) => {
-    const { ana, ben, north, pass } = await createCrew();
-    ana.radio.hold.press(north);
-    await pass(2 * SECOND);
+    const { ana, ben, north, advanceTime } = await createGroupFixture();
+    ana.session.pushToTalk.press(north);
+    await advanceTime(2 * SECOND);
     ana.link.cut();
     ana.link.restore();
-    await pass(restMs);
-    ana.radio.hold.release();
-    await pass(MINUTE);
+    await advanceTime(restMs);
+    ana.session.pushToTalk.release();
+    await advanceTime(MINUTE);
 
     expect(ben.speaker.heard()).toEqual(['hello']);
     expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
@@ -83,13 +83,13 @@ test.each([
 );
 
 test('a clip whose hash does not match is sent again and heard once', async () => {
-  const { ana, ben, north, pass, server } = await createCrew();
+  const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   let pieces = 0;
   ana.link.refuses = (name, piece) =>
     void (name === 'piece' && ++pieces === 2 && piece.bytes.fill(0));
   await ana.talk(north, 'intact');
   expect(server.messagesIn(north)).toEqual([]);
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['intact']);
   expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
@@ -97,13 +97,13 @@ test('a clip whose hash does not match is sent again and heard once', async () =
 });
 
 test('a long clip deleted on its way stops taking the link', async () => {
-  const { ana, ben, north, pass, server } = await createCrew();
+  const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   ana.microphone.writesAsItGoes = false;
   await ana.talk(north, 'regretted', CLIP.maxMs);
-  ana.radio.outbox.remove(ana.radio.outbox.state.getState().items[0].clientId);
+  ana.session.outbox.remove(ana.session.outbox.state.getState().items[0].clientId);
   await ana.talk(north, 'urgent');
-  await pass(15 * SECOND);
+  await advanceTime(15 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['urgent']);
   expect([...server.slots]).toEqual([]);

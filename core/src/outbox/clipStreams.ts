@@ -1,7 +1,7 @@
 import { CLIP, SOCKET } from '@farhail/protocol';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
-import { Unreachable } from '../net/transport';
+import { NetworkError } from '../net/transport';
 
 /** One clip on its way to the server in pieces. It lives no longer than the socket it began on. */
 export interface ClipStream {
@@ -39,7 +39,7 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
 
   function open(): ClipStream {
     const signal = connection.signal();
-    const slot = api.takeSlot({ kind: 'voice', contentType: CLIP.contentType }, signal);
+    const slot = api.createUploadSlot({ kind: 'voice', contentType: CLIP.contentType }, signal);
     const appended: Span[] = [];
     let length = 0;
     let lastPiece = Promise.resolve();
@@ -57,10 +57,10 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
     }
 
     function enqueue({ offset, bytes }: Span) {
-      for (let start = 0; start < bytes.length; start += SOCKET.maxPieceBytes) {
+      for (let start = 0; start < bytes.length; start += SOCKET.maxChunkBytes) {
         const piece = {
           offset: offset + start,
-          bytes: bytes.slice(start, start + SOCKET.maxPieceBytes),
+          bytes: bytes.slice(start, start + SOCKET.maxChunkBytes),
         };
         lastPiece = line = line.then(() => emitPiece(piece)).catch(fail);
       }
@@ -82,7 +82,7 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
       async flushed() {
         const { mediaKey } = await slot;
         await lastPiece;
-        if (isBroken()) throw failure ?? new Unreachable();
+        if (isBroken()) throw failure ?? new NetworkError();
         return mediaKey;
       },
       close: () => void opened.delete(stream),

@@ -1,8 +1,8 @@
-import { DAY, MIB, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { DAY, MIB, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const itemsOf = ({ radio }) => radio.outbox.state.getState().items.map(radio.asLocalMessage);
+const itemsOf = ({ session }) => session.outbox.state.getState().items.map(session.asLocalMessage);
 const statusesOf = (phone) => itemsOf(phone).map(({ status }) => status);
 const refuseSends = (phone, refusal) =>
   (phone.link.refuses = (name) => (name === 'send' ? refusal() : undefined));
@@ -13,31 +13,31 @@ function pick(phone, size = 1000) {
 }
 
 test('a clip and a text made offline survive a restart, and are each sent once', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'tunnel');
-  await ana.radio.outbox.addText(north, 'On my way');
+  await ana.session.outbox.addText(north, 'On my way');
   await ana.restart();
   expect(statusesOf(ana)).toEqual(['sending', 'sending']);
 
   await ana.reconnect();
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }, { body: 'On my way' }]);
   expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
 });
 
 test('three clips made offline outlive an emptied cache, and arrive in order', async () => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   for (const words of ['one', 'two', 'three']) await ana.talk(north, words);
   ana.disk.emptyCache();
   await ana.reconnect();
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
   expect(ben.speaker.heard()).toEqual(['one', 'two', 'three']);
 });
 
 test('a clip is stored before its send leaves', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   const storedAtSend = [];
   ana.disk.delayMs = () => SECOND;
   ana.link.refuses = (name, request) =>
@@ -46,45 +46,45 @@ test('a clip is stored before its send leaves', async () => {
       storedAtSend.push([...ana.disk.values.values()].join().includes(request.clientId))
     );
   await ana.talk(north, 'safe');
-  await pass(10 * SECOND);
+  await advanceTime(10 * SECOND);
 
   expect(storedAtSend).toEqual([true]);
   expect(server.messagesIn(north)).toHaveLength(1);
 });
 
 test('a clip sent again after a lost ack and a restart is heard once, and counts once', async () => {
-  const { ana, ben, north, pass, server } = await createCrew();
+  const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.copiesOf = (name) => (name === 'welcome' ? [0] : []);
   await ana.talk(north, 'once');
   expect(statusesOf(ana)).toEqual(['sending']);
 
   ana.link.copiesOf = () => [0];
   await ana.restart();
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toHaveLength(1);
   expect(ben.speaker.heard()).toEqual(['once']);
-  expect(ben.radio.directory.find(north).unreadCount).toBe(1);
+  expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
   expect([...itemsOf(ana), ...server.slots]).toEqual([]);
 });
 
 test('a send that nothing answers is made again', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.copiesOf = () => [];
-  await ana.radio.outbox.addText(north, 'Anyone?');
-  await pass();
+  await ana.session.outbox.addText(north, 'Anyone?');
+  await advanceTime();
   ana.link.copiesOf = () => [0];
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
 
   expect(server.messagesIn(north)).toHaveLength(1);
   expect(itemsOf(ana)).toEqual([]);
 });
 
 test('a failing server is tried again after 2, 4, 8 … 60 s, each a little early at most', async () => {
-  const { ana, north, pass } = await createCrew();
+  const { ana, north, advanceTime } = await createGroupFixture();
   ana.link.latencyMs = () => 0;
-  refuseSends(ana, () => new Refusal('internal', 'Something broke.'));
-  await ana.radio.outbox.addText(north, 'Hello');
-  await pass(3.1 * MINUTE);
+  refuseSends(ana, () => new ApiError('internal', 'Something broke.'));
+  await ana.session.outbox.addText(north, 'Hello');
+  await advanceTime(3.1 * MINUTE);
 
   const tries = ana.link.emitted.filter(({ name }) => name === 'send');
   [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) => {
@@ -95,65 +95,65 @@ test('a failing server is tried again after 2, 4, 8 … 60 s, each a little earl
 });
 
 test('after 10 minutes a message fails, holds nothing up, and is kept until retried', async () => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'old');
-  await pass(10 * MINUTE - SECOND);
+  await advanceTime(10 * MINUTE - SECOND);
   expect(statusesOf(ana)).toEqual(['sending']);
-  await pass(SECOND);
+  await advanceTime(SECOND);
   await ana.restart();
   await ana.reconnect();
   await ana.talk(north, 'new');
   expect(statusesOf(ana)).toEqual(['failed']);
 
-  ana.radio.outbox.retryAll();
-  await pass(5 * SECOND);
+  ana.session.outbox.retryAll();
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['new', 'old']);
 });
 
 test('a final refusal fails at once and says why, and deleting the message frees its file', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   server.expel(north, ana.id);
   await ana.talk(north, 'too late');
   expect(itemsOf(ana)).toMatchObject([
     { status: 'failed', failure: 'You are not in this conversation.' },
   ]);
 
-  ana.radio.outbox.remove(itemsOf(ana)[0].clientId);
-  await pass();
+  ana.session.outbox.remove(itemsOf(ana)[0].clientId);
+  await advanceTime();
   expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
 });
 
 test('a rate-limited outbox is slowed and never failed, even if the link drops for a moment', async () => {
-  const { ana, north, pass, server, time } = await createCrew();
+  const { ana, north, advanceTime, server, time } = await createGroupFixture();
   const texts = Array.from({ length: 15 }, (_, index) => `Text ${index}`);
   let allowedAt = 0;
   refuseSends(ana, () => {
     if (time.now() < allowedAt)
-      return new Refusal('rate_limited', 'Slow down.', allowedAt - time.now());
+      return new ApiError('rate_limited', 'Slow down.', allowedAt - time.now());
     allowedAt = time.now() + MINUTE;
   });
-  for (const text of texts) await ana.radio.outbox.addText(north, text);
-  await pass(11 * MINUTE);
+  for (const text of texts) await ana.session.outbox.addText(north, text);
+  await advanceTime(11 * MINUTE);
   ana.link.cut();
   await ana.reconnect();
-  await pass(5 * MINUTE);
+  await advanceTime(5 * MINUTE);
 
   expect(server.messagesIn(north).map(({ body }) => body)).toEqual(texts);
 });
 
 test('a photo on a slow link never holds up voice or text', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = 50;
-  await ana.radio.outbox.addAttachment(north, { kind: 'photo', ...pick(ana, 2 * MIB) });
+  await ana.session.outbox.addAttachment(north, { kind: 'photo', ...pick(ana, 2 * MIB) });
   await ana.talk(north, 'look');
-  await ana.radio.outbox.addText(north, 'Coming');
-  await pass(MINUTE);
+  await ana.session.outbox.addText(north, 'Coming');
+  await advanceTime(MINUTE);
   expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
 });
 
 test('a video whose upload dies in a tunnel is sent once afterwards, with its poster', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   const video = {
     kind: 'video',
     durationMs: 5000,
@@ -162,11 +162,11 @@ test('a video whose upload dies in a tunnel is sent once afterwards, with its po
   };
   ana.disk.files.set(video.posterUri, new Uint8Array(7));
   ana.link.bytesPerMs = 100;
-  await ana.radio.outbox.addAttachment(north, video);
-  await pass(3 * SECOND);
+  await ana.session.outbox.addAttachment(north, video);
+  await advanceTime(3 * SECOND);
   ana.link.silence();
   ana.link.restore();
-  await pass(MINUTE);
+  await advanceTime(MINUTE);
 
   const sizes = server
     .messagesIn(north)
@@ -176,43 +176,43 @@ test('a video whose upload dies in a tunnel is sent once afterwards, with its po
 });
 
 test('a text made while a clip is still being written to a slow disk follows the clip', async () => {
-  const { ana, north, pass, server } = await createCrew();
+  const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.disk.delayMs = () => SECOND;
   await ana.talk(north, 'first');
-  void ana.radio.outbox.addText(north, 'Second');
-  await pass(MINUTE);
+  void ana.session.outbox.addText(north, 'Second');
+  await advanceTime(MINUTE);
   expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
 });
 
 test('a message whose file has gone fails with the reason, and the next one is sent', async () => {
-  const { ana, ben, north, pass } = await createCrew();
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'gone');
   ana.disk.files.clear();
   await ana.talk(north, 'kept');
   await ana.reconnect();
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
 
   expect(itemsOf(ana)).toMatchObject([{ failure: 'Its file is no longer on this phone.' }]);
   expect(ben.speaker.heard()).toEqual(['kept']);
 });
 
 test('a text that is too long or cannot be stored is refused, and never sent later', async () => {
-  const { ana, north, pass, server } = await createCrew();
-  await expect(ana.radio.outbox.addText(north, 'x'.repeat(2001))).rejects.toThrow('2,000');
+  const { ana, north, advanceTime, server } = await createGroupFixture();
+  await expect(ana.session.outbox.addText(north, 'x'.repeat(2001))).rejects.toThrow('2,000');
   ana.disk.isFull = true;
-  await expect(ana.radio.outbox.addText(north, 'No room')).rejects.toThrow('No space');
+  await expect(ana.session.outbox.addText(north, 'No room')).rejects.toThrow('No space');
   ana.disk.isFull = false;
-  await ana.radio.outbox.addLocation(north, { lat: 47, lng: 11 });
-  await pass();
+  await ana.session.outbox.addLocation(north, { lat: 47, lng: 11 });
+  await advanceTime();
   expect(server.messagesIn(north)).toMatchObject([{ kind: 'location', lat: 47, lng: 11 }]);
 });
 
 test('a file that a crash left behind is cleared at the next launch', async () => {
-  const { ana, north, pass } = await createCrew();
+  const { ana, north, advanceTime } = await createGroupFixture();
   ana.disk.delayMs = () => SECOND;
-  void ana.radio.outbox.addAttachment(north, { kind: 'photo', ...pick(ana) });
-  await pass(SECOND);
+  void ana.session.outbox.addAttachment(north, { kind: 'photo', ...pick(ana) });
+  await advanceTime(SECOND);
   expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
 
   ana.disk.delayMs = () => 0;
@@ -221,12 +221,12 @@ test('a file that a crash left behind is cleared at the next launch', async () =
 });
 
 test('a message made while the clock was far ahead still fails after 10 minutes', async () => {
-  const { ana, north, pass } = await createCrew();
+  const { ana, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   ana.clockAheadMs = 400 * DAY;
-  await ana.radio.outbox.addText(north, 'From the future');
+  await ana.session.outbox.addText(north, 'From the future');
   ana.clockAheadMs = 0;
   await ana.restart();
-  await pass(10 * MINUTE);
+  await advanceTime(10 * MINUTE);
   expect(statusesOf(ana)).toEqual(['failed']);
 });

@@ -1,10 +1,10 @@
 import { MessageText, type Message, type Position } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Happenings } from '../happenings';
-import type { Shelf } from '../storage/records';
+import type { SessionEventEmitter } from '../sessionEvents';
+import type { RecordStore } from '../storage/records';
 import type { ClipStream } from './clipStreams';
-import type { Courier } from './courier';
-import { createLane, type LaneParts } from './lane';
+import type { MessageSender } from './messageSender';
+import { createSendQueue, type SendQueueDependencies } from './sendQueue';
 import {
   filesOf,
   isBulky,
@@ -16,11 +16,11 @@ import {
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
-interface Parts extends LaneParts {
-  shelf: Shelf;
+interface Dependencies extends SendQueueDependencies {
+  recordStore: RecordStore;
   folder: string;
-  courier: Courier;
-  happenings: Happenings;
+  messageSender: MessageSender;
+  sessionEvents: SessionEventEmitter;
 }
 
 export interface RecordedClip {
@@ -31,9 +31,10 @@ export interface RecordedClip {
 }
 
 /** Messages that the server has not confirmed. Each `add…` resolves once its message is stored. */
-export async function openOutbox(parts: Parts) {
-  const { device, scheduler, connection, shelf, folder, courier, happenings } = parts;
-  const stored = shelf.records('outbox', Outgoing);
+export async function openOutbox(parts: Dependencies) {
+  const { device, scheduler, connection, recordStore, folder, messageSender, sessionEvents } =
+    parts;
+  const stored = recordStore.records('outbox', Outgoing);
   // The clock may have been set back since these were stored.
   const loaded = (await stored.load()).map((item) => ({
     ...item,
@@ -61,7 +62,7 @@ export async function openOutbox(parts: Parts) {
     state.setState({
       items: items().map((item) => (matches(item) ? { ...item, ...patch } : item)),
     });
-    stored.saveSoon(snapshot);
+    stored.scheduleSave(snapshot);
   }
 
   function takeStream(clientId: string) {
@@ -82,7 +83,7 @@ export async function openOutbox(parts: Parts) {
 
   function confirm(message: Message) {
     if (!items().some((item) => item.clientId === message.clientId)) return;
-    happenings.emit('sent', message);
+    sessionEvents.emit('sent', message);
     remove(message.clientId);
   }
 
@@ -92,7 +93,7 @@ export async function openOutbox(parts: Parts) {
     const onProgress = (fraction: number) => upload.setState({ clientId, fraction });
     attempts.set(clientId, abort);
     try {
-      confirm(await courier(item, { stream: takeStream(clientId), abort, onProgress }));
+      confirm(await messageSender(item, { stream: takeStream(clientId), abort, onProgress }));
     } finally {
       attempts.delete(clientId);
       if (isBulky(item)) upload.setState({ clientId: null, fraction: 0 });
@@ -107,9 +108,9 @@ export async function openOutbox(parts: Parts) {
   // Photos and videos have a lane of their own, so they never hold up talk.
   const lanes = [false, true].map((bulky) => {
     const waiting = () => items().filter((item) => !item.failure && isBulky(item) === bulky);
-    return createLane(parts, { waiting, send, fail });
+    return createSendQueue(parts, { waiting, send, fail });
   });
-  const tryNow = () => lanes.forEach((tryLane) => tryLane());
+  const flushQueue = () => lanes.forEach((tryLane) => tryLane());
 
   async function add(
     conversationId: string,
@@ -137,7 +138,7 @@ export async function openOutbox(parts: Parts) {
     }
     if (stream) streams.set(item.clientId, stream);
     state.setState({ items: [...items(), item] });
-    tryNow();
+    flushQueue();
   }
 
   function retry(matches: (item: Outgoing) => boolean) {
@@ -145,17 +146,17 @@ export async function openOutbox(parts: Parts) {
       failure: null,
       tryingSince: scheduler.now(),
     });
-    tryNow();
+    flushQueue();
   }
 
-  connection.state.subscribe(tryNow);
+  connection.state.subscribe(flushQueue);
   // After a lost ack, the message itself is the proof that it arrived.
-  happenings.on('messages', (_conversationId, messages) => messages.forEach(confirm));
+  sessionEvents.on('messages', (_conversationId, messages) => messages.forEach(confirm));
 
   return {
     state,
     upload,
-    tryNow,
+    flushQueue,
     remove,
     retry: (clientId: string) => retry((item) => item.clientId === clientId),
     retryAll: () => retry(() => true),

@@ -1,4 +1,4 @@
-import { Id, Levels, Position, Timestamp, type Person } from '@farhail/protocol';
+import { Id, Levels, Position, Timestamp, type PublicProfile } from '@farhail/protocol';
 import { z } from 'zod';
 import type { FileStore } from '../device';
 import type { LocalMessage } from '../localMessage';
@@ -71,7 +71,11 @@ const NO_CONTENT = {
   lng: null,
 };
 
-export function asLocalMessage(item: Outgoing, sender: Person, documents: FileStore): LocalMessage {
+export function asLocalMessage(
+  item: Outgoing,
+  sender: PublicProfile,
+  documents: FileStore,
+): LocalMessage {
   const { clientId, conversationId, content, createdAt, failure } = item;
   const [fileUri, posterUri] = filesOf(content).map((path) => documents.uri(path));
   return {

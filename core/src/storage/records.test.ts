@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
 function rewrite(phone, list, change) {
   const key = `farhail.${phone.id}.${list}`;
@@ -9,9 +9,9 @@ function rewrite(phone, list, change) {
 }
 
 test('one unreadable message in the outbox does not cost the others', async () => {
-  const { ana, north, server } = await createCrew();
+  const { ana, north, server } = await createGroupFixture();
   ana.link.cut();
-  for (const text of ['One', 'Two', 'Three']) await ana.radio.outbox.addText(north, text);
+  for (const text of ['One', 'Two', 'Three']) await ana.session.outbox.addText(north, text);
   rewrite(ana, 'outbox', (text) => text.replace('"Two"', '\0\0'));
   ana.link.restore();
   await ana.restart();
@@ -19,28 +19,28 @@ test('one unreadable message in the outbox does not cost the others', async () =
 });
 
 test('one unreadable clip in the queue does not cost the others', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   const [, damaged] = ['X', 'Y', 'Z'].map((words) => say(north, words));
-  await pass();
+  await advanceTime();
   rewrite(ben, 'queue', (text) => text.replace(damaged.id, 'not an id'));
   await ben.restart();
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X', 'Z']);
 });
 
 test('a phone whose every list is garbage starts afresh, still signed in', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'before');
-  await pass(2 * SECOND);
+  await advanceTime(2 * SECOND);
   for (const key of ben.disk.values.keys()) ben.disk.values.set(key, '{"\n[]\nnull');
   await ben.restart();
   say(north, 'after');
-  await pass(5 * SECOND);
+  await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['before', 'after']);
 });
 
 test('what a newer version stored is left untouched, and opens once it can be read', async () => {
-  const { ben, finish } = await createCrew();
+  const { ben, awaitWithFakeTime } = await createGroupFixture();
   rewrite(ben, 'queue', (text) => text.replace('{"format":1}', '{"format":2}'));
   const before = new Map(ben.disk.values);
   await ben.restart();
@@ -50,16 +50,16 @@ test('what a newer version stored is left untouched, and opens once it can be re
   before.forEach((text, key) =>
     ben.disk.values.set(key, text.replace('{"format":2}', '{"format":1}')),
   );
-  await finish(ben.client.start());
+  await awaitWithFakeTime(ben.client.start());
   expect(ben.isSignedIn()).toBe(true);
 });
 
 test('what is stored does not grow with the clips played', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   const sizes = [];
   for (let count = 1; count <= 90; count++) {
     say(north, 'X', 500);
-    await pass(6 * SECOND);
+    await advanceTime(6 * SECOND);
     sizes.push([...ben.disk.values.values()].join('').length);
   }
   expect(sizes[89]).toBe(sizes[10]);

@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import { z } from 'zod';
-import type { Cancel, Device } from '../device';
+import type { Disposer, Device } from '../device';
 import { parseJson } from './parseJson';
 
 const STORAGE_FORMAT = 1;
@@ -9,20 +9,20 @@ const Header = z.object({ format: z.int() });
 
 export interface Records<Item> {
   /** Leaves out what cannot be read, and says so through `onDamage`. */
-  load(onDamage?: () => void): Promise<Item[]>;
+  load(onInvalidRecord?: () => void): Promise<Item[]>;
   /** Resolves once `snapshot`, or a later one, is stored. Saves made meanwhile share one write. */
   save(snapshot: () => Item[]): Promise<void>;
   /** Saves without waiting. A list that could not be written is tried again until it is. */
-  saveSoon(snapshot: () => Item[]): void;
+  scheduleSave(snapshot: () => Item[]): void;
 }
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /**
  * Named lists of records under one prefix. Each list is one atomic value: a line with the format
  * version, then a line of JSON per record, so that a damaged record costs no other.
  */
-export function createShelf({ storage, clock }: Device, prefix: string) {
+export function createRecordStore({ storage, clock }: Device, prefix: string) {
   // One write at a time, so that lists reach the disk in the order they changed.
   let writes: Promise<unknown> = Promise.resolve();
   let closed = false;
@@ -32,10 +32,10 @@ export function createShelf({ storage, clock }: Device, prefix: string) {
   function records<Item>(name: string, schema: z.ZodType<Item>): Records<Item> {
     let latest: () => Item[];
     let nextWrite: Promise<void> | null = null;
-    let cancelRewrite: Cancel | undefined;
+    let cancelRewrite: Disposer | undefined;
     names.add(name);
 
-    const saveSoon = (snapshot: () => Item[]) => void save(snapshot).catch(() => {});
+    const scheduleSave = (snapshot: () => Item[]) => void save(snapshot).catch(() => {});
 
     function save(snapshot: () => Item[]): Promise<void> {
       if (closed) return Promise.reject(new Error('The account is signed out.'));
@@ -48,15 +48,15 @@ export function createShelf({ storage, clock }: Device, prefix: string) {
         return storage.set(keyOf(name), lines.join('\n'));
       });
       writes = nextWrite.catch(() => {
-        cancelRewrite = clock.setTimer(REWRITE_AFTER_MS, () => saveSoon(latest));
+        cancelRewrite = clock.setTimer(REWRITE_AFTER_MS, () => scheduleSave(latest));
       });
       return nextWrite;
     }
 
     return {
       save,
-      saveSoon,
-      async load(onDamage) {
+      scheduleSave,
+      async load(onInvalidRecord) {
         const [header, ...lines] = ((await storage.get(keyOf(name))) ?? '')
           .split('\n')
           .map(parseJson);
@@ -65,7 +65,7 @@ export function createShelf({ storage, clock }: Device, prefix: string) {
         }
         return lines.flatMap((line) => {
           const record = schema.safeParse(line);
-          if (!record.success) onDamage?.();
+          if (!record.success) onInvalidRecord?.();
           return record.success ? [record.data] : [];
         });
       },

@@ -1,35 +1,35 @@
 import { expect, test } from 'vitest';
-import { createCrew } from '../../../test/support/memory/world';
+import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const unreadOf = (phone, id) => phone.radio.directory.find(id).unreadCount;
+const unreadOf = (phone, id) => phone.session.conversationStore.find(id).unreadCount;
 
 test('an open Chat clears the count on all of one’s phones, but not from a pocket', async () => {
-  const { ben, north, pass, phoneOf, say } = await createCrew();
-  const tablet = await phoneOf('Ben');
+  const { ben, north, advanceTime, createTestClient, say } = await createGroupFixture();
+  const tablet = await createTestClient('Ben');
   const counts = () => [unreadOf(ben, north), unreadOf(tablet, north)];
-  const close = ben.radio.reading.view(north);
+  const close = ben.session.reading.view(north);
   ben.lock();
   say(north, 'X');
-  await pass();
+  await advanceTime();
   expect(counts()).toEqual([1, 1]);
 
   ben.unlock();
   say(north, 'Y');
-  await pass();
+  await advanceTime();
   expect(counts()).toEqual([0, 0]);
 
   close();
   say(north, 'Z');
-  await pass();
+  await advanceTime();
   expect(counts()).toEqual([1, 1]);
 });
 
 test('a Chat read offline stays read after the reconnect', async () => {
-  const { ben, north, pass, say } = await createCrew();
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'X');
-  await pass();
+  await advanceTime();
   ben.link.cut();
-  ben.radio.reading.view(north)();
+  ben.session.reading.view(north)();
   say(north, 'Y');
   await ben.reconnect();
   expect(unreadOf(ben, north)).toBe(1);

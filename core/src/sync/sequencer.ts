@@ -1,20 +1,20 @@
 import { isVisible, PAGE_SIZE, type HistoryEntry } from '@farhail/protocol';
-import type { Happenings } from '../happenings';
+import type { SessionEventEmitter } from '../sessionEvents';
 import type { Queue } from '../listening/queue';
 import type { Api } from '../net/api';
 import type { Scheduler } from '../time/scheduler';
-import { anonymizeIfDeleted } from './anonymizeMessage';
-import type { Directory } from './directory';
+import { anonymizeIfDeleted } from '../conversations/anonymizeMessage';
+import type { ConversationStore } from '../conversations/conversationStore';
 
 // Most gaps are two live messages that swapped places, and close by themselves.
 const GAP_TIMEOUT_MS = 300;
 
-export interface SequencerParts {
+export interface SequencerDependencies {
   api: Api;
   scheduler: Scheduler;
-  directory: Directory;
+  conversationStore: ConversationStore;
   queue: Queue;
-  happenings: Happenings;
+  sessionEvents: SessionEventEmitter;
 }
 
 export type Sequencer = ReturnType<typeof createSequencer>;
@@ -24,7 +24,7 @@ export type Sequencer = ReturnType<typeof createSequencer>;
  * back and fetches gaps. It does nothing more once `signal` aborts.
  */
 export function createSequencer(
-  { api, scheduler, directory, queue, happenings }: SequencerParts,
+  { api, scheduler, conversationStore, queue, sessionEvents }: SequencerDependencies,
   signal: AbortSignal,
   onLost: () => void,
 ) {
@@ -33,20 +33,20 @@ export function createSequencer(
   const runningFills = new Map<string, Promise<void>>();
 
   function release(conversationId: string, entries: HistoryEntry[], upTo: number) {
-    const cursor = queue.cursorOf(conversationId);
+    const cursor = queue.getCursor(conversationId);
     if (cursor === undefined || upTo <= cursor) return;
     const messages = entries
       .filter(({ seq }) => seq > cursor && seq <= upTo)
       .filter(isVisible)
-      .map((message) => anonymizeIfDeleted(message, directory.deletedUserIds));
+      .map((message) => anonymizeIfDeleted(message, conversationStore.deletedUserIds));
     queue.advance(conversationId, upTo, messages);
-    directory.advance(conversationId, upTo, messages);
-    happenings.emit('messages', conversationId, messages);
+    conversationStore.advance(conversationId, upTo, messages);
+    sessionEvents.emit('messages', conversationId, messages);
   }
 
   function releaseEarly(conversationId: string) {
     const held = early.get(conversationId);
-    let upTo = queue.cursorOf(conversationId);
+    let upTo = queue.getCursor(conversationId);
     if (!held || upTo === undefined) return;
     const run: HistoryEntry[] = [];
     for (let entry; (entry = held.get(upTo + 1)); upTo++) run.push(entry);
@@ -57,15 +57,15 @@ export function createSequencer(
 
   const highestKnown = (conversationId: string) =>
     Math.max(
-      directory.find(conversationId)?.lastSeq ?? 0,
+      conversationStore.find(conversationId)?.lastSeq ?? 0,
       ...(early.get(conversationId)?.keys() ?? []),
     );
 
   const isBehind = (conversationId: string) =>
-    highestKnown(conversationId) > (queue.cursorOf(conversationId) ?? 0);
+    highestKnown(conversationId) > (queue.getCursor(conversationId) ?? 0);
 
   async function getPageAfter(conversationId: string, after: number) {
-    const lastMessage = directory.find(conversationId)?.lastMessage;
+    const lastMessage = conversationStore.find(conversationId)?.lastMessage;
     // A single missed message came with the conversation list, so it needs no request.
     if (lastMessage?.seq === after + 1) return { items: [lastMessage], next: lastMessage.seq };
     return api.history(conversationId, { after, limit: PAGE_SIZE.maxMessages }, signal);
@@ -73,14 +73,14 @@ export function createSequencer(
 
   async function fetchMissingPages(conversationId: string) {
     while (!signal.aborted && isBehind(conversationId)) {
-      const after = queue.cursorOf(conversationId);
+      const after = queue.getCursor(conversationId);
       if (after === undefined)
         throw new Error('A message came from a conversation that is not listed.');
       const known = highestKnown(conversationId);
       const { items, next } = await getPageAfter(conversationId, after);
       if (signal.aborted) return;
       // A removal and re-add reset the cursor, so this page no longer starts at it.
-      if ((queue.cursorOf(conversationId) ?? after) < after) continue;
+      if ((queue.getCursor(conversationId) ?? after) < after) continue;
       // What the server leaves out of a page has expired, and will never come.
       // Messages past `known` wait for their events, which keep the order across conversations.
       release(conversationId, items, Math.min(next ?? known, known));

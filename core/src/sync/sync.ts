@@ -2,18 +2,18 @@ import {
   isVisible,
   SECOND,
   type Conversation,
-  type Delivery,
+  type MessageEventPayload,
   type HistoryEntry,
 } from '@farhail/protocol';
 import pLimit from 'p-limit';
 import type { ClipSource } from '../listening/clipSource';
 import type { Playback } from '../listening/playback';
 import { isOthersClip } from '../listening/rules';
-import type { Cancel, Device } from '../device';
+import type { Disposer, Device } from '../device';
 import type { Connection } from '../net/connection';
-import { backoffMs } from '../time/backoff';
+import { computeBackoffMs } from '../time/backoff';
 import type { Reading } from './reading';
-import { createSequencer, type Sequencer, type SequencerParts } from './sequencer';
+import { createSequencer, type Sequencer, type SequencerDependencies } from './sequencer';
 
 const PARALLEL_FETCHES = 8;
 // A failure after this long resumes playback, so that one failing conversation blocks no other.
@@ -25,7 +25,7 @@ export type Sync = ReturnType<typeof createSync>;
 
 type Change = (sequencer: Sequencer) => void;
 
-interface Parts extends SequencerParts {
+interface Dependencies extends SequencerDependencies {
   device: Device;
   userId: string;
   connection: Connection;
@@ -35,21 +35,21 @@ interface Parts extends SequencerParts {
 }
 
 /** Keeps the phone in step with the server: catches up on each connect, then follows live events. */
-export function createSync(parts: Parts) {
+export function createSync(parts: Dependencies) {
   const {
     device,
     userId,
     api,
     scheduler,
     connection,
-    directory,
+    conversationStore,
     queue,
     playback,
     source,
     reading,
-    happenings,
+    sessionEvents,
   } = parts;
-  const retry = scheduler.alarm(() => void catchUp());
+  const retry = scheduler.createTimer(() => void catchUp());
   let round = new AbortController();
   // Null while the list is being fetched. Changes then wait, since the list may predate them.
   let sequencer: Sequencer | null = null;
@@ -58,7 +58,7 @@ export function createSync(parts: Parts) {
   let firstAttemptTime = 0;
   // Null unless a retry is scheduled.
   let earliestRetryTime: number | null = null;
-  let releasePlayback: Cancel | undefined;
+  let releasePlayback: Disposer | undefined;
 
   function endRound() {
     round.abort();
@@ -73,14 +73,14 @@ export function createSync(parts: Parts) {
   function scheduleRetry(signal: AbortSignal) {
     if (signal.aborted || earliestRetryTime !== null) return;
     const jitter = device.random();
-    retry.set(backoffMs(++failures, jitter));
+    retry.set(computeBackoffMs(++failures, jitter));
     earliestRetryTime =
-      scheduler.now() + backoffMs(Math.min(failures, LIVE_MESSAGE_BACKOFF_FAILURES), jitter);
+      scheduler.now() + computeBackoffMs(Math.min(failures, LIVE_MESSAGE_BACKOFF_FAILURES), jitter);
   }
 
   async function catchUp() {
     // Missed clips of all conversations are merged before the first of them plays.
-    const letPlay = playback.holdNextClip();
+    const letPlay = playback.acquireStartLock();
     endRound();
     releasePlayback = letPlay;
     if (failures === 0) firstAttemptTime = scheduler.now();
@@ -94,7 +94,7 @@ export function createSync(parts: Parts) {
       await reading.flush();
       const { items } = await api.conversations(signal);
       if (signal.aborted) return;
-      directory.replaceAll(items);
+      conversationStore.replaceAll(items);
       queue.followOnly(items);
       sequencer = fresh;
       postponed.splice(0).forEach((change) => change(fresh));
@@ -116,9 +116,9 @@ export function createSync(parts: Parts) {
 
   function adopt(conversation: Conversation) {
     // Screens may show it at once; its messages wait their turn.
-    if (!sequencer) directory.put(conversation);
+    if (!sequencer) conversationStore.put(conversation);
     apply((current) => {
-      directory.put(conversation);
+      conversationStore.put(conversation);
       queue.follow(conversation);
       current.review(conversation.id);
     });
@@ -126,7 +126,7 @@ export function createSync(parts: Parts) {
 
   function drop(conversationId: string) {
     const forget = () => {
-      directory.remove(conversationId);
+      conversationStore.remove(conversationId);
       queue.forget(conversationId);
     };
     if (!sequencer) forget();
@@ -144,12 +144,12 @@ export function createSync(parts: Parts) {
     // A postponed change can be discarded, and the next list does not cover queued clips.
     if (!sequencer) anonymizeClips();
     apply(() => {
-      directory.removeDeletedUser(deletedUserId);
+      conversationStore.removeDeletedUser(deletedUserId);
       anonymizeClips();
     });
   }
 
-  function unload(delivery: Delivery): HistoryEntry {
+  function unload(delivery: MessageEventPayload): HistoryEntry {
     if (!isVisible(delivery)) return delivery;
     const { clip, ...message } = delivery;
     if (clip) source.keep(message, new Uint8Array(clip));
@@ -159,26 +159,27 @@ export function createSync(parts: Parts) {
 
   connection.state.subscribe(endRound);
   connection.on('welcome', ({ blockedIds }) => {
-    directory.setBlocked(blockedIds);
+    conversationStore.setBlocked(blockedIds);
     void catchUp();
-    playback.nudge();
+    playback.retryIfStalled();
   });
   connection.on('resync', () => void catchUp());
   connection.on('blocks.changed', ({ blockedIds }) => {
-    directory.setBlocked(blockedIds);
+    conversationStore.setBlocked(blockedIds);
     // Last messages and unread counts leave out whoever is blocked.
     void catchUp();
   });
   connection.on('user.deleted', (deleted) => removeDeletedUser(deleted.userId));
   connection.on('conversation', adopt);
-  connection.on('conversation.changed', (facts) => apply(() => directory.patch(facts)));
+  connection.on('conversation.changed', (facts) => apply(() => conversationStore.patch(facts)));
   connection.on('read', ({ conversationId, seq }) =>
-    apply(() => directory.markRead(conversationId, seq)),
+    apply(() => conversationStore.markRead(conversationId, seq)),
   );
   connection.on('conversation.gone', ({ conversationId, reason }) => {
-    const conversation = directory.find(conversationId);
+    const conversation = conversationStore.find(conversationId);
     drop(conversationId);
-    if (conversation && reason !== 'left') happenings.emit('note', { kind: reason, conversation });
+    if (conversation && reason !== 'left')
+      sessionEvents.emit('note', { kind: reason, conversation });
   });
   connection.on('message', (delivery) => {
     const entry = unload(delivery);

@@ -1,12 +1,12 @@
 import { isVisible, PAGE_SIZE, type Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Cancel } from '../device';
-import type { Happenings } from '../happenings';
+import type { Disposer } from '../device';
+import type { SessionEventEmitter } from '../sessionEvents';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
-import { anonymizeIfDeleted } from './anonymizeMessage';
-import type { Directory, DirectoryState } from './directory';
+import { anonymizeIfDeleted } from '../conversations/anonymizeMessage';
+import type { ConversationStore, ConversationStoreState } from '../conversations/conversationStore';
 
 const REMEMBERED_TIMELINES = 10;
 
@@ -19,21 +19,21 @@ export interface TimelineState {
 
 export type Timeline = ReturnType<typeof createTimeline>;
 
-interface Parts {
+interface Dependencies {
   api: Api;
   connection: Connection;
-  directory: Directory;
-  happenings: Happenings;
+  conversationStore: ConversationStore;
+  sessionEvents: SessionEventEmitter;
 }
 
 /** Gives each conversation's timeline, remembering the last few so that Chat reopens at once. */
-export function createTimelines(parts: Parts): (conversationId: string) => Timeline {
+export function createTimelines(parts: Dependencies): (conversationId: string) => Timeline {
   const recent = new Map<string, Timeline>();
   // A closed timeline is shown again before it reloads, so these two changes must reach it too.
   parts.connection.on('user.deleted', ({ userId }) =>
     recent.forEach((timeline) => timeline.anonymizeSender(userId)),
   );
-  parts.directory.state.subscribe((current, previous) => {
+  parts.conversationStore.state.subscribe((current, previous) => {
     if (!shallow(current.blockedIds, previous.blockedIds))
       recent.forEach((timeline) => timeline.removeHiddenMessages());
   });
@@ -47,7 +47,10 @@ export function createTimelines(parts: Parts): (conversationId: string) => Timel
   };
 }
 
-function createTimeline({ api, connection, directory, happenings }: Parts, conversationId: string) {
+function createTimeline(
+  { api, connection, conversationStore, sessionEvents }: Dependencies,
+  conversationId: string,
+) {
   const state = createStore<TimelineState>(() => ({
     messages: [],
     newest: 'loading',
@@ -62,8 +65,8 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
   const deletedUserIds = new Set<string>();
 
   function merged(...lists: Message[][]) {
-    const { blockedIds } = directory.state.getState();
-    const firstSeq = directory.find(conversationId)?.firstSeq ?? 0;
+    const { blockedIds } = conversationStore.state.getState();
+    const firstSeq = conversationStore.find(conversationId)?.firstSeq ?? 0;
     const bySeq = new Map(lists.flat().map((message) => [message.seq, message]));
     return [...bySeq.values()]
       .filter(({ seq, senderId }) => seq >= firstSeq && !blockedIds.includes(senderId ?? ''))
@@ -113,10 +116,10 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     void load('newest');
   }
 
-  const getRestoreTime = ({ conversations }: DirectoryState) =>
+  const getRestoreTime = ({ conversations }: ConversationStoreState) =>
     conversations.find(({ id }) => id === conversationId)?.restores?.at(-1)?.at;
 
-  function reloadIfInvalidated(current: DirectoryState, previous: DirectoryState) {
+  function reloadIfInvalidated(current: ConversationStoreState, previous: ConversationStoreState) {
     const restoreTime = getRestoreTime(current);
     const wasRestored = restoreTime !== undefined && restoreTime !== getRestoreTime(previous);
     if (wasRestored || !shallow(current.blockedIds, previous.blockedIds)) reload();
@@ -134,21 +137,21 @@ function createTimeline({ api, connection, directory, happenings }: Parts, conve
     },
 
     /** Loads the newest page and keeps it current until the result is called. */
-    follow(): Cancel {
+    follow(): Disposer {
       followers++;
-      const lastMessage = directory.find(conversationId)?.lastMessage;
+      const lastMessage = conversationStore.find(conversationId)?.lastMessage;
       append(lastMessage ? [lastMessage] : []);
       reload();
       const subscriptions = [
-        happenings.on('messages', (id, messages) => id === conversationId && append(messages)),
-        happenings.on(
+        sessionEvents.on('messages', (id, messages) => id === conversationId && append(messages)),
+        sessionEvents.on(
           'sent',
           (message) => message.conversationId === conversationId && append([message]),
         ),
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
         // A followed timeline may have been evicted from the recent ones.
         connection.on('user.deleted', ({ userId }) => anonymizeSender(userId)),
-        directory.state.subscribe(reloadIfInvalidated),
+        conversationStore.state.subscribe(reloadIfInvalidated),
       ];
       return () => {
         subscriptions.forEach((cancel) => cancel());

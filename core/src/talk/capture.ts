@@ -1,6 +1,6 @@
 import { CLIP } from '@farhail/protocol';
 import type { Device, Recording } from '../device';
-import type { Note } from '../happenings';
+import type { UserNotice } from '../sessionEvents';
 import type { Connection } from '../net/connection';
 import type { ClipStream, ClipStreams } from '../outbox/clipStreams';
 import type { Outbox, RecordedClip } from '../outbox/outbox';
@@ -10,12 +10,12 @@ import { startRecording } from './recorder';
 import { levelOf, waveformOf } from './waveform';
 
 /** Sound is still on its way through the recorder at release; stopping at once cuts the last word. */
-export const RUN_ON_MS = 100;
+export const POST_ROLL_MS = 100;
 /** A sound that starts this long after a release stays out of the clip. */
-export const MICROPHONE_OFF_AFTER_MS = 3 * RUN_ON_MS;
+export const MICROPHONE_OFF_AFTER_MS = 3 * POST_ROLL_MS;
 const FOLLOW_EVERY_MS = 250;
 
-export interface CaptureParts {
+export interface CaptureDependencies {
   device: Device;
   scheduler: Scheduler;
   connection: Connection;
@@ -24,19 +24,19 @@ export interface CaptureParts {
 }
 
 interface CaptureEvents {
-  onGoAhead(startedAt: number): void;
+  onRecordingStarted(startedAt: number): void;
   onLevel(level: number): void;
 }
 
 /** Records one press and puts its clip in the outbox. Resolves with what the talker must be told. */
 export async function capture(
-  parts: CaptureParts,
+  parts: CaptureDependencies,
   press: Press,
   events: CaptureEvents,
-): Promise<Note | null> {
+): Promise<UserNotice | null> {
   const { device, scheduler, connection, streams, outbox } = parts;
   const { conversationId } = press;
-  const dropped = async (recording?: Recording): Promise<Note | null> => {
+  const dropped = async (recording?: Recording): Promise<UserNotice | null> => {
     // A recorder may fail to finish a tiny file, which is unwanted anyway.
     await recording?.finish().catch(() => {});
     return (await press.ended).how === 'cancelled' ? null : { kind: 'tooShort' };
@@ -56,7 +56,7 @@ export async function capture(
   if (press.isOver) return dropped(recording);
 
   const startedAt = scheduler.now();
-  events.onGoAhead(startedAt);
+  events.onRecordingStarted(startedAt);
   connection.emit('member.speaking', { conversationId, speaking: true });
   const stream = streams.openAhead();
   const stopFollowing = stream && follow(recording, stream, scheduler);
@@ -69,7 +69,7 @@ export async function capture(
   connection.emit('member.speaking', { conversationId, speaking: false });
 
   const durationMs = Math.round(
-    Math.min(at - startedAt + (how === 'released' ? RUN_ON_MS : 0), CLIP.maxMs),
+    Math.min(at - startedAt + (how === 'released' ? POST_ROLL_MS : 0), CLIP.maxMs),
   );
   if (how === 'cancelled' || Math.min(at - press.beganAt, durationMs) < CLIP.minMs) {
     stream?.discard();
@@ -78,7 +78,7 @@ export async function capture(
 
   const runOn = Promise.race([
     press.hurried,
-    new Promise<void>((done) => scheduler.after(RUN_ON_MS, done)),
+    new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
   ]);
   return outbox.keepPlaceFor(async () => {
     const bytes = await runOn.then(recording.finish).catch(() => new Uint8Array());
@@ -98,7 +98,7 @@ async function store(
   outbox: Outbox,
   conversationId: string,
   clip: RecordedClip,
-): Promise<Note | null> {
+): Promise<UserNotice | null> {
   if (!clip.bytes.length) return { kind: 'recorderFailed' };
   // The last pieces leave while the clip is being stored.
   clip.stream?.complete(clip.bytes);
@@ -120,7 +120,7 @@ function follow(
       .then(async () => stream.append(await recording.readFrom(stream.length())))
       // What cannot be read now is sent from the finished file.
       .catch(() => {}));
-  const next = scheduler.alarm(() => {
+  const next = scheduler.createTimer(() => {
     next.set(FOLLOW_EVERY_MS);
     void read();
   });

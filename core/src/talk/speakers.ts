@@ -1,22 +1,22 @@
 import { CLIP, SECOND } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Cancel, Device } from '../device';
+import type { Disposer, Device } from '../device';
 import type { Connection } from '../net/connection';
 import type { Scheduler } from '../time/scheduler';
 
 // Past the longest clip, so the end of a hold was lost on the way.
 const FORGET_AFTER_MS = CLIP.maxMs + 2 * SECOND;
 
-interface Parts {
+interface Dependencies {
   device: Device;
   connection: Connection;
   scheduler: Scheduler;
 }
 
 /** The ids of the others who are holding the button, by conversation, in the order they began. */
-export function trackSpeakers({ device, connection, scheduler }: Parts) {
+export function trackSpeakers({ device, connection, scheduler }: Dependencies) {
   const state = createStore<Record<string, string[] | undefined>>(() => ({}));
-  const expiries = new Map<string, Cancel>();
+  const expiries = new Map<string, Disposer>();
 
   function set(conversationId: string, userId: string, speaking: boolean) {
     const key = `${conversationId} ${userId}`;

@@ -1,11 +1,11 @@
-import type { Cancel, Clock } from '../device';
+import type { Disposer, Clock } from '../device';
 
 export type Scheduler = ReturnType<typeof createScheduler>;
 
 interface Deadline {
   dueAt: number;
   fire(): void;
-  cancel: Cancel;
+  cancel: Disposer;
 }
 
 /**
@@ -27,7 +27,7 @@ export function createScheduler(clock: Clock) {
     return reading + setBackMs;
   }
 
-  function after(delayMs: number, run: () => void): Cancel {
+  function after(delayMs: number, run: () => void): Disposer {
     if (stopped) return () => {};
     const cancel = () => {
       deadlines.delete(deadline);
@@ -55,8 +55,8 @@ export function createScheduler(clock: Clock) {
     },
 
     /** One deadline that can be moved: setting it again replaces the last. */
-    alarm(run: () => void) {
-      let cancel: Cancel | undefined;
+    createTimer(run: () => void) {
+      let cancel: Disposer | undefined;
       return {
         clear: () => cancel?.(),
         set(delayMs: number) {

@@ -18,10 +18,10 @@ export function browserMicrophone(context: AudioContext): Microphone {
   return {
     async permission() {
       const { state } = await navigator.permissions.query({ name: 'microphone' });
-      return state === 'prompt' ? 'unasked' : state;
+      return state === 'prompt' ? 'undetermined' : state;
     },
 
-    async askPermission() {
+    async requestAccess() {
       try {
         closeStream(await openStream());
         return 'granted';

@@ -1,4 +1,4 @@
-import type { Player, PlayerEvents, Sound } from '@farhail/core';
+import type { Player, PlayerEvents, PlaybackHandle } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import type { Speaker } from './speaker';
 
@@ -9,7 +9,7 @@ function startSound(
   buffer: AudioBuffer,
   fromMs: number,
   events: PlayerEvents,
-): Sound {
+): PlaybackHandle {
   const source = new AudioBufferSourceNode(context, { buffer });
   const startedAt = context.currentTime;
   const position = () => fromMs + (context.currentTime - startedAt) * SECOND;
@@ -49,7 +49,7 @@ export function browserPlayer({ context, turnOn }: Speaker): Player {
     prepare: (uri) => void decode(uri),
 
     play(uri, fromMs, events) {
-      let sound: Sound | null = null;
+      let sound: PlaybackHandle | null = null;
       let stopped = false;
       void Promise.all([decode(uri), turnOn()]).then(([buffer, isOn]) => {
         if (stopped) return;

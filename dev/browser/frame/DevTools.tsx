@@ -1,4 +1,4 @@
-import type { Radio } from '@farhail/core';
+import type { ClientSession } from '@farhail/core';
 import { Pill, Text } from '@farhail/mobile/components/base';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -26,21 +26,27 @@ function Hint({ children }: PropsWithChildren) {
   );
 }
 
-async function tuneToEcho({ api, directory, memberships, settings }: Radio) {
-  const known = directory.state
+async function tuneToEcho({ api, conversationStore, memberships, settings }: ClientSession) {
+  const known = conversationStore.state
     .getState()
     .conversations.find(
       ({ name, peer }) =>
         name === ECHO_GROUP.name || peer?.displayName === DEMO_PEOPLE.echo.displayName,
     );
-  if (known) return settings.tuneTo(known.id);
+  if (known) return settings.selectConversation(known.id);
   const [group] = (await api.findGroups({ q: ECHO_GROUP.name })).items;
   if (group) await memberships.join(group.id);
 }
 
-function RadioTools({ phone: { push, cache }, radio }: { phone: BrowserPhone; radio: Radio }) {
-  const { profileComplete } = useStore(radio.profile.state);
-  const { tunedTo } = useStore(radio.settings.state);
+function RadioTools({
+  phone: { push, cache },
+  session,
+}: {
+  phone: BrowserPhone;
+  session: ClientSession;
+}) {
+  const { profileComplete } = useStore(session.profile.state);
+  const { tunedTo } = useStore(session.settings.state);
   if (!profileComplete) return null;
   return (
     <>
@@ -50,7 +56,7 @@ function RadioTools({ phone: { push, cache }, radio }: { phone: BrowserPhone; ra
           label="Tune to Echo"
           kind="second"
           size="row"
-          onPress={() => tuneToEcho(radio)}
+          onPress={() => tuneToEcho(session)}
           className="self-start"
         />
       </Card>
@@ -75,9 +81,9 @@ function RadioTools({ phone: { push, cache }, radio }: { phone: BrowserPhone; ra
 export function DevTools({ phone }: { phone: BrowserPhone }) {
   const { services, serverUrl } = phone;
   const state = useStore(services.client.state);
-  const radio = state.phase === 'signedIn' ? state.radio : null;
+  const session = state.phase === 'signedIn' ? state.session : null;
   const [first, second] = TEST_LOGINS;
-  const other = radio?.profile.state.getState().email === emailOf(second) ? first : second;
+  const other = session?.profile.state.getState().email === emailOf(second) ? first : second;
   return (
     <View className="gap-3">
       <View className="gap-1 px-1 pb-1">
@@ -95,7 +101,7 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
           </Card>
         </>
       )}
-      {radio && <RadioTools phone={phone} radio={radio} />}
+      {session && <RadioTools phone={phone} session={session} />}
       <Card title="A second person">
         <Hint>Each tab is a phone of its own.</Hint>
         <a href={`?as=${other}`} target="_blank" rel="noreferrer" className="self-start py-2">

@@ -6,14 +6,14 @@ import { BrowserViewfinder } from './BrowserViewfinder';
 import { browserDarkroom } from './darkroom';
 
 // On the web the library says that it can always ask again, though a browser asks only once.
-const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'unasked' } as const;
+const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'undetermined' } as const;
 const byStatus = ({ status }: PermissionResponse) => PERMISSIONS[status];
 
 export const browserMedia = (microphone: Access): MediaTools => ({
   library,
   camera: {
     permission: () => Camera.getCameraPermissionsAsync().then(byStatus),
-    askPermission: () => Camera.requestCameraPermissionsAsync().then(byStatus),
+    requestAccess: () => Camera.requestCameraPermissionsAsync().then(byStatus),
   },
   microphone,
   darkroom: browserDarkroom,

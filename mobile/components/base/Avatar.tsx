@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { monogramOf } from '../../utils/monogram';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
@@ -15,7 +15,7 @@ interface Props {
 
 /** The initials show while the photo loads and if it fails, but never through a see-through one. */
 export function Avatar({ name, url, size = 48 }: Props) {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   // A link's signature changes each time it is issued, and the picture does not.
   const cacheKey = url?.split('?')[0];
   const [loadedKey, setLoadedKey] = useState<string>();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { BasePressable } from './BasePressable';
 
 interface Props {
   label: string;
@@ -14,7 +14,7 @@ interface Props {
 export function Chip({ label, chosen, onPress, icon, disabled }: Props) {
   const mark = chosen ? 'check' : icon;
   return (
-    <Touch
+    <BasePressable
       role="checkbox"
       aria-label={label}
       aria-checked={chosen}
@@ -30,6 +30,6 @@ export function Chip({ label, chosen, onPress, icon, disabled }: Props) {
           {label}
         </Text>
       </View>
-    </Touch>
+    </BasePressable>
   );
 }

@@ -1,4 +1,4 @@
-import { explain } from '@farhail/core';
+import { getUserErrorMessage } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -43,7 +43,7 @@ export function ErrorState({
   onRetry: () => unknown;
 }) {
   return (
-    <EmptyState icon="cloud-off" title={title} message={explain(error)}>
+    <EmptyState icon="cloud-off" title={title} message={getUserErrorMessage(error)}>
       <Pill label="Retry" onPress={onRetry} />
     </EmptyState>
   );

@@ -1,4 +1,4 @@
-import { characterCount, tidyLine, tidyParagraphs } from '@farhail/protocol';
+import { countCharacters, normalizeLine, normalizeMultilineText } from '@farhail/protocol';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { ErrorLine } from './ErrorLine';
@@ -22,14 +22,16 @@ export function Counter({ count, max }: { count: number; max: number }) {
 }
 
 function Field({ label, max, hint, error, className = '', ...input }: FieldProps) {
-  const tidy = input.multiline ? tidyParagraphs : tidyLine;
+  const tidy = input.multiline ? normalizeMultilineText : normalizeLine;
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end justify-between">
         <Text aria-hidden variant="label" className="shrink">
           {label}
         </Text>
-        {max !== undefined && <Counter count={characterCount(tidy(input.value ?? ''))} max={max} />}
+        {max !== undefined && (
+          <Counter count={countCharacters(tidy(input.value ?? ''))} max={max} />
+        )}
       </View>
       <Input
         aria-label={label}

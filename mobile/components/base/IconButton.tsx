@@ -1,7 +1,7 @@
 import { useAction } from '../../hooks/useAction';
 import { Icon, Spinner, type IconName } from './Icon';
 import type { Tone } from './Text';
-import { Touch } from './Touch';
+import { BasePressable } from './BasePressable';
 
 interface Props {
   icon: IconName;
@@ -18,7 +18,7 @@ export function IconButton({ icon, label, onPress, tone = 'ink', filled, disable
   const { run, busy } = useAction(onPress);
   const ink = filled ? 'white' : tone;
   return (
-    <Touch
+    <BasePressable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
@@ -26,6 +26,6 @@ export function IconButton({ icon, label, onPress, tone = 'ink', filled, disable
       className={`items-center justify-center rounded-full ${filled ? 'bg-fillBlue' : ''} ${disabled ? 'opacity-40' : ''}`}
     >
       {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} />}
-    </Touch>
+    </BasePressable>
   );
 }

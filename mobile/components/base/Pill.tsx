@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { Icon, Spinner, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { BasePressable } from './BasePressable';
 
 const KINDS = {
   main: { ground: 'bg-fillBlue', tone: 'white' },
@@ -45,7 +45,7 @@ export function Pill({
   const ground = disabled && kind !== 'link' ? 'bg-quiet' : KINDS[kind].ground;
   const tone = disabled ? 'inkSoft' : KINDS[kind].tone;
   return (
-    <Touch
+    <BasePressable
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
       disabled={disabled}
@@ -70,6 +70,6 @@ export function Pill({
           </View>
         )}
       </View>
-    </Touch>
+    </BasePressable>
   );
 }

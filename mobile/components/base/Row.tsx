@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { IconDisc } from './Avatar';
 import { Spinner, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { BasePressable } from './BasePressable';
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -72,9 +72,14 @@ export function Row({
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Touch aria-busy={busy} onPress={() => run()} className="flex-1 active:bg-quiet" {...rest}>
+        <BasePressable
+          aria-busy={busy}
+          onPress={() => run()}
+          className="flex-1 active:bg-quiet"
+          {...rest}
+        >
           {content}
-        </Touch>
+        </BasePressable>
       ) : (
         <View className="flex-1">{content}</View>
       )}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { BasePressable } from './BasePressable';
 
 interface Props<Value> {
   label: string;
@@ -17,7 +17,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
         const chosen = option.value === value;
         const tone = chosen ? 'white' : 'inkSoft';
         return (
-          <Touch
+          <BasePressable
             key={option.label}
             role="radio"
             aria-label={option.label}
@@ -33,7 +33,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
                 {option.label}
               </Text>
             </View>
-          </Touch>
+          </BasePressable>
         );
       })}
     </View>

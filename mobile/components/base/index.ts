@@ -23,4 +23,4 @@ export { SkeletonRows } from './SkeletonRows';
 export { SwitchRow } from './SwitchRow';
 export { Text, type Tone } from './Text';
 export { ToastHost } from './ToastHost';
-export { Touch } from './Touch';
+export { BasePressable } from './BasePressable';

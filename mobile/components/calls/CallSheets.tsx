@@ -1,8 +1,8 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { QuickCall } from '@farhail/protocol';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useCalls } from '../../hooks/useCalls';
 import { useConversation } from '../../hooks/useConversation';
 import { announce } from '../../utils/announce';
@@ -11,7 +11,7 @@ import { Avatar, Pill, PulseRings, Sheet, Text } from '../base';
 
 /** Lies over every screen. Swiping a call away silences it, so that no stray tap declines one. */
 export function CallSheets() {
-  const { calls } = useRadio();
+  const { calls } = useClientSession();
   const { incoming, outgoing } = useCalls();
   return (
     <>
@@ -31,7 +31,7 @@ export function CallSheets() {
 }
 
 function Incoming({ call }: { call: QuickCall }) {
-  const { calls } = useRadio();
+  const { calls } = useClientSession();
   const { displayName, avatarUrl } = call.caller;
   return (
     <CallCard name={displayName} url={avatarUrl} status="is calling you" isRinging>
@@ -42,10 +42,10 @@ function Incoming({ call }: { call: QuickCall }) {
 }
 
 function Outgoing({ call: { conversationId, state } }: { call: QuickCall }) {
-  const { calls } = useRadio();
+  const { calls } = useClientSession();
   const conversation = useConversation(conversationId);
   const who = {
-    name: conversation ? titleOf(conversation) : '',
+    name: conversation ? getConversationTitle(conversation) : '',
     url: conversation?.peer?.avatarUrl,
   };
   if (state === 'declined' || state === 'missed') {

@@ -1,15 +1,15 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useGoTo } from '../../hooks/useGoTo';
 import { spoken } from '../../utils/words';
-import { Icon, Text, Touch } from '../base';
+import { Icon, Text, BasePressable } from '../base';
 import { Byline } from '../conversations';
 
 /** A group's title leads to its members. */
 export function ChatTitle({ conversation }: { conversation: Conversation }) {
   const goTo = useGoTo();
-  const title = titleOf(conversation);
+  const title = getConversationTitle(conversation);
   const isGroup = conversation.type === 'group';
   const lines = (
     <>
@@ -24,12 +24,12 @@ export function ChatTitle({ conversation }: { conversation: Conversation }) {
   );
   if (!isGroup) return lines;
   return (
-    <Touch
+    <BasePressable
       aria-label={spoken(title, 'Members')}
       onPress={() => goTo.members(conversation.id)}
       className="justify-center"
     >
       {lines}
-    </Touch>
+    </BasePressable>
   );
 }

@@ -1,11 +1,11 @@
 import type { LocalMessage } from '@farhail/core';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { isolated } from '../../utils/words';
 import { Row, Sheet } from '../base';
 import { SaveClipRow } from './SaveClip';
 
 export function ClipSheet({ clip, onClose }: { clip: LocalMessage | null; onClose: () => void }) {
-  const { playback, userId } = useRadio();
+  const { playback, userId } = useClientSession();
   const title =
     clip && clip.senderId !== userId ? `Clip from ${isolated(clip.senderName)}` : 'Your clip';
 

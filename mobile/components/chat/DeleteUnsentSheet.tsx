@@ -1,4 +1,4 @@
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { ConfirmSheet } from '../base';
 
 /** Open while `clientIds` names something. */
@@ -9,7 +9,7 @@ export function DeleteUnsentSheet({
   clientIds: string[];
   onClose: () => void;
 }) {
-  const { outbox } = useRadio();
+  const { outbox } = useClientSession();
   return (
     <ConfirmSheet
       open={clientIds.length > 0}

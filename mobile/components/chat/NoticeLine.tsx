@@ -1,10 +1,10 @@
 import type { Conversation, Notice } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useServerNow } from '../../hooks/useServerNow';
 import { noticeSummary } from '../../utils/conversationWords';
-import { dayOf, timeOfDay } from '../../utils/time';
+import { formatDayLabel, formatClockTime } from '../../utils/time';
 import { dotted } from '../../utils/words';
 import { Icon, IconButton, Pill, Text } from '../base';
 import { LeaveSheet } from '../members';
@@ -16,9 +16,9 @@ export function NoticeLine({
   conversation: Conversation;
   notice: Notice;
 }) {
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const { icon, text } = noticeSummary(notice);
-  const when = dotted(dayOf(notice.at, useServerNow()), timeOfDay(notice.at));
+  const when = dotted(formatDayLabel(notice.at, useServerNow()), formatClockTime(notice.at));
   return (
     <View className="border-b border-line bg-panel py-1 pl-4 pr-1.5">
       <View className="flex-row items-center gap-3">
@@ -46,7 +46,7 @@ export function NoticeLine({
 }
 
 function WaysOut({ conversation }: { conversation: Conversation }) {
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const [isLeaving, setLeaving] = useState(false);
   const { id, muted } = conversation;
   return (

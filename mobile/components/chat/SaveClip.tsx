@@ -1,7 +1,7 @@
 import type { LocalMessage } from '@farhail/core';
 import { useAction } from '../../hooks/useAction';
 import { useVoiceSaving } from '../../hooks/useVoiceSaving';
-import { Icon, Row, Spinner, Touch } from '../base';
+import { Icon, Row, Spinner, BasePressable } from '../base';
 
 const UNSAVE = 'Remove from saved voices';
 
@@ -11,7 +11,7 @@ export function SaveClipButton({ clip }: { clip: LocalMessage }) {
   const { run, busy } = useAction(saving?.toggle);
   if (!saving) return null;
   return (
-    <Touch
+    <BasePressable
       aria-label={saving.isSaved ? UNSAVE : 'Save clip'}
       aria-busy={busy}
       onPress={() => run()}
@@ -24,7 +24,7 @@ export function SaveClipButton({ clip }: { clip: LocalMessage }) {
       ) : (
         <Icon name="bookmark-border" size={20} tone="inkSoft" />
       )}
-    </Touch>
+    </BasePressable>
   );
 }
 

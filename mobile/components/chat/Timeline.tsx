@@ -1,4 +1,4 @@
-import { Unreachable, type LocalMessage } from '@farhail/core';
+import { NetworkError, type LocalMessage } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
@@ -38,7 +38,7 @@ export function Timeline(props: Props) {
     return (
       <ErrorState
         title="Messages didn’t load"
-        error={new Unreachable()}
+        error={new NetworkError()}
         onRetry={timeline.reload}
       />
     );

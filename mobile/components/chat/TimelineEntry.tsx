@@ -1,9 +1,9 @@
 import type { LocalMessage } from '@farhail/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useServerNow } from '../../hooks/useServerNow';
-import { dayOf, timeOfDay } from '../../utils/time';
+import { formatDayLabel, formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
 import { Avatar, Icon, IconButton, Pill, Text } from '../base';
 import { BUBBLES } from './bubbles';
@@ -16,7 +16,7 @@ interface Props extends Omit<TimelineRow, 'key'> {
 
 export const TimelineEntry = memo(function TimelineEntry(props: Props) {
   const { message, startsDay, endsRun } = props;
-  const isOwn = message.senderId === useRadio().userId;
+  const isOwn = message.senderId === useClientSession().userId;
   return (
     <View className={`px-3 ${endsRun ? 'pb-2.5' : 'pb-1'}`}>
       {startsDay && <DaySeparator at={message.createdAt} />}
@@ -30,7 +30,7 @@ function DaySeparator({ at }: { at: string }) {
     <View className="flex-row items-center gap-3 py-3">
       <View className="h-px flex-1 bg-line" />
       <Text role="heading" aria-level={2} variant="tag" tone="inkSoft">
-        {dayOf(at, useServerNow())}
+        {formatDayLabel(at, useServerNow())}
       </Text>
       <View className="h-px flex-1 bg-line" />
     </View>
@@ -88,7 +88,7 @@ function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
 }
 
 function DeliveryMark({ message: { status, clientId } }: { message: LocalMessage }) {
-  const { outbox } = useRadio();
+  const { outbox } = useClientSession();
   if (status === 'failed') {
     return (
       <IconButton
@@ -110,7 +110,7 @@ function DeliveryMark({ message: { status, clientId } }: { message: LocalMessage
 function RunFoot({ message }: { message: LocalMessage }) {
   return (
     <Text variant="caption" tone="inkSoft" className="px-1">
-      {message.status === 'sending' ? 'Sending' : timeOfDay(message.createdAt)}
+      {message.status === 'sending' ? 'Sending' : formatClockTime(message.createdAt)}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { mayInvite, type Conversation } from '@farhail/protocol';
+import { canInviteMember, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useContactStep } from '../../hooks/useContactStep';
 import { useGroupWelcome } from '../../hooks/useGroupWelcome';
@@ -45,7 +45,7 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
             ? 'Hold the microphone below and introduce yourself.'
             : 'Bring in your contacts, or hold the microphone to leave them a first clip.'}
         </Text>
-        {!others && mayInvite(group.role) && (
+        {!others && canInviteMember(group.role) && (
           <Pill
             label="Invite contacts"
             icon="person-add"

@@ -1,4 +1,4 @@
-import { tagsInCommon, type Contact } from '@farhail/protocol';
+import { intersectTags, type Contact } from '@farhail/protocol';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
@@ -23,7 +23,7 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
   const name = person.displayName;
   const who = { title: name, leading: <Avatar name={name} url={person.avatarUrl} /> };
   const tags = (
-    <TagList tags={person.interestTags} shared={tagsInCommon(person.interestTags, interestTags)} />
+    <TagList tags={person.interestTags} shared={intersectTags(person.interestTags, interestTags)} />
   );
   const more = (
     <IconButton

@@ -1,4 +1,4 @@
-import type { InterestTag, Person } from '@farhail/protocol';
+import type { InterestTag, PublicProfile } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -10,7 +10,7 @@ import { ConfirmSheet, ErrorLine, Pill, Row, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
 
 export interface PersonCard {
-  person: Person;
+  person: PublicProfile;
   /** Their role, or what they are to the user. */
   standing: string;
   sharedTags: InterestTag[];

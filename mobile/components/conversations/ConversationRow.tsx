@@ -1,14 +1,14 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useSpeakers } from '../../hooks/useSpeakers';
 import { conversationLabel, latestIn, type Summary } from '../../utils/conversationWords';
-import { timeOrDayOf } from '../../utils/time';
+import { formatTimeOrDay } from '../../utils/time';
 import { spoken } from '../../utils/words';
-import { Avatar, Icon, Text, Touch, type Tone } from '../base';
+import { Avatar, Icon, Text, BasePressable, type Tone } from '../base';
 import { MuteButton } from './MuteButton';
 import { UnreadBadge } from './UnreadBadge';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 function useSecondLine(conversation: Conversation): Summary & { at: string; tone: Tone } {
-  const { outbox, userId } = useRadio();
+  const { outbox, userId } = useClientSession();
   const isLive = useSpeakers(conversation.id).length > 0;
   const hasFailed = useStore(outbox.state, ({ items }) =>
     items.some((item) => item.failure && item.conversationId === conversation.id),
@@ -31,14 +31,14 @@ function useSecondLine(conversation: Conversation): Summary & { at: string; tone
 }
 
 export const ConversationRow = memo(function ConversationRow({ conversation, now, onOpen }: Props) {
-  const title = titleOf(conversation);
+  const title = getConversationTitle(conversation);
   const { icon, text, tone, at } = useSecondLine(conversation);
-  const when = timeOrDayOf(at, now);
+  const when = formatTimeOrDay(at, now);
   // Large text leaves room for only a few letters beside the time.
   const titleLines = useWindowDimensions().fontScale > 1.2 ? 2 : 1;
   return (
     <View className="flex-row items-center pr-1.5">
-      <Touch
+      <BasePressable
         aria-label={spoken(conversationLabel(conversation), text, when)}
         onPress={() => onOpen(conversation.id)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-1"
@@ -61,7 +61,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, now
             <UnreadBadge conversation={conversation} />
           </View>
         </View>
-      </Touch>
+      </BasePressable>
       <MuteButton conversation={conversation} />
     </View>
   );

@@ -1,22 +1,26 @@
-import { Unreachable } from '@farhail/core';
+import { NetworkError } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useOffline } from '../../hooks/useOffline';
 import { useWaysIn } from '../../hooks/useWaysIn';
 import { EmptyState, ErrorState, Pill } from '../base';
 
 /** For when there is no conversation to show: the list is loading, out of reach or really empty. */
 export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
-  const { directory, wake } = useRadio();
-  const isKnown = useStore(directory.state, (state) => state.isKnown);
+  const { conversationStore, retryPendingWork } = useClientSession();
+  const isKnown = useStore(conversationStore.state, (state) => state.isKnown);
   const isOffline = useOffline();
   const waysIn = useWaysIn();
 
   if (!isKnown) {
     if (!isOffline) return skeleton;
     return (
-      <ErrorState title="Your conversations didn’t load" error={new Unreachable()} onRetry={wake} />
+      <ErrorState
+        title="Your conversations didn’t load"
+        error={new NetworkError()}
+        onRetry={retryPendingWork}
+      />
     );
   }
   return (

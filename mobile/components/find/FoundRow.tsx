@@ -1,10 +1,10 @@
-import { tidyLine } from '@farhail/protocol';
+import { normalizeLine } from '@farhail/protocol';
 import { View } from 'react-native';
 import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
 import { isLively, lastTalkOf } from '../../utils/groupWords';
 import { sharedInWords } from '../../utils/interests';
 import { counted, spoken } from '../../utils/words';
-import { Avatar, ErrorLine, Pill, Text, Touch } from '../base';
+import { Avatar, ErrorLine, Pill, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
 import { STANDINGS } from './standings';
 
@@ -23,7 +23,7 @@ export function FoundRow({ group, now, onPreview, onEnter }: Props) {
   const lastTalk = lastTalkOf(group, now);
   return (
     <View>
-      <Touch
+      <BasePressable
         aria-label={spoken(name, size, lastTalk, sharedInWords(sharedTags))}
         onPress={() => onPreview(id)}
         className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
@@ -45,12 +45,12 @@ export function FoundRow({ group, now, onPreview, onEnter }: Props) {
           </View>
           {!!description && (
             <Text variant="second" numberOfLines={2} className="text-left">
-              {tidyLine(description)}
+              {normalizeLine(description)}
             </Text>
           )}
           <TagList tags={tags} shared={sharedTags} fillTo={3} />
         </View>
-      </Touch>
+      </BasePressable>
       <Pill
         label={label}
         aria-label={`${label} ${name}`}

@@ -1,13 +1,13 @@
-import type { Person } from '@farhail/protocol';
+import type { PublicProfile } from '@farhail/protocol';
 import { ScrollView, View } from 'react-native';
-import { Avatar, Icon, Touch } from '../base';
+import { Avatar, Icon, BasePressable } from '../base';
 
 /** Those picked so far, newest first. A tap takes one out again. */
 export function ChosenTray({
   people,
   onRemove,
 }: {
-  people: Person[];
+  people: PublicProfile[];
   onRemove: (id: string) => void;
 }) {
   return (
@@ -18,7 +18,7 @@ export function ChosenTray({
       contentContainerClassName="gap-2 pb-1"
     >
       {people.toReversed().map(({ id, displayName, avatarUrl }) => (
-        <Touch
+        <BasePressable
           key={id}
           aria-label={`Don’t invite ${displayName}`}
           onPress={() => onRemove(id)}
@@ -28,7 +28,7 @@ export function ChosenTray({
           <View className="absolute right-0 top-0 rounded-full border-2 border-page bg-quiet">
             <Icon name="close" size={14} />
           </View>
-        </Touch>
+        </BasePressable>
       ))}
     </ScrollView>
   );

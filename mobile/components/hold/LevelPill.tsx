@@ -6,9 +6,9 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useHold } from '../../hooks/useHold';
-import { minutesAndSeconds } from '../../utils/time';
+import { formatMinutesSeconds } from '../../utils/time';
 import { Text } from '../base';
 
 const SILENCE = Array.from({ length: 28 }, () => 0);
@@ -18,21 +18,21 @@ const TICK_MS = 200;
 
 /** Live loudness and time, shown only while the microphone is really capturing. */
 export function LevelPill({ className = '' }: { className?: string }) {
-  const hold = useHold();
-  if (hold.phase !== 'recording') return null;
+  const state = useHold();
+  if (state.phase !== 'recording') return null;
   return (
     <View
       aria-hidden
       className={`flex-row items-center justify-between gap-3 rounded-3xl bg-fillRed px-5 ${className}`}
     >
       <LiveBars />
-      <Timer startedAt={hold.startedAt} />
+      <Timer startedAt={state.startedAt} />
     </View>
   );
 }
 
 function LiveBars() {
-  const { meter } = useRadio().hold;
+  const { meter } = useClientSession().pushToTalk;
   const levels = useSharedValue(SILENCE);
 
   useEffect(() => {
@@ -64,7 +64,7 @@ function LiveBar({ index, levels }: { index: number; levels: SharedValue<number[
 }
 
 function Timer({ startedAt }: { startedAt: number }) {
-  const { scheduler } = useRadio();
+  const { scheduler } = useClientSession();
   const [seconds, setSeconds] = useState(0);
 
   useEffect(() => {
@@ -82,7 +82,7 @@ function Timer({ startedAt }: { startedAt: number }) {
       className="shrink-0"
       style={{ fontVariant: ['tabular-nums'] }}
     >
-      {leftMs > COUNTDOWN_MS ? minutesAndSeconds(seconds * SECOND) : `${leftMs / SECOND} s left`}
+      {leftMs > COUNTDOWN_MS ? formatMinutesSeconds(seconds * SECOND) : `${leftMs / SECOND} s left`}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
-import { Badge, Icon, Pill, Text, Touch, type IconName } from '../base';
+import { Badge, Icon, Pill, Text, BasePressable, type IconName } from '../base';
 import { QueueSheet } from './QueueSheet';
 import { ClipTime, Waveform } from './Waveform';
 
@@ -21,13 +21,13 @@ export function Banner({ activeId }: { activeId?: string }) {
     >
       <View className="flex-row items-center gap-2 px-3">
         {clip ? (
-          <Touch
+          <BasePressable
             accessibilityHint="Opens its chat"
             onPress={() => goTo.chat(clip.conversationId)}
             className="flex-1"
           >
             <Heading {...headline} isName />
-          </Touch>
+          </BasePressable>
         ) : (
           <View className="flex-1">
             <Heading {...headline} isSilent={isPaused || !!unmute} />
@@ -95,13 +95,13 @@ function QueueBadge() {
   return (
     <>
       {count > 0 && (
-        <Touch
+        <BasePressable
           accessibilityHint="Opens the queue"
           onPress={() => setOpen(true)}
           className="justify-center"
         >
           <Badge kind="blue" value={`${count} waiting`} />
-        </Touch>
+        </BasePressable>
       )}
       <QueueSheet open={isOpen} onClose={() => setOpen(false)} />
     </>
@@ -131,7 +131,7 @@ function Control({
 }) {
   const tone = onPress ? 'inkBlue' : 'inkSoft';
   return (
-    <Touch
+    <BasePressable
       disabled={!onPress}
       onPress={() => onPress?.()}
       className={`flex-1 items-center justify-center rounded-2xl ${onPress ? '' : 'opacity-50'}`}
@@ -140,6 +140,6 @@ function Control({
       <Text variant="tag" tone={tone} tight numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
-    </Touch>
+    </BasePressable>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useBanner } from '../../hooks/useBanner';
 import { useGoTo } from '../../hooks/useGoTo';
 import { isolated } from '../../utils/words';
-import { Icon, IconButton, Pill, Text, Touch } from '../base';
+import { Icon, IconButton, Pill, Text, BasePressable } from '../base';
 
 interface Props {
   /** The conversation on screen, whose own bubbles show what is playing. */
@@ -17,7 +17,7 @@ export function NowPlayingLine({ exceptId, className = '' }: Props) {
   if (clip ? clip.conversationId === exceptId : !isPaused) return null;
   return (
     <View className={`flex-row items-center bg-mine pr-1.5 ${className}`}>
-      <Touch
+      <BasePressable
         accessibilityHint={clip ? 'Opens its chat' : 'Opens Talk'}
         onPress={() => (clip ? goTo.chat(clip.conversationId) : goTo.talk())}
         className="flex-1 flex-row items-center gap-2.5 pl-4"
@@ -29,7 +29,7 @@ export function NowPlayingLine({ exceptId, className = '' }: Props) {
           </Text>
           {` · ${headline.detail}`}
         </Text>
-      </Touch>
+      </BasePressable>
       {clip && skip ? (
         <IconButton icon="skip-next" label="Skip" tone="inkBlue" onPress={skip} />
       ) : (

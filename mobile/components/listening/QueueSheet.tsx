@@ -1,11 +1,11 @@
 import type { Message } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { clipHeading } from '../../utils/listeningWords';
-import { minutesAndSeconds } from '../../utils/time';
+import { formatMinutesSeconds } from '../../utils/time';
 import { counted, dotted } from '../../utils/words';
 import { Avatar, Pill, Row, Sheet, Text } from '../base';
 
@@ -18,7 +18,7 @@ export function QueueSheet({ open, onClose }: { open: boolean; onClose: () => vo
 }
 
 function WaitingClips({ onSkipped }: { onSkipped: () => void }) {
-  const { playback } = useRadio();
+  const { playback } = useClientSession();
   const clips = useWaitingClips();
   const now = useServerNow();
   const totalMs = clips.reduce((sum, { durationMs }) => sum + (durationMs ?? 0), 0);
@@ -40,7 +40,7 @@ function WaitingClips({ onSkipped }: { onSkipped: () => void }) {
       <View className="mb-1 flex-row items-center gap-3 border-b border-line px-4 pb-2">
         <View className="flex-1">
           <Text variant="label">
-            {dotted(counted(clips.length, 'clip'), minutesAndSeconds(totalMs))}
+            {dotted(counted(clips.length, 'clip'), formatMinutesSeconds(totalMs))}
           </Text>
           <Text variant="caption" tone="inkSoft">
             Skipped clips stay in their chats.
@@ -63,7 +63,7 @@ function WaitingClip({ clip, now }: { clip: Message; now: number }) {
       {...clipHeading(clip, source, now)}
       trailing={
         <Text variant="tag" tone="inkSoft">
-          {minutesAndSeconds(clip.durationMs ?? 0)}
+          {formatMinutesSeconds(clip.durationMs ?? 0)}
         </Text>
       }
     />

@@ -10,9 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { usePalette } from '../../hooks/usePalette';
-import { minutesAndSeconds } from '../../utils/time';
+import { formatMinutesSeconds } from '../../utils/time';
 import { NATURAL_WAVE_WIDTH, WAVE, waveformPath } from '../../utils/waveformPath';
 import { Text } from '../base';
 
@@ -51,7 +51,7 @@ export function Waveform({
 }
 
 function PlayedPart({ pointsPerMs, children }: { pointsPerMs: number; children: ReactNode }) {
-  const { progress } = useRadio().playback;
+  const { progress } = useClientSession().playback;
   const playedMs = useSharedValue(progress.getState().positionMs);
   useEffect(
     () =>
@@ -70,9 +70,9 @@ function PlayedPart({ pointsPerMs, children }: { pointsPerMs: number; children: 
 
 /** A clip's length or, while it has the speaker, how far it has played. */
 export function ClipTime({ clip, isCurrent }: Props) {
-  const length = minutesAndSeconds(clip.durationMs ?? 0);
-  const played = useStore(useRadio().playback.progress, ({ positionMs }) =>
-    isCurrent ? minutesAndSeconds(positionMs - (positionMs % SECOND)) : null,
+  const length = formatMinutesSeconds(clip.durationMs ?? 0);
+  const played = useStore(useClientSession().playback.progress, ({ positionMs }) =>
+    isCurrent ? formatMinutesSeconds(positionMs - (positionMs % SECOND)) : null,
   );
   return (
     <Text variant="tag" tone="inkSoft" tight style={{ fontVariant: ['tabular-nums'] }}>

@@ -2,13 +2,13 @@ import type { Pin } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useStillPress } from '../../hooks/useMapTalk/useStillPress';
 import { shortName } from '../../utils/conversationWords';
 import { pinAge, shortSpan } from '../../utils/mapWords';
 import { monogramOf } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
-import { Avatar, Icon, PulseRings, Text, Touch } from '../base';
+import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
 import { MARKER_BOX } from './canvas';
 
 const BOX = { width: MARKER_BOX.width, height: MARKER_BOX.height };
@@ -64,14 +64,14 @@ function Face({ pins }: { pins: [Pin, ...Pin[]] }) {
 export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: () => void }) {
   const [first] = pins;
   const only = pins.length === 1 ? first : undefined;
-  const isTalking = useStore(useRadio().speakers, (speakers) =>
+  const isTalking = useStore(useClientSession().speakers, (speakers) =>
     pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
   );
   const press = useStillPress(onPress);
   const name = only?.person.displayName;
   return (
     <Mark name={name} age={only?.isStale ? `${shortSpan(only.ageMs)} ago` : undefined}>
-      <Touch
+      <BasePressable
         aria-label={spoken(
           name ?? counted(pins.length, 'person', 'people'),
           only?.isStale && `last seen ${pinAge(only)}`,
@@ -82,7 +82,7 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
       >
         {isTalking && <PulseRings colour="inkGreen" reach={1.7} />}
         <Face pins={pins} />
-      </Touch>
+      </BasePressable>
     </Mark>
   );
 }

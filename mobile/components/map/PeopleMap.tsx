@@ -10,7 +10,7 @@ import {
 import type { Position } from '@farhail/protocol';
 import { Suspense, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useViewpoint } from '../../hooks/useMapTalk/useViewpoint';
 import type { SentPlace } from '../../navigation/routes';
@@ -31,8 +31,8 @@ interface Props {
 
 export function PeopleMap({ size, pins, own, place }: Props) {
   const { StreetMap } = useServices();
-  const { whereabouts } = useRadio();
-  const isDenied = useStore(whereabouts.state, ({ permission }) => permission === 'denied');
+  const { locationTracker } = useClientSession();
+  const isDenied = useStore(locationTracker.state, ({ permission }) => permission === 'denied');
   const [hasStreets, setHasStreets] = useState(false);
   const [openIds, setOpenIds] = useState<string[]>([]);
   const opened = pins.filter(({ userId }) => openIds.includes(userId));
@@ -94,7 +94,7 @@ export function PeopleMap({ size, pins, own, place }: Props) {
         onLocate={
           isDenied
             ? undefined
-            : async () => glideTo(viewOfAll([own ?? (await whereabouts.locate())], room))
+            : async () => glideTo(viewOfAll([own ?? (await locationTracker.locate())], room))
         }
       />
       <PinSheet pins={opened} own={own} onClose={() => setOpenIds([])} />

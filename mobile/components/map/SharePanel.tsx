@@ -1,11 +1,11 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import { MINUTE, SHARING, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useAction } from '../../hooks/useAction';
 import { useShareControl } from '../../hooks/useMapTalk/useShareControl';
 import { shortSpan } from '../../utils/mapWords';
-import { timeOfDay } from '../../utils/time';
+import { formatClockTime } from '../../utils/time';
 import { isolated } from '../../utils/words';
 import { ConfirmSheet, Pill, Segments, SwitchRow, Text } from '../base';
 
@@ -20,7 +20,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
     <>
       <SwitchRow
         title="Share my location"
-        detail={share ? `Until ${timeOfDay(share.expiresAt)}` : whenOff}
+        detail={share ? `Until ${formatClockTime(share.expiresAt)}` : whenOff}
         value={!!share}
         onChange={isDenied ? system.openSettings : toggle}
       />
@@ -40,7 +40,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         {...warning}
         kind="main"
         title="Share in a public group?"
-        message={`Anyone can join ${isolated(titleOf(conversation))} and see where you are.`}
+        message={`Anyone can join ${isolated(getConversationTitle(conversation))} and see where you are.`}
         confirmLabel={`Share for ${shortSpan(minutes * MINUTE)}`}
       />
     </>

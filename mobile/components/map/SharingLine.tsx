@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useGoTo } from '../../hooks/useGoTo';
-import { timeOfDay } from '../../utils/time';
+import { formatClockTime } from '../../utils/time';
 import { counted, dotted, isolated } from '../../utils/words';
-import { Icon, Pill, Text, Touch } from '../base';
+import { Icon, Pill, Text, BasePressable } from '../base';
 
 /** Shown for as long as this phone shares anywhere, so that no share is forgotten. */
 export function SharingLine() {
-  const { sharing } = useRadio();
+  const { sharing } = useClientSession();
   const { shares } = useStore(sharing.state);
   const latest = shares.at(-1);
   const title = isolated(useConversationTitle(latest?.conversationId) ?? '');
@@ -18,7 +18,7 @@ export function SharingLine() {
   const isOnly = shares.length === 1;
   return (
     <View className="flex-row items-center gap-2 border-b border-line bg-panel pr-4">
-      <Touch
+      <BasePressable
         accessibilityHint="Opens the map"
         onPress={() => goTo.map(latest.conversationId)}
         className="flex-1 flex-row items-center gap-3 py-1 pl-4"
@@ -30,11 +30,11 @@ export function SharingLine() {
           </Text>
           <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
             {isOnly
-              ? dotted(`Until ${timeOfDay(latest.expiresAt)}`, title)
+              ? dotted(`Until ${formatClockTime(latest.expiresAt)}`, title)
               : `In ${counted(shares.length, 'conversation')}`}
           </Text>
         </View>
-      </Touch>
+      </BasePressable>
       <Pill
         label={isOnly ? 'Stop' : 'Stop all'}
         aria-label={isOnly ? 'Stop sharing' : 'Stop all sharing'}

@@ -6,8 +6,8 @@ import { useServices } from '../../context/services';
 import { useCapture } from '../../hooks/useCapture';
 import type { ShotChoice } from '../../hooks/useShotChoice';
 import type { ViewfinderProps } from '../../services/media/types';
-import { minutesAndSeconds } from '../../utils/time';
-import { ErrorLine, IconButton, Overlay, Segments, Text, Touch } from '../base';
+import { formatMinutesSeconds } from '../../utils/time';
+import { ErrorLine, IconButton, Overlay, Segments, Text, BasePressable } from '../base';
 import { MicrophoneDenied } from '../hold';
 
 const KINDS = [
@@ -78,14 +78,14 @@ function OpenCamera({ choice, startsFacing }: Props) {
             )}
           </View>
         )}
-        <Touch
+        <BasePressable
           aria-label={shutter.label}
           disabled={!isUsable}
           onPress={pressShutter}
           className={`size-[72px] items-center justify-center rounded-full border-[3px] border-inkSoft ${isUsable ? '' : 'opacity-40'}`}
         >
           <View className={shutter.shape} />
-        </Touch>
+        </BasePressable>
       </View>
     </View>
   );
@@ -107,7 +107,7 @@ function FilmClock() {
       className="text-center"
       style={{ fontVariant: ['tabular-nums'] }}
     >
-      {minutesAndSeconds(Math.min(filmedMs, VIDEO.maxMs))} / {minutesAndSeconds(VIDEO.maxMs)}
+      {formatMinutesSeconds(Math.min(filmedMs, VIDEO.maxMs))} / {formatMinutesSeconds(VIDEO.maxMs)}
     </Text>
   );
 }

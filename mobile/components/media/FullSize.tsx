@@ -1,9 +1,9 @@
-import { explain, type LocalMessage } from '@farhail/core';
+import { getUserErrorMessage, type LocalMessage } from '@farhail/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useMediaLink, type MediaLink } from '../../hooks/useMediaLink';
 import type { Size } from '../../services/media/types';
@@ -18,7 +18,9 @@ export function FullSize({ message }: { message: LocalMessage }) {
         icon="broken-image"
         title={`The ${message.kind} didn’t load`}
         message={
-          link.error ? explain(link.error) : 'The connection broke, or this phone can’t open it.'
+          link.error
+            ? getUserErrorMessage(link.error)
+            : 'The connection broke, or this phone can’t open it.'
         }
       >
         <Pill label="Retry" onPress={link.retry} />
@@ -30,13 +32,18 @@ export function FullSize({ message }: { message: LocalMessage }) {
 
 function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
   const { Projector } = useServices().media;
-  const { playback } = useRadio();
+  const { playback } = useClientSession();
   // It stops as the screen starts to leave, so that iOS's audio mode has settled before any hold.
   const isFocused = useIsFocused();
   return (
     <View className="flex-1 bg-[#000]">
       {isFocused && !!uri && (
-        <Projector key={attempt} uri={uri} borrowSpeaker={playback.lend} onFailure={onFailure} />
+        <Projector
+          key={attempt}
+          uri={uri}
+          borrowSpeaker={playback.acquireAudioFocus}
+          onFailure={onFailure}
+        />
       )}
     </View>
   );

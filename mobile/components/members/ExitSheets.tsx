@@ -1,7 +1,7 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useGoTo } from '../../hooks/useGoTo';
 import type { MemberListing } from '../../hooks/useMemberList';
 import { isolated } from '../../utils/words';
@@ -14,12 +14,12 @@ interface LeaveProps {
 }
 
 export function LeaveSheet({ group, ...sheet }: LeaveProps) {
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const goTo = useGoTo();
   return (
     <ConfirmSheet
       {...sheet}
-      title={`Leave ${isolated(titleOf(group))}?`}
+      title={`Leave ${isolated(getConversationTitle(group))}?`}
       message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation to come back.'}`}
       confirmLabel="Leave group"
       onConfirm={() => memberships.leave(group.id).then(goTo.conversations)}
@@ -33,7 +33,7 @@ export function ExitSheets({
   exit,
   setExit,
 }: Pick<MemberListing, 'exit' | 'setExit'> & { group: Conversation }) {
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const goTo = useGoTo();
   const close = () => setExit(null);
   const isOwner = group.role === 'owner';
@@ -55,7 +55,7 @@ export function ExitSheets({
       <ConfirmSheet
         open={exit === 'delete'}
         onClose={close}
-        title={`Delete ${isolated(titleOf(group))}?`}
+        title={`Delete ${isolated(getConversationTitle(group))}?`}
         message="The group and all its messages are deleted for every member. This can’t be undone."
         confirmLabel="Delete"
         onConfirm={() => memberships.deleteGroup(group.id).then(goTo.conversations)}

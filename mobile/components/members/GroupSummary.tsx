@@ -1,35 +1,35 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import {
   MAX_GROUP_MEMBERS,
-  mayEditGroup,
-  mayInvite,
-  tagsInCommon,
+  canEditGroup,
+  canInviteMember,
+  intersectTags,
   type Conversation,
 } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import type { MemberListing } from '../../hooks/useMemberList';
-import { Icon, Row, Spinner, Text, Touch, type IconName } from '../base';
+import { Icon, Row, Spinner, Text, BasePressable, type IconName } from '../base';
 import { Portrait } from '../profile';
 
 type Props = Pick<MemberListing, 'invite' | 'edit' | 'setExit'> & { group: Conversation };
 
 /** The group and what can be done to it. It leads the list, whose end may be 500 rows away. */
 export function GroupSummary({ group, invite, edit, setExit }: Props) {
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const { interestTags } = useAccount();
   const { id, role, muted, tags } = group;
   const isFull = group.memberCount >= MAX_GROUP_MEMBERS;
   return (
     <View className="pt-4">
       <Portrait
-        name={titleOf(group)}
+        name={getConversationTitle(group)}
         byline={group.isPublic ? 'Public group' : 'Private group'}
         description={group.description}
         tags={tags}
-        shared={tagsInCommon(tags, interestTags)}
+        shared={intersectTags(tags, interestTags)}
       />
       <View className="flex-row gap-2 px-4 pb-2 pt-4">
         <Tile
@@ -37,13 +37,13 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
           verb={muted ? 'Unmute' : 'Mute'}
           onPress={() => memberships.setMuted(id, !muted)}
         />
-        {mayEditGroup(role) && <Tile icon="edit" verb="Edit" onPress={edit} />}
+        {canEditGroup(role) && <Tile icon="edit" verb="Edit" onPress={edit} />}
         <Tile danger icon="logout" verb="Leave" onPress={() => setExit('leave')} />
-        {mayEditGroup(role) && (
+        {canEditGroup(role) && (
           <Tile danger icon="delete-outline" verb="Delete" onPress={() => setExit('delete')} />
         )}
       </View>
-      {mayInvite(role) &&
+      {canInviteMember(role) &&
         (isFull ? (
           <Row icon="groups" title="The group is full" detail="Remove someone to make room." />
         ) : (
@@ -64,7 +64,7 @@ function Tile({ icon, verb, danger, onPress }: TileProps) {
   const { run, busy } = useAction(onPress);
   const tone = danger ? 'inkRed' : 'inkBlue';
   return (
-    <Touch
+    <BasePressable
       aria-label={`${verb} group`}
       aria-busy={busy}
       onPress={() => run()}
@@ -76,6 +76,6 @@ function Tile({ icon, verb, danger, onPress }: TileProps) {
       <Text variant="strip" tone={tone} tight>
         {verb}
       </Text>
-    </Touch>
+    </BasePressable>
   );
 }

@@ -2,7 +2,7 @@ import type { Attachment } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShotChoice } from '../../hooks/useShotChoice';
-import { Icon, Row, Sheet, Spinner, Touch } from '../base';
+import { Icon, Row, Sheet, Spinner, BasePressable } from '../base';
 import { CameraLayer, isInSheet, ShotSteps } from '../media';
 
 interface Props {
@@ -23,7 +23,7 @@ export function AvatarField({ hasPhoto, onChange, children }: Props) {
 
   return (
     <>
-      <Touch
+      <BasePressable
         aria-label={`${hasPhoto ? 'Change' : 'Add'} profile photo`}
         onPress={() => void choice.open()}
         className="rounded-full"
@@ -32,7 +32,7 @@ export function AvatarField({ hasPhoto, onChange, children }: Props) {
         <View className="absolute -bottom-0.5 -right-0.5 size-9 items-center justify-center rounded-full border-[3px] border-page bg-quiet">
           {choice.step.name === 'library' ? <Spinner /> : <Icon name="photo-camera" size={18} />}
         </View>
-      </Touch>
+      </BasePressable>
       <Sheet open={isInSheet(choice)} onClose={choice.close} title="Profile photo">
         <ShotSteps choice={choice}>
           {hasPhoto && <Row danger icon="delete-outline" title="Remove photo" onPress={remove} />}

@@ -1,4 +1,4 @@
-import { TEXT_LIMITS, tidyLine } from '@farhail/protocol';
+import { TEXT_LIMITS, normalizeLine } from '@farhail/protocol';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ProfileEditing } from '../../hooks/useProfileForm';
@@ -36,7 +36,7 @@ export function ProfileFields({ form }: { form: ProfileEditing }) {
 }
 
 function ProfilePicture({ control, avatarUrl }: ProfileEditing) {
-  const name = tidyLine(useWatch({ control, name: 'displayName' }));
+  const name = normalizeLine(useWatch({ control, name: 'displayName' }));
   if (name || avatarUrl) return <Avatar name={name} url={avatarUrl} size={96} />;
   return (
     <View className="size-24 items-center justify-center rounded-full bg-mine">

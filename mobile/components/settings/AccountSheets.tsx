@@ -1,6 +1,6 @@
 import { DELETED_USER_NAME } from '@farhail/protocol';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useAccount } from '../../hooks/useAccount';
 import { counted } from '../../utils/words';
@@ -14,7 +14,7 @@ interface Props {
 export function SignOutSheet(props: Props) {
   const { client } = useServices();
   const { email } = useAccount();
-  const unsent = useStore(useRadio().outbox.state, ({ items }) => items.length);
+  const unsent = useStore(useClientSession().outbox.state, ({ items }) => items.length);
   return (
     <ConfirmSheet
       {...props}

@@ -1,13 +1,13 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { memo } from 'react';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { conversationByline } from '../../utils/conversationWords';
 import { Avatar, SwitchRow } from '../base';
 
 export const GroupMuteRow = memo(function GroupMuteRow({ group }: { group: Conversation }) {
-  const { memberships } = useRadio();
-  const title = titleOf(group);
+  const { memberships } = useClientSession();
+  const title = getConversationTitle(group);
   return (
     <SwitchRow
       // A recycled row must not carry another group's switch position.

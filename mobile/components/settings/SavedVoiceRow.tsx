@@ -1,9 +1,9 @@
 import type { SavedVoice } from '@farhail/core';
 import { View } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useClipPhase } from '../../hooks/useClipPhase';
 import { useServerNow } from '../../hooks/useServerNow';
-import { dayOf, timeOfDay, wholeSeconds } from '../../utils/time';
+import { formatDayLabel, formatClockTime, roundToSeconds } from '../../utils/time';
 import { counted, spoken } from '../../utils/words';
 import { IconButton, Row, Text } from '../base';
 import { ClipTime, PlayDisc, Waveform } from '../listening';
@@ -11,13 +11,13 @@ import { ClipTime, PlayDisc, Waveform } from '../listening';
 const WAVE_WIDTH = 96;
 
 export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete: () => void }) {
-  const { savedVoices, playback } = useRadio();
+  const { savedVoices, playback } = useClientSession();
   const { message, conversationTitle } = voice;
   const { senderName, createdAt, durationMs } = message;
   const phase = useClipPhase(message);
   const isCurrent = phase !== null;
   const where = conversationTitle === senderName ? 'Direct' : conversationTitle;
-  const when = spoken(dayOf(createdAt, useServerNow()), timeOfDay(createdAt));
+  const when = spoken(formatDayLabel(createdAt, useServerNow()), formatClockTime(createdAt));
 
   return (
     <Row
@@ -25,7 +25,7 @@ export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete
         `${isCurrent ? 'Stop' : 'Play'} clip from ${senderName}`,
         where,
         when,
-        counted(wholeSeconds(durationMs ?? 0), 'second'),
+        counted(roundToSeconds(durationMs ?? 0), 'second'),
       )}
       leading={<PlayDisc phase={phase} />}
       title={senderName}

@@ -1,15 +1,15 @@
-import { titleOf, type Outgoing } from '@farhail/core';
+import { getConversationTitle, type Outgoing } from '@farhail/core';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useOffline } from '../../hooks/useOffline';
 import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
 import { noticeSummary } from '../../utils/conversationWords';
 import { counted, dotted, isolated } from '../../utils/words';
-import { Icon, Pill, Text, Touch, type IconName, type Tone } from '../base';
+import { Icon, Pill, Text, BasePressable, type IconName, type Tone } from '../base';
 
 const countOf = (items: Outgoing[]) =>
   counted(
@@ -19,11 +19,11 @@ const countOf = (items: Outgoing[]) =>
 
 /** What has not gone out, was not played or is news, each leading to the chat that holds it. */
 export function Alerts() {
-  const { outbox, directory } = useRadio();
+  const { outbox, conversationStore } = useClientSession();
   const { items } = useStore(outbox.state);
   const isOffline = useOffline();
   const skipped = useSkippedClips();
-  const noticed = useStore(directory.state, ({ conversations }) =>
+  const noticed = useStore(conversationStore.state, ({ conversations }) =>
     conversations.find(({ notice }) => notice),
   );
   const goTo = useGoTo();
@@ -63,7 +63,7 @@ export function Alerts() {
         <Alert
           icon={noticeSummary(noticed.notice).icon}
           tone="inkBlue"
-          text={dotted(isolated(titleOf(noticed)), noticeSummary(noticed.notice).text)}
+          text={dotted(isolated(getConversationTitle(noticed)), noticeSummary(noticed.notice).text)}
           onPress={() => goTo.chat(noticed.id)}
         />
       )}
@@ -83,7 +83,7 @@ function Alert({ icon, tone, text, onPress, children }: AlertProps) {
   useEffect(() => announce(text), [text]);
   return (
     <View className="flex-row items-center gap-1">
-      <Touch
+      <BasePressable
         accessibilityHint="Opens the chat"
         onPress={onPress}
         className="flex-1 flex-row items-center pl-3"
@@ -93,7 +93,7 @@ function Alert({ icon, tone, text, onPress, children }: AlertProps) {
           {text}
         </Text>
         {!children && <Icon name="chevron-right" size={20} tone={tone} />}
-      </Touch>
+      </BasePressable>
       {children}
     </View>
   );

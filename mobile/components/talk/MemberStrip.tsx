@@ -1,11 +1,11 @@
-import { mayInvite, type Conversation } from '@farhail/protocol';
+import { canInviteMember, type Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useStripFaces, type Face } from '../../hooks/useStripFaces';
 import { shortName } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
-import { Avatar, Icon, PulseRings, Text, Touch } from '../base';
+import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
 
 export function MemberStrip({ conversation, size }: { conversation: Conversation; size: number }) {
   const { faces, moreCount, isLoading } = useStripFaces(conversation);
@@ -20,19 +20,19 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
     .filter((face) => face.isSpeaking)
     .map((face) => `${face.displayName} is talking`);
   const openMembers = () => goTo.members(conversation.id);
-  const needsCompany = conversation.memberCount === 1 && mayInvite(conversation.role);
+  const needsCompany = conversation.memberCount === 1 && canInviteMember(conversation.role);
   return (
     <View className="flex-row justify-center pr-2">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
-        <Touch
+        <BasePressable
           aria-label={spoken('Members', ...talkers)}
           onPress={openMembers}
           className="flex-row py-2.5 pl-2"
         >
           {seats}
-        </Touch>
+        </BasePressable>
       </ScrollView>
-      <Touch
+      <BasePressable
         onPress={needsCompany ? () => goTo.invite(conversation.id) : openMembers}
         className="py-2.5"
       >
@@ -47,7 +47,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
             )}
           </View>
         </Seat>
-      </Touch>
+      </BasePressable>
     </View>
   );
 }

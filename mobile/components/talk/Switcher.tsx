@@ -1,14 +1,14 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useSpeakers } from '../../hooks/useSpeakers';
 import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { conversationByline, conversationLabel } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
-import { Avatar, Badge, DropDown, Icon, Row, Text, Touch } from '../base';
+import { Avatar, Badge, DropDown, Icon, Row, Text, BasePressable } from '../base';
 import { Byline, UnreadBadge } from '../conversations';
 
 const LABEL = 'Switch conversation';
@@ -21,10 +21,10 @@ export function SwitcherTitle({
   conversation: Conversation;
   onPress: () => void;
 }) {
-  const title = titleOf(conversation);
+  const title = getConversationTitle(conversation);
   const elsewhere = useUnreadTotal(conversation.id);
   return (
-    <Touch
+    <BasePressable
       aria-label={spoken(title, LABEL, elsewhere > 0 && `${elsewhere} unread in others`)}
       onPress={onPress}
       className="flex-row items-center gap-3 py-1 pr-1"
@@ -40,7 +40,7 @@ export function SwitcherTitle({
         </View>
         <Byline conversation={conversation} />
       </View>
-    </Touch>
+    </BasePressable>
   );
 }
 
@@ -62,7 +62,7 @@ export function Switcher({
 }
 
 function Choices(props: Props) {
-  const { conversations } = useStore(useRadio().directory.state);
+  const { conversations } = useStore(useClientSession().conversationStore.state);
   // A new message must not move a row from under the finger.
   const [order] = useState(() => conversations.map(({ id }) => id));
   return (
@@ -81,8 +81,8 @@ function Choice({ conversation, activeId, onChoose }: Props & { conversation: Co
     <View className={isActive ? 'bg-mine' : ''}>
       <Row
         aria-label={spoken(conversationLabel(conversation), isActive && 'active')}
-        leading={<Avatar name={titleOf(conversation)} url={peer?.avatarUrl} />}
-        title={titleOf(conversation)}
+        leading={<Avatar name={getConversationTitle(conversation)} url={peer?.avatarUrl} />}
+        title={getConversationTitle(conversation)}
         detail={isLive ? 'Talking…' : conversationByline(conversation)}
         onPress={() => onChoose(id)}
         trailing={

@@ -1,11 +1,11 @@
-import { titleOf } from '@farhail/core';
+import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useGoTo } from '../../hooks/useGoTo';
 import { IconButton } from '../base';
 
 export function TalkActions({ conversation }: { conversation: Conversation }) {
-  const { calls } = useRadio();
+  const { calls } = useClientSession();
   const goTo = useGoTo();
   const { id, type, canSend } = conversation;
   return (
@@ -13,7 +13,7 @@ export function TalkActions({ conversation }: { conversation: Conversation }) {
       {type === 'direct' && canSend && (
         <IconButton
           icon="call"
-          label={`Call ${titleOf(conversation)}`}
+          label={`Call ${getConversationTitle(conversation)}`}
           tone="inkBlue"
           onPress={() => calls.ring(id)}
         />

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { useConversation } from '../useConversation';
 import { useGoTo } from '../useGoTo';
@@ -9,7 +9,7 @@ import { useWelcome } from './useWelcome';
 
 export function useChat(params: StackRoutes['Chat']) {
   const { conversationId } = params;
-  const { reading } = useRadio();
+  const { reading } = useClientSession();
   const conversation = useConversation(conversationId);
   const timeline = useTimeline(params, !!conversation);
   const welcome = useWelcome(conversation, timeline);

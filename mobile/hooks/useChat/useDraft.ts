@@ -1,13 +1,18 @@
-import { characterCount, MessageText, TEXT_LIMITS, tidyParagraphs } from '@farhail/protocol';
+import {
+  countCharacters,
+  MessageText,
+  TEXT_LIMITS,
+  normalizeMultilineText,
+} from '@farhail/protocol';
 import { useState } from 'react';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { showToast } from '../../utils/toasts';
 
 /** The text being typed. It is kept when the user leaves, and until the outbox has stored it. */
 export function useDraft(conversationId: string) {
-  const { drafts, outbox } = useRadio();
+  const { drafts, outbox } = useClientSession();
   const [text, setText] = useState(() => drafts.get(conversationId));
-  const length = characterCount(tidyParagraphs(text));
+  const length = countCharacters(normalizeMultilineText(text));
   const error = length ? MessageText.safeParse(text).error?.issues[0]?.message : undefined;
 
   function change(next: string) {

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import type { TimelineRow } from '../../utils/timelineRows';
 
 const NEAR_END = 120;
@@ -11,7 +11,7 @@ const NEAR_END = 120;
  * user returns or sends something.
  */
 export function useNewestInView(startsScrolledBack: boolean) {
-  const { outbox } = useRadio();
+  const { outbox } = useClientSession();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const lastOffset = useRef(0);
   const [isScrolledBack, setScrolledBack] = useState(startsScrolledBack);

@@ -1,13 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { timelineRows } from '../../utils/timelineRows';
 
 export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
-  const { timelineOf, outbox, asLocalMessage } = useRadio();
-  const timeline = useMemo(() => timelineOf(conversationId), [timelineOf, conversationId]);
+  const { getTimeline, outbox, asLocalMessage } = useClientSession();
+  const timeline = useMemo(() => getTimeline(conversationId), [getTimeline, conversationId]);
   useEffect(() => (isMember ? timeline.follow() : undefined), [timeline, isMember]);
 
   const { messages, newest, older } = useStore(timeline.state);

@@ -1,7 +1,7 @@
 import type { Conversation } from '@farhail/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import type { ChatTimeline } from './useTimeline';
 
 /** A group welcomes the user until they dismiss that, or leave the Chat where they first spoke. */
@@ -9,7 +9,7 @@ export function useWelcome(
   conversation: Conversation | undefined,
   { rows, newest, isWhole }: ChatTimeline,
 ) {
-  const { settings, directory, userId } = useRadio();
+  const { settings, conversationStore, userId } = useClientSession();
   const dismissed = useStore(settings.state, (preferences) => preferences.dismissedWelcomes);
   const [isNewcomer, setNewcomer] = useState(false);
   if (conversation?.type !== 'group' || newest !== 'ready' || dismissed.includes(conversation.id))
@@ -20,7 +20,7 @@ export function useWelcome(
   if (reachesJoining && !hasSpoken && !isNewcomer) setNewcomer(true);
   if (!isNewcomer) return null;
 
-  const stillJoined = dismissed.filter((id) => directory.find(id));
+  const stillJoined = dismissed.filter((id) => conversationStore.find(id));
   return {
     hasSpoken,
     onDismiss: () => settings.change({ dismissedWelcomes: [...stillJoined, conversation.id] }),

@@ -1,4 +1,4 @@
-import { Refusal, UserCode } from '@farhail/protocol';
+import { ApiError, UserCode } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -28,7 +28,7 @@ export function useCodeForm(onSent: () => void) {
       reset();
       onSent();
     } catch (error) {
-      if (!(error instanceof Refusal && error.isFinal)) throw error;
+      if (!(error instanceof ApiError && error.isPermanent)) throw error;
       setError('userCode', { message: error.message }, { shouldFocus: true });
     }
   }

@@ -1,4 +1,4 @@
-import { tagsInCommon, type Contact } from '@farhail/protocol';
+import { intersectTags, type Contact } from '@farhail/protocol';
 import type { PersonCard } from '../../components/contacts';
 import { isolated } from '../../utils/words';
 import { useAccount } from '../useAccount';
@@ -36,7 +36,7 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
   return {
     person,
     standing: status === 'accepted' ? 'Contact' : '',
-    sharedTags: tagsInCommon(person.interestTags, interestTags),
+    sharedTags: intersectTags(person.interestTags, interestTags),
     mayAsk: false,
     actions: [...onceAccepted, blockAction(person)],
   };

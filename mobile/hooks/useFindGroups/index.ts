@@ -1,4 +1,4 @@
-import { tidyLine, type InterestTag } from '@farhail/protocol';
+import { normalizeLine, type InterestTag } from '@farhail/protocol';
 import { useState } from 'react';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
@@ -32,7 +32,7 @@ export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
       setText('');
       setTags([]);
     },
-    create: () => navigation.navigate('GroupForm', { name: tidyLine(text), tags }),
+    create: () => navigation.navigate('GroupForm', { name: normalizeLine(text), tags }),
     pickInterests: () => navigation.navigate('Profile'),
   };
 }

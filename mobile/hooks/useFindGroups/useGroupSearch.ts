@@ -1,7 +1,7 @@
 import { GroupQuery, type GroupPage, type InterestTag } from '@farhail/protocol';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 
 const TYPING_PAUSE_MS = 180;
 
@@ -17,7 +17,7 @@ export type Answer = ReturnType<typeof joinPages>;
 
 /** Each search has its own cache entry, so an old answer has no way to replace a newer one. */
 export function useGroupSearch(text: string, tags: InterestTag[], interests: InterestTag[]) {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   const typed = GroupQuery.shape.q.safeParse(text);
   const [q] = useDebounce(typed.data, TYPING_PAUSE_MS);
 

@@ -1,10 +1,10 @@
-import { explain } from '@farhail/core';
-import { Refusal, type ErrorCode, type GroupListing } from '@farhail/protocol';
+import { getUserErrorMessage } from '@farhail/core';
+import { ApiError, type ErrorCode, type GroupListing } from '@farhail/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { useAction } from '../useAction';
 import { useGoTo } from '../useGoTo';
 
@@ -25,17 +25,17 @@ const STANDING_AFTER: Partial<Record<ErrorCode, Standing>> = {
 };
 
 export const standingAfter = (error: unknown) =>
-  error instanceof Refusal ? STANDING_AFTER[error.code] : undefined;
+  error instanceof ApiError ? STANDING_AFTER[error.code] : undefined;
 
 export function useJoining(listings: GroupListing[] = []) {
-  const { memberships, directory } = useRadio();
+  const { memberships, conversationStore } = useClientSession();
   const navigation = useNavigation();
   const goTo = useGoTo();
   const [joiningId, setJoiningId] = useState<string>();
   // Kept by listing and not by id, so that a newer word from the server takes a refusal's place.
   const [errors, setErrors] = useState(new Map<GroupListing | undefined, unknown>());
   const ownGroupSizes = useStore(
-    directory.state,
+    conversationStore.state,
     useShallow(
       ({ conversations }) => new Map(conversations.map(({ id, memberCount }) => [id, memberCount])),
     ),
@@ -58,7 +58,7 @@ export function useJoining(listings: GroupListing[] = []) {
     const error = errors.get(listing);
     const standing =
       standingAfter(error) ?? (listing.standing === 'member' ? 'open' : listing.standing);
-    return { ...listing, standing, isJoining, failure: error ? explain(error) : null };
+    return { ...listing, standing, isJoining, failure: error ? getUserErrorMessage(error) : null };
   }
 
   return {

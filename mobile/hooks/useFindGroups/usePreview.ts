@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import { standingAfter, type FoundGroup } from './useJoining';
 
 /** Starts from the row's data, and takes in what the server says of the group now. */
 export function usePreview(listed: FoundGroup) {
-  const { api } = useRadio();
+  const { api } = useClientSession();
   const { data, error, isPending } = useQuery({
     queryKey: ['preview', listed.id],
     queryFn: () => api.previewGroup(listed.id),

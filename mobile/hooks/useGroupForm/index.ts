@@ -2,7 +2,7 @@ import { GroupForm } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
 import { useSubmission } from '../useAttempt';
@@ -12,7 +12,7 @@ import { useFounding } from './useFounding';
 
 export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const { conversationId, ...prefilled } = route.params ?? {};
-  const { memberships } = useRadio();
+  const { memberships } = useClientSession();
   const group = useConversation(conversationId);
   const found = useFounding();
   const [isWarning, setWarning] = useState(false);

@@ -1,10 +1,10 @@
 import type { Conversation, GroupForm } from '@farhail/protocol';
 import { useRef } from 'react';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 
 /** Creates one group, however many tries it takes: a try whose reply was lost may have made it. */
 export function useFounding(): (details: GroupForm) => Promise<Conversation> {
-  const { api, directory, memberships, settings } = useRadio();
+  const { api, conversationStore, memberships, settings } = useClientSession();
   const tried = useRef<{ names: (string | null)[]; before: Conversation[] }>(null);
 
   async function madeEarlier() {
@@ -19,10 +19,10 @@ export function useFounding(): (details: GroupForm) => Promise<Conversation> {
   return async (details) => {
     const made = await madeEarlier();
     if (made) {
-      settings.tuneTo(made.id);
+      settings.selectConversation(made.id);
       return memberships.edit(made.id, details);
     }
-    tried.current ??= { names: [], before: directory.state.getState().conversations };
+    tried.current ??= { names: [], before: conversationStore.state.getState().conversations };
     tried.current.names.push(details.name);
     return memberships.create(details);
   };

@@ -1,20 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 
 /** Who is on the map. Both the pins and the phone's own position are followed only while it shows. */
 export function useMapTalk(conversationId: string) {
-  const { pinsOf, whereabouts, userId } = useRadio();
-  const board = useMemo(() => pinsOf(conversationId), [pinsOf, conversationId]);
+  const { createPinStore, locationTracker, userId } = useClientSession();
+  const board = useMemo(() => createPinStore(conversationId), [createPinStore, conversationId]);
   const { pins, status } = useStore(board.state);
-  const { fix, permission } = useStore(whereabouts.state);
+  const { fix, permission } = useStore(locationTracker.state);
 
   useFocusEffect(board.follow);
   useFocusEffect(
     useCallback(
-      () => (permission === 'granted' ? whereabouts.watch() : undefined),
-      [whereabouts, permission],
+      () => (permission === 'granted' ? locationTracker.watch() : undefined),
+      [locationTracker, permission],
     ),
   );
 

@@ -2,10 +2,10 @@ import type { OwnShare } from '@farhail/core';
 import { SHARING, type Conversation } from '@farhail/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useRadio } from '../../context/radio';
+import { useClientSession } from '../../context/clientSession';
 
 export function useShareControl({ id, isPublic }: Conversation) {
-  const { sharing, whereabouts } = useRadio();
+  const { sharing, locationTracker } = useClientSession();
   const share = useStore(sharing.state, ({ shares }) =>
     shares.find(({ conversationId }) => conversationId === id),
   );
@@ -16,7 +16,7 @@ export function useShareControl({ id, isPublic }: Conversation) {
   return {
     share,
     minutes: share?.minutes ?? chosen,
-    isDenied: useStore(whereabouts.state, ({ permission }) => permission === 'denied'),
+    isDenied: useStore(locationTracker.state, ({ permission }) => permission === 'denied'),
     warning: { open: isWarning, onClose: () => setWarning(false), onConfirm: start },
 
     toggle(isOn: boolean) {

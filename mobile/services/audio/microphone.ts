@@ -37,7 +37,7 @@ const OPTIONS = {
 export function createMicrophone(session: AudioSession): Microphone {
   return {
     permission: () => getRecordingPermissionsAsync().then(permissionOf),
-    askPermission: () => requestRecordingPermissionsAsync().then(permissionOf),
+    requestAccess: () => requestRecordingPermissionsAsync().then(permissionOf),
     open: (events) => record(session, events),
   };
 }

@@ -1,4 +1,4 @@
-import type { Player, PlayerEvents, Sound } from '@farhail/core';
+import type { Player, PlayerEvents, PlaybackHandle } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import type { AudioStatus } from 'expo-audio';
 import { isPaused, loadSound, type AudioSession } from './session';
@@ -14,7 +14,12 @@ export function createPlayer(session: AudioSession): Player {
   return { play: (uri, fromMs, events) => playFile(session, uri, fromMs, events) };
 }
 
-function playFile(session: AudioSession, uri: string, fromMs: number, events: PlayerEvents): Sound {
+function playFile(
+  session: AudioSession,
+  uri: string,
+  fromMs: number,
+  events: PlayerEvents,
+): PlaybackHandle {
   const { player, unload } = loadSound({ uri }, PROGRESS_EVERY_MS, onStatus);
   let phase: 'loading' | 'starting' | 'sounding' | 'over' = 'loading';
   let positionMs = fromMs;

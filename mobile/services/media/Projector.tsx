@@ -1,4 +1,4 @@
-import type { Cancel } from '@farhail/core';
+import type { Disposer } from '@farhail/core';
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import type { ProjectorProps } from './types';
@@ -14,7 +14,7 @@ export function Projector({ uri, borrowSpeaker, onFailure }: ProjectorProps) {
 
   // A layout effect is cleaned up before the library releases the player.
   useLayoutEffect(() => {
-    let giveBack: Cancel | undefined;
+    let giveBack: Disposer | undefined;
     let hasStarted = false;
 
     function onStatus({ status }: { status: VideoPlayerStatus }) {

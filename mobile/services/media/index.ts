@@ -8,7 +8,7 @@ import { Viewfinder } from './Viewfinder';
 
 const camera: Access = {
   permission: () => Camera.getCameraPermissionsAsync().then(permissionOf),
-  askPermission: () => Camera.requestCameraPermissionsAsync().then(permissionOf),
+  requestAccess: () => Camera.requestCameraPermissionsAsync().then(permissionOf),
 };
 
 export function createMediaTools(microphone: Access): MediaTools {

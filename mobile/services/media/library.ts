@@ -10,7 +10,7 @@ const MEDIA_TYPES = { photo: 'images', video: 'videos' } as const;
 
 export const library: MediaTools['library'] = {
   permission: () => getMediaLibraryPermissionsAsync().then(permissionOf),
-  askPermission: () => requestMediaLibraryPermissionsAsync().then(permissionOf),
+  requestAccess: () => requestMediaLibraryPermissionsAsync().then(permissionOf),
 
   async pick(kinds) {
     const { assets } = await launchImageLibraryAsync({

@@ -1,4 +1,4 @@
-import type { Cancel, Microphone } from '@farhail/core';
+import type { Disposer, Microphone } from '@farhail/core';
 import type { ComponentType, Ref } from 'react';
 
 export type ShotKind = 'photo' | 'video';
@@ -38,7 +38,7 @@ export interface Darkroom {
   discard(uri: string): void;
 }
 
-export type Access = Pick<Microphone, 'permission' | 'askPermission'>;
+export type Access = Pick<Microphone, 'permission' | 'requestAccess'>;
 
 export interface Lens {
   takePhoto(): Promise<string>;
@@ -58,7 +58,7 @@ export interface ViewfinderProps {
 export interface ProjectorProps {
   uri: string;
   /** Called whenever it starts to play, with a way to pause it. The result is called when it stops. */
-  borrowSpeaker: (pause: () => void) => Cancel;
+  borrowSpeaker: (pause: () => void) => Disposer;
   onFailure: () => void;
 }
 

@@ -1,4 +1,4 @@
-import { Refusal, SECOND } from '@farhail/protocol';
+import { ApiError, SECOND } from '@farhail/protocol';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type PoolClient } from 'pg';
@@ -68,7 +68,7 @@ export function openDatabase(url: string, log: Logger) {
       client.release();
       return result;
     } catch (error) {
-      client.release(!(error instanceof Refusal));
+      client.release(!(error instanceof ApiError));
       throw error;
     }
   };

@@ -6,8 +6,8 @@ import { isAnyOf } from '../db/sql';
 import { endCalls, isCallWith } from './calls';
 import { lockPeople, type Change } from './change';
 import { tellContactsOf } from './contacts/contactList';
-import { announceViewsWhere, toFacts } from './conversationView';
-import { BY_SENIORITY, dissolve } from './groups/roster';
+import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
+import { BY_SENIORITY, deleteConversationRow } from './groups/roster';
 import { clearLeftovers } from './leftovers';
 import { endShares } from './shares';
 
@@ -59,9 +59,10 @@ async function recount(change: Change, ids: string[]) {
     .from(staying)
     .where(eq(conversations.id, staying.conversationId))
     .returning({ ...getTableColumns(conversations), memberIds: staying.ids });
-  for (const row of kept) notify(row.memberIds, 'conversation.changed', toFacts(row));
+  for (const row of kept)
+    notify(row.memberIds, 'conversation.changed', toConversationMetadata(row));
   const keptIds = new Set(kept.map(({ id }) => id));
-  for (const id of ids) if (!keptIds.has(id)) await dissolve(change, id);
+  for (const id of ids) if (!keptIds.has(id)) await deleteConversationRow(change, id);
 }
 
 const forgetInviter = ({ db }: Change, userId: string) =>
@@ -131,8 +132,8 @@ export async function eraseAccount(change: Change, userId: string) {
   await db.delete(users).where(eq(users.id, userId));
   const anonymousId = await copyBlocksToAnonymousId(change, userId);
   await clearLeftovers(db, userId, anonymousId);
-  await announceViewsWhere(change, isAnyOf(conversationId, directIds));
-  await announceViewsWhere(
+  await emitConversationViewsWhere(change, isAnyOf(conversationId, directIds));
+  await emitConversationViewsWhere(
     change,
     and(isAnyOf(conversationId, ownedIds), eq(memberships.role, 'owner')),
   );

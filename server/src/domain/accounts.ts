@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema';
-import type { Reader } from '../services';
+import type { QueryContext } from '../services';
 import { toAccount } from './people';
-import { signedOut, type Caller } from './sessions';
+import { createUnauthorizedError, type Caller } from './sessions';
 
 const randomUserCode = () =>
   Array.from(
@@ -32,8 +32,11 @@ const selectSignedIn = prepared((db, sessionId) =>
 );
 
 /** Refuses if the caller has signed out in the meantime. */
-export async function accountOf({ db, links }: Reader, { sessionId }: Caller): Promise<Account> {
+export async function getAccount(
+  { db, links }: QueryContext,
+  { sessionId }: Caller,
+): Promise<Account> {
   const [row] = await selectSignedIn(db, sessionId);
-  if (!row) throw signedOut();
+  if (!row) throw createUnauthorizedError();
   return toAccount(row.user, links);
 }

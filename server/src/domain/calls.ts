@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   CALL_RING_MS,
-  Refusal,
+  ApiError,
   type CallReply,
   type Notice,
   type QuickCall,
@@ -11,10 +11,10 @@ import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { calls, memberships, users, type CallRow } from '../db/schema';
 import { theRow } from '../db/sql';
-import type { Reader, Services } from '../services';
-import { memberIdsOf } from './audience';
+import type { QueryContext, Services } from '../services';
+import { getMemberIds } from './recipients';
 import { commit, type Change } from './change';
-import { announceOwnView } from './conversationView';
+import { emitOwnConversationView } from './conversationView';
 import { isMembership, lockConversation, requireSender } from './guard';
 import type { Links } from './links';
 import { personColumns, toPerson } from './people';
@@ -47,10 +47,10 @@ const selectRinging = prepared((db, userId, now) =>
   selectCalls(db, and(isCallWith(userId), isRinging, gt(calls.expiresAt, now))),
 );
 
-export const ringingCallsOf = async ({ db, links }: Reader, userId: string) =>
+export const ringingCallsOf = async ({ db, links }: QueryContext, userId: string) =>
   (await selectRinging(db, userId, new Date())).map((row) => toCall(row, links));
 
-const callIn = async ({ db, links }: Reader, conversationId: string) =>
+const callIn = async ({ db, links }: QueryContext, conversationId: string) =>
   toCall(theRow(await selectCalls(db, isCallIn(conversationId))), links);
 
 async function announceCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
@@ -70,7 +70,7 @@ async function setNotice(
     .update(memberships)
     .set({ notice })
     .where(and(isMembership(conversationId, userId), isNews));
-  if (rowCount) await announceOwnView(change, conversationId, userId);
+  if (rowCount) await emitOwnConversationView(change, conversationId, userId);
 }
 
 /** Ends those of these calls that still ring. Their conversations must be locked. */
@@ -94,7 +94,7 @@ async function lockLine(change: Change, conversationId: string, userId: string) 
   const { db } = change;
   const { type } = await lockConversation(db, conversationId);
   await requireSender(db, conversationId, userId);
-  if (type !== 'direct') throw new Refusal('forbidden', 'Calls are between two contacts.');
+  if (type !== 'direct') throw new ApiError('forbidden', 'Calls are between two contacts.');
   await endCalls(change, and(isCallIn(conversationId), hasRungOut()));
   const [latest] = await db.select().from(calls).where(isCallIn(conversationId));
   return latest;
@@ -109,7 +109,7 @@ export async function placeCall(change: Change, conversationId: string, callerId
     return { call: await callIn(change, conversationId) };
   }
 
-  const calleeId = theRow((await memberIdsOf(db, conversationId)).filter((id) => id !== callerId));
+  const calleeId = theRow((await getMemberIds(db, conversationId)).filter((id) => id !== callerId));
   const expiresAt = new Date(Date.now() + CALL_RING_MS);
   const row: CallRow = {
     id: randomUUID(),
@@ -132,13 +132,13 @@ export async function settleCall(
   { action }: CallReply,
 ) {
   const latest = await lockLine(change, conversationId, userId);
-  if (!latest) throw new Refusal('not_found', 'Nobody is calling.');
+  if (!latest) throw new ApiError('not_found', 'Nobody is calling.');
   if (userId !== (action === 'cancel' ? latest.callerId : latest.calleeId))
-    throw new Refusal('forbidden', `Only the other person can ${action} this call.`);
+    throw new ApiError('forbidden', `Only the other person can ${action} this call.`);
   await endCalls(change, isCallIn(conversationId), OUTCOMES[action]);
   const call = await callIn(change, conversationId);
   if (action === 'answer' && call.state !== 'answered')
-    throw new Refusal('conflict', 'This call has ended.');
+    throw new ApiError('conflict', 'This call has ended.');
   return call;
 }
 

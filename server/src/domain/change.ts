@@ -1,7 +1,7 @@
 import { users } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import type { Services } from '../services';
-import { signedOut } from './sessions';
+import { createUnauthorizedError } from './sessions';
 
 /** The services inside a transaction: `db` is that transaction, and `notify` waits for its commit. */
 export type Change = Services;
@@ -31,6 +31,6 @@ export async function lockPeople({ db }: Change, callerId: string, otherIds: str
     .orderBy(users.id)
     .for('no key update');
   const found = new Set(rows.map(({ id }) => id));
-  if (!found.has(callerId)) throw signedOut();
+  if (!found.has(callerId)) throw createUnauthorizedError();
   return found;
 }

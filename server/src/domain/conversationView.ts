@@ -1,11 +1,11 @@
-import { MAX_UNREAD_COUNT, type Conversation, type ConversationFacts } from '@farhail/protocol';
+import { MAX_UNREAD_COUNT, type Conversation, type ConversationMetadata } from '@farhail/protocol';
 import { and, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { conversations, memberships, messages, users, type ConversationRow } from '../db/schema';
 import { isAnyOf } from '../db/sql';
-import type { Reader, Services } from '../services';
+import type { QueryContext, Services } from '../services';
 import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guard';
 import type { Links } from './links';
 import { toMessage } from './messageView';
@@ -64,7 +64,7 @@ function selectViews(db: Database, which: SQL | undefined) {
     .where(which);
 }
 
-export function toFacts(conversation: ConversationRow): ConversationFacts {
+export function toConversationMetadata(conversation: ConversationRow): ConversationMetadata {
   const { id, type, name, description, tags, isPublic, ownerId, memberCount } = conversation;
   return { id, type, name, description, tags, isPublic, ownerId, memberCount };
 }
@@ -73,7 +73,7 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
   const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadCount } = row;
   const { role, muted, notice, joinedAt, joinedSeq } = membership;
   return {
-    ...toFacts(conversation),
+    ...toConversationMetadata(conversation),
     peer: peer && toPerson(peer, links),
     canSend,
     role,
@@ -93,15 +93,18 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
 const selectViewsOf = prepared((db, userId) => selectViews(db, eq(memberships.userId, userId)));
 
 /** All of a person's conversations, most recently active first. */
-export async function viewAll({ db, links }: Reader, userId: string): Promise<Conversation[]> {
+export async function listConversationViews(
+  { db, links }: QueryContext,
+  userId: string,
+): Promise<Conversation[]> {
   const rows = await selectViewsOf(db, userId);
   return rows
     .map((row) => toView(row, links))
     .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
 }
 
-export async function viewOne(
-  { db, links }: Reader,
+export async function getConversationView(
+  { db, links }: QueryContext,
   conversationId: string,
   userId: string,
 ): Promise<Conversation> {
@@ -111,20 +114,31 @@ export async function viewOne(
 }
 
 /** Sends the member of each such membership their own view, on all their phones. */
-export async function announceViewsWhere({ db, links, notify }: Services, which: SQL | undefined) {
+export async function emitConversationViewsWhere(
+  { db, links, notify }: Services,
+  which: SQL | undefined,
+) {
   for (const row of await selectViews(db, which))
     notify([row.membership.userId], 'conversation', toView(row, links));
 }
 
-export const announceViews = (services: Services, conversationId: string, userIds: string[]) =>
-  announceViewsWhere(
+export const emitConversationViews = (
+  services: Services,
+  conversationId: string,
+  userIds: string[],
+) =>
+  emitConversationViewsWhere(
     services,
     and(eq(memberships.conversationId, conversationId), isAnyOf(memberships.userId, userIds)),
   );
 
 /** The caller's view, for the reply, which their other phones get too. */
-export async function announceOwnView(services: Services, conversationId: string, userId: string) {
-  const view = await viewOne(services, conversationId, userId);
+export async function emitOwnConversationView(
+  services: Services,
+  conversationId: string,
+  userId: string,
+) {
+  const view = await getConversationView(services, conversationId, userId);
   services.notify([userId], 'conversation', view);
   return view;
 }

@@ -1,4 +1,4 @@
-import { READ_ONLY_REASON, Refusal } from '@farhail/protocol';
+import { READ_ONLY_REASON, ApiError } from '@farhail/protocol';
 import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { conversations, memberships, type ConversationRow, type MembershipRow } from '../db/schema';
 import { areInTouch } from './relations';
 
-export interface Standing {
+export interface MemberAccess {
   conversation: ConversationRow;
   membership: MembershipRow;
   /** The lowest seq that this member can still fetch. */
@@ -14,7 +14,7 @@ export interface Standing {
 }
 
 export const noSuchConversation = () =>
-  new Refusal('not_found', 'This conversation is no longer available.');
+  new ApiError('not_found', 'This conversation is no longer available.');
 
 export const isMembership = (conversationId: string | SQLWrapper, userId: string | SQLWrapper) =>
   and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
@@ -62,11 +62,11 @@ export async function requireMember(
   db: Database,
   conversationId: string,
   userId: string,
-): Promise<Standing> {
+): Promise<MemberAccess> {
   const [row] = await selectStanding(db, conversationId, userId);
   if (row?.membership) return { ...row, membership: row.membership };
   throw row?.conversation.isPublic
-    ? new Refusal('not_a_member', 'You are not a member of this group.')
+    ? new ApiError('not_a_member', 'You are not a member of this group.')
     : noSuchConversation();
 }
 
@@ -75,10 +75,10 @@ export async function requireSender(
   db: Database,
   conversationId: string,
   userId: string,
-): Promise<Standing> {
+): Promise<MemberAccess> {
   const standing = await requireMember(db, conversationId, userId);
   if (standing.conversation.type === 'group') return standing;
   const inTouch = and(isMembership(conversationId, userId), areInTouch(userId, peerId));
-  if (!(await db.$count(memberships, inTouch))) throw new Refusal('read_only', READ_ONLY_REASON);
+  if (!(await db.$count(memberships, inTouch))) throw new ApiError('read_only', READ_ONLY_REASON);
   return standing;
 }

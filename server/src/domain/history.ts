@@ -3,15 +3,15 @@ import { and, between, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { memberships, messages, users } from '../db/schema';
-import type { Reader } from '../services';
-import { isMembership, type Standing } from './guard';
+import type { QueryContext } from '../services';
+import { isMembership, type MemberAccess } from './guard';
 import { toMessage } from './messageView';
 import { personColumns } from './people';
 import { hasBlocked } from './relations';
 
 /** Numbering has no gaps, so a page is a range of seqs that is known before any is read. */
 function pageRange(
-  { firstSeq, conversation: { lastSeq } }: Standing,
+  { firstSeq, conversation: { lastSeq } }: MemberAccess,
   { before, after, limit }: HistoryQuery,
 ) {
   if (after !== undefined) {
@@ -38,8 +38,8 @@ const selectRange = prepared((db, conversationId, userId, from, to) =>
 );
 
 export async function historyPage(
-  { db, links }: Reader,
-  standing: Standing,
+  { db, links }: QueryContext,
+  standing: MemberAccess,
   query: HistoryQuery,
 ): Promise<Page<HistoryEntry, number>> {
   const { conversationId, userId } = standing.membership;
@@ -57,7 +57,7 @@ export async function historyPage(
 /** Returns how far the member has now read. The mark never moves back, nor past the last message. */
 export async function advanceReadMark(
   db: Database,
-  { conversation, membership }: Standing,
+  { conversation, membership }: MemberAccess,
   seq = Infinity,
 ) {
   const readSeq = Math.max(membership.readSeq, Math.min(seq, conversation.lastSeq));

@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { MEDIA_LINK_LIFE_MS, MINUTE, Refusal, SECOND } from '@farhail/protocol';
+import { SIGNED_URL_TTL_MS, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 
 // Links made within one step are the same text, so that a phone's image cache can reuse them.
 const EXPIRY_STEP_MS = 10 * MINUTE;
@@ -17,7 +17,7 @@ export const createSigner =
 export function createLinks(sign: Sign) {
   function link(use: Use, name: string) {
     const now = Date.now();
-    const expires = String((now - (now % EXPIRY_STEP_MS) + MEDIA_LINK_LIFE_MS) / SECOND);
+    const expires = String((now - (now % EXPIRY_STEP_MS) + SIGNED_URL_TTL_MS) / SECOND);
     return `/media/${name}?expires=${expires}&signature=${sign(use, name, expires)}`;
   }
 
@@ -30,7 +30,7 @@ export function createLinks(sign: Sign) {
       const given = Buffer.from(String(signature));
       const isGenuine = given.length === expected.length && timingSafeEqual(given, expected);
       if (!isGenuine || Number(expires) * SECOND <= Date.now())
-        throw new Refusal('bad_link', 'This link has expired or is not valid.');
+        throw new ApiError('bad_link', 'This link has expired or is not valid.');
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Account, Person } from '@farhail/protocol';
+import type { Account, PublicProfile } from '@farhail/protocol';
 import { users } from '../db/schema';
 import type { Links } from './links';
 
@@ -16,7 +16,7 @@ export const personColumns = {
 export function toPerson(
   { id, displayName, avatarFile, interestTags }: PersonRow,
   links: Links,
-): Person {
+): PublicProfile {
   return { id, displayName, avatarUrl: links.download(avatarFile), interestTags };
 }
 

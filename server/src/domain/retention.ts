@@ -1,4 +1,4 @@
-import { HISTORY_KEPT_MS, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
+import { HISTORY_RETENTION_MS, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
 import { and, eq, inArray, isNull, lt, lte, max, notExists, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
@@ -29,7 +29,7 @@ const finishDeletions: SweepStep = async ({ db }) => {
 /** Messages go from the start of a conversation, together with the move of its `firstSeq`. */
 const expireMessages: SweepStep = ({ transact }) =>
   transact(async (tx) => {
-    const isExpired = lt(messages.createdAt, ago(HISTORY_KEPT_MS));
+    const isExpired = lt(messages.createdAt, ago(HISTORY_RETENTION_MS));
     const [due] = await tx
       .select({ id: conversations.id, firstSeq: conversations.firstSeq, oldestSeq: messages.seq })
       .from(messages)
@@ -57,7 +57,7 @@ const expireMessages: SweepStep = ({ transact }) =>
 /** Abandoned uploads, and files whose message, group or account is gone. */
 const eraseUnusedFiles: SweepStep = async (services) => {
   const { db } = services;
-  const isGivenUp = or(eq(slots.state, 'spent'), lt(slots.createdAt, ago(UNCLAIMED_SLOT_LIFE_MS)));
+  const isGivenUp = or(eq(slots.state, 'spent'), lt(slots.createdAt, ago(UNUSED_SLOT_TTL_MS)));
   const batch = db
     .select({ key: slots.key })
     .from(slots)
@@ -102,7 +102,7 @@ const deleteUnusedBlocks: SweepStep = ({ db }) =>
     ),
   );
 
-export async function sweep(services: Services) {
+export async function runCleanup(services: Services) {
   for (const runStep of [
     deleteExpired(signInCodes),
     deleteExpired(shownPages),

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -12,7 +12,7 @@ export interface Caller {
   sessionId: string;
 }
 
-export const signedOut = () => new Refusal('unauthorized', 'Sign in to continue.');
+export const createUnauthorizedError = () => new ApiError('unauthorized', 'Sign in to continue.');
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
@@ -33,9 +33,9 @@ const selectCaller = prepared((db, tokenHash) =>
 );
 
 export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
-  if (typeof token !== 'string') throw signedOut();
+  if (typeof token !== 'string') throw createUnauthorizedError();
   const [caller] = await selectCaller(db, hashOf(token));
-  if (!caller) throw signedOut();
+  if (!caller) throw createUnauthorizedError();
   return caller;
 }
 

@@ -1,14 +1,14 @@
-import { MINUTE, Refusal, type LocationShare, type LocationUpdate } from '@farhail/protocol';
+import { MINUTE, ApiError, type LocationShare, type LocationUpdate } from '@farhail/protocol';
 import { and, eq, gt, lte, not, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
-import type { Reader, Services } from '../services';
-import { memberIdsOf } from './audience';
+import type { QueryContext, Services } from '../services';
+import { getMemberIds } from './recipients';
 import { commit, lockPeople, type Change } from './change';
 import { lockConversation, requireSender } from './guard';
 import { personColumns, toPerson } from './people';
 import { eitherHasBlocked } from './relations';
-import { signedOut, type Caller } from './sessions';
+import { createUnauthorizedError, type Caller } from './sessions';
 
 type ShareKey = Pick<ShareRow, 'conversationId' | 'userId'>;
 
@@ -20,7 +20,7 @@ const hasExpired = () => lte(shares.expiresAt, new Date());
 
 /** Those of these live shares that the viewer may see: in their conversations, and past no block. */
 export async function sharesSeenBy(
-  { db, links }: Reader,
+  { db, links }: QueryContext,
   viewerId: string,
   which: SQL | undefined,
 ): Promise<LocationShare[]> {
@@ -46,7 +46,7 @@ export async function sharesSeenBy(
 }
 
 const viewersOf = (db: Database, { conversationId, userId }: ShareKey) =>
-  memberIdsOf(db, conversationId, not(eitherHasBlocked(userId, memberships.userId)));
+  getMemberIds(db, conversationId, not(eitherHasBlocked(userId, memberships.userId)));
 
 async function announceShare(change: Change, key: ShareKey) {
   const [share] = await sharesSeenBy(change, key.userId, isShare(key));
@@ -56,7 +56,7 @@ async function announceShare(change: Change, key: ShareKey) {
 }
 
 const shareEnded = () =>
-  new Refusal('share_ended', 'You are no longer sharing your location here.');
+  new ApiError('share_ended', 'You are no longer sharing your location here.');
 
 /** Starting again sets a new end, and makes the caller's phone the one that shares. */
 export async function openShare(
@@ -74,7 +74,7 @@ export async function openShare(
     .from(sessions)
     .where(eq(sessions.id, sessionId))
     .for('key share');
-  if (!session) throw signedOut();
+  if (!session) throw createUnauthorizedError();
 
   const key = { conversationId, userId };
   await endShares(change, and(isShare(key), hasExpired()));
@@ -125,7 +125,7 @@ export async function endShares({ db, notify }: Change, which: SQL | undefined) 
 /** Emits one event per member, where `endShares` would emit one per member for each share. */
 export async function endAllShares({ db, notify }: Change, conversationId: string) {
   await db.delete(shares).where(eq(shares.conversationId, conversationId));
-  notify(await memberIdsOf(db, conversationId), 'location.cleared', { conversationId });
+  notify(await getMemberIds(db, conversationId), 'location.cleared', { conversationId });
 }
 
 /** Whichever server deletes a share is the one that announces its end. */

@@ -13,7 +13,7 @@ export async function keepCode(db: Database, sign: Sign, email: string, code: st
   const fresh = {
     codeHash: sign('code', email, code),
     tries: 0,
-    expiresAt: new Date(Date.now() + SIGN_IN_CODE.lifeMs),
+    expiresAt: new Date(Date.now() + SIGN_IN_CODE.ttlMs),
   };
   await db
     .insert(signInCodes)

@@ -6,7 +6,7 @@ export const signInMail = (to: string, code: string): Mail => ({
   subject: 'Your Farhail sign-in code',
   text: [
     `Your Farhail code is ${code}`,
-    `It works once, for ${SIGN_IN_CODE.lifeMs / MINUTE} minutes.`,
+    `It works once, for ${SIGN_IN_CODE.ttlMs / MINUTE} minutes.`,
     'If you did not ask for it, you can ignore this mail.',
   ].join('\n\n'),
 });

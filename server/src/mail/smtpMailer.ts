@@ -1,4 +1,4 @@
-import { Refusal, SECOND } from '@farhail/protocol';
+import { ApiError, SECOND } from '@farhail/protocol';
 import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
@@ -26,6 +26,6 @@ function explainRejection(error: Error & { command?: string; response?: string }
   // Status 5.1.1 to 5.1.3: no such mailbox, no such domain, not an address.
   const isBadAddress = error.command === 'RCPT TO' && /\b5\.1\.[1-3]\b/.test(error.response ?? '');
   throw isBadAddress
-    ? new Refusal('invalid', 'Mail can’t be delivered to that address. Check its spelling.')
+    ? new ApiError('invalid', 'Mail can’t be delivered to that address. Check its spelling.')
     : error;
 }

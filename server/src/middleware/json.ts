@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { KIB, Refusal } from '@farhail/protocol';
+import { KIB, ApiError } from '@farhail/protocol';
 import { json, type Request, type Response } from 'express';
 import { MAX_BODY_BYTES } from '../limits';
 
@@ -9,10 +9,10 @@ const parseBody = promisify(json({ limit: MAX_BODY_BYTES, inflate: false }));
 export async function readJson(request: Request, response: Response): Promise<unknown> {
   await parseBody(request, response).catch(({ status }: { status?: number }) => {
     throw status === 413
-      ? new Refusal('too_large', `A request can be up to ${MAX_BODY_BYTES / KIB} KB.`)
-      : new Refusal('invalid', 'The request is not valid JSON.');
+      ? new ApiError('too_large', `A request can be up to ${MAX_BODY_BYTES / KIB} KB.`)
+      : new ApiError('invalid', 'The request is not valid JSON.');
   });
   if (request.body === undefined)
-    throw new Refusal('invalid', 'The request needs a body of type application/json.');
+    throw new ApiError('invalid', 'The request needs a body of type application/json.');
   return request.body as unknown;
 }

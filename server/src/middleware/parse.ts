@@ -1,4 +1,4 @@
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import type { z } from 'zod';
 
 // Used only where the schema has no words of its own.
@@ -10,5 +10,5 @@ const fallback: z.core.$ZodErrorMap = ({ path }) =>
 export function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input, { error: fallback });
   if (result.success) return result.data;
-  throw new Refusal('invalid', result.error.issues[0]?.message ?? result.error.message);
+  throw new ApiError('invalid', result.error.issues[0]?.message ?? result.error.message);
 }

@@ -1,9 +1,9 @@
-import { ERROR_STATUS, Refusal, SECOND, type ErrorReply } from '@farhail/protocol';
+import { ERROR_STATUS, ApiError, SECOND, type ErrorResponse } from '@farhail/protocol';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { problemFor } from '../faults';
 
 export const refuseUnknownRoute: RequestHandler = () => {
-  throw new Refusal('not_found', 'There is nothing at this address.');
+  throw new ApiError('not_found', 'There is nothing at this address.');
 };
 
 export const replyWithProblem: ErrorRequestHandler = (
@@ -14,10 +14,10 @@ export const replyWithProblem: ErrorRequestHandler = (
 ) => {
   // The router throws this for a path with a broken escape.
   const error =
-    thrown instanceof URIError ? new Refusal('invalid', 'The address is not valid.') : thrown;
+    thrown instanceof URIError ? new ApiError('invalid', 'The address is not valid.') : thrown;
   const problem = problemFor(error, request.log);
   if (response.headersSent) return void response.destroy();
   if (problem.retryAfterMs)
     response.set('Retry-After', String(Math.ceil(problem.retryAfterMs / SECOND)));
-  response.status(ERROR_STATUS[problem.code]).json({ error: problem } satisfies ErrorReply);
+  response.status(ERROR_STATUS[problem.code]).json({ error: problem } satisfies ErrorResponse);
 };

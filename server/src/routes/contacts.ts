@@ -1,12 +1,12 @@
-import { answerContact } from '../controllers/contacts/answerContact';
-import { askContact } from '../controllers/contacts/askContact';
-import { dropContact } from '../controllers/contacts/dropContact';
+import { respondToContactRequest } from '../controllers/contacts/respondToContactRequest';
+import { createContactRequest } from '../controllers/contacts/createContactRequest';
+import { deleteContact } from '../controllers/contacts/deleteContact';
 import { listContacts } from '../controllers/contacts/listContacts';
 import type { Route } from './route';
 
 export const contactRoutes: Route[] = [
   ['get', '/contacts', listContacts],
-  ['post', '/contacts', askContact],
-  ['patch', '/contacts/:id', answerContact],
-  ['delete', '/contacts/:id', dropContact],
+  ['post', '/contacts', createContactRequest],
+  ['patch', '/contacts/:id', respondToContactRequest],
+  ['delete', '/contacts/:id', deleteContact],
 ];

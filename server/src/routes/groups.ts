@@ -1,11 +1,11 @@
 import { deleteGroup } from '../controllers/groups/deleteGroup';
-import { foundGroup } from '../controllers/groups/foundGroup';
+import { createGroupConversation } from '../controllers/groups/createGroupConversation';
 import { joinGroup } from '../controllers/groups/joinGroup';
 import { patchGroup } from '../controllers/groups/patchGroup';
 import type { Route } from './route';
 
 export const groupRoutes: Route[] = [
-  ['post', '/conversations', foundGroup],
+  ['post', '/conversations', createGroupConversation],
   ['patch', '/conversations/:id', patchGroup],
   ['delete', '/conversations/:id', deleteGroup],
   ['post', '/conversations/:id/join', joinGroup],

@@ -1,10 +1,10 @@
 import { fillSlot } from '../controllers/media/fillSlot';
 import { serveFile } from '../controllers/media/serveFile';
-import { takeSlot } from '../controllers/media/takeSlot';
+import { createUploadSlot } from '../controllers/media/createUploadSlot';
 import type { Route } from './route';
 
 export const mediaRoutes: Route[] = [
   ['get', '/media/:file', serveFile],
-  ['post', '/media', takeSlot],
+  ['post', '/media', createUploadSlot],
   ['put', '/media/:key', fillSlot],
 ];

@@ -1,4 +1,4 @@
-import { dropMember } from '../controllers/members/dropMember';
+import { deleteMembership } from '../controllers/members/deleteMembership';
 import { invite } from '../controllers/members/invite';
 import { listMembers } from '../controllers/members/listMembers';
 import { patchMember } from '../controllers/members/patchMember';
@@ -8,5 +8,5 @@ export const memberRoutes: Route[] = [
   ['get', '/conversations/:id/members', listMembers],
   ['post', '/conversations/:id/members', invite],
   ['patch', '/conversations/:id/members/:userId', patchMember],
-  ['delete', '/conversations/:id/members/:userId', dropMember],
+  ['delete', '/conversations/:id/members/:userId', deleteMembership],
 ];

@@ -1,5 +1,5 @@
 import { listShares } from '../controllers/shares/listShares';
-import { moveShare } from '../controllers/shares/moveShare';
+import { updateSharedLocation } from '../controllers/shares/updateSharedLocation';
 import { startShare } from '../controllers/shares/startShare';
 import { stopShare } from '../controllers/shares/stopShare';
 import type { Route } from './route';
@@ -7,6 +7,6 @@ import type { Route } from './route';
 export const shareRoutes: Route[] = [
   ['get', '/conversations/:id/shares', listShares],
   ['post', '/conversations/:id/shares', startShare],
-  ['patch', '/conversations/:id/shares', moveShare],
+  ['patch', '/conversations/:id/shares', updateSharedLocation],
   ['delete', '/conversations/:id/shares', stopShare],
 ];

@@ -1,12 +1,17 @@
-import { SOCKET, type Delivery, type Message } from '@farhail/protocol';
-import type { Audience } from '../domain/audience';
+import { SOCKET, type MessageEventPayload, type Message } from '@farhail/protocol';
+import type { Recipients } from '../domain/recipients';
 import { pushablePhones, soundTone } from '../push/tones';
 import type { Services } from '../services';
 import { sessionRoom, userRoom } from './notifier';
-import type { Phone } from './phones';
+import type { ClientConnection } from './connections';
 
 /** Sends a committed message to its audience, wherever they are connected, and wakes those who are not. */
-export function deliver(services: Services, message: Message, audience: Audience, bytes?: Buffer) {
+export function deliver(
+  services: Services,
+  message: Message,
+  audience: Recipients,
+  bytes?: Buffer,
+) {
   const { io, hasPeers, pushSender, tasks } = services;
   const clip = bytes && bytes.length <= SOCKET.listenerWindow.maxBytes ? bytes : undefined;
   if (hasPeers) io.serverSideEmit('deliver', message, audience, clip?.toString('base64') ?? null);
@@ -18,13 +23,13 @@ export function deliver(services: Services, message: Message, audience: Audience
 export function deliverHere(
   services: Services,
   message: Message,
-  { listening, quiet, blocking }: Audience,
+  { listening, quiet, blocking }: Recipients,
   clip?: Buffer,
 ) {
-  const emit = (rooms: string[], delivery: Delivery) =>
+  const emit = (rooms: string[], delivery: MessageEventPayload) =>
     rooms.length && services.io.local.to(rooms).emit('message', delivery);
   const { id, conversationId, seq, kind } = message;
-  const listeners = listening.flatMap(services.phones.of);
+  const listeners = listening.flatMap(services.connections.of);
   const now = performance.now();
   const withClip: string[] = [];
   const withoutClip = quiet.map(userRoom);
@@ -40,14 +45,18 @@ export function deliverHere(
 }
 
 /** A suspended phone's socket still looks open; only the missing receipt gives it away. */
-function wakeLate(services: Services, { id, conversationId }: Message, listeners: Phone[]) {
-  services.tasks.after(SOCKET.confirmWithinMs, async () => {
+function wakeLate(
+  services: Services,
+  { id, conversationId }: Message,
+  listeners: ClientConnection[],
+) {
+  services.tasks.after(SOCKET.receiptTimeoutMs, async () => {
     const late = listeners.filter(({ receipts }) => receipts.expire(id));
     if (!services.pushSender) return;
     // A phone that has dialled again since then is awake, and catching up.
-    const hasRedialled = ({ socket, caller }: Phone) =>
+    const hasRedialled = ({ socket, caller }: ClientConnection) =>
       socket.disconnected && isConnectedHere(services, caller.sessionId);
-    const asleep = late.filter((phone) => !hasRedialled(phone));
+    const asleep = late.filter((connection) => !hasRedialled(connection));
     await soundTone(
       services,
       asleep.map(({ caller }) => caller.sessionId),
@@ -62,7 +71,7 @@ export const isConnectedHere = ({ io }: Services, sessionId: string) =>
 async function wakeAbsent(
   services: Services,
   { conversationId }: Message,
-  { listening }: Audience,
+  { listening }: Recipients,
 ) {
   const { db, io, hasPeers } = services;
   const notHere = (await pushablePhones(db, listening))

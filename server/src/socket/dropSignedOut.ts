@@ -4,7 +4,7 @@ import type { Services } from '../services';
 
 /** Disconnects this server's sockets whose session no longer exists. Retries until it succeeds. */
 export async function dropSignedOut(services: Services) {
-  const connected = services.phones.all();
+  const connected = services.connections.all();
   try {
     const live = await liveSessionIds(
       services.db,

@@ -1,9 +1,9 @@
 import type { IncomingMessage } from 'node:http';
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import { bearerToken, requireCaller } from '../domain/sessions';
 import { problemFor } from '../faults';
 import type { Services } from '../services';
-import type { PhoneSocket } from './io';
+import type { ClientSocket } from './io';
 
 /** React Native sends an Origin too, but only a phone can set the bearer header on a WebSocket. */
 export const isAllowedOrigin = (
@@ -11,12 +11,15 @@ export const isAllowedOrigin = (
   allowed: string[],
 ) => !origin || Boolean(bearerToken(authorization)) || allowed.includes(origin);
 
-async function identify(socket: PhoneSocket, { db, limiter, limits, phones, tasks }: Services) {
+async function identify(
+  socket: ClientSocket,
+  { db, limiter, limits, connections, tasks }: Services,
+) {
   const { headers, auth } = socket.handshake;
   const caller = await requireCaller(db, bearerToken(headers.authorization) ?? auth.token);
   await limiter.spend('connections', caller.userId);
-  if (phones.of(caller.userId).length >= limits.socketsPerAccount)
-    throw new Refusal(
+  if (connections.of(caller.userId).length >= limits.socketsPerAccount)
+    throw new ApiError(
       'limit_reached',
       `An account can be connected from up to ${limits.socketsPerAccount} phones.`,
     );
@@ -26,7 +29,7 @@ async function identify(socket: PhoneSocket, { db, limiter, limits, phones, task
 
 /** A refusal reaches the phone as `connect_error`, with the Problem as its `data`. */
 export const checkHandshake =
-  (services: Services) => (socket: PhoneSocket, next: (error?: Error) => void) => {
+  (services: Services) => (socket: ClientSocket, next: (error?: Error) => void) => {
     identify(socket, services).then(
       () => next(),
       (error) => {

@@ -1,23 +1,26 @@
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
-import { MIB, SECOND, SOCKET, type Outcome, type Problem } from '@farhail/protocol';
+import { MIB, SECOND, SOCKET, type AckCallback, type ApiErrorBody } from '@farhail/protocol';
 import { Server } from 'socket.io';
-import { accountOf } from '../domain/accounts';
+import { getAccount } from '../domain/accounts';
 import { reserveSlot } from '../domain/media/slots';
 import { blockedIdsOf } from '../domain/relations';
 import { MAX_FRAME_BYTES } from '../limits';
 import { endBurst } from '../push/tones';
 import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
-import type { Io, PhoneSocket } from './io';
+import type { Io, ClientSocket } from './io';
 import { createLane } from './lane';
 import { sessionRoom, userRoom, watchingRoom } from './notifier';
-import type { Phone } from './phones';
-import { createClipBuffers, createPieces, type ClipBuffers } from './pieces';
+import type { ClientConnection } from './connections';
+import { createClipBuffers, createChunkAssembler, type ClipBuffers } from './chunkAssembler';
 import { createReceipts } from './receipts';
 import { listeners, topics } from './topics';
 
 const MAX_UNWRITTEN_BYTES = MIB;
-const UNKNOWN_EVENT: Problem = { code: 'invalid', message: 'The server does not know this event.' };
+const UNKNOWN_EVENT: ApiErrorBody = {
+  code: 'invalid',
+  message: 'The server does not know this event.',
+};
 
 export const createIo = (server: HttpServer, allowedOrigins: string[] = []): Io =>
   new Server(server, {
@@ -25,13 +28,13 @@ export const createIo = (server: HttpServer, allowedOrigins: string[] = []): Io 
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
     connectTimeout: 30 * SECOND,
-    pingInterval: SOCKET.pingEveryMs,
-    pingTimeout: SOCKET.silenceLimitMs - SOCKET.pingEveryMs,
+    pingInterval: SOCKET.pingIntervalMs,
+    pingTimeout: SOCKET.idleTimeoutMs - SOCKET.pingIntervalMs,
     allowRequest: (request: IncomingMessage, decide) =>
       decide(null, isAllowedOrigin(request, allowedOrigins)),
   });
 
-export function acceptPhones(services: Services) {
+export function acceptConnections(services: Services) {
   const clipBuffers = createClipBuffers();
   services.io.use(checkHandshake(services));
   services.io.on('connection', (socket) =>
@@ -39,13 +42,17 @@ export function acceptPhones(services: Services) {
   );
 }
 
-function createPhone(socket: PhoneSocket, clipBuffers: ClipBuffers, services: Services): Phone {
+function createPhone(
+  socket: ClientSocket,
+  clipBuffers: ClipBuffers,
+  services: Services,
+): ClientConnection {
   const caller = socket.data;
   return {
     caller,
     socket,
     log: services.log.child({ socketId: socket.id }),
-    pieces: createPieces(clipBuffers, async (mediaKey) => {
+    pieces: createChunkAssembler(clipBuffers, async (mediaKey) => {
       await services.limiter.spend('events', caller.userId);
       return reserveSlot(services, mediaKey, caller.userId);
     }),
@@ -55,37 +62,37 @@ function createPhone(socket: PhoneSocket, clipBuffers: ClipBuffers, services: Se
   };
 }
 
-function serve(phone: Phone, services: Services) {
-  const { socket, caller } = phone;
-  const { phones, tasks } = services;
-  phones.add(phone);
+function serve(connection: ClientConnection, services: Services) {
+  const { socket, caller } = connection;
+  const { connections, tasks } = services;
+  connections.add(connection);
   void socket.join([
     userRoom(caller.userId),
     watchingRoom(caller.userId),
     sessionRoom(caller.sessionId),
   ]);
-  dropIfNotReading(phone);
+  dropIfNotReading(connection);
 
   socket.onAny((name: string, ...args: unknown[]) => {
-    const answer = typeof args.at(-1) === 'function' ? (args.pop() as Outcome) : undefined;
+    const answer = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;
     const handle = listeners.get(name);
-    if (handle) tasks.run(handle(args[0], phone, services).then(answer));
+    if (handle) tasks.run(handle(args[0], connection, services).then(answer));
     else answer?.({ error: UNKNOWN_EVENT });
   });
   socket.on('disconnect', () => {
-    phones.remove(phone);
+    connections.remove(connection);
     for (const topic of topics)
-      if (topic.afterDisconnect) tasks.run(topic.afterDisconnect(phone, services));
+      if (topic.afterDisconnect) tasks.run(topic.afterDisconnect(connection, services));
   });
-  tasks.run(welcome(phone, services));
+  tasks.run(welcome(connection, services));
 }
 
 /** The account is read once the socket is in its rooms, so neither a change nor a sign-out slips by. */
-async function welcome(phone: Phone, services: Services) {
-  const { socket, caller } = phone;
+async function welcome(connection: ClientConnection, services: Services) {
+  const { socket, caller } = connection;
   try {
     const [user, blockedIds] = await Promise.all([
-      accountOf(services, caller),
+      getAccount(services, caller),
       blockedIdsOf(services.db, caller.userId),
       endBurst(services, caller.sessionId),
     ]);
@@ -94,11 +101,11 @@ async function welcome(phone: Phone, services: Services) {
     socket.disconnect(true);
     throw error;
   }
-  for (const topic of topics) await topic.afterWelcome?.(phone, services);
+  for (const topic of topics) await topic.afterWelcome?.(connection, services);
 }
 
 /** Events for a phone that does not read would pile up here. Once dropped, it catches up by itself. */
-function dropIfNotReading({ socket: { conn }, log }: Phone) {
+function dropIfNotReading({ socket: { conn }, log }: ClientConnection) {
   let unwritten = 0;
   conn.on('drain', () => (unwritten = 0));
   conn.on('packetCreate', ({ data }: { data?: string | Buffer }) => {

@@ -1,11 +1,11 @@
 import type { Message, ServerEvents } from '@farhail/protocol';
 import type { Server, Socket } from 'socket.io';
-import type { Audience } from '../domain/audience';
+import type { Recipients } from '../domain/recipients';
 import type { Caller } from '../domain/sessions';
 
 /** What servers say to each other. It travels as JSON, so a clip is base64. */
 interface PeerEvents {
-  deliver: (message: Message, audience: Audience, clip: string | null) => void;
+  deliver: (message: Message, audience: Recipients, clip: string | null) => void;
   whichAreConnected: (sessionIds: string[], answer: (connected: string[]) => void) => void;
   recover: () => void;
 }
@@ -14,4 +14,4 @@ interface PeerEvents {
 type Unchecked = Record<string, (...args: unknown[]) => void>;
 
 export type Io = Server<Unchecked, ServerEvents, PeerEvents, Caller>;
-export type PhoneSocket = Socket<Unchecked, ServerEvents, PeerEvents, Caller>;
+export type ClientSocket = Socket<Unchecked, ServerEvents, PeerEvents, Caller>;

@@ -1,4 +1,4 @@
-import { Refusal, SECOND } from '@farhail/protocol';
+import { ApiError, SECOND } from '@farhail/protocol';
 import pLimit from 'p-limit';
 
 const MAX_BACKLOG = 100;
@@ -14,7 +14,7 @@ export function createLane(): Lane {
   return async (job, maxBacklog = MAX_BACKLOG) => {
     runSerially ??= pLimit(1);
     if (runSerially.pendingCount >= maxBacklog)
-      throw new Refusal('rate_limited', 'Too much at once. Try again in a moment.', SECOND);
+      throw new ApiError('rate_limited', 'Too much at once. Try again in a moment.', SECOND);
     jobCount += 1;
     try {
       return await runSerially(job);

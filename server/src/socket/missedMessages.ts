@@ -3,7 +3,7 @@ import { between, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { memberships, messages, users } from '../db/schema';
 import { theRow } from '../db/sql';
-import { audienceOf, memberIdsOf } from '../domain/audience';
+import { getRecipients, getMemberIds } from '../domain/recipients';
 import { toMessage } from '../domain/messageView';
 import { personColumns } from '../domain/people';
 import type { Services } from '../services';
@@ -38,8 +38,8 @@ async function deliverStoredMessage(services: Services, messageId: string) {
     .where(eq(messages.id, messageId));
   if (!row) return;
   const { conversationId, senderId, seq } = row.message;
-  const audience = await audienceOf(db, conversationId, senderId);
-  const memberIds = new Set(await memberIdsOf(db, conversationId, lt(memberships.joinedSeq, seq)));
+  const audience = await getRecipients(db, conversationId, senderId);
+  const memberIds = new Set(await getMemberIds(db, conversationId, lt(memberships.joinedSeq, seq)));
   const wasMember = (userId: string) => memberIds.has(userId);
   deliverHere(services, toMessage(row.message, row.sender, links), {
     listening: audience.listening.filter(wasMember),

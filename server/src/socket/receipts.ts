@@ -30,7 +30,7 @@ export function createReceipts() {
       unconfirmed.delete(messageId);
       if (clip?.bytes) {
         bytesOnTheWay -= clip.bytes;
-        const carried = (clip.bytes * SOCKET.confirmWithinMs) / (now - clip.sentAt);
+        const carried = (clip.bytes * SOCKET.receiptTimeoutMs) / (now - clip.sentAt);
         windowBytes = Math.min(Math.max(carried, minBytes), maxBytes);
       }
       const hasWoken = wasLate;

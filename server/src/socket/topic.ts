@@ -1,26 +1,26 @@
-import type { ClientEvents, Outcome } from '@farhail/protocol';
+import type { ClientEvents, AckCallback } from '@farhail/protocol';
 import type { z } from 'zod';
 import type { Caller } from '../domain/sessions';
 import { problemFor } from '../faults';
 import type { Rate } from '../limits';
 import { parse } from '../middleware/parse';
 import type { Services } from '../services';
-import type { Phone } from './phones';
+import type { ClientConnection } from './connections';
 
 /** Handles one event. It never rejects: a failure is its result. */
 export type Listener = (
   payload: unknown,
-  phone: Phone,
+  connection: ClientConnection,
   services: Services,
-) => Promise<Parameters<Outcome>[0]>;
+) => Promise<Parameters<AckCallback>[0]>;
 
 /** One subject's part in the life of a socket. */
 export interface Topic {
   events: Partial<Record<keyof ClientEvents, Listener>>;
   /** Once, when the server is listening: the place for `tasks.repeat`. */
   afterStart?(services: Services): void;
-  afterWelcome?(phone: Phone, services: Services): Promise<void>;
-  afterDisconnect?(phone: Phone, services: Services): Promise<void>;
+  afterWelcome?(connection: ClientConnection, services: Services): Promise<void>;
+  afterDisconnect?(connection: ClientConnection, services: Services): Promise<void>;
   /** While the session still exists. */
   beforeSignOut?(caller: Caller, services: Services): Promise<void>;
 }
@@ -30,25 +30,25 @@ interface Options<Payload> {
   /** Null for an event that costs no more than counting it would. */
   rate?: Rate | null;
   /** Events that share a lane are handled one at a time, in the order they arrived. */
-  lane?: keyof Phone['lanes'];
+  lane?: keyof ClientConnection['lanes'];
 }
 
 export function listener<Payload>(
   { schema, rate = 'events', lane }: Options<Payload>,
-  action: (payload: Payload, phone: Phone, services: Services) => unknown,
+  action: (payload: Payload, connection: ClientConnection, services: Services) => unknown,
 ): Listener {
-  return async (raw, phone, services) => {
+  return async (raw, connection, services) => {
     try {
       services.tasks.refuseIfStopping();
       const payload = parse(schema, raw);
       const act = async () => {
-        if (rate) await services.limiter.spend(rate, phone.caller.userId);
-        return action(payload, phone, services);
+        if (rate) await services.limiter.spend(rate, connection.caller.userId);
+        return action(payload, connection, services);
       };
-      await (lane ? phone.lanes[lane](act) : act());
+      await (lane ? connection.lanes[lane](act) : act());
       return {};
     } catch (error) {
-      return { error: problemFor(error, phone.log) };
+      return { error: problemFor(error, connection.log) };
     }
   };
 }

@@ -7,7 +7,7 @@ import { openPhone, type Phone } from './phone';
 import { webUrl } from './webApp';
 
 export { expect };
-export { groupOf, signIn } from '../../support/people';
+export { createTestGroup, signIn } from '../../support/people';
 export { sendTone } from './clips';
 
 type Link = Awaited<ReturnType<typeof startLinkProxy>>;
@@ -19,7 +19,7 @@ interface Fixtures {
   /** A way to the server that the test can cut. */
   link: Link;
   /** Opens a phone with a tone of its own: signed in as `person`, or on Sign-in without one. */
-  phoneOf(
+  createTestClient(
     person?: TestPerson | null,
     options?: BrowserContextOptions & { via?: { url: string } },
   ): Promise<Phone>;
@@ -46,7 +46,7 @@ export const test = base.extend<Fixtures>({
     await link.close();
   },
 
-  async phoneOf({ browser, server }, provide) {
+  async createTestClient({ browser, server }, provide) {
     const pageErrors: Error[] = [];
     let opened = 0;
     await provide((person, { via = server, ...options } = {}) =>

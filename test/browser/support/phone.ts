@@ -42,8 +42,8 @@ function systemOf(page: Page) {
     /** On a new phone, only what is said after this plays by itself. */
     untilListening: () =>
       page.waitForFunction(() => {
-        const radio = window.farhailPhone?.services.client.state.getState().radio;
-        return radio?.connection.isOnline() && radio.queue.state.getState().hasSynced;
+        const session = window.farhailPhone?.services.client.state.getState().session;
+        return session?.connection.isOnline() && session.queue.state.getState().hasSynced;
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { befriend, groupOf, signIn } from '../../support/people';
+import { createAcceptedContact, createTestGroup, signIn } from '../../support/people';
 import { NO_LIMITS, startTestServer } from '../../support/server';
 import { online } from '../crew';
 import { PICTURE, sharePin } from '../social';
@@ -17,11 +17,11 @@ async function castPeople(server) {
 }
 
 async function busyGroup({ owner, admin, member, blocked, removed, bystander }, isPublic: boolean) {
-  const { id } = await groupOf(owner, [admin, member, blocked, removed, bystander]);
+  const { id } = await createTestGroup(owner, [admin, member, blocked, removed, bystander]);
   await owner.api.patchGroup(id, { isPublic });
   await owner.api.patchMember(id, admin.id, { role: 'admin' });
   for (const person of [owner, admin, member, blocked, removed]) await sharePin(person, id);
-  await admin.api.dropMember(id, removed.id);
+  await admin.api.deleteMembership(id, removed.id);
   const phone = await online(owner);
   await phone.talk(id);
   await phone.say(id, SECRET_WORDS);
@@ -62,12 +62,12 @@ export async function setStage() {
   await owner.api.patchAccount({ avatarKey: await owner.upload('photo', PICTURE) });
   const groups = { private: await busyGroup(people, false), public: await busyGroup(people, true) };
 
-  for (const name of SIGNED_IN) await befriend(people[name], friend);
-  const contact = await befriend(owner, member);
+  for (const name of SIGNED_IN) await createAcceptedContact(people[name], friend);
+  const contact = await createAcceptedContact(owner, member);
   await member.api.ring(contact.conversationId);
   await server.database.query(`update calls set expires_at = now() + interval '1 day'`);
-  const request = await asker.api.askContact({ userCode: owner.user.userCode });
-  const { conversationId: blockedChat } = await befriend(owner, blocked);
+  const request = await asker.api.createContactRequest({ userCode: owner.user.userCode });
+  const { conversationId: blockedChat } = await createAcceptedContact(owner, blocked);
   await owner.api.block(blocked.id);
   await server.database.query(`update shares set expires_at = now() + interval '1 day'`);
   return {

@@ -41,7 +41,7 @@ export const message = (
 });
 
 export const VOICE_SLOT = { kind: 'voice', contentType: CLIP.contentType, size: SHORT_CLIP.length };
-const ownersSlot = ({ people }) => people.owner.api.takeSlot(VOICE_SLOT);
+const ownersSlot = ({ people }) => people.owner.api.createUploadSlot(VOICE_SLOT);
 
 export function signedLink(param: string, link: string) {
   const [path, query] = link.split('?');

@@ -1,10 +1,10 @@
-import type { Clock, Line, Transport } from '@farhail/core';
+import type { Clock, SocketHandle, Transport } from '@farhail/core';
 
 export type AppProcess = ReturnType<typeof createAppProcess>;
 
 /** One run of the app, and what a phone can do to it: freeze its timers, suspend it or kill it. */
 export function createAppProcess(clock: Clock) {
-  const lines = new Set<Line>();
+  const lines = new Set<SocketHandle>();
   const timerCancellers = new Set<() => void>();
   let state: 'running' | 'timersFrozen' | 'suspended' | 'dead' = 'running';
   let held: { work(): void; isTimer: boolean }[] = [];
@@ -32,7 +32,7 @@ export function createAppProcess(clock: Clock) {
       if (state === 'dead') return;
       state = next;
       if (next === 'dead') {
-        lines.forEach((line) => line.hangUp());
+        lines.forEach((line) => line.disconnect());
         timerCancellers.forEach((cancel) => cancel());
       }
       const waiting = held;
@@ -58,9 +58,9 @@ export function createAppProcess(clock: Clock) {
       resolve: transport.resolve,
       request: (request) =>
         state === 'dead' ? new Promise(() => {}) : receive(transport.request(request)),
-      dial(token, handlers) {
+      openSocket(token, handlers) {
         const whileOpen = (work: () => void) => run(() => lines.has(line) && work());
-        const line = transport.dial(token, {
+        const line = transport.openSocket(token, {
           onEvent: (name, ...args) => whileOpen(() => handlers.onEvent(name, ...args)),
           onPing: () => whileOpen(handlers.onPing),
           onClose: (reason) => whileOpen(() => handlers.onClose(reason)),
@@ -68,9 +68,9 @@ export function createAppProcess(clock: Clock) {
         lines.add(line);
         return {
           emit: line.emit,
-          hangUp() {
+          disconnect() {
             lines.delete(line);
-            line.hangUp();
+            line.disconnect();
           },
         };
       },

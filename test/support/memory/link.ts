@@ -1,11 +1,11 @@
 import {
-  Unreachable,
+  NetworkError,
   type HttpRequest,
-  type Line,
-  type LineHandlers,
+  type SocketHandle,
+  type SocketHandlers,
   type Transport,
 } from '@farhail/core';
-import { SOCKET, type Refusal } from '@farhail/protocol';
+import { SOCKET, type ApiError } from '@farhail/protocol';
 import type { MemoryServer } from './server';
 import { answerRequest, refusalReply } from './serverRoutes';
 import { acceptSocket } from './serverSocket';
@@ -41,7 +41,7 @@ export function createMemoryLink(server: MemoryServer) {
     { signal, timeoutMs, size }: { signal?: AbortSignal; timeoutMs?: number; size?: number },
   ) {
     return new Promise<Reply>((resolve, reject) => {
-      const { up, down, reset, close } = connect(() => reject(new Unreachable()));
+      const { up, down, reset, close } = connect(() => reject(new NetworkError()));
       const cancelTimeout = timeoutMs ? clock.setTimer(timeoutMs, reset) : null;
       signal?.addEventListener('abort', reset);
       if (signal?.aborted) reset();
@@ -58,8 +58,8 @@ export function createMemoryLink(server: MemoryServer) {
     });
   }
 
-  function dial(token: string, handlers: LineHandlers): Line {
-    let listener: LineHandlers | null = handlers;
+  function openSocket(token: string, handlers: SocketHandlers): SocketHandle {
+    let listener: SocketHandlers | null = handlers;
     let accepted: ReturnType<typeof acceptSocket> | undefined;
     let stopPings = () => {};
     const { up, down, reset } = connect(() => {
@@ -69,7 +69,7 @@ export function createMemoryLink(server: MemoryServer) {
     });
 
     function pingLater() {
-      stopPings = clock.setTimer(SOCKET.pingEveryMs, () => {
+      stopPings = clock.setTimer(SOCKET.pingIntervalMs, () => {
         down(() => listener?.onPing());
         pingLater();
       });
@@ -96,7 +96,7 @@ export function createMemoryLink(server: MemoryServer) {
         link.emitted.push({ name, payload, at: clock.now() });
         link.mostUnconfirmed = Math.max(link.mostUnconfirmed, (link.unconfirmed += size));
         up(() => {
-          const error = link.refuses(name, payload)?.toProblem();
+          const error = link.refuses(name, payload)?.toErrorBody();
           if (!error) accepted?.events[name]?.(payload);
           else if (name === 'send') emit('ack', { clientId: payload.clientId, error });
           if (!outcome) return;
@@ -106,12 +106,12 @@ export function createMemoryLink(server: MemoryServer) {
           });
         }, size);
       },
-      hangUp() {
+      disconnect() {
         listener = null;
         stopPings();
         // What is already on its way still arrives.
         up(reset);
-        clock.setTimer(SOCKET.silenceLimitMs, reset);
+        clock.setTimer(SOCKET.idleTimeoutMs, reset);
       },
     };
   }
@@ -126,7 +126,7 @@ export function createMemoryLink(server: MemoryServer) {
   }
 
   const link = {
-    transport: { dial, request, resolve: (url) => url } satisfies Transport,
+    transport: { openSocket, request, resolve: (url) => url } satisfies Transport,
     /** One way. */
     latencyMs: () => 10,
     /** For each connection, each way. Only sound and files take room. */
@@ -134,7 +134,7 @@ export function createMemoryLink(server: MemoryServer) {
     /** A server event leaves once after each of these delays: none loses it, and two repeat it. */
     copiesOf: (_name: string, _payload): number[] => [0],
     /** Sees each client event or route, as in `POST /media`, when it arrives, and may refuse it. */
-    refuses: (_name: string, _payload): Refusal | undefined => undefined,
+    refuses: (_name: string, _payload): ApiError | undefined => undefined,
 
     requests: [] as string[],
     emitted: [] as { name: string; payload; at: number }[],

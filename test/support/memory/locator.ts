@@ -1,4 +1,4 @@
-import type { Locator, Permission } from '@farhail/core';
+import type { LocationProvider, Permission } from '@farhail/core';
 import { createNanoEvents } from 'nanoevents';
 
 const METRES_PER_DEGREE = 111_195;
@@ -20,13 +20,13 @@ export function createFakeLocator() {
 
     locator: {
       permission: async () => gps.permission,
-      askPermission: async () => gps.permission,
+      requestAccess: async () => gps.permission,
       locate: () => new Promise((resolve) => events.on('fix', resolve)),
       watch: () => () => {},
       startTask: async () => void (gps.hasTask = true),
       stopTask: async () => void (gps.hasTask = false),
       onFix: (handler) => events.on('fix', handler),
-    } satisfies Locator,
+    } satisfies LocationProvider,
   };
   return gps;
 }

@@ -4,8 +4,8 @@ import {
   type Client,
   type Clock,
   type Device,
-  type Note,
-  type StandbyEvents,
+  type UserNotice,
+  type BackgroundAudioEvents,
   type Transport,
 } from '@farhail/core';
 import type { PushAlert } from '@farhail/protocol';
@@ -63,10 +63,10 @@ export function createFakePhone({
         onVisibleChange: (handler) => system.on('visible', handler),
         onNetworkChange: (handler) => system.on('network', handler),
       },
-      standby: {
-        start: (events) => void (phone.standby = events),
-        stop: () => void (phone.standby = null),
-        describe: (...lines) => void (phone.lockScreen = lines),
+      backgroundAudio: {
+        start: (events) => void (phone.backgroundAudio = events),
+        stop: () => void (phone.backgroundAudio = null),
+        setLockScreenMetadata: (...lines) => void (phone.lockScreen = lines),
       },
       push: {
         register: async () => phone.pushToken,
@@ -86,18 +86,18 @@ export function createFakePhone({
     pushToken: `push-${chance.uuid()}`,
     clockAheadMs: 0,
     /** Set while the background audio session is on. */
-    standby: null as StandbyEvents | null,
+    backgroundAudio: null as BackgroundAudioEvents | null,
     lockScreen: [] as string[],
     /** Every notification that sounded. */
     tones: [] as PushAlert[],
-    notes: [] as Note[],
+    notes: [] as UserNotice[],
 
     isSignedIn: () => !app.isDead() && phone.client?.state.getState().phase === 'signedIn',
 
-    get radio() {
+    get session() {
       const state = phone.client.state.getState();
       if (state.phase !== 'signedIn') throw new Error(`The app is ${state.phase}.`);
-      return state.radio;
+      return state.session;
     },
 
     /** Starts the app, after killing it if it runs. */
@@ -109,7 +109,7 @@ export function createFakePhone({
       phone.client = createClient(device(), app.connect(transport));
       phone.client.state.subscribe((state) => {
         if (state.phase === 'signedIn')
-          state.radio.happenings.on('note', (note) => phone.notes.push(note));
+          state.session.sessionEvents.on('note', (note) => phone.notes.push(note));
       });
       return phone.client.start();
     },
@@ -119,7 +119,7 @@ export function createFakePhone({
       app.become('dead');
       speaker.interrupt();
       microphone.isOn = false;
-      phone.standby = null;
+      phone.backgroundAudio = null;
     },
 
     lock: () => announce('visible', (visible = false)),

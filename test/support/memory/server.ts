@@ -1,7 +1,7 @@
-import type { Clock, LineHandlers } from '@farhail/core';
+import type { Clock, SocketHandlers } from '@farhail/core';
 import {
-  MEDIA_LINK_LIFE_MS,
-  Refusal,
+  SIGNED_URL_TTL_MS,
+  ApiError,
   SOCKET,
   type Account,
   type Conversation,
@@ -23,7 +23,7 @@ interface Group {
 
 export interface ServerSocket {
   userId: string;
-  emit: LineHandlers['onEvent'];
+  emit: SocketHandlers['onEvent'];
 }
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
@@ -46,7 +46,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
   function membership(conversationId: string, userId: string) {
     const group = groups.get(conversationId);
     const member = group?.members.get(userId);
-    if (!group || !member) throw new Refusal('not_a_member', 'You are not in this conversation.');
+    if (!group || !member) throw new ApiError('not_a_member', 'You are not in this conversation.');
     return { group, member };
   }
 
@@ -55,7 +55,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     if (blockedBy(userId).includes(senderId!)) return { conversationId, seq, hidden: true };
     return {
       ...message,
-      mediaUrl: mediaKey && `/media/${mediaKey}/${clock.now() + MEDIA_LINK_LIFE_MS}`,
+      mediaUrl: mediaKey && `/media/${mediaKey}/${clock.now() + SIGNED_URL_TTL_MS}`,
     };
   }
 

@@ -1,10 +1,10 @@
 import type { HttpRequest } from '@farhail/core';
-import { ERROR_STATUS, PAGE_SIZE, Refusal, type HistoryQuery } from '@farhail/protocol';
+import { ERROR_STATUS, PAGE_SIZE, ApiError, type HistoryQuery } from '@farhail/protocol';
 import type { MemoryServer } from './server';
 
-export const refusalReply = (refusal: Refusal) => ({
+export const refusalReply = (refusal: ApiError) => ({
   status: ERROR_STATUS[refusal.code],
-  data: { error: refusal.toProblem() },
+  data: { error: refusal.toErrorBody() },
 });
 
 /** Answers the routes that the radio itself calls. */
@@ -15,9 +15,9 @@ export function answerRequest(server: MemoryServer, request: HttpRequest) {
       const match = `${request.method} ${request.path}`.match(pattern);
       if (match) return { status: 200, data: answer(match[1], match[2]) };
     }
-    throw new Refusal('not_found', 'There is no such route.');
+    throw new ApiError('not_found', 'There is no such route.');
   } catch (error) {
-    if (error instanceof Refusal) return refusalReply(error);
+    if (error instanceof ApiError) return refusalReply(error);
     throw error;
   }
 }
@@ -30,15 +30,15 @@ function routes(
 
   function me() {
     const userId = server.tokens.get(token);
-    if (!userId) throw new Refusal('unauthorized', 'Sign in again.');
+    if (!userId) throw new ApiError('unauthorized', 'Sign in again.');
     return userId;
   }
 
   return {
     'GET /media/:key/:expiry'(key, expiry) {
       if (Number(expiry) < server.clock.now())
-        throw new Refusal('bad_link', 'The link has expired.');
-      if (!server.media.has(key)) throw new Refusal('not_found', 'The file is gone.');
+        throw new ApiError('bad_link', 'The link has expired.');
+      if (!server.media.has(key)) throw new ApiError('not_found', 'The file is gone.');
       return server.media.get(key);
     },
     'POST /media'() {

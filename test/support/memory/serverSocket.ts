@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { Piece, Refusal, SendRequest, SOCKET, type ClientEvents } from '@farhail/protocol';
+import { UploadChunk, ApiError, SendRequest, SOCKET, type ClientEvents } from '@farhail/protocol';
 import type { MemoryServer, ServerSocket } from './server';
 
 /** The server's end of one socket. Pieces live no longer than it does. */
 export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
   const { userId, emit } = socket;
-  const openClips = new Map<string, Piece[]>();
+  const openClips = new Map<string, UploadChunk[]>();
 
   function assemble({ mediaKey, size = 0, sha256 }: Extract<SendRequest, { kind: 'voice' }>) {
     const file = Buffer.alloc(size);
@@ -28,7 +28,7 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       'mediaKey' in request &&
       !(server.media.has(request.mediaKey) && server.slots.delete(request.mediaKey))
     )
-      throw new Refusal('upload_incomplete', 'The upload did not finish.');
+      throw new ApiError('upload_incomplete', 'The upload did not finish.');
     return server.post(request.conversationId, userId, request);
   }
 
@@ -39,12 +39,15 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
         const message = write(SendRequest.parse(request));
         emit('ack', { clientId, message: { ...message, ...server.entryFor(userId, message) } });
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        emit('ack', { clientId, error: error.toProblem() });
+        if (!(error instanceof ApiError)) throw error;
+        emit('ack', { clientId, error: error.toErrorBody() });
       }
     },
     piece(piece) {
-      openClips.set(piece.mediaKey, [...(openClips.get(piece.mediaKey) ?? []), Piece.parse(piece)]);
+      openClips.set(piece.mediaKey, [
+        ...(openClips.get(piece.mediaKey) ?? []),
+        UploadChunk.parse(piece),
+      ]);
       if (openClips.size > SOCKET.maxOpenClips) openClips.delete([...openClips.keys()][0]);
     },
     discard({ mediaKey }) {

@@ -43,7 +43,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
       const wait = (ms: number) => app.receive(new Promise<void>((go) => clock.setTimer(ms, go)));
       return {
         permission: async () => microphone.permission,
-        askPermission: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
+        requestAccess: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
         async open({ onLevel, onInterrupted }) {
           const { words } = microphone;
           if (microphone.isOn || microphone.fault === 'open') throw new Error('No microphone.');

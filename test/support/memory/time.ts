@@ -23,7 +23,7 @@ export function createFakeTime(start = Date.parse('2030-06-01T08:00:00Z')) {
     },
 
     /** Runs each timer that falls due, and lets its promises settle before the next. */
-    async pass(ms: number) {
+    async advanceTime(ms: number) {
       const end = now + ms;
       await promisesSettled();
       for (let timer; (timer = timers.at(-1)) && timer.dueAt <= end;) {

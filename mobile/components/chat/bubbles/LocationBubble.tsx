@@ -1,9 +1,9 @@
 import { Position } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useRadio } from '../../../context/radio';
+import { useClientSession } from '../../../context/clientSession';
 import { useGoTo } from '../../../hooks/useGoTo';
-import { timeOrDayOf } from '../../../utils/time';
-import { Icon, Text, Touch } from '../../base';
+import { formatTimeOrDay } from '../../../utils/time';
+import { Icon, Text, BasePressable } from '../../base';
 import { Bubble, type BubbleProps } from './Bubble';
 
 // Four decimals are about ten metres.
@@ -11,18 +11,18 @@ const degrees = (value: number, plus: string, minus: string) =>
   `${Math.abs(value).toFixed(4)}°\u00a0${value < 0 ? minus : plus}`;
 
 export function LocationBubble({ message, isOwn }: BubbleProps) {
-  const { scheduler } = useRadio();
+  const { scheduler } = useClientSession();
   const goTo = useGoTo();
   const { id, conversationId, senderName, createdAt } = message;
   const { lat, lng } = Position.parse(message);
 
   function open() {
-    const when = timeOrDayOf(createdAt, scheduler.serverNow());
+    const when = formatTimeOrDay(createdAt, scheduler.serverNow());
     goTo.map(conversationId, { id, lat, lng, senderName, when });
   }
 
   return (
-    <Touch
+    <BasePressable
       aria-label={isOwn ? 'Your location' : `Location from ${senderName}`}
       accessibilityHint="Opens the map"
       onPress={open}
@@ -41,6 +41,6 @@ export function LocationBubble({ message, isOwn }: BubbleProps) {
           </Text>
         </View>
       </Bubble>
-    </Touch>
+    </BasePressable>
   );
 }

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../../context/radio';
+import { useClientSession } from '../../../context/clientSession';
 import { useMediaLink } from '../../../hooks/useMediaLink';
 import type { StackNavigation } from '../../../navigation/routes';
-import { wholeSeconds } from '../../../utils/time';
+import { roundToSeconds } from '../../../utils/time';
 import { keyOf } from '../../../utils/timelineRows';
 import { counted, spoken } from '../../../utils/words';
-import { Icon, IconButton, Text, Touch } from '../../base';
+import { Icon, IconButton, Text, BasePressable } from '../../base';
 import { LinkedPicture, ProgressBar, VideoLength } from '../../media';
 import { DeleteUnsentSheet } from '../DeleteUnsentSheet';
 import { Bubble, type BubbleProps } from './Bubble';
@@ -43,10 +43,10 @@ function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
   const link = useMediaLink(message, isVideo ? 'poster' : 'file');
   const [isLoaded, setLoaded] = useState(false);
   return (
-    <Touch
+    <BasePressable
       aria-label={spoken(
         `${isVideo ? 'Play' : 'Open'} ${isOwn ? `your ${kind}` : `${kind} from ${senderName}`}`,
-        isVideo && counted(wholeSeconds(durationMs ?? 0), 'second'),
+        isVideo && counted(roundToSeconds(durationMs ?? 0), 'second'),
       )}
       onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: keyOf(message) })}
     >
@@ -62,7 +62,7 @@ function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
           </>
         )}
       </View>
-    </Touch>
+    </BasePressable>
   );
 }
 
@@ -81,7 +81,7 @@ function Absence({ hasFailed }: { hasFailed: boolean }) {
 
 function UploadLine({ message: { clientId, kind } }: { message: LocalMessage }) {
   const [isAsking, setAsking] = useState(false);
-  const percent = useStore(useRadio().outbox.upload, (upload) =>
+  const percent = useStore(useClientSession().outbox.upload, (upload) =>
     upload.clientId === clientId ? Math.floor(100 * upload.fraction) : null,
   );
   return (

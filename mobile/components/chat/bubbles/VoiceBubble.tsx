@@ -1,11 +1,11 @@
 import { isUnheard } from '@farhail/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRadio } from '../../../context/radio';
+import { useClientSession } from '../../../context/clientSession';
 import { useClipPhase } from '../../../hooks/useClipPhase';
-import { wholeSeconds } from '../../../utils/time';
+import { roundToSeconds } from '../../../utils/time';
 import { counted, spoken } from '../../../utils/words';
-import { Touch } from '../../base';
+import { BasePressable } from '../../base';
 import { ClipTime, PlayDisc, Waveform } from '../../listening';
 import { SaveClipButton } from '../SaveClip';
 import { Bubble, type BubbleProps } from './Bubble';
@@ -13,17 +13,17 @@ import { Bubble, type BubbleProps } from './Bubble';
 const MORE = [{ name: 'longpress', label: 'More' }];
 
 export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
-  const { playback, queue } = useRadio();
+  const { playback, queue } = useClientSession();
   const unheard = useStore(queue.state, (state) => isUnheard(state, message));
   const phase = useClipPhase(message);
   const isCurrent = phase !== null;
 
   return (
     <View>
-      <Touch
+      <BasePressable
         aria-label={spoken(
           `${isCurrent ? 'Stop' : 'Play'} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
-          counted(wholeSeconds(message.durationMs ?? 0), 'second'),
+          counted(roundToSeconds(message.durationMs ?? 0), 'second'),
           unheard && 'unheard',
         )}
         onPress={() => (isCurrent ? playback.skip() : playback.replay(message))}
@@ -42,7 +42,7 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
             </View>
           </View>
         </Bubble>
-      </Touch>
+      </BasePressable>
       <SaveClipButton key={message.id} clip={message} />
     </View>
   );

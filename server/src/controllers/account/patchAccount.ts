@@ -1,7 +1,7 @@
 import { AccountPatch } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
-import { accountOf } from '../../domain/accounts';
+import { getAccount } from '../../domain/accounts';
 import { commit, lockPeople } from '../../domain/change';
 import { announceProfile } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
@@ -24,7 +24,7 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
   });
   services.tasks.run(eraseSlots(services, unusedSlots));
 
-  const account = await accountOf(services, caller);
+  const account = await getAccount(services, caller);
   services.notify([userId], 'account', account);
   if (Object.keys(profile).length || avatarKey !== undefined)
     await announceProfile(services, userId);

@@ -1,4 +1,4 @@
-import { accountOf } from '../../domain/accounts';
+import { getAccount } from '../../domain/accounts';
 import { handler } from '../../middleware/handler';
 
-export const showAccount = handler({}, ({ caller }, services) => accountOf(services, caller));
+export const showAccount = handler({}, ({ caller }, services) => getAccount(services, caller));

@@ -1,4 +1,4 @@
-import { CodeRequest, Refusal } from '@farhail/protocol';
+import { CodeRequest, ApiError } from '@farhail/protocol';
 import { keepCode, randomCode } from '../../domain/signInCodes';
 import { Outage } from '../../faults';
 import { signInMail } from '../../mail/signInMail';
@@ -14,7 +14,7 @@ export const mailCode = openHandler(
     await mailer.send(signInMail(email, code)).catch(async (error: unknown) => {
       // A code that was never sent neither counts nor replaces the last one.
       for (const rate of RATES) await limiter.refund(rate, email);
-      throw error instanceof Refusal ? error : new Outage('mail server', error);
+      throw error instanceof ApiError ? error : new Outage('mail server', error);
     });
     await keepCode(db, sign, email, code);
   },

@@ -1,4 +1,4 @@
-import { Refusal, SignInRequest, type Session } from '@farhail/protocol';
+import { ApiError, SignInRequest, type Session } from '@farhail/protocol';
 import { findOrRegister } from '../../domain/accounts';
 import { toAccount } from '../../domain/people';
 import { openSession } from '../../domain/sessions';
@@ -15,7 +15,7 @@ export const signIn = openHandler(
       return { token: await openSession(tx, user.id), user: toAccount(user, links) };
     });
     if (!session)
-      throw new Refusal(
+      throw new ApiError(
         'wrong_code',
         'That code is wrong or has expired. Check it, or ask for a new one.',
       );

@@ -1,15 +1,18 @@
-import type { Page, Person } from '@farhail/protocol';
+import type { Page, PublicProfile } from '@farhail/protocol';
 import { desc, eq } from 'drizzle-orm';
 import { blocks, users } from '../../db/schema';
 import { personColumns, toPerson } from '../../domain/people';
 import { handler } from '../../middleware/handler';
 
-export const listBlocks = handler({}, async ({ caller }, { db, links }): Promise<Page<Person>> => {
-  const rows = await db
-    .select(personColumns)
-    .from(blocks)
-    .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(eq(blocks.blockerId, caller.userId))
-    .orderBy(desc(blocks.createdAt));
-  return { items: rows.map((row) => toPerson(row, links)), next: null };
-});
+export const listBlocks = handler(
+  {},
+  async ({ caller }, { db, links }): Promise<Page<PublicProfile>> => {
+    const rows = await db
+      .select(personColumns)
+      .from(blocks)
+      .innerJoin(users, eq(users.id, blocks.blockedId))
+      .where(eq(blocks.blockerId, caller.userId))
+      .orderBy(desc(blocks.createdAt));
+    return { items: rows.map((row) => toPerson(row, links)), next: null };
+  },
+);

@@ -1,10 +1,10 @@
 import { GroupQuery } from '@farhail/protocol';
-import { accountOf } from '../../domain/accounts';
+import { getAccount } from '../../domain/accounts';
 import { pageOfGroups } from '../../domain/discovery/finding';
 import { handler } from '../../middleware/handler';
 
 export const findGroups = handler(
   { query: GroupQuery, rate: 'searches' },
   async ({ query, caller }, services) =>
-    pageOfGroups(services.db, await accountOf(services, caller), query),
+    pageOfGroups(services.db, await getAccount(services, caller), query),
 );

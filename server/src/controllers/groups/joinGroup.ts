@@ -1,9 +1,9 @@
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import { and, eq } from 'drizzle-orm';
 import { removals } from '../../db/schema';
 import { commit, lockPeople } from '../../domain/change';
-import { announceOwnView } from '../../domain/conversationView';
-import { admit } from '../../domain/groups/roster';
+import { emitOwnConversationView } from '../../domain/conversationView';
+import { insertMemberships } from '../../domain/groups/roster';
 import { lockConversation, requireMember } from '../../domain/guard';
 import { handler, IdParams } from '../../middleware/handler';
 
@@ -18,11 +18,11 @@ export const joinGroup = handler(
       if (
         await db.$count(removals, and(eq(removals.conversationId, id), eq(removals.userId, userId)))
       )
-        throw new Refusal(
+        throw new ApiError(
           'removed',
           'You were removed from this group, and need an invitation to come back.',
         );
-      await admit(change, group, [userId], { firstSeq: group.publicFromSeq });
-      return announceOwnView(change, id, userId);
+      await insertMemberships(change, group, [userId], { firstSeq: group.publicFromSeq });
+      return emitOwnConversationView(change, id, userId);
     }),
 );

@@ -1,6 +1,6 @@
 import { GroupPatch } from '@farhail/protocol';
 import { commit } from '../../domain/change';
-import { announceOwnView } from '../../domain/conversationView';
+import { emitOwnConversationView } from '../../domain/conversationView';
 import { editDetails } from '../../domain/groups/details';
 import { lockOwnGroup } from '../../domain/groups/roles';
 import { handler, IdParams } from '../../middleware/handler';
@@ -10,6 +10,6 @@ export const patchGroup = handler(
   ({ params: { id }, body, caller: { userId } }, services) =>
     commit(services, async (change) => {
       await editDetails(change, await lockOwnGroup(change, id, userId), body);
-      return announceOwnView(change, id, userId);
+      return emitOwnConversationView(change, id, userId);
     }),
 );

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { MEDIA_LINK_LIFE_MS, Refusal, SECOND } from '@farhail/protocol';
+import { SIGNED_URL_TTL_MS, ApiError, SECOND } from '@farhail/protocol';
 import type { Request, Response } from 'express';
 import { CONTENT_TYPES, splitFileName, type Format } from '../../domain/media/formats';
 import { describeError, Outage } from '../../faults';
@@ -20,7 +20,7 @@ function writeHead(response: Response, format: Format, size: number, range?: Byt
     'Content-Type': CONTENT_TYPES[format],
     'Content-Length': range ? range.end - range.start + 1 : size,
     'Accept-Ranges': 'bytes',
-    'Cache-Control': `private, max-age=${MEDIA_LINK_LIFE_MS / SECOND}, immutable`,
+    'Cache-Control': `private, max-age=${SIGNED_URL_TTL_MS / SECOND}, immutable`,
     ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${size}` }),
   });
 }
@@ -33,7 +33,7 @@ export const serveFile: Handler = async (request, response, { links, store, hotC
 
   const clip = format === 'm4a' ? await hotClips.fetch(key).catch(storeIsAway) : undefined;
   const size = clip?.length ?? (await store.size(key).catch(storeIsAway));
-  if (size === null) throw new Refusal('not_found', 'This file is no longer available.');
+  if (size === null) throw new ApiError('not_found', 'This file is no longer available.');
   const range = rangeOf(request, size);
   if (range === 'unsatisfiable')
     return void response.writeHead(416, { 'Content-Range': `bytes */${size}` }).end();

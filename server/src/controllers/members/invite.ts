@@ -1,11 +1,11 @@
-import { Invitation, mayInvite, Refusal } from '@farhail/protocol';
+import { Invitation, canInviteMember, ApiError } from '@farhail/protocol';
 import { and, eq } from 'drizzle-orm';
 import { removals, users } from '../../db/schema';
 import { isAnyOf } from '../../db/sql';
-import { accountOf } from '../../domain/accounts';
+import { getAccount } from '../../domain/accounts';
 import { commit, lockPeople, type Change } from '../../domain/change';
-import { announceViews, viewOne } from '../../domain/conversationView';
-import { admit, lockGroup } from '../../domain/groups/roster';
+import { emitConversationViews, getConversationView } from '../../domain/conversationView';
+import { insertMemberships, lockGroup } from '../../domain/groups/roster';
 import { areInTouch } from '../../domain/relations';
 import { handler, IdParams } from '../../middleware/handler';
 
@@ -15,7 +15,7 @@ async function requireContacts({ db }: Change, userId: string, otherIds: string[
     and(isAnyOf(users.id, otherIds), areInTouch(userId, users.id)),
   );
   if (inTouch < new Set(otherIds).size)
-    throw new Refusal('forbidden', 'You can invite only your contacts.');
+    throw new ApiError('forbidden', 'You can invite only your contacts.');
 }
 
 export const invite = handler(
@@ -24,19 +24,19 @@ export const invite = handler(
     commit(services, async (change) => {
       await lockPeople(change, caller.userId, userIds);
       const { conversation, membership } = await lockGroup(change, id, caller.userId);
-      if (!mayInvite(membership.role))
-        throw new Refusal('forbidden', 'Only the owner and admins can invite.');
+      if (!canInviteMember(membership.role))
+        throw new ApiError('forbidden', 'Only the owner and admins can invite.');
       await requireContacts(change, caller.userId, userIds);
 
-      const { displayName } = await accountOf(change, caller);
-      const addedIds = await admit(change, conversation, userIds, {
+      const { displayName } = await getAccount(change, caller);
+      const addedIds = await insertMemberships(change, conversation, userIds, {
         invitedBy: caller.userId,
         notice: { kind: 'added', byName: displayName, at: new Date().toISOString() },
       });
       await change.db
         .delete(removals)
         .where(and(eq(removals.conversationId, id), isAnyOf(removals.userId, addedIds)));
-      await announceViews(change, id, addedIds);
-      return viewOne(change, id, caller.userId);
+      await emitConversationViews(change, id, addedIds);
+      return getConversationView(change, id, caller.userId);
     }),
 );

@@ -1,5 +1,5 @@
 import type { Member, Page } from '@farhail/protocol';
-import { rosterOf } from '../../domain/groups/roster';
+import { listConversationMembers } from '../../domain/groups/roster';
 import { requireMember } from '../../domain/guard';
 import { handler, IdParams } from '../../middleware/handler';
 
@@ -7,6 +7,6 @@ export const listMembers = handler(
   { params: IdParams },
   async ({ params, caller }, services): Promise<Page<Member>> => {
     await requireMember(services.db, params.id, caller.userId);
-    return { items: await rosterOf(services, params.id), next: null };
+    return { items: await listConversationMembers(services, params.id), next: null };
   },
 );

@@ -1,21 +1,26 @@
-import { mayChangeRole, MemberPatch, Refusal, type Role } from '@farhail/protocol';
+import { canChangeRole, MemberPatch, ApiError, type Role } from '@farhail/protocol';
 import { memberships } from '../../db/schema';
 import { commit, type Change } from '../../domain/change';
-import { announceOwnView } from '../../domain/conversationView';
+import { emitOwnConversationView } from '../../domain/conversationView';
 import { appoint, roleOf } from '../../domain/groups/roles';
-import { isMembership, lockConversation, requireMember, type Standing } from '../../domain/guard';
+import {
+  isMembership,
+  lockConversation,
+  requireMember,
+  type MemberAccess,
+} from '../../domain/guard';
 import { handler } from '../../middleware/handler';
 import { isOneself, MemberParams } from './memberParams';
 
 async function changeRole(
   change: Change,
-  { conversation, membership }: Standing,
+  { conversation, membership }: MemberAccess,
   userId: string,
   role: Role,
 ) {
   const current = await roleOf(change, conversation.id, userId);
-  if (!mayChangeRole(membership.role, current, role))
-    throw new Refusal(
+  if (!canChangeRole(membership.role, current, role))
+    throw new ApiError(
       'forbidden',
       current === role ? 'They already have that role.' : 'You cannot give them that role.',
     );
@@ -31,10 +36,10 @@ export const patchMember = handler(
       const standing = await requireMember(db, id, caller.userId);
       const isOwn = isOneself(userId, caller);
       if (Object.keys(own).length) {
-        if (!isOwn) throw new Refusal('forbidden', 'You can change this only for yourself.');
+        if (!isOwn) throw new ApiError('forbidden', 'You can change this only for yourself.');
         await db.update(memberships).set(own).where(isMembership(id, caller.userId));
       }
       if (role) await changeRole(change, standing, isOwn ? caller.userId : userId, role);
-      return announceOwnView(change, id, caller.userId);
+      return emitOwnConversationView(change, id, caller.userId);
     }),
 );

@@ -1,4 +1,4 @@
-import type { ConversationFacts, Notice, Restore, Role } from '@farhail/protocol';
+import type { ConversationMetadata, Notice, Restore, Role } from '@farhail/protocol';
 import { isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
@@ -19,7 +19,7 @@ export const conversations = pgTable(
   'conversations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    type: text().$type<ConversationFacts['type']>().notNull(),
+    type: text().$type<ConversationMetadata['type']>().notNull(),
     name: text(),
     /** The name as `foldForSearch` gives it. */
     searchName: text().notNull().default(''),

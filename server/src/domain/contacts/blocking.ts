@@ -1,4 +1,4 @@
-import { Refusal } from '@farhail/protocol';
+import { ApiError } from '@farhail/protocol';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { blocks, contacts, shares } from '../../db/schema';
@@ -37,9 +37,9 @@ async function announceBlocks({ db, notify }: Change, blockerId: string) {
 /** To the blocked person this looks like a removed contact, a declined request or a stopped share. */
 export async function imposeBlock(change: Change, blockerId: string, blockedId: string) {
   const { db, notify } = change;
-  if (blockedId === blockerId) throw new Refusal('invalid', 'You cannot block yourself.');
+  if (blockedId === blockerId) throw new ApiError('invalid', 'You cannot block yourself.');
   const existing = await lockPeople(change, blockerId, [blockedId]);
-  if (!existing.has(blockedId)) throw new Refusal('not_found', 'This account no longer exists.');
+  if (!existing.has(blockedId)) throw new ApiError('not_found', 'This account no longer exists.');
 
   const [tie] = await db
     .select()

@@ -1,8 +1,8 @@
 import type { Contact } from '@farhail/protocol';
 import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { contacts, conversations, memberships, users } from '../../db/schema';
-import type { Reader, Services } from '../../services';
-import { announceViewsWhere } from '../conversationView';
+import type { QueryContext, Services } from '../../services';
+import { emitConversationViewsWhere } from '../conversationView';
 import { personColumns, toPerson } from '../people';
 import { pairKeyOf } from './directChats';
 
@@ -13,7 +13,7 @@ export const isListedFor = (userId: string) =>
   and(or(eq(requesterId, userId), eq(addresseeId, userId)), ne(status, 'declined'));
 
 export async function contactsOf(
-  { db, links }: Reader,
+  { db, links }: QueryContext,
   userId: string,
   which?: SQL,
 ): Promise<Contact[]> {
@@ -62,6 +62,6 @@ export async function announceProfile(services: Services, userId: string) {
     sql`${memberships.conversationId} = any(array(${directChats}))`,
     ne(memberships.userId, userId),
   );
-  await announceViewsWhere(services, isPeer);
+  await emitConversationViewsWhere(services, isPeer);
   await tellContactsOf(services, userId);
 }

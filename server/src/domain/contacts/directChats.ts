@@ -3,7 +3,7 @@ import { calls, conversations, memberships, shares } from '../../db/schema';
 import { theRow } from '../../db/sql';
 import { endCalls } from '../calls';
 import type { Change } from '../change';
-import { announceViews } from '../conversationView';
+import { emitConversationViews } from '../conversationView';
 import { endShares } from '../shares';
 
 export type Pair = [string, string];
@@ -30,7 +30,7 @@ export async function openDirectChat(change: Change, pair: Pair) {
     .insert(memberships)
     .values(pair.map((userId) => ({ conversationId, userId })))
     .onConflictDoNothing();
-  await announceViews(change, conversationId, pair);
+  await emitConversationViews(change, conversationId, pair);
 }
 
 /** For two who are no longer contacts: the history stays, and all that is live ends. */
@@ -38,5 +38,5 @@ export async function closeDirectChat(change: Change, pair: Pair) {
   const conversationId = await lockDirectChat(change, pair);
   await endShares(change, eq(shares.conversationId, conversationId));
   await endCalls(change, eq(calls.conversationId, conversationId));
-  await announceViews(change, conversationId, pair);
+  await emitConversationViews(change, conversationId, pair);
 }

@@ -1,4 +1,4 @@
-import { DECLINED_REQUEST_PAUSE_MS, Refusal, type ContactRequest } from '@farhail/protocol';
+import { DECLINED_REQUEST_COOLDOWN_MS, ApiError, type ContactRequest } from '@farhail/protocol';
 import { and, count, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { contacts, conversations, memberships, users, type ContactRecord } from '../../db/schema';
@@ -8,11 +8,11 @@ import { isBlocking } from './blocking';
 import { answerTie } from './ties';
 
 /** One refusal for a block, a declined request and a person out of reach, so that none stands out. */
-const notNow = () => new Refusal('forbidden', 'You cannot send this person a request right now.');
+const notNow = () => new ApiError('forbidden', 'You cannot send this person a request right now.');
 
 async function ownerOfCode(db: Database, userCode = '') {
   const [owner] = await db.select({ id: users.id }).from(users).where(eq(users.userCode, userCode));
-  if (!owner) throw new Refusal('unknown_code', 'Nobody has that code. Check it and try again.');
+  if (!owner) throw new ApiError('unknown_code', 'Nobody has that code. Check it and try again.');
   return owner.id;
 }
 
@@ -29,7 +29,7 @@ async function sharePublicGroup(db: Database, userIds: string[]) {
 
 const isPausedFor = (userId: string, declined: ContactRecord) =>
   declined.requesterId === userId &&
-  Date.now() - Number(declined.answeredAt) < DECLINED_REQUEST_PAUSE_MS;
+  Date.now() - Number(declined.answeredAt) < DECLINED_REQUEST_COOLDOWN_MS;
 
 /** Asking again changes nothing, and asking someone who has asked you accepts. Returns who was asked. */
 export async function requestContact(
@@ -40,10 +40,13 @@ export async function requestContact(
   const { db } = change;
   const addresseeId = userId ?? (await ownerOfCode(db, userCode));
   if (addresseeId === requesterId)
-    throw new Refusal('own_code', 'That is your own code. Enter the other person’s.');
+    throw new ApiError('own_code', 'That is your own code. Enter the other person’s.');
   const existing = await lockPeople(change, requesterId, [addresseeId]);
   if (await isBlocking(db, requesterId, addresseeId))
-    throw new Refusal('forbidden', 'You have blocked this person. Unblock them in Settings first.');
+    throw new ApiError(
+      'forbidden',
+      'You have blocked this person. Unblock them in Settings first.',
+    );
   if (!existing.has(addresseeId) || (await isBlocking(db, addresseeId, requesterId)))
     throw notNow();
 

@@ -1,4 +1,4 @@
-import { Refusal, type ContactAnswer } from '@farhail/protocol';
+import { ApiError, type ContactAnswer } from '@farhail/protocol';
 import { and, eq } from 'drizzle-orm';
 import { contacts, type ContactRecord } from '../../db/schema';
 import { lockPeople, type Change } from '../change';
@@ -14,7 +14,7 @@ export async function lockTie(change: Change, id: string, userId: string) {
       .select()
       .from(contacts)
       .where(and(eq(contacts.id, id), isListedFor(userId)));
-    if (!tie) throw new Refusal('not_found', 'This contact or request is no longer there.');
+    if (!tie) throw new ApiError('not_found', 'This contact or request is no longer there.');
     return tie;
   }
   await lockPeople(change, userId, pairOf(await read()));

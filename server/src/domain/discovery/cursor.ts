@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, Refusal, type GroupPage } from '@farhail/protocol';
+import { DAY, ApiError, type GroupPage } from '@farhail/protocol';
 import { and, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
@@ -9,7 +9,7 @@ import { shownPages } from '../../db/schema';
 // is instead the best of what has not been shown. A cursor names the groups of its own page, and is
 // stored only once it is followed, so searching as you type writes nothing.
 
-const outOfDate = () => new Refusal('invalid', 'These results are out of date. Search again.');
+const outOfDate = () => new ApiError('invalid', 'These results are out of date. Search again.');
 
 const pack = (ids: string[]) =>
   Buffer.from(ids.join('').replaceAll('-', ''), 'hex').toString('base64url');

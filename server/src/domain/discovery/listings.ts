@@ -1,17 +1,17 @@
 import {
   MAX_GROUP_MEMBERS,
-  Refusal,
-  tagsInCommon,
+  ApiError,
+  intersectTags,
   type GroupListing,
   type GroupPreview,
-  type Person,
+  type PublicProfile,
 } from '@farhail/protocol';
 import { and, arrayOverlaps, count, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations, memberships, removals, users } from '../../db/schema';
 import { isAnyOf, theRow } from '../../db/sql';
 
-export type Seeker = Pick<Person, 'id' | 'interestTags'>;
+export type Seeker = Pick<PublicProfile, 'id' | 'interestTags'>;
 
 const { id, name, description, tags, isPublic, memberCount, talkedHour, lastMessageAt } =
   conversations;
@@ -55,7 +55,7 @@ export async function listingsOf(
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map(({ talkedHour: talkedInPublic, ...row }) => ({
       ...row,
-      sharedTags: tagsInCommon(row.tags, seeker.interestTags),
+      sharedTags: intersectTags(row.tags, seeker.interestTags),
       lastMessageAt: (talkedInPublic && row.lastMessageAt)?.toISOString() ?? null,
     }));
 }
@@ -83,6 +83,6 @@ export async function previewOf(
   groupId: string,
 ): Promise<GroupPreview> {
   const [listing] = await listingsOf(db, seeker, [groupId]);
-  if (!listing) throw new Refusal('not_found', 'This group is no longer available.');
+  if (!listing) throw new ApiError('not_found', 'This group is no longer available.');
   return { ...listing, likeMindedCount: await countLikeMinded(db, seeker, groupId) };
 }

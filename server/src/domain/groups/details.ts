@@ -2,7 +2,7 @@ import { foldForSearch, type GroupPatch } from '@farhail/protocol';
 import { and, eq, ne } from 'drizzle-orm';
 import { memberships, type ConversationRow } from '../../db/schema';
 import type { Change } from '../change';
-import { announceViews } from '../conversationView';
+import { emitConversationViews } from '../conversationView';
 import { searchKeyOf } from '../discovery/searchKey';
 import { tagSetsOf } from '../discovery/tagSets';
 import { endAllShares } from '../shares';
@@ -34,7 +34,7 @@ export async function editDetails(change: Change, group: ConversationRow, patch:
     .set({ notice: { kind: 'madePublic', at: new Date().toISOString() } })
     .where(and(eq(memberships.conversationId, id), ne(memberships.role, 'owner')))
     .returning({ userId: memberships.userId });
-  await announceViews(
+  await emitConversationViews(
     change,
     id,
     told.map(({ userId }) => userId),

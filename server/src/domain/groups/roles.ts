@@ -1,20 +1,20 @@
-import { mayEditGroup, Refusal, type Role } from '@farhail/protocol';
+import { canEditGroup, ApiError, type Role } from '@farhail/protocol';
 import { memberships, type ConversationRow } from '../../db/schema';
 import type { Change } from '../change';
-import { announceViews } from '../conversationView';
+import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
 import { lockGroup, revise } from './roster';
 
 export async function lockOwnGroup(change: Change, groupId: string, userId: string) {
   const { conversation, membership } = await lockGroup(change, groupId, userId);
-  if (!mayEditGroup(membership.role))
-    throw new Refusal('forbidden', 'Only the owner can change or delete this group.');
+  if (!canEditGroup(membership.role))
+    throw new ApiError('forbidden', 'Only the owner can change or delete this group.');
   return conversation;
 }
 
 export async function roleOf({ db }: Change, groupId: string, userId: string): Promise<Role> {
   const [member] = await db.select().from(memberships).where(isMembership(groupId, userId));
-  if (!member) throw new Refusal('not_found', 'That person is no longer in this group.');
+  if (!member) throw new ApiError('not_found', 'That person is no longer in this group.');
   return member.role;
 }
 
@@ -30,5 +30,5 @@ export async function appoint(
   for (const [memberId, given] of roles)
     await change.db.update(memberships).set({ role: given }).where(isMembership(id, memberId));
   await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
-  await announceViews(change, id, [...roles.keys()]);
+  await emitConversationViews(change, id, [...roles.keys()]);
 }

@@ -1,4 +1,4 @@
-import { MAX_GROUP_MEMBERS, Refusal, Role, type Member } from '@farhail/protocol';
+import { MAX_GROUP_MEMBERS, ApiError, Role, type Member } from '@farhail/protocol';
 import { and, count, eq, gt, sql } from 'drizzle-orm';
 import {
   conversations,
@@ -8,10 +8,10 @@ import {
   type MembershipRow,
 } from '../../db/schema';
 import { isAnyOf, theRow } from '../../db/sql';
-import type { Reader } from '../../services';
-import { memberIdsOf } from '../audience';
+import type { QueryContext } from '../../services';
+import { getMemberIds } from '../recipients';
 import type { Change } from '../change';
-import { toFacts } from '../conversationView';
+import { toConversationMetadata } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
 import { clearLeftovers } from '../leftovers';
 import { personColumns, toPerson } from '../people';
@@ -26,7 +26,10 @@ export const BY_SENIORITY = [
   memberships.userId,
 ];
 
-export async function rosterOf({ db, links }: Reader, conversationId: string): Promise<Member[]> {
+export async function listConversationMembers(
+  { db, links }: QueryContext,
+  conversationId: string,
+): Promise<Member[]> {
   const { role, joinedAt } = memberships;
   const rows = await db
     .select({ ...personColumns, role, joinedAt })
@@ -45,7 +48,7 @@ export async function lockGroup({ db }: Change, groupId: string, userId: string)
   await lockConversation(db, groupId);
   const standing = await requireMember(db, groupId, userId);
   if (standing.conversation.type !== 'group')
-    throw new Refusal('forbidden', 'This can be done only in a group.');
+    throw new ApiError('forbidden', 'This can be done only in a group.');
   return standing;
 }
 
@@ -61,7 +64,7 @@ export async function revise(
     .where(eq(conversations.id, id))
     .returning()
     .then(theRow);
-  notify(await memberIdsOf(db, id), 'conversation.changed', toFacts(row));
+  notify(await getMemberIds(db, id), 'conversation.changed', toConversationMetadata(row));
 }
 
 async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) {
@@ -74,14 +77,14 @@ async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) 
     .groupBy(users.id)
     .having(gt(count(), limits.groupsPerAccount));
   if (overLimit)
-    throw new Refusal(
+    throw new ApiError(
       'limit_reached',
       `An account can be in up to ${limits.groupsPerAccount} groups, and ${overLimit.name} is in that many.`,
     );
 }
 
 /** Adds people to a locked group, leaving any who are in it as they are. Returns those who are new. */
-export async function admit(
+export async function insertMemberships(
   change: Change,
   group: ConversationRow,
   userIds: string[],
@@ -100,7 +103,7 @@ export async function admit(
   if (memberCount > MAX_GROUP_MEMBERS) {
     const room = MAX_GROUP_MEMBERS - group.memberCount;
     const state = room ? `has room for only ${room} more` : 'is full';
-    throw new Refusal(
+    throw new ApiError(
       'group_full',
       `This group ${state}. A group can have up to ${MAX_GROUP_MEMBERS} members.`,
     );
@@ -111,7 +114,7 @@ export async function admit(
 }
 
 /** Takes a member out of a locked conversation, with their pin. */
-export async function release(
+export async function deleteMembershipRow(
   change: Change,
   { id: conversationId, memberCount }: ConversationRow,
   userId: string,
@@ -124,8 +127,8 @@ export async function release(
 }
 
 /** Deletes a locked conversation with all that is in it. The sweep then removes its files. */
-export async function dissolve({ db, notify }: Change, conversationId: string) {
-  notify(await memberIdsOf(db, conversationId), 'conversation.gone', {
+export async function deleteConversationRow({ db, notify }: Change, conversationId: string) {
+  notify(await getMemberIds(db, conversationId), 'conversation.gone', {
     conversationId,
     reason: 'deleted',
   });

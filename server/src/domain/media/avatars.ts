@@ -5,7 +5,7 @@ import { slots, users } from '../../db/schema';
 import { theRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
-import { sealSlot } from './intake';
+import { finalizeUpload } from './finalizeUpload';
 import { inspectAvatar } from './pictures';
 import { lockSealedSlot, spendSlots } from './slots';
 
@@ -29,7 +29,7 @@ export async function drawAvatar(
     .values({ ownerId, kind: 'photo', state: 'filling' })
     .returning()
     .then(theRow);
-  const { key, file } = await sealSlot(services, slot, photo, inspectAvatar);
+  const { key, file } = await finalizeUpload(services, slot, photo, inspectAvatar);
   return { photoKey, key, file };
 }
 

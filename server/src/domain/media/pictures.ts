@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { PHOTO, Refusal } from '@farhail/protocol';
+import { PHOTO, ApiError } from '@farhail/protocol';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import type { ResizeOptions } from 'sharp';
@@ -16,9 +16,9 @@ const inTurn = pLimit(2);
 async function checkType(bytes: Buffer) {
   const type = await fileTypeFromBuffer(bytes);
   if (type?.ext === 'heic')
-    throw new Refusal('bad_media', 'This photo is in HEIC format. Send it as a JPEG instead.');
+    throw new ApiError('bad_media', 'This photo is in HEIC format. Send it as a JPEG instead.');
   if (!type || !READABLE.includes(type.ext))
-    throw new Refusal('bad_media', 'Photos must be JPEG, PNG, WebP, GIF or AVIF.');
+    throw new ApiError('bad_media', 'Photos must be JPEG, PNG, WebP, GIF or AVIF.');
 }
 
 /** Drawing a picture afresh turns it upright and leaves all its metadata behind. */
@@ -30,7 +30,7 @@ async function redraw(bytes: Buffer, size: ResizeOptions): Promise<Inspected> {
   const picture = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height, hasAlpha } = await picture.metadata();
   if (width * height > MAX_MEGAPIXELS * 1e6)
-    throw new Refusal('too_large', `Photos can have up to ${MAX_MEGAPIXELS} megapixels.`);
+    throw new ApiError('too_large', `Photos can have up to ${MAX_MEGAPIXELS} megapixels.`);
   picture.resize({ ...size, withoutEnlargement: true });
   const encoded = hasAlpha ? picture.png() : picture.jpeg({ quality: 85 });
   const { data, info } = await encoded.toBuffer({ resolveWithObject: true });
@@ -48,9 +48,9 @@ const inspector =
     inTurn(async () => {
       const bytes = Buffer.isBuffer(upload) ? upload : await readFile(upload.path);
       return redraw(bytes, { width: edgePx, height: edgePx, fit }).catch((error: unknown) => {
-        throw error instanceof Refusal
+        throw error instanceof ApiError
           ? error
-          : new Refusal('bad_media', 'This photo is damaged and can’t be read.');
+          : new ApiError('bad_media', 'This photo is damaged and can’t be read.');
       });
     });
 

@@ -1,4 +1,4 @@
-import { DAY, MIB, Refusal, UNCLAIMED_SLOT_LIFE_MS } from '@farhail/protocol';
+import { DAY, MIB, ApiError, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
 import { and, eq, gte, lt, sql, sum } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database';
@@ -31,7 +31,7 @@ export function createQuotaCheck(db: Database, maxBytes: number): CheckQuota {
     max: REMEMBERED_ACCOUNTS,
     ttl: DAY,
     async fetchMethod(ownerId) {
-      const until = ago(UNCLAIMED_SLOT_LIFE_MS);
+      const until = ago(UNUSED_SLOT_TTL_MS);
       const { bytes } = theRow(await sumSlotsBefore(db, ownerId, until));
       return { until, bytes };
     },
@@ -45,7 +45,7 @@ export function createQuotaCheck(db: Database, maxBytes: number): CheckQuota {
       if (bytes + recent.bytes < maxBytes) return;
     }
     const megabytes = Math.ceil(maxBytes / MIB).toLocaleString('en');
-    throw new Refusal(
+    throw new ApiError(
       'limit_reached',
       `Your ${megabytes} MB of storage is full. Space comes back as old messages expire.`,
     );

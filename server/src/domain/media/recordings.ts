@@ -1,4 +1,4 @@
-import { CLIP, MIB, Refusal, SECOND, VIDEO } from '@farhail/protocol';
+import { CLIP, MIB, ApiError, SECOND, VIDEO } from '@farhail/protocol';
 import { BufferSource, FilePathSource, Input, Logging, LogLevel, MP4, QTFF } from 'mediabunny';
 import type { Content } from '../../storage/mediaStore';
 import { wrapBareAac } from './bareAac';
@@ -55,17 +55,17 @@ export const inspectClip: Inspect = async (upload) => {
     : upload;
   const clip = await probe(content, 'audio');
   if (clip?.codec !== 'aac' || !clip.isAlone)
-    throw new Refusal('bad_media', 'A clip must be whole AAC sound, as .m4a or .aac.');
+    throw new ApiError('bad_media', 'A clip must be whole AAC sound, as .m4a or .aac.');
   const { durationMs } = clip;
   if (durationMs > LONGEST_CLIP_MS) throw tooLarge('voice');
   if (durationMs < CLIP.minMs - SHORTFALL_MS)
-    throw new Refusal('bad_media', `A clip must last at least ${CLIP.minMs / SECOND} seconds.`);
+    throw new ApiError('bad_media', `A clip must last at least ${CLIP.minMs / SECOND} seconds.`);
   return { content, format: 'm4a', durationMs };
 };
 
 export const inspectVideo: Inspect = async (content) => {
   const video = await probe(content, 'video');
-  if (!video) throw new Refusal('bad_media', 'A video must be a whole MP4 or MOV file.');
+  if (!video) throw new ApiError('bad_media', 'A video must be a whole MP4 or MOV file.');
   if (video.durationMs > VIDEO.maxMs + OVERRUN_MS) throw tooLarge('video');
   return { content, format: video.isQuickTime ? 'mov' : 'mp4', durationMs: video.durationMs };
 };

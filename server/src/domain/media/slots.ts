@@ -1,4 +1,4 @@
-import { MEDIA_LIMITS, Refusal, UNCLAIMED_SLOT_LIFE_MS, type MediaKind } from '@farhail/protocol';
+import { MEDIA_LIMITS, ApiError, UNUSED_SLOT_TTL_MS, type MediaKind } from '@farhail/protocol';
 import { and, eq, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -7,11 +7,11 @@ import { ago, isAnyOf, theRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 
-export const tooLarge = (kind: MediaKind) => new Refusal('too_large', MEDIA_LIMITS[kind].refusal);
+export const tooLarge = (kind: MediaKind) => new ApiError('too_large', MEDIA_LIMITS[kind].refusal);
 export const incomplete = () =>
-  new Refusal('upload_incomplete', 'The upload did not finish. Send it again.');
-const notYours = () => new Refusal('forbidden', 'That upload is not yours.');
-const usedUp = () => new Refusal('conflict', 'That upload has already been used.');
+  new ApiError('upload_incomplete', 'The upload did not finish. Send it again.');
+const notYours = () => new ApiError('forbidden', 'That upload is not yours.');
+const usedUp = () => new ApiError('conflict', 'That upload has already been used.');
 
 export function checkSize(kind: MediaKind, size: number) {
   if (size > MEDIA_LIMITS[kind].maxBytes) throw tooLarge(kind);
@@ -53,7 +53,7 @@ export async function reserveSlot(
   writerId?: string,
 ): Promise<SlotRow> {
   const [slot] = await selectSlot(db, key);
-  if (!slot?.ownerId || slot.createdAt < ago(UNCLAIMED_SLOT_LIFE_MS)) throw incomplete();
+  if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS)) throw incomplete();
   if (writerId && slot.ownerId !== writerId) throw notYours();
   await checkQuota(slot.ownerId);
   const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes);
@@ -79,7 +79,7 @@ export async function lockSealedSlot(
   const [slot] = await lockSlot(tx, key);
   if (!slot) throw incomplete();
   if (slot.ownerId !== ownerId) throw notYours();
-  if (slot.kind !== kind) throw new Refusal('bad_media', `That is not a ${kind} upload.`);
+  if (slot.kind !== kind) throw new ApiError('bad_media', `That is not a ${kind} upload.`);
   if (slot.state === 'spent') throw usedUp();
   if (slot.state !== 'sealed') throw incomplete();
   return slot;

@@ -3,7 +3,7 @@ import { rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { Refusal, type MediaKind } from '@farhail/protocol';
+import { ApiError, type MediaKind } from '@farhail/protocol';
 import { Outage } from '../../faults';
 import type { Content } from '../../storage/mediaStore';
 import { checkSize, incomplete } from './slots';
@@ -16,7 +16,7 @@ async function* withinLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
       yield chunk;
     }
   } catch (error) {
-    throw error instanceof Refusal ? error : incomplete();
+    throw error instanceof ApiError ? error : incomplete();
   }
 }
 
@@ -32,7 +32,7 @@ export async function stage(
   const path = join(tmpdir(), `farhail-upload-${randomUUID()}`);
   try {
     await writeFile(path, chunks, { mode: 0o600, flag: 'wx' }).catch((error: unknown) => {
-      throw error instanceof Refusal ? error : new Outage('media store', error);
+      throw error instanceof ApiError ? error : new Outage('media store', error);
     });
     return await accept({ path, size: (await stat(path)).size });
   } finally {

@@ -1,11 +1,11 @@
-import { Piece, Receipt, SlotDiscard } from '@farhail/protocol';
+import { UploadChunk, Receipt, SlotDiscard } from '@farhail/protocol';
 import { discardSlot } from '../../domain/media/slots';
 import { endBurst } from '../../push/tones';
 import { listener, type Topic } from '../topic';
 
 export const clipTopic: Topic = {
   events: {
-    piece: listener({ schema: Piece, rate: null }, (piece, { pieces }) => pieces.add(piece)),
+    piece: listener({ schema: UploadChunk, rate: null }, (piece, { pieces }) => pieces.add(piece)),
 
     discard: listener({ schema: SlotDiscard }, ({ mediaKey }, { pieces, caller }, services) => {
       pieces.drop(mediaKey);

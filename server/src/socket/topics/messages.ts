@@ -1,24 +1,28 @@
-import { ReadMark, SendRequest } from '@farhail/protocol';
+import { ReadPosition, SendRequest } from '@farhail/protocol';
 import { z } from 'zod';
 import { requireMember } from '../../domain/guard';
 import { advanceReadMark } from '../../domain/history';
-import { sealSlot } from '../../domain/media/intake';
-import { findEarlier, post } from '../../domain/posting';
+import { finalizeUpload } from '../../domain/media/finalizeUpload';
+import { findEarlier, storeMessage } from '../../domain/storeMessage';
 import type { Services } from '../../services';
 import { deliver } from '../delivery';
 import { userRoom } from '../notifier';
-import type { Phone } from '../phones';
+import type { ClientConnection } from '../connections';
 import { listener, type Listener, type Topic } from '../topic';
 
 /** As much as is needed to address an `ack`, however broken the rest may be. */
 const Labelled = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
 /** Stores a clip that came in pieces, and returns it as stored. */
-async function sealPieces(request: SendRequest, { pieces, caller }: Phone, services: Services) {
+async function finalizeChunkedUpload(
+  request: SendRequest,
+  { pieces, caller }: ClientConnection,
+  services: Services,
+) {
   if (request.kind !== 'voice') return undefined;
   try {
     const whole = await pieces.assemble(request);
-    return whole ? (await sealSlot(services, whole.slot, whole.bytes)).clip : undefined;
+    return whole ? (await finalizeUpload(services, whole.slot, whole.bytes)).clip : undefined;
   } catch (error) {
     // A repeat gets the first message back, whatever became of its own upload.
     const { earlier } = await findEarlier(services, caller.userId, request.clientId);
@@ -29,22 +33,22 @@ async function sealPieces(request: SendRequest, { pieces, caller }: Phone, servi
 
 const accept = listener(
   { schema: SendRequest, rate: 'sends', lane: 'sends' },
-  async (request, phone, services) => {
-    const clip = await sealPieces(request, phone, services);
-    const { message, audience } = await post(services, phone.caller.userId, request);
-    phone.socket.emit('ack', { clientId: request.clientId, message });
+  async (request, connection, services) => {
+    const clip = await finalizeChunkedUpload(request, connection, services);
+    const { message, audience } = await storeMessage(services, connection.caller.userId, request);
+    connection.socket.emit('ack', { clientId: request.clientId, message });
     if (audience) deliver(services, message, audience, clip);
   },
 );
 
-const send: Listener = async (payload, phone, services) => {
-  const { error } = await accept(payload, phone, services);
-  if (error) phone.socket.emit('ack', { ...Labelled.parse(payload), error });
+const send: Listener = async (payload, connection, services) => {
+  const { error } = await accept(payload, connection, services);
+  if (error) connection.socket.emit('ack', { ...Labelled.parse(payload), error });
   return { error };
 };
 
 const read = listener(
-  { schema: ReadMark },
+  { schema: ReadPosition },
   async ({ conversationId, seq }, { caller, socket }, { db }) => {
     const readSeq = await advanceReadMark(
       db,

@@ -1,26 +1,26 @@
 import { Speaking, Visibility } from '@farhail/protocol';
-import { audienceOf } from '../../domain/audience';
+import { getRecipients } from '../../domain/recipients';
 import { requireSender } from '../../domain/guard';
 import type { Services } from '../../services';
 import { watchingRoom } from '../notifier';
-import type { Phone } from '../phones';
+import type { ClientConnection } from '../connections';
 import { listener, type Topic } from '../topic';
 
 async function announce(
   { conversationId, speaking }: Speaking,
-  phone: Phone,
-  { db, io, phones }: Services,
+  connection: ClientConnection,
+  { db, io, connections }: Services,
 ) {
-  const { userId } = phone.caller;
+  const { userId } = connection.caller;
   // Someone who was removed in mid-sentence may still say that they have stopped.
-  const wasSpeaking = !speaking && phone.speakingIn.delete(conversationId);
+  const wasSpeaking = !speaking && connection.speakingIn.delete(conversationId);
   if (!wasSpeaking) await requireSender(db, conversationId, userId);
-  if (speaking) phone.speakingIn.add(conversationId);
+  if (speaking) connection.speakingIn.add(conversationId);
 
-  const { listening, quiet } = await audienceOf(db, conversationId, userId);
+  const { listening, quiet } = await getRecipients(db, conversationId, userId);
   // A dead socket is noticed late, when its owner may be talking on a new one.
   const goesOn =
-    !speaking && phones.of(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
+    !speaking && connections.of(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
   if (goesOn) return;
   const others = [...listening, ...quiet].filter((id) => id !== userId);
   if (others.length)
@@ -35,9 +35,9 @@ export const speakingTopic: Topic = {
     ),
   },
 
-  afterDisconnect: (phone, services) =>
-    phone.lanes.speaking(async () => {
-      for (const conversationId of phone.speakingIn)
-        await announce({ conversationId, speaking: false }, phone, services);
+  afterDisconnect: (connection, services) =>
+    connection.lanes.speaking(async () => {
+      for (const conversationId of connection.speakingIn)
+        await announce({ conversationId, speaking: false }, connection, services);
     }, Infinity),
 };

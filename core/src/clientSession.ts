@@ -1,0 +1,186 @@
+import type { Account, Message } from '@farhail/protocol';
+import { createNanoEvents } from 'nanoevents';
+import { createCalls } from './calls/calls';
+import { ringForCalls } from './calls/ringer';
+import type { Device } from './device';
+import { openDrafts } from './drafts';
+import type { SessionEventEmitter } from './sessionEvents';
+import { openClipCache } from './listening/clipCache';
+import { createClipSource } from './listening/clipSource';
+import { prefetchClips } from './listening/prefetchClips';
+import { manageBackgroundPlayback } from './listening/backgroundPlayback';
+import { createPlayback } from './listening/playback';
+import { openQueue } from './listening/queue';
+import type { AutoplayContext } from './listening/rules';
+import { openSavedVoices } from './listening/savedVoices';
+import { createPins } from './location/pins';
+import { openSharing } from './location/sharing';
+import { openLocationTracker } from './location/locationTracker';
+import { createApi, type Credentials } from './net/api';
+import { createConnection } from './net/connection';
+import { createPutFile } from './net/fileUpload';
+import { refreshSignedUrls } from './net/mediaLinks';
+import type { Transport } from './net/transport';
+import { createClipStreams } from './outbox/clipStreams';
+import { createMessageSender } from './outbox/messageSender';
+import { openOutbox } from './outbox/outbox';
+import { asLocalMessage, type Outgoing } from './outbox/outgoing';
+import { createProfile } from './profile';
+import { openSettings } from './settings';
+import { createRecordStore } from './storage/records';
+import { openConversationStore } from './conversations/conversationStore';
+import { createMemberships } from './sync/memberships';
+import { createReading } from './sync/reading';
+import { createSync } from './sync/sync';
+import { createTimelines } from './sync/timeline';
+import { createPushToTalk } from './talk/pushToTalk';
+import { trackSpeakers } from './talk/speakers';
+import { createScheduler } from './time/scheduler';
+
+/** Everything that one signed-in account does on one phone. Each part has a zustand `state`. */
+export type ClientSession = Awaited<ReturnType<typeof openClientSession>>;
+
+/** Builds the parts from what the phone has stored, and switches on. It never waits for the network. */
+export async function openClientSession(
+  device: Device,
+  transport: Transport,
+  credentials: Credentials,
+  account: Account,
+) {
+  const userId = account.id;
+  const folders = {
+    outbox: `${userId}/outbox`,
+    saved: `${userId}/saved`,
+    clips: `${userId}/clips`,
+  };
+  const recordStore = createRecordStore(device, `farhail.${userId}`);
+  const scheduler = createScheduler(device.clock);
+  const sessionEvents: SessionEventEmitter = createNanoEvents();
+  const api = createApi(transport, credentials);
+  const connection = createConnection({ device, transport, scheduler, credentials });
+  const putFile = createPutFile(api, device.upload);
+  const settings = await openSettings(recordStore);
+  const conversationStore = await openConversationStore({ recordStore, scheduler, userId });
+  const base = {
+    device,
+    userId,
+    recordStore,
+    scheduler,
+    sessionEvents,
+    api,
+    connection,
+    putFile,
+    settings,
+    conversationStore,
+  };
+
+  const listener = (): AutoplayContext => ({
+    ...settings.state.getState(),
+    userId,
+    blockedIds: conversationStore.state.getState().blockedIds,
+    hasMuted: (conversationId) => conversationStore.find(conversationId)?.muted ?? false,
+  });
+  const queue = await openQueue({ ...base, listener });
+  const source = createClipSource({
+    ...base,
+    cache: await openClipCache(device.cache, folders.clips),
+  });
+  const playback = createPlayback({ ...base, queue, source });
+  const listening = { ...base, queue, source, playback };
+  const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
+  const reading = createReading(listening);
+  const sync = createSync({ ...listening, reading });
+
+  const streams = createClipStreams(base);
+  const outbox = await openOutbox({
+    ...base,
+    folder: folders.outbox,
+    messageSender: createMessageSender({ ...base, streams }),
+  });
+  const pushToTalk = createPushToTalk({ ...listening, streams, outbox });
+  const speakers = trackSpeakers(base);
+  const profile = createProfile(base, account);
+  const drafts = await openDrafts(recordStore);
+  await pushToTalk.checkPermission();
+  const calls = createCalls(base);
+  const locationTracker = await openLocationTracker(base);
+  const sharing = await openSharing({ ...base, locationTracker });
+
+  prefetchClips(listening);
+  settings.state.subscribe(queue.prune);
+  conversationStore.state.subscribe(({ conversations: [mostRecent] }) => {
+    if (mostRecent && !settings.state.getState().tunedTo)
+      settings.selectConversation(mostRecent.id);
+    queue.prune();
+  });
+
+  function retryPendingWork() {
+    scheduler.tick();
+    connection.connect();
+    outbox.flushQueue();
+    playback.retryIfStalled();
+  }
+
+  const attachments = [
+    speakers.stop,
+    manageBackgroundPlayback(listening),
+    ringForCalls({ ...base, calls, pushToTalk }),
+    locationTracker.close,
+    device.lifecycle.onNetworkChange(connection.reconnect),
+    device.lifecycle.onVisibleChange((visible) => {
+      if (visible) retryPendingWork();
+      void (visible ? pushToTalk.checkPermission() : pushToTalk.interruptRecording());
+    }),
+    device.push.onReceive(retryPendingWork),
+    device.push.onTap(retryPendingWork),
+  ];
+  retryPendingWork();
+
+  return {
+    userId,
+    api,
+    scheduler,
+    sessionEvents,
+    connection,
+    profile,
+    settings,
+    conversationStore,
+    memberships: createMemberships({ ...base, sync }),
+    reading,
+    drafts,
+    getTimeline: createTimelines(base),
+    speakers: speakers.state,
+    pushToTalk,
+    outbox,
+    queue,
+    playback,
+    savedVoices,
+    calls,
+    locationTracker,
+    sharing,
+    createPinStore: (conversationId: string) => createPins(base, conversationId),
+    /** Tries now whatever is waiting for a retry. */
+    retryPendingWork,
+    refreshSignedUrls: (message: Pick<Message, 'id' | 'conversationId' | 'seq'>) =>
+      refreshSignedUrls(api, message),
+    asLocalMessage: (item: Outgoing) =>
+      asLocalMessage(item, profile.state.getState(), device.documents),
+
+    async close() {
+      playback.silence();
+      attachments.forEach((detach) => detach());
+      connection.close();
+      await pushToTalk.interruptRecording();
+      await sharing.close();
+      scheduler.stop();
+      await recordStore.close();
+    },
+
+    /** After `close`: removes the account's data from the phone. */
+    async erase({ keepSaved }: { keepSaved: boolean }) {
+      await recordStore.erase({ keep: keepSaved ? ['saved', 'settings'] : [] });
+      await device.cache.remove(userId);
+      await device.documents.remove(keepSaved ? folders.outbox : userId);
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+
+async function pulse({ ben, advanceTime }, seconds) {
+  for (let second = 0; second < seconds; second++) {
+    ben.backgroundAudio.onHeartbeat();
+    await advanceTime(SECOND);
+  }
+}
+
+test('a locked phone with frozen timers plays what arrives, and names it on the lock screen', async () => {
+  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  ben.lock();
+  ben.freezeTimers();
+  say(north, 'short');
+  await advanceTime();
+  say(south, 'long', 6000);
+  expect(ben.lockScreen).toEqual(['North', 'Cy']);
+  await advanceTime(10 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['short', 'long']);
+  expect([ben.lockScreen, ben.tones]).toEqual([['Farhail', 'Listening'], []]);
+});
+
+test('with frozen timers a dead link is still noticed, and the outbox and queue move after it', async () => {
+  const crew = await createGroupFixture();
+  const { ana, ben, north, say } = crew;
+  ben.link.silence();
+  await ben.talk(north, 'from the tunnel');
+  ben.lock();
+  ben.freezeTimers();
+  say(north, 'missed');
+  await pulse(crew, 30);
+  ben.link.restore();
+  await pulse(crew, 30);
+
+  expect(ben.speaker.heard()).toEqual(['missed']);
+  expect(ana.speaker.heard()).toEqual(['missed', 'from the tunnel']);
+});
+
+test('with autoPlayLocked off, clips wait behind one tone and play on return', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.session.settings.change({ autoPlayLocked: false });
+  ben.lock();
+  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  await advanceTime(MINUTE);
+  expect([ben.backgroundAudio, ben.speaker.stretches]).toEqual([null, []]);
+  expect(ben.tones).toEqual([{ kind: 'clip', conversationId: north }]);
+
+  ben.unlock();
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+});
+
+test('missed clips add no tone to the one that the server pushed', async () => {
+  const { ben, north, say } = await createGroupFixture();
+  ben.session.settings.change({ autoPlayLocked: false });
+  ben.lock();
+  ben.link.cut();
+  ['X', 'Y'].forEach((words) => say(north, words));
+  ben.receivePush({ kind: 'clip', conversationId: north });
+  await ben.reconnect();
+
+  expect(ben.session.queue.state.getState().waiting).toHaveLength(2);
+  expect(ben.tones).toHaveLength(1);
+});
+
+test.each([10 * SECOND, 5 * MINUTE])(
+  'an app frozen for %i ms confirms nothing, and a tap plays all',
+  async (frozenMs) => {
+    const { ben, north, advanceTime, say } = await createGroupFixture();
+    ben.session.playback.pause();
+    ben.lock();
+    ben.suspend();
+    ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+    await advanceTime(frozenMs);
+    expect(ben.link.emitted.map(({ name }) => name)).toEqual(['visibility']);
+
+    ben.tapPush({ kind: 'clip', conversationId: north });
+    await advanceTime(3500);
+    expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  },
+);
+
+test('Pause on the lock screen lasts until Play or the return to the app', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.lock();
+  for (const [words, resume] of [
+    ['X', () => ben.backgroundAudio.onPausedChange(false)],
+    ['Y', ben.unlock],
+  ]) {
+    ben.backgroundAudio.onPausedChange(true);
+    say(north, words);
+    await advanceTime(5 * SECOND);
+    expect(ben.lockScreen).toEqual(['Farhail', 'Listening is paused']);
+    resume();
+    await advanceTime();
+    expect(ben.speaker.sounding()).toEqual([words]);
+    await advanceTime(SECOND);
+  }
+});
+
+test('Resume in the app restarts a background session paused from the notification shade', async () => {
+  const { ben } = await createGroupFixture();
+  const { onPausedChange } = ben.backgroundAudio;
+  ben.backgroundAudio = null;
+  onPausedChange(true);
+  ben.session.playback.resume();
+  expect(ben.backgroundAudio).not.toBeNull();
+});

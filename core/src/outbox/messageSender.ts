@@ -1,0 +1,134 @@
+import { ApiError, SECOND, type Message, type SendRequest } from '@farhail/protocol';
+import type { Disposer, Device } from '../device';
+import type { Connection } from '../net/connection';
+import type { PutFile } from '../net/fileUpload';
+import { NetworkError } from '../net/transport';
+import type { Scheduler } from '../time/scheduler';
+import type { ClipStream, ClipStreams } from './clipStreams';
+import { filesOf, type Outgoing } from './outgoing';
+
+const ACK_TIMEOUT_MS = 30 * SECOND;
+
+export interface Attempt {
+  /** The pieces that left during the hold. */
+  stream?: ClipStream;
+  /** Aborted when the message leaves the outbox. */
+  abort: AbortController;
+  onProgress(fraction: number): void;
+}
+
+/** Makes one try at getting a message to the server. */
+export type MessageSender = (item: Outgoing, attempt: Attempt) => Promise<Message>;
+
+interface Dependencies {
+  device: Device;
+  scheduler: Scheduler;
+  connection: Connection;
+  streams: ClipStreams;
+  putFile: PutFile;
+}
+
+export function createMessageSender({
+  device,
+  scheduler,
+  connection,
+  streams,
+  putFile,
+}: Dependencies): MessageSender {
+  function send(request: SendRequest, { abort }: Attempt) {
+    const cleanups: Disposer[] = [];
+    return connection
+      .whileOnline<Message>((resolve, reject) => {
+        if (abort.signal.aborted) throw new NetworkError();
+        cleanups.push(
+          scheduler.after(ACK_TIMEOUT_MS, () => reject(new NetworkError())),
+          connection.on('ack', (ack) => {
+            if (ack.clientId !== request.clientId) return;
+            if ('error' in ack) reject(ApiError.from(ack.error));
+            else resolve(ack.message);
+          }),
+        );
+        connection.emit('send', request);
+      })
+      .finally(() => cleanups.forEach((cleanUp) => cleanUp()));
+  }
+
+  async function sendClip(
+    request: Omit<Extract<SendRequest, { kind: 'voice' }>, 'mediaKey'>,
+    path: string,
+    attempt: Attempt,
+  ) {
+    const bytes = await device.documents.read(path);
+    let { stream } = attempt;
+    if (!stream || stream.isBroken()) {
+      stream?.discard();
+      stream = attempt.stream = streams.open();
+      stream.complete(bytes);
+    }
+    const [mediaKey, digest] = await Promise.all([
+      // A clip that is deleted, or turns out to have arrived, must not keep the link busy.
+      abortable(attempt.abort.signal, stream.discard, stream.flushed),
+      device.crypto.sha256(bytes),
+    ]);
+    const message = await send(
+      { ...request, mediaKey, size: bytes.length, sha256: toHex(digest) },
+      attempt,
+    );
+    // After a lost ack the first message is returned, and this slot is left to be discarded.
+    if (message.mediaKey === mediaKey) stream.close();
+    return message;
+  }
+
+  async function deliver({ clientId, conversationId, content }: Outgoing, attempt: Attempt) {
+    const address = { clientId, conversationId };
+    for (const path of filesOf(content)) {
+      if (!(await device.documents.exists(path)))
+        throw new ApiError('not_found', 'Its file is no longer on this phone.');
+    }
+    if (content.kind === 'text' || content.kind === 'location')
+      return send({ ...address, ...content }, attempt);
+    if (content.kind === 'voice') {
+      const { path, ...clip } = content;
+      return sendClip({ ...address, ...clip }, path, attempt);
+    }
+
+    const put = (
+      kind: 'photo' | 'video',
+      path: string,
+      contentType: string,
+      onProgress = attempt.onProgress,
+    ) =>
+      putFile(kind, {
+        uri: device.documents.uri(path),
+        contentType,
+        onProgress,
+        signal: attempt.abort.signal,
+      });
+    const posterPath = content.kind === 'video' ? content.posterPath : undefined;
+    const posterKey = posterPath && (await put('photo', posterPath, 'image/jpeg', () => {}));
+    const mediaKey = await put(content.kind, content.path, content.contentType);
+    return content.kind === 'photo'
+      ? send({ ...address, kind: 'photo', mediaKey }, attempt)
+      : send(
+          { ...address, kind: 'video', mediaKey, posterKey, durationMs: content.durationMs },
+          attempt,
+        );
+  }
+
+  return (item, attempt) =>
+    abortable(
+      connection.signal(),
+      () => attempt.abort.abort(),
+      () => deliver(item, attempt),
+    ).finally(() => attempt.stream?.discard());
+}
+
+/** Runs `work`, and calls `stop` if the signal is aborted before it ends. */
+function abortable<Result>(signal: AbortSignal, stop: () => void, work: () => Promise<Result>) {
+  if (signal.aborted) stop();
+  signal.addEventListener('abort', stop);
+  return work().finally(() => signal.removeEventListener('abort', stop));
+}
+
+const toHex = (digest: ArrayBuffer) =>
+  Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -1,0 +1,22 @@
+import type { Conversation, Message } from '@farhail/protocol';
+import type { Emitter } from 'nanoevents';
+
+/** Something to tell the user in passing. The app words it. */
+export type UserNotice =
+  | { kind: 'tooShort' }
+  | { kind: 'recorderFailed' }
+  /** A recorded clip could not be stored, most likely because the phone is full. */
+  | { kind: 'clipNotStored' }
+  | { kind: 'unplayable'; senderName: string; conversationId: string }
+  /** The user's location share ended because its group turned public. */
+  | { kind: 'shareCleared'; conversation: Conversation }
+  | { kind: 'removed' | 'deleted'; conversation: Conversation };
+
+/** What the radio's parts tell each other and the app. */
+export type SessionEventEmitter = Emitter<{
+  note: (note: UserNotice) => void;
+  /** New messages of one conversation, own ones too: each once, in order, live or caught up. */
+  messages: (conversationId: string, messages: Message[]) => void;
+  /** The server has one of this phone's messages. */
+  sent: (message: Message) => void;
+}>;

@@ -1,0 +1,33 @@
+import type { ClientSession } from '@farhail/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createQueries, followServer } from '../utils/queries';
+
+const ClientSessionContext = createContext<ClientSession | null>(null);
+
+/** One account's radio and server data. Key it by account, so that the next one starts empty. */
+export function ClientSessionProvider({
+  session,
+  children,
+}: {
+  session: ClientSession;
+  children: ReactNode;
+}) {
+  const [queries] = useState(createQueries);
+
+  useEffect(() => followServer(queries, session.connection), [session, queries]);
+  // Screens let go of their queries after this clean-up, and each would start a timer.
+  useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);
+
+  return (
+    <ClientSessionContext value={session}>
+      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+    </ClientSessionContext>
+  );
+}
+
+export function useClientSession(): ClientSession {
+  const session = use(ClientSessionContext);
+  if (!session) throw new Error('useRadio works only on signed-in screens.');
+  return session;
+}

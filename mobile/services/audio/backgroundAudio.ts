@@ -1,0 +1,91 @@
+import type { BackgroundAudio, BackgroundAudioEvents } from '@farhail/core';
+import { SECOND } from '@farhail/protocol';
+import type { AudioMetadata, AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
+import silence from '../../assets/sounds/silence.m4a';
+import { isPaused, loadSound, type AudioSession, type LoadedSound } from './session';
+
+const RESTART_EVERY_MS = 2 * SECOND;
+
+// iOS gives no lock screen controls to an app that mixes with others, so a pause there is a phone
+// call or unplugged headphones. On Android neither of those pauses us, so it is the user.
+const HAS_CONTROLS = Platform.OS === 'android';
+
+interface Loop extends LoadedSound {
+  events: BackgroundAudioEvents;
+  phase: 'starting' | 'playing' | 'paused';
+  showsControls: boolean;
+  /** After an error, or Android's media Stop, `play` does nothing until the sound is loaded again. */
+  isUnloaded: boolean;
+}
+
+/** Loops silence: a playing app is not suspended, and its status ticks come without any timer. */
+export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
+  let loop: Loop | null = null;
+  let metadata: AudioMetadata = {};
+  let restart: ReturnType<typeof setTimeout> | undefined;
+
+  async function play() {
+    await session.apply();
+    if (!loop) return;
+    if (HAS_CONTROLS && !loop.showsControls) {
+      // This is what starts Android's media service. A live stream has no seek bar.
+      loop.player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
+      loop.showsControls = true;
+    }
+    if (loop.isUnloaded) loop.player.replace(silence);
+    loop.isUnloaded = false;
+    loop.player.loop = true;
+    loop.player.play();
+  }
+
+  /** Tries until a status says that it plays: iOS refuses for as long as a phone call lasts. */
+  function insist() {
+    clearTimeout(restart);
+    restart = setTimeout(insist, RESTART_EVERY_MS);
+    play().catch(() => {});
+  }
+
+  function onStatus(status: AudioStatus) {
+    if (!loop) return;
+    const { events, phase } = loop;
+    if (status.error || status.playbackState === 'idle') loop.isUnloaded = true;
+    if (status.playing) {
+      clearTimeout(restart);
+      loop.phase = 'playing';
+      if (HAS_CONTROLS && phase === 'paused') events.onPausedChange(false);
+      events.onHeartbeat();
+    } else if (phase === 'playing' && isPaused(status)) {
+      clearTimeout(restart);
+      loop.phase = 'paused';
+      if (HAS_CONTROLS) events.onPausedChange(true);
+      else insist();
+    }
+  }
+
+  return {
+    start(events) {
+      loop ??= {
+        ...loadSound(silence, SECOND, onStatus),
+        events,
+        phase: 'starting',
+        showsControls: false,
+        isUnloaded: false,
+      };
+      loop.events = events;
+      insist();
+    },
+
+    stop() {
+      clearTimeout(restart);
+      loop?.player.clearLockScreenControls();
+      loop?.unload();
+      loop = null;
+    },
+
+    setLockScreenMetadata(title, detail) {
+      metadata = { title, artist: detail };
+      if (loop?.showsControls) loop.player.updateLockScreenMetadata(metadata);
+    },
+  };
+}

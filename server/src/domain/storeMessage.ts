@@ -1,0 +1,130 @@
+import { ApiError, type Message, type SendRequest } from '@farhail/protocol';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
+import { conversations, messages, users } from '../db/schema';
+import { theRow } from '../db/sql';
+import { isOutage } from '../faults';
+import type { QueryContext, Services } from '../services';
+import { getRecipients, everyoneIn, type Recipients } from './recipients';
+import { lockConversation, requireSender } from './guard';
+import { lockSealedSlot, spendSlots } from './media/slots';
+import { toMessage } from './messageView';
+import { personColumns } from './people';
+import { createUnauthorizedError } from './sessions';
+
+export interface Posted {
+  message: Message;
+  /** Null for a repeat, which has had its audience. */
+  audience: Recipients | null;
+}
+
+const selectEarlier = prepared((db, senderId, clientId) =>
+  db
+    .select({ sender: personColumns, message: messages })
+    .from(users)
+    .leftJoin(messages, and(eq(messages.senderId, users.id), eq(messages.clientId, clientId)))
+    .where(eq(users.id, senderId)),
+);
+
+/** The sender, and the message that they have already sent under this `clientId`, if any. */
+export async function findEarlier({ db, links }: QueryContext, senderId: string, clientId: string) {
+  const [row] = await selectEarlier(db, senderId, clientId);
+  if (!row) throw createUnauthorizedError();
+  return { sender: row.sender, earlier: row.message && toMessage(row.message, row.sender, links) };
+}
+
+/** What the message says. Facts about a file come from the file, never from the sender. */
+async function contentOf(tx: Database, senderId: string, request: SendRequest) {
+  if (request.kind === 'text') return { slotKeys: [], body: request.body };
+  if (request.kind === 'location') return { slotKeys: [], lat: request.lat, lng: request.lng };
+  const media = await lockSealedSlot(tx, request.mediaKey, senderId, request.kind);
+  const posterKey = request.kind === 'video' ? request.posterKey : undefined;
+  const poster = posterKey ? await lockSealedSlot(tx, posterKey, senderId, 'photo') : undefined;
+  return {
+    slotKeys: poster ? [media.key, poster.key] : [media.key],
+    mediaFile: media.file,
+    posterFile: poster?.file,
+    width: (poster ?? media).width,
+    height: (poster ?? media).height,
+    durationMs: media.durationMs,
+    levels: request.kind === 'voice' ? request.levels : undefined,
+  };
+}
+
+/** The next seq, and a time that is later than the last message's even if the clock was set back. */
+const allocateSeq = prepared((tx, conversationId) =>
+  tx
+    .update(conversations)
+    .set({
+      lastSeq: sql`${conversations.lastSeq} + 1`,
+      lastMessageAt: sql`greatest(clock_timestamp(), ${conversations.lastMessageAt} + interval '1 millisecond')`,
+    })
+    .where(eq(conversations.id, conversationId))
+    .returning({
+      seq: conversations.lastSeq,
+      createdAt: sql`${conversations.lastMessageAt}`.mapWith(messages.createdAt),
+    }),
+);
+
+/**
+ * Waits until all `queries` have settled, so that none outlives the transaction. An outage is thrown
+ * first: it aborts the transaction, and the queries behind it fail with a misleading error.
+ */
+async function waitForQueries(queries: Promise<unknown>[]) {
+  for (const result of await Promise.allSettled(queries))
+    if (result.status === 'rejected' && isOutage(result.reason)) throw result.reason;
+}
+
+async function write(
+  { db: tx, links }: QueryContext,
+  senderId: string,
+  request: SendRequest,
+): Promise<Posted> {
+  const { conversationId, clientId, kind } = request;
+  await lockConversation(tx, conversationId);
+  const duplicateQuery = findEarlier({ db: tx, links }, senderId, clientId);
+  const permissionQuery = requireSender(tx, conversationId, senderId);
+  const contentQuery = contentOf(tx, senderId, request);
+  const audienceQuery = getRecipients(tx, conversationId, senderId);
+  await waitForQueries([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
+
+  const { sender, earlier } = await duplicateQuery;
+  if (earlier) return { message: earlier, audience: null };
+  await permissionQuery;
+  const { slotKeys, ...content } = await contentQuery;
+  const audience = await audienceQuery;
+
+  const { seq, createdAt } = theRow(await allocateSeq(tx, conversationId));
+  const [row] = await tx
+    .insert(messages)
+    .values({ conversationId, senderId, clientId, kind, seq, createdAt, ...content })
+    .onConflictDoNothing({ target: [messages.senderId, messages.clientId] })
+    .returning();
+  if (!row) throw new ApiError('conflict', 'This message was sent to another conversation.');
+  await spendSlots(tx, slotKeys, { messageId: row.id });
+  return { message: toMessage(row, sender, links), audience };
+}
+
+/** Commits a message once, however often it is sent, and says who was a member at that moment. */
+export async function storeMessage(
+  services: Services,
+  senderId: string,
+  request: SendRequest,
+): Promise<Posted> {
+  const { transact, links, notify, tasks } = services;
+  let written: Posted | undefined;
+  try {
+    return await transact(
+      async (tx) => (written = await write({ db: tx, links }, senderId, request)),
+    );
+  } catch (error) {
+    const audience = written?.audience;
+    if (audience) {
+      // The commit may have gone through unheard. Its lock comes free once that is settled.
+      const settled = transact((tx) => lockConversation(tx, request.conversationId));
+      tasks.run(settled.finally(() => notify(everyoneIn(audience), 'resync')));
+    }
+    throw error;
+  }
+}

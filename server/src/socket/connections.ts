@@ -1,0 +1,42 @@
+import type { Logger } from 'pino';
+import type { Caller } from '../domain/sessions';
+import type { ClientSocket } from './io';
+import type { Lane } from './lane';
+import type { ChunkAssembler } from './chunkAssembler';
+import type { Receipts } from './receipts';
+
+/** One connected socket, and all that the server remembers about it. */
+export interface ClientConnection {
+  caller: Caller;
+  socket: ClientSocket;
+  log: Logger;
+  pieces: ChunkAssembler;
+  receipts: Receipts;
+  /** The conversations whose members were told that it is speaking. */
+  speakingIn: Set<string>;
+  lanes: Record<'sends' | 'speaking', Lane>;
+}
+
+export type ConnectionRegistry = ReturnType<typeof createConnectionRegistry>;
+
+const NONE: readonly ClientConnection[] = [];
+
+/** The phones connected to this server. */
+export function createConnectionRegistry() {
+  const byUser = new Map<string, readonly ClientConnection[]>();
+  const of = (userId: string) => byUser.get(userId) ?? NONE;
+
+  return {
+    of,
+    all: () => [...byUser.values()].flat(),
+    add: (connection: ClientConnection) =>
+      void byUser.set(connection.caller.userId, [...of(connection.caller.userId), connection]),
+
+    remove(connection: ClientConnection) {
+      const { userId } = connection.caller;
+      const rest = of(userId).filter((other) => other !== connection);
+      if (rest.length) byUser.set(userId, rest);
+      else byUser.delete(userId);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createAcceptedContact, signIn } from '../support/people';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import { livePhone, waitUntil } from './livePhone';
+
+let server;
+beforeAll(async () => void (server = await startTestServer({ limits: NO_LIMITS })));
+afterAll(() => server.close());
+
+const callsOn = (phone) => phone.session.calls.state.getState();
+const QUIET = { incoming: [], outgoing: null };
+
+async function twoContacts() {
+  const people = await Promise.all([signIn(server, 'Ana'), signIn(server, 'Ben')]);
+  const { conversationId: id } = await createAcceptedContact(...people);
+  const phones = await Promise.all(people.map((person) => livePhone(server, person)));
+  const connections = [0, 0];
+  phones.forEach((phone, at) => {
+    onTestFinished(phone.switchOff);
+    phone.session.calls.onConnected(() => connections[at]++);
+  });
+  return { id, phones, connections };
+}
+
+test('two people who call each other at once are connected', async () => {
+  const { id, phones, connections } = await twoContacts();
+  await Promise.all(phones.map(({ session }) => session.calls.ring(id)));
+  await expect.poll(() => connections).toEqual([1, 1]);
+  expect(phones.map(callsOn)).toEqual([QUIET, QUIET]);
+});
+
+test('a caller who was off the network for the answer is connected on return', async () => {
+  const { id, phones, connections } = await twoContacts();
+  const [ana, ben] = phones;
+  await ana.session.calls.ring(id);
+  ana.link.cut();
+  await waitUntil(() => callsOn(ben).incoming.length);
+  await ben.session.calls.answer(callsOn(ben).incoming[0]);
+  ana.link.restore();
+  ana.noticeNetworkChange();
+  await expect.poll(() => connections).toEqual([1, 1]);
+});
+
+test('answering a call that was just given up says so, and connects nobody', async () => {
+  const { id, phones, connections } = await twoContacts();
+  const [ana, ben] = phones;
+  await ana.session.calls.ring(id);
+  await waitUntil(() => callsOn(ben).incoming.length);
+  ben.traffic.lost.add('call');
+  ana.session.calls.hangUp();
+  await waitUntil(() => ben.session.conversationStore.find(id).notice);
+  await expect(ben.session.calls.answer(callsOn(ben).incoming[0])).rejects.toThrow('has ended');
+  expect(phones.map(callsOn)).toEqual([QUIET, QUIET]);
+  expect(connections).toEqual([0, 0]);
+});

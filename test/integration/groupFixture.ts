@@ -1,0 +1,20 @@
+import { onTestFinished } from 'vitest';
+import { createTestGroup, signIn } from '../support/people';
+import { livePhone } from './livePhone';
+
+/** One group on a real server, with a phone for each member until the test ends. */
+export async function createGroupWithClients(
+  server: Parameters<typeof signIn>[0],
+  ...names: string[]
+) {
+  const [owner, ...others] = await Promise.all(names.map((name) => signIn(server, name)));
+  const { id } = await createTestGroup(owner, others);
+  const phones = await Promise.all([owner, ...others].map((person) => livePhone(server, person)));
+  phones.forEach((phone) => onTestFinished(phone.switchOff));
+
+  async function stored(after = 0) {
+    const { items, next } = await owner.api.history(id, { after });
+    return next === null ? items : [...items, ...(await stored(next))];
+  }
+  return { id, owner, phones, stored };
+}

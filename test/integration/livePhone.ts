@@ -1,0 +1,102 @@
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createServerTransport, systemClock, NetworkError, type Transport } from '@farhail/core';
+import { CLIP } from '@farhail/protocol';
+import { startLinkProxy, type LinkShape } from '../support/linkProxy';
+import { createFakePhone, type PhoneOptions } from '../support/memory/phone';
+import type { signIn, TestPerson } from '../support/people';
+
+const TONE = readFileSync(new URL('../fixtures/audio/tone-700hz-1s.m4a', import.meta.url));
+const BOX_HEADER_BYTES = 8;
+// The speaker hurries, since no test here listens to the sound itself.
+const PLAYS_FOR_MS = 20;
+
+/** Real AAC, told apart by words in a box that players skip. */
+export function clipSaying(words: string) {
+  const box = Buffer.from(`\0\0\0\0free${words}`);
+  box.writeUInt32BE(box.length);
+  return new Uint8Array(Buffer.concat([TONE, box]));
+}
+
+export function decode(bytes: Uint8Array) {
+  const words = Buffer.from(bytes.subarray(TONE.length + BOX_HEADER_BYTES)).toString();
+  return Buffer.compare(bytes, clipSaying(words)) ? null : { words, durationMs: PLAYS_FOR_MS };
+}
+
+export async function waitUntil(isDone: () => unknown) {
+  while (!isDone()) await sleep(2);
+}
+
+/** The real radio on a fake phone, signed in to a real server through a link of its own. */
+export async function livePhone(
+  server: Parameters<typeof signIn>[0],
+  { email }: TestPerson,
+  { shape, parts }: { shape?: LinkShape; parts?: PhoneOptions['parts'] } = {},
+) {
+  const link = await startLinkProxy(server.url, shape);
+  const wire = createServerTransport(link.url);
+  const traffic = {
+    dials: 0,
+    requests: [] as string[],
+    /** Server events by name, and requests by path, that get lost. */
+    lost: new Set<string>(),
+    damagesNextPiece: false,
+  };
+  const transport: Transport = {
+    ...wire,
+    request(call) {
+      traffic.requests.push(call.path);
+      return traffic.lost.has(call.path) ? Promise.reject(new NetworkError()) : wire.request(call);
+    },
+    openSocket(token, handlers) {
+      traffic.dials++;
+      const line = wire.openSocket(token, {
+        ...handlers,
+        onEvent: (name, ...args) => traffic.lost.has(name) || handlers.onEvent(name, ...args),
+      });
+      return {
+        ...line,
+        emit(name, ...args) {
+          if (name === 'piece' && traffic.damagesNextPiece) {
+            traffic.damagesNextPiece = false;
+            args[0].bytes.reverse();
+          }
+          line.emit(name, ...args);
+        },
+      };
+    },
+  };
+  const phone = createFakePhone({
+    clock: systemClock,
+    transport,
+    encode: clipSaying,
+    decode,
+    parts,
+  });
+  await phone.launch();
+  await phone.client.requestCode(email);
+  await phone.client.signIn(email, server.codeFor(email)!);
+  await waitUntil(() => phone.session.queue.state.getState().hasSynced);
+
+  return Object.assign(phone, {
+    link,
+    traffic,
+    unsent: () => phone.session.outbox.state.getState().items,
+
+    /** Resolves once the clip is stored. */
+    async talk(conversationId: string, words: string, inMidHold = async () => {}) {
+      const { pushToTalk } = phone.session;
+      phone.microphone.words = words;
+      pushToTalk.press(conversationId);
+      await sleep(CLIP.minMs + 50);
+      await inMidHold();
+      pushToTalk.release();
+      await pushToTalk.interruptRecording();
+    },
+
+    switchOff() {
+      phone.kill();
+      return link.close();
+    },
+  });
+}

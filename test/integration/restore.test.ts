@@ -1,0 +1,62 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { cpSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
+import { createHome, startTestServer } from '../support/server';
+import { createGroupWithClients } from './groupFixture';
+
+const isPgDumpMissing = !process.env.CI && spawnSync('pg_dump', ['--version']).status !== 0;
+
+async function createTemporaryHome() {
+  const home = await createHome();
+  onTestFinished(home.remove);
+  return home;
+}
+
+async function startServer(home, port = 0) {
+  const server = await startTestServer({ home, port });
+  onTestFinished(server.close);
+  return server;
+}
+
+/** Dumps `source` now, and restores the dump into a new database and media directory. */
+async function restoreCopy(source) {
+  const copy = await createTemporaryHome();
+  const dump = execFileSync('pg_dump', ['--format', 'custom', source.database.url]);
+  execFileSync('pg_restore', ['--no-owner', '--dbname', copy.database.url], { input: dump });
+  cpSync(source.mediaDir, copy.mediaDir, { recursive: true });
+  return copy;
+}
+
+/** Ben hears two clips and goes offline. The server restarts, and Ana sends two more clips. */
+async function sendClipsAcrossRestart({ isRestored }) {
+  const home = await createTemporaryHome();
+  const server = await startServer(home);
+  const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
+  const [ana, ben] = phones;
+  await ana.talk(id, '1');
+  await expect.poll(ben.speaker.heard).toHaveLength(1);
+  const nextHome = isRestored ? await restoreCopy(home) : home;
+  await ana.talk(id, '2');
+  await expect.poll(ben.speaker.heard).toHaveLength(2);
+  ben.link.cut();
+
+  await server.close();
+  await startServer(nextHome, Number(new URL(server.url).port));
+  ana.noticeNetworkChange();
+  for (const words of ['3', '4']) await ana.talk(id, words);
+  await expect.poll(ana.unsent).toEqual([]);
+  ben.link.restore();
+  ben.noticeNetworkChange();
+  await expect.poll(ben.speaker.heard).toContain('4');
+  return { clips: ben.speaker.heard(), conversation: ben.session.conversationStore.find(id) };
+}
+
+test.skipIf(isPgDumpMissing)('an offline phone hears the clips sent after a restore', async () => {
+  const { clips } = await sendClipsAcrossRestart({ isRestored: true });
+  expect(clips).toEqual(['1', '2', '3', '4']);
+});
+
+test('a plain restart is not reported as a restore', async () => {
+  const { conversation } = await sendClipsAcrossRestart({ isRestored: false });
+  expect(conversation.restores).toEqual([]);
+});

@@ -1,0 +1,108 @@
+import { MINUTE } from '@farhail/protocol';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createFakeLocator, placeAt } from '../support/memory/locator';
+import { createTestGroup, signIn } from '../support/people';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import { livePhone, waitUntil } from './livePhone';
+
+let server;
+beforeAll(async () => void (server = await startTestServer({ limits: NO_LIMITS })));
+afterAll(() => server.close());
+
+/** Ana shares for 15 minutes in Ben's group, and Ben has the map open. */
+async function sharingPair() {
+  const [ana, ben] = await Promise.all([signIn(server, 'Ana'), signIn(server, 'Ben')]);
+  const { id } = await createTestGroup(ben, [ana]);
+  const gps = createFakeLocator();
+  const phones = await Promise.all([
+    livePhone(server, ana, { parts: { locator: gps.locator } }),
+    livePhone(server, ben),
+  ]);
+  phones.forEach((phone) => onTestFinished(phone.switchOff));
+  const [phone, { session }] = phones;
+  const board = session.createPinStore(id);
+  const pins = () => board.state.getState().pins;
+  board.follow();
+
+  await phone.session.sharing.start(id, 15);
+  gps.fixAt(0);
+  await expect.poll(pins).toMatchObject([placeAt(0)]);
+  expect(gps.hasTask).toBe(true);
+  return { ana, ben, id, gps, phone, pins };
+}
+
+/** Locks the phone, freezes its timers, and moves on both its clock and the server's. */
+function pocket(phone, ms) {
+  phone.lock();
+  phone.freezeTimers();
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
+  onTestFinished(() => vi.useRealTimers());
+}
+
+test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone and the task stops', async () => {
+  const { id, gps, phone, pins } = await sharingPair();
+  pocket(phone, 16 * MINUTE);
+  phone.traffic.requests.length = 0;
+  gps.fixAt(500);
+  await expect.poll(() => gps.hasTask).toBe(false);
+  expect(phone.traffic.requests).toEqual([]);
+  await expect(phone.session.api.updateSharedLocation(id, placeAt(500))).rejects.toMatchObject({
+    code: 'share_ended',
+  });
+  await expect.poll(pins).toEqual([]);
+});
+
+test('a locked phone that has lost its socket still moves its pin', async () => {
+  const { gps, phone, pins } = await sharingPair();
+  pocket(phone, MINUTE);
+  gps.fixAt(500);
+  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  expect(phone.session.connection.isOnline()).toBe(false);
+});
+
+test('a share goes on after the phone restarts', async () => {
+  const { gps, phone, pins } = await sharingPair();
+  gps.hasTask = false;
+  await phone.launch();
+  gps.fixAt(500);
+  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  expect(gps.hasTask).toBe(true);
+});
+
+test('Stop with no network ends the task at once, and the pin when the network is back', async () => {
+  const { id, gps, phone, pins } = await sharingPair();
+  phone.link.cut();
+  phone.session.sharing.stop(id);
+  await waitUntil(() => !gps.hasTask);
+  // Stored after the stop, so the stop is stored too.
+  await phone.session.outbox.addText(id, 'Off the map');
+  await phone.launch();
+  expect(pins()).toHaveLength(1);
+
+  phone.link.restore();
+  phone.noticeNetworkChange();
+  await expect.poll(pins).toEqual([]);
+  expect(gps.hasTask).toBe(false);
+});
+
+test('stopping and at once starting again leaves the new share running', async () => {
+  const { id, gps, phone, pins } = await sharingPair();
+  phone.session.sharing.stop(id);
+  gps.fixAt(500);
+  await phone.session.sharing.start(id, 60);
+  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  expect(phone.session.sharing.state.getState().shares).toMatchObject([{ minutes: 60 }]);
+  expect(gps.hasTask).toBe(true);
+});
+
+test.each([
+  ['signs out', ({ phone }) => phone.client.signOut()],
+  ['leaves', ({ phone, id }) => phone.session.memberships.leave(id)],
+  ['is removed', ({ ana, ben, id }) => ben.api.deleteMembership(id, ana.id)],
+  ['stops on another phone', ({ ana, id }) => ana.api.stopShare(id)],
+])('when the sharer %s, the task stops and the pin goes', async (_, end) => {
+  const pair = await sharingPair();
+  await end(pair);
+  await expect.poll(() => pair.gps.hasTask).toBe(false);
+  await expect.poll(pair.pins).toEqual([]);
+});

@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SOCKET } from '@farhail/protocol';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/server';
+import { createGroupWithClients } from './groupFixture';
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+test('a frozen app with an open socket gets one tone for three clips, and a tap plays them all', async () => {
+  const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben', 'Cy');
+  const [ana, ben] = phones;
+  ben.lock();
+  ben.suspend();
+  for (const words of ['one', 'two', 'three']) await ana.talk(id, words);
+  await expect.poll(ana.unsent).toEqual([]);
+  await sleep(SOCKET.receiptTimeoutMs + 300);
+  await expect
+    .poll(() => server.pushes)
+    .toEqual([{ pushToken: ben.pushToken, kind: 'clip', conversationId: id }]);
+  expect(ben.speaker.stretches).toEqual([]);
+
+  ben.tapPush(server.pushes[0]);
+  await expect.poll(ben.speaker.heard).toEqual(['one', 'two', 'three']);
+  expect([ben.tones, ben.traffic.dials]).toEqual([[], 1]);
+});
+
+test('a locked phone hears a clip but is spared its speaking indicator, until it is unlocked', async () => {
+  const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
+  const [ana, ben] = phones;
+  const indicators = [];
+  const untilServerKnows = () => ben.session.connection.ask('read', { conversationId: id });
+  ben.session.connection.on('member.speaking', ({ speaking }) => indicators.push(speaking));
+  ben.lock();
+  await untilServerKnows();
+  await ana.talk(id, 'pocket');
+  await expect.poll(ben.speaker.heard).toEqual(['pocket']);
+  expect(indicators).toEqual([]);
+
+  ben.unlock();
+  await untilServerKnows();
+  await ana.talk(id, 'hand');
+  await expect.poll(() => indicators).toEqual([true, false]);
+});
+
+test.each(['before', 'after'])(
+  'a link cut in mid-hold, and back %s the release, loses nothing',
+  async (when) => {
+    const { id, phones, stored } = await createGroupWithClients(server, 'Ana', 'Ben');
+    const [ana, ben] = phones;
+    const speakers = () => ben.session.speakers.getState()[id];
+    async function reconnect() {
+      ana.link.restore();
+      ana.noticeNetworkChange();
+      await expect.poll(ana.session.connection.isOnline).toBe(true);
+    }
+    await ana.talk(id, 'tunnel', async () => {
+      await expect.poll(speakers).toHaveLength(1);
+      ana.link.cut();
+      await expect.poll(speakers).toEqual([]);
+      if (when === 'before') await reconnect();
+    });
+    if (when === 'after') await reconnect();
+    await ana.talk(id, 'next');
+
+    await expect.poll(ben.speaker.heard).toEqual(['tunnel', 'next']);
+    expect(await stored()).toHaveLength(2);
+  },
+);
+
+test('a clip damaged on its way is sent again and heard once', async () => {
+  const { id, phones, stored } = await createGroupWithClients(server, 'Ana', 'Ben');
+  const [ana, ben] = phones;
+  ana.traffic.damagesNextPiece = true;
+  await ana.talk(id, 'intact');
+
+  await expect.poll(ben.speaker.heard).toEqual(['intact']);
+  expect(ana.traffic.requests.filter((path) => path === '/media')).toHaveLength(2);
+  expect(await stored()).toHaveLength(1);
+});
+
+test('a phone signs itself out when its account is deleted on another', async () => {
+  const { owner, phones } = await createGroupWithClients(server, 'Ana');
+  await owner.api.deleteAccount();
+  await expect
+    .poll(phones[0].client.state.getState)
+    .toEqual({ phase: 'signedOut', wasUnauthorized: true });
+});

@@ -1,0 +1,96 @@
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createGroupFixture } from '../support/memory/environment';
+
+test('a finger that slips off and lands again makes two clips, and no sound gets in between', async () => {
+  const { ana, ben, north, advanceTime, say } = await createGroupFixture();
+  ana.microphone.words = 'first half';
+  ana.session.pushToTalk.press(north);
+  say(north, 'X');
+  await advanceTime(2 * SECOND);
+  ana.session.pushToTalk.release();
+  await advanceTime(30);
+  ana.microphone.words = 'second half';
+  ana.session.pushToTalk.press(north);
+  await advanceTime(2 * SECOND);
+  expect(ana.speaker.stretches).toEqual([]);
+
+  ana.session.pushToTalk.release();
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'first half', 'second half']);
+  expect(ana.speaker.heard()).toEqual(['X']);
+});
+
+test('a button that a rough road keeps tapping sends nothing, and the clip still ends once', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  say(north, 'X', 4 * SECOND);
+  await advanceTime(2 * SECOND);
+  for (let tap = 0; tap < 10; tap++) await ben.talk(north, 'bump', 60);
+  await advanceTime(6 * SECOND);
+
+  expect(ben.speaker.heard()).toEqual(['X']);
+  expect([server.messagesIn(north).length, server.slots.size]).toEqual([1, 0]);
+});
+
+test('a text sent while the recorder is still closing its file follows the clip', async () => {
+  const { ana, north, advanceTime, server } = await createGroupFixture();
+  ana.microphone.closesInMs = 2 * SECOND;
+  await ana.talk(north, 'the gate code is');
+  void ana.session.outbox.addText(north, '4711');
+  await advanceTime(3 * SECOND);
+  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
+});
+
+test.each([
+  ['starting', 'startsInMs'],
+  ['closing its file', 'closesInMs'],
+])(
+  'a recorder that hangs in %s is reported, and does not leave the phone deaf',
+  async (_, step) => {
+    const { ana, ben, north, advanceTime, say, server } = await createGroupFixture();
+    ana.microphone[step] = MINUTE;
+    await ana.talk(north, 'lost');
+    say(north, 'X');
+    await advanceTime(15 * SECOND);
+    expect([ana.notes, ana.speaker.heard()]).toEqual([[{ kind: 'recorderFailed' }], ['X']]);
+
+    await advanceTime(MINUTE);
+    expect([ana.microphone.isOn, server.slots.size]).toEqual([false, 0]);
+    ana.microphone[step] = 0;
+    await ana.talk(north, 'again');
+    await advanceTime(2 * SECOND);
+    expect(ben.speaker.heard()).toEqual(['X', 'again']);
+  },
+);
+
+test('an app suspended while the recorder closes its file sends the clip when it wakes', async () => {
+  const { ana, ben, north, advanceTime } = await createGroupFixture();
+  ana.microphone.closesInMs = MINUTE + SECOND;
+  await ana.talk(north, 'over');
+  ana.lock();
+  ana.suspend();
+  await advanceTime(MINUTE);
+  ana.unlock();
+  await advanceTime(5 * SECOND);
+  expect([ana.notes, ben.speaker.heard()]).toEqual([[], ['over']]);
+});
+
+test('a press that reaches the app just after the lock button opens no microphone', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  ana.lock();
+  ana.freezeTimers();
+  ana.session.pushToTalk.press(north);
+  await advanceTime(SECOND);
+  expect(ana.microphone.isOn).toBe(false);
+});
+
+test('a hold cancelled straight after a good one takes nothing from it', async () => {
+  const { ana, ben, north, advanceTime, server } = await createGroupFixture();
+  ana.link.bytesPerMs = 4;
+  await ana.talk(north, 'meant', 10 * SECOND);
+  ana.session.pushToTalk.press(north);
+  await advanceTime(2 * SECOND);
+  ana.session.pushToTalk.cancel();
+  await advanceTime(30 * SECOND);
+  expect([ben.speaker.heard(), server.slots.size]).toEqual([['meant'], 0]);
+});
