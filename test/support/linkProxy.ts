@@ -29,6 +29,7 @@ function direction(bitsPerSecond: number, delayMs: number) {
   const waiting = new Map<Socket, Burst[]>();
   const onTheWay: { dueAt: number; deliver(): void }[] = [];
   let freeAt = 0;
+  let byteCount = 0;
   let nextTurn: NodeJS.Timeout | undefined;
 
   function deliverDue() {
@@ -52,12 +53,13 @@ function direction(bitsPerSecond: number, delayMs: number) {
   }
 
   function carry(from: Socket, size: number, deliver: () => void) {
+    byteCount += size;
     if (!waiting.has(from)) waiting.set(from, []);
     waiting.get(from)!.push({ size, queuedAt: performance.now(), deliver });
     transmit();
   }
 
-  return { carry, burstBytes: Math.ceil(bytesPerMs * BURST_MS) };
+  return { carry, burstBytes: Math.ceil(bytesPerMs * BURST_MS), getByteCount: () => byteCount };
 }
 
 /** One phone's link to a server on loopback: shaped like a mobile network, and able to fail. */
@@ -104,6 +106,8 @@ export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS
 
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    /** Returns how many bytes have entered the link in each direction. */
+    getByteCounts: () => ({ up: up.getByteCount(), down: down.getByteCount() }),
     cut,
     /** Drops all traffic and closes nothing, like a tunnel. Those connections never recover. */
     silence() {
