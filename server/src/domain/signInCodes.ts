@@ -15,10 +15,8 @@ export async function keepCode(db: Database, sign: Sign, email: string, code: st
     tries: 0,
     expiresAt: new Date(Date.now() + SIGN_IN_CODE.ttlMs),
   };
-  await db
-    .insert(signInCodes)
-    .values({ email, ...fresh })
-    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
+  await db.delete(signInCodes).where(eq(signInCodes.email, email));
+  await db.insert(signInCodes).values({ email, ...fresh });
 }
 
 /** Counts a try, and uses the code up if it is right. The row's lock makes parallel tries take turns. */

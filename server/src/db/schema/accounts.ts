@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, tagList } from './columns';
 
 export const users = pgTable('users', {
@@ -37,9 +37,15 @@ export const sessions = pgTable(
   ],
 );
 
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  tries: integer().notNull(),
-  expiresAt: moment().notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().notNull(),
+    codeHash: text().notNull(),
+    /** Keyed hash of the network address that requested the code. */
+    requesterHash: text(),
+    tries: integer().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.codeHash] })],
+);

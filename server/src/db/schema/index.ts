@@ -6,4 +6,5 @@ export * from './databaseIdentity';
 export * from './leftovers';
 export * from './media';
 export * from './messages';
+export * from './retentionCutoff';
 export * from './shares';

@@ -28,6 +28,9 @@ export const slots = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.createdAt, table.size),
+    index('slots_attachments_index')
+      .on(table.ownerId, table.size)
+      .where(sql`${table.kind} <> 'voice'`),
     index().on(table.messageId).where(isNotNull(table.messageId)),
     index().on(table.avatarOf).where(isNotNull(table.avatarOf)),
     index('slots_unused_index')
