@@ -3,8 +3,12 @@ import { systemClock, type Device } from '@farhail/core';
 const nothing = () => {};
 
 /** The parts of a device that are the same in Node and in a browser. */
-export const plainParts: Pick<Device, 'clock' | 'random' | 'crypto' | 'backgroundAudio'> = {
+export const plainParts: Pick<
+  Device,
+  'clock' | 'logger' | 'random' | 'crypto' | 'backgroundAudio'
+> = {
   clock: systemClock,
+  logger: console,
   random: Math.random,
   crypto: {
     randomUuid: () => crypto.randomUUID(),

@@ -21,6 +21,7 @@ export function phoneDevice(): Device {
   const audioSession = createAudioSession();
   return {
     clock: systemClock,
+    logger: console,
     random: Math.random,
     crypto,
     lifecycle,

@@ -1,16 +1,19 @@
 import type { Microphone, Player, BackgroundAudio } from './audio';
 import type { LocationProvider } from './location';
+import type { Logger } from './logger';
 import type { FileStore, KeyValueStore, Uploader } from './storage';
 import type { Clock, Cryptography, Lifecycle, PushGateway } from './system';
 
 export * from './audio';
 export * from './location';
+export * from './logger';
 export * from './storage';
 export * from './system';
 
-/** All that the radio needs from a phone. */
+/** The platform services that the client depends on. */
 export interface Device {
   clock: Clock;
+  logger: Logger;
   /** From 0 up to 1, for jitter. */
   random(): number;
   crypto: Cryptography;

@@ -14,6 +14,7 @@ import { headlessDevice } from '../../../dev/headless/device';
 import { createAppProcess } from './appProcess';
 import { createChance, type Chance } from './chance';
 import { createFakeDisk } from './disk';
+import { createFakeLogger, type LogEntry } from './logger';
 import { createFakeMicrophone, createFakeSpeaker, type decodeClip, type encodeClip } from './sound';
 
 export interface PhoneOptions {
@@ -52,6 +53,7 @@ export function createFakePhone({
       microphone: microphone.attach(app),
       player: speaker.attach(app),
       clock: { now: () => clock.now() + phone.clockAheadMs, setTimer: app.setTimer },
+      logger: createFakeLogger(phone.logEntries),
       random: chance.next,
       crypto: {
         randomUuid: chance.uuid,
@@ -91,6 +93,8 @@ export function createFakePhone({
     /** Every notification that sounded. */
     tones: [] as PushAlert[],
     notes: [] as UserNotice[],
+    /** Every entry logged, across launches. */
+    logEntries: [] as LogEntry[],
 
     isSignedIn: () => !app.isDead() && phone.client?.state.getState().phase === 'signedIn',
 
