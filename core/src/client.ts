@@ -23,7 +23,7 @@ type SessionEndReason = 'refused' | 'signedOut' | 'deleted';
 /** Who is signed in on this phone, and their radio. */
 export function createClient(device: Device, transport: Transport) {
   const state = createStore<ClientState>(() => ({ phase: 'starting' }));
-  const lastAccount = createRecordStore(device, 'farhail').records('account', Account);
+  const lastAccount = createRecordStore(device, 'farhail').openCache('account', Account);
   const anonymous = createApi(transport);
   let starting: Promise<void> | null = null;
   let endSession:
@@ -101,6 +101,7 @@ export function createClient(device: Device, transport: Transport) {
 
   return {
     state,
+    logger: device.logger,
     requestCode: anonymous.requestCode,
 
     /** Bears repeating, as when Android rebuilds the screen of an app that is still running. */

@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Disposer } from '../device';
 import type { RecordStore } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
+import { compareByActivity } from './activityOrder';
 import { anonymizeMessage } from './anonymizeMessage';
 
 // The server restates counts and last messages on every connect, so storing them can wait.
@@ -38,7 +39,7 @@ export async function openConversationStore({
   scheduler: Scheduler;
   userId: string;
 }) {
-  const stored = recordStore.records('conversations', Conversation);
+  const stored = recordStore.openCache('conversations', Conversation);
   const loaded = await stored.load();
   const state = createStore<ConversationStoreState>(() => ({
     conversations: loaded,
@@ -64,10 +65,7 @@ export async function openConversationStore({
   ) {
     if (lazily) cancelLazySave ??= scheduler.after(LAZY_SAVE_MS, save);
     else save();
-    const byRecency = [...conversations].sort(
-      (a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt),
-    );
-    state.setState({ conversations: byRecency, isKnown });
+    state.setState({ conversations: [...conversations].sort(compareByActivity), isKnown });
   }
 
   return {

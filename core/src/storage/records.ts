@@ -22,7 +22,7 @@ export type RecordStore = ReturnType<typeof createRecordStore>;
  * Named lists of records under one prefix. Each list is one atomic value: a line with the format
  * version, then a line of JSON per record, so that a damaged record costs no other.
  */
-export function createRecordStore({ storage, clock }: Device, prefix: string) {
+export function createRecordStore({ storage, clock, logger }: Device, prefix: string) {
   // One write at a time, so that lists reach the disk in the order they changed.
   let writes: Promise<unknown> = Promise.resolve();
   let closed = false;
@@ -35,7 +35,10 @@ export function createRecordStore({ storage, clock }: Device, prefix: string) {
     let cancelRewrite: Disposer | undefined;
     names.add(name);
 
-    const scheduleSave = (snapshot: () => Item[]) => void save(snapshot).catch(() => {});
+    const scheduleSave = (snapshot: () => Item[]) =>
+      void save(snapshot).catch((error: unknown) => {
+        if (!closed) logger.error('Record list could not be written', { error, name });
+      });
 
     function save(snapshot: () => Item[]): Promise<void> {
       if (closed) return Promise.reject(new Error('The account is signed out.'));
@@ -57,12 +60,15 @@ export function createRecordStore({ storage, clock }: Device, prefix: string) {
       save,
       scheduleSave,
       async load(onInvalidRecord) {
-        const [header, ...lines] = ((await storage.get(keyOf(name))) ?? '')
-          .split('\n')
-          .map(parseJson);
-        if ((Header.safeParse(header).data?.format ?? 0) > STORAGE_FORMAT) {
-          throw new Error(`A newer Farhail stored the ${name} list.`);
+        const text = await storage.get(keyOf(name));
+        if (!text) return [];
+        const [firstLine, ...lines] = text.split('\n').map(parseJson);
+        const header = Header.safeParse(firstLine).data;
+        if (header && header.format > STORAGE_FORMAT) {
+          throw new Error(`List "${name}" has unsupported storage format ${header.format}.`);
         }
+        // A value with neither a header nor a line break is corrupt as a whole.
+        if (!header && lines.length === 0) onInvalidRecord?.();
         return lines.flatMap((line) => {
           const record = schema.safeParse(line);
           if (!record.success) onInvalidRecord?.();
@@ -72,8 +78,22 @@ export function createRecordStore({ storage, clock }: Device, prefix: string) {
     };
   }
 
+  /** Returns a list that the server can supply again. If it cannot be read, it loads as empty. */
+  function openCache<Item>(name: string, schema: z.ZodType<Item>): Records<Item> {
+    const list = records(name, schema);
+    return {
+      ...list,
+      load: (onInvalidRecord) =>
+        list.load(onInvalidRecord).catch((error: unknown) => {
+          logger.error('Cache list could not be read', { error, name });
+          return [];
+        }),
+    };
+  }
+
   return {
     records,
+    openCache,
 
     /** Finishes the writes already asked for, and takes no more. */
     async close() {
