@@ -22,7 +22,13 @@ export type ConversationMetadata = z.infer<typeof ConversationMetadata>;
 
 /** Something a member is told about a conversation, until they dismiss it. */
 export const Notice = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('added'), byName: z.string(), at: Timestamp }),
+  z.object({
+    kind: z.literal('added'),
+    byName: z.string(),
+    /** The group passed to this member. Not a kind of its own: released apps crash on a new kind. */
+    asOwner: z.boolean().optional(),
+    at: Timestamp,
+  }),
   z.object({ kind: z.literal('madePublic'), at: Timestamp }),
   z.object({ kind: z.literal('missedCall'), at: Timestamp }),
 ]);

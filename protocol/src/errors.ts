@@ -32,6 +32,8 @@ export const ApiErrorBody = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   retryAfterMs: z.number().optional(),
+  /** Set with `unauthorized` when the token belonged to an account that was deleted. */
+  accountDeleted: z.boolean().optional(),
 });
 export type ApiErrorBody = z.infer<typeof ApiErrorBody>;
 
@@ -54,12 +56,13 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly retryAfterMs?: number,
+    readonly accountDeleted?: boolean,
   ) {
     super(message);
   }
 
-  static from({ code, message, retryAfterMs }: ApiErrorBody): ApiError {
-    return new ApiError(code, message, retryAfterMs);
+  static from({ code, message, retryAfterMs, accountDeleted }: ApiErrorBody): ApiError {
+    return new ApiError(code, message, retryAfterMs, accountDeleted);
   }
 
   /** Whether trying the same thing again, with a fresh slot or link, is pointless. */
@@ -68,6 +71,7 @@ export class ApiError extends Error {
   }
 
   toErrorBody(): ApiErrorBody {
-    return { code: this.code, message: this.message, retryAfterMs: this.retryAfterMs };
+    const { code, message, retryAfterMs, accountDeleted } = this;
+    return { code, message, retryAfterMs, accountDeleted };
   }
 }

@@ -7,8 +7,10 @@ import { endCalls, isCallWith } from './calls';
 import { lockPeople, type Change } from './change';
 import { tellContactsOf } from './contacts/contactList';
 import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
+import { createOwnerNotice } from './groups/ownerNotice';
 import { BY_SENIORITY, deleteConversationRow } from './groups/roster';
 import { clearLeftovers } from './leftovers';
+import { recordDeletedAccountTokens } from './sessions';
 import { endShares } from './shares';
 
 const { conversationId } = memberships;
@@ -31,7 +33,7 @@ function appointHeirs({ db }: Change, groupIds: string[]) {
     .orderBy(conversationId, ...BY_SENIORITY);
   return db
     .update(memberships)
-    .set({ role: 'owner' })
+    .set({ role: 'owner', notice: createOwnerNotice(DELETED_USER_NAME) })
     .where(sql`(${conversationId}, ${memberships.userId}) in ${heirs}`);
 }
 
@@ -129,6 +131,7 @@ export async function eraseAccount(change: Change, userId: string) {
   await notifyOfDeletion(change, userId, leftIds);
   await tellContactsOf(change, userId);
   await forgetInviter(change, userId);
+  await recordDeletedAccountTokens(db, userId);
   await db.delete(users).where(eq(users.id, userId));
   const anonymousId = await copyBlocksToAnonymousId(change, userId);
   await clearLeftovers(db, userId, anonymousId);

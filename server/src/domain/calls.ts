@@ -73,20 +73,37 @@ async function setNotice(
   if (rowCount) await emitOwnConversationView(change, conversationId, userId);
 }
 
-/** Ends those of these calls that still ring. Their conversations must be locked. */
-export async function endCalls(change: Change, which: SQL | undefined, state: Outcome = 'missed') {
-  const ended = await change.db
+/** Sets `state` on the ringing calls that match `condition`, emits it, and returns those calls. */
+async function stopRinging(change: Change, condition: SQL | undefined, state: Outcome) {
+  const endedCalls = await change.db
     .update(calls)
     .set({ state })
-    .where(and(which, isRinging))
+    .where(and(condition, isRinging))
     .returning();
-  // Answering or declining settles an earlier missed call, as calling back does.
+  for (const call of endedCalls) await announceCall(change, call);
+  return endedCalls;
+}
+
+/** Ends the ringing calls that match `condition`. Their conversations must be locked. */
+export async function endCalls(
+  change: Change,
+  condition: SQL | undefined,
+  state: Outcome = 'missed',
+) {
+  // Answering or declining clears an earlier missed call, as calling back does.
   const notice: Notice | null =
     state === 'missed' ? { kind: 'missedCall', at: new Date().toISOString() } : null;
-  for (const call of ended) {
-    await announceCall(change, call);
+  for (const call of await stopRinging(change, condition, state))
     await setNotice(change, call.conversationId, call.calleeId, notice);
-  }
+}
+
+/** Ends the call of a locked direct conversation and clears its missed calls. Emits no views. */
+export async function clearCalls(change: Change, conversationId: string) {
+  await stopRinging(change, isCallIn(conversationId), 'missed');
+  await change.db
+    .update(memberships)
+    .set({ notice: null })
+    .where(eq(memberships.conversationId, conversationId));
 }
 
 /** Locks a direct conversation, and gives its latest call as it stands now. */

@@ -27,6 +27,8 @@ const isUnread = and(
   isVisibleToMember,
   gt(messages.seq, sql`greatest(${memberships.readSeq}, ${memberships.joinedSeq})`),
   sql`${messages.senderId} is distinct from ${memberships.userId}`,
+  // PostgreSQL hashes this subquery, whereas `<> all(…)` would scan the array for each message.
+  sql`${messages.seq} not in (select unnest(${memberships.blockedSeqs}))`,
 );
 
 /** One statement, so that the counts, the last message and `lastSeq` agree with each other. */

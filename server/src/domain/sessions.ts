@@ -3,7 +3,7 @@ import { ApiError } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
-import { sessions } from '../db/schema';
+import { deletedAccountTokens, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 
 /** Who is asking, and from which of their phones. */
@@ -13,6 +13,13 @@ export interface Caller {
 }
 
 export const createUnauthorizedError = () => new ApiError('unauthorized', 'Sign in to continue.');
+
+const createAccountDeletedError = () =>
+  ApiError.from({
+    code: 'unauthorized',
+    message: 'This account was deleted.',
+    accountDeleted: true,
+  });
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
@@ -34,9 +41,23 @@ const selectCaller = prepared((db, tokenHash) =>
 
 export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
   if (typeof token !== 'string') throw createUnauthorizedError();
-  const [caller] = await selectCaller(db, hashOf(token));
-  if (!caller) throw createUnauthorizedError();
-  return caller;
+  const tokenHash = hashOf(token);
+  const [caller] = await selectCaller(db, tokenHash);
+  if (caller) return caller;
+  const matchCount = await db.$count(
+    deletedAccountTokens,
+    eq(deletedAccountTokens.tokenHash, tokenHash),
+  );
+  throw matchCount > 0 ? createAccountDeletedError() : createUnauthorizedError();
+}
+
+/** Makes `requireCaller` report the deletion for each token of `userId` once its sessions are gone. */
+export async function recordDeletedAccountTokens(tx: Database, userId: string) {
+  const tokenHashes = tx
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.userId, userId));
+  await tx.insert(deletedAccountTokens).select(tokenHashes);
 }
 
 export async function endSession(db: Database, sessionId: string) {

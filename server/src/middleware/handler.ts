@@ -1,4 +1,4 @@
-import { Id } from '@farhail/protocol';
+import { ApiError, Id } from '@farhail/protocol';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { bearerToken, requireCaller, type Caller } from '../domain/sessions';
@@ -31,12 +31,20 @@ export function handler<Params = undefined, Query = undefined, Body = undefined>
   action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
 ): Handler {
   return async (request, response, services) => {
-    const caller = await requireCaller(services.db, bearerToken(request.headers.authorization));
+    const token = bearerToken(request.headers.authorization);
+    const caller = await requireCaller(services.db, token);
     await services.limiter.spend(schemas.rate ?? 'requests', caller.userId);
     const params = (schemas.params && parse(schemas.params, request.params)) as Params;
     const query = (schemas.query && parse(schemas.query, request.query)) as Query;
     const body = (schemas.body && parse(schemas.body, await readJson(request, response))) as Body;
-    reply(response, await action({ params, query, body, caller }, services));
+    try {
+      reply(response, await action({ params, query, body, caller }, services));
+    } catch (error) {
+      // The session ended during the action. `requireCaller` throws the error that says why.
+      if (error instanceof ApiError && error.code === 'unauthorized')
+        await requireCaller(services.db, token);
+      throw error;
+    }
   };
 }
 

@@ -49,3 +49,8 @@ export const signInCodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.email, table.codeHash] })],
 );
+
+/** Token hashes of deleted accounts. They never expire, since a client can be offline for any time. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text().primaryKey(),
+});

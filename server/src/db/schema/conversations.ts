@@ -95,6 +95,8 @@ export const memberships = pgTable(
     /** The lowest seq this member may see. */
     firstSeq: integer().notNull().default(1),
     readSeq: integer().notNull().default(0),
+    /** Seqs sent during a block that this member has since removed. They never count as unread. */
+    blockedSeqs: integer().array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),

@@ -1,7 +1,7 @@
 import { ApiError } from '@farhail/protocol';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { blocks, contacts, shares } from '../../db/schema';
+import { blocks, contacts, memberships, messages, shares } from '../../db/schema';
 import { lockPeople, type Change } from '../change';
 import { blockedIdsOf, isContactRowOf } from '../relations';
 import { sharesSeenBy } from '../shares';
@@ -55,12 +55,34 @@ export async function imposeBlock(change: Change, blockerId: string, blockedId: 
   await announceBlocks(change, blockerId);
 }
 
+/** Adds the messages that were sent during `block` to the blocker's `blockedSeqs`. */
+async function excludeFromUnread({ db }: Change, block: typeof blocks.$inferSelect) {
+  const sent = db
+    .select({
+      conversationId: messages.conversationId,
+      seqs: sql`array_agg(${messages.seq})`.as('seqs'),
+    })
+    .from(messages)
+    .where(and(eq(messages.senderId, block.blockedId), gte(messages.createdAt, block.createdAt)))
+    .groupBy(messages.conversationId)
+    .as('sent');
+  const { blockedSeqs, readSeq, userId, conversationId } = memberships;
+  await db
+    .update(memberships)
+    .set({
+      blockedSeqs: sql`array(select seq from unnest(${blockedSeqs} || ${sent.seqs}) seq where seq > ${readSeq})`,
+    })
+    .from(sent)
+    .where(and(eq(userId, block.blockerId), eq(conversationId, sent.conversationId)));
+}
+
 export async function liftBlock(change: Change, blockerId: string, blockedId: string) {
   const existingIds = await lockPeople(change, blockerId, [blockedId]);
   // A block against a deleted account is permanent.
   if (!existingIds.has(blockedId)) return;
-  const { rowCount } = await change.db.delete(blocks).where(isBlock(blockerId, blockedId));
-  if (!rowCount) return;
+  const [block] = await change.db.delete(blocks).where(isBlock(blockerId, blockedId)).returning();
+  if (!block) return;
+  await excludeFromUnread(change, block);
   await announceBlocks(change, blockerId);
   for (const { viewerId, share } of await pinsBetween(change, blockerId, blockedId))
     change.notify([viewerId], 'location', share);

@@ -1,7 +1,7 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
-import { calls, conversations, memberships, shares } from '../../db/schema';
+import { conversations, memberships, shares } from '../../db/schema';
 import { theRow } from '../../db/sql';
-import { endCalls } from '../calls';
+import { clearCalls } from '../calls';
 import type { Change } from '../change';
 import { emitConversationViews } from '../conversationView';
 import { endShares } from '../shares';
@@ -37,6 +37,6 @@ export async function openDirectChat(change: Change, pair: Pair) {
 export async function closeDirectChat(change: Change, pair: Pair) {
   const conversationId = await lockDirectChat(change, pair);
   await endShares(change, eq(shares.conversationId, conversationId));
-  await endCalls(change, eq(calls.conversationId, conversationId));
+  await clearCalls(change, conversationId);
   await emitConversationViews(change, conversationId, pair);
 }

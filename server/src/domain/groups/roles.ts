@@ -1,8 +1,11 @@
 import { canEditGroup, ApiError, type Role } from '@farhail/protocol';
-import { memberships, type ConversationRow } from '../../db/schema';
+import { eq } from 'drizzle-orm';
+import { memberships, users, type ConversationRow } from '../../db/schema';
+import { theRow } from '../../db/sql';
 import type { Change } from '../change';
 import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
+import { createOwnerNotice } from './ownerNotice';
 import { lockGroup, revise } from './roster';
 
 export async function lockOwnGroup(change: Change, groupId: string, userId: string) {
@@ -18,6 +21,21 @@ export async function roleOf({ db }: Change, groupId: string, userId: string): P
   return member.role;
 }
 
+/** Notifies the new owner, and clears the previous owner's notice, which may say that they own it. */
+async function moveOwnerNotice(
+  { db }: Change,
+  groupId: string,
+  previousOwnerId: string,
+  newOwnerId: string,
+) {
+  const previousOwner = theRow(await db.select().from(users).where(eq(users.id, previousOwnerId)));
+  await db.update(memberships).set({ notice: null }).where(isMembership(groupId, previousOwnerId));
+  await db
+    .update(memberships)
+    .set({ notice: createOwnerNotice(previousOwner.displayName), invitedBy: previousOwnerId })
+    .where(isMembership(groupId, newOwnerId));
+}
+
 /** Gives a member of a locked group a role. An owner who hands the group over stays as an admin. */
 export async function appoint(
   change: Change,
@@ -26,7 +44,10 @@ export async function appoint(
   role: Role,
 ) {
   const roles = new Map([[userId, role]]);
-  if (role === 'owner' && ownerId) roles.set(ownerId, 'admin');
+  if (role === 'owner' && ownerId) {
+    roles.set(ownerId, 'admin');
+    await moveOwnerNotice(change, id, ownerId, userId);
+  }
   for (const [memberId, given] of roles)
     await change.db.update(memberships).set({ role: given }).where(isMembership(id, memberId));
   await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
