@@ -1,5 +1,6 @@
 import { createClient, createServerTransport, type Device } from '@farhail/core';
 import type { Services } from '@farhail/mobile/services/types';
+import { createStore } from 'zustand/vanilla';
 import { plainParts } from '../plainParts';
 import { browserMicrophone } from './audio/microphone';
 import { browserPlayer } from './audio/player';
@@ -18,6 +19,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
   const speaker = createSpeaker();
   const push = createLocalPush(`${name}:${crypto.randomUUID()}`, speaker.chime);
   const { screen, lifecycle } = browserLifecycle();
+  const shareSheet = createStore<{ text: string | null }>(() => ({ text: null }));
   const [documents, cache] = await Promise.all([
     openBrowserFiles(`${name}/documents`),
     openBrowserFiles(`${name}/cache`),
@@ -45,6 +47,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
       // A computer has nothing to buzz with.
       buzz() {},
       copyText: (text) => navigator.clipboard.writeText(text),
+      shareText: async (text) => shareSheet.setState({ text }),
     },
   };
 
@@ -54,5 +57,5 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
       state.session.retryPendingWork();
   });
 
-  return { services, serverUrl, speaker, push, screen, cache };
+  return { services, serverUrl, speaker, push, screen, shareSheet, cache };
 }

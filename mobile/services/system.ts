@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
+import { Share } from 'react-native';
 import type { SystemTools } from './types';
 
 export const system: SystemTools = {
@@ -8,5 +9,8 @@ export const system: SystemTools = {
   buzz: () => void impactAsync(ImpactFeedbackStyle.Heavy),
   async copyText(text) {
     await setStringAsync(text);
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

@@ -9,6 +9,8 @@ export interface SystemTools {
   /** The buzz that tells the talker to go ahead. */
   buzz(): void;
   copyText(text: string): Promise<void>;
+  /** Opens the system share sheet with `text`. Also resolves if the user dismisses the sheet. */
+  shareText(text: string): Promise<void>;
 }
 
 /** All that the screens need from outside. The entry point builds it and hands it to `App`. */

@@ -3,6 +3,7 @@ import { PUSH_TEXT } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BrowserPhone } from '../phone';
+import { ShareSheet } from './ShareSheet';
 import { SystemSettings } from './SystemSettings';
 
 function Banner(props: RowProps) {
@@ -14,7 +15,9 @@ function Banner(props: RowProps) {
 }
 
 /** What a phone's system draws over an app. */
-export function SystemLayer({ phone: { screen, speaker, push } }: { phone: BrowserPhone }) {
+export function SystemLayer({ phone }: { phone: BrowserPhone }) {
+  const { screen, speaker, push, shareSheet } = phone;
+  const { text: sharedText } = useStore(shareSheet);
   const { showsSettings, isLocked } = useStore(screen);
   const { isBlocked } = useStore(speaker.state);
   const { alerts } = useStore(push.tray);
@@ -24,6 +27,9 @@ export function SystemLayer({ phone: { screen, speaker, push } }: { phone: Brows
     <>
       {showsSettings && (
         <SystemSettings onLeave={() => screen.setState({ showsSettings: false })} />
+      )}
+      {sharedText !== null && (
+        <ShareSheet text={sharedText} onClose={() => shareSheet.setState({ text: null })} />
       )}
       <View className="absolute inset-x-2 top-0">
         {isBlocked && (

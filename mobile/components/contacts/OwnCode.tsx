@@ -2,16 +2,18 @@ import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useAccount } from '../../hooks/useAccount';
 import { showToast } from '../../utils/toasts';
-import { Pill, Text } from '../base';
+import { IconButton, Text } from '../base';
 
 export function OwnCode() {
   const { userCode } = useAccount();
   const { system } = useServices();
 
-  async function copy() {
+  async function copyCode() {
     await system.copyText(userCode);
     showToast('Your code is copied.');
   }
+
+  const shareCode = () => system.shareText(`Add me on Farhail with my code: ${userCode}`);
 
   return (
     <View className="mx-4 mb-2 mt-4 flex-row flex-wrap items-center justify-between gap-x-2 rounded-[20px] bg-tile px-4 py-3">
@@ -23,14 +25,10 @@ export function OwnCode() {
           {userCode}
         </Text>
       </View>
-      <Pill
-        label="Copy"
-        aria-label="Copy your code"
-        icon="content-copy"
-        kind="second"
-        size="row"
-        onPress={copy}
-      />
+      <View className="flex-row gap-1">
+        <IconButton icon="content-copy" label="Copy your code" onPress={copyCode} />
+        <IconButton filled icon="share" label="Share your code" onPress={shareCode} />
+      </View>
     </View>
   );
 }
