@@ -14,10 +14,16 @@ const KEPT_LOG_LINES = 10_000;
 
 let built: Promise<unknown> | undefined;
 
-/** Runs the production bundle with exactly these settings, building it first, once per process. */
-export async function runBuiltServer(env: Record<string, string>, nodeArgs: string[] = []) {
+/** Builds the production bundle, once per process, and returns its path. */
+export async function buildServer() {
   await (built ??= promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIR }));
-  const child = spawn(process.execPath, [...START_OPTIONS, ...nodeArgs, 'dist/index.js'], {
+  return `${SERVER_DIR}/dist/index.js`;
+}
+
+/** Runs the production bundle with exactly these settings. */
+export async function runBuiltServer(env: Record<string, string>, nodeArgs: string[] = []) {
+  const bundlePath = await buildServer();
+  const child = spawn(process.execPath, [...START_OPTIONS, ...nodeArgs, bundlePath], {
     cwd: SERVER_DIR,
     env,
   });

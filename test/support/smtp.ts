@@ -3,13 +3,14 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP listener on loopback that keeps what it is sent, headers and all. */
-export async function startSmtpListener() {
+export async function startSmtpListener({ maxClients }: { maxClients?: number } = {}) {
   const mails: { from: string; to: string; text: string }[] = [];
   let refusal: Error | undefined;
   const listener = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    maxClients,
     onRcptTo: (_address, _session, done) => done(refusal),
     async onData(stream, { envelope }, done) {
       mails.push({
