@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Email, SignInCode, USER_CODE, UserCode } from './people';
+import { Email, ProfileForm, SignInCode, USER_CODE, UserCode } from './people';
 import { InterestTags } from './tags';
 
 const refusalOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
@@ -82,3 +82,32 @@ test('interests are counted without repeats, and come only from the list', () =>
   expect(refusalOf(InterestTags, [...five, 'music'])).toBe('Pick up to 5 interests.');
   expect(refusalOf(InterestTags, ['knitting'])).toBe('Pick interests from the list.');
 });
+
+test.each([
+  ['its exact form', 'Deleted user'],
+  ['capitals', 'DELETED USER'],
+  ['no space', 'deleteduser'],
+  ['more spaces', ' D e l e t e d   user '],
+  ['punctuation', '[Deleted_user.]'],
+  ['accents', 'Délètêd üser'],
+  ['invisible characters', 'Dele\u200Dted\u3164user\u2800'],
+  ['full-width letters', 'Ｄｅｌｅｔｅｄ ｕｓｅｒ'],
+  ['mathematical letters', '𝐃𝐞𝐥𝐞𝐭𝐞𝐝 𝐮𝐬𝐞𝐫'],
+  ['small capitals', 'ᴅᴇʟᴇᴛᴇᴅ ᴜꜱᴇʀ'],
+  ['Cyrillic letters', 'D\u0435l\u0435t\u0435\u0501 u\u0455\u0435r'],
+  ['Greek capitals', 'D\u0395L\u0395\u03A4\u0395D USER'],
+  ['a capital I', 'DeIeted user'],
+  ['a digit', 'De1eted user'],
+  ['a vertical bar', 'De|eted user'],
+])('the name of deleted accounts is rejected with %s', (_, name) => {
+  expect(refusalOf(ProfileForm.shape.displayName, name)).toBe(
+    'That name is kept for deleted accounts. Choose another.',
+  );
+});
+
+test.each(['Deleted', 'Undeleted user', 'Delete Duse', 'Дмитрий'])(
+  'the name %j is accepted',
+  (name) => {
+    expect(ProfileForm.shape.displayName.parse(name)).toBe(name);
+  },
+);

@@ -1,8 +1,9 @@
+import { remove as replaceConfusables } from 'confusables';
 import { z } from 'zod';
 import { Id, Timestamp } from './basics';
 import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
 import { InterestTag, InterestTags } from './tags';
-import { createTextSchema, withAsciiDigits } from './text';
+import { createTextSchema, foldForSearch, withAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
@@ -67,8 +68,19 @@ export const UserCode = z
   .overwrite((text) => withAsciiDigits(compacted(text)).toUpperCase())
   .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), BAD_USER_CODE);
 
+/** Gives the same result for names that differ only in case, spacing, accents or look-alike letters. */
+function foldLookAlikes(name: string): string {
+  const latinName = replaceConfusables(name.normalize('NFKC')).replace(/[iI1|]/g, 'l');
+  return foldForSearch(latinName).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+const DisplayName = createTextSchema('Your name', TEXT_LIMITS.displayName).refine(
+  (name) => foldLookAlikes(name) !== foldLookAlikes(DELETED_USER_NAME),
+  'That name is kept for deleted accounts. Choose another.',
+);
+
 export const ProfileForm = z.object({
-  displayName: createTextSchema('Your name', TEXT_LIMITS.displayName),
+  displayName: DisplayName,
   interestTags: InterestTags,
 });
 

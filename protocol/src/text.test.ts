@@ -56,7 +56,7 @@ test.each([
   ' ',
   'A',
   ' e\u0301 ',
-  FAMILY,
+  'A\u200D',
   '\u3164\u3164',
   '\u2800\u2800',
   '\u200D \u200D',
@@ -147,4 +147,8 @@ test('a search in capitals finds what a search in small letters finds', () => {
   holds(typed, (text) => {
     expect(foldForSearch(text.toUpperCase())).toBe(foldForSearch(text.toLowerCase()));
   });
+});
+
+test.each(['ปู', 'श्री', FAMILY])('the name %j is long enough, in code points', (name) => {
+  expect(Name.parse(name)).toBe(name);
 });

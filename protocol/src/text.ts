@@ -4,6 +4,10 @@ import { z } from 'zod';
 /** Length as people see it: a flag or a family emoji is one character. */
 export const countCharacters = (text: string): number => countGraphemes(text);
 
+/** For minimum lengths: a whole name, such as the Thai ปู, can be a single grapheme. */
+const countVisibleCodePoints = (text: string): number =>
+  [...text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].length;
+
 // The longest emoji take 15 code units, so this bounds the size of any honest text.
 const MAX_UNITS_PER_CHARACTER = 16;
 // PostgreSQL can store neither NUL nor half a surrogate pair.
@@ -50,7 +54,7 @@ export function createTextSchema(
       abort: true,
     })
     .overwrite(tidy)
-    .refine((text) => countCharacters(text) >= min, tooShort)
+    .refine((text) => countVisibleCodePoints(text) >= min, tooShort)
     .refine((text) => countCharacters(text) <= max, tooLong);
 }
 
