@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { Email, ProfileForm, SignInCode, USER_CODE, UserCode } from './people';
 import { InterestTags } from './tags';
 
-const refusalOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
+const getErrorMessage = (schema, input) => schema.safeParse(input).error?.issues[0].message;
 
 test.each([
   [' Ana@Example.COM\n', 'ana@example.com'],
@@ -14,8 +14,8 @@ test.each([
   ['İnci@example.com', 'inci@example.com'],
   ['Jo\u0308rg@Bücher.example', 'jörg@bücher.example'],
   ['用户@例子.example', '用户@例子.example'],
-])('the address %j signs in as %s', (typed, address) => {
-  expect(Email.parse(typed)).toBe(address);
+])('the address %j signs in as %s', (input, address) => {
+  expect(Email.parse(input)).toBe(address);
   expect(Email.parse(address)).toBe(address);
 });
 
@@ -30,29 +30,29 @@ test.each([
   'ana@example.com\nben@example.com',
   `${'a'.repeat(250)}@example.com`,
   null,
-])('%j is not one address, and the refusal shows one', (typed) => {
-  expect(refusalOf(Email, typed)).toContain('name@example.com');
+])('%j is not one address, and the error shows one', (input) => {
+  expect(getErrorMessage(Email, input)).toContain('name@example.com');
 });
 
 test('a sign-in code can be typed on the keypad of any script', () => {
   for (const numberingSystem of Intl.supportedValuesOf('numberingSystem')) {
     for (const code of [102938, 475665]) {
-      const typed = code.toLocaleString('en', { numberingSystem, useGrouping: false });
-      if (/^\p{Nd}+$/u.test(typed))
-        expect(SignInCode.safeParse(typed).data, numberingSystem).toBe(`${code}`);
+      const input = code.toLocaleString('en', { numberingSystem, useGrouping: false });
+      if (/^\p{Nd}+$/u.test(input))
+        expect(SignInCode.safeParse(input).data, numberingSystem).toBe(`${code}`);
     }
   }
 });
 
 test.each(['012 345', ' 012-345\n', '012\u2011345', '\u200E012345'])(
   'the code %j is 012345',
-  (typed) => {
-    expect(SignInCode.parse(typed)).toBe('012345');
+  (input) => {
+    expect(SignInCode.parse(input)).toBe('012345');
   },
 );
 
-test.each(['12345', '1234567', '12345O', 123456])('the code %j is refused', (typed) => {
-  expect(refusalOf(SignInCode, typed)).toBe('The code has 6 digits.');
+test.each(['12345', '1234567', '12345O', 123456])('the code %j is rejected', (input) => {
+  expect(getErrorMessage(SignInCode, input)).toBe('The code has 6 digits.');
 });
 
 test('a user code is the same in any case and width, with any spaces and dashes', () => {
@@ -68,9 +68,9 @@ test('a user code is the same in any case and width, with any spaces and dashes'
   });
   fc.assert(
     fc.property(keystrokes, (keys) => {
-      const typed = keys.map(([letter, style, gap]) => style(letter) + gap).join('');
-      expect(UserCode.parse(typed)).toBe(keys.map(([letter]) => letter).join(''));
-      expect(refusalOf(UserCode, `${typed}A`)).toBe('A code has 8 letters and digits.');
+      const input = keys.map(([letter, style, gap]) => style(letter) + gap).join('');
+      expect(UserCode.parse(input)).toBe(keys.map(([letter]) => letter).join(''));
+      expect(getErrorMessage(UserCode, `${input}A`)).toBe('A code has 8 letters and digits.');
     }),
     { seed: 1 },
   );
@@ -79,8 +79,8 @@ test('a user code is the same in any case and width, with any spaces and dashes'
 test('interests are counted without repeats, and come only from the list', () => {
   const five = ['hiking', 'driving', 'travel', 'taxi', 'family'];
   expect(InterestTags.parse([...five, ' Hiking '])).toEqual(five);
-  expect(refusalOf(InterestTags, [...five, 'music'])).toBe('Pick up to 5 interests.');
-  expect(refusalOf(InterestTags, ['knitting'])).toBe('Pick interests from the list.');
+  expect(getErrorMessage(InterestTags, [...five, 'music'])).toBe('Pick up to 5 interests.');
+  expect(getErrorMessage(InterestTags, ['knitting'])).toBe('Pick interests from the list.');
 });
 
 test.each([
@@ -100,7 +100,7 @@ test.each([
   ['a digit', 'De1eted user'],
   ['a vertical bar', 'De|eted user'],
 ])('the name of deleted accounts is rejected with %s', (_, name) => {
-  expect(refusalOf(ProfileForm.shape.displayName, name)).toBe(
+  expect(getErrorMessage(ProfileForm.shape.displayName, name)).toBe(
     'That name is kept for deleted accounts. Choose another.',
   );
 });

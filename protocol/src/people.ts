@@ -26,32 +26,36 @@ export const Account = PublicProfile.extend({
 export type Account = z.infer<typeof Account>;
 
 /** Full-width keyboards and copying from mail add width, spaces and invisible marks. */
-const unpasted = (text: string) =>
+const stripFormatCharacters = (text: string) =>
   text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim();
-const compacted = (text: string) => unpasted(text).replace(/[\s\p{Pd}]/gu, '');
+const stripSeparators = (text: string) => stripFormatCharacters(text).replace(/[\s\p{Pd}]/gu, '');
 
-/** Undoes what keyboards do unasked: a curled apostrophe, an East Asian full stop, a Turkish capital. */
-const plainAddress = (text: string) =>
-  unpasted(text).replaceAll('’', "'").replaceAll('。', '.').replaceAll('İ', 'i').toLowerCase();
+/** Reverts keyboard substitutions: a curled apostrophe, an East Asian full stop, a Turkish capital. */
+const normalizeEmail = (text: string) =>
+  stripFormatCharacters(text)
+    .replaceAll('’', "'")
+    .replaceAll('。', '.')
+    .replaceAll('İ', 'i')
+    .toLowerCase();
 
-const BAD_EMAIL = 'Enter an email address, like name@example.com.';
+const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 export const Email = z
-  .string(BAD_EMAIL)
-  .max(254, { error: BAD_EMAIL, abort: true })
-  .overwrite(plainAddress)
+  .string(INVALID_EMAIL_MESSAGE)
+  .max(254, { error: INVALID_EMAIL_MESSAGE, abort: true })
+  .overwrite(normalizeEmail)
   .regex(
     /^[\p{L}\p{M}\p{N}_'+&=#-]+(\.[\p{L}\p{M}\p{N}_'+&=#-]+)*@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
-    BAD_EMAIL,
+    INVALID_EMAIL_MESSAGE,
   );
 
-const BAD_SIGN_IN_CODE = `The code has ${SIGN_IN_CODE.digits} digits.`;
+const INVALID_SIGN_IN_CODE_MESSAGE = `The code has ${SIGN_IN_CODE.digits} digits.`;
 export const SignInCode = z
-  .string(BAD_SIGN_IN_CODE)
-  .overwrite((text) => withAsciiDigits(compacted(text)))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), BAD_SIGN_IN_CODE);
+  .string(INVALID_SIGN_IN_CODE_MESSAGE)
+  .overwrite((text) => withAsciiDigits(stripSeparators(text)))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), INVALID_SIGN_IN_CODE_MESSAGE);
 
 export const CodeRequest = z.object({ email: Email });
 export const SignInRequest = z.object({ email: Email, code: SignInCode });
@@ -62,11 +66,11 @@ export type Session = z.infer<typeof Session>;
 /** User codes leave out 0, 1, I, L and O, which are mistaken for each other. */
 export const USER_CODE = { length: 8, alphabet: '23456789ABCDEFGHJKMNPQRSTUVWXYZ' } as const;
 
-const BAD_USER_CODE = `A code has ${USER_CODE.length} letters and digits.`;
+const INVALID_USER_CODE_MESSAGE = `A code has ${USER_CODE.length} letters and digits.`;
 export const UserCode = z
-  .string(BAD_USER_CODE)
-  .overwrite((text) => withAsciiDigits(compacted(text)).toUpperCase())
-  .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), BAD_USER_CODE);
+  .string(INVALID_USER_CODE_MESSAGE)
+  .overwrite((text) => withAsciiDigits(stripSeparators(text)).toUpperCase())
+  .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), INVALID_USER_CODE_MESSAGE);
 
 /** Gives the same result for names that differ only in case, spacing, accents or look-alike letters. */
 function foldLookAlikes(name: string): string {

@@ -5,14 +5,14 @@ import { ProfileForm } from './people';
 import { countCharacters, foldForSearch, normalizeLine, normalizeMultilineText } from './text';
 
 const Name = ProfileForm.shape.displayName;
-const refusalOf = (schema, input) => schema.safeParse(input).error?.issues[0].message;
-const holds = (arbitrary, check) =>
+const getErrorMessage = (schema, input) => schema.safeParse(input).error?.issues[0].message;
+const assertProperty = (arbitrary, check) =>
   fc.assert(fc.property(arbitrary, check), { seed: 1, numRuns: 2000 });
 
 const FAMILY = '👨‍👩‍👧‍👦';
 const SCOTLAND = '🏴󠁧󠁢󠁳󠁣󠁴󠁿';
 const KISS = '👩🏽‍❤️‍💋‍👨🏿';
-const typed = fc.string({
+const typedTextArbitrary = fc.string({
   unit: fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 1 }),
     fc.constantFrom(
@@ -62,7 +62,7 @@ test.each([
   '\u200D \u200D',
   'A\u200E',
 ])('the name %j is too short', (name) =>
-  expect(refusalOf(Name, name)).toBe('Your name needs at least 2 characters.'),
+  expect(getErrorMessage(Name, name)).toBe('Your name needs at least 2 characters.'),
 );
 
 test.each([
@@ -77,7 +77,7 @@ test.each([
   KISS,
 ])('a message holds exactly 2,000 of %s', (character) => {
   expect(countCharacters(MessageText.parse(character.repeat(2000)))).toBe(2000);
-  expect(refusalOf(MessageText, character.repeat(2001))).toBe(
+  expect(getErrorMessage(MessageText, character.repeat(2001))).toBe(
     'The message can have up to 2,000 characters.',
   );
 });
@@ -88,16 +88,18 @@ test('a message keeps its lines and its inner spacing', () => {
   );
 });
 
-test('a letter buried under thousands of accents is too long', () => {
-  expect(refusalOf(Name, `Zo${'\u0301'.repeat(100_000)}`)).toBe(
+test('a letter with thousands of accents is too long', () => {
+  expect(getErrorMessage(Name, `Zo${'\u0301'.repeat(100_000)}`)).toBe(
     'Your name can have up to 30 characters.',
   );
 });
 
 test.each(['Hi\0', 'Hi \uD83D'])(
-  '%j, which no database can hold, is refused by its cause',
+  '%j, which no database can hold, is rejected with the cause',
   (text) => {
-    expect(refusalOf(MessageText, text)).toBe('The message has a broken character. Type it again.');
+    expect(getErrorMessage(MessageText, text)).toBe(
+      'The message has a broken character. Type it again.',
+    );
   },
 );
 
@@ -129,22 +131,22 @@ test.each(['登山俱乐部', '등산', 'किताब', 'เดิน', '🚕
   expect(foldForSearch(text)).toBe(text);
 });
 
-test('text that the app has tidied is not changed again by the server', () => {
-  holds(typed, (text) => {
+test('text that the app has normalized is not changed again by the server', () => {
+  assertProperty(typedTextArbitrary, (text) => {
     for (const tidy of [normalizeLine, normalizeMultilineText, foldForSearch])
       expect(tidy(tidy(text))).toBe(tidy(text));
   });
 });
 
 test('composed and decomposed spellings are stored and searched alike', () => {
-  holds(typed, (text) => {
+  assertProperty(typedTextArbitrary, (text) => {
     for (const tidy of [normalizeLine, foldForSearch])
       expect(tidy(text.normalize('NFD'))).toBe(tidy(text.normalize('NFC')));
   });
 });
 
 test('a search in capitals finds what a search in small letters finds', () => {
-  holds(typed, (text) => {
+  assertProperty(typedTextArbitrary, (text) => {
     expect(foldForSearch(text.toUpperCase())).toBe(foldForSearch(text.toLowerCase()));
   });
 });

@@ -8,21 +8,26 @@ export const countCharacters = (text: string): number => countGraphemes(text);
 const countVisibleCodePoints = (text: string): number =>
   [...text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].length;
 
-// The longest emoji take 15 code units, so this bounds the size of any honest text.
+// The longest emoji take 15 code units, so this bounds the size of any valid text.
 const MAX_UNITS_PER_CHARACTER = 16;
 // PostgreSQL can store neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-// Controls, soft hyphens, zero-width spaces and direction overrides ride along with pasted text.
+// Controls, soft hyphens, zero-width spaces and direction overrides are common in pasted text.
 // Joiners stay: emoji and Persian need them.
-const PASTED_DEBRIS = /(?![\t\n])[\p{Cc}\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
+const CONTROL_CHARACTER_PATTERN =
+  /(?![\t\n])[\p{Cc}\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
 // A paragraph in two scripts may need these. In a name they would only pad its length.
 const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
 export function normalizeMultilineText(text: string): string {
-  const tidy = text.replace(LINE_BREAK, '\n').replace(PASTED_DEBRIS, '').normalize('NFC').trim();
-  return INVISIBLE.test(tidy) ? '' : tidy;
+  const normalized = text
+    .replace(LINE_BREAK, '\n')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .normalize('NFC')
+    .trim();
+  return INVISIBLE.test(normalized) ? '' : normalized;
 }
 
 export const normalizeLine = (text: string): string =>
@@ -32,34 +37,34 @@ export const normalizeLine = (text: string): string =>
 export const withAsciiDigits = (text: string): string =>
   text.replace(/\p{Nd}/gu, (digit) => {
     const codePoint = digit.codePointAt(0) ?? 0;
-    let place = 0;
-    while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - place - 1))) place++;
-    return String(place % 10);
+    let index = 0;
+    while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - index - 1))) index++;
+    return String(index % 10);
   });
 
-/** Text that a person typed: tidied, then measured. `subject` opens the refusal, as in "The name". */
+/** Text that a person typed: normalized, then measured. `subject` starts each error, as in "The name". */
 export function createTextSchema(
   subject: string,
   { min, max }: { min: number; max: number },
-  tidy = normalizeLine,
+  normalize = normalizeLine,
 ) {
-  const tooLong = `${subject} can have up to ${max.toLocaleString('en')} characters.`;
-  const tooShort =
+  const tooLongMessage = `${subject} can have up to ${max.toLocaleString('en')} characters.`;
+  const tooShortMessage =
     min > 1 ? `${subject} needs at least ${min} characters.` : `${subject} is empty.`;
   return z
-    .string(tooShort)
-    .max(max * MAX_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .string(tooShortMessage)
+    .max(max * MAX_UNITS_PER_CHARACTER, { error: tooLongMessage, abort: true })
     .refine((text) => !UNSTORABLE.test(text), {
       error: `${subject} has a broken character. Type it again.`,
       abort: true,
     })
-    .overwrite(tidy)
-    .refine((text) => countVisibleCodePoints(text) >= min, tooShort)
-    .refine((text) => countCharacters(text) <= max, tooLong);
+    .overwrite(normalize)
+    .refine((text) => countVisibleCodePoints(text) >= min, tooShortMessage)
+    .refine((text) => countCharacters(text) <= max, tooLongMessage);
 }
 
 // Letters that Unicode does not split into a base and an accent, or that keyboards disagree on.
-const PLAIN_LETTERS: Record<string, string> = {
+const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -88,7 +93,7 @@ export function foldForSearch(text: string): string {
         /(?=\p{M})\p{Diacritic}|[\p{Default_Ignorable_Code_Point}\u0640\u0653-\u0655'’‘ʼʻ`]/gu,
         '',
       )
-      .replace(/\p{L}/gu, (letter) => PLAIN_LETTERS[letter] ?? letter)
+      .replace(/\p{L}/gu, (letter) => BASE_LETTERS[letter] ?? letter)
       .replace(/[^\p{L}\p{M}\p{N}\p{So}]+/gu, ' ')
       .normalize('NFC')
       .trim()
