@@ -5,7 +5,7 @@ export const Id = z.guid().toLowerCase();
 /** Server time, as ISO 8601 in UTC with milliseconds, so that text order is time order. */
 export const Timestamp = z.iso.datetime();
 
-/** A message's place in its conversation. Numbering starts at 1 and has no gaps. */
+/** A message's number in its conversation. It starts at 1, and has a gap only after a restore. */
 export const Seq = z.int32().nonnegative();
 
 /** Every list reply. `next` is the value that fetches the following page, or null at the end. */

@@ -7,6 +7,9 @@ import { PublicProfile } from './people';
 import { InterestTag, InterestTags } from './tags';
 import { normalizeMultilineText, createTextSchema } from './text';
 
+/** From one counter per conversation, so a higher revision is newer. Stored copies may have none. */
+const Revision = z.int().default(0);
+
 /** What is the same for every member. */
 export const ConversationMetadata = z.object({
   id: Id,
@@ -17,6 +20,7 @@ export const ConversationMetadata = z.object({
   isPublic: z.boolean(),
   ownerId: Id.nullable(),
   memberCount: z.int(),
+  revision: Revision,
 });
 export type ConversationMetadata = z.infer<typeof ConversationMetadata>;
 
@@ -50,6 +54,8 @@ export const Conversation = ConversationMetadata.extend({
   joinedAt: Timestamp,
   /** The last seq when this member joined: nothing up to it plays by itself or counts as unread. */
   joinedSeq: Seq,
+  /** The revision of the fields from `peer` to `joinedSeq`. */
+  membershipRevision: Revision,
   /** The lowest seq this member can still fetch; `lastSeq + 1` when there is none. */
   firstSeq: Seq,
   lastSeq: Seq,
@@ -62,6 +68,13 @@ export const Conversation = ConversationMetadata.extend({
   restores: z.array(Restore).optional(),
 });
 export type Conversation = z.infer<typeof Conversation>;
+
+export interface ConversationRemoval {
+  conversationId: string;
+  reason: 'left' | 'removed' | 'deleted';
+  /** Above the ended membership's revision, and below that of any later membership. */
+  revision: number;
+}
 
 export const MAX_UNREAD_COUNT = 100;
 
@@ -82,6 +95,8 @@ export const GroupCreation = GroupForm.extend({
   description: groupFields.description.nullish(),
   tags: groupFields.tags.default([]),
   isPublic: groupFields.isPublic.default(false),
+  /** An idempotency key: a repeated request returns the first group. */
+  clientId: Id.optional(),
 });
 export type GroupCreation = z.infer<typeof GroupCreation>;
 

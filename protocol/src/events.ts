@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { Id, type WireBytes } from './basics';
 import type { QuickCall } from './calls';
-import type { Conversation, ConversationMetadata, ReadPosition, Speaking } from './conversations';
+import type {
+  Conversation,
+  ConversationMetadata,
+  ConversationRemoval,
+  ReadPosition,
+  Speaking,
+} from './conversations';
 import type { ApiErrorBody } from './errors';
 import type { LocationShare, LocationUpdate } from './location';
 import type { UploadChunk, SlotDiscard } from './media';
@@ -48,10 +54,7 @@ export interface ServerEvents {
   conversation: (conversation: Conversation) => void;
   /** A group's details, members or roles changed. */
   'conversation.changed': (facts: ConversationMetadata) => void;
-  'conversation.gone': (gone: {
-    conversationId: string;
-    reason: 'left' | 'removed' | 'deleted';
-  }) => void;
+  'conversation.gone': (removal: ConversationRemoval) => void;
   /** Another of your phones read up to `seq`. */
   read: (mark: Required<ReadPosition>) => void;
   account: (user: Account) => void;

@@ -12,5 +12,6 @@ export * from './members';
 export * from './messages';
 export * from './people';
 export * from './push';
+export * from './sync';
 export * from './tags';
 export * from './text';

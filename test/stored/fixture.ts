@@ -6,8 +6,8 @@ import type { Home } from '../support/server';
 const FIXTURES = new URL('../fixtures/stored/', import.meta.url);
 // Comments, psql's own commands, and settings that another version of PostgreSQL may not know.
 const NOT_PORTABLE = /^(--|\\|SET ).*\n|^\n/gm;
-// Loading a dump is itself a restore, so these fields cannot have their recorded values.
-const RESTORE_FIELDS = ['restores', 'restoredAt'];
+// Version 1.0.1 recorded these fields, which no longer exist.
+const REMOVED_FIELDS = ['restores', 'restoredAt'];
 
 export const releases = () => readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
 
@@ -21,7 +21,7 @@ export function fixtureOf(release: string) {
   return {
     expected: () =>
       JSON.parse(read('expected.json'), (key, value) =>
-        RESTORE_FIELDS.includes(key) ? undefined : value,
+        REMOVED_FIELDS.includes(key) ? undefined : value,
       ),
 
     write({ database, mediaDir }: Home, { disk }: FakePhone, expected: object) {

@@ -1,6 +1,7 @@
 import { ApiError, SECOND } from '@farhail/protocol';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { Outage } from '../faults';
@@ -14,7 +15,10 @@ const dialect = { casing: 'snake_case' } as const;
 /** Runs queries: the pool, or one transaction. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 
-export type Transact = <Result>(work: (tx: Database) => Promise<Result>) => Promise<Result>;
+export type Transact = <Result>(
+  work: (tx: Database) => Promise<Result>,
+  config?: PgTransactionConfig,
+) => Promise<Result>;
 
 /** Applies migrations and detects a restore. Servers that start together run this one at a time. */
 export async function prepareDatabase(url: string, migrationsDirectory: string, log: Logger) {
@@ -59,12 +63,12 @@ export function openDatabase(url: string, log: Logger) {
   const handles = new WeakMap<PoolClient, NodePgDatabase>();
 
   // Drizzle's own pooled transaction would hand a timed-out connection back, still in mid-query.
-  const transact: Transact = async (work) => {
+  const transact: Transact = async (work, config) => {
     const client = await pool.connect().catch(Outage.of('database'));
     const tx = handles.get(client) ?? drizzle(client, dialect);
     handles.set(client, tx);
     try {
-      const result = await tx.transaction(() => work(tx));
+      const result = await tx.transaction(() => work(tx), config);
       client.release();
       return result;
     } catch (error) {

@@ -1,7 +1,8 @@
-import { ne, sql } from 'drizzle-orm';
+import { SECOND } from '@farhail/protocol';
+import { ne, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Database } from './database';
-import { conversations, databaseIdentity } from './schema';
+import { conversations, databaseIdentity, memberships } from './schema';
 
 // A dump carries none of these: the cluster's identifier, the database's OID and a table's OID.
 const CURRENT_IDENTITY = sql`concat_ws(
@@ -11,9 +12,36 @@ const CURRENT_IDENTITY = sql`concat_ws(
   'database_identity'::regclass::oid
 )`;
 
+const FLOOR_EPOCH = Date.parse('2026-01-01T00:00:00Z');
+// Faster than a conversation's average message rate. `MAX_FLOOR` is reached in 2041.
+const FLOOR_STEPS_PER_SECOND = 4;
+// Leaves 147 million seqs within int32.
+const MAX_FLOOR = 2_000_000_000;
+
+/** Returns a number above every seq and revision that was used before `time`. */
+function computeCounterFloor(time: number) {
+  const elapsedSeconds = (time - FLOOR_EPOCH) / SECOND;
+  return Math.min(Math.floor(elapsedSeconds * FLOOR_STEPS_PER_SECOND), MAX_FLOOR);
+}
+
+/** Raises every `lastSeq` and revision to at least `floor`. Returns the number of conversations. */
+async function raiseCounters(tx: Database, floor: number) {
+  const raise = (column: SQLWrapper) => sql`greatest(${column}, ${floor})`;
+  const { lastSeq, publicFromSeq, lastRevision, revision } = conversations;
+  await tx.update(memberships).set({ revision: raise(memberships.revision) });
+  const { rowCount } = await tx.update(conversations).set({
+    lastSeq: raise(lastSeq),
+    // Keeps `talkedHour` null for a group whose only messages are from when it was private.
+    publicFromSeq: sql`case when ${publicFromSeq} > ${lastSeq} then ${raise(lastSeq)} + 1 else ${publicFromSeq} end`,
+    lastRevision: raise(lastRevision),
+    revision: raise(revision),
+  });
+  return rowCount;
+}
+
 /**
- * A restored database reuses the seqs of the messages sent after its dump. Unless the stored identity
- * is the current one, records each conversation's `lastSeq`, so that phones can rewind to it.
+ * A restored database would reuse the seqs and revisions that were assigned after its dump, and
+ * clients ignore those. Unless the stored identity is the current one, skips past them.
  */
 export async function detectRestore(tx: Database, log: Logger) {
   await tx.delete(databaseIdentity).where(ne(databaseIdentity.value, CURRENT_IDENTITY));
@@ -24,11 +52,6 @@ export async function detectRestore(tx: Database, log: Logger) {
     .returning();
   if (!newIdentity) return;
 
-  const restore = sql`jsonb_build_object(
-    'at', ${new Date().toISOString()}::text, 'lastSeq', ${conversations.lastSeq}
-  )`;
-  const { rowCount: conversationCount } = await tx
-    .update(conversations)
-    .set({ restores: sql`${conversations.restores} || ${restore}` });
+  const conversationCount = await raiseCounters(tx, computeCounterFloor(Date.now()));
   if (conversationCount) log.info({ conversationCount }, 'Treating the database as restored');
 }

@@ -10,6 +10,7 @@ import { emitConversationViewsWhere, toConversationMetadata } from './conversati
 import { createOwnerNotice } from './groups/ownerNotice';
 import { BY_SENIORITY, deleteConversationRow } from './groups/roster';
 import { clearLeftovers } from './leftovers';
+import { NEXT_METADATA_REVISION } from './revisions';
 import { recordDeletedAccountTokens } from './sessions';
 import { endShares } from './shares';
 
@@ -57,6 +58,7 @@ async function recount(change: Change, ids: string[]) {
       memberCount: sql`cardinality(${staying.ids})`,
       ownerId: sql`${staying.owner}`,
       pairKey: null,
+      ...NEXT_METADATA_REVISION,
     })
     .from(staying)
     .where(eq(conversations.id, staying.conversationId))

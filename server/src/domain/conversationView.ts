@@ -11,6 +11,7 @@ import type { Links } from './links';
 import { toMessage } from './messageView';
 import { personColumns, toPerson } from './people';
 import { areInTouch, blockedBy } from './relations';
+import { incrementMembershipRevisions } from './revisions';
 
 const lastMessages = alias(messages, 'last_messages');
 const senders = alias(users, 'senders');
@@ -67,8 +68,9 @@ function selectViews(db: Database, which: SQL | undefined) {
 }
 
 export function toConversationMetadata(conversation: ConversationRow): ConversationMetadata {
-  const { id, type, name, description, tags, isPublic, ownerId, memberCount } = conversation;
-  return { id, type, name, description, tags, isPublic, ownerId, memberCount };
+  const { id, type, name, description, tags, isPublic, ownerId, memberCount, revision } =
+    conversation;
+  return { id, type, name, description, tags, isPublic, ownerId, memberCount, revision };
 }
 
 function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {
@@ -83,12 +85,12 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
     notice,
     joinedAt: joinedAt.toISOString(),
     joinedSeq,
+    membershipRevision: membership.revision,
     firstSeq,
     lastSeq: conversation.lastSeq,
     unreadCount,
     lastMessage: last && toMessage(last, sender, links),
     lastMessageAt: (last ?? conversation).createdAt.toISOString(),
-    restores: conversation.restores,
   };
 }
 
@@ -115,11 +117,12 @@ export async function getConversationView(
   return toView(row, links);
 }
 
-/** Sends the member of each such membership their own view, on all their phones. */
+/** Call after changing memberships: gives each a new revision, and sends its member the view. */
 export async function emitConversationViewsWhere(
   { db, links, notify }: Services,
   which: SQL | undefined,
 ) {
+  await incrementMembershipRevisions(db, which);
   for (const row of await selectViews(db, which))
     notify([row.membership.userId], 'conversation', toView(row, links));
 }
@@ -134,12 +137,13 @@ export const emitConversationViews = (
     and(eq(memberships.conversationId, conversationId), isAnyOf(memberships.userId, userIds)),
   );
 
-/** The caller's view, for the reply, which their other phones get too. */
+/** Like `emitConversationViews` for one member, and returns the view for the reply. */
 export async function emitOwnConversationView(
   services: Services,
   conversationId: string,
   userId: string,
 ) {
+  await incrementMembershipRevisions(services.db, isMembership(conversationId, userId));
   const view = await getConversationView(services, conversationId, userId);
   services.notify([userId], 'conversation', view);
   return view;

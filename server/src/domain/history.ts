@@ -1,5 +1,5 @@
 import type { HistoryEntry, HistoryQuery, Page } from '@farhail/protocol';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { memberships, messages, users } from '../db/schema';
@@ -9,49 +9,48 @@ import { toMessage } from './messageView';
 import { personColumns } from './people';
 import { hasBlocked } from './relations';
 
-/** Numbering has no gaps, so a page is a range of seqs that is known before any is read. */
-function pageRange(
-  { firstSeq, conversation: { lastSeq } }: MemberAccess,
-  { before, after, limit }: HistoryQuery,
-) {
-  if (after !== undefined) {
-    const from = Math.max(after + 1, firstSeq);
-    const to = Math.min(from + limit - 1, lastSeq);
-    return { from, to, next: to < lastSeq ? to : null };
-  }
-  const to = Math.min((before ?? Infinity) - 1, lastSeq);
-  const from = Math.max(to - limit + 1, firstSeq);
-  return { from, to, next: from > firstSeq ? from : null };
-}
+const prepareRangeQuery = (order: SQL) =>
+  prepared((db, conversationId, userId, fromSeq, toSeq, limit) =>
+    db
+      .select({
+        message: messages,
+        sender: personColumns,
+        isHidden: hasBlocked(userId, messages.senderId),
+      })
+      .from(messages)
+      .leftJoin(users, eq(users.id, messages.senderId))
+      .where(
+        and(eq(messages.conversationId, conversationId), between(messages.seq, fromSeq, toSeq)),
+      )
+      .orderBy(order)
+      .limit(limit),
+  );
+const selectOldestFirst = prepareRangeQuery(asc(messages.seq));
+const selectNewestFirst = prepareRangeQuery(desc(messages.seq));
 
-const selectRange = prepared((db, conversationId, userId, from, to) =>
-  db
-    .select({
-      message: messages,
-      sender: personColumns,
-      isHidden: hasBlocked(userId, messages.senderId),
-    })
-    .from(messages)
-    .leftJoin(users, eq(users.id, messages.senderId))
-    .where(and(eq(messages.conversationId, conversationId), between(messages.seq, from, to)))
-    .orderBy(messages.seq),
-);
-
+/** Pages by key, since a restore leaves a gap in the seqs. */
 export async function historyPage(
   { db, links }: QueryContext,
-  standing: MemberAccess,
-  query: HistoryQuery,
+  { conversation, membership, firstSeq }: MemberAccess,
+  { before = Infinity, after, limit }: HistoryQuery,
 ): Promise<Page<HistoryEntry, number>> {
-  const { conversationId, userId } = standing.membership;
-  const { from, to, next } = pageRange(standing, query);
-  if (from > to) return { items: [], next: null };
-  const rows = await selectRange(db, conversationId, userId, from, to);
-  const items = rows.map(({ message, sender, isHidden }): HistoryEntry =>
-    isHidden
-      ? { conversationId, seq: message.seq, hidden: true }
-      : toMessage(message, sender, links),
-  );
-  return { items, next };
+  const { conversationId, userId } = membership;
+  const fromSeq = Math.max((after ?? 0) + 1, firstSeq);
+  const toSeq = Math.min(before - 1, conversation.lastSeq);
+  if (fromSeq > toSeq) return { items: [], next: null };
+
+  const selectRange = after === undefined ? selectNewestFirst : selectOldestFirst;
+  // The extra row shows whether another page follows.
+  const rows = await selectRange(db, conversationId, userId, fromSeq, toSeq, limit + 1);
+  const items = rows
+    .slice(0, limit)
+    .map(({ message, sender, isHidden }): HistoryEntry =>
+      isHidden
+        ? { conversationId, seq: message.seq, hidden: true }
+        : toMessage(message, sender, links),
+    );
+  const next = rows.length > limit ? (items.at(-1)?.seq ?? null) : null;
+  return { items: items.sort((a, b) => a.seq - b.seq), next };
 }
 
 /** Returns how far the member has now read. The mark never moves back, nor past the last message. */

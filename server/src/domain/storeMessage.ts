@@ -1,4 +1,4 @@
-import { ApiError, type Message, type SendRequest } from '@farhail/protocol';
+import { ApiError, SECOND, type Message, type SendRequest } from '@farhail/protocol';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -12,6 +12,8 @@ import { lockSealedSlot, spendSlots } from './media/slots';
 import { toMessage } from './messageView';
 import { personColumns } from './people';
 import { createUnauthorizedError } from './sessions';
+
+const LOCK_RETRY_DELAY_MS = SECOND;
 
 export interface Posted {
   message: Message;
@@ -106,13 +108,33 @@ async function write(
   return { message: toMessage(row, sender, links), audience };
 }
 
+/**
+ * A transaction whose COMMIT got no reply can still succeed, however late. It holds the conversation's
+ * lock until it ends, so `resync` is sent only once that lock has been acquired.
+ */
+async function resyncAfterPendingCommit(
+  services: Services,
+  conversationId: string,
+  userIds: string[],
+) {
+  try {
+    await services.transact((tx) => lockConversation(tx, conversationId));
+    services.notify(userIds, 'resync');
+  } catch (error) {
+    if (!isOutage(error)) throw error;
+    services.tasks.after(LOCK_RETRY_DELAY_MS, () =>
+      resyncAfterPendingCommit(services, conversationId, userIds),
+    );
+  }
+}
+
 /** Commits a message once, however often it is sent, and says who was a member at that moment. */
 export async function storeMessage(
   services: Services,
   senderId: string,
   request: SendRequest,
 ): Promise<Posted> {
-  const { transact, links, notify, tasks } = services;
+  const { transact, links, tasks } = services;
   let written: Posted | undefined;
   try {
     return await transact(
@@ -120,11 +142,8 @@ export async function storeMessage(
     );
   } catch (error) {
     const audience = written?.audience;
-    if (audience) {
-      // The commit may have gone through unheard. Its lock comes free once that is settled.
-      const settled = transact((tx) => lockConversation(tx, request.conversationId));
-      tasks.run(settled.finally(() => notify(everyoneIn(audience), 'resync')));
-    }
+    if (audience)
+      tasks.run(resyncAfterPendingCommit(services, request.conversationId, everyoneIn(audience)));
     throw error;
   }
 }

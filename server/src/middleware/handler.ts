@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { bearerToken, requireCaller, type Caller } from '../domain/sessions';
 import type { Rate } from '../limits';
 import type { Services } from '../services';
-import { readJson } from './json';
+import { createJsonReader } from './json';
 import { parse } from './parse';
 
 export type Handler = (request: Request, response: Response, services: Services) => Promise<void>;
@@ -27,9 +27,10 @@ function reply(response: Response, result: unknown) {
 
 /** A route for signed-in people. What the action returns is the reply; what it throws, the refusal. */
 export function handler<Params = undefined, Query = undefined, Body = undefined>(
-  schemas: Schemas<Params, Query, Body> & { rate?: Rate },
+  schemas: Schemas<Params, Query, Body> & { rate?: Rate; maxBodyBytes?: number },
   action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
 ): Handler {
+  const readJson = createJsonReader(schemas.maxBodyBytes);
   return async (request, response, services) => {
     const token = bearerToken(request.headers.authorization);
     const caller = await requireCaller(services.db, token);
@@ -53,6 +54,7 @@ export function openHandler<Body>(
   schemas: { body: z.ZodType<Body>; rate: Rate },
   action: Action<Body>,
 ): Handler {
+  const readJson = createJsonReader();
   return async (request, response, services) => {
     await services.limiter.spend(schemas.rate, request.ip ?? '');
     reply(response, await action(parse(schemas.body, await readJson(request, response)), services));

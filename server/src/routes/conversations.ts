@@ -1,9 +1,11 @@
 import { listConversations } from '../controllers/conversations/listConversations';
 import { showConversation } from '../controllers/conversations/showConversation';
 import { showHistory } from '../controllers/conversations/showHistory';
+import { syncConversations } from '../controllers/conversations/syncConversations';
 import type { Route } from './route';
 
 export const conversationRoutes: Route[] = [
+  ['post', '/sync', syncConversations],
   ['get', '/conversations', listConversations],
   ['get', '/conversations/:id', showConversation],
   ['get', '/conversations/:id/messages', showHistory],

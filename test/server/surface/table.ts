@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CLIP } from '@farhail/protocol';
+import { CLIP, encodeSyncCursors, getConversationKey } from '@farhail/protocol';
 import { SHORT_CLIP } from '../crew';
 import { FIX, PICTURE } from '../social';
 import { SIGNED_IN } from './stage';
@@ -95,11 +95,31 @@ const TABLE = [
       signedLink('file', (await people.owner.api.history(id, {})).items[0].mediaUrl),
   ],
 
+  [
+    'POST /sync',
+    ANY_ACCOUNT,
+    ({ id }) => ({
+      body: {
+        cursors: encodeSyncCursors([{ key: getConversationKey(id), seq: 0, checksum: 0 }]),
+        isFirstSync: false,
+        autoplay: [id],
+        pendingClientIds: [randomUUID()],
+      },
+    }),
+  ],
   ['GET /conversations', ANY_ACCOUNT, nothing],
   [
     'POST /conversations',
     ANY_ACCOUNT,
-    () => ({ body: { name: 'Mine', description: 'All mine', tags: ['taxi'], isPublic: true } }),
+    () => ({
+      body: {
+        name: 'Mine',
+        description: 'All mine',
+        tags: ['taxi'],
+        isPublic: true,
+        clientId: randomUUID(),
+      },
+    }),
   ],
   ['GET /conversations/:id', MEMBERS, inGroup()],
   ['GET /conversations/:id', THE_PAIR, inDirectChat()],

@@ -1,4 +1,4 @@
-import type { ConversationMetadata, Notice, Restore, Role } from '@farhail/protocol';
+import type { ConversationMetadata, Notice, Role } from '@farhail/protocol';
 import { isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
@@ -40,7 +40,12 @@ export const conversations = pgTable(
     publicFromSeq: integer().notNull().default(1),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: moment(),
-    restores: jsonb().$type<Restore[]>().notNull().default([]),
+    /** The counter for `revision` and for each membership's. */
+    lastRevision: integer().notNull().default(1),
+    /** The revision of the metadata. */
+    revision: integer().notNull().default(1),
+    /** The idempotency key of the request that created the group. */
+    clientId: uuid(),
     /**
      * When it last talked in public. Ranking indexes this in place of `lastMessageAt`, so that only
      * an hour's first message touches any index of this table.
@@ -95,6 +100,7 @@ export const memberships = pgTable(
     /** The lowest seq this member may see. */
     firstSeq: integer().notNull().default(1),
     readSeq: integer().notNull().default(0),
+    revision: integer().notNull().default(1),
     /** Seqs sent during a block that this member has since removed. They never count as unread. */
     blockedSeqs: integer().array().notNull().default([]),
   },

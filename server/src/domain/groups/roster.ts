@@ -15,6 +15,7 @@ import { toConversationMetadata } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
 import { clearLeftovers } from '../leftovers';
 import { personColumns, toPerson } from '../people';
+import { NEXT_METADATA_REVISION } from '../revisions';
 import { endShares, isShare } from '../shares';
 
 type Terms = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
@@ -52,7 +53,7 @@ export async function lockGroup({ db }: Change, groupId: string, userId: string)
   return standing;
 }
 
-/** Changes a locked conversation, and tells its members. */
+/** Updates a locked conversation's metadata and notifies its members. Returns the new revision. */
 export async function revise(
   { db, notify }: Change,
   id: string,
@@ -60,11 +61,12 @@ export async function revise(
 ) {
   const row = await db
     .update(conversations)
-    .set(values)
+    .set({ ...values, ...NEXT_METADATA_REVISION })
     .where(eq(conversations.id, id))
     .returning()
     .then(theRow);
   notify(await getMemberIds(db, id), 'conversation.changed', toConversationMetadata(row));
+  return row.revision;
 }
 
 async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) {
@@ -122,16 +124,22 @@ export async function deleteMembershipRow(
 ) {
   await endShares(change, isShare({ conversationId, userId }));
   await change.db.delete(memberships).where(isMembership(conversationId, userId));
-  change.notify([userId], 'conversation.gone', { conversationId, reason });
-  await revise(change, conversationId, { memberCount: memberCount - 1 });
+  const revision = await revise(change, conversationId, { memberCount: memberCount - 1 });
+  change.notify([userId], 'conversation.gone', { conversationId, reason, revision });
 }
 
 /** Deletes a locked conversation with all that is in it. The sweep then removes its files. */
 export async function deleteConversationRow({ db, notify }: Change, conversationId: string) {
-  notify(await getMemberIds(db, conversationId), 'conversation.gone', {
+  const memberIds = await getMemberIds(db, conversationId);
+  const { lastRevision } = await db
+    .delete(conversations)
+    .where(eq(conversations.id, conversationId))
+    .returning()
+    .then(theRow);
+  notify(memberIds, 'conversation.gone', {
     conversationId,
     reason: 'deleted',
+    revision: lastRevision + 1,
   });
-  await db.delete(conversations).where(eq(conversations.id, conversationId));
   await clearLeftovers(db, conversationId);
 }

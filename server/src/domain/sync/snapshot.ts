@@ -1,0 +1,56 @@
+import {
+  computeConversationChecksum,
+  decodeSyncCursors,
+  getConversationKey,
+  type Conversation,
+  type SyncRequest,
+  type SyncResponse,
+} from '@farhail/protocol';
+import { and, eq } from 'drizzle-orm';
+import { messages } from '../../db/schema';
+import { isAnyOf } from '../../db/sql';
+import type { QueryContext } from '../../services';
+import { listConversationViews } from '../conversationView';
+import { blockedIdsOf } from '../relations';
+import { listMessages } from './listMessages';
+import { findMissedClips, type Backlog } from './missedClips';
+
+async function listSentMessages(context: QueryContext, userId: string, clientIds: string[]) {
+  if (!clientIds.length) return [];
+  return listMessages(
+    context,
+    and(eq(messages.senderId, userId), isAnyOf(messages.clientId, clientIds)),
+  );
+}
+
+/** `context.db` must be a REPEATABLE READ transaction, so that all queries see the same commits. */
+export async function buildSyncResponse(
+  context: QueryContext,
+  userId: string,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const cursors = new Map(decodeSyncCursors(request.cursors).map((cursor) => [cursor.key, cursor]));
+  const views = await listConversationViews(context, userId);
+  const currentKeys = new Set(views.map(({ id }) => getConversationKey(id)));
+
+  function hasChanged(view: Conversation) {
+    const cursor = cursors.get(getConversationKey(view.id));
+    return cursor?.seq !== view.lastSeq || cursor.checksum !== computeConversationChecksum(view);
+  }
+
+  function getBacklog({ id, joinedSeq, firstSeq, lastSeq, muted }: Conversation): Backlog[] {
+    const cursorSeq = cursors.get(getConversationKey(id))?.seq ?? 0;
+    const afterSeq = Math.max(cursorSeq, joinedSeq, firstSeq - 1);
+    if (request.isFirstSync || afterSeq >= lastSeq) return [];
+    const isRequested = request.autoplay === 'all' || request.autoplay.includes(id);
+    return [{ conversationId: id, afterSeq, shouldAutoplay: isRequested && !muted }];
+  }
+
+  return {
+    conversations: views.filter(hasChanged),
+    goneKeys: [...cursors.keys()].filter((key) => !currentKeys.has(key)),
+    blockedIds: await blockedIdsOf(context.db, userId),
+    ...(await findMissedClips(context, userId, views.flatMap(getBacklog))),
+    sentMessages: await listSentMessages(context, userId, request.pendingClientIds),
+  };
+}
