@@ -50,7 +50,7 @@ test('a refused token returns to sign-in, and what was unsent goes when its owne
   await ben.talk(north, 'kept');
   server.tokens.delete(ben.disk.secrets.get('farhail.token'));
   await ben.reconnect();
-  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasUnauthorized: true });
+  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', endReason: 'refused' });
   expect(ben.disk.secrets.size).toBe(0);
 
   await ben.signIn('Ben');
@@ -80,7 +80,7 @@ test('signing out stops the sound, the microphone, the background session and th
   session.retryPendingWork();
   await advanceTime(MINUTE);
 
-  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', wasUnauthorized: false });
+  expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', endReason: 'signedOut' });
   expect([ben.speaker.heard(), ben.microphone.isOn, ben.backgroundAudio]).toEqual([
     [],
     false,

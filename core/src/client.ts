@@ -1,8 +1,8 @@
-import { Account, type Session } from '@farhail/protocol';
+import { Account, ApiError, type Session } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device';
 import { createApi } from './net/api';
-import type { Transport } from './net/transport';
+import { NetworkError, type Transport, type UnauthorizedReason } from './net/transport';
 import { openClientSession, type ClientSession } from './clientSession';
 import { createRecordStore } from './storage/records';
 
@@ -12,13 +12,13 @@ export type ClientState =
   | { phase: 'starting' }
   /** The phone's storage would not open. Nothing was overwritten, and `start` tries again. */
   | { phase: 'unreadable' }
-  /** `wasRefused` when the server ended the session, and not the user. */
-  | { phase: 'signedOut'; wasUnauthorized: boolean }
+  /** `endReason` is null if no session has ended since launch. */
+  | { phase: 'signedOut'; endReason: SessionEndReason | null }
   | { phase: 'signedIn'; session: ClientSession };
 
 export type Client = ReturnType<typeof createClient>;
 
-type SessionEndReason = 'refused' | 'signedOut' | 'deleted';
+export type SessionEndReason = UnauthorizedReason | 'signedOut';
 
 /** Who is signed in on this phone, and their radio. */
 export function createClient(device: Device, transport: Transport) {
@@ -34,43 +34,44 @@ export function createClient(device: Device, transport: Transport) {
     | null = null;
 
   async function startSession({ token, user }: Session) {
-    // Ending a session makes the server refuse its token, sometimes before the reply arrives.
-    let endReason: SessionEndReason = 'refused';
-    let left: Promise<void> | null = null;
-    const closeSessionOnce = () => (left ??= closeSession());
-    const opening = openClientSession(
-      device,
-      transport,
-      { token, onUnauthorized: () => void closeSessionOnce() },
-      user,
-    );
+    let isSigningOut = false;
+    let closing: Promise<void> | null = null;
+    const closeSessionOnce = (endReason: SessionEndReason) => (closing ??= closeSession(endReason));
+    const opening = openClientSession(device, transport, { token, onUnauthorized }, user);
 
-    async function closeSession() {
+    function onUnauthorized(reason: UnauthorizedReason) {
+      // Signing out makes the server reject the token, sometimes before the response arrives.
+      void closeSessionOnce(isSigningOut && reason === 'refused' ? 'signedOut' : reason);
+    }
+
+    async function closeSession(endReason: SessionEndReason) {
+      const logError = (error: unknown) =>
+        device.logger.error('Session data could not be erased', { error, endReason });
       const session = await opening;
       await session.close();
-      // After a refusal the outbox and queue stay, for when the same person signs in again.
-      const erased =
-        endReason !== 'refused' && session.erase({ keepSaved: endReason === 'signedOut' });
-      await Promise.allSettled([
-        device.secrets.remove(TOKEN_KEY),
-        lastAccount.save(() => []),
-        Promise.resolve(erased),
-      ]);
-      state.setState({ phase: 'signedOut', wasUnauthorized: endReason === 'refused' }, true);
+      // After a plain 401 all data stays, for when the same user signs in again.
+      if (endReason !== 'refused')
+        await session.erase({ keepSaved: endReason === 'signedOut' }).catch(logError);
+      // The token goes last, so that after a crash the server reports a deletion again.
+      await device.secrets.remove(TOKEN_KEY).catch(logError);
+      await lastAccount.save(() => []).catch(logError);
+      state.setState({ phase: 'signedOut', endReason }, true);
     }
 
     const session = await opening;
     session.profile.state.subscribe((account) => {
-      if (!left) lastAccount.scheduleSave(() => [account]);
+      if (!closing) lastAccount.scheduleSave(() => [account]);
     });
-    endSession = async (intended, request) => {
-      endReason = intended;
-      await request(session).catch((error: unknown) => {
-        if (left) return;
-        endReason = 'refused';
-        throw error;
-      });
-      await closeSessionOnce();
+    endSession = async (endReason, request) => {
+      isSigningOut = endReason === 'signedOut';
+      try {
+        await request(session);
+      } catch (error) {
+        isSigningOut = false;
+        // If `closing` is set, a 401 has already ended the session, with a reason of its own.
+        if (!closing) throw error;
+      }
+      await closeSessionOnce(endReason);
     };
     state.setState({ phase: 'signedIn', session }, true);
   }
@@ -78,13 +79,14 @@ export function createClient(device: Device, transport: Transport) {
   async function storedSession(): Promise<Session | null> {
     const token = await device.secrets.get(TOKEN_KEY);
     if (!token) return null;
-    const [stored] = await lastAccount.load();
-    const user =
-      stored ??
-      (await createApi(transport, { token, onUnauthorized() {} })
-        .account()
-        .catch(() => null));
-    return user && { token, user };
+    const [cachedUser] = await lastAccount.load();
+    if (cachedUser) return { token, user: cachedUser };
+    try {
+      return { token, user: await createApi(transport, { token, onUnauthorized() {} }).account() };
+    } catch (error) {
+      if (error instanceof ApiError || error instanceof NetworkError) return null;
+      throw error;
+    }
   }
 
   async function resume() {
@@ -93,8 +95,9 @@ export function createClient(device: Device, transport: Transport) {
     try {
       const authSession = await storedSession();
       if (authSession) await startSession(authSession);
-      else state.setState({ phase: 'signedOut', wasUnauthorized: false }, true);
-    } catch {
+      else state.setState({ phase: 'signedOut', endReason: null }, true);
+    } catch (error) {
+      device.logger.error('Stored session could not be opened', { error });
       state.setState({ phase: 'unreadable' }, true);
     }
   }
@@ -118,6 +121,6 @@ export function createClient(device: Device, transport: Transport) {
 
     /** Needs the server, since only it can end the token, its push tone and its location shares. */
     signOut: async () => endSession?.('signedOut', ({ api }) => api.signOut()),
-    deleteAccount: async () => endSession?.('deleted', ({ api }) => api.deleteAccount()),
+    deleteAccount: async () => endSession?.('accountDeleted', ({ api }) => api.deleteAccount()),
   };
 }

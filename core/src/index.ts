@@ -1,4 +1,4 @@
-export { createClient, type Client } from './client';
+export { createClient, type Client, type SessionEndReason } from './client';
 export * from './device';
 export type { UserNotice } from './sessionEvents';
 export type { PlaybackState } from './listening/playback';

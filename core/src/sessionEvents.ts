@@ -7,6 +7,10 @@ export type UserNotice =
   | { kind: 'recorderFailed' }
   /** A recorded clip could not be stored, most likely because the phone is full. */
   | { kind: 'clipNotStored' }
+  /** A message that the user deleted from the outbox had already reached the server. */
+  | { kind: 'alreadySent' }
+  /** A message that the user retried has failed again. `reason` is user text. */
+  | { kind: 'retryFailed'; reason: string }
   | { kind: 'unplayable'; senderName: string; conversationId: string }
   /** The user's location share ended because its group turned public. */
   | { kind: 'shareCleared'; conversation: Conversation }

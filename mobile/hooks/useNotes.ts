@@ -13,6 +13,10 @@ function wordsFor(note: UserNotice): string {
       return 'The microphone didn’t work, so nothing was sent. Try again.';
     case 'clipNotStored':
       return 'Your clip wasn’t sent. Free some space on your phone and try again.';
+    case 'alreadySent':
+      return 'That message had already been sent, so it stays in the chat.';
+    case 'retryFailed':
+      return `Not sent. ${note.reason}`;
     case 'unplayable':
       return `A clip from ${isolated(note.senderName)} couldn’t be played.`;
     case 'shareCleared':

@@ -25,7 +25,7 @@ export function Gate() {
         </BareScreen>
       );
     case 'signedOut':
-      return <SignInScreen wasUnauthorized={state.wasUnauthorized} />;
+      return <SignInScreen endReason={state.endReason} />;
     case 'signedIn':
       return (
         <ClientSessionProvider key={state.session.userId} session={state.session}>

@@ -1,3 +1,4 @@
+import type { SessionEndReason } from '@farhail/core';
 import { MINUTE, SIGN_IN_CODE } from '@farhail/protocol';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
@@ -7,7 +8,17 @@ import { useSignIn } from '../hooks/useSignIn';
 
 type SignIn = ReturnType<typeof useSignIn>;
 
-export function SignInScreen({ wasUnauthorized }: { wasUnauthorized: boolean }) {
+interface Props {
+  endReason: SessionEndReason | null;
+}
+
+const SUBTITLES: Record<SessionEndReason, string> = {
+  signedOut: 'Hold one button and your whole group hears you, at any distance.',
+  refused: 'Your session has ended. Sign in again to keep talking.',
+  accountDeleted: 'Your account was deleted, and its data was erased from this phone.',
+};
+
+export function SignInScreen({ endReason }: Props) {
   const signIn = useSignIn();
   return (
     <BareScreen>
@@ -18,21 +29,14 @@ export function SignInScreen({ wasUnauthorized }: { wasUnauthorized: boolean }) 
         {signIn.sentTo ? (
           <CodeStep {...signIn} />
         ) : (
-          <AddressStep {...signIn} wasUnauthorized={wasUnauthorized} />
+          <AddressStep {...signIn} endReason={endReason} />
         )}
       </FormFrame>
     </BareScreen>
   );
 }
 
-function AddressStep({
-  addressControl,
-  run,
-  running,
-  failure,
-  retry,
-  wasUnauthorized,
-}: SignIn & { wasUnauthorized: boolean }) {
+function AddressStep({ addressControl, run, running, failure, retry, endReason }: SignIn & Props) {
   return (
     <>
       <View className="gap-2 pb-2">
@@ -40,9 +44,7 @@ function AddressStep({
           Farhail
         </Text>
         <Text tone="inkSoft" className="text-center">
-          {wasUnauthorized
-            ? 'Your session has ended. Sign in again to keep talking.'
-            : 'Hold one button and your whole group hears you, at any distance.'}
+          {SUBTITLES[endReason ?? 'signedOut']}
         </Text>
       </View>
       <FormField

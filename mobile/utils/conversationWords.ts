@@ -33,6 +33,7 @@ function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
 export function noticeSummary(notice: Notice): Required<Summary> {
   switch (notice.kind) {
     case 'added':
+      if (notice.asOwner) return { icon: 'verified-user', text: 'You now own this group' };
       return { icon: 'group-add', text: `${isolated(notice.byName)} added you` };
     case 'madePublic':
       return { icon: 'public', text: 'This group is now public' };

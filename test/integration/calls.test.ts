@@ -53,3 +53,35 @@ test('answering a call that was just given up says so, and connects nobody', asy
   expect(phones.map(callsOn)).toEqual([QUIET, QUIET]);
   expect(connections).toEqual([0, 0]);
 });
+
+test('a caller who restarts the app sees the ringing call, and is connected by the answer', async () => {
+  const { id, phones } = await twoContacts();
+  const [ana, ben] = phones;
+  await ana.session.calls.ring(id);
+  await ana.launch();
+  await expect.poll(() => callsOn(ana).outgoing).toMatchObject({ state: 'ringing' });
+
+  const connectedCall = new Promise((resolve) => ana.session.calls.onConnected(resolve));
+  await ben.session.api.replyToCall(id, { action: 'answer' });
+  expect(await connectedCall).toMatchObject({ conversationId: id });
+});
+
+test('a running client ignores a call that its account places elsewhere', async () => {
+  const { id, phones } = await twoContacts();
+  const [ana] = phones;
+  const callEvent = new Promise((resolve) => ana.session.connection.on('call', resolve));
+  await ana.session.api.ring(id);
+  await callEvent;
+  expect(callsOn(ana).outgoing).toBeNull();
+});
+
+test('a missed call moves its conversation to the top of the list', async () => {
+  const { id, phones } = await twoContacts();
+  const [ana, ben] = phones;
+  const { conversationStore, memberships } = ben.session;
+  await memberships.create({ name: 'Newer group' });
+  await ana.session.calls.ring(id);
+  ana.session.calls.hangUp();
+  await waitUntil(() => conversationStore.find(id).notice);
+  expect(conversationStore.state.getState().conversations[0].id).toBe(id);
+});

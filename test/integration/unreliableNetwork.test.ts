@@ -85,5 +85,5 @@ test('a phone signs itself out when its account is deleted on another', async ()
   await owner.api.deleteAccount();
   await expect
     .poll(phones[0].client.state.getState)
-    .toEqual({ phase: 'signedOut', wasUnauthorized: true });
+    .toEqual({ phase: 'signedOut', endReason: 'accountDeleted' });
 });

@@ -1,4 +1,4 @@
-import { SECOND, type QuickCall } from '@farhail/protocol';
+import { CALL_RING_MS, SECOND, type QuickCall } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import type { Disposer } from '../device';
@@ -35,6 +35,7 @@ export function createCalls({ userId, api, connection, scheduler, settings }: De
   const deadlines = new Map<string, Disposer>();
   // Replies and events overtake each other, and a call that is over must not ring again.
   const over = new Map<string, QuickCall>();
+  let firstWelcomeTime: number | null = null;
 
   const isPlacedHere = ({ id }: QuickCall) => state.getState().outgoing?.id === id;
   const incomingBut = ({ id }: QuickCall) =>
@@ -81,13 +82,20 @@ export function createCalls({ userId, api, connection, scheduler, settings }: De
     events.emit('connected', call);
   }
 
+  /** Returns whether this user placed `call` before the app started, so no `ring` here tracks it. */
+  function wasPlacedBeforeLaunch({ caller, expiresAt }: QuickCall): boolean {
+    if (caller.id !== userId || firstWelcomeTime === null) return false;
+    return Date.parse(expiresAt) - CALL_RING_MS < firstWelcomeTime;
+  }
+
   function accept(call: QuickCall) {
     if (call.state === 'ringing') {
       if (over.has(call.id)) return;
       giveUpAfter(Date.parse(call.expiresAt) - scheduler.serverNow() + SECOND, call);
-      const { incoming } = state.getState();
+      const { incoming, outgoing } = state.getState();
       const isNews = call.caller.id !== userId && !incoming.some(({ id }) => id === call.id);
       if (isNews) state.setState({ incoming: [...incoming, call] });
+      if (!outgoing && wasPlacedBeforeLaunch(call)) state.setState({ outgoing: call });
     } else if (call.state === 'answered' && isPlacedHere(call)) {
       connect(call);
     } else {
@@ -97,7 +105,8 @@ export function createCalls({ userId, api, connection, scheduler, settings }: De
   }
 
   connection.on('call', accept);
-  connection.on('welcome', () => {
+  connection.on('welcome', ({ serverTime }) => {
+    firstWelcomeTime ??= Date.parse(serverTime);
     const { incoming, outgoing } = state.getState();
     for (const call of [...incoming, outgoing])
       if (call?.state === 'ringing') giveUpAfter(RESTATED_WITHIN_MS, call);

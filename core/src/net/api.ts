@@ -28,8 +28,8 @@ import {
   type SlotRequest,
   type WireBytes,
 } from '@farhail/protocol';
-import { parseResponse } from './responses';
-import type { HttpRequest, Transport } from './transport';
+import { getUnauthorizedReason, parseResponse } from './responses';
+import type { HttpRequest, Transport, UnauthorizedReason } from './transport';
 
 const TIMEOUT_MS = 15 * SECOND;
 // A long list needs this much on a 2G link.
@@ -39,7 +39,7 @@ export type Api = ReturnType<typeof createApi>;
 
 export interface Credentials {
   token: string;
-  onUnauthorized(): void;
+  onUnauthorized(reason: UnauthorizedReason): void;
 }
 
 /** Every REST route. Each call rejects with an `ApiError` or `NetworkError`. */
@@ -55,7 +55,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
         await transport.request({ method, path, token, timeoutMs: TIMEOUT_MS, ...options }),
       ) as Reply;
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'unauthorized') credentials?.onUnauthorized();
+      if (error instanceof ApiError && error.code === 'unauthorized')
+        credentials?.onUnauthorized(getUnauthorizedReason(error));
       throw error;
     }
   }

@@ -57,7 +57,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     silence.set(DIAL_TIMEOUT_MS);
     line = transport.openSocket(credentials.token, {
       onPing: noteSignOfLife,
-      onClose: (reason) => (reason === 'refused' ? credentials.onUnauthorized() : lose()),
+      onClose: (reason) => (reason === 'lost' ? lose() : credentials.onUnauthorized(reason)),
       onEvent(name, ...args) {
         noteSignOfLife();
         if (line) events.emit(name, ...args);

@@ -1,5 +1,5 @@
-import { ErrorResponse, ApiError } from '@farhail/protocol';
-import { NetworkError } from './transport';
+import { ErrorResponse, ApiError, type ApiErrorBody } from '@farhail/protocol';
+import { NetworkError, type UnauthorizedReason } from './transport';
 
 /** A reply's data, or the reason there is none. A proxy's error page counts as no answer. */
 export function parseResponse({ status, data }: { status: number; data: unknown }): unknown {
@@ -10,6 +10,9 @@ export function parseResponse({ status, data }: { status: number; data: unknown 
 
 export const isPermanentApiError = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.isPermanent;
+
+export const getUnauthorizedReason = (error: ApiErrorBody): UnauthorizedReason =>
+  error.accountDeleted ? 'accountDeleted' : 'refused';
 
 /** What to tell the user about a failure. */
 export function getUserErrorMessage(error: unknown): string {

@@ -1,6 +1,7 @@
 import type { ApiErrorBody } from '@farhail/protocol';
 import { create } from 'axios';
 import { io } from 'socket.io-client';
+import { getUnauthorizedReason } from './responses';
 import { NetworkError, type Transport } from './transport';
 
 const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
@@ -43,7 +44,7 @@ export function createServerTransport(serverUrl: string): Transport {
       socket.io.on('ping', onPing);
       socket.on('disconnect', () => onClose('lost'));
       socket.on('connect_error', (error: Error & { data?: ApiErrorBody }) =>
-        onClose(error.data?.code === 'unauthorized' ? 'refused' : 'lost'),
+        onClose(error.data?.code === 'unauthorized' ? getUnauthorizedReason(error.data) : 'lost'),
       );
       return {
         emit: (name: string, ...args: unknown[]) => void socket.emit(name, ...args),

@@ -28,13 +28,16 @@ export interface SocketHandle {
   disconnect(): void;
 }
 
+/** Why the server rejected the token. */
+export type UnauthorizedReason = 'refused' | 'accountDeleted';
+
 export interface SocketHandlers {
   onEvent<Name extends keyof ServerEvents>(
     name: Name,
     ...args: Parameters<ServerEvents[Name]>
   ): void;
   onPing(): void;
-  onClose(reason: 'lost' | 'refused'): void;
+  onClose(reason: 'lost' | UnauthorizedReason): void;
 }
 
 /** The wire to one server. */

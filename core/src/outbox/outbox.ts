@@ -6,10 +6,11 @@ import type { ClipStream } from './clipStreams';
 import type { MessageSender } from './messageSender';
 import { createSendQueue, type SendQueueDependencies } from './sendQueue';
 import {
+  deleteFiles,
   filesOf,
+  findOrphanedFiles,
   isBulky,
   Outgoing,
-  removeStrayFiles,
   type Attachment,
   type Content,
 } from './outgoing';
@@ -34,14 +35,17 @@ export interface RecordedClip {
 export async function openOutbox(parts: Dependencies) {
   const { device, scheduler, connection, recordStore, folder, messageSender, sessionEvents } =
     parts;
-  const stored = recordStore.records('outbox', Outgoing);
-  // The clock may have been set back since these were stored.
-  const loaded = (await stored.load()).map((item) => ({
-    ...item,
-    tryingSince: Math.min(item.tryingSince, scheduler.now()),
-  }));
-  await removeStrayFiles(device.documents, folder, loaded);
-  const state = createStore(() => ({ items: loaded }));
+  // A corrupt record is rewritten as null, so it is counted until the user deletes it.
+  const stored = recordStore.records<Outgoing | null>('outbox', Outgoing);
+  let corruptCount = 0;
+  const loaded = (await stored.load(() => corruptCount++))
+    .filter((item) => item !== null)
+    // The clock may have been set back since these were stored.
+    .map((item) => ({ ...item, tryingSince: Math.min(item.tryingSince, scheduler.now()) }));
+  const orphanedPaths = await findOrphanedFiles(device.documents, folder, loaded);
+  // An orphaned file may belong to a corrupt record.
+  if (corruptCount === 0) await deleteFiles(device, orphanedPaths);
+  const state = createStore(() => ({ items: loaded, corruptCount }));
   // A store of its own, so that a moving progress bar redraws nothing else.
   const upload = createStore<{ clientId: string | null; fraction: number }>(() => ({
     clientId: null,
@@ -50,13 +54,19 @@ export async function openOutbox(parts: Dependencies) {
   const beingStored = new Set<Outgoing>();
   const streams = new Map<string, ClipStream>();
   const attempts = new Map<string, AbortController>();
+  const withdrawnIds = new Set<string>();
+  let retriedItems: Outgoing[] = [];
   let clipAhead: Promise<unknown> = Promise.resolve();
 
   const items = () => state.getState().items;
-  const snapshot = () => [...items(), ...beingStored];
+  const findItem = (clientId: string) => items().find((item) => item.clientId === clientId);
+  const snapshot = () => [
+    ...items(),
+    ...beingStored,
+    ...Array<null>(state.getState().corruptCount).fill(null),
+  ];
   const newPath = (extension: string) => `${folder}/${device.crypto.randomUuid()}.${extension}`;
-  const removeFiles = (content: Content) =>
-    Promise.allSettled(filesOf(content).map((path) => device.documents.remove(path)));
+  const removeFiles = (content: Content) => deleteFiles(device, filesOf(content));
 
   function update(matches: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
     state.setState({
@@ -71,9 +81,8 @@ export async function openOutbox(parts: Dependencies) {
     return stream;
   }
 
-  function remove(clientId: string) {
-    const item = items().find((candidate) => candidate.clientId === clientId);
-    if (!item) return;
+  function removeItem(item: Outgoing) {
+    const { clientId } = item;
     attempts.get(clientId)?.abort();
     takeStream(clientId)?.discard();
     state.setState({ items: items().filter((other) => other !== item) });
@@ -82,9 +91,11 @@ export async function openOutbox(parts: Dependencies) {
   }
 
   function confirm(message: Message) {
-    if (!items().some((item) => item.clientId === message.clientId)) return;
+    if (withdrawnIds.delete(message.clientId)) sessionEvents.emit('note', { kind: 'alreadySent' });
+    const item = findItem(message.clientId);
+    if (!item) return;
     sessionEvents.emit('sent', message);
-    remove(message.clientId);
+    removeItem(item);
   }
 
   async function send(item: Outgoing) {
@@ -100,9 +111,13 @@ export async function openOutbox(parts: Dependencies) {
     }
   }
 
-  function fail({ clientId }: Outgoing, failure: string) {
+  function fail({ clientId, conversationId }: Outgoing, failure: string) {
     takeStream(clientId)?.discard();
     update((item) => item.clientId === clientId, { failure });
+    if (!retriedItems.some((item) => item.clientId === clientId)) return;
+    // One notice per conversation: its other messages fail for the same reason.
+    retriedItems = retriedItems.filter((item) => item.conversationId !== conversationId);
+    sessionEvents.emit('note', { kind: 'retryFailed', reason: failure });
   }
 
   // Photos and videos have a lane of their own, so they never hold up talk.
@@ -142,7 +157,8 @@ export async function openOutbox(parts: Dependencies) {
   }
 
   function retry(matches: (item: Outgoing) => boolean) {
-    update((item) => item.failure !== null && matches(item), {
+    retriedItems = items().filter((item) => item.failure !== null && matches(item));
+    update((item) => retriedItems.includes(item), {
       failure: null,
       tryingSince: scheduler.now(),
     });
@@ -157,9 +173,23 @@ export async function openOutbox(parts: Dependencies) {
     state,
     upload,
     flushQueue,
-    remove,
     retry: (clientId: string) => retry((item) => item.clientId === clientId),
     retryAll: () => retry(() => true),
+
+    /** Withdraws a message. Emits `alreadySent` as soon as the server is known to have it. */
+    remove(clientId: string) {
+      if (withdrawnIds.has(clientId)) return;
+      const item = findItem(clientId);
+      if (!item) return sessionEvents.emit('note', { kind: 'alreadySent' });
+      withdrawnIds.add(clientId);
+      removeItem(item);
+    },
+
+    async deleteCorruptRecords() {
+      state.setState({ corruptCount: 0 });
+      stored.scheduleSave(snapshot);
+      await deleteFiles(device, orphanedPaths);
+    },
 
     /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
     keepPlaceFor<Result>(storeClip: () => Promise<Result>) {

@@ -1,6 +1,6 @@
 import { Id, Levels, Position, Timestamp, type PublicProfile } from '@farhail/protocol';
 import { z } from 'zod';
-import type { FileStore } from '../device';
+import type { Device, FileStore } from '../device';
 import type { LocalMessage } from '../localMessage';
 
 const Pixels = { width: z.number(), height: z.number() };
@@ -49,13 +49,24 @@ export function filesOf(content: Content): string[] {
     : [content.path];
 }
 
-/** A crash between writing a file and listing it, or between the reverse steps, leaves it behind. */
-export async function removeStrayFiles(documents: FileStore, folder: string, items: Outgoing[]) {
-  const listed = new Set(items.flatMap(({ content }) => filesOf(content)));
-  const paths = (await documents.list(folder)).map(({ name }) => `${folder}/${name}`);
-  await Promise.allSettled(
-    paths.filter((path) => !listed.has(path)).map((path) => documents.remove(path)),
-  );
+/** Returns the paths in `directory` that none of `items` refers to, as left by a crash. */
+export async function findOrphanedFiles(
+  documents: FileStore,
+  directory: string,
+  items: Outgoing[],
+) {
+  const referencedPaths = new Set(items.flatMap(({ content }) => filesOf(content)));
+  const paths = (await documents.list(directory)).map(({ name }) => `${directory}/${name}`);
+  return paths.filter((path) => !referencedPaths.has(path));
+}
+
+/** Never rejects: a file that stays is found as orphaned at the next launch. */
+export async function deleteFiles({ documents, logger }: Device, paths: string[]) {
+  try {
+    await Promise.all(paths.map((path) => documents.remove(path)));
+  } catch (error) {
+    logger.error('Outbox file could not be deleted', { error });
+  }
 }
 
 const NO_CONTENT = {

@@ -7,7 +7,7 @@ import type { Scheduler } from '../time/scheduler';
 import type { Outgoing } from './outgoing';
 
 const GIVE_UP_AFTER_MS = 10 * MINUTE;
-const GAVE_UP = 'Farhail could not be reached for 10 minutes.';
+const GAVE_UP = 'It was held back because it is over 10 minutes old.';
 
 export interface SendQueueDependencies {
   device: Device;

@@ -19,7 +19,7 @@ export function DeleteUnsentSheet({
           ? `Delete ${clientIds.length} unsent messages?`
           : 'Delete this unsent message?'
       }
-      message="This can’t be undone."
+      message="This can’t be undone. Anything that has already reached Farhail stays in the chat."
       confirmLabel="Delete"
       onConfirm={() => clientIds.forEach((clientId) => outbox.remove(clientId))}
     />

@@ -40,7 +40,7 @@ export function NoticeLine({
           onPress={() => memberships.dismissNotice(conversation.id)}
         />
       </View>
-      {notice.kind === 'added' && <WaysOut conversation={conversation} />}
+      {notice.kind === 'added' && !notice.asOwner && <WaysOut conversation={conversation} />}
     </View>
   );
 }

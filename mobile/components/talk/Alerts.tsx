@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useLatestNotices } from '../../hooks/useLatestNotices';
 import { useOffline } from '../../hooks/useOffline';
 import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
@@ -19,13 +20,11 @@ const countOf = (items: Outgoing[]) =>
 
 /** What has not gone out, was not played or is news, each leading to the chat that holds it. */
 export function Alerts() {
-  const { outbox, conversationStore } = useClientSession();
-  const { items } = useStore(outbox.state);
+  const { outbox } = useClientSession();
+  const { items, corruptCount } = useStore(outbox.state);
   const isOffline = useOffline();
   const skipped = useSkippedClips();
-  const noticed = useStore(conversationStore.state, ({ conversations }) =>
-    conversations.find(({ notice }) => notice),
-  );
+  const noticeConversations = useLatestNotices();
   const goTo = useGoTo();
   const failed = items.filter((item) => item.failure);
   const unsent = items.filter((item) => !item.failure);
@@ -41,6 +40,21 @@ export function Alerts() {
           onPress={() => chatOf(failed)}
         >
           <Pill label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
+        </Alert>
+      )}
+      {corruptCount > 0 && (
+        <Alert
+          icon="error-outline"
+          tone="inkRed"
+          text={`${counted(corruptCount, 'damaged message')} can’t be sent`}
+        >
+          <Pill
+            label="Delete"
+            aria-label={`Delete ${counted(corruptCount, 'damaged message')}`}
+            kind="second"
+            size="row"
+            onPress={outbox.deleteCorruptRecords}
+          />
         </Alert>
       )}
       {isOffline && unsent.length > 0 && (
@@ -59,14 +73,18 @@ export function Alerts() {
           onPress={skipped.open}
         />
       )}
-      {noticed?.notice && (
+      {noticeConversations.map((conversation) => (
         <Alert
-          icon={noticeSummary(noticed.notice).icon}
-          tone="inkBlue"
-          text={dotted(isolated(getConversationTitle(noticed)), noticeSummary(noticed.notice).text)}
-          onPress={() => goTo.chat(noticed.id)}
+          key={conversation.id}
+          icon={noticeSummary(conversation.notice).icon}
+          tone={conversation.notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'}
+          text={dotted(
+            isolated(getConversationTitle(conversation)),
+            noticeSummary(conversation.notice).text,
+          )}
+          onPress={() => goTo.chat(conversation.id)}
         />
-      )}
+      ))}
     </View>
   );
 }
@@ -75,25 +93,34 @@ interface AlertProps {
   icon: IconName;
   tone: Tone;
   text: string;
-  onPress: () => void;
+  onPress?: () => void;
   children?: ReactNode;
 }
 
 function Alert({ icon, tone, text, onPress, children }: AlertProps) {
   useEffect(() => announce(text), [text]);
+  const label = (
+    <>
+      <Icon name={icon} size={20} tone={tone} />
+      <Text variant="label" tone={tone} tight className="shrink pl-2 text-left">
+        {text}
+      </Text>
+    </>
+  );
   return (
     <View className="flex-row items-center gap-1">
-      <BasePressable
-        accessibilityHint="Opens the chat"
-        onPress={onPress}
-        className="flex-1 flex-row items-center pl-3"
-      >
-        <Icon name={icon} size={20} tone={tone} />
-        <Text variant="label" tone={tone} tight className="shrink pl-2 text-left">
-          {text}
-        </Text>
-        {!children && <Icon name="chevron-right" size={20} tone={tone} />}
-      </BasePressable>
+      {onPress ? (
+        <BasePressable
+          accessibilityHint="Opens the chat"
+          onPress={onPress}
+          className="flex-1 flex-row items-center pl-3"
+        >
+          {label}
+          {!children && <Icon name="chevron-right" size={20} tone={tone} />}
+        </BasePressable>
+      ) : (
+        <View className="flex-1 flex-row items-center pl-3">{label}</View>
+      )}
       {children}
     </View>
   );
