@@ -3,21 +3,21 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../test/support/memory/environment';
 import { NetworkError } from './net/transport';
 
-const tracesOf = ({ disk }, userId) =>
+const findStoredEntries = ({ disk }, userId) =>
   [...disk.values, ...disk.files.keys()]
     .filter((entry) => String(entry).includes(userId))
     .map((entry) => [entry].flat()[0]);
 
 /** Ben has a saved voice, a waiting clip, a draft and a failed clip. */
-async function withBelongings() {
-  const crew = await createGroupFixture();
-  const { ben, north, south, awaitWithFakeTime, say, server } = crew;
+async function createFixtureWithStoredData() {
+  const fixture = await createGroupFixture();
+  const { ben, north, south, awaitWithFakeTime, say, server } = fixture;
   ben.session.playback.pause();
   await awaitWithFakeTime(ben.session.savedVoices.save(say(north, 'private')));
   ben.session.drafts.set(north, 'Half a thought');
   server.expel(south, ben.id);
   await ben.talk(south, 'unsent');
-  return crew;
+  return fixture;
 }
 
 test('with no server, a stored session opens on the last known conversations', async () => {
@@ -91,9 +91,9 @@ test('signing out stops the sound, the microphone, the background session and th
 });
 
 test('the next account sees nothing of the last one’s, whose saved voices wait for them', async () => {
-  const { ben, north, awaitWithFakeTime, advanceTime } = await withBelongings();
+  const { ben, north, awaitWithFakeTime, advanceTime } = await createFixtureWithStoredData();
   await awaitWithFakeTime(ben.client.signOut());
-  expect(tracesOf(ben, ben.id).filter((name) => !/saved|settings/.test(name))).toEqual([]);
+  expect(findStoredEntries(ben, ben.id).filter((name) => !/saved|settings/.test(name))).toEqual([]);
 
   await ben.signIn('Ana');
   await advanceTime(5 * SECOND);
@@ -109,9 +109,9 @@ test('the next account sees nothing of the last one’s, whose saved voices wait
 });
 
 test('deleting the account leaves nothing of it on the phone', async () => {
-  const { ben, awaitWithFakeTime } = await withBelongings();
+  const { ben, awaitWithFakeTime } = await createFixtureWithStoredData();
   await awaitWithFakeTime(ben.client.deleteAccount());
-  expect([...tracesOf(ben, ben.id), ...ben.disk.secrets]).toEqual([]);
+  expect([...findStoredEntries(ben, ben.id), ...ben.disk.secrets]).toEqual([]);
 });
 
 test('a draft outlives the app until it is cleared', async () => {
@@ -124,7 +124,7 @@ test('a draft outlives the app until it is cleared', async () => {
   expect([north, south].map(ben.session.drafts.get)).toEqual(['Two\nlines ', '']);
 });
 
-test('starting twice opens one radio, so a clip is not played twice', async () => {
+test('starting twice opens one session, so a clip is not played twice', async () => {
   const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
   await awaitWithFakeTime(Promise.all([ben.launch(), ben.client.start()]));
   await awaitWithFakeTime(ben.client.start());

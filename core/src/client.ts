@@ -20,11 +20,11 @@ export type Client = ReturnType<typeof createClient>;
 
 export type SessionEndReason = UnauthorizedReason | 'signedOut';
 
-/** Who is signed in on this phone, and their radio. */
+/** Tracks the signed-in account and owns its `ClientSession`. */
 export function createClient(device: Device, transport: Transport) {
   const state = createStore<ClientState>(() => ({ phase: 'starting' }));
-  const lastAccount = createRecordStore(device, 'farhail').openCache('account', Account);
-  const anonymous = createApi(transport);
+  const accountCache = createRecordStore(device, 'farhail').openCache('account', Account);
+  const anonymousApi = createApi(transport);
   let starting: Promise<void> | null = null;
   let endSession:
     | ((
@@ -54,13 +54,13 @@ export function createClient(device: Device, transport: Transport) {
         await session.erase({ keepSaved: endReason === 'signedOut' }).catch(logError);
       // The token goes last, so that after a crash the server reports a deletion again.
       await device.secrets.remove(TOKEN_KEY).catch(logError);
-      await lastAccount.save(() => []).catch(logError);
+      await accountCache.save(() => []).catch(logError);
       state.setState({ phase: 'signedOut', endReason }, true);
     }
 
     const session = await opening;
     session.profile.state.subscribe((account) => {
-      if (!closing) lastAccount.scheduleSave(() => [account]);
+      if (!closing) accountCache.scheduleSave(() => [account]);
     });
     endSession = async (endReason, request) => {
       isSigningOut = endReason === 'signedOut';
@@ -76,10 +76,10 @@ export function createClient(device: Device, transport: Transport) {
     state.setState({ phase: 'signedIn', session }, true);
   }
 
-  async function storedSession(): Promise<Session | null> {
+  async function loadStoredSession(): Promise<Session | null> {
     const token = await device.secrets.get(TOKEN_KEY);
     if (!token) return null;
-    const [cachedUser] = await lastAccount.load();
+    const [cachedUser] = await accountCache.load();
     if (cachedUser) return { token, user: cachedUser };
     try {
       return { token, user: await createApi(transport, { token, onUnauthorized() {} }).account() };
@@ -89,11 +89,11 @@ export function createClient(device: Device, transport: Transport) {
     }
   }
 
-  async function resume() {
+  async function resumeSession() {
     if (state.getState().phase === 'signedIn') return;
     state.setState({ phase: 'starting' }, true);
     try {
-      const authSession = await storedSession();
+      const authSession = await loadStoredSession();
       if (authSession) await startSession(authSession);
       else state.setState({ phase: 'signedOut', endReason: null }, true);
     } catch (error) {
@@ -105,16 +105,16 @@ export function createClient(device: Device, transport: Transport) {
   return {
     state,
     logger: device.logger,
-    requestCode: anonymous.requestCode,
+    requestCode: anonymousApi.requestCode,
 
-    /** Bears repeating, as when Android rebuilds the screen of an app that is still running. */
-    start: () => (starting ??= resume().finally(() => (starting = null))),
+    /** Idempotent: Android can recreate the activity of an app that is still running. */
+    start: () => (starting ??= resumeSession().finally(() => (starting = null))),
 
     async signIn(email: string, code: string) {
-      const authSession = await anonymous.signIn(email, code);
+      const authSession = await anonymousApi.signIn(email, code);
       // In this order, a crash never pairs one person's token with another's account.
       await device.secrets.remove(TOKEN_KEY);
-      await lastAccount.save(() => [authSession.user]);
+      await accountCache.save(() => [authSession.user]);
       await device.secrets.set(TOKEN_KEY, authSession.token);
       await startSession(authSession);
     },

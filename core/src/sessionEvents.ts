@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import type { Emitter } from 'nanoevents';
 
-/** Something to tell the user in passing. The app words it. */
+/** A transient notice for the user. The UI formats its text. */
 export type UserNotice =
   | { kind: 'tooShort' }
   | { kind: 'recorderFailed' }
@@ -16,7 +16,7 @@ export type UserNotice =
   | { kind: 'shareCleared'; conversation: Conversation }
   | { kind: 'removed' | 'deleted'; conversation: Conversation };
 
-/** What the radio's parts tell each other and the app. */
+/** Events between the session's modules and the UI. */
 export type SessionEventEmitter = Emitter<{
   note: (note: UserNotice) => void;
   /** New messages of one conversation, own ones too: each once, in order, live or caught up. */

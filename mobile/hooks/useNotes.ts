@@ -5,8 +5,8 @@ import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
 
-function wordsFor(note: UserNotice): string {
-  switch (note.kind) {
+function formatNotice(notice: UserNotice): string {
+  switch (notice.kind) {
     case 'tooShort':
       return 'Hold to talk';
     case 'recorderFailed':
@@ -16,23 +16,26 @@ function wordsFor(note: UserNotice): string {
     case 'alreadySent':
       return 'That message had already been sent, so it stays in the chat.';
     case 'retryFailed':
-      return `Not sent. ${note.reason}`;
+      return `Not sent. ${notice.reason}`;
     case 'unplayable':
-      return `A clip from ${isolated(note.senderName)} couldn’t be played.`;
+      return `A clip from ${isolated(notice.senderName)} couldn’t be played.`;
     case 'shareCleared':
-      return `${isolated(getConversationTitle(note.conversation))} is now public, so your location sharing ended.`;
+      return `${isolated(getConversationTitle(notice.conversation))} is now public, so your location sharing ended.`;
     case 'removed':
-      return `You were removed from ${isolated(getConversationTitle(note.conversation))}.`;
+      return `You were removed from ${isolated(getConversationTitle(notice.conversation))}.`;
     case 'deleted':
-      return `${isolated(getConversationTitle(note.conversation))} was deleted.`;
+      return `${isolated(getConversationTitle(notice.conversation))} was deleted.`;
   }
 }
 
-/** Shows the radio's notes as toasts, and keeps the screen reader quiet while the user talks. */
+/** Shows each `UserNotice` as toasts, and keeps the screen reader quiet while the user talks. */
 export function useNotes() {
   const { sessionEvents, pushToTalk, scheduler } = useClientSession();
 
-  useEffect(() => sessionEvents.on('note', (note) => showToast(wordsFor(note))), [sessionEvents]);
+  useEffect(
+    () => sessionEvents.on('note', (notice) => showToast(formatNotice(notice))),
+    [sessionEvents],
+  );
 
   useEffect(() => {
     const resume = scheduler.createTimer(resumeAnnouncements);

@@ -5,7 +5,7 @@ import type { PutFile } from '../net/fileUpload';
 import { NetworkError } from '../net/transport';
 import type { Scheduler } from '../time/scheduler';
 import type { ClipStream, ClipStreams } from './clipStreams';
-import { filesOf, type Outgoing } from './outgoing';
+import { getFilePaths, type Outgoing } from './outgoing';
 
 const ACK_TIMEOUT_MS = 30 * SECOND;
 
@@ -81,7 +81,7 @@ export function createMessageSender({
 
   async function deliver({ clientId, conversationId, content }: Outgoing, attempt: Attempt) {
     const address = { clientId, conversationId };
-    for (const path of filesOf(content)) {
+    for (const path of getFilePaths(content)) {
       if (!(await device.documents.exists(path)))
         throw new ApiError('not_found', 'Its file is no longer on this phone.');
     }

@@ -7,9 +7,9 @@ import type { MessageSender } from './messageSender';
 import { createSendQueue, type SendQueueDependencies } from './sendQueue';
 import {
   deleteFiles,
-  filesOf,
+  getFilePaths,
   findOrphanedFiles,
-  isBulky,
+  isPhotoOrVideo,
   Outgoing,
   type Attachment,
   type Content,
@@ -32,9 +32,9 @@ export interface RecordedClip {
 }
 
 /** Messages that the server has not confirmed. Each `add…` resolves once its message is stored. */
-export async function openOutbox(parts: Dependencies) {
+export async function openOutbox(dependencies: Dependencies) {
   const { device, scheduler, connection, recordStore, folder, messageSender, sessionEvents } =
-    parts;
+    dependencies;
   // A corrupt record is rewritten as null, so it is counted until the user deletes it.
   const stored = recordStore.records<Outgoing | null>('outbox', Outgoing);
   let corruptCount = 0;
@@ -51,28 +51,29 @@ export async function openOutbox(parts: Dependencies) {
     clientId: null,
     fraction: 0,
   }));
-  const beingStored = new Set<Outgoing>();
+  const pendingWrites = new Set<Outgoing>();
   const streams = new Map<string, ClipStream>();
   const attempts = new Map<string, AbortController>();
   const withdrawnIds = new Set<string>();
   let retriedItems: Outgoing[] = [];
-  let clipAhead: Promise<unknown> = Promise.resolve();
+  let pendingClipWrite: Promise<unknown> = Promise.resolve();
 
   const items = () => state.getState().items;
   const findItem = (clientId: string) => items().find((item) => item.clientId === clientId);
-  const snapshot = () => [
+  const getSnapshot = () => [
     ...items(),
-    ...beingStored,
+    ...pendingWrites,
     ...Array<null>(state.getState().corruptCount).fill(null),
   ];
-  const newPath = (extension: string) => `${folder}/${device.crypto.randomUuid()}.${extension}`;
-  const removeFiles = (content: Content) => deleteFiles(device, filesOf(content));
+  const createFilePath = (extension: string) =>
+    `${folder}/${device.crypto.randomUuid()}.${extension}`;
+  const removeFiles = (content: Content) => deleteFiles(device, getFilePaths(content));
 
   function update(matches: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
     state.setState({
       items: items().map((item) => (matches(item) ? { ...item, ...patch } : item)),
     });
-    stored.scheduleSave(snapshot);
+    stored.scheduleSave(getSnapshot);
   }
 
   function takeStream(clientId: string) {
@@ -87,7 +88,7 @@ export async function openOutbox(parts: Dependencies) {
     takeStream(clientId)?.discard();
     state.setState({ items: items().filter((other) => other !== item) });
     // The files go even if the list cannot be written, or a restart would send a deleted clip.
-    void Promise.allSettled([stored.save(snapshot)]).then(() => removeFiles(item.content));
+    void Promise.allSettled([stored.save(getSnapshot)]).then(() => removeFiles(item.content));
   }
 
   function confirm(message: Message) {
@@ -107,7 +108,7 @@ export async function openOutbox(parts: Dependencies) {
       confirm(await messageSender(item, { stream: takeStream(clientId), abort, onProgress }));
     } finally {
       attempts.delete(clientId);
-      if (isBulky(item)) upload.setState({ clientId: null, fraction: 0 });
+      if (isPhotoOrVideo(item)) upload.setState({ clientId: null, fraction: 0 });
     }
   }
 
@@ -120,12 +121,13 @@ export async function openOutbox(parts: Dependencies) {
     sessionEvents.emit('note', { kind: 'retryFailed', reason: failure });
   }
 
-  // Photos and videos have a lane of their own, so they never hold up talk.
-  const lanes = [false, true].map((bulky) => {
-    const waiting = () => items().filter((item) => !item.failure && isBulky(item) === bulky);
-    return createSendQueue(parts, { waiting, send, fail });
+  // Photos and videos have a separate queue, so they never block voice or text.
+  const sendQueues = [false, true].map((isMediaQueue) => {
+    const getPendingItems = () =>
+      items().filter((item) => !item.failure && isPhotoOrVideo(item) === isMediaQueue);
+    return createSendQueue(dependencies, { getPendingItems, send, fail });
   });
-  const flushQueue = () => lanes.forEach((tryLane) => tryLane());
+  const flushQueue = () => sendQueues.forEach((flushSendQueue) => flushSendQueue());
 
   async function add(
     conversationId: string,
@@ -143,13 +145,13 @@ export async function openOutbox(parts: Dependencies) {
     };
     try {
       await prepare();
-      beingStored.add(item);
-      await stored.save(snapshot);
+      pendingWrites.add(item);
+      await stored.save(getSnapshot);
     } catch (error) {
       void removeFiles(content);
       throw error;
     } finally {
-      beingStored.delete(item);
+      pendingWrites.delete(item);
     }
     if (stream) streams.set(item.clientId, stream);
     state.setState({ items: [...items(), item] });
@@ -187,25 +189,25 @@ export async function openOutbox(parts: Dependencies) {
 
     async deleteCorruptRecords() {
       state.setState({ corruptCount: 0 });
-      stored.scheduleSave(snapshot);
+      stored.scheduleSave(getSnapshot);
       await deleteFiles(device, orphanedPaths);
     },
 
     /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
     keepPlaceFor<Result>(storeClip: () => Promise<Result>) {
       const storing = storeClip();
-      clipAhead = storing.catch(() => {});
+      pendingClipWrite = storing.catch(() => {});
       return storing;
     },
 
     addText: async (conversationId: string, text: string) =>
-      add(conversationId, { kind: 'text', body: MessageText.parse(text) }, () => clipAhead),
+      add(conversationId, { kind: 'text', body: MessageText.parse(text) }, () => pendingClipWrite),
 
     addLocation: (conversationId: string, { lat, lng }: Position) =>
-      add(conversationId, { kind: 'location', lat, lng }, () => clipAhead),
+      add(conversationId, { kind: 'location', lat, lng }, () => pendingClipWrite),
 
     addClip(conversationId: string, { bytes, stream, ...clip }: RecordedClip) {
-      const path = newPath('m4a');
+      const path = createFilePath('m4a');
       return add(
         conversationId,
         { kind: 'voice', path, ...clip },
@@ -215,12 +217,12 @@ export async function openOutbox(parts: Dependencies) {
     },
 
     addAttachment(conversationId: string, { uri, ...attachment }: Attachment) {
-      const path = newPath(attachment.kind === 'photo' ? 'jpg' : 'mp4');
+      const path = createFilePath(attachment.kind === 'photo' ? 'jpg' : 'mp4');
       const copy = () => device.documents.copyFrom(uri, path);
       if (attachment.kind === 'photo') return add(conversationId, { ...attachment, path }, copy);
 
       const { posterUri, ...video } = attachment;
-      const posterPath = newPath('jpg');
+      const posterPath = createFilePath('jpg');
       return add(
         conversationId,
         { ...video, path, posterPath: posterUri && posterPath },

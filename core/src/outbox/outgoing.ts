@@ -38,11 +38,11 @@ export type Attachment = { uri: string; contentType: string; width: number; heig
   { kind: 'photo' } | { kind: 'video'; durationMs: number; posterUri?: string }
 );
 
-export const isBulky = ({ content }: Outgoing): boolean =>
+export const isPhotoOrVideo = ({ content }: Outgoing): boolean =>
   content.kind === 'photo' || content.kind === 'video';
 
 /** The paths of its own file and of its poster, as far as it has them. */
-export function filesOf(content: Content): string[] {
+export function getFilePaths(content: Content): string[] {
   if (!('path' in content)) return [];
   return content.kind === 'video' && content.posterPath
     ? [content.path, content.posterPath]
@@ -55,7 +55,7 @@ export async function findOrphanedFiles(
   directory: string,
   items: Outgoing[],
 ) {
-  const referencedPaths = new Set(items.flatMap(({ content }) => filesOf(content)));
+  const referencedPaths = new Set(items.flatMap(({ content }) => getFilePaths(content)));
   const paths = (await documents.list(directory)).map(({ name }) => `${directory}/${name}`);
   return paths.filter((path) => !referencedPaths.has(path));
 }
@@ -88,7 +88,7 @@ export function asLocalMessage(
   documents: FileStore,
 ): LocalMessage {
   const { clientId, conversationId, content, createdAt, failure } = item;
-  const [fileUri, posterUri] = filesOf(content).map((path) => documents.uri(path));
+  const [fileUri, posterUri] = getFilePaths(content).map((path) => documents.uri(path));
   return {
     ...NO_CONTENT,
     ...content,

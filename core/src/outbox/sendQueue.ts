@@ -6,8 +6,8 @@ import { computeBackoffMs } from '../time/backoff';
 import type { Scheduler } from '../time/scheduler';
 import type { Outgoing } from './outgoing';
 
-const GIVE_UP_AFTER_MS = 10 * MINUTE;
-const GAVE_UP = 'It was held back because it is over 10 minutes old.';
+const SEND_TIMEOUT_MS = 10 * MINUTE;
+const SEND_TIMEOUT_REASON = 'It was held back because it is over 10 minutes old.';
 
 export interface SendQueueDependencies {
   device: Device;
@@ -15,63 +15,64 @@ export interface SendQueueDependencies {
   connection: Connection;
 }
 
-interface Work {
+interface SendQueueHandlers {
   /** What is still sending, oldest first. */
-  waiting(): Outgoing[];
+  getPendingItems(): Outgoing[];
   send(item: Outgoing): Promise<void>;
   fail(item: Outgoing, reason: string): void;
 }
 
-/** Sends messages one at a time, in order, with backoff. The returned function says "try now". */
+/** Sends messages one at a time, in order, with backoff. The returned function flushes the queue. */
 export function createSendQueue(
   { device, scheduler, connection }: SendQueueDependencies,
-  work: Work,
+  handlers: SendQueueHandlers,
 ): () => void {
-  const retryPendingWork = scheduler.createTimer(flushQueue);
-  let busy = false;
-  let failures = 0;
-  let answeredAt = -Infinity;
+  const retryTimer = scheduler.createTimer(flushQueue);
+  let isDraining = false;
+  let failureCount = 0;
+  let lastResponseTime = -Infinity;
 
-  // Only a stuck lane gives messages up: one that is draining, however slowly, fails none.
-  function restStuck(restMs: number) {
-    const timeLeft = (item: Outgoing) =>
-      Math.max(item.tryingSince, answeredAt) + GIVE_UP_AFTER_MS - scheduler.now();
-    for (const item of work.waiting()) if (timeLeft(item) <= 0) work.fail(item, GAVE_UP);
-    if (work.waiting().length)
-      retryPendingWork.set(Math.min(restMs, ...work.waiting().map(timeLeft)));
-    else failures = 0;
+  // Messages time out only in a stalled queue: each server response restarts the timeout.
+  function scheduleRetryOrFail(delayMs: number) {
+    const getRemainingMs = (item: Outgoing) =>
+      Math.max(item.tryingSince, lastResponseTime) + SEND_TIMEOUT_MS - scheduler.now();
+    for (const item of handlers.getPendingItems())
+      if (getRemainingMs(item) <= 0) handlers.fail(item, SEND_TIMEOUT_REASON);
+    if (handlers.getPendingItems().length)
+      retryTimer.set(Math.min(delayMs, ...handlers.getPendingItems().map(getRemainingMs)));
+    else failureCount = 0;
   }
 
-  async function drain() {
-    busy = true;
+  async function drainQueue() {
+    isDraining = true;
     try {
-      for (let item; (item = work.waiting()[0]);) {
-        if (!connection.isOnline()) return restStuck(Infinity);
-        const link = connection.signal();
+      for (let item; (item = handlers.getPendingItems()[0]);) {
+        if (!connection.isOnline()) return scheduleRetryOrFail(Infinity);
+        const connectionSignal = connection.signal();
         try {
-          await work.send(item);
-          answeredAt = scheduler.now();
-          failures = 0;
+          await handlers.send(item);
+          lastResponseTime = scheduler.now();
+          failureCount = 0;
         } catch (error) {
           if (error instanceof ApiError && error.code === 'rate_limited') {
-            answeredAt = scheduler.now();
-            return retryPendingWork.set(error.retryAfterMs ?? computeBackoffMs(1, device.random()));
+            lastResponseTime = scheduler.now();
+            return retryTimer.set(error.retryAfterMs ?? computeBackoffMs(1, device.random()));
           }
-          if (isPermanentApiError(error)) work.fail(item, error.message);
+          if (isPermanentApiError(error)) handlers.fail(item, error.message);
           // A lost socket has its own backoff, and may be back already.
-          else if (!link.aborted && work.waiting()[0] === item)
-            return restStuck(computeBackoffMs(++failures, device.random()));
+          else if (!connectionSignal.aborted && handlers.getPendingItems()[0] === item)
+            return scheduleRetryOrFail(computeBackoffMs(++failureCount, device.random()));
         }
       }
     } finally {
-      busy = false;
+      isDraining = false;
     }
   }
 
   function flushQueue() {
-    if (busy) return;
-    retryPendingWork.clear();
-    void drain();
+    if (isDraining) return;
+    retryTimer.clear();
+    void drainQueue();
   }
 
   return flushQueue;

@@ -18,7 +18,7 @@ export function NoticeLine({
 }) {
   const { memberships } = useClientSession();
   const { icon, text } = noticeSummary(notice);
-  const when = dotted(formatDayLabel(notice.at, useServerNow()), formatClockTime(notice.at));
+  const timeLabel = dotted(formatDayLabel(notice.at, useServerNow()), formatClockTime(notice.at));
   return (
     <View className="border-b border-line bg-panel py-1 pl-4 pr-1.5">
       <View className="flex-row items-center gap-3">
@@ -30,7 +30,7 @@ export function NoticeLine({
           <Text variant="caption" tone="inkSoft" tight>
             {notice.kind === 'madePublic'
               ? 'Anyone can join and hear what is said from now on.'
-              : when}
+              : timeLabel}
           </Text>
         </View>
         <IconButton
@@ -40,12 +40,14 @@ export function NoticeLine({
           onPress={() => memberships.dismissNotice(conversation.id)}
         />
       </View>
-      {notice.kind === 'added' && !notice.asOwner && <WaysOut conversation={conversation} />}
+      {notice.kind === 'added' && !notice.asOwner && (
+        <MuteOrLeaveActions conversation={conversation} />
+      )}
     </View>
   );
 }
 
-function WaysOut({ conversation }: { conversation: Conversation }) {
+function MuteOrLeaveActions({ conversation }: { conversation: Conversation }) {
   const { memberships } = useClientSession();
   const [isLeaving, setLeaving] = useState(false);
   const { id, muted } = conversation;

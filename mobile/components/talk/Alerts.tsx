@@ -12,7 +12,7 @@ import { noticeSummary } from '../../utils/conversationWords';
 import { counted, dotted, isolated } from '../../utils/words';
 import { Icon, Pill, Text, BasePressable, type IconName, type Tone } from '../base';
 
-const countOf = (items: Outgoing[]) =>
+const formatItemCount = (items: Outgoing[]) =>
   counted(
     items.length,
     items.every(({ content }) => content.kind === 'voice') ? 'clip' : 'message',
@@ -28,7 +28,7 @@ export function Alerts() {
   const goTo = useGoTo();
   const failed = items.filter((item) => item.failure);
   const unsent = items.filter((item) => !item.failure);
-  const chatOf = ([first]: Outgoing[]) => first && goTo.chat(first.conversationId);
+  const openFirstChat = ([first]: Outgoing[]) => first && goTo.chat(first.conversationId);
 
   return (
     <View className="px-4">
@@ -36,8 +36,8 @@ export function Alerts() {
         <Alert
           icon="error-outline"
           tone="inkRed"
-          text={`${countOf(failed)} not sent`}
-          onPress={() => chatOf(failed)}
+          text={`${formatItemCount(failed)} not sent`}
+          onPress={() => openFirstChat(failed)}
         >
           <Pill label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
         </Alert>
@@ -61,8 +61,8 @@ export function Alerts() {
         <Alert
           icon="schedule"
           tone="inkSoft"
-          text={`${countOf(unsent)} waiting to send`}
-          onPress={() => chatOf(unsent)}
+          text={`${formatItemCount(unsent)} waiting to send`}
+          onPress={() => openFirstChat(unsent)}
         />
       )}
       {skipped.count > 0 && (
