@@ -23,7 +23,12 @@ export async function startDevServer({ mediaDir, print, ...parts }: Settings) {
     pushSender: { send: async (token, { kind }) => print(`Push for a ${kind}, to ${token}`) },
     store: await openDiskStore(mediaDir),
     log: createLog({ level: 'warn' }),
-    limits: { codesPerEmail: CODES_ALLOWED, dailyCodesPerEmail: CODES_ALLOWED },
+    limits: {
+      codesPerEmail: CODES_ALLOWED,
+      dailyCodesPerEmail: CODES_ALLOWED,
+      codesPerEmailAndAddress: CODES_ALLOWED,
+      dailyCodesPerEmailAndAddress: CODES_ALLOWED,
+    },
   });
 
   const echo = await startEcho(server.url);

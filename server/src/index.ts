@@ -1,4 +1,5 @@
-import { pino } from 'pino';
+import { verifyMediaStore } from './domain/media/verifyMediaStore';
+import { createStdoutLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
@@ -19,7 +20,7 @@ function openStore(settings: Settings) {
 
 async function main() {
   const settings = readSettings(process.env);
-  const log = pino();
+  const log = createStdoutLogger();
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
     secret: settings.SECRET,
@@ -30,6 +31,7 @@ async function main() {
     limits: settings.LIMITS,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     store: await openStore(settings),
+    beforeListen: verifyMediaStore,
     log: log.child({}, { level: settings.LOG_LEVEL }),
   });
 

@@ -9,6 +9,8 @@ export const MAX_FRAME_BYTES = 128 * KIB;
 const RATES = {
   codesPerEmail: [10, HOUR],
   dailyCodesPerEmail: [30, DAY],
+  codesPerEmailAndAddress: [5, HOUR],
+  dailyCodesPerEmailAndAddress: [15, DAY],
   codesPerAddress: [1000, HOUR],
   signInsPerAddress: [3000, HOUR],
   requests: [1200, MINUTE],
@@ -23,7 +25,13 @@ const RATES = {
 } as const;
 export type Rate = keyof typeof RATES;
 
-const CAPS = { storedBytes: 5120 * MIB, groupsPerAccount: 500, socketsPerAccount: 20 };
+const CAPS = {
+  // Talking without a pause takes about 700 MiB a day.
+  dailyVoiceBytes: 1024 * MIB,
+  storedBytes: 5120 * MIB,
+  groupsPerAccount: 500,
+  socketsPerAccount: 20,
+};
 
 export type Limits = Record<Rate | keyof typeof CAPS, number>;
 

@@ -9,6 +9,7 @@ import { openDatabase, prepareDatabase } from './db/database';
 import { createLinks, createSigner } from './domain/links';
 import { createQuotaCheck } from './domain/media/quota';
 import { runCleanup } from './domain/retention';
+import { createRetentionClock, type RetentionClock } from './domain/retentionClock';
 import { describeError } from './faults';
 import { createHttpServer, mountRoutes, type HttpOptions } from './http';
 import { createLimiter, DEFAULT_LIMITS, type Limits } from './limits';
@@ -43,6 +44,8 @@ export interface ServerParts extends HttpOptions {
   /** Joins the other servers that use this Redis. */
   redisUrl?: string;
   limits?: Partial<Limits>;
+  /** Runs after the migrations. If it rejects, the server does not start. */
+  beforeListen?: (services: Services) => Promise<void>;
 }
 
 export interface RunningServer {
@@ -73,7 +76,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     links: createLinks(sign),
     limits,
     limiter: createLimiter(limits, redis?.commands),
-    checkQuota: createQuotaCheck(database.db, limits.storedBytes),
+    checkQuota: createQuotaCheck(database.db, limits),
     mailer,
     store,
     hotClips: createHotClips(store),
@@ -97,7 +100,10 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= shutDown());
 
+  let retentionClock: RetentionClock;
   try {
+    await parts.beforeListen?.(services);
+    retentionClock = await createRetentionClock(services.db);
     mountRoutes(app, services, parts);
     acceptConnections(services);
     if (redis) await joinPeers(services, redis);
@@ -106,14 +112,14 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     await close();
     throw error;
   }
-  services.tasks.repeat(SWEEP_EVERY_MS, () => runCleanup(services));
+  services.tasks.repeat(SWEEP_EVERY_MS, () => runCleanup(services, retentionClock));
   topics.forEach((topic) => topic.afterStart?.(services));
 
   return {
     url: urlOf(server),
     routes: routes.map(([method, path]) => `${method.toUpperCase()} ${path}`),
     events: [...listeners.keys()],
-    runCleanup: () => runCleanup(services),
+    runCleanup: () => runCleanup(services, retentionClock),
     close,
   };
 }

@@ -49,7 +49,7 @@ const Basics = z.object({
     .max(65_535, BAD_PORT)
     .default(4000),
   MEDIA_DIR: z.string().default('.data/media'),
-  TRUST_PROXY: TrustedProxies.optional(),
+  TRUST_PROXY: TrustedProxies.default('loopback'),
   REDIS_URL: address(/^rediss?$/, 'redis://host:6379').optional(),
   LIMITS: LimitOverrides.optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),

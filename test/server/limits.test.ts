@@ -24,11 +24,11 @@ test('two hundred drivers behind one address all sign in', async () => {
   expect(new Set(drivers.map(({ user }) => user.userCode)).size).toBe(200);
 });
 
-test('one mailbox gets ten codes an hour, however its address is typed', async () => {
+test('one client gets five codes an hour for a mailbox, however it is typed', async () => {
   const server = await serverWith();
-  await Promise.all(upTo(10).map(() => askCode(server, 'busy@example.com')));
+  await Promise.all(upTo(5).map(() => askCode(server, 'busy@example.com')));
   const { status, headers, body } = await askCode(server, 'BUSY@example.com');
-  expect([status, server.mails.length]).toEqual([429, 10]);
+  expect([status, server.mails.length]).toEqual([429, 5]);
   expect(body.error.message).toMatch(/Try again in (59|60) minutes/);
   expect(Number(headers.get('Retry-After'))).toBe(Math.ceil(body.error.retryAfterMs / 1000));
 });
@@ -61,12 +61,12 @@ test('someone who sends or uploads too fast is told when to go on, and nobody el
   expect((await ben.talk(id)).seq).toBe(2);
 });
 
-test('an account whose storage is full is told so, and can go on once there is room', async () => {
-  const server = await serverWith({ limits: { storedBytes: SHORT_CLIP.length } });
+test('an account at its daily voice limit is told so, and a discarded clip frees quota', async () => {
+  const server = await serverWith({ limits: { dailyVoiceBytes: SHORT_CLIP.length } });
   const { id, ana } = await createConnectedGroup(server);
   const takenEarlier = await ana.createUploadSlot();
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
-  await expect(ana.createUploadSlot()).rejects.toThrow('storage is full');
+  await expect(ana.createUploadSlot()).rejects.toThrow('daily limit');
   expect(
     await getErrorCode(
       ana.send({ conversationId: id, ...ana.emitPieces(takenEarlier, SHORT_CLIP) }),
@@ -76,23 +76,34 @@ test('an account whose storage is full is told so, and can go on once there is r
   expect(await getErrorCode(ana.talk(id))).toBe('accepted');
 });
 
-test('storage counts old and new files on every server, and comes back when old ones go', async () => {
-  const limits = { storedBytes: 2 * SHORT_CLIP.length };
-  const [first, second] = [await serverWith({ limits }), await serverWith({ limits })];
-  const ana = await online(await signIn(first));
+async function insertOldSlot(owner, kind, size) {
   const [{ key }] = await home.database.query(
     `insert into slots (owner_id, kind, size, avatar_of, created_at)
-     values ($1, 'voice', $2, $1, now() - interval '2 days') returning key`,
-    [ana.id, SHORT_CLIP.length],
+     values ($1, $2, $3, $1, now() - interval '2 days') returning key`,
+    [owner.id, kind, size],
   );
-  const tooLate = await ana.ask('piece', { mediaKey: key, offset: 0, bytes: Buffer.from('clip') });
-  expect(tooLate.error.code).toBe('upload_incomplete');
-  await ana.createUploadSlot();
+  return key;
+}
 
-  await personAt(second.url, ana).upload('voice', SHORT_CLIP);
-  expect(await getErrorCode(ana.createUploadSlot())).toBe('limit_reached');
+test('an old photo counts against storage until it is deleted', async () => {
+  const ana = await signIn(await serverWith({ limits: { storedBytes: KIB } }));
+  const createPhotoSlot = () =>
+    ana.api.createUploadSlot({ kind: 'photo', contentType: 'image/jpeg' });
+  const key = await insertOldSlot(ana, 'photo', KIB);
+  expect(await getErrorCode(createPhotoSlot())).toBe('limit_reached');
   await home.database.query('delete from slots where key = $1', [key]);
-  expect(await getErrorCode(ana.createUploadSlot())).toBe('accepted');
+  expect(await getErrorCode(createPhotoSlot())).toBe('accepted');
+});
+
+test('a slot too old to count against the daily voice limit cannot be filled', async () => {
+  const ana = await online(await signIn(await serverWith()));
+  const key = await insertOldSlot(ana, 'voice', 0);
+  const { error } = await ana.ask('piece', {
+    mediaKey: key,
+    offset: 0,
+    bytes: Buffer.from('clip'),
+  });
+  expect(error.code).toBe('upload_incomplete');
 });
 
 test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {

@@ -1,5 +1,18 @@
-import { HISTORY_RETENTION_MS, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
-import { and, eq, inArray, isNull, lt, lte, max, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { DAY, HISTORY_RETENTION_MS, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  min,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import {
@@ -12,13 +25,15 @@ import {
   slots,
   users,
 } from '../db/schema';
-import { ago } from '../db/sql';
+import { theRow } from '../db/sql';
 import type { Services } from '../services';
 import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
+import { deleteAbandonedTempFiles } from './media/tempFiles';
+import type { RetentionClock } from './retentionClock';
 
 /** Removes one batch, and says whether there may be more. Several servers can run it at once. */
-type SweepStep = (services: Services) => Promise<boolean>;
+type SweepStep = (services: Services, now: number) => Promise<boolean>;
 
 const finishDeletions: SweepStep = async ({ db }) => {
   const [due] = await db.select().from(leftovers).limit(1);
@@ -26,38 +41,50 @@ const finishDeletions: SweepStep = async ({ db }) => {
   return Boolean(due);
 };
 
-/** Messages go from the start of a conversation, together with the move of its `firstSeq`. */
-const expireMessages: SweepStep = ({ transact }) =>
+/**
+ * Deletes messages from the start of a conversation, and advances its `firstSeq`. It stops at the first
+ * unexpired one: a later message can have an older date if the database clock was behind.
+ */
+const expireMessages: SweepStep = ({ transact }, now) =>
   transact(async (tx) => {
-    const isExpired = lt(messages.createdAt, ago(HISTORY_RETENTION_MS));
-    const [due] = await tx
-      .select({ id: conversations.id, firstSeq: conversations.firstSeq, oldestSeq: messages.seq })
+    const cutoff = new Date(now - HISTORY_RETENTION_MS);
+    const [conversation] = await tx
+      .select({
+        id: conversations.id,
+        firstSeq: conversations.firstSeq,
+        lastSeq: conversations.lastSeq,
+      })
       .from(messages)
       .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-      .where(isExpired)
+      .where(and(lt(messages.createdAt, cutoff), lte(messages.seq, conversations.firstSeq)))
       .orderBy(messages.createdAt)
       .limit(1)
       .for('no key update', { of: conversations, skipLocked: true });
-    if (!due) return false;
+    if (!conversation) return false;
 
-    const isHere = eq(messages.conversationId, due.id);
-    const [batch] = await tx
-      .select({ lastSeq: max(messages.seq) })
-      .from(messages)
-      .where(and(isHere, isExpired, lt(messages.seq, due.firstSeq + BATCH)));
-    const upTo = Math.max(batch?.lastSeq ?? due.oldestSeq, due.firstSeq - 1);
-    await tx.delete(messages).where(and(isHere, lte(messages.seq, upTo)));
-    await tx
-      .update(conversations)
-      .set({ firstSeq: upTo + 1 })
-      .where(eq(conversations.id, due.id));
+    const isInConversation = eq(messages.conversationId, conversation.id);
+    const batchEndSeq = Math.min(conversation.firstSeq + BATCH, conversation.lastSeq + 1);
+    const { firstUnexpiredSeq } = theRow(
+      await tx
+        .select({ firstUnexpiredSeq: min(messages.seq) })
+        .from(messages)
+        .where(
+          and(isInConversation, lt(messages.seq, batchEndSeq), gte(messages.createdAt, cutoff)),
+        ),
+    );
+    const firstSeq = firstUnexpiredSeq ?? batchEndSeq;
+    await tx.delete(messages).where(and(isInConversation, lt(messages.seq, firstSeq)));
+    await tx.update(conversations).set({ firstSeq }).where(eq(conversations.id, conversation.id));
     return true;
   });
 
 /** Abandoned uploads, and files whose message, group or account is gone. */
-const eraseUnusedFiles: SweepStep = async (services) => {
+const eraseUnusedFiles: SweepStep = async (services, now) => {
   const { db } = services;
-  const isGivenUp = or(eq(slots.state, 'spent'), lt(slots.createdAt, ago(UNUSED_SLOT_TTL_MS)));
+  const isGivenUp = or(
+    eq(slots.state, 'spent'),
+    lt(slots.createdAt, new Date(now - UNUSED_SLOT_TTL_MS)),
+  );
   const batch = db
     .select({ key: slots.key })
     .from(slots)
@@ -88,8 +115,8 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
 
 const deleteExpired =
   (table: typeof signInCodes | typeof shownPages): SweepStep =>
-  ({ db }) =>
-    deleteBatch(db, table, lt(table.expiresAt, new Date()));
+  ({ db }, now) =>
+    deleteBatch(db, table, lt(table.expiresAt, new Date(now)));
 
 /** Deletes blocks against deleted accounts that have no messages left to hide. */
 const deleteUnusedBlocks: SweepStep = ({ db }) =>
@@ -102,7 +129,12 @@ const deleteUnusedBlocks: SweepStep = ({ db }) =>
     ),
   );
 
-export async function runCleanup(services: Services) {
+export async function runCleanup(services: Services, retentionClock: RetentionClock) {
+  const now = await retentionClock.advance();
+  const lagDays = Math.floor((Date.now() - now) / DAY);
+  if (lagDays > 0) services.log.warn({ lagDays }, 'Retention is behind the system clock');
+
+  services.tasks.run(deleteAbandonedTempFiles(now));
   for (const runStep of [
     deleteExpired(signInCodes),
     deleteExpired(shownPages),
@@ -112,6 +144,6 @@ export async function runCleanup(services: Services) {
     eraseUnusedFiles,
   ]) {
     let hasMore = true;
-    while (hasMore && !services.tasks.isStopping()) hasMore = await runStep(services);
+    while (hasMore && !services.tasks.isStopping()) hasMore = await runStep(services, now);
   }
 }

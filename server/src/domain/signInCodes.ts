@@ -1,44 +1,78 @@
 import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE } from '@farhail/protocol';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { signInCodes } from '../db/schema';
 import type { Sign } from './links';
 
-export const randomCode = () =>
+/** A code's remaining tries are reserved for the address that requested it. */
+const MAX_TRIES_FROM_OTHER_ADDRESS = 3;
+
+interface CodeInput {
+  email: string;
+  code: string;
+  clientAddress: string;
+}
+
+export type CodeRejection = 'wrongOrExpired' | 'tooManyTries';
+
+export const generateSignInCode = () =>
   String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
 
-/** The code takes the place of any earlier one for this address. */
-export async function keepCode(db: Database, sign: Sign, email: string, code: string) {
-  const fresh = {
-    codeHash: sign('code', email, code),
+const computeHashes = (sign: Sign, { email, code, clientAddress }: CodeInput) => ({
+  codeHash: sign('code', email, code),
+  requesterHash: sign('requester', email, clientAddress),
+});
+
+/** Earlier codes for the same `email` stay valid. */
+export async function storeSignInCode(db: Database, sign: Sign, input: CodeInput) {
+  const row = {
+    email: input.email,
+    ...computeHashes(sign, input),
     tries: 0,
     expiresAt: new Date(Date.now() + SIGN_IN_CODE.ttlMs),
   };
-  await db.delete(signInCodes).where(eq(signInCodes.email, email));
-  await db.insert(signInCodes).values({ email, ...fresh });
+  await db
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.codeHash], set: row });
 }
 
-/** Counts a try, and uses the code up if it is right. The row's lock makes parallel tries take turns. */
-export async function redeemCode(
+/**
+ * Deletes the live code that matches `input.code`. A wrong try counts against every code that it was
+ * compared with, so no code faces more than `maxTries` guesses, however many are live.
+ */
+export async function redeemSignInCode(
   tx: Database,
   sign: Sign,
-  email: string,
-  code: string,
-): Promise<boolean> {
-  const isTheirs = eq(signInCodes.email, email);
-  const [issued] = await tx
+  input: CodeInput,
+): Promise<'accepted' | CodeRejection> {
+  const { codeHash, requesterHash } = computeHashes(sign, input);
+  const matchesEmail = eq(signInCodes.email, input.email);
+  // The row locks serialize concurrent tries.
+  const liveCodes = await tx
+    .select()
+    .from(signInCodes)
+    .where(and(matchesEmail, gt(signInCodes.expiresAt, new Date())))
+    .orderBy(signInCodes.codeHash)
+    .for('update');
+  if (!liveCodes.length) return 'wrongOrExpired';
+
+  const candidateHashes = liveCodes
+    .filter((row) => {
+      const isRequester = row.requesterHash === requesterHash;
+      return row.tries < (isRequester ? SIGN_IN_CODE.maxTries : MAX_TRIES_FROM_OTHER_ADDRESS);
+    })
+    .map((row) => row.codeHash);
+  if (!candidateHashes.length) return 'tooManyTries';
+
+  if (candidateHashes.includes(codeHash)) {
+    await tx.delete(signInCodes).where(and(matchesEmail, eq(signInCodes.codeHash, codeHash)));
+    return 'accepted';
+  }
+  await tx
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(
-      and(
-        isTheirs,
-        lt(signInCodes.tries, SIGN_IN_CODE.maxTries),
-        gt(signInCodes.expiresAt, new Date()),
-      ),
-    )
-    .returning();
-  if (issued?.codeHash !== sign('code', email, code)) return false;
-  await tx.delete(signInCodes).where(isTheirs);
-  return true;
+    .where(and(matchesEmail, inArray(signInCodes.codeHash, candidateHashes)));
+  return 'wrongOrExpired';
 }

@@ -1,31 +1,49 @@
-import { ApiError, SECOND } from '@farhail/protocol';
+import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
 import { createTransport } from 'nodemailer';
-import type { Mailer } from './mailer';
+import pLimit from 'p-limit';
+import type { Mail, Mailer } from './mailer';
 
-// Shorter than the app waits for a reply, so that it can say what is wrong.
-const PATIENCE_MS = 10 * SECOND;
+// Shorter than the app's request timeout, so that the app can show the cause.
+const SMTP_TIMEOUT_MS = 10 * SECOND;
+const QUEUE_TIMEOUT_MS = MINUTE;
 
-export function createSmtpMailer(url: string, from: string): Mailer {
-  const address = new URL(url);
-  for (const timeout of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!address.searchParams.has(timeout)) address.searchParams.set(timeout, String(PATIENCE_MS));
+/** Nodemailer options that apply unless the URL's query sets them. */
+const DEFAULT_OPTIONS = {
+  pool: true,
+  maxConnections: 5,
+  connectionTimeout: SMTP_TIMEOUT_MS,
+  greetingTimeout: SMTP_TIMEOUT_MS,
+  socketTimeout: SMTP_TIMEOUT_MS,
+};
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const url = new URL(smtpUrl);
+  for (const [name, value] of Object.entries(DEFAULT_OPTIONS)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  const transport = createTransport(address.href);
+  const transport = createTransport(url.href);
+  // The pool's own queue has no timeout, and would grow for as long as the SMTP server hangs.
+  const sendQueue = pLimit(Number(url.searchParams.get('maxConnections')));
+
+  async function sendBeforeDeadline({ to, subject, text }: Mail, deadline: number) {
+    if (performance.now() > deadline)
+      throw new Error(`No SMTP connection was free within ${QUEUE_TIMEOUT_MS} ms`);
+    // As an object, the address is never parsed as a list or a display name.
+    await transport
+      .sendMail({ from, to: { name: '', address: to }, subject, text })
+      .catch(throwSendError);
+  }
 
   return {
-    async send({ to, subject, text }) {
-      // As an object, the address is never parsed as a list or a display name.
-      await transport
-        .sendMail({ from, to: { name: '', address: to }, subject, text })
-        .catch(explainRejection);
-    },
+    send: (mail) => sendQueue(sendBeforeDeadline, mail, performance.now() + QUEUE_TIMEOUT_MS),
   };
 }
 
-function explainRejection(error: Error & { command?: string; response?: string }): never {
+function throwSendError(error: Error & { command?: string; response?: string }): never {
   // Status 5.1.1 to 5.1.3: no such mailbox, no such domain, not an address.
-  const isBadAddress = error.command === 'RCPT TO' && /\b5\.1\.[1-3]\b/.test(error.response ?? '');
-  throw isBadAddress
+  const isInvalidRecipient =
+    error.command === 'RCPT TO' && /\b5\.1\.[1-3]\b/.test(error.response ?? '');
+  throw isInvalidRecipient
     ? new ApiError('invalid', 'Mail can’t be delivered to that address. Check its spelling.')
     : error;
 }

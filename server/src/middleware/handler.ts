@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { bearerToken, requireCaller, type Caller } from '../domain/sessions';
 import type { Rate } from '../limits';
 import type { Services } from '../services';
+import { getClientAddress } from './clientAddress';
 import { createJsonReader } from './json';
 import { parse } from './parse';
 
@@ -52,11 +53,13 @@ export function handler<Params = undefined, Query = undefined, Body = undefined>
 /** A route that needs no token, and so is limited by the caller's network address. */
 export function openHandler<Body>(
   schemas: { body: z.ZodType<Body>; rate: Rate },
-  action: Action<Body>,
+  action: Action<{ body: Body; clientAddress: string }>,
 ): Handler {
   const readJson = createJsonReader();
   return async (request, response, services) => {
-    await services.limiter.spend(schemas.rate, request.ip ?? '');
-    reply(response, await action(parse(schemas.body, await readJson(request, response)), services));
+    const clientAddress = getClientAddress(request);
+    await services.limiter.spend(schemas.rate, clientAddress);
+    const body = parse(schemas.body, await readJson(request, response));
+    reply(response, await action({ body, clientAddress }, services));
   };
 }

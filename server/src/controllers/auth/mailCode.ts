@@ -1,21 +1,43 @@
-import { CodeRequest, ApiError } from '@farhail/protocol';
-import { keepCode, randomCode } from '../../domain/signInCodes';
-import { Outage } from '../../faults';
+import { ApiError, CodeRequest } from '@farhail/protocol';
+import { generateSignInCode, storeSignInCode } from '../../domain/signInCodes';
+import { isOutage, Outage } from '../../faults';
+import type { Rate } from '../../limits';
 import { signInMail } from '../../mail/signInMail';
 import { openHandler } from '../../middleware/handler';
 
-const RATES = ['codesPerEmail', 'dailyCodesPerEmail'] as const;
+interface Quota {
+  rate: Rate;
+  key: string;
+}
+
+/** One network address can use only part of a mailbox's quota, so it cannot lock the owner out. */
+const listMailboxQuotas = (email: string, clientAddress: string): Quota[] => [
+  { rate: 'dailyCodesPerEmailAndAddress', key: `${email} ${clientAddress}` },
+  { rate: 'codesPerEmailAndAddress', key: `${email} ${clientAddress}` },
+  { rate: 'dailyCodesPerEmail', key: email },
+  { rate: 'codesPerEmail', key: email },
+];
 
 export const mailCode = openHandler(
   { body: CodeRequest, rate: 'codesPerAddress' },
-  async ({ email }, { db, sign, limiter, mailer }) => {
-    for (const rate of RATES) await limiter.spend(rate, email);
-    const code = randomCode();
-    await mailer.send(signInMail(email, code)).catch(async (error: unknown) => {
-      // A code that was never sent neither counts nor replaces the last one.
-      for (const rate of RATES) await limiter.refund(rate, email);
-      throw error instanceof ApiError ? error : new Outage('mail server', error);
-    });
-    await keepCode(db, sign, email, code);
+  async ({ body: { email }, clientAddress }, { db, sign, limiter, mailer }) => {
+    const countedQuotas: Quota[] = [];
+    try {
+      for (const quota of listMailboxQuotas(email, clientAddress)) {
+        // The limiter also counts a use that it rejects.
+        countedQuotas.push(quota);
+        await limiter.spend(quota.rate, quota.key);
+      }
+      const code = generateSignInCode();
+      await mailer.send(signInMail(email, code)).catch((error: unknown) => {
+        throw error instanceof ApiError ? error : new Outage('mail server', error);
+      });
+      await storeSignInCode(db, sign, { email, code, clientAddress });
+    } catch (error) {
+      // Only a usable code counts against the mailbox, and an outage counts against nobody.
+      if (isOutage(error)) countedQuotas.push({ rate: 'codesPerAddress', key: clientAddress });
+      for (const { rate, key } of countedQuotas) await limiter.refund(rate, key);
+      throw error;
+    }
   },
 );

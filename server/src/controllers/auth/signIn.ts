@@ -2,23 +2,26 @@ import { ApiError, SignInRequest, type Session } from '@farhail/protocol';
 import { findOrRegister } from '../../domain/accounts';
 import { toAccount } from '../../domain/people';
 import { openSession } from '../../domain/sessions';
-import { redeemCode } from '../../domain/signInCodes';
+import { redeemSignInCode, type CodeRejection } from '../../domain/signInCodes';
 import { openHandler } from '../../middleware/handler';
+
+const REJECTION_MESSAGES: Record<CodeRejection, string> = {
+  wrongOrExpired: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  tooManyTries: 'Too many wrong codes. Ask for a new one.',
+};
 
 export const signIn = openHandler(
   { body: SignInRequest, rate: 'signInsPerAddress' },
-  async ({ email, code }, { transact, sign, links }): Promise<Session> => {
-    const session = await transact(async (tx) => {
-      // A wrong try is committed too, or it would not count.
-      if (!(await redeemCode(tx, sign, email, code))) return null;
+  async ({ body: { email, code }, clientAddress }, { transact, sign, links }): Promise<Session> => {
+    const result = await transact(async (tx): Promise<Session | { rejection: CodeRejection }> => {
+      const status = await redeemSignInCode(tx, sign, { email, code, clientAddress });
+      // Throwing here would roll back the count of wrong tries.
+      if (status !== 'accepted') return { rejection: status };
       const user = await findOrRegister(tx, email);
       return { token: await openSession(tx, user.id), user: toAccount(user, links) };
     });
-    if (!session)
-      throw new ApiError(
-        'wrong_code',
-        'That code is wrong or has expired. Check it, or ask for a new one.',
-      );
-    return session;
+    if ('rejection' in result)
+      throw new ApiError('wrong_code', REJECTION_MESSAGES[result.rejection]);
+    return result;
   },
 );

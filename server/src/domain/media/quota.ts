@@ -1,53 +1,49 @@
-import { DAY, MIB, ApiError, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
-import { and, eq, gte, lt, sql, sum } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
+import { ApiError, DAY, MIB, type MediaKind } from '@farhail/protocol';
+import { and, eq, gt, sql, sum } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { slots } from '../../db/schema';
 import { ago, theRow } from '../../db/sql';
-
-const REMEMBERED_ACCOUNTS = 20_000;
+import type { Limits } from '../../limits';
 
 const selectTotalSize = (db: Database) =>
   db.select({ bytes: sql`coalesce(${sum(slots.size)}, 0)`.mapWith(Number) }).from(slots);
 
-const sumSlotsBefore = prepared((db, ownerId, cutoff) =>
-  selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), lt(slots.createdAt, cutoff))),
+const sumVoiceBytesSince = prepared((db, ownerId, startTime) =>
+  selectTotalSize(db).where(
+    and(eq(slots.ownerId, ownerId), eq(slots.kind, 'voice'), gt(slots.createdAt, startTime)),
+  ),
 );
 
-const sumSlotsSince = prepared((db, ownerId, cutoff) =>
-  selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), gte(slots.createdAt, cutoff))),
+// The literal matches the predicate of `slots_attachments_index`.
+const sumAttachmentBytes = prepared((db, ownerId) =>
+  selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), sql`${slots.kind} <> 'voice'`)),
 );
 
-/** Refuses if this account's storage is full. */
-export type CheckQuota = (ownerId: string) => Promise<void>;
+/** Throws `limit_reached` if `ownerId` has no quota left for media of this `kind`. */
+export type CheckQuota = (ownerId: string, kind: MediaKind) => Promise<void>;
 
-/**
- * A slot that is too old to be filled can only shrink or go, on any server. So the sum of those is
- * remembered, and each clip adds up only the newer ones. That can err only upwards.
- */
-export function createQuotaCheck(db: Database, maxBytes: number): CheckQuota {
-  const settled = new LRUCache<string, { until: Date; bytes: number }>({
-    max: REMEMBERED_ACCOUNTS,
-    ttl: DAY,
-    async fetchMethod(ownerId) {
-      const until = ago(UNUSED_SLOT_TTL_MS);
-      const { bytes } = theRow(await sumSlotsBefore(db, ownerId, until));
-      return { until, bytes };
-    },
-  });
-
-  return async (ownerId) => {
-    // Nobody is refused without a fresh count.
-    for (const forceRefresh of [false, true]) {
-      const { until, bytes } = await settled.forceFetch(ownerId, { forceRefresh });
-      const recent = theRow(await sumSlotsSince(db, ownerId, until));
-      if (bytes + recent.bytes < maxBytes) return;
-    }
-    const megabytes = Math.ceil(maxBytes / MIB).toLocaleString('en');
+/** Voice has a daily quota of its own, so that full storage never stops anyone from talking. */
+export function createQuotaCheck(db: Database, limits: Limits): CheckQuota {
+  async function checkVoiceQuota(ownerId: string) {
+    const { bytes } = theRow(await sumVoiceBytesSince(db, ownerId, ago(DAY)));
+    if (bytes < limits.dailyVoiceBytes) return;
     throw new ApiError(
       'limit_reached',
-      `Your ${megabytes} MB of storage is full. Space comes back as old messages expire.`,
+      'You have reached the daily limit for talk. It counts the last 24 hours, so try again later.',
     );
-  };
+  }
+
+  async function checkAttachmentQuota(ownerId: string) {
+    const { bytes } = theRow(await sumAttachmentBytes(db, ownerId));
+    if (bytes < limits.storedBytes) return;
+    const megabytes = Math.ceil(limits.storedBytes / MIB).toLocaleString('en');
+    throw new ApiError(
+      'limit_reached',
+      `Your ${megabytes} MB of storage for photos and videos is full. Space comes back as old messages expire.`,
+    );
+  }
+
+  return (ownerId, kind) =>
+    kind === 'voice' ? checkVoiceQuota(ownerId) : checkAttachmentQuota(ownerId);
 }

@@ -26,7 +26,7 @@ export async function openSlot(
   ownerId: string,
   kind: MediaKind,
 ): Promise<SlotRow> {
-  await checkQuota(ownerId);
+  await checkQuota(ownerId, kind);
   return insertSlot(db, ownerId, kind).then(theRow);
 }
 
@@ -55,7 +55,7 @@ export async function reserveSlot(
   const [slot] = await selectSlot(db, key);
   if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS)) throw incomplete();
   if (writerId && slot.ownerId !== writerId) throw notYours();
-  await checkQuota(slot.ownerId);
+  await checkQuota(slot.ownerId, slot.kind);
   const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes);
   if (!reserved) throw usedUp();
   return reserved;

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { rm, stat, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, type MediaKind } from '@farhail/protocol';
 import { Outage } from '../../faults';
 import type { Content } from '../../storage/mediaStore';
 import { checkSize, incomplete } from './slots';
+import { createTempFilePath } from './tempFiles';
 
 async function* withinLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
   let size = 0;
@@ -29,7 +27,7 @@ export async function stage(
   const chunks = withinLimit(kind, body);
   if (kind === 'voice') return accept(await buffer(chunks));
 
-  const path = join(tmpdir(), `farhail-upload-${randomUUID()}`);
+  const path = createTempFilePath();
   try {
     await writeFile(path, chunks, { mode: 0o600, flag: 'wx' }).catch((error: unknown) => {
       throw error instanceof ApiError ? error : new Outage('media store', error);
