@@ -1,4 +1,4 @@
-import { createLog, openDiskStore, startServer, type ServerParts } from '@farhail/server';
+import { createLog, openDiskStore, startServer, type ServerDependencies } from '@farhail/server';
 import { startEcho } from '../demo/echo';
 import { seedOnce } from '../demo/seed';
 import { createInbox } from './inbox';
@@ -6,7 +6,10 @@ import { createInbox } from './inbox';
 // Every click on a test login asks for a code.
 const CODES_ALLOWED = 10_000;
 
-interface Settings extends Pick<ServerParts, 'databaseUrl' | 'host' | 'port' | 'allowedOrigins'> {
+interface Settings extends Pick<
+  ServerDependencies,
+  'databaseUrl' | 'host' | 'port' | 'allowedOrigins'
+> {
   mediaDir: string;
   print: (line: string) => void;
 }

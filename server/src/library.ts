@@ -4,7 +4,7 @@ export { Outage } from './faults';
 export { DEFAULT_LIMITS, type Limits } from './limits';
 export type { Mail, Mailer } from './mail/mailer';
 export type { PushSender } from './push/pushSender';
-export { startServer, type RunningServer, type ServerParts } from './server';
+export { startServer, type RunningServer, type ServerDependencies } from './server';
 export { explainStartFailure } from './startFailure';
 export { openDiskStore } from './storage/diskStore';
 export type { MediaStore } from './storage/mediaStore';

@@ -26,12 +26,12 @@ import { createHotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
 import { createTasks } from './tasks';
 
-// The same place from src/ and from the bundle in dist/.
-const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
-const SWEEP_EVERY_MS = 10 * MINUTE;
+// Resolves to the same directory from src/ and from the bundle in dist/.
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const CLEANUP_INTERVAL_MS = 10 * MINUTE;
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND;
 
-export interface ServerParts extends HttpOptions {
+export interface ServerDependencies extends HttpOptions {
   databaseUrl: string;
   secret: string;
   host: string;
@@ -50,25 +50,25 @@ export interface ServerParts extends HttpOptions {
 
 export interface RunningServer {
   url: string;
-  /** All that it answers, as in `GET /conversations/:id` and `member.speaking`. */
+  /** The handled routes and events, such as `GET /conversations/:id` and `member.speaking`. */
   routes: string[];
   events: string[];
-  /** Removes what has expired without waiting for the next round. */
+  /** Deletes expired data without waiting for the next scheduled cleanup. */
   runCleanup(): Promise<void>;
-  /** Finishes what is under way, then lets go of everything. */
+  /** Completes pending work, then closes all connections. */
   close(): Promise<void>;
 }
 
-export async function startServer(parts: ServerParts): Promise<RunningServer> {
-  const { databaseUrl, redisUrl, mailer, store, pushSender } = parts;
-  const log = parts.log.child({}, { serializers: { err: describeError } });
-  await prepareDatabase(databaseUrl, MIGRATIONS, log);
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { databaseUrl, redisUrl, mailer, store, pushSender } = dependencies;
+  const log = dependencies.log.child({}, { serializers: { err: describeError } });
+  await prepareDatabase(databaseUrl, MIGRATIONS_DIRECTORY, log);
   const redis = redisUrl ? await openRedis(redisUrl, log) : undefined;
   const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
   const { app, server } = createHttpServer();
-  const io = createIo(server, parts.allowedOrigins);
-  const sign = createSigner(parts.secret);
-  const limits = { ...DEFAULT_LIMITS, ...parts.limits };
+  const io = createIo(server, dependencies.allowedOrigins);
+  const sign = createSigner(dependencies.secret);
+  const limits = { ...DEFAULT_LIMITS, ...dependencies.limits };
   const services: Services = {
     ...database,
     ...createNotifier(io),
@@ -97,26 +97,29 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     await Promise.race([closeDatabase(), deadline]);
   }
 
-  let closing: Promise<void> | undefined;
-  const close = () => (closing ??= shutDown());
+  let shutdownPromise: Promise<void> | undefined;
+  const close = () => (shutdownPromise ??= shutDown());
 
   let retentionClock: RetentionClock;
   try {
-    await parts.beforeListen?.(services);
+    await dependencies.beforeListen?.(services);
     retentionClock = await createRetentionClock(services.db);
-    mountRoutes(app, services, parts);
+    mountRoutes(app, services, dependencies);
     acceptConnections(services);
     if (redis) await joinPeers(services, redis);
-    await once(server.listen({ port: parts.port, host: parts.host, backlog: 4096 }), 'listening');
+    await once(
+      server.listen({ port: dependencies.port, host: dependencies.host, backlog: 4096 }),
+      'listening',
+    );
   } catch (error) {
     await close();
     throw error;
   }
-  services.tasks.repeat(SWEEP_EVERY_MS, () => runCleanup(services, retentionClock));
+  services.tasks.repeat(CLEANUP_INTERVAL_MS, () => runCleanup(services, retentionClock));
   topics.forEach((topic) => topic.afterStart?.(services));
 
   return {
-    url: urlOf(server),
+    url: getServerUrl(server),
     routes: routes.map(([method, path]) => `${method.toUpperCase()} ${path}`),
     events: [...listeners.keys()],
     runCleanup: () => runCleanup(services, retentionClock),
@@ -124,7 +127,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   };
 }
 
-function urlOf(server: Server) {
+function getServerUrl(server: Server) {
   const { address, family, port } = server.address() as AddressInfo;
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
@@ -135,9 +138,9 @@ async function drain(server: Server, { io, tasks }: Services, deadline: Promise<
   await Promise.race([tasks.drain(), deadline]);
   io.local.disconnectSockets(true);
   // A kept-alive connection would stay open after its last reply.
-  const reaper = setInterval(() => server.closeIdleConnections(), 50);
+  const idleConnectionTimer = setInterval(() => server.closeIdleConnections(), 50);
   await Promise.race([closed.then(tasks.drain), deadline]);
-  clearInterval(reaper);
+  clearInterval(idleConnectionTimer);
   io.engine.close();
   server.closeAllConnections();
 }

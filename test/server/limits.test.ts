@@ -1,33 +1,32 @@
 import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { personAt, rawRequest, signIn } from '../support/people';
+import { rawRequest, signIn } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo } from './crew';
 
 const home = await createHome();
 afterAll(home.remove);
 
-async function serverWith(parts = {}) {
-  const server = await startTestServer({ home, ...parts });
+async function startServerWith(overrides = {}) {
+  const server = await startTestServer({ home, ...overrides });
   onTestFinished(server.close);
   return server;
 }
 
-const askCode = ({ url }, email, headers = {}) =>
+const requestCode = ({ url }, email, headers = {}) =>
   rawRequest(url, 'POST', '/auth/code', { body: { email }, headers });
 
 test('two hundred drivers behind one address all sign in', async () => {
-  const server = await serverWith();
-  const drivers = [];
-  while (drivers.length < 200)
-    drivers.push(...(await Promise.all(upTo(20).map(() => signIn(server)))));
-  expect(new Set(drivers.map(({ user }) => user.userCode)).size).toBe(200);
+  const server = await startServerWith();
+  const users = [];
+  while (users.length < 200) users.push(...(await Promise.all(upTo(20).map(() => signIn(server)))));
+  expect(new Set(users.map(({ user }) => user.userCode)).size).toBe(200);
 });
 
 test('one client gets five codes an hour for a mailbox, however it is typed', async () => {
-  const server = await serverWith();
-  await Promise.all(upTo(5).map(() => askCode(server, 'busy@example.com')));
-  const { status, headers, body } = await askCode(server, 'BUSY@example.com');
+  const server = await startServerWith();
+  await Promise.all(upTo(5).map(() => requestCode(server, 'busy@example.com')));
+  const { status, headers, body } = await requestCode(server, 'BUSY@example.com');
   expect([status, server.mails.length]).toEqual([429, 5]);
   expect(body.error.message).toMatch(/Try again in (59|60) minutes/);
   expect(Number(headers.get('Retry-After'))).toBe(Math.ceil(body.error.retryAfterMs / 1000));
@@ -35,41 +34,48 @@ test('one client gets five codes an hour for a mailbox, however it is typed', as
 
 test.each([
   ['is ignored without a proxy', undefined, [204, 429, 429]],
-  ['is believed only as far as the proxy wrote it', 1, [204, 204, 429]],
+  ['is trusted only as far as the proxy wrote it', 1, [204, 204, 429]],
 ])('a forwarded address %s', async (_, trustProxy, expected) => {
-  const server = await serverWith({ trustProxy, limits: { codesPerAddress: 1 } });
+  const server = await startServerWith({ trustProxy, limits: { codesPerAddress: 1 } });
   const statuses = [];
   for (const forwarded of ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.1'])
     statuses.push(
-      (await askCode(server, 'driver@example.com', { 'X-Forwarded-For': forwarded })).status,
+      (await requestCode(server, 'driver@example.com', { 'X-Forwarded-For': forwarded })).status,
     );
   expect(statuses).toEqual(expected);
 });
 
 test('someone who sends or uploads too fast is told when to go on, and nobody else is slowed', async () => {
   const { id, ana, ben } = await createConnectedGroup(
-    await serverWith({ limits: { sends: 1, uploads: 1 } }),
+    await startServerWith({ limits: { sends: 1, uploads: 1 } }),
   );
-  const tooFast = await Promise.allSettled([
+  const results = await Promise.allSettled([
     ana.say(id, '1'),
     ana.say(id, '2'),
     ana.createUploadSlot(),
     ana.createUploadSlot(),
   ]);
-  const slowDown = { code: 'rate_limited', retryAfterMs: expect.any(Number), isPermanent: false };
-  expect(tooFast.flatMap(({ reason }) => reason ?? [])).toMatchObject([slowDown, slowDown]);
+  const expectedError = {
+    code: 'rate_limited',
+    retryAfterMs: expect.any(Number),
+    isPermanent: false,
+  };
+  expect(results.flatMap(({ reason }) => reason ?? [])).toMatchObject([
+    expectedError,
+    expectedError,
+  ]);
   expect((await ben.talk(id)).seq).toBe(2);
 });
 
 test('an account at its daily voice limit is told so, and a discarded clip frees quota', async () => {
-  const server = await serverWith({ limits: { dailyVoiceBytes: SHORT_CLIP.length } });
+  const server = await startServerWith({ limits: { dailyVoiceBytes: SHORT_CLIP.length } });
   const { id, ana } = await createConnectedGroup(server);
-  const takenEarlier = await ana.createUploadSlot();
+  const earlierSlotKey = await ana.createUploadSlot();
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
   await expect(ana.createUploadSlot()).rejects.toThrow('daily limit');
   expect(
     await getErrorCode(
-      ana.send({ conversationId: id, ...ana.emitPieces(takenEarlier, SHORT_CLIP) }),
+      ana.send({ conversationId: id, ...ana.emitPieces(earlierSlotKey, SHORT_CLIP) }),
     ),
   ).toBe('limit_reached');
   await ana.ask('discard', { mediaKey });
@@ -86,7 +92,7 @@ async function insertOldSlot(owner, kind, size) {
 }
 
 test('an old photo counts against storage until it is deleted', async () => {
-  const ana = await signIn(await serverWith({ limits: { storedBytes: KIB } }));
+  const ana = await signIn(await startServerWith({ limits: { storedBytes: KIB } }));
   const createPhotoSlot = () =>
     ana.api.createUploadSlot({ kind: 'photo', contentType: 'image/jpeg' });
   const key = await insertOldSlot(ana, 'photo', KIB);
@@ -96,7 +102,7 @@ test('an old photo counts against storage until it is deleted', async () => {
 });
 
 test('a slot too old to count against the daily voice limit cannot be filled', async () => {
-  const ana = await online(await signIn(await serverWith()));
+  const ana = await online(await signIn(await startServerWith()));
   const key = await insertOldSlot(ana, 'voice', 0);
   const { error } = await ana.ask('piece', {
     mediaKey: key,
@@ -107,7 +113,9 @@ test('a slot too old to count against the daily voice limit cannot be filled', a
 });
 
 test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {
-  const ana = await online(await signIn(await serverWith({ limits: { socketsPerAccount: 1 } })));
+  const ana = await online(
+    await signIn(await startServerWith({ limits: { socketsPerAccount: 1 } })),
+  );
   expect(await getErrorCode(ana.connect())).toBe('limit_reached');
   expect(
     (await ana.request('PATCH', '/me', { displayName: 'x'.repeat(64 * KIB) })).body.error.code,

@@ -8,7 +8,7 @@ import {
   openDiskStore,
   startServer,
   type Mail,
-  type ServerParts,
+  type ServerDependencies,
 } from '@farhail/server';
 import { createTestDatabase } from './database';
 
@@ -44,7 +44,7 @@ export const lastCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
 export async function startTestServer({
   home: sharedHome,
   ...parts
-}: Partial<ServerParts> & { home?: Home } = {}) {
+}: Partial<ServerDependencies> & { home?: Home } = {}) {
   const home = sharedHome ?? (await createHome());
   const mails: Mail[] = [];
   const pushes: ({ pushToken: string } & PushAlert)[] = [];

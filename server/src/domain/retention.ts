@@ -32,20 +32,20 @@ import { eraseSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
 import type { RetentionClock } from './retentionClock';
 
-/** Removes one batch, and says whether there may be more. Several servers can run it at once. */
-type SweepStep = (services: Services, now: number) => Promise<boolean>;
+/** Deletes one batch, and returns whether more may remain. Several servers can run it at once. */
+type CleanupStep = (services: Services, now: number) => Promise<boolean>;
 
-const finishDeletions: SweepStep = async ({ db }) => {
-  const [due] = await db.select().from(leftovers).limit(1);
-  if (due) await clearLeftovers(db, due.id, due.anonymousId);
-  return Boolean(due);
+const finishDeletions: CleanupStep = async ({ db }) => {
+  const [pendingDeletion] = await db.select().from(leftovers).limit(1);
+  if (pendingDeletion) await clearLeftovers(db, pendingDeletion.id, pendingDeletion.anonymousId);
+  return Boolean(pendingDeletion);
 };
 
 /**
  * Deletes messages from the start of a conversation, and advances its `firstSeq`. It stops at the first
  * unexpired one: a later message can have an older date if the database clock was behind.
  */
-const expireMessages: SweepStep = ({ transact }, now) =>
+const expireMessages: CleanupStep = ({ transact }, now) =>
   transact(async (tx) => {
     const cutoff = new Date(now - HISTORY_RETENTION_MS);
     const [conversation] = await tx
@@ -79,25 +79,25 @@ const expireMessages: SweepStep = ({ transact }, now) =>
   });
 
 /** Abandoned uploads, and files whose message, group or account is gone. */
-const eraseUnusedFiles: SweepStep = async (services, now) => {
+const deleteUnusedFiles: CleanupStep = async (services, now) => {
   const { db } = services;
-  const isGivenUp = or(
+  const isAbandoned = or(
     eq(slots.state, 'spent'),
     lt(slots.createdAt, new Date(now - UNUSED_SLOT_TTL_MS)),
   );
   const batch = db
     .select({ key: slots.key })
     .from(slots)
-    .where(and(isNull(slots.messageId), isNull(slots.avatarOf), isGivenUp))
+    .where(and(isNull(slots.messageId), isNull(slots.avatarOf), isAbandoned))
     .limit(BATCH)
     .for('update', { skipLocked: true });
-  const spent = await db
+  const consumedSlots = await db
     .update(slots)
     .set({ state: 'spent' })
     .where(inArray(slots.key, batch))
     .returning({ key: slots.key });
-  await eraseSlots(services, spent);
-  return spent.length >= BATCH;
+  await eraseSlots(services, consumedSlots);
+  return consumedSlots.length >= BATCH;
 };
 
 /** Deletes up to `BATCH` rows that match `condition`, and returns whether more may remain. */
@@ -114,12 +114,12 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
 }
 
 const deleteExpired =
-  (table: typeof signInCodes | typeof shownPages): SweepStep =>
+  (table: typeof signInCodes | typeof shownPages): CleanupStep =>
   ({ db }, now) =>
     deleteBatch(db, table, lt(table.expiresAt, new Date(now)));
 
 /** Deletes blocks against deleted accounts that have no messages left to hide. */
-const deleteUnusedBlocks: SweepStep = ({ db }) =>
+const deleteUnusedBlocks: CleanupStep = ({ db }) =>
   deleteBatch(
     db,
     blocks,
@@ -141,7 +141,7 @@ export async function runCleanup(services: Services, retentionClock: RetentionCl
     finishDeletions,
     expireMessages,
     deleteUnusedBlocks,
-    eraseUnusedFiles,
+    deleteUnusedFiles,
   ]) {
     let hasMore = true;
     while (hasMore && !services.tasks.isStopping()) hasMore = await runStep(services, now);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { CLIP, KIB, MIB, MINUTE, SOCKET, type UploadChunk } from '@farhail/protocol';
 import { LRUCache } from 'lru-cache';
 import type { SlotRow } from '../db/schema';
-import { checkSize, incomplete } from '../domain/media/slots';
+import { checkSize, createIncompleteUploadError } from '../domain/media/slots';
 
 const FIRST_BUFFER_BYTES = 32 * KIB;
 
@@ -55,7 +55,7 @@ export function createChunkAssembler(
       checkSize('voice', end);
       const clip = clips.get(mediaKey) ?? open(mediaKey);
       let buffer = buffers.get(clip);
-      if (!buffer) return clip.then(() => Promise.reject(incomplete()));
+      if (!buffer) return clip.then(() => Promise.reject(createIncompleteUploadError()));
       if (end > buffer.length) {
         buffer = Buffer.concat([buffer], Math.min(2 * end, CLIP.maxBytes));
         buffers.set(clip, buffer);
@@ -81,7 +81,7 @@ export function createChunkAssembler(
       drop(mediaKey);
       const slot = await clip;
       if (bytes.length !== size || createHash('sha256').update(bytes).digest('hex') !== sha256)
-        throw incomplete();
+        throw createIncompleteUploadError();
       return { slot, bytes };
     },
   };

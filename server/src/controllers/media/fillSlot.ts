@@ -1,6 +1,6 @@
 import { finalizeUpload } from '../../domain/media/finalizeUpload';
 import { checkSize, reopenSlot, reserveSlot } from '../../domain/media/slots';
-import { stage } from '../../domain/media/staging';
+import { stageUpload } from '../../domain/media/staging';
 import type { Handler } from '../../middleware/handler';
 
 export const fillSlot: Handler = async (request, response, services) => {
@@ -13,7 +13,7 @@ export const fillSlot: Handler = async (request, response, services) => {
     checkSize(slot.kind, Number(request.headers['content-length'] ?? 0));
     // Left open on a refusal, so that the phone gets the reason and not a broken connection.
     const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
-    await stage(slot.kind, body, (upload) => finalizeUpload(services, slot, upload));
+    await stageUpload(slot.kind, body, (upload) => finalizeUpload(services, slot, upload));
   } catch (error) {
     request.resume();
     await reopenSlot(services.db, key);

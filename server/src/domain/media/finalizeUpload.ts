@@ -7,7 +7,7 @@ import { fileName } from './formats';
 import type { Inspect } from './inspection';
 import { inspectPhoto } from './pictures';
 import { inspectClip, inspectVideo } from './recordings';
-import { incomplete, isSlotIn } from './slots';
+import { createIncompleteUploadError, isSlotIn } from './slots';
 
 const INSPECTORS: Record<MediaKind, Inspect> = {
   voice: inspectClip,
@@ -32,7 +32,7 @@ export async function finalizeUpload(
   if (!sealed) {
     // It was discarded in the meantime, and no row is left to lead the sweep to this file.
     await store.remove(key).catch(Outage.of('media store'));
-    throw incomplete();
+    throw createIncompleteUploadError();
   }
   const clip = kind === 'voice' && Buffer.isBuffer(content) ? content : undefined;
   if (clip) hotClips.set(key, clip);

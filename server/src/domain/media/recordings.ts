@@ -4,7 +4,7 @@ import type { Content } from '../../storage/mediaStore';
 import { wrapBareAac } from './bareAac';
 import { claimedFragmentSamples } from './fragments';
 import type { Inspect } from './inspection';
-import { tooLarge } from './slots';
+import { createTooLargeError } from './slots';
 
 // Encoders pad and trim, and a recorder takes a moment to start and to stop.
 const SHORTFALL_MS = 200;
@@ -57,7 +57,7 @@ export const inspectClip: Inspect = async (upload) => {
   if (clip?.codec !== 'aac' || !clip.isAlone)
     throw new ApiError('bad_media', 'A clip must be whole AAC sound, as .m4a or .aac.');
   const { durationMs } = clip;
-  if (durationMs > LONGEST_CLIP_MS) throw tooLarge('voice');
+  if (durationMs > LONGEST_CLIP_MS) throw createTooLargeError('voice');
   if (durationMs < CLIP.minMs - SHORTFALL_MS)
     throw new ApiError('bad_media', `A clip must last at least ${CLIP.minMs / SECOND} seconds.`);
   return { content, format: 'm4a', durationMs };
@@ -66,6 +66,6 @@ export const inspectClip: Inspect = async (upload) => {
 export const inspectVideo: Inspect = async (content) => {
   const video = await probe(content, 'video');
   if (!video) throw new ApiError('bad_media', 'A video must be a whole MP4 or MOV file.');
-  if (video.durationMs > VIDEO.maxMs + OVERRUN_MS) throw tooLarge('video');
+  if (video.durationMs > VIDEO.maxMs + OVERRUN_MS) throw createTooLargeError('video');
   return { content, format: video.isQuickTime ? 'mov' : 'mp4', durationMs: video.durationMs };
 };

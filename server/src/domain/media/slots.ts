@@ -7,14 +7,15 @@ import { ago, isAnyOf, theRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 
-export const tooLarge = (kind: MediaKind) => new ApiError('too_large', MEDIA_LIMITS[kind].refusal);
-export const incomplete = () =>
+export const createTooLargeError = (kind: MediaKind) =>
+  new ApiError('too_large', MEDIA_LIMITS[kind].refusal);
+export const createIncompleteUploadError = () =>
   new ApiError('upload_incomplete', 'The upload did not finish. Send it again.');
-const notYours = () => new ApiError('forbidden', 'That upload is not yours.');
-const usedUp = () => new ApiError('conflict', 'That upload has already been used.');
+const createNotOwnerError = () => new ApiError('forbidden', 'That upload is not yours.');
+const createSlotUsedError = () => new ApiError('conflict', 'That upload has already been used.');
 
 export function checkSize(kind: MediaKind, size: number) {
-  if (size > MEDIA_LIMITS[kind].maxBytes) throw tooLarge(kind);
+  if (size > MEDIA_LIMITS[kind].maxBytes) throw createTooLargeError(kind);
 }
 
 const insertSlot = prepared((db, ownerId, kind) =>
@@ -44,8 +45,8 @@ const markSlotFilling = prepared((db, key, size) =>
 );
 
 /**
- * Makes the caller a slot's only writer. A signed link has already proved whose it is; a socket
- * gives its `writerId`. Until it is sealed, the slot counts as full against its owner's storage.
+ * Makes the caller a slot's only writer. A signed URL has already proved ownership; a socket
+ * passes `writerId`. Until the upload is stored, the slot counts at its maximum size against the quota.
  */
 export async function reserveSlot(
   { db, checkQuota }: Services,
@@ -53,11 +54,12 @@ export async function reserveSlot(
   writerId?: string,
 ): Promise<SlotRow> {
   const [slot] = await selectSlot(db, key);
-  if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS)) throw incomplete();
-  if (writerId && slot.ownerId !== writerId) throw notYours();
+  if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS))
+    throw createIncompleteUploadError();
+  if (writerId && slot.ownerId !== writerId) throw createNotOwnerError();
   await checkQuota(slot.ownerId, slot.kind);
   const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes);
-  if (!reserved) throw usedUp();
+  if (!reserved) throw createSlotUsedError();
   return reserved;
 }
 
@@ -77,30 +79,33 @@ export async function lockSealedSlot(
   kind: MediaKind,
 ): Promise<SlotRow> {
   const [slot] = await lockSlot(tx, key);
-  if (!slot) throw incomplete();
-  if (slot.ownerId !== ownerId) throw notYours();
+  if (!slot) throw createIncompleteUploadError();
+  if (slot.ownerId !== ownerId) throw createNotOwnerError();
   if (slot.kind !== kind) throw new ApiError('bad_media', `That is not a ${kind} upload.`);
-  if (slot.state === 'spent') throw usedUp();
-  if (slot.state !== 'sealed') throw incomplete();
+  if (slot.state === 'spent') throw createSlotUsedError();
+  if (slot.state !== 'sealed') throw createIncompleteUploadError();
   return slot;
 }
 
-/** A slot that is spent on nothing is left for `eraseSlots`. */
+/** A slot without a `consumer` is left for `eraseSlots`. */
 export async function spendSlots(
   tx: Database,
   keys: string[],
-  on: { messageId?: string; avatarOf?: string } = {},
+  consumer: { messageId?: string; avatarOf?: string } = {},
 ) {
   if (keys.length)
     await tx
       .update(slots)
-      .set({ state: 'spent', ...on })
+      .set({ state: 'spent', ...consumer })
       .where(isAnyOf(slots.key, keys));
 }
 
-/** Files go first: if the store is away, the rows remain and the next sweep tries again. */
-export async function eraseSlots({ db, store, hotClips }: Services, spent: Pick<SlotRow, 'key'>[]) {
-  const keys = spent.map(({ key }) => key);
+/** Deletes files before rows, so that the next cleanup retries if the store is unavailable. */
+export async function eraseSlots(
+  { db, store, hotClips }: Services,
+  consumedSlots: Pick<SlotRow, 'key'>[],
+) {
+  const keys = consumedSlots.map(({ key }) => key);
   for (const key of keys) {
     await store.remove(key).catch(Outage.of('media store'));
     hotClips.delete(key);
@@ -108,12 +113,12 @@ export async function eraseSlots({ db, store, hotClips }: Services, spent: Pick<
   if (keys.length) await db.delete(slots).where(isAnyOf(slots.key, keys));
 }
 
-/** Gives up one's own slot, unless a message or an avatar has claimed it. */
+/** Deletes a slot of `ownerId`, unless a message or an avatar uses it. */
 export async function discardSlot(services: Services, key: string, ownerId: string) {
-  const spent = await services.db
+  const consumedSlots = await services.db
     .update(slots)
     .set({ state: 'spent' })
     .where(and(eq(slots.key, key), eq(slots.ownerId, ownerId), ne(slots.state, 'spent')))
     .returning({ key: slots.key });
-  await eraseSlots(services, spent);
+  await eraseSlots(services, consumedSlots);
 }

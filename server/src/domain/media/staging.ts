@@ -3,10 +3,10 @@ import { buffer } from 'node:stream/consumers';
 import { ApiError, type MediaKind } from '@farhail/protocol';
 import { Outage } from '../../faults';
 import type { Content } from '../../storage/mediaStore';
-import { checkSize, incomplete } from './slots';
+import { checkSize, createIncompleteUploadError } from './slots';
 import { createTempFilePath } from './tempFiles';
 
-async function* withinLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
+async function* enforceSizeLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
   let size = 0;
   try {
     for await (const chunk of chunks) {
@@ -14,17 +14,17 @@ async function* withinLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
       yield chunk;
     }
   } catch (error) {
-    throw error instanceof ApiError ? error : incomplete();
+    throw error instanceof ApiError ? error : createIncompleteUploadError();
   }
 }
 
-/** Holds an upload while `accept` looks at it: a clip in memory, anything larger in a temporary file. */
-export async function stage(
+/** Buffers an upload while `accept` runs: a clip in memory, anything larger in a temporary file. */
+export async function stageUpload(
   kind: MediaKind,
   body: AsyncIterable<Buffer>,
   accept: (upload: Content) => Promise<unknown>,
 ) {
-  const chunks = withinLimit(kind, body);
+  const chunks = enforceSizeLimit(kind, body);
   if (kind === 'voice') return accept(await buffer(chunks));
 
   const path = createTempFilePath();
