@@ -12,7 +12,7 @@ import {
   type QueueState,
 } from './queueState';
 import {
-  comparePlaybackOrder,
+  sortByPlaybackOrder,
   isOthersClip,
   canContinuePlaying,
   shouldAutoplay,
@@ -132,7 +132,7 @@ export async function openQueue({ recordStore, conversationStore, listener }: De
       const due = clips.filter((clip) => shouldAutoplay(clip, ears));
       if (!due.length) return change({ marks });
 
-      const merged = [...getState().waiting, ...due].sort(comparePlaybackOrder);
+      const merged = sortByPlaybackOrder([...getState().waiting, ...due]);
       for (const pushedOut of merged.slice(0, -QUEUE_LIMIT)) {
         const mark = marks[pushedOut.conversationId];
         if (mark) marks[pushedOut.conversationId] = { ...mark, overflowed: mark.overflowed + 1 };
@@ -166,7 +166,7 @@ export async function openQueue({ recordStore, conversationStore, listener }: De
     /** The begun clip made no sound after all, so it waits in its place like any other. */
     requeueStartedClip() {
       const { begun, waiting } = getState();
-      if (begun) change({ begun: null, waiting: [begun, ...waiting].sort(comparePlaybackOrder) });
+      if (begun) change({ begun: null, waiting: sortByPlaybackOrder([begun, ...waiting]) });
     },
 
     /** The clip played to its end, from the queue or by hand. */

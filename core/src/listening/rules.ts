@@ -30,11 +30,21 @@ export function shouldAutoplay(clip: Message, listener: AutoplayContext): boolea
 
 const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
-/** Server order, with ties broken the same way on every phone. */
-export function comparePlaybackOrder(a: Message, b: Message): number {
-  return (
-    compareText(a.createdAt, b.createdAt) ||
-    compareText(a.conversationId, b.conversationId) ||
-    a.seq - b.seq
-  );
+/**
+ * Returns `clips` in server order, with ties broken the same way on every phone. Each conversation's
+ * clips keep their given order, even if a clock correction dated a later one earlier.
+ */
+export function sortByPlaybackOrder(clips: Message[]): Message[] {
+  const earliestTimes = new Map<string, number>();
+  const entries: { clip: Message; time: number }[] = [];
+  for (const clip of [...clips].reverse()) {
+    const nextClipTime = earliestTimes.get(clip.conversationId) ?? Infinity;
+    const time = Math.min(Date.parse(clip.createdAt), nextClipTime);
+    earliestTimes.set(clip.conversationId, time);
+    entries.push({ clip, time });
+  }
+  return entries
+    .reverse()
+    .sort((a, b) => a.time - b.time || compareText(a.clip.conversationId, b.clip.conversationId))
+    .map(({ clip }) => clip);
 }
