@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
+import { ScreenTapGuard } from '../components/base';
 import { CallSheets } from '../components/calls';
 import { PALETTES } from '../constants/palette';
 import { useClientSession } from '../context/clientSession';
@@ -39,34 +40,36 @@ export function Navigator() {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {hasProfile ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen
-              name="Chat"
-              component={ChatScreen}
-              getId={({ params }) => params.conversationId}
-            />
-            <Stack.Screen
-              name="MapTalk"
-              component={MapTalkScreen}
-              getId={({ params }) => params.conversationId}
-            />
-            <Stack.Screen name="FindGroups" component={FindGroupsScreen} />
-            <Stack.Screen name="GroupForm" component={GroupFormScreen} />
-            <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
-            <Stack.Screen name="Members" component={MemberListScreen} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="GroupMutes" component={GroupMutesScreen} />
-            <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-            <Stack.Screen name="SavedVoices" component={SavedVoicesScreen} />
-            <Stack.Screen name="Viewer" component={ViewerScreen} />
-          </>
-        ) : (
-          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-        )}
-      </Stack.Navigator>
+      <ScreenTapGuard>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {hasProfile ? (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen
+                name="Chat"
+                component={ChatScreen}
+                getId={({ params }) => params.conversationId}
+              />
+              <Stack.Screen
+                name="MapTalk"
+                component={MapTalkScreen}
+                getId={({ params }) => params.conversationId}
+              />
+              <Stack.Screen name="FindGroups" component={FindGroupsScreen} />
+              <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+              <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
+              <Stack.Screen name="Members" component={MemberListScreen} />
+              <Stack.Screen name="Profile" component={ProfileScreen} />
+              <Stack.Screen name="GroupMutes" component={GroupMutesScreen} />
+              <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+              <Stack.Screen name="SavedVoices" component={SavedVoicesScreen} />
+              <Stack.Screen name="Viewer" component={ViewerScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          )}
+        </Stack.Navigator>
+      </ScreenTapGuard>
       <CallSheets />
     </NavigationContainer>
   );

@@ -10,6 +10,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// These tests tap with no time in between. Those of the tap guard itself call `jest.unmock`.
+jest.mock('../../mobile/hooks/useTapGuard', () => ({
+  useTapGuard: () => false,
+  useRowTapGuard: () => () => false,
+}));
+
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-location', () => require('./fakes/location'));

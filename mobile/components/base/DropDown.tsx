@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay, Scrim } from './Overlay';
+import { TapGuard, useTapGuardOnClose } from './TapGuard';
 
 const HEADER_HEIGHT = 56;
 
@@ -14,13 +15,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel that hangs from the header. */
+/** A panel that opens below the header. */
 export function DropDown({ open, onClose, label, narrow, children }: Props) {
   const { top } = useSafeAreaInsets();
+  useTapGuardOnClose(open);
   if (!open) return null;
   return (
     <Overlay label={label} onClose={onClose}>
-      <Scrim onPress={onClose} />
+      {/* Only the scrim covers the header's button, so the rows take taps at once. */}
+      <TapGuard>
+        <Scrim onPress={onClose} />
+      </TapGuard>
       <View
         className={`mx-2 max-h-[72%] rounded-[20px] bg-panel shadow-lg ${narrow ? 'w-60 self-end' : ''}`}
         style={{ marginTop: top + HEADER_HEIGHT }}

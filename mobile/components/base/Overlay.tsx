@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsTapGuarded } from './TapGuard';
 
 interface Props {
   label: string;
@@ -38,12 +39,15 @@ export function Overlay({ label, onClose, children }: Props) {
   );
 }
 
-/** Dims what lies under an overlay, and closes it when tapped. */
-export function Scrim({ onPress }: { onPress: () => void }) {
+/** Dims what lies under an overlay, and is a Close button if it has `onPress`. */
+export function Scrim({ onPress }: { onPress?: () => void }) {
+  const isTapGuarded = useIsTapGuarded();
+  if (!onPress) return <View className="absolute inset-0 bg-scrim" />;
   return (
     <Pressable
       role="button"
       aria-label="Close"
+      disabled={isTapGuarded}
       onPress={onPress}
       className="absolute inset-0 bg-scrim web:outline-none"
     />

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
 import { Overlay, Scrim } from './Overlay';
+import { TapGuard, useTapGuardOnClose } from './TapGuard';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -21,14 +22,17 @@ export interface SheetProps {
   /** Its name for screen readers, and its heading unless `untitled`. */
   title: string;
   untitled?: boolean;
+  /** For a sheet whose closing ends or discards something. A swipe and Back still close it. */
+  ignoresOutsideTap?: boolean;
   /** Runs from edge to edge, as rows need, and scrolls when it is taller than the screen. */
   children: ReactNode;
 }
 
 export function Sheet(props: SheetProps) {
-  const { open } = props;
+  const { open, title } = props;
   const [isMounted, setMounted] = useState(open);
   if (open && !isMounted) setMounted(true);
+  useTapGuardOnClose(open);
 
   useEffect(() => {
     if (open || !isMounted) return;
@@ -36,10 +40,23 @@ export function Sheet(props: SheetProps) {
     return () => clearTimeout(slideOut);
   }, [open, isMounted]);
 
-  return isMounted ? <SlidingSheet {...props} /> : null;
+  if (!isMounted) return null;
+  return (
+    <TapGuard resetKey={open && title}>
+      <SlidingSheet {...props} />
+    </TapGuard>
+  );
 }
 
-function SlidingSheet({ open, onClose, onOpened, title, untitled, children }: SheetProps) {
+function SlidingSheet({
+  open,
+  onClose,
+  onOpened,
+  title,
+  untitled,
+  ignoresOutsideTap,
+  children,
+}: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -57,7 +74,7 @@ function SlidingSheet({ open, onClose, onOpened, title, untitled, children }: Sh
   return (
     <Overlay label={title} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-        <Scrim onPress={onClose} />
+        <Scrim onPress={ignoresOutsideTap ? undefined : onClose} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View pointerEvents="box-none" className="flex-1">

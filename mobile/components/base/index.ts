@@ -21,6 +21,7 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { SkeletonRows } from './SkeletonRows';
 export { SwitchRow } from './SwitchRow';
+export { ScreenTapGuard, TapGuard, TapGuardProvider } from './TapGuard';
 export { Text, type Tone } from './Text';
 export { ToastHost } from './ToastHost';
 export { BasePressable } from './BasePressable';

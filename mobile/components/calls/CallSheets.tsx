@@ -7,19 +7,26 @@ import { useCalls } from '../../hooks/useCalls';
 import { useConversation } from '../../hooks/useConversation';
 import { announce } from '../../utils/announce';
 import { spoken } from '../../utils/words';
-import { Avatar, Pill, PulseRings, Sheet, Text } from '../base';
+import { Avatar, Pill, PulseRings, Sheet, TapGuard, Text } from '../base';
 
-/** Lies over every screen. Swiping a call away silences it, so that no stray tap declines one. */
+/** Renders over every screen. Swiping an incoming call away silences it without declining it. */
 export function CallSheets() {
   const { calls } = useClientSession();
   const { incoming, outgoing } = useCalls();
   return (
     <>
-      <Sheet untitled title="Outgoing call" open={!!outgoing} onClose={calls.hangUp}>
+      <Sheet
+        untitled
+        ignoresOutsideTap
+        title="Outgoing call"
+        open={!!outgoing}
+        onClose={calls.hangUp}
+      >
         {outgoing && <Outgoing call={outgoing} />}
       </Sheet>
       <Sheet
         untitled
+        ignoresOutsideTap
         title="Incoming call"
         open={!!incoming}
         onClose={() => calls.state.getState().incoming.forEach(calls.ignore)}
@@ -85,7 +92,9 @@ function CallCard({ name, url, status, isRinging, children }: CardProps) {
       <Text tone="inkSoft" className="text-center">
         {status}
       </Text>
-      <View className="gap-3 pt-6">{children}</View>
+      <TapGuard resetKey={status}>
+        <View className="gap-3 pt-6">{children}</View>
+      </TapGuard>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { TestServer } from '../../support/server';
 import type { Phone } from './phone';
@@ -30,11 +30,13 @@ export const labelsFromTheTop = (rows: Locator) =>
   );
 
 /** Two taps with no time between them for anything to redraw. */
-export const doubleTap = (target: Locator) =>
-  target.evaluate((element: HTMLElement) => {
+export async function doubleTap(target: Locator) {
+  await expect(target).toBeEnabled();
+  await target.evaluate((element: HTMLElement) => {
     element.click();
     element.click();
   });
+}
 
 /** From Talk to the members of its group. */
 export async function openMembers({ button, screen }: Phone) {
