@@ -53,7 +53,7 @@ export function ConversationsScreen() {
       {conversations.length > 0 && (
         <RowList
           data={conversations}
-          startsOverWith={query ?? ''}
+          searchKey={query ?? ''}
           renderItem={({ item }) => (
             <ConversationRow conversation={item} now={now} onOpen={goTo.chat} />
           )}

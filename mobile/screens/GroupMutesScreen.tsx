@@ -16,7 +16,7 @@ export function GroupMutesScreen() {
         className="mx-4 my-2"
       />
       <RowList
-        startsOverWith={query}
+        searchKey={query}
         data={groups}
         renderItem={({ item }) => <GroupMuteRow group={item} />}
         ListEmptyComponent={<NoMatch what="group of yours" />}

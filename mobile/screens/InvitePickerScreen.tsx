@@ -62,7 +62,7 @@ function Choice({
         className="mx-4 my-2"
       />
       <RowList
-        startsOverWith={query}
+        searchKey={query}
         data={rows}
         renderItem={({ item }) => <InviteeRow invitee={item} onToggle={toggle} />}
         ListEmptyComponent={<NoMatch what="contact" />}

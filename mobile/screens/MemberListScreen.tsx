@@ -19,7 +19,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
     >
       <Fetched what="Members" request={request}>
         <RowList
-          startsOverWith={query}
+          searchKey={query}
           data={rows}
           renderItem={({ item }) => <MemberEntry member={item} onOpen={card.open} />}
           ListHeaderComponent={

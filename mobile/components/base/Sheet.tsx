@@ -10,8 +10,8 @@ import { TapGuard, useTapGuardOnClose } from './TapGuard';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
-const SLIDE = { duration: 220 };
-const GAP_ABOVE = 56;
+const SLIDE_ANIMATION = { duration: 220 };
+const TOP_MARGIN = 56;
 
 export interface SheetProps {
   open: boolean;
@@ -36,8 +36,8 @@ export function Sheet(props: SheetProps) {
 
   useEffect(() => {
     if (open || !isMounted) return;
-    const slideOut = setTimeout(() => setMounted(false), SLIDE.duration);
-    return () => clearTimeout(slideOut);
+    const unmountTimer = setTimeout(() => setMounted(false), SLIDE_ANIMATION.duration);
+    return () => clearTimeout(unmountTimer);
   }, [open, isMounted]);
 
   if (!isMounted) return null;
@@ -82,8 +82,8 @@ function SlidingSheet({
             ref={sheet}
             enablePanDownToClose
             animatedIndex={index}
-            animationConfigs={SLIDE}
-            topInset={insets.top + GAP_ABOVE}
+            animationConfigs={SLIDE_ANIMATION}
+            topInset={insets.top + TOP_MARGIN}
             onClose={open ? onClose : undefined}
             onChange={(at) => open && at === 0 && onOpened?.()}
             handleComponent={Handle}
@@ -99,14 +99,14 @@ function SlidingSheet({
                 pointerEvents={open ? 'auto' : 'none'}
                 style={{ paddingBottom: insets.bottom + 16 }}
               >
-                <Lingering isLeaving={!open}>
+                <FrozenWhileClosing isClosing={!open}>
                   {!untitled && (
                     <Text role="heading" variant="title" className="px-4 pb-3 text-center">
                       {title}
                     </Text>
                   )}
                   {children}
-                </Lingering>
+                </FrozenWhileClosing>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
@@ -121,12 +121,12 @@ function Handle() {
   return <View className="mb-3 mt-2.5 h-1 w-10 self-center rounded-full bg-inkSoft opacity-40" />;
 }
 
-/** Keeps the last content while the sheet slides away, though its subject is already gone. */
-const Lingering = memo(
-  function Lingering({ children }: { isLeaving: boolean; children: ReactNode }) {
+/** Keeps the last content while the sheet slides away, when its item is already deselected. */
+const FrozenWhileClosing = memo(
+  function FrozenWhileClosing({ children }: { isClosing: boolean; children: ReactNode }) {
     return children;
   },
-  (_before, { isLeaving }) => isLeaving,
+  (_previousProps, { isClosing }) => isClosing,
 );
 
 const styles = StyleSheet.create({

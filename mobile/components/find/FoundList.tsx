@@ -25,7 +25,7 @@ export function FoundList(finder: Finder) {
     >
       {groups.length ? (
         <RowList
-          startsOverWith={[answer.q, ...answer.tags].join()}
+          searchKey={[answer.q, ...answer.tags].join()}
           data={groups}
           renderItem={({ item }) => (
             <FoundRow group={item} now={now} onPreview={preview.open} onEnter={enter} />

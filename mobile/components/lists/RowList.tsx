@@ -9,30 +9,30 @@ import { useRowTapGuard } from '../../hooks/useTapGuard';
 import { TapGuardProvider } from '../base/TapGuard';
 import { ListCell } from './ListCell';
 
-// By default the list would keep its place, and hide a row that has just arrived at the top.
-const LET_ROWS_MOVE = { disabled: true };
+// By default the list would keep its scroll position, and hide a row that has just arrived at the top.
+const NO_SCROLL_ANCHORING = { disabled: true };
 
-const idOf = ({ id }: { id: string }) => id;
+const getId = ({ id }: { id: string }) => id;
 
 interface Props<Item> extends FlashListProps<Item> {
   data: readonly Item[];
   renderItem: ListRenderItem<Item>;
-  /** The search that the rows answer. When it changes, the list returns to its top. */
-  startsOverWith?: string;
+  /** Identifies the search that produced `data`. When it changes, the list scrolls to its top. */
+  searchKey?: string;
 }
 
 /** A list of any length whose rows can be tapped while the keyboard is up. */
 export function RowList<Item extends { id: string }>({
-  startsOverWith,
+  searchKey,
   data,
   renderItem,
   ...props
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  const isRowGuarded = useRowTapGuard({ ids: data.map(idOf), searchKey: startsOverWith });
+  const isRowGuarded = useRowTapGuard({ ids: data.map(getId), searchKey });
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [startsOverWith]);
+  }, [searchKey]);
   return (
     <FlashList
       ref={list}
@@ -40,9 +40,9 @@ export function RowList<Item extends { id: string }>({
       renderItem={(row) => (
         <TapGuardProvider isActive={isRowGuarded(row.index)}>{renderItem(row)}</TapGuardProvider>
       )}
-      keyExtractor={idOf}
+      keyExtractor={getId}
       CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...props}
