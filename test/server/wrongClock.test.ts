@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@farhail/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { createTestGroup } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import { createConnectedGroup, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
 
@@ -102,4 +103,15 @@ test('a message dated a year back does not expire the messages before it', async
   await query(`update messages set created_at = created_at - interval '1 year' where seq = 2`);
   await server.runCleanup();
   expect(await wholeHistory(ana, id)).toMatchObject([{ seq: 1 }, { seq: 2 }]);
+});
+
+test('clips sort in sending order after the database clock was a day ahead', async () => {
+  const { startServer, shiftMessageTimes } = await createFixture();
+  const { id, ana } = await createConnectedGroup(await startServer());
+  const otherGroup = await createTestGroup(ana);
+  await ana.talk(id);
+  await shiftMessageTimes(id, DAY);
+  const first = await ana.talk(id);
+  const second = await ana.talk(otherGroup.id);
+  expect(Date.parse(first.createdAt)).toBeLessThan(Date.parse(second.createdAt));
 });

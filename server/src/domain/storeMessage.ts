@@ -54,13 +54,20 @@ async function contentOf(tx: Database, senderId: string, request: SendRequest) {
   };
 }
 
-/** The next seq, and a time that is later than the last message's even if the clock was set back. */
+// Stays after the last message's time through a small clock correction. After a larger one it follows
+// the clock, or this conversation's clips would sort behind all others until the clock caught up.
+const nextMessageTime = sql`case
+  when ${conversations.lastMessageAt} > clock_timestamp() + interval '1 minute' then clock_timestamp()
+  else greatest(clock_timestamp(), ${conversations.lastMessageAt} + interval '1 millisecond')
+end`;
+
+/** Returns the next message's `seq` and `createdAt`. */
 const allocateSeq = prepared((tx, conversationId) =>
   tx
     .update(conversations)
     .set({
       lastSeq: sql`${conversations.lastSeq} + 1`,
-      lastMessageAt: sql`greatest(clock_timestamp(), ${conversations.lastMessageAt} + interval '1 millisecond')`,
+      lastMessageAt: nextMessageTime,
     })
     .where(eq(conversations.id, conversationId))
     .returning({
