@@ -4,12 +4,10 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Limits } from '@farhail/server';
-import manifest from '../../package.json' with { type: 'json' };
 import { createHome, lastCode, TEST_SECRET, type Home } from './server';
 import { startSmtpListener } from './smtp';
 
 const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
-const START_OPTIONS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const KEPT_LOG_LINES = 10_000;
 
 let built: Promise<unknown> | undefined;
@@ -23,7 +21,7 @@ export async function buildServer() {
 /** Runs the production bundle with exactly these settings. */
 export async function runBuiltServer(env: Record<string, string>, nodeArgs: string[] = []) {
   const bundlePath = await buildServer();
-  const child = spawn(process.execPath, [...START_OPTIONS, ...nodeArgs, bundlePath], {
+  const child = spawn(process.execPath, [...nodeArgs, bundlePath], {
     cwd: SERVER_DIR,
     env,
   });
