@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { HOUR, MINUTE } from '@farhail/protocol';
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -42,6 +43,7 @@ export function mountRoutes(
     }),
   );
   if (allowedOrigins.length) app.use(cors({ origin: allowedOrigins, maxAge: 7200 }));
+  app.use(compression());
   for (const [method, path, handle] of routes)
     app[method](path, (request, response) => handle(request, response, services));
   if (extraRoutes) app.use(extraRoutes);
