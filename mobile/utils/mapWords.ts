@@ -14,4 +14,7 @@ export function distance(metres: number): string {
 
 /** "just now", "10 minutes ago". */
 export const pinAge = ({ updatedAt, ageMs }: Pin): string =>
-  formatAge(updatedAt, Date.parse(updatedAt) + ageMs) ?? 'just now';
+  formatAge(new Date(updatedAt).toISOString(), updatedAt + ageMs) ?? 'just now';
+
+export const formatRoughPosition = ({ accuracyM }: { accuracyM: number }): string =>
+  `Rough position, within ${distance(accuracyM)}`;

@@ -9,7 +9,7 @@ import type {
   Speaking,
 } from './conversations';
 import type { ApiErrorBody } from './errors';
-import type { LocationShare, LocationUpdate } from './location';
+import type { LocationUpdate, MapCloseRequest, MapOpenRequest, PinBatch } from './location';
 import type { UploadChunk, SlotDiscard } from './media';
 import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
 import type { Account } from './people';
@@ -39,6 +39,9 @@ export interface ClientEvents {
   /** A socket starts as visible. One that is not gets no `member.speaking`, and all else as usual. */
   visibility: (state: Visibility, outcome?: AckCallback) => void;
   'location.update': (update: LocationUpdate, outcome?: AckCallback) => void;
+  /** Subscribes this socket to one conversation's pins, replacing its previous subscription. */
+  'map.open': (request: MapOpenRequest, outcome?: AckCallback) => void;
+  'map.close': (request: MapCloseRequest, outcome?: AckCallback) => void;
 }
 
 export interface ServerEvents {
@@ -62,9 +65,13 @@ export interface ServerEvents {
   'user.deleted': (event: { userId: string }) => void;
   'contacts.changed': () => void;
   'blocks.changed': (blocks: { blockedIds: string[] }) => void;
-  location: (share: LocationShare) => void;
+  /** To a socket with an open map. The next batch is sent only after `acknowledge`. */
+  location: (batch: PinBatch, acknowledge: () => void) => void;
+  /** To the sharer's phones, and after `welcome` for each share of the account's other phones. */
+  'location.started': (event: { conversationId: string }) => void;
+  /** To the sharer's phones. */
   'location.ended': (share: { conversationId: string; userId: string }) => void;
-  /** The group turned public, which ended every share in it. */
+  /** To those who were sharing: the group turned public, which ended every share in it. */
   'location.cleared': (event: { conversationId: string }) => void;
   /** To both people at each change, and after `welcome` while a call still rings. */
   call: (call: QuickCall) => void;

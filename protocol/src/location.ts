@@ -34,3 +34,44 @@ export interface LocationShare {
   updatedAt: string | null;
   expiresAt: string;
 }
+
+/** One of the caller's own live shares. */
+export interface AccountShare extends Pick<LocationShare, 'conversationId' | 'expiresAt'> {
+  /** False if another phone of the account reports its position. */
+  isCurrentSession: boolean;
+}
+
+/** The client chooses `subscriptionId`, so that it can discard batches for a map it has closed. */
+export const MapCloseRequest = z.object({ subscriptionId: z.int32().min(0) });
+export type MapCloseRequest = z.infer<typeof MapCloseRequest>;
+
+export const MapOpenRequest = MapCloseRequest.extend({ conversationId: Id });
+export type MapOpenRequest = z.infer<typeof MapOpenRequest>;
+
+/** Assigns a `pinId`, which is valid within one subscription. Sent again when a field changes. */
+export type PinDetails = [
+  pinId: number,
+  userId: string,
+  displayName: string,
+  avatarUrl: string | null,
+  expiresAtUnixSeconds: number,
+];
+
+export type PinPosition = [
+  pinId: number,
+  lat: number,
+  lng: number,
+  accuracyM: number,
+  updatedAtUnixSeconds: number,
+];
+
+/** Changes to an open map. Rows are tuples, which keeps 200 moving pins near 0.5 KB/s. */
+export interface PinBatch {
+  subscriptionId: number;
+  details: PinDetails[];
+  positions: PinPosition[];
+  /** Pin ids. */
+  removed: number[];
+  /** Whether every current pin has been sent at least once. */
+  isComplete: boolean;
+}

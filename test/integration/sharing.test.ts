@@ -9,8 +9,11 @@ let server;
 beforeAll(async () => void (server = await startTestServer({ limits: NO_LIMITS })));
 afterAll(() => server.close());
 
+// Pins are rounded to five decimals.
+const matchPinAt = (metresNorth) => ({ lat: expect.closeTo(placeAt(metresNorth).lat, 4) });
+
 /** Ana shares for 15 minutes in Ben's group, and Ben has the map open. */
-async function sharingPair() {
+async function createSharingPair() {
   const [ana, ben] = await Promise.all([signIn(server, 'Ana'), signIn(server, 'Ben')]);
   const { id } = await createTestGroup(ben, [ana]);
   const gps = createFakeLocator();
@@ -19,16 +22,16 @@ async function sharingPair() {
     livePhone(server, ben),
   ]);
   phones.forEach((phone) => onTestFinished(phone.switchOff));
-  const [phone, { session }] = phones;
-  const board = session.createPinStore(id);
-  const pins = () => board.state.getState().pins;
-  board.follow();
+  const [phone, viewer] = phones;
+  const pinStore = viewer.session.createPinStore(id);
+  const pins = () => pinStore.state.getState().pins;
+  pinStore.subscribe();
 
   await phone.session.sharing.start(id, 15);
   gps.fixAt(0);
-  await expect.poll(pins).toMatchObject([placeAt(0)]);
+  await expect.poll(pins).toMatchObject([matchPinAt(0)]);
   expect(gps.hasTask).toBe(true);
-  return { ana, ben, id, gps, phone, pins };
+  return { ana, ben, id, gps, phone, viewer, pins };
 }
 
 /** Locks the phone, freezes its timers, and moves on both its clock and the server's. */
@@ -40,7 +43,7 @@ function pocket(phone, ms) {
 }
 
 test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone and the task stops', async () => {
-  const { id, gps, phone, pins } = await sharingPair();
+  const { id, gps, phone, pins } = await createSharingPair();
   pocket(phone, 16 * MINUTE);
   phone.traffic.requests.length = 0;
   gps.fixAt(500);
@@ -53,24 +56,24 @@ test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone an
 });
 
 test('a locked phone that has lost its socket still moves its pin', async () => {
-  const { gps, phone, pins } = await sharingPair();
+  const { gps, phone, pins } = await createSharingPair();
   pocket(phone, MINUTE);
   gps.fixAt(500);
-  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.connection.isOnline()).toBe(false);
 });
 
 test('a share goes on after the phone restarts', async () => {
-  const { gps, phone, pins } = await sharingPair();
+  const { gps, phone, pins } = await createSharingPair();
   gps.hasTask = false;
   await phone.launch();
   gps.fixAt(500);
-  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
   expect(gps.hasTask).toBe(true);
 });
 
 test('Stop with no network ends the task at once, and the pin when the network is back', async () => {
-  const { id, gps, phone, pins } = await sharingPair();
+  const { id, gps, phone, pins } = await createSharingPair();
   phone.link.cut();
   phone.session.sharing.stop(id);
   await waitUntil(() => !gps.hasTask);
@@ -86,11 +89,11 @@ test('Stop with no network ends the task at once, and the pin when the network i
 });
 
 test('stopping and at once starting again leaves the new share running', async () => {
-  const { id, gps, phone, pins } = await sharingPair();
+  const { id, gps, phone, pins } = await createSharingPair();
   phone.session.sharing.stop(id);
   gps.fixAt(500);
   await phone.session.sharing.start(id, 60);
-  await expect.poll(pins).toMatchObject([placeAt(500)]);
+  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.sharing.state.getState().shares).toMatchObject([{ minutes: 60 }]);
   expect(gps.hasTask).toBe(true);
 });
@@ -101,8 +104,17 @@ test.each([
   ['is removed', ({ ana, ben, id }) => ben.api.deleteMembership(id, ana.id)],
   ['stops on another phone', ({ ana, id }) => ana.api.stopShare(id)],
 ])('when the sharer %s, the task stops and the pin goes', async (_, end) => {
-  const pair = await sharingPair();
+  const pair = await createSharingPair();
   await end(pair);
   await expect.poll(() => pair.gps.hasTask).toBe(false);
   await expect.poll(pair.pins).toEqual([]);
+});
+
+test('an open map shows a move that it missed while offline', async () => {
+  const { id, phone, viewer, pins } = await createSharingPair();
+  viewer.link.cut();
+  await phone.session.api.updateSharedLocation(id, placeAt(500));
+  viewer.link.restore();
+  viewer.noticeNetworkChange();
+  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
 });

@@ -2,8 +2,7 @@ import { HOUR, SECOND } from '@farhail/protocol';
 import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
 import { App } from '../../mobile/App';
 import { phoneServices } from '../../mobile/services';
-import { placeAt } from '../support/memory/locator';
-import { grantShares } from '../support/memory/shares';
+import { createPinEmitter, grantShares } from '../support/memory/shares';
 import { createGroupFixture } from '../support/memory/environment';
 import { native } from './fakes/mapbox';
 
@@ -15,8 +14,10 @@ const button = (name, root = screen) => root.getByRole('button', { name });
 /** The whole app on Ana's phone, on the map of North, where Cy is sharing. */
 async function openMap(token) {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = token;
-  const { ana, cy, north, server, time, advanceTime } = await createGroupFixture();
+  const { ana, cy, server, time, advanceTime } = await createGroupFixture();
   grantShares(ana.link, server);
+  const emitBatch = createPinEmitter(ana.link);
+  await ana.reconnect();
   await renderAsync(
     <App services={{ ...phoneServices('https://127.0.0.1'), client: ana.client }} />,
   );
@@ -24,14 +25,9 @@ async function openMap(token) {
   await fireEventAsync.press(button('Open map'));
   const layout = { width: 390, height: 560 };
   await fireEventAsync(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout } });
-  server.to(ana.id)('location', {
-    ...placeAt(0),
-    userId: cy,
-    conversationId: north,
-    person: server.accounts.get(cy),
-    updatedAt: server.timestamp(),
-    expiresAt: new Date(time.now() + HOUR).toISOString(),
-  });
+  const details = [[0, cy, 'Cy', null, (time.now() + HOUR) / SECOND]];
+  const positions = [[0, 47, 11, 5, time.now() / SECOND]];
+  await act(async () => emitBatch({ details, positions }));
   await act(() => advanceTime(SECOND));
 }
 

@@ -99,7 +99,7 @@ test('someone removed while connected gets no further clip, pin or link, and can
     conversationId: id,
     reason: 'removed',
   });
-  expect(await ana.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
+  expect(await ben.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
 
   const afterwards = await eventsDuring(ben, async () => {
     await ana.ask('member.speaking', { conversationId: id, speaking: true });

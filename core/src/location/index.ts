@@ -1,4 +1,5 @@
 export { clustersOf, type Cluster } from './clusters';
 export * from './geometry';
+export { isRoughFix, type OwnFix } from './locationTracker';
 export type { Pin } from './pins';
 export type { OwnShare } from './sharing';

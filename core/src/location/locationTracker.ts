@@ -1,9 +1,13 @@
-import { ApiError, SECOND, type LocationFix, type Position } from '@farhail/protocol';
+import { ApiError, MINUTE, SECOND, type LocationFix } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Disposer, Device, Permission } from '../device';
 import type { Scheduler } from '../time/scheduler';
 
-const LOCATE_WITHIN_MS = 20 * SECOND;
+const LOCATE_TIMEOUT_MS = 20 * SECOND;
+// Satellite and Wi-Fi fixes are more accurate than this, and cell tower fixes less.
+const MAX_PRECISE_ACCURACY_M = 100;
+/** For this long, a precise fix is not replaced by a rough one. */
+const PRECISE_FIX_TTL_MS = 2 * MINUTE;
 
 export interface OwnFix extends Omit<LocationFix, 'ageMs'> {
   /** By the scheduler's clock. */
@@ -12,12 +16,20 @@ export interface OwnFix extends Omit<LocationFix, 'ageMs'> {
 
 export type LocationTracker = Awaited<ReturnType<typeof openLocationTracker>>;
 
-export const notLocated = () =>
+export const createNoPositionError = () =>
   new ApiError('unavailable', 'Your phone can’t tell where you are. Check that location is on.');
 
-/** Where this phone is, and whether the app may know. Nothing here leaves the phone. */
+export const isRoughFix = ({ accuracyM }: Pick<LocationFix, 'accuracyM'>): boolean =>
+  accuracyM > MAX_PRECISE_ACCURACY_M;
+
+function shouldReplaceFix(current: OwnFix, next: OwnFix): boolean {
+  const isDowngrade = isRoughFix(next) && !isRoughFix(current);
+  return next.takenAt - current.takenAt >= (isDowngrade ? PRECISE_FIX_TTL_MS : 0);
+}
+
+/** Tracks this phone's position and the location permission. It sends nothing to the server. */
 export async function openLocationTracker({
-  device: { locator, lifecycle },
+  device: { locator, lifecycle, logger },
   scheduler,
 }: {
   device: Device;
@@ -30,26 +42,29 @@ export async function openLocationTracker({
   }));
   const isAllowed = () => state.getState().permission === 'granted';
 
-  function accept({ ageMs, ...place }: LocationFix) {
-    const takenAt = scheduler.now() - Math.max(0, ageMs);
-    const known = state.getState().fix;
-    if (!known || known.takenAt <= takenAt) state.setState({ fix: { ...place, takenAt } });
+  /** Returns the fix that is current afterwards. */
+  function recordFix({ ageMs, ...position }: LocationFix): OwnFix {
+    const fix = { ...position, takenAt: scheduler.now() - Math.max(0, ageMs) };
+    const currentFix = state.getState().fix;
+    if (currentFix && !shouldReplaceFix(currentFix, fix)) return currentFix;
+    state.setState({ fix });
+    return fix;
   }
 
   const setPermission = (permission: Permission) =>
     state.setState(permission === 'granted' ? { permission } : { permission, fix: null });
 
-  /** Prompts if it has to, and tells whether location is allowed. */
-  async function ask() {
+  /** Prompts if necessary, and returns whether location is allowed. */
+  async function requestPermission() {
     if (!isAllowed()) setPermission(await locator.requestAccess());
     return isAllowed();
   }
 
   const subscriptions = [
     locator.onFix((fix) => {
-      // First, so that a share whose time ran out on frozen timers never gets this fix.
+      // Runs first, so that a share that expired on frozen timers never gets this fix.
       scheduler.tick();
-      accept(fix);
+      recordFix(fix);
     }),
     lifecycle.onVisibleChange((visible) => {
       if (visible) void locator.permission().then(setPermission);
@@ -59,22 +74,26 @@ export async function openLocationTracker({
   return {
     state,
     isAllowed,
-    ask,
-    /** Keeps `fix` fresh while a map is open. It needs the permission. */
+    requestPermission,
+    /** Keeps `fix` up to date while the app is in the foreground. Requires the permission. */
     watch: (): Disposer => locator.watch(),
 
-    async locate(): Promise<Position> {
-      if (!(await ask()))
+    async locate(): Promise<OwnFix> {
+      if (!(await requestPermission()))
         throw new ApiError('forbidden', 'Location is blocked. Allow it in your phone’s settings.');
       const fix = await new Promise<LocationFix>((resolve, reject) => {
-        const giveUp = () => reject(notLocated());
-        const cancel = scheduler.after(LOCATE_WITHIN_MS, giveUp);
-        void locator.locate().then(resolve, giveUp).finally(cancel);
+        const cancelTimeout = scheduler.after(LOCATE_TIMEOUT_MS, () =>
+          reject(createNoPositionError()),
+        );
+        const handleError = (error: unknown) => {
+          logger.error('Position request failed', { error });
+          reject(createNoPositionError());
+        };
+        void locator.locate().then(resolve, handleError).finally(cancelTimeout);
       });
-      accept(fix);
-      return fix;
+      return recordFix(fix);
     },
 
-    close: () => subscriptions.forEach((cancel) => cancel()),
+    close: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

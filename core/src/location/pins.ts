@@ -1,17 +1,32 @@
-import { SECOND, SHARING, type LocationShare } from '@farhail/protocol';
+import {
+  ApiError,
+  SECOND,
+  SHARING,
+  type PinBatch,
+  type PinDetails,
+  type PinPosition,
+  type Position,
+} from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Disposer } from '../device';
-import type { Api } from '../net/api';
+import type { Device, Disposer } from '../device';
 import type { Connection } from '../net/connection';
+import { NetworkError } from '../net/transport';
 import type { Scheduler } from '../time/scheduler';
 
-// A full group on the move sends over 30 fixes a second, and the map redraws once for all of them.
-const GATHER_MS = SECOND / 2;
-const AGES_EVERY_MS = 10 * SECOND;
+const AGE_UPDATE_INTERVAL_MS = 10 * SECOND;
 
-type Located = { [Field in keyof LocationShare]: NonNullable<LocationShare[Field]> };
+interface PinData extends Position {
+  userId: string;
+  displayName: string;
+  avatarUrl: string | null;
+  accuracyM: number;
+  /** Unix milliseconds by the server's clock, like `expiresAt`. */
+  updatedAt: number;
+  expiresAt: number;
+}
 
-export interface Pin extends Located {
+export interface Pin extends PinData {
+  conversationId: string;
   ageMs: number;
   isStale: boolean;
 }
@@ -21,97 +36,112 @@ export interface PinsState {
   status: 'loading' | 'live' | 'failed';
 }
 
+interface Subscription {
+  id: number;
+  /** By pin id, like `positions`. */
+  details: Map<number, PinDetails>;
+  positions: Map<number, PinPosition>;
+}
+
 interface Dependencies {
-  api: Api;
+  device: Device;
   connection: Connection;
   scheduler: Scheduler;
 }
 
-const isLocated = (share: LocationShare): share is Located => share.updatedAt !== null;
+let nextSubscriptionId = 0;
 
-/** Everyone who is sharing in one conversation, kept current from `follow` until it is cancelled. */
-export function createPins({ api, connection, scheduler }: Dependencies, conversationId: string) {
+function decodePins({ details, positions }: Subscription): PinData[] {
+  return [...details.values()].flatMap(([pinId, userId, displayName, avatarUrl, expirySeconds]) => {
+    const position = positions.get(pinId);
+    if (!position) return [];
+    const [, lat, lng, accuracyM, updateSeconds] = position;
+    const times = { updatedAt: updateSeconds * SECOND, expiresAt: expirySeconds * SECOND };
+    return { userId, displayName, avatarUrl, lat, lng, accuracyM, ...times };
+  });
+}
+
+/** The pins of one conversation. They are received only while subscribed and the app is visible. */
+export function createPins(
+  { device, connection, scheduler }: Dependencies,
+  conversationId: string,
+) {
   const state = createStore<PinsState>(() => ({ pins: [], status: 'loading' }));
-  const redraw = scheduler.createTimer(publish);
-  /** By user, the end that their stopped share would have had. */
-  const stopped = new Map<string, string | undefined>();
-  let shares = new Map<string, LocationShare>();
-  /** What the socket has said since the list was asked for, to be laid over that list. */
-  let sinceAsked: (() => void)[] | null = null;
-  let isGathering = false;
+  const ageTimer = scheduler.createTimer(() => publishPins(state.getState().pins));
+  let subscription: Subscription | null = null;
 
-  function publish(status = state.getState().status) {
+  function publishPins(pinData: PinData[], status = state.getState().status) {
     const now = scheduler.serverNow();
-    const leftMs = ({ expiresAt }: LocationShare) => Date.parse(expiresAt) - now;
-    const pins = [...shares.values()].filter(isLocated).flatMap((share) => {
-      const ageMs = now - Date.parse(share.updatedAt);
-      return leftMs(share) > 0 ? [{ ...share, ageMs, isStale: ageMs > SHARING.staleAfterMs }] : [];
-    });
-    isGathering = false;
-    redraw.set(Math.min(AGES_EVERY_MS, ...pins.map(leftMs)));
+    const pins = pinData
+      .filter(({ expiresAt }) => expiresAt > now)
+      .map((pin) => {
+        const ageMs = now - pin.updatedAt;
+        return { ...pin, conversationId, ageMs, isStale: ageMs > SHARING.staleAfterMs };
+      });
+    ageTimer.set(Math.min(AGE_UPDATE_INTERVAL_MS, ...pins.map(({ expiresAt }) => expiresAt - now)));
     state.setState({ pins, status });
   }
 
-  async function load() {
-    const changes: (() => void)[] = (sinceAsked = []);
-    const page = await api.shares(conversationId).catch(() => null);
-    if (sinceAsked !== changes) return;
-    sinceAsked = null;
-    if (page) {
-      shares = new Map(page.items.map((share) => [share.userId, share]));
-      changes.forEach((change) => change());
+  function applyBatch(batch: PinBatch, acknowledge: () => void) {
+    if (batch.subscriptionId !== subscription?.id) return;
+    acknowledge();
+    const { details, positions } = subscription;
+    for (const row of batch.details) details.set(row[0], row);
+    for (const row of batch.positions) positions.set(row[0], row);
+    for (const pinId of batch.removed) {
+      details.delete(pinId);
+      positions.delete(pinId);
     }
-    publish(page ? 'live' : 'failed');
+
+    const receivedPins = decodePins(subscription);
+    const { pins, status } = state.getState();
+    if (batch.isComplete || status === 'live') return publishPins(receivedPins, 'live');
+    // The previous subscription's pins stay on the map until this one has loaded.
+    const receivedUserIds = new Set(receivedPins.map(({ userId }) => userId));
+    publishPins([...receivedPins, ...pins.filter(({ userId }) => !receivedUserIds.has(userId))]);
   }
 
-  function apply(change: () => void) {
-    change();
-    sinceAsked?.push(change);
-    if (!isGathering) redraw.set(GATHER_MS);
-    isGathering = true;
+  function closeSubscription() {
+    if (subscription) connection.emit('map.close', { subscriptionId: subscription.id });
+    subscription = null;
+    ageTimer.clear();
   }
 
-  function move(share: LocationShare) {
-    const { userId, expiresAt, updatedAt } = share;
-    if (stopped.get(userId) === expiresAt) {
-      // Either a last fix that the stop overtook, or a lifted block. Only the server knows which.
-      stopped.delete(userId);
-      return void load();
+  async function renewSubscription() {
+    closeSubscription();
+    if (!device.lifecycle.isVisible()) return;
+    const isOffline = connection.state.getState().link === 'offline';
+    publishPins(state.getState().pins, isOffline ? 'failed' : 'loading');
+    if (!connection.isOnline()) return;
+
+    const subscriptionId = nextSubscriptionId++;
+    subscription = { id: subscriptionId, details: new Map(), positions: new Map() };
+    try {
+      await connection.ask('map.open', { conversationId, subscriptionId });
+    } catch (error) {
+      if (!(error instanceof NetworkError || error instanceof ApiError))
+        device.logger.error('Map subscription failed', { error });
+      if (subscription?.id === subscriptionId) state.setState({ status: 'failed' });
     }
-    apply(() => {
-      if ((shares.get(userId)?.updatedAt ?? '') <= (updatedAt ?? '')) shares.set(userId, share);
-    });
-  }
-
-  function remove(userId: string) {
-    stopped.set(userId, shares.get(userId)?.expiresAt);
-    apply(() => shares.delete(userId));
-  }
-
-  function removeAllPins() {
-    for (const { userId, expiresAt } of shares.values()) stopped.set(userId, expiresAt);
-    apply(() => shares.clear());
   }
 
   return {
     state,
-    reload: load,
 
-    follow(): Disposer {
-      const isHere = (event: { conversationId: string }) => event.conversationId === conversationId;
-      const subscriptions = [
-        connection.on('location', (share) => isHere(share) && move(share)),
-        connection.on('location.ended', (ended) => isHere(ended) && remove(ended.userId)),
-        connection.on('location.cleared', (event) => isHere(event) && removeAllPins()),
-        connection.on('welcome', () => void load()),
-        connection.on('resync', () => void load()),
-        redraw.clear,
+    async reload() {
+      connection.connect();
+      await renewSubscription();
+    },
+
+    subscribe(): Disposer {
+      const disposers = [
+        connection.on('location', applyBatch),
+        connection.state.subscribe(() => void renewSubscription()),
+        device.lifecycle.onVisibleChange(() => void renewSubscription()),
+        closeSubscription,
       ];
-      void load();
-      return () => {
-        sinceAsked = null;
-        subscriptions.forEach((cancel) => cancel());
-      };
+      void renewSubscription();
+      return () => disposers.forEach((dispose) => dispose());
     },
   };
 }

@@ -9,7 +9,7 @@ import type { RecordStore } from '../storage/records';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { computeBackoffMs } from '../time/backoff';
 import { startLocationReporter, type LocationReporterDependencies } from './locationReporter';
-import { notLocated } from './locationTracker';
+import { createNoPositionError } from './locationTracker';
 
 const OwnShare = ShareRequest.extend({
   conversationId: Id,
@@ -171,7 +171,7 @@ export async function openSharing(parts: Dependencies) {
 
     /** Does nothing if the user refuses the permission. Starting again sets a new end. */
     async start(conversationId: string, minutes: OwnShare['minutes']) {
-      if (!(await locationTracker.ask())) return;
+      if (!(await locationTracker.requestPermission())) return;
       await onServer(async () => {
         const wasRunning = running.has(conversationId);
         const { expiresAt } = await api.startShare(conversationId, { minutes });
@@ -182,7 +182,7 @@ export async function openSharing(parts: Dependencies) {
       });
       await alignTask().catch(() => {
         stop(conversationId);
-        throw notLocated();
+        throw createNoPositionError();
       });
     },
 

@@ -1,11 +1,11 @@
-import type { Pin } from '@farhail/core';
+import { isRoughFix, type OwnFix, type Pin } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useStillPress } from '../../hooks/useMapTalk/useStillPress';
 import { shortName } from '../../utils/conversationWords';
-import { pinAge, shortSpan } from '../../utils/mapWords';
+import { distance, formatRoughPosition, pinAge, shortSpan } from '../../utils/mapWords';
 import { monogramOf } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
 import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
@@ -13,7 +13,13 @@ import { MARKER_BOX } from './canvas';
 
 const BOX = { width: MARKER_BOX.width, height: MARKER_BOX.height };
 
-function Mark({ name, age, children }: { name?: string; age?: string; children: ReactNode }) {
+const formatAccuracy = (fix: Pin | OwnFix) =>
+  isRoughFix(fix) ? `±${distance(fix.accuracyM)}` : undefined;
+
+const formatPinDetail = (pin: Pin) =>
+  pin.isStale ? `${shortSpan(pin.ageMs)} ago` : formatAccuracy(pin);
+
+function Mark({ name, detail, children }: { name?: string; detail?: string; children: ReactNode }) {
   return (
     <View pointerEvents="box-none" className="items-center" style={BOX}>
       {children}
@@ -22,9 +28,9 @@ function Mark({ name, age, children }: { name?: string; age?: string; children: 
           <Text variant="tag" tight numberOfLines={1} className="max-w-[72px]">
             {shortName(name)}
           </Text>
-          {!!age && (
+          {!!detail && (
             <Text variant="caption" tone="inkSoft" tight>
-              {age}
+              {detail}
             </Text>
           )}
         </View>
@@ -42,19 +48,20 @@ function Disc({ className, children }: { className: string; children: ReactNode 
 }
 
 function Face({ pins }: { pins: [Pin, ...Pin[]] }) {
-  const [{ person }] = pins;
+  const [{ displayName, avatarUrl }] = pins;
+  const isRough = pins.every(isRoughFix);
   const isStale = pins.every((pin) => pin.isStale);
   if (pins.length === 1 && !isStale) {
     return (
-      <Disc className="border-page bg-page">
-        <Avatar name={person.displayName} url={person.avatarUrl} size={40} />
+      <Disc className={`bg-page ${isRough ? 'border-dashed border-inkSoft' : 'border-page'}`}>
+        <Avatar name={displayName} url={avatarUrl} size={isRough ? 32 : 40} />
       </Disc>
     );
   }
   return (
     <Disc className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
       <Text variant="label" tone={isStale ? 'inkSoft' : 'inkBlue'} allowFontScaling={false}>
-        {pins.length > 1 ? pins.length : monogramOf(person.displayName)}
+        {pins.length > 1 ? pins.length : monogramOf(displayName)}
       </Text>
     </Disc>
   );
@@ -68,13 +75,14 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
     pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
   );
   const press = useStillPress(onPress);
-  const name = only?.person.displayName;
+  const name = only?.displayName;
   return (
-    <Mark name={name} age={only?.isStale ? `${shortSpan(only.ageMs)} ago` : undefined}>
+    <Mark name={name} detail={only && formatPinDetail(only)}>
       <BasePressable
         aria-label={spoken(
           name ?? counted(pins.length, 'person', 'people'),
           only?.isStale && `last seen ${pinAge(only)}`,
+          only && isRoughFix(only) && formatRoughPosition(only),
           isTalking && 'talking',
         )}
         {...press}
@@ -87,13 +95,14 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
   );
 }
 
-export function OwnDot() {
+export function OwnDot({ fix }: { fix: OwnFix }) {
+  const isRough = isRoughFix(fix);
   return (
-    <Mark>
+    <Mark name={isRough ? 'You' : undefined} detail={formatAccuracy(fix)}>
       <View
         accessible
         role="img"
-        aria-label="You are here"
+        aria-label={spoken('You are here', isRough && formatRoughPosition(fix))}
         className="size-11 items-center justify-center"
       >
         <View className="absolute inset-0 rounded-full bg-fillBlue opacity-20" />
@@ -106,7 +115,7 @@ export function OwnDot() {
 /** The position in a location message. */
 export function PlaceMark({ senderName, when }: { senderName: string; when: string }) {
   return (
-    <Mark name={senderName} age={when}>
+    <Mark name={senderName} detail={when}>
       <View accessible role="img" aria-label={spoken(`Location from ${senderName}`, when)}>
         <Disc className="border-page bg-fillGreen">
           <Icon name="place" tone="white" />

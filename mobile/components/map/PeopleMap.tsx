@@ -4,10 +4,10 @@ import {
   viewOfAll,
   ZOOM,
   type Cluster,
+  type OwnFix,
   type Pin,
   type Size,
 } from '@farhail/core';
-import type { Position } from '@farhail/protocol';
 import { Suspense, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
@@ -25,7 +25,7 @@ const CLUSTER_RADIUS = 60;
 interface Props {
   size: Size;
   pins: Pin[];
-  own: Position | null;
+  own: OwnFix | null;
   place?: SentPlace;
 }
 
@@ -65,7 +65,7 @@ export function PeopleMap({ size, pins, own, place }: Props) {
     height: size.height + 2 * MARKER_BOX.width,
   };
   const markers: Marker[] = [
-    ...(own ? [{ ...own, id: 'own', content: <OwnDot /> }] : []),
+    ...(own ? [{ ...own, id: 'own', content: <OwnDot fix={own} /> }] : []),
     ...people.filter((marker) => isInView(marker, view, reach)),
     ...(place ? [{ ...place, id: 'place', content: <PlaceMark {...place} /> }] : []),
   ];

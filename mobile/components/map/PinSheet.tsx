@@ -1,7 +1,7 @@
-import { metresBetween, type Pin } from '@farhail/core';
+import { isRoughFix, metresBetween, type Pin } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import { memo } from 'react';
-import { distance, pinAge } from '../../utils/mapWords';
+import { distance, formatRoughPosition, pinAge } from '../../utils/mapWords';
 import { counted, dotted } from '../../utils/words';
 import { Avatar, Row, Sheet } from '../base';
 
@@ -23,9 +23,13 @@ export function PinSheet({ pins, own, onClose }: Props) {
       {pins.map((pin) => (
         <PinRow
           key={pin.userId}
-          name={pin.person.displayName}
-          url={pin.person.avatarUrl}
-          detail={dotted(own && `${distance(metresBetween(own, pin))} away`, `Seen ${pinAge(pin)}`)}
+          name={pin.displayName}
+          url={pin.avatarUrl}
+          detail={dotted(
+            own && `${distance(metresBetween(own, pin))} away`,
+            `Seen ${pinAge(pin)}`,
+            isRoughFix(pin) && formatRoughPosition(pin),
+          )}
         />
       ))}
     </Sheet>

@@ -10,7 +10,7 @@ export function useMapTalk(conversationId: string) {
   const { pins, status } = useStore(board.state);
   const { fix, permission } = useStore(locationTracker.state);
 
-  useFocusEffect(board.follow);
+  useFocusEffect(board.subscribe);
   useFocusEffect(
     useCallback(
       () => (permission === 'granted' ? locationTracker.watch() : undefined),

@@ -1,9 +1,15 @@
-import { MINUTE, ApiError, type LocationShare, type LocationUpdate } from '@farhail/protocol';
-import { and, eq, gt, lte, not, type SQL } from 'drizzle-orm';
+import {
+  MINUTE,
+  ApiError,
+  type AccountShare,
+  type LocationShare,
+  type LocationUpdate,
+} from '@farhail/protocol';
+import { and, eq, gt, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
 import type { QueryContext, Services } from '../services';
-import { getMemberIds } from './recipients';
 import { commit, lockPeople, type Change } from './change';
 import { lockConversation, requireSender } from './guard';
 import { personColumns, toPerson } from './people';
@@ -15,7 +21,7 @@ type ShareKey = Pick<ShareRow, 'conversationId' | 'userId'>;
 export const isShare = ({ conversationId, userId }: ShareKey) =>
   and(eq(shares.conversationId, conversationId), eq(shares.userId, userId));
 
-const isLive = () => gt(shares.expiresAt, new Date());
+export const isShareLive = () => gt(shares.expiresAt, new Date());
 const hasExpired = () => lte(shares.expiresAt, new Date());
 
 /** Those of these live shares that the viewer may see: in their conversations, and past no block. */
@@ -32,7 +38,7 @@ export async function sharesSeenBy(
     .where(
       and(
         which,
-        isLive(),
+        isShareLive(),
         eq(memberships.userId, viewerId),
         not(eitherHasBlocked(viewerId, shares.userId)),
       ),
@@ -45,14 +51,21 @@ export async function sharesSeenBy(
   }));
 }
 
-const viewersOf = (db: Database, { conversationId, userId }: ShareKey) =>
-  getMemberIds(db, conversationId, not(eitherHasBlocked(userId, memberships.userId)));
+const selectAccountShares = prepared((db, userId, now) =>
+  db
+    .select()
+    .from(shares)
+    .where(and(eq(shares.userId, userId), gt(shares.expiresAt, now))),
+);
 
-async function announceShare(change: Change, key: ShareKey) {
-  const [share] = await sharesSeenBy(change, key.userId, isShare(key));
-  if (!share) throw shareEnded();
-  change.notify(await viewersOf(change.db, key), 'location', share);
-  return share;
+/** Returns the live shares of all of the caller's phones. */
+export async function getAccountShares(db: Database, caller: Caller): Promise<AccountShare[]> {
+  const rows = await selectAccountShares(db, caller.userId, new Date());
+  return rows.map(({ conversationId, expiresAt, sessionId }) => ({
+    conversationId,
+    expiresAt: expiresAt.toISOString(),
+    isCurrentSession: sessionId === caller.sessionId,
+  }));
 }
 
 const shareEnded = () =>
@@ -83,35 +96,32 @@ export async function openShare(
     .insert(shares)
     .values({ ...key, ...terms })
     .onConflictDoUpdate({ target: [shares.conversationId, shares.userId], set: terms });
-  return announceShare(change, key);
+  const [share] = await sharesSeenBy(change, userId, isShare(key));
+  if (!share) throw shareEnded();
+  change.notify([userId], 'location.started', { conversationId });
+  return share;
 }
 
-/** Locks only the share, so that a map full of moving pins never holds up a clip. */
-export function recordFix(
-  services: Services,
+/** Locks only the share's row, so that fixes never delay a clip. Open maps read it from there. */
+export async function recordFix(
+  { db }: Services,
   { userId, sessionId }: Caller,
   { conversationId, ageMs, ...position }: LocationUpdate,
 ) {
-  const key = { conversationId, userId };
   const updatedAt = new Date(Date.now() - ageMs);
-  return commit(services, async (change) => {
-    const { db } = change;
-    const [share] = await db
-      .select()
-      .from(shares)
-      .where(and(isShare(key), eq(shares.sessionId, sessionId), isLive()))
-      .for('update');
-    if (!share) {
-      await requireSender(db, conversationId, userId);
-      throw shareEnded();
-    }
-    if (share.updatedAt && share.updatedAt > updatedAt) return;
-    await db
-      .update(shares)
-      .set({ ...position, updatedAt })
-      .where(isShare(key));
-    await announceShare(change, key);
-  });
+  const isCallersShare = and(
+    isShare({ conversationId, userId }),
+    eq(shares.sessionId, sessionId),
+    isShareLive(),
+  );
+  const isNewestFix = or(isNull(shares.updatedAt), lte(shares.updatedAt, updatedAt));
+  const { rowCount } = await db
+    .update(shares)
+    .set({ ...position, updatedAt })
+    .where(and(isCallersShare, isNewestFix));
+  if (rowCount || (await db.$count(shares, isCallersShare))) return;
+  await requireSender(db, conversationId, userId);
+  throw shareEnded();
 }
 
 export async function endShares({ db, notify }: Change, which: SQL | undefined) {
@@ -119,13 +129,17 @@ export async function endShares({ db, notify }: Change, which: SQL | undefined) 
     .delete(shares)
     .where(which)
     .returning({ conversationId: shares.conversationId, userId: shares.userId });
-  for (const key of ended) notify(await viewersOf(db, key), 'location.ended', key);
+  for (const key of ended) notify([key.userId], 'location.ended', key);
 }
 
-/** Emits one event per member, where `endShares` would emit one per member for each share. */
+/** Ends every share of a group that turns public, with an event that tells each sharer why. */
 export async function endAllShares({ db, notify }: Change, conversationId: string) {
-  await db.delete(shares).where(eq(shares.conversationId, conversationId));
-  notify(await getMemberIds(db, conversationId), 'location.cleared', { conversationId });
+  const ended = await db
+    .delete(shares)
+    .where(eq(shares.conversationId, conversationId))
+    .returning({ userId: shares.userId });
+  const sharerIds = ended.map(({ userId }) => userId);
+  notify(sharerIds, 'location.cleared', { conversationId });
 }
 
 /** Whichever server deletes a share is the one that announces its end. */

@@ -1,3 +1,4 @@
+import { listAccountShares } from '../controllers/shares/listAccountShares';
 import { listShares } from '../controllers/shares/listShares';
 import { updateSharedLocation } from '../controllers/shares/updateSharedLocation';
 import { startShare } from '../controllers/shares/startShare';
@@ -5,6 +6,7 @@ import { stopShare } from '../controllers/shares/stopShare';
 import type { Route } from './route';
 
 export const shareRoutes: Route[] = [
+  ['get', '/me/shares', listAccountShares],
   ['get', '/conversations/:id/shares', listShares],
   ['post', '/conversations/:id/shares', startShare],
   ['patch', '/conversations/:id/shares', updateSharedLocation],

@@ -188,6 +188,7 @@ const TABLE = [
     ({ people }) => ({ params: { userId: people.blocked.id } }),
   ],
 
+  ['GET /me/shares', ANY_ACCOUNT, nothing],
   ['GET /conversations/:id/shares', MEMBERS, inGroup()],
   ['POST /conversations/:id/shares', MEMBERS, inGroup({ minutes: 60 })],
   ['PATCH /conversations/:id/shares', MEMBERS, inGroup(FIX)],
@@ -242,6 +243,8 @@ const TABLE = [
   ['member.speaking', MEMBERS, aboutGroup({ speaking: false })],
   ['visibility', ANY_ACCOUNT, () => ({ body: { visible: true } })],
   ['location.update', MEMBERS, aboutGroup(FIX)],
+  ['map.open', MEMBERS, aboutGroup({ subscriptionId: 1 })],
+  ['map.close', ANY_ACCOUNT, () => ({ body: { subscriptionId: 1 } })],
 ];
 
 export const ROWS = TABLE.map(([name, expected, use]) => ({

@@ -17,6 +17,8 @@ export function createFakeLocator() {
     hasTask: false,
     fixAt: (metresNorth: number, ageMs = 0) =>
       events.emit('fix', { ...placeAt(metresNorth), ageMs }),
+    emitRoughFix: (metresNorth: number) =>
+      events.emit('fix', { ...placeAt(metresNorth), accuracyM: 3000, ageMs: 0 }),
 
     locator: {
       permission: async () => gps.permission,

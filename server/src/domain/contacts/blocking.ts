@@ -1,10 +1,9 @@
 import { ApiError } from '@farhail/protocol';
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { blocks, contacts, memberships, messages, shares } from '../../db/schema';
+import { blocks, contacts, memberships, messages } from '../../db/schema';
 import { lockPeople, type Change } from '../change';
 import { blockedIdsOf, isContactRowOf } from '../relations';
-import { sharesSeenBy } from '../shares';
 import { isListedFor } from './contactList';
 import { cutTie } from './ties';
 
@@ -14,29 +13,13 @@ const isBlock = (blockerId: string, blockedId: string) =>
 export const isBlocking = async (db: Database, blockerId: string, blockedId: string) =>
   (await db.$count(blocks, isBlock(blockerId, blockedId))) > 0;
 
-/** The pins that each of two people sees of the other. */
-async function pinsBetween(change: Change, one: string, other: string) {
-  // A fix that is on its way goes out first, or it would bring a hidden pin back.
-  await change.db
-    .select()
-    .from(shares)
-    .where(inArray(shares.userId, [one, other]))
-    .for('share');
-  const seenBy = async (viewerId: string, sharerId: string) =>
-    (await sharesSeenBy(change, viewerId, eq(shares.userId, sharerId))).map((share) => ({
-      viewerId,
-      share,
-    }));
-  return [...(await seenBy(one, other)), ...(await seenBy(other, one))];
-}
-
 async function announceBlocks({ db, notify }: Change, blockerId: string) {
   notify([blockerId], 'blocks.changed', { blockedIds: await blockedIdsOf(db, blockerId) });
 }
 
 /** To the blocked person this looks like a removed contact, a declined request or a stopped share. */
 export async function imposeBlock(change: Change, blockerId: string, blockedId: string) {
-  const { db, notify } = change;
+  const { db } = change;
   if (blockedId === blockerId) throw new ApiError('invalid', 'You cannot block yourself.');
   const existing = await lockPeople(change, blockerId, [blockedId]);
   if (!existing.has(blockedId)) throw new ApiError('not_found', 'This account no longer exists.');
@@ -46,11 +29,6 @@ export async function imposeBlock(change: Change, blockerId: string, blockedId: 
     .from(contacts)
     .where(and(isContactRowOf(blockerId, blockedId), isListedFor(blockerId)));
   if (tie) await cutTie(change, tie);
-  for (const { viewerId, share } of await pinsBetween(change, blockerId, blockedId))
-    notify([viewerId], 'location.ended', {
-      conversationId: share.conversationId,
-      userId: share.userId,
-    });
   await db.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
   await announceBlocks(change, blockerId);
 }
@@ -84,6 +62,4 @@ export async function liftBlock(change: Change, blockerId: string, blockedId: st
   if (!block) return;
   await excludeFromUnread(change, block);
   await announceBlocks(change, blockerId);
-  for (const { viewerId, share } of await pinsBetween(change, blockerId, blockedId))
-    change.notify([viewerId], 'location', share);
 }

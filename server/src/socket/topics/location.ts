@@ -2,7 +2,7 @@ import { LocationUpdate, SECOND } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { shares } from '../../db/schema';
 import { commit } from '../../domain/change';
-import { endExpiredShares, endShares, recordFix } from '../../domain/shares';
+import { endExpiredShares, endShares, getAccountShares, recordFix } from '../../domain/shares';
 import { listener, type Topic } from '../topic';
 
 export const locationTopic: Topic = {
@@ -15,6 +15,11 @@ export const locationTopic: Topic = {
   },
 
   afterStart: (services) => services.tasks.repeat(SECOND, () => endExpiredShares(services)),
+
+  async afterWelcome({ caller, socket }, { db }) {
+    for (const { conversationId, isCurrentSession } of await getAccountShares(db, caller))
+      if (!isCurrentSession) socket.emit('location.started', { conversationId });
+  },
 
   beforeSignOut: ({ sessionId }, services) =>
     commit(services, (change) => endShares(change, eq(shares.sessionId, sessionId))),
