@@ -17,7 +17,7 @@ interface Tab {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const tabs: Tab[] = [
     { name: 'Talk', icon: 'mic' },
-    { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countOf: 'unread message' },
+    { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countOf: 'unread item' },
     { name: 'Contacts', icon: 'people', count: useRequestCount(), countOf: 'request' },
     { name: 'Settings', icon: 'settings' },
   ];

@@ -1,12 +1,18 @@
 import type { LocalMessage } from '@farhail/core';
+import { SECOND } from '@farhail/protocol';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useOffline } from '../../hooks/useOffline';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatDayLabel, formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
 import { Avatar, Icon, IconButton, Pill, Text } from '../base';
 import { BUBBLES } from './bubbles';
+
+// Longer than a normal send, so that Delete does not flash under every message.
+const STALLED_SEND_DELAY_MS = 2 * SECOND;
 
 interface Props extends Omit<TimelineRow, 'key'> {
   inGroup: boolean;
@@ -73,16 +79,44 @@ function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
           <Content message={message} isOwn onMore={onMore} />
         </View>
       </View>
-      {message.status === 'failed' ? (
-        <View className="w-full flex-row items-center justify-end gap-2">
-          <Text variant="caption" tone="inkRed" className="shrink text-right">
-            Not sent. {message.failure}
-          </Text>
-          <Pill label="Delete" kind="second" size="row" onPress={() => onDelete(message)} />
-        </View>
-      ) : (
+      {message.status === 'sent' ? (
         endsRun && <RunFoot message={message} />
+      ) : (
+        <UnsentFooter
+          key={message.clientId}
+          message={message}
+          endsRun={endsRun}
+          onDelete={onDelete}
+        />
       )}
+    </View>
+  );
+}
+
+function UnsentFooter({
+  message,
+  endsRun,
+  onDelete,
+}: Pick<Props, 'message' | 'endsRun' | 'onDelete'>) {
+  const isOffline = useOffline();
+  const isStalled = useHasElapsed(STALLED_SEND_DELAY_MS) || isOffline;
+  const hasFailed = message.status === 'failed';
+  // While it uploads, a photo or video has its own cancel button.
+  const hasCancelButton = message.kind === 'photo' || message.kind === 'video';
+  const showsDelete = hasFailed || (isStalled && !hasCancelButton);
+  if (!showsDelete) return endsRun && <RunFoot message={message} />;
+  return (
+    <View className="w-full flex-row items-center justify-end gap-2">
+      <Text variant="caption" tone={hasFailed ? 'inkRed' : 'inkSoft'} className="shrink text-right">
+        {hasFailed ? `Not sent. ${message.failure}` : 'Sending'}
+      </Text>
+      <Pill
+        label="Delete"
+        aria-label="Delete unsent message"
+        kind="second"
+        size="row"
+        onPress={() => onDelete(message)}
+      />
     </View>
   );
 }
