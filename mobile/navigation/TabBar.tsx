@@ -11,14 +11,14 @@ interface Tab {
   name: keyof TabRoutes;
   icon: IconName;
   count?: number;
-  countOf?: string;
+  countNoun?: string;
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const tabs: Tab[] = [
     { name: 'Talk', icon: 'mic' },
-    { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countOf: 'unread item' },
-    { name: 'Contacts', icon: 'people', count: useRequestCount(), countOf: 'request' },
+    { name: 'Conversations', icon: 'forum', count: useUnreadTotal(), countNoun: 'unread item' },
+    { name: 'Contacts', icon: 'people', count: useRequestCount(), countNoun: 'request' },
     { name: 'Settings', icon: 'settings' },
   ];
   const current = state.routes[state.index]?.name;
@@ -43,7 +43,7 @@ function TabButton({
   name,
   icon,
   count = 0,
-  countOf = '',
+  countNoun = '',
   isCurrent,
   onPress,
 }: Tab & { isCurrent: boolean; onPress: () => void }) {
@@ -53,7 +53,7 @@ function TabButton({
       role="tab"
       aria-label={name}
       aria-selected={isCurrent}
-      accessibilityHint={count ? counted(count, countOf) : undefined}
+      accessibilityHint={count ? counted(count, countNoun) : undefined}
       onPress={onPress}
       className="grow items-center gap-0.5 pb-1 pt-1.5"
     >

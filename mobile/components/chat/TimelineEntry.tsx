@@ -63,7 +63,7 @@ function OthersEntry({ message, startsRun, endsRun, inGroup, onMore }: Props) {
         <View className="max-w-[85%]">
           <Content message={message} isOwn={false} onMore={onMore} />
         </View>
-        {endsRun && <RunFoot message={message} />}
+        {endsRun && <RunFooter message={message} />}
       </View>
     </View>
   );
@@ -74,13 +74,13 @@ function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
   return (
     <View className="items-end gap-1">
       <View className="w-full flex-row items-end justify-end">
-        <DeliveryMark message={message} />
+        <DeliveryStatus message={message} />
         <View className="max-w-[85%]">
           <Content message={message} isOwn onMore={onMore} />
         </View>
       </View>
       {message.status === 'sent' ? (
-        endsRun && <RunFoot message={message} />
+        endsRun && <RunFooter message={message} />
       ) : (
         <UnsentFooter
           key={message.clientId}
@@ -104,7 +104,7 @@ function UnsentFooter({
   // While it uploads, a photo or video has its own cancel button.
   const hasCancelButton = message.kind === 'photo' || message.kind === 'video';
   const showsDelete = hasFailed || (isStalled && !hasCancelButton);
-  if (!showsDelete) return endsRun && <RunFoot message={message} />;
+  if (!showsDelete) return endsRun && <RunFooter message={message} />;
   return (
     <View className="w-full flex-row items-center justify-end gap-2">
       <Text variant="caption" tone={hasFailed ? 'inkRed' : 'inkSoft'} className="shrink text-right">
@@ -121,7 +121,7 @@ function UnsentFooter({
   );
 }
 
-function DeliveryMark({ message: { status, clientId } }: { message: LocalMessage }) {
+function DeliveryStatus({ message: { status, clientId } }: { message: LocalMessage }) {
   const { outbox } = useClientSession();
   if (status === 'failed') {
     return (
@@ -141,7 +141,7 @@ function DeliveryMark({ message: { status, clientId } }: { message: LocalMessage
   );
 }
 
-function RunFoot({ message }: { message: LocalMessage }) {
+function RunFooter({ message }: { message: LocalMessage }) {
   return (
     <Text variant="caption" tone="inkSoft" className="px-1">
       {message.status === 'sending' ? 'Sending' : formatClockTime(message.createdAt)}
