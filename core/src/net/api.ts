@@ -26,6 +26,8 @@ import {
   type ShareRequest,
   type UploadSlot,
   type SlotRequest,
+  type SyncRequest,
+  type SyncResponse,
   type WireBytes,
 } from '@farhail/protocol';
 import { getUnauthorizedReason, parseResponse } from './responses';
@@ -74,6 +76,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     patchAccount: (body: AccountPatch) => call<Account>('PATCH', '/me', { body }),
     deleteAccount: () => call('DELETE', '/me'),
 
+    sync: (body: SyncRequest, signal?: AbortSignal) =>
+      call<SyncResponse>('POST', '/sync', { body, signal, timeoutMs: LIST_TIMEOUT_MS }),
     conversations: (signal?: AbortSignal) => list<Page<Conversation>>('/conversations', { signal }),
     conversation: (id: string) => call<Conversation>('GET', `/conversations/${id}`),
     createGroupConversation: (body: GroupCreation) =>

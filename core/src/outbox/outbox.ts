@@ -175,6 +175,9 @@ export async function openOutbox(dependencies: Dependencies) {
     state,
     upload,
     flushQueue,
+    confirm,
+    /** The messages that the server may have stored without an `ack` reaching this phone. */
+    getPendingClientIds: () => [...items().map(({ clientId }) => clientId), ...withdrawnIds],
     retry: (clientId: string) => retry((item) => item.clientId === clientId),
     retryAll: () => retry(() => true),
 
