@@ -1,4 +1,5 @@
 import type { Conversation, GroupCreation, GroupPatch, MemberPatch } from '@farhail/protocol';
+import pLimit from 'p-limit';
 import type { Api } from '../net/api';
 import type { Settings } from '../settings';
 import type { ConversationStore } from '../conversations/conversationStore';
@@ -35,8 +36,10 @@ export function createMemberships({
     sync.adopt({ ...reply, lastSeq, lastMessage, lastMessageAt, unreadCount });
   }
 
+  // One request at a time, so that the server applies the user's changes in order.
+  const patchQueue = pLimit(1);
   const patchOwn = (id: string, patch: MemberPatch) =>
-    change(id, api.patchMember(id, userId, patch), applyUpdate);
+    patchQueue(() => change(id, api.patchMember(id, userId, patch), applyUpdate));
 
   async function enter(entering: ReturnType<Api['join']>) {
     const conversation = await entering;

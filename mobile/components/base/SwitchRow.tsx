@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useAction } from '../../hooks/useAction';
+import { useOptimisticToggle } from '../../hooks/useOptimisticToggle';
 import { Row, type RowProps } from './Row';
 
 interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'leading' | 'aria-label'> {
@@ -14,12 +13,7 @@ const THUMB_TRAVEL = 20;
 
 /** The whole row is the switch. The platform's own would be a second, smaller control inside it. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
-  const [wanted, setWanted] = useState(value);
-  const { run, busy } = useAction(() => {
-    setWanted(!value);
-    return onChange(!value);
-  });
-  const isOn = busy ? wanted : value;
+  const { isOn, toggle } = useOptimisticToggle(value, onChange);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -30,7 +24,7 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
       accessibilityHint={row.detail}
       aria-checked={isOn}
       detailLines={0}
-      onPress={run}
+      onPress={toggle}
       trailing={
         <View
           className={`w-[52px] items-start rounded-full p-1 ${isOn ? 'bg-fillBlue' : 'bg-quiet'}`}

@@ -1,0 +1,19 @@
+import { SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+
+test('a Mute that is slow to reach the server does not undo the Unmute that followed it', async () => {
+  const { ben, server, north, time, advanceTime } = await createGroupFixture();
+  const { request } = ben.link.transport;
+  ben.link.transport.request = async (call) => {
+    ben.link.transport.request = request;
+    await new Promise((resolve) => time.setTimer(SECOND, resolve));
+    return request(call);
+  };
+
+  void ben.session.memberships.setMuted(north, true);
+  void ben.session.memberships.setMuted(north, false);
+  await advanceTime(2 * SECOND);
+
+  expect(server.viewOf(north, ben.id).muted).toBe(false);
+});
