@@ -23,14 +23,19 @@ const CLOSED: Step = { name: 'closed' };
 export type ShotChoice = ReturnType<typeof useShotChoice>;
 
 /** Leads from a menu, through the library or the camera, to a file that is fit to send. */
-export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachment) => void) {
+export function useShotChoice(
+  kinds: ShotKind[],
+  onReady: (attachment: Attachment, original: Shot) => void,
+) {
   const { media } = useServices();
   const [step, setStep] = useState(CLOSED);
+  const [pendingShot, setPendingShot] = useState<Shot | null>(null);
   // Aborted when the shot in hand is done with, for whatever reason.
   const inHand = useRef<AbortController>(null);
 
   const close = useCallback(() => {
     inHand.current?.abort();
+    setPendingShot(null);
     setStep(CLOSED);
   }, []);
   useFocusEffect(useCallback(() => close, [close]));
@@ -52,7 +57,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
       const attachment = await develop(media.darkroom, shot, { signal, onProgress });
       if (signal.aborted) return discardDeveloped(media.darkroom, attachment);
       close();
-      onReady(attachment);
+      onReady(attachment, shot);
     } catch (error) {
       // What the camera captured exists nowhere else.
       const onRetry = shot.source === 'camera' ? () => void tryToDevelop(shot, signal) : undefined;
@@ -64,6 +69,7 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
     inHand.current?.abort();
     const { signal } = (inHand.current = new AbortController());
     signal.addEventListener('abort', () => media.darkroom.discard(shot.uri));
+    setPendingShot(shot);
     return tryToDevelop(shot, signal);
   }
 
@@ -80,6 +86,8 @@ export function useShotChoice(kinds: ShotKind[], onReady: (attachment: Attachmen
   return {
     kinds,
     step,
+    /** The shot that is being converted, or whose conversion failed. */
+    pendingShot,
     open: () => showMenu(),
     openSource,
     accept,

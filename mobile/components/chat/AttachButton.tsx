@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useAttaching, type Attaching } from '../../hooks/useAttaching';
 import { useSendLocation } from '../../hooks/useSendLocation';
-import { ErrorLine, IconButton, Pill, Row, Sheet, Spinner } from '../base';
+import { ConfirmSheet, ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
 import { CameraLayer, isInSheet, ShotSteps, VideoLength } from '../media';
 
 export function AttachButton({ conversationId }: { conversationId: string }) {
   const attaching = useAttaching(conversationId);
-  const { choice, ready, close } = attaching;
+  const { choice, ready, hasUnsentMedia, close, discardConfirmation } = attaching;
   const sendLocation = useSendLocation(conversationId);
   return (
     <>
@@ -20,14 +20,15 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
         <IconButton icon="add-circle-outline" label="Attach" tone="inkBlue" onPress={choice.open} />
       )}
       <Sheet
-        open={!!ready || isInSheet(choice)}
+        open={(!!ready || isInSheet(choice)) && !discardConfirmation.open}
+        ignoresOutsideTap={hasUnsentMedia}
         onClose={close}
         title={ready ? `Send this ${ready.attachment.kind}?` : 'Attach'}
       >
         {ready ? (
-          <LastLook {...attaching} {...ready} />
+          <AttachmentPreview {...attaching} {...ready} />
         ) : (
-          <ShotSteps choice={choice}>
+          <ShotSteps choice={{ ...choice, close }}>
             <Row
               icon="place"
               title="Send my location"
@@ -37,13 +38,19 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
           </ShotSteps>
         )}
       </Sheet>
+      <ConfirmSheet
+        {...discardConfirmation}
+        message="It isn’t saved on your phone, so you can’t get it back."
+        confirmLabel="Discard"
+      />
       <CameraLayer choice={choice} startsFacing="back" />
     </>
   );
 }
 
-function LastLook({
+function AttachmentPreview({
   attachment,
+  original,
   failure,
   send,
   close,
@@ -61,6 +68,11 @@ function LastLook({
         />
         {isVideo && <VideoLength durationMs={attachment.durationMs} />}
       </View>
+      {original.mimeType === 'image/gif' && (
+        <Text variant="second" tone="inkSoft" className="text-center">
+          A GIF is sent as a still picture.
+        </Text>
+      )}
       <ErrorLine message={failure} />
       <Pill label={`Send ${attachment.kind}`} onPress={send} />
       <Pill label="Cancel" kind="second" onPress={close} />

@@ -22,6 +22,11 @@ export const library: MediaTools['library'] = {
     if (!asset) return null;
     // Android gives the user's own file, and not a copy, when it cannot tell the type.
     if (!asset.type) throw new Error('The file is neither a photo nor a video.');
-    return { kind: asset.type === 'video' ? 'video' : 'photo', uri: asset.uri, source: 'library' };
+    return {
+      kind: asset.type === 'video' ? 'video' : 'photo',
+      uri: asset.uri,
+      source: 'library',
+      mimeType: asset.mimeType,
+    };
   },
 };

@@ -8,6 +8,8 @@ export interface Shot {
   kind: ShotKind;
   uri: string;
   source: 'library' | 'camera';
+  /** As reported by the library. */
+  mimeType?: string;
 }
 
 export interface Size {
