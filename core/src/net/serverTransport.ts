@@ -1,6 +1,7 @@
 import type { ApiErrorBody } from '@farhail/protocol';
 import { create } from 'axios';
 import { io } from 'socket.io-client';
+import { clipFrameParser } from './clipFrameParser';
 import { getUnauthorizedReason } from './responses';
 import { NetworkError, type Transport } from './transport';
 
@@ -38,7 +39,8 @@ export function createServerTransport(serverUrl: string): Transport {
         reconnection: false,
         extraHeaders: bearer(token),
         // Browsers cannot set a header on a WebSocket.
-        auth: { token },
+        auth: { token, clipFrames: true },
+        parser: clipFrameParser,
       });
       socket.onAny(onEvent);
       socket.io.on('ping', onPing);

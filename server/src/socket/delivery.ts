@@ -2,6 +2,8 @@ import { SOCKET, type MessageEventPayload, type Message } from '@farhail/protoco
 import type { Recipients } from '../domain/recipients';
 import { pushablePhones, soundTone } from '../push/tones';
 import type { Services } from '../services';
+import { emitWithClip } from './clipFrames';
+import type { ClientSocket } from './io';
 import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
 
@@ -31,13 +33,14 @@ export function deliverHere(
   const { id, conversationId, seq, kind } = message;
   const listeners = listening.flatMap(services.connections.of);
   const now = performance.now();
-  const withClip: string[] = [];
+  const withClip: ClientSocket[] = [];
   const withoutClip = quiet.map(userRoom);
   for (const { socket, receipts } of listeners) {
     const hasRoom = kind === 'voice' && receipts.expect(id, now, clip?.length);
-    (hasRoom ? withClip : withoutClip).push(socket.id);
+    if (hasRoom) withClip.push(socket);
+    else withoutClip.push(socket.id);
   }
-  emit(withClip, { ...message, clip });
+  if (clip) emitWithClip(services.io, withClip, message, clip);
   emit(withoutClip, message);
   emit(blocking.map(userRoom), { conversationId, seq, hidden: true });
   if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
