@@ -7,62 +7,63 @@ import type { ClientSocket } from './io';
 import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
 
-/** Sends a committed message to its audience, wherever they are connected, and wakes those who are not. */
+/** Sends a committed message to its recipients, on any server, and a push to those who are offline. */
 export function deliver(
   services: Services,
   message: Message,
-  audience: Recipients,
+  recipients: Recipients,
   bytes?: Buffer,
 ) {
   const { io, hasPeers, pushSender, tasks } = services;
   const clip = bytes && bytes.length <= SOCKET.listenerWindow.maxBytes ? bytes : undefined;
-  if (hasPeers) io.serverSideEmit('deliver', message, audience, clip?.toString('base64') ?? null);
-  deliverHere(services, message, audience, clip);
-  if (pushSender && message.kind === 'voice') tasks.run(wakeAbsent(services, message, audience));
+  if (hasPeers) io.serverSideEmit('deliver', message, recipients, clip?.toString('base64') ?? null);
+  deliverHere(services, message, recipients, clip);
+  if (pushSender && message.kind === 'voice')
+    tasks.run(pushToOfflineSessions(services, message, recipients));
 }
 
-/** Each of a message's three forms is one broadcast, and so is encoded once. */
+/** Sends a message to this server's sockets. Each form of it is encoded once. */
 export function deliverHere(
   services: Services,
   message: Message,
   { listening, quiet, blocking }: Recipients,
   clip?: Buffer,
 ) {
-  const emit = (rooms: string[], delivery: MessageEventPayload) =>
+  const emitMessage = (rooms: string[], delivery: MessageEventPayload) =>
     rooms.length && services.io.local.to(rooms).emit('message', delivery);
   const { id, conversationId, seq, kind } = message;
   const listeners = listening.flatMap(services.connections.of);
   const now = performance.now();
-  const withClip: ClientSocket[] = [];
-  const withoutClip = quiet.map(userRoom);
+  const socketsWithClip: ClientSocket[] = [];
+  const roomsWithoutClip = quiet.map(userRoom);
   for (const { socket, receipts } of listeners) {
-    const hasRoom = kind === 'voice' && receipts.expect(id, now, clip?.length);
-    if (hasRoom) withClip.push(socket);
-    else withoutClip.push(socket.id);
+    const fitsWindow = kind === 'voice' && receipts.expect(id, now, clip?.length);
+    if (fitsWindow) socketsWithClip.push(socket);
+    else roomsWithoutClip.push(socket.id);
   }
-  if (clip) emitWithClip(services.io, withClip, message, clip);
-  emit(withoutClip, message);
-  emit(blocking.map(userRoom), { conversationId, seq, hidden: true });
+  if (clip) emitWithClip(services.io, socketsWithClip, message, clip);
+  emitMessage(roomsWithoutClip, message);
+  emitMessage(blocking.map(userRoom), { conversationId, seq, hidden: true });
   if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
-  if (kind === 'voice' && listeners.length) wakeLate(services, message, listeners);
+  if (kind === 'voice' && listeners.length) pushOnReceiptTimeout(services, message, listeners);
 }
 
-/** A suspended phone's socket still looks open; only the missing receipt gives it away. */
-function wakeLate(
+/** A suspended phone's socket still looks open; only the missing receipt reveals the suspension. */
+function pushOnReceiptTimeout(
   services: Services,
   { id, conversationId }: Message,
   listeners: ClientConnection[],
 ) {
   services.tasks.after(SOCKET.receiptTimeoutMs, async () => {
-    const late = listeners.filter(({ receipts }) => receipts.expire(id));
+    const timedOut = listeners.filter(({ receipts }) => receipts.expire(id));
     if (!services.pushSender) return;
-    // A phone that has dialled again since then is awake, and catching up.
-    const hasRedialled = ({ socket, caller }: ClientConnection) =>
+    // A session that has reconnected since then is running, and syncs by itself.
+    const hasReconnected = ({ socket, caller }: ClientConnection) =>
       socket.disconnected && isConnectedHere(services, caller.sessionId);
-    const asleep = late.filter((connection) => !hasRedialled(connection));
+    const suspended = timedOut.filter((connection) => !hasReconnected(connection));
     await soundTone(
       services,
-      asleep.map(({ caller }) => caller.sessionId),
+      suspended.map(({ caller }) => caller.sessionId),
       conversationId,
     );
   });
@@ -71,24 +72,24 @@ function wakeLate(
 export const isConnectedHere = ({ io }: Services, sessionId: string) =>
   io.sockets.adapter.rooms.has(sessionRoom(sessionId));
 
-async function wakeAbsent(
+async function pushToOfflineSessions(
   services: Services,
   { conversationId }: Message,
   { listening }: Recipients,
 ) {
   const { db, io, hasPeers } = services;
-  const notHere = (await pushablePhones(db, listening))
+  const nonLocalSessionIds = (await pushablePhones(db, listening))
     .map(({ sessionId }) => sessionId)
     .filter((id) => !isConnectedHere(services, id));
-  if (!notHere.length) return;
+  if (!nonLocalSessionIds.length) return;
   // If the other servers cannot be asked, they did not get the message either.
-  const answers = hasPeers
-    ? await io.serverSideEmitWithAck('whichAreConnected', notHere).catch(() => [])
+  const peerResponses = hasPeers
+    ? await io.serverSideEmitWithAck('whichAreConnected', nonLocalSessionIds).catch(() => [])
     : [];
-  const elsewhere = new Set(answers.flat());
+  const remoteSessionIds = new Set(peerResponses.flat());
   await soundTone(
     services,
-    notHere.filter((id) => !elsewhere.has(id)),
+    nonLocalSessionIds.filter((id) => !remoteSessionIds.has(id)),
     conversationId,
   );
 }
