@@ -16,6 +16,7 @@ import {
   type GroupQuery,
   type HistoryEntry,
   type HistoryQuery,
+  type AccountShare,
   type LocationShare,
   type Member,
   type MemberPatch,
@@ -121,6 +122,7 @@ export function createApi(transport: Transport, credentials?: Credentials) {
       ),
 
     shares: (id: string) => list<Page<LocationShare>>(`/conversations/${id}/shares`),
+    listAccountShares: () => call<Page<AccountShare>>('GET', '/me/shares'),
     startShare: (id: string, body: ShareRequest) =>
       call<LocationShare>('POST', `/conversations/${id}/shares`, { body }),
     /** The same as the `location.update` event, for when there is no socket. */
