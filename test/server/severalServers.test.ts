@@ -13,6 +13,7 @@ import {
 } from '../support/people';
 import { createHome, startTestServer } from '../support/server';
 import {
+  createConnectedGroup,
   download,
   fixture,
   online,
@@ -241,6 +242,32 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     const unpublished = await runOnIsolatedServer(ana, ({ talk }) => talk(id));
     await ana.api.deleteAccount();
     expect(await ben.receive(unpublished)).toMatchObject({ id: unpublished.id });
+  });
+
+  test('do not deliver history again when the database clock jumps forward', async () => {
+    const ownHome = await createHome();
+    onTestFinished(ownHome.remove);
+    const { query, url } = ownHome.database;
+    // Lets `public.now()` shadow the built-in function.
+    await query(
+      `alter database ${new URL(url).pathname.slice(1)} set search_path = public, pg_catalog`,
+    );
+    const isolated = await startTestServer({ home: ownHome });
+    onTestFinished(isolated.close);
+    const { id, ana, ben } = await createConnectedGroup(isolated);
+    await ana.talk(id);
+    await query(`update messages set created_at = created_at - interval '1 hour'`);
+    await query(
+      `create function public.now() returns timestamptz language sql
+       as $$ select pg_catalog.now() - interval '1 year' $$`,
+    );
+    const polling = await startTestServer({ home: ownHome, redisUrl });
+    onTestFinished(polling.close);
+    const listener = await online(personAt(polling.url, ben));
+
+    await query('drop function public.now()');
+    await listener.receive(await ana.talk(id));
+    expect(listener.seqs()).toEqual([2]);
   });
 
   test('do not deliver messages from before their own start', async () => {

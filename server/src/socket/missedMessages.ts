@@ -55,19 +55,24 @@ async function deliverStoredMessage(services: Services, messageId: string) {
 export async function pollMissedMessages(services: Services) {
   const { db, deliveredMessages, tasks } = services;
   let lastPollTime = await getDatabaseTime(db);
+  let lastPollUptimeMs = performance.now();
   // Phones fetch messages from before this server's start when they connect.
   const earlierMessages = await selectMessagesBetween(db, lastPollTime - OVERLAP_MS, lastPollTime);
   for (const { id, createdAt } of earlierMessages) deliveredMessages.set(id, createdAt.getTime());
 
   tasks.repeat(POLL_INTERVAL_MS, async () => {
     const now = await getDatabaseTime(db);
-    const recent = await selectMessagesBetween(db, lastPollTime - OVERLAP_MS, now - MIN_AGE_MS);
+    const uptimeMs = performance.now();
+    // Bounded by the monotonic clock, so that a jump of the database clock cannot widen the range.
+    const startTime = Math.max(lastPollTime, now - (uptimeMs - lastPollUptimeMs)) - OVERLAP_MS;
+    const recent = await selectMessagesBetween(db, startTime, now - MIN_AGE_MS);
     const missed = recent.filter(({ id }) => !deliveredMessages.has(id));
     // Sign-outs were lost along with these messages.
     if (missed.length) await dropSignedOut(services);
     for (const { id } of missed) await deliverStoredMessage(services, id);
 
     lastPollTime = now;
+    lastPollUptimeMs = uptimeMs;
     for (const [id, createdAt] of deliveredMessages)
       if (createdAt < now - OVERLAP_MS) deliveredMessages.delete(id);
   });
