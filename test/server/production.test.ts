@@ -83,11 +83,8 @@ test('an unencoded # in the database password gets one line that says what to do
 test('while mail is down sign-in says so, and those tries count against nobody', async () => {
   const email = 'patient@example.com';
   server.smtp.refuseWith(451, `4.3.0 <${email}>: try again later`);
-  await Promise.all(
-    upTo(10).map(() =>
-      expect(signIn(server, 'Pat', { email })).rejects.toThrow('mail server is unavailable'),
-    ),
-  );
+  for (let attemptCount = 0; attemptCount < 10; attemptCount++)
+    await expect(signIn(server, 'Pat', { email })).rejects.toThrow('mail server is unavailable');
   server.smtp.refuseWith(550, '5.1.1 No such mailbox');
   await expect(signIn(server)).rejects.toThrow('Check its spelling');
   server.smtp.accept();
