@@ -1,11 +1,11 @@
 import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
 import { createTransport } from 'nodemailer';
-import pLimit from 'p-limit';
-import type { Mail, Mailer } from './mailer';
+import type { Mailer } from './mailer';
 
 // Shorter than the app's request timeout, so that the app can show the cause.
 const SMTP_TIMEOUT_MS = 10 * SECOND;
-const QUEUE_TIMEOUT_MS = MINUTE;
+// Includes the wait in the pool's queue, which would otherwise grow while the SMTP server hangs.
+const SEND_TIMEOUT_MS = MINUTE;
 
 /** Nodemailer options that apply unless the URL's query sets them. */
 const DEFAULT_OPTIONS = {
@@ -22,20 +22,15 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
   const transport = createTransport(url.href);
-  // The pool's own queue has no timeout, and would grow for as long as the SMTP server hangs.
-  const sendQueue = pLimit(Number(url.searchParams.get('maxConnections')));
-
-  async function sendBeforeDeadline({ to, subject, text }: Mail, deadline: number) {
-    if (performance.now() > deadline)
-      throw new Error(`No SMTP connection was free within ${QUEUE_TIMEOUT_MS} ms`);
-    // As an object, the address is never parsed as a list or a display name.
-    await transport
-      .sendMail({ from, to: { name: '', address: to }, subject, text })
-      .catch(throwSendError);
-  }
 
   return {
-    send: (mail) => sendQueue(sendBeforeDeadline, mail, performance.now() + QUEUE_TIMEOUT_MS),
+    async send({ to, subject, text }) {
+      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+      // As an object, the address is never parsed as a list or a display name.
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text, signal })
+        .catch(throwSendError);
+    },
   };
 }
 
