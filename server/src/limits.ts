@@ -5,7 +5,7 @@ export const MAX_BODY_BYTES = 64 * KIB;
 /** The longest text, in the longest emoji, is just under 96 KiB. */
 export const MAX_FRAME_BYTES = 128 * KIB;
 
-/** How many of each thing, in how long. They count per account unless the name says otherwise. */
+/** Maximum count and window in ms. Rates count per account unless the name says otherwise. */
 const RATES = {
   codesPerEmail: [10, HOUR],
   dailyCodesPerEmail: [30, DAY],
@@ -35,19 +35,19 @@ const CAPS = {
 
 export type Limits = Record<Rate | keyof typeof CAPS, number>;
 
-const perRate = <Value>(valueOf: (rate: Rate) => Value) =>
-  Object.fromEntries(Object.keys(RATES).map((rate) => [rate, valueOf(rate as Rate)])) as Record<
+const mapRates = <Value>(getValue: (rate: Rate) => Value) =>
+  Object.fromEntries(Object.keys(RATES).map((rate) => [rate, getValue(rate as Rate)])) as Record<
     Rate,
     Value
   >;
 
-export const DEFAULT_LIMITS: Limits = { ...perRate((rate) => RATES[rate][0]), ...CAPS };
+export const DEFAULT_LIMITS: Limits = { ...mapRates((rate) => RATES[rate][0]), ...CAPS };
 
 export type Limiter = ReturnType<typeof createLimiter>;
 
-/** With Redis all servers count together, and each counts alone while Redis is away. */
+/** With Redis all servers count together, and each counts alone while Redis is unavailable. */
 export function createLimiter(limits: Limits, redis?: object) {
-  const counters = perRate((rate) => {
+  const counters = mapRates((rate) => {
     const options = {
       keyPrefix: `farhail:${rate}`,
       points: limits[rate],
@@ -64,21 +64,25 @@ export function createLimiter(limits: Limits, redis?: object) {
   });
 
   return {
-    /** Counts one use by `key`, or refuses with `rate_limited`. */
+    /** Counts one use by `key`, or throws `rate_limited`. */
     async spend(rate: Rate, key: string) {
-      await counters[rate].consume(key).catch((denial: unknown) => {
-        if (!(denial instanceof RateLimiterRes)) throw denial;
-        const waitMs = Math.max(denial.msBeforeNext, 1);
-        throw new ApiError('rate_limited', `Too many tries. Try again ${inWords(waitMs)}.`, waitMs);
+      await counters[rate].consume(key).catch((rejection: unknown) => {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const waitMs = Math.max(rejection.msBeforeNext, 1);
+        throw new ApiError(
+          'rate_limited',
+          `Too many tries. Try again ${formatRetryDelay(waitMs)}.`,
+          waitMs,
+        );
       });
     },
 
-    /** Gives back a use that failed through no fault of the caller. */
+    /** Subtracts one use from the count of `key`. */
     refund: (rate: Rate, key: string) => counters[rate].reward(key),
   };
 }
 
-function inWords(waitMs: number) {
+function formatRetryDelay(waitMs: number) {
   if (waitMs <= MINUTE) return 'in a minute';
   return waitMs <= HOUR
     ? `in ${Math.ceil(waitMs / MINUTE)} minutes`

@@ -15,13 +15,13 @@ import { createUnauthorizedError } from './sessions';
 
 const LOCK_RETRY_DELAY_MS = SECOND;
 
-export interface Posted {
+export interface StoreMessageResult {
   message: Message;
   /** Null for a repeat, which has had its audience. */
   audience: Recipients | null;
 }
 
-const selectEarlier = prepared((db, senderId, clientId) =>
+const selectDuplicateMessage = prepared((db, senderId, clientId) =>
   db
     .select({ sender: personColumns, message: messages })
     .from(users)
@@ -31,13 +31,13 @@ const selectEarlier = prepared((db, senderId, clientId) =>
 
 /** The sender, and the message that they have already sent under this `clientId`, if any. */
 export async function findEarlier({ db, links }: QueryContext, senderId: string, clientId: string) {
-  const [row] = await selectEarlier(db, senderId, clientId);
+  const [row] = await selectDuplicateMessage(db, senderId, clientId);
   if (!row) throw createUnauthorizedError();
   return { sender: row.sender, earlier: row.message && toMessage(row.message, row.sender, links) };
 }
 
 /** What the message says. Facts about a file come from the file, never from the sender. */
-async function contentOf(tx: Database, senderId: string, request: SendRequest) {
+async function getMessageContent(tx: Database, senderId: string, request: SendRequest) {
   if (request.kind === 'text') return { slotKeys: [], body: request.body };
   if (request.kind === 'location') return { slotKeys: [], lat: request.lat, lng: request.lng };
   const media = await lockSealedSlot(tx, request.mediaKey, senderId, request.kind);
@@ -85,16 +85,16 @@ async function waitForQueries(queries: Promise<unknown>[]) {
     if (result.status === 'rejected' && isOutage(result.reason)) throw result.reason;
 }
 
-async function write(
+async function insertMessage(
   { db: tx, links }: QueryContext,
   senderId: string,
   request: SendRequest,
-): Promise<Posted> {
+): Promise<StoreMessageResult> {
   const { conversationId, clientId, kind } = request;
   await lockConversation(tx, conversationId);
   const duplicateQuery = findEarlier({ db: tx, links }, senderId, clientId);
   const permissionQuery = requireSender(tx, conversationId, senderId);
-  const contentQuery = contentOf(tx, senderId, request);
+  const contentQuery = getMessageContent(tx, senderId, request);
   const audienceQuery = getRecipients(tx, conversationId, senderId);
   await waitForQueries([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
 
@@ -140,12 +140,12 @@ export async function storeMessage(
   services: Services,
   senderId: string,
   request: SendRequest,
-): Promise<Posted> {
+): Promise<StoreMessageResult> {
   const { transact, links, tasks } = services;
-  let written: Posted | undefined;
+  let written: StoreMessageResult | undefined;
   try {
     return await transact(
-      async (tx) => (written = await write({ db: tx, links }, senderId, request)),
+      async (tx) => (written = await insertMessage({ db: tx, links }, senderId, request)),
     );
   } catch (error) {
     const audience = written?.audience;

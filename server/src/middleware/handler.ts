@@ -26,7 +26,7 @@ function reply(response: Response, result: unknown) {
   else response.json(result);
 }
 
-/** A route for signed-in people. What the action returns is the reply; what it throws, the refusal. */
+/** An authenticated route. The result of `action` is the response body; its error, the error body. */
 export function handler<Params = undefined, Query = undefined, Body = undefined>(
   schemas: Schemas<Params, Query, Body> & { rate?: Rate; maxBodyBytes?: number },
   action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
@@ -51,7 +51,7 @@ export function handler<Params = undefined, Query = undefined, Body = undefined>
 }
 
 /** A route that needs no token, and so is limited by the caller's network address. */
-export function openHandler<Body>(
+export function createPublicHandler<Body>(
   schemas: { body: z.ZodType<Body>; rate: Rate },
   action: Action<{ body: Body; clientAddress: string }>,
 ): Handler {

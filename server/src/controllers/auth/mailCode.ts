@@ -3,7 +3,7 @@ import { generateSignInCode, storeSignInCode } from '../../domain/signInCodes';
 import { isOutage, Outage } from '../../faults';
 import type { Rate } from '../../limits';
 import { signInMail } from '../../mail/signInMail';
-import { openHandler } from '../../middleware/handler';
+import { createPublicHandler } from '../../middleware/handler';
 
 interface Quota {
   rate: Rate;
@@ -18,7 +18,7 @@ const listMailboxQuotas = (email: string, clientAddress: string): Quota[] => [
   { rate: 'codesPerEmail', key: email },
 ];
 
-export const mailCode = openHandler(
+export const mailCode = createPublicHandler(
   { body: CodeRequest, rate: 'codesPerAddress' },
   async ({ body: { email }, clientAddress }, { db, sign, limiter, mailer }) => {
     const countedQuotas: Quota[] = [];

@@ -3,14 +3,14 @@ import { findOrRegister } from '../../domain/accounts';
 import { toAccount } from '../../domain/people';
 import { openSession } from '../../domain/sessions';
 import { redeemSignInCode, type CodeRejection } from '../../domain/signInCodes';
-import { openHandler } from '../../middleware/handler';
+import { createPublicHandler } from '../../middleware/handler';
 
 const REJECTION_MESSAGES: Record<CodeRejection, string> = {
   wrongOrExpired: 'That code is wrong or has expired. Check it, or ask for a new one.',
   tooManyTries: 'Too many wrong codes. Ask for a new one.',
 };
 
-export const signIn = openHandler(
+export const signIn = createPublicHandler(
   { body: SignInRequest, rate: 'signInsPerAddress' },
   async ({ body: { email, code }, clientAddress }, { transact, sign, links }): Promise<Session> => {
     const result = await transact(async (tx): Promise<Session | { rejection: CodeRejection }> => {
