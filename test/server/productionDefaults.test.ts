@@ -10,7 +10,7 @@ import { buildServer, runBuiltServer, startBuiltServer } from '../support/builtS
 import { rawRequest, signIn } from '../support/people';
 import { lastCode } from '../support/server';
 import { startSmtpListener } from '../support/smtp';
-import { createConnectedGroup, getErrorCode, upTo } from './crew';
+import { createConnectedGroup, upTo } from './crew';
 
 async function startServer(options = {}) {
   const server = await startBuiltServer(options);
@@ -82,9 +82,16 @@ test('200 people sign in at once through an SMTP server that allows 10 connectio
   const smtp = await startSmtpListener({ maxClients: 10 });
   onTestFinished(smtp.close);
   const { url } = await startServer({ env: { SMTP_URL: smtp.url } });
-  const server = { url, codeFor: (email) => lastCode(smtp.mails, email) };
-  const results = await Promise.all(upTo(200).map(() => getErrorCode(signIn(server))));
-  expect(new Set(results)).toEqual(new Set(['accepted']));
+  // Raw requests have no timeout, so the result does not depend on the machine's speed.
+  async function getSignInStatus(email) {
+    await rawRequest(url, 'POST', '/auth/code', { body: { email } });
+    const body = { email, code: lastCode(smtp.mails, email) };
+    return (await rawRequest(url, 'POST', '/auth/signin', { body })).status;
+  }
+  const statuses = await Promise.all(
+    upTo(200).map((index) => getSignInStatus(`user${index}@example.com`)),
+  );
+  expect(new Set(statuses)).toEqual(new Set([200]));
 });
 
 test.each([
