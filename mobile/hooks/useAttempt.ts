@@ -1,22 +1,33 @@
 import { getUserErrorMessage } from '@farhail/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { showFailure } from '../utils/toasts';
 import { useAction } from './useAction';
 
 export type Attempt = (action: () => unknown) => Promise<void>;
 
-/** For failures that stay beside their control, until the next attempt, and are not toasted. */
+/** Keeps a failure for inline display until the next attempt. After unmounting, it is toasted. */
 export function useAttempt() {
   const [failure, setFailure] = useState<string | null>(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const clearFailure = () => setFailure(null);
   const attempt: Attempt = async (action) => {
-    setFailure(null);
+    clearFailure();
     try {
       await action();
     } catch (error) {
-      setFailure(getUserErrorMessage(error));
+      if (isMounted.current) setFailure(getUserErrorMessage(error));
+      else showFailure(error);
     }
   };
-  return { attempt, failure };
+  return { attempt, failure, clearFailure };
 }
 
 export type Submission = ReturnType<typeof useSubmission>;
@@ -24,8 +35,8 @@ export type Submission = ReturnType<typeof useSubmission>;
 /** Sends a form once, however often its button or the keyboard's Go is pressed. */
 export function useSubmission(send: () => unknown) {
   const navigation = useNavigation();
-  const { attempt, failure } = useAttempt();
+  const { attempt, failure, clearFailure } = useAttempt();
   // A form that was sent can still be tapped while its screen slides away.
   const { run, busy } = useAction(() => navigation.isFocused() && attempt(send));
-  return { submit: run, busy, failure };
+  return { submit: run, busy, failure, clearFailure };
 }

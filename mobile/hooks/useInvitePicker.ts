@@ -48,10 +48,8 @@ export function useInvitePicker({
   }
 
   const submission = useSubmission(async () => {
-    await api.invite(
-      conversationId,
-      chosen.map(({ id }) => id),
-    );
+    const userIds = chosen.map(({ id }) => id);
+    await guard.trackSave(api.invite(conversationId, userIds));
     void members.refetch();
     showToast(`${counted(chosen.length, 'person', 'people')} added.`);
     finish();

@@ -1,26 +1,39 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { showToast } from '../utils/toasts';
 
 export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
 
-/** Holds back any way of leaving a changed form until the user has answered a question. */
+/** Blocks navigation away from a changed form until the user confirms, and while it is saving. */
 export function useLeaveGuard(isChanged: boolean) {
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isSaving, setSaving] = useState(false);
   const isSaved = useRef(false);
 
-  usePreventRemove(isChanged, ({ data: { action } }) =>
-    isSaved.current ? navigation.dispatch(action) : setHeld(action),
-  );
+  usePreventRemove(isChanged, ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    // A request in flight cannot be recalled, so Discard is not offered.
+    else if (isSaving) showToast('Your changes are still being saved.');
+    else setBlockedAction(action);
+  });
 
   return {
-    isAsking: !!held,
-    stay: () => setHeld(null),
-    discard: () => held && navigation.dispatch(held),
-    /** Moves on after a save, unless the user has left meanwhile. */
-    leaveSaved(go: () => void) {
+    isAsking: !!blockedAction,
+    isSaving,
+    stay: () => setBlockedAction(null),
+    discard: () => blockedAction && navigation.dispatch(blockedAction),
+
+    /** Sets `isSaving` until `request` settles. */
+    trackSave<Reply>(request: Promise<Reply>): Promise<Reply> {
+      setSaving(true);
+      return request.finally(() => setSaving(false));
+    },
+
+    /** Calls `navigate` without a confirmation, unless another screen has the focus. */
+    leaveSaved(navigate: () => void) {
       isSaved.current = true;
-      if (navigation.isFocused()) go();
+      if (navigation.isFocused()) navigate();
     },
   };
 }

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useClientSession } from '../context/clientSession';
 import { useAccount } from './useAccount';
 import { useSubmission } from './useAttempt';
+import { useChangedFields } from './useChangedFields';
 import { useGoTo } from './useGoTo';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -15,9 +16,11 @@ export function useProfileForm() {
   const { profile } = useClientSession();
   const { displayName, interestTags, avatarUrl, profileComplete } = useAccount();
   const goTo = useGoTo();
+  const defaultValues = { displayName: profileComplete ? displayName : '', interestTags };
+  const getChangedFields = useChangedFields(defaultValues);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ProfileForm),
-    defaultValues: { displayName: profileComplete ? displayName : '', interestTags },
+    defaultValues,
   });
   const [avatar, setAvatar] = useState<Attachment | null>();
   const hasNewAvatar = avatar !== undefined;
@@ -25,7 +28,7 @@ export function useProfileForm() {
 
   const submission = useSubmission(
     handleSubmit(async (fields) => {
-      await profile.save({ ...fields, avatar });
+      await guard.trackSave(profile.save({ ...getChangedFields(fields), avatar }));
       // After the first save, the navigator itself swaps the setup for Talk.
       if (profileComplete) guard.leaveSaved(goTo.back);
     }),

@@ -15,6 +15,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
   return (
     <Screen back title={title}>
       <FormFrame
+        isSaving={guard.isSaving}
         footer={<Submit label={isNew ? 'Create group' : 'Save'} submission={submission} />}
       >
         <FormField
@@ -23,6 +24,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
           label="Group name"
           placeholder="Your team, trip or topic"
           max={TEXT_LIMITS.groupName.max}
+          readOnly={guard.isSaving}
           autoCapitalize="words"
           enterKeyHint="done"
         />
@@ -32,6 +34,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
           label="Description"
           placeholder="What do you talk about? (optional)"
           max={TEXT_LIMITS.description.max}
+          readOnly={guard.isSaving}
           multiline
         />
         <Controller

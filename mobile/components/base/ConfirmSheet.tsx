@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
+import { showToast } from '../../utils/toasts';
 import { ErrorLine } from './ErrorLine';
 import { Pill } from './Pill';
 import { Sheet, type SheetProps } from './Sheet';
@@ -14,10 +16,28 @@ interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'title'> {
   onConfirm: () => unknown;
 }
 
-export function ConfirmSheet({ open, title, ...question }: Props) {
+export function ConfirmSheet({ open, title, onConfirm, onClose, ...question }: Props) {
+  const [isPending, setPending] = useState(false);
+
+  async function confirm() {
+    setPending(true);
+    try {
+      await onConfirm();
+      onClose();
+    } finally {
+      setPending(false);
+    }
+  }
+
+  function dismiss() {
+    if (isPending) showToast('It’s too late to cancel: that is already being done.');
+    setPending(false);
+    onClose();
+  }
+
   return (
-    <Sheet open={open} onClose={question.onClose} title={title}>
-      <Question {...question} />
+    <Sheet open={open} onClose={dismiss} title={title} ignoresOutsideTap={isPending}>
+      <Question {...question} isPending={isPending} onConfirm={confirm} onClose={onClose} />
     </Sheet>
   );
 }
@@ -28,22 +48,17 @@ function Question({
   kind = 'danger',
   onConfirm,
   onClose,
-}: Omit<Props, 'open' | 'title'>) {
+  isPending,
+}: Omit<Props, 'open' | 'title'> & { isPending: boolean }) {
   const { attempt, failure } = useAttempt();
-  const confirm = () =>
-    attempt(async () => {
-      await onConfirm();
-      onClose();
-    });
-
   return (
     <View className="gap-3 px-6">
       <Text tone="inkSoft" className="pb-2 text-center">
         {message}
       </Text>
       <ErrorLine message={failure} />
-      <Pill label={confirmLabel} kind={kind} onPress={confirm} />
-      <Pill label="Cancel" kind="second" onPress={onClose} />
+      <Pill label={confirmLabel} kind={kind} onPress={() => attempt(onConfirm)} />
+      <Pill label="Cancel" kind="second" disabled={isPending} onPress={onClose} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapGuardProvider } from './TapGuard';
 
 // Enough for a field's error, and for a pill that follows the field.
 const ROOM_UNDER_FIELD = 120;
@@ -11,10 +12,12 @@ interface Props {
   /** Stays at the foot, and rides on the keyboard. */
   footer?: ReactNode;
   centred?: boolean;
+  /** Disables the buttons among `children`, since a change made during a save would be lost. */
+  isSaving?: boolean;
 }
 
 /** Scrolls a form, keeping the focused field and the footer above the keyboard. */
-export function FormFrame({ children, footer, centred }: Props) {
+export function FormFrame({ children, footer, centred, isSaving = false }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -25,7 +28,9 @@ export function FormFrame({ children, footer, centred }: Props) {
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className={`grow gap-5 ${centred ? 'justify-center p-6' : 'p-4'}`}>{children}</View>
+        <View className={`grow gap-5 ${centred ? 'justify-center p-6' : 'p-4'}`}>
+          <TapGuardProvider isActive={isSaving}>{children}</TapGuardProvider>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>

@@ -9,7 +9,10 @@ import { InterestField } from './InterestField';
 
 export function ProfileFields({ form }: { form: ProfileEditing }) {
   return (
-    <FormFrame footer={<Submit label="Save" submission={form.submission} />}>
+    <FormFrame
+      isSaving={form.guard.isSaving}
+      footer={<Submit label="Save" submission={form.submission} />}
+    >
       <View className="items-center">
         <AvatarField hasPhoto={!!form.avatarUrl} onChange={form.setAvatar}>
           <ProfilePicture {...form} />
@@ -21,6 +24,7 @@ export function ProfileFields({ form }: { form: ProfileEditing }) {
         label="Display name"
         placeholder="Name or call sign"
         max={TEXT_LIMITS.displayName.max}
+        readOnly={form.guard.isSaving}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

@@ -6,6 +6,7 @@ import { useClientSession } from '../../context/clientSession';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
 import { useSubmission } from '../useAttempt';
+import { useChangedFields } from '../useChangedFields';
 import { useConversation } from '../useConversation';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useFounding } from './useFounding';
@@ -16,14 +17,16 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const group = useConversation(conversationId);
   const found = useFounding();
   const [isWarning, setWarning] = useState(false);
+  const defaultValues = {
+    name: group?.name ?? prefilled.name ?? '',
+    description: group?.description ?? '',
+    tags: group?.tags ?? prefilled.tags ?? [],
+    isPublic: group?.isPublic ?? false,
+  };
+  const getChangedFields = useChangedFields(defaultValues);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(GroupForm),
-    defaultValues: {
-      name: group?.name ?? prefilled.name ?? '',
-      description: group?.description ?? '',
-      tags: group?.tags ?? prefilled.tags ?? [],
-      isPublic: group?.isPublic ?? false,
-    },
+    defaultValues,
   });
   const isGone = !!conversationId && !group;
   const isPrivateNow = group?.isPublic === false;
@@ -31,10 +34,10 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
 
   async function save(details: GroupForm) {
     if (conversationId) {
-      await memberships.edit(conversationId, details);
+      await guard.trackSave(memberships.edit(conversationId, getChangedFields(details)));
       guard.leaveSaved(navigation.goBack);
     } else {
-      const { id } = await found(details);
+      const { id } = await guard.trackSave(found(details));
       guard.leaveSaved(() =>
         navigation.replace('InvitePicker', { conversationId: id, isNewGroup: true }),
       );
@@ -50,7 +53,7 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
     ownInterests: useAccount().interestTags,
     submission: useSubmission(
       handleSubmit((details) =>
-        isPrivateNow && details.isPublic ? setWarning(true) : save(details),
+        isPrivateNow && getChangedFields(details).isPublic ? setWarning(true) : save(details),
       ),
     ),
     publicWarning: {
