@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import type { Finder } from '../../hooks/useFindGroups';
 import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
@@ -23,8 +24,16 @@ function Preview({
   enter,
 }: Pick<Finder, 'interests' | 'now' | 'enter'> & { listed: FoundGroup }) {
   const { group, likeMindedCount, isPending } = usePreview(listed);
+  const [hasTriedToJoin, setTriedToJoin] = useState(listed.isJoining);
   const { name, description, tags, sharedTags } = group;
   const { label, whyNot } = STANDINGS[group.standing];
+  const failure = hasTriedToJoin ? group.failure : null;
+
+  function enterGroup() {
+    setTriedToJoin(true);
+    enter(group);
+  }
+
   return (
     <View className="gap-4">
       <Portrait
@@ -56,8 +65,8 @@ function Preview({
             </View>
           </View>
         )}
-        <ErrorLine message={whyNot ?? group.failure} className="py-1" />
-        {!whyNot && <Pill label={label} busy={group.isJoining} onPress={() => enter(group)} />}
+        <ErrorLine message={whyNot ?? failure} className="py-1" />
+        {!whyNot && <Pill label={label} busy={group.isJoining} onPress={enterGroup} />}
       </View>
     </View>
   );

@@ -21,6 +21,7 @@ const inSections = (contacts: Contact[]) =>
 export function useContactList({ navigation, route }: TabProps<'Contacts'>) {
   const request = useContacts();
   const { chosen, open, close } = useChosen(request.data);
+  const isAdding = !!route.params?.adding;
   const setAdding = (adding: boolean) => navigation.setParams({ adding });
   return {
     request,
@@ -28,9 +29,9 @@ export function useContactList({ navigation, route }: TabProps<'Contacts'>) {
     card: useContactCard(chosen),
     openCard: open,
     closeCard: close,
-    isAdding: !!route.params?.adding,
+    isAdding,
     setAdding,
     // The form outlives its sheet, so a code survives a stray tap beside it.
-    codeForm: useCodeForm(() => setAdding(false)),
+    codeForm: useCodeForm(isAdding, () => setAdding(false)),
   };
 }

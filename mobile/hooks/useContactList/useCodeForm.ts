@@ -1,5 +1,6 @@
 import { ApiError, UserCode } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { showToast } from '../../utils/toasts';
@@ -11,7 +12,8 @@ const resolver = zodResolver(z.object({ userCode: UserCode }));
 
 export type CodeForm = ReturnType<typeof useCodeForm>;
 
-export function useCodeForm(onSent: () => void) {
+/** Each time `isOpen` becomes true, the errors are cleared and the typed code is kept. */
+export function useCodeForm(isOpen: boolean, onSent: () => void) {
   const { ask } = useContactChanges();
   const { control, handleSubmit, reset, setError, setFocus } = useForm({
     resolver,
@@ -33,9 +35,14 @@ export function useCodeForm(onSent: () => void) {
     }
   }
 
-  return {
-    control,
-    focus: () => setFocus('userCode'),
-    submission: useSubmission(handleSubmit(send)),
-  };
+  const submission = useSubmission(handleSubmit(send));
+  const clearErrors = useEffectEvent(() => {
+    reset(undefined, { keepValues: true });
+    submission.clearFailure();
+  });
+  useLayoutEffect(() => {
+    if (isOpen) clearErrors();
+  }, [isOpen]);
+
+  return { control, focus: () => setFocus('userCode'), submission };
 }
