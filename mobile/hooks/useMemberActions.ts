@@ -30,8 +30,27 @@ export function useMemberActions(
     };
 
   const actions: (PersonAction | false)[] = [
-    appoint('admin', { icon: 'add-moderator', label: 'Make admin' }),
-    appoint('member', { icon: 'remove-moderator', label: 'Dismiss as admin' }),
+    appoint('admin', {
+      icon: 'add-moderator',
+      label: 'Make admin',
+      question: {
+        title: `Make ${name} an admin?`,
+        message:
+          'They’ll be able to invite, remove and promote members. Only the owner can dismiss an admin.',
+        confirmLabel: 'Make admin',
+        done: `${name} is now an admin.`,
+      },
+    }),
+    appoint('member', {
+      icon: 'remove-moderator',
+      label: 'Dismiss as admin',
+      question: {
+        title: `Dismiss ${name} as admin?`,
+        message: 'They stay in the group, but can no longer invite, remove or promote members.',
+        confirmLabel: 'Dismiss',
+        done: `${name} is no longer an admin.`,
+      },
+    }),
     appoint('owner', {
       icon: 'vpn-key',
       label: 'Transfer ownership',

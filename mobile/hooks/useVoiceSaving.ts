@@ -1,4 +1,4 @@
-import { NetworkError, type LocalMessage } from '@farhail/core';
+import { NetworkError, type LocalMessage, type SavedVoice } from '@farhail/core';
 import { ApiError } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
@@ -6,8 +6,8 @@ import { showToast } from '../utils/toasts';
 
 const NOT_SAVED = 'The clip wasn’t saved. Check that your phone has free space, and try again.';
 
-/** Saves a clip in Chat, or takes that back. Only one that the server has can be saved. */
-export function useVoiceSaving(clip: LocalMessage) {
+/** `toggle` saves `clip`, or calls `confirmDeletion` if it is saved. Returns null until it is sent. */
+export function useVoiceSaving(clip: LocalMessage, confirmDeletion: (voice: SavedVoice) => void) {
   const { savedVoices } = useClientSession();
   const saved = useStore(savedVoices.state, ({ voices }) =>
     voices.find(({ message }) => message.id === clip.id),
@@ -24,9 +24,6 @@ export function useVoiceSaving(clip: LocalMessage) {
 
   return {
     isSaved: !!saved,
-    toggle: () =>
-      (saved ? savedVoices.remove(saved).then(() => 'Removed from saved voices') : save()).then(
-        showToast,
-      ),
+    toggle: async () => (saved ? confirmDeletion(saved) : showToast(await save())),
   };
 }

@@ -1,6 +1,13 @@
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { EmptyState, Pill, Screen, SearchField } from '../components/base';
+import {
+  EmptyState,
+  Pill,
+  Screen,
+  SearchField,
+  TapGuard,
+  TapGuardProvider,
+} from '../components/base';
 import { DiscardSheet, Submit } from '../components/forms';
 import { ChosenTray, GroupGone, InviteeRow } from '../components/groups';
 import { Fetched, NoMatch, RowList } from '../components/lists';
@@ -23,7 +30,9 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
     >
       <Fetched what="Contacts" request={picker.request}>
         {picker.hasContacts ? (
-          <Choice {...picker} />
+          <TapGuardProvider isActive={picker.guard.isSaving}>
+            <Choice {...picker} />
+          </TapGuardProvider>
         ) : (
           <EmptyState
             icon="group-add"
@@ -68,13 +77,17 @@ function Choice({
         ListEmptyComponent={<NoMatch what="contact" />}
       />
       {chosen.length > 0 && (
-        <View className="gap-2 border-t border-line px-4 py-3">
-          <ChosenTray people={chosen} onRemove={toggle} />
-          <Submit
-            label={`Invite ${counted(chosen.length, 'person', 'people')}`}
-            submission={submission}
-          />
-        </View>
+        <TapGuard>
+          <View className="gap-2 border-t border-line px-4 py-3">
+            <TapGuard resetKey={chosen.length}>
+              <ChosenTray people={chosen} onRemove={toggle} />
+            </TapGuard>
+            <Submit
+              label={`Invite ${counted(chosen.length, 'person', 'people')}`}
+              submission={submission}
+            />
+          </View>
+        </TapGuard>
       )}
     </KeyboardAvoidingView>
   );

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { ConfirmSheet, EmptyState, Screen, Text } from '../components/base';
+import { EmptyState, Screen, Text } from '../components/base';
 import { RowList } from '../components/lists';
-import { SavedVoiceRow } from '../components/settings';
+import { DeleteSavedVoiceSheet, SavedVoiceRow } from '../components/settings';
 import { useClientSession } from '../context/clientSession';
 import { useChosen } from '../hooks/useChosen';
 
@@ -32,14 +32,7 @@ export function SavedVoicesScreen() {
           message="To keep a clip on this phone, tap the bookmark on it in a chat."
         />
       )}
-      <ConfirmSheet
-        open={!!chosen}
-        onClose={close}
-        title="Delete this saved voice?"
-        message="If it’s no longer in its chat, you can’t get it back."
-        confirmLabel="Delete"
-        onConfirm={() => chosen && savedVoices.remove(chosen.voice)}
-      />
+      <DeleteSavedVoiceSheet voice={chosen?.voice} onClose={close} />
     </Screen>
   );
 }

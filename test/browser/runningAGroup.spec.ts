@@ -39,8 +39,8 @@ test('inviting, editing, promoting, removing, handing over, leaving and deleting
     await expect(actionsOn(card)).toHaveText([/Block/]);
     await expect(buttonIn(card, /^Add contact/)).toBeHidden();
     await buttonIn(await openCard(anns, 'Bo'), 'Make admin').click();
+    await buttonIn(sheetOf(anns, 'Make Bo an admin?'), 'Make admin').click();
     await expect(actionsOn(card)).toHaveText([/Make admin/, /Remove from group/, /Block/]);
-    await anns.page.keyboard.press('Escape');
   });
 
   await test.step('the admin removes a member', async () => {

@@ -1,38 +1,13 @@
-import type { Locator } from '@playwright/test';
 import { createAcceptedContact } from '../support/people';
-import { createTestGroup, expect, signIn, test } from './support';
-import { sheetOf } from './support/social';
-
-const waitUntilTappable = (target: Locator) => target.click({ trial: true });
-
-/**
- * A double tap at its worst timing: taps `target`, then taps the same point as soon as another
- * control is there. It runs in the page, so that a slow machine does not widen the gap.
- */
-async function tapTwice(target: Locator) {
-  await waitUntilTappable(target);
-  await target.evaluate(async (element: HTMLElement) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    const getElementAtPoint = () => document.elementFromPoint(x + width / 2, y + height / 2);
-    const { ariaLabel } = element;
-    element.click();
-    while (getElementAtPoint().closest('[aria-label]')?.ariaLabel === ariaLabel)
-      await new Promise((resolve) => setTimeout(resolve));
-    getElementAtPoint().dispatchEvent(new MouseEvent('click', { bubbles: true }));
-  });
-}
+import { createTestGroup, expect, sendTone, signIn, test } from './support';
+import { buttonIn, openMembers, sheetOf } from './support/social';
+import { tapOutsideSheet, tapTwice, waitUntilTappable } from './support/strayTaps';
 
 /** Records each request other than a GET that the phone sends from now on. */
 function recordWrites({ page }) {
   const writes = [];
   page.on('request', (request) => request.method() !== 'GET' && writes.push(request.url()));
   return writes;
-}
-
-/** Taps above the open sheet, after waiting until its `buttonName` takes taps. */
-async function tapOutsideSheet({ page, button }, buttonName) {
-  await waitUntilTappable(button(buttonName));
-  await page.mouse.click(195, 30);
 }
 
 for (const label of ['Accept', 'Decline', 'Take back']) {
@@ -111,7 +86,7 @@ test.describe('a ringing call', () => {
     const caller = await createTestClient(ann);
     await caller.button('Call Bo').click();
 
-    await tapOutsideSheet(caller, 'Cancel');
+    await tapOutsideSheet(caller.button('Cancel'));
 
     await waitUntilTappable(caller.button('Cancel'));
     await expect(sheetOf(caller, 'Outgoing call')).toContainText('Ringing');
@@ -122,9 +97,73 @@ test.describe('a ringing call', () => {
     const callee = await createTestClient(bo);
     await ann.api.ring(conversationId);
 
-    await tapOutsideSheet(callee, 'Answer');
+    await tapOutsideSheet(callee.button('Answer'));
 
     await waitUntilTappable(callee.button('Answer'));
     await expect(sheetOf(callee, 'Incoming call')).toContainText('is calling you');
+  });
+});
+
+test('Make admin asks first', async ({ server, createTestClient }) => {
+  const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
+  const group = await createTestGroup(ann, [bo]);
+  const phone = await createTestClient(ann);
+  await buttonIn(await openMembers(phone), 'Bo').click();
+
+  await phone.button('Make admin').click();
+
+  await expect(sheetOf(phone, 'Make Bo an admin?')).toBeVisible();
+  expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'member' });
+});
+
+test('a double tap takes one person out of an invitation', async ({ server, createTestClient }) => {
+  const ann = await signIn(server, 'Ann');
+  for (const name of ['Bo', 'Cy']) await createAcceptedContact(ann, await signIn(server, name));
+  await createTestGroup(ann);
+  const phone = await createTestClient(ann);
+  await buttonIn(await openMembers(phone), 'Invite contacts').click();
+  for (const name of ['Bo', 'Cy']) await phone.page.getByRole('checkbox', { name }).click();
+
+  await tapTwice(phone.button('Don’t invite Cy'));
+
+  await expect(phone.button('Don’t invite Bo')).toBeEnabled();
+});
+
+test.describe('in Chat', () => {
+  async function openChatWithClip(server, createTestClient) {
+    const ann = await signIn(server, 'Ann');
+    await sendTone(ann, await createTestGroup(ann), 500);
+    const phone = await createTestClient(ann);
+    await phone.button('Open chat').click();
+    return phone;
+  }
+
+  test('a double tap on a bookmark saves the clip', async ({ server, createTestClient }) => {
+    const phone = await openChatWithClip(server, createTestClient);
+
+    await tapTwice(phone.button('Save clip'));
+
+    await waitUntilTappable(phone.button('Remove from saved voices'));
+    await expect(phone.button('Save clip')).toBeHidden();
+  });
+
+  test('removing a bookmark asks first', async ({ server, createTestClient }) => {
+    const phone = await openChatWithClip(server, createTestClient);
+    await phone.button('Save clip').click();
+
+    await phone.button('Remove from saved voices').click();
+    await buttonIn(sheetOf(phone, 'Delete this saved voice?'), 'Delete').click();
+
+    await expect(phone.button('Save clip')).toBeVisible();
+  });
+
+  test('the second tap on Send misses the talk button', async ({ server, createTestClient }) => {
+    const phone = await openChatWithClip(server, createTestClient);
+    await phone.page.getByRole('textbox', { name: 'Message' }).fill('Gate 4');
+
+    const secondTarget = await tapTwice(phone.button('Send'));
+
+    expect(secondTarget).not.toBe('Hold to talk');
+    await waitUntilTappable(phone.talkButton);
   });
 });

@@ -1,7 +1,9 @@
 import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDraft } from '../../hooks/useChat/useDraft';
 import { useMicrophoneDenied } from '../../hooks/useHold';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { Counter, ErrorLine, FootPanel, IconButton, Input, Text } from '../base';
 import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
 import { AttachButton } from './AttachButton';
@@ -25,6 +27,15 @@ export function Composer({ conversation }: { conversation: Conversation }) {
 function Entry({ conversationId }: { conversationId: string }) {
   const { text, length, max, error, change, send } = useDraft(conversationId);
   const isDenied = useMicrophoneDenied();
+  const [sendCount, setSendCount] = useState(0);
+  // The talk button replaces Send, so it would get the second tap of a double tap.
+  const isTapGuarded = useTapGuard(sendCount);
+
+  function sendText() {
+    setSendCount(sendCount + 1);
+    return send();
+  }
+
   return (
     <View className="gap-1 p-2">
       {isDenied && <MicrophoneDenied />}
@@ -50,9 +61,11 @@ function Entry({ conversationId }: { conversationId: string }) {
           <LevelPill className="absolute inset-0" />
         </View>
         {length ? (
-          <IconButton filled icon="send" label="Send" disabled={!!error} onPress={send} />
+          <IconButton filled icon="send" label="Send" disabled={!!error} onPress={sendText} />
         ) : (
-          <HoldButton atEdge conversationId={conversationId} size={44} />
+          <View aria-disabled={isTapGuarded} pointerEvents={isTapGuarded ? 'none' : 'auto'}>
+            <HoldButton atEdge conversationId={conversationId} size={44} />
+          </View>
         )}
       </View>
     </View>

@@ -1,35 +1,50 @@
-import type { LocalMessage } from '@farhail/core';
+import type { LocalMessage, SavedVoice } from '@farhail/core';
+import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { useVoiceSaving } from '../../hooks/useVoiceSaving';
 import { Icon, Row, Spinner, BasePressable } from '../base';
+import { DeleteSavedVoiceSheet } from '../settings';
 
 const UNSAVE = 'Remove from saved voices';
 
 /** Lies over a voice bubble's corner, level with its time, since a narrow phone has no room beside it. */
 export function SaveClipButton({ clip }: { clip: LocalMessage }) {
-  const saving = useVoiceSaving(clip);
+  const [voiceToDelete, setVoiceToDelete] = useState<SavedVoice>();
+  const saving = useVoiceSaving(clip, setVoiceToDelete);
+  const isTapGuarded = useTapGuard(!!saving?.isSaved);
   const { run, busy } = useAction(saving?.toggle);
   if (!saving) return null;
   return (
-    <BasePressable
-      aria-label={saving.isSaved ? UNSAVE : 'Save clip'}
-      aria-busy={busy}
-      onPress={() => run()}
-      className="absolute bottom-0 right-0 items-center justify-center rounded-full"
-    >
-      {busy ? (
-        <Spinner />
-      ) : saving.isSaved ? (
-        <Icon name="bookmark" size={20} tone="inkBlue" />
-      ) : (
-        <Icon name="bookmark-border" size={20} tone="inkSoft" />
-      )}
-    </BasePressable>
+    <>
+      <BasePressable
+        aria-label={saving.isSaved ? UNSAVE : 'Save clip'}
+        aria-busy={busy}
+        disabled={isTapGuarded}
+        onPress={() => run()}
+        className="absolute bottom-0 right-0 items-center justify-center rounded-full"
+      >
+        {busy ? (
+          <Spinner />
+        ) : saving.isSaved ? (
+          <Icon name="bookmark" size={20} tone="inkBlue" />
+        ) : (
+          <Icon name="bookmark-border" size={20} tone="inkSoft" />
+        )}
+      </BasePressable>
+      <DeleteSavedVoiceSheet voice={voiceToDelete} onClose={() => setVoiceToDelete(undefined)} />
+    </>
   );
 }
 
-export function SaveClipRow({ clip, onDone }: { clip: LocalMessage; onDone: () => void }) {
-  const saving = useVoiceSaving(clip);
+interface RowProps {
+  clip: LocalMessage;
+  onDelete: (voice: SavedVoice) => void;
+  onDone: () => void;
+}
+
+export function SaveClipRow({ clip, onDelete, onDone }: RowProps) {
+  const saving = useVoiceSaving(clip, onDelete);
   if (!saving) return null;
   return (
     <Row
