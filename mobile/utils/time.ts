@@ -14,7 +14,9 @@ const fullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 export const formatClockTime = formatter({ hour: 'numeric', minute: '2-digit' });
 
-export const roundToSeconds = (durationMs: number): number => Math.round(durationMs / SECOND);
+/** Any positive `durationMs` is at least one second. */
+export const roundToSeconds = (durationMs: number): number =>
+  durationMs > 0 ? Math.max(1, Math.round(durationMs / SECOND)) : 0;
 
 /** "0:07". */
 export function formatMinutesSeconds(durationMs: number): string {

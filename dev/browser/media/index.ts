@@ -1,16 +1,16 @@
-import { library } from '@farhail/mobile/services/media/library';
 import { Projector } from '@farhail/mobile/services/media/Projector';
 import type { Access, MediaTools } from '@farhail/mobile/services/media/types';
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { BrowserViewfinder } from './BrowserViewfinder';
 import { browserDarkroom } from './darkroom';
+import { browserLibrary } from './library';
 
 // On the web the library says that it can always ask again, though a browser asks only once.
 const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'undetermined' } as const;
 const byStatus = ({ status }: PermissionResponse) => PERMISSIONS[status];
 
 export const browserMedia = (microphone: Access): MediaTools => ({
-  library,
+  library: browserLibrary,
   camera: {
     permission: () => Camera.getCameraPermissionsAsync().then(byStatus),
     requestAccess: () => Camera.requestCameraPermissionsAsync().then(byStatus),
