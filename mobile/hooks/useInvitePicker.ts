@@ -26,14 +26,14 @@ export function useInvitePicker({
   const members = useMembers(conversationId);
   const memberCount = useConversationFact(conversationId, (group) => group.memberCount);
   const [query, setQuery] = useState('');
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   const people = (request.data ?? [])
     .filter(({ status }) => status === 'accepted')
     .map(({ person }) => person);
   const memberIds = new Set(members.data?.map(({ userId }) => userId));
-  // Someone who was ticked may since have joined, or stopped being a contact.
-  const chosen = tickedIds.flatMap((id) =>
+  // A selected person may since have joined, or stopped being a contact.
+  const chosen = selectedIds.flatMap((id) =>
     people.filter((person) => person.id === id && !memberIds.has(id)),
   );
   const isFull = (memberCount ?? 0) + chosen.length >= MAX_GROUP_MEMBERS;
@@ -41,9 +41,9 @@ export function useInvitePicker({
   const guard = useLeaveGuard(chosen.length > 0 && !isGone);
   const finish = () => guard.leaveSaved(isNewGroup ? () => goTo.talk(conversationId) : goTo.back);
 
-  function stateOf({ id }: PublicProfile): Invitee['state'] {
+  function getInviteeState({ id }: PublicProfile): Invitee['state'] {
     if (memberIds.has(id)) return 'member';
-    if (tickedIds.includes(id)) return 'chosen';
+    if (selectedIds.includes(id)) return 'chosen';
     return isFull ? 'noRoom' : 'free';
   }
 
@@ -63,10 +63,10 @@ export function useInvitePicker({
     setQuery,
     rows: named(people, ({ displayName }) => displayName, query).map((person) => ({
       ...person,
-      state: stateOf(person),
+      state: getInviteeState(person),
     })),
     chosen,
-    toggle: (id: string) => setTickedIds((ids) => toggled(ids, id)),
+    toggle: (id: string) => setSelectedIds((ids) => toggled(ids, id)),
     submission,
     guard,
     finish,

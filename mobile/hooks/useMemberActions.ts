@@ -22,15 +22,15 @@ export function useMemberActions(
   if (!member || member.isMe) return [];
 
   const name = isolated(member.displayName);
-  const shown = () => refresh(queries, LISTS.members(group.id));
-  const appoint = (role: Role, action: Omit<PersonAction, 'run'>) =>
+  const refreshMembers = () => refresh(queries, LISTS.members(group.id));
+  const createRoleAction = (role: Role, action: Omit<PersonAction, 'run'>) =>
     canChangeRole(group.role, member.role, role) && {
       ...action,
-      run: () => api.patchMember(group.id, member.id, { role }).then(shown),
+      run: () => api.patchMember(group.id, member.id, { role }).then(refreshMembers),
     };
 
   const actions: (PersonAction | false)[] = [
-    appoint('admin', {
+    createRoleAction('admin', {
       icon: 'add-moderator',
       label: 'Make admin',
       question: {
@@ -41,7 +41,7 @@ export function useMemberActions(
         done: `${name} is now an admin.`,
       },
     }),
-    appoint('member', {
+    createRoleAction('member', {
       icon: 'remove-moderator',
       label: 'Dismiss as admin',
       question: {
@@ -51,7 +51,7 @@ export function useMemberActions(
         done: `${name} is no longer an admin.`,
       },
     }),
-    appoint('owner', {
+    createRoleAction('owner', {
       icon: 'vpn-key',
       label: 'Transfer ownership',
       question: {
@@ -71,7 +71,7 @@ export function useMemberActions(
         confirmLabel: 'Remove',
         done: `${name} was removed.`,
       },
-      run: () => api.deleteMembership(group.id, member.id).then(shown),
+      run: () => api.deleteMembership(group.id, member.id).then(refreshMembers),
     },
     blockAction(member),
   ];

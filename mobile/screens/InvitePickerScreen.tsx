@@ -31,7 +31,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
       <Fetched what="Contacts" request={picker.request}>
         {picker.hasContacts ? (
           <TapGuardProvider isActive={picker.guard.isSaving}>
-            <Choice {...picker} />
+            <InviteeSelector {...picker} />
           </TapGuardProvider>
         ) : (
           <EmptyState
@@ -54,7 +54,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
   );
 }
 
-function Choice({
+function InviteeSelector({
   query,
   setQuery,
   rows,

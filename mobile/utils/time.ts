@@ -3,16 +3,16 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameYear } from 'date-fns/isSameYear';
 
-function formatter(options: Intl.DateTimeFormatOptions) {
-  const inPhoneLocale = new Intl.DateTimeFormat(undefined, options);
-  return (at: string) => inPhoneLocale.format(new Date(at));
+function createFormatter(options: Intl.DateTimeFormatOptions) {
+  const dateTimeFormat = new Intl.DateTimeFormat(undefined, options);
+  return (timestamp: string) => dateTimeFormat.format(new Date(timestamp));
 }
 
-const weekday = formatter({ weekday: 'long' });
-const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
-const fullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
+const formatWeekday = createFormatter({ weekday: 'long' });
+const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
-export const formatClockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatClockTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
 /** Any positive `durationMs` is at least one second. */
 export const roundToSeconds = (durationMs: number): number =>
@@ -25,19 +25,21 @@ export function formatMinutesSeconds(durationMs: number): string {
 }
 
 /** "Today", "Yesterday", "Monday", then dates. */
-export function formatDayLabel(at: string, now: number): string {
-  const daysAgo = differenceInCalendarDays(now, at);
+export function formatDayLabel(timestamp: string, now: number): string {
+  const daysAgo = differenceInCalendarDays(now, timestamp);
   if (daysAgo < 1) return 'Today';
   if (daysAgo < 2) return 'Yesterday';
-  if (daysAgo < 7) return weekday(at);
-  return isSameYear(at, now) ? dayAndMonth(at) : fullDate(at);
+  if (daysAgo < 7) return formatWeekday(timestamp);
+  return isSameYear(timestamp, now) ? formatDayAndMonth(timestamp) : formatFullDate(timestamp);
 }
 
-export const formatTimeOrDay = (at: string, now: number): string =>
-  differenceInCalendarDays(now, at) < 1 ? formatClockTime(at) : formatDayLabel(at, now);
+export const formatTimeOrDay = (timestamp: string, now: number): string =>
+  differenceInCalendarDays(now, timestamp) < 1
+    ? formatClockTime(timestamp)
+    : formatDayLabel(timestamp, now);
 
 /** "5 minutes ago", or null within the first minute. */
-export const formatAge = (at: string, now: number): string | null =>
-  now - Date.parse(at) < MINUTE
+export const formatAge = (timestamp: string, now: number): string | null =>
+  now - Date.parse(timestamp) < MINUTE
     ? null
-    : formatDistanceStrict(at, now, { addSuffix: true, roundingMethod: 'floor' });
+    : formatDistanceStrict(timestamp, now, { addSuffix: true, roundingMethod: 'floor' });

@@ -16,7 +16,7 @@ interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'title'> {
   onConfirm: () => unknown;
 }
 
-export function ConfirmSheet({ open, title, onConfirm, onClose, ...question }: Props) {
+export function ConfirmSheet({ open, title, onConfirm, onClose, ...contentProps }: Props) {
   const [isPending, setPending] = useState(false);
 
   async function confirm() {
@@ -37,12 +37,17 @@ export function ConfirmSheet({ open, title, onConfirm, onClose, ...question }: P
 
   return (
     <Sheet open={open} onClose={dismiss} title={title} ignoresOutsideTap={isPending}>
-      <Question {...question} isPending={isPending} onConfirm={confirm} onClose={onClose} />
+      <ConfirmContent
+        {...contentProps}
+        isPending={isPending}
+        onConfirm={confirm}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }
 
-function Question({
+function ConfirmContent({
   message,
   confirmLabel,
   kind = 'danger',

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TapGuardProvider } from './TapGuard';
 
 // Enough for a field's error, and for a pill that follows the field.
-const ROOM_UNDER_FIELD = 120;
+const FIELD_BOTTOM_OFFSET = 120;
 
 interface Props {
   children: ReactNode;
@@ -23,7 +23,7 @@ export function FormFrame({ children, footer, centred, isSaving = false }: Props
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={Math.max(ROOM_UNDER_FIELD, footerHeight + ROOM_UNDER_FIELD / 2)}
+        bottomOffset={Math.max(FIELD_BOTTOM_OFFSET, footerHeight + FIELD_BOTTOM_OFFSET / 2)}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}

@@ -8,13 +8,13 @@ import { Counter, ErrorLine, FootPanel, IconButton, Input, Text } from '../base'
 import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
 import { AttachButton } from './AttachButton';
 
-const COUNTER_FROM = 0.9;
+const COUNTER_THRESHOLD = 0.9;
 
 export function Composer({ conversation }: { conversation: Conversation }) {
   return (
     <FootPanel>
       {conversation.canSend ? (
-        <Entry conversationId={conversation.id} />
+        <MessageInput conversationId={conversation.id} />
       ) : (
         <Text variant="second" tone="inkSoft" className="p-5 text-center">
           {READ_ONLY_REASON}
@@ -24,7 +24,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   );
 }
 
-function Entry({ conversationId }: { conversationId: string }) {
+function MessageInput({ conversationId }: { conversationId: string }) {
   const { text, length, max, error, change, send } = useDraft(conversationId);
   const isDenied = useMicrophoneDenied();
   const [sendCount, setSendCount] = useState(0);
@@ -39,7 +39,7 @@ function Entry({ conversationId }: { conversationId: string }) {
   return (
     <View className="gap-1 p-2">
       {isDenied && <MicrophoneDenied />}
-      {(length >= max * COUNTER_FROM || !!error) && (
+      {(length >= max * COUNTER_THRESHOLD || !!error) && (
         <View className="flex-row items-center justify-end gap-3 px-2 pb-1">
           <ErrorLine message={error} className="flex-1" />
           <Counter count={length} max={max} />

@@ -6,7 +6,7 @@ import { useVoiceSaving } from '../../hooks/useVoiceSaving';
 import { Icon, Row, Spinner, BasePressable } from '../base';
 import { DeleteSavedVoiceSheet } from '../settings';
 
-const UNSAVE = 'Remove from saved voices';
+const REMOVE_LABEL = 'Remove from saved voices';
 
 /** Lies over a voice bubble's corner, level with its time, since a narrow phone has no room beside it. */
 export function SaveClipButton({ clip }: { clip: LocalMessage }) {
@@ -18,7 +18,7 @@ export function SaveClipButton({ clip }: { clip: LocalMessage }) {
   return (
     <>
       <BasePressable
-        aria-label={saving.isSaved ? UNSAVE : 'Save clip'}
+        aria-label={saving.isSaved ? REMOVE_LABEL : 'Save clip'}
         aria-busy={busy}
         disabled={isTapGuarded}
         onPress={() => run()}
@@ -49,7 +49,7 @@ export function SaveClipRow({ clip, onDelete, onDone }: RowProps) {
   return (
     <Row
       icon={saving.isSaved ? 'bookmark-remove' : 'bookmark-border'}
-      title={saving.isSaved ? UNSAVE : 'Save'}
+      title={saving.isSaved ? REMOVE_LABEL : 'Save'}
       onPress={() => saving.toggle().finally(onDone)}
     />
   );

@@ -12,7 +12,7 @@ const SECTIONS: { id: Bond; heading: string }[] = [
   { id: 'contact', heading: 'Your contacts' },
 ];
 
-const inSections = (contacts: Contact[]) =>
+const groupIntoSections = (contacts: Contact[]) =>
   SECTIONS.flatMap((section) => {
     const rows = contacts.filter((contact) => bondOf(contact) === section.id);
     return rows.length ? [section, ...rows] : [];
@@ -25,7 +25,7 @@ export function useContactList({ navigation, route }: TabProps<'Contacts'>) {
   const setAdding = (adding: boolean) => navigation.setParams({ adding });
   return {
     request,
-    rows: useMemo(() => inSections(request.data ?? []), [request.data]),
+    rows: useMemo(() => groupIntoSections(request.data ?? []), [request.data]),
     card: useContactCard(chosen),
     openCard: open,
     closeCard: close,
