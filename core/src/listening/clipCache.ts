@@ -6,14 +6,14 @@ export const CLIP_CACHE = { maxBytes: 40 * MIB, maxFiles: 400 };
 export type ClipCache = Awaited<ReturnType<typeof openClipCache>>;
 
 /** Clips on the phone by message id. The least recently used go first. */
-export async function openClipCache(files: FileStore, folder: string) {
-  // A Map keeps insertion order, so the first entry is the stalest.
+export async function openClipCache(files: FileStore, directory: string) {
+  // A Map keeps insertion order, so the first entry is the oldestPath.
   const sizes = new Map(
-    (await files.list(folder)).map(({ name, size }) => [`${folder}/${name}`, size]),
+    (await files.list(directory)).map(({ name, size }) => [`${directory}/${name}`, size]),
   );
   let totalBytes = [...sizes.values()].reduce((sum, size) => sum + size, 0);
   // iOS tells a file's type by its extension.
-  const pathOf = (messageId: string) => `${folder}/${messageId}.m4a`;
+  const getPath = (messageId: string) => `${directory}/${messageId}.m4a`;
 
   function unlist(path: string) {
     totalBytes -= sizes.get(path) ?? 0;
@@ -36,32 +36,32 @@ export async function openClipCache(files: FileStore, folder: string) {
     try {
       await files.write(path, bytes);
     } catch (error) {
-      const [stalest] = sizes.keys();
-      if (!stalest) throw error;
-      await evict(stalest);
+      const [oldestPath] = sizes.keys();
+      if (!oldestPath) throw error;
+      await evict(oldestPath);
       await write(path, bytes);
     }
   }
 
   return {
-    evict: (messageId: string) => evict(pathOf(messageId)),
+    evict: (messageId: string) => evict(getPath(messageId)),
 
     /** The clip's address, or null if it is not here: the system may empty the cache at any time. */
     async find(messageId: string): Promise<string | null> {
-      const path = pathOf(messageId);
+      const path = getPath(messageId);
       if (!sizes.has(path) || !(await files.exists(path))) return null;
       listAsNewest(path);
       return files.uri(path);
     },
 
     async put(messageId: string, bytes: Uint8Array): Promise<string> {
-      const path = pathOf(messageId);
+      const path = getPath(messageId);
       await write(path, bytes);
       listAsNewest(path, bytes.length);
-      for (const stalest of sizes.keys()) {
+      for (const oldestPath of sizes.keys()) {
         if (totalBytes <= CLIP_CACHE.maxBytes && sizes.size <= CLIP_CACHE.maxFiles) break;
         // The new clip does not wait for this.
-        evict(stalest).catch(() => {});
+        evict(oldestPath).catch(() => {});
       }
       return files.uri(path);
     },

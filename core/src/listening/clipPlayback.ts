@@ -5,9 +5,9 @@ import { NetworkError } from '../net/transport';
 import type { Scheduler } from '../time/scheduler';
 import type { ClipSource } from './clipSource';
 
-const MAX_TRIES = 3;
-const RETRY_AFTER_MS = 400;
-const STALLED_RETRY_MS = 2 * SECOND;
+const MAX_PLAYER_FAILURES = 3;
+const PLAYER_RETRY_DELAY_MS = 400;
+const STALL_RETRY_DELAY_MS = 2 * SECOND;
 const END_GRACE_MS = 3 * SECOND;
 const REWIND_MS = SECOND;
 
@@ -20,7 +20,7 @@ export interface ClipPlaybackDependencies {
   source: ClipSource;
 }
 
-interface TurnEvents {
+interface ClipPlaybackEvents {
   onPhase(phase: ClipPlaybackPhase): void;
   onProgress(positionMs: number): void;
   onEnd(outcome: 'heard' | 'unplayable'): void;
@@ -28,78 +28,78 @@ interface TurnEvents {
 
 export type ClipPlayback = ReturnType<typeof startClipPlayback>;
 
-/** One clip's turn at the speaker: loads it, plays it, and sees that it ends one way or the other. */
+/** Loads `clip` and plays it from `fromMs`, retrying until it ends or `stop` is called. */
 export function startClipPlayback(
   { device, scheduler, source }: ClipPlaybackDependencies,
   clip: LocalMessage,
   fromMs: number,
-  events: TurnEvents,
+  events: ClipPlaybackEvents,
 ) {
-  const retry = scheduler.createTimer(() => void attempt());
-  // Some failures never reach the app as an event. The grace is a second step, so that the player
-  // has all of it after the app was suspended.
-  const overdue = scheduler.createTimer(() => {
-    if (inGrace) return end('unplayable');
-    inGrace = true;
-    overdue.set(END_GRACE_MS);
+  const retryTimer = scheduler.createTimer(() => void loadAndPlay());
+  // Some player failures emit no event. The grace period is a second timeout, so that it runs in
+  // full after the app was suspended.
+  const watchdogTimer = scheduler.createTimer(() => {
+    if (isInGracePeriod) return endPlayback('unplayable');
+    isInGracePeriod = true;
+    watchdogTimer.set(END_GRACE_MS);
   });
-  let inGrace = false;
+  let isInGracePeriod = false;
   let resumeAtMs = fromMs;
-  let sound: PlaybackHandle | null = null;
-  let tries = 0;
-  let stalled = false;
-  let over = false;
+  let playerHandle: PlaybackHandle | null = null;
+  let playerFailureCount = 0;
+  let isStalled = false;
+  let isStopped = false;
 
-  const rewound = (positionMs: number) => Math.max(0, positionMs - REWIND_MS);
+  const rewindPosition = (positionMs: number) => Math.max(0, positionMs - REWIND_MS);
 
   function stop() {
-    over = true;
-    retry.clear();
-    overdue.clear();
-    if (sound) {
-      const positionMs = sound.stop();
+    isStopped = true;
+    retryTimer.clear();
+    watchdogTimer.clear();
+    if (playerHandle) {
+      const positionMs = playerHandle.stop();
       events.onProgress(positionMs);
-      resumeAtMs = rewound(positionMs);
+      resumeAtMs = rewindPosition(positionMs);
     }
-    sound = null;
+    playerHandle = null;
     return resumeAtMs;
   }
 
-  function end(outcome: 'heard' | 'unplayable') {
+  function endPlayback(outcome: 'heard' | 'unplayable') {
     stop();
     events.onEnd(outcome);
   }
 
   function stall(phase: 'offline' | 'interrupted') {
-    stalled = true;
-    tries = 0;
-    retry.set(STALLED_RETRY_MS);
+    isStalled = true;
+    playerFailureCount = 0;
+    retryTimer.set(STALL_RETRY_DELAY_MS);
     events.onPhase(phase);
   }
 
-  function blameClip() {
-    source.distrust(clip);
-    if (++tries < MAX_TRIES) retry.set(RETRY_AFTER_MS);
-    else end('unplayable');
+  function handlePlayerFailure() {
+    source.invalidateCachedClip(clip);
+    if (++playerFailureCount < MAX_PLAYER_FAILURES) retryTimer.set(PLAYER_RETRY_DELAY_MS);
+    else endPlayback('unplayable');
   }
 
-  function play(uri: string) {
+  function playFile(uri: string) {
     let reachedMs = -1;
     const onProgress = (positionMs: number) => {
       if (positionMs <= reachedMs) return;
       reachedMs = positionMs;
-      inGrace = false;
-      overdue.set(Math.max(0, (clip.durationMs ?? CLIP.maxMs) - positionMs));
+      isInGracePeriod = false;
+      watchdogTimer.set(Math.max(0, (clip.durationMs ?? CLIP.maxMs) - positionMs));
       events.onProgress(positionMs);
     };
-    sound = device.player.play(uri, resumeAtMs, {
+    playerHandle = device.player.play(uri, resumeAtMs, {
       onProgress,
       onEnd(outcome) {
-        sound = null;
-        overdue.clear();
-        if (reachedMs > resumeAtMs) resumeAtMs = rewound(reachedMs);
-        if (outcome === 'finished') end('heard');
-        else if (outcome === 'failed') blameClip();
+        playerHandle = null;
+        watchdogTimer.clear();
+        if (reachedMs > resumeAtMs) resumeAtMs = rewindPosition(reachedMs);
+        if (outcome === 'finished') endPlayback('heard');
+        else if (outcome === 'failed') handlePlayerFailure();
         else stall('interrupted');
       },
     });
@@ -107,26 +107,26 @@ export function startClipPlayback(
     events.onPhase('playing');
   }
 
-  async function attempt() {
-    stalled = false;
-    retry.clear();
+  async function loadAndPlay() {
+    isStalled = false;
+    retryTimer.clear();
     try {
-      const uri = await source.locate(clip);
-      if (!over) play(uri);
+      const uri = await source.loadClip(clip);
+      if (!isStopped) playFile(uri);
     } catch (error) {
-      if (over) return;
+      if (isStopped) return;
       if (error instanceof NetworkError) stall('offline');
-      else blameClip();
+      else handlePlayerFailure();
     }
   }
 
-  void attempt();
+  void loadAndPlay();
   return {
-    /** Returns where to go on from: a second before the point reached. */
+    /** Returns the position to resume from: `REWIND_MS` before the position reached. */
     stop,
-    /** Tries again now if the turn is waiting out the network or an interruption. */
+    /** Retries immediately if playback is stalled. */
     retryIfStalled() {
-      if (stalled) void attempt();
+      if (isStalled) void loadAndPlay();
     },
   };
 }

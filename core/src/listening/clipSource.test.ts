@@ -5,9 +5,9 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import { CLIP_CACHE, openClipCache } from './clipCache';
 import { isUnheard } from './queueState';
 
-// Too long to ride on its message.
+// Too long to be inlined in its message event.
 const LONG_MS = 5 * SECOND;
-const downloadsOf = (phone) =>
+const getDownloads = (phone) =>
   phone.link.requests.filter((route) => route.startsWith('GET /media'));
 
 test('a short clip needs no download, and a long one needs exactly one', async () => {
@@ -17,10 +17,10 @@ test('a short clip needs no download, and a long one needs exactly one', async (
   await advanceTime(10 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['long', 'short']);
-  expect(downloadsOf(ben)).toHaveLength(1);
+  expect(getDownloads(ben)).toHaveLength(1);
 });
 
-test('waiting clips are fetched ahead, so they play on in a tunnel', async () => {
+test('waiting clips are prefetched, so they play offline', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ['X', 'Y', 'Z'].forEach((words) => say(north, words, LONG_MS));
   await advanceTime(SECOND);
@@ -29,7 +29,7 @@ test('waiting clips are fetched ahead, so they play on in a tunnel', async () =>
   expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
 });
 
-test('a clip with a 61-minute-old link is renewed and played', async () => {
+test('a clip with a 61-minute-old signed URL is renewed and played', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.session.playback.pause();
   say(north, 'old');
@@ -39,16 +39,16 @@ test('a clip with a 61-minute-old link is renewed and played', async () => {
   await advanceTime(2 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['old']);
-  expect(downloadsOf(ben)).toHaveLength(2);
+  expect(getDownloads(ben)).toHaveLength(2);
 });
 
 test.each([
   ['corrupt', (server, clip) => server.media.set(clip.mediaKey, new Uint8Array(99))],
   ['missing', (server, clip) => server.media.delete(clip.mediaKey)],
-])('a %s clip is skipped with a note, and never blocks the queue', async (_, spoil) => {
+])('a %s clip is skipped with a note, and never blocks the queue', async (_, damageClip) => {
   const { ben, north, advanceTime, say, server } = await createGroupFixture();
   const clip = say(north, 'bad', LONG_MS);
-  spoil(server, clip);
+  damageClip(server, clip);
   say(north, 'good');
   await advanceTime(3 * SECOND);
 
@@ -57,7 +57,7 @@ test.each([
   expect(isUnheard(ben.session.queue.state.getState(), clip)).toBe(true);
 });
 
-test('a damaged copy in the cache is fetched anew', async () => {
+test('a damaged copy in the cache is downloaded again', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.session.playback.pause();
   say(north, 'X');
@@ -71,7 +71,7 @@ test('a damaged copy in the cache is fetched anew', async () => {
 test('a download that fails once or twice is tried again', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.refuses = (route) =>
-    route.startsWith('GET /media') && downloadsOf(ben).length < 3
+    route.startsWith('GET /media') && getDownloads(ben).length < 3
       ? new ApiError('unavailable', 'Busy.')
       : undefined;
   say(north, 'X', LONG_MS);
@@ -112,7 +112,7 @@ test('a replay that needs the network says so at once, and does not play later',
   expect(ben.speaker.heard()).toEqual(['X']);
 });
 
-test('a listener with a full disk is told, keeps the dot, and hears again once there is room', async () => {
+test('a listener with a full disk is told, keeps the dot, and hears again once there is capacity', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.disk.isFull = true;
   const clip = say(north, 'X');
@@ -128,27 +128,27 @@ test('a listener with a full disk is told, keeps the dot, and hears again once t
 });
 
 test.each([
-  { limit: 'size', bytes: MIB, room: CLIP_CACHE.maxBytes / MIB },
-  { limit: 'number of files', bytes: 10, room: CLIP_CACHE.maxFiles },
+  { limit: 'size', bytes: MIB, capacity: CLIP_CACHE.maxBytes / MIB },
+  { limit: 'number of files', bytes: 10, capacity: CLIP_CACHE.maxFiles },
 ])(
-  'the cache keeps to its $limit over restarts, and drops what was used least lately',
-  async ({ bytes, room }) => {
+  'the cache keeps to its $limit over restarts, and evicts the least recently used',
+  async ({ bytes, capacity }) => {
     const disk = new Map();
     const open = () => openClipCache(memoryFiles(disk, 'cache'), 'clips');
     const clip = new Uint8Array(bytes);
     const before = await open();
-    for (let index = 0; index < room; index++) await before.put(`${index}`, clip);
+    for (let index = 0; index < capacity; index++) await before.put(`${index}`, clip);
     const cache = await open();
     await cache.find('0');
     await Promise.all([cache.put('new', clip), cache.put('newer', clip)]);
 
-    expect(disk.size).toBe(room);
+    expect(disk.size).toBe(capacity);
     expect(await cache.find('0')).not.toBeNull();
     expect(await cache.find('1')).toBeNull();
   },
 );
 
-test('on a phone that has filled up, old clips make room for a new one', async () => {
+test('on a phone that has filled up, old clips make capacity for a new one', async () => {
   const disk = new Map();
   const files = memoryFiles(disk, 'cache');
   const write = (path, bytes) =>

@@ -10,10 +10,10 @@ import type { ClipCache } from './clipCache';
 export type ClipSource = ReturnType<typeof createClipSource>;
 
 // A 2G link is slower than speech itself.
-const downloadTimeoutMs = ({ durationMs }: LocalMessage) =>
+const computeDownloadTimeoutMs = ({ durationMs }: LocalMessage) =>
   10 * SECOND + 3 * (durationMs ?? CLIP.maxMs);
 
-/** Gets a clip's sound onto the phone, once, however many ask for it. */
+/** Gets a clip's sound onto the phone, deduplicateLoad, however many ask for it. */
 export function createClipSource({
   api,
   connection,
@@ -23,11 +23,12 @@ export function createClipSource({
   connection: Connection;
   cache: ClipCache;
 }) {
-  const underway = new Map<string, Promise<string>>();
+  const inFlightLoads = new Map<string, Promise<string>>();
 
-  function once(messageId: string, fetchClip: () => Promise<string>) {
-    const work = underway.get(messageId) ?? fetchClip().finally(() => underway.delete(messageId));
-    underway.set(messageId, work);
+  function deduplicateLoad(messageId: string, fetchClip: () => Promise<string>) {
+    const work =
+      inFlightLoads.get(messageId) ?? fetchClip().finally(() => inFlightLoads.delete(messageId));
+    inFlightLoads.set(messageId, work);
     return work;
   }
 
@@ -35,7 +36,7 @@ export function createClipSource({
     if (!connection.isOnline()) throw new NetworkError();
     const signal = connection.signal();
     const from = ({ mediaUrl }: LocalMessage) =>
-      api.download(mediaUrl ?? '', downloadTimeoutMs(clip), signal);
+      api.download(mediaUrl ?? '', computeDownloadTimeoutMs(clip), signal);
     try {
       return await from(clip);
     } catch {
@@ -53,19 +54,21 @@ export function createClipSource({
 
   return {
     /** The clip's local address. Rejects with `NetworkError` only if the network is to blame. */
-    locate: async (clip: LocalMessage): Promise<string> =>
+    loadClip: async (clip: LocalMessage): Promise<string> =>
       clip.fileUri ??
-      once(
+      deduplicateLoad(
         clip.id,
         async () => (await cache.find(clip.id)) ?? cache.put(clip.id, await download(clip)),
       ),
 
     /** Keeps the bytes that rode on a message. If that fails, the clip is downloaded like any other. */
     keep({ id }: Message, bytes: Uint8Array) {
-      once(id, async () => (await cache.find(id)) ?? cache.put(id, bytes)).catch(() => {});
+      deduplicateLoad(id, async () => (await cache.find(id)) ?? cache.put(id, bytes)).catch(
+        () => {},
+      );
     },
 
     /** Forgets a copy that would not play. */
-    distrust: ({ id }: LocalMessage) => void cache.evict(id).catch(() => {}),
+    invalidateCachedClip: ({ id }: LocalMessage) => void cache.evict(id).catch(() => {}),
   };
 }

@@ -3,7 +3,8 @@ import { expect, test, vi } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { isUnheard } from './queueState';
 
-const stretchesOf = (phone) => phone.speaker.stretches.map(({ words, fromMs }) => [words, fromMs]);
+const getPlaybackSegments = (phone) =>
+  phone.speaker.stretches.map(({ words, fromMs }) => [words, fromMs]);
 
 test('two people who talk at once are heard one after the other, with no gap', async () => {
   const { ana, ben, north, south, advanceTime, createTestClient } = await createGroupFixture();
@@ -19,7 +20,7 @@ test('two people who talk at once are heard one after the other, with no gap', a
   expect(second.startedAt).toBe(first.endedAt);
 });
 
-test('a press silences the clip; after release it goes on a second earlier, then the next', async () => {
+test('a press silences the clip; after release it resumes a second earlier, then the next', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.latencyMs = () => 0;
   say(north, 'X', 4000);
@@ -33,7 +34,7 @@ test('a press silences the clip; after release it goes on a second earlier, then
   await advanceTime(0);
   expect([ben.microphone.isOn, ben.speaker.sounding()]).toEqual([true, []]);
   await advanceTime(10 * SECOND);
-  expect(stretchesOf(ben)).toEqual([
+  expect(getPlaybackSegments(ben)).toEqual([
     ['X', 0],
     ['X', 1500],
     ['Y', 0],
@@ -41,7 +42,7 @@ test('a press silences the clip; after release it goes on a second earlier, then
   expect(ben.speaker.heard()).toEqual(['X', 'Y']);
 });
 
-test('a player that never signals the end is given up on, and the next clip plays', async () => {
+test('a player that never signals the end times out, and the next clip plays', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.speaker.fault = 'stuck';
   say(north, 'stuck');
@@ -66,7 +67,7 @@ test('a clip interrupted by a long phone call stays queued, and plays afterwards
 
   ben.speaker.fault = null;
   await advanceTime(10 * SECOND);
-  expect(stretchesOf(ben)).toEqual([
+  expect(getPlaybackSegments(ben)).toEqual([
     ['X', 0],
     ['X', 2000],
     ['Y', 0],
@@ -74,7 +75,7 @@ test('a clip interrupted by a long phone call stays queued, and plays afterwards
   expect(ben.notes).toEqual([]);
 });
 
-test('an app suspended in mid-clip does not blame the clip when it wakes', async () => {
+test('an app suspended in mid-clip does not report a failure when it resumes', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'X', 4000);
   await advanceTime(2 * SECOND);
@@ -101,7 +102,7 @@ test('Pause keeps clips waiting until Resume', async () => {
   expect(ben.speaker.heard()).toEqual(['X', 'Y']);
 });
 
-test('a pause does not outlast the app', async () => {
+test('a pause does not survive a restart', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.session.playback.pause();
   say(north, 'X');
@@ -110,7 +111,7 @@ test('a pause does not outlast the app', async () => {
   expect(ben.speaker.sounding()).toEqual(['X']);
 });
 
-test('Skip moves on, Skip all empties the queue, and skipped clips keep their dots', async () => {
+test('Skip moves on, Skip all empties the queue, and skipped clips stay unheard', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   const clips = ['X', 'Y', 'Z'].map((words) => say(north, words));
   await advanceTime();
@@ -126,7 +127,7 @@ test('Skip moves on, Skip all empties the queue, and skipped clips keep their do
   );
 });
 
-test('Replay last holds the queue, which then goes on', async () => {
+test('Replay last suspends the queue, which then resumes', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'X');
   say(north, 'Y');
@@ -141,12 +142,12 @@ test('Replay last holds the queue, which then goes on', async () => {
 test.each([
   ['a removal', ({ server, north, ben }) => server.expel(north, ben.id)],
   ['a block', ({ server, cy, ben }) => server.setBlocked(ben.id, [cy])],
-])('Replay last has nothing to play after %s', async (_, part) => {
-  const crew = await createGroupFixture();
-  const { ben, north, advanceTime, say } = crew;
+])('Replay last has nothing to play after %s', async (_, revokeAccess) => {
+  const fixture = await createGroupFixture();
+  const { ben, north, advanceTime, say } = fixture;
   say(north, 'X');
   await advanceTime(2 * SECOND);
-  part(crew);
+  revokeAccess(fixture);
   await advanceTime();
   expect(ben.session.playback.state.getState().last).toBeNull();
 });
@@ -161,15 +162,15 @@ test('a waiting clip played by hand is not played again by the queue', async () 
   expect(ben.speaker.heard()).toEqual(['Y', 'X']);
 });
 
-test('a video holds the queue, which goes on when the video ends', async () => {
+test('a video suspends the queue, which resumes when the video ends', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   say(north, 'X');
   await advanceTime();
-  const giveBack = ben.session.playback.acquireAudioFocus(() => {});
+  const releaseAudioFocus = ben.session.playback.acquireAudioFocus(() => {});
   await advanceTime(MINUTE);
   expect(ben.speaker.heard()).toEqual([]);
 
-  giveBack();
+  releaseAudioFocus();
   await advanceTime(2 * SECOND);
   expect(ben.speaker.heard()).toEqual(['X']);
 });
@@ -178,25 +179,25 @@ test.each([
   ['a press', ({ session }, clip) => session.pushToTalk.press(clip.conversationId)],
   ['a replay', ({ session }, clip) => session.playback.replay(clip)],
   ['another video', ({ session }) => session.playback.acquireAudioFocus(() => {})],
-])('%s stops a video', async (_, takeSpeaker) => {
+])('%s stops a video', async (_, takeAudioFocus) => {
   const { ben, north, say } = await createGroupFixture();
   const stopVideo = vi.fn();
   ben.session.playback.acquireAudioFocus(stopVideo);
-  takeSpeaker(ben, say(north, 'X'));
+  takeAudioFocus(ben, say(north, 'X'));
   expect(stopVideo).toHaveBeenCalledOnce();
 });
 
-test('a playing clip changes only its progress, so no screen is drawn again', async () => {
+test('a playing clip changes only its progress, so no screen re-renders', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
-  const redraw = vi.fn();
+  const onStateChange = vi.fn();
   const { playback, queue, conversationStore } = ben.session;
   say(north, 'X', 4000);
   await advanceTime();
-  [playback, queue, conversationStore].forEach(({ state }) => state.subscribe(redraw));
+  [playback, queue, conversationStore].forEach(({ state }) => state.subscribe(onStateChange));
   await advanceTime(3000);
 
   expect(playback.progress.getState().positionMs).toBe(3000);
-  expect(redraw).not.toHaveBeenCalled();
+  expect(onStateChange).not.toHaveBeenCalled();
 });
 
 /** Ben's phone is 1 s into a 4 s clip from Cy. */

@@ -14,9 +14,9 @@ interface Dependencies {
 export function prefetchClips({ device, connection, queue, source }: Dependencies): void {
   // Null marks a failed download, which playback retries when it reaches that clip.
   const uriByClipId = new Map<string, string | null>();
-  let busy = false;
+  let isRunning = false;
 
-  const nextUntried = () => queue.state.getState().waiting.find(({ id }) => !uriByClipId.has(id));
+  const findNextClip = () => queue.state.getState().waiting.find(({ id }) => !uriByClipId.has(id));
 
   function removeDequeuedEntries() {
     const { waiting } = queue.state.getState();
@@ -33,13 +33,13 @@ export function prefetchClips({ device, connection, queue, source }: Dependencie
   async function run() {
     removeDequeuedEntries();
     prepareNext();
-    if (busy) return;
-    busy = true;
-    for (let clip; (clip = nextUntried());) {
-      uriByClipId.set(clip.id, await source.locate(clip).catch(() => null));
+    if (isRunning) return;
+    isRunning = true;
+    for (let clip; (clip = findNextClip());) {
+      uriByClipId.set(clip.id, await source.loadClip(clip).catch(() => null));
       prepareNext();
     }
-    busy = false;
+    isRunning = false;
   }
 
   queue.state.subscribe(() => void run());

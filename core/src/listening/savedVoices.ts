@@ -60,7 +60,7 @@ export async function openSavedVoices({
         localPath: `${folder}/${message.id}.m4a`,
         savedAt: new Date(scheduler.serverNow()).toISOString(),
       };
-      await device.documents.copyFrom(await source.locate(message), voice.localPath);
+      await device.documents.copyFrom(await source.loadClip(message), voice.localPath);
       await store([voice, ...allBut(message.id)]).catch(async (error: unknown) => {
         state.setState({ voices: allBut(message.id) });
         await device.documents.remove(voice.localPath);
