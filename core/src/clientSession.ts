@@ -5,8 +5,8 @@ import { ringForCalls } from './calls/ringer';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
 import type { SessionEventEmitter } from './sessionEvents';
-import { openClipCache } from './listening/clipCache';
-import { createClipSource } from './listening/clipSource';
+import { openBypassedClips } from './listening/bypassedClips';
+import { openClipSource } from './listening/clipSource';
 import { prefetchClips } from './listening/prefetchClips';
 import { manageBackgroundPlayback } from './listening/backgroundPlayback';
 import { createPlayback } from './listening/playback';
@@ -81,11 +81,9 @@ export async function openClientSession(
     hasMuted: (conversationId) => conversationStore.find(conversationId)?.muted ?? false,
   });
   const queue = await openQueue({ ...base, listener });
-  const source = createClipSource({
-    ...base,
-    cache: await openClipCache(device.cache, folders.clips),
-  });
-  const playback = createPlayback({ ...base, queue, source });
+  const source = await openClipSource({ ...base, queue, directory: folders.clips });
+  const bypassedClips = await openBypassedClips({ recordStore, queue });
+  const playback = createPlayback({ ...base, queue, source, bypassedClips });
   const listening = { ...base, queue, source, playback };
   const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
   const reading = createReading(listening);
@@ -154,6 +152,7 @@ export async function openClientSession(
     outbox,
     queue,
     playback,
+    bypassedClips,
     savedVoices,
     calls,
     locationTracker,

@@ -1,12 +1,15 @@
 export { createClient, type Client, type SessionEndReason } from './client';
 export * from './device';
 export type { UserNotice } from './sessionEvents';
+export type { StallReason } from './listening/clipPlayback';
 export type { PlaybackState } from './listening/playback';
 export { isUnheard } from './listening/queueState';
 export { QUEUE_LIMIT } from './listening/rules';
 export type { SavedVoice } from './listening/savedVoices';
 export type { LocalMessage } from './localMessage';
 export * from './location';
+export { createStoredLogger, type StoredLogger } from './logging/storedLogger';
+export { isRequestError, logUnexpectedError } from './logging/unexpectedErrors';
 export { createApi } from './net/api';
 export { getUserErrorMessage } from './net/responses';
 export { createServerTransport } from './net/serverTransport';

@@ -1,5 +1,6 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import type { Emitter } from 'nanoevents';
+import type { StallReason } from './listening/clipPlayback';
 
 /** A transient notice for the user. The UI formats its text. */
 export type UserNotice =
@@ -12,6 +13,8 @@ export type UserNotice =
   /** A message that the user retried has failed again. `reason` is user text. */
   | { kind: 'retryFailed'; reason: string }
   | { kind: 'unplayable'; senderName: string; conversationId: string }
+  /** A clip that the user tapped cannot play for a temporary `reason`. */
+  | { kind: 'replayStalled'; reason: StallReason }
   /** The user's location share ended because its group turned public. */
   | { kind: 'shareCleared'; conversation: Conversation }
   | { kind: 'removed' | 'deleted'; conversation: Conversation };

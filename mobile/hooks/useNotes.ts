@@ -2,6 +2,7 @@ import { MICROPHONE_OFF_AFTER_MS, getConversationTitle, type UserNotice } from '
 import { useEffect } from 'react';
 import { useClientSession } from '../context/clientSession';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
+import { REPLAY_STALL_MESSAGES } from '../utils/listeningWords';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
 
@@ -19,6 +20,8 @@ function formatNotice(notice: UserNotice): string {
       return `Not sent. ${notice.reason}`;
     case 'unplayable':
       return `A clip from ${isolated(notice.senderName)} couldn’t be played.`;
+    case 'replayStalled':
+      return REPLAY_STALL_MESSAGES[notice.reason];
     case 'shareCleared':
       return `${isolated(getConversationTitle(notice.conversation))} is now public, so your location sharing ended.`;
     case 'removed':

@@ -1,13 +1,22 @@
-import type { LocalMessage, PlaybackState } from '@farhail/core';
+import type { LocalMessage, PlaybackState, StallReason } from '@farhail/core';
 import { formatAge } from './time';
 import { dotted, isolated } from './words';
 
-const OBSTACLES: Partial<Record<PlaybackState['phase'], string>> = {
+const STALL_LABELS: Partial<Record<PlaybackState['phase'], string>> = {
   offline: 'waiting for network',
+  downloadFailed: 'retrying download',
+  storageFull: 'phone is full',
   interrupted: 'interrupted',
 };
 
-/** The clip that has its turn. During a pause only a replay can. */
+export const REPLAY_STALL_MESSAGES: Record<StallReason, string> = {
+  offline: 'This clip isn’t on your phone yet. Connect to play it.',
+  downloadFailed: 'This clip didn’t download. Try again in a moment.',
+  storageFull: 'Free some space on your phone to play this clip.',
+  interrupted: 'A call or another app is using the sound. Try again when it ends.',
+};
+
+/** Returns the current clip. While the queue is paused, only a replay is current. */
 export const currentClip = ({ clip, paused, isReplay }: PlaybackState): LocalMessage | null =>
   paused && !isReplay ? null : clip;
 
@@ -20,8 +29,9 @@ export function clipHeading(
 ) {
   const title = source ?? clip.senderName;
   const sender = title === clip.senderName ? 'Direct' : isolated(clip.senderName);
+  const stallLabel = phase && STALL_LABELS[phase];
   return {
     title,
-    detail: dotted(sender, phase && OBSTACLES[phase], formatAge(clip.createdAt, now)),
+    detail: dotted(sender, stallLabel ?? formatAge(clip.createdAt, now)),
   };
 }

@@ -1,67 +1,96 @@
 import { MIB } from '@farhail/protocol';
-import type { FileStore } from '../device';
+import type { Device } from '../device';
 
 export const CLIP_CACHE = { maxBytes: 40 * MIB, maxFiles: 400 };
 
 export type ClipCache = Awaited<ReturnType<typeof openClipCache>>;
 
-/** Clips on the phone by message id. The least recently used go first. */
-export async function openClipCache(files: FileStore, directory: string) {
-  // A Map keeps insertion order, so the first entry is the oldestPath.
-  const sizes = new Map(
-    (await files.list(directory)).map(({ name, size }) => [`${directory}/${name}`, size]),
-  );
-  let totalBytes = [...sizes.values()].reduce((sum, size) => sum + size, 0);
-  // iOS tells a file's type by its extension.
+/** A clip could not be written, most likely because the storage is full. */
+export class CacheWriteError extends Error {
+  override readonly name = 'CacheWriteError';
+}
+
+interface Dependencies {
+  device: Pick<Device, 'cache' | 'logger'>;
+  directory: string;
+  /** Returns the ids of the messages whose files must not be evicted. */
+  getPinnedIds: () => string[];
+}
+
+/** An LRU cache of clip files, keyed by message id. */
+export async function openClipCache({ device, directory, getPinnedIds }: Dependencies) {
+  const files = device.cache;
+  const storedFiles = await files.list(directory).catch((error: unknown) => {
+    device.logger.error('Clip cache could not be listed', { error });
+    return [];
+  });
+  // A Map keeps insertion order, so the first entry is the least recently used.
+  const sizeByPath = new Map(storedFiles.map(({ name, size }) => [`${directory}/${name}`, size]));
+  // iOS infers a file's type from its extension.
   const getPath = (messageId: string) => `${directory}/${messageId}.m4a`;
 
-  function unlist(path: string) {
-    totalBytes -= sizes.get(path) ?? 0;
-    sizes.delete(path);
+  function markUsed(path: string, size: number) {
+    sizeByPath.delete(path);
+    sizeByPath.set(path, size);
   }
 
-  function listAsNewest(path: string, size = sizes.get(path) ?? 0) {
-    unlist(path);
-    sizes.set(path, size);
-    totalBytes += size;
+  function isOverLimit() {
+    const totalBytes = [...sizeByPath.values()].reduce((sum, size) => sum + size, 0);
+    return totalBytes > CLIP_CACHE.maxBytes || sizeByPath.size > CLIP_CACHE.maxFiles;
   }
 
-  function evict(path: string) {
-    unlist(path);
-    return files.remove(path);
+  /** Least recently used first. */
+  function listEvictablePaths() {
+    const pinnedPaths = new Set(getPinnedIds().map(getPath));
+    return [...sizeByPath.keys()].filter((path) => !pinnedPaths.has(path));
   }
 
-  /** On a full phone, old clips give way. */
-  async function write(path: string, bytes: Uint8Array): Promise<void> {
+  async function evictFile(path: string) {
+    sizeByPath.delete(path);
+    try {
+      await files.remove(path);
+    } catch (error) {
+      device.logger.error('Cached clip could not be removed', { error });
+    }
+  }
+
+  /** Evicts one file after each failed write, until the write succeeds or none is evictable. */
+  async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
     try {
       await files.write(path, bytes);
-    } catch (error) {
-      const [oldestPath] = sizes.keys();
-      if (!oldestPath) throw error;
-      await evict(oldestPath);
-      await write(path, bytes);
+    } catch (cause) {
+      const [oldestPath] = listEvictablePaths();
+      if (!oldestPath) throw new CacheWriteError(`Cannot write ${bytes.length} bytes.`, { cause });
+      await evictFile(oldestPath);
+      await writeFile(path, bytes);
     }
   }
 
   return {
-    evict: (messageId: string) => evict(getPath(messageId)),
+    /** Checks the index only. */
+    has: (messageId: string) => sizeByPath.has(getPath(messageId)),
+    evict: (messageId: string) => evictFile(getPath(messageId)),
 
-    /** The clip's address, or null if it is not here: the system may empty the cache at any time. */
+    /** Returns the clip's URI, or null. The system may delete cache files at any time. */
     async find(messageId: string): Promise<string | null> {
       const path = getPath(messageId);
-      if (!sizes.has(path) || !(await files.exists(path))) return null;
-      listAsNewest(path);
+      const size = sizeByPath.get(path);
+      if (size === undefined || !(await files.exists(path))) {
+        sizeByPath.delete(path);
+        return null;
+      }
+      markUsed(path, size);
       return files.uri(path);
     },
 
+    /** Stores `bytes` and returns the clip's URI. Rejects with `CacheWriteError`. */
     async put(messageId: string, bytes: Uint8Array): Promise<string> {
       const path = getPath(messageId);
-      await write(path, bytes);
-      listAsNewest(path, bytes.length);
-      for (const oldestPath of sizes.keys()) {
-        if (totalBytes <= CLIP_CACHE.maxBytes && sizes.size <= CLIP_CACHE.maxFiles) break;
-        // The new clip does not wait for this.
-        evict(oldestPath).catch(() => {});
+      await writeFile(path, bytes);
+      markUsed(path, bytes.length);
+      for (const oldestPath of listEvictablePaths()) {
+        if (!isOverLimit()) break;
+        void evictFile(oldestPath);
       }
       return files.uri(path);
     },

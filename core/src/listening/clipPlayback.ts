@@ -1,18 +1,23 @@
 import { CLIP, SECOND } from '@farhail/protocol';
 import type { Device, PlaybackHandle } from '../device';
 import type { LocalMessage } from '../localMessage';
-import { NetworkError } from '../net/transport';
+import { isPermanentApiError } from '../net/responses';
+import { computeBackoffMs } from '../time/backoff';
 import type { Scheduler } from '../time/scheduler';
-import type { ClipSource } from './clipSource';
+import type { ClipSource, LoadFailureReason } from './clipSource';
 
 const MAX_PLAYER_FAILURES = 3;
 const PLAYER_RETRY_DELAY_MS = 400;
 const STALL_RETRY_DELAY_MS = 2 * SECOND;
+// Caps the delay between download attempts at 8 s.
+const MAX_BACKOFF_EXPONENT = 3;
 const END_GRACE_MS = 3 * SECOND;
 const REWIND_MS = SECOND;
 
-/** `offline` and `interrupted` (as by a phone call) are waited out. */
-export type ClipPlaybackPhase = 'loading' | 'playing' | 'offline' | 'interrupted';
+/** A temporary condition, retried without limit. A phone call causes `interrupted`. */
+export type StallReason = LoadFailureReason | 'interrupted';
+
+export type ClipPlaybackPhase = 'loading' | 'playing' | StallReason;
 
 export interface ClipPlaybackDependencies {
   device: Device;
@@ -21,7 +26,8 @@ export interface ClipPlaybackDependencies {
 }
 
 interface ClipPlaybackEvents {
-  onPhase(phase: ClipPlaybackPhase): void;
+  onStart(): void;
+  onStall(reason: StallReason): void;
   onProgress(positionMs: number): void;
   onEnd(outcome: 'heard' | 'unplayable'): void;
 }
@@ -39,7 +45,10 @@ export function startClipPlayback(
   // Some player failures emit no event. The grace period is a second timeout, so that it runs in
   // full after the app was suspended.
   const watchdogTimer = scheduler.createTimer(() => {
-    if (isInGracePeriod) return endPlayback('unplayable');
+    if (isInGracePeriod) {
+      device.logger.warn('Player timed out', { messageId: clip.id });
+      return endPlayback('unplayable');
+    }
     isInGracePeriod = true;
     watchdogTimer.set(END_GRACE_MS);
   });
@@ -47,6 +56,7 @@ export function startClipPlayback(
   let resumeAtMs = fromMs;
   let playerHandle: PlaybackHandle | null = null;
   let playerFailureCount = 0;
+  let downloadFailureCount = 0;
   let isStalled = false;
   let isStopped = false;
 
@@ -70,14 +80,24 @@ export function startClipPlayback(
     events.onEnd(outcome);
   }
 
-  function stall(phase: 'offline' | 'interrupted') {
+  function stallPlayback(reason: StallReason, retryDelayMs = STALL_RETRY_DELAY_MS) {
     isStalled = true;
     playerFailureCount = 0;
-    retryTimer.set(STALL_RETRY_DELAY_MS);
-    events.onPhase(phase);
+    retryTimer.set(retryDelayMs);
+    events.onStall(reason);
   }
 
-  function handlePlayerFailure() {
+  function handleLoadFailure(error: unknown) {
+    if (isStopped) return;
+    if (isPermanentApiError(error)) return endPlayback('unplayable');
+    const reason = source.getFailureReason(error);
+    if (reason !== 'downloadFailed') return stallPlayback(reason);
+    const exponent = Math.min(++downloadFailureCount, MAX_BACKOFF_EXPONENT);
+    stallPlayback(reason, computeBackoffMs(exponent, device.random()));
+  }
+
+  function handlePlayerFailure(error?: unknown) {
+    device.logger.warn('Player rejected a clip', { error, messageId: clip.id });
     source.invalidateCachedClip(clip);
     if (++playerFailureCount < MAX_PLAYER_FAILURES) retryTimer.set(PLAYER_RETRY_DELAY_MS);
     else endPlayback('unplayable');
@@ -100,23 +120,22 @@ export function startClipPlayback(
         if (reachedMs > resumeAtMs) resumeAtMs = rewindPosition(reachedMs);
         if (outcome === 'finished') endPlayback('heard');
         else if (outcome === 'failed') handlePlayerFailure();
-        else stall('interrupted');
+        else stallPlayback('interrupted');
       },
     });
     onProgress(resumeAtMs);
-    events.onPhase('playing');
+    events.onStart();
   }
 
   async function loadAndPlay() {
     isStalled = false;
     retryTimer.clear();
+    const uri = await source.loadClip(clip).catch(handleLoadFailure);
+    if (!uri || isStopped) return;
     try {
-      const uri = await source.loadClip(clip);
-      if (!isStopped) playFile(uri);
+      playFile(uri);
     } catch (error) {
-      if (isStopped) return;
-      if (error instanceof NetworkError) stall('offline');
-      else handlePlayerFailure();
+      handlePlayerFailure(error);
     }
   }
 

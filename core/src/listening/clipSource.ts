@@ -1,74 +1,127 @@
-import { CLIP, SECOND, type Message } from '@farhail/protocol';
+import { ApiError, CLIP, SECOND, type Message } from '@farhail/protocol';
+import type { Device } from '../device';
 import type { LocalMessage } from '../localMessage';
+import { isRequestError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { refreshSignedUrls } from '../net/mediaLinks';
 import { isPermanentApiError } from '../net/responses';
 import { NetworkError } from '../net/transport';
-import type { ClipCache } from './clipCache';
+import type { Scheduler } from '../time/scheduler';
+import { CacheWriteError, openClipCache } from './clipCache';
+import type { Queue } from './queue';
 
-export type ClipSource = ReturnType<typeof createClipSource>;
+export type ClipSource = Awaited<ReturnType<typeof openClipSource>>;
 
-// A 2G link is slower than speech itself.
+export type LoadFailureReason = 'offline' | 'downloadFailed' | 'storageFull';
+
+interface Dependencies {
+  device: Device;
+  api: Api;
+  connection: Connection;
+  scheduler: Scheduler;
+  queue: Queue;
+  directory: string;
+}
+
+// A 2G link is slower than the clip's bit rate.
 const computeDownloadTimeoutMs = ({ durationMs }: LocalMessage) =>
   10 * SECOND + 3 * (durationMs ?? CLIP.maxMs);
 
-/** Gets a clip's sound onto the phone, deduplicateLoad, however many ask for it. */
-export function createClipSource({
-  api,
-  connection,
-  cache,
-}: {
-  api: Api;
-  connection: Connection;
-  cache: ClipCache;
-}) {
+/** Provides each clip as a local file. Concurrent requests for a clip share one download. */
+export async function openClipSource(dependencies: Dependencies) {
+  const { device, api, connection, scheduler, queue, directory } = dependencies;
+  const cache = await openClipCache({ device, directory, getPinnedIds: getQueuedIds });
   const inFlightLoads = new Map<string, Promise<string>>();
+  // The audio of queued clips whose cache write failed, so that a retry needs no download.
+  const unwrittenBytes = new Map<string, Uint8Array>();
+  const firstFailureTimes = new Map<string, number>();
 
-  function deduplicateLoad(messageId: string, fetchClip: () => Promise<string>) {
-    const work =
-      inFlightLoads.get(messageId) ?? fetchClip().finally(() => inFlightLoads.delete(messageId));
-    inFlightLoads.set(messageId, work);
-    return work;
+  function getQueuedIds() {
+    const { begun, waiting } = queue.state.getState();
+    return (begun ? [begun, ...waiting] : waiting).map(({ id }) => id);
   }
 
-  async function download(clip: LocalMessage): Promise<Uint8Array> {
+  function getFailureReason(error: unknown): LoadFailureReason {
+    if (error instanceof CacheWriteError) return 'storageFull';
+    return error instanceof NetworkError && !connection.isOnline() ? 'offline' : 'downloadFailed';
+  }
+
+  function recordFailure(messageId: string, error: unknown) {
+    if (getFailureReason(error) === 'offline' || firstFailureTimes.has(messageId)) return;
+    firstFailureTimes.set(messageId, scheduler.now());
+    const level = isRequestError(error) ? 'warn' : 'error';
+    device.logger[level]('Clip could not be loaded', { error, messageId });
+  }
+
+  async function downloadClip(clip: LocalMessage): Promise<Uint8Array> {
     if (!connection.isOnline()) throw new NetworkError();
     const signal = connection.signal();
-    const from = ({ mediaUrl }: LocalMessage) =>
+    const downloadMedia = ({ mediaUrl }: LocalMessage) =>
       api.download(mediaUrl ?? '', computeDownloadTimeoutMs(clip), signal);
     try {
-      return await from(clip);
-    } catch {
-      // Renewing also tells a bad network, which is waited out, from a bad clip, which is not.
-      const renewed = await refreshSignedUrls(api, clip, signal).catch((error: unknown) => {
-        throw isPermanentApiError(error) ? error : new NetworkError();
-      });
-      return from(renewed).catch((cause: unknown) => {
-        throw signal.aborted
-          ? new NetworkError()
-          : new Error('The clip would not download.', { cause });
-      });
+      return await downloadMedia(clip);
+    } catch (error) {
+      const hasUrlExpired = error instanceof ApiError && error.code === 'bad_link';
+      // A permanent error skips the clip, so it is confirmed with a fresh URL.
+      if (!hasUrlExpired && !isPermanentApiError(error)) throw error;
+      return downloadMedia(await refreshSignedUrls(api, clip, signal));
     }
   }
 
-  return {
-    /** The clip's local address. Rejects with `NetworkError` only if the network is to blame. */
-    loadClip: async (clip: LocalMessage): Promise<string> =>
-      clip.fileUri ??
-      deduplicateLoad(
-        clip.id,
-        async () => (await cache.find(clip.id)) ?? cache.put(clip.id, await download(clip)),
-      ),
+  async function cacheClip(messageId: string, getBytes: () => Promise<Uint8Array>) {
+    let bytes = unwrittenBytes.get(messageId);
+    try {
+      const cachedUri = await cache.find(messageId);
+      if (cachedUri) return cachedUri;
+      bytes ??= await getBytes();
+      const uri = await cache.put(messageId, bytes);
+      unwrittenBytes.delete(messageId);
+      firstFailureTimes.delete(messageId);
+      return uri;
+    } catch (error) {
+      if (bytes) unwrittenBytes.set(messageId, bytes);
+      recordFailure(messageId, error);
+      throw error;
+    }
+  }
 
-    /** Keeps the bytes that rode on a message. If that fails, the clip is downloaded like any other. */
-    keep({ id }: Message, bytes: Uint8Array) {
-      deduplicateLoad(id, async () => (await cache.find(id)) ?? cache.put(id, bytes)).catch(
-        () => {},
-      );
+  function deduplicateLoad(messageId: string, getBytes: () => Promise<Uint8Array>) {
+    const load =
+      inFlightLoads.get(messageId) ??
+      cacheClip(messageId, getBytes).finally(() => inFlightLoads.delete(messageId));
+    inFlightLoads.set(messageId, load);
+    return load;
+  }
+
+  connection.state.subscribe(() => firstFailureTimes.clear());
+  queue.state.subscribe(() => {
+    for (const messageId of unwrittenBytes.keys())
+      if (!getQueuedIds().includes(messageId)) unwrittenBytes.delete(messageId);
+  });
+
+  return {
+    /** Returns the clip's local URI. Failures are logged here. Only a permanent `ApiError` is final. */
+    loadClip: async (clip: LocalMessage): Promise<string> =>
+      clip.fileUri ?? deduplicateLoad(clip.id, () => downloadClip(clip)),
+
+    /** Classifies a temporary `error` from `loadClip`. */
+    getFailureReason,
+
+    /** Returns how long the clip has been failing to load since the connection last changed. */
+    getFailureDurationMs(messageId: string) {
+      const firstFailureTime = firstFailureTimes.get(messageId);
+      return firstFailureTime === undefined ? 0 : scheduler.now() - firstFailureTime;
     },
 
-    /** Forgets a copy that would not play. */
-    invalidateCachedClip: ({ id }: LocalMessage) => void cache.evict(id).catch(() => {}),
+    isCached: cache.has,
+
+    /** Caches the `bytes` inlined in a message event. After a failure, `loadClip` retries. */
+    keep({ id }: Message, bytes: Uint8Array) {
+      void Promise.allSettled([deduplicateLoad(id, () => Promise.resolve(bytes))]);
+    },
+
+    /** Evicts a file that the player rejected. */
+    invalidateCachedClip: ({ id }: LocalMessage) => void cache.evict(id),
   };
 }

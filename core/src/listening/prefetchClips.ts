@@ -1,50 +1,81 @@
+import type { Message } from '@farhail/protocol';
 import type { Device } from '../device';
 import type { Connection } from '../net/connection';
+import { isPermanentApiError } from '../net/responses';
+import { computeBackoffMs } from '../time/backoff';
+import type { Scheduler } from '../time/scheduler';
 import type { ClipSource } from './clipSource';
+import type { Playback } from './playback';
 import type { Queue } from './queue';
 
 interface Dependencies {
   device: Device;
   connection: Connection;
+  scheduler: Scheduler;
   queue: Queue;
   source: ClipSource;
+  playback: Playback;
 }
 
-/** Downloads waiting clips one by one in play order, so that they still play in the next tunnel. */
-export function prefetchClips({ device, connection, queue, source }: Dependencies): void {
-  // Null marks a failed download, which playback retries when it reaches that clip.
-  const uriByClipId = new Map<string, string | null>();
+type PrefetchResult = { status: 'cached'; uri: string } | { status: 'retryable' | 'failed' };
+
+/** Downloads waiting clips one at a time in playback order, so that they also play offline. */
+export function prefetchClips(dependencies: Dependencies): void {
+  const { device, connection, scheduler, queue, source, playback } = dependencies;
+  const resultByClipId = new Map<string, PrefetchResult>();
+  const retryTimer = scheduler.createTimer(retryFailedClips);
+  let retryCount = 0;
   let isRunning = false;
 
-  const findNextClip = () => queue.state.getState().waiting.find(({ id }) => !uriByClipId.has(id));
+  const getWaitingClips = () => queue.state.getState().waiting;
+  const findNextClip = () => getWaitingClips().find(({ id }) => !resultByClipId.has(id));
+  const isRetryScheduled = () =>
+    [...resultByClipId.values()].some(({ status }) => status === 'retryable');
 
-  function removeDequeuedEntries() {
-    const { waiting } = queue.state.getState();
-    for (const clipId of uriByClipId.keys())
-      if (!waiting.some(({ id }) => id === clipId)) uriByClipId.delete(clipId);
+  function prepareNextClip() {
+    const [nextClip] = getWaitingClips();
+    const result = nextClip && resultByClipId.get(nextClip.id);
+    if (result?.status === 'cached') device.player.prepare?.(result.uri);
   }
 
-  function prepareNext() {
-    const [next] = queue.state.getState().waiting;
-    const uri = next && uriByClipId.get(next.id);
-    if (uri) device.player.prepare?.(uri);
+  async function prefetchClip(clip: Message): Promise<PrefetchResult> {
+    try {
+      const uri = await source.loadClip(clip);
+      retryCount = 0;
+      // A stalled clip may load now too, or may be due to let this one go ahead.
+      playback.retryIfStalled();
+      return { status: 'cached', uri };
+    } catch (error) {
+      if (isPermanentApiError(error)) return { status: 'failed' };
+      if (!isRetryScheduled()) retryTimer.set(computeBackoffMs(++retryCount, device.random()));
+      return { status: 'retryable' };
+    }
   }
 
-  async function run() {
-    removeDequeuedEntries();
-    prepareNext();
+  async function prefetchWaitingClips() {
     if (isRunning) return;
     isRunning = true;
-    for (let clip; (clip = findNextClip());) {
-      uriByClipId.set(clip.id, await source.loadClip(clip).catch(() => null));
-      prepareNext();
+    for (let clip = findNextClip(); clip; clip = findNextClip()) {
+      resultByClipId.set(clip.id, await prefetchClip(clip));
+      prepareNextClip();
     }
     isRunning = false;
   }
 
-  queue.state.subscribe(() => void run());
+  function retryFailedClips() {
+    for (const [clipId, { status }] of resultByClipId)
+      if (status === 'retryable') resultByClipId.delete(clipId);
+    void prefetchWaitingClips();
+  }
+
+  queue.state.subscribe(({ waiting }) => {
+    for (const clipId of resultByClipId.keys())
+      if (!waiting.some(({ id }) => id === clipId)) resultByClipId.delete(clipId);
+    prepareNextClip();
+    void prefetchWaitingClips();
+  });
   connection.on('welcome', () => {
-    uriByClipId.clear();
-    void run();
+    resultByClipId.clear();
+    void prefetchWaitingClips();
   });
 }

@@ -2,11 +2,18 @@ import type { PlaybackState } from '@farhail/core';
 import { View } from 'react-native';
 import { Icon, Spinner } from '../base';
 
-/** `phase` is null unless the clip has its turn. */
+const LOADING_PHASES: PlaybackState['phase'][] = [
+  'loading',
+  'offline',
+  'downloadFailed',
+  'storageFull',
+];
+
+/** `phase` is null unless this is the current clip. */
 export function PlayDisc({ phase }: { phase: PlaybackState['phase'] | null }) {
   return (
     <View className="size-11 items-center justify-center rounded-full bg-fillBlue">
-      {phase === 'loading' || phase === 'offline' ? (
+      {phase && LOADING_PHASES.includes(phase) ? (
         <Spinner tone="white" />
       ) : (
         <Icon name={phase ? 'stop' : 'play-arrow'} size={26} tone="white" />

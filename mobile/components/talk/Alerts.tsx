@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
+import { useBypassedClips } from '../../hooks/useBypassedClips';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useLatestNotices } from '../../hooks/useLatestNotices';
 import { useOffline } from '../../hooks/useOffline';
@@ -10,7 +11,7 @@ import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
 import { noticeSummary } from '../../utils/conversationWords';
 import { counted, dotted, isolated } from '../../utils/words';
-import { Icon, Pill, Text, BasePressable, type IconName, type Tone } from '../base';
+import { Icon, IconButton, Pill, Text, BasePressable, type IconName, type Tone } from '../base';
 
 const formatItemCount = (items: Outgoing[]) =>
   counted(
@@ -24,6 +25,7 @@ export function Alerts() {
   const { items, corruptCount } = useStore(outbox.state);
   const isOffline = useOffline();
   const skipped = useSkippedClips();
+  const bypassed = useBypassedClips();
   const noticeConversations = useLatestNotices();
   const goTo = useGoTo();
   const failed = items.filter((item) => item.failure);
@@ -64,6 +66,21 @@ export function Alerts() {
           text={`${formatItemCount(unsent)} waiting to send`}
           onPress={() => openFirstChat(unsent)}
         />
+      )}
+      {bypassed.count > 0 && (
+        <Alert
+          icon="cloud-off"
+          tone="inkRed"
+          text={`${counted(bypassed.count, 'clip')} didn’t download`}
+          onPress={bypassed.openFirstClip}
+        >
+          <IconButton
+            icon="close"
+            label="Dismiss download alert"
+            tone="inkSoft"
+            onPress={bypassed.dismissAlert}
+          />
+        </Alert>
       )}
       {skipped.count > 0 && (
         <Alert

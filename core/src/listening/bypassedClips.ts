@@ -1,0 +1,43 @@
+import { Message } from '@farhail/protocol';
+import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { RecordStore } from '../storage/records';
+import type { Queue } from './queue';
+import { isUnheard } from './queueState';
+
+const MAX_BYPASSED_CLIPS = 500;
+
+const BypassedClip = Message.pick({ id: true, conversationId: true, seq: true });
+type BypassedClip = z.infer<typeof BypassedClip>;
+
+export type BypassedClips = Awaited<ReturnType<typeof openBypassedClips>>;
+
+interface Dependencies {
+  recordStore: RecordStore;
+  queue: Queue;
+}
+
+/** Lists the clips that left the queue because they kept failing to load, until they are heard. */
+export async function openBypassedClips({ recordStore, queue }: Dependencies) {
+  const records = recordStore.openCache('bypassed', BypassedClip);
+  const storedClips = await records.load();
+  const state = createStore(() => ({ clips: storedClips }));
+
+  function setClips(clips: BypassedClip[]) {
+    state.setState({ clips });
+    records.scheduleSave(() => clips);
+  }
+
+  queue.state.subscribe((queueState) => {
+    const { clips } = state.getState();
+    const unheardClips = clips.filter((clip) => isUnheard(queueState, clip));
+    if (unheardClips.length < clips.length) setClips(unheardClips);
+  });
+
+  return {
+    state,
+    add: ({ id, conversationId, seq }: BypassedClip) =>
+      setClips([...state.getState().clips, { id, conversationId, seq }].slice(-MAX_BYPASSED_CLIPS)),
+    clear: () => setClips([]),
+  };
+}

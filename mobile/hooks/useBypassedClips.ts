@@ -1,0 +1,17 @@
+import { useStore } from 'zustand';
+import { useClientSession } from '../context/clientSession';
+import { useGoTo } from './useGoTo';
+
+/** The unheard clips that left the queue because they kept failing to load. */
+export function useBypassedClips() {
+  const { bypassedClips } = useClientSession();
+  const { clips } = useStore(bypassedClips.state);
+  const goTo = useGoTo();
+
+  function openFirstClip() {
+    const [firstClip] = clips;
+    if (firstClip) goTo.chat(firstClip.conversationId, firstClip.seq);
+  }
+
+  return { count: clips.length, openFirstClip, dismissAlert: bypassedClips.clear };
+}
