@@ -1,12 +1,15 @@
 import type { ClientSession } from '@farhail/core';
-import { SECOND } from '@farhail/protocol';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { SECOND, SIGNED_URL_TTL_MS, type Member } from '@farhail/protocol';
+import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { applyMemberListPatch, applyProfileChange, type MemberListUpdate } from './memberList';
+
+const MEMBER_LISTS = ['members'];
 
 /** The keys of the lists that the server announces changes to. */
 export const LISTS = {
   contacts: ['contacts'],
   blocks: ['blocks'],
-  members: (conversationId: string) => ['members', conversationId],
+  members: (conversationId: string) => [...MEMBER_LISTS, conversationId],
 };
 
 // The radio's socket knows best whether the server is there, so its `welcome` is the only retry.
@@ -31,6 +34,47 @@ export async function refresh(queries: QueryClient, queryKey?: QueryKey) {
   await queries.invalidateQueries({ queryKey });
 }
 
+/** The query for a member list, which server events keep current once it has loaded. */
+export const createMembersQuery = ({ api, connection }: ClientSession, conversationId: string) =>
+  queryOptions({
+    queryKey: LISTS.members(conversationId),
+    // Only the avatars' signed URLs go stale.
+    staleTime: SIGNED_URL_TTL_MS / 2,
+    async queryFn() {
+      // The reply may predate the events that arrive during the request.
+      const updates: MemberListUpdate[] = [];
+      const subscriptions = [
+        connection.on('user.changed', (profile) =>
+          updates.push((members) => applyProfileChange(members, profile)),
+        ),
+        connection.on('members.changed', ({ conversationId: changedId, patch }) => {
+          if (patch && changedId === conversationId)
+            updates.push((members) => applyMemberListPatch(members, patch));
+        }),
+      ];
+      try {
+        const { items } = await api.members(conversationId);
+        return updates.reduce((members, applyUpdate) => applyUpdate(members), items);
+      } finally {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+      }
+    },
+  });
+
+/** Updates the cached member lists under `queryKey`, without marking a stale one as fresh. */
+function updateMemberLists(
+  queries: QueryClient,
+  queryKey: QueryKey,
+  applyUpdate: MemberListUpdate,
+) {
+  for (const query of queries.getQueryCache().findAll({ queryKey })) {
+    if (query.state.isInvalidated) continue;
+    queries.setQueryData<Member[]>(query.queryKey, (members) => members && applyUpdate(members), {
+      updatedAt: query.state.dataUpdatedAt,
+    });
+  }
+}
+
 /** Keeps what was fetched current, whether or not it is on screen, until the result is called. */
 export function followServer(queries: QueryClient, connection: ClientSession['connection']) {
   const stops = [
@@ -39,7 +83,23 @@ export function followServer(queries: QueryClient, connection: ClientSession['co
     connection.on('contacts.changed', () => void refresh(queries, LISTS.contacts)),
     connection.on('user.deleted', () => void refresh(queries, LISTS.blocks)),
     connection.on('blocks.changed', () => void refresh(queries, LISTS.blocks)),
-    connection.on('conversation.changed', ({ id }) => void refresh(queries, LISTS.members(id))),
+    connection.on('members.changed', ({ conversationId, patch }) => {
+      const queryKey = LISTS.members(conversationId);
+      if (patch)
+        updateMemberLists(queries, queryKey, (members) => applyMemberListPatch(members, patch));
+      else void refresh(queries, queryKey);
+    }),
+    connection.on('user.changed', (profile) =>
+      updateMemberLists(queries, MEMBER_LISTS, (members) => applyProfileChange(members, profile)),
+    ),
+    connection.on('user.deleted', () => void refresh(queries, MEMBER_LISTS)),
+    // A former member gets no patches, so the list must be fetched again after rejoining.
+    connection.on('conversation.gone', ({ conversationId }) => {
+      void queries.invalidateQueries({
+        queryKey: LISTS.members(conversationId),
+        refetchType: 'none',
+      });
+    }),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -11,8 +11,9 @@ import type {
 import type { ApiErrorBody } from './errors';
 import type { LocationUpdate, MapCloseRequest, MapOpenRequest, PinBatch } from './location';
 import type { UploadChunk, SlotDiscard } from './media';
+import type { MemberListChange } from './members';
 import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
-import type { Account } from './people';
+import type { Account, PublicProfile } from './people';
 
 /** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
 export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
@@ -58,9 +59,13 @@ export interface ServerEvents {
   /** A group's details, members or roles changed. */
   'conversation.changed': (facts: ConversationMetadata) => void;
   'conversation.gone': (removal: ConversationRemoval) => void;
+  /** Sent only to a socket whose session fetched that member list while it was connected. */
+  'members.changed': (change: MemberListChange) => void;
   /** Another of your phones read up to `seq`. */
   read: (mark: Required<ReadPosition>) => void;
   account: (user: Account) => void;
+  /** A profile changed. Sent to the members of its conversations, its owner included. */
+  'user.changed': (profile: PublicProfile) => void;
   /** Another account was deleted. Sent to the members of its conversations and to its blockers. */
   'user.deleted': (event: { userId: string }) => void;
   'contacts.changed': () => void;

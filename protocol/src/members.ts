@@ -12,6 +12,18 @@ export interface Member extends Omit<PublicProfile, 'id'> {
   joinedAt: string;
 }
 
+export interface MemberListPatch {
+  /** Members who joined, or whose role changed. */
+  members: Member[];
+  removedIds: string[];
+}
+
+export interface MemberListChange {
+  conversationId: string;
+  /** Null if too many members changed for one event: fetch the list again. */
+  patch: MemberListPatch | null;
+}
+
 export const Invitation = z.object({ userIds: z.array(Id).min(1).max(MAX_GROUP_MEMBERS) });
 
 /** `role` is set on someone else, and `owner` hands the group over. The rest is set on yourself. */

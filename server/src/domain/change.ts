@@ -3,7 +3,7 @@ import { isAnyOf } from '../db/sql';
 import type { Services } from '../services';
 import { createUnauthorizedError } from './sessions';
 
-/** The services inside a transaction: `db` is that transaction, and `notify` waits for its commit. */
+/** The services inside a transaction: `db` is that transaction, and events wait for its commit. */
 export type Change = Services;
 
 /** Events are worked out under the change's locks and leave at its commit, so they keep its order. */
@@ -11,11 +11,15 @@ export async function commit<Result>(
   services: Services,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
-  const news: (() => void)[] = [];
+  const pendingEmits: (() => void)[] = [];
   const notify: Change['notify'] = (userIds, name, ...args) =>
-    void news.push(() => services.notify(userIds, name, ...args));
-  const result = await services.transact((db) => work({ ...services, db, notify }));
-  news.forEach((tell) => tell());
+    void pendingEmits.push(() => services.notify(userIds, name, ...args));
+  const notifyMemberListSubscribers: Change['notifyMemberListSubscribers'] = (...args) =>
+    void pendingEmits.push(() => services.notifyMemberListSubscribers(...args));
+  const result = await services.transact((db) =>
+    work({ ...services, db, notify, notifyMemberListSubscribers }),
+  );
+  pendingEmits.forEach((emitEvent) => emitEvent());
   return result;
 }
 

@@ -1,10 +1,14 @@
-import type { ServerEvents } from '@farhail/protocol';
+import type { MemberListChange, ServerEvents } from '@farhail/protocol';
+import type { Caller } from '../domain/sessions';
 import type { Io } from './io';
 
 export const userRoom = (userId: string) => `user:${userId}`;
 /** Those of a person's phones that have the app in view. */
 export const watchingRoom = (userId: string) => `watching:${userId}`;
 export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
+/** Per user, so that a former member is no longer addressed without having to leave the room. */
+const getMemberListRoom = (conversationId: string, userId: string) =>
+  `members:${conversationId}:${userId}`;
 
 export interface Notifier {
   /** Reaches every phone of these people, on any server. Call it after the commit. */
@@ -13,6 +17,10 @@ export interface Notifier {
     name: Name,
     ...args: Parameters<ServerEvents[Name]>
   ) => void;
+  /** Subscribes the socket of `caller`, on any server, to `members.changed` until it disconnects. */
+  subscribeToMemberList: (caller: Caller, conversationId: string) => void;
+  /** Emits `members.changed` to the subscribed sockets of `memberIds`. */
+  notifyMemberListSubscribers: (memberIds: string[], change: MemberListChange) => void;
   /** Ends the sockets of one phone, or of a whole account, on any server. */
   hangUp: (whom: { sessionId: string } | { userId: string }) => void;
 }
@@ -21,6 +29,15 @@ export const createNotifier = (io: Io): Notifier => ({
   notify(userIds, name, ...args) {
     // To Socket.IO, no rooms at all means everybody.
     if (userIds.length) io.to(userIds.map(userRoom)).emit(name, ...(args as never));
+  },
+
+  subscribeToMemberList({ sessionId, userId }, conversationId) {
+    io.in(sessionRoom(sessionId)).socketsJoin(getMemberListRoom(conversationId, userId));
+  },
+
+  notifyMemberListSubscribers(memberIds, change) {
+    const rooms = memberIds.map((userId) => getMemberListRoom(change.conversationId, userId));
+    if (rooms.length) io.to(rooms).emit('members.changed', change);
   },
 
   hangUp(whom) {

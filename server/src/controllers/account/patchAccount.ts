@@ -6,6 +6,7 @@ import { commit, lockPeople } from '../../domain/change';
 import { announceProfile } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
+import { emitProfileChange } from '../../domain/profileChanges';
 import { assignPushToken } from '../../domain/sessions';
 import { handler } from '../../middleware/handler';
 
@@ -26,7 +27,9 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
 
   const account = await getAccount(services, caller);
   services.notify([userId], 'account', account);
-  if (Object.keys(profile).length || avatarKey !== undefined)
+  if (Object.keys(profile).length || avatarKey !== undefined) {
+    await emitProfileChange(services, account);
     await announceProfile(services, userId);
+  }
   return account;
 });

@@ -7,6 +7,8 @@ export const listMembers = handler(
   { params: IdParams },
   async ({ params, caller }, services): Promise<Page<Member>> => {
     await requireMember(services.db, params.id, caller.userId);
+    // Before the query, so that a change is either in the reply or sent as an event.
+    services.subscribeToMemberList(caller, params.id);
     return { items: await listConversationMembers(services, params.id), next: null };
   },
 );

@@ -6,7 +6,7 @@ import type { Change } from '../change';
 import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
 import { createOwnerNotice } from './ownerNotice';
-import { lockGroup, revise } from './roster';
+import { emitMemberChanges, lockGroup, revise } from './roster';
 
 export async function lockOwnGroup(change: Change, groupId: string, userId: string) {
   const { conversation, membership } = await lockGroup(change, groupId, userId);
@@ -52,4 +52,5 @@ export async function appoint(
     await change.db.update(memberships).set({ role: given }).where(isMembership(id, memberId));
   await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
   await emitConversationViews(change, id, [...roles.keys()]);
+  await emitMemberChanges(change, id, [...roles.keys()]);
 }

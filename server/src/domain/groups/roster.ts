@@ -1,5 +1,5 @@
 import { MAX_GROUP_MEMBERS, ApiError, Role, type Member } from '@farhail/protocol';
-import { and, count, eq, gt, sql } from 'drizzle-orm';
+import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
 import {
   conversations,
   memberships,
@@ -18,6 +18,9 @@ import { personColumns, toPerson } from '../people';
 import { NEXT_METADATA_REVISION } from '../revisions';
 import { endShares, isShare } from '../shares';
 
+// A larger patch would delay the clips behind it on a slow socket.
+const MAX_PATCH_MEMBERS = 10;
+
 type Terms = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
 
 /** The owner, then admins, then by time of joining. */
@@ -30,18 +33,36 @@ export const BY_SENIORITY = [
 export async function listConversationMembers(
   { db, links }: QueryContext,
   conversationId: string,
+  condition?: SQL,
 ): Promise<Member[]> {
   const { role, joinedAt } = memberships;
   const rows = await db
     .select({ ...personColumns, role, joinedAt })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.conversationId, conversationId))
+    .where(and(eq(memberships.conversationId, conversationId), condition))
     .orderBy(...BY_SENIORITY);
   return rows.map((row) => {
     const { id, ...person } = toPerson(row, links);
     return { userId: id, ...person, role: row.role, joinedAt: row.joinedAt.toISOString() };
   });
+}
+
+/** Emits `members.changed` after `userIds` joined, left or changed role in a locked group. */
+export async function emitMemberChanges(change: Change, conversationId: string, userIds: string[]) {
+  const patch =
+    userIds.length > MAX_PATCH_MEMBERS
+      ? null
+      : await createMemberListPatch(change, conversationId, userIds);
+  const memberIds = await getMemberIds(change.db, conversationId);
+  change.notifyMemberListSubscribers(memberIds, { conversationId, patch });
+}
+
+async function createMemberListPatch(change: Change, conversationId: string, userIds: string[]) {
+  const isChanged = isAnyOf(memberships.userId, userIds);
+  const members = await listConversationMembers(change, conversationId, isChanged);
+  const removedIds = userIds.filter((id) => !members.some(({ userId }) => userId === id));
+  return { members, removedIds };
 }
 
 /** Locks a group, and gives the standing of the member who is about to change it. */
@@ -112,6 +133,7 @@ export async function insertMemberships(
   }
   await checkGroupsPerAccount(change, addedIds);
   await revise(change, conversationId, { memberCount });
+  await emitMemberChanges(change, conversationId, addedIds);
   return addedIds;
 }
 
@@ -126,6 +148,7 @@ export async function deleteMembershipRow(
   await change.db.delete(memberships).where(isMembership(conversationId, userId));
   const revision = await revise(change, conversationId, { memberCount: memberCount - 1 });
   change.notify([userId], 'conversation.gone', { conversationId, reason, revision });
+  await emitMemberChanges(change, conversationId, [userId]);
 }
 
 /** Deletes a locked conversation with all that is in it. The sweep then removes its files. */
