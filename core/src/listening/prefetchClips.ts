@@ -42,8 +42,9 @@ export function prefetchClips(dependencies: Dependencies): void {
     try {
       const uri = await source.loadClip(clip);
       retryCount = 0;
-      // A stalled clip may load now too, or may be due to let this one go ahead.
-      playback.retryIfStalled();
+      // A clip that failed to load may load now too, or may be due to let this one go ahead.
+      const { phase } = playback.state.getState();
+      if (phase === 'downloadFailed' || phase === 'storageFull') playback.retryIfStalled();
       return { status: 'cached', uri };
     } catch (error) {
       if (isPermanentApiError(error)) return { status: 'failed' };
