@@ -74,20 +74,19 @@ export async function openClientSession(
     conversationStore,
   };
 
-  const listener = (): AutoplayContext => ({
+  const getAutoplayContext = (): AutoplayContext => ({
     ...settings.state.getState(),
     userId,
     blockedIds: conversationStore.state.getState().blockedIds,
     hasMuted: (conversationId) => conversationStore.find(conversationId)?.muted ?? false,
   });
-  const queue = await openQueue({ ...base, listener });
+  const queue = await openQueue({ ...base, getAutoplayContext });
   const source = await openClipSource({ ...base, queue, directory: folders.clips });
   const bypassedClips = await openBypassedClips({ recordStore, queue });
   const playback = createPlayback({ ...base, queue, source, bypassedClips });
   const listening = { ...base, queue, source, playback };
   const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
   const reading = createReading(listening);
-  const sync = createSync({ ...listening, reading });
 
   const streams = createClipStreams(base);
   const outbox = await openOutbox({
@@ -95,6 +94,7 @@ export async function openClientSession(
     folder: folders.outbox,
     messageSender: createMessageSender({ ...base, streams }),
   });
+  const sync = createSync({ ...listening, reading, outbox });
   const pushToTalk = createPushToTalk({ ...listening, streams, outbox });
   const speakers = trackSpeakers(base);
   const profile = createProfile(base, account);

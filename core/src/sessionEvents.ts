@@ -22,8 +22,10 @@ export type UserNotice =
 /** Events between the session's modules and the UI. */
 export type SessionEventEmitter = Emitter<{
   note: (note: UserNotice) => void;
-  /** New messages of one conversation, own ones too: each once, in order, live or caught up. */
+  /** Live messages of one conversation, own ones too: each once, in order. */
   messages: (conversationId: string, messages: Message[]) => void;
+  /** A sync moved the conversation's cursor past messages that `messages` did not carry. */
+  messagesMissed: (conversationId: string) => void;
   /** The server has one of this phone's messages. */
   sent: (message: Message) => void;
 }>;

@@ -1,9 +1,8 @@
-import { QUEUE_LIMIT } from '@farhail/core';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { useGoTo } from './useGoTo';
 
-/** The clips that the queue's limit pushed out, and the way to the first of them. */
+/** Counts the clips that the queue's limit skipped. `open` shows Chat at the first of them. */
 export function useSkippedClips() {
   const { queue, conversationStore } = useClientSession();
   const goTo = useGoTo();
@@ -16,12 +15,7 @@ export function useSkippedClips() {
     const conversation = conversationStore.state
       .getState()
       .conversations.find(({ id }) => marks[id]?.overflowed);
-    if (!conversation) return;
-    // They came since Chat was last open, so they are the first unheard ones among the unread.
-    const firstUnread = conversation.lastSeq - conversation.unreadCount + 1;
-    const runs = marks[conversation.id]?.unheard ?? [];
-    const [first = firstUnread] = runs.find(([, last]) => last >= firstUnread) ?? runs.at(-1) ?? [];
-    goTo.chat(conversation.id, Math.max(first, firstUnread - QUEUE_LIMIT));
+    if (conversation) goTo.chat(conversation.id, marks[conversation.id]?.firstSkippedSeq);
   }
 
   return { count, open };

@@ -38,10 +38,6 @@ export const Notice = z.discriminatedUnion('kind', [
 ]);
 export type Notice = z.infer<typeof Notice>;
 
-/** A restore of the server from a backup, after which it reused the seqs above `lastSeq`. */
-export const Restore = z.object({ at: Timestamp, lastSeq: Seq });
-export type Restore = z.infer<typeof Restore>;
-
 /** A conversation as one member sees it. */
 export const Conversation = ConversationMetadata.extend({
   /** The other person in a direct conversation; null in groups and after they delete their account. */
@@ -64,8 +60,6 @@ export const Conversation = ConversationMetadata.extend({
   lastMessage: Message.nullable(),
   /** The creation time until the first message. */
   lastMessageAt: Timestamp,
-  /** Oldest first. A 1.0.0 server leaves it out. */
-  restores: z.array(Restore).optional(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 

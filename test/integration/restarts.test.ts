@@ -68,8 +68,8 @@ test('a clip resent after a lost ack and a restart of both sides keeps its id, a
   const { id, phones, stored } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   ben.kill();
-  // Without the list the phone cannot find its clip by catching up, so it has to send it again.
-  ana.traffic.lost = new Set(['ack', 'message', '/conversations']);
+  // Without a sync the phone cannot find its clip by catching up, so it has to send it again.
+  ana.traffic.lost = new Set(['ack', 'message', '/sync']);
   await ana.talk(id, 'once');
   await expect.poll(() => stored()).toHaveLength(1);
   const [first] = await stored();

@@ -46,6 +46,31 @@ test('when the answer to a commit is lost, listeners are told to catch up and th
   expect(caughtUp).toEqual([await ana.send(request)]);
 });
 
+test('listeners are told to resync only after a stalled commit has ended', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const { query, hold } = home.database;
+  await query(`
+    create function stall_commit() returns trigger language plpgsql
+      as 'begin perform pg_advisory_xact_lock(45); return null; end';
+    create constraint trigger stall_commit after insert on messages initially deferred
+      for each row when (new.body = 'Stalled') execute function stall_commit()`);
+  const commitLock = await hold('select pg_advisory_xact_lock(45)');
+  postgres.loseAnswerTo('commit', 'Stalled');
+  expect(await getErrorCode(ana.say(id, 'Stalled'))).toBe('unavailable');
+
+  // Cancelling the wait for the conversation's lock has the same effect as its timeout.
+  const cancelLockWaits = () =>
+    query(`select pg_cancel_backend(pid) from pg_stat_activity
+           where datname = current_database() and wait_event = 'transactionid'`);
+  await expect.poll(cancelLockWaits).toHaveLength(1);
+  await expect.poll(cancelLockWaits).toHaveLength(1);
+  expect(ben.heard('resync')).toEqual([]);
+
+  await commitLock.release();
+  await ben.waitFor('resync');
+  expect(await wholeHistory(ben, id)).toMatchObject([{ body: 'Stalled' }]);
+});
+
 test('database connections dropped during talk lose and double nothing', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const outcomes = new Set();

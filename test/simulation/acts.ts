@@ -30,13 +30,15 @@ export function watchScreens({ time }: Stage, actor: Actor) {
   const { session, disk } = actor.phone;
   let goAheadAt = Infinity;
   const shownIds = new Set<string>();
-  session.connection.on('conversation.gone', () => shownIds.clear());
   session.sessionEvents.on('messages', (_id, messages) => {
     for (const { id } of messages) {
       actor.showedTwice ||= shownIds.has(id);
       shownIds.add(id);
-      actor.knownAt.set(id, time.now());
     }
+  });
+  session.queue.state.subscribe(({ waiting }, previous) => {
+    const previousIds = new Set([previous.begun, ...previous.waiting].map((clip) => clip?.id));
+    for (const { id } of waiting) if (!previousIds.has(id)) actor.knownAt.set(id, time.now());
   });
   session.playback.state.subscribe(({ clip, phase }) => {
     if (phase === 'playing' && !actor.beganAt.has(clip!.id))

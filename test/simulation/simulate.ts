@@ -2,6 +2,7 @@ import { ok } from 'node:assert';
 import { MINUTE, SECOND, type Message } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
 import { ACTS, bringToFront, redialAmidChatter, watchScreens } from './acts';
+import { checkConvergence } from './checkConvergence';
 import { checkListener } from './checkListener';
 import { checkTalker } from './checkTalker';
 import { setStage, type Stage } from './stage';
@@ -30,6 +31,7 @@ export async function simulate(seed: number): Promise<number> {
     try {
       checkTalker(evidence, actor);
       checkListener(evidence, actor);
+      checkConvergence(stage, actor);
     } catch (cause) {
       throw new Error(`on phone ${index}, ${(cause as Error).message}`, { cause });
     }

@@ -1,4 +1,5 @@
 import { createTestEnvironment, type TestClient } from '../support/memory/environment';
+import { injectFaults } from './faults';
 
 /** From one moment to another. One that has not ended runs to infinity. */
 export interface Span {
@@ -27,7 +28,9 @@ const actorOf = (phone: TestClient) => ({
   utterances: [] as Utterance[],
   holds: [] as Span[],
   skippedIds: new Set<string>(),
-  /** When each message last came through to the app. */
+  /** From a faulty membership event or a failed sync until the next sync response. */
+  staleSpans: [] as Span[],
+  /** When each clip last entered the queue. */
   knownAt: new Map<string, number>(),
   /** When each clip first went to the player, which in a phone call makes no sound yet. */
   beganAt: new Map<string, number>(),
@@ -41,7 +44,7 @@ const actorOf = (phone: TestClient) => ({
 /** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the weather. */
 export async function setStage(seed: number) {
   const environment = createTestEnvironment(seed);
-  const { chance, server, time } = environment;
+  const { chance, server } = environment;
   const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
   const groups = ['North', 'South', 'East'].map((name) =>
     server.group(name, [dee, ...others.filter(() => !chance.oneIn(5))]),
@@ -52,23 +55,15 @@ export async function setStage(seed: number) {
 
   const slowestDiskMs = chance.pick([0, 5, 30, 150]);
   const faultOdds = chance.pick([3, 10, Infinity]);
-  for (const { phone } of actors) {
+  for (const actor of actors) {
+    const { phone } = actor;
     const slowestLinkMs = chance.pick([5, 60, 500]);
     phone.disk.delayMs = () => chance.between(0, slowestDiskMs);
     phone.link.latencyMs = () => chance.between(1, slowestLinkMs);
     phone.link.bytesPerMs = chance.pick([6, 125, Infinity]);
     phone.microphone.startsInMs = chance.pick([0, 60, 400]);
     phone.microphone.writesAsItGoes = !chance.oneIn(4);
-    phone.link.refuses = (name, piece) =>
-      void (name === 'piece' && chance.oneIn(faultOdds * 10) && piece.bytes.fill(1));
-    phone.link.copiesOf = (name) => {
-      if ((name !== 'ack' && name !== 'message') || !chance.oneIn(faultOdds)) return [0];
-      const late = chance.between(1, 2000);
-      const copies = chance.pick([[], [late], [0, late]]);
-      if (name === 'message' && !copies.length)
-        time.setTimer(5 * late, () => server.to(phone.id)('resync'));
-      return copies;
-    };
+    injectFaults(environment, actor, faultOdds);
   }
 
   return {

@@ -11,121 +11,140 @@ import type { Disposer } from '../device';
 import type { RecordStore } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
 import { compareByActivity } from './activityOrder';
-import { anonymizeMessage } from './anonymizeMessage';
+import { anonymizeIfDeleted } from './anonymizeMessage';
+import { mergeConversation } from './mergeConversation';
 
-// The server restates counts and last messages on every connect, so storing them can wait.
-const LAZY_SAVE_MS = 5 * SECOND;
+// Every sync corrects counts and last messages, so storing them can wait.
+const DEFERRED_SAVE_DELAY_MS = 5 * SECOND;
 
 export interface ConversationStoreState {
   /** Most recently active first. */
   conversations: Conversation[];
-  /** False until the list has been read from the phone or the server, and so may just look empty. */
+  /** False until the list has been loaded from storage or from the server. */
   isKnown: boolean;
   blockedIds: string[];
 }
 
 export type ConversationStore = Awaited<ReturnType<typeof openConversationStore>>;
 
-export const getConversationTitle = ({ name, peer }: Conversation): string =>
-  name ?? peer?.displayName ?? DELETED_USER_NAME;
-
-/** The user's conversations as last known, kept on the phone so that the app opens without a network. */
-export async function openConversationStore({
-  recordStore,
-  scheduler,
-  userId,
-}: {
+interface Dependencies {
   recordStore: RecordStore;
   scheduler: Scheduler;
   userId: string;
-}) {
-  const stored = recordStore.openCache('conversations', Conversation);
-  const loaded = await stored.load();
+}
+
+export const getConversationTitle = ({ name, peer }: Conversation): string =>
+  name ?? peer?.displayName ?? DELETED_USER_NAME;
+
+/** The user's conversations, stored so that the app opens offline. Ignores outdated revisions. */
+export async function openConversationStore({ recordStore, scheduler, userId }: Dependencies) {
+  const records = recordStore.openCache('conversations', Conversation);
+  const loaded = await records.load();
   const state = createStore<ConversationStoreState>(() => ({
     conversations: loaded,
     isKnown: loaded.length > 0,
     blockedIds: [],
   }));
+  // Neither is stored, since no reply or event outlives the process.
+  const removalRevisions = new Map<string, number>();
   const deletedUserIds = new Set<string>();
-  let cancelLazySave: Disposer | null = null;
+  let cancelDeferredSave: Disposer | null = null;
 
-  const all = () => state.getState().conversations;
-  const find = (id: string) => all().find((conversation) => conversation.id === id);
-  const allBut = (id: string) => all().filter((conversation) => conversation.id !== id);
+  const getAll = () => state.getState().conversations;
+  const find = (id: string) => getAll().find((conversation) => conversation.id === id);
+  const excludeId = (id: string) => getAll().filter((conversation) => conversation.id !== id);
 
-  function save() {
-    cancelLazySave?.();
-    cancelLazySave = null;
-    stored.scheduleSave(all);
+  function saveList() {
+    cancelDeferredSave?.();
+    cancelDeferredSave = null;
+    records.scheduleSave(getAll);
   }
 
-  function set(
-    conversations: Conversation[],
-    { lazily = false, isKnown = state.getState().isKnown } = {},
-  ) {
-    if (lazily) cancelLazySave ??= scheduler.after(LAZY_SAVE_MS, save);
-    else save();
-    state.setState({ conversations: [...conversations].sort(compareByActivity), isKnown });
+  function setList(conversations: Conversation[], { deferSave = false } = {}) {
+    if (deferSave) cancelDeferredSave ??= scheduler.after(DEFERRED_SAVE_DELAY_MS, saveList);
+    else saveList();
+    state.setState({ conversations: [...conversations].sort(compareByActivity) });
+  }
+
+  const anonymizeLastMessage = ({ lastMessage, ...conversation }: Conversation): Conversation => ({
+    ...conversation,
+    lastMessage: lastMessage && anonymizeIfDeleted(lastMessage, deletedUserIds),
+  });
+
+  const predatesRemoval = ({ id, membershipRevision }: Conversation) =>
+    membershipRevision <= (removalRevisions.get(id) ?? -1);
+
+  function setBlockedIds(blockedIds: string[]) {
+    state.setState({ blockedIds: blockedIds.filter((id) => !deletedUserIds.has(id)) });
   }
 
   return {
     state,
     find,
     deletedUserIds,
-    replaceAll: (conversations: Conversation[]) => set(conversations, { isKnown: true }),
-    remove: (id: string) => set(allBut(id)),
-    setBlocked: (blockedIds: string[]) => state.setState({ blockedIds }),
+    setBlockedIds,
+    markKnown: () => state.setState({ isKnown: true }),
 
-    put(conversation: Conversation) {
-      const known = find(conversation.id);
-      // A message can overtake the snapshot that was taken just before it.
-      const newer = known && known.lastSeq > conversation.lastSeq ? known : conversation;
-      const { lastSeq, lastMessage, lastMessageAt, unreadCount } = newer;
-      set([
-        { ...conversation, lastSeq, lastMessage, lastMessageAt, unreadCount },
-        ...allBut(conversation.id),
-      ]);
+    /** Returns the merged conversations, without those that predate their removal. */
+    upsertConversations(received: Conversation[]): Conversation[] {
+      const conversationsById = new Map(getAll().map((stored) => [stored.id, stored]));
+      const accepted = received
+        .filter((conversation) => !predatesRemoval(conversation))
+        .map(anonymizeLastMessage)
+        .map((conversation) => {
+          const stored = conversationsById.get(conversation.id);
+          return stored ? mergeConversation(stored, conversation) : conversation;
+        });
+      for (const conversation of accepted) conversationsById.set(conversation.id, conversation);
+      setList([...conversationsById.values()]);
+      return accepted;
     },
 
-    patch(facts: ConversationMetadata) {
-      const known = find(facts.id);
-      if (known) set([{ ...known, ...facts }, ...allBut(facts.id)]);
+    updateMetadata(metadata: ConversationMetadata) {
+      const stored = find(metadata.id);
+      if (!stored || metadata.revision < stored.revision) return;
+      setList([{ ...stored, ...metadata }, ...excludeId(metadata.id)]);
     },
 
-    /** Counts what the server's own snapshot did not cover yet. */
-    advance(id: string, lastSeq: number, messages: Message[]) {
-      const known = find(id);
-      if (!known || lastSeq <= known.lastSeq) return;
-      const fresh = messages.filter(({ seq }) => seq > known.lastSeq);
-      const unread = known.unreadCount + fresh.filter(({ senderId }) => senderId !== userId).length;
-      const lastMessage = fresh.at(-1);
-      const latest = lastMessage && { lastMessage, lastMessageAt: lastMessage.createdAt };
-      set(
-        [
-          { ...known, ...latest, lastSeq, unreadCount: Math.min(unread, MAX_UNREAD_COUNT) },
-          ...allBut(id),
-        ],
-        { lazily: true },
-      );
+    /** Returns false, and removes nothing, if the stored membership is newer than `revision`. */
+    removeConversation(id: string, revision: number): boolean {
+      if (revision < (find(id)?.membershipRevision ?? removalRevisions.get(id) ?? 0)) return false;
+      removalRevisions.set(id, revision);
+      setList(excludeId(id));
+      return true;
+    },
+
+    /** Overwrites the stored copy, even with a lower revision or `lastSeq`. */
+    replaceConversation: (conversation: Conversation) =>
+      setList([conversation, ...excludeId(conversation.id)]),
+
+    /** Counts the message at `seq` unless `lastSeq` covers it. `message` is null if it is hidden. */
+    addMessage(id: string, seq: number, message: Message | null) {
+      const stored = find(id);
+      if (!stored || seq <= stored.lastSeq) return;
+      const isUnread = message !== null && message.senderId !== userId;
+      const updated = {
+        ...stored,
+        ...(message && { lastMessage: message, lastMessageAt: message.createdAt }),
+        lastSeq: seq,
+        unreadCount: Math.min(stored.unreadCount + Number(isUnread), MAX_UNREAD_COUNT),
+      };
+      setList([updated, ...excludeId(id)], { deferSave: true });
     },
 
     removeDeletedUser(deletedUserId: string) {
       deletedUserIds.add(deletedUserId);
-      const blockedIds = state.getState().blockedIds.filter((id) => id !== deletedUserId);
-      state.setState({ blockedIds });
-      set(
-        all().map(({ lastMessage, ...conversation }) => ({
-          ...conversation,
-          lastMessage: lastMessage && anonymizeMessage(lastMessage, deletedUserId),
-        })),
-      );
+      setBlockedIds(state.getState().blockedIds);
+      setList(getAll().map(anonymizeLastMessage));
     },
 
     markRead(id: string, seq: number) {
-      const known = find(id);
-      if (!known?.unreadCount) return;
-      const unreadCount = Math.min(known.unreadCount, Math.max(0, known.lastSeq - seq));
-      set([{ ...known, unreadCount }, ...allBut(id)], { lazily: true });
+      const stored = find(id);
+      if (!stored?.unreadCount) return;
+      // After a restore, `lastSeq` is far above the last message.
+      const newerCount = Math.max(0, (stored.lastMessage?.seq ?? 0) - seq);
+      const unreadCount = Math.min(stored.unreadCount, newerCount);
+      setList([{ ...stored, unreadCount }, ...excludeId(id)], { deferSave: true });
     },
   };
 }

@@ -61,7 +61,6 @@ export function createPlayback(dependencies: Dependencies) {
   const progress = createStore(() => ({ positionMs: 0 }));
   const muteLocks = new Set<object>();
   const queueLocks = new Set<object>();
-  const startLocks = new Set<object>();
   let replayItem: PlaybackItem | null = null;
   let queueItem: PlaybackItem | null = null;
   let publishedItem: PlaybackItem | null = null;
@@ -74,7 +73,7 @@ export function createPlayback(dependencies: Dependencies) {
     if (muteLocks.size) return null;
     if (replayItem) return replayItem;
     if (state.getState().paused || queueLocks.size) return null;
-    return startLocks.size && !queue.state.getState().begun ? null : queueItem;
+    return queueItem;
   }
 
   /** Starts or stops the player to match the queue and the locks. Runs after every change. */
@@ -238,9 +237,6 @@ export function createPlayback(dependencies: Dependencies) {
 
     /** Stops the queue, even in mid-clip, until the returned disposer is called. */
     acquireQueueLock: () => acquireLock(queueLocks),
-
-    /** Lets the present clip end, but begins no other until the result is called. */
-    acquireStartLock: () => acquireLock(startLocks),
 
     /** Grants audio focus to a video. A recording or replay revokes it: `onRevoked` must stop it. */
     acquireAudioFocus(onRevoked: () => void): Disposer {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { isUnheard } from './queueState';
-import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
+import { appendRanges, hasSeq, removeSeq } from './seqRanges';
 
 const queueOf = (phone) => phone.session.queue.state.getState();
 const dotsOf = (phone, clips) => clips.map((clip) => isUnheard(queueOf(phone), clip));
@@ -149,7 +149,13 @@ test('dots are exactly the clips that came and were not heard, in whatever order
   const seqs = Array.from({ length: 30 }, (_, index) => index + 1);
   fc.assert(
     fc.property(fc.subarray(seqs), fc.shuffledSubarray(seqs), (came, heard) => {
-      const dots = heard.reduce(withoutSeq, withSeqs([], came));
+      const dots = heard.reduce(
+        removeSeq,
+        appendRanges(
+          [],
+          came.map((seq) => [seq, seq]),
+        ),
+      );
       expect(seqs.filter((seq) => hasSeq(dots, seq))).toEqual(
         came.filter((seq) => !heard.includes(seq)),
       );

@@ -4,155 +4,120 @@ import type { RecordStore } from '../storage/records';
 import { anonymizeMessage } from '../conversations/anonymizeMessage';
 import type { ConversationStore } from '../conversations/conversationStore';
 import {
-  applyRestores,
   fromRecords,
   QueueRecord,
   toRecords,
-  type Mark,
+  type CursorState,
   type QueueState,
 } from './queueState';
+import { applyQueueUpdate, type CursorUpdate } from './queueUpdate';
 import {
-  sortByPlaybackOrder,
-  isOthersClip,
   canContinuePlaying,
   shouldAutoplay,
-  QUEUE_LIMIT,
+  sortByPlaybackOrder,
   type AutoplayContext,
 } from './rules';
-import { hasSeq, withoutSeq, withSeqs } from './seqRanges';
+import { removeSeq } from './seqRanges';
 
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
 interface Dependencies {
   recordStore: RecordStore;
   conversationStore: ConversationStore;
-  listener: () => AutoplayContext;
+  getAutoplayContext: () => AutoplayContext;
 }
 
-const markAt = (cursor: number): Mark => ({ cursor, unheard: [], overflowed: 0 });
+const createCursorState = (cursor: number): CursorState => ({ cursor, unheard: [], overflowed: 0 });
 
 /**
- * The one queue over all conversations. Cursors live here too: stored in the same write as the
- * clips they cover, they let no restart lose a clip or queue it twice.
+ * The one queue over all conversations. It also holds the cursors, which are stored in the same write
+ * as the clips they cover, so that a restart neither loses a clip nor queues it twice.
  */
-export async function openQueue({ recordStore, conversationStore, listener }: Dependencies) {
-  const stored = recordStore.records('queue', QueueRecord);
+export async function openQueue({
+  recordStore,
+  conversationStore,
+  getAutoplayContext,
+}: Dependencies) {
+  const records = recordStore.records('queue', QueueRecord);
   let hasInvalidRecords = false;
-  const loaded = fromRecords(await stored.load(() => (hasInvalidRecords = true)));
-  // A conversation that lost its mark would pass for a new one, and its history would play again.
-  for (const { id, lastSeq } of hasInvalidRecords
-    ? conversationStore.state.getState().conversations
-    : [])
-    loaded.marks[id] ??= markAt(lastSeq);
+  const loaded = fromRecords(await records.load(() => (hasInvalidRecords = true)));
+  if (hasInvalidRecords) {
+    // A conversation without a cursor counts as newly joined, so its history would play again.
+    for (const { id, lastSeq } of conversationStore.state.getState().conversations)
+      loaded.marks[id] ??= createCursorState(lastSeq);
+  }
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
-  // On a slow link the news of a removal can come after clips of the membership that followed it.
-  const formerMarks = new Map<string, Mark>();
 
-  function wasHeardBefore({ conversationId, seq }: Message) {
-    const mark = formerMarks.get(conversationId);
-    if (!mark) return false;
-    const { cursor, unheard } = applyRestores(
-      mark,
-      conversationStore.find(conversationId)?.restores,
-    );
-    return seq <= cursor && !hasSeq(unheard, seq);
-  }
-
-  function change(patch: Partial<QueueState>) {
-    stored.scheduleSave(() => toRecords(getState()));
+  function updateState(patch: Partial<QueueState>) {
+    records.scheduleSave(() => toRecords(getState()));
     state.setState(patch);
   }
 
-  function marksWith(conversationId: string, patch: (mark: Mark) => Partial<Mark>) {
+  function patchCursorState(
+    conversationId: string,
+    getPatch: (current: CursorState) => Partial<CursorState>,
+  ) {
     const { marks } = getState();
-    const mark = marks[conversationId];
-    return mark ? { ...marks, [conversationId]: { ...mark, ...patch(mark) } } : marks;
+    const current = marks[conversationId];
+    return current ? { ...marks, [conversationId]: { ...current, ...getPatch(current) } } : marks;
   }
 
-  function without(leaves: (clip: Message) => boolean) {
+  function excludeClips(shouldExclude: (clip: Message) => boolean) {
     const { begun, waiting } = getState();
     return {
-      begun: begun && leaves(begun) ? null : begun,
-      waiting: waiting.filter((clip) => !leaves(clip)),
+      begun: begun && shouldExclude(begun) ? null : begun,
+      waiting: waiting.filter((clip) => !shouldExclude(clip)),
     };
-  }
-
-  function markFor({ id, joinedSeq, firstSeq, lastSeq, restores }: Conversation): Mark {
-    const { hasSynced, marks } = getState();
-    const mark = applyRestores(marks[id] ?? markAt(hasSynced ? 0 : lastSeq), restores);
-    return { ...mark, cursor: Math.max(mark.cursor, joinedSeq, firstSeq - 1) };
   }
 
   return {
     state,
-    /** The clip to play, or to go on with. */
+    /** The clip to play or resume. */
     head: (): Message | null => getState().begun ?? getState().waiting[0] ?? null,
     getCursor: (conversationId: string): number | undefined =>
       getState().marks[conversationId]?.cursor,
+    markSynced: () => updateState({ hasSynced: true }),
 
-    /** Follows exactly these conversations, as the server has just listed them. */
-    followOnly(conversations: Conversation[]) {
-      const marks: QueueState['marks'] = {};
-      for (const conversation of conversations) {
-        const mark = markFor(conversation);
-        // The cursor exceeds `lastSeq` after a restore that the server could not detect.
-        marks[conversation.id] = { ...mark, cursor: Math.min(mark.cursor, conversation.lastSeq) };
+    /** Gives each conversation a cursor of at least its `joinedSeq`. */
+    trackConversations(conversations: Conversation[]) {
+      // With a stored cursor, the first sync after a restart would not count as the first.
+      if (!getState().hasSynced) return;
+      const marks = { ...getState().marks };
+      for (const { id, joinedSeq } of conversations) {
+        const current = marks[id] ?? createCursorState(joinedSeq);
+        marks[id] = { ...current, cursor: Math.max(current.cursor, joinedSeq) };
       }
-      change({ hasSynced: true, marks, ...without((clip) => !marks[clip.conversationId]) });
+      updateState({ marks });
     },
 
-    follow(conversation: Conversation) {
-      const { marks } = getState();
-      // Before the first list, a stored mark would make a new phone pass for a synced one.
-      if (getState().hasSynced)
-        change({ marks: { ...marks, [conversation.id]: markFor(conversation) } });
+    removeConversation(conversationId: string) {
+      const marks = { ...getState().marks };
+      delete marks[conversationId];
+      updateState({ marks, ...excludeClips((clip) => clip.conversationId === conversationId) });
     },
 
-    forget(conversationId: string) {
-      const { [conversationId]: former, ...marks } = getState().marks;
-      const formerCursor = formerMarks.get(conversationId)?.cursor ?? 0;
-      if (former && former.cursor >= formerCursor) formerMarks.set(conversationId, former);
-      change({ marks, ...without((clip) => clip.conversationId === conversationId) });
+    /** Applies `updates`, and queues those of `clips` that play automatically. */
+    advanceCursors(updates: CursorUpdate[], clips: Message[]) {
+      const context = getAutoplayContext();
+      const autoplayClips = clips.filter((clip) => shouldAutoplay(clip, context));
+      updateState(applyQueueUpdate(getState(), updates, autoplayClips));
     },
 
-    /** Takes in all that a conversation holds between its cursor and `cursor`. */
-    advance(conversationId: string, cursor: number, messages: Message[]) {
-      const ears = listener();
-      const clips = messages.filter(
-        (message) => isOthersClip(message, ears.userId) && !wasHeardBefore(message),
-      );
-      const seqs = clips.map((clip) => clip.seq);
-      const marks = {
-        ...marksWith(conversationId, ({ unheard }) => ({
-          cursor,
-          unheard: withSeqs(unheard, seqs),
-        })),
-      };
-      const due = clips.filter((clip) => shouldAutoplay(clip, ears));
-      if (!due.length) return change({ marks });
-
-      const merged = sortByPlaybackOrder([...getState().waiting, ...due]);
-      for (const pushedOut of merged.slice(0, -QUEUE_LIMIT)) {
-        const mark = marks[pushedOut.conversationId];
-        if (mark) marks[pushedOut.conversationId] = { ...mark, overflowed: mark.overflowed + 1 };
-      }
-      change({ marks, waiting: merged.slice(-QUEUE_LIMIT) });
-    },
-
-    /** Drops what no longer qualifies, after a mute, a block or a change of settings. */
+    /** Removes the clips that no longer qualify after a mute, a block or a change of settings. */
     prune() {
-      const ears = listener();
+      const context = getAutoplayContext();
       const { begun, waiting } = getState();
-      const kept = without(
-        (clip) => !(clip === begun ? canContinuePlaying : shouldAutoplay)(clip, ears),
-      );
-      if (kept.begun !== begun || kept.waiting.length < waiting.length) change(kept);
+      // A started clip survives a change of the active conversation.
+      const shouldKeepClip = (clip: Message) =>
+        clip === begun ? canContinuePlaying(clip, context) : shouldAutoplay(clip, context);
+      const kept = excludeClips((clip) => !shouldKeepClip(clip));
+      if (kept.begun !== begun || kept.waiting.length < waiting.length) updateState(kept);
     },
 
     anonymizeSender(deletedUserId: string) {
       const { begun, waiting } = getState();
-      change({
+      updateState({
         begun: begun && anonymizeMessage(begun, deletedUserId),
         waiting: waiting.map((clip) => anonymizeMessage(clip, deletedUserId)),
       });
@@ -160,30 +125,31 @@ export async function openQueue({ recordStore, conversationStore, listener }: De
 
     begin(messageId: string) {
       const begun = getState().waiting.find((clip) => clip.id === messageId);
-      if (begun) change({ ...without((clip) => clip === begun), begun });
+      if (begun) updateState({ ...excludeClips((clip) => clip === begun), begun });
     },
 
-    /** The begun clip made no sound after all, so it waits in its place like any other. */
+    /** Returns a started clip that produced no sound to its position among the waiting ones. */
     requeueStartedClip() {
       const { begun, waiting } = getState();
-      if (begun) change({ begun: null, waiting: sortByPlaybackOrder([begun, ...waiting]) });
+      if (begun) updateState({ begun: null, waiting: sortByPlaybackOrder([begun, ...waiting]) });
     },
 
-    /** The clip played to its end, from the queue or by hand. */
+    /** The clip played to its end, from the queue or as a replay. */
     heard({ id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>) {
-      const marks = marksWith(conversationId, ({ unheard }) => ({
-        unheard: withoutSeq(unheard, seq),
+      const marks = patchCursorState(conversationId, ({ unheard }) => ({
+        unheard: removeSeq(unheard, seq),
       }));
-      change({ marks, ...without((clip) => clip.id === id) });
+      updateState({ marks, ...excludeClips((clip) => clip.id === id) });
     },
 
-    /** A skipped clip keeps its unheard dot, and can be played from Chat. */
-    skip: (messageId: string) => change(without((clip) => clip.id === messageId)),
-    skipAll: () => change(without(() => true)),
+    /** A skipped clip stays unheard, and can be played from Chat. */
+    skip: (messageId: string) => updateState(excludeClips((clip) => clip.id === messageId)),
+    skipAll: () => updateState(excludeClips(() => true)),
 
     clearOverflow(conversationId: string) {
       if (!getState().marks[conversationId]?.overflowed) return;
-      change({ marks: marksWith(conversationId, () => ({ overflowed: 0 })) });
+      const patch = { overflowed: 0, firstSkippedSeq: undefined };
+      updateState({ marks: patchCursorState(conversationId, () => patch) });
     },
   };
 }

@@ -1,40 +1,26 @@
-import { Id, Message, Seq, Timestamp, type Conversation } from '@farhail/protocol';
+import { Id, Message, Seq } from '@farhail/protocol';
 import { z } from 'zod';
-import { hasSeq, removeSeqsAbove } from './seqRanges';
+import { hasSeq } from './seqRanges';
 
-/** How far this phone has got in one conversation. */
-const Mark = z.object({
-  /** Every seq up to here is accounted for. */
+/** This phone's progress in one conversation. */
+const CursorState = z.object({
+  /** Every seq up to this one has been processed. */
   cursor: Seq,
-  /** Others' clips that have not played to the end. */
+  /** Covers the clips of others that have not played to their end, and no other clips. */
   unheard: z.array(z.tuple([Seq, Seq])),
-  /** Clips that the queue's limit pushed out since Chat was last open. */
+  /** The number of clips skipped by the queue's limit that Chat has not shown yet. */
   overflowed: z.int(),
-  /** The latest restore that `cursor` accounts for. Undefined unless the server has sent `restores`. */
-  restoredAt: Timestamp.nullish(),
+  /** The lowest seq among those clips. */
+  firstSkippedSeq: Seq.optional(),
 });
-export type Mark = z.infer<typeof Mark>;
-
-/** Rewinds `mark` for each of `restores` that is later than `mark.restoredAt`. */
-export function applyRestores(mark: Mark, restores: Conversation['restores']): Mark {
-  // A server without `restores` can move the cursor past a restore that another has recorded.
-  if (!restores) return { ...mark, restoredAt: undefined };
-  const { restoredAt } = mark;
-  const latestRestoreAt = restores.at(-1)?.at ?? null;
-  if (restoredAt === undefined) return { ...mark, restoredAt: latestRestoreAt };
-
-  const newRestores = restores.filter(({ at }) => restoredAt === null || at > restoredAt);
-  if (!newRestores.length) return mark;
-  const cursor = Math.min(mark.cursor, ...newRestores.map(({ lastSeq }) => lastSeq));
-  const unheard = removeSeqsAbove(mark.unheard, cursor);
-  return { ...mark, cursor, unheard, restoredAt: latestRestoreAt };
-}
+export type CursorState = z.infer<typeof CursorState>;
 
 export interface QueueState {
-  /** False on a new phone, whose cursors start at the present. */
+  /** False until the first sync, which starts every cursor at `lastSeq`. */
   hasSynced: boolean;
-  marks: Record<string, Mark>;
-  /** The clip that has begun and not ended. Nothing goes ahead of it. */
+  /** By conversation id. */
+  marks: Record<string, CursorState>;
+  /** The clip that has started and not ended. No other clip plays before it. */
   begun: Message | null;
   /** In play order. */
   waiting: Message[];
@@ -42,15 +28,15 @@ export interface QueueState {
 
 export const QueueRecord = z.discriminatedUnion('type', [
   z.object({ type: z.literal('synced') }),
-  Mark.extend({ type: z.literal('mark'), conversationId: Id }),
+  CursorState.extend({ type: z.literal('mark'), conversationId: Id }),
   z.object({ type: z.literal('clip'), state: z.enum(['playing', 'queued']), message: Message }),
 ]);
 type QueueRecord = z.infer<typeof QueueRecord>;
 
 export function toRecords({ hasSynced, marks, begun, waiting }: QueueState): QueueRecord[] {
   const records: QueueRecord[] = hasSynced ? [{ type: 'synced' }] : [];
-  for (const [conversationId, mark] of Object.entries(marks))
-    records.push({ type: 'mark', conversationId, ...mark });
+  for (const [conversationId, cursorState] of Object.entries(marks))
+    records.push({ type: 'mark', conversationId, ...cursorState });
   if (begun) records.push({ type: 'clip', state: 'playing', message: begun });
   for (const message of waiting) records.push({ type: 'clip', state: 'queued', message });
   return records;
@@ -59,7 +45,7 @@ export function toRecords({ hasSynced, marks, begun, waiting }: QueueState): Que
 export function fromRecords(records: QueueRecord[]): QueueState {
   const state: QueueState = { hasSynced: records.length > 0, marks: {}, begun: null, waiting: [] };
   for (const record of records) {
-    if (record.type === 'mark') state.marks[record.conversationId] = Mark.parse(record);
+    if (record.type === 'mark') state.marks[record.conversationId] = CursorState.parse(record);
     if (record.type !== 'clip') continue;
     if (record.state === 'playing') state.begun = record.message;
     else state.waiting.push(record.message);

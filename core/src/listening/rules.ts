@@ -1,6 +1,6 @@
-import type { Message } from '@farhail/protocol';
+import { SYNC_LIMITS, type Message } from '@farhail/protocol';
 
-export const QUEUE_LIMIT = 50;
+export const QUEUE_LIMIT = SYNC_LIMITS.clips;
 
 export interface AutoplayContext {
   userId: string;

@@ -1,25 +1,23 @@
-/** A set of seqs as ascending [first, last] runs, so that months of a muted group stay small. */
-export type SeqRanges = [first: number, last: number][];
+import { SYNC_LIMITS, type SeqRange } from '@farhail/protocol';
 
-// The oldest runs are forgotten past this, which bounds what the phone stores.
-const MAX_RUNS = 300;
+/** A set of seqs as ascending ranges, so that months of a muted group stay small. */
+export type SeqRanges = SeqRange[];
 
 export const hasSeq = (ranges: SeqRanges, seq: number): boolean =>
   ranges.some(([first, last]) => first <= seq && seq <= last);
 
-/** `seqs` ascend, and all lie above the set. */
-export function withSeqs(ranges: SeqRanges, seqs: number[]): SeqRanges {
-  if (!seqs.length) return ranges;
-  const grown = [...ranges];
-  for (const seq of seqs) {
-    const run = grown.at(-1);
-    if (run?.[1] === seq - 1) grown[grown.length - 1] = [run[0], seq];
-    else grown.push([seq, seq]);
+/** All of `added` must lie above `ranges`. Drops the oldest ranges past the limit. */
+export function appendRanges(ranges: SeqRanges, added: SeqRanges): SeqRanges {
+  const result = [...ranges];
+  for (const [first, last] of added) {
+    const previous = result.at(-1);
+    if (previous?.[1] === first - 1) result[result.length - 1] = [previous[0], last];
+    else result.push([first, last]);
   }
-  return grown.slice(-MAX_RUNS);
+  return result.slice(-SYNC_LIMITS.unheardRanges);
 }
 
-export function withoutSeq(ranges: SeqRanges, seq: number): SeqRanges {
+export function removeSeq(ranges: SeqRanges, seq: number): SeqRanges {
   return ranges
     .flatMap(([first, last]): SeqRanges => [
       [first, Math.min(last, seq - 1)],
@@ -28,8 +26,8 @@ export function withoutSeq(ranges: SeqRanges, seq: number): SeqRanges {
     .filter(([first, last]) => first <= last);
 }
 
-export function removeSeqsAbove(ranges: SeqRanges, maxSeq: number): SeqRanges {
+export function removeSeqsUpTo(ranges: SeqRanges, maxSeq: number): SeqRanges {
   return ranges
-    .filter(([first]) => first <= maxSeq)
-    .map(([first, last]) => [first, Math.min(last, maxSeq)]);
+    .filter(([, last]) => last > maxSeq)
+    .map(([first, last]) => [Math.max(first, maxSeq + 1), last]);
 }

@@ -1,11 +1,13 @@
 import type { Conversation, GroupCreation, GroupPatch, MemberPatch } from '@farhail/protocol';
 import pLimit from 'p-limit';
+import type { ConversationStore } from '../conversations/conversationStore';
+import type { Device } from '../device';
 import type { Api } from '../net/api';
 import type { Settings } from '../settings';
-import type { ConversationStore } from '../conversations/conversationStore';
 import type { Sync } from './sync';
 
 interface Dependencies {
+  device: Device;
   api: Api;
   userId: string;
   settings: Settings;
@@ -13,48 +15,48 @@ interface Dependencies {
   sync: Sync;
 }
 
-/** Changes to the user's own conversations. Each shows on the phone as soon as the server agrees. */
+/** Changes to the user's own conversations. Each is applied locally as soon as the server replies. */
 export function createMemberships({
+  device,
   api,
   userId,
   settings,
   conversationStore,
   sync,
 }: Dependencies) {
-  /** A reply is left out if the socket spoke meanwhile: it tells the same, and what came after. */
-  async function change<Reply>(id: string, request: Promise<Reply>, apply: (reply: Reply) => void) {
-    const before = conversationStore.find(id);
-    const reply = await request;
-    if (conversationStore.find(id) === before) apply(reply);
-    return reply;
+  async function applyReply(request: Promise<Conversation>) {
+    const conversation = await request;
+    sync.upsertConversation(conversation);
+    return conversation;
   }
 
-  /** Leaves the messages that `reply` counts to their events, which are ordered across conversations. */
-  function applyUpdate(reply: Conversation) {
-    const { lastSeq, lastMessage, lastMessageAt, unreadCount } =
-      conversationStore.find(reply.id) ?? reply;
-    sync.adopt({ ...reply, lastSeq, lastMessage, lastMessageAt, unreadCount });
-  }
-
-  // One request at a time, so that the server applies the user's changes in order.
-  const patchQueue = pLimit(1);
-  const patchOwn = (id: string, patch: MemberPatch) =>
-    patchQueue(() => change(id, api.patchMember(id, userId, patch), applyUpdate));
-
-  async function enter(entering: ReturnType<Api['join']>) {
-    const conversation = await entering;
-    if (!conversationStore.find(conversation.id)) sync.adopt(conversation);
+  async function applyAndSelect(request: Promise<Conversation>) {
+    const conversation = await applyReply(request);
     settings.selectConversation(conversation.id);
     return conversation;
   }
 
+  /** The reply has no body, so it removes only the membership that was current at the request. */
+  async function endMembership(id: string, request: Promise<void>) {
+    const revision = conversationStore.find(id)?.membershipRevision ?? 0;
+    await request;
+    sync.removeConversation(id, revision);
+  }
+
+  // One request at a time, so that the server applies the user's changes in order.
+  const patchQueue = pLimit(1);
+  const patchOwnMembership = (id: string, patch: MemberPatch) =>
+    patchQueue(() => applyReply(api.patchMember(id, userId, patch)));
+
   return {
-    create: (group: GroupCreation) => enter(api.createGroupConversation(group)),
-    join: (id: string) => enter(api.join(id)),
-    edit: (id: string, patch: GroupPatch) => change(id, api.patchGroup(id, patch), applyUpdate),
-    setMuted: (id: string, muted: boolean) => patchOwn(id, { muted }),
-    dismissNotice: (id: string) => patchOwn(id, { notice: null }),
-    leave: (id: string) => change(id, api.deleteMembership(id, userId), () => sync.drop(id)),
-    deleteGroup: (id: string) => api.deleteGroup(id).then(() => sync.drop(id)),
+    /** Returns a `clientId` for `create`. */
+    createClientId: () => device.crypto.randomUuid(),
+    create: (group: GroupCreation) => applyAndSelect(api.createGroupConversation(group)),
+    join: (id: string) => applyAndSelect(api.join(id)),
+    edit: (id: string, patch: GroupPatch) => applyReply(api.patchGroup(id, patch)),
+    setMuted: (id: string, muted: boolean) => patchOwnMembership(id, { muted }),
+    dismissNotice: (id: string) => patchOwnMembership(id, { notice: null }),
+    leave: (id: string) => endMembership(id, api.deleteMembership(id, userId)),
+    deleteGroup: (id: string) => endMembership(id, api.deleteGroup(id)),
   };
 }

@@ -1,102 +1,51 @@
 import { SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { getConversation } from '../../../test/support/memory/syncHelpers';
 
-test('a restore rewinds the cursor only once', async () => {
+test('clips on both sides of a restore play once and in order', async () => {
   const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'undone');
-  await advanceTime(2 * SECOND);
-  ben.kill();
-  server.restoreGroup(north, 0);
-  say(north, 'new');
-  for (let count = 0; count < 2; count++) {
-    await ben.restart();
-    await advanceTime(5 * SECOND);
-  }
-  expect(ben.speaker.heard()).toEqual(['undone', 'new']);
-});
-
-test('a phone that was offline through two restores rewinds to the lower seq', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'undone');
-  await advanceTime(2 * SECOND);
   ben.link.cut();
-  server.restoreGroup(north, 0);
-  say(north, 'new');
-  await advanceTime();
-  server.restoreGroup(north, 1);
+  const keptClip = say(north, 'kept');
+  server.restoreGroup(north, keptClip.seq);
+  say(north, 'missed');
   await ben.reconnect();
+  say(north, 'live');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['undone', 'new']);
-});
-
-test('a list without restores does not cause a second rewind', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  server.restoreGroup(north, 0);
-  await ben.reconnect();
-  say(north, 'X');
-  const group = server.groups.get(north);
-  for (const restores of [undefined, group.restores]) {
-    group.restores = restores;
-    await ben.reconnect();
-    await advanceTime(5 * SECOND);
-  }
-  expect(ben.speaker.heard()).toEqual(['X']);
-});
-
-test('clips heard through a server without restores are not replayed after its upgrade', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  const group = server.groups.get(north);
-  group.restores = undefined;
-  await ben.reconnect();
-  say(north, 'X');
-  await advanceTime(2 * SECOND);
-  group.restores = [{ at: server.timestamp(), lastSeq: 0 }];
-  await ben.reconnect();
+  await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.heard()).toEqual(['kept', 'missed', 'live']);
 });
 
-test('a new phone does not replay the clips sent since an earlier restore', async () => {
-  const { north, advanceTime, createTestClient, say, server } = await createGroupFixture();
-  server.restoreGroup(north, 0);
-  say(north, 'old');
-  const tablet = await createTestClient('Ben');
-  await tablet.restart();
-  await advanceTime(5 * SECOND);
-  expect(tablet.speaker.heard()).toEqual([]);
-});
-
-test('a restore removes the unheard marks of undone clips', async () => {
+test('a member whose removal is undone by a restore hears new clips', async () => {
   const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  server.setMuted(north, ben.id, true);
-  ['kept', 'undone'].forEach((words) => say(north, words));
-  await advanceTime();
-  server.restoreGroup(north, 1);
-  await ben.reconnect();
-  expect(ben.session.queue.state.getState().marks[north].unheard).toEqual([[1, 1]]);
-});
-
-test('a member whose removal is undone by a restore hears the clip with a reused seq', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'undone');
-  await advanceTime(2 * SECOND);
+  const backup = structuredClone(server.groups.get(north));
   server.expel(north, ben.id);
   await advanceTime();
   ben.link.cut();
+  server.groups.set(north, backup);
   server.restoreGroup(north, 0);
-  server.admit(north, ben.id);
   say(north, 'new');
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['undone', 'new']);
+  expect(ben.speaker.heard()).toEqual(['new']);
 });
 
-test('an open timeline replaces an undone message with the one that reuses its seq', async () => {
+test('reading the last message clears the count after a restore', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { seq } = say(north, 'X');
+  server.restoreGroup(north, seq);
+  await ben.reconnect();
+  server.to(ben.id)('read', { conversationId: north, seq });
+  await advanceTime();
+  expect(getConversation(ben, north).unreadCount).toBe(0);
+});
+
+test('an open timeline drops the messages that a restore removed', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
   const timeline = ben.session.getTimeline(north);
   timeline.follow();
-  server.post(north, cy, { body: 'undone' });
+  server.post(north, cy, { body: 'removed' });
   await advanceTime();
   server.restoreGroup(north, 0);
   await ben.reconnect();
@@ -105,13 +54,15 @@ test('an open timeline replaces an undone message with the one that reuses its s
   expect(timeline.state.getState().messages.map(({ body }) => body)).toEqual(['new']);
 });
 
-test('an undone message does not get the links of the one that reuses its seq', async () => {
-  const { ben, north, awaitWithFakeTime, say, server } = await createGroupFixture();
-  say(north, 'undone');
-  const [undoneMessage] = server.messagesIn(north);
-  server.restoreGroup(north, 0);
-  say(north, 'new');
-  await expect(awaitWithFakeTime(ben.session.refreshSignedUrls(undoneMessage))).rejects.toThrow(
-    'no longer available',
-  );
+test('new clips play and are listed after a rollback that the server did not detect', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const backup = structuredClone(server.groups.get(north));
+  say(north, 'before');
+  await advanceTime(2 * SECOND);
+  server.groups.set(north, backup);
+  await ben.reconnect();
+  const clip = say(north, 'after');
+  await advanceTime(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['before', 'after']);
+  expect(getConversation(ben, north).lastMessage.id).toBe(clip.id);
 });

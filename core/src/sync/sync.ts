@@ -1,193 +1,176 @@
 import {
   isVisible,
-  SECOND,
   type Conversation,
-  type MessageEventPayload,
+  type ConversationRemoval,
   type HistoryEntry,
+  type MessageEventPayload,
 } from '@farhail/protocol';
-import pLimit from 'p-limit';
+import type { Device } from '../device';
 import type { ClipSource } from '../listening/clipSource';
 import type { Playback } from '../listening/playback';
 import { isOthersClip } from '../listening/rules';
-import type { Disposer, Device } from '../device';
+import { isRequestError } from '../logging/unexpectedErrors';
+import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { computeBackoffMs } from '../time/backoff';
+import type { Scheduler } from '../time/scheduler';
+import { createEventBuffer } from './eventBuffer';
+import { applyConversations, applyLiveEntry, applyRemoval } from './localState';
 import type { Reading } from './reading';
-import { createSequencer, type Sequencer, type SequencerDependencies } from './sequencer';
+import { createSequencer } from './sequencer';
+import {
+  applySyncResponse,
+  buildSyncRequest,
+  collectCursors,
+  type SnapshotDependencies,
+} from './snapshot';
 
-const PARALLEL_FETCHES = 8;
-// A failure after this long resumes playback, so that one failing conversation blocks no other.
-const RETRY_HOLD_TIMEOUT_MS = 5 * SECOND;
-// A live message shortens a longer backoff to that of this many failures.
-const LIVE_MESSAGE_BACKOFF_FAILURES = 3;
+// A live message that waits for the retry shortens the backoff to that of this many failures.
+const GAP_BACKOFF_FAILURE_COUNT = 3;
+
+/** The transitions are drawn in docs/architecture.md. */
+type SyncState =
+  | { phase: 'offline' }
+  | { phase: 'syncing'; failureCount: number; abortController: AbortController }
+  | { phase: 'live' }
+  | { phase: 'waitingToRetry'; failureCount: number; earliestRetryTime: number };
 
 export type Sync = ReturnType<typeof createSync>;
 
-type Change = (sequencer: Sequencer) => void;
-
-interface Dependencies extends SequencerDependencies {
+interface Dependencies extends SnapshotDependencies {
   device: Device;
-  userId: string;
+  api: Api;
+  scheduler: Scheduler;
   connection: Connection;
   playback: Playback;
   source: ClipSource;
   reading: Reading;
 }
 
-/** Keeps the phone in step with the server: catches up on each connect, then follows live events. */
-export function createSync(parts: Dependencies) {
-  const {
-    device,
-    userId,
-    api,
+/** Keeps the local state current: one sync request after each connect or gap, then live events. */
+export function createSync(dependencies: Dependencies) {
+  const { device, userId, api, scheduler, connection, sessionEvents } = dependencies;
+  const { conversationStore, queue, playback, source, reading } = dependencies;
+  const retryTimer = scheduler.createTimer(startSync);
+  const eventBuffer = createEventBuffer(scheduler);
+  const sequencer = createSequencer({
     scheduler,
-    connection,
-    conversationStore,
-    queue,
-    playback,
-    source,
-    reading,
-    sessionEvents,
-  } = parts;
-  const retry = scheduler.createTimer(() => void catchUp());
-  let round = new AbortController();
-  // Null while the list is being fetched. Changes then wait, since the list may predate them.
-  let sequencer: Sequencer | null = null;
-  let postponed: Change[] = [];
-  let failures = 0;
-  let firstAttemptTime = 0;
-  // Null unless a retry is scheduled.
-  let earliestRetryTime: number | null = null;
-  let releasePlayback: Disposer | undefined;
+    getCursor: queue.getCursor,
+    onEntry: (entry) => applyLiveEntry(dependencies, entry),
+    onGapTimeout: handleGap,
+  });
+  let state: SyncState = { phase: 'offline' };
 
-  function endRound() {
-    round.abort();
-    retry.clear();
-    earliestRetryTime = null;
-    releasePlayback?.();
-    sequencer = null;
-    // The next list is asked for after these happened, so it covers them.
-    postponed = [];
+  /** Cancels the request or the timer of the current phase. */
+  function transitionTo(nextState: SyncState) {
+    if (state.phase === 'syncing') state.abortController.abort();
+    retryTimer.clear();
+    state = nextState;
   }
 
-  function scheduleRetry(signal: AbortSignal) {
-    if (signal.aborted || earliestRetryTime !== null) return;
-    const jitter = device.random();
-    retry.set(computeBackoffMs(++failures, jitter));
-    earliestRetryTime =
-      scheduler.now() + computeBackoffMs(Math.min(failures, LIVE_MESSAGE_BACKOFF_FAILURES), jitter);
+  function startSync() {
+    // A retry or a restart must not delay live events again.
+    if (state.phase === 'offline' || state.phase === 'live') eventBuffer.start();
+    // These messages were committed before the request, so its response covers them.
+    sequencer.discardEntries();
+    const failureCount = 'failureCount' in state ? state.failureCount : 0;
+    const abortController = new AbortController();
+    transitionTo({ phase: 'syncing', failureCount, abortController });
+    void runSync(abortController.signal, failureCount);
   }
 
-  async function catchUp() {
-    // Missed clips of all conversations are merged before the first of them plays.
-    const letPlay = playback.acquireStartLock();
-    endRound();
-    releasePlayback = letPlay;
-    if (failures === 0) firstAttemptTime = scheduler.now();
-    const { signal } = (round = new AbortController());
-    const fresh = createSequencer(parts, signal, () => scheduleRetry(signal));
-    // On a slow link, pages fetched side by side can all time out.
-    const limit = pLimit(failures ? 1 : PARALLEL_FETCHES);
-    const fill = (conversations: Conversation[]) =>
-      Promise.all(conversations.map(({ id }) => limit(() => fresh.fill(id))));
+  async function runSync(signal: AbortSignal, failureCount: number) {
     try {
       await reading.flush();
-      const { items } = await api.conversations(signal);
+      const cursors = collectCursors(dependencies);
+      const response = await api.sync(buildSyncRequest(dependencies, cursors), signal);
       if (signal.aborted) return;
-      conversationStore.replaceAll(items);
-      queue.followOnly(items);
-      sequencer = fresh;
-      postponed.splice(0).forEach((change) => change(fresh));
-
-      await fill(items.filter(({ muted }) => !muted));
-      letPlay();
-      await fill(items.filter(({ muted }) => muted));
-      failures = 0;
-    } catch {
-      scheduleRetry(signal);
-      if (scheduler.now() - firstAttemptTime > RETRY_HOLD_TIMEOUT_MS) letPlay();
+      applySyncResponse(dependencies, cursors, response);
+      transitionTo({ phase: 'live' });
+    } catch (error) {
+      if (signal.aborted) return;
+      const level = isRequestError(error) ? 'warn' : 'error';
+      device.logger[level]('Sync request failed', { error, attemptCount: failureCount + 1 });
+      scheduleRetry(failureCount + 1);
     }
+    eventBuffer.flush();
+    sequencer.releaseEntries();
   }
 
-  function apply(change: Change) {
-    if (sequencer) change(sequencer);
-    else postponed.push(change);
+  function scheduleRetry(failureCount: number) {
+    const jitter = device.random();
+    const shortestDelayMs = computeBackoffMs(
+      Math.min(failureCount, GAP_BACKOFF_FAILURE_COUNT),
+      jitter,
+    );
+    const earliestRetryTime = scheduler.now() + shortestDelayMs;
+    transitionTo({ phase: 'waitingToRetry', failureCount, earliestRetryTime });
+    retryTimer.set(computeBackoffMs(failureCount, jitter));
   }
 
-  function adopt(conversation: Conversation) {
-    // Screens may show it at once; its messages wait their turn.
-    if (!sequencer) conversationStore.put(conversation);
-    apply((current) => {
-      conversationStore.put(conversation);
-      queue.follow(conversation);
-      current.review(conversation.id);
-    });
+  function handleGap() {
+    if (state.phase === 'live') startSync();
+    else if (state.phase === 'waitingToRetry')
+      retryTimer.set(Math.max(0, state.earliestRetryTime - scheduler.now()));
   }
 
-  function drop(conversationId: string) {
-    const forget = () => {
-      conversationStore.remove(conversationId);
-      queue.forget(conversationId);
-    };
-    if (!sequencer) forget();
-    apply((current) => {
-      forget();
-      current.forget(conversationId);
-    });
+  function upsertConversation(conversation: Conversation) {
+    applyConversations(dependencies, [conversation]);
+    sequencer.releaseEntries();
   }
 
-  function removeDeletedUser(deletedUserId: string) {
-    const anonymizeClips = () => {
-      queue.anonymizeSender(deletedUserId);
-      playback.anonymizeSender(deletedUserId);
-    };
-    // A postponed change can be discarded, and the next list does not cover queued clips.
-    if (!sequencer) anonymizeClips();
-    apply(() => {
-      conversationStore.removeDeletedUser(deletedUserId);
-      anonymizeClips();
-    });
+  const removeConversation = (conversationId: string, revision: number) =>
+    applyRemoval(dependencies, conversationId, revision);
+
+  function handleRemoval({ conversationId, reason, revision }: ConversationRemoval) {
+    const conversation = conversationStore.find(conversationId);
+    const wasRemoved = removeConversation(conversationId, revision);
+    if (wasRemoved && conversation && reason !== 'left')
+      sessionEvents.emit('note', { kind: reason, conversation });
   }
 
-  function unload(delivery: MessageEventPayload): HistoryEntry {
-    if (!isVisible(delivery)) return delivery;
-    const { clip, ...message } = delivery;
+  /** Caches the inline audio and sends the receipt, which must never wait in the buffer. */
+  function acceptDelivery(payload: MessageEventPayload): HistoryEntry {
+    if (!isVisible(payload)) return payload;
+    const { clip, ...message } = payload;
     if (clip) source.keep(message, new Uint8Array(clip));
     if (isOthersClip(message, userId)) connection.emit('received', { messageId: message.id });
     return message;
   }
 
-  connection.state.subscribe(endRound);
-  connection.on('welcome', ({ blockedIds }) => {
-    conversationStore.setBlocked(blockedIds);
-    void catchUp();
-    playback.retryIfStalled();
+  function syncWithBlockedIds({ blockedIds }: { blockedIds: string[] }) {
+    conversationStore.setBlockedIds(blockedIds);
+    startSync();
+  }
+
+  // The connection changes its state when a socket closes, and just before `welcome`.
+  connection.state.subscribe(() => {
+    transitionTo({ phase: 'offline' });
+    eventBuffer.discard();
   });
-  connection.on('resync', () => void catchUp());
-  connection.on('blocks.changed', ({ blockedIds }) => {
-    conversationStore.setBlocked(blockedIds);
-    // Last messages and unread counts leave out whoever is blocked.
-    void catchUp();
-  });
-  connection.on('user.deleted', (deleted) => removeDeletedUser(deleted.userId));
-  connection.on('conversation', adopt);
-  connection.on('conversation.changed', (facts) => apply(() => conversationStore.patch(facts)));
-  connection.on('read', ({ conversationId, seq }) =>
-    apply(() => conversationStore.markRead(conversationId, seq)),
-  );
-  connection.on('conversation.gone', ({ conversationId, reason }) => {
-    const conversation = conversationStore.find(conversationId);
-    drop(conversationId);
-    if (conversation && reason !== 'left')
-      sessionEvents.emit('note', { kind: reason, conversation });
-  });
-  connection.on('message', (delivery) => {
-    const entry = unload(delivery);
-    // The server is working again, and this message cannot play before the list is fetched.
-    if (!sequencer && earliestRetryTime !== null)
-      retry.set(Math.max(0, earliestRetryTime - scheduler.now()));
-    apply((current) => current.accept(entry));
+  connection.on('welcome', syncWithBlockedIds);
+  connection.on('welcome', () => playback.retryIfStalled());
+  connection.on('resync', startSync);
+  // Last messages and unread counts exclude blocked senders, so they need a sync too.
+  connection.on('blocks.changed', syncWithBlockedIds);
+  // Not buffered: a disconnect discards the buffer, and no sync corrects a queued clip's sender.
+  connection.on('user.deleted', ({ userId: deletedUserId }) => {
+    conversationStore.removeDeletedUser(deletedUserId);
+    queue.anonymizeSender(deletedUserId);
+    playback.anonymizeSender(deletedUserId);
   });
 
-  return { adopt, drop };
+  const addEntry = eventBuffer.wrapHandler(sequencer.addEntry);
+  connection.on('message', (payload) => addEntry(acceptDelivery(payload)));
+  connection.on('conversation', eventBuffer.wrapHandler(upsertConversation));
+  connection.on('conversation.changed', eventBuffer.wrapHandler(conversationStore.updateMetadata));
+  connection.on('conversation.gone', eventBuffer.wrapHandler(handleRemoval));
+  connection.on(
+    'read',
+    eventBuffer.wrapHandler(({ conversationId, seq }) =>
+      conversationStore.markRead(conversationId, seq),
+    ),
+  );
+
+  return { upsertConversation, removeConversation };
 }

@@ -1,84 +1,104 @@
-import { MINUTE, ApiError, SECOND } from '@farhail/protocol';
+import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
+import { delayReply } from '../../../test/support/memory/delayReply';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import {
+  countSyncRequests,
+  dropEvents,
+  failSyncRequests,
+  SYNC_ROUTE,
+} from '../../../test/support/memory/syncHelpers';
 
-function failRequests(phone, failingRoute, count = Infinity) {
-  phone.link.refuses = (route) =>
-    route === failingRoute && count-- > 0 ? new ApiError('unavailable', 'Try again.') : undefined;
-}
-
-/** Ben is offline while clips 1 and 2 are sent to South, and clip 3 to North. */
-async function createCrewWithMissedClips() {
-  const crew = await createGroupFixture();
-  const { ben, north, south, advanceTime, say } = crew;
+test('a failed sync is retried until it succeeds', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.cut();
-  for (const [index, conversationId] of [south, south, north].entries()) {
-    say(conversationId, `${index + 1}`);
-    await advanceTime();
-  }
-  return crew;
-}
-
-test('missed clips keep their order when one history request fails twice', async () => {
-  const { ben, south, advanceTime } = await createCrewWithMissedClips();
-  failRequests(ben, `GET /conversations/${south}/messages`, 2);
+  say(north, 'X');
+  failSyncRequests(ben, 2);
   await ben.reconnect();
-  await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['1', '2', '3']);
+  await advanceTime(MINUTE);
+  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(countSyncRequests(ben)).toBe(3);
 });
 
-test('a history request that keeps failing does not block other conversations', async () => {
-  const { ben, south, advanceTime } = await createCrewWithMissedClips();
-  failRequests(ben, `GET /conversations/${south}/messages`);
+test('retries back off', async () => {
+  const { ben, advanceTime } = await createGroupFixture();
+  failSyncRequests(ben);
   await ben.reconnect();
-  await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['3']);
+  await advanceTime((2 + 4 + 8 + 16) * SECOND);
+  expect(countSyncRequests(ben)).toBe(5);
 });
 
-test('a history request that times out blocks other conversations only once', async () => {
-  const { ben, advanceTime, time } = await createCrewWithMissedClips();
-  const { request } = ben.link.transport;
-  ben.link.transport.request = async (call) => {
-    if (!call.path.endsWith('/messages')) return request(call);
-    await new Promise((resolve) => time.setTimer(MINUTE, resolve));
-    throw new Error('The request timed out.');
-  };
-  await ben.reconnect();
-  await advanceTime(MINUTE + 5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['3']);
-});
-
-test('a live clip does not wait for the backoff of a failed list request', async () => {
+test('a live clip that follows its cursor plays at once after a failure', async () => {
   const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  failRequests(ben, 'GET /conversations');
+  failSyncRequests(ben);
   server.to(ben.id)('resync');
-  await advanceTime(65 * SECOND);
-  ben.link.refuses = () => undefined;
   say(north, 'live');
-  await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['live']);
+  await advanceTime();
+  expect(ben.speaker.sounding()).toEqual(['live']);
 });
 
-test('live messages do not cause a list request each while the list keeps failing', async () => {
-  const { ben, cy, north, advanceTime, server } = await createGroupFixture();
-  failRequests(ben, 'GET /conversations');
-  server.to(ben.id)('resync');
-  for (let count = 0; count < 60; count++) {
-    server.post(north, cy, { body: 'Hi' });
-    await advanceTime(SECOND);
-  }
-  const listRequests = ben.link.requests.filter((route) => route === 'GET /conversations');
-  expect(listRequests.length).toBeLessThan(15);
+test('a live clip does not wait for a retry that is in flight', async () => {
+  const { ben, north, advanceTime, say, time } = await createGroupFixture();
+  failSyncRequests(ben, 1);
+  await ben.reconnect();
+  delayReply(ben, SYNC_ROUTE, time, MINUTE);
+  await advanceTime(2 * SECOND);
+  say(north, 'live');
+  await advanceTime();
+  expect(ben.speaker.sounding()).toEqual(['live']);
 });
 
-test('steady traffic in an unlisted conversation does not postpone the retry', async () => {
-  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
-  ben.link.copiesOf = (name) => (name === 'conversation' ? [] : [0]);
+test('a live clip behind a gap shortens a long backoff', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.link.cut();
+  say(north, 'missed');
+  failSyncRequests(ben, 6);
+  await ben.reconnect();
+  await advanceTime(65 * SECOND);
+  say(north, 'live');
+  await advanceTime(11 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+});
+
+test('live messages behind a gap do not cause a request each', async () => {
+  const { ben, cy, advanceTime, server } = await createGroupFixture();
+  failSyncRequests(ben);
+  dropEvents(ben, 'conversation');
   const east = server.group('East', [cy, ben.id]);
-  say(east, 'X');
-  for (let count = 0; count < 10; count++) {
+  for (let count = 0; count < 60; count++) {
     server.post(east, cy, { body: 'Hi' });
     await advanceTime(SECOND);
   }
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(countSyncRequests(ben)).toBeGreaterThan(6);
+  expect(countSyncRequests(ben)).toBeLessThan(15);
+});
+
+test('a disconnect cancels the scheduled retry', async () => {
+  const { ben, advanceTime } = await createGroupFixture();
+  failSyncRequests(ben);
+  await ben.reconnect();
+  ben.link.cut();
+  await advanceTime(MINUTE);
+  expect(countSyncRequests(ben)).toBe(1);
+});
+
+test('a request aborted by a disconnect is not retried', async () => {
+  const { ben, advanceTime, server } = await createGroupFixture();
+  ben.link.latencyMs = () => SECOND;
+  server.to(ben.id)('resync');
+  await advanceTime(1.5 * SECOND);
+  ben.link.cut();
+  await advanceTime(MINUTE);
+  expect(countSyncRequests(ben)).toBe(1);
+});
+
+test('an unexpected error in a sync is logged as an error', async () => {
+  const { ben } = await createGroupFixture();
+  ben.link.transport.request = async () => ({ status: 200, data: {} });
+  await ben.reconnect();
+  expect(ben.logEntries).toContainEqual({
+    level: 'error',
+    message: 'Sync request failed',
+    context: { error: expect.any(TypeError), attemptCount: 1 },
+  });
 });

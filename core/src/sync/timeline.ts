@@ -116,13 +116,11 @@ function createTimeline(
     void load('newest');
   }
 
-  const getRestoreTime = ({ conversations }: ConversationStoreState) =>
-    conversations.find(({ id }) => id === conversationId)?.restores?.at(-1)?.at;
-
-  function reloadIfInvalidated(current: ConversationStoreState, previous: ConversationStoreState) {
-    const restoreTime = getRestoreTime(current);
-    const wasRestored = restoreTime !== undefined && restoreTime !== getRestoreTime(previous);
-    if (wasRestored || !shallow(current.blockedIds, previous.blockedIds)) reload();
+  function reloadIfBlocksChanged(
+    current: ConversationStoreState,
+    previous: ConversationStoreState,
+  ) {
+    if (!shallow(current.blockedIds, previous.blockedIds)) reload();
   }
 
   return {
@@ -148,10 +146,11 @@ function createTimeline(
           'sent',
           (message) => message.conversationId === conversationId && append([message]),
         ),
+        sessionEvents.on('messagesMissed', (id) => id === conversationId && reload()),
         connection.on('welcome', () => state.getState().newest !== 'ready' && reload()),
         // A followed timeline may have been evicted from the recent ones.
         connection.on('user.deleted', ({ userId }) => anonymizeSender(userId)),
-        conversationStore.state.subscribe(reloadIfInvalidated),
+        conversationStore.state.subscribe(reloadIfBlocksChanged),
       ];
       return () => {
         subscriptions.forEach((cancel) => cancel());

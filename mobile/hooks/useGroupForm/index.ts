@@ -9,13 +9,13 @@ import { useSubmission } from '../useAttempt';
 import { useChangedFields } from '../useChangedFields';
 import { useConversation } from '../useConversation';
 import { useLeaveGuard } from '../useLeaveGuard';
-import { useFounding } from './useFounding';
 
 export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const { conversationId, ...prefilled } = route.params ?? {};
   const { memberships } = useClientSession();
   const group = useConversation(conversationId);
-  const found = useFounding();
+  const [clientId] = useState(memberships.createClientId);
+  const [isRetry, setRetry] = useState(false);
   const [isWarning, setWarning] = useState(false);
   const defaultValues = {
     name: group?.name ?? prefilled.name ?? '',
@@ -32,12 +32,19 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const isPrivateNow = group?.isPublic === false;
   const guard = useLeaveGuard(formState.isDirty && !isGone);
 
+  async function submitNewGroup(details: GroupForm) {
+    setRetry(true);
+    const created = await memberships.create({ ...details, clientId });
+    // After a lost reply, the server returns the group with the details of the earlier attempt.
+    return isRetry ? memberships.edit(created.id, details) : created;
+  }
+
   async function save(details: GroupForm) {
     if (conversationId) {
       await guard.trackSave(memberships.edit(conversationId, getChangedFields(details)));
       guard.leaveSaved(navigation.goBack);
     } else {
-      const { id } = await guard.trackSave(found(details));
+      const { id } = await guard.trackSave(submitNewGroup(details));
       guard.leaveSaved(() =>
         navigation.replace('InvitePicker', { conversationId: id, isNewGroup: true }),
       );

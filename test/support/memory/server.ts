@@ -2,6 +2,7 @@ import type { Clock, SocketHandlers } from '@farhail/core';
 import {
   SIGNED_URL_TTL_MS,
   ApiError,
+  ConversationMetadata,
   SOCKET,
   type Account,
   type Conversation,
@@ -11,14 +12,21 @@ import {
 import type { Chance } from './chance';
 import { encodeClip } from './sound';
 
+const RESTORE_COUNTER_GAP = 100_000;
+
 interface Group {
   name: string;
   createdAt: string;
-  members: Map<string, { joinedSeq: number; joinedAt: string; muted: boolean }>;
+  members: Map<
+    string,
+    { joinedSeq: number; joinedAt: string; muted: boolean; membershipRevision: number }
+  >;
   messages: Message[];
   /** Messages below this have expired. */
   firstSeq: number;
-  restores: Conversation['restores'];
+  lastSeq: number;
+  revision: number;
+  lastRevision: number;
 }
 
 export interface ServerSocket {
@@ -78,13 +86,23 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       role: 'member',
       notice: null,
       firstSeq: group.firstSeq,
-      lastSeq: group.messages.length,
+      lastSeq: group.lastSeq,
       unreadCount: visible.filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
         .length,
       lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
-      restores: group.restores,
+      revision: group.revision,
     };
+  }
+
+  function emitMetadata(conversationId: string) {
+    const group = groups.get(conversationId)!;
+    group.revision = ++group.lastRevision;
+    for (const userId of group.members.keys())
+      to(userId)(
+        'conversation.changed',
+        ConversationMetadata.parse(viewOf(conversationId, userId)),
+      );
   }
 
   const server = {
@@ -105,13 +123,20 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     membership,
     entryFor,
     viewOf,
+    listViews: (userId: string) =>
+      [...groups]
+        .filter(([, { members }]) => members.has(userId))
+        .map(([id]) => viewOf(id, userId)),
     messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
 
-    /** Undoes the messages above `lastSeq`, as a restore from a backup does. */
+    /** Removes the messages above `lastSeq` and raises the counters, as a detected restore does. */
     restoreGroup(conversationId: string, lastSeq: number) {
       const group = groups.get(conversationId)!;
-      group.messages.length = lastSeq;
-      group.restores = [...group.restores, { at: timestamp(), lastSeq }];
+      group.messages = group.messages.filter(({ seq }) => seq <= lastSeq);
+      group.lastSeq += RESTORE_COUNTER_GAP;
+      group.lastRevision += RESTORE_COUNTER_GAP;
+      group.revision = group.lastRevision;
+      for (const member of group.members.values()) member.membershipRevision = group.lastRevision;
     },
 
     /** The id of the person with this name, who signs in as `<name>@example.com` with any code. */
@@ -140,26 +165,43 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         members: new Map(),
         messages: [],
         firstSeq: 1,
-        restores: [],
+        lastSeq: 0,
+        revision: 1,
+        lastRevision: 1,
       });
       userIds.forEach((userId) => server.admit(id, userId));
       return id;
     },
 
+    renameGroup(conversationId: string, name: string) {
+      groups.get(conversationId)!.name = name;
+      emitMetadata(conversationId);
+    },
+
     admit(conversationId: string, userId: string) {
-      const { members, messages } = groups.get(conversationId)!;
-      if (members.has(userId)) return;
-      members.set(userId, { joinedSeq: messages.length, joinedAt: timestamp(), muted: false });
+      const group = groups.get(conversationId)!;
+      if (group.members.has(userId)) return;
+      group.members.set(userId, {
+        joinedSeq: group.lastSeq,
+        joinedAt: timestamp(),
+        muted: false,
+        membershipRevision: ++group.lastRevision,
+      });
+      emitMetadata(conversationId);
       to(userId)('conversation', viewOf(conversationId, userId));
     },
 
     expel(conversationId: string, userId: string, reason: 'left' | 'removed' = 'removed') {
-      if (groups.get(conversationId)!.members.delete(userId))
-        to(userId)('conversation.gone', { conversationId, reason });
+      const group = groups.get(conversationId)!;
+      if (!group.members.delete(userId)) return;
+      emitMetadata(conversationId);
+      to(userId)('conversation.gone', { conversationId, reason, revision: group.revision });
     },
 
     setMuted(conversationId: string, userId: string, muted: boolean) {
-      membership(conversationId, userId).member.muted = muted;
+      const { group, member } = membership(conversationId, userId);
+      member.muted = muted;
+      member.membershipRevision = ++group.lastRevision;
       to(userId)('conversation', viewOf(conversationId, userId));
     },
 
@@ -175,7 +217,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         id: chance.uuid(),
         clientId: chance.uuid(),
         conversationId,
-        seq: group.messages.length + 1,
+        seq: ++group.lastSeq,
         senderId,
         senderName: accounts.get(senderId)!.displayName,
         senderAvatarUrl: null,

@@ -1,6 +1,13 @@
 import type { HttpRequest } from '@farhail/core';
-import { ERROR_STATUS, PAGE_SIZE, ApiError, type HistoryQuery } from '@farhail/protocol';
+import {
+  ERROR_STATUS,
+  PAGE_SIZE,
+  ApiError,
+  SyncRequest,
+  type HistoryQuery,
+} from '@farhail/protocol';
 import type { MemoryServer } from './server';
+import { buildSyncResponse } from './serverSync';
 
 export const refusalReply = (refusal: ApiError) => ({
   status: ERROR_STATUS[refusal.code],
@@ -46,11 +53,8 @@ function routes(
       server.slots.add(mediaKey);
       return { mediaKey, uploadUrl: `/media/${mediaKey}` };
     },
-    'GET /conversations'() {
-      const userId = me();
-      const mine = [...server.groups].filter(([, { members }]) => members.has(userId));
-      return { items: mine.map(([id]) => server.viewOf(id, userId)), next: null };
-    },
+    'POST /sync': () => buildSyncResponse(server, me(), SyncRequest.parse(body)),
+    'GET /conversations': () => ({ items: server.listViews(me()), next: null }),
     'GET /conversations/:id/messages': (id) => history(server, id, me(), query ?? {}),
     'POST /conversations': () => server.viewOf(server.group(fields.name, [me()]), me()),
     'POST /conversations/:id/join'(id) {
@@ -83,7 +87,7 @@ function history(
   { after, before = Infinity, limit = PAGE_SIZE.messages }: Partial<HistoryQuery>,
 ) {
   const { messages, firstSeq } = server.membership(id, userId).group;
-  const range = messages.slice(Math.max(after ?? 0, firstSeq - 1), before - 1);
+  const range = messages.filter(({ seq }) => seq >= firstSeq && seq > (after ?? 0) && seq < before);
   const page = after === undefined ? range.slice(-limit) : range.slice(0, limit);
   return {
     items: page.map((message) => server.entryFor(userId, message)),

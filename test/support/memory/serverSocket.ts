@@ -54,7 +54,7 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       openClips.delete(mediaKey);
       server.slots.delete(mediaKey);
     },
-    read({ conversationId, seq = server.messagesIn(conversationId).length }) {
+    read({ conversationId, seq = server.groups.get(conversationId)!.lastSeq }) {
       server.readSeqs.set(conversationId + userId, seq);
       server.to(userId)('read', { conversationId, seq });
     },

@@ -1,9 +1,14 @@
 import type { Message } from '@farhail/protocol';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { messages, users } from '../../db/schema';
 import type { QueryContext } from '../../services';
 import { toMessage } from '../messageView';
 import { personColumns } from '../people';
+
+/** `createdAt`, capped by that of later messages: after a clock correction it does not rise with `seq`. */
+export const playOrderTime = sql`min(${messages.createdAt}) over (
+  partition by ${messages.conversationId} order by ${messages.seq} desc
+)`;
 
 /** The messages that match `condition`, in play order. */
 export async function listMessages(
@@ -15,6 +20,6 @@ export async function listMessages(
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(condition)
-    .orderBy(messages.createdAt, messages.conversationId, messages.seq);
+    .orderBy(playOrderTime, messages.conversationId, messages.seq);
   return rows.map(({ message, sender }) => toMessage(message, sender, links));
 }

@@ -9,7 +9,7 @@ import { sql } from 'drizzle-orm';
 import { messages } from '../../db/schema';
 import type { QueryContext } from '../../services';
 import { blockedBy } from '../relations';
-import { listMessages } from './listMessages';
+import { listMessages, playOrderTime } from './listMessages';
 
 /** A conversation that has messages above `afterSeq`. */
 export interface Backlog {
@@ -44,11 +44,11 @@ function listNewestClips(context: QueryContext, userId: string, backlogs: Backlo
   const newestIds = sql`
     select clip.id
     from ${toBacklogTable(backlogs)}, lateral (
-      select id, seq, created_at from ${messages}
+      select id, seq, ${playOrderTime} as play_order_time from ${messages}
       where ${isBacklogClip(userId)} and not ${isSentBy(userId)}
       order by seq desc limit ${SYNC_LIMITS.clips}
     ) clip
-    order by clip.created_at desc, backlog.conversation_id desc, clip.seq desc
+    order by clip.play_order_time desc, backlog.conversation_id desc, clip.seq desc
     limit ${SYNC_LIMITS.clips}`;
   return listMessages(context, sql`${messages.id} = any(array(${newestIds}))`);
 }

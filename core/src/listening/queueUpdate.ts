@@ -1,0 +1,53 @@
+import type { Message, MissedClips } from '@farhail/protocol';
+import type { CursorState, QueueState } from './queueState';
+import { QUEUE_LIMIT, sortByPlaybackOrder } from './rules';
+import { appendRanges, removeSeqsUpTo } from './seqRanges';
+
+/** Moves one cursor forward to `seq`, past the given clips of others. */
+export interface CursorUpdate extends MissedClips {
+  seq: number;
+}
+
+function addSkippedClips(state: CursorState, count: number, firstSeq: number): CursorState {
+  return {
+    ...state,
+    overflowed: state.overflowed + count,
+    firstSkippedSeq: Math.min(state.firstSkippedSeq ?? firstSeq, firstSeq),
+  };
+}
+
+function advanceCursor(state: CursorState, { seq, ranges, skipped }: CursorUpdate): CursorState {
+  const advanced = {
+    ...state,
+    cursor: seq,
+    unheard: appendRanges(state.unheard, removeSeqsUpTo(ranges, state.cursor)),
+  };
+  return skipped ? addSkippedClips(advanced, skipped.count, skipped.firstSeq) : advanced;
+}
+
+/**
+ * Advances the cursors and queues `clips`, skipping the oldest past `QUEUE_LIMIT`. Ignores whatever a
+ * cursor already covers, since live messages can overtake a slow sync response.
+ */
+export function applyQueueUpdate(
+  state: QueueState,
+  updates: CursorUpdate[],
+  clips: Message[],
+): Pick<QueueState, 'marks' | 'waiting'> {
+  const marks = { ...state.marks };
+  const newClips = clips.filter(
+    ({ conversationId, seq }) => seq > (marks[conversationId]?.cursor ?? Infinity),
+  );
+  for (const update of updates) {
+    const cursorState = marks[update.conversationId];
+    if (cursorState) marks[update.conversationId] = advanceCursor(cursorState, update);
+  }
+  if (!newClips.length) return { marks, waiting: state.waiting };
+
+  const merged = sortByPlaybackOrder([...state.waiting, ...newClips]);
+  for (const { conversationId, seq } of merged.slice(0, -QUEUE_LIMIT)) {
+    const cursorState = marks[conversationId];
+    if (cursorState) marks[conversationId] = addSkippedClips(cursorState, 1, seq);
+  }
+  return { marks, waiting: merged.slice(-QUEUE_LIMIT) };
+}

@@ -1,0 +1,152 @@
+import { SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { delayReply } from '../../../test/support/memory/delayReply';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+import {
+  countSyncRequests,
+  delayEvents,
+  dropEvents,
+  getConversation,
+} from '../../../test/support/memory/syncHelpers';
+
+test('a removed member loses the group and gets a notice', async () => {
+  const { ben, north, advanceTime, server } = await createGroupFixture();
+  server.expel(north, ben.id);
+  await advanceTime();
+  expect(getConversation(ben, north)).toBeUndefined();
+  expect(ben.notes).toMatchObject([{ kind: 'removed', conversation: { name: 'North' } }]);
+});
+
+test('leaving on another phone gives no notice', async () => {
+  const { ben, north, advanceTime, server } = await createGroupFixture();
+  server.expel(north, ben.id, 'left');
+  await advanceTime();
+  expect(ben.notes).toEqual([]);
+});
+
+test('the removal of an unknown conversation gives no notice', async () => {
+  const { ben, advanceTime, server } = await createGroupFixture();
+  dropEvents(ben, 'conversation');
+  server.expel(server.group('East', [ben.id]), ben.id);
+  await advanceTime();
+  expect(ben.notes).toEqual([]);
+});
+
+test('the reply to create adds and selects the group without its event', async () => {
+  const { ben, awaitWithFakeTime } = await createGroupFixture();
+  dropEvents(ben, 'conversation');
+  const { id } = await awaitWithFakeTime(ben.session.memberships.create({ name: 'Mine' }));
+  expect(getConversation(ben, id).name).toBe('Mine');
+  expect(ben.session.settings.state.getState().tunedTo).toBe(id);
+});
+
+test('the reply to leave removes the group without its event', async () => {
+  const { ben, north, awaitWithFakeTime } = await createGroupFixture();
+  dropEvents(ben, 'conversation.gone');
+  await awaitWithFakeTime(ben.session.memberships.leave(north));
+  expect(getConversation(ben, north)).toBeUndefined();
+});
+
+test('a late reply to mute does not undo a later unmute', async () => {
+  const { ben, north, advanceTime, server, time } = await createGroupFixture();
+  delayReply(ben, 'PATCH /conversations', time);
+  void ben.session.memberships.setMuted(north, true);
+  await advanceTime();
+  server.setMuted(north, ben.id, false);
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north).muted).toBe(false);
+});
+
+test('a late reply to mute does not undo a later rename', async () => {
+  const { ben, north, advanceTime, server, time } = await createGroupFixture();
+  dropEvents(ben, 'conversation');
+  delayReply(ben, 'PATCH /conversations', time);
+  void ben.session.memberships.setMuted(north, true);
+  await advanceTime();
+  server.renameGroup(north, 'Renamed');
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north)).toMatchObject({ name: 'Renamed', muted: true });
+});
+
+test('a late reply to mute does not undo a later removal', async () => {
+  const { ben, north, advanceTime, server, time } = await createGroupFixture();
+  delayReply(ben, 'PATCH /conversations', time);
+  void ben.session.memberships.setMuted(north, true);
+  await advanceTime();
+  server.expel(north, ben.id);
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north)).toBeUndefined();
+});
+
+test('a late reply to leave does not remove a later membership', async () => {
+  const { ben, north, advanceTime, server, time } = await createGroupFixture();
+  delayReply(ben, 'DELETE /conversations', time);
+  void ben.session.memberships.leave(north);
+  await advanceTime();
+  server.admit(north, ben.id);
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north)).toBeDefined();
+});
+
+test('a late rename event does not undo a later rename', async () => {
+  const { ben, north, advanceTime, server } = await createGroupFixture();
+  ben.link.copiesOf = (_name, { name }) => [name === 'First' ? SECOND : 0];
+  server.renameGroup(north, 'First');
+  server.renameGroup(north, 'Second');
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north).name).toBe('Second');
+});
+
+test('a late removal event does not affect a later membership', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  delayEvents(ben, 1.5 * SECOND, 'conversation.gone');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await advanceTime(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.notes).toEqual([]);
+});
+
+test('the newest of two removals wins when their events are reversed', async () => {
+  const { ben, north, advanceTime, server } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'conversation.gone', 'conversation');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  delayEvents(ben, 0);
+  server.expel(north, ben.id);
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north)).toBeUndefined();
+});
+
+test('a new membership moves the cursor past the messages sent before it', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  dropEvents(ben, 'conversation.gone');
+  server.expel(north, ben.id);
+  say(north, 'before');
+  server.admit(north, ben.id);
+  say(north, 'since');
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['since']);
+  expect(countSyncRequests(ben)).toBe(0);
+});
+
+test('a reply that overtakes a message event does not count the message twice', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'message');
+  say(north, 'X');
+  void ben.session.memberships.dismissNotice(north);
+  await advanceTime(5 * SECOND);
+  expect(getConversation(ben, north).unreadCount).toBe(1);
+});
+
+test('a reply that overtakes message events does not reorder their clips', async () => {
+  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  delayEvents(ben, 2 * SECOND, 'message');
+  say(north, 'older');
+  await advanceTime();
+  say(south, 'newer');
+  void ben.session.memberships.dismissNotice(south);
+  await advanceTime(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['older', 'newer']);
+});

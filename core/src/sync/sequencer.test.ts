@@ -1,0 +1,90 @@
+import { SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+import {
+  countSyncRequests,
+  delayEvents,
+  dropEvents,
+  getConversation,
+} from '../../../test/support/memory/syncHelpers';
+
+test('a repeated event plays once', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.link.copiesOf = () => [0, 4 * SECOND];
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await advanceTime(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+});
+
+test('swapped events play in order without a request', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.link.copiesOf = (_name, { seq }) => [seq === 1 ? 100 : 0];
+  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  expect(countSyncRequests(ben)).toBe(0);
+});
+
+test('each gap is fetched before the clip behind it plays', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.link.copiesOf = (_name, { seq }) => (seq % 2 ? [] : [0]);
+  ['1', '2'].forEach((words) => say(north, words));
+  await advanceTime(5 * SECOND);
+  ['3', '4'].forEach((words) => say(north, words));
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['1', '2', '3', '4']);
+});
+
+test('a clip of an unknown conversation is fetched', async () => {
+  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  dropEvents(ben, 'conversation');
+  say(server.group('East', [cy, ben.id]), 'X');
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
+test('a clip that arrives just before its conversation plays without a request', async () => {
+  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  delayEvents(ben, 100, 'conversation');
+  say(server.group('East', [cy, ben.id]), 'X');
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(countSyncRequests(ben)).toBe(0);
+});
+
+test('a late message of a removed conversation causes only one request', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'message');
+  say(north, 'X');
+  server.expel(north, ben.id);
+  await advanceTime(10 * SECOND);
+  expect(countSyncRequests(ben)).toBe(1);
+});
+
+test('a hidden message leaves no gap', async () => {
+  const { ana, ben, cy, north, advanceTime, say, server } = await createGroupFixture();
+  server.setBlocked(ben.id, [cy]);
+  await advanceTime();
+  ben.link.requests = [];
+  say(north, 'hidden');
+  server.say(north, ana.id, 'visible');
+  await advanceTime(2 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['visible']);
+  expect(ben.link.requests).toEqual([]);
+});
+
+test('a live message moves its conversation to the top of the list', async () => {
+  const { ben, cy, south, advanceTime, server } = await createGroupFixture();
+  server.post(south, cy, { body: 'Hi' });
+  await advanceTime();
+  const [firstConversation] = ben.session.conversationStore.state.getState().conversations;
+  expect(firstConversation).toMatchObject({ id: south, lastMessage: { body: 'Hi' } });
+});
+
+test('only messages of others count as unread', async () => {
+  const { ben, south, advanceTime, say } = await createGroupFixture();
+  say(south, 'X');
+  await ben.session.outbox.addText(south, 'Roger');
+  await advanceTime();
+  expect(getConversation(ben, south).unreadCount).toBe(1);
+});

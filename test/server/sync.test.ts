@@ -1,0 +1,271 @@
+import { randomUUID } from 'node:crypto';
+import {
+  computeConversationChecksum,
+  encodeSyncCursors,
+  getConversationKey,
+  SYNC_LIMITS,
+} from '@farhail/protocol';
+import { afterAll, expect, test } from 'vitest';
+import { createAcceptedContact, createTestGroup } from '../support/people';
+import { NO_LIMITS, startTestServer } from '../support/server';
+import { createConnectedGroup } from './crew';
+
+const server = await startTestServer({ limits: NO_LIMITS });
+afterAll(server.close);
+
+const EMPTY_REQUEST = { cursors: '', isFirstSync: false, autoplay: 'all', pendingClientIds: [] };
+const getSeqs = (messages) => messages.map(({ seq }) => seq);
+
+/** Records the user's current cursors. The result requests a sync from them. */
+async function captureCursors({ api }) {
+  const { items } = await api.conversations();
+  const cursors = encodeSyncCursors(
+    items.map((conversation) => ({
+      key: getConversationKey(conversation.id),
+      seq: conversation.lastSeq,
+      checksum: computeConversationChecksum(conversation),
+    })),
+  );
+  return (overrides = {}) => api.sync({ ...EMPTY_REQUEST, cursors, ...overrides });
+}
+
+/** Fills an empty conversation with one message for each `[sender, kind]`. */
+const insertMessages = (conversationId, entries) =>
+  server.database.query(
+    `with updated as (update conversations set last_seq = cardinality($2::uuid[]) where id = $1)
+     insert into messages (conversation_id, seq, sender_id, kind, client_id, created_at)
+     select $1, seq, sender_id, kind, gen_random_uuid(), now()
+     from unnest($2::uuid[], $3::text[]) with ordinality as entry(sender_id, kind, seq)`,
+    [conversationId, entries.map(([sender]) => sender.id), entries.map(([, kind]) => kind)],
+  );
+
+const repeatEntries = (count, entries) => Array(count).fill(entries).flat();
+
+test('returns nothing when nothing changed', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.talk(id);
+  const requestSync = await captureCursors(ben);
+  expect(await requestSync()).toEqual({
+    conversations: [],
+    goneKeys: [],
+    blockedIds: [],
+    clips: [],
+    missedClips: [],
+    sentMessages: [],
+  });
+});
+
+test('a first sync returns conversations but no clips', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.talk(id);
+  const response = await ben.api.sync({ ...EMPTY_REQUEST, isFirstSync: true });
+  expect(response).toMatchObject({ conversations: [{ id }], clips: [], missedClips: [] });
+});
+
+test.each([
+  ['a message', ({ id, ana }) => ana.say(id, 'Hi')],
+  ['a rename', ({ id, ana }) => ana.api.patchGroup(id, { name: 'Renamed' })],
+  ['a member’s leaving', ({ id, cy }) => cy.api.deleteMembership(id, cy.id)],
+  ['a member’s account deletion', ({ cy }) => cy.api.deleteAccount()],
+  ['a mute', ({ id, ben }) => ben.api.patchMember(id, ben.id, { muted: true })],
+  ['a read on another phone', ({ id, ben }) => ben.ask('read', { conversationId: id })],
+  ['a block of the last sender', ({ ana, ben }) => ben.api.block(ana.id)],
+  ['a rename of the last sender', ({ ana }) => ana.api.patchAccount({ displayName: 'Anna' })],
+])('returns a conversation after %s', async (_, applyChange) => {
+  const group = await createConnectedGroup(server);
+  await group.ana.say(group.id, 'Unread');
+  const requestSync = await captureCursors(group.ben);
+  await applyChange(group);
+  expect((await requestSync()).conversations).toEqual([await group.ben.api.conversation(group.id)]);
+});
+
+test('another member’s mute is not a change', async () => {
+  const { id, ben, cy } = await createConnectedGroup(server);
+  const requestSync = await captureCursors(ben);
+  await cy.api.patchMember(id, cy.id, { muted: true });
+  expect((await requestSync()).conversations).toEqual([]);
+});
+
+test('returns a direct conversation whose peer changed', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  await createAcceptedContact(ana, ben);
+  const requestSync = await captureCursors(ben);
+  await ana.api.patchAccount({ displayName: 'Anna' });
+  expect((await requestSync()).conversations).toMatchObject([{ peer: { displayName: 'Anna' } }]);
+});
+
+test('a removed member gets only the conversation’s key', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const requestSync = await captureCursors(ben);
+  await ana.talk(id);
+  await ana.api.deleteMembership(id, ben.id);
+  expect(await requestSync()).toMatchObject({
+    goneKeys: [getConversationKey(id)],
+    conversations: [],
+    clips: [],
+  });
+});
+
+test('returns the clips of all conversations in play order', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const otherGroup = await createTestGroup(ana, [ben]);
+  await ana.talk(id);
+  const requestSync = await captureCursors(ben);
+  const expectedIds = [];
+  for (const groupId of [otherGroup.id, id, otherGroup.id])
+    expectedIds.push((await ana.talk(groupId)).id);
+  expect((await requestSync()).clips.map((clip) => clip.id)).toEqual(expectedIds);
+});
+
+test('keeps a conversation’s clips in seq order after a clock correction', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const [firstClip] = [await ana.talk(id), await ana.talk(id)];
+  await server.database.query(
+    `update messages set created_at = now() + interval '1 day' where id = $1`,
+    [firstClip.id],
+  );
+  expect(getSeqs((await ben.api.sync(EMPTY_REQUEST)).clips)).toEqual([1, 2]);
+});
+
+test('returns no clip from before the user joined', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const { id } = await createTestGroup(ana);
+  await ana.talk(id);
+  await ben.api.join(id);
+  await ana.talk(id);
+  expect(getSeqs((await ben.api.sync(EMPTY_REQUEST)).clips)).toEqual([2]);
+});
+
+test('returns no clip of a blocked sender', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.talk(id);
+  await ben.api.block(ana.id);
+  expect(await ben.api.sync(EMPTY_REQUEST)).toMatchObject({
+    blockedIds: [ana.id],
+    clips: [],
+    missedClips: [],
+  });
+});
+
+test('returns the newest 50 clips, and where the skipped ones start', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await insertMessages(
+    id,
+    repeatEntries(60, [
+      [ana, 'text'],
+      [ana, 'voice'],
+    ]),
+  );
+  const { clips, missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  expect(getSeqs(clips)).toEqual(Array.from({ length: 50 }, (_, index) => 22 + 2 * index));
+  expect(missedClips).toEqual([
+    { conversationId: id, ranges: [[2, 120]], skipped: { count: 10, firstSeq: 2 } },
+  ]);
+});
+
+test('the user’s own clips are neither returned nor inside a range', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await insertMessages(
+    id,
+    [ana, ana, ben, ana].map((sender) => [sender, 'voice']),
+  );
+  const { clips, missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  expect(getSeqs(clips)).toEqual([1, 2, 4]);
+  expect(missedClips[0].ranges).toEqual([
+    [1, 2],
+    [4, 4],
+  ]);
+});
+
+test('limits the number of ranges', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await insertMessages(
+    id,
+    repeatEntries(400, [
+      [ana, 'voice'],
+      [ben, 'voice'],
+    ]),
+  );
+  const { missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  expect(missedClips[0].ranges).toHaveLength(SYNC_LIMITS.unheardRanges);
+});
+
+test.each([
+  ['is muted', { muted: true, autoplay: 'all' }],
+  ['is not in autoplay', { muted: false, autoplay: [] }],
+])('returns only a range for a conversation that %s', async (_, { muted, autoplay }) => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ben.api.patchMember(id, ben.id, { muted });
+  await ana.talk(id);
+  expect(await ben.api.sync({ ...EMPTY_REQUEST, autoplay })).toMatchObject({
+    clips: [],
+    missedClips: [{ ranges: [[1, 1]], skipped: null }],
+  });
+});
+
+test('confirms only the user’s own pending messages', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const [ownMessage, otherMessage] = [await ben.say(id, 'Own'), await ana.say(id, 'Other')];
+  const pendingClientIds = [ownMessage.clientId, otherMessage.clientId, randomUUID()];
+  const { sentMessages } = await ben.api.sync({ ...EMPTY_REQUEST, pendingClientIds });
+  expect(sentMessages).toEqual([ownMessage]);
+});
+
+test('the last clip matches lastSeq while clips keep arriving', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.talk(id);
+  let isInserting = true;
+  const insertion = server.database
+    .query(
+      `do $$ begin for next_seq in 2..500 loop
+         update conversations set last_seq = next_seq where id = '${id}';
+         insert into messages (conversation_id, seq, kind, client_id, created_at)
+           values ('${id}', next_seq, 'voice', gen_random_uuid(), clock_timestamp());
+         commit;
+         perform pg_sleep(0.001);
+       end loop; end $$`,
+    )
+    .finally(() => (isInserting = false));
+  while (isInserting) {
+    const { conversations, clips } = await ben.api.sync(EMPTY_REQUEST);
+    expect(clips.at(-1).seq).toBe(conversations[0].lastSeq);
+  }
+  await insertion;
+});
+
+test('accepts the cursors of 5,000 conversations', async () => {
+  const { ben } = await createConnectedGroup(server);
+  const keys = Array.from({ length: 5000 }, () => getConversationKey(randomUUID()));
+  const cursors = encodeSyncCursors(keys.map((key) => ({ key, seq: 1, checksum: 1 })));
+  expect((await ben.api.sync({ ...EMPTY_REQUEST, cursors })).goneKeys).toEqual(keys);
+});
+
+test('a removal’s revision lies between those of the old and the next membership', async () => {
+  const { id, ben } = await createConnectedGroup(server);
+  const oldView = await ben.api.patchMember(id, ben.id, { muted: true });
+  await ben.api.deleteMembership(id, ben.id);
+  const { revision } = await ben.waitFor('conversation.gone');
+  expect(revision).toBeGreaterThan(oldView.membershipRevision);
+  expect(revision).toBeLessThan((await ben.api.join(id)).membershipRevision);
+});
+
+test('a deletion’s revision is above that of every membership', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const { membershipRevision } = await ben.api.patchMember(id, ben.id, { muted: true });
+  await ana.api.deleteGroup(id);
+  expect((await ben.waitFor('conversation.gone')).revision).toBeGreaterThan(membershipRevision);
+});
+
+test('concurrent group creations with one clientId create one group', async () => {
+  const { ben } = await createConnectedGroup(server);
+  const request = { name: 'Mine', clientId: randomUUID() };
+  const groups = await Promise.all([1, 2, 3].map(() => ben.api.createGroupConversation(request)));
+  expect(new Set(groups.map(({ id }) => id)).size).toBe(1);
+});
+
+test('another user’s clientId creates a separate group', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const request = { name: 'Mine', clientId: randomUUID() };
+  await ana.api.createGroupConversation(request);
+  expect((await ben.api.createGroupConversation(request)).ownerId).toBe(ben.id);
+});

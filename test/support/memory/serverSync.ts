@@ -1,0 +1,79 @@
+import {
+  computeConversationChecksum,
+  decodeSyncCursors,
+  getConversationKey,
+  isVisible,
+  SYNC_LIMITS,
+  type Conversation,
+  type SyncRequest,
+  type SyncResponse,
+} from '@farhail/protocol';
+import type { MemoryServer } from './server';
+
+/** The in-memory `POST /sync`. It returns a range for each clip. */
+export function buildSyncResponse(
+  server: MemoryServer,
+  userId: string,
+  request: SyncRequest,
+): SyncResponse {
+  const cursors = decodeSyncCursors(request.cursors);
+  const views = server.listViews(userId);
+  const findCursor = ({ id }: Conversation) =>
+    cursors.find(({ key }) => key === getConversationKey(id));
+  const listMessages = ({ id }: Conversation) =>
+    server
+      .messagesIn(id)
+      .map((message) => server.entryFor(userId, message))
+      .filter(isVisible);
+  const shouldAutoplay = ({ id, muted }: Conversation) =>
+    !muted && (request.autoplay === 'all' || request.autoplay.includes(id));
+
+  function hasChanged(view: Conversation) {
+    const cursor = findCursor(view);
+    return cursor?.seq !== view.lastSeq || cursor.checksum !== computeConversationChecksum(view);
+  }
+
+  function listMissedClips(view: Conversation) {
+    if (request.isFirstSync) return [];
+    const afterSeq = Math.max(findCursor(view)?.seq ?? 0, view.joinedSeq, view.firstSeq - 1);
+    return listMessages(view).filter(
+      ({ kind, seq, senderId }) => kind === 'voice' && seq > afterSeq && senderId !== userId,
+    );
+  }
+
+  const clips = views
+    .filter(shouldAutoplay)
+    .flatMap(listMissedClips)
+    .sort(
+      (a, b) =>
+        a.createdAt.localeCompare(b.createdAt) || a.conversationId.localeCompare(b.conversationId),
+    )
+    .slice(-SYNC_LIMITS.clips);
+
+  function summarizeMissedClips(view: Conversation) {
+    const missed = listMissedClips(view);
+    if (!missed.length) return [];
+    const count = missed.length - clips.filter((clip) => clip.conversationId === view.id).length;
+    return {
+      conversationId: view.id,
+      ranges: missed.map(({ seq }) => [seq, seq]),
+      skipped: shouldAutoplay(view) && count ? { count, firstSeq: missed[0].seq } : null,
+    };
+  }
+
+  return {
+    conversations: views.filter(hasChanged),
+    goneKeys: cursors
+      .map(({ key }) => key)
+      .filter((key) => !views.some(({ id }) => getConversationKey(id) === key)),
+    blockedIds: server.blockedBy(userId),
+    clips,
+    missedClips: views.flatMap(summarizeMissedClips),
+    sentMessages: views
+      .flatMap(listMessages)
+      .filter(
+        ({ senderId, clientId }) =>
+          senderId === userId && request.pendingClientIds.includes(clientId),
+      ),
+  };
+}
