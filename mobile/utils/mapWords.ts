@@ -1,6 +1,7 @@
-import type { Pin } from '@farhail/core';
-import { HOUR, MINUTE } from '@farhail/protocol';
-import { formatAge } from './time';
+import { findShare, getConversationTitle, type Pin, type SharingState } from '@farhail/core';
+import { HOUR, MINUTE, type Conversation } from '@farhail/protocol';
+import { formatAge, formatClockTime } from './time';
+import { isolated } from './words';
 
 /** "15 min", "8 h". */
 export const shortSpan = (ms: number): string =>
@@ -18,3 +19,25 @@ export const pinAge = ({ updatedAt, ageMs }: Pin): string =>
 
 export const formatRoughPosition = ({ accuracyM }: { accuracyM: number }): string =>
   `Rough position, within ${distance(accuracyM)}`;
+
+export const formatPublicGroupWarning = (conversation: Conversation): string =>
+  `Anyone can join ${isolated(getConversationTitle(conversation))} and see where you are.`;
+
+/** Explains why a running share has no fresh pin. */
+export const formatWaitReason = (isOffline: boolean): string =>
+  isOffline ? 'Waiting for a connection' : 'Waiting for your position';
+
+export function formatShareStatus(
+  { shares, remoteShares, starting, stopping, located }: SharingState,
+  conversationId: string,
+  { isOffline, isDenied }: { isOffline: boolean; isDenied: boolean },
+): string {
+  if (findShare(starting, conversationId)) return 'Starting…';
+  const localShare = findShare(shares, conversationId);
+  if (localShare && !located.includes(conversationId)) return formatWaitReason(isOffline);
+  const share = localShare ?? findShare(remoteShares, conversationId);
+  if (share) return `Until ${formatClockTime(share.expiresAt)}`;
+  if (isOffline && stopping.includes(conversationId))
+    return 'Off. Your pin goes once you’re online';
+  return isDenied ? 'Location is blocked' : 'Off';
+}

@@ -12,11 +12,11 @@ const test = base.extend({
     const { id } = await createTestGroup(ann, [bo]);
 
     /** One more member, who shares and needs no phone. */
-    async function sharer(name, metresNorth, ageMs = 0) {
+    async function sharer(name, metresNorth, fixOverrides = {}) {
       const { api } = await signIn(server, name);
       await api.join(id);
       await api.startShare(id, { minutes: 60 });
-      await api.updateSharedLocation(id, { ...placeAt(metresNorth), ageMs });
+      await api.updateSharedLocation(id, { ...placeAt(metresNorth), ...fixOverrides });
     }
     await provide({ ann, bo, id, sharer });
   },
@@ -81,13 +81,25 @@ test('with location denied the map says why, and shows a 10-minute-old fix grey 
   await expect(anns.screen('Map talk')).toContainText('Location is blocked');
   await expect(shareSwitch(anns)).not.toBeChecked();
 
-  await sharer('Cy', 0, 10.1 * MINUTE);
+  await sharer('Cy', 0, { ageMs: 10.1 * MINUTE });
   const pin = anns.button('Cy, last seen 10 minutes ago');
   await expect(pin.locator('> div')).toHaveCSS('background-color', 'rgb(226, 232, 240)');
   await expect(mapOf(anns)).toContainText('10 min ago');
 
   await anns.button('Open settings').click();
   await expect(anns.page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
+});
+
+test('a pin with 3 km accuracy is shown as rough', async ({
+  crew: { ann, sharer },
+  createTestClient,
+}) => {
+  await sharer('Cy', 0, { accuracyM: 3000 });
+  const anns = await createTestClient(ann);
+  await anns.button('Open map').click();
+  await expect(mapOf(anns)).toContainText('±3 km');
+  await anns.button(/^Cy, Rough position/).click();
+  await expect(anns.page.getByRole('dialog')).toContainText('Rough position, within 3 km');
 });
 
 test('the plain map opens clusters, lists people at one spot, pans, pinches and fits everyone', async ({
@@ -168,7 +180,8 @@ test('a location sent from Chat opens the map at that place, and starts no share
   const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
   await Promise.all([anns, bos].map((phone) => phone.button('Open chat').click()));
   await anns.button('Attach').click();
-  await anns.button(/location/i).click();
+  await anns.button(/^Send my location/).click();
+  await anns.button('Send location').click();
 
   await expect(bos.button('Location from Ann')).toContainText('47.0000° N, 11.0000° E');
   await bos.button('Location from Ann').click();

@@ -110,6 +110,41 @@ test.each([
   await expect.poll(pair.pins).toEqual([]);
 });
 
+/** Ana signs in on a second phone while her first one shares. */
+async function createSecondPhone() {
+  const pair = await createSharingPair();
+  const secondPhone = await livePhone(server, pair.ana, {
+    parts: { locator: createFakeLocator().locator },
+  });
+  onTestFinished(secondPhone.switchOff);
+  const { sharing } = secondPhone.session;
+  const getRemoteShares = () => sharing.state.getState().remoteShares;
+  await expect.poll(getRemoteShares).toMatchObject([{ conversationId: pair.id }]);
+  return { ...pair, secondPhone, getRemoteShares };
+}
+
+test('a second phone stops the first phone’s share', async () => {
+  const { id, gps, pins, secondPhone } = await createSecondPhone();
+  secondPhone.session.sharing.stop(id);
+  await expect.poll(() => gps.hasTask).toBe(false);
+  await expect.poll(pins).toEqual([]);
+});
+
+test('a second phone drops a share that ended while it was offline', async () => {
+  const { id, ana, secondPhone, getRemoteShares } = await createSecondPhone();
+  secondPhone.link.cut();
+  await ana.api.stopShare(id);
+  secondPhone.link.restore();
+  secondPhone.noticeNetworkChange();
+  await expect.poll(getRemoteShares).toEqual([]);
+});
+
+test('the first phone stops its task when a second phone takes over the share', async () => {
+  const { id, gps, secondPhone } = await createSecondPhone();
+  await secondPhone.session.sharing.start(id, 60);
+  await expect.poll(() => gps.hasTask).toBe(false);
+});
+
 test('an open map shows a move that it missed while offline', async () => {
   const { id, phone, viewer, pins } = await createSharingPair();
   viewer.link.cut();

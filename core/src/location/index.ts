@@ -2,4 +2,4 @@ export { clustersOf, type Cluster } from './clusters';
 export * from './geometry';
 export { isRoughFix, type OwnFix } from './locationTracker';
 export type { Pin } from './pins';
-export type { OwnShare } from './sharing';
+export { findShare, type OwnShare, type SharingState } from './sharingState';

@@ -1,5 +1,6 @@
 import { SHARING } from '@farhail/protocol';
-import type { Disposer } from '../device';
+import type { Device } from '../device';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
@@ -8,62 +9,85 @@ import { metresBetween } from './geometry';
 import type { OwnFix, LocationTracker } from './locationTracker';
 
 export interface LocationReporterDependencies {
+  device: Device;
   api: Api;
   connection: Connection;
   scheduler: Scheduler;
   locationTracker: LocationTracker;
 }
 
-interface Terms {
+interface ReporterOptions {
   conversationId: string;
   startedAt: number;
+  /** Called with true when the server accepts a fix, and with false when that fix turns stale. */
+  onPinChange(hasFreshPin: boolean): void;
   onRejected(): void;
 }
 
-/** Sends one share its fixes: every 15 s while the phone moves, and every 60 s while it rests. */
+export type LocationReporter = ReturnType<typeof startLocationReporter>;
+
+/** Sends one share its fixes: every 15 s while the phone moves, and every 60 s while stationary. */
 export function startLocationReporter(
-  { api, connection, scheduler, locationTracker }: LocationReporterDependencies,
-  { conversationId, startedAt, onRejected }: Terms,
-): Disposer {
-  const next = scheduler.createTimer(sendIfDue);
-  /** What the server has, or is about to have. */
-  let sent: OwnFix | null = null;
-  let triedAt = -Infinity;
-  let isOver = false;
+  { device, api, connection, scheduler, locationTracker }: LocationReporterDependencies,
+  { conversationId, startedAt, onPinChange, onRejected }: ReporterOptions,
+) {
+  const sendTimer = scheduler.createTimer(sendIfDue);
+  const staleTimer = scheduler.createTimer(() => onPinChange(false));
+  /** The fix that the server has, or that is in flight. */
+  let sentFix: OwnFix | null = null;
+  let lastAttemptAt = -Infinity;
+  let attemptCount = 0;
+  let isStopped = false;
 
   function sendIfDue() {
     const { fix } = locationTracker.state.getState();
-    // A phone remembers where it last was, and the user never agreed to share that place.
-    if (!fix || fix === sent || fix.takenAt < startedAt - SHARING.stationaryIntervalMs) return;
-    const isResting = sent && metresBetween(sent, fix) <= SHARING.movedMetres;
-    const dueAt = triedAt + (isResting ? SHARING.stationaryIntervalMs : SHARING.movingIntervalMs);
-    if (dueAt > scheduler.now()) next.set(dueAt - scheduler.now());
-    else void send(fix);
+    // The system caches its last position, and the user never agreed to share that one.
+    if (!fix || fix === sentFix || fix.takenAt < startedAt - SHARING.stationaryIntervalMs) return;
+    const isStationary = sentFix && metresBetween(sentFix, fix) <= SHARING.movedMetres;
+    const intervalMs = isStationary ? SHARING.stationaryIntervalMs : SHARING.movingIntervalMs;
+    const delayMs = lastAttemptAt + intervalMs - scheduler.now();
+    if (delayMs > 0) sendTimer.set(delayMs);
+    else void sendFix(fix);
   }
 
-  async function send(fix: OwnFix) {
-    sent = fix;
-    triedAt = scheduler.now();
-    const { takenAt, ...place } = fix;
-    const aged = { ...place, ageMs: triedAt - takenAt };
+  async function sendFix(fix: OwnFix) {
+    const attemptNumber = ++attemptCount;
+    const isSuperseded = () => isStopped || attemptNumber !== attemptCount;
+    sentFix = fix;
+    lastAttemptAt = scheduler.now();
+    const { takenAt, ...position } = fix;
+    const payload = { ...position, ageMs: lastAttemptAt - takenAt };
     try {
       await (connection.isOnline()
-        ? connection.ask('location.update', { ...aged, conversationId })
-        : api.updateSharedLocation(conversationId, aged));
+        ? connection.ask('location.update', { ...payload, conversationId })
+        : api.updateSharedLocation(conversationId, payload));
+      if (isSuperseded()) return;
+      onPinChange(true);
+      staleTimer.set(takenAt + SHARING.staleAfterMs - scheduler.now());
     } catch (error) {
-      if (isOver) return;
+      logUnexpectedError(device.logger, 'Location update failed', error);
+      if (isSuperseded()) return;
       if (isPermanentApiError(error)) return onRejected();
-      if (sent === fix) sent = null;
+      sentFix = null;
       sendIfDue();
     }
   }
 
   const unsubscribe = locationTracker.state.subscribe(sendIfDue);
-  sendIfDue();
 
-  return () => {
-    isOver = true;
-    unsubscribe();
-    next.clear();
+  return {
+    /** Sends the latest fix without waiting for the interval, even if it was sent before. */
+    sendLatestFix() {
+      sentFix = null;
+      lastAttemptAt = -Infinity;
+      sendIfDue();
+    },
+
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      sendTimer.clear();
+      staleTimer.clear();
+    },
   };
 }

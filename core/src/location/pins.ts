@@ -1,5 +1,4 @@
 import {
-  ApiError,
   SECOND,
   SHARING,
   type PinBatch,
@@ -9,8 +8,8 @@ import {
 } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Device, Disposer } from '../device';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Connection } from '../net/connection';
-import { NetworkError } from '../net/transport';
 import type { Scheduler } from '../time/scheduler';
 
 const AGE_UPDATE_INTERVAL_MS = 10 * SECOND;
@@ -119,8 +118,7 @@ export function createPins(
     try {
       await connection.ask('map.open', { conversationId, subscriptionId });
     } catch (error) {
-      if (!(error instanceof NetworkError || error instanceof ApiError))
-        device.logger.error('Map subscription failed', { error });
+      logUnexpectedError(device.logger, 'Map subscription failed', error);
       if (subscription?.id === subscriptionId) state.setState({ status: 'failed' });
     }
   }

@@ -1,196 +1,197 @@
-import { Id, MINUTE, ShareRequest, Timestamp } from '@farhail/protocol';
+import { Id, MINUTE, SHARING, type AccountShare } from '@farhail/protocol';
 import pLimit from 'p-limit';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Disposer, Device } from '../device';
-import type { SessionEventEmitter } from '../sessionEvents';
-import { isPermanentApiError } from '../net/responses';
-import type { RecordStore } from '../storage/records';
 import type { ConversationStore } from '../conversations/conversationStore';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
+import { isPermanentApiError } from '../net/responses';
+import type { SessionEventEmitter } from '../sessionEvents';
+import type { RecordStore } from '../storage/records';
 import { computeBackoffMs } from '../time/backoff';
-import { startLocationReporter, type LocationReporterDependencies } from './locationReporter';
+import { createLocalShares } from './localShares';
+import type { LocationReporterDependencies } from './locationReporter';
 import { createNoPositionError } from './locationTracker';
-
-const OwnShare = ShareRequest.extend({
-  conversationId: Id,
-  expiresAt: Timestamp,
-  /** The same moment by the phone's clock, which is all there is after a restart with no network. */
-  endsAt: z.number(),
-});
-export type OwnShare = z.infer<typeof OwnShare>;
-
-interface SharingState {
-  shares: OwnShare[];
-  /** Conversations where the user has stopped, and the server has yet to hear of it. */
-  stopping: string[];
-}
+import { excludeId, excludeShare, findShare, OwnShare, type SharingState } from './sharingState';
 
 interface Dependencies extends LocationReporterDependencies {
-  device: Device;
-  userId: string;
   recordStore: RecordStore;
   conversationStore: ConversationStore;
   sessionEvents: SessionEventEmitter;
 }
 
-/** The live shares of this phone. The location task runs while there is one, and no longer. */
-export async function openSharing(parts: Dependencies) {
-  const {
-    device,
-    userId,
-    recordStore,
-    api,
-    connection,
-    scheduler,
-    conversationStore,
-    locationTracker,
-  } = parts;
+/** The account's live shares. The user's last choice applies at once, and the server follows it. */
+export async function openSharing(dependencies: Dependencies) {
+  const { device, recordStore, api, connection, scheduler, conversationStore, locationTracker } =
+    dependencies;
   const storedShares = recordStore.records('shares', OwnShare);
   const storedStops = recordStore.records('share-stops', Id);
-  const [resumed, stopping] = await Promise.all([storedShares.load(), storedStops.load()]);
-  const state = createStore<SharingState>(() => ({ shares: [], stopping }));
-  const running = new Map<string, Disposer[]>();
-  // A stop must never overtake a start, or the reverse: neither on the phone nor on the server.
-  const onPhone = pLimit(1);
-  const onServer = pLimit(1);
-  const retry = scheduler.createTimer(() => void onServer(tellStops));
-  let failures = 0;
-  let closed = false;
+  const [resumedShares, stopping] = await Promise.all([storedShares.load(), storedStops.load()]);
+  const state = createStore<SharingState>(() => ({
+    shares: resumedShares.filter(({ conversationId }) => !stopping.includes(conversationId)),
+    remoteShares: [],
+    starting: [],
+    stopping,
+    located: [],
+  }));
+  const localShares = createLocalShares(dependencies, state);
+  // One request at a time, so that a start, a stop and a list never overtake each other.
+  const requestQueue = pLimit(1);
+  const retryTimer = scheduler.createTimer(scheduleSync);
+  let failureCount = 0;
+  let isSyncQueued = false;
+  let isClosed = false;
 
-  const shares = () => state.getState().shares;
-  const sharesBut = (id: string) => shares().filter(({ conversationId }) => conversationId !== id);
-  const stoppingBut = (id: string) => state.getState().stopping.filter((other) => other !== id);
-  const sharedIds = () => [...running.keys()];
+  /** Does nothing if the user denies the permission. Starting again sets a new end. */
+  async function start(conversationId: string, minutes: OwnShare['minutes']) {
+    const request = { conversationId, minutes };
+    const isLatestChoice = () => state.getState().starting.includes(request);
+    state.setState(({ starting }) => ({
+      starting: [...excludeShare(starting, conversationId), request],
+    }));
+    try {
+      if (!(await locationTracker.requestPermission())) return;
+      await requestQueue(async () => {
+        if (!isLatestChoice()) return;
+        const { expiresAt } = await api.startShare(conversationId, { minutes });
+        if (!isLatestChoice()) return;
+        localShares.runShare({ ...request, expiresAt, endsAt: scheduler.now() + minutes * MINUTE });
+        state.setState(({ stopping, remoteShares }) => ({
+          stopping: excludeId(stopping, conversationId),
+          remoteShares: excludeShare(remoteShares, conversationId),
+        }));
+      });
+    } finally {
+      state.setState(({ starting }) => ({ starting: starting.filter((item) => item !== request) }));
+    }
 
-  function change(patch: Partial<SharingState>) {
-    state.setState(patch);
-    storedStops.scheduleSave(() => state.getState().stopping);
-    storedShares.scheduleSave(shares);
+    try {
+      await localShares.syncLocationTask();
+    } catch (error) {
+      device.logger.error('Location task failed to start', { error });
+      stop(conversationId);
+      throw createNoPositionError();
+    }
   }
 
-  const alignTask = () =>
-    onPhone(async () => {
-      if (!running.size) await device.locator.stopTask();
-      // Android lets the task start only from the foreground.
-      else if (device.lifecycle.isVisible()) await device.locator.startTask();
-    });
-  // After a failure it is tried again when the app next comes to the front.
-  const alignTaskQuietly = () => alignTask().catch(() => {});
-
-  function halt(conversationId: string) {
-    running.get(conversationId)?.forEach((cancel) => cancel());
-    running.delete(conversationId);
-  }
-
-  function drop(conversationId: string) {
-    halt(conversationId);
-    change({ shares: sharesBut(conversationId) });
-    void alignTaskQuietly();
-  }
-
-  function run(share: OwnShare) {
-    const { conversationId, endsAt, minutes } = share;
-    const end = () => drop(conversationId);
-    if (closed || endsAt <= scheduler.now()) return end();
-    halt(conversationId);
-    running.set(conversationId, [
-      scheduler.after(endsAt - scheduler.now(), end),
-      startLocationReporter(parts, {
-        conversationId,
-        startedAt: endsAt - minutes * MINUTE,
-        onRejected: end,
-      }),
-    ]);
-    change({
-      shares: [...sharesBut(conversationId), share],
-      stopping: stoppingBut(conversationId),
-    });
-  }
-
-  /** Works with no network: nothing more is sent, and the pin goes as soon as the server can be told. */
+  /** Stops a running, starting or remote share. Offline, the request is stored and retried. */
   function stop(conversationId: string) {
-    change({ stopping: [...stoppingBut(conversationId), conversationId] });
-    drop(conversationId);
-    void onServer(tellStops);
+    state.setState(({ starting, stopping, remoteShares }) => ({
+      starting: excludeShare(starting, conversationId),
+      stopping: [...excludeId(stopping, conversationId), conversationId],
+      remoteShares: excludeShare(remoteShares, conversationId),
+    }));
+    localShares.removeShare(conversationId);
+    scheduleSync();
   }
 
-  async function tellStops() {
-    for (const conversationId of state.getState().stopping) {
-      try {
-        await api.stopShare(conversationId);
-      } catch (error) {
-        if (!isPermanentApiError(error))
-          return retry.set(computeBackoffMs(++failures, device.random()));
-      }
-      failures = 0;
-      change({ stopping: stoppingBut(conversationId) });
+  function scheduleSync() {
+    if (!isSyncQueued) void requestQueue(syncWithServer);
+    isSyncQueued = true;
+  }
+
+  async function syncWithServer() {
+    isSyncQueued = false;
+    try {
+      for (const conversationId of state.getState().stopping) await sendStop(conversationId);
+      const { items } = await api.listAccountShares();
+      if (!isClosed) applyServerShares(items);
+      failureCount = 0;
+    } catch (error) {
+      logUnexpectedError(device.logger, 'Share sync failed', error);
+      if (!isPermanentApiError(error))
+        retryTimer.set(computeBackoffMs(++failureCount, device.random()));
     }
   }
 
-  /** Word of an end may be about the share before this one, so the server is asked. */
-  async function dropIfEnded(conversationId: string) {
-    if (!running.has(conversationId)) return;
-    const live = await api.shares(conversationId).catch(() => null);
-    if (!live?.items.some((share) => share.userId === userId)) drop(conversationId);
+  async function sendStop(conversationId: string) {
+    try {
+      await api.stopShare(conversationId);
+    } catch (error) {
+      // A permanent error means that the membership is gone, and the share with it.
+      if (!isPermanentApiError(error)) throw error;
+    }
+    state.setState(({ stopping }) => ({ stopping: excludeId(stopping, conversationId) }));
   }
 
-  function stopIfForbidden() {
-    if (!locationTracker.isAllowed()) sharedIds().forEach(stop);
+  function applyServerShares(serverShares: AccountShare[]) {
+    const { shares, starting, stopping } = state.getState();
+    const liveShares = serverShares.filter((share) => !stopping.includes(share.conversationId));
+    const sessionShares = liveShares.filter((share) => share.isCurrentSession);
+    state.setState({ remoteShares: liveShares.filter((share) => !share.isCurrentSession) });
+
+    for (const share of shares) {
+      const serverShare = findShare(sessionShares, share.conversationId);
+      if (!serverShare) localShares.removeShare(share.conversationId);
+      else if (serverShare.expiresAt !== share.expiresAt) adoptExpiry(share, serverShare.expiresAt);
+    }
+    // A start whose response was lost shows as off, so it must not stay live on the server.
+    for (const { conversationId } of sessionShares)
+      if (!findShare([...shares, ...starting], conversationId)) stop(conversationId);
   }
 
-  // Each share gets its end by the server's clock, and sends its latest fix at once.
+  const getRemainingMs = (expiresAt: string) => Date.parse(expiresAt) - scheduler.serverNow();
+
+  /** Applies a change of duration that the server made but whose response was lost. */
+  function adoptExpiry(share: OwnShare, expiresAt: string) {
+    const remainingMs = getRemainingMs(expiresAt);
+    const remainingMinutes = Math.floor(remainingMs / MINUTE);
+    const minutes = SHARING.minutes.find((option) => option >= remainingMinutes) ?? share.minutes;
+    localShares.runShare({ ...share, minutes, expiresAt, endsAt: scheduler.now() + remainingMs });
+  }
+
+  /** Keeps reconnects free of requests for an account that shares nothing. */
+  function syncIfSharing() {
+    const { shares, remoteShares, stopping } = state.getState();
+    if (shares.length || remoteShares.length || stopping.length) scheduleSync();
+  }
+
+  function stopIfPermissionRevoked() {
+    if (!locationTracker.isAllowed()) localShares.getConversationIds().forEach(stop);
+  }
+
+  state.subscribe(({ shares, stopping }, previous) => {
+    if (stopping !== previous.stopping) storedStops.scheduleSave(() => state.getState().stopping);
+    if (shares !== previous.shares) storedShares.scheduleSave(() => state.getState().shares);
+  });
   connection.on('welcome', () => {
-    for (const share of shares()) {
-      const leftMs = Date.parse(share.expiresAt) - scheduler.serverNow();
-      run({ ...share, endsAt: scheduler.now() + leftMs });
-    }
-    void onServer(tellStops);
+    for (const share of state.getState().shares)
+      localShares.runShare({ ...share, endsAt: scheduler.now() + getRemainingMs(share.expiresAt) });
+    syncIfSharing();
   });
-  connection.on('location.ended', (ended) => {
-    if (ended.userId === userId) void onServer(dropIfEnded, ended.conversationId);
-  });
+  connection.on('resync', syncIfSharing);
+  connection.on('location.started', scheduleSync);
+  connection.on('location.ended', scheduleSync);
   connection.on('location.cleared', ({ conversationId }) => {
     const conversation = conversationStore.find(conversationId);
-    if (!conversation || !running.has(conversationId)) return;
-    parts.sessionEvents.emit('note', { kind: 'shareCleared', conversation });
-    void onServer(dropIfEnded, conversationId);
+    if (conversation && findShare(state.getState().shares, conversationId))
+      dependencies.sessionEvents.emit('note', { kind: 'shareCleared', conversation });
+    scheduleSync();
   });
   conversationStore.state.subscribe(({ isKnown }) => {
-    for (const id of sharedIds()) if (isKnown && !conversationStore.find(id)) drop(id);
+    for (const id of localShares.getConversationIds())
+      if (isKnown && !conversationStore.find(id)) localShares.removeShare(id);
   });
-  locationTracker.state.subscribe(stopIfForbidden);
-  const unsubscribe = device.lifecycle.onVisibleChange(() => void alignTaskQuietly());
+  locationTracker.state.subscribe(stopIfPermissionRevoked);
+  const unsubscribe = device.lifecycle.onVisibleChange(
+    () => void localShares.trySyncLocationTask(),
+  );
 
-  resumed.filter(({ conversationId }) => !stopping.includes(conversationId)).forEach(run);
-  stopIfForbidden();
-  void alignTaskQuietly();
+  state.getState().shares.forEach(localShares.runShare);
+  stopIfPermissionRevoked();
+  void localShares.trySyncLocationTask();
 
   return {
     state,
+    start,
     stop,
-
-    /** Does nothing if the user refuses the permission. Starting again sets a new end. */
-    async start(conversationId: string, minutes: OwnShare['minutes']) {
-      if (!(await locationTracker.requestPermission())) return;
-      await onServer(async () => {
-        const wasRunning = running.has(conversationId);
-        const { expiresAt } = await api.startShare(conversationId, { minutes });
-        const wasStoppedMeanwhile =
-          wasRunning && state.getState().stopping.includes(conversationId);
-        if (wasStoppedMeanwhile) return;
-        run({ conversationId, minutes, expiresAt, endsAt: scheduler.now() + minutes * MINUTE });
-      });
-      await alignTask().catch(() => {
-        stop(conversationId);
-        throw createNoPositionError();
-      });
-    },
+    /** Reloads the account's shares from the server. */
+    refresh: scheduleSync,
 
     async close() {
-      closed = true;
+      isClosed = true;
       unsubscribe();
-      sharedIds().forEach(drop);
-      await alignTaskQuietly();
+      state.setState({ starting: [] });
+      localShares.getConversationIds().forEach(localShares.removeShare);
+      await localShares.trySyncLocationTask();
     },
   };
 }

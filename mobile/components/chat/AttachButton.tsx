@@ -1,14 +1,19 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAttaching, type Attaching } from '../../hooks/useAttaching';
-import { useSendLocation } from '../../hooks/useSendLocation';
 import { ConfirmSheet, ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
 import { CameraLayer, isInSheet, ShotSteps, VideoLength } from '../media';
+import { LocationConfirmation } from './LocationConfirmation';
 
 export function AttachButton({ conversationId }: { conversationId: string }) {
   const attaching = useAttaching(conversationId);
   const { choice, ready, hasUnsentMedia, close, discardConfirmation } = attaching;
-  const sendLocation = useSendLocation(conversationId);
+  const [isConfirmingLocation, setConfirmingLocation] = useState(false);
+  const menuTitle = isConfirmingLocation ? 'Send your location?' : 'Attach';
+  // The confirmation is a page of the menu, and closes with it.
+  if (isConfirmingLocation && choice.step.name !== 'menu') setConfirmingLocation(false);
+
   return (
     <>
       {/* A picked video may first have to come from the cloud. */}
@@ -23,17 +28,19 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
         open={(!!ready || isInSheet(choice)) && !discardConfirmation.open}
         ignoresOutsideTap={hasUnsentMedia}
         onClose={close}
-        title={ready ? `Send this ${ready.attachment.kind}?` : 'Attach'}
+        title={ready ? `Send this ${ready.attachment.kind}?` : menuTitle}
       >
-        {ready ? (
-          <AttachmentPreview {...attaching} {...ready} />
-        ) : (
+        {ready && <AttachmentPreview {...attaching} {...ready} />}
+        {isConfirmingLocation && (
+          <LocationConfirmation conversationId={conversationId} onClose={choice.closeMenu} />
+        )}
+        {!ready && !isConfirmingLocation && (
           <ShotSteps choice={{ ...choice, close }}>
             <Row
               icon="place"
               title="Send my location"
               detail="Where you are now, once"
-              onPress={() => sendLocation().finally(choice.closeMenu)}
+              onPress={() => setConfirmingLocation(true)}
             />
           </ShotSteps>
         )}

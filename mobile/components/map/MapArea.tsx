@@ -15,7 +15,7 @@ function headcount(others: number, isSharing: boolean) {
 
 /** The map with all that floats over it. */
 export const MapArea = memo(function MapArea({ conversationId, place }: StackRoutes['MapTalk']) {
-  const { pins, own, isSharing, status, reload } = useMapTalk(conversationId);
+  const { pins, otherCount, own, isSharing, status, reload } = useMapTalk(conversationId);
   const [size, setSize] = useState<Size>();
   return (
     <View
@@ -37,7 +37,7 @@ export const MapArea = memo(function MapArea({ conversationId, place }: StackRou
         ) : (
           <View className="pointer-events-none m-2 self-start rounded-full border border-line bg-bar px-3 py-1">
             <Text variant="strip" tone="inkSoft" tight>
-              {status === 'loading' ? 'Loading pins…' : headcount(pins.length, isSharing)}
+              {status === 'loading' ? 'Loading pins…' : headcount(otherCount, isSharing)}
             </Text>
           </View>
         )}

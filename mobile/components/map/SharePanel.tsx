@@ -1,48 +1,70 @@
-import { getConversationTitle } from '@farhail/core';
 import { MINUTE, SHARING, type Conversation } from '@farhail/protocol';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/services';
-import { useAction } from '../../hooks/useAction';
 import { useShareControl } from '../../hooks/useMapTalk/useShareControl';
-import { shortSpan } from '../../utils/mapWords';
-import { formatClockTime } from '../../utils/time';
-import { isolated } from '../../utils/words';
+import { formatPublicGroupWarning, shortSpan } from '../../utils/mapWords';
 import { ConfirmSheet, Pill, Segments, SwitchRow, Text } from '../base';
 
 const DURATIONS = SHARING.minutes.map((value) => ({ value, label: shortSpan(value * MINUTE) }));
 
 export function SharePanel({ conversation }: { conversation: Conversation }) {
   const { system } = useServices();
-  const { share, minutes, isDenied, warning, toggle, choose } = useShareControl(conversation);
-  const choice = useAction(choose);
-  const whenOff = isDenied ? 'Location is blocked' : 'Off';
+  const { isOn, isRemote, isDenied, status, minutes, warning, setSharing, selectDuration } =
+    useShareControl(conversation);
+  const needsPermission = isDenied && !isOn;
   return (
     <>
       <SwitchRow
         title="Share my location"
-        detail={share ? `Until ${formatClockTime(share.expiresAt)}` : whenOff}
-        value={!!share}
-        onChange={isDenied ? system.openSettings : toggle}
+        detail={status}
+        value={isOn}
+        onChange={needsPermission ? system.openSettings : setSharing}
       />
       <View className="px-4">
-        {isDenied ? (
-          <View className="flex-row items-center gap-3">
-            <Text variant="second" tone="inkSoft" tight className="flex-1">
-              To share, allow it in your settings.
-            </Text>
+        {isRemote && (
+          <HintRow text="Sharing from another phone.">
+            <Pill
+              label="Stop"
+              aria-label="Stop sharing"
+              kind="second"
+              size="row"
+              onPress={() => setSharing(false)}
+            />
+          </HintRow>
+        )}
+        {needsPermission && (
+          <HintRow text="To share, allow it in your settings.">
             <Pill label="Open settings" size="row" onPress={system.openSettings} />
-          </View>
-        ) : (
-          <Segments label="Share for" options={DURATIONS} value={minutes} onChange={choice.run} />
+          </HintRow>
+        )}
+        {!isRemote && !needsPermission && (
+          <Segments
+            label="Share for"
+            options={DURATIONS}
+            value={minutes}
+            onChange={selectDuration}
+          />
         )}
       </View>
       <ConfirmSheet
         {...warning}
         kind="main"
         title="Share in a public group?"
-        message={`Anyone can join ${isolated(getConversationTitle(conversation))} and see where you are.`}
+        message={formatPublicGroupWarning(conversation)}
         confirmLabel={`Share for ${shortSpan(minutes * MINUTE)}`}
       />
     </>
+  );
+}
+
+function HintRow({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="second" tone="inkSoft" tight className="flex-1">
+        {text}
+      </Text>
+      {children}
+    </View>
   );
 }

@@ -1,16 +1,26 @@
+import type { SharingState } from '@farhail/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useOffline } from '../../hooks/useOffline';
+import { formatWaitReason } from '../../utils/mapWords';
 import { formatClockTime } from '../../utils/time';
 import { counted, dotted, isolated } from '../../utils/words';
 import { Icon, Pill, Text, BasePressable } from '../base';
 
-/** Shown for as long as this phone shares anywhere, so that no share is forgotten. */
+function formatHeading({ shares, located }: SharingState, isOffline: boolean) {
+  if (!shares.length) return 'Sharing from another phone';
+  return located.length ? 'Sharing your location' : formatWaitReason(isOffline);
+}
+
+/** Shown while any phone of the account shares anywhere, so that no share is forgotten. */
 export function SharingLine() {
   const { sharing } = useClientSession();
-  const { shares } = useStore(sharing.state);
+  const sharingState = useStore(sharing.state);
+  const isOffline = useOffline();
+  const shares = [...sharingState.remoteShares, ...sharingState.shares];
   const latest = shares.at(-1);
   const title = isolated(useConversationTitle(latest?.conversationId) ?? '');
   const goTo = useGoTo();
@@ -26,7 +36,7 @@ export function SharingLine() {
         <Icon name="share-location" tone="inkBlue" />
         <View className="flex-1">
           <Text variant="label" tight numberOfLines={1} className="text-left">
-            Sharing your location
+            {formatHeading(sharingState, isOffline)}
           </Text>
           <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
             {isOnly

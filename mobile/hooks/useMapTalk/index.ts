@@ -1,16 +1,22 @@
+import { findShare } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 
-/** Who is on the map. Both the pins and the phone's own position are followed only while it shows. */
+/** Subscribes to the pins and to the phone's own position while the map screen has the focus. */
 export function useMapTalk(conversationId: string) {
-  const { createPinStore, locationTracker, userId } = useClientSession();
-  const board = useMemo(() => createPinStore(conversationId), [createPinStore, conversationId]);
-  const { pins, status } = useStore(board.state);
+  const { createPinStore, locationTracker, sharing, userId } = useClientSession();
+  const pinStore = useMemo(() => createPinStore(conversationId), [createPinStore, conversationId]);
+  const { pins, status } = useStore(pinStore.state);
   const { fix, permission } = useStore(locationTracker.state);
+  const hasRemoteShare = useStore(
+    sharing.state,
+    ({ remoteShares }) => !!findShare(remoteShares, conversationId),
+  );
+  const otherPins = useMemo(() => pins.filter((pin) => pin.userId !== userId), [pins, userId]);
 
-  useFocusEffect(board.subscribe);
+  useFocusEffect(pinStore.subscribe);
   useFocusEffect(
     useCallback(
       () => (permission === 'granted' ? locationTracker.watch() : undefined),
@@ -19,11 +25,12 @@ export function useMapTalk(conversationId: string) {
   );
 
   return {
-    // The user is a dot, and needs no pin.
-    pins: useMemo(() => pins.filter((pin) => pin.userId !== userId), [pins, userId]),
+    // This phone is drawn as a dot, so the user's pin shows only if another phone reports it.
+    pins: hasRemoteShare ? pins : otherPins,
+    otherCount: otherPins.length,
     own: fix,
     isSharing: pins.some((pin) => pin.userId === userId),
     status,
-    reload: board.reload,
+    reload: pinStore.reload,
   };
 }

@@ -1,33 +1,51 @@
-import type { OwnShare } from '@farhail/core';
+import { findShare, type OwnShare } from '@farhail/core';
 import { SHARING, type Conversation } from '@farhail/protocol';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
+import { formatShareStatus } from '../../utils/mapWords';
+import { showFailure } from '../../utils/toasts';
+import { useOffline } from '../useOffline';
 
+/** The controls never wait for the server, so a later choice can always replace an earlier one. */
 export function useShareControl({ id, isPublic }: Conversation) {
   const { sharing, locationTracker } = useClientSession();
-  const share = useStore(sharing.state, ({ shares }) =>
-    shares.find(({ conversationId }) => conversationId === id),
-  );
-  const [chosen, setChosen] = useState(share?.minutes ?? SHARING.minutes[0]);
-  const [isWarning, setWarning] = useState(false);
-  const start = () => sharing.start(id, chosen);
+  const sharingState = useStore(sharing.state);
+  const isDenied = useStore(locationTracker.state, ({ permission }) => permission === 'denied');
+  const isOffline = useOffline();
+  const localShare = findShare([...sharingState.starting, ...sharingState.shares], id);
+  const isRemote = !localShare && !!findShare(sharingState.remoteShares, id);
+  const [selectedMinutes, setSelectedMinutes] = useState(localShare?.minutes ?? SHARING.minutes[0]);
+  const [isWarningOpen, setWarningOpen] = useState(false);
+
+  useEffect(() => sharing.refresh(), [sharing]);
+
+  function startShare(minutes: OwnShare['minutes']) {
+    sharing.start(id, minutes).catch(showFailure);
+  }
 
   return {
-    share,
-    minutes: share?.minutes ?? chosen,
-    isDenied: useStore(locationTracker.state, ({ permission }) => permission === 'denied'),
-    warning: { open: isWarning, onClose: () => setWarning(false), onConfirm: start },
+    isOn: !!localShare || isRemote,
+    isRemote,
+    isDenied,
+    status: formatShareStatus(sharingState, id, { isOffline, isDenied }),
+    minutes: localShare?.minutes ?? selectedMinutes,
+    warning: {
+      open: isWarningOpen,
+      onClose: () => setWarningOpen(false),
+      onConfirm: () => startShare(selectedMinutes),
+    },
 
-    toggle(isOn: boolean) {
-      if (!isOn) return sharing.stop(id);
-      return isPublic ? setWarning(true) : start();
+    setSharing(isOn: boolean) {
+      if (!isOn) sharing.stop(id);
+      else if (isPublic) setWarningOpen(true);
+      else startShare(selectedMinutes);
     },
 
     /** During a share, the new duration runs from now. */
-    async choose(minutes: OwnShare['minutes']) {
-      if (share) await sharing.start(id, minutes);
-      setChosen(minutes);
+    selectDuration(minutes: OwnShare['minutes']) {
+      setSelectedMinutes(minutes);
+      if (localShare) startShare(minutes);
     },
   };
 }

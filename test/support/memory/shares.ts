@@ -29,7 +29,7 @@ export function grantShares(link: ReturnType<typeof createMemoryLink>, { clock }
     if (call.method === 'POST')
       return { status: 200, data: await startShare(conversationId, call.body.minutes) };
     if (call.method === 'DELETE') shares.delete(conversationId);
-    return { status: 200, data: { items: [] } };
+    return { status: 200, data: {} };
   }) satisfies Transport['request'];
 
   return {
