@@ -23,6 +23,8 @@ import {
   upTo,
   wholeHistory,
 } from './crew';
+import { openMap } from './mapClient';
+import { sharePin } from './social';
 
 const NEEDED = ['TEST_REDIS_URL', 'TEST_S3_ENDPOINT', 'TEST_S3_ACCESS_KEY', 'TEST_S3_SECRET_KEY'];
 const missing = NEEDED.filter((name) => !process.env[name]);
@@ -112,6 +114,13 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     }));
     await Promise.all([ana, anaInTheWest, ben].flatMap(({ send }) => requests.map(send)));
     for (const { seqs } of [ana, ben]) await expect.poll(seqs).toEqual(upTo(20));
+  });
+
+  test('show a pin on a map that is open on the other server', async () => {
+    const { id, ana, ben } = await apart();
+    const map = await openMap(ben, id);
+    await sharePin(ana, id);
+    await expect.poll(map.getPins).toMatchObject([{ userId: ana.id }]);
   });
 
   test('carry speaking, a clip and a video across', async () => {
