@@ -4,6 +4,8 @@ import { createCalls } from './calls/calls';
 import { ringForCalls } from './calls/ringer';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
+import { openReadTracker } from './history/readTracker';
+import { openTimelines } from './history/timelines';
 import type { SessionEventEmitter } from './sessionEvents';
 import { openBypassedClips } from './listening/bypassedClips';
 import { openClipSource } from './listening/clipSource';
@@ -30,9 +32,7 @@ import { openSettings } from './settings';
 import { createRecordStore } from './storage/records';
 import { openConversationStore } from './conversations/conversationStore';
 import { createMemberships } from './sync/memberships';
-import { createReading } from './sync/reading';
 import { createSync } from './sync/sync';
-import { createTimelines } from './sync/timeline';
 import { createPushToTalk } from './talk/pushToTalk';
 import { trackSpeakers } from './talk/speakers';
 import { createScheduler } from './time/scheduler';
@@ -86,7 +86,8 @@ export async function openClientSession(
   const playback = createPlayback({ ...base, queue, source, bypassedClips });
   const listening = { ...base, queue, source, playback };
   const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
-  const reading = createReading(listening);
+  const timelines = await openTimelines(listening);
+  const reading = await openReadTracker({ ...listening, timelines });
 
   const streams = createClipStreams(base);
   const outbox = await openOutbox({
@@ -146,7 +147,7 @@ export async function openClientSession(
     memberships: createMemberships({ ...base, sync }),
     reading,
     drafts,
-    getTimeline: createTimelines(base),
+    getTimeline: timelines.getTimeline,
     speakers: speakers.state,
     pushToTalk,
     outbox,

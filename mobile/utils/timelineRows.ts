@@ -1,4 +1,4 @@
-import type { LocalMessage } from '@farhail/core';
+import { findGap, type LocalMessage, type SeqRanges } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import { isSameDay } from 'date-fns/isSameDay';
 
@@ -8,6 +8,8 @@ const RUN_GAP_MS = 5 * MINUTE;
 export interface TimelineRow {
   key: string;
   message: LocalMessage;
+  /** The first seq that is missing between the previous row and this one. */
+  gapSeq?: number;
   startsDay: boolean;
   startsRun: boolean;
   endsRun: boolean;
@@ -16,7 +18,7 @@ export interface TimelineRow {
 /** Unlike the id, this is the same before and after the server has the message. */
 export const keyOf = ({ senderId, clientId }: LocalMessage): string => `${senderId} ${clientId}`;
 
-const inOneRun = (earlier?: LocalMessage, later?: LocalMessage) =>
+const isSameRun = (earlier?: LocalMessage, later?: LocalMessage) =>
   !!earlier &&
   !!later &&
   earlier.senderId === later.senderId &&
@@ -24,25 +26,30 @@ const inOneRun = (earlier?: LocalMessage, later?: LocalMessage) =>
   isSameDay(earlier.createdAt, later.createdAt) &&
   Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < RUN_GAP_MS;
 
-/** The history, then what is still in the outbox. `isWhole` says that nothing older exists. */
+/** The history, then what is still in the outbox. `hasOldest` says that nothing older exists. */
 export function timelineRows(
   history: LocalMessage[],
   unsent: LocalMessage[],
-  isWhole: boolean,
+  hasOldest: boolean,
+  loadedRanges: SeqRanges = [],
 ): TimelineRow[] {
   const arrived = new Set(history.map(keyOf));
   const messages = [...history, ...unsent.filter((message) => !arrived.has(keyOf(message)))];
+  const gapSeqs = history.map(({ seq }, index) =>
+    findGap(loadedRanges, history[index - 1]?.seq ?? seq, seq),
+  );
   return messages.map((message, index) => {
     const before = messages[index - 1];
     return {
       key: keyOf(message),
       message,
+      gapSeq: gapSeqs[index],
       // A failed message stays at the end however old it is, and must not turn the days back.
       startsDay: before
         ? message.createdAt > before.createdAt && !isSameDay(before.createdAt, message.createdAt)
-        : isWhole,
-      startsRun: !inOneRun(before, message),
-      endsRun: !inOneRun(message, messages[index + 1]),
+        : hasOldest,
+      startsRun: gapSeqs[index] !== undefined || !isSameRun(before, message),
+      endsRun: gapSeqs[index + 1] !== undefined || !isSameRun(message, messages[index + 1]),
     };
   });
 }

@@ -19,7 +19,7 @@ async function deliverClip({ isPaused = false } = {}) {
 test('an open timeline renames a sender who deletes the account', async () => {
   const { groupId, listener, sender } = await deliverClip();
   const timeline = listener.session.getTimeline(groupId);
-  timeline.follow();
+  timeline.subscribe();
   await expect.poll(() => timeline.state.getState().newest).toBe('ready');
   await sender.client.deleteAccount();
   await expect
@@ -28,7 +28,7 @@ test('an open timeline renames a sender who deletes the account', async () => {
 });
 
 async function openAndCloseTimeline(timeline) {
-  const close = timeline.follow();
+  const close = timeline.subscribe();
   await expect.poll(() => timeline.state.getState().newest).toBe('ready');
   close();
   expect(timeline.state.getState().messages).toHaveLength(1);

@@ -46,6 +46,7 @@ test('of 120 missed clips the newest 50 play, and 70 are counted and still playa
   expect(dotsOf(ben, clips)).toEqual(words.map((_, index) => index < 70));
 
   ben.session.reading.view(north);
+  ben.session.getTimeline(north).loadFrom(clips[0].seq);
   ben.session.playback.replay(clips[0]);
   await advanceTime(SECOND);
   expect(ben.speaker.heard().at(-1)).toBe('clip 0');

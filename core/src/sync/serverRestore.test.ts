@@ -44,7 +44,7 @@ test('reading the last message clears the count after a restore', async () => {
 test('an open timeline drops the messages that a restore removed', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
   const timeline = ben.session.getTimeline(north);
-  timeline.follow();
+  timeline.subscribe();
   server.post(north, cy, { body: 'removed' });
   await advanceTime();
   server.restoreGroup(north, 0);

@@ -16,7 +16,7 @@ import { computeBackoffMs } from '../time/backoff';
 import type { Scheduler } from '../time/scheduler';
 import { createEventBuffer } from './eventBuffer';
 import { applyConversations, applyLiveEntry, applyRemoval } from './localState';
-import type { Reading } from './reading';
+import type { ReadTracker } from '../history/readTracker';
 import { createSequencer } from './sequencer';
 import {
   applySyncResponse,
@@ -44,7 +44,7 @@ interface Dependencies extends SnapshotDependencies {
   connection: Connection;
   playback: Playback;
   source: ClipSource;
-  reading: Reading;
+  reading: ReadTracker;
 }
 
 /** Keeps the local state current: one sync request after each connect or gap, then live events. */

@@ -11,8 +11,14 @@ export function useChat(params: StackRoutes['Chat']) {
   const { conversationId } = params;
   const { reading } = useClientSession();
   const conversation = useConversation(conversationId);
-  const timeline = useTimeline(params, !!conversation);
+  const isMember = conversation !== undefined;
+  const timeline = useTimeline(params, isMember);
   const welcome = useWelcome(conversation, timeline);
-  useFocusEffect(useCallback(() => reading.view(conversationId), [reading, conversationId]));
+  useFocusEffect(
+    useCallback(
+      () => (isMember ? reading.view(conversationId) : undefined),
+      [reading, conversationId, isMember],
+    ),
+  );
   return { conversation, timeline, welcome, goTo: useGoTo() };
 }

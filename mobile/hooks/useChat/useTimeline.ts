@@ -1,37 +1,52 @@
+import { hasSeq } from '@farhail/core';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { timelineRows } from '../../utils/timelineRows';
+import { useConversationFact } from '../useConversation';
 
+// The number of messages before `atSeq` that are loaded with it.
+const CONTEXT_MESSAGE_COUNT = 20;
+
+/** Returns Chat's rows, and loads the page that has `atSeq`. */
 export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
   const { getTimeline, outbox, asLocalMessage } = useClientSession();
+  const firstSeq = useConversationFact(conversationId, (conversation) => conversation.firstSeq);
   const timeline = useMemo(() => getTimeline(conversationId), [getTimeline, conversationId]);
-  useEffect(() => (isMember ? timeline.follow() : undefined), [timeline, isMember]);
+  useEffect(() => (isMember ? timeline.subscribe() : undefined), [timeline, isMember]);
 
-  const { messages, newest, older } = useStore(timeline.state);
+  const { messages, ranges, newest, older, gap } = useStore(timeline.state);
   const unsent = useStore(
     outbox.state,
     useShallow(({ items }) => items.filter((item) => item.conversationId === conversationId)),
   );
-  const isWhole = newest === 'ready' && older === 'none';
+  const hasOldest = (ranges[0]?.[0] ?? Infinity) <= (firstSeq ?? 0);
   const rows = useMemo(
-    () => timelineRows(messages, unsent.map(asLocalMessage), isWhole),
-    [messages, unsent, asLocalMessage, isWhole],
+    () => timelineRows(messages, unsent.map(asLocalMessage), hasOldest, ranges),
+    [messages, unsent, asLocalMessage, hasOldest, ranges],
   );
 
-  const isPastStart = atSeq !== undefined && (messages[0]?.seq ?? Infinity) > atSeq;
+  const isTargetMissing = atSeq !== undefined && !hasSeq(ranges, atSeq);
   useEffect(() => {
-    if (isPastStart && older === 'more') timeline.loadOlder();
-  }, [isPastStart, older, messages, timeline]);
+    if (isTargetMissing && newest === 'ready' && gap === 'idle')
+      timeline.loadFrom(Math.max(1, atSeq - CONTEXT_MESSAGE_COUNT));
+  }, [isTargetMissing, atSeq, newest, gap, timeline]);
+
+  function getSeekStatus(): 'loading' | 'failed' | 'done' {
+    if (atSeq === undefined) return 'done';
+    // The newest page replaces the cached messages, so a cached target does not count yet.
+    if (newest === 'loading') return 'loading';
+    if (!isTargetMissing) return 'done';
+    return newest === 'failed' || gap === 'failed' ? 'failed' : 'loading';
+  }
 
   return {
     rows,
-    /** Whether older pages must still be read to reach `atSeq`. */
-    isSeeking:
-      atSeq !== undefined &&
-      (newest === 'loading' || (isPastStart && (older === 'more' || older === 'loading'))),
+    /** The progress of loading the message at `atSeq`. */
+    isSeeking: getSeekStatus() === 'loading',
+    /** The row before `atSeq`, since the mini player can cover the top row. */
     startIndex:
       atSeq === undefined
         ? undefined
@@ -42,9 +57,11 @@ export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMe
     unsent,
     newest,
     older,
-    isWhole,
+    gap,
+    hasOldest,
     reload: timeline.reload,
     loadOlder: timeline.loadOlder,
+    loadFrom: timeline.loadFrom,
   };
 }
 
