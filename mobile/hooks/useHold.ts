@@ -13,7 +13,7 @@ export function useHold(): PushToTalkState {
 
 /** Whether the holding finger is on the Cancel target. */
 export const useOnCancel = (): boolean =>
-  useStore(useClientSession().pushToTalk.aim, (aim) => aim.isOnCancel);
+  useStore(useClientSession().pushToTalk.cancelTargetState, ({ isOnCancel }) => isOnCancel);
 
 export const useMicrophoneDenied = (): boolean =>
   useStore(useClientSession().pushToTalk.access, ({ permission }) => permission === 'denied');

@@ -41,7 +41,7 @@ function createControl(
   // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
   const finger = { isDown: false };
   const follow = ({ changedTouches }: GestureTouchEvent) =>
-    pushToTalk.aim.setState({
+    pushToTalk.cancelTargetState.setState({
       isOnCancel: changedTouches.some((touch) => isOn(cancelArea, touch)),
     });
 

@@ -16,7 +16,7 @@ import { system } from './system';
 import type { Services } from './types';
 import { upload } from './upload';
 
-/** The radio's view of a real phone. It makes no sound and asks for nothing until it is used. */
+/** Creates the native adapters. None plays audio or requests a permission until it is used. */
 export function phoneDevice(): Device {
   const audioSession = createAudioSession();
   return {

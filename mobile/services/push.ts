@@ -9,10 +9,10 @@ const CHANNELS = {
   call: { name: 'Calls', sound: 'call.wav' },
 } satisfies Record<PushAlert['kind'], { name: string; sound: string }>;
 
-const alertOf = ({ request }: Notifications.Notification) =>
+const parseAlert = ({ request }: Notifications.Notification) =>
   PushAlert.safeParse(request.content.data).data;
 
-/** Comes first: Android fixes a channel's tone at creation, and asks permission only if one exists. */
+/** Call first: Android fixes a channel's tone at creation, and asks permission only if one exists. */
 async function createChannels() {
   if (Platform.OS !== 'android') return;
   for (const [id, channel] of Object.entries(CHANNELS)) {
@@ -23,7 +23,7 @@ async function createChannels() {
   }
 }
 
-async function present(alert: PushAlert) {
+async function showAlert(alert: PushAlert) {
   await createChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: alert.kind,
@@ -32,34 +32,34 @@ async function present(alert: PushAlert) {
   });
 }
 
-async function withdraw(kind: PushAlert['kind']) {
+async function dismissAlerts(kind: PushAlert['kind']) {
   for (const shown of await Notifications.getPresentedNotificationsAsync()) {
-    if (alertOf(shown)?.kind === kind)
+    if (parseAlert(shown)?.kind === kind)
       await Notifications.dismissNotificationAsync(shown.request.identifier);
   }
 }
 
-/** The system asks only while it counts the app as in front, which lasts a little past locking. */
+/** Called only in the foreground, which for the system lasts until shortly after locking. */
 async function handleNotification(notification: Notifications.Notification) {
   const hidden = AppState.currentState !== 'active';
   return {
     shouldShowBanner: hidden,
     shouldShowList: hidden,
-    shouldPlaySound: hidden || alertOf(notification)?.kind === 'call',
+    shouldPlaySound: hidden || parseAlert(notification)?.kind === 'call',
     shouldSetBadge: false,
   };
 }
 
 export function createPushGateway(): PushGateway {
   Notifications.setNotificationHandler({ handleNotification });
-  let changes = Promise.resolve();
+  let changeQueue = Promise.resolve();
   // A dismissal must not overtake what it dismisses. Without permission both may fail.
-  const inTurn = (change: () => Promise<void>) =>
-    void (changes = changes.then(change).catch(() => {}));
+  const enqueueChange = (change: () => Promise<void>) =>
+    void (changeQueue = changeQueue.then(change).catch(() => {}));
 
   return {
-    show: (alert) => inTurn(() => present(alert)),
-    dismiss: (kind) => inTurn(() => withdraw(kind)),
+    show: (alert) => enqueueChange(() => showAlert(alert)),
+    dismiss: (kind) => enqueueChange(() => dismissAlerts(kind)),
 
     async register() {
       await createChannels();
@@ -74,7 +74,7 @@ export function createPushGateway(): PushGateway {
 
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) => {
-        const alert = alertOf(notification);
+        const alert = parseAlert(notification);
         if (alert) handler(alert);
       });
       return () => subscription.remove();
@@ -82,7 +82,7 @@ export function createPushGateway(): PushGateway {
 
     onTap(handler) {
       function deliver(response: Notifications.NotificationResponse | null) {
-        const alert = response && alertOf(response.notification);
+        const alert = response && parseAlert(response.notification);
         if (alert) handler(alert);
       }
       // The library keeps the last tap. It is left there only while it is the one that started the

@@ -12,19 +12,19 @@ import {
   unlock,
 } from './handset';
 
-async function hold(device = phoneDevice()) {
+async function openMicrophone(device = phoneDevice()) {
   const events = { onLevel: jest.fn(), onInterrupted: jest.fn() };
   return { ...events, recording: await awaitWithFakeTime(device.microphone.open(events)) };
 }
 
-function expectNothingLeft() {
+function expectRecorderReleased() {
   expect(os.recorders.size).toBe(0);
   expect(filesIn(Paths.cache)).toEqual([]);
   if (isIos) expect(os.audioModes.at(-1).allowsRecording).toBe(false);
 }
 
 test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorder behind', async () => {
-  const { recording, onInterrupted } = await hold();
+  const { recording, onInterrupted } = await openMicrophone();
   expect([...os.recorders][0].options).toMatchObject({
     extension: '.m4a',
     numberOfChannels: 1,
@@ -35,11 +35,11 @@ test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorde
 
   expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
   expect(onInterrupted).not.toHaveBeenCalled();
-  expectNothingLeft();
+  expectRecorderReleased();
 });
 
 test('loudness is read at least 20 times a second, and no more once the hold is over', async () => {
-  const { recording, onLevel } = await hold();
+  const { recording, onLevel } = await openMicrophone();
   onLevel.mockClear();
   await advanceTime(1000);
   expect(onLevel.mock.calls.length).toBeGreaterThanOrEqual(20);
@@ -50,8 +50,8 @@ test('loudness is read at least 20 times a second, and no more once the hold is 
   expect(onLevel).not.toHaveBeenCalled();
 });
 
-test('the growing file can be read piece by piece during the hold', async () => {
-  const { recording } = await hold();
+test('the growing file can be read in chunks during the hold', async () => {
+  const { recording } = await openMicrophone();
   const first = await recording.readFrom(0);
   expect(await recording.readFrom(first.length)).toHaveLength(0);
   await advanceTime(500);
@@ -65,36 +65,36 @@ test('the growing file can be read piece by piece during the hold', async () => 
 test('a recorder that does not start gives no go-ahead, and the next hold works', async () => {
   const device = phoneDevice();
   os.microphone.fault = 'start';
-  await expect(hold(device)).rejects.toThrow('start');
-  expectNothingLeft();
+  await expect(openMicrophone(device)).rejects.toThrow('start');
+  expectRecorderReleased();
 
   os.microphone.fault = null;
-  const { recording } = await hold(device);
+  const { recording } = await openMicrophone(device);
   expect(decodeClip(await awaitWithFakeTime(recording.finish()))).not.toBeNull();
 });
 
 test('a half-written recording is never passed off as a clip', async () => {
-  const { recording } = await hold();
+  const { recording } = await openMicrophone();
   os.microphone.fault = 'stop';
   await expect(awaitWithFakeTime(recording.finish())).rejects.toThrow('could not finish');
-  expectNothingLeft();
+  expectRecorderReleased();
 });
 
 test('a recorder that fails in mid-hold ends the hold at once', async () => {
-  const { recording, onInterrupted } = await hold();
+  const { recording, onInterrupted } = await openMicrophone();
   [...os.recorders][0].reportEnd(true);
   await advanceTime(10);
   expect(onInterrupted).toHaveBeenCalledTimes(1);
   await expect(awaitWithFakeTime(recording.finish())).rejects.toThrow('could not finish');
-  expectNothingLeft();
+  expectRecorderReleased();
 });
 
 test('locking in mid-hold keeps what was said, and unlocking does not turn the microphone on', async () => {
-  const { recording } = await hold();
+  const { recording } = await openMicrophone();
   lock();
   expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
   unlock();
-  expectNothingLeft();
+  expectRecorderReleased();
 });
 
 test('a press that silences a playing clip is not cut off by that clip’s end', async () => {
@@ -103,7 +103,7 @@ test('a press that silences a playing clip is not cut off by that clip’s end',
   const sound = device.player.play(device.cache.uri('x.m4a'), 0, { onProgress() {}, onEnd() {} });
   await advanceTime();
   sound.stop();
-  const { onInterrupted } = await hold(device);
+  const { onInterrupted } = await openMicrophone(device);
   expect(onInterrupted).not.toHaveBeenCalled();
 });
 
@@ -121,18 +121,18 @@ test('the microphone counts as denied only when the system will not ask again', 
 
 if (isIos) {
   test('a phone call ends the hold, and what was said is kept', async () => {
-    const { recording, onInterrupted } = await hold();
+    const { recording, onInterrupted } = await openMicrophone();
     takeCall();
     await advanceTime(100);
     expect(onInterrupted).toHaveBeenCalledTimes(1);
     expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
-    expectNothingLeft();
+    expectRecorderReleased();
   });
 } else {
   test('talking does not set the audio mode again, which would put a call on the loudspeaker', async () => {
     const device = phoneDevice();
-    await awaitWithFakeTime((await hold(device)).recording.finish());
-    await awaitWithFakeTime((await hold(device)).recording.finish());
+    await awaitWithFakeTime((await openMicrophone(device)).recording.finish());
+    await awaitWithFakeTime((await openMicrophone(device)).recording.finish());
     expect(os.audioModes).toHaveLength(1);
   });
 }

@@ -42,7 +42,7 @@ test('dismissing one kind takes down its pushed and local notifications, and no 
   expect([...os.tray.keys()]).toEqual(['call']);
 });
 
-test('with the app in front a pushed clip wakes the radio silently, and only a call rings', async () => {
+test('with the app in front a pushed clip is received silently, and only a call rings', async () => {
   const { push } = phoneDevice();
   const received = jest.fn();
   await awaitWithFakeTime(push.register());

@@ -14,7 +14,7 @@ interface Dependencies {
   playback: Playback;
 }
 
-/** With autoPlayLocked on, keeps the app awake and playing. With it off, clips wait behind one tone. */
+/** With autoPlayLocked on, keeps the app awake and playing. With it off, locks the queue and notifies once. */
 export function manageBackgroundPlayback({
   device,
   scheduler,
@@ -25,7 +25,7 @@ export function manageBackgroundPlayback({
 }: Dependencies): Disposer {
   const { lifecycle, backgroundAudio, push } = device;
   let releaseQueue: Disposer | null = null;
-  let toneSounded = false;
+  let hasNotified = false;
   let pausedFromLockScreen = false;
 
   function setLockScreenPause(paused: boolean) {
@@ -44,14 +44,14 @@ export function manageBackgroundPlayback({
     else backgroundAudio.setLockScreenMetadata('Farhail', 'Listening');
   }
 
-  function announceWaitingClips() {
+  function notifyOfWaitingClips() {
     const clip = queue.head();
-    if (!releaseQueue || !clip || toneSounded) return;
-    toneSounded = true;
+    if (!releaseQueue || !clip || hasNotified) return;
+    hasNotified = true;
     push.show({ kind: 'clip', conversationId: clip.conversationId });
   }
 
-  function settle() {
+  function reconcileState() {
     const visible = lifecycle.isVisible();
     const { autoPlayLocked } = settings.state.getState();
     if (!autoPlayLocked) backgroundAudio.stop();
@@ -60,7 +60,7 @@ export function manageBackgroundPlayback({
       backgroundAudio.start({ onHeartbeat: scheduler.tick, onPausedChange: setLockScreenPause });
 
     if (visible) {
-      toneSounded = false;
+      hasNotified = false;
       push.dismiss('clip');
       setLockScreenPause(false);
     }
@@ -69,26 +69,27 @@ export function manageBackgroundPlayback({
       releaseQueue = null;
     } else {
       releaseQueue ??= playback.acquireQueueLock();
-      announceWaitingClips();
+      notifyOfWaitingClips();
     }
     setLockScreenMetadata();
   }
 
   const subscriptions = [
-    lifecycle.onVisibleChange(settle),
+    lifecycle.onVisibleChange(reconcileState),
     settings.state.subscribe(
-      (now, before) => now.autoPlayLocked !== before.autoPlayLocked && settle(),
+      (current, previous) => current.autoPlayLocked !== previous.autoPlayLocked && reconcileState(),
     ),
-    queue.state.subscribe(announceWaitingClips),
-    playback.state.subscribe((now, before) => {
+    queue.state.subscribe(notifyOfWaitingClips),
+    playback.state.subscribe((current, previous) => {
       // Android's notification shade can pause the standby while the app stays in front.
-      if (pausedFromLockScreen && !now.paused) settle();
-      else if (now.clip !== before.clip || now.paused !== before.paused) setLockScreenMetadata();
+      if (pausedFromLockScreen && !current.paused) reconcileState();
+      else if (current.clip !== previous.clip || current.paused !== previous.paused)
+        setLockScreenMetadata();
     }),
-    push.onReceive(({ kind }) => (toneSounded ||= kind === 'clip' && !lifecycle.isVisible())),
+    push.onReceive(({ kind }) => (hasNotified ||= kind === 'clip' && !lifecycle.isVisible())),
     push.onTap(({ kind }) => kind === 'clip' && playback.resume()),
   ];
-  settle();
+  reconcileState();
 
   return () => {
     subscriptions.forEach((cancel) => cancel());

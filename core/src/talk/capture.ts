@@ -9,11 +9,11 @@ import type { Press } from './press';
 import { startRecording } from './recorder';
 import { levelOf, waveformOf } from './waveform';
 
-/** Sound is still on its way through the recorder at release; stopping at once cuts the last word. */
+/** Covers the recorder's input latency: stopping at the release would truncate the last word. */
 export const POST_ROLL_MS = 100;
 /** A sound that starts this long after a release stays out of the clip. */
 export const MICROPHONE_OFF_AFTER_MS = 3 * POST_ROLL_MS;
-const FOLLOW_EVERY_MS = 250;
+const FILE_POLL_INTERVAL_MS = 250;
 
 export interface CaptureDependencies {
   device: Device;
@@ -28,62 +28,62 @@ interface CaptureEvents {
   onLevel(level: number): void;
 }
 
-/** Records one press and puts its clip in the outbox. Resolves with what the talker must be told. */
-export async function capture(
-  parts: CaptureDependencies,
+/** Records one press and puts its clip in the outbox. Resolves with a notice for the user. */
+export async function captureClip(
+  dependencies: CaptureDependencies,
   press: Press,
   events: CaptureEvents,
 ): Promise<UserNotice | null> {
-  const { device, scheduler, connection, streams, outbox } = parts;
+  const { device, scheduler, connection, streams, outbox } = dependencies;
   const { conversationId } = press;
-  const dropped = async (recording?: Recording): Promise<UserNotice | null> => {
-    // A recorder may fail to finish a tiny file, which is unwanted anyway.
+  const discardRecording = async (recording?: Recording): Promise<UserNotice | null> => {
+    // Android's recorder fails to finalize a very short file.
     await recording?.finish().catch(() => {});
-    return (await press.ended).how === 'cancelled' ? null : { kind: 'tooShort' };
+    return (await press.ended).reason === 'cancelled' ? null : { kind: 'tooShort' };
   };
-  if (press.isOver) return dropped();
+  if (press.hasEnded) return discardRecording();
 
   const readings: number[] = [];
   const recording = await startRecording(device.microphone, scheduler, {
-    onInterrupted: () => press.end('cut'),
+    onInterrupted: () => press.end('interrupted'),
     onLevel(decibels) {
-      // A clock that is set back costs the hold no more than the time since this reading.
+      // Limits the duration lost to a backward clock change to one meter interval.
       scheduler.tick();
       readings.push(decibels);
       events.onLevel(levelOf(decibels));
     },
   });
-  if (press.isOver) return dropped(recording);
+  if (press.hasEnded) return discardRecording(recording);
 
   const startedAt = scheduler.now();
   events.onRecordingStarted(startedAt);
   connection.emit('member.speaking', { conversationId, speaking: true });
   const stream = streams.openAhead();
-  const stopFollowing = stream && follow(recording, stream, scheduler);
-  // Timers run while the app is in front, and unlike a deadline they ignore a clock set forward.
-  const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('cut'));
+  const stopPolling = stream && pollRecording(recording, stream, scheduler);
+  // Unlike a scheduler deadline, a timer is not affected by a forward clock change.
+  const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('interrupted'));
 
-  const { how, at } = await press.ended;
+  const { reason, endedAt } = await press.ended;
   cancelLimit();
-  const lastRead = stopFollowing?.();
+  const lastRead = stopPolling?.();
   connection.emit('member.speaking', { conversationId, speaking: false });
 
   const durationMs = Math.round(
-    Math.min(at - startedAt + (how === 'released' ? POST_ROLL_MS : 0), CLIP.maxMs),
+    Math.min(endedAt - startedAt + (reason === 'released' ? POST_ROLL_MS : 0), CLIP.maxMs),
   );
-  if (how === 'cancelled' || Math.min(at - press.beganAt, durationMs) < CLIP.minMs) {
+  if (reason === 'cancelled' || Math.min(endedAt - press.beganAt, durationMs) < CLIP.minMs) {
     stream?.discard();
-    return dropped(recording);
+    return discardRecording(recording);
   }
 
-  const runOn = Promise.race([
-    press.hurried,
+  const postRoll = Promise.race([
+    press.forceStopRequested,
     new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
   ]);
   return outbox.keepPlaceFor(async () => {
-    const bytes = await runOn.then(recording.finish).catch(() => new Uint8Array());
+    const bytes = await postRoll.then(recording.finish).catch(() => new Uint8Array());
     await lastRead;
-    const note = await store(outbox, conversationId, {
+    const note = await storeClip(outbox, conversationId, {
       bytes,
       durationMs,
       levels: waveformOf(readings),
@@ -94,13 +94,13 @@ export async function capture(
   });
 }
 
-async function store(
+async function storeClip(
   outbox: Outbox,
   conversationId: string,
   clip: RecordedClip,
 ): Promise<UserNotice | null> {
   if (!clip.bytes.length) return { kind: 'recorderFailed' };
-  // The last pieces leave while the clip is being stored.
+  // The last chunks are uploaded while the clip is being stored.
   clip.stream?.complete(clip.bytes);
   return outbox.addClip(conversationId, clip).then(
     () => null,
@@ -109,7 +109,7 @@ async function store(
 }
 
 /** Feeds the growing file to the stream. The returned function reads once more, and stops. */
-function follow(
+function pollRecording(
   recording: Recording,
   stream: ClipStream,
   scheduler: Scheduler,
@@ -120,13 +120,13 @@ function follow(
       .then(async () => stream.append(await recording.readFrom(stream.length())))
       // What cannot be read now is sent from the finished file.
       .catch(() => {}));
-  const next = scheduler.createTimer(() => {
-    next.set(FOLLOW_EVERY_MS);
+  const pollTimer = scheduler.createTimer(() => {
+    pollTimer.set(FILE_POLL_INTERVAL_MS);
     void read();
   });
-  next.set(FOLLOW_EVERY_MS);
+  pollTimer.set(FILE_POLL_INTERVAL_MS);
   return () => {
-    next.clear();
+    pollTimer.clear();
     return read();
   };
 }

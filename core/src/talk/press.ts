@@ -1,24 +1,29 @@
-/** `cut` is any end that the finger did not choose: a call, a hidden app, the 60 s limit. */
-export type Ending = 'released' | 'cancelled' | 'cut';
+/** `interrupted` is any end that the user did not choose: a call, backgrounding, `CLIP.maxMs`. */
+export type PressEndReason = 'released' | 'cancelled' | 'interrupted';
+
+interface PressEnd {
+  reason: PressEndReason;
+  endedAt: number;
+}
 
 export type Press = ReturnType<typeof createPress>;
 
-/** One touch of the talk button. It may end before the microphone has even opened for it. */
+/** One press of the talk button. It may end before the microphone has opened. */
 export function createPress(conversationId: string, now: () => number, isOnCancel: () => boolean) {
-  let end!: (outcome: { how: Ending; at: number }) => void;
-  let hurry!: () => void;
+  let resolveEnded!: (end: PressEnd) => void;
+  let forceStop!: () => void;
   const press = {
     conversationId,
     beganAt: now(),
-    isOver: false,
-    /** The first ending counts. */
-    ended: new Promise<{ how: Ending; at: number }>((resolve) => (end = resolve)),
-    /** Resolves when the microphone must stop at once, even after a release. */
-    hurried: new Promise<void>((resolve) => (hurry = resolve)),
-    end(how: Ending) {
-      press.isOver = true;
-      end({ how: isOnCancel() ? 'cancelled' : how, at: now() });
-      if (how === 'cut') hurry();
+    hasEnded: false,
+    /** Resolves on the first call of `end`. */
+    ended: new Promise<PressEnd>((resolve) => (resolveEnded = resolve)),
+    /** Resolves when the microphone must stop without post-roll, even after a release. */
+    forceStopRequested: new Promise<void>((resolve) => (forceStop = resolve)),
+    end(reason: PressEndReason) {
+      press.hasEnded = true;
+      resolveEnded({ reason: isOnCancel() ? 'cancelled' : reason, endedAt: now() });
+      if (reason === 'interrupted') forceStop();
     },
   };
   return press;

@@ -4,8 +4,8 @@ import { encodeClip } from '../../../test/support/memory/sound';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { POST_ROLL_MS } from './capture';
 
-const phaseOf = (phone) => phone.session.pushToTalk.state.getState().phase;
-const played = (phone) => phone.speaker.stretches.map(({ bytes }) => bytes);
+const getPhase = (phone) => phone.session.pushToTalk.state.getState().phase;
+const getPlayedBytes = (phone) => phone.speaker.stretches.map(({ bytes }) => bytes);
 
 test('a clip is heard whole by the others, with its last word, and never by the talker', async () => {
   const { ana, ben, north, advanceTime, createTestClient } = await createGroupFixture();
@@ -15,8 +15,8 @@ test('a clip is heard whole by the others, with its last word, and never by the 
   await advanceTime(10 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['over', 'next']);
-  expect(played(ben)[0]).toEqual(encodeClip('over', 3000 + POST_ROLL_MS));
-  expect([...played(ana), ...played(anasTablet)]).toEqual([]);
+  expect(getPlayedBytes(ben)[0]).toEqual(encodeClip('over', 3000 + POST_ROLL_MS));
+  expect([...getPlayedBytes(ana), ...getPlayedBytes(anasTablet)]).toEqual([]);
 });
 
 test('a clip goes to the conversation shown at the press', async () => {
@@ -38,18 +38,18 @@ test.each([
   ['a call', (phone) => phone.microphone.interrupt()],
   ['the lock button', (phone) => (phone.freezeTimers(), phone.lock())],
 ])(
-  'a hold cut short by %s stops the microphone at once and sends what was said',
-  async (_, cut) => {
+  'a hold interrupted by %s stops the microphone at once and sends what was said',
+  async (_, interrupt) => {
     const { ana, ben, north, advanceTime } = await createGroupFixture();
     ana.session.pushToTalk.press(north);
     await advanceTime(2000);
     expect(ben.session.speakers.getState()[north]).toEqual([ana.id]);
 
-    cut(ana);
+    interrupt(ana);
     await advanceTime(0);
     expect(ana.microphone.isOn).toBe(false);
     await advanceTime(5 * SECOND);
-    expect(played(ben)).toEqual([encodeClip('hello', 2000)]);
+    expect(getPlayedBytes(ben)).toEqual([encodeClip('hello', 2000)]);
     expect(ben.session.speakers.getState()[north]).toEqual([]);
   },
 );
@@ -72,7 +72,7 @@ test('the press that opens the permission prompt sends nothing, and the next hol
   await ana.restart();
   await ana.talk(north, 'prompt', 600);
   await advanceTime(2 * SECOND);
-  expect([phaseOf(ana), ana.microphone.isOn, ana.notes]).toEqual(['idle', false, []]);
+  expect([getPhase(ana), ana.microphone.isOn, ana.notes]).toEqual(['idle', false, []]);
 
   await ana.talk(north, 'allowed');
   await advanceTime(2 * SECOND);
@@ -92,20 +92,20 @@ test('a microphone allowed in system settings is noticed on return', async () =>
   expect(ana.session.pushToTalk.access.getState().permission).toBe('granted');
 });
 
-test('the go-ahead waits for a slow recorder, and all that follows it is in the clip', async () => {
+test('the recording phase waits for a slow recorder, and all that follows it is in the clip', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.microphone.startsInMs = 700;
   ana.session.pushToTalk.press(north);
-  expect(phaseOf(ana)).toBe('opening');
+  expect(getPhase(ana)).toBe('opening');
   await advanceTime(699);
-  expect([phaseOf(ana), ben.session.speakers.getState()]).toEqual(['opening', {}]);
+  expect([getPhase(ana), ben.session.speakers.getState()]).toEqual(['opening', {}]);
   await advanceTime(1);
-  expect(phaseOf(ana)).toBe('recording');
+  expect(getPhase(ana)).toBe('recording');
 
   await advanceTime(SECOND);
   ana.session.pushToTalk.release();
   await advanceTime();
-  expect(played(ben)).toEqual([encodeClip('hello', SECOND + POST_ROLL_MS)]);
+  expect(getPlayedBytes(ben)).toEqual([encodeClip('hello', SECOND + POST_ROLL_MS)]);
 });
 
 test('a recorder that starts after the release is stopped', async () => {
@@ -114,7 +114,7 @@ test('a recorder that starts after the release is stopped', async () => {
   await ana.talk(north, 'late', 300);
   await advanceTime(SECOND);
 
-  expect([phaseOf(ana), ana.microphone.isOn]).toEqual(['idle', false]);
+  expect([getPhase(ana), ana.microphone.isOn]).toEqual(['idle', false]);
   expect(ana.notes).toEqual([{ kind: 'tooShort' }]);
   expect(server.messagesIn(north)).toEqual([]);
 });
@@ -135,11 +135,11 @@ test.each([
   expect([...server.slots, ...server.messagesIn(north), ...ana.disk.files]).toEqual([]);
 });
 
-test('a hold cut short while the finger rests on Cancel is not sent, and the next one is', async () => {
+test('a hold interrupted while the finger rests on Cancel is not sent, and the next one is', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.session.pushToTalk.press(north);
   await advanceTime(2 * SECOND);
-  ana.session.pushToTalk.aim.setState({ isOnCancel: true });
+  ana.session.pushToTalk.cancelTargetState.setState({ isOnCancel: true });
   ana.microphone.interrupt();
   await ana.talk(north, 'meant');
   await advanceTime(5 * SECOND);
@@ -156,7 +156,7 @@ test('at 60 s the clip is sent once, and the finger still down records nothing m
   const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.session.pushToTalk.press(north);
   await advanceTime(CLIP.maxMs);
-  expect([phaseOf(ana), ana.microphone.isOn]).toEqual(['idle', false]);
+  expect([getPhase(ana), ana.microphone.isOn]).toEqual(['idle', false]);
 
   await advanceTime(5 * SECOND);
   ana.session.pushToTalk.release();
@@ -184,7 +184,7 @@ test.each([
   ['will not start', 'open'],
   ['fails to stop', 'finish'],
   ['leaves an empty file', 'empty'],
-])('a recorder that %s is reported at once, and the radio goes on', async (_, fault) => {
+])('a recorder that %s is reported at once, and the session keeps working', async (_, fault) => {
   const { ana, ben, north, advanceTime, say, server } = await createGroupFixture();
   ana.microphone.fault = fault;
   await ana.talk(north, 'lost');

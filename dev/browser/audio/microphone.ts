@@ -5,7 +5,7 @@ import { loadSampleTap, tapSamples } from './sampleTap';
 const openStream = () => navigator.mediaDevices.getUserMedia({ audio: true });
 const closeStream = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
-function decibelsOf(samples: Float32Array): number {
+function computeDecibels(samples: Float32Array): number {
   // The small start keeps pure silence finite.
   const energy = samples.reduce((sum, sample) => sum + sample ** 2, 1e-12);
   return 10 * Math.log10(energy / samples.length);
@@ -40,7 +40,7 @@ export function browserMicrophone(context: AudioContext): Microphone {
       const file = openAacFile();
       const closeTap = await tapSamples(context, stream, (samples) => {
         file.append(samples);
-        onLevel(decibelsOf(samples));
+        onLevel(computeDecibels(samples));
       });
       return {
         readFrom: async (offset) => file.readFrom(offset),

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import silence from '../../assets/sounds/silence.m4a';
 import { isPaused, loadSound, type AudioSession, type LoadedSound } from './session';
 
-const RESTART_EVERY_MS = 2 * SECOND;
+const RETRY_INTERVAL_MS = 2 * SECOND;
 
 // iOS gives no lock screen controls to an app that mixes with others, so a pause there is a phone
 // call or unplugged headphones. On Android neither of those pauses us, so it is the user.
@@ -23,7 +23,7 @@ interface Loop extends LoadedSound {
 export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
   let loop: Loop | null = null;
   let metadata: AudioMetadata = {};
-  let restart: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function play() {
     await session.apply();
@@ -39,10 +39,10 @@ export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
     loop.player.play();
   }
 
-  /** Tries until a status says that it plays: iOS refuses for as long as a phone call lasts. */
-  function insist() {
-    clearTimeout(restart);
-    restart = setTimeout(insist, RESTART_EVERY_MS);
+  /** Retries until a status has `playing`: on iOS `play` throws for the duration of a phone call. */
+  function retryUntilPlaying() {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(retryUntilPlaying, RETRY_INTERVAL_MS);
     play().catch(() => {});
   }
 
@@ -51,15 +51,15 @@ export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
     const { events, phase } = loop;
     if (status.error || status.playbackState === 'idle') loop.isUnloaded = true;
     if (status.playing) {
-      clearTimeout(restart);
+      clearTimeout(retryTimer);
       loop.phase = 'playing';
       if (HAS_CONTROLS && phase === 'paused') events.onPausedChange(false);
       events.onHeartbeat();
     } else if (phase === 'playing' && isPaused(status)) {
-      clearTimeout(restart);
+      clearTimeout(retryTimer);
       loop.phase = 'paused';
       if (HAS_CONTROLS) events.onPausedChange(true);
-      else insist();
+      else retryUntilPlaying();
     }
   }
 
@@ -73,11 +73,11 @@ export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
         isUnloaded: false,
       };
       loop.events = events;
-      insist();
+      retryUntilPlaying();
     },
 
     stop() {
-      clearTimeout(restart);
+      clearTimeout(retryTimer);
       loop?.player.clearLockScreenControls();
       loop?.unload();
       loop = null;

@@ -16,10 +16,10 @@ import { discard } from '../files';
 import { permissionOf } from '../permission';
 import type { AudioSession } from './session';
 
-const METER_EVERY_MS = 40;
-const CLOSE_WITHIN_MS = 300;
-// The radio ends a hold first. If its timer is late, this keeps the clip one that the server takes.
-const STOP_BY_ITSELF_MS = CLIP.maxMs + 600;
+const METER_INTERVAL_MS = 40;
+const CLOSE_TIMEOUT_MS = 300;
+// Keeps the clip within the server's limit if the JavaScript timer for `CLIP.maxMs` fires late.
+const NATIVE_MAX_DURATION_MS = CLIP.maxMs + 600;
 
 // The recorder's constructor takes the platform's options beside the common ones, not nested.
 const OPTIONS = {
@@ -38,19 +38,19 @@ export function createMicrophone(session: AudioSession): Microphone {
   return {
     permission: () => getRecordingPermissionsAsync().then(permissionOf),
     requestAccess: () => requestRecordingPermissionsAsync().then(permissionOf),
-    open: (events) => record(session, events),
+    open: (events) => openRecording(session, events),
   };
 }
 
 /**
  * Each hold gets a native recorder of its own, because only releasing one is sure to turn it off:
- * the library starts a prepared or paused recorder by itself when the app comes back to the front.
+ * the library starts a prepared or paused recorder by itself when the app returns to the foreground.
  */
-async function record(session: AudioSession, events: RecordingEvents): Promise<Recording> {
+async function openRecording(session: AudioSession, events: RecordingEvents): Promise<Recording> {
   // eslint-disable-next-line import/namespace -- it is a native module, which the rule cannot see into
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
 
-  function close() {
+  function releaseRecorder() {
     const { uri } = recorder;
     recorder.release();
     // This can take seconds, so the clip does not wait. The next sound sets the mode again.
@@ -61,64 +61,67 @@ async function record(session: AudioSession, events: RecordingEvents): Promise<R
   try {
     await session.allowRecording(true);
     await recorder.prepareToRecordAsync();
-    recorder.record({ forDuration: STOP_BY_ITSELF_MS / SECOND });
+    recorder.record({ forDuration: NATIVE_MAX_DURATION_MS / SECOND });
     // iOS reports no error when it fails to start.
     if (!recorder.isRecording || !recorder.uri) throw new Error('The recorder did not start.');
   } catch (error) {
-    close();
+    releaseRecorder();
     throw error;
   }
 
   const file = new File(recorder.uri);
-  const stop = watch(recorder, events);
+  const stop = monitorRecorder(recorder, events);
   return {
     readFrom: async (offset) => readTail(file, offset),
     finish: () =>
       stop()
         .then(() => file.bytes())
-        .finally(close),
+        .finally(releaseRecorder),
   };
 }
 
-/** Reports levels and interruptions. The result stops the recorder and waits for a whole file. */
-function watch(recorder: AudioRecorder, events: RecordingEvents): () => Promise<void> {
-  let isWatching = true;
+/** Reports levels and interruptions. The result stops the recorder and awaits the final file. */
+function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () => Promise<void> {
+  let isMonitoring = true;
   const poller = setInterval(() => {
     // A phone call pauses the recorder without any event.
-    if (!recorder.isRecording) return interrupt();
+    if (!recorder.isRecording) return reportInterruption();
     const { metering } = recorder.getStatus();
     if (metering !== undefined) events.onLevel(metering);
-  }, METER_EVERY_MS);
+  }, METER_INTERVAL_MS);
 
-  let onClosed: (isWhole: boolean) => void;
+  let onClosed: (isComplete: boolean) => void;
   const closed = new Promise<boolean>((resolve) => (onClosed = resolve));
-  // The recorder's only event is its end, asked for or not.
+  // The recorder's only event is its end, whether or not `stop` caused it.
   const subscription = recorder.addListener('recordingStatusUpdate', ({ hasError, url }) => {
     onClosed(!hasError && !!url);
-    if (isWatching) interrupt();
+    if (isMonitoring) reportInterruption();
   });
 
-  // Nobody can see or end a hold under Control Centre, which the radio does not count as hidden.
-  const leaving = AppState.addEventListener('change', (state) => state === 'active' || interrupt());
+  // Control Centre covers the talk button, although `Lifecycle.isVisible` stays true.
+  const leaving = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' || reportInterruption(),
+  );
 
-  function unwatch() {
-    isWatching = false;
+  function stopMonitoring() {
+    isMonitoring = false;
     leaving.remove();
     clearInterval(poller);
   }
 
-  function interrupt() {
-    unwatch();
+  function reportInterruption() {
+    stopMonitoring();
     events.onInterrupted();
   }
 
   return async () => {
-    unwatch();
+    stopMonitoring();
     try {
       // On Android this resolves even if it failed, and only the event tells.
       await recorder.stop();
       // iOS has closed the file by now, and may send no event after an interruption.
-      if (Platform.OS === 'ios') setTimeout(() => onClosed(true), CLOSE_WITHIN_MS);
+      if (Platform.OS === 'ios') setTimeout(() => onClosed(true), CLOSE_TIMEOUT_MS);
       if (!(await closed)) throw new Error('The recorder could not finish the clip.');
     } finally {
       subscription.remove();

@@ -3,7 +3,7 @@ import { SECOND } from '@farhail/protocol';
 import type { AudioStatus } from 'expo-audio';
 import { isPaused, loadSound, type AudioSession } from './session';
 
-const PROGRESS_EVERY_MS = 100;
+const PROGRESS_INTERVAL_MS = 100;
 const END_MARGIN_SECONDS = 0.05;
 
 /**
@@ -20,18 +20,18 @@ function playFile(
   fromMs: number,
   events: PlayerEvents,
 ): PlaybackHandle {
-  const { player, unload } = loadSound({ uri }, PROGRESS_EVERY_MS, onStatus);
-  let phase: 'loading' | 'starting' | 'sounding' | 'over' = 'loading';
+  const { player, unload } = loadSound({ uri }, PROGRESS_INTERVAL_MS, onStatus);
+  let phase: 'loading' | 'starting' | 'playing' | 'ended' = 'loading';
   let positionMs = fromMs;
 
   function stop() {
-    if (phase !== 'over') unload();
-    phase = 'over';
+    if (phase !== 'ended') unload();
+    phase = 'ended';
     return positionMs;
   }
 
   function end(outcome: Parameters<PlayerEvents['onEnd']>[0]) {
-    if (phase === 'over') return;
+    if (phase === 'ended') return;
     stop();
     events.onEnd(outcome);
   }
@@ -54,10 +54,10 @@ function playFile(
     if (phase === 'loading') {
       if (status.isLoaded) void start();
     } else if (status.playing) {
-      phase = 'sounding';
+      phase = 'playing';
       positionMs = status.currentTime * SECOND;
       events.onProgress(positionMs);
-    } else if (phase === 'sounding' && isPaused(status)) {
+    } else if (phase === 'playing' && isPaused(status)) {
       // iOS reports the halt at the end of a file apart from the end itself.
       end(status.duration - status.currentTime < END_MARGIN_SECONDS ? 'finished' : 'interrupted');
     }

@@ -8,12 +8,12 @@ import { Platform } from 'react-native';
 
 export type AudioSession = ReturnType<typeof createAudioSession>;
 
-/** The phone's one audio mode, which the microphone, clips and standby share. */
+/** The process-wide audio mode, shared by the microphone, the players and the background loop. */
 export function createAudioSession() {
   let allowsRecording = false;
   let wasApplied = false;
 
-  /** Comes before any sound: the default mode stops others' music, and on iOS video changes it. */
+  /** Call before playback: the default mode stops others' music, and on iOS video changes it. */
   async function apply() {
     // On Android every call also turns the speakerphone on, even during a phone call.
     if (wasApplied && Platform.OS === 'android') return;
@@ -43,7 +43,7 @@ export function createAudioSession() {
 
 export type LoadedSound = ReturnType<typeof loadSound>;
 
-/** A native player for one sound. After `unload` it is silent for good and reports nothing. */
+/** Creates a native player for `source`. After `unload` it is unusable and emits no status. */
 export function loadSound(
   source: AudioSource,
   updateInterval: number,

@@ -6,14 +6,14 @@ import type { ViewfinderProps } from './types';
 // A full minute then stays well within the size limit.
 const BITS_PER_SECOND = 4_000_000;
 
-const FILMING = {
+const RECORDING_OPTIONS = {
   maxDuration: VIDEO.maxMs / SECOND,
   maxFileSize: VIDEO.maxBytes - MIB,
   // iOS ignores the bit rate unless a codec is named.
   codec: 'avc1',
 } as const;
 
-function uriOf(capture?: { uri: string }) {
+function getCaptureUri(capture?: { uri: string }) {
   if (!capture) throw new Error('The camera is not open.');
   return capture.uri;
 }
@@ -21,10 +21,10 @@ function uriOf(capture?: { uri: string }) {
 export function Viewfinder({ ref, kind, facing, hasSound, onReady, onFailure }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => uriOf(await camera.current?.takePictureAsync({ quality: 0.9 })),
+    takePhoto: async () => getCaptureUri(await camera.current?.takePictureAsync({ quality: 0.9 })),
     async film(stop) {
       stop.addEventListener('abort', () => camera.current?.stopRecording());
-      return uriOf(await camera.current?.recordAsync(FILMING));
+      return getCaptureUri(await camera.current?.recordAsync(RECORDING_OPTIONS));
     },
   }));
 

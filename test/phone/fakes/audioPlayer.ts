@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { decodeClip } from '../../support/memory/sound';
 import { isIos, natively, os, SharedObject } from './os';
 
-const LOADS_IN_MS = 20;
+const LOAD_DELAY_MS = 20;
 const BUNDLED_SILENCE = { words: null, durationMs: 30_000 };
 
 function decode(source) {
@@ -34,7 +34,7 @@ export class AudioPlayer extends SharedObject {
 
   replace(source) {
     this.isIdle = false;
-    os.time.setTimer(LOADS_IN_MS, () => {
+    os.time.setTimer(LOAD_DELAY_MS, () => {
       this.content = decode(source);
       this.isLoaded = !!this.content;
       // An error comes once, and no end follows it.
@@ -121,7 +121,7 @@ export class AudioPlayer extends SharedObject {
       os.time.setTimer(100, () => os.recorders.forEach((recorder) => recorder.pause()));
   }
 
-  private report(news = {}) {
+  private report(overrides = {}) {
     const playing = this.playing && this.isLoaded;
     this.emit('playbackStatusUpdate', {
       playing,
@@ -132,7 +132,7 @@ export class AudioPlayer extends SharedObject {
       duration: (this.content?.durationMs ?? 0) / 1000,
       didJustFinish: false,
       error: null,
-      ...news,
+      ...overrides,
     });
   }
 }

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { encodeClip } from '../../support/memory/sound';
 import { isIos, natively, os, SharedObject } from './os';
 
-const FLUSH_EVERY_MS = 100;
+const FLUSH_INTERVAL_MS = 100;
 const HEADER_BYTES = 32;
 
 /**
@@ -49,7 +49,7 @@ export class AudioRecorder extends SharedObject {
       throw new Error('start failed');
     }
     this.state = 'recording';
-    this.flushLater();
+    this.scheduleFlush();
   }
 
   pause() {
@@ -83,11 +83,11 @@ export class AudioRecorder extends SharedObject {
     super.release();
   }
 
-  private flushLater() {
-    this.cancelFlush = os.time.setTimer(FLUSH_EVERY_MS, () => {
-      this.recordedMs += FLUSH_EVERY_MS;
+  private scheduleFlush() {
+    this.cancelFlush = os.time.setTimer(FLUSH_INTERVAL_MS, () => {
+      this.recordedMs += FLUSH_INTERVAL_MS;
       new File(this.uri).write(encodeClip(this.words, this.recordedMs).fill(0, 0, HEADER_BYTES));
-      if (this.recordedMs < this.limitSeconds * 1000) this.flushLater();
+      if (this.recordedMs < this.limitSeconds * 1000) this.scheduleFlush();
       else void this.stop();
     });
   }

@@ -6,7 +6,7 @@ export const Accuracy = { High: 4 };
 const ANDROID_DEFAULT_STEP_M = 100;
 const METRES_PER_DEGREE = 111_195;
 
-const switchedOn = () => ({
+const createInitialState = () => ({
   isOn: true,
   granted: false,
   denials: 0,
@@ -16,11 +16,11 @@ const switchedOn = () => ({
   watches: new Set<(location) => void>(),
 });
 
-const receivers = new WeakMap<object, ReturnType<typeof switchedOn>>();
+const receivers = new WeakMap<object, ReturnType<typeof createInitialState>>();
 
 /** The state of the phone's location service, which is new after each reboot. */
 export function gps() {
-  if (!receivers.has(os.events)) receivers.set(os.events, switchedOn());
+  if (!receivers.has(os.events)) receivers.set(os.events, createInitialState());
   return receivers.get(os.events);
 }
 

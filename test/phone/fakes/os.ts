@@ -4,7 +4,7 @@ import { createFakeTime } from '../../support/memory/time';
 
 export const isIos = Platform.OS === 'ios';
 
-const justBooted = () => ({
+const createInitialState = () => ({
   time: createFakeTime(),
   /** What the system tells the libraries. */
   events: createNanoEvents(),
@@ -39,9 +39,9 @@ const justBooted = () => ({
 });
 
 /** The state of the phone beneath the library fakes. */
-export const os = justBooted();
+export const os = createInitialState();
 
-export const reboot = () => Object.assign(os, justBooted());
+export const reboot = () => Object.assign(os, createInitialState());
 
 /** Native work takes a moment, and needs no JavaScript timer. */
 export const natively = (ms = 5) => new Promise<void>((done) => os.time.setTimer(ms, done));

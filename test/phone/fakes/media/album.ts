@@ -14,7 +14,7 @@ export interface Facts {
   fault?: 'unreadable' | 'incompressible';
 }
 
-const unused = () => ({
+const createInitialState = () => ({
   facts: new Map<string, Facts>(),
   /** What the user chooses next in the picker. */
   choice: null as Facts | null,
@@ -26,8 +26,8 @@ const unused = () => ({
 });
 
 /** The state beneath the fakes of the photo and video libraries. */
-export const album = unused();
-export const emptyAlbum = () => void Object.assign(album, unused());
+export const album = createInitialState();
+export const emptyAlbum = () => void Object.assign(album, createInitialState());
 
 export function cached(facts: Facts) {
   const file = new File(Paths.cache, `shot-${album.facts.size}`);
