@@ -1,11 +1,11 @@
 import { systemClock, type Device } from '@farhail/core';
 
-const nothing = () => {};
+const noop = () => {};
 
 /** The parts of a device that are the same in Node and in a browser. */
 export const plainParts: Pick<
   Device,
-  'clock' | 'logger' | 'random' | 'crypto' | 'backgroundAudio'
+  'clock' | 'logger' | 'random' | 'crypto' | 'backgroundAudio' | 'triggerHaptic' | 'keepScreenAwake'
 > = {
   clock: systemClock,
   logger: console,
@@ -15,5 +15,7 @@ export const plainParts: Pick<
     sha256: (bytes) => crypto.subtle.digest('SHA-256', new Uint8Array(bytes)),
   },
   // Neither needs an audio session to stay awake.
-  backgroundAudio: { start: nothing, stop: nothing, setLockScreenMetadata: nothing },
+  backgroundAudio: { start: noop, stop: noop, setLockScreenMetadata: noop },
+  triggerHaptic: async () => {},
+  keepScreenAwake: () => noop,
 };

@@ -11,19 +11,18 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 const button = (name) => screen.getByRole('button', { name });
 const tap = (name) => fireEventAsync.press(button(name));
 const field = () => screen.getByLabelText('Message');
+const emitGestureEvent = (name, ...args) =>
+  act(async () => getByGestureTestId('talk').handlers[name](...args));
 const finger = {
-  down: () => act(async () => getByGestureTestId('talk').handlers.onBegin({})),
-  slideTo: (x, y) =>
-    act(async () =>
-      getByGestureTestId('talk').handlers.onTouchesMove({ changedTouches: [{ x, y }] }),
-    ),
-  up: () => act(async () => getByGestureTestId('talk').handlers.onFinalize({}, true)),
+  down: () => emitGestureEvent('onBegin', {}),
+  slideTo: (x, y) => emitGestureEvent('onTouchesMove', { allTouches: [{ x, y }] }),
+  up: () => emitGestureEvent('onFinalize', {}, true),
 };
 
 /** The whole app on Ana's phone, tuned to North. Ben listens on his. */
 async function openApp() {
   const crew = await createGroupFixture();
-  const system = { buzz: jest.fn(), openSettings: jest.fn() };
+  const system = { triggerHaptic: jest.fn(), openSettings: jest.fn() };
   const onRender = jest.fn();
   await renderAsync(
     <Profiler id="app" onRender={onRender}>
@@ -35,16 +34,16 @@ async function openApp() {
   return { ...crew, advanceTime, system, onRender };
 }
 
-test('the buzz and "Release to send" wait until a slow microphone is capturing', async () => {
-  const { ana, advanceTime, system } = await openApp();
+test('the haptic and "Release to send" wait until a slow microphone is capturing', async () => {
+  const { ana, advanceTime } = await openApp();
   ana.microphone.startsInMs = 700;
   await finger.down();
   await advanceTime(600);
-  expect(system.buzz).not.toHaveBeenCalled();
+  expect(ana.haptics).toEqual([]);
   expect(screen.queryByText('Release to send')).toBeNull();
 
   await advanceTime(200);
-  expect(system.buzz).toHaveBeenCalledTimes(1);
+  expect(ana.haptics).toEqual(['recordingStarted']);
   expect(screen.getByText('Release to send')).toBeOnTheScreen();
   await advanceTime(1000);
   await finger.up();
@@ -92,14 +91,13 @@ test('a finger that drifts 60 past the edge still sends, and one that lifts on C
   expect(server.messagesIn(north)).toHaveLength(1);
 });
 
-test('the click that a browser adds to a lifted Space key does not open the microphone again', async () => {
+test('entering the cancel zone gives one haptic, however far the finger moves in it', async () => {
   const { ana, advanceTime } = await openApp();
   await finger.down();
   await advanceTime(1000);
-  await finger.up();
-  await fireEventAsync.press(button('Hold to talk'), { nativeEvent: { detail: 0 } });
-  await advanceTime(500);
-  expect(ana.microphone.isOn).toBe(false);
+  await finger.slideTo(70, -108);
+  await finger.slideTo(70, -152);
+  expect(ana.haptics).toEqual(['recordingStarted', 'cancelZoneEntered']);
 });
 
 test('a screen reader starts and sends with one activation each, and says nothing in between', async () => {

@@ -1,3 +1,4 @@
+import './app.css';
 import { createClient, createServerTransport, type Device } from '@farhail/core';
 import type { Services } from '@farhail/mobile/services/types';
 import { createStore } from 'zustand/vanilla';
@@ -5,6 +6,7 @@ import { plainParts } from '../plainParts';
 import { browserMicrophone } from './audio/microphone';
 import { browserPlayer } from './audio/player';
 import { createSpeaker } from './audio/speaker';
+import { createBrowserHostProps, suppressClickAfterMapDrag } from './input';
 import { browserLifecycle } from './lifecycle';
 import { createLocalPush } from './localPush';
 import { browserLocator } from './locator';
@@ -42,15 +44,17 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
   const services: Services = {
     client: createClient(device, createServerTransport(serverUrl)),
     media: browserMedia(device.microphone),
+    hostProps: createBrowserHostProps(),
     system: {
       openSettings: () => screen.setState({ showsSettings: true }),
-      // A computer has nothing to buzz with.
-      buzz() {},
+      triggerHaptic: device.triggerHaptic,
+      keepScreenAwake: device.keepScreenAwake,
       copyText: (text) => navigator.clipboard.writeText(text),
       shareText: async (text) => shareSheet.setState({ text }),
     },
   };
 
+  suppressClickAfterMapDrag();
   speaker.state.subscribe((now, before) => {
     const state = services.client.state.getState();
     if (before.isBlocked && !now.isBlocked && state.phase === 'signedIn')

@@ -9,9 +9,9 @@ import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
 import { useGoTo } from './useGoTo';
 
-const BUZZ_EVERY_MS = SECOND;
+const HAPTIC_INTERVAL_MS = SECOND;
 
-/** Mounted once. It buzzes while a call rings, and opens Talk when one is answered. */
+/** Mounted once. It vibrates while a call rings, and opens Talk when one is answered. */
 export function useCalls() {
   const { calls, pushToTalk, conversationStore, userId } = useClientSession();
   const { system } = useServices();
@@ -25,8 +25,9 @@ export function useCalls() {
   useEffect(() => {
     if (!ringing) return;
     Keyboard.dismiss();
-    system.buzz();
-    const timer = setInterval(system.buzz, BUZZ_EVERY_MS);
+    const triggerHaptic = () => void system.triggerHaptic('incomingCall');
+    triggerHaptic();
+    const timer = setInterval(triggerHaptic, HAPTIC_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [ringing, system]);
 

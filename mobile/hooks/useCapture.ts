@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import type { Lens, Shot, ShotKind } from '../services/media/types';
+import { useKeepScreenAwake } from './useKeepScreenAwake';
 
 const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
 const NOT_CAPTURED = 'The camera didn’t capture that. Try again.';
@@ -31,6 +32,7 @@ export function useCapture(onShot: (shot: Shot) => unknown) {
   const [failure, setFailure] = useState<string | null>(null);
   const { kind } = mode;
   useQuietSet(kind === 'video');
+  useKeepScreenAwake(phase === 'capturing');
 
   async function capture(camera: Lens) {
     shutter.current = new AbortController();

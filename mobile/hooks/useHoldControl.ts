@@ -2,28 +2,16 @@ import type { ClientSession } from '@farhail/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { PressableProps } from 'react-native';
-import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { Gesture, type TouchData } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
 
-/** A rectangle, measured from the button's top left corner. */
-export interface Area {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
+type PushToTalk = ClientSession['pushToTalk'];
 
-const ANY_DRIFT = 10_000;
-const AIM_SLACK = 12;
-
-const isOn = ({ left, top, width, height }: Area, { x, y }: { x: number; y: number }) =>
-  Math.abs(x - left - width / 2) <= width / 2 + AIM_SLACK &&
-  Math.abs(y - top - height / 2) <= height / 2 + AIM_SLACK;
-
-/** The very first press only opens the system's prompt, and the talker must learn that nobody heard it. */
-function press(pushToTalk: ClientSession['pushToTalk'], conversationId: string) {
+/** The first press only opens the permission prompt, so a toast says that nothing was recorded. */
+function startPress(pushToTalk: PushToTalk, conversationId: string) {
   if (pushToTalk.access.getState().permission === 'undetermined') {
     const unsubscribe = pushToTalk.access.subscribe(({ permission }) => {
       unsubscribe();
@@ -33,81 +21,78 @@ function press(pushToTalk: ClientSession['pushToTalk'], conversationId: string) 
   pushToTalk.press(conversationId);
 }
 
-function createControl(
-  pushToTalk: ClientSession['pushToTalk'],
-  conversationId: string,
-  cancelArea: Area,
-) {
-  // An object, because the worklets compiler gives gesture callbacks copies of plain variables.
-  const finger = { isDown: false };
-  const follow = ({ changedTouches }: GestureTouchEvent) =>
-    pushToTalk.cancelTargetState.setState({
-      isOnCancel: changedTouches.some((touch) => isOn(cancelArea, touch)),
-    });
+/**
+ * A hold lasts from the first pointer down to the last pointer up. The gesture is manual, because
+ * `Gesture.LongPress` fails on a second pointer. Its state can be set only from a worklet.
+ */
+function createHoldGesture(pushToTalk: PushToTalk, conversationId: string, cancelZoneY: number) {
+  const isInCancelZone = ({ y }: TouchData) => y <= cancelZoneY;
 
-  // In a browser the gesture also follows a held Space or Enter.
-  const gesture = Gesture.LongPress()
+  const handleBegin = () => startPress(pushToTalk, conversationId);
+  const handleMove = (touches: TouchData[]) =>
+    pushToTalk.cancelTargetState.setState({ isOnCancel: touches.some(isInCancelZone) });
+  const handlePointerUp = (liftedTouches: TouchData[], remainingCount: number) => {
+    if (liftedTouches.some(isInCancelZone)) pushToTalk.cancel();
+    else if (remainingCount === 0) handleMove(liftedTouches);
+  };
+  const handleFinalize = (wasReleased: boolean) => {
+    if (wasReleased) pushToTalk.release();
+    else void pushToTalk.interruptRecording();
+  };
+
+  return Gesture.Manual()
     .withTestId('talk')
-    .minDuration(0)
-    .maxDistance(ANY_DRIFT)
-    .shouldCancelWhenOutside(false)
-    .runOnJS(true)
-    .onBegin(() => {
-      finger.isDown = true;
-      press(pushToTalk, conversationId);
+    .onBegin(() => scheduleOnRN(handleBegin))
+    .onTouchesDown((_event, stateManager) => stateManager.activate())
+    .onTouchesMove(({ allTouches }) => scheduleOnRN(handleMove, allTouches))
+    .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
+      scheduleOnRN(handlePointerUp, changedTouches, numberOfTouches);
+      if (numberOfTouches === 0) stateManager.end();
     })
-    .onTouchesMove(follow)
-    .onTouchesUp(follow)
-    .onFinalize((_event, wasLifted) => {
-      if (wasLifted) pushToTalk.release();
-      else void pushToTalk.interruptRecording();
-      // A lifted Space key is followed at once by a click, which must start nothing.
-      setTimeout(() => (finger.isDown = false));
-    });
+    .onTouchesCancelled((_event, stateManager) => stateManager.fail())
+    .onFinalize((_event, wasReleased) => scheduleOnRN(handleFinalize, wasReleased));
+}
 
-  function toggle() {
-    if (pushToTalk.state.getState().phase === 'idle') press(pushToTalk, conversationId);
+/**
+ * Connects a talk button to `pushToTalk`, for touch and for screen readers. A pointer at or above
+ * `cancelZoneY`, measured from the button's top edge, cancels the clip when it lifts.
+ */
+export function useHoldControl(conversationId: string, cancelZoneY: number) {
+  const { pushToTalk } = useClientSession();
+  const { hostProps } = useServices();
+
+  useFocusEffect(
+    useCallback(
+      // A covered or unmounted button receives no pointer-up event.
+      () => () => {
+        if (pushToTalk.state.getState().phase !== 'idle') void pushToTalk.interruptRecording();
+      },
+      [pushToTalk],
+    ),
+  );
+
+  const gesture = useMemo(
+    () => createHoldGesture(pushToTalk, conversationId, cancelZoneY),
+    [pushToTalk, conversationId, cancelZoneY],
+  );
+
+  function toggleRecording() {
+    if (pushToTalk.state.getState().phase === 'idle') startPress(pushToTalk, conversationId);
     else pushToTalk.release();
   }
 
-  // VoiceOver sends a tap, TalkBack an action, and a browser's screen reader a click of no pointer.
-  const screenReader: PressableProps = {
+  // VoiceOver sends a tap, and TalkBack an action.
+  const buttonProps: PressableProps = {
     accessibilityHint: 'Activate to start, talk after the buzz, and activate again to send.',
     accessibilityActions: [
       { name: 'activate', label: 'Start or send a clip' },
       { name: 'cancel', label: 'Cancel the clip' },
     ],
-    onAccessibilityTap: toggle,
+    onAccessibilityTap: toggleRecording,
     onAccessibilityAction: ({ nativeEvent }) =>
-      nativeEvent.actionName === 'activate' ? toggle() : pushToTalk.cancel(),
-    onPress({ nativeEvent }) {
-      if (!finger.isDown && 'detail' in nativeEvent && nativeEvent.detail === 0) toggle();
-    },
+      nativeEvent.actionName === 'activate' ? toggleRecording() : pushToTalk.cancel(),
+    ...hostProps?.getTalkButtonProps(toggleRecording),
   };
 
-  return { gesture, screenReader };
-}
-
-/** Ties a talk button to the radio's hold, for fingers, keys and screen readers. */
-export function useHoldControl(conversationId: string, cancelArea: Area) {
-  const { pushToTalk } = useClientSession();
-  const { system } = useServices();
-
-  useFocusEffect(
-    useCallback(() => {
-      const unsubscribe = pushToTalk.state.subscribe(({ phase }) => {
-        if (phase === 'recording') system.buzz();
-      });
-      // A button that is covered or gone will never see the finger lift.
-      return () => {
-        unsubscribe();
-        if (pushToTalk.state.getState().phase !== 'idle') void pushToTalk.interruptRecording();
-      };
-    }, [pushToTalk, system]),
-  );
-
-  return useMemo(
-    () => createControl(pushToTalk, conversationId, cancelArea),
-    [pushToTalk, conversationId, cancelArea],
-  );
+  return { gesture, buttonProps };
 }

@@ -4,24 +4,29 @@ import { createMicrophone } from './audio/microphone';
 import { createPlayer } from './audio/player';
 import { createAudioSession } from './audio/session';
 import { createBackgroundAudio } from './audio/backgroundAudio';
+import { createRingtone } from './audio/ringtone';
 import { crypto } from './crypto';
 import { createFileStore } from './files';
+import { createHapticTrigger } from './haptics';
+import { clearImageCacheOnSignOut } from './imageCache';
+import { createKeepScreenAwake } from './keepAwake';
 import { secrets, storage } from './keyValue';
 import { lifecycle } from './lifecycle';
 import { locator } from './location';
 import { createMediaTools } from './media';
 import { createPushGateway } from './push';
 import { streetMapFor } from './streetMap';
-import { system } from './system';
+import { createSystemTools } from './system';
 import type { Services } from './types';
 import { upload } from './upload';
 
 /** Creates the native adapters. None plays audio or requests a permission until it is used. */
 export function phoneDevice(): Device {
+  const logger = console;
   const audioSession = createAudioSession();
   return {
     clock: systemClock,
-    logger: console,
+    logger,
     random: Math.random,
     crypto,
     lifecycle,
@@ -30,20 +35,24 @@ export function phoneDevice(): Device {
     documents: createFileStore(Paths.document),
     cache: createFileStore(Paths.cache),
     upload,
-    microphone: createMicrophone(audioSession),
-    player: createPlayer(audioSession),
-    backgroundAudio: createBackgroundAudio(audioSession),
-    push: createPushGateway(),
+    microphone: createMicrophone(audioSession, logger),
+    player: createPlayer(audioSession, logger),
+    backgroundAudio: createBackgroundAudio(audioSession, logger),
+    push: createPushGateway(createRingtone(audioSession), logger),
     locator,
+    triggerHaptic: createHapticTrigger(logger),
+    keepScreenAwake: createKeepScreenAwake(logger),
   };
 }
 
 /** The entry point starts the client. */
 export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
+  const client = createClient(device, createServerTransport(serverUrl));
+  clearImageCacheOnSignOut(client, device.logger);
   return {
-    client: createClient(device, createServerTransport(serverUrl)),
+    client,
     StreetMap: streetMapFor(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     media: createMediaTools(device.microphone),
-    system,
+    system: createSystemTools(device),
   };
 }

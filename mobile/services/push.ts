@@ -1,7 +1,8 @@
-import type { PushGateway } from '@farhail/core';
+import type { Logger, PushGateway } from '@farhail/core';
 import { PUSH_TEXT, PushAlert } from '@farhail/protocol';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
+import type { Ringtone } from './audio/ringtone';
 
 /** An alert's kind is also the id of its Android channel. The tones are bundled by app.json. */
 const CHANNELS = {
@@ -23,7 +24,13 @@ async function createChannels() {
   }
 }
 
-async function showAlert(alert: PushAlert) {
+async function showAlert(alert: PushAlert, ringtone: Ringtone) {
+  const { granted } = await Notifications.getPermissionsAsync();
+  if (!granted) {
+    // The system would drop the notification, and its tone with it.
+    if (alert.kind === 'call') await ringtone.play();
+    return;
+  }
   await createChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: alert.kind,
@@ -32,7 +39,8 @@ async function showAlert(alert: PushAlert) {
   });
 }
 
-async function dismissAlerts(kind: PushAlert['kind']) {
+async function dismissAlerts(kind: PushAlert['kind'], ringtone: Ringtone) {
+  if (kind === 'call') ringtone.stop();
   for (const shown of await Notifications.getPresentedNotificationsAsync()) {
     if (parseAlert(shown)?.kind === kind)
       await Notifications.dismissNotificationAsync(shown.request.identifier);
@@ -50,16 +58,18 @@ async function handleNotification(notification: Notifications.Notification) {
   };
 }
 
-export function createPushGateway(): PushGateway {
+export function createPushGateway(ringtone: Ringtone, logger: Logger): PushGateway {
   Notifications.setNotificationHandler({ handleNotification });
   let changeQueue = Promise.resolve();
-  // A dismissal must not overtake what it dismisses. Without permission both may fail.
+  // A dismissal must not overtake what it dismisses.
   const enqueueChange = (change: () => Promise<void>) =>
-    void (changeQueue = changeQueue.then(change).catch(() => {}));
+    void (changeQueue = changeQueue
+      .then(change)
+      .catch((error: unknown) => logger.warn('Showing or dismissing an alert failed', { error })));
 
   return {
-    show: (alert) => enqueueChange(() => showAlert(alert)),
-    dismiss: (kind) => enqueueChange(() => dismissAlerts(kind)),
+    show: (alert) => enqueueChange(() => showAlert(alert, ringtone)),
+    dismiss: (kind) => enqueueChange(() => dismissAlerts(kind, ringtone)),
 
     async register() {
       await createChannels();
@@ -68,7 +78,10 @@ export function createPushGateway(): PushGateway {
       });
       if (!granted) return null;
       // This rejects in a build with no push vendor.
-      const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
+      const token = await Notifications.getDevicePushTokenAsync().catch((error: unknown) => {
+        logger.info('No push token is available', { error });
+        return null;
+      });
       return token && String(token.data);
     },
 

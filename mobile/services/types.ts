@@ -1,16 +1,21 @@
-import type { Client } from '@farhail/core';
+import type { Client, Device } from '@farhail/core';
 import type { MediaTools } from './media/types';
 import type { ComponentType } from 'react';
+import type { PressableProps, ViewProps } from 'react-native';
 import type { StreetMapProps } from '../components/map/canvas';
 
-export interface SystemTools {
+export interface SystemTools extends Pick<Device, 'triggerHaptic' | 'keepScreenAwake'> {
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSettings(): void;
-  /** The buzz that tells the talker to go ahead. */
-  buzz(): void;
   copyText(text: string): Promise<void>;
   /** Opens the system share sheet with `text`. Also resolves if the user dismisses the sheet. */
   shareText(text: string): Promise<void>;
+}
+
+/** Extra props, for a host whose input devices differ from a phone's. */
+export interface HostProps {
+  getTalkButtonProps(toggleRecording: () => void): PressableProps;
+  timeline: Omit<ViewProps, 'style'>;
 }
 
 /** All that the screens need from outside. The entry point builds it and hands it to `App`. */
@@ -21,4 +26,5 @@ export interface Services {
   /** Without one, pins show on the plain map. */
   StreetMap?: ComponentType<StreetMapProps>;
   media: MediaTools;
+  hostProps?: HostProps;
 }

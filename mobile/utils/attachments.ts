@@ -49,7 +49,11 @@ async function developVideo(darkroom: Darkroom, original: string, job: Job): Pro
 
   const uri = await darkroom.compress(original, job).catch(refuseWith(NOT_COMPRESSED));
   // Taken from the result, since a frame of the original may be many times larger.
-  const poster = await darkroom.posterOf(uri).catch(refuseWith(NOT_COMPRESSED));
+  const poster = await darkroom.posterOf(uri).catch((error: unknown) => {
+    // After a muxing error Android's compressor reports success, with an unreadable file.
+    darkroom.discard(uri);
+    throw Object.assign(new ApiError('bad_media', NOT_COMPRESSED), { cause: error });
+  });
   return {
     ...poster,
     kind: 'video',

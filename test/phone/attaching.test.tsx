@@ -38,10 +38,9 @@ async function inChat() {
   await handset.awaitWithFakeTime(client.start());
   await handset.awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
 
-  const system = { openSettings: jest.fn(), buzz() {} };
-  await renderAsync(
-    <App services={{ ...phoneServices('https://127.0.0.1', device), client, system }} />,
-  );
+  const services = phoneServices('https://127.0.0.1', device);
+  const system = { ...services.system, openSettings: jest.fn() };
+  await renderAsync(<App services={{ ...services, client, system }} />);
   await tap('Open chat');
   return {
     system,
@@ -207,3 +206,61 @@ test('the attach menu sends the phone’s position once, and closes', async () =
   expect(sent()).toMatchObject([{ kind: 'location', lat: expect.any(Number) }]);
   expect(button('Use the camera')).toBeNull();
 });
+
+test('the screen stays awake while a video is recorded', async () => {
+  await inChat();
+  await setCameraToFilm();
+  await tap('Start filming');
+  expect(os.keepAwakeTags.size).toBe(1);
+  await tap('Close the camera');
+  expect(os.keepAwakeTags.size).toBe(0);
+});
+
+test('the screen stays awake while a video is converted', async () => {
+  await inChat();
+  album.choice = { type: 'video', width: 1920, height: 1080, seconds: 5 };
+  await tap('Attach');
+  await fireEventAsync.press(button('Choose a photo or video'));
+  await advanceTime(100);
+  expect(os.keepAwakeTags.size).toBe(1);
+  await advanceTime();
+  expect(os.keepAwakeTags.size).toBe(0);
+});
+
+if (isIos) {
+  test('a video keeps its sound when the background loop restarts during the recording', async () => {
+    await inChat();
+    await setCameraToFilm();
+    await tap('Start filming');
+    handset.playingNow()[0].pause();
+    await advanceTime();
+    await tap('Stop filming');
+    const [recordedVideo] = album.facts.values();
+    expect(recordedVideo.hasSound).toBe(true);
+  });
+} else {
+  test('after a dismissed camera prompt, the settings link prompts again', async () => {
+    const { system } = await inChat();
+    os.dismissesPrompts = true;
+    await tap('Attach');
+    await tap('Use the camera');
+
+    os.dismissesPrompts = false;
+    await tap('Open settings');
+    expect(system.openSettings).not.toHaveBeenCalled();
+    expect(button('Use the camera')).toBeOnTheScreen();
+  });
+
+  test('after a dismissed microphone prompt, the settings link prompts again', async () => {
+    os.microphone.granted = false;
+    const { system, session, group } = await inChat();
+    os.dismissesPrompts = true;
+    await act(async () => session.pushToTalk.press(group));
+    await advanceTime();
+
+    os.dismissesPrompts = false;
+    await tap('Open settings');
+    expect(system.openSettings).not.toHaveBeenCalled();
+    expect(button('Hold to talk')).toBeEnabled();
+  });
+}

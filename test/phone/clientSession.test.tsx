@@ -201,6 +201,51 @@ test('signing out ends standby and takes the token off the phone', async () => {
   expect([os.players.size, os.mediaService, os.keychain.size]).toEqual([0, null, 0]);
 });
 
+/** Signs in and holds the talk button for two seconds. */
+async function startHold() {
+  const app = await signedIn();
+  const { pushToTalk } = app.session();
+  pushToTalk.press(app.group);
+  await advanceTime(2 * SECOND);
+  return pushToTalk;
+}
+
+test('a released hold gives one haptic, at its start', async () => {
+  const pushToTalk = await startHold();
+  expect(os.haptics).toEqual(['heavy']);
+  pushToTalk.release();
+  await advanceTime();
+  expect(os.haptics).toEqual(['heavy']);
+});
+
+test('a hold that reaches the time limit ends with a warning haptic', async () => {
+  await startHold();
+  await advanceTime(CLIP.maxMs);
+  expect(os.haptics).toEqual(['heavy', 'warning']);
+});
+
+test('a hold whose recorder is interrupted ends with a warning haptic', async () => {
+  await startHold();
+  takeCall();
+  await advanceTime(SECOND);
+  expect(os.haptics).toEqual(['heavy', 'warning']);
+});
+
+test('a cancelled hold ends with a haptic', async () => {
+  const pushToTalk = await startHold();
+  pushToTalk.cancel();
+  await advanceTime();
+  expect(os.haptics).toEqual(['heavy', 'medium']);
+});
+
+test('the screen stays awake for the duration of a hold', async () => {
+  const pushToTalk = await startHold();
+  expect(os.keepAwakeTags.size).toBe(1);
+  pushToTalk.release();
+  await advanceTime();
+  expect(os.keepAwakeTags.size).toBe(0);
+});
+
 if (isIos) {
   test.each([true, false])(
     'a clip cut by a phone call is heard once afterwards (the system resumes sound: %s)',
@@ -278,6 +323,34 @@ if (isIos) {
     await advanceTime(2 * SECOND);
     expect(heard()).toEqual(['one']);
     expect(playingNow()).toHaveLength(1);
+  });
+
+  test('a headset Pause that reaches a clip’s player pauses listening until Play', async () => {
+    const { benSays } = await signedIn();
+    lock();
+    benSays('one', 3 * SECOND);
+    await advanceTime(SECOND);
+    playingNow()
+      .find(({ content }) => content.words === 'one')
+      .mediaSession.pause();
+    await advanceTime(10 * SECOND);
+    expect(heard()).toEqual([]);
+    expect(playingNow()).toEqual([]);
+
+    os.mediaService.player.mediaSession.play();
+    await advanceTime(4 * SECOND);
+    expect(heard()).toEqual(['one']);
+  });
+
+  test('a headset Pause pauses listening when auto-play when locked is off', async () => {
+    const { session, benSays } = await signedIn();
+    session().settings.change({ autoPlayLocked: false });
+    benSays('one', 3 * SECOND);
+    await advanceTime(SECOND);
+    playingNow()[0].mediaSession.pause();
+    await advanceTime(10 * SECOND);
+    expect(heard()).toEqual([]);
+    expect(session().playback.state.getState().paused).toBe(true);
   });
 
   test('opening the app brings standby back after a car or the media panel stopped it', async () => {

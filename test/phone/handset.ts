@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { scheduleNotificationAsync } from './fakes/notifications';
 import { isIos, listen, os, reboot } from './fakes/os';
 import { installTimers } from './fakes/timers';
@@ -9,6 +9,8 @@ export { isIos, os };
 
 // Importing this file gives each test a new phone: unlocked, empty and on a fake clock.
 let timers: ReturnType<typeof installTimers>;
+
+if (!isIos) Object.defineProperty(Platform, 'Version', { get: () => os.androidApiLevel });
 
 beforeEach(async () => {
   reboot();
@@ -43,10 +45,19 @@ export function moveAppTo(state: 'active' | 'inactive' | 'background') {
   os.events.emit('change', state);
 }
 
+/** expo-audio's handler for entering the background, which catches no exception. */
+function pauseRecorders() {
+  try {
+    for (const recorder of os.recorders) if (recorder.isRecording) recorder.pause();
+  } catch (error) {
+    os.crashes.push(error.message);
+  }
+}
+
 /** Android freezes JavaScript timers. iOS keeps them running for as long as the app runs. */
 export function lock({ freezeTimers = !isIos } = {}) {
   os.isLocked = true;
-  os.recorders.forEach((recorder) => recorder.pause());
+  pauseRecorders();
   const mayPlay = os.audioModes.at(-1)?.shouldPlayInBackground && (isIos || os.mediaService);
   if (!mayPlay) playingNow().forEach((player) => player.pause());
   if (freezeTimers) timers.freeze();

@@ -13,7 +13,7 @@ import {
 } from './handset';
 
 async function openMicrophone(device = phoneDevice()) {
-  const events = { onLevel: jest.fn(), onInterrupted: jest.fn() };
+  const events = { onReady: jest.fn(), onLevel: jest.fn(), onInterrupted: jest.fn() };
   return { ...events, recording: await awaitWithFakeTime(device.microphone.open(events)) };
 }
 
@@ -62,7 +62,7 @@ test('the growing file can be read in chunks during the hold', async () => {
   expect(second).toEqual(whole.slice(first.length));
 });
 
-test('a recorder that does not start gives no go-ahead, and the next hold works', async () => {
+test('a recorder that does not start rejects, and the next hold works', async () => {
   const device = phoneDevice();
   os.microphone.fault = 'start';
   await expect(openMicrophone(device)).rejects.toThrow('start');
@@ -128,7 +128,28 @@ if (isIos) {
     expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');
     expectRecorderReleased();
   });
+
+  test('the audio mode allows recording during a hold, although the library does not check it', async () => {
+    await openMicrophone();
+    expect(os.audioModes.at(-1).allowsRecording).toBe(true);
+  });
 } else {
+  test('locking while the recorder stops does not crash the app', async () => {
+    const { recording } = await openMicrophone();
+    const finishing = recording.finish();
+    lock();
+    expect(os.crashes).toEqual([]);
+    expect(decodeClip(await awaitWithFakeTime(finishing)).words).toBe('hello');
+  });
+
+  test('Android 9 finishes a clip, although stopping a paused recorder would hang', async () => {
+    os.androidApiLevel = 28;
+    const { recording } = await openMicrophone();
+    void recording.finish();
+    await advanceTime();
+    expectRecorderReleased();
+  });
+
   test('talking does not set the audio mode again, which would put a call on the loudspeaker', async () => {
     const device = phoneDevice();
     await awaitWithFakeTime((await openMicrophone(device)).recording.finish());

@@ -1,5 +1,6 @@
 import { phoneDevice } from '../../mobile/services';
 import { encodeClip } from '../support/memory/sound';
+import { LOAD_DELAY_MS } from './fakes/audioPlayer';
 import { heard, isIos, os, advanceTime, playingNow, takeCall } from './handset';
 
 let device;
@@ -65,15 +66,57 @@ test('a corrupt file fails, although its player never signals an end', async () 
   expect(os.players.size).toBe(0);
 });
 
-test('a pause that nobody asked for is an interruption, not the end of the clip', async () => {
-  const { onEnd } = await play('one');
+async function prepare(words, bytes = encodeClip(words, 2000)) {
+  await device.cache.write(`${words}.m4a`, bytes);
+  device.player.prepare(device.cache.uri(`${words}.m4a`));
   await advanceTime();
-  playingNow()[0].pause();
+}
+
+test('a prepared clip starts without the load delay', async () => {
+  await prepare('one');
+  expect(os.sounds).toEqual([]);
+  await play('one');
+  await advanceTime(LOAD_DELAY_MS / 2);
+  expect(os.sounds).toMatchObject([{ words: 'one', fromMs: 0 }]);
+});
+
+test('a prepared clip stays loaded while another clip plays', async () => {
+  await prepare('next');
+  await play('replay');
+  await advanceTime(3000);
+  expect(heard()).toEqual(['replay']);
+  expect([...os.players]).toMatchObject([{ content: { words: 'next' } }]);
+});
+
+test('preparing another clip releases the previous one', async () => {
+  await prepare('one');
+  await prepare('two');
+  expect([...os.players]).toMatchObject([{ content: { words: 'two' } }]);
+});
+
+test('preparing null releases the prepared clip', async () => {
+  await prepare('one');
+  device.player.prepare(null);
+  expect(os.players.size).toBe(0);
+});
+
+test('a corrupt file fails although its only error event came while it was prepared', async () => {
+  const bytes = new Uint8Array(10);
+  await prepare('one', bytes);
+  const { onEnd } = await play('one', { bytes });
   await advanceTime();
-  expect(onEnd.mock.calls).toEqual([['interrupted']]);
+  expect(onEnd.mock.calls).toEqual([['failed']]);
 });
 
 if (isIos) {
+  test('a pause by the system is an interruption, not the end of the clip', async () => {
+    const { onEnd } = await play('one');
+    await advanceTime();
+    playingNow()[0].pause();
+    await advanceTime();
+    expect(onEnd.mock.calls).toEqual([['interrupted']]);
+  });
+
   test('a clip refused during a phone call is not blamed for it', async () => {
     takeCall();
     const { onEnd } = await play('one');
@@ -88,6 +131,14 @@ if (isIos) {
     const hangUp = takeCall();
     await advanceTime();
     hangUp({ resumes: true });
+    await advanceTime(3000);
+    expect(heard()).toEqual([]);
+  });
+} else {
+  test('a headset Play does not play a prepared clip outside the queue', async () => {
+    await prepare('one');
+    const [preparedPlayer] = os.players;
+    preparedPlayer.mediaSession.play();
     await advanceTime(3000);
     expect(heard()).toEqual([]);
   });

@@ -6,6 +6,7 @@ import {
   moveAppTo,
   os,
   advanceTime,
+  playingNow,
   receivePush,
   tapNotification,
 } from './handset';
@@ -80,4 +81,23 @@ test('the tap that started the app reaches each listener once, and not the next 
 
   expect([first.mock.calls, second.mock.calls]).toEqual([[[call]], [[call]]]);
   expect(nextAccount).not.toHaveBeenCalled();
+});
+
+test('with notifications denied, a call rings through a player until it is dismissed', async () => {
+  const { push } = phoneDevice();
+  os.allowsPrompts = false;
+  push.show(call);
+  await advanceTime();
+  expect(playingNow()).toHaveLength(1);
+
+  push.dismiss('call');
+  await advanceTime();
+  expect(os.players.size).toBe(0);
+});
+
+test('with notifications allowed, a call rings only through its notification', async () => {
+  phoneDevice().push.show(call);
+  await advanceTime();
+  expect(os.tones).toEqual(['call.wav']);
+  expect(os.players.size).toBe(0);
 });

@@ -65,6 +65,11 @@ test('a video that will not compress is refused, since the original holds its lo
   await expect(awaitWithFakeTime(video)).rejects.toThrow('couldn’t be converted');
 });
 
+test('a failed conversion leaves no file behind', async () => {
+  await expect(awaitWithFakeTime(picked({ ...VIDEO, fault: 'incompressible' }))).rejects.toThrow();
+  expect(filesIn(Paths.cache)).toEqual([]);
+});
+
 test('cancelling stops the compressor, or keeps it from starting', async () => {
   const cancel = new AbortController();
   const underway = picked(VIDEO, { signal: cancel.signal });

@@ -1,3 +1,5 @@
+import type { Disposer } from './system';
+
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
 export interface Microphone {
@@ -12,6 +14,8 @@ export interface Microphone {
 }
 
 export interface RecordingEvents {
+  /** The recorder is prepared. Capture starts when the result resolves. */
+  onReady(): Promise<void>;
   /** Loudness in dBFS, at a steady rate of 20 or more readings a second. */
   onLevel(decibels: number): void;
   /** The system ended or paused the recording. `finish` is still called. */
@@ -28,8 +32,10 @@ export interface Recording {
 export interface Player {
   /** Plays one local file. Never called while another is playing. */
   play(uri: string, fromMs: number, events: PlayerEvents): PlaybackHandle;
-  /** Names the file likely to be played next, for a player that gains from decoding ahead. */
-  prepare?(uri: string): void;
+  /** Preloads the file likely to be played next, replacing the previous one. Null only releases. */
+  prepare?(uri: string | null): void;
+  /** A headset or a car paused the playing clip. `handler` is called before `onEnd`. */
+  onRemotePause?(handler: () => void): Disposer;
 }
 
 /** None of these is called from inside `play`, or after `onEnd` or `stop`. */

@@ -2,7 +2,7 @@ import type { Microphone, Player, BackgroundAudio } from './audio';
 import type { LocationProvider } from './location';
 import type { Logger } from './logger';
 import type { FileStore, KeyValueStore, Uploader } from './storage';
-import type { Clock, Cryptography, Lifecycle, PushGateway } from './system';
+import type { Clock, Cryptography, Disposer, HapticKind, Lifecycle, PushGateway } from './system';
 
 export * from './audio';
 export * from './location';
@@ -31,4 +31,8 @@ export interface Device {
   backgroundAudio: BackgroundAudio;
   push: PushGateway;
   locator: LocationProvider;
+  /** Resolves once the haptic has started, and never rejects. iOS mutes haptics while recording. */
+  triggerHaptic: (kind: HapticKind) => Promise<void>;
+  /** Disables auto-lock until every caller has called its disposer. */
+  keepScreenAwake: () => Disposer;
 }

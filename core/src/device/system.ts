@@ -30,6 +30,14 @@ export interface Lifecycle {
   onNetworkChange(handler: () => void): Disposer;
 }
 
+export type HapticKind =
+  | 'recordingStarted'
+  | 'recordingInterrupted'
+  | 'recordingCancelled'
+  | 'cancelZoneEntered'
+  | 'longPress'
+  | 'incomingCall';
+
 export interface PushGateway {
   /** Asks for permission, and gives this phone's push token if it can have one. */
   register(): Promise<string | null>;

@@ -86,13 +86,14 @@ export function manageBackgroundPlayback({
       else if (current.clip !== previous.clip || current.paused !== previous.paused)
         setLockScreenMetadata();
     }),
+    device.player.onRemotePause?.(() => setLockScreenPause(true)),
     push.onReceive(({ kind }) => (hasNotified ||= kind === 'clip' && !lifecycle.isVisible())),
     push.onTap(({ kind }) => kind === 'clip' && playback.resume()),
   ];
   reconcileState();
 
   return () => {
-    subscriptions.forEach((cancel) => cancel());
+    subscriptions.forEach((unsubscribe) => unsubscribe?.());
     backgroundAudio.stop();
     push.dismiss('clip');
   };

@@ -35,16 +35,23 @@ export async function captureClip(
   events: CaptureEvents,
 ): Promise<UserNotice | null> {
   const { device, scheduler, connection, streams, outbox } = dependencies;
+  const { logger } = device;
   const { conversationId } = press;
   const discardRecording = async (recording?: Recording): Promise<UserNotice | null> => {
     // Android's recorder fails to finalize a very short file.
-    await recording?.finish().catch(() => {});
+    await recording
+      ?.finish()
+      .catch((error: unknown) => logger.info('Finalizing a discarded recording failed', { error }));
     return (await press.ended).reason === 'cancelled' ? null : { kind: 'tooShort' };
   };
   if (press.hasEnded) return discardRecording();
 
   const readings: number[] = [];
-  const recording = await startRecording(device.microphone, scheduler, {
+  const recording = await startRecording(device, scheduler, {
+    // Before capture starts, because iOS mutes haptics while recording.
+    async onReady() {
+      if (!press.hasEnded) await device.triggerHaptic('recordingStarted');
+    },
     onInterrupted: () => press.end('interrupted'),
     onLevel(decibels) {
       // Limits the duration lost to a backward clock change to one meter interval.
@@ -59,7 +66,7 @@ export async function captureClip(
   events.onRecordingStarted(startedAt);
   connection.emit('member.speaking', { conversationId, speaking: true });
   const stream = streams.openAhead();
-  const stopPolling = stream && pollRecording(recording, stream, scheduler);
+  const stopPolling = stream && pollRecording(recording, stream, dependencies);
   // Unlike a scheduler deadline, a timer is not affected by a forward clock change.
   const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('interrupted'));
 
@@ -81,7 +88,10 @@ export async function captureClip(
     new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
   ]);
   return outbox.keepPlaceFor(async () => {
-    const bytes = await postRoll.then(recording.finish).catch(() => new Uint8Array());
+    const bytes = await postRoll.then(recording.finish).catch((error: unknown) => {
+      logger.error('Finalizing the recording failed', { error });
+      return new Uint8Array();
+    });
     await lastRead;
     const note = await storeClip(outbox, conversationId, {
       bytes,
@@ -112,14 +122,14 @@ async function storeClip(
 function pollRecording(
   recording: Recording,
   stream: ClipStream,
-  scheduler: Scheduler,
+  { device, scheduler }: CaptureDependencies,
 ): () => Promise<void> {
   let reads = Promise.resolve();
   const read = () =>
     (reads = reads
       .then(async () => stream.append(await recording.readFrom(stream.length())))
       // What cannot be read now is sent from the finished file.
-      .catch(() => {}));
+      .catch((error: unknown) => device.logger.warn('Reading the recording failed', { error })));
   const pollTimer = scheduler.createTimer(() => {
     pollTimer.set(FILE_POLL_INTERVAL_MS);
     void read();

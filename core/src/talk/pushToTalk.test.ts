@@ -244,3 +244,18 @@ test('a clock set back in mid-hold does not lose the clip', async () => {
   await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['hello']);
 });
+
+test('a press released before the recorder is ready gives no haptic', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  ana.microphone.startsInMs = 700;
+  await ana.talk(north, 'late', 300);
+  await advanceTime(SECOND);
+  expect(ana.haptics).toEqual([]);
+});
+
+test('a recorder that fails to start gives the interruption haptic', async () => {
+  const { ana, north } = await createGroupFixture();
+  ana.microphone.fault = 'open';
+  await ana.talk(north, 'lost');
+  expect(ana.haptics).toEqual(['recordingInterrupted']);
+});

@@ -30,12 +30,22 @@ export function createPushToTalk(dependencies: Dependencies) {
   let recordingQueue = Promise.resolve();
   let latestPress: Press | null = null;
 
-  function storePermission(result: Promise<Permission>) {
-    return result.then(
-      (permission) => access.setState({ permission }),
-      () => sessionEvents.emit('note', { kind: 'recorderFailed' }),
-    );
+  cancelTargetState.subscribe((current, previous) => {
+    const isRecording = state.getState().phase === 'recording';
+    if (isRecording && current.isOnCancel && !previous.isOnCancel)
+      void device.triggerHaptic('cancelZoneEntered');
+  });
+
+  function reportFailure(error: unknown) {
+    device.logger.error('Microphone call failed', { error });
+    sessionEvents.emit('note', { kind: 'recorderFailed' });
   }
+
+  async function storePermission(result: Promise<Permission>): Promise<Permission> {
+    await result.then((permission) => access.setState({ permission }), reportFailure);
+    return access.getState().permission;
+  }
+  const requestAccess = () => storePermission(device.microphone.requestAccess());
   const checkPermission = () => storePermission(device.microphone.permission());
 
   async function recordPress(press: Press) {
@@ -47,11 +57,15 @@ export function createPushToTalk(dependencies: Dependencies) {
         onLevel: (level) => meter.setState({ level }),
       });
       if (note) sessionEvents.emit('note', note);
-    } catch {
+    } catch (error) {
       press.end('interrupted');
-      sessionEvents.emit('note', { kind: 'recorderFailed' });
+      reportFailure(error);
       await checkPermission();
     }
+    // After the microphone has closed, because iOS mutes haptics while recording.
+    const { reason } = await press.ended;
+    if (reason === 'interrupted') void device.triggerHaptic('recordingInterrupted');
+    if (reason === 'cancelled') void device.triggerHaptic('recordingCancelled');
   }
 
   return {
@@ -60,12 +74,13 @@ export function createPushToTalk(dependencies: Dependencies) {
     meter,
     cancelTargetState,
     checkPermission,
+    requestAccess,
 
     press(conversationId: string) {
       // A touch can reach the app after the lock button did.
       if ((latestPress && !latestPress.hasEnded) || !device.lifecycle.isVisible()) return;
       if (access.getState().permission !== 'granted') {
-        void storePermission(device.microphone.requestAccess());
+        void requestAccess();
         return;
       }
       cancelTargetState.setState({ isOnCancel: false });
@@ -75,6 +90,7 @@ export function createPushToTalk(dependencies: Dependencies) {
         () => cancelTargetState.getState().isOnCancel,
       );
       const unmutePlayback = playback.silence();
+      const releaseKeepAwake = device.keepScreenAwake();
       latestPress = press;
       pendingPresses.add(press);
       state.setState({ phase: 'opening', conversationId }, true);
@@ -85,6 +101,7 @@ export function createPushToTalk(dependencies: Dependencies) {
         await recordPress(press);
         pendingPresses.delete(press);
         unmutePlayback();
+        releaseKeepAwake();
       });
     },
 

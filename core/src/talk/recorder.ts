@@ -1,12 +1,12 @@
 import { SECOND } from '@farhail/protocol';
-import type { Microphone, Recording, RecordingEvents } from '../device';
+import type { Device, Recording, RecordingEvents } from '../device';
 import type { Scheduler } from '../time/scheduler';
 
 const RECORDER_TIMEOUT_MS = 10 * SECOND;
 
 /** Starts a recording whose `open` and `finish` time out, since playback is muted until it ends. */
 export async function startRecording(
-  microphone: Microphone,
+  { microphone, logger }: Device,
   scheduler: Scheduler,
   events: RecordingEvents,
 ): Promise<Recording> {
@@ -23,7 +23,12 @@ export async function startRecording(
 
   const opening = microphone.open(events);
   const recording = await runWithTimeout(opening).catch((error: unknown) => {
-    opening.then((lateRecording) => lateRecording.finish()).catch(() => {});
+    opening
+      .then((lateRecording) => lateRecording.finish())
+      .catch((cleanupError: unknown) => {
+        if (cleanupError !== error)
+          logger.warn('Stopping a timed-out recorder failed', { error: cleanupError });
+      });
     throw error;
   });
   return {

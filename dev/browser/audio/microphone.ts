@@ -31,12 +31,13 @@ export function browserMicrophone(context: AudioContext): Microphone {
       }
     },
 
-    async open({ onLevel, onInterrupted }) {
+    async open({ onReady, onLevel, onInterrupted }) {
       await tapLoaded;
       const stream = await openStream();
       stream.getTracks().forEach((track) => track.addEventListener('ended', onInterrupted));
       // A page that is capturing may make sound, even before its first click.
       await context.resume();
+      await onReady();
       const file = openAacFile();
       const closeTap = await tapSamples(context, stream, (samples) => {
         file.append(samples);

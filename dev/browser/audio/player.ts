@@ -46,7 +46,10 @@ export function browserPlayer({ context, turnOn }: Speaker): Player {
   }
 
   return {
-    prepare: (uri) => void decode(uri),
+    prepare(uri) {
+      if (uri) void decode(uri);
+      else prepared = null;
+    },
 
     play(uri, fromMs, events) {
       let sound: PlaybackHandle | null = null;

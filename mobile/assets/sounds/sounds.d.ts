@@ -3,3 +3,8 @@ declare module '*.m4a' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

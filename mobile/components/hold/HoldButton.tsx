@@ -1,22 +1,23 @@
-import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useHold, useMicrophoneDenied, useOnCancel } from '../../hooks/useHold';
-import { useHoldControl, type Area } from '../../hooks/useHoldControl';
+import { useHoldControl } from '../../hooks/useHoldControl';
 import { Icon, PulseRings, Text } from '../base';
 
 // The name never changes, since a screen reader would say the new one into the clip.
 const NAME = 'Hold to talk';
 // Far enough that a drifting thumb does not get there.
 const CANCEL = { gap: 84, width: 204, height: 48 };
+// The zone starts just below the target and has no other edge, so a slide that overshoots cancels.
+const CANCEL_ZONE_Y = -CANCEL.gap + 12;
 const PRESSED_SCALE = 0.94;
 const RING_WIDTH = 14;
 
 const DISCS = {
-  ready: { ground: 'bg-fillBlue', icon: 'mic', tone: 'white' },
-  live: { ground: 'bg-fillRed', icon: 'mic', tone: 'white' },
-  off: { ground: 'bg-quiet', icon: 'mic-off', tone: 'inkSoft' },
+  ready: { backgroundClass: 'bg-fillBlue', icon: 'mic', tone: 'white' },
+  live: { backgroundClass: 'bg-fillRed', icon: 'mic', tone: 'white' },
+  off: { backgroundClass: 'bg-quiet', icon: 'mic-off', tone: 'inkSoft' },
 } as const;
 
 interface Props {
@@ -33,19 +34,15 @@ export function HoldButton(props: Props) {
   if (!isDenied && !props.disabled) return <WorkingButton {...props} />;
   return (
     <Pressable role="button" aria-label={NAME} disabled>
-      <Disc look="off" size={props.size} />
+      <Disc variant="off" size={props.size} />
     </Pressable>
   );
 }
 
 function WorkingButton({ conversationId, size, atEdge }: Props) {
   const { phase } = useHold();
-  const cancelArea = useMemo((): Area => {
-    const { gap, width, height } = CANCEL;
-    return { width, height, top: -gap - height, left: (size - width) / (atEdge ? 1 : 2) };
-  }, [size, atEdge]);
-  const { gesture, screenReader } = useHoldControl(conversationId, cancelArea);
-  const sink = useAnimatedStyle(() => ({
+  const { gesture, buttonProps } = useHoldControl(conversationId, CANCEL_ZONE_Y);
+  const pressedStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(phase === 'idle' ? 1 : PRESSED_SCALE, { duration: 90 }) }],
   }));
   const isLive = phase === 'recording';
@@ -53,29 +50,23 @@ function WorkingButton({ conversationId, size, atEdge }: Props) {
   return (
     <View>
       {isLive && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
-      {/* Without a layer of its own, Chromium paints the disc's square into the rings. */}
       <GestureDetector gesture={gesture}>
-        <Pressable
-          role="button"
-          aria-label={NAME}
-          className="rounded-full web:will-change-transform"
-          {...screenReader}
-        >
-          <Animated.View style={sink}>
-            <Disc look={isLive ? 'live' : 'ready'} size={size} />
+        <Pressable role="button" aria-label={NAME} className="rounded-full" {...buttonProps}>
+          <Animated.View style={pressedStyle}>
+            <Disc variant={isLive ? 'live' : 'ready'} size={size} />
           </Animated.View>
         </Pressable>
       </GestureDetector>
-      {isLive && <CancelTarget area={cancelArea} />}
+      {isLive && <CancelTarget left={atEdge ? size - CANCEL.width : (size - CANCEL.width) / 2} />}
     </View>
   );
 }
 
-function Disc({ look, size }: { look: keyof typeof DISCS; size: number }) {
-  const { ground, icon, tone } = DISCS[look];
+function Disc({ variant, size }: { variant: keyof typeof DISCS; size: number }) {
+  const { backgroundClass, icon, tone } = DISCS[variant];
   return (
     <View
-      className={`items-center justify-center rounded-full ${ground}`}
+      className={`items-center justify-center rounded-full ${backgroundClass}`}
       style={{ width: size, height: size }}
     >
       <Icon name={icon} tone={tone} size={Math.max(24, Math.round(size * 0.41))} />
@@ -83,19 +74,20 @@ function Disc({ look, size }: { look: keyof typeof DISCS; size: number }) {
   );
 }
 
-function CancelTarget({ area }: { area: Area }) {
-  const isAimedAt = useOnCancel();
-  const tone = isAimedAt ? 'page' : 'ink';
+function CancelTarget({ left }: { left: number }) {
+  const { gap, width, height } = CANCEL;
+  const isOnCancel = useOnCancel();
+  const tone = isOnCancel ? 'page' : 'ink';
   return (
     <View
       aria-hidden
       className="pointer-events-none absolute rounded-full bg-page shadow-md"
-      style={area}
+      style={{ left, top: -gap - height, width, height }}
     >
       <View
-        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-line px-3 ${isAimedAt ? 'bg-ink' : 'bg-quiet'}`}
+        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-line px-3 ${isOnCancel ? 'bg-ink' : 'bg-quiet'}`}
       >
-        <Icon name={isAimedAt ? 'delete' : 'close'} size={20} tone={tone} />
+        <Icon name={isOnCancel ? 'delete' : 'close'} size={20} tone={tone} />
         <Text
           variant="label"
           tone={tone}
@@ -104,7 +96,7 @@ function CancelTarget({ area }: { area: Area }) {
           tight
           className="shrink"
         >
-          {isAimedAt ? 'Release to cancel' : 'Slide here to cancel'}
+          {isOnCancel ? 'Release to cancel' : 'Slide here to cancel'}
         </Text>
       </View>
     </View>

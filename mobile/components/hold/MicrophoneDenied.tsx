@@ -1,15 +1,16 @@
 import { View } from 'react-native';
-import { useServices } from '../../context/services';
+import { useClientSession } from '../../context/clientSession';
+import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
 import { Pill, Text } from '../base';
 
 export function MicrophoneDenied({ stacked }: { stacked?: boolean }) {
-  const { system } = useServices();
+  const recoverPermission = usePermissionRecovery(useClientSession().pushToTalk.requestAccess);
   return (
     <View className={stacked ? 'items-end' : 'flex-row items-center justify-center gap-3'}>
       <Text variant="second" tone="inkSoft" tight className="shrink">
         Microphone is blocked
       </Text>
-      <Pill label="Open settings" size="row" onPress={system.openSettings} />
+      <Pill label="Open settings" size="row" onPress={recoverPermission} />
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/services';
+import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
+import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
 import type { ShotChoice } from '../../hooks/useShotChoice';
 import type { Shot, ShotKind } from '../../services/media/types';
 import { ErrorLine, Pill, Row, Spinner, Text } from '../base';
@@ -29,7 +31,7 @@ export function ShotSteps({ choice, children }: { choice: ShotChoice; children?:
         <Row icon="photo-camera" title="Use the camera" onPress={() => openSource('camera')} />
       )}
       {children}
-      <Denials {...step.denied} onLeave={close} />
+      <Denials {...step.denied} onLeave={close} onRecovered={choice.open} />
     </>
   );
 }
@@ -38,22 +40,24 @@ function Denials({
   library,
   camera,
   onLeave,
-}: Record<Shot['source'], boolean> & { onLeave: () => void }) {
-  const { system } = useServices();
+  onRecovered,
+}: Record<Shot['source'], boolean> & { onLeave: () => void; onRecovered: () => Promise<void> }) {
+  const { media } = useServices();
+  const recoverPermission = usePermissionRecovery(async () => {
+    const permission = await media[camera ? 'camera' : 'library'].requestAccess();
+    if (permission === 'denied') onLeave();
+    else await onRecovered();
+    return permission;
+  });
   if (!library && !camera) return null;
   const blocked = [library && 'your photos', camera && 'the camera'].filter(Boolean).join(' or ');
-
-  function openSettings() {
-    onLeave();
-    system.openSettings();
-  }
 
   return (
     <View className="mx-4 mt-2 flex-row items-center gap-3 border-t border-line pt-3">
       <Text variant="second" tone="inkSoft" className="flex-1">
         Farhail isn’t allowed to use {blocked}.
       </Text>
-      <Pill label="Open settings" kind="second" size="row" onPress={openSettings} />
+      <Pill label="Open settings" kind="second" size="row" onPress={recoverPermission} />
     </View>
   );
 }
@@ -67,6 +71,7 @@ function Developing({
   fraction: number;
   onCancel: () => void;
 }) {
+  useKeepScreenAwake(true);
   const label = `Preparing the ${kind}`;
   return (
     <View className="gap-3 px-6">

@@ -1,4 +1,4 @@
-import type { BackgroundAudio, BackgroundAudioEvents } from '@farhail/core';
+import type { BackgroundAudio, BackgroundAudioEvents, Logger } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import type { AudioMetadata, AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
@@ -20,7 +20,7 @@ interface Loop extends LoadedSound {
 }
 
 /** Loops silence: a playing app is not suspended, and its status ticks come without any timer. */
-export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
+export function createBackgroundAudio(session: AudioSession, logger: Logger): BackgroundAudio {
   let loop: Loop | null = null;
   let metadata: AudioMetadata = {};
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -43,7 +43,7 @@ export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
   function retryUntilPlaying() {
     clearTimeout(retryTimer);
     retryTimer = setTimeout(retryUntilPlaying, RETRY_INTERVAL_MS);
-    play().catch(() => {});
+    play().catch((error: unknown) => logger.info('Starting the background loop failed', { error }));
   }
 
   function onStatus(status: AudioStatus) {
@@ -62,6 +62,9 @@ export function createBackgroundAudio(session: AudioSession): BackgroundAudio {
       else retryUntilPlaying();
     }
   }
+
+  // The loop's media session then offers Play, on the lock screen and to the headset.
+  session.onRemotePause(() => loop?.player.pause());
 
   return {
     start(events) {

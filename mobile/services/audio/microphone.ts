@@ -1,4 +1,4 @@
-import type { Microphone, Recording, RecordingEvents } from '@farhail/core';
+import type { Logger, Microphone, Recording, RecordingEvents } from '@farhail/core';
 import { CLIP, SECOND } from '@farhail/protocol';
 import {
   AudioModule,
@@ -17,6 +17,7 @@ import { permissionOf } from '../permission';
 import type { AudioSession } from './session';
 
 const METER_INTERVAL_MS = 40;
+const ANDROID_10_API_LEVEL = 29;
 const CLOSE_TIMEOUT_MS = 300;
 // Keeps the clip within the server's limit if the JavaScript timer for `CLIP.maxMs` fires late.
 const NATIVE_MAX_DURATION_MS = CLIP.maxMs + 600;
@@ -34,11 +35,11 @@ const OPTIONS = {
   }),
 };
 
-export function createMicrophone(session: AudioSession): Microphone {
+export function createMicrophone(session: AudioSession, logger: Logger): Microphone {
   return {
     permission: () => getRecordingPermissionsAsync().then(permissionOf),
     requestAccess: () => requestRecordingPermissionsAsync().then(permissionOf),
-    open: (events) => openRecording(session, events),
+    open: (events) => openRecording(session, logger, events),
   };
 }
 
@@ -46,7 +47,11 @@ export function createMicrophone(session: AudioSession): Microphone {
  * Each hold gets a native recorder of its own, because only releasing one is sure to turn it off:
  * the library starts a prepared or paused recorder by itself when the app returns to the foreground.
  */
-async function openRecording(session: AudioSession, events: RecordingEvents): Promise<Recording> {
+async function openRecording(
+  session: AudioSession,
+  logger: Logger,
+  events: RecordingEvents,
+): Promise<Recording> {
   // eslint-disable-next-line import/namespace -- it is a native module, which the rule cannot see into
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
 
@@ -54,13 +59,16 @@ async function openRecording(session: AudioSession, events: RecordingEvents): Pr
     const { uri } = recorder;
     recorder.release();
     // This can take seconds, so the clip does not wait. The next sound sets the mode again.
-    session.allowRecording(false).catch(() => {});
+    session
+      .allowRecording(false)
+      .catch((error: unknown) => logger.warn('Resetting the audio mode failed', { error }));
     if (uri) discard(new File(uri));
   }
 
   try {
     await session.allowRecording(true);
     await recorder.prepareToRecordAsync();
+    await events.onReady();
     recorder.record({ forDuration: NATIVE_MAX_DURATION_MS / SECOND });
     // iOS reports no error when it fails to start.
     if (!recorder.isRecording || !recorder.uri) throw new Error('The recorder did not start.');
@@ -118,6 +126,7 @@ function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () =
   return async () => {
     stopMonitoring();
     try {
+      if (needsPauseBeforeStop() && recorder.isRecording) recorder.pause();
       // On Android this resolves even if it failed, and only the event tells.
       await recorder.stop();
       // iOS has closed the file by now, and may send no event after an interruption.
@@ -127,6 +136,15 @@ function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () =
       subscription.remove();
     }
   };
+}
+
+/**
+ * Android stops off the main thread while `isRecording` is still true. If the app is backgrounded
+ * then, expo-audio calls `pause` and does not catch its exception. Before Android 10, stopping a
+ * paused recorder can hang.
+ */
+function needsPauseBeforeStop(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_10_API_LEVEL;
 }
 
 function readTail(file: File, offset: number): Uint8Array {

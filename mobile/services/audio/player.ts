@@ -1,7 +1,8 @@
-import type { Player, PlayerEvents, PlaybackHandle } from '@farhail/core';
+import type { Logger, Player, PlayerEvents, PlaybackHandle } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import type { AudioStatus } from 'expo-audio';
-import { isPaused, loadSound, type AudioSession } from './session';
+import { Platform } from 'react-native';
+import { isPaused, loadSound, type AudioSession, type LoadedSound } from './session';
 
 const PROGRESS_INTERVAL_MS = 100;
 const END_MARGIN_SECONDS = 0.05;
@@ -10,17 +11,45 @@ const END_MARGIN_SECONDS = 0.05;
  * Each clip gets a native player of its own. Events do not name their file, so a shared player's
  * late ones would pass for the next clip's, and iOS would restart it by itself after a phone call.
  */
-export function createPlayer(session: AudioSession): Player {
-  return { play: (uri, fromMs, events) => playFile(session, uri, fromMs, events) };
+export function createPlayer(session: AudioSession, logger: Logger): Player {
+  let preloaded: { uri: string; sound: LoadedSound } | null = null;
+
+  function releasePreloaded() {
+    preloaded?.sound.unload();
+    preloaded = null;
+  }
+
+  /** An error is emitted only once, and on Android a headset's Play can start any player. */
+  function handlePreloadStatus({ error, playing }: AudioStatus) {
+    if (error || playing) releasePreloaded();
+  }
+
+  function takeSound(uri: string): LoadedSound {
+    if (preloaded?.uri !== uri) return loadSound({ uri }, PROGRESS_INTERVAL_MS);
+    const { sound } = preloaded;
+    preloaded = null;
+    return sound;
+  }
+
+  return {
+    play: (uri, fromMs, events) => playSound({ session, logger }, takeSound(uri), fromMs, events),
+    onRemotePause: session.onRemotePause,
+
+    prepare(uri) {
+      if (preloaded?.uri === uri) return;
+      releasePreloaded();
+      if (uri)
+        preloaded = { uri, sound: loadSound({ uri }, PROGRESS_INTERVAL_MS, handlePreloadStatus) };
+    },
+  };
 }
 
-function playFile(
-  session: AudioSession,
-  uri: string,
+function playSound(
+  { session, logger }: { session: AudioSession; logger: Logger },
+  { player, setStatusHandler, unload }: LoadedSound,
   fromMs: number,
   events: PlayerEvents,
 ): PlaybackHandle {
-  const { player, unload } = loadSound({ uri }, PROGRESS_INTERVAL_MS, onStatus);
   let phase: 'loading' | 'starting' | 'playing' | 'ended' = 'loading';
   let positionMs = fromMs;
 
@@ -42,8 +71,9 @@ function playFile(
       // Without tolerances of zero, iOS may land anywhere in the file.
       await Promise.all([session.apply(), fromMs ? player.seekTo(fromMs / SECOND, 0, 0) : null]);
       if (phase === 'starting') player.play();
-    } catch {
+    } catch (error) {
       // iOS refuses the audio session during a phone call.
+      logger.info('Starting the player failed', { error });
       end('interrupted');
     }
   }
@@ -59,10 +89,14 @@ function playFile(
       events.onProgress(positionMs);
     } else if (phase === 'playing' && isPaused(status)) {
       // iOS reports the halt at the end of a file apart from the end itself.
-      end(status.duration - status.currentTime < END_MARGIN_SECONDS ? 'finished' : 'interrupted');
+      if (status.duration - status.currentTime < END_MARGIN_SECONDS) return end('finished');
+      // The app takes no audio focus on Android, so only the player's media session can pause it.
+      if (Platform.OS === 'android') session.emitRemotePause();
+      end('interrupted');
     }
   }
 
+  setStatusHandler(onStatus);
   if (player.isLoaded) void start();
   return { stop };
 }

@@ -1,3 +1,4 @@
+import type { Disposer } from '@farhail/core';
 import {
   createAudioPlayer,
   setAudioModeAsync,
@@ -6,17 +7,31 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
+const audioModeLocks = new Set<symbol>();
+
+/**
+ * Keeps the audio mode unchanged until the result is called. On iOS the camera shares the audio
+ * session, and a playback-only category would disconnect its microphone.
+ */
+export function acquireAudioModeLock(): Disposer {
+  const lock = Symbol();
+  audioModeLocks.add(lock);
+  return () => void audioModeLocks.delete(lock);
+}
+
 export type AudioSession = ReturnType<typeof createAudioSession>;
 
 /** The process-wide audio mode, shared by the microphone, the players and the background loop. */
 export function createAudioSession() {
   let allowsRecording = false;
   let wasApplied = false;
+  const remotePauseHandlers = new Set<() => void>();
 
   /** Call before playback: the default mode stops others' music, and on iOS video changes it. */
   async function apply() {
     // On Android every call also turns the speakerphone on, even during a phone call.
     if (wasApplied && Platform.OS === 'android') return;
+    if (wasApplied && audioModeLocks.size > 0) return;
     // A field that is left out goes back to its default.
     await setAudioModeAsync({
       allowsRecording,
@@ -38,6 +53,14 @@ export function createAudioSession() {
       allowsRecording = allowed;
       return apply();
     },
+
+    /** Reports that a headset or a car paused a clip's player. */
+    emitRemotePause: () => remotePauseHandlers.forEach((handler) => handler()),
+
+    onRemotePause(handler: () => void): Disposer {
+      remotePauseHandlers.add(handler);
+      return () => void remotePauseHandlers.delete(handler);
+    },
   };
 }
 
@@ -47,13 +70,19 @@ export type LoadedSound = ReturnType<typeof loadSound>;
 export function loadSound(
   source: AudioSource,
   updateInterval: number,
-  onStatus: (status: AudioStatus) => void,
+  onStatus?: (status: AudioStatus) => void,
 ) {
   // Otherwise iOS ends the audio session just after a sound, even under a new recording.
   const player = createAudioPlayer(source, { updateInterval, keepAudioSessionActive: true });
-  const subscription = player.addListener('playbackStatusUpdate', onStatus);
+  let statusHandler = onStatus;
+  const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    statusHandler?.(status),
+  );
   return {
     player,
+    setStatusHandler(handler: typeof onStatus) {
+      statusHandler = handler;
+    },
     unload() {
       subscription.remove();
       player.pause();

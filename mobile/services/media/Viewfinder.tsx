@@ -1,6 +1,7 @@
 import { MIB, SECOND, VIDEO } from '@farhail/protocol';
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { acquireAudioModeLock } from '../audio/session';
 import type { ViewfinderProps } from './types';
 
 // A full minute then stays well within the size limit.
@@ -20,6 +21,7 @@ function getCaptureUri(capture?: { uri: string }) {
 
 export function Viewfinder({ ref, kind, facing, hasSound, onReady, onFailure }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
+  useEffect(() => (hasSound ? acquireAudioModeLock() : undefined), [hasSound]);
   useImperativeHandle(ref, () => ({
     takePhoto: async () => getCaptureUri(await camera.current?.takePictureAsync({ quality: 0.9 })),
     async film(stop) {

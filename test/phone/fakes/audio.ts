@@ -1,6 +1,7 @@
 import { AudioPlayer } from './audioPlayer';
 import { AudioRecorder } from './audioRecorder';
 import { isIos, natively, os } from './os';
+import { createPermissionCalls } from './permission';
 
 export const AudioModule = { AudioRecorder };
 export const AudioQuality = { MAX: 0x7f };
@@ -11,17 +12,9 @@ export const createAudioPlayer = (source, options) => new AudioPlayer(source, op
 export async function setAudioModeAsync(mode) {
   await natively();
   os.audioModes.push(mode);
-  if (isIos && !mode.allowsRecording) os.recorders.forEach((recorder) => recorder.pause());
+  if (!isIos || mode.allowsRecording) return;
+  for (const recorder of os.recorders) if (recorder.isRecording) recorder.finalizeFile();
 }
 
-const canAskAgain = () => os.microphone.denials < (isIos ? 1 : 2);
-
-export async function getRecordingPermissionsAsync() {
-  return { granted: os.microphone.granted, canAskAgain: canAskAgain() };
-}
-
-export async function requestRecordingPermissionsAsync() {
-  if (canAskAgain() && os.allowsPrompts) os.microphone.granted = true;
-  else os.microphone.denials++;
-  return getRecordingPermissionsAsync();
-}
+export const [getRecordingPermissionsAsync, requestRecordingPermissionsAsync] =
+  createPermissionCalls(() => os.microphone);

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { decodeClip } from '../../support/memory/sound';
 import { isIos, natively, os, SharedObject } from './os';
 
-const LOAD_DELAY_MS = 20;
+export const LOAD_DELAY_MS = 20;
 const BUNDLED_SILENCE = { words: null, durationMs: 30_000 };
 
 function decode(source) {
@@ -18,6 +18,8 @@ export class AudioPlayer extends SharedObject {
   playing = false;
   isLoaded = false;
   content = null;
+  /** Android gives every player a media session, which headset buttons can reach. */
+  readonly mediaSession = isIos ? null : { play: () => this.play(), pause: () => this.pause() };
   private isIdle = false;
   private positionMs = 0;
   private sound = null;

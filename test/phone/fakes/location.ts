@@ -1,4 +1,5 @@
 import { isIos, natively, os } from './os';
+import { createPermissionCalls } from './permission';
 import { executors } from './taskManager';
 
 export const Accuracy = { High: 4 };
@@ -48,16 +49,8 @@ export const loseSignal = () =>
     ),
   );
 
-export const getForegroundPermissionsAsync = async () => ({
-  granted: gps().granted,
-  canAskAgain: gps().denials < (isIos ? 1 : 2),
-});
-
-export async function requestForegroundPermissionsAsync() {
-  if (os.allowsPrompts) gps().granted = true;
-  else gps().denials++;
-  return getForegroundPermissionsAsync();
-}
+export const [getForegroundPermissionsAsync, requestForegroundPermissionsAsync] =
+  createPermissionCalls(gps);
 
 export const hasServicesEnabledAsync = async () => gps().isOn;
 

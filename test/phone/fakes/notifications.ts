@@ -15,6 +15,8 @@ export const requestPermissionsAsync = async () => ({
   granted: os.allowsPrompts && (isIos || os.channels.size > 0),
 });
 
+export const getPermissionsAsync = async () => ({ granted: os.allowsPrompts });
+
 export async function getDevicePushTokenAsync() {
   if (!os.pushToken) throw new Error('Unable to get Firebase Messaging instance.');
   return { data: os.pushToken };
@@ -23,6 +25,8 @@ export async function getDevicePushTokenAsync() {
 /** Also how a push arrives. JavaScript hears of it only while the app is in front. */
 export async function scheduleNotificationAsync({ identifier, content, trigger }) {
   await natively();
+  // Without permission the call succeeds, and the system drops the notification.
+  if (!os.allowsPrompts) return;
   const notification = { request: { identifier, content } };
   let behaviour = { shouldShowList: true, shouldPlaySound: true };
   if (!os.isLocked) {

@@ -14,6 +14,15 @@ const createInitialState = () => ({
 
   /** What the user answers to any permission prompt. */
   allowsPrompts: true,
+  /** On Android, the user closes each prompt without answering. */
+  dismissesPrompts: false,
+  androidApiLevel: 34,
+  /** Messages of exceptions that native code does not catch. Each would end the process. */
+  crashes: [] as string[],
+  /** The styles of the haptics that the user felt. */
+  haptics: [] as string[],
+  /** Auto-lock is disabled while this is not empty. */
+  keepAwakeTags: new Set<string>(),
   microphone: {
     granted: true,
     denials: 0,

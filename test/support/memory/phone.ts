@@ -77,6 +77,7 @@ export function createFakePhone({
         show: (alert) => void phone.tones.push(alert),
         dismiss() {},
       },
+      triggerHaptic: async (kind) => void phone.haptics.push(kind),
       ...parts,
     });
 
@@ -92,6 +93,7 @@ export function createFakePhone({
     lockScreen: [] as string[],
     /** Every notification that sounded. */
     tones: [] as PushAlert[],
+    haptics: [] as string[],
     notes: [] as UserNotice[],
     /** Every entry logged, across launches. */
     logEntries: [] as LogEntry[],

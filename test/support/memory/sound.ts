@@ -4,6 +4,7 @@ import type { AppProcess } from './appProcess';
 
 const BYTES_PER_MS = CLIP.bitRate / 8000;
 const HEADER_BYTES = 32;
+const PADDING_BYTES = 56_215;
 const LEVEL_EVERY_MS = 50;
 const PROGRESS_EVERY_MS = 250;
 
@@ -14,10 +15,19 @@ export function encodeClip(words: string, durationMs: number): Uint8Array {
   return new Uint8Array(file);
 }
 
+/** Inserts zeros after the header, like the `free` box of a recording in Apple's layout. */
+export function padClip(bytes: Uint8Array): Uint8Array {
+  const padded = new Uint8Array(bytes.length + PADDING_BYTES);
+  padded.set(bytes.subarray(0, HEADER_BYTES));
+  padded.set(bytes.subarray(HEADER_BYTES), HEADER_BYTES + PADDING_BYTES);
+  return padded;
+}
+
 export function decodeClip(bytes: Uint8Array): { words: string; durationMs: number } | null {
   const [length, words] = Buffer.from(bytes.subarray(0, HEADER_BYTES)).toString().split('|');
   const durationMs = Number(length);
-  return bytes.length === HEADER_BYTES + durationMs * BYTES_PER_MS ? { words, durationMs } : null;
+  const extraBytes = bytes.length - HEADER_BYTES - durationMs * BYTES_PER_MS;
+  return extraBytes === 0 || extraBytes === PADDING_BYTES ? { words, durationMs } : null;
 }
 
 /** A recorder that writes as it goes and patches its header last, as an MP4 muxer does. */
@@ -44,11 +54,12 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
       return {
         permission: async () => microphone.permission,
         requestAccess: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
-        async open({ onLevel, onInterrupted }) {
+        async open({ onReady, onLevel, onInterrupted }) {
           const { words } = microphone;
           if (microphone.isOn || microphone.fault === 'open') throw new Error('No microphone.');
           microphone.isOn = true;
           if (microphone.startsInMs) await wait(microphone.startsInMs);
+          await onReady();
           const startedAt = clock.now();
           const soFar = () => encode(words, clock.now() - startedAt);
           const measure = () => {

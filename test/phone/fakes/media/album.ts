@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { isIos, os } from '../os';
+import { createPermissionCalls } from '../permission';
 
 /** What a photo or video holds. `width` and `height` are as stored, before `isTurned` applies. */
 export interface Facts {
@@ -10,6 +10,7 @@ export interface Facts {
   seconds?: number;
   isTurned?: boolean;
   isTransparent?: boolean;
+  hasSound?: boolean;
   hasLocation?: boolean;
   fault?: 'unreadable' | 'incompressible';
 }
@@ -43,15 +44,5 @@ export function decode(uri: string) {
   return { ...facts, ...(isTurned && { width: height, height: width }) };
 }
 
-export function permissionCalls(name: 'library' | 'camera') {
-  const get = async () => ({
-    granted: album[name].granted,
-    canAskAgain: album[name].denials < (isIos ? 1 : 2),
-  });
-  async function request() {
-    if ((await get()).canAskAgain && os.allowsPrompts) album[name].granted = true;
-    else album[name].denials++;
-    return get();
-  }
-  return [get, request];
-}
+export const permissionCalls = (name: 'library' | 'camera') =>
+  createPermissionCalls(() => album[name]);

@@ -29,13 +29,20 @@ export class CameraView extends Component {
     if (mode !== 'video') throw new Error('Camera is not ready yet.');
     if (!mute && !os.microphone.granted) throw new Error('Missing permissions: RECORD_AUDIO');
     const startedAt = os.time.now();
+    const audioModeCount = os.audioModes.length;
     await new Promise((resolve, reject) => {
       this.stopRecording = resolve;
       this.onUnmount = isIos ? () => reject(new Error('Camera unmounted')) : resolve;
       void natively(maxDuration * 1000 + OVERSHOOT_MS).then(resolve);
     });
     const seconds = (os.time.now() - startedAt) / 1000;
-    return { uri: cached({ type: 'video', width: 1280, height: 720, isTurned: true, seconds }) };
+    // On iOS the camera shares the app's audio session, and a playback-only category has no input.
+    const lostInput =
+      isIos && os.audioModes.slice(audioModeCount).some((audioMode) => !audioMode.allowsRecording);
+    const hasSound = !mute && !lostInput;
+    return {
+      uri: cached({ type: 'video', width: 1280, height: 720, isTurned: true, seconds, hasSound }),
+    };
   }
 
   render() {

@@ -21,7 +21,8 @@ async function compress(uri: string, { maxSize = 640, getCancellationId }, onPro
   }
   // iOS takes the encoder from an app in the background, and any failure gives the original back.
   if (isIos && (fault || os.isLocked)) return uri;
-  if (fault) throw new Error('The codec failed.');
+  // Android logs a set-up or muxing error, and reports success with the incomplete file.
+  if (fault) return cached({ type: 'video', width: 0, height: 0, fault: 'unreadable' });
   const scale = Math.min(1, maxSize / Math.max(width, height));
   return cached({ type: 'video', width: width * scale, height: height * scale, seconds });
 }

@@ -1,0 +1,33 @@
+import { Image } from 'expo-image';
+import { Share } from 'react-native';
+import { phoneServices } from '../../mobile/services';
+import { os } from './handset';
+
+const createServices = () => phoneServices('https://127.0.0.1');
+
+afterEach(() => jest.restoreAllMocks());
+
+test('shareText passes the text to the share sheet as its message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await createServices().system.shareText('ABCD2345');
+  expect(share).toHaveBeenCalledWith({ message: 'ABCD2345' });
+});
+
+test('the screen stays awake until every owner has released it', () => {
+  const { system } = createServices();
+  const releaseFirst = system.keepScreenAwake();
+  const releaseSecond = system.keepScreenAwake();
+  releaseFirst();
+  expect(os.keepAwakeTags.size).toBe(1);
+  releaseSecond();
+  expect(os.keepAwakeTags.size).toBe(0);
+});
+
+test('the image cache is cleared when a session ends', () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const { client } = createServices();
+  client.state.setState({ phase: 'signedIn' });
+  expect(clearDiskCache).not.toHaveBeenCalled();
+  client.state.setState({ phase: 'signedOut' });
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
