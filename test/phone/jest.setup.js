@@ -18,6 +18,8 @@ jest.mock('../../mobile/hooks/useTapGuard', () => ({
 
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
+jest.mock('expo-haptics', () => require('./fakes/haptics'));
+jest.mock('expo-keep-awake', () => require('./fakes/keepAwake'));
 jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
