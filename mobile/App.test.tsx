@@ -188,3 +188,15 @@ test('text that a full phone cannot store returns to the field', async () => {
   expect(field()).toHaveDisplayValue('Gate 4');
   expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
 });
+
+test('a long press on a clip gives a haptic', async () => {
+  const { say, north, advanceTime, system } = await openApp();
+  say(north, 'hello', 1000);
+  await advanceTime(3000);
+  await tap('Open chat');
+  await advanceTime();
+  const touch = { persist() {}, nativeEvent: {}, currentTarget: { measure() {} } };
+  await fireEventAsync(button(/^Play clip/), 'responderGrant', touch);
+  await act(async () => jest.advanceTimersByTime(600));
+  expect(system.triggerHaptic).toHaveBeenCalledWith('longPress');
+});

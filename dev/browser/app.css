@@ -25,3 +25,31 @@ textarea[aria-label='Message'] {
 section[aria-label='Map'] {
   overflow: clip;
 }
+
+/* A SwitchRow is one control. Its Switch is drawn at a phone's size, without the nested checkbox. */
+[role='switch'] input {
+  display: none;
+}
+
+[role='switch'] div:has(> input) {
+  width: 52px !important;
+  height: 32px !important;
+}
+
+[role='switch'] div:has(+ div + input) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+[role='switch'] div:has(+ input) {
+  top: 4px;
+  left: 4px;
+  width: 24px !important;
+  height: 24px !important;
+  margin: 0 !important;
+  background-color: white !important;
+}
+
+[role='switch'][aria-checked='true'] div:has(+ input) {
+  left: 24px;
+}

@@ -19,8 +19,12 @@ export function createBrowserHostProps(): HostProps {
         if (hasNoPointer && !isHoldKeyDown) toggleRecording();
       },
     }),
-    // The keyboard can scroll only a focusable element.
-    timeline: { tabIndex: 0 },
+    timeline: {
+      // The keyboard can scroll only a focusable element.
+      tabIndex: 0,
+      // react-native-web would blur the message field on every scroll, even a programmatic one.
+      keyboardDismissMode: 'none',
+    },
   };
 }
 

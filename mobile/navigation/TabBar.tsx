@@ -22,6 +22,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     { name: 'Settings', icon: 'settings' },
   ];
   const current = state.routes[state.index]?.name;
+
+  function handleTabPress(name: keyof TabRoutes) {
+    // `useScrollToTop` listens for this event on the tab that is already focused.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="navigation" className="bg-panel" style={{ paddingBottom: insets.bottom }}>
       {current !== 'Talk' && <NowPlayingLine />}
@@ -31,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={tab.name}
             {...tab}
             isCurrent={tab.name === current}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={() => handleTabPress(tab.name)}
           />
         ))}
       </View>

@@ -1,4 +1,6 @@
 import { MAX_TAGS } from '@farhail/protocol';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Avatar, Icon, Row, Screen, SectionTitle, SwitchRow } from '../components/base';
 import { TagList } from '../components/profile';
@@ -11,9 +13,11 @@ const CHEVRON = <Icon name="chevron-right" tone="inkSoft" />;
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
   const { account, preferences, change, blockedCount, question, ask } = useSettings();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <Screen title="Settings">
-      <ScrollView contentContainerClassName="py-2">
+      <ScrollView ref={scrollView} contentContainerClassName="py-2">
         <Row
           aria-label={spoken('Edit profile', account.displayName)}
           leading={<Avatar name={account.displayName} url={account.avatarUrl} size={56} />}

@@ -1,7 +1,7 @@
 import type { Client, Device } from '@farhail/core';
 import type { MediaTools } from './media/types';
 import type { ComponentType } from 'react';
-import type { PressableProps, ViewProps } from 'react-native';
+import type { PressableProps, ScrollViewProps } from 'react-native';
 import type { StreetMapProps } from '../components/map/canvas';
 
 export interface SystemTools extends Pick<Device, 'triggerHaptic' | 'keepScreenAwake'> {
@@ -15,7 +15,7 @@ export interface SystemTools extends Pick<Device, 'triggerHaptic' | 'keepScreenA
 /** Extra props, for a host whose input devices differ from a phone's. */
 export interface HostProps {
   getTalkButtonProps(toggleRecording: () => void): PressableProps;
-  timeline: Omit<ViewProps, 'style'>;
+  timeline: Omit<ScrollViewProps, 'style' | 'maintainVisibleContentPosition'>;
 }
 
 /** All that the screens need from outside. The entry point builds it and hands it to `App`. */

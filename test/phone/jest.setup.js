@@ -32,3 +32,6 @@ jest.mock('expo-image-picker', () => require('./fakes/media/picker'));
 jest.mock('expo-video', () => require('./fakes/media/video'));
 jest.mock('expo-video-thumbnails', () => require('./fakes/media/thumbnails'));
 jest.mock('react-native-compressor', () => require('./fakes/media/compressor'));
+
+// The adapters log expected failures, such as a missing push vendor, at this level.
+console.info = () => {};

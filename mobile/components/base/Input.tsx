@@ -14,7 +14,7 @@ export function Input({ className = '', ...rest }: InputProps) {
       placeholderTextColor={palette.inkSoft}
       cursorColor={palette.inkBlue}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 font-regular text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink ${className}`}
+      className={`min-w-0 font-regular text-[16px] text-ink ${className}`}
       {...rest}
     />
   );

@@ -49,7 +49,7 @@ export function Scrim({ onPress }: { onPress?: () => void }) {
       aria-label="Close"
       disabled={isTapGuarded}
       onPress={onPress}
-      className="absolute inset-0 bg-scrim web:outline-none"
+      className="absolute inset-0 bg-scrim"
     />
   );
 }

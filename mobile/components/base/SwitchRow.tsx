@@ -1,6 +1,6 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Switch, View } from 'react-native';
 import { useOptimisticToggle } from '../../hooks/useOptimisticToggle';
+import { usePalette } from '../../hooks/usePalette';
 import { Row, type RowProps } from './Row';
 
 interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'leading' | 'aria-label'> {
@@ -9,14 +9,10 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'leading' |
   onChange: (value: boolean) => unknown;
 }
 
-const THUMB_TRAVEL = 20;
-
-/** The whole row is the switch. The platform's own would be a second, smaller control inside it. */
+/** A row with the platform's switch. A tap anywhere toggles it, and a screen reader sees one control. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
   const { isOn, toggle } = useOptimisticToggle(value, onChange);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
+  const palette = usePalette();
   return (
     <Row
       role="switch"
@@ -26,12 +22,14 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
       detailLines={0}
       onPress={toggle}
       trailing={
-        <View
-          className={`w-[52px] items-start rounded-full p-1 ${isOn ? 'bg-fillBlue' : 'bg-quiet'}`}
-        >
-          <Animated.View style={slide}>
-            <View className={`size-6 rounded-full ${isOn ? 'bg-white' : 'bg-inkSoft'}`} />
-          </Animated.View>
+        <View aria-hidden>
+          <Switch
+            value={isOn}
+            onValueChange={toggle}
+            trackColor={{ false: palette.inkSoft, true: palette.fillBlue }}
+            ios_backgroundColor={palette.inkSoft}
+            thumbColor={palette.white}
+          />
         </View>
       }
       {...row}

@@ -3,6 +3,7 @@ import type { Conversation } from '@farhail/protocol';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useServices } from '../../context/services';
 import { useNewestInView } from '../../hooks/useChat/useNewestInView';
 import type { ChatTimeline } from '../../hooks/useChat/useTimeline';
 import { useOffline } from '../../hooks/useOffline';
@@ -60,6 +61,7 @@ export function Timeline(props: Props) {
 
 function Messages({ conversation, timeline, footer }: Props) {
   const { rows, startIndex, older, loadOlder } = timeline;
+  const { hostProps } = useServices();
   const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
     startIndex !== undefined,
   );
@@ -90,7 +92,8 @@ function Messages({ conversation, timeline, footer }: Props) {
         onScroll={onScroll}
         onContentSizeChange={onResize}
         keyboardShouldPersistTaps="handled"
-        tabIndex={0}
+        keyboardDismissMode="on-drag"
+        {...hostProps?.timeline}
       />
       {isScrolledBack && (
         <View className="absolute bottom-3 right-2 rounded-full border border-line bg-panel shadow-md">

@@ -1,7 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { RowList } from './RowList';
+
+// The list is rendered without a navigator.
+jest.mock('@react-navigation/native', () => ({ useScrollToTop() {} }));
 
 const createList = (ids) => (
   <RowList data={ids.map((id) => ({ id }))} renderItem={({ item }) => <Text>{item.id}</Text>} />

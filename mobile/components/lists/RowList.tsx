@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -30,6 +31,7 @@ export function RowList<Item extends { id: string }>({
 }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   const isRowGuarded = useRowTapGuard({ ids: data.map(getId), searchKey });
+  useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
-import { useStillPress } from '../../hooks/useMapTalk/useStillPress';
+import { usePressWithoutDrag } from '../../hooks/useMapTalk/usePressWithoutDrag';
 import { shortName } from '../../utils/conversationWords';
 import { distance, formatRoughPosition, pinAge, shortSpan } from '../../utils/mapWords';
 import { monogramOf } from '../../utils/monogram';
@@ -74,7 +74,7 @@ export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: 
   const isTalking = useStore(useClientSession().speakers, (speakers) =>
     pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
   );
-  const press = useStillPress(onPress);
+  const press = usePressWithoutDrag(onPress);
   const name = only?.displayName;
   return (
     <Mark name={name} detail={only && formatPinDetail(only)}>
