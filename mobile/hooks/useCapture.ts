@@ -23,7 +23,8 @@ function useQuietSet(isSetToFilm: boolean) {
 
 /** An open camera. Whatever is still being captured when it closes is thrown away. */
 export function useCapture(onShot: (shot: Shot) => unknown) {
-  const { microphone, darkroom } = useServices().media;
+  const { client, media } = useServices();
+  const { microphone, darkroom } = media;
   const { pushToTalk } = useClientSession();
   const lens = useRef<Lens>(null);
   const shutter = useRef<AbortController>(null);
@@ -44,7 +45,8 @@ export function useCapture(onShot: (shot: Shot) => unknown) {
         : camera.film(shutter.current.signal));
       if (lens.current) onShot({ kind, uri, source: 'camera' });
       else darkroom.discard(uri);
-    } catch {
+    } catch (error) {
+      client.logger.error('Camera capture failed', { error, kind });
       shutter.current = null;
       setFailure(NOT_CAPTURED);
       setPhase('ready');

@@ -13,9 +13,11 @@ const NOT_COMPRESSED =
 const pastLimit = (kind: ShotKind, measure: string) =>
   new ApiError('too_large', `This ${kind} is ${measure}. ${MEDIA_LIMITS[kind].refusal}`);
 
-const refuseWith = (reason: string) => (): never => {
-  throw new ApiError('bad_media', reason);
-};
+const refuseWith =
+  (reason: string) =>
+  (cause: unknown): never => {
+    throw Object.assign(new ApiError('bad_media', reason), { cause });
+  };
 
 function withinLongEdge({ width, height }: Size): Size {
   const scale = Math.min(1, PHOTO.longEdgePx / Math.max(width, height));
@@ -52,7 +54,7 @@ async function developVideo(darkroom: Darkroom, original: string, job: Job): Pro
   const poster = await darkroom.posterOf(uri).catch((error: unknown) => {
     // After a muxing error Android's compressor reports success, with an unreadable file.
     darkroom.discard(uri);
-    throw Object.assign(new ApiError('bad_media', NOT_COMPRESSED), { cause: error });
+    return refuseWith(NOT_COMPRESSED)(error);
   });
   return {
     ...poster,
