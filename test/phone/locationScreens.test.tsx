@@ -152,7 +152,7 @@ describe('Share my location', () => {
   test('shows a share from the account’s other phone on Talk', async () => {
     const { shareFromOtherPhone } = await renderApp();
     await shareFromOtherPhone();
-    expect(screen.getByText('Sharing from another phone')).toBeOnTheScreen();
+    expect(screen.getByText('Other phone is sharing')).toBeOnTheScreen();
   });
 
   test('stops a share from the account’s other phone on the map', async () => {

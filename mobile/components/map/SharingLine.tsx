@@ -11,7 +11,7 @@ import { counted, dotted, isolated } from '../../utils/words';
 import { Icon, Pill, Text, BasePressable } from '../base';
 
 function formatHeading({ shares, located }: SharingState, isOffline: boolean) {
-  if (!shares.length) return 'Sharing from another phone';
+  if (!shares.length) return 'Other phone is sharing';
   return located.length ? 'Sharing your location' : formatWaitReason(isOffline);
 }
 
