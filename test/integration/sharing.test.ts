@@ -35,7 +35,7 @@ async function createSharingPair() {
 }
 
 /** Locks the phone, freezes its timers, and moves on both its clock and the server's. */
-function pocket(phone, ms) {
+function lockAndAdvanceClock(phone, ms) {
   phone.lock();
   phone.freezeTimers();
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms, shouldAdvanceTime: true });
@@ -44,7 +44,7 @@ function pocket(phone, ms) {
 
 test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone and the task stops', async () => {
   const { id, gps, phone, pins } = await createSharingPair();
-  pocket(phone, 16 * MINUTE);
+  lockAndAdvanceClock(phone, 16 * MINUTE);
   phone.traffic.requests.length = 0;
   gps.fixAt(500);
   await expect.poll(() => gps.hasTask).toBe(false);
@@ -57,7 +57,7 @@ test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone an
 
 test('a locked phone that has lost its socket still moves its pin', async () => {
   const { gps, phone, pins } = await createSharingPair();
-  pocket(phone, MINUTE);
+  lockAndAdvanceClock(phone, MINUTE);
   gps.fixAt(500);
   await expect.poll(pins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.connection.isOnline()).toBe(false);

@@ -16,18 +16,21 @@ test.each([
   ['driving', 10, [0, 15, 30, 45, 60, 75, 90, 105, 120]],
   ['strolling 20 m in 41 s', 0.49, [0, 41, 82, 123]],
   ['resting', 0, [0, 60, 120]],
-])('a phone that is %s keeps its own pace, with a fix each second', async (_, speed, seconds) => {
-  const { gps, share, advanceTime, time, sentFixes } = await createSharer();
-  await share();
-  const start = time.now();
-  for (let second = 0; second < 130; second++) {
-    gps.fixAt(second * speed);
-    await advanceTime(SECOND);
-  }
-  expect(sentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
-});
+])(
+  'a phone that is %s reports at its interval, given a fix each second',
+  async (_, speed, seconds) => {
+    const { gps, share, advanceTime, time, sentFixes } = await createSharer();
+    await share();
+    const start = time.now();
+    for (let second = 0; second < 130; second++) {
+      gps.fixAt(second * speed);
+      await advanceTime(SECOND);
+    }
+    expect(sentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
+  },
+);
 
-test('a move that comes too soon goes out when its time comes, with its true age', async () => {
+test('a move within the interval is sent at the end of it, with its true age', async () => {
   const { gps, share, advanceTime, sentFixes } = await createSharer();
   await share();
   gps.fixAt(0);
@@ -69,14 +72,14 @@ test.each([
   ['not_found', false],
   ['read_only', false],
   ['unavailable', true],
-])('after a fix is refused as %s, the task goes on: %s', async (code, goesOn) => {
+])('after a fix is rejected with %s, the task keeps running: %s', async (code, expectedHasTask) => {
   const { gps, phone, share, advanceTime, sentFixes } = await createSharer();
   await share();
   phone.link.refuses = () => new ApiError(code, 'No.');
   gps.fixAt(0);
   await advanceTime(20 * SECOND);
-  expect(gps.hasTask).toBe(goesOn);
-  expect(sentFixes()).toHaveLength(goesOn ? 2 : 1);
+  expect(gps.hasTask).toBe(expectedHasTask);
+  expect(sentFixes()).toHaveLength(expectedHasTask ? 2 : 1);
 });
 
 test('location.cleared stops the location task', async () => {
@@ -97,7 +100,7 @@ test('location.cleared notifies the user only where they were sharing', async ()
   expect(phone.notes).toMatchObject([{ kind: 'shareCleared', conversation: { id: north } }]);
 });
 
-test('a share that ran out while the app was dead loses its task at the next launch', async () => {
+test('a share that expired while the app was not running stops its task at the next launch', async () => {
   const { gps, phone, share, advanceTime } = await createSharer();
   await share();
   await advanceTime();
@@ -109,7 +112,7 @@ test('a share that ran out while the app was dead loses its task at the next lau
   expect(gps.hasTask).toBe(false);
 });
 
-test('taking the permission away ends the share, and no new one starts', async () => {
+test('revoking the permission ends the share, and no new one starts', async () => {
   const { gps, phone, share, advanceTime } = await createSharer();
   await share();
   phone.lock();

@@ -8,9 +8,9 @@ import { ErrorLine, Text } from '../base';
 import { NowPlayingLine } from '../listening';
 import { PeopleMap } from './PeopleMap';
 
-function headcount(others: number, isSharing: boolean) {
-  if (!others) return isSharing ? 'Only you are sharing' : 'Nobody is sharing';
-  return `${isSharing ? `You and ${counted(others, 'other')}` : counted(others, 'person', 'people')} sharing`;
+function formatSharerCount(otherCount: number, isSharing: boolean) {
+  if (!otherCount) return isSharing ? 'Only you are sharing' : 'Nobody is sharing';
+  return `${isSharing ? `You and ${counted(otherCount, 'other')}` : counted(otherCount, 'person', 'people')} sharing`;
 }
 
 /** The map with all that floats over it. */
@@ -37,7 +37,7 @@ export const MapArea = memo(function MapArea({ conversationId, place }: StackRou
         ) : (
           <View className="pointer-events-none m-2 self-start rounded-full border border-line bg-bar px-3 py-1">
             <Text variant="strip" tone="inkSoft" tight>
-              {status === 'loading' ? 'Loading pins…' : headcount(otherCount, isSharing)}
+              {status === 'loading' ? 'Loading pins…' : formatSharerCount(otherCount, isSharing)}
             </Text>
           </View>
         )}

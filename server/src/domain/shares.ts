@@ -24,11 +24,11 @@ export const isShare = ({ conversationId, userId }: ShareKey) =>
 export const isShareLive = () => gt(shares.expiresAt, new Date());
 const hasExpired = () => lte(shares.expiresAt, new Date());
 
-/** Those of these live shares that the viewer may see: in their conversations, and past no block. */
-export async function sharesSeenBy(
+/** Returns the live shares that match `condition` in conversations of `viewerId`, except across a block. */
+export async function getVisibleShares(
   { db, links }: QueryContext,
   viewerId: string,
-  which: SQL | undefined,
+  condition: SQL | undefined,
 ): Promise<LocationShare[]> {
   const rows = await db
     .select({ share: shares, person: personColumns })
@@ -37,7 +37,7 @@ export async function sharesSeenBy(
     .innerJoin(memberships, eq(memberships.conversationId, shares.conversationId))
     .where(
       and(
-        which,
+        condition,
         isShareLive(),
         eq(memberships.userId, viewerId),
         not(eitherHasBlocked(viewerId, shares.userId)),
@@ -68,7 +68,7 @@ export async function getAccountShares(db: Database, caller: Caller): Promise<Ac
   }));
 }
 
-const shareEnded = () =>
+const createShareEndedError = () =>
   new ApiError('share_ended', 'You are no longer sharing your location here.');
 
 /** Starting again sets a new end, and makes the caller's phone the one that shares. */
@@ -91,13 +91,13 @@ export async function openShare(
 
   const key = { conversationId, userId };
   await endShares(change, and(isShare(key), hasExpired()));
-  const terms = { sessionId, expiresAt: new Date(Date.now() + minutes * MINUTE) };
+  const updatedColumns = { sessionId, expiresAt: new Date(Date.now() + minutes * MINUTE) };
   await db
     .insert(shares)
-    .values({ ...key, ...terms })
-    .onConflictDoUpdate({ target: [shares.conversationId, shares.userId], set: terms });
-  const [share] = await sharesSeenBy(change, userId, isShare(key));
-  if (!share) throw shareEnded();
+    .values({ ...key, ...updatedColumns })
+    .onConflictDoUpdate({ target: [shares.conversationId, shares.userId], set: updatedColumns });
+  const [share] = await getVisibleShares(change, userId, isShare(key));
+  if (!share) throw createShareEndedError();
   change.notify([userId], 'location.started', { conversationId });
   return share;
 }
@@ -121,13 +121,13 @@ export async function recordFix(
     .where(and(isCallersShare, isNewestFix));
   if (rowCount || (await db.$count(shares, isCallersShare))) return;
   await requireSender(db, conversationId, userId);
-  throw shareEnded();
+  throw createShareEndedError();
 }
 
-export async function endShares({ db, notify }: Change, which: SQL | undefined) {
+export async function endShares({ db, notify }: Change, condition: SQL | undefined) {
   const ended = await db
     .delete(shares)
-    .where(which)
+    .where(condition)
     .returning({ conversationId: shares.conversationId, userId: shares.userId });
   for (const key of ended) notify([key.userId], 'location.ended', key);
 }
@@ -142,7 +142,7 @@ export async function endAllShares({ db, notify }: Change, conversationId: strin
   notify(sharerIds, 'location.cleared', { conversationId });
 }
 
-/** Whichever server deletes a share is the one that announces its end. */
+/** Whichever server deletes a share emits its `location.ended`. */
 export async function endExpiredShares(services: Services) {
   for (const share of await services.db.select().from(shares).where(hasExpired())) {
     if (services.tasks.isStopping()) return;

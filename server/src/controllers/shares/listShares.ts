@@ -2,7 +2,7 @@ import type { LocationShare, Page } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { shares } from '../../db/schema';
 import { requireMember } from '../../domain/guard';
-import { sharesSeenBy } from '../../domain/shares';
+import { getVisibleShares } from '../../domain/shares';
 import { handler, IdParams } from '../../middleware/handler';
 
 export const listShares = handler(
@@ -10,7 +10,7 @@ export const listShares = handler(
   async ({ params: { id }, caller: { userId } }, services): Promise<Page<LocationShare>> => {
     await requireMember(services.db, id, userId);
     return {
-      items: await sharesSeenBy(services, userId, eq(shares.conversationId, id)),
+      items: await getVisibleShares(services, userId, eq(shares.conversationId, id)),
       next: null,
     };
   },
