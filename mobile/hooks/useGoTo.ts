@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useClientSession } from '../context/clientSession';
 import type { SentPlace, StackNavigation } from '../navigation/routes';
@@ -6,16 +6,27 @@ import type { SentPlace, StackNavigation } from '../navigation/routes';
 // Returns to the screen if it is already open, so that the stack never grows in circles.
 const REUSE = { pop: true };
 
-/** The journeys that several screens offer. */
+const FORM_ROUTES = ['GroupForm', 'InvitePicker', 'Profile'];
+
+/** Outside a screen, `state` is undefined until the first navigation. */
+const hasOpenForm = (state: NavigationState | undefined): boolean =>
+  state?.routes.some(({ name }) => FORM_ROUTES.includes(name)) ?? false;
+
+/** Returns the navigation actions that several screens share. */
 export function useGoTo() {
   const navigation = useNavigation<StackNavigation>();
   const { settings } = useClientSession();
   return useMemo(
     () => ({
-      /** Opens Talk, making the given conversation the active one. */
+      /**
+       * With `conversationId`, selects it and returns to the Talk tab. Without, as for an answered
+       * call, Talk opens above any open form, which keeps its unsaved input.
+       */
       talk(conversationId?: string) {
         if (conversationId) settings.selectConversation(conversationId);
-        navigation.navigate('Tabs', { screen: 'Talk' }, REUSE);
+        const keepsForm = !conversationId && hasOpenForm(navigation.getState());
+        if (keepsForm) navigation.navigate('TalkOverForm', undefined, REUSE);
+        else navigation.navigate('Tabs', { screen: 'Talk' }, REUSE);
       },
       chat: (conversationId: string, atSeq?: number) =>
         navigation.navigate('Chat', { conversationId, atSeq }, REUSE),

@@ -18,6 +18,7 @@ import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { SavedVoicesScreen } from '../screens/SavedVoicesScreen';
+import { TalkScreen } from '../screens/TalkScreen';
 import { ViewerScreen } from '../screens/ViewerScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -45,6 +46,7 @@ export function Navigator() {
           {hasProfile ? (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="TalkOverForm" component={TalkScreen} />
               <Stack.Screen
                 name="Chat"
                 component={ChatScreen}

@@ -24,6 +24,8 @@ export interface SentPlace extends Position {
 export type StackRoutes = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Talk for a call that is answered while a form is open. Back returns to the form. */
+  TalkOverForm: undefined;
   /** Opens at the message numbered `atSeq`, or else at the newest. */
   Chat: { conversationId: string; atSeq?: number };
   MapTalk: { conversationId: string; place?: SentPlace };

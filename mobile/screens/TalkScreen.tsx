@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { EmptyState, Pill, Screen } from '../components/base';
 import { NoConversations } from '../components/conversations';
 import { NowPlayingLine } from '../components/listening';
@@ -15,11 +16,13 @@ import { useTalk } from '../hooks/useTalk';
 export function TalkScreen() {
   const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } =
     useTalk();
+  const isOverForm = useRoute().name === 'TalkOverForm';
   return (
     <Screen
+      back={isOverForm}
       title="Talk"
       heading={conversation && <SwitcherTitle conversation={conversation} onPress={openSwitcher} />}
-      actions={conversation && <TalkActions conversation={conversation} />}
+      actions={conversation && !isOverForm && <TalkActions conversation={conversation} />}
     >
       <SharingLine />
       {conversation ? <Channel conversation={conversation} fit={fit} /> : <Alerts />}

@@ -76,7 +76,12 @@ test('every screen mounts with its content', async () => {
   await peek('Find groups', 'Hills');
   await visit('Contacts', 'Cy', 'tab');
   await visit('Settings', 'Receive all channels', 'tab');
-  await peek(/^Edit profile/, 'Hiking');
+  await visit(/^Edit profile/, 'Hiking');
+  const answeredCall = { id: 'call', conversationId: north, caller: { id: cy }, state: 'answered' };
+  ana.session.api.replyToCall = async () => answeredCall;
+  await act(() => ana.session.calls.answer(answeredCall));
+  await peek(null, 'Hold to talk');
+  await tap('Back');
   await peek('Saved voices', 'Cy');
   await peek(/Choose groups/, 'Depot');
   await peek('Blocked people', 'Unblock');

@@ -134,7 +134,10 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
 
   await openTab('Settings');
   await inspect(button('Saved voices'));
-  await peek(/^Edit profile/, button('Save'));
+  await visit(/^Edit profile/, button('Save'));
+  await cy.api.ring(directId);
+  await peek('Answer', button('Hold to talk'));
+  await tap('Back');
   await peek('Saved voices', button(/^Play clip/));
   await peek(/^Choose groups/, page.getByRole('switch', { name: 'Mute Depot' }));
   await peek(/^Blocked people/, button('Unblock, Ed'));
