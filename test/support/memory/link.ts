@@ -146,7 +146,9 @@ export function createMemoryLink(server: MemoryServer) {
     put: (url: string, bytes: Uint8Array, signal: AbortSignal) =>
       exchange(
         () => {
-          server.media.set(url.split('/').at(-1)!, bytes);
+          const [mediaKey] = url.split('/').at(-1)!.split('&');
+          const earlierParts = server.media.get(mediaKey) ?? new Uint8Array();
+          server.media.set(mediaKey, new Uint8Array(Buffer.concat([earlierParts, bytes])));
           return { status: 204, body: '' };
         },
         { signal, size: bytes.length },
