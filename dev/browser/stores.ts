@@ -25,6 +25,12 @@ export async function openBrowserFiles(
   const files = new Map<string, { blob: Blob; uri: string }>();
   const within = (folder: string) => [...files].filter(([path]) => path.startsWith(`${folder}/`));
 
+  function getBlob(path: string) {
+    const file = files.get(path);
+    if (!file) throw new Error(`There is no file at ${path}.`);
+    return file.blob;
+  }
+
   function forget(path: string) {
     const file = files.get(path);
     if (file) URL.revokeObjectURL(file.uri);
@@ -53,10 +59,11 @@ export async function openBrowserFiles(
   return {
     uri: (path) => files.get(path)?.uri ?? `blob:${location.origin}/${path}`,
     exists: async (path) => files.has(path),
-    async read(path) {
-      const file = files.get(path);
-      if (!file) throw new Error(`There is no file at ${path}.`);
-      return new Uint8Array(await file.blob.arrayBuffer());
+    read: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    getSize: async (path) => getBlob(path).size,
+    async readRange(path, offset, length) {
+      const range = getBlob(path).slice(offset, offset + length);
+      return new Uint8Array(await range.arrayBuffer());
     },
     write: (path, bytes) => put(path, new Blob([new Uint8Array(bytes)])),
     copyFrom: async (uri, path) => put(path, await blobAt(uri)),

@@ -24,6 +24,9 @@ export function memoryFiles(disk: MemoryDisk, root: string): FileStore {
     uri,
     exists: async (path) => disk.has(uri(path)),
     read: async (path) => readFromDisk(disk, uri(path)),
+    getSize: async (path) => readFromDisk(disk, uri(path)).length,
+    readRange: async (path, offset, length) =>
+      readFromDisk(disk, uri(path)).subarray(offset, offset + length),
     write: async (path, bytes) => void disk.set(uri(path), bytes),
     copyFrom: async (from, path) => void disk.set(uri(path), readFromDisk(disk, from)),
     list: async (folder) =>

@@ -1,10 +1,21 @@
 import type { FileStore } from '@farhail/core';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 
 /** Deletes what may not be there, which the library itself refuses. */
 export function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** Reads up to `length` bytes at `offset`. */
+export function readFileRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
 }
 
 const ensure = (folder: Directory) => folder.create({ intermediates: true, idempotent: true });
@@ -36,6 +47,8 @@ export function createFileStore(root: Directory): FileStore {
     exists: async (path) => fileAt(path).exists,
     // Only clips are read. On iOS the asynchronous call would queue behind a slow audio mode change.
     read: async (path) => fileAt(path).bytesSync(),
+    getSize: async (path) => fileAt(path).size,
+    readRange: async (path, offset, length) => readFileRange(fileAt(path), offset, length),
     copyFrom: (uri, path) => place(path, (draft) => new File(uri).copy(draft)),
 
     write: (path, bytes) =>

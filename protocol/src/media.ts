@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Id } from './basics';
-import { CLIP, MIB, PHOTO, SECOND, SOCKET, VIDEO } from './limits';
+import { CLIP, KIB, MIB, PHOTO, SECOND, SOCKET, VIDEO } from './limits';
 
 export const MediaKind = z.enum(['voice', 'photo', 'video']);
 export type MediaKind = z.infer<typeof MediaKind>;
@@ -31,6 +31,15 @@ export interface UploadSlot {
   /** Signed, so the `PUT` needs no token. */
   uploadUrl: string;
 }
+
+/** The minimum size of each part of an upload, except the last. */
+export const MIN_UPLOAD_PART_BYTES = 32 * KIB;
+
+/** Appended to `uploadUrl` to send a file in consecutive parts. */
+export const UploadPartQuery = z.object({
+  offset: z.coerce.number().pipe(z.int32().nonnegative()).default(0),
+  hasMore: z.stringbool().default(false),
+});
 
 /** Part of a clip that is still being recorded. A later piece overwrites what it overlaps. */
 export const UploadChunk = z.object({

@@ -11,6 +11,9 @@ export interface FileStore {
   uri(path: string): string;
   exists(path: string): Promise<boolean>;
   read(path: string): Promise<Uint8Array>;
+  getSize(path: string): Promise<number>;
+  /** Reads `length` bytes at `offset`, without loading the rest of the file. */
+  readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Makes missing folders, replaces an existing file, and never leaves half a file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Like `write`, from a picked or captured file that is too large to read into memory. */

@@ -30,6 +30,14 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
   const unconfirmed: { size: number; confirmed: Promise<void> }[] = [];
   // All clips share one line, so an earlier clip never waits behind a later one's pieces.
   let line = Promise.resolve();
+  const idleCallbacks: (() => void)[] = [];
+
+  /** Returns whether `stream` was open. */
+  function closeStream(stream: ClipStream) {
+    const wasOpen = opened.delete(stream);
+    if (opened.size === 0) idleCallbacks.splice(0).forEach((resolve) => resolve());
+    return wasOpen;
+  }
 
   async function roomFor(size: number) {
     while (unconfirmed.reduce((sum, piece) => sum + piece.size, size) > SOCKET.windowBytes) {
@@ -85,9 +93,9 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
         if (isBroken()) throw failure ?? new NetworkError();
         return mediaKey;
       },
-      close: () => void opened.delete(stream),
+      close: () => void closeStream(stream),
       discard() {
-        if (!opened.delete(stream)) return;
+        if (!closeStream(stream)) return;
         slot.then(({ mediaKey }) => connection.emit('discard', { mediaKey }), fail);
       },
     };
@@ -97,6 +105,10 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
 
   return {
     open,
+    /** Resolves once no clip is being recorded or sent. */
+    async waitUntilIdle() {
+      if (opened.size > 0) await new Promise<void>((resolve) => idleCallbacks.push(resolve));
+    },
     /** A stream for a clip still being recorded, if the link has room beside the outbox's own. */
     openAhead: (): ClipStream | null =>
       connection.isOnline() && opened.size < SOCKET.maxOpenClips - 1 ? open() : null,

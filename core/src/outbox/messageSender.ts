@@ -1,11 +1,10 @@
 import { ApiError, SECOND, type Message, type SendRequest } from '@farhail/protocol';
-import type { Disposer, Device } from '../device';
+import type { Disposer } from '../device';
 import type { Connection } from '../net/connection';
-import type { PutFile } from '../net/fileUpload';
 import { NetworkError } from '../net/transport';
-import type { Scheduler } from '../time/scheduler';
-import type { ClipStream, ClipStreams } from './clipStreams';
+import type { ClipStream } from './clipStreams';
 import { getFilePaths, type Outgoing } from './outgoing';
+import { uploadInParts, type PartUploadDependencies } from './partUpload';
 
 const ACK_TIMEOUT_MS = 30 * SECOND;
 
@@ -20,21 +19,13 @@ export interface Attempt {
 /** Makes one try at getting a message to the server. */
 export type MessageSender = (item: Outgoing, attempt: Attempt) => Promise<Message>;
 
-interface Dependencies {
-  device: Device;
-  scheduler: Scheduler;
+interface Dependencies extends PartUploadDependencies {
   connection: Connection;
-  streams: ClipStreams;
-  putFile: PutFile;
 }
 
-export function createMessageSender({
-  device,
-  scheduler,
-  connection,
-  streams,
-  putFile,
-}: Dependencies): MessageSender {
+export function createMessageSender(dependencies: Dependencies): MessageSender {
+  const { device, scheduler, connection, streams } = dependencies;
+
   function send(request: SendRequest, { abort }: Attempt) {
     const cleanups: Disposer[] = [];
     return connection
@@ -98,8 +89,9 @@ export function createMessageSender({
       contentType: string,
       onProgress = attempt.onProgress,
     ) =>
-      putFile(kind, {
-        uri: device.documents.uri(path),
+      uploadInParts(dependencies, {
+        kind,
+        path,
         contentType,
         onProgress,
         signal: attempt.abort.signal,

@@ -1,22 +1,56 @@
+import { UploadPartQuery } from '@farhail/protocol';
+import type { SlotRow } from '../../db/schema';
 import { finalizeUpload } from '../../domain/media/finalizeUpload';
-import { checkSize, reopenSlot, reserveSlot } from '../../domain/media/slots';
+import {
+  checkSize,
+  createIncompleteUploadError,
+  reopenSlot,
+  reserveSlot,
+} from '../../domain/media/slots';
 import { stageUpload } from '../../domain/media/staging';
+import { concatParts, deletePart, deleteParts, storePart } from '../../domain/media/uploadParts';
 import type { Handler } from '../../middleware/handler';
+import { parse } from '../../middleware/parse';
+import type { Services } from '../../services';
+import { sizeOf } from '../../storage/mediaStore';
+
+type Body = AsyncIterable<Buffer>;
+
+function appendPart({ db, store }: Services, { key, kind }: SlotRow, offset: number, body: Body) {
+  return stageUpload(kind, body, async (part) => {
+    const receivedBytes = offset + sizeOf(part);
+    checkSize(kind, receivedBytes);
+    await storePart(store, key, offset, part);
+    if (await reopenSlot(db, key, receivedBytes)) return;
+    // The slot was discarded meanwhile, so no cleanup would find this part.
+    await deletePart(store, key, offset);
+    throw createIncompleteUploadError();
+  });
+}
+
+async function completeUpload(services: Services, slot: SlotRow, offset: number, body: Body) {
+  const { store, tasks } = services;
+  const file = concatParts(store, slot.key, offset, body);
+  await stageUpload(slot.kind, file, (upload) => finalizeUpload(services, slot, upload));
+  if (offset > 0) tasks.run(deleteParts(store, slot.key));
+}
 
 export const fillSlot: Handler = async (request, response, services) => {
   const key = String(request.params.key);
   services.links.verify('upload', key, request.query);
-  const slot = await reserveSlot(services, key);
+  const { offset, hasMore } = parse(UploadPartQuery, request.query);
+  const slot = await reserveSlot(services, key, undefined, offset);
   try {
-    // A refused upload leaves its slot open, so tries have to count as well as slots.
+    // A rejected upload leaves its slot open, so attempts are rate-limited as well as slots.
     await services.limiter.spend('uploads', slot.ownerId ?? key);
-    checkSize(slot.kind, Number(request.headers['content-length'] ?? 0));
-    // Left open on a refusal, so that the phone gets the reason and not a broken connection.
-    const body = request.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
-    await stageUpload(slot.kind, body, (upload) => finalizeUpload(services, slot, upload));
+    checkSize(slot.kind, offset + Number(request.headers['content-length'] ?? 0));
+    // Not destroyed on an error, so that the client gets the response instead of a reset.
+    const body = request.iterator({ destroyOnReturn: false }) as Body;
+    if (hasMore) await appendPart(services, slot, offset, body);
+    else await completeUpload(services, slot, offset, body);
   } catch (error) {
     request.resume();
-    await reopenSlot(services.db, key);
+    await reopenSlot(services.db, key, offset);
     throw error;
   }
   response.status(204).end();

@@ -6,6 +6,7 @@ import { slots, type SlotRow } from '../../db/schema';
 import { ago, isAnyOf, theRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
+import { deleteParts } from './uploadParts';
 
 export const createTooLargeError = (kind: MediaKind) =>
   new ApiError('too_large', MEDIA_LIMITS[kind].refusal);
@@ -36,35 +37,43 @@ export const isSlotIn = (state: SlotRow['state'], key: string | Placeholder) =>
 
 const selectSlot = prepared((db, key) => db.select().from(slots).where(eq(slots.key, key)));
 
-const markSlotFilling = prepared((db, key, size) =>
+const markSlotFilling = prepared((db, key, size, offset) =>
   db
     .update(slots)
     .set({ state: 'filling', size: sql`${size}` })
-    .where(isSlotIn('open', key))
+    .where(and(isSlotIn('open', key), eq(slots.size, offset)))
     .returning(),
 );
 
 /**
  * Makes the caller a slot's only writer. A signed URL has already proved ownership; a socket
  * passes `writerId`. Until the upload is stored, the slot counts at its maximum size against the quota.
+ * `offset` must equal the bytes received in earlier parts, which is an open slot's `size`.
  */
 export async function reserveSlot(
   { db, checkQuota }: Services,
   key: string,
   writerId?: string,
+  offset = 0,
 ): Promise<SlotRow> {
   const [slot] = await selectSlot(db, key);
   if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS))
     throw createIncompleteUploadError();
   if (writerId && slot.ownerId !== writerId) throw createNotOwnerError();
+  if (slot.state === 'open' && slot.size !== offset) throw createIncompleteUploadError();
   await checkQuota(slot.ownerId, slot.kind);
-  const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes);
+  const [reserved] = await markSlotFilling(db, key, MEDIA_LIMITS[slot.kind].maxBytes, offset);
   if (!reserved) throw createSlotUsedError();
   return reserved;
 }
 
-export async function reopenSlot(db: Database, key: string) {
-  await db.update(slots).set({ state: 'open', size: 0 }).where(isSlotIn('filling', key));
+/** Releases a reserved slot that holds `size` bytes in parts. Returns false if it was discarded. */
+export async function reopenSlot(db: Database, key: string, size: number): Promise<boolean> {
+  const { rowCount } = await db
+    .update(slots)
+    .set({ state: 'open', size })
+    .where(isSlotIn('filling', key));
+  return rowCount === 1;
 }
 
 const lockSlot = prepared((tx, key) =>
@@ -108,6 +117,7 @@ export async function eraseSlots(
   const keys = consumedSlots.map(({ key }) => key);
   for (const key of keys) {
     await store.remove(key).catch(Outage.of('media store'));
+    await deleteParts(store, key);
     hotClips.delete(key);
   }
   if (keys.length) await db.delete(slots).where(isAnyOf(slots.key, keys));
