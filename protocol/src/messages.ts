@@ -13,6 +13,15 @@ export const Levels = z
   .array(z.number().min(0).max(100).overwrite(Math.round))
   .length(CLIP.waveformBars);
 
+/** A clip's speech level and sample peak in dBFS, as the sender estimated them. */
+export const Loudness = z
+  .object({ speechDb: z.number(), peakDb: z.number().max(0) })
+  .refine(({ speechDb, peakDb }) => speechDb <= peakDb);
+export type Loudness = z.infer<typeof Loudness>;
+
+/** An invalid value parses as undefined, so that it never costs the clip. */
+export const OptionalLoudness = Loudness.optional().catch(undefined);
+
 export const MessageText = createTextSchema(
   'The message',
   TEXT_LIMITS.message,
@@ -69,6 +78,7 @@ export const SendRequest = z.discriminatedUnion('kind', [
     mediaKey: Id,
     durationMs: DurationMs,
     levels: Levels.optional(),
+    loudness: OptionalLoudness,
     /** Given when the clip came in pieces: what they must add up to. */
     size: z.int().positive().optional(),
     sha256: z.hash('sha256').toLowerCase().optional(),

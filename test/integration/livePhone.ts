@@ -3,23 +3,25 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createServerTransport, systemClock, NetworkError, type Transport } from '@farhail/core';
 import { CLIP } from '@farhail/protocol';
 import { startLinkProxy, type LinkShape } from '../support/linkProxy';
+import { toServedClip } from '../support/m4a';
 import { createFakePhone, type PhoneOptions } from '../support/memory/phone';
 import type { signIn, TestPerson } from '../support/people';
 
-const TONE = readFileSync(new URL('../fixtures/audio/tone-700hz-1s.m4a', import.meta.url));
-const BOX_HEADER_BYTES = 8;
-// The speaker hurries, since no test here listens to the sound itself.
+const TONE = await toServedClip(
+  readFileSync(new URL('../fixtures/audio/tone-700hz-1s.m4a', import.meta.url)),
+);
+const LABEL_BYTES = 64;
+// Playback is short, since no test here decodes the audio.
 const PLAYS_FOR_MS = 20;
 
-/** Real AAC, told apart by words in a box that players skip. */
+/** An M4A file whose last audio bytes are replaced by `words`, which the server's remux preserves. */
 export function clipSaying(words: string) {
-  const box = Buffer.from(`\0\0\0\0free${words}`);
-  box.writeUInt32BE(box.length);
-  return new Uint8Array(Buffer.concat([TONE, box]));
+  const label = Buffer.from(words.padEnd(LABEL_BYTES));
+  return new Uint8Array(Buffer.concat([TONE.subarray(0, -LABEL_BYTES), label], TONE.length));
 }
 
 export function decode(bytes: Uint8Array) {
-  const words = Buffer.from(bytes.subarray(TONE.length + BOX_HEADER_BYTES)).toString();
+  const words = Buffer.from(bytes.subarray(-LABEL_BYTES)).toString().trimEnd();
   return Buffer.compare(bytes, clipSaying(words)) ? null : { words, durationMs: PLAYS_FOR_MS };
 }
 

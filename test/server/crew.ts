@@ -1,13 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { CLIP } from '@farhail/protocol';
+import { toServedClip } from '../support/m4a';
 import { createTestGroup, signIn } from '../support/people';
 
 export const fixture = (path: string) =>
   readFileSync(new URL(`../fixtures/${path}`, import.meta.url));
 
-export const SHORT_CLIP = fixture('audio/tone-700hz-1s.m4a');
+export const SHORT_CLIP = await toServedClip(fixture('audio/tone-700hz-1s.m4a'));
 /** About 26 KB, so two fit a new listener's window. */
-export const SPEECH = fixture('audio/speech-3s.m4a');
+export const SPEECH = await toServedClip(fixture('audio/speech-3s.m4a'));
 
 /** The same recording, grown to `size` by a box that players skip. */
 export function padded(mp4: Buffer, size: number) {

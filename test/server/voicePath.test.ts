@@ -2,7 +2,9 @@ import { rm } from 'node:fs/promises';
 import { CLIP, KIB, SOCKET } from '@farhail/protocol';
 import { parseBuffer } from 'music-metadata';
 import { afterAll, expect, test } from 'vitest';
+import { toServedClip } from '../support/m4a';
 import { NO_LIMITS, startTestServer } from '../support/server';
+import { createSpeechPackets, recordPackets } from '../support/speech';
 import {
   createConnectedGroup,
   download,
@@ -61,7 +63,7 @@ test('clips stop riding along once a listener’s window is full, until that lis
 
 test('a crowd downloads a long new clip without the disk or the database', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const long = padded(SPEECH, 480 * KIB);
+  const long = await toServedClip((await recordPackets(createSpeechPackets(CLIP.maxMs))).bytes);
   const delivery = await ben.receive(await ana.talk(id, long));
   expect(delivery).not.toHaveProperty('clip');
 

@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { createServerTransport, systemClock } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { clipSaying, decode } from '../integration/livePhone';
+import { toServedClip } from '../support/m4a';
+import { decodeStoredClip } from './clips';
 import { startLinkProxy } from '../support/linkProxy';
 import { createFakeLocator } from '../support/memory/locator';
 import { createFakePhone } from '../support/memory/phone';
@@ -88,11 +89,14 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     const phone = createFakePhone({
       clock: systemClock,
       transport: createServerTransport(link.url),
-      decode,
+      decode: decodeStoredClip,
       parts: { locator: gps.locator },
     });
     onTestFinished(phone.kill);
     fixture.restorePhone(phone);
+    const unsentClip = [...phone.disk.files.values()].find(
+      (file) => decodeStoredClip(file)?.words === 'unsent',
+    );
     link.cut();
     await phone.launch();
     const { session, speaker } = phone;
@@ -119,6 +123,8 @@ describe.each(releases())('what Farhail %s stored', (release) => {
       'voice',
     ]);
     const { mediaUrl } = items.find(({ kind }) => kind === 'voice');
-    expect(await ana.api.download(mediaUrl, MINUTE)).toEqual(clipSaying('unsent'));
+    expect(await ana.api.download(mediaUrl, MINUTE)).toEqual(
+      new Uint8Array(await toServedClip(unsentClip)),
+    );
   });
 });

@@ -77,7 +77,8 @@ export function createChunkAssembler(
       if (size) checkSize('voice', size);
       const clip = clips.get(mediaKey);
       if (!clip) return null;
-      const bytes = Buffer.from(buffers.get(clip)?.subarray(0, size) ?? []);
+      // Truncates or zero-fills to `size`, since a sender may omit runs of zeros.
+      const bytes = Buffer.concat([buffers.get(clip) ?? Buffer.alloc(0)], size);
       drop(mediaKey);
       const slot = await clip;
       if (bytes.length !== size || createHash('sha256').update(bytes).digest('hex') !== sha256)

@@ -2,7 +2,8 @@ import { ReadPosition, SendRequest } from '@farhail/protocol';
 import { z } from 'zod';
 import { requireMember } from '../../domain/guard';
 import { advanceReadMark } from '../../domain/history';
-import { finalizeUpload } from '../../domain/media/finalizeUpload';
+import { copyStoredClip, finalizeClip, type ClipUpload } from '../../domain/media/finalizeClip';
+import { discardSlot } from '../../domain/media/slots';
 import { findEarlier, storeMessage } from '../../domain/storeMessage';
 import type { Services } from '../../services';
 import { deliver } from '../delivery';
@@ -13,18 +14,19 @@ import { listener, type Listener, type Topic } from '../topic';
 /** As much as is needed to address an `ack`, however broken the rest may be. */
 const Labelled = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
-/** Stores a clip that came in pieces, and returns it as stored. */
-async function finalizeChunkedUpload(
-  request: SendRequest,
+/** Stores the request's clip and returns its slot, or undefined if it is already stored in final form. */
+async function storeClip(
+  request: Extract<SendRequest, { kind: 'voice' }>,
   { pieces, caller }: ClientConnection,
   services: Services,
 ) {
-  if (request.kind !== 'voice') return undefined;
+  const { mediaKey, loudness } = request;
   try {
-    const whole = await pieces.assemble(request);
-    return whole ? (await finalizeUpload(services, whole.slot, whole.bytes)).clip : undefined;
+    let upload: ClipUpload | null = await pieces.assemble(request);
+    if (!upload && loudness) upload = await copyStoredClip(services, caller.userId, mediaKey);
+    return upload ? await finalizeClip(services, upload, loudness) : undefined;
   } catch (error) {
-    // A repeat gets the first message back, whatever became of its own upload.
+    // A duplicate `send` returns the first message, even if its own upload failed.
     const { earlier } = await findEarlier(services, caller.userId, request.clientId);
     if (!earlier) throw error;
     return undefined;
@@ -34,10 +36,16 @@ async function finalizeChunkedUpload(
 const accept = listener(
   { schema: SendRequest, rate: 'sends', lane: 'sends' },
   async (request, connection, services) => {
-    const clip = await finalizeChunkedUpload(request, connection, services);
-    const { message, audience } = await storeMessage(services, connection.caller.userId, request);
+    const { userId } = connection.caller;
+    const slot =
+      request.kind === 'voice' ? await storeClip(request, connection, services) : undefined;
+    const storedRequest = { ...request, ...(slot && { mediaKey: slot.key }) };
+    const { message, audience } = await storeMessage(services, userId, storedRequest);
     connection.socket.emit('ack', { clientId: request.clientId, message });
-    if (audience) deliver(services, message, audience, clip);
+    if (audience) deliver(services, message, audience, slot?.clip);
+
+    const wasCopied = request.kind === 'voice' && slot && slot.key !== request.mediaKey;
+    if (wasCopied) services.tasks.run(discardSlot(services, request.mediaKey, userId));
   },
 );
 

@@ -1,0 +1,97 @@
+import { CLIP } from '@farhail/protocol';
+import fc from 'fast-check';
+import { EncodedPacket } from 'mediabunny';
+import { expect, test } from 'vitest';
+import { readAudio, toServedClip } from '../../../../test/support/m4a';
+import {
+  createSpeechPackets,
+  FRAME_SECONDS,
+  recordPackets,
+  toAppleLayout,
+} from '../../../../test/support/speech';
+
+const PROPERTY_OPTIONS = { seed: 20_270_109, numRuns: 40 };
+
+/** Random frames with clock jitter, with each encoder's priming, in either layout. */
+const recordings = fc.record({
+  frames: fc.array(
+    fc.record({
+      data: fc.uint8Array({ minLength: 1, maxLength: 400, size: 'medium' }),
+      jitterSamples: fc.nat(100),
+    }),
+    { minLength: 24, maxLength: 200, size: 'max' },
+  ),
+  primingSamples: fc.constantFrom(0, 1024, 2112),
+  isAppleLayout: fc.boolean(),
+});
+
+async function createFile({ frames, primingSamples, isAppleLayout }) {
+  const packets = frames.map(({ data, jitterSamples }, index) => {
+    const timestamp = index * FRAME_SECONDS + (jitterSamples - primingSamples) / CLIP.sampleRate;
+    return new EncodedPacket(data, 'key', timestamp, FRAME_SECONDS);
+  });
+  const recording = await recordPackets(packets);
+  return (isAppleLayout ? toAppleLayout(recording) : recording).bytes;
+}
+
+const toHex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
+
+test('keeps every frame, byte for byte and in order', async () => {
+  const property = fc.asyncProperty(recordings, async (recording) => {
+    const served = await readAudio(await toServedClip(await createFile(recording)));
+    expect(served.frames.map(toHex)).toEqual(recording.frames.map(({ data }) => toHex(data)));
+  });
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('starts playback at the same sample as the recording', async () => {
+  const getSkippedSamples = async (file) =>
+    Math.max(0, Math.round(-(await readAudio(file)).packets[0].timestamp * CLIP.sampleRate));
+  const property = fc.asyncProperty(recordings, async (recording) => {
+    const file = await createFile(recording);
+    expect(await getSkippedSamples(await toServedClip(file))).toBe(await getSkippedSamples(file));
+  });
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test.each([3000, 15_000, 60_000])(
+  'a padded %i ms recording with clock jitter shrinks to at most 1.1 times its frames',
+  async (durationMs) => {
+    const frames = createSpeechPackets(durationMs).map(({ data }, index) => ({
+      data,
+      jitterSamples: 40 * (index % 2),
+    }));
+    const frameBytes = frames.reduce((sum, { data }) => sum + data.length, 0);
+    const served = await toServedClip(
+      await createFile({ frames, primingSamples: 0, isAppleLayout: true }),
+    );
+    expect(served.length).toBeLessThanOrEqual(1.1 * frameBytes);
+  },
+);
+
+test('rejects a sample table that refers to more bytes than the file has', async () => {
+  const file = Buffer.from(toAppleLayout(await recordPackets(createSpeechPackets(30_000))).bytes);
+  const chunkTable = file.subarray(file.indexOf('stco') + 8);
+  const firstChunkOffset = chunkTable.readUInt32BE(4);
+  for (let entry = 1; entry <= chunkTable.readUInt32BE(0); entry++)
+    chunkTable.writeUInt32BE(firstChunkOffset, 4 * entry);
+
+  await expect(toServedClip(file.subarray(0, 100_000))).rejects.toMatchObject({
+    code: 'bad_media',
+  });
+});
+
+test('rejects a truncated file whose sample table is intact', async () => {
+  const { bytes } = toAppleLayout(await recordPackets(createSpeechPackets(3000)));
+  await expect(toServedClip(bytes.subarray(0, -10_000))).rejects.toMatchObject({
+    code: 'bad_media',
+  });
+});
+
+test('accepts a recording with a gap in its timestamps', async () => {
+  const packets = createSpeechPackets(4000).filter(
+    ({ timestamp }) => timestamp < 1 || timestamp > 3,
+  );
+  const served = await toServedClip((await recordPackets(packets)).bytes);
+  expect((await readAudio(served)).frames).toHaveLength(packets.length);
+});
