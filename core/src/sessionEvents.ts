@@ -6,6 +6,8 @@ import type { StallReason } from './listening/clipPlayback';
 export type UserNotice =
   | { kind: 'tooShort' }
   | { kind: 'recorderFailed' }
+  /** The microphone delivered only digital silence. The clip is still sent. */
+  | { kind: 'silentClip' }
   /** A recorded clip could not be stored, most likely because the phone is full. */
   | { kind: 'clipNotStored' }
   /** A message that the user deleted from the outbox had already reached the server. */

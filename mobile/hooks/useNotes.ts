@@ -12,6 +12,8 @@ function formatNotice(notice: UserNotice): string {
       return 'Hold to talk';
     case 'recorderFailed':
       return 'The microphone didn’t work, so nothing was sent. Try again.';
+    case 'silentClip':
+      return 'The microphone picked up nothing, so your clip is silent. Another app may be using it.';
     case 'clipNotStored':
       return 'Your clip wasn’t sent. Free some space on your phone and try again.';
     case 'alreadySent':

@@ -201,6 +201,28 @@ test('signing out ends standby and takes the token off the phone', async () => {
   expect([os.players.size, os.mediaService, os.keychain.size]).toEqual([0, null, 0]);
 });
 
+const findPlayer = (words) => [...os.players].find(({ content }) => content?.words === words);
+
+test('the next clip plays on a player that was loaded during the previous clip', async () => {
+  const { benSays } = await signedIn();
+  benSays('one', 2 * SECOND);
+  benSays('two', 2 * SECOND);
+  await advanceTime(SECOND);
+  const preloadedPlayer = findPlayer('two');
+  await advanceTime(2 * SECOND);
+  expect(preloadedPlayer.playing).toBe(true);
+});
+
+test('skipping every clip releases the preloaded player', async () => {
+  const { session, benSays } = await signedIn();
+  benSays('one', 2 * SECOND);
+  benSays('two', 2 * SECOND);
+  await advanceTime(SECOND);
+  session().playback.skipAll();
+  await advanceTime();
+  expect(findPlayer('two')).toBeUndefined();
+});
+
 /** Signs in and holds the talk button for two seconds. */
 async function startHold() {
   const app = await signedIn();

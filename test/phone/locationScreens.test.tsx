@@ -17,10 +17,11 @@ const SHARE_SWITCH = 'Share my location';
 const getShareSwitch = () => screen.getByRole('switch', { name: SHARE_SWITCH });
 
 /** Renders the whole app on Cy's phone, with the public group North selected. */
-async function renderApp() {
+async function renderApp({ permission = 'granted' } = {}) {
   const fixture = await createGroupFixture();
   const { server, north } = fixture;
   const gps = createFakeLocator();
+  gps.permission = permission;
   const phone = await fixture.createTestClient('Cy', { locator: gps.locator });
   const { shareServer } = grantShares(phone.link, server);
   await renderAsync(
@@ -164,4 +165,13 @@ describe('Share my location', () => {
     expect(getShareSwitch()).not.toBeChecked();
     expect(shareServer.shares.size).toBe(0);
   });
+});
+
+test('after a dismissed location prompt, the settings link prompts again', async () => {
+  const { gps, tap } = await renderApp({ permission: 'denied' });
+  await tap('Open map');
+
+  gps.permission = 'granted';
+  await tap('Open settings');
+  expect(screen.getByRole('radio', { name: '15 min' })).toBeOnTheScreen();
 });

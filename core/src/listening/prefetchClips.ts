@@ -35,7 +35,7 @@ export function prefetchClips(dependencies: Dependencies): void {
   function prepareNextClip() {
     const [nextClip] = getWaitingClips();
     const result = nextClip && resultByClipId.get(nextClip.id);
-    if (result?.status === 'cached') device.player.prepare?.(result.uri);
+    device.player.prepare?.(result?.status === 'cached' ? result.uri : null);
   }
 
   async function prefetchClip(clip: Message): Promise<PrefetchResult> {

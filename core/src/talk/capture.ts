@@ -13,6 +13,8 @@ import { levelOf, waveformOf } from './waveform';
 export const POST_ROLL_MS = 100;
 /** A sound that starts this long after a release stays out of the clip. */
 export const MICROPHONE_OFF_AFTER_MS = 3 * POST_ROLL_MS;
+/** The level of one bit in a 16-bit sample. A working microphone's noise floor is above it. */
+const DIGITAL_SILENCE_DB = -90;
 const FILE_POLL_INTERVAL_MS = 250;
 
 export interface CaptureDependencies {
@@ -100,8 +102,12 @@ export async function captureClip(
       stream,
     });
     if (note) stream?.discard();
-    return note;
+    return note ?? (isDigitalSilence(readings) ? { kind: 'silentClip' } : null);
   });
+}
+
+function isDigitalSilence(readings: number[]): boolean {
+  return readings.length > 0 && readings.every((decibels) => decibels <= DIGITAL_SILENCE_DB);
 }
 
 async function storeClip(

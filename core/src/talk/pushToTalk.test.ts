@@ -259,3 +259,18 @@ test('a recorder that fails to start gives the interruption haptic', async () =>
   await ana.talk(north, 'lost');
   expect(ana.haptics).toEqual(['recordingInterrupted']);
 });
+
+test('a clip of digital silence is sent with a warning', async () => {
+  const { ana, north, server } = await createGroupFixture();
+  ana.microphone.decibels = -160;
+  await ana.talk(north, 'silence', 5 * SECOND);
+  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(ana.notes).toEqual([{ kind: 'silentClip' }]);
+});
+
+test('a very quiet clip is sent without a warning', async () => {
+  const { ana, north } = await createGroupFixture();
+  ana.microphone.decibels = -70;
+  await ana.talk(north, 'whisper');
+  expect(ana.notes).toEqual([]);
+});

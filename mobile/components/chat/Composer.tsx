@@ -55,7 +55,7 @@ function MessageInput({ conversationId }: { conversationId: string }) {
             placeholder="Message"
             value={text}
             onChangeText={change}
-            className="max-h-32 min-h-11 rounded-[22px] border border-line bg-well px-4 py-[11px] focus:border-inkBlue web:[field-sizing:content]"
+            className="max-h-32 min-h-11 rounded-[22px] border border-line bg-well px-4 py-[11px] focus:border-inkBlue"
           />
           {/* Over the field and not in its place, so that an open keyboard stays and the button with it. */}
           <LevelPill className="absolute inset-0" />

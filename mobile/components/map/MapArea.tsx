@@ -21,9 +21,8 @@ export const MapArea = memo(function MapArea({ conversationId, place }: StackRou
     <View
       role="region"
       aria-label="Map"
-      // A covered screen has no size in a browser.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      className="flex-1 overflow-hidden bg-well web:overflow-clip"
+      onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
+      className="flex-1 overflow-hidden bg-well"
     >
       {size && <PeopleMap size={size} pins={pins} own={own} place={place} />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0">

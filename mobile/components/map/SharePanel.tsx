@@ -1,15 +1,20 @@
 import { MINUTE, SHARING, type Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../context/services';
+import { useClientSession } from '../../context/clientSession';
 import { useShareControl } from '../../hooks/useMapTalk/useShareControl';
+import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
 import { formatPublicGroupWarning, shortSpan } from '../../utils/mapWords';
 import { ConfirmSheet, Pill, Segments, SwitchRow, Text } from '../base';
 
 const DURATIONS = SHARING.minutes.map((value) => ({ value, label: shortSpan(value * MINUTE) }));
 
 export function SharePanel({ conversation }: { conversation: Conversation }) {
-  const { system } = useServices();
+  const { locationTracker } = useClientSession();
+  const recoverPermission = usePermissionRecovery(async () => {
+    await locationTracker.requestPermission();
+    return locationTracker.state.getState().permission;
+  });
   const { isOn, isRemote, isDenied, status, minutes, warning, setSharing, selectDuration } =
     useShareControl(conversation);
   const needsPermission = isDenied && !isOn;
@@ -19,7 +24,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         title="Share my location"
         detail={status}
         value={isOn}
-        onChange={needsPermission ? system.openSettings : setSharing}
+        onChange={needsPermission ? recoverPermission : setSharing}
       />
       <View className="px-4">
         {isRemote && (
@@ -35,7 +40,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         )}
         {needsPermission && (
           <HintRow text="To share, allow it in your settings.">
-            <Pill label="Open settings" size="row" onPress={system.openSettings} />
+            <Pill label="Open settings" size="row" onPress={recoverPermission} />
           </HintRow>
         )}
         {!isRemote && !needsPermission && (
