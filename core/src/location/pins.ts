@@ -81,9 +81,9 @@ export function createPins(
     state.setState({ pins, status });
   }
 
-  function applyBatch(batch: PinBatch, acknowledge: () => void) {
+  function applyBatch(batch: PinBatch, acknowledge?: () => void) {
     if (batch.subscriptionId !== subscription?.id) return;
-    acknowledge();
+    acknowledge?.();
     const { details, positions } = subscription;
     for (const row of batch.details) details.set(row[0], row);
     for (const row of batch.positions) positions.set(row[0], row);

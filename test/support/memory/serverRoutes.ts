@@ -75,6 +75,7 @@ function routes(
     },
     'POST /auth/signout': () => me() && server.tokens.delete(token),
     'GET /me': () => server.accounts.get(me()),
+    'GET /me/shares': () => ({ items: [], next: null }),
     'PATCH /me': () => server.accounts.get(me()),
     'DELETE /me': () => me() && server.tokens.delete(token),
   };

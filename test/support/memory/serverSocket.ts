@@ -59,6 +59,15 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       server.to(userId)('read', { conversationId, seq });
     },
     visibility() {},
+    'map.open'({ subscriptionId }) {
+      emit('location', {
+        subscriptionId,
+        details: [],
+        positions: [],
+        removed: [],
+        isComplete: true,
+      });
+    },
     'member.speaking'(state) {
       for (const memberId of server.groups.get(state.conversationId)!.members.keys())
         if (memberId !== userId) server.to(memberId)('member.speaking', { ...state, userId });

@@ -38,11 +38,12 @@ export function grantShares(link: ReturnType<typeof createMemoryLink>, { clock }
   };
 }
 
-/** Returns a function that emits a `location` batch to the link's most recently opened map. */
+/** Drops the server's `location` batches. Returns a function that emits one to the latest map. */
 export function createPinEmitter(
   link: ReturnType<typeof createMemoryLink>,
   onAcknowledge = () => {},
 ) {
+  link.copiesOf = (name) => (name === 'location' ? [] : [0]);
   const { openSocket } = link.transport;
   let socketHandlers;
   link.transport.openSocket = (token, handlers) => {
