@@ -40,7 +40,7 @@ export function Navigator() {
     colors: { ...DefaultTheme.colors, background: palette.page, card: palette.bar },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme}>
       <ScreenTapGuard>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {hasProfile ? (
