@@ -28,6 +28,7 @@ import { createMessageSender } from './outbox/messageSender';
 import { openOutbox } from './outbox/outbox';
 import { asLocalMessage, type Outgoing } from './outbox/outgoing';
 import { createProfile } from './profile';
+import { subscribeToProfileChanges } from './profileChanges';
 import { openSettings } from './settings';
 import { createRecordStore } from './storage/records';
 import { openConversationStore } from './conversations/conversationStore';
@@ -106,6 +107,12 @@ export async function openClientSession(
   const sharing = await openSharing({ ...base, locationTracker });
 
   prefetchClips(listening);
+  subscribeToProfileChanges(connection, [
+    conversationStore.mapLastMessages,
+    timelines.mapMessages,
+    queue.mapClips,
+    playback.mapClips,
+  ]);
   settings.state.subscribe(queue.prune);
   conversationStore.state.subscribe(({ conversations: [mostRecent] }) => {
     if (mostRecent && !settings.state.getState().tunedTo)

@@ -132,6 +132,15 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
       setList([updated, ...excludeId(id)], { deferSave: true });
     },
 
+    mapLastMessages(transform: (message: Message) => Message) {
+      setList(
+        getAll().map(({ lastMessage, ...conversation }) => ({
+          ...conversation,
+          lastMessage: lastMessage && transform(lastMessage),
+        })),
+      );
+    },
+
     removeDeletedUser(deletedUserId: string) {
       deletedUserIds.add(deletedUserId);
       setBlockedIds(state.getState().blockedIds);

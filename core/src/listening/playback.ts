@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Disposer } from '../device';
 import type { SessionEventEmitter } from '../sessionEvents';
 import type { LocalMessage } from '../localMessage';
-import { anonymizeMessage } from '../conversations/anonymizeMessage';
+import type { SenderTransform } from '../profileChanges';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { BypassedClips } from './bypassedClips';
 import type { Queue } from './queue';
@@ -204,10 +204,10 @@ export function createPlayback(dependencies: Dependencies) {
     replay: (clip: LocalMessage) => setReplay(clip),
     replayLast: () => setReplay(state.getState().last),
 
-    anonymizeSender(deletedUserId: string) {
+    mapClips(transform: SenderTransform) {
       const { last } = state.getState();
-      if (last) state.setState({ last: anonymizeMessage(last, deletedUserId) });
-      if (replayItem) replayItem.clip = anonymizeMessage(replayItem.clip, deletedUserId);
+      if (last) state.setState({ last: transform(last) });
+      if (replayItem) replayItem.clip = transform(replayItem.clip);
       reconcileState();
     },
 

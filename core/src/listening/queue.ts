@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { RecordStore } from '../storage/records';
-import { anonymizeMessage } from '../conversations/anonymizeMessage';
+import type { SenderTransform } from '../profileChanges';
 import type { ConversationStore } from '../conversations/conversationStore';
 import {
   fromRecords,
@@ -115,11 +115,11 @@ export async function openQueue({
       if (kept.begun !== begun || kept.waiting.length < waiting.length) updateState(kept);
     },
 
-    anonymizeSender(deletedUserId: string) {
+    mapClips(transform: SenderTransform) {
       const { begun, waiting } = getState();
       updateState({
-        begun: begun && anonymizeMessage(begun, deletedUserId),
-        waiting: waiting.map((clip) => anonymizeMessage(clip, deletedUserId)),
+        begun: begun && transform(begun),
+        waiting: waiting.map(transform),
       });
     },
 

@@ -5,6 +5,7 @@ import {
   type HistoryEntry,
   type MessageEventPayload,
 } from '@farhail/protocol';
+import { anonymizeMessage } from '../conversations/anonymizeMessage';
 import type { Device } from '../device';
 import type { ClipSource } from '../listening/clipSource';
 import type { Playback } from '../listening/playback';
@@ -156,8 +157,8 @@ export function createSync(dependencies: Dependencies) {
   // Not buffered: a disconnect discards the buffer, and no sync corrects a queued clip's sender.
   connection.on('user.deleted', ({ userId: deletedUserId }) => {
     conversationStore.removeDeletedUser(deletedUserId);
-    queue.anonymizeSender(deletedUserId);
-    playback.anonymizeSender(deletedUserId);
+    queue.mapClips((clip) => anonymizeMessage(clip, deletedUserId));
+    playback.mapClips((clip) => anonymizeMessage(clip, deletedUserId));
   });
 
   const addEntry = eventBuffer.wrapHandler(sequencer.addEntry);
