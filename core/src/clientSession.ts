@@ -113,6 +113,9 @@ export async function openClientSession(
     queue.mapClips,
     playback.mapClips,
   ]);
+  pushToTalk.state.subscribe(({ phase }) => {
+    if (phase === 'opening') connection.connect();
+  });
   settings.state.subscribe(queue.prune);
   conversationStore.state.subscribe(({ conversations: [mostRecent] }) => {
     if (mostRecent && !settings.state.getState().tunedTo)

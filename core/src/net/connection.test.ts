@@ -52,6 +52,24 @@ test.each([
   expect([linkOf(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
 });
 
+test('pressing the talk button reconnects without waiting for the backoff', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  ana.link.cut();
+  await advanceTime(2.5 * MINUTE);
+  ana.link.restore();
+
+  ana.session.pushToTalk.press(north);
+  await advanceTime();
+
+  expect(ana.session.connection.isOnline()).toBe(true);
+});
+
+test('pressing the talk button keeps an open socket', async () => {
+  const { ana, north } = await createGroupFixture();
+  await ana.talk(north, 'hello');
+  expect(ana.link.dialledAt).toHaveLength(1);
+});
+
 test('a change of network replaces the dead socket at once, with no warning', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   const links = [];
