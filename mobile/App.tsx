@@ -23,7 +23,9 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StatusBar style="auto" />
-            <ErrorBoundary>{hasFonts || fontFailure ? <Gate /> : <BareScreen />}</ErrorBoundary>
+            <ErrorBoundary logger={services.client.logger}>
+              {hasFonts || fontFailure ? <Gate /> : <BareScreen />}
+            </ErrorBoundary>
             <ToastHost />
           </ServicesContext>
         </KeyboardProvider>

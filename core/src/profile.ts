@@ -1,6 +1,7 @@
 import type { Account, AccountPatch } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device';
+import { logUnexpectedError } from './logging/unexpectedErrors';
 import type { Api } from './net/api';
 import type { Connection } from './net/connection';
 import type { PutFile } from './net/fileUpload';
@@ -37,7 +38,9 @@ export function createProfile(
   function accept(user: Account) {
     state.setState(user);
     // After a failure it is tried again on the next connect.
-    registerForPush().catch(() => {});
+    registerForPush().catch((error: unknown) =>
+      logUnexpectedError(device.logger, 'Push registration failed', error),
+    );
   }
 
   connection.on('welcome', ({ user }) => accept(user));

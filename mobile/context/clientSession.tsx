@@ -1,6 +1,7 @@
 import type { ClientSession } from '@farhail/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { useErrorLogger } from '../hooks/useErrorLogger';
 import { createQueries, followServer } from '../utils/queries';
 
 const ClientSessionContext = createContext<ClientSession | null>(null);
@@ -13,7 +14,8 @@ export function ClientSessionProvider({
   session: ClientSession;
   children: ReactNode;
 }) {
-  const [queries] = useState(createQueries);
+  const logError = useErrorLogger();
+  const [queries] = useState(() => createQueries((error) => logError('Query failed', error)));
 
   useEffect(() => followServer(queries, session.connection), [session, queries]);
   // Screens let go of their queries after this clean-up, and each would start a timer.

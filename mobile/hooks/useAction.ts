@@ -1,14 +1,21 @@
 import { useRef, useState } from 'react';
 import { showFailure } from '../utils/toasts';
+import { useErrorLogger } from './useErrorLogger';
 
 /** Runs an action one at a time. While its promise is open it is busy, and a rejection is shown. */
 export function useAction<Args extends unknown[]>(
   action: ((...args: Args) => unknown) | undefined,
   onFailure: (error: unknown) => void = showFailure,
 ) {
+  const logError = useErrorLogger();
   const [busy, setBusy] = useState(false);
   // The second tap of a double tap can come before the render that `busy` causes.
   const running = useRef(false);
+
+  function handleFailure(error: unknown) {
+    logError('Action failed', error);
+    onFailure(error);
+  }
 
   function run(...args: Args) {
     if (running.current) return;
@@ -16,7 +23,7 @@ export function useAction<Args extends unknown[]>(
     if (!(result instanceof Promise)) return;
     running.current = true;
     setBusy(true);
-    void result.catch(onFailure).finally(() => {
+    void result.catch(handleFailure).finally(() => {
       running.current = false;
       setBusy(false);
     });

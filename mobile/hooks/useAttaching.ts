@@ -4,6 +4,7 @@ import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import type { Shot } from '../services/media/types';
 import { discardDeveloped } from '../utils/attachments';
+import { useErrorLogger } from './useErrorLogger';
 import { useShotChoice } from './useShotChoice';
 
 const NOT_STORED = 'It wasn’t sent. Free some space on your phone and try again.';
@@ -20,6 +21,7 @@ export type Attaching = ReturnType<typeof useAttaching>;
 export function useAttaching(conversationId: string) {
   const { media } = useServices();
   const { outbox } = useClientSession();
+  const logError = useErrorLogger();
   const [ready, setReady] = useState<AttachmentDraft | null>(null);
   const [isDiscardRequested, setDiscardRequested] = useState(false);
   const choice = useShotChoice(['photo', 'video'], (attachment, original) =>
@@ -41,7 +43,10 @@ export function useAttaching(conversationId: string) {
     if (!attachment) return;
     storing.current = outbox.addAttachment(conversationId, attachment).then(
       () => setReady(null),
-      () => setReady((draft) => draft && { ...draft, failure: NOT_STORED }),
+      (error: unknown) => {
+        logError('Attachment could not be stored', error);
+        setReady((draft) => draft && { ...draft, failure: NOT_STORED });
+      },
     );
     return storing.current;
   }

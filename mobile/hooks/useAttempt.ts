@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { showFailure } from '../utils/toasts';
 import { useAction } from './useAction';
+import { useErrorLogger } from './useErrorLogger';
 
 export type Attempt = (action: () => unknown) => Promise<void>;
 
 /** Keeps a failure for inline display until the next attempt. After unmounting, it is toasted. */
 export function useAttempt() {
+  const logError = useErrorLogger();
   const [failure, setFailure] = useState<string | null>(null);
   const isMounted = useRef(false);
   useEffect(() => {
@@ -23,6 +25,7 @@ export function useAttempt() {
     try {
       await action();
     } catch (error) {
+      logError('Action failed', error);
       if (isMounted.current) setFailure(getUserErrorMessage(error));
       else showFailure(error);
     }

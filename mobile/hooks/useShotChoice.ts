@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../context/services';
 import type { Shot, ShotKind } from '../services/media/types';
 import { develop, discardDeveloped } from '../utils/attachments';
+import { useErrorLogger } from './useErrorLogger';
 
 const NOT_PICKED = 'That file couldn’t be opened as a photo or video.';
 
@@ -28,6 +29,7 @@ export function useShotChoice(
   onReady: (attachment: Attachment, original: Shot) => void,
 ) {
   const { media } = useServices();
+  const logError = useErrorLogger();
   const [step, setStep] = useState(CLOSED);
   const [pendingShot, setPendingShot] = useState<Shot | null>(null);
   // Aborted when the shot in hand is done with, for whatever reason.
@@ -59,9 +61,11 @@ export function useShotChoice(
       close();
       onReady(attachment, shot);
     } catch (error) {
+      if (signal.aborted) return;
+      logError('Attachment could not be prepared', error);
       // What the camera captured exists nowhere else.
       const onRetry = shot.source === 'camera' ? () => void tryToDevelop(shot, signal) : undefined;
-      if (!signal.aborted) await showMenu({ message: getUserErrorMessage(error), onRetry });
+      await showMenu({ message: getUserErrorMessage(error), onRetry });
     }
   }
 

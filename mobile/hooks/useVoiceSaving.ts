@@ -1,14 +1,15 @@
-import { NetworkError, type LocalMessage, type SavedVoice } from '@farhail/core';
-import { ApiError } from '@farhail/protocol';
+import { isRequestError, type LocalMessage, type SavedVoice } from '@farhail/core';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { showToast } from '../utils/toasts';
+import { useErrorLogger } from './useErrorLogger';
 
 const NOT_SAVED = 'The clip wasn’t saved. Check that your phone has free space, and try again.';
 
 /** `toggle` saves `clip`, or calls `confirmDeletion` if it is saved. Returns null until it is sent. */
 export function useVoiceSaving(clip: LocalMessage, confirmDeletion: (voice: SavedVoice) => void) {
   const { savedVoices } = useClientSession();
+  const logError = useErrorLogger();
   const saved = useStore(savedVoices.state, ({ voices }) =>
     voices.find(({ message }) => message.id === clip.id),
   );
@@ -18,8 +19,10 @@ export function useVoiceSaving(clip: LocalMessage, confirmDeletion: (voice: Save
   const save = () =>
     savedVoices.save({ ...clip, status }).then(
       () => 'Saved to Settings › Saved voices',
-      (error: unknown) =>
-        error instanceof ApiError || error instanceof NetworkError ? error.message : NOT_SAVED,
+      (error: unknown) => {
+        logError('Clip could not be saved', error);
+        return isRequestError(error) ? error.message : NOT_SAVED;
+      },
     );
 
   return {

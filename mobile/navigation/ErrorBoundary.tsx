@@ -1,12 +1,23 @@
-import { Component, type ReactNode } from 'react';
+import type { Logger } from '@farhail/core';
+import { Component, type ErrorInfo, type ReactNode } from 'react';
 import { BareScreen, EmptyState, Pill } from '../components/base';
 
-/** Catches a screen that fails to draw. The radio lives outside React, so it plays and sends on. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+interface Props {
+  logger: Logger;
+  children: ReactNode;
+}
+
+/** Catches and logs render errors. The client runs outside React, so it keeps playing and sending. */
+export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: Error, { componentStack }: ErrorInfo) {
+    const componentName = componentStack?.trim().split('\n')[0];
+    this.props.logger.error('Screen could not be rendered', { error, name: componentName });
   }
 
   override render() {

@@ -1,6 +1,6 @@
 import type { ClientSession } from '@farhail/core';
 import { SECOND, SIGNED_URL_TTL_MS, type Member } from '@farhail/protocol';
-import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
 import { applyMemberListPatch, applyProfileChange, type MemberListUpdate } from './memberList';
 
 const MEMBER_LISTS = ['members'];
@@ -13,8 +13,9 @@ export const LISTS = {
 };
 
 // The radio's socket knows best whether the server is there, so its `welcome` is the only retry.
-export const createQueries = () =>
+export const createQueries = (onError?: (error: Error) => void) =>
   new QueryClient({
+    queryCache: new QueryCache({ onError }),
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -1,7 +1,8 @@
 import { CALL_RING_MS, SECOND, type QuickCall } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
-import type { Disposer } from '../device';
+import type { Device, Disposer } from '../device';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
@@ -19,6 +20,7 @@ export interface CallsState {
 }
 
 interface Dependencies {
+  device: Device;
   userId: string;
   api: Api;
   connection: Connection;
@@ -29,7 +31,14 @@ interface Dependencies {
 export type Calls = ReturnType<typeof createCalls>;
 
 /** Quick calls. An answered one is over at once: all it does is select its conversation on both clients. */
-export function createCalls({ userId, api, connection, scheduler, settings }: Dependencies) {
+export function createCalls({
+  device,
+  userId,
+  api,
+  connection,
+  scheduler,
+  settings,
+}: Dependencies) {
   const state = createStore<CallsState>(() => ({ incoming: [], outgoing: null }));
   const events = createNanoEvents<{ connected: (call: QuickCall) => void }>();
   const timeouts = new Map<string, Disposer>();
@@ -57,7 +66,10 @@ export function createCalls({ userId, api, connection, scheduler, settings }: De
 
   /** If the server cannot be told, the call rings out by itself. */
   const sendReply = ({ conversationId }: QuickCall, action: 'decline' | 'cancel') =>
-    api.replyToCall(conversationId, { action }).catch(() => null);
+    api.replyToCall(conversationId, { action }).catch((error: unknown) => {
+      logUnexpectedError(device.logger, 'Call reply failed', error);
+      return null;
+    });
 
   function endCall(call: QuickCall) {
     endedCalls.set(call.id, call);

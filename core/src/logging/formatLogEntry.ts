@@ -6,7 +6,7 @@ const MAX_STACK_FRAMES = 6;
 const REDACTED = '[redacted]';
 
 /** Context keys whose string values are ids or enum members. Any other string may be user content. */
-const SAFE_KEY_PATTERN = /Id$|^(name|kind|reason|phase|status|event|eventName|componentStack)$/;
+const SAFE_KEY_PATTERN = /Id$|^(name|kind|reason|phase|status|event|eventName)$/;
 
 /** URLs, signed media paths, email addresses, tokens, and the input that a parser quotes. */
 const SENSITIVE_PATTERNS = [/\w+:\/\/\S+/g, /\/media\/\S+/g, /\S+@\S+/g, /[\w-]{40,}/g, /".*"/gs];

@@ -6,6 +6,8 @@ const LOG_KEY = 'farhail.log';
 export const MAX_LOG_LENGTH = 50_000;
 
 export interface StoredLogger extends Logger {
+  /** Waits for pending writes. Never rejects. */
+  flush(): Promise<void>;
   /** Waits for pending writes, then returns the log: one entry per line, oldest first. */
   readLog(): Promise<string>;
 }
@@ -52,6 +54,7 @@ export function createStoredLogger({
     error: createMethod('error'),
     warn: createMethod('warn'),
     info: createMethod('info'),
+    flush: () => storageQueue(writeEntries),
     readLog: () =>
       storageQueue(async () => truncateLog(((await storage.get(LOG_KEY)) ?? '') + unwrittenText)),
   };

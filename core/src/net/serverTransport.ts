@@ -1,5 +1,5 @@
 import type { ApiErrorBody } from '@farhail/protocol';
-import { create } from 'axios';
+import { create, isAxiosError } from 'axios';
 import { io } from 'socket.io-client';
 import { clipFrameParser } from './clipFrameParser';
 import { getUnauthorizedReason } from './responses';
@@ -27,8 +27,8 @@ export function createServerTransport(serverUrl: string): Transport {
           headers: token ? bearer(token) : {},
           responseType: binary ? 'arraybuffer' : 'json',
         })
-        .catch(() => {
-          throw new NetworkError();
+        .catch((error: unknown) => {
+          throw isAxiosError(error) ? new NetworkError() : error;
         }),
 
     openSocket(token, { onEvent, onPing, onClose }) {

@@ -199,7 +199,7 @@ export async function openOutbox(dependencies: Dependencies) {
     /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
     keepPlaceFor<Result>(storeClip: () => Promise<Result>) {
       const storing = storeClip();
-      pendingClipWrite = storing.catch(() => {});
+      pendingClipWrite = Promise.allSettled([storing]);
       return storing;
     },
 

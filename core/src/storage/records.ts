@@ -35,10 +35,8 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
     let cancelRewrite: Disposer | undefined;
     names.add(name);
 
-    const scheduleSave = (snapshot: () => Item[]) =>
-      void save(snapshot).catch((error: unknown) => {
-        if (!closed) logger.error('Record list could not be written', { error, name });
-      });
+    // `save` logs and retries a failed write.
+    const scheduleSave = (snapshot: () => Item[]) => void Promise.allSettled([save(snapshot)]);
 
     function save(snapshot: () => Item[]): Promise<void> {
       if (closed) return Promise.reject(new Error('The account is signed out.'));
@@ -50,7 +48,8 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
         const lines = [{ format: STORAGE_FORMAT }, ...latest()].map((line) => JSON.stringify(line));
         return storage.set(keyOf(name), lines.join('\n'));
       });
-      writes = nextWrite.catch(() => {
+      writes = nextWrite.catch((error: unknown) => {
+        logger.error('Record list could not be written', { error, name });
         cancelRewrite = clock.setTimer(REWRITE_AFTER_MS, () => scheduleSave(latest));
       });
       return nextWrite;

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../../context/clientSession';
 import { useAction } from '../useAction';
+import { useErrorLogger } from '../useErrorLogger';
 import { useGoTo } from '../useGoTo';
 
 export type Standing = GroupListing['standing'] | 'gone';
@@ -30,6 +31,7 @@ export const standingAfter = (error: unknown) =>
 export function useJoining(listings: GroupListing[] = []) {
   const { memberships, conversationStore } = useClientSession();
   const navigation = useNavigation();
+  const logError = useErrorLogger();
   const goTo = useGoTo();
   const [joiningId, setJoiningId] = useState<string>();
   // Kept by listing and not by id, so that a newer word from the server takes a refusal's place.
@@ -43,10 +45,16 @@ export function useJoining(listings: GroupListing[] = []) {
 
   const { run: join, busy } = useAction(async (id: string) => {
     const listing = listings.find((group) => group.id === id);
-    const note = (error: unknown) => setErrors((known) => new Map(known).set(listing, error));
+    const setError = (error: unknown) => setErrors((known) => new Map(known).set(listing, error));
     setJoiningId(id);
-    note(null);
-    await memberships.join(id).then(() => navigation.isFocused() && goTo.chat(id), note);
+    setError(null);
+    try {
+      await memberships.join(id);
+      if (navigation.isFocused()) goTo.chat(id);
+    } catch (error) {
+      logError('Group could not be joined', error);
+      setError(error);
+    }
   });
 
   function asFound(listing: GroupListing): FoundGroup {
