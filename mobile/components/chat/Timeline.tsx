@@ -19,6 +19,7 @@ import {
 import { ListCell } from '../lists';
 import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
+import { HistoryGap } from './HistoryGap';
 import { TimelineEntry } from './TimelineEntry';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
@@ -32,10 +33,11 @@ interface Props {
 
 export function Timeline(props: Props) {
   const { conversation, timeline, footer } = props;
-  if (timeline.isSeeking) return <SkeletonRows />;
-  if (timeline.rows.length) return <Messages {...props} />;
+  const hasSeekFailed = timeline.seekStatus === 'failed';
+  if (timeline.seekStatus === 'loading') return <SkeletonRows />;
+  if (timeline.rows.length && !hasSeekFailed) return <Messages {...props} />;
   if (timeline.newest === 'loading') return <SkeletonRows />;
-  if (timeline.newest === 'failed') {
+  if (timeline.newest === 'failed' || hasSeekFailed) {
     return (
       <ErrorState
         title="Messages didn’t load"
@@ -60,7 +62,8 @@ export function Timeline(props: Props) {
 }
 
 function Messages({ conversation, timeline, footer }: Props) {
-  const { rows, startIndex, older, loadOlder } = timeline;
+  const { rows, startIndex, newest, older, loadOlder, loadFrom } = timeline;
+  const gapStatus = newest === 'loading' || newest === 'refreshing' ? 'loading' : timeline.gap;
   const { hostProps } = useServices();
   const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
     startIndex !== undefined,
@@ -76,13 +79,18 @@ function Messages({ conversation, timeline, footer }: Props) {
         initialScrollIndex={startIndex}
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message.kind}
-        renderItem={({ item: { key, ...row } }) => (
-          <TimelineEntry
-            {...row}
-            inGroup={conversation.type === 'group'}
-            onMore={setChosenClip}
-            onDelete={setDoomed}
-          />
+        renderItem={({ item: { key, gapSeq, ...row } }) => (
+          <>
+            {gapSeq !== undefined && (
+              <HistoryGap status={gapStatus} onLoad={() => loadFrom(gapSeq)} />
+            )}
+            <TimelineEntry
+              {...row}
+              inGroup={conversation.type === 'group'}
+              onMore={setChosenClip}
+              onDelete={setDoomed}
+            />
+          </>
         )}
         ListHeaderComponent={<OlderEdge {...timeline} />}
         ListFooterComponent={footer}
@@ -110,13 +118,13 @@ function Messages({ conversation, timeline, footer }: Props) {
 }
 
 /** Always the same height, so that the messages under it do not jump. */
-function OlderEdge({ newest, older, reload, loadOlder }: ChatTimeline) {
+function OlderEdge({ newest, older, hasOldest, reload, loadOlder }: ChatTimeline) {
   const isOffline = useOffline();
   const state = newest === 'ready' ? older : newest;
   return (
     <View className="min-h-11 justify-center px-4">
       {state === 'loading' && <Spinner label="Loading earlier messages" />}
-      {state === 'failed' && isOffline && (
+      {state === 'failed' && isOffline && !hasOldest && (
         <Text variant="caption" tone="inkSoft" className="text-center">
           Earlier messages load when you’re connected.
         </Text>

@@ -45,7 +45,7 @@ export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMe
   return {
     rows,
     /** The progress of loading the message at `atSeq`. */
-    isSeeking: getSeekStatus() === 'loading',
+    seekStatus: getSeekStatus(),
     /** The row before `atSeq`, since the mini player can cover the top row. */
     startIndex:
       atSeq === undefined
