@@ -58,6 +58,25 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['{core,mobile}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      // `no-unused-vars` then requires the handler to use its parameter.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'CatchClause[param=null]',
+          'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+          'CallExpression[callee.property.name="then"] > :function:nth-child(2)[params.length=0]',
+        ].map((selector) => ({
+          selector,
+          message:
+            'Take the error as a parameter: handle expected types, and log or rethrow the rest.',
+        })),
+      ],
+    },
+  },
   boundary('protocol', ['core', 'mobile', 'server'], phoneLibraries),
   boundary('core', ['mobile', 'server'], phoneLibraries),
   boundary('mobile', ['server']),

@@ -1,5 +1,6 @@
 import './global.css';
 import { App } from '@farhail/mobile/App';
+import { ServicesContext } from '@farhail/mobile/context/services';
 import { registerRootComponent } from 'expo';
 import { use } from 'react';
 import type { OpenHost } from './host';
@@ -15,10 +16,13 @@ const host = openHost(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 
 function DevApp() {
   const { services, Surround } = use(host);
+  // `Surround` uses the app's buttons, which need the services too.
   return (
-    <Surround>
-      <App services={services} />
-    </Surround>
+    <ServicesContext value={services}>
+      <Surround>
+        <App services={services} />
+      </Surround>
+    </ServicesContext>
   );
 }
 

@@ -5,9 +5,11 @@ import { App } from './App';
 import { phoneServices } from './services';
 import { requireHttpsUrl } from './services/serverUrl';
 import { startBehindSplash } from './services/splash';
+import { logUncaughtErrors } from './services/uncaughtErrors';
 
 const services = phoneServices(requireHttpsUrl(process.env.EXPO_PUBLIC_SERVER_URL));
+logUncaughtErrors(services.logger);
 
-// The radio runs outside React, so it goes on listening when Android destroys the screens.
+// The client runs outside React, so it keeps listening when Android destroys the screens.
 void startBehindSplash(services.client);
 registerRootComponent(() => createElement(App, { services }));

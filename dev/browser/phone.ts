@@ -10,6 +10,7 @@ import { createBrowserHostProps, suppressClickAfterMapDrag } from './input';
 import { browserLifecycle } from './lifecycle';
 import { createLocalPush } from './localPush';
 import { browserLocator } from './locator';
+import { createBrowserLogger } from './logger';
 import { browserMedia } from './media';
 import { browserKeyValues, openBrowserFiles } from './stores';
 import { browserUpload } from './upload';
@@ -27,11 +28,15 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
     openBrowserFiles(`${name}/cache`),
   ]);
 
+  const storage = browserKeyValues(`${name}/storage`);
+  const logger = createBrowserLogger(storage);
+
   const device: Device = {
     ...plainParts,
     lifecycle,
     secrets: browserKeyValues(`${name}/secrets`),
-    storage: browserKeyValues(`${name}/storage`),
+    storage,
+    logger,
     documents,
     cache,
     upload: browserUpload,
@@ -43,6 +48,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
 
   const services: Services = {
     client: createClient(device, createServerTransport(serverUrl)),
+    logger,
     media: browserMedia(device.microphone),
     hostProps: createBrowserHostProps(),
     system: {

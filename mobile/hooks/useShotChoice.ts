@@ -83,7 +83,10 @@ export function useShotChoice(
     if (source === 'camera') return;
     void media.library.pick(kinds).then(
       (shot) => (shot ? accept(shot) : close()),
-      () => showMenu({ message: NOT_PICKED }),
+      (error: unknown) => {
+        logError('Media picker failed', error);
+        return showMenu({ message: NOT_PICKED });
+      },
     );
   }
 

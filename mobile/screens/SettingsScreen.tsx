@@ -12,7 +12,7 @@ import { counted, spoken } from '../utils/words';
 const CHEVRON = <Icon name="chevron-right" tone="inkSoft" />;
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
-  const { account, preferences, change, blockedCount, question, ask } = useSettings();
+  const { account, preferences, change, blockedCount, question, ask, shareLog } = useSettings();
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   return (
@@ -52,6 +52,14 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         />
 
         <MuteSection onOpenAll={() => navigation.navigate('GroupMutes')} />
+
+        <SectionTitle>Help</SectionTitle>
+        <Row
+          icon="bug-report"
+          title="Share error log"
+          detail="Holds none of your messages."
+          onPress={shareLog}
+        />
 
         <SectionTitle>Account</SectionTitle>
         <Row

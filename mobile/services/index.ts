@@ -1,4 +1,11 @@
-import { createClient, createServerTransport, systemClock, type Device } from '@farhail/core';
+import {
+  createClient,
+  createServerTransport,
+  createStoredLogger,
+  systemClock,
+  type Device,
+  type StoredLogger,
+} from '@farhail/core';
 import { Paths } from 'expo-file-system';
 import { createMicrophone } from './audio/microphone';
 import { createPlayer } from './audio/player';
@@ -12,7 +19,7 @@ import { clearImageCacheOnSignOut } from './imageCache';
 import { createKeepScreenAwake } from './keepAwake';
 import { secrets, storage } from './keyValue';
 import { lifecycle } from './lifecycle';
-import { locator } from './location';
+import { createLocationProvider } from './location';
 import { createMediaTools } from './media';
 import { createPushGateway } from './push';
 import { streetMapFor } from './streetMap';
@@ -21,8 +28,8 @@ import type { Services } from './types';
 import { upload } from './upload';
 
 /** Creates the native adapters. None plays audio or requests a permission until it is used. */
-export function phoneDevice(): Device {
-  const logger = console;
+export function phoneDevice(): Device & { logger: StoredLogger } {
+  const logger = createStoredLogger({ storage, clock: systemClock });
   const audioSession = createAudioSession();
   return {
     clock: systemClock,
@@ -39,7 +46,7 @@ export function phoneDevice(): Device {
     player: createPlayer(audioSession, logger),
     backgroundAudio: createBackgroundAudio(audioSession, logger),
     push: createPushGateway(createRingtone(audioSession), logger),
-    locator,
+    locator: createLocationProvider(logger),
     triggerHaptic: createHapticTrigger(logger),
     keepScreenAwake: createKeepScreenAwake(logger),
   };
@@ -51,7 +58,8 @@ export function phoneServices(serverUrl: string, device = phoneDevice()): Servic
   clearImageCacheOnSignOut(client, device.logger);
   return {
     client,
-    StreetMap: streetMapFor(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    logger: device.logger,
+    StreetMap: streetMapFor(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, device.logger),
     media: createMediaTools(device.microphone),
     system: createSystemTools(device),
   };

@@ -1,4 +1,4 @@
-import type { LocationProvider } from '@farhail/core';
+import type { LocationProvider, Logger } from '@farhail/core';
 import { SECOND, type LocationFix } from '@farhail/protocol';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
@@ -40,7 +40,7 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
   report(data?.locations?.at(-1)),
 );
 
-export const locator: LocationProvider = {
+export const createLocationProvider = (logger: Logger): LocationProvider => ({
   permission: () => Location.getForegroundPermissionsAsync().then(permissionOf),
   requestAccess: () => Location.requestForegroundPermissionsAsync().then(permissionOf),
   locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(fixOf),
@@ -48,7 +48,10 @@ export const locator: LocationProvider = {
   watch() {
     const options = { ...STEADY, mayShowUserSettingsDialog: false };
     // With location switched off, the map just has no own dot.
-    const watching = Location.watchPositionAsync(options, report).catch(() => null);
+    const watching = Location.watchPositionAsync(options, report).catch((error: unknown) => {
+      logger.warn('Location watch could not start', { error });
+      return null;
+    });
     return () => void watching.then((subscription) => subscription?.remove());
   },
 
@@ -67,4 +70,4 @@ export const locator: LocationProvider = {
     handlers.add(handler);
     return () => void handlers.delete(handler);
   },
-};
+});

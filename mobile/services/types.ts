@@ -1,4 +1,4 @@
-import type { Client, Device } from '@farhail/core';
+import type { Client, Device, StoredLogger } from '@farhail/core';
 import type { MediaTools } from './media/types';
 import type { ComponentType } from 'react';
 import type { PressableProps, ScrollViewProps } from 'react-native';
@@ -22,6 +22,8 @@ export interface HostProps {
 export interface Services {
   /** Started by the entry point: it lives on while Android destroys and rebuilds the screens. */
   client: Client;
+  /** The same logger as `client.logger`, with access to its stored entries. */
+  logger: StoredLogger;
   system: SystemTools;
   /** Without one, pins show on the plain map. */
   StreetMap?: ComponentType<StreetMapProps>;

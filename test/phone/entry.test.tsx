@@ -11,6 +11,8 @@ jest.mock('../../mobile/global.css', () => ({}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
+globalThis.HermesInternal = { enablePromiseRejectionTracker() {} };
+
 function launch(serverUrl) {
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
   jest.requireActual('../../mobile/index');

@@ -1,7 +1,6 @@
 import { createClient } from '@farhail/core';
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { phoneDevice } from '../../mobile/services';
-import { locator } from '../../mobile/services/location';
 import { createChance } from '../support/memory/chance';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
@@ -80,13 +79,13 @@ test('with location switched off, sharing and locating both say so', async () =>
 test('an open map follows the phone, and one closed at once leaves nothing running', async () => {
   gps().granted = true;
   await signedIn();
-  const closeMap = locator.watch();
+  const closeMap = phoneDevice().locator.watch();
   await advanceTime();
   walk(0);
   expect(session.locationTracker.state.getState().fix).toMatchObject({ lat: 47, lng: 11 });
 
   closeMap();
-  locator.watch()();
+  phoneDevice().locator.watch()();
   await advanceTime();
   expect(gps().watches.size).toBe(0);
 });

@@ -6,7 +6,7 @@ import { NetworkError } from '../net/transport';
 export const isRequestError = (error: unknown): error is ApiError | NetworkError =>
   error instanceof ApiError || error instanceof NetworkError;
 
-/** Logs `error` unless it is a request error, which the caller shows or retries. */
+/** Logs `error` unless it is a request error, which the caller shows or retries, with no `cause`. */
 export function logUnexpectedError(logger: Logger, message: string, error: unknown): void {
-  if (!isRequestError(error)) logger.error(message, { error });
+  if (!isRequestError(error) || error.cause) logger.error(message, { error });
 }

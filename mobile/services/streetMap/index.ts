@@ -1,3 +1,4 @@
+import type { Logger } from '@farhail/core';
 import { lazy, type ComponentType } from 'react';
 import type { StreetMapProps } from '../../components/map/canvas';
 
@@ -11,8 +12,15 @@ async function load(token: string): Promise<StreetMap> {
 }
 
 /** Mapbox starts only when a map is first opened. If it cannot, the plain map stays. */
-export function streetMapFor(setting = ''): StreetMap | undefined {
-  const token = setting.trim();
+export function streetMapFor(setting: string | undefined, logger: Logger): StreetMap | undefined {
+  const token = setting?.trim();
   if (!token) return undefined;
-  return lazy(async () => ({ default: await load(token).catch(() => () => null) }));
+  return lazy(async () => {
+    try {
+      return { default: await load(token) };
+    } catch (error) {
+      logger.error('Mapbox could not start', { error });
+      return { default: () => null };
+    }
+  });
 }
