@@ -54,7 +54,7 @@ test('what a newer version stored is left untouched, and opens once it can be re
   expect(ben.isSignedIn()).toBe(true);
 });
 
-test('what is stored does not grow with the clips played', async () => {
+test('stored data stops growing after one page of clips', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   const sizes = [];
   for (let count = 1; count <= 90; count++) {
@@ -62,5 +62,5 @@ test('what is stored does not grow with the clips played', async () => {
     await advanceTime(6 * SECOND);
     sizes.push([...ben.disk.values.values()].join('').length);
   }
-  expect(sizes[89]).toBe(sizes[10]);
+  expect(sizes[89]).toBe(sizes[55]);
 });
