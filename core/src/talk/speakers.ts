@@ -1,4 +1,4 @@
-import { CLIP, SECOND } from '@farhail/protocol';
+import { CLIP, isVisible, SECOND } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Disposer, Device } from '../device';
 import type { Connection } from '../net/connection';
@@ -35,6 +35,11 @@ export function trackSpeakers({ device, connection, scheduler }: Dependencies) {
   connection.on('member.speaking', ({ conversationId, userId, speaking }) =>
     set(conversationId, userId, speaking),
   );
+  // The handshake's `clipFrames` lets the server omit the stop event when a clip follows.
+  connection.on('message', (entry) => {
+    if (isVisible(entry) && entry.kind === 'voice' && entry.senderId)
+      set(entry.conversationId, entry.senderId, false);
+  });
   connection.state.subscribe(() => state.setState({}, true));
 
   // A phone in a pocket shows no speakers, so the server need not wake its network for them.

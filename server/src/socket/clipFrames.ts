@@ -1,6 +1,8 @@
 import type { Message } from '@farhail/protocol';
 import type { ClientSocket, Io } from './io';
 
+export const usesClipFrames = (socket: ClientSocket) => socket.handshake.auth.clipFrames === true;
+
 /**
  * Sends `message` with its `clip` to `sockets`. A Socket.IO event with binary data takes two socket
  * writes, so a client that set `auth.clipFrames` gets both parts in one binary frame instead.
@@ -9,7 +11,7 @@ export function emitWithClip(io: Io, sockets: ClientSocket[], message: Message, 
   const frame = Buffer.concat([Buffer.from(`${JSON.stringify(message)}\n`), clip]);
   const otherSocketIds: string[] = [];
   for (const socket of sockets) {
-    if (socket.handshake.auth.clipFrames === true) socket.conn.send(frame);
+    if (usesClipFrames(socket)) socket.conn.send(frame);
     else otherSocketIds.push(socket.id);
   }
   if (otherSocketIds.length) io.local.to(otherSocketIds).emit('message', { ...message, clip });

@@ -14,6 +14,8 @@ export interface ClientConnection {
   receipts: Receipts;
   /** The conversations whose members were told that it is speaking. */
   speakingIn: Set<string>;
+  /** The conversations in which it stopped speaking, and whose stop event a clip may replace. */
+  deferredStops: Set<string>;
   lanes: Record<'sends' | 'speaking', Lane>;
 }
 

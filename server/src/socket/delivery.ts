@@ -6,6 +6,7 @@ import { emitWithClip } from './clipFrames';
 import type { ClientSocket } from './io';
 import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
+import { updateSpeakingAfterClip } from './speakingIndicator';
 
 /** Sends a committed message to its recipients, on any server, and a push to those who are offline. */
 export function deliver(
@@ -18,6 +19,7 @@ export function deliver(
   const clip = bytes && bytes.length <= SOCKET.listenerWindow.maxBytes ? bytes : undefined;
   if (hasPeers) io.serverSideEmit('deliver', message, recipients, clip?.toString('base64') ?? null);
   deliverHere(services, message, recipients, clip);
+  if (message.kind === 'voice') updateSpeakingAfterClip(services, message, recipients);
   if (pushSender && message.kind === 'voice')
     tasks.run(pushToOfflineSessions(services, message, recipients));
 }

@@ -10,10 +10,11 @@ import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
 import type { Io, ClientSocket } from './io';
 import { createLane } from './lane';
-import { sessionRoom, userRoom, watchingRoom } from './notifier';
+import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
 import { createClipBuffers, createChunkAssembler, type ClipBuffers } from './chunkAssembler';
 import { createReceipts } from './receipts';
+import { getForegroundRoom } from './speakingIndicator';
 import { listeners, topics } from './topics';
 
 const MAX_UNWRITTEN_BYTES = MIB;
@@ -58,6 +59,7 @@ function createPhone(
     }),
     receipts: createReceipts(),
     speakingIn: new Set(),
+    deferredStops: new Set(),
     lanes: { sends: createLane(), speaking: createLane() },
   };
 }
@@ -68,7 +70,7 @@ function serve(connection: ClientConnection, services: Services) {
   connections.add(connection);
   void socket.join([
     userRoom(caller.userId),
-    watchingRoom(caller.userId),
+    getForegroundRoom(socket),
     sessionRoom(caller.sessionId),
   ]);
   dropIfNotReading(connection);

@@ -3,8 +3,6 @@ import type { Caller } from '../domain/sessions';
 import type { Io } from './io';
 
 export const userRoom = (userId: string) => `user:${userId}`;
-/** Those of a person's phones that have the app in view. */
-export const watchingRoom = (userId: string) => `watching:${userId}`;
 export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
 /** Per user, so that a former member is no longer addressed without having to leave the room. */
 const getMemberListRoom = (conversationId: string, userId: string) =>
