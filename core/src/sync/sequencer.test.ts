@@ -1,4 +1,4 @@
-import { SECOND } from '@farhail/protocol';
+import { DELETED_USER_NAME, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import {
@@ -87,4 +87,41 @@ test('only messages of others count as unread', async () => {
   await ben.session.outbox.addText(south, 'Roger');
   await advanceTime();
   expect(getConversation(ben, south).unreadCount).toBe(1);
+});
+
+test('steady messages behind a gap do not postpone the sync', async () => {
+  const { ben, cy, north, advanceTime, server } = await createGroupFixture();
+  ben.link.copiesOf = (_name, { seq }) => (seq === 1 ? [] : [0]);
+  for (let count = 0; count < 10; count++) {
+    server.post(north, cy, { body: 'Hi' });
+    await advanceTime(100);
+  }
+  expect(countSyncRequests(ben)).toBe(1);
+});
+
+test('a gap causes no request after a disconnect', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.link.copiesOf = (_name, { seq }) => (seq === 1 ? [] : [0]);
+  ['X', 'Y'].forEach((words) => say(north, words));
+  await advanceTime(100);
+  ben.link.cut();
+  await advanceTime(SECOND);
+  expect(countSyncRequests(ben)).toBe(0);
+});
+
+test('the user’s own clip is neither played nor confirmed', async () => {
+  const { ben, north, advanceTime, server } = await createGroupFixture();
+  server.say(north, ben.id, 'own');
+  await advanceTime();
+  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.link.emitted.filter(({ name }) => name === 'received')).toEqual([]);
+});
+
+test('a late message event does not restore the name of a deleted user', async () => {
+  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
+  delayEvents(ben, 100, 'message');
+  say(north, 'X');
+  server.to(ben.id)('user.deleted', { userId: cy });
+  await advanceTime();
+  expect(ben.session.queue.head().senderName).toBe(DELETED_USER_NAME);
 });

@@ -100,6 +100,16 @@ test('a gap does not restart a running sync', async () => {
   expect(countSyncRequests(ben)).toBe(1);
 });
 
+test('a gap that opens during a slow sync causes another sync', async () => {
+  const fixture = await createGroupFixture();
+  const { ben, north, advanceTime, say } = fixture;
+  await startSlowSync(fixture, 10 * SECOND);
+  sendMissedClip(fixture, north, 'missed');
+  say(north, 'live');
+  await advanceTime(15 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+});
+
 test('the response of a superseded sync is ignored', async () => {
   const fixture = await createGroupFixture();
   const { ben, cy, advanceTime, server } = fixture;

@@ -253,3 +253,22 @@ test('a sync reports missed messages only for the conversations that have some',
   await ben.reconnect();
   expect(reportedIds).toEqual([north]);
 });
+
+test('a sync removes a stored conversation that has no cursor', async () => {
+  const { ben, north, server } = await createGroupFixture();
+  ben.kill();
+  ben.disk.values.delete(`farhail.${ben.id}.queue`);
+  server.expel(north, ben.id);
+  await ben.restart();
+  expect(getConversation(ben, north)).toBeUndefined();
+});
+
+test('a sync succeeds with receiveAll off and no selected conversation', async () => {
+  const { createTestClient, server } = await createGroupFixture();
+  const dee = await createTestClient('Dee');
+  dee.session.settings.change({ receiveAll: false });
+  dee.link.cut();
+  const east = server.group('East', [dee.id]);
+  await dee.reconnect();
+  expect(getConversation(dee, east)).toBeDefined();
+});

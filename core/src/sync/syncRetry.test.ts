@@ -82,14 +82,12 @@ test('a disconnect cancels the scheduled retry', async () => {
   expect(countSyncRequests(ben)).toBe(1);
 });
 
-test('a request aborted by a disconnect is not retried', async () => {
+test('a request aborted by a newer sync does not count as a failure', async () => {
   const { ben, advanceTime, server } = await createGroupFixture();
-  ben.link.latencyMs = () => SECOND;
   server.to(ben.id)('resync');
-  await advanceTime(1.5 * SECOND);
-  ben.link.cut();
+  server.to(ben.id)('resync');
   await advanceTime(MINUTE);
-  expect(countSyncRequests(ben)).toBe(1);
+  expect(countSyncRequests(ben)).toBe(2);
 });
 
 test('an unexpected error in a sync is logged as an error', async () => {
