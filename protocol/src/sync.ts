@@ -35,7 +35,6 @@ export function computeConversationChecksum(conversation: Conversation): number 
   const fields = [
     conversation.revision,
     conversation.membershipRevision,
-    conversation.firstSeq,
     conversation.lastSeq,
     conversation.unreadCount,
     lastMessage?.id,

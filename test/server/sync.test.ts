@@ -3,12 +3,14 @@ import {
   computeConversationChecksum,
   encodeSyncCursors,
   getConversationKey,
+  HOUR,
   SYNC_LIMITS,
 } from '@farhail/protocol';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createConnectedGroup } from './crew';
+import { PICTURE } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -92,6 +94,47 @@ test('returns a direct conversation whose peer changed', async () => {
   const requestSync = await captureCursors(ben);
   await ana.api.patchAccount({ displayName: 'Anna' });
   expect((await requestSync()).conversations).toMatchObject([{ peer: { displayName: 'Anna' } }]);
+});
+
+test('returns a direct conversation whose avatar link has expired', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const { conversationId } = await createAcceptedContact(ana, ben);
+  await ana.api.patchAccount({ avatarKey: await ana.upload('photo', PICTURE) });
+  const requestSync = await captureCursors(ben);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + HOUR });
+  onTestFinished(() => vi.useRealTimers());
+  expect((await requestSync()).conversations).toMatchObject([{ id: conversationId }]);
+});
+
+test('returns a conversation whose notice names a deleted account', async () => {
+  const { ana, ben, cy } = await createConnectedGroup(server);
+  const { id } = await createTestGroup(ana, [cy]);
+  await ana.api.patchMember(id, cy.id, { role: 'admin' });
+  await createAcceptedContact(cy, ben);
+  await cy.api.invite(id, [ben.id]);
+  await cy.api.deleteMembership(id, cy.id);
+  const requestSync = await captureCursors(ben);
+  await cy.api.deleteAccount();
+  expect((await requestSync()).conversations).toContainEqual(await ben.api.conversation(id));
+});
+
+test('returns a conversation whose last message was removed', async () => {
+  const { id, ben } = await createConnectedGroup(server);
+  const [keptMessage, removedMessage] = [await ben.say(id, 'Kept'), await ben.say(id, 'Removed')];
+  const requestSync = await captureCursors(ben);
+  await server.database.query('delete from messages where id = $1', [removedMessage.id]);
+  expect((await requestSync()).conversations).toMatchObject([{ lastMessage: keptMessage }]);
+});
+
+test.each([
+  ['cursor', { seq: 0, lastSeq: 1 }],
+  ['stored lastSeq', { seq: 1, lastSeq: 0 }],
+])('returns a conversation of which only the %s is behind', async (_, { seq, lastSeq }) => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.say(id, 'Hi');
+  const checksum = computeConversationChecksum({ ...(await ben.api.conversation(id)), lastSeq });
+  const cursors = encodeSyncCursors([{ key: getConversationKey(id), seq, checksum }]);
+  expect((await ben.api.sync({ ...EMPTY_REQUEST, cursors })).conversations).toHaveLength(1);
 });
 
 test('a removed member gets only the conversation’s key', async () => {

@@ -38,9 +38,9 @@ export async function buildSyncResponse(
     return cursor?.seq !== view.lastSeq || cursor.checksum !== computeConversationChecksum(view);
   }
 
-  function getBacklog({ id, joinedSeq, firstSeq, lastSeq, muted }: Conversation): Backlog[] {
+  function getBacklog({ id, joinedSeq, lastSeq, muted }: Conversation): Backlog[] {
     const cursorSeq = cursors.get(getConversationKey(id))?.seq ?? 0;
-    const afterSeq = Math.max(cursorSeq, joinedSeq, firstSeq - 1);
+    const afterSeq = Math.max(cursorSeq, joinedSeq);
     if (request.isFirstSync || afterSeq >= lastSeq) return [];
     const isRequested = request.autoplay === 'all' || request.autoplay.includes(id);
     return [{ conversationId: id, afterSeq, shouldAutoplay: isRequested && !muted }];
