@@ -154,6 +154,9 @@ export function createSync(dependencies: Dependencies) {
   connection.on('resync', startSync);
   // Last messages and unread counts exclude blocked senders, so they need a sync too.
   connection.on('blocks.changed', syncWithBlockedIds);
+  // Not buffered: their revisions make them safe to apply at any time.
+  connection.on('conversation', upsertConversation);
+  connection.on('conversation.gone', handleRemoval);
   // Not buffered: a disconnect discards the buffer, and no sync corrects a queued clip's sender.
   connection.on('user.deleted', ({ userId: deletedUserId }) => {
     conversationStore.removeDeletedUser(deletedUserId);
@@ -163,9 +166,7 @@ export function createSync(dependencies: Dependencies) {
 
   const addEntry = eventBuffer.wrapHandler(sequencer.addEntry);
   connection.on('message', (payload) => addEntry(acceptDelivery(payload)));
-  connection.on('conversation', eventBuffer.wrapHandler(upsertConversation));
   connection.on('conversation.changed', eventBuffer.wrapHandler(conversationStore.updateMetadata));
-  connection.on('conversation.gone', eventBuffer.wrapHandler(handleRemoval));
   connection.on(
     'read',
     eventBuffer.wrapHandler(({ conversationId, seq }) =>
