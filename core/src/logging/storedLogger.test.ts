@@ -26,6 +26,16 @@ test('entries survive a restart, in order', async () => {
   expect(await secondLogger.readLog()).toMatch(/INFO First\n.*WARN Second\n$/);
 });
 
+test('a repeated entry is logged once a minute', async () => {
+  let now = 0;
+  const logger = createStoredLogger({
+    storage: memoryKeyValues(),
+    clock: { ...systemClock, now: () => now },
+  });
+  for (now of [0, 2000, 4000, 60_000]) logger.warn('Retry failed');
+  expect((await logger.readLog()).match(/Retry failed/g)).toHaveLength(2);
+});
+
 test('a full log drops its oldest entries whole', async () => {
   const storage = memoryKeyValues();
   const logger = createLogger(storage);

@@ -1,9 +1,12 @@
+import { MINUTE } from '@farhail/protocol';
 import pLimit from 'p-limit';
 import type { Device, LogContext, Logger, LogLevel } from '../device';
 import { formatLogEntry } from './formatLogEntry';
 
 const LOG_KEY = 'farhail.log';
 export const MAX_LOG_LENGTH = 50_000;
+// An entry is logged once per window, so that a retry loop cannot push out all others.
+const DUPLICATE_WINDOW_MS = MINUTE;
 
 export interface StoredLogger extends Logger {
   /** Waits for pending writes. Never rejects. */
@@ -24,11 +27,20 @@ export function createStoredLogger({
   clock,
 }: Pick<Device, 'storage' | 'clock'>): StoredLogger {
   const storageQueue = pLimit(1);
+  const entriesInWindow = new Set<string>();
+  let windowIndex = 0;
   let unwrittenText = '';
 
   function appendEntry(level: LogLevel, message: string, context?: LogContext) {
-    const timestamp = new Date(clock.now()).toISOString();
-    unwrittenText += `${timestamp} ${formatLogEntry(level, message, context)}\n`;
+    const now = clock.now();
+    const currentWindowIndex = Math.floor(now / DUPLICATE_WINDOW_MS);
+    if (currentWindowIndex !== windowIndex) entriesInWindow.clear();
+    windowIndex = currentWindowIndex;
+
+    const entry = formatLogEntry(level, message, context);
+    if (entriesInWindow.has(entry)) return;
+    entriesInWindow.add(entry);
+    unwrittenText += `${new Date(now).toISOString()} ${entry}\n`;
   }
 
   async function writeEntries() {

@@ -230,3 +230,12 @@ test('a message made while the clock was far ahead still fails after 10 minutes'
   await advanceTime(10 * MINUTE);
   expect(statusesOf(ana)).toEqual(['failed']);
 });
+
+test('an unexpected error while sending is logged', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  const error = new TypeError('Unexpected');
+  ana.session.connection.whileOnline = () => Promise.reject(error);
+  await ana.session.outbox.addText(north, 'Hi');
+  await advanceTime();
+  expect(ana.logEntries).toMatchObject([{ level: 'error', context: { error } }]);
+});

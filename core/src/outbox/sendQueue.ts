@@ -1,5 +1,6 @@
 import { MINUTE, ApiError } from '@farhail/protocol';
 import type { Device } from '../device';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
 import { computeBackoffMs } from '../time/backoff';
@@ -54,6 +55,7 @@ export function createSendQueue(
           lastResponseTime = scheduler.now();
           failureCount = 0;
         } catch (error) {
+          logUnexpectedError(device.logger, 'Message could not be sent', error);
           if (error instanceof ApiError && error.code === 'rate_limited') {
             lastResponseTime = scheduler.now();
             return retryTimer.set(error.retryAfterMs ?? computeBackoffMs(1, device.random()));

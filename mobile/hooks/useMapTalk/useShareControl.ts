@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { formatShareStatus } from '../../utils/mapWords';
 import { showFailure } from '../../utils/toasts';
+import { useErrorLogger } from '../useErrorLogger';
 import { useOffline } from '../useOffline';
 
 /** The controls never wait for the server, so a later choice can always replace an earlier one. */
@@ -12,6 +13,7 @@ export function useShareControl({ id, isPublic }: Conversation) {
   const { sharing, locationTracker } = useClientSession();
   const sharingState = useStore(sharing.state);
   const isDenied = useStore(locationTracker.state, ({ permission }) => permission === 'denied');
+  const logError = useErrorLogger();
   const isOffline = useOffline();
   const localShare = findShare([...sharingState.starting, ...sharingState.shares], id);
   const isRemote = !localShare && !!findShare(sharingState.remoteShares, id);
@@ -21,7 +23,10 @@ export function useShareControl({ id, isPublic }: Conversation) {
   useEffect(() => sharing.refresh(), [sharing]);
 
   function startShare(minutes: OwnShare['minutes']) {
-    sharing.start(id, minutes).catch(showFailure);
+    sharing.start(id, minutes).catch((error: unknown) => {
+      logError('Location sharing could not start', error);
+      showFailure(error);
+    });
   }
 
   return {
