@@ -33,6 +33,7 @@ export async function signInMember(
   const device = headlessDevice(disk, {
     player,
     microphone: {
+      meterType: 'peak',
       permission: async () => 'denied',
       requestAccess: async () => 'denied',
       open: () => Promise.reject(new Error('Demo people have no microphone.')),

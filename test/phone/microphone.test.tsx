@@ -38,6 +38,10 @@ test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorde
   expectRecorderReleased();
 });
 
+test('the meter type is peak on Android and average on iOS', () => {
+  expect(phoneDevice().microphone.meterType).toBe(isIos ? 'average' : 'peak');
+});
+
 test('loudness is read at least 20 times a second, and no more once the hold is over', async () => {
   const { recording, onLevel } = await openMicrophone();
   onLevel.mockClear();

@@ -2,7 +2,11 @@ import type { Disposer } from './system';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
+/** Whether a reading is the highest sample since the previous reading, or the average power. */
+export type MeterType = 'peak' | 'average';
+
 export interface Microphone {
+  meterType: MeterType;
   /** Never prompts. */
   permission(): Promise<Permission>;
   requestAccess(): Promise<Permission>;

@@ -20,6 +20,25 @@ test('a clip leaves while it is spoken, so only its tail and header are left at 
   expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
+test.each([
+  ['during the recording', false],
+  ['later from the outbox', true],
+])(
+  'a padded clip uploaded %s arrives intact without its zeros being sent',
+  async (_, isOffline) => {
+    const { ana, ben, north, advanceTime } = await createGroupFixture();
+    ana.microphone.hasPadding = true;
+    if (isOffline) ana.link.cut();
+    await ana.talk(north, 'padded', 2 * SECOND);
+    ana.link.restore();
+    await advanceTime(MINUTE);
+
+    const contentBytes = ana.microphone.takes[0].bytes.filter((byte) => byte !== 0).length;
+    expect(bytesSent(ana)).toBe(contentBytes);
+    expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  },
+);
+
 test('the last piece and the send leave back to back', async () => {
   const { ana, north } = await createGroupFixture();
   await ana.talk(north, 'quick', 3000);

@@ -1,7 +1,10 @@
 import { CLIP, SOCKET } from '@farhail/protocol';
+import type { Device } from '../device';
+import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { NetworkError } from '../net/transport';
+import { findChangedRanges } from './changedRanges';
 
 /** One clip on its way to the server in pieces. It lives no longer than the socket it began on. */
 export interface ClipStream {
@@ -25,7 +28,13 @@ interface Span {
   bytes: Uint8Array;
 }
 
-export function createClipStreams({ api, connection }: { api: Api; connection: Connection }) {
+interface Dependencies {
+  api: Api;
+  connection: Connection;
+  device: Device;
+}
+
+export function createClipStreams({ api, connection, device }: Dependencies) {
   const opened = new Set<ClipStream>();
   const unconfirmed: { size: number; confirmed: Promise<void> }[] = [];
   // All clips share one line, so an earlier clip never waits behind a later one's pieces.
@@ -52,9 +61,14 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
     let length = 0;
     let lastPiece = Promise.resolve();
     let failure: Error | null = null;
-    const fail = (error: Error) => void (failure ??= error);
     const isBroken = () => failure !== null || signal.aborted || !opened.has(stream);
     slot.catch(fail);
+
+    function fail(error: Error) {
+      if (failure) return;
+      failure = error;
+      logUnexpectedError(device.logger, 'Clip upload failed', error);
+    }
 
     async function emitPiece({ offset, bytes }: Span) {
       const { mediaKey } = await slot;
@@ -64,13 +78,15 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
       unconfirmed.push({ size: bytes.length, confirmed });
     }
 
-    function enqueue({ offset, bytes }: Span) {
-      for (let start = 0; start < bytes.length; start += SOCKET.maxChunkBytes) {
-        const piece = {
-          offset: offset + start,
-          bytes: bytes.slice(start, start + SOCKET.maxChunkBytes),
-        };
-        lastPiece = line = line.then(() => emitPiece(piece)).catch(fail);
+    /** Queues the parts of `span` that differ from `uploadedBytes`. The server's copy starts as zeros. */
+    function enqueue(span: Span, uploadedBytes: Uint8Array = new Uint8Array()) {
+      for (const range of findChangedRanges(span.bytes, uploadedBytes)) {
+        for (let start = range.start; start < range.end; start += SOCKET.maxChunkBytes) {
+          const end = Math.min(start + SOCKET.maxChunkBytes, range.end);
+          const piece = { offset: span.offset + start, bytes: span.bytes.slice(start, end) };
+          line = line.then(() => emitPiece(piece)).catch(fail);
+          lastPiece = line;
+        }
       }
     }
 
@@ -84,7 +100,8 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
         enqueue(span);
       },
       complete(file) {
-        appended.forEach((span) => enqueue(changedPart(span, file)));
+        for (const { offset, bytes } of appended)
+          enqueue({ offset, bytes: file.subarray(offset, offset + bytes.length) }, bytes);
         enqueue({ offset: length, bytes: file.subarray(length) });
       },
       async flushed() {
@@ -113,14 +130,4 @@ export function createClipStreams({ api, connection }: { api: Api; connection: C
     openAhead: (): ClipStream | null =>
       connection.isOnline() && opened.size < SOCKET.maxOpenClips - 1 ? open() : null,
   };
-}
-
-/** The stretch of the finished file that differs from what was sent, such as a patched header. */
-function changedPart({ offset, bytes }: Span, file: Uint8Array): Span {
-  const final = file.subarray(offset, offset + bytes.length);
-  let start = 0;
-  let end = final.length;
-  while (start < end && final[start] === bytes[start]) start++;
-  while (start < end && final[end - 1] === bytes[end - 1]) end--;
-  return { offset: offset + start, bytes: final.subarray(start, end) };
 }

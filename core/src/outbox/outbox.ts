@@ -1,4 +1,4 @@
-import { MessageText, type Message, type Position } from '@farhail/protocol';
+import { MessageText, type Loudness, type Message, type Position } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { SessionEventEmitter } from '../sessionEvents';
 import type { RecordStore } from '../storage/records';
@@ -28,6 +28,7 @@ export interface RecordedClip {
   bytes: Uint8Array;
   durationMs: number;
   levels: number[];
+  loudness?: Loudness;
   stream: ClipStream | null;
 }
 

@@ -1,4 +1,11 @@
-import { Id, Levels, Position, Timestamp, type PublicProfile } from '@farhail/protocol';
+import {
+  Id,
+  Levels,
+  OptionalLoudness,
+  Position,
+  Timestamp,
+  type PublicProfile,
+} from '@farhail/protocol';
 import { z } from 'zod';
 import type { Device, FileStore } from '../device';
 import type { LocalMessage } from '../localMessage';
@@ -8,7 +15,13 @@ const Attached = { path: z.string(), contentType: z.string(), ...Pixels };
 
 const Content = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), body: z.string() }),
-  z.object({ kind: z.literal('voice'), path: z.string(), durationMs: z.number(), levels: Levels }),
+  z.object({
+    kind: z.literal('voice'),
+    path: z.string(),
+    durationMs: z.number(),
+    levels: Levels,
+    loudness: OptionalLoudness,
+  }),
   z.object({ kind: z.literal('photo'), ...Attached }),
   z.object({
     kind: z.literal('video'),

@@ -5,6 +5,7 @@ import type { Connection } from '../net/connection';
 import type { ClipStream, ClipStreams } from '../outbox/clipStreams';
 import type { Outbox, RecordedClip } from '../outbox/outbox';
 import type { Scheduler } from '../time/scheduler';
+import { measureLoudness } from './loudness';
 import type { Press } from './press';
 import { startRecording } from './recorder';
 import { levelOf, waveformOf } from './waveform';
@@ -99,6 +100,7 @@ export async function captureClip(
       bytes,
       durationMs,
       levels: waveformOf(readings),
+      loudness: measureLoudness(readings, device.microphone.meterType),
       stream,
     });
     if (note) stream?.discard();

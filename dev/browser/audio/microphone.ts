@@ -16,6 +16,8 @@ export function browserMicrophone(context: AudioContext): Microphone {
   const tapLoaded = loadSampleTap(context);
 
   return {
+    meterType: 'average',
+
     async permission() {
       const { state } = await navigator.permissions.query({ name: 'microphone' });
       return state === 'prompt' ? 'undetermined' : state;

@@ -10,9 +10,9 @@ import {
   type RecordingOptionsAndroid,
   type RecordingOptionsIos,
 } from 'expo-audio';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
-import { discard } from '../files';
+import { discard, readFileRange } from '../files';
 import { permissionOf } from '../permission';
 import type { AudioSession } from './session';
 
@@ -37,6 +37,8 @@ const OPTIONS = {
 
 export function createMicrophone(session: AudioSession, logger: Logger): Microphone {
   return {
+    // expo-audio reads `maxAmplitude` on Android and `averagePower` on iOS.
+    meterType: Platform.OS === 'android' ? 'peak' : 'average',
     permission: () => getRecordingPermissionsAsync().then(permissionOf),
     requestAccess: () => requestRecordingPermissionsAsync().then(permissionOf),
     open: (events) => openRecording(session, logger, events),
@@ -80,7 +82,7 @@ async function openRecording(
   const file = new File(recorder.uri);
   const stop = monitorRecorder(recorder, events);
   return {
-    readFrom: async (offset) => readTail(file, offset),
+    readFrom: async (offset) => readFileRange(file, offset, CLIP.maxBytes),
     finish: () =>
       stop()
         .then(() => file.bytes())
@@ -145,14 +147,4 @@ function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () =
  */
 function needsPauseBeforeStop(): boolean {
   return Platform.OS === 'android' && Platform.Version >= ANDROID_10_API_LEVEL;
-}
-
-function readTail(file: File, offset: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(CLIP.maxBytes);
-  } finally {
-    handle.close();
-  }
 }

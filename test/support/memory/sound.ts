@@ -43,6 +43,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
     /** How long it takes to close its file, after the sound has stopped. */
     closesInMs: 0,
     writesAsItGoes: true,
+    hasPadding: false,
     fault: null as 'open' | 'read' | 'finish' | 'empty' | null,
     isOn: false,
     /** Every finished recording. */
@@ -52,6 +53,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
     attach(app: AppProcess): Microphone {
       const wait = (ms: number) => app.receive(new Promise<void>((go) => clock.setTimer(ms, go)));
       return {
+        meterType: 'peak',
         permission: async () => microphone.permission,
         requestAccess: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
         async open({ onReady, onLevel, onInterrupted }) {
@@ -61,7 +63,10 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
           if (microphone.startsInMs) await wait(microphone.startsInMs);
           await onReady();
           const startedAt = clock.now();
-          const soFar = () => encode(words, clock.now() - startedAt);
+          const soFar = () => {
+            const bytes = encode(words, clock.now() - startedAt);
+            return microphone.hasPadding ? padClip(bytes) : bytes;
+          };
           const measure = () => {
             onLevel(microphone.decibels);
             stopMeter = app.setTimer(LEVEL_EVERY_MS, measure);

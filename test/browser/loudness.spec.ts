@@ -1,0 +1,70 @@
+import { readFileSync } from 'node:fs';
+import { CLIP, SECOND } from '@farhail/protocol';
+import { createTestGroup, expect, signIn, test as base } from './support';
+
+const SPEECH = [...readFileSync(new URL('../fixtures/audio/speech-3s.m4a', import.meta.url))];
+const LOUD_GAIN_DB = 0;
+const QUIET_GAIN_DB = -20;
+const BLOCK_MS = (512 / CLIP.sampleRate) * SECOND;
+// AAC smears each edge by up to a frame.
+const DURATION_TOLERANCE_MS = 60;
+
+/** Measures the blocks that are within 30 dB of the loudest. */
+function analyzeSpeech(blocks) {
+  const maxPower = Math.max(...blocks.map(({ power }) => power));
+  const isSpeech = ({ power }) => power > maxPower / 1000;
+  const speechBlocks = blocks.filter(isSpeech);
+  const totalPower = speechBlocks.reduce((sum, { power }) => sum + power, 0);
+  return {
+    levelDb: 10 * Math.log10(totalPower / speechBlocks.length),
+    peak: Math.max(...blocks.map(({ peak }) => peak)),
+    durationMs: (blocks.findLastIndex(isSpeech) - blocks.findIndex(isSpeech)) * BLOCK_MS,
+  };
+}
+
+const test = base.extend({
+  /** A new talker speaks from the go-ahead to the release. Resolves once the listener has played it. */
+  async sendSpeech({ server, createTestClient }, provide) {
+    const owner = await signIn(server, 'Bo');
+    const group = await createTestGroup(owner);
+    const { page } = await createTestClient(owner);
+
+    await provide(async (gainDb) => {
+      const person = await signIn(server, 'Ann');
+      await person.api.join(group.id);
+      const talker = await createTestClient(person);
+      await page.evaluate(() => window.outputMeter.start());
+
+      await talker.press();
+      const inputBlocks = await talker.page.evaluate(
+        (args) => window.mouth.playFile(...args),
+        [SPEECH, gainDb],
+      );
+      await talker.release();
+
+      await page.waitForFunction(() => {
+        const { blocks } = window.outputMeter;
+        const lastSoundIndex = blocks.findLastIndex(({ peak }) => peak > 0.001);
+        return lastSoundIndex >= 0 && blocks.length - lastSoundIndex > 100;
+      });
+      await talker.context.close();
+      const outputBlocks = await page.evaluate(() => window.outputMeter.blocks);
+      return { spoken: analyzeSpeech(inputBlocks), played: analyzeSpeech(outputBlocks) };
+    });
+  },
+});
+
+test('two talkers 20 dB apart play within 4 dB, without clipping', async ({ sendSpeech }) => {
+  const loud = await sendSpeech(LOUD_GAIN_DB);
+  const quiet = await sendSpeech(QUIET_GAIN_DB);
+  console.log(JSON.stringify({ loud, quiet })); // TEMP
+
+  expect(loud.spoken.levelDb - quiet.spoken.levelDb).toBeCloseTo(20);
+  expect(Math.abs(loud.played.levelDb - quiet.played.levelDb)).toBeLessThan(4);
+  expect(Math.max(loud.played.peak, quiet.played.peak)).toBeLessThan(1);
+});
+
+test('a raised clip plays from its first word to its last', async ({ sendSpeech }) => {
+  const { spoken, played } = await sendSpeech(QUIET_GAIN_DB);
+  expect(Math.abs(played.durationMs - spoken.durationMs)).toBeLessThan(DURATION_TOLERANCE_MS);
+});
