@@ -4,20 +4,20 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 
 const TWO_G_BYTES_PER_MS = 6;
 
-const bytesSent = (phone) =>
+const countSentBytes = (phone) =>
   phone.link.emitted.reduce((sum, { payload }) => sum + (payload.bytes?.length ?? 0), 0);
-const sameBytes = (a, b) => Buffer.compare(a.bytes, b.bytes) === 0;
+const haveSameBytes = (a, b) => Buffer.compare(a.bytes, b.bytes) === 0;
 
-test('a clip leaves while it is spoken, so only its tail and header are left at release', async () => {
+test('a clip uploads during the recording, so only its tail and header are left at release', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.session.pushToTalk.press(north);
   await advanceTime(15 * SECOND);
-  const duringHold = bytesSent(ana);
+  const duringHold = countSentBytes(ana);
   ana.session.pushToTalk.release();
   await advanceTime(SECOND);
 
-  expect(bytesSent(ana) - duringHold).toBeLessThan(KIB);
-  expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(countSentBytes(ana) - duringHold).toBeLessThan(KIB);
+  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test.each([
@@ -34,16 +34,16 @@ test.each([
     await advanceTime(MINUTE);
 
     const contentBytes = ana.microphone.takes[0].bytes.filter((byte) => byte !== 0).length;
-    expect(bytesSent(ana)).toBe(contentBytes);
-    expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+    expect(countSentBytes(ana)).toBe(contentBytes);
+    expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
   },
 );
 
-test('the last piece and the send leave back to back', async () => {
+test('`send` is emitted directly after the last chunk', async () => {
   const { ana, north } = await createGroupFixture();
   await ana.talk(north, 'quick', 3000);
-  const [piece, send] = ana.link.emitted.slice(-2);
-  expect([piece.name, send.name, send.at - piece.at]).toEqual(['piece', 'send', 0]);
+  const [chunk, send] = ana.link.emitted.slice(-2);
+  expect([chunk.name, send.name, send.at - chunk.at]).toEqual(['piece', 'send', 0]);
 });
 
 test.each([
@@ -54,7 +54,7 @@ test.each([
   Object.assign(ana.microphone, recorder);
   await ana.talk(north, 'whole', 9000);
   await advanceTime(SECOND);
-  expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent twice', async () => {
@@ -66,7 +66,7 @@ test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent 
   await advanceTime(4 * MINUTE);
 
   expect(ana.link.mostUnconfirmed).toBe(SOCKET.windowBytes);
-  expect(bytesSent(ana)).toBe(
+  expect(countSentBytes(ana)).toBe(
     ana.microphone.takes.reduce((sum, { bytes }) => sum + bytes.length, 0),
   );
   expect(ben.speaker.heard()).toEqual(words);
@@ -97,25 +97,25 @@ test.each([
     await advanceTime(MINUTE);
 
     expect(ben.speaker.heard()).toEqual(['hello']);
-    expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+    expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
   },
 );
 
 test('a clip whose hash does not match is sent again and heard once', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
-  let pieces = 0;
-  ana.link.refuses = (name, piece) =>
-    void (name === 'piece' && ++pieces === 2 && piece.bytes.fill(0));
+  let chunkCount = 0;
+  ana.link.refuses = (name, chunk) =>
+    void (name === 'piece' && ++chunkCount === 2 && chunk.bytes.fill(0));
   await ana.talk(north, 'intact');
   expect(server.messagesIn(north)).toEqual([]);
   await advanceTime(10 * SECOND);
 
   expect(ben.speaker.heard()).toEqual(['intact']);
-  expect(sameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
   expect([...server.slots]).toEqual([]);
 });
 
-test('a long clip deleted on its way stops taking the link', async () => {
+test('a long clip deleted during its upload stops using bandwidth', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   ana.microphone.writesAsItGoes = false;

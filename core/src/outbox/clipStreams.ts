@@ -6,14 +6,14 @@ import type { Connection } from '../net/connection';
 import { NetworkError } from '../net/transport';
 import { findChangedRanges } from './changedRanges';
 
-/** One clip on its way to the server in pieces. It lives no longer than the socket it began on. */
+/** The chunked upload of one clip. It is valid only on the socket that it started on. */
 export interface ClipStream {
   /** Bytes appended so far. */
   length(): number;
   append(bytes: Uint8Array): void;
   /** Sends whatever the finished file has that is new or changed. */
   complete(file: Uint8Array): void;
-  /** Resolves with the mediaKey once every piece has left, so that `send` can follow at once. */
+  /** Resolves with the mediaKey once every chunk is emitted, so that `send` can follow at once. */
   flushed(): Promise<string>;
   isBroken(): boolean;
   /** After the server has answered `send`. */
@@ -35,57 +35,57 @@ interface Dependencies {
 }
 
 export function createClipStreams({ api, connection, device }: Dependencies) {
-  const opened = new Set<ClipStream>();
-  const unconfirmed: { size: number; confirmed: Promise<void> }[] = [];
-  // All clips share one line, so an earlier clip never waits behind a later one's pieces.
-  let line = Promise.resolve();
+  const openStreams = new Set<ClipStream>();
+  const inFlightChunks: { size: number; confirmed: Promise<void> }[] = [];
+  // All clips share one queue, so an earlier clip never waits behind a later one's chunks.
+  let uploadQueue = Promise.resolve();
   const idleCallbacks: (() => void)[] = [];
 
   /** Returns whether `stream` was open. */
   function closeStream(stream: ClipStream) {
-    const wasOpen = opened.delete(stream);
-    if (opened.size === 0) idleCallbacks.splice(0).forEach((resolve) => resolve());
+    const wasOpen = openStreams.delete(stream);
+    if (openStreams.size === 0) idleCallbacks.splice(0).forEach((resolve) => resolve());
     return wasOpen;
   }
 
-  async function roomFor(size: number) {
-    while (unconfirmed.reduce((sum, piece) => sum + piece.size, size) > SOCKET.windowBytes) {
-      await unconfirmed.shift()?.confirmed;
+  async function waitForWindowCapacity(size: number) {
+    while (inFlightChunks.reduce((sum, chunk) => sum + chunk.size, size) > SOCKET.windowBytes) {
+      await inFlightChunks.shift()?.confirmed;
     }
   }
 
   function open(): ClipStream {
     const signal = connection.signal();
     const slot = api.createUploadSlot({ kind: 'voice', contentType: CLIP.contentType }, signal);
-    const appended: Span[] = [];
+    const appendedSpans: Span[] = [];
     let length = 0;
-    let lastPiece = Promise.resolve();
+    let lastChunkSent = Promise.resolve();
     let failure: Error | null = null;
-    const isBroken = () => failure !== null || signal.aborted || !opened.has(stream);
-    slot.catch(fail);
+    const isBroken = () => failure !== null || signal.aborted || !openStreams.has(stream);
+    slot.catch(recordFailure);
 
-    function fail(error: Error) {
+    function recordFailure(error: Error) {
       if (failure) return;
       failure = error;
       logUnexpectedError(device.logger, 'Clip upload failed', error);
     }
 
-    async function emitPiece({ offset, bytes }: Span) {
+    async function emitChunk({ offset, bytes }: Span) {
       const { mediaKey } = await slot;
-      if (!isBroken()) await roomFor(bytes.length);
+      if (!isBroken()) await waitForWindowCapacity(bytes.length);
       if (isBroken()) return;
-      const confirmed = connection.ask('piece', { mediaKey, offset, bytes }).catch(fail);
-      unconfirmed.push({ size: bytes.length, confirmed });
+      const confirmed = connection.ask('piece', { mediaKey, offset, bytes }).catch(recordFailure);
+      inFlightChunks.push({ size: bytes.length, confirmed });
     }
 
     /** Queues the parts of `span` that differ from `uploadedBytes`. The server's copy starts as zeros. */
-    function enqueue(span: Span, uploadedBytes: Uint8Array = new Uint8Array()) {
+    function enqueueChanges(span: Span, uploadedBytes: Uint8Array = new Uint8Array()) {
       for (const range of findChangedRanges(span.bytes, uploadedBytes)) {
         for (let start = range.start; start < range.end; start += SOCKET.maxChunkBytes) {
           const end = Math.min(start + SOCKET.maxChunkBytes, range.end);
-          const piece = { offset: span.offset + start, bytes: span.bytes.slice(start, end) };
-          line = line.then(() => emitPiece(piece)).catch(fail);
-          lastPiece = line;
+          const chunk = { offset: span.offset + start, bytes: span.bytes.slice(start, end) };
+          uploadQueue = uploadQueue.then(() => emitChunk(chunk)).catch(recordFailure);
+          lastChunkSent = uploadQueue;
         }
       }
     }
@@ -95,28 +95,28 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
       length: () => length,
       append(bytes) {
         const span = { offset: length, bytes };
-        appended.push(span);
+        appendedSpans.push(span);
         length += bytes.length;
-        enqueue(span);
+        enqueueChanges(span);
       },
       complete(file) {
-        for (const { offset, bytes } of appended)
-          enqueue({ offset, bytes: file.subarray(offset, offset + bytes.length) }, bytes);
-        enqueue({ offset: length, bytes: file.subarray(length) });
+        for (const { offset, bytes } of appendedSpans)
+          enqueueChanges({ offset, bytes: file.subarray(offset, offset + bytes.length) }, bytes);
+        enqueueChanges({ offset: length, bytes: file.subarray(length) });
       },
       async flushed() {
         const { mediaKey } = await slot;
-        await lastPiece;
+        await lastChunkSent;
         if (isBroken()) throw failure ?? new NetworkError();
         return mediaKey;
       },
       close: () => void closeStream(stream),
       discard() {
         if (!closeStream(stream)) return;
-        slot.then(({ mediaKey }) => connection.emit('discard', { mediaKey }), fail);
+        slot.then(({ mediaKey }) => connection.emit('discard', { mediaKey }), recordFailure);
       },
     };
-    opened.add(stream);
+    openStreams.add(stream);
     return stream;
   }
 
@@ -124,10 +124,10 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
     open,
     /** Resolves once no clip is being recorded or sent. */
     async waitUntilIdle() {
-      if (opened.size > 0) await new Promise<void>((resolve) => idleCallbacks.push(resolve));
+      if (openStreams.size > 0) await new Promise<void>((resolve) => idleCallbacks.push(resolve));
     },
-    /** A stream for a clip still being recorded, if the link has room beside the outbox's own. */
+    /** Opens a stream for a clip being recorded, unless offline. One stream is reserved for the outbox. */
     openAhead: (): ClipStream | null =>
-      connection.isOnline() && opened.size < SOCKET.maxOpenClips - 1 ? open() : null,
+      connection.isOnline() && openStreams.size < SOCKET.maxOpenClips - 1 ? open() : null,
   };
 }
