@@ -40,6 +40,11 @@ export function phoneView(session: ClientSession) {
     settings: session.settings.state.getState(),
     conversations,
     drafts: conversations.map(({ id }) => session.drafts.get(id)),
+    histories: conversations.map(({ id }) => {
+      const { messages, ranges } = session.getTimeline(id).state.getState();
+      return { messages, ranges };
+    }),
+    bypassedClips: session.bypassedClips.state.getState(),
     outbox: session.outbox.state.getState(),
     queue: session.queue.state.getState(),
     savedVoices: session.savedVoices.state.getState(),

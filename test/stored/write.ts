@@ -69,6 +69,7 @@ async function listen({ session, speaker }, benSays) {
   speaker.fault = 'call';
   for (const words of ['skipped', 'begun', 'waiting']) await benSays(words);
   await waitUntil(() => session.queue.state.getState().waiting.length === 2);
+  session.bypassedClips.add(session.queue.head());
   session.playback.skip();
 }
 
@@ -118,6 +119,7 @@ try {
 
   phone.link.cut();
   session.sharing.stop(direct);
+  session.reading.view(group)();
   await fillOutbox(phone, group);
   await benSays('missed');
   await sleep(ALL_STORED_MS);
