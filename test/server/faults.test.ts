@@ -55,6 +55,7 @@ test('listeners are told to resync only after a stalled commit has ended', async
     create constraint trigger stall_commit after insert on messages initially deferred
       for each row when (new.body = 'Stalled') execute function stall_commit()`);
   const commitLock = await hold('select pg_advisory_xact_lock(45)');
+  onTestFinished(commitLock.release);
   postgres.loseAnswerTo('commit', 'Stalled');
   expect(await getErrorCode(ana.say(id, 'Stalled'))).toBe('unavailable');
 

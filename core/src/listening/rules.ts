@@ -14,17 +14,17 @@ export const isOthersClip = (message: Message, userId: string): boolean =>
   message.kind === 'voice' && message.senderId !== userId;
 
 /** Whether a clip that has begun may go on. Switching channel lets it end; muting does not. */
-export function canContinuePlaying(clip: Message, listener: AutoplayContext): boolean {
+export function canContinuePlaying(clip: Message, context: AutoplayContext): boolean {
   return (
-    !listener.hasMuted(clip.conversationId) && !listener.blockedIds.includes(clip.senderId ?? '')
+    !context.hasMuted(clip.conversationId) && !context.blockedIds.includes(clip.senderId ?? '')
   );
 }
 
 /** Whether someone else's clip plays by itself. The only place that decides this. */
-export function shouldAutoplay(clip: Message, listener: AutoplayContext): boolean {
+export function shouldAutoplay(clip: Message, context: AutoplayContext): boolean {
   return (
-    canContinuePlaying(clip, listener) &&
-    (listener.receiveAll || clip.conversationId === listener.tunedTo)
+    canContinuePlaying(clip, context) &&
+    (context.receiveAll || clip.conversationId === context.tunedTo)
   );
 }
 

@@ -8,8 +8,8 @@ import { Outage } from '../faults';
 import { detectRestore } from './detectRestore';
 
 const MIGRATION_LOCK = 7001;
-const CONNECT_WITHIN_MS = 10 * SECOND;
-const ANSWER_WITHIN_MS = 20 * SECOND;
+const CONNECT_TIMEOUT_MS = 10 * SECOND;
+const QUERY_TIMEOUT_MS = 20 * SECOND;
 const dialect = { casing: 'snake_case' } as const;
 
 /** Runs queries: the pool, or one transaction. */
@@ -22,7 +22,7 @@ export type Transact = <Result>(
 
 /** Applies migrations and detects a restore. Servers that start together run this one at a time. */
 export async function prepareDatabase(url: string, migrationsDirectory: string, log: Logger) {
-  const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_WITHIN_MS });
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // The query in progress rejects with the same error.
   client.on('error', () => {});
   try {
@@ -50,10 +50,10 @@ export function openDatabase(url: string, log: Logger) {
     pipeline: true,
     // Compiling a long list's query takes far longer than running it.
     options: '-c jit=off',
-    connectionTimeoutMillis: CONNECT_WITHIN_MS,
-    query_timeout: ANSWER_WITHIN_MS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     // A server that vanishes in a transaction must not keep a conversation locked.
-    idle_in_transaction_session_timeout: ANSWER_WITHIN_MS,
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   // A connection that is in use reports its loss through its next query.

@@ -33,7 +33,7 @@ const isUnread = and(
 );
 
 /** One statement, so that the counts, the last message and `lastSeq` agree with each other. */
-function selectViews(db: Database, which: SQL | undefined) {
+function selectViews(db: Database, condition: SQL | undefined) {
   const newest = db
     .select({ id: messages.id })
     .from(messages)
@@ -64,7 +64,7 @@ function selectViews(db: Database, which: SQL | undefined) {
     .leftJoinLateral(newest, sql`true`)
     .leftJoin(lastMessages, eq(lastMessages.id, newest.id))
     .leftJoin(senders, eq(senders.id, lastMessages.senderId))
-    .where(which);
+    .where(condition);
 }
 
 export function toConversationMetadata(conversation: ConversationRow): ConversationMetadata {
@@ -94,14 +94,14 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
   };
 }
 
-const selectViewsOf = prepared((db, userId) => selectViews(db, eq(memberships.userId, userId)));
+const selectUserViews = prepared((db, userId) => selectViews(db, eq(memberships.userId, userId)));
 
 /** All of a person's conversations, most recently active first. */
 export async function listConversationViews(
   { db, links }: QueryContext,
   userId: string,
 ): Promise<Conversation[]> {
-  const rows = await selectViewsOf(db, userId);
+  const rows = await selectUserViews(db, userId);
   return rows
     .map((row) => toView(row, links))
     .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
@@ -120,10 +120,10 @@ export async function getConversationView(
 /** Call after changing memberships: gives each a new revision, and sends its member the view. */
 export async function emitConversationViewsWhere(
   { db, links, notify }: Services,
-  which: SQL | undefined,
+  condition: SQL | undefined,
 ) {
-  await incrementMembershipRevisions(db, which);
-  for (const row of await selectViews(db, which))
+  await incrementMembershipRevisions(db, condition);
+  for (const row of await selectViews(db, condition))
     notify([row.membership.userId], 'conversation', toView(row, links));
 }
 

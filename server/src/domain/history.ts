@@ -29,7 +29,7 @@ const selectOldestFirst = prepareRangeQuery(asc(messages.seq));
 const selectNewestFirst = prepareRangeQuery(desc(messages.seq));
 
 /** Pages by key, since a restore leaves a gap in the seqs. */
-export async function historyPage(
+export async function getHistoryPage(
   { db, links }: QueryContext,
   { conversation, membership, firstSeq }: MemberAccess,
   { before = Infinity, after, limit }: HistoryQuery,
@@ -53,7 +53,7 @@ export async function historyPage(
   return { items: items.sort((a, b) => a.seq - b.seq), next };
 }
 
-/** Returns how far the member has now read. The mark never moves back, nor past the last message. */
+/** Returns the member's new `readSeq`, which never decreases or exceeds `lastSeq`. */
 export async function advanceReadMark(
   db: Database,
   { conversation, membership }: MemberAccess,

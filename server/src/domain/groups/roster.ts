@@ -21,7 +21,7 @@ import { endShares, isShare } from '../shares';
 // A larger patch would delay the clips behind it on a slow socket.
 const MAX_PATCH_MEMBERS = 10;
 
-type Terms = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
+type MembershipOptions = Partial<Pick<MembershipRow, 'role' | 'firstSeq' | 'notice' | 'invitedBy'>>;
 
 /** The owner, then admins, then by time of joining. */
 export const BY_SENIORITY = [
@@ -65,13 +65,13 @@ async function createMemberListPatch(change: Change, conversationId: string, use
   return { members, removedIds };
 }
 
-/** Locks a group, and gives the standing of the member who is about to change it. */
+/** Locks a group, and returns the `MemberAccess` of `userId`. */
 export async function lockGroup({ db }: Change, groupId: string, userId: string) {
   await lockConversation(db, groupId);
-  const standing = await requireMember(db, groupId, userId);
-  if (standing.conversation.type !== 'group')
+  const memberAccess = await requireMember(db, groupId, userId);
+  if (memberAccess.conversation.type !== 'group')
     throw new ApiError('forbidden', 'This can be done only in a group.');
-  return standing;
+  return memberAccess;
 }
 
 /** Updates a locked conversation's metadata and notifies its members. Returns the new revision. */
@@ -106,17 +106,17 @@ async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) 
     );
 }
 
-/** Adds people to a locked group, leaving any who are in it as they are. Returns those who are new. */
+/** Adds `userIds` to a locked group, skipping existing members. Returns the added ids. */
 export async function insertMemberships(
   change: Change,
   group: ConversationRow,
   userIds: string[],
-  terms: Terms,
+  options: MembershipOptions,
 ) {
   const { id: conversationId, lastSeq: joinedSeq } = group;
   const rows = await change.db
     .insert(memberships)
-    .values(userIds.map((userId) => ({ conversationId, userId, joinedSeq, ...terms })))
+    .values(userIds.map((userId) => ({ conversationId, userId, joinedSeq, ...options })))
     .onConflictDoNothing()
     .returning({ userId: memberships.userId });
   const addedIds = rows.map(({ userId }) => userId);
@@ -124,8 +124,8 @@ export async function insertMemberships(
 
   const memberCount = group.memberCount + addedIds.length;
   if (memberCount > MAX_GROUP_MEMBERS) {
-    const room = MAX_GROUP_MEMBERS - group.memberCount;
-    const state = room ? `has room for only ${room} more` : 'is full';
+    const remainingCapacity = MAX_GROUP_MEMBERS - group.memberCount;
+    const state = remainingCapacity ? `has room for only ${remainingCapacity} more` : 'is full';
     throw new ApiError(
       'group_full',
       `This group ${state}. A group can have up to ${MAX_GROUP_MEMBERS} members.`,
@@ -137,7 +137,7 @@ export async function insertMemberships(
   return addedIds;
 }
 
-/** Takes a member out of a locked conversation, with their pin. */
+/** Deletes a membership of a locked conversation, and ends its location share. */
 export async function deleteMembershipRow(
   change: Change,
   { id: conversationId, memberCount }: ConversationRow,
@@ -151,7 +151,7 @@ export async function deleteMembershipRow(
   await emitMemberChanges(change, conversationId, [userId]);
 }
 
-/** Deletes a locked conversation with all that is in it. The sweep then removes its files. */
+/** Deletes a locked conversation and its messages. The cleanup task deletes its files. */
 export async function deleteConversationRow({ db, notify }: Change, conversationId: string) {
   const memberIds = await getMemberIds(db, conversationId);
   const { lastRevision } = await db
