@@ -96,7 +96,7 @@ export async function captureClip(
       return new Uint8Array();
     });
     await lastRead;
-    const note = await storeClip(outbox, conversationId, {
+    const note = await storeClip({ device, outbox }, conversationId, {
       bytes,
       durationMs,
       levels: waveformOf(readings),
@@ -113,7 +113,7 @@ function isDigitalSilence(readings: number[]): boolean {
 }
 
 async function storeClip(
-  outbox: Outbox,
+  { device, outbox }: { device: Device; outbox: Outbox },
   conversationId: string,
   clip: RecordedClip,
 ): Promise<UserNotice | null> {
@@ -122,7 +122,10 @@ async function storeClip(
   clip.stream?.complete(clip.bytes);
   return outbox.addClip(conversationId, clip).then(
     () => null,
-    () => ({ kind: 'clipNotStored' }),
+    (error: unknown) => {
+      device.logger.error('Clip could not be stored', { error });
+      return { kind: 'clipNotStored' };
+    },
   );
 }
 
