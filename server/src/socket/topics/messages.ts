@@ -11,8 +11,8 @@ import { userRoom } from '../notifier';
 import type { ClientConnection } from '../connections';
 import { listener, type Listener, type Topic } from '../topic';
 
-/** As much as is needed to address an `ack`, however broken the rest may be. */
-const Labelled = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
+/** Extracts the `clientId` for an `ack`, even from an invalid request. */
+const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
 /** Stores the request's clip and returns its slot, or undefined if it is already stored in final form. */
 async function storeClip(
@@ -33,7 +33,7 @@ async function storeClip(
   }
 }
 
-const accept = listener(
+const handleSendRequest = listener(
   { schema: SendRequest, rate: 'sends', lane: 'sends' },
   async (request, connection, services) => {
     const { userId } = connection.caller;
@@ -50,8 +50,8 @@ const accept = listener(
 );
 
 const send: Listener = async (payload, connection, services) => {
-  const { error } = await accept(payload, connection, services);
-  if (error) connection.socket.emit('ack', { ...Labelled.parse(payload), error });
+  const { error } = await handleSendRequest(payload, connection, services);
+  if (error) connection.socket.emit('ack', { ...AckAddress.parse(payload), error });
   return { error };
 };
 
