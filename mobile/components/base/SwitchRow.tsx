@@ -2,6 +2,7 @@ import { Switch, View } from 'react-native';
 import { useOptimisticToggle } from '../../hooks/useOptimisticToggle';
 import { usePalette } from '../../hooks/usePalette';
 import { Row, type RowProps } from './Row';
+import { useIsTapGuarded } from './TapGuard';
 
 interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'leading' | 'aria-label'> {
   value: boolean;
@@ -13,6 +14,7 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'leading' |
 export function SwitchRow({ value, onChange, ...row }: Props) {
   const { isOn, toggle } = useOptimisticToggle(value, onChange);
   const palette = usePalette();
+  const isTapGuarded = useIsTapGuarded();
   return (
     <Row
       role="switch"
@@ -22,7 +24,8 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
       detailLines={0}
       onPress={toggle}
       trailing={
-        <View aria-hidden>
+        // A disabled `Switch` is dimmed, which would flicker.
+        <View aria-hidden pointerEvents={isTapGuarded ? 'none' : 'auto'}>
           <Switch
             value={isOn}
             onValueChange={toggle}

@@ -1,7 +1,9 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { TAP_GUARD_MS } from '../../hooks/useTapGuard';
 import { RowList } from '../lists/RowList';
 import { BasePressable } from './BasePressable';
+import { SwitchRow } from './SwitchRow';
 import { TapGuard } from './TapGuard';
 
 jest.unmock('../../hooks/useTapGuard');
@@ -65,4 +67,15 @@ test('search results take taps at once', async () => {
   await renderUnguarded(createList(['a', 'b', 'c']));
   await screen.rerenderAsync(createList(['c'], 'c'));
   expect(screen.getByRole('button', { name: 'c' })).toBeEnabled();
+});
+
+test('the native switch of a guarded row takes no touch', async () => {
+  await renderAsync(
+    <TapGuard>
+      <SwitchRow title="Mute" value={false} onChange={() => {}} />
+    </TapGuard>,
+  );
+  let container = screen.UNSAFE_getByType(Switch).parent;
+  while (container.type !== 'View') container = container.parent;
+  expect(container).toHaveProp('pointerEvents', 'none');
 });
