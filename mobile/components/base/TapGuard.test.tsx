@@ -7,6 +7,8 @@ import { SwitchRow } from './SwitchRow';
 import { TapGuard } from './TapGuard';
 
 jest.unmock('../../hooks/useTapGuard');
+// The list is rendered without a navigator.
+jest.mock('@react-navigation/native', () => ({ useScrollToTop() {} }));
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const advanceTime = (ms) => act(async () => jest.advanceTimersByTime(ms));
