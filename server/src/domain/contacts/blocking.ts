@@ -1,5 +1,5 @@
 import { ApiError } from '@farhail/protocol';
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { blocks, contacts, memberships, messages } from '../../db/schema';
 import { lockPeople, type Change } from '../change';
