@@ -23,7 +23,8 @@ export async function openBrowserFiles(
   const database = createStore(name, 'files');
   // A Map keeps insertion order, so the oldest file comes first.
   const files = new Map<string, { blob: Blob; uri: string }>();
-  const within = (folder: string) => [...files].filter(([path]) => path.startsWith(`${folder}/`));
+  const listEntries = (directory: string) =>
+    [...files].filter(([path]) => path.startsWith(`${directory}/`));
 
   function getBlob(path: string) {
     const file = files.get(path);
@@ -31,30 +32,30 @@ export async function openBrowserFiles(
     return file.blob;
   }
 
-  function forget(path: string) {
+  function evictFile(path: string) {
     const file = files.get(path);
     if (file) URL.revokeObjectURL(file.uri);
     files.delete(path);
   }
 
-  function remember(path: string, blob: Blob) {
-    forget(path);
+  function cacheFile(path: string, blob: Blob) {
+    evictFile(path);
     files.set(path, { blob, uri: URL.createObjectURL(blob) });
   }
 
   async function put(path: string, blob: Blob) {
     await set(path, { blob, writtenAt: Date.now() } satisfies StoredFile, database);
-    remember(path, blob);
+    cacheFile(path, blob);
   }
 
   function removeAll(paths: string[]) {
-    paths.forEach(forget);
+    paths.forEach(evictFile);
     return delMany(paths, database);
   }
 
   (await entries<string, StoredFile>(database))
     .sort(([, a], [, b]) => a.writtenAt - b.writtenAt)
-    .forEach(([path, { blob }]) => remember(path, blob));
+    .forEach(([path, { blob }]) => cacheFile(path, blob));
 
   return {
     uri: (path) => files.get(path)?.uri ?? `blob:${location.origin}/${path}`,
@@ -67,10 +68,10 @@ export async function openBrowserFiles(
     },
     write: (path, bytes) => put(path, new Blob([new Uint8Array(bytes)])),
     copyFrom: async (uri, path) => put(path, await blobAt(uri)),
-    remove: (path) => removeAll([path, ...within(path).map(([inner]) => inner)]),
-    list: async (folder) =>
-      within(folder).map(([path, { blob }]) => ({
-        name: path.slice(folder.length + 1),
+    remove: (path) => removeAll([path, ...listEntries(path).map(([inner]) => inner)]),
+    list: async (directory) =>
+      listEntries(directory).map(([path, { blob }]) => ({
+        name: path.slice(directory.length + 1),
         size: blob.size,
       })),
     empty: () => removeAll([...files.keys()]),

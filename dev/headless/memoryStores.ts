@@ -19,7 +19,8 @@ export function readFromDisk(disk: MemoryDisk, uri: string): Uint8Array {
 
 export function memoryFiles(disk: MemoryDisk, root: string): FileStore {
   const uri = (path: string) => `memory://${root}/${path}`;
-  const within = (folder: string) => [...disk].filter(([key]) => key.startsWith(`${uri(folder)}/`));
+  const listEntries = (directory: string) =>
+    [...disk].filter(([key]) => key.startsWith(`${uri(directory)}/`));
   return {
     uri,
     exists: async (path) => disk.has(uri(path)),
@@ -29,13 +30,13 @@ export function memoryFiles(disk: MemoryDisk, root: string): FileStore {
       readFromDisk(disk, uri(path)).subarray(offset, offset + length),
     write: async (path, bytes) => void disk.set(uri(path), bytes),
     copyFrom: async (from, path) => void disk.set(uri(path), readFromDisk(disk, from)),
-    list: async (folder) =>
-      within(folder).map(([key, { length }]) => ({
-        name: key.slice(uri(folder).length + 1),
+    list: async (directory) =>
+      listEntries(directory).map(([key, { length }]) => ({
+        name: key.slice(uri(directory).length + 1),
         size: length,
       })),
     async remove(path) {
-      if (!disk.delete(uri(path))) within(path).forEach(([key]) => disk.delete(key));
+      if (!disk.delete(uri(path))) listEntries(path).forEach(([key]) => disk.delete(key));
     },
   };
 }

@@ -18,54 +18,55 @@ export function readFileRange(file: File, offset: number, length: number): Uint8
   }
 }
 
-const ensure = (folder: Directory) => folder.create({ intermediates: true, idempotent: true });
+const ensureDirectory = (directory: Directory) =>
+  directory.create({ intermediates: true, idempotent: true });
 
 export function createFileStore(root: Directory): FileStore {
-  const fileAt = (path: string) => new File(root, path);
-  const drafts = new Directory(root, 'drafts');
-  let isSwept = false;
+  const getFile = (path: string) => new File(root, path);
+  const tempDirectory = new Directory(root, 'drafts');
+  let isTempCleared = false;
 
   /** A file gets its name only when it is whole. What a crash left half-written goes first. */
-  async function place(path: string, fill: (draft: File) => void | Promise<void>) {
-    if (!isSwept) discard(drafts);
-    isSwept = true;
-    ensure(drafts);
-    const draft = new File(drafts, randomUUID());
-    const target = fileAt(path);
+  async function writeAtomically(path: string, fill: (tempFile: File) => void | Promise<void>) {
+    if (!isTempCleared) discard(tempDirectory);
+    isTempCleared = true;
+    ensureDirectory(tempDirectory);
+    const tempFile = new File(tempDirectory, randomUUID());
+    const target = getFile(path);
     try {
-      await fill(draft);
-      ensure(target.parentDirectory);
-      draft.moveSync(target, { overwrite: true });
+      await fill(tempFile);
+      ensureDirectory(target.parentDirectory);
+      tempFile.moveSync(target, { overwrite: true });
     } catch (error) {
-      discard(draft);
+      discard(tempFile);
       throw error;
     }
   }
 
   return {
-    uri: (path) => fileAt(path).uri,
-    exists: async (path) => fileAt(path).exists,
+    uri: (path) => getFile(path).uri,
+    exists: async (path) => getFile(path).exists,
     // Only clips are read. On iOS the asynchronous call would queue behind a slow audio mode change.
-    read: async (path) => fileAt(path).bytesSync(),
-    getSize: async (path) => fileAt(path).size,
-    readRange: async (path, offset, length) => readFileRange(fileAt(path), offset, length),
-    copyFrom: (uri, path) => place(path, (draft) => new File(uri).copy(draft)),
+    read: async (path) => getFile(path).bytesSync(),
+    getSize: async (path) => getFile(path).size,
+    readRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
+    copyFrom: (uri, path) => writeAtomically(path, (tempFile) => new File(uri).copy(tempFile)),
 
     write: (path, bytes) =>
-      place(path, (draft) => {
-        draft.write(bytes);
+      writeAtomically(path, (tempFile) => {
+        tempFile.write(bytes);
         // Android writes what fits and says nothing.
-        if (draft.size !== bytes.length) throw new Error('The phone’s storage is full.');
+        if (tempFile.size !== bytes.length) throw new Error('The phone’s storage is full.');
       }),
 
     async remove(path) {
-      discard(fileAt(path));
+      discard(getFile(path));
       discard(new Directory(root, path));
     },
 
     async list(path) {
-      const folder = new Directory(root, path);
-      return (folder.exists ? folder.list() : [])
+      const directory = new Directory(root, path);
+      return (directory.exists ? directory.list() : [])
         .filter((entry) => entry instanceof File)
         .map(({ name, size, lastModified }) => ({ name, size, writtenAt: lastModified ?? 0 }))
         .sort((a, b) => a.writtenAt - b.writtenAt);

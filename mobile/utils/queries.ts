@@ -12,7 +12,7 @@ export const LISTS = {
   members: (conversationId: string) => [...MEMBER_LISTS, conversationId],
 };
 
-// The radio's socket knows best whether the server is there, so its `welcome` is the only retry.
+// The socket detects when the server is reachable, so its `welcome` event is the only retry.
 export const createQueries = (onError?: (error: Error) => void) =>
   new QueryClient({
     queryCache: new QueryCache({ onError }),
@@ -27,12 +27,12 @@ export const createQueries = (onError?: (error: Error) => void) =>
   });
 
 /**
- * Fetches again after a change on the server. Invalidating alone would settle for a first fetch
- * that is still on its way, whose answer may be from before the change.
+ * Fetches again after a change on the server. Invalidating alone would reuse an initial fetch
+ * that is in flight, whose response may predate the change.
  */
-export async function refresh(queries: QueryClient, queryKey?: QueryKey) {
-  await queries.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
-  await queries.invalidateQueries({ queryKey });
+export async function refresh(queryClient: QueryClient, queryKey?: QueryKey) {
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /** The query for a member list, which server events keep current once it has loaded. */
@@ -64,43 +64,49 @@ export const createMembersQuery = ({ api, connection }: ClientSession, conversat
 
 /** Updates the cached member lists under `queryKey`, without marking a stale one as fresh. */
 function updateMemberLists(
-  queries: QueryClient,
+  queryClient: QueryClient,
   queryKey: QueryKey,
   applyUpdate: MemberListUpdate,
 ) {
-  for (const query of queries.getQueryCache().findAll({ queryKey })) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
     if (query.state.isInvalidated) continue;
-    queries.setQueryData<Member[]>(query.queryKey, (members) => members && applyUpdate(members), {
-      updatedAt: query.state.dataUpdatedAt,
-    });
+    queryClient.setQueryData<Member[]>(
+      query.queryKey,
+      (members) => members && applyUpdate(members),
+      {
+        updatedAt: query.state.dataUpdatedAt,
+      },
+    );
   }
 }
 
 /** Keeps what was fetched current, whether or not it is on screen, until the result is called. */
-export function followServer(queries: QueryClient, connection: ClientSession['connection']) {
-  const stops = [
-    connection.on('welcome', () => void refresh(queries)),
-    connection.on('resync', () => void refresh(queries)),
-    connection.on('contacts.changed', () => void refresh(queries, LISTS.contacts)),
-    connection.on('user.deleted', () => void refresh(queries, LISTS.blocks)),
-    connection.on('blocks.changed', () => void refresh(queries, LISTS.blocks)),
+export function followServer(queryClient: QueryClient, connection: ClientSession['connection']) {
+  const subscriptions = [
+    connection.on('welcome', () => void refresh(queryClient)),
+    connection.on('resync', () => void refresh(queryClient)),
+    connection.on('contacts.changed', () => void refresh(queryClient, LISTS.contacts)),
+    connection.on('user.deleted', () => void refresh(queryClient, LISTS.blocks)),
+    connection.on('blocks.changed', () => void refresh(queryClient, LISTS.blocks)),
     connection.on('members.changed', ({ conversationId, patch }) => {
       const queryKey = LISTS.members(conversationId);
       if (patch)
-        updateMemberLists(queries, queryKey, (members) => applyMemberListPatch(members, patch));
-      else void refresh(queries, queryKey);
+        updateMemberLists(queryClient, queryKey, (members) => applyMemberListPatch(members, patch));
+      else void refresh(queryClient, queryKey);
     }),
     connection.on('user.changed', (profile) =>
-      updateMemberLists(queries, MEMBER_LISTS, (members) => applyProfileChange(members, profile)),
+      updateMemberLists(queryClient, MEMBER_LISTS, (members) =>
+        applyProfileChange(members, profile),
+      ),
     ),
-    connection.on('user.deleted', () => void refresh(queries, MEMBER_LISTS)),
+    connection.on('user.deleted', () => void refresh(queryClient, MEMBER_LISTS)),
     // A former member gets no patches, so the list must be fetched again after rejoining.
     connection.on('conversation.gone', ({ conversationId }) => {
-      void queries.invalidateQueries({
+      void queryClient.invalidateQueries({
         queryKey: LISTS.members(conversationId),
         refetchType: 'none',
       });
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

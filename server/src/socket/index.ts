@@ -39,11 +39,11 @@ export function acceptConnections(services: Services) {
   const clipBuffers = createClipBuffers();
   services.io.use(checkHandshake(services));
   services.io.on('connection', (socket) =>
-    serve(createPhone(socket, clipBuffers, services), services),
+    handleConnection(createClientConnection(socket, clipBuffers, services), services),
   );
 }
 
-function createPhone(
+function createClientConnection(
   socket: ClientSocket,
   clipBuffers: ClipBuffers,
   services: Services,
@@ -64,7 +64,7 @@ function createPhone(
   };
 }
 
-function serve(connection: ClientConnection, services: Services) {
+function handleConnection(connection: ClientConnection, services: Services) {
   const { socket, caller } = connection;
   const { connections, tasks } = services;
   connections.add(connection);
@@ -76,21 +76,21 @@ function serve(connection: ClientConnection, services: Services) {
   dropIfNotReading(connection);
 
   socket.onAny((name: string, ...args: unknown[]) => {
-    const answer = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;
+    const ackCallback = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;
     const handle = listeners.get(name);
-    if (handle) tasks.run(handle(args[0], connection, services).then(answer));
-    else answer?.({ error: UNKNOWN_EVENT });
+    if (handle) tasks.run(handle(args[0], connection, services).then(ackCallback));
+    else ackCallback?.({ error: UNKNOWN_EVENT });
   });
   socket.on('disconnect', () => {
     connections.remove(connection);
     for (const topic of topics)
       if (topic.afterDisconnect) tasks.run(topic.afterDisconnect(connection, services));
   });
-  tasks.run(welcome(connection, services));
+  tasks.run(sendWelcome(connection, services));
 }
 
 /** The account is read once the socket is in its rooms, so neither a change nor a sign-out slips by. */
-async function welcome(connection: ClientConnection, services: Services) {
+async function sendWelcome(connection: ClientConnection, services: Services) {
   const { socket, caller } = connection;
   try {
     const [user, blockedIds] = await Promise.all([
@@ -108,11 +108,11 @@ async function welcome(connection: ClientConnection, services: Services) {
 
 /** Events for a phone that does not read would pile up here. Once dropped, it catches up by itself. */
 function dropIfNotReading({ socket: { conn }, log }: ClientConnection) {
-  let unwritten = 0;
-  conn.on('drain', () => (unwritten = 0));
+  let unwrittenBytes = 0;
+  conn.on('drain', () => (unwrittenBytes = 0));
   conn.on('packetCreate', ({ data }: { data?: string | Buffer }) => {
-    unwritten += data?.length ?? 0;
-    if (unwritten <= MAX_UNWRITTEN_BYTES) return;
+    unwrittenBytes += data?.length ?? 0;
+    if (unwrittenBytes <= MAX_UNWRITTEN_BYTES) return;
     log.warn('Dropped a socket that is not reading');
     conn.close(true);
   });

@@ -20,7 +20,7 @@ export interface Notifier {
   /** Emits `members.changed` to the subscribed sockets of `memberIds`. */
   notifyMemberListSubscribers: (memberIds: string[], change: MemberListChange) => void;
   /** Ends the sockets of one phone, or of a whole account, on any server. */
-  hangUp: (whom: { sessionId: string } | { userId: string }) => void;
+  hangUp: (target: { sessionId: string } | { userId: string }) => void;
 }
 
 export const createNotifier = (io: Io): Notifier => ({
@@ -38,8 +38,8 @@ export const createNotifier = (io: Io): Notifier => ({
     if (rooms.length) io.to(rooms).emit('members.changed', change);
   },
 
-  hangUp(whom) {
-    const room = 'sessionId' in whom ? sessionRoom(whom.sessionId) : userRoom(whom.userId);
+  hangUp(target) {
+    const room = 'sessionId' in target ? sessionRoom(target.sessionId) : userRoom(target.userId);
     // The second call reaches even this server's own sockets only by way of Redis.
     io.local.in(room).disconnectSockets(true);
     io.in(room).disconnectSockets(true);
