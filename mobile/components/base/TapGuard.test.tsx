@@ -1,5 +1,6 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { Switch } from 'react-native';
+import { ServicesContext } from '../../context/services';
 import { TAP_GUARD_MS } from '../../hooks/useTapGuard';
 import { RowList } from '../lists/RowList';
 import { BasePressable } from './BasePressable';
@@ -73,9 +74,11 @@ test('search results take taps at once', async () => {
 
 test('the native switch of a guarded row takes no touch', async () => {
   await renderAsync(
-    <TapGuard>
-      <SwitchRow title="Mute" value={false} onChange={() => {}} />
-    </TapGuard>,
+    <ServicesContext value={{ client: {} }}>
+      <TapGuard>
+        <SwitchRow title="Mute" value={false} onChange={() => {}} />
+      </TapGuard>
+    </ServicesContext>,
   );
   let container = screen.UNSAFE_getByType(Switch).parent;
   while (container.type !== 'View') container = container.parent;
