@@ -13,7 +13,6 @@ async function renderApp() {
 
   async function advanceTime(durationMs = SECOND) {
     await act(() => fixture.advanceTime(durationMs));
-    await act(async () => jest.advanceTimersByTime(0));
   }
   async function pressButton(name) {
     await fireEventAsync.press(screen.getByRole('button', { name }));
