@@ -15,7 +15,8 @@ const BOX_HEADER_BYTES = 8;
 const APPLE_SAMPLE_OFFSET = 57_344;
 
 const sample = await readAudio(
-  readFileSync(new URL('../fixtures/audio/speech-3s.m4a', import.meta.url)),
+  // Via the repository root, so that the path also resolves from the worker bundles in bench/dist.
+  readFileSync(new URL('../../test/fixtures/audio/speech-3s.m4a', import.meta.url)),
 );
 
 export interface RecordedFile {
