@@ -3,10 +3,10 @@ import { formatAge } from './time';
 import { dotted, isolated } from './words';
 
 const STALL_LABELS: Partial<Record<PlaybackState['phase'], string>> = {
-  offline: 'waiting for network',
-  downloadFailed: 'retrying download',
-  storageFull: 'phone is full',
-  interrupted: 'interrupted',
+  offline: 'Waiting for network',
+  downloadFailed: 'Retrying download',
+  storageFull: 'Phone is full',
+  interrupted: 'Interrupted',
 };
 
 export const REPLAY_STALL_MESSAGES: Record<StallReason, string> = {
@@ -32,6 +32,8 @@ export function clipHeading(
   const stallLabel = phase && STALL_LABELS[phase];
   return {
     title,
-    detail: dotted(sender, stallLabel ?? formatAge(clip.createdAt, now)),
+    detail: stallLabel
+      ? dotted(stallLabel, sender)
+      : dotted(sender, formatAge(clip.createdAt, now)),
   };
 }
