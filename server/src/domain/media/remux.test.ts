@@ -1,5 +1,5 @@
 import { CLIP } from '@farhail/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { EncodedPacket } from 'mediabunny';
 import { expect, test } from 'vitest';
 import { readAudio, toServedClip } from '../../../../test/support/m4a';
@@ -54,20 +54,28 @@ test('starts playback at the same sample as the recording', async () => {
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
+function createSpeechFile(durationMs: number, maxJitterSamples: number) {
+  const frames = createSpeechPackets(durationMs).map(({ data }, index) => ({
+    data,
+    jitterSamples: maxJitterSamples * (index % 2),
+  }));
+  return createFile({ frames, primingSamples: 0, isAppleLayout: true });
+}
+
 test.each([3000, 15_000, 60_000])(
-  'a padded %i ms recording with clock jitter shrinks to at most 1.1 times its frames',
+  'a padded %i ms recording shrinks to at most 1.1 times its frames',
   async (durationMs) => {
-    const frames = createSpeechPackets(durationMs).map(({ data }, index) => ({
-      data,
-      jitterSamples: 40 * (index % 2),
-    }));
-    const frameBytes = frames.reduce((sum, { data }) => sum + data.length, 0);
-    const served = await toServedClip(
-      await createFile({ frames, primingSamples: 0, isAppleLayout: true }),
-    );
-    expect(served.length).toBeLessThanOrEqual(1.1 * frameBytes);
+    const file = await createSpeechFile(durationMs, 40);
+    const frameBytes = Buffer.concat((await readAudio(file)).frames).length;
+    expect((await toServedClip(file)).length).toBeLessThanOrEqual(1.1 * frameBytes);
   },
 );
+
+test('clock jitter adds nothing to the served size', async () => {
+  const withJitter = await toServedClip(await createSpeechFile(3000, 40));
+  const withoutJitter = await toServedClip(await createSpeechFile(3000, 0));
+  expect(withJitter.length).toBe(withoutJitter.length);
+});
 
 test('rejects a sample table that refers to more bytes than the file has', async () => {
   const file = Buffer.from(toAppleLayout(await recordPackets(createSpeechPackets(30_000))).bytes);
