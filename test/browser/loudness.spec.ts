@@ -57,7 +57,6 @@ const test = base.extend({
 test('two talkers 20 dB apart play within 4 dB, without clipping', async ({ sendSpeech }) => {
   const loud = await sendSpeech(LOUD_GAIN_DB);
   const quiet = await sendSpeech(QUIET_GAIN_DB);
-  console.log(JSON.stringify({ loud, quiet })); // TEMP
 
   expect(loud.spoken.levelDb - quiet.spoken.levelDb).toBeCloseTo(20);
   expect(Math.abs(loud.played.levelDb - quiet.played.levelDb)).toBeLessThan(4);
