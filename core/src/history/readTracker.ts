@@ -30,6 +30,7 @@ export async function openReadTracker(dependencies: Dependencies) {
   const { device, userId, connection, conversationStore, queue, timelines } = dependencies;
   const records = dependencies.recordStore.openCache('reads', PendingReadPosition);
   const pendingPositions = new Map(await records.load());
+  let viewedConversationId: string | null = null;
   const savePositions = () => records.scheduleSave(() => [...pendingPositions]);
   // The conversation list is saved with a delay, so its counts may predate these positions.
   pendingPositions.forEach((seq, conversationId) =>
@@ -75,6 +76,9 @@ export async function openReadTracker(dependencies: Dependencies) {
     /** Sends the pending positions, so that the next sync returns correct counts. */
     flush: () => Promise.all([...pendingPositions].map(([id, seq]) => sendPosition(id, seq))),
 
+    isOnScreen: (conversationId: string) =>
+      conversationId === viewedConversationId && device.lifecycle.isVisible(),
+
     /** Call while a conversation's Chat is the focused screen. A locked phone reads nothing. */
     view(conversationId: string): Disposer {
       const timeline = timelines.getTimeline(conversationId);
@@ -91,8 +95,12 @@ export async function openReadTracker(dependencies: Dependencies) {
         timeline.state.subscribe(updateReadState),
         timeline.subscribe(),
       ];
+      viewedConversationId = conversationId;
       updateReadState();
-      return () => disposers.forEach((dispose) => dispose());
+      return () => {
+        if (viewedConversationId === conversationId) viewedConversationId = null;
+        disposers.forEach((dispose) => dispose());
+      };
     },
   };
 }

@@ -26,6 +26,8 @@ export interface ClipPlaybackDependencies {
 }
 
 interface ClipPlaybackEvents {
+  /** The file is ready. It plays when `startPlayer` is called. */
+  onLoad(startPlayer: () => void): void;
   onStart(): void;
   onStall(reason: StallReason): void;
   onProgress(positionMs: number): void;
@@ -127,16 +129,20 @@ export function startClipPlayback(
     events.onStart();
   }
 
-  async function loadAndPlay() {
-    isStalled = false;
-    retryTimer.clear();
-    const uri = await source.loadClip(clip).catch(handleLoadFailure);
-    if (!uri || isStopped) return;
+  function startPlayer(uri: string) {
+    if (isStopped) return;
     try {
       playFile(uri);
     } catch (error) {
       handlePlayerFailure(error);
     }
+  }
+
+  async function loadAndPlay() {
+    isStalled = false;
+    retryTimer.clear();
+    const uri = await source.loadClip(clip).catch(handleLoadFailure);
+    if (uri && !isStopped) events.onLoad(() => startPlayer(uri));
   }
 
   void loadAndPlay();

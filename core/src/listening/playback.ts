@@ -31,6 +31,12 @@ export interface PlaybackState {
   last: LocalMessage | null;
 }
 
+/** `reserved`: a clip is about to start. `busy`: a clip, a video or a recording has the audio. */
+export type SpeakerStatus = 'free' | 'reserved' | 'busy';
+
+/** Runs when a queued clip has loaded. The clip starts when the handler calls `startPlayer`. */
+type IntroHandler = (clip: LocalMessage, startPlayer: () => void) => void;
+
 interface PlaybackItem {
   clip: LocalMessage;
   fromMs: number;
@@ -59,6 +65,7 @@ export function createPlayback(dependencies: Dependencies) {
   }));
   // A separate store, so that a position update re-renders only the waveform.
   const progress = createStore(() => ({ positionMs: 0 }));
+  const speaker = createStore<{ status: SpeakerStatus }>(() => ({ status: 'free' }));
   const muteLocks = new Set<object>();
   const queueLocks = new Set<object>();
   let replayItem: PlaybackItem | null = null;
@@ -67,6 +74,7 @@ export function createPlayback(dependencies: Dependencies) {
   let active: { item: PlaybackItem; clipPlayback: ClipPlayback; phase: ClipPlaybackPhase } | null =
     null;
   let revokeAudioFocus: Disposer | null = null;
+  let introHandler: IntroHandler | null = null;
 
   /** Returns the item that should be playing, or null for silence. */
   function selectPlaybackItem(): PlaybackItem | null {
@@ -91,6 +99,13 @@ export function createPlayback(dependencies: Dependencies) {
     publishState();
   }
 
+  function getSpeakerStatus(): SpeakerStatus {
+    const phase = active?.phase;
+    if (muteLocks.size || revokeAudioFocus) return 'busy';
+    if (phase === 'playing' || phase === 'interrupted') return 'busy';
+    return phase === 'loading' ? 'reserved' : 'free';
+  }
+
   function publishState() {
     const previousState = state.getState();
     const currentItem = replayItem ?? queueItem;
@@ -103,11 +118,18 @@ export function createPlayback(dependencies: Dependencies) {
     if (currentItem !== publishedItem) progress.setState({ positionMs: currentItem?.fromMs ?? 0 });
     publishedItem = currentItem;
     if (!shallow(previousState, nextState)) state.setState(nextState);
+    speaker.setState({ status: getSpeakerStatus() });
   }
 
   function startItem(item: PlaybackItem): ClipPlayback {
     const { clip } = item;
     return startClipPlayback(dependencies, clip, item.fromMs, {
+      onLoad(startPlayer) {
+        if (active) active.phase = 'loading';
+        publishState();
+        if (introHandler && item === queueItem) introHandler(clip, startPlayer);
+        else startPlayer();
+      },
       onProgress(positionMs) {
         if (positionMs > 0) item.hasProgressed = true;
         progress.setState({ positionMs });
@@ -197,6 +219,8 @@ export function createPlayback(dependencies: Dependencies) {
   return {
     state,
     progress,
+    speaker,
+    setIntroHandler: (handler: IntroHandler) => void (introHandler = handler),
     pause: () => setPaused(true),
     resume: () => setPaused(false),
 
@@ -252,6 +276,7 @@ export function createPlayback(dependencies: Dependencies) {
         releaseAudioFocus();
       };
       revokeAudioFocus = revoke;
+      publishState();
       return releaseAudioFocus;
     },
   };

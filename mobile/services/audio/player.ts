@@ -44,7 +44,7 @@ export function createPlayer(session: AudioSession, logger: Logger): Player {
   };
 }
 
-function playSound(
+export function playSound(
   { session, logger }: { session: AudioSession; logger: Logger },
   { player, setStatusHandler, unload }: LoadedSound,
   fromMs: number,
