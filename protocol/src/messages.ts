@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Id, Seq, Timestamp } from './basics';
 import type { ApiErrorBody } from './errors';
-import { CLIP, PAGE_SIZE, TEXT_LIMITS } from './limits';
+import { CLIP, HISTORY_RETENTION_MS, PAGE_SIZE, TEXT_LIMITS } from './limits';
 import { Position } from './location';
 import { normalizeMultilineText, createTextSchema } from './text';
 
@@ -52,8 +52,13 @@ export const Message = z.object({
   /** `sending` and `failed` exist only in a phone's outbox. */
   status: z.literal('sent'),
   createdAt: Timestamp,
+  /** When a clip was released, if its `send` had `ageMs`. It does not affect the order. */
+  spokenAt: Timestamp.optional(),
 });
 export type Message = z.infer<typeof Message>;
+
+export const getSpokenAt = (message: Pick<Message, 'createdAt' | 'spokenAt'>): string =>
+  message.spokenAt ?? message.createdAt;
 
 /** Stands in for a message from someone you blocked, so that your numbering has no gap. */
 export interface HiddenMessage {
@@ -79,6 +84,8 @@ export const SendRequest = z.discriminatedUnion('kind', [
     durationMs: DurationMs,
     levels: Levels.optional(),
     loudness: OptionalLoudness,
+    /** The time since the release. An invalid value parses as undefined. */
+    ageMs: z.number().nonnegative().max(HISTORY_RETENTION_MS).optional().catch(undefined),
     /** Given when the clip came in pieces: what they must add up to. */
     size: z.int().positive().optional(),
     sha256: z.hash('sha256').toLowerCase().optional(),

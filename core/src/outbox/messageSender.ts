@@ -7,6 +7,8 @@ import { getFilePaths, type Outgoing } from './outgoing';
 import { uploadInParts, type PartUploadDependencies } from './partUpload';
 
 const ACK_TIMEOUT_MS = 30 * SECOND;
+// A shorter wait is not shown to anyone, so it is left out of the request.
+const MIN_REPORTED_AGE_MS = 10 * SECOND;
 
 export interface Attempt {
   /** The pieces that left during the hold. */
@@ -47,6 +49,7 @@ export function createMessageSender(dependencies: Dependencies): MessageSender {
   async function sendClip(
     request: Omit<Extract<SendRequest, { kind: 'voice' }>, 'mediaKey'>,
     path: string,
+    queuedAt: number,
     attempt: Attempt,
   ) {
     const bytes = await device.documents.read(path);
@@ -61,8 +64,10 @@ export function createMessageSender(dependencies: Dependencies): MessageSender {
       abortable(attempt.abort.signal, stream.discard, stream.flushed),
       device.crypto.sha256(bytes),
     ]);
+    const waitMs = scheduler.now() - queuedAt;
+    const ageMs = waitMs < MIN_REPORTED_AGE_MS ? undefined : waitMs;
     const message = await send(
-      { ...request, mediaKey, size: bytes.length, sha256: toHex(digest) },
+      { ...request, mediaKey, ageMs, size: bytes.length, sha256: toHex(digest) },
       attempt,
     );
     // After a lost ack the first message is returned, and this slot is left to be discarded.
@@ -70,7 +75,8 @@ export function createMessageSender(dependencies: Dependencies): MessageSender {
     return message;
   }
 
-  async function deliver({ clientId, conversationId, content }: Outgoing, attempt: Attempt) {
+  async function deliver(item: Outgoing, attempt: Attempt) {
+    const { clientId, conversationId, content } = item;
     const address = { clientId, conversationId };
     for (const path of getFilePaths(content)) {
       if (!(await device.documents.exists(path)))
@@ -80,7 +86,7 @@ export function createMessageSender(dependencies: Dependencies): MessageSender {
       return send({ ...address, ...content }, attempt);
     if (content.kind === 'voice') {
       const { path, ...clip } = content;
-      return sendClip({ ...address, ...clip }, path, attempt);
+      return sendClip({ ...address, ...clip }, path, item.queuedAt ?? item.tryingSince, attempt);
     }
 
     const put = (

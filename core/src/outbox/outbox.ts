@@ -141,6 +141,7 @@ export async function openOutbox(dependencies: Dependencies) {
       conversationId,
       content,
       createdAt: new Date(scheduler.serverNow()).toISOString(),
+      queuedAt: scheduler.now(),
       tryingSince: scheduler.now(),
       failure: null,
     };

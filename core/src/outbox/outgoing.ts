@@ -39,6 +39,8 @@ export const Outgoing = z.object({
   conversationId: Id,
   content: Content,
   createdAt: Timestamp,
+  /** `createdAt` by the phone's clock, whose offset from the server may not be known offline. */
+  queuedAt: z.number().optional(),
   /** By the phone's clock: when it was made, or last retried by hand. */
   tryingSince: z.number(),
   /** Why it failed; null while it is still sending. */

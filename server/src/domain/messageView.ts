@@ -5,7 +5,7 @@ import { splitFileName } from './media/formats';
 import type { PersonRow } from './people';
 
 export function toMessage(
-  { mediaFile, posterFile, createdAt, ...stored }: StoredMessage,
+  { mediaFile, posterFile, createdAt, spokenAt, ...stored }: StoredMessage,
   sender: Pick<PersonRow, 'displayName' | 'avatarFile'> | null,
   links: Links,
 ): Message {
@@ -19,5 +19,6 @@ export function toMessage(
     posterUrl: links.download(posterFile),
     status: 'sent',
     createdAt: createdAt.toISOString(),
+    spokenAt: spokenAt?.toISOString(),
   };
 }

@@ -54,6 +54,11 @@ async function getMessageContent(tx: Database, senderId: string, request: SendRe
   };
 }
 
+function computeSpokenAt(request: SendRequest, createdAt: Date): Date | null {
+  if (request.kind !== 'voice' || !request.ageMs) return null;
+  return new Date(createdAt.getTime() - request.ageMs);
+}
+
 // Stays after the last message's time through a small clock correction. After a larger one it follows
 // the clock, or this conversation's clips would sort behind all others until the clock caught up.
 const nextMessageTime = sql`case
@@ -105,9 +110,10 @@ async function insertMessage(
   const audience = await audienceQuery;
 
   const { seq, createdAt } = theRow(await allocateSeq(tx, conversationId));
+  const spokenAt = computeSpokenAt(request, createdAt);
   const [row] = await tx
     .insert(messages)
-    .values({ conversationId, senderId, clientId, kind, seq, createdAt, ...content })
+    .values({ conversationId, senderId, clientId, kind, seq, createdAt, spokenAt, ...content })
     .onConflictDoNothing({ target: [messages.senderId, messages.clientId] })
     .returning();
   if (!row) throw new ApiError('conflict', 'This message was sent to another conversation.');

@@ -211,7 +211,11 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     },
 
     /** Numbers a message, keeps it and delivers it. */
-    post(conversationId: string, senderId: string, content: Partial<Message>): Message {
+    post(
+      conversationId: string,
+      senderId: string,
+      { ageMs, ...content }: Partial<Message> & { ageMs?: number },
+    ): Message {
       const { group } = membership(conversationId, senderId);
       const message: Message = {
         id: chance.uuid(),
@@ -228,6 +232,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         createdAt: timestamp(),
         ...content,
       };
+      if (ageMs) message.spokenAt = new Date(Date.parse(message.createdAt) - ageMs).toISOString();
       group.messages.push(message);
       const clip = message.kind === 'voice' ? media.get(message.mediaKey!) : undefined;
       for (const userId of group.members.keys()) {

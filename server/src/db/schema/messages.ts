@@ -32,6 +32,8 @@ export const messages = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     createdAt: moment().notNull(),
+    /** Null unless the clip waited in an outbox. */
+    spokenAt: moment(),
   },
   (table) => [
     uniqueIndex().on(table.conversationId, table.seq),

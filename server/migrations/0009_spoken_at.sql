@@ -1,0 +1,1 @@
+ALTER TABLE "messages" ADD COLUMN "spoken_at" timestamp (3) with time zone;
