@@ -30,4 +30,6 @@ export type SessionEventEmitter = Emitter<{
   messagesMissed: (conversationId: string) => void;
   /** The server has one of this phone's messages. */
   sent: (message: Message) => void;
+  /** A clip played to its end, from the queue or as a replay. */
+  clipHeard: (clip: Pick<Message, 'id' | 'conversationId' | 'seq' | 'senderId'>) => void;
 }>;

@@ -14,6 +14,8 @@ import type { UploadChunk, SlotDiscard } from './media';
 import type { MemberListChange } from './members';
 import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
 import type { Account, PublicProfile } from './people';
+import type { Presence, PresenceRequest } from './presence';
+import type { ClipReceipts, HeardClips, HeardRequest } from './receipts';
 
 /** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
 export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
@@ -35,6 +37,10 @@ export interface ClientEvents {
   discard: (slot: SlotDiscard, outcome?: AckCallback) => void;
   /** Confirms someone else's voice message: no push tone for it, and its bytes leave the window. */
   received: (receipt: Receipt, outcome?: AckCallback) => void;
+  /** The callback follows the commit. Ids that the caller did not receive as clips are ignored. */
+  heard: (request: HeardRequest, outcome?: AckCallback) => void;
+  /** Subscribes this socket to `presence`, replacing its previous subscription. */
+  'presence.watch': (request: PresenceRequest, outcome?: AckCallback) => void;
   read: (mark: ReadPosition, outcome?: AckCallback) => void;
   'member.speaking': (state: Speaking, outcome?: AckCallback) => void;
   /** A socket starts as visible. One that is not gets no `member.speaking`, and all else as usual. */
@@ -63,6 +69,12 @@ export interface ServerEvents {
   'members.changed': (change: MemberListChange) => void;
   /** Another of your phones read up to `seq`. */
   read: (mark: Required<ReadPosition>) => void;
+  /** To an account with several phones: one of them played these clips to their end. */
+  heard: (clips: HeardClips) => void;
+  /** To the sender of a clip that gained listeners. */
+  receipts: (receipts: ClipReceipts & { messageId: string }) => void;
+  /** After `presence.watch`, and then whenever a periodic refresh finds a change. */
+  presence: (presence: Presence) => void;
   account: (user: Account) => void;
   /** A profile changed. Sent to the members of its conversations, its owner included. */
   'user.changed': (profile: PublicProfile) => void;

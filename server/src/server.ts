@@ -21,6 +21,7 @@ import { acceptConnections, createIo } from './socket';
 import { createNotifier } from './socket/notifier';
 import { openRedis, joinPeers } from './socket/peers';
 import { createConnectionRegistry } from './socket/connections';
+import { createRemoteUsers } from './socket/remoteUsers';
 import { listeners, topics } from './socket/topics';
 import { createHotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
@@ -83,6 +84,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     pushSender,
     io,
     connections: createConnectionRegistry(),
+    remoteUsers: createRemoteUsers(),
     hasPeers: Boolean(redis),
     deliveredMessages: new Map(),
     tasks: createTasks(log),

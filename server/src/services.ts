@@ -8,6 +8,7 @@ import type { PushSender } from './push/pushSender';
 import type { Io } from './socket/io';
 import type { Notifier } from './socket/notifier';
 import type { ConnectionRegistry } from './socket/connections';
+import type { RemoteUsers } from './socket/remoteUsers';
 import type { HotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
 import type { Tasks } from './tasks';
@@ -31,6 +32,7 @@ export interface Services extends QueryContext, Notifier {
   pushSender?: PushSender;
   io: Io;
   connections: ConnectionRegistry;
+  remoteUsers: RemoteUsers;
   /** Whether other servers may hold some of the sockets. */
   hasPeers: boolean;
   /** With peers: `createdAt` in ms, by id, of the recent messages that this server has delivered. */

@@ -116,6 +116,23 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     for (const { seqs } of [ana, ben]) await expect.poll(seqs).toEqual(upTo(20));
   });
 
+  test('count a member as online only while connected to the other server', async () => {
+    const { id, ana, ben } = await apart();
+    async function getOnlineCount() {
+      await ana.ask('presence.watch', { scope: id });
+      return ana.heard('presence').at(-1).onlineCount;
+    }
+    await expect.poll(getOnlineCount, { interval: 250 }).toBe(2);
+    ben.close();
+    await expect.poll(getOnlineCount, { interval: 250 }).toBe(1);
+  });
+
+  test('send a receipt to a sender on the other server', async () => {
+    const { id, ana, ben } = await apart();
+    await ben.ask('heard', { messageIds: [(await ana.talk(id)).id] });
+    expect(await ana.waitFor('receipts')).toMatchObject({ heardCount: 1 });
+  });
+
   test('show a pin on a map that is open on the other server', async () => {
     const { id, ana, ben } = await apart();
     const map = await openMap(ben, id);

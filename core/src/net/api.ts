@@ -4,6 +4,7 @@ import {
   type Account,
   type AccountPatch,
   type CallReply,
+  type ClipReceipts,
   type Contact,
   type ContactAnswer,
   type ContactRequest,
@@ -89,6 +90,10 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     join: (id: string) => call<Conversation>('POST', `/conversations/${id}/join`),
     history: (id: string, query: Partial<HistoryQuery>, signal?: AbortSignal) =>
       list<Page<HistoryEntry, number>>(`/conversations/${id}/messages`, { query, signal }),
+    getReceipts: (id: string, messageId: string, limit?: number) =>
+      list<ClipReceipts>(`/conversations/${id}/messages/${messageId}/receipts`, {
+        query: { limit },
+      }),
 
     /** Everyone: the owner, then admins, then by time of joining. */
     members: (id: string) => list<Page<Member>>(`/conversations/${id}/members`),

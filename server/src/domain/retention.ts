@@ -18,7 +18,9 @@ import type { Database } from '../db/database';
 import {
   blocks,
   conversations,
+  heardClips,
   leftovers,
+  memberships,
   messages,
   shownPages,
   signInCodes,
@@ -27,6 +29,8 @@ import {
 } from '../db/schema';
 import { theRow } from '../db/sql';
 import type { Services } from '../services';
+import { isHeardRowOfMember } from './heard/heardClips';
+import { trimHeardClips } from './heard/trimHeardClips';
 import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
@@ -129,6 +133,9 @@ const deleteUnusedBlocks: CleanupStep = ({ db }) =>
     ),
   );
 
+const deleteFormerMembersHeardClips: CleanupStep = ({ db }) =>
+  deleteBatch(db, heardClips, notExists(db.select().from(memberships).where(isHeardRowOfMember)));
+
 export async function runCleanup(services: Services, retentionClock: RetentionClock) {
   const now = await retentionClock.advance();
   const lagDays = Math.floor((Date.now() - now) / DAY);
@@ -141,6 +148,8 @@ export async function runCleanup(services: Services, retentionClock: RetentionCl
     finishDeletions,
     expireMessages,
     deleteUnusedBlocks,
+    deleteFormerMembersHeardClips,
+    trimHeardClips,
     deleteUnusedFiles,
   ]) {
     let hasMore = true;

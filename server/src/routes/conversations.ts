@@ -1,6 +1,7 @@
 import { listConversations } from '../controllers/conversations/listConversations';
 import { showConversation } from '../controllers/conversations/showConversation';
 import { showHistory } from '../controllers/conversations/showHistory';
+import { showReceipts } from '../controllers/conversations/showReceipts';
 import { syncConversations } from '../controllers/conversations/syncConversations';
 import type { Route } from './route';
 
@@ -9,4 +10,5 @@ export const conversationRoutes: Route[] = [
   ['get', '/conversations', listConversations],
   ['get', '/conversations/:id', showConversation],
   ['get', '/conversations/:id/messages', showHistory],
+  ['get', '/conversations/:id/messages/:messageId/receipts', showReceipts],
 ];

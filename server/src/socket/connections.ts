@@ -31,6 +31,7 @@ export function createConnectionRegistry() {
   return {
     of,
     all: () => [...byUser.values()].flat(),
+    getUserIds: () => [...byUser.keys()],
     add: (connection: ClientConnection) =>
       void byUser.set(connection.caller.userId, [...of(connection.caller.userId), connection]),
 

@@ -7,6 +7,7 @@ import type { Caller } from '../domain/sessions';
 interface PeerEvents {
   deliver: (message: Message, audience: Recipients, clip: string | null) => void;
   whichAreConnected: (sessionIds: string[], answer: (connected: string[]) => void) => void;
+  onlineUsers: (serverId: string, userIds: string[]) => void;
   recover: () => void;
 }
 

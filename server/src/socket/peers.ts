@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farhail/protocol';
 import { createAdapter } from '@socket.io/redis-adapter';
@@ -7,6 +8,7 @@ import type { Services } from '../services';
 import { deliverHere, isConnectedHere } from './delivery';
 import { dropSignedOut } from './dropSignedOut';
 import { pollMissedMessages } from './missedMessages';
+import { ONLINE_USERS_INTERVAL_MS } from './remoteUsers';
 
 const PING_EVERY_MS = 2 * SECOND;
 const SILENCE_LIMIT_MS = 6 * SECOND;
@@ -67,6 +69,7 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
     answer(sessionIds.filter((id) => isConnectedHere(services, id))),
   );
   io.on('recover', () => recover(services));
+  exchangeOnlineUsers(services);
 
   // While this server was cut off, events were lost both to it and from it.
   function onReady() {
@@ -81,6 +84,14 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
   // Its answer comes after those to the adapter's subscriptions.
   await subscriptions.ping();
   await pollMissedMessages(services);
+}
+
+function exchangeOnlineUsers({ io, tasks, connections, remoteUsers }: Services) {
+  const serverId = randomUUID();
+  io.on('onlineUsers', remoteUsers.setServerUsers);
+  tasks.repeat(ONLINE_USERS_INTERVAL_MS, async () =>
+    io.serverSideEmit('onlineUsers', serverId, connections.getUserIds()),
+  );
 }
 
 /** The socket's own timeout counts writes as signs of life, and a busy server never stops writing. */

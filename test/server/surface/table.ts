@@ -51,6 +51,15 @@ export function signedLink(param: string, link: string) {
   };
 }
 
+/** Returns a random id if the group `id` does not exist. */
+async function getOwnersClipId({ server, id }) {
+  const [clip] = await server.database.query(
+    `select id from messages where conversation_id = $1 and kind = 'voice'`,
+    [id],
+  );
+  return clip?.id ?? randomUUID();
+}
+
 async function mailedCode({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
@@ -138,6 +147,14 @@ const TABLE = [
     'GET /conversations/:id/messages',
     THE_PAIR,
     (stage) => ({ ...inDirectChat()(stage), query: { after: '0' } }),
+  ],
+  [
+    'GET /conversations/:id/messages/:messageId/receipts',
+    signedIn(OUTSIDE, OUTSIDE, unseen, unseen, unseen, yes),
+    async (stage) => ({
+      params: { id: stage.id, messageId: await getOwnersClipId(stage) },
+      query: { limit: '3' },
+    }),
   ],
   ['POST /conversations/:id/join', signedIn(unseen, unseen, yes, yes, yes, yes), inGroup()],
   [
@@ -239,6 +256,15 @@ const TABLE = [
     async (stage) => ({ body: { mediaKey: (await ownersSlot(stage)).mediaKey } }),
   ],
   ['received', ANY_ACCOUNT, () => ({ body: { messageId: randomUUID() } })],
+  // An id that the caller cannot see is ignored like an unknown one: see receipts.test.ts.
+  [
+    'heard',
+    ANY_ACCOUNT,
+    async (stage) => ({ body: { messageIds: [await getOwnersClipId(stage)] } }),
+  ],
+  ['presence.watch', MEMBERS, ({ id }) => ({ body: { scope: id } })],
+  ['presence.watch', ANY_ACCOUNT, () => ({ body: { scope: 'contacts' } })],
+  ['presence.watch', ANY_ACCOUNT, () => ({ body: { scope: null } })],
   ['read', MEMBERS, aboutGroup({ seq: 1 })],
   ['member.speaking', MEMBERS, aboutGroup({ speaking: false })],
   ['visibility', ANY_ACCOUNT, () => ({ body: { visible: true } })],

@@ -3,6 +3,7 @@ export * from './calls';
 export * from './contacts';
 export * from './conversations';
 export * from './databaseIdentity';
+export * from './heardClips';
 export * from './leftovers';
 export * from './media';
 export * from './messages';

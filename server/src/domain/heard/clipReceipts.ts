@@ -1,0 +1,55 @@
+import { RECEIPTS, type ClipReceipts } from '@farhail/protocol';
+import { and, count, eq, gt, lt, ne, not, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { conversations, heardClips, memberships, messages } from '../../db/schema';
+import { ago } from '../../db/sql';
+import { hasHeardSeq, isHeardRowOfMember } from './heardClips';
+
+// Mutes and blocks play no part, so neither a count nor a list can reveal one.
+const isRecipient = and(
+  eq(memberships.conversationId, messages.conversationId),
+  lt(memberships.joinedSeq, messages.seq),
+  ne(memberships.userId, messages.senderId),
+);
+
+const hasHeard = hasHeardSeq(messages.seq);
+
+/** Empty for a public group. */
+function aggregateRecipientIds(condition: SQL, limit: number) {
+  const { userId } = memberships;
+  const isListed = sql`${condition} and ${userId} is not null and not ${conversations.isPublic}`;
+  const userIds = sql`array_agg(${userId} order by ${userId}) filter (where ${isListed})`;
+  return sql<string[]>`coalesce(to_json((${userIds})[1:${limit}]), '[]')`;
+}
+
+/** Returns the receipts of each clip that matches `condition`, unless they have expired. */
+export async function listClipReceipts(
+  db: Database,
+  condition: SQL | undefined,
+  itemLimit: number,
+) {
+  const rows = await db
+    .select({
+      messageId: messages.id,
+      senderId: messages.senderId,
+      heardCount: sql<number>`(count(*) filter (where ${hasHeard}))::int`,
+      recipientCount: count(memberships.userId),
+      heardIds: aggregateRecipientIds(hasHeard, itemLimit),
+      unheardIds: aggregateRecipientIds(not(hasHeard), itemLimit),
+    })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .leftJoin(memberships, isRecipient)
+    .leftJoin(heardClips, isHeardRowOfMember)
+    .where(and(condition, eq(messages.kind, 'voice'), gt(messages.createdAt, ago(RECEIPTS.ttlMs))))
+    .groupBy(messages.id);
+
+  return rows.map(({ messageId, senderId, heardCount, recipientCount, heardIds, unheardIds }) => {
+    const items = [
+      ...heardIds.map((userId) => ({ userId, hasHeard: true })),
+      ...unheardIds.map((userId) => ({ userId, hasHeard: false })),
+    ].slice(0, itemLimit);
+    const receipts: ClipReceipts = { heardCount, recipientCount, items };
+    return { messageId, senderId, receipts };
+  });
+}
