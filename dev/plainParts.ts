@@ -5,7 +5,15 @@ const noop = () => {};
 /** The parts of a device that are the same in Node and in a browser. */
 export const plainParts: Pick<
   Device,
-  'clock' | 'logger' | 'random' | 'crypto' | 'backgroundAudio' | 'triggerHaptic' | 'keepScreenAwake'
+  | 'clock'
+  | 'logger'
+  | 'random'
+  | 'crypto'
+  | 'backgroundAudio'
+  | 'playTone'
+  | 'speech'
+  | 'triggerHaptic'
+  | 'keepScreenAwake'
 > = {
   clock: systemClock,
   logger: console,
@@ -16,6 +24,8 @@ export const plainParts: Pick<
   },
   // Neither needs an audio session to stay awake.
   backgroundAudio: { start: noop, stop: noop, setLockScreenMetadata: noop },
+  playTone: () => noop,
+  speech: { prepare: noop, speak: () => noop },
   triggerHaptic: async () => {},
   keepScreenAwake: () => noop,
 };

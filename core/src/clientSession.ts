@@ -2,6 +2,7 @@ import type { Account, Message } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createCalls } from './calls/calls';
 import { ringForCalls } from './calls/ringer';
+import { startCues } from './cues';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
 import { openReadTracker } from './history/readTracker';
@@ -34,7 +35,9 @@ import { createRecordStore } from './storage/records';
 import { openConversationStore } from './conversations/conversationStore';
 import { createMemberships } from './sync/memberships';
 import { createSync } from './sync/sync';
+import { manageDefaultDestination } from './talk/defaultDestination';
 import { createPushToTalk } from './talk/pushToTalk';
+import { trackReplyTarget } from './talk/replyTarget';
 import { trackSpeakers } from './talk/speakers';
 import { createScheduler } from './time/scheduler';
 
@@ -98,6 +101,7 @@ export async function openClientSession(
   });
   const sync = createSync({ ...listening, reading, outbox });
   const pushToTalk = createPushToTalk({ ...listening, streams, outbox });
+  const replyTarget = trackReplyTarget(listening);
   const speakers = trackSpeakers(base);
   const profile = createProfile(base, account);
   const drafts = await openDrafts(recordStore);
@@ -117,11 +121,9 @@ export async function openClientSession(
     if (phase === 'opening') connection.connect();
   });
   settings.state.subscribe(queue.prune);
-  conversationStore.state.subscribe(({ conversations: [mostRecent] }) => {
-    if (mostRecent && !settings.state.getState().tunedTo)
-      settings.selectConversation(mostRecent.id);
-    queue.prune();
-  });
+  manageDefaultDestination({ ...base, pushToTalk, outbox });
+  conversationStore.state.subscribe(queue.prune);
+  startCues({ ...listening, outbox, reading });
 
   function retryPendingWork() {
     scheduler.tick();
@@ -160,6 +162,7 @@ export async function openClientSession(
     getTimeline: timelines.getTimeline,
     speakers: speakers.state,
     pushToTalk,
+    replyTarget,
     outbox,
     queue,
     playback,

@@ -19,6 +19,8 @@ export type UserNotice =
   | { kind: 'replayStalled'; reason: StallReason }
   /** The user's location share ended because its group turned public. */
   | { kind: 'shareCleared'; conversation: Conversation }
+  /** The first private group that the user was added to became the active conversation. */
+  | { kind: 'groupActivated'; conversation: Conversation }
   | { kind: 'removed' | 'deleted'; conversation: Conversation };
 
 /** Events between the session's modules and the UI. */
@@ -30,6 +32,8 @@ export type SessionEventEmitter = Emitter<{
   messagesMissed: (conversationId: string) => void;
   /** The server has one of this phone's messages. */
   sent: (message: Message) => void;
+  /** The microphone has closed without a release or a cancel. */
+  recordingInterrupted: () => void;
   /** A clip played to its end, from the queue or as a replay. */
   clipHeard: (clip: Pick<Message, 'id' | 'conversationId' | 'seq' | 'senderId'>) => void;
 }>;

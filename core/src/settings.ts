@@ -7,6 +7,10 @@ const Preferences = z.object({
   autoPlayLocked: z.boolean(),
   /** The conversation on Talk. It stays set when that one is gone, so Talk can ask for a choice. */
   tunedTo: z.string().nullable(),
+  /** True while the app picked `tunedTo` and the user has neither selected one nor sent a clip. */
+  isSelectionProvisional: z.boolean().default(false),
+  playsTones: z.boolean().default(true),
+  isDriving: z.boolean().default(false),
   /** Groups whose welcome card was closed. */
   dismissedWelcomes: z.array(z.string()),
 });
@@ -16,6 +20,9 @@ const DEFAULTS: Preferences = {
   receiveAll: true,
   autoPlayLocked: true,
   tunedTo: null,
+  isSelectionProvisional: false,
+  playsTones: true,
+  isDriving: false,
   dismissedWelcomes: [],
 };
 
@@ -34,6 +41,7 @@ export async function openSettings(recordStore: RecordStore) {
   return {
     state,
     change,
-    selectConversation: (conversationId: string) => change({ tunedTo: conversationId }),
+    selectConversation: (conversationId: string) =>
+      change({ tunedTo: conversationId, isSelectionProvisional: false }),
   };
 }

@@ -3,6 +3,7 @@ import { createClient, createServerTransport, type Device } from '@farhail/core'
 import type { Services } from '@farhail/mobile/services/types';
 import { createStore } from 'zustand/vanilla';
 import { plainParts } from '../plainParts';
+import { browserSpeech, createBrowserTonePlayer } from './audio/cues';
 import { browserMicrophone } from './audio/microphone';
 import { browserPlayer } from './audio/player';
 import { createSpeaker } from './audio/speaker';
@@ -42,6 +43,8 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
     upload: browserUpload,
     microphone: browserMicrophone(speaker.context),
     player: browserPlayer(speaker),
+    playTone: createBrowserTonePlayer(speaker),
+    speech: browserSpeech,
     push: push.gateway,
     locator: browserLocator(),
   };

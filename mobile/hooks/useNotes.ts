@@ -26,6 +26,8 @@ function formatNotice(notice: UserNotice): string {
       return REPLAY_STALL_MESSAGES[notice.reason];
     case 'shareCleared':
       return `${isolated(getConversationTitle(notice.conversation))} is now public, so your location sharing ended.`;
+    case 'groupActivated':
+      return `You were added to ${isolated(getConversationTitle(notice.conversation))}. The talk button now sends there.`;
     case 'removed':
       return `You were removed from ${isolated(getConversationTitle(notice.conversation))}.`;
     case 'deleted':

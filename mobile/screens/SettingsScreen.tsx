@@ -44,6 +44,13 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           value={preferences.autoPlayLocked}
           onChange={(autoPlayLocked) => change({ autoPlayLocked })}
         />
+        <SwitchRow
+          icon="music-note"
+          title="Sounds"
+          detail="Short tones for sent clips, the network and new texts."
+          value={preferences.playsTones}
+          onChange={(playsTones) => change({ playsTones })}
+        />
         <Row
           icon="bookmark-border"
           title="Saved voices"

@@ -12,6 +12,8 @@ import { createPlayer } from './audio/player';
 import { createAudioSession } from './audio/session';
 import { createBackgroundAudio } from './audio/backgroundAudio';
 import { createRingtone } from './audio/ringtone';
+import { createSpeechSynthesizer } from './audio/speech';
+import { createTonePlayer } from './audio/tones';
 import { crypto } from './crypto';
 import { createFileStore } from './files';
 import { createHapticTrigger } from './haptics';
@@ -44,6 +46,8 @@ export function phoneDevice(): Device & { logger: StoredLogger } {
     upload,
     microphone: createMicrophone(audioSession, logger),
     player: createPlayer(audioSession, logger),
+    playTone: createTonePlayer(audioSession, logger),
+    speech: createSpeechSynthesizer(audioSession, logger),
     backgroundAudio: createBackgroundAudio(audioSession, logger),
     push: createPushGateway(createRingtone(audioSession), logger),
     locator: createLocationProvider(logger),

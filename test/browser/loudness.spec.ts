@@ -28,6 +28,11 @@ const test = base.extend({
     const owner = await signIn(server, 'Bo');
     const group = await createTestGroup(owner);
     const { page } = await createTestClient(owner);
+    // The meter would count the tone after a clip as speech.
+    await page.evaluate(() => {
+      const { session } = window.farhailPhone.services.client.state.getState();
+      session.settings.change({ playsTones: false });
+    });
 
     await provide(async (gainDb) => {
       const person = await signIn(server, 'Ann');

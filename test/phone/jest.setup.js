@@ -16,6 +16,12 @@ jest.mock('../../mobile/hooks/useTapGuard', () => ({
   useRowTapGuard: () => () => false,
 }));
 
+// Jest gives every asset the same number, so the fake player could not tell the tones apart.
+jest.mock('../../mobile/assets/tones', () => {
+  const names = Object.keys(jest.requireActual('../../mobile/assets/tones').TONE_ASSETS);
+  return { TONE_ASSETS: Object.fromEntries(names.map((tone) => [tone, { tone }])) };
+});
+
 jest.mock('expo-audio', () => require('./fakes/audio'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-haptics', () => require('./fakes/haptics'));
@@ -24,6 +30,7 @@ jest.mock('expo-location', () => require('./fakes/location'));
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-speech', () => require('./fakes/speech'));
 jest.mock('expo-task-manager', () => require('./fakes/taskManager'));
 
 jest.mock('expo-camera', () => require('./fakes/media/camera'));

@@ -103,6 +103,7 @@ try {
     receiveAll: false,
     autoPlayLocked: false,
     tunedTo: group,
+    playsTones: false,
     dismissedWelcomes: [group],
   });
   session.drafts.set(direct, 'Half a\nthought');

@@ -1,10 +1,12 @@
 import type { Microphone, Player, BackgroundAudio } from './audio';
+import type { PlayTone, SpeechSynthesizer } from './cues';
 import type { LocationProvider } from './location';
 import type { Logger } from './logger';
 import type { FileStore, KeyValueStore, Uploader } from './storage';
 import type { Clock, Cryptography, Disposer, HapticKind, Lifecycle, PushGateway } from './system';
 
 export * from './audio';
+export * from './cues';
 export * from './location';
 export * from './logger';
 export * from './storage';
@@ -28,6 +30,8 @@ export interface Device {
   upload: Uploader;
   microphone: Microphone;
   player: Player;
+  playTone: PlayTone;
+  speech: SpeechSynthesizer;
   backgroundAudio: BackgroundAudio;
   push: PushGateway;
   locator: LocationProvider;

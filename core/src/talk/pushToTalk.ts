@@ -64,7 +64,10 @@ export function createPushToTalk(dependencies: Dependencies) {
     }
     // After the microphone has closed, because iOS mutes haptics while recording.
     const { reason } = await press.ended;
-    if (reason === 'interrupted') void device.triggerHaptic('recordingInterrupted');
+    if (reason === 'interrupted') {
+      void device.triggerHaptic('recordingInterrupted');
+      sessionEvents.emit('recordingInterrupted');
+    }
     if (reason === 'cancelled') void device.triggerHaptic('recordingCancelled');
   }
 

@@ -4,8 +4,10 @@ import { isIos, natively, os, SharedObject } from './os';
 
 export const LOAD_DELAY_MS = 20;
 const BUNDLED_SILENCE = { words: null, durationMs: 30_000 };
+const TONE_DURATION_MS = 300;
 
 function decode(source) {
+  if (source.tone) return { words: null, tone: source.tone, durationMs: TONE_DURATION_MS };
   if (!source.uri) return BUNDLED_SILENCE;
   const file = new File(source.uri);
   if (!file.exists || (isIos && file.extension !== '.m4a')) return null;
@@ -109,6 +111,7 @@ export class AudioPlayer extends SharedObject {
       if (this.loop) this.positionMs %= durationMs;
       if (this.positionMs < durationMs) return this.tick();
       this.sound.reachedEnd = true;
+      os.completedAudio.push(this.content.tone ? `tone: ${this.content.tone}` : this.content.words);
       this.halt();
       // The time observer also fires when the rate drops to zero.
       if (isIos) this.report();

@@ -35,6 +35,15 @@ const createInitialState = () => ({
   recorders: new Set(),
   /** Each clip that came out of the speaker. */
   sounds: [] as { words: string; fromMs: number; reachedEnd: boolean }[],
+  /** Each clip, tone and utterance that played to its end, in order. */
+  completedAudio: [] as string[],
+  speechEngine: {
+    state: (isIos ? 'ready' : 'unloaded') as 'unloaded' | 'loading' | 'ready' | 'shutDown',
+    loadTimeMs: 200,
+    /** Utterances that wait for Android's engine to load. */
+    delayed: [],
+    current: null,
+  },
   /** Android's media service, while it runs. */
   mediaService: null,
 
