@@ -55,8 +55,10 @@ export const Conversation = ConversationMetadata.extend({
   /** The lowest seq this member can still fetch; `lastSeq + 1` when there is none. */
   firstSeq: Seq,
   lastSeq: Seq,
-  /** As of `lastSeq`. Counting stops at `MAX_UNREAD_COUNT`. */
+  /** As of `lastSeq`, without clips heard to their end. Counting stops at `MAX_UNREAD_COUNT`. */
   unreadCount: z.int(),
+  /** The counted seqs, as ascending `[first, last]` pairs. */
+  unreadRanges: z.array(z.tuple([Seq, Seq])).default([]),
   lastMessage: Message.nullable(),
   /** The creation time until the first message. */
   lastMessageAt: Timestamp,

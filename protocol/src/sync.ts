@@ -37,6 +37,7 @@ export function computeConversationChecksum(conversation: Conversation): number 
     conversation.membershipRevision,
     conversation.lastSeq,
     conversation.unreadCount,
+    conversation.unreadRanges,
     lastMessage?.id,
     lastMessage?.senderName,
     notice?.kind === 'added' ? notice.byName : null,

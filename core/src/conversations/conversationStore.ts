@@ -4,6 +4,7 @@ import {
   MAX_UNREAD_COUNT,
   SECOND,
   type ConversationMetadata,
+  type HeardClips,
   type Message,
 } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
@@ -13,6 +14,7 @@ import type { Scheduler } from '../time/scheduler';
 import { compareByActivity } from './activityOrder';
 import { anonymizeIfDeleted } from './anonymizeMessage';
 import { mergeConversation } from './mergeConversation';
+import { addUnreadSeq, removeUnreadSeqs } from './unreadMessages';
 
 // Every sync corrects counts and last messages, so storing them can wait.
 const DEFERRED_SAVE_DELAY_MS = 5 * SECOND;
@@ -45,9 +47,10 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     isKnown: loaded.length > 0,
     blockedIds: [],
   }));
-  // Neither is stored, since no reply or event outlives the process.
+  // None of these is stored, since no reply or event outlives the process.
   const removalRevisions = new Map<string, number>();
   const deletedUserIds = new Set<string>();
+  const recentlyHeardSeqs = new Map<string, number[]>();
   let cancelDeferredSave: Disposer | null = null;
 
   const getAll = () => state.getState().conversations;
@@ -71,6 +74,14 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     lastMessage: lastMessage && anonymizeIfDeleted(lastMessage, deletedUserIds),
   });
 
+  const wasHeard = (id: string, seq: number) => recentlyHeardSeqs.get(id)?.includes(seq) ?? false;
+
+  /** The server may have computed `conversation` before it had the receipts. */
+  const excludeHeardClips = (conversation: Conversation): Conversation => ({
+    ...conversation,
+    ...removeUnreadSeqs(conversation, (seq) => wasHeard(conversation.id, seq)),
+  });
+
   const predatesRemoval = ({ id, membershipRevision }: Conversation) =>
     membershipRevision <= (removalRevisions.get(id) ?? -1);
 
@@ -91,6 +102,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
       const accepted = received
         .filter((conversation) => !predatesRemoval(conversation))
         .map(anonymizeLastMessage)
+        .map(excludeHeardClips)
         .map((conversation) => {
           const stored = conversationsById.get(conversation.id);
           return stored ? mergeConversation(stored, conversation) : conversation;
@@ -122,12 +134,12 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     addMessage(id: string, seq: number, message: Message | null) {
       const stored = find(id);
       if (!stored || seq <= stored.lastSeq) return;
-      const isUnread = message !== null && message.senderId !== userId;
+      const isUnread = message !== null && message.senderId !== userId && !wasHeard(id, seq);
       const updated = {
         ...stored,
         ...(message && { lastMessage: message, lastMessageAt: message.createdAt }),
+        ...(isUnread && addUnreadSeq(stored, seq)),
         lastSeq: seq,
-        unreadCount: Math.min(stored.unreadCount + Number(isUnread), MAX_UNREAD_COUNT),
       };
       setList([updated, ...excludeId(id)], { deferSave: true });
     },
@@ -152,8 +164,18 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
       if (!stored?.unreadCount) return;
       // After a restore, `lastSeq` is far above the last message.
       const newerCount = Math.max(0, (stored.lastMessage?.seq ?? 0) - seq);
-      const unreadCount = Math.min(stored.unreadCount, newerCount);
-      setList([{ ...stored, unreadCount }, ...excludeId(id)], { deferSave: true });
+      const unread = removeUnreadSeqs(stored, (unreadSeq) => unreadSeq <= seq);
+      const unreadCount = Math.min(unread.unreadCount, newerCount);
+      setList([{ ...stored, ...unread, unreadCount }, ...excludeId(id)], { deferSave: true });
+    },
+
+    /** Affects only `seqs`, so an earlier text stays unread. */
+    markHeard({ conversationId, seqs }: HeardClips) {
+      const heardSeqs = [...(recentlyHeardSeqs.get(conversationId) ?? []), ...seqs];
+      recentlyHeardSeqs.set(conversationId, heardSeqs.slice(-MAX_UNREAD_COUNT));
+      const stored = find(conversationId);
+      if (!stored?.unreadCount) return;
+      setList([excludeHeardClips(stored), ...excludeId(conversationId)], { deferSave: true });
     },
   };
 }

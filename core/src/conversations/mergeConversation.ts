@@ -28,5 +28,6 @@ export function mergeConversation(stored: Conversation, received: Conversation):
     lastMessage: history.lastMessage,
     lastMessageAt: history.lastMessageAt,
     unreadCount: history.unreadCount,
+    unreadRanges: history.unreadRanges,
   };
 }

@@ -57,10 +57,13 @@ export async function openReadTracker(dependencies: Dependencies) {
   }
 
   /** Without the server's newest page, the messages after the last gap must include every unread one. */
-  function canMarkRead({ lastSeq, unreadCount }: Conversation, timeline: TimelineState): boolean {
+  function canMarkRead(conversation: Conversation, timeline: TimelineState): boolean {
+    const { lastSeq, unreadCount, unreadRanges } = conversation;
     const range = timeline.ranges.find(([first, last]) => first <= lastSeq && lastSeq <= last);
     if (!range || unreadCount === 0) return false;
     if (timeline.newest === 'ready') return true;
+    if (unreadRanges.some(([first]) => first < range[0])) return false;
+    // A conversation stored by an earlier release has a count but no ranges.
     const receivedMessages = timeline.messages.filter(
       ({ seq, senderId }) => range[0] <= seq && seq <= lastSeq && senderId !== userId,
     );

@@ -1,12 +1,25 @@
-import { MAX_UNREAD_COUNT, type Conversation, type ConversationMetadata } from '@farhail/protocol';
-import { and, desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
+import {
+  MAX_UNREAD_COUNT,
+  toSeqRanges,
+  type Conversation,
+  type ConversationMetadata,
+} from '@farhail/protocol';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
-import { conversations, memberships, messages, users, type ConversationRow } from '../db/schema';
+import {
+  conversations,
+  heardClips,
+  memberships,
+  messages,
+  users,
+  type ConversationRow,
+} from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import type { QueryContext, Services } from '../services';
 import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guard';
+import { isHeardRowOfMember } from './heard/heardClips';
 import type { Links } from './links';
 import { toMessage } from './messageView';
 import { personColumns, toPerson } from './people';
@@ -24,13 +37,33 @@ const isVisibleToMember = and(
   sql`(${messages.senderId} = any(${blockedBy(memberships.userId)})) is not true`,
 );
 
-const isUnread = and(
+const canBeUnread = and(
   isVisibleToMember,
-  gt(messages.seq, sql`greatest(${memberships.readSeq}, ${memberships.joinedSeq})`),
   sql`${messages.senderId} is distinct from ${memberships.userId}`,
   // PostgreSQL hashes this subquery, whereas `<> all(…)` would scan the array for each message.
   sql`${messages.seq} not in (select unnest(${memberships.blockedSeqs}))`,
 );
+
+/** The seqs above the read position, without the heard clips. */
+const unseenSeqs = sql`
+  int4multirange(int4range(greatest(${memberships.readSeq}, ${memberships.joinedSeq}), null, '()'))
+  * int4multirange(int4range(null, ${conversations.lastSeq}, '(]'))
+  - coalesce((select ${heardClips.seqs} from ${heardClips} where ${isHeardRowOfMember}), '{}')`;
+
+// Given a limit that it cannot foresee, the planner picks a scan that can stop early.
+const unreadLimit = sql`(select ${MAX_UNREAD_COUNT}::int)`;
+
+/** Scans range by range, so that months of heard clips are never read. */
+const unreadSeqs = sql<number[]>`to_json(array(
+  select unread.seq
+  from unnest(${unseenSeqs}) with ordinality as unseen(seq_range, range_index), lateral (
+    select ${messages.seq} from ${messages}
+    where ${canBeUnread}
+      and ${messages.seq} >= lower(unseen.seq_range) and ${messages.seq} < upper(unseen.seq_range)
+    order by ${messages.seq} limit ${unreadLimit}
+  ) unread
+  order by unseen.range_index, unread.seq limit ${unreadLimit}
+))`;
 
 /** One statement, so that the counts, the last message and `lastSeq` agree with each other. */
 function selectViews(db: Database, condition: SQL | undefined) {
@@ -50,13 +83,7 @@ function selectViews(db: Database, condition: SQL | undefined) {
       sender: { displayName: senders.displayName, avatarFile: senders.avatarFile },
       firstSeq: visibleFromSeq,
       canSend: sql<boolean>`case when ${isDirect} then ${areInTouch(memberships.userId, users.id)} else true end`,
-      // Given a limit that it cannot foresee, the planner picks a scan that can stop early.
-      unreadCount: sql<number>`(
-        select count(*)::int from (
-          select from ${messages} where ${isUnread} order by ${messages.seq}
-          limit (select ${MAX_UNREAD_COUNT}::int)
-        ) unread
-      )`,
+      unreadSeqs,
     })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
@@ -74,7 +101,7 @@ export function toConversationMetadata(conversation: ConversationRow): Conversat
 }
 
 function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {
-  const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadCount } = row;
+  const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadSeqs } = row;
   const { role, muted, notice, joinedAt, joinedSeq } = membership;
   return {
     ...toConversationMetadata(conversation),
@@ -88,7 +115,8 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
     membershipRevision: membership.revision,
     firstSeq,
     lastSeq: conversation.lastSeq,
-    unreadCount,
+    unreadCount: unreadSeqs.length,
+    unreadRanges: toSeqRanges(unreadSeqs),
     lastMessage: last && toMessage(last, sender, links),
     lastMessageAt: (last ?? conversation).createdAt.toISOString(),
   };

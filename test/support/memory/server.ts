@@ -4,6 +4,8 @@ import {
   ApiError,
   ConversationMetadata,
   SOCKET,
+  MAX_UNREAD_COUNT,
+  toSeqRanges,
   type Account,
   type Conversation,
   type HistoryEntry,
@@ -71,6 +73,11 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     const { group, member } = membership(id, userId);
     const visible = group.messages.filter(({ senderId }) => !blockedBy(userId).includes(senderId!));
     const readSeq = Math.max(member.joinedSeq, server.readSeqs.get(id + userId) ?? 0);
+    const unreadSeqs = visible
+      .filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
+      .filter((message) => !server.receipts.has(message.id + userId))
+      .map(({ seq }) => seq)
+      .slice(0, MAX_UNREAD_COUNT);
     return {
       ...member,
       id,
@@ -87,8 +94,8 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       notice: null,
       firstSeq: group.firstSeq,
       lastSeq: group.lastSeq,
-      unreadCount: visible.filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
-        .length,
+      unreadCount: unreadSeqs.length,
+      unreadRanges: toSeqRanges(unreadSeqs),
       lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
       revision: group.revision,
@@ -116,6 +123,8 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     /** Slots that were taken, and neither used nor given up. */
     slots: new Set<string>(),
     readSeqs: new Map<string, number>(),
+    /** A message id followed by the id of a user who heard it. */
+    receipts: new Set<string>(),
     newId: chance.uuid,
     timestamp,
     blockedBy,

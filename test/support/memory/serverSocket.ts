@@ -58,6 +58,14 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       server.readSeqs.set(conversationId + userId, seq);
       server.to(userId)('read', { conversationId, seq });
     },
+    heard({ messageIds }) {
+      for (const [conversationId, { messages }] of server.groups) {
+        const clips = messages.filter(({ id }) => messageIds.includes(id));
+        for (const { id } of clips) server.receipts.add(id + userId);
+        const seqs = clips.map(({ seq }) => seq);
+        if (seqs.length) server.to(userId)('heard', { conversationId, seqs });
+      }
+    },
     visibility() {},
     'map.open'({ subscriptionId }) {
       emit('location', {
