@@ -80,6 +80,17 @@ describe.concurrent('the push tone', () => {
     await expect.poll(away.tones).toBe(2);
   });
 
+  test('is sent after the clock was a year ahead for the previous push', async ({ expect }) => {
+    const { id, ana } = await createConnectedGroup(server);
+    const away = await absentMember(id);
+    await server.home.database.query(
+      `update sessions set toned_at = now() + interval '1 year' where user_id = $1`,
+      [away.id],
+    );
+    await ana.talk(id);
+    await expect.poll(away.tones).toBe(1);
+  });
+
   test('stops for an account when another one signs in on that phone', async ({ expect }) => {
     const { id, ana } = await createConnectedGroup(server);
     const [former, witness] = await Promise.all([id, id].map(absentMember));

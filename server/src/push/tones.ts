@@ -1,5 +1,5 @@
 import { MINUTE, type PushAlert } from '@farhail/protocol';
-import { and, eq, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, notBetween, or } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { memberships, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
@@ -41,15 +41,22 @@ export async function pushToPerson(services: Services, userId: string, alert: Pu
 /** Sounds the clip tone on those of these phones that still listen and have had none for this burst. */
 export async function soundTone(services: Services, sessionIds: string[], conversationId: string) {
   if (!sessionIds.length) return;
+  const now = Date.now();
+  // A time far in the future was stored by a wrong clock, and must not throttle until then.
+  const isOutsideWindow = notBetween(
+    sessions.tonedAt,
+    new Date(now - BURST_MS),
+    new Date(now + BURST_MS),
+  );
   const targets = await services.db
     .update(sessions)
-    .set({ tonedAt: new Date() })
+    .set({ tonedAt: new Date(now) })
     .from(memberships)
     .where(
       and(
         isAnyOf(sessions.id, sessionIds),
         isNotNull(sessions.pushToken),
-        or(isNull(sessions.tonedAt), lt(sessions.tonedAt, new Date(Date.now() - BURST_MS))),
+        or(isNull(sessions.tonedAt), isOutsideWindow),
         eq(memberships.conversationId, conversationId),
         eq(memberships.userId, sessions.userId),
         eq(memberships.muted, false),
