@@ -157,6 +157,31 @@ test.describe('in Chat', () => {
     await expect(phone.button('Save clip')).toBeVisible();
   });
 
+  test('a row takes no tap just after a new message has moved it', async ({
+    server,
+    createTestClient,
+  }) => {
+    const ann = await signIn(server, 'Ann');
+    const group = await createTestGroup(ann);
+    await sendTone(ann, group, 500);
+    const phone = await createTestClient(ann);
+    await phone.button('Open chat').click();
+    await waitUntilTappable(phone.button('Save clip'));
+
+    // Taps in the page, so that a slow machine does not delay the tap past the guard.
+    const strayTap = phone.page.evaluate(async () => {
+      const getNewBookmark = () =>
+        document.querySelectorAll<HTMLElement>('[aria-label="Save clip"]')[1];
+      while (!getNewBookmark()) await new Promise((resolve) => setTimeout(resolve));
+      getNewBookmark().click();
+    });
+    await sendTone(ann, group, 700);
+    await strayTap;
+
+    await waitUntilTappable(phone.button('Save clip').nth(1));
+    await expect(phone.button('Remove from saved voices')).toBeHidden();
+  });
+
   test('the second tap on Send misses the talk button', async ({ server, createTestClient }) => {
     const phone = await openChatWithClip(server, createTestClient);
     await phone.page.getByRole('textbox', { name: 'Message' }).fill('Gate 4');

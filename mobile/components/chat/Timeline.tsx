@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useNewestInView } from '../../hooks/useChat/useNewestInView';
 import type { ChatTimeline } from '../../hooks/useChat/useTimeline';
+import { useTimelineTapGuard } from '../../hooks/useChat/useTimelineTapGuard';
 import { useOffline } from '../../hooks/useOffline';
 import {
   EmptyState,
@@ -16,6 +17,7 @@ import {
   Spinner,
   Text,
 } from '../base';
+import { TapGuardProvider } from '../base/TapGuard';
 import { ListCell } from '../lists';
 import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
@@ -68,41 +70,44 @@ function Messages({ conversation, timeline, footer }: Props) {
   const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
     startIndex !== undefined,
   );
+  const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
   const [chosenClip, setChosenClip] = useState<LocalMessage | null>(null);
   const [doomed, setDoomed] = useState<LocalMessage | null>(null);
   return (
     <View className="flex-1" onLayout={onResize}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        ref={list}
-        data={rows}
-        initialScrollIndex={startIndex}
-        keyExtractor={({ key }) => key}
-        getItemType={({ message }) => message.kind}
-        renderItem={({ item: { key, gapSeq, ...row } }) => (
-          <>
-            {gapSeq !== undefined && (
-              <HistoryGap status={gapStatus} onLoad={() => loadFrom(gapSeq)} />
-            )}
-            <TimelineEntry
-              {...row}
-              inGroup={conversation.type === 'group'}
-              onMore={setChosenClip}
-              onDelete={setDoomed}
-            />
-          </>
-        )}
-        ListHeaderComponent={<OlderEdge {...timeline} />}
-        ListFooterComponent={footer}
-        maintainVisibleContentPosition={FROM_THE_BOTTOM}
-        onStartReached={older === 'more' ? loadOlder : undefined}
-        onStartReachedThreshold={0.5}
-        onScroll={onScroll}
-        onContentSizeChange={onResize}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        {...hostProps?.timeline}
-      />
+      <TapGuardProvider isActive={isTapGuarded}>
+        <FlashList
+          CellRendererComponent={ListCell}
+          ref={list}
+          data={rows}
+          initialScrollIndex={startIndex}
+          keyExtractor={({ key }) => key}
+          getItemType={({ message }) => message.kind}
+          renderItem={({ item: { key, gapSeq, ...row } }) => (
+            <>
+              {gapSeq !== undefined && (
+                <HistoryGap status={gapStatus} onLoad={() => loadFrom(gapSeq)} />
+              )}
+              <TimelineEntry
+                {...row}
+                inGroup={conversation.type === 'group'}
+                onMore={setChosenClip}
+                onDelete={setDoomed}
+              />
+            </>
+          )}
+          ListHeaderComponent={<OlderEdge {...timeline} />}
+          ListFooterComponent={footer}
+          maintainVisibleContentPosition={FROM_THE_BOTTOM}
+          onStartReached={older === 'more' ? loadOlder : undefined}
+          onStartReachedThreshold={0.5}
+          onScroll={onScroll}
+          onContentSizeChange={onResize}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          {...hostProps?.timeline}
+        />
+      </TapGuardProvider>
       {isScrolledBack && (
         <View className="absolute bottom-3 right-2 rounded-full border border-line bg-panel shadow-md">
           <IconButton icon="keyboard-arrow-down" label="Go to the newest message" onPress={toEnd} />
