@@ -63,8 +63,7 @@ export function useAttaching(conversationId: string) {
     send,
     close: capture ? () => setDiscardRequested(true) : discard,
     discardConfirmation: {
-      open: isDiscardRequested,
-      title: capture ? `Discard this ${capture.kind}?` : '',
+      kind: isDiscardRequested && capture ? capture.kind : null,
       onClose: () => setDiscardRequested(false),
       onConfirm: discard,
     },

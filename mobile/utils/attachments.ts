@@ -77,3 +77,10 @@ export function discardDeveloped(darkroom: Darkroom, attachment: Attachment) {
   darkroom.discard(attachment.uri);
   if (attachment.kind === 'video' && attachment.posterUri) darkroom.discard(attachment.posterUri);
 }
+
+/** Returns the user-facing warning for a format that can be animated: conversion keeps one frame. */
+export function getAnimationWarning({ mimeType }: Shot) {
+  if (mimeType === 'image/gif') return 'A GIF becomes a still picture.';
+  if (mimeType === 'image/webp') return 'If this picture is animated, it becomes a still.';
+  return null;
+}

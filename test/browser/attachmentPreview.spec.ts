@@ -15,13 +15,17 @@ const test = base.extend({
   },
 });
 
-async function recordVideo({ page, button }) {
+async function startRecording({ page, button }) {
   await button('Use the camera').click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await page.getByRole('radio', { name: 'Video' }).click();
   await button('Start filming').click();
   await expect(page.getByRole('timer')).not.toHaveText(/^0:0[01]/);
-  await button('Stop filming').click();
+}
+
+async function recordVideo(phone) {
+  await startRecording(phone);
+  await phone.button('Stop filming').click();
 }
 
 async function expectVideoCanBeSent({ button }) {
@@ -55,14 +59,48 @@ test('Discard drops a recording', async ({ phone }) => {
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the preview of a GIF says that it is sent as a still', async ({ phone }) => {
-  const buffer = await twoHalves(200, 100).gif().toBuffer();
+for (const [control, closeCamera] of [
+  ['Close', ({ button }) => button('Close the camera').click()],
+  ['Escape', ({ page }) => page.keyboard.press('Escape')],
+]) {
+  test(`a running recording survives ${control} unless Discard is confirmed`, async ({ phone }) => {
+    await startRecording(phone);
 
-  await choose(phone, { name: 'wave.gif', mimeType: 'image/gif', buffer });
+    await closeCamera(phone);
+    await buttonIn(sheetOf(phone, 'Discard this video?'), 'Cancel').click();
 
-  await expect(sheetOf(phone, 'Send this photo?')).toContainText(
-    'A GIF is sent as a still picture.',
-  );
+    await phone.button('Stop filming').click();
+    await expectVideoCanBeSent(phone);
+  });
+}
+
+const createImageFile = async (format) => ({
+  name: `wave.${format}`,
+  mimeType: `image/${format}`,
+  buffer: await twoHalves(200, 100).toFormat(format).toBuffer(),
+});
+
+for (const [format, notice] of [
+  ['gif', 'A GIF becomes a still picture.'],
+  ['webp', 'If this picture is animated, it becomes a still.'],
+]) {
+  test(`the preview of a .${format} file says that it becomes a still`, async ({ phone }) => {
+    await choose(phone, await createImageFile(format));
+
+    await expect(sheetOf(phone, 'Send this photo?')).toContainText(notice);
+  });
+}
+
+test('picking a GIF as a profile photo says that it becomes a still', async ({
+  server,
+  createTestClient,
+}) => {
+  const phone = await createTestClient(await signIn(server));
+  await phone.button('Add profile photo').click();
+
+  await choose(phone, await createImageFile('gif'));
+
+  await expect(phone.page.getByText('A GIF becomes a still picture.').first()).toBeVisible();
 });
 
 for (const { name, fixtureName, kind } of [

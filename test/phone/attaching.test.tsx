@@ -193,6 +193,7 @@ test('with the microphone denied the camera films without sound, and closing it 
   expect(button('Stop filming')).toBeOnTheScreen();
 
   await tap('Close the camera');
+  await tap('Discard');
   expect(button('Send video')).toBeNull();
   expect(filesIn(Paths.cache)).toEqual([]);
 });
@@ -203,6 +204,7 @@ test('the screen stays awake while a video is recorded', async () => {
   await tap('Start filming');
   expect(os.keepAwakeTags.size).toBe(1);
   await tap('Close the camera');
+  await tap('Discard');
   expect(os.keepAwakeTags.size).toBe(0);
 });
 

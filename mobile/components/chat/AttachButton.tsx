@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAttaching, type Attaching } from '../../hooks/useAttaching';
-import { ConfirmSheet, ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
-import { CameraLayer, isInSheet, ShotSteps, VideoLength } from '../media';
+import { getAnimationWarning } from '../../utils/attachments';
+import { ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
+import { CameraLayer, DiscardCaptureSheet, isInSheet, ShotSteps, VideoLength } from '../media';
 import { LocationConfirmation } from './LocationConfirmation';
 
 export function AttachButton({ conversationId }: { conversationId: string }) {
@@ -25,7 +26,7 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
         <IconButton icon="add-circle-outline" label="Attach" tone="inkBlue" onPress={choice.open} />
       )}
       <Sheet
-        open={(!!ready || isInSheet(choice)) && !discardConfirmation.open}
+        open={(!!ready || isInSheet(choice)) && !discardConfirmation.kind}
         ignoresOutsideTap={hasUnsentMedia}
         onClose={close}
         title={ready ? `Send this ${ready.attachment.kind}?` : menuTitle}
@@ -45,11 +46,7 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
           </ShotSteps>
         )}
       </Sheet>
-      <ConfirmSheet
-        {...discardConfirmation}
-        message="It isn’t saved on your phone, so you can’t get it back."
-        confirmLabel="Discard"
-      />
+      <DiscardCaptureSheet {...discardConfirmation} />
       <CameraLayer choice={choice} startsFacing="back" />
     </>
   );
@@ -63,6 +60,7 @@ function AttachmentPreview({
   close,
 }: Attaching & NonNullable<Attaching['ready']>) {
   const isVideo = attachment.kind === 'video';
+  const animationWarning = getAnimationWarning(original);
   return (
     <View className="gap-3 px-6">
       <View className="mb-1 h-60 overflow-hidden rounded-[18px] bg-quiet">
@@ -75,9 +73,9 @@ function AttachmentPreview({
         />
         {isVideo && <VideoLength durationMs={attachment.durationMs} />}
       </View>
-      {original.mimeType === 'image/gif' && (
+      {animationWarning && (
         <Text variant="second" tone="inkSoft" className="text-center">
-          A GIF is sent as a still picture.
+          {animationWarning}
         </Text>
       )}
       <ErrorLine message={failure} />

@@ -9,6 +9,7 @@ import type { ViewfinderProps } from '../../services/media/types';
 import { formatMinutesSeconds } from '../../utils/time';
 import { ErrorLine, IconButton, Overlay, Segments, Text, BasePressable } from '../base';
 import { MicrophoneDenied } from '../hold';
+import { DiscardCaptureSheet } from './DiscardCaptureSheet';
 
 const KINDS = [
   { value: 'photo', label: 'Photo' },
@@ -27,27 +28,53 @@ interface Props {
 }
 
 export function CameraLayer(props: Props) {
-  if (props.choice.step.name !== 'camera') return null;
+  return props.choice.step.name === 'camera' ? <OpenCamera {...props} /> : null;
+}
+
+function OpenCamera(props: Props) {
+  const { choice } = props;
+  const capture = useCapture(choice.accept);
+  const [isDiscardRequested, setDiscardRequested] = useState(false);
+  const isFilming = capture.phase === 'capturing' && capture.kind === 'video';
+  const close = isFilming ? () => setDiscardRequested(true) : choice.close;
   return (
-    <Overlay label="Camera" onClose={props.choice.close}>
-      <OpenCamera {...props} />
-    </Overlay>
+    <>
+      <Overlay label="Camera" onClose={close}>
+        <CameraControls {...props} capture={capture} isFilming={isFilming} onClose={close} />
+      </Overlay>
+      <DiscardCaptureSheet
+        kind={isDiscardRequested ? 'video' : null}
+        onClose={() => setDiscardRequested(false)}
+        onConfirm={choice.close}
+      />
+    </>
   );
 }
 
-function OpenCamera({ choice, startsFacing }: Props) {
+interface CameraControlsProps extends Props {
+  capture: ReturnType<typeof useCapture>;
+  isFilming: boolean;
+  onClose: () => void;
+}
+
+function CameraControls({
+  choice,
+  startsFacing,
+  capture,
+  isFilming,
+  onClose,
+}: CameraControlsProps) {
   const { Viewfinder } = useServices().media;
   const { top, bottom } = useSafeAreaInsets();
   const [facing, setFacing] = useState(startsFacing);
-  const { lens, phase, failure, setKind, pressShutter, ...view } = useCapture(choice.accept);
-  const isFilming = phase === 'capturing' && view.kind === 'video';
+  const { lens, phase, failure, setKind, pressShutter, ...view } = capture;
   const isUsable = phase === 'ready' || isFilming;
   const shutter = SHUTTERS[isFilming ? 'filming' : view.kind];
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <View className="min-h-14 flex-row items-center gap-1 px-1">
-        <IconButton icon="close" label="Close the camera" onPress={choice.close} />
+        <IconButton icon="close" label="Close the camera" onPress={onClose} />
         <Text role="heading" variant="header" tight className="flex-1">
           Camera
         </Text>

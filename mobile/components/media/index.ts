@@ -1,4 +1,5 @@
 export { CameraLayer } from './CameraLayer';
+export { DiscardCaptureSheet } from './DiscardCaptureSheet';
 export { FullSize } from './FullSize';
 export { LinkedPicture } from './LinkedPicture';
 export { ProgressBar } from './ProgressBar';

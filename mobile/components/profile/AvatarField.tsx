@@ -2,6 +2,8 @@ import type { Attachment } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShotChoice } from '../../hooks/useShotChoice';
+import { getAnimationWarning } from '../../utils/attachments';
+import { showToast } from '../../utils/toasts';
 import { Icon, Row, Sheet, Spinner, BasePressable } from '../base';
 import { CameraLayer, isInSheet, ShotSteps } from '../media';
 
@@ -14,7 +16,11 @@ interface Props {
 }
 
 export function AvatarField({ hasPhoto, onChange, children }: Props) {
-  const choice = useShotChoice(['photo'], onChange);
+  const choice = useShotChoice(['photo'], (photo, original) => {
+    onChange(photo);
+    const animationWarning = getAnimationWarning(original);
+    if (animationWarning) showToast(animationWarning);
+  });
 
   function remove() {
     choice.close();
