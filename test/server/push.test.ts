@@ -6,33 +6,37 @@ import { createConnectedGroup, online } from './crew';
 const server = await startTestServer();
 afterAll(server.close);
 
-async function withPush(phone, pushToken = crypto.randomUUID()) {
+async function registerPushToken(phone, pushToken = crypto.randomUUID()) {
   await phone.api.patchAccount({ pushToken });
   return {
     ...phone,
     pushToken,
-    tones: () => server.pushes.filter((push) => push.pushToken === pushToken).length,
+    getPushCount: () => server.pushes.filter((push) => push.pushToken === pushToken).length,
   };
 }
 
 /** A member whose phone has a push token and no socket. */
-async function absentMember(conversationId) {
-  const member = await withPush(await signIn(server, 'Away'));
+async function createOfflineMember(conversationId) {
+  const member = await registerPushToken(await signIn(server, 'Away'));
   await member.api.join(conversationId);
   return member;
 }
 
-// Some of these wait out the five seconds that a phone has to confirm a clip.
-describe.concurrent('the push tone', () => {
+// Some of these tests wait for the 5 s receipt timeout.
+describe.concurrent('the clip push', () => {
   test('goes to a phone with no socket, but not to the sender’s, a muted, a blocking or a signed-out one', async ({
     expect,
   }) => {
     const { id, ana, ben } = await createConnectedGroup(server);
-    const [away, muted, blocking, signedOut] = await Promise.all(
-      [id, id, id, id].map(absentMember),
+    const [offline, muted, blocking, signedOut] = await Promise.all(
+      [id, id, id, id].map(createOfflineMember),
     );
-    const sendersTablet = await withPush(await signIn(server, undefined, { email: ana.email }));
-    const bensTablet = await withPush(await signIn(server, undefined, { email: ben.email }));
+    const sendersTablet = await registerPushToken(
+      await signIn(server, undefined, { email: ana.email }),
+    );
+    const bensTablet = await registerPushToken(
+      await signIn(server, undefined, { email: ben.email }),
+    );
     await muted.api.patchMember(id, 'me', { muted: true });
     await blocking.api.block(ana.id);
     await signedOut.api.signOut();
@@ -40,63 +44,65 @@ describe.concurrent('the push tone', () => {
 
     await expect
       .poll(() => server.pushes)
-      .toContainEqual({ pushToken: away.pushToken, kind: 'clip', conversationId: id });
+      .toContainEqual({ pushToken: offline.pushToken, kind: 'clip', conversationId: id });
     expect(
-      [bensTablet, sendersTablet, muted, blocking, signedOut].map(({ tones }) => tones()),
+      [bensTablet, sendersTablet, muted, blocking, signedOut].map(({ getPushCount }) =>
+        getPushCount(),
+      ),
     ).toEqual([1, 0, 0, 0, 0]);
   });
 
-  test('sounds once for a burst that a frozen phone does not confirm, and again after it has woken', async ({
+  test('is sent once for a burst of unconfirmed clips, and again after a receipt', async ({
     expect,
   }) => {
     const { id, ana, ben, cy } = await createConnectedGroup(server);
-    const [frozen, awake] = await Promise.all([withPush(ben), withPush(cy)]);
+    const [frozen, awake] = await Promise.all([registerPushToken(ben), registerPushToken(cy)]);
     awake.socket.on('message', (message) =>
       awake.socket.emit('received', { messageId: message.id }),
     );
     await ana.talk(id);
     await ana.talk(id);
-    // This phone misses only the last clip, so its tone marks the end of the burst's deadlines.
-    const witness = await online(await absentMember(id));
+    // This phone misses only the last clip, so its push shows that every receipt timeout has passed.
+    const controlMember = await online(await createOfflineMember(id));
     const last = await ana.talk(id);
 
-    await expect.poll(witness.tones).toBe(1);
-    await expect.poll(frozen.tones).toBe(1);
+    await expect.poll(controlMember.getPushCount).toBe(1);
+    await expect.poll(frozen.getPushCount).toBe(1);
     await frozen.ask('received', { messageId: last.id });
     await ana.talk(id);
-    await expect.poll(frozen.tones).toBe(2);
-    expect([witness.tones(), awake.tones()]).toEqual([1, 0]);
+    await expect.poll(frozen.getPushCount).toBe(2);
+    expect([controlMember.getPushCount(), awake.getPushCount()]).toEqual([1, 0]);
   });
 
-  test('sounds again for a phone that has connected and gone away since its last one', async ({
+  test('is sent again to a phone that has connected and disconnected since its last push', async ({
     expect,
   }) => {
     const { id, ana } = await createConnectedGroup(server);
-    const away = await absentMember(id);
+    const offline = await createOfflineMember(id);
     await ana.talk(id);
-    await expect.poll(away.tones).toBe(1);
-    (await away.connect()).close();
+    await expect.poll(offline.getPushCount).toBe(1);
+    (await offline.connect()).close();
     await ana.talk(id);
-    await expect.poll(away.tones).toBe(2);
+    await expect.poll(offline.getPushCount).toBe(2);
   });
 
   test('is sent after the clock was a year ahead for the previous push', async ({ expect }) => {
     const { id, ana } = await createConnectedGroup(server);
-    const away = await absentMember(id);
+    const offline = await createOfflineMember(id);
     await server.home.database.query(
       `update sessions set toned_at = now() + interval '1 year' where user_id = $1`,
-      [away.id],
+      [offline.id],
     );
     await ana.talk(id);
-    await expect.poll(away.tones).toBe(1);
+    await expect.poll(offline.getPushCount).toBe(1);
   });
 
   test('stops for an account when another one signs in on that phone', async ({ expect }) => {
     const { id, ana } = await createConnectedGroup(server);
-    const [former, witness] = await Promise.all([id, id].map(absentMember));
-    await withPush(await signIn(server, 'Next'), former.pushToken);
+    const [former, controlMember] = await Promise.all([id, id].map(createOfflineMember));
+    await registerPushToken(await signIn(server, 'Next'), former.pushToken);
     await ana.talk(id);
-    await expect.poll(witness.tones).toBe(1);
-    expect(former.tones()).toBe(0);
+    await expect.poll(controlMember.getPushCount).toBe(1);
+    expect(former.getPushCount()).toBe(0);
   });
 });

@@ -2,27 +2,27 @@ import { DAY, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const linkOf = (phone) => phone.session.connection.state.getState().link;
+const getConnectionStatus = (phone) => phone.session.connection.state.getState().link;
 
-test('a quiet link that still carries pings is left alone', async () => {
+test('an idle socket that receives pings stays open', async () => {
   const { ben, advanceTime } = await createGroupFixture();
   await advanceTime(10 * MINUTE);
-  expect([linkOf(ben), ben.link.dialledAt.length]).toEqual(['online', 1]);
+  expect([getConnectionStatus(ben), ben.link.dialledAt.length]).toEqual(['online', 1]);
 });
 
-test('a link that drops everything is noticed within 30 s, and missed clips arrive once', async () => {
+test('a connection that drops every packet is detected within 30 s, and missed clips arrive once', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
   ben.link.silence();
   ['X', 'Y'].forEach((words) => say(north, words));
   await advanceTime(30 * SECOND);
-  expect(linkOf(ben)).toBe('offline');
+  expect(getConnectionStatus(ben)).toBe('offline');
 
   ben.link.restore();
   await advanceTime(MINUTE);
-  expect([linkOf(ben), ben.speaker.heard()]).toEqual(['online', ['X', 'Y']]);
+  expect([getConnectionStatus(ben), ben.speaker.heard()]).toEqual(['online', ['X', 'Y']]);
 });
 
-test('phones cut off together dial after about 2, 4, 8 … 60 s, but not in step', async () => {
+test('clients reconnect after about 2, 4, 8 … 60 s, with jitter', async () => {
   const { ana, ben, advanceTime, time } = await createGroupFixture();
   for (const { link } of [ana, ben]) {
     link.dialledAt = [time.now()];
@@ -39,17 +39,17 @@ test('phones cut off together dial after about 2, 4, 8 … 60 s, but not in step
 
 test.each([
   ['the network returns', 'noticeNetworkChange'],
-  ['the app comes to the front', 'unlock'],
-])('at the longest backoff, socket and outbox go at once when %s', async (_, retryPendingWork) => {
+  ['the app enters the foreground', 'unlock'],
+])('at the longest backoff, socket and outbox retry at once when %s', async (_, triggerName) => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'waiting');
   ana.lock();
   await advanceTime(2.5 * MINUTE);
   ana.link.restore();
-  ana[retryPendingWork]();
+  ana[triggerName]();
   await advanceTime();
-  expect([linkOf(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
+  expect([getConnectionStatus(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
 });
 
 test('pressing the talk button reconnects without waiting for the backoff', async () => {
@@ -70,19 +70,19 @@ test('pressing the talk button keeps an open socket', async () => {
   expect(ana.link.dialledAt).toHaveLength(1);
 });
 
-test('a change of network replaces the dead socket at once, with no warning', async () => {
+test('a change of network replaces the stale socket at once, with no warning', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
-  const links = [];
-  ben.session.connection.state.subscribe(({ link }) => links.push(link));
+  const statuses = [];
+  ben.session.connection.state.subscribe(({ link }) => statuses.push(link));
   ben.link.silence();
   say(north, 'X');
   await ben.reconnect();
   await advanceTime(SECOND);
-  expect([links, ben.speaker.heard()]).toEqual([['connecting', 'online'], ['X']]);
+  expect([statuses, ben.speaker.heard()]).toEqual([['connecting', 'online'], ['X']]);
 });
 
 test.each([3 * DAY, -3 * DAY])(
-  'a phone whose clock is %i ms off goes by the server’s time',
+  'a phone whose clock is %i ms off uses the server’s time',
   async (aheadMs) => {
     const { ana, ben, north, advanceTime, say, time } = await createGroupFixture();
     ben.clockAheadMs = aheadMs;
@@ -103,6 +103,6 @@ test.each([3 * DAY, -3 * DAY])(
     ben.clockAheadMs = aheadMs;
     await advanceTime(15 * SECOND);
     expect(Math.abs(ben.session.scheduler.serverNow() - time.now())).toBeLessThan(15 * SECOND);
-    expect(linkOf(ben)).toBe('online');
+    expect(getConnectionStatus(ben)).toBe('online');
   },
 );

@@ -14,14 +14,14 @@ import type { Scheduler } from '../time/scheduler';
 import type { Credentials } from './api';
 import { NetworkError, type SocketHandle, type Transport } from './transport';
 
-const DIAL_TIMEOUT_MS = 15 * SECOND;
+const CONNECT_TIMEOUT_MS = 15 * SECOND;
 
-/** `connecting` is a first try that has not failed yet, so it needs no warning. */
+/** `connecting` is a first attempt that has not failed yet, so it needs no warning. */
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 export type Connection = ReturnType<typeof createConnection>;
 
-type Question = Exclude<keyof ClientEvents, 'send'>;
+type AckedEventName = Exclude<keyof ClientEvents, 'send'>;
 
 interface Dependencies {
   device: Device;
@@ -30,83 +30,84 @@ interface Dependencies {
   credentials: Credentials;
 }
 
-/** Keeps one socket to the server: dials, notices a dead link, and dials again with backoff. */
+/** Keeps one socket to the server, and reconnects with backoff after a close or an idle timeout. */
 export function createConnection({ device, transport, scheduler, credentials }: Dependencies) {
   const state = createStore<{ link: ConnectionStatus }>(() => ({ link: 'connecting' }));
   const events = createNanoEvents<ServerEvents>();
-  const unanswered = new Set<(error: Error) => void>();
-  const silence = scheduler.createTimer(lose);
-  const retry = scheduler.createTimer(openSocket);
-  let line: SocketHandle | null = null;
-  let lifetime = new AbortController();
-  let failures = 0;
-  let closed = false;
+  const pendingRequests = new Set<(error: Error) => void>();
+  const idleTimer = scheduler.createTimer(handleDisconnect);
+  const reconnectTimer = scheduler.createTimer(openSocket);
+  let socket: SocketHandle | null = null;
+  let socketAbortController = new AbortController();
+  let failureCount = 0;
+  let isClosed = false;
 
   const isOnline = () => state.getState().link === 'online';
   const isOffline = () => state.getState().link === 'offline';
 
-  function noteSignOfLife() {
-    // This comes first: a socket that was silent for too long, by a suspension or by a clock that
-    // jumped ahead, is given up, and the next one brings the server's time.
+  function resetIdleTimer() {
+    // Overdue timers run first: after a suspension or a clock jump, `idleTimer` closes the socket,
+    // and the next `welcome` supplies the server's time.
     scheduler.tick();
-    if (line) silence.set(SOCKET.idleTimeoutMs);
+    if (socket) idleTimer.set(SOCKET.idleTimeoutMs);
   }
 
   function openSocket() {
-    retry.clear();
-    silence.set(DIAL_TIMEOUT_MS);
-    line = transport.openSocket(credentials.token, {
-      onPing: noteSignOfLife,
-      onClose: (reason) => (reason === 'lost' ? lose() : credentials.onUnauthorized(reason)),
+    reconnectTimer.clear();
+    idleTimer.set(CONNECT_TIMEOUT_MS);
+    socket = transport.openSocket(credentials.token, {
+      onPing: resetIdleTimer,
+      onClose: (reason) =>
+        reason === 'lost' ? handleDisconnect() : credentials.onUnauthorized(reason),
       onEvent(name, ...args) {
-        noteSignOfLife();
-        if (line) events.emit(name, ...args);
+        resetIdleTimer();
+        if (socket) events.emit(name, ...args);
       },
     });
   }
 
   function disconnect(link: Exclude<ConnectionStatus, 'online'>) {
-    silence.clear();
-    retry.clear();
-    line?.disconnect();
-    line = null;
-    lifetime.abort();
-    lifetime = new AbortController();
-    unanswered.forEach((fail) => fail(new NetworkError()));
+    idleTimer.clear();
+    reconnectTimer.clear();
+    socket?.disconnect();
+    socket = null;
+    socketAbortController.abort();
+    socketAbortController = new AbortController();
+    pendingRequests.forEach((rejectRequest) => rejectRequest(new NetworkError()));
     state.setState({ link });
   }
 
-  function lose() {
+  function handleDisconnect() {
     disconnect('offline');
-    retry.set(computeBackoffMs(++failures, device.random()));
+    reconnectTimer.set(computeBackoffMs(++failureCount, device.random()));
   }
 
   function reconnect() {
-    if (closed) return;
+    if (isClosed) return;
     disconnect(isOffline() ? 'offline' : 'connecting');
-    failures = 0;
+    failureCount = 0;
     openSocket();
   }
 
-  /** Waits for an answer that can only come over the present socket. */
-  function whileOnline<Answer>(
-    start: (resolve: (answer: Answer) => void, reject: (error: Error) => void) => void,
+  /** Runs `start` as a promise executor, and rejects with `NetworkError` if the socket closes. */
+  function whileOnline<Result>(
+    start: (resolve: (result: Result) => void, reject: (error: Error) => void) => void,
   ) {
-    let fail: (error: Error) => void;
-    return new Promise<Answer>((resolve, reject) => {
-      fail = reject;
+    let rejectRequest: (error: Error) => void;
+    return new Promise<Result>((resolve, reject) => {
+      rejectRequest = reject;
       if (!isOnline()) throw new NetworkError();
-      unanswered.add(fail);
+      pendingRequests.add(rejectRequest);
       start(resolve, reject);
-    }).finally(() => unanswered.delete(fail));
+    }).finally(() => pendingRequests.delete(rejectRequest));
   }
 
   const emit: SocketHandle['emit'] = (name, ...args) => {
-    if (isOnline()) line?.emit(name, ...args);
+    if (isOnline()) socket?.emit(name, ...args);
   };
 
   events.on('welcome', ({ serverTime }) => {
-    failures = 0;
+    failureCount = 0;
     scheduler.setServerTime(serverTime);
     state.setState({ link: 'online' });
   });
@@ -120,26 +121,29 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     /** Dropped while offline. */
     emit,
 
-    ask: <Name extends Question>(name: Name, payload: Parameters<ClientEvents[Name]>[0]) =>
+    ask: <Name extends AckedEventName>(name: Name, payload: Parameters<ClientEvents[Name]>[0]) =>
       whileOnline<void>((resolve, reject) => {
-        const outcome: AckCallback = ({ error }) =>
+        const onAck: AckCallback = ({ error }) =>
           error ? reject(ApiError.from(error)) : resolve();
-        emit<Question>(name, ...([payload, outcome] as Parameters<ClientEvents[Question]>));
+        emit<AckedEventName>(
+          name,
+          ...([payload, onAck] as Parameters<ClientEvents[AckedEventName]>),
+        );
       }),
 
-    /** Aborts when the present socket ends, so that requests do not hang on a dead network. */
-    signal: () => lifetime.signal,
+    /** Aborts when the current socket closes, so that requests do not hang without a network. */
+    signal: () => socketAbortController.signal,
 
-    /** Dials now, unless a socket is open or is a first try. Any other try may be into a tunnel. */
+    /** Connects now, unless online or on the first attempt. A later attempt may be stalled. */
     connect() {
-      if (!line || isOffline()) reconnect();
+      if (!socket || isOffline()) reconnect();
     },
 
-    /** A socket rarely survives a change of network, and only dialling anew finds out quickly. */
+    /** Replaces the socket. After a network change this is faster than the idle timeout. */
     reconnect,
 
     close() {
-      closed = true;
+      isClosed = true;
       disconnect('offline');
     },
   };

@@ -1,11 +1,11 @@
 import { ErrorResponse, ApiError, type ApiErrorBody } from '@farhail/protocol';
 import { NetworkError, type UnauthorizedReason } from './transport';
 
-/** A reply's data, or the reason there is none. A proxy's error page counts as no answer. */
+/** Returns `data` for a 2xx `status`. Throws `ApiError`, or `NetworkError` for a proxy's error page. */
 export function parseResponse({ status, data }: { status: number; data: unknown }): unknown {
   if (status >= 200 && status < 300) return data;
-  const reply = ErrorResponse.safeParse(data);
-  throw reply.success ? ApiError.from(reply.data.error) : new NetworkError();
+  const errorResponse = ErrorResponse.safeParse(data);
+  throw errorResponse.success ? ApiError.from(errorResponse.data.error) : new NetworkError();
 }
 
 export const isPermanentApiError = (error: unknown): error is ApiError =>
@@ -14,7 +14,7 @@ export const isPermanentApiError = (error: unknown): error is ApiError =>
 export const getUnauthorizedReason = (error: ApiErrorBody): UnauthorizedReason =>
   error.accountDeleted ? 'accountDeleted' : 'refused';
 
-/** What to tell the user about a failure. */
+/** Returns the user-facing message for `error`. */
 export function getUserErrorMessage(error: unknown): string {
   return error instanceof ApiError || error instanceof NetworkError
     ? error.message

@@ -5,7 +5,7 @@ import { clipFrameParser } from './clipFrameParser';
 import { getUnauthorizedReason } from './responses';
 import { NetworkError, type Transport } from './transport';
 
-const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
+const createAuthHeader = (token: string) => ({ Authorization: `Bearer ${token}` });
 
 export function createServerTransport(serverUrl: string): Transport {
   const baseURL = serverUrl.replace(/\/+$/, '');
@@ -24,7 +24,7 @@ export function createServerTransport(serverUrl: string): Transport {
           signal,
           // On a phone this timeout is native, so it also fires while JavaScript timers are frozen.
           timeout: timeoutMs,
-          headers: token ? bearer(token) : {},
+          headers: token ? createAuthHeader(token) : {},
           responseType: binary ? 'arraybuffer' : 'json',
         })
         .catch((error: unknown) => {
@@ -37,7 +37,7 @@ export function createServerTransport(serverUrl: string): Transport {
         forceNew: true,
         // Socket.IO's own retries run on timers that a locked phone freezes.
         reconnection: false,
-        extraHeaders: bearer(token),
+        extraHeaders: createAuthHeader(token),
         // Browsers cannot set a header on a WebSocket.
         auth: { token, clipFrames: true },
         parser: clipFrameParser,

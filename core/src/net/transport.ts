@@ -1,6 +1,6 @@
 import type { ClientEvents, ServerEvents } from '@farhail/protocol';
 
-/** The server gave no answer. Unlike an `ApiError`, this says nothing about the request itself. */
+/** No response arrived. Unlike an `ApiError`, this says nothing about the request itself. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
 
@@ -16,12 +16,12 @@ export interface HttpRequest {
   token?: string;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
-  /** The reply is wanted as bytes. */
+  /** Returns the response body as bytes. */
   binary?: boolean;
   signal?: AbortSignal;
 }
 
-/** One socket, from dialling to its end. It never reconnects by itself. */
+/** One socket connection. It never reconnects by itself. */
 export interface SocketHandle {
   emit<Name extends keyof ClientEvents>(name: Name, ...args: Parameters<ClientEvents[Name]>): void;
   /** No handler is called after this. */
@@ -40,11 +40,11 @@ export interface SocketHandlers {
   onClose(reason: 'lost' | UnauthorizedReason): void;
 }
 
-/** The wire to one server. */
+/** HTTP and socket access to one server. */
 export interface Transport {
-  /** Resolves with any answer, and rejects with `NetworkError` when there is none. */
+  /** Resolves with any response, and rejects with `NetworkError` when there is none. */
   request(request: HttpRequest): Promise<{ status: number; data: unknown }>;
   openSocket(token: string, handlers: SocketHandlers): SocketHandle;
-  /** Makes a URL from a reply absolute. */
+  /** Makes a URL from a response absolute. */
   resolve(url: string): string;
 }

@@ -4,53 +4,56 @@ import type { Disposer, Device } from '../device';
 import { parseJson } from './parseJson';
 
 const STORAGE_FORMAT = 1;
-const REWRITE_AFTER_MS = 5 * SECOND;
+const WRITE_RETRY_DELAY_MS = 5 * SECOND;
 const Header = z.object({ format: z.int() });
 
-export interface Records<Item> {
-  /** Leaves out what cannot be read, and says so through `onDamage`. */
+export interface RecordList<Item> {
+  /** Skips each invalid record, and calls `onInvalidRecord` for it. */
   load(onInvalidRecord?: () => void): Promise<Item[]>;
-  /** Resolves once `snapshot`, or a later one, is stored. Saves made meanwhile share one write. */
-  save(snapshot: () => Item[]): Promise<void>;
-  /** Saves without waiting. A list that could not be written is tried again until it is. */
-  scheduleSave(snapshot: () => Item[]): void;
+  /** Resolves once this snapshot, or a later one, is stored. Queued saves share one write. */
+  save(getSnapshot: () => Item[]): Promise<void>;
+  /** Saves without waiting. A failed write is retried until it succeeds. */
+  scheduleSave(getSnapshot: () => Item[]): void;
 }
 
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /**
  * Named lists of records under one prefix. Each list is one atomic value: a line with the format
- * version, then a line of JSON per record, so that a damaged record costs no other.
+ * version, then a line of JSON per record, so that a corrupt record affects no other.
  */
 export function createRecordStore({ storage, clock, logger }: Device, prefix: string) {
   // One write at a time, so that lists reach the disk in the order they changed.
-  let writes: Promise<unknown> = Promise.resolve();
-  let closed = false;
-  const keyOf = (name: string) => `${prefix}.${name}`;
-  const names = new Set<string>();
+  let writeQueue: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+  const getStorageKey = (name: string) => `${prefix}.${name}`;
+  const listNames = new Set<string>();
 
-  function records<Item>(name: string, schema: z.ZodType<Item>): Records<Item> {
-    let latest: () => Item[];
+  function records<Item>(name: string, schema: z.ZodType<Item>): RecordList<Item> {
+    let getLatestSnapshot: () => Item[];
     let nextWrite: Promise<void> | null = null;
-    let cancelRewrite: Disposer | undefined;
-    names.add(name);
+    let cancelRetry: Disposer | undefined;
+    listNames.add(name);
 
     // `save` logs and retries a failed write.
-    const scheduleSave = (snapshot: () => Item[]) => void Promise.allSettled([save(snapshot)]);
+    const scheduleSave = (getSnapshot: () => Item[]) =>
+      void Promise.allSettled([save(getSnapshot)]);
 
-    function save(snapshot: () => Item[]): Promise<void> {
-      if (closed) return Promise.reject(new Error('The account is signed out.'));
-      latest = snapshot;
+    function save(getSnapshot: () => Item[]): Promise<void> {
+      if (isClosed) return Promise.reject(new Error('The account is signed out.'));
+      getLatestSnapshot = getSnapshot;
       if (nextWrite) return nextWrite;
-      nextWrite = writes.then(() => {
+      nextWrite = writeQueue.then(() => {
         nextWrite = null;
-        cancelRewrite?.();
-        const lines = [{ format: STORAGE_FORMAT }, ...latest()].map((line) => JSON.stringify(line));
-        return storage.set(keyOf(name), lines.join('\n'));
+        cancelRetry?.();
+        const lines = [{ format: STORAGE_FORMAT }, ...getLatestSnapshot()].map((line) =>
+          JSON.stringify(line),
+        );
+        return storage.set(getStorageKey(name), lines.join('\n'));
       });
-      writes = nextWrite.catch((error: unknown) => {
+      writeQueue = nextWrite.catch((error: unknown) => {
         logger.error('Record list could not be written', { error, name });
-        cancelRewrite = clock.setTimer(REWRITE_AFTER_MS, () => scheduleSave(latest));
+        cancelRetry = clock.setTimer(WRITE_RETRY_DELAY_MS, () => scheduleSave(getLatestSnapshot));
       });
       return nextWrite;
     }
@@ -59,7 +62,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
       save,
       scheduleSave,
       async load(onInvalidRecord) {
-        const text = await storage.get(keyOf(name));
+        const text = await storage.get(getStorageKey(name));
         if (!text) return [];
         const [firstLine, ...lines] = text.split('\n').map(parseJson);
         const header = Header.safeParse(firstLine).data;
@@ -78,7 +81,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
   }
 
   /** Returns a list that the server can supply again. If it cannot be read, it loads as empty. */
-  function openCache<Item>(name: string, schema: z.ZodType<Item>): Records<Item> {
+  function openCache<Item>(name: string, schema: z.ZodType<Item>): RecordList<Item> {
     const list = records(name, schema);
     return {
       ...list,
@@ -94,15 +97,15 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
     records,
     openCache,
 
-    /** Finishes the writes already asked for, and takes no more. */
+    /** Waits for the queued writes, and rejects later saves. */
     async close() {
-      closed = true;
-      await writes;
+      isClosed = true;
+      await writeQueue;
     },
 
     async erase({ keep }: { keep: string[] }) {
-      const doomed = [...names].filter((name) => !keep.includes(name));
-      await Promise.all(doomed.map((name) => storage.remove(keyOf(name))));
+      const namesToDelete = [...listNames].filter((name) => !keep.includes(name));
+      await Promise.all(namesToDelete.map((name) => storage.remove(getStorageKey(name))));
     },
   };
 }

@@ -16,8 +16,8 @@ import { endShares } from './shares';
 
 const { conversationId } = memberships;
 
-/** In order of id, so that two people deleting their accounts cannot each wait for the other. */
-const lockConversationsOf = ({ db }: Change, userId: string) =>
+/** Locks in order of id, so that concurrent account deletions cannot deadlock. */
+const lockUserConversations = ({ db }: Change, userId: string) =>
   db
     .select({ id: conversations.id, type: conversations.type, ownerId: conversations.ownerId })
     .from(memberships)
@@ -26,8 +26,8 @@ const lockConversationsOf = ({ db }: Change, userId: string) =>
     .orderBy(conversations.id)
     .for('no key update', { of: conversations });
 
-function appointHeirs({ db }: Change, groupIds: string[]) {
-  const heirs = db
+function assignNewOwners({ db }: Change, groupIds: string[]) {
+  const newOwners = db
     .selectDistinctOn([conversationId], { conversationId, userId: memberships.userId })
     .from(memberships)
     .where(isAnyOf(conversationId, groupIds))
@@ -35,14 +35,14 @@ function appointHeirs({ db }: Change, groupIds: string[]) {
   return db
     .update(memberships)
     .set({ role: 'owner', notice: createOwnerNotice(DELETED_USER_NAME) })
-    .where(sql`(${conversationId}, ${memberships.userId}) in ${heirs}`);
+    .where(sql`(${conversationId}, ${memberships.userId}) in ${newOwners}`);
 }
 
-/** Brings these conversations in line with who is left in them. If nobody is, nothing stays. */
-async function recount(change: Change, ids: string[]) {
+/** Recomputes the conversations in `ids` from their memberships, and deletes those that have none. */
+async function updateMemberCountsAndOwners(change: Change, ids: string[]) {
   const { db, notify } = change;
   const { userId, role } = memberships;
-  const staying = db
+  const remainingMembers = db
     .select({
       conversationId,
       ids: sql<string[]>`array_agg(${userId})`.as('ids'),
@@ -51,25 +51,25 @@ async function recount(change: Change, ids: string[]) {
     .from(memberships)
     .where(isAnyOf(conversationId, ids))
     .groupBy(conversationId)
-    .as('staying');
-  const kept = await db
+    .as('remaining_members');
+  const updatedRows = await db
     .update(conversations)
     .set({
-      memberCount: sql`cardinality(${staying.ids})`,
-      ownerId: sql`${staying.owner}`,
+      memberCount: sql`cardinality(${remainingMembers.ids})`,
+      ownerId: sql`${remainingMembers.owner}`,
       pairKey: null,
       ...NEXT_METADATA_REVISION,
     })
-    .from(staying)
-    .where(eq(conversations.id, staying.conversationId))
-    .returning({ ...getTableColumns(conversations), memberIds: staying.ids });
-  for (const row of kept)
+    .from(remainingMembers)
+    .where(eq(conversations.id, remainingMembers.conversationId))
+    .returning({ ...getTableColumns(conversations), memberIds: remainingMembers.ids });
+  for (const row of updatedRows)
     notify(row.memberIds, 'conversation.changed', toConversationMetadata(row));
-  const keptIds = new Set(kept.map(({ id }) => id));
-  for (const id of ids) if (!keptIds.has(id)) await deleteConversationRow(change, id);
+  const updatedIds = new Set(updatedRows.map(({ id }) => id));
+  for (const id of ids) if (!updatedIds.has(id)) await deleteConversationRow(change, id);
 }
 
-const forgetInviter = ({ db }: Change, userId: string) =>
+const anonymizeInviterName = ({ db }: Change, userId: string) =>
   db
     .update(memberships)
     .set({
@@ -116,23 +116,25 @@ async function copyBlocksToAnonymousId({ db }: Change, userId: string): Promise<
 export async function eraseAccount(change: Change, userId: string) {
   const { db } = change;
   await lockPeople(change, userId);
-  const joined = await lockConversationsOf(change, userId);
-  const directIds = joined.filter(({ type }) => type === 'direct').map(({ id }) => id);
-  const ownedIds = joined.filter(({ ownerId }) => ownerId === userId).map(({ id }) => id);
+  const lockedConversations = await lockUserConversations(change, userId);
+  const directIds = lockedConversations.filter(({ type }) => type === 'direct').map(({ id }) => id);
+  const ownedIds = lockedConversations
+    .filter(({ ownerId }) => ownerId === userId)
+    .map(({ id }) => id);
   await endCalls(change, isCallWith(userId));
   await endShares(change, eq(shares.userId, userId));
 
-  // Nobody can talk in these conversations meanwhile, so they are left all at once.
-  const left = await db
+  // The locks block every send to these conversations, so one statement deletes all memberships.
+  const deletedMemberships = await db
     .delete(memberships)
     .where(eq(memberships.userId, userId))
     .returning({ id: conversationId });
-  const leftIds = left.map(({ id }) => id);
-  await appointHeirs(change, ownedIds);
-  await recount(change, leftIds);
-  await notifyOfDeletion(change, userId, leftIds);
+  const conversationIds = deletedMemberships.map(({ id }) => id);
+  await assignNewOwners(change, ownedIds);
+  await updateMemberCountsAndOwners(change, conversationIds);
+  await notifyOfDeletion(change, userId, conversationIds);
   await tellContactsOf(change, userId);
-  await forgetInviter(change, userId);
+  await anonymizeInviterName(change, userId);
   await recordDeletedAccountTokens(db, userId);
   await db.delete(users).where(eq(users.id, userId));
   const anonymousId = await copyBlocksToAnonymousId(change, userId);

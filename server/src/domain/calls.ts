@@ -23,18 +23,18 @@ const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } a
 type Outcome = (typeof OUTCOMES)[CallReply['action']];
 
 const isRinging = eq(calls.state, 'ringing');
-const isCallIn = (conversationId: string) => eq(calls.conversationId, conversationId);
-const hasRungOut = () => and(isRinging, lte(calls.expiresAt, new Date()));
+const isCallInConversation = (conversationId: string) => eq(calls.conversationId, conversationId);
+const isExpiredCall = () => and(isRinging, lte(calls.expiresAt, new Date()));
 export const isCallWith = (userId: string | SQLWrapper) =>
   or(eq(calls.callerId, userId), eq(calls.calleeId, userId));
 
-function selectCalls(db: Database, which: SQL | undefined) {
+function selectCalls(db: Database, condition: SQL | undefined) {
   const { id, conversationId, state, expiresAt } = calls;
   return db
     .select({ id, conversationId, state, expiresAt, caller: personColumns })
     .from(calls)
     .innerJoin(users, eq(users.id, calls.callerId))
-    .where(which);
+    .where(condition);
 }
 
 const toCall = (row: Awaited<ReturnType<typeof selectCalls>>[number], links: Links): QuickCall => ({
@@ -43,18 +43,18 @@ const toCall = (row: Awaited<ReturnType<typeof selectCalls>>[number], links: Lin
   expiresAt: row.expiresAt.toISOString(),
 });
 
-const selectRinging = prepared((db, userId, now) =>
+const selectRingingCalls = prepared((db, userId, now) =>
   selectCalls(db, and(isCallWith(userId), isRinging, gt(calls.expiresAt, now))),
 );
 
-export const ringingCallsOf = async ({ db, links }: QueryContext, userId: string) =>
-  (await selectRinging(db, userId, new Date())).map((row) => toCall(row, links));
+export const listRingingCalls = async ({ db, links }: QueryContext, userId: string) =>
+  (await selectRingingCalls(db, userId, new Date())).map((row) => toCall(row, links));
 
-const callIn = async ({ db, links }: QueryContext, conversationId: string) =>
-  toCall(theRow(await selectCalls(db, isCallIn(conversationId))), links);
+const getLatestCall = async ({ db, links }: QueryContext, conversationId: string) =>
+  toCall(theRow(await selectCalls(db, isCallInConversation(conversationId))), links);
 
-async function announceCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
-  const call = await callIn(change, conversationId);
+async function emitCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
+  const call = await getLatestCall(change, conversationId);
   change.notify([callerId, calleeId], 'call', call);
   return call;
 }
@@ -65,11 +65,11 @@ async function setNotice(
   userId: string,
   notice: Notice | null,
 ) {
-  const isNews = notice ? undefined : isNotNull(memberships.notice);
+  const needsUpdate = notice ? undefined : isNotNull(memberships.notice);
   const { rowCount } = await change.db
     .update(memberships)
     .set({ notice })
-    .where(and(isMembership(conversationId, userId), isNews));
+    .where(and(isMembership(conversationId, userId), needsUpdate));
   if (rowCount) await emitOwnConversationView(change, conversationId, userId);
 }
 
@@ -80,7 +80,7 @@ async function stopRinging(change: Change, condition: SQL | undefined, state: Ou
     .set({ state })
     .where(and(condition, isRinging))
     .returning();
-  for (const call of endedCalls) await announceCall(change, call);
+  for (const call of endedCalls) await emitCall(change, call);
   return endedCalls;
 }
 
@@ -99,31 +99,32 @@ export async function endCalls(
 
 /** Ends the call of a locked direct conversation and clears its missed calls. Emits no views. */
 export async function clearCalls(change: Change, conversationId: string) {
-  await stopRinging(change, isCallIn(conversationId), 'missed');
+  await stopRinging(change, isCallInConversation(conversationId), 'missed');
   await change.db
     .update(memberships)
     .set({ notice: null })
     .where(eq(memberships.conversationId, conversationId));
 }
 
-/** Locks a direct conversation, and gives its latest call as it stands now. */
-async function lockLine(change: Change, conversationId: string, userId: string) {
+/** Locks a direct conversation, ends its call if that has expired, and returns its latest call. */
+async function lockLatestCall(change: Change, conversationId: string, userId: string) {
   const { db } = change;
   const { type } = await lockConversation(db, conversationId);
   await requireSender(db, conversationId, userId);
   if (type !== 'direct') throw new ApiError('forbidden', 'Calls are between two contacts.');
-  await endCalls(change, and(isCallIn(conversationId), hasRungOut()));
-  const [latest] = await db.select().from(calls).where(isCallIn(conversationId));
-  return latest;
+  await endCalls(change, and(isCallInConversation(conversationId), isExpiredCall()));
+  const [latestCall] = await db.select().from(calls).where(isCallInConversation(conversationId));
+  return latestCall;
 }
 
-/** Calling someone who is calling you answers them. Calling again while it rings changes nothing. */
+/** Answers a ringing call to `callerId`, if there is one. Idempotent while their own call rings. */
 export async function placeCall(change: Change, conversationId: string, callerId: string) {
   const { db } = change;
-  const latest = await lockLine(change, conversationId, callerId);
-  if (latest?.state === 'ringing') {
-    if (latest.calleeId === callerId) await endCalls(change, isCallIn(conversationId), 'answered');
-    return { call: await callIn(change, conversationId) };
+  const latestCall = await lockLatestCall(change, conversationId, callerId);
+  if (latestCall?.state === 'ringing') {
+    if (latestCall.calleeId === callerId)
+      await endCalls(change, isCallInConversation(conversationId), 'answered');
+    return { call: await getLatestCall(change, conversationId) };
   }
 
   const calleeId = theRow((await getMemberIds(db, conversationId)).filter((id) => id !== callerId));
@@ -138,32 +139,32 @@ export async function placeCall(change: Change, conversationId: string, callerId
   };
   await db.insert(calls).values(row).onConflictDoUpdate({ target: calls.conversationId, set: row });
   await setNotice(change, conversationId, callerId, null);
-  return { call: await announceCall(change, row), rungId: calleeId };
+  return { call: await emitCall(change, row), newCalleeId: calleeId };
 }
 
-/** A reply that comes too late is harmless, except that a call that is over cannot be answered. */
-export async function settleCall(
+/** For a call that has ended unanswered, `answer` throws `conflict` and other actions do nothing. */
+export async function applyCallReply(
   change: Change,
   conversationId: string,
   userId: string,
   { action }: CallReply,
 ) {
-  const latest = await lockLine(change, conversationId, userId);
-  if (!latest) throw new ApiError('not_found', 'Nobody is calling.');
-  if (userId !== (action === 'cancel' ? latest.callerId : latest.calleeId))
+  const latestCall = await lockLatestCall(change, conversationId, userId);
+  if (!latestCall) throw new ApiError('not_found', 'Nobody is calling.');
+  if (userId !== (action === 'cancel' ? latestCall.callerId : latestCall.calleeId))
     throw new ApiError('forbidden', `Only the other person can ${action} this call.`);
-  await endCalls(change, isCallIn(conversationId), OUTCOMES[action]);
-  const call = await callIn(change, conversationId);
+  await endCalls(change, isCallInConversation(conversationId), OUTCOMES[action]);
+  const call = await getLatestCall(change, conversationId);
   if (action === 'answer' && call.state !== 'answered')
     throw new ApiError('conflict', 'This call has ended.');
   return call;
 }
 
-/** The deadline is in the database, so a call rings out whichever server placed it. */
-export async function endRungOutCalls(services: Services) {
-  for (const { conversationId } of await services.db.select().from(calls).where(hasRungOut()))
+/** `expiresAt` is stored in the database, so any server can end any expired call. */
+export async function endExpiredCalls(services: Services) {
+  for (const { conversationId } of await services.db.select().from(calls).where(isExpiredCall()))
     await commit(services, async (change) => {
       await lockConversation(change.db, conversationId);
-      await endCalls(change, and(isCallIn(conversationId), hasRungOut()));
+      await endCalls(change, and(isCallInConversation(conversationId), isExpiredCall()));
     });
 }

@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { deletedAccountTokens, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 
-/** Who is asking, and from which of their phones. */
+/** The authenticated user and session of a request. */
 export interface Caller {
   userId: string;
   sessionId: string;
@@ -21,14 +21,14 @@ const createAccountDeletedError = () =>
     accountDeleted: true,
   });
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
-export const bearerToken = (header: string | undefined) =>
+export const parseBearerToken = (header: string | undefined) =>
   /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];
 
 export async function openSession(db: Database, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(sessions).values({ userId, tokenHash: hashOf(token) });
+  await db.insert(sessions).values({ userId, tokenHash: hashToken(token) });
   return token;
 }
 
@@ -41,7 +41,7 @@ const selectCaller = prepared((db, tokenHash) =>
 
 export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
   if (typeof token !== 'string') throw createUnauthorizedError();
-  const tokenHash = hashOf(token);
+  const tokenHash = hashToken(token);
   const [caller] = await selectCaller(db, tokenHash);
   if (caller) return caller;
   const matchCount = await db.$count(
@@ -64,15 +64,18 @@ export async function endSession(db: Database, sessionId: string) {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
-export async function liveSessionIds(db: Database, among: string[]): Promise<Set<string>> {
+export async function findExistingSessionIds(
+  db: Database,
+  sessionIds: string[],
+): Promise<Set<string>> {
   const rows = await db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(isAnyOf(sessions.id, among));
+    .where(isAnyOf(sessions.id, sessionIds));
   return new Set(rows.map(({ id }) => id));
 }
 
-/** A push token names one phone, so it leaves whichever session held it before. */
+/** A push token identifies one device, so `pushToken` is removed from any other session. */
 export async function assignPushToken(tx: Database, sessionId: string, pushToken: string | null) {
   if (pushToken)
     await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));

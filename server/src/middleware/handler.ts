@@ -1,7 +1,7 @@
 import { ApiError, Id } from '@farhail/protocol';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
-import { bearerToken, requireCaller, type Caller } from '../domain/sessions';
+import { parseBearerToken, requireCaller, type Caller } from '../domain/sessions';
 import type { Rate } from '../limits';
 import type { Services } from '../services';
 import { getClientAddress } from './clientAddress';
@@ -33,7 +33,7 @@ export function handler<Params = undefined, Query = undefined, Body = undefined>
 ): Handler {
   const readJson = createJsonReader(schemas.maxBodyBytes);
   return async (request, response, services) => {
-    const token = bearerToken(request.headers.authorization);
+    const token = parseBearerToken(request.headers.authorization);
     const caller = await requireCaller(services.db, token);
     await services.limiter.spend(schemas.rate ?? 'requests', caller.userId);
     const params = (schemas.params && parse(schemas.params, request.params)) as Params;

@@ -1,6 +1,6 @@
 import { SOCKET, type MessageEventPayload, type Message } from '@farhail/protocol';
 import type { Recipients } from '../domain/recipients';
-import { pushablePhones, soundTone } from '../push/tones';
+import { listPushTargets, sendClipPush } from '../push/pushAlerts';
 import type { Services } from '../services';
 import { emitWithClip } from './clipFrames';
 import type { ClientSocket } from './io';
@@ -63,7 +63,7 @@ function pushOnReceiptTimeout(
     const hasReconnected = ({ socket, caller }: ClientConnection) =>
       socket.disconnected && isConnectedHere(services, caller.sessionId);
     const suspended = timedOut.filter((connection) => !hasReconnected(connection));
-    await soundTone(
+    await sendClipPush(
       services,
       suspended.map(({ caller }) => caller.sessionId),
       conversationId,
@@ -80,7 +80,7 @@ async function pushToOfflineSessions(
   { listening }: Recipients,
 ) {
   const { db, io, hasPeers } = services;
-  const nonLocalSessionIds = (await pushablePhones(db, listening))
+  const nonLocalSessionIds = (await listPushTargets(db, listening))
     .map(({ sessionId }) => sessionId)
     .filter((id) => !isConnectedHere(services, id));
   if (!nonLocalSessionIds.length) return;
@@ -89,7 +89,7 @@ async function pushToOfflineSessions(
     ? await io.serverSideEmitWithAck('whichAreConnected', nonLocalSessionIds).catch(() => [])
     : [];
   const remoteSessionIds = new Set(peerResponses.flat());
-  await soundTone(
+  await sendClipPush(
     services,
     nonLocalSessionIds.filter((id) => !remoteSessionIds.has(id)),
     conversationId,

@@ -1,12 +1,12 @@
 import { SECOND } from '@farhail/protocol';
-import { liveSessionIds } from '../domain/sessions';
+import { findExistingSessionIds } from '../domain/sessions';
 import type { Services } from '../services';
 
 /** Disconnects this server's sockets whose session no longer exists. Retries until it succeeds. */
 export async function dropSignedOut(services: Services) {
   const connected = services.connections.all();
   try {
-    const live = await liveSessionIds(
+    const live = await findExistingSessionIds(
       services.db,
       connected.map(({ caller }) => caller.sessionId),
     );

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@farhail/protocol';
-import { bearerToken, requireCaller } from '../domain/sessions';
+import { parseBearerToken, requireCaller } from '../domain/sessions';
 import { problemFor } from '../faults';
 import type { Services } from '../services';
 import type { ClientSocket } from './io';
@@ -9,14 +9,14 @@ import type { ClientSocket } from './io';
 export const isAllowedOrigin = (
   { headers: { origin, authorization } }: IncomingMessage,
   allowed: string[],
-) => !origin || Boolean(bearerToken(authorization)) || allowed.includes(origin);
+) => !origin || Boolean(parseBearerToken(authorization)) || allowed.includes(origin);
 
 async function identify(
   socket: ClientSocket,
   { db, limiter, limits, connections, tasks }: Services,
 ) {
   const { headers, auth } = socket.handshake;
-  const caller = await requireCaller(db, bearerToken(headers.authorization) ?? auth.token);
+  const caller = await requireCaller(db, parseBearerToken(headers.authorization) ?? auth.token);
   await limiter.spend('connections', caller.userId);
   if (connections.of(caller.userId).length >= limits.socketsPerAccount)
     throw new ApiError(

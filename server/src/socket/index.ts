@@ -5,7 +5,7 @@ import { getAccount } from '../domain/accounts';
 import { reserveSlot } from '../domain/media/slots';
 import { blockedIdsOf } from '../domain/relations';
 import { MAX_FRAME_BYTES } from '../limits';
-import { endBurst } from '../push/tones';
+import { resetPushThrottle } from '../push/pushAlerts';
 import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
 import type { Io, ClientSocket } from './io';
@@ -96,7 +96,7 @@ async function sendWelcome(connection: ClientConnection, services: Services) {
     const [user, blockedIds] = await Promise.all([
       getAccount(services, caller),
       blockedIdsOf(services.db, caller.userId),
-      endBurst(services, caller.sessionId),
+      resetPushThrottle(services, caller.sessionId),
     ]);
     socket.emit('welcome', { serverTime: new Date().toISOString(), user, blockedIds });
   } catch (error) {

@@ -1,8 +1,8 @@
 import { BlockRequest } from '@farhail/protocol';
 import { commit } from '../../domain/change';
-import { liftBlock } from '../../domain/contacts/blocking';
+import { deleteBlock } from '../../domain/contacts/blocking';
 import { handler } from '../../middleware/handler';
 
 export const unblock = handler({ params: BlockRequest }, ({ params, caller }, services) =>
-  commit(services, (change) => liftBlock(change, caller.userId, params.userId)),
+  commit(services, (change) => deleteBlock(change, caller.userId, params.userId)),
 );

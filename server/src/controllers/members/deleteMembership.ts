@@ -1,7 +1,7 @@
 import { canRemoveGroupMember, ApiError } from '@farhail/protocol';
 import { removals } from '../../db/schema';
 import { commit, type Change } from '../../domain/change';
-import { roleOf } from '../../domain/groups/roles';
+import { getMemberRole } from '../../domain/groups/roles';
 import { lockGroup, deleteMembershipRow } from '../../domain/groups/roster';
 import type { MemberAccess } from '../../domain/guard';
 import { handler } from '../../middleware/handler';
@@ -17,7 +17,7 @@ async function leave(change: Change, { conversation, membership }: MemberAccess)
 }
 
 async function expel(change: Change, { conversation, membership }: MemberAccess, userId: string) {
-  if (!canRemoveGroupMember(membership.role, await roleOf(change, conversation.id, userId)))
+  if (!canRemoveGroupMember(membership.role, await getMemberRole(change, conversation.id, userId)))
     throw new ApiError('forbidden', 'You cannot remove this member.');
   await change.db.insert(removals).values({ conversationId: conversation.id, userId });
   await deleteMembershipRow(change, conversation, userId, 'removed');

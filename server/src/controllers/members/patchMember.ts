@@ -2,7 +2,7 @@ import { canChangeRole, MemberPatch, ApiError, type Role } from '@farhail/protoc
 import { memberships } from '../../db/schema';
 import { commit, type Change } from '../../domain/change';
 import { emitOwnConversationView } from '../../domain/conversationView';
-import { appoint, roleOf } from '../../domain/groups/roles';
+import { assignRole, getMemberRole } from '../../domain/groups/roles';
 import {
   isMembership,
   lockConversation,
@@ -18,13 +18,13 @@ async function changeRole(
   userId: string,
   role: Role,
 ) {
-  const current = await roleOf(change, conversation.id, userId);
+  const current = await getMemberRole(change, conversation.id, userId);
   if (!canChangeRole(membership.role, current, role))
     throw new ApiError(
       'forbidden',
       current === role ? 'They already have that role.' : 'You cannot give them that role.',
     );
-  await appoint(change, conversation, userId, role);
+  await assignRole(change, conversation, userId, role);
 }
 
 export const patchMember = handler(

@@ -7,35 +7,36 @@ import { blockedIdsOf, isContactRowOf } from '../relations';
 import { isListedFor } from './contactList';
 import { cutTie } from './ties';
 
-const isBlock = (blockerId: string, blockedId: string) =>
+const isBlockRow = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 
 export const isBlocking = async (db: Database, blockerId: string, blockedId: string) =>
-  (await db.$count(blocks, isBlock(blockerId, blockedId))) > 0;
+  (await db.$count(blocks, isBlockRow(blockerId, blockedId))) > 0;
 
-async function announceBlocks({ db, notify }: Change, blockerId: string) {
+async function emitBlockedIds({ db, notify }: Change, blockerId: string) {
   notify([blockerId], 'blocks.changed', { blockedIds: await blockedIdsOf(db, blockerId) });
 }
 
-/** To the blocked person this looks like a removed contact, a declined request or a stopped share. */
-export async function imposeBlock(change: Change, blockerId: string, blockedId: string) {
+/** `blockedId` sees only a removed contact, a declined request or a stopped share. */
+export async function createBlock(change: Change, blockerId: string, blockedId: string) {
   const { db } = change;
   if (blockedId === blockerId) throw new ApiError('invalid', 'You cannot block yourself.');
-  const existing = await lockPeople(change, blockerId, [blockedId]);
-  if (!existing.has(blockedId)) throw new ApiError('not_found', 'This account no longer exists.');
+  const existingIds = await lockPeople(change, blockerId, [blockedId]);
+  if (!existingIds.has(blockedId))
+    throw new ApiError('not_found', 'This account no longer exists.');
 
-  const [tie] = await db
+  const [contactRecord] = await db
     .select()
     .from(contacts)
     .where(and(isContactRowOf(blockerId, blockedId), isListedFor(blockerId)));
-  if (tie) await cutTie(change, tie);
+  if (contactRecord) await cutTie(change, contactRecord);
   await db.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
-  await announceBlocks(change, blockerId);
+  await emitBlockedIds(change, blockerId);
 }
 
 /** Adds the messages that were sent during `block` to the blocker's `blockedSeqs`. */
 async function excludeFromUnread({ db }: Change, block: typeof blocks.$inferSelect) {
-  const sent = db
+  const sentDuringBlock = db
     .select({
       conversationId: messages.conversationId,
       seqs: sql`array_agg(${messages.seq})`.as('seqs'),
@@ -48,18 +49,21 @@ async function excludeFromUnread({ db }: Change, block: typeof blocks.$inferSele
   await db
     .update(memberships)
     .set({
-      blockedSeqs: sql`array(select seq from unnest(${blockedSeqs} || ${sent.seqs}) seq where seq > ${readSeq})`,
+      blockedSeqs: sql`array(select seq from unnest(${blockedSeqs} || ${sentDuringBlock.seqs}) seq where seq > ${readSeq})`,
     })
-    .from(sent)
-    .where(and(eq(userId, block.blockerId), eq(conversationId, sent.conversationId)));
+    .from(sentDuringBlock)
+    .where(and(eq(userId, block.blockerId), eq(conversationId, sentDuringBlock.conversationId)));
 }
 
-export async function liftBlock(change: Change, blockerId: string, blockedId: string) {
+export async function deleteBlock(change: Change, blockerId: string, blockedId: string) {
   const existingIds = await lockPeople(change, blockerId, [blockedId]);
   // A block against a deleted account is permanent.
   if (!existingIds.has(blockedId)) return;
-  const [block] = await change.db.delete(blocks).where(isBlock(blockerId, blockedId)).returning();
+  const [block] = await change.db
+    .delete(blocks)
+    .where(isBlockRow(blockerId, blockedId))
+    .returning();
   if (!block) return;
   await excludeFromUnread(change, block);
-  await announceBlocks(change, blockerId);
+  await emitBlockedIds(change, blockerId);
 }

@@ -15,7 +15,11 @@ export async function lockOwnGroup(change: Change, groupId: string, userId: stri
   return conversation;
 }
 
-export async function roleOf({ db }: Change, groupId: string, userId: string): Promise<Role> {
+export async function getMemberRole(
+  { db }: Change,
+  groupId: string,
+  userId: string,
+): Promise<Role> {
   const [member] = await db.select().from(memberships).where(isMembership(groupId, userId));
   if (!member) throw new ApiError('not_found', 'That person is no longer in this group.');
   return member.role;
@@ -36,21 +40,21 @@ async function moveOwnerNotice(
     .where(isMembership(groupId, newOwnerId));
 }
 
-/** Gives a member of a locked group a role. An owner who hands the group over stays as an admin. */
-export async function appoint(
+/** Sets the `role` of `userId` in a locked group. A replaced owner becomes an admin. */
+export async function assignRole(
   change: Change,
   { id, ownerId }: ConversationRow,
   userId: string,
   role: Role,
 ) {
-  const roles = new Map([[userId, role]]);
+  const newRoles = new Map([[userId, role]]);
   if (role === 'owner' && ownerId) {
-    roles.set(ownerId, 'admin');
+    newRoles.set(ownerId, 'admin');
     await moveOwnerNotice(change, id, ownerId, userId);
   }
-  for (const [memberId, given] of roles)
-    await change.db.update(memberships).set({ role: given }).where(isMembership(id, memberId));
+  for (const [memberId, newRole] of newRoles)
+    await change.db.update(memberships).set({ role: newRole }).where(isMembership(id, memberId));
   await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
-  await emitConversationViews(change, id, [...roles.keys()]);
-  await emitMemberChanges(change, id, [...roles.keys()]);
+  await emitConversationViews(change, id, [...newRoles.keys()]);
+  await emitMemberChanges(change, id, [...newRoles.keys()]);
 }

@@ -1,13 +1,13 @@
 import { SECOND } from '@farhail/protocol';
-import { endRungOutCalls, ringingCallsOf } from '../../domain/calls';
+import { endExpiredCalls, listRingingCalls } from '../../domain/calls';
 import type { Topic } from '../topic';
 
 export const callTopic: Topic = {
   events: {},
 
-  afterStart: (services) => services.tasks.repeat(SECOND, () => endRungOutCalls(services)),
+  afterStart: (services) => services.tasks.repeat(SECOND, () => endExpiredCalls(services)),
 
   async afterWelcome({ caller, socket }, services) {
-    for (const call of await ringingCallsOf(services, caller.userId)) socket.emit('call', call);
+    for (const call of await listRingingCalls(services, caller.userId)) socket.emit('call', call);
   },
 };

@@ -1,6 +1,6 @@
 import { UploadChunk, Receipt, SlotDiscard } from '@farhail/protocol';
 import { discardSlot } from '../../domain/media/slots';
-import { endBurst } from '../../push/tones';
+import { resetPushThrottle } from '../../push/pushAlerts';
 import { listener, type Topic } from '../topic';
 
 export const clipTopic: Topic = {
@@ -15,7 +15,8 @@ export const clipTopic: Topic = {
     received: listener(
       { schema: Receipt, rate: null },
       ({ messageId }, { receipts, caller }, services) =>
-        receipts.confirm(messageId, performance.now()) && endBurst(services, caller.sessionId),
+        receipts.confirm(messageId, performance.now()) &&
+        resetPushThrottle(services, caller.sessionId),
     ),
   },
 

@@ -6,13 +6,13 @@ import { isAnyOf } from '../db/sql';
 import { describeError } from '../faults';
 import type { Services } from '../services';
 
-/** Clips this close to a phone's last tone belong to the same burst. */
-const BURST_MS = MINUTE;
+/** The minimum time between two clip pushes to one session. */
+const CLIP_PUSH_INTERVAL_MS = MINUTE;
 
-type Target = { pushToken: string | null };
+type PushTarget = { pushToken: string | null };
 
-async function alertEach({ pushSender, log }: Services, targets: Target[], alert: PushAlert) {
-  const alertOne = async (pushToken: string) => {
+async function sendPushes({ pushSender, log }: Services, targets: PushTarget[], alert: PushAlert) {
+  const sendPush = async (pushToken: string) => {
     try {
       await pushSender?.send(pushToken, alert);
     } catch (error) {
@@ -22,31 +22,35 @@ async function alertEach({ pushSender, log }: Services, targets: Target[], alert
       );
     }
   };
-  await Promise.all(targets.flatMap(({ pushToken }) => (pushToken ? [alertOne(pushToken)] : [])));
+  await Promise.all(targets.flatMap(({ pushToken }) => (pushToken ? [sendPush(pushToken)] : [])));
 }
 
-/** These people's signed-in phones that a push can reach. */
-export const pushablePhones = (db: Database, userIds: string[]) =>
+/** Returns the sessions of `userIds` that have a push token. */
+export const listPushTargets = (db: Database, userIds: string[]) =>
   db
     .select({ sessionId: sessions.id, pushToken: sessions.pushToken })
     .from(sessions)
     .where(and(isAnyOf(sessions.userId, userIds), isNotNull(sessions.pushToken)));
 
-/** Alerts every phone of one person at once, whatever it was sent before. */
-export async function pushToPerson(services: Services, userId: string, alert: PushAlert) {
+/** Sends `alert` to every session of `userId`, without throttling. */
+export async function pushToUser(services: Services, userId: string, alert: PushAlert) {
   if (services.pushSender)
-    await alertEach(services, await pushablePhones(services.db, [userId]), alert);
+    await sendPushes(services, await listPushTargets(services.db, [userId]), alert);
 }
 
-/** Sounds the clip tone on those of these phones that still listen and have had none for this burst. */
-export async function soundTone(services: Services, sessionIds: string[], conversationId: string) {
+/** Pushes to each of `sessionIds` that is not throttled and has not muted `conversationId`. */
+export async function sendClipPush(
+  services: Services,
+  sessionIds: string[],
+  conversationId: string,
+) {
   if (!sessionIds.length) return;
   const now = Date.now();
   // A time far in the future was stored by a wrong clock, and must not throttle until then.
   const isOutsideWindow = notBetween(
     sessions.tonedAt,
-    new Date(now - BURST_MS),
-    new Date(now + BURST_MS),
+    new Date(now - CLIP_PUSH_INTERVAL_MS),
+    new Date(now + CLIP_PUSH_INTERVAL_MS),
   );
   const targets = await services.db
     .update(sessions)
@@ -63,11 +67,11 @@ export async function soundTone(services: Services, sessionIds: string[], conver
       ),
     )
     .returning({ pushToken: sessions.pushToken });
-  await alertEach(services, targets, { kind: 'clip', conversationId });
+  await sendPushes(services, targets, { kind: 'clip', conversationId });
 }
 
-/** The phone is awake, so the next clip that it misses starts a new burst. */
-export async function endBurst({ db, pushSender }: Services, sessionId: string) {
+/** Lets the next clip that `sessionId` misses be pushed at once. */
+export async function resetPushThrottle({ db, pushSender }: Services, sessionId: string) {
   if (!pushSender) return;
   await db
     .update(sessions)
