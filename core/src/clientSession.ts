@@ -5,6 +5,7 @@ import { ringForCalls } from './calls/ringer';
 import { startCues } from './cues';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
+import { createPlayFromChat } from './history/playFromChat';
 import { openReadTracker } from './history/readTracker';
 import { openTimelines } from './history/timelines';
 import type { SessionEventEmitter } from './sessionEvents';
@@ -120,6 +121,7 @@ export async function openClientSession(
   pushToTalk.state.subscribe(({ phase }) => {
     if (phase === 'opening') connection.connect();
   });
+  calls.onConnected(({ conversationId }) => queue.prioritizeConversation(conversationId));
   settings.state.subscribe(queue.prune);
   manageDefaultDestination({ ...base, pushToTalk, outbox });
   conversationStore.state.subscribe(queue.prune);
@@ -166,6 +168,7 @@ export async function openClientSession(
     outbox,
     queue,
     playback,
+    playFromChat: createPlayFromChat({ ...listening, timelines }),
     bypassedClips,
     savedVoices,
     calls,

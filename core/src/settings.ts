@@ -2,9 +2,14 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { RecordStore } from './storage/records';
 
+export const PLAYBACK_RATES = [1, 1.5, 2] as const;
+export type PlaybackRate = (typeof PLAYBACK_RATES)[number];
+
 const Preferences = z.object({
   receiveAll: z.boolean(),
   autoPlayLocked: z.boolean(),
+  /** For clips that had to wait. */
+  playbackRate: z.literal(PLAYBACK_RATES).default(1),
   /** The conversation on Talk. It stays set when that one is gone, so Talk can ask for a choice. */
   tunedTo: z.string().nullable(),
   /** True while the app picked `tunedTo` and the user has neither selected one nor sent a clip. */
@@ -19,6 +24,7 @@ export type Preferences = z.infer<typeof Preferences>;
 const DEFAULTS: Preferences = {
   receiveAll: true,
   autoPlayLocked: true,
+  playbackRate: 1,
   tunedTo: null,
   isSelectionProvisional: false,
   playsTones: true,

@@ -18,6 +18,7 @@ export function useBanner(activeId: string | undefined) {
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
   const clip = currentClip(state);
+  const isPaused = state.isReplay ? state.isReplayPaused : state.paused;
   // Clips are short, so Reply outlasts the one it answers.
   const latest = clip ?? state.last;
   const source = useConversationTitle(latest?.conversationId);
@@ -25,6 +26,7 @@ export function useBanner(activeId: string | undefined) {
   function headline(): Headline {
     if (clip) {
       const heading = clipHeading(clip, source, scheduler.serverNow(), state.phase);
+      if (isPaused) return { icon: 'pause-circle', ...heading };
       return { icon: state.isReplay ? 'replay' : 'volume-up', ...heading };
     }
     if (state.paused)
@@ -49,8 +51,8 @@ export function useBanner(activeId: string | undefined) {
   return {
     clip,
     headline: headline(),
-    isPaused: state.paused,
-    togglePause: state.paused ? playback.resume : playback.pause,
+    isPaused,
+    togglePause: isPaused ? playback.resume : playback.pause,
     skip: state.clip ? playback.skip : undefined,
     replayLast: state.last ? playback.replayLast : undefined,
     reply:

@@ -1,16 +1,16 @@
+import { listQueuedClips } from '@farhail/core';
 import type { Message } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../context/clientSession';
+import { currentClip } from '../utils/listeningWords';
 
-/** The queue in play order, without the clip that is having its turn. */
+/** The queue in play order, without the current clip. */
 export function useWaitingClips(): Message[] {
   const { queue, playback } = useClientSession();
-  const currentId = useStore(playback.state, ({ clip, paused }) => (paused ? null : clip?.id));
+  const currentId = useStore(playback.state, (state) => currentClip(state)?.id);
   return useStore(
     queue.state,
-    useShallow(({ begun, waiting }) =>
-      (begun ? [begun, ...waiting] : waiting).filter(({ id }) => id !== currentId),
-    ),
+    useShallow((state) => listQueuedClips(state).filter(({ id }) => id !== currentId)),
   );
 }

@@ -44,7 +44,10 @@ export function ChatScreen({ route }: StackProps<'Chat'>) {
             timeline={timeline}
             footer={welcome && <WelcomeCard group={conversation} {...welcome} />}
           />
-          <NowPlayingLine exceptId={conversation.id} className="absolute inset-x-0 top-0" />
+          <NowPlayingLine
+            openConversationId={conversation.id}
+            className="absolute inset-x-0 top-0"
+          />
         </View>
         <Composer conversation={conversation} />
       </KeyboardAvoidingView>

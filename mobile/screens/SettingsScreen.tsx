@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { Avatar, Icon, Row, Screen, SectionTitle, SwitchRow } from '../components/base';
+import { PlaybackRateControl } from '../components/listening';
 import { TagList } from '../components/profile';
 import { DeleteAccountSheet, MuteSection, SignOutSheet } from '../components/settings';
 import { useSettings } from '../hooks/useSettings';
@@ -51,6 +52,9 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           value={preferences.playsTones}
           onChange={(playsTones) => change({ playsTones })}
         />
+        <Row icon="speed" title="Speed of waiting clips">
+          <PlaybackRateControl />
+        </Row>
         <Row
           icon="bookmark-border"
           title="Saved voices"

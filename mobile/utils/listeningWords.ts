@@ -1,5 +1,7 @@
 import type { LocalMessage, PlaybackState, StallReason } from '@farhail/core';
-import { formatAge } from './time';
+import { getSpokenAt } from '@farhail/protocol';
+import { isSameDay } from 'date-fns/isSameDay';
+import { formatAge, formatClockTime, formatDayAndMonth } from './time';
 import { dotted, isolated } from './words';
 
 const STALL_LABELS: Partial<Record<PlaybackState['phase'], string>> = {
@@ -34,6 +36,19 @@ export function clipHeading(
     title,
     detail: stallLabel
       ? dotted(stallLabel, sender)
-      : dotted(sender, formatAge(clip.createdAt, now)),
+      : dotted(sender, formatAge(getSpokenAt(clip), now)),
   };
+}
+
+/** Returns why the current `clip` is stalled, or its age, or "Playing". */
+export const formatClipStatus = (clip: LocalMessage, now: number, phase: PlaybackState['phase']) =>
+  STALL_LABELS[phase] ?? formatAge(getSpokenAt(clip), now) ?? 'Playing';
+
+/** "Spoken at 9:41", with a date if the clip arrived on a later day. Null if it was not delayed. */
+export function formatSpokenAt({ spokenAt, createdAt }: LocalMessage): string | null {
+  if (!spokenAt) return null;
+  const time = formatClockTime(spokenAt);
+  return isSameDay(spokenAt, createdAt)
+    ? `Spoken at ${time}`
+    : `Spoken ${formatDayAndMonth(spokenAt)}, ${time}`;
 }

@@ -9,7 +9,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions) {
 }
 
 const formatWeekday = createFormatter({ weekday: 'long' });
-const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 export const formatClockTime = createFormatter({ hour: 'numeric', minute: '2-digit' });

@@ -6,11 +6,11 @@ import { heard, isIos, os, advanceTime, playingNow, takeCall } from './handset';
 let device;
 beforeEach(() => void (device = phoneDevice()));
 
-async function play(words, { fromMs = 0, bytes = encodeClip(words, 2000) } = {}) {
+async function play(words, { fromMs = 0, rate = 1, bytes = encodeClip(words, 2000) } = {}) {
   const path = `${words}.m4a`;
   const events = { onProgress: jest.fn(), onEnd: jest.fn() };
   await device.cache.write(path, bytes);
-  return { ...events, ...device.player.play(device.cache.uri(path), fromMs, events) };
+  return { ...events, ...device.player.play(device.cache.uri(path), fromMs, events, rate) };
 }
 
 test('a clip plays to its end, with the ringer off too, and its player is freed', async () => {
@@ -32,6 +32,12 @@ test('a clip goes on from the position given, and stopping tells how far it got'
   await advanceTime(3000);
   expect(heard()).toEqual([]);
   expect(onEnd).not.toHaveBeenCalled();
+});
+
+test('a clip at rate 2 ends in half of its duration', async () => {
+  const { onEnd } = await play('one', { rate: 2 });
+  await advanceTime(1100);
+  expect(onEnd.mock.calls).toEqual([['finished']]);
 });
 
 test.each([0, 23])(

@@ -1,4 +1,4 @@
-import { POST_ROLL_MS } from '@farhail/core';
+import { PLAYBACK_RATES, POST_ROLL_MS } from '@farhail/core';
 import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
 import type { Actor, Stage, Utterance } from './stage';
@@ -159,6 +159,15 @@ const skip = inHand((_stage, { phone, skippedIds }) => {
   phone.session.playback.skip();
 });
 
+const skipToNewest = inHand((_stage, { phone, skippedIds }) => {
+  for (const { id } of phone.session.queue.listClips().slice(0, -1)) skippedIds.add(id);
+  phone.session.playback.skipToNewest();
+});
+
+const changeRate = inHand(({ chance }, { phone }) =>
+  phone.session.playback.setRate(chance.pick(PLAYBACK_RATES)),
+);
+
 const memberOf = ({ server }: Stage, { phone }: Actor, id: string) =>
   server.groups.get(id)!.members.get(phone.id);
 
@@ -199,5 +208,7 @@ const weighted: [Act, number][] = [
   [takeCall, 1],
   [pause, 1],
   [skip, 1],
+  [skipToNewest, 1],
+  [changeRate, 1],
 ];
 export const ACTS = weighted.flatMap(([act, weight]) => Array<Act>(weight).fill(act));

@@ -5,8 +5,8 @@ import type { Stretch } from '../support/memory/sound';
 import { within, type Evidence } from './checkTalker';
 import type { Actor, Span } from './stage';
 
-// A second, and what the player had not reported yet.
-const LONGEST_REWIND_MS = 1250;
+// A second, and what the player had not reported yet, which grows with the rate.
+const computeMaxRewindMs = (rate = 1) => SECOND + 250 * rate;
 // A phone on a slow link acts on an old mute for this long.
 const SLOWEST_NEWS_MS = 30 * SECOND;
 
@@ -57,7 +57,7 @@ function checkSound({ holds, unstored }: Actor, played: Played[]) {
   played.forEach(({ words, fromMs, startedAt, endedAt }, index) => {
     const last: Played | undefined = played[index - 1];
     const goesOn = last?.words === words && !last.reachedEnd;
-    const reachedMs = goesOn ? last.fromMs + last.endedAt - last.startedAt : 0;
+    const reachedMs = goesOn ? last.fromMs + last.rate * (last.endedAt - last.startedAt) : 0;
     const restarted = unstored.some(({ to }) => last?.endedAt <= to && to <= startedAt);
     ok(!last || last.endedAt <= startedAt, `${words} was mixed with ${last?.words}`);
     ok(
@@ -65,7 +65,7 @@ function checkSound({ holds, unstored }: Actor, played: Played[]) {
       `${words} played into a hold`,
     );
     ok(fromMs <= reachedMs, `a part of ${words} was left out`);
-    ok(restarted || fromMs >= reachedMs - LONGEST_REWIND_MS, `${words} began again`);
+    ok(restarted || fromMs >= reachedMs - computeMaxRewindMs(last?.rate), `${words} began again`);
   });
 }
 

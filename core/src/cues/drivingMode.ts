@@ -1,7 +1,7 @@
 import { getSpokenAt, MINUTE } from '@farhail/protocol';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { getConversationTitle, type ConversationStore } from '../conversations/conversationStore';
-import type { PlaybackState } from '../listening/playback';
+import type { PlaybackState } from '../listening/playbackState';
 import type { Queue } from '../listening/queue';
 import { isUnheard } from '../listening/queueState';
 import type { LocalMessage } from '../localMessage';

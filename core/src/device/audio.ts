@@ -34,8 +34,11 @@ export interface Recording {
 }
 
 export interface Player {
-  /** Plays one local file. Never called while another is playing. */
-  play(uri: string, fromMs: number, events: PlayerEvents): PlaybackHandle;
+  /**
+   * Plays one local file. Never called while another is playing. `rate` is from 1, the default, to 2.
+   * It changes neither the pitch nor the positions, which are times in the file.
+   */
+  play(uri: string, fromMs: number, events: PlayerEvents, rate?: number): PlaybackHandle;
   /** Preloads the file likely to be played next, replacing the previous one. Null only releases. */
   prepare?(uri: string | null): void;
   /** A headset or a car paused the playing clip. `handler` is called before `onEnd`. */

@@ -1,5 +1,5 @@
 import { CLIP, SECOND } from '@farhail/protocol';
-import type { Device, PlaybackHandle } from '../device';
+import type { Device, PlaybackHandle, PlayerEvents } from '../device';
 import type { LocalMessage } from '../localMessage';
 import { isPermanentApiError } from '../net/responses';
 import { computeBackoffMs } from '../time/backoff';
@@ -36,11 +36,10 @@ interface ClipPlaybackEvents {
 
 export type ClipPlayback = ReturnType<typeof startClipPlayback>;
 
-/** Loads `clip` and plays it from `fromMs`, retrying until it ends or `stop` is called. */
+/** Loads `clip` and plays it from `fromMs` at `rate`, retrying until it ends or `stop` is called. */
 export function startClipPlayback(
   { device, scheduler, source }: ClipPlaybackDependencies,
-  clip: LocalMessage,
-  fromMs: number,
+  { clip, fromMs, rate }: { clip: LocalMessage; fromMs: number; rate: number },
   events: ClipPlaybackEvents,
 ) {
   const retryTimer = scheduler.createTimer(() => void loadAndPlay());
@@ -114,7 +113,7 @@ export function startClipPlayback(
       watchdogTimer.set(Math.max(0, (clip.durationMs ?? CLIP.maxMs) - positionMs));
       events.onProgress(positionMs);
     };
-    playerHandle = device.player.play(uri, resumeAtMs, {
+    const playerEvents: PlayerEvents = {
       onProgress,
       onEnd(outcome) {
         playerHandle = null;
@@ -124,7 +123,8 @@ export function startClipPlayback(
         else if (outcome === 'failed') handlePlayerFailure();
         else stallPlayback('interrupted');
       },
-    });
+    };
+    playerHandle = device.player.play(uri, resumeAtMs, playerEvents, rate);
     onProgress(resumeAtMs);
     events.onStart();
   }

@@ -38,8 +38,7 @@ export async function openClipSource(dependencies: Dependencies) {
   const firstFailureTimes = new Map<string, number>();
 
   function getQueuedIds() {
-    const { begun, waiting } = queue.state.getState();
-    return (begun ? [begun, ...waiting] : waiting).map(({ id }) => id);
+    return queue.listClips().map(({ id }) => id);
   }
 
   function getFailureReason(error: unknown): LoadFailureReason {

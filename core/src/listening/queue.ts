@@ -3,8 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import type { RecordStore } from '../storage/records';
 import type { SenderTransform } from '../profileChanges';
 import type { ConversationStore } from '../conversations/conversationStore';
+import { applyPriority, createPriority, type QueuePriority } from './queuePriority';
 import {
   fromRecords,
+  listQueuedClips,
   QueueRecord,
   toRecords,
   type CursorState,
@@ -48,6 +50,8 @@ export async function openQueue({
   }
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
+  // Not persisted, like a pause.
+  let priority: QueuePriority | null = null;
 
   function updateState(patch: Partial<QueueState>) {
     records.scheduleSave(() => toRecords(getState()));
@@ -75,6 +79,8 @@ export async function openQueue({
     state,
     /** The clip to play or resume. */
     head: (): Message | null => getState().begun ?? getState().waiting[0] ?? null,
+    listClips: () => listQueuedClips(getState()),
+    getNewestClip: () => sortByPlaybackOrder(listQueuedClips(getState())).at(-1),
     getCursor: (conversationId: string): number | undefined =>
       getState().marks[conversationId]?.cursor,
     markSynced: () => updateState({ hasSynced: true }),
@@ -101,7 +107,15 @@ export async function openQueue({
     advanceCursors(updates: CursorUpdate[], clips: Message[]) {
       const context = getAutoplayContext();
       const autoplayClips = clips.filter((clip) => shouldAutoplay(clip, context));
-      updateState(applyQueueUpdate(getState(), updates, autoplayClips));
+      const { marks, waiting } = applyQueueUpdate(getState(), updates, autoplayClips);
+      updateState({ marks, waiting: applyPriority(waiting, priority) });
+    },
+
+    /** Puts the conversation's clips, including later ones, ahead of the clips that wait now. */
+    prioritizeConversation(conversationId: string) {
+      const waiting = sortByPlaybackOrder(getState().waiting);
+      priority = createPriority(waiting, conversationId);
+      updateState({ waiting: applyPriority(waiting, priority) });
     },
 
     /** Removes the clips that no longer qualify after a mute, a block or a change of settings. */
@@ -131,7 +145,9 @@ export async function openQueue({
     /** Returns a started clip that produced no sound to its position among the waiting ones. */
     requeueStartedClip() {
       const { begun, waiting } = getState();
-      if (begun) updateState({ begun: null, waiting: sortByPlaybackOrder([begun, ...waiting]) });
+      if (!begun) return;
+      const clips = sortByPlaybackOrder([begun, ...waiting]);
+      updateState({ begun: null, waiting: applyPriority(clips, priority) });
     },
 
     /** The clip played to its end, from the queue or as a replay. */
@@ -145,6 +161,7 @@ export async function openQueue({
     /** A skipped clip stays unheard, and can be played from Chat. */
     skip: (messageId: string) => updateState(excludeClips((clip) => clip.id === messageId)),
     skipAll: () => updateState(excludeClips(() => true)),
+    skipAllExcept: (messageId: string) => updateState(excludeClips(({ id }) => id !== messageId)),
 
     clearOverflow(conversationId: string) {
       if (!getState().marks[conversationId]?.overflowed) return;

@@ -53,6 +53,10 @@ export function fromRecords(records: QueueRecord[]): QueueState {
   return state;
 }
 
+/** Returns every queued clip in play order. */
+export const listQueuedClips = ({ begun, waiting }: QueueState): Message[] =>
+  begun ? [begun, ...waiting] : waiting;
+
 export function isUnheard(
   { marks }: QueueState,
   { conversationId, seq }: Pick<Message, 'conversationId' | 'seq'>,

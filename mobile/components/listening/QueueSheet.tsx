@@ -3,29 +3,32 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useServerNow } from '../../hooks/useServerNow';
+import { useRowTapGuard } from '../../hooks/useTapGuard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { clipHeading } from '../../utils/listeningWords';
 import { formatMinutesSeconds } from '../../utils/time';
-import { counted, dotted } from '../../utils/words';
-import { Avatar, Pill, Row, Sheet, Text } from '../base';
+import { counted, dotted, spoken } from '../../utils/words';
+import { Avatar, Icon, Pill, Row, Sheet, TapGuardProvider, Text } from '../base';
+import { PlaybackRateControl } from './PlaybackRateControl';
 
 export function QueueSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
   return (
     <Sheet open={open} onClose={onClose} title="Waiting to play">
-      <WaitingClips onSkipped={onClose} />
+      <WaitingClips onClose={onClose} />
     </Sheet>
   );
 }
 
-function WaitingClips({ onSkipped }: { onSkipped: () => void }) {
+function WaitingClips({ onClose }: { onClose: () => void }) {
   const { playback } = useClientSession();
   const clips = useWaitingClips();
   const now = useServerNow();
+  const isRowGuarded = useRowTapGuard({ ids: clips.map(({ id }) => id) });
   const totalMs = clips.reduce((sum, { durationMs }) => sum + (durationMs ?? 0), 0);
 
-  function skipAll() {
-    playback.skipAll();
-    onSkipped();
+  function runAndClose(action: () => void) {
+    action();
+    onClose();
   }
 
   if (!clips.length) {
@@ -37,34 +40,62 @@ function WaitingClips({ onSkipped }: { onSkipped: () => void }) {
   }
   return (
     <>
-      <View className="mb-1 flex-row items-center gap-3 border-b border-line px-4 pb-2">
-        <View className="flex-1">
-          <Text variant="label">
-            {dotted(counted(clips.length, 'clip'), formatMinutesSeconds(totalMs))}
-          </Text>
-          <Text variant="caption" tone="inkSoft">
-            Skipped clips stay in their chats.
-          </Text>
+      <View className="mb-1 gap-1 border-b border-line px-4 pb-2">
+        <Text variant="label" className="pb-1 text-center">
+          {dotted(counted(clips.length, 'clip'), formatMinutesSeconds(totalMs))}
+        </Text>
+        <PlaybackRateControl />
+        <View className="flex-row gap-2">
+          <Pill
+            label="Skip to newest"
+            kind="second"
+            size="row"
+            className="flex-1"
+            onPress={() => runAndClose(playback.skipToNewest)}
+          />
+          <Pill
+            label="Skip all"
+            kind="second"
+            size="row"
+            className="flex-1"
+            onPress={() => runAndClose(playback.skipAll)}
+          />
         </View>
-        <Pill label="Skip all" kind="second" size="row" onPress={skipAll} />
+        <Text variant="caption" tone="inkSoft" className="text-center">
+          Skipped clips stay in their chats.
+        </Text>
       </View>
-      {clips.map((clip) => (
-        <WaitingClip key={clip.id} clip={clip} now={now} />
+      {clips.map((clip, index) => (
+        <TapGuardProvider key={clip.id} isActive={isRowGuarded(index)}>
+          <WaitingClip
+            clip={clip}
+            now={now}
+            onPress={() => runAndClose(() => playback.playNow(clip))}
+          />
+        </TapGuardProvider>
       ))}
     </>
   );
 }
 
-function WaitingClip({ clip, now }: { clip: Message; now: number }) {
+function WaitingClip({ clip, now, onPress }: { clip: Message; now: number; onPress: () => void }) {
   const source = useConversationTitle(clip.conversationId);
+  const { title, detail } = clipHeading(clip, source, now);
+  const duration = formatMinutesSeconds(clip.durationMs ?? 0);
   return (
     <Row
+      aria-label={spoken('Play now', title, detail, duration)}
+      onPress={onPress}
       leading={<Avatar name={clip.senderName} url={clip.senderAvatarUrl} />}
-      {...clipHeading(clip, source, now)}
+      title={title}
+      detail={detail}
       trailing={
-        <Text variant="tag" tone="inkSoft">
-          {formatMinutesSeconds(clip.durationMs ?? 0)}
-        </Text>
+        <View className="flex-row items-center gap-1">
+          <Text variant="tag" tone="inkSoft">
+            {duration}
+          </Text>
+          <Icon name="play-arrow" tone="inkBlue" />
+        </View>
       }
     />
   );

@@ -1,4 +1,5 @@
 export { Banner } from './Banner';
 export { NowPlayingLine } from './NowPlayingLine';
+export { PlaybackRateControl } from './PlaybackRateControl';
 export { PlayDisc } from './PlayDisc';
 export { ClipTime, Waveform } from './Waveform';

@@ -1,7 +1,8 @@
 import type { SavedVoice } from '@farhail/core';
+import { getSpokenAt } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
-import { useClipPhase } from '../../hooks/useClipPhase';
+import { useClipControl } from '../../hooks/useClipControl';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatDayLabel, formatClockTime, roundToSeconds } from '../../utils/time';
 import { counted, spoken } from '../../utils/words';
@@ -11,18 +12,19 @@ import { ClipTime, PlayDisc, Waveform } from '../listening';
 const WAVE_WIDTH = 96;
 
 export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete: () => void }) {
-  const { savedVoices, playback } = useClientSession();
+  const { savedVoices } = useClientSession();
   const { message, conversationTitle } = voice;
-  const { senderName, createdAt, durationMs } = message;
-  const phase = useClipPhase(message);
+  const { senderName, durationMs } = message;
+  const spokenAt = getSpokenAt(message);
+  const { phase, actionLabel, onPress } = useClipControl(message, () => savedVoices.play(voice));
   const isCurrent = phase !== null;
   const where = conversationTitle === senderName ? 'Direct' : conversationTitle;
-  const when = spoken(formatDayLabel(createdAt, useServerNow()), formatClockTime(createdAt));
+  const when = spoken(formatDayLabel(spokenAt, useServerNow()), formatClockTime(spokenAt));
 
   return (
     <Row
       aria-label={spoken(
-        `${isCurrent ? 'Stop' : 'Play'} clip from ${senderName}`,
+        `${actionLabel} clip from ${senderName}`,
         where,
         when,
         counted(roundToSeconds(durationMs ?? 0), 'second'),
@@ -30,7 +32,7 @@ export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete
       leading={<PlayDisc phase={phase} />}
       title={senderName}
       detail={where}
-      onPress={() => (isCurrent ? playback.skip() : savedVoices.play(voice))}
+      onPress={onPress}
       actions={
         <IconButton
           icon="delete-outline"

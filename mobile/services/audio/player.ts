@@ -32,7 +32,8 @@ export function createPlayer(session: AudioSession, logger: Logger): Player {
   }
 
   return {
-    play: (uri, fromMs, events) => playSound({ session, logger }, takeSound(uri), fromMs, events),
+    play: (uri, fromMs, events, rate) =>
+      playSound({ session, logger }, takeSound(uri), fromMs, events, rate),
     onRemotePause: session.onRemotePause,
 
     prepare(uri) {
@@ -49,6 +50,7 @@ export function playSound(
   { player, setStatusHandler, unload }: LoadedSound,
   fromMs: number,
   events: PlayerEvents,
+  rate = 1,
 ): PlaybackHandle {
   let phase: 'loading' | 'starting' | 'playing' | 'ended' = 'loading';
   let positionMs = fromMs;
@@ -68,6 +70,8 @@ export function playSound(
   async function start() {
     phase = 'starting';
     try {
+      // Both platforms correct the pitch by default.
+      if (rate !== 1) player.setPlaybackRate(rate);
       // Without tolerances of zero, iOS may land anywhere in the file.
       await Promise.all([session.apply(), fromMs ? player.seekTo(fromMs / SECOND, 0, 0) : null]);
       if (phase === 'starting') player.play();

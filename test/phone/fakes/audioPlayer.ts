@@ -24,6 +24,7 @@ export class AudioPlayer extends SharedObject {
   readonly mediaSession = isIos ? null : { play: () => this.play(), pause: () => this.pause() };
   private isIdle = false;
   private positionMs = 0;
+  private rate = 1;
   private sound = null;
   private cancelStep = () => {};
 
@@ -60,6 +61,12 @@ export class AudioPlayer extends SharedObject {
     if (!this.playing) return;
     this.halt();
     this.report();
+  }
+
+  /** Takes effect whether it is called before or after `play`. */
+  setPlaybackRate(rate: number) {
+    this.assertUsable();
+    this.rate = Math.min(rate, 2);
   }
 
   /** Android's media Stop, as from a car. Only a new source makes the player sound again. */
@@ -105,8 +112,8 @@ export class AudioPlayer extends SharedObject {
   private tick() {
     this.report();
     const { durationMs } = this.content;
-    const stepMs = Math.min(this.options.updateInterval, durationMs - this.positionMs);
-    this.cancelStep = os.time.setTimer(stepMs, () => {
+    const stepMs = Math.min(this.options.updateInterval * this.rate, durationMs - this.positionMs);
+    this.cancelStep = os.time.setTimer(stepMs / this.rate, () => {
       this.positionMs += stepMs;
       if (this.loop) this.positionMs %= durationMs;
       if (this.positionMs < durationMs) return this.tick();

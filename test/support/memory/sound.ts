@@ -101,6 +101,7 @@ export interface Stretch {
   words: string;
   bytes: Uint8Array;
   fromMs: number;
+  rate: number;
   startedAt: number;
   endedAt: number | null;
   reachedEnd: boolean;
@@ -124,7 +125,7 @@ export function createFakeSpeaker(
     interrupt: () => {},
 
     attach: (app: AppProcess): Player => ({
-      play(uri, fromMs, { onProgress, onEnd }) {
+      play(uri, fromMs, { onProgress, onEnd }, rate = 1) {
         let stopped = false;
         const tell = (news: () => void) => app.run(() => stopped || news());
         const bytes = files.get(uri);
@@ -140,17 +141,19 @@ export function createFakeSpeaker(
           words: clip.words,
           bytes,
           fromMs,
+          rate,
           startedAt,
           endedAt: null,
           reachedEnd: false,
         };
-        const position = () => fromMs + (stretch.endedAt ?? clock.now()) - startedAt;
+        const position = () => fromMs + rate * ((stretch.endedAt ?? clock.now()) - startedAt);
+        const getRemainingMs = () => Math.ceil((clip.durationMs - position()) / rate);
         const halt = () => {
           cancelStep();
           stretch.endedAt ??= clock.now();
         };
         const nextStep = () =>
-          clock.setTimer(Math.min(PROGRESS_EVERY_MS, clip.durationMs - position()), () => {
+          clock.setTimer(Math.min(PROGRESS_EVERY_MS, getRemainingMs()), () => {
             const reachedMs = position();
             stretch.reachedEnd = reachedMs >= clip.durationMs;
             if (stretch.reachedEnd) halt();
@@ -162,7 +165,7 @@ export function createFakeSpeaker(
         speaker.interrupt = () => {
           if (stretch.endedAt) return;
           halt();
-          stretch.wasUnreported = fromMs === 0 && position() < PROGRESS_EVERY_MS;
+          stretch.wasUnreported = fromMs === 0 && position() < rate * PROGRESS_EVERY_MS;
           tell(() => onEnd('interrupted'));
         };
         return {

@@ -2,10 +2,11 @@ import { isUnheard } from '@farhail/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../../context/clientSession';
-import { useClipPhase } from '../../../hooks/useClipPhase';
+import { useClipControl } from '../../../hooks/useClipControl';
+import { formatSpokenAt } from '../../../utils/listeningWords';
 import { roundToSeconds } from '../../../utils/time';
 import { counted, spoken } from '../../../utils/words';
-import { BasePressable } from '../../base';
+import { BasePressable, Text } from '../../base';
 import { ClipTime, PlayDisc, Waveform } from '../../listening';
 import { SaveClipButton } from '../SaveClip';
 import { Bubble, type BubbleProps } from './Bubble';
@@ -13,20 +14,22 @@ import { Bubble, type BubbleProps } from './Bubble';
 const MORE = [{ name: 'longpress', label: 'More' }];
 
 export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
-  const { playback, queue } = useClientSession();
+  const { playFromChat, queue } = useClientSession();
   const unheard = useStore(queue.state, (state) => isUnheard(state, message));
-  const phase = useClipPhase(message);
+  const { phase, actionLabel, onPress } = useClipControl(message, () => playFromChat(message));
+  const spokenAtLabel = formatSpokenAt(message);
   const isCurrent = phase !== null;
 
   return (
     <View>
       <BasePressable
         aria-label={spoken(
-          `${isCurrent ? 'Stop' : 'Play'} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
+          `${actionLabel} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
           counted(roundToSeconds(message.durationMs ?? 0), 'second'),
+          spokenAtLabel,
           unheard && 'unheard',
         )}
-        onPress={() => (isCurrent ? playback.skip() : playback.replay(message))}
+        onPress={onPress}
         onLongPress={() => onMore(message)}
         accessibilityActions={MORE}
         onAccessibilityAction={() => onMore(message)}
@@ -34,12 +37,17 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
       >
         <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
           <PlayDisc phase={phase} />
-          <View className="gap-1">
+          <View className="shrink gap-1">
             <Waveform clip={message} isCurrent={isCurrent} />
             <View className="flex-row items-center gap-1.5">
               <ClipTime clip={message} isCurrent={isCurrent} />
               {unheard && <View className="size-2 rounded-full bg-inkRed" />}
             </View>
+            {spokenAtLabel && (
+              <Text variant="caption" tone="inkSoft">
+                {spokenAtLabel}
+              </Text>
+            )}
           </View>
         </Bubble>
       </BasePressable>

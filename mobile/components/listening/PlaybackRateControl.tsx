@@ -1,0 +1,19 @@
+import { PLAYBACK_RATES } from '@farhail/core';
+import { useStore } from 'zustand';
+import { useClientSession } from '../../context/clientSession';
+import { Segments } from '../base';
+
+const OPTIONS = PLAYBACK_RATES.map((rate) => ({ value: rate, label: `${rate}x` }));
+
+export function PlaybackRateControl() {
+  const { playback, settings } = useClientSession();
+  const rate = useStore(settings.state, ({ playbackRate }) => playbackRate);
+  return (
+    <Segments
+      label="Speed of waiting clips"
+      options={OPTIONS}
+      value={rate}
+      onChange={playback.setRate}
+    />
+  );
+}
