@@ -1,5 +1,5 @@
-import { useChosen } from './useChosen';
 import { useGoTo } from './useGoTo';
+import { useMemberCard } from './useMemberCard';
 import { useRoster } from './useRoster';
 
 const INTRODUCED = 3;
@@ -10,7 +10,7 @@ export function useGroupWelcome(conversationId: string) {
   return {
     closest: likeMinded.slice(0, INTRODUCED),
     likeMindedCount: likeMinded.length,
-    card: useChosen(likeMinded),
+    card: useMemberCard(),
     seeLikeMinded: () => goTo.members(conversationId, { likeMe: true }),
     invite: () => goTo.invite(conversationId),
   };

@@ -7,24 +7,26 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
 import { LISTS, refresh } from '../utils/queries';
-import type { RosterEntry } from '../utils/roster';
+import type { PersonView } from '../utils/roster';
 import { isolated } from '../utils/words';
 import { useBlockAction, type PersonAction } from './useBlockAction';
 
-/** What the user's role lets them do to one member. */
+/** Returns what the user may do to `member`. `memberRole` is undefined unless they are in `group`. */
 export function useMemberActions(
   group: Conversation,
-  member: RosterEntry | undefined,
+  member: PersonView,
+  memberRole: Role | undefined,
 ): PersonAction[] {
   const { api } = useClientSession();
   const queries = useQueryClient();
   const blockAction = useBlockAction();
-  if (!member || member.isMe) return [];
+  if (member.isMe) return [];
+  if (!memberRole) return [blockAction(member)];
 
   const name = isolated(member.displayName);
   const refreshMembers = () => refresh(queries, LISTS.members(group.id));
   const createRoleAction = (role: Role, action: Omit<PersonAction, 'run'>) =>
-    canChangeRole(group.role, member.role, role) && {
+    canChangeRole(group.role, memberRole, role) && {
       ...action,
       run: () => api.patchMember(group.id, member.id, { role }).then(refreshMembers),
     };
@@ -61,7 +63,7 @@ export function useMemberActions(
         done: `${name} now owns the group.`,
       },
     }),
-    canRemoveGroupMember(group.role, member.role) && {
+    canRemoveGroupMember(group.role, memberRole) && {
       icon: 'person-remove',
       label: 'Remove from group',
       danger: true,

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { StackProps } from '../navigation/routes';
 import { named } from '../utils/lists';
-import { useChosen } from './useChosen';
+import type { RosterEntry } from '../utils/roster';
 import { useConversation } from './useConversation';
 import { useGoTo } from './useGoTo';
+import { useMemberCard } from './useMemberCard';
 import { useRoster } from './useRoster';
 
 export type MemberListing = ReturnType<typeof useMemberList>;
@@ -17,6 +18,7 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
   const [query, setQuery] = useState('');
   const [likeMe, setLikeMe] = useState(!!route.params.likeMe);
   const [exit, setExit] = useState<Exit | null>(null);
+  const { openCard, cardProps } = useMemberCard();
   const pool = likeMe ? likeMinded : everyone;
   return {
     group: useConversation(conversationId),
@@ -26,9 +28,13 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
     setQuery,
     likeMe,
     setLikeMe,
-    // Someone who came for the people, or is searching them, needs the room.
-    showsSummary: !query && !route.params.likeMe,
-    card: useChosen(everyone),
+    // Search results need the space above the keyboard.
+    showsSummary: !query,
+    cardProps,
+    openCard: useCallback(
+      (member: RosterEntry) => openCard(conversationId, member),
+      [openCard, conversationId],
+    ),
     exit,
     setExit,
     invite: () => goTo.invite(conversationId),

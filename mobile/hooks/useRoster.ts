@@ -3,11 +3,13 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { likeMindedIn, rosterOf } from '../utils/roster';
 import { useAccount } from './useAccount';
+import { useConversationFact } from './useConversation';
 import { useMembers } from './useMembers';
 
-/** A group's members, each with what they have in common with the user. */
+/** A group's members, each with what they have in common with the user. Empty for a direct chat. */
 export function useRoster(conversationId: string) {
-  const request = useMembers(conversationId);
+  const type = useConversationFact(conversationId, (conversation) => conversation.type);
+  const request = useMembers(conversationId, { enabled: type === 'group' });
   const me = useAccount();
   const blockedIds = useStore(
     useClientSession().conversationStore.state,

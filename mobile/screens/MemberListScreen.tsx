@@ -9,7 +9,7 @@ import { counted } from '../utils/words';
 
 export function MemberListScreen(props: StackProps<'Members'>) {
   const list = useMemberList(props);
-  const { group, request, rows, query, setQuery, card } = list;
+  const { group, request, rows, query, setQuery, openCard, cardProps } = list;
   if (!group) return <GroupGone title="Members" />;
   return (
     <Screen
@@ -21,7 +21,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
         <RowList
           searchKey={query}
           data={rows}
-          renderItem={({ item }) => <MemberEntry member={item} onOpen={card.open} />}
+          renderItem={({ item }) => <MemberEntry member={item} onOpen={openCard} />}
           ListHeaderComponent={
             <>
               {list.showsSummary && <GroupSummary {...list} group={group} />}
@@ -37,7 +37,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
           }
         />
       </Fetched>
-      <MemberCard group={group} member={card.chosen} onClose={card.close} />
+      <MemberCard {...cardProps} />
       <ExitSheets {...list} group={group} />
     </Screen>
   );

@@ -62,7 +62,7 @@ test('every screen mounts with its content', async () => {
   await settle();
   await visit(null, 'Hold to talk');
   await peek('Open map', 'Nobody is sharing');
-  await visit('Open chat', 'Say hello');
+  await visit('Open chat', 'Today');
   await tap('Save clip');
   await peek('Open photo from Cy', /^Today, /);
   await visit('North, Members', 'Cy');

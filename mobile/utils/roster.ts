@@ -6,14 +6,15 @@ import {
   type Role,
 } from '@farhail/protocol';
 
-/** A member as the user sees them. */
-export interface RosterEntry extends PublicProfile {
-  role: Role;
+/** A person as the user sees them. */
+export interface PersonView extends PublicProfile {
   isMe: boolean;
   isBlocked: boolean;
-  /** Empty for the user and for those they blocked, who are nobody to meet. */
+  /** Empty for the user and for blocked people. */
   sharedTags: InterestTag[];
 }
+
+export type RosterEntry = PersonView & Pick<Member, 'role' | 'joinedAt'>;
 
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',
@@ -24,6 +25,19 @@ const RANK: Record<Role, number> = { owner: 0, admin: 1, member: 2 };
 
 const moreInCommon = (a: RosterEntry, b: RosterEntry) => b.sharedTags.length - a.sharedTags.length;
 
+export function createPersonView(
+  profile: PublicProfile,
+  me: PublicProfile,
+  blockedIds: string[],
+): PersonView {
+  const isMe = profile.id === me.id;
+  const isBlocked = blockedIds.includes(profile.id);
+  // The user's own profile may be newer than `profile`.
+  const { id, displayName, avatarUrl, interestTags } = isMe ? me : profile;
+  const sharedTags = isMe || isBlocked ? [] : intersectTags(interestTags, me.interestTags);
+  return { id, displayName, avatarUrl, interestTags, isMe, isBlocked, sharedTags };
+}
+
 /** The owner and admins, then those with most in common with `me`. */
 export function rosterOf(
   members: Member[],
@@ -31,24 +45,11 @@ export function rosterOf(
   blockedIds: string[],
 ): RosterEntry[] {
   return members
-    .map(({ userId: id, ...member }) => {
-      const isMe = id === me.id;
-      const isBlocked = blockedIds.includes(id);
-      const sharedTags =
-        isMe || isBlocked ? [] : intersectTags(member.interestTags, me.interestTags);
-      // The user's own profile may be newer than the list.
-      const { displayName, avatarUrl, interestTags } = isMe ? me : member;
-      return {
-        id,
-        displayName,
-        avatarUrl,
-        interestTags,
-        role: member.role,
-        isMe,
-        isBlocked,
-        sharedTags,
-      };
-    })
+    .map(({ userId: id, role, joinedAt, ...profile }) => ({
+      ...createPersonView({ id, ...profile }, me, blockedIds),
+      role,
+      joinedAt,
+    }))
     .sort((a, b) => RANK[a.role] - RANK[b.role] || moreInCommon(a, b));
 }
 

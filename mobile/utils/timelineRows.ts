@@ -26,6 +26,10 @@ const isSameRun = (earlier?: LocalMessage, later?: LocalMessage) =>
   isSameDay(earlier.createdAt, later.createdAt) &&
   Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < RUN_GAP_MS;
 
+/** False if `timestamp` is the earlier one, as for a failed message, which stays at the end. */
+export const startsNewDay = (previousTimestamp: string, timestamp: string): boolean =>
+  timestamp > previousTimestamp && !isSameDay(previousTimestamp, timestamp);
+
 /** The history, then what is still in the outbox. `hasOldest` says that nothing older exists. */
 export function timelineRows(
   history: LocalMessage[],
@@ -44,10 +48,7 @@ export function timelineRows(
       key: keyOf(message),
       message,
       gapSeq: gapSeqs[index],
-      // A failed message stays at the end however old it is, and must not turn the days back.
-      startsDay: before
-        ? message.createdAt > before.createdAt && !isSameDay(before.createdAt, message.createdAt)
-        : hasOldest,
+      startsDay: before ? startsNewDay(before.createdAt, message.createdAt) : hasOldest,
       startsRun: gapSeqs[index] !== undefined || !isSameRun(before, message),
       endsRun: gapSeqs[index + 1] !== undefined || !isSameRun(message, messages[index + 1]),
     };

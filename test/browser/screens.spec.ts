@@ -99,8 +99,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await tap('Share for 15 min');
   await visit('Back', button('Stop sharing'));
 
-  await visit('Open chat', button('Dismiss welcome'));
-  await visit('Dismiss welcome', button('Location from Bo'));
+  await visit('Open chat', button('Location from Bo'));
   await button('Save clip').last().click();
   await sheet(/^Play clip from Bo, 3 seconds/, { delay: 1000 });
   await peek('Open photo from Bo', screen('Photo').getByRole('img'));

@@ -5,9 +5,12 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useNewestInView } from '../../hooks/useChat/useNewestInView';
-import type { ChatTimeline } from '../../hooks/useChat/useTimeline';
+import type { ChatTimeline } from '../../hooks/useChat/useJoinRows';
 import { useTimelineTapGuard } from '../../hooks/useChat/useTimelineTapGuard';
+import { useMemberCard } from '../../hooks/useMemberCard';
 import { useOffline } from '../../hooks/useOffline';
+import { isJoinRow } from '../../utils/chatRows';
+import type { TimelineRow } from '../../utils/timelineRows';
 import {
   EmptyState,
   ErrorLine,
@@ -19,9 +22,11 @@ import {
 } from '../base';
 import { TapGuardProvider } from '../base/TapGuard';
 import { ListCell } from '../lists';
+import { MemberCard } from '../members';
 import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
 import { HistoryGap } from './HistoryGap';
+import { JoinEntry } from './JoinEntry';
 import { TimelineEntry } from './TimelineEntry';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
@@ -73,6 +78,21 @@ function Messages({ conversation, timeline, footer }: Props) {
   const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
   const [chosenClip, setChosenClip] = useState<LocalMessage | null>(null);
   const [doomed, setDoomed] = useState<LocalMessage | null>(null);
+  const { openCard, openSenderCard, cardProps } = useMemberCard();
+
+  const renderMessage = ({ key, gapSeq, ...row }: TimelineRow) => (
+    <>
+      {gapSeq !== undefined && <HistoryGap status={gapStatus} onLoad={() => loadFrom(gapSeq)} />}
+      <TimelineEntry
+        {...row}
+        inGroup={conversation.type === 'group'}
+        onMore={setChosenClip}
+        onDelete={setDoomed}
+        onOpenSender={openSenderCard}
+      />
+    </>
+  );
+
   return (
     <View className="flex-1" onLayout={onResize}>
       <TapGuardProvider isActive={isTapGuarded}>
@@ -82,20 +102,14 @@ function Messages({ conversation, timeline, footer }: Props) {
           data={rows}
           initialScrollIndex={startIndex}
           keyExtractor={({ key }) => key}
-          getItemType={({ message }) => message.kind}
-          renderItem={({ item: { key, gapSeq, ...row } }) => (
-            <>
-              {gapSeq !== undefined && (
-                <HistoryGap status={gapStatus} onLoad={() => loadFrom(gapSeq)} />
-              )}
-              <TimelineEntry
-                {...row}
-                inGroup={conversation.type === 'group'}
-                onMore={setChosenClip}
-                onDelete={setDoomed}
-              />
-            </>
-          )}
+          getItemType={(row) => (isJoinRow(row) ? 'join' : row.message.kind)}
+          renderItem={({ item }) =>
+            isJoinRow(item) ? (
+              <JoinEntry row={item} onOpenCard={(person) => openCard(conversation.id, person)} />
+            ) : (
+              renderMessage(item)
+            )
+          }
           ListHeaderComponent={<OlderEdge {...timeline} />}
           ListFooterComponent={footer}
           maintainVisibleContentPosition={FROM_THE_BOTTOM}
@@ -113,6 +127,7 @@ function Messages({ conversation, timeline, footer }: Props) {
           <IconButton icon="keyboard-arrow-down" label="Go to the newest message" onPress={toEnd} />
         </View>
       )}
+      <MemberCard {...cardProps} />
       <ClipSheet clip={chosenClip} onClose={() => setChosenClip(null)} />
       <DeleteUnsentSheet
         clientIds={doomed ? [doomed.clientId] : []}

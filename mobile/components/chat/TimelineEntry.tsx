@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useOffline } from '../../hooks/useOffline';
-import { useServerNow } from '../../hooks/useServerNow';
-import { formatDayLabel, formatClockTime } from '../../utils/time';
+import { formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
-import { Avatar, Icon, IconButton, Pill, Text } from '../base';
+import { Avatar, BasePressable, Icon, IconButton, Pill, Text } from '../base';
 import { BUBBLES } from './bubbles';
+import { DaySeparator } from './DaySeparator';
 
 // Longer than a normal send, so that Delete does not flash under every message.
 const STALLED_SEND_DELAY_MS = 2 * SECOND;
@@ -18,6 +18,7 @@ interface Props extends Omit<TimelineRow, 'key'> {
   inGroup: boolean;
   onMore: (message: LocalMessage) => void;
   onDelete: (message: LocalMessage) => void;
+  onOpenSender: (message: LocalMessage) => void;
 }
 
 export const TimelineEntry = memo(function TimelineEntry(props: Props) {
@@ -25,47 +26,48 @@ export const TimelineEntry = memo(function TimelineEntry(props: Props) {
   const isOwn = message.senderId === useClientSession().userId;
   return (
     <View className={`px-3 ${endsRun ? 'pb-2.5' : 'pb-1'}`}>
-      {startsDay && <DaySeparator at={message.createdAt} />}
+      {startsDay && <DaySeparator timestamp={message.createdAt} />}
       {isOwn ? <OwnEntry {...props} /> : <OthersEntry {...props} />}
     </View>
   );
 });
 
-function DaySeparator({ at }: { at: string }) {
-  return (
-    <View className="flex-row items-center gap-3 py-3">
-      <View className="h-px flex-1 bg-line" />
-      <Text role="heading" aria-level={2} variant="tag" tone="inkSoft">
-        {formatDayLabel(at, useServerNow())}
-      </Text>
-      <View className="h-px flex-1 bg-line" />
-    </View>
-  );
-}
-
-function OthersEntry({ message, startsRun, endsRun, inGroup, onMore }: Props) {
+function OthersEntry({ message, startsRun, endsRun, inGroup, onMore, onOpenSender }: Props) {
   const Content = BUBBLES[message.kind];
   return (
-    <View className="flex-row gap-2">
-      {inGroup && (
-        <View className="w-10">
-          {startsRun && (
-            <Avatar name={message.senderName} url={message.senderAvatarUrl} size={40} />
-          )}
-        </View>
-      )}
-      <View className="flex-1 items-start gap-1">
-        {inGroup && startsRun && (
-          <Text variant="strip" tone="inkSoft" numberOfLines={1} className="max-w-[85%] px-1">
-            {message.senderName}
-          </Text>
-        )}
+    <>
+      {inGroup && startsRun && <SenderHeading message={message} onOpenSender={onOpenSender} />}
+      <View className={`items-start gap-1 ${inGroup ? 'ml-12' : 'ml-0'}`}>
         <View className="max-w-[85%]">
           <Content message={message} isOwn={false} onMore={onMore} />
         </View>
         {endsRun && <RunFooter message={message} />}
       </View>
-    </View>
+    </>
+  );
+}
+
+/** The avatar and name as one control. Its negative margin moves the bubble up beside the avatar. */
+function SenderHeading({ message, onOpenSender }: Pick<Props, 'message' | 'onOpenSender'>) {
+  const { senderId, senderName, senderAvatarUrl } = message;
+  return (
+    <BasePressable
+      aria-label={`About ${senderName}`}
+      disabled={!senderId}
+      onPress={() => onOpenSender(message)}
+      className="-mb-[22px] max-w-[90%] flex-row gap-3 self-start"
+    >
+      <Avatar name={senderName} url={senderAvatarUrl} size={40} />
+      <Text
+        variant="strip"
+        tone="inkSoft"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        className="mb-[26px] shrink"
+      >
+        {senderName}
+      </Text>
+    </BasePressable>
   );
 }
 

@@ -57,13 +57,18 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
       </View>
       {closest.length > 0 && <SectionTitle>Most in common with you</SectionTitle>}
       {closest.map((member) => (
-        <Introduction key={member.id} member={member} mayAsk={group.isPublic} onOpen={card.open} />
+        <Introduction
+          key={member.id}
+          member={member}
+          mayAsk={group.isPublic}
+          onOpen={() => card.openCard(group.id, member)}
+        />
       ))}
       {likeMindedCount > closest.length && toLikeMinded}
       <View className="absolute right-0.5 top-0.5">
         <IconButton icon="close" label="Dismiss welcome" tone="inkSoft" onPress={onDismiss} />
       </View>
-      <MemberCard group={group} member={card.chosen} onClose={card.close} />
+      <MemberCard {...card.cardProps} />
     </View>
   );
 }
@@ -71,20 +76,19 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
 interface IntroductionProps {
   member: RosterEntry;
   mayAsk: boolean;
-  onOpen: (userId: string) => void;
+  onOpen: () => void;
 }
 
 function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
-  const { id, displayName, avatarUrl, sharedTags } = member;
+  const { displayName, avatarUrl, sharedTags } = member;
   const step = useContactStep(member, mayAsk);
   return (
     <Row
       aria-label={spoken(displayName, sharedInWords(sharedTags))}
       leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
       title={displayName}
-
       actions={step && <Pill {...step} icon={undefined} size="row" />}
-      onPress={() => onOpen(id)}
+      onPress={onOpen}
     >
       <Text variant="tag" tone="inkBlue">
         {sharedTags.map(tagLabel).join(', ')}

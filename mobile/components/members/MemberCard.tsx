@@ -1,23 +1,54 @@
 import type { Conversation } from '@farhail/protocol';
+import { useStore } from 'zustand';
+import { useClientSession } from '../../context/clientSession';
+import { useAccount } from '../../hooks/useAccount';
+import { useConversation } from '../../hooks/useConversation';
 import { useMemberActions } from '../../hooks/useMemberActions';
-import { ROLE_LABELS, type RosterEntry } from '../../utils/roster';
+import type { MemberCardTarget, PersonSummary } from '../../hooks/useMemberCard';
+import { useRoster } from '../../hooks/useRoster';
+import { createPersonView, ROLE_LABELS } from '../../utils/roster';
 import { dotted } from '../../utils/words';
 import { PersonSheet } from '../contacts';
 
-interface Props {
-  group: Conversation;
-  member: RosterEntry | undefined;
+interface SheetState {
+  isOpen: boolean;
   onClose: () => void;
 }
 
-export function MemberCard({ group, member, onClose }: Props) {
-  const actions = useMemberActions(group, member);
-  const card = member && {
-    person: member,
-    standing: dotted(member.isMe && 'You', ROLE_LABELS[member.role], member.isBlocked && 'Blocked'),
-    sharedTags: member.sharedTags,
-    mayAsk: group.isPublic && !member.isMe && !member.isBlocked,
-    actions,
+/** The card of a current or former member of a conversation. `useMemberCard` provides its props. */
+export function MemberCard({ target, ...sheet }: SheetState & { target?: MemberCardTarget }) {
+  const conversation = useConversation(target?.conversationId);
+  if (!target || !conversation) return null;
+  return <MemberSheet conversation={conversation} summary={target.person} {...sheet} />;
+}
+
+function MemberSheet({
+  conversation,
+  summary,
+  isOpen,
+  onClose,
+}: SheetState & { conversation: Conversation; summary: PersonSummary }) {
+  const me = useAccount();
+  const { conversationStore } = useClientSession();
+  const blockedIds = useStore(conversationStore.state, (state) => state.blockedIds);
+  const { request, everyone } = useRoster(conversation.id);
+
+  const member = everyone.find(({ id }) => id === summary.id);
+  const hasLeft = request.isSuccess && !member;
+  const profile = [me, conversation.peer].find((known) => known?.id === summary.id);
+  const person =
+    member ?? createPersonView(profile ?? { ...summary, interestTags: [] }, me, blockedIds);
+  const card = {
+    person,
+    standing: dotted(
+      person.isMe && 'You',
+      member && ROLE_LABELS[member.role],
+      hasLeft && 'No longer in this group',
+      person.isBlocked && 'Blocked',
+    ),
+    sharedTags: person.sharedTags,
+    mayAsk: conversation.isPublic && !!member && !person.isMe && !person.isBlocked,
+    actions: useMemberActions(conversation, person, member?.role),
   };
-  return <PersonSheet card={card} onClose={onClose} />;
+  return <PersonSheet card={isOpen ? card : undefined} onClose={onClose} />;
 }

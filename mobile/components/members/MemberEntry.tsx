@@ -7,11 +7,11 @@ import { TagList } from '../profile';
 
 interface Props {
   member: RosterEntry;
-  onOpen: (userId: string) => void;
+  onOpen: (member: RosterEntry) => void;
 }
 
 export const MemberEntry = memo(function MemberEntry({ member, onOpen }: Props) {
-  const { id, displayName, avatarUrl, interestTags, sharedTags, isMe, isBlocked } = member;
+  const { displayName, avatarUrl, interestTags, sharedTags, isMe, isBlocked } = member;
   const role = member.role !== 'member' && ROLE_LABELS[member.role];
   const remark = dotted(isMe && 'You', isBlocked && 'Blocked');
   return (
@@ -21,7 +21,7 @@ export const MemberEntry = memo(function MemberEntry({ member, onOpen }: Props) 
       title={displayName}
       detail={remark}
       trailing={role && <Badge value={role} kind={member.role === 'owner' ? 'blue' : 'quiet'} />}
-      onPress={() => onOpen(id)}
+      onPress={() => onOpen(member)}
     >
       {!remark && <TagList tags={interestTags} shared={sharedTags} />}
     </Row>

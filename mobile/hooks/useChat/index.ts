@@ -4,6 +4,7 @@ import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { useConversation } from '../useConversation';
 import { useGoTo } from '../useGoTo';
+import { useJoinRows } from './useJoinRows';
 import { useTimeline } from './useTimeline';
 import { useWelcome } from './useWelcome';
 
@@ -12,8 +13,9 @@ export function useChat(params: StackRoutes['Chat']) {
   const { reading } = useClientSession();
   const conversation = useConversation(conversationId);
   const isMember = conversation !== undefined;
-  const timeline = useTimeline(params, isMember);
-  const welcome = useWelcome(conversation, timeline);
+  const messageTimeline = useTimeline(params, isMember);
+  const timeline = useJoinRows(conversationId, messageTimeline);
+  const welcome = useWelcome(conversation, messageTimeline);
   useFocusEffect(
     useCallback(
       () => (isMember ? reading.view(conversationId) : undefined),

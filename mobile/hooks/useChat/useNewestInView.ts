@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
-import type { TimelineRow } from '../../utils/timelineRows';
+import type { ChatRow } from '../../utils/chatRows';
 
 const NEAR_END = 120;
 
@@ -12,7 +12,7 @@ const NEAR_END = 120;
  */
 export function useNewestInView(startsScrolledBack: boolean) {
   const { outbox } = useClientSession();
-  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const list = useRef<FlashListRef<ChatRow>>(null);
   const lastOffset = useRef(0);
   const [isScrolledBack, setScrolledBack] = useState(startsScrolledBack);
   const toEnd = () => list.current?.scrollToEnd({ animated: false });

@@ -10,7 +10,7 @@ import { useConversationFact } from '../useConversation';
 // The number of messages before `atSeq` that are loaded with it.
 const CONTEXT_MESSAGE_COUNT = 20;
 
-/** Returns Chat's rows, and loads the page that has `atSeq`. */
+/** Returns Chat's message rows, and loads the page that has `atSeq`. */
 export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
   const { getTimeline, outbox, asLocalMessage } = useClientSession();
   const firstSeq = useConversationFact(conversationId, (conversation) => conversation.firstSeq);
@@ -65,4 +65,4 @@ export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMe
   };
 }
 
-export type ChatTimeline = ReturnType<typeof useTimeline>;
+export type MessageTimeline = ReturnType<typeof useTimeline>;

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { useServerNow } from '../../hooks/useServerNow';
+import { formatDayLabel } from '../../utils/time';
+import { Text } from '../base';
+
+export function DaySeparator({ timestamp }: { timestamp: string }) {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <View className="h-px flex-1 bg-line" />
+      <Text role="heading" aria-level={2} variant="tag" tone="inkSoft">
+        {formatDayLabel(timestamp, useServerNow())}
+      </Text>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}

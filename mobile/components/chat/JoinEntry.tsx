@@ -1,0 +1,66 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { View } from 'react-native';
+import type { JoinRow } from '../../utils/chatRows';
+import type { RosterEntry } from '../../utils/roster';
+import { counted, isolated, spoken } from '../../utils/words';
+import { Avatar, BasePressable, Pill, Text } from '../base';
+import { DaySeparator } from './DaySeparator';
+
+const INITIAL_JOIN_COUNT = 3;
+const JOIN_PAGE_SIZE = 25;
+
+interface Props {
+  row: JoinRow;
+  onOpenCard: (newcomer: RosterEntry) => void;
+}
+
+/** Shows the latest joins of a row, and the earlier ones on request. */
+export function JoinEntry({ row: { newcomers, joinedAt, startsDay }, onOpenCard }: Props) {
+  const [visibleCount, setVisibleCount] = useRecyclingState(INITIAL_JOIN_COUNT, [joinedAt]);
+  const hiddenCount = newcomers.length - visibleCount;
+  return (
+    <View className="px-3 pb-2.5">
+      {startsDay && <DaySeparator timestamp={joinedAt} />}
+      <View className="items-center gap-1">
+        {hiddenCount > 0 && (
+          <Pill
+            label={`${counted(hiddenCount, 'other')} joined`}
+            icon="unfold-more"
+            kind="link"
+            size="row"
+            onPress={() => setVisibleCount(visibleCount + JOIN_PAGE_SIZE)}
+          />
+        )}
+        {newcomers.slice(-visibleCount).map((newcomer) => (
+          <JoinLine key={newcomer.id} newcomer={newcomer} onPress={() => onOpenCard(newcomer)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function JoinLine({ newcomer, onPress }: { newcomer: RosterEntry; onPress: () => void }) {
+  const { displayName, avatarUrl, sharedTags } = newcomer;
+  const title = `${isolated(displayName)} joined`;
+  const interests = sharedTags.length > 0 && `You both like ${sharedTags.join(', ')}`;
+  return (
+    <BasePressable
+      aria-label={spoken(title, interests)}
+      accessibilityHint="Opens their card"
+      onPress={onPress}
+      className="max-w-full flex-row items-center gap-2 rounded-[22px] bg-tile py-1.5 pl-2 pr-4"
+    >
+      <Avatar name={displayName} url={avatarUrl} size={28} />
+      <View className="shrink">
+        <Text variant="strip" className="text-left">
+          {title}
+        </Text>
+        {interests && (
+          <Text variant="caption" tone="inkBlue" className="text-left">
+            {interests}
+          </Text>
+        )}
+      </View>
+    </BasePressable>
+  );
+}
