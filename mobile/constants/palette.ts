@@ -1,6 +1,21 @@
 /** Fills carry white in both schemes, and are too weak to be text. */
 const fills = { fillBlue: '#2563EB', fillRed: '#DC2626', fillGreen: '#15803D', white: '#FFFFFF' };
 
+/** Avatar backgrounds in both schemes. White has a contrast above 4.5 on each. */
+export const AVATAR_COLORS = [
+  '#2563EB',
+  '#B45309',
+  '#0F766E',
+  '#BE185D',
+  '#4D7C0F',
+  '#7C3AED',
+  '#C2410C',
+  '#0E7490',
+  '#A21CAF',
+  '#15803D',
+  '#475569',
+];
+
 const light = {
   ...fills,
   page: '#FFFFFF',

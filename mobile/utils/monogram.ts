@@ -4,10 +4,11 @@ const SHOWABLE = /[\p{L}\p{N}\p{So}]/u;
 // Two Arabic letters would join into a word, and two Chinese characters or emoji would not fit.
 const PAIRABLE = /^[\p{Lu}\p{Ll}\d][\u0300-\u036f]*$/u;
 
-/** The one or two characters that stand for a name on its avatar. */
+/** Returns the initials of the first and last word, since similar names usually differ at the end. */
 export function monogramOf(name: string): string {
-  const [first = '#', second = ''] = name
+  const [first = '#', ...laterInitials] = name
     .split(/\s+/)
     .flatMap((word) => [...splitGraphemes(word)].find((letter) => SHOWABLE.test(letter)) ?? []);
-  return (PAIRABLE.test(first) && PAIRABLE.test(second) ? first + second : first).toUpperCase();
+  const last = laterInitials.at(-1) ?? '';
+  return (PAIRABLE.test(first) && PAIRABLE.test(last) ? first + last : first).toUpperCase();
 }

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
+import { getAvatarColor } from '../../utils/avatarColor';
 import { monogramOf } from '../../utils/monogram';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
@@ -11,10 +12,12 @@ interface Props {
   /** A link from the server, or a local file. */
   url?: string | null;
   size?: number;
+  /** A group is a rounded square, and a person is a circle. */
+  isGroup?: boolean;
 }
 
-/** The initials show while the photo loads and if it fails, but never through a see-through one. */
-export function Avatar({ name, url, size = 48 }: Props) {
+/** The initials show while the photo loads and if it fails, but never behind a transparent one. */
+export function Avatar({ name, url, size = 48, isGroup }: Props) {
   const { api } = useClientSession();
   // A link's signature changes each time it is issued, and the picture does not.
   const cacheKey = url?.split('?')[0];
@@ -23,8 +26,13 @@ export function Avatar({ name, url, size = 48 }: Props) {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden rounded-full ${hasPhoto ? 'bg-white' : 'bg-fillBlue'}`}
-      style={{ width: size, height: size }}
+      className="items-center justify-center overflow-hidden"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * (isGroup ? 0.28 : 0.5),
+        backgroundColor: hasPhoto ? 'white' : getAvatarColor(name),
+      }}
     >
       <Text
         allowFontScaling={false}
@@ -47,7 +55,7 @@ export function Avatar({ name, url, size = 48 }: Props) {
   );
 }
 
-/** Takes an avatar's place in a row that is about a thing and not a person. */
+/** Replaces the avatar in a row that represents an action or a setting. */
 export function IconDisc({
   icon,
   tone = 'inkBlue',

@@ -50,6 +50,7 @@ export function Row({
           variant="rowTitle"
           tone={danger ? 'inkRed' : 'ink'}
           numberOfLines={leading ? 1 : 2}
+          ellipsizeMode={leading ? 'middle' : 'tail'}
           className="text-left"
         >
           {title}

@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, memo, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -26,7 +30,12 @@ export interface SheetProps {
   ignoresOutsideTap?: boolean;
   /** Runs from edge to edge, as rows need, and scrolls when it is taller than the screen. */
   children: ReactNode;
+  /** Stays visible below `children` while they scroll. */
+  footer?: ReactNode;
 }
+
+// `footerComponent` takes no props of ours, and remounts if its identity changes.
+const FooterContext = createContext<ReactNode>(null);
 
 export function Sheet(props: SheetProps) {
   const { open, title } = props;
@@ -56,6 +65,7 @@ function SlidingSheet({
   untitled,
   ignoresOutsideTap,
   children,
+  footer,
 }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -71,6 +81,13 @@ function SlidingSheet({
     return () => closing?.expand();
   }, [open]);
 
+  const bottomPadding = { paddingBottom: insets.bottom + 16 };
+  const footerContent = (
+    <View pointerEvents={open ? 'auto' : 'none'} className="bg-panel pt-3" style={bottomPadding}>
+      <FrozenWhileClosing isClosing={!open}>{footer}</FrozenWhileClosing>
+    </View>
+  );
+
   return (
     <Overlay label={title} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
@@ -78,43 +95,53 @@ function SlidingSheet({
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View pointerEvents="box-none" className="flex-1">
-          <BottomSheet
-            ref={sheet}
-            enablePanDownToClose
-            animatedIndex={index}
-            animationConfigs={SLIDE_ANIMATION}
-            topInset={insets.top + TOP_MARGIN}
-            onClose={open ? onClose : undefined}
-            onChange={(at) => open && at === 0 && onOpened?.()}
-            handleComponent={Handle}
-            backgroundComponent={null}
-            style={[styles.sheet, { backgroundColor: palette.panel }]}
-            // By default the sheet is one element, which hides its content from screen readers.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                pointerEvents={open ? 'auto' : 'none'}
-                style={{ paddingBottom: insets.bottom + 16 }}
+          <FooterContext value={footerContent}>
+            <BottomSheet
+              ref={sheet}
+              enablePanDownToClose
+              animatedIndex={index}
+              animationConfigs={SLIDE_ANIMATION}
+              topInset={insets.top + TOP_MARGIN}
+              onClose={open ? onClose : undefined}
+              onChange={(at) => open && at === 0 && onOpened?.()}
+              handleComponent={Handle}
+              footerComponent={footer ? Footer : undefined}
+              backgroundComponent={null}
+              style={[styles.sheet, { backgroundColor: palette.panel }]}
+              // By default the sheet is one element, which hides its content from screen readers.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                enableFooterMarginAdjustment={!!footer}
               >
-                <FrozenWhileClosing isClosing={!open}>
-                  {!untitled && (
-                    <Text role="heading" variant="title" className="px-4 pb-3 text-center">
-                      {title}
-                    </Text>
-                  )}
-                  {children}
-                </FrozenWhileClosing>
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+                <View
+                  pointerEvents={open ? 'auto' : 'none'}
+                  style={footer ? undefined : bottomPadding}
+                >
+                  <FrozenWhileClosing isClosing={!open}>
+                    {!untitled && (
+                      <Text role="heading" variant="title" className="px-4 pb-3 text-center">
+                        {title}
+                      </Text>
+                    )}
+                    {children}
+                  </FrozenWhileClosing>
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext>
         </View>
       </KeyboardAvoidingView>
       {open && <ToastHost />}
     </Overlay>
   );
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 function Handle() {

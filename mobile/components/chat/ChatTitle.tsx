@@ -13,7 +13,14 @@ export function ChatTitle({ conversation }: { conversation: Conversation }) {
   const isGroup = conversation.type === 'group';
   const lines = (
     <>
-      <Text role="heading" variant="title" tight numberOfLines={1} className="text-left">
+      <Text
+        role="heading"
+        variant="title"
+        tight
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        className="text-left"
+      >
         {title}
       </Text>
       <View className="flex-row items-center">

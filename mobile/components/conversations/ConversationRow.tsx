@@ -8,7 +8,8 @@ import { useSpeakers } from '../../hooks/useSpeakers';
 import { conversationLabel, latestIn, type Summary } from '../../utils/conversationWords';
 import { formatTimeOrDay } from '../../utils/time';
 import { spoken } from '../../utils/words';
-import { Avatar, Icon, Text, BasePressable, type Tone } from '../base';
+import { Icon, Text, BasePressable, type Tone } from '../base';
+import { ConversationAvatar } from './ConversationAvatar';
 import { MuteButton } from './MuteButton';
 import { UnreadBadge } from './UnreadBadge';
 
@@ -43,10 +44,16 @@ export const ConversationRow = memo(function ConversationRow({ conversation, now
         onPress={() => onOpen(conversation.id)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-1"
       >
-        <Avatar name={title} url={conversation.peer?.avatarUrl} />
+        <ConversationAvatar conversation={conversation} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="rowTitle" numberOfLines={titleLines} className="flex-1 text-left">
+            <Text
+              variant="rowTitle"
+              numberOfLines={titleLines}
+              // Android supports `middle` only on a single line.
+              ellipsizeMode={titleLines === 1 ? 'middle' : 'tail'}
+              className="flex-1 text-left"
+            >
               {title}
             </Text>
             <Text variant="caption" tone="inkSoft" tight>

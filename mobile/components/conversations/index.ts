@@ -1,4 +1,5 @@
 export { Byline } from './Byline';
+export { ConversationAvatar } from './ConversationAvatar';
 export { ConversationRow } from './ConversationRow';
 export { MuteButton } from './MuteButton';
 export { NewMenu } from './NewMenu';

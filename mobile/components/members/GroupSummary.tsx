@@ -25,6 +25,7 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
   return (
     <View className="pt-4">
       <Portrait
+        isGroup
         name={getConversationTitle(group)}
         byline={group.isPublic ? 'Public group' : 'Private group'}
         description={group.description}

@@ -6,6 +6,7 @@ import { TagList } from './TagList';
 interface Props {
   name: string;
   avatarUrl?: string | null;
+  isGroup?: boolean;
   byline: string;
   description?: string | null;
   tags: InterestTag[];
@@ -13,11 +14,11 @@ interface Props {
 }
 
 /** The head of a person's or a group's card. */
-export function Portrait({ name, avatarUrl, byline, description, tags, shared }: Props) {
+export function Portrait({ name, avatarUrl, isGroup, byline, description, tags, shared }: Props) {
   return (
     <View className="gap-3 px-6">
       <View className="items-center">
-        <Avatar name={name} url={avatarUrl} size={56} />
+        <Avatar name={name} url={avatarUrl} isGroup={isGroup} size={56} />
       </View>
       <View className="gap-0.5">
         <Text role="heading" variant="title" className="text-center">

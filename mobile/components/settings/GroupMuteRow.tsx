@@ -13,7 +13,7 @@ export const GroupMuteRow = memo(function GroupMuteRow({ group }: { group: Conve
       // A recycled row must not carry another group's switch position.
       key={group.id}
       aria-label={`Mute ${title}`}
-      leading={<Avatar name={title} size={40} />}
+      leading={<Avatar isGroup name={title} size={40} />}
       title={title}
       detail={conversationByline(group)}
       value={group.muted}
