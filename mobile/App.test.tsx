@@ -40,15 +40,15 @@ test('the haptic and "Release to send" wait until a slow microphone is capturing
   await finger.down();
   await advanceTime(600);
   expect(ana.haptics).toEqual([]);
-  expect(screen.queryByText('Release to send')).toBeNull();
+  expect(screen.queryByText(/^Release to send/)).toBeNull();
 
   await advanceTime(200);
   expect(ana.haptics).toEqual(['recordingStarted']);
-  expect(screen.getByText('Release to send')).toBeOnTheScreen();
+  expect(screen.getByText('Release to send to North')).toBeOnTheScreen();
   await advanceTime(1000);
   await finger.up();
   await advanceTime(500);
-  expect(screen.getByText('Sent')).toBeOnTheScreen();
+  expect(screen.getByText('Sent to North')).toBeOnTheScreen();
 });
 
 test('the press that asks for the microphone sends nothing, and says to hold again', async () => {
@@ -79,7 +79,7 @@ test('a finger that drifts 60 past the edge still sends, and one that lifts on C
   const { server, north, advanceTime } = await openApp();
   for (const [y, words] of [
     [-108, 'Nothing will be sent'],
-    [-60, 'Release to send'],
+    [-60, 'Release to send to North'],
   ]) {
     await finger.down();
     await advanceTime(1000);
@@ -105,8 +105,8 @@ test('a screen reader starts and sends with one activation each, and says nothin
   const say = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   const activate = () =>
     Platform.OS === 'ios'
-      ? fireEventAsync(button('Hold to talk'), 'accessibilityTap')
-      : fireEventAsync(button('Hold to talk'), 'accessibilityAction', {
+      ? fireEventAsync(button(/^Hold to talk/), 'accessibilityTap')
+      : fireEventAsync(button(/^Hold to talk/), 'accessibilityAction', {
           nativeEvent: { actionName: 'activate' },
         });
 
@@ -136,7 +136,7 @@ test('when the active conversation is gone, Talk asks for a choice and picks non
   const { server, north, ana, advanceTime } = await openApp();
   server.expel(north, ana.id);
   await advanceTime();
-  expect(screen.queryByRole('button', { name: 'Hold to talk' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Hold to talk/ })).toBeNull();
 
   await tap('Choose a conversation');
   await tap('South');

@@ -17,7 +17,7 @@ textarea[aria-label='Message'] {
 }
 
 /* Without a layer of its own, Chromium paints the button's bounding box into the rings. */
-[aria-label='Hold to talk'] {
+[aria-label^='Hold to talk'] {
   will-change: transform;
 }
 

@@ -13,17 +13,18 @@ export interface Headline {
 
 /** What Talk's banner says and offers. An action that does not apply just now is undefined. */
 export function useBanner(activeId: string | undefined) {
-  const { playback, settings, memberships, scheduler } = useClientSession();
+  const { playback, settings, memberships, scheduler, replyTarget } = useClientSession();
   const state = useStore(playback.state);
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
   const clip = currentClip(state);
   const isPaused = state.isReplay ? state.isReplayPaused : state.paused;
-  // Clips are short, so Reply outlasts the one it answers.
   const latest = clip ?? state.last;
   const source = useConversationTitle(latest?.conversationId);
+  const replyId = useStore(replyTarget, ({ conversationId }) => conversationId);
+  const replyTitle = useConversationTitle(replyId);
 
-  function headline(): Headline {
+  function getHeadline(): Headline {
     if (clip) {
       const heading = clipHeading(clip, source, scheduler.serverNow(), state.phase);
       if (isPaused) return { icon: 'pause-circle', ...heading };
@@ -50,14 +51,14 @@ export function useBanner(activeId: string | undefined) {
 
   return {
     clip,
-    headline: headline(),
+    headline: getHeadline(),
     isPaused,
     togglePause: isPaused ? playback.resume : playback.pause,
     skip: state.clip ? playback.skip : undefined,
     replayLast: state.last ? playback.replayLast : undefined,
     reply:
-      latest && source && latest.conversationId !== activeId
-        ? () => settings.selectConversation(latest.conversationId)
+      replyId && replyTitle && replyId !== activeId
+        ? { title: replyTitle, onPress: () => settings.selectConversation(replyId) }
         : undefined,
     unmute:
       activeId && isMuted && !clip && !state.paused

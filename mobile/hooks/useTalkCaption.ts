@@ -4,60 +4,99 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { IconName, Tone } from '../components/base';
 import { useClientSession } from '../context/clientSession';
+import { isolated } from '../utils/words';
+import { useConversationTitle } from './useConversation';
 import { useHold, useOnCancel } from './useHold';
 import { useOffline } from './useOffline';
+
+type TalkPhase = 'idle' | 'opening' | 'recording' | 'cancelling' | 'closing' | 'sending' | 'sent';
 
 interface Caption {
   text: string;
   tone: Tone;
   icon?: IconName;
+  /** Whether the destination's title follows `text`. */
+  hasDestination?: boolean;
 }
 
-const CAPTIONS = {
-  idle: { text: 'Hold to talk', tone: 'ink' },
+interface TalkStatus {
+  phase: TalkPhase;
+  conversationId: string;
+}
+
+const CAPTIONS: Record<TalkPhase, Caption> = {
+  idle: { text: 'Hold to talk to', tone: 'ink', hasDestination: true },
   opening: { text: 'Wait for the buzz', tone: 'inkSoft' },
-  recording: { text: 'Release to send', tone: 'inkRed' },
+  recording: { text: 'Release to send to', tone: 'inkRed', hasDestination: true },
   cancelling: { text: 'Nothing will be sent', tone: 'inkSoft' },
   // Whether there is a clip to send is known only once the microphone has closed.
   closing: { text: '', tone: 'ink' },
-  sending: { text: 'Sending', tone: 'inkSoft', icon: 'schedule' },
-  sent: { text: 'Sent', tone: 'inkGreen', icon: 'check' },
-} satisfies Record<string, Caption>;
+  sending: { text: 'Sending to', tone: 'inkSoft', icon: 'schedule', hasDestination: true },
+  sent: { text: 'Sent to', tone: 'inkGreen', icon: 'check', hasDestination: true },
+};
 
-const SHOWN_FOR_MS = { closing: 3 * POST_ROLL_MS, sent: 2 * SECOND };
+const DURATIONS_MS = { closing: 3 * POST_ROLL_MS, sent: 2 * SECOND };
 
-function usePassingMoment() {
+function useTransientStatus(): TalkStatus | null {
   const { pushToTalk, sessionEvents, scheduler } = useClientSession();
-  const [moment, setMoment] = useState<keyof typeof SHOWN_FOR_MS | null>(null);
+  const [status, setStatus] = useState<TalkStatus | null>(null);
 
   useEffect(() => {
-    const end = scheduler.createTimer(() => setMoment(null));
-    const begin = (next: keyof typeof SHOWN_FOR_MS) => {
-      setMoment(next);
-      end.set(SHOWN_FOR_MS[next]);
+    const resetTimer = scheduler.createTimer(() => setStatus(null));
+    const showStatus = (phase: keyof typeof DURATIONS_MS, conversationId: string) => {
+      setStatus({ phase, conversationId });
+      resetTimer.set(DURATIONS_MS[phase]);
     };
-    const undo = [
-      pushToTalk.state.subscribe(({ phase }) => phase === 'idle' && begin('closing')),
-      sessionEvents.on('sent', ({ kind }) => kind === 'voice' && begin('sent')),
-      end.clear,
+    const disposers = [
+      pushToTalk.state.subscribe((current, previous) => {
+        if (current.phase === 'idle' && previous.phase !== 'idle')
+          showStatus('closing', previous.conversationId);
+      }),
+      sessionEvents.on('sent', ({ kind, conversationId }) => {
+        if (kind === 'voice') showStatus('sent', conversationId);
+      }),
+      resetTimer.clear,
     ];
-    return () => undo.forEach((cancel) => cancel());
+    return () => disposers.forEach((dispose) => dispose());
   }, [pushToTalk, sessionEvents, scheduler]);
 
-  return moment;
+  return status;
 }
 
-/** The words under the talk button, from the press until the server has the clip. */
-export function useTalkCaption(): Caption {
+/** After a release, the result names the clip's conversation, which may not be `conversationId`. */
+function useTalkStatus(conversationId: string): TalkStatus {
   const { outbox } = useClientSession();
-  const { phase } = useHold();
+  const hold = useHold();
   const isOnCancel = useOnCancel();
-  const moment = usePassingMoment();
+  const transientStatus = useTransientStatus();
   const isOffline = useOffline();
-  const hasClipUnderway = useStore(outbox.state, ({ items }) =>
-    items.some(({ content, failure }) => content.kind === 'voice' && !failure),
+  const pendingClip = useStore(outbox.state, ({ items }) =>
+    items.findLast(({ content, failure }) => content.kind === 'voice' && !failure),
   );
-  if (phase === 'recording' && isOnCancel) return CAPTIONS.cancelling;
-  if (phase !== 'idle') return CAPTIONS[phase];
-  return CAPTIONS[hasClipUnderway && !isOffline ? 'sending' : (moment ?? 'idle')];
+  if (hold.phase === 'recording' && isOnCancel) return { phase: 'cancelling', conversationId };
+  if (hold.phase !== 'idle') return hold;
+  if (pendingClip && !isOffline)
+    return { phase: 'sending', conversationId: pendingClip.conversationId };
+  return transientStatus ?? { phase: 'idle', conversationId };
 }
+
+/** Returns the line under the talk button, such as "Sent to Fleet North". */
+export function useTalkCaption(conversationId: string): Caption {
+  const status = useTalkStatus(conversationId);
+  const title = useConversationTitle(status.conversationId) ?? '';
+  const caption = CAPTIONS[status.phase];
+  return caption.hasDestination
+    ? { ...caption, text: `${caption.text} ${isolated(title)}` }
+    : caption;
+}
+
+/** Returns the line above the title of `conversationId` on the driving button. */
+export function useDrivingCaption(conversationId: string): Caption {
+  const status = useTalkStatus(conversationId);
+  const isShown = status.conversationId === conversationId && status.phase !== 'closing';
+  return CAPTIONS[isShown ? status.phase : 'idle'];
+}
+
+/** Constant during a hold, since a screen reader would speak a new label into the clip. */
+export const useTalkButtonLabel = (conversationId: string): string =>
+  `${CAPTIONS.idle.text} ${useConversationTitle(conversationId) ?? ''}`;

@@ -6,26 +6,48 @@ import { SharingLine } from '../components/map';
 import {
   Alerts,
   Channel,
+  DrivingView,
   Switcher,
   SwitcherTitle,
   TalkActions,
   TalkSkeleton,
 } from '../components/talk';
+import { useKeepScreenAwake } from '../hooks/useKeepScreenAwake';
 import { useTalk } from '../hooks/useTalk';
 
 export function TalkScreen() {
-  const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } =
-    useTalk();
+  const talk = useTalk();
+  const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } = talk;
+  const { isDriving, startDriving, stopDriving } = talk;
+  useKeepScreenAwake(isDriving);
   const isOverForm = useRoute().name === 'TalkOverForm';
   return (
     <Screen
       back={isOverForm}
       title="Talk"
       heading={conversation && <SwitcherTitle conversation={conversation} onPress={openSwitcher} />}
-      actions={conversation && !isOverForm && <TalkActions conversation={conversation} />}
+      actions={
+        isDriving ? (
+          <Pill
+            label="Exit"
+            aria-label="Exit driving mode"
+            icon="directions-car"
+            kind="second"
+            size="row"
+            className="mx-2"
+            onPress={stopDriving}
+          />
+        ) : (
+          conversation && !isOverForm && <TalkActions conversation={conversation} />
+        )
+      }
     >
       <SharingLine />
-      {conversation ? <Channel conversation={conversation} fit={fit} /> : <Alerts />}
+      {conversation && isDriving && <DrivingView conversation={conversation} />}
+      {conversation && !isDriving && (
+        <Channel conversation={conversation} fit={fit} onStartDriving={startDriving} />
+      )}
+      {!conversation && <Alerts />}
       {!hasAny && <NoConversations skeleton={<TalkSkeleton fit={fit} />} />}
       {hasAny && !conversation && (
         <>

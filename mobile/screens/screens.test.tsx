@@ -60,7 +60,7 @@ test('every screen mounts with its content', async () => {
   say(north, 'hello');
   server.to(ana.id)('conversation', { ...server.viewOf(north, ana.id), role: 'owner' });
   await settle();
-  await visit(null, 'Hold to talk');
+  await visit(null, 'Hold to talk to North');
   await peek('Open map', 'Nobody is sharing');
   await visit('Open chat', 'Today');
   await tap('Save clip');
@@ -80,7 +80,7 @@ test('every screen mounts with its content', async () => {
   const answeredCall = { id: 'call', conversationId: north, caller: { id: cy }, state: 'answered' };
   ana.session.api.replyToCall = async () => answeredCall;
   await act(() => ana.session.calls.answer(answeredCall));
-  await peek(null, 'Hold to talk');
+  await peek(null, /^Hold to talk/);
   await tap('Back');
   await peek('Saved voices', 'Cy');
   await peek(/Choose groups/, 'Depot');
@@ -101,7 +101,7 @@ test('a screen that fails to draw offers a way back to Talk', async () => {
   ana.session.getTimeline = () => null;
   await tap('Open chat');
   await tap('Back to Farhail');
-  expect(button('Hold to talk')).toBeOnTheScreen();
+  expect(button(/^Hold to talk/)).toBeOnTheScreen();
   log.mockRestore();
 });
 

@@ -14,7 +14,7 @@ test('answering from a changed form opens Talk, and Back returns to the typed te
 
   await ann.api.ring(conversationId);
   await button('Answer').click();
-  await expect(button('Hold to talk')).toBeVisible();
+  await expect(button(/^Hold to talk/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button('Back').click();

@@ -88,7 +88,7 @@ test('Reply sends the next clip to the group that was just heard', async ({
 
   await cys.talk(600, 500);
   await cys.hears(await sendTone(ann, shared, 700));
-  await cys.button('Reply').click();
+  await cys.button('Reply to Shared').click();
   await anns.hears(await cys.talk());
 });
 

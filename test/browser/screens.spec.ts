@@ -89,6 +89,8 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await sendTone(bo, group, 700, 40_000);
   await sendTone(bo, group, 900, 3000);
   await inspect(page.getByRole('region', { name: 'Now playing' }));
+  await visit('Driving mode', button('Exit driving mode'));
+  await tap('Exit driving mode');
   await tap('Pause');
   await sheet(/^\d waiting/);
   await sheet(/Switch conversation/);
@@ -135,7 +137,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await inspect(button('Saved voices'));
   await visit(/^Edit profile/, button('Save'));
   await cy.api.ring(directId);
-  await peek('Answer', button('Hold to talk'));
+  await peek('Answer', button(/^Hold to talk/));
   await tap('Back');
   await peek('Saved voices', button(/^Play clip/));
   await peek(/^Choose groups/, page.getByRole('switch', { name: 'Mute Depot' }));

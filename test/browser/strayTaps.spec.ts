@@ -188,7 +188,7 @@ test.describe('in Chat', () => {
 
     const secondTarget = await tapTwice(phone.button('Send'));
 
-    expect(secondTarget).not.toBe('Hold to talk');
+    expect(secondTarget).not.toBe('Hold to talk to Fleet North');
     await waitUntilTappable(phone.talkButton);
   });
 });

@@ -253,6 +253,6 @@ if (isIos) {
     os.dismissesPrompts = false;
     await tap('Open settings');
     expect(system.openSettings).not.toHaveBeenCalled();
-    expect(button('Hold to talk')).toBeEnabled();
+    expect(button(/^Hold to talk/)).toBeEnabled();
   });
 }

@@ -18,7 +18,7 @@ export interface DrivingModeDependencies extends CuePlayerDependencies {
   queue: Queue;
 }
 
-/** Says each queued clip's conversation and age, and moves the talk button to that conversation. */
+/** Says each unheard clip's conversation and age, and moves the talk button to that conversation. */
 export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlayer: CuePlayer) {
   const { device, scheduler, settings, playback, queue, conversationStore } = dependencies;
   const retargetTimer = scheduler.createTimer(() => retargetButton(playback.state.getState().clip));
@@ -72,14 +72,16 @@ export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlay
 
   /** A press stops the clip, which clears the timer, so the button never moves during a hold. */
   function handlePlaybackChange(current: PlaybackState, previous: PlaybackState) {
-    const isSameItem =
-      current.clip?.id === previous.clip?.id && current.isReplay === previous.isReplay;
-    if (isSameItem && current.phase === previous.phase) return;
+    if (current.clip?.id === previous.clip?.id && current.phase === previous.phase) return;
     cuePlayer.cancelCue(INTRO_CUE_KEY);
     retargetTimer.clear();
-    if (current.phase === 'playing' && !current.isReplay) retargetTimer.set(RETARGET_DELAY_MS);
+    if (current.phase === 'playing' && current.isFirstListen) retargetTimer.set(RETARGET_DELAY_MS);
     // A clip that is shorter than the delay moves the button when it ends.
-    if (previous.clip && !previous.isReplay && !isUnheard(queue.state.getState(), previous.clip))
+    if (
+      previous.clip &&
+      previous.isFirstListen &&
+      !isUnheard(queue.state.getState(), previous.clip)
+    )
       retargetButton(previous.clip);
   }
 

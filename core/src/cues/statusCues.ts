@@ -35,7 +35,7 @@ export function watchQueueEnd({ playback }: StatusCueDependencies, cuePlayer: Cu
   const isQueueEmpty = () => playback.state.getState().clip === null;
   playback.state.subscribe(({ last }, previous) => {
     // A clip that a mute or a block removed does not become `last`.
-    const hasClipEnded = previous.clip && !previous.isReplay && previous.clip.id === last?.id;
+    const hasClipEnded = previous.clip && previous.isFirstListen && previous.clip.id === last?.id;
     if (hasClipEnded && isQueueEmpty())
       cuePlayer.enqueueCue({ key: 'queue', tone: 'queueEnded', isRelevant: isQueueEmpty });
   });

@@ -29,7 +29,7 @@ const BYPASS_TIMEOUT_MS = MINUTE;
 /** `reserved`: a clip is about to start. `busy`: a clip, a video or a recording has the audio. */
 export type SpeakerStatus = 'free' | 'reserved' | 'busy';
 
-/** Runs when a queued clip has loaded. The clip starts when the handler calls `startPlayer`. */
+/** Runs when an unheard clip has loaded. The clip starts when the handler calls `startPlayer`. */
 type IntroHandler = (clip: LocalMessage, startPlayer: () => void) => void;
 
 export type Playback = ReturnType<typeof createPlayback>;
@@ -106,6 +106,7 @@ export function createPlayback(dependencies: Dependencies) {
       ...previousState,
       clip: currentItem?.clip ?? null,
       isReplay: !!replay,
+      isFirstListen: replay?.isFirstListen ?? true,
       isReplayPaused: !!replay?.pause,
       phase: active?.phase ?? ('idle' as const),
     };
@@ -124,7 +125,7 @@ export function createPlayback(dependencies: Dependencies) {
       onLoad(startPlayer) {
         if (active) active.phase = 'loading';
         publishState();
-        if (introHandler && item === queueItem) introHandler(clip, startPlayer);
+        if (introHandler && state.getState().isFirstListen) introHandler(clip, startPlayer);
         else startPlayer();
       },
       onProgress(positionMs) {

@@ -6,6 +6,8 @@ export interface PlaybackState {
   clip: LocalMessage | null;
   /** Whether the user started `clip`, as opposed to the queue. */
   isReplay: boolean;
+  /** False for a replay of a clip that has already played. */
+  isFirstListen: boolean;
   /** `idle` while there is no clip, or a pause or a lock keeps it from playing. */
   phase: ClipPlaybackPhase | 'idle';
   /** Whether the user paused the queue. A replay that starts afterwards plays. Not persisted. */
@@ -18,6 +20,7 @@ export interface PlaybackState {
 export const INITIAL_PLAYBACK_STATE: PlaybackState = {
   clip: null,
   isReplay: false,
+  isFirstListen: true,
   phase: 'idle',
   paused: false,
   isReplayPaused: false,

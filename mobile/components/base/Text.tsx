@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANTS = {
+  display: 'font-bold text-[34px] leading-[40px]',
   lead: 'font-bold text-[24px] leading-[32px]',
   header: 'font-bold text-[20px] leading-[26px]',
   title: 'font-bold text-[18px] leading-[24px]',

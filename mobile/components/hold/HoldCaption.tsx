@@ -1,14 +1,19 @@
-import { READ_ONLY_REASON } from '@farhail/protocol';
+import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useMicrophoneDenied } from '../../hooks/useHold';
 import { useTalkCaption } from '../../hooks/useTalkCaption';
 import { Icon, Text } from '../base';
 import { MicrophoneDenied } from './MicrophoneDenied';
 
+interface Props {
+  conversation: Conversation;
+  narrow?: boolean;
+}
+
 /** What the talk button is doing, or why it is off. */
-export function HoldCaption({ canSend, narrow }: { canSend: boolean; narrow?: boolean }) {
+export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
   const isDenied = useMicrophoneDenied();
-  const { text, tone, icon } = useTalkCaption();
+  const { text, tone, icon } = useTalkCaption(id);
   if (!canSend) {
     return (
       <Text variant="second" tone="inkSoft" tight className="px-4 text-center">
@@ -20,7 +25,13 @@ export function HoldCaption({ canSend, narrow }: { canSend: boolean; narrow?: bo
   return (
     <View className="flex-row items-center gap-1.5">
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="rowTitle" tone={tone} tight className="shrink">
+      <Text
+        variant="rowTitle"
+        tone={tone}
+        tight
+        numberOfLines={narrow ? 2 : 1}
+        className={`shrink ${narrow ? 'text-right' : ''}`}
+      >
         {text}
       </Text>
     </View>

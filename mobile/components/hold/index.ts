@@ -1,3 +1,4 @@
+export { DrivingButton } from './DrivingButton';
 export { HoldButton } from './HoldButton';
 export { HoldCaption } from './HoldCaption';
 export { LevelPill } from './LevelPill';

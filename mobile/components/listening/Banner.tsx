@@ -39,15 +39,15 @@ export function Banner({ activeId }: { activeId?: string }) {
       <View className="h-6 justify-center px-3">
         {clip ? <Progress clip={clip} /> : <View className="h-px bg-line" />}
       </View>
-      <View className="flex-row px-1 pb-1.5">
-        <Control icon="replay" label="Replay last" onPress={replayLast} />
+      <View className="flex-row pb-1.5 pl-1 pr-1.5">
+        <Control icon="replay" label="Replay last" isWide onPress={replayLast} />
         <Control
           icon={isPaused ? 'play-arrow' : 'pause'}
           label={isPaused ? 'Resume' : 'Pause'}
           onPress={togglePause}
         />
         <Control icon="skip-next" label="Skip" onPress={skip} />
-        <Control icon="reply" label="Reply" onPress={reply} />
+        <ReplyButton {...reply} />
       </View>
     </View>
   );
@@ -120,13 +120,40 @@ function Progress({ clip }: { clip: LocalMessage }) {
   );
 }
 
+/** Disabled without props. */
+function ReplyButton({ title, onPress }: { title?: string; onPress?: () => void }) {
+  const tone = title ? 'inkBlue' : 'inkSoft';
+  return (
+    <BasePressable
+      aria-label={title ? `Reply to ${title}` : 'Reply'}
+      disabled={!title}
+      onPress={onPress}
+      className={`min-h-14 w-[38%] items-center justify-center rounded-[14px] border px-2 ${title ? 'border-mineEdge bg-page' : 'border-line opacity-50'}`}
+    >
+      <View className="flex-row items-center gap-1">
+        <Icon name="reply" tone={tone} />
+        <Text variant="rowTitle" tone={tone} tight>
+          Reply
+        </Text>
+      </View>
+      {title !== undefined && (
+        <Text variant="tag" tone="inkSoft" tight numberOfLines={1} className="max-w-full">
+          {title}
+        </Text>
+      )}
+    </BasePressable>
+  );
+}
+
 function Control({
   icon,
   label,
+  isWide,
   onPress,
 }: {
   icon: IconName;
   label: string;
+  isWide?: boolean;
   onPress?: () => void;
 }) {
   const tone = onPress ? 'inkBlue' : 'inkSoft';
@@ -134,7 +161,7 @@ function Control({
     <BasePressable
       disabled={!onPress}
       onPress={() => onPress?.()}
-      className={`flex-1 items-center justify-center rounded-2xl ${onPress ? '' : 'opacity-50'}`}
+      className={`${isWide ? 'flex-[1.6]' : 'flex-[1.1]'} items-center justify-center rounded-2xl ${onPress ? '' : 'opacity-50'}`}
     >
       <Icon name={icon} tone={tone} />
       <Text variant="tag" tone={tone} tight numberOfLines={1} adjustsFontSizeToFit>

@@ -1,15 +1,14 @@
 import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
-import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useClientSession } from '../../context/clientSession';
 import { useSpeakers } from '../../hooks/useSpeakers';
+import { useSwitcherList } from '../../hooks/useSwitcherList';
 import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { conversationByline, conversationLabel } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
-import { Avatar, Badge, DropDown, Icon, Row, Text, BasePressable } from '../base';
+import { Avatar, Badge, DropDown, Icon, Row, SearchField, Text, BasePressable } from '../base';
 import { Byline, UnreadBadge } from '../conversations';
+import { NoMatch } from '../lists';
 
 const LABEL = 'Switch conversation';
 
@@ -62,14 +61,25 @@ export function Switcher({
 }
 
 function Choices(props: Props) {
-  const { conversations } = useStore(useClientSession().conversationStore.state);
-  // A new message must not move a row from under the finger.
-  const [order] = useState(() => conversations.map(({ id }) => id));
+  const { conversations, isSearchable, query, setQuery } = useSwitcherList();
   return (
-    <FlatList
-      data={[...conversations].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id))}
-      renderItem={({ item }) => <Choice conversation={item} {...props} />}
-    />
+    <>
+      {isSearchable && (
+        <SearchField
+          label="Search conversations"
+          value={query}
+          onChangeText={setQuery}
+          className="m-3 mb-1"
+        />
+      )}
+      <FlatList
+        data={conversations}
+        renderItem={({ item }) => <Choice conversation={item} {...props} />}
+        ListEmptyComponent={<NoMatch what="conversation" />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
   );
 }
 

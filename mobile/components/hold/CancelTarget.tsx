@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useOnCancel } from '../../hooks/useHold';
+import { Icon, Text } from '../base';
+
+// Far enough that a drifting thumb does not get there.
+export const CANCEL = { gap: 84, width: 204, height: 48 };
+// The zone starts just below the target and has no other edge, so a slide that overshoots cancels.
+export const CANCEL_ZONE_Y = -CANCEL.gap + 12;
+
+/** Floats above its parent. Without `left`, the parent's alignment places it. */
+export function CancelTarget({ left }: { left?: number }) {
+  const { gap, width, height } = CANCEL;
+  const isOnCancel = useOnCancel();
+  const tone = isOnCancel ? 'page' : 'ink';
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute rounded-full bg-page shadow-md"
+      style={{ left, top: -gap - height, width, height }}
+    >
+      <View
+        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-line px-3 ${isOnCancel ? 'bg-ink' : 'bg-quiet'}`}
+      >
+        <Icon name={isOnCancel ? 'delete' : 'close'} size={20} tone={tone} />
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          tight
+          className="shrink"
+        >
+          {isOnCancel ? 'Release to cancel' : 'Slide here to cancel'}
+        </Text>
+      </View>
+    </View>
+  );
+}
