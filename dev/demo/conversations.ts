@@ -7,6 +7,8 @@ export type DemoLine = [speaker: DemoLogin, said: string | { clip: keyof typeof 
 export interface DemoGroup {
   name: string;
   description: string;
+  language?: string;
+  area?: string;
   tags: InterestTag[];
   members: [owner: DemoLogin, ...others: DemoLogin[]];
   lines: DemoLine[];
@@ -25,8 +27,28 @@ export const ECHO_GROUP: DemoGroup = {
 export const DEMO_GROUPS: DemoGroup[] = [
   ECHO_GROUP,
   {
+    name: 'Wanderfreunde Köln',
+    description: 'Jeden Samstag in die Eifel, mit Kamera und Hund.',
+    language: 'de',
+    area: 'Köln',
+    tags: ['walking', 'photography', 'pets'],
+    members: ['ingrid', 'piotr'],
+    lines: [['ingrid', 'Treffpunkt ist um neun am Hauptbahnhof.']],
+  },
+  {
+    name: 'Books & Bakes',
+    description: 'One novel a month, and a cake to go with it.',
+    language: 'en',
+    area: 'Leeds',
+    tags: ['books', 'cooking'],
+    members: ['grace', 'yuki'],
+    lines: [['grace', 'No spoilers past chapter ten, please.']],
+  },
+  {
     name: 'Harbour Anglers',
     description: 'Tides, bait and who is taking a boat out.',
+    language: 'en',
+    area: 'Whitby',
     tags: ['fishing', 'boating'],
     members: ['piotr', 'ravi', 'tomas'],
     lines: [
@@ -37,6 +59,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Riverside Caretakers',
     description: 'Building staff along the river lend each other tools, keys and a hand.',
+    language: 'en',
+    area: 'London',
     tags: ['property', 'security', 'construction'],
     members: ['piotr', 'ingrid'],
     lines: [['ingrid', 'The lift in block C is running again.']],
@@ -54,6 +78,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'School Run Parents',
     description: 'Running late? Someone here can fetch yours too.',
+    language: 'en',
+    area: 'Leeds',
     tags: ['family', 'driving'],
     members: ['grace', 'piotr', 'ingrid'],
     lines: [['grace', 'Swimming ends half an hour early today.']],
@@ -61,6 +87,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Powder Hounds',
     description: 'Snow reports from the first lift, and partners for the climb up.',
+    language: 'en',
+    area: 'Innsbruck',
     tags: ['skiing', 'climbing', 'sports'],
     members: ['yuki', 'ingrid'],
     lines: [['yuki', '30 cm overnight on the north side ❄️']],
@@ -68,6 +96,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Festival Kitchen Crew',
     description: 'Cooks, runners and volunteers for the summer weekends.',
+    language: 'en',
+    area: 'Somerset',
     tags: ['catering', 'events', 'volunteering', 'music'],
     members: ['grace', 'ingrid', 'piotr', 'yuki'],
     lines: [
@@ -78,6 +108,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Sunday Spinners',
     description: 'Easy rides and runs with a cake stop. Nobody gets dropped.',
+    language: 'en',
+    area: 'Bristol',
     tags: ['cycling', 'running', 'sports'],
     members: ['yuki', 'grace', 'tomas'],
     lines: [['yuki', '55 km this week, and flat, I promise.']],
@@ -85,6 +117,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Night Cabs',
     description: 'Ranks, closures and company for the late shift.',
+    language: 'en',
+    area: 'Manchester',
     tags: ['taxi', 'driving', 'business'],
     members: ['piotr', 'tomas', 'grace'],
     lines: [
@@ -95,6 +129,7 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Long Haul Lounge',
     description: 'Road reports and chatter from the cab.',
+    language: 'en',
     tags: ['trucking', 'driving', 'logistics'],
     members: ['tomas', 'ravi', 'piotr', 'ingrid'],
     lines: [
@@ -105,6 +140,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Vans and Trails',
     description: 'Drive out on Friday, walk all Saturday, sleep where the view is.',
+    language: 'en',
+    area: 'Lake District',
     tags: ['camping', 'driving', 'hiking', 'offroad', 'travel'],
     members: ['ingrid', 'tomas', 'yuki', 'noor', 'grace'],
     lines: [
@@ -116,6 +153,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Parcel Run East',
     description: 'Dispatch and drivers on the eastern rounds.',
+    language: 'en',
+    area: 'Norwich',
     tags: ['logistics', 'delivery', 'driving'],
     members: ['ravi', 'marta', 'tomas', 'piotr'],
     lines: [
@@ -126,6 +165,8 @@ export const DEMO_GROUPS: DemoGroup[] = [
   {
     name: 'Ridge Ramblers',
     description: 'Weekend routes, weather from the top, and lifts to the trailhead.',
+    language: 'en',
+    area: 'Leeds, West Yorkshire',
     tags: ['hiking', 'camping', 'climbing'],
     members: ['marta', 'ravi', 'noor', 'yuki', 'ingrid', 'tomas', 'grace'],
     lines: [

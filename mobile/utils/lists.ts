@@ -1,18 +1,24 @@
-import { foldForSearch } from '@farhail/protocol';
+import { foldForSearch, listSearchSpellings } from '@farhail/protocol';
 
 const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
-type NameOf<Item> = (item: Item) => string;
+type NameGetter<Item> = (item: Item) => string;
 
-export const alphabetical = <Item>(items: readonly Item[], nameOf: NameOf<Item>): Item[] =>
-  [...items].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+export const alphabetical = <Item>(items: readonly Item[], getName: NameGetter<Item>): Item[] =>
+  [...items].sort((a, b) => collator.compare(getName(a), getName(b)));
 
-const searchable = (text: string) => foldForSearch(text).replaceAll(' ', '');
+const listCompactSpellings = (text: string) =>
+  listSearchSpellings(text).map((spelling) => spelling.replaceAll(' ', ''));
 
-/** The items with `query` anywhere in their name, whatever the case, accents or punctuation. */
-export function named<Item>(items: Item[], nameOf: NameOf<Item>, query: string): Item[] {
-  const wanted = searchable(query);
-  return wanted ? items.filter((item) => searchable(nameOf(item)).includes(wanted)) : items;
+/** Returns the items whose name contains `query`, ignoring case, punctuation and spelling variants. */
+export function named<Item>(items: Item[], getName: NameGetter<Item>, query: string): Item[] {
+  if (!foldForSearch(query)) return items;
+  const querySpellings = listCompactSpellings(query);
+  return items.filter((item) =>
+    listCompactSpellings(getName(item)).some((name) =>
+      querySpellings.some((spelling) => name.includes(spelling)),
+    ),
+  );
 }
 
 export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>

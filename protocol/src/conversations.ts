@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { Id, Seq, Timestamp } from './basics';
+import { Area } from './discovery';
+import { LanguageCode } from './languages';
 import { TEXT_LIMITS } from './limits';
 import { Role } from './members';
 import { Message } from './messages';
 import { PublicProfile } from './people';
-import { InterestTag, InterestTags } from './tags';
+import { InterestTags, StoredInterestTags } from './tags';
 import { normalizeMultilineText, createTextSchema } from './text';
 
 /** From one counter per conversation, so a higher revision is newer. Stored copies may have none. */
@@ -16,7 +18,9 @@ export const ConversationMetadata = z.object({
   type: z.enum(['direct', 'group']),
   name: z.string().nullable(),
   description: z.string().nullable(),
-  tags: z.array(InterestTag),
+  language: z.string().nullable().default(null),
+  area: z.string().nullable().default(null),
+  tags: StoredInterestTags,
   isPublic: z.boolean(),
   ownerId: Id.nullable(),
   memberCount: z.int(),
@@ -80,6 +84,8 @@ export const READ_ONLY_REASON = 'You can no longer send messages in this chat.';
 const groupFields = {
   name: createTextSchema('The name', TEXT_LIMITS.groupName),
   description: createTextSchema('The description', TEXT_LIMITS.description, normalizeMultilineText),
+  language: LanguageCode.nullable(),
+  area: Area,
   tags: InterestTags,
   isPublic: z.boolean(),
 };
@@ -89,6 +95,8 @@ export type GroupForm = z.infer<typeof GroupForm>;
 
 export const GroupCreation = GroupForm.extend({
   description: groupFields.description.nullish(),
+  language: LanguageCode.nullish(),
+  area: Area.nullish(),
   tags: groupFields.tags.default([]),
   isPublic: groupFields.isPublic.default(false),
   /** An idempotency key: a repeated request returns the first group. */
@@ -98,6 +106,7 @@ export type GroupCreation = z.infer<typeof GroupCreation>;
 
 export const GroupPatch = GroupForm.extend({
   description: groupFields.description.nullable(),
+  area: Area.nullable(),
 }).partial();
 export type GroupPatch = z.infer<typeof GroupPatch>;
 

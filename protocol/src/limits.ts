@@ -10,6 +10,7 @@ export const TEXT_LIMITS = {
   displayName: { min: 2, max: 30 },
   groupName: { min: 2, max: 40 },
   description: { min: 0, max: 200 },
+  area: { min: 0, max: 40 },
   message: { min: 1, max: 2000 },
   search: { min: 0, max: 80 },
 } as const;

@@ -2,7 +2,7 @@ import { remove as replaceConfusables } from 'confusables';
 import { z } from 'zod';
 import { Id, Timestamp } from './basics';
 import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
-import { InterestTag, InterestTags } from './tags';
+import { InterestTags, StoredInterestTags } from './tags';
 import { createTextSchema, foldForSearch, withAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
@@ -12,7 +12,7 @@ export const PublicProfile = z.object({
   id: Id,
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
-  interestTags: z.array(InterestTag),
+  interestTags: StoredInterestTags,
 });
 export type PublicProfile = z.infer<typeof PublicProfile>;
 

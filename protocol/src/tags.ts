@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TAGS } from './limits';
 
-/** The fixed list of interests. Ids are stored, so add to the end and never rename one. */
+/** The fixed list of interests. Ids are stored, so never rename one. */
 export const INTEREST_TAGS = [
   'hiking',
   'driving',
@@ -33,6 +33,21 @@ export const INTEREST_TAGS = [
   'music',
   'gaming',
   'languages',
+  'walking',
+  'photography',
+  'books',
+  'pets',
+  'cooking',
+  'gardening',
+  'swimming',
+  'wildlife',
+  'films',
+  'crafts',
+  'fitness',
+  'technology',
+  'art',
+  'dancing',
+  'radio',
 ] as const;
 
 const KnownTag = z.enum(INTEREST_TAGS, 'Pick interests from the list.');
@@ -45,9 +60,15 @@ export const InterestTags = z
   .transform((tags) => [...new Set(tags)])
   .refine((tags) => tags.length <= MAX_TAGS, `Pick up to ${MAX_TAGS} interests.`);
 
+export const filterKnownTags = (tags: readonly string[]): InterestTag[] =>
+  tags.flatMap((tag) => KnownTag.safeParse(tag).data ?? []);
+
+/** Tags in a stored record. One that only a newer server knows is dropped, and the record is kept. */
+export const StoredInterestTags = z.array(z.string()).transform(filterKnownTags);
+
 export function intersectTags(
-  theirs: readonly InterestTag[],
-  mine: readonly InterestTag[],
+  tags: readonly InterestTag[],
+  otherTags: readonly InterestTag[],
 ): InterestTag[] {
-  return theirs.filter((tag) => mine.includes(tag));
+  return tags.filter((tag) => otherTags.includes(tag));
 }

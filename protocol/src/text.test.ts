@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MessageText } from './messages';
 import { ProfileForm } from './people';
-import { countCharacters, foldForSearch, normalizeLine, normalizeMultilineText } from './text';
+import {
+  countCharacters,
+  foldForSearch,
+  listSearchSpellings,
+  normalizeLine,
+  normalizeMultilineText,
+} from './text';
 
 const Name = ProfileForm.shape.displayName;
 const getErrorMessage = (schema, input) => schema.safeParse(input).error?.issues[0].message;
@@ -123,12 +129,25 @@ test.each([
   ['ＴＡＸＩ　２４', 'taxi 24'],
   ['ﾄﾞﾗｲﾌﾞ', 'ドライブ'],
   ['❤️', '❤'],
+  ['ハイキング', 'はいきんぐ'],
+  ['فاطمة', 'فاطمه'],
+  ['مصطفى', 'مصطفي'],
 ])('%s is found by %s', (name, query) => {
   expect(foldForSearch(name)).toBe(foldForSearch(query));
 });
 
 test.each(['登山俱乐部', '등산', 'किताब', 'เดิน', '🚕'])('a search keeps all of %s', (text) => {
   expect(foldForSearch(text)).toBe(text);
+});
+
+test.each([
+  ['Leeds', ['leeds']],
+  ['KÖLN'.normalize('NFD'), ['koln', 'koeln']],
+  ['Århus', ['arhus', 'aarhus']],
+  ['B&B', ['b b', 'b and b']],
+  ['Rock ’n’ Roll', ['rock n roll', 'rock and roll']],
+])('the search spellings of %s are %j', (text, expected) => {
+  expect(listSearchSpellings(text)).toEqual(expected);
 });
 
 test('text that the app has normalized is not changed again by the server', () => {

@@ -78,7 +78,21 @@ const BASE_LETTERS: Record<string, string> = {
   ς: 'σ',
   ک: 'ك',
   ی: 'ي',
+  ى: 'ي',
+  ة: 'ه',
+  ہ: 'ه',
+  ٱ: 'ا',
+  ך: 'כ',
+  ם: 'מ',
+  ן: 'נ',
+  ף: 'פ',
+  ץ: 'צ',
 };
+
+const KATAKANA_PATTERN = /[\u30A1-\u30F6]/g;
+const KATAKANA_OFFSET = 0x60;
+const toHiragana = (katakana: string) =>
+  String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET);
 
 /** The form in which text is searched: no case, accents or punctuation, and one space between words. */
 export function foldForSearch(text: string): string {
@@ -94,8 +108,33 @@ export function foldForSearch(text: string): string {
         '',
       )
       .replace(/\p{L}/gu, (letter) => BASE_LETTERS[letter] ?? letter)
+      .replace(KATAKANA_PATTERN, toHiragana)
       .replace(/[^\p{L}\p{M}\p{N}\p{So}]+/gu, ' ')
       .normalize('NFC')
       .trim()
   );
+}
+
+// How these characters are spelled out, for example on a keyboard that lacks them.
+const EXPANDED_SPELLINGS: Record<string, string> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  å: 'aa',
+  ø: 'oe',
+  đ: 'dj',
+  '&': ' and ',
+  '+': ' and ',
+};
+
+/**
+ * Returns the folded `text`, followed by its expanded spelling if that differs: "Köln" gives "koln"
+ * and "koeln". Two texts match if any of their spellings do.
+ */
+export function listSearchSpellings(text: string): string[] {
+  const expandedText = [...text.normalize('NFKC').toLowerCase()]
+    .map((character) => EXPANDED_SPELLINGS[character] ?? character)
+    .join('')
+    .replace(/ ['’]?n['’]? /g, ' and ');
+  return [...new Set([text, expandedText].map(foldForSearch))];
 }

@@ -40,41 +40,43 @@ const SPELLINGS = {
   K9: ['k9', '9k', 'k8', 'k99'],
 };
 const NAMES = Object.keys(SPELLINGS);
-const found = (name, tags = []) => me.api.createGroupConversation({ name, tags, isPublic: true });
-for (const name of NAMES) await found(name);
+const addGroup = (name, tags = []) =>
+  me.api.createGroupConversation({ name, tags, isPublic: true });
+for (const name of NAMES) await addGroup(name);
 
-const search = async (q: string) => (await me.api.findGroups({ q })).items.map(({ name }) => name);
+const findNames = async (q: string) =>
+  (await me.api.findGroups({ q })).items.map(({ name }) => name);
 
 test.each(Object.entries(SPELLINGS))(
   '“%s” is found however it is typed',
   async (name, spellings) => {
-    for (const typed of spellings) expect(await search(typed), typed).toContain(name);
-    expect((await search(name))[0]).toBe(name);
+    for (const typed of spellings) expect(await findNames(typed), typed).toContain(name);
+    expect((await findNames(name))[0]).toBe(name);
   },
 );
 
 test('wildcards, quotes and unrelated words find nothing', async () => {
   for (const typed of ['_', '%%', '\\', '.*', "' or 1=1 --", 'zebra', 'qq', '海'])
-    expect(await search(typed), typed).toEqual([]);
+    expect(await findNames(typed), typed).toEqual([]);
 });
 
-test('a tag’s name finds its groups while it is being typed, with a # and with a slip', async () => {
-  await found('Mud club', ['offroad']);
+test('a tag’s name finds its groups while it is being typed, with a # and with a typo', async () => {
+  await addGroup('Mud club', ['offroad']);
   for (const typed of ['of', 'offr', 'Off-road', '#', '#off', '#OFFROAD', 'road', 'ofroad'])
-    expect(await search(typed), typed).toContain('Mud club');
+    expect(await findNames(typed), typed).toContain('Mud club');
 });
 
-test('an exact name comes first, then a word’s start, any part, a tag and a slip, whatever their size', async () => {
+test('an exact name comes first, then a word’s start, any part, a tag and a typo, whatever their size', async () => {
   const names = ['Camping', 'Lake camping', 'Wildcamping', 'Tents', 'Champing bits'];
-  for (const [at, name] of names.entries()) {
-    const { id } = await found(name, name === 'Tents' ? ['camping'] : []);
-    await addExtras(server, id, at);
+  for (const [index, name] of names.entries()) {
+    const { id } = await addGroup(name, name === 'Tents' ? ['camping'] : []);
+    await addExtras(server, id, index);
   }
-  expect(await search('camping')).toEqual(names);
-  expect((await search('#camp'))[0]).toBe('Tents');
+  expect(await findNames('camping')).toEqual(names);
+  expect((await findNames('#camp'))[0]).toBe('Tents');
 });
 
-const lettersOfAName = fc
+const nameArbitrary = fc
   .constantFrom(...NAMES.filter(foldForSearch))
   .map((name) => ({ name, letters: [...foldForSearch(name).replaceAll(' ', '')] }));
 const SEEDED = { seed: 4, numRuns: 80 };
@@ -82,30 +84,31 @@ const SEEDED = { seed: 4, numRuns: 80 };
 test('any part of a name finds it', () =>
   fc.assert(
     fc.asyncProperty(
-      lettersOfAName,
+      nameArbitrary,
       fc.nat(),
       fc.nat(8),
-      async ({ name, letters }, place, extra) => {
-        const start = place % letters.length;
-        expect(await search(letters.slice(start, start + 1 + extra).join(''))).toContain(name);
+      async ({ name, letters }, offset, extra) => {
+        const start = offset % letters.length;
+        expect(await findNames(letters.slice(start, start + 1 + extra).join(''))).toContain(name);
       },
     ),
     SEEDED,
   ));
 
-const SLIPS = {
-  wrong: (letters, at) => letters.with(at, 'x'),
-  extra: (letters, at) => letters.toSpliced(at, 0, 'я'),
-  missing: (letters, at) => letters.toSpliced(at, 1),
-  swapped: (letters, at) => letters.toSpliced(at, 2, ...letters.slice(at, at + 2).reverse()),
+const TYPOS = {
+  wrong: (letters, index) => letters.with(index, 'x'),
+  extra: (letters, index) => letters.toSpliced(index, 0, 'я'),
+  missing: (letters, index) => letters.toSpliced(index, 1),
+  swapped: (letters, index) =>
+    letters.toSpliced(index, 2, ...letters.slice(index, index + 2).reverse()),
 };
 
-test.each(Object.entries(SLIPS))(
+test.each(Object.entries(TYPOS))(
   'a name is found with one letter %s, anywhere in it',
-  (_kind, slip) =>
+  (_kind, addTypo) =>
     fc.assert(
-      fc.asyncProperty(lettersOfAName, fc.nat(), async ({ name, letters }, place) => {
-        expect(await search(slip(letters, place % letters.length).join(''))).toContain(name);
+      fc.asyncProperty(nameArbitrary, fc.nat(), async ({ name, letters }, offset) => {
+        expect(await findNames(addTypo(letters, offset % letters.length).join(''))).toContain(name);
       }),
       { ...SEEDED, numRuns: 40 },
     ),

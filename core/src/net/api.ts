@@ -105,8 +105,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     deleteMembership: (id: string, userId: string) =>
       call('DELETE', `/conversations/${id}/members/${userId}`),
 
-    findGroups: ({ q, tags, cursor }: Partial<GroupQuery>, signal?: AbortSignal) =>
-      call<GroupPage>('GET', '/groups', { query: { q, tags: tags?.join(','), cursor }, signal }),
+    findGroups: ({ tags, ...query }: Partial<GroupQuery>, signal?: AbortSignal) =>
+      call<GroupPage>('GET', '/groups', { query: { ...query, tags: tags?.join(',') }, signal }),
     previewGroup: (id: string) => call<GroupPreview>('GET', `/groups/${id}`),
 
     contacts: () => list<Page<Contact>>('/contacts'),

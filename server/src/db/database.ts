@@ -4,6 +4,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
+import { backfillSearchColumns } from '../domain/discovery/searchColumns';
 import { Outage } from '../faults';
 import { detectRestore } from './detectRestore';
 
@@ -32,6 +33,7 @@ export async function prepareDatabase(url: string, migrationsDirectory: string, 
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
     await drizzle(client, dialect).transaction((tx) => detectRestore(tx, log));
+    await backfillSearchColumns(drizzle(client, dialect));
   } catch (error) {
     throw new Outage('database', error);
   } finally {

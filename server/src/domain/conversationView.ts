@@ -9,6 +9,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import {
+  conversationColumns,
   conversations,
   heardClips,
   memberships,
@@ -76,7 +77,7 @@ function selectViews(db: Database, condition: SQL | undefined) {
     .as('newest');
   return db
     .select({
-      conversation: conversations,
+      conversation: conversationColumns,
       membership: memberships,
       peer: personColumns,
       last: lastMessages,
@@ -95,9 +96,32 @@ function selectViews(db: Database, condition: SQL | undefined) {
 }
 
 export function toConversationMetadata(conversation: ConversationRow): ConversationMetadata {
-  const { id, type, name, description, tags, isPublic, ownerId, memberCount, revision } =
-    conversation;
-  return { id, type, name, description, tags, isPublic, ownerId, memberCount, revision };
+  const {
+    id,
+    type,
+    name,
+    description,
+    language,
+    area,
+    tags,
+    isPublic,
+    ownerId,
+    memberCount,
+    revision,
+  } = conversation;
+  return {
+    id,
+    type,
+    name,
+    description,
+    language,
+    area,
+    tags,
+    isPublic,
+    ownerId,
+    memberCount,
+    revision,
+  };
 }
 
 function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {

@@ -3,7 +3,13 @@ import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
-import { conversations, memberships, type ConversationRow, type MembershipRow } from '../db/schema';
+import {
+  conversationColumns,
+  conversations,
+  memberships,
+  type ConversationRow,
+  type MembershipRow,
+} from '../db/schema';
 import { areInTouch } from './relations';
 
 export interface MemberAccess {
@@ -36,7 +42,11 @@ export const peerId = sql<string | null>`${new QueryBuilder({ casing: 'snake_cas
   .limit(1)}`;
 
 const selectForUpdate = prepared((tx, id) =>
-  tx.select().from(conversations).where(eq(conversations.id, id)).for('no key update'),
+  tx
+    .select(conversationColumns)
+    .from(conversations)
+    .where(eq(conversations.id, id))
+    .for('no key update'),
 );
 
 /**
@@ -51,7 +61,11 @@ export async function lockConversation(tx: Database, id: string): Promise<Conver
 
 const selectStanding = prepared((db, conversationId, userId) =>
   db
-    .select({ conversation: conversations, membership: memberships, firstSeq: visibleFromSeq })
+    .select({
+      conversation: conversationColumns,
+      membership: memberships,
+      firstSeq: visibleFromSeq,
+    })
     .from(conversations)
     .leftJoin(memberships, isMembership(conversationId, userId))
     .where(eq(conversations.id, conversationId)),

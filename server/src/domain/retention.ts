@@ -22,7 +22,6 @@ import {
   leftovers,
   memberships,
   messages,
-  shownPages,
   signInCodes,
   slots,
   users,
@@ -118,7 +117,7 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
 }
 
 const deleteExpired =
-  (table: typeof signInCodes | typeof shownPages): CleanupStep =>
+  (table: typeof signInCodes): CleanupStep =>
   ({ db }, now) =>
     deleteBatch(db, table, lt(table.expiresAt, new Date(now)));
 
@@ -144,7 +143,6 @@ export async function runCleanup(services: Services, retentionClock: RetentionCl
   services.tasks.run(deleteAbandonedTempFiles(now));
   for (const runStep of [
     deleteExpired(signInCodes),
-    deleteExpired(shownPages),
     finishDeletions,
     expireMessages,
     deleteUnusedBlocks,

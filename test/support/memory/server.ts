@@ -84,6 +84,8 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       type: 'group',
       name: group.name,
       description: null,
+      language: null,
+      area: null,
       tags: [],
       isPublic: true,
       ownerId: null,

@@ -1,10 +1,10 @@
 import { GroupQuery } from '@farhail/protocol';
 import { getAccount } from '../../domain/accounts';
-import { pageOfGroups } from '../../domain/discovery/finding';
+import { findGroupPage } from '../../domain/discovery/groupSearch';
 import { handler } from '../../middleware/handler';
 
 export const findGroups = handler(
   { query: GroupQuery, rate: 'searches' },
   async ({ query, caller }, services) =>
-    pageOfGroups(services.db, await getAccount(services, caller), query),
+    findGroupPage(services.db, await getAccount(services, caller), query),
 );

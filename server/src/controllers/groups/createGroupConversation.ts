@@ -4,7 +4,8 @@ import { conversations } from '../../db/schema';
 import { theRow } from '../../db/sql';
 import { commit, lockPeople, type Change } from '../../domain/change';
 import { emitOwnConversationView, getConversationView } from '../../domain/conversationView';
-import { columnsFor } from '../../domain/groups/details';
+import { updateSearchColumns } from '../../domain/discovery/searchColumns';
+import { toDetailColumns } from '../../domain/groups/details';
 import { insertMemberships } from '../../domain/groups/roster';
 import { handler } from '../../middleware/handler';
 
@@ -27,9 +28,10 @@ export const createGroupConversation = handler(
 
       const group = await change.db
         .insert(conversations)
-        .values({ ...columnsFor(details), type: 'group', ownerId: userId, clientId })
+        .values({ ...toDetailColumns(details), type: 'group', ownerId: userId, clientId })
         .returning()
         .then(theRow);
+      await updateSearchColumns(change.db, [group]);
       await insertMemberships(change, group, [userId], { role: 'owner' });
       return emitOwnConversationView(change, group.id, userId);
     }),

@@ -1,7 +1,8 @@
 import type { ConversationMetadata, Notice, Role } from '@farhail/protocol';
-import { isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   index,
   integer,
   jsonb,
@@ -9,11 +10,28 @@ import {
   primaryKey,
   text,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import { userReference, users } from './accounts';
 import { moment, tagList } from './columns';
 
-export const withoutSpaces = (column: SQLWrapper) => sql`replace(${column}, ' ', '')`;
+export const removeSpaces = (column: SQLWrapper) => sql`replace(${column}, ' ', '')`;
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** Derived from a group's name, description and area by `updateSearchColumns`. */
+const searchColumns = {
+  /** The folded name. */
+  searchName: text().notNull().default(''),
+  /** Each spelling of the name, with and without its spaces: " fleet north fleetnorth ". */
+  searchText: text(),
+  /** The name's characters and character pairs, for text that pg_trgm cannot index. */
+  searchBigrams: text().array(),
+  nameVector: tsvector(),
+  /** The description and the area. */
+  detailsVector: tsvector(),
+  areaTokens: text().array(),
+};
 
 export const conversations = pgTable(
   'conversations',
@@ -21,14 +39,12 @@ export const conversations = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     type: text().$type<ConversationMetadata['type']>().notNull(),
     name: text(),
-    /** The name as `foldForSearch` gives it. */
-    searchName: text().notNull().default(''),
-    /** The name as the trigram index needs it: see `searchKeyOf`. */
-    searchKey: text().notNull().default(''),
     description: text(),
+    /** An ISO 639-1 code. */
+    language: text(),
+    area: text(),
     tags: tagList(),
-    /** Every combination of its tags: see `tagSetsOf`. */
-    tagSets: integer().array().notNull().default([]),
+    ...searchColumns,
     isPublic: boolean().notNull().default(false),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** A direct conversation's two user ids, sorted, so that a pair only ever has one. */
@@ -57,25 +73,33 @@ export const conversations = pgTable(
   },
   (table) => {
     const isListed = sql`${table.isPublic}`;
-    const letters = withoutSpaces(table.searchName);
-    // Every search would have to read through a list of pending entries.
-    const atOnce = { fastupdate: 'off' };
+    const compactName = removeSpaces(table.searchName);
+    // With fastupdate, every search would read the index's list of pending entries.
+    const createGinIndex = (name: string, column: Partial<ExtraConfigColumn>) =>
+      index(name).using('gin', column).with({ fastupdate: 'off' }).where(isListed);
     return [
       index().on(table.ownerId),
       index().on(table.talkedHour),
       index('conversations_size_index').on(table.memberCount, table.id).where(isListed),
       index('conversations_name_index')
-        .on(sql`length(${letters})`, letters)
+        .on(sql`length(${compactName})`, compactName)
         .where(isListed),
-      index('conversations_search_index')
-        .using('gin', table.searchKey.op('gin_trgm_ops'))
-        .with(atOnce)
-        .where(isListed),
-      index('conversations_tags_index').using('gin', table.tagSets).with(atOnce).where(isListed),
+      index().on(table.language).where(isListed),
+      createGinIndex('conversations_search_text_index', table.searchText.op('gin_trgm_ops')),
+      createGinIndex('conversations_search_bigrams_index', table.searchBigrams),
+      createGinIndex('conversations_name_vector_index', table.nameVector),
+      createGinIndex('conversations_details_vector_index', table.detailsVector),
+      createGinIndex('conversations_area_tokens_index', table.areaTokens),
+      createGinIndex('conversations_tags_index', table.tags),
     ];
   },
 );
-export type ConversationRow = typeof conversations.$inferSelect;
+export type ConversationRow = Omit<typeof conversations.$inferSelect, keyof typeof searchColumns>;
+
+/** Selects a `ConversationRow`. The search columns are large, and only SQL conditions use them. */
+export const conversationColumns = Object.fromEntries(
+  Object.entries(getTableColumns(conversations)).filter(([key]) => !(key in searchColumns)),
+) as Pick<typeof conversations, keyof ConversationRow>;
 
 /** A column whose row goes when that conversation does. */
 export const conversationReference = () =>
@@ -120,16 +144,4 @@ export const removals = pgTable(
     primaryKey({ columns: [table.conversationId, table.userId] }),
     index().on(table.userId),
   ],
-);
-
-/** The pages that someone has scrolled past in one search for groups. */
-export const shownPages = pgTable(
-  'shown_pages',
-  {
-    searchId: uuid().notNull(),
-    page: integer().notNull(),
-    groupIds: uuid().array().notNull(),
-    expiresAt: moment().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.searchId, table.page] })],
 );

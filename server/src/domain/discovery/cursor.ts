@@ -1,53 +1,37 @@
-import { randomUUID } from 'node:crypto';
-import { DAY, ApiError, type GroupPage } from '@farhail/protocol';
-import { and, eq, lt } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Database } from '../../db/database';
-import { shownPages } from '../../db/schema';
+// Groups talk, grow and are renamed between two requests, so a position in the ranking is not
+// stable. A cursor lists the groups already returned instead, and the next page excludes them.
+import { ApiError, MAX_GROUP_RESULTS } from '@farhail/protocol';
+import { sql } from 'drizzle-orm';
+import { conversations } from '../../db/schema';
 
-// Groups talk, grow and are renamed between two pages, so no place in the ranking stays put. A page
-// is instead the best of what has not been shown. A cursor names the groups of its own page, and is
-// stored only once it is followed, so searching as you type writes nothing.
+/** In hex digits. Prefixes keep the longest cursor within the 8 KB that proxies allow a URL. */
+const ID_PREFIX_LENGTH = 8;
+const ID_PREFIX_PATTERN = new RegExp(`.{${ID_PREFIX_LENGTH}}`, 'g');
+const CURSOR_PATTERN = /^(\d{1,2})\.([\w-]+)$/;
 
-const outOfDate = () => new ApiError('invalid', 'These results are out of date. Search again.');
-
-const pack = (ids: string[]) =>
-  Buffer.from(ids.join('').replaceAll('-', ''), 'hex').toString('base64url');
-// PostgreSQL reads a uuid without its dashes too.
-const unpack = (text: string): unknown =>
-  Buffer.from(text, 'base64url').toString('hex').match(/.{32}/g);
-
-const Cursor = z
-  .tuple([
-    z.enum(['search', 'interests', 'lively']),
-    z.string().transform(Number).pipe(z.int32().positive()),
-    z.preprocess((text: string) => unpack(text ?? ''), z.tuple([z.string()], z.string())),
-  ])
-  .transform(([basis, page, [searchId, ...groupIds]]) => ({ basis, page, searchId, groupIds }));
-export type Cursor = z.infer<typeof Cursor>;
-
-export function readCursor(text: string): Cursor {
-  const { data } = Cursor.safeParse(text.split('.'));
-  if (!data) throw outOfDate();
-  return data;
+export interface Cursor {
+  /** The index of the tier that the first result came from. */
+  firstTierIndex: number;
+  idPrefixes: string[];
 }
 
-export function cursorAfter(basis: GroupPage['basis'], groupIds: string[], previous?: Cursor) {
-  const { page = 0, searchId = randomUUID() } = previous ?? {};
-  return [basis, page + 1, pack([searchId, ...groupIds])].join('.');
+export const getIdPrefix = ({ id }: { id: string }) => id.slice(0, ID_PREFIX_LENGTH);
+
+/** Written as `<> all(…)`, a long list would make the planner expect that no row passes. */
+export const excludeIdPrefixes = (idPrefixes: string[]) =>
+  idPrefixes.length
+    ? sql`(left(${conversations.id}::text, ${ID_PREFIX_LENGTH}) = any(${sql.param(idPrefixes)}::text[]))::int <> 1`
+    : undefined;
+
+/** Returns null once `MAX_GROUP_RESULTS` groups have been returned. */
+export function encodeCursor({ firstTierIndex, idPrefixes }: Cursor): string | null {
+  if (idPrefixes.length >= MAX_GROUP_RESULTS) return null;
+  return `${firstTierIndex}.${Buffer.from(idPrefixes.join(''), 'hex').toString('base64url')}`;
 }
 
-/** Every group shown up to and including the cursor's page. */
-export async function followCursor(db: Database, { searchId, page, groupIds }: Cursor) {
-  const earlier = await db
-    .select({ groupIds: shownPages.groupIds })
-    .from(shownPages)
-    .where(and(eq(shownPages.searchId, searchId), lt(shownPages.page, page)));
-  if (earlier.length < page - 1) throw outOfDate();
-  const shown = { groupIds, expiresAt: new Date(Date.now() + DAY) };
-  await db
-    .insert(shownPages)
-    .values({ searchId, page, ...shown })
-    .onConflictDoUpdate({ target: [shownPages.searchId, shownPages.page], set: shown });
-  return [...earlier.flatMap((row) => row.groupIds), ...groupIds];
+export function decodeCursor(text: string): Cursor {
+  const [, tierIndex, encodedIds = ''] = CURSOR_PATTERN.exec(text) ?? [];
+  const idPrefixes = Buffer.from(encodedIds, 'base64url').toString('hex').match(ID_PREFIX_PATTERN);
+  if (!idPrefixes) throw new ApiError('invalid', 'These results are out of date. Search again.');
+  return { firstTierIndex: Number(tierIndex), idPrefixes };
 }

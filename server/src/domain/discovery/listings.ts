@@ -11,26 +11,26 @@ import type { Database } from '../../db/database';
 import { conversations, memberships, removals, users } from '../../db/schema';
 import { isAnyOf, theRow } from '../../db/sql';
 
-export type Seeker = Pick<PublicProfile, 'id' | 'interestTags'>;
+export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 
 const { id, name, description, tags, isPublic, memberCount, talkedHour, lastMessageAt } =
   conversations;
 const hasRoom = lt(memberCount, MAX_GROUP_MEMBERS);
 
-const groupsIn = (table: typeof memberships | typeof removals, seeker: Seeker) =>
-  sql`array(select ${table.conversationId} from ${table} where ${eq(table.userId, seeker.id)})`;
+const selectGroupIds = (table: typeof memberships | typeof removals, user: RequestingUser) =>
+  sql`array(select ${table.conversationId} from ${table} where ${eq(table.userId, user.id)})`;
 
-export const isOpenTo = (seeker: Seeker) =>
+export const matchJoinableGroups = (user: RequestingUser) =>
   and(
     hasRoom,
-    sql`${id} <> all(${groupsIn(memberships, seeker)})`,
-    sql`${id} <> all(${groupsIn(removals, seeker)})`,
+    sql`${id} <> all(${selectGroupIds(memberships, user)})`,
+    sql`${id} <> all(${selectGroupIds(removals, user)})`,
   );
 
-/** All that a stranger may see of these groups, in the order given. Any that is not public is left out. */
-export async function listingsOf(
+/** Returns what a non-member may see of the public groups among `ids`, in no particular order. */
+export async function getListings(
   db: Database,
-  seeker: Seeker,
+  user: RequestingUser,
   ids: string[],
 ): Promise<GroupListing[]> {
   const rows = await db
@@ -38,30 +38,30 @@ export async function listingsOf(
       id,
       name: sql<string>`${name}`,
       description,
+      language: conversations.language,
+      area: conversations.area,
       tags,
       memberCount,
       talkedHour,
       lastMessageAt,
       standing: sql<GroupListing['standing']>`case
-        when ${id} = any(${groupsIn(memberships, seeker)}) then 'member'
-        when ${id} = any(${groupsIn(removals, seeker)}) then 'removed'
+        when ${id} = any(${selectGroupIds(memberships, user)}) then 'member'
+        when ${id} = any(${selectGroupIds(removals, user)}) then 'removed'
         when ${hasRoom} then 'open'
         else 'full'
       end`,
     })
     .from(conversations)
     .where(and(isAnyOf(id, ids), eq(isPublic, true)));
-  return rows
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ talkedHour: talkedInPublic, ...row }) => ({
-      ...row,
-      sharedTags: intersectTags(row.tags, seeker.interestTags),
-      lastMessageAt: (talkedInPublic && row.lastMessageAt)?.toISOString() ?? null,
-    }));
+  return rows.map(({ talkedHour: talkedInPublic, ...row }) => ({
+    ...row,
+    sharedTags: intersectTags(row.tags, user.interestTags),
+    lastMessageAt: (talkedInPublic && row.lastMessageAt)?.toISOString() ?? null,
+  }));
 }
 
-async function countLikeMinded(db: Database, seeker: Seeker, groupId: string) {
-  if (!seeker.interestTags.length) return 0;
+async function countLikeMindedMembers(db: Database, user: RequestingUser, groupId: string) {
+  if (!user.interestTags.length) return 0;
   const { total } = await db
     .select({ total: count() })
     .from(memberships)
@@ -69,20 +69,20 @@ async function countLikeMinded(db: Database, seeker: Seeker, groupId: string) {
     .where(
       and(
         eq(memberships.conversationId, groupId),
-        ne(users.id, seeker.id),
-        arrayOverlaps(users.interestTags, seeker.interestTags),
+        ne(users.id, user.id),
+        arrayOverlaps(users.interestTags, user.interestTags),
       ),
     )
     .then(theRow);
   return total;
 }
 
-export async function previewOf(
+export async function getGroupPreview(
   db: Database,
-  seeker: Seeker,
+  user: RequestingUser,
   groupId: string,
 ): Promise<GroupPreview> {
-  const [listing] = await listingsOf(db, seeker, [groupId]);
+  const [listing] = await getListings(db, user, [groupId]);
   if (!listing) throw new ApiError('not_found', 'This group is no longer available.');
-  return { ...listing, likeMindedCount: await countLikeMinded(db, seeker, groupId) };
+  return { ...listing, likeMindedCount: await countLikeMindedMembers(db, user, groupId) };
 }

@@ -1,78 +1,120 @@
-import { DAY, HOUR } from '@farhail/protocol';
+import { DAY, HOUR, type GroupMatch } from '@farhail/protocol';
 import { and, desc, gt, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations } from '../../db/schema';
+import { excludeIdPrefixes, getIdPrefix, type Cursor } from './cursor';
+import type { Locality } from './locality';
 
-/** A condition on groups. Those that meet it rank above those that only meet a later one. */
-export type Tier = SQL | undefined;
+/** One way for a group to match. Its groups rank above those of every later tier. */
+export interface Tier {
+  match: GroupMatch;
+  condition: SQL | undefined;
+  /** Descending sort keys that rank below the area and above the language. */
+  sortKeys?: SQL[];
+  /** The tier is used only if no earlier tier has a match. */
+  isFallback?: boolean;
+}
 
-/** Groups that last talked within the same one of these are equally lively, and size decides. */
-const TALKED_WITHIN_MS = [DAY, 7 * DAY, 30 * DAY];
-/** Fewer matches are simply sorted. Among more, going down the groups by size soon fills a page. */
-export const MANY_MATCHES = 600;
+interface RankingOptions {
+  tiers: Tier[];
+  /** A condition for the groups of every tier. */
+  filter: SQL | undefined;
+  locality: Locality;
+  cursor: Cursor | undefined;
+  limit: number;
+}
+
+type RankedRow = { id: string; isInArea: boolean };
+export type RankedGroup = RankedRow & { match: GroupMatch; tierIndex: number };
+
+/** Groups that last talked within the same period are equally active, and size decides. */
+const ACTIVITY_PERIODS_MS = [DAY, 7 * DAY, 30 * DAY];
+/** A tier with fewer matches is sorted. With more, a scan of the size index soon fills a page. */
+export const MAX_SORTED_MATCHES = 600;
 
 const { id, isPublic, memberCount, talkedHour } = conversations;
+const SIZE_ORDER = sql`${desc(memberCount)}, ${desc(id)}`;
 
-/** Liveliest first. Each group is in exactly one step. */
-function livelinessSteps() {
-  const edges = TALKED_WITHIN_MS.map((ms) => new Date(Date.now() - ms - HOUR));
-  return [...edges, undefined].map((since, at) => {
-    const until = edges[at - 1];
-    const isQuieter = until && lte(talkedHour, until);
-    return since ? and(gt(talkedHour, since), isQuieter) : or(isNull(talkedHour), isQuieter);
+/** Most recently active first. Each group is in exactly one bucket. */
+function getActivityBuckets() {
+  const cutoffs = ACTIVITY_PERIODS_MS.map((periodMs) => new Date(Date.now() - periodMs - HOUR));
+  return [...cutoffs, undefined].map((since, index) => {
+    const until = cutoffs[index - 1];
+    const isOlder = until && lte(talkedHour, until);
+    return since ? and(gt(talkedHour, since), isOlder) : or(isNull(talkedHour), isOlder);
   });
 }
 
-/** Null if there are too many matches to read them all. */
-async function sortFew(db: Database, matches: Tier, wanted: number) {
-  const cases = livelinessSteps().map((step, at) => sql`when ${step} then ${at}::int`);
-  const few = db
-    .select({ id, memberCount, step: sql`case ${sql.join(cases, sql` `)} end`.as('step') })
-    .from(conversations)
-    .where(matches)
-    .limit(MANY_MATCHES)
-    .as('few');
-  const rows = await db
-    .select({ id: few.id, total: sql<number>`(count(*) over ())::int` })
-    .from(few)
-    .orderBy(sql`${few.step}`, desc(few.memberCount), desc(few.id))
-    .limit(wanted);
-  return rows[0]?.total === MANY_MATCHES ? null : rows;
+/** For sorting and selecting: a null or undefined `condition` is false. */
+export const toBoolean = (condition: SQL | undefined) => sql`((${condition ?? sql`null`}) is true)`;
+
+function getFullOrder({ sortKeys = [] }: Tier, { areaParts, inLanguage }: Locality) {
+  const cases = getActivityBuckets().map((bucket, index) => sql`when ${bucket} then ${index}::int`);
+  const keys = [...areaParts.map(toBoolean), ...sortKeys, toBoolean(inLanguage)];
+  return sql.join(
+    [...keys.map(desc), sql`case ${sql.join(cases, sql` `)} end`, SIZE_ORDER],
+    sql`, `,
+  );
 }
 
-async function walkMany(db: Database, matches: Tier, wanted: number) {
-  const rows: { id: string }[] = [];
-  for (const step of livelinessSteps()) {
-    if (rows.length === wanted) break;
-    const largest = await db
-      .select({ id })
+/** Returns the first `limit` groups of `tier`, or null if it has too many to sort. */
+async function rankBySort(db: Database, tier: Tier, locality: Locality, limit: number) {
+  const { rows } = await db.execute<RankedRow & { matchCount: number }>(sql`
+    select ${id}, ${toBoolean(locality.inArea)} as "isInArea", (count(*) over ())::int as "matchCount"
+    from (select * from ${conversations} where ${tier.condition} limit ${MAX_SORTED_MATCHES}) ${conversations}
+    order by ${getFullOrder(tier, locality)}
+    limit ${limit}`);
+  return rows[0]?.matchCount === MAX_SORTED_MATCHES ? null : rows;
+}
+
+/** Reads a large tier in slices: the user's area, their language by activity, the rest by activity. */
+async function rankByIndexScan(db: Database, tier: Tier, locality: Locality, limit: number) {
+  const { inArea, inLanguage } = locality;
+  const sliceByActivity = (condition?: SQL) =>
+    getActivityBuckets().map((bucket) => ({
+      condition: and(condition, bucket),
+      order: SIZE_ORDER,
+    }));
+  const slices = [
+    ...(inArea ? [{ condition: inArea, order: getFullOrder(tier, locality) }] : []),
+    ...(inLanguage ? sliceByActivity(inLanguage) : []),
+    ...sliceByActivity(),
+  ];
+  const rows: RankedRow[] = [];
+  for (const { condition, order } of slices) {
+    if (rows.length === limit) break;
+    const sliceRows = await db
+      .select({ id, isInArea: toBoolean(inArea).mapWith(Boolean) })
       .from(conversations)
-      .where(and(step, matches))
-      .orderBy(desc(memberCount), desc(id))
-      .limit(wanted - rows.length);
-    rows.push(...largest);
+      .where(and(condition, tier.condition, excludeIdPrefixes(rows.map(getIdPrefix))))
+      .orderBy(order)
+      .limit(limit - rows.length);
+    rows.push(...sliceRows);
   }
   return rows;
 }
 
-interface Choice {
-  tiers: Tier[];
-  /** What every group must meet, whatever its tier. */
-  filter: Tier;
-  shownIds: string[];
-  wanted: number;
-}
+/** Returns the best public groups not in `cursor`: by tier, area, language, activity and size. */
+export async function rankGroups(
+  db: Database,
+  { tiers, filter, locality, cursor, limit }: RankingOptions,
+): Promise<RankedGroup[]> {
+  const groups: RankedGroup[] = [];
+  for (const [tierIndex, tier] of tiers.entries()) {
+    const remainingCount = limit - groups.length;
+    if (!remainingCount) break;
+    const firstTierIndex = cursor?.firstTierIndex ?? groups[0]?.tierIndex ?? tierIndex;
+    if (tierIndex < firstTierIndex || (tier.isFallback && tierIndex > firstTierIndex)) continue;
 
-/** The ids of the best public groups not yet shown: by tier, then liveliness, then size. */
-export async function bestGroups(db: Database, { tiers, filter, shownIds, wanted }: Choice) {
-  const ids: string[] = [];
-  for (const tier of tiers) {
-    const missing = wanted - ids.length;
-    if (!missing) break;
-    const isNew = sql`${id} <> all(${sql.param([...shownIds, ...ids])}::uuid[])`;
-    const matches = and(sql`${isPublic}`, tier, filter, isNew);
-    const rows = (await sortFew(db, matches, missing)) ?? (await walkMany(db, matches, missing));
-    ids.push(...rows.map((row) => row.id));
+    const isNew = excludeIdPrefixes([...(cursor?.idPrefixes ?? []), ...groups.map(getIdPrefix)]);
+    const filteredTier = {
+      ...tier,
+      condition: and(sql`${isPublic}`, tier.condition, filter, isNew),
+    };
+    const rows =
+      (await rankBySort(db, filteredTier, locality, remainingCount)) ??
+      (await rankByIndexScan(db, filteredTier, locality, remainingCount));
+    groups.push(...rows.map((row) => ({ ...row, match: tier.match, tierIndex })));
   }
-  return ids;
+  return groups;
 }

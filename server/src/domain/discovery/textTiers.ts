@@ -1,54 +1,159 @@
-import { foldForSearch, INTEREST_TAGS } from '@farhail/protocol';
-import { and, eq, like, or, sql } from 'drizzle-orm';
+import {
+  foldForSearch,
+  INTEREST_TAGS,
+  listSearchSpellings,
+  type InterestTag,
+} from '@farhail/protocol';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
+import { findTagsBySubstring, findTagsByTypo, findTagsByWord } from './interestWords';
+import type { Locality } from './locality';
 import type { Tier } from './ranking';
-import { lettersOf, mayHold, mayHoldMarks, nameLetters, TRIGRAM } from './searchKey';
-import { slipTiers } from './slips';
-import { tagTier } from './tagSets';
+import { matchAnyTag } from './tagMatching';
+import {
+  matchDetailsWord,
+  matchNamePunctuation,
+  matchNameStems,
+  matchNameSubstring,
+  matchWholeName,
+} from './textMatching';
+import { matchNameWithTypo } from './typoMatching';
 
-const { name, searchName } = conversations;
+/** The folded words of a query, once for each of its spellings. */
+type Spellings = string[][];
+type Matcher<Input> = (input: Input) => SQL | undefined;
 
-// Folded text has no punctuation, so nothing in it means anything to LIKE.
-const nameHolds = (part: string) => and(mayHold(part), like(nameLetters, `%${part}%`));
+/** Words of a query that a group need not match, as in "hiking group near me". */
+const STOP_WORDS = new Set(
+  `a an and the of for in at on to with near nearby around me my local find group groups club clubs
+  community society chat people friends buddies lovers fans`.split(/\s+/),
+);
+/** Bounds the size of the fallback tiers' SQL. */
+const MAX_FALLBACK_WORDS = 5;
+const INSIGNIFICANT_WORD = /^[a-z0-9]{1,2}$/;
+const HASHTAG_PREFIX = /^[#＃]/;
 
-const wordStartsWith = (folded: string) =>
-  and(mayHold(` ${folded}`), like(sql`' ' || ${searchName}`, `% ${folded}%`));
+const { name, searchName, area } = conversations;
 
-const tagHolds = (part: string) =>
-  tagTier(
-    INTEREST_TAGS.filter((tag) =>
-      part.length < TRIGRAM ? tag.startsWith(part) : tag.includes(part),
-    ),
-  );
-
-/** "north fleet" finds Fleet North, and "hiking alps" a hiking group named Alps. */
-function everyWordHolds(folded: string): Tier[] {
-  const words = [...new Set(folded.split(' '))];
-  if (words.length < 2) return [];
-  return [and(...words.map((word) => or(nameHolds(word), ...tagHolds(word))))];
+function removeStopWords(words: string[]) {
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  return keywords.length ? keywords : words;
 }
 
-/** The ways in which a group can match what was typed, best first. */
-export function textTiers(typed: string): Tier[] {
-  const folded = foldForSearch(typed);
-  const letters = lettersOf(folded);
-  const text = letters.join('');
-  const meansTag = /^[#＃]/.test(typed);
-  // Nothing but punctuation: that is then what the name must hold.
-  if (!text)
-    return [
-      ...(meansTag && typed.length === 1 ? tagHolds('') : []),
-      and(sql`length(${nameLetters}) = 0`, eq(name, typed)),
-      and(mayHoldMarks(typed), sql`strpos(${name}, ${typed}) > 0`),
-    ];
+const matchAnySpelling = (spellings: Spellings, matcher: Matcher<string[]>) =>
+  or(...spellings.map(matcher));
 
-  const isWholeName = sql`length(${nameLetters}) = ${letters.length} and ${nameLetters} = ${text}`;
-  const byName = [wordStartsWith(folded), nameHolds(text)];
+const matchEveryWord = (spellings: Spellings, matcher: Matcher<string>) =>
+  matchAnySpelling(spellings, (words) => and(...[...new Set(words)].map(matcher)));
+
+const matchNameOrTag: Matcher<string> = (word) =>
+  or(
+    matchNameSubstring(word),
+    matchNameStems(word),
+    matchAnyTag([...findTagsByWord(word), ...findTagsBySubstring(word)]),
+  );
+
+const matchAnyField: Matcher<string> = (word) => or(matchNameOrTag(word), matchDetailsWord(word));
+
+const matchAnyFieldOrTypo: Matcher<string> = (word) =>
+  or(matchAnyField(word), matchNameWithTypo(word), matchAnyTag(findTagsByTypo(word)));
+
+const buildTagTiers = (tags: InterestTag[]): Tier[] =>
+  tags.length ? [{ match: 'interest', condition: matchAnyTag(tags) }] : [];
+
+/** Nothing but punctuation was typed, so the name must contain it. A lone # lists tagged groups. */
+function buildPunctuationTiers(query: string): Tier[] {
   return [
-    and(isWholeName, sql`lower(${name}) = lower(${typed})`),
-    isWholeName,
-    ...(meansTag ? [...tagHolds(text), ...byName] : [...byName, ...tagHolds(text)]),
-    ...everyWordHolds(folded),
-    ...slipTiers(letters),
+    ...buildTagTiers(query.replace(HASHTAG_PREFIX, '') ? [] : [...INTEREST_TAGS]),
+    { match: 'name', condition: and(matchWholeName(''), eq(name, query)) },
+    { match: 'name', condition: matchNamePunctuation(query) },
+  ];
+}
+
+/** For a query that names an interest, local groups rank above distant ones named after it. */
+function buildLocalTiers(keywords: Spellings, { inArea }: Locality): Tier[] {
+  const [words = []] = keywords;
+  const phraseTags = findTagsByWord(words.join(''));
+  if (!inArea || ![...phraseTags, ...words.flatMap(findTagsByWord)].length) return [];
+  const condition = or(matchAnyTag(phraseTags), matchEveryWord(keywords, matchNameOrTag));
+  return [{ match: 'interest', condition: and(inArea, condition) }];
+}
+
+function buildNameAndTagTiers(spellings: Spellings, isHashtag: boolean): Tier[] {
+  const [words = []] = spellings;
+  const compactText = words.join('');
+  const wordStartTier: Tier = {
+    match: 'name',
+    condition: matchAnySpelling(spellings, (phrase) =>
+      or(matchNameSubstring(` ${phrase.join(' ')}`), matchNameStems(phrase.join(' '))),
+    ),
+  };
+  const substringTier: Tier = {
+    match: 'name',
+    condition: matchAnySpelling(spellings, (phrase) => matchNameSubstring(phrase.join(''))),
+  };
+  const tags = findTagsByWord(compactText);
+  const partialTags = findTagsBySubstring(compactText).filter((tag) => !tags.includes(tag));
+  const tagTiers = tags.flatMap((tag) => buildTagTiers([tag]));
+  const partialTagTiers = buildTagTiers(partialTags);
+  const everyWordTiers: Tier[] =
+    words.length > 1
+      ? [{ match: 'words', condition: matchEveryWord(spellings, matchNameOrTag) }]
+      : [];
+
+  if (isHashtag)
+    return [...tagTiers, ...partialTagTiers, wordStartTier, substringTier, ...everyWordTiers];
+  // A synonym is often a part of unrelated names: "cycle" means cycling rather than "Motorcycles".
+  const isTagName = tags.some((tag) => tag === compactText);
+  const middleTiers = isTagName ? [substringTier, ...tagTiers] : [...tagTiers, substringTier];
+  return [wordStartTier, ...middleTiers, ...partialTagTiers, ...everyWordTiers];
+}
+
+function buildApproximateTiers(spellings: Spellings, [keywords = []]: Spellings): Tier[] {
+  const typoTiers: Tier[] = [
+    {
+      match: 'typo',
+      condition: matchAnySpelling(spellings, (phrase) => matchNameWithTypo(phrase.join(''))),
+    },
+    ...buildTagTiers(findTagsByTypo(keywords.join(''))),
+  ];
+  const words = keywords
+    .filter((word) => !INSIGNIFICANT_WORD.test(word))
+    .slice(0, MAX_FALLBACK_WORDS);
+  if (spellings[0]?.length === 1 || !words.length) return typoTiers;
+
+  const similarity = sql`word_similarity(${words.join(' ')}, concat_ws(' ', ${searchName}, ${area}))`;
+  const fallback = { isFallback: true, sortKeys: [similarity] };
+  const subsets = words.map((_word, omitted) => words.filter((_other, index) => index !== omitted));
+  const someWordsTiers: Tier[] =
+    words.length > 1
+      ? [{ ...fallback, match: 'someWords', condition: matchEveryWord(subsets, matchAnyField) }]
+      : [];
+  return [
+    { ...fallback, match: 'typo', condition: matchEveryWord([words], matchAnyFieldOrTypo) },
+    ...typoTiers,
+    ...someWordsTiers,
+  ];
+}
+
+/** Returns the ways in which a group can match `query`, best first. */
+export function buildTextTiers(query: string, locality: Locality): Tier[] {
+  if (!foldForSearch(query)) return buildPunctuationTiers(query);
+
+  const spellings = listSearchSpellings(query).map((spelling) => spelling.split(' '));
+  const keywords = spellings.map(removeStopWords);
+  const hasStopWords = keywords.flat().length < spellings.flat().length;
+  const isHashtag = HASHTAG_PREFIX.test(query);
+  return [
+    {
+      match: 'name',
+      condition: matchAnySpelling(spellings, (words) => matchWholeName(words.join(''))),
+      sortKeys: [sql`lower(${name}) = lower(${query})`],
+    },
+    ...buildLocalTiers(keywords, locality),
+    ...buildNameAndTagTiers(spellings, isHashtag),
+    ...(hasStopWords ? buildNameAndTagTiers(keywords, isHashtag) : []),
+    { match: 'details', condition: matchEveryWord(keywords, matchAnyField) },
+    ...buildApproximateTiers(spellings, keywords),
   ];
 }

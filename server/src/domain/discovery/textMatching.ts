@@ -1,0 +1,46 @@
+// Conditions on the search columns. Their arguments are folded text, which has no punctuation and
+// therefore no LIKE wildcard or tsquery operator.
+import { and, arrayContains, like, sql } from 'drizzle-orm';
+import { conversations, removeSpaces } from '../../db/schema';
+import { listBigrams, splitIntoTokens } from './searchColumns';
+
+const { name, searchName, searchText, searchBigrams, nameVector, detailsVector } = conversations;
+
+/** pg_trgm needs three characters, and in locale C it indexes only ASCII. */
+const TRIGRAM_INDEXED_TEXT = /^[a-z0-9 ]{3,}$/;
+const MIN_PREFIX_LENGTH = 4;
+
+/** The folded name without spaces, as `conversations_name_index` has it. */
+export const compactName = removeSpaces(searchName);
+
+export function matchWholeName(compactText: string) {
+  return sql`length(${compactName}) = ${[...compactText].length} and ${compactName} = ${compactText}`;
+}
+
+/** A space at either end of `text` matches a word boundary. */
+export function matchNameSubstring(text: string) {
+  const containsText = like(searchText, `%${text}%`);
+  if (TRIGRAM_INDEXED_TEXT.test(text)) return containsText;
+  if ([...text].length <= 2) return arrayContains(searchBigrams, [text]);
+  return and(containsText, arrayContains(searchBigrams, listBigrams(text)));
+}
+
+/** For a query that folding leaves empty. `punctuation` is the text as it was typed. */
+export function matchNamePunctuation(punctuation: string) {
+  return and(
+    arrayContains(searchBigrams, [...punctuation]),
+    sql`strpos(${name}, ${punctuation}) > 0`,
+  );
+}
+
+const toPhraseQuery = (text: string) =>
+  sql`phraseto_tsquery('english', ${splitIntoTokens(text).join(' ')})`;
+
+/** Matches other forms of the same words: "bakeries" finds "Bakery". */
+export const matchNameStems = (text: string) => sql`${nameVector} @@ ${toPhraseQuery(text)}`;
+
+/** Matches a word of the description or area, by its stem or while it is being typed. */
+export function matchDetailsWord(word: string) {
+  if (word.length < MIN_PREFIX_LENGTH) return sql`${detailsVector} @@ ${toPhraseQuery(word)}`;
+  return sql`${detailsVector} @@ (${toPhraseQuery(word)} || to_tsquery('simple', ${`${word}:*`}))`;
+}

@@ -1,0 +1,86 @@
+// A typo is one wrong, extra or missing letter, or two swapped. pg_trgm's similarity cannot find
+// these: "bwm" and "bmw" share one trigram in seven, and in locale C other scripts have none.
+import { TEXT_LIMITS } from '@farhail/protocol';
+import { and, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { conversations } from '../../db/schema';
+import { compactName, matchNameSubstring } from './textMatching';
+
+/** Shorter text is one typo away from a part of most names, so it must match a whole word. */
+const MIN_SUBSTRING_LENGTH = 5;
+/** Shorter text must match a whole name. */
+const MIN_WORD_LENGTH = 3;
+/** From this length, half of the text is selective enough for an index lookup. */
+const MIN_HALVED_LENGTH = 9;
+
+const splitAtEachLetter = (letters: string[]) =>
+  letters.map((letter, index) => ({
+    before: letters.slice(0, index).join(''),
+    letter,
+    after: letters.slice(index + 1).join(''),
+  }));
+
+const listSwaps = (letters: string[]) =>
+  letters
+    .slice(1)
+    .map((letter, index) =>
+      [...letters.slice(0, index), letter, letters[index], ...letters.slice(index + 2)].join(''),
+    );
+
+/** Returns LIKE patterns for everything that is one typo away from `letters`. */
+const listTypoPatterns = (letters: string[]) => [
+  ...splitAtEachLetter(letters).flatMap(({ before, letter, after }) => [
+    `${before}_${after}`,
+    `${before}${after}`,
+    `${before}_${letter}${after}`,
+  ]),
+  ...listSwaps(letters),
+];
+
+export const createTypoRegExp = (word: string) =>
+  new RegExp(
+    `^(${listTypoPatterns([...word])
+      .join('|')
+      .replaceAll('_', '.')})$`,
+    'u',
+  );
+
+const likeAny = (column: SQLWrapper, patterns: string[]) =>
+  sql`${column} like any(${sql.param(patterns)}::text[])`;
+
+/** An indexed prefilter: wherever the typo is, the name contains the text on both sides of it. */
+function matchIntactText(letters: string[], boundary: string) {
+  if (letters.length >= MIN_HALVED_LENGTH) {
+    // The middle letter is in neither half, so that a swap cannot change both.
+    const middleIndex = Math.floor(letters.length / 2);
+    const halves = [letters.slice(0, middleIndex), letters.slice(middleIndex + 1)];
+    return or(...halves.map((half) => matchNameSubstring(half.join(''))));
+  }
+  const matchParts = (...parts: string[]) =>
+    and(...parts.filter((part) => [...part].length > 1).map(matchNameSubstring));
+  return or(
+    ...splitAtEachLetter(letters).map(({ before, after }) =>
+      matchParts(boundary + before, after + boundary),
+    ),
+    ...listSwaps(letters).map((swapped) => matchParts(boundary + swapped + boundary)),
+  );
+}
+
+/** Matches names that contain `compactText`, which is folded and has no spaces, with one typo. */
+export function matchNameWithTypo(compactText: string) {
+  const letters = [...compactText];
+  const { min, max } = TEXT_LIMITS.groupName;
+  // In some scripts one character is several code points.
+  if (letters.length < min || letters.length > 3 * max) return sql`false`;
+
+  const patterns = listTypoPatterns(letters);
+  if (letters.length < MIN_WORD_LENGTH) {
+    const hasSimilarLength = sql`length(${compactName}) between ${letters.length} and ${letters.length + 1}`;
+    return and(hasSimilarLength, likeAny(compactName, patterns));
+  }
+  const boundary = letters.length < MIN_SUBSTRING_LENGTH ? ' ' : '';
+  const substringPatterns = patterns.map((pattern) => `%${boundary}${pattern}${boundary}%`);
+  return and(
+    matchIntactText(letters, boundary),
+    likeAny(conversations.searchText, substringPatterns),
+  );
+}
