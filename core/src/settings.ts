@@ -18,6 +18,9 @@ const Preferences = z.object({
   isDriving: z.boolean().default(false),
   /** Groups whose welcome card was closed. */
   dismissedWelcomes: z.array(z.string()),
+  /** The language that Find groups ranks by: null for any, and undefined for the phone's. */
+  searchLanguage: z.string().nullish(),
+  searchArea: z.string().default(''),
 });
 export type Preferences = z.infer<typeof Preferences>;
 
@@ -30,6 +33,7 @@ const DEFAULTS: Preferences = {
   playsTones: true,
   isDriving: false,
   dismissedWelcomes: [],
+  searchArea: '',
 };
 
 export type Settings = Awaited<ReturnType<typeof openSettings>>;

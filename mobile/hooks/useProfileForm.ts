@@ -1,5 +1,5 @@
 import type { Attachment } from '@farhail/core';
-import { ProfileForm } from '@farhail/protocol';
+import { filterKnownTags, ProfileForm } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,7 +16,10 @@ export function useProfileForm() {
   const { profile } = useClientSession();
   const { displayName, interestTags, avatarUrl, profileComplete } = useAccount();
   const goTo = useGoTo();
-  const defaultValues = { displayName: profileComplete ? displayName : '', interestTags };
+  const defaultValues = {
+    displayName: profileComplete ? displayName : '',
+    interestTags: filterKnownTags(interestTags),
+  };
   const getChangedFields = useChangedFields(defaultValues);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ProfileForm),

@@ -31,7 +31,15 @@ export type StackRoutes = {
   MapTalk: { conversationId: string; place?: SentPlace };
   FindGroups: undefined;
   /** Edits the group if there is a `conversationId`; otherwise creates one, perhaps prefilled. */
-  GroupForm: { conversationId?: string; name?: string; tags?: InterestTag[] } | undefined;
+  GroupForm:
+    | {
+        conversationId?: string;
+        name?: string;
+        tags?: InterestTag[];
+        area?: string;
+        isPublic?: boolean;
+      }
+    | undefined;
   InvitePicker: { conversationId: string; isNewGroup?: boolean };
   Members: { conversationId: string; likeMe?: boolean };
   Profile: undefined;

@@ -1,29 +1,35 @@
+import { INTEREST_TAGS } from '@farhail/protocol';
+import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ErrorLine, Screen, SearchField } from '../components/base';
 import { FoundList, PreviewSheet } from '../components/find';
 import { Fetched } from '../components/lists';
+import { LocalityChips } from '../components/locality';
 import { InterestChips } from '../components/profile';
 import { useFindGroups } from '../hooks/useFindGroups';
 import type { StackProps } from '../navigation/routes';
+import { mineFirst } from '../utils/interests';
 
 export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
   const finder = useFindGroups(props);
-  const { text, setText, tags, setTags, interests, refusal, request } = finder;
+  const { text, setText, tags, setTags, interests, validationError, request } = finder;
+  const tagOptions = useMemo(() => mineFirst(INTEREST_TAGS, interests), [interests]);
   return (
     <Screen
       back
       title="Find groups"
-      heading={<SearchField label="Search by name or tag" value={text} onChangeText={setText} />}
+      heading={<SearchField label="Name, interest or place" value={text} onChangeText={setText} />}
     >
-      <ErrorLine message={refusal} className="px-4 pt-2" />
+      <ErrorLine message={validationError} className="px-4 pt-2" />
+      <LocalityChips {...finder.locality} />
       <View role="group" aria-label="Filter by interest">
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-4 py-1.5"
+          contentContainerClassName="gap-2 px-4 pb-1"
         >
-          <InterestChips value={tags} onChange={setTags} first={interests} />
+          <InterestChips options={tagOptions} value={tags} onChange={setTags} />
         </ScrollView>
       </View>
       <Fetched what="Groups" request={request}>

@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { ConfirmSheet, FormField, FormFrame, Screen } from '../components/base';
 import { DiscardSheet, Submit } from '../components/forms';
 import { GroupGone, VisibilityField } from '../components/groups';
+import { LanguageField } from '../components/locality';
 import { InterestField } from '../components/profile';
 import { useGroupForm } from '../hooks/useGroupForm';
 import type { StackProps } from '../navigation/routes';
@@ -48,10 +49,31 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
             />
           )}
         />
+        <FormField
+          control={control}
+          name="area"
+          label="Area"
+          placeholder="Town or region (optional)"
+          max={TEXT_LIMITS.area.max}
+          readOnly={guard.isSaving}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <Controller
+          control={control}
+          name="language"
+          render={({ field, fieldState }) => (
+            <LanguageField
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
         <InterestField
           control={control}
           name="tags"
-          first={ownInterests}
+          ownInterests={ownInterests}
           hint="A public group is suggested to people who share them."
         />
       </FormFrame>

@@ -1,5 +1,6 @@
-import { DAY, type GroupListing } from '@farhail/protocol';
+import { DAY, getLanguageName, type GroupListing } from '@farhail/protocol';
 import { formatAge } from './time';
+import { dotted, isolated } from './words';
 
 type Talked = Pick<GroupListing, 'lastMessageAt'>;
 
@@ -10,3 +11,10 @@ export function lastTalkOf({ lastMessageAt }: Talked, now: number): string {
 
 export const isLively = ({ lastMessageAt }: Talked, now: number): boolean =>
   !!lastMessageAt && now - Date.parse(lastMessageAt) < DAY;
+
+/** Returns such as "Leeds · English", or an empty string for a group with neither. */
+export const formatLocality = ({
+  area,
+  language,
+}: Pick<GroupListing, 'area' | 'language'>): string =>
+  dotted(area && isolated(area), language && getLanguageName(language));

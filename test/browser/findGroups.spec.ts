@@ -75,8 +75,8 @@ test('suggestions say why, and follow new interests at once', async ({
   await expect
     .poll(rows)
     .toEqual([
-      'Road Trips, 1 member, No talk yet, in common: hiking, driving',
-      'Hill Walkers, 1 member, No talk yet, in common: hiking',
+      'Road Trips, 1 member, No talk yet, Your interests, in common: hiking, driving',
+      'Hill Walkers, 1 member, No talk yet, Your interests, in common: hiking',
     ]);
 });
 

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import type { Finder } from '../../hooks/useFindGroups';
-import { ErrorLine, Pill, SectionTitle, Spinner, Text } from '../base';
+import { ErrorLine, Pill, SectionTitle, Spinner, Text, type PillProps } from '../base';
 import { RowList } from '../lists';
 import { FoundRow } from './FoundRow';
+import { listMatchReasons } from './matchReasons';
 import { NoGroups } from './NoGroups';
 
 const HEADINGS = {
@@ -11,10 +12,11 @@ const HEADINGS = {
   search: 'Public groups',
 };
 
-/** The groups found. They stay, dimmed, while the answer to a newer search is on its way. */
+/** The search results. They stay visible, dimmed, while a newer request is pending. */
 export function FoundList(finder: Finder) {
-  const { answer, groups, isOutdated, now, preview, enter, loadMore } = finder;
-  if (!answer) return null;
+  const { response, groups, isOutdated, now, preview, enter, loadMore } = finder;
+  if (!response) return null;
+  const isApproximate = groups.every(({ match }) => match === 'typo' || match === 'someWords');
   return (
     <View
       role="region"
@@ -25,15 +27,29 @@ export function FoundList(finder: Finder) {
     >
       {groups.length ? (
         <RowList
-          searchKey={[answer.q, ...answer.tags].join()}
+          searchKey={[response.q, response.language, response.area, ...response.tags].join()}
           data={groups}
           renderItem={({ item }) => (
-            <FoundRow group={item} now={now} onPreview={preview.open} onEnter={enter} />
+            <FoundRow
+              group={item}
+              reasons={listMatchReasons(item, response)}
+              now={now}
+              onPreview={preview.open}
+              onEnter={enter}
+            />
           )}
           ListHeaderComponent={
             <>
-              {answer.basis === 'lively' && <InterestsOffer {...finder} />}
-              <SectionTitle>{HEADINGS[answer.basis]}</SectionTitle>
+              {response.basis === 'lively' && <InterestsPrompt {...finder} />}
+              {isApproximate && (
+                <PromptCard
+                  message="No group matches exactly, so here are the closest."
+                  label="Start a public group"
+                  icon="group-add"
+                  onPress={finder.startPublicGroup}
+                />
+              )}
+              <SectionTitle>{HEADINGS[response.basis]}</SectionTitle>
             </>
           }
           ListFooterComponent={<NextPage {...finder} />}
@@ -41,22 +57,27 @@ export function FoundList(finder: Finder) {
           onEndReachedThreshold={1}
         />
       ) : (
-        <NoGroups {...finder} answer={answer} />
+        <NoGroups {...finder} response={response} />
       )}
     </View>
   );
 }
 
-function InterestsOffer({ interests, pickInterests }: Finder) {
+function PromptCard({ message, ...button }: PillProps & { message: string }) {
   return (
     <View className="mx-4 mt-2 items-start gap-1 rounded-[20px] bg-mine px-4 pb-2 pt-3">
-      <Text variant="second">
-        {interests.length
-          ? 'No new group matches your interests yet, so here are the liveliest ones.'
-          : 'Pick a few interests, and we’ll suggest groups of people who share them.'}
-      </Text>
-      <Pill label="Pick interests" icon="interests" size="row" onPress={pickInterests} />
+      <Text variant="second">{message}</Text>
+      <Pill size="row" {...button} />
     </View>
+  );
+}
+
+function InterestsPrompt({ interests, pickInterests }: Finder) {
+  const message = interests.length
+    ? 'No new group matches your interests yet, so here are the liveliest ones.'
+    : 'Pick a few interests, and we’ll suggest groups of people who share them.';
+  return (
+    <PromptCard message={message} label="Pick interests" icon="interests" onPress={pickInterests} />
   );
 }
 

@@ -1,30 +1,33 @@
 import { normalizeLine } from '@farhail/protocol';
 import { View } from 'react-native';
 import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
-import { isLively, lastTalkOf } from '../../utils/groupWords';
+import { formatLocality, isLively, lastTalkOf } from '../../utils/groupWords';
 import { sharedInWords } from '../../utils/interests';
-import { counted, spoken } from '../../utils/words';
-import { Avatar, ErrorLine, Pill, Text, BasePressable } from '../base';
+import { counted, dotted, spoken } from '../../utils/words';
+import { Avatar, ErrorLine, Icon, Pill, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
 import { STANDINGS } from './standings';
 
 interface Props {
   group: FoundGroup;
+  /** Why the group is listed. */
+  reasons: string[];
   now: number;
   onPreview: (id: string) => void;
   onEnter: (group: FoundGroup) => void;
 }
 
 /** Not a plain `Row`: on a small phone, the description and tags need the room under the pill. */
-export function FoundRow({ group, now, onPreview, onEnter }: Props) {
+export function FoundRow({ group, reasons, now, onPreview, onEnter }: Props) {
   const { id, name, description, tags, sharedTags, standing, failure } = group;
   const { label, whyNot } = STANDINGS[standing];
   const size = counted(group.memberCount, 'member');
   const lastTalk = lastTalkOf(group, now);
+  const locality = formatLocality(group);
   return (
     <View>
       <BasePressable
-        aria-label={spoken(name, size, lastTalk, sharedInWords(sharedTags))}
+        aria-label={spoken(name, size, lastTalk, locality, ...reasons, sharedInWords(sharedTags))}
         onPress={() => onPreview(id)}
         className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
       >
@@ -43,12 +46,23 @@ export function FoundRow({ group, now, onPreview, onEnter }: Props) {
               </Text>
             </View>
           </View>
+          {!!locality && (
+            <View className="flex-row items-center gap-1">
+              <Icon name={group.area ? 'place' : 'language'} size={14} tone="inkSoft" />
+              <Text variant="caption" tone="inkSoft" numberOfLines={1} className="shrink text-left">
+                {locality}
+              </Text>
+            </View>
+          )}
           {!!description && (
             <Text variant="second" numberOfLines={2} className="text-left">
               {normalizeLine(description)}
             </Text>
           )}
           <TagList tags={tags} shared={sharedTags} fillTo={3} />
+          <Text variant="caption" tone="inkBlue" className="text-left">
+            {dotted(...reasons)}
+          </Text>
         </View>
       </BasePressable>
       <Pill

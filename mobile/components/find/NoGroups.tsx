@@ -1,16 +1,16 @@
 import type { Finder } from '../../hooks/useFindGroups';
-import type { Answer } from '../../hooks/useFindGroups/useGroupSearch';
+import type { GroupSearchResponse } from '../../hooks/useFindGroups/useGroupSearch';
 import { tagLabel } from '../../utils/interests';
 import { isolated } from '../../utils/words';
 import { EmptyState, Pill } from '../base';
 
 export function NoGroups({
-  answer: { basis, q, tags },
-  create,
+  response: { basis, q, tags },
+  startPublicGroup,
   clearFilters,
   pickInterests,
-}: Finder & { answer: Answer }) {
-  const createPill = <Pill label="Create group" icon="group-add" onPress={create} />;
+}: Finder & { response: GroupSearchResponse }) {
+  const createButton = <Pill label="Create group" icon="group-add" onPress={startPublicGroup} />;
   if (basis !== 'search') {
     return (
       <EmptyState
@@ -18,19 +18,19 @@ export function NoGroups({
         title="No groups to suggest yet"
         message="Start a public group, and people who share its interests will find it here."
       >
-        {createPill}
+        {createButton}
         <Pill label="Pick interests" kind="second" onPress={pickInterests} />
       </EmptyState>
     );
   }
-  const wanted = [...(q ? [`“${isolated(q)}”`] : []), ...tags.map(tagLabel)].join(' + ');
+  const searchSummary = [...(q ? [`“${isolated(q)}”`] : []), ...tags.map(tagLabel)].join(' + ');
   return (
     <EmptyState
       icon="search-off"
-      title={`No groups for ${wanted}`}
+      title={`No groups for ${searchSummary}`}
       message="Be the first to start one, or try a wider search."
     >
-      {createPill}
+      {createButton}
       <Pill label="Clear filters" kind="second" onPress={clearFilters} />
     </EmptyState>
   );

@@ -1,20 +1,19 @@
-import { INTEREST_TAGS, MAX_TAGS, type InterestTag } from '@farhail/protocol';
+import { MAX_TAGS, type InterestTag } from '@farhail/protocol';
 import { memo } from 'react';
 import { INTEREST_ICONS } from '../../constants/interests';
-import { mineFirst, tagLabel } from '../../utils/interests';
+import { tagLabel } from '../../utils/interests';
 import { toggled } from '../../utils/lists';
 import { Chip } from '../base';
 
 interface Props {
+  options: InterestTag[];
   value: InterestTag[];
   onChange: (tags: InterestTag[]) => void;
-  /** Tags that lead the list. */
-  first?: InterestTag[];
 }
 
-/** A chip for every interest, for the parent to lay out. At the limit, the rest are disabled. */
-export const InterestChips = memo(function InterestChips({ value, onChange, first = [] }: Props) {
-  return mineFirst(INTEREST_TAGS, first).map((tag) => (
+/** A chip for each of `options`, laid out by the parent. At `MAX_TAGS`, unselected ones are disabled. */
+export const InterestChips = memo(function InterestChips({ options, value, onChange }: Props) {
+  return options.map((tag) => (
     <Chip
       key={tag}
       label={tagLabel(tag)}

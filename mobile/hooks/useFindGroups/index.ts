@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
 import { useChosen } from '../useChosen';
+import { useLocality } from '../useLocality';
 import { useServerNow } from '../useServerNow';
 import { useGroupSearch } from './useGroupSearch';
 import { useJoining } from './useJoining';
@@ -13,15 +14,18 @@ export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
   const interests = useAccount().interestTags;
   const [text, setText] = useState('');
   const [tags, setTags] = useState<InterestTag[]>([]);
-  const search = useGroupSearch(text, tags, interests);
-  const answer = search.request.data;
-  const { groups, enter } = useJoining(answer?.groups);
+  const locality = useLocality();
+  const { language, area } = locality;
+  const search = useGroupSearch(text, { tags, language: language ?? undefined, area }, interests);
+  const response = search.request.data;
+  const { groups, enter } = useJoining(response?.groups);
   return {
     ...search,
-    answer,
+    response,
     groups,
     enter,
     interests,
+    locality,
     text,
     setText,
     tags,
@@ -32,7 +36,13 @@ export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
       setText('');
       setTags([]);
     },
-    create: () => navigation.navigate('GroupForm', { name: normalizeLine(text), tags }),
+    startPublicGroup: () =>
+      navigation.navigate('GroupForm', {
+        name: normalizeLine(text),
+        tags: tags.length ? tags : interests,
+        area,
+        isPublic: true,
+      }),
     pickInterests: () => navigation.navigate('Profile'),
   };
 }

@@ -3,31 +3,31 @@ import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack
 import { useDebounce } from 'use-debounce';
 import { useClientSession } from '../../context/clientSession';
 
-const TYPING_PAUSE_MS = 180;
+const DEBOUNCE_MS = 180;
 
-function joinPages({ pages }: InfiniteData<GroupPage & { q: string; tags: InterestTag[] }>) {
-  // A group that slips down the ranking between two pages is on both.
-  const groups = new Map(pages.flatMap(({ items }) => items).map((group) => [group.id, group]));
-  const { basis = 'search', q = '', tags = [] } = pages[0] ?? {};
-  return { basis, q, tags, groups: [...groups.values()] };
+type SearchOptions = Pick<GroupQuery, 'tags' | 'language' | 'area'>;
+
+function joinPages({ pages }: InfiniteData<GroupPage & GroupQuery>) {
+  const { basis = 'search', q = '', tags = [], language, area } = pages[0] ?? {};
+  return { basis, q, tags, language, area, groups: pages.flatMap(({ items }) => items) };
 }
 
-/** Groups, with the search that they answer, which may be older than what is typed. */
-export type Answer = ReturnType<typeof joinPages>;
+/** Groups with the query that returned them, which may be older than the typed text. */
+export type GroupSearchResponse = ReturnType<typeof joinPages>;
 
-/** Each search has its own cache entry, so an old answer has no way to replace a newer one. */
-export function useGroupSearch(text: string, tags: InterestTag[], interests: InterestTag[]) {
+/** Each query has its own cache entry, so a late response cannot replace a newer one. */
+export function useGroupSearch(text: string, options: SearchOptions, interests: InterestTag[]) {
   const { api } = useClientSession();
-  const typed = GroupQuery.shape.q.safeParse(text);
-  const [q] = useDebounce(typed.data, TYPING_PAUSE_MS);
+  const parsedText = GroupQuery.shape.q.safeParse(text);
+  const [q] = useDebounce(parsedText.data, DEBOUNCE_MS);
 
   const request = useInfiniteQuery({
-    // The server ranks by the user's interests, so new ones make a new question.
-    queryKey: ['groups', { q, tags, interests }],
+    // The server ranks by the user's interests, so they are a part of the key.
+    queryKey: ['groups', { q, ...options, interests }],
     queryFn: async ({ pageParam: cursor, signal }) => ({
-      ...(await api.findGroups({ q, tags, cursor }, signal)),
+      ...(await api.findGroups({ q, ...options, cursor }, signal)),
+      ...options,
       q: q ?? '',
-      tags,
     }),
     enabled: q !== undefined,
     initialPageParam: undefined as string | undefined,
@@ -39,8 +39,8 @@ export function useGroupSearch(text: string, tags: InterestTag[], interests: Int
 
   return {
     request,
-    refusal: typed.error?.issues[0]?.message,
-    isOutdated: request.isPlaceholderData || q !== typed.data,
+    validationError: parsedText.error?.issues[0]?.message,
+    isOutdated: request.isPlaceholderData || q !== parsedText.data,
     loadMore() {
       if (request.hasNextPage && !request.isFetching && !request.isError)
         void request.fetchNextPage();

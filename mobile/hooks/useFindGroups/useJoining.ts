@@ -1,5 +1,5 @@
 import { getUserErrorMessage } from '@farhail/core';
-import { ApiError, type ErrorCode, type GroupListing } from '@farhail/protocol';
+import { ApiError, type ErrorCode, type GroupResult } from '@farhail/protocol';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -9,10 +9,10 @@ import { useAction } from '../useAction';
 import { useErrorLogger } from '../useErrorLogger';
 import { useGoTo } from '../useGoTo';
 
-export type Standing = GroupListing['standing'] | 'gone';
+export type Standing = GroupResult['standing'] | 'gone';
 
 /** A listing, with all that the phone has learnt of the group since. */
-export interface FoundGroup extends Omit<GroupListing, 'standing'> {
+export interface FoundGroup extends Omit<GroupResult, 'standing'> {
   standing: Standing;
   isJoining: boolean;
   /** Why the last try to join failed. */
@@ -28,14 +28,14 @@ const STANDING_AFTER: Partial<Record<ErrorCode, Standing>> = {
 export const standingAfter = (error: unknown) =>
   error instanceof ApiError ? STANDING_AFTER[error.code] : undefined;
 
-export function useJoining(listings: GroupListing[] = []) {
+export function useJoining(listings: GroupResult[] = []) {
   const { memberships, conversationStore } = useClientSession();
   const navigation = useNavigation();
   const logError = useErrorLogger();
   const goTo = useGoTo();
   const [joiningId, setJoiningId] = useState<string>();
   // Kept by listing and not by id, so that a newer word from the server takes a refusal's place.
-  const [errors, setErrors] = useState(new Map<GroupListing | undefined, unknown>());
+  const [errors, setErrors] = useState(new Map<GroupResult | undefined, unknown>());
   const ownGroupSizes = useStore(
     conversationStore.state,
     useShallow(
@@ -57,7 +57,7 @@ export function useJoining(listings: GroupListing[] = []) {
     }
   });
 
-  function asFound(listing: GroupListing): FoundGroup {
+  function asFound(listing: GroupResult): FoundGroup {
     const isJoining = busy && listing.id === joiningId;
     const memberCount = ownGroupSizes.get(listing.id);
     if (memberCount)

@@ -1,4 +1,4 @@
-import { GroupForm } from '@farhail/protocol';
+import { filterKnownTags, GroupForm } from '@farhail/protocol';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,19 +9,23 @@ import { useSubmission } from '../useAttempt';
 import { useChangedFields } from '../useChangedFields';
 import { useConversation } from '../useConversation';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { useLocality } from '../useLocality';
 
 export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const { conversationId, ...prefilled } = route.params ?? {};
   const { memberships } = useClientSession();
   const group = useConversation(conversationId);
+  const { language: ownLanguage } = useLocality();
   const [clientId] = useState(memberships.createClientId);
   const [isRetry, setRetry] = useState(false);
   const [isWarning, setWarning] = useState(false);
   const defaultValues = {
     name: group?.name ?? prefilled.name ?? '',
     description: group?.description ?? '',
-    tags: group?.tags ?? prefilled.tags ?? [],
-    isPublic: group?.isPublic ?? false,
+    language: group ? group.language : ownLanguage,
+    area: group?.area ?? prefilled.area ?? '',
+    tags: filterKnownTags(group?.tags ?? prefilled.tags ?? []),
+    isPublic: group?.isPublic ?? prefilled.isPublic ?? false,
   };
   const getChangedFields = useChangedFields(defaultValues);
   const { control, handleSubmit, formState } = useForm({
@@ -57,7 +61,7 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
     isNew: !conversationId,
     isGone,
     isPrivateNow,
-    ownInterests: useAccount().interestTags,
+    ownInterests: filterKnownTags(useAccount().interestTags),
     submission: useSubmission(
       handleSubmit((details) =>
         isPrivateNow && getChangedFields(details).isPublic ? setWarning(true) : save(details),

@@ -1,0 +1,2 @@
+export { LanguageField } from './LanguageField';
+export { LocalityChips } from './LocalityChips';
