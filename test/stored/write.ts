@@ -18,6 +18,18 @@ const picture = read('mobile/assets/notification-icon.png');
 const video = read('test/fixtures/media/video-2s.mp4');
 const server = await startTestServer({ limits: NO_LIMITS });
 
+/** Gives `ana` a membership with an `asOwner` notice, and `blockedSeqs` that lower `unreadCount`. */
+async function addInheritedGroup(ana) {
+  const formerOwner = await signIn(server, 'Former owner');
+  const { id } = await createTestGroup(formerOwner, [ana], { name: 'Inherited' });
+  const socket = await formerOwner.connect();
+  await ana.api.block(formerOwner.id);
+  await socket.say(id, 'Sent while blocked');
+  await ana.api.unblock(formerOwner.id);
+  await socket.say(id, 'Unread');
+  await formerOwner.api.patchMember(id, ana.id, { role: 'owner' });
+}
+
 /** Ana, with every kind of tie to others, in a group that holds every kind of message. */
 async function populate() {
   const names = ['Ana', 'Ben', 'Blocked', 'Removed', 'Gone', 'Asking 李'];
@@ -45,6 +57,7 @@ async function populate() {
   await (await blockedThenDeleted.connect()).say(group, 'Spam');
   await ana.api.block(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
+  await addInheritedGroup(ana);
   await asking.api.createContactRequest({ userCode: ana.user.userCode });
   await ben.api.ring(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
