@@ -29,8 +29,11 @@ import { createClipStreams } from './outbox/clipStreams';
 import { createMessageSender } from './outbox/messageSender';
 import { openOutbox } from './outbox/outbox';
 import { asLocalMessage, type Outgoing } from './outbox/outgoing';
+import { createPresence } from './presence/presence';
 import { createProfile } from './profile';
 import { subscribeToProfileChanges } from './profileChanges';
+import { openHeardReporter } from './receipts/heardReporter';
+import { openLastOwnClips } from './receipts/lastOwnClips';
 import { openSettings } from './settings';
 import { createRecordStore } from './storage/records';
 import { openConversationStore } from './conversations/conversationStore';
@@ -93,6 +96,9 @@ export async function openClientSession(
   const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
   const timelines = await openTimelines(listening);
   const reading = await openReadTracker({ ...listening, timelines });
+  const heardReporter = await openHeardReporter(base);
+  const lastOwnClips = await openLastOwnClips(base);
+  const presence = createPresence(base);
 
   const streams = createClipStreams(base);
   const outbox = await openOutbox({
@@ -136,6 +142,7 @@ export async function openClientSession(
 
   const attachments = [
     speakers.stop,
+    presence.stop,
     manageBackgroundPlayback(listening),
     ringForCalls({ ...base, calls, pushToTalk }),
     locationTracker.close,
@@ -160,6 +167,9 @@ export async function openClientSession(
     conversationStore,
     memberships: createMemberships({ ...base, sync }),
     reading,
+    heardReporter,
+    lastOwnClips,
+    presence,
     drafts,
     getTimeline: timelines.getTimeline,
     speakers: speakers.state,

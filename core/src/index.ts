@@ -16,6 +16,8 @@ export { createServerTransport } from './net/serverTransport';
 export * from './net/transport';
 export type { Attachment, Outgoing } from './outbox/outgoing';
 export { PLAYBACK_RATES } from './settings';
+export { isUserOnline } from './presence/presence';
+export type { OwnClip } from './receipts/lastOwnClips';
 export type { ClientSession } from './clientSession';
 export { getConversationTitle } from './conversations/conversationStore';
 export { findGap } from './history/history';

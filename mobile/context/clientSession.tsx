@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useErrorLogger } from '../hooks/useErrorLogger';
 import { createQueries, followServer } from '../utils/queries';
+import { subscribeToReceipts } from '../utils/receiptQueries';
 
 const ClientSessionContext = createContext<ClientSession | null>(null);
 
@@ -18,6 +19,7 @@ export function ClientSessionProvider({
   const [queries] = useState(() => createQueries((error) => logError('Query failed', error)));
 
   useEffect(() => followServer(queries, session.connection), [session, queries]);
+  useEffect(() => subscribeToReceipts(queries, session), [session, queries]);
   // Screens let go of their queries after this clean-up, and each would start a timer.
   useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);
 

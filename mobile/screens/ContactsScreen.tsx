@@ -1,12 +1,15 @@
+import { CONTACTS_SCOPE } from '@farhail/protocol';
 import { EmptyState, IconButton, Pill, Screen, SectionTitle } from '../components/base';
 import { AddByCodeSheet, ContactEntry, OwnCode, PersonSheet } from '../components/contacts';
 import { Fetched, RowList } from '../components/lists';
 import { useContactList } from '../hooks/useContactList';
+import { usePresenceSubscription } from '../hooks/usePresence';
 import type { TabProps } from '../navigation/routes';
 
 export function ContactsScreen(props: TabProps<'Contacts'>) {
   const { request, rows, card, openCard, closeCard, isAdding, setAdding, codeForm } =
     useContactList(props);
+  usePresenceSubscription(CONTACTS_SCOPE);
   const hasAny = rows.length > 0;
   return (
     <Screen

@@ -4,12 +4,15 @@ import { GroupGone } from '../components/groups';
 import { Fetched, NoMatch, RowList } from '../components/lists';
 import { ExitSheets, GroupSummary, MemberCard, MemberEntry } from '../components/members';
 import { useMemberList, type MemberListing } from '../hooks/useMemberList';
+import { usePresenceSubscription } from '../hooks/usePresence';
 import type { StackProps } from '../navigation/routes';
 import { counted } from '../utils/words';
 
 export function MemberListScreen(props: StackProps<'Members'>) {
   const list = useMemberList(props);
   const { group, request, rows, query, setQuery, openCard, cardProps } = list;
+  const presenceScope = group && !group.isPublic ? group.id : null;
+  usePresenceSubscription(presenceScope);
   if (!group) return <GroupGone title="Members" />;
   return (
     <Screen
@@ -21,7 +24,9 @@ export function MemberListScreen(props: StackProps<'Members'>) {
         <RowList
           searchKey={query}
           data={rows}
-          renderItem={({ item }) => <MemberEntry member={item} onOpen={openCard} />}
+          renderItem={({ item }) => (
+            <MemberEntry member={item} presenceScope={presenceScope} onOpen={openCard} />
+          )}
           ListHeaderComponent={
             <>
               {list.showsSummary && <GroupSummary {...list} group={group} />}

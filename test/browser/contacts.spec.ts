@@ -23,7 +23,7 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   await anns.button('Send request').click();
   await bos.button('Accept, Ann').click();
 
-  await anns.button('Talk to Bo').click();
+  await anns.button(/^Talk to Bo/).click();
   await bos.hears(await anns.talk(3000));
 
   // The hold also lasts for as long as the test takes to start the tone and to let go.

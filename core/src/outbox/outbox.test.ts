@@ -54,6 +54,7 @@ test('a clip is stored before its send leaves', async () => {
 
 test('a clip sent again after a lost ack and a restart is heard once, and counts once', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
+  ben.session.playback.pause();
   ana.link.copiesOf = (name) => (name === 'welcome' ? [0] : []);
   await ana.talk(north, 'once');
   expect(statusesOf(ana)).toEqual(['sending']);
@@ -62,8 +63,10 @@ test('a clip sent again after a lost ack and a restart is heard once, and counts
   await ana.restart();
   await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toHaveLength(1);
-  expect(ben.speaker.heard()).toEqual(['once']);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
+  ben.session.playback.resume();
+  await advanceTime(MINUTE);
+  expect(ben.speaker.heard()).toEqual(['once']);
   expect([...itemsOf(ana), ...server.slots]).toEqual([]);
 });
 

@@ -133,6 +133,7 @@ test('a new membership moves the cursor past the messages sent before it', async
 
 test('a reply that overtakes a message event does not count the message twice', async () => {
   const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.session.playback.pause();
   delayEvents(ben, SECOND, 'message');
   say(north, 'X');
   void ben.session.memberships.dismissNotice(north);

@@ -141,8 +141,9 @@ test('a rename is applied after the response that adds its conversation', async 
 });
 
 /** Clips X and Y play live before a response arrives that contains only X. */
-async function overtakeSyncResponse() {
+async function overtakeSyncResponse({ isPaused = false } = {}) {
   const { ben, north, advanceTime, say, server, time } = await createGroupFixture();
+  if (isPaused) ben.session.playback.pause();
   delayReply(ben, SYNC_ROUTE, time, 10 * SECOND);
   server.to(ben.id)('resync');
   say(north, 'X');
@@ -158,7 +159,7 @@ test('a late response does not move a cursor back', async () => {
 });
 
 test('a late response does not lower the unread count', async () => {
-  const { ben, north } = await overtakeSyncResponse();
+  const { ben, north } = await overtakeSyncResponse({ isPaused: true });
   expect(getConversation(ben, north).unreadCount).toBe(2);
 });
 

@@ -8,6 +8,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
 import { Avatar, BasePressable, Icon, IconButton, Pill, Text } from '../base';
+import { HeardBy } from '../receipts';
 import { BUBBLES } from './bubbles';
 import { DaySeparator } from './DaySeparator';
 
@@ -82,7 +83,10 @@ function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
         </View>
       </View>
       {message.status === 'sent' ? (
-        endsRun && <RunFooter message={message} />
+        <View className="max-w-full flex-row items-center">
+          {message.kind === 'voice' && <HeardBy clip={message} />}
+          {endsRun && <RunFooter message={message} />}
+        </View>
       ) : (
         <UnsentFooter
           key={message.clientId}

@@ -1,11 +1,13 @@
-import { intersectTags, type Contact } from '@farhail/protocol';
+import { CONTACTS_SCOPE, intersectTags, type Contact } from '@farhail/protocol';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { bondOf, useContactChanges } from '../../hooks/useContacts';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useIsOnline } from '../../hooks/usePresence';
 import { spoken } from '../../utils/words';
-import { Avatar, IconButton, Pill, Row, type PillProps } from '../base';
+import { IconButton, Pill, Row, type PillProps } from '../base';
+import { PresenceAvatar } from '../presence';
 import { TagList } from '../profile';
 
 interface Props {
@@ -19,9 +21,13 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
   const { accept, decline, drop } = useContactChanges();
   const { interestTags } = useAccount();
   const goTo = useGoTo();
+  const isOnline = useIsOnline(CONTACTS_SCOPE, person.id);
 
   const name = person.displayName;
-  const who = { title: name, leading: <Avatar name={name} url={person.avatarUrl} /> };
+  const who = {
+    title: name,
+    leading: <PresenceAvatar name={name} url={person.avatarUrl} isOnline={isOnline} />,
+  };
   const tags = (
     <TagList tags={person.interestTags} shared={intersectTags(person.interestTags, interestTags)} />
   );
@@ -49,7 +55,7 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
       return (
         <Row
           {...who}
-          aria-label={`Talk to ${name}`}
+          aria-label={spoken(`Talk to ${name}`, isOnline && 'online')}
           actions={more}
           onPress={() => conversationId && goTo.talk(conversationId)}
         >

@@ -7,6 +7,7 @@ import { HoldButton, HoldCaption, LevelPill } from '../hold';
 import { Banner } from '../listening';
 import { Alerts } from './Alerts';
 import { HiddenWhileRecording } from './HiddenWhileRecording';
+import { AudienceLine } from './AudienceLine';
 import { MemberStrip } from './MemberStrip';
 
 interface Props {
@@ -31,6 +32,7 @@ export function Channel({ conversation, fit, onStartDriving }: Props) {
         contentContainerStyle={{ paddingTop: fit.foot / 3 }}
       >
         <MemberStrip key={conversation.id} conversation={conversation} size={fit.face} />
+        <AudienceLine conversation={conversation} />
         <HiddenWhileRecording isEnabled={fit.isCramped}>
           <Banner activeId={conversation.id} />
         </HiddenWhileRecording>

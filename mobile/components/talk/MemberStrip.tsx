@@ -2,17 +2,21 @@ import { canInviteMember, type Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useIsOnline } from '../../hooks/usePresence';
 import { useStripFaces, type Face } from '../../hooks/useStripFaces';
 import { shortName } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
-import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
+import { Icon, PulseRings, Text, BasePressable } from '../base';
+import { PresenceAvatar } from '../presence';
 
 export function MemberStrip({ conversation, size }: { conversation: Conversation; size: number }) {
   const { faces, moreCount, isLoading } = useStripFaces(conversation);
   const goTo = useGoTo();
   if (isLoading) return <StripSkeleton size={size} />;
 
-  const seats = faces.map((face) => <FaceSeat key={face.id} face={face} size={size} />);
+  const seats = faces.map((face) => (
+    <FaceSeat key={face.id} conversationId={conversation.id} face={face} size={size} />
+  ));
   if (conversation.type === 'direct')
     return <View className="flex-row justify-center py-2.5">{seats}</View>;
 
@@ -69,7 +73,14 @@ export function StripSkeleton({ size }: { size: number }) {
   );
 }
 
-function FaceSeat({ face, size }: { face: Face; size: number }) {
+interface FaceSeatProps {
+  conversationId: string;
+  face: Face;
+  size: number;
+}
+
+function FaceSeat({ conversationId, face, size }: FaceSeatProps) {
+  const isOnline = useIsOnline(conversationId, face.id);
   const { displayName, avatarUrl, isSpeaking, isOwn } = face;
   const name = isOwn ? 'You' : shortName(displayName);
   return (
@@ -82,7 +93,7 @@ function FaceSeat({ face, size }: { face: Face; size: number }) {
       {isSpeaking && (
         <View className="absolute -inset-1 rounded-full border-2 border-inkGreen bg-page" />
       )}
-      <Avatar name={displayName} url={avatarUrl} size={size} />
+      <PresenceAvatar name={displayName} url={avatarUrl} size={size} isOnline={isOnline} />
     </Seat>
   );
 }

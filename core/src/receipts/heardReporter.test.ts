@@ -1,0 +1,88 @@
+import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
+import { expect, test } from 'vitest';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+import { HEARD_RATE } from './heardReporter';
+
+const getSentBatches = ({ link }) =>
+  link.emitted.filter(({ name }) => name === 'heard').map(({ payload }) => payload.messageIds);
+const getUnreadCount = (phone, id) => phone.session.conversationStore.find(id).unreadCount;
+
+test('a receipt leaves when the clip ends, and not before', async () => {
+  const { ben, north, say, advanceTime } = await createGroupFixture();
+  const clip = say(north, 'Stop', 2 * SECOND);
+  await advanceTime(SECOND);
+  expect(getSentBatches(ben)).toEqual([]);
+  await advanceTime(2 * SECOND);
+  expect(getSentBatches(ben)).toEqual([[clip.id]]);
+});
+
+test('a skipped clip sends no receipt and stays unread', async () => {
+  const { ben, north, say, advanceTime } = await createGroupFixture();
+  say(north, 'Stop');
+  await advanceTime();
+  ben.session.playback.skip();
+  await advanceTime(MINUTE);
+  expect(getSentBatches(ben)).toEqual([]);
+  expect(getUnreadCount(ben, north)).toBe(1);
+});
+
+test('the receipts of steady talk leave in batches', async () => {
+  const { ben, north, say, advanceTime } = await createGroupFixture();
+  const clipIds = Array.from({ length: 8 }, (_, index) => say(north, `clip ${index}`).id);
+  await advanceTime(MINUTE);
+  expect(getSentBatches(ben)).toHaveLength(HEARD_RATE.burstCount + 1);
+  expect(getSentBatches(ben).flat()).toEqual(clipIds);
+});
+
+test('a receipt survives being offline and a restart', async () => {
+  const { ben, north, say, advanceTime } = await createGroupFixture();
+  const clip = say(north, 'Stop');
+  await advanceTime();
+  ben.link.cut();
+  await advanceTime(2 * SECOND);
+  await ben.restart();
+  await ben.reconnect();
+  expect(getSentBatches(ben)).toEqual([[clip.id]]);
+});
+
+test('a receipt is sent again after the server was unavailable', async () => {
+  const { server, ben, north, say, advanceTime } = await createGroupFixture();
+  ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
+  say(north, 'Stop');
+  await advanceTime(2 * SECOND);
+  ben.link.refuses = () => null;
+  await advanceTime(HEARD_RATE.intervalMs);
+  expect(server.viewOf(north, ben.id).unreadCount).toBe(0);
+});
+
+test('a sync that overtakes the receipt does not make the clip unread again', async () => {
+  const { ben, north, say, advanceTime } = await createGroupFixture();
+  ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
+  say(north, 'Stop');
+  await advanceTime(2 * SECOND);
+  await ben.restart();
+  expect(getUnreadCount(ben, north)).toBe(0);
+});
+
+test('a clip that both phones heard leaves an earlier text unread on each', async () => {
+  const { server, ben, cy, north, say, advanceTime, createTestClient } = await createGroupFixture();
+  const tablet = await createTestClient('Ben');
+  server.post(north, cy, { body: 'Gate B' });
+  say(north, 'Stop');
+  await advanceTime(3 * SECOND);
+  expect([getUnreadCount(ben, north), getUnreadCount(tablet, north)]).toEqual([1, 1]);
+});
+
+test('an offline Chat with only a heard clip leaves a text that it lacks unread', async () => {
+  const { server, ben, cy, north, say, advanceTime } = await createGroupFixture();
+  ben.link.cut();
+  server.post(north, cy, { body: 'Gate B' });
+  say(north, 'One');
+  await ben.reconnect();
+  say(north, 'Two');
+  await advanceTime(4 * SECOND);
+  ben.link.cut();
+  ben.session.reading.view(north);
+  await advanceTime();
+  expect(getUnreadCount(ben, north)).toBe(1);
+});

@@ -1,0 +1,1 @@
+export { HeardBy } from './HeardBy';
