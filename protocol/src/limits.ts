@@ -21,7 +21,13 @@ export const HISTORY_RETENTION_MS = 180 * DAY;
 export const DECLINED_REQUEST_COOLDOWN_MS = 7 * DAY;
 export const CALL_RING_MS = 30 * SECOND;
 
-export const SIGN_IN_CODE = { digits: 6, ttlMs: 10 * MINUTE, maxTries: 5 } as const;
+export const SIGN_IN_CODE = {
+  digits: 6,
+  ttlMs: 10 * MINUTE,
+  maxTries: 5,
+  /** Includes the wait in the server's mail queue. Shorter than a proxy's usual 60 s timeout. */
+  mailTimeoutMs: 55 * SECOND,
+} as const;
 
 export const CLIP = {
   minMs: 500,

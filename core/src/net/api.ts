@@ -1,6 +1,7 @@
 import {
   ApiError,
   SECOND,
+  SIGN_IN_CODE,
   type Account,
   type AccountPatch,
   type CallReply,
@@ -38,6 +39,8 @@ import type { HttpRequest, Transport, UnauthorizedReason } from './transport';
 const TIMEOUT_MS = 15 * SECOND;
 // A long list needs this much on a 2G link.
 const LIST_TIMEOUT_MS = 60 * SECOND;
+// The server responds once the mail is sent or has timed out.
+const CODE_REQUEST_TIMEOUT_MS = SIGN_IN_CODE.mailTimeoutMs + 5 * SECOND;
 
 export type Api = ReturnType<typeof createApi>;
 
@@ -70,7 +73,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
   return {
     resolve: (url: string) => transport.resolve(url),
 
-    requestCode: (email: string) => call('POST', '/auth/code', { body: { email } }),
+    requestCode: (email: string) =>
+      call('POST', '/auth/code', { body: { email }, timeoutMs: CODE_REQUEST_TIMEOUT_MS }),
     signIn: (email: string, code: string) =>
       call<Session>('POST', '/auth/signin', { body: { email, code } }),
     signOut: () => call('POST', '/auth/signout'),

@@ -1,11 +1,8 @@
-import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
+import { ApiError, SECOND, SIGN_IN_CODE } from '@farhail/protocol';
 import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
-// Shorter than the app's request timeout, so that the app can show the cause.
 const SMTP_TIMEOUT_MS = 10 * SECOND;
-// Includes the wait in the pool's queue, which would otherwise grow while the SMTP server hangs.
-const SEND_TIMEOUT_MS = MINUTE;
 
 /** Nodemailer options that apply unless the URL's query sets them. */
 const DEFAULT_OPTIONS = {
@@ -25,7 +22,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 
   return {
     async send({ to, subject, text }) {
-      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+      // Without this, the pool's queue would grow while the SMTP server hangs.
+      const signal = AbortSignal.timeout(SIGN_IN_CODE.mailTimeoutMs);
       // As an object, the address is never parsed as a list or a display name.
       await transport
         .sendMail({ from, to: { name: '', address: to }, subject, text, signal })
