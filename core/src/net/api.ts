@@ -36,7 +36,7 @@ import {
 import { getUnauthorizedReason, parseResponse } from './responses';
 import type { HttpRequest, Transport, UnauthorizedReason } from './transport';
 
-const TIMEOUT_MS = 15 * SECOND;
+const REQUEST_TIMEOUT_MS = 15 * SECOND;
 // A long list needs this much on a 2G link.
 const LIST_TIMEOUT_MS = 60 * SECOND;
 // The server responds once the mail is sent or has timed out.
@@ -51,96 +51,106 @@ export interface Credentials {
 
 /** Every REST route. Each call rejects with an `ApiError` or `NetworkError`. */
 export function createApi(transport: Transport, credentials?: Credentials) {
-  async function call<Reply = void>(
+  async function sendRequest<ResponseBody = void>(
     method: HttpRequest['method'],
     path: string,
     options?: Partial<HttpRequest>,
-  ): Promise<Reply> {
+  ): Promise<ResponseBody> {
     const token = credentials?.token;
     try {
       return parseResponse(
-        await transport.request({ method, path, token, timeoutMs: TIMEOUT_MS, ...options }),
-      ) as Reply;
+        await transport.request({ method, path, token, timeoutMs: REQUEST_TIMEOUT_MS, ...options }),
+      ) as ResponseBody;
     } catch (error) {
       if (error instanceof ApiError && error.code === 'unauthorized')
         credentials?.onUnauthorized(getUnauthorizedReason(error));
       throw error;
     }
   }
-  const list = <Reply>(path: string, options?: Partial<HttpRequest>) =>
-    call<Reply>('GET', path, { timeoutMs: LIST_TIMEOUT_MS, ...options });
+  const fetchList = <ResponseBody>(path: string, options?: Partial<HttpRequest>) =>
+    sendRequest<ResponseBody>('GET', path, { timeoutMs: LIST_TIMEOUT_MS, ...options });
 
   return {
     resolve: (url: string) => transport.resolve(url),
 
     requestCode: (email: string) =>
-      call('POST', '/auth/code', { body: { email }, timeoutMs: CODE_REQUEST_TIMEOUT_MS }),
+      sendRequest('POST', '/auth/code', { body: { email }, timeoutMs: CODE_REQUEST_TIMEOUT_MS }),
     signIn: (email: string, code: string) =>
-      call<Session>('POST', '/auth/signin', { body: { email, code } }),
-    signOut: () => call('POST', '/auth/signout'),
-    account: () => call<Account>('GET', '/me'),
-    patchAccount: (body: AccountPatch) => call<Account>('PATCH', '/me', { body }),
-    deleteAccount: () => call('DELETE', '/me'),
+      sendRequest<Session>('POST', '/auth/signin', { body: { email, code } }),
+    signOut: () => sendRequest('POST', '/auth/signout'),
+    account: () => sendRequest<Account>('GET', '/me'),
+    patchAccount: (body: AccountPatch) => sendRequest<Account>('PATCH', '/me', { body }),
+    deleteAccount: () => sendRequest('DELETE', '/me'),
 
     sync: (body: SyncRequest, signal?: AbortSignal) =>
-      call<SyncResponse>('POST', '/sync', { body, signal, timeoutMs: LIST_TIMEOUT_MS }),
-    conversations: (signal?: AbortSignal) => list<Page<Conversation>>('/conversations', { signal }),
-    conversation: (id: string) => call<Conversation>('GET', `/conversations/${id}`),
+      sendRequest<SyncResponse>('POST', '/sync', { body, signal, timeoutMs: LIST_TIMEOUT_MS }),
+    conversations: (signal?: AbortSignal) =>
+      fetchList<Page<Conversation>>('/conversations', { signal }),
+    conversation: (id: string) => sendRequest<Conversation>('GET', `/conversations/${id}`),
     createGroupConversation: (body: GroupCreation) =>
-      call<Conversation>('POST', '/conversations', { body }),
+      sendRequest<Conversation>('POST', '/conversations', { body }),
     patchGroup: (id: string, body: GroupPatch) =>
-      call<Conversation>('PATCH', `/conversations/${id}`, { body }),
-    deleteGroup: (id: string) => call('DELETE', `/conversations/${id}`),
-    join: (id: string) => call<Conversation>('POST', `/conversations/${id}/join`),
+      sendRequest<Conversation>('PATCH', `/conversations/${id}`, { body }),
+    deleteGroup: (id: string) => sendRequest('DELETE', `/conversations/${id}`),
+    join: (id: string) => sendRequest<Conversation>('POST', `/conversations/${id}/join`),
     history: (id: string, query: Partial<HistoryQuery>, signal?: AbortSignal) =>
-      list<Page<HistoryEntry, number>>(`/conversations/${id}/messages`, { query, signal }),
+      fetchList<Page<HistoryEntry, number>>(`/conversations/${id}/messages`, { query, signal }),
     getReceipts: (id: string, messageId: string, limit?: number) =>
-      list<ClipReceipts>(`/conversations/${id}/messages/${messageId}/receipts`, {
+      fetchList<ClipReceipts>(`/conversations/${id}/messages/${messageId}/receipts`, {
         query: { limit },
       }),
 
-    /** Everyone: the owner, then admins, then by time of joining. */
-    members: (id: string) => list<Page<Member>>(`/conversations/${id}/members`),
+    /** Returns all members: the owner, then admins, then the rest by join time. */
+    members: (id: string) => fetchList<Page<Member>>(`/conversations/${id}/members`),
     invite: (id: string, userIds: string[]) =>
-      call<Conversation>('POST', `/conversations/${id}/members`, { body: { userIds } }),
+      sendRequest<Conversation>('POST', `/conversations/${id}/members`, { body: { userIds } }),
     patchMember: (id: string, userId: string, body: MemberPatch) =>
-      call<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
-    /** With your own id, this is leaving. */
+      sendRequest<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
+    /** With the user's own `userId`, leaves the group. */
     deleteMembership: (id: string, userId: string) =>
-      call('DELETE', `/conversations/${id}/members/${userId}`),
+      sendRequest('DELETE', `/conversations/${id}/members/${userId}`),
 
     findGroups: ({ tags, ...query }: Partial<GroupQuery>, signal?: AbortSignal) =>
-      call<GroupPage>('GET', '/groups', { query: { ...query, tags: tags?.join(',') }, signal }),
-    previewGroup: (id: string) => call<GroupPreview>('GET', `/groups/${id}`),
+      sendRequest<GroupPage>('GET', '/groups', {
+        query: { ...query, tags: tags?.join(',') },
+        signal,
+      }),
+    previewGroup: (id: string) => sendRequest<GroupPreview>('GET', `/groups/${id}`),
 
-    contacts: () => list<Page<Contact>>('/contacts'),
-    createContactRequest: (body: ContactRequest) => call<Contact>('POST', '/contacts', { body }),
+    contacts: () => fetchList<Page<Contact>>('/contacts'),
+    createContactRequest: (body: ContactRequest) =>
+      sendRequest<Contact>('POST', '/contacts', { body }),
     respondToContactRequest: (id: string, body: ContactAnswer) =>
-      call('PATCH', `/contacts/${id}`, { body }),
-    /** Removes a contact, or takes back your own request. */
-    deleteContact: (id: string) => call('DELETE', `/contacts/${id}`),
-    blocks: () => list<Page<PublicProfile>>('/blocks'),
-    block: (userId: string) => call('POST', '/blocks', { body: { userId } }),
-    unblock: (userId: string) => call('DELETE', `/blocks/${userId}`),
+      sendRequest('PATCH', `/contacts/${id}`, { body }),
+    /** Removes a contact, or cancels an outgoing request. */
+    deleteContact: (id: string) => sendRequest('DELETE', `/contacts/${id}`),
+    blocks: () => fetchList<Page<PublicProfile>>('/blocks'),
+    block: (userId: string) => sendRequest('POST', '/blocks', { body: { userId } }),
+    unblock: (userId: string) => sendRequest('DELETE', `/blocks/${userId}`),
 
     createUploadSlot: (body: SlotRequest, signal?: AbortSignal) =>
-      call<UploadSlot>('POST', '/media', { body, signal }),
+      sendRequest<UploadSlot>('POST', '/media', { body, signal }),
     download: async (url: string, timeoutMs: number, signal?: AbortSignal) =>
       new Uint8Array(
-        await call<WireBytes>('GET', url, { token: undefined, binary: true, timeoutMs, signal }),
+        await sendRequest<WireBytes>('GET', url, {
+          token: undefined,
+          binary: true,
+          timeoutMs,
+          signal,
+        }),
       ),
 
-    shares: (id: string) => list<Page<LocationShare>>(`/conversations/${id}/shares`),
-    listAccountShares: () => call<Page<AccountShare>>('GET', '/me/shares'),
+    shares: (id: string) => fetchList<Page<LocationShare>>(`/conversations/${id}/shares`),
+    listAccountShares: () => sendRequest<Page<AccountShare>>('GET', '/me/shares'),
     startShare: (id: string, body: ShareRequest) =>
-      call<LocationShare>('POST', `/conversations/${id}/shares`, { body }),
+      sendRequest<LocationShare>('POST', `/conversations/${id}/shares`, { body }),
     /** The same as the `location.update` event, for when there is no socket. */
     updateSharedLocation: (id: string, body: LocationFix) =>
-      call('PATCH', `/conversations/${id}/shares`, { body }),
-    stopShare: (id: string) => call('DELETE', `/conversations/${id}/shares`),
+      sendRequest('PATCH', `/conversations/${id}/shares`, { body }),
+    stopShare: (id: string) => sendRequest('DELETE', `/conversations/${id}/shares`),
 
-    ring: (id: string) => call<QuickCall>('POST', `/conversations/${id}/call`),
+    ring: (id: string) => sendRequest<QuickCall>('POST', `/conversations/${id}/call`),
     replyToCall: (id: string, body: CallReply) =>
-      call<QuickCall>('PATCH', `/conversations/${id}/call`, { body }),
+      sendRequest<QuickCall>('PATCH', `/conversations/${id}/call`, { body }),
   };
 }
