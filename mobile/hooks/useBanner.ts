@@ -28,7 +28,7 @@ export function useBanner(activeId: string | undefined) {
     if (clip) {
       const heading = clipHeading(clip, source, scheduler.serverNow(), state.phase);
       if (isPaused) return { icon: 'pause-circle', ...heading };
-      return { icon: state.isReplay ? 'replay' : 'volume-up', ...heading };
+      return { icon: state.isFirstListen ? 'volume-up' : 'replay', ...heading };
     }
     if (state.paused)
       return { icon: 'pause-circle', title: 'Paused', detail: 'Clips wait for you' };

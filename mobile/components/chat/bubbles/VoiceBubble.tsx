@@ -38,16 +38,16 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
         <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
           <PlayDisc phase={phase} />
           <View className="shrink gap-1">
-            <Waveform clip={message} isCurrent={isCurrent} />
-            <View className="flex-row items-center gap-1.5">
-              <ClipTime clip={message} isCurrent={isCurrent} />
-              {unheard && <View className="size-2 rounded-full bg-inkRed" />}
-            </View>
             {spokenAtLabel && (
               <Text variant="caption" tone="inkSoft">
                 {spokenAtLabel}
               </Text>
             )}
+            <Waveform clip={message} isCurrent={isCurrent} />
+            <View className="flex-row items-center gap-1.5">
+              <ClipTime clip={message} isCurrent={isCurrent} />
+              {unheard && <View className="size-2 rounded-full bg-inkRed" />}
+            </View>
           </View>
         </Bubble>
       </BasePressable>
