@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
-import type { Lens, Shot, ShotKind } from '../services/media/types';
+import type { Lens, MediaAsset, MediaAssetKind } from '../services/media/types';
 import { useKeepScreenAwake } from './useKeepScreenAwake';
 
 const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
@@ -22,13 +22,13 @@ function useQuietSet(isSetToFilm: boolean) {
 }
 
 /** An open camera. Whatever is still being captured when it closes is thrown away. */
-export function useCapture(onShot: (shot: Shot) => unknown) {
+export function useCapture(onShot: (shot: MediaAsset) => unknown) {
   const { client, media } = useServices();
-  const { microphone, darkroom } = media;
+  const { microphone, mediaProcessor } = media;
   const { pushToTalk } = useClientSession();
   const lens = useRef<Lens>(null);
   const shutter = useRef<AbortController>(null);
-  const [mode, setMode] = useState({ kind: 'photo' as ShotKind, hasSound: false });
+  const [mode, setMode] = useState({ kind: 'photo' as MediaAssetKind, hasSound: false });
   const [phase, setPhase] = useState<'starting' | 'ready' | 'capturing'>('starting');
   const [failure, setFailure] = useState<string | null>(null);
   const { kind } = mode;
@@ -44,7 +44,7 @@ export function useCapture(onShot: (shot: Shot) => unknown) {
         ? camera.takePhoto()
         : camera.film(shutter.current.signal));
       if (lens.current) onShot({ kind, uri, source: 'camera' });
-      else darkroom.discard(uri);
+      else mediaProcessor.discard(uri);
     } catch (error) {
       client.logger.error('Camera capture failed', { error, kind });
       shutter.current = null;
@@ -61,7 +61,7 @@ export function useCapture(onShot: (shot: Shot) => unknown) {
     onReady: () => setPhase((now) => (now === 'starting' ? 'ready' : now)),
     onFailure: () => setFailure(NOT_STARTED),
 
-    async setKind(wanted: ShotKind) {
+    async setKind(wanted: MediaAssetKind) {
       const hasSound = wanted === 'video' && (await microphone.requestAccess()) === 'granted';
       setMode({ kind: wanted, hasSound });
       await pushToTalk.checkPermission();

@@ -2,7 +2,7 @@ import { Projector } from '@farhail/mobile/services/media/Projector';
 import type { Access, MediaTools } from '@farhail/mobile/services/media/types';
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { BrowserViewfinder } from './BrowserViewfinder';
-import { browserDarkroom } from './darkroom';
+import { browserMediaProcessor } from './mediaProcessor';
 import { browserLibrary } from './library';
 
 // On the web the library says that it can always ask again, though a browser asks only once.
@@ -16,7 +16,7 @@ export const browserMedia = (microphone: Access): MediaTools => ({
     requestAccess: () => Camera.requestCameraPermissionsAsync().then(byStatus),
   },
   microphone,
-  darkroom: browserDarkroom,
+  mediaProcessor: browserMediaProcessor,
   Viewfinder: BrowserViewfinder,
   Projector,
 });

@@ -1,9 +1,9 @@
 import { library } from '@farhail/mobile/services/media/library';
-import type { MediaTools, ShotKind } from '@farhail/mobile/services/media/types';
+import type { MediaTools, MediaAssetKind } from '@farhail/mobile/services/media/types';
 
 const ACCEPTED_TYPES = { photo: 'image/*,.heic,.heif', video: 'video/*,.mov' };
 
-function chooseFile(kinds: ShotKind[]): Promise<File | undefined> {
+function chooseFile(kinds: MediaAssetKind[]): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
   input.hidden = true;
@@ -16,7 +16,7 @@ function chooseFile(kinds: ShotKind[]): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
-function getKind({ name, type }: File): ShotKind {
+function getKind({ name, type }: File): MediaAssetKind {
   if (type.startsWith('image/') || /\.hei[cf]$/i.test(name)) return 'photo';
   if (type.startsWith('video/') || /\.mov$/i.test(name)) return 'video';
   throw new Error(`Unsupported file type: ${type}`);

@@ -1,53 +1,59 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAttaching, type Attaching } from '../../hooks/useAttaching';
+import { useAttachmentDraft, type AttachmentDraftControls } from '../../hooks/useAttachmentDraft';
 import { getAnimationWarning } from '../../utils/attachments';
 import { ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
-import { CameraLayer, DiscardCaptureSheet, isInSheet, ShotSteps, VideoLength } from '../media';
+import {
+  CameraLayer,
+  DiscardCaptureSheet,
+  isInSheet,
+  MediaPickerSteps,
+  VideoLength,
+} from '../media';
 import { LocationConfirmation } from './LocationConfirmation';
 
 export function AttachButton({ conversationId }: { conversationId: string }) {
-  const attaching = useAttaching(conversationId);
-  const { choice, ready, hasUnsentMedia, close, discardConfirmation } = attaching;
+  const draftControls = useAttachmentDraft(conversationId);
+  const { picker, draft, hasUnsentMedia, close, discardConfirmation } = draftControls;
   const [isConfirmingLocation, setConfirmingLocation] = useState(false);
   const menuTitle = isConfirmingLocation ? 'Send your location?' : 'Attach';
   // The confirmation is a page of the menu, and closes with it.
-  if (isConfirmingLocation && choice.step.name !== 'menu') setConfirmingLocation(false);
+  if (isConfirmingLocation && picker.step.name !== 'menu') setConfirmingLocation(false);
 
   return (
     <>
       {/* A picked video may first have to come from the cloud. */}
-      {choice.step.name === 'library' ? (
+      {picker.step.name === 'library' ? (
         <View className="size-11 justify-center">
           <Spinner tone="inkBlue" label="Opening your photos" />
         </View>
       ) : (
-        <IconButton icon="add-circle-outline" label="Attach" tone="inkBlue" onPress={choice.open} />
+        <IconButton icon="add-circle-outline" label="Attach" tone="inkBlue" onPress={picker.open} />
       )}
       <Sheet
-        open={(!!ready || isInSheet(choice)) && !discardConfirmation.kind}
+        open={(!!draft || isInSheet(picker)) && !discardConfirmation.kind}
         ignoresOutsideTap={hasUnsentMedia}
         onClose={close}
-        title={ready ? `Send this ${ready.attachment.kind}?` : menuTitle}
+        title={draft ? `Send this ${draft.attachment.kind}?` : menuTitle}
       >
-        {ready && <AttachmentPreview {...attaching} {...ready} />}
+        {draft && <AttachmentPreview {...draftControls} {...draft} />}
         {isConfirmingLocation && (
-          <LocationConfirmation conversationId={conversationId} onClose={choice.closeMenu} />
+          <LocationConfirmation conversationId={conversationId} onClose={picker.closeMenu} />
         )}
-        {!ready && !isConfirmingLocation && (
-          <ShotSteps choice={{ ...choice, close }}>
+        {!draft && !isConfirmingLocation && (
+          <MediaPickerSteps picker={{ ...picker, close }}>
             <Row
               icon="place"
               title="Send my location"
               detail="Where you are now, once"
               onPress={() => setConfirmingLocation(true)}
             />
-          </ShotSteps>
+          </MediaPickerSteps>
         )}
       </Sheet>
       <DiscardCaptureSheet {...discardConfirmation} />
-      <CameraLayer choice={choice} startsFacing="back" />
+      <CameraLayer picker={picker} startsFacing="back" />
     </>
   );
 }
@@ -58,7 +64,7 @@ function AttachmentPreview({
   failure,
   send,
   close,
-}: Attaching & NonNullable<Attaching['ready']>) {
+}: AttachmentDraftControls & NonNullable<AttachmentDraftControls['draft']>) {
   const isVideo = attachment.kind === 'video';
   const animationWarning = getAnimationWarning(original);
   return (

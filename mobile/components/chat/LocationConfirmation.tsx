@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useConversation } from '../../hooks/useConversation';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
-import { formatPublicGroupWarning, formatRoughPosition } from '../../utils/mapWords';
+import { formatPublicGroupWarning, formatRoughPosition } from '../../utils/mapLabels';
 import { ErrorLine, Icon, Pill, Spinner, Text } from '../base';
 
 interface Props {
@@ -16,7 +16,7 @@ function formatFixStatus(fix: OwnFix | null) {
   return isRoughFix(fix) ? formatRoughPosition(fix) : 'Position found';
 }
 
-/** A sheet's content. Send needs a fix in hand, so nothing is left pending when the sheet closes. */
+/** A sheet's content. Send is disabled until there is a fix, so closing leaves nothing pending. */
 export function LocationConfirmation({ conversationId, onClose }: Props) {
   const { outbox } = useClientSession();
   const conversation = useConversation(conversationId);

@@ -1,7 +1,7 @@
 import { metresPerPixel, ZOOM, zoomedBy, type Viewpoint } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { distance } from '../../utils/mapWords';
+import { formatDistance } from '../../utils/mapLabels';
 import { IconButton, Text } from '../base';
 
 const LONGEST_SCALE = 96;
@@ -52,7 +52,7 @@ export function ScaleBar({ view }: { view: Viewpoint }) {
   return (
     <View aria-hidden className="pointer-events-none absolute bottom-3 left-4">
       <Text variant="caption" tone="inkSoft" tight>
-        {distance(metres)}
+        {formatDistance(metres)}
       </Text>
       <View
         className="h-1.5 border-x border-b border-inkSoft"

@@ -16,7 +16,7 @@ import { useViewpoint } from '../../hooks/useMapTalk/useViewpoint';
 import type { SentPlace } from '../../navigation/routes';
 import { MARKER_BOX, type Marker } from './canvas';
 import { MapControls, ScaleBar } from './MapControls';
-import { OwnDot, PeopleMark, PlaceMark } from './Marks';
+import { OwnLocationMarker, MemberMarker, LocationMarker } from './Markers';
 import { PinSheet } from './PinSheet';
 import { PlainMap } from './PlainMap';
 
@@ -55,7 +55,7 @@ export function PeopleMap({ size, pins, own, place }: Props) {
     return clustersOf(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
       ...cluster,
       id: cluster.members[0].userId,
-      content: <PeopleMark pins={cluster.members} onPress={() => open(cluster)} />,
+      content: <MemberMarker pins={cluster.members} onPress={() => open(cluster)} />,
     }));
   }, [pins, zoom, room, glideTo]);
 
@@ -65,9 +65,9 @@ export function PeopleMap({ size, pins, own, place }: Props) {
     height: size.height + 2 * MARKER_BOX.width,
   };
   const markers: Marker[] = [
-    ...(own ? [{ ...own, id: 'own', content: <OwnDot fix={own} /> }] : []),
+    ...(own ? [{ ...own, id: 'own', content: <OwnLocationMarker fix={own} /> }] : []),
     ...people.filter((marker) => isInView(marker, view, reach)),
-    ...(place ? [{ ...place, id: 'place', content: <PlaceMark {...place} /> }] : []),
+    ...(place ? [{ ...place, id: 'place', content: <LocationMarker {...place} /> }] : []),
   ];
 
   return (

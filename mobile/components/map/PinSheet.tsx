@@ -1,7 +1,7 @@
 import { isRoughFix, metresBetween, type Pin } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import { memo } from 'react';
-import { distance, formatRoughPosition, pinAge } from '../../utils/mapWords';
+import { formatDistance, formatRoughPosition, formatPinAge } from '../../utils/mapLabels';
 import { counted, dotted } from '../../utils/words';
 import { Avatar, Row, Sheet } from '../base';
 
@@ -26,8 +26,8 @@ export function PinSheet({ pins, own, onClose }: Props) {
           name={pin.displayName}
           url={pin.avatarUrl}
           detail={dotted(
-            own && `${distance(metresBetween(own, pin))} away`,
-            `Seen ${pinAge(pin)}`,
+            own && `${formatDistance(metresBetween(own, pin))} away`,
+            `Seen ${formatPinAge(pin)}`,
             isRoughFix(pin) && formatRoughPosition(pin),
           )}
         />

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useShareControl } from '../../hooks/useMapTalk/useShareControl';
 import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
-import { formatPublicGroupWarning, shortSpan } from '../../utils/mapWords';
+import { formatPublicGroupWarning, formatShortDuration } from '../../utils/mapLabels';
 import { ConfirmSheet, Pill, Segments, SwitchRow, Text } from '../base';
 
-const DURATIONS = SHARING.minutes.map((value) => ({ value, label: shortSpan(value * MINUTE) }));
+const DURATIONS = SHARING.minutes.map((value) => ({
+  value,
+  label: formatShortDuration(value * MINUTE),
+}));
 
 export function SharePanel({ conversation }: { conversation: Conversation }) {
   const { locationTracker } = useClientSession();
@@ -57,7 +60,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         kind="main"
         title="Share in a public group?"
         message={formatPublicGroupWarning(conversation)}
-        confirmLabel={`Share for ${shortSpan(minutes * MINUTE)}`}
+        confirmLabel={`Share for ${formatShortDuration(minutes * MINUTE)}`}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useOffline } from '../../hooks/useOffline';
-import { formatWaitReason } from '../../utils/mapWords';
+import { formatWaitReason } from '../../utils/mapLabels';
 import { formatClockTime } from '../../utils/time';
 import { counted, dotted, isolated } from '../../utils/words';
 import { Icon, Pill, Text, BasePressable } from '../base';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/services';
 import { useCapture } from '../../hooks/useCapture';
-import type { ShotChoice } from '../../hooks/useShotChoice';
+import type { MediaPicker } from '../../hooks/useMediaPicker';
 import type { ViewfinderProps } from '../../services/media/types';
 import { formatMinutesSeconds } from '../../utils/time';
 import { ErrorLine, IconButton, Overlay, Segments, Text, BasePressable } from '../base';
@@ -23,29 +23,29 @@ const SHUTTERS = {
 };
 
 interface Props {
-  choice: ShotChoice;
+  picker: MediaPicker;
   startsFacing: ViewfinderProps['facing'];
 }
 
 export function CameraLayer(props: Props) {
-  return props.choice.step.name === 'camera' ? <OpenCamera {...props} /> : null;
+  return props.picker.step.name === 'camera' ? <OpenCamera {...props} /> : null;
 }
 
 function OpenCamera(props: Props) {
-  const { choice } = props;
-  const capture = useCapture(choice.accept);
+  const { picker } = props;
+  const capture = useCapture(picker.accept);
   const [isDiscardRequested, setDiscardRequested] = useState(false);
-  const isFilming = capture.phase === 'capturing' && capture.kind === 'video';
-  const close = isFilming ? () => setDiscardRequested(true) : choice.close;
+  const isRecording = capture.phase === 'capturing' && capture.kind === 'video';
+  const close = isRecording ? () => setDiscardRequested(true) : picker.close;
   return (
     <>
       <Overlay label="Camera" onClose={close}>
-        <CameraControls {...props} capture={capture} isFilming={isFilming} onClose={close} />
+        <CameraControls {...props} capture={capture} isRecording={isRecording} onClose={close} />
       </Overlay>
       <DiscardCaptureSheet
         kind={isDiscardRequested ? 'video' : null}
         onClose={() => setDiscardRequested(false)}
-        onConfirm={choice.close}
+        onConfirm={picker.close}
       />
     </>
   );
@@ -53,23 +53,23 @@ function OpenCamera(props: Props) {
 
 interface CameraControlsProps extends Props {
   capture: ReturnType<typeof useCapture>;
-  isFilming: boolean;
+  isRecording: boolean;
   onClose: () => void;
 }
 
 function CameraControls({
-  choice,
+  picker,
   startsFacing,
   capture,
-  isFilming,
+  isRecording,
   onClose,
 }: CameraControlsProps) {
   const { Viewfinder } = useServices().media;
   const { top, bottom } = useSafeAreaInsets();
   const [facing, setFacing] = useState(startsFacing);
   const { lens, phase, failure, setKind, pressShutter, ...view } = capture;
-  const isUsable = phase === 'ready' || isFilming;
-  const shutter = SHUTTERS[isFilming ? 'filming' : view.kind];
+  const isUsable = phase === 'ready' || isRecording;
+  const shutter = SHUTTERS[isRecording ? 'filming' : view.kind];
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -91,10 +91,10 @@ function CameraControls({
       <View className="items-center gap-3 p-4">
         <ErrorLine message={failure} className="self-stretch" />
         {view.kind === 'video' && !view.hasSound && <MicrophoneDenied />}
-        {choice.kinds.includes('video') && (
+        {picker.kinds.includes('video') && (
           <View className="min-h-11 w-52 justify-center">
-            {isFilming ? (
-              <FilmClock />
+            {isRecording ? (
+              <RecordingTimer />
             ) : (
               <Segments
                 label="What to capture"
@@ -118,12 +118,12 @@ function CameraControls({
   );
 }
 
-function FilmClock() {
-  const [filmedMs, setFilmedMs] = useState(0);
+function RecordingTimer() {
+  const [elapsedMs, setElapsedMs] = useState(0);
   useEffect(() => {
     const startedAt = Date.now();
-    const tick = setInterval(() => setFilmedMs(Date.now() - startedAt), SECOND);
-    return () => clearInterval(tick);
+    const timer = setInterval(() => setElapsedMs(Date.now() - startedAt), SECOND);
+    return () => clearInterval(timer);
   }, []);
   return (
     <Text
@@ -134,7 +134,7 @@ function FilmClock() {
       className="text-center"
       style={{ fontVariant: ['tabular-nums'] }}
     >
-      {formatMinutesSeconds(Math.min(filmedMs, VIDEO.maxMs))} / {formatMinutesSeconds(VIDEO.maxMs)}
+      {formatMinutesSeconds(Math.min(elapsedMs, VIDEO.maxMs))} / {formatMinutesSeconds(VIDEO.maxMs)}
     </Text>
   );
 }

@@ -1,9 +1,9 @@
-import type { ShotKind } from '../../services/media/types';
+import type { MediaAssetKind } from '../../services/media/types';
 import { ConfirmSheet } from '../base';
 
 interface Props {
   /** The sheet is closed while this is null. */
-  kind: ShotKind | null;
+  kind: MediaAssetKind | null;
   onClose: () => void;
   onConfirm: () => void;
 }

@@ -3,5 +3,5 @@ export { DiscardCaptureSheet } from './DiscardCaptureSheet';
 export { FullSize } from './FullSize';
 export { LinkedPicture } from './LinkedPicture';
 export { ProgressBar } from './ProgressBar';
-export { isInSheet, ShotSteps } from './ShotSteps';
+export { isInSheet, MediaPickerSteps } from './MediaPickerSteps';
 export { VideoLength } from './VideoLength';

@@ -1,11 +1,11 @@
 import type { Attachment } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShotChoice } from '../../hooks/useShotChoice';
+import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { getAnimationWarning } from '../../utils/attachments';
 import { showToast } from '../../utils/toasts';
 import { Icon, Row, Sheet, Spinner, BasePressable } from '../base';
-import { CameraLayer, isInSheet, ShotSteps } from '../media';
+import { CameraLayer, isInSheet, MediaPickerSteps } from '../media';
 
 interface Props {
   hasPhoto: boolean;
@@ -16,14 +16,14 @@ interface Props {
 }
 
 export function AvatarField({ hasPhoto, onChange, children }: Props) {
-  const choice = useShotChoice(['photo'], (photo, original) => {
+  const picker = useMediaPicker(['photo'], (photo, original) => {
     onChange(photo);
     const animationWarning = getAnimationWarning(original);
     if (animationWarning) showToast(animationWarning);
   });
 
   function remove() {
-    choice.close();
+    picker.close();
     onChange(null);
   }
 
@@ -31,20 +31,20 @@ export function AvatarField({ hasPhoto, onChange, children }: Props) {
     <>
       <BasePressable
         aria-label={`${hasPhoto ? 'Change' : 'Add'} profile photo`}
-        onPress={() => void choice.open()}
+        onPress={() => void picker.open()}
         className="rounded-full"
       >
         {children}
         <View className="absolute -bottom-0.5 -right-0.5 size-9 items-center justify-center rounded-full border-[3px] border-page bg-quiet">
-          {choice.step.name === 'library' ? <Spinner /> : <Icon name="photo-camera" size={18} />}
+          {picker.step.name === 'library' ? <Spinner /> : <Icon name="photo-camera" size={18} />}
         </View>
       </BasePressable>
-      <Sheet open={isInSheet(choice)} onClose={choice.close} title="Profile photo">
-        <ShotSteps choice={choice}>
+      <Sheet open={isInSheet(picker)} onClose={picker.close} title="Profile photo">
+        <MediaPickerSteps picker={picker}>
           {hasPhoto && <Row danger icon="delete-outline" title="Remove photo" onPress={remove} />}
-        </ShotSteps>
+        </MediaPickerSteps>
       </Sheet>
-      <CameraLayer choice={choice} startsFacing="front" />
+      <CameraLayer picker={picker} startsFacing="front" />
     </>
   );
 }

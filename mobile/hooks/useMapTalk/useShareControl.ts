@@ -3,7 +3,7 @@ import { SHARING, type Conversation } from '@farhail/protocol';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
-import { formatShareStatus } from '../../utils/mapWords';
+import { formatShareStatus } from '../../utils/mapLabels';
 import { showFailure } from '../../utils/toasts';
 import { useErrorLogger } from '../useErrorLogger';
 import { useOffline } from '../useOffline';

@@ -1,6 +1,6 @@
 import { Camera } from 'expo-camera';
 import { permissionOf } from '../permission';
-import { darkroom } from './darkroom';
+import { mediaProcessor } from './mediaProcessor';
 import { library } from './library';
 import { Projector } from './Projector';
 import type { Access, MediaTools } from './types';
@@ -12,5 +12,5 @@ const camera: Access = {
 };
 
 export function createMediaTools(microphone: Access): MediaTools {
-  return { library, camera, microphone, darkroom, Viewfinder, Projector };
+  return { library, camera, microphone, mediaProcessor, Viewfinder, Projector };
 }

@@ -1,10 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { Darkroom } from './types';
+import type { MediaProcessor } from './types';
 
 // As small as JPEG, which would turn transparency black. The server makes a JPEG or PNG of it.
 const AS_WEBP = { format: SaveFormat.WEBP, compress: 0.88 };
 
-export const redraw: Darkroom['redraw'] = async (uri, fit) => {
+export const redraw: MediaProcessor['redraw'] = async (uri, fit) => {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo takes tens of megabytes that the garbage collector cannot see.
   const inMemory: { release(): void }[] = [context];

@@ -1,11 +1,11 @@
 import type { Disposer, Microphone } from '@farhail/core';
 import type { ComponentType, Ref } from 'react';
 
-export type ShotKind = 'photo' | 'video';
+export type MediaAssetKind = 'photo' | 'video';
 
 /** A photo or video as it was picked or captured: always a copy that the app may delete. */
-export interface Shot {
-  kind: ShotKind;
+export interface MediaAsset {
+  kind: MediaAssetKind;
   uri: string;
   source: 'library' | 'camera';
   /** As reported by the library. */
@@ -21,22 +21,22 @@ export interface Picture extends Size {
   uri: string;
 }
 
-export interface Job {
+export interface ConversionJob {
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
 
 /** Measures and converts files. Whatever it makes is a new file, without the original's metadata. */
-export interface Darkroom {
-  bytesIn(uri: string): Promise<number>;
+export interface MediaProcessor {
+  getSizeInBytes(uri: string): Promise<number>;
   /** `fit` is given the upright size. Transparency is kept. */
   redraw(uri: string, fit: (size: Size) => Size): Promise<Picture & { contentType: string }>;
   /** A video's first frame, upright, as a JPEG. Rejects if the file has no picture. */
-  posterOf(uri: string): Promise<Picture>;
+  extractPosterFrame(uri: string): Promise<Picture>;
   /** Like `compress`, only for a file that gave a poster: iOS hangs or crashes on any other. */
-  durationMsOf(uri: string): Promise<number>;
+  getDurationMs(uri: string): Promise<number>;
   /** Makes an MP4. */
-  compress(uri: string, job: Job): Promise<string>;
+  compress(uri: string, job: ConversionJob): Promise<string>;
   discard(uri: string): void;
 }
 
@@ -50,7 +50,7 @@ export interface Lens {
 
 export interface ViewfinderProps {
   ref: Ref<Lens>;
-  kind: ShotKind;
+  kind: MediaAssetKind;
   facing: 'back' | 'front';
   hasSound: boolean;
   onReady: () => void;
@@ -67,11 +67,11 @@ export interface ProjectorProps {
 export interface MediaTools {
   library: Access & {
     /** Null if the user chose nothing. */
-    pick(kinds: ShotKind[]): Promise<Shot | null>;
+    pick(kinds: MediaAssetKind[]): Promise<MediaAsset | null>;
   };
   camera: Access;
   microphone: Access;
-  darkroom: Darkroom;
+  mediaProcessor: MediaProcessor;
   Viewfinder: ComponentType<ViewfinderProps>;
   /** Plays a video as soon as it can, with the system's controls. */
   Projector: ComponentType<ProjectorProps>;

@@ -4,16 +4,16 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import { discard } from '../files';
 import { redraw } from './redraw';
-import type { Darkroom } from './types';
+import type { MediaProcessor } from './types';
 
 const VIDEO_LONG_EDGE_PX = 1280;
 const PROGRESS_EVERY_PERCENT = 2;
 
-export const darkroom: Darkroom = {
+export const mediaProcessor: MediaProcessor = {
   redraw,
-  bytesIn: async (uri) => new File(uri).size,
-  posterOf: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
-  durationMsOf: async (uri) => (await getVideoMetaData(uri)).duration * SECOND,
+  getSizeInBytes: async (uri) => new File(uri).size,
+  extractPosterFrame: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
+  getDurationMs: async (uri) => (await getVideoMetaData(uri)).duration * SECOND,
   discard: (uri) => discard(new File(uri)),
 
   async compress(uri, { signal, onProgress }) {

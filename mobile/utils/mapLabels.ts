@@ -3,22 +3,22 @@ import { HOUR, MINUTE, type Conversation } from '@farhail/protocol';
 import { formatAge, formatClockTime } from './time';
 import { isolated } from './words';
 
-/** "15 min", "8 h". */
-export const shortSpan = (ms: number): string =>
+/** Formats `ms` as "15 min" or "8 h". */
+export const formatShortDuration = (ms: number): string =>
   ms < HOUR ? `${Math.floor(ms / MINUTE)} min` : `${Math.floor(ms / HOUR)} h`;
 
-/** "40 m", "1.2 km", "350 km". */
-export function distance(metres: number): string {
+/** Formats `metres` as "40 m", "1.2 km" or "350 km". */
+export function formatDistance(metres: number): string {
   const rounded = Number(Math.round(metres).toPrecision(2));
   return rounded < 1000 ? `${rounded} m` : `${(rounded / 1000).toLocaleString('en')} km`;
 }
 
-/** "just now", "10 minutes ago". */
-export const pinAge = ({ updatedAt, ageMs }: Pin): string =>
+/** Formats `ageMs` as "just now" or "10 minutes ago". */
+export const formatPinAge = ({ updatedAt, ageMs }: Pin): string =>
   formatAge(new Date(updatedAt).toISOString(), updatedAt + ageMs) ?? 'just now';
 
 export const formatRoughPosition = ({ accuracyM }: { accuracyM: number }): string =>
-  `Rough position, within ${distance(accuracyM)}`;
+  `Rough position, within ${formatDistance(accuracyM)}`;
 
 export const formatPublicGroupWarning = (conversation: Conversation): string =>
   `Anyone can join ${isolated(getConversationTitle(conversation))} and see where you are.`;

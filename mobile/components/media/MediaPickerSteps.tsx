@@ -3,19 +3,25 @@ import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
 import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
-import type { ShotChoice } from '../../hooks/useShotChoice';
-import type { Shot, ShotKind } from '../../services/media/types';
+import type { MediaPicker } from '../../hooks/useMediaPicker';
+import type { MediaAsset, MediaAssetKind } from '../../services/media/types';
 import { ErrorLine, Pill, Row, Spinner, Text } from '../base';
 import { ProgressBar } from './ProgressBar';
 
 /** The library and the camera take the whole screen, so the sheet leaves for them. */
-export const isInSheet = ({ step }: ShotChoice): boolean =>
-  step.name === 'menu' || step.name === 'developing';
+export const isInSheet = ({ step }: MediaPicker): boolean =>
+  step.name === 'menu' || step.name === 'converting';
 
 /** A sheet's content while a photo or video is chosen. `children` are further rows of the menu. */
-export function ShotSteps({ choice, children }: { choice: ShotChoice; children?: ReactNode }) {
-  const { kinds, step, openSource, close } = choice;
-  if (step.name === 'developing') return <Developing {...step} onCancel={close} />;
+export function MediaPickerSteps({
+  picker,
+  children,
+}: {
+  picker: MediaPicker;
+  children?: ReactNode;
+}) {
+  const { kinds, step, openSource, close } = picker;
+  if (step.name === 'converting') return <ConversionProgress {...step} onCancel={close} />;
   if (step.name !== 'menu') return null;
   return (
     <>
@@ -31,17 +37,20 @@ export function ShotSteps({ choice, children }: { choice: ShotChoice; children?:
         <Row icon="photo-camera" title="Use the camera" onPress={() => openSource('camera')} />
       )}
       {children}
-      <Denials {...step.denied} onLeave={close} onRecovered={choice.open} />
+      <DeniedPermissions {...step.denied} onLeave={close} onRecovered={picker.open} />
     </>
   );
 }
 
-function Denials({
+function DeniedPermissions({
   library,
   camera,
   onLeave,
   onRecovered,
-}: Record<Shot['source'], boolean> & { onLeave: () => void; onRecovered: () => Promise<void> }) {
+}: Record<MediaAsset['source'], boolean> & {
+  onLeave: () => void;
+  onRecovered: () => Promise<void>;
+}) {
   const { media } = useServices();
   const recoverPermission = usePermissionRecovery(async () => {
     const permission = await media[camera ? 'camera' : 'library'].requestAccess();
@@ -62,12 +71,12 @@ function Denials({
   );
 }
 
-function Developing({
+function ConversionProgress({
   kind,
   fraction,
   onCancel,
 }: {
-  kind: ShotKind;
+  kind: MediaAssetKind;
   fraction: number;
   onCancel: () => void;
 }) {

@@ -2,64 +2,67 @@ import type { Attachment } from '@farhail/core';
 import { useEffect, useRef, useState } from 'react';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
-import type { Shot } from '../services/media/types';
-import { discardDeveloped } from '../utils/attachments';
+import type { MediaAsset } from '../services/media/types';
+import { deleteAttachmentFiles } from '../utils/attachments';
 import { useErrorLogger } from './useErrorLogger';
-import { useShotChoice } from './useShotChoice';
+import { useMediaPicker } from './useMediaPicker';
 
-const NOT_STORED = 'It wasn’t sent. Free some space on your phone and try again.';
+const STORE_FAILED_MESSAGE = 'It wasn’t sent. Free some space on your phone and try again.';
 
 interface AttachmentDraft {
   attachment: Attachment;
-  original: Shot;
+  original: MediaAsset;
   failure?: string;
 }
 
-export type Attaching = ReturnType<typeof useAttaching>;
+export type AttachmentDraftControls = ReturnType<typeof useAttachmentDraft>;
 
 /** Chat's photo or video. It is previewed before sending, since a sent message cannot be deleted. */
-export function useAttaching(conversationId: string) {
+export function useAttachmentDraft(conversationId: string) {
   const { media } = useServices();
   const { outbox } = useClientSession();
   const logError = useErrorLogger();
-  const [ready, setReady] = useState<AttachmentDraft | null>(null);
+  const [draft, setDraft] = useState<AttachmentDraft | null>(null);
   const [isDiscardRequested, setDiscardRequested] = useState(false);
-  const choice = useShotChoice(['photo', 'video'], (attachment, original) =>
-    setReady({ attachment, original }),
+  const picker = useMediaPicker(['photo', 'video'], (attachment, original) =>
+    setDraft({ attachment, original }),
   );
-  const storing = useRef(Promise.resolve());
-  const attachment = ready?.attachment;
-  const original = ready?.original ?? choice.pendingShot;
+  const pendingWrite = useRef(Promise.resolve());
+  const attachment = draft?.attachment;
+  const original = draft?.original ?? picker.pendingAsset;
   // Unlike a file from the library, a capture has no other copy.
   const capture = original?.source === 'camera' ? original : null;
   if (isDiscardRequested && !capture) setDiscardRequested(false);
 
   useEffect(() => {
     if (!attachment) return;
-    return () => void storing.current.then(() => discardDeveloped(media.darkroom, attachment));
+    return () =>
+      void pendingWrite.current.then(() => deleteAttachmentFiles(media.mediaProcessor, attachment));
   }, [attachment, media]);
 
   function send() {
     if (!attachment) return;
-    storing.current = outbox.addAttachment(conversationId, attachment).then(
-      () => setReady(null),
+    pendingWrite.current = outbox.addAttachment(conversationId, attachment).then(
+      () => setDraft(null),
       (error: unknown) => {
         logError('Attachment could not be stored', error);
-        setReady((draft) => draft && { ...draft, failure: NOT_STORED });
+        setDraft(
+          (currentDraft) => currentDraft && { ...currentDraft, failure: STORE_FAILED_MESSAGE },
+        );
       },
     );
-    return storing.current;
+    return pendingWrite.current;
   }
 
   function discard() {
-    choice.close();
-    setReady(null);
+    picker.close();
+    setDraft(null);
   }
 
   return {
-    choice,
-    ready,
-    hasUnsentMedia: !!ready || !!capture || choice.step.name === 'developing',
+    picker,
+    draft,
+    hasUnsentMedia: !!draft || !!capture || picker.step.name === 'converting',
     send,
     close: capture ? () => setDiscardRequested(true) : discard,
     discardConfirmation: {

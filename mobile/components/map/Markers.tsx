@@ -5,23 +5,36 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { usePressWithoutDrag } from '../../hooks/useMapTalk/usePressWithoutDrag';
 import { shortName } from '../../utils/conversationWords';
-import { distance, formatRoughPosition, pinAge, shortSpan } from '../../utils/mapWords';
+import {
+  formatDistance,
+  formatRoughPosition,
+  formatPinAge,
+  formatShortDuration,
+} from '../../utils/mapLabels';
 import { monogramOf } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
 import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
 import { MARKER_BOX } from './canvas';
 
-const BOX = { width: MARKER_BOX.width, height: MARKER_BOX.height };
+const MARKER_SIZE = { width: MARKER_BOX.width, height: MARKER_BOX.height };
 
 const formatAccuracy = (fix: Pin | OwnFix) =>
-  isRoughFix(fix) ? `±${distance(fix.accuracyM)}` : undefined;
+  isRoughFix(fix) ? `±${formatDistance(fix.accuracyM)}` : undefined;
 
 const formatPinDetail = (pin: Pin) =>
-  pin.isStale ? `${shortSpan(pin.ageMs)} ago` : formatAccuracy(pin);
+  pin.isStale ? `${formatShortDuration(pin.ageMs)} ago` : formatAccuracy(pin);
 
-function Mark({ name, detail, children }: { name?: string; detail?: string; children: ReactNode }) {
+function LabeledMarker({
+  name,
+  detail,
+  children,
+}: {
+  name?: string;
+  detail?: string;
+  children: ReactNode;
+}) {
   return (
-    <View pointerEvents="box-none" className="items-center" style={BOX}>
+    <View pointerEvents="box-none" className="items-center" style={MARKER_SIZE}>
       {children}
       {!!name && (
         <View aria-hidden className="pointer-events-none items-center rounded-lg bg-page px-1.5">
@@ -39,7 +52,7 @@ function Mark({ name, detail, children }: { name?: string; detail?: string; chil
   );
 }
 
-function Disc({ className, children }: { className: string; children: ReactNode }) {
+function MarkerCircle({ className, children }: { className: string; children: ReactNode }) {
   return (
     <View className={`size-11 items-center justify-center rounded-full border-2 ${className}`}>
       {children}
@@ -47,58 +60,60 @@ function Disc({ className, children }: { className: string; children: ReactNode 
   );
 }
 
-function Face({ pins }: { pins: [Pin, ...Pin[]] }) {
+function MarkerAvatar({ pins }: { pins: [Pin, ...Pin[]] }) {
   const [{ displayName, avatarUrl }] = pins;
   const isRough = pins.every(isRoughFix);
   const isStale = pins.every((pin) => pin.isStale);
   if (pins.length === 1 && !isStale) {
     return (
-      <Disc className={`bg-page ${isRough ? 'border-dashed border-inkSoft' : 'border-page'}`}>
+      <MarkerCircle
+        className={`bg-page ${isRough ? 'border-dashed border-inkSoft' : 'border-page'}`}
+      >
         <Avatar name={displayName} url={avatarUrl} size={isRough ? 32 : 40} />
-      </Disc>
+      </MarkerCircle>
     );
   }
   return (
-    <Disc className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
+    <MarkerCircle className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
       <Text variant="label" tone={isStale ? 'inkSoft' : 'inkBlue'} allowFontScaling={false}>
         {pins.length > 1 ? pins.length : monogramOf(displayName)}
       </Text>
-    </Disc>
+    </MarkerCircle>
   );
 }
 
-/** One person, or the count of several. It is grey once stale, and pulses while one of them talks. */
-export function PeopleMark({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: () => void }) {
-  const [first] = pins;
-  const only = pins.length === 1 ? first : undefined;
+/** Shows one member, or the count of `pins`. Grey when stale, and animated while one of them talks. */
+export function MemberMarker({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress: () => void }) {
+  const [firstPin] = pins;
+  const singlePin = pins.length === 1 ? firstPin : undefined;
   const isTalking = useStore(useClientSession().speakers, (speakers) =>
-    pins.some(({ userId }) => speakers[first.conversationId]?.includes(userId)),
+    pins.some(({ userId }) => speakers[firstPin.conversationId]?.includes(userId)),
   );
-  const press = usePressWithoutDrag(onPress);
-  const name = only?.displayName;
+  const pressHandlers = usePressWithoutDrag(onPress);
+  const name = singlePin?.displayName;
   return (
-    <Mark name={name} detail={only && formatPinDetail(only)}>
+    <LabeledMarker name={name} detail={singlePin && formatPinDetail(singlePin)}>
       <BasePressable
         aria-label={spoken(
           name ?? counted(pins.length, 'person', 'people'),
-          only?.isStale && `last seen ${pinAge(only)}`,
-          only && isRoughFix(only) && formatRoughPosition(only),
+          singlePin?.isStale && `last seen ${formatPinAge(singlePin)}`,
+          singlePin && isRoughFix(singlePin) && formatRoughPosition(singlePin),
           isTalking && 'talking',
         )}
-        {...press}
+        {...pressHandlers}
         className="rounded-full"
       >
         {isTalking && <PulseRings colour="inkGreen" reach={1.7} />}
-        <Face pins={pins} />
+        <MarkerAvatar pins={pins} />
       </BasePressable>
-    </Mark>
+    </LabeledMarker>
   );
 }
 
-export function OwnDot({ fix }: { fix: OwnFix }) {
+export function OwnLocationMarker({ fix }: { fix: OwnFix }) {
   const isRough = isRoughFix(fix);
   return (
-    <Mark name={isRough ? 'You' : undefined} detail={formatAccuracy(fix)}>
+    <LabeledMarker name={isRough ? 'You' : undefined} detail={formatAccuracy(fix)}>
       <View
         accessible
         role="img"
@@ -108,19 +123,19 @@ export function OwnDot({ fix }: { fix: OwnFix }) {
         <View className="absolute inset-0 rounded-full bg-fillBlue opacity-20" />
         <View className="size-5 rounded-full border-[3px] border-white bg-fillBlue" />
       </View>
-    </Mark>
+    </LabeledMarker>
   );
 }
 
 /** The position in a location message. */
-export function PlaceMark({ senderName, when }: { senderName: string; when: string }) {
+export function LocationMarker({ senderName, when }: { senderName: string; when: string }) {
   return (
-    <Mark name={senderName} detail={when}>
+    <LabeledMarker name={senderName} detail={when}>
       <View accessible role="img" aria-label={spoken(`Location from ${senderName}`, when)}>
-        <Disc className="border-page bg-fillGreen">
+        <MarkerCircle className="border-page bg-fillGreen">
           <Icon name="place" tone="white" />
-        </Disc>
+        </MarkerCircle>
       </View>
-    </Mark>
+    </LabeledMarker>
   );
 }

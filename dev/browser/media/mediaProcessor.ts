@@ -1,5 +1,5 @@
 import { redraw } from '@farhail/mobile/services/media/redraw';
-import type { Darkroom } from '@farhail/mobile/services/media/types';
+import type { MediaProcessor } from '@farhail/mobile/services/media/types';
 import { SECOND } from '@farhail/protocol';
 import {
   ALL_FORMATS,
@@ -17,7 +17,7 @@ const openVideo = async (uri: string) =>
   new Input({ source: new BlobSource(await blobAt(uri)), formats: ALL_FORMATS });
 
 /** Phones read HEIC by themselves, and Chromium does not. */
-const redrawHeic: Darkroom['redraw'] = async (uri, fit) => {
+const redrawHeic: MediaProcessor['redraw'] = async (uri, fit) => {
   const { heicTo } = await import('heic-to');
   const readable = URL.createObjectURL(
     await heicTo({ blob: await blobAt(uri), type: 'image/png' }),
@@ -25,13 +25,13 @@ const redrawHeic: Darkroom['redraw'] = async (uri, fit) => {
   return redraw(readable, fit).finally(() => URL.revokeObjectURL(readable));
 };
 
-export const browserDarkroom: Darkroom = {
-  bytesIn: async (uri) => (await blobAt(uri)).size,
+export const browserMediaProcessor: MediaProcessor = {
+  getSizeInBytes: async (uri) => (await blobAt(uri)).size,
   redraw: (uri, fit) => redraw(uri, fit).catch(() => redrawHeic(uri, fit)),
-  durationMsOf: async (uri) => (await (await openVideo(uri)).computeDuration()) * SECOND,
+  getDurationMs: async (uri) => (await (await openVideo(uri)).computeDuration()) * SECOND,
   discard: (uri) => URL.revokeObjectURL(uri),
 
-  async posterOf(uri) {
+  async extractPosterFrame(uri) {
     const track = await (await openVideo(uri)).getPrimaryVideoTrack();
     const frame = track && (await new CanvasSink(track).getCanvas(await track.getFirstTimestamp()));
     if (!(frame?.canvas instanceof HTMLCanvasElement)) throw new Error('The file has no picture.');

@@ -1,8 +1,8 @@
 import { MIB } from '@farhail/protocol';
 import { Paths } from 'expo-file-system';
-import { darkroom } from '../../mobile/services/media/darkroom';
+import { mediaProcessor } from '../../mobile/services/media/mediaProcessor';
 import { library } from '../../mobile/services/media/library';
-import { develop, discardDeveloped } from '../../mobile/utils/attachments';
+import { prepareAttachment, deleteAttachmentFiles } from '../../mobile/utils/attachments';
 import { album, emptyAlbum } from './fakes/media/album';
 import { filesIn, awaitWithFakeTime, advanceTime } from './handset';
 
@@ -11,40 +11,42 @@ beforeEach(emptyAlbum);
 const PHOTO = { type: 'image', width: 4032, height: 3024, hasLocation: true };
 const VIDEO = { type: 'video', width: 3840, height: 2160, seconds: 12.5, hasLocation: true };
 
-async function picked(choice, job = {}) {
+async function pickAndPrepare(choice, job = {}) {
   album.choice = choice;
-  const shot = await library.pick(['photo', 'video']);
-  return develop(darkroom, shot, {
+  const asset = await library.pick(['photo', 'video']);
+  return prepareAttachment(mediaProcessor, asset, {
     signal: new AbortController().signal,
     onProgress() {},
     ...job,
-  }).finally(() => darkroom.discard(shot.uri));
+  }).finally(() => mediaProcessor.discard(asset.uri));
 }
 
 test.each([
   ['a landscape photo of exactly 10 MB', { bytes: 10 * MIB }, { width: 2048, height: 1536 }],
   ['a portrait one stored on its side', { isTurned: true }, { width: 1536, height: 2048 }],
-  ['a sliver', { width: 9000, height: 1 }, { width: 2048, height: 1 }],
-  ['a small see-through one', ...Array(2).fill({ width: 300, height: 200, isTransparent: true })],
-])('%s is redrawn to fit, and leaves nothing behind', async (_name, facts, wanted) => {
-  const photo = await picked({ ...PHOTO, ...facts });
-  expect(album.facts.get(photo.uri)).toEqual({ type: 'image', ...wanted });
-  expect(photo).toMatchObject({ kind: 'photo', width: wanted.width, height: wanted.height });
+  ['a photo 1 px high', { width: 9000, height: 1 }, { width: 2048, height: 1 }],
+  ['a small transparent one', ...Array(2).fill({ width: 300, height: 200, isTransparent: true })],
+])('%s is resized to fit, and leaves no temporary file', async (_name, facts, expected) => {
+  const photo = await pickAndPrepare({ ...PHOTO, ...facts });
+  expect(album.facts.get(photo.uri)).toEqual({ type: 'image', ...expected });
+  expect(photo).toMatchObject({ kind: 'photo', width: expected.width, height: expected.height });
 
-  discardDeveloped(darkroom, photo);
+  deleteAttachmentFiles(mediaProcessor, photo);
   expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
 });
 
 test('a video is compressed with progress, and gets a poster and its length in milliseconds', async () => {
   const onProgress = jest.fn();
-  const video = await awaitWithFakeTime(picked({ ...VIDEO, isTurned: true }, { onProgress }));
+  const video = await awaitWithFakeTime(
+    pickAndPrepare({ ...VIDEO, isTurned: true }, { onProgress }),
+  );
   const upright = { width: 720, height: 1280 };
   expect(video).toMatchObject({ kind: 'video', durationMs: 12_500, ...upright });
   expect(album.facts.get(video.uri)).toEqual({ type: 'video', seconds: 12.5, ...upright });
   expect(album.facts.get(video.posterUri)).toEqual({ type: 'image', ...upright });
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 
-  discardDeveloped(darkroom, video);
+  deleteAttachmentFiles(mediaProcessor, video);
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 
@@ -54,33 +56,37 @@ test.each([
   ['This video is 1:01 long. Videos can be up to 60 seconds', { ...VIDEO, seconds: 61 }],
   ['This photo can’t be read', { ...PHOTO, fault: 'unreadable' }],
   ['This video can’t be read', { ...VIDEO, fault: 'unreadable' }],
-])('"%s" is said before anything is compressed', async (reason, facts) => {
-  await expect(awaitWithFakeTime(picked(facts))).rejects.toThrow(reason);
+])('"%s" is thrown before anything is compressed', async (reason, facts) => {
+  await expect(awaitWithFakeTime(pickAndPrepare(facts))).rejects.toThrow(reason);
   expect(album.compressions).toBe(0);
   expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
 });
 
 test('a video that will not compress is refused, since the original holds its location', async () => {
-  const video = picked({ ...VIDEO, fault: 'incompressible' });
+  const video = pickAndPrepare({ ...VIDEO, fault: 'incompressible' });
   await expect(awaitWithFakeTime(video)).rejects.toThrow('couldn’t be converted');
 });
 
 test('a failed conversion leaves no file behind', async () => {
-  await expect(awaitWithFakeTime(picked({ ...VIDEO, fault: 'incompressible' }))).rejects.toThrow();
+  await expect(
+    awaitWithFakeTime(pickAndPrepare({ ...VIDEO, fault: 'incompressible' })),
+  ).rejects.toThrow();
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 
 test('cancelling stops the compressor, or keeps it from starting', async () => {
   const cancel = new AbortController();
-  const underway = picked(VIDEO, { signal: cancel.signal });
+  const pendingConversion = pickAndPrepare(VIDEO, { signal: cancel.signal });
   await advanceTime(50);
   cancel.abort();
-  await expect(awaitWithFakeTime(underway)).rejects.toThrow();
-  await expect(awaitWithFakeTime(picked(VIDEO, { signal: cancel.signal }))).rejects.toThrow();
+  await expect(awaitWithFakeTime(pendingConversion)).rejects.toThrow();
+  await expect(
+    awaitWithFakeTime(pickAndPrepare(VIDEO, { signal: cancel.signal })),
+  ).rejects.toThrow();
   expect(album.compressions).toBe(1);
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 
-test('a file of no known type is not taken, since it is the user’s own and not a copy', async () => {
-  await expect(picked({ type: null })).rejects.toThrow('neither a photo nor a video');
+test('a file of no known type is rejected, since it is the user’s own and not a copy', async () => {
+  await expect(pickAndPrepare({ type: null })).rejects.toThrow('neither a photo nor a video');
 });
