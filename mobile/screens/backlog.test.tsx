@@ -1,0 +1,45 @@
+import { MINUTE, SECOND } from '@farhail/protocol';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../test/support/renderApp';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+/** Ana has North's Chat open, and hears a 20 s clip from Cy. */
+async function playClipInChat() {
+  const app = await renderApp();
+  await app.pressButton('Open chat');
+  app.say(app.north, 'long', 20 * SECOND);
+  await app.advanceTime();
+  return app;
+}
+
+test('Chat names the sender of its own playing clip', async () => {
+  await playClipInChat();
+  expect(screen.getByText(/Cy.* · Playing/)).toBeOnTheScreen();
+});
+
+test.each(['Pause', 'Skip'])('%s in Chat silences the playing clip', async (label) => {
+  const { ana, pressButton } = await playClipInChat();
+  await pressButton(label);
+  expect(ana.speaker.sounding()).toEqual([]);
+});
+
+test('a paused replay resumes from its bubble', async () => {
+  const { ana, advanceTime, pressButton } = await playClipInChat();
+  await advanceTime(MINUTE);
+  await pressButton(/^Play clip from Cy/);
+  await advanceTime(5 * SECOND);
+  await pressButton('Pause');
+  await pressButton(/^Resume clip from Cy/);
+  expect(ana.speaker.stretches.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
+});
+
+test('Chat shows when a delayed clip was spoken', async () => {
+  const { north, say, time, advanceTime, pressButton } = await renderApp();
+  const spokenAt = new Date(time.now() - 9 * MINUTE);
+  say(north, 'late').spokenAt = spokenAt.toISOString();
+  await advanceTime();
+  await pressButton('Open chat');
+  const minutes = String(spokenAt.getMinutes()).padStart(2, '0');
+  expect(screen.getByText(new RegExp(`^Spoken .*:${minutes}`))).toBeOnTheScreen();
+});
