@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
 import { useClientSession } from '../context/clientSession';
-import { clipHeading, currentClip } from '../utils/listeningWords';
+import { formatClipHeading, getCurrentClip } from '../utils/playbackLabels';
 import { dotted, isolated } from '../utils/words';
 import { useConversationFact, useConversationTitle } from './useConversation';
 
@@ -17,7 +17,7 @@ export function useBanner(activeId: string | undefined) {
   const state = useStore(playback.state);
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
-  const clip = currentClip(state);
+  const clip = getCurrentClip(state);
   const isPaused = state.isReplay ? state.isReplayPaused : state.paused;
   const latest = clip ?? state.last;
   const source = useConversationTitle(latest?.conversationId);
@@ -26,7 +26,7 @@ export function useBanner(activeId: string | undefined) {
 
   function getHeadline(): Headline {
     if (clip) {
-      const heading = clipHeading(clip, source, scheduler.serverNow(), state.phase);
+      const heading = formatClipHeading(clip, source, scheduler.serverNow(), state.phase);
       if (isPaused) return { icon: 'pause-circle', ...heading };
       return { icon: state.isFirstListen ? 'volume-up' : 'replay', ...heading };
     }

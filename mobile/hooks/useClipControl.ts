@@ -1,7 +1,7 @@
 import type { LocalMessage, PlaybackState } from '@farhail/core';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
-import { currentClip } from '../utils/listeningWords';
+import { getCurrentClip } from '../utils/playbackLabels';
 import { keyOf } from '../utils/timelineRows';
 
 /** Null unless the clip is the current one. */
@@ -11,7 +11,7 @@ export type ClipPhase = PlaybackState['phase'] | 'paused' | null;
 export function useClipControl(message: LocalMessage, play: () => void) {
   const { playback } = useClientSession();
   const phase = useStore(playback.state, (state): ClipPhase => {
-    const clip = currentClip(state);
+    const clip = getCurrentClip(state);
     if (!clip || keyOf(clip) !== keyOf(message)) return null;
     return state.isReplayPaused ? 'paused' : state.phase;
   });

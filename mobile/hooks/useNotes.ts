@@ -2,7 +2,7 @@ import { MICROPHONE_OFF_AFTER_MS, getConversationTitle, type UserNotice } from '
 import { useEffect } from 'react';
 import { useClientSession } from '../context/clientSession';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
-import { REPLAY_STALL_MESSAGES } from '../utils/listeningWords';
+import { REPLAY_STALL_MESSAGES } from '../utils/playbackLabels';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
 

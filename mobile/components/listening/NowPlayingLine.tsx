@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useGoTo } from '../../hooks/useGoTo';
-import { formatClipStatus } from '../../utils/listeningWords';
+import { formatClipStatus } from '../../utils/playbackLabels';
 import { isolated } from '../../utils/words';
 import { Icon, IconButton, Pill, Text, BasePressable, TapGuard } from '../base';
 

@@ -5,7 +5,7 @@ import { useConversationTitle } from '../../hooks/useConversation';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useRowTapGuard } from '../../hooks/useTapGuard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
-import { clipHeading } from '../../utils/listeningWords';
+import { formatClipHeading } from '../../utils/playbackLabels';
 import { formatMinutesSeconds } from '../../utils/time';
 import { counted, dotted, spoken } from '../../utils/words';
 import { Avatar, Icon, Pill, Row, Sheet, TapGuardProvider, Text } from '../base';
@@ -80,7 +80,7 @@ function WaitingClips({ onClose }: { onClose: () => void }) {
 
 function WaitingClip({ clip, now, onPress }: { clip: Message; now: number; onPress: () => void }) {
   const source = useConversationTitle(clip.conversationId);
-  const { title, detail } = clipHeading(clip, source, now);
+  const { title, detail } = formatClipHeading(clip, source, now);
   const duration = formatMinutesSeconds(clip.durationMs ?? 0);
   return (
     <Row

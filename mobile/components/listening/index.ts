@@ -1,5 +1,5 @@
 export { Banner } from './Banner';
 export { NowPlayingLine } from './NowPlayingLine';
 export { PlaybackRateControl } from './PlaybackRateControl';
-export { PlayDisc } from './PlayDisc';
+export { PlayIndicator } from './PlayIndicator';
 export { ClipTime, Waveform } from './Waveform';

@@ -7,7 +7,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { formatDayLabel, formatClockTime, roundToSeconds } from '../../utils/time';
 import { counted, spoken } from '../../utils/words';
 import { IconButton, Row, Text } from '../base';
-import { ClipTime, PlayDisc, Waveform } from '../listening';
+import { ClipTime, PlayIndicator, Waveform } from '../listening';
 
 const WAVE_WIDTH = 96;
 
@@ -18,32 +18,32 @@ export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete
   const spokenAt = getSpokenAt(message);
   const { phase, actionLabel, onPress } = useClipControl(message, () => savedVoices.play(voice));
   const isCurrent = phase !== null;
-  const where = conversationTitle === senderName ? 'Direct' : conversationTitle;
-  const when = spoken(formatDayLabel(spokenAt, useServerNow()), formatClockTime(spokenAt));
+  const conversationLabel = conversationTitle === senderName ? 'Direct' : conversationTitle;
+  const timeLabel = spoken(formatDayLabel(spokenAt, useServerNow()), formatClockTime(spokenAt));
 
   return (
     <Row
       aria-label={spoken(
         `${actionLabel} clip from ${senderName}`,
-        where,
-        when,
+        conversationLabel,
+        timeLabel,
         counted(roundToSeconds(durationMs ?? 0), 'second'),
       )}
-      leading={<PlayDisc phase={phase} />}
+      leading={<PlayIndicator phase={phase} />}
       title={senderName}
-      detail={where}
+      detail={conversationLabel}
       onPress={onPress}
       actions={
         <IconButton
           icon="delete-outline"
-          label={spoken(`Delete clip from ${senderName}`, when)}
+          label={spoken(`Delete clip from ${senderName}`, timeLabel)}
           tone="inkSoft"
           onPress={onDelete}
         />
       }
     >
       <Text variant="caption" tone="inkSoft" className="text-left">
-        {when}
+        {timeLabel}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 py-1">
         <Waveform clip={message} isCurrent={isCurrent} width={WAVE_WIDTH} />

@@ -3,19 +3,19 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../../context/clientSession';
 import { useClipControl } from '../../../hooks/useClipControl';
-import { formatSpokenAt } from '../../../utils/listeningWords';
+import { formatSpokenAt } from '../../../utils/playbackLabels';
 import { roundToSeconds } from '../../../utils/time';
 import { counted, spoken } from '../../../utils/words';
 import { BasePressable, Text } from '../../base';
-import { ClipTime, PlayDisc, Waveform } from '../../listening';
+import { ClipTime, PlayIndicator, Waveform } from '../../listening';
 import { SaveClipButton } from '../SaveClip';
 import { Bubble, type BubbleProps } from './Bubble';
 
-const MORE = [{ name: 'longpress', label: 'More' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'More' }];
 
 export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
   const { playFromChat, queue } = useClientSession();
-  const unheard = useStore(queue.state, (state) => isUnheard(state, message));
+  const isClipUnheard = useStore(queue.state, (state) => isUnheard(state, message));
   const { phase, actionLabel, onPress } = useClipControl(message, () => playFromChat(message));
   const spokenAtLabel = formatSpokenAt(message);
   const isCurrent = phase !== null;
@@ -27,16 +27,16 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
           `${actionLabel} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
           counted(roundToSeconds(message.durationMs ?? 0), 'second'),
           spokenAtLabel,
-          unheard && 'unheard',
+          isClipUnheard && 'unheard',
         )}
         onPress={onPress}
         onLongPress={() => onMore(message)}
-        accessibilityActions={MORE}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onMore(message)}
         className="rounded-[18px]"
       >
         <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
-          <PlayDisc phase={phase} />
+          <PlayIndicator phase={phase} />
           <View className="shrink gap-1">
             {spokenAtLabel && (
               <Text variant="caption" tone="inkSoft">
@@ -46,7 +46,7 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
             <Waveform clip={message} isCurrent={isCurrent} />
             <View className="flex-row items-center gap-1.5">
               <ClipTime clip={message} isCurrent={isCurrent} />
-              {unheard && <View className="size-2 rounded-full bg-inkRed" />}
+              {isClipUnheard && <View className="size-2 rounded-full bg-inkRed" />}
             </View>
           </View>
         </Bubble>

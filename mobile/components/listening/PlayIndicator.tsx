@@ -4,7 +4,7 @@ import { Icon, Spinner } from '../base';
 
 const LOADING_PHASES: ClipPhase[] = ['loading', 'offline', 'downloadFailed', 'storageFull'];
 
-export function PlayDisc({ phase }: { phase: ClipPhase }) {
+export function PlayIndicator({ phase }: { phase: ClipPhase }) {
   return (
     <View className="size-11 items-center justify-center rounded-full bg-fillBlue">
       {phase && LOADING_PHASES.includes(phase) ? (

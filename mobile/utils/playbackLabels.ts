@@ -19,11 +19,11 @@ export const REPLAY_STALL_MESSAGES: Record<StallReason, string> = {
 };
 
 /** Returns the current clip. While the queue is paused, only a replay is current. */
-export const currentClip = ({ clip, paused, isReplay }: PlaybackState): LocalMessage | null =>
+export const getCurrentClip = ({ clip, paused, isReplay }: PlaybackState): LocalMessage | null =>
   paused && !isReplay ? null : clip;
 
 /** A clip's own conversation, and under it "Mia · 5 minutes ago". */
-export function clipHeading(
+export function formatClipHeading(
   clip: LocalMessage,
   source: string | undefined,
   now: number,
