@@ -12,7 +12,13 @@ async function startServerWithGroup() {
     await server.database.query(`update database_identity set value = ''`);
     await (await startTestServer({ home: server.home })).close();
   }
-  return { query: server.database.query, detectRestore, ...(await createConnectedGroup(server)) };
+  const { database, runCleanup } = server;
+  return {
+    query: database.query,
+    runCleanup,
+    detectRestore,
+    ...(await createConnectedGroup(server)),
+  };
 }
 
 test('restoring one dump twice within seconds reuses no seq or revision', async () => {
@@ -75,4 +81,17 @@ test('a restore does not reveal when a public group talked while it was private'
   expect(await query('select id from conversations where talked_hour is not null')).toEqual([
     { id },
   ]);
+});
+
+test('messages on both sides of a restore expire', async () => {
+  const { id, ana, query, detectRestore, runCleanup } = await startServerWithGroup();
+  await ana.say(id, 'Before');
+  await detectRestore();
+  await ana.say(id, 'After');
+  await query(`update messages set created_at = created_at - interval '181 days'`);
+  await ana.say(id, 'Recent');
+
+  await runCleanup();
+
+  expect(await query('select body from messages')).toEqual([{ body: 'Recent' }]);
 });

@@ -1,19 +1,6 @@
 import { DAY, HISTORY_RETENTION_MS, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
-import {
-  and,
-  eq,
-  gte,
-  inArray,
-  isNull,
-  lt,
-  lte,
-  min,
-  notExists,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, isNull, lt, min, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { alias, type PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import {
   blocks,
@@ -26,7 +13,6 @@ import {
   slots,
   users,
 } from '../db/schema';
-import { theRow } from '../db/sql';
 import type { Services } from '../services';
 import { isHeardRowOfMember } from './heard/heardClips';
 import { trimHeardClips } from './heard/trimHeardClips';
@@ -34,6 +20,8 @@ import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
 import type { RetentionClock } from './retentionClock';
+
+const storedMessages = alias(messages, 'stored_messages');
 
 /** Deletes one batch, and returns whether more may remain. Several servers can run it at once. */
 type CleanupStep = (services: Services, now: number) => Promise<boolean>;
@@ -51,31 +39,31 @@ const finishDeletions: CleanupStep = async ({ db }) => {
 const expireMessages: CleanupStep = ({ transact }, now) =>
   transact(async (tx) => {
     const cutoff = new Date(now - HISTORY_RETENTION_MS);
+    // Not `conversations.firstSeq`, which can lie in the gap that a restore leaves in the seqs.
+    const firstStoredSeq = tx
+      .select({ seq: min(storedMessages.seq) })
+      .from(storedMessages)
+      .where(eq(storedMessages.conversationId, messages.conversationId));
     const [conversation] = await tx
-      .select({
-        id: conversations.id,
-        firstSeq: conversations.firstSeq,
-        lastSeq: conversations.lastSeq,
-      })
+      .select({ id: conversations.id, lastSeq: conversations.lastSeq })
       .from(messages)
       .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-      .where(and(lt(messages.createdAt, cutoff), lte(messages.seq, conversations.firstSeq)))
+      .where(and(lt(messages.createdAt, cutoff), eq(messages.seq, firstStoredSeq)))
       .orderBy(messages.createdAt)
       .limit(1)
       .for('no key update', { of: conversations, skipLocked: true });
     if (!conversation) return false;
 
     const isInConversation = eq(messages.conversationId, conversation.id);
-    const batchEndSeq = Math.min(conversation.firstSeq + BATCH, conversation.lastSeq + 1);
-    const { firstUnexpiredSeq } = theRow(
-      await tx
-        .select({ firstUnexpiredSeq: min(messages.seq) })
-        .from(messages)
-        .where(
-          and(isInConversation, lt(messages.seq, batchEndSeq), gte(messages.createdAt, cutoff)),
-        ),
-    );
-    const firstSeq = firstUnexpiredSeq ?? batchEndSeq;
+    const oldestMessages = await tx
+      .select({ seq: messages.seq, createdAt: messages.createdAt })
+      .from(messages)
+      .where(isInConversation)
+      .orderBy(messages.seq)
+      .limit(BATCH + 1);
+    const firstRetained =
+      oldestMessages.find(({ createdAt }) => createdAt >= cutoff) ?? oldestMessages[BATCH];
+    const firstSeq = firstRetained?.seq ?? conversation.lastSeq + 1;
     await tx.delete(messages).where(and(isInConversation, lt(messages.seq, firstSeq)));
     await tx.update(conversations).set({ firstSeq }).where(eq(conversations.id, conversation.id));
     return true;
