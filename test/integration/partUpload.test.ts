@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MIB, MIN_UPLOAD_PART_BYTES, PHOTO, SECOND } from '@farhail/protocol';
-import { afterAll, expect, test } from 'vitest';
-import { download, fixture, online, padded, storedKeys } from '../server/crew';
+import { MIB, MIN_UPLOAD_PART_BYTES, PHOTO, SECOND, SIGNED_URL_TTL_MS } from '@farhail/protocol';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { download, fixture, getErrorCode, online, padded, storedKeys } from '../server/crew';
 import { signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createGroupWithClients } from './groupFixture';
@@ -14,25 +14,30 @@ const FIRST_PART = VIDEO_BYTES.subarray(0, MIN_UPLOAD_PART_BYTES);
 
 const getStoredKeys = (mediaKey) => storedKeys(server).filter((key) => key.startsWith(mediaKey));
 
-function sendVideo(phone, groupId) {
-  phone.disk.files.set('picked', VIDEO_BYTES);
+function sendVideo(phone, groupId, bytes = VIDEO_BYTES) {
+  phone.disk.files.set('picked', bytes);
   const details = { contentType: 'video/mp4', width: 1280, height: 720, durationMs: 2000 };
   return phone.session.outbox.addAttachment(groupId, { kind: 'video', uri: 'picked', ...details });
 }
 
-async function createSlot(kind = 'video') {
-  const owner = await online(await signIn(server, 'Ana'));
+async function createSlot(kind = 'video', targetServer = server) {
+  const owner = await online(await signIn(targetServer, 'Ana'));
   const { mediaKey, uploadUrl } = await owner.api.createUploadSlot({
     kind,
     contentType: 'video/mp4',
   });
   /** Returns the error code, or null on success. */
   async function putPart(offset, body) {
-    const url = `${server.url}${uploadUrl}&offset=${offset}&hasMore=true`;
+    const url = `${targetServer.url}${uploadUrl}&offset=${offset}&hasMore=true`;
     const response = await fetch(url, { method: 'PUT', body });
     return response.ok ? null : (await response.json()).error.code;
   }
   return { owner, mediaKey, putPart };
+}
+
+function expireSignedUrls() {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + SIGNED_URL_TTL_MS });
+  onTestFinished(() => vi.useRealTimers());
 }
 
 test('a video sent in parts is stored whole, as one file', async () => {
@@ -85,4 +90,52 @@ test('discarding a slot deletes its parts', async () => {
   await owner.ask('discard', { mediaKey });
 
   expect(getStoredKeys(mediaKey)).toEqual([]);
+});
+
+test('a failed upload leaves no parts that count against the quota', async () => {
+  const { id: groupId, owner, phones } = await createGroupWithClients(server, 'Ana');
+  await sendVideo(phones[0], groupId, Buffer.alloc(MIB));
+  await expect.poll(() => phones[0].unsent()[0].failure).not.toBeNull();
+
+  const getSlots = () => server.database.query('select from slots where owner_id = $1', [owner.id]);
+  await expect.poll(getSlots).toEqual([]);
+});
+
+test.each([
+  ['its client stopped', 'open'],
+  ['its server was killed in mid-part', 'filling'],
+])('the cleanup deletes an upload’s parts a day after %s', async (_title, slotState) => {
+  const { mediaKey, putPart } = await createSlot();
+  await putPart(0, FIRST_PART);
+  await putPart(FIRST_PART.length, FIRST_PART);
+  await server.database.query(
+    `update slots set state = $2, created_at = now() - interval '25 hours' where key = $1`,
+    [mediaKey, slotState],
+  );
+
+  await server.runCleanup();
+
+  expect(getStoredKeys(mediaKey)).toEqual([]);
+});
+
+test('parts do not use up the rate limit that clips need', async () => {
+  const limitedServer = await startTestServer({ limits: { uploads: 2 } });
+  onTestFinished(limitedServer.close);
+  const { owner, putPart } = await createSlot('video', limitedServer);
+  await putPart(0, FIRST_PART);
+
+  expect(await getErrorCode(owner.createUploadSlot())).toBe('accepted');
+});
+
+test('an upload that has started continues after its URL expires', async () => {
+  const { putPart } = await createSlot();
+  await putPart(0, FIRST_PART);
+  expireSignedUrls();
+  expect(await putPart(FIRST_PART.length, FIRST_PART)).toBeNull();
+});
+
+test('an upload cannot start after its URL expires', async () => {
+  const { putPart } = await createSlot();
+  expireSignedUrls();
+  expect(await putPart(0, FIRST_PART)).toBe('bad_link');
 });

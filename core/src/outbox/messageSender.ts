@@ -1,6 +1,5 @@
 import { ApiError, SECOND, type Message, type SendRequest } from '@farhail/protocol';
 import type { Disposer } from '../device';
-import type { Connection } from '../net/connection';
 import { NetworkError } from '../net/transport';
 import type { ClipStream } from './clipStreams';
 import { getFilePaths, type Outgoing } from './outgoing';
@@ -21,11 +20,7 @@ export interface Attempt {
 /** Makes one try at getting a message to the server. */
 export type MessageSender = (item: Outgoing, attempt: Attempt) => Promise<Message>;
 
-interface Dependencies extends PartUploadDependencies {
-  connection: Connection;
-}
-
-export function createMessageSender(dependencies: Dependencies): MessageSender {
+export function createMessageSender(dependencies: PartUploadDependencies): MessageSender {
   const { device, scheduler, connection, streams } = dependencies;
 
   function send(request: SendRequest, { abort }: Attempt) {

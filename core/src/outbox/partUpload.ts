@@ -1,6 +1,7 @@
 import { KIB, MIB, MIN_UPLOAD_PART_BYTES, SECOND } from '@farhail/protocol';
 import type { Device, Upload } from '../device';
 import type { Api } from '../net/api';
+import type { Connection } from '../net/connection';
 import { uploadToUrl } from '../net/fileUpload';
 import type { Scheduler } from '../time/scheduler';
 import type { ClipStreams } from './clipStreams';
@@ -13,6 +14,7 @@ const MAX_PART_BYTES = 2 * MIB;
 export interface PartUploadDependencies {
   device: Device;
   api: Api;
+  connection: Connection;
   scheduler: Scheduler;
   streams: ClipStreams;
   userId: string;
@@ -34,7 +36,7 @@ function computeNextPartBytes(partBytes: number, elapsedMs: number) {
  * goes in parts, and no part starts while a clip is being recorded or sent.
  */
 export async function uploadInParts(
-  { device, api, scheduler, streams, userId }: PartUploadDependencies,
+  { device, api, connection, scheduler, streams, userId }: PartUploadDependencies,
   { kind, path, contentType, signal, onProgress }: OutboxFile,
 ): Promise<string> {
   const size = await device.documents.getSize(path);
@@ -58,6 +60,10 @@ export async function uploadInParts(
       offset += length;
       partBytes = computeNextPartBytes(length, scheduler.now() - startedAt);
     } while (offset < size);
+  } catch (error) {
+    // A retry uses a new slot, and this one's parts would count against the quota for a day.
+    connection.emit('discard', { mediaKey });
+    throw error;
   } finally {
     await device.cache.remove(partPath);
   }

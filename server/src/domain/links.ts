@@ -25,11 +25,17 @@ export function createLinks(sign: Sign) {
     upload: (key: string) => link('upload', key),
     download: (file: string | null) => (file === null ? null : link('download', file)),
 
-    verify(use: Use, name: string, { expires, signature }: Record<string, unknown>) {
+    verify(
+      use: Use,
+      name: string,
+      { expires, signature }: Record<string, unknown>,
+      { allowExpired = false } = {},
+    ) {
       const expected = Buffer.from(sign(use, name, String(expires)));
       const given = Buffer.from(String(signature));
       const isGenuine = given.length === expected.length && timingSafeEqual(given, expected);
-      if (!isGenuine || Number(expires) * SECOND <= Date.now())
+      const isExpired = Number(expires) * SECOND <= Date.now();
+      if (!isGenuine || (isExpired && !allowExpired))
         throw new ApiError('bad_link', 'This link has expired or is not valid.');
     },
   };
