@@ -30,7 +30,10 @@ export const createNotifier = (io: Io): Notifier => ({
   },
 
   subscribeToMemberList({ sessionId, userId }, conversationId) {
-    io.in(sessionRoom(sessionId)).socketsJoin(getMemberListRoom(conversationId, userId));
+    const room = getMemberListRoom(conversationId, userId);
+    // The second call reaches even this server's own sockets only through Redis.
+    io.local.in(sessionRoom(sessionId)).socketsJoin(room);
+    io.in(sessionRoom(sessionId)).socketsJoin(room);
   },
 
   notifyMemberListSubscribers(memberIds, change) {
