@@ -1,4 +1,3 @@
-import { MINUTE } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Disposer } from '../device';
@@ -8,7 +7,7 @@ import type { SenderTransform } from '../profileChanges';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { PlaybackRate, Settings } from '../settings';
 import { createAudioLocks } from './audioLocks';
-import type { BypassedClips } from './bypassedClips';
+import { selectClipsToBypass, type BypassedClips } from './bypassedClips';
 import type { Queue } from './queue';
 import {
   startClipPlayback,
@@ -23,8 +22,6 @@ import {
   type PlaybackItem,
   type Replay,
 } from './playbackState';
-
-const BYPASS_TIMEOUT_MS = MINUTE;
 
 /** `reserved`: a clip is about to start. `busy`: a clip, a video or a recording has the audio. */
 export type SpeakerStatus = 'free' | 'reserved' | 'busy';
@@ -151,17 +148,15 @@ export function createPlayback(dependencies: Dependencies) {
       return;
     }
     if (reason === 'interrupted' && !item.hasProgressed) queue.requeueStartedClip();
-    if (shouldBypassClip(item.clip)) {
-      bypassedClips.add(item.clip);
-      queue.skip(item.clip.id);
-    }
+    bypassFailingClips();
     reconcileState();
   }
 
-  /** A clip that keeps failing to load leaves the queue only if it blocks one that can play. */
-  function shouldBypassClip(clip: LocalMessage): boolean {
-    if (source.getFailureDurationMs(clip.id) < BYPASS_TIMEOUT_MS) return false;
-    return queue.state.getState().waiting.some(({ id }) => source.isCached(id));
+  function bypassFailingClips() {
+    const clips = selectClipsToBypass(queue.listClips(), source);
+    for (const clip of clips) bypassedClips.add(clip);
+    // The head is removed last, so that none of the others starts to load.
+    for (const { id } of clips.reverse()) queue.skip(id);
   }
 
   function finishItem(item: PlaybackItem, outcome: 'heard' | 'unplayable' | 'skipped') {

@@ -1,6 +1,7 @@
 import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { NetworkError } from '../net/transport';
 import { isUnheard } from './queueState';
 
 // Too long to be inlined in its message event.
@@ -62,6 +63,18 @@ test('several failing clips share one 60 s wait', async () => {
   ['X', 'Y', 'Z'].forEach((words) => say(north, words, LONG_MS));
   say(north, 'inline');
   await advanceTime(75 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['inline']);
+});
+
+test('clips whose downloads time out do not each delay a playable clip', async () => {
+  const { ben, north, advanceTime, say } = await createGroupFixture();
+  ben.session.api.download = (_url, timeoutMs) =>
+    new Promise((_resolve, reject) =>
+      ben.session.scheduler.after(timeoutMs, () => reject(new NetworkError())),
+    );
+  for (let index = 0; index < 12; index++) say(north, `clip ${index}`, LONG_MS);
+  say(north, 'inline');
+  await advanceTime(2 * MINUTE);
   expect(ben.speaker.heard()).toEqual(['inline']);
 });
 
