@@ -1,6 +1,7 @@
-import { DELETED_USER_NAME, PAGE_SIZE, SECOND, TEXT_LIMITS } from '@farhail/protocol';
+import { ApiError, DELETED_USER_NAME, PAGE_SIZE, SECOND, TEXT_LIMITS } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { failSyncRequests } from '../../../test/support/memory/syncHelpers';
 import { findGap } from './history';
 
 const SAVE_WAIT_MS = 6 * SECOND;
@@ -183,4 +184,21 @@ test('30 groups of the longest texts use under half of the 6 MB that Android all
   const storedBytes = Buffer.byteLength(fixture.getStoredText());
   expect(storedBytes).toBeGreaterThan(1_000_000);
   expect(storedBytes).toBeLessThan(3_000_000);
+});
+
+test('an own message after a gap does not mark the gap read', async () => {
+  const { ben, north, sendTexts, advanceTime, getUnreadCount } = await createFixture();
+  ben.session.reading.view(north);
+  await advanceTime();
+  ben.link.cut();
+  await sendTexts(['A', 'B', 'C']);
+  void ben.session.outbox.addText(north, 'Own');
+  failSyncRequests(ben);
+  await ben.reconnect();
+
+  ben.link.refuses = (route) =>
+    route.endsWith('/messages') ? new ApiError('unavailable', 'Busy.') : undefined;
+  await advanceTime(5 * SECOND);
+
+  expect(getUnreadCount()).toBe(3);
 });

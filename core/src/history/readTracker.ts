@@ -56,12 +56,12 @@ export async function openReadTracker(dependencies: Dependencies) {
     void sendPosition(id, lastSeq);
   }
 
-  /** Without the server's newest page, the messages after the last gap must include every unread one. */
+  /** The messages after the last gap must include the server's newest page, or every unread one. */
   function canMarkRead(conversation: Conversation, timeline: TimelineState): boolean {
     const { lastSeq, unreadCount, unreadRanges } = conversation;
     const range = timeline.ranges.find(([first, last]) => first <= lastSeq && lastSeq <= last);
     if (!range || unreadCount === 0) return false;
-    if (timeline.newest === 'ready') return true;
+    if (timeline.newest === 'ready' && range[0] <= timeline.newestPageSeq) return true;
     if (unreadRanges.some(([first]) => first < range[0])) return false;
     // A conversation stored by an earlier release has a count but no ranges.
     const receivedMessages = timeline.messages.filter(

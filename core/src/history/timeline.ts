@@ -12,6 +12,8 @@ import { sliceLatestPage } from './historyStorage';
 export interface TimelineState extends History {
   /** The newest page. `refreshing` is a reload of a page that was `ready`. */
   newest: 'loading' | 'ready' | 'refreshing' | 'failed';
+  /** The seq at which the newest page ended when it was loaded. */
+  newestPageSeq: number;
   older: 'more' | 'loading' | 'failed' | 'none';
   /** The last `loadFrom` request. */
   gap: 'idle' | 'loading' | 'failed';
@@ -26,7 +28,7 @@ export interface TimelineDependencies {
   deletedUserIds: ReadonlySet<string>;
 }
 
-const INITIAL_STATUS = { newest: 'loading', older: 'none', gap: 'idle' } as const;
+const INITIAL_STATUS = { newest: 'loading', newestPageSeq: 0, older: 'none', gap: 'idle' } as const;
 
 /** One conversation's history. It fetches pages only while it has a subscriber. */
 export function createTimeline(
@@ -92,11 +94,12 @@ export function createTimeline(
     // Above the page's last message after a server restore, which skips seqs.
     const lastKnownSeq = conversationStore.find(conversationId)?.lastSeq ?? 0;
     void awaitPage('newest', fetchPageBefore(createRequest()), (page) => {
+      const lastSeq = Math.max(page.lastSeq, lastKnownSeq);
       updateHistory((history) => {
         const retained = status === 'loading' ? sliceHistory(history, lastCachedSeq + 1) : history;
-        return addPage(retained, { ...page, lastSeq: Math.max(page.lastSeq, lastKnownSeq) });
+        return addPage(retained, { ...page, lastSeq });
       });
-      state.setState({ newest: 'ready', older: getOlderStatus() });
+      state.setState({ newest: 'ready', newestPageSeq: lastSeq, older: getOlderStatus() });
     });
   }
 
