@@ -118,7 +118,7 @@ export async function openClientSession(
   const sharing = await openSharing({ ...base, locationTracker });
 
   prefetchClips(listening);
-  subscribeToProfileChanges(connection, [
+  subscribeToProfileChanges(sessionEvents, [
     conversationStore.mapLastMessages,
     timelines.mapMessages,
     queue.mapClips,

@@ -1,6 +1,7 @@
 import type { Conversation, Message } from '@farhail/protocol';
 import type { Emitter } from 'nanoevents';
 import type { StallReason } from './listening/clipPlayback';
+import type { SenderFields } from './profileChanges';
 
 /** A transient notice for the user. The UI formats its text. */
 export type UserNotice =
@@ -30,6 +31,8 @@ export type SessionEventEmitter = Emitter<{
   messages: (conversationId: string, messages: Message[]) => void;
   /** A sync moved the conversation's cursor past messages that `messages` did not carry. */
   messagesMissed: (conversationId: string) => void;
+  /** The server has reported the current names and avatars of these users. */
+  senders: (senders: SenderFields[]) => void;
   /** The server has one of this phone's messages. */
   sent: (message: Message) => void;
   /** The microphone has closed without a release or a cancel. */

@@ -8,12 +8,13 @@ afterAll(() => server.close());
 /** Ana has received a clip from Ben, who can then be renamed to Benjamin. */
 async function deliverClip({ isPaused = false } = {}) {
   const { id: groupId, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
-  const [{ session }, sender] = phones;
+  const [listener, sender] = phones;
+  const { session } = listener;
   if (isPaused) session.playback.pause();
   await sender.talk(groupId, 'hello');
   await expect.poll(() => session.queue.getCursor(groupId)).toBe(1);
   const renameSender = () => sender.session.profile.save({ displayName: 'Benjamin' });
-  return { groupId, session, renameSender };
+  return { groupId, listener, sender, session, renameSender };
 }
 
 test('a rename reaches an open timeline', async () => {
@@ -45,4 +46,45 @@ test('a rename reaches the last played clip', async () => {
   await expect.poll(getLastSenderName).toBe('Ben');
   await renameSender();
   await expect.poll(getLastSenderName).toBe('Benjamin');
+});
+
+/** Runs `action` while the listener has no connection. */
+async function runWhileOffline({ link, session }, action) {
+  link.cut();
+  await expect.poll(session.connection.isOnline).toBe(false);
+  await action();
+  link.restore();
+  session.connection.reconnect();
+}
+
+test('a rename made while offline reaches a queued clip', async () => {
+  const { listener, session, renameSender } = await deliverClip({ isPaused: true });
+  await runWhileOffline(listener, renameSender);
+  await expect.poll(() => session.queue.state.getState().waiting[0].senderName).toBe('Benjamin');
+});
+
+test('a rename made while offline reaches a cached timeline', async () => {
+  const { groupId, listener, session, renameSender } = await deliverClip();
+  await runWhileOffline(listener, renameSender);
+  const timeline = session.getTimeline(groupId);
+  await expect.poll(() => timeline.state.getState().messages[0].senderName).toBe('Benjamin');
+});
+
+test('a sync response that predates a rename does not restore the old name', async () => {
+  const { groupId, listener, sender, session, renameSender } = await deliverClip({
+    isPaused: true,
+  });
+  const { sync } = session.api;
+  session.api.sync = async (...args) => {
+    const response = await sync(...args);
+    const renameEvent = new Promise((resolve) => session.connection.on('user.changed', resolve));
+    await Promise.all([renameEvent, renameSender()]);
+    return response;
+  };
+
+  await runWhileOffline(listener, () => sender.talk(groupId, 'again'));
+
+  await expect
+    .poll(() => session.queue.state.getState().waiting.map(({ senderName }) => senderName))
+    .toEqual(['Benjamin', 'Benjamin']);
 });

@@ -91,11 +91,13 @@ export async function openTimelines(dependencies: Dependencies) {
   }
 
   function mapMessages(transform: (message: Message) => Message) {
-    for (const timeline of listTimelines())
-      timeline.updateHistory(({ messages, ranges }) => ({
-        messages: messages.map(transform),
-        ranges,
-      }));
+    for (const timeline of listTimelines()) {
+      const history = timeline.state.getState();
+      const messages = history.messages.map(transform);
+      // An unchanged timeline must not be stored again.
+      if (!shallow(messages, history.messages))
+        timeline.updateHistory(() => ({ ...history, messages }));
+    }
   }
 
   function handleBlocksChange(wasAnyoneUnblocked: boolean) {

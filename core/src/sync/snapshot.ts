@@ -10,6 +10,7 @@ import {
 import { anonymizeIfDeleted } from '../conversations/anonymizeMessage';
 import type { CursorUpdate } from '../listening/queueUpdate';
 import type { Outbox } from '../outbox/outbox';
+import { listSenders } from '../profileChanges';
 import type { Preferences, Settings } from '../settings';
 import { applyConversations, applyRemoval, type LocalState } from './localState';
 
@@ -110,4 +111,5 @@ export function applySyncResponse(
 
   for (const { conversationId } of updates) sessionEvents.emit('messagesMissed', conversationId);
   for (const message of response.sentMessages) outbox.confirm(message);
+  sessionEvents.emit('senders', listSenders(response));
 }

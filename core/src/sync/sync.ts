@@ -13,6 +13,7 @@ import { isOthersClip } from '../listening/rules';
 import { isRequestError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
+import { toSenderFields } from '../profileChanges';
 import { computeBackoffMs } from '../time/backoff';
 import type { Scheduler } from '../time/scheduler';
 import { createEventBuffer } from './eventBuffer';
@@ -167,6 +168,10 @@ export function createSync(dependencies: Dependencies) {
   const addEntry = eventBuffer.wrapHandler(sequencer.addEntry);
   connection.on('message', (payload) => addEntry(acceptDelivery(payload)));
   connection.on('conversation.changed', eventBuffer.wrapHandler(conversationStore.updateMetadata));
+  connection.on(
+    'user.changed',
+    eventBuffer.wrapHandler((profile) => sessionEvents.emit('senders', [toSenderFields(profile)])),
+  );
   connection.on(
     'read',
     eventBuffer.wrapHandler(({ conversationId, seq }) =>
