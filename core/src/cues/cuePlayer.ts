@@ -39,7 +39,8 @@ export function createCuePlayer(dependencies: CuePlayerDependencies) {
 
   function startCue(cue: Cue) {
     const { playsTones, autoPlayLocked } = settings.state.getState();
-    const isSoundAllowed = autoPlayLocked || device.lifecycle.isVisible();
+    const playsInBackground = autoPlayLocked && !playback.state.getState().paused;
+    const isSoundAllowed = playsInBackground || device.lifecycle.isVisible();
     const text = cue.getSpeech?.();
     // The fallback tone belongs to driving mode, so the switch does not apply to it.
     const tone = playsTones || cue.tone === 'speechFailed' ? cue.tone : undefined;

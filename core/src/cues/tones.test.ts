@@ -150,3 +150,12 @@ test('no tone plays on a locked phone with auto-play when locked off', async () 
   await advanceTime();
   expect(getAudio()).toEqual([]);
 });
+
+test('no tone plays on a locked phone whose queue is paused', async () => {
+  const { server, ben, cy, north, advanceTime, getAudio } = await createCueFixture();
+  ben.lock();
+  ben.session.playback.pause();
+  server.post(north, cy, { kind: 'text' });
+  await advanceTime();
+  expect(getAudio()).toEqual([]);
+});

@@ -11,6 +11,8 @@ import { BUTTON_VARIANTS } from './HoldButton';
 import { HoldCaption } from './HoldCaption';
 import { LevelPill } from './LevelPill';
 
+// A longer title could wrap inside a word on a narrow phone, so it gets a smaller size.
+const MAX_DISPLAY_TITLE_LENGTH = 12;
 const SHAPE_CLASSES = 'w-full flex-1 items-center justify-center gap-1 rounded-[28px] px-4';
 
 interface Props {
@@ -35,6 +37,8 @@ function EnabledButton({ conversation }: Props) {
   const { gesture, buttonProps } = useHoldControl(conversation.id, CANCEL_ZONE_Y);
   const label = useTalkButtonLabel(conversation.id);
   const caption = useDrivingCaption(conversation.id);
+  const title = getConversationTitle(conversation);
+  const titleVariant = title.length > MAX_DISPLAY_TITLE_LENGTH ? 'lead' : 'display';
   const isRecording = phase === 'recording';
   const { backgroundClass, icon, tone } = BUTTON_VARIANTS[isRecording ? 'live' : 'ready'];
 
@@ -48,11 +52,11 @@ function EnabledButton({ conversation }: Props) {
           {...buttonProps}
         >
           <Icon name={caption.icon ?? icon} tone={tone} size={56} />
-          <Text variant="header" tone={tone} tight>
+          <Text variant="title" tone={tone} tight>
             {caption.text}
           </Text>
-          <Text variant="display" tone={tone} tight numberOfLines={2} className="text-center">
-            {getConversationTitle(conversation)}
+          <Text variant={titleVariant} tone={tone} tight numberOfLines={2} className="text-center">
+            {title}
           </Text>
         </Pressable>
       </GestureDetector>

@@ -23,15 +23,9 @@ export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
   }
   if (isDenied) return <MicrophoneDenied stacked={narrow} />;
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text
-        variant="rowTitle"
-        tone={tone}
-        tight
-        numberOfLines={narrow ? 2 : 1}
-        className={`shrink ${narrow ? 'text-right' : ''}`}
-      >
+      <Text variant="rowTitle" tone={tone} tight numberOfLines={1} className="shrink">
         {text}
       </Text>
     </View>
