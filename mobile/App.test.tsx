@@ -22,7 +22,7 @@ const finger = {
 /** The whole app on Ana's phone, tuned to North. Ben listens on his. */
 async function openApp() {
   const crew = await createGroupFixture();
-  const system = { triggerHaptic: jest.fn(), openSettings: jest.fn() };
+  const system = { triggerHaptic: jest.fn(), openSettings: jest.fn(), subscribeToLinks: jest.fn() };
   const onRender = jest.fn();
   await renderAsync(
     <Profiler id="app" onRender={onRender}>

@@ -8,7 +8,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BareScreen, ToastHost } from './components/base';
+import { PendingJoinLinkContext } from './context/joinLink';
 import { ServicesContext } from './context/services';
+import { usePendingJoinLink } from './hooks/useJoinLink';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { Gate } from './navigation/Gate';
 import type { Services } from './services/types';
@@ -17,6 +19,7 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialI
 
 export function App({ services }: { services: Services }) {
   const [hasFonts, fontFailure] = useFonts(FONTS);
+  const pendingJoinLink = usePendingJoinLink(services.system);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -24,7 +27,13 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <StatusBar style="auto" />
             <ErrorBoundary logger={services.client.logger}>
-              {hasFonts || fontFailure ? <Gate /> : <BareScreen />}
+              {hasFonts || fontFailure ? (
+                <PendingJoinLinkContext value={pendingJoinLink}>
+                  <Gate />
+                </PendingJoinLinkContext>
+              ) : (
+                <BareScreen />
+              )}
             </ErrorBoundary>
             <ToastHost />
           </ServicesContext>

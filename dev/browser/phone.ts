@@ -9,6 +9,7 @@ import { browserPlayer } from './audio/player';
 import { createSpeaker } from './audio/speaker';
 import { createBrowserHostProps, suppressClickAfterMapDrag } from './input';
 import { browserLifecycle } from './lifecycle';
+import { createBrowserLinks } from './links';
 import { createLocalPush } from './localPush';
 import { browserLocator } from './locator';
 import { createBrowserLogger } from './logger';
@@ -23,6 +24,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
   const speaker = createSpeaker();
   const push = createLocalPush(`${name}:${crypto.randomUUID()}`, speaker.chime);
   const { screen, lifecycle } = browserLifecycle();
+  const { subscribeToLinks, openLink } = createBrowserLinks();
   const shareSheet = createStore<{ text: string | null }>(() => ({ text: null }));
   const [documents, cache] = await Promise.all([
     openBrowserFiles(`${name}/documents`),
@@ -58,6 +60,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
       openSettings: () => screen.setState({ showsSettings: true }),
       triggerHaptic: device.triggerHaptic,
       keepScreenAwake: device.keepScreenAwake,
+      subscribeToLinks,
       copyText: (text) => navigator.clipboard.writeText(text),
       shareText: async (text) => shareSheet.setState({ text }),
     },
@@ -70,5 +73,5 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
       state.session.retryPendingWork();
   });
 
-  return { services, serverUrl, speaker, push, screen, shareSheet, cache };
+  return { services, serverUrl, speaker, push, screen, shareSheet, openLink, cache };
 }

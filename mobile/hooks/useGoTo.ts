@@ -37,6 +37,7 @@ export function useGoTo() {
       invite: (conversationId: string) => navigation.navigate('InvitePicker', { conversationId }),
       conversations: () => navigation.navigate('Tabs', { screen: 'Conversations' }, REUSE),
       findGroups: () => navigation.navigate('FindGroups'),
+      joinByCode: () => navigation.navigate('JoinByCode'),
       newGroup: () => navigation.navigate('GroupForm'),
       addContact: () =>
         navigation.navigate('Tabs', { screen: 'Contacts', params: { adding: true } }, REUSE),

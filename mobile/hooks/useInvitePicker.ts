@@ -9,6 +9,7 @@ import { useSubmission } from './useAttempt';
 import { useContacts } from './useContacts';
 import { useConversationFact } from './useConversation';
 import { useGoTo } from './useGoTo';
+import { useJoinCodeActions } from './useJoinCode';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useMembers } from './useMembers';
 
@@ -25,6 +26,7 @@ export function useInvitePicker({
   const request = useContacts();
   const members = useMembers(conversationId);
   const memberCount = useConversationFact(conversationId, (group) => group.memberCount);
+  const { shareCode } = useJoinCodeActions(conversationId);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -70,6 +72,7 @@ export function useInvitePicker({
     submission,
     guard,
     finish,
+    shareCode,
     addContact: goTo.addContact,
   };
 }

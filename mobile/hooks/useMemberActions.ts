@@ -69,7 +69,8 @@ export function useMemberActions(
       danger: true,
       question: {
         title: `Remove ${name}?`,
-        message: 'They stop hearing the group at once, and can’t come back unless invited.',
+        message:
+          'They stop hearing the group at once, and can’t come back unless invited. If the group has a join code, it ends.',
         confirmLabel: 'Remove',
         done: `${name} was removed.`,
       },

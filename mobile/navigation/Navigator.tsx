@@ -13,6 +13,7 @@ import { FindGroupsScreen } from '../screens/FindGroupsScreen';
 import { GroupFormScreen } from '../screens/GroupFormScreen';
 import { GroupMutesScreen } from '../screens/GroupMutesScreen';
 import { InvitePickerScreen } from '../screens/InvitePickerScreen';
+import { JoinByCodeScreen } from '../screens/JoinByCodeScreen';
 import { MapTalkScreen } from '../screens/MapTalkScreen';
 import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -58,6 +59,7 @@ export function Navigator() {
                 getId={({ params }) => params.conversationId}
               />
               <Stack.Screen name="FindGroups" component={FindGroupsScreen} />
+              <Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
               <Stack.Screen name="GroupForm" component={GroupFormScreen} />
               <Stack.Screen name="InvitePicker" component={InvitePickerScreen} />
               <Stack.Screen name="Members" component={MemberListScreen} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useJoinLinkNavigation } from '../hooks/useJoinLink';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { ConversationsScreen } from '../screens/ConversationsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -9,6 +10,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
+  useJoinLinkNavigation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Talk" component={TalkScreen} />

@@ -30,6 +30,8 @@ export type StackRoutes = {
   Chat: { conversationId: string; atSeq?: number };
   MapTalk: { conversationId: string; place?: SentPlace };
   FindGroups: undefined;
+  /** `joinCode` comes from a link, and is not validated yet. */
+  JoinByCode: { joinCode: string } | undefined;
   /** Edits the group if there is a `conversationId`; otherwise creates one, perhaps prefilled. */
   GroupForm:
     | {

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   EmptyState,
   Pill,
+  Row,
   Screen,
   SearchField,
   TapGuard,
@@ -28,6 +29,14 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
         params.isNewGroup && <Pill label="Skip" kind="link" size="row" onPress={picker.finish} />
       }
     >
+      <View className="border-b border-line">
+        <Row
+          icon="share"
+          title="Share a join code"
+          detail="For people who aren’t your contacts"
+          onPress={picker.shareCode}
+        />
+      </View>
       <Fetched what="Contacts" request={picker.request}>
         {picker.hasContacts ? (
           <TapGuardProvider isActive={picker.guard.isSaving}>
@@ -37,7 +46,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
           <EmptyState
             icon="group-add"
             title="No contacts to invite yet"
-            message="Only contacts can be invited. Add people by their code, or give them yours, and invite them afterwards."
+            message="Share a join code so that people join by themselves, or add contacts and invite them."
           >
             {params.isNewGroup && <Pill label="Start talking" icon="mic" onPress={picker.finish} />}
             <Pill

@@ -1,9 +1,11 @@
 import type { SessionEndReason } from '@farhail/core';
 import { MINUTE, SIGN_IN_CODE } from '@farhail/protocol';
 import { Image } from 'expo-image';
+import { use } from 'react';
 import { View } from 'react-native';
 import mark from '../assets/icon.png';
 import { BareScreen, ErrorLine, FormField, FormFrame, Pill, Text } from '../components/base';
+import { PendingJoinLinkContext } from '../context/joinLink';
 import { useSignIn } from '../hooks/useSignIn';
 
 type SignIn = ReturnType<typeof useSignIn>;
@@ -37,6 +39,7 @@ export function SignInScreen({ endReason }: Props) {
 }
 
 function AddressStep({ addressControl, run, running, failure, retry, endReason }: SignIn & Props) {
+  const hasJoinLink = use(PendingJoinLinkContext) !== null;
   return (
     <>
       <View className="gap-2 pb-2">
@@ -44,7 +47,9 @@ function AddressStep({ addressControl, run, running, failure, retry, endReason }
           Farhail
         </Text>
         <Text tone="inkSoft" className="text-center">
-          {SUBTITLES[endReason ?? 'signedOut']}
+          {hasJoinLink
+            ? 'You’re invited to a group. Sign in to see it.'
+            : SUBTITLES[endReason ?? 'signedOut']}
         </Text>
       </View>
       <FormField

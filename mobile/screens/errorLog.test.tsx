@@ -8,7 +8,9 @@ const error = new TypeError('Unexpected');
 
 async function openApp(services = {}) {
   const { ana, advanceTime } = await createGroupFixture();
-  await renderAsync(<App services={{ client: ana.client, system: {}, ...services }} />);
+  await renderAsync(
+    <App services={{ client: ana.client, system: { subscribeToLinks: jest.fn() }, ...services }} />,
+  );
   async function tapControl(name, role = 'button') {
     await fireEventAsync.press(screen.getByRole(role, { name }));
     await act(() => advanceTime().then(() => jest.advanceTimersByTime(0)));
@@ -20,7 +22,7 @@ async function openApp(services = {}) {
 test('Settings passes the log to the share sheet', async () => {
   const shareText = jest.fn();
   const { tapControl } = await openApp({
-    system: { shareText },
+    system: { shareText, subscribeToLinks: jest.fn() },
     logger: { readLog: async () => 'ERROR Sync failed' },
   });
   await tapControl('Settings', 'tab');

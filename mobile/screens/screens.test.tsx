@@ -34,7 +34,15 @@ async function openApp() {
   const crew = await createGroupFixture();
   const { client, microphone } = crew.ana;
   answerLists(crew);
-  await renderAsync(<App services={{ client, system: {}, media: createMediaTools(microphone) }} />);
+  await renderAsync(
+    <App
+      services={{
+        client,
+        system: { subscribeToLinks: jest.fn() },
+        media: createMediaTools(microphone),
+      }}
+    />,
+  );
 
   // The first moment brings the server's replies, and the second hands them to the screens.
   const settle = () => act(() => crew.advanceTime().then(() => jest.advanceTimersByTime(0)));
@@ -74,6 +82,8 @@ test('every screen mounts with its content', async () => {
   for (const name of ['East', 'West', 'Yard', 'Depot']) server.group(name, [ana.id]);
   await visit('Conversations', 'Depot', 'tab');
   await peek('Find groups', 'Hills');
+  await tap('New conversation');
+  await peek('Join with a code', 'Continue');
   await visit('Contacts', 'Cy', 'tab');
   await visit('Settings', 'Receive all channels', 'tab');
   await visit(/^Edit profile/, 'Hiking');

@@ -9,7 +9,9 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 async function renderApp() {
   const fixture = await createGroupFixture();
   const { ana, server } = fixture;
-  await renderAsync(<App services={{ client: ana.client, system: {} }} />);
+  await renderAsync(
+    <App services={{ client: ana.client, system: { subscribeToLinks: jest.fn() } }} />,
+  );
 
   async function advanceTime(durationMs = SECOND) {
     await act(() => fixture.advanceTime(durationMs));

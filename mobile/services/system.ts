@@ -1,10 +1,10 @@
 import type { Device } from '@farhail/core';
 import { setStringAsync } from 'expo-clipboard';
-import { openSettings } from 'expo-linking';
+import { addEventListener, getInitialURL, openSettings } from 'expo-linking';
 import { Share } from 'react-native';
 import type { SystemTools } from './types';
 
-export function createSystemTools({ triggerHaptic, keepScreenAwake }: Device): SystemTools {
+export function createSystemTools({ triggerHaptic, keepScreenAwake, logger }: Device): SystemTools {
   return {
     triggerHaptic,
     keepScreenAwake,
@@ -14,6 +14,14 @@ export function createSystemTools({ triggerHaptic, keepScreenAwake }: Device): S
     },
     async shareText(text) {
       await Share.share({ message: text });
+    },
+    subscribeToLinks(listener) {
+      getInitialURL().then(
+        (url) => url && listener(url),
+        (error: unknown) => logger.error('Launch URL could not be read', { error }),
+      );
+      const subscription = addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
     },
   };
 }

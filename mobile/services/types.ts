@@ -10,6 +10,8 @@ export interface SystemTools extends Pick<Device, 'triggerHaptic' | 'keepScreenA
   copyText(text: string): Promise<void>;
   /** Opens the system share sheet with `text`. Also resolves if the user dismisses the sheet. */
   shareText(text: string): Promise<void>;
+  /** Calls `listener` with the URL that launched the app, and with each URL opened later. */
+  subscribeToLinks(listener: (url: string) => void): () => void;
 }
 
 /** Extra props, for a host whose input devices differ from a phone's. */

@@ -5,6 +5,7 @@ export * from './conversations';
 export * from './discovery';
 export * from './errors';
 export * from './events';
+export * from './joinCodes';
 export * from './languages';
 export * from './limits';
 export * from './location';

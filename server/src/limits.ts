@@ -21,6 +21,7 @@ const RATES = {
   searches: [180, MINUTE],
   newGroups: [100, HOUR],
   contactRequests: [200, HOUR],
+  wrongJoinCodes: [20, HOUR],
   calls: [20, MINUTE],
 } as const;
 export type Rate = keyof typeof RATES;

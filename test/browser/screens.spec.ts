@@ -21,7 +21,8 @@ async function furnish(server, photo) {
   );
   const details = { tags: interestTags, description: 'Routes, lifts and road news' };
   const group = await createTestGroup(ann, [bo], details);
-  await createTestGroup(bo, [cy], { ...details, name: 'Hill Walkers' });
+  const hillWalkers = await createTestGroup(bo, [cy], { ...details, name: 'Hill Walkers' });
+  const { joinCode } = await bo.api.createJoinCode(hillWalkers.id);
   for (const name of ['Depot', 'Harbour', 'Night Shift', 'Yard'])
     await createTestGroup(bo, [ann], { name });
   const direct = await createAcceptedContact(ann, cy);
@@ -38,7 +39,7 @@ async function furnish(server, photo) {
   bos.close();
   await bo.api.startShare(group.id, { minutes: 60 });
   await bo.api.updateSharedLocation(group.id, { ...HERE, accuracyM: 5, ageMs: 0 });
-  return { bo, cy, group, directId: direct.conversationId };
+  return { bo, cy, group, joinCode, directId: direct.conversationId };
 }
 
 test('every screen and main sheet passes axe in light and dark, with targets of 44 points', async ({
@@ -80,7 +81,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await page.getByLabel('Display name').fill('Ann');
   await visit('Save', button('Create group'));
 
-  const { bo, cy, group, directId } = await furnish(server, photo);
+  const { bo, cy, group, joinCode, directId } = await furnish(server, photo);
   await inspect(button('Members'));
   await phone.press();
   await inspect(page.getByText('Release to send'));
@@ -116,6 +117,8 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await visit('Fleet North, Members', button(/^Bo/));
   await sheet(/^Bo/);
   await sheet('Leave group');
+  await visit('Join code', button('Make and share a code'));
+  await sheet();
   await peek('Edit group', button('Save'));
   await tap('Invite contacts');
   await page.getByRole('checkbox', { name: 'Cy' }).click();
@@ -127,7 +130,10 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
 
   await openTab('Conversations');
   await inspect(button(/^Lake Tour/));
-  await sheet('New conversation');
+  await visit('New conversation', dialog);
+  await visit('Join with a code', button('Continue'));
+  await page.getByLabel('Join code').fill(joinCode);
+  await peek('Continue', button('Join'));
   await peek(/^Lake Tour/, button('Dismiss welcome'));
   await visit('Find groups', button('Join Hill Walkers'));
   await sheet(/^Hill Walkers/);

@@ -8,7 +8,10 @@ import { phoneServices } from '../../mobile/services';
 
 // Only Metro can compile the style sheet.
 jest.mock('../../mobile/global.css', () => ({}));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
 globalThis.HermesInternal = { enablePromiseRejectionTracker() {} };

@@ -15,6 +15,7 @@ export async function serverView({ api }: TestPerson) {
       members: (await api.members(id)).items,
       messages: (await api.history(id, {})).items,
       shares: (await api.shares(id)).items,
+      joinCode: conversation.role === 'member' ? null : await api.getJoinCode(id),
     };
   }
   let text = JSON.stringify({

@@ -51,6 +51,7 @@ async function populate() {
   await ana.api.block(blocked.id);
   await ben.api.deleteMembership(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
+  await ana.api.createJoinCode(group);
   await gone.api.deleteAccount();
   const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
   await blockedThenDeleted.api.join(group);

@@ -4,6 +4,7 @@ import {
   SIGN_IN_CODE,
   type Account,
   type AccountPatch,
+  type ActiveJoinCode,
   type CallReply,
   type ClipReceipts,
   type Contact,
@@ -18,6 +19,8 @@ import {
   type GroupQuery,
   type HistoryEntry,
   type HistoryQuery,
+  type JoinCodePreview,
+  type JoinCodeStatus,
   type AccountShare,
   type LocationShare,
   type Member,
@@ -109,6 +112,17 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     /** With the user's own `userId`, leaves the group. */
     deleteMembership: (id: string, userId: string) =>
       sendRequest('DELETE', `/conversations/${id}/members/${userId}`),
+
+    getJoinCode: (id: string) =>
+      sendRequest<JoinCodeStatus>('GET', `/conversations/${id}/join-code`),
+    /** Returns the active code if there is one. */
+    createJoinCode: (id: string) =>
+      sendRequest<ActiveJoinCode>('POST', `/conversations/${id}/join-code`),
+    deleteJoinCode: (id: string) => sendRequest('DELETE', `/conversations/${id}/join-code`),
+    previewJoinCode: (joinCode: string) =>
+      sendRequest<JoinCodePreview>('POST', '/join-codes/preview', { body: { joinCode } }),
+    joinByCode: (joinCode: string) =>
+      sendRequest<Conversation>('POST', '/join-codes/join', { body: { joinCode } }),
 
     findGroups: ({ tags, ...query }: Partial<GroupQuery>, signal?: AbortSignal) =>
       sendRequest<GroupPage>('GET', '/groups', {

@@ -53,6 +53,7 @@ export function createMemberships({
     createClientId: () => device.crypto.randomUuid(),
     create: (group: GroupCreation) => applyAndSelect(api.createGroupConversation(group)),
     join: (id: string) => applyAndSelect(api.join(id)),
+    joinByCode: (joinCode: string) => applyAndSelect(api.joinByCode(joinCode)),
     edit: (id: string, patch: GroupPatch) => applyReply(api.patchGroup(id, patch)),
     setMuted: (id: string, muted: boolean) => patchOwnMembership(id, { muted }),
     dismissNotice: (id: string) => patchOwnMembership(id, { notice: null }),

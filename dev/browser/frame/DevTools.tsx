@@ -1,5 +1,6 @@
 import type { ClientSession } from '@farhail/core';
 import { Pill, Text } from '@farhail/mobile/components/base';
+import { showToast } from '@farhail/mobile/utils/toasts';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,6 +37,12 @@ async function tuneToEcho({ api, conversationStore, memberships, settings }: Cli
   if (known) return settings.selectConversation(known.id);
   const [group] = (await api.findGroups({ q: ECHO_GROUP.name })).items;
   if (group) await memberships.join(group.id);
+}
+
+async function openCopiedLink({ openLink }: BrowserPhone) {
+  const url = /farhail:\/\/\S+/.exec(await navigator.clipboard.readText())?.[0];
+  if (url) openLink(url);
+  else showToast('The clipboard has no farhail:// link.');
 }
 
 function RadioTools({
@@ -102,6 +109,16 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
         </>
       )}
       {session && <RadioTools phone={phone} session={session} />}
+      <Card title="A join link">
+        <Hint>Copy an invitation in one tab, and tap its link in another.</Hint>
+        <Pill
+          label="Open the copied link"
+          kind="second"
+          size="row"
+          onPress={() => openCopiedLink(phone)}
+          className="self-start"
+        />
+      </Card>
       <Card title="A second person">
         <Hint>Each tab is a phone of its own.</Hint>
         <a href={`?as=${other}`} target="_blank" rel="noreferrer" className="self-start py-2">

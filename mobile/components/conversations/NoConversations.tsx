@@ -27,7 +27,7 @@ export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
     <EmptyState
       icon="record-voice-over"
       title="Nobody to talk to yet"
-      message="Start a group, find one that shares your interests, or add someone by their code."
+      message="Start a group, find one that shares your interests, or use a code that someone gave you."
     >
       {waysIn.map(({ label, icon, go }, index) => (
         <Pill key={label} label={label} icon={icon} kind={index ? 'second' : 'main'} onPress={go} />

@@ -25,7 +25,7 @@ export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
       <Text variant="second" tone="inkSoft" className="min-h-10">
         {isPublic
           ? publicMeans
-          : 'Only people who are invited can join. The group never shows in Find groups.'}
+          : 'People need an invitation or a join code. The group never shows in Find groups.'}
       </Text>
     </View>
   );

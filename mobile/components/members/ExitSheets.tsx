@@ -20,7 +20,7 @@ export function LeaveSheet({ group, ...sheet }: LeaveProps) {
     <ConfirmSheet
       {...sheet}
       title={`Leave ${isolated(getConversationTitle(group))}?`}
-      message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation to come back.'}`}
+      message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation or a join code to come back.'}`}
       confirmLabel="Leave group"
       onConfirm={() => memberships.leave(group.id).then(goTo.conversations)}
     />

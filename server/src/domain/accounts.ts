@@ -1,23 +1,20 @@
-import { randomInt } from 'node:crypto';
 import { USER_CODE, type Account } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema';
 import type { QueryContext } from '../services';
+import { generateCode } from './generateCode';
 import { toAccount } from './people';
 import { createUnauthorizedError, type Caller } from './sessions';
-
-const randomUserCode = () =>
-  Array.from(
-    { length: USER_CODE.length },
-    () => USER_CODE.alphabet[randomInt(USER_CODE.alphabet.length)],
-  ).join('');
 
 export async function findOrRegister(db: Database, email: string) {
   // A second round is needed only if the random code is someone else's, or the account is just going.
   for (;;) {
-    await db.insert(users).values({ email, userCode: randomUserCode() }).onConflictDoNothing();
+    await db
+      .insert(users)
+      .values({ email, userCode: generateCode(USER_CODE.length) })
+      .onConflictDoNothing();
     const [user] = await db.select().from(users).where(eq(users.email, email)).for('key share');
     if (user) return user;
   }

@@ -6,6 +6,7 @@ import { contactRoutes } from './contacts';
 import { conversationRoutes } from './conversations';
 import { discoveryRoutes } from './discovery';
 import { groupRoutes } from './groups';
+import { joinCodeRoutes } from './joinCodes';
 import { mediaRoutes } from './media';
 import { memberRoutes } from './members';
 import { shareRoutes } from './shares';
@@ -20,6 +21,7 @@ export const routes = [
   ...conversationRoutes,
   ...groupRoutes,
   ...memberRoutes,
+  ...joinCodeRoutes,
   ...discoveryRoutes,
   ...contactRoutes,
   ...blockRoutes,

@@ -60,6 +60,13 @@ async function getOwnersClipId({ server, id }) {
   return clip?.id ?? randomUUID();
 }
 
+const withJoinCode =
+  (visibility: 'private' | 'public') =>
+  async ({ groups, people }) => {
+    const { joinCode } = await people.owner.api.createJoinCode(groups[visibility]);
+    return { body: { joinCode } };
+  };
+
 async function mailedCode({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
@@ -162,6 +169,11 @@ const TABLE = [
     signedIn(yes, 'removed', yes, yes, yes, yes),
     ({ groups }) => ({ params: { id: groups.public } }),
   ],
+  ['GET /conversations/:id/join-code', ADMINS, inGroup()],
+  ['POST /conversations/:id/join-code', ADMINS, inGroup()],
+  ['DELETE /conversations/:id/join-code', ADMINS, inGroup()],
+  ['POST /join-codes/preview', ANY_ACCOUNT, withJoinCode('private')],
+  ['POST /join-codes/join', signedIn(yes, 'removed', yes, yes, yes, yes), withJoinCode('public')],
   ['GET /conversations/:id/members', MEMBERS, inGroup()],
   [
     'POST /conversations/:id/members',

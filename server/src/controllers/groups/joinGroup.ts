@@ -1,9 +1,5 @@
-import { ApiError } from '@farhail/protocol';
-import { and, eq } from 'drizzle-orm';
-import { removals } from '../../db/schema';
 import { commit, lockPeople } from '../../domain/change';
-import { emitOwnConversationView } from '../../domain/conversationView';
-import { insertMemberships } from '../../domain/groups/roster';
+import { joinLockedGroup } from '../../domain/groups/selfJoin';
 import { lockConversation, requireMember } from '../../domain/guard';
 import { handler, IdParams } from '../../middleware/handler';
 
@@ -15,14 +11,6 @@ export const joinGroup = handler(
       await lockPeople(change, userId);
       const group = await lockConversation(db, id);
       if (!group.isPublic) await requireMember(db, id, userId);
-      if (
-        await db.$count(removals, and(eq(removals.conversationId, id), eq(removals.userId, userId)))
-      )
-        throw new ApiError(
-          'removed',
-          'You were removed from this group, and need an invitation to come back.',
-        );
-      await insertMemberships(change, group, [userId], { firstSeq: group.publicFromSeq });
-      return emitOwnConversationView(change, id, userId);
+      return joinLockedGroup(change, group, userId);
     }),
 );

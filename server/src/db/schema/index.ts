@@ -4,6 +4,7 @@ export * from './contacts';
 export * from './conversations';
 export * from './databaseIdentity';
 export * from './heardClips';
+export * from './joinCodes';
 export * from './leftovers';
 export * from './media';
 export * from './messages';

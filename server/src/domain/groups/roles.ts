@@ -5,6 +5,7 @@ import { theRow } from '../../db/sql';
 import type { Change } from '../change';
 import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
+import { revokeJoinCodeCreatedBy } from './joinCodes';
 import { createOwnerNotice } from './ownerNotice';
 import { emitMemberChanges, lockGroup, revise } from './roster';
 
@@ -54,6 +55,7 @@ export async function assignRole(
   }
   for (const [memberId, newRole] of newRoles)
     await change.db.update(memberships).set({ role: newRole }).where(isMembership(id, memberId));
+  if (role === 'member') await revokeJoinCodeCreatedBy(change.db, id, userId);
   await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
   await emitConversationViews(change, id, [...newRoles.keys()]);
   await emitMemberChanges(change, id, [...newRoles.keys()]);

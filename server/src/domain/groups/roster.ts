@@ -17,6 +17,7 @@ import { clearLeftovers } from '../leftovers';
 import { personColumns, toPerson } from '../people';
 import { NEXT_METADATA_REVISION } from '../revisions';
 import { endShares, isShare } from '../shares';
+import { revokeJoinCode, revokeJoinCodeCreatedBy } from './joinCodes';
 
 // A larger patch would delay the clips behind it on a slow socket.
 const MAX_PATCH_MEMBERS = 10;
@@ -146,6 +147,9 @@ export async function deleteMembershipRow(
 ) {
   await endShares(change, isShare({ conversationId, userId }));
   await change.db.delete(memberships).where(isMembership(conversationId, userId));
+  // A removed member may know the code, and could use it from another account.
+  if (reason === 'removed') await revokeJoinCode(change.db, conversationId);
+  else await revokeJoinCodeCreatedBy(change.db, conversationId, userId);
   const revision = await revise(change, conversationId, { memberCount: memberCount - 1 });
   change.notify([userId], 'conversation.gone', { conversationId, reason, revision });
   await emitMemberChanges(change, conversationId, [userId]);

@@ -1,0 +1,46 @@
+import { ApiError, JoinCodeRequest, type JoinCodePreview } from '@farhail/protocol';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useClientSession } from '../context/clientSession';
+import type { StackProps } from '../navigation/routes';
+import { useSubmission } from './useAttempt';
+import { useGoTo } from './useGoTo';
+
+/** Two steps: a code yields `preview`, and only the user's confirmation joins its group. */
+export function useJoinByCode({ navigation, route }: StackProps<'JoinByCode'>) {
+  const linkedCode = route.params?.joinCode ?? '';
+  const { api, memberships } = useClientSession();
+  const goTo = useGoTo();
+  const [preview, setPreview] = useState<JoinCodePreview & JoinCodeRequest>();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(JoinCodeRequest),
+    defaultValues: { joinCode: linkedCode },
+  });
+
+  async function loadPreview({ joinCode }: JoinCodeRequest) {
+    setPreview({ ...(await api.previewJoinCode(joinCode)), joinCode });
+  }
+
+  async function joinGroup({ joinCode }: JoinCodeRequest) {
+    const { id } = await memberships.joinByCode(joinCode);
+    if (navigation.isFocused()) goTo.talk(id);
+  }
+
+  const submission = useSubmission(async () => {
+    try {
+      await (preview ? joinGroup(preview) : handleSubmit(loadPreview)());
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'unknown_code')) throw error;
+      setPreview(undefined);
+      setError('joinCode', { message: error.message });
+    }
+  });
+
+  const submitLinkedCode = useEffectEvent(() => submission.submit());
+  useEffect(() => {
+    if (linkedCode) submitLinkedCode();
+  }, [linkedCode]);
+
+  return { control, preview, submission, isFromLink: !!linkedCode };
+}

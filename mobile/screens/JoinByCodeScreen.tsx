@@ -1,0 +1,85 @@
+import { intersectTags, type JoinCodePreview } from '@farhail/protocol';
+import { View } from 'react-native';
+import { ErrorLine, FormField, FormFrame, Screen, TapGuard, Text } from '../components/base';
+import { STANDINGS } from '../components/find/standings';
+import { Submit } from '../components/forms';
+import { Portrait } from '../components/profile';
+import { useAccount } from '../hooks/useAccount';
+import type { Submission } from '../hooks/useAttempt';
+import { useJoinByCode } from '../hooks/useJoinByCode';
+import type { StackProps } from '../navigation/routes';
+import { counted, dotted } from '../utils/words';
+
+export function JoinByCodeScreen(props: StackProps<'JoinByCode'>) {
+  const { control, preview, submission, isFromLink } = useJoinByCode(props);
+  return (
+    <Screen back title="Join with a code">
+      {preview ? (
+        <TapGuard>
+          <PreviewStep preview={preview} submission={submission} />
+        </TapGuard>
+      ) : (
+        <FormFrame footer={<Submit label="Continue" submission={submission} />}>
+          <FormField
+            control={control}
+            name="joinCode"
+            label="Join code"
+            placeholder="ABCD-EFGH-JKMN"
+            hint="Type the code, or paste the whole invitation. You’ll see the group before you join."
+            autoFocus={!isFromLink}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={() => submission.submit()}
+          />
+        </FormFrame>
+      )}
+    </Screen>
+  );
+}
+
+function PreviewStep({
+  preview,
+  submission,
+}: {
+  preview: JoinCodePreview;
+  submission: Submission;
+}) {
+  const { name, description, tags, isPublic, memberCount, standing } = preview;
+  const { interestTags } = useAccount();
+  const { label, whyNot } = STANDINGS[standing];
+  const footer = whyNot ? (
+    <ErrorLine message={whyNot} />
+  ) : (
+    <Submit label={label} submission={submission} />
+  );
+  return (
+    <FormFrame centred footer={footer}>
+      <View className="-mx-6">
+        <Portrait
+          isGroup
+          name={name}
+          byline={dotted(
+            isPublic ? 'Public group' : 'Private group',
+            counted(memberCount, 'member'),
+          )}
+          description={description}
+          tags={tags}
+          shared={intersectTags(tags, interestTags)}
+        />
+      </View>
+      {!whyNot && (
+        <Text variant="second" tone="inkSoft" className="text-center">
+          {getJoinHint(preview)}
+        </Text>
+      )}
+    </FormFrame>
+  );
+}
+
+function getJoinHint({ standing, isPublic }: JoinCodePreview): string {
+  if (standing === 'member') return 'You’re already in this group.';
+  const profileHint = 'Members will see your name, photo and interests.';
+  return isPublic ? profileHint : `${profileHint} You’ll see what is said from now on.`;
+}

@@ -1,0 +1,14 @@
+import { JoinCodeRequest, type JoinCodePreview } from '@farhail/protocol';
+import { verifyJoinCode } from '../../domain/groups/joinCodes';
+import { getJoinEligibility } from '../../domain/groups/selfJoin';
+import { handler } from '../../middleware/handler';
+
+export const previewJoinCode = handler(
+  { body: JoinCodeRequest },
+  async ({ body: { joinCode }, caller: { userId } }, services): Promise<JoinCodePreview> => {
+    const group = await verifyJoinCode(services, joinCode, userId);
+    const { name, description, tags, isPublic, memberCount } = group;
+    const standing = await getJoinEligibility(services.db, group, userId);
+    return { name: name ?? '', description, tags, isPublic, memberCount, standing };
+  },
+);

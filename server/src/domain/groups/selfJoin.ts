@@ -1,0 +1,38 @@
+import { ApiError, MAX_GROUP_MEMBERS, type GroupListing } from '@farhail/protocol';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { memberships, removals, type ConversationRow } from '../../db/schema';
+import type { Change } from '../change';
+import { emitOwnConversationView } from '../conversationView';
+import { isMembership } from '../guard';
+import { insertMemberships } from './roster';
+
+async function wasRemoved(db: Database, groupId: string, userId: string) {
+  const isRemoval = and(eq(removals.conversationId, groupId), eq(removals.userId, userId));
+  return (await db.$count(removals, isRemoval)) > 0;
+}
+
+export async function getJoinEligibility(
+  db: Database,
+  group: ConversationRow,
+  userId: string,
+): Promise<GroupListing['standing']> {
+  if (await db.$count(memberships, isMembership(group.id, userId))) return 'member';
+  if (await wasRemoved(db, group.id, userId)) return 'removed';
+  return group.memberCount < MAX_GROUP_MEMBERS ? 'open' : 'full';
+}
+
+/**
+ * Adds `userId` to a locked group without an invitation, and returns their view of it. They see no
+ * earlier message that was sent while the group was private.
+ */
+export async function joinLockedGroup(change: Change, group: ConversationRow, userId: string) {
+  if (await wasRemoved(change.db, group.id, userId))
+    throw new ApiError(
+      'removed',
+      'You were removed from this group, and need an invitation to come back.',
+    );
+  const firstSeq = group.isPublic ? group.publicFromSeq : group.lastSeq + 1;
+  await insertMemberships(change, group, [userId], { firstSeq });
+  return emitOwnConversationView(change, group.id, userId);
+}
