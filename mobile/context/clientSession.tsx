@@ -2,7 +2,7 @@ import type { ClientSession } from '@farhail/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useErrorLogger } from '../hooks/useErrorLogger';
-import { createQueries, followServer } from '../utils/queries';
+import { createQueryClient, subscribeToInvalidations } from '../utils/queries';
 import { subscribeToReceipts } from '../utils/receiptQueries';
 
 const ClientSessionContext = createContext<ClientSession | null>(null);
@@ -16,9 +16,9 @@ export function ClientSessionProvider({
   children: ReactNode;
 }) {
   const logError = useErrorLogger();
-  const [queries] = useState(() => createQueries((error) => logError('Query failed', error)));
+  const [queries] = useState(() => createQueryClient((error) => logError('Query failed', error)));
 
-  useEffect(() => followServer(queries, session.connection), [session, queries]);
+  useEffect(() => subscribeToInvalidations(queries, session.connection), [session, queries]);
   useEffect(() => subscribeToReceipts(queries, session), [session, queries]);
   // Screens let go of their queries after this clean-up, and each would start a timer.
   useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);

@@ -3,17 +3,17 @@ import { SECOND, SIGNED_URL_TTL_MS, type Member } from '@farhail/protocol';
 import { QueryCache, QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
 import { applyMemberListPatch, applyProfileChange, type MemberListUpdate } from './memberList';
 
-const MEMBER_LISTS = ['members'];
+const MEMBERS_KEY_PREFIX = ['members'];
 
-/** The keys of the lists that the server announces changes to. */
+/** The keys of the queries that server events patch or invalidate. */
 export const LISTS = {
   contacts: ['contacts'],
   blocks: ['blocks'],
-  members: (conversationId: string) => [...MEMBER_LISTS, conversationId],
+  members: (conversationId: string) => [...MEMBERS_KEY_PREFIX, conversationId],
 };
 
 // The socket detects when the server is reachable, so its `welcome` event is the only retry.
-export const createQueries = (onError?: (error: Error) => void) =>
+export const createQueryClient = (onError?: (error: Error) => void) =>
   new QueryClient({
     queryCache: new QueryCache({ onError }),
     defaultOptions: {
@@ -80,13 +80,15 @@ function updateMemberLists(
   }
 }
 
-/** Keeps what was fetched current, whether or not it is on screen, until the result is called. */
-export function followServer(queryClient: QueryClient, connection: ClientSession['connection']) {
+/** Patches or invalidates cached queries on server events. Returns a function that unsubscribes. */
+export function subscribeToInvalidations(
+  queryClient: QueryClient,
+  connection: ClientSession['connection'],
+) {
   const subscriptions = [
     connection.on('welcome', () => void refresh(queryClient)),
     connection.on('resync', () => void refresh(queryClient)),
     connection.on('contacts.changed', () => void refresh(queryClient, LISTS.contacts)),
-    connection.on('user.deleted', () => void refresh(queryClient, LISTS.blocks)),
     connection.on('blocks.changed', () => void refresh(queryClient, LISTS.blocks)),
     connection.on('members.changed', ({ conversationId, patch }) => {
       const queryKey = LISTS.members(conversationId);
@@ -95,11 +97,14 @@ export function followServer(queryClient: QueryClient, connection: ClientSession
       else void refresh(queryClient, queryKey);
     }),
     connection.on('user.changed', (profile) =>
-      updateMemberLists(queryClient, MEMBER_LISTS, (members) =>
+      updateMemberLists(queryClient, MEMBERS_KEY_PREFIX, (members) =>
         applyProfileChange(members, profile),
       ),
     ),
-    connection.on('user.deleted', () => void refresh(queryClient, MEMBER_LISTS)),
+    connection.on('user.deleted', () => {
+      void refresh(queryClient, LISTS.blocks);
+      void refresh(queryClient, MEMBERS_KEY_PREFIX);
+    }),
     // A former member gets no patches, so the list must be fetched again after rejoining.
     connection.on('conversation.gone', ({ conversationId }) => {
       void queryClient.invalidateQueries({

@@ -1,6 +1,10 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createMembersQuery, createQueries, followServer } from '../../mobile/utils/queries';
+import {
+  createMembersQuery,
+  createQueryClient,
+  subscribeToInvalidations,
+} from '../../mobile/utils/queries';
 import { createConnectedGroup } from '../server/crew';
 import { createAcceptedContact, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
@@ -17,8 +21,8 @@ const getNames = (members) => members?.map(({ displayName }) => displayName);
 async function createFixture() {
   const group = await createConnectedGroup(server);
   const { session, traffic, switchOff } = await livePhone(server, group.ben);
-  const queryClient = createQueries();
-  followServer(queryClient, session.connection);
+  const queryClient = createQueryClient();
+  subscribeToInvalidations(queryClient, session.connection);
   onTestFinished(switchOff);
   const query = createMembersQuery(session, group.id);
   const getMembers = () => queryClient.getQueryData(query.queryKey);

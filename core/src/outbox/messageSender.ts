@@ -10,25 +10,25 @@ const ACK_TIMEOUT_MS = 30 * SECOND;
 const MIN_REPORTED_AGE_MS = 10 * SECOND;
 
 export interface Attempt {
-  /** The pieces that left during the hold. */
+  /** The upload that started during the recording. */
   stream?: ClipStream;
   /** Aborted when the message leaves the outbox. */
   abort: AbortController;
   onProgress(fraction: number): void;
 }
 
-/** Makes one try at getting a message to the server. */
+/** Makes one attempt to send a message. */
 export type MessageSender = (item: Outgoing, attempt: Attempt) => Promise<Message>;
 
 export function createMessageSender(dependencies: PartUploadDependencies): MessageSender {
   const { device, scheduler, connection, streams } = dependencies;
 
-  function send(request: SendRequest, { abort }: Attempt) {
-    const cleanups: Disposer[] = [];
+  function sendRequest(request: SendRequest, { abort }: Attempt) {
+    const disposers: Disposer[] = [];
     return connection
       .whileOnline<Message>((resolve, reject) => {
         if (abort.signal.aborted) throw new NetworkError();
-        cleanups.push(
+        disposers.push(
           scheduler.after(ACK_TIMEOUT_MS, () => reject(new NetworkError())),
           connection.on('ack', (ack) => {
             if (ack.clientId !== request.clientId) return;
@@ -38,7 +38,7 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
         );
         connection.emit('send', request);
       })
-      .finally(() => cleanups.forEach((cleanUp) => cleanUp()));
+      .finally(() => disposers.forEach((dispose) => dispose()));
   }
 
   async function sendClip(
@@ -55,13 +55,13 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
       stream.complete(bytes);
     }
     const [mediaKey, digest] = await Promise.all([
-      // A clip that is deleted, or turns out to have arrived, must not keep the link busy.
-      abortable(attempt.abort.signal, stream.discard, stream.flushed),
+      // A clip that is deleted, or already confirmed, must stop uploading.
+      runWithAbortHandler(attempt.abort.signal, stream.discard, stream.flushed),
       device.crypto.sha256(bytes),
     ]);
     const waitMs = scheduler.now() - queuedAt;
     const ageMs = waitMs < MIN_REPORTED_AGE_MS ? undefined : waitMs;
-    const message = await send(
+    const message = await sendRequest(
       { ...request, mediaKey, ageMs, size: bytes.length, sha256: toHex(digest) },
       attempt,
     );
@@ -70,21 +70,21 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
     return message;
   }
 
-  async function deliver(item: Outgoing, attempt: Attempt) {
+  async function sendItem(item: Outgoing, attempt: Attempt) {
     const { clientId, conversationId, content } = item;
-    const address = { clientId, conversationId };
+    const messageIds = { clientId, conversationId };
     for (const path of getFilePaths(content)) {
       if (!(await device.documents.exists(path)))
         throw new ApiError('not_found', 'Its file is no longer on this phone.');
     }
     if (content.kind === 'text' || content.kind === 'location')
-      return send({ ...address, ...content }, attempt);
+      return sendRequest({ ...messageIds, ...content }, attempt);
     if (content.kind === 'voice') {
       const { path, ...clip } = content;
-      return sendClip({ ...address, ...clip }, path, item.queuedAt ?? item.tryingSince, attempt);
+      return sendClip({ ...messageIds, ...clip }, path, item.queuedAt ?? item.tryingSince, attempt);
     }
 
-    const put = (
+    const uploadOutboxFile = (
       kind: 'photo' | 'video',
       path: string,
       contentType: string,
@@ -98,29 +98,34 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
         signal: attempt.abort.signal,
       });
     const posterPath = content.kind === 'video' ? content.posterPath : undefined;
-    const posterKey = posterPath && (await put('photo', posterPath, 'image/jpeg', () => {}));
-    const mediaKey = await put(content.kind, content.path, content.contentType);
+    const posterKey =
+      posterPath && (await uploadOutboxFile('photo', posterPath, 'image/jpeg', () => {}));
+    const mediaKey = await uploadOutboxFile(content.kind, content.path, content.contentType);
     return content.kind === 'photo'
-      ? send({ ...address, kind: 'photo', mediaKey }, attempt)
-      : send(
-          { ...address, kind: 'video', mediaKey, posterKey, durationMs: content.durationMs },
+      ? sendRequest({ ...messageIds, kind: 'photo', mediaKey }, attempt)
+      : sendRequest(
+          { ...messageIds, kind: 'video', mediaKey, posterKey, durationMs: content.durationMs },
           attempt,
         );
   }
 
   return (item, attempt) =>
-    abortable(
+    runWithAbortHandler(
       connection.signal(),
       () => attempt.abort.abort(),
-      () => deliver(item, attempt),
+      () => sendItem(item, attempt),
     ).finally(() => attempt.stream?.discard());
 }
 
-/** Runs `work`, and calls `stop` if the signal is aborted before it ends. */
-function abortable<Result>(signal: AbortSignal, stop: () => void, work: () => Promise<Result>) {
-  if (signal.aborted) stop();
-  signal.addEventListener('abort', stop);
-  return work().finally(() => signal.removeEventListener('abort', stop));
+/** Runs `operation`, and calls `onAbort` if `signal` is aborted before it ends. */
+function runWithAbortHandler<Result>(
+  signal: AbortSignal,
+  onAbort: () => void,
+  operation: () => Promise<Result>,
+) {
+  if (signal.aborted) onAbort();
+  signal.addEventListener('abort', onAbort);
+  return operation().finally(() => signal.removeEventListener('abort', onAbort));
 }
 
 const toHex = (digest: ArrayBuffer) =>

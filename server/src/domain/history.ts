@@ -54,7 +54,7 @@ export async function getHistoryPage(
 }
 
 /** Returns the member's new `readSeq`, which never decreases or exceeds `lastSeq`. */
-export async function advanceReadMark(
+export async function advanceReadPosition(
   db: Database,
   { conversation, membership }: MemberAccess,
   seq = Infinity,

@@ -4,7 +4,7 @@ import { prepared } from '../db/prepared';
 import { blocks, memberships } from '../db/schema';
 import { theRow } from '../db/sql';
 
-/** A conversation's members by how one sender reaches them. Each is in exactly one list. */
+/** A conversation's member ids, partitioned by delivery mode for one sender. Each is in exactly one list. */
 export interface Recipients {
   listening: string[];
   /** The sender, and those who muted the conversation. */
@@ -13,24 +13,24 @@ export interface Recipients {
   blocking: string[];
 }
 
-export const everyoneIn = ({ listening, quiet, blocking }: Recipients) => [
+export const listRecipientIds = ({ listening, quiet, blocking }: Recipients) => [
   ...listening,
   ...quiet,
   ...blocking,
 ];
 
 // One row of JSON costs far less to read than 500 rows.
-const idsWhere = (condition: SQL) =>
+const aggregateUserIds = (condition: SQL) =>
   sql<string[]>`coalesce(json_agg(${memberships.userId}) filter (where ${condition}), '[]')`;
 
-const selectAudience = prepared((db, conversationId, senderId) => {
+const selectRecipients = prepared((db, conversationId, senderId) => {
   const isQuiet = sql`(${memberships.muted} or ${memberships.userId} is not distinct from ${senderId})`;
   const isBlocking = sql`(${blocks.blockerId} is not null)`;
   return db
     .select({
-      listening: idsWhere(sql`not ${isBlocking} and not ${isQuiet}`),
-      quiet: idsWhere(sql`not ${isBlocking} and ${isQuiet}`),
-      blocking: idsWhere(isBlocking),
+      listening: aggregateUserIds(sql`not ${isBlocking} and not ${isQuiet}`),
+      quiet: aggregateUserIds(sql`not ${isBlocking} and ${isQuiet}`),
+      blocking: aggregateUserIds(isBlocking),
     })
     .from(memberships)
     .leftJoin(
@@ -44,7 +44,7 @@ export const getRecipients = (
   db: Database,
   conversationId: string,
   senderId: string | null,
-): Promise<Recipients> => selectAudience(db, conversationId, senderId).then(theRow);
+): Promise<Recipients> => selectRecipients(db, conversationId, senderId).then(theRow);
 
 export async function getMemberIds(db: Database, conversationId: string, condition?: SQL) {
   const { ids } = await db

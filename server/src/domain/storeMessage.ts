@@ -6,7 +6,7 @@ import { conversations, messages, users } from '../db/schema';
 import { theRow } from '../db/sql';
 import { isOutage } from '../faults';
 import type { QueryContext, Services } from '../services';
-import { getRecipients, everyoneIn, type Recipients } from './recipients';
+import { getRecipients, listRecipientIds, type Recipients } from './recipients';
 import { lockConversation, requireSender } from './guard';
 import { lockSealedSlot, spendSlots } from './media/slots';
 import { toMessage } from './messageView';
@@ -17,8 +17,8 @@ const LOCK_RETRY_DELAY_MS = SECOND;
 
 export interface StoreMessageResult {
   message: Message;
-  /** Null for a repeat, which has had its audience. */
-  audience: Recipients | null;
+  /** Null for a duplicate, which must not be delivered again. */
+  recipients: Recipients | null;
 }
 
 const selectDuplicateMessage = prepared((db, senderId, clientId) =>
@@ -29,14 +29,21 @@ const selectDuplicateMessage = prepared((db, senderId, clientId) =>
     .where(eq(users.id, senderId)),
 );
 
-/** The sender, and the message that they have already sent under this `clientId`, if any. */
-export async function findEarlier({ db, links }: QueryContext, senderId: string, clientId: string) {
+/** Returns the sender, and their stored message with this `clientId`, if any. */
+export async function findDuplicateMessage(
+  { db, links }: QueryContext,
+  senderId: string,
+  clientId: string,
+) {
   const [row] = await selectDuplicateMessage(db, senderId, clientId);
   if (!row) throw createUnauthorizedError();
-  return { sender: row.sender, earlier: row.message && toMessage(row.message, row.sender, links) };
+  return {
+    sender: row.sender,
+    duplicate: row.message && toMessage(row.message, row.sender, links),
+  };
 }
 
-/** What the message says. Facts about a file come from the file, never from the sender. */
+/** Returns the content columns. Media metadata comes from the slot, never from `request`. */
 async function getMessageContent(tx: Database, senderId: string, request: SendRequest) {
   if (request.kind === 'text') return { slotKeys: [], body: request.body };
   if (request.kind === 'location') return { slotKeys: [], lat: request.lat, lng: request.lng };
@@ -97,17 +104,17 @@ async function insertMessage(
 ): Promise<StoreMessageResult> {
   const { conversationId, clientId, kind } = request;
   await lockConversation(tx, conversationId);
-  const duplicateQuery = findEarlier({ db: tx, links }, senderId, clientId);
+  const duplicateQuery = findDuplicateMessage({ db: tx, links }, senderId, clientId);
   const permissionQuery = requireSender(tx, conversationId, senderId);
   const contentQuery = getMessageContent(tx, senderId, request);
-  const audienceQuery = getRecipients(tx, conversationId, senderId);
-  await waitForQueries([duplicateQuery, permissionQuery, contentQuery, audienceQuery]);
+  const recipientsQuery = getRecipients(tx, conversationId, senderId);
+  await waitForQueries([duplicateQuery, permissionQuery, contentQuery, recipientsQuery]);
 
-  const { sender, earlier } = await duplicateQuery;
-  if (earlier) return { message: earlier, audience: null };
+  const { sender, duplicate } = await duplicateQuery;
+  if (duplicate) return { message: duplicate, recipients: null };
   await permissionQuery;
   const { slotKeys, ...content } = await contentQuery;
-  const audience = await audienceQuery;
+  const recipients = await recipientsQuery;
 
   const { seq, createdAt } = theRow(await allocateSeq(tx, conversationId));
   const spokenAt = computeSpokenAt(request, createdAt);
@@ -118,7 +125,7 @@ async function insertMessage(
     .returning();
   if (!row) throw new ApiError('conflict', 'This message was sent to another conversation.');
   await spendSlots(tx, slotKeys, { messageId: row.id });
-  return { message: toMessage(row, sender, links), audience };
+  return { message: toMessage(row, sender, links), recipients };
 }
 
 /**
@@ -141,22 +148,24 @@ async function resyncAfterPendingCommit(
   }
 }
 
-/** Commits a message once, however often it is sent, and says who was a member at that moment. */
+/** Commits a message, idempotently by `clientId`. Returns it with its recipients at the commit. */
 export async function storeMessage(
   services: Services,
   senderId: string,
   request: SendRequest,
 ): Promise<StoreMessageResult> {
   const { transact, links, tasks } = services;
-  let written: StoreMessageResult | undefined;
+  let insertResult: StoreMessageResult | undefined;
   try {
     return await transact(
-      async (tx) => (written = await insertMessage({ db: tx, links }, senderId, request)),
+      async (tx) => (insertResult = await insertMessage({ db: tx, links }, senderId, request)),
     );
   } catch (error) {
-    const audience = written?.audience;
-    if (audience)
-      tasks.run(resyncAfterPendingCommit(services, request.conversationId, everyoneIn(audience)));
+    const recipients = insertResult?.recipients;
+    if (recipients)
+      tasks.run(
+        resyncAfterPendingCommit(services, request.conversationId, listRecipientIds(recipients)),
+      );
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { fillSlot } from '../controllers/media/fillSlot';
+import { uploadMedia } from '../controllers/media/uploadMedia';
 import { serveFile } from '../controllers/media/serveFile';
 import { createUploadSlot } from '../controllers/media/createUploadSlot';
 import type { Route } from './route';
@@ -6,5 +6,5 @@ import type { Route } from './route';
 export const mediaRoutes: Route[] = [
   ['get', '/media/:file', serveFile],
   ['post', '/media', createUploadSlot],
-  ['put', '/media/:key', fillSlot],
+  ['put', '/media/:key', uploadMedia],
 ];

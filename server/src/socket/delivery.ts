@@ -9,7 +9,7 @@ import type { ClientConnection } from './connections';
 import { updateSpeakingAfterClip } from './speakingIndicator';
 
 /** Sends a committed message to its recipients, on any server, and a push to those who are offline. */
-export function deliver(
+export function deliverMessage(
   services: Services,
   message: Message,
   recipients: Recipients,
@@ -18,14 +18,14 @@ export function deliver(
   const { io, hasPeers, pushSender, tasks } = services;
   const clip = bytes && bytes.length <= SOCKET.listenerWindow.maxBytes ? bytes : undefined;
   if (hasPeers) io.serverSideEmit('deliver', message, recipients, clip?.toString('base64') ?? null);
-  deliverHere(services, message, recipients, clip);
+  deliverLocally(services, message, recipients, clip);
   if (message.kind === 'voice') updateSpeakingAfterClip(services, message, recipients);
   if (pushSender && message.kind === 'voice')
     tasks.run(pushToOfflineSessions(services, message, recipients));
 }
 
 /** Sends a message to this server's sockets. Each form of it is encoded once. */
-export function deliverHere(
+export function deliverLocally(
   services: Services,
   message: Message,
   { listening, quiet, blocking }: Recipients,
@@ -61,7 +61,7 @@ function pushOnReceiptTimeout(
     if (!services.pushSender) return;
     // A session that has reconnected since then is running, and syncs by itself.
     const hasReconnected = ({ socket, caller }: ClientConnection) =>
-      socket.disconnected && isConnectedHere(services, caller.sessionId);
+      socket.disconnected && isConnectedLocally(services, caller.sessionId);
     const suspended = timedOut.filter((connection) => !hasReconnected(connection));
     await sendClipPush(
       services,
@@ -71,7 +71,7 @@ function pushOnReceiptTimeout(
   });
 }
 
-export const isConnectedHere = ({ io }: Services, sessionId: string) =>
+export const isConnectedLocally = ({ io }: Services, sessionId: string) =>
   io.sockets.adapter.rooms.has(sessionRoom(sessionId));
 
 async function pushToOfflineSessions(
@@ -82,7 +82,7 @@ async function pushToOfflineSessions(
   const { db, io, hasPeers } = services;
   const nonLocalSessionIds = (await listPushTargets(db, listening))
     .map(({ sessionId }) => sessionId)
-    .filter((id) => !isConnectedHere(services, id));
+    .filter((id) => !isConnectedLocally(services, id));
   if (!nonLocalSessionIds.length) return;
   // If the other servers cannot be asked, they did not get the message either.
   const peerResponses = hasPeers

@@ -7,7 +7,7 @@ import { getRecipients, getMemberIds } from '../domain/recipients';
 import { toMessage } from '../domain/messageView';
 import { personColumns } from '../domain/people';
 import type { Services } from '../services';
-import { deliverHere } from './delivery';
+import { deliverLocally } from './delivery';
 import { dropSignedOut } from './dropSignedOut';
 
 const POLL_INTERVAL_MS = 3 * SECOND;
@@ -38,13 +38,13 @@ async function deliverStoredMessage(services: Services, messageId: string) {
     .where(eq(messages.id, messageId));
   if (!row) return;
   const { conversationId, senderId, seq } = row.message;
-  const audience = await getRecipients(db, conversationId, senderId);
+  const recipients = await getRecipients(db, conversationId, senderId);
   const memberIds = new Set(await getMemberIds(db, conversationId, lt(memberships.joinedSeq, seq)));
   const wasMember = (userId: string) => memberIds.has(userId);
-  deliverHere(services, toMessage(row.message, row.sender, links), {
-    listening: audience.listening.filter(wasMember),
-    quiet: audience.quiet.filter(wasMember),
-    blocking: audience.blocking.filter(wasMember),
+  deliverLocally(services, toMessage(row.message, row.sender, links), {
+    listening: recipients.listening.filter(wasMember),
+    quiet: recipients.quiet.filter(wasMember),
+    blocking: recipients.blocking.filter(wasMember),
   });
 }
 

@@ -9,7 +9,7 @@ const getMemberListRoom = (conversationId: string, userId: string) =>
   `members:${conversationId}:${userId}`;
 
 export interface Notifier {
-  /** Reaches every phone of these people, on any server. Call it after the commit. */
+  /** Emits to every socket of `userIds`, on any server. Call it after the commit. */
   notify: <Name extends keyof ServerEvents>(
     userIds: readonly string[],
     name: Name,
@@ -19,13 +19,13 @@ export interface Notifier {
   subscribeToMemberList: (caller: Caller, conversationId: string) => void;
   /** Emits `members.changed` to the subscribed sockets of `memberIds`. */
   notifyMemberListSubscribers: (memberIds: string[], change: MemberListChange) => void;
-  /** Ends the sockets of one phone, or of a whole account, on any server. */
-  hangUp: (target: { sessionId: string } | { userId: string }) => void;
+  /** Disconnects the sockets of one session, or of a whole account, on any server. */
+  disconnectSockets: (target: { sessionId: string } | { userId: string }) => void;
 }
 
 export const createNotifier = (io: Io): Notifier => ({
   notify(userIds, name, ...args) {
-    // To Socket.IO, no rooms at all means everybody.
+    // Socket.IO treats an empty room list as a broadcast to all sockets.
     if (userIds.length) io.to(userIds.map(userRoom)).emit(name, ...(args as never));
   },
 
@@ -41,9 +41,9 @@ export const createNotifier = (io: Io): Notifier => ({
     if (rooms.length) io.to(rooms).emit('members.changed', change);
   },
 
-  hangUp(target) {
+  disconnectSockets(target) {
     const room = 'sessionId' in target ? sessionRoom(target.sessionId) : userRoom(target.userId);
-    // The second call reaches even this server's own sockets only by way of Redis.
+    // The second call reaches even this server's own sockets only through Redis.
     io.local.in(room).disconnectSockets(true);
     io.in(room).disconnectSockets(true);
   },

@@ -5,36 +5,36 @@ import { createAdapter } from '@socket.io/redis-adapter';
 import type { Logger } from 'pino';
 import { Outage } from '../faults';
 import type { Services } from '../services';
-import { deliverHere, isConnectedHere } from './delivery';
+import { deliverLocally, isConnectedLocally } from './delivery';
 import { dropSignedOut } from './dropSignedOut';
 import { pollMissedMessages } from './missedMessages';
 import { ONLINE_USERS_INTERVAL_MS } from './remoteUsers';
 
-const PING_EVERY_MS = 2 * SECOND;
-const SILENCE_LIMIT_MS = 6 * SECOND;
+const PING_INTERVAL_MS = 2 * SECOND;
+const IDLE_TIMEOUT_MS = 6 * SECOND;
 
 export type Redis = Awaited<ReturnType<typeof openRedis>>;
 
 export async function openRedis(url: string, log: Logger) {
-  // Loaded on demand: a single server should not pay its memory.
+  // Loaded on demand: a single server does not need this module.
   const { createClient } = await import('redis');
   let hasStarted = false;
-  let isKnownAway = false;
+  let isDisconnected = false;
   const commands = createClient({
     url,
-    // Nothing waits for Redis to return: phones catch up from the database instead.
+    // Commands fail while Redis is disconnected; clients sync from the database instead.
     disableOfflineQueue: true,
-    pingInterval: PING_EVERY_MS,
-    socket: { socketTimeout: SILENCE_LIMIT_MS, reconnectStrategy: () => hasStarted && SECOND / 2 },
+    pingInterval: PING_INTERVAL_MS,
+    socket: { socketTimeout: IDLE_TIMEOUT_MS, reconnectStrategy: () => hasStarted && SECOND / 2 },
   });
   const subscriptions = commands.duplicate();
   const clients = [commands, subscriptions];
   const close = () => clients.forEach((client) => client.isOpen && client.destroy());
   for (const client of clients) {
-    client.on('ready', () => (isKnownAway = false));
+    client.on('ready', () => (isDisconnected = false));
     client.on('error', (err: unknown) => {
-      if (hasStarted && !isKnownAway) log.error({ err }, 'The Redis server is unavailable');
-      isKnownAway = true;
+      if (hasStarted && !isDisconnected) log.error({ err }, 'The Redis server is unavailable');
+      isDisconnected = true;
     });
   }
   try {
@@ -53,7 +53,7 @@ export async function openRedis(url: string, log: Logger) {
   return { commands, subscriptions, close };
 }
 
-/** Makes this server one of several that act as one. */
+/** Connects this server to its peers through Redis. */
 export async function joinPeers(services: Services, { commands, subscriptions }: Redis) {
   const { io, tasks, log } = services;
   io.adapter(
@@ -62,26 +62,26 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
       publishOnSpecificResponseChannel: true,
     }),
   );
-  io.on('deliver', (message, audience, clip) =>
-    deliverHere(services, message, audience, clip ? Buffer.from(clip, 'base64') : undefined),
+  io.on('deliver', (message, recipients, clip) =>
+    deliverLocally(services, message, recipients, clip ? Buffer.from(clip, 'base64') : undefined),
   );
-  io.on('whichAreConnected', (sessionIds, answer) =>
-    answer(sessionIds.filter((id) => isConnectedHere(services, id))),
+  io.on('whichAreConnected', (sessionIds, acknowledge) =>
+    acknowledge(sessionIds.filter((id) => isConnectedLocally(services, id))),
   );
-  io.on('recover', () => recover(services));
+  io.on('recover', () => resyncLocalClients(services));
   exchangeOnlineUsers(services);
 
-  // While this server was cut off, events were lost both to it and from it.
+  // Events in both directions were lost while Redis was disconnected.
   function onReady() {
     if (!commands.isReady || !subscriptions.isReady) return;
     log.info('The Redis server is back');
     io.serverSideEmit('recover');
-    recover(services);
+    resyncLocalClients(services);
   }
   commands.on('ready', onReady);
   subscriptions.on('ready', onReady);
-  tasks.repeat(PING_EVERY_MS, () => redialIfSilent(commands));
-  // Its answer comes after those to the adapter's subscriptions.
+  tasks.repeat(PING_INTERVAL_MS, () => reconnectOnPingTimeout(commands));
+  // Redis replies in order, so this waits for the adapter's subscriptions.
   await subscriptions.ping();
   await pollMissedMessages(services);
 }
@@ -94,17 +94,17 @@ function exchangeOnlineUsers({ io, tasks, connections, remoteUsers }: Services) 
   );
 }
 
-/** The socket's own timeout counts writes as signs of life, and a busy server never stops writing. */
-async function redialIfSilent(commands: Redis['commands']) {
-  const answer = commands.ping().catch(() => 'already redialling');
-  if (await Promise.race([answer, sleep(SILENCE_LIMIT_MS, null, { ref: false })])) return;
+/** Every write resets `socketTimeout`, so it never fires on a busy server. */
+async function reconnectOnPingTimeout(commands: Redis['commands']) {
+  const reply = commands.ping().catch(() => 'already reconnecting');
+  if (await Promise.race([reply, sleep(IDLE_TIMEOUT_MS, null, { ref: false })])) return;
   commands.destroy();
   // It keeps trying until it connects or the server closes.
   commands.connect().catch(() => {});
 }
 
-/** Has this server's phones catch up, and ends the sockets whose sign-out it may have missed. */
-function recover(services: Services) {
+/** Emits `resync` to this server's sockets, and disconnects those whose sign-out it missed. */
+function resyncLocalClients(services: Services) {
   services.io.local.emit('resync');
   services.tasks.run(dropSignedOut(services));
 }

@@ -10,6 +10,6 @@ export const deleteAccount = handler({}, async ({ caller: { userId } }, services
     await eraseAccount(change, userId);
     return unused;
   });
-  services.hangUp({ userId });
+  services.disconnectSockets({ userId });
   services.tasks.run(eraseSlots(services, avatarSlots));
 });

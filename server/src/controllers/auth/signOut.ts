@@ -6,5 +6,5 @@ export const signOut = handler({}, async ({ caller }, services) => {
   for (const topic of topics) await topic.beforeSignOut?.(caller, services);
   const { sessionId } = caller;
   // Even if only the database's answer was lost, no socket outlives the session.
-  await endSession(services.db, sessionId).finally(() => services.hangUp({ sessionId }));
+  await endSession(services.db, sessionId).finally(() => services.disconnectSockets({ sessionId }));
 });

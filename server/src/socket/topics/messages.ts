@@ -1,12 +1,12 @@
 import { ReadPosition, SendRequest } from '@farhail/protocol';
 import { z } from 'zod';
 import { requireMember } from '../../domain/guard';
-import { advanceReadMark } from '../../domain/history';
+import { advanceReadPosition } from '../../domain/history';
 import { copyStoredClip, finalizeClip, type ClipUpload } from '../../domain/media/finalizeClip';
 import { discardSlot } from '../../domain/media/slots';
-import { findEarlier, storeMessage } from '../../domain/storeMessage';
+import { findDuplicateMessage, storeMessage } from '../../domain/storeMessage';
 import type { Services } from '../../services';
-import { deliver } from '../delivery';
+import { deliverMessage } from '../delivery';
 import { userRoom } from '../notifier';
 import type { ClientConnection } from '../connections';
 import { listener, type Listener, type Topic } from '../topic';
@@ -27,8 +27,8 @@ async function storeClip(
     return upload ? await finalizeClip(services, upload, loudness) : undefined;
   } catch (error) {
     // A duplicate `send` returns the first message, even if its own upload failed.
-    const { earlier } = await findEarlier(services, caller.userId, request.clientId);
-    if (!earlier) throw error;
+    const { duplicate } = await findDuplicateMessage(services, caller.userId, request.clientId);
+    if (!duplicate) throw error;
     return undefined;
   }
 }
@@ -40,9 +40,9 @@ const handleSendRequest = listener(
     const slot =
       request.kind === 'voice' ? await storeClip(request, connection, services) : undefined;
     const storedRequest = { ...request, ...(slot && { mediaKey: slot.key }) };
-    const { message, audience } = await storeMessage(services, userId, storedRequest);
+    const { message, recipients } = await storeMessage(services, userId, storedRequest);
     connection.socket.emit('ack', { clientId: request.clientId, message });
-    if (audience) deliver(services, message, audience, slot?.clip);
+    if (recipients) deliverMessage(services, message, recipients, slot?.clip);
 
     const wasCopied = request.kind === 'voice' && slot && slot.key !== request.mediaKey;
     if (wasCopied) services.tasks.run(discardSlot(services, request.mediaKey, userId));
@@ -58,7 +58,7 @@ const send: Listener = async (payload, connection, services) => {
 const read = listener(
   { schema: ReadPosition },
   async ({ conversationId, seq }, { caller, socket }, { db }) => {
-    const readSeq = await advanceReadMark(
+    const readSeq = await advanceReadPosition(
       db,
       await requireMember(db, conversationId, caller.userId),
       seq,

@@ -35,7 +35,7 @@ async function completeUpload(services: Services, slot: SlotRow, offset: number,
   if (offset > 0) tasks.run(deleteParts(store, slot.key));
 }
 
-export const fillSlot: Handler = async (request, response, services) => {
+export const uploadMedia: Handler = async (request, response, services) => {
   const key = String(request.params.key);
   const { offset, hasMore } = parse(UploadPartQuery, request.query);
   // A slow upload can outlast its URL. `reserveSlot` rejects an `offset` unless the upload has started.
