@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { LocalMessage } from '../localMessage';
 import type { ClipPlaybackPhase } from './clipPlayback';
 
@@ -17,7 +19,7 @@ export interface PlaybackState {
   last: LocalMessage | null;
 }
 
-export const INITIAL_PLAYBACK_STATE: PlaybackState = {
+const INITIAL_PLAYBACK_STATE: PlaybackState = {
   clip: null,
   isReplay: false,
   isFirstListen: true,
@@ -34,17 +36,24 @@ export interface PlaybackItem {
   hasProgressed?: boolean;
 }
 
-/** Resolves with the clip to play after `clip`, or null. Must not reject. */
-export type FindNextClip = (clip: LocalMessage) => Promise<LocalMessage | null>;
+/** `reserved`: a clip is about to start. `busy`: a clip, a video or a recording has the audio. */
+export type SpeakerStatus = 'free' | 'reserved' | 'busy';
 
-/** Playback that the user started. The queue waits until it ends. */
-export interface Replay {
-  item: PlaybackItem;
-  /** Whether it replaces the clip's playback from the queue, as opposed to repeating it. */
-  isFirstListen: boolean;
-  findNextClip?: FindNextClip;
-  /** `item` has ended, and `findNextClip` is pending. */
-  isAdvancing?: boolean;
-  /** Set while it is paused. Resuming restores `wasQueuePaused`. */
-  pause?: { wasQueuePaused: boolean };
+export function createPlaybackStores() {
+  const state = createStore(() => INITIAL_PLAYBACK_STATE);
+  // A separate store, so that a position update re-renders only the waveform.
+  const progress = createStore(() => ({ positionMs: 0 }));
+  const speaker = createStore<{ status: SpeakerStatus }>(() => ({ status: 'free' }));
+  let publishedItem: PlaybackItem | null = null;
+
+  /** Makes `item` current. Subscribers are notified only if a field has changed. */
+  function publishItem(item: PlaybackItem | null, patch: Partial<PlaybackState>) {
+    const previousState = state.getState();
+    const nextState = { ...previousState, ...patch, clip: item?.clip ?? null };
+    if (item !== publishedItem) progress.setState({ positionMs: item?.fromMs ?? 0 });
+    publishedItem = item;
+    if (!shallow(previousState, nextState)) state.setState(nextState);
+  }
+
+  return { state, progress, speaker, publishItem };
 }
