@@ -26,6 +26,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
           placeholder="Your team, trip or topic"
           max={TEXT_LIMITS.groupName.max}
           readOnly={guard.isSaving}
+          autoFocus={isNew && !props.route.params?.name}
           autoCapitalize="words"
           enterKeyHint="done"
         />

@@ -1,8 +1,15 @@
+import { canInviteMember } from '@farhail/protocol';
 import { View } from 'react-native';
 import { Chip, EmptyState, Pill, Screen, SearchField, Text } from '../components/base';
 import { GroupGone } from '../components/groups';
 import { Fetched, NoMatch, RowList } from '../components/lists';
-import { ExitSheets, GroupSummary, MemberCard, MemberEntry } from '../components/members';
+import {
+  ExitSheets,
+  GroupSummary,
+  JoinCodeRow,
+  MemberCard,
+  MemberEntry,
+} from '../components/members';
 import { useMemberList, type MemberListing } from '../hooks/useMemberList';
 import { usePresenceSubscription } from '../hooks/usePresence';
 import type { StackProps } from '../navigation/routes';
@@ -30,6 +37,9 @@ export function MemberListScreen(props: StackProps<'Members'>) {
           ListHeaderComponent={
             <>
               {list.showsSummary && <GroupSummary {...list} group={group} />}
+              {list.showsSummary && canInviteMember(group.role) && (
+                <JoinCodeRow groupId={group.id} />
+              )}
               <Filter {...list} />
             </>
           }

@@ -1,5 +1,5 @@
 import { createAcceptedContact } from '../support/people';
-import { createTestGroup, expect, signIn, test } from './support';
+import { createTestGroup, expect, sendTone, signIn, test } from './support';
 import { addCrowd, buttonIn, sheetOf } from './support/social';
 
 const HIKER = { interestTags: ['hiking'] };
@@ -56,6 +56,23 @@ test('the card of a sender who has left can block them', async ({ server, create
   await phone.button('Block').click();
   await buttonIn(sheetOf(phone, 'Block Nia?'), 'Block').click();
   await expect(phone.screen('Chat')).not.toContainText('Buy my boots');
+});
+
+test('the banner opens the card of the clip’s sender, which outlasts the clip', async ({
+  server,
+  createTestClient,
+}) => {
+  const { ann, nia, group } = await createFixture(server);
+  await nia.api.join(group.id);
+  const phone = await createTestClient(ann);
+  await sendTone(nia, group, 700, 50_000);
+  await phone.button(/^About Nia/).click();
+
+  await phone.page.evaluate(() =>
+    window.farhailPhone.services.client.state.getState().session.playback.skip(),
+  );
+  await expect(phone.page.getByText('Listening to all channels')).toBeAttached();
+  await expect(sheetOf(phone, 'Nia')).toContainText('1 shared interest');
 });
 
 test('a new member of a private group is not asked to say hello', async ({

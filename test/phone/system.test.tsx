@@ -1,7 +1,9 @@
 import { Image } from 'expo-image';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { phoneServices } from '../../mobile/services';
 import { os } from './handset';
+
+const JOIN_LINK = 'farhail://join/ABCD-EFGH-JKMN';
 
 const createServices = () => phoneServices('https://127.0.0.1');
 
@@ -11,6 +13,20 @@ test('shareText passes the text to the share sheet as its message', async () => 
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
   await createServices().system.shareText('ABCD2345');
   expect(share).toHaveBeenCalledWith({ message: 'ABCD2345' });
+});
+
+test('subscribeToLinks reports the URL that launched the app', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(JOIN_LINK);
+  const url = await new Promise(createServices().system.subscribeToLinks);
+  expect(url).toBe(JOIN_LINK);
+});
+
+test('subscribeToLinks reports a URL that is opened while the app runs', () => {
+  const listener = jest.fn();
+  createServices().system.subscribeToLinks(listener);
+  const [, emitUrlEvent] = Linking.addEventListener.mock.lastCall;
+  emitUrlEvent({ url: JOIN_LINK });
+  expect(listener).toHaveBeenCalledWith(JOIN_LINK);
 });
 
 test('the screen stays awake until every owner has released it', () => {

@@ -3,8 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useMemberCard } from '../../hooks/useMemberCard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
-import { Badge, Icon, Pill, Text, BasePressable, type IconName } from '../base';
+import { spoken } from '../../utils/words';
+import { Avatar, Badge, Icon, IconButton, Pill, Text, BasePressable, type IconName } from '../base';
+import { MemberCard } from '../members';
 import { QueueSheet } from './QueueSheet';
 import { ClipTime, Waveform } from './Waveform';
 
@@ -13,6 +16,7 @@ export function Banner({ activeId }: { activeId?: string }) {
   const { clip, headline, isPaused, togglePause, skip, replayLast, reply, unmute } =
     useBanner(activeId);
   const goTo = useGoTo();
+  const { openSenderCard, cardProps } = useMemberCard();
   return (
     <View
       role="region"
@@ -22,15 +26,25 @@ export function Banner({ activeId }: { activeId?: string }) {
       <View className="flex-row items-center gap-2 px-3">
         {clip ? (
           <BasePressable
-            accessibilityHint="Opens its chat"
-            onPress={() => goTo.chat(clip.conversationId)}
+            aria-label={spoken(`About ${clip.senderName}`, headline.title, headline.detail)}
+            onPress={() => openSenderCard(clip)}
             className="flex-1"
           >
-            <Heading {...headline} isName />
+            <Heading {...headline} clip={clip} />
           </BasePressable>
         ) : (
           <View className="flex-1">
             <Heading {...headline} isSilent={isPaused || !!unmute} />
+          </View>
+        )}
+        {clip && clip.conversationId !== activeId && (
+          <View className="-mx-2">
+            <IconButton
+              icon="chat-bubble-outline"
+              label="Open this clip’s chat"
+              tone="inkBlue"
+              onPress={() => goTo.chat(clip.conversationId)}
+            />
           </View>
         )}
         {unmute && <Pill label="Unmute" size="row" onPress={unmute} />}
@@ -49,27 +63,33 @@ export function Banner({ activeId }: { activeId?: string }) {
         <Control icon="skip-next" label="Skip" onPress={skip} />
         <ReplyButton {...reply} />
       </View>
+      <MemberCard {...cardProps} />
     </View>
   );
 }
 
 interface HeadingProps extends Headline {
   isSilent?: boolean;
-  /** A name may be too long to shrink into the line, so it is cut off. */
-  isName?: boolean;
+  /** With a clip, `title` is a name, which is truncated instead of scaled down. */
+  clip?: LocalMessage;
 }
 
-function Heading({ icon, title, detail, isSilent, isName }: HeadingProps) {
+function Heading({ icon, title, detail, isSilent, clip }: HeadingProps) {
   return (
     <View className="min-h-11 flex-row items-center gap-2.5">
-      <Icon name={icon} tone={isSilent ? 'inkRed' : 'inkBlue'} />
+      {clip ? (
+        <SenderAvatar clip={clip} icon={icon} />
+      ) : (
+        <Icon name={icon} tone={isSilent ? 'inkRed' : 'inkBlue'} />
+      )}
       <View className="flex-1">
         <Text
           variant="rowTitle"
           tone={isSilent ? 'inkRed' : 'ink'}
           tight
           numberOfLines={1}
-          adjustsFontSizeToFit={!isName}
+          ellipsizeMode="middle"
+          adjustsFontSizeToFit={!clip}
           className="text-left"
         >
           {title}
@@ -84,6 +104,17 @@ function Heading({ icon, title, detail, isSilent, isName }: HeadingProps) {
         >
           {detail}
         </Text>
+      </View>
+    </View>
+  );
+}
+
+function SenderAvatar({ clip, icon }: { clip: LocalMessage; icon: IconName }) {
+  return (
+    <View>
+      <Avatar name={clip.senderName} url={clip.senderAvatarUrl} size={36} />
+      <View className="absolute -bottom-1 -right-1.5 rounded-full bg-mine p-px">
+        <Icon name={icon} size={16} tone="inkBlue" />
       </View>
     </View>
   );
@@ -137,7 +168,14 @@ function ReplyButton({ title, onPress }: { title?: string; onPress?: () => void 
         </Text>
       </View>
       {title !== undefined && (
-        <Text variant="tag" tone="inkSoft" tight numberOfLines={1} className="max-w-full">
+        <Text
+          variant="tag"
+          tone="inkSoft"
+          tight
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="max-w-full"
+        >
           {title}
         </Text>
       )}

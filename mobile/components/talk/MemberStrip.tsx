@@ -109,7 +109,13 @@ function Seat({ size, caption, tone, children }: SeatProps) {
   return (
     <View className="items-center gap-1.5" style={{ width: size + 16 }}>
       <View style={{ width: size, height: size }}>{children}</View>
-      <Text variant={tone ? 'tag' : 'caption'} tone={tone ?? 'inkSoft'} tight numberOfLines={1}>
+      <Text
+        variant={tone ? 'tag' : 'caption'}
+        tone={tone ?? 'inkSoft'}
+        tight
+        numberOfLines={1}
+        ellipsizeMode="middle"
+      >
         {caption}
       </Text>
     </View>

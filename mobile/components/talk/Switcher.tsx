@@ -6,8 +6,8 @@ import { useSwitcherList } from '../../hooks/useSwitcherList';
 import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { conversationByline, conversationLabel } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
-import { Avatar, Badge, DropDown, Icon, Row, SearchField, Text, BasePressable } from '../base';
-import { Byline, UnreadBadge } from '../conversations';
+import { Badge, DropDown, Icon, Row, SearchField, Text, BasePressable } from '../base';
+import { Byline, ConversationAvatar, UnreadBadge } from '../conversations';
 import { NoMatch } from '../lists';
 
 const LABEL = 'Switch conversation';
@@ -28,10 +28,17 @@ export function SwitcherTitle({
       onPress={onPress}
       className="flex-row items-center gap-3 py-1 pr-1"
     >
-      <Avatar name={title} url={conversation.peer?.avatarUrl} size={40} />
+      <ConversationAvatar conversation={conversation} size={40} />
       <View className="flex-1">
         <View className="flex-row items-center">
-          <Text role="heading" variant="title" tight numberOfLines={1} className="shrink text-left">
+          <Text
+            role="heading"
+            variant="title"
+            tight
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="shrink text-left"
+          >
             {title}
           </Text>
           <Icon name="expand-more" />
@@ -84,14 +91,14 @@ function Choices(props: Props) {
 }
 
 function Choice({ conversation, activeId, onChoose }: Props & { conversation: Conversation }) {
-  const { id, peer, muted } = conversation;
+  const { id, muted } = conversation;
   const isActive = id === activeId;
   const isLive = useSpeakers(id).length > 0;
   return (
     <View className={isActive ? 'bg-mine' : ''}>
       <Row
         aria-label={spoken(conversationLabel(conversation), isActive && 'active')}
-        leading={<Avatar name={getConversationTitle(conversation)} url={peer?.avatarUrl} />}
+        leading={<ConversationAvatar conversation={conversation} />}
         title={getConversationTitle(conversation)}
         detail={isLive ? 'Talking…' : conversationByline(conversation)}
         onPress={() => onChoose(id)}
