@@ -2,7 +2,7 @@ import type { Contact, ContactRequest, Page } from '@farhail/protocol';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
 import { alphabetical } from '../utils/lists';
-import { LISTS, refresh } from '../utils/queries';
+import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 
 export type Bond = 'contact' | 'incoming' | 'outgoing';
 
@@ -17,7 +17,7 @@ const byName = ({ items }: Page<Contact>) =>
 /** Contacts and open requests, from A to Z. */
 export function useContacts() {
   const { api } = useClientSession();
-  return useQuery({ queryKey: LISTS.contacts, queryFn: () => api.contacts().then(byName) });
+  return useQuery({ queryKey: QUERY_KEYS.contacts, queryFn: () => api.contacts().then(byName) });
 }
 
 /** How many contact requests wait for the user's answer. */
@@ -27,7 +27,7 @@ export const useRequestCount = (): number =>
 export function useBlocks() {
   const { api } = useClientSession();
   return useQuery({
-    queryKey: LISTS.blocks,
+    queryKey: QUERY_KEYS.blocks,
     queryFn: async () => alphabetical((await api.blocks()).items, ({ displayName }) => displayName),
   });
 }
@@ -37,9 +37,9 @@ export function useContactChanges() {
   const { api } = useClientSession();
   const queries = useQueryClient();
 
-  async function shown<Reply>(request: Promise<Reply>, lists = [LISTS.contacts]) {
+  async function shown<Reply>(request: Promise<Reply>, lists = [QUERY_KEYS.contacts]) {
     const reply = await request;
-    await Promise.all(lists.map((list) => refresh(queries, list)));
+    await Promise.all(lists.map((list) => refreshQueries(queries, list)));
     return reply;
   }
 
@@ -48,7 +48,7 @@ export function useContactChanges() {
     accept: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'accepted' })),
     decline: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'declined' })),
     drop: ({ id }: Contact) => shown(api.deleteContact(id)),
-    block: (userId: string) => shown(api.block(userId), [LISTS.contacts, LISTS.blocks]),
-    unblock: (userId: string) => shown(api.unblock(userId), [LISTS.blocks]),
+    block: (userId: string) => shown(api.block(userId), [QUERY_KEYS.contacts, QUERY_KEYS.blocks]),
+    unblock: (userId: string) => shown(api.unblock(userId), [QUERY_KEYS.blocks]),
   };
 }

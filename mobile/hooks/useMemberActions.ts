@@ -6,7 +6,7 @@ import {
 } from '@farhail/protocol';
 import { useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
-import { LISTS, refresh } from '../utils/queries';
+import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 import type { PersonView } from '../utils/roster';
 import { isolated } from '../utils/words';
 import { useBlockAction, type PersonAction } from './useBlockAction';
@@ -24,7 +24,7 @@ export function useMemberActions(
   if (!memberRole) return [blockAction(member)];
 
   const name = isolated(member.displayName);
-  const refreshMembers = () => refresh(queries, LISTS.members(group.id));
+  const refreshMembers = () => refreshQueries(queries, QUERY_KEYS.members(group.id));
   const createRoleAction = (role: Role, action: Omit<PersonAction, 'run'>) =>
     canChangeRole(group.role, memberRole, role) && {
       ...action,

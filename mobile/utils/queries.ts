@@ -6,7 +6,7 @@ import { applyMemberListPatch, applyProfileChange, type MemberListUpdate } from 
 const MEMBERS_KEY_PREFIX = ['members'];
 
 /** The keys of the queries that server events patch or invalidate. */
-export const LISTS = {
+export const QUERY_KEYS = {
   contacts: ['contacts'],
   blocks: ['blocks'],
   members: (conversationId: string) => [...MEMBERS_KEY_PREFIX, conversationId],
@@ -30,7 +30,7 @@ export const createQueryClient = (onError?: (error: Error) => void) =>
  * Fetches again after a change on the server. Invalidating alone would reuse an initial fetch
  * that is in flight, whose response may predate the change.
  */
-export async function refresh(queryClient: QueryClient, queryKey?: QueryKey) {
+export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey) {
   await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
   await queryClient.invalidateQueries({ queryKey });
 }
@@ -38,7 +38,7 @@ export async function refresh(queryClient: QueryClient, queryKey?: QueryKey) {
 /** The query for a member list, which server events keep current once it has loaded. */
 export const createMembersQuery = ({ api, connection }: ClientSession, conversationId: string) =>
   queryOptions({
-    queryKey: LISTS.members(conversationId),
+    queryKey: QUERY_KEYS.members(conversationId),
     // Only the avatars' signed URLs go stale.
     staleTime: SIGNED_URL_TTL_MS / 2,
     async queryFn() {
@@ -86,15 +86,15 @@ export function subscribeToInvalidations(
   connection: ClientSession['connection'],
 ) {
   const subscriptions = [
-    connection.on('welcome', () => void refresh(queryClient)),
-    connection.on('resync', () => void refresh(queryClient)),
-    connection.on('contacts.changed', () => void refresh(queryClient, LISTS.contacts)),
-    connection.on('blocks.changed', () => void refresh(queryClient, LISTS.blocks)),
+    connection.on('welcome', () => void refreshQueries(queryClient)),
+    connection.on('resync', () => void refreshQueries(queryClient)),
+    connection.on('contacts.changed', () => void refreshQueries(queryClient, QUERY_KEYS.contacts)),
+    connection.on('blocks.changed', () => void refreshQueries(queryClient, QUERY_KEYS.blocks)),
     connection.on('members.changed', ({ conversationId, patch }) => {
-      const queryKey = LISTS.members(conversationId);
+      const queryKey = QUERY_KEYS.members(conversationId);
       if (patch)
         updateMemberLists(queryClient, queryKey, (members) => applyMemberListPatch(members, patch));
-      else void refresh(queryClient, queryKey);
+      else void refreshQueries(queryClient, queryKey);
     }),
     connection.on('user.changed', (profile) =>
       updateMemberLists(queryClient, MEMBERS_KEY_PREFIX, (members) =>
@@ -102,13 +102,13 @@ export function subscribeToInvalidations(
       ),
     ),
     connection.on('user.deleted', () => {
-      void refresh(queryClient, LISTS.blocks);
-      void refresh(queryClient, MEMBERS_KEY_PREFIX);
+      void refreshQueries(queryClient, QUERY_KEYS.blocks);
+      void refreshQueries(queryClient, MEMBERS_KEY_PREFIX);
     }),
     // A former member gets no patches, so the list must be fetched again after rejoining.
     connection.on('conversation.gone', ({ conversationId }) => {
       void queryClient.invalidateQueries({
-        queryKey: LISTS.members(conversationId),
+        queryKey: QUERY_KEYS.members(conversationId),
         refetchType: 'none',
       });
     }),

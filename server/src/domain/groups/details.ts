@@ -5,7 +5,7 @@ import type { Change } from '../change';
 import { emitConversationViews } from '../conversationView';
 import { updateSearchColumns } from '../discovery/searchColumns';
 import { endAllShares } from '../shares';
-import { revise } from './roster';
+import { updateConversationRow } from './roster';
 
 /** Returns the column values for `details`. Empty optional text is stored as null. */
 export function toDetailColumns({ description, area, ...details }: GroupPatch) {
@@ -21,10 +21,10 @@ export async function editDetails(change: Change, group: ConversationRow, patch:
   const { id, lastSeq } = group;
   await updateSearchColumns(change.db, [{ ...group, ...patch }]);
   const columns = toDetailColumns({ isPublic: group.isPublic, ...patch });
-  if (group.isPublic || !patch.isPublic) return revise(change, id, columns);
+  if (group.isPublic || !patch.isPublic) return updateConversationRow(change, id, columns);
 
   await endAllShares(change, id);
-  await revise(change, id, { ...columns, publicFromSeq: lastSeq + 1 });
+  await updateConversationRow(change, id, { ...columns, publicFromSeq: lastSeq + 1 });
   const notifiedMembers = await change.db
     .update(memberships)
     .set({ notice: { kind: 'madePublic', at: new Date().toISOString() } })

@@ -7,7 +7,7 @@ import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
 import { revokeJoinCodeCreatedBy } from './joinCodes';
 import { createOwnerNotice } from './ownerNotice';
-import { emitMemberChanges, lockGroup, revise } from './roster';
+import { emitMemberChanges, lockGroup, updateConversationRow } from './roster';
 
 export async function lockOwnGroup(change: Change, groupId: string, userId: string) {
   const { conversation, membership } = await lockGroup(change, groupId, userId);
@@ -56,7 +56,7 @@ export async function assignRole(
   for (const [memberId, newRole] of newRoles)
     await change.db.update(memberships).set({ role: newRole }).where(isMembership(id, memberId));
   if (role === 'member') await revokeJoinCodeCreatedBy(change.db, id, userId);
-  await revise(change, id, { ownerId: role === 'owner' ? userId : ownerId });
+  await updateConversationRow(change, id, { ownerId: role === 'owner' ? userId : ownerId });
   await emitConversationViews(change, id, [...newRoles.keys()]);
   await emitMemberChanges(change, id, [...newRoles.keys()]);
 }

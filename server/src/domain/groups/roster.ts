@@ -76,7 +76,7 @@ export async function lockGroup({ db }: Change, groupId: string, userId: string)
 }
 
 /** Updates a locked conversation's metadata and notifies its members. Returns the new revision. */
-export async function revise(
+export async function updateConversationRow(
   { db, notify }: Change,
   id: string,
   values: Partial<typeof conversations.$inferInsert>,
@@ -133,7 +133,7 @@ export async function insertMemberships(
     );
   }
   await checkGroupsPerAccount(change, addedIds);
-  await revise(change, conversationId, { memberCount });
+  await updateConversationRow(change, conversationId, { memberCount });
   await emitMemberChanges(change, conversationId, addedIds);
   return addedIds;
 }
@@ -150,7 +150,9 @@ export async function deleteMembershipRow(
   // A removed member may know the code, and could use it from another account.
   if (reason === 'removed') await revokeJoinCode(change.db, conversationId);
   else await revokeJoinCodeCreatedBy(change.db, conversationId, userId);
-  const revision = await revise(change, conversationId, { memberCount: memberCount - 1 });
+  const revision = await updateConversationRow(change, conversationId, {
+    memberCount: memberCount - 1,
+  });
   change.notify([userId], 'conversation.gone', { conversationId, reason, revision });
   await emitMemberChanges(change, conversationId, [userId]);
 }
