@@ -1,25 +1,12 @@
 import { ApiError, SECOND } from '@farhail/protocol';
-import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
-import { createGroupFixture } from '../../test/support/memory/environment';
-import { App } from '../App';
+import { act, screen, within } from '@testing-library/react-native';
+import { renderApp } from '../../test/support/renderApp';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
-/** Renders the app for Ana, with North selected. */
-async function renderApp() {
-  const fixture = await createGroupFixture();
-  const { ana, server } = fixture;
-  await renderAsync(
-    <App services={{ client: ana.client, system: { subscribeToLinks: jest.fn() } }} />,
-  );
-
-  async function advanceTime(durationMs = SECOND) {
-    await act(() => fixture.advanceTime(durationMs));
-  }
-  async function pressButton(name) {
-    await fireEventAsync.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
+async function renderStatusApp() {
+  const app = await renderApp();
+  const { ana, server, advanceTime } = app;
   async function sendNotice(conversationId, notice) {
     server.to(ana.id)('conversation', {
       ...server.viewOf(conversationId, ana.id),
@@ -27,12 +14,11 @@ async function renderApp() {
     });
     await advanceTime();
   }
-  await advanceTime();
-  return { ...fixture, advanceTime, pressButton, sendNotice };
+  return { ...app, sendNotice };
 }
 
 test('a clip recorded offline can be deleted from Chat', async () => {
-  const { ana, north, pressButton } = await renderApp();
+  const { ana, north, pressButton } = await renderStatusApp();
   await act(async () => ana.link.cut());
   const clip = { bytes: new Uint8Array(100), durationMs: SECOND, levels: [], stream: null };
   await act(() => ana.session.outbox.addClip(north, clip));
@@ -43,7 +29,7 @@ test('a clip recorded offline can be deleted from Chat', async () => {
 });
 
 test('Delete appears for a message sent online only once it has stalled', async () => {
-  const { ana, north, advanceTime, pressButton } = await renderApp();
+  const { ana, north, advanceTime, pressButton } = await renderStatusApp();
   await pressButton('Open chat');
   ana.link.silence();
   await act(() => ana.session.outbox.addText(north, 'Regret'));
@@ -53,7 +39,7 @@ test('Delete appears for a message sent online only once it has stalled', async 
 });
 
 test('Talk shows a missed call beside the notice of a more active conversation', async () => {
-  const { north, south, cy, server, advanceTime, sendNotice } = await renderApp();
+  const { north, south, cy, server, advanceTime, sendNotice } = await renderStatusApp();
   await sendNotice(north, { kind: 'added', byName: 'Cy' });
   await sendNotice(south, { kind: 'missedCall' });
   server.post(north, cy, { body: 'Newer than the call' });
@@ -63,20 +49,20 @@ test('Talk shows a missed call beside the notice of a more active conversation',
 });
 
 test('a missed call counts in the badge of Conversations', async () => {
-  const { south, sendNotice } = await renderApp();
+  const { south, sendNotice } = await renderStatusApp();
   await sendNotice(south, { kind: 'missedCall' });
   const tab = screen.getByRole('tab', { name: 'Conversations' });
   expect(within(tab).getByText('1', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('Talk tells a member who has become the owner', async () => {
-  const { south, sendNotice } = await renderApp();
+  const { south, sendNotice } = await renderStatusApp();
   await sendNotice(south, { kind: 'added', byName: 'Cy', asOwner: true });
   expect(screen.getByText('South · You now own this group')).toBeOnTheScreen();
 });
 
 test('the sign-in screen says that the account was deleted', async () => {
-  const { ana, advanceTime } = await renderApp();
+  const { ana, advanceTime } = await renderStatusApp();
   ana.link.refuses = () =>
     ApiError.from({ code: 'unauthorized', message: 'Deleted.', accountDeleted: true });
   await act(ana.reconnect);

@@ -72,7 +72,10 @@ async function populate() {
   await attach('photo', picture);
   await attach('video', video, { posterKey: await ben.upload('photo', picture) });
   const benSays = (words: string) =>
-    attach('voice', clipSaying(words), { levels: Array(CLIP.waveformBars).fill(60) });
+    attach('voice', clipSaying(words), {
+      levels: Array(CLIP.waveformBars).fill(60),
+      ageMs: 60_000,
+    });
   return { ana, group, direct, benSays };
 }
 
@@ -114,6 +117,7 @@ try {
   const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
   const { session } = phone;
   session.settings.change({
+    playbackRate: 1.5,
     receiveAll: false,
     autoPlayLocked: false,
     tunedTo: group,

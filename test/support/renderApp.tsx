@@ -6,7 +6,8 @@ import { createGroupFixture } from './memory/environment';
 /** Renders the app for Ana, with North selected. */
 export async function renderApp() {
   const fixture = await createGroupFixture();
-  await renderAsync(<App services={{ client: fixture.ana.client, system: {} }} />);
+  const system = { subscribeToLinks: jest.fn() };
+  await renderAsync(<App services={{ client: fixture.ana.client, system }} />);
 
   async function advanceTime(durationMs = SECOND) {
     await act(() => fixture.advanceTime(durationMs));
