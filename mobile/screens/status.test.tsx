@@ -24,7 +24,8 @@ test('a clip recorded offline can be deleted from Chat', async () => {
   await act(() => ana.session.outbox.addClip(north, clip));
   await pressButton('1 clip waiting to send');
   await pressButton('Delete unsent message');
-  await pressButton('Delete');
+  // Android's test renderer also finds the row's Delete under the sheet, which is rendered last.
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
   expect(ana.session.outbox.state.getState().items).toEqual([]);
 });
 
