@@ -5,7 +5,7 @@ import type { StackProps } from '../navigation/routes';
 import { named, toggled } from '../utils/lists';
 import { showToast } from '../utils/toasts';
 import { counted } from '../utils/words';
-import { useSubmission } from './useAttempt';
+import { useSubmission } from './useInlineError';
 import { useContacts } from './useContacts';
 import { useConversationFact } from './useConversation';
 import { useGoTo } from './useGoTo';

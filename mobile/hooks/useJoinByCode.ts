@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useClientSession } from '../context/clientSession';
 import type { StackProps } from '../navigation/routes';
-import { useSubmission } from './useAttempt';
+import { useSubmission } from './useInlineError';
 import { useGoTo } from './useGoTo';
 
 /** Two steps: a code yields `preview`, and only the user's confirmation joins its group. */

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useClientSession } from '../context/clientSession';
 import { useAccount } from './useAccount';
-import { useSubmission } from './useAttempt';
+import { useSubmission } from './useInlineError';
 import { useChangedFields } from './useChangedFields';
 import { useGoTo } from './useGoTo';
 import { useLeaveGuard } from './useLeaveGuard';

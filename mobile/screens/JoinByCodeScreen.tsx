@@ -5,7 +5,7 @@ import { STANDINGS } from '../components/find/standings';
 import { Submit } from '../components/forms';
 import { Portrait } from '../components/profile';
 import { useAccount } from '../hooks/useAccount';
-import type { Submission } from '../hooks/useAttempt';
+import type { Submission } from '../hooks/useInlineError';
 import { useJoinByCode } from '../hooks/useJoinByCode';
 import type { StackProps } from '../navigation/routes';
 import { counted, dotted } from '../utils/words';

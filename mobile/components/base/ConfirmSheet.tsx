@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useInlineError } from '../../hooks/useInlineError';
 import { showToast } from '../../utils/toasts';
 import { ErrorLine } from './ErrorLine';
 import { Pill } from './Pill';
@@ -55,7 +55,7 @@ function ConfirmContent({
   onClose,
   isPending,
 }: Omit<Props, 'open' | 'title'> & { isPending: boolean }) {
-  const { attempt, failure } = useAttempt();
+  const { attempt, failure } = useInlineError();
   return (
     <View className="gap-3 px-6">
       <Text tone="inkSoft" className="pb-2 text-center">

@@ -1,7 +1,7 @@
 import type { InterestTag, PublicProfile } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useInlineError } from '../../hooks/useInlineError';
 import type { PersonAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
 import { showToast } from '../../utils/toasts';
@@ -59,7 +59,7 @@ function Card({
   onAsk,
 }: PersonCard & { onAsk: (action: PersonAction) => void }) {
   const step = useContactStep(person, mayAsk);
-  const { attempt, failure } = useAttempt();
+  const { attempt, failure } = useInlineError();
   return (
     <View className="gap-4">
       <Portrait

@@ -1,4 +1,4 @@
-import type { Submission } from '../../hooks/useAttempt';
+import type { Submission } from '../../hooks/useInlineError';
 import { ErrorLine, Pill } from '../base';
 
 /** A form's main pill, under the reason why its last try failed. */

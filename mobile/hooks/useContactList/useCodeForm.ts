@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { showToast } from '../../utils/toasts';
 import { isolated } from '../../utils/words';
-import { useSubmission } from '../useAttempt';
+import { useSubmission } from '../useInlineError';
 import { useContactChanges } from '../useContacts';
 
 const resolver = zodResolver(z.object({ userCode: UserCode }));

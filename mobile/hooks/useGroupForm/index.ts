@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useClientSession } from '../../context/clientSession';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
-import { useSubmission } from '../useAttempt';
+import { useSubmission } from '../useInlineError';
 import { useChangedFields } from '../useChangedFields';
 import { useConversation } from '../useConversation';
 import { useLeaveGuard } from '../useLeaveGuard';

@@ -5,10 +5,10 @@ import { showFailure } from '../utils/toasts';
 import { useAction } from './useAction';
 import { useErrorLogger } from './useErrorLogger';
 
-export type Attempt = (action: () => unknown) => Promise<void>;
+export type RunAction = (action: () => unknown) => Promise<void>;
 
 /** Keeps a failure for inline display until the next attempt. After unmounting, it is toasted. */
-export function useAttempt() {
+export function useInlineError() {
   const logError = useErrorLogger();
   const [failure, setFailure] = useState<string | null>(null);
   const isMounted = useRef(false);
@@ -20,7 +20,7 @@ export function useAttempt() {
   }, []);
 
   const clearFailure = () => setFailure(null);
-  const attempt: Attempt = async (action) => {
+  const attempt: RunAction = async (action) => {
     clearFailure();
     try {
       await action();
@@ -38,7 +38,7 @@ export type Submission = ReturnType<typeof useSubmission>;
 /** Sends a form once, however often its button or the keyboard's Go is pressed. */
 export function useSubmission(send: () => unknown) {
   const navigation = useNavigation();
-  const { attempt, failure, clearFailure } = useAttempt();
+  const { attempt, failure, clearFailure } = useInlineError();
   // A form that was sent can still be tapped while its screen slides away.
   const { run, busy } = useAction(() => navigation.isFocused() && attempt(send));
   return { submit: run, busy, failure, clearFailure };
