@@ -2,7 +2,7 @@ import type { LocalMessage, PlaybackState } from '@farhail/core';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { getCurrentClip } from '../utils/playbackLabels';
-import { keyOf } from '../utils/timelineRows';
+import { getRowKey } from '../utils/timelineRows';
 
 /** Null unless the clip is the current one. */
 export type ClipPhase = PlaybackState['phase'] | 'paused' | null;
@@ -12,7 +12,7 @@ export function useClipControl(message: LocalMessage, play: () => void) {
   const { playback } = useClientSession();
   const phase = useStore(playback.state, (state): ClipPhase => {
     const clip = getCurrentClip(state);
-    if (!clip || keyOf(clip) !== keyOf(message)) return null;
+    if (!clip || getRowKey(clip) !== getRowKey(message)) return null;
     return state.isReplayPaused ? 'paused' : state.phase;
   });
   if (phase === null) return { phase, actionLabel: 'Play', onPress: play };

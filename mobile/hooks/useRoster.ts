@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
-import { likeMindedIn, rosterOf } from '../utils/roster';
+import { filterBySharedInterests, buildMemberList } from '../utils/roster';
 import { useAccount } from './useAccount';
 import { useConversationFact } from './useConversation';
 import { useMembers } from './useMembers';
@@ -16,9 +16,9 @@ export function useRoster(conversationId: string) {
     (state) => state.blockedIds,
   );
   const everyone = useMemo(
-    () => rosterOf(request.data ?? [], me, blockedIds),
+    () => buildMemberList(request.data ?? [], me, blockedIds),
     [request.data, me, blockedIds],
   );
-  const likeMinded = useMemo(() => likeMindedIn(everyone), [everyone]);
+  const likeMinded = useMemo(() => filterBySharedInterests(everyone), [everyone]);
   return { request, everyone, likeMinded };
 }

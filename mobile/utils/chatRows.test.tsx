@@ -1,5 +1,5 @@
 import { insertJoinRows, isJoinRow, listNewcomers } from './chatRows';
-import { timelineRows } from './timelineRows';
+import { buildTimelineRows } from './timelineRows';
 
 const toTimestamp = (minute, day = 6) => new Date(2027, 0, day, 12, minute).toISOString();
 const createMember = (id, minute, day) => ({ id, joinedAt: toTimestamp(minute, day) });
@@ -12,7 +12,7 @@ const createMessage = (clientId, minute, status = 'sent') => ({
 });
 
 const buildRows = ({ messages = [], unsent = [], newcomers, hasOldest = true }) =>
-  insertJoinRows(timelineRows(messages, unsent, hasOldest), newcomers, hasOldest);
+  insertJoinRows(buildTimelineRows(messages, unsent, hasOldest), newcomers, hasOldest);
 const getRowIds = (row) =>
   isJoinRow(row) ? row.newcomers.map(({ id }) => id) : row.message.clientId;
 

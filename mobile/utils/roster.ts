@@ -21,9 +21,10 @@ export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Admin',
   member: 'Member',
 };
-const RANK: Record<Role, number> = { owner: 0, admin: 1, member: 2 };
+const ROLE_ORDER: Record<Role, number> = { owner: 0, admin: 1, member: 2 };
 
-const moreInCommon = (a: RosterEntry, b: RosterEntry) => b.sharedTags.length - a.sharedTags.length;
+const compareSharedTagCount = (a: RosterEntry, b: RosterEntry) =>
+  b.sharedTags.length - a.sharedTags.length;
 
 export function createPersonView(
   profile: PublicProfile,
@@ -39,7 +40,7 @@ export function createPersonView(
 }
 
 /** The owner and admins, then those with most in common with `me`. */
-export function rosterOf(
+export function buildMemberList(
   members: Member[],
   me: PublicProfile,
   blockedIds: string[],
@@ -50,8 +51,8 @@ export function rosterOf(
       role,
       joinedAt,
     }))
-    .sort((a, b) => RANK[a.role] - RANK[b.role] || moreInCommon(a, b));
+    .sort((a, b) => ROLE_ORDER[a.role] - ROLE_ORDER[b.role] || compareSharedTagCount(a, b));
 }
 
-export const likeMindedIn = (roster: RosterEntry[]): RosterEntry[] =>
-  roster.filter(({ sharedTags }) => sharedTags.length).sort(moreInCommon);
+export const filterBySharedInterests = (roster: RosterEntry[]): RosterEntry[] =>
+  roster.filter(({ sharedTags }) => sharedTags.length).sort(compareSharedTagCount);

@@ -16,7 +16,8 @@ export interface TimelineRow {
 }
 
 /** Unlike the id, this is the same before and after the server has the message. */
-export const keyOf = ({ senderId, clientId }: LocalMessage): string => `${senderId} ${clientId}`;
+export const getRowKey = ({ senderId, clientId }: LocalMessage): string =>
+  `${senderId} ${clientId}`;
 
 const isSameRun = (earlier?: LocalMessage, later?: LocalMessage) =>
   !!earlier &&
@@ -31,25 +32,25 @@ export const startsNewDay = (previousTimestamp: string, timestamp: string): bool
   timestamp > previousTimestamp && !isSameDay(previousTimestamp, timestamp);
 
 /** The history, then what is still in the outbox. `hasOldest` says that nothing older exists. */
-export function timelineRows(
+export function buildTimelineRows(
   history: LocalMessage[],
   unsent: LocalMessage[],
   hasOldest: boolean,
   loadedRanges: SeqRanges = [],
 ): TimelineRow[] {
-  const arrived = new Set(history.map(keyOf));
-  const messages = [...history, ...unsent.filter((message) => !arrived.has(keyOf(message)))];
+  const sentKeys = new Set(history.map(getRowKey));
+  const messages = [...history, ...unsent.filter((message) => !sentKeys.has(getRowKey(message)))];
   const gapSeqs = history.map(({ seq }, index) =>
     findGap(loadedRanges, history[index - 1]?.seq ?? seq, seq),
   );
   return messages.map((message, index) => {
-    const before = messages[index - 1];
+    const previous = messages[index - 1];
     return {
-      key: keyOf(message),
+      key: getRowKey(message),
       message,
       gapSeq: gapSeqs[index],
-      startsDay: before ? startsNewDay(before.createdAt, message.createdAt) : hasOldest,
-      startsRun: gapSeqs[index] !== undefined || !isSameRun(before, message),
+      startsDay: previous ? startsNewDay(previous.createdAt, message.createdAt) : hasOldest,
+      startsRun: gapSeqs[index] !== undefined || !isSameRun(previous, message),
       endsRun: gapSeqs[index + 1] !== undefined || !isSameRun(message, messages[index + 1]),
     };
   });

@@ -1,5 +1,5 @@
 import { getAvatarColor } from './avatarColor';
-import { monogramOf } from './monogram';
+import { getMonogram } from './monogram';
 import { formatAge, formatDayLabel, formatMinutesSeconds } from './time';
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
   ['किरण राव', 'कि'],
   ['!?', '#'],
 ])('the avatar of "%s" shows %s', (name, monogram) => {
-  expect(monogramOf(name)).toBe(monogram);
+  expect(getMonogram(name)).toBe(monogram);
 });
 
 test('numbered names get different avatar colours', () => {

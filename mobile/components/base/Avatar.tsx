@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { getAvatarColor } from '../../utils/avatarColor';
-import { monogramOf } from '../../utils/monogram';
+import { getMonogram } from '../../utils/monogram';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
 
@@ -39,7 +39,7 @@ export function Avatar({ name, url, size = 48, isGroup }: Props) {
         className="font-bold text-white"
         style={{ fontSize: Math.round(size * 0.36) }}
       >
-        {!hasPhoto && monogramOf(name)}
+        {!hasPhoto && getMonogram(name)}
       </Text>
       {!!url && (
         <Image
@@ -56,7 +56,7 @@ export function Avatar({ name, url, size = 48, isGroup }: Props) {
 }
 
 /** Replaces the avatar in a row that represents an action or a setting. */
-export function IconDisc({
+export function CircleIcon({
   icon,
   tone = 'inkBlue',
   size = 40,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { IconDisc } from './Avatar';
+import { CircleIcon } from './Avatar';
 import { Spinner, type IconName } from './Icon';
 import { Text } from './Text';
 import { BasePressable } from './BasePressable';
@@ -44,7 +44,7 @@ export function Row({
   const content = (
     <View className={shape}>
       {leading}
-      {icon && <IconDisc icon={icon} tone={danger ? 'inkRed' : 'inkBlue'} />}
+      {icon && <CircleIcon icon={icon} tone={danger ? 'inkRed' : 'inkBlue'} />}
       <View className="flex-1 gap-0.5">
         <Text
           variant="rowTitle"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useOffline } from '../../hooks/useOffline';
-import { useWaysIn } from '../../hooks/useWaysIn';
+import { useNewConversationActions } from '../../hooks/useNewConversationActions';
 import { EmptyState, ErrorState, Pill } from '../base';
 
 /** For when there is no conversation to show: the list is loading, out of reach or really empty. */
@@ -11,7 +11,7 @@ export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
   const { conversationStore, retryPendingWork } = useClientSession();
   const isKnown = useStore(conversationStore.state, (state) => state.isKnown);
   const isOffline = useOffline();
-  const waysIn = useWaysIn();
+  const actions = useNewConversationActions();
 
   if (!isKnown) {
     if (!isOffline) return skeleton;
@@ -29,8 +29,14 @@ export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
       title="Nobody to talk to yet"
       message="Start a group, find one that shares your interests, or use a code that someone gave you."
     >
-      {waysIn.map(({ label, icon, go }, index) => (
-        <Pill key={label} label={label} icon={icon} kind={index ? 'second' : 'main'} onPress={go} />
+      {actions.map(({ label, icon, navigate }, index) => (
+        <Pill
+          key={label}
+          label={label}
+          icon={icon}
+          kind={index ? 'second' : 'main'}
+          onPress={navigate}
+        />
       ))}
     </EmptyState>
   );

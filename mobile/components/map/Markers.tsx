@@ -11,7 +11,7 @@ import {
   formatPinAge,
   formatShortDuration,
 } from '../../utils/mapLabels';
-import { monogramOf } from '../../utils/monogram';
+import { getMonogram } from '../../utils/monogram';
 import { counted, spoken } from '../../utils/words';
 import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
 import { MARKER_BOX } from './canvas';
@@ -76,7 +76,7 @@ function MarkerAvatar({ pins }: { pins: [Pin, ...Pin[]] }) {
   return (
     <MarkerCircle className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
       <Text variant="label" tone={isStale ? 'inkSoft' : 'inkBlue'} allowFontScaling={false}>
-        {pins.length > 1 ? pins.length : monogramOf(displayName)}
+        {pins.length > 1 ? pins.length : getMonogram(displayName)}
       </Text>
     </MarkerCircle>
   );

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
-import { timelineRows } from '../../utils/timelineRows';
+import { buildTimelineRows } from '../../utils/timelineRows';
 import { useConversationFact } from '../useConversation';
 
 // The number of messages before `atSeq` that are loaded with it.
@@ -24,7 +24,7 @@ export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMe
   );
   const hasOldest = (ranges[0]?.[0] ?? Infinity) <= (firstSeq ?? 0);
   const rows = useMemo(
-    () => timelineRows(messages, unsent.map(asLocalMessage), hasOldest, ranges),
+    () => buildTimelineRows(messages, unsent.map(asLocalMessage), hasOldest, ranges),
     [messages, unsent, asLocalMessage, hasOldest, ranges],
   );
 

@@ -21,21 +21,23 @@ export function useWelcome(
   { rows, newest, hasOldest }: MessageTimeline,
 ) {
   const { settings, conversationStore, scheduler, userId } = useClientSession();
-  const dismissed = useStore(settings.state, (preferences) => preferences.dismissedWelcomes);
+  const dismissedIds = useStore(settings.state, (preferences) => preferences.dismissedWelcomes);
   const [isNewcomer, setNewcomer] = useState(false);
   const isLoaded = newest === 'ready' || newest === 'refreshing';
-  if (conversation?.type !== 'group' || !isLoaded || dismissed.includes(conversation.id))
+  if (conversation?.type !== 'group' || !isLoaded || dismissedIds.includes(conversation.id))
     return null;
   if (!isEligibleForWelcome(conversation, scheduler.serverNow())) return null;
 
-  const reachesJoining = hasOldest || (rows[0]?.message.seq ?? 0) <= conversation.joinedSeq + 1;
+  const hasHistorySinceJoin =
+    hasOldest || (rows[0]?.message.seq ?? 0) <= conversation.joinedSeq + 1;
   const hasSpoken = rows.some(({ message }) => message.senderId === userId);
-  if (reachesJoining && !hasSpoken && !isNewcomer) setNewcomer(true);
+  if (hasHistorySinceJoin && !hasSpoken && !isNewcomer) setNewcomer(true);
   if (!isNewcomer) return null;
 
-  const stillJoined = dismissed.filter((id) => conversationStore.find(id));
+  const currentDismissedIds = dismissedIds.filter((id) => conversationStore.find(id));
   return {
     hasSpoken,
-    onDismiss: () => settings.change({ dismissedWelcomes: [...stillJoined, conversation.id] }),
+    onDismiss: () =>
+      settings.change({ dismissedWelcomes: [...currentDismissedIds, conversation.id] }),
   };
 }

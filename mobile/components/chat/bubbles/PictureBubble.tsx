@@ -7,7 +7,7 @@ import { useClientSession } from '../../../context/clientSession';
 import { useMediaLink } from '../../../hooks/useMediaLink';
 import type { StackNavigation } from '../../../navigation/routes';
 import { roundToSeconds } from '../../../utils/time';
-import { keyOf } from '../../../utils/timelineRows';
+import { getRowKey } from '../../../utils/timelineRows';
 import { counted, spoken } from '../../../utils/words';
 import { Icon, IconButton, Text, BasePressable } from '../../base';
 import { LinkedPicture, ProgressBar, VideoLength } from '../../media';
@@ -29,7 +29,7 @@ function frameOf({ width, height }: LocalMessage) {
 export function PictureBubble({ message, isOwn }: BubbleProps) {
   return (
     // The list reuses rows, and one message's picture must never stand in for the next one's.
-    <Bubble key={keyOf(message)} isOwn={isOwn} className="overflow-hidden">
+    <Bubble key={getRowKey(message)} isOwn={isOwn} className="overflow-hidden">
       <Preview message={message} isOwn={isOwn} />
       {message.status === 'sending' && <UploadLine message={message} />}
     </Bubble>
@@ -48,7 +48,7 @@ function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
         `${isVideo ? 'Play' : 'Open'} ${isOwn ? `your ${kind}` : `${kind} from ${senderName}`}`,
         isVideo && counted(roundToSeconds(durationMs ?? 0), 'second'),
       )}
-      onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: keyOf(message) })}
+      onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: getRowKey(message) })}
     >
       <View className="items-center justify-center gap-1" style={frameOf(message)}>
         {!isVideo && (link.hasFailed || !isLoaded) && <Absence hasFailed={link.hasFailed} />}
