@@ -2,7 +2,7 @@ import { INTEREST_TAGS } from '@farhail/protocol';
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ErrorLine, Screen, SearchField } from '../components/base';
-import { FoundList, PreviewSheet } from '../components/find';
+import { GroupResultList, PreviewSheet } from '../components/find';
 import { Fetched } from '../components/lists';
 import { LocalityChips } from '../components/locality';
 import { InterestChips } from '../components/profile';
@@ -11,8 +11,8 @@ import type { StackProps } from '../navigation/routes';
 import { mineFirst } from '../utils/interests';
 
 export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
-  const finder = useFindGroups(props);
-  const { text, setText, tags, setTags, interests, validationError, request } = finder;
+  const searchState = useFindGroups(props);
+  const { text, setText, tags, setTags, interests, validationError, request } = searchState;
   const tagOptions = useMemo(() => mineFirst(INTEREST_TAGS, interests), [interests]);
   return (
     <Screen
@@ -21,7 +21,7 @@ export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
       heading={<SearchField label="Name, interest or place" value={text} onChangeText={setText} />}
     >
       <ErrorLine message={validationError} className="px-4 pt-2" />
-      <LocalityChips {...finder.locality} />
+      <LocalityChips {...searchState.locality} />
       <View role="group" aria-label="Filter by interest">
         <ScrollView
           horizontal
@@ -33,9 +33,9 @@ export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
         </ScrollView>
       </View>
       <Fetched what="Groups" request={request}>
-        <FoundList {...finder} />
+        <GroupResultList {...searchState} />
       </Fetched>
-      <PreviewSheet {...finder} />
+      <PreviewSheet {...searchState} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Finder } from '../../hooks/useFindGroups';
+import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResponse } from '../../hooks/useFindGroups/useGroupSearch';
 import { tagLabel } from '../../utils/interests';
 import { isolated } from '../../utils/words';
@@ -9,7 +9,7 @@ export function NoGroups({
   startPublicGroup,
   clearFilters,
   pickInterests,
-}: Finder & { response: GroupSearchResponse }) {
+}: GroupSearchState & { response: GroupSearchResponse }) {
   const createButton = <Pill label="Create group" icon="group-add" onPress={startPublicGroup} />;
   if (basis !== 'search') {
     return (

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Finder } from '../../hooks/useFindGroups';
-import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
+import type { GroupSearchState } from '../../hooks/useFindGroups';
+import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { usePreview } from '../../hooks/useFindGroups/usePreview';
-import { lastTalkOf } from '../../utils/groupWords';
+import { formatLastTalk } from '../../utils/groupLabels';
 import { counted, dotted } from '../../utils/words';
 import { ErrorLine, Icon, Pill, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
-import { STANDINGS } from './standings';
+import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
-export function PreviewSheet({ preview: { chosen, close }, ...finder }: Finder) {
+export function PreviewSheet({ preview: { chosen, close }, ...searchState }: GroupSearchState) {
   return (
     <Sheet
       untitled
@@ -18,28 +18,28 @@ export function PreviewSheet({ preview: { chosen, close }, ...finder }: Finder) 
       title={chosen?.name ?? ''}
       footer={
         <View className="gap-2 px-6">
-          {chosen && <JoinAction listed={chosen} enter={finder.enter} />}
+          {chosen && <JoinAction listing={chosen} joinOrOpen={searchState.joinOrOpen} />}
         </View>
       }
     >
-      {chosen && <Preview {...finder} listed={chosen} />}
+      {chosen && <Preview {...searchState} listing={chosen} />}
     </Sheet>
   );
 }
 
 function Preview({
-  listed,
+  listing,
   interests,
   now,
-}: Pick<Finder, 'interests' | 'now'> & { listed: FoundGroup }) {
-  const { group, likeMindedCount, isPending } = usePreview(listed);
+}: Pick<GroupSearchState, 'interests' | 'now'> & { listing: GroupSearchResult }) {
+  const { group, likeMindedCount, isPending } = usePreview(listing);
   const { name, description, tags, sharedTags } = group;
   return (
     <View className="gap-4">
       <Portrait
         isGroup
         name={name}
-        byline={dotted(counted(group.memberCount, 'member'), lastTalkOf(group, now))}
+        byline={dotted(counted(group.memberCount, 'member'), formatLastTalk(group, now))}
         description={description}
         tags={tags}
         shared={sharedTags}
@@ -69,21 +69,24 @@ function Preview({
   );
 }
 
-function JoinAction({ listed, enter }: Pick<Finder, 'enter'> & { listed: FoundGroup }) {
-  const { group } = usePreview(listed);
-  const [hasTriedToJoin, setTriedToJoin] = useState(listed.isJoining);
-  const { label, whyNot } = STANDINGS[group.standing];
+function JoinAction({
+  listing,
+  joinOrOpen,
+}: Pick<GroupSearchState, 'joinOrOpen'> & { listing: GroupSearchResult }) {
+  const { group } = usePreview(listing);
+  const [hasTriedToJoin, setTriedToJoin] = useState(listing.isJoining);
+  const { label, disabledReason } = JOIN_STATUS_LABELS[group.standing];
   const failure = hasTriedToJoin ? group.failure : null;
 
-  function enterGroup() {
+  function handleJoinPress() {
     setTriedToJoin(true);
-    enter(group);
+    joinOrOpen(group);
   }
 
   return (
     <>
-      <ErrorLine message={whyNot ?? failure} className="py-1" />
-      {!whyNot && <Pill label={label} busy={group.isJoining} onPress={enterGroup} />}
+      <ErrorLine message={disabledReason ?? failure} className="py-1" />
+      {!disabledReason && <Pill label={label} busy={group.isJoining} onPress={handleJoinPress} />}
     </>
   );
 }

@@ -1,2 +1,2 @@
-export { FoundList } from './FoundList';
+export { GroupResultList } from './GroupResultList';
 export { PreviewSheet } from './PreviewSheet';

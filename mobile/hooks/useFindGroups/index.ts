@@ -8,7 +8,7 @@ import { useServerNow } from '../useServerNow';
 import { useGroupSearch } from './useGroupSearch';
 import { useJoining } from './useJoining';
 
-export type Finder = ReturnType<typeof useFindGroups>;
+export type GroupSearchState = ReturnType<typeof useFindGroups>;
 
 export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
   const interests = useAccount().interestTags;
@@ -18,12 +18,12 @@ export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
   const { language, area } = locality;
   const search = useGroupSearch(text, { tags, language: language ?? undefined, area }, interests);
   const response = search.request.data;
-  const { groups, enter } = useJoining(response?.groups);
+  const { groups, joinOrOpen } = useJoining(response?.groups);
   return {
     ...search,
     response,
     groups,
-    enter,
+    joinOrOpen,
     interests,
     locality,
     text,

@@ -9,24 +9,24 @@ import { useAction } from '../useAction';
 import { useErrorLogger } from '../useErrorLogger';
 import { useGoTo } from '../useGoTo';
 
-export type Standing = GroupResult['standing'] | 'gone';
+export type JoinStatus = GroupResult['standing'] | 'gone';
 
-/** A listing, with all that the phone has learnt of the group since. */
-export interface FoundGroup extends Omit<GroupResult, 'standing'> {
-  standing: Standing;
+/** A search result, merged with the user's memberships and join attempts. */
+export interface GroupSearchResult extends Omit<GroupResult, 'standing'> {
+  standing: JoinStatus;
   isJoining: boolean;
-  /** Why the last try to join failed. */
+  /** The error message of the last join attempt. */
   failure: string | null;
 }
 
-const STANDING_AFTER: Partial<Record<ErrorCode, Standing>> = {
+const JOIN_STATUS_BY_ERROR: Partial<Record<ErrorCode, JoinStatus>> = {
   group_full: 'full',
   removed: 'removed',
   not_found: 'gone',
 };
 
-export const standingAfter = (error: unknown) =>
-  error instanceof ApiError ? STANDING_AFTER[error.code] : undefined;
+export const getJoinStatusForError = (error: unknown) =>
+  error instanceof ApiError ? JOIN_STATUS_BY_ERROR[error.code] : undefined;
 
 export function useJoining(listings: GroupResult[] = []) {
   const { memberships, conversationStore } = useClientSession();
@@ -34,7 +34,7 @@ export function useJoining(listings: GroupResult[] = []) {
   const logError = useErrorLogger();
   const goTo = useGoTo();
   const [joiningId, setJoiningId] = useState<string>();
-  // Kept by listing and not by id, so that a newer word from the server takes a refusal's place.
+  // Keyed by listing and not by id, so that a refetched listing clears its error.
   const [errors, setErrors] = useState(new Map<GroupResult | undefined, unknown>());
   const ownGroupSizes = useStore(
     conversationStore.state,
@@ -57,7 +57,7 @@ export function useJoining(listings: GroupResult[] = []) {
     }
   });
 
-  function asFound(listing: GroupResult): FoundGroup {
+  function toSearchResult(listing: GroupResult): GroupSearchResult {
     const isJoining = busy && listing.id === joiningId;
     const memberCount = ownGroupSizes.get(listing.id);
     if (memberCount)
@@ -65,12 +65,13 @@ export function useJoining(listings: GroupResult[] = []) {
 
     const error = errors.get(listing);
     const standing =
-      standingAfter(error) ?? (listing.standing === 'member' ? 'open' : listing.standing);
+      getJoinStatusForError(error) ?? (listing.standing === 'member' ? 'open' : listing.standing);
     return { ...listing, standing, isJoining, failure: error ? getUserErrorMessage(error) : null };
   }
 
   return {
-    groups: listings.map(asFound),
-    enter: ({ id, standing }: FoundGroup) => (standing === 'member' ? goTo.chat(id) : join(id)),
+    groups: listings.map(toSearchResult),
+    joinOrOpen: ({ id, standing }: GroupSearchResult) =>
+      standing === 'member' ? goTo.chat(id) : join(id),
   };
 }

@@ -1,22 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import { useClientSession } from '../../context/clientSession';
-import { standingAfter, type FoundGroup } from './useJoining';
+import { getJoinStatusForError, type GroupSearchResult } from './useJoining';
 
 /** Starts from the row's data, and takes in what the server says of the group now. */
-export function usePreview(listed: FoundGroup) {
+export function usePreview(listing: GroupSearchResult) {
   const { api } = useClientSession();
   const { data, error, isPending } = useQuery({
-    queryKey: ['preview', listed.id],
-    queryFn: () => api.previewGroup(listed.id),
+    queryKey: ['preview', listing.id],
+    queryFn: () => api.previewGroup(listing.id),
     gcTime: 0,
   });
   // A join, refused or not, is newer than the preview, which was fetched when the sheet opened.
-  const hasTried = listed.standing === 'member' || !!listed.failure;
+  const hasTried = listing.standing === 'member' || !!listing.failure;
   const standing = hasTried
-    ? listed.standing
-    : (standingAfter(error) ?? data?.standing ?? listed.standing);
+    ? listing.standing
+    : (getJoinStatusForError(error) ?? data?.standing ?? listing.standing);
   return {
-    group: { ...listed, ...data, standing },
+    group: { ...listing, ...data, standing },
     likeMindedCount: data?.likeMindedCount,
     isPending,
   };

@@ -2,14 +2,14 @@ import { DAY, getLanguageName, type GroupListing } from '@farhail/protocol';
 import { formatAge } from './time';
 import { dotted, isolated } from './words';
 
-type Talked = Pick<GroupListing, 'lastMessageAt'>;
+type GroupActivity = Pick<GroupListing, 'lastMessageAt'>;
 
-export function lastTalkOf({ lastMessageAt }: Talked, now: number): string {
+export function formatLastTalk({ lastMessageAt }: GroupActivity, now: number): string {
   if (!lastMessageAt) return 'No talk yet';
   return `Talked ${formatAge(lastMessageAt, now)?.replace(/minutes?/, 'min') ?? 'just now'}`;
 }
 
-export const isLively = ({ lastMessageAt }: Talked, now: number): boolean =>
+export const isLively = ({ lastMessageAt }: GroupActivity, now: number): boolean =>
   !!lastMessageAt && now - Date.parse(lastMessageAt) < DAY;
 
 /** Returns such as "Leeds · English", or an empty string for a group with neither. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import type { Finder } from '../../hooks/useFindGroups';
+import type { GroupSearchState } from '../../hooks/useFindGroups';
 import { ErrorLine, Pill, SectionTitle, Spinner, Text, type PillProps } from '../base';
 import { RowList } from '../lists';
-import { FoundRow } from './FoundRow';
+import { GroupResultRow } from './GroupResultRow';
 import { listMatchReasons } from './matchReasons';
 import { NoGroups } from './NoGroups';
 
@@ -13,8 +13,8 @@ const HEADINGS = {
 };
 
 /** The search results. They stay visible, dimmed, while a newer request is pending. */
-export function FoundList(finder: Finder) {
-  const { response, groups, isOutdated, now, preview, enter, loadMore } = finder;
+export function GroupResultList(searchState: GroupSearchState) {
+  const { response, groups, isOutdated, now, preview, joinOrOpen, loadMore } = searchState;
   if (!response) return null;
   const isApproximate = groups.every(({ match }) => match === 'typo' || match === 'someWords');
   return (
@@ -30,34 +30,34 @@ export function FoundList(finder: Finder) {
           searchKey={[response.q, response.language, response.area, ...response.tags].join()}
           data={groups}
           renderItem={({ item }) => (
-            <FoundRow
+            <GroupResultRow
               group={item}
               reasons={listMatchReasons(item, response)}
               now={now}
               onPreview={preview.open}
-              onEnter={enter}
+              onJoinOrOpen={joinOrOpen}
             />
           )}
           ListHeaderComponent={
             <>
-              {response.basis === 'lively' && <InterestsPrompt {...finder} />}
+              {response.basis === 'lively' && <InterestsPrompt {...searchState} />}
               {isApproximate && (
                 <PromptCard
                   message="No group matches exactly, so here are the closest."
                   label="Start a public group"
                   icon="group-add"
-                  onPress={finder.startPublicGroup}
+                  onPress={searchState.startPublicGroup}
                 />
               )}
               <SectionTitle>{HEADINGS[response.basis]}</SectionTitle>
             </>
           }
-          ListFooterComponent={<NextPage {...finder} />}
+          ListFooterComponent={<NextPage {...searchState} />}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
         />
       ) : (
-        <NoGroups {...finder} response={response} />
+        <NoGroups {...searchState} response={response} />
       )}
     </View>
   );
@@ -72,7 +72,7 @@ function PromptCard({ message, ...button }: PillProps & { message: string }) {
   );
 }
 
-function InterestsPrompt({ interests, pickInterests }: Finder) {
+function InterestsPrompt({ interests, pickInterests }: GroupSearchState) {
   const message = interests.length
     ? 'No new group matches your interests yet, so here are the liveliest ones.'
     : 'Pick a few interests, and we’ll suggest groups of people who share them.';
@@ -81,7 +81,7 @@ function InterestsPrompt({ interests, pickInterests }: Finder) {
   );
 }
 
-function NextPage({ request }: Finder) {
+function NextPage({ request }: GroupSearchState) {
   return (
     <View className="min-h-14 justify-center px-4">
       {request.isFetchingNextPage ? (

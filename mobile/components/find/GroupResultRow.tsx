@@ -1,28 +1,28 @@
 import { normalizeLine } from '@farhail/protocol';
 import { View } from 'react-native';
-import type { FoundGroup } from '../../hooks/useFindGroups/useJoining';
-import { formatLocality, isLively, lastTalkOf } from '../../utils/groupWords';
+import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
+import { formatLocality, isLively, formatLastTalk } from '../../utils/groupLabels';
 import { sharedInWords } from '../../utils/interests';
 import { counted, dotted, spoken } from '../../utils/words';
 import { Avatar, ErrorLine, Icon, Pill, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
-import { STANDINGS } from './standings';
+import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
 interface Props {
-  group: FoundGroup;
+  group: GroupSearchResult;
   /** Why the group is listed. */
   reasons: string[];
   now: number;
   onPreview: (id: string) => void;
-  onEnter: (group: FoundGroup) => void;
+  onJoinOrOpen: (group: GroupSearchResult) => void;
 }
 
 /** Not a plain `Row`: on a small phone, the description and tags need the room under the pill. */
-export function FoundRow({ group, reasons, now, onPreview, onEnter }: Props) {
+export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }: Props) {
   const { id, name, description, tags, sharedTags, standing, failure } = group;
-  const { label, whyNot } = STANDINGS[standing];
+  const { label, disabledReason } = JOIN_STATUS_LABELS[standing];
   const size = counted(group.memberCount, 'member');
-  const lastTalk = lastTalkOf(group, now);
+  const lastTalk = formatLastTalk(group, now);
   const locality = formatLocality(group);
   return (
     <View>
@@ -33,7 +33,7 @@ export function FoundRow({ group, reasons, now, onPreview, onEnter }: Props) {
       >
         <Avatar name={name} />
         <View className="flex-1 gap-1">
-          <View className={`min-h-11 justify-center ${whyNot ? 'pr-24' : 'pr-[76px]'}`}>
+          <View className={`min-h-11 justify-center ${disabledReason ? 'pr-24' : 'pr-[76px]'}`}>
             <Text variant="rowTitle" numberOfLines={2} className="text-left">
               {name}
             </Text>
@@ -71,11 +71,11 @@ export function FoundRow({ group, reasons, now, onPreview, onEnter }: Props) {
         size="row"
         kind={standing === 'open' ? 'main' : 'second'}
         busy={group.isJoining}
-        disabled={!!whyNot}
-        onPress={() => onEnter(group)}
+        disabled={!!disabledReason}
+        onPress={() => onJoinOrOpen(group)}
         className="absolute right-4 top-3"
       />
-      <ErrorLine message={failure && (whyNot ?? failure)} className="pb-2 pl-[76px] pr-4" />
+      <ErrorLine message={failure && (disabledReason ?? failure)} className="pb-2 pl-[76px] pr-4" />
     </View>
   );
 }
