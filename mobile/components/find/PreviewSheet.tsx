@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { usePreview } from '../../hooks/useFindGroups/usePreview';
-import { formatLastTalk } from '../../utils/groupLabels';
+import { formatLastTalk, formatLocality } from '../../utils/groupLabels';
 import { counted, dotted } from '../../utils/words';
 import { ErrorLine, Icon, Pill, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
@@ -39,7 +39,11 @@ function Preview({
       <Portrait
         isGroup
         name={name}
-        byline={dotted(counted(group.memberCount, 'member'), formatLastTalk(group, now))}
+        byline={dotted(
+          counted(group.memberCount, 'member'),
+          formatLastTalk(group, now),
+          formatLocality(group),
+        )}
         description={description}
         tags={tags}
         shared={sharedTags}

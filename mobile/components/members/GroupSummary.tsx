@@ -11,6 +11,8 @@ import { useClientSession } from '../../context/clientSession';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import type { MemberListing } from '../../hooks/useMemberList';
+import { formatLocality } from '../../utils/groupLabels';
+import { dotted } from '../../utils/words';
 import { Icon, Row, Spinner, Text, BasePressable, type IconName } from '../base';
 import { Portrait } from '../profile';
 
@@ -27,7 +29,7 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
       <Portrait
         isGroup
         name={getConversationTitle(group)}
-        byline={group.isPublic ? 'Public group' : 'Private group'}
+        byline={dotted(group.isPublic ? 'Public group' : 'Private group', formatLocality(group))}
         description={group.description}
         tags={tags}
         shared={intersectTags(tags, interestTags)}
