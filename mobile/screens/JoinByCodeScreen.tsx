@@ -1,7 +1,7 @@
 import { intersectTags, type JoinCodePreview } from '@farhail/protocol';
 import { View } from 'react-native';
 import { ErrorLine, FormField, FormFrame, Screen, TapGuard, Text } from '../components/base';
-import { STANDINGS } from '../components/find/standings';
+import { JOIN_STATUS_LABELS } from '../components/find/joinStatusLabels';
 import { Submit } from '../components/forms';
 import { Portrait } from '../components/profile';
 import { useAccount } from '../hooks/useAccount';
@@ -48,9 +48,9 @@ function PreviewStep({
 }) {
   const { name, description, tags, isPublic, memberCount, standing } = preview;
   const { interestTags } = useAccount();
-  const { label, whyNot } = STANDINGS[standing];
-  const footer = whyNot ? (
-    <ErrorLine message={whyNot} />
+  const { label, disabledReason } = JOIN_STATUS_LABELS[standing];
+  const footer = disabledReason ? (
+    <ErrorLine message={disabledReason} />
   ) : (
     <Submit label={label} submission={submission} />
   );
@@ -69,7 +69,7 @@ function PreviewStep({
           shared={intersectTags(tags, interestTags)}
         />
       </View>
-      {!whyNot && (
+      {!disabledReason && (
         <Text variant="second" tone="inkSoft" className="text-center">
           {getJoinHint(preview)}
         </Text>

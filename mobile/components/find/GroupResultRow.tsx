@@ -31,7 +31,7 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
         onPress={() => onPreview(id)}
         className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
       >
-        <Avatar name={name} />
+        <Avatar isGroup name={name} />
         <View className="flex-1 gap-1">
           <View className={`min-h-11 justify-center ${disabledReason ? 'pr-24' : 'pr-[76px]'}`}>
             <Text variant="rowTitle" numberOfLines={2} className="text-left">
