@@ -37,6 +37,7 @@ import { openLastOwnClips } from './receipts/lastOwnClips';
 import { openSettings } from './settings';
 import { createRecordStore } from './storage/records';
 import { openConversationStore } from './conversations/conversationStore';
+import { createMessageDeletions } from './sync/messageDeletions';
 import { createMemberships } from './sync/memberships';
 import { createSync } from './sync/sync';
 import { manageDefaultDestination } from './talk/defaultDestination';
@@ -166,6 +167,7 @@ export async function openClientSession(
     settings,
     conversationStore,
     memberships: createMemberships({ ...base, sync }),
+    messageDeletions: createMessageDeletions({ ...listening, sync }),
     reading,
     heardReporter,
     lastOwnClips,

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@farhail/protocol';
+import type { Conversation, DeletedMessages, Message } from '@farhail/protocol';
 import type { Emitter } from 'nanoevents';
 import type { StallReason } from './listening/clipPlayback';
 import type { SenderFields } from './profileChanges';
@@ -31,6 +31,8 @@ export type SessionEventEmitter = Emitter<{
   messages: (conversationId: string, messages: Message[]) => void;
   /** A sync moved the conversation's cursor past messages that `messages` did not carry. */
   messagesMissed: (conversationId: string) => void;
+  /** Messages were deleted for everyone. It can repeat, and can precede the messages themselves. */
+  messagesDeleted: (deleted: DeletedMessages) => void;
   /** The server has reported the current names and avatars of these users. */
   senders: (senders: SenderFields[]) => void;
   /** The server has one of this phone's messages. */

@@ -59,6 +59,8 @@ export const Conversation = ConversationMetadata.extend({
   /** The lowest seq this member can still fetch; `lastSeq + 1` when there is none. */
   firstSeq: Seq,
   lastSeq: Seq,
+  /** The revision of the latest deletion of messages, or 0. A phone stores the last that it applied. */
+  deletionRevision: Revision,
   /** As of `lastSeq`, without clips heard to their end. Counting stops at `MAX_UNREAD_COUNT`. */
   unreadCount: z.int(),
   /** The counted seqs, as ascending `[first, last]` pairs. */

@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   owner_must_transfer: 409,
   upload_incomplete: 409,
   share_ended: 409,
+  message_deleted: 410,
   too_large: 413,
   bad_media: 415,
   rate_limited: 429,

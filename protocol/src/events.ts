@@ -16,6 +16,7 @@ import type { Ack, HiddenMessage, Message, SendRequest } from './messages';
 import type { Account, PublicProfile } from './people';
 import type { Presence, PresenceRequest } from './presence';
 import type { ClipReceipts, HeardClips, HeardRequest } from './receipts';
+import type { MessageDeletion } from './sync';
 
 /** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
 export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
@@ -59,6 +60,7 @@ export interface ServerEvents {
   ack: (ack: Ack) => void;
   /** Goes to every member's phones, the sender's too. */
   message: (delivery: MessageEventPayload) => void;
+  'message.deleted': (deletion: MessageDeletion) => void;
   'member.speaking': (state: Speaking & { userId: string }) => void;
   /** Your own view of a conversation is new or changed: joined, role, mute, notice, canSend. */
   conversation: (conversation: Conversation) => void;

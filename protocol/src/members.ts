@@ -30,13 +30,18 @@ export const Invitation = z.object({ userIds: z.array(Id).min(1).max(MAX_GROUP_M
 export const MemberPatch = z.object({ role: Role, muted: z.boolean(), notice: z.null() }).partial();
 export type MemberPatch = z.infer<typeof MemberPatch>;
 
+/** With `deleteMessages`, all of the member's messages in the group are deleted too. */
+export const MemberRemovalQuery = z.object({ deleteMessages: z.stringbool().default(false) });
+export type MemberRemovalQuery = z.infer<typeof MemberRemovalQuery>;
+
 // Who may do what. The server enforces these, and the app offers only what they allow.
 
 export const canEditGroup = (actor: Role): boolean => actor === 'owner';
 
 export const canInviteMember = (actor: Role): boolean => actor !== 'member';
 
-export function canRemoveGroupMember(actor: Role, target: Role): boolean {
+/** Also decides whose messages `actor` may delete. A former member has no `target` role. */
+export function canRemoveGroupMember(actor: Role, target: Role = 'member'): boolean {
   return target === 'member' ? actor !== 'member' : target === 'admin' && actor === 'owner';
 }
 

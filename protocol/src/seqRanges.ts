@@ -10,3 +10,9 @@ export function toSeqRanges(seqs: number[]): SeqRange[] {
   }
   return ranges;
 }
+
+/** The inverse of `toSeqRanges`. */
+export const listSeqs = (ranges: SeqRange[]): number[] =>
+  ranges.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, index) => first + index),
+  );

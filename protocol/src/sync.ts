@@ -14,7 +14,7 @@ export const SYNC_LIMITS = {
 
 const KEY_LENGTH = 12;
 const RADIX = 36;
-const CURSOR_PATTERN = /^[0-9a-f]{12}\.[0-9a-z]{1,6}\.[0-9a-z]{1,7}$/;
+const CURSOR_PATTERN = /^[0-9a-f]{12}\.[0-9a-z]{1,6}\.[0-9a-z]{1,7}(\.[0-9a-z]{1,6})?$/;
 
 /** What the client has of one conversation. */
 export interface SyncCursor {
@@ -24,6 +24,8 @@ export interface SyncCursor {
   seq: number;
   /** See `computeConversationChecksum`. 0 requests the conversation. */
   checksum: number;
+  /** The client has applied every deletion up to this revision. Omitted if 0. */
+  deletionRevision?: number;
 }
 
 /** The last 48 bits of the id. They are random, so they are unique among one user's conversations. */
@@ -46,10 +48,13 @@ export function computeConversationChecksum(conversation: Conversation): number 
   return crc32.str(JSON.stringify(fields)) >>> 0;
 }
 
-/** Takes at most 28 bytes per conversation, a third of what JSON objects would. */
+/** Takes at most 28 bytes per conversation, or 35 with a `deletionRevision`: a third of JSON. */
 export function encodeSyncCursors(cursors: SyncCursor[]): string {
   return cursors
-    .map(({ key, seq, checksum }) => `${key}.${seq.toString(RADIX)}.${checksum.toString(RADIX)}`)
+    .map(({ key, seq, checksum, deletionRevision }) => {
+      const numbers = deletionRevision ? [seq, checksum, deletionRevision] : [seq, checksum];
+      return [key, ...numbers.map((value) => value.toString(RADIX))].join('.');
+    })
     .join(',');
 }
 
@@ -57,8 +62,9 @@ const splitEntries = (encoded: string) => (encoded ? encoded.split(',') : []);
 
 export function decodeSyncCursors(encoded: string): SyncCursor[] {
   return splitEntries(encoded).map((entry) => {
-    const [key = '', seq = '', checksum = ''] = entry.split('.');
-    return { key, seq: parseInt(seq, RADIX), checksum: parseInt(checksum, RADIX) };
+    const [key = '', ...numbers] = entry.split('.');
+    const [seq = 0, checksum = 0, deletionRevision] = numbers.map((text) => parseInt(text, RADIX));
+    return { key, seq, checksum, deletionRevision };
   });
 }
 
@@ -87,6 +93,20 @@ export interface MissedClips {
   skipped: { count: number; firstSeq: number } | null;
 }
 
+export interface DeletedMessages {
+  conversationId: string;
+  /** Ascending. Every seq in them is deleted. */
+  ranges: SeqRange[];
+  /** Whether any of them was a photo or a video. */
+  hasImages: boolean;
+}
+
+/** All that was deleted after `afterRevision`, up to and including `revision`. */
+export interface MessageDeletion extends DeletedMessages {
+  afterRevision: number;
+  revision: number;
+}
+
 /** One consistent snapshot, reduced to what differs from the request's cursors. */
 export interface SyncResponse {
   /** New or changed. The cursor of each moves to its `lastSeq`. */
@@ -97,6 +117,8 @@ export interface SyncResponse {
   /** The newest missed clips that play automatically, in play order. */
   clips: Message[];
   missedClips: MissedClips[];
+  /** One for each cursor whose `deletionRevision` is behind. */
+  deletions: MessageDeletion[];
   /** The stored messages among `pendingClientIds`. */
   sentMessages: Message[];
 }

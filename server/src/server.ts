@@ -25,6 +25,7 @@ import { createRemoteUsers } from './socket/remoteUsers';
 import { listeners, topics } from './socket/topics';
 import { createHotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
+import { createRevokedMediaKeys } from './storage/revokedMediaKeys';
 import { createTasks } from './tasks';
 
 // Resolves to the same directory from src/ and from the bundle in dist/.
@@ -81,6 +82,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     mailer,
     store,
     hotClips: createHotClips(store),
+    revokedMediaKeys: createRevokedMediaKeys(),
     pushSender,
     io,
     connections: createConnectionRegistry(),

@@ -11,6 +11,7 @@ import type { ConnectionRegistry } from './socket/connections';
 import type { RemoteUsers } from './socket/remoteUsers';
 import type { HotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
+import type { RevokedMediaKeys } from './storage/revokedMediaKeys';
 import type { Tasks } from './tasks';
 
 /** Enough to read something and show it. */
@@ -29,6 +30,7 @@ export interface Services extends QueryContext, Notifier {
   mailer: Mailer;
   store: MediaStore;
   hotClips: HotClips;
+  revokedMediaKeys: RevokedMediaKeys;
   pushSender?: PushSender;
   io: Io;
   connections: ConnectionRegistry;

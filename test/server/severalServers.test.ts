@@ -129,6 +129,13 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await expect.poll(getOnlineCount, { interval: 250 }).toBe(1);
   });
 
+  test('refuse the link of a deleted clip that the other server has in memory', async () => {
+    const { id, ana, ben } = await apart();
+    const clip = await ben.talk(id);
+    await ana.api.deleteMessage(id, clip.id);
+    await expect.poll(async () => (await download(west, clip.mediaUrl)).status).toBe(404);
+  });
+
   test('send a receipt to a sender on the other server', async () => {
     const { id, ana, ben } = await apart();
     await ben.ask('heard', { messageIds: [(await ana.talk(id)).id] });

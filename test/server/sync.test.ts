@@ -53,6 +53,7 @@ test('returns nothing when nothing changed', async () => {
     blockedIds: [],
     clips: [],
     missedClips: [],
+    deletions: [],
     sentMessages: [],
   });
 });

@@ -1,5 +1,5 @@
 import { PLAYBACK_RATES, POST_ROLL_MS } from '@farhail/core';
-import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
+import { CLIP, listSeqs, MINUTE, SECOND } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
 import type { Actor, Stage, Utterance } from './stage';
 
@@ -40,6 +40,16 @@ export function watchScreens({ time }: Stage, actor: Actor) {
     const previousIds = new Set([previous.begun, ...previous.waiting].map((clip) => clip?.id));
     for (const { id } of waiting) if (!previousIds.has(id)) actor.knownAt.set(id, time.now());
   });
+  const deletedKeys = new Set<string>();
+  function checkPlayingClip() {
+    const { clip } = session.playback.state.getState();
+    actor.playedDeletedClip ||= deletedKeys.has(`${clip?.conversationId} ${clip?.seq}`);
+  }
+  session.sessionEvents.on('messagesDeleted', ({ conversationId, ranges }) => {
+    for (const seq of listSeqs(ranges)) deletedKeys.add(`${conversationId} ${seq}`);
+    checkPlayingClip();
+  });
+  session.playback.state.subscribe(checkPlayingClip);
   session.playback.state.subscribe(({ clip, phase }) => {
     if (phase === 'playing' && !actor.beganAt.has(clip!.id))
       actor.beganAt.set(clip!.id, time.now());
@@ -195,6 +205,15 @@ const changeElsewhere: Act = (stage, actor, id) => {
   if (!chance.oneIn(5)) later(stage, 10 * SECOND, () => set(false));
 };
 
+/** An admin deletes one of the newest messages, or every message of its sender. */
+const deleteMessages: Act = ({ chance, server }, _actor, conversationId) => {
+  const messages = server.messagesIn(conversationId).filter((one) => !server.isDeleted(one));
+  if (!messages.length) return;
+  const target = chance.pick(messages.slice(-3));
+  const sendersMessages = messages.filter(({ senderId }) => senderId === target.senderId);
+  server.deleteMessages(...(chance.oneIn(3) ? sendersMessages : [target]));
+};
+
 const weighted: [Act, number][] = [
   [talk, 16],
   [write, 3],
@@ -205,6 +224,7 @@ const weighted: [Act, number][] = [
   [pocket, 2],
   [changeElsewhere, 3],
   [changeHere, 2],
+  [deleteMessages, 3],
   [takeCall, 1],
   [pause, 1],
   [skip, 1],

@@ -85,14 +85,15 @@ function checkOrder({ knownAt, beganAt }: Actor, played: Played[]) {
   });
 }
 
-function checkNothingLost({ accepted, standing }: Evidence, actor: Actor, played: Played[]) {
+function checkNothingLost({ stage, accepted, standing }: Evidence, actor: Actor, played: Played[]) {
   const { phone, skippedIds, unstored } = actor;
   const queue = phone.session.queue.state.getState();
   const unexplained = new Map<string, number>();
 
   for (const [words, clip] of accepted) {
     const { out, muted, blocked } = standing(phone.id, clip);
-    const isHidden = [...out, ...blocked].some(({ to }) => to >= sentAt(clip));
+    const isHidden =
+      stage.server.isDeleted(clip) || [...out, ...blocked].some(({ to }) => to >= sentAt(clip));
     if (clip.kind !== 'voice' || clip.senderId === phone.id || isHidden) continue;
     const wasUnwelcome = [...muted, ...blocked].some(
       ({ to }) => to >= sentAt(clip) - SLOWEST_NEWS_MS,

@@ -4,7 +4,13 @@ import { SYNC_ROUTE } from '../support/memory/syncHelpers';
 import type { Actor } from './stage';
 
 const MEMBERSHIP_EVENTS = ['conversation', 'conversation.gone', 'blocks.changed'];
-const FAULTY_EVENTS = ['ack', 'message', 'conversation.changed', ...MEMBERSHIP_EVENTS];
+const FAULTY_EVENTS = [
+  'ack',
+  'message',
+  'message.deleted',
+  'conversation.changed',
+  ...MEMBERSHIP_EVENTS,
+];
 const MAX_EVENT_DELAY_MS = 2 * SECOND;
 const MAX_RESPONSE_DELAY_MS = SECOND;
 

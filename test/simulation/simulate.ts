@@ -3,6 +3,7 @@ import { MINUTE, SECOND, type Message } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
 import { ACTS, bringToFront, redialAmidChatter, watchScreens } from './acts';
 import { checkConvergence } from './checkConvergence';
+import { checkDeletions } from './checkDeletions';
 import { checkListener } from './checkListener';
 import { checkTalker } from './checkTalker';
 import { setStage, type Stage } from './stage';
@@ -32,6 +33,7 @@ export async function simulate(seed: number): Promise<number> {
       checkTalker(evidence, actor);
       checkListener(evidence, actor);
       checkConvergence(stage, actor);
+      checkDeletions(stage, actor);
     } catch (cause) {
       throw new Error(`on phone ${index}, ${(cause as Error).message}`, { cause });
     }

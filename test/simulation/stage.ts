@@ -35,6 +35,7 @@ const actorOf = (phone: TestClient) => ({
   /** When each clip first went to the player, which in a phone call makes no sound yet. */
   beganAt: new Map<string, number>(),
   showedTwice: false,
+  playedDeletedClip: false,
   awakeSince: 0,
   storedUpTo: 0,
   /** The last moments before each kill, which may not have reached the disk. */

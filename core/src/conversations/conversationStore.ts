@@ -4,8 +4,10 @@ import {
   MAX_UNREAD_COUNT,
   SECOND,
   type ConversationMetadata,
+  type DeletedMessages,
   type HeardClips,
   type Message,
+  type MessageDeletion,
 } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Disposer } from '../device';
@@ -13,6 +15,7 @@ import type { RecordStore } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
 import { compareByActivity } from './activityOrder';
 import { anonymizeIfDeleted } from './anonymizeMessage';
+import { createDeletedSeqs } from './deletedSeqs';
 import { mergeConversation } from './mergeConversation';
 import { addUnreadSeq, removeUnreadSeqs } from './unreadMessages';
 
@@ -50,6 +53,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
   // None of these is stored, since no reply or event outlives the process.
   const removalRevisions = new Map<string, number>();
   const deletedUserIds = new Set<string>();
+  const deletedSeqs = createDeletedSeqs();
   const recentlyHeardSeqs = new Map<string, number[]>();
   let cancelDeferredSave: Disposer | null = null;
 
@@ -82,6 +86,15 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     ...removeUnreadSeqs(conversation, (seq) => wasHeard(conversation.id, seq)),
   });
 
+  function excludeDeletedMessages(conversation: Conversation): Conversation {
+    const { id: conversationId, lastMessage } = conversation;
+    return {
+      ...conversation,
+      ...removeUnreadSeqs(conversation, (seq) => deletedSeqs.has({ conversationId, seq })),
+      lastMessage: lastMessage && deletedSeqs.has(lastMessage) ? null : lastMessage,
+    };
+  }
+
   const predatesRemoval = ({ id, membershipRevision }: Conversation) =>
     membershipRevision <= (removalRevisions.get(id) ?? -1);
 
@@ -93,6 +106,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     state,
     find,
     deletedUserIds,
+    isMessageDeleted: deletedSeqs.has,
     setBlockedIds,
     markKnown: () => state.setState({ isKnown: true }),
 
@@ -103,6 +117,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
         .filter((conversation) => !predatesRemoval(conversation))
         .map(anonymizeLastMessage)
         .map(excludeHeardClips)
+        .map(excludeDeletedMessages)
         .map((conversation) => {
           const stored = conversationsById.get(conversation.id);
           return stored ? mergeConversation(stored, conversation) : conversation;
@@ -127,8 +142,10 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     },
 
     /** Overwrites the stored copy, even with a lower revision or `lastSeq`. */
-    replaceConversation: (conversation: Conversation) =>
-      setList([conversation, ...excludeId(conversation.id)]),
+    replaceConversation(conversation: Conversation) {
+      deletedSeqs.clearConversation(conversation.id);
+      setList([conversation, ...excludeId(conversation.id)]);
+    },
 
     /** Counts the message at `seq` unless `lastSeq` covers it. `message` is null if it is hidden. */
     addMessage(id: string, seq: number, message: Message | null) {
@@ -142,6 +159,20 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
         lastSeq: seq,
       };
       setList([updated, ...excludeId(id)], { deferSave: true });
+    },
+
+    removeMessages(deleted: DeletedMessages) {
+      deletedSeqs.add(deleted);
+      const stored = find(deleted.conversationId);
+      if (stored) setList([excludeDeletedMessages(stored), ...excludeId(stored.id)]);
+    },
+
+    /** Does nothing if an earlier deletion is missing, so that the next sync returns both. */
+    advanceDeletionRevision({ conversationId, afterRevision, revision }: MessageDeletion) {
+      const stored = find(conversationId);
+      if (!stored || stored.deletionRevision < afterRevision) return;
+      const deletionRevision = Math.max(stored.deletionRevision, revision);
+      setList([{ ...stored, deletionRevision }, ...excludeId(conversationId)], { deferSave: true });
     },
 
     mapLastMessages(transform: (message: Message) => Message) {

@@ -29,5 +29,8 @@ export function mergeConversation(stored: Conversation, received: Conversation):
     lastMessageAt: history.lastMessageAt,
     unreadCount: history.unreadCount,
     unreadRanges: history.unreadRanges,
+
+    // Advances only when the deletions themselves have been applied.
+    deletionRevision: stored.deletionRevision,
   };
 }

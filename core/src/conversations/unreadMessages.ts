@@ -1,11 +1,6 @@
-import { MAX_UNREAD_COUNT, toSeqRanges, type Conversation } from '@farhail/protocol';
+import { listSeqs, MAX_UNREAD_COUNT, toSeqRanges, type Conversation } from '@farhail/protocol';
 
 export type UnreadState = Pick<Conversation, 'unreadCount' | 'unreadRanges'>;
-
-const listUnreadSeqs = ({ unreadRanges }: UnreadState) =>
-  unreadRanges.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, index) => first + index),
-  );
 
 /** Like the server, keeps only the oldest `MAX_UNREAD_COUNT`. */
 export function addUnreadSeq(state: UnreadState, seq: number): UnreadState {
@@ -13,7 +8,7 @@ export function addUnreadSeq(state: UnreadState, seq: number): UnreadState {
   if (unreadCount >= MAX_UNREAD_COUNT) return { unreadCount, unreadRanges };
   return {
     unreadCount: unreadCount + 1,
-    unreadRanges: toSeqRanges([...listUnreadSeqs(state), seq]),
+    unreadRanges: toSeqRanges([...listSeqs(state.unreadRanges), seq]),
   };
 }
 
@@ -22,7 +17,7 @@ export function removeUnreadSeqs(
   state: UnreadState,
   shouldRemove: (seq: number) => boolean,
 ): UnreadState {
-  const seqs = listUnreadSeqs(state);
+  const seqs = listSeqs(state.unreadRanges);
   const remainingSeqs = seqs.filter((seq) => !shouldRemove(seq));
   return {
     unreadCount: state.unreadCount - (seqs.length - remainingSeqs.length),

@@ -1,4 +1,4 @@
-import { isVisible } from '@farhail/protocol';
+import { isVisible, PAGE_SIZE } from '@farhail/protocol';
 import type { Api } from '../net/api';
 import type { HistoryPage } from './history';
 
@@ -11,13 +11,17 @@ interface PageRequest {
 }
 
 /** Fetches the page before `before`, or the newest. Continues past pages of only hidden messages. */
-export async function fetchPageBefore(request: PageRequest, before?: number): Promise<HistoryPage> {
+export async function fetchPageBefore(
+  request: PageRequest,
+  before?: number,
+  limit?: number,
+): Promise<HistoryPage> {
   const { api, conversationId, signal } = request;
-  const { items, next } = await api.history(conversationId, { before }, signal);
+  const { items, next } = await api.history(conversationId, { before, limit }, signal);
   const messages = items.filter(isVisible);
   const lastSeq = before === undefined ? (items.at(-1)?.seq ?? 0) : before - 1;
   if (messages.length > 0 || next === null) return { messages, firstSeq: next ?? 0, lastSeq };
-  return { ...(await fetchPageBefore(request, next)), lastSeq };
+  return { ...(await fetchPageBefore(request, next, PAGE_SIZE.maxMessages)), lastSeq };
 }
 
 /** Fetches the page that starts at `firstSeq`. */

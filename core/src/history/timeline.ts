@@ -48,6 +48,7 @@ export function createTimeline(
     const firstSeq = getFirstSeq();
     return allMessages
       .filter(({ seq, senderId }) => seq >= firstSeq && !blockedIds.includes(senderId ?? ''))
+      .filter((message) => !conversationStore.isMessageDeleted(message))
       .map((message) => anonymizeIfDeleted(message, deletedUserIds));
   }
 

@@ -132,6 +132,11 @@ export async function openTimelines(dependencies: Dependencies) {
     if (!timeline.hasSubscribers())
       timeline.updateHistory((history) => addMessages(history, clips));
   });
+  sessionEvents.on('messagesDeleted', ({ conversationId }) => {
+    // Every update filters out the deleted messages.
+    entries.get(conversationId)?.timeline.updateHistory((history) => history);
+    saveEntries();
+  });
   connection.on('welcome', () => {
     for (const timeline of listTimelines())
       if (timeline.hasSubscribers() && timeline.state.getState().newest !== 'ready')

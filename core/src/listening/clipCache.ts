@@ -1,9 +1,11 @@
-import { MIB } from '@farhail/protocol';
+import { getConversationKey, MIB, type DeletedMessages, type Message } from '@farhail/protocol';
 import type { Device } from '../device';
+import { hasSeq } from './seqRanges';
 
 export const CLIP_CACHE = { maxBytes: 40 * MIB, maxFiles: 400 };
 
 export type ClipCache = Awaited<ReturnType<typeof openClipCache>>;
+export type ClipIdentity = Pick<Message, 'id' | 'conversationId' | 'seq'>;
 
 /** A clip could not be written, most likely because the storage is full. */
 export class CacheWriteError extends Error {
@@ -17,6 +19,27 @@ interface Dependencies {
   getPinnedIds: () => string[];
 }
 
+interface CachedFile {
+  name: string;
+  size: number;
+}
+
+// A deletion names messages by conversation and seq. iOS infers a file's type from its extension.
+const formatFileName = ({ id, conversationId, seq }: ClipIdentity) =>
+  `${id}.${getConversationKey(conversationId)}.${seq}.m4a`;
+
+/** Releases before 1.1 named a file by its message id alone. */
+function parseFileName(name: string) {
+  const [messageId = '', conversationKey, seq] = name.split('.').slice(0, -1);
+  return { messageId, conversationKey, seq: Number(seq) };
+}
+
+function mayBeDeleted({ name }: CachedFile, { conversationId, ranges }: DeletedMessages) {
+  const { conversationKey, seq } = parseFileName(name);
+  if (!conversationKey) return true;
+  return conversationKey === getConversationKey(conversationId) && hasSeq(ranges, seq);
+}
+
 /** An LRU cache of clip files, keyed by message id. */
 export async function openClipCache({ device, directory, getPinnedIds }: Dependencies) {
   const files = device.cache;
@@ -25,30 +48,33 @@ export async function openClipCache({ device, directory, getPinnedIds }: Depende
     return [];
   });
   // A Map keeps insertion order, so the first entry is the least recently used.
-  const sizeByPath = new Map(storedFiles.map(({ name, size }) => [`${directory}/${name}`, size]));
-  // iOS infers a file's type from its extension.
-  const getPath = (messageId: string) => `${directory}/${messageId}.m4a`;
+  const filesById = new Map<string, CachedFile>(
+    storedFiles.map((file) => [parseFileName(file.name).messageId, file]),
+  );
+  const getPath = ({ name }: CachedFile) => `${directory}/${name}`;
 
-  function markUsed(path: string, size: number) {
-    sizeByPath.delete(path);
-    sizeByPath.set(path, size);
+  function markUsed(messageId: string, file: CachedFile) {
+    filesById.delete(messageId);
+    filesById.set(messageId, file);
   }
 
   function isOverLimit() {
-    const totalBytes = [...sizeByPath.values()].reduce((sum, size) => sum + size, 0);
-    return totalBytes > CLIP_CACHE.maxBytes || sizeByPath.size > CLIP_CACHE.maxFiles;
+    const totalBytes = [...filesById.values()].reduce((sum, { size }) => sum + size, 0);
+    return totalBytes > CLIP_CACHE.maxBytes || filesById.size > CLIP_CACHE.maxFiles;
   }
 
   /** Least recently used first. */
-  function listEvictablePaths() {
-    const pinnedPaths = new Set(getPinnedIds().map(getPath));
-    return [...sizeByPath.keys()].filter((path) => !pinnedPaths.has(path));
+  function listEvictableEntries() {
+    const pinnedIds = new Set(getPinnedIds());
+    return [...filesById].filter(([messageId]) => !pinnedIds.has(messageId));
   }
 
-  async function evictFile(path: string) {
-    sizeByPath.delete(path);
+  async function evict(messageId: string) {
+    const file = filesById.get(messageId);
+    if (!file) return;
+    filesById.delete(messageId);
     try {
-      await files.remove(path);
+      await files.remove(getPath(file));
     } catch (error) {
       device.logger.error('Cached clip could not be removed', { error });
     }
@@ -59,40 +85,45 @@ export async function openClipCache({ device, directory, getPinnedIds }: Depende
     try {
       await files.write(path, bytes);
     } catch (cause) {
-      const [oldestPath] = listEvictablePaths();
-      if (!oldestPath) throw new CacheWriteError(`Cannot write ${bytes.length} bytes.`, { cause });
-      await evictFile(oldestPath);
+      const [oldestId] = listEvictableEntries()[0] ?? [];
+      if (!oldestId) throw new CacheWriteError(`Cannot write ${bytes.length} bytes.`, { cause });
+      await evict(oldestId);
       await writeFile(path, bytes);
     }
   }
 
   return {
     /** Checks the index only. */
-    has: (messageId: string) => sizeByPath.has(getPath(messageId)),
-    evict: (messageId: string) => evictFile(getPath(messageId)),
+    has: (messageId: string) => filesById.has(messageId),
+    evict,
+
+    /** Call after the deleted clips have left the queue, which pins them. */
+    evictDeleted: (deleted: DeletedMessages) => {
+      for (const [messageId, file] of listEvictableEntries())
+        if (mayBeDeleted(file, deleted)) void evict(messageId);
+    },
 
     /** Returns the clip's URI, or null. The system may delete cache files at any time. */
     async find(messageId: string): Promise<string | null> {
-      const path = getPath(messageId);
-      const size = sizeByPath.get(path);
-      if (size === undefined || !(await files.exists(path))) {
-        sizeByPath.delete(path);
+      const file = filesById.get(messageId);
+      if (!file || !(await files.exists(getPath(file)))) {
+        filesById.delete(messageId);
         return null;
       }
-      markUsed(path, size);
-      return files.uri(path);
+      markUsed(messageId, file);
+      return files.uri(getPath(file));
     },
 
     /** Stores `bytes` and returns the clip's URI. Rejects with `CacheWriteError`. */
-    async put(messageId: string, bytes: Uint8Array): Promise<string> {
-      const path = getPath(messageId);
-      await writeFile(path, bytes);
-      markUsed(path, bytes.length);
-      for (const oldestPath of listEvictablePaths()) {
+    async put(clip: ClipIdentity, bytes: Uint8Array): Promise<string> {
+      const file = { name: formatFileName(clip), size: bytes.length };
+      await writeFile(getPath(file), bytes);
+      markUsed(clip.id, file);
+      for (const [oldestId] of listEvictableEntries()) {
         if (!isOverLimit()) break;
-        void evictFile(oldestPath);
+        void evict(oldestId);
       }
-      return files.uri(path);
+      return files.uri(getPath(file));
     },
   };
 }

@@ -10,6 +10,7 @@ import { isUnheard } from './queueState';
 const LONG_MS = 5 * SECOND;
 const getDownloads = (phone) =>
   phone.link.requests.filter((route) => route.startsWith('GET /media'));
+const createClip = (id) => ({ id, conversationId: 'north', seq: 1 });
 const openTestCache = (cache) =>
   openClipCache({
     device: { cache, logger: createFakeLogger() },
@@ -129,10 +130,10 @@ test.each([
     const open = () => openTestCache(memoryFiles(disk, 'cache'));
     const clip = new Uint8Array(bytes);
     const before = await open();
-    for (let index = 0; index < capacity; index++) await before.put(`${index}`, clip);
+    for (let index = 0; index < capacity; index++) await before.put(createClip(`${index}`), clip);
     const cache = await open();
     await cache.find('0');
-    await Promise.all([cache.put('new', clip), cache.put('newer', clip)]);
+    await Promise.all([cache.put(createClip('new'), clip), cache.put(createClip('newer'), clip)]);
 
     expect(disk.size).toBe(capacity);
     expect(await cache.find('0')).not.toBeNull();
@@ -146,6 +147,6 @@ test('on a phone that has filled up, old clips make capacity for a new one', asy
   const write = (path, bytes) =>
     disk.size < 3 ? files.write(path, bytes) : Promise.reject(new Error('Full.'));
   const cache = await openTestCache({ ...files, write });
-  for (const id of ['a', 'b', 'c', 'd']) await cache.put(id, new Uint8Array(10));
+  for (const id of ['a', 'b', 'c', 'd']) await cache.put(createClip(id), new Uint8Array(10));
   expect(await cache.find('d')).not.toBeNull();
 });

@@ -1,4 +1,5 @@
 import { ApiError, CLIP, SECOND, type Message } from '@farhail/protocol';
+import type { ConversationStore } from '../conversations/conversationStore';
 import type { Device } from '../device';
 import type { LocalMessage } from '../localMessage';
 import { isRequestError } from '../logging/unexpectedErrors';
@@ -7,8 +8,9 @@ import type { Connection } from '../net/connection';
 import { refreshSignedUrls } from '../net/mediaLinks';
 import { isPermanentApiError } from '../net/responses';
 import { NetworkError } from '../net/transport';
+import type { SessionEventEmitter } from '../sessionEvents';
 import type { Scheduler } from '../time/scheduler';
-import { CacheWriteError, openClipCache } from './clipCache';
+import { CacheWriteError, openClipCache, type ClipIdentity } from './clipCache';
 import type { Queue } from './queue';
 
 export type ClipSource = Awaited<ReturnType<typeof openClipSource>>;
@@ -20,6 +22,8 @@ interface Dependencies {
   api: Api;
   connection: Connection;
   scheduler: Scheduler;
+  sessionEvents: SessionEventEmitter;
+  conversationStore: ConversationStore;
   queue: Queue;
   directory: string;
 }
@@ -31,6 +35,7 @@ const computeDownloadTimeoutMs = ({ durationMs }: LocalMessage) =>
 /** Provides each clip as a local file. Concurrent requests for a clip share one download. */
 export async function openClipSource(dependencies: Dependencies) {
   const { device, api, connection, scheduler, queue, directory } = dependencies;
+  const { sessionEvents, conversationStore } = dependencies;
   const cache = await openClipCache({ device, directory, getPinnedIds: getQueuedIds });
   const inFlightLoads = new Map<string, Promise<string>>();
   // The audio of queued clips whose cache write failed, so that a retry needs no download.
@@ -68,13 +73,16 @@ export async function openClipSource(dependencies: Dependencies) {
     }
   }
 
-  async function cacheClip(messageId: string, getBytes: () => Promise<Uint8Array>) {
+  async function cacheClip(clip: ClipIdentity, getBytes: () => Promise<Uint8Array>) {
+    const messageId = clip.id;
     let bytes = unwrittenBytes.get(messageId);
     try {
       const cachedUri = await cache.find(messageId);
       if (cachedUri) return cachedUri;
       bytes ??= await getBytes();
-      const uri = await cache.put(messageId, bytes);
+      const uri = await cache.put(clip, bytes);
+      // The deletion may have arrived during the download or the write.
+      if (conversationStore.isMessageDeleted(clip)) await cache.evict(messageId);
       unwrittenBytes.delete(messageId);
       firstFailureTimes.delete(messageId);
       return uri;
@@ -85,14 +93,15 @@ export async function openClipSource(dependencies: Dependencies) {
     }
   }
 
-  function deduplicateLoad(messageId: string, getBytes: () => Promise<Uint8Array>) {
+  function deduplicateLoad(clip: ClipIdentity, getBytes: () => Promise<Uint8Array>) {
     const load =
-      inFlightLoads.get(messageId) ??
-      cacheClip(messageId, getBytes).finally(() => inFlightLoads.delete(messageId));
-    inFlightLoads.set(messageId, load);
+      inFlightLoads.get(clip.id) ??
+      cacheClip(clip, getBytes).finally(() => inFlightLoads.delete(clip.id));
+    inFlightLoads.set(clip.id, load);
     return load;
   }
 
+  sessionEvents.on('messagesDeleted', cache.evictDeleted);
   connection.state.subscribe(() => firstFailureTimes.clear());
   queue.state.subscribe(() => {
     for (const messageId of unwrittenBytes.keys())
@@ -102,7 +111,7 @@ export async function openClipSource(dependencies: Dependencies) {
   return {
     /** Returns the clip's local URI. Failures are logged here. Only a permanent `ApiError` is final. */
     loadClip: async (clip: LocalMessage): Promise<string> =>
-      clip.fileUri ?? deduplicateLoad(clip.id, () => downloadClip(clip)),
+      clip.fileUri ?? deduplicateLoad(clip, () => downloadClip(clip)),
 
     /** Classifies a temporary `error` from `loadClip`. */
     getFailureReason,
@@ -116,8 +125,8 @@ export async function openClipSource(dependencies: Dependencies) {
     isCached: cache.has,
 
     /** Caches the `bytes` inlined in a message event. After a failure, `loadClip` retries. */
-    keep({ id }: Message, bytes: Uint8Array) {
-      void Promise.allSettled([deduplicateLoad(id, () => Promise.resolve(bytes))]);
+    keep(clip: Message, bytes: Uint8Array) {
+      void Promise.allSettled([deduplicateLoad(clip, () => Promise.resolve(bytes))]);
     },
 
     /** Evicts a file that the player rejected. */

@@ -186,8 +186,11 @@ export function createPlayback(dependencies: Dependencies) {
   queue.state.subscribe(reconcileState);
   conversationStore.state.subscribe(({ blockedIds }) => {
     // A clip with a `fileUri` is saved or unsent, so it stays accessible.
-    const isInaccessible = ({ fileUri, conversationId, senderId }: LocalMessage) =>
-      !fileUri && (!conversationStore.find(conversationId) || blockedIds.includes(senderId ?? ''));
+    const isInaccessible = (clip: LocalMessage) =>
+      !clip.fileUri &&
+      (!conversationStore.find(clip.conversationId) ||
+        conversationStore.isMessageDeleted(clip) ||
+        blockedIds.includes(clip.senderId ?? ''));
     const { last } = state.getState();
     if (last && isInaccessible(last)) state.setState({ last: null });
     const replay = getReplay();

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@farhail/protocol';
+import type { Conversation, DeletedMessages, Message } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { RecordStore } from '../storage/records';
 import type { SenderTransform } from '../profileChanges';
@@ -12,14 +12,14 @@ import {
   type CursorState,
   type QueueState,
 } from './queueState';
-import { applyQueueUpdate, type CursorUpdate } from './queueUpdate';
+import { applyQueueUpdate, removeDeletedSeqs, type CursorUpdate } from './queueUpdate';
 import {
   canContinuePlaying,
   shouldAutoplay,
   sortByPlaybackOrder,
   type AutoplayContext,
 } from './rules';
-import { removeSeq } from './seqRanges';
+import { hasSeq, removeSeq } from './seqRanges';
 
 export type Queue = Awaited<ReturnType<typeof openQueue>>;
 
@@ -101,6 +101,19 @@ export async function openQueue({
       const marks = { ...getState().marks };
       delete marks[conversationId];
       updateState({ marks, ...excludeClips((clip) => clip.conversationId === conversationId) });
+    },
+
+    removeMessages({ conversationId, ranges }: DeletedMessages) {
+      const isInConversation = (clip: Message) => clip.conversationId === conversationId;
+      const queuedSeqs = listQueuedClips(getState())
+        .filter(isInConversation)
+        .map(({ seq }) => seq);
+      updateState({
+        marks: patchCursorState(conversationId, (current) =>
+          removeDeletedSeqs(current, ranges, queuedSeqs),
+        ),
+        ...excludeClips((clip) => isInConversation(clip) && hasSeq(ranges, clip.seq)),
+      });
     },
 
     /** Applies `updates`, and queues those of `clips` that play automatically. */

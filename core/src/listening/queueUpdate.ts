@@ -1,7 +1,14 @@
 import type { Message, MissedClips } from '@farhail/protocol';
 import type { CursorState, QueueState } from './queueState';
 import { QUEUE_LIMIT, sortByPlaybackOrder } from './rules';
-import { appendRanges, removeSeqsUpTo } from './seqRanges';
+import {
+  appendRanges,
+  countSeqs,
+  removeRange,
+  removeSeq,
+  removeSeqsUpTo,
+  type SeqRanges,
+} from './seqRanges';
 
 /** Moves one cursor forward to `seq`, past the given clips of others. */
 export interface CursorUpdate extends MissedClips {
@@ -23,6 +30,23 @@ function advanceCursor(state: CursorState, { seq, ranges, skipped }: CursorUpdat
     unheard: appendRanges(state.unheard, removeSeqsUpTo(ranges, state.cursor)),
   };
   return skipped ? addSkippedClips(advanced, skipped.count, skipped.firstSeq) : advanced;
+}
+
+/** Removes `deletedRanges` from the unheard clips, and limits the skipped count to what remains. */
+export function removeDeletedSeqs(
+  { cursor, unheard, overflowed, firstSkippedSeq = 0 }: CursorState,
+  deletedRanges: SeqRanges,
+  queuedSeqs: number[],
+): CursorState {
+  const remainingRanges = deletedRanges.reduce(removeRange, unheard);
+  const unqueuedRanges = queuedSeqs.reduce(removeSeq, remainingRanges);
+  const skippedRanges = overflowed ? removeSeqsUpTo(unqueuedRanges, firstSkippedSeq - 1) : [];
+  return {
+    cursor,
+    unheard: remainingRanges,
+    overflowed: Math.min(overflowed, countSeqs(skippedRanges)),
+    firstSkippedSeq: skippedRanges[0]?.[0],
+  };
 }
 
 /**

@@ -17,14 +17,19 @@ export function appendRanges(ranges: SeqRanges, added: SeqRanges): SeqRanges {
   return result.slice(-SYNC_LIMITS.unheardRanges);
 }
 
-export function removeSeq(ranges: SeqRanges, seq: number): SeqRanges {
+export const countSeqs = (ranges: SeqRanges): number =>
+  ranges.reduce((count, [first, last]) => count + last - first + 1, 0);
+
+export function removeRange(ranges: SeqRanges, [firstRemoved, lastRemoved]: SeqRange): SeqRanges {
   return ranges
     .flatMap(([first, last]): SeqRanges => [
-      [first, Math.min(last, seq - 1)],
-      [Math.max(first, seq + 1), last],
+      [first, Math.min(last, firstRemoved - 1)],
+      [Math.max(first, lastRemoved + 1), last],
     ])
     .filter(([first, last]) => first <= last);
 }
+
+export const removeSeq = (ranges: SeqRanges, seq: number) => removeRange(ranges, [seq, seq]);
 
 export function removeSeqsUpTo(ranges: SeqRanges, maxSeq: number): SeqRanges {
   return ranges

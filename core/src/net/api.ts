@@ -25,6 +25,7 @@ import {
   type LocationShare,
   type Member,
   type MemberPatch,
+  type MemberRemovalQuery,
   type Page,
   type PublicProfile,
   type QuickCall,
@@ -98,6 +99,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     join: (id: string) => sendRequest<Conversation>('POST', `/conversations/${id}/join`),
     history: (id: string, query: Partial<HistoryQuery>, signal?: AbortSignal) =>
       fetchList<Page<HistoryEntry, number>>(`/conversations/${id}/messages`, { query, signal }),
+    deleteMessage: (id: string, messageId: string) =>
+      sendRequest('DELETE', `/conversations/${id}/messages/${messageId}`),
     getReceipts: (id: string, messageId: string, limit?: number) =>
       fetchList<ClipReceipts>(`/conversations/${id}/messages/${messageId}/receipts`, {
         query: { limit },
@@ -110,8 +113,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     patchMember: (id: string, userId: string, body: MemberPatch) =>
       sendRequest<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
     /** With the user's own `userId`, leaves the group. */
-    deleteMembership: (id: string, userId: string) =>
-      sendRequest('DELETE', `/conversations/${id}/members/${userId}`),
+    deleteMembership: (id: string, userId: string, query?: MemberRemovalQuery) =>
+      sendRequest('DELETE', `/conversations/${id}/members/${userId}`, { query }),
 
     getJoinCode: (id: string) =>
       sendRequest<JoinCodeStatus>('GET', `/conversations/${id}/join-code`),

@@ -14,7 +14,7 @@ export interface HttpRequest {
   path: string;
   timeoutMs: number;
   token?: string;
-  query?: Record<string, string | number | undefined>;
+  query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
   /** Returns the response body as bytes. */
   binary?: boolean;

@@ -1,4 +1,10 @@
-import { MessageText, type Loudness, type Message, type Position } from '@farhail/protocol';
+import {
+  ApiError,
+  MessageText,
+  type Loudness,
+  type Message,
+  type Position,
+} from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { SessionEventEmitter } from '../sessionEvents';
 import type { RecordStore } from '../storage/records';
@@ -87,7 +93,7 @@ export async function openOutbox(dependencies: Dependencies) {
     const { clientId } = item;
     attempts.get(clientId)?.abort();
     takeStream(clientId)?.discard();
-    state.setState({ items: items().filter((other) => other !== item) });
+    state.setState({ items: items().filter((other) => other.clientId !== clientId) });
     // The files go even if the list cannot be written, or a restart would send a deleted clip.
     void Promise.allSettled([stored.save(getSnapshot)]).then(() => removeFiles(item.content));
   }
@@ -107,6 +113,10 @@ export async function openOutbox(dependencies: Dependencies) {
     attempts.set(clientId, abort);
     try {
       confirm(await messageSender(item, { stream: takeStream(clientId), abort, onProgress }));
+    } catch (error) {
+      // An earlier attempt arrived, and the message has been deleted since.
+      if (error instanceof ApiError && error.code === 'message_deleted') removeItem(item);
+      else throw error;
     } finally {
       attempts.delete(clientId);
       if (isPhotoOrVideo(item)) upload.setState({ clientId: null, fraction: 0 });

@@ -97,6 +97,9 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
     records,
     openCache,
 
+    /** Resolves once every write that is queued now has been attempted. */
+    waitForWrites: () => writeQueue,
+
     /** Waits for the queued writes, and rejects later saves. */
     async close() {
       isClosed = true;

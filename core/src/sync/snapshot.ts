@@ -12,7 +12,7 @@ import type { CursorUpdate } from '../listening/queueUpdate';
 import type { Outbox } from '../outbox/outbox';
 import { listSenders } from '../profileChanges';
 import type { Preferences, Settings } from '../settings';
-import { applyConversations, applyRemoval, type LocalState } from './localState';
+import { applyConversations, applyDeletion, applyRemoval, type LocalState } from './localState';
 
 export interface SnapshotDependencies extends LocalState {
   settings: Settings;
@@ -37,6 +37,7 @@ export function collectCursors({ conversationStore, queue }: LocalState): Reques
       key: getConversationKey(conversationId),
       seq: queue.getCursor(conversationId) ?? 0,
       checksum: conversation ? computeConversationChecksum(conversation) : 0,
+      deletionRevision: conversation?.deletionRevision,
       membershipRevision: conversation?.membershipRevision ?? 0,
     };
   });
@@ -96,6 +97,7 @@ export function applySyncResponse(
     if (response.goneKeys.includes(key))
       applyRemoval(dependencies, conversationId, membershipRevision);
   resetInvalidCursors(dependencies, cursors, response);
+  for (const deletion of response.deletions) applyDeletion(dependencies, deletion);
 
   queue.markSynced();
   applyConversations(dependencies, response.conversations);
@@ -104,9 +106,9 @@ export function applySyncResponse(
   const updates = getCursorUpdates(response).filter(
     ({ conversationId, seq }) => seq > (queue.getCursor(conversationId) ?? Infinity),
   );
-  const clips = response.clips.map((clip) =>
-    anonymizeIfDeleted(clip, conversationStore.deletedUserIds),
-  );
+  const clips = response.clips
+    .filter((clip) => !conversationStore.isMessageDeleted(clip))
+    .map((clip) => anonymizeIfDeleted(clip, conversationStore.deletedUserIds));
   queue.advanceCursors(updates, clips);
 
   for (const { conversationId } of updates) sessionEvents.emit('messagesMissed', conversationId);

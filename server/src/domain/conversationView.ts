@@ -12,6 +12,7 @@ import {
   conversationColumns,
   conversations,
   heardClips,
+  isNotDeleted,
   memberships,
   messages,
   users,
@@ -34,6 +35,7 @@ const isDirect = sql`${conversations.type} = 'direct'`;
 const isVisibleToMember = and(
   eq(messages.conversationId, memberships.conversationId),
   gte(messages.seq, visibleFromSeq),
+  isNotDeleted,
   // As `not exists`, this would be a join, for which PostgreSQL reads and sorts the whole history.
   sql`(${messages.senderId} = any(${blockedBy(memberships.userId)})) is not true`,
 );
@@ -139,6 +141,7 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
     membershipRevision: membership.revision,
     firstSeq,
     lastSeq: conversation.lastSeq,
+    deletionRevision: conversation.deletionRevision,
     unreadCount: unreadSeqs.length,
     unreadRanges: toSeqRanges(unreadSeqs),
     lastMessage: last && toMessage(last, sender, links),

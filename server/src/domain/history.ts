@@ -45,7 +45,7 @@ export async function getHistoryPage(
   const items = rows
     .slice(0, limit)
     .map(({ message, sender, isHidden }): HistoryEntry =>
-      isHidden
+      isHidden || message.deletionRevision !== null
         ? { conversationId, seq: message.seq, hidden: true }
         : toMessage(message, sender, links),
     );

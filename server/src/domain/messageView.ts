@@ -1,14 +1,16 @@
-import { DELETED_USER_NAME, type Message } from '@farhail/protocol';
+import { ApiError, DELETED_USER_NAME, type Message } from '@farhail/protocol';
 import type { StoredMessage } from '../db/schema';
 import type { Links } from './links';
 import { splitFileName } from './media/formats';
 import type { PersonRow } from './people';
 
+/** Throws `message_deleted` for a deleted message, which is the answer to a repeat of its `send`. */
 export function toMessage(
-  { mediaFile, posterFile, createdAt, spokenAt, ...stored }: StoredMessage,
+  { mediaFile, posterFile, createdAt, spokenAt, deletionRevision, ...stored }: StoredMessage,
   sender: Pick<PersonRow, 'displayName' | 'avatarFile'> | null,
   links: Links,
 ): Message {
+  if (deletionRevision !== null) throw new ApiError('message_deleted', 'This message was deleted.');
   return {
     ...stored,
     senderId: sender && stored.senderId,

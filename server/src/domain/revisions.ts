@@ -7,6 +7,11 @@ const nextRevision = sql`${conversations.lastRevision} + 1`;
 /** Add these values to every update of a conversation's metadata. */
 export const NEXT_METADATA_REVISION = { lastRevision: nextRevision, revision: nextRevision };
 
+export const NEXT_DELETION_REVISION = {
+  lastRevision: nextRevision,
+  deletionRevision: nextRevision,
+};
+
 /** Gives each membership that matches `condition` its conversation's next revision. */
 export async function incrementMembershipRevisions(db: Database, condition: SQL | undefined) {
   const matchingIds = db

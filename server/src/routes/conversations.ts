@@ -1,3 +1,4 @@
+import { deleteMessage } from '../controllers/conversations/deleteMessage';
 import { listConversations } from '../controllers/conversations/listConversations';
 import { showConversation } from '../controllers/conversations/showConversation';
 import { showHistory } from '../controllers/conversations/showHistory';
@@ -10,5 +11,6 @@ export const conversationRoutes: Route[] = [
   ['get', '/conversations', listConversations],
   ['get', '/conversations/:id', showConversation],
   ['get', '/conversations/:id/messages', showHistory],
+  ['delete', '/conversations/:id/messages/:messageId', deleteMessage],
   ['get', '/conversations/:id/messages/:messageId/receipts', showReceipts],
 ];

@@ -8,6 +8,7 @@ interface PeerEvents {
   deliver: (message: Message, recipients: Recipients, clip: string | null) => void;
   whichAreConnected: (sessionIds: string[], acknowledge: (connected: string[]) => void) => void;
   onlineUsers: (serverId: string, userIds: string[]) => void;
+  revokeMediaKeys: (mediaKeys: string[]) => void;
   recover: () => void;
 }
 

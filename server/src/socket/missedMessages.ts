@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { between, eq, lt, sql } from 'drizzle-orm';
+import { and, between, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { memberships, messages, users } from '../db/schema';
+import { isNotDeleted, memberships, messages, users } from '../db/schema';
 import { theRow } from '../db/sql';
 import { getRecipients, getMemberIds } from '../domain/recipients';
 import { toMessage } from '../domain/messageView';
@@ -25,7 +25,7 @@ const selectMessagesBetween = (db: Database, startTime: number, endTime: number)
   db
     .select({ id: messages.id, createdAt: messages.createdAt })
     .from(messages)
-    .where(between(messages.createdAt, new Date(startTime), new Date(endTime)))
+    .where(and(between(messages.createdAt, new Date(startTime), new Date(endTime)), isNotDeleted))
     .orderBy(messages.createdAt);
 
 /** Delivers a stored message to the current members who had joined before it was sent. */
@@ -35,7 +35,7 @@ async function deliverStoredMessage(services: Services, messageId: string) {
     .select({ message: messages, sender: personColumns })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
-    .where(eq(messages.id, messageId));
+    .where(and(eq(messages.id, messageId), isNotDeleted));
   if (!row) return;
   const { conversationId, senderId, seq } = row.message;
   const recipients = await getRecipients(db, conversationId, senderId);

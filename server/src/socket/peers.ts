@@ -68,6 +68,7 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
   io.on('whichAreConnected', (sessionIds, acknowledge) =>
     acknowledge(sessionIds.filter((id) => isConnectedLocally(services, id))),
   );
+  io.on('revokeMediaKeys', services.revokedMediaKeys.addKeys);
   io.on('recover', () => resyncLocalClients(services));
   exchangeOnlineUsers(services);
 

@@ -67,6 +67,17 @@ const withJoinCode =
     return { body: { joinCode } };
   };
 
+/** Refers to a text of `senderName`. Unlike a clip's file, its row comes back when the stage is reset. */
+const onTextOf =
+  (senderName: string) =>
+  async ({ server, people, id }) => {
+    const [text] = await server.database.query(
+      `select id from messages where conversation_id = $1 and sender_id = $2 and kind = 'text'`,
+      [id, people[senderName].id],
+    );
+    return { params: { id, messageId: text?.id ?? randomUUID() } };
+  };
+
 async function mailedCode({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
@@ -155,6 +166,7 @@ const TABLE = [
     THE_PAIR,
     (stage) => ({ ...inDirectChat()(stage), query: { after: '0' } }),
   ],
+  ['DELETE /conversations/:id/messages/:messageId', OWNER, onTextOf('owner')],
   [
     'GET /conversations/:id/messages/:messageId/receipts',
     signedIn(OUTSIDE, OUTSIDE, unseen, unseen, unseen, yes),
@@ -187,6 +199,14 @@ const TABLE = [
     ({ id }) => ({ params: { id, userId: 'me' }, body: { muted: true, notice: null } }),
   ],
   ['DELETE /conversations/:id/members/:userId', ADMINS, onBystander()],
+  [
+    'DELETE /conversations/:id/members/:userId',
+    ADMINS,
+    ({ id, people }) => ({
+      params: { id, userId: people.removed.id },
+      query: { deleteMessages: 'true' },
+    }),
+  ],
 
   ['GET /groups', ANY_ACCOUNT, () => ({ query: { q: 'fleet', tags: '', cursor: '' } })],
   ['GET /groups/:id', ANY_ACCOUNT, ({ groups }) => ({ params: { id: groups.public } })],

@@ -10,6 +10,7 @@ import {
   type Conversation,
   type HistoryEntry,
   type Message,
+  type MessageDeletion,
 } from '@farhail/protocol';
 import type { Chance } from './chance';
 import { encodeClip } from './sound';
@@ -29,6 +30,7 @@ interface Group {
   lastSeq: number;
   revision: number;
   lastRevision: number;
+  deletionRevision: number;
 }
 
 export interface ServerSocket {
@@ -44,6 +46,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
   const blocks = new Map<string, string[]>();
   const groups = new Map<string, Group>();
   const media = new Map<string, Uint8Array>();
+  const deletionRevisions = new Map<string, number>();
   const sockets = new Set<ServerSocket>();
 
   const timestamp = () => new Date(clock.now()).toISOString();
@@ -60,9 +63,24 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     return { group, member };
   }
 
+  const isHiddenFrom = (userId: string, { id, senderId }: Message) =>
+    deletionRevisions.has(id) || blockedBy(userId).includes(senderId!);
+
+  function getDeletion(conversationId: string, afterRevision: number): MessageDeletion {
+    const { messages, deletionRevision } = groups.get(conversationId)!;
+    const deleted = messages.filter(({ id }) => (deletionRevisions.get(id) ?? 0) > afterRevision);
+    return {
+      conversationId,
+      ranges: toSeqRanges(deleted.map(({ seq }) => seq)),
+      hasImages: deleted.some(({ kind }) => kind === 'photo' || kind === 'video'),
+      afterRevision,
+      revision: deletionRevision,
+    };
+  }
+
   function entryFor(userId: string, message: Message): HistoryEntry {
-    const { conversationId, seq, senderId, mediaKey } = message;
-    if (blockedBy(userId).includes(senderId!)) return { conversationId, seq, hidden: true };
+    const { conversationId, seq, mediaKey } = message;
+    if (isHiddenFrom(userId, message)) return { conversationId, seq, hidden: true };
     return {
       ...message,
       mediaUrl: mediaKey && `/media/${mediaKey}/${clock.now() + SIGNED_URL_TTL_MS}`,
@@ -71,7 +89,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
 
   function viewOf(id: string, userId: string): Conversation {
     const { group, member } = membership(id, userId);
-    const visible = group.messages.filter(({ senderId }) => !blockedBy(userId).includes(senderId!));
+    const visible = group.messages.filter((message) => !isHiddenFrom(userId, message));
     const readSeq = Math.max(member.joinedSeq, server.readSeqs.get(id + userId) ?? 0);
     const unreadSeqs = visible
       .filter(({ seq, senderId }) => seq > readSeq && senderId !== userId)
@@ -96,6 +114,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       notice: null,
       firstSeq: group.firstSeq,
       lastSeq: group.lastSeq,
+      deletionRevision: group.deletionRevision,
       unreadCount: unreadSeqs.length,
       unreadRanges: toSeqRanges(unreadSeqs),
       lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
@@ -140,6 +159,20 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         .map(([id]) => viewOf(id, userId)),
     messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
 
+    getDeletion,
+    isDeleted: ({ id }: Message) => deletionRevisions.has(id),
+
+    /** Deletes `messages` of one group. `messagesIn` and `media` keep them, for a test's checks. */
+    deleteMessages(...messages: Message[]) {
+      const [{ conversationId }] = messages;
+      const group = groups.get(conversationId)!;
+      const afterRevision = group.deletionRevision;
+      group.deletionRevision = ++group.lastRevision;
+      for (const { id } of messages) deletionRevisions.set(id, group.deletionRevision);
+      for (const userId of group.members.keys())
+        to(userId)('message.deleted', getDeletion(conversationId, afterRevision));
+    },
+
     /** Removes the messages above `lastSeq` and raises the counters, as a detected restore does. */
     restoreGroup(conversationId: string, lastSeq: number) {
       const group = groups.get(conversationId)!;
@@ -179,6 +212,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         lastSeq: 0,
         revision: 1,
         lastRevision: 1,
+        deletionRevision: 0,
       });
       userIds.forEach((userId) => server.admit(id, userId));
       return id;

@@ -55,7 +55,10 @@ function routes(
     },
     'POST /sync': () => buildSyncResponse(server, me(), SyncRequest.parse(body)),
     'GET /conversations': () => ({ items: server.listViews(me()), next: null }),
+    'GET /conversations/:id': (id) => server.viewOf(id, me()),
     'GET /conversations/:id/messages': (id) => history(server, id, me(), query ?? {}),
+    'DELETE /conversations/:id/messages/:messageId': (id, messageId) =>
+      server.deleteMessages(server.messagesIn(id).find((message) => message.id === messageId)!),
     'POST /conversations': () => server.viewOf(server.group(fields.name, [me()]), me()),
     'POST /conversations/:id/join'(id) {
       server.admit(id, me());

@@ -21,6 +21,8 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
     const first = messages.find(
       (one) => one.clientId === request.clientId && one.senderId === userId,
     );
+    if (first && server.isDeleted(first))
+      throw new ApiError('message_deleted', 'This message was deleted.');
     if (first) return first;
     server.membership(request.conversationId, userId);
     if (request.kind === 'voice') assemble(request);

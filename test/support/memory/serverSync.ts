@@ -8,6 +8,7 @@ import {
   type SyncRequest,
   type SyncResponse,
 } from '@farhail/protocol';
+import { sortByPlaybackOrder } from '../../../core/src/listening/rules';
 import type { MemoryServer } from './server';
 
 /** The in-memory `POST /sync`. It returns a range for each clip. */
@@ -41,14 +42,8 @@ export function buildSyncResponse(
     );
   }
 
-  const clips = views
-    .filter(shouldAutoplay)
-    .flatMap(listMissedClips)
-    .sort(
-      (a, b) =>
-        a.createdAt.localeCompare(b.createdAt) || a.conversationId.localeCompare(b.conversationId),
-    )
-    .slice(-SYNC_LIMITS.clips);
+  const autoplayClips = views.filter(shouldAutoplay).flatMap(listMissedClips);
+  const clips = sortByPlaybackOrder(autoplayClips).slice(-SYNC_LIMITS.clips);
 
   function summarizeMissedClips(view: Conversation) {
     const missed = listMissedClips(view);
@@ -61,6 +56,13 @@ export function buildSyncResponse(
     };
   }
 
+  function listDeletions(view: Conversation) {
+    const cursor = findCursor(view);
+    const afterRevision = cursor?.deletionRevision ?? 0;
+    const isOutdated = cursor && afterRevision < view.deletionRevision;
+    return isOutdated ? [server.getDeletion(view.id, afterRevision)] : [];
+  }
+
   return {
     conversations: views.filter(hasChanged),
     goneKeys: cursors
@@ -69,6 +71,7 @@ export function buildSyncResponse(
     blockedIds: server.blockedBy(userId),
     clips,
     missedClips: views.flatMap(summarizeMissedClips),
+    deletions: views.flatMap(listDeletions),
     sentMessages: views
       .flatMap(listMessages)
       .filter(

@@ -7,6 +7,11 @@ import type { Handler } from '../../middleware/handler';
 import type { ByteRange } from '../../storage/mediaStore';
 
 const storeIsAway = Outage.of('media store');
+const createMissingFileError = () => new ApiError('not_found', 'This file is no longer available.');
+
+// The app caches clips itself, and could not remove a deleted one from the system's HTTP cache.
+const getCacheControl = (format: Format) =>
+  format === 'm4a' ? 'no-store' : `private, max-age=${SIGNED_URL_TTL_MS / SECOND}, immutable`;
 
 /** One range is honoured. HTTP lets a server answer anything else with the whole file. */
 function rangeOf(request: Request, size: number): ByteRange | 'unsatisfiable' | undefined {
@@ -20,20 +25,22 @@ function writeHead(response: Response, format: Format, size: number, range?: Byt
     'Content-Type': CONTENT_TYPES[format],
     'Content-Length': range ? range.end - range.start + 1 : size,
     'Accept-Ranges': 'bytes',
-    'Cache-Control': `private, max-age=${SIGNED_URL_TTL_MS / SECOND}, immutable`,
+    'Cache-Control': getCacheControl(format),
     ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${size}` }),
   });
 }
 
 /** The link says all there is to know, so a download never touches the database. */
-export const serveFile: Handler = async (request, response, { links, store, hotClips }) => {
+export const serveFile: Handler = async (request, response, services) => {
+  const { links, store, hotClips, revokedMediaKeys } = services;
   const file = String(request.params.file);
   links.verify('download', file, request.query);
   const { key, format } = splitFileName(file);
+  if (revokedMediaKeys.has(key)) throw createMissingFileError();
 
   const clip = format === 'm4a' ? await hotClips.fetch(key).catch(storeIsAway) : undefined;
   const size = clip?.length ?? (await store.size(key).catch(storeIsAway));
-  if (size === null) throw new ApiError('not_found', 'This file is no longer available.');
+  if (size === null) throw createMissingFileError();
   const range = rangeOf(request, size);
   if (range === 'unsatisfiable')
     return void response.writeHead(416, { 'Content-Range': `bytes */${size}` }).end();

@@ -1,33 +1,54 @@
-import { canRemoveGroupMember, ApiError } from '@farhail/protocol';
-import { removals } from '../../db/schema';
-import { commit, type Change } from '../../domain/change';
-import { getMemberRole } from '../../domain/groups/roles';
+import { canRemoveGroupMember, ApiError, MemberRemovalQuery } from '@farhail/protocol';
+import { eq } from 'drizzle-orm';
+import { memberships, messages, removals } from '../../db/schema';
+import { commit, lockPeople, type Change } from '../../domain/change';
+import { revokeJoinCode } from '../../domain/groups/joinCodes';
 import { lockGroup, deleteMembershipRow } from '../../domain/groups/roster';
-import type { MemberAccess } from '../../domain/guard';
+import { isMembership } from '../../domain/guard';
+import { deleteMessagesWhere } from '../../domain/messageDeletion';
 import { handler } from '../../middleware/handler';
 import { isOneself, MemberParams } from './memberParams';
 
-async function leave(change: Change, { conversation, membership }: MemberAccess) {
+async function endOwnMembership(change: Change, groupId: string, userId: string) {
+  const { conversation, membership } = await lockGroup(change, groupId, userId);
   if (membership.role === 'owner')
     throw new ApiError(
       'owner_must_transfer',
       'Make someone else the owner before you leave, or delete the group.',
     );
-  await deleteMembershipRow(change, conversation, membership.userId, 'left');
+  await deleteMembershipRow(change, conversation, userId, 'left');
 }
 
-async function expel(change: Change, { conversation, membership }: MemberAccess, userId: string) {
-  if (!canRemoveGroupMember(membership.role, await getMemberRole(change, conversation.id, userId)))
+/** Removes `userId`, who may already have left, and prevents them from joining again. */
+async function banMember(change: Change, groupId: string, callerId: string, userId: string) {
+  const { db } = change;
+  const existingIds = await lockPeople(change, callerId, [userId]);
+  const { conversation, membership } = await lockGroup(change, groupId, callerId);
+  const [target] = await db.select().from(memberships).where(isMembership(groupId, userId));
+  if (!canRemoveGroupMember(membership.role, target?.role))
     throw new ApiError('forbidden', 'You cannot remove this member.');
-  await change.db.insert(removals).values({ conversationId: conversation.id, userId });
-  await deleteMembershipRow(change, conversation, userId, 'removed');
+  if (!existingIds.has(userId)) throw new ApiError('not_found', 'This account no longer exists.');
+
+  const [newRemoval] = await db
+    .insert(removals)
+    .values({ conversationId: groupId, userId })
+    .onConflictDoNothing()
+    .returning();
+  if (target) await deleteMembershipRow(change, conversation, userId, 'removed');
+  else if (newRemoval) await revokeJoinCode(db, groupId);
 }
 
 export const deleteMembership = handler(
-  { params: MemberParams },
-  ({ params: { id, userId }, caller }, services) =>
-    commit(services, async (change) => {
-      const standing = await lockGroup(change, id, caller.userId);
-      await (isOneself(userId, caller) ? leave(change, standing) : expel(change, standing, userId));
-    }),
+  { params: MemberParams, query: MemberRemovalQuery },
+  async ({ params, query, caller }, services) => {
+    const isLeaving = isOneself(params.userId, caller);
+    const userId = isLeaving ? caller.userId : params.userId;
+    await commit(services, (change) =>
+      isLeaving
+        ? endOwnMembership(change, params.id, userId)
+        : banMember(change, params.id, caller.userId, userId),
+    );
+    if (query.deleteMessages)
+      await deleteMessagesWhere(services, params.id, eq(messages.senderId, userId));
+  },
 );

@@ -56,10 +56,12 @@ export const conversations = pgTable(
     publicFromSeq: integer().notNull().default(1),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: moment(),
-    /** The counter for `revision` and for each membership's. */
+    /** The counter for `revision`, `deletionRevision` and each membership's revision. */
     lastRevision: integer().notNull().default(1),
     /** The revision of the metadata. */
     revision: integer().notNull().default(1),
+    /** The revision of the latest deletion of messages, or 0. */
+    deletionRevision: integer().notNull().default(0),
     /** The idempotency key of the request that created the group. */
     clientId: uuid(),
     /**

@@ -1,4 +1,5 @@
 import type { MessageKind } from '@farhail/protocol';
+import { isNotNull, isNull } from 'drizzle-orm';
 import {
   doublePrecision,
   index,
@@ -34,11 +35,18 @@ export const messages = pgTable(
     createdAt: moment().notNull(),
     /** Null unless the clip waited in an outbox. */
     spokenAt: moment(),
+    /** Null unless deleted. The row stays, without content, to reserve its `seq` and `clientId`. */
+    deletionRevision: integer(),
   },
   (table) => [
     uniqueIndex().on(table.conversationId, table.seq),
     uniqueIndex().on(table.senderId, table.clientId),
     index().on(table.createdAt),
+    index()
+      .on(table.conversationId, table.deletionRevision)
+      .where(isNotNull(table.deletionRevision)),
   ],
 );
 export type StoredMessage = typeof messages.$inferSelect;
+
+export const isNotDeleted = isNull(messages.deletionRevision);

@@ -1,7 +1,7 @@
 import { RECEIPTS, type ClipReceipts } from '@farhail/protocol';
 import { and, count, eq, gt, lt, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { conversations, heardClips, memberships, messages } from '../../db/schema';
+import { conversations, heardClips, isNotDeleted, memberships, messages } from '../../db/schema';
 import { ago } from '../../db/sql';
 import { hasHeardSeq, isHeardRowOfMember } from './heardClips';
 
@@ -41,7 +41,14 @@ export async function listClipReceipts(
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .leftJoin(memberships, isRecipient)
     .leftJoin(heardClips, isHeardRowOfMember)
-    .where(and(condition, eq(messages.kind, 'voice'), gt(messages.createdAt, ago(RECEIPTS.ttlMs))))
+    .where(
+      and(
+        condition,
+        isNotDeleted,
+        eq(messages.kind, 'voice'),
+        gt(messages.createdAt, ago(RECEIPTS.ttlMs)),
+      ),
+    )
     .groupBy(messages.id);
 
   return rows.map(({ messageId, senderId, heardCount, recipientCount, heardIds, unheardIds }) => {

@@ -1,6 +1,6 @@
 import type { Message } from '@farhail/protocol';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { messages, users } from '../../db/schema';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isNotDeleted, messages, users } from '../../db/schema';
 import type { QueryContext } from '../../services';
 import { toMessage } from '../messageView';
 import { personColumns } from '../people';
@@ -10,7 +10,7 @@ export const playOrderTime = sql`min(${messages.createdAt}) over (
   partition by ${messages.conversationId} order by ${messages.seq} desc
 )`;
 
-/** The messages that match `condition`, in play order. */
+/** The undeleted messages that match `condition`, in play order. */
 export async function listMessages(
   { db, links }: QueryContext,
   condition: SQL | undefined,
@@ -19,7 +19,7 @@ export async function listMessages(
     .select({ message: messages, sender: personColumns })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
-    .where(condition)
+    .where(and(condition, isNotDeleted))
     .orderBy(playOrderTime, messages.conversationId, messages.seq);
   return rows.map(({ message, sender }) => toMessage(message, sender, links));
 }

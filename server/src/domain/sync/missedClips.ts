@@ -6,7 +6,7 @@ import {
   type SyncResponse,
 } from '@farhail/protocol';
 import { sql } from 'drizzle-orm';
-import { messages } from '../../db/schema';
+import { isNotDeleted, messages } from '../../db/schema';
 import type { QueryContext } from '../../services';
 import { blockedBy } from '../relations';
 import { listMessages, playOrderTime } from './listMessages';
@@ -36,6 +36,7 @@ const isBacklogClip = (userId: string) => sql`
   ${messages.conversationId} = backlog.conversation_id
   and ${messages.seq} > backlog.after_seq
   and ${messages.kind} = 'voice'
+  and ${isNotDeleted}
   and (${messages.senderId} = any(${blockedBy(userId)})) is not true`;
 
 const isSentBy = (userId: string) => sql`(${messages.senderId} is not distinct from ${userId})`;

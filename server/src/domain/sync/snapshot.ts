@@ -12,6 +12,7 @@ import { isAnyOf } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { listConversationViews } from '../conversationView';
 import { blockedIdsOf } from '../relations';
+import { listDeletions, type DeletionCursor } from './listDeletions';
 import { listMessages } from './listMessages';
 import { findMissedClips, type Backlog } from './missedClips';
 
@@ -46,11 +47,21 @@ export async function buildSyncResponse(
     return [{ conversationId: id, afterSeq, shouldAutoplay: isRequested && !muted }];
   }
 
+  function getOutdatedDeletionCursor({ id, deletionRevision }: Conversation): DeletionCursor[] {
+    const cursor = cursors.get(getConversationKey(id));
+    const afterRevision = cursor?.deletionRevision ?? 0;
+    // A client without a cursor has no messages to delete.
+    return cursor && afterRevision < deletionRevision
+      ? [{ conversationId: id, afterRevision }]
+      : [];
+  }
+
   return {
     conversations: views.filter(hasChanged),
     goneKeys: [...cursors.keys()].filter((key) => !currentKeys.has(key)),
     blockedIds: await blockedIdsOf(context.db, userId),
     ...(await findMissedClips(context, userId, views.flatMap(getBacklog))),
+    deletions: await listDeletions(context.db, views.flatMap(getOutdatedDeletionCursor)),
     sentMessages: await listSentMessages(context, userId, request.pendingClientIds),
   };
 }

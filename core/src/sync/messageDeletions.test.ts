@@ -1,0 +1,206 @@
+import { MAX_UNREAD_COUNT, MINUTE, SECOND } from '@farhail/protocol';
+import { describe, expect, test } from 'vitest';
+import { createGroupFixture } from '../../../test/support/memory/environment';
+import {
+  countSyncRequests,
+  delayEvents,
+  dropEvents,
+  getConversation,
+  getCursorState,
+} from '../../../test/support/memory/syncHelpers';
+import { QUEUE_LIMIT } from '../listening/rules';
+
+const SAVE_WAIT_MS = 6 * SECOND;
+const getStoredText = ({ disk }) => [...disk.values.values()].join('');
+const getChatMessages = ({ session }, id) => session.getTimeline(id).state.getState().messages;
+
+async function deleteWhileOnline({ server, advanceTime }, ...messages) {
+  server.deleteMessages(...messages);
+  await advanceTime();
+}
+
+async function deleteWhileOffline({ server, ben }, ...messages) {
+  ben.link.cut();
+  server.deleteMessages(...messages);
+  await ben.reconnect();
+}
+
+describe.each([
+  ['by an event', deleteWhileOnline],
+  ['by a sync', deleteWhileOffline],
+])('a deletion that arrives %s', (_name, deleteMessages) => {
+  /** Ben has heard one clip in North. */
+  async function createHeardClipFixture() {
+    const fixture = await createGroupFixture();
+    const clip = fixture.say(fixture.north, 'rude', 3 * SECOND);
+    await fixture.advanceTime(SAVE_WAIT_MS);
+    return { ...fixture, clip };
+  }
+
+  /** Ben has two unread texts in North, and the later one is deleted. */
+  async function deleteLastText() {
+    const fixture = await createGroupFixture();
+    const { server, north, cy, advanceTime } = fixture;
+    server.post(north, cy, { body: 'polite' });
+    const text = server.post(north, cy, { body: 'rude' });
+    await advanceTime(SAVE_WAIT_MS);
+    await deleteMessages(fixture, text);
+    return fixture;
+  }
+
+  test('stops the playing clip, and the next one plays', async () => {
+    const fixture = await createGroupFixture();
+    const { ben, north, say, advanceTime } = fixture;
+    const clip = say(north, 'rude', 3 * SECOND);
+    say(north, 'polite');
+    await advanceTime();
+    await deleteMessages(fixture, clip);
+    expect(ben.speaker.sounding()).toEqual(['polite']);
+  });
+
+  test('removes a waiting clip from the queue', async () => {
+    const fixture = await createGroupFixture();
+    const { ben, north, say, advanceTime } = fixture;
+    ben.session.playback.pause();
+    const keptClip = say(north, 'polite');
+    const clip = say(north, 'rude');
+    await advanceTime();
+    await deleteMessages(fixture, clip);
+    expect(ben.session.queue.listClips()).toMatchObject([{ id: keptClip.id }]);
+  });
+
+  test('stops a replay', async () => {
+    const fixture = await createHeardClipFixture();
+    fixture.ben.session.playback.replayLast();
+    await fixture.advanceTime();
+    await deleteMessages(fixture, fixture.clip);
+    expect(fixture.ben.speaker.sounding()).toEqual([]);
+  });
+
+  test('clears Replay last', async () => {
+    const fixture = await createHeardClipFixture();
+    await deleteMessages(fixture, fixture.clip);
+    expect(fixture.ben.session.playback.state.getState().last).toBeNull();
+  });
+
+  test('evicts only that clip from a cache that was filled before a restart', async () => {
+    const fixture = await createHeardClipFixture();
+    const { ben, south, say, advanceTime } = fixture;
+    const clipWithSameSeq = say(south, 'polite');
+    await advanceTime(SAVE_WAIT_MS);
+    await ben.restart();
+    await deleteMessages(fixture, fixture.clip);
+    expect(ben.disk.filesUnder('clips')).toEqual([expect.stringContaining(clipWithSameSeq.id)]);
+  });
+
+  test('leaves a saved voice playable', async () => {
+    const fixture = await createHeardClipFixture();
+    const { ben, clip, advanceTime, awaitWithFakeTime } = fixture;
+    const { savedVoices } = ben.session;
+    await awaitWithFakeTime(savedVoices.save(clip));
+    await deleteMessages(fixture, clip);
+    savedVoices.play(savedVoices.state.getState().voices[0]);
+    await advanceTime();
+    expect(ben.speaker.sounding()).toEqual(['rude']);
+  });
+
+  test('lowers the unread count', async () => {
+    const { ben, north } = await deleteLastText();
+    expect(getConversation(ben, north).unreadCount).toBe(1);
+  });
+
+  test('makes the previous message the last one', async () => {
+    const { ben, north } = await deleteLastText();
+    expect(getConversation(ben, north).lastMessage.body).toBe('polite');
+  });
+
+  test('removes the message from Chat', async () => {
+    const { ben, north } = await deleteLastText();
+    expect(getChatMessages(ben, north)).toMatchObject([{ body: 'polite' }]);
+  });
+
+  test('removes the text from storage at once', async () => {
+    const { ben } = await deleteLastText();
+    expect(getStoredText(ben)).not.toContain('rude');
+  });
+
+  test('counts the unread messages that were past the limit', async () => {
+    const fixture = await createGroupFixture();
+    const { server, ben, north, cy, advanceTime } = fixture;
+    const spam = Array.from({ length: MAX_UNREAD_COUNT }, () => server.post(north, cy, {}));
+    server.post(north, cy, { body: 'polite' });
+    await advanceTime();
+    await deleteMessages(fixture, ...spam);
+    expect(getConversation(ben, north).unreadCount).toBe(1);
+  });
+
+  test('clears the count of skipped clips', async () => {
+    const fixture = await createGroupFixture();
+    const { ben, north, say, advanceTime } = fixture;
+    ben.session.playback.pause();
+    const [skippedClip] = Array.from({ length: QUEUE_LIMIT + 1 }, () => say(north, 'spam'));
+    await advanceTime();
+    await deleteMessages(fixture, skippedClip);
+    expect(getCursorState(ben, north).overflowed).toBe(0);
+  });
+
+  test('is not returned by a later sync', async () => {
+    const { ben, advanceTime } = await deleteLastText();
+    await advanceTime(SAVE_WAIT_MS);
+    ben.link.cut();
+    await ben.restart();
+    const repeats = [];
+    ben.session.sessionEvents.on('messagesDeleted', (deleted) => repeats.push(deleted));
+    await ben.reconnect();
+    expect(repeats).toEqual([]);
+  });
+});
+
+test('a clip that arrives after its deletion never plays, and causes no sync', async () => {
+  const { server, ben, north, say, advanceTime } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'message');
+  server.deleteMessages(say(north, 'rude'));
+  await advanceTime(SAVE_WAIT_MS);
+  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.disk.filesUnder('clips')).toEqual([]);
+  expect(countSyncRequests(ben)).toBe(0);
+});
+
+test('a lost deletion arrives with the next sync, even after a later one', async () => {
+  const fixture = await createGroupFixture();
+  const { server, ben, north, cy } = fixture;
+  const [first, second] = ['first', 'second'].map((body) => server.post(north, cy, { body }));
+  dropEvents(ben, 'message.deleted');
+  await deleteWhileOnline(fixture, first);
+  dropEvents(ben);
+  await deleteWhileOnline(fixture, second);
+  await ben.reconnect();
+  expect(getChatMessages(ben, north)).toEqual([]);
+});
+
+test('the user’s own deletion applies without its event', async () => {
+  const { server, ben, north, advanceTime, awaitWithFakeTime } = await createGroupFixture();
+  const text = server.post(north, ben.id, { body: 'typo' });
+  await advanceTime();
+  dropEvents(ben, 'message.deleted');
+  await awaitWithFakeTime(ben.session.messageDeletions.deleteMessage(text));
+  expect(getChatMessages(ben, north)).toEqual([]);
+});
+
+test('a deleted own clip no longer has receipts on Talk', async () => {
+  const fixture = await createGroupFixture();
+  const { server, ben, north } = fixture;
+  await ben.talk(north, 'oops');
+  await deleteWhileOnline(fixture, ...server.messagesIn(north));
+  expect(ben.session.lastOwnClips.state.getState().clips).toEqual([]);
+});
+
+test('an unacknowledged message that was deleted leaves the outbox', async () => {
+  const { server, ben, north, advanceTime, awaitWithFakeTime } = await createGroupFixture();
+  dropEvents(ben, 'ack', 'message');
+  await awaitWithFakeTime(ben.session.outbox.addText(north, 'rude'));
+  server.deleteMessages(...server.messagesIn(north));
+  dropEvents(ben);
+  await advanceTime(MINUTE);
+  expect(ben.session.outbox.state.getState().items).toEqual([]);
+});

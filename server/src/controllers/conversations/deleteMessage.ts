@@ -1,0 +1,25 @@
+import { ApiError, canRemoveGroupMember, Id } from '@farhail/protocol';
+import { and, eq, gte } from 'drizzle-orm';
+import { memberships, messages } from '../../db/schema';
+import { isMembership, requireMember } from '../../domain/guard';
+import { deleteMessagesWhere } from '../../domain/messageDeletion';
+import { handler, IdParams } from '../../middleware/handler';
+
+export const deleteMessage = handler(
+  { params: IdParams.extend({ messageId: Id }) },
+  async ({ params: { id, messageId }, caller }, services) => {
+    const { membership, firstSeq } = await requireMember(services.db, id, caller.userId);
+    const isTarget = eq(messages.id, messageId);
+    const [message] = await services.db
+      .select({ senderId: messages.senderId, senderRole: memberships.role })
+      .from(messages)
+      .leftJoin(memberships, isMembership(id, messages.senderId))
+      .where(and(isTarget, eq(messages.conversationId, id), gte(messages.seq, firstSeq)));
+    if (!message) throw new ApiError('not_found', 'This message is no longer available.');
+
+    const isOwn = message.senderId === caller.userId;
+    if (!isOwn && !canRemoveGroupMember(membership.role, message.senderRole ?? undefined))
+      throw new ApiError('forbidden', 'You cannot delete this message.');
+    await deleteMessagesWhere(services, id, isTarget);
+  },
+);

@@ -1,0 +1,93 @@
+import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { conversations, isNotDeleted, messages, slots } from '../db/schema';
+import { isAnyOf, theRow } from '../db/sql';
+import type { Services } from '../services';
+import { commit, type Change } from './change';
+import { lockConversation } from './guard';
+import { eraseSlots } from './media/slots';
+import { getMemberIds } from './recipients';
+import { NEXT_DELETION_REVISION } from './revisions';
+import { listDeletions } from './sync/listDeletions';
+
+// Bounds how long the conversation's lock is held, and the size of one `message.deleted` event.
+const BATCH_SIZE = 200;
+
+const EMPTY_CONTENT = {
+  body: null,
+  mediaFile: null,
+  posterFile: null,
+  width: null,
+  height: null,
+  durationMs: null,
+  levels: null,
+  lat: null,
+  lng: null,
+  spokenAt: null,
+};
+
+/** Deletes the newest `BATCH_SIZE` matches. Returns their seqs, descending, and their detached slots. */
+async function deleteMessageBatch(
+  { db, notify }: Change,
+  conversationId: string,
+  condition: SQL | undefined,
+) {
+  const { deletionRevision: afterRevision } = await lockConversation(db, conversationId);
+  const batch = await db
+    .select({ id: messages.id, seq: messages.seq })
+    .from(messages)
+    .where(and(eq(messages.conversationId, conversationId), isNotDeleted, condition))
+    .orderBy(desc(messages.seq))
+    .limit(BATCH_SIZE);
+  if (!batch.length) return { seqs: [], detachedSlots: [] };
+
+  const messageIds = batch.map(({ id }) => id);
+  const { deletionRevision } = await db
+    .update(conversations)
+    .set(NEXT_DELETION_REVISION)
+    .where(eq(conversations.id, conversationId))
+    .returning({ deletionRevision: conversations.deletionRevision })
+    .then(theRow);
+  await db
+    .update(messages)
+    .set({ ...EMPTY_CONTENT, deletionRevision })
+    .where(isAnyOf(messages.id, messageIds));
+  const detachedSlots = await db
+    .update(slots)
+    .set({ messageId: null })
+    .where(isAnyOf(slots.messageId, messageIds))
+    .returning({ key: slots.key });
+
+  const deletion = await listDeletions(db, [{ conversationId, afterRevision }]).then(theRow);
+  notify(await getMemberIds(db, conversationId), 'message.deleted', deletion);
+  return { seqs: batch.map(({ seq }) => seq), detachedSlots };
+}
+
+/** Makes every server refuse the signed URLs of `mediaKeys`. */
+function revokeMediaKeys({ io, hasPeers, revokedMediaKeys }: Services, mediaKeys: string[]) {
+  revokedMediaKeys.addKeys(mediaKeys);
+  if (hasPeers && mediaKeys.length) io.serverSideEmit('revokeMediaKeys', mediaKeys);
+}
+
+/**
+ * Deletes for everyone the conversation's messages that match `condition`. The caller authorises it.
+ * Files are erased in the background, or else by the next cleanup.
+ */
+export async function deleteMessagesWhere(
+  services: Services,
+  conversationId: string,
+  condition: SQL | undefined,
+) {
+  let batchCondition = condition;
+  while (true) {
+    const { seqs, detachedSlots } = await commit(services, (change) =>
+      deleteMessageBatch(change, conversationId, batchCondition),
+    );
+    revokeMediaKeys(
+      services,
+      detachedSlots.map(({ key }) => key),
+    );
+    services.tasks.run(eraseSlots(services, detachedSlots));
+    if (seqs.length < BATCH_SIZE) return;
+    batchCondition = and(condition, lt(messages.seq, Math.min(...seqs)));
+  }
+}
