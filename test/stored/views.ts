@@ -46,6 +46,8 @@ export function phoneView(session: ClientSession) {
       return { messages, ranges };
     }),
     bypassedClips: session.bypassedClips.state.getState(),
+    pendingReceipts: session.heardReporter.getPendingReceipts(),
+    lastOwnClips: session.lastOwnClips.state.getState(),
     outbox: session.outbox.state.getState(),
     queue: session.queue.state.getState(),
     savedVoices: session.savedVoices.state.getState(),

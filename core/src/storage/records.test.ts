@@ -1,6 +1,7 @@
 import { SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { HEARD_RATE } from '../receipts/heardReporter';
 
 function rewrite(phone, list, change) {
   const key = `farhail.${phone.id}.${list}`;
@@ -59,7 +60,7 @@ test('stored data stops growing after one page of clips', async () => {
   const sizes = [];
   for (let count = 1; count <= 90; count++) {
     say(north, 'X', 500);
-    await advanceTime(6 * SECOND);
+    await advanceTime(HEARD_RATE.intervalMs);
     sizes.push([...ben.disk.values.values()].join('').length);
   }
   expect(sizes[89]).toBe(sizes[55]);
