@@ -146,6 +146,7 @@ test('a new name reaches the other half of a direct chat, and a push token reach
   expect(
     await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
   ).toMatchObject([
+    { name: 'user.changed', payload: { displayName: 'Anna' } },
     { name: 'conversation', payload: { peer: { displayName: 'Anna' } } },
     { name: 'contacts.changed' },
   ]);

@@ -32,12 +32,12 @@ const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /**
  * Returns `clips` in server order, with ties broken the same way on every phone. Each conversation's
- * clips keep their given order, even if a clock correction dated a later one earlier.
+ * clips stay in seq order, even if a clock correction dated a later one earlier.
  */
 export function sortByPlaybackOrder(clips: Message[]): Message[] {
   const earliestTimes = new Map<string, number>();
   const entries: { clip: Message; time: number }[] = [];
-  for (const clip of [...clips].reverse()) {
+  for (const clip of [...clips].sort((a, b) => b.seq - a.seq)) {
     const nextClipTime = earliestTimes.get(clip.conversationId) ?? Infinity;
     const time = Math.min(Date.parse(clip.createdAt), nextClipTime);
     earliestTimes.set(clip.conversationId, time);

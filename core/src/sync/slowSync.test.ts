@@ -5,6 +5,7 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import {
   countSyncRequests,
   dropEvents,
+  failSyncRequests,
   getConversation,
   getCursorState,
   SYNC_ROUTE,
@@ -216,4 +217,14 @@ test('a late response does not restore the block of a deleted user', async () =>
   server.to(ben.id)('user.deleted', { userId: cy });
   await advanceTime(2 * SECOND);
   expect(ben.session.conversationStore.state.getState().blockedIds).toEqual([]);
+});
+
+test('a conversation that arrives before the first sync gets its cursor from that sync', async () => {
+  const { ben, advanceTime, awaitWithFakeTime, server } = await createGroupFixture();
+  await awaitWithFakeTime(ben.client.signOut());
+  failSyncRequests(ben, 1);
+  await ben.signIn('Ben');
+  const groupId = server.group('Added', [ben.id]);
+  await advanceTime(5 * SECOND);
+  expect(getCursorState(ben, groupId)).toMatchObject({ cursor: 0 });
 });

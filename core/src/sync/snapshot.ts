@@ -32,11 +32,12 @@ export function collectCursors({ conversationStore, queue }: LocalState): Reques
   const ids = new Set([...conversationsById.keys(), ...Object.keys(queue.state.getState().marks)]);
   return [...ids].map((conversationId) => {
     const conversation = conversationsById.get(conversationId);
+    const seq = queue.getCursor(conversationId);
     return {
       conversationId,
       key: getConversationKey(conversationId),
-      seq: queue.getCursor(conversationId) ?? 0,
-      checksum: conversation ? computeConversationChecksum(conversation) : 0,
+      seq: seq ?? 0,
+      checksum: conversation && seq !== undefined ? computeConversationChecksum(conversation) : 0,
       deletionRevision: conversation?.deletionRevision,
       membershipRevision: conversation?.membershipRevision ?? 0,
     };
