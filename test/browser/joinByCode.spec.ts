@@ -14,7 +14,7 @@ const openLink = ({ page }, url: string) =>
 async function readInvitation(phone) {
   const shareSheet = sheetOf(phone, 'Share sheet');
   const invitation = await shareSheet.getByText('farhail://').textContent();
-  await phone.page.keyboard.press('Escape');
+  await phone.page.evaluate(() => window.farhailPhone.shareSheet.setState({ text: null }));
   await expect(shareSheet).toBeHidden();
   return invitation;
 }
