@@ -60,6 +60,7 @@ test.each([
   ['长城', { description: '每周末一起去长城徒步。' }],
   ['ПРОБКИ', { description: 'Заказы, пробки и аэропорты' }],
   ['bakeries', { name: 'Corner Bakery' }],
+  ['rambling', { name: 'Ridge Ramblers' }],
   ['manch', { area: 'Greater Manchester' }],
 ])('“%s” finds %j without counting as a typo', async (query, details) => {
   await addGroups({ name: 'Target', ...details });

@@ -1,6 +1,6 @@
 // Conditions on the search columns. Their arguments are folded text, which has no punctuation and
 // therefore no LIKE wildcard or tsquery operator.
-import { and, arrayContains, like, sql } from 'drizzle-orm';
+import { and, arrayContains, like, or, sql } from 'drizzle-orm';
 import { conversations, removeSpaces } from '../../db/schema';
 import { listBigrams, splitIntoTokens } from './searchColumns';
 
@@ -8,6 +8,7 @@ const { name, searchName, searchText, searchBigrams, nameVector, detailsVector }
 
 /** pg_trgm needs three characters, and in locale C it indexes only ASCII. */
 const TRIGRAM_INDEXED_TEXT = /^[a-z0-9 ]{3,}$/;
+const STEMMABLE_TEXT = /^[a-z ]{4,}$/;
 const MIN_PREFIX_LENGTH = 4;
 
 /** The folded name without spaces, as `conversations_name_index` has it. */
@@ -21,8 +22,8 @@ export function matchWholeName(compactText: string) {
 export function matchNameSubstring(text: string) {
   const containsText = like(searchText, `%${text}%`);
   if (TRIGRAM_INDEXED_TEXT.test(text)) return containsText;
-  if ([...text].length <= 2) return arrayContains(searchBigrams, [text]);
-  return and(containsText, arrayContains(searchBigrams, listBigrams(text)));
+  const bigrams = listBigrams(text);
+  return and(containsText, arrayContains(searchBigrams, bigrams.length ? bigrams : [text]));
 }
 
 /** For a query that folding leaves empty. `punctuation` is the text as it was typed. */
@@ -36,8 +37,13 @@ export function matchNamePunctuation(punctuation: string) {
 const toPhraseQuery = (text: string) =>
   sql`phraseto_tsquery('english', ${splitIntoTokens(text).join(' ')})`;
 
-/** Matches other forms of the same words: "bakeries" finds "Bakery". */
-export const matchNameStems = (text: string) => sql`${nameVector} @@ ${toPhraseQuery(text)}`;
+/** Matches other forms of English words: "bakeries" finds "Bakery", and "rambling" "Ramblers". */
+export function matchNameStems(text: string) {
+  if (!STEMMABLE_TEXT.test(text)) return undefined;
+  // The stemmer keeps the "-er" of an agent noun.
+  const forms = text.endsWith('ing') ? [text, text.replace(/ing$/, 'er')] : [text];
+  return or(...forms.map((form) => sql`${nameVector} @@ ${toPhraseQuery(form)}`));
+}
 
 /** Matches a word of the description or area, by its stem or while it is being typed. */
 export function matchDetailsWord(word: string) {

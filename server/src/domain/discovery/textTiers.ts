@@ -109,30 +109,34 @@ function buildNameAndTagTiers(spellings: Spellings, isHashtag: boolean): Tier[] 
   return [wordStartTier, ...middleTiers, ...partialTagTiers, ...everyWordTiers];
 }
 
-function buildApproximateTiers(spellings: Spellings, [keywords = []]: Spellings): Tier[] {
-  const typoTiers: Tier[] = [
-    {
-      match: 'typo',
-      condition: matchAnySpelling(spellings, (phrase) => matchNameWithTypo(phrase.join(''))),
-    },
-    ...buildTagTiers(findTagsByTypo(keywords.join(''))),
-  ];
+function buildTypoTiers(spellings: Spellings, [keywords = []]: Spellings): Tier[] {
+  const reversedPairs = spellings
+    .filter(({ length }) => length === 2)
+    .map((pair) => [...pair].reverse());
+  const condition = matchAnySpelling([...spellings, ...reversedPairs], (words) =>
+    matchNameWithTypo(words.join('')),
+  );
+  return [{ match: 'typo', condition }, ...buildTagTiers(findTagsByTypo(keywords.join('')))];
+}
+
+/** For several words that match no group: a typo in any of them, or else one word left out. */
+function buildFallbackTiers([keywords = []]: Spellings): Tier[] {
   const words = keywords
     .filter((word) => !INSIGNIFICANT_WORD.test(word))
     .slice(0, MAX_FALLBACK_WORDS);
-  if (spellings[0]?.length === 1 || !words.length) return typoTiers;
-
+  if (!words.length) return [];
   const similarity = sql`word_similarity(${words.join(' ')}, concat_ws(' ', ${searchName}, ${area}))`;
   const fallback = { isFallback: true, sortKeys: [similarity] };
+  const typoTier: Tier = {
+    ...fallback,
+    match: 'typo',
+    condition: matchEveryWord([words], matchAnyFieldOrTypo),
+  };
+  if (words.length === 1) return [typoTier];
   const subsets = words.map((_word, omitted) => words.filter((_other, index) => index !== omitted));
-  const someWordsTiers: Tier[] =
-    words.length > 1
-      ? [{ ...fallback, match: 'someWords', condition: matchEveryWord(subsets, matchAnyField) }]
-      : [];
   return [
-    { ...fallback, match: 'typo', condition: matchEveryWord([words], matchAnyFieldOrTypo) },
-    ...typoTiers,
-    ...someWordsTiers,
+    typoTier,
+    { ...fallback, match: 'someWords', condition: matchEveryWord(subsets, matchAnyField) },
   ];
 }
 
@@ -154,6 +158,7 @@ export function buildTextTiers(query: string, locality: Locality): Tier[] {
     ...buildNameAndTagTiers(spellings, isHashtag),
     ...(hasStopWords ? buildNameAndTagTiers(keywords, isHashtag) : []),
     { match: 'details', condition: matchEveryWord(keywords, matchAnyField) },
-    ...buildApproximateTiers(spellings, keywords),
+    ...buildTypoTiers(spellings, keywords),
+    ...(spellings.some(({ length }) => length > 1) ? buildFallbackTiers(keywords) : []),
   ];
 }

@@ -9,8 +9,10 @@ import { compactName, matchNameSubstring } from './textMatching';
 const MIN_SUBSTRING_LENGTH = 5;
 /** Shorter text must match a whole name. */
 const MIN_WORD_LENGTH = 3;
-/** From this length, half of the text is selective enough for an index lookup. */
-const MIN_HALVED_LENGTH = 9;
+/** From this length, the prefilter has one index lookup per segment instead of per letter. */
+const MIN_SEGMENTED_LENGTH = 8;
+/** Letters that stay intact around a segment, at least. Fewer would match too many names. */
+const MIN_INTACT_LENGTH = 6;
 
 const splitAtEachLetter = (letters: string[]) =>
   letters.map((letter, index) => ({
@@ -18,6 +20,15 @@ const splitAtEachLetter = (letters: string[]) =>
     letter,
     after: letters.slice(index + 1).join(''),
   }));
+
+/** Adjacent segments overlap by one letter, so that every swap lies within a segment. */
+function splitAtEachSegment(letters: string[]) {
+  const step = Math.floor((letters.length - MIN_INTACT_LENGTH) / 2);
+  return Array.from({ length: Math.ceil((letters.length - 1) / step) }, (_, index) => ({
+    before: letters.slice(0, index * step).join(''),
+    after: letters.slice((index + 1) * step + 1).join(''),
+  }));
+}
 
 const listSwaps = (letters: string[]) =>
   letters
@@ -44,19 +55,16 @@ export const createTypoRegExp = (word: string) =>
     'u',
   );
 
+/** `is true` keeps the planner from scanning the trigram index once for each pattern. */
 const likeAny = (column: SQLWrapper, patterns: string[]) =>
-  sql`${column} like any(${sql.param(patterns)}::text[])`;
+  sql`(${column} like any(${sql.param(patterns)}::text[])) is true`;
 
 /** An indexed prefilter: wherever the typo is, the name contains the text on both sides of it. */
 function matchIntactText(letters: string[], boundary: string) {
-  if (letters.length >= MIN_HALVED_LENGTH) {
-    // The middle letter is in neither half, so that a swap cannot change both.
-    const middleIndex = Math.floor(letters.length / 2);
-    const halves = [letters.slice(0, middleIndex), letters.slice(middleIndex + 1)];
-    return or(...halves.map((half) => matchNameSubstring(half.join(''))));
-  }
   const matchParts = (...parts: string[]) =>
     and(...parts.filter((part) => [...part].length > 1).map(matchNameSubstring));
+  if (letters.length >= MIN_SEGMENTED_LENGTH)
+    return or(...splitAtEachSegment(letters).map(({ before, after }) => matchParts(before, after)));
   return or(
     ...splitAtEachLetter(letters).map(({ before, after }) =>
       matchParts(boundary + before, after + boundary),
