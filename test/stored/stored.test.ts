@@ -75,6 +75,11 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     expect(await serverView(ana)).toMatchObject(expectedView);
   });
 
+  test.each(['oetztal', 'hikers'])('its public group is found by “%s”', async (q) => {
+    const { ana } = await upgradedServer();
+    expect((await ana.api.findGroups({ q })).items).toMatchObject([{ id: expected.group }]);
+  });
+
   test('the server treats its dump as restored', async () => {
     const { ana } = await upgradedServer();
     const { lastSeq } = await ana.api.conversation(expected.group);

@@ -23,6 +23,7 @@ export async function serverView({ api }: TestPerson) {
     contacts: (await api.contacts()).items,
     blocks: (await api.blocks()).items,
     foundByName: (await api.findGroups({ q: 'otztal' })).items,
+    foundByArea: (await api.findGroups({ q: 'tirol' })).items,
     foundByTag: (await api.findGroups({ tags: ['hiking'] })).items,
     conversations,
   });
