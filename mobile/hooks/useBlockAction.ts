@@ -5,18 +5,28 @@ import { useClientSession } from '../context/clientSession';
 import { isolated } from '../utils/words';
 import { useContactChanges } from './useContacts';
 
-/** A row on a person's card. */
-export interface PersonAction {
+export type ActionTarget = Pick<PublicProfile, 'id' | 'displayName'>;
+
+/** A row on a person's card or a message's sheet. */
+export interface SheetAction {
   icon: IconName;
   label: string;
   danger?: boolean;
-  /** Asked first. `done` is toasted afterwards, since the card is closed by then. */
-  question?: { title: string; message: string; confirmLabel: string; done: string };
-  run: () => unknown;
+  /** A confirmation to show before `run`. */
+  question?: {
+    title: string;
+    message: string;
+    /** Adds a switch, which starts off. `run` receives its value. */
+    optionLabel?: string;
+    confirmLabel: string;
+    /** The toast after success. */
+    done: string;
+  };
+  run: (isOptionOn?: boolean) => unknown;
 }
 
 /** Block or Unblock, whichever applies to the person. */
-export function useBlockAction(): (person: PublicProfile) => PersonAction {
+export function useBlockAction(): (person: ActionTarget) => SheetAction {
   const blockedIds = useStore(
     useClientSession().conversationStore.state,
     (state) => state.blockedIds,

@@ -1,37 +1,33 @@
-import {
-  canChangeRole,
-  canRemoveGroupMember,
-  type Conversation,
-  type Role,
-} from '@farhail/protocol';
+import { canChangeRole, type Conversation, type Role } from '@farhail/protocol';
 import { useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
 import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 import type { PersonView } from '../utils/roster';
 import { isolated } from '../utils/words';
-import { useBlockAction, type PersonAction } from './useBlockAction';
+import type { SheetAction } from './useBlockAction';
+import { useModerationActions } from './useModerationActions';
 
 /** Returns what the user may do to `member`. `memberRole` is undefined unless they are in `group`. */
 export function useMemberActions(
   group: Conversation,
   member: PersonView,
   memberRole: Role | undefined,
-): PersonAction[] {
+): SheetAction[] {
   const { api } = useClientSession();
   const queries = useQueryClient();
-  const blockAction = useBlockAction();
-  if (member.isMe) return [];
-  if (!memberRole) return [blockAction(member)];
+  const listModerationActions = useModerationActions(group);
+  const moderationActions = listModerationActions(member);
+  if (member.isMe || !memberRole) return moderationActions;
 
   const name = isolated(member.displayName);
   const refreshMembers = () => refreshQueries(queries, QUERY_KEYS.members(group.id));
-  const createRoleAction = (role: Role, action: Omit<PersonAction, 'run'>) =>
+  const createRoleAction = (role: Role, action: Omit<SheetAction, 'run'>) =>
     canChangeRole(group.role, memberRole, role) && {
       ...action,
       run: () => api.patchMember(group.id, member.id, { role }).then(refreshMembers),
     };
 
-  const actions: (PersonAction | false)[] = [
+  const actions: (SheetAction | false)[] = [
     createRoleAction('admin', {
       icon: 'add-moderator',
       label: 'Make admin',
@@ -63,20 +59,7 @@ export function useMemberActions(
         done: `${name} now owns the group.`,
       },
     }),
-    canRemoveGroupMember(group.role, memberRole) && {
-      icon: 'person-remove',
-      label: 'Remove from group',
-      danger: true,
-      question: {
-        title: `Remove ${name}?`,
-        message:
-          'They stop hearing the group at once, and can’t come back unless invited. If the group has a join code, it ends.',
-        confirmLabel: 'Remove',
-        done: `${name} was removed.`,
-      },
-      run: () => api.deleteMembership(group.id, member.id).then(refreshMembers),
-    },
-    blockAction(member),
+    ...moderationActions,
   ];
   return actions.filter((action) => action !== false);
 }

@@ -17,7 +17,7 @@ import { createTonePlayer } from './audio/tones';
 import { crypto } from './crypto';
 import { createFileStore } from './files';
 import { createHapticTrigger } from './haptics';
-import { clearImageCacheOnSignOut } from './imageCache';
+import { manageImageCache } from './imageCache';
 import { createKeepScreenAwake } from './keepAwake';
 import { secrets, storage } from './keyValue';
 import { lifecycle } from './lifecycle';
@@ -59,7 +59,7 @@ export function phoneDevice(): Device & { logger: StoredLogger } {
 /** The entry point starts the client. */
 export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
   const client = createClient(device, createServerTransport(serverUrl));
-  clearImageCacheOnSignOut(client, device.logger);
+  manageImageCache(client, device.logger);
   return {
     client,
     logger: device.logger,

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { createNanoEvents } from 'nanoevents';
 import { Linking, Share } from 'react-native';
 import { phoneServices } from '../../mobile/services';
 import { os } from './handset';
@@ -39,11 +40,31 @@ test('the screen stays awake until every owner has released it', () => {
   expect(os.keepAwakeTags.size).toBe(0);
 });
 
-test('the image cache is cleared when a session ends', () => {
-  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
-  const { client } = createServices();
-  client.state.setState({ phase: 'signedIn' });
-  expect(clearDiskCache).not.toHaveBeenCalled();
-  client.state.setState({ phase: 'signedOut' });
-  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+describe('the image cache', () => {
+  function startSession() {
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+    jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+    const { client } = createServices();
+    const sessionEvents = createNanoEvents();
+    client.state.setState({ phase: 'signedIn', session: { sessionEvents } });
+    return { client, sessionEvents, clearDiskCache };
+  }
+
+  test('is cleared when a session ends', () => {
+    const { client, clearDiskCache } = startSession();
+    client.state.setState({ phase: 'signedOut' });
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('is cleared when a photo is deleted', () => {
+    const { sessionEvents, clearDiskCache } = startSession();
+    sessionEvents.emit('messagesDeleted', { hasImages: true });
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('is kept when a text is deleted', () => {
+    const { sessionEvents, clearDiskCache } = startSession();
+    sessionEvents.emit('messagesDeleted', { hasImages: false });
+    expect(clearDiskCache).not.toHaveBeenCalled();
+  });
 });

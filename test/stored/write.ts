@@ -68,6 +68,7 @@ async function populate() {
   const attach = async (kind, bytes, more = {}) =>
     send({ kind, mediaKey: await ben.upload(kind, bytes), ...more });
   await send({ kind: 'text', body: "Gate 'B'\nمرحبا" });
+  await ben.api.deleteMessage(group, (await send({ kind: 'text', body: 'Deleted' })).id);
   await send({ kind: 'location', lat: 47.08, lng: 10.97 });
   await attach('photo', picture);
   await attach('video', video, { posterKey: await ben.upload('photo', picture) });

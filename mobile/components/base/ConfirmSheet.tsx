@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useInlineError } from '../../hooks/useInlineError';
 import { showToast } from '../../utils/toasts';
@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface Props extends Pick<SheetProps, 'open' | 'onClose' | 'title'> {
   /** What will happen. */
   message: string;
+  /** Options, shown under `message`. */
+  children?: ReactNode;
   confirmLabel: string;
   kind?: 'danger' | 'main';
   /** The sheet closes when this has succeeded. A failure is shown in it. */
@@ -49,6 +51,7 @@ export function ConfirmSheet({ open, title, onConfirm, onClose, ...contentProps 
 
 function ConfirmContent({
   message,
+  children,
   confirmLabel,
   kind = 'danger',
   onConfirm,
@@ -61,6 +64,7 @@ function ConfirmContent({
       <Text tone="inkSoft" className="pb-2 text-center">
         {message}
       </Text>
+      {children}
       <ErrorLine message={failure} />
       <Pill label={confirmLabel} kind={kind} onPress={() => attempt(onConfirm)} />
       <Pill label="Cancel" kind="second" disabled={isPending} onPress={onClose} />

@@ -1,13 +1,15 @@
 import { NetworkError, type LocalMessage } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useNewestInView } from '../../hooks/useChat/useNewestInView';
 import type { ChatTimeline } from '../../hooks/useChat/useJoinRows';
 import { useTimelineTapGuard } from '../../hooks/useChat/useTimelineTapGuard';
+import { useChosen } from '../../hooks/useChosen';
 import { useMemberCard } from '../../hooks/useMemberCard';
+import { useMemberRoles } from '../../hooks/useMemberRoles';
 import { useOffline } from '../../hooks/useOffline';
 import { isJoinRow } from '../../utils/chatRows';
 import type { TimelineRow } from '../../utils/timelineRows';
@@ -23,10 +25,10 @@ import {
 import { TapGuardProvider } from '../base/TapGuard';
 import { ListCell } from '../lists';
 import { MemberCard } from '../members';
-import { ClipSheet } from './ClipSheet';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
 import { HistoryGap } from './HistoryGap';
 import { JoinEntry } from './JoinEntry';
+import { MessageSheet } from './MessageSheet';
 import { TimelineEntry } from './TimelineEntry';
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
@@ -38,7 +40,27 @@ interface Props {
   footer: ReactElement | null;
 }
 
+interface ContentProps extends Props, Omit<ReturnType<typeof useMemberCard>, 'cardProps'> {
+  openMessageSheet: (message: LocalMessage) => void;
+}
+
+/** The sheets are outside the list, which unmounts when an action removes its last message. */
 export function Timeline(props: Props) {
+  const { conversation, timeline } = props;
+  const { cardProps, ...cardOpeners } = useMemberCard();
+  const messages = timeline.rows.flatMap((row) => (isJoinRow(row) ? [] : row.message));
+  const { chosen: selectedMessage, open, close } = useChosen(messages);
+  const openMessageSheet = useCallback(({ id }: LocalMessage) => open(id), [open]);
+  return (
+    <>
+      <TimelineContent {...props} {...cardOpeners} openMessageSheet={openMessageSheet} />
+      <MemberCard {...cardProps} />
+      <MessageSheet conversation={conversation} message={selectedMessage} onClose={close} />
+    </>
+  );
+}
+
+function TimelineContent(props: ContentProps) {
   const { conversation, timeline, footer } = props;
   const hasSeekFailed = timeline.seekStatus === 'failed';
   if (timeline.seekStatus === 'loading') return <SkeletonRows />;
@@ -68,7 +90,8 @@ export function Timeline(props: Props) {
   );
 }
 
-function Messages({ conversation, timeline, footer }: Props) {
+function Messages(props: ContentProps) {
+  const { conversation, timeline, footer, openCard, openSenderCard, openMessageSheet } = props;
   const { rows, startIndex, newest, older, loadOlder, loadFrom } = timeline;
   const gapStatus = newest === 'loading' || newest === 'refreshing' ? 'loading' : timeline.gap;
   const { hostProps } = useServices();
@@ -76,9 +99,8 @@ function Messages({ conversation, timeline, footer }: Props) {
     startIndex !== undefined,
   );
   const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
-  const [chosenClip, setChosenClip] = useState<LocalMessage | null>(null);
   const [doomed, setDoomed] = useState<LocalMessage | null>(null);
-  const { openCard, openSenderCard, cardProps } = useMemberCard();
+  const getRole = useMemberRoles(conversation);
 
   const renderMessage = ({ key, gapSeq, ...row }: TimelineRow) => (
     <>
@@ -86,7 +108,8 @@ function Messages({ conversation, timeline, footer }: Props) {
       <TimelineEntry
         {...row}
         inGroup={conversation.type === 'group'}
-        onMore={setChosenClip}
+        senderRole={getRole(row.message.senderId)}
+        onMore={openMessageSheet}
         onDelete={setDoomed}
         onOpenSender={openSenderCard}
       />
@@ -127,8 +150,6 @@ function Messages({ conversation, timeline, footer }: Props) {
           <IconButton icon="keyboard-arrow-down" label="Go to the newest message" onPress={toEnd} />
         </View>
       )}
-      <MemberCard {...cardProps} />
-      <ClipSheet clip={chosenClip} onClose={() => setChosenClip(null)} />
       <DeleteUnsentSheet
         clientIds={doomed ? [doomed.clientId] : []}
         onClose={() => setDoomed(null)}

@@ -1,5 +1,5 @@
 import type { LocalMessage } from '@farhail/core';
-import { SECOND } from '@farhail/protocol';
+import { SECOND, type Role } from '@farhail/protocol';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
@@ -7,7 +7,9 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useOffline } from '../../hooks/useOffline';
 import { formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
+import { spoken } from '../../utils/words';
 import { Avatar, BasePressable, Icon, IconButton, Pill, Text } from '../base';
+import { getRoleBadgeLabel, RoleBadge } from '../members';
 import { HeardBy } from '../receipts';
 import { BUBBLES } from './bubbles';
 import { DaySeparator } from './DaySeparator';
@@ -17,6 +19,7 @@ const STALLED_SEND_DELAY_MS = 2 * SECOND;
 
 interface Props extends Omit<TimelineRow, 'key'> {
   inGroup: boolean;
+  senderRole?: Role;
   onMore: (message: LocalMessage) => void;
   onDelete: (message: LocalMessage) => void;
   onOpenSender: (message: LocalMessage) => void;
@@ -33,11 +36,12 @@ export const TimelineEntry = memo(function TimelineEntry(props: Props) {
   );
 });
 
-function OthersEntry({ message, startsRun, endsRun, inGroup, onMore, onOpenSender }: Props) {
+function OthersEntry(props: Props) {
+  const { message, startsRun, endsRun, inGroup, onMore } = props;
   const Content = BUBBLES[message.kind];
   return (
     <>
-      {inGroup && startsRun && <SenderHeading message={message} onOpenSender={onOpenSender} />}
+      {inGroup && startsRun && <SenderHeading {...props} />}
       <View className={`items-start gap-1 ${inGroup ? 'ml-12' : 'ml-0'}`}>
         <View className="max-w-[85%]">
           <Content message={message} isOwn={false} onMore={onMore} />
@@ -49,25 +53,29 @@ function OthersEntry({ message, startsRun, endsRun, inGroup, onMore, onOpenSende
 }
 
 /** The avatar and name as one control. Its negative margin moves the bubble up beside the avatar. */
-function SenderHeading({ message, onOpenSender }: Pick<Props, 'message' | 'onOpenSender'>) {
+function SenderHeading({ message, senderRole, onOpenSender }: Props) {
   const { senderId, senderName, senderAvatarUrl } = message;
   return (
     <BasePressable
-      aria-label={`About ${senderName}`}
+      // The role comes first, where a display name cannot imitate it.
+      aria-label={spoken(getRoleBadgeLabel(senderRole), `About ${senderName}`)}
       disabled={!senderId}
       onPress={() => onOpenSender(message)}
-      className="-mb-[22px] max-w-[90%] flex-row gap-3 self-start"
+      className="-mb-5 max-w-[90%] flex-row gap-3 self-start"
     >
       <Avatar name={senderName} url={senderAvatarUrl} size={40} />
-      <Text
-        variant="strip"
-        tone="inkSoft"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        className="mb-[26px] shrink"
-      >
-        {senderName}
-      </Text>
+      <View className="mb-6 min-h-5 shrink flex-row items-center gap-1.5">
+        <Text
+          variant="strip"
+          tone="inkSoft"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="shrink"
+        >
+          {senderName}
+        </Text>
+        <RoleBadge role={senderRole} />
+      </View>
     </BasePressable>
   );
 }

@@ -2,12 +2,12 @@ import type { InterestTag, PublicProfile } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useInlineError } from '../../hooks/useInlineError';
-import type { PersonAction } from '../../hooks/useBlockAction';
+import type { SheetAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
-import { showToast } from '../../utils/toasts';
 import { counted, dotted } from '../../utils/words';
-import { ConfirmSheet, ErrorLine, Pill, Row, Sheet, Text } from '../base';
+import { ErrorLine, Pill, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
+import { ActionConfirmSheet, ActionRows } from './SheetActions';
 
 export interface PersonCard {
   person: PublicProfile;
@@ -16,36 +16,24 @@ export interface PersonCard {
   sharedTags: InterestTag[];
   /** Whether the card may offer Add contact. */
   mayAsk: boolean;
-  actions: PersonAction[];
+  actions: SheetAction[];
 }
 
 /** A person's card, which gives way to a question before anything that cannot be undone. */
 export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () => void }) {
-  const [asked, setAsked] = useState<PersonAction | null>(null);
-  const { title = '', message = '', confirmLabel = '', done = '' } = asked?.question ?? {};
+  const [actionToConfirm, setActionToConfirm] = useState<SheetAction>();
 
-  function ask(action: PersonAction) {
-    setAsked(action);
+  function requestConfirmation(action: SheetAction) {
+    setActionToConfirm(action);
     onClose();
   }
 
   return (
     <>
       <Sheet untitled open={!!card} onClose={onClose} title={card?.person.displayName ?? ''}>
-        {card && <Card {...card} onAsk={ask} />}
+        {card && <Card {...card} onAsk={requestConfirmation} />}
       </Sheet>
-      <ConfirmSheet
-        open={!!asked}
-        onClose={() => setAsked(null)}
-        title={title}
-        message={message}
-        confirmLabel={confirmLabel}
-        kind={asked?.danger ? 'danger' : 'main'}
-        onConfirm={async () => {
-          await asked?.run();
-          showToast(done);
-        }}
-      />
+      <ActionConfirmSheet action={actionToConfirm} onClose={() => setActionToConfirm(undefined)} />
     </>
   );
 }
@@ -57,7 +45,7 @@ function Card({
   mayAsk,
   actions,
   onAsk,
-}: PersonCard & { onAsk: (action: PersonAction) => void }) {
+}: PersonCard & { onAsk: (action: SheetAction) => void }) {
   const step = useContactStep(person, mayAsk);
   const { attempt, failure } = useInlineError();
   return (
@@ -81,15 +69,10 @@ function Card({
       {step && <Pill {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />}
       {actions.length > 0 && (
         <View className="border-t border-line px-2 pt-1">
-          {actions.map((action) => (
-            <Row
-              key={action.label}
-              icon={action.icon}
-              title={action.label}
-              danger={action.danger}
-              onPress={() => (action.question ? onAsk(action) : attempt(action.run))}
-            />
-          ))}
+          <ActionRows
+            actions={actions}
+            onSelect={(action) => (action.question ? onAsk(action) : attempt(action.run))}
+          />
         </View>
       )}
     </View>

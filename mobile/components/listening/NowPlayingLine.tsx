@@ -1,13 +1,16 @@
+import type { LocalMessage } from '@farhail/core';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useGoTo } from '../../hooks/useGoTo';
+import { useMemberCard } from '../../hooks/useMemberCard';
 import { formatClipStatus } from '../../utils/playbackLabels';
 import { isolated } from '../../utils/words';
-import { Icon, IconButton, Pill, Text, BasePressable, TapGuard } from '../base';
+import { Avatar, Icon, IconButton, Pill, Text, BasePressable, TapGuard } from '../base';
+import { MemberCard } from '../members';
 
-const SUMMARY_CLASS = 'flex-1 flex-row items-center gap-2.5 pl-4';
+const SUMMARY_CLASS = 'flex-1 flex-row items-center';
 
 interface Props {
   /** The conversation whose Chat is open. Its clips show only their sender. */
@@ -16,7 +19,22 @@ interface Props {
 }
 
 /** Talk's banner in one line, for the other screens. Hidden unless there is a clip or a pause. */
-export function NowPlayingLine({ openConversationId, className = '' }: Props) {
+export function NowPlayingLine(props: Props) {
+  // Outside the line, so that the card stays open when the clip ends.
+  const { openSenderCard, cardProps } = useMemberCard();
+  return (
+    <>
+      <PlayerLine {...props} onOpenSender={openSenderCard} />
+      <MemberCard {...cardProps} />
+    </>
+  );
+}
+
+function PlayerLine({
+  openConversationId,
+  className = '',
+  onOpenSender,
+}: Props & { onOpenSender: (clip: LocalMessage) => void }) {
   const { playback, scheduler } = useClientSession();
   const { clip, headline, isPaused, togglePause, skip } = useBanner(undefined);
   const phase = useStore(playback.state, (state) => state.phase);
@@ -25,10 +43,23 @@ export function NowPlayingLine({ openConversationId, className = '' }: Props) {
   return (
     <View className={`flex-row items-center bg-mine pr-1.5 ${className}`}>
       <TapGuard resetKey={!!clip}>
+        {clip ? (
+          <BasePressable
+            aria-label={`About ${clip.senderName}, now playing`}
+            disabled={!clip.senderId}
+            onPress={() => onOpenSender(clip)}
+            className="ml-1.5 items-center justify-center"
+          >
+            <Avatar name={clip.senderName} url={clip.senderAvatarUrl} size={28} />
+          </BasePressable>
+        ) : (
+          <View className="ml-1.5 w-11 items-center">
+            <Icon name={headline.icon} size={20} tone="inkBlue" />
+          </View>
+        )}
         {clip && clip.conversationId === openConversationId ? (
           <View className={SUMMARY_CLASS}>
             <Summary
-              icon={headline.icon}
               title={clip.senderName}
               detail={isPaused ? 'Paused' : formatClipStatus(clip, scheduler.serverNow(), phase)}
             />
@@ -60,16 +91,13 @@ export function NowPlayingLine({ openConversationId, className = '' }: Props) {
   );
 }
 
-function Summary({ icon, title, detail }: Headline) {
+function Summary({ title, detail }: Omit<Headline, 'icon'>) {
   return (
-    <>
-      <Icon name={icon} size={20} tone="inkBlue" />
-      <Text variant="second" tone="inkSoft" tight numberOfLines={1} className="flex-1 text-left">
-        <Text variant="label" tight>
-          {isolated(title)}
-        </Text>
-        {` · ${detail}`}
+    <Text variant="second" tone="inkSoft" tight numberOfLines={1} className="flex-1 text-left">
+      <Text variant="label" tight>
+        {isolated(title)}
       </Text>
-    </>
+      {` · ${detail}`}
+    </Text>
   );
 }

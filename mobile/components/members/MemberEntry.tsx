@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useIsOnline } from '../../hooks/usePresence';
 import { sharedInWords } from '../../utils/interests';
-import { ROLE_LABELS, type RosterEntry } from '../../utils/roster';
+import type { RosterEntry } from '../../utils/roster';
 import { dotted, spoken } from '../../utils/words';
-import { Badge, Row } from '../base';
+import { Row } from '../base';
 import { PresenceAvatar } from '../presence';
 import { TagList } from '../profile';
+import { getRoleBadgeLabel, RoleBadge } from './RoleBadge';
 
 interface Props {
   member: RosterEntry;
@@ -17,13 +18,12 @@ interface Props {
 export const MemberEntry = memo(function MemberEntry({ member, presenceScope, onOpen }: Props) {
   const { displayName, avatarUrl, interestTags, sharedTags, isMe, isBlocked } = member;
   const isOnline = useIsOnline(presenceScope, member.id);
-  const role = member.role !== 'member' && ROLE_LABELS[member.role];
   const remark = dotted(isMe && 'You', isBlocked && 'Blocked');
   return (
     <Row
       aria-label={spoken(
         displayName,
-        role,
+        getRoleBadgeLabel(member.role),
         remark,
         sharedInWords(sharedTags),
         isOnline && !isMe && 'online',
@@ -31,7 +31,7 @@ export const MemberEntry = memo(function MemberEntry({ member, presenceScope, on
       leading={<PresenceAvatar name={displayName} url={avatarUrl} isOnline={isOnline} />}
       title={displayName}
       detail={remark}
-      trailing={role && <Badge value={role} kind={member.role === 'owner' ? 'blue' : 'quiet'} />}
+      trailing={<RoleBadge role={member.role} />}
       onPress={() => onOpen(member)}
     >
       {!remark && <TagList tags={interestTags} shared={sharedTags} />}

@@ -2,7 +2,7 @@ import { intersectTags, type Contact } from '@farhail/protocol';
 import type { PersonCard } from '../../components/contacts';
 import { isolated } from '../../utils/words';
 import { useAccount } from '../useAccount';
-import { useBlockAction, type PersonAction } from '../useBlockAction';
+import { useBlockAction, type SheetAction } from '../useBlockAction';
 import { useContactChanges } from '../useContacts';
 import { useGoTo } from '../useGoTo';
 
@@ -15,7 +15,7 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
 
   const { person, status, conversationId } = contact;
   const name = isolated(person.displayName);
-  const onceAccepted: PersonAction[] = conversationId
+  const onceAccepted: SheetAction[] = conversationId
     ? [
         { icon: 'chat-bubble-outline', label: 'Open chat', run: () => goTo.chat(conversationId) },
         {

@@ -9,6 +9,20 @@ export interface BubbleProps {
   onMore: (message: LocalMessage) => void;
 }
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'More' }];
+
+/** Returns the props with which a long press, or a screen reader's action, calls `onMore`. */
+export function getLongPressProps(message: LocalMessage, onMore: BubbleProps['onMore']) {
+  // Replay and Copy are the only actions on an unsent message.
+  const hasActions = message.status === 'sent' || ['voice', 'text'].includes(message.kind);
+  if (!hasActions) return {};
+  return {
+    onLongPress: () => onMore(message),
+    accessibilityActions: ACCESSIBILITY_ACTIONS,
+    onAccessibilityAction: () => onMore(message),
+  };
+}
+
 /** The shape that every kind of message sits in. */
 export function Bubble({
   isOwn,

@@ -4,19 +4,19 @@ import { useClientSession } from '../../../context/clientSession';
 import { useGoTo } from '../../../hooks/useGoTo';
 import { formatTimeOrDay } from '../../../utils/time';
 import { Icon, Text, BasePressable } from '../../base';
-import { Bubble, type BubbleProps } from './Bubble';
+import { Bubble, getLongPressProps, type BubbleProps } from './Bubble';
 
 // Four decimals are about ten metres.
-const degrees = (value: number, plus: string, minus: string) =>
+const formatDegrees = (value: number, plus: string, minus: string) =>
   `${Math.abs(value).toFixed(4)}°\u00a0${value < 0 ? minus : plus}`;
 
-export function LocationBubble({ message, isOwn }: BubbleProps) {
+export function LocationBubble({ message, isOwn, onMore }: BubbleProps) {
   const { scheduler } = useClientSession();
   const goTo = useGoTo();
   const { id, conversationId, senderName, createdAt } = message;
   const { lat, lng } = Position.parse(message);
 
-  function open() {
+  function openMap() {
     const when = formatTimeOrDay(createdAt, scheduler.serverNow());
     goTo.map(conversationId, { id, lat, lng, senderName, when });
   }
@@ -25,7 +25,8 @@ export function LocationBubble({ message, isOwn }: BubbleProps) {
     <BasePressable
       aria-label={isOwn ? 'Your location' : `Location from ${senderName}`}
       accessibilityHint="Opens the map"
-      onPress={open}
+      onPress={openMap}
+      {...getLongPressProps(message, onMore)}
       className="rounded-[18px]"
     >
       <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
@@ -37,7 +38,7 @@ export function LocationBubble({ message, isOwn }: BubbleProps) {
             Location
           </Text>
           <Text variant="caption" tone="inkSoft" className="text-left">
-            {degrees(lat, 'N', 'S')}, {degrees(lng, 'E', 'W')}
+            {formatDegrees(lat, 'N', 'S')}, {formatDegrees(lng, 'E', 'W')}
           </Text>
         </View>
       </Bubble>

@@ -12,7 +12,7 @@ import { counted, spoken } from '../../../utils/words';
 import { Icon, IconButton, Text, BasePressable } from '../../base';
 import { LinkedPicture, ProgressBar, VideoLength } from '../../media';
 import { DeleteUnsentSheet } from '../DeleteUnsentSheet';
-import { Bubble, type BubbleProps } from './Bubble';
+import { Bubble, getLongPressProps, type BubbleProps } from './Bubble';
 
 // The width fits beside an avatar on the narrowest phone. Past the heights, a picture is cropped.
 const FRAME = { width: 208, minHeight: 104, maxHeight: 280 };
@@ -26,17 +26,17 @@ function frameOf({ width, height }: LocalMessage) {
 }
 
 /** A photo, or a video's poster. */
-export function PictureBubble({ message, isOwn }: BubbleProps) {
+export function PictureBubble({ message, isOwn, onMore }: BubbleProps) {
   return (
     // The list reuses rows, and one message's picture must never stand in for the next one's.
     <Bubble key={getRowKey(message)} isOwn={isOwn} className="overflow-hidden">
-      <Preview message={message} isOwn={isOwn} />
+      <Preview message={message} isOwn={isOwn} onMore={onMore} />
       {message.status === 'sending' && <UploadLine message={message} />}
     </Bubble>
   );
 }
 
-function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
+function Preview({ message, isOwn, onMore }: BubbleProps) {
   const { kind, conversationId, senderName, durationMs } = message;
   const isVideo = kind === 'video';
   const navigation = useNavigation<StackNavigation>();
@@ -49,6 +49,7 @@ function Preview({ message, isOwn }: Pick<BubbleProps, 'message' | 'isOwn'>) {
         isVideo && counted(roundToSeconds(durationMs ?? 0), 'second'),
       )}
       onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: getRowKey(message) })}
+      {...getLongPressProps(message, onMore)}
     >
       <View className="items-center justify-center gap-1" style={frameOf(message)}>
         {!isVideo && (link.hasFailed || !isLoaded) && <Absence hasFailed={link.hasFailed} />}

@@ -9,9 +9,7 @@ import { counted, spoken } from '../../../utils/words';
 import { BasePressable, Text } from '../../base';
 import { ClipTime, PlayIndicator, Waveform } from '../../listening';
 import { SaveClipButton } from '../SaveClip';
-import { Bubble, type BubbleProps } from './Bubble';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'More' }];
+import { Bubble, getLongPressProps, type BubbleProps } from './Bubble';
 
 export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
   const { playFromChat, queue } = useClientSession();
@@ -30,9 +28,7 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
           isClipUnheard && 'unheard',
         )}
         onPress={onPress}
-        onLongPress={() => onMore(message)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onMore(message)}
+        {...getLongPressProps(message, onMore)}
         className="rounded-[18px]"
       >
         <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
