@@ -1,5 +1,5 @@
 import { ApiError, SECOND } from '@farhail/protocol';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../test/support/renderApp';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
