@@ -1,23 +1,33 @@
 import type { Contact } from '@farhail/protocol';
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { contacts, conversations, memberships, users } from '../../db/schema';
 import type { QueryContext, Services } from '../../services';
 import { emitConversationViewsWhere } from '../conversationView';
 import { personColumns, toPerson } from '../people';
+import { hasBlocked } from '../relations';
 import { pairKeyOf } from './directChats';
 
 const { id, requesterId, addresseeId, status, createdAt } = contacts;
 
-/** A declined request is kept only to time its pause. Neither person can see or touch it. */
-export const isListedFor = (userId: string) =>
-  and(or(eq(requesterId, userId), eq(addresseeId, userId)), ne(status, 'declined'));
+/**
+ * A declined request is kept only for its cooldown, and neither user sees it. A blocked user's request
+ * is listed only for its sender, to whom it looks unanswered.
+ */
+export const isListedFor = (userId: string | SQL) =>
+  and(
+    or(eq(requesterId, userId), eq(addresseeId, userId)),
+    ne(status, 'declined'),
+    not(hasBlocked(userId, requesterId)),
+  );
+
+const selectOtherUserId = (userId: string) =>
+  sql<string>`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
 
 export async function contactsOf(
   { db, links }: QueryContext,
   userId: string,
   which?: SQL,
 ): Promise<Contact[]> {
-  const otherId = sql`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
   const isTheirChat = eq(conversations.pairKey, pairKeyOf(requesterId, addresseeId));
   const rows = await db
     .select({
@@ -30,7 +40,7 @@ export async function contactsOf(
       conversationId: conversations.id,
     })
     .from(contacts)
-    .innerJoin(users, eq(users.id, otherId))
+    .innerJoin(users, eq(users.id, selectOtherUserId(userId)))
     .leftJoin(conversations, and(eq(status, 'accepted'), isTheirChat))
     .where(and(isListedFor(userId), which))
     .orderBy(createdAt, id);
@@ -43,9 +53,13 @@ export async function contactsOf(
 
 /** Has everyone who lists this person read their list again. */
 export async function tellContactsOf(services: Services, userId: string) {
-  const listed = await contactsOf(services, userId);
+  const otherUserId = selectOtherUserId(userId);
+  const recipients = await services.db
+    .select({ userId: otherUserId })
+    .from(contacts)
+    .where(and(or(eq(requesterId, userId), eq(addresseeId, userId)), isListedFor(otherUserId)));
   services.notify(
-    listed.map(({ person }) => person.id),
+    recipients.map((recipient) => recipient.userId),
     'contacts.changed',
   );
 }

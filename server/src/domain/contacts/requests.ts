@@ -7,7 +7,7 @@ import { isContactRowOf } from '../relations';
 import { isBlocking } from './blocking';
 import { answerTie } from './ties';
 
-/** One refusal for a block, a declined request and a person out of reach, so that none stands out. */
+/** One error for a declined request and an unreachable user, so that neither can be identified. */
 const notNow = () => new ApiError('forbidden', 'You cannot send this person a request right now.');
 
 async function ownerOfCode(db: Database, userCode = '') {
@@ -47,8 +47,7 @@ export async function requestContact(
       'forbidden',
       'You have blocked this person. Unblock them in Settings first.',
     );
-  if (!existing.has(addresseeId) || (await isBlocking(db, addresseeId, requesterId)))
-    throw notNow();
+  if (!existing.has(addresseeId)) throw notNow();
 
   const [tie] = await db.select().from(contacts).where(isContactRowOf(requesterId, addresseeId));
   if (tie && tie.status !== 'declined') {
@@ -61,6 +60,7 @@ export async function requestContact(
 
   if (tie) await db.delete(contacts).where(eq(contacts.id, tie.id));
   await db.insert(contacts).values({ requesterId, addresseeId });
-  change.notify([requesterId, addresseeId], 'contacts.changed');
+  const isBlocked = await isBlocking(db, addresseeId, requesterId);
+  change.notify(isBlocked ? [requesterId] : [requesterId, addresseeId], 'contacts.changed');
   return addresseeId;
 }
