@@ -3,9 +3,10 @@ import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
-// The protocol is TypeScript source, so it goes into the bundle; all else is installed beside it.
+// The protocol is TypeScript source, so it goes into the bundles; all else is installed beside them.
 const { outputFiles } = await build({
-  entryPoints: ['src/index.ts'],
+  entryPoints: { index: 'src/index.ts', admin: 'src/admin/index.ts' },
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -14,8 +15,10 @@ const { outputFiles } = await build({
   write: false,
 });
 
-// Swapped in whole, so that a server starting during a build never reads half a file.
-const draft = `dist/index.js.${process.pid}`;
 await mkdir('dist', { recursive: true });
-await writeFile(draft, outputFiles[0].contents);
-await rename(draft, 'dist/index.js');
+for (const { path, contents } of outputFiles) {
+  // Written atomically, so that a server starting during a build never reads a partial file.
+  const tempPath = `${path}.${process.pid}`;
+  await writeFile(tempPath, contents);
+  await rename(tempPath, path);
+}

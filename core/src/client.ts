@@ -110,8 +110,8 @@ export function createClient(device: Device, transport: Transport) {
     /** Idempotent: Android can recreate the activity of an app that is still running. */
     start: () => (starting ??= resumeSession().finally(() => (starting = null))),
 
-    async signIn(email: string, code: string) {
-      const authSession = await anonymousApi.signIn(email, code);
+    async signIn(email: string, code: string, deviceName?: string) {
+      const authSession = await anonymousApi.signIn(email, code, deviceName);
       // In this order, a crash never pairs one person's token with another's account.
       await device.secrets.remove(TOKEN_KEY);
       await accountCache.save(() => [authSession.user]);

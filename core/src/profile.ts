@@ -49,6 +49,10 @@ export function createProfile(
   return {
     state,
 
+    async acceptRules() {
+      state.setState(await api.patchAccount({ hasAcceptedRules: true }));
+    },
+
     async save({ avatar, ...fields }: ProfileChange) {
       const avatarKey =
         avatar &&

@@ -22,6 +22,7 @@ export async function startDevServer({ mediaDir, print, ...parts }: Settings) {
     ...parts,
     secret: 'no-secret-at-all-since-anyone-can-read-the-dev-inbox',
     mailer: inbox.mailer,
+    supportEmail: 'support@example.com',
     extraRoutes: inbox.routes,
     pushSender: { send: async (token, { kind }) => print(`Push for a ${kind}, to ${token}`) },
     store: await openDiskStore(mediaDir),

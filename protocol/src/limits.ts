@@ -12,6 +12,7 @@ export const TEXT_LIMITS = {
   description: { min: 0, max: 200 },
   area: { min: 0, max: 40 },
   message: { min: 1, max: 2000 },
+  deviceName: { min: 1, max: 100 },
   search: { min: 0, max: 80 },
 } as const;
 

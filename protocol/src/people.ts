@@ -21,6 +21,8 @@ export const Account = PublicProfile.extend({
   email: z.string(),
   userCode: z.string(),
   profileComplete: z.boolean(),
+  /** The app asks for this before the user first joins or creates a public group. */
+  hasAcceptedRules: z.boolean().default(false),
   createdAt: Timestamp,
 });
 export type Account = z.infer<typeof Account>;
@@ -58,7 +60,11 @@ export const SignInCode = z
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), INVALID_SIGN_IN_CODE_MESSAGE);
 
 export const CodeRequest = z.object({ email: Email });
-export const SignInRequest = z.object({ email: Email, code: SignInCode });
+export const SignInRequest = z.object({
+  email: Email,
+  code: SignInCode,
+  deviceName: createTextSchema('The phone’s name', TEXT_LIMITS.deviceName).optional(),
+});
 
 export const Session = z.object({ token: z.string(), user: Account });
 export type Session = z.infer<typeof Session>;
@@ -91,6 +97,7 @@ export const ProfileForm = z.object({
 export const AccountPatch = ProfileForm.extend({
   /** An uploaded `photo` slot, or null to remove the avatar. */
   avatarKey: Id.nullable(),
+  hasAcceptedRules: z.literal(true),
   /** Belongs to the phone that sends it, and goes when that phone signs out. */
   pushToken: z
     .string()

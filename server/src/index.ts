@@ -2,21 +2,9 @@ import { verifyMediaStore } from './domain/media/verifyMediaStore';
 import { createStdoutLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { startServer } from './server';
-import { readSettings, type Settings } from './settings';
+import { getSupportEmail, readSettings } from './settings';
 import { explainStartFailure } from './startFailure';
-import { openDiskStore } from './storage/diskStore';
-import { openS3Store } from './storage/s3Store';
-
-function openStore(settings: Settings) {
-  if (!('S3_BUCKET' in settings)) return openDiskStore(settings.MEDIA_DIR);
-  return openS3Store({
-    endpoint: settings.S3_ENDPOINT,
-    bucket: settings.S3_BUCKET,
-    accessKey: settings.S3_ACCESS_KEY,
-    secretKey: settings.S3_SECRET_KEY,
-    region: settings.S3_REGION,
-  });
-}
+import { openStore } from './storage/openStore';
 
 async function main() {
   const settings = readSettings(process.env);
@@ -30,6 +18,7 @@ async function main() {
     redisUrl: settings.REDIS_URL,
     limits: settings.LIMITS,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    supportEmail: getSupportEmail(settings),
     store: await openStore(settings),
     beforeListen: verifyMediaStore,
     log: log.child({}, { level: settings.LOG_LEVEL }),

@@ -22,6 +22,7 @@ const RATES = {
   newGroups: [100, HOUR],
   contactRequests: [200, HOUR],
   wrongJoinCodes: [20, HOUR],
+  reports: [30, DAY],
   calls: [20, MINUTE],
 } as const;
 export type Rate = keyof typeof RATES;

@@ -5,28 +5,22 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { MINUTE, SECOND } from '@farhail/protocol';
 import type { Logger } from 'pino';
+import { createServices } from './createServices';
 import { openDatabase, prepareDatabase } from './db/database';
-import { createLinks, createSigner } from './domain/links';
-import { createQuotaCheck } from './domain/media/quota';
 import { runCleanup } from './domain/retention';
 import { createRetentionClock, type RetentionClock } from './domain/retentionClock';
 import { describeError } from './faults';
 import { createHttpServer, mountRoutes, type HttpOptions } from './http';
-import { createLimiter, DEFAULT_LIMITS, type Limits } from './limits';
+import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/pushSender';
 import { routes } from './routes';
 import type { Services } from './services';
 import { acceptConnections, createIo } from './socket';
-import { createNotifier } from './socket/notifier';
+import { pollOperatorActions } from './socket/operatorActions';
 import { openRedis, joinPeers } from './socket/peers';
-import { createConnectionRegistry } from './socket/connections';
-import { createRemoteUsers } from './socket/remoteUsers';
 import { listeners, topics } from './socket/topics';
-import { createHotClips } from './storage/hotClips';
 import type { MediaStore } from './storage/mediaStore';
-import { createRevokedMediaKeys } from './storage/revokedMediaKeys';
-import { createTasks } from './tasks';
 
 // Resolves to the same directory from src/ and from the bundle in dist/.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -40,6 +34,8 @@ export interface ServerDependencies extends HttpOptions {
   /** 0 takes any free port. */
   port: number;
   mailer: Mailer;
+  /** Receives a mail for each report, and is shown in the app. */
+  supportEmail: string;
   store: MediaStore;
   log: Logger;
   pushSender?: PushSender;
@@ -62,36 +58,25 @@ export interface RunningServer {
 }
 
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
-  const { databaseUrl, redisUrl, mailer, store, pushSender } = dependencies;
+  const { databaseUrl, redisUrl, mailer, supportEmail, store, pushSender } = dependencies;
   const log = dependencies.log.child({}, { serializers: { err: describeError } });
   await prepareDatabase(databaseUrl, MIGRATIONS_DIRECTORY, log);
   const redis = redisUrl ? await openRedis(redisUrl, log) : undefined;
   const { close: closeDatabase, ...database } = openDatabase(databaseUrl, log);
   const { app, server } = createHttpServer();
   const io = createIo(server, dependencies.allowedOrigins);
-  const sign = createSigner(dependencies.secret);
-  const limits = { ...DEFAULT_LIMITS, ...dependencies.limits };
-  const services: Services = {
+  const services = createServices({
     ...database,
-    ...createNotifier(io),
-    sign,
-    links: createLinks(sign),
-    limits,
-    limiter: createLimiter(limits, redis?.commands),
-    checkQuota: createQuotaCheck(database.db, limits),
+    secret: dependencies.secret,
+    limitOverrides: dependencies.limits,
+    redis,
     mailer,
+    supportEmail,
     store,
-    hotClips: createHotClips(store),
-    revokedMediaKeys: createRevokedMediaKeys(),
     pushSender,
     io,
-    connections: createConnectionRegistry(),
-    remoteUsers: createRemoteUsers(),
-    hasPeers: Boolean(redis),
-    deliveredMessages: new Map(),
-    tasks: createTasks(log),
     log,
-  };
+  });
 
   async function shutDown() {
     const deadline = sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false });
@@ -111,6 +96,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     mountRoutes(app, services, dependencies);
     acceptConnections(services);
     if (redis) await joinPeers(services, redis);
+    await pollOperatorActions(services);
     await once(
       server.listen({ port: dependencies.port, host: dependencies.host, backlog: 4096 }),
       'listening',

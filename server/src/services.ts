@@ -28,6 +28,7 @@ export interface Services extends QueryContext, Notifier {
   limiter: Limiter;
   checkQuota: CheckQuota;
   mailer: Mailer;
+  supportEmail: string;
   store: MediaStore;
   hotClips: HotClips;
   revokedMediaKeys: RevokedMediaKeys;

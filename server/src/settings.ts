@@ -44,6 +44,7 @@ const BaseSettings = z.object({
   SECRET: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must be an email address'),
+  SUPPORT_EMAIL: z.string().includes('@', 'must be an email address').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number(INVALID_PORT_MESSAGE)
@@ -67,6 +68,12 @@ const SettingsWithS3 = BaseSettings.extend({
 });
 
 export type Settings = z.infer<typeof BaseSettings> | z.infer<typeof SettingsWithS3>;
+
+/** Returns the bare address: either setting may have the form `Name <address>`. */
+export function getSupportEmail({ SUPPORT_EMAIL, MAIL_FROM }: Settings): string {
+  const mailbox = SUPPORT_EMAIL ?? MAIL_FROM;
+  return /<\s*([^<>\s]+)\s*>$/.exec(mailbox)?.[1] ?? mailbox;
+}
 
 /** Throws one line that names every setting that is missing or wrong. An empty value counts as none. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {

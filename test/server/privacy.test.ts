@@ -154,6 +154,6 @@ test('no log line has carried an address, a code, a token, a signed link or anyo
   const secrets = [...Object.keys(people).flatMap(secretsOf), SECRET_WORDS, 'signature'];
   expect(log).toContain('/auth/signin');
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
-  const signInCodes = server.mails.map(({ text }) => /\d{6}/.exec(text)[0]);
+  const signInCodes = server.mails.flatMap(({ text }) => /code is (\d{6})/.exec(text)?.[1] ?? []);
   expect(log.match(`[" ](${signInCodes.join('|')})\\b`)?.[0]).toBeUndefined();
 });

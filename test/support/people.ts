@@ -68,7 +68,10 @@ export function personAt(url: string, { token, user }: { token: string; user: Ac
   };
 }
 
-/** Signs in by mailed code and, given a name, sets up the profile. The same `email` again is a second phone. */
+/**
+ * Signs in by mailed code. Given a name, it sets up the profile and accepts the community rules.
+ * The same `email` again is a second phone.
+ */
 export async function signIn(
   server: Server,
   displayName?: string,
@@ -78,7 +81,10 @@ export async function signIn(
   await guest.requestCode(email);
   const person = personAt(server.url, await guest.signIn(email, server.codeFor(email)));
   if (!displayName) return person;
-  return { ...person, user: await person.api.patchAccount({ displayName, ...profile }) };
+  return {
+    ...person,
+    user: await person.api.patchAccount({ displayName, hasAcceptedRules: true, ...profile }),
+  };
 }
 
 /** A public group that `members` have joined. Resolves with the owner's view of it. */

@@ -13,6 +13,7 @@ import {
 import { createTestDatabase } from './database';
 
 export const TEST_SECRET = 'a-secret-that-only-tests-ever-use';
+export const SUPPORT_EMAIL = 'support@farhail.example';
 
 /** Pass as `limits` where a test or benchmark does more than a person could. */
 export const NO_LIMITS = Object.fromEntries(
@@ -55,6 +56,7 @@ export async function startTestServer({
     host: '127.0.0.1',
     port: 0,
     mailer: { send: async (mail) => void mails.push(mail) },
+    supportEmail: SUPPORT_EMAIL,
     pushSender: { send: async (pushToken, alert) => void pushes.push({ pushToken, ...alert }) },
     store: await openDiskStore(home.mediaDir),
     log: createLog(

@@ -29,7 +29,11 @@ import {
   type Page,
   type PublicProfile,
   type QuickCall,
+  type ReportReceipt,
+  type ReportRequest,
+  type ServerInfo,
   type Session,
+  type SessionSummary,
   type ShareRequest,
   type UploadSlot,
   type SlotRequest,
@@ -79,12 +83,15 @@ export function createApi(transport: Transport, credentials?: Credentials) {
 
     requestCode: (email: string) =>
       sendRequest('POST', '/auth/code', { body: { email }, timeoutMs: CODE_REQUEST_TIMEOUT_MS }),
-    signIn: (email: string, code: string) =>
-      sendRequest<Session>('POST', '/auth/signin', { body: { email, code } }),
+    signIn: (email: string, code: string, deviceName?: string) =>
+      sendRequest<Session>('POST', '/auth/signin', { body: { email, code, deviceName } }),
     signOut: () => sendRequest('POST', '/auth/signout'),
     account: () => sendRequest<Account>('GET', '/me'),
     patchAccount: (body: AccountPatch) => sendRequest<Account>('PATCH', '/me', { body }),
     deleteAccount: () => sendRequest('DELETE', '/me'),
+    listSessions: () => fetchList<Page<SessionSummary>>('/me/sessions'),
+    deleteOtherSessions: () => sendRequest('DELETE', '/me/other-sessions'),
+    getServerInfo: () => sendRequest<ServerInfo>('GET', '/about'),
 
     sync: (body: SyncRequest, signal?: AbortSignal) =>
       sendRequest<SyncResponse>('POST', '/sync', { body, signal, timeoutMs: LIST_TIMEOUT_MS }),
@@ -144,6 +151,7 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     blocks: () => fetchList<Page<PublicProfile>>('/blocks'),
     block: (userId: string) => sendRequest('POST', '/blocks', { body: { userId } }),
     unblock: (userId: string) => sendRequest('DELETE', `/blocks/${userId}`),
+    createReport: (body: ReportRequest) => sendRequest<ReportReceipt>('POST', '/reports', { body }),
 
     createUploadSlot: (body: SlotRequest, signal?: AbortSignal) =>
       sendRequest<UploadSlot>('POST', '/media', { body, signal }),

@@ -26,6 +26,7 @@ export function toAccount(user: UserRow, links: Links): Account {
     email: user.email,
     userCode: user.userCode,
     profileComplete: user.displayName !== '',
+    hasAcceptedRules: user.hasAcceptedRules,
     createdAt: user.createdAt.toISOString(),
   };
 }

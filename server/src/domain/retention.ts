@@ -1,4 +1,10 @@
-import { DAY, HISTORY_RETENTION_MS, UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
+import {
+  DAY,
+  HISTORY_RETENTION_MS,
+  REPORT_RETENTION_MS,
+  SESSION_IDLE_TIMEOUT_MS,
+  UNUSED_SLOT_TTL_MS,
+} from '@farhail/protocol';
 import { and, eq, inArray, isNull, lt, min, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias, type PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
@@ -9,6 +15,9 @@ import {
   leftovers,
   memberships,
   messages,
+  operatorActions,
+  reports,
+  sessions,
   signInCodes,
   slots,
   users,
@@ -19,7 +28,10 @@ import { trimHeardClips } from './heard/trimHeardClips';
 import { BATCH, clearLeftovers } from './leftovers';
 import { eraseSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
+import { deleteEvidenceFiles } from './reports/evidenceFiles';
+import { retryReportMails } from './reports/reportMail';
 import type { RetentionClock } from './retentionClock';
+import { recordSessionUse } from './sessions';
 
 const storedMessages = alias(messages, 'stored_messages');
 
@@ -123,20 +135,45 @@ const deleteUnusedBlocks: CleanupStep = ({ db }) =>
 const deleteFormerMembersHeardClips: CleanupStep = ({ db }) =>
   deleteBatch(db, heardClips, notExists(db.select().from(memberships).where(isHeardRowOfMember)));
 
+/** An open socket counts as use. */
+const deleteIdleSessions: CleanupStep = async ({ db, connections }, now) => {
+  const connectedIds = connections.all().map(({ caller }) => caller.sessionId);
+  await recordSessionUse(db, connectedIds);
+  const cutoff = new Date(now - SESSION_IDLE_TIMEOUT_MS);
+  return deleteBatch(db, sessions, lt(sessions.lastUsedAt, cutoff));
+};
+
+const deleteOldOperatorActions: CleanupStep = ({ db }, now) =>
+  deleteBatch(db, operatorActions, lt(operatorActions.createdAt, new Date(now - DAY)));
+
+/** Deletes the files first, because only the row knows their keys. */
+const deleteExpiredReport: CleanupStep = async ({ db, store }, now) => {
+  const cutoff = new Date(now - REPORT_RETENTION_MS);
+  const [report] = await db.select().from(reports).where(lt(reports.createdAt, cutoff)).limit(1);
+  if (!report) return false;
+  await deleteEvidenceFiles(store, report.evidence);
+  await db.delete(reports).where(eq(reports.id, report.id));
+  return true;
+};
+
 export async function runCleanup(services: Services, retentionClock: RetentionClock) {
   const now = await retentionClock.advance();
   const lagDays = Math.floor((Date.now() - now) / DAY);
   if (lagDays > 0) services.log.warn({ lagDays }, 'Retention is behind the system clock');
 
   services.tasks.run(deleteAbandonedTempFiles(now));
+  services.tasks.run(retryReportMails(services));
   for (const runStep of [
     deleteExpired(signInCodes),
+    deleteIdleSessions,
+    deleteOldOperatorActions,
     finishDeletions,
     expireMessages,
     deleteUnusedBlocks,
     deleteFormerMembersHeardClips,
     trimHeardClips,
     deleteUnusedFiles,
+    deleteExpiredReport,
   ]) {
     let hasMore = true;
     while (hasMore && !services.tasks.isStopping()) hasMore = await runStep(services, now);

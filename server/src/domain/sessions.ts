@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ApiError } from '@farhail/protocol';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { deletedAccountTokens, sessions } from '../db/schema';
@@ -26,15 +26,41 @@ const hashToken = (token: string) => createHash('sha256').update(token).digest('
 export const parseBearerToken = (header: string | undefined) =>
   /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];
 
-export async function openSession(db: Database, userId: string): Promise<string> {
+export async function openSession(
+  db: Database,
+  userId: string,
+  deviceName?: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(sessions).values({ userId, tokenHash: hashToken(token) });
+  await db.insert(sessions).values({ userId, deviceName, tokenHash: hashToken(token) });
   return token;
+}
+
+const isLastUseOlderThan = (interval: string) =>
+  lt(sessions.lastUsedAt, sql`now() - ${interval}::interval`);
+
+/**
+ * Updates `lastUsedAt` at most twice an hour. The cleanup calls it for connected sessions, so their
+ * requests never wait for this write.
+ */
+export async function recordSessionUse(db: Database, sessionIds: string[]) {
+  const outdatedIds = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(isAnyOf(sessions.id, sessionIds), isLastUseOlderThan('30 minutes')))
+    .for('no key update', { skipLocked: true });
+  await db
+    .update(sessions)
+    .set({ lastUsedAt: sql`now()` })
+    .where(inArray(sessions.id, outdatedIds));
 }
 
 const selectCaller = prepared((db, tokenHash) =>
   db
-    .select({ userId: sessions.userId, sessionId: sessions.id })
+    .select({
+      caller: { userId: sessions.userId, sessionId: sessions.id },
+      isLastUseOutdated: isLastUseOlderThan('1 hour'),
+    })
     .from(sessions)
     .where(eq(sessions.tokenHash, tokenHash)),
 );
@@ -42,8 +68,9 @@ const selectCaller = prepared((db, tokenHash) =>
 export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
   if (typeof token !== 'string') throw createUnauthorizedError();
   const tokenHash = hashToken(token);
-  const [caller] = await selectCaller(db, tokenHash);
-  if (caller) return caller;
+  const [session] = await selectCaller(db, tokenHash);
+  if (session?.isLastUseOutdated) await recordSessionUse(db, [session.caller.sessionId]);
+  if (session) return session.caller;
   const matchCount = await db.$count(
     deletedAccountTokens,
     eq(deletedAccountTokens.tokenHash, tokenHash),

@@ -9,6 +9,7 @@ import { groupRoutes } from './groups';
 import { joinCodeRoutes } from './joinCodes';
 import { mediaRoutes } from './media';
 import { memberRoutes } from './members';
+import { reportRoutes } from './reports';
 import { shareRoutes } from './shares';
 import { systemRoutes } from './system';
 
@@ -25,6 +26,7 @@ export const routes = [
   ...discoveryRoutes,
   ...contactRoutes,
   ...blockRoutes,
+  ...reportRoutes,
   ...shareRoutes,
   ...callRoutes,
 ];

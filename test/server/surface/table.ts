@@ -81,7 +81,7 @@ const onTextOf =
 async function mailedCode({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
-  return { body: { email, code: server.codeFor(email) } };
+  return { body: { email, code: server.codeFor(email), deviceName: 'Pixel 8' } };
 }
 
 /**
@@ -90,6 +90,7 @@ async function mailedCode({ server, people }) {
  */
 const TABLE = [
   ['GET /health', ANYONE, nothing],
+  ['GET /about', ANY_ACCOUNT, nothing],
   ['POST /auth/code', ANYONE, ({ people }) => ({ body: { email: people.owner.email } })],
   ['POST /auth/signin', ANYONE, mailedCode],
   ['POST /auth/signout', ANY_ACCOUNT, nothing],
@@ -97,7 +98,14 @@ const TABLE = [
   [
     'PATCH /me',
     ANY_ACCOUNT,
-    () => ({ body: { displayName: 'New name', interestTags: ['taxi'], pushToken: null } }),
+    () => ({
+      body: {
+        displayName: 'New name',
+        interestTags: ['taxi'],
+        pushToken: null,
+        hasAcceptedRules: true,
+      },
+    }),
   ],
   [
     'PATCH /me',
@@ -105,6 +113,8 @@ const TABLE = [
     async ({ people }) => ({ body: { avatarKey: await people.owner.upload('photo', PICTURE) } }),
   ],
   ['DELETE /me', ANY_ACCOUNT, nothing],
+  ['GET /me/sessions', ANY_ACCOUNT, nothing],
+  ['DELETE /me/other-sessions', ANY_ACCOUNT, nothing],
 
   ['POST /media', ANY_ACCOUNT, () => ({ body: VOICE_SLOT })],
   [
@@ -215,12 +225,12 @@ const TABLE = [
   ['GET /contacts', ANY_ACCOUNT, nothing],
   [
     'POST /contacts',
-    signedIn(yes, yes, no, yes, yes, 'own_code'),
+    signedIn(yes, yes, yes, yes, yes, 'own_code'),
     ({ people }) => ({ body: { userCode: people.owner.user.userCode } }),
   ],
   [
     'POST /contacts',
-    signedIn(no, no, no, yes, yes, 'own_code'),
+    signedIn(no, no, yes, yes, yes, 'own_code'),
     ({ people }) => ({ body: { userId: people.owner.id } }),
   ],
   [
@@ -235,6 +245,22 @@ const TABLE = [
     'DELETE /blocks/:userId',
     ANY_ACCOUNT,
     ({ people }) => ({ params: { userId: people.blocked.id } }),
+  ],
+  [
+    'POST /reports',
+    signedIn(unseen, unseen, yes, yes, yes, 'invalid'),
+    async (stage) => ({ body: { reason: 'abuse', messageId: await getOwnersClipId(stage) } }),
+  ],
+  [
+    'POST /reports',
+    signedIn(unseen, unseen, yes, yes, yes, yes),
+    ({ people }) => ({ body: { reason: 'spam', userId: people.bystander.id } }),
+  ],
+  ['POST /reports', signedIn(unseen, unseen, yes, yes, yes, yes), aboutGroup({ reason: 'other' })],
+  [
+    'POST /reports',
+    ANY_ACCOUNT,
+    ({ groups }) => ({ body: { reason: 'violence', conversationId: groups.public } }),
   ],
 
   ['GET /me/shares', ANY_ACCOUNT, nothing],

@@ -196,6 +196,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         interestTags: [],
         userCode: 'ABCD2345',
         profileComplete: true,
+        hasAcceptedRules: true,
         createdAt: timestamp(),
       });
       return id;

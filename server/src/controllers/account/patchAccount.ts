@@ -11,7 +11,7 @@ import { assignPushToken } from '../../domain/sessions';
 import { handler } from '../../middleware/handler';
 
 export const patchAccount = handler({ body: AccountPatch }, async ({ body, caller }, services) => {
-  const { avatarKey, pushToken, ...profile } = body;
+  const { avatarKey, pushToken, hasAcceptedRules, ...profile } = body;
   const { userId, sessionId } = caller;
   const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
 
@@ -20,6 +20,8 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
     await lockPeople(change, userId);
     if (Object.keys(profile).length)
       await db.update(users).set(profile).where(eq(users.id, userId));
+    if (hasAcceptedRules)
+      await db.update(users).set({ hasAcceptedRules }).where(eq(users.id, userId));
     if (pushToken !== undefined) await assignPushToken(db, sessionId, pushToken);
     return avatarKey === undefined ? [] : swapAvatar(db, userId, avatar);
   });

@@ -12,13 +12,19 @@ const REJECTION_MESSAGES: Record<CodeRejection, string> = {
 
 export const signIn = createPublicHandler(
   { body: SignInRequest, rate: 'signInsPerAddress' },
-  async ({ body: { email, code }, clientAddress }, { transact, sign, links }): Promise<Session> => {
+  async ({ body: { email, code, deviceName }, clientAddress }, services): Promise<Session> => {
+    const { transact, sign, links, supportEmail } = services;
     const result = await transact(async (tx): Promise<Session | { rejection: CodeRejection }> => {
       const status = await redeemSignInCode(tx, sign, { email, code, clientAddress });
       // Throwing here would roll back the count of wrong tries.
       if (status !== 'accepted') return { rejection: status };
       const user = await findOrRegister(tx, email);
-      return { token: await openSession(tx, user.id), user: toAccount(user, links) };
+      if (user.suspensionReason)
+        throw new ApiError(
+          'forbidden',
+          `This account is suspended.\n${user.suspensionReason}\nTo appeal, write to ${supportEmail}.`,
+        );
+      return { token: await openSession(tx, user.id, deviceName), user: toAccount(user, links) };
     });
     if ('rejection' in result)
       throw new ApiError('wrong_code', REJECTION_MESSAGES[result.rejection]);

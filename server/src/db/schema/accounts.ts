@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, tagList } from './columns';
 
 export const users = pgTable('users', {
@@ -10,6 +10,9 @@ export const users = pgTable('users', {
   displayName: text().notNull().default(''),
   avatarFile: text(),
   interestTags: tagList(),
+  hasAcceptedRules: boolean().notNull().default(false),
+  /** Null unless the operator has suspended the account. Shown at sign-in. */
+  suspensionReason: text(),
   createdAt: moment().notNull().defaultNow(),
 });
 
@@ -29,6 +32,8 @@ export const sessions = pgTable(
     pushToken: text(),
     /** When it last got the push tone; cleared once it shows that it is awake. */
     tonedAt: moment(),
+    deviceName: text(),
+    lastUsedAt: moment().notNull().defaultNow(),
     createdAt: moment().notNull().defaultNow(),
   },
   (table) => [

@@ -46,6 +46,8 @@ export const conversations = pgTable(
     tags: tagList(),
     ...searchColumns,
     isPublic: boolean().notNull().default(false),
+    /** Set by the operator. The owner cannot make the group public. */
+    isForcedPrivate: boolean().notNull().default(false),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** A direct conversation's two user ids, sorted, so that a pair only ever has one. */
     pairKey: text().unique('conversations_pair_key_unique'),

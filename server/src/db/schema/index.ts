@@ -8,5 +8,7 @@ export * from './joinCodes';
 export * from './leftovers';
 export * from './media';
 export * from './messages';
+export * from './operatorActions';
+export * from './reports';
 export * from './retentionCutoff';
 export * from './shares';

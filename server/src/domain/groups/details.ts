@@ -1,4 +1,4 @@
-import type { GroupPatch } from '@farhail/protocol';
+import { ApiError, type GroupPatch } from '@farhail/protocol';
 import { and, eq, ne } from 'drizzle-orm';
 import { memberships, type ConversationRow } from '../../db/schema';
 import type { Change } from '../change';
@@ -19,6 +19,11 @@ export function toDetailColumns({ description, area, ...details }: GroupPatch) {
 /** Edits a locked group. If it turns public, earlier messages stay visible only to its members. */
 export async function editDetails(change: Change, group: ConversationRow, patch: GroupPatch) {
   const { id, lastSeq } = group;
+  if (patch.isPublic && group.isForcedPrivate)
+    throw new ApiError(
+      'forbidden',
+      `Support has made this group private. To make it public, write to ${change.supportEmail}.`,
+    );
   await updateSearchColumns(change.db, [{ ...group, ...patch }]);
   const columns = toDetailColumns({ isPublic: group.isPublic, ...patch });
   if (group.isPublic || !patch.isPublic) return updateConversationRow(change, id, columns);

@@ -1,0 +1,88 @@
+import { createTextSchema } from '@farhail/protocol';
+import { eq, sql } from 'drizzle-orm';
+import { conversations, messages, operatorActions, sessions, slots, users } from '../db/schema';
+import { commit, type Change } from '../domain/change';
+import { updateConversationRow } from '../domain/groups/roster';
+import { lockConversation } from '../domain/guard';
+import { deleteMessagesWhere } from '../domain/messageDeletion';
+import { deleteSessions } from '../domain/sessionDeletion';
+import type { Services } from '../services';
+import { parseAccount, parseId } from './arguments';
+import { quoteText } from './terminalText';
+
+const DEFAULT_SUSPENSION_REASON = 'It broke the community rules.';
+const SuspensionReason = createTextSchema('The reason', { min: 1, max: 200 });
+
+/** Records `action` for the running servers. The table lock makes ids commit in ascending order. */
+async function publishAction({ db }: Change, action: typeof operatorActions.$inferInsert) {
+  await db.execute(sql`lock table ${operatorActions} in exclusive mode`);
+  await db.insert(operatorActions).values(action);
+}
+
+async function lockGroupById({ db }: Change, groupId: string) {
+  const group = await lockConversation(db, parseId(groupId));
+  if (group.type !== 'group') throw new Error(`${group.id} is a direct conversation, not a group.`);
+  return group;
+}
+
+/** The lock waits for a sign-in in progress, whose session is then visible to this transaction. */
+async function lockAccount({ db }: Change, account: string) {
+  const [user] = await db.select().from(users).where(parseAccount(account)).for('update');
+  if (!user) throw new Error(`There is no account ${quoteText(account)}.`);
+  return user;
+}
+
+export async function deleteMessageAsOperator(services: Services, messageId: string) {
+  const { db } = services;
+  const id = parseId(messageId);
+  const [message] = await db.select().from(messages).where(eq(messages.id, id));
+  if (!message) throw new Error(`There is no message ${id}.`);
+
+  const { conversationId } = message;
+  const messageSlots = await db.select().from(slots).where(eq(slots.messageId, id));
+  const revokedMediaKeys = messageSlots.map(({ key }) => key);
+  await deleteMessagesWhere(services, conversationId, eq(messages.id, id));
+  await commit(services, (change) => publishAction(change, { conversationId, revokedMediaKeys }));
+  return [`Message ${id} is deleted for everyone.`];
+}
+
+export const makeGroupPrivate = (services: Services, groupId: string) =>
+  commit(services, async (change) => {
+    const { id } = await lockGroupById(change, groupId);
+    await updateConversationRow(change, id, { isPublic: false, isForcedPrivate: true });
+    await publishAction(change, { conversationId: id });
+    return [`Group ${id} is private, and its owner cannot make it public.`];
+  });
+
+export const allowPublicGroup = (services: Services, groupId: string) =>
+  commit(services, async (change) => {
+    const { id } = await lockGroupById(change, groupId);
+    await change.db
+      .update(conversations)
+      .set({ isForcedPrivate: false })
+      .where(eq(conversations.id, id));
+    return [`The owner of group ${id} can make it public.`];
+  });
+
+export function suspendAccount(
+  services: Services,
+  account: string,
+  reason = DEFAULT_SUSPENSION_REASON,
+) {
+  const { data: suspensionReason, error } = SuspensionReason.safeParse(reason);
+  if (error) throw new Error(error.issues[0]?.message);
+  return commit(services, async (change) => {
+    const { id } = await lockAccount(change, account);
+    await change.db.update(users).set({ suspensionReason }).where(eq(users.id, id));
+    await deleteSessions(change, eq(sessions.userId, id));
+    await publishAction(change, { conversationId: null });
+    return [`Account ${id} is suspended and signed out.`];
+  });
+}
+
+export const restoreAccount = (services: Services, account: string) =>
+  commit(services, async (change) => {
+    const { id } = await lockAccount(change, account);
+    await change.db.update(users).set({ suspensionReason: null }).where(eq(users.id, id));
+    return [`Account ${id} can sign in.`];
+  });

@@ -1,0 +1,23 @@
+import type { Page, SessionSummary } from '@farhail/protocol';
+import { desc, eq } from 'drizzle-orm';
+import { sessions } from '../../db/schema';
+import { handler } from '../../middleware/handler';
+
+export const listSessions = handler(
+  {},
+  async ({ caller }, { db }): Promise<Page<SessionSummary>> => {
+    const rows = await db
+      .select()
+      .from(sessions)
+      .where(eq(sessions.userId, caller.userId))
+      .orderBy(desc(eq(sessions.id, caller.sessionId)), desc(sessions.lastUsedAt));
+    const items = rows.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+      id,
+      deviceName,
+      isCurrent: id === caller.sessionId,
+      createdAt: createdAt.toISOString(),
+      lastUsedAt: lastUsedAt.toISOString(),
+    }));
+    return { items, next: null };
+  },
+);

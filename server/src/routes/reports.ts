@@ -1,0 +1,4 @@
+import { createReport } from '../controllers/reports/createReport';
+import type { Route } from './route';
+
+export const reportRoutes: Route[] = [['post', '/reports', createReport]];

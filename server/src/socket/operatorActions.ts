@@ -1,0 +1,38 @@
+import { SECOND } from '@farhail/protocol';
+import { gt, max } from 'drizzle-orm';
+import { operatorActions } from '../db/schema';
+import { theRow } from '../db/sql';
+import { getMemberIds } from '../domain/recipients';
+import type { Services } from '../services';
+import { dropSignedOut } from './dropSignedOut';
+
+const POLL_INTERVAL_MS = SECOND;
+
+async function applyAction(services: Services, action: typeof operatorActions.$inferSelect) {
+  services.revokedMediaKeys.addKeys(action.revokedMediaKeys);
+  await dropSignedOut(services);
+  if (!action.conversationId) return;
+  const memberIds = await getMemberIds(services.db, action.conversationId);
+  for (const { socket } of memberIds.flatMap(services.connections.of)) socket.emit('resync');
+}
+
+/** Applies each later operator action to this server's sockets. It needs no Redis. */
+export async function pollOperatorActions(services: Services) {
+  const { db, tasks } = services;
+  const { newestId } = theRow(
+    await db.select({ newestId: max(operatorActions.id) }).from(operatorActions),
+  );
+  let lastAppliedId = newestId ?? 0;
+
+  tasks.repeat(POLL_INTERVAL_MS, async () => {
+    const actions = await db
+      .select()
+      .from(operatorActions)
+      .where(gt(operatorActions.id, lastAppliedId))
+      .orderBy(operatorActions.id);
+    for (const action of actions) {
+      await applyAction(services, action);
+      lastAppliedId = action.id;
+    }
+  });
+}

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createTestGroup, personAt, signIn } from '../support/people';
+import { startTestServer, SUPPORT_EMAIL } from '../support/server';
+import { createConnectedGroup, getErrorCode, online, storedKeys } from './crew';
+import { eventsDuring, PICTURE, replyTo } from './social';
+
+const REPORT_LIMIT = 3;
+const server = await startTestServer({ limits: { reports: REPORT_LIMIT } });
+afterAll(() => server.close());
+
+const sendReport = ({ api }, target) => api.createReport({ reason: 'abuse', ...target });
+const listMails = (reportId) => server.mails.filter(({ text }) => text.includes(reportId));
+
+async function getEvidence(reportId) {
+  const [row] = await server.database.query('select evidence from reports where id = $1', [
+    reportId,
+  ]);
+  return row?.evidence;
+}
+
+/** Ana reports a clip of Ben's. */
+async function createReportedClip() {
+  const group = await createConnectedGroup(server);
+  const clip = await group.ben.talk(group.id);
+  const { id: reportId } = await sendReport(group.ana, { messageId: clip.id });
+  const [{ copyKey }] = (await getEvidence(reportId)).files;
+  return { ...group, clip, reportId, copyKey };
+}
+
+test('the mail to support holds only the id and the reason', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const report = await sendReport(ana, { messageId: (await ben.say(id, 'Insult')).id });
+  await expect
+    .poll(() => listMails(report.id)[0])
+    .toEqual({
+      to: SUPPORT_EMAIL,
+      subject: 'Farhail report',
+      text: `Report: ${report.id}\nReason: abuse`,
+    });
+});
+
+test('the reported person receives no event', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  expect(await eventsDuring(ben, () => sendReport(ana, { userId: ben.id }))).toEqual([]);
+});
+
+test('the evidence outlives the message and its sender', async () => {
+  const { id, ben, clip, reportId, copyKey } = await createReportedClip();
+  await ben.request('DELETE', `/conversations/${id}/messages/${clip.id}`);
+  await ben.api.deleteAccount();
+  await server.runCleanup();
+  expect(storedKeys(server)).not.toContain(clip.mediaKey);
+  expect(storedKeys(server)).toContain(copyKey);
+  expect(await getEvidence(reportId)).toMatchObject({ user: { displayName: 'Ben' } });
+});
+
+test.each([
+  { ageDays: 29, isKept: true },
+  { ageDays: 31, isKept: false },
+])('evidence of $ageDays days is kept: $isKept', async ({ ageDays, isKept }) => {
+  const { reportId, copyKey } = await createReportedClip();
+  await server.database.query(
+    `update reports set created_at = now() - $2 * interval '1 day' where id = $1`,
+    [reportId, ageDays],
+  );
+  await server.runCleanup();
+  expect(storedKeys(server).includes(copyKey)).toBe(isKept);
+  expect(Boolean(await getEvidence(reportId))).toBe(isKept);
+});
+
+test('a report of a person copies their photo', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  await ben.api.patchAccount({ avatarKey: await ben.upload('photo', PICTURE) });
+  const { files } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
+  expect(storedKeys(server)).toContain(files[0].copyKey);
+});
+
+test('a report of a former member holds only their messages that the reporter can see', async () => {
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
+  await ben.say(id, 'Visible');
+  await cy.say(id, 'From someone else');
+  await ben.say((await createTestGroup(ben)).id, 'In another group');
+  await ben.api.deleteMembership(id, ben.id);
+  const { messages } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
+  expect(messages).toMatchObject([{ body: 'Visible' }]);
+});
+
+test('an outsider’s report of a public group holds its details and no messages', async () => {
+  const { id, ben } = await createConnectedGroup(server);
+  await ben.say(id, 'For members');
+  const report = await sendReport(await signIn(server, 'Di'), { conversationId: id });
+  expect(await getEvidence(report.id)).toMatchObject({
+    conversation: { name: 'Fleet North' },
+    messages: [],
+  });
+});
+
+test('the sender of a contact request can be reported', async () => {
+  const [ana, ben] = [await signIn(server, 'Ana'), await signIn(server, 'Ben')];
+  await ben.api.createContactRequest({ userCode: ana.user.userCode });
+  expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('accepted');
+});
+
+test('a message from before the reporter’s history is refused like an unknown one', async () => {
+  const ben = await online(await signIn(server, 'Ben'));
+  const { id } = await createTestGroup(ben, [], { isPublic: false });
+  const message = await ben.say(id, 'Private');
+  await ben.api.patchGroup(id, { isPublic: true });
+  const ana = await signIn(server, 'Ana');
+  await ana.api.join(id);
+  const error = await replyTo(sendReport(ana, { messageId: message.id }));
+  expect(error.code).toBe('not_found');
+  expect(error).toEqual(await replyTo(sendReport(ana, { messageId: randomUUID() })));
+});
+
+test('a report without a target is invalid', async () => {
+  expect(await getErrorCode(sendReport(await signIn(server, 'Ana'), {}))).toBe('invalid');
+});
+
+test('concurrent repeats store one report, and do not count against the limit', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const receipts = await Promise.all(
+    Array.from({ length: REPORT_LIMIT + 1 }, () => sendReport(ana, { userId: ben.id })),
+  );
+  expect(new Set(receipts.map(({ id }) => id)).size).toBe(1);
+});
+
+test('reports are rate-limited', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  for (let index = 0; index < REPORT_LIMIT; index++)
+    await sendReport(ana, { messageId: (await ben.say(id, 'Spam')).id });
+  expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('rate_limited');
+});
+
+test('a report made while mail is down is mailed by a later cleanup', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const mailer = { send: () => Promise.reject(new Error('ECONNREFUSED')) };
+  const serverWithoutMail = await startTestServer({ home: server.home, mailer });
+  onTestFinished(serverWithoutMail.close);
+  const report = await sendReport(personAt(serverWithoutMail.url, ana), { userId: ben.id });
+  await server.runCleanup();
+  await expect.poll(() => listMails(report.id)).toHaveLength(1);
+});
