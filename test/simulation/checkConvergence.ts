@@ -1,6 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 import type { Conversation } from '@farhail/protocol';
-import type { Actor, Stage } from './stage';
+import type { SimulatedClient, Scenario } from './scenario';
 
 const summarizeConversations = (conversations: Conversation[]) =>
   Object.fromEntries(
@@ -11,7 +11,7 @@ const summarizeConversations = (conversations: Conversation[]) =>
   );
 
 /** Once the faults have ended, a phone has the same conversations and blocks as the server. */
-export function checkConvergence({ server }: Stage, { phone }: Actor) {
+export function checkConvergence({ server }: Scenario, { phone }: SimulatedClient) {
   const { conversations, blockedIds } = phone.session.conversationStore.state.getState();
   deepStrictEqual(
     summarizeConversations(conversations),

@@ -1,8 +1,11 @@
 import { ok } from 'node:assert';
-import type { Actor, Stage } from './stage';
+import type { SimulatedClient, Scenario } from './scenario';
 
 /** Once the faults have ended, no stored list or file of a phone has a deleted message. */
-export function checkDeletions({ server }: Stage, { phone, playedDeletedClip }: Actor) {
+export function checkDeletions(
+  { server }: Scenario,
+  { phone, playedDeletedClip }: SimulatedClient,
+) {
   ok(!playedDeletedClip, 'a clip played after its deletion had arrived');
   const storedText = [...phone.disk.values.values(), ...phone.disk.files.keys()].join();
   const messages = server.listViews(phone.id).flatMap(({ id, joinedSeq }) =>

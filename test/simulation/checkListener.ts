@@ -2,26 +2,26 @@ import { ok } from 'node:assert';
 import { isUnheard } from '@farhail/core';
 import { SECOND, type Message } from '@farhail/protocol';
 import type { Stretch } from '../support/memory/sound';
-import { within, type Evidence } from './checkTalker';
-import type { Actor, Span } from './stage';
+import { within, type SimulationLog } from './checkTalker';
+import type { SimulatedClient, Span } from './scenario';
 
 // A second, and what the player had not reported yet, which grows with the rate.
 const computeMaxRewindMs = (rate = 1) => SECOND + 250 * rate;
 // A phone on a slow link acts on an old mute for this long.
-const SLOWEST_NEWS_MS = 30 * SECOND;
+const MAX_EVENT_LAG_MS = 30 * SECOND;
 
 type Played = Stretch & { endedAt: number; clip: Message };
 
 const sentAt = (clip: Message) => Date.parse(clip.createdAt);
 
 /** Judges a phone by what its speaker played. */
-export function checkListener(evidence: Evidence, actor: Actor) {
+export function checkListener(log: SimulationLog, actor: SimulatedClient) {
   const played = actor.phone.speaker.stretches.map((stretch) => {
-    const clip = evidence.accepted.get(stretch.words);
+    const clip = log.accepted.get(stretch.words);
     ok(clip && stretch.endedAt, `${stretch.words} was never accepted, or never ended`);
     return { ...stretch, clip } as Played;
   });
-  played.forEach((stretch) => checkRightToPlay(evidence, actor, stretch));
+  played.forEach((stretch) => checkPlaybackAllowed(log, actor, stretch));
   ok(!actor.showedTwice, 'a message was shown twice');
   checkSound(actor, played);
   // What happened just before a kill may happen again after it: sound and disk share no transaction.
@@ -29,31 +29,35 @@ export function checkListener(evidence: Evidence, actor: Actor) {
     actor,
     played.filter(({ endedAt }) => !within(actor.unstored, endedAt)),
   );
-  checkNothingLost(evidence, actor, played);
+  checkNothingLost(log, actor, played);
 }
 
-function checkRightToPlay({ stage, standing }: Evidence, actor: Actor, stretch: Played) {
+function checkPlaybackAllowed(
+  { scenario, getRestrictions }: SimulationLog,
+  actor: SimulatedClient,
+  stretch: Played,
+) {
   const { phone, staleSpans, knownAt } = actor;
   const { words, bytes, clip, startedAt } = stretch;
-  const { out, muted, blocked } = standing(phone.id, clip);
-  const allAlong =
+  const { out, muted, blocked } = getRestrictions(phone.id, clip);
+  const coversUntil =
     (until: number) =>
     ({ from, to }: Span) =>
       from < sentAt(clip) && until < to;
   ok(
-    !Buffer.compare(bytes, stage.server.media.get(clip.mediaKey!)!),
+    !Buffer.compare(bytes, scenario.server.media.get(clip.mediaKey!)!),
     `${words} had the wrong bytes`,
   );
   ok(clip.senderId !== phone.id, `${words} was played to its sender`);
-  ok(!out.some(allAlong(sentAt(clip))), `${words} was played to someone who was no member`);
-  ok(!blocked.some(allAlong(startedAt)), `${words} was played though blocked`);
+  ok(!out.some(coversUntil(sentAt(clip))), `${words} was played to someone who was no member`);
+  ok(!blocked.some(coversUntil(startedAt)), `${words} was played though blocked`);
   ok(
-    !muted.some(allAlong(startedAt)) || within(staleSpans, knownAt.get(clip.id)!),
+    !muted.some(coversUntil(startedAt)) || within(staleSpans, knownAt.get(clip.id)!),
     `${words} was played though muted`,
   );
 }
 
-function checkSound({ holds, unstored }: Actor, played: Played[]) {
+function checkSound({ holds, unstored }: SimulatedClient, played: Played[]) {
   played.forEach(({ words, fromMs, startedAt, endedAt }, index) => {
     const last: Played | undefined = played[index - 1];
     const goesOn = last?.words === words && !last.reachedEnd;
@@ -69,7 +73,7 @@ function checkSound({ holds, unstored }: Actor, played: Played[]) {
   });
 }
 
-function checkOrder({ knownAt, beganAt }: Actor, played: Played[]) {
+function checkOrder({ knownAt, beganAt }: SimulatedClient, played: Played[]) {
   played.forEach(({ words, clip, reachedEnd, wasUnreported }, index) => {
     for (const next of played.slice(index + 1)) {
       if (next.clip === clip) {
@@ -85,30 +89,34 @@ function checkOrder({ knownAt, beganAt }: Actor, played: Played[]) {
   });
 }
 
-function checkNothingLost({ stage, accepted, standing }: Evidence, actor: Actor, played: Played[]) {
+function checkNothingLost(
+  { scenario, accepted, getRestrictions }: SimulationLog,
+  actor: SimulatedClient,
+  played: Played[],
+) {
   const { phone, skippedIds, unstored } = actor;
   const queue = phone.session.queue.state.getState();
   const unexplained = new Map<string, number>();
 
   for (const [words, clip] of accepted) {
-    const { out, muted, blocked } = standing(phone.id, clip);
+    const { out, muted, blocked } = getRestrictions(phone.id, clip);
     const isHidden =
-      stage.server.isDeleted(clip) || [...out, ...blocked].some(({ to }) => to >= sentAt(clip));
+      scenario.server.isDeleted(clip) || [...out, ...blocked].some(({ to }) => to >= sentAt(clip));
     if (clip.kind !== 'voice' || clip.senderId === phone.id || isHidden) continue;
-    const wasUnwelcome = [...muted, ...blocked].some(
-      ({ to }) => to >= sentAt(clip) - SLOWEST_NEWS_MS,
+    const wasSuppressed = [...muted, ...blocked].some(
+      ({ to }) => to >= sentAt(clip) - MAX_EVENT_LAG_MS,
     );
     const ending = played.findLast((stretch) => stretch.clip === clip && stretch.reachedEnd);
     if (ending) {
       // An app that wakes may learn of a mute before it learns that the clip has ended.
       ok(
-        !isUnheard(queue, clip) || wasUnwelcome || within(unstored, ending.endedAt),
+        !isUnheard(queue, clip) || wasSuppressed || within(unstored, ending.endedAt),
         `${words} was heard but has a dot`,
       );
       continue;
     }
     ok(isUnheard(queue, clip), `${words} was lost: never played, and it has no dot`);
-    if (wasUnwelcome || skippedIds.has(clip.id)) continue;
+    if (wasSuppressed || skippedIds.has(clip.id)) continue;
     const count = (unexplained.get(clip.conversationId) ?? 0) + 1;
     unexplained.set(clip.conversationId, count);
     ok(count <= queue.marks[clip.conversationId].overflowed, `${words} was skipped for no reason`);

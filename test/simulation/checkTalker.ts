@@ -1,11 +1,11 @@
 import { ok } from 'node:assert';
 import type { Message } from '@farhail/protocol';
-import type { Actor, Span, Stage } from './stage';
-import type { Standing } from './standing';
+import type { SimulatedClient, Span, Scenario } from './scenario';
+import type { GetRestrictions } from './restrictions';
 
-export interface Evidence {
-  stage: Stage;
-  standing: Standing;
+export interface SimulationLog {
+  scenario: Scenario;
+  getRestrictions: GetRestrictions;
   /** All that the server accepted, by its words. */
   accepted: Map<string, Message>;
 }
@@ -14,16 +14,19 @@ export const within = (spans: Span[], at: number) =>
   spans.some(({ from, to }) => from <= at && at <= to);
 
 /** Nothing said vanishes, changes or overtakes what was said before it, and nothing cancelled is sent. */
-export function checkTalker({ stage, standing, accepted }: Evidence, actor: Actor) {
-  const { phone, utterances, unstored } = actor;
+export function checkTalker(
+  { scenario, getRestrictions, accepted }: SimulationLog,
+  actor: SimulatedClient,
+) {
+  const { phone, sentMessages, unstored } = actor;
   const lastSeqs = new Map<string, number>();
   let refused = 0;
 
-  for (const { words, conversationId, finishedAt, wasCancelled, hasFailed } of utterances) {
+  for (const { words, conversationId, finishedAt, wasCancelled, hasFailed } of sentMessages) {
     const message = accepted.get(words);
     if (!message) {
       if (wasCancelled || !finishedAt || within(unstored, finishedAt)) continue;
-      const { out } = standing(phone.id, { conversationId, senderId: null });
+      const { out } = getRestrictions(phone.id, { conversationId, senderId: null });
       ok(within(out, Infinity), `${words} was never sent`);
       refused++;
       continue;
@@ -33,7 +36,7 @@ export function checkTalker({ stage, standing, accepted }: Evidence, actor: Acto
     if (message.kind === 'voice') {
       const take = phone.microphone.takes.find((one) => one.words === words)!;
       ok(
-        !Buffer.compare(take.bytes, stage.server.media.get(message.mediaKey!)!),
+        !Buffer.compare(take.bytes, scenario.server.media.get(message.mediaKey!)!),
         `${words} arrived changed`,
       );
     }

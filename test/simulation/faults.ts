@@ -1,7 +1,7 @@
 import { ApiError, SECOND } from '@farhail/protocol';
 import type { TestEnvironment } from '../support/memory/environment';
 import { SYNC_ROUTE } from '../support/memory/syncHelpers';
-import type { Actor } from './stage';
+import type { SimulatedClient } from './scenario';
 
 const MEMBERSHIP_EVENTS = ['conversation', 'conversation.gone', 'blocks.changed'];
 const FAULTY_EVENTS = [
@@ -17,7 +17,7 @@ const MAX_RESPONSE_DELAY_MS = SECOND;
 /** Makes one in `faultOdds` of the actor's events, sync requests and downloads go wrong. */
 export function injectFaults(
   { chance, server, time }: TestEnvironment,
-  { phone, staleSpans }: Actor,
+  { phone, staleSpans }: SimulatedClient,
   faultOdds: number,
 ) {
   const openStaleSpan = () => staleSpans.push({ from: time.now(), to: Infinity });

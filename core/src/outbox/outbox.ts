@@ -209,7 +209,7 @@ export async function openOutbox(dependencies: Dependencies) {
     },
 
     /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
-    keepPlaceFor<Result>(storeClip: () => Promise<Result>) {
+    reserveQueuePosition<Result>(storeClip: () => Promise<Result>) {
       const storing = storeClip();
       pendingClipWrite = Promise.allSettled([storing]);
       return storing;

@@ -90,7 +90,7 @@ export async function captureClip(
     press.forceStopRequested,
     new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
   ]);
-  return outbox.keepPlaceFor(async () => {
+  return outbox.reserveQueuePosition(async () => {
     const bytes = await postRoll.then(recording.finish).catch((error: unknown) => {
       logger.error('Finalizing the recording failed', { error });
       return new Uint8Array();

@@ -31,7 +31,7 @@ import { JoinEntry } from './JoinEntry';
 import { MessageSheet } from './MessageSheet';
 import { TimelineEntry } from './TimelineEntry';
 
-const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
+const SCROLL_POSITION_OPTIONS = { startRenderingFromBottom: true };
 
 interface Props {
   conversation: Conversation;
@@ -99,7 +99,7 @@ function Messages(props: ContentProps) {
     startIndex !== undefined,
   );
   const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
-  const [doomed, setDoomed] = useState<LocalMessage | null>(null);
+  const [unsentToDelete, setUnsentToDelete] = useState<LocalMessage | null>(null);
   const getRole = useMemberRoles(conversation);
 
   const renderMessage = ({ key, gapSeq, ...row }: TimelineRow) => (
@@ -110,7 +110,7 @@ function Messages(props: ContentProps) {
         inGroup={conversation.type === 'group'}
         senderRole={getRole(row.message.senderId)}
         onMore={openMessageSheet}
-        onDelete={setDoomed}
+        onDelete={setUnsentToDelete}
         onOpenSender={openSenderCard}
       />
     </>
@@ -133,9 +133,9 @@ function Messages(props: ContentProps) {
               renderMessage(item)
             )
           }
-          ListHeaderComponent={<OlderEdge {...timeline} />}
+          ListHeaderComponent={<OlderMessagesStatus {...timeline} />}
           ListFooterComponent={footer}
-          maintainVisibleContentPosition={FROM_THE_BOTTOM}
+          maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
           onStartReached={older === 'more' ? loadOlder : undefined}
           onStartReachedThreshold={0.5}
           onScroll={onScroll}
@@ -151,15 +151,15 @@ function Messages(props: ContentProps) {
         </View>
       )}
       <DeleteUnsentSheet
-        clientIds={doomed ? [doomed.clientId] : []}
-        onClose={() => setDoomed(null)}
+        clientIds={unsentToDelete ? [unsentToDelete.clientId] : []}
+        onClose={() => setUnsentToDelete(null)}
       />
     </View>
   );
 }
 
 /** Always the same height, so that the messages under it do not jump. */
-function OlderEdge({ newest, older, hasOldest, reload, loadOlder }: ChatTimeline) {
+function OlderMessagesStatus({ newest, older, hasOldest, reload, loadOlder }: ChatTimeline) {
   const isOffline = useOffline();
   const state = newest === 'ready' ? older : newest;
   return (

@@ -12,14 +12,14 @@ import { ActionConfirmSheet, ActionRows } from './SheetActions';
 export interface PersonCard {
   person: PublicProfile;
   /** Their role, or what they are to the user. */
-  standing: string;
+  statusLabel: string;
   sharedTags: InterestTag[];
   /** Whether the card may offer Add contact. */
-  mayAsk: boolean;
+  canRequestContact: boolean;
   actions: SheetAction[];
 }
 
-/** A person's card, which gives way to a question before anything that cannot be undone. */
+/** A person's card. A confirmation replaces it for any action that has a `question`. */
 export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () => void }) {
   const [actionToConfirm, setActionToConfirm] = useState<SheetAction>();
 
@@ -31,7 +31,7 @@ export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () 
   return (
     <>
       <Sheet untitled open={!!card} onClose={onClose} title={card?.person.displayName ?? ''}>
-        {card && <Card {...card} onAsk={requestConfirmation} />}
+        {card && <Card {...card} onRequestConfirmation={requestConfirmation} />}
       </Sheet>
       <ActionConfirmSheet action={actionToConfirm} onClose={() => setActionToConfirm(undefined)} />
     </>
@@ -40,13 +40,13 @@ export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () 
 
 function Card({
   person,
-  standing,
+  statusLabel,
   sharedTags,
-  mayAsk,
+  canRequestContact,
   actions,
-  onAsk,
-}: PersonCard & { onAsk: (action: SheetAction) => void }) {
-  const step = useContactStep(person, mayAsk);
+  onRequestConfirmation,
+}: PersonCard & { onRequestConfirmation: (action: SheetAction) => void }) {
+  const step = useContactStep(person, canRequestContact);
   const { attempt, failure } = useInlineError();
   return (
     <View className="gap-4">
@@ -54,7 +54,7 @@ function Card({
         name={person.displayName}
         avatarUrl={person.avatarUrl}
         byline={dotted(
-          standing,
+          statusLabel,
           sharedTags.length > 0 && counted(sharedTags.length, 'shared interest'),
         )}
         tags={person.interestTags}
@@ -71,7 +71,9 @@ function Card({
         <View className="border-t border-line px-2 pt-1">
           <ActionRows
             actions={actions}
-            onSelect={(action) => (action.question ? onAsk(action) : attempt(action.run))}
+            onSelect={(action) =>
+              action.question ? onRequestConfirmation(action) : attempt(action.run)
+            }
           />
         </View>
       )}

@@ -40,14 +40,14 @@ function MemberSheet({
     member ?? createPersonView(profile ?? { ...summary, interestTags: [] }, me, blockedIds);
   const card = {
     person,
-    standing: dotted(
+    statusLabel: dotted(
       person.isMe && 'You',
       member && ROLE_LABELS[member.role],
       hasLeft && 'No longer in this group',
       person.isBlocked && 'Blocked',
     ),
     sharedTags: person.sharedTags,
-    mayAsk: conversation.isPublic && !!member && !person.isMe && !person.isBlocked,
+    canRequestContact: conversation.isPublic && !!member && !person.isMe && !person.isBlocked,
     actions: useMemberActions(conversation, person, member?.role),
   };
   return <PersonSheet card={isOpen ? card : undefined} onClose={onClose} />;

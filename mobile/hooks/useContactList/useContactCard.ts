@@ -35,9 +35,9 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
     : [];
   return {
     person,
-    standing: status === 'accepted' ? 'Contact' : '',
+    statusLabel: status === 'accepted' ? 'Contact' : '',
     sharedTags: intersectTags(person.interestTags, interestTags),
-    mayAsk: false,
+    canRequestContact: false,
     actions: [...onceAccepted, blockAction(person)],
   };
 }

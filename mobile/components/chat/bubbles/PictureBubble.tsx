@@ -17,21 +17,21 @@ import { Bubble, getLongPressProps, type BubbleProps } from './Bubble';
 // The width fits beside an avatar on the narrowest phone. Past the heights, a picture is cropped.
 const FRAME = { width: 208, minHeight: 104, maxHeight: 280 };
 
-function frameOf({ width, height }: LocalMessage) {
-  const natural = Math.round((FRAME.width * (height ?? 3)) / (width ?? 4));
+function computeFrameSize({ width, height }: LocalMessage) {
+  const naturalHeight = Math.round((FRAME.width * (height ?? 3)) / (width ?? 4));
   return {
     width: FRAME.width,
-    height: Math.min(Math.max(natural, FRAME.minHeight), FRAME.maxHeight),
+    height: Math.min(Math.max(naturalHeight, FRAME.minHeight), FRAME.maxHeight),
   };
 }
 
 /** A photo, or a video's poster. */
 export function PictureBubble({ message, isOwn, onMore }: BubbleProps) {
   return (
-    // The list reuses rows, and one message's picture must never stand in for the next one's.
+    // The list recycles rows, so the key prevents showing the previous message's picture.
     <Bubble key={getRowKey(message)} isOwn={isOwn} className="overflow-hidden">
       <Preview message={message} isOwn={isOwn} onMore={onMore} />
-      {message.status === 'sending' && <UploadLine message={message} />}
+      {message.status === 'sending' && <UploadProgress message={message} />}
     </Bubble>
   );
 }
@@ -51,8 +51,10 @@ function Preview({ message, isOwn, onMore }: BubbleProps) {
       onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: getRowKey(message) })}
       {...getLongPressProps(message, onMore)}
     >
-      <View className="items-center justify-center gap-1" style={frameOf(message)}>
-        {!isVideo && (link.hasFailed || !isLoaded) && <Absence hasFailed={link.hasFailed} />}
+      <View className="items-center justify-center gap-1" style={computeFrameSize(message)}>
+        {!isVideo && (link.hasFailed || !isLoaded) && (
+          <PicturePlaceholder hasFailed={link.hasFailed} />
+        )}
         {!link.hasFailed && <LinkedPicture link={link} onLoad={() => setLoaded(true)} />}
         {isVideo && (
           <>
@@ -67,7 +69,7 @@ function Preview({ message, isOwn, onMore }: BubbleProps) {
   );
 }
 
-function Absence({ hasFailed }: { hasFailed: boolean }) {
+function PicturePlaceholder({ hasFailed }: { hasFailed: boolean }) {
   return (
     <>
       <Icon name={hasFailed ? 'broken-image' : 'image'} size={32} tone="inkSoft" />
@@ -80,8 +82,8 @@ function Absence({ hasFailed }: { hasFailed: boolean }) {
   );
 }
 
-function UploadLine({ message: { clientId, kind } }: { message: LocalMessage }) {
-  const [isAsking, setAsking] = useState(false);
+function UploadProgress({ message: { clientId, kind } }: { message: LocalMessage }) {
+  const [isConfirming, setConfirming] = useState(false);
   const percent = useStore(useClientSession().outbox.upload, (upload) =>
     upload.clientId === clientId ? Math.floor(100 * upload.fraction) : null,
   );
@@ -97,9 +99,12 @@ function UploadLine({ message: { clientId, kind } }: { message: LocalMessage }) 
         icon="close"
         label={`Don’t send this ${kind}`}
         tone="inkSoft"
-        onPress={() => setAsking(true)}
+        onPress={() => setConfirming(true)}
       />
-      <DeleteUnsentSheet clientIds={isAsking ? [clientId] : []} onClose={() => setAsking(false)} />
+      <DeleteUnsentSheet
+        clientIds={isConfirming ? [clientId] : []}
+        onClose={() => setConfirming(false)}
+      />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { describeError, Outage } from '../../faults';
 import type { Handler } from '../../middleware/handler';
 import type { ByteRange } from '../../storage/mediaStore';
 
-const storeIsAway = Outage.of('media store');
+const throwStorageError = Outage.of('media store');
 const createMissingFileError = () => new ApiError('not_found', 'This file is no longer available.');
 
 // The app caches clips itself, and could not remove a deleted one from the system's HTTP cache.
@@ -14,7 +14,7 @@ const getCacheControl = (format: Format) =>
   format === 'm4a' ? 'no-store' : `private, max-age=${SIGNED_URL_TTL_MS / SECOND}, immutable`;
 
 /** One range is honoured. HTTP lets a server answer anything else with the whole file. */
-function rangeOf(request: Request, size: number): ByteRange | 'unsatisfiable' | undefined {
+function parseRange(request: Request, size: number): ByteRange | 'unsatisfiable' | undefined {
   const ranges = request.range(size, { combine: true });
   if (typeof ranges !== 'object') return Number(ranges) === -1 ? 'unsatisfiable' : undefined;
   return ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
@@ -30,7 +30,7 @@ function writeHead(response: Response, format: Format, size: number, range?: Byt
   });
 }
 
-/** The link says all there is to know, so a download never touches the database. */
+/** The signed URL authorises the download, so it needs no database query. */
 export const serveFile: Handler = async (request, response, services) => {
   const { links, store, hotClips, revokedMediaKeys } = services;
   const file = String(request.params.file);
@@ -38,10 +38,10 @@ export const serveFile: Handler = async (request, response, services) => {
   const { key, format } = splitFileName(file);
   if (revokedMediaKeys.has(key)) throw createMissingFileError();
 
-  const clip = format === 'm4a' ? await hotClips.fetch(key).catch(storeIsAway) : undefined;
-  const size = clip?.length ?? (await store.size(key).catch(storeIsAway));
+  const clip = format === 'm4a' ? await hotClips.fetch(key).catch(throwStorageError) : undefined;
+  const size = clip?.length ?? (await store.size(key).catch(throwStorageError));
   if (size === null) throw createMissingFileError();
-  const range = rangeOf(request, size);
+  const range = parseRange(request, size);
   if (range === 'unsatisfiable')
     return void response.writeHead(416, { 'Content-Range': `bytes */${size}` }).end();
   if (clip)
@@ -49,9 +49,9 @@ export const serveFile: Handler = async (request, response, services) => {
       range ? clip.subarray(range.start, range.end + 1) : clip,
     );
 
-  const bytes = await store.read(key, range).catch(storeIsAway);
+  const bytes = await store.read(key, range).catch(throwStorageError);
   await pipeline(bytes, writeHead(response, format, size, range)).catch((error: unknown) => {
-    // A player hangs up in the middle whenever it seeks.
-    if (describeError(error).code !== 'ERR_STREAM_PREMATURE_CLOSE') storeIsAway(error);
+    // A player closes the connection whenever it seeks.
+    if (describeError(error).code !== 'ERR_STREAM_PREMATURE_CLOSE') throwStorageError(error);
   });
 };

@@ -1,18 +1,18 @@
 import type { Message } from '@farhail/protocol';
-import type { Span, Stage } from './stage';
+import type { Span, Scenario } from './scenario';
 
-export type Standing = ReturnType<typeof watchStanding>;
+export type GetRestrictions = ReturnType<typeof recordRestrictions>;
 
 /** Records on the server's side when each person was out of a group, had it muted or blocked someone. */
-export function watchStanding({ server, time, groups }: Stage) {
+export function recordRestrictions({ server, time, groups }: Scenario) {
   const spans = new Map<string, Span[]>();
-  const spansOf = (...key: unknown[]) => spans.get(key.join()) ?? [];
+  const getSpans = (...key: unknown[]) => spans.get(key.join()) ?? [];
 
   function note(key: string[], holds: boolean) {
-    const open = spansOf(...key).find(({ to }) => to === Infinity);
+    const open = getSpans(...key).find(({ to }) => to === Infinity);
     if (open && !holds) open.to = time.now();
     if (!open && holds)
-      spans.set(key.join(), [...spansOf(...key), { from: time.now(), to: Infinity }]);
+      spans.set(key.join(), [...getSpans(...key), { from: time.now(), to: Infinity }]);
   }
 
   function review(userId: string) {
@@ -37,8 +37,8 @@ export function watchStanding({ server, time, groups }: Stage) {
     userId: string,
     { conversationId, senderId }: Pick<Message, 'conversationId' | 'senderId'>,
   ) => ({
-    out: spansOf('out', userId, conversationId),
-    muted: spansOf('muted', userId, conversationId),
-    blocked: spansOf('blocked', userId, senderId),
+    out: getSpans('out', userId, conversationId),
+    muted: getSpans('muted', userId, conversationId),
+    blocked: getSpans('blocked', userId, senderId),
   });
 }

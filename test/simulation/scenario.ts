@@ -8,7 +8,7 @@ export interface Span {
 }
 
 /** A clip or text that someone made. Its words are unique. */
-export interface Utterance {
+export interface SentMessageRecord {
   words: string;
   conversationId: string;
   /** When the hold ended or the text was stored, if it was meant to be sent. */
@@ -17,15 +17,15 @@ export interface Utterance {
   hasFailed?: boolean;
 }
 
-export type Actor = ReturnType<typeof actorOf>;
-export type Stage = Awaited<ReturnType<typeof setStage>>;
+export type SimulatedClient = ReturnType<typeof createSimulatedClient>;
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 /** A phone, and a record of what its owner did and saw. */
-const actorOf = (phone: TestClient) => ({
+const createSimulatedClient = (phone: TestClient) => ({
   phone,
   app: 'inFront' as 'inFront' | 'locked' | 'suspended' | 'dead',
   isTalking: false,
-  utterances: [] as Utterance[],
+  sentMessages: [] as SentMessageRecord[],
   holds: [] as Span[],
   skippedIds: new Set<string>(),
   /** From a faulty membership event or a failed sync until the next sync response. */
@@ -42,17 +42,17 @@ const actorOf = (phone: TestClient) => ({
   unstored: [] as Span[],
 });
 
-/** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the weather. */
-export async function setStage(seed: number) {
+/** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the faults. */
+export async function createScenario(seed: number) {
   const environment = createTestEnvironment(seed);
   const { chance, server } = environment;
   const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
   const groups = ['North', 'South', 'East'].map((name) =>
     server.group(name, [dee, ...others.filter(() => !chance.oneIn(5))]),
   );
-  const actors: Actor[] = [];
+  const actors: SimulatedClient[] = [];
   for (const name of ['Ana', 'Ana', 'Ben', 'Cy'])
-    actors.push(actorOf(await environment.createTestClient(name)));
+    actors.push(createSimulatedClient(await environment.createTestClient(name)));
 
   const slowestDiskMs = chance.pick([0, 5, 30, 150]);
   const faultOdds = chance.pick([3, 10, Infinity]);
