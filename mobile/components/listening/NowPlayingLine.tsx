@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBanner, type Headline } from '../../hooks/useBanner';
+import { useConversationFact } from '../../hooks/useConversation';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { formatClipStatus } from '../../utils/playbackLabels';
@@ -39,6 +40,8 @@ function PlayerLine({
   const { clip, headline, isPaused, togglePause, skip } = useBanner(undefined);
   const phase = useStore(playback.state, (state) => state.phase);
   const goTo = useGoTo();
+  // A saved voice outlives its conversation, without which there is no card.
+  const hasConversation = useConversationFact(clip?.conversationId, () => true);
   if (!clip && !isPaused) return null;
   return (
     <View className={`flex-row items-center bg-mine pr-1.5 ${className}`}>
@@ -46,7 +49,7 @@ function PlayerLine({
         {clip ? (
           <BasePressable
             aria-label={`About ${clip.senderName}, now playing`}
-            disabled={!clip.senderId}
+            disabled={!clip.senderId || !hasConversation}
             onPress={() => onOpenSender(clip)}
             className="ml-1.5 items-center justify-center"
           >
