@@ -88,7 +88,7 @@ export const conversations = pgTable(
       index('conversations_name_index')
         .on(sql`length(${compactName})`, compactName)
         .where(isListed),
-      index().on(table.language).where(isListed),
+      index().on(table.language, table.talkedHour).where(isListed),
       createGinIndex('conversations_search_text_index', table.searchText.op('gin_trgm_ops')),
       createGinIndex('conversations_search_bigrams_index', table.searchBigrams),
       createGinIndex('conversations_name_vector_index', table.nameVector),

@@ -26,6 +26,14 @@ export function matchNameSubstring(text: string) {
   return and(containsText, arrayContains(searchBigrams, bigrams.length ? bigrams : [text]));
 }
 
+/** Matches names that contain all of `parts`, and some that do not, in one scan of one index. */
+export function prefilterByNameParts(parts: string[]) {
+  const indexableParts = parts.filter((part) => [...part].length > 1);
+  if (indexableParts.every((part) => TRIGRAM_INDEXED_TEXT.test(part)))
+    return and(...indexableParts.map(matchNameSubstring));
+  return arrayContains(searchBigrams, indexableParts.flatMap(listBigrams));
+}
+
 /** For a query that folding leaves empty. `punctuation` is the text as it was typed. */
 export function matchNamePunctuation(punctuation: string) {
   return and(

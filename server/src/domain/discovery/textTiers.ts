@@ -110,13 +110,20 @@ function buildNameAndTagTiers(spellings: Spellings, isHashtag: boolean): Tier[] 
 }
 
 function buildTypoTiers(spellings: Spellings, [keywords = []]: Spellings): Tier[] {
-  const reversedPairs = spellings
-    .filter(({ length }) => length === 2)
-    .map((pair) => [...pair].reverse());
-  const condition = matchAnySpelling([...spellings, ...reversedPairs], (words) =>
-    matchNameWithTypo(words.join('')),
-  );
-  return [{ match: 'typo', condition }, ...buildTagTiers(findTagsByTypo(keywords.join('')))];
+  const tiers: Tier[] = [
+    {
+      match: 'typo',
+      condition: matchAnySpelling(spellings, (words) => matchNameWithTypo(words.join(''))),
+    },
+    ...buildTagTiers(findTagsByTypo(keywords.join(''))),
+  ];
+  if (keywords.length !== 2) return tiers;
+  // Without this tier, a "North Fleet" would keep "north flet" from finding "Fleet North".
+  const reversedText = [...keywords].reverse().join('');
+  return [
+    { match: 'typo', condition: matchNameWithTypo(reversedText), isFallback: true },
+    ...tiers,
+  ];
 }
 
 /** For several words that match no group: a typo in any of them, or else one word left out. */

@@ -3,16 +3,16 @@
 import { TEXT_LIMITS } from '@farhail/protocol';
 import { and, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
-import { compactName, matchNameSubstring } from './textMatching';
+import { compactName, prefilterByNameParts } from './textMatching';
 
 /** Shorter text is one typo away from a part of most names, so it must match a whole word. */
 const MIN_SUBSTRING_LENGTH = 5;
 /** Shorter text must match a whole name. */
 const MIN_WORD_LENGTH = 3;
 /** From this length, the prefilter has one index lookup per segment instead of per letter. */
-const MIN_SEGMENTED_LENGTH = 8;
+const MIN_SEGMENTED_LENGTH = 9;
 /** Letters that stay intact around a segment, at least. Fewer would match too many names. */
-const MIN_INTACT_LENGTH = 6;
+const MIN_INTACT_LENGTH = 7;
 
 const splitAtEachLetter = (letters: string[]) =>
   letters.map((letter, index) => ({
@@ -61,15 +61,17 @@ const likeAny = (column: SQLWrapper, patterns: string[]) =>
 
 /** An indexed prefilter: wherever the typo is, the name contains the text on both sides of it. */
 function matchIntactText(letters: string[], boundary: string) {
-  const matchParts = (...parts: string[]) =>
-    and(...parts.filter((part) => [...part].length > 1).map(matchNameSubstring));
   if (letters.length >= MIN_SEGMENTED_LENGTH)
-    return or(...splitAtEachSegment(letters).map(({ before, after }) => matchParts(before, after)));
+    return or(
+      ...splitAtEachSegment(letters).map(({ before, after }) =>
+        prefilterByNameParts([before, after]),
+      ),
+    );
   return or(
     ...splitAtEachLetter(letters).map(({ before, after }) =>
-      matchParts(boundary + before, after + boundary),
+      prefilterByNameParts([boundary + before, after + boundary]),
     ),
-    ...listSwaps(letters).map((swapped) => matchParts(boundary + swapped + boundary)),
+    ...listSwaps(letters).map((swapped) => prefilterByNameParts([boundary + swapped + boundary])),
   );
 }
 

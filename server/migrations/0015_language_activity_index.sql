@@ -1,0 +1,2 @@
+DROP INDEX "conversations_language_index";--> statement-breakpoint
+CREATE INDEX "conversations_language_talked_hour_index" ON "conversations" USING btree ("language","talked_hour") WHERE "conversations"."is_public";
