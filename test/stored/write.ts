@@ -40,6 +40,8 @@ async function populate() {
   const { id: group } = await createTestGroup(ben, [ana, blocked, removed, gone], {
     name: 'Ötztal Café',
     description: 'Walks, then cake 🍰',
+    language: 'de',
+    area: 'Tirol',
     tags: ['hiking', 'driving'],
   });
   const { conversationId: direct } = await createAcceptedContact(ana, ben);
@@ -118,6 +120,8 @@ try {
   const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
   const { session } = phone;
   session.settings.change({
+    searchLanguage: 'de',
+    searchArea: 'Tirol',
     playbackRate: 1.5,
     receiveAll: false,
     autoPlayLocked: false,
