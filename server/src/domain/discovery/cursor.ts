@@ -10,8 +10,8 @@ const ID_PREFIX_PATTERN = new RegExp(`.{${ID_PREFIX_LENGTH}}`, 'g');
 const CURSOR_PATTERN = /^(\d{1,2})\.([\w-]+)$/;
 
 export interface Cursor {
-  /** The index of the tier that the first result came from. */
-  firstTierIndex: number;
+  /** The index of the tier in which the previous page ended. */
+  startTierIndex: number;
   idPrefixes: string[];
 }
 
@@ -24,14 +24,14 @@ export const excludeIdPrefixes = (idPrefixes: string[]) =>
     : undefined;
 
 /** Returns null once `MAX_GROUP_RESULTS` groups have been returned. */
-export function encodeCursor({ firstTierIndex, idPrefixes }: Cursor): string | null {
+export function encodeCursor({ startTierIndex, idPrefixes }: Cursor): string | null {
   if (idPrefixes.length >= MAX_GROUP_RESULTS) return null;
-  return `${firstTierIndex}.${Buffer.from(idPrefixes.join(''), 'hex').toString('base64url')}`;
+  return `${startTierIndex}.${Buffer.from(idPrefixes.join(''), 'hex').toString('base64url')}`;
 }
 
 export function decodeCursor(text: string): Cursor {
   const [, tierIndex, encodedIds = ''] = CURSOR_PATTERN.exec(text) ?? [];
   const idPrefixes = Buffer.from(encodedIds, 'base64url').toString('hex').match(ID_PREFIX_PATTERN);
   if (!idPrefixes) throw new ApiError('invalid', 'These results are out of date. Search again.');
-  return { firstTierIndex: Number(tierIndex), idPrefixes };
+  return { startTierIndex: Number(tierIndex), idPrefixes };
 }

@@ -38,10 +38,10 @@ export async function findGroupPage(
     limit: PAGE_SIZE.groups + 1,
   });
   const page = ranked.slice(0, PAGE_SIZE.groups);
-  const [firstGroup] = page;
-  const suggestionBasis = firstGroup?.match === 'interest' ? 'interests' : 'lively';
+  const lastGroup = page.at(-1);
+  const suggestionBasis = lastGroup?.match === 'interest' ? 'interests' : 'lively';
   const basis = isSearch(query) ? 'search' : suggestionBasis;
-  if (!firstGroup) return { basis, items: [], next: null };
+  if (!lastGroup) return { basis, items: [], next: null };
 
   const listings = await getListings(
     db,
@@ -53,7 +53,7 @@ export async function findGroupPage(
     return listing ? { ...listing, match, isInArea } : [];
   });
   const nextCursor = {
-    firstTierIndex: cursor?.firstTierIndex ?? firstGroup.tierIndex,
+    startTierIndex: lastGroup.tierIndex,
     idPrefixes: [...(cursor?.idPrefixes ?? []), ...page.map(getIdPrefix)],
   };
   return { basis, items, next: ranked.length > page.length ? encodeCursor(nextCursor) : null };

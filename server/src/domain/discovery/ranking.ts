@@ -103,8 +103,8 @@ export async function rankGroups(
   for (const [tierIndex, tier] of tiers.entries()) {
     const remainingCount = limit - groups.length;
     if (!remainingCount) break;
-    const firstTierIndex = cursor?.firstTierIndex ?? groups[0]?.tierIndex ?? tierIndex;
-    if (tierIndex < firstTierIndex || (tier.isFallback && tierIndex > firstTierIndex)) continue;
+    const startTierIndex = cursor?.startTierIndex ?? groups[0]?.tierIndex ?? tierIndex;
+    if (tierIndex < startTierIndex || (tier.isFallback && tierIndex > startTierIndex)) continue;
 
     const isNew = excludeIdPrefixes([...(cursor?.idPrefixes ?? []), ...groups.map(getIdPrefix)]);
     const filteredTier = {
