@@ -7,6 +7,10 @@ export const RECEIPT_KEYS = {
   list: (messageId: string) => ['receipts', messageId, 'list'],
 };
 
+/** Events from two servers can arrive out of order. */
+const isOutdated = (received: ClipReceipts, cached: ClipReceipts) =>
+  received.recipientCount === cached.recipientCount && received.heardCount < cached.heardCount;
+
 /** Keeps cached receipts current until the returned function is called. */
 export function subscribeToReceipts(
   queryClient: QueryClient,
@@ -23,7 +27,9 @@ export function subscribeToReceipts(
   async function applyReceipts(messageId: string, receipts: ClipReceipts) {
     // A response that is still in flight may predate the event.
     await queryClient.cancelQueries({ queryKey: ['receipts', messageId] });
-    queryClient.setQueryData(RECEIPT_KEYS.preview(messageId), receipts);
+    queryClient.setQueryData<ClipReceipts>(RECEIPT_KEYS.preview(messageId), (cached) =>
+      cached && isOutdated(receipts, cached) ? cached : receipts,
+    );
     await queryClient.invalidateQueries({ queryKey: RECEIPT_KEYS.list(messageId) });
   }
 

@@ -10,7 +10,7 @@ import type { RecordStore } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
 
 /** A token bucket: occasional receipts leave at once, and those of steady talk in batches. */
-export const HEARD_RATE = { burstCount: 3, intervalMs: 15 * SECOND };
+export const HEARD_RATE = { burstCount: 5, intervalMs: 30 * SECOND };
 
 const PendingReceipt = z.object({ id: Id, conversationId: Id, seq: Seq });
 type PendingReceipt = z.infer<typeof PendingReceipt>;
