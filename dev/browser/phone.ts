@@ -57,6 +57,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
     media: browserMedia(device.microphone),
     hostProps: createBrowserHostProps(),
     system: {
+      deviceName: 'Browser',
       openSettings: () => screen.setState({ showsSettings: true }),
       triggerHaptic: device.triggerHaptic,
       keepScreenAwake: device.keepScreenAwake,

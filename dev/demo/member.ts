@@ -48,5 +48,6 @@ export async function signInMember(
   }
 
   await signInAs(login, client, serverUrl);
+  await session().profile.acceptRules();
   return session();
 }

@@ -12,6 +12,8 @@ export interface SheetAction {
   icon: IconName;
   label: string;
   danger?: boolean;
+  /** `run` opens another sheet, which replaces this one. */
+  opensSheet?: boolean;
   /** A confirmation to show before `run`. */
   question?: {
     title: string;

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useClientSession } from '../context/clientSession';
+import { useRulesConsent } from '../context/rulesConsent';
 import type { StackProps } from '../navigation/routes';
 import { useSubmission } from './useInlineError';
 import { useGoTo } from './useGoTo';
@@ -12,6 +13,7 @@ export function useJoinByCode({ navigation, route }: StackProps<'JoinByCode'>) {
   const linkedCode = route.params?.joinCode ?? '';
   const { api, memberships } = useClientSession();
   const goTo = useGoTo();
+  const requestRulesConsent = useRulesConsent();
   const [preview, setPreview] = useState<JoinCodePreview & JoinCodeRequest>();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(JoinCodeRequest),
@@ -22,7 +24,8 @@ export function useJoinByCode({ navigation, route }: StackProps<'JoinByCode'>) {
     setPreview({ ...(await api.previewJoinCode(joinCode)), joinCode });
   }
 
-  async function joinGroup({ joinCode }: JoinCodeRequest) {
+  async function joinGroup({ joinCode, isPublic, standing }: JoinCodePreview & JoinCodeRequest) {
+    if (isPublic && standing !== 'member' && !(await requestRulesConsent())) return;
     const { id } = await memberships.joinByCode(joinCode);
     if (navigation.isFocused()) goTo.talk(id);
   }

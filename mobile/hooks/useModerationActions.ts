@@ -5,6 +5,7 @@ import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 import { isolated } from '../utils/words';
 import { useBlockAction, type ActionTarget, type SheetAction } from './useBlockAction';
 import { useMemberRoles } from './useMemberRoles';
+import { useReportAction } from './useReportAction';
 
 /** Returns the one list of actions against a current or former member, for their card and messages. */
 export function useModerationActions(conversation: Conversation) {
@@ -12,6 +13,7 @@ export function useModerationActions(conversation: Conversation) {
   const queryClient = useQueryClient();
   const getRole = useMemberRoles(conversation);
   const createBlockAction = useBlockAction();
+  const createReportAction = useReportAction();
 
   function createRemoveAction({ id, displayName }: ActionTarget): SheetAction {
     const name = isolated(displayName);
@@ -36,11 +38,16 @@ export function useModerationActions(conversation: Conversation) {
     };
   }
 
-  return function listModerationActions(person: ActionTarget): SheetAction[] {
+  /** With `messageId`, Report names that message instead of `person`. */
+  return function listModerationActions(person: ActionTarget, messageId?: string): SheetAction[] {
     if (person.id === userId) return [];
     const actions = [
       canRemoveGroupMember(conversation.role, getRole(person.id)) && createRemoveAction(person),
       createBlockAction(person),
+      createReportAction({
+        name: person.displayName,
+        target: { messageId, userId: person.id, conversationId: conversation.id },
+      }),
     ];
     return actions.filter((action) => action !== false);
   };

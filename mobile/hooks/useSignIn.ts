@@ -11,7 +11,7 @@ import { useBackButton } from './useBackButton';
 type Request = 'sendCode' | 'resend' | 'signIn';
 
 export function useSignIn() {
-  const { client } = useServices();
+  const { client, system } = useServices();
   const addressForm = useForm({ resolver: zodResolver(CodeRequest), defaultValues: { email: '' } });
   const codeForm = useForm({
     resolver: zodResolver(SignInRequest),
@@ -29,7 +29,9 @@ export function useSignIn() {
 
   const requests: Record<Request, () => Promise<unknown>> = {
     sendCode: addressForm.handleSubmit(({ email }) => mailCode(email)),
-    signIn: codeForm.handleSubmit(({ email, code }) => client.signIn(email, code)),
+    signIn: codeForm.handleSubmit(({ email, code }) =>
+      client.signIn(email, code, system.deviceName),
+    ),
     async resend() {
       await mailCode(codeForm.getValues('email'));
       showToast('We sent you a new code.');

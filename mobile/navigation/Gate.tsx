@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import { BareScreen, EmptyState, Pill } from '../components/base';
 import { ClientSessionProvider } from '../context/clientSession';
+import { ReportingProvider } from '../context/reporting';
+import { RulesConsentProvider } from '../context/rulesConsent';
 import { useServices } from '../context/services';
 import { SignInScreen } from '../screens/SignInScreen';
 import { Navigator } from './Navigator';
@@ -29,7 +31,11 @@ export function Gate() {
     case 'signedIn':
       return (
         <ClientSessionProvider key={state.session.userId} session={state.session}>
-          <Navigator />
+          <RulesConsentProvider>
+            <ReportingProvider>
+              <Navigator />
+            </ReportingProvider>
+          </RulesConsentProvider>
         </ClientSessionProvider>
       );
   }

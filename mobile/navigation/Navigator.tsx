@@ -7,6 +7,7 @@ import { PALETTES } from '../constants/palette';
 import { useClientSession } from '../context/clientSession';
 import { useNotes } from '../hooks/useNotes';
 import { usePalette } from '../hooks/usePalette';
+import { AboutScreen } from '../screens/AboutScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { FindGroupsScreen } from '../screens/FindGroupsScreen';
@@ -14,11 +15,13 @@ import { GroupFormScreen } from '../screens/GroupFormScreen';
 import { GroupMutesScreen } from '../screens/GroupMutesScreen';
 import { InvitePickerScreen } from '../screens/InvitePickerScreen';
 import { JoinByCodeScreen } from '../screens/JoinByCodeScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
 import { MapTalkScreen } from '../screens/MapTalkScreen';
 import { MemberListScreen } from '../screens/MemberListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { SavedVoicesScreen } from '../screens/SavedVoicesScreen';
+import { SignedInPhonesScreen } from '../screens/SignedInPhonesScreen';
 import { TalkScreen } from '../screens/TalkScreen';
 import { ViewerScreen } from '../screens/ViewerScreen';
 import type { StackRoutes } from './routes';
@@ -67,6 +70,9 @@ export function Navigator() {
               <Stack.Screen name="GroupMutes" component={GroupMutesScreen} />
               <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
               <Stack.Screen name="SavedVoices" component={SavedVoicesScreen} />
+              <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="Licenses" component={LicensesScreen} />
               <Stack.Screen name="Viewer" component={ViewerScreen} />
             </>
           ) : (

@@ -48,6 +48,9 @@ export type StackRoutes = {
   GroupMutes: undefined;
   BlockedPeople: undefined;
   SavedVoices: undefined;
+  SignedInPhones: undefined;
+  About: undefined;
+  Licenses: undefined;
   /** A photo or video of the open Chat, by the key of its row. */
   Viewer: { conversationId: string; rowKey: string };
 };

@@ -66,6 +66,13 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
 
         <SectionTitle>Help</SectionTitle>
         <Row
+          icon="info-outline"
+          title="About"
+          detail="Rules, your data and support."
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('About')}
+        />
+        <Row
           icon="bug-report"
           title="Share error log"
           detail="Holds none of your messages."
@@ -79,6 +86,12 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           detail={blockedCount ? counted(blockedCount, 'person', 'people') : undefined}
           trailing={CHEVRON}
           onPress={() => navigation.navigate('BlockedPeople')}
+        />
+        <Row
+          icon="devices"
+          title="Signed-in phones"
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('SignedInPhones')}
         />
         <Row icon="logout" title="Sign out" onPress={() => ask('signOut')} />
         <Row danger icon="delete-forever" title="Delete account" onPress={() => ask('delete')} />

@@ -22,6 +22,7 @@ function answerLists({ server, ana, cy, north }) {
       { id: 'hills', name: 'Hills', tags, sharedTags: tags, memberCount: 8, standing: 'open' },
     ],
     shares: [],
+    sessions: [{ id: 'session', isCurrent: true, createdAt: person.createdAt }],
   };
   const { request } = ana.link.transport;
   ana.link.transport.request = async (call) => {
@@ -95,6 +96,10 @@ test('every screen mounts with its content', async () => {
   await peek('Saved voices', 'Cy');
   await peek(/Choose groups/, 'Depot');
   await peek('Blocked people', 'Unblock');
+  await peek('Signed-in phones', 'This phone');
+  await visit(/About/, 'Community rules');
+  await peek('Licences', /open-source software/);
+  await tap('Back');
 
   await act(async () => ana.session.profile.state.setState({ profileComplete: false }));
   await visit(null, 'Profile setup');

@@ -2,10 +2,12 @@ import type { Device } from '@farhail/core';
 import { setStringAsync } from 'expo-clipboard';
 import { addEventListener, getInitialURL, openSettings } from 'expo-linking';
 import { Share } from 'react-native';
+import { getDeviceName } from './deviceName';
 import type { SystemTools } from './types';
 
 export function createSystemTools({ triggerHaptic, keepScreenAwake, logger }: Device): SystemTools {
   return {
+    deviceName: getDeviceName(),
     triggerHaptic,
     keepScreenAwake,
     openSettings: () => void openSettings(),

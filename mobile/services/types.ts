@@ -5,6 +5,8 @@ import type { PressableProps, ScrollViewProps } from 'react-native';
 import type { StreetMapProps } from '../components/map/canvas';
 
 export interface SystemTools extends Pick<Device, 'triggerHaptic' | 'keepScreenAwake'> {
+  /** This phone's name in the list of signed-in phones. */
+  deviceName: string;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSettings(): void;
   copyText(text: string): Promise<void>;

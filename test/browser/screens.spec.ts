@@ -136,7 +136,9 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await peek('Continue', button('Join'));
   await peek(/^Lake Tour/, button('Dismiss welcome'));
   await visit('Find groups', button('Join Hill Walkers'));
-  await sheet(/^Hill Walkers/);
+  await visit(/^Hill Walkers/, dialog);
+  await visit('Report group', button('Send report'));
+  await sheet();
   await tap('Back');
 
   await openTab('Settings');
@@ -148,6 +150,12 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await peek('Saved voices', button(/^Play clip/));
   await peek(/^Choose groups/, page.getByRole('switch', { name: 'Mute Depot' }));
   await peek(/^Blocked people/, button('Unblock, Ed'));
+  await visit('Signed-in phones', button('Sign out other phones'));
+  await sheet('Sign out other phones');
+  await tap('Back');
+  await visit(/^About/, button(/^Copy the support address/));
+  await peek('Licences', button(/^axios/));
+  await tap('Back');
   await sheet('Delete account');
 
   await openTab('Contacts');

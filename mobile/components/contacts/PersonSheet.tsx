@@ -31,7 +31,7 @@ export function PersonSheet({ card, onClose }: { card?: PersonCard; onClose: () 
   return (
     <>
       <Sheet untitled open={!!card} onClose={onClose} title={card?.person.displayName ?? ''}>
-        {card && <Card {...card} onRequestConfirmation={requestConfirmation} />}
+        {card && <Card {...card} onRequestConfirmation={requestConfirmation} onClose={onClose} />}
       </Sheet>
       <ActionConfirmSheet action={actionToConfirm} onClose={() => setActionToConfirm(undefined)} />
     </>
@@ -45,9 +45,17 @@ function Card({
   canRequestContact,
   actions,
   onRequestConfirmation,
-}: PersonCard & { onRequestConfirmation: (action: SheetAction) => void }) {
+  onClose,
+}: PersonCard & { onRequestConfirmation: (action: SheetAction) => void; onClose: () => void }) {
   const step = useContactStep(person, canRequestContact);
   const { attempt, failure } = useInlineError();
+
+  function selectAction(action: SheetAction) {
+    if (action.question) return onRequestConfirmation(action);
+    if (action.opensSheet) onClose();
+    return attempt(action.run);
+  }
+
   return (
     <View className="gap-4">
       <Portrait
@@ -69,12 +77,7 @@ function Card({
       {step && <Pill {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />}
       {actions.length > 0 && (
         <View className="border-t border-line px-2 pt-1">
-          <ActionRows
-            actions={actions}
-            onSelect={(action) =>
-              action.question ? onRequestConfirmation(action) : attempt(action.run)
-            }
-          />
+          <ActionRows actions={actions} onSelect={selectAction} />
         </View>
       )}
     </View>

@@ -1,15 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useReportSheet } from '../../context/reporting';
 import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { usePreview } from '../../hooks/useFindGroups/usePreview';
 import { formatLastTalk, formatLocality } from '../../utils/groupLabels';
 import { counted, dotted } from '../../utils/words';
-import { ErrorLine, Icon, Pill, Sheet, Text } from '../base';
+import { ErrorLine, Icon, IconButton, Pill, Sheet, Text } from '../base';
 import { Portrait } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
 export function PreviewSheet({ preview: { chosen, close }, ...searchState }: GroupSearchState) {
+  const openReportSheet = useReportSheet();
+
+  function reportGroup({ id, name }: GroupSearchResult) {
+    close();
+    openReportSheet({ name, target: { conversationId: id } });
+  }
+
   return (
     <Sheet
       untitled
@@ -23,6 +31,15 @@ export function PreviewSheet({ preview: { chosen, close }, ...searchState }: Gro
       }
     >
       {chosen && <Preview {...searchState} listing={chosen} />}
+      {chosen && (
+        <View className="absolute right-2 top-0">
+          <IconButton
+            icon="outlined-flag"
+            label="Report group"
+            onPress={() => reportGroup(chosen)}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
+import { useReportSheet } from '../../context/reporting';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import type { MemberListing } from '../../hooks/useMemberList';
@@ -22,13 +23,15 @@ type Props = Pick<MemberListing, 'invite' | 'edit' | 'setExit'> & { group: Conve
 export function GroupSummary({ group, invite, edit, setExit }: Props) {
   const { memberships } = useClientSession();
   const { interestTags } = useAccount();
+  const openReportSheet = useReportSheet();
   const { id, role, muted, tags } = group;
+  const name = getConversationTitle(group);
   const isFull = group.memberCount >= MAX_GROUP_MEMBERS;
   return (
     <View className="pt-4">
       <Portrait
         isGroup
-        name={getConversationTitle(group)}
+        name={name}
         byline={dotted(group.isPublic ? 'Public group' : 'Private group', formatLocality(group))}
         description={group.description}
         tags={tags}
@@ -41,6 +44,13 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
           onPress={() => memberships.setMuted(id, !muted)}
         />
         {canEditGroup(role) && <Tile icon="edit" verb="Edit" onPress={edit} />}
+        {role !== 'owner' && (
+          <Tile
+            icon="outlined-flag"
+            verb="Report"
+            onPress={() => openReportSheet({ name, target: { conversationId: id } })}
+          />
+        )}
         <Tile danger icon="logout" verb="Leave" onPress={() => setExit('leave')} />
         {canEditGroup(role) && (
           <Tile danger icon="delete-outline" verb="Delete" onPress={() => setExit('delete')} />

@@ -6,6 +6,7 @@ import { showToast } from '../../utils/toasts';
 import type { SheetAction } from '../useBlockAction';
 import { useMemberRoles } from '../useMemberRoles';
 import { useModerationActions } from '../useModerationActions';
+import { useReportAction } from '../useReportAction';
 
 /** Returns what the user may do to `message`, and to its sender. */
 export function useMessageActions(conversation: Conversation, message: LocalMessage) {
@@ -13,7 +14,8 @@ export function useMessageActions(conversation: Conversation, message: LocalMess
   const { system } = useServices();
   const getRole = useMemberRoles(conversation);
   const listModerationActions = useModerationActions(conversation);
-  const { kind, body, status, senderId, senderName } = message;
+  const createReportAction = useReportAction();
+  const { id: messageId, kind, body, status, senderId, senderName } = message;
   const canDelete =
     status === 'sent' &&
     (senderId === userId || canRemoveGroupMember(conversation.role, getRole(senderId)));
@@ -43,6 +45,8 @@ export function useMessageActions(conversation: Conversation, message: LocalMess
   ];
   return {
     messageActions: messageActions.filter((action) => action !== false),
-    senderActions: senderId ? listModerationActions({ id: senderId, displayName: senderName }) : [],
+    senderActions: senderId
+      ? listModerationActions({ id: senderId, displayName: senderName }, messageId)
+      : [createReportAction({ name: senderName, target: { messageId } })],
   };
 }

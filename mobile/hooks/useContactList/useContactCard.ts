@@ -5,11 +5,13 @@ import { useAccount } from '../useAccount';
 import { useBlockAction, type SheetAction } from '../useBlockAction';
 import { useContactChanges } from '../useContacts';
 import { useGoTo } from '../useGoTo';
+import { useReportAction } from '../useReportAction';
 
 export function useContactCard(contact: Contact | undefined): PersonCard | undefined {
   const { interestTags } = useAccount();
   const { drop } = useContactChanges();
   const blockAction = useBlockAction();
+  const createReportAction = useReportAction();
   const goTo = useGoTo();
   if (!contact) return undefined;
 
@@ -38,6 +40,10 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
     statusLabel: status === 'accepted' ? 'Contact' : '',
     sharedTags: intersectTags(person.interestTags, interestTags),
     canRequestContact: false,
-    actions: [...onceAccepted, blockAction(person)],
+    actions: [
+      ...onceAccepted,
+      blockAction(person),
+      createReportAction({ name: person.displayName, target: { userId: person.id } }),
+    ],
   };
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../../context/clientSession';
+import { useRulesConsent } from '../../context/rulesConsent';
 import { useAction } from '../useAction';
 import { useErrorLogger } from '../useErrorLogger';
 import { useGoTo } from '../useGoTo';
@@ -33,6 +34,7 @@ export function useJoining(listings: GroupResult[] = []) {
   const navigation = useNavigation();
   const logError = useErrorLogger();
   const goTo = useGoTo();
+  const requestRulesConsent = useRulesConsent();
   const [joiningId, setJoiningId] = useState<string>();
   // Keyed by listing and not by id, so that a refetched listing clears its error.
   const [errors, setErrors] = useState(new Map<GroupResult | undefined, unknown>());
@@ -48,6 +50,7 @@ export function useJoining(listings: GroupResult[] = []) {
     const setError = (error: unknown) => setErrors((known) => new Map(known).set(listing, error));
     setJoiningId(id);
     setError(null);
+    if (!(await requestRulesConsent())) return;
     try {
       await memberships.join(id);
       if (navigation.isFocused()) goTo.chat(id);

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useClientSession } from '../../context/clientSession';
+import { useRulesConsent } from '../../context/rulesConsent';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
 import { useSubmission } from '../useInlineError';
@@ -14,6 +15,7 @@ import { useLocality } from '../useLocality';
 export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
   const { conversationId, ...prefilled } = route.params ?? {};
   const { memberships } = useClientSession();
+  const requestRulesConsent = useRulesConsent();
   const group = useConversation(conversationId);
   const { language: ownLanguage } = useLocality();
   const [clientId] = useState(memberships.createClientId);
@@ -55,6 +57,15 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
     }
   }
 
+  async function submitForm(details: GroupForm) {
+    const becomesPublic = conversationId
+      ? isPrivateNow && getChangedFields(details).isPublic
+      : details.isPublic;
+    if (becomesPublic && !(await requestRulesConsent())) return;
+    if (becomesPublic && conversationId) setWarning(true);
+    else await save(details);
+  }
+
   return {
     control,
     guard,
@@ -62,11 +73,7 @@ export function useGroupForm({ navigation, route }: StackProps<'GroupForm'>) {
     isGone,
     isPrivateNow,
     ownInterests: filterKnownTags(useAccount().interestTags),
-    submission: useSubmission(
-      handleSubmit((details) =>
-        isPrivateNow && getChangedFields(details).isPublic ? setWarning(true) : save(details),
-      ),
-    ),
+    submission: useSubmission(handleSubmit(submitForm)),
     publicWarning: {
       open: isWarning,
       onClose: () => setWarning(false),
