@@ -1,26 +1,18 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startBuiltServer } from '../support/builtServer';
 import { personAt, signIn } from '../support/people';
+import { runAdminCommand } from '../support/runAdmin';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, download, getErrorCode, storedKeys } from './crew';
-
-const BUNDLE_PATH = fileURLToPath(new URL('../../server/dist/admin.js', import.meta.url));
 
 const server = await startBuiltServer();
 afterAll(server.close);
 
-/** Resolves with the standard output, or rejects with the exit `code` and `stderr`. */
-async function runAdmin(...args: string[]) {
-  const options = { env: server.settings };
-  return (await promisify(execFile)(process.execPath, [BUNDLE_PATH, ...args], options)).stdout;
-}
+const runAdmin = (...args: string[]) => runAdminCommand(server.settings, ...args);
 
 test('a report is mailed to the address in MAIL_FROM by default', async () => {
   const { ana, ben } = await createConnectedGroup(server);

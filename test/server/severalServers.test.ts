@@ -13,7 +13,8 @@ import {
   signIn,
 } from '../support/people';
 import { connectPhone } from '../support/phone';
-import { createHome, startTestServer } from '../support/server';
+import { runAdminCommand } from '../support/runAdmin';
+import { createHome, startTestServer, TEST_SECRET } from '../support/server';
 import {
   createConnectedGroup,
   download,
@@ -426,6 +427,35 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await runOnIsolatedServer(ana, ({ say }) => say(id, 'Private'));
     await expect.poll(() => ben.socket.connected).toBe(false);
     expect(ben.seqs()).toEqual([]);
+  });
+
+  test('disconnect a suspended account from both', async () => {
+    const { ana } = await apart();
+    const westConnection = await personAt(west.url, ana).connect();
+    const settings = {
+      DATABASE_URL: home.database.url,
+      SECRET: TEST_SECRET,
+      // The command sends no mail.
+      SMTP_URL: 'smtp://unused.invalid',
+      MAIL_FROM: 'codes@farhail.example',
+      S3_ENDPOINT: endpoint,
+      S3_BUCKET: bucket.name,
+      S3_ACCESS_KEY: accessKey,
+      S3_SECRET_KEY: secretKey,
+    };
+    await runAdminCommand(settings, 'suspend', ana.id);
+    await expect.poll(() => ana.socket.connected || westConnection.socket.connected).toBe(false);
+  });
+
+  test('copy a report’s clip on the repeat if the store was unavailable', async () => {
+    const { id, ana, ben } = await apart();
+    const report = { reason: 'abuse', messageId: (await ben.talk(id)).id };
+    east.s3.cut();
+    expect(await getErrorCode(ana.api.createReport(report))).toBe('unavailable');
+    east.s3.restore();
+    await ana.api.createReport(report);
+    const [{ evidence }] = await home.database.query('select evidence from reports');
+    expect(await bucket.keys()).toContain(evidence.files[0].copyKey);
   });
 
   test('say so while the store is away, and carry on after', async () => {

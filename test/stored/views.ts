@@ -20,6 +20,8 @@ export async function serverView({ api }: TestPerson) {
   }
   let text = JSON.stringify({
     account: await api.account(),
+    // Only the ids, because each request can change `lastUsedAt`.
+    sessionIds: (await api.listSessions()).items.map(({ id }) => id).sort(),
     contacts: (await api.contacts()).items,
     blocks: (await api.blocks()).items,
     foundByName: (await api.findGroups({ q: 'otztal' })).items,

@@ -72,7 +72,11 @@ async function populate() {
   await send({ kind: 'text', body: "Gate 'B'\nمرحبا" });
   await ben.api.deleteMessage(group, (await send({ kind: 'text', body: 'Deleted' })).id);
   await send({ kind: 'location', lat: 47.08, lng: 10.97 });
-  await attach('photo', picture);
+  const photo = await attach('photo', picture);
+  await ana.api.createReport({ reason: 'other', messageId: photo.id });
+  await server.database.query(`update users set suspension_reason = 'Spam.' where id = $1`, [
+    removed.id,
+  ]);
   await attach('video', video, { posterKey: await ben.upload('photo', picture) });
   const benSays = (words: string) =>
     attach('voice', clipSaying(words), {
