@@ -35,7 +35,7 @@ export function createProfile(
     pushTokenSent = true;
   }
 
-  function accept(user: Account) {
+  function applyAccount(user: Account) {
     state.setState(user);
     // After a failure it is tried again on the next connect.
     registerForPush().catch((error: unknown) =>
@@ -43,7 +43,7 @@ export function createProfile(
     );
   }
 
-  connection.on('welcome', ({ user }) => accept(user));
+  connection.on('welcome', ({ user }) => applyAccount(user));
   connection.on('account', (user) => state.setState(user));
 
   return {
@@ -57,7 +57,7 @@ export function createProfile(
       const avatarKey =
         avatar &&
         (await putFile('photo', { ...avatar, signal: connection.signal(), onProgress() {} }));
-      accept(await api.patchAccount({ ...fields, avatarKey }));
+      applyAccount(await api.patchAccount({ ...fields, avatarKey }));
     },
   };
 }

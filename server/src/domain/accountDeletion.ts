@@ -5,7 +5,7 @@ import { blocks, conversations, memberships, shares, users } from '../db/schema'
 import { isAnyOf } from '../db/sql';
 import { endCalls, isCallWith } from './calls';
 import { lockPeople, type Change } from './change';
-import { tellContactsOf } from './contacts/contactList';
+import { notifyContacts } from './contacts/contactList';
 import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
 import { createOwnerNotice } from './groups/ownerNotice';
 import { BY_SENIORITY, deleteConversationRow } from './groups/roster';
@@ -133,7 +133,7 @@ export async function eraseAccount(change: Change, userId: string) {
   await assignNewOwners(change, ownedIds);
   await updateMemberCountsAndOwners(change, conversationIds);
   await notifyOfDeletion(change, userId, conversationIds);
-  await tellContactsOf(change, userId);
+  await notifyContacts(change, userId);
   await anonymizeInviterName(change, userId);
   await recordDeletedAccountTokens(db, userId);
   await db.delete(users).where(eq(users.id, userId));

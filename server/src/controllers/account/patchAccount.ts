@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { getAccount } from '../../domain/accounts';
 import { commit, lockPeople } from '../../domain/change';
-import { announceProfile } from '../../domain/contacts/contactList';
+import { emitProfileToContacts } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
 import { emitProfileChange } from '../../domain/profileChanges';
@@ -31,7 +31,7 @@ export const patchAccount = handler({ body: AccountPatch }, async ({ body, calle
   services.notify([userId], 'account', account);
   if (Object.keys(profile).length || avatarKey !== undefined) {
     await emitProfileChange(services, account);
-    await announceProfile(services, userId);
+    await emitProfileToContacts(services, userId);
   }
   return account;
 });

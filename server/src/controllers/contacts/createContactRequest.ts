@@ -1,7 +1,7 @@
 import { ContactRequest } from '@farhail/protocol';
 import { theRow } from '../../db/sql';
 import { commit } from '../../domain/change';
-import { contactsOf } from '../../domain/contacts/contactList';
+import { queryContacts } from '../../domain/contacts/contactList';
 import { requestContact } from '../../domain/contacts/requests';
 import { isContactRowOf } from '../../domain/relations';
 import { handler } from '../../middleware/handler';
@@ -11,7 +11,7 @@ export const createContactRequest = handler(
   { body: ContactRequest, rate: 'contactRequests' },
   ({ body, caller: { userId } }, services) =>
     commit(services, async (change) => {
-      const askedId = await requestContact(change, userId, body);
-      return contactsOf(change, userId, isContactRowOf(userId, askedId)).then(theRow);
+      const addresseeId = await requestContact(change, userId, body);
+      return queryContacts(change, userId, isContactRowOf(userId, addresseeId)).then(theRow);
     }),
 );

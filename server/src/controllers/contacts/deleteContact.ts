@@ -1,13 +1,19 @@
 import { commit } from '../../domain/change';
-import { answerTie, cutTie, lockTie } from '../../domain/contacts/ties';
+import {
+  setContactStatus,
+  deleteContactRow,
+  lockContact,
+} from '../../domain/contacts/contactRecords';
 import { handler, IdParams } from '../../middleware/handler';
 
 export const deleteContact = handler(
   { params: IdParams },
   ({ params, caller: { userId } }, services) =>
     commit(services, async (change) => {
-      const tie = await lockTie(change, params.id, userId);
-      const isAskingMe = tie.status === 'pending' && tie.addresseeId === userId;
-      await (isAskingMe ? answerTie(change, tie, 'declined') : cutTie(change, tie));
+      const contactRecord = await lockContact(change, params.id, userId);
+      const isAskingMe = contactRecord.status === 'pending' && contactRecord.addresseeId === userId;
+      await (isAskingMe
+        ? setContactStatus(change, contactRecord, 'declined')
+        : deleteContactRow(change, contactRecord));
     }),
 );

@@ -1,8 +1,8 @@
 import type { Contact, Page } from '@farhail/protocol';
-import { contactsOf } from '../../domain/contacts/contactList';
+import { queryContacts } from '../../domain/contacts/contactList';
 import { handler } from '../../middleware/handler';
 
 export const listContacts = handler({}, async ({ caller }, services): Promise<Page<Contact>> => ({
-  items: await contactsOf(services, caller.userId),
+  items: await queryContacts(services, caller.userId),
   next: null,
 }));

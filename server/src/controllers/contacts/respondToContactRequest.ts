@@ -1,16 +1,17 @@
 import { ContactAnswer, ApiError } from '@farhail/protocol';
 import { commit } from '../../domain/change';
-import { answerTie, lockTie } from '../../domain/contacts/ties';
+import { setContactStatus, lockContact } from '../../domain/contacts/contactRecords';
 import { handler, IdParams } from '../../middleware/handler';
 
 export const respondToContactRequest = handler(
   { params: IdParams, body: ContactAnswer },
   ({ params, body: { status }, caller: { userId } }, services) =>
     commit(services, async (change) => {
-      const tie = await lockTie(change, params.id, userId);
-      if (tie.addresseeId !== userId)
+      const contactRecord = await lockContact(change, params.id, userId);
+      if (contactRecord.addresseeId !== userId)
         throw new ApiError('forbidden', 'Only the person you asked can answer.');
-      if (tie.status === 'pending') await answerTie(change, tie, status);
-      else if (tie.status !== status) throw new ApiError('conflict', 'You are already contacts.');
+      if (contactRecord.status === 'pending') await setContactStatus(change, contactRecord, status);
+      else if (contactRecord.status !== status)
+        throw new ApiError('conflict', 'You are already contacts.');
     }),
 );

@@ -5,7 +5,7 @@ import { blocks, contacts, memberships, messages } from '../../db/schema';
 import { lockPeople, type Change } from '../change';
 import { blockedIdsOf, isContactRowOf } from '../relations';
 import { isListedFor } from './contactList';
-import { answerTie, cutTie } from './ties';
+import { setContactStatus, deleteContactRow } from './contactRecords';
 
 const isBlockRow = (blockerId: string, blockedId: string) =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
@@ -30,8 +30,8 @@ export async function createBlock(change: Change, blockerId: string, blockedId: 
     .from(contacts)
     .where(and(isContactRowOf(blockerId, blockedId), isListedFor(blockerId)));
   if (contactRecord?.status === 'pending' && contactRecord.addresseeId === blockerId)
-    await answerTie(change, contactRecord, 'declined');
-  else if (contactRecord) await cutTie(change, contactRecord);
+    await setContactStatus(change, contactRecord, 'declined');
+  else if (contactRecord) await deleteContactRow(change, contactRecord);
   await db.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
   await emitBlockedIds(change, blockerId);
 }

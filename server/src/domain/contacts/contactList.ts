@@ -23,12 +23,12 @@ export const isListedFor = (userId: string | SQL) =>
 const selectOtherUserId = (userId: string) =>
   sql<string>`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
 
-export async function contactsOf(
+export async function queryContacts(
   { db, links }: QueryContext,
   userId: string,
-  which?: SQL,
+  condition?: SQL,
 ): Promise<Contact[]> {
-  const isTheirChat = eq(conversations.pairKey, pairKeyOf(requesterId, addresseeId));
+  const isDirectConversation = eq(conversations.pairKey, pairKeyOf(requesterId, addresseeId));
   const rows = await db
     .select({
       id,
@@ -41,8 +41,8 @@ export async function contactsOf(
     })
     .from(contacts)
     .innerJoin(users, eq(users.id, selectOtherUserId(userId)))
-    .leftJoin(conversations, and(eq(status, 'accepted'), isTheirChat))
-    .where(and(isListedFor(userId), which))
+    .leftJoin(conversations, and(eq(status, 'accepted'), isDirectConversation))
+    .where(and(isListedFor(userId), condition))
     .orderBy(createdAt, id);
   return rows.map((row) => ({
     ...row,
@@ -51,8 +51,8 @@ export async function contactsOf(
   }));
 }
 
-/** Has everyone who lists this person read their list again. */
-export async function tellContactsOf(services: Services, userId: string) {
+/** Emits `contacts.changed` to every user whose contact list includes `userId`. */
+export async function notifyContacts(services: Services, userId: string) {
   const otherUserId = selectOtherUserId(userId);
   const recipients = await services.db
     .select({ userId: otherUserId })
@@ -64,8 +64,8 @@ export async function tellContactsOf(services: Services, userId: string) {
   );
 }
 
-/** A new name, picture or interest shows in the other half of each direct chat, and in Contacts. */
-export async function announceProfile(services: Services, userId: string) {
+/** Emits the changed profile of `userId` to their direct conversations' peers and their contacts. */
+export async function emitProfileToContacts(services: Services, userId: string) {
   const directChats = services.db
     .select({ id: conversations.id })
     .from(memberships)
@@ -77,5 +77,5 @@ export async function announceProfile(services: Services, userId: string) {
     ne(memberships.userId, userId),
   );
   await emitConversationViewsWhere(services, isPeer);
-  await tellContactsOf(services, userId);
+  await notifyContacts(services, userId);
 }

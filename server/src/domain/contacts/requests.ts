@@ -5,18 +5,19 @@ import { contacts, conversations, memberships, users, type ContactRecord } from 
 import { lockPeople, type Change } from '../change';
 import { isContactRowOf } from '../relations';
 import { isBlocking } from './blocking';
-import { answerTie } from './ties';
+import { setContactStatus } from './contactRecords';
 
 /** One error for a declined request and an unreachable user, so that neither can be identified. */
-const notNow = () => new ApiError('forbidden', 'You cannot send this person a request right now.');
+const createRequestDeniedError = () =>
+  new ApiError('forbidden', 'You cannot send this person a request right now.');
 
-async function ownerOfCode(db: Database, userCode = '') {
+async function getUserIdByCode(db: Database, userCode = '') {
   const [owner] = await db.select({ id: users.id }).from(users).where(eq(users.userCode, userCode));
   if (!owner) throw new ApiError('unknown_code', 'Nobody has that code. Check it and try again.');
   return owner.id;
 }
 
-async function sharePublicGroup(db: Database, userIds: string[]) {
+async function hasCommonPublicGroup(db: Database, userIds: string[]) {
   const shared = await db
     .select({ id: conversations.id })
     .from(memberships)
@@ -27,38 +28,42 @@ async function sharePublicGroup(db: Database, userIds: string[]) {
   return shared.length > 0;
 }
 
-const isPausedFor = (userId: string, declined: ContactRecord) =>
+const isInCooldown = (userId: string, declined: ContactRecord) =>
   declined.requesterId === userId &&
   Date.now() - Number(declined.answeredAt) < DECLINED_REQUEST_COOLDOWN_MS;
 
-/** Asking again changes nothing, and asking someone who has asked you accepts. Returns who was asked. */
+/** Idempotent. Accepts a pending request in the other direction. Returns the addressee's id. */
 export async function requestContact(
   change: Change,
   requesterId: string,
   { userId, userCode }: ContactRequest,
 ) {
   const { db } = change;
-  const addresseeId = userId ?? (await ownerOfCode(db, userCode));
+  const addresseeId = userId ?? (await getUserIdByCode(db, userCode));
   if (addresseeId === requesterId)
     throw new ApiError('own_code', 'That is your own code. Enter the other person’s.');
-  const existing = await lockPeople(change, requesterId, [addresseeId]);
+  const existingIds = await lockPeople(change, requesterId, [addresseeId]);
   if (await isBlocking(db, requesterId, addresseeId))
     throw new ApiError(
       'forbidden',
       'You have blocked this person. Unblock them in Settings first.',
     );
-  if (!existing.has(addresseeId)) throw notNow();
+  if (!existingIds.has(addresseeId)) throw createRequestDeniedError();
 
-  const [tie] = await db.select().from(contacts).where(isContactRowOf(requesterId, addresseeId));
-  if (tie && tie.status !== 'declined') {
-    if (tie.status === 'pending' && tie.addresseeId === requesterId)
-      await answerTie(change, tie, 'accepted');
+  const [contactRecord] = await db
+    .select()
+    .from(contacts)
+    .where(isContactRowOf(requesterId, addresseeId));
+  if (contactRecord && contactRecord.status !== 'declined') {
+    if (contactRecord.status === 'pending' && contactRecord.addresseeId === requesterId)
+      await setContactStatus(change, contactRecord, 'accepted');
     return addresseeId;
   }
-  if (tie && isPausedFor(requesterId, tie)) throw notNow();
-  if (userId && !(await sharePublicGroup(db, [requesterId, userId]))) throw notNow();
+  if (contactRecord && isInCooldown(requesterId, contactRecord)) throw createRequestDeniedError();
+  if (userId && !(await hasCommonPublicGroup(db, [requesterId, userId])))
+    throw createRequestDeniedError();
 
-  if (tie) await db.delete(contacts).where(eq(contacts.id, tie.id));
+  if (contactRecord) await db.delete(contacts).where(eq(contacts.id, contactRecord.id));
   await db.insert(contacts).values({ requesterId, addresseeId });
   const isBlocked = await isBlocking(db, addresseeId, requesterId);
   change.notify(isBlocked ? [requesterId] : [requesterId, addresseeId], 'contacts.changed');
