@@ -1,7 +1,7 @@
 import { CLIP } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { EncodedPacket } from 'mediabunny';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readAudio, toServedClip } from '../../../../test/support/m4a';
 import {
   createSpeechPackets,
@@ -102,4 +102,35 @@ test('accepts a recording with a gap in its timestamps', async () => {
   );
   const served = await toServedClip((await recordPackets(packets)).bytes);
   expect((await readAudio(served)).frames).toHaveLength(packets.length);
+});
+
+describe('HE-AAC that is signalled as an extension of AAC-LC', () => {
+  const FRAME_COUNT = 50;
+  const HE_FRAME_SECONDS = 2 * FRAME_SECONDS;
+  const decoderConfig = {
+    codec: 'mp4a.40.2',
+    sampleRate: CLIP.sampleRate,
+    numberOfChannels: 1,
+    // Mono AAC-LC at 24 kHz, then the SBR extension to 48 kHz.
+    description: Uint8Array.of(0x13, 0x08, 0x56, 0xe5, 0x98),
+  };
+  const packets = createSpeechPackets(2000)
+    .slice(0, FRAME_COUNT)
+    .map((packet, index) =>
+      packet.clone({ timestamp: index * HE_FRAME_SECONDS, duration: HE_FRAME_SECONDS }),
+    );
+  async function readServedAudio(loudness?) {
+    const { bytes } = await recordPackets(packets, { decoderConfig });
+    return readAudio(await toServedClip(bytes, loudness));
+  }
+
+  test('keeps its duration', async () => {
+    const { timestamp, duration } = (await readServedAudio()).packets.at(-1);
+    expect(timestamp + duration).toBeCloseTo(FRAME_COUNT * HE_FRAME_SECONDS);
+  });
+
+  test('keeps its gain', async () => {
+    const { frames } = await readServedAudio({ speechDb: -35, peakDb: -22 });
+    expect(frames.map(toHex)).toEqual(packets.map(({ data }) => toHex(data)));
+  });
 });

@@ -34,13 +34,21 @@ export async function readAacTrack(track: InputAudioTrack, fileSize: number) {
     if (packets.length > MAX_FRAME_COUNT) throw createTooLargeError('voice');
   }
 
-  const isAacLc = decoderConfig.codec === AAC_LC_CODEC;
+  const isAacLc =
+    decoderConfig.codec === AAC_LC_CODEC && !hasHeAacFrames(packets, decoderConfig.sampleRate);
   return {
     decoderConfig,
     packets: isAacLc ? normalizeTiming(packets, decoderConfig.sampleRate) : packets,
     isMonoAacLc: isAacLc && decoderConfig.numberOfChannels === 1,
     hasAdtsHeaders: (await track.input.getFormat()) === ADTS,
   };
+}
+
+/** HE-AAC can carry the codec string of AAC-LC, but its frames last twice as long. */
+function hasHeAacFrames(packets: EncodedPacket[], sampleRate: number): boolean {
+  const thresholdSeconds = (1.5 * AAC_LC_FRAME_SAMPLES) / sampleRate;
+  const longPackets = packets.filter(({ duration }) => duration > thresholdSeconds);
+  return longPackets.length > packets.length / 2;
 }
 
 /**
