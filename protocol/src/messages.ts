@@ -22,6 +22,13 @@ export type Loudness = z.infer<typeof Loudness>;
 /** An invalid value parses as undefined, so that it never costs the clip. */
 export const OptionalLoudness = Loudness.optional().catch(undefined);
 
+/** `&speechDb=&peakDb=`, appended to the `uploadUrl` of a clip. An invalid value parses as undefined. */
+export const LoudnessQuery = z
+  .object({ speechDb: z.string().transform(parseFloat), peakDb: z.string().transform(parseFloat) })
+  .pipe(Loudness)
+  .optional()
+  .catch(undefined);
+
 export const MessageText = createTextSchema(
   'The message',
   TEXT_LIMITS.message,

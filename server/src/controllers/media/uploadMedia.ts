@@ -1,6 +1,6 @@
-import { UploadPartQuery } from '@farhail/protocol';
+import { LoudnessQuery, UploadPartQuery, type Loudness } from '@farhail/protocol';
 import type { SlotRow } from '../../db/schema';
-import { finalizeUpload } from '../../domain/media/finalizeUpload';
+import { finalizeUpload, getInspector } from '../../domain/media/finalizeUpload';
 import {
   checkSize,
   createIncompleteUploadError,
@@ -28,10 +28,17 @@ function appendPart({ db, store }: Services, { key, kind }: SlotRow, offset: num
   });
 }
 
-async function completeUpload(services: Services, slot: SlotRow, offset: number, body: Body) {
+async function completeUpload(
+  services: Services,
+  slot: SlotRow,
+  offset: number,
+  body: Body,
+  loudness?: Loudness,
+) {
   const { store, tasks } = services;
+  const inspect = getInspector(slot.kind, loudness);
   const file = concatParts(store, slot.key, offset, body);
-  await stageUpload(slot.kind, file, (upload) => finalizeUpload(services, slot, upload));
+  await stageUpload(slot.kind, file, (upload) => finalizeUpload(services, slot, upload, inspect));
   if (offset > 0) tasks.run(deleteParts(store, slot.key));
 }
 
@@ -49,7 +56,7 @@ export const uploadMedia: Handler = async (request, response, services) => {
     // Not destroyed on an error, so that the client gets the response instead of a reset.
     const body = request.iterator({ destroyOnReturn: false }) as Body;
     if (hasMore) await appendPart(services, slot, offset, body);
-    else await completeUpload(services, slot, offset, body);
+    else await completeUpload(services, slot, offset, body, LoudnessQuery.parse(request.query));
   } catch (error) {
     request.resume();
     await reopenSlot(services.db, key, offset);

@@ -1,4 +1,4 @@
-import type { MediaKind } from '@farhail/protocol';
+import type { Loudness, MediaKind } from '@farhail/protocol';
 import { slots, type SlotRow } from '../../db/schema';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
@@ -9,28 +9,28 @@ import { inspectPhoto } from './pictures';
 import { inspectClip, inspectVideo } from './recordings';
 import { createIncompleteUploadError, isSlotIn } from './slots';
 
-const INSPECTORS: Record<MediaKind, Inspect> = {
-  voice: inspectClip,
-  photo: inspectPhoto,
-  video: inspectVideo,
-};
+/** `loudness` applies only to a clip. */
+export function getInspector(kind: MediaKind, loudness?: Loudness): Inspect {
+  if (kind === 'voice') return (upload) => inspectClip(upload, loudness);
+  return kind === 'photo' ? inspectPhoto : inspectVideo;
+}
 
-/** The one way into the media store: checks what a reserved slot was given, stores it and seals it. */
+/** Validates the `upload` of a reserved slot with `inspect`, stores the result and seals the slot. */
 export async function finalizeUpload(
   { db, store, hotClips }: Services,
   { key, kind }: SlotRow,
   upload: Content,
-  inspect = INSPECTORS[kind],
+  inspect: Inspect,
 ): Promise<SlotRow & { clip?: Buffer }> {
-  const { content, format, ...facts } = await inspect(upload);
+  const { content, format, ...metadata } = await inspect(upload);
   await store.put(key, content).catch(Outage.of('media store'));
   const [sealed] = await db
     .update(slots)
-    .set({ ...facts, state: 'sealed', size: sizeOf(content), file: fileName(key, format) })
+    .set({ ...metadata, state: 'sealed', size: sizeOf(content), file: fileName(key, format) })
     .where(isSlotIn('filling', key))
     .returning();
   if (!sealed) {
-    // It was discarded in the meantime, and no row is left to lead the sweep to this file.
+    // The slot was discarded meanwhile, so no cleanup would find this file.
     await store.remove(key).catch(Outage.of('media store'));
     throw createIncompleteUploadError();
   }

@@ -2,8 +2,7 @@ import { ReadPosition, SendRequest } from '@farhail/protocol';
 import { z } from 'zod';
 import { requireMember } from '../../domain/guard';
 import { advanceReadPosition } from '../../domain/history';
-import { copyStoredClip, finalizeClip, type ClipUpload } from '../../domain/media/finalizeClip';
-import { discardSlot } from '../../domain/media/slots';
+import { finalizeUpload, getInspector } from '../../domain/media/finalizeUpload';
 import { findDuplicateMessage, storeMessage } from '../../domain/storeMessage';
 import type { Services } from '../../services';
 import { deliverMessage } from '../delivery';
@@ -14,17 +13,17 @@ import { listener, type Listener, type Topic } from '../topic';
 /** Extracts the `clientId` for an `ack`, even from an invalid request. */
 const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
-/** Stores the request's clip and returns its slot, or undefined if it is already stored in final form. */
+/** Stores a clip that arrived in chunks and returns its slot. A clip sent by `PUT` is already stored. */
 async function storeClip(
   request: Extract<SendRequest, { kind: 'voice' }>,
   { pieces, caller }: ClientConnection,
   services: Services,
 ) {
-  const { mediaKey, loudness } = request;
   try {
-    let upload: ClipUpload | null = await pieces.assemble(request);
-    if (!upload && loudness) upload = await copyStoredClip(services, caller.userId, mediaKey);
-    return upload ? await finalizeClip(services, upload, loudness) : undefined;
+    const upload = await pieces.assemble(request);
+    if (!upload) return undefined;
+    const inspect = getInspector(upload.slot.kind, request.loudness);
+    return await finalizeUpload(services, upload.slot, upload.bytes, inspect);
   } catch (error) {
     // A duplicate `send` returns the first message, even if its own upload failed.
     const { duplicate } = await findDuplicateMessage(services, caller.userId, request.clientId);
@@ -39,13 +38,9 @@ const handleSendRequest = listener(
     const { userId } = connection.caller;
     const slot =
       request.kind === 'voice' ? await storeClip(request, connection, services) : undefined;
-    const storedRequest = { ...request, ...(slot && { mediaKey: slot.key }) };
-    const { message, recipients } = await storeMessage(services, userId, storedRequest);
+    const { message, recipients } = await storeMessage(services, userId, request);
     connection.socket.emit('ack', { clientId: request.clientId, message });
     if (recipients) deliverMessage(services, message, recipients, slot?.clip);
-
-    const wasCopied = request.kind === 'voice' && slot && slot.key !== request.mediaKey;
-    if (wasCopied) services.tasks.run(discardSlot(services, request.mediaKey, userId));
   },
 );
 
