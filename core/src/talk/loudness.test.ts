@@ -16,7 +16,7 @@ test('takes the peak from a peak meter', () => {
 
 test('leaves headroom above an average meter', () => {
   expect(measureLoudness([...ROOM_NOISE, ...WORDS], 'average')).toEqual({
-    speechDb: -32,
+    speechDb: -29,
     peakDb: -11,
   });
 });
@@ -27,11 +27,11 @@ test('never estimates a peak above full scale', () => {
 
 test('a long pause does not lower the speech level', () => {
   const longPause = Array(20).fill(ROOM_NOISE).flat();
-  expect(measureLoudness([...WORDS, ...longPause], 'average').speechDb).toBe(-32);
+  expect(measureLoudness([...WORDS, ...longPause], 'average').speechDb).toBe(-29);
 });
 
 test('measures a word that is followed by digital silence', () => {
-  expect(measureLoudness([...WORDS, ...repeatReading(-160, 5)], 'average').speechDb).toBe(-32);
+  expect(measureLoudness([...WORDS, ...repeatReading(-160, 5)], 'average').speechDb).toBe(-29);
 });
 
 test.each([

@@ -1,11 +1,13 @@
 import type { Loudness } from '@farhail/protocol';
 import type { MeterType } from '../device';
 
-/** Added to a meter's readings to estimate the speech level (about LUFS) and the sample peak. */
+/**
+ * Added to a meter's readings to estimate the speech level and the sample peak. With either meter,
+ * `speechDb` is about 3 dB above LUFS, so the server's target leaves about 23 dB for the peaks.
+ */
 const METER_OFFSETS_DB: Record<MeterType, Loudness> = {
   peak: { speechDb: -12, peakDb: 0 },
-  // An average hides the peaks, so this leaves headroom for them.
-  average: { speechDb: -2, peakDb: 15 },
+  average: { speechDb: 1, peakDb: 15 },
 };
 /** A microphone reads lower than this while it starts, which is not its noise floor. */
 const NO_SIGNAL_DB = -100;
