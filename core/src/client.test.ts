@@ -90,6 +90,18 @@ test('signing out stops the sound, the microphone, the background session and th
   expect([...ben.disk.files]).toEqual([]);
 });
 
+test('signing out releases the preloaded clip', async () => {
+  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
+  say(north, 'playing', 4000);
+  say(north, 'waiting', 4000);
+  await advanceTime(SECOND);
+  expect(ben.speaker.preparedUri).not.toBeNull();
+
+  await awaitWithFakeTime(ben.client.signOut());
+  await advanceTime(MINUTE);
+  expect(ben.speaker.preparedUri).toBeNull();
+});
+
 test('the next account sees nothing of the last one’s, whose saved voices wait for them', async () => {
   const { ben, north, awaitWithFakeTime, advanceTime } = await createFixtureWithStoredData();
   await awaitWithFakeTime(ben.client.signOut());

@@ -118,7 +118,7 @@ export async function openClientSession(
   const locationTracker = await openLocationTracker(base);
   const sharing = await openSharing({ ...base, locationTracker });
 
-  prefetchClips(listening);
+  const stopPrefetching = prefetchClips(listening);
   subscribeToProfileChanges(sessionEvents, [
     conversationStore.mapLastMessages,
     timelines.mapMessages,
@@ -142,6 +142,7 @@ export async function openClientSession(
   }
 
   const attachments = [
+    stopPrefetching,
     speakers.stop,
     presence.stop,
     manageBackgroundPlayback(listening),

@@ -1,5 +1,5 @@
 import type { Message } from '@farhail/protocol';
-import type { Device } from '../device';
+import type { Device, Disposer } from '../device';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
 import { computeBackoffMs } from '../time/backoff';
@@ -19,15 +19,19 @@ interface Dependencies {
 
 type PrefetchResult = { status: 'cached'; uri: string } | { status: 'retryable' | 'failed' };
 
-/** Downloads waiting clips one at a time in playback order, so that they also play offline. */
-export function prefetchClips(dependencies: Dependencies): void {
+/**
+ * Downloads waiting clips one at a time in playback order, so that they also play offline, and
+ * preloads the next one in the player. The returned disposer releases that player.
+ */
+export function prefetchClips(dependencies: Dependencies): Disposer {
   const { device, connection, scheduler, queue, source, playback } = dependencies;
   const resultByClipId = new Map<string, PrefetchResult>();
   const retryTimer = scheduler.createTimer(retryFailedClips);
   let retryCount = 0;
   let isRunning = false;
+  let isDisposed = false;
 
-  const getWaitingClips = () => queue.state.getState().waiting;
+  const getWaitingClips = () => (isDisposed ? [] : queue.state.getState().waiting);
   const findNextClip = () => getWaitingClips().find(({ id }) => !resultByClipId.has(id));
   const isRetryScheduled = () =>
     [...resultByClipId.values()].some(({ status }) => status === 'retryable');
@@ -79,4 +83,9 @@ export function prefetchClips(dependencies: Dependencies): void {
     resultByClipId.clear();
     void prefetchWaitingClips();
   });
+
+  return () => {
+    isDisposed = true;
+    prepareNextClip();
+  };
 }

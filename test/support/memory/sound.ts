@@ -123,8 +123,11 @@ export function createFakeSpeaker(
     heard: () => speaker.stretches.filter((one) => one.reachedEnd).map((one) => one.words),
     sounding: () => speaker.stretches.filter((one) => !one.endedAt).map((one) => one.words),
     interrupt: () => {},
+    /** The file that the app has preloaded. */
+    preparedUri: null as string | null,
 
     attach: (app: AppProcess): Player => ({
+      prepare: (uri) => void (speaker.preparedUri = uri),
       play(uri, fromMs, { onProgress, onEnd }, rate = 1) {
         let stopped = false;
         const tell = (news: () => void) => app.run(() => stopped || news());
