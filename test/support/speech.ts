@@ -1,12 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { CLIP, SECOND } from '@farhail/protocol';
-import {
-  EncodedAudioPacketSource,
-  Mp4OutputFormat,
-  Output,
-  StreamTarget,
-  type EncodedPacket,
-} from 'mediabunny';
+import { EncodedAudioPacketSource, type EncodedPacket } from 'mediabunny';
+import { createMp4Output } from '../../dev/browser/audio/mp4Output';
 import { readAudio } from './m4a';
 
 export const FRAME_SECONDS = 1024 / CLIP.sampleRate;
@@ -41,19 +36,8 @@ export async function recordPackets(
   packets: EncodedPacket[],
   { decoderConfig = sample.decoderConfig, tags = {} } = {},
 ): Promise<RecordedFile> {
-  const file = new Uint8Array(CLIP.maxBytes);
+  const { output, getLength, readFrom } = createMp4Output();
   const sizes = [{ timeMs: 0, length: 0 }];
-  let length = 0;
-  const writes = new WritableStream({
-    write({ data, position }) {
-      file.set(data, position);
-      length = Math.max(length, position + data.length);
-    },
-  });
-  const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(writes),
-  });
   const source = new EncodedAudioPacketSource('aac');
   output.addAudioTrack(source);
   // A fixed creationTime makes every process produce identical bytes.
@@ -61,13 +45,13 @@ export async function recordPackets(
   await output.start();
   for (const packet of packets) {
     await source.add(packet, { decoderConfig });
-    sizes.push({ timeMs: (packet.timestamp + packet.duration) * SECOND, length });
+    sizes.push({ timeMs: (packet.timestamp + packet.duration) * SECOND, length: getLength() });
   }
-  const partialFile = file.slice(0, length);
+  const partialFile = readFrom(0);
   await output.finalize();
 
   return {
-    bytes: file.slice(0, length),
+    bytes: readFrom(0),
     getPartialFile: (elapsedMs) =>
       partialFile.subarray(0, sizes.findLast(({ timeMs }) => timeMs <= elapsedMs).length),
   };

@@ -1,33 +1,15 @@
 import { CLIP } from '@farhail/protocol';
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import {
-  AudioSample,
-  AudioSampleSource,
-  Mp4OutputFormat,
-  Output,
-  Quality,
-  StreamTarget,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import { AudioSample, AudioSampleSource, Quality } from 'mediabunny';
+import { createMp4Output } from './mp4Output';
 
 // Chromium plays AAC but has no encoder for it.
 registerAacEncoder();
 
-/** An MP4 file written as a phone's recorder writes it: sound as it comes, index and header last. */
+/** Encodes samples to an M4A file that can be read while it grows. */
 export function openAacFile() {
-  const file = new Uint8Array(CLIP.maxBytes);
-  let length = 0;
-  let frames = 0;
-  const writes = new WritableStream<StreamTargetChunk>({
-    write({ data, position }) {
-      file.set(data, position);
-      length = Math.max(length, position + data.length);
-    },
-  });
-  const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: false }),
-    target: new StreamTarget(writes),
-  });
+  const { output, readFrom } = createMp4Output();
+  let sampleCount = 0;
   const source = new AudioSampleSource({
     codec: 'aac',
     quality: new Quality({ bitrate: CLIP.bitRate }),
@@ -36,7 +18,7 @@ export function openAacFile() {
   let encoded = output.start();
 
   return {
-    readFrom: (offset: number) => file.slice(offset, length),
+    readFrom,
 
     append(samples: Float32Array) {
       const sample = new AudioSample({
@@ -44,9 +26,9 @@ export function openAacFile() {
         format: 'f32',
         numberOfChannels: 1,
         sampleRate: CLIP.sampleRate,
-        timestamp: frames / CLIP.sampleRate,
+        timestamp: sampleCount / CLIP.sampleRate,
       });
-      frames += samples.length;
+      sampleCount += samples.length;
       encoded = encoded.then(() => source.add(sample)).finally(() => sample.close());
       // `finish` reports a failure.
       encoded.catch(() => {});
@@ -56,7 +38,7 @@ export function openAacFile() {
       try {
         await encoded;
         await output.finalize();
-        return file.slice(0, length);
+        return readFrom(0);
       } catch (error) {
         await output.cancel();
         throw error;
