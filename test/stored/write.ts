@@ -95,6 +95,7 @@ async function listen({ session, speaker }, benSays) {
   await waitUntil(() => session.queue.state.getState().waiting.length === 2);
   session.bypassedClips.add(session.queue.head());
   session.playback.skip();
+  return heard;
 }
 
 async function fillOutbox(phone, group: string) {
@@ -134,7 +135,9 @@ try {
     dismissedWelcomes: [group],
   });
   session.drafts.set(direct, 'Half a\nthought');
-  await listen(phone, benSays);
+  await phone.talk(direct, 'sent');
+  await waitUntil(() => !phone.unsent().length);
+  const heardClip = await listen(phone, benSays);
 
   const { id: deleted } = await createTestGroup(ana);
   await ana.api.deleteGroup(deleted);
@@ -147,6 +150,8 @@ try {
 
   phone.link.cut();
   session.sharing.stop(direct);
+  await waitUntil(() => !session.connection.isOnline());
+  session.sessionEvents.emit('clipHeard', heardClip);
   session.reading.view(group)();
   await fillOutbox(phone, group);
   await benSays('missed');
