@@ -104,7 +104,7 @@ export async function openClientSession(
   const streams = createClipStreams(base);
   const outbox = await openOutbox({
     ...base,
-    folder: folders.outbox,
+    directory: folders.outbox,
     messageSender: createMessageSender({ ...base, streams }),
   });
   const sync = createSync({ ...listening, reading, outbox });

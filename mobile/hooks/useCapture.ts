@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
-import type { Lens, MediaAsset, MediaAssetKind } from '../services/media/types';
+import type { CameraHandle, MediaAsset, MediaAssetKind } from '../services/media/types';
 import { useKeepScreenAwake } from './useKeepScreenAwake';
 
 const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
@@ -26,7 +26,7 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
   const { client, media } = useServices();
   const { microphone, mediaProcessor } = media;
   const { pushToTalk } = useClientSession();
-  const lens = useRef<Lens>(null);
+  const cameraRef = useRef<CameraHandle>(null);
   const shutter = useRef<AbortController>(null);
   const [mode, setMode] = useState({ kind: 'photo' as MediaAssetKind, hasSound: false });
   const [phase, setPhase] = useState<'starting' | 'ready' | 'capturing'>('starting');
@@ -35,15 +35,15 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
   useQuietSet(kind === 'video');
   useKeepScreenAwake(phase === 'capturing');
 
-  async function capture(camera: Lens) {
+  async function capture(camera: CameraHandle) {
     shutter.current = new AbortController();
     setFailure(null);
     setPhase('capturing');
     try {
       const uri = await (kind === 'photo'
         ? camera.takePhoto()
-        : camera.film(shutter.current.signal));
-      if (lens.current) onShot({ kind, uri, source: 'camera' });
+        : camera.recordVideo(shutter.current.signal));
+      if (cameraRef.current) onShot({ kind, uri, source: 'camera' });
       else mediaProcessor.discard(uri);
     } catch (error) {
       client.logger.error('Camera capture failed', { error, kind });
@@ -55,7 +55,7 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
 
   return {
     ...mode,
-    lens,
+    cameraRef,
     phase,
     failure,
     onReady: () => setPhase((now) => (now === 'starting' ? 'ready' : now)),
@@ -69,7 +69,7 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
 
     pressShutter() {
       if (shutter.current) shutter.current.abort();
-      else if (lens.current) void capture(lens.current);
+      else if (cameraRef.current) void capture(cameraRef.current);
     },
   };
 }

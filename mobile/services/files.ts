@@ -2,8 +2,8 @@ import type { FileStore } from '@farhail/core';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode } from 'expo-file-system';
 
-/** Deletes what may not be there, which the library itself refuses. */
-export function discard(entry: File | Directory): void {
+/** `entry.delete` throws if the entry does not exist. */
+export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -26,19 +26,22 @@ export function createFileStore(root: Directory): FileStore {
   const tempDirectory = new Directory(root, 'drafts');
   let isTempCleared = false;
 
-  /** A file gets its name only when it is whole. What a crash left half-written goes first. */
-  async function writeAtomically(path: string, fill: (tempFile: File) => void | Promise<void>) {
-    if (!isTempCleared) discard(tempDirectory);
+  /** Writes a temporary file and moves it to `path`. The first call deletes stale temporary files. */
+  async function writeAtomically(
+    path: string,
+    writeContent: (tempFile: File) => void | Promise<void>,
+  ) {
+    if (!isTempCleared) deleteIfExists(tempDirectory);
     isTempCleared = true;
     ensureDirectory(tempDirectory);
     const tempFile = new File(tempDirectory, randomUUID());
     const target = getFile(path);
     try {
-      await fill(tempFile);
+      await writeContent(tempFile);
       ensureDirectory(target.parentDirectory);
       tempFile.moveSync(target, { overwrite: true });
     } catch (error) {
-      discard(tempFile);
+      deleteIfExists(tempFile);
       throw error;
     }
   }
@@ -55,13 +58,13 @@ export function createFileStore(root: Directory): FileStore {
     write: (path, bytes) =>
       writeAtomically(path, (tempFile) => {
         tempFile.write(bytes);
-        // Android writes what fits and says nothing.
+        // On a full disk, Android truncates the write without an error.
         if (tempFile.size !== bytes.length) throw new Error('The phone’s storage is full.');
       }),
 
     async remove(path) {
-      discard(getFile(path));
-      discard(new Directory(root, path));
+      deleteIfExists(getFile(path));
+      deleteIfExists(new Directory(root, path));
     },
 
     async list(path) {

@@ -24,7 +24,7 @@ import { lifecycle } from './lifecycle';
 import { createLocationProvider } from './location';
 import { createMediaTools } from './media';
 import { createPushGateway } from './push';
-import { streetMapFor } from './streetMap';
+import { createStreetMap } from './streetMap';
 import { createSystemTools } from './system';
 import type { Services } from './types';
 import { upload } from './upload';
@@ -63,7 +63,7 @@ export function phoneServices(serverUrl: string, device = phoneDevice()): Servic
   return {
     client,
     logger: device.logger,
-    StreetMap: streetMapFor(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, device.logger),
+    StreetMap: createStreetMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN, device.logger),
     media: createMediaTools(device.microphone),
     system: createSystemTools(device),
   };

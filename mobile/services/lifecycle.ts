@@ -2,7 +2,8 @@ import type { Lifecycle } from '@farhail/core';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-const summaryOf = ({ type, isInternetReachable }: NetworkState) => `${type} ${isInternetReachable}`;
+const formatNetworkState = ({ type, isInternetReachable }: NetworkState) =>
+  `${type} ${isInternetReachable}`;
 
 export const lifecycle: Lifecycle = {
   // iOS says `inactive` under Control Centre or a permission prompt, where listening goes on.
@@ -21,10 +22,10 @@ export const lifecycle: Lifecycle = {
   onNetworkChange(handler) {
     let known: string | undefined;
     // iOS opens with an event for the present state, but Android's first one may be a change.
-    void getNetworkStateAsync().then((state) => (known ??= summaryOf(state)));
+    void getNetworkStateAsync().then((state) => (known ??= formatNetworkState(state)));
     const subscription = addNetworkStateListener((state) => {
       const before = known;
-      known = summaryOf(state);
+      known = formatNetworkState(state);
       if (before && before !== known) handler();
     });
     return () => subscription.remove();

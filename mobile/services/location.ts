@@ -2,7 +2,7 @@ import type { LocationProvider, Logger } from '@farhail/core';
 import { SECOND, type LocationFix } from '@farhail/protocol';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { permissionOf } from './permission';
+import { toPermission } from './permission';
 
 const TASK = 'farhail.sharing';
 
@@ -41,8 +41,8 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
 );
 
 export const createLocationProvider = (logger: Logger): LocationProvider => ({
-  permission: () => Location.getForegroundPermissionsAsync().then(permissionOf),
-  requestAccess: () => Location.requestForegroundPermissionsAsync().then(permissionOf),
+  permission: () => Location.getForegroundPermissionsAsync().then(toPermission),
+  requestAccess: () => Location.requestForegroundPermissionsAsync().then(toPermission),
   locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(fixOf),
 
   watch() {

@@ -42,7 +42,7 @@ const test = base.extend({
 
       await talker.press();
       const inputBlocks = await talker.page.evaluate(
-        (args) => window.mouth.playFile(...args),
+        (args) => window.fakeMicrophone.playFile(...args),
         [SPEECH, gainDb],
       );
       await talker.release();

@@ -77,7 +77,7 @@ test('a recorder that does not start rejects, and the next hold works', async ()
   expect(decodeClip(await awaitWithFakeTime(recording.finish()))).not.toBeNull();
 });
 
-test('a half-written recording is never passed off as a clip', async () => {
+test('`finish` rejects if the file is incomplete', async () => {
   const { recording } = await openMicrophone();
   os.microphone.fault = 'stop';
   await expect(awaitWithFakeTime(recording.finish())).rejects.toThrow('could not finish');

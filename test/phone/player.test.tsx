@@ -23,7 +23,7 @@ test('a clip plays to its end, with the ringer off too, and its player is freed'
   expect(os.players.size).toBe(0);
 });
 
-test('a clip goes on from the position given, and stopping tells how far it got', async () => {
+test('a clip starts at `fromMs`, and `stop` returns its position', async () => {
   const { stop, onProgress, onEnd } = await play('one', { fromMs: 1200 });
   await advanceTime(550);
   expect(os.sounds).toEqual([{ words: 'one', fromMs: 1200, reachedEnd: false }]);
@@ -123,7 +123,7 @@ if (isIos) {
     expect(onEnd.mock.calls).toEqual([['interrupted']]);
   });
 
-  test('a clip refused during a phone call is not blamed for it', async () => {
+  test('a clip that cannot start during a phone call is interrupted, not failed', async () => {
     takeCall();
     const { onEnd } = await play('one');
     expect(onEnd).not.toHaveBeenCalled();
@@ -131,7 +131,7 @@ if (isIos) {
     expect(onEnd.mock.calls).toEqual([['interrupted']]);
   });
 
-  test('the system cannot restart an interrupted clip behind the queue’s back', async () => {
+  test('the system cannot restart an interrupted clip outside the queue', async () => {
     await play('one');
     await advanceTime();
     const hangUp = takeCall();

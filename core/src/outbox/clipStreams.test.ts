@@ -12,11 +12,11 @@ test('a clip uploads during the recording, so only its tail and header are left 
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.session.pushToTalk.press(north);
   await advanceTime(15 * SECOND);
-  const duringHold = countSentBytes(ana);
+  const bytesSentDuringHold = countSentBytes(ana);
   ana.session.pushToTalk.release();
   await advanceTime(SECOND);
 
-  expect(countSentBytes(ana) - duringHold).toBeLessThan(KIB);
+  expect(countSentBytes(ana) - bytesSentDuringHold).toBeLessThan(KIB);
   expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
 });
 
@@ -49,7 +49,7 @@ test('`send` is emitted directly after the last chunk', async () => {
 test.each([
   ['writes nothing until it stops', { writesAsItGoes: false }],
   ['cannot be read while it records', { fault: 'read' }],
-])('a recorder that %s loses nothing', async (_, recorder) => {
+])('the whole file is delivered if the recorder %s', async (_, recorder) => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   Object.assign(ana.microphone, recorder);
   await ana.talk(north, 'whole', 9000);
@@ -72,7 +72,7 @@ test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent 
   expect(ben.speaker.heard()).toEqual(words);
 });
 
-test('a 40 s clip on a slow link is heard before the 1 s clip that follows it', async () => {
+test('a 40 s clip on a slow link is played before the 1 s clip that follows it', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   await ana.talk(north, 'long', 40 * SECOND);
@@ -85,14 +85,14 @@ test.each([
   ['before', 5 * SECOND],
   ['after', SECOND],
 ])(
-  'a link cut in mid-hold, and back %s the release, ends with the clip heard once',
-  async (_, restMs) => {
+  'a clip is played once if the socket drops during the hold and reconnects %s the release',
+  async (_, remainingHoldMs) => {
     const { ana, ben, north, advanceTime } = await createGroupFixture();
     ana.session.pushToTalk.press(north);
     await advanceTime(2 * SECOND);
     ana.link.cut();
     ana.link.restore();
-    await advanceTime(restMs);
+    await advanceTime(remainingHoldMs);
     ana.session.pushToTalk.release();
     await advanceTime(MINUTE);
 
@@ -101,7 +101,7 @@ test.each([
   },
 );
 
-test('a clip whose hash does not match is sent again and heard once', async () => {
+test('a clip whose hash does not match is sent again and played once', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   let chunkCount = 0;
   ana.link.refuses = (name, chunk) =>
@@ -119,7 +119,7 @@ test('a long clip deleted during its upload stops using bandwidth', async () => 
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
   ana.microphone.writesAsItGoes = false;
-  await ana.talk(north, 'regretted', CLIP.maxMs);
+  await ana.talk(north, 'deleted', CLIP.maxMs);
   ana.session.outbox.remove(ana.session.outbox.state.getState().items[0].clientId);
   await ana.talk(north, 'urgent');
   await advanceTime(15 * SECOND);

@@ -11,12 +11,12 @@ export interface ClipStream {
   /** Bytes appended so far. */
   length(): number;
   append(bytes: Uint8Array): void;
-  /** Sends whatever the finished file has that is new or changed. */
+  /** Uploads the new and changed ranges of the finalized `file`. */
   complete(file: Uint8Array): void;
   /** Resolves with the mediaKey once every chunk is emitted, so that `send` can follow at once. */
   flushed(): Promise<string>;
   isBroken(): boolean;
-  /** After the server has answered `send`. */
+  /** Call after the server has acknowledged `send`. */
   close(): void;
   discard(): void;
 }
@@ -127,7 +127,7 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
       if (openStreams.size > 0) await new Promise<void>((resolve) => idleCallbacks.push(resolve));
     },
     /** Opens a stream for a clip being recorded, unless offline. One stream is reserved for the outbox. */
-    openAhead: (): ClipStream | null =>
+    openForRecording: (): ClipStream | null =>
       connection.isOnline() && openStreams.size < SOCKET.maxOpenClips - 1 ? open() : null,
   };
 }

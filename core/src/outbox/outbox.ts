@@ -25,7 +25,7 @@ export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
 interface Dependencies extends SendQueueDependencies {
   recordStore: RecordStore;
-  folder: string;
+  directory: string;
   messageSender: MessageSender;
   sessionEvents: SessionEventEmitter;
 }
@@ -40,7 +40,7 @@ export interface RecordedClip {
 
 /** Messages that the server has not confirmed. Each `add…` resolves once its message is stored. */
 export async function openOutbox(dependencies: Dependencies) {
-  const { device, scheduler, connection, recordStore, folder, messageSender, sessionEvents } =
+  const { device, scheduler, connection, recordStore, directory, messageSender, sessionEvents } =
     dependencies;
   // A corrupt record is rewritten as null, so it is counted until the user deletes it.
   const stored = recordStore.records<Outgoing | null>('outbox', Outgoing);
@@ -49,11 +49,11 @@ export async function openOutbox(dependencies: Dependencies) {
     .filter((item) => item !== null)
     // The clock may have been set back since these were stored.
     .map((item) => ({ ...item, tryingSince: Math.min(item.tryingSince, scheduler.now()) }));
-  const orphanedPaths = await findOrphanedFiles(device.documents, folder, loaded);
+  const orphanedPaths = await findOrphanedFiles(device.documents, directory, loaded);
   // An orphaned file may belong to a corrupt record.
   if (corruptCount === 0) await deleteFiles(device, orphanedPaths);
   const state = createStore(() => ({ items: loaded, corruptCount }));
-  // A store of its own, so that a moving progress bar redraws nothing else.
+  // A separate store, so that progress updates re-render only the progress bar.
   const upload = createStore<{ clientId: string | null; fraction: number }>(() => ({
     clientId: null,
     fraction: 0,
@@ -73,7 +73,7 @@ export async function openOutbox(dependencies: Dependencies) {
     ...Array<null>(state.getState().corruptCount).fill(null),
   ];
   const createFilePath = (extension: string) =>
-    `${folder}/${device.crypto.randomUuid()}.${extension}`;
+    `${directory}/${device.crypto.randomUuid()}.${extension}`;
   const removeFiles = (content: Content) => deleteFiles(device, getFilePaths(content));
 
   function update(matches: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
@@ -94,7 +94,7 @@ export async function openOutbox(dependencies: Dependencies) {
     attempts.get(clientId)?.abort();
     takeStream(clientId)?.discard();
     state.setState({ items: items().filter((other) => other.clientId !== clientId) });
-    // The files go even if the list cannot be written, or a restart would send a deleted clip.
+    // Delete the files even if the save fails, or a restart would send a deleted clip.
     void Promise.allSettled([stored.save(getSnapshot)]).then(() => removeFiles(item.content));
   }
 
@@ -180,7 +180,7 @@ export async function openOutbox(dependencies: Dependencies) {
   }
 
   connection.state.subscribe(flushQueue);
-  // After a lost ack, the message itself is the proof that it arrived.
+  // After a lost ack, receiving the message confirms it.
   sessionEvents.on('messages', (_conversationId, messages) => messages.forEach(confirm));
 
   return {
@@ -208,7 +208,7 @@ export async function openOutbox(dependencies: Dependencies) {
       await deleteFiles(device, orphanedPaths);
     },
 
-    /** Texts wait while `storeClip` runs, so that none overtakes a clip that was spoken first. */
+    /** Texts and locations added while `storeClip` runs are queued after its clip. */
     reserveQueuePosition<Result>(storeClip: () => Promise<Result>) {
       const storing = storeClip();
       pendingClipWrite = Promise.allSettled([storing]);

@@ -10,8 +10,8 @@ import { z } from 'zod';
 import type { Device, FileStore } from '../device';
 import type { LocalMessage } from '../localMessage';
 
-const Pixels = { width: z.number(), height: z.number() };
-const Attached = { path: z.string(), contentType: z.string(), ...Pixels };
+const Dimensions = { width: z.number(), height: z.number() };
+const AttachmentFields = { path: z.string(), contentType: z.string(), ...Dimensions };
 
 const Content = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), body: z.string() }),
@@ -22,10 +22,10 @@ const Content = z.discriminatedUnion('kind', [
     levels: Levels,
     loudness: OptionalLoudness,
   }),
-  z.object({ kind: z.literal('photo'), ...Attached }),
+  z.object({ kind: z.literal('photo'), ...AttachmentFields }),
   z.object({
     kind: z.literal('video'),
-    ...Attached,
+    ...AttachmentFields,
     durationMs: z.number(),
     posterPath: z.string().optional(),
   }),
@@ -41,9 +41,9 @@ export const Outgoing = z.object({
   createdAt: Timestamp,
   /** `createdAt` by the phone's clock, whose offset from the server may not be known offline. */
   queuedAt: z.number().optional(),
-  /** By the phone's clock: when it was made, or last retried by hand. */
+  /** The time of creation or of the last manual retry, by the phone's clock. */
   tryingSince: z.number(),
-  /** Why it failed; null while it is still sending. */
+  /** The failure reason, or null while the message is pending. */
   failure: z.string().nullable(),
 });
 export type Outgoing = z.infer<typeof Outgoing>;
@@ -56,7 +56,7 @@ export type Attachment = { uri: string; contentType: string; width: number; heig
 export const isPhotoOrVideo = ({ content }: Outgoing): boolean =>
   content.kind === 'photo' || content.kind === 'video';
 
-/** The paths of its own file and of its poster, as far as it has them. */
+/** Returns the paths of the media file and the poster of `content`, if any. */
 export function getFilePaths(content: Content): string[] {
   if (!('path' in content)) return [];
   return content.kind === 'video' && content.posterPath

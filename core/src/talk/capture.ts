@@ -8,7 +8,7 @@ import type { Scheduler } from '../time/scheduler';
 import { measureLoudness } from './loudness';
 import type { Press } from './press';
 import { startRecording } from './recorder';
-import { levelOf, waveformOf } from './waveform';
+import { toWaveformLevel, computeWaveform } from './waveform';
 
 /** Covers the recorder's input latency: stopping at the release would truncate the last word. */
 export const POST_ROLL_MS = 100;
@@ -60,7 +60,7 @@ export async function captureClip(
       // Limits the duration lost to a backward clock change to one meter interval.
       scheduler.tick();
       readings.push(decibels);
-      events.onLevel(levelOf(decibels));
+      events.onLevel(toWaveformLevel(decibels));
     },
   });
   if (press.hasEnded) return discardRecording(recording);
@@ -68,7 +68,7 @@ export async function captureClip(
   const startedAt = scheduler.now();
   events.onRecordingStarted(startedAt);
   connection.emit('member.speaking', { conversationId, speaking: true });
-  const stream = streams.openAhead();
+  const stream = streams.openForRecording();
   const stopPolling = stream && pollRecording(recording, stream, dependencies);
   // Unlike a scheduler deadline, a timer is not affected by a forward clock change.
   const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('interrupted'));
@@ -99,7 +99,7 @@ export async function captureClip(
     const note = await storeClip({ device, outbox }, conversationId, {
       bytes,
       durationMs,
-      levels: waveformOf(readings),
+      levels: computeWaveform(readings),
       loudness: measureLoudness(readings, device.microphone.meterType),
       stream,
     });

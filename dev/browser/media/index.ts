@@ -1,7 +1,7 @@
-import { Projector } from '@farhail/mobile/services/media/Projector';
+import { VideoPlayback } from '@farhail/mobile/services/media/VideoPlayback';
 import type { Access, MediaTools } from '@farhail/mobile/services/media/types';
 import { Camera, type PermissionResponse } from 'expo-camera';
-import { BrowserViewfinder } from './BrowserViewfinder';
+import { BrowserCameraPreview } from './BrowserCameraPreview';
 import { browserMediaProcessor } from './mediaProcessor';
 import { browserLibrary } from './library';
 
@@ -17,6 +17,6 @@ export const browserMedia = (microphone: Access): MediaTools => ({
   },
   microphone,
   mediaProcessor: browserMediaProcessor,
-  Viewfinder: BrowserViewfinder,
-  Projector,
+  CameraPreview: BrowserCameraPreview,
+  VideoPlayback,
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/services';
 import { useCapture } from '../../hooks/useCapture';
 import type { MediaPicker } from '../../hooks/useMediaPicker';
-import type { ViewfinderProps } from '../../services/media/types';
+import type { CameraPreviewProps } from '../../services/media/types';
 import { formatMinutesSeconds } from '../../utils/time';
 import { ErrorLine, IconButton, Overlay, Segments, Text, BasePressable } from '../base';
 import { MicrophoneDenied } from '../hold';
@@ -24,7 +24,7 @@ const SHUTTERS = {
 
 interface Props {
   picker: MediaPicker;
-  startsFacing: ViewfinderProps['facing'];
+  startsFacing: CameraPreviewProps['facing'];
 }
 
 export function CameraLayer(props: Props) {
@@ -64,10 +64,10 @@ function CameraControls({
   isRecording,
   onClose,
 }: CameraControlsProps) {
-  const { Viewfinder } = useServices().media;
+  const { CameraPreview } = useServices().media;
   const { top, bottom } = useSafeAreaInsets();
   const [facing, setFacing] = useState(startsFacing);
-  const { lens, phase, failure, setKind, pressShutter, ...view } = capture;
+  const { cameraRef, phase, failure, setKind, pressShutter, ...view } = capture;
   const isUsable = phase === 'ready' || isRecording;
   const shutter = SHUTTERS[isRecording ? 'filming' : view.kind];
 
@@ -86,7 +86,7 @@ function CameraControls({
         />
       </View>
       <View className="flex-1 overflow-hidden bg-quiet">
-        <Viewfinder ref={lens} facing={facing} {...view} />
+        <CameraPreview ref={cameraRef} facing={facing} {...view} />
       </View>
       <View className="items-center gap-3 p-4">
         <ErrorLine message={failure} className="self-stretch" />

@@ -31,17 +31,17 @@ export function FullSize({ message }: { message: LocalMessage }) {
 }
 
 function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
-  const { Projector } = useServices().media;
+  const { VideoPlayback } = useServices().media;
   const { playback } = useClientSession();
   // It stops as the screen starts to leave, so that iOS's audio mode has settled before any hold.
   const isFocused = useIsFocused();
   return (
     <View className="flex-1 bg-[#000]">
       {isFocused && !!uri && (
-        <Projector
+        <VideoPlayback
           key={attempt}
           uri={uri}
-          borrowSpeaker={playback.acquireAudioFocus}
+          requestAudioFocus={playback.acquireAudioFocus}
           onFailure={onFailure}
         />
       )}

@@ -12,8 +12,8 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { AppState, Platform } from 'react-native';
-import { discard, readFileRange } from '../files';
-import { permissionOf } from '../permission';
+import { deleteIfExists, readFileRange } from '../files';
+import { toPermission } from '../permission';
 import type { AudioSession } from './session';
 
 const METER_INTERVAL_MS = 40;
@@ -39,8 +39,8 @@ export function createMicrophone(session: AudioSession, logger: Logger): Microph
   return {
     // expo-audio reads `maxAmplitude` on Android and `averagePower` on iOS.
     meterType: Platform.OS === 'android' ? 'peak' : 'average',
-    permission: () => getRecordingPermissionsAsync().then(permissionOf),
-    requestAccess: () => requestRecordingPermissionsAsync().then(permissionOf),
+    permission: () => getRecordingPermissionsAsync().then(toPermission),
+    requestAccess: () => requestRecordingPermissionsAsync().then(toPermission),
     open: (events) => openRecording(session, logger, events),
   };
 }
@@ -64,7 +64,7 @@ async function openRecording(
     session
       .allowRecording(false)
       .catch((error: unknown) => logger.warn('Resetting the audio mode failed', { error }));
-    if (uri) discard(new File(uri));
+    if (uri) deleteIfExists(new File(uri));
   }
 
   try {
@@ -109,14 +109,14 @@ function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () =
   });
 
   // Control Centre covers the talk button, although `Lifecycle.isVisible` stays true.
-  const leaving = AppState.addEventListener(
+  const appStateSubscription = AppState.addEventListener(
     'change',
     (state) => state === 'active' || reportInterruption(),
   );
 
   function stopMonitoring() {
     isMonitoring = false;
-    leaving.remove();
+    appStateSubscription.remove();
     clearInterval(poller);
   }
 
@@ -129,7 +129,7 @@ function monitorRecorder(recorder: AudioRecorder, events: RecordingEvents): () =
     stopMonitoring();
     try {
       if (needsPauseBeforeStop() && recorder.isRecording) recorder.pause();
-      // On Android this resolves even if it failed, and only the event tells.
+      // On Android this resolves even if it failed, and only the event reports the error.
       await recorder.stop();
       // iOS has closed the file by now, and may send no event after an interruption.
       if (Platform.OS === 'ios') setTimeout(() => onClosed(true), CLOSE_TIMEOUT_MS);

@@ -9,7 +9,7 @@ const END_MARGIN_SECONDS = 0.05;
 
 /**
  * Each clip gets a native player of its own. Events do not name their file, so a shared player's
- * late ones would pass for the next clip's, and iOS would restart it by itself after a phone call.
+ * late events would be attributed to the next clip, and iOS would resume it after a phone call.
  */
 export function createPlayer(session: AudioSession, logger: Logger): Player {
   let preloaded: { uri: string; sound: LoadedSound } | null = null;
@@ -72,7 +72,7 @@ export function playSound(
     try {
       // Both platforms correct the pitch by default.
       if (rate !== 1) player.setPlaybackRate(rate);
-      // Without tolerances of zero, iOS may land anywhere in the file.
+      // Without tolerances of zero, iOS may seek to any position.
       await Promise.all([session.apply(), fromMs ? player.seekTo(fromMs / SECOND, 0, 0) : null]);
       if (phase === 'starting') player.play();
     } catch (error) {
@@ -92,7 +92,7 @@ export function playSound(
       positionMs = status.currentTime * SECOND;
       events.onProgress(positionMs);
     } else if (phase === 'playing' && isPaused(status)) {
-      // iOS reports the halt at the end of a file apart from the end itself.
+      // iOS reports the pause at the end of a file separately from `didJustFinish`.
       if (status.duration - status.currentTime < END_MARGIN_SECONDS) return end('finished');
       // The app takes no audio focus on Android, so only the player's media session can pause it.
       if (Platform.OS === 'android') session.emitRemotePause();

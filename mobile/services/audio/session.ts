@@ -32,14 +32,14 @@ export function createAudioSession() {
     // On Android every call also turns the speakerphone on, even during a phone call.
     if (wasApplied && Platform.OS === 'android') return;
     if (wasApplied && audioModeLocks.size > 0) return;
-    // A field that is left out goes back to its default.
+    // An omitted field is reset to its default.
     await setAudioModeAsync({
       allowsRecording,
       allowsBackgroundRecording: false,
       playsInSilentMode: true,
       shouldPlayInBackground: true,
       shouldRouteThroughEarpiece: false,
-      // Other apps get their volume back only when nothing plays, and standby always plays.
+      // Ducking would never end, because the background loop always plays.
       interruptionMode: 'mixWithOthers',
     });
     wasApplied = true;

@@ -1,16 +1,16 @@
 import { Camera } from 'expo-camera';
-import { permissionOf } from '../permission';
+import { toPermission } from '../permission';
 import { mediaProcessor } from './mediaProcessor';
 import { library } from './library';
-import { Projector } from './Projector';
+import { VideoPlayback } from './VideoPlayback';
 import type { Access, MediaTools } from './types';
-import { Viewfinder } from './Viewfinder';
+import { CameraPreview } from './CameraPreview';
 
 const camera: Access = {
-  permission: () => Camera.getCameraPermissionsAsync().then(permissionOf),
-  requestAccess: () => Camera.requestCameraPermissionsAsync().then(permissionOf),
+  permission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+  requestAccess: () => Camera.requestCameraPermissionsAsync().then(toPermission),
 };
 
 export function createMediaTools(microphone: Access): MediaTools {
-  return { library, camera, microphone, mediaProcessor, Viewfinder, Projector };
+  return { library, camera, microphone, mediaProcessor, CameraPreview, VideoPlayback };
 }

@@ -3,14 +3,14 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { permissionOf } from '../permission';
+import { toPermission } from '../permission';
 import type { MediaTools } from './types';
 
 const MEDIA_TYPES = { photo: 'images', video: 'videos' } as const;
 
 export const library: MediaTools['library'] = {
-  permission: () => getMediaLibraryPermissionsAsync().then(permissionOf),
-  requestAccess: () => requestMediaLibraryPermissionsAsync().then(permissionOf),
+  permission: () => getMediaLibraryPermissionsAsync().then(toPermission),
+  requestAccess: () => requestMediaLibraryPermissionsAsync().then(toPermission),
 
   async pick(kinds) {
     const { assets } = await launchImageLibraryAsync({

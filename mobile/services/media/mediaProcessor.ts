@@ -2,7 +2,7 @@ import { SECOND } from '@farhail/protocol';
 import { File } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { getVideoMetaData, Video } from 'react-native-compressor';
-import { discard } from '../files';
+import { deleteIfExists } from '../files';
 import { redraw } from './redraw';
 import type { MediaProcessor } from './types';
 
@@ -14,7 +14,7 @@ export const mediaProcessor: MediaProcessor = {
   getSizeInBytes: async (uri) => new File(uri).size,
   extractPosterFrame: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   getDurationMs: async (uri) => (await getVideoMetaData(uri)).duration * SECOND,
-  discard: (uri) => discard(new File(uri)),
+  discard: (uri) => deleteIfExists(new File(uri)),
 
   async compress(uri, { signal, onProgress }) {
     let id = '';

@@ -26,7 +26,7 @@ export interface ConversionJob {
   onProgress(fraction: number): void;
 }
 
-/** Measures and converts files. Whatever it makes is a new file, without the original's metadata. */
+/** Measures and converts files. Each output is a new file, without the original's metadata. */
 export interface MediaProcessor {
   getSizeInBytes(uri: string): Promise<number>;
   /** `fit` is given the upright size. Transparency is kept. */
@@ -42,14 +42,14 @@ export interface MediaProcessor {
 
 export type Access = Pick<Microphone, 'permission' | 'requestAccess'>;
 
-export interface Lens {
+export interface CameraHandle {
   takePhoto(): Promise<string>;
-  /** Films until `stop` is aborted or a video's limits are reached. */
-  film(stop: AbortSignal): Promise<string>;
+  /** Records until `stop` is aborted or a video's limits are reached. */
+  recordVideo(stop: AbortSignal): Promise<string>;
 }
 
-export interface ViewfinderProps {
-  ref: Ref<Lens>;
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
   kind: MediaAssetKind;
   facing: 'back' | 'front';
   hasSound: boolean;
@@ -57,10 +57,10 @@ export interface ViewfinderProps {
   onFailure: () => void;
 }
 
-export interface ProjectorProps {
+export interface VideoPlaybackProps {
   uri: string;
-  /** Called whenever it starts to play, with a way to pause it. The result is called when it stops. */
-  borrowSpeaker: (pause: () => void) => Disposer;
+  /** Called when playback starts. The returned disposer is called when it stops. */
+  requestAudioFocus: (pause: () => void) => Disposer;
   onFailure: () => void;
 }
 
@@ -72,7 +72,7 @@ export interface MediaTools {
   camera: Access;
   microphone: Access;
   mediaProcessor: MediaProcessor;
-  Viewfinder: ComponentType<ViewfinderProps>;
+  CameraPreview: ComponentType<CameraPreviewProps>;
   /** Plays a video as soon as it can, with the system's controls. */
-  Projector: ComponentType<ProjectorProps>;
+  VideoPlayback: ComponentType<VideoPlaybackProps>;
 }

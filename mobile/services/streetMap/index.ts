@@ -12,7 +12,10 @@ async function load(token: string): Promise<StreetMap> {
 }
 
 /** Mapbox starts only when a map is first opened. If it cannot, the plain map stays. */
-export function streetMapFor(setting: string | undefined, logger: Logger): StreetMap | undefined {
+export function createStreetMap(
+  setting: string | undefined,
+  logger: Logger,
+): StreetMap | undefined {
   const token = setting?.trim();
   if (!token) return undefined;
   return lazy(async () => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { soundProbe } from './soundProbe';
+import { createSoundProbeScript } from './soundProbe';
 
 /** The tones told apart: at least 200 Hz between them, and none is a harmonic of another. */
 export const TONES = [700, 1100, 1700, 500, 900, 1300, 1900, 2300];
@@ -23,15 +23,15 @@ export async function listenTo(page: Page): Promise<() => Span[]> {
 
   page.on('console', (line) => {
     if (!line.text().startsWith(PREFIX)) return;
-    const { bornAt, readings } = JSON.parse(line.text().slice(PREFIX.length));
+    const { createdAt, readings } = JSON.parse(line.text().slice(PREFIX.length));
     for (const { hertz, audioMs, wallMs } of readings) {
-      const ms = bornAt + audioMs;
+      const ms = createdAt + audioMs;
       const last = spans.findLast((span) => span.hertz === hertz);
       if (last && ms - last.endMs <= NEXT_READING_MS) last.endMs = ms;
       else spans.push({ hertz, startMs: ms, endMs: ms, heardAt: wallMs });
     }
   });
-  await page.addInitScript(soundProbe(TONES, PREFIX));
+  await page.addInitScript(createSoundProbeScript(TONES, PREFIX));
 
   return () =>
     structuredClone(spans.filter(({ startMs, endMs }) => endMs - startMs >= SHORTEST_TONE_MS));

@@ -37,7 +37,7 @@ function systemOf(page: Page) {
       page.evaluate((isLocked) => window.farhailPhone.screen.setState({ isLocked }), isLocked),
     /** What a phone is told when its network comes back. */
     noticeNetwork: () => page.evaluate(() => dispatchEvent(new Event('online'))),
-    isMicrophoneOn: () => page.evaluate(() => window.mouth.isMicrophoneOn()),
+    isMicrophoneOn: () => page.evaluate(() => window.fakeMicrophone.isMicrophoneOn()),
 
     /** On a new phone, only what is said after this plays by itself. */
     untilListening: () =>
@@ -51,7 +51,8 @@ function systemOf(page: Page) {
 function talkerOf(page: Page, hertz: number) {
   const talkButton = page.getByRole('button', { name: 'Hold to talk' });
   const release = () => page.mouse.up();
-  const hum = (...notes: Note[]) => page.evaluate((notes) => window.mouth.hum(notes), notes);
+  const hum = (...notes: Note[]) =>
+    page.evaluate((notes) => window.fakeMicrophone.playTones(notes), notes);
   const untilGoAhead = () =>
     page.waitForFunction(() => document.body.textContent.includes('Slide here to cancel'));
 

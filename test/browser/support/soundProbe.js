@@ -1,6 +1,6 @@
-// Runs in the page before the app, and knows nothing about it. It puts a tone generator in the
-// microphone's place, and reports which tones reach the speaker. Both run on the page's own audio
-// clock, so a busy machine makes a test slower and changes no length.
+// Runs in the page before the app, and does not depend on it. It replaces the microphone with a
+// tone generator, and reports which tones reach the speaker. Both run on the page's own audio
+// clock, so a busy machine makes a test slower and changes no duration.
 
 /** Returns the mean power and the peak amplitude of `samples`. */
 function measureBlock(samples) {
@@ -10,71 +10,76 @@ function measureBlock(samples) {
   };
 }
 
-/** Runs on the audio thread. Every 512 samples it notes the tones that are louder than -34 dBFS. */
-function listenFor(tones, measureBlock) {
+/** Runs on the audio thread. Every 512 samples it logs the tones that are louder than -34 dBFS. */
+function registerToneDetector(tones, measureBlock) {
   const { AudioWorkletProcessor, registerProcessor, sampleRate } = globalThis;
-  const SIZE = 1024;
-  const FLOOR = 0.02;
+  const WINDOW_SIZE = 1024;
+  const MIN_AMPLITUDE = 0.02;
   const silence = new Float32Array(128);
-  const samples = new Float32Array(SIZE);
-  const hann = samples.map((_, at) => 0.5 - 0.5 * Math.cos((2 * Math.PI * at) / SIZE));
+  const samples = new Float32Array(WINDOW_SIZE);
+  const hann = samples.map((_, index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * index) / WINDOW_SIZE));
   const readings = [];
   const blocks = [];
-  let filled = 0;
-  let hops = 0;
+  let sampleCount = 0;
+  let hopCount = 0;
 
   // The Goertzel filter.
   function isAudible(hertz) {
     const k = 2 * Math.cos((2 * Math.PI * hertz) / sampleRate);
     let last = 0;
     let beforeLast = 0;
-    for (let at = 0; at < SIZE; at++) {
-      const next = samples[at] * hann[at] + k * last - beforeLast;
+    for (let index = 0; index < WINDOW_SIZE; index++) {
+      const next = samples[index] * hann[index] + k * last - beforeLast;
       beforeLast = last;
       last = next;
     }
-    return (4 * Math.sqrt(last ** 2 + beforeLast ** 2 - k * last * beforeLast)) / SIZE > FLOOR;
+    return (
+      (4 * Math.sqrt(last ** 2 + beforeLast ** 2 - k * last * beforeLast)) / WINDOW_SIZE >
+      MIN_AMPLITUDE
+    );
   }
 
-  class Ear extends AudioWorkletProcessor {
+  class ToneDetector extends AudioWorkletProcessor {
     process([[block = silence]]) {
-      samples.set(block, filled);
-      filled += block.length;
-      if (filled < SIZE) return true;
+      samples.set(block, sampleCount);
+      sampleCount += block.length;
+      if (sampleCount < WINDOW_SIZE) return true;
       for (const hertz of tones.filter(isAudible))
         readings.push({ hertz, audioMs: globalThis.currentTime * 1000, wallMs: Date.now() });
-      blocks.push(measureBlock(samples.subarray(SIZE / 2)));
-      if (++hops % 8 === 0)
+      blocks.push(measureBlock(samples.subarray(WINDOW_SIZE / 2)));
+      if (++hopCount % 8 === 0)
         this.port.postMessage({ readings: readings.splice(0), blocks: blocks.splice(0) });
-      samples.copyWithin(0, SIZE / 2);
-      filled = SIZE / 2;
+      samples.copyWithin(0, WINDOW_SIZE / 2);
+      sampleCount = WINDOW_SIZE / 2;
       return true;
     }
   }
-  registerProcessor('ear', Ear);
+  registerProcessor('toneDetector', ToneDetector);
 }
 
-function install(measureBlock, worklet, prefix) {
-  // The console is the way out, because a call from the test counts as a touch and unlocks sound.
+function installProbe(measureBlock, worklet, prefix) {
+  // Reports via the console, because `page.evaluate` counts as a user gesture and unlocks autoplay.
   const { debug } = console;
   const { connect } = AudioNode.prototype;
-  const ears = new WeakMap();
-  let voice;
+  const outputTaps = new WeakMap();
+  let microphoneInput;
   let tracks = [];
 
   window.AudioContext = class extends AudioContext {
     constructor(options) {
       super(options);
-      const bornAt = Date.now();
-      const ear = new GainNode(this);
-      ears.set(this.destination, ear);
-      voice ??= new GainNode(this, { gain: 0.3 });
+      const createdAt = Date.now();
+      const outputTap = new GainNode(this);
+      outputTaps.set(this.destination, outputTap);
+      microphoneInput ??= new GainNode(this, { gain: 0.3 });
       const module = URL.createObjectURL(new Blob([worklet], { type: 'text/javascript' }));
       this.audioWorklet.addModule(module).then(() => {
         const mono = { numberOfOutputs: 0, channelCount: 1, channelCountMode: 'explicit' };
-        ear.connect(new AudioWorkletNode(this, 'ear', mono)).port.onmessage = ({ data }) => {
+        outputTap.connect(new AudioWorkletNode(this, 'toneDetector', mono)).port.onmessage = ({
+          data,
+        }) => {
           const { readings, blocks } = data;
-          if (readings.length) debug(prefix + JSON.stringify({ bornAt, readings }));
+          if (readings.length) debug(prefix + JSON.stringify({ createdAt, readings }));
           window.outputMeter.blocks?.push(...blocks);
         };
       });
@@ -82,17 +87,19 @@ function install(measureBlock, worklet, prefix) {
   };
 
   AudioNode.prototype.connect = function (target, ...rest) {
-    if (ears.has(target)) connect.call(this, ears.get(target));
+    if (outputTaps.has(target)) connect.call(this, outputTaps.get(target));
     return connect.call(this, target, ...rest);
   };
 
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-  navigator.mediaDevices.getUserMedia = async (wanted) => {
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
     // The real call decides on permission, and takes the time that opening a device takes.
-    const device = await getUserMedia(wanted);
-    if (wanted.video) return device;
+    const device = await getUserMedia(constraints);
+    if (constraints.video) return device;
     device.getTracks().forEach((track) => track.stop());
-    const { stream } = voice.connect(new MediaStreamAudioDestinationNode(voice.context));
+    const { stream } = microphoneInput.connect(
+      new MediaStreamAudioDestinationNode(microphoneInput.context),
+    );
     tracks = [...tracks, ...stream.getTracks()];
     return stream;
   };
@@ -107,23 +114,23 @@ function install(measureBlock, worklet, prefix) {
 
   // From a buffer, which keeps its length however late it starts.
   function playSamples(samples) {
-    const { context } = voice;
+    const { context } = microphoneInput;
     const buffer = new AudioBuffer({ length: samples.length, sampleRate: context.sampleRate });
     buffer.getChannelData(0).set(samples);
     const source = new AudioBufferSourceNode(context, { buffer });
-    source.connect(voice);
+    source.connect(microphoneInput);
     source.start();
     return new Promise((resolve) => (source.onended = () => resolve()));
   }
 
-  window.mouth = {
+  window.fakeMicrophone = {
     isMicrophoneOn: () => tracks.some((track) => track.readyState === 'live'),
 
-    hum(notes) {
-      const { sampleRate } = voice.context;
+    playTones(notes) {
+      const { sampleRate } = microphoneInput.context;
       const samples = notes.flatMap(({ hertz, ms }) =>
-        Array.from({ length: (ms * sampleRate) / 1000 }, (_, at) =>
-          Math.sin((2 * Math.PI * hertz * at) / sampleRate),
+        Array.from({ length: (ms * sampleRate) / 1000 }, (_, index) =>
+          Math.sin((2 * Math.PI * hertz * index) / sampleRate),
         ),
       );
       return playSamples(samples);
@@ -131,9 +138,9 @@ function install(measureBlock, worklet, prefix) {
 
     /** Plays an audio file into the microphone. Resolves with its level for every 512 samples. */
     async playFile(bytes, gainDb) {
-      const decoded = await voice.context.decodeAudioData(Uint8Array.from(bytes).buffer);
+      const decoded = await microphoneInput.context.decodeAudioData(Uint8Array.from(bytes).buffer);
       const samples = decoded.getChannelData(0).map((sample) => sample * 10 ** (gainDb / 20));
-      await playSamples(samples.map((sample) => sample / voice.gain.value));
+      await playSamples(samples.map((sample) => sample / microphoneInput.gain.value));
       return Array.from({ length: samples.length / 512 }, (_, index) =>
         measureBlock(samples.subarray(512 * index, 512 * (index + 1))),
       );
@@ -141,7 +148,7 @@ function install(measureBlock, worklet, prefix) {
   };
 }
 
-export function soundProbe(tones, prefix) {
-  const args = JSON.stringify([`(${listenFor})([${tones}], ${measureBlock})`, prefix]);
-  return `if (location.protocol === 'http:') (${install})(${measureBlock}, ...${args})`;
+export function createSoundProbeScript(tones, prefix) {
+  const args = JSON.stringify([`(${registerToneDetector})([${tones}], ${measureBlock})`, prefix]);
+  return `if (location.protocol === 'http:') (${installProbe})(${measureBlock}, ...${args})`;
 }

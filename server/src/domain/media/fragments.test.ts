@@ -3,20 +3,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { KIB } from '@farhail/protocol';
 import { expect, onTestFinished, test } from 'vitest';
-import { claimedFragmentSamples } from './fragments';
+import { countDeclaredSamples } from './fragments';
 
-test('each run of samples counts once, wherever reading the file in chunks cuts through it', async () => {
+test('counts a `trun` box once, even if it spans two read chunks', async () => {
   const file = Buffer.alloc(16 * 64 * KIB);
   for (let run = 0; run < 15; run++) {
-    const at = (run + 1) * 64 * KIB - run;
-    file.write('trun', at);
-    file.writeUInt32BE(1000, at + 8);
+    const offset = (run + 1) * 64 * KIB - run;
+    file.write('trun', offset);
+    file.writeUInt32BE(1000, offset + 8);
   }
-  const folder = await mkdtemp(join(tmpdir(), 'farhail-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const path = join(folder, 'video');
+  const directory = await mkdtemp(join(tmpdir(), 'farhail-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const path = join(directory, 'video');
   await writeFile(path, file);
 
-  expect(await claimedFragmentSamples({ path, size: file.length })).toBe(15_000);
-  expect(await claimedFragmentSamples(file)).toBe(15_000);
+  expect(await countDeclaredSamples({ path, size: file.length })).toBe(15_000);
+  expect(await countDeclaredSamples(file)).toBe(15_000);
 });

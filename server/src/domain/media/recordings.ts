@@ -11,7 +11,7 @@ import {
   QTFF,
 } from 'mediabunny';
 import type { Content } from '../../storage/mediaStore';
-import { claimedFragmentSamples } from './fragments';
+import { countDeclaredSamples } from './fragments';
 import type { Inspect, Inspected } from './inspection';
 import { computeGainSteps } from './loudness';
 import { applyTrackGain, readAacTrack, writeM4a } from './remux';
@@ -32,7 +32,7 @@ Logging.level = LogLevel.Silent;
 
 /** Returns the result of `parse`, or null if `upload` is malformed. An `ApiError` is rethrown. */
 async function parseMedia<Result>(upload: Content, parse: (input: Input) => Promise<Result>) {
-  if ((await claimedFragmentSamples(upload)) > MAX_SAMPLES) return null;
+  if ((await countDeclaredSamples(upload)) > MAX_SAMPLES) return null;
   const source = Buffer.isBuffer(upload)
     ? new BufferSource(upload)
     : new FilePathSource(upload.path, FILE_SOURCE_OPTIONS);

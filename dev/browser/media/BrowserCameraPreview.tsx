@@ -1,9 +1,9 @@
-import type { Lens, ViewfinderProps } from '@farhail/mobile/services/media/types';
-import { Viewfinder } from '@farhail/mobile/services/media/Viewfinder';
+import type { CameraHandle, CameraPreviewProps } from '@farhail/mobile/services/media/types';
+import { CameraPreview } from '@farhail/mobile/services/media/CameraPreview';
 import { VIDEO } from '@farhail/protocol';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
-async function film(audio: boolean, stop: AbortSignal): Promise<string> {
+async function recordVideo(audio: boolean, stop: AbortSignal): Promise<string> {
   const stream = await navigator.mediaDevices.getUserMedia({ video: true, audio });
   const recorder = new MediaRecorder(stream, { mimeType: 'video/mp4' });
   const recorded = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
@@ -16,17 +16,18 @@ async function film(audio: boolean, stop: AbortSignal): Promise<string> {
   return URL.createObjectURL(data);
 }
 
-/** The phone's own viewfinder, except that expo-camera cannot film in a browser. */
-export function BrowserViewfinder({ ref, ...props }: ViewfinderProps) {
-  const lens = useRef<Lens>(null);
+/** Wraps `CameraPreview`, because expo-camera cannot record video in a browser. */
+export function BrowserCameraPreview({ ref, ...props }: CameraPreviewProps) {
+  const cameraRef = useRef<CameraHandle>(null);
   const closing = useRef(new AbortController());
   useEffect(() => {
     const controller = (closing.current = new AbortController());
     return () => controller.abort();
   }, []);
   useImperativeHandle(ref, () => ({
-    takePhoto: () => lens.current!.takePhoto(),
-    film: (stop) => film(props.hasSound, AbortSignal.any([stop, closing.current.signal])),
+    takePhoto: () => cameraRef.current!.takePhoto(),
+    recordVideo: (stop) =>
+      recordVideo(props.hasSound, AbortSignal.any([stop, closing.current.signal])),
   }));
-  return <Viewfinder ref={lens} {...props} />;
+  return <CameraPreview ref={cameraRef} {...props} />;
 }

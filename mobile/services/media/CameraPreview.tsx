@@ -2,7 +2,7 @@ import { MIB, SECOND, VIDEO } from '@farhail/protocol';
 import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { acquireAudioModeLock } from '../audio/session';
-import type { ViewfinderProps } from './types';
+import type { CameraPreviewProps } from './types';
 
 // A full minute then stays well within the size limit.
 const BITS_PER_SECOND = 4_000_000;
@@ -19,12 +19,19 @@ function getCaptureUri(capture?: { uri: string }) {
   return capture.uri;
 }
 
-export function Viewfinder({ ref, kind, facing, hasSound, onReady, onFailure }: ViewfinderProps) {
+export function CameraPreview({
+  ref,
+  kind,
+  facing,
+  hasSound,
+  onReady,
+  onFailure,
+}: CameraPreviewProps) {
   const camera = useRef<CameraView>(null);
   useEffect(() => (hasSound ? acquireAudioModeLock() : undefined), [hasSound]);
   useImperativeHandle(ref, () => ({
     takePhoto: async () => getCaptureUri(await camera.current?.takePictureAsync({ quality: 0.9 })),
-    async film(stop) {
+    async recordVideo(stop) {
       stop.addEventListener('abort', () => camera.current?.stopRecording());
       return getCaptureUri(await camera.current?.recordAsync(RECORDING_OPTIONS));
     },

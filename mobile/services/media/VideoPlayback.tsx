@@ -1,20 +1,20 @@
 import type { Disposer } from '@farhail/core';
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffectEvent, useLayoutEffect } from 'react';
-import type { ProjectorProps } from './types';
+import type { VideoPlaybackProps } from './types';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
-export function Projector({ uri, borrowSpeaker, onFailure }: ProjectorProps) {
+export function VideoPlayback({ uri, requestAudioFocus, onFailure }: VideoPlaybackProps) {
   const fail = useEffectEvent(onFailure);
   const player = useVideoPlayer(uri, (created) => {
-    // As in the app's own audio mode. The default would stop the user's music for good.
+    // As in the app's own audio mode. The default would stop the user's music permanently.
     created.audioMixingMode = 'mixWithOthers';
   });
 
   // A layout effect is cleaned up before the library releases the player.
   useLayoutEffect(() => {
-    let giveBack: Disposer | undefined;
+    let releaseAudioFocus: Disposer | undefined;
     let hasStarted = false;
 
     function onStatus({ status }: { status: VideoPlayerStatus }) {
@@ -25,8 +25,8 @@ export function Projector({ uri, borrowSpeaker, onFailure }: ProjectorProps) {
     }
 
     function onPlaying({ isPlaying }: { isPlaying: boolean }) {
-      giveBack?.();
-      giveBack = isPlaying ? borrowSpeaker(() => player.pause()) : undefined;
+      releaseAudioFocus?.();
+      releaseAudioFocus = isPlaying ? requestAudioFocus(() => player.pause()) : undefined;
     }
 
     const subscriptions = [
@@ -37,9 +37,9 @@ export function Projector({ uri, borrowSpeaker, onFailure }: ProjectorProps) {
     return () => {
       subscriptions.forEach((subscription) => subscription.remove());
       player.pause();
-      giveBack?.();
+      releaseAudioFocus?.();
     };
-  }, [player, borrowSpeaker]);
+  }, [player, requestAudioFocus]);
 
   return (
     <VideoView
