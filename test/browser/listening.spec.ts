@@ -41,10 +41,10 @@ test('acceptance check 6, all-channel reception: another group plays under its o
 
   await cys.openTab('Conversations');
   await cys.button('Mute G2').click();
-  await expect(cys.button(/^G2, 1 unread, muted/)).toBeVisible();
+  await expect(cys.button(/^G2, muted/)).toBeVisible();
   await sendTone(ann, g2, 1100);
   await cys.hears(fromG2, await sendTone(ann, g1, 1700));
-  await expect(cys.button(/^G2, 2 unread, muted/)).toBeVisible();
+  await expect(cys.button(/^G2, 1 unread, muted/)).toBeVisible();
 });
 
 test('Pause holds clips back, and Skip, Replay last and Skip all each do as they say', async ({

@@ -15,7 +15,8 @@ test('one group among 200 is muted by a search and a tap', async ({ server, crea
   const { page, button, openTab } = await createTestClient(ann);
 
   await openTab('Settings');
-  await expect(button('Sign out')).toBeInViewport();
+  await expect(button(/^Choose groups to mute/)).toBeInViewport();
+  await expect(page.getByRole('switch', { name: /^Mute / })).toHaveCount(0);
   await button(/^Choose groups to mute/).click();
   await page.getByRole('searchbox').fill('cafe');
   await page.getByRole('switch', { name: 'Mute Ötztal Café' }).click();
