@@ -21,9 +21,10 @@ textarea[aria-label='Message'] {
   will-change: transform;
 }
 
-/* With `hidden`, focusing an off-screen pin would scroll the map's container. */
-section[aria-label='Map'] {
-  overflow: clip;
+/* With `hidden`, focusing an off-screen pin, or a field of an opening sheet, would scroll its container. */
+section[aria-label='Map'],
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
 }
 
 /* A SwitchRow is one control. Its Switch is drawn at a phone's size, without the nested checkbox. */

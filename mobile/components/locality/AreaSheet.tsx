@@ -31,7 +31,7 @@ export function AreaSheet({ open, onClose, value, onChange }: Props) {
           name="area"
           label="Town or region"
           placeholder="Such as Leeds"
-          hint="Groups there come first. Other people don’t see it."
+          hint="Groups there come first. It isn’t on your profile."
           max={TEXT_LIMITS.area.max}
           autoCapitalize="words"
           autoCorrect={false}
