@@ -1,6 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGroupFixture } from '../test/support/memory/environment';
 import { App } from './App';
@@ -13,10 +14,20 @@ const tap = (name) => fireEventAsync.press(button(name));
 const field = () => screen.getByLabelText('Message');
 const emitGestureEvent = (name, ...args) =>
   act(async () => getByGestureTestId('talk').handlers[name](...args));
+// A manual gesture finalizes only when a touch callback sets its state.
+const stateManager = {
+  end: () => getByGestureTestId('talk').handlers.onFinalize({}, true),
+  fail: () => getByGestureTestId('talk').handlers.onFinalize({}, false),
+};
 const finger = {
   down: () => emitGestureEvent('onBegin', {}),
   slideTo: (x, y) => emitGestureEvent('onTouchesMove', { allTouches: [{ x, y }] }),
-  up: () => emitGestureEvent('onFinalize', {}, true),
+  up: ({ y = 0, remainingCount = 0 } = {}) =>
+    emitGestureEvent(
+      'onTouchesUp',
+      { changedTouches: [{ y }], numberOfTouches: remainingCount },
+      stateManager,
+    ),
 };
 
 /** The whole app on Ana's phone, tuned to North. Ben listens on his. */
@@ -85,10 +96,29 @@ test('a finger that drifts 60 past the edge still sends, and one that lifts on C
     await advanceTime(1000);
     await finger.slideTo(70, y);
     expect(screen.getByText(words)).toBeOnTheScreen();
-    await finger.up();
+    await finger.up({ y });
     await advanceTime(500);
   }
   expect(server.messagesIn(north)).toHaveLength(1);
+});
+
+test('a hold continues when one of two fingers lifts', async () => {
+  const { ana, advanceTime } = await openApp();
+  await finger.down();
+  await advanceTime(1000);
+  await finger.up({ remainingCount: 1 });
+  await advanceTime(1000);
+  expect(ana.microphone.isOn).toBe(true);
+});
+
+test('when the system cancels the touch, the recording stops and is sent', async () => {
+  const { ana, server, north, advanceTime } = await openApp();
+  await finger.down();
+  await advanceTime(2000);
+  await emitGestureEvent('onTouchesCancelled', {}, stateManager);
+  await advanceTime();
+  expect(ana.microphone.isOn).toBe(false);
+  expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }]);
 });
 
 test('entering the cancel zone gives one haptic, however far the finger moves in it', async () => {
@@ -199,4 +229,14 @@ test('a long press on a clip gives a haptic', async () => {
   await fireEventAsync(button(/^Play clip/), 'responderGrant', touch);
   await act(async () => jest.advanceTimersByTime(600));
   expect(system.triggerHaptic).toHaveBeenCalledWith('longPress');
+});
+
+test('the native scroll view of Chat dismisses the keyboard on a drag', async () => {
+  const { say, north, advanceTime } = await openApp();
+  say(north, 'hello', 1000);
+  await advanceTime(3000);
+  await tap('Open chat');
+  await advanceTime();
+  const scrollView = screen.UNSAFE_getByType(FlashList).findByType(ScrollView);
+  expect(scrollView.props.keyboardDismissMode).toBe('on-drag');
 });

@@ -23,7 +23,9 @@ function startPress(pushToTalk: PushToTalk, conversationId: string) {
 
 /**
  * A hold lasts from the first pointer down to the last pointer up. The gesture is manual, because
- * `Gesture.LongPress` fails on a second pointer. Its state can be set only from a worklet.
+ * `Gesture.LongPress` fails on a second pointer. Its state can be set only from a worklet, and Babel
+ * makes worklets of the callbacks only while they are chained to `Gesture.Manual()`. On iOS a
+ * cancelled touch does not finalize the gesture without `fail`.
  */
 function createHoldGesture(pushToTalk: PushToTalk, conversationId: string, cancelZoneY: number) {
   const isInCancelZone = ({ y }: TouchData) => y <= cancelZoneY;
