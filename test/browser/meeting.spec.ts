@@ -1,7 +1,7 @@
 import { expect, createTestGroup, signIn, test } from './support';
 import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
 
-test('someone who knows nobody is talking in a group within three taps, and ends up with a contact', async ({
+test('someone who knows nobody is talking in a group within three taps and one for the rules, and ends up with a contact', async ({
   server,
   createTestClient,
 }) => {
@@ -27,9 +27,10 @@ test('someone who knows nobody is talking in a group within three taps, and ends
   });
   await button('Find groups').click();
   await button('Join Hill Walkers').click();
+  await button('I agree').click();
   await expect(nias.screen('Chat')).toContainText('Say hello');
   const hello = await nias.talk();
-  expect(await taps.jsonValue()).toEqual({ count: 3 });
+  expect(await taps.jsonValue()).toEqual({ count: 4 });
   await anns.hears(hello);
 
   await button('1 member shares your interests').click();
