@@ -132,7 +132,7 @@ export async function openClientSession(
   settings.state.subscribe(queue.prune);
   manageDefaultDestination({ ...base, pushToTalk, outbox });
   conversationStore.state.subscribe(queue.prune);
-  startCues({ ...listening, outbox, reading });
+  startCues({ ...listening, outbox, reading, calls });
 
   function retryPendingWork() {
     scheduler.tick();

@@ -69,7 +69,7 @@ test('a driver in three groups answers each by ear, also through a loss of netwo
 
   // The button does not move to a public group until the driver taps Reply.
   await sendTone(cy, hikers, CLIP_HERTZ, 2000);
-  await expectPhrases('Hikers', 'clip');
+  await expectPhrases('Hikers', 'clip', 'Fleet North');
   const fleetRemark = await driver.talk(900, ANSWER_HERTZ);
   await expectPhrases('Sent', 'Fleet North');
   await driver.button(/^Reply/).click();

@@ -18,12 +18,17 @@ export interface DrivingModeDependencies extends CuePlayerDependencies {
   queue: Queue;
 }
 
+const isPlayingUnheardClip = ({ phase, isFirstListen }: PlaybackState) =>
+  phase === 'playing' && isFirstListen;
+
 /** Says each unheard clip's conversation and age, and moves the talk button to that conversation. */
 export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlayer: CuePlayer) {
   const { device, scheduler, settings, playback, queue, conversationStore } = dependencies;
   const retargetTimer = scheduler.createTimer(() => retargetButton(playback.state.getState().clip));
   // The conversation that an intro named, until another is named or selected.
   let announcedId: string | null = null;
+  // True while the current clip retries after a phone call interrupted it. Retries have no intro.
+  let isRetrying = false;
 
   function resetAnnouncedUnless(conversationId: string | null) {
     if (announcedId !== conversationId) announcedId = null;
@@ -43,19 +48,29 @@ export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlay
     return formatDistanceStrict(spokenAt, now, { addSuffix: true, roundingMethod: 'floor' });
   }
 
+  function formatIntro(clip: LocalMessage): string {
+    return isRetrying ? '' : [formatTitle(clip), formatAge(clip)].filter(Boolean).join(', ');
+  }
+
+  /** Returns `prefix` and the title of the active conversation, or '' if there is none. */
+  function formatDestination(prefix: string): string {
+    const { tunedTo } = settings.state.getState();
+    const conversation = tunedTo && conversationStore.find(tunedTo);
+    return conversation ? `${prefix} ${getConversationTitle(conversation)}` : '';
+  }
+
   function playIntro(clip: LocalMessage, startPlayer: () => void) {
     if (!settings.state.getState().isDriving) return startPlayer();
-    const getSpeech = () => [formatTitle(clip), formatAge(clip)].filter(Boolean).join(', ');
     // Enqueued even with nothing to say, so that the clip waits for earlier speech.
     cuePlayer.enqueueCue({
       key: INTRO_CUE_KEY,
       tone: 'speechFailed',
-      getSpeech,
-      isRelevant: () => getSpeech() !== '',
+      getSpeech: () => formatIntro(clip),
+      isRelevant: () => formatIntro(clip) !== '',
       onEnd(outcome) {
         // Without speech, the tone precedes every clip that the button would not answer.
         const isActive = clip.conversationId === settings.state.getState().tunedTo;
-        if (outcome === 'spoken' || isActive) announcedId = clip.conversationId;
+        if (outcome === 'spoken' || (isActive && !isRetrying)) announcedId = clip.conversationId;
         else resetAnnouncedUnless(clip.conversationId);
         startPlayer();
       },
@@ -70,19 +85,23 @@ export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlay
     if (conversation.id !== tunedTo) settings.change({ tunedTo: conversation.id });
   }
 
-  /** A press stops the clip, which clears the timer, so the button never moves during a hold. */
+  /** The button moves only while a clip plays. A press stops the clip, so it never moves in a hold. */
   function handlePlaybackChange(current: PlaybackState, previous: PlaybackState) {
-    if (current.clip?.id === previous.clip?.id && current.phase === previous.phase) return;
+    const isSameClip = current.clip?.id === previous.clip?.id;
+    if (isSameClip && current.phase === previous.phase) return;
     cuePlayer.cancelCue(INTRO_CUE_KEY);
     retargetTimer.clear();
-    if (current.phase === 'playing' && current.isFirstListen) retargetTimer.set(RETARGET_DELAY_MS);
+    if (current.phase === 'interrupted') {
+      // The phone call may have covered the intro.
+      announcedId = null;
+      isRetrying = true;
+    } else if (!isSameClip || current.phase === 'idle') {
+      isRetrying = false;
+    }
+    if (isPlayingUnheardClip(current)) retargetTimer.set(RETARGET_DELAY_MS);
     // A clip that is shorter than the delay moves the button when it ends.
-    if (
-      previous.clip &&
-      previous.isFirstListen &&
-      !isUnheard(queue.state.getState(), previous.clip)
-    )
-      retargetButton(previous.clip);
+    const hasClipEnded = previous.clip && !isUnheard(queue.state.getState(), previous.clip);
+    if (hasClipEnded && isPlayingUnheardClip(previous)) retargetButton(previous.clip);
   }
 
   function handleModeChange() {
@@ -98,5 +117,9 @@ export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlay
   });
   handleModeChange();
 
-  return { resetAnnouncedUnless };
+  return {
+    resetAnnouncedUnless,
+    formatDestination,
+    isDestinationAnnounced: () => announcedId === settings.state.getState().tunedTo,
+  };
 }

@@ -3,7 +3,8 @@ import type { ConversationStore } from '../conversations/conversationStore';
 import type { ReadTracker } from '../history/readTracker';
 import type { Connection } from '../net/connection';
 import type { SessionEventEmitter } from '../sessionEvents';
-import type { CuePlayer, CuePlayerDependencies } from './cuePlayer';
+import type { Cue, CuePlayer, CuePlayerDependencies } from './cuePlayer';
+import type { DrivingMode } from './drivingMode';
 
 const DISCONNECTED_DELAY_MS = 10 * SECOND;
 const MESSAGE_TONE_INTERVAL_MS = MINUTE;
@@ -31,13 +32,25 @@ export function watchRecordings(
   });
 }
 
-export function watchQueueEnd({ playback }: StatusCueDependencies, cuePlayer: CuePlayer) {
+/** In driving mode, names the destination if an answer would not go to the last clip's conversation. */
+export function watchQueueEnd(
+  { settings, playback }: StatusCueDependencies,
+  cuePlayer: CuePlayer,
+  drivingMode: DrivingMode,
+) {
   const isQueueEmpty = () => playback.state.getState().clip === null;
+  const toneCue: Cue = { key: 'queue', tone: 'queueEnded', isRelevant: isQueueEmpty };
+  const speechCue: Cue = {
+    ...toneCue,
+    getSpeech: () => drivingMode.formatDestination('Still talking to'),
+    onEnd: () => drivingMode.resetAnnouncedUnless(settings.state.getState().tunedTo),
+  };
+
   playback.state.subscribe(({ last }, previous) => {
     // A clip that a mute or a block removed does not become `last`.
     const hasClipEnded = previous.clip && previous.isFirstListen && previous.clip.id === last?.id;
     if (hasClipEnded && isQueueEmpty())
-      cuePlayer.enqueueCue({ key: 'queue', tone: 'queueEnded', isRelevant: isQueueEmpty });
+      cuePlayer.enqueueCue(drivingMode.isDestinationAnnounced() ? toneCue : speechCue);
   });
 }
 
