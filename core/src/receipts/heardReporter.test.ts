@@ -1,5 +1,5 @@
 import { ApiError, MINUTE, SECOND } from '@farhail/protocol';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { HEARD_RATE } from './heardReporter';
 
@@ -26,12 +26,36 @@ test('a skipped clip sends no receipt and stays unread', async () => {
   expect(getUnreadCount(ben, north)).toBe(1);
 });
 
-test('the receipts of steady talk leave in batches', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
-  const clipIds = Array.from({ length: 8 }, (_, index) => say(north, `clip ${index}`).id);
-  await advanceTime(MINUTE);
-  expect(getSentBatches(ben)).toHaveLength(HEARD_RATE.burstCount + 1);
-  expect(getSentBatches(ben).flat()).toEqual(clipIds);
+describe('in steady talk', () => {
+  /** Ben has just heard 12 clips of 4 s in North, which has `memberCount` members. */
+  async function hearSteadyTalk(memberCount: number) {
+    const fixture = await createGroupFixture();
+    const { server, ben, north, say, advanceTime } = fixture;
+    const view = { ...server.viewOf(north, ben.id), revision: 1000, memberCount };
+    server.to(ben.id)('conversation', view);
+    const clipIds = Array.from({ length: 12 }, (_, index) => say(north, `${index}`, 4 * SECOND).id);
+    await advanceTime(49 * SECOND);
+    return { ...fixture, clipIds };
+  }
+
+  test('each receipt of a small group leaves at once', async () => {
+    const { ben, clipIds } = await hearSteadyTalk(13);
+    expect(getSentBatches(ben)).toEqual(clipIds.map((id) => [id]));
+  });
+
+  test('the receipts of a large group leave in batches', async () => {
+    const { ben, clipIds, advanceTime } = await hearSteadyTalk(500);
+    await advanceTime(HEARD_RATE.maxIntervalMs);
+    expect(getSentBatches(ben)).toHaveLength(HEARD_RATE.burstCount + 1);
+    expect(getSentBatches(ben).flat()).toEqual(clipIds);
+  });
+
+  test('a large group does not delay the receipts of another', async () => {
+    const { ben, south, say, advanceTime } = await hearSteadyTalk(500);
+    const clip = say(south, 'Stop');
+    await advanceTime(2 * SECOND);
+    expect(getSentBatches(ben).flat()).toContain(clip.id);
+  });
 });
 
 test('a receipt survives being offline and a restart', async () => {
@@ -51,7 +75,7 @@ test('a receipt is sent again after the server was unavailable', async () => {
   say(north, 'Stop');
   await advanceTime(2 * SECOND);
   ben.link.refuses = () => null;
-  await advanceTime(HEARD_RATE.intervalMs);
+  await advanceTime(HEARD_RATE.minIntervalMs);
   expect(server.viewOf(north, ben.id).unreadCount).toBe(0);
 });
 

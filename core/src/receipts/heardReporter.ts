@@ -1,4 +1,4 @@
-import { Id, RECEIPTS, SECOND, Seq } from '@farhail/protocol';
+import { Id, MINUTE, RECEIPTS, SECOND, Seq } from '@farhail/protocol';
 import { z } from 'zod';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { Device } from '../device';
@@ -9,8 +9,16 @@ import type { SessionEventEmitter } from '../sessionEvents';
 import type { RecordStore } from '../storage/records';
 import type { Scheduler } from '../time/scheduler';
 
-/** A token bucket: occasional receipts leave at once, and those of steady talk in batches. */
-export const HEARD_RATE = { burstCount: 5, intervalMs: 30 * SECOND };
+/**
+ * One token bucket per conversation. Its refill interval grows with the member count, so that steady
+ * talk costs the server about the same in any group, and a small group's receipts leave at once.
+ */
+export const HEARD_RATE = {
+  burstCount: 5,
+  intervalPerMemberMs: 300,
+  minIntervalMs: 3 * SECOND,
+  maxIntervalMs: MINUTE,
+};
 
 const PendingReceipt = z.object({ id: Id, conversationId: Id, seq: Seq });
 type PendingReceipt = z.infer<typeof PendingReceipt>;
@@ -30,8 +38,9 @@ export async function openHeardReporter(dependencies: Dependencies) {
   const { device, userId, scheduler, sessionEvents, connection, conversationStore } = dependencies;
   const records = dependencies.recordStore.openCache('heard', PendingReceipt);
   let pendingReceipts = await records.load();
-  let isSendScheduled = false;
-  let bucketFullTime = 0;
+  let isSending = false;
+  const bucketFullTimes = new Map<string, number>();
+  const sendTimer = scheduler.createTimer(scheduleSend);
 
   function setPendingReceipts(receipts: PendingReceipt[]) {
     pendingReceipts = receipts;
@@ -41,24 +50,36 @@ export async function openHeardReporter(dependencies: Dependencies) {
   const markHeard = ({ conversationId, seq }: PendingReceipt) =>
     conversationStore.markHeard({ conversationId, seqs: [seq] });
 
-  /** Returns the delay in ms until the token is available. */
-  function reserveToken(): number {
-    const { burstCount, intervalMs } = HEARD_RATE;
-    const now = scheduler.now();
-    bucketFullTime = Math.max(bucketFullTime, now) + intervalMs;
-    return bucketFullTime - burstCount * intervalMs - now;
+  function getRefillIntervalMs(conversationId: string): number {
+    const { intervalPerMemberMs, minIntervalMs, maxIntervalMs } = HEARD_RATE;
+    const memberCount = conversationStore.find(conversationId)?.memberCount ?? 0;
+    return Math.min(Math.max(memberCount * intervalPerMemberMs, minIntervalMs), maxIntervalMs);
   }
 
+  /** Returns 0 or less if a token is available. */
+  function getTokenDelayMs(conversationId: string): number {
+    const timeUntilFullMs = (bucketFullTimes.get(conversationId) ?? 0) - scheduler.now();
+    return timeUntilFullMs - (HEARD_RATE.burstCount - 1) * getRefillIntervalMs(conversationId);
+  }
+
+  function consumeToken(conversationId: string) {
+    const fullTime = Math.max(bucketFullTimes.get(conversationId) ?? 0, scheduler.now());
+    bucketFullTimes.set(conversationId, fullTime + getRefillIntervalMs(conversationId));
+  }
+
+  /** Sends all pending receipts as soon as one of their conversations has a token. */
   function scheduleSend() {
-    if (isSendScheduled || !pendingReceipts.length || !connection.isOnline()) return;
-    isSendScheduled = true;
-    const delayMs = reserveToken();
-    // Without a timer if possible, since a locked phone may be suspended once its queue has ended.
-    if (delayMs <= 0) void sendReceipts();
-    else scheduler.after(delayMs, () => void sendReceipts());
+    if (isSending || !pendingReceipts.length || !connection.isOnline()) return;
+    const conversationIds = [...new Set(pendingReceipts.map((receipt) => receipt.conversationId))];
+    const readyId = conversationIds.find((id) => getTokenDelayMs(id) <= 0);
+    if (!readyId) return sendTimer.set(Math.min(...conversationIds.map(getTokenDelayMs)));
+    // Without a timer, since a locked phone may be suspended once its queue has ended.
+    consumeToken(readyId);
+    void sendReceipts();
   }
 
   async function sendReceipts() {
+    isSending = true;
     const batch = pendingReceipts.slice(0, RECEIPTS.maxMessageIds);
     const removeBatch = () => setPendingReceipts(pendingReceipts.slice(batch.length));
     try {
@@ -68,7 +89,7 @@ export async function openHeardReporter(dependencies: Dependencies) {
       logUnexpectedError(device.logger, 'Receipts could not be sent', error);
       if (isPermanentApiError(error)) removeBatch();
     }
-    isSendScheduled = false;
+    isSending = false;
     scheduleSend();
   }
 
