@@ -12,7 +12,10 @@ export type PresenceRequest = z.infer<typeof PresenceRequest>;
 /** The last 32 bits of the id. Whole ids of a large group would delay a clip on a slow socket. */
 export const getPresenceKey = (userId: string) => userId.slice(-KEY_LENGTH);
 
-/** The connected users in `scope`, the watching member included. One across a block counts as offline. */
+/**
+ * The connected users in `scope`, the watching member included. Outside public groups, one across a
+ * block counts as offline.
+ */
 export interface Presence {
   scope: string;
   onlineCount: number;

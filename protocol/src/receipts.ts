@@ -29,6 +29,6 @@ export interface ClipReceipts {
   heardCount: number;
   /** The other members who joined before the clip, whether or not they muted or blocked. */
   recipientCount: number;
-  /** The recipients, those who heard first. Empty in a public group. */
+  /** The recipients, those who heard first. Empty if the group is or has been public since the clip. */
   items: { userId: string; hasHeard: boolean }[];
 }

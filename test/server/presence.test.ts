@@ -56,6 +56,13 @@ describe.concurrent('presence', () => {
     expect(await watchPresence(ana, id)).toEqual({ scope: id, onlineCount: 3, onlineKeys: '' });
   });
 
+  test('ignores blocks in a public group, where the count would reveal them', async () => {
+    const { id, ana, ben } = await createConnectedGroup(server);
+    await ben.api.block(ana.id);
+    expect(await watchPresence(ana, id)).toMatchObject({ onlineCount: 3 });
+    expect(await watchPresence(ben, id)).toMatchObject({ onlineCount: 3 });
+  });
+
   test('shows both sides of a block to each other as offline', async () => {
     const { id, ana, ben, cy } = await createConnectedPrivateGroup(server);
     await ben.api.block(ana.id);

@@ -4,7 +4,7 @@ import { Client } from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { getErrorCode, online } from './crew';
+import { createConnectedGroup, getErrorCode, online } from './crew';
 import { createConnectedPrivateGroup } from './privateGroup';
 import { eventsDuring, meet } from './social';
 
@@ -54,6 +54,20 @@ describe.concurrent('receipts', () => {
     const expected = { heardCount: 1, recipientCount: 2, items: [] };
     expect(await getReceipts()).toEqual(expected);
     expect(await ana.waitFor('receipts')).toEqual({ messageId: clip.id, ...expected });
+  });
+
+  test('name nobody for a public clip after the group has turned private', async () => {
+    const { id, ana, ben } = await createConnectedGroup(server);
+    const clip = await ana.talk(id);
+    await reportHeard(ben, clip);
+    await ana.api.patchGroup(id, { isPublic: false });
+    expect(await ana.api.getReceipts(id, clip.id)).toMatchObject({ heardCount: 1, items: [] });
+  });
+
+  test('keep their names when a private group is saved as private again', async () => {
+    const { id, ana, getReceipts } = await sendClip();
+    await ana.api.patchGroup(id, { isPublic: false });
+    expect((await getReceipts()).items).toHaveLength(2);
   });
 
   test('count an account with two phones once', async () => {

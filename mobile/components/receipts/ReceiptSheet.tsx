@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useMembers } from '../../hooks/useMembers';
 import { useReceiptList } from '../../hooks/useReceipts';
 import { alphabetical } from '../../utils/lists';
-import { Avatar, ErrorLine, Pill, Row, SectionTitle, Sheet, SkeletonRows } from '../base';
+import { Avatar, ErrorLine, Pill, Row, SectionTitle, Sheet, SkeletonRows, Text } from '../base';
 
 // A sheet does not virtualize its rows, and a group has up to 500 members.
 const ROWS_PER_PAGE = 30;
@@ -43,6 +43,11 @@ function RecipientList({ clip }: { clip: OwnClip }) {
         className="px-4"
       />
       {isLoading && !error && <SkeletonRows />}
+      {!!receiptsQuery.data?.recipientCount && hasHeardByUser.size === 0 && (
+        <Text tone="inkSoft" className="p-6 text-center">
+          This clip has been in a public group, so you can see only how many heard it.
+        </Text>
+      )}
       <RecipientSection title="Not heard yet" members={filterMembers(false)} />
       <RecipientSection title="Heard" members={filterMembers(true)} />
     </>

@@ -93,7 +93,8 @@ export async function loadPresence(
     const conversation = conversationsById.get(scope);
     // A watcher is online, so this is the membership check.
     if (!conversation?.onlineIds.has(userId)) return toPresence(scope, []);
-    if (!hiddenIds) return conversation.sharedPresence;
-    return toPresence(scope, excludeHidden(conversation.onlineIds), conversation);
+    // If a block changed a public group's count, it would show whether that one member is online.
+    if (!hiddenIds || conversation.isPublic) return conversation.sharedPresence;
+    return toPresence(scope, excludeHidden(conversation.onlineIds));
   };
 }

@@ -56,6 +56,8 @@ export const conversations = pgTable(
     firstSeq: integer().notNull().default(1),
     /** The first seq since it last turned public: where history starts for those who walk in. */
     publicFromSeq: integer().notNull().default(1),
+    /** The last seq when it last turned private. Receipts up to this one list no users. */
+    lastPublicSeq: integer().notNull().default(0),
     lastSeq: integer().notNull().default(0),
     lastMessageAt: moment(),
     /** The counter for `revision`, `deletionRevision` and each membership's revision. */

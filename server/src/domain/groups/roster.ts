@@ -75,15 +75,18 @@ export async function lockGroup({ db }: Change, groupId: string, userId: string)
   return memberAccess;
 }
 
+const LAST_PUBLIC_SEQ = sql`case when ${conversations.isPublic} then ${conversations.lastSeq} else ${conversations.lastPublicSeq} end`;
+
 /** Updates a locked conversation's metadata and notifies its members. Returns the new revision. */
 export async function updateConversationRow(
   { db, notify }: Change,
   id: string,
   values: Partial<typeof conversations.$inferInsert>,
 ) {
+  const lastPublicSeq = values.isPublic === false ? LAST_PUBLIC_SEQ : undefined;
   const row = await db
     .update(conversations)
-    .set({ ...values, ...NEXT_METADATA_REVISION })
+    .set({ ...values, lastPublicSeq, ...NEXT_METADATA_REVISION })
     .where(eq(conversations.id, id))
     .returning()
     .then(theRow);

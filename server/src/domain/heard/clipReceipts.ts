@@ -14,10 +14,12 @@ const isRecipient = and(
 
 const hasHeard = hasHeardSeq(messages.seq);
 
-/** Empty for a public group. */
+const wasNeverPublic = sql`not ${conversations.isPublic} and ${messages.seq} > ${conversations.lastPublicSeq}`;
+
+/** Empty if the group is public, or has been since the clip was sent. */
 function aggregateRecipientIds(condition: SQL, limit: number) {
   const { userId } = memberships;
-  const isListed = sql`${condition} and ${userId} is not null and not ${conversations.isPublic}`;
+  const isListed = sql`${condition} and ${userId} is not null and ${wasNeverPublic}`;
   const userIds = sql`array_agg(${userId} order by ${userId}) filter (where ${isListed})`;
   return sql<string[]>`coalesce(to_json((${userIds})[1:${limit}]), '[]')`;
 }
