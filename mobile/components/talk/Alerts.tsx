@@ -11,7 +11,16 @@ import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
 import { noticeSummary } from '../../utils/conversationWords';
 import { counted, dotted, isolated } from '../../utils/words';
-import { Icon, IconButton, Pill, Text, BasePressable, type IconName, type Tone } from '../base';
+import {
+  Icon,
+  IconButton,
+  Pill,
+  Text,
+  BasePressable,
+  TapGuard,
+  type IconName,
+  type Tone,
+} from '../base';
 
 const formatItemCount = (items: Outgoing[]) =>
   counted(
@@ -30,78 +39,86 @@ export function Alerts() {
   const goTo = useGoTo();
   const failed = items.filter((item) => item.failure);
   const unsent = items.filter((item) => !item.failure);
+  const hasWaitingItems = isOffline && unsent.length > 0;
+  // Changes whenever an alert appears or disappears, which moves the others.
+  const layoutKey = [
+    ...[failed.length, corruptCount, hasWaitingItems, bypassed.count, skipped.count].map(Boolean),
+    ...noticeConversations.map(({ id }) => id),
+  ].join();
   const openFirstChat = ([first]: Outgoing[]) => first && goTo.chat(first.conversationId);
 
   return (
     <View className="px-4">
-      {failed.length > 0 && (
-        <Alert
-          icon="error-outline"
-          tone="inkRed"
-          text={`${formatItemCount(failed)} not sent`}
-          onPress={() => openFirstChat(failed)}
-        >
-          <Pill label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
-        </Alert>
-      )}
-      {corruptCount > 0 && (
-        <Alert
-          icon="error-outline"
-          tone="inkRed"
-          text={`${counted(corruptCount, 'damaged message')} can’t be sent`}
-        >
-          <Pill
-            label="Delete"
-            aria-label={`Delete ${counted(corruptCount, 'damaged message')}`}
-            kind="second"
-            size="row"
-            onPress={outbox.deleteCorruptRecords}
-          />
-        </Alert>
-      )}
-      {isOffline && unsent.length > 0 && (
-        <Alert
-          icon="schedule"
-          tone="inkSoft"
-          text={`${formatItemCount(unsent)} waiting to send`}
-          onPress={() => openFirstChat(unsent)}
-        />
-      )}
-      {bypassed.count > 0 && (
-        <Alert
-          icon="cloud-off"
-          tone="inkRed"
-          text={`${counted(bypassed.count, 'clip')} didn’t download`}
-          onPress={bypassed.openFirstClip}
-        >
-          <IconButton
-            icon="close"
-            label="Dismiss download alert"
+      <TapGuard resetKey={layoutKey}>
+        {failed.length > 0 && (
+          <Alert
+            icon="error-outline"
+            tone="inkRed"
+            text={`${formatItemCount(failed)} not sent`}
+            onPress={() => openFirstChat(failed)}
+          >
+            <Pill label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
+          </Alert>
+        )}
+        {corruptCount > 0 && (
+          <Alert
+            icon="error-outline"
+            tone="inkRed"
+            text={`${counted(corruptCount, 'damaged message')} can’t be sent`}
+          >
+            <Pill
+              label="Delete"
+              aria-label={`Delete ${counted(corruptCount, 'damaged message')}`}
+              kind="second"
+              size="row"
+              onPress={outbox.deleteCorruptRecords}
+            />
+          </Alert>
+        )}
+        {hasWaitingItems && (
+          <Alert
+            icon="schedule"
             tone="inkSoft"
-            onPress={bypassed.dismissAlert}
+            text={`${formatItemCount(unsent)} waiting to send`}
+            onPress={() => openFirstChat(unsent)}
           />
-        </Alert>
-      )}
-      {skipped.count > 0 && (
-        <Alert
-          icon="history"
-          tone="inkBlue"
-          text={`${counted(skipped.count, 'older clip')} skipped`}
-          onPress={skipped.open}
-        />
-      )}
-      {noticeConversations.map((conversation) => (
-        <Alert
-          key={conversation.id}
-          icon={noticeSummary(conversation.notice).icon}
-          tone={conversation.notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'}
-          text={dotted(
-            isolated(getConversationTitle(conversation)),
-            noticeSummary(conversation.notice).text,
-          )}
-          onPress={() => goTo.chat(conversation.id)}
-        />
-      ))}
+        )}
+        {bypassed.count > 0 && (
+          <Alert
+            icon="cloud-off"
+            tone="inkRed"
+            text={`${counted(bypassed.count, 'clip')} didn’t download`}
+            onPress={bypassed.openFirstClip}
+          >
+            <IconButton
+              icon="close"
+              label="Dismiss download alert"
+              tone="inkSoft"
+              onPress={bypassed.dismissAlert}
+            />
+          </Alert>
+        )}
+        {skipped.count > 0 && (
+          <Alert
+            icon="history"
+            tone="inkBlue"
+            text={`${counted(skipped.count, 'older clip')} skipped`}
+            onPress={skipped.open}
+          />
+        )}
+        {noticeConversations.map((conversation) => (
+          <Alert
+            key={conversation.id}
+            icon={noticeSummary(conversation.notice).icon}
+            tone={conversation.notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'}
+            text={dotted(
+              isolated(getConversationTitle(conversation)),
+              noticeSummary(conversation.notice).text,
+            )}
+            onPress={() => goTo.chat(conversation.id)}
+          />
+        ))}
+      </TapGuard>
     </View>
   );
 }
