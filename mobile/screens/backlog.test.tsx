@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/support/renderApp';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -42,4 +42,19 @@ test('Chat shows when a delayed clip was spoken', async () => {
   await pressButton('Open chat');
   const minutes = String(spokenAt.getMinutes()).padStart(2, '0');
   expect(screen.getByText(new RegExp(`^Spoken .*:${minutes}`))).toBeOnTheScreen();
+});
+
+test('a saved voice can be paused and resumed', async () => {
+  const { ana, north, say, advanceTime, pressButton } = await renderApp();
+  say(north, 'saved', 20 * SECOND);
+  await advanceTime(MINUTE);
+  void ana.session.savedVoices.save(ana.session.playback.state.getState().last);
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/^Saved voices/);
+  await pressButton(/^Play clip from Cy/);
+  await advanceTime(5 * SECOND);
+  await pressButton('Pause');
+  expect(ana.speaker.sounding()).toEqual([]);
+  await pressButton('Resume');
+  expect(ana.speaker.stretches.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
 });
