@@ -92,7 +92,7 @@ function OwnEntry({ message, endsRun, onMore, onDelete }: Props) {
       </View>
       {message.status === 'sent' ? (
         <View className="max-w-full flex-row items-center">
-          {message.kind === 'voice' && <HeardBy clip={message} />}
+          {message.kind === 'voice' && <HeardBy clip={message} showsAvatars />}
           {endsRun && <RunFooter message={message} />}
         </View>
       ) : (

@@ -16,8 +16,13 @@ function formatReceipts({ heardCount, recipientCount }: ClipReceipts, isDirect: 
   return `Heard by ${heardCount} of ${recipientCount}`;
 }
 
+interface Props {
+  clip: OwnClip;
+  showsAvatars?: boolean;
+}
+
 /** How many heard one of the user's clips. Outside public groups, a tap lists them. */
-export function HeardBy({ clip }: { clip: OwnClip }) {
+export function HeardBy({ clip, showsAvatars }: Props) {
   const receipts = useReceiptPreview(clip);
   const isDirect = useConversationFact(clip.conversationId, ({ type }) => type) === 'direct';
   const isPublic = useConversationFact(
@@ -50,7 +55,7 @@ export function HeardBy({ clip }: { clip: OwnClip }) {
         onPress={() => setOpenClipId(clip.id)}
         className={LINE_CLASSES}
       >
-        {listenerIds.length > 0 && (
+        {showsAvatars && listenerIds.length > 0 && (
           <ListenerAvatars conversationId={clip.conversationId} listenerIds={listenerIds} />
         )}
         {caption}
