@@ -1,6 +1,7 @@
 import { CLIP, KIB, MINUTE, SECOND, SOCKET } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { POST_ROLL_MS } from '../talk/capture';
 
 const TWO_G_BYTES_PER_MS = 6;
 
@@ -126,4 +127,16 @@ test('a long clip deleted during its upload stops using bandwidth', async () => 
 
   expect(ben.speaker.heard()).toEqual(['urgent']);
   expect([...server.slots]).toEqual([]);
+});
+
+test('the upload continues during the post-roll', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  ana.session.pushToTalk.press(north);
+  await advanceTime(3 * SECOND);
+  ana.session.pushToTalk.release();
+  await advanceTime(1);
+  const bytesSentAtRelease = countSentBytes(ana);
+  await advanceTime(POST_ROLL_MS - 2);
+
+  expect(countSentBytes(ana)).toBeGreaterThan(bytesSentAtRelease);
 });

@@ -1,5 +1,5 @@
 import { CLIP } from '@farhail/protocol';
-import type { Device, Recording } from '../device';
+import type { Device, Disposer, Recording } from '../device';
 import type { UserNotice } from '../sessionEvents';
 import type { Connection } from '../net/connection';
 import type { ClipStream, ClipStreams } from '../outbox/clipStreams';
@@ -17,6 +17,7 @@ export const MICROPHONE_OFF_AFTER_MS = 3 * POST_ROLL_MS;
 /** The level of one bit in a 16-bit sample. A working microphone's noise floor is above it. */
 const DIGITAL_SILENCE_DB = -90;
 const FILE_POLL_INTERVAL_MS = 250;
+const POST_ROLL_POLL_INTERVAL_MS = 40;
 
 export interface CaptureDependencies {
   device: Device;
@@ -69,13 +70,14 @@ export async function captureClip(
   events.onRecordingStarted(startedAt);
   connection.emit('member.speaking', { conversationId, speaking: true });
   const stream = streams.openForRecording();
-  const stopPolling = stream && pollRecording(recording, stream, dependencies);
+  const poller = stream && createRecordingPoller(recording, stream, dependencies);
+  poller?.startPolling(FILE_POLL_INTERVAL_MS);
   // Unlike a scheduler deadline, a timer is not affected by a forward clock change.
   const cancelLimit = device.clock.setTimer(CLIP.maxMs, () => press.end('interrupted'));
 
   const { reason, endedAt } = await press.ended;
   cancelLimit();
-  const lastRead = stopPolling?.();
+  void poller?.stopPolling();
   connection.emit('member.speaking', { conversationId, speaking: false });
 
   const durationMs = Math.round(
@@ -90,6 +92,9 @@ export async function captureClip(
     press.forceStopRequested,
     new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
   ]);
+  // The uplink would otherwise be idle until the file is finalized.
+  poller?.startPolling(POST_ROLL_POLL_INTERVAL_MS);
+  const lastRead = postRoll.then(poller?.stopPolling);
   return outbox.reserveQueuePosition(async () => {
     const bytes = await postRoll.then(recording.finish).catch((error: unknown) => {
       logger.error('Finalizing the recording failed', { error });
@@ -129,25 +134,29 @@ async function storeClip(
   );
 }
 
-/** Feeds the growing file to the stream. The returned function reads once more, and stops. */
-function pollRecording(
+/** Appends the growing file to `stream`, one read at a time. */
+function createRecordingPoller(
   recording: Recording,
   stream: ClipStream,
   { device, scheduler }: CaptureDependencies,
-): () => Promise<void> {
-  let reads = Promise.resolve();
-  const read = () =>
-    (reads = reads
+) {
+  let lastRead = Promise.resolve();
+  let cancelNextPoll: Disposer | undefined;
+
+  /** Reads now, and then every `intervalMs`. */
+  function startPolling(intervalMs: number) {
+    lastRead = lastRead
       .then(async () => stream.append(await recording.readFrom(stream.length())))
-      // What cannot be read now is sent from the finished file.
-      .catch((error: unknown) => device.logger.warn('Reading the recording failed', { error })));
-  const pollTimer = scheduler.createTimer(() => {
-    pollTimer.set(FILE_POLL_INTERVAL_MS);
-    void read();
-  });
-  pollTimer.set(FILE_POLL_INTERVAL_MS);
-  return () => {
-    pollTimer.clear();
-    return read();
-  };
+      // Bytes that cannot be read now are sent from the finished file.
+      .catch((error: unknown) => device.logger.warn('Reading the recording failed', { error }));
+    cancelNextPoll = scheduler.after(intervalMs, () => startPolling(intervalMs));
+  }
+
+  /** Resolves when the last read has ended. */
+  function stopPolling() {
+    cancelNextPoll?.();
+    return lastRead;
+  }
+
+  return { startPolling, stopPolling };
 }
