@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { CLIP } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { EncodedPacket } from 'mediabunny';
@@ -133,4 +134,11 @@ describe('HE-AAC that is signalled as an extension of AAC-LC', () => {
     const { frames } = await readServedAudio({ speechDb: -35, peakDb: -22 });
     expect(frames.map(toHex)).toEqual(packets.map(({ data }) => toHex(data)));
   });
+});
+
+test('yields to the event loop while it remuxes a long clip', async () => {
+  const { bytes } = await recordPackets(createSpeechPackets(CLIP.maxMs));
+  const remux = toServedClip(bytes).then(() => 'remux');
+  expect(await Promise.race([remux, setImmediate('other task')])).toBe('other task');
+  await remux;
 });

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   ADTS,
   BufferTarget,
@@ -15,6 +16,8 @@ const AAC_LC_CODEC = 'mp4a.40.2';
 const AAC_LC_FRAME_SAMPLES = 1024;
 /** Four minutes at 48 kHz. */
 const MAX_FRAME_COUNT = 12_000;
+/** Mediabunny awaits only microtasks, so a long clip would block all other clips without a yield. */
+const FRAMES_PER_YIELD = 512;
 
 export type AacTrack = NonNullable<Awaited<ReturnType<typeof readAacTrack>>>;
 
@@ -32,6 +35,7 @@ export async function readAacTrack(track: InputAudioTrack, fileSize: number) {
     if (totalBytes > fileSize) return null;
     packets.push(packet);
     if (packets.length > MAX_FRAME_COUNT) throw createTooLargeError('voice');
+    if (packets.length % FRAMES_PER_YIELD === 0) await yieldToEventLoop();
   }
 
   const isAacLc =
@@ -93,7 +97,10 @@ export async function writeM4a({ decoderConfig, packets }: AacTrack): Promise<Bu
   output.addAudioTrack(source);
   output.setMetadataTags({ creationTime: null });
   await output.start();
-  for (const packet of packets) await source.add(packet, { decoderConfig });
+  for (const [index, packet] of packets.entries()) {
+    await source.add(packet, { decoderConfig });
+    if ((index + 1) % FRAMES_PER_YIELD === 0) await yieldToEventLoop();
+  }
   await output.finalize();
   if (!output.target.buffer) throw new Error('The MP4 muxer produced no output.');
   return Buffer.from(output.target.buffer);
