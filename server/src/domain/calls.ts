@@ -24,7 +24,8 @@ type Outcome = (typeof OUTCOMES)[CallReply['action']];
 
 const isRinging = eq(calls.state, 'ringing');
 const isCallInConversation = (conversationId: string) => eq(calls.conversationId, conversationId);
-const isExpiredCall = () => and(isRinging, lte(calls.expiresAt, new Date()));
+const isExpiredCall = (now: Date | SQLWrapper = new Date()) =>
+  and(isRinging, lte(calls.expiresAt, now));
 export const isCallWith = (userId: string | SQLWrapper) =>
   or(eq(calls.callerId, userId), eq(calls.calleeId, userId));
 
@@ -160,9 +161,13 @@ export async function applyCallReply(
   return call;
 }
 
+const selectExpiredCalls = prepared((db, now) =>
+  db.select({ conversationId: calls.conversationId }).from(calls).where(isExpiredCall(now)),
+);
+
 /** `expiresAt` is stored in the database, so any server can end any expired call. */
 export async function endExpiredCalls(services: Services) {
-  for (const { conversationId } of await services.db.select().from(calls).where(isExpiredCall()))
+  for (const { conversationId } of await selectExpiredCalls(services.db, new Date()))
     await commit(services, async (change) => {
       await lockConversation(change.db, conversationId);
       await endCalls(change, and(isCallInConversation(conversationId), isExpiredCall()));

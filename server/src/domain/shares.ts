@@ -5,7 +5,7 @@ import {
   type LocationShare,
   type LocationUpdate,
 } from '@farhail/protocol';
-import { and, eq, gt, isNull, lte, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, not, or, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
@@ -22,7 +22,7 @@ export const isShare = ({ conversationId, userId }: ShareKey) =>
   and(eq(shares.conversationId, conversationId), eq(shares.userId, userId));
 
 export const isShareLive = () => gt(shares.expiresAt, new Date());
-const hasExpired = () => lte(shares.expiresAt, new Date());
+const hasExpired = (now: Date | SQLWrapper = new Date()) => lte(shares.expiresAt, now);
 
 /** Returns the live shares that match `condition` in conversations of `viewerId`, except across a block. */
 export async function getVisibleShares(
@@ -142,9 +142,11 @@ export async function endAllShares({ db, notify }: Change, conversationId: strin
   notify(sharerIds, 'location.cleared', { conversationId });
 }
 
+const selectExpiredShares = prepared((db, now) => db.select().from(shares).where(hasExpired(now)));
+
 /** Whichever server deletes a share emits its `location.ended`. */
 export async function endExpiredShares(services: Services) {
-  for (const share of await services.db.select().from(shares).where(hasExpired())) {
+  for (const share of await selectExpiredShares(services.db, new Date())) {
     if (services.tasks.isStopping()) return;
     await commit(services, (change) => endShares(change, and(isShare(share), hasExpired())));
   }

@@ -25,18 +25,24 @@ const NONE: readonly ClientConnection[] = [];
 
 /** The phones connected to this server. */
 export function createConnectionRegistry() {
+  const connections = new Set<ClientConnection>();
   const byUser = new Map<string, readonly ClientConnection[]>();
   const of = (userId: string) => byUser.get(userId) ?? NONE;
 
   return {
     of,
-    all: () => [...byUser.values()].flat(),
+    all: () => [...connections],
     getUserIds: () => [...byUser.keys()],
-    add: (connection: ClientConnection) =>
-      void byUser.set(connection.caller.userId, [...of(connection.caller.userId), connection]),
+
+    add(connection: ClientConnection) {
+      const { userId } = connection.caller;
+      connections.add(connection);
+      byUser.set(userId, [...of(userId), connection]);
+    },
 
     remove(connection: ClientConnection) {
       const { userId } = connection.caller;
+      connections.delete(connection);
       const rest = of(userId).filter((other) => other !== connection);
       if (rest.length) byUser.set(userId, rest);
       else byUser.delete(userId);

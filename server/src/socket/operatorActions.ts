@@ -1,5 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import { gt, max } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { operatorActions } from '../db/schema';
 import { theRow } from '../db/sql';
 import { getMemberIds } from '../domain/recipients';
@@ -7,6 +8,14 @@ import type { Services } from '../services';
 import { dropSignedOut } from './dropSignedOut';
 
 const POLL_INTERVAL_MS = SECOND;
+
+const selectActionsAfter = prepared((db, actionId) =>
+  db
+    .select()
+    .from(operatorActions)
+    .where(gt(operatorActions.id, actionId))
+    .orderBy(operatorActions.id),
+);
 
 async function applyAction(services: Services, action: typeof operatorActions.$inferSelect) {
   services.revokedMediaKeys.addKeys(action.revokedMediaKeys);
@@ -25,12 +34,7 @@ export async function pollOperatorActions(services: Services) {
   let lastAppliedId = newestId ?? 0;
 
   tasks.repeat(POLL_INTERVAL_MS, async () => {
-    const actions = await db
-      .select()
-      .from(operatorActions)
-      .where(gt(operatorActions.id, lastAppliedId))
-      .orderBy(operatorActions.id);
-    for (const action of actions) {
+    for (const action of await selectActionsAfter(db, lastAppliedId)) {
       await applyAction(services, action);
       lastAppliedId = action.id;
     }

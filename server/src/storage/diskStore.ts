@@ -15,14 +15,15 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   return {
     async put(key, content) {
       const path = pathOf(key);
-      if (await mkdir(dirname(path), DIRECTORY_OPTIONS)) await syncDirectory(root);
+      const createdDirectory = await mkdir(dirname(path), DIRECTORY_OPTIONS);
       const file = await open(path, 'w');
       try {
         const bytes = Buffer.isBuffer(content) ? content : createReadStream(content.path);
-        // The directory entry exists once the file is open, so both fsync calls can overlap.
+        // The directory entry exists once the file is open, so the fsync calls can overlap.
         await Promise.all([
           writeFile(file, bytes).then(() => file.sync()),
           syncDirectory(dirname(path)),
+          createdDirectory && syncDirectory(root),
         ]);
       } finally {
         await file.close();
