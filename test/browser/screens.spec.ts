@@ -105,7 +105,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await visit('Open chat', button('Location from Bo'));
   await button('Save clip').last().click();
   await sheet(/^Play clip from Bo, 3 seconds/, { delay: 1000 });
-  await peek('Open photo from Bo', screen('Photo').getByRole('img'));
+  await peek('Open photo from Bo', screen('Photo').getByAltText('Photo from Bo'));
   await visit('Attach', dialog);
   await choose(phone, { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: photo });
   await inspect(button('Send photo'));
