@@ -168,7 +168,7 @@ export async function openClientSession(
     settings,
     conversationStore,
     memberships: createMemberships({ ...base, sync }),
-    messageDeletions: createMessageDeletions({ ...listening, sync }),
+    messageDeletions: createMessageDeletions({ ...listening, sync, timelines }),
     reading,
     heardReporter,
     lastOwnClips,

@@ -1,4 +1,4 @@
-import { SECOND, type Message } from '@farhail/protocol';
+import { SECOND, type Conversation, type Message } from '@farhail/protocol';
 import { shallow } from 'zustand/vanilla/shallow';
 import { anonymizeMessage } from '../conversations/anonymizeMessage';
 import type { Queue } from '../listening/queue';
@@ -155,6 +155,13 @@ export async function openTimelines(dependencies: Dependencies) {
   return {
     /** Applies `transform` to every cached message. */
     mapMessages,
+
+    /** Returns the newest message up to `lastSeq`, unless a gap may hide a newer one. */
+    findLastMessage({ id, lastSeq }: Conversation): Message | undefined {
+      const { messages, ranges } = entries.get(id)?.timeline.state.getState() ?? EMPTY_HISTORY;
+      const range = ranges.find(([first, last]) => first <= lastSeq && lastSeq <= last);
+      return range && messages.filter(({ seq }) => range[0] <= seq && seq <= lastSeq).at(-1);
+    },
 
     /** Returns the timeline for a Chat that is being opened. */
     getTimeline(conversationId: string): Timeline {

@@ -166,6 +166,24 @@ test('a clip that arrives after its deletion never plays, and causes no sync', a
   expect(countSyncRequests(ben)).toBe(0);
 });
 
+test('a new last message that the phone already has costs no request', async () => {
+  const fixture = await createGroupFixture();
+  const { server, ben, north, cy, advanceTime } = fixture;
+  const [, lastText] = ['polite', 'rude'].map((body) => server.post(north, cy, { body }));
+  await advanceTime();
+  await deleteWhileOnline(fixture, lastText);
+  expect(ben.link.requests).not.toContain(`GET /conversations/${north}`);
+});
+
+test('a new last message that the phone lacks is fetched', async () => {
+  const { server, north, cy, advanceTime, createTestClient } = await createGroupFixture();
+  const [, lastText] = ['polite', 'rude'].map((body) => server.post(north, cy, { body }));
+  const newPhone = await createTestClient('Ben');
+  server.deleteMessages(lastText);
+  await advanceTime(SECOND);
+  expect(getConversation(newPhone, north).lastMessage.body).toBe('polite');
+});
+
 test('a lost deletion arrives with the next sync, even after a later one', async () => {
   const fixture = await createGroupFixture();
   const { server, ben, north, cy } = fixture;

@@ -5,7 +5,7 @@ import {
   type Message,
 } from '@farhail/protocol';
 import type { Device } from '../device';
-import { hasSeq } from '../listening/seqRanges';
+import type { Timelines } from '../history/timelines';
 import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
@@ -13,8 +13,8 @@ import type { Scheduler } from '../time/scheduler';
 import { applyDeletion, removeDeletedMessages, type LocalState } from './localState';
 import type { Sync } from './sync';
 
-// Spreads a group's requests, so that the server gets about 100 a second.
-const REFRESH_JITTER_MS_PER_MEMBER = 10;
+// Spreads a group's requests, so that the server gets about 20 a second.
+const REFRESH_JITTER_MS_PER_MEMBER = 50;
 
 interface Dependencies extends LocalState {
   device: Device;
@@ -22,16 +22,12 @@ interface Dependencies extends LocalState {
   connection: Connection;
   scheduler: Scheduler;
   sync: Sync;
-}
-
-/** Whether only the server knows the conversation's last message or unread count after `deleted`. */
-function needsRefresh({ lastMessage, unreadCount }: Conversation, { ranges }: DeletedMessages) {
-  return !lastMessage || hasSeq(ranges, lastMessage.seq) || unreadCount >= MAX_UNREAD_COUNT;
+  timelines: Timelines;
 }
 
 /** Applies the deletions that happen between syncs: the user's own, and those that events announce. */
 export function createMessageDeletions(dependencies: Dependencies) {
-  const { device, api, connection, scheduler, conversationStore, sync } = dependencies;
+  const { device, api, connection, scheduler, conversationStore, sync, timelines } = dependencies;
   const scheduledIds = new Set<string>();
 
   async function refreshConversation(conversationId: string) {
@@ -44,20 +40,33 @@ export function createMessageDeletions(dependencies: Dependencies) {
     }
   }
 
-  /** Call before `deleted` is applied. */
-  function scheduleRefresh(deleted: DeletedMessages) {
-    const conversation = conversationStore.find(deleted.conversationId);
-    if (!conversation || scheduledIds.has(conversation.id)) return;
-    if (!needsRefresh(conversation, deleted)) return;
-    scheduledIds.add(conversation.id);
-    const delayMs = device.random() * conversation.memberCount * REFRESH_JITTER_MS_PER_MEMBER;
-    scheduler.after(delayMs, () => void refreshConversation(conversation.id));
+  function scheduleRefresh({ id, memberCount }: Conversation) {
+    if (scheduledIds.has(id)) return;
+    scheduledIds.add(id);
+    const delayMs = device.random() * memberCount * REFRESH_JITTER_MS_PER_MEMBER;
+    scheduler.after(delayMs, () => void refreshConversation(id));
+  }
+
+  /** Corrects the last message and unread count after a deletion. `previous` is from before it. */
+  function updateSummary(previous: Conversation | undefined) {
+    const conversation = previous && conversationStore.find(previous.id);
+    if (!conversation) return;
+    const lastMessage = conversation.lastMessage ?? timelines.findLastMessage(conversation);
+    if (lastMessage && !conversation.lastMessage)
+      sync.upsertConversation({
+        ...conversation,
+        lastMessage,
+        lastMessageAt: lastMessage.createdAt,
+      });
+    // Only the server knows the unread messages past the limit.
+    if (!lastMessage || previous.unreadCount >= MAX_UNREAD_COUNT) scheduleRefresh(conversation);
   }
 
   // Not buffered during a sync, since a playing clip must stop at once.
   connection.on('message.deleted', (deletion) => {
-    scheduleRefresh(deletion);
+    const previous = conversationStore.find(deletion.conversationId);
     applyDeletion(dependencies, deletion);
+    updateSummary(previous);
   });
 
   return {
@@ -67,8 +76,9 @@ export function createMessageDeletions(dependencies: Dependencies) {
       await api.deleteMessage(conversationId, id);
       const hasImages = kind === 'photo' || kind === 'video';
       const deleted: DeletedMessages = { conversationId, ranges: [[seq, seq]], hasImages };
-      scheduleRefresh(deleted);
+      const previous = conversationStore.find(conversationId);
       removeDeletedMessages(dependencies, deleted);
+      updateSummary(previous);
     },
   };
 }
