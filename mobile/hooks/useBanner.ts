@@ -11,7 +11,7 @@ export interface Headline {
   detail: string;
 }
 
-/** What Talk's banner says and offers. An action that does not apply just now is undefined. */
+/** Returns the banner's text and actions. An unavailable action is undefined. */
 export function useBanner(activeId: string | undefined) {
   const { playback, settings, memberships, scheduler, replyTarget } = useClientSession();
   const state = useStore(playback.state);
@@ -19,33 +19,38 @@ export function useBanner(activeId: string | undefined) {
   const isMuted = useConversationFact(activeId, ({ muted }) => muted);
   const clip = getCurrentClip(state);
   const isPaused = state.isReplay ? state.isReplayPaused : state.paused;
-  const latest = clip ?? state.last;
-  const source = useConversationTitle(latest?.conversationId);
+  const latestClip = clip ?? state.last;
+  const conversationTitle = useConversationTitle(latestClip?.conversationId);
   const replyId = useStore(replyTarget, ({ conversationId }) => conversationId);
   const replyTitle = useConversationTitle(replyId);
 
   function getHeadline(): Headline {
     if (clip) {
-      const heading = formatClipHeading(clip, source, scheduler.serverNow(), state.phase);
+      const heading = formatClipHeading(
+        clip,
+        conversationTitle,
+        scheduler.serverNow(),
+        state.phase,
+      );
       if (isPaused) return { icon: 'pause-circle', ...heading };
       return { icon: state.isFirstListen ? 'volume-up' : 'replay', ...heading };
     }
     if (state.paused)
       return { icon: 'pause-circle', title: 'Paused', detail: 'Clips wait for you' };
     if (isMuted) return { icon: 'volume-off', title: 'Muted', detail: 'Clips here won’t play' };
-    const heardLast =
-      latest &&
-      `Last: ${dotted(...new Set([source, latest.senderName].map((name) => name && isolated(name))))}`;
+    const lastClipLabel =
+      latestClip &&
+      `Last: ${dotted(...new Set([conversationTitle, latestClip.senderName].map((name) => name && isolated(name))))}`;
     return receiveAll
       ? {
           icon: 'sensors',
           title: 'Listening to all channels',
-          detail: heardLast ?? 'Clips play as they come',
+          detail: lastClipLabel ?? 'Clips play as they come',
         }
       : {
           icon: 'hearing',
           title: 'Listening here only',
-          detail: heardLast ?? 'Other channels show a count',
+          detail: lastClipLabel ?? 'Other channels show a count',
         };
   }
 

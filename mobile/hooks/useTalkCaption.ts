@@ -6,7 +6,7 @@ import type { IconName, Tone } from '../components/base';
 import { useClientSession } from '../context/clientSession';
 import { isolated } from '../utils/words';
 import { useConversationTitle } from './useConversation';
-import { useHold, useOnCancel } from './useHold';
+import { usePushToTalkState, useIsOnCancel } from './usePushToTalk';
 import { useOffline } from './useOffline';
 
 type TalkPhase = 'idle' | 'opening' | 'recording' | 'cancelling' | 'closing' | 'sending' | 'sent';
@@ -66,15 +66,16 @@ function useTransientStatus(): TalkStatus | null {
 /** After a release, the result names the clip's conversation, which may not be `conversationId`. */
 function useTalkStatus(conversationId: string): TalkStatus {
   const { outbox } = useClientSession();
-  const hold = useHold();
-  const isOnCancel = useOnCancel();
+  const pushToTalkState = usePushToTalkState();
+  const isOnCancel = useIsOnCancel();
   const transientStatus = useTransientStatus();
   const isOffline = useOffline();
   const pendingClip = useStore(outbox.state, ({ items }) =>
     items.findLast(({ content, failure }) => content.kind === 'voice' && !failure),
   );
-  if (hold.phase === 'recording' && isOnCancel) return { phase: 'cancelling', conversationId };
-  if (hold.phase !== 'idle') return hold;
+  if (pushToTalkState.phase === 'recording' && isOnCancel)
+    return { phase: 'cancelling', conversationId };
+  if (pushToTalkState.phase !== 'idle') return pushToTalkState;
   if (pendingClip && !isOffline)
     return { phase: 'sending', conversationId: pendingClip.conversationId };
   return transientStatus ?? { phase: 'idle', conversationId };

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Badge, Icon, Text, BasePressable, type IconName } from '../components/base';
-import { NowPlayingLine } from '../components/listening';
+import { MiniPlayer } from '../components/listening';
 import { useRequestCount } from '../hooks/useContacts';
 import { useUnreadTotal } from '../hooks/useUnreadTotal';
 import { counted } from '../utils/words';
@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View role="navigation" className="bg-panel" style={{ paddingBottom: insets.bottom }}>
-      {current !== 'Talk' && <NowPlayingLine />}
+      {current !== 'Talk' && <MiniPlayer />}
       <View role="tablist" className="flex-row">
         {tabs.map((tab) => (
           <TabButton

@@ -10,7 +10,7 @@ import {
   WelcomeCard,
 } from '../components/chat';
 import { MuteButton } from '../components/conversations';
-import { NowPlayingLine } from '../components/listening';
+import { MiniPlayer } from '../components/listening';
 import { useChat } from '../hooks/useChat';
 import type { StackProps } from '../navigation/routes';
 
@@ -44,10 +44,7 @@ export function ChatScreen({ route }: StackProps<'Chat'>) {
             timeline={timeline}
             footer={welcome && <WelcomeCard group={conversation} {...welcome} />}
           />
-          <NowPlayingLine
-            openConversationId={conversation.id}
-            className="absolute inset-x-0 top-0"
-          />
+          <MiniPlayer openConversationId={conversation.id} className="absolute inset-x-0 top-0" />
         </View>
         <Composer conversation={conversation} />
       </KeyboardAvoidingView>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState, Screen, Text } from '../components/base';
-import { NowPlayingLine } from '../components/listening';
+import { MiniPlayer } from '../components/listening';
 import { RowList } from '../components/lists';
 import { DeleteSavedVoiceSheet, SavedVoiceRow } from '../components/settings';
 import { useClientSession } from '../context/clientSession';
@@ -33,7 +33,7 @@ export function SavedVoicesScreen() {
           message="To keep a clip on this phone, tap the bookmark on it in a chat."
         />
       )}
-      <NowPlayingLine />
+      <MiniPlayer />
       <DeleteSavedVoiceSheet voice={chosen?.voice} onClose={close} />
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { useRoute } from '@react-navigation/native';
 import { EmptyState, Pill, Screen } from '../components/base';
 import { NoConversations } from '../components/conversations';
-import { NowPlayingLine } from '../components/listening';
+import { MiniPlayer } from '../components/listening';
 import { SharingLine } from '../components/map';
 import {
   Alerts,
-  Channel,
+  TalkView,
   DrivingView,
   Switcher,
   SwitcherTitle,
@@ -17,7 +17,15 @@ import { useTalk } from '../hooks/useTalk';
 
 export function TalkScreen() {
   const talk = useTalk();
-  const { conversation, hasAny, fit, isSwitching, openSwitcher, closeSwitcher, switchTo } = talk;
+  const {
+    conversation,
+    hasConversations,
+    layout,
+    isSwitcherOpen,
+    openSwitcher,
+    closeSwitcher,
+    selectConversation,
+  } = talk;
   const { isDriving, startDriving, stopDriving } = talk;
   useKeepScreenAwake(isDriving);
   const isOverForm = useRoute().name === 'TalkOverForm';
@@ -45,11 +53,11 @@ export function TalkScreen() {
       <SharingLine />
       {conversation && isDriving && <DrivingView conversation={conversation} />}
       {conversation && !isDriving && (
-        <Channel conversation={conversation} fit={fit} onStartDriving={startDriving} />
+        <TalkView conversation={conversation} layout={layout} onStartDriving={startDriving} />
       )}
       {!conversation && <Alerts />}
-      {!hasAny && <NoConversations skeleton={<TalkSkeleton fit={fit} />} />}
-      {hasAny && !conversation && (
+      {!hasConversations && <NoConversations skeleton={<TalkSkeleton layout={layout} />} />}
+      {hasConversations && !conversation && (
         <>
           <EmptyState
             icon="swap-horiz"
@@ -58,14 +66,14 @@ export function TalkScreen() {
           >
             <Pill label="Choose a conversation" onPress={openSwitcher} />
           </EmptyState>
-          <NowPlayingLine />
+          <MiniPlayer />
         </>
       )}
       <Switcher
-        open={isSwitching}
+        open={isSwitcherOpen}
         onClose={closeSwitcher}
         activeId={conversation?.id}
-        onChoose={switchTo}
+        onSelect={selectConversation}
       />
     </Screen>
   );

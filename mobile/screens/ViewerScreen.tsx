@@ -1,6 +1,6 @@
 import type { LocalMessage } from '@farhail/core';
 import { EmptyState, Screen, Text } from '../components/base';
-import { NowPlayingLine } from '../components/listening';
+import { MiniPlayer } from '../components/listening';
 import { FullSize } from '../components/media';
 import { useTimeline } from '../hooks/useChat/useTimeline';
 import { useConversation } from '../hooks/useConversation';
@@ -32,7 +32,7 @@ export function ViewerScreen({ route }: StackProps<'Viewer'>) {
       heading={<Credit {...message} />}
     >
       <FullSize message={message} />
-      <NowPlayingLine className="absolute inset-x-0 top-0" />
+      <MiniPlayer className="absolute inset-x-0 top-0" />
     </Screen>
   );
 }

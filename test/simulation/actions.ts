@@ -6,16 +6,16 @@ import type { SimulatedClient, Scenario, SentMessageRecord } from './scenario';
 type Action = (scenario: Scenario, actor: SimulatedClient, conversationId: string) => void;
 
 const requireForeground =
-  (act: Action): Action =>
+  (action: Action): Action =>
   (scenario, actor, conversationId) =>
     void (
-      actor.app === 'inFront' &&
+      actor.app === 'foreground' &&
       actor.phone.isSignedIn() &&
       !actor.isTalking &&
-      act(scenario, actor, conversationId)
+      action(scenario, actor, conversationId)
     );
 
-// The person sees the error, and the server's record says what came of the request.
+// The checks read the request's result from the server's state.
 const ignoreRejection = (request: Promise<unknown>) => void request.catch(() => {});
 
 function recordSentMessage({ actors }: Scenario, actor: SimulatedClient, conversationId: string) {
@@ -25,20 +25,20 @@ function recordSentMessage({ actors }: Scenario, actor: SimulatedClient, convers
   return sentMessage;
 }
 
-/** Follows what the screens of a newly started app show. */
-export function watchScreens({ time }: Scenario, actor: SimulatedClient) {
+/** Records the state changes of a newly started session in `actor`. */
+export function observeSession({ time }: Scenario, actor: SimulatedClient) {
   const { session, disk } = actor.phone;
-  let goAheadAt = Infinity;
-  const shownIds = new Set<string>();
+  let recordingStartedAt = Infinity;
+  const emittedIds = new Set<string>();
   session.sessionEvents.on('messages', (_id, messages) => {
     for (const { id } of messages) {
-      actor.showedTwice ||= shownIds.has(id);
-      shownIds.add(id);
+      actor.hasDuplicateMessage ||= emittedIds.has(id);
+      emittedIds.add(id);
     }
   });
   session.queue.state.subscribe(({ waiting }, previous) => {
     const previousIds = new Set([previous.begun, ...previous.waiting].map((clip) => clip?.id));
-    for (const { id } of waiting) if (!previousIds.has(id)) actor.knownAt.set(id, time.now());
+    for (const { id } of waiting) if (!previousIds.has(id)) actor.queuedAt.set(id, time.now());
   });
   const deletedKeys = new Set<string>();
   function checkPlayingClip() {
@@ -51,14 +51,14 @@ export function watchScreens({ time }: Scenario, actor: SimulatedClient) {
   });
   session.playback.state.subscribe(checkPlayingClip);
   session.playback.state.subscribe(({ clip, phase }) => {
-    if (phase === 'playing' && !actor.beganAt.has(clip!.id))
-      actor.beganAt.set(clip!.id, time.now());
+    if (phase === 'playing' && !actor.playbackStartedAt.has(clip!.id))
+      actor.playbackStartedAt.set(clip!.id, time.now());
   });
   session.pushToTalk.state.subscribe(({ phase }) => {
     if (phase === 'idle') actor.holds.at(-1)!.to = time.now();
-    if (phase === 'idle' && time.now() - goAheadAt >= CLIP.minMs)
+    if (phase === 'idle' && time.now() - recordingStartedAt >= CLIP.minMs)
       actor.sentMessages.at(-1)!.finishedAt = time.now();
-    goAheadAt = phase === 'recording' ? time.now() : Infinity;
+    recordingStartedAt = phase === 'recording' ? time.now() : Infinity;
   });
   session.outbox.state.subscribe(({ items }) => {
     for (const { body, fileUri } of items
@@ -70,27 +70,28 @@ export function watchScreens({ time }: Scenario, actor: SimulatedClient) {
   });
 }
 
-function stopRunning(
-  { time, storingTakesMs }: Scenario,
+function stopApp(
+  { time, maxWriteDelayMs }: Scenario,
   actor: SimulatedClient,
-  app: 'suspended' | 'dead',
+  app: 'suspended' | 'killed',
 ) {
-  const settledAt = time.now() - storingTakesMs;
-  if (actor.app !== 'suspended' && actor.awakeSince <= settledAt) actor.storedUpTo = settledAt;
+  const settledAt = time.now() - maxWriteDelayMs;
+  if (actor.app !== 'suspended' && actor.runningSince <= settledAt)
+    actor.persistedUntil = settledAt;
   actor.app = app;
 }
 
-export function bringToFront(scenario: Scenario, actor: SimulatedClient) {
-  if (actor.app === 'dead' || actor.app === 'suspended') actor.awakeSince = scenario.time.now();
-  if (actor.app === 'dead') void actor.phone.launch().then(() => watchScreens(scenario, actor));
+export function bringToForeground(scenario: Scenario, actor: SimulatedClient) {
+  if (actor.app === 'killed' || actor.app === 'suspended') actor.runningSince = scenario.time.now();
+  if (actor.app === 'killed') void actor.phone.launch().then(() => observeSession(scenario, actor));
   else actor.phone.unlock();
-  actor.app = 'inFront';
+  actor.app = 'foreground';
 }
 
-const scheduleRandomly = ({ time, chance }: Scenario, longestMs: number, run: () => void) =>
-  void time.setTimer(chance.between(0, chance.pick([longestMs / 10, longestMs])), run);
+const scheduleRandomly = ({ time, chance }: Scenario, maxDelayMs: number, run: () => void) =>
+  void time.setTimer(chance.between(0, chance.pick([maxDelayMs / 10, maxDelayMs])), run);
 
-const talk = requireForeground((scenario, actor, conversationId) => {
+const recordClip = requireForeground((scenario, actor, conversationId) => {
   const { chance, time } = scenario;
   const { microphone, session, client } = actor.phone;
   const sentMessage = recordSentMessage(scenario, actor, conversationId);
@@ -101,26 +102,30 @@ const talk = requireForeground((scenario, actor, conversationId) => {
   session.pushToTalk.press(conversationId);
   time.setTimer(holdMs + POST_ROLL_MS + 1, () => (actor.isTalking = false));
   time.setTimer(holdMs, () => {
-    if (actor.app === 'dead' || actor.phone.client !== client) return;
+    if (actor.app === 'killed' || actor.phone.client !== client) return;
     sentMessage.wasCancelled =
       session.pushToTalk.state.getState().phase !== 'idle' && chance.oneIn(10);
     session.pushToTalk[sentMessage.wasCancelled ? 'cancel' : 'release']();
   });
 });
 
-const write = requireForeground((scenario, actor, conversationId) => {
+const sendText = requireForeground((scenario, actor, conversationId) => {
   const sentMessage = recordSentMessage(scenario, actor, conversationId);
   void actor.phone.session.outbox
     .addText(conversationId, sentMessage.words)
     .then(() => (sentMessage.finishedAt = scenario.time.now()));
 });
 
-/** Clips in such quick succession that they cross each other, and whatever is being fetched. */
+/** Sends clips that race with each other and with requests in flight. */
 const sendClipBurst: Action = (scenario, _actor, conversationId) => {
   const { chance, dee, server } = scenario;
-  const say = () => server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
-  for (let left = chance.oneIn(200) ? 60 : chance.between(1, 4); left; left--)
-    scheduleRandomly(scenario, 2 * SECOND, say);
+  const sendClip = () => server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
+  for (
+    let remainingCount = chance.oneIn(200) ? 60 : chance.between(1, 4);
+    remainingCount;
+    remainingCount--
+  )
+    scheduleRandomly(scenario, 2 * SECOND, sendClip);
 };
 
 export const reconnectDuringBurst: Action = (scenario, actor, conversationId) => {
@@ -128,7 +133,7 @@ export const reconnectDuringBurst: Action = (scenario, actor, conversationId) =>
   scheduleRandomly(scenario, SECOND, actor.phone.noticeNetworkChange);
 };
 
-const loseLink: Action = (scenario, { phone }) => {
+const dropConnection: Action = (scenario, { phone }) => {
   phone.link[scenario.chance.pick(['cut', 'cut', 'silence'] as const)]();
   scheduleRandomly(scenario, scenario.chance.oneIn(50) ? 12 * MINUTE : 10 * SECOND, () => {
     phone.link.restore();
@@ -137,32 +142,32 @@ const loseLink: Action = (scenario, { phone }) => {
 };
 
 const lockPhone: Action = (scenario, actor) => {
-  if (actor.app !== 'inFront') return;
+  if (actor.app !== 'foreground') return;
   actor.app = 'locked';
   actor.phone.lock();
   if (scenario.chance.oneIn(3)) {
-    stopRunning(scenario, actor, 'suspended');
+    stopApp(scenario, actor, 'suspended');
     actor.phone.suspend();
   } else actor.phone.freezeTimers();
-  scheduleRandomly(scenario, 40 * SECOND, () => bringToFront(scenario, actor));
+  scheduleRandomly(scenario, 40 * SECOND, () => bringToForeground(scenario, actor));
 };
 
-const kill: Action = (scenario, actor) => {
-  if (actor.app === 'dead') return;
-  stopRunning(scenario, actor, 'dead');
-  actor.unstored.push({ from: actor.storedUpTo, to: scenario.time.now() });
+const killApp: Action = (scenario, actor) => {
+  if (actor.app === 'killed') return;
+  stopApp(scenario, actor, 'killed');
+  actor.unpersistedSpans.push({ from: actor.persistedUntil, to: scenario.time.now() });
   actor.phone.kill();
-  scheduleRandomly(scenario, 8 * SECOND, () => bringToFront(scenario, actor));
+  scheduleRandomly(scenario, 8 * SECOND, () => bringToForeground(scenario, actor));
 };
 
-const takeCall: Action = (scenario, { phone: { speaker, microphone } }) => {
+const startPhoneCall: Action = (scenario, { phone: { speaker, microphone } }) => {
   speaker.fault = 'call';
   speaker.interrupt();
   microphone.interrupt();
   scheduleRandomly(scenario, 8 * SECOND, () => (speaker.fault = null));
 };
 
-const pause = requireForeground((scenario, { phone }) => {
+const pausePlayback = requireForeground((scenario, { phone }) => {
   phone.session.playback.pause();
   scheduleRandomly(
     scenario,
@@ -171,7 +176,7 @@ const pause = requireForeground((scenario, { phone }) => {
   );
 });
 
-const skip = requireForeground((_scenario, { phone, skippedIds }) => {
+const skipClip = requireForeground((_scenario, { phone, skippedIds }) => {
   const { clip } = phone.session.playback.state.getState();
   if (clip) skippedIds.add(clip.id);
   phone.session.playback.skip();
@@ -189,7 +194,7 @@ const changeRate = requireForeground(({ chance }, { phone }) =>
 const findMember = ({ server }: Scenario, { phone }: SimulatedClient, id: string) =>
   server.groups.get(id)!.members.get(phone.id);
 
-const changeHere = requireForeground((scenario, actor, id) => {
+const changeMembershipLocally = requireForeground((scenario, actor, id) => {
   const { memberships } = actor.phone.session;
   const member = findMember(scenario, actor, id);
   if (!member) ignoreRejection(memberships.join(id));
@@ -199,44 +204,51 @@ const changeHere = requireForeground((scenario, actor, id) => {
     );
 });
 
-/** Done by an admin or on another phone, so it also happens while this one is away. Most are undone. */
-const changeElsewhere: Action = (scenario, actor, id) => {
+/** A change by an admin or another phone, which also happens while this one is offline. Most are reverted. */
+const changeMembershipRemotely: Action = (scenario, actor, id) => {
   const { chance, server } = scenario;
   const userId = actor.phone.id;
-  const otherId = chance.pick([...server.accounts.keys()].filter((one) => one !== userId));
-  const set = chance.pick([
-    (on: boolean) => (on ? server.expel(id, userId) : server.admit(id, userId)),
-    (on: boolean) => findMember(scenario, actor, id) && server.setMuted(id, userId, on),
-    (on: boolean) => server.setBlocked(userId, on ? [otherId] : []),
+  const otherId = chance.pick(
+    [...server.accounts.keys()].filter((candidate) => candidate !== userId),
+  );
+  const setRestriction = chance.pick([
+    (isEnabled: boolean) => (isEnabled ? server.expel(id, userId) : server.admit(id, userId)),
+    (isEnabled: boolean) =>
+      findMember(scenario, actor, id) && server.setMuted(id, userId, isEnabled),
+    (isEnabled: boolean) => server.setBlocked(userId, isEnabled ? [otherId] : []),
   ]);
-  set(true);
-  if (!chance.oneIn(5)) scheduleRandomly(scenario, 10 * SECOND, () => set(false));
+  setRestriction(true);
+  if (!chance.oneIn(5)) scheduleRandomly(scenario, 10 * SECOND, () => setRestriction(false));
 };
 
 /** An admin deletes one of the newest messages, or every message of its sender. */
 const deleteMessages: Action = ({ chance, server }, _actor, conversationId) => {
-  const messages = server.messagesIn(conversationId).filter((one) => !server.isDeleted(one));
+  const messages = server
+    .messagesIn(conversationId)
+    .filter((candidate) => !server.isDeleted(candidate));
   if (!messages.length) return;
   const target = chance.pick(messages.slice(-3));
   const sendersMessages = messages.filter(({ senderId }) => senderId === target.senderId);
   server.deleteMessages(...(chance.oneIn(3) ? sendersMessages : [target]));
 };
 
-const weighted: [Action, number][] = [
-  [talk, 16],
-  [write, 3],
+const WEIGHTED_ACTIONS: [Action, number][] = [
+  [recordClip, 16],
+  [sendText, 3],
   [sendClipBurst, 2],
   [reconnectDuringBurst, 2],
-  [loseLink, 5],
-  [kill, 4],
+  [dropConnection, 5],
+  [killApp, 4],
   [lockPhone, 2],
-  [changeElsewhere, 3],
-  [changeHere, 2],
+  [changeMembershipRemotely, 3],
+  [changeMembershipLocally, 2],
   [deleteMessages, 3],
-  [takeCall, 1],
-  [pause, 1],
-  [skip, 1],
+  [startPhoneCall, 1],
+  [pausePlayback, 1],
+  [skipClip, 1],
   [skipToNewest, 1],
   [changeRate, 1],
 ];
-export const ACTIONS = weighted.flatMap(([act, weight]) => Array<Action>(weight).fill(act));
+export const ACTIONS = WEIGHTED_ACTIONS.flatMap(([action, weight]) =>
+  Array<Action>(weight).fill(action),
+);

@@ -2,88 +2,94 @@ import { ok } from 'node:assert';
 import { isUnheard } from '@farhail/core';
 import { SECOND, type Message } from '@farhail/protocol';
 import type { Stretch } from '../support/memory/sound';
-import { within, type SimulationLog } from './checkTalker';
+import { isWithinSpans, type SimulationLog } from './checkTalker';
 import type { SimulatedClient, Span } from './scenario';
 
-// A second, and what the player had not reported yet, which grows with the rate.
+// The 1 s rewind plus the player's unreported progress, which grows with `rate`.
 const computeMaxRewindMs = (rate = 1) => SECOND + 250 * rate;
 // A phone on a slow link acts on an old mute for this long.
 const MAX_EVENT_LAG_MS = 30 * SECOND;
 
-type Played = Stretch & { endedAt: number; clip: Message };
+type PlayedSegment = Stretch & { endedAt: number; clip: Message };
 
-const sentAt = (clip: Message) => Date.parse(clip.createdAt);
+const getSentAt = (clip: Message) => Date.parse(clip.createdAt);
 
-/** Judges a phone by what its speaker played. */
+/** Checks the playback invariants against the segments that the phone's speaker played. */
 export function checkListener(log: SimulationLog, actor: SimulatedClient) {
-  const played = actor.phone.speaker.stretches.map((stretch) => {
-    const clip = log.accepted.get(stretch.words);
-    ok(clip && stretch.endedAt, `${stretch.words} was never accepted, or never ended`);
-    return { ...stretch, clip } as Played;
+  const segments = actor.phone.speaker.stretches.map((segment) => {
+    const clip = log.accepted.get(segment.words);
+    ok(clip && segment.endedAt, `${segment.words} was never accepted, or never ended`);
+    return { ...segment, clip } as PlayedSegment;
   });
-  played.forEach((stretch) => checkPlaybackAllowed(log, actor, stretch));
-  ok(!actor.showedTwice, 'a message was shown twice');
-  checkSound(actor, played);
+  segments.forEach((segment) => checkPlaybackAllowed(log, actor, segment));
+  ok(!actor.hasDuplicateMessage, 'a message was emitted twice');
+  checkContinuity(actor, segments);
   // What happened just before a kill may happen again after it: sound and disk share no transaction.
   checkOrder(
     actor,
-    played.filter(({ endedAt }) => !within(actor.unstored, endedAt)),
+    segments.filter(({ endedAt }) => !isWithinSpans(actor.unpersistedSpans, endedAt)),
   );
-  checkNothingLost(log, actor, played);
+  checkNothingLost(log, actor, segments);
 }
 
 function checkPlaybackAllowed(
   { scenario, getRestrictions }: SimulationLog,
   actor: SimulatedClient,
-  stretch: Played,
+  segment: PlayedSegment,
 ) {
-  const { phone, staleSpans, knownAt } = actor;
-  const { words, bytes, clip, startedAt } = stretch;
-  const { out, muted, blocked } = getRestrictions(phone.id, clip);
+  const { phone, staleSpans, queuedAt } = actor;
+  const { words, bytes, clip, startedAt } = segment;
+  const { nonMember, muted, blocked } = getRestrictions(phone.id, clip);
   const coversUntil =
     (until: number) =>
     ({ from, to }: Span) =>
-      from < sentAt(clip) && until < to;
+      from < getSentAt(clip) && until < to;
   ok(
     !Buffer.compare(bytes, scenario.server.media.get(clip.mediaKey!)!),
     `${words} had the wrong bytes`,
   );
   ok(clip.senderId !== phone.id, `${words} was played to its sender`);
-  ok(!out.some(coversUntil(sentAt(clip))), `${words} was played to someone who was no member`);
+  ok(!nonMember.some(coversUntil(getSentAt(clip))), `${words} was played to a non-member`);
   ok(!blocked.some(coversUntil(startedAt)), `${words} was played though blocked`);
   ok(
-    !muted.some(coversUntil(startedAt)) || within(staleSpans, knownAt.get(clip.id)!),
+    !muted.some(coversUntil(startedAt)) || isWithinSpans(staleSpans, queuedAt.get(clip.id)!),
     `${words} was played though muted`,
   );
 }
 
-function checkSound({ holds, unstored }: SimulatedClient, played: Played[]) {
-  played.forEach(({ words, fromMs, startedAt, endedAt }, index) => {
-    const last: Played | undefined = played[index - 1];
-    const goesOn = last?.words === words && !last.reachedEnd;
-    const reachedMs = goesOn ? last.fromMs + last.rate * (last.endedAt - last.startedAt) : 0;
-    const restarted = unstored.some(({ to }) => last?.endedAt <= to && to <= startedAt);
-    ok(!last || last.endedAt <= startedAt, `${words} was mixed with ${last?.words}`);
+function checkContinuity({ holds, unpersistedSpans }: SimulatedClient, segments: PlayedSegment[]) {
+  segments.forEach(({ words, fromMs, startedAt, endedAt }, index) => {
+    const last: PlayedSegment | undefined = segments[index - 1];
+    const isResumed = last?.words === words && !last.reachedEnd;
+    const reachedMs = isResumed ? last.fromMs + last.rate * (last.endedAt - last.startedAt) : 0;
+    const restarted = unpersistedSpans.some(({ to }) => last?.endedAt <= to && to <= startedAt);
+    ok(!last || last.endedAt <= startedAt, `${words} overlapped ${last?.words}`);
     ok(
       !holds.some(({ from, to }) => startedAt < to && from < endedAt),
-      `${words} played into a hold`,
+      `${words} played during a recording`,
     );
-    ok(fromMs <= reachedMs, `a part of ${words} was left out`);
-    ok(restarted || fromMs >= reachedMs - computeMaxRewindMs(last?.rate), `${words} began again`);
+    ok(fromMs <= reachedMs, `a part of ${words} was not played`);
+    ok(
+      restarted || fromMs >= reachedMs - computeMaxRewindMs(last?.rate),
+      `${words} was rewound too far`,
+    );
   });
 }
 
-function checkOrder({ knownAt, beganAt }: SimulatedClient, played: Played[]) {
-  played.forEach(({ words, clip, reachedEnd, wasUnreported }, index) => {
-    for (const next of played.slice(index + 1)) {
+function checkOrder({ queuedAt, playbackStartedAt }: SimulatedClient, segments: PlayedSegment[]) {
+  segments.forEach(({ words, clip, reachedEnd, wasUnreported }, index) => {
+    for (const next of segments.slice(index + 1)) {
       if (next.clip === clip) {
         ok(!reachedEnd, `${words} was played twice`);
         if (wasUnreported) continue;
-        ok(played[index + 1].clip === clip, `${played[index + 1].words} cut into ${words}`);
+        ok(segments[index + 1].clip === clip, `${segments[index + 1].words} interrupted ${words}`);
       } else if (next.clip.conversationId === clip.conversationId) {
         ok(clip.seq < next.clip.seq, `${words} was played before ${next.words}`);
-      } else if (knownAt.get(next.clip.id)! < beganAt.get(clip.id)!) {
-        ok(sentAt(clip) <= sentAt(next.clip), `${words} went ahead of ${next.words}, which waited`);
+      } else if (queuedAt.get(next.clip.id)! < playbackStartedAt.get(clip.id)!) {
+        ok(
+          getSentAt(clip) <= getSentAt(next.clip),
+          `${words} played before the older queued clip ${next.words}`,
+        );
       }
     }
   });
@@ -92,33 +98,41 @@ function checkOrder({ knownAt, beganAt }: SimulatedClient, played: Played[]) {
 function checkNothingLost(
   { scenario, accepted, getRestrictions }: SimulationLog,
   actor: SimulatedClient,
-  played: Played[],
+  segments: PlayedSegment[],
 ) {
-  const { phone, skippedIds, unstored } = actor;
+  const { phone, skippedIds, unpersistedSpans } = actor;
   const queue = phone.session.queue.state.getState();
-  const unexplained = new Map<string, number>();
+  const unplayedCounts = new Map<string, number>();
 
   for (const [words, clip] of accepted) {
-    const { out, muted, blocked } = getRestrictions(phone.id, clip);
+    const { nonMember, muted, blocked } = getRestrictions(phone.id, clip);
     const isHidden =
-      scenario.server.isDeleted(clip) || [...out, ...blocked].some(({ to }) => to >= sentAt(clip));
+      scenario.server.isDeleted(clip) ||
+      [...nonMember, ...blocked].some(({ to }) => to >= getSentAt(clip));
     if (clip.kind !== 'voice' || clip.senderId === phone.id || isHidden) continue;
     const wasSuppressed = [...muted, ...blocked].some(
-      ({ to }) => to >= sentAt(clip) - MAX_EVENT_LAG_MS,
+      ({ to }) => to >= getSentAt(clip) - MAX_EVENT_LAG_MS,
     );
-    const ending = played.findLast((stretch) => stretch.clip === clip && stretch.reachedEnd);
-    if (ending) {
-      // An app that wakes may learn of a mute before it learns that the clip has ended.
+    const finalSegment = segments.findLast(
+      (segment) => segment.clip === clip && segment.reachedEnd,
+    );
+    if (finalSegment) {
+      // A resumed app may process a mute before the clip's end event.
       ok(
-        !isUnheard(queue, clip) || wasSuppressed || within(unstored, ending.endedAt),
-        `${words} was heard but has a dot`,
+        !isUnheard(queue, clip) ||
+          wasSuppressed ||
+          isWithinSpans(unpersistedSpans, finalSegment.endedAt),
+        `${words} was played but is marked unheard`,
       );
       continue;
     }
-    ok(isUnheard(queue, clip), `${words} was lost: never played, and it has no dot`);
+    ok(isUnheard(queue, clip), `${words} was neither played nor marked unheard`);
     if (wasSuppressed || skippedIds.has(clip.id)) continue;
-    const count = (unexplained.get(clip.conversationId) ?? 0) + 1;
-    unexplained.set(clip.conversationId, count);
-    ok(count <= queue.marks[clip.conversationId].overflowed, `${words} was skipped for no reason`);
+    const count = (unplayedCounts.get(clip.conversationId) ?? 0) + 1;
+    unplayedCounts.set(clip.conversationId, count);
+    ok(
+      count <= queue.marks[clip.conversationId].overflowed,
+      `${words} was skipped without a user action or an overflow`,
+    );
   }
 }

@@ -6,43 +6,46 @@ import type { GetRestrictions } from './restrictions';
 export interface SimulationLog {
   scenario: Scenario;
   getRestrictions: GetRestrictions;
-  /** All that the server accepted, by its words. */
+  /** The messages that the server stored, keyed by their words. */
   accepted: Map<string, Message>;
 }
 
-export const within = (spans: Span[], at: number) =>
+export const isWithinSpans = (spans: Span[], at: number) =>
   spans.some(({ from, to }) => from <= at && at <= to);
 
-/** Nothing said vanishes, changes or overtakes what was said before it, and nothing cancelled is sent. */
+/** Checks that no message is lost, altered or reordered, and that no cancelled clip is sent. */
 export function checkTalker(
   { scenario, getRestrictions, accepted }: SimulationLog,
   actor: SimulatedClient,
 ) {
-  const { phone, sentMessages, unstored } = actor;
+  const { phone, sentMessages, unpersistedSpans } = actor;
   const lastSeqs = new Map<string, number>();
-  let refused = 0;
+  let rejectedCount = 0;
 
   for (const { words, conversationId, finishedAt, wasCancelled, hasFailed } of sentMessages) {
     const message = accepted.get(words);
     if (!message) {
-      if (wasCancelled || !finishedAt || within(unstored, finishedAt)) continue;
-      const { out } = getRestrictions(phone.id, { conversationId, senderId: null });
-      ok(within(out, Infinity), `${words} was never sent`);
-      refused++;
+      if (wasCancelled || !finishedAt || isWithinSpans(unpersistedSpans, finishedAt)) continue;
+      const { nonMember } = getRestrictions(phone.id, { conversationId, senderId: null });
+      ok(isWithinSpans(nonMember, Infinity), `${words} was never sent`);
+      rejectedCount++;
       continue;
     }
     ok(!wasCancelled, `${words} was sent though it was cancelled`);
     ok(message.conversationId === conversationId, `${words} went to the wrong group`);
     if (message.kind === 'voice') {
-      const take = phone.microphone.takes.find((one) => one.words === words)!;
+      const recording = phone.microphone.takes.find((candidate) => candidate.words === words)!;
       ok(
-        !Buffer.compare(take.bytes, scenario.server.media.get(message.mediaKey!)!),
-        `${words} arrived changed`,
+        !Buffer.compare(recording.bytes, scenario.server.media.get(message.mediaKey!)!),
+        `${words} was stored with different bytes`,
       );
     }
-    // A failed message holds nothing up, so it goes later when it is retried.
+    // A failed message does not block later ones, so its retry may be out of order.
     if (hasFailed) continue;
-    ok(message.seq > (lastSeqs.get(conversationId) ?? 0), `${words} overtook an earlier message`);
+    ok(
+      message.seq > (lastSeqs.get(conversationId) ?? 0),
+      `${words} was stored before an earlier message`,
+    );
     lastSeqs.set(conversationId, message.seq);
   }
 
@@ -51,5 +54,5 @@ export function checkTalker(
     items.every(({ failure }) => failure),
     'a message is still sending',
   );
-  ok(items.length >= refused, 'a refused message is not shown as failed');
+  ok(items.length >= rejectedCount, 'a rejected message is not marked as failed');
 }

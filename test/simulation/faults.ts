@@ -14,7 +14,7 @@ const FAULTY_EVENTS = [
 const MAX_EVENT_DELAY_MS = 2 * SECOND;
 const MAX_RESPONSE_DELAY_MS = SECOND;
 
-/** Makes one in `faultOdds` of the actor's events, sync requests and downloads go wrong. */
+/** Injects a fault into one in `faultOdds` of the actor's events, sync requests and downloads. */
 export function injectFaults(
   { chance, server, time }: TestEnvironment,
   { phone, staleSpans }: SimulatedClient,

@@ -3,33 +3,33 @@ import type { Span, Scenario } from './scenario';
 
 export type GetRestrictions = ReturnType<typeof recordRestrictions>;
 
-/** Records on the server's side when each person was out of a group, had it muted or blocked someone. */
+/** Records the time spans, on the server, of each user's non-memberships, mutes and blocks. */
 export function recordRestrictions({ server, time, groups }: Scenario) {
   const spans = new Map<string, Span[]>();
   const getSpans = (...key: unknown[]) => spans.get(key.join()) ?? [];
 
-  function note(key: string[], holds: boolean) {
-    const open = getSpans(...key).find(({ to }) => to === Infinity);
-    if (open && !holds) open.to = time.now();
-    if (!open && holds)
+  function updateSpan(key: string[], isActive: boolean) {
+    const openSpan = getSpans(...key).find(({ to }) => to === Infinity);
+    if (openSpan && !isActive) openSpan.to = time.now();
+    if (!openSpan && isActive)
       spans.set(key.join(), [...getSpans(...key), { from: time.now(), to: Infinity }]);
   }
 
-  function review(userId: string) {
+  function updateUserSpans(userId: string) {
     for (const id of groups) {
       const member = server.groups.get(id)!.members.get(userId);
-      note(['out', userId, id], !member);
-      note(['muted', userId, id], !!member?.muted);
+      updateSpan(['nonMember', userId, id], !member);
+      updateSpan(['muted', userId, id], !!member?.muted);
     }
     for (const otherId of server.accounts.keys())
-      note(['blocked', userId, otherId], server.blockedBy(userId).includes(otherId));
+      updateSpan(['blocked', userId, otherId], server.blockedBy(userId).includes(otherId));
   }
 
   for (const userId of server.accounts.keys()) {
-    review(userId);
+    updateUserSpans(userId);
     server.sockets.add({
       userId,
-      emit: (name) => /^(conversation|blocks)/.test(name) && review(userId),
+      emit: (name) => /^(conversation|blocks)/.test(name) && updateUserSpans(userId),
     });
   }
 
@@ -37,7 +37,7 @@ export function recordRestrictions({ server, time, groups }: Scenario) {
     userId: string,
     { conversationId, senderId }: Pick<Message, 'conversationId' | 'senderId'>,
   ) => ({
-    out: getSpans('out', userId, conversationId),
+    nonMember: getSpans('nonMember', userId, conversationId),
     muted: getSpans('muted', userId, conversationId),
     blocked: getSpans('blocked', userId, senderId),
   });

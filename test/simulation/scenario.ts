@@ -1,13 +1,13 @@
 import { createTestEnvironment, type TestClient } from '../support/memory/environment';
 import { injectFaults } from './faults';
 
-/** From one moment to another. One that has not ended runs to infinity. */
+/** A time interval. `to` is Infinity while it is open. */
 export interface Span {
   from: number;
   to: number;
 }
 
-/** A clip or text that someone made. Its words are unique. */
+/** A clip or text that a simulated user created. `words` is unique. */
 export interface SentMessageRecord {
   words: string;
   conversationId: string;
@@ -20,10 +20,10 @@ export interface SentMessageRecord {
 export type SimulatedClient = ReturnType<typeof createSimulatedClient>;
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-/** A phone, and a record of what its owner did and saw. */
+/** A test client with a log of its user's actions and its state changes. */
 const createSimulatedClient = (phone: TestClient) => ({
   phone,
-  app: 'inFront' as 'inFront' | 'locked' | 'suspended' | 'dead',
+  app: 'foreground' as 'foreground' | 'locked' | 'suspended' | 'killed',
   isTalking: false,
   sentMessages: [] as SentMessageRecord[],
   holds: [] as Span[],
@@ -31,18 +31,18 @@ const createSimulatedClient = (phone: TestClient) => ({
   /** From a faulty membership event or a failed sync until the next sync response. */
   staleSpans: [] as Span[],
   /** When each clip last entered the queue. */
-  knownAt: new Map<string, number>(),
+  queuedAt: new Map<string, number>(),
   /** When each clip first went to the player, which in a phone call makes no sound yet. */
-  beganAt: new Map<string, number>(),
-  showedTwice: false,
+  playbackStartedAt: new Map<string, number>(),
+  hasDuplicateMessage: false,
   playedDeletedClip: false,
-  awakeSince: 0,
-  storedUpTo: 0,
-  /** The last moments before each kill, which may not have reached the disk. */
-  unstored: [] as Span[],
+  runningSince: 0,
+  persistedUntil: 0,
+  /** The span before each kill whose changes may not have been persisted. */
+  unpersistedSpans: [] as Span[],
 });
 
-/** Four people in three groups: Ana has two phones, and Dee needs none. The seed sets the faults. */
+/** Creates four users in three groups. Ana has two phones and Dee has none. `seed` determines the faults. */
 export async function createScenario(seed: number) {
   const environment = createTestEnvironment(seed);
   const { chance, server } = environment;
@@ -54,13 +54,13 @@ export async function createScenario(seed: number) {
   for (const name of ['Ana', 'Ana', 'Ben', 'Cy'])
     actors.push(createSimulatedClient(await environment.createTestClient(name)));
 
-  const slowestDiskMs = chance.pick([0, 5, 30, 150]);
+  const maxDiskDelayMs = chance.pick([0, 5, 30, 150]);
   const faultOdds = chance.pick([3, 10, Infinity]);
   for (const actor of actors) {
     const { phone } = actor;
-    const slowestLinkMs = chance.pick([5, 60, 500]);
-    phone.disk.delayMs = () => chance.between(0, slowestDiskMs);
-    phone.link.latencyMs = () => chance.between(1, slowestLinkMs);
+    const maxLatencyMs = chance.pick([5, 60, 500]);
+    phone.disk.delayMs = () => chance.between(0, maxDiskDelayMs);
+    phone.link.latencyMs = () => chance.between(1, maxLatencyMs);
     phone.link.bytesPerMs = chance.pick([6, 125, Infinity]);
     phone.microphone.startsInMs = chance.pick([0, 60, 400]);
     phone.microphone.writesAsItGoes = !chance.oneIn(4);
@@ -72,7 +72,7 @@ export async function createScenario(seed: number) {
     dee,
     groups,
     actors,
-    /** The longest that a change can wait behind other writes. */
-    storingTakesMs: 16 * slowestDiskMs + 200,
+    /** Includes the wait for earlier writes. */
+    maxWriteDelayMs: 16 * maxDiskDelayMs + 200,
   };
 }

@@ -1,7 +1,7 @@
 import { ok } from 'node:assert';
 import { MINUTE, SECOND, type Message } from '@farhail/protocol';
 import { decodeClip } from '../support/memory/sound';
-import { ACTIONS, bringToFront, reconnectDuringBurst, watchScreens } from './actions';
+import { ACTIONS, bringToForeground, reconnectDuringBurst, observeSession } from './actions';
 import { checkConvergence } from './checkConvergence';
 import { checkDeletions } from './checkDeletions';
 import { checkListener } from './checkListener';
@@ -9,12 +9,12 @@ import { checkTalker } from './checkTalker';
 import { createScenario, type Scenario } from './scenario';
 import { recordRestrictions } from './restrictions';
 
-/** Plays out one seed and throws if a promise was broken. Returns how many clips were heard. */
-export async function simulate(seed: number): Promise<number> {
+/** Runs the scenario for `seed` and throws if an invariant is violated. Returns the count of heard clips. */
+export async function runSimulation(seed: number): Promise<number> {
   const scenario = await createScenario(seed);
   const { actors, groups, chance, advanceTime } = scenario;
   const getRestrictions = recordRestrictions(scenario);
-  actors.forEach((actor) => watchScreens(scenario, actor));
+  actors.forEach((actor) => observeSession(scenario, actor));
 
   for (let steps = chance.between(5, 55); steps; steps--) {
     chance.pick(ACTIONS)(scenario, chance.pick(actors), chance.pick(groups));
@@ -23,7 +23,7 @@ export async function simulate(seed: number): Promise<number> {
     );
     actors.forEach(({ app, phone }) => app === 'locked' && phone.backgroundAudio?.onHeartbeat());
   }
-  // Last, because any later catch-up would hide what this one lost.
+  // Last, because a later sync would mask messages that this one lost.
   reconnectDuringBurst(scenario, chance.pick(actors), chance.pick(groups));
   await endFaults(scenario);
 
@@ -47,7 +47,7 @@ async function endFaults(scenario: Scenario) {
     actor.phone.link.restore();
     actor.phone.link.refuses = () => undefined;
     actor.phone.link.copiesOf = () => [0];
-    if (actor.app !== 'inFront') bringToFront(scenario, actor);
+    if (actor.app !== 'foreground') bringToForeground(scenario, actor);
   }
   await scenario.advanceTime(2 * MINUTE);
   scenario.actors.forEach(({ phone }) => phone.session.outbox.retryAll());

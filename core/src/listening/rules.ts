@@ -13,14 +13,14 @@ export interface AutoplayContext {
 export const isOthersClip = (message: Message, userId: string): boolean =>
   message.kind === 'voice' && message.senderId !== userId;
 
-/** Whether a clip that has begun may go on. Switching channel lets it end; muting does not. */
+/** Whether a started clip may continue. A mute or a block stops it; a change of conversation does not. */
 export function canContinuePlaying(clip: Message, context: AutoplayContext): boolean {
   return (
     !context.hasMuted(clip.conversationId) && !context.blockedIds.includes(clip.senderId ?? '')
   );
 }
 
-/** Whether someone else's clip plays by itself. The only place that decides this. */
+/** Whether another user's clip is queued automatically. */
 export function shouldAutoplay(clip: Message, context: AutoplayContext): boolean {
   return (
     canContinuePlaying(clip, context) &&

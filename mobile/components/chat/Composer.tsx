@@ -2,10 +2,10 @@ import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDraft } from '../../hooks/useChat/useDraft';
-import { useMicrophoneDenied } from '../../hooks/useHold';
+import { useMicrophoneDenied } from '../../hooks/usePushToTalk';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { Counter, ErrorLine, FootPanel, IconButton, Input, Text } from '../base';
-import { HoldButton, LevelPill, MicrophoneDenied } from '../hold';
+import { HoldButton, RecordingMeter, MicrophoneDenied } from '../hold';
 import { AttachButton } from './AttachButton';
 
 const COUNTER_THRESHOLD = 0.9;
@@ -58,7 +58,7 @@ function MessageInput({ conversationId }: { conversationId: string }) {
             className="max-h-32 min-h-11 rounded-[22px] border border-line bg-well px-4 py-[11px] focus:border-inkBlue"
           />
           {/* Over the field and not in its place, so that an open keyboard stays and the button with it. */}
-          <LevelPill className="absolute inset-0" />
+          <RecordingMeter className="absolute inset-0" />
         </View>
         {length ? (
           <IconButton filled icon="send" label="Send" disabled={!!error} onPress={sendText} />

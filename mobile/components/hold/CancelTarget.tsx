@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { useOnCancel } from '../../hooks/useHold';
+import { useIsOnCancel } from '../../hooks/usePushToTalk';
 import { Icon, Text } from '../base';
 
-// Far enough that a drifting thumb does not get there.
+// `gap` exceeds unintended pointer movement.
 export const CANCEL = { gap: 84, width: 204, height: 48 };
 // The zone starts just below the target and has no other edge, so a slide that overshoots cancels.
 export const CANCEL_ZONE_Y = -CANCEL.gap + 12;
 
-/** Floats above its parent. Without `left`, the parent's alignment places it. */
+/** Positioned above its parent. Without `left`, it follows the parent's alignment. */
 export function CancelTarget({ left }: { left?: number }) {
   const { gap, width, height } = CANCEL;
-  const isOnCancel = useOnCancel();
+  const isOnCancel = useIsOnCancel();
   const tone = isOnCancel ? 'page' : 'ink';
   return (
     <View

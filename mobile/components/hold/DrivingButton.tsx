@@ -2,14 +2,14 @@ import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useHold, useMicrophoneDenied } from '../../hooks/useHold';
+import { usePushToTalkState, useMicrophoneDenied } from '../../hooks/usePushToTalk';
 import { useHoldControl } from '../../hooks/useHoldControl';
 import { useDrivingCaption, useTalkButtonLabel } from '../../hooks/useTalkCaption';
 import { Icon, Text } from '../base';
 import { CANCEL_ZONE_Y, CancelTarget } from './CancelTarget';
 import { BUTTON_VARIANTS } from './HoldButton';
 import { HoldCaption } from './HoldCaption';
-import { LevelPill } from './LevelPill';
+import { RecordingMeter } from './RecordingMeter';
 
 // A longer title could wrap inside a word on a narrow phone, so it gets a smaller size.
 const MAX_DISPLAY_TITLE_LENGTH = 12;
@@ -33,7 +33,7 @@ export function DrivingButton({ conversation }: Props) {
 }
 
 function EnabledButton({ conversation }: Props) {
-  const { phase } = useHold();
+  const { phase } = usePushToTalkState();
   const { gesture, buttonProps } = useHoldControl(conversation.id, CANCEL_ZONE_Y);
   const label = useTalkButtonLabel(conversation.id);
   const caption = useDrivingCaption(conversation.id);
@@ -60,7 +60,7 @@ function EnabledButton({ conversation }: Props) {
           </Text>
         </Pressable>
       </GestureDetector>
-      <LevelPill className="absolute -top-[68px] h-[50px] w-[204px]" />
+      <RecordingMeter className="absolute -top-[68px] h-[50px] w-[204px]" />
       {isRecording && <CancelTarget />}
     </View>
   );

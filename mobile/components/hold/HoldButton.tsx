@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useHold, useMicrophoneDenied } from '../../hooks/useHold';
+import { usePushToTalkState, useMicrophoneDenied } from '../../hooks/usePushToTalk';
 import { useHoldControl } from '../../hooks/useHoldControl';
 import { useTalkButtonLabel } from '../../hooks/useTalkCaption';
 import { Icon, PulseRings } from '../base';
@@ -28,39 +28,41 @@ interface Props {
 export function HoldButton(props: Props) {
   const isDenied = useMicrophoneDenied();
   const label = useTalkButtonLabel(props.conversationId);
-  if (!isDenied && !props.disabled) return <WorkingButton {...props} />;
+  if (!isDenied && !props.disabled) return <EnabledButton {...props} />;
   return (
     <Pressable role="button" aria-label={label} disabled>
-      <Disc variant="off" size={props.size} />
+      <ButtonCircle variant="off" size={props.size} />
     </Pressable>
   );
 }
 
-function WorkingButton({ conversationId, size, atEdge }: Props) {
-  const { phase } = useHold();
+function EnabledButton({ conversationId, size, atEdge }: Props) {
+  const { phase } = usePushToTalkState();
   const label = useTalkButtonLabel(conversationId);
   const { gesture, buttonProps } = useHoldControl(conversationId, CANCEL_ZONE_Y);
   const pressedStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(phase === 'idle' ? 1 : PRESSED_SCALE, { duration: 90 }) }],
   }));
-  const isLive = phase === 'recording';
+  const isRecording = phase === 'recording';
 
   return (
     <View>
-      {isLive && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
+      {isRecording && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
       <GestureDetector gesture={gesture}>
         <Pressable role="button" aria-label={label} className="rounded-full" {...buttonProps}>
           <Animated.View style={pressedStyle}>
-            <Disc variant={isLive ? 'live' : 'ready'} size={size} />
+            <ButtonCircle variant={isRecording ? 'live' : 'ready'} size={size} />
           </Animated.View>
         </Pressable>
       </GestureDetector>
-      {isLive && <CancelTarget left={atEdge ? size - CANCEL.width : (size - CANCEL.width) / 2} />}
+      {isRecording && (
+        <CancelTarget left={atEdge ? size - CANCEL.width : (size - CANCEL.width) / 2} />
+      )}
     </View>
   );
 }
 
-function Disc({ variant, size }: { variant: keyof typeof BUTTON_VARIANTS; size: number }) {
+function ButtonCircle({ variant, size }: { variant: keyof typeof BUTTON_VARIANTS; size: number }) {
   const { backgroundClass, icon, tone } = BUTTON_VARIANTS[variant];
   return (
     <View

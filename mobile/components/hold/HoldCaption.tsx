@@ -1,6 +1,6 @@
 import { READ_ONLY_REASON, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useMicrophoneDenied } from '../../hooks/useHold';
+import { useMicrophoneDenied } from '../../hooks/usePushToTalk';
 import { useTalkCaption } from '../../hooks/useTalkCaption';
 import { Icon, Text } from '../base';
 import { MicrophoneDenied } from './MicrophoneDenied';
@@ -10,7 +10,7 @@ interface Props {
   narrow?: boolean;
 }
 
-/** What the talk button is doing, or why it is off. */
+/** The talk button's status, or the reason why it is disabled. */
 export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
   const isDenied = useMicrophoneDenied();
   const { text, tone, icon } = useTalkCaption(id);

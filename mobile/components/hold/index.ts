@@ -1,5 +1,5 @@
 export { DrivingButton } from './DrivingButton';
 export { HoldButton } from './HoldButton';
 export { HoldCaption } from './HoldCaption';
-export { LevelPill } from './LevelPill';
+export { RecordingMeter } from './RecordingMeter';
 export { MicrophoneDenied } from './MicrophoneDenied';

@@ -11,7 +11,7 @@ import { MemberCard } from '../members';
 import { QueueSheet } from './QueueSheet';
 import { ClipTime, Waveform } from './Waveform';
 
-/** What is playing, with the listener's controls. Its size and their places never change. */
+/** The current clip and the playback controls. Its size and the controls' positions are fixed. */
 export function Banner({ activeId }: { activeId?: string }) {
   const { clip, headline, isPaused, togglePause, skip, replayLast, reply, unmute } =
     useBanner(activeId);

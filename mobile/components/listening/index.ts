@@ -1,5 +1,5 @@
 export { Banner } from './Banner';
-export { NowPlayingLine } from './NowPlayingLine';
+export { MiniPlayer } from './MiniPlayer';
 export { PlaybackRateControl } from './PlaybackRateControl';
 export { PlayIndicator } from './PlayIndicator';
 export { ClipTime, Waveform } from './Waveform';

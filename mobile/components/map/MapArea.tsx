@@ -5,7 +5,7 @@ import { useMapTalk } from '../../hooks/useMapTalk';
 import type { StackRoutes } from '../../navigation/routes';
 import { counted } from '../../utils/words';
 import { ErrorLine, Text } from '../base';
-import { NowPlayingLine } from '../listening';
+import { MiniPlayer } from '../listening';
 import { PeopleMap } from './PeopleMap';
 
 function formatSharerCount(otherCount: number, isSharing: boolean) {
@@ -26,7 +26,7 @@ export const MapArea = memo(function MapArea({ conversationId, place }: StackRou
     >
       {size && <PeopleMap size={size} pins={pins} own={own} place={place} />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
-        <NowPlayingLine />
+        <MiniPlayer />
         {status === 'failed' ? (
           <ErrorLine
             message={pins.length ? 'Pins may be out of date.' : 'Pins didn’t load.'}

@@ -16,7 +16,7 @@ test('Delete is briefly disabled when it moves to the position of Retry all', as
     void ana.session.outbox.addText(south, 'Rejected');
   });
   await advanceTime();
-  ana.link.cut();
+  await act(async () => ana.link.cut());
   await waitForTapGuard();
 
   await pressButton('Retry all');

@@ -28,7 +28,7 @@ const formatItemCount = (items: Outgoing[]) =>
     items.every(({ content }) => content.kind === 'voice') ? 'clip' : 'message',
   );
 
-/** What has not gone out, was not played or is news, each leading to the chat that holds it. */
+/** Lists unsent messages, unplayed clips and conversation notices. A tap opens the related chat. */
 export function Alerts() {
   const { outbox } = useClientSession();
   const { items, corruptCount } = useStore(outbox.state);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHold } from '../../hooks/useHold';
+import { usePushToTalkState } from '../../hooks/usePushToTalk';
 
 interface Props {
   isEnabled?: boolean;
@@ -9,7 +9,7 @@ interface Props {
 
 /** Hides `children` during a recording, without changing the layout. */
 export function HiddenWhileRecording({ isEnabled = true, children }: Props) {
-  const isRecording = useHold().phase === 'recording';
+  const isRecording = usePushToTalkState().phase === 'recording';
   return (
     <View className={isEnabled && isRecording ? 'pointer-events-none opacity-0' : 'opacity-100'}>
       {children}

@@ -3,54 +3,54 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useIsOnline } from '../../hooks/usePresence';
-import { useStripFaces, type Face } from '../../hooks/useStripFaces';
+import { useMemberAvatars, type MemberAvatar } from '../../hooks/useMemberAvatars';
 import { shortName } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
 import { Icon, PulseRings, Text, BasePressable } from '../base';
 import { PresenceAvatar } from '../presence';
 
 export function MemberStrip({ conversation, size }: { conversation: Conversation; size: number }) {
-  const { faces, moreCount, isLoading } = useStripFaces(conversation);
+  const { avatars, overflowCount, isLoading } = useMemberAvatars(conversation);
   const goTo = useGoTo();
   if (isLoading) return <StripSkeleton size={size} />;
 
-  const seats = faces.map((face) => (
-    <FaceSeat key={face.id} conversationId={conversation.id} face={face} size={size} />
+  const memberItems = avatars.map((avatar) => (
+    <MemberStripItem key={avatar.id} conversationId={conversation.id} avatar={avatar} size={size} />
   ));
   if (conversation.type === 'direct')
-    return <View className="flex-row justify-center py-2.5">{seats}</View>;
+    return <View className="flex-row justify-center py-2.5">{memberItems}</View>;
 
-  const talkers = faces
-    .filter((face) => face.isSpeaking)
-    .map((face) => `${face.displayName} is talking`);
+  const speakerLabels = avatars
+    .filter((avatar) => avatar.isSpeaking)
+    .map((avatar) => `${avatar.displayName} is talking`);
   const openMembers = () => goTo.members(conversation.id);
-  const needsCompany = conversation.memberCount === 1 && canInviteMember(conversation.role);
+  const shouldOfferInvite = conversation.memberCount === 1 && canInviteMember(conversation.role);
   return (
     <View className="flex-row justify-center pr-2">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
         <BasePressable
-          aria-label={spoken('Members', ...talkers)}
+          aria-label={spoken('Members', ...speakerLabels)}
           onPress={openMembers}
           className="flex-row py-2.5 pl-2"
         >
-          {seats}
+          {memberItems}
         </BasePressable>
       </ScrollView>
       <BasePressable
-        onPress={needsCompany ? () => goTo.invite(conversation.id) : openMembers}
+        onPress={shouldOfferInvite ? () => goTo.invite(conversation.id) : openMembers}
         className="py-2.5"
       >
-        <Seat size={size} caption={needsCompany ? 'Invite' : 'See all'} tone="inkBlue">
+        <StripItem size={size} caption={shouldOfferInvite ? 'Invite' : 'See all'} tone="inkBlue">
           <View className="flex-1 items-center justify-center rounded-full bg-tile">
-            {moreCount ? (
+            {overflowCount ? (
               <Text variant="tag" tone="inkBlue" allowFontScaling={false}>
-                +{moreCount}
+                +{overflowCount}
               </Text>
             ) : (
-              <Icon name={needsCompany ? 'person-add' : 'more-horiz'} tone="inkBlue" />
+              <Icon name={shouldOfferInvite ? 'person-add' : 'more-horiz'} tone="inkBlue" />
             )}
           </View>
-        </Seat>
+        </StripItem>
       </BasePressable>
     </View>
   );
@@ -64,27 +64,27 @@ export function StripSkeleton({ size }: { size: number }) {
       aria-label="Loading"
       className="flex-row justify-center py-2.5"
     >
-      {[0, 1, 2, 3].map((seat) => (
-        <Seat key={seat} size={size} caption={'\u00a0'}>
+      {[0, 1, 2, 3].map((index) => (
+        <StripItem key={index} size={size} caption={'\u00a0'}>
           <View className="flex-1 rounded-full bg-quiet" />
-        </Seat>
+        </StripItem>
       ))}
     </View>
   );
 }
 
-interface FaceSeatProps {
+interface MemberStripItemProps {
   conversationId: string;
-  face: Face;
+  avatar: MemberAvatar;
   size: number;
 }
 
-function FaceSeat({ conversationId, face, size }: FaceSeatProps) {
-  const isOnline = useIsOnline(conversationId, face.id);
-  const { displayName, avatarUrl, isSpeaking, isOwn } = face;
+function MemberStripItem({ conversationId, avatar, size }: MemberStripItemProps) {
+  const isOnline = useIsOnline(conversationId, avatar.id);
+  const { displayName, avatarUrl, isSpeaking, isOwn } = avatar;
   const name = isOwn ? 'You' : shortName(displayName);
   return (
-    <Seat
+    <StripItem
       size={size}
       caption={isSpeaking ? 'Talking' : name}
       tone={isSpeaking ? 'inkGreen' : undefined}
@@ -94,18 +94,18 @@ function FaceSeat({ conversationId, face, size }: FaceSeatProps) {
         <View className="absolute -inset-1 rounded-full border-2 border-inkGreen bg-page" />
       )}
       <PresenceAvatar name={displayName} url={avatarUrl} size={size} isOnline={isOnline} />
-    </Seat>
+    </StripItem>
   );
 }
 
-interface SeatProps {
+interface StripItemProps {
   size: number;
   caption: string;
   tone?: 'inkGreen' | 'inkBlue';
   children: ReactNode;
 }
 
-function Seat({ size, caption, tone, children }: SeatProps) {
+function StripItem({ size, caption, tone, children }: StripItemProps) {
   return (
     <View className="items-center gap-1.5" style={{ width: size + 16 }}>
       <View style={{ width: size, height: size }}>{children}</View>

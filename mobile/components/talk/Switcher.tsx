@@ -12,7 +12,7 @@ import { NoMatch } from '../lists';
 
 const LABEL = 'Switch conversation';
 
-/** Talk's title. Its count is what is unread in the other conversations. */
+/** Talk's title. Its badge is the unread count of the other conversations. */
 export function SwitcherTitle({
   conversation,
   onPress,
@@ -21,10 +21,14 @@ export function SwitcherTitle({
   onPress: () => void;
 }) {
   const title = getConversationTitle(conversation);
-  const elsewhere = useUnreadTotal(conversation.id);
+  const otherUnreadCount = useUnreadTotal(conversation.id);
   return (
     <BasePressable
-      aria-label={spoken(title, LABEL, elsewhere > 0 && `${elsewhere} unread in others`)}
+      aria-label={spoken(
+        title,
+        LABEL,
+        otherUnreadCount > 0 && `${otherUnreadCount} unread in others`,
+      )}
       onPress={onPress}
       className="flex-row items-center gap-3 py-1 pr-1"
     >
@@ -42,7 +46,7 @@ export function SwitcherTitle({
             {title}
           </Text>
           <Icon name="expand-more" />
-          <Badge value={elsewhere} />
+          <Badge value={otherUnreadCount} />
         </View>
         <Byline conversation={conversation} />
       </View>
@@ -52,22 +56,22 @@ export function SwitcherTitle({
 
 interface Props {
   activeId?: string;
-  onChoose: (conversationId: string) => void;
+  onSelect: (conversationId: string) => void;
 }
 
 export function Switcher({
   open,
   onClose,
-  ...choices
+  ...listProps
 }: Props & { open: boolean; onClose: () => void }) {
   return (
     <DropDown label={LABEL} open={open} onClose={onClose}>
-      <Choices {...choices} />
+      <SwitcherList {...listProps} />
     </DropDown>
   );
 }
 
-function Choices(props: Props) {
+function SwitcherList(props: Props) {
   const { conversations, isSearchable, query, setQuery } = useSwitcherList();
   return (
     <>
@@ -81,7 +85,7 @@ function Choices(props: Props) {
       )}
       <FlatList
         data={conversations}
-        renderItem={({ item }) => <Choice conversation={item} {...props} />}
+        renderItem={({ item }) => <SwitcherRow conversation={item} {...props} />}
         ListEmptyComponent={<NoMatch what="conversation" />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -90,18 +94,18 @@ function Choices(props: Props) {
   );
 }
 
-function Choice({ conversation, activeId, onChoose }: Props & { conversation: Conversation }) {
+function SwitcherRow({ conversation, activeId, onSelect }: Props & { conversation: Conversation }) {
   const { id, muted } = conversation;
   const isActive = id === activeId;
-  const isLive = useSpeakers(id).length > 0;
+  const hasSpeakers = useSpeakers(id).length > 0;
   return (
     <View className={isActive ? 'bg-mine' : ''}>
       <Row
         aria-label={spoken(conversationLabel(conversation), isActive && 'active')}
         leading={<ConversationAvatar conversation={conversation} />}
         title={getConversationTitle(conversation)}
-        detail={isLive ? 'Talking…' : conversationByline(conversation)}
-        onPress={() => onChoose(id)}
+        detail={hasSpeakers ? 'Talking…' : conversationByline(conversation)}
+        onPress={() => onSelect(id)}
         trailing={
           <View className="flex-row items-center gap-2">
             {muted && <Icon name="volume-off" size={20} tone="inkSoft" />}

@@ -1,14 +1,20 @@
 import { View } from 'react-native';
-import type { Fit } from '../../hooks/useTalk';
+import type { TalkLayout } from '../../hooks/useTalk';
 import { StripSkeleton } from './MemberStrip';
 
-export function TalkSkeleton({ fit }: { fit: Fit }) {
+export function TalkSkeleton({ layout }: { layout: TalkLayout }) {
   return (
-    <View className="flex-1" style={{ paddingTop: fit.foot / 3, paddingBottom: fit.foot }}>
-      <StripSkeleton size={fit.face} />
+    <View
+      className="flex-1"
+      style={{ paddingTop: layout.bottomPadding / 3, paddingBottom: layout.bottomPadding }}
+    >
+      <StripSkeleton size={layout.avatarSize} />
       <View className="mx-4 h-[126px] rounded-[20px] bg-tile" />
       <View className="flex-1 items-center justify-end pb-11">
-        <View className="rounded-full bg-quiet" style={{ width: fit.button, height: fit.button }} />
+        <View
+          className="rounded-full bg-quiet"
+          style={{ width: layout.buttonSize, height: layout.buttonSize }}
+        />
       </View>
     </View>
   );

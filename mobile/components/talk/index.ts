@@ -1,5 +1,5 @@
 export { Alerts } from './Alerts';
-export { Channel } from './Channel';
+export { TalkView } from './TalkView';
 export { DrivingView } from './DrivingView';
 export { Switcher, SwitcherTitle } from './Switcher';
 export { TalkActions } from './TalkActions';

@@ -1,9 +1,9 @@
 import type { Conversation } from '@farhail/protocol';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Fit } from '../../hooks/useTalk';
+import type { TalkLayout } from '../../hooks/useTalk';
 import { BasePressable, Icon, Text } from '../base';
-import { HoldButton, HoldCaption, LevelPill } from '../hold';
+import { HoldButton, HoldCaption, RecordingMeter } from '../hold';
 import { Banner } from '../listening';
 import { Alerts } from './Alerts';
 import { HiddenWhileRecording } from './HiddenWhileRecording';
@@ -12,45 +12,48 @@ import { MemberStrip } from './MemberStrip';
 
 interface Props {
   conversation: Conversation;
-  fit: Fit;
+  layout: TalkLayout;
   onStartDriving: () => void;
 }
 
-/** Talk with a conversation tuned in. All that comes and goes scrolls above a button that stays put. */
-export function Channel({ conversation, fit, onStartDriving }: Props) {
-  const upper = useRef<ScrollView>(null);
-  // Where not everything fits, the faces give way, and never the word that a clip was not sent.
-  const showAlerts = () => upper.current?.scrollToEnd({ animated: false });
+/** Talk outside driving mode. Variable-height content scrolls above a button with a fixed position. */
+export function TalkView({ conversation, layout, onStartDriving }: Props) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  // On overflow the avatars scroll out of view, so that the alerts stay visible.
+  const scrollToAlerts = () => scrollViewRef.current?.scrollToEnd({ animated: false });
 
   return (
     <>
       <ScrollView
-        ref={upper}
-        onLayout={showAlerts}
-        onContentSizeChange={showAlerts}
+        ref={scrollViewRef}
+        onLayout={scrollToAlerts}
+        onContentSizeChange={scrollToAlerts}
         alwaysBounceVertical={false}
-        contentContainerStyle={{ paddingTop: fit.foot / 3 }}
+        contentContainerStyle={{ paddingTop: layout.bottomPadding / 3 }}
       >
-        <MemberStrip key={conversation.id} conversation={conversation} size={fit.face} />
+        <MemberStrip key={conversation.id} conversation={conversation} size={layout.avatarSize} />
         <AudienceLine conversation={conversation} />
-        <HiddenWhileRecording isEnabled={fit.isCramped}>
+        <HiddenWhileRecording isEnabled={layout.isCompact}>
           <Banner activeId={conversation.id} />
         </HiddenWhileRecording>
         <HiddenWhileRecording>
           <Alerts />
         </HiddenWhileRecording>
       </ScrollView>
-      <View className="items-center pt-1" style={{ paddingBottom: fit.foot }}>
+      <View className="items-center pt-1" style={{ paddingBottom: layout.bottomPadding }}>
         <HoldButton
           conversationId={conversation.id}
-          size={fit.button}
+          size={layout.buttonSize}
           disabled={!conversation.canSend}
         />
-        <LevelPill className="absolute -top-[68px] h-[50px] w-[204px]" />
+        <RecordingMeter className="absolute -top-[68px] h-[50px] w-[204px]" />
         <View className="h-11 max-w-full justify-center px-3">
           <HoldCaption conversation={conversation} />
         </View>
-        <View className="absolute right-2 top-1 justify-center" style={{ height: fit.button }}>
+        <View
+          className="absolute right-2 top-1 justify-center"
+          style={{ height: layout.buttonSize }}
+        >
           <HiddenWhileRecording>
             <BasePressable
               aria-label="Driving mode"

@@ -7,57 +7,57 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useClientSession } from '../../context/clientSession';
-import { useHold } from '../../hooks/useHold';
+import { usePushToTalkState } from '../../hooks/usePushToTalk';
 import { formatMinutesSeconds } from '../../utils/time';
 import { Text } from '../base';
 
-const SILENCE = Array.from({ length: 28 }, () => 0);
-const BAR = { lowest: 3, highest: 26 };
+const INITIAL_LEVELS = Array.from({ length: 28 }, () => 0);
+const BAR_HEIGHT = { min: 3, max: 26 };
 const COUNTDOWN_MS = 10 * SECOND;
-const TICK_MS = 200;
+const TIMER_INTERVAL_MS = 200;
 
-/** Live loudness and time, shown only while the microphone is really capturing. */
-export function LevelPill({ className = '' }: { className?: string }) {
-  const state = useHold();
+/** The input level and the elapsed time. Rendered only in the `recording` phase. */
+export function RecordingMeter({ className = '' }: { className?: string }) {
+  const state = usePushToTalkState();
   if (state.phase !== 'recording') return null;
   return (
     <View
       aria-hidden
       className={`flex-row items-center justify-between gap-3 rounded-3xl bg-fillRed px-5 ${className}`}
     >
-      <LiveBars />
+      <LevelBars />
       <Timer startedAt={state.startedAt} />
     </View>
   );
 }
 
-function LiveBars() {
+function LevelBars() {
   const { meter } = useClientSession().pushToTalk;
-  const levels = useSharedValue(SILENCE);
+  const levels = useSharedValue(INITIAL_LEVELS);
 
   useEffect(() => {
-    let recent = SILENCE;
+    let recentLevels = INITIAL_LEVELS;
     return meter.subscribe(({ level }) => {
-      recent = [...recent.slice(1), level];
-      levels.set(recent);
+      recentLevels = [...recentLevels.slice(1), level];
+      levels.set(recentLevels);
     });
   }, [meter, levels]);
 
   return (
     <View className="shrink flex-row items-center justify-end gap-[2.5px] overflow-hidden">
-      {SILENCE.map((_, index) => (
-        <LiveBar key={index} index={index} levels={levels} />
+      {INITIAL_LEVELS.map((_, index) => (
+        <LevelBar key={index} index={index} levels={levels} />
       ))}
     </View>
   );
 }
 
-function LiveBar({ index, levels }: { index: number; levels: SharedValue<number[]> }) {
-  const loudness = useAnimatedStyle(() => ({
-    height: Math.max(BAR.lowest, (BAR.highest * (levels.get()[index] ?? 0)) / 100),
+function LevelBar({ index, levels }: { index: number; levels: SharedValue<number[]> }) {
+  const heightStyle = useAnimatedStyle(() => ({
+    height: Math.max(BAR_HEIGHT.min, (BAR_HEIGHT.max * (levels.get()[index] ?? 0)) / 100),
   }));
   return (
-    <Animated.View style={loudness}>
+    <Animated.View style={heightStyle}>
       <View className="w-[3px] flex-1 rounded-full bg-white" />
     </Animated.View>
   );
@@ -68,12 +68,12 @@ function Timer({ startedAt }: { startedAt: number }) {
   const [seconds, setSeconds] = useState(0);
 
   useEffect(() => {
-    const tick = () => setSeconds(Math.floor((scheduler.now() - startedAt) / SECOND));
-    const timer = setInterval(tick, TICK_MS);
+    const updateSeconds = () => setSeconds(Math.floor((scheduler.now() - startedAt) / SECOND));
+    const timer = setInterval(updateSeconds, TIMER_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [scheduler, startedAt]);
 
-  const leftMs = Math.max(0, CLIP.maxMs - seconds * SECOND);
+  const remainingMs = Math.max(0, CLIP.maxMs - seconds * SECOND);
   return (
     <Text
       variant="rowTitle"
@@ -82,7 +82,9 @@ function Timer({ startedAt }: { startedAt: number }) {
       className="shrink-0"
       style={{ fontVariant: ['tabular-nums'] }}
     >
-      {leftMs > COUNTDOWN_MS ? formatMinutesSeconds(seconds * SECOND) : `${leftMs / SECOND} s left`}
+      {remainingMs > COUNTDOWN_MS
+        ? formatMinutesSeconds(seconds * SECOND)
+        : `${remainingMs / SECOND} s left`}
     </Text>
   );
 }

@@ -20,18 +20,18 @@ interface Props {
 }
 
 /** Talk's banner in one line, for the other screens. Hidden unless there is a clip or a pause. */
-export function NowPlayingLine(props: Props) {
-  // Outside the line, so that the card stays open when the clip ends.
+export function MiniPlayer(props: Props) {
+  // Outside `PlayerBar`, so that the card stays open when the clip ends.
   const { openSenderCard, cardProps } = useMemberCard();
   return (
     <>
-      <PlayerLine {...props} onOpenSender={openSenderCard} />
+      <PlayerBar {...props} onOpenSender={openSenderCard} />
       <MemberCard {...cardProps} />
     </>
   );
 }
 
-function PlayerLine({
+function PlayerBar({
   openConversationId,
   className = '',
   onOpenSender,

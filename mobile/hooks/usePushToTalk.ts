@@ -5,14 +5,14 @@ import { useClientSession } from '../context/clientSession';
 
 const IDLE: PushToTalkState = { phase: 'idle' };
 
-/** The hold as this screen shows it: a screen that is covered stays still. */
-export function useHold(): PushToTalkState {
+/** Returns `idle` on an unfocused screen, so that it does not re-render. */
+export function usePushToTalkState(): PushToTalkState {
   const isFocused = useIsFocused();
   return useStore(useClientSession().pushToTalk.state, (state) => (isFocused ? state : IDLE));
 }
 
-/** Whether the holding finger is on the Cancel target. */
-export const useOnCancel = (): boolean =>
+/** Whether the pointer is on the Cancel target. */
+export const useIsOnCancel = (): boolean =>
   useStore(useClientSession().pushToTalk.cancelTargetState, ({ isOnCancel }) => isOnCancel);
 
 export const useMicrophoneDenied = (): boolean =>
