@@ -3,7 +3,7 @@ import type { SessionEventEmitter } from '../sessionEvents';
 import type { LocalMessage } from '../localMessage';
 import type { SenderTransform } from '../profileChanges';
 import type { ConversationStore } from '../conversations/conversationStore';
-import type { PlaybackRate, Settings } from '../settings';
+import type { Settings } from '../settings';
 import { createAudioLocks } from './audioLocks';
 import { selectClipsToBypass, type BypassedClips } from './bypassedClips';
 import type { Queue } from './queue';
@@ -14,11 +14,19 @@ import {
   type ClipPlaybackPhase,
   type StallReason,
 } from './clipPlayback';
+import { createPlaybackControls } from './playbackControls';
 import { createPlaybackStores, type SpeakerStatus, type PlaybackItem } from './playbackState';
 import { createReplayController } from './replayController';
 
 /** Runs when an unheard clip has loaded. The clip starts when the handler calls `startPlayer`. */
 type IntroHandler = (clip: LocalMessage, startPlayer: () => void) => void;
+
+/** The item that has the player. */
+interface ActiveItem {
+  item: PlaybackItem;
+  clipPlayback: ClipPlayback;
+  phase: ClipPlaybackPhase;
+}
 
 export type Playback = ReturnType<typeof createPlayback>;
 
@@ -38,8 +46,7 @@ export function createPlayback(dependencies: Dependencies) {
   const replayController = createReplayController({ resolveItem, onChange: handleReplayChange });
   const { getReplay } = replayController;
   let queueItem: PlaybackItem | null = null;
-  let active: { item: PlaybackItem; clipPlayback: ClipPlayback; phase: ClipPlaybackPhase } | null =
-    null;
+  let active: ActiveItem | null = null;
   // True from when a clip has to wait until the queue is empty.
   let hasBacklog = false;
   let introHandler: IntroHandler | null = null;
@@ -67,7 +74,8 @@ export function createPlayback(dependencies: Dependencies) {
     const head = queue.head();
     queueItem = head && resolveItem(head);
     const item = selectPlaybackItem();
-    hasBacklog = !!head && (hasBacklog || item !== queueItem || queue.listClips().length > 1);
+    if (!head) hasBacklog = false;
+    else if (item !== queueItem || queue.listClips().length > 1) hasBacklog = true;
     if (active?.item !== item) stopActiveItem();
     if (item && !active) active = { item, phase: 'loading', clipPlayback: startItem(item) };
     publishState();
@@ -171,99 +179,69 @@ export function createPlayback(dependencies: Dependencies) {
     reconcileState();
   }
 
-  /** Ends the current clip and continues with the next. */
-  function skip() {
+  function skipCurrentClip() {
     const item = getReplay()?.item ?? queueItem;
     if (item) finishItem(item, 'skipped');
   }
 
-  function setQueuePaused(paused: boolean) {
-    state.setState({ paused });
+  function restartPlayer() {
+    stopActiveItem();
+    reconcileState();
+  }
+
+  /** Retries a stalled clip without waiting for its retry timer. */
+  function retryIfStalled() {
     active?.clipPlayback.retryIfStalled();
     reconcileState();
   }
 
-  queue.state.subscribe(reconcileState);
-  conversationStore.state.subscribe(({ blockedIds }) => {
-    // A clip with a `fileUri` is saved or unsent, so it stays accessible.
-    const isInaccessible = (clip: LocalMessage) =>
-      !clip.fileUri &&
-      (!conversationStore.find(clip.conversationId) ||
-        conversationStore.isMessageDeleted(clip) ||
-        blockedIds.includes(clip.senderId ?? ''));
+  function setQueuePaused(paused: boolean) {
+    state.setState({ paused });
+    retryIfStalled();
+  }
+
+  function isAccessible(clip: LocalMessage): boolean {
+    // A clip with a `fileUri` is saved or unsent.
+    if (clip.fileUri) return true;
+    return (
+      !!conversationStore.find(clip.conversationId) &&
+      !conversationStore.isMessageDeleted(clip) &&
+      !conversationStore.state.getState().blockedIds.includes(clip.senderId ?? '')
+    );
+  }
+
+  function dropInaccessibleClips() {
     const { last } = state.getState();
-    if (last && isInaccessible(last)) state.setState({ last: null });
+    if (last && !isAccessible(last)) state.setState({ last: null });
     const replay = getReplay();
-    if (replay && isInaccessible(replay.item.clip)) clearReplay();
-  });
+    if (replay && !isAccessible(replay.item.clip)) clearReplay();
+  }
+
+  queue.state.subscribe(reconcileState);
+  conversationStore.state.subscribe(dropInaccessibleClips);
 
   return {
+    ...createPlaybackControls({
+      queue,
+      settings,
+      state,
+      replayController,
+      skipCurrentClip,
+      restartPlayer,
+      clearReplay,
+      setQueuePaused,
+    }),
     state,
     progress,
     speaker,
+    retryIfStalled,
     setIntroHandler: (handler: IntroHandler) => void (introHandler = handler),
-
-    /** Pauses the replay, if there is one, and the queue. */
-    pause() {
-      replayController.pause(state.getState().paused);
-      setQueuePaused(true);
-    },
-
-    /** Resumes the replay, and the queue unless it was paused before the replay started. */
-    resume() {
-      const wasQueuePaused = getReplay()?.pause?.wasQueuePaused ?? false;
-      replayController.resume();
-      setQueuePaused(wasQueuePaused);
-    },
-
-    /** Sets the rate of clips that had to wait. The playing clip continues at the new rate. */
-    setRate(playbackRate: PlaybackRate) {
-      if (playbackRate === settings.state.getState().playbackRate) return;
-      settings.change({ playbackRate });
-      stopActiveItem();
-      reconcileState();
-    },
-
-    /** Plays `clip` from its start. The queue resumes afterwards. */
-    replay: replayController.playAgain,
-    replayLast: () => replayController.playAgain(state.getState().last),
-
-    /** Plays an unheard clip ahead of the queue, even a paused one, and then removes it from there. */
-    playNow: replayController.playNow,
 
     mapClips(transform: SenderTransform) {
       const { last } = state.getState();
       if (last) state.setState({ last: transform(last) });
       const replay = getReplay();
       if (replay) replay.item.clip = transform(replay.item.clip);
-      reconcileState();
-    },
-
-    skip,
-
-    /** Like `skip`, but a replay does not continue with its next clip. */
-    stop() {
-      replayController.endAfterCurrentClip();
-      skip();
-    },
-
-    skipAll() {
-      replayController.clear();
-      queue.skipAll();
-    },
-
-    /** Skips every queued clip but the newest, which plays even if the queue is paused. */
-    skipToNewest() {
-      const clip = queue.getNewestClip();
-      if (!clip) return;
-      queue.skipAllExcept(clip.id);
-      if (state.getState().paused) replayController.playNow(clip);
-      else clearReplay();
-    },
-
-    /** Retries a stalled clip without waiting for its retry timer. */
-    retryIfStalled() {
-      active?.clipPlayback.retryIfStalled();
       reconcileState();
     },
 
