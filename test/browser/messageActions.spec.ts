@@ -2,20 +2,11 @@ import { PICTURE } from '../server/social';
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { accessFaults } from './support/access';
+import { longPress } from './support/longPress';
 import { buttonIn } from './support/social';
 
 // Longer than an assertion's timeout, so that the clip cannot end by itself.
 const LONG_CLIP_MS = 55_000;
-
-async function longPress({ page }, target) {
-  await expect(target).toBeVisible();
-  // A text bubble has no role, so `toBeEnabled` would not wait for its tap guard.
-  await expect(target.locator('xpath=ancestor-or-self::*[@aria-disabled="true"]')).toHaveCount(0);
-  await target.hover();
-  await page.mouse.down();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await page.mouse.up();
-}
 
 const getSheetButtons = ({ page }) => page.getByRole('dialog').getByRole('button');
 

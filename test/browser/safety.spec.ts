@@ -2,6 +2,7 @@ import { createAcceptedContact } from '../support/people';
 import { SUPPORT_EMAIL } from '../support/server';
 import { createTestGroup, expect, signIn, test } from './support';
 import { accessFaults } from './support/access';
+import { longPress } from './support/longPress';
 import { buttonIn, openMembers, sheetOf } from './support/social';
 
 const signInWithoutConsent = (server) => signIn(server, 'Nia', { hasAcceptedRules: undefined });
@@ -105,7 +106,7 @@ test.describe('reports', () => {
   test('a long press reports the message', async ({ server, createTestClient }) => {
     const { message, phone } = await createFixture(server, createTestClient);
     await phone.button('Open chat').click();
-    await phone.screen('Chat').getByText('Buy my pills').click({ delay: 1000 });
+    await longPress(phone, phone.screen('Chat').getByText('Buy my pills'));
     await phone.button('Report').click();
     await submitReport(phone);
     expect(await listReports(server)).toEqual([
