@@ -70,6 +70,8 @@ function SlidingSheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  // With `enableFooterMarginAdjustment`, the sheet's height does not always include the footer.
+  const [footerHeight, setFooterHeight] = useState(0);
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: index.get() + 1 }));
 
@@ -83,7 +85,12 @@ function SlidingSheet({
 
   const bottomPadding = { paddingBottom: insets.bottom + 16 };
   const footerContent = (
-    <View pointerEvents={open ? 'auto' : 'none'} className="bg-panel pt-3" style={bottomPadding}>
+    <View
+      pointerEvents={open ? 'auto' : 'none'}
+      className="bg-panel pt-3"
+      style={bottomPadding}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
       <FrozenWhileClosing isClosing={!open}>{footer}</FrozenWhileClosing>
     </View>
   );
@@ -113,13 +120,10 @@ function SlidingSheet({
               accessibilityRole={null}
               accessibilityLabel={null}
             >
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                enableFooterMarginAdjustment={!!footer}
-              >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View
                   pointerEvents={open ? 'auto' : 'none'}
-                  style={footer ? undefined : bottomPadding}
+                  style={footer ? { paddingBottom: footerHeight } : bottomPadding}
                 >
                   <FrozenWhileClosing isClosing={!open}>
                     {!untitled && (
