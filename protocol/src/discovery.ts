@@ -51,7 +51,7 @@ export interface GroupPreview extends GroupListing {
 
 /**
  * Why a group is listed. `words`: each word is in its name or is one of its interests. `details`:
- * a word is in its description or area. `someWords`: all words but one match.
+ * a word is in its description or area. `someWords`: only some of the words match.
  */
 export type GroupMatch =
   'name' | 'interest' | 'words' | 'details' | 'typo' | 'someWords' | 'lively';

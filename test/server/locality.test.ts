@@ -52,9 +52,13 @@ test.each([
   [' LEEDS ', 'Leeds, West Yorkshire', true],
   ['Headingley, Leeds', 'Leeds', true],
   ['North Leeds', 'Leeds', true],
+  ['Leeds UK', 'Headingley, Leeds', true],
+  ['Leeds LS6', 'North Leeds', true],
+  ['北京市朝阳区', '北京', true],
   ['Koeln', 'Köln', true],
   ['北京', '北京市朝阳区', true],
   ['New York', 'New Delhi', false],
+  ['New York', 'York', false],
   ['York', 'West Yorkshire', false],
   ['???', 'Leeds', false],
 ])('for a user in %j, a group in %j has isInArea %s', async (userArea, area, isInArea) => {
@@ -90,11 +94,11 @@ test.each([
   await expect(api.findGroups({ [field]: value })).rejects.toMatchObject(expectedError);
 });
 
-test.each([IN_LEEDS, { q: 'leeds' }, { q: 'summit' }, { q: 'secret plans' }])(
-  '%j does not find a private group by its area or description',
-  async (query) => {
-    const details = { description: 'Secret summit', tags: ['hiking'], ...IN_LEEDS };
-    await createTestGroup(owner, [], { ...details, isPublic: false });
-    expect(await findNames(query)).toEqual([]);
-  },
-);
+test.each([
+  IN_LEEDS,
+  ...['leeds', 'leds', 'summit', 'secret plans', 'slow easy hike'].map((q) => ({ q })),
+])('%j does not find a private group by its area or description', async (query) => {
+  const details = { description: 'Secret summit', tags: ['hiking'], ...IN_LEEDS };
+  await createTestGroup(owner, [], { ...details, isPublic: false });
+  expect(await findNames(query)).toEqual([]);
+});

@@ -22,6 +22,9 @@ test.each([
   ['deliveries', 'delivery'],
   ['real estate', 'property'],
   ['fotball', 'sports'],
+  ['foootball', 'sports'],
+  ['footbell', 'sports'],
+  ['fotoball', 'sports'],
 ])('“%s” finds a group tagged %s', async (query, tag) => {
   await addGroups({ name: 'Tagged', tags: [tag] }, { name: 'Other', tags: ['music'] });
   expect(await findNames(query)).toEqual(['Tagged']);
@@ -79,6 +82,34 @@ test('a word that no group matches is left out', async () => {
   expect(await findResults('relaxed hiking')).toMatchObject([
     { name: 'Dales Crew', match: 'someWords' },
   ]);
+});
+
+test.each([
+  ['a typo in an area', 'manchster', { area: 'Greater Manchester' }],
+  ['a typo in both words', 'hikking leds', { tags: ['hiking'], area: 'Leeds' }],
+  ['another suffix', 'москвы', { area: 'Москва' }],
+  ['an American spelling', 'watercolor', { description: 'Pens and watercolour' }],
+  ['two words typed as one', 'foodbank', { description: 'Shifts at the food bank' }],
+  ['two interests typed as one', 'dogwalking', { tags: ['pets', 'walking'] }],
+  ['two words without spaces', '北京徒步', { area: '北京', description: '去长城徒步' }],
+  ['a sentence', 'anyone want to go hiking', { tags: ['hiking'] }],
+  ['an interest among unknown words', 'wild swimming cornwall', { tags: ['swimming'] }],
+])('%s, as in “%s”, finds the group', async (_kind, query, details) => {
+  await addGroups({ name: 'Target', ...details }, { name: 'Other', tags: ['pets'] });
+  expect(await findNames(query)).toEqual(['Target']);
+});
+
+test('a word that starts with a stop word is not split', async () => {
+  await addGroups({ name: 'Target', description: 'We rest on Sundays' });
+  expect(await findNames('forrest')).toEqual([]);
+});
+
+test('an area is kept when a word has to be left out', async () => {
+  await addGroups(
+    { name: 'Local', tags: ['cycling'], area: 'Bristol' },
+    { name: 'Gravel Cycling', tags: ['cycling'], area: 'Denver', memberCount: 90 },
+  );
+  expect(await findNames('gravel cycling bristol')).toEqual(['Local']);
 });
 
 test('no word is left out if a group matches them all', async () => {

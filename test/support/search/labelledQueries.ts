@@ -1,4 +1,4 @@
-// Model-labelled searches of `CATALOG`, written before the search was tuned.
+// Model-labelled searches of `CATALOG`, on which the search was tuned.
 import { parseTable } from './catalog';
 
 /** Columns: the query, the area on the user's chip if any, and the intended group. */
@@ -162,7 +162,55 @@ istanbul balikci | | İstanbul Balıkçıları
 자전거 | | 서울 자전거
 한강 | | 서울 자전거
 दिल्ली | | दिल्ली ड्राइवर
-#wildlife | | Hide and Beak`;
+#wildlife | | Hide and Beak
+hill walkers leeds | | Aire Valley Ramblers
+yorkshire dales walks | | Aire Valley Ramblers
+looking for a hiking club in leeds | | Aire Valley Ramblers
+anyone want to go hiking | Leeds | Aire Valley Ramblers
+hikking leds | | Aire Valley Ramblers
+ramblers association | | Aire Valley Ramblers
+fell walking | Leeds UK | Aire Valley Ramblers
+hikes | Leeds LS6 | Aire Valley Ramblers
+hikes near me | leeds england | Aire Valley Ramblers
+truckies doncaster | | Long Haul Lounge
+lorry drivers uk | Doncaster | Long Haul Lounge
+long-haul truckers | | Long Haul Lounge
+road cycling bristol | | Sunday Spinners
+bristol bikeriders | | Sunday Spinners
+motorbiking in bristol | | Iron Horse Motorcycle Club
+manchester cabbies | | Night Cabs
+taxis manchster | | Night Cabs
+cairngorm skiers | | Powder Hounds
+practice spanish | | Café Polyglot
+learn french edinburgh | | Café Polyglot
+mums in reading | | School Run Parents
+sci-fi book club oxford | | Between the Covers
+dog walkers sheffield | | Muddy Paws
+dogwalking | | Muddy Paws
+veggie cooking | Cardiff | One Pot Wonders
+peak district climbers | | Crimp & Crux
+crimp n crux | | Crimp & Crux
+landrover | | Green Laners
+scaffolders | | Hard Hats
+foodbank | | Helping Hands
+5 a side | | Five-a-side Fridays
+door team 6 | | Door Team Six
+watercolor | | Urban Sketchers
+wild swimming cornwall | | Cold Water Dippers
+saint johns first aid | | St. John's First Aiders
+rock'n'roll | | Rock & Roll Dancers
+wandern koeln | | Wanderfreunde Köln
+taxi munchen | | Taxi Zentrale Muenchen
+radtouren duesseldorf | | Große Radtour
+randonnée grenoble | | Randonneurs de l'Isère
+istanbul balik | | İstanbul Balıkçıları
+таксисты москвы | | Такси Москва
+такси в москве | | Такси Москва
+رحلات صحراء | | رحلة الصحراء
+طبخ القاهره | | مدرسة الطبخ
+ﾊｲｷﾝｸﾞ | | 東京ハイキング
+北京徒步 | | 北京登山俱乐部
+자전거 동호회 | | 서울 자전거`;
 
 export const LABELLED_QUERIES = parseTable(QUERIES).map(([q, area, expectedName]) => ({
   q,

@@ -31,6 +31,8 @@ const searchColumns = {
   /** The description and the area. */
   detailsVector: tsvector(),
   areaTokens: text().array(),
+  /** The folded parts of the area: "Headingley, North Leeds" has "headingley" and "leeds". */
+  placeNames: text().array(),
 };
 
 export const conversations = pgTable(
@@ -90,13 +92,15 @@ export const conversations = pgTable(
       index('conversations_name_index')
         .on(sql`length(${compactName})`, compactName)
         .where(isListed),
-      index().on(table.language, table.talkedHour).where(isListed),
       createGinIndex('conversations_search_text_index', table.searchText.op('gin_trgm_ops')),
       createGinIndex('conversations_search_bigrams_index', table.searchBigrams),
       createGinIndex('conversations_name_vector_index', table.nameVector),
       createGinIndex('conversations_details_vector_index', table.detailsVector),
       createGinIndex('conversations_area_tokens_index', table.areaTokens),
-      createGinIndex('conversations_tags_index', table.tags),
+      createGinIndex('conversations_area_index', table.area.op('gin_trgm_ops')),
+      // Not partial, because PostgreSQL never intersects two indexes that have the same predicate.
+      index().on(table.language, table.talkedHour),
+      index('conversations_tags_index').using('gin', table.tags).with({ fastupdate: 'off' }),
     ];
   },
 );

@@ -6,7 +6,7 @@ import { createLocality, type Locality } from './locality';
 import { rankGroups, type Tier } from './ranking';
 import { buildSuggestionTiers } from './suggestionTiers';
 import { matchEveryTag } from './tagMatching';
-import { buildTextTiers } from './textTiers';
+import { generateTextTiers } from './textTiers';
 
 const TAG_FILTER_TIERS: Tier[] = [{ match: 'interest', condition: undefined }];
 
@@ -14,7 +14,7 @@ const isSearch = ({ q, tags }: GroupQuery) => q !== '' || tags.length > 0;
 
 function buildCriteria(user: RequestingUser, query: GroupQuery, locality: Locality) {
   if (isSearch(query)) {
-    const tiers = query.q ? buildTextTiers(query.q, locality) : TAG_FILTER_TIERS;
+    const tiers = query.q ? generateTextTiers(query.q, locality) : TAG_FILTER_TIERS;
     return { tiers, filter: matchEveryTag(query.tags) };
   }
   return {

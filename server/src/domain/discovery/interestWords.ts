@@ -1,6 +1,6 @@
 import { INTEREST_TAGS, type InterestTag } from '@farhail/protocol';
 import { stem } from 'porter2';
-import { createTypoRegExp } from './typoMatching';
+import { isOneTypoApart } from './typoMatching';
 
 /**
  * Everyday English words for each interest. They are compared by stem, so "hiker" covers "hikers"
@@ -58,21 +58,22 @@ const SYNONYMS: Record<InterestTag, string> = {
 const INTEREST_WORDS = [
   ...INTEREST_TAGS.map((tag) => ({ tag, word: tag })),
   ...INTEREST_TAGS.flatMap((tag) => SYNONYMS[tag].split(' ').map((word) => ({ tag, word }))),
-].map((entry) => ({ ...entry, wordStem: stem(entry.word) }));
+];
+
+const TAGS_BY_STEM = new Map<string, Set<InterestTag>>();
+for (const { tag, word } of INTEREST_WORDS) {
+  const wordStem = stem(word);
+  TAGS_BY_STEM.set(wordStem, new Set(TAGS_BY_STEM.get(wordStem)).add(tag));
+}
 
 /** Shorter input must match the start of a tag's name. */
 const MIN_SUBSTRING_LENGTH = 3;
 /** Shorter synonyms are one typo away from many unrelated words. */
 const MIN_MISTYPED_SYNONYM_LENGTH = 7;
 
-const listUniqueTags = (entries: typeof INTEREST_WORDS) => [
-  ...new Set(entries.map(({ tag }) => tag)),
-];
-
 /** Returns the interests that the folded `word` is a form or a synonym of. */
 export function findTagsByWord(word: string): InterestTag[] {
-  const wordStem = stem(word);
-  return listUniqueTags(INTEREST_WORDS.filter((entry) => entry.wordStem === wordStem));
+  return [...(TAGS_BY_STEM.get(stem(word)) ?? [])];
 }
 
 /** Returns the tags whose name contains `text`, for a word that is still being typed. */
@@ -85,13 +86,11 @@ export function findTagsBySubstring(text: string): InterestTag[] {
 /** Returns the interests with a word that is one typo away from `typedWord`. */
 export function findTagsByTypo(typedWord: string): InterestTag[] {
   if (findTagsByWord(typedWord).length) return [];
-  const typoRegExp = createTypoRegExp(typedWord);
-  return listUniqueTags(
-    INTEREST_WORDS.filter(
-      ({ tag, word }) =>
-        (word === tag || word.length >= MIN_MISTYPED_SYNONYM_LENGTH) &&
-        Math.abs(word.length - typedWord.length) <= 1 &&
-        typoRegExp.test(word),
-    ),
+  const candidates = INTEREST_WORDS.filter(
+    ({ tag, word }) =>
+      Math.abs(word.length - typedWord.length) <= 1 &&
+      (word === tag || word.length >= MIN_MISTYPED_SYNONYM_LENGTH),
   );
+  const matches = candidates.filter(({ word }) => isOneTypoApart(word, typedWord));
+  return [...new Set(matches.map(({ tag }) => tag))];
 }

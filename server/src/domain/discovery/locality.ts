@@ -1,16 +1,11 @@
-import { listSearchSpellings, type GroupQuery } from '@farhail/protocol';
-import { arrayContains, eq, or, type SQL } from 'drizzle-orm';
+import type { GroupQuery } from '@farhail/protocol';
+import { and, arrayContains, arrayOverlaps, eq, or, type SQL } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
-import { splitIntoTokens } from './searchColumns';
+import { splitArea, tokenizePlaceName } from './tokens';
 
 const MAX_AREA_PARTS = 3;
-const AREA_SEPARATOR = /[,;/(，、،]/;
-/** Ignored in the user's area, so that "North Leeds" matches a group in "Leeds". */
-const AREA_QUALIFIERS = new Set(
-  'north south east west central greater city centre center downtown area near the of in'.split(
-    ' ',
-  ),
-);
+
+const { areaTokens, placeNames } = conversations;
 
 /** Conditions for the user's area and language. Each is undefined if the user gave none. */
 export interface Locality {
@@ -20,20 +15,21 @@ export interface Locality {
   inLanguage: SQL | undefined;
 }
 
-function matchAreaTokens(foldedPart: string) {
-  const tokens = splitIntoTokens(foldedPart);
-  if (!tokens.length) return undefined;
-  const significantTokens = tokens.filter((token) => !AREA_QUALIFIERS.has(token));
-  return arrayContains(
-    conversations.areaTokens,
-    significantTokens.length ? significantTokens : tokens,
-  );
+/**
+ * Matches areas that have all of `tokens`, or a place name with which they start. "Leeds UK" matches
+ * "Leeds", and "New York" matches neither "York" nor "New Delhi".
+ */
+function matchPlaceName(tokens: string[]) {
+  const hasAllTokens = arrayContains(areaTokens, tokens);
+  if (tokens.length === 1) return hasAllTokens;
+  const prefixes = tokens.map((_token, index) => tokens.slice(0, index + 1).join(' '));
+  const indexedPrefilter = arrayContains(areaTokens, tokens.slice(0, 1));
+  return and(indexedPrefilter, or(hasAllTokens, arrayOverlaps(placeNames, prefixes)));
 }
 
 export function createLocality({ area, language }: GroupQuery): Locality {
-  const areaParts = area
-    .split(AREA_SEPARATOR)
-    .flatMap((part) => or(...listSearchSpellings(part).map(matchAreaTokens)) ?? [])
+  const areaParts = splitArea(area)
+    .flatMap((part) => or(...tokenizePlaceName(part).map(matchPlaceName)) ?? [])
     .slice(0, MAX_AREA_PARTS);
   return {
     areaParts,

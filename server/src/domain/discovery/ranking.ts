@@ -16,7 +16,7 @@ export interface Tier {
 }
 
 interface RankingOptions {
-  tiers: Tier[];
+  tiers: Iterable<Tier>;
   /** A condition for the groups of every tier. */
   filter: SQL | undefined;
   locality: Locality;
@@ -35,9 +35,13 @@ export const MAX_SORTED_MATCHES = 600;
 const { id, isPublic, memberCount, talkedHour } = conversations;
 const SIZE_ORDER = sql`${desc(memberCount)}, ${desc(id)}`;
 
+/** Newest first. `talkedHour` is rounded down, hence the extra hour. */
+const getActivityCutoffs = () =>
+  ACTIVITY_PERIODS_MS.map((periodMs) => new Date(Date.now() - periodMs - HOUR));
+
 /** Most recently active first. Each group is in exactly one bucket. */
 function getActivityBuckets() {
-  const cutoffs = ACTIVITY_PERIODS_MS.map((periodMs) => new Date(Date.now() - periodMs - HOUR));
+  const cutoffs = getActivityCutoffs();
   return [...cutoffs, undefined].map((since, index) => {
     const until = cutoffs[index - 1];
     const isOlder = until && lte(talkedHour, until);
@@ -49,12 +53,10 @@ function getActivityBuckets() {
 export const toBoolean = (condition: SQL | undefined) => sql`((${condition ?? sql`null`}) is true)`;
 
 function getFullOrder({ sortKeys = [] }: Tier, { areaParts, inLanguage }: Locality) {
-  const cases = getActivityBuckets().map((bucket, index) => sql`when ${bucket} then ${index}::int`);
-  const keys = [...areaParts.map(toBoolean), ...sortKeys, toBoolean(inLanguage)];
-  return sql.join(
-    [...keys.map(desc), sql`case ${sql.join(cases, sql` `)} end`, SIZE_ORDER],
-    sql`, `,
-  );
+  const cutoffs = sql.param(getActivityCutoffs().reverse());
+  const activityLevel = sql`coalesce(width_bucket(${talkedHour}, ${cutoffs}::timestamptz[]), 0)`;
+  const keys = [...areaParts.map(toBoolean), ...sortKeys, toBoolean(inLanguage), activityLevel];
+  return sql.join([...keys.map(desc), SIZE_ORDER], sql`, `);
 }
 
 /** Returns the first `limit` groups of `tier`, or null if it has too many to sort. */
@@ -67,18 +69,20 @@ async function rankBySort(db: Database, tier: Tier, locality: Locality, limit: n
   return rows[0]?.matchCount === MAX_SORTED_MATCHES ? null : rows;
 }
 
-/** Reads a large tier in slices: the user's area, their language by activity, the rest by activity. */
+/** Reads a large tier in slices: the user's area, their language, then the rest by activity. */
 async function rankByIndexScan(db: Database, tier: Tier, locality: Locality, limit: number) {
   const { inArea, inLanguage } = locality;
-  const sliceByActivity = (condition?: SQL) =>
-    getActivityBuckets().map((bucket) => ({
-      condition: and(condition, bucket),
-      order: SIZE_ORDER,
-    }));
+  const buckets = getActivityBuckets();
+  const fullOrder = getFullOrder(tier, locality);
+  // If the most active groups of a language do not fill the page, the rest are few enough to sort.
+  const languageSlices = [
+    { condition: and(inLanguage, buckets[0]), order: SIZE_ORDER },
+    { condition: inLanguage, order: fullOrder },
+  ];
   const slices = [
-    ...(inArea ? [{ condition: inArea, order: getFullOrder(tier, locality) }] : []),
-    ...(inLanguage ? sliceByActivity(inLanguage) : []),
-    ...sliceByActivity(),
+    ...(inArea ? [{ condition: inArea, order: fullOrder }] : []),
+    ...(inLanguage ? languageSlices : []),
+    ...buckets.map((bucket) => ({ condition: bucket, order: SIZE_ORDER })),
   ];
   const rows: RankedRow[] = [];
   for (const { condition, order } of slices) {
@@ -100,9 +104,10 @@ export async function rankGroups(
   { tiers, filter, locality, cursor, limit }: RankingOptions,
 ): Promise<RankedGroup[]> {
   const groups: RankedGroup[] = [];
-  for (const [tierIndex, tier] of tiers.entries()) {
+  let tierIndex = -1;
+  for (const tier of tiers) {
+    tierIndex++;
     const remainingCount = limit - groups.length;
-    if (!remainingCount) break;
     const startTierIndex = cursor?.startTierIndex ?? groups[0]?.tierIndex ?? tierIndex;
     if (tierIndex < startTierIndex || (tier.isFallback && tierIndex > startTierIndex)) continue;
 
@@ -115,6 +120,7 @@ export async function rankGroups(
       (await rankBySort(db, filteredTier, locality, remainingCount)) ??
       (await rankByIndexScan(db, filteredTier, locality, remainingCount));
     groups.push(...rows.map((row) => ({ ...row, match: tier.match, tierIndex })));
+    if (groups.length === limit) break;
   }
   return groups;
 }

@@ -2,22 +2,11 @@ import { foldForSearch, listSearchSpellings } from '@farhail/protocol';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations, type ConversationRow } from '../../db/schema';
+import { listBigrams, splitArea, splitIntoTokens, tokenizePlaceName } from './tokens';
 
 type GroupText = Pick<ConversationRow, 'id' | 'name' | 'description' | 'area'>;
 
 const BACKFILL_BATCH_SIZE = 5000;
-/** Scripts in which spaces do not separate a word from its neighbours or its particles. */
-const UNSPACED_CHARACTER =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu;
-
-/** Splits folded `text` into words. In a script without spaces, each character is a token. */
-export const splitIntoTokens = (text: string): string[] =>
-  text.replace(UNSPACED_CHARACTER, ' $& ').split(' ').filter(Boolean);
-
-export function listBigrams(text: string): string[] {
-  const characters = [...text];
-  return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
-}
 
 const listTokens = (text: string | null) =>
   listSearchSpellings(text ?? '').flatMap(splitIntoTokens);
@@ -35,6 +24,9 @@ function computeSearchValues(group: GroupText) {
     nameTokens: listTokens(name).join(' '),
     detailsTokens: [...areaTokens, ...listTokens(group.description)].join(' '),
     areaTokens,
+    placeNames: splitArea(group.area ?? '')
+      .flatMap(tokenizePlaceName)
+      .map((tokens) => tokens.join(' ')),
   };
 }
 
@@ -47,10 +39,11 @@ export async function updateSearchColumns(db: Database, groups: GroupText[]) {
       search_bigrams = source."searchBigrams",
       name_vector = to_tsvector('english', source."nameTokens"),
       details_vector = to_tsvector('english', source."detailsTokens"),
-      area_tokens = source."areaTokens"
+      area_tokens = source."areaTokens",
+      place_names = source."placeNames"
     from json_to_recordset(${JSON.stringify(groups.map(computeSearchValues))}) as source (
       id uuid, "searchName" text, "searchText" text, "searchBigrams" text[],
-      "nameTokens" text, "detailsTokens" text, "areaTokens" text[]
+      "nameTokens" text, "detailsTokens" text, "areaTokens" text[], "placeNames" text[]
     )
     where ${conversations.id} = source.id`);
 }

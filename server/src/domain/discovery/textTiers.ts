@@ -4,59 +4,42 @@ import {
   listSearchSpellings,
   type InterestTag,
 } from '@farhail/protocol';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
+import { buildFallbackTiers } from './fallbackTiers';
 import { findTagsBySubstring, findTagsByTypo, findTagsByWord } from './interestWords';
 import type { Locality } from './locality';
 import type { Tier } from './ranking';
 import { matchAnyTag } from './tagMatching';
 import {
-  matchDetailsWord,
   matchNamePunctuation,
   matchNameStems,
   matchNameSubstring,
   matchWholeName,
 } from './textMatching';
 import { matchNameWithTypo } from './typoMatching';
-
-/** The folded words of a query, once for each of its spellings. */
-type Spellings = string[][];
-type Matcher<Input> = (input: Input) => SQL | undefined;
+import {
+  matchAnyField,
+  matchAnySpelling,
+  matchEveryWord,
+  matchNameOrTag,
+  type Spellings,
+} from './wordMatching';
 
 /** Words of a query that a group need not match, as in "hiking group near me". */
 const STOP_WORDS = new Set(
   `a an and the of for in at on to with near nearby around me my local find group groups club clubs
-  community society chat people friends buddies lovers fans`.split(/\s+/),
+  community society chat people friends buddies lovers fans i im we any anyone someone who is are there
+  looking want wants like likes go join meet`.split(/\s+/),
 );
-/** Bounds the size of the fallback tiers' SQL. */
-const MAX_FALLBACK_WORDS = 5;
-const INSIGNIFICANT_WORD = /^[a-z0-9]{1,2}$/;
 const HASHTAG_PREFIX = /^[#＃]/;
 
-const { name, searchName, area } = conversations;
+const { name } = conversations;
 
 function removeStopWords(words: string[]) {
   const keywords = words.filter((word) => !STOP_WORDS.has(word));
   return keywords.length ? keywords : words;
 }
-
-const matchAnySpelling = (spellings: Spellings, matcher: Matcher<string[]>) =>
-  or(...spellings.map(matcher));
-
-const matchEveryWord = (spellings: Spellings, matcher: Matcher<string>) =>
-  matchAnySpelling(spellings, (words) => and(...[...new Set(words)].map(matcher)));
-
-const matchNameOrTag: Matcher<string> = (word) =>
-  or(
-    matchNameSubstring(word),
-    matchNameStems(word),
-    matchAnyTag([...findTagsByWord(word), ...findTagsBySubstring(word)]),
-  );
-
-const matchAnyField: Matcher<string> = (word) => or(matchNameOrTag(word), matchDetailsWord(word));
-
-const matchAnyFieldOrTypo: Matcher<string> = (word) =>
-  or(matchAnyField(word), matchNameWithTypo(word), matchAnyTag(findTagsByTypo(word)));
 
 const buildTagTiers = (tags: InterestTag[]): Tier[] =>
   tags.length ? [{ match: 'interest', condition: matchAnyTag(tags) }] : [];
@@ -126,46 +109,24 @@ function buildTypoTiers(spellings: Spellings, [keywords = []]: Spellings): Tier[
   ];
 }
 
-/** For several words that match no group: a typo in any of them, or else one word left out. */
-function buildFallbackTiers([keywords = []]: Spellings): Tier[] {
-  const words = keywords
-    .filter((word) => !INSIGNIFICANT_WORD.test(word))
-    .slice(0, MAX_FALLBACK_WORDS);
-  if (!words.length) return [];
-  const similarity = sql`word_similarity(${words.join(' ')}, concat_ws(' ', ${searchName}, ${area}))`;
-  const fallback = { isFallback: true, sortKeys: [similarity] };
-  const typoTier: Tier = {
-    ...fallback,
-    match: 'typo',
-    condition: matchEveryWord([words], matchAnyFieldOrTypo),
-  };
-  if (words.length === 1) return [typoTier];
-  const subsets = words.map((_word, omitted) => words.filter((_other, index) => index !== omitted));
-  return [
-    typoTier,
-    { ...fallback, match: 'someWords', condition: matchEveryWord(subsets, matchAnyField) },
-  ];
-}
-
-/** Returns the ways in which a group can match `query`, best first. */
-export function buildTextTiers(query: string, locality: Locality): Tier[] {
-  if (!foldForSearch(query)) return buildPunctuationTiers(query);
+/** Yields the ways in which a group can match `query`, best first. Most searches need only a few. */
+export function* generateTextTiers(query: string, locality: Locality): Generator<Tier> {
+  if (!foldForSearch(query)) return yield* buildPunctuationTiers(query);
 
   const spellings = listSearchSpellings(query).map((spelling) => spelling.split(' '));
   const keywords = spellings.map(removeStopWords);
   const hasStopWords = keywords.flat().length < spellings.flat().length;
   const isHashtag = HASHTAG_PREFIX.test(query);
-  return [
-    {
-      match: 'name',
-      condition: matchAnySpelling(spellings, (words) => matchWholeName(words.join(''))),
-      sortKeys: [sql`lower(${name}) = lower(${query})`],
-    },
-    ...buildLocalTiers(keywords, locality),
-    ...buildNameAndTagTiers(spellings, isHashtag),
-    ...(hasStopWords ? buildNameAndTagTiers(keywords, isHashtag) : []),
-    { match: 'details', condition: matchEveryWord(keywords, matchAnyField) },
-    ...buildTypoTiers(spellings, keywords),
-    ...(spellings.some(({ length }) => length > 1) ? buildFallbackTiers(keywords) : []),
-  ];
+  yield {
+    match: 'name',
+    condition: matchAnySpelling(spellings, (words) => matchWholeName(words.join(''))),
+    sortKeys: [sql`lower(${name}) = lower(${query})`],
+  };
+  yield* buildLocalTiers(keywords, locality);
+  yield* buildNameAndTagTiers(spellings, isHashtag);
+  if (hasStopWords) yield* buildNameAndTagTiers(keywords, isHashtag);
+  yield { match: 'details', condition: matchEveryWord(keywords, matchAnyField) };
+  yield* buildTypoTiers(spellings, keywords);
+  const isSingleWordQuery = spellings.every(({ length }) => length === 1);
+  yield* buildFallbackTiers(keywords[0] ?? [], isSingleWordQuery);
 }

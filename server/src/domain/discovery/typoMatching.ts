@@ -13,6 +13,7 @@ const MIN_WORD_LENGTH = 3;
 const MIN_SEGMENTED_LENGTH = 9;
 /** Letters that stay intact around a segment, at least. Fewer would match too many names. */
 const MIN_INTACT_LENGTH = 7;
+const TRIGRAM_COMPARABLE_WORD = /^[a-z]{4,}$/;
 
 const splitAtEachLetter = (letters: string[]) =>
   letters.map((letter, index) => ({
@@ -47,13 +48,18 @@ const listTypoPatterns = (letters: string[]) => [
   ...listSwaps(letters),
 ];
 
-export const createTypoRegExp = (word: string) =>
-  new RegExp(
-    `^(${listTypoPatterns([...word])
-      .join('|')
-      .replaceAll('_', '.')})$`,
-    'u',
+export function isOneTypoApart(first: string, second: string): boolean {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index++;
+  const [firstRest, secondRest] = [first.slice(index), second.slice(index)];
+  const swappedRest = firstRest.charAt(1) + firstRest.charAt(0) + firstRest.slice(2);
+  return (
+    firstRest.slice(1) === secondRest.slice(1) ||
+    firstRest.slice(1) === secondRest ||
+    firstRest === secondRest.slice(1) ||
+    swappedRest === secondRest
   );
+}
 
 /** `is true` keeps the planner from scanning the trigram index once for each pattern. */
 const likeAny = (column: SQLWrapper, patterns: string[]) =>
@@ -94,3 +100,7 @@ export function matchNameWithTypo(compactText: string) {
     likeAny(conversations.searchText, substringPatterns),
   );
 }
+
+/** Matches areas with a word that shares at least half of its trigrams with `word`. */
+export const matchAreaWithTypo = (word: string) =>
+  TRIGRAM_COMPARABLE_WORD.test(word) ? sql`${word} <<% ${conversations.area}` : undefined;
