@@ -17,6 +17,8 @@ test.each([
     `[09:14] Dana: Join “Fleet” on Farhail: ${createJoinLink(CODE)}\nThanks!`,
   ],
   ['a group name that resembles a code', `Join “Taxi-Rank-West”: ${createJoinLink(CODE)}`],
+  ['a phone number after the link', `${createJoinLink(CODE)} or call 0800-1234-5678`],
+  ['words around a link without dashes', `Join us: farhail://join/${CODE}. Thanks!`],
 ])('a join code is parsed from input with %s', (_description, input) => {
   expect(JoinCode.parse(input)).toBe(CODE);
 });

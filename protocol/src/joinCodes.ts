@@ -10,6 +10,7 @@ const JOIN_LINK_PREFIX = 'farhail://join/';
 const MAX_INPUT_LENGTH = 2000;
 // Messaging apps and keyboards turn hyphens into other dashes.
 const FORMATTED_CODE = /\b[A-Z\d]{4}\p{Pd}[A-Z\d]{4}\p{Pd}[A-Z\d]{4}\b/gu;
+const LINKED_CODE = /FARHAIL:\/\/JOIN\/((?:[A-Z\d]{4}\p{Pd}?\s?){2}[A-Z\d]{4})\b/gu;
 
 /** Formats "ABCDEFGHJKMN" as "ABCD-EFGH-JKMN". */
 export const formatJoinCode = (joinCode: string): string => joinCode.replace(/.{4}(?=.)/g, '$&-');
@@ -21,10 +22,11 @@ export const createJoinLink = (joinCode: string): string =>
 export const parseJoinLink = (url: string): string | undefined =>
   url.toLowerCase().startsWith(JOIN_LINK_PREFIX) ? url.slice(JOIN_LINK_PREFIX.length) : undefined;
 
-/** Takes the last formatted code in `input`, because a group's name before it could resemble one. */
+/** Prefers the last link in `input`, because a group's name or a phone number can resemble a code. */
 function extractJoinCode(input: string): string {
   const text = withAsciiDigits(input.normalize('NFKC').replace(/\p{Cf}/gu, '')).toUpperCase();
-  const candidate = text.match(FORMATTED_CODE)?.at(-1) ?? parseJoinLink(text.trim()) ?? text;
+  const linkedCode = [...text.matchAll(LINKED_CODE)].at(-1)?.[1];
+  const candidate = linkedCode ?? text.match(FORMATTED_CODE)?.at(-1) ?? text;
   return candidate.replace(/[\s\p{P}]/gu, '');
 }
 

@@ -1,7 +1,12 @@
 import { ApiError, JOIN_CODE, type ActiveJoinCode } from '@farhail/protocol';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { conversations, joinCodes, type ConversationRow } from '../../db/schema';
+import {
+  conversationColumns,
+  conversations,
+  joinCodes,
+  type ConversationRow,
+} from '../../db/schema';
 import type { Services } from '../../services';
 import { generateCode } from '../generateCode';
 
@@ -42,14 +47,14 @@ export async function revokeJoinCodeCreatedBy(db: Database, groupId: string, use
 
 /** Throws the same error for a wrong, a revoked and an expired `joinCode`. */
 export async function getGroupByJoinCode(db: Database, joinCode: string): Promise<ConversationRow> {
-  const [row] = await db
-    .select({ group: conversations })
+  const [group] = await db
+    .select(conversationColumns)
     .from(joinCodes)
     .innerJoin(conversations, eq(conversations.id, joinCodes.conversationId))
     .where(and(eq(joinCodes.code, joinCode), isUnexpired()));
-  if (!row)
+  if (!group)
     throw new ApiError('unknown_code', 'That code doesn’t work. Check it, or ask for a new one.');
-  return row.group;
+  return group;
 }
 
 /** Like `getGroupByJoinCode`, and each failure counts against the rate limit of `userId`. */
