@@ -8,13 +8,18 @@ import { HeardBy } from '../receipts';
 
 /** Who is online, and who heard the user's last clip. Its height is fixed, so nothing below it moves. */
 export function AudienceLine({ conversation }: { conversation: Conversation }) {
-  const lastClip = useStore(useClientSession().lastOwnClips.state, ({ clips }) =>
+  const { lastOwnClips, outbox } = useClientSession();
+  const lastClip = useStore(lastOwnClips.state, ({ clips }) =>
     clips.find(({ conversationId }) => conversationId === conversation.id),
+  );
+  // An earlier clip's receipts would be mistaken for those of the unsent one.
+  const hasUnsentClip = useStore(outbox.state, ({ items }) =>
+    items.some((item) => item.conversationId === conversation.id && item.content.kind === 'voice'),
   );
   return (
     <View className="h-11 flex-row items-center justify-center gap-3 px-3">
       <OnlineCount conversation={conversation} />
-      {lastClip && <HeardBy clip={lastClip} />}
+      {lastClip && !hasUnsentClip && <HeardBy clip={lastClip} />}
     </View>
   );
 }
