@@ -47,6 +47,7 @@ import type { HttpRequest, Transport, UnauthorizedReason } from './transport';
 const REQUEST_TIMEOUT_MS = 15 * SECOND;
 // A long list needs this much on a 2G link.
 const LIST_TIMEOUT_MS = 60 * SECOND;
+const BULK_DELETION_TIMEOUT_MS = 60 * SECOND;
 // The server responds once the mail is sent or has timed out.
 const CODE_REQUEST_TIMEOUT_MS = SIGN_IN_CODE.mailTimeoutMs + 5 * SECOND;
 
@@ -121,7 +122,10 @@ export function createApi(transport: Transport, credentials?: Credentials) {
       sendRequest<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
     /** With the user's own `userId`, leaves the group. */
     deleteMembership: (id: string, userId: string, query?: MemberRemovalQuery) =>
-      sendRequest('DELETE', `/conversations/${id}/members/${userId}`, { query }),
+      sendRequest('DELETE', `/conversations/${id}/members/${userId}`, {
+        query,
+        timeoutMs: query?.deleteMessages ? BULK_DELETION_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      }),
 
     getJoinCode: (id: string) =>
       sendRequest<JoinCodeStatus>('GET', `/conversations/${id}/join-code`),

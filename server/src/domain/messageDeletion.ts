@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { conversations, isNotDeleted, messages, slots } from '../db/schema';
 import { isAnyOf, theRow } from '../db/sql';
@@ -11,6 +12,8 @@ import { listDeletions } from './sync/listDeletions';
 
 // Bounds how long the conversation's lock is held, and the size of one `message.deleted` event.
 const BATCH_SIZE = 200;
+// Leaves the database, the media store and the members' sockets free for clips between batches.
+const BATCH_INTERVAL_MS = 500;
 
 const EMPTY_CONTENT = {
   body: null,
@@ -89,5 +92,6 @@ export async function deleteMessagesWhere(
     services.tasks.run(eraseSlots(services, detachedSlots));
     if (seqs.length < BATCH_SIZE) return;
     batchCondition = and(condition, lt(messages.seq, Math.min(...seqs)));
+    await sleep(BATCH_INTERVAL_MS);
   }
 }
