@@ -86,6 +86,7 @@ test('a word that no group matches is left out', async () => {
 
 test.each([
   ['a typo in an area', 'manchster', { area: 'Greater Manchester' }],
+  ['swapped letters in an area', 'oxfrod', { area: 'Oxford' }],
   ['a typo in both words', 'hikking leds', { tags: ['hiking'], area: 'Leeds' }],
   ['another suffix', 'москвы', { area: 'Москва' }],
   ['an American spelling', 'watercolor', { description: 'Pens and watercolour' }],

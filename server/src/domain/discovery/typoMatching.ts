@@ -1,7 +1,7 @@
 // A typo is one wrong, extra or missing letter, or two swapped. pg_trgm's similarity cannot find
 // these: "bwm" and "bmw" share one trigram in seven, and in locale C other scripts have none.
 import { TEXT_LIMITS } from '@farhail/protocol';
-import { and, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, arrayOverlaps, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
 import { compactName, prefilterByNameParts } from './textMatching';
 
@@ -101,6 +101,11 @@ export function matchNameWithTypo(compactText: string) {
   );
 }
 
-/** Matches areas with a word that shares at least half of its trigrams with `word`. */
-export const matchAreaWithTypo = (word: string) =>
-  TRIGRAM_COMPARABLE_WORD.test(word) ? sql`${word} <<% ${conversations.area}` : undefined;
+/** Matches areas with a word that has half of the trigrams of `word`, or two of its letters swapped. */
+export function matchAreaWithTypo(word: string) {
+  if (!TRIGRAM_COMPARABLE_WORD.test(word)) return undefined;
+  return or(
+    sql`${word} <<% ${conversations.area}`,
+    arrayOverlaps(conversations.areaTokens, listSwaps([...word])),
+  );
+}
