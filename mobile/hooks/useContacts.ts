@@ -1,7 +1,7 @@
 import type { Contact, ContactRequest, Page } from '@farhail/protocol';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
-import { alphabetical } from '../utils/lists';
+import { sortByName } from '../utils/lists';
 import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 
 export type Bond = 'contact' | 'incoming' | 'outgoing';
@@ -11,8 +11,7 @@ export function bondOf({ status, requesterId, person }: Contact): Bond {
   return requesterId === person.id ? 'incoming' : 'outgoing';
 }
 
-const byName = ({ items }: Page<Contact>) =>
-  alphabetical(items, ({ person }) => person.displayName);
+const byName = ({ items }: Page<Contact>) => sortByName(items, ({ person }) => person.displayName);
 
 /** Contacts and open requests, from A to Z. */
 export function useContacts() {
@@ -28,7 +27,7 @@ export function useBlocks() {
   const { api } = useClientSession();
   return useQuery({
     queryKey: QUERY_KEYS.blocks,
-    queryFn: async () => alphabetical((await api.blocks()).items, ({ displayName }) => displayName),
+    queryFn: async () => sortByName((await api.blocks()).items, ({ displayName }) => displayName),
   });
 }
 

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
-import { named } from '../utils/lists';
+import { filterByName } from '../utils/lists';
 import { useBackButton } from './useBackButton';
 import { useGoTo } from './useGoTo';
 import { useServerNow } from './useServerNow';
@@ -17,7 +17,7 @@ export function useConversationList() {
   const [query, setQuery] = useState<string | null>(null);
   useBackButton(useIsFocused() && query !== null, () => setQuery(null));
   return {
-    conversations: named(all, getConversationTitle, query ?? ''),
+    conversations: filterByName(all, getConversationTitle, query ?? ''),
     hasAny: all.length > 0,
     query,
     setQuery,

@@ -2,7 +2,7 @@ import { MAX_GROUP_MEMBERS, type PublicProfile } from '@farhail/protocol';
 import { useState } from 'react';
 import { useClientSession } from '../context/clientSession';
 import type { StackProps } from '../navigation/routes';
-import { named, toggled } from '../utils/lists';
+import { filterByName, toggleItem } from '../utils/lists';
 import { showToast } from '../utils/toasts';
 import { counted } from '../utils/words';
 import { useSubmission } from './useInlineError';
@@ -14,7 +14,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useMembers } from './useMembers';
 
 export interface Invitee extends PublicProfile {
-  state: 'free' | 'chosen' | 'member' | 'noRoom';
+  state: 'available' | 'selected' | 'member' | 'groupFull';
 }
 
 export function useInvitePicker({
@@ -35,25 +35,25 @@ export function useInvitePicker({
     .map(({ person }) => person);
   const memberIds = new Set(members.data?.map(({ userId }) => userId));
   // A selected person may since have joined, or stopped being a contact.
-  const chosen = selectedIds.flatMap((id) =>
+  const selectedPeople = selectedIds.flatMap((id) =>
     people.filter((person) => person.id === id && !memberIds.has(id)),
   );
-  const isFull = (memberCount ?? 0) + chosen.length >= MAX_GROUP_MEMBERS;
+  const isFull = (memberCount ?? 0) + selectedPeople.length >= MAX_GROUP_MEMBERS;
   const isGone = memberCount === undefined;
-  const guard = useLeaveGuard(chosen.length > 0 && !isGone);
+  const guard = useLeaveGuard(selectedPeople.length > 0 && !isGone);
   const finish = () => guard.leaveSaved(isNewGroup ? () => goTo.talk(conversationId) : goTo.back);
 
   function getInviteeState({ id }: PublicProfile): Invitee['state'] {
     if (memberIds.has(id)) return 'member';
-    if (selectedIds.includes(id)) return 'chosen';
-    return isFull ? 'noRoom' : 'free';
+    if (selectedIds.includes(id)) return 'selected';
+    return isFull ? 'groupFull' : 'available';
   }
 
   const submission = useSubmission(async () => {
-    const userIds = chosen.map(({ id }) => id);
+    const userIds = selectedPeople.map(({ id }) => id);
     await guard.trackSave(api.invite(conversationId, userIds));
     void members.refetch();
-    showToast(`${counted(chosen.length, 'person', 'people')} added.`);
+    showToast(`${counted(selectedPeople.length, 'person', 'people')} added.`);
     finish();
   });
 
@@ -63,12 +63,12 @@ export function useInvitePicker({
     hasContacts: people.length > 0,
     query,
     setQuery,
-    rows: named(people, ({ displayName }) => displayName, query).map((person) => ({
+    rows: filterByName(people, ({ displayName }) => displayName, query).map((person) => ({
       ...person,
       state: getInviteeState(person),
     })),
-    chosen,
-    toggle: (id: string) => setSelectedIds((ids) => toggled(ids, id)),
+    selectedPeople,
+    toggle: (id: string) => setSelectedIds((ids) => toggleItem(ids, id)),
     submission,
     guard,
     finish,

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { StackProps } from '../navigation/routes';
-import { named } from '../utils/lists';
+import { filterByName } from '../utils/lists';
 import type { RosterEntry } from '../utils/roster';
 import { useConversation } from './useConversation';
 import { useGoTo } from './useGoTo';
@@ -19,11 +19,14 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
   const [likeMe, setLikeMe] = useState(!!route.params.likeMe);
   const [exit, setExit] = useState<Exit | null>(null);
   const { openCard, cardProps } = useMemberCard();
-  const pool = likeMe ? likeMinded : everyone;
+  const candidates = likeMe ? likeMinded : everyone;
   return {
     group: useConversation(conversationId),
     request,
-    rows: useMemo(() => named(pool, ({ displayName }) => displayName, query), [pool, query]),
+    rows: useMemo(
+      () => filterByName(candidates, ({ displayName }) => displayName, query),
+      [candidates, query],
+    ),
     query,
     setQuery,
     likeMe,

@@ -3,7 +3,7 @@ import type { Conversation } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../context/clientSession';
-import { alphabetical, named } from '../utils/lists';
+import { sortByName, filterByName } from '../utils/lists';
 
 const isGroup = ({ type }: Conversation) => type === 'group';
 
@@ -13,8 +13,8 @@ export function useOwnGroups(query = ''): Conversation[] {
     useClientSession().conversationStore.state,
     (state) => state.conversations,
   );
-  return alphabetical(
-    named(conversations.filter(isGroup), getConversationTitle, query),
+  return sortByName(
+    filterByName(conversations.filter(isGroup), getConversationTitle, query),
     getConversationTitle,
   );
 }

@@ -3,7 +3,7 @@ import type { Conversation } from '@farhail/protocol';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
-import { named } from '../utils/lists';
+import { filterByName } from '../utils/lists';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -25,7 +25,7 @@ export function useSwitcherList() {
   const sorted = [...conversations].sort((a, b) => getIndex(a) - getIndex(b));
 
   return {
-    conversations: named(sorted, getConversationTitle, query),
+    conversations: filterByName(sorted, getConversationTitle, query),
     isSearchable: orderedIds.length >= MIN_SEARCHABLE_COUNT,
     query,
     setQuery,

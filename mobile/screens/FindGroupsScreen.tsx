@@ -8,12 +8,12 @@ import { LocalityChips } from '../components/locality';
 import { InterestChips } from '../components/profile';
 import { useFindGroups } from '../hooks/useFindGroups';
 import type { StackProps } from '../navigation/routes';
-import { mineFirst } from '../utils/interests';
+import { sortOwnTagsFirst } from '../utils/interests';
 
 export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
   const searchState = useFindGroups(props);
   const { text, setText, tags, setTags, interests, validationError, request } = searchState;
-  const tagOptions = useMemo(() => mineFirst(INTEREST_TAGS, interests), [interests]);
+  const tagOptions = useMemo(() => sortOwnTagsFirst(INTEREST_TAGS, interests), [interests]);
   return (
     <Screen
       back

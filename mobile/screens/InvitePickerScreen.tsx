@@ -67,7 +67,7 @@ function InviteeSelector({
   query,
   setQuery,
   rows,
-  chosen,
+  selectedPeople,
   toggle,
   submission,
 }: ReturnType<typeof useInvitePicker>) {
@@ -85,14 +85,14 @@ function InviteeSelector({
         renderItem={({ item }) => <InviteeRow invitee={item} onToggle={toggle} />}
         ListEmptyComponent={<NoMatch what="contact" />}
       />
-      {chosen.length > 0 && (
+      {selectedPeople.length > 0 && (
         <TapGuard>
           <View className="gap-2 border-t border-line px-4 py-3">
-            <TapGuard resetKey={chosen.length}>
-              <ChosenTray people={chosen} onRemove={toggle} />
+            <TapGuard resetKey={selectedPeople.length}>
+              <ChosenTray people={selectedPeople} onRemove={toggle} />
             </TapGuard>
             <Submit
-              label={`Invite ${counted(chosen.length, 'person', 'people')}`}
+              label={`Invite ${counted(selectedPeople.length, 'person', 'people')}`}
               submission={submission}
             />
           </View>

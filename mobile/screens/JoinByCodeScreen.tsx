@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ErrorLine, FormField, FormFrame, Screen, TapGuard, Text } from '../components/base';
 import { JOIN_STATUS_LABELS } from '../components/find/joinStatusLabels';
 import { Submit } from '../components/forms';
-import { Portrait } from '../components/profile';
+import { CardHeader } from '../components/profile';
 import { useAccount } from '../hooks/useAccount';
 import type { Submission } from '../hooks/useInlineError';
 import { useJoinByCode } from '../hooks/useJoinByCode';
@@ -57,10 +57,10 @@ function PreviewStep({
   return (
     <FormFrame centred footer={footer}>
       <View className="-mx-6">
-        <Portrait
+        <CardHeader
           isGroup
           name={name}
-          byline={dotted(
+          subtitle={dotted(
             isPublic ? 'Public group' : 'Private group',
             counted(memberCount, 'member'),
           )}

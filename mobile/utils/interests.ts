@@ -1,12 +1,14 @@
 import type { InterestTag } from '@farhail/protocol';
 
-export const tagLabel = (tag: InterestTag): string => tag.charAt(0).toUpperCase() + tag.slice(1);
+export const formatTagLabel = (tag: InterestTag): string =>
+  tag.charAt(0).toUpperCase() + tag.slice(1);
 
-export const mineFirst = (
+export const sortOwnTagsFirst = (
   tags: readonly InterestTag[],
-  mine: readonly InterestTag[],
-): InterestTag[] => [...tags].sort((a, b) => Number(mine.includes(b)) - Number(mine.includes(a)));
+  ownTags: readonly InterestTag[],
+): InterestTag[] =>
+  [...tags].sort((a, b) => Number(ownTags.includes(b)) - Number(ownTags.includes(a)));
 
-/** What the marked tags say, for screen readers. */
-export const sharedInWords = (shared: readonly InterestTag[]): string | null =>
-  shared.length ? `in common: ${shared.join(', ')}` : null;
+/** Returns the accessibility label of `sharedTags`, or null if there are none. */
+export const formatSharedTags = (sharedTags: readonly InterestTag[]): string | null =>
+  sharedTags.length ? `in common: ${sharedTags.join(', ')}` : null;

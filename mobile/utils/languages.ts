@@ -1,5 +1,5 @@
 import { getLanguageName, LANGUAGES } from '@farhail/protocol';
-import { alphabetical, named } from './lists';
+import { sortByName, filterByName } from './lists';
 
 const COMMON_LANGUAGE_CODES = 'ar bn de en es fr hi id it ja ko pl pt ru tr zh'.split(' ');
 const MAX_LANGUAGE_OPTIONS = 20;
@@ -9,12 +9,16 @@ export const formatLanguage = (code: string | null): string =>
 
 /** Without a `query`, returns the languages of `preferredCodes` and then the common ones. */
 export function listLanguageOptions(query: string, preferredCodes: (string | null)[]) {
-  const sortedLanguages = alphabetical(LANGUAGES, ({ name }) => name);
+  const sortedLanguages = sortByName(LANGUAGES, ({ name }) => name);
   const shortlist = [
     ...sortedLanguages.filter(({ code }) => preferredCodes.includes(code)),
     ...sortedLanguages.filter(({ code }) => COMMON_LANGUAGE_CODES.includes(code)),
   ];
   const candidates = [...new Set(query.trim() ? [...shortlist, ...sortedLanguages] : shortlist)];
-  const matches = named(candidates, ({ name, nativeName }) => `${name} ${nativeName}`, query);
+  const matches = filterByName(
+    candidates,
+    ({ name, nativeName }) => `${name} ${nativeName}`,
+    query,
+  );
   return matches.slice(0, MAX_LANGUAGE_OPTIONS);
 }

@@ -1,4 +1,4 @@
-import { named } from './lists';
+import { filterByName } from './lists';
 
 test.each([
   ['mueller', 'Jo Müller'],
@@ -9,5 +9,5 @@ test.each([
   ['فاطمه', 'فاطمة'],
   ['さくら', 'サクラ'],
 ])('the filter %s keeps %s', (query, expectedName) => {
-  expect(named(['Other', expectedName], (name) => name, query)).toEqual([expectedName]);
+  expect(filterByName(['Other', expectedName], (name) => name, query)).toEqual([expectedName]);
 });

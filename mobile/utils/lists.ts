@@ -4,14 +4,18 @@ const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: tr
 
 type NameGetter<Item> = (item: Item) => string;
 
-export const alphabetical = <Item>(items: readonly Item[], getName: NameGetter<Item>): Item[] =>
+export const sortByName = <Item>(items: readonly Item[], getName: NameGetter<Item>): Item[] =>
   [...items].sort((a, b) => collator.compare(getName(a), getName(b)));
 
 const listCompactSpellings = (text: string) =>
   listSearchSpellings(text).map((spelling) => spelling.replaceAll(' ', ''));
 
 /** Returns the items whose name contains `query`, ignoring case, punctuation and spelling variants. */
-export function named<Item>(items: Item[], getName: NameGetter<Item>, query: string): Item[] {
+export function filterByName<Item>(
+  items: Item[],
+  getName: NameGetter<Item>,
+  query: string,
+): Item[] {
   if (!foldForSearch(query)) return items;
   const querySpellings = listCompactSpellings(query);
   return items.filter((item) =>
@@ -21,5 +25,5 @@ export function named<Item>(items: Item[], getName: NameGetter<Item>, query: str
   );
 }
 
-export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
+export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

@@ -2,7 +2,7 @@ import { canInviteMember, type Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useContactStep } from '../../hooks/useContactStep';
 import { useGroupWelcome } from '../../hooks/useGroupWelcome';
-import { sharedInWords, tagLabel } from '../../utils/interests';
+import { formatSharedTags, formatTagLabel } from '../../utils/interests';
 import type { RosterEntry } from '../../utils/roster';
 import { counted, spoken } from '../../utils/words';
 import { Avatar, IconButton, Pill, Row, SectionTitle, Text } from '../base';
@@ -84,14 +84,14 @@ function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
   const step = useContactStep(member, mayAsk);
   return (
     <Row
-      aria-label={spoken(displayName, sharedInWords(sharedTags))}
+      aria-label={spoken(displayName, formatSharedTags(sharedTags))}
       leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
       title={displayName}
       actions={step && <Pill {...step} icon={undefined} size="row" />}
       onPress={onOpen}
     >
       <Text variant="tag" tone="inkBlue">
-        {sharedTags.map(tagLabel).join(', ')}
+        {sharedTags.map(formatTagLabel).join(', ')}
       </Text>
     </Row>
   );

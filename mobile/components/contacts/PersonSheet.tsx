@@ -6,7 +6,7 @@ import type { SheetAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
 import { counted, dotted } from '../../utils/words';
 import { ErrorLine, Pill, Sheet, Text } from '../base';
-import { Portrait } from '../profile';
+import { CardHeader } from '../profile';
 import { ActionConfirmSheet, ActionRows } from './SheetActions';
 
 export interface PersonCard {
@@ -58,10 +58,10 @@ function Card({
 
   return (
     <View className="gap-4">
-      <Portrait
+      <CardHeader
         name={person.displayName}
         avatarUrl={person.avatarUrl}
-        byline={dotted(
+        subtitle={dotted(
           statusLabel,
           sharedTags.length > 0 && counted(sharedTags.length, 'shared interest'),
         )}

@@ -6,7 +6,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { useNewConversationActions } from '../../hooks/useNewConversationActions';
 import { EmptyState, ErrorState, Pill } from '../base';
 
-/** For when there is no conversation to show: the list is loading, out of reach or really empty. */
+/** The loading, offline or empty state of the conversation list. */
 export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
   const { conversationStore, retryPendingWork } = useClientSession();
   const isKnown = useStore(conversationStore.state, (state) => state.isKnown);

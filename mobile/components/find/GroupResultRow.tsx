@@ -2,7 +2,7 @@ import { normalizeLine } from '@farhail/protocol';
 import { View } from 'react-native';
 import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { formatLocality, isLively, formatLastTalk } from '../../utils/groupLabels';
-import { sharedInWords } from '../../utils/interests';
+import { formatSharedTags } from '../../utils/interests';
 import { counted, dotted, spoken } from '../../utils/words';
 import { Avatar, ErrorLine, Icon, Pill, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
@@ -27,7 +27,14 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
   return (
     <View>
       <BasePressable
-        aria-label={spoken(name, size, lastTalk, locality, ...reasons, sharedInWords(sharedTags))}
+        aria-label={spoken(
+          name,
+          size,
+          lastTalk,
+          locality,
+          ...reasons,
+          formatSharedTags(sharedTags),
+        )}
         onPress={() => onPreview(id)}
         className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
       >

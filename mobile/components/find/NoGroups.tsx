@@ -1,6 +1,6 @@
 import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResponse } from '../../hooks/useFindGroups/useGroupSearch';
-import { tagLabel } from '../../utils/interests';
+import { formatTagLabel } from '../../utils/interests';
 import { isolated } from '../../utils/words';
 import { EmptyState, Pill } from '../base';
 
@@ -23,7 +23,9 @@ export function NoGroups({
       </EmptyState>
     );
   }
-  const searchSummary = [...(q ? [`“${isolated(q)}”`] : []), ...tags.map(tagLabel)].join(' + ');
+  const searchSummary = [...(q ? [`“${isolated(q)}”`] : []), ...tags.map(formatTagLabel)].join(
+    ' + ',
+  );
   return (
     <EmptyState
       icon="search-off"

@@ -7,7 +7,7 @@ import { usePreview } from '../../hooks/useFindGroups/usePreview';
 import { formatLastTalk, formatLocality } from '../../utils/groupLabels';
 import { counted, dotted } from '../../utils/words';
 import { ErrorLine, Icon, IconButton, Pill, Sheet, Text } from '../base';
-import { Portrait } from '../profile';
+import { CardHeader } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
 export function PreviewSheet({ preview: { chosen, close }, ...searchState }: GroupSearchState) {
@@ -53,10 +53,10 @@ function Preview({
   const { name, description, tags, sharedTags } = group;
   return (
     <View className="gap-4">
-      <Portrait
+      <CardHeader
         isGroup
         name={name}
-        byline={dotted(
+        subtitle={dotted(
           counted(group.memberCount, 'member'),
           formatLastTalk(group, now),
           formatLocality(group),

@@ -1,7 +1,10 @@
 import type { Invitee } from '../../hooks/useInvitePicker';
 import { Avatar, Icon, Row } from '../base';
 
-const WHY_NOT = { member: 'Already in the group', noRoom: 'No place left in the group' };
+const DISABLED_REASONS = {
+  member: 'Already in the group',
+  groupFull: 'No place left in the group',
+};
 
 export function InviteeRow({
   invitee,
@@ -11,19 +14,20 @@ export function InviteeRow({
   onToggle: (id: string) => void;
 }) {
   const { id, displayName, avatarUrl, state } = invitee;
-  const who = { title: displayName, leading: <Avatar name={displayName} url={avatarUrl} /> };
-  if (state === 'member' || state === 'noRoom') return <Row {...who} detail={WHY_NOT[state]} />;
-  const isChosen = state === 'chosen';
+  const rowProps = { title: displayName, leading: <Avatar name={displayName} url={avatarUrl} /> };
+  if (state === 'member' || state === 'groupFull')
+    return <Row {...rowProps} detail={DISABLED_REASONS[state]} />;
+  const isSelected = state === 'selected';
   return (
     <Row
-      {...who}
+      {...rowProps}
       role="checkbox"
       aria-label={displayName}
-      aria-checked={isChosen}
+      aria-checked={isSelected}
       trailing={
         <Icon
-          name={isChosen ? 'check-circle' : 'radio-button-unchecked'}
-          tone={isChosen ? 'inkBlue' : 'inkSoft'}
+          name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+          tone={isSelected ? 'inkBlue' : 'inkSoft'}
         />
       }
       onPress={() => onToggle(id)}

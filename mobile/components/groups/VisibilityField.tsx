@@ -10,12 +10,12 @@ const OPTIONS = [
 interface Props {
   isPublic: boolean;
   onChange: (isPublic: boolean) => void;
-  /** What was said while a group was private stays closed to those who join by themselves. */
+  /** Whether the group has messages from while it was private, which self-joined members cannot see. */
   hasPrivatePast: boolean;
 }
 
 export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
-  const publicMeans = `Anyone can find this group, join it and hear ${hasPrivatePast ? 'what is said from now on' : 'its history'}.`;
+  const publicHint = `Anyone can find this group, join it and hear ${hasPrivatePast ? 'what is said from now on' : 'its history'}.`;
   return (
     <View className="gap-1.5">
       <Text aria-hidden variant="label">
@@ -24,7 +24,7 @@ export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
       <Segments label={LABEL} options={OPTIONS} value={isPublic} onChange={onChange} />
       <Text variant="second" tone="inkSoft" className="min-h-10">
         {isPublic
-          ? publicMeans
+          ? publicHint
           : 'People need an invitation or a join code. The group never shows in Find groups.'}
       </Text>
     </View>

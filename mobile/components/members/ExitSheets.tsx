@@ -27,7 +27,7 @@ export function LeaveSheet({ group, ...sheet }: LeaveProps) {
   );
 }
 
-/** The questions before leaving or deleting a group. An owner cannot simply leave. */
+/** Confirmation sheets for leaving or deleting a group. An owner must transfer it before leaving. */
 export function ExitSheets({
   group,
   exit,

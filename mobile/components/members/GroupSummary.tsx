@@ -15,7 +15,7 @@ import type { MemberListing } from '../../hooks/useMemberList';
 import { formatLocality } from '../../utils/groupLabels';
 import { dotted } from '../../utils/words';
 import { Icon, Row, Spinner, Text, BasePressable, type IconName } from '../base';
-import { Portrait } from '../profile';
+import { CardHeader } from '../profile';
 
 type Props = Pick<MemberListing, 'invite' | 'edit' | 'setExit'> & { group: Conversation };
 
@@ -29,10 +29,10 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
   const isFull = group.memberCount >= MAX_GROUP_MEMBERS;
   return (
     <View className="pt-4">
-      <Portrait
+      <CardHeader
         isGroup
         name={name}
-        byline={dotted(group.isPublic ? 'Public group' : 'Private group', formatLocality(group))}
+        subtitle={dotted(group.isPublic ? 'Public group' : 'Private group', formatLocality(group))}
         description={group.description}
         tags={tags}
         shared={intersectTags(tags, interestTags)}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useIsOnline } from '../../hooks/usePresence';
-import { sharedInWords } from '../../utils/interests';
+import { formatSharedTags } from '../../utils/interests';
 import type { RosterEntry } from '../../utils/roster';
 import { dotted, spoken } from '../../utils/words';
 import { Row } from '../base';
@@ -25,7 +25,7 @@ export const MemberEntry = memo(function MemberEntry({ member, presenceScope, on
         displayName,
         getRoleBadgeLabel(member.role),
         remark,
-        sharedInWords(sharedTags),
+        formatSharedTags(sharedTags),
         isOnline && !isMe && 'online',
       )}
       leading={<PresenceAvatar name={displayName} url={avatarUrl} isOnline={isOnline} />}

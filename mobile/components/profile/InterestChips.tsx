@@ -1,8 +1,8 @@
 import { MAX_TAGS, type InterestTag } from '@farhail/protocol';
 import { memo } from 'react';
 import { INTEREST_ICONS } from '../../constants/interests';
-import { tagLabel } from '../../utils/interests';
-import { toggled } from '../../utils/lists';
+import { formatTagLabel } from '../../utils/interests';
+import { toggleItem } from '../../utils/lists';
 import { Chip } from '../base';
 
 interface Props {
@@ -16,11 +16,11 @@ export const InterestChips = memo(function InterestChips({ options, value, onCha
   return options.map((tag) => (
     <Chip
       key={tag}
-      label={tagLabel(tag)}
+      label={formatTagLabel(tag)}
       icon={INTEREST_ICONS[tag]}
       chosen={value.includes(tag)}
       disabled={value.length >= MAX_TAGS && !value.includes(tag)}
-      onPress={() => onChange(toggled(value, tag))}
+      onPress={() => onChange(toggleItem(value, tag))}
     />
   ));
 });

@@ -1,7 +1,7 @@
 import type { InterestTag } from '@farhail/protocol';
 import { View } from 'react-native';
 import { INTEREST_ICONS } from '../../constants/interests';
-import { mineFirst, tagLabel } from '../../utils/interests';
+import { sortOwnTagsFirst, formatTagLabel } from '../../utils/interests';
 import { Badge } from '../base';
 
 interface Props {
@@ -16,16 +16,16 @@ interface Props {
 
 export function TagList({ tags, shared, onCard, fillTo = onCard ? tags.length : 2 }: Props) {
   if (!tags.length) return null;
-  const shown = mineFirst(tags, shared).slice(0, Math.max(shared.length, fillTo));
+  const shown = sortOwnTagsFirst(tags, shared).slice(0, Math.max(shared.length, fillTo));
   return (
     <View className={`flex-row flex-wrap ${onCard ? 'justify-center gap-1.5' : 'gap-1 py-0.5'}`}>
       {shown.map((tag) =>
         shared.includes(tag) ? (
-          <Badge key={tag} value={tagLabel(tag)} kind="tinted" icon="check" />
+          <Badge key={tag} value={formatTagLabel(tag)} kind="tinted" icon="check" />
         ) : (
           <Badge
             key={tag}
-            value={tagLabel(tag)}
+            value={formatTagLabel(tag)}
             kind="quiet"
             icon={onCard ? INTEREST_ICONS[tag] : undefined}
           />

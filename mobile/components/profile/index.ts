@@ -1,5 +1,5 @@
 export { InterestChips } from './InterestChips';
 export { InterestField } from './InterestField';
-export { Portrait } from './Portrait';
+export { CardHeader } from './CardHeader';
 export { ProfileFields } from './ProfileFields';
 export { TagList } from './TagList';

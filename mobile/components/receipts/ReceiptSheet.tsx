@@ -3,7 +3,7 @@ import type { Member } from '@farhail/protocol';
 import { useState } from 'react';
 import { useMembers } from '../../hooks/useMembers';
 import { useReceiptList } from '../../hooks/useReceipts';
-import { alphabetical } from '../../utils/lists';
+import { sortByName } from '../../utils/lists';
 import { Avatar, ErrorLine, Pill, Row, SectionTitle, Sheet, SkeletonRows, Text } from '../base';
 
 // A sheet does not virtualize its rows, and a group has up to 500 members.
@@ -32,7 +32,7 @@ function RecipientList({ clip }: { clip: OwnClip }) {
   const hasHeardByUser = new Map(
     receiptsQuery.data?.items.map(({ userId, hasHeard }) => [userId, hasHeard]),
   );
-  const members = alphabetical(membersQuery.data ?? [], ({ displayName }) => displayName);
+  const members = sortByName(membersQuery.data ?? [], ({ displayName }) => displayName);
   const filterMembers = (hasHeard: boolean) =>
     members.filter(({ userId }) => hasHeardByUser.get(userId) === hasHeard);
   return (

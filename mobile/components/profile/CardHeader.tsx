@@ -7,14 +7,22 @@ interface Props {
   name: string;
   avatarUrl?: string | null;
   isGroup?: boolean;
-  byline: string;
+  subtitle: string;
   description?: string | null;
   tags: InterestTag[];
   shared: InterestTag[];
 }
 
-/** The head of a person's or a group's card. */
-export function Portrait({ name, avatarUrl, isGroup, byline, description, tags, shared }: Props) {
+/** The header of a person's or a group's card. */
+export function CardHeader({
+  name,
+  avatarUrl,
+  isGroup,
+  subtitle,
+  description,
+  tags,
+  shared,
+}: Props) {
   return (
     <View className="gap-3 px-6">
       <View className="items-center">
@@ -24,9 +32,9 @@ export function Portrait({ name, avatarUrl, isGroup, byline, description, tags, 
         <Text role="heading" variant="title" className="text-center">
           {name}
         </Text>
-        {!!byline && (
+        {!!subtitle && (
           <Text variant="second" tone="inkSoft" className="text-center">
-            {byline}
+            {subtitle}
           </Text>
         )}
       </View>
