@@ -25,7 +25,14 @@ export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="rowTitle" tone={tone} tight numberOfLines={1} className="shrink">
+      <Text
+        variant="rowTitle"
+        tone={tone}
+        tight
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        className="shrink"
+      >
         {text}
       </Text>
     </View>
