@@ -100,6 +100,14 @@ test('suspend disconnects only that account, on every running server', async () 
   expect(await ana.settle()).toEqual({});
 });
 
+test('suspend revokes the join codes that the account created', async () => {
+  const { id, ana } = await createConnectedGroup(server);
+  const { joinCode } = await ana.api.createJoinCode(id);
+  await runAdmin('suspend', ana.id);
+  const { api } = await signIn(server, 'Ana again');
+  expect(await getErrorCode(api.joinByCode(joinCode))).toBe('unknown_code');
+});
+
 test('a suspended account’s sign-in gives the reason and the support address', async () => {
   const { email } = await signIn(server, 'Ben');
   await runAdmin('suspend', ` ${email.toUpperCase()}`, 'You sent spam.');

@@ -67,3 +67,16 @@ test('the request is listed once the block ends', async () => {
   await ana.api.unblock(ben.id);
   expect(await listContacts(ana)).toMatchObject([{ id, status: 'pending' }]);
 });
+
+test('ending the block makes the blocker’s phones reload their contacts', async () => {
+  const { ana, ben } = await createFixture();
+  await requestContact(ben, ana);
+  const events = await eventsDuring(ana, () => ana.api.unblock(ben.id));
+  expect(events.map(({ name }) => name)).toContain('contacts.changed');
+});
+
+test('ending the block sends the blocked user no event', async () => {
+  const { ana, ben } = await createFixture();
+  await requestContact(ben, ana);
+  expect(await eventsDuring(ben, () => ana.api.unblock(ben.id))).toEqual([]);
+});

@@ -114,6 +114,43 @@ test('a message from before the reporter’s history is refused like an unknown 
   expect(error).toEqual(await replyTo(sendReport(ana, { messageId: randomUUID() })));
 });
 
+test('a former member whose messages are all deleted cannot be reported', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ben.say(id, 'Spam');
+  await ana.api.deleteMembership(id, ben.id, { deleteMessages: true });
+  const newMember = await signIn(server, 'Di');
+  await newMember.api.join(id);
+  expect(await getErrorCode(sendReport(newMember, { userId: ben.id }))).toBe('not_found');
+});
+
+test('a deleted message cannot be reported', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const { id: messageId } = await ben.say(id, 'Spam');
+  await ben.api.deleteMessage(id, messageId);
+  expect(await getErrorCode(sendReport(ana, { messageId }))).toBe('not_found');
+});
+
+test('a repeat after the message was deleted returns the first report', async () => {
+  const { id, ana, ben, clip, reportId } = await createReportedClip();
+  await ben.api.deleteMessage(id, clip.id);
+  expect(await sendReport(ana, { messageId: clip.id })).toEqual({ id: reportId });
+});
+
+test('a second report with another reason is stored', async () => {
+  const { ana, ben } = await createConnectedGroup(server);
+  const firstReport = await sendReport(ana, { userId: ben.id, reason: 'spam' });
+  expect(await sendReport(ana, { userId: ben.id, reason: 'violence' })).not.toEqual(firstReport);
+});
+
+test('a second report of a person holds what they sent since the first', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ben.say(id, 'Insult');
+  await sendReport(ana, { userId: ben.id });
+  await ben.say(id, 'Threat');
+  const { messages } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
+  expect(messages).toMatchObject([{ body: 'Insult' }, { body: 'Threat' }]);
+});
+
 test('a report without a target is invalid', async () => {
   expect(await getErrorCode(sendReport(await signIn(server, 'Ana'), {}))).toBe('invalid');
 });

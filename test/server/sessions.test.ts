@@ -1,4 +1,5 @@
-import { afterAll, expect, test } from 'vitest';
+import { DAY } from '@farhail/protocol';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup, personAt, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { getErrorCode } from './crew';
@@ -86,5 +87,15 @@ test('an open socket counts as use', async () => {
   await ana.connect();
   await setIdleDays(ana, 181);
   await server.runCleanup();
+  expect(await getErrorCode(ana.api.account())).toBe('accepted');
+});
+
+test('a server clock that is a year ahead of the database ends no session', async () => {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 365 * DAY, shouldAdvanceTime: true });
+  onTestFinished(() => vi.useRealTimers());
+  const serverWithWrongClock = await startTestServer();
+  onTestFinished(serverWithWrongClock.close);
+  const ana = await signIn(serverWithWrongClock, 'Ana');
+  await serverWithWrongClock.runCleanup();
   expect(await getErrorCode(ana.api.account())).toBe('accepted');
 });

@@ -1,6 +1,14 @@
 import { createTextSchema } from '@farhail/protocol';
 import { eq, sql } from 'drizzle-orm';
-import { conversations, messages, operatorActions, sessions, slots, users } from '../db/schema';
+import {
+  conversations,
+  joinCodes,
+  messages,
+  operatorActions,
+  sessions,
+  slots,
+  users,
+} from '../db/schema';
 import { commit, type Change } from '../domain/change';
 import { updateConversationRow } from '../domain/groups/roster';
 import { lockConversation } from '../domain/guard';
@@ -75,6 +83,8 @@ export function suspendAccount(
     const { id } = await lockAccount(change, account);
     await change.db.update(users).set({ suspensionReason }).where(eq(users.id, id));
     await deleteSessions(change, eq(sessions.userId, id));
+    // The user could otherwise enter their groups again from a new account.
+    await change.db.delete(joinCodes).where(eq(joinCodes.createdBy, id));
     await publishAction(change, { conversationId: null });
     return [`Account ${id} is suspended and signed out.`];
   });

@@ -2,7 +2,6 @@ import {
   DAY,
   HISTORY_RETENTION_MS,
   REPORT_RETENTION_MS,
-  SESSION_IDLE_TIMEOUT_MS,
   UNUSED_SLOT_TTL_MS,
 } from '@farhail/protocol';
 import { and, eq, inArray, isNull, lt, min, notExists, or, sql, type SQL } from 'drizzle-orm';
@@ -31,7 +30,7 @@ import { deleteAbandonedTempFiles } from './media/tempFiles';
 import { deleteEvidenceFiles } from './reports/evidenceFiles';
 import { retryReportMails } from './reports/reportMail';
 import type { RetentionClock } from './retentionClock';
-import { recordSessionUse } from './sessions';
+import { isSessionExpired, recordSessionUse } from './sessions';
 
 const storedMessages = alias(messages, 'stored_messages');
 
@@ -139,8 +138,7 @@ const deleteFormerMembersHeardClips: CleanupStep = ({ db }) =>
 const deleteIdleSessions: CleanupStep = async ({ db, connections }, now) => {
   const connectedIds = connections.all().map(({ caller }) => caller.sessionId);
   await recordSessionUse(db, connectedIds);
-  const cutoff = new Date(now - SESSION_IDLE_TIMEOUT_MS);
-  return deleteBatch(db, sessions, lt(sessions.lastUsedAt, cutoff));
+  return deleteBatch(db, sessions, isSessionExpired(now));
 };
 
 const deleteOldOperatorActions: CleanupStep = ({ db }, now) =>

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ApiError } from '@farhail/protocol';
+import { ApiError, SECOND, SESSION_IDLE_TIMEOUT_MS } from '@farhail/protocol';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -38,6 +38,13 @@ export async function openSession(
 
 const isLastUseOlderThan = (interval: string) =>
   lt(sessions.lastUsedAt, sql`now() - ${interval}::interval`);
+
+/** Requires both `now` and the database clock to agree, so that one wrong clock ends no session. */
+export const isSessionExpired = (now: number) =>
+  and(
+    lt(sessions.lastUsedAt, new Date(now - SESSION_IDLE_TIMEOUT_MS)),
+    isLastUseOlderThan(`${SESSION_IDLE_TIMEOUT_MS / SECOND} seconds`),
+  );
 
 /**
  * Updates `lastUsedAt` at most twice an hour. The cleanup calls it for connected sessions, so their
@@ -85,10 +92,6 @@ export async function recordDeletedAccountTokens(tx: Database, userId: string) {
     .from(sessions)
     .where(eq(sessions.userId, userId));
   await tx.insert(deletedAccountTokens).select(tokenHashes);
-}
-
-export async function endSession(db: Database, sessionId: string) {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
 export async function findExistingSessionIds(

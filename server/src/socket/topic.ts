@@ -1,6 +1,5 @@
 import type { ClientEvents, AckCallback } from '@farhail/protocol';
 import type { z } from 'zod';
-import type { Caller } from '../domain/sessions';
 import { problemFor } from '../faults';
 import type { Rate } from '../limits';
 import { parse } from '../middleware/parse';
@@ -21,8 +20,6 @@ export interface Topic {
   afterStart?(services: Services): void;
   afterWelcome?(connection: ClientConnection, services: Services): Promise<void>;
   afterDisconnect?(connection: ClientConnection, services: Services): Promise<void>;
-  /** While the session still exists. */
-  beforeSignOut?(caller: Caller, services: Services): Promise<void>;
 }
 
 interface Options<Payload> {

@@ -1,10 +1,14 @@
-import { endSession } from '../../domain/sessions';
+import { eq } from 'drizzle-orm';
+import { sessions } from '../../db/schema';
+import { commit } from '../../domain/change';
+import { deleteSessions } from '../../domain/sessionDeletion';
 import { handler } from '../../middleware/handler';
-import { topics } from '../../socket/topics';
 
-export const signOut = handler({}, async ({ caller }, services) => {
-  for (const topic of topics) await topic.beforeSignOut?.(caller, services);
-  const { sessionId } = caller;
-  // Even if only the database's answer was lost, no socket outlives the session.
-  await endSession(services.db, sessionId).finally(() => services.disconnectSockets({ sessionId }));
+export const signOut = handler({}, async ({ caller: { sessionId } }, services) => {
+  try {
+    await commit(services, (change) => deleteSessions(change, eq(sessions.id, sessionId)));
+  } finally {
+    // The transaction may have committed even if its reply was lost.
+    services.disconnectSockets({ sessionId });
+  }
 });

@@ -68,4 +68,6 @@ export async function deleteBlock(change: Change, blockerId: string, blockedId: 
   if (!block) return;
   await excludeFromUnread(change, block);
   await emitBlockedIds(change, blockerId);
+  // A request that `blockedId` sent during the block is now listed.
+  change.notify([blockerId], 'contacts.changed');
 }

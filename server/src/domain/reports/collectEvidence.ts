@@ -28,7 +28,7 @@ async function listVisibleMessages(db: Database, reporterId: string, condition: 
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, conversationId))
     .innerJoin(memberships, isMembership(conversationId, reporterId))
-    .where(and(condition, gte(messages.seq, visibleFromSeq)))
+    .where(and(condition, isNotDeleted, gte(messages.seq, visibleFromSeq)))
     .orderBy(desc(createdAt))
     .limit(RECENT_MESSAGE_COUNT);
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })).reverse();
@@ -67,17 +67,20 @@ async function getVisibleConversation(db: Database, reporterId: string, conversa
   return conversation;
 }
 
-/** Matches the undeleted messages that agree with every id in `target`. */
-const matchTargetMessages = ({ messageId, userId, conversationId }: ReportTarget) =>
-  and(
-    isNotDeleted,
-    messageId ? eq(messages.id, messageId) : undefined,
+/** Returns the newest visible messages that agree with every id in `target`. */
+export function listEvidenceMessages(db: Database, reporterId: string, target: ReportTarget) {
+  const { messageId, userId, conversationId } = target;
+  const matchesTarget = and(
+    // Videos are large, so one is copied only when it is reported itself.
+    messageId ? eq(messages.id, messageId) : ne(messages.kind, 'video'),
     userId ? eq(messages.senderId, userId) : undefined,
     conversationId ? eq(messages.conversationId, conversationId) : undefined,
   );
+  return listVisibleMessages(db, reporterId, matchesTarget);
+}
 
 async function readMessageEvidence(db: Database, reporterId: string, target: ReportTarget) {
-  const [message] = await listVisibleMessages(db, reporterId, matchTargetMessages(target));
+  const [message] = await listEvidenceMessages(db, reporterId, target);
   if (!message) throw createNotVisibleError();
   return {
     user: message.senderId ? await findUser(db, message.senderId) : undefined,
@@ -89,14 +92,12 @@ async function readMessageEvidence(db: Database, reporterId: string, target: Rep
 async function readPersonOrGroupEvidence(db: Database, reporterId: string, target: ReportTarget) {
   const { userId, conversationId } = target;
   if (userId && !(await isUserVisible(db, reporterId, userId))) throw createNotVisibleError();
-  // Videos are large, so one is copied only when it is reported itself.
-  const isRecentEvidence = and(matchTargetMessages(target), ne(messages.kind, 'video'));
   return {
     user: userId ? await findUser(db, userId) : undefined,
     conversation: conversationId
       ? await getVisibleConversation(db, reporterId, conversationId)
       : undefined,
-    messages: await listVisibleMessages(db, reporterId, isRecentEvidence),
+    messages: await listEvidenceMessages(db, reporterId, target),
   };
 }
 

@@ -1,9 +1,10 @@
 import { ApiError, DAY, type ReportRequest, type ReportTarget } from '@farhail/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
+import type { Database } from '../../db/database';
 import { reports, type ReportRow } from '../../db/schema';
 import { ago, theRow } from '../../db/sql';
 import { lockPeople, type Change } from '../change';
-import { collectEvidence } from './collectEvidence';
+import { collectEvidence, listEvidenceMessages } from './collectEvidence';
 
 /** After this long, another report of the same target is a new report, with new evidence. */
 const DUPLICATE_WINDOW_MS = DAY;
@@ -15,23 +16,36 @@ function getTargetColumns(target: ReportTarget): Pick<ReportRow, 'targetType' | 
   throw new Error('target has no messageId, userId or conversationId');
 }
 
-/** Inserts a report, or returns the one that `request` repeats. */
-export async function storeReport(change: Change, reporterId: string, request: ReportRequest) {
-  const { db, limiter } = change;
-  const targetColumns = getTargetColumns(request);
-  // This lock also serializes concurrent repeats.
-  await lockPeople(change, reporterId);
-  const [duplicate] = await db
+/** Returns a recent report with the same target and reason, unless `request` would add a message. */
+async function findDuplicateReport(db: Database, reporterId: string, request: ReportRequest) {
+  const { targetType, targetId } = getTargetColumns(request);
+  const [latestReport] = await db
     .select()
     .from(reports)
     .where(
       and(
         eq(reports.reporterId, reporterId),
-        eq(reports.targetType, targetColumns.targetType),
-        eq(reports.targetId, targetColumns.targetId),
+        eq(reports.targetType, targetType),
+        eq(reports.targetId, targetId),
+        eq(reports.reason, request.reason),
         gt(reports.createdAt, ago(DUPLICATE_WINDOW_MS)),
       ),
-    );
+    )
+    .orderBy(desc(reports.createdAt))
+    .limit(1);
+  if (!latestReport) return undefined;
+
+  const reportedIds = latestReport.evidence.messages.map(({ id }) => id);
+  const currentMessages = await listEvidenceMessages(db, reporterId, request);
+  return currentMessages.every(({ id }) => reportedIds.includes(id)) ? latestReport : undefined;
+}
+
+/** Inserts a report, or returns the one that `request` repeats. */
+export async function storeReport(change: Change, reporterId: string, request: ReportRequest) {
+  const { db, limiter } = change;
+  // This lock also serializes concurrent repeats.
+  await lockPeople(change, reporterId);
+  const duplicate = await findDuplicateReport(db, reporterId, request);
   if (duplicate) return { report: duplicate, isDuplicate: true };
 
   await limiter.spend('reports', reporterId);
@@ -40,7 +54,7 @@ export async function storeReport(change: Change, reporterId: string, request: R
     throw new ApiError('invalid', 'You cannot report yourself.');
   const report = await db
     .insert(reports)
-    .values({ ...targetColumns, reporterId, reason: request.reason, evidence })
+    .values({ ...getTargetColumns(request), reporterId, reason: request.reason, evidence })
     .returning()
     .then(theRow);
   return { report, isDuplicate: false };

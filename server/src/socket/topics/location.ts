@@ -1,8 +1,5 @@
 import { LocationUpdate, SECOND } from '@farhail/protocol';
-import { eq } from 'drizzle-orm';
-import { shares } from '../../db/schema';
-import { commit } from '../../domain/change';
-import { endExpiredShares, endShares, getAccountShares, recordFix } from '../../domain/shares';
+import { endExpiredShares, getAccountShares, recordFix } from '../../domain/shares';
 import { listener, type Topic } from '../topic';
 
 export const locationTopic: Topic = {
@@ -20,7 +17,4 @@ export const locationTopic: Topic = {
     for (const { conversationId, isCurrentSession } of await getAccountShares(db, caller))
       if (!isCurrentSession) socket.emit('location.started', { conversationId });
   },
-
-  beforeSignOut: ({ sessionId }, services) =>
-    commit(services, (change) => endShares(change, eq(shares.sessionId, sessionId))),
 };
