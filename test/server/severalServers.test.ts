@@ -13,8 +13,8 @@ import {
   signIn,
 } from '../support/people';
 import { connectPhone } from '../support/phone';
-import { runAdminCommand } from '../support/runAdmin';
-import { createHome, startTestServer, TEST_SECRET } from '../support/server';
+import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
+import { createHome, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
   download,
@@ -433,11 +433,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     const { ana } = await apart();
     const westConnection = await personAt(west.url, ana).connect();
     const settings = {
-      DATABASE_URL: home.database.url,
-      SECRET: TEST_SECRET,
-      // The command sends no mail.
-      SMTP_URL: 'smtp://unused.invalid',
-      MAIL_FROM: 'codes@farhail.example',
+      ...getAdminSettings(home),
       S3_ENDPOINT: endpoint,
       S3_BUCKET: bucket.name,
       S3_ACCESS_KEY: accessKey,

@@ -1,9 +1,16 @@
 import { createHash } from 'node:crypto';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { ClientSession } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import type { TestPerson } from '../support/people';
+import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
+import type { Home } from '../support/server';
 
 const SIGNED_LINK = /\/media\/[^"]+/g;
+
+const hashBytes = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
 /** All that the server shows one person, with each link replaced by a hash of the file behind it. */
 export async function serverView({ api }: TestPerson) {
@@ -20,8 +27,10 @@ export async function serverView({ api }: TestPerson) {
   }
   let text = JSON.stringify({
     account: await api.account(),
-    // Only the ids, because each request can change `lastUsedAt`.
-    sessionIds: (await api.listSessions()).items.map(({ id }) => id).sort(),
+    // Keyed by id, because a request can change `lastUsedAt` and with it the order.
+    deviceNames: Object.fromEntries(
+      (await api.listSessions()).items.map(({ id, deviceName }) => [id, deviceName]),
+    ),
     contacts: (await api.contacts()).items,
     blocks: (await api.blocks()).items,
     foundByName: (await api.findGroups({ q: 'otztal' })).items,
@@ -31,14 +40,30 @@ export async function serverView({ api }: TestPerson) {
   });
   for (const link of new Set(text.match(SIGNED_LINK))) {
     const file = await api.download(link, MINUTE);
-    text = text.replaceAll(link, createHash('sha256').update(file).digest('hex'));
+    text = text.replaceAll(link, hashBytes(file));
   }
   return JSON.parse(text);
+}
+
+/** Returns the hash of each file that the `report` command saves for `reportId`, by file name. */
+export async function getEvidenceHashes(home: Home, reportId: string) {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'farhail-evidence-'));
+  try {
+    await runAdminCommand(getAdminSettings(home), 'report', reportId, outputDirectory);
+    const hashes = {};
+    for (const name of await readdir(outputDirectory))
+      hashes[name] = hashBytes(await readFile(join(outputDirectory, name)));
+    return hashes;
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
 }
 
 /** All that a radio knows with no network. */
 export function phoneView(session: ClientSession) {
   const { conversations } = session.conversationStore.state.getState();
+  // The rest of the sharing state is not stored.
+  const { shares, stopping } = session.sharing.state.getState();
   return {
     profile: session.profile.state.getState(),
     settings: session.settings.state.getState(),
@@ -54,6 +79,6 @@ export function phoneView(session: ClientSession) {
     outbox: session.outbox.state.getState(),
     queue: session.queue.state.getState(),
     savedVoices: session.savedVoices.state.getState(),
-    sharing: session.sharing.state.getState(),
+    sharing: { shares, stopping },
   };
 }

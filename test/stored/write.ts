@@ -1,16 +1,19 @@
 // Uses the product for a moment, and keeps what it stored as the fixture of the present version.
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CLIP, SECOND } from '@farhail/protocol';
 import { clipSaying, livePhone, waitUntil } from '../integration/livePhone';
 import { createFakeLocator } from '../support/memory/locator';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
+import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { fixtureOf } from './fixture';
-import { phoneView, serverView } from './views';
+import { getEvidenceHashes, phoneView, serverView } from './views';
 
 // The list of conversations is stored a few seconds after it changes.
 const ALL_STORED_MS = 7 * SECOND;
+const LEVELS = Array(CLIP.waveformBars).fill(60);
 
 const read = (path: string) => readFileSync(new URL(`../../${path}`, import.meta.url));
 const { version } = JSON.parse(read('package.json').toString());
@@ -28,6 +31,49 @@ async function addInheritedGroup(ana) {
   await ana.api.unblock(formerOwner.id);
   await socket.say(id, 'Unread');
   await formerOwner.api.patchMember(id, ana.id, { role: 'owner' });
+  return id;
+}
+
+/** Adds a report whose evidence outlives its message, a suspension and a forced-private group. */
+async function addModerationData(ana) {
+  const runAdmin = (...args: string[]) => runAdminCommand(getAdminSettings(server.home), ...args);
+  const spammer = await signIn(server, 'Suspended');
+  const { id: groupId } = await createTestGroup(ana, [spammer], {
+    name: 'Forced private',
+    clientId: randomUUID(),
+  });
+  const mediaKey = await spammer.upload('photo', picture);
+  const socket = await spammer.connect();
+  const photo = await socket.send({ conversationId: groupId, kind: 'photo', mediaKey });
+  const { id: reportId } = await ana.api.createReport({ reason: 'spam', messageId: photo.id });
+  await runAdmin('delete-message', photo.id);
+  await runAdmin('make-private', groupId);
+  await runAdmin('suspend', spammer.id, 'You sent spam.');
+  return {
+    reportId,
+    evidenceHashes: await getEvidenceHashes(server.home, reportId),
+    suspendedEmail: spammer.email,
+    forcedPrivateGroupId: groupId,
+  };
+}
+
+/** Adds a session with a `deviceName`, and an unused sign-in code. */
+async function addSignInData({ api, email }) {
+  await api.requestCode(email);
+  await api.signIn(email, server.codeFor(email), 'Google Pixel 8');
+  await api.requestCode('not-registered@example.com');
+}
+
+/** Throws if a table has no row, because its migrations would then run on no data in the tests. */
+async function assertNoEmptyTable() {
+  const { database } = server;
+  const tables = await database.query(
+    `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
+  );
+  for (const { name } of tables) {
+    const rows = await database.query(`select from ${name} limit 1`);
+    if (!rows.length) throw new Error(`Table ${name} is empty: add a row to it in write.ts.`);
+  }
 }
 
 /** Ana, with every kind of tie to others, in a group that holds every kind of message. */
@@ -60,7 +106,7 @@ async function populate() {
   await (await blockedThenDeleted.connect()).say(group, 'Spam');
   await ana.api.block(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
-  await addInheritedGroup(ana);
+  await blocked.api.createContactRequest({ userCode: ana.user.userCode });
   await asking.api.createContactRequest({ userCode: ana.user.userCode });
   await ben.api.ring(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
@@ -72,17 +118,10 @@ async function populate() {
   await send({ kind: 'text', body: "Gate 'B'\nمرحبا" });
   await ben.api.deleteMessage(group, (await send({ kind: 'text', body: 'Deleted' })).id);
   await send({ kind: 'location', lat: 47.08, lng: 10.97 });
-  const photo = await attach('photo', picture);
-  await ana.api.createReport({ reason: 'other', messageId: photo.id });
-  await server.database.query(`update users set suspension_reason = 'Spam.' where id = $1`, [
-    removed.id,
-  ]);
+  await attach('photo', picture);
   await attach('video', video, { posterKey: await ben.upload('photo', picture) });
   const benSays = (words: string) =>
-    attach('voice', clipSaying(words), {
-      levels: Array(CLIP.waveformBars).fill(60),
-      ageMs: 60_000,
-    });
+    attach('voice', clipSaying(words), { levels: LEVELS, ageMs: 60_000 });
   return { ana, group, direct, benSays };
 }
 
@@ -121,6 +160,12 @@ async function fillOutbox(phone, group: string) {
 
 try {
   const { ana, group, direct, benSays } = await populate();
+  const inheritedGroupId = await addInheritedGroup(ana);
+  const moderation = await addModerationData(ana);
+  await addSignInData(ana);
+  // The server adds this row only when it deletes a group with hundreds of messages.
+  await server.database.query('insert into leftovers (id) values ($1)', [randomUUID()]);
+
   const gps = createFakeLocator();
   const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
   const { session } = phone;
@@ -142,7 +187,14 @@ try {
   const { id: deleted } = await createTestGroup(ana);
   await ana.api.deleteGroup(deleted);
   await session.outbox.addText(deleted, 'Refused');
-  await waitUntil(() => phone.unsent()[0].failure);
+  await session.outbox.addClip(deleted, {
+    bytes: clipSaying('refused'),
+    durationMs: SECOND,
+    levels: LEVELS,
+    loudness: { speechDb: -30, peakDb: -12 },
+    stream: null,
+  });
+  await waitUntil(() => phone.unsent().every(({ failure }) => failure));
 
   for (const id of [group, direct]) await session.sharing.start(id, 480);
   gps.fixAt(0);
@@ -152,15 +204,18 @@ try {
   session.sharing.stop(direct);
   await waitUntil(() => !session.connection.isOnline());
   session.sessionEvents.emit('clipHeard', heardClip);
-  session.reading.view(group)();
+  session.reading.view(inheritedGroupId)();
   await fillOutbox(phone, group);
   await benSays('missed');
+  session.settings.change({ isDriving: true });
   await sleep(ALL_STORED_MS);
   await phone.switchOff();
 
+  await assertNoEmptyTable();
   fixtureOf(version).write(server.home, phone, {
     writtenAt: new Date(),
     group,
+    moderation,
     session: { token: ana.token, user: ana.user },
     server: await serverView(ana),
     phone: phoneView(session),

@@ -2,6 +2,17 @@ import { execFile } from 'node:child_process';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { buildServer } from './builtServer';
+import { TEST_SECRET, type Home } from './server';
+
+/** Returns the settings for an operator command on the database and media directory of `home`. */
+export const getAdminSettings = ({ database, mediaDir }: Home) => ({
+  DATABASE_URL: database.url,
+  MEDIA_DIR: mediaDir,
+  SECRET: TEST_SECRET,
+  // Required, although no command sends mail.
+  SMTP_URL: 'smtp://unused.invalid',
+  MAIL_FROM: 'codes@farhail.example',
+});
 
 /** Runs the built operator command. Resolves with its output, or rejects with `code` and `stderr`. */
 export async function runAdminCommand(env: Record<string, string>, ...args: string[]) {
