@@ -12,7 +12,7 @@ import { PendingJoinLinkContext } from './context/joinLink';
 import { ServicesContext } from './context/services';
 import { usePendingJoinLink } from './hooks/useJoinLink';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
-import { Gate } from './navigation/Gate';
+import { SessionGate } from './navigation/SessionGate';
 import type { Services } from './services/types';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialIcons.font };
@@ -29,7 +29,7 @@ export function App({ services }: { services: Services }) {
             <ErrorBoundary logger={services.client.logger}>
               {hasFonts || fontFailure ? (
                 <PendingJoinLinkContext value={pendingJoinLink}>
-                  <Gate />
+                  <SessionGate />
                 </PendingJoinLinkContext>
               ) : (
                 <BareScreen />

@@ -14,7 +14,7 @@ interface Dependencies {
 }
 
 export interface ProfileChange extends Pick<AccountPatch, 'displayName' | 'interestTags'> {
-  /** A new photo, or null to remove the present one. */
+  /** A new photo, or null to remove the current one. */
   avatar?: { uri: string; contentType: string } | null;
 }
 
@@ -28,7 +28,7 @@ export function createProfile(
   let pushTokenSent = false;
 
   async function registerForPush() {
-    // The system's question about notifications waits until the user has a profile.
+    // The notification permission prompt waits until the user has a profile.
     if (pushTokenSent || !state.getState().profileComplete) return;
     const token = await (pushToken ??= device.push.register());
     if (token) await api.patchAccount({ pushToken: token });

@@ -18,7 +18,7 @@ export function useSignIn() {
     defaultValues: { email: '', code: '' },
   });
   const [sentTo, setSentTo] = useState<string | null>(null);
-  const [latest, setLatest] = useState<Request>('sendCode');
+  const [latestRequest, setLatestRequest] = useState<Request>('sendCode');
   const [failure, setFailure] = useState<unknown>(null);
 
   async function mailCode(email: string) {
@@ -38,10 +38,10 @@ export function useSignIn() {
     },
   };
 
-  // One action for all three, so that the keyboard's Go and a tap cannot both get through.
+  // One action for all three, so that the keyboard's Go and a tap cannot run concurrently.
   const { run, busy } = useAction(
     (request: Request) => {
-      setLatest(request);
+      setLatestRequest(request);
       setFailure(null);
       return requests[request]();
     },
@@ -60,12 +60,12 @@ export function useSignIn() {
   return {
     addressControl: addressForm.control,
     codeControl: codeForm.control,
-    /** Null while the address is being asked for. */
+    /** Null during the email step. */
     sentTo,
     run,
-    running: busy ? latest : null,
+    running: busy ? latestRequest : null,
     failure: failure ? getUserErrorMessage(failure) : null,
-    retry: failure instanceof NetworkError ? () => run(latest) : undefined,
+    retry: failure instanceof NetworkError ? () => run(latestRequest) : undefined,
     changeAddress,
   };
 }

@@ -7,11 +7,11 @@ import { createMediaTools } from '../services/media';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
-const button = (name) => screen.getByRole('button', { name });
+const getButton = (name) => screen.getByRole('button', { name });
 const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 
-/** Fills the lists that the in-memory server does not keep, so that their rows mount too. */
-function answerLists({ server, ana, cy, north }) {
+/** Stubs the list routes that the in-memory server lacks, so that their rows mount too. */
+function stubListResponses({ server, ana, cy, north }) {
   const person = server.accounts.get(cy);
   const tags = ['hiking'];
   const lists = {
@@ -32,9 +32,9 @@ function answerLists({ server, ana, cy, north }) {
 }
 
 async function openApp() {
-  const crew = await createGroupFixture();
-  const { client, microphone } = crew.ana;
-  answerLists(crew);
+  const fixture = await createGroupFixture();
+  const { client, microphone } = fixture.ana;
+  stubListResponses(fixture);
   await renderAsync(
     <App
       services={{
@@ -45,96 +45,97 @@ async function openApp() {
     />,
   );
 
-  // The first moment brings the server's replies, and the second hands them to the screens.
-  const settle = () => act(() => crew.advanceTime().then(() => jest.advanceTimersByTime(0)));
+  // `advanceTime` delivers the server's responses, and the zero-delay timers render them.
+  const flushPendingEvents = () =>
+    act(() => fixture.advanceTime().then(() => jest.advanceTimersByTime(0)));
   async function tap(name, role = 'button') {
     await fireEventAsync.press(screen.getByRole(role, { name }));
-    await settle();
+    await flushPendingEvents();
   }
-  await settle();
-  return { ...crew, settle, tap };
+  await flushPendingEvents();
+  return { ...fixture, flushPendingEvents, tap };
 }
 
 test('every screen mounts with its content', async () => {
-  const { server, ana, cy, north, say, settle, tap } = await openApp();
-  const mounted = new Set();
+  const { server, ana, cy, north, say, flushPendingEvents, tap } = await openApp();
+  const mountedRoutes = new Set();
   async function visit(opener, content, role) {
     if (opener) await tap(opener, role);
     expect(screen.getAllByText(content)).not.toEqual([]);
-    mounted.add(screen.getByTestId(/^[A-Z]/).props.testID);
+    mountedRoutes.add(screen.getByTestId(/^[A-Z]/).props.testID);
   }
-  const peek = (opener, content) => visit(opener, content).then(() => tap('Back'));
+  const visitAndGoBack = (opener, content) => visit(opener, content).then(() => tap('Back'));
 
   server.post(north, cy, { kind: 'photo', mediaKey: server.newId(), width: 4, height: 3 });
   say(north, 'hello');
   server.to(ana.id)('conversation', { ...server.viewOf(north, ana.id), role: 'owner' });
-  await settle();
+  await flushPendingEvents();
   await visit(null, 'Hold to talk to North');
-  await peek('Open map', 'Nobody is sharing');
+  await visitAndGoBack('Open map', 'Nobody is sharing');
   await visit('Open chat', 'Today');
   await tap('Save clip');
-  await peek('Open photo from Cy', /^Today, /);
+  await visitAndGoBack('Open photo from Cy', /^Today, /);
   await visit('North, Members', 'Cy');
-  await peek('Edit group', 'Hiking');
-  await peek('Invite contacts', 'Already in the group');
+  await visitAndGoBack('Edit group', 'Hiking');
+  await visitAndGoBack('Invite contacts', 'Already in the group');
   await tap('Back');
   await tap('Back');
 
   for (const name of ['East', 'West', 'Yard', 'Depot']) server.group(name, [ana.id]);
   await visit('Conversations', 'Depot', 'tab');
-  await peek('Find groups', 'Hills');
+  await visitAndGoBack('Find groups', 'Hills');
   await tap('New conversation');
-  await peek('Join with a code', 'Continue');
+  await visitAndGoBack('Join with a code', 'Continue');
   await visit('Contacts', 'Cy', 'tab');
   await visit('Settings', 'Receive all channels', 'tab');
   await visit(/^Edit profile/, 'Hiking');
   const answeredCall = { id: 'call', conversationId: north, caller: { id: cy }, state: 'answered' };
   ana.session.api.replyToCall = async () => answeredCall;
   await act(() => ana.session.calls.answer(answeredCall));
-  await peek(null, /^Hold to talk/);
+  await visitAndGoBack(null, /^Hold to talk/);
   await tap('Back');
-  await peek('Saved voices', 'Cy');
-  await peek(/Choose groups/, 'Depot');
-  await peek('Blocked people', 'Unblock');
-  await peek('Signed-in phones', 'This phone');
+  await visitAndGoBack('Saved voices', 'Cy');
+  await visitAndGoBack(/Choose groups/, 'Depot');
+  await visitAndGoBack('Blocked people', 'Unblock');
+  await visitAndGoBack('Signed-in phones', 'This phone');
   await visit(/About/, 'Community rules');
-  await peek('Licences', /open-source software/);
+  await visitAndGoBack('Licences', /open-source software/);
   await tap('Back');
 
   await act(async () => ana.session.profile.state.setState({ profileComplete: false }));
   await visit(null, 'Profile setup');
-  expect([...mounted].sort()).toEqual(routeNames());
+  expect([...mountedRoutes].sort()).toEqual(routeNames());
 
   void ana.client.signOut();
-  await settle();
-  expect(button('Send code')).toBeOnTheScreen();
+  await flushPendingEvents();
+  expect(getButton('Send code')).toBeOnTheScreen();
 });
 
-test('a screen that fails to draw offers a way back to Talk', async () => {
+test('a screen that fails to render offers a way back to Talk', async () => {
   const { ana, tap } = await openApp();
   const log = jest.spyOn(console, 'error').mockImplementation();
   ana.session.getTimeline = () => null;
   await tap('Open chat');
   await tap('Back to Farhail');
-  expect(button(/^Hold to talk/)).toBeOnTheScreen();
+  expect(getButton(/^Hold to talk/)).toBeOnTheScreen();
   log.mockRestore();
 });
 
 testOnAndroid(
   'the back button closes a search, and leads from the code to the address',
   async () => {
-    const { ana, settle, tap } = await openApp();
+    const { ana, flushPendingEvents, tap } = await openApp();
     const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
     await tap('Conversations', 'tab');
     await tap('Search');
     await pressBack();
-    expect(button('Search')).toBeOnTheScreen();
+    expect(getButton('Search')).toBeOnTheScreen();
 
     void ana.client.signOut();
-    await settle();
+    await flushPendingEvents();
     await fireEventAsync.changeText(screen.getByLabelText('Email address'), 'ana@example.com');
     await tap('Send code');
-    expect(button('Sign in')).toBeOnTheScreen();
+    expect(getButton('Sign in')).toBeOnTheScreen();
     await pressBack();
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue('ana@example.com');
   },

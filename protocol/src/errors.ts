@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Every refusal's code, with the HTTP status that carries it. */
+/** The HTTP status of each error code. */
 export const ERROR_STATUS = {
   invalid: 400,
   wrong_code: 400,
@@ -28,7 +28,7 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-/** `message` is written for the person holding the phone, and the app shows it as it is. */
+/** `message` is user text, which the app displays unchanged. */
 export const ApiErrorBody = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
@@ -49,7 +49,7 @@ const RETRYABLE_ERROR_CODES: readonly ErrorCode[] = [
   'unavailable',
 ];
 
-/** A "no" from the server: thrown there, and thrown again on the phone that receives it. */
+/** An error response. The server throws it, and the client that receives it throws it again. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
 
@@ -66,7 +66,7 @@ export class ApiError extends Error {
     return new ApiError(code, message, retryAfterMs, accountDeleted);
   }
 
-  /** Whether trying the same thing again, with a fresh slot or link, is pointless. */
+  /** Whether a retry fails too, even with a new upload slot or signed URL. */
   get isPermanent(): boolean {
     return !RETRYABLE_ERROR_CODES.includes(this.code);
   }

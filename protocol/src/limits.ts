@@ -49,19 +49,19 @@ export const UNUSED_SLOT_TTL_MS = DAY;
 
 export const SOCKET = {
   pingIntervalMs: 10 * SECOND,
-  /** Either side gives a silent link up after this long. */
+  /** Either side closes a connection that is idle for this long. */
   idleTimeoutMs: 28 * SECOND,
   /**
-   * Clip bytes that a talker may have on their way unconfirmed. On a 2G link this takes
+   * The maximum of unacknowledged clip bytes from a sender. On a 2G link this takes
    * about 6 s to drain, so pings still get through behind it.
    */
   windowBytes: 32 * KIB,
-  /** The same towards a listener. It starts at the most that 2G survives, then follows the link. */
+  /** The same for a recipient. It starts at the limit for 2G, then adapts to the throughput. */
   listenerWindow: { startBytes: 64 * KIB, minBytes: 32 * KIB, maxBytes: 256 * KIB },
   maxChunkBytes: 8 * KIB,
-  /** Clips that one socket may have in pieces at once; one more drops the oldest. */
+  /** Concurrent chunked uploads per socket. A further one evicts the oldest. */
   maxOpenClips: 4,
-  /** A phone that has not confirmed a clip by then gets the push tone. */
+  /** A session that has not acknowledged a clip within this time gets a push. */
   receiptTimeoutMs: 5 * SECOND,
 } as const;
 

@@ -26,7 +26,7 @@ export interface MemberListChange {
 
 export const Invitation = z.object({ userIds: z.array(Id).min(1).max(MAX_GROUP_MEMBERS) });
 
-/** `role` is set on someone else, and `owner` hands the group over. The rest is set on yourself. */
+/** `role` is set on someone else, and `owner` transfers ownership. The rest is set on yourself. */
 export const MemberPatch = z.object({ role: Role, muted: z.boolean(), notice: z.null() }).partial();
 export type MemberPatch = z.infer<typeof MemberPatch>;
 
@@ -34,7 +34,7 @@ export type MemberPatch = z.infer<typeof MemberPatch>;
 export const MemberRemovalQuery = z.object({ deleteMessages: z.stringbool().default(false) });
 export type MemberRemovalQuery = z.infer<typeof MemberRemovalQuery>;
 
-// Who may do what. The server enforces these, and the app offers only what they allow.
+// Permission rules. The server enforces these, and the app offers only what they allow.
 
 export const canEditGroup = (actor: Role): boolean => actor === 'owner';
 

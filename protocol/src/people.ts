@@ -7,7 +7,7 @@ import { createTextSchema, foldForSearch, withAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
-/** All that members see of each other. */
+/** The profile fields that other users can read. */
 export const PublicProfile = z.object({
   id: Id,
   displayName: z.string(),
@@ -98,7 +98,7 @@ export const AccountPatch = ProfileForm.extend({
   /** An uploaded `photo` slot, or null to remove the avatar. */
   avatarKey: Id.nullable(),
   hasAcceptedRules: z.literal(true),
-  /** Belongs to the phone that sends it, and goes when that phone signs out. */
+  /** Stored with the caller's session, and deleted with it. */
   pushToken: z
     .string()
     .regex(/^[\x20-\x7e]{1,1024}$/)

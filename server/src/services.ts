@@ -14,13 +14,13 @@ import type { MediaStore } from './storage/mediaStore';
 import type { RevokedMediaKeys } from './storage/revokedMediaKeys';
 import type { Tasks } from './tasks';
 
-/** Enough to read something and show it. */
+/** The dependencies of a query whose result has signed URLs. */
 export interface QueryContext {
   db: Database;
   links: Links;
 }
 
-/** What every handler is given. */
+/** The dependencies of every handler. */
 export interface Services extends QueryContext, Notifier {
   transact: Transact;
   sign: Sign;

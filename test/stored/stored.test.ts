@@ -10,39 +10,40 @@ import { createFakeLocator } from '../support/memory/locator';
 import { createFakePhone } from '../support/memory/phone';
 import { personAt, signIn } from '../support/people';
 import { createHome, startTestServer, type Home } from '../support/server';
-import { fixtureOf, releases } from './fixture';
-import { getEvidenceHashes, phoneView, serverView } from './views';
+import { getFixture, listReleases } from './fixture';
+import { getEvidenceHashes, getPhoneView, getServerView } from './views';
 
 const readMigration = (name) =>
   readFileSync(new URL(`../../server/migrations/${name}`, import.meta.url), 'utf8');
-const hashOf = (sql) => createHash('sha256').update(sql.replaceAll('\r\n', '\n')).digest('hex');
+const hashMigration = (sql) =>
+  createHash('sha256').update(sql.replaceAll('\r\n', '\n')).digest('hex');
 
-describe.each(releases())('what Farhail %s stored', (release) => {
-  const fixture = fixtureOf(release);
+describe.each(listReleases())('data stored by Farhail %s', (release) => {
+  const fixture = getFixture(release);
   const expected = fixture.expected();
 
-  async function restoredHome() {
+  async function restoreHome() {
     const home = await createHome();
     onTestFinished(home.remove);
     await fixture.restoreServer(home);
     return home;
   }
 
-  /** It runs on the day of the fixture, or its messages and shares would have expired. */
-  async function upgradedServer(home?: Home) {
+  /** Sets the date to `writtenAt`, so that the fixture's messages and shares have not expired. */
+  async function startUpgradedServer(home?: Home) {
     vi.useFakeTimers({
       toFake: ['Date'],
       now: new Date(expected.writtenAt),
       shouldAdvanceTime: true,
     });
     onTestFinished(() => vi.useRealTimers());
-    const server = await startTestServer({ home: home ?? (await restoredHome()) });
+    const server = await startTestServer({ home: home ?? (await restoreHome()) });
     onTestFinished(server.close);
     return { server, ana: personAt(server.url, expected.session) };
   }
 
   test('its migrations are unchanged, and later ones are dated after them', async () => {
-    const { database } = await restoredHome();
+    const { database } = await restoreHome();
     const released = await database.query(
       'select hash, created_at::float8 as "when" from drizzle.__drizzle_migrations order by id',
     );
@@ -54,7 +55,7 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     entries.forEach(({ tag, when }, index) => {
       if (released[index]) {
         expect(
-          { hash: hashOf(readMigration(`${tag}.sql`)), when },
+          { hash: hashMigration(readMigration(`${tag}.sql`)), when },
           `${tag} was released in ${release} and never runs again: undo the edit, and add a migration`,
         ).toEqual(released[index]);
       } else {
@@ -66,33 +67,33 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     });
   });
 
-  test('the server opens its database and media, and shows everything as it was', async () => {
-    const { ana } = await upgradedServer();
+  test('the server opens its database and media, and returns the recorded view', async () => {
+    const { ana } = await startUpgradedServer();
     const expectedView = structuredClone(expected.server);
     // Loading a dump is a restore, which raises these counters.
     for (const conversation of Object.values(expectedView.conversations))
       for (const counter of ['lastSeq', 'revision', 'membershipRevision'])
         delete conversation[counter];
-    expect(await serverView(ana)).toMatchObject(expectedView);
+    expect(await getServerView(ana)).toMatchObject(expectedView);
   });
 
   test.each(['oetztal', 'hikers'])('its public group is found by “%s”', async (q) => {
-    const { ana } = await upgradedServer();
+    const { ana } = await startUpgradedServer();
     expect((await ana.api.findGroups({ q })).items).toMatchObject([{ id: expected.group }]);
   });
 
   test('the server treats its dump as restored', async () => {
-    const { ana } = await upgradedServer();
+    const { ana } = await startUpgradedServer();
     const { lastSeq } = await ana.api.conversation(expected.group);
     expect(lastSeq).toBeGreaterThan(expected.server.conversations[expected.group].lastSeq);
   });
 
   test('a session that was created a year earlier survives the first cleanup', async () => {
-    const home = await restoredHome();
+    const home = await restoreHome();
     await home.database.query(
       `update public.sessions set created_at = created_at - interval '1 year'`,
     );
-    const { server, ana } = await upgradedServer(home);
+    const { server, ana } = await startUpgradedServer(home);
     await server.runCleanup();
     expect((await ana.api.account()).id).toBe(ana.id);
   });
@@ -102,27 +103,27 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     const { reportId, evidenceHashes, suspendedEmail, forcedPrivateGroupId } = expected.moderation;
 
     test('the operator can save the evidence of its report', async () => {
-      const { server } = await upgradedServer();
+      const { server } = await startUpgradedServer();
       expect(await getEvidenceHashes(server.home, reportId)).toEqual(evidenceHashes);
     });
 
     test('its suspended account cannot sign in', async () => {
-      const { server } = await upgradedServer();
+      const { server } = await startUpgradedServer();
       await expect(signIn(server, undefined, { email: suspendedEmail })).rejects.toThrow(
         'suspended',
       );
     });
 
     test('the group that its operator made private cannot be made public', async () => {
-      const { ana } = await upgradedServer();
+      const { ana } = await startUpgradedServer();
       await expect(ana.api.patchGroup(forcedPrivateGroupId, { isPublic: true })).rejects.toThrow(
         'made this group private',
       );
     });
   }
 
-  test('the app opens its phone store with no network, and then goes on where it stopped', async () => {
-    const { server, ana } = await upgradedServer();
+  test('the app opens its storage offline, and resumes its queue and outbox', async () => {
+    const { server, ana } = await startUpgradedServer();
     const link = await startLinkProxy(server.url);
     onTestFinished(link.close);
     const gps = createFakeLocator();
@@ -140,7 +141,7 @@ describe.each(releases())('what Farhail %s stored', (release) => {
     link.cut();
     await phone.launch();
     const { session, speaker } = phone;
-    expect(phoneView(session)).toMatchObject(expected.phone);
+    expect(getPhoneView(session)).toMatchObject(expected.phone);
 
     await expect.poll(speaker.heard).toEqual(['begun', 'waiting']);
     session.savedVoices.play(session.savedVoices.state.getState().voices[0]);

@@ -8,12 +8,12 @@ import type { TestPerson } from '../support/people';
 import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
 import type { Home } from '../support/server';
 
-const SIGNED_LINK = /\/media\/[^"]+/g;
+const SIGNED_URL_PATTERN = /\/media\/[^"]+/g;
 
 const hashBytes = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
-/** All that the server shows one person, with each link replaced by a hash of the file behind it. */
-export async function serverView({ api }: TestPerson) {
+/** Returns one user's API responses, with each signed URL replaced by the hash of its file. */
+export async function getServerView({ api }: TestPerson) {
   const conversations = {};
   for (const conversation of (await api.conversations()).items) {
     const { id } = conversation;
@@ -38,9 +38,9 @@ export async function serverView({ api }: TestPerson) {
     foundByTag: (await api.findGroups({ tags: ['hiking'] })).items,
     conversations,
   });
-  for (const link of new Set(text.match(SIGNED_LINK))) {
-    const file = await api.download(link, MINUTE);
-    text = text.replaceAll(link, hashBytes(file));
+  for (const url of new Set(text.match(SIGNED_URL_PATTERN))) {
+    const file = await api.download(url, MINUTE);
+    text = text.replaceAll(url, hashBytes(file));
   }
   return JSON.parse(text);
 }
@@ -59,8 +59,8 @@ export async function getEvidenceHashes(home: Home, reportId: string) {
   }
 }
 
-/** All that a radio knows with no network. */
-export function phoneView(session: ClientSession) {
+/** Returns the state that `session` loads from storage. */
+export function getPhoneView(session: ClientSession) {
   const { conversations } = session.conversationStore.state.getState();
   // The rest of the sharing state is not stored.
   const { shares, stopping } = session.sharing.state.getState();

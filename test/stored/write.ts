@@ -1,4 +1,4 @@
-// Uses the product for a moment, and keeps what it stored as the fixture of the present version.
+// Runs a server and a client, and saves their stored data as the fixture of the current version.
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -8,17 +8,18 @@ import { createFakeLocator } from '../support/memory/locator';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { fixtureOf } from './fixture';
-import { getEvidenceHashes, phoneView, serverView } from './views';
+import { getFixture } from './fixture';
+import { getEvidenceHashes, getPhoneView, getServerView } from './views';
 
 // The list of conversations is stored a few seconds after it changes.
-const ALL_STORED_MS = 7 * SECOND;
+const SAVE_DELAY_MS = 7 * SECOND;
 const LEVELS = Array(CLIP.waveformBars).fill(60);
 
-const read = (path: string) => readFileSync(new URL(`../../${path}`, import.meta.url));
-const { version } = JSON.parse(read('package.json').toString());
-const picture = read('mobile/assets/notification-icon.png');
-const video = read('test/fixtures/media/video-2s.mp4');
+const readRepositoryFile = (path: string) =>
+  readFileSync(new URL(`../../${path}`, import.meta.url));
+const { version } = JSON.parse(readRepositoryFile('package.json').toString());
+const picture = readRepositoryFile('mobile/assets/notification-icon.png');
+const video = readRepositoryFile('test/fixtures/media/video-2s.mp4');
 const server = await startTestServer({ limits: NO_LIMITS });
 
 /** Gives `ana` a membership with an `asOwner` notice, and `blockedSeqs` that lower `unreadCount`. */
@@ -76,14 +77,14 @@ async function assertNoEmptyTable() {
   }
 }
 
-/** Ana, with every kind of tie to others, in a group that holds every kind of message. */
-async function populate() {
+/** Creates `ana`, with every kind of relation to other users, and a group with every message kind. */
+async function populateServer() {
   const names = ['Ana', 'Ben', 'Blocked', 'Removed', 'Gone', 'Asking 李'];
   const people = await Promise.all(names.map((name) => signIn(server, name)));
-  const [ana, ben, blocked, removed, gone, asking] = people;
+  const [ana, ben, blocked, removed, deletedUser, requester] = people;
   const avatarKey = await ana.upload('photo', picture);
   await ana.api.patchAccount({ interestTags: ['hiking'], avatarKey });
-  const { id: group } = await createTestGroup(ben, [ana, blocked, removed, gone], {
+  const { id: group } = await createTestGroup(ben, [ana, blocked, removed, deletedUser], {
     name: 'Ötztal Café',
     description: 'Walks, then cake 🍰',
     language: 'de',
@@ -91,46 +92,49 @@ async function populate() {
     tags: ['hiking', 'driving'],
   });
   const { conversationId: direct } = await createAcceptedContact(ana, ben);
-  const { id: quiet } = await createTestGroup(ben, [], { name: 'Night shift', isPublic: false });
-  await ben.api.invite(quiet, [ana.id]);
-  await ana.api.patchMember(quiet, ana.id, { muted: true });
+  const { id: mutedGroupId } = await createTestGroup(ben, [], {
+    name: 'Night shift',
+    isPublic: false,
+  });
+  await ben.api.invite(mutedGroupId, [ana.id]);
+  await ana.api.patchMember(mutedGroupId, ana.id, { muted: true });
 
-  for (const person of [blocked, gone]) await (await person.connect()).say(group, 'It’s me');
+  for (const person of [blocked, deletedUser]) await (await person.connect()).say(group, 'It’s me');
   await ana.api.block(blocked.id);
   await ben.api.deleteMembership(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
   await ana.api.createJoinCode(group);
-  await gone.api.deleteAccount();
+  await deletedUser.api.deleteAccount();
   const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
   await blockedThenDeleted.api.join(group);
   await (await blockedThenDeleted.connect()).say(group, 'Spam');
   await ana.api.block(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
   await blocked.api.createContactRequest({ userCode: ana.user.userCode });
-  await asking.api.createContactRequest({ userCode: ana.user.userCode });
+  await requester.api.createContactRequest({ userCode: ana.user.userCode });
   await ben.api.ring(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
 
   const socket = await ben.connect();
   const send = (content: object) => socket.send({ conversationId: group, ...content });
-  const attach = async (kind, bytes, more = {}) =>
-    send({ kind, mediaKey: await ben.upload(kind, bytes), ...more });
+  const sendMedia = async (kind, bytes, fields = {}) =>
+    send({ kind, mediaKey: await ben.upload(kind, bytes), ...fields });
   await send({ kind: 'text', body: "Gate 'B'\nمرحبا" });
   await ben.api.deleteMessage(group, (await send({ kind: 'text', body: 'Deleted' })).id);
   await send({ kind: 'location', lat: 47.08, lng: 10.97 });
-  await attach('photo', picture);
-  await attach('video', video, { posterKey: await ben.upload('photo', picture) });
-  const benSays = (words: string) =>
-    attach('voice', clipSaying(words), { levels: LEVELS, ageMs: 60_000 });
-  return { ana, group, direct, benSays };
+  await sendMedia('photo', picture);
+  await sendMedia('video', video, { posterKey: await ben.upload('photo', picture) });
+  const sendClip = (words: string) =>
+    sendMedia('voice', clipSaying(words), { levels: LEVELS, ageMs: 60_000 });
+  return { ana, group, direct, sendClip };
 }
 
-async function listen({ session, speaker }, benSays) {
-  const heard = await benSays('heard');
+async function fillQueue({ session, speaker }, sendClip) {
+  const heard = await sendClip('heard');
   await waitUntil(() => speaker.heard().length);
   await session.savedVoices.save(heard);
   speaker.fault = 'call';
-  for (const words of ['skipped', 'begun', 'waiting']) await benSays(words);
+  for (const words of ['skipped', 'begun', 'waiting']) await sendClip(words);
   await waitUntil(() => session.queue.state.getState().waiting.length === 2);
   session.bypassedClips.add(session.queue.head());
   session.playback.skip();
@@ -159,7 +163,7 @@ async function fillOutbox(phone, group: string) {
 }
 
 try {
-  const { ana, group, direct, benSays } = await populate();
+  const { ana, group, direct, sendClip } = await populateServer();
   const inheritedGroupId = await addInheritedGroup(ana);
   const moderation = await addModerationData(ana);
   await addSignInData(ana);
@@ -182,12 +186,12 @@ try {
   session.drafts.set(direct, 'Half a\nthought');
   await phone.talk(direct, 'sent');
   await waitUntil(() => !phone.unsent().length);
-  const heardClip = await listen(phone, benSays);
+  const heardClip = await fillQueue(phone, sendClip);
 
-  const { id: deleted } = await createTestGroup(ana);
-  await ana.api.deleteGroup(deleted);
-  await session.outbox.addText(deleted, 'Refused');
-  await session.outbox.addClip(deleted, {
+  const { id: deletedGroupId } = await createTestGroup(ana);
+  await ana.api.deleteGroup(deletedGroupId);
+  await session.outbox.addText(deletedGroupId, 'Refused');
+  await session.outbox.addClip(deletedGroupId, {
     bytes: clipSaying('refused'),
     durationMs: SECOND,
     levels: LEVELS,
@@ -206,19 +210,19 @@ try {
   session.sessionEvents.emit('clipHeard', heardClip);
   session.reading.view(inheritedGroupId)();
   await fillOutbox(phone, group);
-  await benSays('missed');
+  await sendClip('missed');
   session.settings.change({ isDriving: true });
-  await sleep(ALL_STORED_MS);
+  await sleep(SAVE_DELAY_MS);
   await phone.switchOff();
 
   await assertNoEmptyTable();
-  fixtureOf(version).write(server.home, phone, {
+  getFixture(version).write(server.home, phone, {
     writtenAt: new Date(),
     group,
     moderation,
     session: { token: ana.token, user: ana.user },
-    server: await serverView(ana),
-    phone: phoneView(session),
+    server: await getServerView(ana),
+    phone: getPhoneView(session),
   });
   console.log(`Wrote test/fixtures/stored/${version}.`);
 } finally {

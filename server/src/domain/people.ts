@@ -5,7 +5,7 @@ import type { Links } from './links';
 type UserRow = typeof users.$inferSelect;
 export type PersonRow = Pick<UserRow, keyof typeof personColumns>;
 
-/** Select these, and no more, for anyone but the caller. */
+/** The only `users` columns that other users may read. */
 export const personColumns = {
   id: users.id,
   displayName: users.displayName,

@@ -48,19 +48,19 @@ export async function sendClipPush(
   const now = Date.now();
   // A time far in the future was stored by a wrong clock, and must not throttle until then.
   const isOutsideWindow = notBetween(
-    sessions.tonedAt,
+    sessions.lastPushAt,
     new Date(now - CLIP_PUSH_INTERVAL_MS),
     new Date(now + CLIP_PUSH_INTERVAL_MS),
   );
   const targets = await services.db
     .update(sessions)
-    .set({ tonedAt: new Date(now) })
+    .set({ lastPushAt: new Date(now) })
     .from(memberships)
     .where(
       and(
         isAnyOf(sessions.id, sessionIds),
         isNotNull(sessions.pushToken),
-        or(isNull(sessions.tonedAt), isOutsideWindow),
+        or(isNull(sessions.lastPushAt), isOutsideWindow),
         eq(memberships.conversationId, conversationId),
         eq(memberships.userId, sessions.userId),
         eq(memberships.muted, false),
@@ -75,6 +75,6 @@ export async function resetPushThrottle({ db, pushSender }: Services, sessionId:
   if (!pushSender) return;
   await db
     .update(sessions)
-    .set({ tonedAt: null })
-    .where(and(eq(sessions.id, sessionId), isNotNull(sessions.tonedAt)));
+    .set({ lastPushAt: null })
+    .where(and(eq(sessions.id, sessionId), isNotNull(sessions.lastPushAt)));
 }

@@ -6,17 +6,17 @@ import { parse } from '../middleware/parse';
 import type { Services } from '../services';
 import type { ClientConnection } from './connections';
 
-/** Handles one event. It never rejects: a failure is its result. */
+/** Handles one event. It never rejects, but resolves with `{ error }`. */
 export type Listener = (
   payload: unknown,
   connection: ClientConnection,
   services: Services,
 ) => Promise<Parameters<AckCallback>[0]>;
 
-/** One subject's part in the life of a socket. */
+/** One feature's event listeners and socket lifecycle hooks. */
 export interface Topic {
   events: Partial<Record<keyof ClientEvents, Listener>>;
-  /** Once, when the server is listening: the place for `tasks.repeat`. */
+  /** Runs once the server is listening. Start `tasks.repeat` here. */
   afterStart?(services: Services): void;
   afterWelcome?(connection: ClientConnection, services: Services): Promise<void>;
   afterDisconnect?(connection: ClientConnection, services: Services): Promise<void>;
@@ -24,7 +24,7 @@ export interface Topic {
 
 interface Options<Payload> {
   schema: z.ZodType<Payload>;
-  /** Null for an event that costs no more than counting it would. */
+  /** Null for an event that costs less than the rate limiter. */
   rate?: Rate | null;
   /** Events that share a lane are handled one at a time, in the order they arrived. */
   lane?: keyof ClientConnection['lanes'];
@@ -38,11 +38,11 @@ export function listener<Payload>(
     try {
       services.tasks.refuseIfStopping();
       const payload = parse(schema, raw);
-      const act = async () => {
+      const runAction = async () => {
         if (rate) await services.limiter.spend(rate, connection.caller.userId);
         return action(payload, connection, services);
       };
-      await (lane ? connection.lanes[lane](act) : act());
+      await (lane ? connection.lanes[lane](runAction) : runAction());
       return {};
     } catch (error) {
       return { error: problemFor(error, connection.log) };

@@ -40,7 +40,7 @@ export interface ServerSocket {
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
-/** What the in-memory server knows and does. It has groups only, and checks little but membership. */
+/** The in-memory server's state and operations. It has groups only, and validates only membership. */
 export function createMemoryServer(clock: Clock, chance: Chance) {
   const accounts = new Map<string, Account>();
   const blocks = new Map<string, string[]>();
@@ -141,7 +141,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     sockets,
     /** User ids by token. */
     tokens: new Map<string, string>(),
-    /** Slots that were taken, and neither used nor given up. */
+    /** Upload slots that are reserved, and neither consumed nor discarded. */
     slots: new Set<string>(),
     readSeqs: new Map<string, number>(),
     /** A message id followed by the id of a user who heard it. */
@@ -256,7 +256,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       to(userId)('blocks.changed', { blockedIds });
     },
 
-    /** Numbers a message, keeps it and delivers it. */
+    /** Assigns a message its `seq`, stores it and delivers it. */
     post(
       conversationId: string,
       senderId: string,

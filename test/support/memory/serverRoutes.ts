@@ -14,7 +14,7 @@ export const refusalReply = (refusal: ApiError) => ({
   data: { error: refusal.toErrorBody() },
 });
 
-/** Answers the routes that the radio itself calls. */
+/** Handles the routes that the core calls. */
 export function answerRequest(server: MemoryServer, request: HttpRequest) {
   try {
     for (const [route, answer] of Object.entries(routes(server, request))) {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { UploadChunk, ApiError, SendRequest, SOCKET, type ClientEvents } from '@farhail/protocol';
 import type { MemoryServer, ServerSocket } from './server';
 
-/** The server's end of one socket. Pieces live no longer than it does. */
+/** The server's end of one socket. Upload chunks are discarded when it closes. */
 export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
   const { userId, emit } = socket;
   const openClips = new Map<string, UploadChunk[]>();

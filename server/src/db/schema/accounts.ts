@@ -1,5 +1,14 @@
 import { isNotNull } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { moment, tagList } from './columns';
 
 export const users = pgTable('users', {
@@ -16,7 +25,7 @@ export const users = pgTable('users', {
   createdAt: moment().notNull().defaultNow(),
 });
 
-/** A column whose row goes when that account does. */
+/** A foreign key to `users` that cascades on delete. */
 export const userReference = () =>
   uuid()
     .notNull()
@@ -30,8 +39,8 @@ export const sessions = pgTable(
     userId: userReference(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     pushToken: text(),
-    /** When it last got the push tone; cleared once it shows that it is awake. */
-    tonedAt: moment(),
+    /** The time of the last clip push. `resetPushThrottle` clears it. */
+    lastPushAt: timestamp('toned_at', { withTimezone: true, precision: 3 }),
     deviceName: text(),
     lastUsedAt: moment().notNull().defaultNow(),
     createdAt: moment().notNull().defaultNow(),

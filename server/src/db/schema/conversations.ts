@@ -54,9 +54,9 @@ export const conversations = pgTable(
     /** A direct conversation's two user ids, sorted, so that a pair only ever has one. */
     pairKey: text().unique('conversations_pair_key_unique'),
     memberCount: integer().notNull().default(0),
-    /** The lowest seq that retention has left. */
+    /** The lowest seq that has not expired. */
     firstSeq: integer().notNull().default(1),
-    /** The first seq since it last turned public: where history starts for those who walk in. */
+    /** The first seq since it last turned public: history starts here for uninvited members. */
     publicFromSeq: integer().notNull().default(1),
     /** The last seq when it last turned private. Receipts up to this one list no users. */
     lastPublicSeq: integer().notNull().default(0),
@@ -71,7 +71,7 @@ export const conversations = pgTable(
     /** The idempotency key of the request that created the group. */
     clientId: uuid(),
     /**
-     * When it last talked in public. Ranking indexes this in place of `lastMessageAt`, so that only
+     * The hour of the last public message. Ranking indexes this instead of `lastMessageAt`, so only
      * an hour's first message touches any index of this table.
      */
     talkedHour: moment().generatedAlwaysAs(
@@ -111,7 +111,7 @@ export const conversationColumns = Object.fromEntries(
   Object.entries(getTableColumns(conversations)).filter(([key]) => !(key in searchColumns)),
 ) as Pick<typeof conversations, keyof ConversationRow>;
 
-/** A column whose row goes when that conversation does. */
+/** A foreign key to `conversations` that cascades on delete. */
 export const conversationReference = () =>
   uuid()
     .notNull()
@@ -129,7 +129,7 @@ export const memberships = pgTable(
     joinedAt: moment()
       .notNull()
       .default(sql`clock_timestamp()`),
-    /** The conversation's last seq at that moment. */
+    /** The conversation's `lastSeq` at `joinedAt`. */
     joinedSeq: integer().notNull().default(0),
     /** The lowest seq this member may see. */
     firstSeq: integer().notNull().default(1),

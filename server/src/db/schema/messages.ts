@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
-/** A message can outlast its conversation or its sender for a while: see `leftovers`. */
+/** `conversationId` and `senderId` have no foreign key: see `leftovers`. */
 export const messages = pgTable(
   'messages',
   {
@@ -23,7 +23,7 @@ export const messages = pgTable(
     clientId: uuid().notNull(),
     kind: text().$type<MessageKind>().notNull(),
     body: text(),
-    /** The media key and an extension: all that a link needs. */
+    /** The media key and an extension, from which the signed URL is built. */
     mediaFile: text(),
     posterFile: text(),
     width: integer(),

@@ -4,7 +4,7 @@ import { listener, type Topic } from '../topic';
 
 export const locationTopic: Topic = {
   events: {
-    // Fixes that arrive together keep their order, in the lane that holds up no clip.
+    // One serial queue keeps the fixes in order. Clips use the other queue.
     'location.update': listener(
       { schema: LocationUpdate, lane: 'speaking' },
       (update, { caller }, services) => recordFix(services, caller, update),

@@ -7,8 +7,8 @@ import { useServices } from '../context/services';
 import { SignInScreen } from '../screens/SignInScreen';
 import { Navigator } from './Navigator';
 
-/** Chooses what the app shows from who is signed in. */
-export function Gate() {
+/** Renders the screen for the client's `phase`. */
+export function SessionGate() {
   const { client } = useServices();
   const state = useStore(client.state);
   switch (state.phase) {
