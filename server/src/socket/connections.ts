@@ -5,7 +5,7 @@ import type { Lane } from './lane';
 import type { ChunkAssembler } from './chunkAssembler';
 import type { Receipts } from './receipts';
 
-/** One connected socket, and all that the server remembers about it. */
+/** One connected socket and its server-side state. */
 export interface ClientConnection {
   caller: Caller;
   socket: ClientSocket;
@@ -23,7 +23,7 @@ export type ConnectionRegistry = ReturnType<typeof createConnectionRegistry>;
 
 const NONE: readonly ClientConnection[] = [];
 
-/** The phones connected to this server. */
+/** This server's connections, indexed by user id. */
 export function createConnectionRegistry() {
   const connections = new Set<ClientConnection>();
   const byUser = new Map<string, readonly ClientConnection[]>();
@@ -43,8 +43,8 @@ export function createConnectionRegistry() {
     remove(connection: ClientConnection) {
       const { userId } = connection.caller;
       connections.delete(connection);
-      const rest = of(userId).filter((other) => other !== connection);
-      if (rest.length) byUser.set(userId, rest);
+      const remaining = of(userId).filter((other) => other !== connection);
+      if (remaining.length) byUser.set(userId, remaining);
       else byUser.delete(userId);
     },
   };

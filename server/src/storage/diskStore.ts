@@ -10,11 +10,11 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   await mkdir(root, DIRECTORY_OPTIONS)
     .then(() => access(root, constants.W_OK))
     .catch(Outage.of('media store'));
-  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+  const getPath = (key: string) => join(root, key.slice(0, 2), key);
 
   return {
     async put(key, content) {
-      const path = pathOf(key);
+      const path = getPath(key);
       const createdDirectory = await mkdir(dirname(path), DIRECTORY_OPTIONS);
       const file = await open(path, 'w');
       try {
@@ -32,15 +32,15 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
 
     async size(key) {
       try {
-        return (await stat(pathOf(key))).size;
+        return (await stat(getPath(key))).size;
       } catch (error) {
         if (describeError(error).code === 'ENOENT') return null;
         throw error;
       }
     },
 
-    read: async (key, range) => (await open(pathOf(key))).createReadStream(range),
-    remove: (key) => rm(pathOf(key), { force: true }),
+    read: async (key, range) => (await open(getPath(key))).createReadStream(range),
+    remove: (key) => rm(getPath(key), { force: true }),
   };
 }
 
