@@ -41,6 +41,7 @@ export function Sheet(props: SheetProps) {
   const { open, title } = props;
   const [isMounted, setMounted] = useState(open);
   if (open && !isMounted) setMounted(true);
+  const openCount = useOpenCount(open);
   useTapGuardOnClose(open);
 
   useEffect(() => {
@@ -52,9 +53,17 @@ export function Sheet(props: SheetProps) {
   if (!isMounted) return null;
   return (
     <TapGuard resetKey={open && title}>
-      <SlidingSheet {...props} />
+      {/* Reversing a closing `BottomSheet` would return it to the height of its old content. */}
+      <SlidingSheet key={openCount} {...props} />
     </TapGuard>
   );
+}
+
+/** Returns how often `open` has changed to true. */
+function useOpenCount(open: boolean): number {
+  const [state, setState] = useState({ open, count: 0 });
+  if (state.open !== open) setState({ open, count: open ? state.count + 1 : state.count });
+  return state.count;
 }
 
 function SlidingSheet({
@@ -77,10 +86,8 @@ function SlidingSheet({
 
   useEffect(() => {
     if (open) return;
-    const closing = sheet.current;
     Keyboard.dismiss();
-    closing?.close();
-    return () => closing?.expand();
+    sheet.current?.close();
   }, [open]);
 
   const bottomPadding = { paddingBottom: insets.bottom + 16 };
@@ -110,7 +117,7 @@ function SlidingSheet({
               animationConfigs={SLIDE_ANIMATION}
               topInset={insets.top + TOP_MARGIN}
               onClose={open ? onClose : undefined}
-              onChange={(at) => open && at === 0 && onOpened?.()}
+              onChange={(snapIndex) => open && snapIndex === 0 && onOpened?.()}
               handleComponent={Handle}
               footerComponent={footer ? Footer : undefined}
               backgroundComponent={null}
