@@ -1,7 +1,9 @@
 import type { Attachment } from '@farhail/core';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
+import type { StackNavigation } from '../navigation/routes';
 import type { MediaAsset } from '../services/media/types';
 import { deleteAttachmentFiles } from '../utils/attachments';
 import { useErrorLogger } from './useErrorLogger';
@@ -17,10 +19,11 @@ interface AttachmentDraft {
 
 export type AttachmentDraftControls = ReturnType<typeof useAttachmentDraft>;
 
-/** Chat's photo or video. It is previewed before sending, since a sent message cannot be deleted. */
+/** Chat's photo or video. It is previewed before sending. */
 export function useAttachmentDraft(conversationId: string) {
   const { media } = useServices();
   const { outbox } = useClientSession();
+  const navigation = useNavigation<StackNavigation>();
   const logError = useErrorLogger();
   const [draft, setDraft] = useState<AttachmentDraft | null>(null);
   const [isDiscardRequested, setDiscardRequested] = useState(false);
@@ -32,7 +35,12 @@ export function useAttachmentDraft(conversationId: string) {
   const original = draft?.original ?? picker.pendingAsset;
   // Unlike a file from the library, a capture has no other copy.
   const capture = original?.source === 'camera' ? original : null;
-  if (isDiscardRequested && !capture) setDiscardRequested(false);
+  if (isDiscardRequested && !(capture && picker.isFocused)) setDiscardRequested(false);
+
+  // An answered call would pop Chat and lose the capture, so Talk opens above Chat instead.
+  usePreventRemove(!!capture || picker.step.name === 'camera', () =>
+    navigation.navigate('TalkOverForm', undefined, { pop: true }),
+  );
 
   useEffect(() => {
     if (!attachment) return;
@@ -61,7 +69,7 @@ export function useAttachmentDraft(conversationId: string) {
 
   return {
     picker,
-    draft,
+    draft: picker.isFocused ? draft : null,
     hasUnsentMedia: !!draft || !!capture || picker.step.name === 'converting',
     send,
     close: capture ? () => setDiscardRequested(true) : discard,

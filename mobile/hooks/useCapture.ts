@@ -2,8 +2,9 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
-import type { CameraHandle, MediaAsset, MediaAssetKind } from '../services/media/types';
+import type { CameraHandle, MediaAssetKind } from '../services/media/types';
 import { useKeepScreenAwake } from './useKeepScreenAwake';
+import type { MediaPicker } from './useMediaPicker';
 
 const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
 const NOT_CAPTURED = 'The camera didn’t capture that. Try again.';
@@ -21,8 +22,8 @@ function useQuietSet(isSetToFilm: boolean) {
   useEffect(() => (isQuiet ? playback.silence() : undefined), [isQuiet, playback]);
 }
 
-/** An open camera. Whatever is still being captured when it closes is thrown away. */
-export function useCapture(onShot: (shot: MediaAsset) => unknown) {
+/** The state of an open camera. A capture that finishes after it unmounts is discarded. */
+export function useCapture({ isFocused, accept, close }: MediaPicker) {
   const { client, media } = useServices();
   const { microphone, mediaProcessor } = media;
   const { pushToTalk } = useClientSession();
@@ -35,6 +36,13 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
   useQuietSet(kind === 'video');
   useKeepScreenAwake(phase === 'capturing');
 
+  // The camera would cover the newly focused screen. Stopping a recording keeps it.
+  useEffect(() => {
+    if (isFocused) return;
+    if (phase === 'capturing') shutter.current?.abort();
+    else close();
+  }, [isFocused, phase, close]);
+
   async function capture(camera: CameraHandle) {
     shutter.current = new AbortController();
     setFailure(null);
@@ -43,7 +51,7 @@ export function useCapture(onShot: (shot: MediaAsset) => unknown) {
       const uri = await (kind === 'photo'
         ? camera.takePhoto()
         : camera.recordVideo(shutter.current.signal));
-      if (cameraRef.current) onShot({ kind, uri, source: 'camera' });
+      if (cameraRef.current) void accept({ kind, uri, source: 'camera' });
       else mediaProcessor.discard(uri);
     } catch (error) {
       client.logger.error('Camera capture failed', { error, kind });

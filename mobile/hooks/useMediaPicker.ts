@@ -1,6 +1,6 @@
 import { getUserErrorMessage, type Attachment } from '@farhail/core';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../context/services';
 import type { MediaAsset, MediaAssetKind } from '../services/media/types';
@@ -30,6 +30,7 @@ export function useMediaPicker(
 ) {
   const { media } = useServices();
   const logError = useErrorLogger();
+  const isFocused = useIsFocused();
   const [step, setStep] = useState(CLOSED);
   const [pendingAsset, setPendingAsset] = useState<MediaAsset | null>(null);
   // Aborting cancels the conversion of `pendingAsset`, and deletes its file.
@@ -40,7 +41,7 @@ export function useMediaPicker(
     setPendingAsset(null);
     setStep(CLOSED);
   }, []);
-  useFocusEffect(useCallback(() => close, [close]));
+  useEffect(() => close, [close]);
 
   async function showMenu(failure?: Failure) {
     const isDenied = async (source: MediaAsset['source']) =>
@@ -97,6 +98,8 @@ export function useMediaPicker(
   return {
     kinds,
     step,
+    /** While false, as after answering a call, the picker keeps its state and shows no sheet. */
+    isFocused,
     /** The asset that is being converted, or whose conversion failed. */
     pendingAsset,
     open: () => showMenu(),

@@ -1,12 +1,14 @@
+import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test as base } from './support';
 import { choose, fixture, twoHalves } from './support/pictures';
 import { buttonIn, sheetOf } from './support/social';
 import { tapOutsideSheet } from './support/strayTaps';
 
 const test = base.extend({
-  /** A phone with the Attach menu of a group's Chat open. */
-  async phone({ server, createTestClient }, provide) {
-    const ann = await signIn(server, 'Ann');
+  ann: async ({ server }, provide) => provide(await signIn(server, 'Ann')),
+
+  /** Ann's phone, with the Attach menu of a group's Chat open. */
+  async phone({ ann, createTestClient }, provide) {
     await createTestGroup(ann);
     const phone = await createTestClient(ann, { permissions: ['microphone', 'camera'] });
     await phone.button('Open chat').click();
@@ -73,6 +75,47 @@ for (const [control, closeCamera] of [
     await expectVideoCanBeSent(phone);
   });
 }
+
+for (const [state, startCapture] of [
+  ['running', startRecording],
+  ['previewed', (phone) => recordVideo(phone).then(() => phone.button('Send video').waitFor())],
+]) {
+  test(`Back returns from an answered call to a ${state} recording`, async ({
+    server,
+    ann,
+    phone,
+  }) => {
+    const bo = await signIn(server, 'Bo');
+    const { conversationId } = await createAcceptedContact(ann, bo);
+    await startCapture(phone);
+
+    await bo.api.ring(conversationId);
+    await phone.button('Answer').click();
+    await buttonIn(phone.screen('Talk'), 'Back').click();
+
+    await expectVideoCanBeSent(phone);
+  });
+}
+
+test('the preview opens fully when the photo is picked while the menu is closing', async ({
+  phone,
+}) => {
+  await phone.page.evaluate(
+    (bytes) => {
+      const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }));
+      window.farhailPhone.services.media.library.pick = async () => {
+        await new Promise((resolve) => setTimeout(resolve, 50));
+        return { kind: 'photo', uri, source: 'library' };
+      };
+    },
+    [...(await twoHalves(200, 100).jpeg().toBuffer())],
+  );
+
+  await phone.button(/^Choose a photo/).click();
+
+  await expect(phone.button('Send photo')).toBeEnabled();
+  await expect(phone.button('Cancel')).toBeInViewport({ ratio: 1 });
+});
 
 const createImageFile = async (format) => ({
   name: `wave.${format}`,

@@ -33,7 +33,7 @@ export function CameraLayer(props: Props) {
 
 function OpenCamera(props: Props) {
   const { picker } = props;
-  const capture = useCapture(picker.accept);
+  const capture = useCapture(picker);
   const [isDiscardRequested, setDiscardRequested] = useState(false);
   const isRecording = capture.phase === 'capturing' && capture.kind === 'video';
   const close = isRecording ? () => setDiscardRequested(true) : picker.close;

@@ -9,8 +9,8 @@ import { ErrorLine, Pill, Row, Spinner, Text } from '../base';
 import { ProgressBar } from './ProgressBar';
 
 /** The library and the camera take the whole screen, so the sheet leaves for them. */
-export const isInSheet = ({ step }: MediaPicker): boolean =>
-  step.name === 'menu' || step.name === 'converting';
+export const isInSheet = ({ step, isFocused }: MediaPicker): boolean =>
+  isFocused && (step.name === 'menu' || step.name === 'converting');
 
 /** A sheet's content while a photo or video is chosen. `children` are further rows of the menu. */
 export function MediaPickerSteps({
