@@ -2,6 +2,7 @@ import { createAcceptedContact } from '../support/people';
 import { routeNames } from '../support/routeNames';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { accessFaults } from './support/access';
+import { longPress } from './support/longPress';
 import { choose, twoHalves } from './support/pictures';
 
 const EMAIL = 'ann@example.com';
@@ -65,8 +66,8 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   }
   const visit = (opener, landmark) => tap(opener).then(() => inspect(landmark));
   const peek = (opener, landmark) => visit(opener, landmark).then(() => tap('Back'));
-  async function sheet(opener, click = {}) {
-    if (opener) await button(opener).click(click);
+  async function sheet(opener) {
+    if (opener) await tap(opener);
     await inspect(dialog);
     await page.keyboard.press('Escape');
     await expect(dialog).toBeHidden();
@@ -80,6 +81,13 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await visit('Save', page.getByRole('alert'));
   await page.getByLabel('Display name').fill('Ann');
   await visit('Save', button('Create group'));
+  await tap('Create group');
+  await page.getByLabel('Group name').fill('Fleet South');
+  await page.getByRole('radio', { name: 'Public' }).click();
+  await visit('Create group', button('I agree'));
+  await tap('Not now');
+  await tap('Back');
+  await tap('Discard');
 
   const { bo, cy, group, joinCode, directId } = await furnish(server, photo);
   await inspect(button('Members'));
@@ -104,15 +112,27 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
 
   await visit('Open chat', button('Location from Bo'));
   await button('Save clip').last().click();
-  await sheet(/^Play clip from Bo, 3 seconds/, { delay: 1000 });
+  await longPress(phone, button(/^Play clip from Bo, 3 seconds/));
+  await inspect(dialog);
+  await visit('Delete for everyone', button('Delete'));
+  await sheet();
+  await longPress(phone, button(/^Play clip from Bo, 3 seconds/));
+  await visit('Remove from group', button('Remove'));
+  await sheet();
   await peek('Open photo from Bo', screen('Photo').getByAltText('Photo from Bo'));
   await visit('Attach', dialog);
   await choose(phone, { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: photo });
   await inspect(button('Send photo'));
   await tap('Cancel');
   await tap('Attach');
+  await visit(/^Send my location/, page.getByText('Position found'));
+  await tap('Cancel');
+  await tap('Attach');
   await visit('Use the camera', button('Take photo'));
-  await tap('Close the camera');
+  await tap('Take photo');
+  await button('Send photo').waitFor();
+  await visit('Cancel', button('Discard'));
+  await tap('Discard');
 
   await visit('Fleet North, Members', button(/^Bo/));
   await sheet(/^Bo/);
@@ -136,6 +156,8 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await peek('Continue', button('Join'));
   await peek(/^Lake Tour/, button('Dismiss welcome'));
   await visit('Find groups', button('Join Hill Walkers'));
+  await sheet('Add your area');
+  await sheet(/^Your language/);
   await visit(/^Hill Walkers/, dialog);
   await visit('Report group', button('Send report'));
   await sheet();
@@ -163,6 +185,9 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await sheet('Add contact');
   await sheet('More about Cy');
   await tap('Talk to Cy');
+  await phone.talk(700);
+  await visit('Not heard yet', dialog.getByText('Cy', { exact: true }));
+  await sheet();
   await sheet('Call Cy');
   await cy.api.ring(directId);
   await button('Answer').waitFor();

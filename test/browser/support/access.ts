@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
 const SMALLEST_TARGET = 44;
+/** The longest that `useRowTapGuard` disables a row. */
+const MAX_TAP_GUARD_MS = 1000;
 const CONTROLS = 'input, textarea, [role=button], [role=tab], [aria-checked]';
 
 const smallTargets = (page: Page) =>
@@ -33,9 +35,29 @@ async function violations(page: Page, colorScheme: 'light' | 'dark', runOnly?: s
   );
 }
 
-/** What would hinder a thumb, weak eyes or a screen reader on the page as it now is. */
-export const accessFaults = async (page: Page) => [
-  ...(await violations(page, 'dark', ['color-contrast'])),
-  ...(await violations(page, 'light')),
-  ...(await smallTargets(page)),
-];
+/**
+ * axe skips the contrast of a disabled control, and reports a list with only disabled rows. Resolves
+ * once no control is disabled, or the same number has been for longer than a tap guard lasts.
+ */
+const waitForTapGuards = (page: Page) =>
+  // The page's timers fire in order, so the guard's fires first also on a slow machine.
+  page.evaluate(async (guardMs) => {
+    const pollIntervalMs = 50;
+    const countDisabled = () => document.querySelectorAll('[aria-disabled=true]').length;
+    let stableMs = 0;
+    while (countDisabled() > 0 && stableMs < guardMs) {
+      const previousCount = countDisabled();
+      await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
+      stableMs = countDisabled() === previousCount ? stableMs + pollIntervalMs : 0;
+    }
+  }, MAX_TAP_GUARD_MS);
+
+/** Returns the page's axe violations in both color schemes, and its undersized touch targets. */
+export async function accessFaults(page: Page) {
+  await waitForTapGuards(page);
+  return [
+    ...(await violations(page, 'dark', ['color-contrast'])),
+    ...(await violations(page, 'light')),
+    ...(await smallTargets(page)),
+  ];
+}
