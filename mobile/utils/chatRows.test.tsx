@@ -2,7 +2,7 @@ import { insertJoinRows, isJoinRow, listNewcomers } from './chatRows';
 import { buildTimelineRows } from './timelineRows';
 
 const toTimestamp = (minute, day = 6) => new Date(2027, 0, day, 12, minute).toISOString();
-const createMember = (id, minute, day) => ({ id, joinedAt: toTimestamp(minute, day) });
+const createMember = (userId, minute, day) => ({ userId, joinedAt: toTimestamp(minute, day) });
 const createMessage = (clientId, minute, status = 'sent') => ({
   clientId,
   senderId: 'ben',
@@ -14,18 +14,18 @@ const createMessage = (clientId, minute, status = 'sent') => ({
 const buildRows = ({ messages = [], unsent = [], newcomers, hasOldest = true }) =>
   insertJoinRows(buildTimelineRows(messages, unsent, hasOldest), newcomers, hasOldest);
 const getRowIds = (row) =>
-  isJoinRow(row) ? row.newcomers.map(({ id }) => id) : row.message.clientId;
+  isJoinRow(row) ? row.newcomers.map(({ userId }) => userId) : row.message.clientId;
 
 const messages = [createMessage('first', 10), createMessage('second', 14)];
-const me = { ...createMember('me', 5), isMe: true };
+const me = createMember('me', 5);
 
 test('lists only the members who joined after the user, oldest first', () => {
   const members = [createMember('owner', 1), createMember('zoe', 9), me, createMember('nia', 7)];
-  expect(listNewcomers(members).map(({ id }) => id)).toEqual(['nia', 'zoe']);
+  expect(listNewcomers(members, 'me', []).map(({ userId }) => userId)).toEqual(['nia', 'zoe']);
 });
 
 test('omits a blocked newcomer', () => {
-  expect(listNewcomers([me, { ...createMember('nia', 7), isBlocked: true }])).toEqual([]);
+  expect(listNewcomers([me, createMember('nia', 7)], 'me', ['nia'])).toEqual([]);
 });
 
 test('groups consecutive joins between the messages around them', () => {

@@ -1,11 +1,11 @@
-import { isSameDay } from 'date-fns/isSameDay';
-import type { RosterEntry } from './roster';
+import type { Member } from '@farhail/protocol';
+import { endOfDay } from 'date-fns/endOfDay';
 import { startsNewDay, type TimelineRow } from './timelineRows';
 
 /** The members who joined on one day with no message between them, oldest first. */
 export interface JoinRow {
   key: string;
-  newcomers: RosterEntry[];
+  newcomers: Member[];
   /** The time of the first join. */
   joinedAt: string;
   startsDay: boolean;
@@ -17,20 +17,36 @@ export const isJoinRow = (row: ChatRow | undefined): row is JoinRow => !!row && 
 
 const getRowTime = (row: ChatRow) => (isJoinRow(row) ? row.joinedAt : row.message.createdAt);
 
-/** Returns the unblocked `members` who joined after the user, oldest first. */
-export function listNewcomers(members: RosterEntry[]): RosterEntry[] {
-  const me = members.find(({ isMe }) => isMe);
-  if (!me) return [];
+const compareText = (first: string, second: string) =>
+  Number(first > second) - Number(first < second);
+
+/** Returns the unblocked `members` who joined after `userId`, oldest first. */
+export function listNewcomers(members: Member[], userId: string, blockedIds: string[]): Member[] {
+  const ownJoinedAt = members.find((member) => member.userId === userId)?.joinedAt;
+  if (!ownJoinedAt) return [];
+  const blockedIdSet = new Set(blockedIds);
+  // The server's UTC timestamps sort as text, which saves parsing those of a large group.
   return members
-    .filter(({ joinedAt, isBlocked }) => joinedAt > me.joinedAt && !isBlocked)
-    .sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt));
+    .filter((member) => member.joinedAt > ownJoinedAt && !blockedIdSet.has(member.userId))
+    .sort((first, second) => compareText(first.joinedAt, second.joinedAt));
 }
 
-function appendJoin(rows: ChatRow[], newcomer: RosterEntry) {
-  const { id, joinedAt } = newcomer;
-  const lastRow = rows.at(-1);
-  if (isJoinRow(lastRow) && isSameDay(lastRow.joinedAt, joinedAt)) lastRow.newcomers.push(newcomer);
-  else rows.push({ key: `join ${id}`, newcomers: [newcomer], joinedAt, startsDay: true });
+/** Removes and returns the leading `newcomers` who joined at or before `timestamp`. */
+function takeJoinsUntil(newcomers: Member[], timestamp: string): Member[] {
+  const laterIndex = newcomers.findIndex(({ joinedAt }) => joinedAt > timestamp);
+  return newcomers.splice(0, laterIndex === -1 ? newcomers.length : laterIndex);
+}
+
+/** Returns one row for each local day on which any of `newcomers` joined. */
+function buildJoinRows(newcomers: Member[]): JoinRow[] {
+  const rows: JoinRow[] = [];
+  const remaining = [...newcomers];
+  while (remaining[0]) {
+    const { userId, joinedAt } = remaining[0];
+    const sameDayNewcomers = takeJoinsUntil(remaining, endOfDay(joinedAt).toISOString());
+    rows.push({ key: `join ${userId}`, newcomers: sameDayNewcomers, joinedAt, startsDay: true });
+  }
+  return rows;
 }
 
 /** Recomputes the day separator of `row`, and ends a run of messages at each join. */
@@ -52,24 +68,22 @@ function updateBoundaries(row: ChatRow, index: number, rows: ChatRow[]): ChatRow
  */
 export function insertJoinRows(
   messageRows: TimelineRow[],
-  newcomers: RosterEntry[],
+  newcomers: Member[],
   hasOldest: boolean,
 ): ChatRow[] {
   const rows: ChatRow[] = [];
   const remaining = [...newcomers];
 
-  function appendJoinsBefore(time: number) {
-    const laterIndex = remaining.findIndex(({ joinedAt }) => Date.parse(joinedAt) > time);
-    const earlier = remaining.splice(0, laterIndex === -1 ? remaining.length : laterIndex);
-    if (hasOldest || rows.length > 0) earlier.forEach((newcomer) => appendJoin(rows, newcomer));
+  function appendJoins(joins: Member[]) {
+    if (hasOldest || rows.length > 0) rows.push(...buildJoinRows(joins));
   }
 
   for (const row of messageRows) {
     const { status, createdAt } = row.message;
     // Unsent messages stay at the end.
-    appendJoinsBefore(status === 'sent' ? Date.parse(createdAt) : Infinity);
+    appendJoins(status === 'sent' ? takeJoinsUntil(remaining, createdAt) : remaining.splice(0));
     rows.push(row);
   }
-  appendJoinsBefore(Infinity);
+  appendJoins(remaining);
   return rows.map(updateBoundaries);
 }

@@ -1,7 +1,9 @@
+import { intersectTags, type Member } from '@farhail/protocol';
 import { useRecyclingState } from '@shopify/flash-list';
 import { View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import type { PersonSummary } from '../../hooks/useMemberCard';
 import type { JoinRow } from '../../utils/chatRows';
-import type { RosterEntry } from '../../utils/roster';
 import { counted, isolated, spoken } from '../../utils/words';
 import { Avatar, BasePressable, Pill, Text } from '../base';
 import { DaySeparator } from './DaySeparator';
@@ -11,7 +13,7 @@ const JOIN_PAGE_SIZE = 25;
 
 interface Props {
   row: JoinRow;
-  onOpenCard: (newcomer: RosterEntry) => void;
+  onOpenCard: (newcomer: PersonSummary) => void;
 }
 
 /** Shows the latest joins of a row, and the earlier ones on request. */
@@ -32,22 +34,23 @@ export function JoinEntry({ row: { newcomers, joinedAt, startsDay }, onOpenCard 
           />
         )}
         {newcomers.slice(-visibleCount).map((newcomer) => (
-          <JoinLine key={newcomer.id} newcomer={newcomer} onPress={() => onOpenCard(newcomer)} />
+          <JoinLine key={newcomer.userId} newcomer={newcomer} onOpenCard={onOpenCard} />
         ))}
       </View>
     </View>
   );
 }
 
-function JoinLine({ newcomer, onPress }: { newcomer: RosterEntry; onPress: () => void }) {
-  const { displayName, avatarUrl, sharedTags } = newcomer;
+function JoinLine({ newcomer, onOpenCard }: Pick<Props, 'onOpenCard'> & { newcomer: Member }) {
+  const { userId, displayName, avatarUrl, interestTags } = newcomer;
+  const sharedTags = intersectTags(interestTags, useAccount().interestTags);
   const title = `${isolated(displayName)} joined`;
   const interests = sharedTags.length > 0 && `You both like ${sharedTags.join(', ')}`;
   return (
     <BasePressable
       aria-label={spoken(title, interests)}
       accessibilityHint="Opens their card"
-      onPress={onPress}
+      onPress={() => onOpenCard({ id: userId, displayName, avatarUrl })}
       className="max-w-full flex-row items-center gap-2 rounded-[22px] bg-tile py-1.5 pl-2 pr-4"
     >
       <Avatar name={displayName} url={avatarUrl} size={28} />

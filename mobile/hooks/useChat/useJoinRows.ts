@@ -1,7 +1,22 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useClientSession } from '../../context/clientSession';
 import { insertJoinRows, listNewcomers } from '../../utils/chatRows';
-import { useRoster } from '../useRoster';
+import { useConversationFact } from '../useConversation';
+import { useMembers } from '../useMembers';
 import type { MessageTimeline } from './useTimeline';
+
+/** Returns the group's members who joined after the user. Empty for a direct chat. */
+function useNewcomers(conversationId: string) {
+  const { conversationStore, userId } = useClientSession();
+  const isGroup = useConversationFact(conversationId, ({ type }) => type) === 'group';
+  const { data: members } = useMembers(conversationId, { enabled: isGroup });
+  const blockedIds = useStore(conversationStore.state, (state) => state.blockedIds);
+  return useMemo(
+    () => (isGroup && members ? listNewcomers(members, userId, blockedIds) : []),
+    [isGroup, members, userId, blockedIds],
+  );
+}
 
 /**
  * Returns `timeline` with rows for the members who joined. Joins come from the member list and have
@@ -9,10 +24,10 @@ import type { MessageTimeline } from './useTimeline';
  */
 export function useJoinRows(conversationId: string, timeline: MessageTimeline) {
   const { rows: messageRows, hasOldest, startIndex } = timeline;
-  const { everyone } = useRoster(conversationId);
+  const newcomers = useNewcomers(conversationId);
   const rows = useMemo(
-    () => insertJoinRows(messageRows, listNewcomers(everyone), hasOldest),
-    [messageRows, everyone, hasOldest],
+    () => insertJoinRows(messageRows, newcomers, hasOldest),
+    [messageRows, newcomers, hasOldest],
   );
   const startRow = startIndex === undefined ? undefined : messageRows[startIndex];
   return {
