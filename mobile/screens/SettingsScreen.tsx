@@ -1,7 +1,7 @@
 import { MAX_TAGS } from '@farhail/protocol';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Avatar, Icon, Row, Screen, SectionTitle, SwitchRow } from '../components/base';
 import { PlaybackRateControl } from '../components/listening';
 import { TagList } from '../components/profile';
@@ -29,6 +29,12 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         >
           <TagList tags={account.interestTags} shared={[]} fillTo={MAX_TAGS} />
         </Row>
+        <Row
+          icon="bookmark-border"
+          title="Saved voices"
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('SavedVoices')}
+        />
 
         <SectionTitle>Listening</SectionTitle>
         <SwitchRow
@@ -53,33 +59,14 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           onChange={(playsTones) => change({ playsTones })}
         />
         <Row icon="speed" title="Speed of waiting clips">
-          <PlaybackRateControl />
+          <View className="pt-1.5">
+            <PlaybackRateControl />
+          </View>
         </Row>
-        <Row
-          icon="bookmark-border"
-          title="Saved voices"
-          trailing={CHEVRON}
-          onPress={() => navigation.navigate('SavedVoices')}
-        />
 
         <MuteSection onOpenAll={() => navigation.navigate('GroupMutes')} />
 
-        <SectionTitle>Help</SectionTitle>
-        <Row
-          icon="info-outline"
-          title="About"
-          detail="Rules, your data and support."
-          trailing={CHEVRON}
-          onPress={() => navigation.navigate('About')}
-        />
-        <Row
-          icon="bug-report"
-          title="Share error log"
-          detail="Holds none of your messages."
-          onPress={shareLog}
-        />
-
-        <SectionTitle>Account</SectionTitle>
+        <SectionTitle>Privacy and security</SectionTitle>
         <Row
           icon="block"
           title="Blocked people"
@@ -93,6 +80,23 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           trailing={CHEVRON}
           onPress={() => navigation.navigate('SignedInPhones')}
         />
+
+        <SectionTitle>Help</SectionTitle>
+        <Row
+          icon="info-outline"
+          title="About"
+          detail="Rules, your data and support."
+          trailing={CHEVRON}
+          onPress={() => navigation.navigate('About')}
+        />
+        <Row
+          icon="bug-report"
+          title="Share error log"
+          detail="Helps report a fault. It holds none of your messages."
+          onPress={shareLog}
+        />
+
+        <SectionTitle>Account</SectionTitle>
         <Row icon="logout" title="Sign out" onPress={() => ask('signOut')} />
         <Row danger icon="delete-forever" title="Delete account" onPress={() => ask('delete')} />
       </ScrollView>

@@ -1,9 +1,12 @@
 import { getUserErrorMessage } from '@farhail/core';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Pill } from './Pill';
 import { Text } from './Text';
+
+const SHORT_WINDOW_HEIGHT = 680;
+const MAX_SHORT_WINDOW_ACTION_COUNT = 3;
 
 interface Props {
   icon: IconName;
@@ -14,15 +17,20 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, children }: Props) {
+  const { height } = useWindowDimensions();
+  const hasRoomForIcon =
+    height >= SHORT_WINDOW_HEIGHT || Children.count(children) <= MAX_SHORT_WINDOW_ACTION_COUNT;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-8 py-4"
     >
-      <View className="size-20 items-center justify-center rounded-full bg-mine">
-        <Icon name={icon} size={40} tone="inkBlue" />
-      </View>
-      <Text role="heading" variant="title" className="max-w-full pt-4 text-center">
+      {hasRoomForIcon && (
+        <View className="mb-4 size-20 items-center justify-center rounded-full bg-mine">
+          <Icon name={icon} size={40} tone="inkBlue" />
+        </View>
+      )}
+      <Text role="heading" variant="title" className="max-w-full text-center">
         {title}
       </Text>
       <Text variant="second" tone="inkSoft" className="w-full max-w-80 pt-1.5 text-center">

@@ -80,7 +80,7 @@ function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
         {formatJoinCode(status.joinCode)}
       </Text>
       <Text variant="second" tone="inkSoft" className="pb-2 text-center">
-        Anyone with it can join until {formatExpiry(status.expiresAt)}.
+        {`Anyone with it can join until\n${formatExpiry(status.expiresAt)}.`}
       </Text>
       <Pill label="Share code" icon="share" onPress={onShare} />
       <Pill label="End code" kind="second" onPress={onEnd} />
