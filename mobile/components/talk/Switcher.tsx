@@ -11,6 +11,8 @@ import { Byline, ConversationAvatar, UnreadBadge } from '../conversations';
 import { NoMatch } from '../lists';
 
 const LABEL = 'Switch conversation';
+// In list heights. FlatList's default of 21 would render some 200 rows on opening.
+const RENDER_WINDOW_SIZE = 3;
 
 /** Talk's title. Its badge is the unread count of the other conversations. */
 export function SwitcherTitle({
@@ -85,6 +87,7 @@ function SwitcherList(props: Props) {
       )}
       <FlatList
         data={conversations}
+        windowSize={RENDER_WINDOW_SIZE}
         renderItem={({ item }) => <SwitcherRow conversation={item} {...props} />}
         ListEmptyComponent={<NoMatch what="conversation" />}
         keyboardShouldPersistTaps="handled"
