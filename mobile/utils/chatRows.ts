@@ -41,9 +41,12 @@ function takeJoinsUntil(newcomers: Member[], timestamp: string): Member[] {
 function buildJoinRows(newcomers: Member[]): JoinRow[] {
   const rows: JoinRow[] = [];
   const remaining = [...newcomers];
-  while (remaining[0]) {
-    const { userId, joinedAt } = remaining[0];
-    const sameDayNewcomers = takeJoinsUntil(remaining, endOfDay(joinedAt).toISOString());
+  for (let first = remaining.shift(); first; first = remaining.shift()) {
+    const { userId, joinedAt } = first;
+    const sameDayNewcomers = [
+      first,
+      ...takeJoinsUntil(remaining, endOfDay(joinedAt).toISOString()),
+    ];
     rows.push({ key: `join ${userId}`, newcomers: sameDayNewcomers, joinedAt, startsDay: true });
   }
   return rows;
