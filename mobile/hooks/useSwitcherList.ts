@@ -17,16 +17,16 @@ export function useSwitcherList() {
   const { conversations } = useStore(useClientSession().conversationStore.state);
   const [query, setQuery] = useState('');
   // Fixed while the switcher is open, so that no row moves from under a finger.
-  const [orderedIds] = useState(() =>
-    [...conversations].sort((a, b) => getRank(a) - getRank(b)).map(({ id }) => id),
-  );
-  const getIndex = ({ id }: Conversation) =>
-    orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length;
+  const [indexById] = useState(() => {
+    const ranked = [...conversations].sort((a, b) => getRank(a) - getRank(b));
+    return new Map(ranked.map(({ id }, index) => [id, index]));
+  });
+  const getIndex = ({ id }: Conversation) => indexById.get(id) ?? indexById.size;
   const sorted = [...conversations].sort((a, b) => getIndex(a) - getIndex(b));
 
   return {
     conversations: filterByName(sorted, getConversationTitle, query),
-    isSearchable: orderedIds.length >= MIN_SEARCHABLE_COUNT,
+    isSearchable: indexById.size >= MIN_SEARCHABLE_COUNT,
     query,
     setQuery,
   };
