@@ -29,9 +29,10 @@ export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
         variant="rowTitle"
         tone={tone}
         tight
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        className="shrink"
+        numberOfLines={narrow ? 2 : 1}
+        // Android supports `middle` only on a single line.
+        ellipsizeMode={narrow ? 'tail' : 'middle'}
+        className={`shrink ${narrow ? 'text-right' : ''}`}
       >
         {text}
       </Text>
