@@ -6,20 +6,20 @@ import type { CameraHandle, MediaAssetKind } from '../services/media/types';
 import { useKeepScreenAwake } from './useKeepScreenAwake';
 import type { MediaPicker } from './useMediaPicker';
 
-const NOT_STARTED = 'The camera didn’t start. Another app may be using it.';
-const NOT_CAPTURED = 'The camera didn’t capture that. Try again.';
+const START_FAILED_MESSAGE = 'The camera didn’t start. Another app may be using it.';
+const CAPTURE_FAILED_MESSAGE = 'The camera didn’t capture that. Try again.';
 
-const isInFront = () => AppState.currentState !== 'background';
-function onAppState(notify: () => void) {
+const isInForeground = () => AppState.currentState !== 'background';
+function subscribeToAppState(notify: () => void) {
   const subscription = AppState.addEventListener('change', notify);
   return () => subscription.remove();
 }
 
-/** Clips wait while the camera is set to film, but not for a phone that was pocketed that way. */
-function useQuietSet(isSetToFilm: boolean) {
+/** Mutes playback while `isVideoMode`, unless the app is in the background. */
+function useMuteWhileFilming(isVideoMode: boolean) {
   const { playback } = useClientSession();
-  const isQuiet = useSyncExternalStore(onAppState, isInFront) && isSetToFilm;
-  useEffect(() => (isQuiet ? playback.silence() : undefined), [isQuiet, playback]);
+  const shouldMute = useSyncExternalStore(subscribeToAppState, isInForeground) && isVideoMode;
+  useEffect(() => (shouldMute ? playback.silence() : undefined), [shouldMute, playback]);
 }
 
 /** The state of an open camera. A capture that finishes after it unmounts is discarded. */
@@ -28,35 +28,35 @@ export function useCapture({ isFocused, accept, close }: MediaPicker) {
   const { microphone, mediaProcessor } = media;
   const { pushToTalk } = useClientSession();
   const cameraRef = useRef<CameraHandle>(null);
-  const shutter = useRef<AbortController>(null);
+  const captureControllerRef = useRef<AbortController>(null);
   const [mode, setMode] = useState({ kind: 'photo' as MediaAssetKind, hasSound: false });
   const [phase, setPhase] = useState<'starting' | 'ready' | 'capturing'>('starting');
   const [failure, setFailure] = useState<string | null>(null);
   const { kind } = mode;
-  useQuietSet(kind === 'video');
+  useMuteWhileFilming(kind === 'video');
   useKeepScreenAwake(phase === 'capturing');
 
   // The camera would cover the newly focused screen. Stopping a recording keeps it.
   useEffect(() => {
     if (isFocused) return;
-    if (phase === 'capturing') shutter.current?.abort();
+    if (phase === 'capturing') captureControllerRef.current?.abort();
     else close();
   }, [isFocused, phase, close]);
 
   async function capture(camera: CameraHandle) {
-    shutter.current = new AbortController();
+    captureControllerRef.current = new AbortController();
     setFailure(null);
     setPhase('capturing');
     try {
       const uri = await (kind === 'photo'
         ? camera.takePhoto()
-        : camera.recordVideo(shutter.current.signal));
+        : camera.recordVideo(captureControllerRef.current.signal));
       if (cameraRef.current) void accept({ kind, uri, source: 'camera' });
       else mediaProcessor.discard(uri);
     } catch (error) {
       client.logger.error('Camera capture failed', { error, kind });
-      shutter.current = null;
-      setFailure(NOT_CAPTURED);
+      captureControllerRef.current = null;
+      setFailure(CAPTURE_FAILED_MESSAGE);
       setPhase('ready');
     }
   }
@@ -66,17 +66,19 @@ export function useCapture({ isFocused, accept, close }: MediaPicker) {
     cameraRef,
     phase,
     failure,
-    onReady: () => setPhase((now) => (now === 'starting' ? 'ready' : now)),
-    onFailure: () => setFailure(NOT_STARTED),
+    onReady: () =>
+      setPhase((currentPhase) => (currentPhase === 'starting' ? 'ready' : currentPhase)),
+    onFailure: () => setFailure(START_FAILED_MESSAGE),
 
-    async setKind(wanted: MediaAssetKind) {
-      const hasSound = wanted === 'video' && (await microphone.requestAccess()) === 'granted';
-      setMode({ kind: wanted, hasSound });
+    async setKind(requestedKind: MediaAssetKind) {
+      const hasSound =
+        requestedKind === 'video' && (await microphone.requestAccess()) === 'granted';
+      setMode({ kind: requestedKind, hasSound });
       await pushToTalk.checkPermission();
     },
 
     pressShutter() {
-      if (shutter.current) shutter.current.abort();
+      if (captureControllerRef.current) captureControllerRef.current.abort();
       else if (cameraRef.current) void capture(cameraRef.current);
     },
   };

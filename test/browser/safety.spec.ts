@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { SUPPORT_EMAIL } from '../support/server';
 import { createTestGroup, expect, signIn, test } from './support';
-import { accessFaults } from './support/access';
+import { findAccessibilityViolations } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { buttonIn, openMembers, sheetOf } from './support/social';
 
@@ -30,7 +30,7 @@ test.describe('community rules', () => {
     await openFindGroups(phone);
     await phone.button('Join Fleet North').click();
     await expect(phone.button('I agree')).toBeEnabled();
-    expect(await accessFaults(phone.page)).toEqual([]);
+    expect(await findAccessibilityViolations(phone.page)).toEqual([]);
     await phone.button('Not now').click();
     await expect(sheetOf(phone, 'Community rules')).toBeHidden();
     expect(await listGroups(nia)).toEqual([]);

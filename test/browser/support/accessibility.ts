@@ -1,36 +1,36 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-const SMALLEST_TARGET = 44;
+const MIN_TARGET_SIZE = 44;
 /** The longest that `useRowTapGuard` disables a row. */
 const MAX_TAP_GUARD_MS = 1000;
-const CONTROLS = 'input, textarea, [role=button], [role=tab], [aria-checked]';
+const CONTROL_SELECTOR = 'input, textarea, [role=button], [role=tab], [aria-checked]';
 
-const smallTargets = (page: Page) =>
+const findSmallTargets = (page: Page) =>
   page
-    .locator(CONTROLS)
+    .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
     .evaluateAll(
-      (controls: HTMLElement[], smallest) =>
+      (controls: HTMLElement[], minSize) =>
         controls
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < smallest)
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
           .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`),
-      SMALLEST_TARGET,
+      MIN_TARGET_SIZE,
     );
 
-async function violations(page: Page, colorScheme: 'light' | 'dark', runOnly?: string[]) {
+async function runAxe(page: Page, colorScheme: 'light' | 'dark', runOnly?: string[]) {
   await page.emulateMedia({ colorScheme });
   if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ content: axe.source });
-  const found = await page.evaluate(async (runOnly) => {
+  const results = await page.evaluate(async (runOnly) => {
     // Colours that come from props follow the scheme a frame after those from classes.
     await new Promise(requestAnimationFrame);
-    for (const fade of document.getAnimations())
-      if (fade.effect.getTiming().iterations < Infinity) fade.finish();
-    // That rule wants a row's every word in its name, even initials and "0:03" for "3 seconds".
+    for (const animation of document.getAnimations())
+      if (animation.effect.getTiming().iterations < Infinity) animation.finish();
+    // That rule requires a row's every word in its name, even initials and "0:03" for "3 seconds".
     const rules = { 'label-content-name-mismatch': { enabled: false } };
     return (await window.axe.run({ runOnly, rules, resultTypes: ['violations'] })).violations;
   }, runOnly);
-  return found.flatMap(({ id, nodes }) =>
+  return results.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id} (${colorScheme}): ${html}`),
   );
 }
@@ -53,11 +53,11 @@ const waitForTapGuards = (page: Page) =>
   }, MAX_TAP_GUARD_MS);
 
 /** Returns the page's axe violations in both color schemes, and its undersized touch targets. */
-export async function accessFaults(page: Page) {
+export async function findAccessibilityViolations(page: Page) {
   await waitForTapGuards(page);
   return [
-    ...(await violations(page, 'dark', ['color-contrast'])),
-    ...(await violations(page, 'light')),
-    ...(await smallTargets(page)),
+    ...(await runAxe(page, 'dark', ['color-contrast'])),
+    ...(await runAxe(page, 'light')),
+    ...(await findSmallTargets(page)),
   ];
 }
