@@ -1,3 +1,4 @@
+import { MINUTE } from '@farhail/protocol';
 import { createAcceptedContact } from '../support/people';
 import { routeNames } from '../support/routeNames';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
@@ -48,7 +49,8 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   link,
   createTestClient,
 }) => {
-  test.slow();
+  // About 70 pages, each with two axe runs.
+  test.setTimeout(15 * MINUTE);
   const phone = await createTestClient(null, { ...SMALL_PHONE, via: link });
   const { page, button, screen, openTab } = phone;
   const photo = await twoHalves(400, 200).jpeg().toBuffer();
