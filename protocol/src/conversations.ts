@@ -76,6 +76,8 @@ export interface ConversationRemoval {
   reason: 'left' | 'removed' | 'deleted';
   /** Above the ended membership's revision, and below that of any later membership. */
   revision: number;
+  /** The conversation's last seq when the membership ended. */
+  lastSeq: number;
 }
 
 export const MAX_UNREAD_COUNT = 100;

@@ -108,6 +108,16 @@ test('a late removal event does not affect a later membership', async () => {
   expect(ben.notes).toEqual([]);
 });
 
+test('a removal event does not drop a clip of a later membership that arrived before it', async () => {
+  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'conversation.gone', 'conversation');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  say(north, 'X', 3 * SECOND);
+  await advanceTime(10 * SECOND);
+  expect(ben.speaker.heard()).toEqual(['X']);
+});
+
 test('the newest of two removals wins when their events are reversed', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation.gone', 'conversation');

@@ -124,7 +124,9 @@ export function createSync(dependencies: Dependencies) {
   const removeConversation = (conversationId: string, revision: number) =>
     applyRemoval(dependencies, conversationId, revision);
 
-  function handleRemoval({ conversationId, reason, revision }: ConversationRemoval) {
+  function handleRemoval({ conversationId, reason, revision, lastSeq }: ConversationRemoval) {
+    // Only a later membership receives messages above `lastSeq`.
+    if ((queue.getCursor(conversationId) ?? 0) > lastSeq) return;
     const conversation = conversationStore.find(conversationId);
     const wasRemoved = removeConversation(conversationId, revision);
     if (wasRemoved && conversation && reason !== 'left')

@@ -241,7 +241,12 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       const group = groups.get(conversationId)!;
       if (!group.members.delete(userId)) return;
       emitMetadata(conversationId);
-      to(userId)('conversation.gone', { conversationId, reason, revision: group.revision });
+      to(userId)('conversation.gone', {
+        conversationId,
+        reason,
+        revision: group.revision,
+        lastSeq: group.lastSeq,
+      });
     },
 
     setMuted(conversationId: string, userId: string, muted: boolean) {

@@ -144,7 +144,7 @@ export async function insertMemberships(
 /** Deletes a membership of a locked conversation, and ends its location share. */
 export async function deleteMembershipRow(
   change: Change,
-  { id: conversationId, memberCount }: ConversationRow,
+  { id: conversationId, memberCount, lastSeq }: ConversationRow,
   userId: string,
   reason: 'left' | 'removed',
 ) {
@@ -156,14 +156,14 @@ export async function deleteMembershipRow(
   const revision = await updateConversationRow(change, conversationId, {
     memberCount: memberCount - 1,
   });
-  change.notify([userId], 'conversation.gone', { conversationId, reason, revision });
+  change.notify([userId], 'conversation.gone', { conversationId, reason, revision, lastSeq });
   await emitMemberChanges(change, conversationId, [userId]);
 }
 
 /** Deletes a locked conversation and its messages. The cleanup task deletes its files. */
 export async function deleteConversationRow({ db, notify }: Change, conversationId: string) {
   const memberIds = await getMemberIds(db, conversationId);
-  const { lastRevision } = await db
+  const { lastRevision, lastSeq } = await db
     .delete(conversations)
     .where(eq(conversations.id, conversationId))
     .returning()
@@ -172,6 +172,7 @@ export async function deleteConversationRow({ db, notify }: Change, conversation
     conversationId,
     reason: 'deleted',
     revision: lastRevision + 1,
+    lastSeq,
   });
   await clearLeftovers(db, conversationId);
 }
