@@ -6,6 +6,7 @@ import { NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
   download,
+  fixture,
   getErrorCode,
   online,
   storedKeys,
@@ -68,6 +69,15 @@ describe('a deleted message', () => {
   test('has a link that no longer works', async () => {
     const { clip } = await createDeletedClip();
     expect((await download(server, clip.mediaUrl)).status).toBe(404);
+  });
+
+  test('has a poster link that no longer works', async () => {
+    const { id, ben } = await createConnectedGroup(server);
+    const mediaKey = await ben.upload('video', fixture('media/video-2s.mp4'));
+    const posterKey = await ben.upload('photo', PICTURE);
+    const video = await ben.send({ conversationId: id, kind: 'video', mediaKey, posterKey });
+    await ben.api.deleteMessage(id, video.id);
+    expect((await download(server, video.posterUrl)).status).toBe(404);
   });
 
   test('loses its file without a cleanup', async () => {
@@ -151,6 +161,7 @@ describe('permission', () => {
     { actorRole: 'owner', senderRole: 'admin', expected: 'accepted' },
     { actorRole: 'admin', senderRole: 'member', expected: 'accepted' },
     { actorRole: 'admin', senderRole: 'former member', expected: 'accepted' },
+    { actorRole: 'admin', senderRole: 'former admin', expected: 'accepted' },
     { actorRole: 'admin', senderRole: 'deleted account', expected: 'accepted' },
     { actorRole: 'admin', senderRole: 'admin', expected: 'forbidden' },
     { actorRole: 'member', senderRole: 'member', expected: 'forbidden' },
@@ -158,8 +169,8 @@ describe('permission', () => {
   ])('$actorRole on $senderRole: $expected', async ({ actorRole, senderRole, expected }) => {
     const { id, ana, ben, cy } = await createConnectedGroup(server);
     const text = await cy.say(id, 'Spam');
-    if (senderRole === 'admin') await ana.api.patchMember(id, cy.id, { role: 'admin' });
-    if (senderRole === 'former member') await cy.api.deleteMembership(id, 'me');
+    if (senderRole.endsWith('admin')) await ana.api.patchMember(id, cy.id, { role: 'admin' });
+    if (senderRole.startsWith('former')) await cy.api.deleteMembership(id, 'me');
     if (senderRole === 'deleted account') await cy.api.deleteAccount();
     if (actorRole !== 'member') await ana.api.patchMember(id, ben.id, { role: actorRole });
     expect(await getErrorCode(ben.api.deleteMessage(id, text.id))).toBe(expected);
