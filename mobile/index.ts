@@ -2,12 +2,12 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
-import { phoneServices } from './services';
+import { createNativeServices } from './services';
 import { requireHttpsUrl } from './services/serverUrl';
 import { startBehindSplash } from './services/splash';
 import { logUncaughtErrors } from './services/uncaughtErrors';
 
-const services = phoneServices(requireHttpsUrl(process.env.EXPO_PUBLIC_SERVER_URL));
+const services = createNativeServices(requireHttpsUrl(process.env.EXPO_PUBLIC_SERVER_URL));
 logUncaughtErrors(services.logger);
 
 // The client runs outside React, so it keeps listening when Android destroys the screens.

@@ -57,7 +57,7 @@ export async function openClientSession(
   account: Account,
 ) {
   const userId = account.id;
-  const folders = {
+  const directories = {
     outbox: `${userId}/outbox`,
     saved: `${userId}/saved`,
     clips: `${userId}/clips`,
@@ -90,13 +90,13 @@ export async function openClientSession(
     hasMuted: (conversationId) => conversationStore.find(conversationId)?.muted ?? false,
   });
   const queue = await openQueue({ ...base, getAutoplayContext });
-  const source = await openClipSource({ ...base, queue, directory: folders.clips });
+  const source = await openClipSource({ ...base, queue, directory: directories.clips });
   const bypassedClips = await openBypassedClips({ recordStore, queue });
   const playback = createPlayback({ ...base, queue, source, bypassedClips });
   const listening = { ...base, queue, source, playback };
-  const savedVoices = await openSavedVoices({ ...listening, folder: folders.saved });
+  const savedVoices = await openSavedVoices({ ...listening, folder: directories.saved });
   const timelines = await openTimelines(listening);
-  const reading = await openReadTracker({ ...listening, timelines });
+  const readTracker = await openReadTracker({ ...listening, timelines });
   const heardReporter = await openHeardReporter(base);
   const lastOwnClips = await openLastOwnClips(base);
   const presence = createPresence(base);
@@ -104,10 +104,10 @@ export async function openClientSession(
   const streams = createClipStreams(base);
   const outbox = await openOutbox({
     ...base,
-    directory: folders.outbox,
+    directory: directories.outbox,
     messageSender: createMessageSender({ ...base, streams }),
   });
-  const sync = createSync({ ...listening, reading, outbox });
+  const sync = createSync({ ...listening, readTracker, outbox });
   const pushToTalk = createPushToTalk({ ...listening, streams, outbox });
   const replyTarget = trackReplyTarget(listening);
   const speakers = trackSpeakers(base);
@@ -132,7 +132,7 @@ export async function openClientSession(
   settings.state.subscribe(queue.prune);
   manageDefaultDestination({ ...base, pushToTalk, outbox });
   conversationStore.state.subscribe(queue.prune);
-  startCues({ ...listening, outbox, reading, calls });
+  startCues({ ...listening, outbox, readTracker, calls });
 
   function retryPendingWork() {
     scheduler.tick();
@@ -169,7 +169,7 @@ export async function openClientSession(
     conversationStore,
     memberships: createMemberships({ ...base, sync }),
     messageDeletions: createMessageDeletions({ ...listening, sync, timelines }),
-    reading,
+    readTracker,
     heardReporter,
     lastOwnClips,
     presence,
@@ -209,7 +209,7 @@ export async function openClientSession(
     async erase({ keepSaved }: { keepSaved: boolean }) {
       await recordStore.erase({ keep: keepSaved ? ['saved', 'settings'] : [] });
       await device.cache.remove(userId);
-      await device.documents.remove(keepSaved ? folders.outbox : userId);
+      await device.documents.remove(keepSaved ? directories.outbox : userId);
     },
   };
 }

@@ -23,5 +23,5 @@ export { getConversationTitle } from './conversations/conversationStore';
 export { findGap } from './history/history';
 export type { Timeline } from './history/timeline';
 export { hasSeq, type SeqRanges } from './listening/seqRanges';
-export { MICROPHONE_OFF_AFTER_MS, POST_ROLL_MS } from './talk/capture';
+export { MICROPHONE_OFF_DELAY_MS, POST_ROLL_MS } from './talk/capture';
 export type { PushToTalkState } from './talk/pushToTalk';

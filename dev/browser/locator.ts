@@ -4,7 +4,7 @@ import { createNanoEvents } from 'nanoevents';
 
 const REPEAT_EVERY_MS = 5 * SECOND;
 
-const fixOf = ({ coords }: GeolocationPosition): LocationFix => ({
+const toLocationFix = ({ coords }: GeolocationPosition): LocationFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
@@ -25,7 +25,7 @@ export function browserLocator(): LocationProvider {
   let fix: LocationFix | null = null;
 
   // Beside an open watch, the browser would not answer until the position changes.
-  const locate = async () => fix ?? fixOf(await askBrowser());
+  const locate = async () => fix ?? toLocationFix(await askBrowser());
 
   async function permission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -39,7 +39,7 @@ export function browserLocator(): LocationProvider {
     const timer = setInterval(report, REPEAT_EVERY_MS);
     const id = navigator.geolocation.watchPosition(
       (position) => {
-        fix = fixOf(position);
+        fix = toLocationFix(position);
         report();
       },
       () => (fix = null),

@@ -2,7 +2,7 @@ import './app.css';
 import { createClient, createServerTransport, type Device } from '@farhail/core';
 import type { Services } from '@farhail/mobile/services/types';
 import { createStore } from 'zustand/vanilla';
-import { plainParts } from '../plainParts';
+import { commonDeviceAdapters } from '../commonDeviceAdapters';
 import { browserSpeech, createBrowserTonePlayer } from './audio/cues';
 import { browserMicrophone } from './audio/microphone';
 import { browserPlayer } from './audio/player';
@@ -35,7 +35,7 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
   const logger = createBrowserLogger(storage);
 
   const device: Device = {
-    ...plainParts,
+    ...commonDeviceAdapters,
     lifecycle,
     secrets: browserKeyValues(`${name}/secrets`),
     storage,

@@ -1,5 +1,5 @@
 import type { Device } from '@farhail/core';
-import { plainParts } from '../plainParts';
+import { commonDeviceAdapters } from '../commonDeviceAdapters';
 import { memoryFiles, memoryKeyValues, readFromDisk, type MemoryDisk } from './memoryStores';
 
 const nothing = () => {};
@@ -11,7 +11,7 @@ export function headlessDevice(
   parts: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
 ): Device {
   return {
-    ...plainParts,
+    ...commonDeviceAdapters,
     lifecycle: { isVisible: () => true, onVisibleChange: never, onNetworkChange: never },
     secrets: memoryKeyValues(),
     storage: memoryKeyValues(),

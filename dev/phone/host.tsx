@@ -1,4 +1,4 @@
-import { phoneServices } from '@farhail/mobile/services';
+import { createNativeServices } from '@farhail/mobile/services';
 import { startBehindSplash } from '@farhail/mobile/services/splash';
 import { View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { TestLoginBar } from '../demo/TestLogins';
 import type { OpenHost } from '../host';
 
 export const openHost: OpenHost = async (serverUrl) => {
-  const services = phoneServices(serverUrl);
+  const services = createNativeServices(serverUrl);
   void startBehindSplash(services.client);
   return {
     services,

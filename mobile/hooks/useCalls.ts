@@ -7,7 +7,7 @@ import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
 import { isolated } from '../utils/words';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 
 const HAPTIC_INTERVAL_MS = SECOND;
 
@@ -15,7 +15,7 @@ const HAPTIC_INTERVAL_MS = SECOND;
 export function useCalls() {
   const { calls, pushToTalk, conversationStore, userId } = useClientSession();
   const { system } = useServices();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const { incoming, outgoing } = useStore(calls.state);
   // A sheet would take the touch from a finger that is holding the talk button.
   const ringing = useStore(pushToTalk.state, ({ phase }) =>
@@ -35,11 +35,11 @@ export function useCalls() {
     () =>
       calls.onConnected(({ caller, conversationId }) => {
         const conversation = conversationStore.find(conversationId);
-        goTo.talk();
+        navigateTo.talk();
         if (conversation && caller.id === userId)
           showToast(`${isolated(getConversationTitle(conversation))} answered. Hold to talk.`);
       }),
-    [calls, conversationStore, goTo, userId],
+    [calls, conversationStore, navigateTo, userId],
   );
 
   return { incoming: ringing, outgoing: ringing ? null : outgoing };

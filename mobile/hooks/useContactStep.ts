@@ -1,8 +1,8 @@
 import type { PublicProfile } from '@farhail/protocol';
 import type { PillProps } from '../components/base';
 import { spoken } from '../utils/words';
-import { bondOf, useContactChanges, useContacts } from './useContacts';
-import { useGoTo } from './useGoTo';
+import { getContactRelation, useContactChanges, useContacts } from './useContacts';
+import { useAppNavigation } from './useAppNavigation';
 
 interface ContactStep extends PillProps {
   /** What the pill answers, where its label does not say. */
@@ -13,7 +13,7 @@ interface ContactStep extends PillProps {
 export function useContactStep(person: PublicProfile, mayAsk: boolean): ContactStep | null {
   const contacts = useContacts();
   const { ask, accept } = useContactChanges();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const contact = contacts.data?.find((known) => known.person.id === person.id);
   const step = (pill: ContactStep) => ({
     ...pill,
@@ -28,7 +28,7 @@ export function useContactStep(person: PublicProfile, mayAsk: boolean): ContactS
       onPress: () => ask({ userId: person.id }),
     });
   }
-  switch (bondOf(contact)) {
+  switch (getContactRelation(contact)) {
     case 'outgoing':
       return step({ label: 'Requested', icon: 'schedule', disabled: true });
     case 'incoming':
@@ -42,7 +42,7 @@ export function useContactStep(person: PublicProfile, mayAsk: boolean): ContactS
       return step({
         label: 'Talk',
         icon: 'mic',
-        onPress: () => contact.conversationId && goTo.talk(contact.conversationId),
+        onPress: () => contact.conversationId && navigateTo.talk(contact.conversationId),
       });
   }
 }

@@ -4,9 +4,9 @@ import { useClientSession } from '../context/clientSession';
 import { sortByName } from '../utils/lists';
 import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 
-export type Bond = 'contact' | 'incoming' | 'outgoing';
+export type ContactRelation = 'contact' | 'incoming' | 'outgoing';
 
-export function bondOf({ status, requesterId, person }: Contact): Bond {
+export function getContactRelation({ status, requesterId, person }: Contact): ContactRelation {
   if (status === 'accepted') return 'contact';
   return requesterId === person.id ? 'incoming' : 'outgoing';
 }
@@ -21,7 +21,7 @@ export function useContacts() {
 
 /** How many contact requests wait for the user's answer. */
 export const useRequestCount = (): number =>
-  useContacts().data?.filter((contact) => bondOf(contact) === 'incoming').length ?? 0;
+  useContacts().data?.filter((contact) => getContactRelation(contact) === 'incoming').length ?? 0;
 
 export function useBlocks() {
   const { api } = useClientSession();

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { filterByName } from '../utils/lists';
 import { useBackButton } from './useBackButton';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 import { useServerNow } from './useServerNow';
 
 export function useConversationList() {
@@ -22,6 +22,6 @@ export function useConversationList() {
     query,
     setQuery,
     now: useServerNow(),
-    goTo: useGoTo(),
+    navigateTo: useAppNavigation(),
   };
 }

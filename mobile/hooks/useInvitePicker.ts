@@ -8,7 +8,7 @@ import { counted } from '../utils/words';
 import { useSubmission } from './useInlineError';
 import { useContacts } from './useContacts';
 import { useConversationFact } from './useConversation';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 import { useJoinCodeActions } from './useJoinCode';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useMembers } from './useMembers';
@@ -22,7 +22,7 @@ export function useInvitePicker({
   isNewGroup,
 }: StackProps<'InvitePicker'>['route']['params']) {
   const { api } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const request = useContacts();
   const members = useMembers(conversationId);
   const memberCount = useConversationFact(conversationId, (group) => group.memberCount);
@@ -41,7 +41,8 @@ export function useInvitePicker({
   const isFull = (memberCount ?? 0) + selectedPeople.length >= MAX_GROUP_MEMBERS;
   const isGone = memberCount === undefined;
   const guard = useLeaveGuard(selectedPeople.length > 0 && !isGone);
-  const finish = () => guard.leaveSaved(isNewGroup ? () => goTo.talk(conversationId) : goTo.back);
+  const finish = () =>
+    guard.leaveSaved(isNewGroup ? () => navigateTo.talk(conversationId) : navigateTo.back);
 
   function getInviteeState({ id }: PublicProfile): Invitee['state'] {
     if (memberIds.has(id)) return 'member';
@@ -73,6 +74,6 @@ export function useInvitePicker({
     guard,
     finish,
     shareCode,
-    addContact: goTo.addContact,
+    addContact: navigateTo.addContact,
   };
 }

@@ -6,13 +6,13 @@ import { useClientSession } from '../context/clientSession';
 import { useRulesConsent } from '../context/rulesConsent';
 import type { StackProps } from '../navigation/routes';
 import { useSubmission } from './useInlineError';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Two steps: a code yields `preview`, and only the user's confirmation joins its group. */
 export function useJoinByCode({ navigation, route }: StackProps<'JoinByCode'>) {
   const linkedCode = route.params?.joinCode ?? '';
   const { api, memberships } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const requestRulesConsent = useRulesConsent();
   const [preview, setPreview] = useState<JoinCodePreview & JoinCodeRequest>();
   const { control, handleSubmit, setError } = useForm({
@@ -27,7 +27,7 @@ export function useJoinByCode({ navigation, route }: StackProps<'JoinByCode'>) {
   async function joinGroup({ joinCode, isPublic, standing }: JoinCodePreview & JoinCodeRequest) {
     if (isPublic && standing !== 'member' && !(await requestRulesConsent())) return;
     const { id } = await memberships.joinByCode(joinCode);
-    if (navigation.isFocused()) goTo.talk(id);
+    if (navigation.isFocused()) navigateTo.talk(id);
   }
 
   const submission = useSubmission(async () => {

@@ -3,7 +3,7 @@ import type { StackProps } from '../navigation/routes';
 import { filterByName } from '../utils/lists';
 import type { RosterEntry } from '../utils/roster';
 import { useConversation } from './useConversation';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 import { useMemberCard } from './useMemberCard';
 import { useRoster } from './useRoster';
 
@@ -13,7 +13,7 @@ export type Exit = 'leave' | 'delete';
 
 export function useMemberList({ navigation, route }: StackProps<'Members'>) {
   const { conversationId } = route.params;
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const { request, everyone, likeMinded } = useRoster(conversationId);
   const [query, setQuery] = useState('');
   const [likeMe, setLikeMe] = useState(!!route.params.likeMe);
@@ -40,7 +40,7 @@ export function useMemberList({ navigation, route }: StackProps<'Members'>) {
     ),
     exit,
     setExit,
-    invite: () => goTo.invite(conversationId),
+    invite: () => navigateTo.invite(conversationId),
     edit: () => navigation.navigate('GroupForm', { conversationId }),
     pickInterests: () => navigation.navigate('Profile'),
   };

@@ -1,5 +1,5 @@
 import type { IconName } from '../components/base';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Returns the actions that start or join a conversation. */
 export function useNewConversationActions(): {
@@ -7,11 +7,11 @@ export function useNewConversationActions(): {
   icon: IconName;
   navigate: () => void;
 }[] {
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   return [
-    { label: 'Create group', icon: 'group-add', navigate: goTo.newGroup },
-    { label: 'Find groups', icon: 'explore', navigate: goTo.findGroups },
-    { label: 'Join with a code', icon: 'link', navigate: goTo.joinByCode },
-    { label: 'Add contact', icon: 'person-add', navigate: goTo.addContact },
+    { label: 'Create group', icon: 'group-add', navigate: navigateTo.newGroup },
+    { label: 'Find groups', icon: 'explore', navigate: navigateTo.findGroups },
+    { label: 'Join with a code', icon: 'link', navigate: navigateTo.joinByCode },
+    { label: 'Add contact', icon: 'person-add', navigate: navigateTo.addContact },
   ];
 }

@@ -7,7 +7,7 @@ import { useClientSession } from '../context/clientSession';
 import { useAccount } from './useAccount';
 import { useSubmission } from './useInlineError';
 import { useChangedFields } from './useChangedFields';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export type ProfileEditing = ReturnType<typeof useProfileForm>;
@@ -15,7 +15,7 @@ export type ProfileEditing = ReturnType<typeof useProfileForm>;
 export function useProfileForm() {
   const { profile } = useClientSession();
   const { displayName, interestTags, avatarUrl, profileComplete } = useAccount();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const defaultValues = {
     displayName: profileComplete ? displayName : '',
     interestTags: filterKnownTags(interestTags),
@@ -33,7 +33,7 @@ export function useProfileForm() {
     handleSubmit(async (fields) => {
       await guard.trackSave(profile.save({ ...getChangedFields(fields), avatar }));
       // After the first save, the navigator itself swaps the setup for Talk.
-      if (profileComplete) guard.leaveSaved(goTo.back);
+      if (profileComplete) guard.leaveSaved(navigateTo.back);
     }),
   );
 

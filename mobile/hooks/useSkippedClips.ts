@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
-import { useGoTo } from './useGoTo';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Counts the clips that the queue's limit skipped. `open` shows Chat at the first of them. */
 export function useSkippedClips() {
   const { queue, conversationStore } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const count = useStore(queue.state, ({ marks }) =>
     Object.values(marks).reduce((sum, { overflowed }) => sum + overflowed, 0),
   );
@@ -15,7 +15,7 @@ export function useSkippedClips() {
     const conversation = conversationStore.state
       .getState()
       .conversations.find(({ id }) => marks[id]?.overflowed);
-    if (conversation) goTo.chat(conversation.id, marks[conversation.id]?.firstSkippedSeq);
+    if (conversation) navigateTo.chat(conversation.id, marks[conversation.id]?.firstSkippedSeq);
   }
 
   return { count, open };

@@ -5,7 +5,7 @@ import { ScreenTapGuard } from '../components/base';
 import { CallSheets } from '../components/calls';
 import { PALETTES } from '../constants/palette';
 import { useClientSession } from '../context/clientSession';
-import { useNotes } from '../hooks/useNotes';
+import { useNoticeToasts } from '../hooks/useNoticeToasts';
 import { usePalette } from '../hooks/usePalette';
 import { AboutScreen } from '../screens/AboutScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
@@ -36,7 +36,7 @@ export function Navigator() {
     (account) => account.profileComplete,
   );
   const palette = usePalette();
-  useNotes();
+  useNoticeToasts();
 
   const theme = {
     ...DefaultTheme,

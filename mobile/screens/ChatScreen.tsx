@@ -5,7 +5,7 @@ import {
   ChatTitle,
   Composer,
   GoneChat,
-  NoticeLine,
+  NoticeBanner,
   Timeline,
   WelcomeCard,
 } from '../components/chat';
@@ -15,7 +15,7 @@ import { useChat } from '../hooks/useChat';
 import type { StackProps } from '../navigation/routes';
 
 export function ChatScreen({ route }: StackProps<'Chat'>) {
-  const { conversation, timeline, welcome, goTo } = useChat(route.params);
+  const { conversation, timeline, welcome, navigateTo } = useChat(route.params);
   if (!conversation) return <GoneChat unsent={timeline.unsent} />;
   return (
     <Screen
@@ -29,14 +29,14 @@ export function ChatScreen({ route }: StackProps<'Chat'>) {
             icon="record-voice-over"
             label="Open in Talk"
             tone="inkBlue"
-            onPress={() => goTo.talk(conversation.id)}
+            onPress={() => navigateTo.talk(conversation.id)}
           />
         </>
       }
     >
       <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
         {conversation.notice && (
-          <NoticeLine conversation={conversation} notice={conversation.notice} />
+          <NoticeBanner conversation={conversation} notice={conversation.notice} />
         )}
         <View className="flex-1">
           <Timeline

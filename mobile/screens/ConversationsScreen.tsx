@@ -11,7 +11,7 @@ import { RowList } from '../components/lists';
 import { useConversationList } from '../hooks/useConversationList';
 
 export function ConversationsScreen() {
-  const { conversations, hasAny, query, setQuery, now, goTo } = useConversationList();
+  const { conversations, hasAny, query, setQuery, now, navigateTo } = useConversationList();
   const isSearching = query !== null;
   return (
     <Screen
@@ -33,7 +33,7 @@ export function ConversationsScreen() {
           hasAny && (
             <>
               <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
-              <IconButton icon="explore" label="Find groups" onPress={goTo.findGroups} />
+              <IconButton icon="explore" label="Find groups" onPress={navigateTo.findGroups} />
               <NewMenu />
             </>
           )
@@ -47,7 +47,7 @@ export function ConversationsScreen() {
           title="No conversation has that name"
           message="Check the spelling, or look among the public groups."
         >
-          <Pill label="Find groups" onPress={goTo.findGroups} />
+          <Pill label="Find groups" onPress={navigateTo.findGroups} />
         </EmptyState>
       )}
       {conversations.length > 0 && (
@@ -55,7 +55,7 @@ export function ConversationsScreen() {
           data={conversations}
           searchKey={query ?? ''}
           renderItem={({ item }) => (
-            <ConversationRow conversation={item} now={now} onOpen={goTo.chat} />
+            <ConversationRow conversation={item} now={now} onOpen={navigateTo.chat} />
           )}
         />
       )}

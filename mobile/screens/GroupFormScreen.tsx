@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@farhail/protocol';
 import { Controller } from 'react-hook-form';
-import { ConfirmSheet, FormField, FormFrame, Screen } from '../components/base';
+import { ConfirmSheet, FormField, FormLayout, Screen } from '../components/base';
 import { DiscardSheet, Submit } from '../components/forms';
 import { GroupGone, VisibilityField } from '../components/groups';
 import { LanguageField } from '../components/locality';
@@ -15,7 +15,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
   if (isGone) return <GroupGone title={title} />;
   return (
     <Screen back title={title}>
-      <FormFrame
+      <FormLayout
         isSaving={guard.isSaving}
         footer={<Submit label={isNew ? 'Create group' : 'Save'} submission={submission} />}
       >
@@ -77,7 +77,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
           ownInterests={ownInterests}
           hint="A public group is suggested to people who share them."
         />
-      </FormFrame>
+      </FormLayout>
       <ConfirmSheet
         {...publicWarning}
         kind="main"

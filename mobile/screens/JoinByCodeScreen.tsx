@@ -1,6 +1,6 @@
 import { intersectTags, type JoinCodePreview } from '@farhail/protocol';
 import { View } from 'react-native';
-import { ErrorLine, FormField, FormFrame, Screen, TapGuard, Text } from '../components/base';
+import { ErrorLine, FormField, FormLayout, Screen, TapGuard, Text } from '../components/base';
 import { JOIN_STATUS_LABELS } from '../components/find/joinStatusLabels';
 import { Submit } from '../components/forms';
 import { CardHeader } from '../components/profile';
@@ -19,7 +19,7 @@ export function JoinByCodeScreen(props: StackProps<'JoinByCode'>) {
           <PreviewStep preview={preview} submission={submission} />
         </TapGuard>
       ) : (
-        <FormFrame footer={<Submit label="Continue" submission={submission} />}>
+        <FormLayout footer={<Submit label="Continue" submission={submission} />}>
           <FormField
             control={control}
             name="joinCode"
@@ -33,7 +33,7 @@ export function JoinByCodeScreen(props: StackProps<'JoinByCode'>) {
             enterKeyHint="go"
             onSubmitEditing={() => submission.submit()}
           />
-        </FormFrame>
+        </FormLayout>
       )}
     </Screen>
   );
@@ -55,7 +55,7 @@ function PreviewStep({
     <Submit label={label} submission={submission} />
   );
   return (
-    <FormFrame centred footer={footer}>
+    <FormLayout centred footer={footer}>
       <View className="-mx-6">
         <CardHeader
           isGroup
@@ -74,7 +74,7 @@ function PreviewStep({
           {getJoinHint(preview)}
         </Text>
       )}
-    </FormFrame>
+    </FormLayout>
   );
 }
 

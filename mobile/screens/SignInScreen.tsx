@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { use } from 'react';
 import { View } from 'react-native';
 import mark from '../assets/icon.png';
-import { BareScreen, ErrorLine, FormField, FormFrame, Pill, Text } from '../components/base';
+import { BareScreen, ErrorLine, FormField, FormLayout, Pill, Text } from '../components/base';
 import { PendingJoinLinkContext } from '../context/joinLink';
 import { useSignIn } from '../hooks/useSignIn';
 
@@ -24,7 +24,7 @@ export function SignInScreen({ endReason }: Props) {
   const signIn = useSignIn();
   return (
     <BareScreen>
-      <FormFrame centred>
+      <FormLayout centred>
         <View aria-hidden className="self-center overflow-hidden rounded-[22px]">
           <Image source={mark} accessibilityLabel="" style={{ width: 88, height: 88 }} />
         </View>
@@ -33,7 +33,7 @@ export function SignInScreen({ endReason }: Props) {
         ) : (
           <AddressStep {...signIn} endReason={endReason} />
         )}
-      </FormFrame>
+      </FormLayout>
     </BareScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { EmptyState, Pill, Screen } from '../components/base';
 import { NoConversations } from '../components/conversations';
 import { MiniPlayer } from '../components/listening';
-import { SharingLine } from '../components/map';
+import { SharingBanner } from '../components/map';
 import {
   Alerts,
   TalkView,
@@ -50,7 +50,7 @@ export function TalkScreen() {
         )
       }
     >
-      <SharingLine />
+      <SharingBanner />
       {conversation && isDriving && <DrivingView conversation={conversation} />}
       {conversation && !isDriving && (
         <TalkView conversation={conversation} layout={layout} onStartDriving={startDriving} />

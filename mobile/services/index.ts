@@ -30,7 +30,7 @@ import type { Services } from './types';
 import { upload } from './upload';
 
 /** Creates the native adapters. None plays audio or requests a permission until it is used. */
-export function phoneDevice(): Device & { logger: StoredLogger } {
+export function createNativeDevice(): Device & { logger: StoredLogger } {
   const logger = createStoredLogger({ storage, clock: systemClock });
   const audioSession = createAudioSession();
   return {
@@ -57,7 +57,7 @@ export function phoneDevice(): Device & { logger: StoredLogger } {
 }
 
 /** The entry point starts the client. */
-export function phoneServices(serverUrl: string, device = phoneDevice()): Services {
+export function createNativeServices(serverUrl: string, device = createNativeDevice()): Services {
   const client = createClient(device, createServerTransport(serverUrl));
   manageImageCache(client, device.logger);
   return {

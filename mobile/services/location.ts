@@ -22,7 +22,7 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 
 const handlers = new Set<(fix: LocationFix) => void>();
 
-const fixOf = ({ coords, timestamp }: Location.LocationObject): LocationFix => ({
+const toLocationFix = ({ coords, timestamp }: Location.LocationObject): LocationFix => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy ?? 0,
@@ -30,7 +30,7 @@ const fixOf = ({ coords, timestamp }: Location.LocationObject): LocationFix => (
 });
 
 function report(location: Location.LocationObject | undefined) {
-  const fix = location && fixOf(location);
+  const fix = location && toLocationFix(location);
   // iOS marks a position that means nothing with a negative accuracy.
   if (fix && fix.accuracyM >= 0) handlers.forEach((handler) => handler(fix));
 }
@@ -43,7 +43,7 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
 export const createLocationProvider = (logger: Logger): LocationProvider => ({
   permission: () => Location.getForegroundPermissionsAsync().then(toPermission),
   requestAccess: () => Location.requestForegroundPermissionsAsync().then(toPermission),
-  locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(fixOf),
+  locate: () => Location.getCurrentPositionAsync({ accuracy: STEADY.accuracy }).then(toLocationFix),
 
   watch() {
     const options = { ...STEADY, mayShowUserSettingsDialog: false };

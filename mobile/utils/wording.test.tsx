@@ -1,4 +1,4 @@
-import { getAvatarColor } from './avatarColor';
+import { pickMonogramColor } from './avatarColor';
 import { getMonogram } from './monogram';
 import { formatAge, formatDayLabel, formatMinutesSeconds } from './time';
 
@@ -19,7 +19,7 @@ test.each([
 });
 
 test('numbered names get different avatar colours', () => {
-  const colors = [11, 12, 13].map((number) => getAvatarColor(`Northern Fleet Depot ${number}`));
+  const colors = [11, 12, 13].map((number) => pickMonogramColor(`Northern Fleet Depot ${number}`));
   expect(new Set(colors).size).toBe(3);
 });
 

@@ -67,7 +67,7 @@ export type Message = z.infer<typeof Message>;
 export const getSpokenAt = (message: Pick<Message, 'createdAt' | 'spokenAt'>): string =>
   message.spokenAt ?? message.createdAt;
 
-/** Stands in for a message from someone you blocked, so that your numbering has no gap. */
+/** Replaces a deleted message or one from a blocked sender, so that the seqs have no gap. */
 export interface HiddenMessage {
   conversationId: string;
   seq: number;

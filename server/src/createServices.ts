@@ -1,4 +1,4 @@
-import { createLinks, createSigner } from './domain/links';
+import { createUrlSigner, createSigner } from './domain/urlSigner';
 import { createQuotaCheck } from './domain/media/quota';
 import { createLimiter, DEFAULT_LIMITS, type Limits } from './limits';
 import type { Services } from './services';
@@ -6,7 +6,7 @@ import { createConnectionRegistry } from './socket/connections';
 import { createNotifier } from './socket/notifier';
 import type { Redis } from './socket/peers';
 import { createRemoteUsers } from './socket/remoteUsers';
-import { createHotClips } from './storage/hotClips';
+import { createClipMemoryCache } from './storage/clipMemoryCache';
 import { createRevokedMediaKeys } from './storage/revokedMediaKeys';
 import { createTasks } from './tasks';
 
@@ -32,11 +32,11 @@ export function createServices({
     ...resources,
     ...createNotifier(io),
     sign,
-    links: createLinks(sign),
+    urlSigner: createUrlSigner(sign),
     limits,
     limiter: createLimiter(limits, redis?.commands),
     checkQuota: createQuotaCheck(db, limits),
-    hotClips: createHotClips(store),
+    clipMemoryCache: createClipMemoryCache(store),
     revokedMediaKeys: createRevokedMediaKeys(),
     connections: createConnectionRegistry(),
     remoteUsers: createRemoteUsers(),

@@ -67,7 +67,7 @@ export function createLimiter(limits: Limits, redis?: object) {
 
   return {
     /** Counts one use by `key`, or throws `rate_limited`. */
-    async spend(rate: Rate, key: string) {
+    async consumeQuota(rate: Rate, key: string) {
       await counters[rate].consume(key).catch((rejection: unknown) => {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const waitMs = Math.max(rejection.msBeforeNext, 1);

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database, Transact } from './db/database';
-import type { Links, Sign } from './domain/links';
+import type { UrlSigner, Sign } from './domain/urlSigner';
 import type { CheckQuota } from './domain/media/quota';
 import type { Limiter, Limits } from './limits';
 import type { Mailer } from './mail/mailer';
@@ -9,7 +9,7 @@ import type { Io } from './socket/io';
 import type { Notifier } from './socket/notifier';
 import type { ConnectionRegistry } from './socket/connections';
 import type { RemoteUsers } from './socket/remoteUsers';
-import type { HotClips } from './storage/hotClips';
+import type { ClipMemoryCache } from './storage/clipMemoryCache';
 import type { MediaStore } from './storage/mediaStore';
 import type { RevokedMediaKeys } from './storage/revokedMediaKeys';
 import type { Tasks } from './tasks';
@@ -17,7 +17,7 @@ import type { Tasks } from './tasks';
 /** The dependencies of a query whose result has signed URLs. */
 export interface QueryContext {
   db: Database;
-  links: Links;
+  urlSigner: UrlSigner;
 }
 
 /** The dependencies of every handler. */
@@ -30,7 +30,7 @@ export interface Services extends QueryContext, Notifier {
   mailer: Mailer;
   supportEmail: string;
   store: MediaStore;
-  hotClips: HotClips;
+  clipMemoryCache: ClipMemoryCache;
   revokedMediaKeys: RevokedMediaKeys;
   pushSender?: PushSender;
   io: Io;

@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test as base } from './support';
 import { choose, fixture, twoHalves } from './support/pictures';
-import { buttonIn, sheetOf } from './support/social';
+import { buttonIn, getSheet } from './support/social';
 import { tapOutsideSheet } from './support/strayTaps';
 
 const test = base.extend({
@@ -46,8 +46,8 @@ test('a recording survives a tap outside its preview', async ({ phone }) => {
 test('a recording survives Cancel unless Discard is confirmed', async ({ phone }) => {
   await recordVideo(phone);
 
-  await buttonIn(sheetOf(phone, 'Send this video?'), 'Cancel').click();
-  await buttonIn(sheetOf(phone, 'Discard this video?'), 'Cancel').click();
+  await buttonIn(getSheet(phone, 'Send this video?'), 'Cancel').click();
+  await buttonIn(getSheet(phone, 'Discard this video?'), 'Cancel').click();
 
   await expectVideoCanBeSent(phone);
 });
@@ -55,7 +55,7 @@ test('a recording survives Cancel unless Discard is confirmed', async ({ phone }
 test('Discard drops a recording', async ({ phone }) => {
   await recordVideo(phone);
 
-  await buttonIn(sheetOf(phone, 'Send this video?'), 'Cancel').click();
+  await buttonIn(getSheet(phone, 'Send this video?'), 'Cancel').click();
   await phone.button('Discard').click();
 
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
@@ -69,7 +69,7 @@ for (const [control, closeCamera] of [
     await startRecording(phone);
 
     await closeCamera(phone);
-    await buttonIn(sheetOf(phone, 'Discard this video?'), 'Cancel').click();
+    await buttonIn(getSheet(phone, 'Discard this video?'), 'Cancel').click();
 
     await phone.button('Stop filming').click();
     await expectVideoCanBeSent(phone);
@@ -130,7 +130,7 @@ for (const [format, notice] of [
   test(`the preview of a .${format} file says that it becomes a still`, async ({ phone }) => {
     await choose(phone, await createImageFile(format));
 
-    await expect(sheetOf(phone, 'Send this photo?')).toContainText(notice);
+    await expect(getSheet(phone, 'Send this photo?')).toContainText(notice);
   });
 }
 

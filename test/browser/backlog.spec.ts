@@ -20,9 +20,9 @@ test('a tapped waiting clip plays first, and only once', async ({ server, create
     .button(/^Play now/)
     .nth(1)
     .click();
-  await phone.hears(second);
+  await phone.expectPlayedTones(second);
   await phone.button('Resume').click();
-  await phone.hears(second, first, third);
+  await phone.expectPlayedTones(second, first, third);
 });
 
 test('Skip to newest plays only the newest clip', async ({ server, createTestClient }) => {
@@ -31,7 +31,7 @@ test('Skip to newest plays only the newest clip', async ({ server, createTestCli
   const newest = await sendClip(1100);
   await phone.button('2 waiting').click();
   await phone.button('Skip to newest').click();
-  await phone.hears(newest);
+  await phone.expectPlayedTones(newest);
 });
 
 test('at 2x a waiting clip keeps its pitch and takes half the time', async ({
@@ -60,5 +60,5 @@ test('Chat plays on through the unheard clips', async ({ server, createTestClien
   const second = await sendClip(1100);
   await phone.button('Open chat').click();
   await phone.button(/^Play clip from Ann, 2 seconds/).click();
-  await phone.hears(first, second);
+  await phone.expectPlayedTones(first, second);
 });

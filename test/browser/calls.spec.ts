@@ -27,7 +27,7 @@ test('a call rings over any screen, and Answer puts both in that Talk', async ({
   await bos.button('Answer').click();
   await expect(bos.button('Call Ann')).toBeVisible();
   await expect(outgoing(anns)).toBeHidden();
-  await anns.hears(await bos.talk());
+  await anns.expectPlayedTones(await bos.talk());
 });
 
 test('the caller can cancel, and is told of a decline and of no answer', async ({

@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
-import { buttonIn, labelsFromTheTop, openMembers, sheetOf } from './support/social';
+import { buttonIn, labelsFromTheTop, openMembers, getSheet } from './support/social';
 
 test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and sees its bubble', async ({
   server,
@@ -24,7 +24,7 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   await bos.button('Accept, Ann').click();
 
   await anns.button(/^Talk to Bo/).click();
-  await bos.hears(await anns.talk(3000));
+  await bos.expectPlayedTones(await anns.talk(3000));
 
   // The hold also lasts for as long as the test takes to start the tone and to let go.
   const { durationMs } = (await bo.api.conversations()).items[0].lastMessage;
@@ -67,7 +67,7 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
 
   await phone.button('More about Zed').click();
   await phone.button(/Remove contact/).click();
-  await buttonIn(sheetOf(phone, 'Remove Zed?'), 'Remove').click();
+  await buttonIn(getSheet(phone, 'Remove Zed?'), 'Remove').click();
   await expect.poll(contacts).toEqual(['Talk to bo', 'Talk to Émile']);
   for (const stranger of [cy, dee, zed]) expect((await stranger.api.contacts()).items).toEqual([]);
 });
@@ -82,12 +82,12 @@ test('a blocked member is not heard until they are unblocked in Settings', async
 
   const members = await openMembers(phone);
   await buttonIn(members, 'Bo').click();
-  await buttonIn(sheetOf(phone, 'Bo'), 'Block').click();
-  await buttonIn(sheetOf(phone, 'Block Bo?'), 'Block').click();
+  await buttonIn(getSheet(phone, 'Bo'), 'Block').click();
+  await buttonIn(getSheet(phone, 'Block Bo?'), 'Block').click();
   await expect(buttonIn(members, 'Bo, Blocked')).toBeVisible();
   await sendTone(bo, group, 700, 1000);
   await sendTone(cy, group, 1100, 1000);
-  await phone.hears({ hertz: 1100, ms: 1000 });
+  await phone.expectPlayedTones({ hertz: 1100, ms: 1000 });
 
   await buttonIn(members, 'Back').click();
   await buttonIn(phone.screen('Chat'), 'Back').click();
@@ -96,5 +96,5 @@ test('a blocked member is not heard until they are unblocked in Settings', async
   await phone.button('Unblock, Bo').click();
   await expect(phone.screen('Blocked people')).toContainText('Nobody is blocked');
   await sendTone(bo, group, 1700, 1000);
-  await phone.hears({ hertz: 1100, ms: 1000 }, { hertz: 1700, ms: 1000 });
+  await phone.expectPlayedTones({ hertz: 1100, ms: 1000 }, { hertz: 1700, ms: 1000 });
 });

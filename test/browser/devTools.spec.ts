@@ -23,7 +23,7 @@ const test = base.extend({
 test('a test login opens on Echo, who plays a clip back', async ({ createTestClient }) => {
   const phone = await createTestClient();
   await phone.button('Test login Marta').click();
-  await phone.hears(await phone.talk());
+  await phone.expectPlayedTones(await phone.talk());
 });
 
 test('a new account finds its code beside the phone, and Echo one click away', async ({
@@ -39,7 +39,7 @@ test('a new account finds its code beside the phone, and Echo one click away', a
   await button('Save').click();
 
   await button('Tune to Echo').click();
-  await phone.hears(await phone.talk());
+  await phone.expectPlayedTones(await phone.talk());
 });
 
 test('a second tab is a second person, also after a reload, whose clips wait for sound to be turned on', async ({
@@ -64,7 +64,7 @@ test('a second tab is a second person, also after a reload, whose clips wait for
 
   const note = await marta.talk();
   await ravi.page.waitForEvent('console', (line) => line.text() === 'offered');
-  await ravi.hears();
+  await ravi.expectPlayedTones();
   await ravi.page.mouse.click(1, 1);
-  await ravi.hears(note);
+  await ravi.expectPlayedTones(note);
 });

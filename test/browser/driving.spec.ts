@@ -90,9 +90,9 @@ test('a driver in three groups answers each by ear, also through a loss of netwo
   await driver.noticeNetwork();
   await expectPhrases('Sent', 'Depot');
 
-  await depotPhone.hears(depotAnswer);
-  await fleetPhone.hears(fleetAnswer, fleetRemark);
-  await hikersPhone.hears(hikersAnswer);
+  await depotPhone.expectPlayedTones(depotAnswer);
+  await fleetPhone.expectPlayedTones(fleetAnswer, fleetRemark);
+  await hikersPhone.expectPlayedTones(hikersAnswer);
 });
 
 test('the driving button fills the lower half of a small phone', async ({

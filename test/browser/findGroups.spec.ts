@@ -1,6 +1,6 @@
 import { MAX_GROUP_MEMBERS, PAGE_SIZE } from '@farhail/protocol';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
-import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
+import { seedMembersWithTags, buttonIn, labelsFromTheTop, getSheet } from './support/social';
 
 const GROUP_ROW = /, \d+ members?, /;
 
@@ -159,7 +159,7 @@ test('a group that filled up, turned private or was deleted says so where Join w
   const phone = await createTestClient(await signIn(server, 'Nia'));
   const { find, names } = await openFind(phone);
   await expect.poll(names).toHaveLength(3);
-  await addCrowd(server, packed.id, MAX_GROUP_MEMBERS - 1);
+  await seedMembersWithTags(server, packed.id, MAX_GROUP_MEMBERS - 1);
   await ann.api.patchGroup(shy.id, { isPublic: false });
   await ann.api.deleteGroup(brief.id);
 
@@ -171,8 +171,8 @@ test('a group that filled up, turned private or was deleted says so where Join w
   await expect(find).toContainText('This group was deleted or is no longer public.');
 
   await buttonIn(find, /^Shy/).click();
-  await expect(sheetOf(phone, 'Shy')).toContainText(
+  await expect(getSheet(phone, 'Shy')).toContainText(
     'This group was deleted or is no longer public.',
   );
-  await expect(buttonIn(sheetOf(phone, 'Shy'), 'Join')).toBeHidden();
+  await expect(buttonIn(getSheet(phone, 'Shy'), 'Join')).toBeHidden();
 });

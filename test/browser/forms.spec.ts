@@ -1,7 +1,7 @@
 import { NetworkError } from '@farhail/core';
 import { createAcceptedContact } from '../support/people';
 import { expect, signIn, test } from './support';
-import { buttonIn, doubleTap, sheetOf } from './support/social';
+import { buttonIn, doubleTap, getSheet } from './support/social';
 
 const NO_SERVER = new NetworkError().message;
 
@@ -34,7 +34,7 @@ test('the profile form refuses bad input under its field and keeps what was type
   await button('Save').click();
   await expect(alert).toHaveText(NO_SERVER);
   await button('Sign out').click();
-  await buttonIn(sheetOf(phone, 'Sign out?'), 'Cancel').click();
+  await buttonIn(getSheet(phone, 'Sign out?'), 'Cancel').click();
   link.restore();
   await button('Save').click();
   await phone.openTab('Settings');
@@ -103,7 +103,7 @@ test('a short code, your own and an unknown one each get their own message, and 
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const phone = await createTestClient(ann, { via: link });
   await phone.button('Add contact').click();
-  const sheet = sheetOf(phone, 'Add a contact');
+  const sheet = getSheet(phone, 'Add a contact');
   async function isRefused(code, words) {
     await sheet.getByLabel('Their code').fill(code);
     await sheet.getByLabel('Their code').press('Enter');

@@ -10,7 +10,7 @@ test.use({
   },
 });
 
-async function createGroup(server) {
+async function seedGroup(server) {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const group = await createTestGroup(ann, [bo]);
   const sender = await ann.connect();
@@ -32,7 +32,7 @@ test('after an offline restart, Chat shows the received messages and marks the g
   link,
   createTestClient,
 }) => {
-  const { bo, sendTexts } = await createGroup(server);
+  const { bo, sendTexts } = await seedGroup(server);
   const phone = await createTestClient(bo, { via: link });
   await sendTexts('Text 1', 'Text 2');
   await waitUntilStored(phone, 'Text 2');
@@ -56,7 +56,7 @@ test('the skipped-clips alert opens Chat at the first skipped clip, 240 messages
   createTestClient,
 }) => {
   test.slow();
-  const { ann, bo, group, sendTexts } = await createGroup(server);
+  const { ann, bo, group, sendTexts } = await seedGroup(server);
   const phone = await createTestClient(bo, { via: link });
   await phone.button('Pause').click();
   link.cut();

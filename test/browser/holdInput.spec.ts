@@ -33,7 +33,7 @@ test('a second finger that taps the button does not end the hold', async ({
   await talker.hum(LAST_NOTE);
   await dispatchTouch('touchEnd', []);
 
-  await listener.hears(FIRST_NOTE, LAST_NOTE);
+  await listener.expectPlayedTones(FIRST_NOTE, LAST_NOTE);
 });
 
 for (const [screen, buttonName] of [['Talk'], ['Chat', 'Open chat'], ['Map talk', 'Open map']]) {
@@ -48,7 +48,7 @@ for (const [screen, buttonName] of [['Talk'], ['Chat', 'Open chat'], ['Map talk'
     await finger.slideTo({ x: target.x + target.width / 2, y: target.y - 20 });
     await finger.lift();
 
-    await listener.hears(await talker.talk(LAST_NOTE.ms, LAST_NOTE.hertz));
+    await listener.expectPlayedTones(await talker.talk(LAST_NOTE.ms, LAST_NOTE.hertz));
   });
 }
 
@@ -62,7 +62,7 @@ for (const key of ['Space', 'Enter']) {
     await talker.hum(FIRST_NOTE);
     await talker.page.keyboard.up(key);
 
-    await listener.hears(FIRST_NOTE);
+    await listener.expectPlayedTones(FIRST_NOTE);
     expect(await talker.isMicrophoneOn()).toBe(false);
   });
 }
@@ -75,5 +75,5 @@ test('a screen reader starts a clip with one click, and sends it with another', 
   await talker.hum(FIRST_NOTE);
   await talker.talkButton.dispatchEvent('click');
 
-  await listener.hears(FIRST_NOTE);
+  await listener.expectPlayedTones(FIRST_NOTE);
 });

@@ -1,6 +1,6 @@
 import { createJoinLink } from '@farhail/protocol';
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, openMembers, sheetOf } from './support/social';
+import { buttonIn, openMembers, getSheet } from './support/social';
 import { webUrl } from './support/webApp';
 
 const PRIVATE_GROUP = { name: 'Night Shift', isPublic: false };
@@ -12,7 +12,7 @@ const openLink = ({ page }, url: string) =>
 
 /** Returns the invitation in the share sheet, and closes the sheet without a tap. */
 async function readInvitation(phone) {
-  const shareSheet = sheetOf(phone, 'Share sheet');
+  const shareSheet = getSheet(phone, 'Share sheet');
   const invitation = await shareSheet.getByText('farhail://').textContent();
   await phone.page.evaluate(() => window.farhailPhone.shareSheet.setState({ text: null }));
   await expect(shareSheet).toBeHidden();
@@ -53,7 +53,7 @@ test('a new account goes from a shared link to being heard in a private group', 
   await expect(screen('Join with a code')).toContainText('Night Shift');
   await button('Join').click();
   await expect(screen('Talk')).toContainText('Night Shift');
-  await owner.hears(await newcomer.talk());
+  await owner.expectPlayedTones(await newcomer.talk());
   await expect(owner.button('Nia joined')).toBeVisible();
 });
 
@@ -142,7 +142,7 @@ test('a code that the owner ends is refused from an open preview', async ({
   await openMembers(owner);
   await owner.button('Join code').click();
   await owner.button('End code').click();
-  await buttonIn(sheetOf(owner, 'End this code?'), 'End code').click();
+  await buttonIn(getSheet(owner, 'End this code?'), 'End code').click();
   await expect(owner.page.getByText('The join code has ended.').first()).toBeVisible();
 
   await newcomer.button('Join').click();

@@ -16,10 +16,10 @@ test('acceptance check 4, ordered floor: two who talk at once are heard whole, o
 
   const history = async () => (await cy.api.history(group.id, {})).items;
   await expect.poll(history).toHaveLength(2);
-  await cys.hears(...(await history()).map(({ senderId }) => said[senderId]));
-  await anns.hears(said[bo.id]);
-  await bos.hears(said[ann.id]);
-  await anns.hears(said[bo.id], await sendTone(cy, group, 1700));
+  await cys.expectPlayedTones(...(await history()).map(({ senderId }) => said[senderId]));
+  await anns.expectPlayedTones(said[bo.id]);
+  await bos.expectPlayedTones(said[ann.id]);
+  await anns.expectPlayedTones(said[bo.id], await sendTone(cy, group, 1700));
 });
 
 test('acceptance check 6, all-channel reception: another group plays under its own name, and once muted only counts', async ({
@@ -37,13 +37,13 @@ test('acceptance check 6, all-channel reception: another group plays under its o
     sendTone(ann, g2, 700, 2500),
     expect(banner).toContainText('G2'),
   ]);
-  await cys.hears(fromG2);
+  await cys.expectPlayedTones(fromG2);
 
   await cys.openTab('Conversations');
   await cys.button('Mute G2').click();
   await expect(cys.button(/^G2, muted/)).toBeVisible();
   await sendTone(ann, g2, 1100);
-  await cys.hears(fromG2, await sendTone(ann, g1, 1700));
+  await cys.expectPlayedTones(fromG2, await sendTone(ann, g1, 1700));
   await expect(cys.button(/^G2, 1 unread, muted/)).toBeVisible();
 });
 
@@ -61,7 +61,7 @@ test('Pause holds clips back, and Skip, Replay last and Skip all each do as they
   await expect(cys.button('2 waiting')).toBeVisible();
   await cys.button('Skip').click();
   await cys.button('Resume').click();
-  await cys.hears(second);
+  await cys.expectPlayedTones(second);
 
   await expect(cys.button('Replay last')).toBeEnabled();
   await cys.button('Pause').click();
@@ -71,7 +71,7 @@ test('Pause holds clips back, and Skip, Replay last and Skip all each do as they
   await cys.button('Skip all').click();
   await cys.button('Resume').click();
   await cys.button('Replay last').click();
-  await cys.hears(second, second, await sendTone(ann, group, 1700));
+  await cys.expectPlayedTones(second, second, await sendTone(ann, group, 1700));
 
   await cys.button('Open chat').click();
   await expect(cys.button(/^Play clip from Ann.*unheard$/)).toHaveCount(3);
@@ -87,9 +87,9 @@ test('Reply sends the next clip to the group that was just heard', async ({
   const [anns, cys] = await Promise.all([createTestClient(ann), createTestClient(cy)]);
 
   await cys.talk(600, 500);
-  await cys.hears(await sendTone(ann, shared, 700));
+  await cys.expectPlayedTones(await sendTone(ann, shared, 700));
   await cys.button('Reply to Shared').click();
-  await anns.hears(await cys.talk());
+  await anns.expectPlayedTones(await cys.talk());
 });
 
 test('a clip that arrives during a hold waits for the release', async ({
@@ -103,9 +103,9 @@ test('a clip that arrives during a hold waits for the release', async ({
   await cys.press();
   const note = await sendTone(ann, group, 1100);
   await cys.hum({ hertz: 700, ms: 1000 });
-  await cys.hears();
+  await cys.expectPlayedTones();
   await cys.release();
-  await cys.hears(note);
+  await cys.expectPlayedTones(note);
 });
 
 test('a hidden tab goes on playing, like a locked phone', async ({ server, createTestClient }) => {
@@ -114,5 +114,5 @@ test('a hidden tab goes on playing, like a locked phone', async ({ server, creat
   const cys = await createTestClient(cy);
 
   await cys.setLocked(true);
-  await cys.hears(await sendTone(ann, group, 700), await sendTone(ann, group, 1100));
+  await cys.expectPlayedTones(await sendTone(ann, group, 700), await sendTone(ann, group, 1100));
 });

@@ -1,7 +1,7 @@
 import { CATALOG } from '../support/search/catalog';
 import { seedGroups } from '../support/search/seedGroups';
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, labelsFromTheTop, sheetOf } from './support/social';
+import { buttonIn, labelsFromTheTop, getSheet } from './support/social';
 
 const GROUP_ROW = /, \d+ members?, /;
 
@@ -12,8 +12,8 @@ async function getFirstRowLabel(phone) {
 
 async function enterArea(phone, area) {
   await phone.button('Add your area').click();
-  await sheetOf(phone, 'Your area').getByLabel('Town or region').fill(area);
-  await buttonIn(sheetOf(phone, 'Your area'), 'Save').click();
+  await getSheet(phone, 'Your area').getByLabel('Town or region').fill(area);
+  await buttonIn(getSheet(phone, 'Your area'), 'Save').click();
 }
 
 test('a hiker new in Leeds is suggested the local group first among 300, joins, is noticed and talks', async ({
@@ -40,7 +40,7 @@ test('a hiker new in Leeds is suggested the local group first among 300, joins, 
 
   await expect(niaPhone.screen('Chat')).toContainText('Say hello');
   await expect(annPhone.screen('Chat')).toContainText('Nia joined');
-  await annPhone.hears(await niaPhone.talk());
+  await annPhone.expectPlayedTones(await niaPhone.talk());
 });
 
 test('the language chip starts on the phone’s language, and changing it reorders the groups', async ({
@@ -57,8 +57,8 @@ test('the language chip starts on the phone’s language, and changing it reorde
   await expect.poll(() => getFirstRowLabel(phone)).toMatch(/^Wanderer/);
 
   await phone.button('Your language: German').click();
-  await sheetOf(phone, 'Language').getByRole('searchbox').fill('cymraeg');
-  await sheetOf(phone, 'Language')
+  await getSheet(phone, 'Language').getByRole('searchbox').fill('cymraeg');
+  await getSheet(phone, 'Language')
     .getByRole('radio', { name: /^Welsh/ })
     .click();
   await expect.poll(() => getFirstRowLabel(phone)).toMatch(/^Cerddwyr/);
@@ -68,7 +68,7 @@ test('the area is kept after a restart', async ({ server, createTestClient }) =>
   const phone = await createTestClient(await signIn(server, 'Nia'));
   await phone.button('Find groups').click();
   await enterArea(phone, 'Leeds');
-  await expect(sheetOf(phone, 'Your area')).toBeHidden();
+  await expect(getSheet(phone, 'Your area')).toBeHidden();
 
   await phone.page.reload();
   await phone.button('Find groups').click();
@@ -79,7 +79,9 @@ test('an overlong area is rejected under its field', async ({ server, createTest
   const phone = await createTestClient(await signIn(server, 'Nia'));
   await phone.button('Find groups').click();
   await enterArea(phone, 'x'.repeat(41));
-  await expect(sheetOf(phone, 'Your area')).toContainText('The area can have up to 40 characters.');
+  await expect(getSheet(phone, 'Your area')).toContainText(
+    'The area can have up to 40 characters.',
+  );
 });
 
 test('a group started from an empty search is public, with the words, interests, language and area', async ({

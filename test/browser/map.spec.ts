@@ -23,7 +23,7 @@ const test = base.extend({
 });
 
 const shareSwitch = ({ page }) => page.getByRole('switch', { name: 'Share my location' });
-const mapOf = ({ page }) => page.getByRole('region', { name: 'Map', exact: true });
+const getMap = ({ page }) => page.getByRole('region', { name: 'Map', exact: true });
 
 test('acceptance check 10, map talk: B sees A’s pin and talks from the map, and the pin expires', async ({
   crew: { ann, bo, id },
@@ -32,7 +32,7 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
 }) => {
   const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
   await Promise.all([anns, bos].map((phone) => phone.button('Open map').click()));
-  await expect(mapOf(bos)).toContainText('Nobody is sharing');
+  await expect(getMap(bos)).toContainText('Nobody is sharing');
 
   await shareSwitch(anns).click();
   await expect(anns.page.getByRole('dialog')).toContainText('Anyone can join Fleet North');
@@ -42,11 +42,11 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
   await expect(shareSwitch(anns)).toBeChecked();
   await expect(anns.page.getByRole('img', { name: 'You are here' })).toBeInViewport();
 
-  await anns.hears(await bos.talk(2000));
+  await anns.expectPlayedTones(await bos.talk(2000));
 
   await server.database.query(`update shares set expires_at = expires_at - interval '15 minutes'`);
   await expect(bos.button('Ann')).toBeHidden();
-  await expect(mapOf(bos)).toContainText('Nobody is sharing');
+  await expect(getMap(bos)).toContainText('Nobody is sharing');
   await expect(shareSwitch(anns)).not.toBeChecked();
 });
 
@@ -84,7 +84,7 @@ test('with location denied the map says why, and shows a 10-minute-old fix grey 
   await sharer('Cy', 0, { ageMs: 10.1 * MINUTE });
   const pin = anns.button('Cy, last seen 10 minutes ago');
   await expect(pin.locator('> div')).toHaveCSS('background-color', 'rgb(226, 232, 240)');
-  await expect(mapOf(anns)).toContainText('10 min ago');
+  await expect(getMap(anns)).toContainText('10 min ago');
 
   await anns.button('Open settings').click();
   await expect(anns.page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
@@ -97,7 +97,7 @@ test('a pin with 3 km accuracy is shown as rough', async ({
   await sharer('Cy', 0, { accuracyM: 3000 });
   const anns = await createTestClient(ann);
   await anns.button('Open map').click();
-  await expect(mapOf(anns)).toContainText('±3 km');
+  await expect(getMap(anns)).toContainText('±3 km');
   await anns.button(/^Cy, Rough position/).click();
   await expect(anns.page.getByRole('dialog')).toContainText('Rough position, within 3 km');
 });
@@ -133,7 +133,7 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
   await expect(page.getByRole('dialog')).toBeHidden();
 
   const devtools = await anns.context.newCDPSession(page);
-  const middle = await centreOf(mapOf(anns));
+  const middle = await centreOf(getMap(anns));
   for (let spread = 60; spread <= 130; spread += 10) {
     await devtools.send('Input.dispatchTouchEvent', {
       type: spread === 60 ? 'touchStart' : 'touchMove',
@@ -154,7 +154,7 @@ test('a hold that drifts over the map makes one whole clip and leaves the map wh
   ]);
   await anns.button('Open map').click();
   // The map first glides to its only pin.
-  const pin = await centreOf(mapOf(anns));
+  const pin = await centreOf(getMap(anns));
   await expect.poll(() => centreOf(anns.button('Cy'))).toEqual(pin);
   const notes = [
     { hertz: 700, ms: 600 },
@@ -168,7 +168,7 @@ test('a hold that drifts over the map makes one whole clip and leaves the map wh
   await anns.hum(notes[1]);
   await finger.lift();
 
-  await bos.hears(...notes);
+  await bos.expectPlayedTones(...notes);
   expect(await centreOf(anns.button('Cy'))).toEqual(pin);
 });
 
@@ -185,7 +185,7 @@ test('a location sent from Chat opens the map at that place, and starts no share
 
   await expect(bos.button('Location from Ann')).toContainText('47.0000° N, 11.0000° E');
   await bos.button('Location from Ann').click();
-  await expect(mapOf(bos)).toContainText('1 person sharing');
-  const place = await centreOf(mapOf(bos).getByRole('img', { name: 'Location from Ann' }));
-  expect(place).toEqual(await centreOf(mapOf(bos)));
+  await expect(getMap(bos)).toContainText('1 person sharing');
+  const place = await centreOf(getMap(bos).getByRole('img', { name: 'Location from Ann' }));
+  expect(place).toEqual(await centreOf(getMap(bos)));
 });

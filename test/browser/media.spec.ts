@@ -135,7 +135,7 @@ test('a portrait MOV arrives upright with no location, and clips wait while it p
   await expect.poll(() => player.evaluate((element) => element.currentTime)).toBeGreaterThan(11);
   expect(anns.heard()).toEqual([]);
   await anns.button('Back').click();
-  await anns.hears(note);
+  await anns.expectPlayedTones(note);
 });
 
 test('an interrupted upload stays in sending, outlasts a restart and arrives once', async ({

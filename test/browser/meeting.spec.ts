@@ -1,5 +1,5 @@
 import { expect, createTestGroup, signIn, test } from './support';
-import { addCrowd, buttonIn, labelsFromTheTop, sheetOf } from './support/social';
+import { seedMembersWithTags, buttonIn, labelsFromTheTop, getSheet } from './support/social';
 
 test('someone who knows nobody is talking in a group within three taps and one for the rules, and ends up with a contact', async ({
   server,
@@ -31,7 +31,7 @@ test('someone who knows nobody is talking in a group within three taps and one f
   await expect(nias.screen('Chat')).toContainText('Say hello');
   const hello = await nias.talk();
   expect(await taps.jsonValue()).toEqual({ count: 4 });
-  await anns.hears(hello);
+  await anns.expectPlayedTones(hello);
 
   await button('1 member shares your interests').click();
   await button('Ann, Owner, in common: hiking').click();
@@ -42,7 +42,7 @@ test('someone who knows nobody is talking in a group within three taps and one f
   await anns.button('Accept, Nia').click();
 
   await button('Talk, Ann').click();
-  await anns.hears(hello, await nias.talk(1000, 1900));
+  await anns.expectPlayedTones(hello, await nias.talk(1000, 1900));
   const direct = (await ann.api.conversations()).items.find(({ type }) => type === 'direct');
   expect(direct.lastMessage).toMatchObject({ kind: 'voice', senderName: 'Nia' });
 });
@@ -56,7 +56,7 @@ test('in a group of 200, the three who share my tags come first, with those tags
     description: 'Weekend routes and lifts',
     tags: ['hiking', 'driving'],
   });
-  await addCrowd(server, group.id, 196);
+  await seedMembersWithTags(server, group.id, 196);
   const kindred = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
   for (const [name, interestTags] of Object.entries(kindred))
     await (await signIn(server, name, { interestTags })).api.join(group.id);
@@ -66,7 +66,7 @@ test('in a group of 200, the three who share my tags come first, with those tags
 
   await phone.button('Find groups').click();
   await phone.button(/^Hill Walkers, 200 members/).click();
-  const preview = sheetOf(phone, 'Hill Walkers');
+  const preview = getSheet(phone, 'Hill Walkers');
   for (const words of [
     'Weekend routes and lifts',
     '2 shared interests',

@@ -11,7 +11,7 @@ const LONG_CLIP_MS = 55_000;
 const getSheetButtons = ({ page }) => page.getByRole('dialog').getByRole('button');
 
 /** Ann owns a group with Bo and Sam. `send` posts to it as Sam. */
-async function createGroup(server) {
+async function seedGroup(server) {
   const [ann, bo, sam] = await Promise.all(
     ['Ann', 'Bo', 'Sam'].map((name) => signIn(server, name)),
   );
@@ -26,7 +26,7 @@ for (const tab of ['Talk', 'Conversations']) {
     server,
     createTestClient,
   }) => {
-    const { ann, bo, sam, group } = await createGroup(server);
+    const { ann, bo, sam, group } = await seedGroup(server);
     const phone = await createTestClient(bo);
     await phone.openTab(tab);
     await sendTone(sam, group, 700, LONG_CLIP_MS);
@@ -43,7 +43,7 @@ for (const tab of ['Talk', 'Conversations']) {
 }
 
 test('a long press deletes an own message', async ({ server, createTestClient }) => {
-  const { ann, sam, group, send } = await createGroup(server);
+  const { ann, sam, group, send } = await seedGroup(server);
   await send({ kind: 'location', lat: 47, lng: 11 });
   const phone = await createTestClient(sam);
   await phone.button('Open chat').click();
@@ -59,7 +59,7 @@ test('the owner removes someone who left, with their messages', async ({
   server,
   createTestClient,
 }) => {
-  const { ann, sam, group, send } = await createGroup(server);
+  const { ann, sam, group, send } = await seedGroup(server);
   for (const body of ['Buy now', 'Buy more']) await send({ kind: 'text', body });
   await sam.api.deleteMembership(group.id, 'me');
   const phone = await createTestClient(ann);
@@ -90,7 +90,7 @@ test('a message in a read-only direct chat offers Block', async ({ server, creat
 });
 
 test('an open photo goes when it is deleted', async ({ server, createTestClient }) => {
-  const { ann, bo, sam, group, send } = await createGroup(server);
+  const { ann, bo, sam, group, send } = await seedGroup(server);
   const photo = await send({ kind: 'photo', mediaKey: await sam.upload('photo', PICTURE) });
   const phone = await createTestClient(bo);
   await phone.button('Open chat').click();
@@ -104,7 +104,7 @@ test('Chat marks the owner, and not a member with the same name', async ({
   server,
   createTestClient,
 }) => {
-  const { ann, bo, sam, group, send } = await createGroup(server);
+  const { ann, bo, sam, group, send } = await seedGroup(server);
   await sam.api.patchAccount({ displayName: 'Ann' });
   await (await ann.connect()).say(group.id, 'Welcome');
   await send({ kind: 'text', body: 'Send me your code' });

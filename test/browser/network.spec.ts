@@ -33,7 +33,7 @@ test('acceptance check 8, offline outbox: a clip and a text outlast a restart, a
   await anns.noticeNetwork();
   await expect(marks('Sent')).toHaveCount(2);
   await expect(marks('Sending')).toHaveCount(0);
-  await bos.hears(note, await anns.talk(600, 1300));
+  await bos.expectPlayedTones(note, await anns.talk(600, 1300));
   const { items } = await bo.api.history(group.id, {});
   expect(items.map(({ kind, body }) => body ?? kind)).toEqual(['voice', 'In the tunnel', 'voice']);
 });
@@ -49,7 +49,7 @@ test('clips missed in two groups play once and in order after a restart', async 
   const bos = await createTestClient(bo, { via: link });
   const before = await sendTone(ann, north, 500);
   await expect(bos.button('Replay last')).toBeEnabled();
-  await bos.hears(before);
+  await bos.expectPlayedTones(before);
 
   link.cut();
   const missed = [
@@ -61,5 +61,5 @@ test('clips missed in two groups play once and in order after a restart', async 
   await expect(bos.screen('Talk').getByText(OFFLINE)).toBeVisible();
   link.restore();
   await bos.noticeNetwork();
-  await bos.hears(before, ...missed);
+  await bos.expectPlayedTones(before, ...missed);
 });

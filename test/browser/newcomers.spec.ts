@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { addCrowd, buttonIn, sheetOf } from './support/social';
+import { seedMembersWithTags, buttonIn, getSheet } from './support/social';
 
 const HIKER = { interestTags: ['hiking'] };
 
@@ -31,12 +31,12 @@ test('an open Chat shows a join with the shared interests, and it opens the card
 
   await nia.api.join(group.id);
   await phone.button('Nia joined, You both like hiking').click();
-  await expect(buttonIn(sheetOf(phone, 'Nia'), 'Add contact, Nia')).toBeVisible();
+  await expect(buttonIn(getSheet(phone, 'Nia'), 'Add contact, Nia')).toBeVisible();
 });
 
 test('200 joins take three lines and a count', async ({ server, createTestClient }) => {
   const { ann, group } = await createFixture(server);
-  await addCrowd(server, group.id, 200);
+  await seedMembersWithTags(server, group.id, 200);
   const phone = await createTestClient(ann);
   await phone.button('Open chat').click();
   await expect(phone.button('197 others joined')).toBeVisible();
@@ -52,9 +52,9 @@ test('the card of a sender who has left can block them', async ({ server, create
   await phone.button('Open chat').click();
 
   await phone.button('About Nia').click();
-  await expect(sheetOf(phone, 'Nia')).toContainText('No longer in this group');
+  await expect(getSheet(phone, 'Nia')).toContainText('No longer in this group');
   await phone.button('Block').click();
-  await buttonIn(sheetOf(phone, 'Block Nia?'), 'Block').click();
+  await buttonIn(getSheet(phone, 'Block Nia?'), 'Block').click();
   await expect(phone.screen('Chat')).not.toContainText('Buy my boots');
 });
 
@@ -72,7 +72,7 @@ test('the banner opens the card of the clip’s sender, which outlasts the clip'
     window.farhailPhone.services.client.state.getState().session.playback.skip(),
   );
   await expect(phone.page.getByText('Listening to all channels')).toBeAttached();
-  await expect(sheetOf(phone, 'Nia')).toContainText('1 shared interest');
+  await expect(getSheet(phone, 'Nia')).toContainText('1 shared interest');
 });
 
 test('a new member of a private group is not asked to say hello', async ({
@@ -128,5 +128,5 @@ test('Join stays in view under a long description on a small phone', async ({
   const phone = await createTestClient(nia, { viewport: { width: 320, height: 568 } });
   await phone.button('Find groups').click();
   await phone.button(/^Hill Walkers/).click();
-  await expect(buttonIn(sheetOf(phone, 'Hill Walkers'), 'Join')).toBeInViewport({ ratio: 1 });
+  await expect(buttonIn(getSheet(phone, 'Hill Walkers'), 'Join')).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test } from './support';
 import { findAccessibilityViolations } from './support/accessibility';
-import { buttonIn, openMembers, sheetOf } from './support/social';
+import { buttonIn, openMembers, getSheet } from './support/social';
 
 async function createPrivateGroup(server, names: string[]) {
   const people = await Promise.all(names.map((name) => signIn(server, name)));
@@ -27,13 +27,13 @@ test('a dispatcher watches "Heard by" rise for those who listened, and not for o
   await expect(dispatcher.button('Heard by 0 of 3')).toBeVisible();
 
   await ann.button('Resume').click();
-  await ann.hears({ hertz: note.hertz });
+  await ann.expectPlayedTones({ hertz: note.hertz });
   await expect(dispatcher.button('Heard by 1 of 3')).toBeVisible();
 
   await dispatcher.button('Open chat').click();
   await bo.button('Resume').click();
   await buttonIn(dispatcher.screen('Chat'), 'Heard by 2 of 3').click();
-  await expect(sheetOf(dispatcher, 'Who heard your clip')).toContainText(
+  await expect(getSheet(dispatcher, 'Who heard your clip')).toContainText(
     /Not heard yet \(1\).*Cy.*Heard \(2\).*Ann.*Bo/,
   );
   expect(await findAccessibilityViolations(dispatcher.page)).toEqual([]);

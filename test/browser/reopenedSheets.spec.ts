@@ -1,5 +1,5 @@
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, sheetOf } from './support/social';
+import { buttonIn, getSheet } from './support/social';
 
 async function closeAfterError(sheet) {
   await expect(sheet.getByRole('alert')).toBeVisible();
@@ -16,7 +16,7 @@ for (const { errorKind, code } of [
     createTestClient,
   }) => {
     const phone = await createTestClient(await signIn(server, 'Ann'));
-    const sheet = sheetOf(phone, 'Add a contact');
+    const sheet = getSheet(phone, 'Add a contact');
     await phone.openTab('Contacts');
     await phone.button('Add contact').click();
     await phone.page.route('**/contacts', (route) => route.abort());
@@ -35,7 +35,7 @@ test('a group’s preview reopens without its last error', async ({ server, crea
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const group = await createTestGroup(bo, [], { isPublic: true });
   const phone = await createTestClient(ann);
-  const sheet = sheetOf(phone, 'Fleet North');
+  const sheet = getSheet(phone, 'Fleet North');
   await phone.button('Find groups').click();
   await phone.button(/^Fleet North, /).click();
   await phone.page.route(`**/${group.id}/*`, (route) => route.abort());

@@ -1,10 +1,10 @@
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, signIn, test } from './support';
-import { buttonIn, openMembers, sheetOf } from './support/social';
+import { buttonIn, openMembers, getSheet } from './support/social';
 
 async function openCard(phone, name) {
   await buttonIn(phone.screen('Members'), new RegExp(`^${name}(,|$)`)).click();
-  return sheetOf(phone, name);
+  return getSheet(phone, name);
 }
 
 const actionsOn = (card) => buttonIn(card, /admin|ownership|Remove|Block/);
@@ -39,13 +39,13 @@ test('inviting, editing, promoting, removing, handing over, leaving and deleting
     await expect(actionsOn(card)).toHaveText([/Block/]);
     await expect(buttonIn(card, /^Add contact/)).toBeHidden();
     await buttonIn(await openCard(anns, 'Bo'), 'Make admin').click();
-    await buttonIn(sheetOf(anns, 'Make Bo an admin?'), 'Make admin').click();
+    await buttonIn(getSheet(anns, 'Make Bo an admin?'), 'Make admin').click();
     await expect(actionsOn(card)).toHaveText([/Make admin/, /Remove from group/, /Block/]);
   });
 
   await test.step('the admin removes a member', async () => {
     await bos.button('Remove from group').click();
-    await buttonIn(sheetOf(bos, 'Remove Cy?'), 'Remove').click();
+    await buttonIn(getSheet(bos, 'Remove Cy?'), 'Remove').click();
     await expect(annsList).toContainText('2 members');
   });
 
@@ -54,7 +54,7 @@ test('inviting, editing, promoting, removing, handing over, leaving and deleting
     await anns.page.getByLabel('Group name').fill('Alps Open Tour');
     await anns.page.getByRole('radio', { name: 'Public' }).click();
     await anns.button('Save').click();
-    const warning = sheetOf(anns, 'Make this group public?');
+    const warning = getSheet(anns, 'Make this group public?');
     await expect(warning).toContainText('Anyone will be able to find it');
     await expect(bosList).toContainText('Private group');
     await buttonIn(warning, 'Make public').click();
@@ -63,19 +63,19 @@ test('inviting, editing, promoting, removing, handing over, leaving and deleting
 
   await test.step('the owner can leave only after handing the group over', async () => {
     await buttonIn(annsList, 'Leave group').click();
-    await buttonIn(sheetOf(anns, 'You own this group'), 'Back to members').click();
+    await buttonIn(getSheet(anns, 'You own this group'), 'Back to members').click();
     await buttonIn(await openCard(anns, 'Bo'), 'Transfer ownership').click();
     await anns.button('Transfer').click();
     await expect(buttonIn(bosList, 'Bo, Owner, You')).toBeVisible();
     await buttonIn(annsList, 'Leave group').click();
-    await buttonIn(sheetOf(anns, 'Leave Alps Open Tour?'), 'Leave group').click();
+    await buttonIn(getSheet(anns, 'Leave Alps Open Tour?'), 'Leave group').click();
     await expect(anns.screen('Conversations')).not.toContainText('Alps');
     await expect(buttonIn(bosList, /^Ann/)).toBeHidden();
   });
 
   await test.step('the new owner deletes it', async () => {
     await buttonIn(bosList, 'Delete group').click();
-    await buttonIn(sheetOf(bos, 'Delete Alps Open Tour?'), 'Delete').click();
+    await buttonIn(getSheet(bos, 'Delete Alps Open Tour?'), 'Delete').click();
     await expect(bos.screen('Conversations')).not.toContainText('Alps');
     expect((await cy.api.findGroups({ q: 'Alps' })).items).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { SUPPORT_EMAIL } from '../support/server';
 import { createTestGroup, expect, signIn, test } from './support';
 import { findAccessibilityViolations } from './support/accessibility';
 import { longPress } from './support/longPress';
-import { buttonIn, openMembers, sheetOf } from './support/social';
+import { buttonIn, openMembers, getSheet } from './support/social';
 
 const signInWithoutConsent = (server) => signIn(server, 'Nia', { hasAcceptedRules: undefined });
 const listGroups = async ({ api }) => (await api.conversations()).items;
@@ -32,7 +32,7 @@ test.describe('community rules', () => {
     await expect(phone.button('I agree')).toBeEnabled();
     expect(await findAccessibilityViolations(phone.page)).toEqual([]);
     await phone.button('Not now').click();
-    await expect(sheetOf(phone, 'Community rules')).toBeHidden();
+    await expect(getSheet(phone, 'Community rules')).toBeHidden();
     expect(await listGroups(nia)).toEqual([]);
   });
 

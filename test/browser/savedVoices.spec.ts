@@ -10,7 +10,7 @@ test('acceptance check 9, save and replay: a saved clip plays with no cache, gro
   const bos = await createTestClient(bo, { via: link });
   const short = await sendTone(ann, group, 500);
   const long = await sendTone(ann, group, 1100, 2000);
-  await bos.hears(short, long);
+  await bos.expectPlayedTones(short, long);
 
   await bos.button('Open chat').click();
   const bubble = (length: string) => bos.button(`Play clip from Ann, ${length}`);
@@ -30,7 +30,7 @@ test('acceptance check 9, save and replay: a saved clip plays with no cache, gro
   await bos.openTab('Settings');
   await bos.button('Saved voices').click();
   await bos.button(/^Play clip from Ann, Fleet North, .*, 1 second$/).click();
-  await bos.hears(short, long, short);
+  await bos.expectPlayedTones(short, long, short);
 
   for (const left of [1, 0]) {
     await bos

@@ -1,5 +1,5 @@
 import { expect, createTestGroup, signIn, test } from './support';
-import { buttonIn, sheetOf } from './support/social';
+import { buttonIn, getSheet } from './support/social';
 
 test('one group among 200 is muted by a search and a tap', async ({ server, createTestClient }) => {
   const ann = await signIn(server, 'Ann');
@@ -34,7 +34,7 @@ test('signing out warns of unsent messages, loses none while the server is away,
   const ann = await signIn(server, 'Ann');
   const group = await createTestGroup(ann);
   const phone = await createTestClient(ann, { via: link });
-  const question = sheetOf(phone, 'Sign out?');
+  const question = getSheet(phone, 'Sign out?');
 
   link.cut();
   await phone.talk();
@@ -64,7 +64,7 @@ test('deleting the account asks first, and leaves the group to its other member'
 
   await phone.openTab('Settings');
   await phone.button('Delete account').click();
-  const question = sheetOf(phone, 'Delete your account?');
+  const question = getSheet(phone, 'Delete your account?');
   await expect(question).toContainText('This can’t be undone.');
   expect((await ann.api.account()).id).toBe(ann.id);
   await buttonIn(question, 'Delete account').click();

@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { buttonIn, openMembers, sheetOf } from './support/social';
+import { buttonIn, openMembers, getSheet } from './support/social';
 import { tapOutsideSheet, tapTwice, waitUntilTappable } from './support/strayTaps';
 
 /** Records each request other than a GET that the phone sends from now on. */
@@ -78,7 +78,7 @@ test.describe('a ringing call', () => {
     await tapTwice(caller.button('Call Bo'));
 
     await waitUntilTappable(caller.button('Cancel'));
-    await expect(sheetOf(caller, 'Outgoing call')).toContainText('Ringing');
+    await expect(getSheet(caller, 'Outgoing call')).toContainText('Ringing');
   });
 
   test('survives the caller’s tap above its sheet', async ({ server, createTestClient }) => {
@@ -89,7 +89,7 @@ test.describe('a ringing call', () => {
     await tapOutsideSheet(caller.button('Cancel'));
 
     await waitUntilTappable(caller.button('Cancel'));
-    await expect(sheetOf(caller, 'Outgoing call')).toContainText('Ringing');
+    await expect(getSheet(caller, 'Outgoing call')).toContainText('Ringing');
   });
 
   test('survives the callee’s tap above its sheet', async ({ server, createTestClient }) => {
@@ -100,7 +100,7 @@ test.describe('a ringing call', () => {
     await tapOutsideSheet(callee.button('Answer'));
 
     await waitUntilTappable(callee.button('Answer'));
-    await expect(sheetOf(callee, 'Incoming call')).toContainText('is calling you');
+    await expect(getSheet(callee, 'Incoming call')).toContainText('is calling you');
   });
 });
 
@@ -112,7 +112,7 @@ test('Make admin asks first', async ({ server, createTestClient }) => {
 
   await phone.button('Make admin').click();
 
-  await expect(sheetOf(phone, 'Make Bo an admin?')).toBeVisible();
+  await expect(getSheet(phone, 'Make Bo an admin?')).toBeVisible();
   expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'member' });
 });
 
@@ -152,7 +152,7 @@ test.describe('in Chat', () => {
     await phone.button('Save clip').click();
 
     await phone.button('Remove from saved voices').click();
-    await buttonIn(sheetOf(phone, 'Delete this saved voice?'), 'Delete').click();
+    await buttonIn(getSheet(phone, 'Delete this saved voice?'), 'Delete').click();
 
     await expect(phone.button('Save clip')).toBeVisible();
   });

@@ -34,14 +34,14 @@ test('acceptance check 5, too-short press: 0.3 s sends nothing and shows the hin
     expect(page.getByRole('status').getByText('Hold to talk')).toBeVisible(),
   ]);
 
-  await listener.hears(await talker.talk());
+  await listener.expectPlayedTones(await talker.talk());
   expect(await clips()).toHaveLength(1);
 });
 
 test('a clip is stored as mono AAC at 48 kHz and about 64 kbit/s, with its waveform', async ({
   pair: { bo, talker, listener, clips },
 }) => {
-  await listener.hears(await talker.talk(3000));
+  await listener.expectPlayedTones(await talker.talk(3000));
 
   const [{ mediaUrl, levels }] = await clips();
   const { format } = await parseBuffer(await bo.api.download(mediaUrl, 30_000));
@@ -64,7 +64,7 @@ test('a tone in the last 200 ms before release is heard whole, ahead of the next
   await talker.press();
   await talker.hum(...notes);
   await talker.release();
-  await listener.hears(...notes, await talker.talk(600, 1300));
+  await listener.expectPlayedTones(...notes, await talker.talk(600, 1300));
 });
 
 for (const screen of ['Talk', 'Chat']) {
@@ -91,7 +91,7 @@ for (const screen of ['Talk', 'Chat']) {
     await talker.hum(notes[1]);
     await finger.lift();
 
-    await listener.hears(...notes);
+    await listener.expectPlayedTones(...notes);
     expect(await clips()).toHaveLength(1);
   });
 }
@@ -106,7 +106,7 @@ test('a clip that is slid onto Cancel reaches nobody', async ({
   await expect(talker.page.getByText('Release to cancel')).toBeVisible();
   await finger.lift();
 
-  await listener.hears(await talker.talk());
+  await listener.expectPlayedTones(await talker.talk());
   expect(await clips()).toHaveLength(1);
 });
 
@@ -122,7 +122,7 @@ test('a touch that the system cancels sends what was said, and ends the hold for
   await talker.hum(note, { hertz: 0, ms: 100 });
   await finger.cancel();
 
-  await listener.hears(note);
+  await listener.expectPlayedTones(note);
   expect(await talker.isMicrophoneOn()).toBe(false);
   await expect(indicator).toBeHidden();
   expect(await clips()).toHaveLength(1);
@@ -146,5 +146,5 @@ test('acceptance check 12, permission denied: the button is disabled, and its li
   await anns.button('Back to Farhail').click();
 
   await expect(anns.talkButton).toBeEnabled();
-  await bos.hears(await anns.talk());
+  await bos.expectPlayedTones(await anns.talk());
 });

@@ -1,13 +1,13 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { createHome, startTestServer } from '../support/server';
+import { createServerStorage, startTestServer } from '../support/server';
 import { createGroupWithClients } from './groupFixture';
 
 const isPgDumpMissing = !process.env.CI && spawnSync('pg_dump', ['--version']).status !== 0;
 
 async function createTemporaryHome() {
-  const home = await createHome();
+  const home = await createServerStorage();
   onTestFinished(home.remove);
   return home;
 }

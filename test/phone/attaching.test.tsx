@@ -3,7 +3,7 @@ import { SECOND } from '@farhail/protocol';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { App } from '../../mobile/App';
-import { phoneDevice, phoneServices } from '../../mobile/services';
+import { createNativeDevice, createNativeServices } from '../../mobile/services';
 import { createChance } from '../support/memory/chance';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
@@ -32,13 +32,13 @@ async function inChat() {
   const server = createMemoryServer(os.time, createChance(1));
   const group = server.group('Fleet North', ['Ana', 'Ben'].map(server.person));
   const link = createMemoryLink(server);
-  const device = phoneDevice();
+  const device = createNativeDevice();
   device.upload = ({ uri, url, signal }) => link.put(url, new File(uri).bytesSync(), signal);
   const client = createClient(device, link.transport);
   await handset.awaitWithFakeTime(client.start());
   await handset.awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
 
-  const services = phoneServices('https://127.0.0.1', device);
+  const services = createNativeServices('https://127.0.0.1', device);
   const system = { ...services.system, openSettings: jest.fn() };
   await renderAsync(<App services={{ ...services, client, system }} />);
   await tap('Open chat');

@@ -1,7 +1,7 @@
 import { createClient } from '@farhail/core';
 import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
 import { Paths } from 'expo-file-system';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { createChance } from '../support/memory/chance';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
@@ -33,7 +33,7 @@ async function signedIn() {
   let client;
 
   function launch() {
-    client = createClient(phoneDevice(), link.transport);
+    client = createClient(createNativeDevice(), link.transport);
     return awaitWithFakeTime(client.start());
   }
   const session = () => client.state.getState().session;

@@ -1,6 +1,6 @@
 import { createClient } from '@farhail/core';
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { createChance } from '../support/memory/chance';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
@@ -12,7 +12,7 @@ async function startLockedPhone(preferences = {}) {
   const ben = server.person('Ben');
   const groupId = server.group('Fleet North', [server.person('Ana'), ben]);
   const link = createMemoryLink(server);
-  const client = createClient(phoneDevice(), link.transport);
+  const client = createClient(createNativeDevice(), link.transport);
   await awaitWithFakeTime(client.start());
   await awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
   client.state.getState().session.settings.change(preferences);

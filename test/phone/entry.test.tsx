@@ -4,7 +4,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
 // Compiling the screens is slow the first time, so it happens here and not within a test's time.
 import '../../mobile/App';
-import { phoneServices } from '../../mobile/services';
+import { createNativeServices } from '../../mobile/services';
 
 // Only Metro can compile the style sheet.
 jest.mock('../../mobile/global.css', () => ({}));
@@ -40,6 +40,6 @@ test('a new install goes from the splash to Sign-in, on the real adapters', asyn
 });
 
 test('acceptance check 12: the settings link opens the system settings', () => {
-  phoneServices('https://127.0.0.1').system.openSettings();
+  createNativeServices('https://127.0.0.1').system.openSettings();
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

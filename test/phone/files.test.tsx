@@ -1,12 +1,12 @@
 import { File, Paths } from 'expo-file-system';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { filesIn } from './handset';
 
 const bytes = (...values) => new Uint8Array(values);
 const { write } = File.prototype;
 
 test('a written file makes its folders, replaces the last one and reads back', async () => {
-  const { documents, cache } = phoneDevice();
+  const { documents, cache } = createNativeDevice();
   await documents.write('ana/outbox/a.m4a', bytes(1, 2, 3));
   await documents.write('ana/outbox/a.m4a', bytes(4));
   expect(await documents.read('ana/outbox/a.m4a')).toEqual(bytes(4));
@@ -19,7 +19,7 @@ test.each([
   ['with an error', new Error('The disk is full.')],
   ['without a word', null],
 ])('a full disk that stops a write %s leaves the old file and no half one', async (_how, error) => {
-  const { documents } = phoneDevice();
+  const { documents } = createNativeDevice();
   await documents.write('a.m4a', bytes(1));
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (content) {
     write.call(this, content.slice(0, 2));
@@ -37,9 +37,9 @@ test('a copy that a crash cut short is never seen, and is cleared after the rest
     target.write(bytes(1));
     return new Promise(() => {});
   });
-  void phoneDevice().documents.copyFrom(picked.uri, 'ana/a.mp4');
+  void createNativeDevice().documents.copyFrom(picked.uri, 'ana/a.mp4');
 
-  const { documents } = phoneDevice();
+  const { documents } = createNativeDevice();
   expect(await documents.exists('ana/a.mp4')).toBe(false);
   await documents.copyFrom(picked.uri, 'ana/b.mp4');
   expect(await documents.read('ana/b.mp4')).toEqual(bytes(1, 2, 3));
@@ -48,7 +48,7 @@ test('a copy that a crash cut short is never seen, and is cleared after the rest
 });
 
 test('a folder lists its files oldest first, and a missing one is empty', async () => {
-  const { cache } = phoneDevice();
+  const { cache } = createNativeDevice();
   expect(await cache.list('clips')).toEqual([]);
   await cache.write('clips/a', bytes(1));
   await cache.write('clips/b', bytes(1));
@@ -61,7 +61,7 @@ test('a folder lists its files oldest first, and a missing one is empty', async 
 });
 
 test('removing takes a file, a whole folder, or nothing at all', async () => {
-  const { documents } = phoneDevice();
+  const { documents } = createNativeDevice();
   for (const path of ['ana/outbox/a', 'ben/b', 'ben/c']) await documents.write(path, bytes(1));
   for (const path of ['ana', 'ben/b', 'nobody']) await documents.remove(path);
   expect(filesIn(Paths.document)).toEqual(['c']);
@@ -78,7 +78,7 @@ test('an upload is one PUT that reports progress and hands back a refusal', asyn
     });
   const { signal } = new AbortController();
   const onProgress = jest.fn();
-  const { upload, documents } = phoneDevice();
+  const { upload, documents } = createNativeDevice();
   const file = { uri: documents.uri('a.jpg'), contentType: 'image/jpeg' };
 
   expect(await upload({ ...file, url: '/slot', signal, onProgress })).toBe(refusal);

@@ -1,6 +1,6 @@
 import { createClient } from '@farhail/core';
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { createChance } from '../support/memory/chance';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
@@ -16,7 +16,7 @@ async function signedIn() {
   const server = createMemoryServer(os.time, createChance(1));
   const group = server.group('Fleet North', [server.person('Ana')]);
   const link = createMemoryLink(server);
-  const client = createClient(phoneDevice(), link.transport);
+  const client = createClient(createNativeDevice(), link.transport);
   await awaitWithFakeTime(client.start());
   await awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
   session = client.state.getState().session;
@@ -79,13 +79,13 @@ test('with location switched off, sharing and locating both say so', async () =>
 test('an open map follows the phone, and one closed at once leaves nothing running', async () => {
   gps().granted = true;
   await signedIn();
-  const closeMap = phoneDevice().locator.watch();
+  const closeMap = createNativeDevice().locator.watch();
   await advanceTime();
   walk(0);
   expect(session.locationTracker.state.getState().fix).toMatchObject({ lat: 47, lng: 11 });
 
   closeMap();
-  phoneDevice().locator.watch()();
+  createNativeDevice().locator.watch()();
   await advanceTime();
   expect(gps().watches.size).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@farhail/protocol';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../mobile/App';
-import { phoneServices } from '../../mobile/services';
+import { createNativeServices } from '../../mobile/services';
 import { createGroupFixture } from '../support/memory/environment';
 import { createFakeLocator, placeAt } from '../support/memory/locator';
 import { grantShares } from '../support/memory/shares';
@@ -25,7 +25,7 @@ async function renderApp({ permission = 'granted' } = {}) {
   const phone = await fixture.createTestClient('Cy', { locator: gps.locator });
   const { shareServer } = grantShares(phone.link, server);
   await renderAsync(
-    <App services={{ ...phoneServices('https://127.0.0.1'), client: phone.client }} />,
+    <App services={{ ...createNativeServices('https://127.0.0.1'), client: phone.client }} />,
   );
 
   const advanceTime = (ms) =>

@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { decodeClip, encodeClip } from '../support/memory/sound';
 import {
   filesIn,
@@ -12,7 +12,7 @@ import {
   unlock,
 } from './handset';
 
-async function openMicrophone(device = phoneDevice()) {
+async function openMicrophone(device = createNativeDevice()) {
   const events = { onReady: jest.fn(), onLevel: jest.fn(), onInterrupted: jest.fn() };
   return { ...events, recording: await awaitWithFakeTime(device.microphone.open(events)) };
 }
@@ -39,7 +39,7 @@ test('a hold records AAC, mono, 48 kHz, 64 kbit/s, and leaves no file or recorde
 });
 
 test('the meter type is peak on Android and average on iOS', () => {
-  expect(phoneDevice().microphone.meterType).toBe(isIos ? 'average' : 'peak');
+  expect(createNativeDevice().microphone.meterType).toBe(isIos ? 'average' : 'peak');
 });
 
 test('loudness is read at least 20 times a second, and no more once the hold is over', async () => {
@@ -67,7 +67,7 @@ test('the growing file can be read in chunks during the hold', async () => {
 });
 
 test('a recorder that does not start rejects, and the next hold works', async () => {
-  const device = phoneDevice();
+  const device = createNativeDevice();
   os.microphone.fault = 'start';
   await expect(openMicrophone(device)).rejects.toThrow('start');
   expectRecorderReleased();
@@ -102,7 +102,7 @@ test('locking in mid-hold keeps what was said, and unlocking does not turn the m
 });
 
 test('a press that silences a playing clip is not cut off by that clip’s end', async () => {
-  const device = phoneDevice();
+  const device = createNativeDevice();
   await device.cache.write('x.m4a', encodeClip('x', 5000));
   const sound = device.player.play(device.cache.uri('x.m4a'), 0, { onProgress() {}, onEnd() {} });
   await advanceTime();
@@ -112,7 +112,7 @@ test('a press that silences a playing clip is not cut off by that clip’s end',
 });
 
 test('the microphone counts as denied only when the system will not ask again', async () => {
-  const { microphone } = phoneDevice();
+  const { microphone } = createNativeDevice();
   os.microphone.granted = false;
   os.allowsPrompts = false;
   expect(await microphone.permission()).toBe('undetermined');
@@ -155,7 +155,7 @@ if (isIos) {
   });
 
   test('talking does not set the audio mode again, which would put a call on the loudspeaker', async () => {
-    const device = phoneDevice();
+    const device = createNativeDevice();
     await awaitWithFakeTime((await openMicrophone(device)).recording.finish());
     await awaitWithFakeTime((await openMicrophone(device)).recording.finish());
     expect(os.audioModes).toHaveLength(1);

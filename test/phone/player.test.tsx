@@ -1,10 +1,10 @@
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { encodeClip } from '../support/memory/sound';
 import { LOAD_DELAY_MS } from './fakes/audioPlayer';
 import { heard, isIos, os, advanceTime, playingNow, takeCall } from './handset';
 
 let device;
-beforeEach(() => void (device = phoneDevice()));
+beforeEach(() => void (device = createNativeDevice()));
 
 async function play(words, { fromMs = 0, rate = 1, bytes = encodeClip(words, 2000) } = {}) {
   const path = `${words}.m4a`;

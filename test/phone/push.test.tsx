@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import {
   awaitWithFakeTime,
   lock,
@@ -15,7 +15,7 @@ const clip = { kind: 'clip', conversationId: randomUUID() };
 const call = { ...clip, kind: 'call' };
 
 test('a phone has a push token only with a vendor and the user’s permission', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   expect(await awaitWithFakeTime(push.register())).toBeNull();
   os.pushToken = 'token';
   expect(await awaitWithFakeTime(push.register())).toBe('token');
@@ -24,7 +24,7 @@ test('a phone has a push token only with a vendor and the user’s permission', 
 });
 
 test('clips and calls each have their own tone, from the very first notification', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   lock();
   push.show(clip);
   push.show(call);
@@ -33,7 +33,7 @@ test('clips and calls each have their own tone, from the very first notification
 });
 
 test('dismissing one kind takes down its pushed and local notifications, and no other', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   lock();
   await receivePush(clip);
   push.show(call);
@@ -44,7 +44,7 @@ test('dismissing one kind takes down its pushed and local notifications, and no 
 });
 
 test('with the app in front a pushed clip is received silently, and only a call rings', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   const received = jest.fn();
   await awaitWithFakeTime(push.register());
   push.onReceive(received);
@@ -57,7 +57,7 @@ test('with the app in front a pushed clip is received silently, and only a call 
 });
 
 test('a notification is shown while the app is on its way out of sight', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   moveAppTo('inactive');
   push.show(clip);
   await advanceTime();
@@ -69,7 +69,7 @@ test('the tap that started the app reaches each listener once, and not the next 
   await receivePush(call);
   tapNotification();
 
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   const [first, second, nextAccount] = [jest.fn(), jest.fn(), jest.fn()];
   const cancels = [push.onTap(first)];
   await advanceTime();
@@ -84,7 +84,7 @@ test('the tap that started the app reaches each listener once, and not the next 
 });
 
 test('with notifications denied, a call rings through a player until it is dismissed', async () => {
-  const { push } = phoneDevice();
+  const { push } = createNativeDevice();
   os.allowsPrompts = false;
   push.show(call);
   await advanceTime();
@@ -96,7 +96,7 @@ test('with notifications denied, a call rings through a player until it is dismi
 });
 
 test('with notifications allowed, a call rings only through its notification', async () => {
-  phoneDevice().push.show(call);
+  createNativeDevice().push.show(call);
   await advanceTime();
   expect(os.tones).toEqual(['call.wav']);
   expect(os.players.size).toBe(0);

@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@farhail/protocol';
 import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
 import { App } from '../../mobile/App';
-import { phoneServices } from '../../mobile/services';
+import { createNativeServices } from '../../mobile/services';
 import { createPinEmitter, grantShares } from '../support/memory/shares';
 import { createGroupFixture } from '../support/memory/environment';
 import { native } from './fakes/mapbox';
@@ -19,7 +19,7 @@ async function openMap(token) {
   const emitBatch = createPinEmitter(ana.link);
   await ana.reconnect();
   await renderAsync(
-    <App services={{ ...phoneServices('https://127.0.0.1'), client: ana.client }} />,
+    <App services={{ ...createNativeServices('https://127.0.0.1'), client: ana.client }} />,
   );
   await act(() => advanceTime());
   await fireEventAsync.press(button('Open map'));

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { createNanoEvents } from 'nanoevents';
 import { Linking, Share } from 'react-native';
-import { phoneServices } from '../../mobile/services';
+import { createNativeServices } from '../../mobile/services';
 import { os } from './handset';
 
 const JOIN_LINK = 'farhail://join/ABCD-EFGH-JKMN';
 
-const createServices = () => phoneServices('https://127.0.0.1');
+const createServices = () => createNativeServices('https://127.0.0.1');
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,4 +1,4 @@
-import { phoneDevice } from '../../mobile/services';
+import { createNativeDevice } from '../../mobile/services';
 import { storage } from '../../mobile/services/keyValue';
 import { logUncaughtErrors } from '../../mobile/services/uncaughtErrors';
 
@@ -9,13 +9,13 @@ test('an uncaught error is stored before the default handler ends the app', asyn
   const logAtExit = new Promise((resolve) =>
     ErrorUtils.setGlobalHandler(() => resolve(storage.get('farhail.log'))),
   );
-  logUncaughtErrors(phoneDevice().logger);
+  logUncaughtErrors(createNativeDevice().logger);
   ErrorUtils.getGlobalHandler()(new TypeError('Crash'), true);
   expect(await logAtExit).toContain('Uncaught error isFatal=true error=TypeError: Crash');
 });
 
 test('an unhandled rejection is logged', async () => {
-  const { logger } = phoneDevice();
+  const { logger } = createNativeDevice();
   logUncaughtErrors(logger);
   const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
   onUnhandled(1, new TypeError('Rejected'));

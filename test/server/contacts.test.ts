@@ -11,7 +11,7 @@ const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOW
 afterAll(() => server.close());
 
 const ask = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
-const listOf = async (person) => (await person.api.contacts()).items;
+const listContacts = async (person) => (await person.api.contacts()).items;
 
 test('a request by a sloppily typed code arrives live, and accepting opens a direct chat', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
@@ -36,7 +36,7 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
     memberCount: 2,
     peer: { displayName: 'Ben' },
   });
-  expect(await listOf(ben)).toMatchObject([
+  expect(await listContacts(ben)).toMatchObject([
     { status: 'accepted', conversationId: chat.id, person: { id: ana.id } },
   ]);
   await ben.receive(await ana.talk(chat.id));
@@ -67,9 +67,9 @@ test('someone can be asked without their code only from a public group that both
 test('two people who ask each other at once become contacts with one direct chat', async () => {
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
   await Promise.all([1, 2, 3, 4].flatMap(() => [ask(ana, ben), ask(ben, ana)]));
-  const [{ conversationId }] = await listOf(ana);
+  const [{ conversationId }] = await listContacts(ana);
   for (const person of [ana, ben]) {
-    expect(await listOf(person)).toMatchObject([{ status: 'accepted', conversationId }]);
+    expect(await listContacts(person)).toMatchObject([{ status: 'accepted', conversationId }]);
     expect((await person.api.conversations()).items).toMatchObject([{ id: conversationId }]);
   }
 });
@@ -78,7 +78,7 @@ test('a declined request cannot be repeated for 7 days, whatever the asker tries
   const [ana, ben] = await meet(server, 'Ana', 'Ben');
   const { id } = await ask(ana, ben);
   await ben.api.respondToContactRequest(id, { status: 'declined' });
-  expect([await listOf(ana), await listOf(ben)]).toEqual([[], []]);
+  expect([await listContacts(ana), await listContacts(ben)]).toEqual([[], []]);
   expect(await getErrorCode(ana.api.deleteContact(id))).toBe('not_found');
   await ana.api.block(ben.id);
   await ana.api.unblock(ben.id);
@@ -169,7 +169,7 @@ test('a blocked person cannot invite or talk directly, and is silent for the blo
   expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
 
   await ana.api.unblock(ben.id);
-  expect(await listOf(ana)).toEqual([]);
+  expect(await listContacts(ana)).toEqual([]);
   expect(await createAcceptedContact(ben, ana)).toMatchObject({ conversationId });
 });
 

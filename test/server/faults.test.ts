@@ -3,7 +3,7 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startFaultyProxy } from '../support/faultyProxy';
 import { createAcceptedContact } from '../support/people';
-import { createHome, NO_LIMITS, startTestServer } from '../support/server';
+import { createServerStorage, NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
   download,
@@ -13,7 +13,7 @@ import {
   wholeHistory,
 } from './crew';
 
-const home = await createHome();
+const home = await createServerStorage();
 const postgres = await startFaultyProxy(home.database.url);
 const server = await startTestServer({
   home,

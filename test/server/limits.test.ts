@@ -1,10 +1,10 @@
 import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
-import { createHome, startTestServer } from '../support/server';
+import { createServerStorage, startTestServer } from '../support/server';
 import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo } from './crew';
 
-const home = await createHome();
+const home = await createServerStorage();
 afterAll(home.remove);
 
 async function startServerWith(overrides = {}) {

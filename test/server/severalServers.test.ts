@@ -14,7 +14,7 @@ import {
 } from '../support/people';
 import { connectPhone } from '../support/phone';
 import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
-import { createHome, startTestServer } from '../support/server';
+import { createServerStorage, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
   download,
@@ -88,7 +88,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   }
 
   beforeAll(async () => {
-    [home, bucket] = await Promise.all([createHome(), createBucket()]);
+    [home, bucket] = await Promise.all([createServerStorage(), createBucket()]);
     [east, west] = await Promise.all([startOne(), startOne()]);
   });
 
@@ -376,7 +376,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('do not deliver history again when the database clock jumps forward', async () => {
-    const ownHome = await createHome();
+    const ownHome = await createServerStorage();
     onTestFinished(ownHome.remove);
     const { query, url } = ownHome.database;
     // Lets `public.now()` shadow the built-in function.

@@ -23,7 +23,7 @@ const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
 
 const piece = (mediaKey, offset = 0, bytes = Buffer.alloc(16, 1)) => ({ mediaKey, offset, bytes });
-const slotsOf = ({ id }) => server.database.query('select from slots where owner_id = $1', [id]);
+const listSlots = ({ id }) => server.database.query('select from slots where owner_id = $1', [id]);
 
 test('a clip whose header is patched last reaches listeners whole, with the length that the file has', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
@@ -124,7 +124,7 @@ test('a cancelled hold leaves nothing behind, while a clip that was sent cannot 
   ana.emitPieces(cancelled, SPEECH);
   await Promise.all([cancelled, uploaded].map((mediaKey) => ana.ask('discard', { mediaKey })));
   await ben.settle();
-  expect([await slotsOf(ana), ben.seqs()]).toEqual([[], []]);
+  expect([await listSlots(ana), ben.seqs()]).toEqual([[], []]);
   expect(storedKeys(server)).not.toContain(uploaded);
 
   const { mediaKey } = await ana.talk(id);

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@farhail/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup } from '../support/people';
-import { createHome, startTestServer } from '../support/server';
+import { createServerStorage, startTestServer } from '../support/server';
 import { createConnectedGroup, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
 
 const YEAR = 365 * DAY;
@@ -10,7 +10,7 @@ const YEAR = 365 * DAY;
 async function createFixture() {
   vi.useFakeTimers({ toFake: ['Date', 'performance'] });
   onTestFinished(() => vi.useRealTimers());
-  const home = await createHome();
+  const home = await createServerStorage();
   onTestFinished(home.remove);
   const { query } = home.database;
   return {

@@ -1,7 +1,7 @@
 import { ok } from 'node:assert';
 import { isUnheard } from '@farhail/core';
 import { SECOND, type Message } from '@farhail/protocol';
-import type { Stretch } from '../support/memory/sound';
+import type { PlaybackSegment } from '../support/memory/sound';
 import { isWithinSpans, type SimulationLog } from './checkTalker';
 import type { SimulatedClient, Span } from './scenario';
 
@@ -10,7 +10,7 @@ const computeMaxRewindMs = (rate = 1) => SECOND + 250 * rate;
 // A phone on a slow link acts on an old mute for this long.
 const MAX_EVENT_LAG_MS = 30 * SECOND;
 
-type PlayedSegment = Stretch & { endedAt: number; clip: Message };
+type PlayedSegment = PlaybackSegment & { endedAt: number; clip: Message };
 
 const getSentAt = (clip: Message) => Date.parse(clip.createdAt);
 

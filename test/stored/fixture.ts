@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import type { FakePhone } from '../support/memory/phone';
-import type { Home } from '../support/server';
+import type { ServerStorage } from '../support/server';
 
 const FIXTURES_DIRECTORY = new URL('../fixtures/stored/', import.meta.url);
 // Comments, psql's own commands, and settings that another version of PostgreSQL may not know.
@@ -25,7 +25,7 @@ export function getFixture(release: string) {
         REMOVED_FIELDS.includes(key) ? undefined : value,
       ),
 
-    write({ database, mediaDir }: Home, { disk }: FakePhone, expected: object) {
+    write({ database, mediaDir }: ServerStorage, { disk }: FakePhone, expected: object) {
       const flags = ['--column-inserts', '--no-owner', '--no-privileges', '--no-comments'];
       const dump = execFileSync('pg_dump', [...flags, database.url], { encoding: 'utf8' });
       rmSync(resolvePath(''), { recursive: true, force: true });
@@ -40,7 +40,7 @@ export function getFixture(release: string) {
       writeJson('expected.json', expected);
     },
 
-    async restoreServer({ database, mediaDir }: Home) {
+    async restoreServer({ database, mediaDir }: ServerStorage) {
       await database.query(readText('database.sql'));
       cpSync(resolvePath('media'), mediaDir, { recursive: true });
     },

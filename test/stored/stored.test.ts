@@ -9,7 +9,7 @@ import { startLinkProxy } from '../support/linkProxy';
 import { createFakeLocator } from '../support/memory/locator';
 import { createFakePhone } from '../support/memory/phone';
 import { personAt, signIn } from '../support/people';
-import { createHome, startTestServer, type Home } from '../support/server';
+import { createServerStorage, startTestServer, type ServerStorage } from '../support/server';
 import { getFixture, listReleases } from './fixture';
 import { getEvidenceHashes, getPhoneView, getServerView } from './views';
 
@@ -23,14 +23,14 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
   const expected = fixture.expected();
 
   async function restoreHome() {
-    const home = await createHome();
+    const home = await createServerStorage();
     onTestFinished(home.remove);
     await fixture.restoreServer(home);
     return home;
   }
 
   /** Sets the date to `writtenAt`, so that the fixture's messages and shares have not expired. */
-  async function startUpgradedServer(home?: Home) {
+  async function startUpgradedServer(home?: ServerStorage) {
     vi.useFakeTimers({
       toFake: ['Date'],
       now: new Date(expected.writtenAt),

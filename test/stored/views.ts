@@ -6,7 +6,7 @@ import type { ClientSession } from '@farhail/core';
 import { MINUTE } from '@farhail/protocol';
 import type { TestPerson } from '../support/people';
 import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
-import type { Home } from '../support/server';
+import type { ServerStorage } from '../support/server';
 
 const SIGNED_URL_PATTERN = /\/media\/[^"]+/g;
 
@@ -46,7 +46,7 @@ export async function getServerView({ api }: TestPerson) {
 }
 
 /** Returns the hash of each file that the `report` command saves for `reportId`, by file name. */
-export async function getEvidenceHashes(home: Home, reportId: string) {
+export async function getEvidenceHashes(home: ServerStorage, reportId: string) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'farhail-evidence-'));
   try {
     await runAdminCommand(getAdminSettings(home), 'report', reportId, outputDirectory);

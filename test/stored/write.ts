@@ -208,7 +208,7 @@ try {
   session.sharing.stop(direct);
   await waitUntil(() => !session.connection.isOnline());
   session.sessionEvents.emit('clipHeard', heardClip);
-  session.reading.view(inheritedGroupId)();
+  session.readTracker.view(inheritedGroupId)();
   await fillOutbox(phone, group);
   await sendClip('missed');
   session.settings.change({ isDriving: true });

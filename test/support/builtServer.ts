@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Limits } from '@farhail/server';
-import { createHome, lastCode, TEST_SECRET, type Home } from './server';
+import { createServerStorage, lastCode, TEST_SECRET, type ServerStorage } from './server';
 import { startSmtpListener } from './smtp';
 
 const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
@@ -46,7 +46,7 @@ export async function runBuiltServer(env: Record<string, string>, nodeArgs: stri
 }
 
 interface Options {
-  home?: Home;
+  home?: ServerStorage;
   limits?: Partial<Limits>;
   env?: Record<string, string>;
   nodeArgs?: string[];
@@ -61,7 +61,7 @@ export async function startBuiltServer({
   env,
   nodeArgs,
 }: Options = {}) {
-  const home = sharedHome ?? (await createHome());
+  const home = sharedHome ?? (await createServerStorage());
   const smtp = await startSmtpListener();
   const settings = {
     DATABASE_URL: home.database.url,

@@ -2,10 +2,10 @@ import { execFile } from 'node:child_process';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { buildServer } from './builtServer';
-import { TEST_SECRET, type Home } from './server';
+import { TEST_SECRET, type ServerStorage } from './server';
 
 /** Returns the settings for an operator command on the database and media directory of `home`. */
-export const getAdminSettings = ({ database, mediaDir }: Home) => ({
+export const getAdminSettings = ({ database, mediaDir }: ServerStorage) => ({
   DATABASE_URL: database.url,
   MEDIA_DIR: mediaDir,
   SECRET: TEST_SECRET,

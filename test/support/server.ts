@@ -21,10 +21,10 @@ export const NO_LIMITS = Object.fromEntries(
 );
 
 /** What a server keeps. Two servers, or one before and after a restart, can share it. */
-export type Home = Awaited<ReturnType<typeof createHome>>;
+export type ServerStorage = Awaited<ReturnType<typeof createServerStorage>>;
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-export async function createHome() {
+export async function createServerStorage() {
   const database = await createTestDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'farhail-media-'));
   return {
@@ -45,8 +45,8 @@ export const lastCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
 export async function startTestServer({
   home: sharedHome,
   ...parts
-}: Partial<ServerDependencies> & { home?: Home } = {}) {
-  const home = sharedHome ?? (await createHome());
+}: Partial<ServerDependencies> & { home?: ServerStorage } = {}) {
+  const home = sharedHome ?? (await createServerStorage());
   const mails: Mail[] = [];
   const pushes: ({ pushToken: string } & PushAlert)[] = [];
   const logLines: string[] = [];

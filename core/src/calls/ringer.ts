@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import type { Disposer, Device } from '../device';
-import { MICROPHONE_OFF_AFTER_MS } from '../talk/capture';
+import { MICROPHONE_OFF_DELAY_MS } from '../talk/capture';
 import type { PushToTalk } from '../talk/pushToTalk';
 import type { Scheduler } from '../time/scheduler';
 import type { Calls } from './calls';
@@ -38,7 +38,7 @@ export function ringForCalls({
     const isTalking = pushToTalk.state.getState().phase !== 'idle';
     conversationId = isTalking ? undefined : calls.state.getState().incoming[0]?.conversationId;
     if (conversationId === before) return;
-    if (conversationId) again.set(MICROPHONE_OFF_AFTER_MS);
+    if (conversationId) again.set(MICROPHONE_OFF_DELAY_MS);
     else push.dismiss('call');
   }
 

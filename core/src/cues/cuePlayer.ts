@@ -7,7 +7,7 @@ import { startCuePlayback, type CuePlaybackDependencies } from './cuePlayback';
 export type CueOutcome = 'spoken' | 'notSpoken' | 'cut' | 'dropped';
 
 /** A tone or a spoken phrase that reports an event. */
-export interface Cue {
+export interface AudioCue {
   /** A cue replaces the pending one with the same key. */
   key: string;
   /** With `getSpeech`, this is the fallback. */
@@ -29,15 +29,15 @@ export interface CuePlayerDependencies extends CuePlaybackDependencies {
 /** Plays cues one at a time, in order. A tone needs a free speaker; speech may precede a clip. */
 export function createCuePlayer(dependencies: CuePlayerDependencies) {
   const { device, settings, playback } = dependencies;
-  const pendingCues = new Map<string, Cue>();
-  let active: { cue: Cue; stop: Disposer } | null = null;
+  const pendingCues = new Map<string, AudioCue>();
+  let active: { cue: AudioCue; stop: Disposer } | null = null;
 
-  function canUseSpeaker(cue: Cue): boolean {
+  function canUseSpeaker(cue: AudioCue): boolean {
     const { status } = playback.speaker.getState();
     return status === 'free' || (status === 'reserved' && cue.getSpeech !== undefined);
   }
 
-  function startCue(cue: Cue) {
+  function startCue(cue: AudioCue) {
     const { playsTones, autoPlayLocked } = settings.state.getState();
     const playsInBackground = autoPlayLocked && !playback.state.getState().paused;
     const isSoundAllowed = playsInBackground || device.lifecycle.isVisible();
@@ -78,7 +78,7 @@ export function createCuePlayer(dependencies: CuePlayerDependencies) {
   playback.speaker.subscribe(reconcileState);
 
   return {
-    enqueueCue(cue: Cue) {
+    enqueueCue(cue: AudioCue) {
       const { isDriving } = settings.state.getState();
       pendingCues.set(cue.key, isDriving ? cue : { ...cue, getSpeech: undefined });
       reconcileState();

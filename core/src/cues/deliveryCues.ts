@@ -5,7 +5,7 @@ import type { Connection } from '../net/connection';
 import type { Outbox } from '../outbox/outbox';
 import type { Outgoing } from '../outbox/outgoing';
 import type { SessionEventEmitter, UserNotice } from '../sessionEvents';
-import type { Cue, CuePlayer, CuePlayerDependencies } from './cuePlayer';
+import type { AudioCue, CuePlayer, CuePlayerDependencies } from './cuePlayer';
 import type { DrivingMode } from './drivingMode';
 
 /** A clip that is still unconfirmed after this long is reported as waiting. */
@@ -34,7 +34,7 @@ export function watchDeliveries(
   const getItems = (conversationId: string) =>
     outbox.state.getState().items.filter((item) => item.conversationId === conversationId);
 
-  function enqueueStatus(conversationId: string, status: string, cue: Cue) {
+  function enqueueStatus(conversationId: string, status: string, cue: AudioCue) {
     const conversation = conversationStore.find(conversationId);
     cuePlayer.enqueueCue({
       ...cue,

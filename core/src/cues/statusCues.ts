@@ -3,7 +3,7 @@ import type { ConversationStore } from '../conversations/conversationStore';
 import type { ReadTracker } from '../history/readTracker';
 import type { Connection } from '../net/connection';
 import type { SessionEventEmitter } from '../sessionEvents';
-import type { Cue, CuePlayer, CuePlayerDependencies } from './cuePlayer';
+import type { AudioCue, CuePlayer, CuePlayerDependencies } from './cuePlayer';
 import type { DrivingMode } from './drivingMode';
 
 const DISCONNECTED_DELAY_MS = 10 * SECOND;
@@ -14,7 +14,7 @@ export interface StatusCueDependencies extends CuePlayerDependencies {
   userId: string;
   connection: Connection;
   conversationStore: ConversationStore;
-  reading: ReadTracker;
+  readTracker: ReadTracker;
   sessionEvents: SessionEventEmitter;
 }
 
@@ -39,8 +39,8 @@ export function watchQueueEnd(
   drivingMode: DrivingMode,
 ) {
   const isQueueEmpty = () => playback.state.getState().clip === null;
-  const toneCue: Cue = { key: 'queue', tone: 'queueEnded', isRelevant: isQueueEmpty };
-  const speechCue: Cue = {
+  const toneCue: AudioCue = { key: 'queue', tone: 'queueEnded', isRelevant: isQueueEmpty };
+  const speechCue: AudioCue = {
     ...toneCue,
     getSpeech: () => drivingMode.formatDestination('Still talking to'),
     onEnd: () => drivingMode.resetAnnouncedUnless(settings.state.getState().tunedTo),
@@ -93,7 +93,7 @@ export function watchConnection(
 
 /** Sounds for other people's messages that do not play: texts, photos, videos and locations. */
 export function watchMessages(dependencies: StatusCueDependencies, cuePlayer: CuePlayer) {
-  const { userId, scheduler, conversationStore, reading, sessionEvents } = dependencies;
+  const { userId, scheduler, conversationStore, readTracker, sessionEvents } = dependencies;
   const sessionStartedAt = scheduler.now();
   let lastToneAt = -Infinity;
 
@@ -101,7 +101,7 @@ export function watchMessages(dependencies: StatusCueDependencies, cuePlayer: Cu
     kind !== 'voice' &&
     senderId !== userId &&
     conversationStore.find(conversationId)?.muted === false &&
-    !reading.isOnScreen(conversationId) &&
+    !readTracker.isOnScreen(conversationId) &&
     scheduler.now() - lastToneAt >= MESSAGE_TONE_INTERVAL_MS;
 
   function reportMessage(message: Message) {

@@ -81,7 +81,7 @@ test('a text that arrived while offline plays its tone after the sync', async ()
 
 test.each([
   ['is muted', ({ patchConversation, north }) => patchConversation(north, { muted: true })],
-  ['is on screen', ({ ben, north }) => ben.session.reading.view(north)],
+  ['is on screen', ({ ben, north }) => ben.session.readTracker.view(north)],
 ])('a text plays no tone if its conversation %s', async (_name, prepare) => {
   const fixture = await createCueFixture();
   prepare(fixture);

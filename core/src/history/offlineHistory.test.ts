@@ -19,7 +19,7 @@ async function createFixture() {
   /** Returns the body of each message shown, with 'GAP' wherever Chat shows one. */
   async function openChatOffline(conversationId = north) {
     ben.link.cut();
-    ben.session.reading.view(conversationId);
+    ben.session.readTracker.view(conversationId);
     await advanceTime();
     const { messages, ranges } = ben.session.getTimeline(conversationId).state.getState();
     return messages.flatMap(({ seq, body }, index) =>
@@ -40,7 +40,7 @@ async function createFixture() {
   }
 
   await sendTexts(['old']);
-  const closeChat = ben.session.reading.view(north);
+  const closeChat = ben.session.readTracker.view(north);
   await advanceTime();
   closeChat();
   const getUnreadCount = () => ben.session.conversationStore.find(north).unreadCount;
@@ -122,7 +122,7 @@ test('a position read offline reaches the server after a restart', async () => {
   await openChatOffline();
   await ben.restart();
   await ben.reconnect();
-  expect(server.viewOf(north, ben.id).unreadCount).toBe(0);
+  expect(server.getConversationView(north, ben.id).unreadCount).toBe(0);
 });
 
 test('a hidden message is not a gap', async () => {
@@ -188,7 +188,7 @@ test('30 groups of the longest texts use under half of the 6 MB that Android all
 
 test('an own message after a gap does not mark the gap read', async () => {
   const { ben, north, sendTexts, advanceTime, getUnreadCount } = await createFixture();
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   await advanceTime();
   ben.link.cut();
   await sendTexts(['A', 'B', 'C']);

@@ -15,7 +15,7 @@ async function openUnheardClips({ textCount = 1 } = {}) {
     return server.entryFor(ben.id, clip);
   });
   await ben.reconnect();
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   await advanceTime(SECOND);
   async function playToEnd() {
     await advanceTime(MINUTE);

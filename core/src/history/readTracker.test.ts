@@ -7,7 +7,7 @@ test('an open Chat clears the count on all of one’s phones, but not while lock
   const { ben, north, advanceTime, createTestClient, say } = await createGroupFixture();
   const tablet = await createTestClient('Ben');
   const getCounts = () => [getUnreadCount(ben, north), getUnreadCount(tablet, north)];
-  const close = ben.session.reading.view(north);
+  const close = ben.session.readTracker.view(north);
   ben.lock();
   say(north, 'X');
   await advanceTime();
@@ -29,7 +29,7 @@ test('a Chat read offline stays read after the reconnect', async () => {
   say(north, 'X');
   await advanceTime();
   ben.link.cut();
-  ben.session.reading.view(north)();
+  ben.session.readTracker.view(north)();
   say(north, 'Y');
   await ben.reconnect();
   expect(getUnreadCount(ben, north)).toBe(1);
@@ -41,7 +41,7 @@ test('the skipped count stays until Chat has loaded the first skipped clip', asy
   ben.link.cut();
   for (let index = 0; index < 60; index++) say(north, `clip ${index}`);
   await ben.reconnect();
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   await advanceTime();
   expect(getSkippedCount()).toBe(10);
 

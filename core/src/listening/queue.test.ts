@@ -5,8 +5,9 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import { isUnheard } from './queueState';
 import { appendRanges, hasSeq, removeSeq } from './seqRanges';
 
-const queueOf = (phone) => phone.session.queue.state.getState();
-const dotsOf = (phone, clips) => clips.map((clip) => isUnheard(queueOf(phone), clip));
+const getQueueState = (phone) => phone.session.queue.state.getState();
+const getUnheardFlags = (phone, clips) =>
+  clips.map((clip) => isUnheard(getQueueState(phone), clip));
 
 test('a late, earlier clip goes ahead of waiting ones, never into the one playing', async () => {
   const { ben, north, south, advanceTime, say } = await createGroupFixture();
@@ -42,15 +43,15 @@ test('of 120 missed clips the newest 50 play, and 70 are counted and still playa
 
   expect(ben.speaker.heard()).toEqual(words.slice(70));
   expect(ben.tones).toEqual([]);
-  expect(queueOf(ben).marks[north].overflowed).toBe(70);
-  expect(dotsOf(ben, clips)).toEqual(words.map((_, index) => index < 70));
+  expect(getQueueState(ben).marks[north].overflowed).toBe(70);
+  expect(getUnheardFlags(ben, clips)).toEqual(words.map((_, index) => index < 70));
 
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   ben.session.getTimeline(north).loadFrom(clips[0].seq);
   ben.session.playback.replay(clips[0]);
   await advanceTime(SECOND);
   expect(ben.speaker.heard().at(-1)).toBe('clip 0');
-  expect(queueOf(ben).marks[north].overflowed).toBe(0);
+  expect(getQueueState(ben).marks[north].overflowed).toBe(0);
 });
 
 test('of three skipped clips, the two not played from Chat keep their dots after a restart', async () => {
@@ -58,13 +59,13 @@ test('of three skipped clips, the two not played from Chat keep their dots after
   const clips = ['X', 'Y', 'Z'].map((words) => say(north, words));
   await advanceTime();
   ben.session.playback.skipAll();
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   ben.session.playback.replay(clips[1]);
   await advanceTime(2 * SECOND);
   await ben.restart();
   await advanceTime(5 * SECOND);
 
-  expect(dotsOf(ben, clips)).toEqual([true, false, true]);
+  expect(getUnheardFlags(ben, clips)).toEqual([true, false, true]);
   expect(ben.speaker.heard()).toEqual(['Y']);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(0);
 });
@@ -89,7 +90,7 @@ test('a muted conversation never plays, even when active, and its unread count r
 
   expect(ben.speaker.stretches).toEqual([]);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
-  expect(dotsOf(ben, [clip])).toEqual([true]);
+  expect(getUnheardFlags(ben, [clip])).toEqual([true]);
 });
 
 test('with receiveAll off only the active conversation plays, and the others count', async () => {
@@ -110,17 +111,17 @@ test.each([
   ['a block', ({ ben, cy, server }) => server.setBlocked(ben.id, [cy])],
   ['turning receiveAll off', ({ ben }) => ben.session.settings.change({ receiveAll: false })],
 ])('%s takes waiting clips out of the queue at once', async (_, change) => {
-  const crew = await createGroupFixture();
-  const { ana, ben, north, south, advanceTime, say, server } = crew;
+  const fixture = await createGroupFixture();
+  const { ana, ben, north, south, advanceTime, say, server } = fixture;
   server.say(north, ana.id, 'playing');
   await advanceTime();
   say(south, 'unwanted');
-  const wanted = server.say(north, ana.id, 'wanted');
+  const expected = server.say(north, ana.id, 'wanted');
   await advanceTime();
-  change(crew);
+  change(fixture);
   await advanceTime();
 
-  expect(queueOf(ben).waiting).toMatchObject([{ id: wanted.id }]);
+  expect(getQueueState(ben).waiting).toMatchObject([{ id: expected.id }]);
   await advanceTime(5 * SECOND);
   expect(ben.speaker.heard()).toEqual(['playing', 'wanted']);
 });
@@ -143,7 +144,10 @@ test('each phone of one account hears a clip, and has its own dots', async () =>
   expect([ben.speaker.sounding(), tablet.speaker.sounding()]).toEqual([['X'], ['X']]);
   tablet.session.playback.skip();
   await advanceTime(2 * SECOND);
-  expect([dotsOf(ben, [clip]), dotsOf(tablet, [clip])]).toEqual([[false], [true]]);
+  expect([getUnheardFlags(ben, [clip]), getUnheardFlags(tablet, [clip])]).toEqual([
+    [false],
+    [true],
+  ]);
 });
 
 test('dots are exactly the clips that came and were not heard, in whatever order they are played', () => {

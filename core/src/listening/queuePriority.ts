@@ -1,6 +1,6 @@
 import type { Message } from '@farhail/protocol';
 
-/** One conversation plays first for as long as any clip in `deferredIds` is waiting. */
+/** One conversation plays first while a clip in `deferredIds` is waiting. */
 export interface QueuePriority {
   conversationId: string;
   deferredIds: ReadonlySet<string>;

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { NetworkError } from '../net/transport';
 
-const voicesOf = (phone) => phone.session.savedVoices.state.getState().voices;
+const getSavedVoices = (phone) => phone.session.savedVoices.state.getState().voices;
 
 async function afterHearing() {
   const crew = await createGroupFixture();
@@ -24,11 +24,11 @@ test('a saved voice outlives the cache, the group and a restart, and plays offli
   ben.disk.emptyCache();
   ben.link.cut();
   await ben.restart();
-  expect(voicesOf(ben)).toMatchObject([
+  expect(getSavedVoices(ben)).toMatchObject([
     { conversationTitle: 'North', message: { senderName: 'Cy' } },
   ]);
 
-  ben.session.savedVoices.play(voicesOf(ben)[0]);
+  ben.session.savedVoices.play(getSavedVoices(ben)[0]);
   await advanceTime(2 * SECOND);
   expect(ben.speaker.heard()).toEqual(['keep', 'keep']);
 });
@@ -38,7 +38,7 @@ test('saving a voice again keeps the one copy, even on a full disk', async () =>
   await Promise.all([save(), save()]);
   ben.disk.isFull = true;
   await save();
-  expect(voicesOf(ben)).toHaveLength(1);
+  expect(getSavedVoices(ben)).toHaveLength(1);
   expect(ben.disk.filesUnder('saved')).toHaveLength(1);
 });
 
@@ -49,17 +49,17 @@ test('a save that fails for want of network or room says so, and lists nothing',
   ben.disk.emptyCache();
   ben.link.cut();
   await expect(save()).rejects.toThrow(NetworkError);
-  expect([...voicesOf(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+  expect([...getSavedVoices(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
 });
 
 test('deleting a saved voice stops it and frees its file', async () => {
   const { ben, advanceTime, save } = await afterHearing();
   await save();
-  ben.session.savedVoices.play(voicesOf(ben)[0]);
+  ben.session.savedVoices.play(getSavedVoices(ben)[0]);
   await advanceTime();
-  await ben.session.savedVoices.remove(voicesOf(ben)[0]);
+  await ben.session.savedVoices.remove(getSavedVoices(ben)[0]);
   expect(ben.speaker.sounding()).toEqual([]);
 
   await ben.restart();
-  expect([...voicesOf(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+  expect([...getSavedVoices(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
 });

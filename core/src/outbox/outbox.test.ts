@@ -2,8 +2,9 @@ import { DAY, MIB, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const itemsOf = ({ session }) => session.outbox.state.getState().items.map(session.asLocalMessage);
-const statusesOf = (phone) => itemsOf(phone).map(({ status }) => status);
+const getOutboxMessages = ({ session }) =>
+  session.outbox.state.getState().items.map(session.asLocalMessage);
+const getOutboxStatuses = (phone) => getOutboxMessages(phone).map(({ status }) => status);
 const refuseSends = (phone, refusal) =>
   (phone.link.refuses = (name) => (name === 'send' ? refusal() : undefined));
 
@@ -18,12 +19,12 @@ test('a clip and a text made offline survive a restart, and are each sent once',
   await ana.talk(north, 'tunnel');
   await ana.session.outbox.addText(north, 'On my way');
   await ana.restart();
-  expect(statusesOf(ana)).toEqual(['sending', 'sending']);
+  expect(getOutboxStatuses(ana)).toEqual(['sending', 'sending']);
 
   await ana.reconnect();
   await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }, { body: 'On my way' }]);
-  expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+  expect([...getOutboxMessages(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
 });
 
 test('three clips made offline outlive an emptied cache, and arrive in order', async () => {
@@ -57,7 +58,7 @@ test('a clip sent again after a lost ack and a restart is heard once, and counts
   ben.session.playback.pause();
   ana.link.copiesOf = (name) => (name === 'welcome' ? [0] : []);
   await ana.talk(north, 'once');
-  expect(statusesOf(ana)).toEqual(['sending']);
+  expect(getOutboxStatuses(ana)).toEqual(['sending']);
 
   ana.link.copiesOf = () => [0];
   await ana.restart();
@@ -67,7 +68,7 @@ test('a clip sent again after a lost ack and a restart is heard once, and counts
   ben.session.playback.resume();
   await advanceTime(MINUTE);
   expect(ben.speaker.heard()).toEqual(['once']);
-  expect([...itemsOf(ana), ...server.slots]).toEqual([]);
+  expect([...getOutboxMessages(ana), ...server.slots]).toEqual([]);
 });
 
 test('a send that nothing answers is made again', async () => {
@@ -79,7 +80,7 @@ test('a send that nothing answers is made again', async () => {
   await advanceTime(MINUTE);
 
   expect(server.messagesIn(north)).toHaveLength(1);
-  expect(itemsOf(ana)).toEqual([]);
+  expect(getOutboxMessages(ana)).toEqual([]);
 });
 
 test('a failing server is tried again after 2, 4, 8 … 60 s, each a little early at most', async () => {
@@ -102,12 +103,12 @@ test('after 10 minutes a message fails, holds nothing up, and is kept until retr
   ana.link.cut();
   await ana.talk(north, 'old');
   await advanceTime(10 * MINUTE - SECOND);
-  expect(statusesOf(ana)).toEqual(['sending']);
+  expect(getOutboxStatuses(ana)).toEqual(['sending']);
   await advanceTime(SECOND);
   await ana.restart();
   await ana.reconnect();
   await ana.talk(north, 'new');
-  expect(statusesOf(ana)).toEqual(['failed']);
+  expect(getOutboxStatuses(ana)).toEqual(['failed']);
 
   ana.session.outbox.retryAll();
   await advanceTime(5 * SECOND);
@@ -118,13 +119,13 @@ test('a final refusal fails at once and says why, and deleting the message frees
   const { ana, north, advanceTime, server } = await createGroupFixture();
   server.expel(north, ana.id);
   await ana.talk(north, 'too late');
-  expect(itemsOf(ana)).toMatchObject([
+  expect(getOutboxMessages(ana)).toMatchObject([
     { status: 'failed', failure: 'You are not in this conversation.' },
   ]);
 
-  ana.session.outbox.remove(itemsOf(ana)[0].clientId);
+  ana.session.outbox.remove(getOutboxMessages(ana)[0].clientId);
   await advanceTime();
-  expect([...itemsOf(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+  expect([...getOutboxMessages(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
 });
 
 test('a rate-limited outbox is slowed and never failed, even if the link drops for a moment', async () => {
@@ -196,7 +197,9 @@ test('a message whose file has gone fails with the reason, and the next one is s
   await ana.reconnect();
   await advanceTime(5 * SECOND);
 
-  expect(itemsOf(ana)).toMatchObject([{ failure: 'Its file is no longer on this phone.' }]);
+  expect(getOutboxMessages(ana)).toMatchObject([
+    { failure: 'Its file is no longer on this phone.' },
+  ]);
   expect(ben.speaker.heard()).toEqual(['kept']);
 });
 
@@ -231,7 +234,7 @@ test('a message made while the clock was far ahead still fails after 10 minutes'
   ana.clockAheadMs = 0;
   await ana.restart();
   await advanceTime(10 * MINUTE);
-  expect(statusesOf(ana)).toEqual(['failed']);
+  expect(getOutboxStatuses(ana)).toEqual(['failed']);
 });
 
 test('an unexpected error while sending is logged', async () => {

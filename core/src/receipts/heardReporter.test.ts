@@ -31,7 +31,7 @@ describe('in steady talk', () => {
   async function hearSteadyTalk(memberCount: number) {
     const fixture = await createGroupFixture();
     const { server, ben, north, say, advanceTime } = fixture;
-    const view = { ...server.viewOf(north, ben.id), revision: 1000, memberCount };
+    const view = { ...server.getConversationView(north, ben.id), revision: 1000, memberCount };
     server.to(ben.id)('conversation', view);
     const clipIds = Array.from({ length: 12 }, (_, index) => say(north, `${index}`, 4 * SECOND).id);
     await advanceTime(49 * SECOND);
@@ -76,7 +76,7 @@ test('a receipt is sent again after the server was unavailable', async () => {
   await advanceTime(2 * SECOND);
   ben.link.refuses = () => null;
   await advanceTime(HEARD_RATE.minIntervalMs);
-  expect(server.viewOf(north, ben.id).unreadCount).toBe(0);
+  expect(server.getConversationView(north, ben.id).unreadCount).toBe(0);
 });
 
 test('a sync that overtakes the receipt does not make the clip unread again', async () => {
@@ -106,7 +106,7 @@ test('an offline Chat with only a heard clip leaves a text that it lacks unread'
   say(north, 'Two');
   await advanceTime(4 * SECOND);
   ben.link.cut();
-  ben.session.reading.view(north);
+  ben.session.readTracker.view(north);
   await advanceTime();
   expect(getUnreadCount(ben, north)).toBe(1);
 });

@@ -15,5 +15,5 @@ test('a Mute that is slow to reach the server does not undo the Unmute that foll
   void ben.session.memberships.setMuted(north, false);
   await advanceTime(2 * SECOND);
 
-  expect(server.viewOf(north, ben.id).muted).toBe(false);
+  expect(server.getConversationView(north, ben.id).muted).toBe(false);
 });

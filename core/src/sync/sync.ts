@@ -46,13 +46,13 @@ interface Dependencies extends SnapshotDependencies {
   connection: Connection;
   playback: Playback;
   source: ClipSource;
-  reading: ReadTracker;
+  readTracker: ReadTracker;
 }
 
 /** Keeps the local state current: one sync request after each connect or gap, then live events. */
 export function createSync(dependencies: Dependencies) {
   const { device, userId, api, scheduler, connection, sessionEvents } = dependencies;
-  const { conversationStore, queue, playback, source, reading } = dependencies;
+  const { conversationStore, queue, playback, source, readTracker } = dependencies;
   const retryTimer = scheduler.createTimer(startSync);
   const eventBuffer = createEventBuffer(scheduler);
   const sequencer = createSequencer({
@@ -83,7 +83,7 @@ export function createSync(dependencies: Dependencies) {
 
   async function runSync(signal: AbortSignal, failureCount: number) {
     try {
-      await reading.flush();
+      await readTracker.flush();
       const cursors = collectCursors(dependencies);
       const response = await api.sync(buildSyncRequest(dependencies, cursors), signal);
       if (signal.aborted) return;

@@ -13,7 +13,7 @@ import { toWaveformLevel, computeWaveform } from './waveform';
 /** Covers the recorder's input latency: stopping at the release would truncate the last word. */
 export const POST_ROLL_MS = 100;
 /** A sound that starts this long after a release stays out of the clip. */
-export const MICROPHONE_OFF_AFTER_MS = 3 * POST_ROLL_MS;
+export const MICROPHONE_OFF_DELAY_MS = 3 * POST_ROLL_MS;
 /** The level of one bit in a 16-bit sample. A working microphone's noise floor is above it. */
 const DIGITAL_SILENCE_DB = -90;
 const FILE_POLL_INTERVAL_MS = 250;

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
-import { getAvatarColor } from '../../utils/avatarColor';
+import { pickMonogramColor } from '../../utils/avatarColor';
 import { getMonogram } from '../../utils/monogram';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
@@ -31,7 +31,7 @@ export function Avatar({ name, url, size = 48, isGroup }: Props) {
         width: size,
         height: size,
         borderRadius: size * (isGroup ? 0.28 : 0.5),
-        backgroundColor: hasPhoto ? 'white' : getAvatarColor(name),
+        backgroundColor: hasPhoto ? 'white' : pickMonogramColor(name),
       }}
     >
       <Text

@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ConnectionStrip } from './ConnectionStrip';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ interface Props {
 export function Screen({ title, heading, back, actions, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const route = useRoute();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View
@@ -36,7 +36,7 @@ export function Screen({ title, heading, back, actions, children }: Props) {
         <View
           className={`min-h-14 flex-row items-center ${back ? 'pl-1' : 'pl-4'} ${actions ? 'pr-1.5' : 'pr-4'}`}
         >
-          {back && <IconButton icon="arrow-back" label="Back" onPress={goTo.back} />}
+          {back && <IconButton icon="arrow-back" label="Back" onPress={navigateTo.back} />}
           <View className={`flex-1 ${back ? 'pl-1' : ''}`}>
             {heading || (
               <Text

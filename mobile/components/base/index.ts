@@ -7,7 +7,7 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorLine } from './ErrorLine';
 export { Counter, FormField } from './Field';
 export { FootPanel } from './FootPanel';
-export { FormFrame } from './FormFrame';
+export { FormLayout } from './FormLayout';
 export { Icon, Spinner, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';

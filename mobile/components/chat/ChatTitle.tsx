@@ -1,14 +1,14 @@
 import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spoken } from '../../utils/words';
 import { Icon, Text, BasePressable } from '../base';
 import { Byline } from '../conversations';
 
 /** A group's title leads to its members. */
 export function ChatTitle({ conversation }: { conversation: Conversation }) {
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const title = getConversationTitle(conversation);
   const isGroup = conversation.type === 'group';
   const lines = (
@@ -33,7 +33,7 @@ export function ChatTitle({ conversation }: { conversation: Conversation }) {
   return (
     <BasePressable
       aria-label={spoken(title, 'Members')}
-      onPress={() => goTo.members(conversation.id)}
+      onPress={() => navigateTo.members(conversation.id)}
       className="justify-center"
     >
       {lines}

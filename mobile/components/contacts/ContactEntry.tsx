@@ -2,8 +2,8 @@ import { CONTACTS_SCOPE, intersectTags, type Contact } from '@farhail/protocol';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
-import { bondOf, useContactChanges } from '../../hooks/useContacts';
-import { useGoTo } from '../../hooks/useGoTo';
+import { getContactRelation, useContactChanges } from '../../hooks/useContacts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/usePresence';
 import { spoken } from '../../utils/words';
 import { IconButton, Pill, Row, type PillProps } from '../base';
@@ -20,7 +20,7 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
   const { id, person, conversationId } = contact;
   const { accept, decline, drop } = useContactChanges();
   const { interestTags } = useAccount();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const isOnline = useIsOnline(CONTACTS_SCOPE, person.id);
 
   const name = person.displayName;
@@ -50,14 +50,14 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
     />
   );
 
-  switch (bondOf(contact)) {
+  switch (getContactRelation(contact)) {
     case 'contact':
       return (
         <Row
           {...who}
           aria-label={spoken(`Talk to ${name}`, isOnline && 'online')}
           actions={more}
-          onPress={() => conversationId && goTo.talk(conversationId)}
+          onPress={() => conversationId && navigateTo.talk(conversationId)}
         >
           {tags}
         </Row>

@@ -2,7 +2,7 @@ import type { LocalMessage } from '@farhail/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useBanner, type Headline } from '../../hooks/useBanner';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { spoken } from '../../utils/words';
@@ -15,7 +15,7 @@ import { ClipTime, Waveform } from './Waveform';
 export function Banner({ activeId }: { activeId?: string }) {
   const { clip, headline, isPaused, togglePause, skip, replayLast, reply, unmute } =
     useBanner(activeId);
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const { openSenderCard, cardProps } = useMemberCard();
   return (
     <View
@@ -43,7 +43,7 @@ export function Banner({ activeId }: { activeId?: string }) {
               icon="chat-bubble-outline"
               label="Open this clip’s chat"
               tone="inkBlue"
-              onPress={() => goTo.chat(clip.conversationId)}
+              onPress={() => navigateTo.chat(clip.conversationId)}
             />
           </View>
         )}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useConversationFact } from '../../hooks/useConversation';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { formatClipStatus } from '../../utils/playbackLabels';
 import { isolated } from '../../utils/words';
@@ -39,7 +39,7 @@ function PlayerBar({
   const { playback, scheduler } = useClientSession();
   const { clip, headline, isPaused, togglePause, skip } = useBanner(undefined);
   const phase = useStore(playback.state, (state) => state.phase);
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   // A saved voice outlives its conversation, without which there is no card.
   const hasConversation = useConversationFact(clip?.conversationId, () => true);
   if (!clip && !isPaused) return null;
@@ -70,7 +70,7 @@ function PlayerBar({
         ) : (
           <BasePressable
             accessibilityHint={clip ? 'Opens its chat' : 'Opens Talk'}
-            onPress={() => (clip ? goTo.chat(clip.conversationId) : goTo.talk())}
+            onPress={() => (clip ? navigateTo.chat(clip.conversationId) : navigateTo.talk())}
             className={SUMMARY_CLASS}
           >
             <Summary {...headline} />

@@ -1,4 +1,4 @@
 export { MapArea } from './MapArea';
 export { SharePanel } from './SharePanel';
-export { SharingLine } from './SharingLine';
+export { SharingBanner } from './SharingBanner';
 export { TalkBar } from './TalkBar';

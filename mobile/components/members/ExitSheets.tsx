@@ -2,7 +2,7 @@ import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MemberListing } from '../../hooks/useMemberList';
 import { isolated } from '../../utils/words';
 import { ConfirmSheet, Pill, Sheet, Text } from '../base';
@@ -15,14 +15,14 @@ interface LeaveProps {
 
 export function LeaveSheet({ group, ...sheet }: LeaveProps) {
   const { memberships } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   return (
     <ConfirmSheet
       {...sheet}
       title={`Leave ${isolated(getConversationTitle(group))}?`}
       message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation or a join code to come back.'}`}
       confirmLabel="Leave group"
-      onConfirm={() => memberships.leave(group.id).then(goTo.conversations)}
+      onConfirm={() => memberships.leave(group.id).then(navigateTo.conversations)}
     />
   );
 }
@@ -34,7 +34,7 @@ export function ExitSheets({
   setExit,
 }: Pick<MemberListing, 'exit' | 'setExit'> & { group: Conversation }) {
   const { memberships } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const close = () => setExit(null);
   const isOwner = group.role === 'owner';
   const isAlone = group.memberCount === 1;
@@ -58,7 +58,7 @@ export function ExitSheets({
         title={`Delete ${isolated(getConversationTitle(group))}?`}
         message="The group and all its messages are deleted for every member. This can’t be undone."
         confirmLabel="Delete"
-        onConfirm={() => memberships.deleteGroup(group.id).then(goTo.conversations)}
+        onConfirm={() => memberships.deleteGroup(group.id).then(navigateTo.conversations)}
       />
     </>
   );

@@ -2,14 +2,14 @@ import { TEXT_LIMITS, normalizeLine } from '@farhail/protocol';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ProfileEditing } from '../../hooks/useProfileForm';
-import { Avatar, FormField, FormFrame, Icon } from '../base';
+import { Avatar, FormField, FormLayout, Icon } from '../base';
 import { Submit } from '../forms';
 import { AvatarField } from './AvatarField';
 import { InterestField } from './InterestField';
 
 export function ProfileFields({ form }: { form: ProfileEditing }) {
   return (
-    <FormFrame
+    <FormLayout
       isSaving={form.guard.isSaving}
       footer={<Submit label="Save" submission={form.submission} />}
     >
@@ -35,7 +35,7 @@ export function ProfileFields({ form }: { form: ProfileEditing }) {
         name="interestTags"
         hint="We use them to suggest groups and people like you, and others can see them."
       />
-    </FormFrame>
+    </FormLayout>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBypassedClips } from '../../hooks/useBypassedClips';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLatestNotices } from '../../hooks/useLatestNotices';
 import { useOffline } from '../../hooks/useOffline';
 import { useSkippedClips } from '../../hooks/useSkippedClips';
@@ -36,7 +36,7 @@ export function Alerts() {
   const skipped = useSkippedClips();
   const bypassed = useBypassedClips();
   const noticeConversations = useLatestNotices();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const failed = items.filter((item) => item.failure);
   const unsent = items.filter((item) => !item.failure);
   const hasWaitingItems = isOffline && unsent.length > 0;
@@ -45,7 +45,7 @@ export function Alerts() {
     ...[failed.length, corruptCount, hasWaitingItems, bypassed.count, skipped.count].map(Boolean),
     ...noticeConversations.map(({ id }) => id),
   ].join();
-  const openFirstChat = ([first]: Outgoing[]) => first && goTo.chat(first.conversationId);
+  const openFirstChat = ([first]: Outgoing[]) => first && navigateTo.chat(first.conversationId);
 
   return (
     <View className="px-4">
@@ -115,7 +115,7 @@ export function Alerts() {
               isolated(getConversationTitle(conversation)),
               noticeSummary(conversation.notice).text,
             )}
-            onPress={() => goTo.chat(conversation.id)}
+            onPress={() => navigateTo.chat(conversation.id)}
           />
         ))}
       </TapGuard>

@@ -1,7 +1,7 @@
 import { canInviteMember, type Conversation } from '@farhail/protocol';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/usePresence';
 import { useMemberAvatars, type MemberAvatar } from '../../hooks/useMemberAvatars';
 import { shortName } from '../../utils/conversationWords';
@@ -11,7 +11,7 @@ import { PresenceAvatar } from '../presence';
 
 export function MemberStrip({ conversation, size }: { conversation: Conversation; size: number }) {
   const { avatars, overflowCount, isLoading } = useMemberAvatars(conversation);
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   if (isLoading) return <StripSkeleton size={size} />;
 
   const memberItems = avatars.map((avatar) => (
@@ -23,7 +23,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
   const speakerLabels = avatars
     .filter((avatar) => avatar.isSpeaking)
     .map((avatar) => `${avatar.displayName} is talking`);
-  const openMembers = () => goTo.members(conversation.id);
+  const openMembers = () => navigateTo.members(conversation.id);
   const shouldOfferInvite = conversation.memberCount === 1 && canInviteMember(conversation.role);
   return (
     <View className="flex-row justify-center pr-2">
@@ -37,7 +37,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
         </BasePressable>
       </ScrollView>
       <BasePressable
-        onPress={shouldOfferInvite ? () => goTo.invite(conversation.id) : openMembers}
+        onPress={shouldOfferInvite ? () => navigateTo.invite(conversation.id) : openMembers}
         className="py-2.5"
       >
         <StripItem size={size} caption={shouldOfferInvite ? 'Invite' : 'See all'} tone="inkBlue">

@@ -1,12 +1,12 @@
 import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { useClientSession } from '../../context/clientSession';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { IconButton } from '../base';
 
 export function TalkActions({ conversation }: { conversation: Conversation }) {
   const { calls } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const { id, type, canSend } = conversation;
   return (
     <>
@@ -18,8 +18,12 @@ export function TalkActions({ conversation }: { conversation: Conversation }) {
           onPress={() => calls.ring(id)}
         />
       )}
-      <IconButton icon="map" label="Open map" onPress={() => goTo.map(id)} />
-      <IconButton icon="chat-bubble-outline" label="Open chat" onPress={() => goTo.chat(id)} />
+      <IconButton icon="map" label="Open map" onPress={() => navigateTo.map(id)} />
+      <IconButton
+        icon="chat-bubble-outline"
+        label="Open chat"
+        onPress={() => navigateTo.chat(id)}
+      />
     </>
   );
 }

@@ -3,14 +3,14 @@ import { useCallback } from 'react';
 import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { useConversation } from '../useConversation';
-import { useGoTo } from '../useGoTo';
+import { useAppNavigation } from '../useAppNavigation';
 import { useJoinRows } from './useJoinRows';
 import { useTimeline } from './useTimeline';
 import { useWelcome } from './useWelcome';
 
 export function useChat(params: StackRoutes['Chat']) {
   const { conversationId } = params;
-  const { reading } = useClientSession();
+  const { readTracker } = useClientSession();
   const conversation = useConversation(conversationId);
   const isMember = conversation !== undefined;
   const messageTimeline = useTimeline(params, isMember);
@@ -18,9 +18,9 @@ export function useChat(params: StackRoutes['Chat']) {
   const welcome = useWelcome(conversation, messageTimeline);
   useFocusEffect(
     useCallback(
-      () => (isMember ? reading.view(conversationId) : undefined),
-      [reading, conversationId, isMember],
+      () => (isMember ? readTracker.view(conversationId) : undefined),
+      [readTracker, conversationId, isMember],
     ),
   );
-  return { conversation, timeline, welcome, goTo: useGoTo() };
+  return { conversation, timeline, welcome, navigateTo: useAppNavigation() };
 }

@@ -2,11 +2,11 @@ import type { Contact } from '@farhail/protocol';
 import { useMemo } from 'react';
 import type { TabProps } from '../../navigation/routes';
 import { useChosen } from '../useChosen';
-import { bondOf, useContacts, type Bond } from '../useContacts';
+import { getContactRelation, useContacts, type ContactRelation } from '../useContacts';
 import { useCodeForm } from './useCodeForm';
 import { useContactCard } from './useContactCard';
 
-const SECTIONS: { id: Bond; heading: string }[] = [
+const SECTIONS: { id: ContactRelation; heading: string }[] = [
   { id: 'incoming', heading: 'Requests' },
   { id: 'outgoing', heading: 'Waiting for an answer' },
   { id: 'contact', heading: 'Your contacts' },
@@ -14,7 +14,7 @@ const SECTIONS: { id: Bond; heading: string }[] = [
 
 const groupIntoSections = (contacts: Contact[]) =>
   SECTIONS.flatMap((section) => {
-    const rows = contacts.filter((contact) => bondOf(contact) === section.id);
+    const rows = contacts.filter((contact) => getContactRelation(contact) === section.id);
     return rows.length ? [section, ...rows] : [];
   });
 

@@ -4,7 +4,7 @@ import { isolated } from '../../utils/words';
 import { useAccount } from '../useAccount';
 import { useBlockAction, type SheetAction } from '../useBlockAction';
 import { useContactChanges } from '../useContacts';
-import { useGoTo } from '../useGoTo';
+import { useAppNavigation } from '../useAppNavigation';
 import { useReportAction } from '../useReportAction';
 
 export function useContactCard(contact: Contact | undefined): PersonCard | undefined {
@@ -12,14 +12,18 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
   const { drop } = useContactChanges();
   const blockAction = useBlockAction();
   const createReportAction = useReportAction();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   if (!contact) return undefined;
 
   const { person, status, conversationId } = contact;
   const name = isolated(person.displayName);
   const onceAccepted: SheetAction[] = conversationId
     ? [
-        { icon: 'chat-bubble-outline', label: 'Open chat', run: () => goTo.chat(conversationId) },
+        {
+          icon: 'chat-bubble-outline',
+          label: 'Open chat',
+          run: () => navigateTo.chat(conversationId),
+        },
         {
           icon: 'person-remove',
           label: 'Remove contact',

@@ -8,7 +8,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useRulesConsent } from '../../context/rulesConsent';
 import { useAction } from '../useAction';
 import { useErrorLogger } from '../useErrorLogger';
-import { useGoTo } from '../useGoTo';
+import { useAppNavigation } from '../useAppNavigation';
 
 export type JoinStatus = GroupResult['standing'] | 'gone';
 
@@ -33,7 +33,7 @@ export function useJoining(listings: GroupResult[] = []) {
   const { memberships, conversationStore } = useClientSession();
   const navigation = useNavigation();
   const logError = useErrorLogger();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const requestRulesConsent = useRulesConsent();
   const [joiningId, setJoiningId] = useState<string>();
   // Keyed by listing and not by id, so that a refetched listing clears its error.
@@ -53,7 +53,7 @@ export function useJoining(listings: GroupResult[] = []) {
     if (!(await requestRulesConsent())) return;
     try {
       await memberships.join(id);
-      if (navigation.isFocused()) goTo.chat(id);
+      if (navigation.isFocused()) navigateTo.chat(id);
     } catch (error) {
       logError('Group could not be joined', error);
       setError(error);
@@ -75,6 +75,6 @@ export function useJoining(listings: GroupResult[] = []) {
   return {
     groups: listings.map(toSearchResult),
     joinOrOpen: ({ id, standing }: GroupSearchResult) =>
-      standing === 'member' ? goTo.chat(id) : join(id),
+      standing === 'member' ? navigateTo.chat(id) : join(id),
   };
 }

@@ -9,7 +9,7 @@ import {
   slots,
   users,
 } from '../db/schema';
-import { commit, type Change } from '../domain/change';
+import { runInTransaction, type TransactionContext } from '../domain/transaction';
 import { updateConversationRow } from '../domain/groups/roster';
 import { lockConversation } from '../domain/guard';
 import { deleteMessagesWhere } from '../domain/messageDeletion';
@@ -22,19 +22,22 @@ const DEFAULT_SUSPENSION_REASON = 'It broke the community rules.';
 const SuspensionReason = createTextSchema('The reason', { min: 1, max: 200 });
 
 /** Records `action` for the running servers. The table lock makes ids commit in ascending order. */
-async function publishAction({ db }: Change, action: typeof operatorActions.$inferInsert) {
+async function publishAction(
+  { db }: TransactionContext,
+  action: typeof operatorActions.$inferInsert,
+) {
   await db.execute(sql`lock table ${operatorActions} in exclusive mode`);
   await db.insert(operatorActions).values(action);
 }
 
-async function lockGroupById({ db }: Change, groupId: string) {
+async function lockGroupById({ db }: TransactionContext, groupId: string) {
   const group = await lockConversation(db, parseId(groupId));
   if (group.type !== 'group') throw new Error(`${group.id} is a direct conversation, not a group.`);
   return group;
 }
 
 /** The lock waits for a sign-in in progress, whose session is then visible to this transaction. */
-async function lockAccount({ db }: Change, account: string) {
+async function lockAccount({ db }: TransactionContext, account: string) {
   const [user] = await db.select().from(users).where(parseAccount(account)).for('update');
   if (!user) throw new Error(`There is no account ${quoteText(account)}.`);
   return user;
@@ -50,22 +53,24 @@ export async function deleteMessageAsOperator(services: Services, messageId: str
   const messageSlots = await db.select().from(slots).where(eq(slots.messageId, id));
   const revokedMediaKeys = messageSlots.map(({ key }) => key);
   await deleteMessagesWhere(services, conversationId, eq(messages.id, id));
-  await commit(services, (change) => publishAction(change, { conversationId, revokedMediaKeys }));
+  await runInTransaction(services, (transaction) =>
+    publishAction(transaction, { conversationId, revokedMediaKeys }),
+  );
   return [`Message ${id} is deleted for everyone.`];
 }
 
 export const makeGroupPrivate = (services: Services, groupId: string) =>
-  commit(services, async (change) => {
-    const { id } = await lockGroupById(change, groupId);
-    await updateConversationRow(change, id, { isPublic: false, isForcedPrivate: true });
-    await publishAction(change, { conversationId: id });
+  runInTransaction(services, async (transaction) => {
+    const { id } = await lockGroupById(transaction, groupId);
+    await updateConversationRow(transaction, id, { isPublic: false, isForcedPrivate: true });
+    await publishAction(transaction, { conversationId: id });
     return [`Group ${id} is private, and its owner cannot make it public.`];
   });
 
 export const allowPublicGroup = (services: Services, groupId: string) =>
-  commit(services, async (change) => {
-    const { id } = await lockGroupById(change, groupId);
-    await change.db
+  runInTransaction(services, async (transaction) => {
+    const { id } = await lockGroupById(transaction, groupId);
+    await transaction.db
       .update(conversations)
       .set({ isForcedPrivate: false })
       .where(eq(conversations.id, id));
@@ -79,20 +84,20 @@ export function suspendAccount(
 ) {
   const { data: suspensionReason, error } = SuspensionReason.safeParse(reason);
   if (error) throw new Error(error.issues[0]?.message);
-  return commit(services, async (change) => {
-    const { id } = await lockAccount(change, account);
-    await change.db.update(users).set({ suspensionReason }).where(eq(users.id, id));
-    await deleteSessions(change, eq(sessions.userId, id));
+  return runInTransaction(services, async (transaction) => {
+    const { id } = await lockAccount(transaction, account);
+    await transaction.db.update(users).set({ suspensionReason }).where(eq(users.id, id));
+    await deleteSessions(transaction, eq(sessions.userId, id));
     // The user could otherwise enter their groups again from a new account.
-    await change.db.delete(joinCodes).where(eq(joinCodes.createdBy, id));
-    await publishAction(change, { conversationId: null });
+    await transaction.db.delete(joinCodes).where(eq(joinCodes.createdBy, id));
+    await publishAction(transaction, { conversationId: null });
     return [`Account ${id} is suspended and signed out.`];
   });
 }
 
 export const restoreAccount = (services: Services, account: string) =>
-  commit(services, async (change) => {
-    const { id } = await lockAccount(change, account);
-    await change.db.update(users).set({ suspensionReason: null }).where(eq(users.id, id));
+  runInTransaction(services, async (transaction) => {
+    const { id } = await lockAccount(transaction, account);
+    await transaction.db.update(users).set({ suspensionReason: null }).where(eq(users.id, id));
     return [`Account ${id} can sign in.`];
   });

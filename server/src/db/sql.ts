@@ -7,7 +7,7 @@ export const isAnyOf = (column: SQLWrapper, ids: readonly string[]) =>
 export const ago = (ms: number) => new Date(Date.now() - ms);
 
 /** The row of a statement that always gives exactly one. */
-export function theRow<Row>([row]: Row[]): Row {
+export function getOnlyRow<Row>([row]: Row[]): Row {
   if (!row) throw new Error('A statement that always returns a row returned none.');
   return row;
 }

@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { blocks, conversations, memberships, shares, users } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import { endCalls, isCallWith } from './calls';
-import { lockPeople, type Change } from './change';
+import { lockUsers, type TransactionContext } from './transaction';
 import { notifyContacts } from './contacts/contactList';
 import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
 import { createOwnerNotice } from './groups/ownerNotice';
@@ -17,7 +17,7 @@ import { endShares } from './shares';
 const { conversationId } = memberships;
 
 /** Locks in order of id, so that concurrent account deletions cannot deadlock. */
-const lockUserConversations = ({ db }: Change, userId: string) =>
+const lockUserConversations = ({ db }: TransactionContext, userId: string) =>
   db
     .select({ id: conversations.id, type: conversations.type, ownerId: conversations.ownerId })
     .from(memberships)
@@ -26,7 +26,7 @@ const lockUserConversations = ({ db }: Change, userId: string) =>
     .orderBy(conversations.id)
     .for('no key update', { of: conversations });
 
-function assignNewOwners({ db }: Change, groupIds: string[]) {
+function assignNewOwners({ db }: TransactionContext, groupIds: string[]) {
   const newOwners = db
     .selectDistinctOn([conversationId], { conversationId, userId: memberships.userId })
     .from(memberships)
@@ -39,8 +39,8 @@ function assignNewOwners({ db }: Change, groupIds: string[]) {
 }
 
 /** Recomputes the conversations in `ids` from their memberships, and deletes those that have none. */
-async function updateMemberCountsAndOwners(change: Change, ids: string[]) {
-  const { db, notify } = change;
+async function updateMemberCountsAndOwners(transaction: TransactionContext, ids: string[]) {
+  const { db, notify } = transaction;
   const { userId, role } = memberships;
   const remainingMembers = db
     .select({
@@ -66,10 +66,10 @@ async function updateMemberCountsAndOwners(change: Change, ids: string[]) {
   for (const row of updatedRows)
     notify(row.memberIds, 'conversation.changed', toConversationMetadata(row));
   const updatedIds = new Set(updatedRows.map(({ id }) => id));
-  for (const id of ids) if (!updatedIds.has(id)) await deleteConversationRow(change, id);
+  for (const id of ids) if (!updatedIds.has(id)) await deleteConversationRow(transaction, id);
 }
 
-const anonymizeInviterName = ({ db }: Change, userId: string) =>
+const anonymizeInviterName = ({ db }: TransactionContext, userId: string) =>
   db
     .update(memberships)
     .set({
@@ -77,7 +77,11 @@ const anonymizeInviterName = ({ db }: Change, userId: string) =>
     })
     .where(and(eq(memberships.invitedBy, userId), sql`${memberships.notice} ->> 'kind' = 'added'`));
 
-async function notifyOfDeletion({ db, notify }: Change, userId: string, conversationIds: string[]) {
+async function notifyOfDeletion(
+  { db, notify }: TransactionContext,
+  userId: string,
+  conversationIds: string[],
+) {
   const members = db
     .select({ id: memberships.userId })
     .from(memberships)
@@ -98,7 +102,10 @@ async function notifyOfDeletion({ db, notify }: Change, userId: string, conversa
  * Copies every block against `userId` to a random id, so that messages moved to that id stay hidden
  * from the blockers. Returns the id, or null if nobody has blocked `userId`.
  */
-async function copyBlocksToAnonymousId({ db }: Change, userId: string): Promise<string | null> {
+async function copyBlocksToAnonymousId(
+  { db }: TransactionContext,
+  userId: string,
+): Promise<string | null> {
   const anonymousId = randomUUID();
   const copies = db
     .select({
@@ -113,16 +120,16 @@ async function copyBlocksToAnonymousId({ db }: Change, userId: string): Promise<
 }
 
 /** Deleting the user row cascades to its sessions, contacts and own blocks. Messages are anonymised. */
-export async function eraseAccount(change: Change, userId: string) {
-  const { db } = change;
-  await lockPeople(change, userId);
-  const lockedConversations = await lockUserConversations(change, userId);
+export async function eraseAccount(transaction: TransactionContext, userId: string) {
+  const { db } = transaction;
+  await lockUsers(transaction, userId);
+  const lockedConversations = await lockUserConversations(transaction, userId);
   const directIds = lockedConversations.filter(({ type }) => type === 'direct').map(({ id }) => id);
   const ownedIds = lockedConversations
     .filter(({ ownerId }) => ownerId === userId)
     .map(({ id }) => id);
-  await endCalls(change, isCallWith(userId));
-  await endShares(change, eq(shares.userId, userId));
+  await endCalls(transaction, isCallWith(userId));
+  await endShares(transaction, eq(shares.userId, userId));
 
   // The locks block every send to these conversations, so one statement deletes all memberships.
   const deletedMemberships = await db
@@ -130,18 +137,18 @@ export async function eraseAccount(change: Change, userId: string) {
     .where(eq(memberships.userId, userId))
     .returning({ id: conversationId });
   const conversationIds = deletedMemberships.map(({ id }) => id);
-  await assignNewOwners(change, ownedIds);
-  await updateMemberCountsAndOwners(change, conversationIds);
-  await notifyOfDeletion(change, userId, conversationIds);
-  await notifyContacts(change, userId);
-  await anonymizeInviterName(change, userId);
+  await assignNewOwners(transaction, ownedIds);
+  await updateMemberCountsAndOwners(transaction, conversationIds);
+  await notifyOfDeletion(transaction, userId, conversationIds);
+  await notifyContacts(transaction, userId);
+  await anonymizeInviterName(transaction, userId);
   await recordDeletedAccountTokens(db, userId);
   await db.delete(users).where(eq(users.id, userId));
-  const anonymousId = await copyBlocksToAnonymousId(change, userId);
+  const anonymousId = await copyBlocksToAnonymousId(transaction, userId);
   await clearLeftovers(db, userId, anonymousId);
-  await emitConversationViewsWhere(change, isAnyOf(conversationId, directIds));
+  await emitConversationViewsWhere(transaction, isAnyOf(conversationId, directIds));
   await emitConversationViewsWhere(
-    change,
+    transaction,
     and(isAnyOf(conversationId, ownedIds), eq(memberships.role, 'owner')),
   );
 }

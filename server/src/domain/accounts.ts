@@ -30,10 +30,10 @@ const selectSignedIn = prepared((db, sessionId) =>
 
 /** Refuses if the caller has signed out in the meantime. */
 export async function getAccount(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   { sessionId }: Caller,
 ): Promise<Account> {
   const [row] = await selectSignedIn(db, sessionId);
   if (!row) throw createUnauthorizedError();
-  return toAccount(row.user, links);
+  return toAccount(row.user, urlSigner);
 }

@@ -10,13 +10,13 @@ import { and, eq, gt, isNotNull, lte, or, type SQL, type SQLWrapper } from 'driz
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { calls, memberships, users, type CallRow } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 import type { QueryContext, Services } from '../services';
 import { getMemberIds } from './recipients';
-import { commit, type Change } from './change';
+import { runInTransaction, type TransactionContext } from './transaction';
 import { emitOwnConversationView } from './conversationView';
 import { isMembership, lockConversation, requireSender } from './guard';
-import type { Links } from './links';
+import type { UrlSigner } from './urlSigner';
 import { personColumns, toPerson } from './people';
 
 const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } as const;
@@ -38,9 +38,12 @@ function selectCalls(db: Database, condition: SQL | undefined) {
     .where(condition);
 }
 
-const toCall = (row: Awaited<ReturnType<typeof selectCalls>>[number], links: Links): QuickCall => ({
+const toCall = (
+  row: Awaited<ReturnType<typeof selectCalls>>[number],
+  urlSigner: UrlSigner,
+): QuickCall => ({
   ...row,
-  caller: toPerson(row.caller, links),
+  caller: toPerson(row.caller, urlSigner),
   expiresAt: row.expiresAt.toISOString(),
 });
 
@@ -48,87 +51,104 @@ const selectRingingCalls = prepared((db, userId, now) =>
   selectCalls(db, and(isCallWith(userId), isRinging, gt(calls.expiresAt, now))),
 );
 
-export const listRingingCalls = async ({ db, links }: QueryContext, userId: string) =>
-  (await selectRingingCalls(db, userId, new Date())).map((row) => toCall(row, links));
+export const listRingingCalls = async ({ db, urlSigner }: QueryContext, userId: string) =>
+  (await selectRingingCalls(db, userId, new Date())).map((row) => toCall(row, urlSigner));
 
-const getLatestCall = async ({ db, links }: QueryContext, conversationId: string) =>
-  toCall(theRow(await selectCalls(db, isCallInConversation(conversationId))), links);
+const getLatestCall = async ({ db, urlSigner }: QueryContext, conversationId: string) =>
+  toCall(getOnlyRow(await selectCalls(db, isCallInConversation(conversationId))), urlSigner);
 
-async function emitCall(change: Change, { conversationId, callerId, calleeId }: CallRow) {
-  const call = await getLatestCall(change, conversationId);
-  change.notify([callerId, calleeId], 'call', call);
+async function emitCall(
+  transaction: TransactionContext,
+  { conversationId, callerId, calleeId }: CallRow,
+) {
+  const call = await getLatestCall(transaction, conversationId);
+  transaction.notify([callerId, calleeId], 'call', call);
   return call;
 }
 
 async function setNotice(
-  change: Change,
+  transaction: TransactionContext,
   conversationId: string,
   userId: string,
   notice: Notice | null,
 ) {
   const needsUpdate = notice ? undefined : isNotNull(memberships.notice);
-  const { rowCount } = await change.db
+  const { rowCount } = await transaction.db
     .update(memberships)
     .set({ notice })
     .where(and(isMembership(conversationId, userId), needsUpdate));
-  if (rowCount) await emitOwnConversationView(change, conversationId, userId);
+  if (rowCount) await emitOwnConversationView(transaction, conversationId, userId);
 }
 
 /** Sets `state` on the ringing calls that match `condition`, emits it, and returns those calls. */
-async function stopRinging(change: Change, condition: SQL | undefined, state: Outcome) {
-  const endedCalls = await change.db
+async function stopRinging(
+  transaction: TransactionContext,
+  condition: SQL | undefined,
+  state: Outcome,
+) {
+  const endedCalls = await transaction.db
     .update(calls)
     .set({ state })
     .where(and(condition, isRinging))
     .returning();
-  for (const call of endedCalls) await emitCall(change, call);
+  for (const call of endedCalls) await emitCall(transaction, call);
   return endedCalls;
 }
 
 /** Ends the ringing calls that match `condition`. Their conversations must be locked. */
 export async function endCalls(
-  change: Change,
+  transaction: TransactionContext,
   condition: SQL | undefined,
   state: Outcome = 'missed',
 ) {
   // Answering or declining clears an earlier missed call, as calling back does.
   const notice: Notice | null =
     state === 'missed' ? { kind: 'missedCall', at: new Date().toISOString() } : null;
-  for (const call of await stopRinging(change, condition, state))
-    await setNotice(change, call.conversationId, call.calleeId, notice);
+  for (const call of await stopRinging(transaction, condition, state))
+    await setNotice(transaction, call.conversationId, call.calleeId, notice);
 }
 
 /** Ends the call of a locked direct conversation and clears its missed calls. Emits no views. */
-export async function clearCalls(change: Change, conversationId: string) {
-  await stopRinging(change, isCallInConversation(conversationId), 'missed');
-  await change.db
+export async function clearCalls(transaction: TransactionContext, conversationId: string) {
+  await stopRinging(transaction, isCallInConversation(conversationId), 'missed');
+  await transaction.db
     .update(memberships)
     .set({ notice: null })
     .where(eq(memberships.conversationId, conversationId));
 }
 
 /** Locks a direct conversation, ends its call if that has expired, and returns its latest call. */
-async function lockLatestCall(change: Change, conversationId: string, userId: string) {
-  const { db } = change;
+async function lockLatestCall(
+  transaction: TransactionContext,
+  conversationId: string,
+  userId: string,
+) {
+  const { db } = transaction;
   const { type } = await lockConversation(db, conversationId);
   await requireSender(db, conversationId, userId);
   if (type !== 'direct') throw new ApiError('forbidden', 'Calls are between two contacts.');
-  await endCalls(change, and(isCallInConversation(conversationId), isExpiredCall()));
+  await endCalls(transaction, and(isCallInConversation(conversationId), isExpiredCall()));
   const [latestCall] = await db.select().from(calls).where(isCallInConversation(conversationId));
   return latestCall;
 }
 
 /** Answers a ringing call to `callerId`, if there is one. Idempotent while their own call rings. */
-export async function placeCall(change: Change, conversationId: string, callerId: string) {
-  const { db } = change;
-  const latestCall = await lockLatestCall(change, conversationId, callerId);
+export async function placeCall(
+  transaction: TransactionContext,
+  conversationId: string,
+  callerId: string,
+) {
+  const { db } = transaction;
+  const latestCall = await lockLatestCall(transaction, conversationId, callerId);
   if (latestCall?.state === 'ringing') {
     if (latestCall.calleeId === callerId)
-      await endCalls(change, isCallInConversation(conversationId), 'answered');
-    return { call: await getLatestCall(change, conversationId) };
+      await endCalls(transaction, isCallInConversation(conversationId), 'answered');
+    return { call: await getLatestCall(transaction, conversationId) };
   }
 
-  const calleeId = theRow((await getMemberIds(db, conversationId)).filter((id) => id !== callerId));
+  const calleeId = getOnlyRow(
+    (await getMemberIds(db, conversationId)).filter((id) => id !== callerId),
+  );
   const expiresAt = new Date(Date.now() + CALL_RING_MS);
   const row: CallRow = {
     id: randomUUID(),
@@ -139,23 +159,23 @@ export async function placeCall(change: Change, conversationId: string, callerId
     expiresAt,
   };
   await db.insert(calls).values(row).onConflictDoUpdate({ target: calls.conversationId, set: row });
-  await setNotice(change, conversationId, callerId, null);
-  return { call: await emitCall(change, row), newCalleeId: calleeId };
+  await setNotice(transaction, conversationId, callerId, null);
+  return { call: await emitCall(transaction, row), newCalleeId: calleeId };
 }
 
 /** For a call that has ended unanswered, `answer` throws `conflict` and other actions do nothing. */
 export async function applyCallReply(
-  change: Change,
+  transaction: TransactionContext,
   conversationId: string,
   userId: string,
   { action }: CallReply,
 ) {
-  const latestCall = await lockLatestCall(change, conversationId, userId);
+  const latestCall = await lockLatestCall(transaction, conversationId, userId);
   if (!latestCall) throw new ApiError('not_found', 'Nobody is calling.');
   if (userId !== (action === 'cancel' ? latestCall.callerId : latestCall.calleeId))
     throw new ApiError('forbidden', `Only the other person can ${action} this call.`);
-  await endCalls(change, isCallInConversation(conversationId), OUTCOMES[action]);
-  const call = await getLatestCall(change, conversationId);
+  await endCalls(transaction, isCallInConversation(conversationId), OUTCOMES[action]);
+  const call = await getLatestCall(transaction, conversationId);
   if (action === 'answer' && call.state !== 'answered')
     throw new ApiError('conflict', 'This call has ended.');
   return call;
@@ -168,8 +188,8 @@ const selectExpiredCalls = prepared((db, now) =>
 /** `expiresAt` is stored in the database, so any server can end any expired call. */
 export async function endExpiredCalls(services: Services) {
   for (const { conversationId } of await selectExpiredCalls(services.db, new Date()))
-    await commit(services, async (change) => {
-      await lockConversation(change.db, conversationId);
-      await endCalls(change, and(isCallInConversation(conversationId), isExpiredCall()));
+    await runInTransaction(services, async (transaction) => {
+      await lockConversation(transaction.db, conversationId);
+      await endCalls(transaction, and(isCallInConversation(conversationId), isExpiredCall()));
     });
 }

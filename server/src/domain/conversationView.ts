@@ -22,7 +22,7 @@ import { isAnyOf } from '../db/sql';
 import type { QueryContext, Services } from '../services';
 import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guard';
 import { isHeardRowOfMember } from './heard/heardClips';
-import type { Links } from './links';
+import type { UrlSigner } from './urlSigner';
 import { toMessage } from './messageView';
 import { personColumns, toPerson } from './people';
 import { areInTouch, blockedBy } from './relations';
@@ -126,12 +126,15 @@ export function toConversationMetadata(conversation: ConversationRow): Conversat
   };
 }
 
-function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Links): Conversation {
+function toView(
+  row: Awaited<ReturnType<typeof selectViews>>[number],
+  urlSigner: UrlSigner,
+): Conversation {
   const { conversation, membership, peer, last, sender, firstSeq, canSend, unreadSeqs } = row;
   const { role, muted, notice, joinedAt, joinedSeq } = membership;
   return {
     ...toConversationMetadata(conversation),
-    peer: peer && toPerson(peer, links),
+    peer: peer && toPerson(peer, urlSigner),
     canSend,
     role,
     muted,
@@ -144,7 +147,7 @@ function toView(row: Awaited<ReturnType<typeof selectViews>>[number], links: Lin
     deletionRevision: conversation.deletionRevision,
     unreadCount: unreadSeqs.length,
     unreadRanges: toSeqRanges(unreadSeqs),
-    lastMessage: last && toMessage(last, sender, links),
+    lastMessage: last && toMessage(last, sender, urlSigner),
     lastMessageAt: (last ?? conversation).createdAt.toISOString(),
   };
 }
@@ -153,33 +156,33 @@ const selectUserViews = prepared((db, userId) => selectViews(db, eq(memberships.
 
 /** All of a person's conversations, most recently active first. */
 export async function listConversationViews(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   userId: string,
 ): Promise<Conversation[]> {
   const rows = await selectUserViews(db, userId);
   return rows
-    .map((row) => toView(row, links))
+    .map((row) => toView(row, urlSigner))
     .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
 }
 
 export async function getConversationView(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   conversationId: string,
   userId: string,
 ): Promise<Conversation> {
   const [row] = await selectViews(db, isMembership(conversationId, userId));
   if (!row) throw noSuchConversation();
-  return toView(row, links);
+  return toView(row, urlSigner);
 }
 
 /** Call after changing memberships: gives each a new revision, and sends its member the view. */
 export async function emitConversationViewsWhere(
-  { db, links, notify }: Services,
+  { db, urlSigner, notify }: Services,
   condition: SQL | undefined,
 ) {
   await incrementMembershipRevisions(db, condition);
   for (const row of await selectViews(db, condition))
-    notify([row.membership.userId], 'conversation', toView(row, links));
+    notify([row.membership.userId], 'conversation', toView(row, urlSigner));
 }
 
 export const emitConversationViews = (

@@ -59,7 +59,7 @@ export async function lockConversation(tx: Database, id: string): Promise<Conver
   return conversation;
 }
 
-const selectStanding = prepared((db, conversationId, userId) =>
+const selectMemberAccess = prepared((db, conversationId, userId) =>
   db
     .select({
       conversation: conversationColumns,
@@ -77,7 +77,7 @@ export async function requireMember(
   conversationId: string,
   userId: string,
 ): Promise<MemberAccess> {
-  const [row] = await selectStanding(db, conversationId, userId);
+  const [row] = await selectMemberAccess(db, conversationId, userId);
   if (row?.membership) return { ...row, membership: row.membership };
   throw row?.conversation.isPublic
     ? new ApiError('not_a_member', 'You are not a member of this group.')
@@ -90,9 +90,9 @@ export async function requireSender(
   conversationId: string,
   userId: string,
 ): Promise<MemberAccess> {
-  const standing = await requireMember(db, conversationId, userId);
-  if (standing.conversation.type === 'group') return standing;
+  const memberAccess = await requireMember(db, conversationId, userId);
+  if (memberAccess.conversation.type === 'group') return memberAccess;
   const inTouch = and(isMembership(conversationId, userId), areInTouch(userId, peerId));
   if (!(await db.$count(memberships, inTouch))) throw new ApiError('read_only', READ_ONLY_REASON);
-  return standing;
+  return memberAccess;
 }

@@ -30,7 +30,7 @@ const selectNewestFirst = prepareRangeQuery(desc(messages.seq));
 
 /** Pages by key, since a restore leaves a gap in the seqs. */
 export async function getHistoryPage(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   { conversation, membership, firstSeq }: MemberAccess,
   { before = Infinity, after, limit }: HistoryQuery,
 ): Promise<Page<HistoryEntry, number>> {
@@ -47,7 +47,7 @@ export async function getHistoryPage(
     .map(({ message, sender, isHidden }): HistoryEntry =>
       isHidden || message.deletionRevision !== null
         ? { conversationId, seq: message.seq, hidden: true }
-        : toMessage(message, sender, links),
+        : toMessage(message, sender, urlSigner),
     );
   const next = rows.length > limit ? (items.at(-1)?.seq ?? null) : null;
   return { items: items.sort((a, b) => a.seq - b.seq), next };

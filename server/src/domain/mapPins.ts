@@ -28,7 +28,10 @@ const roundDegrees = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
 const toUnixSeconds = (date: Date) => Math.floor(date.getTime() / SECOND);
 const getViewerKey = ({ conversationId, userId }: MapViewer) => `${conversationId} ${userId}`;
 
-async function selectPinsByConversation({ db, links }: QueryContext, conversationIds: string[]) {
+async function selectPinsByConversation(
+  { db, urlSigner }: QueryContext,
+  conversationIds: string[],
+) {
   const rows = await db
     .select({ share: shares, displayName: users.displayName, avatarFile: users.avatarFile })
     .from(shares)
@@ -42,7 +45,7 @@ async function selectPinsByConversation({ db, links }: QueryContext, conversatio
     pinsByConversation.get(share.conversationId)?.push({
       userId: share.userId,
       displayName,
-      avatarUrl: links.download(avatarFile),
+      avatarUrl: urlSigner.download(avatarFile),
       lat: roundDegrees(lat),
       lng: roundDegrees(lng),
       accuracyM: Math.ceil(accuracyM),

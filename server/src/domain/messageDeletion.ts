@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { conversations, isNotDeleted, messages, slots } from '../db/schema';
-import { isAnyOf, theRow } from '../db/sql';
+import { isAnyOf, getOnlyRow } from '../db/sql';
 import type { Services } from '../services';
-import { commit, type Change } from './change';
+import { runInTransaction, type TransactionContext } from './transaction';
 import { lockConversation } from './guard';
 import { eraseSlots } from './media/slots';
 import { getMemberIds } from './recipients';
@@ -30,7 +30,7 @@ const EMPTY_CONTENT = {
 
 /** Deletes the newest `BATCH_SIZE` matches. Returns their seqs, descending, and their detached slots. */
 async function deleteMessageBatch(
-  { db, notify }: Change,
+  { db, notify }: TransactionContext,
   conversationId: string,
   condition: SQL | undefined,
 ) {
@@ -49,7 +49,7 @@ async function deleteMessageBatch(
     .set(NEXT_DELETION_REVISION)
     .where(eq(conversations.id, conversationId))
     .returning({ deletionRevision: conversations.deletionRevision })
-    .then(theRow);
+    .then(getOnlyRow);
   await db
     .update(messages)
     .set({ ...EMPTY_CONTENT, deletionRevision })
@@ -60,7 +60,7 @@ async function deleteMessageBatch(
     .where(isAnyOf(slots.messageId, messageIds))
     .returning({ key: slots.key });
 
-  const deletion = await listDeletions(db, [{ conversationId, afterRevision }]).then(theRow);
+  const deletion = await listDeletions(db, [{ conversationId, afterRevision }]).then(getOnlyRow);
   notify(await getMemberIds(db, conversationId), 'message.deleted', deletion);
   return { seqs: batch.map(({ seq }) => seq), detachedSlots };
 }
@@ -82,8 +82,8 @@ export async function deleteMessagesWhere(
 ) {
   let batchCondition = condition;
   while (true) {
-    const { seqs, detachedSlots } = await commit(services, (change) =>
-      deleteMessageBatch(change, conversationId, batchCondition),
+    const { seqs, detachedSlots } = await runInTransaction(services, (transaction) =>
+      deleteMessageBatch(transaction, conversationId, batchCondition),
     );
     revokeMediaKeys(
       services,

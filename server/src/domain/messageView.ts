@@ -1,6 +1,6 @@
 import { ApiError, DELETED_USER_NAME, type Message } from '@farhail/protocol';
 import type { StoredMessage } from '../db/schema';
-import type { Links } from './links';
+import type { UrlSigner } from './urlSigner';
 import { splitFileName } from './media/formats';
 import type { PersonRow } from './people';
 
@@ -8,17 +8,17 @@ import type { PersonRow } from './people';
 export function toMessage(
   { mediaFile, posterFile, createdAt, spokenAt, deletionRevision, ...stored }: StoredMessage,
   sender: Pick<PersonRow, 'displayName' | 'avatarFile'> | null,
-  links: Links,
+  urlSigner: UrlSigner,
 ): Message {
   if (deletionRevision !== null) throw new ApiError('message_deleted', 'This message was deleted.');
   return {
     ...stored,
     senderId: sender && stored.senderId,
     senderName: sender?.displayName ?? DELETED_USER_NAME,
-    senderAvatarUrl: links.download(sender?.avatarFile ?? null),
+    senderAvatarUrl: urlSigner.download(sender?.avatarFile ?? null),
     mediaKey: mediaFile && splitFileName(mediaFile).key,
-    mediaUrl: links.download(mediaFile),
-    posterUrl: links.download(posterFile),
+    mediaUrl: urlSigner.download(mediaFile),
+    posterUrl: urlSigner.download(posterFile),
     status: 'sent',
     createdAt: createdAt.toISOString(),
     spokenAt: spokenAt?.toISOString(),

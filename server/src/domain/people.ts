@@ -1,6 +1,6 @@
 import type { Account, PublicProfile } from '@farhail/protocol';
 import { users } from '../db/schema';
-import type { Links } from './links';
+import type { UrlSigner } from './urlSigner';
 
 type UserRow = typeof users.$inferSelect;
 export type PersonRow = Pick<UserRow, keyof typeof personColumns>;
@@ -15,14 +15,14 @@ export const personColumns = {
 
 export function toPerson(
   { id, displayName, avatarFile, interestTags }: PersonRow,
-  links: Links,
+  urlSigner: UrlSigner,
 ): PublicProfile {
-  return { id, displayName, avatarUrl: links.download(avatarFile), interestTags };
+  return { id, displayName, avatarUrl: urlSigner.download(avatarFile), interestTags };
 }
 
-export function toAccount(user: UserRow, links: Links): Account {
+export function toAccount(user: UserRow, urlSigner: UrlSigner): Account {
   return {
-    ...toPerson(user, links),
+    ...toPerson(user, urlSigner),
     email: user.email,
     userCode: user.userCode,
     profileComplete: user.displayName !== '',

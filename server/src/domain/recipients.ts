@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { blocks, memberships } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 
 /** A conversation's member ids, partitioned by delivery mode for one sender. Each is in exactly one list. */
 export interface Recipients {
@@ -44,7 +44,7 @@ export const getRecipients = (
   db: Database,
   conversationId: string,
   senderId: string | null,
-): Promise<Recipients> => selectRecipients(db, conversationId, senderId).then(theRow);
+): Promise<Recipients> => selectRecipients(db, conversationId, senderId).then(getOnlyRow);
 
 export async function getMemberIds(db: Database, conversationId: string, condition?: SQL) {
   const { ids } = await db
@@ -52,6 +52,6 @@ export async function getMemberIds(db: Database, conversationId: string, conditi
     .from(memberships)
     // In a FILTER clause, PostgreSQL would run a subquery of `condition` once per member.
     .where(and(eq(memberships.conversationId, conversationId), condition))
-    .then(theRow);
+    .then(getOnlyRow);
   return ids;
 }

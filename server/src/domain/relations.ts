@@ -38,7 +38,7 @@ const selectBlocked = prepared((db, userId) =>
     .where(eq(blocks.blockerId, userId)),
 );
 
-export async function blockedIdsOf(db: Database, userId: string): Promise<string[]> {
+export async function getBlockedIds(db: Database, userId: string): Promise<string[]> {
   const rows = await selectBlocked(db, userId);
   return rows.map(({ id }) => id);
 }

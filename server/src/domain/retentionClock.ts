@@ -2,7 +2,7 @@ import { HISTORY_RETENTION_MS, HOUR, MINUTE } from '@farhail/protocol';
 import { eq, max } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { messages, retentionCutoff } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 
 /** The cutoff moves by at most `MAX_STEP_MS` for each `STEP_INTERVAL_MS` that a server runs. */
 const MAX_STEP_MS = HOUR;
@@ -15,7 +15,7 @@ export interface RetentionClock {
 
 /** The newest message bounds the first cutoff, because the clock may already be wrong. */
 async function insertCutoffIfMissing(db: Database) {
-  const { newestDate } = theRow(
+  const { newestDate } = getOnlyRow(
     await db.select({ newestDate: max(messages.createdAt) }).from(messages),
   );
   const startTime = Math.min(Date.now(), newestDate?.getTime() ?? Infinity);
@@ -26,7 +26,7 @@ async function insertCutoffIfMissing(db: Database) {
 }
 
 async function readCutoff(db: Database) {
-  return theRow(await db.select().from(retentionCutoff)).value.getTime();
+  return getOnlyRow(await db.select().from(retentionCutoff)).value.getTime();
 }
 
 /**

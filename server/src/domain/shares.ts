@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
 import type { QueryContext, Services } from '../services';
-import { commit, lockPeople, type Change } from './change';
+import { runInTransaction, lockUsers, type TransactionContext } from './transaction';
 import { lockConversation, requireSender } from './guard';
 import { personColumns, toPerson } from './people';
 import { eitherHasBlocked } from './relations';
@@ -26,7 +26,7 @@ const hasExpired = (now: Date | SQLWrapper = new Date()) => lte(shares.expiresAt
 
 /** Returns the live shares that match `condition` in conversations of `viewerId`, except across a block. */
 export async function getVisibleShares(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   viewerId: string,
   condition: SQL | undefined,
 ): Promise<LocationShare[]> {
@@ -45,7 +45,7 @@ export async function getVisibleShares(
     );
   return rows.map(({ share: { sessionId, updatedAt, expiresAt, ...share }, person }) => ({
     ...share,
-    person: toPerson(person, links),
+    person: toPerson(person, urlSigner),
     updatedAt: updatedAt?.toISOString() ?? null,
     expiresAt: expiresAt.toISOString(),
   }));
@@ -73,13 +73,13 @@ const createShareEndedError = () =>
 
 /** Starting again sets a new end, and makes the caller's phone the one that shares. */
 export async function openShare(
-  change: Change,
+  transaction: TransactionContext,
   { userId, sessionId }: Caller,
   conversationId: string,
   minutes: number,
 ) {
-  const { db } = change;
-  await lockPeople(change, userId);
+  const { db } = transaction;
+  await lockUsers(transaction, userId);
   await lockConversation(db, conversationId);
   await requireSender(db, conversationId, userId);
   const [session] = await db
@@ -90,15 +90,15 @@ export async function openShare(
   if (!session) throw createUnauthorizedError();
 
   const key = { conversationId, userId };
-  await endShares(change, and(isShare(key), hasExpired()));
+  await endShares(transaction, and(isShare(key), hasExpired()));
   const updatedColumns = { sessionId, expiresAt: new Date(Date.now() + minutes * MINUTE) };
   await db
     .insert(shares)
     .values({ ...key, ...updatedColumns })
     .onConflictDoUpdate({ target: [shares.conversationId, shares.userId], set: updatedColumns });
-  const [share] = await getVisibleShares(change, userId, isShare(key));
+  const [share] = await getVisibleShares(transaction, userId, isShare(key));
   if (!share) throw createShareEndedError();
-  change.notify([userId], 'location.started', { conversationId });
+  transaction.notify([userId], 'location.started', { conversationId });
   return share;
 }
 
@@ -124,7 +124,7 @@ export async function recordFix(
   throw createShareEndedError();
 }
 
-export async function endShares({ db, notify }: Change, condition: SQL | undefined) {
+export async function endShares({ db, notify }: TransactionContext, condition: SQL | undefined) {
   const ended = await db
     .delete(shares)
     .where(condition)
@@ -133,7 +133,7 @@ export async function endShares({ db, notify }: Change, condition: SQL | undefin
 }
 
 /** Ends every share of a group that turns public, with an event that tells each sharer why. */
-export async function endAllShares({ db, notify }: Change, conversationId: string) {
+export async function endAllShares({ db, notify }: TransactionContext, conversationId: string) {
   const ended = await db
     .delete(shares)
     .where(eq(shares.conversationId, conversationId))
@@ -148,6 +148,8 @@ const selectExpiredShares = prepared((db, now) => db.select().from(shares).where
 export async function endExpiredShares(services: Services) {
   for (const share of await selectExpiredShares(services.db, new Date())) {
     if (services.tasks.isStopping()) return;
-    await commit(services, (change) => endShares(change, and(isShare(share), hasExpired())));
+    await runInTransaction(services, (transaction) =>
+      endShares(transaction, and(isShare(share), hasExpired())),
+    );
   }
 }

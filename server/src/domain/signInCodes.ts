@@ -3,7 +3,7 @@ import { SIGN_IN_CODE } from '@farhail/protocol';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { signInCodes } from '../db/schema';
-import type { Sign } from './links';
+import type { Sign } from './urlSigner';
 
 /** A code's remaining tries are reserved for the address that requested it. */
 const MAX_TRIES_FROM_OTHER_ADDRESS = 3;

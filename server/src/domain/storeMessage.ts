@@ -3,12 +3,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import { conversations, messages, users } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 import { isOutage } from '../faults';
 import type { QueryContext, Services } from '../services';
 import { getRecipients, listRecipientIds, type Recipients } from './recipients';
 import { lockConversation, requireSender } from './guard';
-import { lockSealedSlot, spendSlots } from './media/slots';
+import { lockSealedSlot, markSlotsConsumed } from './media/slots';
 import { toMessage } from './messageView';
 import { personColumns } from './people';
 import { createUnauthorizedError } from './sessions';
@@ -31,7 +31,7 @@ const selectDuplicateMessage = prepared((db, senderId, clientId) =>
 
 /** Returns the sender, and their stored message with this `clientId`, if any. */
 export async function findDuplicateMessage(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   senderId: string,
   clientId: string,
 ) {
@@ -39,7 +39,7 @@ export async function findDuplicateMessage(
   if (!row) throw createUnauthorizedError();
   return {
     sender: row.sender,
-    duplicate: row.message && toMessage(row.message, row.sender, links),
+    duplicate: row.message && toMessage(row.message, row.sender, urlSigner),
   };
 }
 
@@ -98,13 +98,13 @@ async function waitForQueries(queries: Promise<unknown>[]) {
 }
 
 async function insertMessage(
-  { db: tx, links }: QueryContext,
+  { db: tx, urlSigner }: QueryContext,
   senderId: string,
   request: SendRequest,
 ): Promise<StoreMessageResult> {
   const { conversationId, clientId, kind } = request;
   await lockConversation(tx, conversationId);
-  const duplicateQuery = findDuplicateMessage({ db: tx, links }, senderId, clientId);
+  const duplicateQuery = findDuplicateMessage({ db: tx, urlSigner }, senderId, clientId);
   const permissionQuery = requireSender(tx, conversationId, senderId);
   const contentQuery = getMessageContent(tx, senderId, request);
   const recipientsQuery = getRecipients(tx, conversationId, senderId);
@@ -116,7 +116,7 @@ async function insertMessage(
   const { slotKeys, ...content } = await contentQuery;
   const recipients = await recipientsQuery;
 
-  const { seq, createdAt } = theRow(await allocateSeq(tx, conversationId));
+  const { seq, createdAt } = getOnlyRow(await allocateSeq(tx, conversationId));
   const spokenAt = computeSpokenAt(request, createdAt);
   const [row] = await tx
     .insert(messages)
@@ -124,8 +124,8 @@ async function insertMessage(
     .onConflictDoNothing({ target: [messages.senderId, messages.clientId] })
     .returning();
   if (!row) throw new ApiError('conflict', 'This message was sent to another conversation.');
-  await spendSlots(tx, slotKeys, { messageId: row.id });
-  return { message: toMessage(row, sender, links), recipients };
+  await markSlotsConsumed(tx, slotKeys, { messageId: row.id });
+  return { message: toMessage(row, sender, urlSigner), recipients };
 }
 
 /**
@@ -154,11 +154,11 @@ export async function storeMessage(
   senderId: string,
   request: SendRequest,
 ): Promise<StoreMessageResult> {
-  const { transact, links, tasks } = services;
+  const { transact, urlSigner, tasks } = services;
   let insertResult: StoreMessageResult | undefined;
   try {
     return await transact(
-      async (tx) => (insertResult = await insertMessage({ db: tx, links }, senderId, request)),
+      async (tx) => (insertResult = await insertMessage({ db: tx, urlSigner }, senderId, request)),
     );
   } catch (error) {
     const recipients = insertResult?.recipients;

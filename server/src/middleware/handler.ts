@@ -27,7 +27,7 @@ function reply(response: Response, result: unknown) {
 }
 
 /** An authenticated route. The result of `action` is the response body; its error, the error body. */
-export function handler<Params = undefined, Query = undefined, Body = undefined>(
+export function createAuthenticatedHandler<Params = undefined, Query = undefined, Body = undefined>(
   schemas: Schemas<Params, Query, Body> & { rate?: Rate; maxBodyBytes?: number },
   action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
 ): Handler {
@@ -35,7 +35,7 @@ export function handler<Params = undefined, Query = undefined, Body = undefined>
   return async (request, response, services) => {
     const token = parseBearerToken(request.headers.authorization);
     const caller = await requireCaller(services.db, token);
-    await services.limiter.spend(schemas.rate ?? 'requests', caller.userId);
+    await services.limiter.consumeQuota(schemas.rate ?? 'requests', caller.userId);
     const params = (schemas.params && parse(schemas.params, request.params)) as Params;
     const query = (schemas.query && parse(schemas.query, request.query)) as Query;
     const body = (schemas.body && parse(schemas.body, await readJson(request, response))) as Body;
@@ -58,7 +58,7 @@ export function createPublicHandler<Body>(
   const readJson = createJsonReader();
   return async (request, response, services) => {
     const clientAddress = getClientAddress(request);
-    await services.limiter.spend(schemas.rate, clientAddress);
+    await services.limiter.consumeQuota(schemas.rate, clientAddress);
     const body = parse(schemas.body, await readJson(request, response));
     reply(response, await action({ body, clientAddress }, services));
   };

@@ -10,7 +10,7 @@ export interface ClientConnection {
   caller: Caller;
   socket: ClientSocket;
   log: Logger;
-  pieces: ChunkAssembler;
+  chunkAssembler: ChunkAssembler;
   receipts: Receipts;
   /** The conversations whose members were told that it is speaking. */
   speakingIn: Set<string>;

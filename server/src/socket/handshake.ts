@@ -17,7 +17,7 @@ async function identify(
 ) {
   const { headers, auth } = socket.handshake;
   const caller = await requireCaller(db, parseBearerToken(headers.authorization) ?? auth.token);
-  await limiter.spend('connections', caller.userId);
+  await limiter.consumeQuota('connections', caller.userId);
   if (connections.of(caller.userId).length >= limits.socketsPerAccount)
     throw new ApiError(
       'limit_reached',

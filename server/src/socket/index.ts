@@ -3,7 +3,7 @@ import { MIB, SECOND, SOCKET, type AckCallback, type ApiErrorBody } from '@farha
 import { Server } from 'socket.io';
 import { getAccount } from '../domain/accounts';
 import { reserveSlot } from '../domain/media/slots';
-import { blockedIdsOf } from '../domain/relations';
+import { getBlockedIds } from '../domain/relations';
 import { MAX_FRAME_BYTES } from '../limits';
 import { resetPushThrottle } from '../push/pushAlerts';
 import type { Services } from '../services';
@@ -53,8 +53,8 @@ function createClientConnection(
     caller,
     socket,
     log: services.log.child({ socketId: socket.id }),
-    pieces: createChunkAssembler(clipBuffers, async (mediaKey) => {
-      await services.limiter.spend('events', caller.userId);
+    chunkAssembler: createChunkAssembler(clipBuffers, async (mediaKey) => {
+      await services.limiter.consumeQuota('events', caller.userId);
       return reserveSlot(services, mediaKey, caller.userId);
     }),
     receipts: createReceipts(),
@@ -96,7 +96,7 @@ async function sendWelcome(connection: ClientConnection, services: Services) {
   try {
     const [user, blockedIds] = await Promise.all([
       getAccount(services, caller),
-      blockedIdsOf(services.db, caller.userId),
+      getBlockedIds(services.db, caller.userId),
       resetPushThrottle(services, caller.sessionId),
     ]);
     socket.emit('welcome', { serverTime: new Date().toISOString(), user, blockedIds });

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@farhail/protocol';
 import { and, between, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { isNotDeleted, memberships, messages, users } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 import { getRecipients, getMemberIds } from '../domain/recipients';
 import { toMessage } from '../domain/messageView';
 import { personColumns } from '../domain/people';
@@ -18,7 +18,7 @@ const OVERLAP_MS = 2 * MINUTE;
 
 async function getDatabaseTime(db: Database) {
   const { rows } = await db.execute<{ now: string }>(sql`select to_json(now()) as now`);
-  return Date.parse(theRow(rows).now);
+  return Date.parse(getOnlyRow(rows).now);
 }
 
 const selectMessagesBetween = (db: Database, startTime: number, endTime: number) =>
@@ -30,7 +30,7 @@ const selectMessagesBetween = (db: Database, startTime: number, endTime: number)
 
 /** Delivers a stored message to the current members who had joined before it was sent. */
 async function deliverStoredMessage(services: Services, messageId: string) {
-  const { db, links } = services;
+  const { db, urlSigner } = services;
   const [row] = await db
     .select({ message: messages, sender: personColumns })
     .from(messages)
@@ -41,7 +41,7 @@ async function deliverStoredMessage(services: Services, messageId: string) {
   const recipients = await getRecipients(db, conversationId, senderId);
   const memberIds = new Set(await getMemberIds(db, conversationId, lt(memberships.joinedSeq, seq)));
   const wasMember = (userId: string) => memberIds.has(userId);
-  deliverLocally(services, toMessage(row.message, row.sender, links), {
+  deliverLocally(services, toMessage(row.message, row.sender, urlSigner), {
     listening: recipients.listening.filter(wasMember),
     quiet: recipients.quiet.filter(wasMember),
     blocking: recipients.blocking.filter(wasMember),

@@ -2,7 +2,7 @@ import { SECOND } from '@farhail/protocol';
 import { gt, max } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { operatorActions } from '../db/schema';
-import { theRow } from '../db/sql';
+import { getOnlyRow } from '../db/sql';
 import { getMemberIds } from '../domain/recipients';
 import type { Services } from '../services';
 import { dropSignedOut } from './dropSignedOut';
@@ -28,7 +28,7 @@ async function applyAction(services: Services, action: typeof operatorActions.$i
 /** Applies each later operator action to this server's sockets. It needs no Redis. */
 export async function pollOperatorActions(services: Services) {
   const { db, tasks } = services;
-  const { newestId } = theRow(
+  const { newestId } = getOnlyRow(
     await db.select({ newestId: max(operatorActions.id) }).from(operatorActions),
   );
   let lastAppliedId = newestId ?? 0;

@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import type { ClientConnection } from './connections';
 
 /** Handles one event. It never rejects, but resolves with `{ error }`. */
-export type Listener = (
+export type EventHandler = (
   payload: unknown,
   connection: ClientConnection,
   services: Services,
@@ -15,7 +15,7 @@ export type Listener = (
 
 /** One feature's event listeners and socket lifecycle hooks. */
 export interface Topic {
-  events: Partial<Record<keyof ClientEvents, Listener>>;
+  events: Partial<Record<keyof ClientEvents, EventHandler>>;
   /** Runs once the server is listening. Start `tasks.repeat` here. */
   afterStart?(services: Services): void;
   afterWelcome?(connection: ClientConnection, services: Services): Promise<void>;
@@ -30,16 +30,16 @@ interface Options<Payload> {
   lane?: keyof ClientConnection['lanes'];
 }
 
-export function listener<Payload>(
+export function createEventHandler<Payload>(
   { schema, rate = 'events', lane }: Options<Payload>,
   action: (payload: Payload, connection: ClientConnection, services: Services) => unknown,
-): Listener {
+): EventHandler {
   return async (raw, connection, services) => {
     try {
       services.tasks.refuseIfStopping();
       const payload = parse(schema, raw);
       const runAction = async () => {
-        if (rate) await services.limiter.spend(rate, connection.caller.userId);
+        if (rate) await services.limiter.consumeQuota(rate, connection.caller.userId);
         return action(payload, connection, services);
       };
       await (lane ? connection.lanes[lane](runAction) : runAction());

@@ -1,7 +1,12 @@
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 import { startLinkProxy } from '../../support/linkProxy';
 import type { TestPerson } from '../../support/people';
-import { createHome, startTestServer, type Home, type TestServer } from '../../support/server';
+import {
+  createServerStorage,
+  startTestServer,
+  type ServerStorage,
+  type TestServer,
+} from '../../support/server';
 import { TONES } from './ear';
 import { openPhone, type Phone } from './phone';
 import { webUrl } from './webApp';
@@ -14,7 +19,7 @@ type Link = Awaited<ReturnType<typeof startLinkProxy>>;
 
 interface Fixtures {
   /** A database and a media folder that are this test's alone. */
-  home: Home;
+  home: ServerStorage;
   server: TestServer;
   /** A way to the server that the test can cut. */
   link: Link;
@@ -29,7 +34,7 @@ export const test = base.extend<Fixtures>({
   // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
   // eslint-disable-next-line no-empty-pattern
   async home({}, provide) {
-    const home = await createHome();
+    const home = await createServerStorage();
     await provide(home);
     await home.remove();
   },

@@ -21,7 +21,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
-function screenOf(page: Page) {
+function createLocators(page: Page) {
   return {
     /** Hidden tabs stay in the page, so look for things inside their screen. */
     screen: (name: string) => page.getByRole('main', { name, exact: true }),
@@ -30,7 +30,7 @@ function screenOf(page: Page) {
   };
 }
 
-function systemOf(page: Page) {
+function createSystemControls(page: Page) {
   return {
     emptyCache: () => page.evaluate(() => window.farhailPhone.cache.empty()),
     setLocked: (isLocked: boolean) =>
@@ -48,7 +48,7 @@ function systemOf(page: Page) {
   };
 }
 
-function talkerOf(page: Page, hertz: number) {
+function createTalkControls(page: Page, hertz: number) {
   const talkButton = page.getByRole('button', { name: 'Hold to talk' });
   const release = () => page.mouse.up();
   const hum = (...notes: Note[]) =>
@@ -82,11 +82,11 @@ function talkerOf(page: Page, hertz: number) {
   };
 }
 
-async function listenerOf(page: Page) {
+async function createAudioAssertions(page: Page) {
   const heard = await listenTo(page);
 
   /** The page has played exactly these notes: in order, never mixed, and whole unless `ms` is left out. */
-  async function hears(...notes: Partial<Note>[]) {
+  async function expectPlayedTones(...notes: Partial<Note>[]) {
     const played = () =>
       heard().map(({ hertz, startMs, endMs }, at, spans) => {
         const wantedMs = notes[at]?.ms;
@@ -98,7 +98,7 @@ async function listenerOf(page: Page) {
     await expect.poll(played, { intervals: [50] }).toEqual(notes);
   }
 
-  return { heard, hears };
+  return { heard, expectPlayedTones };
 }
 
 /** Gives a page that has not loaded yet a tone for a voice, and an ear at its speaker. */
@@ -106,10 +106,10 @@ export async function equip(page: Page, hertz = TONES[0]) {
   return {
     page,
     context: page.context(),
-    ...screenOf(page),
-    ...systemOf(page),
-    ...talkerOf(page, hertz),
-    ...(await listenerOf(page)),
+    ...createLocators(page),
+    ...createSystemControls(page),
+    ...createTalkControls(page, hertz),
+    ...(await createAudioAssertions(page)),
   };
 }
 

@@ -4,7 +4,7 @@ import type { TestServer } from '../../support/server';
 import type { Phone } from './phone';
 
 /** Adds members who never sign in, named "Member 1" and so on. */
-export const addCrowd = (server: TestServer, groupId: string, size: number) =>
+export const seedMembersWithTags = (server: TestServer, groupId: string, size: number) =>
   server.database.query(
     `with crowd as (
        insert into users (email, user_code, display_name, interest_tags)
@@ -18,7 +18,7 @@ export const addCrowd = (server: TestServer, groupId: string, size: number) =>
 export const buttonIn = (scope: Locator, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
 
-export const sheetOf = ({ page }: Phone, name: string) =>
+export const getSheet = ({ page }: Phone, name: string) =>
   page.getByRole('dialog', { name, exact: true });
 
 /** Lists recycle their rows, so the order on screen is not the order in the page. */

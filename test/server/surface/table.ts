@@ -68,7 +68,7 @@ const withJoinCode =
   };
 
 /** Refers to a text of `senderName`. Unlike a clip's file, its row comes back when the stage is reset. */
-const onTextOf =
+const createTextParams =
   (senderName: string) =>
   async ({ server, people, id }) => {
     const [text] = await server.database.query(
@@ -176,7 +176,7 @@ const TABLE = [
     THE_PAIR,
     (stage) => ({ ...inDirectChat()(stage), query: { after: '0' } }),
   ],
-  ['DELETE /conversations/:id/messages/:messageId', OWNER, onTextOf('owner')],
+  ['DELETE /conversations/:id/messages/:messageId', OWNER, createTextParams('owner')],
   [
     'GET /conversations/:id/messages/:messageId/receipts',
     signedIn(OUTSIDE, OUTSIDE, unseen, unseen, unseen, yes),

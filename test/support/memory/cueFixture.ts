@@ -47,7 +47,11 @@ export async function createCueFixture(preferences = {}) {
   /** The revisions are above the server's, so that no sync reverts `fields`. */
   function patchConversation(id: string, fields: object) {
     const revisions = { revision: 1000, membershipRevision: 1000 };
-    server.to(benId)('conversation', { ...server.viewOf(id, benId), ...revisions, ...fields });
+    server.to(benId)('conversation', {
+      ...server.getConversationView(id, benId),
+      ...revisions,
+      ...fields,
+    });
   }
   for (const id of [north, south]) patchConversation(id, { isPublic: false });
   ben.session.settings.change({ tunedTo: north, ...preferences });

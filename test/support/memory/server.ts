@@ -87,7 +87,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     };
   }
 
-  function viewOf(id: string, userId: string): Conversation {
+  function getConversationView(id: string, userId: string): Conversation {
     const { group, member } = membership(id, userId);
     const visible = group.messages.filter((message) => !isHiddenFrom(userId, message));
     const readSeq = Math.max(member.joinedSeq, server.readSeqs.get(id + userId) ?? 0);
@@ -129,7 +129,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     for (const userId of group.members.keys())
       to(userId)(
         'conversation.changed',
-        ConversationMetadata.parse(viewOf(conversationId, userId)),
+        ConversationMetadata.parse(getConversationView(conversationId, userId)),
       );
   }
 
@@ -152,11 +152,11 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     to,
     membership,
     entryFor,
-    viewOf,
+    getConversationView,
     listViews: (userId: string) =>
       [...groups]
         .filter(([, { members }]) => members.has(userId))
-        .map(([id]) => viewOf(id, userId)),
+        .map(([id]) => getConversationView(id, userId)),
     messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
 
     getDeletion,
@@ -234,7 +234,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
         membershipRevision: ++group.lastRevision,
       });
       emitMetadata(conversationId);
-      to(userId)('conversation', viewOf(conversationId, userId));
+      to(userId)('conversation', getConversationView(conversationId, userId));
     },
 
     expel(conversationId: string, userId: string, reason: 'left' | 'removed' = 'removed') {
@@ -253,7 +253,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
       const { group, member } = membership(conversationId, userId);
       member.muted = muted;
       member.membershipRevision = ++group.lastRevision;
-      to(userId)('conversation', viewOf(conversationId, userId));
+      to(userId)('conversation', getConversationView(conversationId, userId));
     },
 
     setBlocked(userId: string, blockedIds: string[]) {

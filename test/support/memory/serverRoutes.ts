@@ -55,18 +55,19 @@ function routes(
     },
     'POST /sync': () => buildSyncResponse(server, me(), SyncRequest.parse(body)),
     'GET /conversations': () => ({ items: server.listViews(me()), next: null }),
-    'GET /conversations/:id': (id) => server.viewOf(id, me()),
+    'GET /conversations/:id': (id) => server.getConversationView(id, me()),
     'GET /conversations/:id/messages': (id) => history(server, id, me(), query ?? {}),
     'DELETE /conversations/:id/messages/:messageId': (id, messageId) =>
       server.deleteMessages(server.messagesIn(id).find((message) => message.id === messageId)!),
-    'POST /conversations': () => server.viewOf(server.group(fields.name, [me()]), me()),
+    'POST /conversations': () =>
+      server.getConversationView(server.group(fields.name, [me()]), me()),
     'POST /conversations/:id/join'(id) {
       server.admit(id, me());
-      return server.viewOf(id, me());
+      return server.getConversationView(id, me());
     },
     'PATCH /conversations/:id/members/:me'(id) {
       server.setMuted(id, me(), fields.muted);
-      return server.viewOf(id, me());
+      return server.getConversationView(id, me());
     },
     'DELETE /conversations/:id/members/:me': (id) => server.expel(id, me(), 'left'),
     'POST /auth/code'() {},

@@ -5,8 +5,8 @@ import type { AppProcess } from './appProcess';
 const BYTES_PER_MS = CLIP.bitRate / 8000;
 const HEADER_BYTES = 32;
 const PADDING_BYTES = 56_215;
-const LEVEL_EVERY_MS = 50;
-const PROGRESS_EVERY_MS = 250;
+const LEVEL_INTERVAL_MS = 50;
+const PROGRESS_INTERVAL_MS = 250;
 
 /** Stands for an AAC file: as large as one, with its length and words in a header. */
 export function encodeClip(words: string, durationMs: number): Uint8Array {
@@ -69,9 +69,9 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
           };
           const measure = () => {
             onLevel(microphone.decibels);
-            stopMeter = app.setTimer(LEVEL_EVERY_MS, measure);
+            stopMeter = app.setTimer(LEVEL_INTERVAL_MS, measure);
           };
-          let stopMeter = app.setTimer(LEVEL_EVERY_MS, measure);
+          let stopMeter = app.setTimer(LEVEL_INTERVAL_MS, measure);
           microphone.interrupt = () => app.run(onInterrupted);
           return {
             async readFrom(offset) {
@@ -97,7 +97,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
 }
 
 /** One unbroken stretch of sound. */
-export interface Stretch {
+export interface PlaybackSegment {
   words: string;
   bytes: Uint8Array;
   fromMs: number;
@@ -116,7 +116,7 @@ export function createFakeSpeaker(
   decode = decodeClip,
 ) {
   const speaker = {
-    stretches: [] as Stretch[],
+    stretches: [] as PlaybackSegment[],
     /** `call` refuses to play; `stuck` takes the file and is never heard from again. */
     fault: null as 'call' | 'stuck' | null,
     /** The words of each clip that played to its end. */
@@ -140,7 +140,7 @@ export function createFakeSpeaker(
         }
 
         const startedAt = clock.now();
-        const stretch: Stretch = {
+        const stretch: PlaybackSegment = {
           words: clip.words,
           bytes,
           fromMs,
@@ -156,7 +156,7 @@ export function createFakeSpeaker(
           stretch.endedAt ??= clock.now();
         };
         const nextStep = () =>
-          clock.setTimer(Math.min(PROGRESS_EVERY_MS, getRemainingMs()), () => {
+          clock.setTimer(Math.min(PROGRESS_INTERVAL_MS, getRemainingMs()), () => {
             const reachedMs = position();
             stretch.reachedEnd = reachedMs >= clip.durationMs;
             if (stretch.reachedEnd) halt();
@@ -168,7 +168,7 @@ export function createFakeSpeaker(
         speaker.interrupt = () => {
           if (stretch.endedAt) return;
           halt();
-          stretch.wasUnreported = fromMs === 0 && position() < rate * PROGRESS_EVERY_MS;
+          stretch.wasUnreported = fromMs === 0 && position() < rate * PROGRESS_INTERVAL_MS;
           tell(() => onEnd('interrupted'));
         };
         return {

@@ -1,7 +1,7 @@
 import { Position } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useClientSession } from '../../../context/clientSession';
-import { useGoTo } from '../../../hooks/useGoTo';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatTimeOrDay } from '../../../utils/time';
 import { Icon, Text, BasePressable } from '../../base';
 import { Bubble, getLongPressProps, type BubbleProps } from './Bubble';
@@ -12,13 +12,13 @@ const formatDegrees = (value: number, plus: string, minus: string) =>
 
 export function LocationBubble({ message, isOwn, onMore }: BubbleProps) {
   const { scheduler } = useClientSession();
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   const { id, conversationId, senderName, createdAt } = message;
   const { lat, lng } = Position.parse(message);
 
   function openMap() {
     const when = formatTimeOrDay(createdAt, scheduler.serverNow());
-    goTo.map(conversationId, { id, lat, lng, senderName, when });
+    navigateTo.map(conversationId, { id, lat, lng, senderName, when });
   }
 
   return (

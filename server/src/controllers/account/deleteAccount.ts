@@ -1,15 +1,18 @@
 import { eraseAccount } from '../../domain/accountDeletion';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const deleteAccount = handler({}, async ({ caller: { userId } }, services) => {
-  const avatarSlots = await commit(services, async (change) => {
-    const unused = await swapAvatar(change.db, userId, null);
-    await eraseAccount(change, userId);
-    return unused;
-  });
-  services.disconnectSockets({ userId });
-  services.tasks.run(eraseSlots(services, avatarSlots));
-});
+export const deleteAccount = createAuthenticatedHandler(
+  {},
+  async ({ caller: { userId } }, services) => {
+    const avatarSlots = await runInTransaction(services, async (transaction) => {
+      const unused = await swapAvatar(transaction.db, userId, null);
+      await eraseAccount(transaction, userId);
+      return unused;
+    });
+    services.disconnectSockets({ userId });
+    services.tasks.run(eraseSlots(services, avatarSlots));
+  },
+);

@@ -1,20 +1,20 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { sessions } from '../../db/schema';
 import { getAccount } from '../../domain/accounts';
-import { commit, lockPeople } from '../../domain/change';
+import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { deleteSessions } from '../../domain/sessionDeletion';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const deleteOtherSessions = handler({}, async ({ caller }, services) => {
-  const sessionIds = await commit(services, async (change) => {
-    await lockPeople(change, caller.userId);
+export const deleteOtherSessions = createAuthenticatedHandler({}, async ({ caller }, services) => {
+  const sessionIds = await runInTransaction(services, async (transaction) => {
+    await lockUsers(transaction, caller.userId);
     // Throws if another phone signed this one out while it waited for the lock.
-    await getAccount(change, caller);
+    await getAccount(transaction, caller);
     const isOtherSession = and(
       eq(sessions.userId, caller.userId),
       ne(sessions.id, caller.sessionId),
     );
-    return deleteSessions(change, isOtherSession);
+    return deleteSessions(transaction, isOtherSession);
   });
   for (const sessionId of sessionIds) services.disconnectSockets({ sessionId });
 });

@@ -1,9 +1,9 @@
 import type { Page, SessionSummary } from '@farhail/protocol';
 import { desc, eq } from 'drizzle-orm';
 import { sessions } from '../../db/schema';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const listSessions = handler(
+export const listSessions = createAuthenticatedHandler(
   {},
   async ({ caller }, { db }): Promise<Page<SessionSummary>> => {
     const rows = await db

@@ -2,36 +2,39 @@ import { AccountPatch } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { getAccount } from '../../domain/accounts';
-import { commit, lockPeople } from '../../domain/change';
+import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { emitProfileToContacts } from '../../domain/contacts/contactList';
 import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
 import { emitProfileChange } from '../../domain/profileChanges';
 import { assignPushToken } from '../../domain/sessions';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const patchAccount = handler({ body: AccountPatch }, async ({ body, caller }, services) => {
-  const { avatarKey, pushToken, hasAcceptedRules, ...profile } = body;
-  const { userId, sessionId } = caller;
-  const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
+export const patchAccount = createAuthenticatedHandler(
+  { body: AccountPatch },
+  async ({ body, caller }, services) => {
+    const { avatarKey, pushToken, hasAcceptedRules, ...profile } = body;
+    const { userId, sessionId } = caller;
+    const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
 
-  const unusedSlots = await commit(services, async (change) => {
-    const { db } = change;
-    await lockPeople(change, userId);
-    if (Object.keys(profile).length)
-      await db.update(users).set(profile).where(eq(users.id, userId));
-    if (hasAcceptedRules)
-      await db.update(users).set({ hasAcceptedRules }).where(eq(users.id, userId));
-    if (pushToken !== undefined) await assignPushToken(db, sessionId, pushToken);
-    return avatarKey === undefined ? [] : swapAvatar(db, userId, avatar);
-  });
-  services.tasks.run(eraseSlots(services, unusedSlots));
+    const unusedSlots = await runInTransaction(services, async (transaction) => {
+      const { db } = transaction;
+      await lockUsers(transaction, userId);
+      if (Object.keys(profile).length)
+        await db.update(users).set(profile).where(eq(users.id, userId));
+      if (hasAcceptedRules)
+        await db.update(users).set({ hasAcceptedRules }).where(eq(users.id, userId));
+      if (pushToken !== undefined) await assignPushToken(db, sessionId, pushToken);
+      return avatarKey === undefined ? [] : swapAvatar(db, userId, avatar);
+    });
+    services.tasks.run(eraseSlots(services, unusedSlots));
 
-  const account = await getAccount(services, caller);
-  services.notify([userId], 'account', account);
-  if (Object.keys(profile).length || avatarKey !== undefined) {
-    await emitProfileChange(services, account);
-    await emitProfileToContacts(services, userId);
-  }
-  return account;
-});
+    const account = await getAccount(services, caller);
+    services.notify([userId], 'account', account);
+    if (Object.keys(profile).length || avatarKey !== undefined) {
+      await emitProfileChange(services, account);
+      await emitProfileToContacts(services, userId);
+    }
+    return account;
+  },
+);

@@ -1,4 +1,6 @@
 import { getAccount } from '../../domain/accounts';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const showAccount = handler({}, ({ caller }, services) => getAccount(services, caller));
+export const showAccount = createAuthenticatedHandler({}, ({ caller }, services) =>
+  getAccount(services, caller),
+);

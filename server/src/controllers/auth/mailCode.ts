@@ -26,7 +26,7 @@ export const mailCode = createPublicHandler(
       for (const quota of listMailboxQuotas(email, clientAddress)) {
         // The limiter also counts a use that it rejects.
         countedQuotas.push(quota);
-        await limiter.spend(quota.rate, quota.key);
+        await limiter.consumeQuota(quota.rate, quota.key);
       }
       const code = generateSignInCode();
       await mailer.send(signInMail(email, code)).catch((error: unknown) => {

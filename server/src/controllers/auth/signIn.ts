@@ -13,7 +13,7 @@ const REJECTION_MESSAGES: Record<CodeRejection, string> = {
 export const signIn = createPublicHandler(
   { body: SignInRequest, rate: 'signInsPerAddress' },
   async ({ body: { email, code, deviceName }, clientAddress }, services): Promise<Session> => {
-    const { transact, sign, links, supportEmail } = services;
+    const { transact, sign, urlSigner, supportEmail } = services;
     const result = await transact(async (tx): Promise<Session | { rejection: CodeRejection }> => {
       const status = await redeemSignInCode(tx, sign, { email, code, clientAddress });
       // Throwing here would roll back the count of wrong tries.
@@ -24,7 +24,10 @@ export const signIn = createPublicHandler(
           'forbidden',
           `This account is suspended.\n${user.suspensionReason}\nTo appeal, write to ${supportEmail}.`,
         );
-      return { token: await openSession(tx, user.id, deviceName), user: toAccount(user, links) };
+      return {
+        token: await openSession(tx, user.id, deviceName),
+        user: toAccount(user, urlSigner),
+      };
     });
     if ('rejection' in result)
       throw new ApiError('wrong_code', REJECTION_MESSAGES[result.rejection]);

@@ -1,14 +1,19 @@
 import { eq } from 'drizzle-orm';
 import { sessions } from '../../db/schema';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { deleteSessions } from '../../domain/sessionDeletion';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const signOut = handler({}, async ({ caller: { sessionId } }, services) => {
-  try {
-    await commit(services, (change) => deleteSessions(change, eq(sessions.id, sessionId)));
-  } finally {
-    // The transaction may have committed even if its reply was lost.
-    services.disconnectSockets({ sessionId });
-  }
-});
+export const signOut = createAuthenticatedHandler(
+  {},
+  async ({ caller: { sessionId } }, services) => {
+    try {
+      await runInTransaction(services, (transaction) =>
+        deleteSessions(transaction, eq(sessions.id, sessionId)),
+      );
+    } finally {
+      // The transaction may have committed even if its reply was lost.
+      services.disconnectSockets({ sessionId });
+    }
+  },
+);

@@ -1,8 +1,12 @@
 import { BlockRequest } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { createBlock } from '../../domain/contacts/blocking';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const block = handler({ body: BlockRequest }, ({ body, caller }, services) =>
-  commit(services, (change) => createBlock(change, caller.userId, body.userId)),
+export const block = createAuthenticatedHandler(
+  { body: BlockRequest },
+  ({ body, caller }, services) =>
+    runInTransaction(services, (transaction) =>
+      createBlock(transaction, caller.userId, body.userId),
+    ),
 );

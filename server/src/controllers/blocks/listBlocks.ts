@@ -2,17 +2,17 @@ import type { Page, PublicProfile } from '@farhail/protocol';
 import { desc, eq } from 'drizzle-orm';
 import { blocks, users } from '../../db/schema';
 import { personColumns, toPerson } from '../../domain/people';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const listBlocks = handler(
+export const listBlocks = createAuthenticatedHandler(
   {},
-  async ({ caller }, { db, links }): Promise<Page<PublicProfile>> => {
+  async ({ caller }, { db, urlSigner }): Promise<Page<PublicProfile>> => {
     const rows = await db
       .select(personColumns)
       .from(blocks)
       .innerJoin(users, eq(users.id, blocks.blockedId))
       .where(eq(blocks.blockerId, caller.userId))
       .orderBy(desc(blocks.createdAt));
-    return { items: rows.map((row) => toPerson(row, links)), next: null };
+    return { items: rows.map((row) => toPerson(row, urlSigner)), next: null };
   },
 );

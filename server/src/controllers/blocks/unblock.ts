@@ -1,8 +1,12 @@
 import { BlockRequest } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { deleteBlock } from '../../domain/contacts/blocking';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const unblock = handler({ params: BlockRequest }, ({ params, caller }, services) =>
-  commit(services, (change) => deleteBlock(change, caller.userId, params.userId)),
+export const unblock = createAuthenticatedHandler(
+  { params: BlockRequest },
+  ({ params, caller }, services) =>
+    runInTransaction(services, (transaction) =>
+      deleteBlock(transaction, caller.userId, params.userId),
+    ),
 );

@@ -1,10 +1,12 @@
 import { CallReply } from '@farhail/protocol';
 import { applyCallReply } from '../../domain/calls';
-import { commit } from '../../domain/change';
-import { handler, IdParams } from '../../middleware/handler';
+import { runInTransaction } from '../../domain/transaction';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const replyToCall = handler(
+export const replyToCall = createAuthenticatedHandler(
   { params: IdParams, body: CallReply },
   ({ params, body, caller }, services) =>
-    commit(services, (change) => applyCallReply(change, params.id, caller.userId, body)),
+    runInTransaction(services, (transaction) =>
+      applyCallReply(transaction, params.id, caller.userId, body),
+    ),
 );

@@ -1,13 +1,13 @@
 import { placeCall } from '../../domain/calls';
-import { commit } from '../../domain/change';
-import { handler, IdParams } from '../../middleware/handler';
+import { runInTransaction } from '../../domain/transaction';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 import { pushToUser } from '../../push/pushAlerts';
 
-export const ring = handler(
+export const ring = createAuthenticatedHandler(
   { params: IdParams, rate: 'calls' },
   async ({ params: { id }, caller }, services) => {
-    const { call, newCalleeId } = await commit(services, (change) =>
-      placeCall(change, id, caller.userId),
+    const { call, newCalleeId } = await runInTransaction(services, (transaction) =>
+      placeCall(transaction, id, caller.userId),
     );
     if (newCalleeId)
       services.tasks.run(pushToUser(services, newCalleeId, { kind: 'call', conversationId: id }));

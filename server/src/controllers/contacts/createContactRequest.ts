@@ -1,17 +1,19 @@
 import { ContactRequest } from '@farhail/protocol';
-import { theRow } from '../../db/sql';
-import { commit } from '../../domain/change';
+import { getOnlyRow } from '../../db/sql';
+import { runInTransaction } from '../../domain/transaction';
 import { queryContacts } from '../../domain/contacts/contactList';
 import { requestContact } from '../../domain/contacts/requests';
 import { isContactRowOf } from '../../domain/relations';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
 /** A wrong code counts against the rate too, which is what stops guessing. */
-export const createContactRequest = handler(
+export const createContactRequest = createAuthenticatedHandler(
   { body: ContactRequest, rate: 'contactRequests' },
   ({ body, caller: { userId } }, services) =>
-    commit(services, async (change) => {
-      const addresseeId = await requestContact(change, userId, body);
-      return queryContacts(change, userId, isContactRowOf(userId, addresseeId)).then(theRow);
+    runInTransaction(services, async (transaction) => {
+      const addresseeId = await requestContact(transaction, userId, body);
+      return queryContacts(transaction, userId, isContactRowOf(userId, addresseeId)).then(
+        getOnlyRow,
+      );
     }),
 );

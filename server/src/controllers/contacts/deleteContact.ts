@@ -1,19 +1,19 @@
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import {
   setContactStatus,
   deleteContactRow,
   lockContact,
 } from '../../domain/contacts/contactRecords';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const deleteContact = handler(
+export const deleteContact = createAuthenticatedHandler(
   { params: IdParams },
   ({ params, caller: { userId } }, services) =>
-    commit(services, async (change) => {
-      const contactRecord = await lockContact(change, params.id, userId);
+    runInTransaction(services, async (transaction) => {
+      const contactRecord = await lockContact(transaction, params.id, userId);
       const isAskingMe = contactRecord.status === 'pending' && contactRecord.addresseeId === userId;
       await (isAskingMe
-        ? setContactStatus(change, contactRecord, 'declined')
-        : deleteContactRow(change, contactRecord));
+        ? setContactStatus(transaction, contactRecord, 'declined')
+        : deleteContactRow(transaction, contactRecord));
     }),
 );

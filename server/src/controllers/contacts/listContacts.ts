@@ -1,8 +1,11 @@
 import type { Contact, Page } from '@farhail/protocol';
 import { queryContacts } from '../../domain/contacts/contactList';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const listContacts = handler({}, async ({ caller }, services): Promise<Page<Contact>> => ({
-  items: await queryContacts(services, caller.userId),
-  next: null,
-}));
+export const listContacts = createAuthenticatedHandler(
+  {},
+  async ({ caller }, services): Promise<Page<Contact>> => ({
+    items: await queryContacts(services, caller.userId),
+    next: null,
+  }),
+);

@@ -3,9 +3,9 @@ import { and, eq, gte } from 'drizzle-orm';
 import { memberships, messages } from '../../db/schema';
 import { isMembership, requireMember } from '../../domain/guard';
 import { deleteMessagesWhere } from '../../domain/messageDeletion';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const deleteMessage = handler(
+export const deleteMessage = createAuthenticatedHandler(
   { params: IdParams.extend({ messageId: Id }) },
   async ({ params: { id, messageId }, caller }, services) => {
     const { membership, firstSeq } = await requireMember(services.db, id, caller.userId);

@@ -1,8 +1,8 @@
 import { getConversationView } from '../../domain/conversationView';
 import { requireMember } from '../../domain/guard';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const showConversation = handler(
+export const showConversation = createAuthenticatedHandler(
   { params: IdParams },
   async ({ params, caller }, services) => {
     await requireMember(services.db, params.id, caller.userId);

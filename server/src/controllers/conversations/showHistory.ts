@@ -1,9 +1,9 @@
 import { HistoryQuery } from '@farhail/protocol';
 import { requireMember } from '../../domain/guard';
 import { getHistoryPage } from '../../domain/history';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const showHistory = handler(
+export const showHistory = createAuthenticatedHandler(
   { params: IdParams, query: HistoryQuery },
   async ({ params, query, caller }, services) =>
     getHistoryPage(services, await requireMember(services.db, params.id, caller.userId), query),

@@ -3,9 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import { messages } from '../../db/schema';
 import { requireMember } from '../../domain/guard';
 import { listClipReceipts } from '../../domain/heard/clipReceipts';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const showReceipts = handler(
+export const showReceipts = createAuthenticatedHandler(
   { params: IdParams.extend({ messageId: Id }), query: ReceiptsQuery },
   async ({ params, query, caller }, { db }): Promise<ClipReceipts> => {
     await requireMember(db, params.id, caller.userId);

@@ -1,14 +1,14 @@
 import { MIB, SyncRequest } from '@farhail/protocol';
 import { buildSyncResponse } from '../../domain/sync/snapshot';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
 // The default limit would fit only 2,300 cursors, and direct conversations have no cap.
 const MAX_SYNC_BODY_BYTES = MIB;
 
-export const syncConversations = handler(
+export const syncConversations = createAuthenticatedHandler(
   { body: SyncRequest, maxBodyBytes: MAX_SYNC_BODY_BYTES },
-  ({ body, caller }, { transact, links }) =>
-    transact((db) => buildSyncResponse({ db, links }, caller.userId, body), {
+  ({ body, caller }, { transact, urlSigner }) =>
+    transact((db) => buildSyncResponse({ db, urlSigner }, caller.userId, body), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     }),

@@ -1,9 +1,9 @@
 import { GroupQuery } from '@farhail/protocol';
 import { getAccount } from '../../domain/accounts';
 import { findGroupPage } from '../../domain/discovery/groupSearch';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const findGroups = handler(
+export const findGroups = createAuthenticatedHandler(
   { query: GroupQuery, rate: 'searches' },
   async ({ query, caller }, services) =>
     findGroupPage(services.db, await getAccount(services, caller), query),

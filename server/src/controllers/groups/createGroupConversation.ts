@@ -1,15 +1,15 @@
 import { GroupCreation } from '@farhail/protocol';
 import { and, eq } from 'drizzle-orm';
 import { conversations } from '../../db/schema';
-import { theRow } from '../../db/sql';
-import { commit, lockPeople, type Change } from '../../domain/change';
+import { getOnlyRow } from '../../db/sql';
+import { runInTransaction, lockUsers, type TransactionContext } from '../../domain/transaction';
 import { emitOwnConversationView, getConversationView } from '../../domain/conversationView';
 import { updateSearchColumns } from '../../domain/discovery/searchColumns';
 import { toDetailColumns } from '../../domain/groups/details';
 import { insertMemberships } from '../../domain/groups/roster';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-async function findGroupByClientId({ db }: Change, ownerId: string, clientId: string) {
+async function findGroupByClientId({ db }: TransactionContext, ownerId: string, clientId: string) {
   const [group] = await db
     .select({ id: conversations.id })
     .from(conversations)
@@ -17,22 +17,22 @@ async function findGroupByClientId({ db }: Change, ownerId: string, clientId: st
   return group;
 }
 
-export const createGroupConversation = handler(
+export const createGroupConversation = createAuthenticatedHandler(
   { body: GroupCreation, rate: 'newGroups' },
   ({ body: { clientId, ...details }, caller: { userId } }, services) =>
-    commit(services, async (change) => {
+    runInTransaction(services, async (transaction) => {
       // This lock also serializes concurrent requests with the same `clientId`.
-      await lockPeople(change, userId);
-      const existingGroup = clientId && (await findGroupByClientId(change, userId, clientId));
-      if (existingGroup) return getConversationView(change, existingGroup.id, userId);
+      await lockUsers(transaction, userId);
+      const existingGroup = clientId && (await findGroupByClientId(transaction, userId, clientId));
+      if (existingGroup) return getConversationView(transaction, existingGroup.id, userId);
 
-      const group = await change.db
+      const group = await transaction.db
         .insert(conversations)
         .values({ ...toDetailColumns(details), type: 'group', ownerId: userId, clientId })
         .returning()
-        .then(theRow);
-      await updateSearchColumns(change.db, [group]);
-      await insertMemberships(change, group, [userId], { role: 'owner' });
-      return emitOwnConversationView(change, group.id, userId);
+        .then(getOnlyRow);
+      await updateSearchColumns(transaction.db, [group]);
+      await insertMemberships(transaction, group, [userId], { role: 'owner' });
+      return emitOwnConversationView(transaction, group.id, userId);
     }),
 );

@@ -1,16 +1,16 @@
-import { commit, lockPeople } from '../../domain/change';
+import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { joinLockedGroup } from '../../domain/groups/selfJoin';
 import { lockConversation, requireMember } from '../../domain/guard';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const joinGroup = handler(
+export const joinGroup = createAuthenticatedHandler(
   { params: IdParams },
   ({ params: { id }, caller: { userId } }, services) =>
-    commit(services, async (change) => {
-      const { db } = change;
-      await lockPeople(change, userId);
+    runInTransaction(services, async (transaction) => {
+      const { db } = transaction;
+      await lockUsers(transaction, userId);
       const group = await lockConversation(db, id);
       if (!group.isPublic) await requireMember(db, id, userId);
-      return joinLockedGroup(change, group, userId);
+      return joinLockedGroup(transaction, group, userId);
     }),
 );

@@ -1,15 +1,15 @@
 import { GroupPatch } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { emitOwnConversationView } from '../../domain/conversationView';
 import { editDetails } from '../../domain/groups/details';
 import { lockOwnGroup } from '../../domain/groups/roles';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const patchGroup = handler(
+export const patchGroup = createAuthenticatedHandler(
   { params: IdParams, body: GroupPatch },
   ({ params: { id }, body, caller: { userId } }, services) =>
-    commit(services, async (change) => {
-      await editDetails(change, await lockOwnGroup(change, id, userId), body);
-      return emitOwnConversationView(change, id, userId);
+    runInTransaction(services, async (transaction) => {
+      await editDetails(transaction, await lockOwnGroup(transaction, id, userId), body);
+      return emitOwnConversationView(transaction, id, userId);
     }),
 );

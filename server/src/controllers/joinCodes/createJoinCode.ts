@@ -1,15 +1,15 @@
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { findActiveJoinCode, replaceJoinCode } from '../../domain/groups/joinCodes';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 import { lockGroupAsAdmin } from './lockGroupAsAdmin';
 
 /** Returns the active code if there is one, so that sharing again never revokes a shared code. */
-export const createJoinCode = handler(
+export const createJoinCode = createAuthenticatedHandler(
   { params: IdParams },
   ({ params: { id }, caller }, services) =>
-    commit(services, async (change) => {
-      await lockGroupAsAdmin(change, id, caller.userId);
-      const activeCode = await findActiveJoinCode(change.db, id);
-      return activeCode ?? replaceJoinCode(change.db, id, caller.userId);
+    runInTransaction(services, async (transaction) => {
+      await lockGroupAsAdmin(transaction, id, caller.userId);
+      const activeCode = await findActiveJoinCode(transaction.db, id);
+      return activeCode ?? replaceJoinCode(transaction.db, id, caller.userId);
     }),
 );

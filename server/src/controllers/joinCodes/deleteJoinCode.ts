@@ -1,13 +1,13 @@
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { revokeJoinCode } from '../../domain/groups/joinCodes';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 import { lockGroupAsAdmin } from './lockGroupAsAdmin';
 
-export const deleteJoinCode = handler(
+export const deleteJoinCode = createAuthenticatedHandler(
   { params: IdParams },
   ({ params: { id }, caller }, services) =>
-    commit(services, async (change) => {
-      await lockGroupAsAdmin(change, id, caller.userId);
-      await revokeJoinCode(change.db, id);
+    runInTransaction(services, async (transaction) => {
+      await lockGroupAsAdmin(transaction, id, caller.userId);
+      await revokeJoinCode(transaction.db, id);
     }),
 );

@@ -1,9 +1,9 @@
 import { JoinCodeRequest, type JoinCodePreview } from '@farhail/protocol';
 import { verifyJoinCode } from '../../domain/groups/joinCodes';
 import { getJoinEligibility } from '../../domain/groups/selfJoin';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const previewJoinCode = handler(
+export const previewJoinCode = createAuthenticatedHandler(
   { body: JoinCodeRequest },
   async ({ body: { joinCode }, caller: { userId } }, services): Promise<JoinCodePreview> => {
     const group = await verifyJoinCode(services, joinCode, userId);

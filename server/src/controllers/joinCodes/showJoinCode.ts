@@ -1,12 +1,14 @@
 import type { JoinCodeStatus } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { findActiveJoinCode } from '../../domain/groups/joinCodes';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 import { lockGroupAsAdmin } from './lockGroupAsAdmin';
 
-export const showJoinCode = handler({ params: IdParams }, ({ params: { id }, caller }, services) =>
-  commit(services, async (change): Promise<JoinCodeStatus> => {
-    await lockGroupAsAdmin(change, id, caller.userId);
-    return (await findActiveJoinCode(change.db, id)) ?? { joinCode: null };
-  }),
+export const showJoinCode = createAuthenticatedHandler(
+  { params: IdParams },
+  ({ params: { id }, caller }, services) =>
+    runInTransaction(services, async (transaction): Promise<JoinCodeStatus> => {
+      await lockGroupAsAdmin(transaction, id, caller.userId);
+      return (await findActiveJoinCode(transaction.db, id)) ?? { joinCode: null };
+    }),
 );

@@ -1,12 +1,12 @@
 import { SlotRequest, type UploadSlot } from '@farhail/protocol';
 import { checkSize, openSlot } from '../../domain/media/slots';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const createUploadSlot = handler(
+export const createUploadSlot = createAuthenticatedHandler(
   { body: SlotRequest, rate: 'uploads' },
   async ({ body: { kind, size }, caller }, services): Promise<UploadSlot> => {
     if (size) checkSize(kind, size);
     const { key } = await openSlot(services, caller.userId, kind);
-    return { mediaKey: key, uploadUrl: services.links.upload(key) };
+    return { mediaKey: key, uploadUrl: services.urlSigner.upload(key) };
   },
 );

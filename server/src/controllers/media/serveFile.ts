@@ -32,13 +32,14 @@ function writeHead(response: Response, format: Format, size: number, range?: Byt
 
 /** The signed URL authorises the download, so it needs no database query. */
 export const serveFile: Handler = async (request, response, services) => {
-  const { links, store, hotClips, revokedMediaKeys } = services;
+  const { urlSigner, store, clipMemoryCache, revokedMediaKeys } = services;
   const file = String(request.params.file);
-  links.verify('download', file, request.query);
+  urlSigner.verify('download', file, request.query);
   const { key, format } = splitFileName(file);
   if (revokedMediaKeys.has(key)) throw createMissingFileError();
 
-  const clip = format === 'm4a' ? await hotClips.fetch(key).catch(throwStorageError) : undefined;
+  const clip =
+    format === 'm4a' ? await clipMemoryCache.fetch(key).catch(throwStorageError) : undefined;
   const size = clip?.length ?? (await store.size(key).catch(throwStorageError));
   if (size === null) throw createMissingFileError();
   const range = parseRange(request, size);

@@ -46,12 +46,12 @@ export const uploadMedia: Handler = async (request, response, services) => {
   const key = String(request.params.key);
   const { offset, hasMore } = parse(UploadPartQuery, request.query);
   // A slow upload can outlast its URL. `reserveSlot` rejects an `offset` unless the upload has started.
-  services.links.verify('upload', key, request.query, { allowExpired: offset > 0 });
+  services.urlSigner.verify('upload', key, request.query, { allowExpired: offset > 0 });
   const slot = await reserveSlot(services, key, undefined, offset);
   try {
     // A rejected upload leaves its slot open, so attempts are rate-limited as well as slots.
     // Only the last part counts as an upload, since clips share that limit.
-    await services.limiter.spend(hasMore ? 'requests' : 'uploads', slot.ownerId ?? key);
+    await services.limiter.consumeQuota(hasMore ? 'requests' : 'uploads', slot.ownerId ?? key);
     checkSize(slot.kind, offset + Number(request.headers['content-length'] ?? 0));
     // Not destroyed on an error, so that the client gets the response instead of a reset.
     const body = request.iterator({ destroyOnReturn: false }) as Body;

@@ -1,29 +1,34 @@
 import { canRemoveGroupMember, ApiError, MemberRemovalQuery } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { memberships, messages, removals } from '../../db/schema';
-import { commit, lockPeople, type Change } from '../../domain/change';
+import { runInTransaction, lockUsers, type TransactionContext } from '../../domain/transaction';
 import { revokeJoinCode } from '../../domain/groups/joinCodes';
 import { lockGroup, deleteMembershipRow } from '../../domain/groups/roster';
 import { isMembership } from '../../domain/guard';
 import { deleteMessagesWhere } from '../../domain/messageDeletion';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 import { isOneself, MemberParams } from './memberParams';
 
-async function endOwnMembership(change: Change, groupId: string, userId: string) {
-  const { conversation, membership } = await lockGroup(change, groupId, userId);
+async function endOwnMembership(transaction: TransactionContext, groupId: string, userId: string) {
+  const { conversation, membership } = await lockGroup(transaction, groupId, userId);
   if (membership.role === 'owner')
     throw new ApiError(
       'owner_must_transfer',
       'Make someone else the owner before you leave, or delete the group.',
     );
-  await deleteMembershipRow(change, conversation, userId, 'left');
+  await deleteMembershipRow(transaction, conversation, userId, 'left');
 }
 
 /** Removes `userId`, who may already have left, and prevents them from joining again. */
-async function banMember(change: Change, groupId: string, callerId: string, userId: string) {
-  const { db } = change;
-  const existingIds = await lockPeople(change, callerId, [userId]);
-  const { conversation, membership } = await lockGroup(change, groupId, callerId);
+async function banMember(
+  transaction: TransactionContext,
+  groupId: string,
+  callerId: string,
+  userId: string,
+) {
+  const { db } = transaction;
+  const existingIds = await lockUsers(transaction, callerId, [userId]);
+  const { conversation, membership } = await lockGroup(transaction, groupId, callerId);
   const [target] = await db.select().from(memberships).where(isMembership(groupId, userId));
   if (!canRemoveGroupMember(membership.role, target?.role))
     throw new ApiError('forbidden', 'You cannot remove this member.');
@@ -34,19 +39,19 @@ async function banMember(change: Change, groupId: string, callerId: string, user
     .values({ conversationId: groupId, userId })
     .onConflictDoNothing()
     .returning();
-  if (target) await deleteMembershipRow(change, conversation, userId, 'removed');
+  if (target) await deleteMembershipRow(transaction, conversation, userId, 'removed');
   else if (newRemoval) await revokeJoinCode(db, groupId);
 }
 
-export const deleteMembership = handler(
+export const deleteMembership = createAuthenticatedHandler(
   { params: MemberParams, query: MemberRemovalQuery },
   async ({ params, query, caller }, services) => {
     const isLeaving = isOneself(params.userId, caller);
     const userId = isLeaving ? caller.userId : params.userId;
-    await commit(services, (change) =>
+    await runInTransaction(services, (transaction) =>
       isLeaving
-        ? endOwnMembership(change, params.id, userId)
-        : banMember(change, params.id, caller.userId, userId),
+        ? endOwnMembership(transaction, params.id, userId)
+        : banMember(transaction, params.id, caller.userId, userId),
     );
     if (query.deleteMessages)
       await deleteMessagesWhere(services, params.id, eq(messages.senderId, userId));

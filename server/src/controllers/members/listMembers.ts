@@ -1,9 +1,9 @@
 import type { Member, Page } from '@farhail/protocol';
 import { listConversationMembers } from '../../domain/groups/roster';
 import { requireMember } from '../../domain/guard';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const listMembers = handler(
+export const listMembers = createAuthenticatedHandler(
   { params: IdParams },
   async ({ params, caller }, services): Promise<Page<Member>> => {
     await requireMember(services.db, params.id, caller.userId);

@@ -1,6 +1,6 @@
 import { canChangeRole, MemberPatch, ApiError, type Role } from '@farhail/protocol';
 import { memberships } from '../../db/schema';
-import { commit, type Change } from '../../domain/change';
+import { runInTransaction, type TransactionContext } from '../../domain/transaction';
 import { emitOwnConversationView } from '../../domain/conversationView';
 import { assignRole, getMemberRole } from '../../domain/groups/roles';
 import {
@@ -9,29 +9,29 @@ import {
   requireMember,
   type MemberAccess,
 } from '../../domain/guard';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 import { isOneself, MemberParams } from './memberParams';
 
 async function changeRole(
-  change: Change,
+  transaction: TransactionContext,
   { conversation, membership }: MemberAccess,
   userId: string,
   role: Role,
 ) {
-  const current = await getMemberRole(change, conversation.id, userId);
+  const current = await getMemberRole(transaction, conversation.id, userId);
   if (!canChangeRole(membership.role, current, role))
     throw new ApiError(
       'forbidden',
       current === role ? 'They already have that role.' : 'You cannot give them that role.',
     );
-  await assignRole(change, conversation, userId, role);
+  await assignRole(transaction, conversation, userId, role);
 }
 
-export const patchMember = handler(
+export const patchMember = createAuthenticatedHandler(
   { params: MemberParams, body: MemberPatch },
   ({ params: { id, userId }, body: { role, ...own }, caller }, services) =>
-    commit(services, async (change) => {
-      const { db } = change;
+    runInTransaction(services, async (transaction) => {
+      const { db } = transaction;
       await lockConversation(db, id);
       const standing = await requireMember(db, id, caller.userId);
       const isOwn = isOneself(userId, caller);
@@ -39,7 +39,7 @@ export const patchMember = handler(
         if (!isOwn) throw new ApiError('forbidden', 'You can change this only for yourself.');
         await db.update(memberships).set(own).where(isMembership(id, caller.userId));
       }
-      if (role) await changeRole(change, standing, isOwn ? caller.userId : userId, role);
-      return emitOwnConversationView(change, id, caller.userId);
+      if (role) await changeRole(transaction, standing, isOwn ? caller.userId : userId, role);
+      return emitOwnConversationView(transaction, id, caller.userId);
     }),
 );

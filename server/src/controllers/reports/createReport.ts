@@ -1,15 +1,15 @@
 import { ReportRequest, type ReportReceipt } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { copyEvidenceFiles } from '../../domain/reports/evidenceFiles';
 import { mailReport } from '../../domain/reports/reportMail';
 import { storeReport } from '../../domain/reports/storeReport';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const createReport = handler(
+export const createReport = createAuthenticatedHandler(
   { body: ReportRequest },
   async ({ body, caller }, services): Promise<ReportReceipt> => {
-    const { report, isDuplicate } = await commit(services, (change) =>
-      storeReport(change, caller.userId, body),
+    const { report, isDuplicate } = await runInTransaction(services, (transaction) =>
+      storeReport(transaction, caller.userId, body),
     );
     if (!isDuplicate) services.tasks.run(mailReport(services, report));
     // Also for a duplicate, which completes a copy that failed.

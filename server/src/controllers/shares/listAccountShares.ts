@@ -1,8 +1,8 @@
 import type { AccountShare, Page } from '@farhail/protocol';
 import { getAccountShares } from '../../domain/shares';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const listAccountShares = handler(
+export const listAccountShares = createAuthenticatedHandler(
   {},
   async ({ caller }, { db }): Promise<Page<AccountShare>> => ({
     items: await getAccountShares(db, caller),

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import { shares } from '../../db/schema';
 import { requireMember } from '../../domain/guard';
 import { getVisibleShares } from '../../domain/shares';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const listShares = handler(
+export const listShares = createAuthenticatedHandler(
   { params: IdParams },
   async ({ params: { id }, caller: { userId } }, services): Promise<Page<LocationShare>> => {
     await requireMember(services.db, id, userId);

@@ -1,10 +1,12 @@
 import { ShareRequest } from '@farhail/protocol';
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { openShare } from '../../domain/shares';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const startShare = handler(
+export const startShare = createAuthenticatedHandler(
   { params: IdParams, body: ShareRequest },
   ({ params, body, caller }, services) =>
-    commit(services, (change) => openShare(change, caller, params.id, body.minutes)),
+    runInTransaction(services, (transaction) =>
+      openShare(transaction, caller, params.id, body.minutes),
+    ),
 );

@@ -1,11 +1,13 @@
-import { commit } from '../../domain/change';
+import { runInTransaction } from '../../domain/transaction';
 import { requireMember } from '../../domain/guard';
 import { endShares, isShare } from '../../domain/shares';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const stopShare = handler({ params: IdParams }, ({ params, caller }, services) =>
-  commit(services, async (change) => {
-    const { membership } = await requireMember(change.db, params.id, caller.userId);
-    await endShares(change, isShare(membership));
-  }),
+export const stopShare = createAuthenticatedHandler(
+  { params: IdParams },
+  ({ params, caller }, services) =>
+    runInTransaction(services, async (transaction) => {
+      const { membership } = await requireMember(transaction.db, params.id, caller.userId);
+      await endShares(transaction, isShare(membership));
+    }),
 );

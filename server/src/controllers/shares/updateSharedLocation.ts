@@ -1,8 +1,8 @@
 import { LocationFix } from '@farhail/protocol';
 import { recordFix } from '../../domain/shares';
-import { handler, IdParams } from '../../middleware/handler';
+import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
-export const updateSharedLocation = handler(
+export const updateSharedLocation = createAuthenticatedHandler(
   { params: IdParams, body: LocationFix },
   ({ params, body, caller }, services) =>
     recordFix(services, caller, { ...body, conversationId: params.id }),

@@ -1,7 +1,7 @@
 import type { ServerInfo } from '@farhail/protocol';
-import { handler } from '../../middleware/handler';
+import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const showServerInfo = handler(
+export const showServerInfo = createAuthenticatedHandler(
   {},
   async (_input, { supportEmail }): Promise<ServerInfo> => ({ supportEmail }),
 );

@@ -2,8 +2,8 @@ import { ApiError } from '@farhail/protocol';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { blocks, contacts, memberships, messages } from '../../db/schema';
-import { lockPeople, type Change } from '../change';
-import { blockedIdsOf, isContactRowOf } from '../relations';
+import { lockUsers, type TransactionContext } from '../transaction';
+import { getBlockedIds, isContactRowOf } from '../relations';
 import { isListedFor } from './contactList';
 import { setContactStatus, deleteContactRow } from './contactRecords';
 
@@ -13,15 +13,19 @@ const isBlockRow = (blockerId: string, blockedId: string) =>
 export const isBlocking = async (db: Database, blockerId: string, blockedId: string) =>
   (await db.$count(blocks, isBlockRow(blockerId, blockedId))) > 0;
 
-async function emitBlockedIds({ db, notify }: Change, blockerId: string) {
-  notify([blockerId], 'blocks.changed', { blockedIds: await blockedIdsOf(db, blockerId) });
+async function emitBlockedIds({ db, notify }: TransactionContext, blockerId: string) {
+  notify([blockerId], 'blocks.changed', { blockedIds: await getBlockedIds(db, blockerId) });
 }
 
 /** `blockedId` sees only a removed contact, a declined request or a stopped share. */
-export async function createBlock(change: Change, blockerId: string, blockedId: string) {
-  const { db } = change;
+export async function createBlock(
+  transaction: TransactionContext,
+  blockerId: string,
+  blockedId: string,
+) {
+  const { db } = transaction;
   if (blockedId === blockerId) throw new ApiError('invalid', 'You cannot block yourself.');
-  const existingIds = await lockPeople(change, blockerId, [blockedId]);
+  const existingIds = await lockUsers(transaction, blockerId, [blockedId]);
   if (!existingIds.has(blockedId))
     throw new ApiError('not_found', 'This account no longer exists.');
 
@@ -30,14 +34,14 @@ export async function createBlock(change: Change, blockerId: string, blockedId: 
     .from(contacts)
     .where(and(isContactRowOf(blockerId, blockedId), isListedFor(blockerId)));
   if (contactRecord?.status === 'pending' && contactRecord.addresseeId === blockerId)
-    await setContactStatus(change, contactRecord, 'declined');
-  else if (contactRecord) await deleteContactRow(change, contactRecord);
+    await setContactStatus(transaction, contactRecord, 'declined');
+  else if (contactRecord) await deleteContactRow(transaction, contactRecord);
   await db.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
-  await emitBlockedIds(change, blockerId);
+  await emitBlockedIds(transaction, blockerId);
 }
 
 /** Adds the messages that were sent during `block` to the blocker's `blockedSeqs`. */
-async function excludeFromUnread({ db }: Change, block: typeof blocks.$inferSelect) {
+async function excludeFromUnread({ db }: TransactionContext, block: typeof blocks.$inferSelect) {
   const sentDuringBlock = db
     .select({
       conversationId: messages.conversationId,
@@ -57,17 +61,21 @@ async function excludeFromUnread({ db }: Change, block: typeof blocks.$inferSele
     .where(and(eq(userId, block.blockerId), eq(conversationId, sentDuringBlock.conversationId)));
 }
 
-export async function deleteBlock(change: Change, blockerId: string, blockedId: string) {
-  const existingIds = await lockPeople(change, blockerId, [blockedId]);
+export async function deleteBlock(
+  transaction: TransactionContext,
+  blockerId: string,
+  blockedId: string,
+) {
+  const existingIds = await lockUsers(transaction, blockerId, [blockedId]);
   // A block against a deleted account is permanent.
   if (!existingIds.has(blockedId)) return;
-  const [block] = await change.db
+  const [block] = await transaction.db
     .delete(blocks)
     .where(isBlockRow(blockerId, blockedId))
     .returning();
   if (!block) return;
-  await excludeFromUnread(change, block);
-  await emitBlockedIds(change, blockerId);
+  await excludeFromUnread(transaction, block);
+  await emitBlockedIds(transaction, blockerId);
   // A request that `blockedId` sent during the block is now listed.
-  change.notify([blockerId], 'contacts.changed');
+  transaction.notify([blockerId], 'contacts.changed');
 }

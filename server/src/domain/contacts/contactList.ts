@@ -24,7 +24,7 @@ const selectOtherUserId = (userId: string) =>
   sql<string>`case when ${requesterId} = ${userId} then ${addresseeId} else ${requesterId} end`;
 
 export async function queryContacts(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   userId: string,
   condition?: SQL,
 ): Promise<Contact[]> {
@@ -47,7 +47,7 @@ export async function queryContacts(
   return rows.map((row) => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
-    person: toPerson(row.person, links),
+    person: toPerson(row.person, urlSigner),
   }));
 }
 

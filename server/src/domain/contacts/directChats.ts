@@ -1,8 +1,8 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { conversations, memberships, shares } from '../../db/schema';
-import { theRow } from '../../db/sql';
+import { getOnlyRow } from '../../db/sql';
 import { clearCalls } from '../calls';
-import type { Change } from '../change';
+import type { TransactionContext } from '../transaction';
 import { emitConversationViews } from '../conversationView';
 import { endShares } from '../shares';
 
@@ -12,31 +12,31 @@ export const pairKeyOf = (one: string | SQLWrapper, other: string | SQLWrapper) 
   sql<string>`(least(${one}::uuid, ${other}::uuid) || ':' || greatest(${one}::uuid, ${other}::uuid))`;
 
 /** Locks the pair's one conversation, making it if they have none. */
-async function lockDirectChat({ db }: Change, pair: Pair) {
+async function lockDirectChat({ db }: TransactionContext, pair: Pair) {
   const memberCount = pair.length;
   const { id } = await db
     .insert(conversations)
     .values({ type: 'direct', pairKey: pairKeyOf(...pair), memberCount })
     .onConflictDoUpdate({ target: conversations.pairKey, set: { memberCount } })
     .returning({ id: conversations.id })
-    .then(theRow);
+    .then(getOnlyRow);
   return id;
 }
 
 /** For two who have just become contacts. */
-export async function openDirectChat(change: Change, pair: Pair) {
-  const conversationId = await lockDirectChat(change, pair);
-  await change.db
+export async function openDirectChat(transaction: TransactionContext, pair: Pair) {
+  const conversationId = await lockDirectChat(transaction, pair);
+  await transaction.db
     .insert(memberships)
     .values(pair.map((userId) => ({ conversationId, userId })))
     .onConflictDoNothing();
-  await emitConversationViews(change, conversationId, pair);
+  await emitConversationViews(transaction, conversationId, pair);
 }
 
 /** For two who are no longer contacts: the history stays, and all that is live ends. */
-export async function closeDirectChat(change: Change, pair: Pair) {
-  const conversationId = await lockDirectChat(change, pair);
-  await endShares(change, eq(shares.conversationId, conversationId));
-  await clearCalls(change, conversationId);
-  await emitConversationViews(change, conversationId, pair);
+export async function closeDirectChat(transaction: TransactionContext, pair: Pair) {
+  const conversationId = await lockDirectChat(transaction, pair);
+  await endShares(transaction, eq(shares.conversationId, conversationId));
+  await clearCalls(transaction, conversationId);
+  await emitConversationViews(transaction, conversationId, pair);
 }

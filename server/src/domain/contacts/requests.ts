@@ -2,7 +2,7 @@ import { DECLINED_REQUEST_COOLDOWN_MS, ApiError, type ContactRequest } from '@fa
 import { and, count, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { contacts, conversations, memberships, users, type ContactRecord } from '../../db/schema';
-import { lockPeople, type Change } from '../change';
+import { lockUsers, type TransactionContext } from '../transaction';
 import { isContactRowOf } from '../relations';
 import { isBlocking } from './blocking';
 import { setContactStatus } from './contactRecords';
@@ -34,15 +34,15 @@ const isInCooldown = (userId: string, declined: ContactRecord) =>
 
 /** Idempotent. Accepts a pending request in the other direction. Returns the addressee's id. */
 export async function requestContact(
-  change: Change,
+  transaction: TransactionContext,
   requesterId: string,
   { userId, userCode }: ContactRequest,
 ) {
-  const { db } = change;
+  const { db } = transaction;
   const addresseeId = userId ?? (await getUserIdByCode(db, userCode));
   if (addresseeId === requesterId)
     throw new ApiError('own_code', 'That is your own code. Enter the other person’s.');
-  const existingIds = await lockPeople(change, requesterId, [addresseeId]);
+  const existingIds = await lockUsers(transaction, requesterId, [addresseeId]);
   if (await isBlocking(db, requesterId, addresseeId))
     throw new ApiError(
       'forbidden',
@@ -56,7 +56,7 @@ export async function requestContact(
     .where(isContactRowOf(requesterId, addresseeId));
   if (contactRecord && contactRecord.status !== 'declined') {
     if (contactRecord.status === 'pending' && contactRecord.addresseeId === requesterId)
-      await setContactStatus(change, contactRecord, 'accepted');
+      await setContactStatus(transaction, contactRecord, 'accepted');
     return addresseeId;
   }
   if (contactRecord && isInCooldown(requesterId, contactRecord)) throw createRequestDeniedError();
@@ -66,6 +66,6 @@ export async function requestContact(
   if (contactRecord) await db.delete(contacts).where(eq(contacts.id, contactRecord.id));
   await db.insert(contacts).values({ requesterId, addresseeId });
   const isBlocked = await isBlocking(db, addresseeId, requesterId);
-  change.notify(isBlocked ? [requesterId] : [requesterId, addresseeId], 'contacts.changed');
+  transaction.notify(isBlocked ? [requesterId] : [requesterId, addresseeId], 'contacts.changed');
   return addresseeId;
 }

@@ -9,7 +9,7 @@ import {
 import { and, arrayOverlaps, count, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations, memberships, removals, users } from '../../db/schema';
-import { isAnyOf, theRow } from '../../db/sql';
+import { isAnyOf, getOnlyRow } from '../../db/sql';
 
 export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 
@@ -73,7 +73,7 @@ async function countLikeMindedMembers(db: Database, user: RequestingUser, groupI
         arrayOverlaps(users.interestTags, user.interestTags),
       ),
     )
-    .then(theRow);
+    .then(getOnlyRow);
   return total;
 }
 

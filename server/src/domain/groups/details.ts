@@ -1,7 +1,7 @@
 import { ApiError, type GroupPatch } from '@farhail/protocol';
 import { and, eq, ne } from 'drizzle-orm';
 import { memberships, type ConversationRow } from '../../db/schema';
-import type { Change } from '../change';
+import type { TransactionContext } from '../transaction';
 import { emitConversationViews } from '../conversationView';
 import { updateSearchColumns } from '../discovery/searchColumns';
 import { endAllShares } from '../shares';
@@ -17,26 +17,30 @@ export function toDetailColumns({ description, area, ...details }: GroupPatch) {
 }
 
 /** Edits a locked group. If it turns public, earlier messages stay visible only to its members. */
-export async function editDetails(change: Change, group: ConversationRow, patch: GroupPatch) {
+export async function editDetails(
+  transaction: TransactionContext,
+  group: ConversationRow,
+  patch: GroupPatch,
+) {
   const { id, lastSeq } = group;
   if (patch.isPublic && group.isForcedPrivate)
     throw new ApiError(
       'forbidden',
-      `Support has made this group private. To make it public, write to ${change.supportEmail}.`,
+      `Support has made this group private. To make it public, write to ${transaction.supportEmail}.`,
     );
-  await updateSearchColumns(change.db, [{ ...group, ...patch }]);
+  await updateSearchColumns(transaction.db, [{ ...group, ...patch }]);
   const columns = toDetailColumns({ isPublic: group.isPublic, ...patch });
-  if (group.isPublic || !patch.isPublic) return updateConversationRow(change, id, columns);
+  if (group.isPublic || !patch.isPublic) return updateConversationRow(transaction, id, columns);
 
-  await endAllShares(change, id);
-  await updateConversationRow(change, id, { ...columns, publicFromSeq: lastSeq + 1 });
-  const notifiedMembers = await change.db
+  await endAllShares(transaction, id);
+  await updateConversationRow(transaction, id, { ...columns, publicFromSeq: lastSeq + 1 });
+  const notifiedMembers = await transaction.db
     .update(memberships)
     .set({ notice: { kind: 'madePublic', at: new Date().toISOString() } })
     .where(and(eq(memberships.conversationId, id), ne(memberships.role, 'owner')))
     .returning({ userId: memberships.userId });
   await emitConversationViews(
-    change,
+    transaction,
     id,
     notifiedMembers.map(({ userId }) => userId),
   );

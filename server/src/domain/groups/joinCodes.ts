@@ -60,7 +60,7 @@ export async function getGroupByJoinCode(db: Database, joinCode: string): Promis
 /** Like `getGroupByJoinCode`, and each failure counts against the rate limit of `userId`. */
 export async function verifyJoinCode({ db, limiter }: Services, joinCode: string, userId: string) {
   // Counted before the lookup, so that concurrent guesses cannot exceed the limit.
-  await limiter.spend('wrongJoinCodes', userId);
+  await limiter.consumeQuota('wrongJoinCodes', userId);
   const group = await getGroupByJoinCode(db, joinCode);
   await limiter.refund('wrongJoinCodes', userId);
   return group;

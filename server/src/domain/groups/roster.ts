@@ -7,10 +7,10 @@ import {
   type ConversationRow,
   type MembershipRow,
 } from '../../db/schema';
-import { isAnyOf, theRow } from '../../db/sql';
+import { isAnyOf, getOnlyRow } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { getMemberIds } from '../recipients';
-import type { Change } from '../change';
+import type { TransactionContext } from '../transaction';
 import { toConversationMetadata } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
 import { clearLeftovers } from '../leftovers';
@@ -32,7 +32,7 @@ export const BY_SENIORITY = [
 ];
 
 export async function listConversationMembers(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   conversationId: string,
   condition?: SQL,
 ): Promise<Member[]> {
@@ -44,30 +44,38 @@ export async function listConversationMembers(
     .where(and(eq(memberships.conversationId, conversationId), condition))
     .orderBy(...BY_SENIORITY);
   return rows.map((row) => {
-    const { id, ...person } = toPerson(row, links);
+    const { id, ...person } = toPerson(row, urlSigner);
     return { userId: id, ...person, role: row.role, joinedAt: row.joinedAt.toISOString() };
   });
 }
 
 /** Emits `members.changed` after `userIds` joined, left or changed role in a locked group. */
-export async function emitMemberChanges(change: Change, conversationId: string, userIds: string[]) {
+export async function emitMemberChanges(
+  transaction: TransactionContext,
+  conversationId: string,
+  userIds: string[],
+) {
   const patch =
     userIds.length > MAX_PATCH_MEMBERS
       ? null
-      : await createMemberListPatch(change, conversationId, userIds);
-  const memberIds = await getMemberIds(change.db, conversationId);
-  change.notifyMemberListSubscribers(memberIds, { conversationId, patch });
+      : await createMemberListPatch(transaction, conversationId, userIds);
+  const memberIds = await getMemberIds(transaction.db, conversationId);
+  transaction.notifyMemberListSubscribers(memberIds, { conversationId, patch });
 }
 
-async function createMemberListPatch(change: Change, conversationId: string, userIds: string[]) {
+async function createMemberListPatch(
+  transaction: TransactionContext,
+  conversationId: string,
+  userIds: string[],
+) {
   const isChanged = isAnyOf(memberships.userId, userIds);
-  const members = await listConversationMembers(change, conversationId, isChanged);
+  const members = await listConversationMembers(transaction, conversationId, isChanged);
   const removedIds = userIds.filter((id) => !members.some(({ userId }) => userId === id));
   return { members, removedIds };
 }
 
 /** Locks a group, and returns the `MemberAccess` of `userId`. */
-export async function lockGroup({ db }: Change, groupId: string, userId: string) {
+export async function lockGroup({ db }: TransactionContext, groupId: string, userId: string) {
   await lockConversation(db, groupId);
   const memberAccess = await requireMember(db, groupId, userId);
   if (memberAccess.conversation.type !== 'group')
@@ -79,7 +87,7 @@ const LAST_PUBLIC_SEQ = sql`case when ${conversations.isPublic} then ${conversat
 
 /** Updates a locked conversation's metadata and notifies its members. Returns the new revision. */
 export async function updateConversationRow(
-  { db, notify }: Change,
+  { db, notify }: TransactionContext,
   id: string,
   values: Partial<typeof conversations.$inferInsert>,
 ) {
@@ -89,12 +97,12 @@ export async function updateConversationRow(
     .set({ ...values, lastPublicSeq, ...NEXT_METADATA_REVISION })
     .where(eq(conversations.id, id))
     .returning()
-    .then(theRow);
+    .then(getOnlyRow);
   notify(await getMemberIds(db, id), 'conversation.changed', toConversationMetadata(row));
   return row.revision;
 }
 
-async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) {
+async function checkGroupsPerAccount({ db, limits }: TransactionContext, userIds: string[]) {
   const [overLimit] = await db
     .select({ name: users.displayName })
     .from(memberships)
@@ -112,13 +120,13 @@ async function checkGroupsPerAccount({ db, limits }: Change, userIds: string[]) 
 
 /** Adds `userIds` to a locked group, skipping existing members. Returns the added ids. */
 export async function insertMemberships(
-  change: Change,
+  transaction: TransactionContext,
   group: ConversationRow,
   userIds: string[],
   options: MembershipOptions,
 ) {
   const { id: conversationId, lastSeq: joinedSeq } = group;
-  const rows = await change.db
+  const rows = await transaction.db
     .insert(memberships)
     .values(userIds.map((userId) => ({ conversationId, userId, joinedSeq, ...options })))
     .onConflictDoNothing()
@@ -135,39 +143,42 @@ export async function insertMemberships(
       `This group ${state}. A group can have up to ${MAX_GROUP_MEMBERS} members.`,
     );
   }
-  await checkGroupsPerAccount(change, addedIds);
-  await updateConversationRow(change, conversationId, { memberCount });
-  await emitMemberChanges(change, conversationId, addedIds);
+  await checkGroupsPerAccount(transaction, addedIds);
+  await updateConversationRow(transaction, conversationId, { memberCount });
+  await emitMemberChanges(transaction, conversationId, addedIds);
   return addedIds;
 }
 
 /** Deletes a membership of a locked conversation, and ends its location share. */
 export async function deleteMembershipRow(
-  change: Change,
+  transaction: TransactionContext,
   { id: conversationId, memberCount, lastSeq }: ConversationRow,
   userId: string,
   reason: 'left' | 'removed',
 ) {
-  await endShares(change, isShare({ conversationId, userId }));
-  await change.db.delete(memberships).where(isMembership(conversationId, userId));
+  await endShares(transaction, isShare({ conversationId, userId }));
+  await transaction.db.delete(memberships).where(isMembership(conversationId, userId));
   // A removed member may know the code, and could use it from another account.
-  if (reason === 'removed') await revokeJoinCode(change.db, conversationId);
-  else await revokeJoinCodeCreatedBy(change.db, conversationId, userId);
-  const revision = await updateConversationRow(change, conversationId, {
+  if (reason === 'removed') await revokeJoinCode(transaction.db, conversationId);
+  else await revokeJoinCodeCreatedBy(transaction.db, conversationId, userId);
+  const revision = await updateConversationRow(transaction, conversationId, {
     memberCount: memberCount - 1,
   });
-  change.notify([userId], 'conversation.gone', { conversationId, reason, revision, lastSeq });
-  await emitMemberChanges(change, conversationId, [userId]);
+  transaction.notify([userId], 'conversation.gone', { conversationId, reason, revision, lastSeq });
+  await emitMemberChanges(transaction, conversationId, [userId]);
 }
 
 /** Deletes a locked conversation and its messages. The cleanup task deletes its files. */
-export async function deleteConversationRow({ db, notify }: Change, conversationId: string) {
+export async function deleteConversationRow(
+  { db, notify }: TransactionContext,
+  conversationId: string,
+) {
   const memberIds = await getMemberIds(db, conversationId);
   const { lastRevision, lastSeq } = await db
     .delete(conversations)
     .where(eq(conversations.id, conversationId))
     .returning()
-    .then(theRow);
+    .then(getOnlyRow);
   notify(memberIds, 'conversation.gone', {
     conversationId,
     reason: 'deleted',

@@ -2,7 +2,7 @@ import { ApiError, MAX_GROUP_MEMBERS, type GroupListing } from '@farhail/protoco
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { memberships, removals, type ConversationRow } from '../../db/schema';
-import type { Change } from '../change';
+import type { TransactionContext } from '../transaction';
 import { emitOwnConversationView } from '../conversationView';
 import { isMembership } from '../guard';
 import { insertMemberships } from './roster';
@@ -26,13 +26,17 @@ export async function getJoinEligibility(
  * Adds `userId` to a locked group without an invitation, and returns their view of it. They see no
  * earlier message that was sent while the group was private.
  */
-export async function joinLockedGroup(change: Change, group: ConversationRow, userId: string) {
-  if (await wasRemoved(change.db, group.id, userId))
+export async function joinLockedGroup(
+  transaction: TransactionContext,
+  group: ConversationRow,
+  userId: string,
+) {
+  if (await wasRemoved(transaction.db, group.id, userId))
     throw new ApiError(
       'removed',
       'You were removed from this group, and need an invitation to come back.',
     );
   const firstSeq = group.isPublic ? group.publicFromSeq : group.lastSeq + 1;
-  await insertMemberships(change, group, [userId], { firstSeq });
-  return emitOwnConversationView(change, group.id, userId);
+  await insertMemberships(transaction, group, [userId], { firstSeq });
+  return emitOwnConversationView(transaction, group.id, userId);
 }

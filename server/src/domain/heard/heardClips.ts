@@ -2,7 +2,7 @@ import type { HeardClips } from '@farhail/protocol';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { heardClips, memberships, messages, sessions } from '../../db/schema';
-import { theRow } from '../../db/sql';
+import { getOnlyRow } from '../../db/sql';
 import { isMembership } from '../guard';
 import { hasBlocked } from '../relations';
 
@@ -71,5 +71,5 @@ export async function storeHeardClips(db: Database, reports: HeardReport[]): Pro
     select
       (select coalesce(json_agg(distinct id), '[]') from receipt) as "messageIds",
       (select coalesce(json_agg(clips), '[]') from multi_session_clips clips) as "multiSessionClips"`);
-  return theRow(rows);
+  return getOnlyRow(rows);
 }

@@ -2,12 +2,12 @@ import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { slots, users } from '../../db/schema';
-import { theRow } from '../../db/sql';
+import { getOnlyRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 import { finalizeUpload } from './finalizeUpload';
 import { inspectAvatar } from './pictures';
-import { lockSealedSlot, spendSlots } from './slots';
+import { lockSealedSlot, markSlotsConsumed } from './slots';
 
 interface Avatar {
   photoKey: string;
@@ -28,7 +28,7 @@ export async function drawAvatar(
     .insert(slots)
     .values({ ownerId, kind: 'photo', state: 'filling' })
     .returning()
-    .then(theRow);
+    .then(getOnlyRow);
   const { key, file } = await finalizeUpload(services, slot, photo, inspectAvatar);
   return { photoKey, key, file };
 }
@@ -46,7 +46,7 @@ export async function swapAvatar(tx: Database, userId: string, avatar: Avatar | 
     .returning();
   if (!avatar) return former;
   const photo = await lockSealedSlot(tx, avatar.photoKey, userId, 'photo');
-  await spendSlots(tx, [photo.key]);
-  await spendSlots(tx, [avatar.key], { avatarOf: userId });
+  await markSlotsConsumed(tx, [photo.key]);
+  await markSlotsConsumed(tx, [avatar.key], { avatarOf: userId });
   return [...former, photo];
 }

@@ -17,7 +17,7 @@ export function getInspector(kind: MediaKind, loudness?: Loudness): Inspect {
 
 /** Validates the `upload` of a reserved slot with `inspect`, stores the result and seals the slot. */
 export async function finalizeUpload(
-  { db, store, hotClips }: Services,
+  { db, store, clipMemoryCache }: Services,
   { key, kind }: SlotRow,
   upload: Content,
   inspect: Inspect,
@@ -35,6 +35,6 @@ export async function finalizeUpload(
     throw createIncompleteUploadError();
   }
   const clip = kind === 'voice' && Buffer.isBuffer(content) ? content : undefined;
-  if (clip) hotClips.set(key, clip);
+  if (clip) clipMemoryCache.set(key, clip);
   return { ...sealed, clip };
 }

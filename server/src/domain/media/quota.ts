@@ -3,7 +3,7 @@ import { and, eq, gt, sql, sum } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { slots } from '../../db/schema';
-import { ago, theRow } from '../../db/sql';
+import { ago, getOnlyRow } from '../../db/sql';
 import type { Limits } from '../../limits';
 
 const selectTotalSize = (db: Database) =>
@@ -26,7 +26,7 @@ export type CheckQuota = (ownerId: string, kind: MediaKind) => Promise<void>;
 /** Voice has a daily quota of its own, so that full storage never stops anyone from talking. */
 export function createQuotaCheck(db: Database, limits: Limits): CheckQuota {
   async function checkVoiceQuota(ownerId: string) {
-    const { bytes } = theRow(await sumVoiceBytesSince(db, ownerId, ago(DAY)));
+    const { bytes } = getOnlyRow(await sumVoiceBytesSince(db, ownerId, ago(DAY)));
     if (bytes < limits.dailyVoiceBytes) return;
     throw new ApiError(
       'limit_reached',
@@ -35,7 +35,7 @@ export function createQuotaCheck(db: Database, limits: Limits): CheckQuota {
   }
 
   async function checkAttachmentQuota(ownerId: string) {
-    const { bytes } = theRow(await sumAttachmentBytes(db, ownerId));
+    const { bytes } = getOnlyRow(await sumAttachmentBytes(db, ownerId));
     if (bytes < limits.storedBytes) return;
     const megabytes = Math.ceil(limits.storedBytes / MIB).toLocaleString('en');
     throw new ApiError(

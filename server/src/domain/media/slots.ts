@@ -3,7 +3,7 @@ import { and, eq, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { slots, type SlotRow } from '../../db/schema';
-import { ago, isAnyOf, theRow } from '../../db/sql';
+import { ago, isAnyOf, getOnlyRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 import { deleteParts } from './uploadParts';
@@ -29,7 +29,7 @@ export async function openSlot(
   kind: MediaKind,
 ): Promise<SlotRow> {
   await checkQuota(ownerId, kind);
-  return insertSlot(db, ownerId, kind).then(theRow);
+  return insertSlot(db, ownerId, kind).then(getOnlyRow);
 }
 
 export const isSlotIn = (state: SlotRow['state'], key: string | Placeholder) =>
@@ -97,7 +97,7 @@ export async function lockSealedSlot(
 }
 
 /** A slot without a `consumer` is left for `eraseSlots`. */
-export async function spendSlots(
+export async function markSlotsConsumed(
   tx: Database,
   keys: string[],
   consumer: { messageId?: string; avatarOf?: string } = {},
@@ -111,14 +111,14 @@ export async function spendSlots(
 
 /** Deletes files before rows, so that the next cleanup retries if the store is unavailable. */
 export async function eraseSlots(
-  { db, store, hotClips }: Services,
+  { db, store, clipMemoryCache }: Services,
   consumedSlots: Pick<SlotRow, 'key'>[],
 ) {
   const keys = consumedSlots.map(({ key }) => key);
   for (const key of keys) {
     await store.remove(key).catch(Outage.of('media store'));
     await deleteParts(store, key);
-    hotClips.delete(key);
+    clipMemoryCache.delete(key);
   }
   if (keys.length) await db.delete(slots).where(isAnyOf(slots.key, keys));
 }

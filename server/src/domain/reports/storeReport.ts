@@ -2,8 +2,8 @@ import { ApiError, DAY, type ReportRequest, type ReportTarget } from '@farhail/p
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { reports, type ReportRow } from '../../db/schema';
-import { ago, theRow } from '../../db/sql';
-import { lockPeople, type Change } from '../change';
+import { ago, getOnlyRow } from '../../db/sql';
+import { lockUsers, type TransactionContext } from '../transaction';
 import { collectEvidence, listEvidenceMessages } from './collectEvidence';
 
 /** After this long, another report of the same target is a new report, with new evidence. */
@@ -41,14 +41,18 @@ async function findDuplicateReport(db: Database, reporterId: string, request: Re
 }
 
 /** Inserts a report, or returns the one that `request` repeats. */
-export async function storeReport(change: Change, reporterId: string, request: ReportRequest) {
-  const { db, limiter } = change;
+export async function storeReport(
+  transaction: TransactionContext,
+  reporterId: string,
+  request: ReportRequest,
+) {
+  const { db, limiter } = transaction;
   // This lock also serializes concurrent repeats.
-  await lockPeople(change, reporterId);
+  await lockUsers(transaction, reporterId);
   const duplicate = await findDuplicateReport(db, reporterId, request);
   if (duplicate) return { report: duplicate, isDuplicate: true };
 
-  await limiter.spend('reports', reporterId);
+  await limiter.consumeQuota('reports', reporterId);
   const evidence = await collectEvidence(db, reporterId, request);
   if (evidence.user?.id === reporterId)
     throw new ApiError('invalid', 'You cannot report yourself.');
@@ -56,6 +60,6 @@ export async function storeReport(change: Change, reporterId: string, request: R
     .insert(reports)
     .values({ ...getTargetColumns(request), reporterId, reason: request.reason, evidence })
     .returning()
-    .then(theRow);
+    .then(getOnlyRow);
   return { report, isDuplicate: false };
 }

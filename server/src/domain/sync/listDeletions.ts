@@ -8,7 +8,7 @@ export type DeletionCursor = Pick<MessageDeletion, 'conversationId' | 'afterRevi
 // `execute` rejects an interface as its row type.
 type DeletionRow = Pick<MessageDeletion, keyof MessageDeletion>;
 
-/** Returns, for each of `cursors` that has any, all messages deleted after it. */
+/** Returns the messages deleted after each of `cursors`, omitting cursors with none. */
 export async function listDeletions(
   db: Database,
   cursors: DeletionCursor[],

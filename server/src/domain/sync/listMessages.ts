@@ -12,7 +12,7 @@ export const playOrderTime = sql`min(${messages.createdAt}) over (
 
 /** The undeleted messages that match `condition`, in play order. */
 export async function listMessages(
-  { db, links }: QueryContext,
+  { db, urlSigner }: QueryContext,
   condition: SQL | undefined,
 ): Promise<Message[]> {
   const rows = await db
@@ -21,5 +21,5 @@ export async function listMessages(
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(and(condition, isNotDeleted))
     .orderBy(playOrderTime, messages.conversationId, messages.seq);
-  return rows.map(({ message, sender }) => toMessage(message, sender, links));
+  return rows.map(({ message, sender }) => toMessage(message, sender, urlSigner));
 }

@@ -11,7 +11,7 @@ import { messages } from '../../db/schema';
 import { isAnyOf } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { listConversationViews } from '../conversationView';
-import { blockedIdsOf } from '../relations';
+import { getBlockedIds } from '../relations';
 import { listDeletions, type DeletionCursor } from './listDeletions';
 import { listMessages } from './listMessages';
 import { findMissedClips, type Backlog } from './missedClips';
@@ -59,7 +59,7 @@ export async function buildSyncResponse(
   return {
     conversations: views.filter(hasChanged),
     goneKeys: [...cursors.keys()].filter((key) => !currentKeys.has(key)),
-    blockedIds: await blockedIdsOf(context.db, userId),
+    blockedIds: await getBlockedIds(context.db, userId),
     ...(await findMissedClips(context, userId, views.flatMap(getBacklog))),
     deletions: await listDeletions(context.db, views.flatMap(getOutdatedDeletionCursor)),
     sentMessages: await listSentMessages(context, userId, request.pendingClientIds),

@@ -1,18 +1,23 @@
 import { UploadChunk, Receipt, SlotDiscard } from '@farhail/protocol';
 import { discardSlot } from '../../domain/media/slots';
 import { resetPushThrottle } from '../../push/pushAlerts';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 export const clipTopic: Topic = {
   events: {
-    piece: listener({ schema: UploadChunk, rate: null }, (piece, { pieces }) => pieces.add(piece)),
+    piece: createEventHandler({ schema: UploadChunk, rate: null }, (piece, { chunkAssembler }) =>
+      chunkAssembler.add(piece),
+    ),
 
-    discard: listener({ schema: SlotDiscard }, ({ mediaKey }, { pieces, caller }, services) => {
-      pieces.drop(mediaKey);
-      return discardSlot(services, mediaKey, caller.userId);
-    }),
+    discard: createEventHandler(
+      { schema: SlotDiscard },
+      ({ mediaKey }, { chunkAssembler, caller }, services) => {
+        chunkAssembler.drop(mediaKey);
+        return discardSlot(services, mediaKey, caller.userId);
+      },
+    ),
 
-    received: listener(
+    received: createEventHandler(
       { schema: Receipt, rate: null },
       ({ messageId }, { receipts, caller }, services) =>
         receipts.confirm(messageId, performance.now()) &&
@@ -20,5 +25,5 @@ export const clipTopic: Topic = {
     ),
   },
 
-  afterDisconnect: async ({ pieces }) => pieces.dropAll(),
+  afterDisconnect: async ({ chunkAssembler }) => chunkAssembler.dropAll(),
 };

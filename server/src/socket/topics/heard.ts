@@ -5,7 +5,7 @@ import { listClipReceipts } from '../../domain/heard/clipReceipts';
 import { storeHeardClips, type HeardReport } from '../../domain/heard/heardClips';
 import type { Services } from '../../services';
 import { createHeardBatcher, type HeardBatcher } from '../heardBatcher';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 const batchers = new WeakMap<Services, HeardBatcher>();
 
@@ -30,7 +30,7 @@ function getBatcher(services: Services): HeardBatcher {
 
 export const heardTopic: Topic = {
   events: {
-    heard: listener({ schema: HeardRequest }, ({ messageIds }, { caller }, services) => {
+    heard: createEventHandler({ schema: HeardRequest }, ({ messageIds }, { caller }, services) => {
       const addToBatch = getBatcher(services);
       return addToBatch({ userId: caller.userId, messageIds });
     }),

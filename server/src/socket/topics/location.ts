@@ -1,11 +1,11 @@
 import { LocationUpdate, SECOND } from '@farhail/protocol';
 import { endExpiredShares, getAccountShares, recordFix } from '../../domain/shares';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 export const locationTopic: Topic = {
   events: {
     // One serial queue keeps the fixes in order. Clips use the other queue.
-    'location.update': listener(
+    'location.update': createEventHandler(
       { schema: LocationUpdate, lane: 'speaking' },
       (update, { caller }, services) => recordFix(services, caller, update),
     ),

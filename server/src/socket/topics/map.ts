@@ -4,7 +4,7 @@ import { getVisiblePins } from '../../domain/mapPins';
 import type { Services } from '../../services';
 import type { ClientConnection } from '../connections';
 import { createPinStream, type PinStream } from '../pinStream';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 const REFRESH_INTERVAL_MS = SECOND;
 
@@ -60,8 +60,11 @@ async function refreshOpenMaps(services: Services) {
 export const mapTopic: Topic = {
   events: {
     // One serial queue keeps a close behind its open. Clips use the other queue.
-    'map.open': listener({ schema: MapOpenRequest, lane: 'speaking' }, openMap),
-    'map.close': listener({ schema: MapCloseRequest, lane: 'speaking', rate: null }, closeMap),
+    'map.open': createEventHandler({ schema: MapOpenRequest, lane: 'speaking' }, openMap),
+    'map.close': createEventHandler(
+      { schema: MapCloseRequest, lane: 'speaking', rate: null },
+      closeMap,
+    ),
   },
 
   afterStart: (services) =>

@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import { deliverMessage } from '../delivery';
 import { userRoom } from '../notifier';
 import type { ClientConnection } from '../connections';
-import { listener, type Listener, type Topic } from '../topic';
+import { createEventHandler, type EventHandler, type Topic } from '../topic';
 
 /** Extracts the `clientId` for an `ack`, even from an invalid request. */
 const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
@@ -16,11 +16,11 @@ const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId:
 /** Stores a clip that arrived in chunks and returns its slot. A clip sent by `PUT` is already stored. */
 async function storeClip(
   request: Extract<SendRequest, { kind: 'voice' }>,
-  { pieces, caller }: ClientConnection,
+  { chunkAssembler, caller }: ClientConnection,
   services: Services,
 ) {
   try {
-    const upload = await pieces.assemble(request);
+    const upload = await chunkAssembler.assemble(request);
     if (!upload) return undefined;
     const inspect = getInspector(upload.slot.kind, request.loudness);
     return await finalizeUpload(services, upload.slot, upload.bytes, inspect);
@@ -32,7 +32,7 @@ async function storeClip(
   }
 }
 
-const handleSendRequest = listener(
+const handleSendRequest = createEventHandler(
   { schema: SendRequest, rate: 'sends', lane: 'sends' },
   async (request, connection, services) => {
     const { userId } = connection.caller;
@@ -44,13 +44,13 @@ const handleSendRequest = listener(
   },
 );
 
-const send: Listener = async (payload, connection, services) => {
+const send: EventHandler = async (payload, connection, services) => {
   const { error } = await handleSendRequest(payload, connection, services);
   if (error) connection.socket.emit('ack', { ...AckAddress.parse(payload), error });
   return { error };
 };
 
-const read = listener(
+const read = createEventHandler(
   { schema: ReadPosition },
   async ({ conversationId, seq }, { caller, socket }, { db }) => {
     const readSeq = await advanceReadPosition(

@@ -4,7 +4,7 @@ import { requireMember } from '../../domain/guard';
 import { loadPresence, type PresenceWatcher } from '../../domain/presence';
 import type { Services } from '../../services';
 import type { ClientConnection } from '../connections';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 // Connects and disconnects emit nothing: the next refresh finds them all.
 const REFRESH_INTERVAL_MS = 20 * SECOND;
@@ -55,7 +55,10 @@ async function refreshPresence(services: Services) {
 export const presenceTopic: Topic = {
   events: {
     // The serial queue makes the latest request win.
-    'presence.watch': listener({ schema: PresenceRequest, lane: 'speaking' }, watchPresence),
+    'presence.watch': createEventHandler(
+      { schema: PresenceRequest, lane: 'speaking' },
+      watchPresence,
+    ),
   },
 
   afterStart: (services) =>

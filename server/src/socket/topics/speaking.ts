@@ -1,11 +1,11 @@
 import { Speaking, Visibility } from '@farhail/protocol';
 import { getForegroundRoom, setSpeaking } from '../speakingIndicator';
-import { listener, type Topic } from '../topic';
+import { createEventHandler, type Topic } from '../topic';
 
 export const speakingTopic: Topic = {
   events: {
-    'member.speaking': listener({ schema: Speaking, lane: 'speaking' }, setSpeaking),
-    visibility: listener({ schema: Visibility, rate: null }, ({ visible }, { socket }) =>
+    'member.speaking': createEventHandler({ schema: Speaking, lane: 'speaking' }, setSpeaking),
+    visibility: createEventHandler({ schema: Visibility, rate: null }, ({ visible }, { socket }) =>
       socket[visible ? 'join' : 'leave'](getForegroundRoom(socket)),
     ),
   },

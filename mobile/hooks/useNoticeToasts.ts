@@ -1,4 +1,4 @@
-import { MICROPHONE_OFF_AFTER_MS, getConversationTitle, type UserNotice } from '@farhail/core';
+import { MICROPHONE_OFF_DELAY_MS, getConversationTitle, type UserNotice } from '@farhail/core';
 import { useEffect } from 'react';
 import { useClientSession } from '../context/clientSession';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
@@ -36,7 +36,7 @@ function formatNotice(notice: UserNotice): string {
 }
 
 /** Shows each `UserNotice` as toasts, and keeps the screen reader quiet while the user talks. */
-export function useNotes() {
+export function useNoticeToasts() {
   const { sessionEvents, pushToTalk, scheduler } = useClientSession();
 
   useEffect(
@@ -47,7 +47,7 @@ export function useNotes() {
   useEffect(() => {
     const resume = scheduler.createTimer(resumeAnnouncements);
     const unsubscribe = pushToTalk.state.subscribe(({ phase }) => {
-      if (phase === 'idle') return resume.set(MICROPHONE_OFF_AFTER_MS);
+      if (phase === 'idle') return resume.set(MICROPHONE_OFF_DELAY_MS);
       resume.clear();
       postponeAnnouncements();
     });

@@ -3,7 +3,7 @@ import { systemClock, type Device } from '@farhail/core';
 const noop = () => {};
 
 /** The parts of a device that are the same in Node and in a browser. */
-export const plainParts: Pick<
+export const commonDeviceAdapters: Pick<
   Device,
   | 'clock'
   | 'logger'

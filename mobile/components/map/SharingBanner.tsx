@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useConversationTitle } from '../../hooks/useConversation';
-import { useGoTo } from '../../hooks/useGoTo';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOffline } from '../../hooks/useOffline';
 import { formatWaitReason } from '../../utils/mapLabels';
 import { formatClockTime } from '../../utils/time';
@@ -16,21 +16,21 @@ function formatHeading({ shares, located }: SharingState, isOffline: boolean) {
 }
 
 /** Shown while any phone of the account shares anywhere, so that no share is forgotten. */
-export function SharingLine() {
+export function SharingBanner() {
   const { sharing } = useClientSession();
   const sharingState = useStore(sharing.state);
   const isOffline = useOffline();
   const shares = [...sharingState.remoteShares, ...sharingState.shares];
   const latest = shares.at(-1);
   const title = isolated(useConversationTitle(latest?.conversationId) ?? '');
-  const goTo = useGoTo();
+  const navigateTo = useAppNavigation();
   if (!latest) return null;
   const isOnly = shares.length === 1;
   return (
     <View className="flex-row items-center gap-2 border-b border-line bg-panel pr-4">
       <BasePressable
         accessibilityHint="Opens the map"
-        onPress={() => goTo.map(latest.conversationId)}
+        onPress={() => navigateTo.map(latest.conversationId)}
         className="flex-1 flex-row items-center gap-3 py-1 pl-4"
       >
         <Icon name="share-location" tone="inkBlue" />

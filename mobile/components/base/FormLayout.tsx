@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Scrolls a form, keeping the focused field and the footer above the keyboard. */
-export function FormFrame({ children, footer, centred, isSaving = false }: Props) {
+export function FormLayout({ children, footer, centred, isSaving = false }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

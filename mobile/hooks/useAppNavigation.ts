@@ -13,7 +13,7 @@ const hasOpenForm = (state: NavigationState | undefined): boolean =>
   state?.routes.some(({ name }) => FORM_ROUTES.includes(name)) ?? false;
 
 /** Returns the navigation actions that several screens share. */
-export function useGoTo() {
+export function useAppNavigation() {
   const navigation = useNavigation<StackNavigation>();
   const { settings } = useClientSession();
   return useMemo(

@@ -5,7 +5,7 @@ import { SIGNED_URL_TTL_MS, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 const EXPIRY_STEP_MS = 10 * MINUTE;
 
 export type Sign = (...parts: string[]) => string;
-export type Links = ReturnType<typeof createLinks>;
+export type UrlSigner = ReturnType<typeof createUrlSigner>;
 type UrlPurpose = 'download' | 'upload';
 
 export const createSigner =
@@ -14,7 +14,7 @@ export const createSigner =
     createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
 
 /** Signed URLs, which replace the token where a player or an uploader cannot send one. */
-export function createLinks(sign: Sign) {
+export function createUrlSigner(sign: Sign) {
   function signUrl(purpose: UrlPurpose, name: string) {
     const now = Date.now();
     const expires = String((now - (now % EXPIRY_STEP_MS) + SIGNED_URL_TTL_MS) / SECOND);

@@ -9,7 +9,7 @@ import { dotted } from '../../utils/words';
 import { Icon, IconButton, Pill, Text } from '../base';
 import { LeaveSheet } from '../members';
 
-export function NoticeLine({
+export function NoticeBanner({
   conversation,
   notice,
 }: {

@@ -3,10 +3,10 @@ import { MIB, MINUTE } from '@farhail/protocol';
 import { LRUCache } from 'lru-cache';
 import type { MediaStore } from './mediaStore';
 
-export type HotClips = LRUCache<string, Buffer>;
+export type ClipMemoryCache = LRUCache<string, Buffer>;
 
 /** A whole group downloads a new clip in the same instant: they share one copy, read at most once. */
-export const createHotClips = (store: MediaStore): HotClips =>
+export const createClipMemoryCache = (store: MediaStore): ClipMemoryCache =>
   new LRUCache<string, Buffer>({
     maxSize: 24 * MIB,
     sizeCalculation: (clip) => Math.max(clip.length, 1),
