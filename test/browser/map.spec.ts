@@ -143,7 +143,7 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
   await expect.poll(gap).toBeGreaterThan(fitted * 0.65);
 });
 
-test('a hold that drifts over the map makes one whole clip and leaves the map where it was', async ({
+test('a hold that drifts over the map and back makes one whole clip and leaves the map where it was', async ({
   crew: { ann, bo, sharer },
   createTestClient,
 }) => {
@@ -161,15 +161,18 @@ test('a hold that drifts over the map makes one whole clip and leaves the map wh
     { hertz: 1300, ms: 1000 },
   ];
 
+  const buttonCentre = await centreOf(anns.talkButton);
   const finger = await fingerOn(anns.talkButton);
   await anns.untilGoAhead();
   await anns.hum(notes[0]);
   await finger.slideTo(pin);
   await anns.hum(notes[1]);
+  expect(await centreOf(anns.button('Cy'))).toEqual(pin);
+  // The pin is above Cancel, so lifting there would discard the clip.
+  await finger.slideTo(buttonCentre);
   await finger.lift();
 
   await bos.expectPlayedTones(...notes);
-  expect(await centreOf(anns.button('Cy'))).toEqual(pin);
 });
 
 test('a location sent from Chat opens the map at that place, and starts no share', async ({
