@@ -28,7 +28,7 @@ export function useMediaPicker(
   kinds: MediaAssetKind[],
   onReady: (attachment: Attachment, original: MediaAsset) => void,
 ) {
-  const { media } = useServices();
+  const { client, media } = useServices();
   const logError = useErrorLogger();
   const isFocused = useIsFocused();
   const [step, setStep] = useState(CLOSED);
@@ -89,7 +89,7 @@ export function useMediaPicker(
     void media.library.pick(kinds).then(
       (asset) => (asset ? accept(asset) : close()),
       (error: unknown) => {
-        logError('Media picker failed', error);
+        client.logger.warn('Media picker failed', { error });
         return showMenu({ message: PICK_FAILED_MESSAGE });
       },
     );

@@ -6,7 +6,8 @@ import { NetworkError } from '../net/transport';
 export const isRequestError = (error: unknown): error is ApiError | NetworkError =>
   error instanceof ApiError || error instanceof NetworkError;
 
-/** Logs `error` unless it is a request error, which the caller shows or retries, with no `cause`. */
+/** The caller shows or retries a request error, so only one with a `cause` is logged, as a warning. */
 export function logUnexpectedError(logger: Logger, message: string, error: unknown): void {
-  if (!isRequestError(error) || error.cause) logger.error(message, { error });
+  if (!isRequestError(error)) logger.error(message, { error });
+  else if (error.cause) logger.warn(message, { error });
 }
