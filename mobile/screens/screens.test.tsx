@@ -68,7 +68,10 @@ test('every screen mounts with its content', async () => {
 
   server.post(north, cy, { kind: 'photo', mediaKey: server.newId(), width: 4, height: 3 });
   say(north, 'hello');
-  server.to(ana.id)('conversation', { ...server.viewOf(north, ana.id), role: 'owner' });
+  server.to(ana.id)('conversation', {
+    ...server.getConversationView(north, ana.id),
+    role: 'owner',
+  });
   await flushPendingEvents();
   await visit(null, 'Hold to talk to North');
   await visitAndGoBack('Open map', 'Nobody is sharing');

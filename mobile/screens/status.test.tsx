@@ -9,7 +9,7 @@ async function renderStatusApp() {
   const { ana, server, advanceTime } = app;
   async function sendNotice(conversationId, notice) {
     server.to(ana.id)('conversation', {
-      ...server.viewOf(conversationId, ana.id),
+      ...server.getConversationView(conversationId, ana.id),
       notice: { ...notice, at: server.timestamp() },
     });
     await advanceTime();

@@ -60,7 +60,7 @@ test('stored data stops growing after one page of clips', async () => {
   const sizes = [];
   for (let count = 1; count <= 90; count++) {
     say(north, 'X', 500);
-    await advanceTime(HEARD_RATE.intervalMs);
+    await advanceTime(HEARD_RATE.maxIntervalMs);
     sizes.push([...ben.disk.values.values()].join('').length);
   }
   expect(sizes[89]).toBe(sizes[55]);

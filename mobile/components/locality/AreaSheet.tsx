@@ -36,7 +36,7 @@ export function AreaSheet({ open, onClose, value, onChange }: Props) {
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={() => void submitForm()}
         />
         <Pill label="Save" onPress={() => submitForm()} />
         {!!value && <Pill label="Remove area" kind="second" onPress={() => saveArea('')} />}
