@@ -183,7 +183,11 @@ const skipClip = requireForeground((_scenario, { phone, skippedIds }) => {
 });
 
 const skipToNewest = requireForeground((_scenario, { phone, skippedIds }) => {
-  for (const { id } of phone.session.queue.listClips().slice(0, -1)) skippedIds.add(id);
+  // The started clip can be newer than a waiting one that arrived late.
+  const clipsByTime = phone.session.queue
+    .listClips()
+    .toSorted((a, b) => a.createdAt.localeCompare(b.createdAt));
+  for (const { id } of clipsByTime.slice(0, -1)) skippedIds.add(id);
   phone.session.playback.skipToNewest();
 });
 
