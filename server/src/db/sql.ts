@@ -1,10 +1,10 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 
 /** Like `inArray`, but as one parameter however long the list is. */
-export const isAnyOf = (column: SQLWrapper, ids: readonly string[]) =>
+export const isAnyOf = (column: SQLWrapper, ids: readonly string[] | Placeholder) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
-export const ago = (ms: number) => new Date(Date.now() - ms);
+export const subtractFromNow = (ms: number) => new Date(Date.now() - ms);
 
 /** The row of a statement that always gives exactly one. */
 export function getOnlyRow<Row>([row]: Row[]): Row {

@@ -1,7 +1,7 @@
 import { USER_CODE, type Account } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { sessions, users } from '../db/schema';
 import type { QueryContext } from '../services';
 import { generateCode } from './generateCode';
@@ -20,7 +20,7 @@ export async function findOrRegister(db: Database, email: string) {
   }
 }
 
-const selectSignedIn = prepared((db, sessionId) =>
+const selectSignedIn = prepareQuery((db, sessionId) =>
   db
     .select({ user: users })
     .from(sessions)

@@ -8,7 +8,7 @@ import {
 } from '@farhail/protocol';
 import { and, eq, gt, isNotNull, lte, or, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { calls, memberships, users, type CallRow } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 import type { QueryContext, Services } from '../services';
@@ -47,7 +47,7 @@ const toCall = (
   expiresAt: row.expiresAt.toISOString(),
 });
 
-const selectRingingCalls = prepared((db, userId, now) =>
+const selectRingingCalls = prepareQuery((db, userId, now) =>
   selectCalls(db, and(isCallWith(userId), isRinging, gt(calls.expiresAt, now))),
 );
 
@@ -181,7 +181,7 @@ export async function applyCallReply(
   return call;
 }
 
-const selectExpiredCalls = prepared((db, now) =>
+const selectExpiredCalls = prepareQuery((db, now) =>
   db.select({ conversationId: calls.conversationId }).from(calls).where(isExpiredCall(now)),
 );
 

@@ -7,7 +7,7 @@ import {
 import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import {
   conversationColumns,
   conversations,
@@ -152,7 +152,9 @@ function toView(
   };
 }
 
-const selectUserViews = prepared((db, userId) => selectViews(db, eq(memberships.userId, userId)));
+const selectUserViews = prepareQuery((db, userId) =>
+  selectViews(db, eq(memberships.userId, userId)),
+);
 
 /** All of a person's conversations, most recently active first. */
 export async function listConversationViews(

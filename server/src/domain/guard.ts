@@ -2,7 +2,7 @@ import { READ_ONLY_REASON, ApiError } from '@farhail/protocol';
 import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import {
   conversationColumns,
   conversations,
@@ -41,7 +41,7 @@ export const peerId = sql<string | null>`${new QueryBuilder({ casing: 'snake_cas
   )
   .limit(1)}`;
 
-const selectForUpdate = prepared((tx, id) =>
+const selectForUpdate = prepareQuery((tx, id) =>
   tx
     .select(conversationColumns)
     .from(conversations)
@@ -59,7 +59,7 @@ export async function lockConversation(tx: Database, id: string): Promise<Conver
   return conversation;
 }
 
-const selectMemberAccess = prepared((db, conversationId, userId) =>
+const selectMemberAccess = prepareQuery((db, conversationId, userId) =>
   db
     .select({
       conversation: conversationColumns,

@@ -1,7 +1,7 @@
 import type { HistoryEntry, HistoryQuery, Page } from '@farhail/protocol';
 import { and, asc, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { memberships, messages, users } from '../db/schema';
 import type { QueryContext } from '../services';
 import { isMembership, type MemberAccess } from './guard';
@@ -10,7 +10,7 @@ import { personColumns } from './people';
 import { hasBlocked } from './relations';
 
 const prepareRangeQuery = (order: SQL) =>
-  prepared((db, conversationId, userId, fromSeq, toSeq, limit) =>
+  prepareQuery((db, conversationId, userId, fromSeq, toSeq, limit) =>
     db
       .select({
         message: messages,

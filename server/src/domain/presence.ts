@@ -1,6 +1,7 @@
 import { CONTACTS_SCOPE, getPresenceKey, type Presence } from '@farhail/protocol';
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepareQuery } from '../db/prepareQuery';
 import { blocks, contacts, conversations, memberships } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import { peerId } from './guard';
@@ -23,12 +24,12 @@ function indexPairs(pairs: { firstId: string; secondId: string }[]) {
   return pairedIds;
 }
 
-function selectBlockPairs(db: Database, userIds: string[]) {
-  return db
+const selectBlockPairs = prepareQuery((db, userIds) =>
+  db
     .select({ firstId: blocks.blockerId, secondId: blocks.blockedId })
     .from(blocks)
-    .where(or(isAnyOf(blocks.blockerId, userIds), isAnyOf(blocks.blockedId, userIds)));
-}
+    .where(or(isAnyOf(blocks.blockerId, userIds), isAnyOf(blocks.blockedId, userIds))),
+);
 
 async function selectContactPairs(db: Database, userIds: string[]) {
   if (!userIds.length) return [];
@@ -43,8 +44,8 @@ async function selectContactPairs(db: Database, userIds: string[]) {
 // A read-only direct chat shows no presence, so that a block looks like a removed contact.
 const sharesPresence = sql`case when ${conversations.type} = 'direct' then ${areInTouch(memberships.userId, peerId)} else true end`;
 
-function selectMemberLists(db: Database, conversationIds: string[]) {
-  return db
+const selectMemberLists = prepareQuery((db, conversationIds) =>
+  db
     .select({
       id: conversations.id,
       isPublic: conversations.isPublic,
@@ -53,8 +54,8 @@ function selectMemberLists(db: Database, conversationIds: string[]) {
     .from(conversations)
     .innerJoin(memberships, eq(memberships.conversationId, conversations.id))
     .where(and(isAnyOf(conversations.id, conversationIds), sharesPresence))
-    .groupBy(conversations.id);
-}
+    .groupBy(conversations.id),
+);
 
 function toPresence(scope: string, onlineIds: string[], { isPublic = false } = {}): Presence {
   const onlineKeys = isPublic ? '' : onlineIds.map(getPresenceKey).sort().join(',');

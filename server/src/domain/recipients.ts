@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { blocks, memberships } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 
@@ -23,7 +23,7 @@ export const listRecipientIds = ({ listening, quiet, blocking }: Recipients) => 
 const aggregateUserIds = (condition: SQL) =>
   sql<string[]>`coalesce(json_agg(${memberships.userId}) filter (where ${condition}), '[]')`;
 
-const selectRecipients = prepared((db, conversationId, senderId) => {
+const selectRecipients = prepareQuery((db, conversationId, senderId) => {
   const isQuiet = sql`(${memberships.muted} or ${memberships.userId} is not distinct from ${senderId})`;
   const isBlocking = sql`(${blocks.blockerId} is not null)`;
   return db

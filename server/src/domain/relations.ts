@@ -1,6 +1,6 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { blocks, contacts, users } from '../db/schema';
 
 /** A user id, or a column that holds one. */
@@ -30,7 +30,7 @@ export const blockedBy = (blocker: Someone) =>
   sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blocker)})`;
 
 // The join excludes blocks against deleted accounts.
-const selectBlocked = prepared((db, userId) =>
+const selectBlocked = prepareQuery((db, userId) =>
   db
     .select({ id: blocks.blockedId })
     .from(blocks)

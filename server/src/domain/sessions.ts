@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { ApiError, SECOND, SESSION_IDLE_TIMEOUT_MS } from '@farhail/protocol';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { deletedAccountTokens, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 
@@ -62,7 +62,7 @@ export async function recordSessionUse(db: Database, sessionIds: string[]) {
     .where(inArray(sessions.id, outdatedIds));
 }
 
-const selectCaller = prepared((db, tokenHash) =>
+const selectCaller = prepareQuery((db, tokenHash) =>
   db
     .select({
       caller: { userId: sessions.userId, sessionId: sessions.id },

@@ -7,7 +7,7 @@ import {
 } from '@farhail/protocol';
 import { and, eq, gt, isNull, lte, not, or, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
 import type { QueryContext, Services } from '../services';
 import { runInTransaction, lockUsers, type TransactionContext } from './transaction';
@@ -51,7 +51,7 @@ export async function getVisibleShares(
   }));
 }
 
-const selectAccountShares = prepared((db, userId, now) =>
+const selectAccountShares = prepareQuery((db, userId, now) =>
   db
     .select()
     .from(shares)
@@ -142,7 +142,9 @@ export async function endAllShares({ db, notify }: TransactionContext, conversat
   notify(sharerIds, 'location.cleared', { conversationId });
 }
 
-const selectExpiredShares = prepared((db, now) => db.select().from(shares).where(hasExpired(now)));
+const selectExpiredShares = prepareQuery((db, now) =>
+  db.select().from(shares).where(hasExpired(now)),
+);
 
 /** Whichever server deletes a share emits its `location.ended`. */
 export async function endExpiredShares(services: Services) {

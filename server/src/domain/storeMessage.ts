@@ -1,7 +1,7 @@
 import { ApiError, SECOND, type Message, type SendRequest } from '@farhail/protocol';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { conversations, messages, users } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 import { isOutage } from '../faults';
@@ -21,7 +21,7 @@ export interface StoreMessageResult {
   recipients: Recipients | null;
 }
 
-const selectDuplicateMessage = prepared((db, senderId, clientId) =>
+const selectDuplicateMessage = prepareQuery((db, senderId, clientId) =>
   db
     .select({ sender: personColumns, message: messages })
     .from(users)
@@ -74,7 +74,7 @@ const nextMessageTime = sql`case
 end`;
 
 /** Returns the next message's `seq` and `createdAt`. */
-const allocateSeq = prepared((tx, conversationId) =>
+const allocateSeq = prepareQuery((tx, conversationId) =>
   tx
     .update(conversations)
     .set({

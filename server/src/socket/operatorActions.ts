@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import { gt, max } from 'drizzle-orm';
-import { prepared } from '../db/prepared';
+import { prepareQuery } from '../db/prepareQuery';
 import { operatorActions } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 import { getMemberIds } from '../domain/recipients';
@@ -9,7 +9,7 @@ import { dropSignedOut } from './dropSignedOut';
 
 const POLL_INTERVAL_MS = SECOND;
 
-const selectActionsAfter = prepared((db, actionId) =>
+const selectActionsAfter = prepareQuery((db, actionId) =>
   db
     .select()
     .from(operatorActions)

@@ -2,7 +2,7 @@ import { RECEIPTS, type ClipReceipts } from '@farhail/protocol';
 import { and, count, eq, gt, lt, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations, heardClips, isNotDeleted, memberships, messages } from '../../db/schema';
-import { ago } from '../../db/sql';
+import { subtractFromNow } from '../../db/sql';
 import { hasHeardSeq, isHeardRowOfMember } from './heardClips';
 
 // Mutes and blocks play no part, so neither a count nor a list can reveal one.
@@ -48,7 +48,7 @@ export async function listClipReceipts(
         condition,
         isNotDeleted,
         eq(messages.kind, 'voice'),
-        gt(messages.createdAt, ago(RECEIPTS.ttlMs)),
+        gt(messages.createdAt, subtractFromNow(RECEIPTS.ttlMs)),
       ),
     )
     .groupBy(messages.id);

@@ -1,22 +1,22 @@
 import { ApiError, DAY, MIB, type MediaKind } from '@farhail/protocol';
 import { and, eq, gt, sql, sum } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { prepareQuery } from '../../db/prepareQuery';
 import { slots } from '../../db/schema';
-import { ago, getOnlyRow } from '../../db/sql';
+import { subtractFromNow, getOnlyRow } from '../../db/sql';
 import type { Limits } from '../../limits';
 
 const selectTotalSize = (db: Database) =>
   db.select({ bytes: sql`coalesce(${sum(slots.size)}, 0)`.mapWith(Number) }).from(slots);
 
-const sumVoiceBytesSince = prepared((db, ownerId, startTime) =>
+const sumVoiceBytesSince = prepareQuery((db, ownerId, startTime) =>
   selectTotalSize(db).where(
     and(eq(slots.ownerId, ownerId), eq(slots.kind, 'voice'), gt(slots.createdAt, startTime)),
   ),
 );
 
 // The literal matches the predicate of `slots_attachments_index`.
-const sumAttachmentBytes = prepared((db, ownerId) =>
+const sumAttachmentBytes = prepareQuery((db, ownerId) =>
   selectTotalSize(db).where(and(eq(slots.ownerId, ownerId), sql`${slots.kind} <> 'voice'`)),
 );
 
@@ -26,7 +26,7 @@ export type CheckQuota = (ownerId: string, kind: MediaKind) => Promise<void>;
 /** Voice has a daily quota of its own, so that full storage never stops anyone from talking. */
 export function createQuotaCheck(db: Database, limits: Limits): CheckQuota {
   async function checkVoiceQuota(ownerId: string) {
-    const { bytes } = getOnlyRow(await sumVoiceBytesSince(db, ownerId, ago(DAY)));
+    const { bytes } = getOnlyRow(await sumVoiceBytesSince(db, ownerId, subtractFromNow(DAY)));
     if (bytes < limits.dailyVoiceBytes) return;
     throw new ApiError(
       'limit_reached',

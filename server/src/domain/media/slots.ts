@@ -1,9 +1,9 @@
 import { MEDIA_LIMITS, ApiError, UNUSED_SLOT_TTL_MS, type MediaKind } from '@farhail/protocol';
 import { and, eq, ne, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { prepareQuery } from '../../db/prepareQuery';
 import { slots, type SlotRow } from '../../db/schema';
-import { ago, isAnyOf, getOnlyRow } from '../../db/sql';
+import { subtractFromNow, isAnyOf, getOnlyRow } from '../../db/sql';
 import { Outage } from '../../faults';
 import type { Services } from '../../services';
 import { deleteParts } from './uploadParts';
@@ -19,7 +19,7 @@ export function checkSize(kind: MediaKind, size: number) {
   if (size > MEDIA_LIMITS[kind].maxBytes) throw createTooLargeError(kind);
 }
 
-const insertSlot = prepared((db, ownerId, kind) =>
+const insertSlot = prepareQuery((db, ownerId, kind) =>
   db.insert(slots).values({ ownerId, kind }).returning(),
 );
 
@@ -35,9 +35,9 @@ export async function openSlot(
 export const isSlotIn = (state: SlotRow['state'], key: string | Placeholder) =>
   and(eq(slots.key, key), eq(slots.state, state));
 
-const selectSlot = prepared((db, key) => db.select().from(slots).where(eq(slots.key, key)));
+const selectSlot = prepareQuery((db, key) => db.select().from(slots).where(eq(slots.key, key)));
 
-const markSlotFilling = prepared((db, key, size, offset) =>
+const markSlotFilling = prepareQuery((db, key, size, offset) =>
   db
     .update(slots)
     .set({ state: 'filling', size: sql`${size}` })
@@ -57,7 +57,7 @@ export async function reserveSlot(
   offset = 0,
 ): Promise<SlotRow> {
   const [slot] = await selectSlot(db, key);
-  if (!slot?.ownerId || slot.createdAt < ago(UNUSED_SLOT_TTL_MS))
+  if (!slot?.ownerId || slot.createdAt < subtractFromNow(UNUSED_SLOT_TTL_MS))
     throw createIncompleteUploadError();
   if (writerId && slot.ownerId !== writerId) throw createNotOwnerError();
   if (slot.state === 'open' && slot.size !== offset) throw createIncompleteUploadError();
@@ -76,7 +76,7 @@ export async function reopenSlot(db: Database, key: string, size: number): Promi
   return rowCount === 1;
 }
 
-const lockSlot = prepared((tx, key) =>
+const lockSlot = prepareQuery((tx, key) =>
   tx.select().from(slots).where(eq(slots.key, key)).for('update'),
 );
 

@@ -2,7 +2,7 @@ import { ApiError, DAY, type ReportRequest, type ReportTarget } from '@farhail/p
 import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { reports, type ReportRow } from '../../db/schema';
-import { ago, getOnlyRow } from '../../db/sql';
+import { subtractFromNow, getOnlyRow } from '../../db/sql';
 import { lockUsers, type TransactionContext } from '../transaction';
 import { collectEvidence, listEvidenceMessages } from './collectEvidence';
 
@@ -28,7 +28,7 @@ async function findDuplicateReport(db: Database, reporterId: string, request: Re
         eq(reports.targetType, targetType),
         eq(reports.targetId, targetId),
         eq(reports.reason, request.reason),
-        gt(reports.createdAt, ago(DUPLICATE_WINDOW_MS)),
+        gt(reports.createdAt, subtractFromNow(DUPLICATE_WINDOW_MS)),
       ),
     )
     .orderBy(desc(reports.createdAt))

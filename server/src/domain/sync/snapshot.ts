@@ -11,17 +11,23 @@ import { messages } from '../../db/schema';
 import { isAnyOf } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { listConversationViews } from '../conversationView';
+import { toMessage } from '../messageView';
 import { getBlockedIds } from '../relations';
 import { listDeletions, type DeletionCursor } from './listDeletions';
-import { listMessages } from './listMessages';
+import { selectMessages } from './selectMessages';
 import { findMissedClips, type Backlog } from './missedClips';
 
-async function listSentMessages(context: QueryContext, userId: string, clientIds: string[]) {
+async function listSentMessages(
+  { db, urlSigner }: QueryContext,
+  userId: string,
+  clientIds: string[],
+) {
   if (!clientIds.length) return [];
-  return listMessages(
-    context,
+  const rows = await selectMessages(
+    db,
     and(eq(messages.senderId, userId), isAnyOf(messages.clientId, clientIds)),
   );
+  return rows.map(({ message, sender }) => toMessage(message, sender, urlSigner));
 }
 
 /** `context.db` must be a REPEATABLE READ transaction, so that all queries see the same commits. */
