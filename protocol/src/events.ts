@@ -18,9 +18,8 @@ import type { Presence, PresenceRequest } from './presence';
 import type { ClipReceipts, HeardClips, HeardRequest } from './receipts';
 import type { MessageDeletion } from './sync';
 
-/** A live message. `clip` is inline if it fits the listener's window; `skipReceipt` waives `received`. */
-export type MessageEventPayload =
-  (Message & { clip?: WireBytes; skipReceipt?: true }) | HiddenMessage;
+/** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
+export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
 
 export const Receipt = z.object({ messageId: Id });
 export type Receipt = z.infer<typeof Receipt>;

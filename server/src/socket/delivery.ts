@@ -2,14 +2,11 @@ import { SOCKET, type MessageEventPayload, type Message } from '@farhail/protoco
 import type { Recipients } from '../domain/recipients';
 import { listPushTargets, sendClipPush } from '../push/pushAlerts';
 import type { Services } from '../services';
-import { emitWithClip, usesClipFrames } from './clipFrames';
+import { emitWithClip } from './clipFrames';
 import type { ClientSocket } from './io';
 import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
-import { getForegroundRoom, updateSpeakingAfterClip } from './speakingIndicator';
-
-// By then a running app has answered a ping.
-const WAIVED_RECEIPT_TIMEOUT_MS = SOCKET.pingIntervalMs + SOCKET.receiptTimeoutMs;
+import { updateSpeakingAfterClip } from './speakingIndicator';
 
 /** Sends a committed message to its recipients, on any server, and a push to those who are offline. */
 export function deliverMessage(
@@ -34,75 +31,44 @@ export function deliverLocally(
   { listening, quiet, blocking }: Recipients,
   clip?: Buffer,
 ) {
+  const emitMessage = (rooms: string[], delivery: MessageEventPayload) =>
+    rooms.length && services.io.local.to(rooms).emit('message', delivery);
   const { id, conversationId, seq, kind } = message;
-  if (kind === 'voice')
-    deliverClip(services, message, listening.flatMap(services.connections.of), clip);
-  else emitMessage(services, listening.map(userRoom), message);
-  emitMessage(services, quiet.map(userRoom), message);
-  emitMessage(services, blocking.map(userRoom), { conversationId, seq, hidden: true });
-  if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
-}
-
-function emitMessage({ io }: Services, rooms: string[], payload: MessageEventPayload) {
-  if (rooms.length) io.local.to(rooms).emit('message', payload);
-}
-
-function deliverClip(
-  services: Services,
-  message: Message,
-  listeners: ClientConnection[],
-  clip?: Buffer,
-) {
-  const { io, tasks } = services;
-  const sentAt = performance.now();
-  const waivedListeners: ClientConnection[] = [];
+  const listeners = listening.flatMap(services.connections.of);
+  const now = performance.now();
   const socketsWithClip: ClientSocket[] = [];
-  const roomsWithoutClip: string[] = [];
-  for (const listener of listeners) {
-    const { socket, receipts } = listener;
-    if (canSkipReceipt(socket) && receipts.consumeWaiver(sentAt, clip?.length))
-      waivedListeners.push(listener);
-    else if (receipts.expect(message.id, sentAt, clip?.length)) socketsWithClip.push(socket);
+  const roomsWithoutClip = quiet.map(userRoom);
+  for (const { socket, receipts } of listeners) {
+    const fitsWindow = kind === 'voice' && receipts.expect(id, now, clip?.length);
+    if (fitsWindow) socketsWithClip.push(socket);
     else roomsWithoutClip.push(socket.id);
   }
-
-  if (clip) {
-    const waivedSockets = waivedListeners.map(({ socket }) => socket);
-    emitWithClip(io, socketsWithClip, message, clip);
-    emitWithClip(io, waivedSockets, { ...message, skipReceipt: true }, clip);
-  }
-  emitMessage(services, roomsWithoutClip, message);
-
-  tasks.after(SOCKET.receiptTimeoutMs, () => {
-    const timedOut = listeners.filter(({ receipts }) => receipts.expire(message.id));
-    return pushToSuspendedSessions(services, message, timedOut);
-  });
-  tasks.after(WAIVED_RECEIPT_TIMEOUT_MS, () => {
-    const timedOut = waivedListeners.filter(({ receipts }) => receipts.expireIfIdle(sentAt));
-    return pushToSuspendedSessions(services, message, timedOut);
-  });
+  if (clip) emitWithClip(services.io, socketsWithClip, message, clip);
+  emitMessage(roomsWithoutClip, message);
+  emitMessage(blocking.map(userRoom), { conversationId, seq, hidden: true });
+  if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
+  if (kind === 'voice' && listeners.length) pushOnReceiptTimeout(services, message, listeners);
 }
 
-/** A background app can be suspended at any time, so it confirms every clip. */
-const canSkipReceipt = (socket: ClientSocket) =>
-  usesClipFrames(socket) && socket.rooms.has(getForegroundRoom(socket));
-
-/** A suspended phone's socket still looks open; only a timeout reveals the suspension. */
-async function pushToSuspendedSessions(
+/** A suspended phone's socket still looks open; only the missing receipt reveals the suspension. */
+function pushOnReceiptTimeout(
   services: Services,
-  { conversationId }: Message,
-  timedOut: ClientConnection[],
+  { id, conversationId }: Message,
+  listeners: ClientConnection[],
 ) {
-  if (!services.pushSender) return;
-  // A session that has reconnected since then is running, and syncs by itself.
-  const hasReconnected = ({ socket, caller }: ClientConnection) =>
-    socket.disconnected && isConnectedLocally(services, caller.sessionId);
-  const suspended = timedOut.filter((connection) => !hasReconnected(connection));
-  await sendClipPush(
-    services,
-    suspended.map(({ caller }) => caller.sessionId),
-    conversationId,
-  );
+  services.tasks.after(SOCKET.receiptTimeoutMs, async () => {
+    const timedOut = listeners.filter(({ receipts }) => receipts.expire(id));
+    if (!services.pushSender) return;
+    // A session that has reconnected since then is running, and syncs by itself.
+    const hasReconnected = ({ socket, caller }: ClientConnection) =>
+      socket.disconnected && isConnectedLocally(services, caller.sessionId);
+    const suspended = timedOut.filter((connection) => !hasReconnected(connection));
+    await sendClipPush(
+      services,
+      suspended.map(({ caller }) => caller.sessionId),
+      conversationId,
+    );
+  });
 }
 
 export const isConnectedLocally = ({ io }: Services, sessionId: string) =>

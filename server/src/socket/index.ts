@@ -74,7 +74,6 @@ function handleConnection(connection: ClientConnection, services: Services) {
     sessionRoom(caller.sessionId),
   ]);
   dropIfNotReading(connection);
-  socket.conn.on('packet', () => connection.receipts.recordPacket(performance.now()));
 
   socket.onAny((name: string, ...args: unknown[]) => {
     const ackCallback = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;
