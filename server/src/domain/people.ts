@@ -1,5 +1,7 @@
 import type { Account, PublicProfile } from '@farhail/protocol';
-import { users } from '../db/schema';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { memberships, users } from '../db/schema';
 import type { UrlSigner } from './urlSigner';
 
 type UserRow = typeof users.$inferSelect;
@@ -12,6 +14,18 @@ export const personColumns = {
   avatarFile: users.avatarFile,
   interestTags: users.interestTags,
 };
+
+/**
+ * A lateral subquery for the profile of each `memberships` row. Its limit forces one index lookup per
+ * member; with a plain join, PostgreSQL can scan all of `users` for a large group.
+ */
+export const selectMemberProfile = (db: Database) =>
+  db
+    .select(personColumns)
+    .from(users)
+    .where(eq(users.id, memberships.userId))
+    .limit(1)
+    .as('profile');
 
 export function toPerson(
   { id, displayName, avatarFile, interestTags }: PersonRow,

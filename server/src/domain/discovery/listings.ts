@@ -8,8 +8,9 @@ import {
 } from '@farhail/protocol';
 import { and, arrayOverlaps, count, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { conversations, memberships, removals, users } from '../../db/schema';
+import { conversations, memberships, removals } from '../../db/schema';
 import { isAnyOf, getOnlyRow } from '../../db/sql';
+import { selectMemberProfile } from '../people';
 
 export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 
@@ -62,15 +63,16 @@ export async function getListings(
 
 async function countLikeMindedMembers(db: Database, user: RequestingUser, groupId: string) {
   if (!user.interestTags.length) return 0;
+  const profile = selectMemberProfile(db);
   const { total } = await db
     .select({ total: count() })
     .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoinLateral(profile, sql`true`)
     .where(
       and(
         eq(memberships.conversationId, groupId),
-        ne(users.id, user.id),
-        arrayOverlaps(users.interestTags, user.interestTags),
+        ne(profile.id, user.id),
+        arrayOverlaps(profile.interestTags, user.interestTags),
       ),
     )
     .then(getOnlyRow);

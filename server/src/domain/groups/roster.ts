@@ -14,7 +14,7 @@ import type { TransactionContext } from '../transaction';
 import { toConversationMetadata } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
 import { clearLeftovers } from '../leftovers';
-import { personColumns, toPerson } from '../people';
+import { selectMemberProfile, toPerson } from '../people';
 import { NEXT_METADATA_REVISION } from '../revisions';
 import { endShares, isShare } from '../shares';
 import { revokeJoinCode, revokeJoinCodeCreatedBy } from './joinCodes';
@@ -37,10 +37,12 @@ export async function listConversationMembers(
   condition?: SQL,
 ): Promise<Member[]> {
   const { role, joinedAt } = memberships;
+  const profile = selectMemberProfile(db);
+  const { displayName, avatarFile, interestTags } = profile;
   const rows = await db
-    .select({ ...personColumns, role, joinedAt })
+    .select({ id: profile.id, displayName, avatarFile, interestTags, role, joinedAt })
     .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoinLateral(profile, sql`true`)
     .where(and(eq(memberships.conversationId, conversationId), condition))
     .orderBy(...BY_SENIORITY);
   return rows.map((row) => {
