@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/support/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/webApp.ts',
   fullyParallel: true,
   // The tests spend most of their time waiting for sound, so two fit even on two cores.
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   // Generous, because a timeout is only there to end a hang: no test measures speed.
