@@ -3,7 +3,7 @@ import { buttonIn, getSheet } from './support/social';
 
 test('one group among 200 is muted by a search and a tap', async ({ server, createTestClient }) => {
   const ann = await signIn(server, 'Ann');
-  const wanted = await createTestGroup(ann, [], { name: 'Ötztal Café' });
+  const targetGroup = await createTestGroup(ann, [], { name: 'Ötztal Café' });
   await server.database.query(
     `with depots as (
        insert into conversations (type, name, member_count)
@@ -23,7 +23,7 @@ test('one group among 200 is muted by a search and a tap', async ({ server, crea
   await button('Back').click();
 
   await expect(button(/^Choose groups to mute/)).toContainText('1 of 200 muted');
-  expect((await ann.api.conversation(wanted.id)).muted).toBe(true);
+  expect((await ann.api.conversation(targetGroup.id)).muted).toBe(true);
 });
 
 test('signing out warns of unsent messages, loses none while the server is away, and ends the session', async ({
