@@ -10,10 +10,16 @@ async function getFirstRowLabel(phone) {
   return label;
 }
 
-async function enterArea(phone, area) {
+async function submitArea(phone, area) {
   await phone.button('Add your area').click();
   await getSheet(phone, 'Your area').getByLabel('Town or region').fill(area);
   await buttonIn(getSheet(phone, 'Your area'), 'Save').click();
+}
+
+/** Resolves once the sheet has unmounted: until then it traps the focus, and `fill` types nothing. */
+async function saveArea(phone, area) {
+  await submitArea(phone, area);
+  await expect(getSheet(phone, 'Your area')).toBeHidden();
 }
 
 test('a hiker new in Leeds is suggested the local group first among 300, joins, is noticed and talks', async ({
@@ -32,7 +38,7 @@ test('a hiker new in Leeds is suggested the local group first among 300, joins, 
   await annPhone.button('Open chat').click();
 
   await niaPhone.button('Find groups').click();
-  await enterArea(niaPhone, 'leeds');
+  await saveArea(niaPhone, 'leeds');
   await expect
     .poll(() => getFirstRowLabel(niaPhone))
     .toMatch(/^Aire Valley Ramblers, .*Your interests, Your area, Your language/);
@@ -67,8 +73,7 @@ test('the language chip starts on the phone’s language, and changing it reorde
 test('the area is kept after a restart', async ({ server, createTestClient }) => {
   const phone = await createTestClient(await signIn(server, 'Nia'));
   await phone.button('Find groups').click();
-  await enterArea(phone, 'Leeds');
-  await expect(getSheet(phone, 'Your area')).toBeHidden();
+  await saveArea(phone, 'Leeds');
 
   await phone.page.reload();
   await phone.button('Find groups').click();
@@ -78,7 +83,7 @@ test('the area is kept after a restart', async ({ server, createTestClient }) =>
 test('an overlong area is rejected under its field', async ({ server, createTestClient }) => {
   const phone = await createTestClient(await signIn(server, 'Nia'));
   await phone.button('Find groups').click();
-  await enterArea(phone, 'x'.repeat(41));
+  await submitArea(phone, 'x'.repeat(41));
   await expect(getSheet(phone, 'Your area')).toContainText(
     'The area can have up to 40 characters.',
   );
@@ -91,7 +96,7 @@ test('a group started from an empty search is public, with the words, interests,
   const nia = await signIn(server, 'Nia', { interestTags: ['hiking'] });
   const phone = await createTestClient(nia, { locale: 'en-GB' });
   await phone.button('Find groups').click();
-  await enterArea(phone, 'Leeds');
+  await saveArea(phone, 'Leeds');
   await phone.screen('Find groups').getByRole('searchbox').fill('Moor Walkers');
   await expect(phone.screen('Find groups')).toContainText('Be the first to start one');
   await buttonIn(phone.screen('Find groups'), 'Create group').click();

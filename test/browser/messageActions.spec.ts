@@ -1,7 +1,7 @@
 import { PICTURE } from '../server/social';
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
-import { findAccessibilityViolations } from './support/accessibility';
+import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { buttonIn } from './support/social';
 
@@ -67,7 +67,7 @@ test('the owner removes someone who left, with their messages', async ({
   await longPress(phone, phone.page.getByText('Buy now'));
   await phone.button('Remove from group').click();
   await phone.page.getByRole('switch', { name: 'Delete all their messages here' }).click();
-  expect(await findAccessibilityViolations(phone.page)).toEqual([]);
+  await expectAccessible(phone.page);
   await phone.button('Remove').click();
 
   await expect(phone.page.getByText(/^Buy /)).toHaveCount(0);

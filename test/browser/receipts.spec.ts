@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test } from './support';
-import { findAccessibilityViolations } from './support/accessibility';
+import { expectAccessible } from './support/accessibility';
 import { buttonIn, openMembers, getSheet } from './support/social';
 
 async function createPrivateGroup(server, names: string[]) {
@@ -36,7 +36,7 @@ test('a dispatcher watches "Heard by" rise for those who listened, and not for o
   await expect(getSheet(dispatcher, 'Who heard your clip')).toContainText(
     /Not heard yet \(1\).*Cy.*Heard \(2\).*Ann.*Bo/,
   );
-  expect(await findAccessibilityViolations(dispatcher.page)).toEqual([]);
+  expect(await expectAccessible(dispatcher.page)).toEqual([]);
 });
 
 test('Talk, Contacts and Members show who is online', async ({ server, createTestClient }) => {

@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { SUPPORT_EMAIL } from '../support/server';
 import { createTestGroup, expect, signIn, test } from './support';
-import { findAccessibilityViolations } from './support/accessibility';
+import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { buttonIn, openMembers, getSheet } from './support/social';
 
@@ -30,7 +30,7 @@ test.describe('community rules', () => {
     await openFindGroups(phone);
     await phone.button('Join Fleet North').click();
     await expect(phone.button('I agree')).toBeEnabled();
-    expect(await findAccessibilityViolations(phone.page)).toEqual([]);
+    await expectAccessible(phone.page);
     await phone.button('Not now').click();
     await expect(getSheet(phone, 'Community rules')).toBeHidden();
     expect(await listGroups(nia)).toEqual([]);

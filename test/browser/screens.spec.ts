@@ -2,7 +2,7 @@ import { MINUTE } from '@farhail/protocol';
 import { createAcceptedContact } from '../support/people';
 import { routeNames } from '../support/routeNames';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
-import { findAccessibilityViolations } from './support/accessibility';
+import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { choose, twoHalves } from './support/pictures';
 
@@ -63,7 +63,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
     await expect(landmark).toBeVisible();
     // A sheet that gives way to another loses its role while it slides out.
     await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-    expect.soft(await findAccessibilityViolations(page), `beside ${landmark}`).toEqual([]);
+    await expectAccessible(page, `beside ${landmark}`);
     visitedRoutes.add(await page.getByRole('main').getAttribute('data-testid'));
   }
   const openAndCheck = (opener, landmark) => tap(opener).then(() => checkPage(landmark));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 const MIN_TARGET_SIZE = 44;
@@ -53,7 +53,7 @@ const waitForTapGuards = (page: Page) =>
   }, MAX_TAP_GUARD_MS);
 
 /** Returns the page's axe violations in both color schemes, and its undersized touch targets. */
-export async function findAccessibilityViolations(page: Page) {
+async function findAccessibilityViolations(page: Page) {
   await waitForTapGuards(page);
   return [
     ...(await runAxe(page, 'dark', ['color-contrast'])),
@@ -61,3 +61,10 @@ export async function findAccessibilityViolations(page: Page) {
     ...(await findSmallTargets(page)),
   ];
 }
+
+/**
+ * Asserts that the page has no violations once it is at rest. The check repeats because axe
+ * misjudges the background of an element that moves, and Reanimated's animations are not observable.
+ */
+export const expectAccessible = (page: Page, message?: string) =>
+  expect.poll(() => findAccessibilityViolations(page), { message }).toEqual([]);
