@@ -15,13 +15,13 @@ const { openHost } = require(process.env.EXPO_OS === 'web' ? './browser/host' : 
 const host = openHost(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 
 function DevApp() {
-  const { services, Surround } = use(host);
+  const { services, DevWrapper } = use(host);
   // `Surround` uses the app's buttons, which need the services too.
   return (
     <ServicesContext value={services}>
-      <Surround>
+      <DevWrapper>
         <App services={services} />
-      </Surround>
+      </DevWrapper>
     </ServicesContext>
   );
 }

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { explainStartFailure, Outage } from '@farhail/server';
+import { explainStartFailure, DependencyError } from '@farhail/server';
 import { readAddresses } from './launch/addresses';
 import { startWebApp } from './launch/webApp';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, devDatabaseUrl } from './server/database';
@@ -54,5 +54,5 @@ const shell = process.ppid;
 setInterval(() => process.ppid === shell || void end(), ORPHAN_CHECK_MS);
 
 await start().catch((error: unknown) =>
-  end(explainStartFailure(error) + (error instanceof Outage ? ` ${DATABASE_HINT}` : '')),
+  end(explainStartFailure(error) + (error instanceof DependencyError ? ` ${DATABASE_HINT}` : '')),
 );

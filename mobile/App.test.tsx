@@ -32,17 +32,17 @@ const finger = {
 
 /** The whole app on Ana's phone, tuned to North. Ben listens on his. */
 async function openApp() {
-  const crew = await createGroupFixture();
+  const fixture = await createGroupFixture();
   const system = { triggerHaptic: jest.fn(), openSettings: jest.fn(), subscribeToLinks: jest.fn() };
   const onRender = jest.fn();
   await renderAsync(
     <Profiler id="app" onRender={onRender}>
-      <App services={{ client: crew.ana.client, system }} />
+      <App services={{ client: fixture.ana.client, system }} />
     </Profiler>,
   );
-  const advanceTime = (ms) => act(() => crew.advanceTime(ms));
+  const advanceTime = (ms) => act(() => fixture.advanceTime(ms));
   await advanceTime();
-  return { ...crew, advanceTime, system, onRender };
+  return { ...fixture, advanceTime, system, onRender };
 }
 
 test('the haptic and "Release to send" wait until a slow microphone is capturing', async () => {
@@ -132,7 +132,7 @@ test('entering the cancel zone gives one haptic, however far the finger moves in
 
 test('a screen reader starts and sends with one activation each, and says nothing in between', async () => {
   const { server, north, south, ana, advanceTime } = await openApp();
-  const say = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   const activate = () =>
     Platform.OS === 'ios'
       ? fireEventAsync(button(/^Hold to talk/), 'accessibilityTap')
@@ -143,17 +143,17 @@ test('a screen reader starts and sends with one activation each, and says nothin
   await activate();
   server.expel(south, ana.id);
   await advanceTime(1000);
-  expect(say).not.toHaveBeenCalled();
+  expect(announce).not.toHaveBeenCalled();
 
   await activate();
   await advanceTime(1000);
-  expect(say.mock.calls).toEqual([['You were removed from South.']]);
+  expect(announce.mock.calls).toEqual([['You were removed from South.']]);
   expect(server.messagesIn(north)).toHaveLength(1);
 });
 
 test('a playing clip redraws only when its second changes', async () => {
-  const { say, south, advanceTime, onRender } = await openApp();
-  say(south, 'a long story', 10_000);
+  const { sendClip, south, advanceTime, onRender } = await openApp();
+  sendClip(south, 'a long story', 10_000);
   await advanceTime(1500);
   expect(screen.getByLabelText('Now playing')).toHaveTextContent(/South.*Cy.*0:01 \/ 0:10/);
 
@@ -174,9 +174,9 @@ test('when the active conversation is gone, Talk asks for a choice and picks non
 });
 
 test('opening Chat clears the unread count, and only playing a clip clears its dot', async () => {
-  const { server, say, south, ana, advanceTime } = await openApp();
+  const { server, sendClip, south, ana, advanceTime } = await openApp();
   server.setMuted(south, ana.id, true);
-  say(south, 'hello', 2000);
+  sendClip(south, 'hello', 2000);
   await advanceTime();
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Conversations' }));
   await tap(/^South, 1 unread, muted, Cy: Voice 0:02/);
@@ -220,8 +220,8 @@ test('text that a full phone cannot store returns to the field', async () => {
 });
 
 test('a long press on a clip gives a haptic', async () => {
-  const { say, north, advanceTime, system } = await openApp();
-  say(north, 'hello', 1000);
+  const { sendClip, north, advanceTime, system } = await openApp();
+  sendClip(north, 'hello', 1000);
   await advanceTime(3000);
   await tap('Open chat');
   await advanceTime();
@@ -232,8 +232,8 @@ test('a long press on a clip gives a haptic', async () => {
 });
 
 test('the native scroll view of Chat dismisses the keyboard on a drag', async () => {
-  const { say, north, advanceTime } = await openApp();
-  say(north, 'hello', 1000);
+  const { sendClip, north, advanceTime } = await openApp();
+  sendClip(north, 'hello', 1000);
   await advanceTime(3000);
   await tap('Open chat');
   await advanceTime();

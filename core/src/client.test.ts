@@ -11,9 +11,9 @@ const findStoredEntries = ({ disk }, userId) =>
 /** Ben has a saved voice, a waiting clip, a draft and a failed clip. */
 async function createFixtureWithStoredData() {
   const fixture = await createGroupFixture();
-  const { ben, north, south, awaitWithFakeTime, say, server } = fixture;
+  const { ben, north, south, awaitWithFakeTime, sendClip, server } = fixture;
   ben.session.playback.pause();
-  await awaitWithFakeTime(ben.session.savedVoices.save(say(north, 'private')));
+  await awaitWithFakeTime(ben.session.savedVoices.save(sendClip(north, 'private')));
   ben.session.drafts.set(north, 'Half a thought');
   server.expel(south, ben.id);
   await ben.talk(south, 'unsent');
@@ -55,7 +55,7 @@ test('a refused token returns to sign-in, and what was unsent goes when its owne
 
   await ben.signIn('Ben');
   await advanceTime(2 * SECOND);
-  expect(ana.speaker.heard()).toEqual(['kept']);
+  expect(ana.speaker.getPlayedClips()).toEqual(['kept']);
 });
 
 test('after a refused token, the next account sends nothing of the last one’s', async () => {
@@ -70,9 +70,10 @@ test('after a refused token, the next account sends nothing of the last one’s'
 });
 
 test('signing out stops the sound, the microphone, the background session and the socket', async () => {
-  const { ben, north, awaitWithFakeTime, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, awaitWithFakeTime, advanceTime, sendClip, server } =
+    await createGroupFixture();
   const { session } = ben;
-  say(north, 'X', 4000);
+  sendClip(north, 'X', 4000);
   await advanceTime();
   session.pushToTalk.press(north);
   await advanceTime(SECOND);
@@ -81,7 +82,7 @@ test('signing out stops the sound, the microphone, the background session and th
   await advanceTime(MINUTE);
 
   expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', endReason: 'signedOut' });
-  expect([ben.speaker.heard(), ben.microphone.isOn, ben.backgroundAudio]).toEqual([
+  expect([ben.speaker.getPlayedClips(), ben.microphone.isOn, ben.backgroundAudio]).toEqual([
     [],
     false,
     null,
@@ -91,9 +92,9 @@ test('signing out stops the sound, the microphone, the background session and th
 });
 
 test('signing out releases the preloaded clip', async () => {
-  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
-  say(north, 'playing', 4000);
-  say(north, 'waiting', 4000);
+  const { ben, north, awaitWithFakeTime, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'playing', 4000);
+  sendClip(north, 'waiting', 4000);
   await advanceTime(SECOND);
   expect(ben.speaker.preparedUri).not.toBeNull();
 
@@ -111,13 +112,13 @@ test('the next account sees nothing of the last one’s, whose saved voices wait
   await advanceTime(5 * SECOND);
   const { outbox, savedVoices, drafts } = ben.session;
   expect([outbox.state.getState().items, savedVoices.state.getState().voices]).toEqual([[], []]);
-  expect([drafts.get(north), ben.speaker.stretches]).toEqual(['', []]);
+  expect([drafts.get(north), ben.speaker.playbackSegments]).toEqual(['', []]);
 
   await awaitWithFakeTime(ben.client.signOut());
   await ben.signIn('Ben');
   ben.session.savedVoices.play(ben.session.savedVoices.state.getState().voices[0]);
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['private']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['private']);
 });
 
 test('deleting the account leaves nothing of it on the phone', async () => {
@@ -137,12 +138,12 @@ test('a draft outlives the app until it is cleared', async () => {
 });
 
 test('starting twice opens one session, so a clip is not played twice', async () => {
-  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
+  const { ben, north, awaitWithFakeTime, advanceTime, sendClip } = await createGroupFixture();
   await awaitWithFakeTime(Promise.all([ben.launch(), ben.client.start()]));
   await awaitWithFakeTime(ben.client.start());
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('the push token is given to the server once', async () => {

@@ -94,7 +94,7 @@ export async function openClientSession(
   const bypassedClips = await openBypassedClips({ recordStore, queue });
   const playback = createPlayback({ ...base, queue, source, bypassedClips });
   const listening = { ...base, queue, source, playback };
-  const savedVoices = await openSavedVoices({ ...listening, folder: directories.saved });
+  const savedVoices = await openSavedVoices({ ...listening, directory: directories.saved });
   const timelines = await openTimelines(listening);
   const readTracker = await openReadTracker({ ...listening, timelines });
   const heardReporter = await openHeardReporter(base);

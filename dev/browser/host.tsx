@@ -33,6 +33,6 @@ export const openHost: OpenHost = async (devServerUrl) => {
 
   return {
     services: phone.services,
-    Surround: ({ children }) => <Frame phone={phone}>{children}</Frame>,
+    DevWrapper: ({ children }) => <Frame phone={phone}>{children}</Frame>,
   };
 };

@@ -2,7 +2,7 @@ import type { Disposer, LocationProvider } from '@farhail/core';
 import { SECOND, type LocationFix } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 
-const REPEAT_EVERY_MS = 5 * SECOND;
+const REPEAT_INTERVAL_MS = 5 * SECOND;
 
 const toLocationFix = ({ coords }: GeolocationPosition): LocationFix => ({
   lat: coords.latitude,
@@ -36,7 +36,7 @@ export function browserLocator(): LocationProvider {
   function watch() {
     watches++;
     const report = () => fix && events.emit('fix', fix);
-    const timer = setInterval(report, REPEAT_EVERY_MS);
+    const timer = setInterval(report, REPEAT_INTERVAL_MS);
     const id = navigator.geolocation.watchPosition(
       (position) => {
         fix = toLocationFix(position);

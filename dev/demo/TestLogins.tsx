@@ -1,5 +1,5 @@
 import type { Client } from '@farhail/core';
-import { Pill, Text } from '@farhail/mobile/components/base';
+import { Button, Text } from '@farhail/mobile/components/base';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { firstNameOf, TEST_LOGINS } from './people';
@@ -14,7 +14,7 @@ export function TestLogins({ client, serverUrl }: Props) {
   return (
     <View className="flex-row gap-2">
       {TEST_LOGINS.map((login) => (
-        <Pill
+        <Button
           key={login}
           kind="second"
           size="row"

@@ -10,7 +10,7 @@ export const openHost: OpenHost = async (serverUrl) => {
   void startBehindSplash(services.client);
   return {
     services,
-    Surround: ({ children }) => (
+    DevWrapper: ({ children }) => (
       <View className="flex-1">
         {children}
         <TestLoginBar

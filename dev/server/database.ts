@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { Outage } from '@farhail/server';
+import { DependencyError } from '@farhail/server';
 import { Client, escapeIdentifier } from 'pg';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/farhail_dev';
@@ -32,7 +32,7 @@ export async function queryOnce<Row extends object>(
     await client.connect();
     return (await client.query<Row>(text, values)).rows;
   } catch (error) {
-    throw new Outage('database', error);
+    throw new DependencyError('database', error);
   } finally {
     await client.end();
   }

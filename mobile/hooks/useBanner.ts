@@ -3,7 +3,7 @@ import type { IconName } from '../components/base';
 import { useClientSession } from '../context/clientSession';
 import { formatClipHeading, getCurrentClip } from '../utils/playbackLabels';
 import { dotted, isolated } from '../utils/words';
-import { useConversationFact, useConversationTitle } from './useConversation';
+import { useConversationSelector, useConversationTitle } from './useConversation';
 
 export interface Headline {
   icon: IconName;
@@ -16,7 +16,7 @@ export function useBanner(activeId: string | undefined) {
   const { playback, settings, memberships, scheduler, replyTarget } = useClientSession();
   const state = useStore(playback.state);
   const receiveAll = useStore(settings.state, (preferences) => preferences.receiveAll);
-  const isMuted = useConversationFact(activeId, ({ muted }) => muted);
+  const isMuted = useConversationSelector(activeId, ({ muted }) => muted);
   const clip = getCurrentClip(state);
   const isPaused = state.isReplay ? state.isReplayPaused : state.paused;
   const latestClip = clip ?? state.last;

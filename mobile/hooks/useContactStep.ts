@@ -1,10 +1,10 @@
 import type { PublicProfile } from '@farhail/protocol';
-import type { PillProps } from '../components/base';
+import type { ButtonProps } from '../components/base';
 import { spoken } from '../utils/words';
 import { getContactRelation, useContactChanges, useContacts } from './useContacts';
 import { useAppNavigation } from './useAppNavigation';
 
-interface ContactStep extends PillProps {
+interface ContactStep extends ButtonProps {
   /** What the pill answers, where its label does not say. */
   note?: string;
 }

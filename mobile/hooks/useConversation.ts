@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 
 /** One fact about a conversation. Unlike the whole of it, a fact stays the same as messages come. */
-export function useConversationFact<Fact>(
+export function useConversationSelector<Fact>(
   conversationId: string | null | undefined,
   pick: (conversation: Conversation) => Fact,
 ): Fact | undefined {
@@ -16,7 +16,7 @@ export function useConversationFact<Fact>(
 
 /** Undefined once the user is no longer in it. */
 export const useConversation = (conversationId: string | null | undefined) =>
-  useConversationFact(conversationId, (conversation) => conversation);
+  useConversationSelector(conversationId, (conversation) => conversation);
 
 export const useConversationTitle = (conversationId: string | null | undefined) =>
-  useConversationFact(conversationId, getConversationTitle);
+  useConversationSelector(conversationId, getConversationTitle);

@@ -7,7 +7,7 @@ import { showToast } from '../utils/toasts';
 import { counted } from '../utils/words';
 import { useSubmission } from './useInlineError';
 import { useContacts } from './useContacts';
-import { useConversationFact } from './useConversation';
+import { useConversationSelector } from './useConversation';
 import { useAppNavigation } from './useAppNavigation';
 import { useJoinCodeActions } from './useJoinCode';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -25,7 +25,7 @@ export function useInvitePicker({
   const navigateTo = useAppNavigation();
   const request = useContacts();
   const members = useMembers(conversationId);
-  const memberCount = useConversationFact(conversationId, (group) => group.memberCount);
+  const memberCount = useConversationSelector(conversationId, (group) => group.memberCount);
   const { shareCode } = useJoinCodeActions(conversationId);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);

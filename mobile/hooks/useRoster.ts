@@ -3,12 +3,12 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { filterBySharedInterests, buildMemberList } from '../utils/roster';
 import { useAccount } from './useAccount';
-import { useConversationFact } from './useConversation';
+import { useConversationSelector } from './useConversation';
 import { useMembers } from './useMembers';
 
 /** A group's members, each with what they have in common with the user. Empty for a direct chat. */
 export function useRoster(conversationId: string) {
-  const type = useConversationFact(conversationId, (conversation) => conversation.type);
+  const type = useConversationSelector(conversationId, (conversation) => conversation.type);
   const request = useMembers(conversationId, { enabled: type === 'group' });
   const me = useAccount();
   const blockedIds = useStore(

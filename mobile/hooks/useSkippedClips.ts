@@ -6,16 +6,17 @@ import { useAppNavigation } from './useAppNavigation';
 export function useSkippedClips() {
   const { queue, conversationStore } = useClientSession();
   const navigateTo = useAppNavigation();
-  const count = useStore(queue.state, ({ marks }) =>
-    Object.values(marks).reduce((sum, { overflowed }) => sum + overflowed, 0),
+  const count = useStore(queue.state, ({ cursorStates }) =>
+    Object.values(cursorStates).reduce((sum, { overflowed }) => sum + overflowed, 0),
   );
 
   function open() {
-    const { marks } = queue.state.getState();
+    const { cursorStates } = queue.state.getState();
     const conversation = conversationStore.state
       .getState()
-      .conversations.find(({ id }) => marks[id]?.overflowed);
-    if (conversation) navigateTo.chat(conversation.id, marks[conversation.id]?.firstSkippedSeq);
+      .conversations.find(({ id }) => cursorStates[id]?.overflowed);
+    if (conversation)
+      navigateTo.chat(conversation.id, cursorStates[conversation.id]?.firstSkippedSeq);
   }
 
   return { count, open };

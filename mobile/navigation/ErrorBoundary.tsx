@@ -1,6 +1,6 @@
 import type { Logger } from '@farhail/core';
 import { Component, type ErrorInfo, type ReactNode } from 'react';
-import { BareScreen, EmptyState, Pill } from '../components/base';
+import { BareScreen, EmptyState, Button } from '../components/base';
 
 interface Props {
   logger: Logger;
@@ -29,7 +29,7 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
           title="Something went wrong"
           message="This screen couldn’t be shown. Your messages are safe."
         >
-          <Pill label="Back to Farhail" onPress={() => this.setState({ hasFailed: false })} />
+          <Button label="Back to Farhail" onPress={() => this.setState({ hasFailed: false })} />
         </EmptyState>
       </BareScreen>
     );

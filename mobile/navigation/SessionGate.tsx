@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { BareScreen, EmptyState, Pill } from '../components/base';
+import { BareScreen, EmptyState, Button } from '../components/base';
 import { ClientSessionProvider } from '../context/clientSession';
 import { ReportingProvider } from '../context/reporting';
 import { RulesConsentProvider } from '../context/rulesConsent';
@@ -22,7 +22,7 @@ export function SessionGate() {
             title="Farhail can’t open its data"
             message="Nothing was lost. Check that your phone has free space and the newest Farhail, then try again."
           >
-            <Pill label="Retry" onPress={client.start} />
+            <Button label="Retry" onPress={client.start} />
           </EmptyState>
         </BareScreen>
       );

@@ -2,7 +2,7 @@ import { DAY, HISTORY_RETENTION_MS, REPORT_RETENTION_MS } from '@farhail/protoco
 import { Image } from 'expo-image';
 import { ScrollView, View } from 'react-native';
 import appIcon from '../assets/icon.png';
-import { ErrorLine, Icon, Row, Screen, SectionTitle, Spinner, Text } from '../components/base';
+import { InlineError, Icon, Row, Screen, SectionTitle, Spinner, Text } from '../components/base';
 import { CommunityRules, IconList } from '../components/safety';
 import { useAbout } from '../hooks/useAbout';
 import type { StackProps } from '../navigation/routes';
@@ -82,7 +82,7 @@ function SupportRow({ serverInfo, copyAddress }: ReturnType<typeof useAbout>) {
   const { data, error, refetch } = serverInfo;
   if (!data && error)
     return (
-      <ErrorLine
+      <InlineError
         message="The support address didn’t load."
         onRetry={refetch}
         className="px-4 py-2"

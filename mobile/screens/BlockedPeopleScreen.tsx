@@ -1,5 +1,5 @@
-import { Avatar, EmptyState, Pill, Row, Screen, Text } from '../components/base';
-import { Fetched, RowList } from '../components/lists';
+import { Avatar, EmptyState, Button, Row, Screen, Text } from '../components/base';
+import { QueryBoundary, RowList } from '../components/lists';
 import { useBlocks, useContactChanges } from '../hooks/useContacts';
 import { spoken } from '../utils/words';
 
@@ -8,7 +8,7 @@ export function BlockedPeopleScreen() {
   const { unblock } = useContactChanges();
   return (
     <Screen back title="Blocked people">
-      <Fetched what="Blocked people" request={blocks}>
+      <QueryBoundary what="Blocked people" request={blocks}>
         {blocks.data?.length ? (
           <RowList
             data={blocks.data}
@@ -23,7 +23,7 @@ export function BlockedPeopleScreen() {
                 leading={<Avatar name={displayName} url={avatarUrl} />}
                 title={displayName}
                 actions={
-                  <Pill
+                  <Button
                     key={id}
                     label="Unblock"
                     aria-label={spoken('Unblock', displayName)}
@@ -42,7 +42,7 @@ export function BlockedPeopleScreen() {
             message="To block someone, open their card in Contacts or among a group’s members."
           />
         )}
-      </Fetched>
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { IconButton, Screen } from '../components/base';
 import {
   ChatTitle,
   Composer,
-  GoneChat,
+  UnavailableChat,
   NoticeBanner,
   Timeline,
   WelcomeCard,
@@ -16,7 +16,7 @@ import type { StackProps } from '../navigation/routes';
 
 export function ChatScreen({ route }: StackProps<'Chat'>) {
   const { conversation, timeline, welcome, navigateTo } = useChat(route.params);
-  if (!conversation) return <GoneChat unsent={timeline.unsent} />;
+  if (!conversation) return <UnavailableChat unsent={timeline.unsent} />;
   return (
     <Screen
       back

@@ -1,7 +1,7 @@
 import { CONTACTS_SCOPE } from '@farhail/protocol';
-import { EmptyState, IconButton, Pill, Screen, SectionTitle } from '../components/base';
+import { EmptyState, IconButton, Button, Screen, SectionTitle } from '../components/base';
 import { AddByCodeSheet, ContactEntry, OwnCode, PersonSheet } from '../components/contacts';
-import { Fetched, RowList } from '../components/lists';
+import { QueryBoundary, RowList } from '../components/lists';
 import { useContactList } from '../hooks/useContactList';
 import { usePresenceSubscription } from '../hooks/usePresence';
 import type { TabProps } from '../navigation/routes';
@@ -26,7 +26,7 @@ export function ContactsScreen(props: TabProps<'Contacts'>) {
       }
     >
       {!hasAny && <OwnCode />}
-      <Fetched what="Contacts" request={request}>
+      <QueryBoundary what="Contacts" request={request}>
         {hasAny ? (
           <RowList
             data={rows}
@@ -46,10 +46,10 @@ export function ContactsScreen(props: TabProps<'Contacts'>) {
             title="No contacts yet"
             message="Give someone your code or enter theirs. You can also add people you meet in public groups."
           >
-            <Pill label="Add contact" icon="person-add" onPress={() => setAdding(true)} />
+            <Button label="Add contact" icon="person-add" onPress={() => setAdding(true)} />
           </EmptyState>
         )}
-      </Fetched>
+      </QueryBoundary>
       <AddByCodeSheet open={isAdding} onClose={() => setAdding(false)} form={codeForm} />
       <PersonSheet card={card} onClose={closeCard} />
     </Screen>

@@ -1,7 +1,7 @@
 import {
   EmptyState,
   IconButton,
-  Pill,
+  Button,
   Screen,
   SearchField,
   SkeletonRows,
@@ -28,7 +28,7 @@ export function ConversationsScreen() {
       }
       actions={
         isSearching ? (
-          <Pill label="Cancel" kind="link" size="row" onPress={() => setQuery(null)} />
+          <Button label="Cancel" kind="link" size="row" onPress={() => setQuery(null)} />
         ) : (
           hasAny && (
             <>
@@ -47,7 +47,7 @@ export function ConversationsScreen() {
           title="No conversation has that name"
           message="Check the spelling, or look among the public groups."
         >
-          <Pill label="Find groups" onPress={navigateTo.findGroups} />
+          <Button label="Find groups" onPress={navigateTo.findGroups} />
         </EmptyState>
       )}
       {conversations.length > 0 && (

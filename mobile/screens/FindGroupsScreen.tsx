@@ -1,9 +1,9 @@
 import { INTEREST_TAGS } from '@farhail/protocol';
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ErrorLine, Screen, SearchField } from '../components/base';
+import { InlineError, Screen, SearchField } from '../components/base';
 import { GroupResultList, PreviewSheet } from '../components/find';
-import { Fetched } from '../components/lists';
+import { QueryBoundary } from '../components/lists';
 import { LocalityChips } from '../components/locality';
 import { InterestChips } from '../components/profile';
 import { useFindGroups } from '../hooks/useFindGroups';
@@ -20,7 +20,7 @@ export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
       title="Find groups"
       heading={<SearchField label="Name, interest or place" value={text} onChangeText={setText} />}
     >
-      <ErrorLine message={validationError} className="px-4 pt-2" />
+      <InlineError message={validationError} className="px-4 pt-2" />
       <LocalityChips {...searchState.locality} />
       <View role="group" aria-label="Filter by interest">
         <ScrollView
@@ -32,9 +32,9 @@ export function FindGroupsScreen(props: StackProps<'FindGroups'>) {
           <InterestChips options={tagOptions} value={tags} onChange={setTags} />
         </ScrollView>
       </View>
-      <Fetched what="Groups" request={request}>
+      <QueryBoundary what="Groups" request={request}>
         <GroupResultList {...searchState} />
-      </Fetched>
+      </QueryBoundary>
       <PreviewSheet {...searchState} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@farhail/protocol';
 import { Controller } from 'react-hook-form';
 import { ConfirmSheet, FormField, FormLayout, Screen } from '../components/base';
 import { DiscardSheet, Submit } from '../components/forms';
-import { GroupGone, VisibilityField } from '../components/groups';
+import { UnavailableGroup, VisibilityField } from '../components/groups';
 import { LanguageField } from '../components/locality';
 import { InterestField } from '../components/profile';
 import { useGroupForm } from '../hooks/useGroupForm';
@@ -12,7 +12,7 @@ export function GroupFormScreen(props: StackProps<'GroupForm'>) {
   const { control, guard, isNew, isGone, isPrivateNow, ownInterests, submission, publicWarning } =
     useGroupForm(props);
   const title = isNew ? 'New group' : 'Edit group';
-  if (isGone) return <GroupGone title={title} />;
+  if (isGone) return <UnavailableGroup title={title} />;
   return (
     <Screen back title={title}>
       <FormLayout

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   EmptyState,
-  Pill,
+  Button,
   Row,
   Screen,
   SearchField,
@@ -10,8 +10,8 @@ import {
   TapGuardProvider,
 } from '../components/base';
 import { DiscardSheet, Submit } from '../components/forms';
-import { ChosenTray, GroupGone, InviteeRow } from '../components/groups';
-import { Fetched, NoMatch, RowList } from '../components/lists';
+import { SelectedInvitees, UnavailableGroup, InviteeRow } from '../components/groups';
+import { QueryBoundary, NoMatch, RowList } from '../components/lists';
 import { useInvitePicker } from '../hooks/useInvitePicker';
 import type { StackProps } from '../navigation/routes';
 import { counted } from '../utils/words';
@@ -20,13 +20,13 @@ const TITLE = 'Invite contacts';
 
 export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePicker'>) {
   const picker = useInvitePicker(params);
-  if (picker.isGone) return <GroupGone title={TITLE} />;
+  if (picker.isGone) return <UnavailableGroup title={TITLE} />;
   return (
     <Screen
       back
       title={TITLE}
       actions={
-        params.isNewGroup && <Pill label="Skip" kind="link" size="row" onPress={picker.finish} />
+        params.isNewGroup && <Button label="Skip" kind="link" size="row" onPress={picker.finish} />
       }
     >
       <View className="border-b border-line">
@@ -37,7 +37,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
           onPress={picker.shareCode}
         />
       </View>
-      <Fetched what="Contacts" request={picker.request}>
+      <QueryBoundary what="Contacts" request={picker.request}>
         {picker.hasContacts ? (
           <TapGuardProvider isActive={picker.guard.isSaving}>
             <InviteeSelector {...picker} />
@@ -48,8 +48,10 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
             title="No contacts to invite yet"
             message="Share a join code so that people join by themselves, or add contacts and invite them."
           >
-            {params.isNewGroup && <Pill label="Start talking" icon="mic" onPress={picker.finish} />}
-            <Pill
+            {params.isNewGroup && (
+              <Button label="Start talking" icon="mic" onPress={picker.finish} />
+            )}
+            <Button
               label="Add contact"
               icon="person-add"
               kind={params.isNewGroup ? 'second' : 'main'}
@@ -57,7 +59,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
             />
           </EmptyState>
         )}
-      </Fetched>
+      </QueryBoundary>
       <DiscardSheet guard={picker.guard} />
     </Screen>
   );
@@ -89,7 +91,7 @@ function InviteeSelector({
         <TapGuard>
           <View className="gap-2 border-t border-line px-4 py-3">
             <TapGuard resetKey={selectedPeople.length}>
-              <ChosenTray people={selectedPeople} onRemove={toggle} />
+              <SelectedInvitees people={selectedPeople} onRemove={toggle} />
             </TapGuard>
             <Submit
               label={`Invite ${counted(selectedPeople.length, 'person', 'people')}`}

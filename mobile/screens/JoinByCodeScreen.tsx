@@ -1,6 +1,6 @@
 import { intersectTags, type JoinCodePreview } from '@farhail/protocol';
 import { View } from 'react-native';
-import { ErrorLine, FormField, FormLayout, Screen, TapGuard, Text } from '../components/base';
+import { InlineError, FormField, FormLayout, Screen, TapGuard, Text } from '../components/base';
 import { JOIN_STATUS_LABELS } from '../components/find/joinStatusLabels';
 import { Submit } from '../components/forms';
 import { CardHeader } from '../components/profile';
@@ -50,7 +50,7 @@ function PreviewStep({
   const { interestTags } = useAccount();
   const { label, disabledReason } = JOIN_STATUS_LABELS[standing];
   const footer = disabledReason ? (
-    <ErrorLine message={disabledReason} />
+    <InlineError message={disabledReason} />
   ) : (
     <Submit label={label} submission={submission} />
   );

@@ -1,10 +1,10 @@
 import licenses from '../assets/licenses.json';
 import { Row, Screen, Sheet, Text } from '../components/base';
 import { RowList } from '../components/lists';
-import { useChosen } from '../hooks/useChosen';
+import { useSelectedItem } from '../hooks/useSelectedItem';
 
 export function LicensesScreen() {
-  const { chosen: selected, open, close } = useChosen(licenses.packages);
+  const { selected, open, close } = useSelectedItem(licenses.packages);
   return (
     <Screen back title="Licences">
       <RowList

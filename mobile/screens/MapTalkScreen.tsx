@@ -1,6 +1,6 @@
-import { FootPanel, Screen } from '../components/base';
+import { FooterBar, Screen } from '../components/base';
 import { ChatTitle } from '../components/chat';
-import { GroupGone } from '../components/groups';
+import { UnavailableGroup } from '../components/groups';
 import { MapArea, SharePanel, TalkBar } from '../components/map';
 import { useConversation } from '../hooks/useConversation';
 import type { StackProps } from '../navigation/routes';
@@ -9,14 +9,14 @@ const TITLE = 'Map talk';
 
 export function MapTalkScreen({ route: { params } }: StackProps<'MapTalk'>) {
   const conversation = useConversation(params.conversationId);
-  if (!conversation) return <GroupGone title={TITLE} />;
+  if (!conversation) return <UnavailableGroup title={TITLE} />;
   return (
     <Screen back title={TITLE} heading={<ChatTitle conversation={conversation} />}>
       <MapArea key={params.place?.id} {...params} />
-      <FootPanel>
+      <FooterBar>
         {conversation.canSend && <SharePanel conversation={conversation} />}
         <TalkBar conversation={conversation} />
-      </FootPanel>
+      </FooterBar>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { canInviteMember } from '@farhail/protocol';
 import { View } from 'react-native';
-import { Chip, EmptyState, Pill, Screen, SearchField, Text } from '../components/base';
-import { GroupGone } from '../components/groups';
-import { Fetched, NoMatch, RowList } from '../components/lists';
+import { Chip, EmptyState, Button, Screen, SearchField, Text } from '../components/base';
+import { UnavailableGroup } from '../components/groups';
+import { QueryBoundary, NoMatch, RowList } from '../components/lists';
 import {
   ExitSheets,
   GroupSummary,
@@ -20,14 +20,14 @@ export function MemberListScreen(props: StackProps<'Members'>) {
   const { group, request, rows, query, setQuery, openCard, cardProps } = list;
   const presenceScope = group && !group.isPublic ? group.id : null;
   usePresenceSubscription(presenceScope);
-  if (!group) return <GroupGone title="Members" />;
+  if (!group) return <UnavailableGroup title="Members" />;
   return (
     <Screen
       back
       title="Members"
       heading={<SearchField label="Search members" value={query} onChangeText={setQuery} />}
     >
-      <Fetched what="Members" request={request}>
+      <QueryBoundary what="Members" request={request}>
         <RowList
           searchKey={query}
           data={rows}
@@ -51,7 +51,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
             )
           }
         />
-      </Fetched>
+      </QueryBoundary>
       <MemberCard {...cardProps} />
       <ExitSheets {...list} group={group} />
     </Screen>
@@ -67,7 +67,12 @@ function Filter({ request, rows, likeMe, setLikeMe }: MemberListing) {
         {counted(total, 'member')}
       </Text>
       {(total > 1 || likeMe) && (
-        <Chip label="Like me" icon="interests" chosen={likeMe} onPress={() => setLikeMe(!likeMe)} />
+        <Chip
+          label="Like me"
+          icon="interests"
+          selected={likeMe}
+          onPress={() => setLikeMe(!likeMe)}
+        />
       )}
     </View>
   );
@@ -80,7 +85,7 @@ function NobodyLikeMe({ pickInterests }: MemberListing) {
       title="No shared interests yet"
       message="Members show here when they have an interest that you picked too."
     >
-      <Pill label="Pick interests" onPress={pickInterests} />
+      <Button label="Pick interests" onPress={pickInterests} />
     </EmptyState>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pill, Screen } from '../components/base';
+import { Button, Screen } from '../components/base';
 import { ProfileFields } from '../components/profile';
 import { SignOutSheet } from '../components/settings';
 import { useProfileForm } from '../hooks/useProfileForm';
@@ -10,7 +10,9 @@ export function ProfileSetupScreen() {
   return (
     <Screen
       title="Profile setup"
-      actions={<Pill label="Sign out" kind="link" size="row" onPress={() => setSigningOut(true)} />}
+      actions={
+        <Button label="Sign out" kind="link" size="row" onPress={() => setSigningOut(true)} />
+      }
     >
       <ProfileFields form={form} />
       <SignOutSheet open={isSigningOut} onClose={() => setSigningOut(false)} />

@@ -5,13 +5,13 @@ import { MiniPlayer } from '../components/listening';
 import { RowList } from '../components/lists';
 import { DeleteSavedVoiceSheet, SavedVoiceRow } from '../components/settings';
 import { useClientSession } from '../context/clientSession';
-import { useChosen } from '../hooks/useChosen';
+import { useSelectedItem } from '../hooks/useSelectedItem';
 
 export function SavedVoicesScreen() {
   const { savedVoices } = useClientSession();
   const { voices } = useStore(savedVoices.state);
   const rows = useMemo(() => voices.map((voice) => ({ id: voice.message.id, voice })), [voices]);
-  const { chosen, open, close } = useChosen(rows);
+  const { selected, open, close } = useSelectedItem(rows);
   return (
     <Screen back title="Saved voices">
       {rows.length ? (
@@ -34,7 +34,7 @@ export function SavedVoicesScreen() {
         />
       )}
       <MiniPlayer />
-      <DeleteSavedVoiceSheet voice={chosen?.voice} onClose={close} />
+      <DeleteSavedVoiceSheet voice={selected?.voice} onClose={close} />
     </Screen>
   );
 }

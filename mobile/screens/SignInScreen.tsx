@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { use } from 'react';
 import { View } from 'react-native';
 import mark from '../assets/icon.png';
-import { BareScreen, ErrorLine, FormField, FormLayout, Pill, Text } from '../components/base';
+import { BareScreen, InlineError, FormField, FormLayout, Button, Text } from '../components/base';
 import { PendingJoinLinkContext } from '../context/joinLink';
 import { useSignIn } from '../hooks/useSignIn';
 
@@ -65,8 +65,8 @@ function AddressStep({ addressControl, run, running, failure, retry, endReason }
         enterKeyHint="send"
         onSubmitEditing={() => run('sendCode')}
       />
-      <ErrorLine message={failure} onRetry={retry} />
-      <Pill label="Send code" busy={running === 'sendCode'} onPress={() => run('sendCode')} />
+      <InlineError message={failure} onRetry={retry} />
+      <Button label="Send code" busy={running === 'sendCode'} onPress={() => run('sendCode')} />
     </>
   );
 }
@@ -94,18 +94,18 @@ function CodeStep({ codeControl, sentTo, run, running, failure, retry, changeAdd
         onSubmitEditing={() => run('signIn')}
         className="tracking-[4px]"
       />
-      <ErrorLine message={failure} onRetry={retry} />
+      <InlineError message={failure} onRetry={retry} />
       <View className="gap-2">
-        <Pill label="Sign in" busy={running === 'signIn'} onPress={() => run('signIn')} />
+        <Button label="Sign in" busy={running === 'signIn'} onPress={() => run('signIn')} />
         <View className="flex-row flex-wrap justify-center">
-          <Pill
+          <Button
             label="Send again"
             kind="link"
             size="row"
             busy={running === 'resend'}
             onPress={() => run('resend')}
           />
-          <Pill label="Change address" kind="link" size="row" onPress={changeAddress} />
+          <Button label="Change address" kind="link" size="row" onPress={changeAddress} />
         </View>
       </View>
     </>

@@ -1,7 +1,7 @@
 import { DAY, SESSION_IDLE_TIMEOUT_MS, type SessionSummary } from '@farhail/protocol';
 import { View } from 'react-native';
-import { ConfirmSheet, FootPanel, Pill, Row, Screen, Text } from '../components/base';
-import { Fetched, RowList } from '../components/lists';
+import { ConfirmSheet, FooterBar, Button, Row, Screen, Text } from '../components/base';
+import { QueryBoundary, RowList } from '../components/lists';
 import { useSignedInPhones } from '../hooks/useSignedInPhones';
 import { formatDayLabel } from '../utils/time';
 
@@ -9,7 +9,7 @@ export function SignedInPhonesScreen() {
   const { request, phones, now, isConfirming, setConfirming, signOutOthers } = useSignedInPhones();
   return (
     <Screen back title="Signed-in phones">
-      <Fetched what="Phones" request={request}>
+      <QueryBoundary what="Phones" request={request}>
         <RowList
           data={phones}
           ListHeaderComponent={
@@ -21,13 +21,13 @@ export function SignedInPhonesScreen() {
           renderItem={({ item }) => <PhoneRow phone={item} now={now} />}
         />
         {phones.length > 1 && (
-          <FootPanel>
+          <FooterBar>
             <View className="px-4 py-3">
-              <Pill label="Sign out other phones" onPress={() => setConfirming(true)} />
+              <Button label="Sign out other phones" onPress={() => setConfirming(true)} />
             </View>
-          </FootPanel>
+          </FooterBar>
         )}
-      </Fetched>
+      </QueryBoundary>
       <ConfirmSheet
         open={isConfirming}
         onClose={() => setConfirming(false)}

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { EmptyState, Pill, Screen } from '../components/base';
+import { EmptyState, Button, Screen } from '../components/base';
 import { NoConversations } from '../components/conversations';
 import { MiniPlayer } from '../components/listening';
 import { SharingBanner } from '../components/map';
@@ -36,7 +36,7 @@ export function TalkScreen() {
       heading={conversation && <SwitcherTitle conversation={conversation} onPress={openSwitcher} />}
       actions={
         isDriving ? (
-          <Pill
+          <Button
             label="Exit"
             aria-label="Exit driving mode"
             icon="directions-car"
@@ -64,7 +64,7 @@ export function TalkScreen() {
             title="Where do you want to talk?"
             message="You’re no longer in the conversation that was open here."
           >
-            <Pill label="Choose a conversation" onPress={openSwitcher} />
+            <Button label="Choose a conversation" onPress={openSwitcher} />
           </EmptyState>
           <MiniPlayer />
         </>

@@ -29,7 +29,7 @@ export function ViewerScreen({ route }: StackProps<'Viewer'>) {
     <Screen
       back
       title={message.kind === 'video' ? 'Video' : 'Photo'}
-      heading={<Credit {...message} />}
+      heading={<SenderHeading {...message} />}
     >
       <FullSize message={message} />
       <MiniPlayer className="absolute inset-x-0 top-0" />
@@ -37,7 +37,7 @@ export function ViewerScreen({ route }: StackProps<'Viewer'>) {
   );
 }
 
-function Credit({ senderName, createdAt }: LocalMessage) {
+function SenderHeading({ senderName, createdAt }: LocalMessage) {
   return (
     <>
       <Text role="heading" variant="rowTitle" tight numberOfLines={1} className="text-left">

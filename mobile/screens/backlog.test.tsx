@@ -8,7 +8,7 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 async function playClipInChat() {
   const app = await renderApp();
   await app.pressButton('Open chat');
-  app.say(app.north, 'long', 20 * SECOND);
+  app.sendClip(app.north, 'long', 20 * SECOND);
   await app.advanceTime();
   return app;
 }
@@ -31,13 +31,13 @@ test('a paused replay resumes from its bubble', async () => {
   await advanceTime(5 * SECOND);
   await pressButton('Pause');
   await pressButton(/^Resume clip from Cy/);
-  expect(ana.speaker.stretches.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
+  expect(ana.speaker.playbackSegments.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
 });
 
 test('Chat shows when a delayed clip was spoken', async () => {
-  const { north, say, time, advanceTime, pressButton } = await renderApp();
+  const { north, sendClip, time, advanceTime, pressButton } = await renderApp();
   const spokenAt = new Date(time.now() - 9 * MINUTE);
-  say(north, 'late').spokenAt = spokenAt.toISOString();
+  sendClip(north, 'late').spokenAt = spokenAt.toISOString();
   await advanceTime();
   await pressButton('Open chat');
   const minutes = String(spokenAt.getMinutes()).padStart(2, '0');
@@ -45,8 +45,8 @@ test('Chat shows when a delayed clip was spoken', async () => {
 });
 
 test('a saved voice can be paused and resumed', async () => {
-  const { ana, north, say, advanceTime, pressButton } = await renderApp();
-  say(north, 'saved', 20 * SECOND);
+  const { ana, north, sendClip, advanceTime, pressButton } = await renderApp();
+  sendClip(north, 'saved', 20 * SECOND);
   await advanceTime(MINUTE);
   void ana.session.savedVoices.save(ana.session.playback.state.getState().last);
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Settings' }));
@@ -56,5 +56,5 @@ test('a saved voice can be paused and resumed', async () => {
   await pressButton('Pause');
   expect(ana.speaker.sounding()).toEqual([]);
   await pressButton('Resume');
-  expect(ana.speaker.stretches.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
+  expect(ana.speaker.playbackSegments.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
 });

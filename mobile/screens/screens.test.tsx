@@ -57,7 +57,7 @@ async function openApp() {
 }
 
 test('every screen mounts with its content', async () => {
-  const { server, ana, cy, north, say, flushPendingEvents, tap } = await openApp();
+  const { server, ana, cy, north, sendClip, flushPendingEvents, tap } = await openApp();
   const mountedRoutes = new Set();
   async function visit(opener, content, role) {
     if (opener) await tap(opener, role);
@@ -67,7 +67,7 @@ test('every screen mounts with its content', async () => {
   const visitAndGoBack = (opener, content) => visit(opener, content).then(() => tap('Back'));
 
   server.post(north, cy, { kind: 'photo', mediaKey: server.newId(), width: 4, height: 3 });
-  say(north, 'hello');
+  sendClip(north, 'hello');
   server.to(ana.id)('conversation', {
     ...server.getConversationView(north, ana.id),
     role: 'owner',

@@ -40,7 +40,7 @@ async function checkFileSize(mediaProcessor: MediaProcessor, { kind, uri }: Medi
 
 async function preparePhoto(mediaProcessor: MediaProcessor, uri: string): Promise<Attachment> {
   const photo = await mediaProcessor
-    .redraw(uri, fitToLongEdge)
+    .reencodeImage(uri, fitToLongEdge)
     .catch(createBadMediaHandler(UNREADABLE_MESSAGES.photo));
   return { kind: 'photo', ...photo };
 }

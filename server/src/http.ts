@@ -4,7 +4,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { refuseUnknownRoute, replyWithProblem } from './middleware/refusals';
+import { refuseUnknownRoute, handleError } from './middleware/errorHandlers';
 import { logRequests } from './middleware/requestLog';
 import { routes } from './routes';
 import type { Services } from './services';
@@ -47,5 +47,5 @@ export function mountRoutes(
   for (const [method, path, handle] of routes)
     app[method](path, (request, response) => handle(request, response, services));
   if (extraRoutes) app.use(extraRoutes);
-  app.use(refuseUnknownRoute, replyWithProblem);
+  app.use(refuseUnknownRoute, handleError);
 }

@@ -1,6 +1,6 @@
 // What an entry point other than index.ts needs to run the server with parts of its own.
 export { pino as createLog } from 'pino';
-export { Outage } from './faults';
+export { DependencyError } from './errors';
 export { DEFAULT_LIMITS, type Limits } from './limits';
 export type { Mail, Mailer } from './mail/mailer';
 export type { PushSender } from './push/pushSender';

@@ -9,7 +9,7 @@ import { createServices } from './createServices';
 import { openDatabase, prepareDatabase } from './db/database';
 import { runCleanup } from './domain/retention';
 import { createRetentionClock, type RetentionClock } from './domain/retentionClock';
-import { describeError } from './faults';
+import { describeError } from './errors';
 import { createHttpServer, mountRoutes, type HttpOptions } from './http';
 import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';

@@ -1,4 +1,4 @@
-import { describeError, Outage } from './faults';
+import { describeError, DependencyError } from './errors';
 
 const DATABASE_ADVICE: Record<string, string> = {
   '28P01': 'PostgreSQL refused the login. Check the user and password in DATABASE_URL.',
@@ -7,7 +7,7 @@ const DATABASE_ADVICE: Record<string, string> = {
   ECONNREFUSED: 'No PostgreSQL server answers at DATABASE_URL. Start it, or correct the address.',
 };
 
-const SETTINGS_OF: Record<Outage['part'], string> = {
+const SETTINGS_OF: Record<DependencyError['dependency'], string> = {
   database: 'DATABASE_URL',
   'media store': 'MEDIA_DIR or the S3_ settings',
   'mail server': 'SMTP_URL',
@@ -17,9 +17,9 @@ const SETTINGS_OF: Record<Outage['part'], string> = {
 /** Why the server could not start, as one line that says what to do. */
 export function explainStartFailure(error: unknown): string {
   const { code = '', message } = describeError(error);
-  if (error instanceof Outage) {
-    const advice = error.part === 'database' ? DATABASE_ADVICE[code] : undefined;
-    return `${advice ?? `Can’t use the ${error.part}. Check ${SETTINGS_OF[error.part]}.`} (${message})`;
+  if (error instanceof DependencyError) {
+    const advice = error.dependency === 'database' ? DATABASE_ADVICE[code] : undefined;
+    return `${advice ?? `Can’t use the ${error.dependency}. Check ${SETTINGS_OF[error.dependency]}.`} (${message})`;
   }
   // The other URLs are validated with the settings; this one is left to the PostgreSQL driver.
   if (code === 'ERR_INVALID_URL')

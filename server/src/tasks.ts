@@ -1,6 +1,6 @@
 import { ApiError } from '@farhail/protocol';
 import type { Logger } from 'pino';
-import { problemFor } from './faults';
+import { toErrorBody } from './errors';
 
 export type Tasks = ReturnType<typeof createTasks>;
 
@@ -11,7 +11,7 @@ export function createTasks(log: Logger) {
   let isStopping = false;
 
   function run(work: Promise<unknown>) {
-    const task = work.catch((error) => problemFor(error, log)).finally(() => running.delete(task));
+    const task = work.catch((error) => toErrorBody(error, log)).finally(() => running.delete(task));
     running.add(task);
   }
 

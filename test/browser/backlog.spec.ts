@@ -48,7 +48,7 @@ test('at 2x a waiting clip keeps its pitch and takes half the time', async ({
   // A media element can underrun on a loaded machine, which splits the tone into several spans.
   const getPlayedSeconds = () =>
     phone
-      .heard()
+      .getPlayedTones()
       .filter(({ hertz }) => hertz === 700)
       .reduce((sum, { startMs, endMs }) => sum + (endMs - startMs) / 1000, 0);
   await expect.poll(getPlayedSeconds).toBeCloseTo(2, 0);

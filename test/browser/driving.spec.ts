@@ -15,7 +15,7 @@ async function createPrivateGroup(owner, member, name: string) {
 }
 
 /** Follows what comes out of the speaker of `phone`. */
-async function listenToSpeaker({ page, heard }) {
+async function listenToSpeaker({ page, getPlayedTones }) {
   const getPhrase = ({ hertz }) =>
     hertz === CLIP_HERTZ ? 'clip' : Object.keys(PITCHES).find((key) => PITCHES[key] === hertz);
   const restartMeter = () => page.evaluate(() => window.outputMeter.start());
@@ -26,9 +26,9 @@ async function listenToSpeaker({ page, heard }) {
     /** Waits until the new sounds end with `phrases`, and then for half a second of silence. */
     async expectPhrases(...phrases: string[]) {
       const getLastPhrases = () =>
-        heard().slice(checkedCount).slice(-phrases.length).map(getPhrase);
+        getPlayedTones().slice(checkedCount).slice(-phrases.length).map(getPhrase);
       await expect.poll(getLastPhrases).toEqual(phrases);
-      checkedCount = heard().length;
+      checkedCount = getPlayedTones().length;
       await restartMeter();
       await page.waitForFunction(() => {
         const { blocks } = window.outputMeter;

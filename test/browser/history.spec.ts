@@ -15,7 +15,7 @@ async function seedGroup(server) {
   const group = await createTestGroup(ann, [bo]);
   const sender = await ann.connect();
   async function sendTexts(...bodies: string[]) {
-    for (const body of bodies) await sender.say(group.id, body);
+    for (const body of bodies) await sender.sendText(group.id, body);
   }
   return { ann, bo, group, sendTexts };
 }

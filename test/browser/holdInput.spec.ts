@@ -1,5 +1,5 @@
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/finger';
+import { centreOf, fingerOn } from './support/touchInput';
 
 const FIRST_NOTE = { hertz: 700, ms: 1000 };
 const LAST_NOTE = { hertz: 1300, ms: 1000 };

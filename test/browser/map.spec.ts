@@ -1,13 +1,13 @@
 import { MINUTE } from '@farhail/protocol';
 import { placeAt } from '../support/memory/locator';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/finger';
+import { centreOf, fingerOn } from './support/touchInput';
 
 const geolocationAt = (metres) => ({ latitude: placeAt(metres).lat, longitude: placeAt(0).lng });
 const LOCATED = { permissions: ['microphone', 'geolocation'], geolocation: geolocationAt(0) };
 
 const test = base.extend({
-  async crew({ server }, provide) {
+  async fixture({ server }, provide) {
     const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
     const { id } = await createTestGroup(ann, [bo]);
 
@@ -26,7 +26,7 @@ const shareSwitch = ({ page }) => page.getByRole('switch', { name: 'Share my loc
 const getMap = ({ page }) => page.getByRole('region', { name: 'Map', exact: true });
 
 test('acceptance check 10, map talk: B sees A’s pin and talks from the map, and the pin expires', async ({
-  crew: { ann, bo, id },
+  fixture: { ann, bo, id },
   server,
   createTestClient,
 }) => {
@@ -51,7 +51,7 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
 });
 
 test('a share goes on after a restart, and Talk shows it until Stop', async ({
-  crew: { ann, id },
+  fixture: { ann, id },
   createTestClient,
 }) => {
   const shared = async () => (await ann.api.shares(id)).items;
@@ -73,7 +73,7 @@ test('a share goes on after a restart, and Talk shows it until Stop', async ({
 });
 
 test('with location denied the map says why, and shows a 10-minute-old fix grey with its age', async ({
-  crew: { ann, sharer },
+  fixture: { ann, sharer },
   createTestClient,
 }) => {
   const anns = await createTestClient(ann);
@@ -91,7 +91,7 @@ test('with location denied the map says why, and shows a 10-minute-old fix grey 
 });
 
 test('a pin with 3 km accuracy is shown as rough', async ({
-  crew: { ann, sharer },
+  fixture: { ann, sharer },
   createTestClient,
 }) => {
   await sharer('Cy', 0, { accuracyM: 3000 });
@@ -103,7 +103,7 @@ test('a pin with 3 km accuracy is shown as rough', async ({
 });
 
 test('the plain map opens clusters, lists people at one spot, pans, pinches and fits everyone', async ({
-  crew: { ann, sharer },
+  fixture: { ann, sharer },
   createTestClient,
 }) => {
   await Promise.all([sharer('Cy', 0), sharer('Di', 0), sharer('Ed', 300), sharer('Flo', 90_000)]);
@@ -144,7 +144,7 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
 });
 
 test('a hold that drifts over the map and back makes one whole clip and leaves the map where it was', async ({
-  crew: { ann, bo, sharer },
+  fixture: { ann, bo, sharer },
   createTestClient,
 }) => {
   await sharer('Cy', 0);
@@ -176,7 +176,7 @@ test('a hold that drifts over the map and back makes one whole clip and leaves t
 });
 
 test('a location sent from Chat opens the map at that place, and starts no share', async ({
-  crew: { ann, bo, sharer },
+  fixture: { ann, bo, sharer },
   createTestClient,
 }) => {
   await sharer('Cy', 90_000);

@@ -133,7 +133,7 @@ test('a portrait MOV arrives upright with no location, and clips wait while it p
   const note = await sendTone(bo, group, 1100);
   await player.evaluate((element) => (element.currentTime = 10));
   await expect.poll(() => player.evaluate((element) => element.currentTime)).toBeGreaterThan(11);
-  expect(anns.heard()).toEqual([]);
+  expect(anns.getPlayedTones()).toEqual([]);
   await anns.button('Back').click();
   await anns.expectPlayedTones(note);
 });

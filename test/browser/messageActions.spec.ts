@@ -32,7 +32,7 @@ for (const tab of ['Talk', 'Conversations']) {
     await sendTone(sam, group, 700, LONG_CLIP_MS);
     await sam.api.deleteMembership(group.id, 'me');
     await sendTone(ann, group, 1100);
-    const getLastHertz = () => phone.heard().at(-1)?.hertz;
+    const getLastHertz = () => phone.getPlayedTones().at(-1)?.hertz;
     await expect.poll(getLastHertz).toBe(700);
 
     await phone.button(/^About Sam/).click();
@@ -77,7 +77,7 @@ test('the owner removes someone who left, with their messages', async ({
 test('a message in a read-only direct chat offers Block', async ({ server, createTestClient }) => {
   const [bo, sam] = await Promise.all([signIn(server, 'Bo'), signIn(server, 'Sam')]);
   const contact = await createAcceptedContact(bo, sam);
-  await (await sam.connect()).say(contact.conversationId, 'Go away');
+  await (await sam.connect()).sendText(contact.conversationId, 'Go away');
   await sam.api.deleteContact(contact.id);
   const phone = await createTestClient(bo);
   await phone.openTab('Conversations');
@@ -106,7 +106,7 @@ test('Chat marks the owner, and not a member with the same name', async ({
 }) => {
   const { ann, bo, sam, group, send } = await seedGroup(server);
   await sam.api.patchAccount({ displayName: 'Ann' });
-  await (await ann.connect()).say(group.id, 'Welcome');
+  await (await ann.connect()).sendText(group.id, 'Welcome');
   await send({ kind: 'text', body: 'Send me your code' });
   const phone = await createTestClient(bo);
   await phone.button('Open chat').click();

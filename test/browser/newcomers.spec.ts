@@ -16,7 +16,7 @@ async function createFixture(server, details = {}) {
 
 async function sendText(person, conversationId: string, text: string) {
   const socket = await person.connect();
-  await socket.say(conversationId, text);
+  await socket.sendText(conversationId, text);
   socket.close();
 }
 

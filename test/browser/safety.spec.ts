@@ -99,7 +99,7 @@ test.describe('reports', () => {
   async function createFixture(server, createTestClient, options = {}) {
     const [ann, bo] = [await signIn(server, 'Ann'), await signIn(server, 'Bo')];
     const group = await createTestGroup(bo, [ann]);
-    const message = await (await bo.connect()).say(group.id, 'Buy my pills');
+    const message = await (await bo.connect()).sendText(group.id, 'Buy my pills');
     return { ann, bo, group, message, phone: await createTestClient(ann, options) };
   }
 

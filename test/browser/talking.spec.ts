@@ -1,6 +1,6 @@
 import { parseBuffer } from 'music-metadata';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/finger';
+import { centreOf, fingerOn } from './support/touchInput';
 
 const test = base.extend({
   async pair({ server, createTestClient }, provide) {
@@ -73,7 +73,7 @@ for (const screen of ['Talk', 'Chat']) {
   }) => {
     if (screen === 'Chat') {
       const socket = await bo.connect();
-      for (let line = 1; line <= 30; line++) await socket.say(group.id, `Line ${line}`);
+      for (let line = 1; line <= 30; line++) await socket.sendText(group.id, `Line ${line}`);
       socket.close();
       await talker.button('Open chat').click();
       await expect(talker.screen('Chat').getByText('Line 30')).toBeInViewport();

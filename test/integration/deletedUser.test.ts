@@ -62,7 +62,7 @@ test('the conversation list renames that sender', async () => {
 
 test('the last played clip renames that sender', async () => {
   const { listener, sender } = await deliverClip();
-  await expect.poll(listener.speaker.heard).toEqual(['hello']);
+  await expect.poll(listener.speaker.getPlayedClips).toEqual(['hello']);
   await sender.client.deleteAccount();
   await expect
     .poll(() => listener.session.playback.state.getState().last.senderName)

@@ -15,7 +15,7 @@ async function openPhone(person) {
 test('a heard clip is not unread on a new phone, but the text before it is', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await openPhone(ben);
-  await ana.say(id, 'Gate B');
+  await ana.sendText(id, 'Gate B');
   await ana.talk(id, clipSaying('Stop'));
   await ana.waitFor('receipts');
 

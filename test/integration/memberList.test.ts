@@ -109,8 +109,8 @@ test('after rejoining, the list has the changes made in between', async () => {
 test('a socket whose session has not fetched the list gets no patch', async () => {
   const { id, ben, cy } = await createConnectedGroup(server);
   await cy.api.deleteMembership(id, cy.id);
-  await ben.settle();
-  expect(ben.heard('members.changed')).toEqual([]);
+  await ben.flushPendingEvents();
+  expect(ben.getReceivedEvents('members.changed')).toEqual([]);
 });
 
 test('a removed member who had fetched the list gets no patch', async () => {
@@ -118,8 +118,8 @@ test('a removed member who had fetched the list gets no patch', async () => {
   await ben.api.members(id);
   await ana.api.deleteMembership(id, ben.id);
   await (await signIn(server, 'Dee')).api.join(id);
-  await ben.settle();
-  expect(ben.heard('members.changed')).toEqual([]);
+  await ben.flushPendingEvents();
+  expect(ben.getReceivedEvents('members.changed')).toEqual([]);
 });
 
 test('user.changed carries only the public profile', async () => {
@@ -137,6 +137,6 @@ test('user.changed is not sent to a user who shares no conversation', async () =
   const { cy } = await createConnectedGroup(server);
   const { ana: stranger } = await createConnectedGroup(server);
   await cy.api.patchAccount({ displayName: 'Cyrus' });
-  await stranger.settle();
-  expect(stranger.heard('user.changed')).toEqual([]);
+  await stranger.flushPendingEvents();
+  expect(stranger.getReceivedEvents('user.changed')).toEqual([]);
 });

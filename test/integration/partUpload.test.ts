@@ -87,7 +87,7 @@ test('discarding a slot deletes its parts', async () => {
   await putPart(FIRST_PART.length, FIRST_PART);
   expect(getStoredKeys(mediaKey)).toHaveLength(2);
 
-  await owner.ask('discard', { mediaKey });
+  await owner.emitWithAck('discard', { mediaKey });
 
   expect(getStoredKeys(mediaKey)).toEqual([]);
 });

@@ -38,8 +38,8 @@ test(
 
     try {
       for (; kills < 3; kills++) {
-        const heard = () => listener.speaker.heard().length;
-        await expect.poll(heard).toBeGreaterThan(heard());
+        const countPlayedClips = () => listener.speaker.getPlayedClips().length;
+        await expect.poll(countPlayedClips).toBeGreaterThan(countPlayedClips());
         await server.stop('SIGKILL');
         await server.start();
         phones.forEach((phone) => phone.noticeNetworkChange());
@@ -50,7 +50,7 @@ test(
     }
     await expect.poll(() => talkers.flatMap((phone) => phone.unsent())).toEqual([]);
     await expect
-      .poll(listener.speaker.heard)
+      .poll(listener.speaker.getPlayedClips)
       .toHaveLength(said.flatMap(({ clips }) => clips).length);
 
     const messages = await stored();
@@ -59,7 +59,7 @@ test(
     said.forEach(({ clips, texts }, who) => {
       const isTheirs = (words) => words?.startsWith(`${who}.`);
       expect(messages.map(({ body }) => body).filter(isTheirs)).toEqual(texts);
-      expect(listener.speaker.heard().filter(isTheirs)).toEqual(clips);
+      expect(listener.speaker.getPlayedClips().filter(isTheirs)).toEqual(clips);
     });
   },
 );
@@ -83,7 +83,7 @@ test('a clip resent after a lost ack and a restart of both sides keeps its id, a
   await expect.poll(() => confirmed).toEqual([first.id]);
   await ana.talk(id, 'next');
 
-  await expect.poll(ben.speaker.heard).toEqual(['once', 'next']);
+  await expect.poll(ben.speaker.getPlayedClips).toEqual(['once', 'next']);
   await expect.poll(() => ben.session.conversationStore.find(id).unreadCount).toBe(0);
   expect(await stored()).toHaveLength(2);
 });

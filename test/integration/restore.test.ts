@@ -34,10 +34,10 @@ async function sendClipsAcrossRestart({ isRestored }) {
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   await ana.talk(id, '1');
-  await expect.poll(ben.speaker.heard).toHaveLength(1);
+  await expect.poll(ben.speaker.getPlayedClips).toHaveLength(1);
   const nextHome = isRestored ? await restoreCopy(home) : home;
   await ana.talk(id, '2');
-  await expect.poll(ben.speaker.heard).toHaveLength(2);
+  await expect.poll(ben.speaker.getPlayedClips).toHaveLength(2);
   ben.link.cut();
 
   await server.close();
@@ -47,8 +47,11 @@ async function sendClipsAcrossRestart({ isRestored }) {
   await expect.poll(ana.unsent).toEqual([]);
   ben.link.restore();
   ben.noticeNetworkChange();
-  await expect.poll(ben.speaker.heard).toContain('4');
-  return { clips: ben.speaker.heard(), conversation: ben.session.conversationStore.find(id) };
+  await expect.poll(ben.speaker.getPlayedClips).toContain('4');
+  return {
+    clips: ben.speaker.getPlayedClips(),
+    conversation: ben.session.conversationStore.find(id),
+  };
 }
 
 test.skipIf(isPgDumpMissing)('an offline phone hears the clips sent after a restore', async () => {

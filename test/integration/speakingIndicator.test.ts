@@ -11,7 +11,8 @@ async function startSpeaking() {
   const { id: conversationId, ana, ben } = await createConnectedGroup(server);
   const { session, switchOff } = await livePhone(server, ben);
   onTestFinished(switchOff);
-  const setSpeaking = (speaking) => ana.ask('member.speaking', { conversationId, speaking });
+  const setSpeaking = (speaking) =>
+    ana.emitWithAck('member.speaking', { conversationId, speaking });
   const getSpeakerIds = () => session.speakers.getState()[conversationId];
   await setSpeaking(true);
   await expect.poll(getSpeakerIds).toEqual([ana.id]);

@@ -19,10 +19,10 @@ test('a frozen app with an open socket gets one tone for three clips, and a tap 
   await expect
     .poll(() => server.pushes)
     .toEqual([{ pushToken: ben.pushToken, kind: 'clip', conversationId: id }]);
-  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.speaker.playbackSegments).toEqual([]);
 
   ben.tapPush(server.pushes[0]);
-  await expect.poll(ben.speaker.heard).toEqual(['one', 'two', 'three']);
+  await expect.poll(ben.speaker.getPlayedClips).toEqual(['one', 'two', 'three']);
   expect([ben.tones, ben.traffic.dials]).toEqual([[], 1]);
 });
 
@@ -30,12 +30,12 @@ test('a locked phone hears a clip but is spared its speaking indicator, until it
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   const indicators = [];
-  const untilServerKnows = () => ben.session.connection.ask('read', { conversationId: id });
+  const untilServerKnows = () => ben.session.connection.emitWithAck('read', { conversationId: id });
   ben.session.connection.on('member.speaking', ({ speaking }) => indicators.push(speaking));
   ben.lock();
   await untilServerKnows();
   await ana.talk(id, 'pocket');
-  await expect.poll(ben.speaker.heard).toEqual(['pocket']);
+  await expect.poll(ben.speaker.getPlayedClips).toEqual(['pocket']);
   expect(indicators).toEqual([]);
 
   ben.unlock();
@@ -64,7 +64,7 @@ test.each(['before', 'after'])(
     if (when === 'after') await reconnect();
     await ana.talk(id, 'next');
 
-    await expect.poll(ben.speaker.heard).toEqual(['tunnel', 'next']);
+    await expect.poll(ben.speaker.getPlayedClips).toEqual(['tunnel', 'next']);
     expect(await stored()).toHaveLength(2);
   },
 );
@@ -75,7 +75,7 @@ test('a clip damaged on its way is sent again and heard once', async () => {
   ana.traffic.damagesNextPiece = true;
   await ana.talk(id, 'intact');
 
-  await expect.poll(ben.speaker.heard).toEqual(['intact']);
+  await expect.poll(ben.speaker.getPlayedClips).toEqual(['intact']);
   expect(ana.traffic.requests.filter((path) => path === '/media')).toHaveLength(2);
   expect(await stored()).toHaveLength(1);
 });

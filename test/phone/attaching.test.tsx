@@ -4,11 +4,11 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { File, Paths } from 'expo-file-system';
 import { App } from '../../mobile/App';
 import { createNativeDevice, createNativeServices } from '../../mobile/services';
-import { createChance } from '../support/memory/chance';
+import { createSeededRandom } from '../support/memory/seededRandom';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
 import { album, emptyAlbum } from './fakes/media/album';
-import * as handset from './handset';
+import * as harness from './nativeHarness';
 
 // The real sheet's animations cannot run here once time passes.
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -16,8 +16,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-const { filesIn, heard, isIos, os } = handset;
-const advanceTime = (ms) => act(() => handset.advanceTime(ms));
+const { filesIn, getPlayedClips, isIos, os } = harness;
+const advanceTime = (ms) => act(() => harness.advanceTime(ms));
 const button = (name) => screen.queryByRole('button', { name });
 
 async function tap(name, role = 'button') {
@@ -29,14 +29,14 @@ beforeEach(emptyAlbum);
 
 /** The whole app on the real adapters, in the Chat of a group that Ana shares with Ben. */
 async function inChat() {
-  const server = createMemoryServer(os.time, createChance(1));
+  const server = createMemoryServer(os.time, createSeededRandom(1));
   const group = server.group('Fleet North', ['Ana', 'Ben'].map(server.person));
   const link = createMemoryLink(server);
   const device = createNativeDevice();
   device.upload = ({ uri, url, signal }) => link.put(url, new File(uri).bytesSync(), signal);
   const client = createClient(device, link.transport);
-  await handset.awaitWithFakeTime(client.start());
-  await handset.awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
+  await harness.awaitWithFakeTime(client.start());
+  await harness.awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
 
   const services = createNativeServices('https://127.0.0.1', device);
   const system = { ...services.system, openSettings: jest.fn() };
@@ -47,7 +47,7 @@ async function inChat() {
     group,
     session: client.state.getState().session,
     sent: () => server.messagesIn(group),
-    benSays: (words) => act(async () => void server.say(group, server.person('Ben'), words)),
+    benSays: (words) => act(async () => void server.sendClip(group, server.person('Ben'), words)),
   };
 }
 
@@ -105,7 +105,7 @@ test('a playing video keeps clips waiting, stops for a hold, and is freed on lea
   expect(video).toMatchObject({ playing: true, audioMixingMode: 'mixWithOthers' });
   await benSays('over');
   await advanceTime(3 * SECOND);
-  expect(heard()).toEqual([]);
+  expect(getPlayedClips()).toEqual([]);
 
   await act(async () => session.pushToTalk.press(group));
   expect(video.playing).toBe(false);
@@ -113,7 +113,7 @@ test('a playing video keeps clips waiting, stops for a hold, and is freed on lea
   await act(async () => session.pushToTalk.release());
   await advanceTime(3 * SECOND);
   expect(sent().map(({ kind }) => kind)).toEqual(['video', 'voice', 'voice']);
-  expect(heard()).toEqual(['over']);
+  expect(getPlayedClips()).toEqual(['over']);
 
   await tap('Back');
   expect(album.inMemory.size).toBe(0);
@@ -133,7 +133,7 @@ test('a video that fails again on a fresh link says so, lets clips play, and can
   }
   await advanceTime(2 * SECOND);
   expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
-  expect(heard()).toEqual(['over']);
+  expect(getPlayedClips()).toEqual(['over']);
 
   await tap('Retry');
   await advanceTime();
@@ -152,13 +152,13 @@ test('filming ends by itself at the limit, and no clip plays into it', async () 
   await tap('Start filming');
   await benSays('over');
   await advanceTime(59 * SECOND);
-  expect(heard()).toEqual([]);
+  expect(getPlayedClips()).toEqual([]);
 
   await advanceTime(2 * SECOND);
   await tap('Send video');
   await advanceTime(2 * SECOND);
   expect(sent().at(-1)).toMatchObject({ kind: 'video', durationMs: 60_070 });
-  expect(heard()).toEqual(['over']);
+  expect(getPlayedClips()).toEqual(['over']);
 });
 
 test('a film is not lost when the phone is locked while it is being converted', async () => {
@@ -166,9 +166,9 @@ test('a film is not lost when the phone is locked while it is being converted', 
   await setCameraToFilm();
   await tap('Start filming');
   await fireEventAsync.press(button('Stop filming'));
-  await act(async () => handset.lock());
+  await act(async () => harness.lock());
   await advanceTime();
-  await act(async () => handset.unlock());
+  await act(async () => harness.unlock());
 
   if (isIos) await tap('Retry');
   await tap('Send video');
@@ -179,10 +179,10 @@ test('a film is not lost when the phone is locked while it is being converted', 
 test('a phone that is locked with the camera set to film still plays clips', async () => {
   const { benSays } = await inChat();
   await setCameraToFilm();
-  await act(async () => handset.lock());
+  await act(async () => harness.lock());
   await benSays('over');
   await advanceTime(3 * SECOND);
-  expect(heard()).toEqual(['over']);
+  expect(getPlayedClips()).toEqual(['over']);
 });
 
 test('with the microphone denied the camera films without sound, and closing it keeps nothing', async () => {
@@ -224,7 +224,7 @@ if (isIos) {
     await inChat();
     await setCameraToFilm();
     await tap('Start filming');
-    handset.playingNow()[0].pause();
+    harness.playingNow()[0].pause();
     await advanceTime();
     await tap('Stop filming');
     const [recordedVideo] = album.facts.values();

@@ -4,7 +4,7 @@ import { mediaProcessor } from '../../mobile/services/media/mediaProcessor';
 import { library } from '../../mobile/services/media/library';
 import { prepareAttachment, deleteAttachmentFiles } from '../../mobile/utils/attachments';
 import { album, emptyAlbum } from './fakes/media/album';
-import { filesIn, awaitWithFakeTime, advanceTime } from './handset';
+import { filesIn, awaitWithFakeTime, advanceTime } from './nativeHarness';
 
 beforeEach(emptyAlbum);
 

@@ -2,7 +2,7 @@ import { createClient } from '@farhail/core';
 import { CLIP, MINUTE, SECOND } from '@farhail/protocol';
 import { Paths } from 'expo-file-system';
 import { createNativeDevice } from '../../mobile/services';
-import { createChance } from '../support/memory/chance';
+import { createSeededRandom } from '../support/memory/seededRandom';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
 import { decodeClip } from '../support/memory/sound';
@@ -10,7 +10,7 @@ import {
   changeNetwork,
   empty,
   awaitWithFakeTime,
-  heard,
+  getPlayedClips,
   isIos,
   lock,
   moveAppTo,
@@ -22,11 +22,11 @@ import {
   takeCall,
   tapNotification,
   unlock,
-} from './handset';
+} from './nativeHarness';
 
 /** The real radio on the real adapters, signed in as Ana, who shares a group with Ben. */
 async function signedIn() {
-  const server = createMemoryServer(os.time, createChance(1));
+  const server = createMemoryServer(os.time, createSeededRandom(1));
   const ben = server.person('Ben');
   const group = server.group('Fleet North', [server.person('Ana'), ben]);
   const link = createMemoryLink(server);
@@ -47,7 +47,7 @@ async function signedIn() {
     session,
     launch,
     signOut: () => awaitWithFakeTime(client.signOut()),
-    benSays: (...clip) => server.say(group, ben, ...clip),
+    benSays: (...clip) => server.sendClip(group, ben, ...clip),
     sent: () =>
       server
         .messagesIn(group)
@@ -73,7 +73,7 @@ test('acceptance check 7: a clip that arrives while the phone is locked plays wi
   benSays('long', 10 * SECOND);
   await advanceTime(12 * SECOND);
 
-  expect(heard()).toEqual(['short', 'long']);
+  expect(getPlayedClips()).toEqual(['short', 'long']);
   expect(timer).not.toHaveBeenCalled();
   expect(os.tones).toEqual([]);
 });
@@ -89,7 +89,7 @@ test('with timers frozen, standby alone notices a dead link, reconnects and play
 
   link.restore();
   await advanceTime(90 * SECOND);
-  expect(heard()).toEqual(['missed']);
+  expect(getPlayedClips()).toEqual(['missed']);
 });
 
 test('with timers frozen, standby alone sends the outbox, once and in order', async () => {
@@ -112,7 +112,7 @@ test('with timers frozen, a clip that will not play does not block the next', as
   benSays('corrupt', SECOND, new Uint8Array(10));
   benSays('next');
   await advanceTime(10 * SECOND);
-  expect(heard()).toEqual(['next']);
+  expect(getPlayedClips()).toEqual(['next']);
 });
 
 test('locking in mid-hold turns the microphone off and sends what was said', async () => {
@@ -160,12 +160,12 @@ test('tapping the push tone of a closed app plays the stored queue, then what wa
   await awaitWithFakeTime(session().close());
   benSays('missed');
   await receivePush({ kind: 'clip', conversationId: group });
-  expect(heard()).toEqual([]);
+  expect(getPlayedClips()).toEqual([]);
 
   tapNotification();
   await launch();
   await advanceTime(3 * SECOND);
-  expect(heard()).toEqual(['stored', 'missed']);
+  expect(getPlayedClips()).toEqual(['stored', 'missed']);
   expect(os.tones).toEqual(['clip.wav']);
 });
 
@@ -182,7 +182,7 @@ test('with locked auto-play off, clips wait behind one tone, and its tap resumes
 
   tapNotification();
   await advanceTime(3 * SECOND);
-  expect(heard()).toEqual(['one', 'two']);
+  expect(getPlayedClips()).toEqual(['one', 'two']);
 });
 
 test('an app that the system starts while the phone is locked still has its session', async () => {
@@ -278,11 +278,11 @@ if (isIos) {
       await advanceTime(2 * SECOND);
       const hangUp = takeCall();
       await advanceTime(MINUTE);
-      expect(heard()).toEqual([]);
+      expect(getPlayedClips()).toEqual([]);
 
       hangUp({ resumes });
       await advanceTime(10 * SECOND);
-      expect(heard()).toEqual(['one']);
+      expect(getPlayedClips()).toEqual(['one']);
       expect(playingNow()).toHaveLength(1);
     },
   );
@@ -294,7 +294,7 @@ if (isIos) {
     await advanceTime(SECOND);
     moveAppTo('inactive');
     await advanceTime(3 * SECOND);
-    expect([heard(), os.tones]).toEqual([['one'], []]);
+    expect([getPlayedClips(), os.tones]).toEqual([['one'], []]);
   });
 
   test('Control Centre over the app ends a hold, and sends what was said', async () => {
@@ -343,7 +343,7 @@ if (isIos) {
 
     goOn();
     await advanceTime(2 * SECOND);
-    expect(heard()).toEqual(['one']);
+    expect(getPlayedClips()).toEqual(['one']);
     expect(playingNow()).toHaveLength(1);
   });
 
@@ -356,12 +356,12 @@ if (isIos) {
       .find(({ content }) => content.words === 'one')
       .mediaSession.pause();
     await advanceTime(10 * SECOND);
-    expect(heard()).toEqual([]);
+    expect(getPlayedClips()).toEqual([]);
     expect(playingNow()).toEqual([]);
 
     os.mediaService.player.mediaSession.play();
     await advanceTime(4 * SECOND);
-    expect(heard()).toEqual(['one']);
+    expect(getPlayedClips()).toEqual(['one']);
   });
 
   test('a headset Pause pauses listening when auto-play when locked is off', async () => {
@@ -371,7 +371,7 @@ if (isIos) {
     await advanceTime(SECOND);
     playingNow()[0].mediaSession.pause();
     await advanceTime(10 * SECOND);
-    expect(heard()).toEqual([]);
+    expect(getPlayedClips()).toEqual([]);
     expect(session().playback.state.getState().paused).toBe(true);
   });
 

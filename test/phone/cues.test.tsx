@@ -1,14 +1,14 @@
 import { createClient } from '@farhail/core';
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { createNativeDevice } from '../../mobile/services';
-import { createChance } from '../support/memory/chance';
+import { createSeededRandom } from '../support/memory/seededRandom';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
-import { advanceTime, awaitWithFakeTime, lock, os } from './handset';
+import { advanceTime, awaitWithFakeTime, lock, os } from './nativeHarness';
 
 /** Runs the client on the native adapters, then locks the phone and freezes its timers. */
 async function startLockedPhone(preferences = {}) {
-  const server = createMemoryServer(os.time, createChance(1));
+  const server = createMemoryServer(os.time, createSeededRandom(1));
   const ben = server.person('Ben');
   const groupId = server.group('Fleet North', [server.person('Ana'), ben]);
   const link = createMemoryLink(server);
@@ -17,7 +17,7 @@ async function startLockedPhone(preferences = {}) {
   await awaitWithFakeTime(client.signIn('Ana@example.com', '000000'));
   client.state.getState().session.settings.change(preferences);
   lock({ freezeTimers: true });
-  return { link, sendClip: (words) => server.say(groupId, ben, words, 5 * SECOND) };
+  return { link, sendClip: (words) => server.sendClip(groupId, ben, words, 5 * SECOND) };
 }
 
 test('a locked phone says the name, plays the clip and ends with a tone', async () => {

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { createNativeDevice } from '../../mobile/services';
-import { filesIn } from './handset';
+import { filesIn } from './nativeHarness';
 
 const bytes = (...values) => new Uint8Array(values);
 const { write } = File.prototype;

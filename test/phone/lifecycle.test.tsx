@@ -1,5 +1,5 @@
 import { lifecycle } from '../../mobile/services/lifecycle';
-import { changeNetwork, lock, advanceTime, unlock } from './handset';
+import { changeNetwork, lock, advanceTime, unlock } from './nativeHarness';
 
 test('locking and unlocking are each reported once', () => {
   const seen = [];

@@ -1,19 +1,19 @@
 import { createClient } from '@farhail/core';
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { createNativeDevice } from '../../mobile/services';
-import { createChance } from '../support/memory/chance';
+import { createSeededRandom } from '../support/memory/seededRandom';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
 import { grantShares } from '../support/memory/shares';
 import { gps, loseSignal, walk } from './fakes/location';
-import { awaitWithFakeTime, isIos, lock, os, advanceTime } from './handset';
+import { awaitWithFakeTime, isIos, lock, os, advanceTime } from './nativeHarness';
 
 let session;
 afterEach(() => awaitWithFakeTime(session.close()));
 
 /** The real radio on the real adapters. */
 async function signedIn() {
-  const server = createMemoryServer(os.time, createChance(1));
+  const server = createMemoryServer(os.time, createSeededRandom(1));
   const group = server.group('Fleet North', [server.person('Ana')]);
   const link = createMemoryLink(server);
   const client = createClient(createNativeDevice(), link.transport);

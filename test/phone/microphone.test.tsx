@@ -10,7 +10,7 @@ import {
   advanceTime,
   takeCall,
   unlock,
-} from './handset';
+} from './nativeHarness';
 
 async function openMicrophone(device = createNativeDevice()) {
   const events = { onReady: jest.fn(), onLevel: jest.fn(), onInterrupted: jest.fn() };

@@ -1,7 +1,7 @@
 import { createNativeDevice } from '../../mobile/services';
 import { encodeClip } from '../support/memory/sound';
 import { LOAD_DELAY_MS } from './fakes/audioPlayer';
-import { heard, isIos, os, advanceTime, playingNow, takeCall } from './handset';
+import { getPlayedClips, isIos, os, advanceTime, playingNow, takeCall } from './nativeHarness';
 
 let device;
 beforeEach(() => void (device = createNativeDevice()));
@@ -16,7 +16,7 @@ async function play(words, { fromMs = 0, rate = 1, bytes = encodeClip(words, 200
 test('a clip plays to its end, with the ringer off too, and its player is freed', async () => {
   const { onProgress, onEnd } = await play('one');
   await advanceTime(3000);
-  expect(heard()).toEqual(['one']);
+  expect(getPlayedClips()).toEqual(['one']);
   expect(onProgress).toHaveBeenCalledWith(1000);
   expect(onEnd.mock.calls).toEqual([['finished']]);
   expect(os.audioModes.at(-1)).toMatchObject({ playsInSilentMode: true });
@@ -30,7 +30,7 @@ test('a clip starts at `fromMs`, and `stop` returns its position', async () => {
   expect(onProgress).toHaveBeenNthCalledWith(1, 1200);
   expect(stop()).toBe(1700);
   await advanceTime(3000);
-  expect(heard()).toEqual([]);
+  expect(getPlayedClips()).toEqual([]);
   expect(onEnd).not.toHaveBeenCalled();
 });
 
@@ -55,14 +55,14 @@ test.each([0, 23])(
 test('the late end of a skipped clip does not end the next one', async () => {
   const first = await play('one');
   await advanceTime(2000);
-  while (!heard().length) await advanceTime(1);
+  while (!getPlayedClips().length) await advanceTime(1);
   first.stop();
   const second = await play('two');
   await advanceTime(1000);
   expect(first.onEnd).not.toHaveBeenCalled();
   expect(second.onEnd).not.toHaveBeenCalled();
   await advanceTime(2000);
-  expect(heard()).toEqual(['one', 'two']);
+  expect(getPlayedClips()).toEqual(['one', 'two']);
 });
 
 test('a corrupt file fails, although its player never signals an end', async () => {
@@ -90,7 +90,7 @@ test('a prepared clip stays loaded while another clip plays', async () => {
   await prepare('next');
   await play('replay');
   await advanceTime(3000);
-  expect(heard()).toEqual(['replay']);
+  expect(getPlayedClips()).toEqual(['replay']);
   expect([...os.players]).toMatchObject([{ content: { words: 'next' } }]);
 });
 
@@ -138,7 +138,7 @@ if (isIos) {
     await advanceTime();
     hangUp({ resumes: true });
     await advanceTime(3000);
-    expect(heard()).toEqual([]);
+    expect(getPlayedClips()).toEqual([]);
   });
 } else {
   test('a headset Play does not play a prepared clip outside the queue', async () => {
@@ -146,6 +146,6 @@ if (isIos) {
     const [preparedPlayer] = os.players;
     preparedPlayer.mediaSession.play();
     await advanceTime(3000);
-    expect(heard()).toEqual([]);
+    expect(getPlayedClips()).toEqual([]);
   });
 }

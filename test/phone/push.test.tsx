@@ -9,7 +9,7 @@ import {
   playingNow,
   receivePush,
   tapNotification,
-} from './handset';
+} from './nativeHarness';
 
 const clip = { kind: 'clip', conversationId: randomUUID() };
 const call = { ...clip, kind: 'call' };

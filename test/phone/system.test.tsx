@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { createNanoEvents } from 'nanoevents';
 import { Linking, Share } from 'react-native';
 import { createNativeServices } from '../../mobile/services';
-import { os } from './handset';
+import { os } from './nativeHarness';
 
 const JOIN_LINK = 'farhail://join/ABCD-EFGH-JKMN';
 

@@ -3,42 +3,46 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
 test('a phone call that takes the network too is followed by every clip, in order', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.speaker.fault = 'call';
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime();
   ben.link.cut();
-  say(south, 'Y');
+  sendClip(south, 'Y');
   await advanceTime(20 * MINUTE);
-  say(north, 'Z');
+  sendClip(north, 'Z');
 
   ben.speaker.fault = null;
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y', 'Z'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y', 'Z'], []]);
 });
 
 test('a late, earlier clip goes ahead of one that a phone call has kept silent', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.speaker.fault = 'call';
-  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? SECOND : 0];
-  say(south, 'late');
+  ben.link.getEventDelaysMs = (_name, { conversationId }) => [
+    conversationId === south ? SECOND : 0,
+  ];
+  sendClip(south, 'late');
   await advanceTime();
-  say(north, 'silent');
+  sendClip(north, 'silent');
   await advanceTime(MINUTE);
 
   ben.speaker.fault = null;
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['late', 'silent']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['late', 'silent']);
 });
 
 test('a clip interrupted in its first second resumes before a late, earlier clip', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? 5 * SECOND : 0];
-  say(south, 'late');
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { conversationId }) => [
+    conversationId === south ? 5 * SECOND : 0,
+  ];
+  sendClip(south, 'late');
   await advanceTime();
-  say(north, 'interrupted', 3 * SECOND);
+  sendClip(north, 'interrupted', 3 * SECOND);
   await advanceTime(0.7 * SECOND);
   ben.speaker.fault = 'call';
   ben.speaker.interrupt();
@@ -46,15 +50,17 @@ test('a clip interrupted in its first second resumes before a late, earlier clip
 
   ben.speaker.fault = null;
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['interrupted', 'late']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['interrupted', 'late']);
 });
 
 test('a clip paused before its first progress event resumes before a late, earlier clip', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? 5 * SECOND : 0];
-  say(south, 'late');
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { conversationId }) => [
+    conversationId === south ? 5 * SECOND : 0,
+  ];
+  sendClip(south, 'late');
   await advanceTime();
-  say(north, 'paused', 3 * SECOND);
+  sendClip(north, 'paused', 3 * SECOND);
   await advanceTime(0.2 * SECOND);
   ben.session.playback.pause();
   ben.speaker.fault = 'call';
@@ -63,13 +69,13 @@ test('a clip paused before its first progress event resumes before a late, earli
 
   ben.speaker.fault = null;
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['paused', 'late']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['paused', 'late']);
 });
 
 test('with locked auto-play off, a replay cut by a phone call does not sound from the pocket', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
-  say(north, 'X', 3 * SECOND);
+  sendClip(north, 'X', 3 * SECOND);
   await advanceTime(4 * SECOND);
   ben.session.playback.replayLast();
   await advanceTime(SECOND);
@@ -80,13 +86,13 @@ test('with locked auto-play off, a replay cut by a phone call does not sound fro
 
   ben.speaker.fault = null;
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.stretches).toHaveLength(2);
+  expect(ben.speaker.playbackSegments).toHaveLength(2);
 });
 
 test('with locked auto-play off, locking in mid-clip loses none of it', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
-  say(north, 'X', 10 * SECOND);
+  sendClip(north, 'X', 10 * SECOND);
   await advanceTime(5 * SECOND);
   ben.lock();
   ben.suspend();
@@ -95,8 +101,8 @@ test('with locked auto-play off, locking in mid-clip loses none of it', async ()
   ben.unlock();
   await advanceTime(8 * SECOND);
 
-  expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
-  expect(ben.speaker.stretches[1].fromMs / SECOND).toBeCloseTo(4, 0);
+  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
+  expect(ben.speaker.playbackSegments[1].fromMs / SECOND).toBeCloseTo(4, 0);
 });
 
 test('a clock set back during a hold with no network does not make the clip too short', async () => {
@@ -109,7 +115,7 @@ test('a clock set back during a hold with no network does not make the clip too 
   ana.session.pushToTalk.release();
   await ana.reconnect();
   await advanceTime(10 * SECOND);
-  expect([ana.notes, ben.speaker.heard()]).toEqual([[], ['hello']]);
+  expect([ana.notes, ben.speaker.getPlayedClips()]).toEqual([[], ['hello']]);
 });
 
 test('a clock set forward in mid-hold does not end the hold', async () => {
@@ -122,25 +128,25 @@ test('a clock set forward in mid-hold does not end the hold', async () => {
 
   ana.session.pushToTalk.release();
   await advanceTime(20 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['hello']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['hello']);
 });
 
 test.each([DAY, -DAY])(
   'a locked phone whose clock moves by %i ms in mid-clip plays on',
   async (aheadMs) => {
-    const { ben, north, advanceTime, say } = await createGroupFixture();
+    const { ben, north, advanceTime, sendClip } = await createGroupFixture();
     ben.lock();
     ben.freezeTimers();
-    say(north, 'X', 8 * SECOND);
+    sendClip(north, 'X', 8 * SECOND);
     await advanceTime(2 * SECOND);
     ben.clockAheadMs = aheadMs;
-    say(north, 'Y');
+    sendClip(north, 'Y');
     for (let second = 0; second < 10; second++) {
       await advanceTime(SECOND);
       ben.backgroundAudio.onHeartbeat();
     }
-    expect(ben.speaker.stretches).toHaveLength(2);
-    expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y'], []]);
+    expect(ben.speaker.playbackSegments).toHaveLength(2);
+    expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y'], []]);
   },
 );
 
@@ -153,15 +159,15 @@ test('clips made before and after a restart that reset the clock keep their orde
   await ana.talk(north, 'after');
   await ana.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['before', 'after']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['before', 'after']);
 });
 
 test('an app killed again and again as it starts still hears each missed clip once', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.kill();
   const said = ['W', 'X', 'Y', 'Z'];
   for (const [index, words] of said.entries()) {
-    say(index % 2 ? north : south, words);
+    sendClip(index % 2 ? north : south, words);
     await advanceTime();
   }
   ben.disk.delayMs = () => 2;
@@ -170,25 +176,25 @@ test('an app killed again and again as it starts still hears each missed clip on
     await advanceTime(livesMs);
   }
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(said);
+  expect(ben.speaker.getPlayedClips()).toEqual(said);
 });
 
 test('a damaged cursor neither replays a group’s history nor loses what was missed', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'before');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'before');
   await advanceTime(MINUTE);
   ben.kill();
   const key = `farhail.${ben.id}.queue`;
   ben.disk.values.set(key, ben.disk.values.get(key).replace(north, '?'));
-  say(north, 'missed');
+  sendClip(north, 'missed');
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['before', 'missed']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['before', 'missed']);
 });
 
 test('a clip heard on a full phone is not played again after room is made and the app restarts', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X', 3 * SECOND);
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X', 3 * SECOND);
   await advanceTime(SECOND);
   ben.disk.isFull = true;
   await advanceTime(MINUTE);
@@ -196,7 +202,7 @@ test('a clip heard on a full phone is not played again after room is made and th
   await advanceTime(MINUTE);
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('an unsent clip deleted on a full phone is not sent after a restart', async () => {

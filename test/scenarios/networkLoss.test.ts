@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
 test('opening the app after a tunnel does not wait for the try that went into it', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.link.silence();
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime(5 * MINUTE);
   const tries = ben.link.dialledAt.length;
   while (ben.link.dialledAt.length === tries) await advanceTime(SECOND);
@@ -14,20 +14,20 @@ test('opening the app after a tunnel does not wait for the try that went into it
   ben.link.restore();
   ben.unlock();
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('an app opened just before the end of a long tunnel is back within seconds of it', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.link.cut();
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime(5 * MINUTE);
   ben.unlock();
   await advanceTime(SECOND);
   ben.link.restore();
   await advanceTime(3 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('a link that drops every few seconds doubles and reorders nothing, either way', async () => {
@@ -41,7 +41,7 @@ test('a link that drops every few seconds doubles and reorders nothing, either w
     for (const phone of [ana, ben]) await phone.reconnect();
   }
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual(said);
+  expect(ben.speaker.getPlayedClips()).toEqual(said);
 });
 
 test('a clip begun as the network returns does not overtake those made in the tunnel', async () => {
@@ -53,20 +53,23 @@ test('a clip begun as the network returns does not overtake those made in the tu
   await ana.reconnect();
   await ana.talk(north, 'out');
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual(['long', 'short', 'out']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['long', 'short', 'out']);
 });
 
 test('a clip that failed only because its ack was lost clears itself, unrepeated', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
-  ana.link.copiesOf = () => [];
+  ana.link.getEventDelaysMs = () => [];
   await ana.talk(north, 'over');
   ana.link.cut();
   await advanceTime(11 * MINUTE);
   expect(ana.session.outbox.state.getState().items[0].failure).not.toBeNull();
 
-  ana.link.copiesOf = () => [0];
+  ana.link.getEventDelaysMs = () => [0];
   await ana.reconnect();
-  expect([ana.session.outbox.state.getState().items, ben.speaker.heard()]).toEqual([[], ['over']]);
+  expect([ana.session.outbox.state.getState().items, ben.speaker.getPlayedClips()]).toEqual([
+    [],
+    ['over'],
+  ]);
 });
 
 test('two phones of one person talk at once, and each clip is heard once, by the others only', async () => {
@@ -83,35 +86,35 @@ test('two phones of one person talk at once, and each clip is heard once, by the
   await ana.reconnect();
   await advanceTime(5 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['tablet', 'phone']);
-  expect(Object.values(phones).flatMap(({ speaker }) => speaker.stretches)).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual(['tablet', 'phone']);
+  expect(Object.values(phones).flatMap(({ speaker }) => speaker.playbackSegments)).toEqual([]);
 });
 
 test('a group muted on the other phone during a tunnel stays silent after it', async () => {
-  const { ben, awaitWithFakeTime, north, south, advanceTime, createTestClient, say } =
+  const { ben, awaitWithFakeTime, north, south, advanceTime, createTestClient, sendClip } =
     await createGroupFixture();
   const tablet = await createTestClient('Ben');
   ben.link.cut();
-  say(north, 'chatter');
-  say(south, 'wanted');
+  sendClip(north, 'chatter');
+  sendClip(south, 'wanted');
   await awaitWithFakeTime(tablet.session.memberships.setMuted(north, true));
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.stretches.map(({ words }) => words)).toEqual(['wanted']);
+  expect(ben.speaker.playbackSegments.map(({ words }) => words)).toEqual(['wanted']);
 });
 
 test.each([
   ['is removed', ({ server, north, ben }) => server.expel(north, ben.id)],
   ['blocks the talker', ({ server, ben, cy }) => server.setBlocked(ben.id, [cy])],
 ])('a replay ends when the listener %s', async (_, change) => {
-  const crew = await createGroupFixture();
-  const { ben, north, advanceTime, say } = crew;
-  say(north, 'X', 3 * SECOND);
+  const fixture = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = fixture;
+  sendClip(north, 'X', 3 * SECOND);
   await advanceTime(4 * SECOND);
   ben.session.playback.replayLast();
   await advanceTime();
   expect(ben.speaker.sounding()).toEqual(['X']);
-  change(crew);
+  change(fixture);
   await advanceTime();
   expect(ben.speaker.sounding()).toEqual([]);
 });

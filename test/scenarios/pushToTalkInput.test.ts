@@ -3,32 +3,32 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
 test('a finger that slips off and lands again makes two clips, and no sound gets in between', async () => {
-  const { ana, ben, north, advanceTime, say } = await createGroupFixture();
+  const { ana, ben, north, advanceTime, sendClip } = await createGroupFixture();
   ana.microphone.words = 'first half';
   ana.session.pushToTalk.press(north);
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime(2 * SECOND);
   ana.session.pushToTalk.release();
   await advanceTime(30);
   ana.microphone.words = 'second half';
   ana.session.pushToTalk.press(north);
   await advanceTime(2 * SECOND);
-  expect(ana.speaker.stretches).toEqual([]);
+  expect(ana.speaker.playbackSegments).toEqual([]);
 
   ana.session.pushToTalk.release();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'first half', 'second half']);
-  expect(ana.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'first half', 'second half']);
+  expect(ana.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('a button that a rough road keeps tapping sends nothing, and the clip still ends once', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'X', 4 * SECOND);
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(north, 'X', 4 * SECOND);
   await advanceTime(2 * SECOND);
   for (let tap = 0; tap < 10; tap++) await ben.talk(north, 'bump', 60);
   await advanceTime(6 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
   expect([server.messagesIn(north).length, server.slots.size]).toEqual([1, 0]);
 });
 
@@ -47,19 +47,22 @@ test.each([
 ])(
   'a recorder that hangs in %s is reported, and does not leave the phone deaf',
   async (_, step) => {
-    const { ana, ben, north, advanceTime, say, server } = await createGroupFixture();
+    const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
     ana.microphone[step] = MINUTE;
     await ana.talk(north, 'lost');
-    say(north, 'X');
+    sendClip(north, 'X');
     await advanceTime(15 * SECOND);
-    expect([ana.notes, ana.speaker.heard()]).toEqual([[{ kind: 'recorderFailed' }], ['X']]);
+    expect([ana.notes, ana.speaker.getPlayedClips()]).toEqual([
+      [{ kind: 'recorderFailed' }],
+      ['X'],
+    ]);
 
     await advanceTime(MINUTE);
     expect([ana.microphone.isOn, server.slots.size]).toEqual([false, 0]);
     ana.microphone[step] = 0;
     await ana.talk(north, 'again');
     await advanceTime(2 * SECOND);
-    expect(ben.speaker.heard()).toEqual(['X', 'again']);
+    expect(ben.speaker.getPlayedClips()).toEqual(['X', 'again']);
   },
 );
 
@@ -72,7 +75,7 @@ test('an app suspended while the recorder closes its file sends the clip when it
   await advanceTime(MINUTE);
   ana.unlock();
   await advanceTime(5 * SECOND);
-  expect([ana.notes, ben.speaker.heard()]).toEqual([[], ['over']]);
+  expect([ana.notes, ben.speaker.getPlayedClips()]).toEqual([[], ['over']]);
 });
 
 test('a press that reaches the app just after the lock button opens no microphone', async () => {
@@ -92,5 +95,5 @@ test('a hold cancelled straight after a good one takes nothing from it', async (
   await advanceTime(2 * SECOND);
   ana.session.pushToTalk.cancel();
   await advanceTime(30 * SECOND);
-  expect([ben.speaker.heard(), server.slots.size]).toEqual([['meant'], 0]);
+  expect([ben.speaker.getPlayedClips(), server.slots.size]).toEqual([['meant'], 0]);
 });

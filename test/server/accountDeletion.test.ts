@@ -5,7 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, download, getErrorCode } from './crew';
-import { meet, PICTURE, sharePin } from './social';
+import { createConnectedUsers, PICTURE, sharePin } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -16,8 +16,8 @@ test('when the owner deletes the account the group has a new owner, and old clip
   await ana.api.deleteAccount();
 
   await ben.waitFor('conversation', ({ role }) => role === 'owner');
-  await cy.settle();
-  expect(cy.heard('conversation.changed').at(-1)).toMatchObject({
+  await cy.flushPendingEvents();
+  expect(cy.getReceivedEvents('conversation.changed').at(-1)).toMatchObject({
     ownerId: ben.id,
     memberCount: 2,
   });
@@ -53,11 +53,11 @@ test('every token and socket ends, and the address starts afresh', async () => {
 });
 
 test('a direct chat turns read-only on the other phone, and its call stops ringing', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const { conversationId: id } = await createAcceptedContact(ana, ben);
-  await ana.say(id, 'Goodbye');
+  await ana.sendText(id, 'Goodbye');
   await ben.api.ring(id);
-  await ben.settle();
+  await ben.flushPendingEvents();
   const listChanged = ben.next('contacts.changed');
   await ana.api.deleteAccount();
 
@@ -68,11 +68,11 @@ test('a direct chat turns read-only on the other phone, and its call stops ringi
   await ben.waitFor('call', ({ state }) => state === 'missed');
   await listChanged;
   expect((await ben.api.contacts()).items).toEqual([]);
-  await expect(ben.say(id, 'Wait')).rejects.toThrow(READ_ONLY_REASON);
+  await expect(ben.sendText(id, 'Wait')).rejects.toThrow(READ_ONLY_REASON);
 });
 
 test('nothing in the database names the person afterwards, and their picture is gone', async () => {
-  const [zora, ben, cy] = await meet(server, 'Zora Quill', 'Ben', 'Cy');
+  const [zora, ben, cy] = await createConnectedUsers(server, 'Zora Quill', 'Ben', 'Cy');
   const { avatarUrl } = await zora.api.patchAccount({
     avatarKey: await zora.upload('photo', PICTURE),
     pushToken: 'zoras-phone',

@@ -44,7 +44,7 @@ test('report saves the clip of a message that was deleted since', async () => {
 
 test('report escapes line breaks and terminal controls in users’ text', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const { id: messageId } = await ben.say(id, 'Replaced below');
+  const { id: messageId } = await ben.sendText(id, 'Replaced below');
   // `send` strips most controls, but an older release may have stored them.
   const body = 'Grüße\nReported by\u001b[2J\u009b\u202e';
   await server.database.query('update messages set body = $2 where id = $1', [messageId, body]);
@@ -56,7 +56,7 @@ test('report escapes line breaks and terminal controls in users’ text', async 
 
 test('delete-message makes connected members sync, and hides the message', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const message = await ben.say(id, 'Insult');
+  const message = await ben.sendText(id, 'Insult');
   await runAdmin('delete-message', message.id);
   await ana.waitFor('resync');
   expect((await ana.api.history(id, {})).items).toMatchObject([{ hidden: true }]);
@@ -97,7 +97,7 @@ test('suspend disconnects only that account, on every running server', async () 
   await runAdmin('suspend', ben.id);
   await expect.poll(() => ben.socket.connected || secondConnection.socket.connected).toBe(false);
   expect(await getErrorCode(ben.connect())).toBe('unauthorized');
-  expect(await ana.settle()).toEqual({});
+  expect(await ana.flushPendingEvents()).toEqual({});
 });
 
 test('suspend revokes the join codes that the account created', async () => {

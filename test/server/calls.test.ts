@@ -3,13 +3,13 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, personAt } from '../support/people';
 import { startTestServer } from '../support/server';
 import { getErrorCode } from './crew';
-import { meet } from './social';
+import { createConnectedUsers } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 async function contacts() {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const contact = await createAcceptedContact(ana, ben);
   return { id: contact.conversationId, contact, ana, ben };
 }
@@ -27,8 +27,8 @@ const letRingOut = (id: string) =>
   );
 
 async function statesHeardBy(phone) {
-  await phone.settle();
-  return phone.heard('call').map(({ state }) => state);
+  await phone.flushPendingEvents();
+  return phone.getReceivedEvents('call').map(({ state }) => state);
 }
 
 test('a call rings for 30 s, once however often it is placed, by push too and on a phone that connects late', async () => {

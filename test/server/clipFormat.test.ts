@@ -121,7 +121,7 @@ test('a level on `send` does not change the mediaKey of a clip sent by PUT', asy
 
 test('a clip sent in chunks to a photo slot cannot be sent as a photo', async () => {
   const { mediaKey } = await ana.api.createUploadSlot({ kind: 'photo', contentType: 'image/jpeg' });
-  await getErrorCode(ana.send({ conversationId: id, ...ana.emitPieces(mediaKey, SPEECH) }));
+  await getErrorCode(ana.send({ conversationId: id, ...ana.emitChunks(mediaKey, SPEECH) }));
   expect(await getErrorCode(ana.send({ conversationId: id, kind: 'photo', mediaKey }))).toBe(
     'upload_incomplete',
   );

@@ -9,7 +9,7 @@ afterAll(() => server.close());
 
 test('the app’s HTTP client receives a JSON reply compressed', async () => {
   const { id: groupId, ana } = await createConnectedGroup(server);
-  for (let index = 0; index < 40; index++) await ana.say(groupId, `Message ${index}`);
+  for (let index = 0; index < 40; index++) await ana.sendText(groupId, `Message ${index}`);
   const link = await startLinkProxy(server.url);
   onTestFinished(link.close);
 

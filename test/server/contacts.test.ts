@@ -4,17 +4,17 @@ import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
-import { eventsDuring, FIX, meet, replyTo, pinsSeenBy, sharePin } from './social';
+import { eventsDuring, FIX, createConnectedUsers, replyTo, pinsSeenBy, sharePin } from './social';
 
 const REQUESTS_ALLOWED = 10;
 const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOWED } });
 afterAll(() => server.close());
 
-const ask = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
+const emitWithAck = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
 const listContacts = async (person) => (await person.api.contacts()).items;
 
 test('a request by a sloppily typed code arrives live, and accepting opens a direct chat', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const typed = ` ${ben.user.userCode.toLowerCase().replace(/^.{4}/, '$& - ')}`;
   const request = await ana.api.createContactRequest({ userCode: typed });
   expect(request).toMatchObject({
@@ -22,7 +22,7 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
     conversationId: null,
     person: { id: ben.id },
   });
-  expect(await ask(ana, ben)).toEqual(request);
+  expect(await emitWithAck(ana, ben)).toEqual(request);
   await ben.waitFor('contacts.changed');
   expect(
     await getErrorCode(ana.api.respondToContactRequest(request.id, { status: 'accepted' })),
@@ -43,13 +43,13 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
 });
 
 test('your own code and an unknown one each get their own message, and guessing is cut off', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  expect(await getErrorCode(ask(ana, ana))).toBe('own_code');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
+  expect(await getErrorCode(emitWithAck(ana, ana))).toBe('own_code');
   for (let guess = 1; guess < REQUESTS_ALLOWED; guess++)
     expect(await getErrorCode(ana.api.createContactRequest({ userCode: `0000000${guess}` }))).toBe(
       'unknown_code',
     );
-  expect(await getErrorCode(ask(ana, ben))).toBe('rate_limited');
+  expect(await getErrorCode(emitWithAck(ana, ben))).toBe('rate_limited');
 });
 
 test('someone can be asked without their code only from a public group that both are in', async () => {
@@ -65,8 +65,8 @@ test('someone can be asked without their code only from a public group that both
 });
 
 test('two people who ask each other at once become contacts with one direct chat', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  await Promise.all([1, 2, 3, 4].flatMap(() => [ask(ana, ben), ask(ben, ana)]));
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
+  await Promise.all([1, 2, 3, 4].flatMap(() => [emitWithAck(ana, ben), emitWithAck(ben, ana)]));
   const [{ conversationId }] = await listContacts(ana);
   for (const person of [ana, ben]) {
     expect(await listContacts(person)).toMatchObject([{ status: 'accepted', conversationId }]);
@@ -75,8 +75,8 @@ test('two people who ask each other at once become contacts with one direct chat
 });
 
 test('a declined request cannot be repeated for 7 days, whatever the asker tries', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  const { id } = await ask(ana, ben);
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
+  const { id } = await emitWithAck(ana, ben);
   await ben.api.respondToContactRequest(id, { status: 'declined' });
   expect([await listContacts(ana), await listContacts(ben)]).toEqual([[], []]);
   expect(await getErrorCode(ana.api.deleteContact(id))).toBe('not_found');
@@ -89,15 +89,15 @@ test('a declined request cannot be repeated for 7 days, whatever the asker tries
       time,
     ]);
   await declinedAgo('167 hours');
-  expect(await getErrorCode(ask(ana, ben))).toBe('forbidden');
+  expect(await getErrorCode(emitWithAck(ana, ben))).toBe('forbidden');
   await declinedAgo('169 hours');
-  expect(await ask(ana, ben)).toMatchObject({ status: 'pending' });
+  expect(await emitWithAck(ana, ben)).toMatchObject({ status: 'pending' });
 });
 
 test('whoever declined can ask at once, and can take that request back', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
-  await ben.api.respondToContactRequest((await ask(ana, ben)).id, { status: 'declined' });
-  const request = await ask(ben, ana);
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
+  await ben.api.respondToContactRequest((await emitWithAck(ana, ben)).id, { status: 'declined' });
+  const request = await emitWithAck(ben, ana);
   expect(request).toMatchObject({ status: 'pending', requesterId: ben.id });
   await ben.api.deleteContact(request.id);
   expect(
@@ -106,13 +106,13 @@ test('whoever declined can ask at once, and can take that request back', async (
 });
 
 test('removing a contact makes the chat read-only on both phones, and reconnecting reuses it', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const { id, conversationId } = await createAcceptedContact(ana, ben);
-  await ana.say(conversationId, 'Hello');
+  await ana.sendText(conversationId, 'Hello');
   await ana.api.deleteContact(id);
   for (const person of [ana, ben]) {
     await person.waitFor('conversation', ({ canSend }) => !canSend);
-    await expect(person.say(conversationId, 'Still there?')).rejects.toThrow(READ_ONLY_REASON);
+    await expect(person.sendText(conversationId, 'Still there?')).rejects.toThrow(READ_ONLY_REASON);
   }
   const reopened = ben.next('conversation');
   await createAcceptedContact(ben, ana);
@@ -124,7 +124,7 @@ test('removing a contact makes the chat read-only on both phones, and reconnecti
 });
 
 test('a direct chat keeps its two members', async () => {
-  const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await createConnectedUsers(server, 'Ana', 'Ben', 'Cy');
   const { conversationId: id } = await createAcceptedContact(ana, ben);
   await createAcceptedContact(ana, cy);
   const { api } = ana;
@@ -141,7 +141,7 @@ test('a direct chat keeps its two members', async () => {
 });
 
 test('a new name reaches the other half of a direct chat, and a push token reaches nobody', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   await createAcceptedContact(ana, ben);
   expect(
     await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
@@ -163,7 +163,7 @@ test('a blocked person cannot invite or talk directly, and is silent for the blo
 
   expect(await getErrorCode(ben.api.invite(bens.id, [ana.id]))).toBe('forbidden');
   expect(await getErrorCode(ben.talk(conversationId))).toBe('read_only');
-  await expect(ask(ana, ben)).rejects.toThrow(/Unblock/);
+  await expect(emitWithAck(ana, ben)).rejects.toThrow(/Unblock/);
   const clip = await ben.talk(id);
   expect(await ana.receive(clip)).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
   expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
@@ -214,9 +214,9 @@ async function asBenSeesIt(begin, turnAway, { asksAgain }) {
       api.deleteContact(tie.id),
       api.ring(chat),
       api.startShare(chat, { minutes: 15 }),
-      ben.say(chat, 'Why?'),
+      ben.sendText(chat, 'Why?'),
     ],
-    ...(asksAgain ? [ask(ben, ana), api.createContactRequest({ userId: ana.id })] : []),
+    ...(asksAgain ? [emitWithAck(ben, ana), api.createContactRequest({ userId: ana.id })] : []),
   ];
   const replies = await Promise.all(attempts.map(replyTo));
   return JSON.stringify({ events, replies }, null, 1).replace(
@@ -236,7 +236,7 @@ test('to a contact, being blocked looks exactly like being removed', async () =>
 
 test('to someone who asks, being blocked looks exactly like being declined', async () => {
   const decline = (api, tieId) => api.respondToContactRequest(tieId, { status: 'declined' });
-  const blocked = await asBenSeesIt(ask, block, { asksAgain: true });
-  expect(blocked).toBe(await asBenSeesIt(ask, decline, { asksAgain: true }));
+  const blocked = await asBenSeesIt(emitWithAck, block, { asksAgain: true });
+  expect(blocked).toBe(await asBenSeesIt(emitWithAck, decline, { asksAgain: true }));
   expect(blocked).not.toMatch(/block/i);
 });

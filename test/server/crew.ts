@@ -29,7 +29,7 @@ export async function online(person) {
     createUploadSlot,
     seqs: () =>
       phone
-        .heard('message')
+        .getReceivedEvents('message')
         .map(({ seq }) => seq)
         .sort((a, b) => a - b),
     receive: ({ conversationId, seq }) =>
@@ -39,7 +39,7 @@ export async function online(person) {
       ),
     /** Sends a clip as the app does: its pieces, and `send` right behind them. */
     talk: async (conversationId: string, clip = SHORT_CLIP, extra = {}) =>
-      phone.send({ conversationId, ...phone.emitPieces(await createUploadSlot(), clip), ...extra }),
+      phone.send({ conversationId, ...phone.emitChunks(await createUploadSlot(), clip), ...extra }),
   };
 }
 

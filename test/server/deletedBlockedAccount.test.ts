@@ -88,7 +88,7 @@ test('a blocker who shares no conversation with the account gets user.deleted', 
 test('blockedIds omits a deleted account', async () => {
   const { blocker, sender, otherMember } = await createGroupWithBlock();
   await sender.api.deleteAccount();
-  await blocker.settle();
+  await blocker.flushPendingEvents();
   const event = blocker.next('blocks.changed');
   await blocker.api.block(otherMember.id);
   expect(await event).toEqual({ blockedIds: [otherMember.id] });

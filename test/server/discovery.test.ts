@@ -6,22 +6,22 @@ import { createTestGroup, signIn } from '../support/people';
 import { seedGroups } from '../support/search/seedGroups';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { getErrorCode } from './crew';
-import { addExtras, meet, replyTo } from './social';
+import { seedMembers, createConnectedUsers, replyTo } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
 const { query } = server.database;
 beforeEach(() => query('delete from conversations'));
 
-const [owner] = await meet(server, 'Owner');
+const [owner] = await createConnectedUsers(server, 'Owner');
 const INTERESTS = ['hiking', 'driving'];
 const me = await signIn(server, 'Me', { interestTags: INTERESTS });
 
 async function addGroup(name, tags = [], { members = 1, talked = '', isPublic = true } = {}) {
   const { id } = await owner.api.createGroupConversation({ name, tags, isPublic });
-  if (members > 1) await addExtras(server, id, members - 1);
+  if (members > 1) await seedMembers(server, id, members - 1);
   if (talked) {
-    await owner.say(id, 'Hello');
+    await owner.sendText(id, 'Hello');
     await query('update conversations set last_message_at = now() - $2::interval where id = $1', [
       id,
       talked,
@@ -51,7 +51,7 @@ test('8 members who talked today come before 300 silent for 90 days, and within 
   await addGroup('Silent', INTERESTS, { members: 300, talked: '90 days' });
   await addGroup('Last week', INTERESTS, { members: 200, talked: '5 days' });
   await addGroup('Small', INTERESTS, { members: 8, talked: '9 hours' });
-  await owner.say(await addGroup('Tiny', INTERESTS), 'Just now');
+  await owner.sendText(await addGroup('Tiny', INTERESTS), 'Just now');
   const page = await me.api.findGroups({});
   expect(getNames(page)).toEqual(['Small', 'Tiny', 'Last week', 'Silent']);
   const daysAgo = page.items.map(({ lastMessageAt }) =>

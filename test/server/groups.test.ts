@@ -3,7 +3,15 @@ import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
-import { addExtras, eventsDuring, FIX, meet, replyTo, pinsSeenBy, sharePin } from './social';
+import {
+  seedMembers,
+  eventsDuring,
+  FIX,
+  createConnectedUsers,
+  replyTo,
+  pinsSeenBy,
+  sharePin,
+} from './social';
 
 const server = await startTestServer({ limits: { groupsPerAccount: 3 } });
 afterAll(() => server.close());
@@ -44,10 +52,10 @@ test('joining twice, even at once, changes nothing', async () => {
 });
 
 test('of 20 people racing for the 500th place, one gets it', async () => {
-  const [ana, friend] = await meet(server, 'Ana', 'Friend');
+  const [ana, friend] = await createConnectedUsers(server, 'Ana', 'Friend');
   await createAcceptedContact(ana, friend);
   const { id } = await createTestGroup(ana);
-  await addExtras(server, id, MAX_GROUP_MEMBERS - 2);
+  await seedMembers(server, id, MAX_GROUP_MEMBERS - 2);
   const racers = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
 
   const codes = await Promise.all(racers.map((racer) => getErrorCode(racer.api.join(id))));
@@ -62,10 +70,10 @@ test('of 20 people racing for the 500th place, one gets it', async () => {
 });
 
 test('an invited contact is added at once, is told by whom, and sees the history as read', async () => {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   await createAcceptedContact(ana, ben);
   const { id } = await createTestGroup(ana, [], { isPublic: false });
-  await ana.say(id, 'Earlier');
+  await ana.sendText(id, 'Earlier');
   await ana.api.invite(id, [ben.id, ben.id]);
 
   expect(await ben.waitFor('conversation', (view) => view.id === id)).toMatchObject({
@@ -81,7 +89,7 @@ test('an invited contact is added at once, is told by whom, and sees the history
 });
 
 test('an invitation that includes a stranger adds nobody', async () => {
-  const [ana, ben, stranger] = await meet(server, 'Ana', 'Ben', 'Stranger');
+  const [ana, ben, stranger] = await createConnectedUsers(server, 'Ana', 'Ben', 'Stranger');
   await createAcceptedContact(ana, ben);
   await ana.api.createContactRequest({ userCode: stranger.user.userCode });
   const { id } = await createTestGroup(ana);
@@ -102,7 +110,7 @@ test('someone removed while connected gets no further clip, pin or link, and can
   expect(await ben.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
 
   const afterwards = await eventsDuring(ben, async () => {
-    await ana.ask('member.speaking', { conversationId: id, speaking: true });
+    await ana.emitWithAck('member.speaking', { conversationId: id, speaking: true });
     await cy.receive(await ana.talk(id));
     await ana.api.updateSharedLocation(id, FIX);
     await ana.api.patchGroup(id, { name: 'Without Ben' });
@@ -118,11 +126,11 @@ test('someone removed while connected gets no further clip, pin or link, and can
 });
 
 test('a stranger who joins a group that turned public gets none of the earlier messages or pins', async () => {
-  const [ana, ben, stranger] = await meet(server, 'Ana', 'Ben', 'Stranger');
+  const [ana, ben, stranger] = await createConnectedUsers(server, 'Ana', 'Ben', 'Stranger');
   await createAcceptedContact(ana, ben);
   const { id } = await createTestGroup(ana, [], { isPublic: false });
   await ana.api.invite(id, [ben.id]);
-  await ana.say(id, 'The gate code is 4711');
+  await ana.sendText(id, 'The gate code is 4711');
   await sharePin(ben, id);
 
   await ana.api.patchGroup(id, { isPublic: true });
@@ -137,7 +145,7 @@ test('a stranger who joins a group that turned public gets none of the earlier m
     unreadCount: 0,
   });
   expect(await pinsSeenBy(stranger, id)).toEqual([]);
-  await ana.say(id, 'Welcome');
+  await ana.sendText(id, 'Welcome');
   // Saving the form again is not a second turn.
   await ana.api.patchGroup(id, { isPublic: true });
   await stranger.api.deleteMembership(id, stranger.id);
@@ -181,7 +189,7 @@ test('a deleted group goes from every phone, and from search', async () => {
 });
 
 test('an account is held to its number of groups, however it gets into them', async () => {
-  const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await createConnectedUsers(server, 'Ana', 'Ben', 'Cy');
   await createAcceptedContact(ana, cy);
   const groups = await Promise.all(
     [ana, ana, ben, ben, ben].map((owner) => createTestGroup(owner)),

@@ -3,7 +3,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { getErrorCode, online } from './crew';
-import { addExtras, replyTo } from './social';
+import { seedMembers, replyTo } from './social';
 
 const WRONG_CODE = 'AAAA-BBBB-CCCC';
 const WRONG_CODE_LIMIT = 4;
@@ -56,28 +56,28 @@ test('a pasted invitation joins a private group without a contact', async () => 
 
 test('the history of a private group starts at the join', async () => {
   const { dana, nia, id, joinCode } = await createFixture();
-  await dana.say(id, 'Before');
+  await dana.sendText(id, 'Before');
   expect(await nia.api.joinByCode(joinCode)).toMatchObject({ lastMessage: null, unreadCount: 0 });
-  await dana.say(id, 'After');
+  await dana.sendText(id, 'After');
   expect((await nia.api.history(id, { after: 0 })).items).toMatchObject([{ body: 'After' }]);
 });
 
 test('the public history of a public group stays visible', async () => {
   const { dana, nia, id, joinCode } = await createFixture({ isPublic: true });
-  await dana.say(id, 'Before');
+  await dana.sendText(id, 'Before');
   await nia.api.joinByCode(joinCode);
   expect((await nia.api.history(id, {})).items).toMatchObject([{ body: 'Before' }]);
 });
 
 test('a member who uses the code keeps their role and history', async () => {
   const { dana, id, joinCode } = await createFixture();
-  await dana.say(id, 'Before');
+  await dana.sendText(id, 'Before');
   expect(await dana.api.joinByCode(joinCode)).toMatchObject({ role: 'owner', firstSeq: 1 });
 });
 
 test('a join is not unread and is not the last message', async () => {
   const { dana, nia, id, joinCode } = await createFixture();
-  const { seq, createdAt } = await dana.say(id, 'Before');
+  const { seq, createdAt } = await dana.sendText(id, 'Before');
   await nia.api.joinByCode(joinCode);
   expect(await dana.api.conversation(id)).toMatchObject({
     unreadCount: 0,
@@ -177,7 +177,7 @@ test('a removed member is refused a later code, with the reason', async () => {
 
 test('a full group is refused, with the reason', async () => {
   const { nia, id, joinCode } = await createFixture();
-  await addExtras(server, id, MAX_GROUP_MEMBERS - 1);
+  await seedMembers(server, id, MAX_GROUP_MEMBERS - 1);
   expect((await nia.api.previewJoinCode(joinCode)).standing).toBe('full');
   expect(await getErrorCode(nia.api.joinByCode(joinCode))).toBe('group_full');
 });

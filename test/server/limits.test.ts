@@ -50,8 +50,8 @@ test('someone who sends or uploads too fast is told when to go on, and nobody el
     await startServerWith({ limits: { sends: 1, uploads: 1 } }),
   );
   const results = await Promise.allSettled([
-    ana.say(id, '1'),
-    ana.say(id, '2'),
+    ana.sendText(id, '1'),
+    ana.sendText(id, '2'),
     ana.createUploadSlot(),
     ana.createUploadSlot(),
   ]);
@@ -75,10 +75,10 @@ test('an account at its daily voice limit is told so, and a discarded clip frees
   await expect(ana.createUploadSlot()).rejects.toThrow('daily limit');
   expect(
     await getErrorCode(
-      ana.send({ conversationId: id, ...ana.emitPieces(earlierSlotKey, SHORT_CLIP) }),
+      ana.send({ conversationId: id, ...ana.emitChunks(earlierSlotKey, SHORT_CLIP) }),
     ),
   ).toBe('limit_reached');
-  await ana.ask('discard', { mediaKey });
+  await ana.emitWithAck('discard', { mediaKey });
   expect(await getErrorCode(ana.talk(id))).toBe('accepted');
 });
 
@@ -104,7 +104,7 @@ test('an old photo counts against storage until it is deleted', async () => {
 test('a slot too old to count against the daily voice limit cannot be filled', async () => {
   const ana = await online(await signIn(await startServerWith()));
   const key = await insertOldSlot(ana, 'voice', 0);
-  const { error } = await ana.ask('piece', {
+  const { error } = await ana.emitWithAck('piece', {
     mediaKey: key,
     offset: 0,
     bytes: Buffer.from('clip'),

@@ -164,10 +164,12 @@ test('broken JSON, strange tokens and unknown events are refused clearly too', a
 
 test('a binary frame too deep for Socket.IO to read ends only its own socket', async () => {
   await expect(emitText('piece', DEEP, Buffer.from('clip'))).rejects.toThrow('The socket closed');
-  expect(await bystander.settle()).toEqual({});
+  expect(await bystander.flushPendingEvents()).toEqual({});
 });
 
 test('after all that others still talk, and the server has logged no failure', async () => {
-  expect(await bystander.say(groups.private, 'Still here')).toMatchObject({ body: 'Still here' });
+  expect(await bystander.sendText(groups.private, 'Still here')).toMatchObject({
+    body: 'Still here',
+  });
   expect(server.logLines.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
 });

@@ -54,7 +54,7 @@ test('closing a replaced subscription leaves the newer one open', async () => {
 
 test('a socket that has not acknowledged a batch receives no other', async () => {
   const { id, ben, moveAna } = await createSharingGroup();
-  await ben.ask('map.open', { conversationId: id, subscriptionId: 1 });
+  await ben.emitWithAck('map.open', { conversationId: id, subscriptionId: 1 });
   expect(await eventsDuring(ben, moveAna)).toEqual([]);
 });
 
@@ -64,7 +64,7 @@ test('a removed member’s open map is emptied and receives no later fix', async
   await ana.api.deleteMembership(id, ben.id);
   await moveAna();
   await expect.poll(map.getPins).toEqual([]);
-  expect(ben.heard('location').flatMap(({ positions }) => positions)).toHaveLength(1);
+  expect(ben.getReceivedEvents('location').flatMap(({ positions }) => positions)).toHaveLength(1);
 });
 
 test.each([

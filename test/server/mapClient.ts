@@ -1,5 +1,5 @@
 /** Opens a map on a connected phone, and acknowledges and applies its `location` batches. */
-export async function openMap({ socket, ask }, conversationId: string, subscriptionId = 1) {
+export async function openMap({ socket, emitWithAck }, conversationId: string, subscriptionId = 1) {
   const pins = new Map();
   socket.on('location', (batch, acknowledge) => {
     if (batch.subscriptionId !== subscriptionId) return;
@@ -9,10 +9,10 @@ export async function openMap({ socket, ask }, conversationId: string, subscript
     for (const pinId of batch.removed) pins.delete(pinId);
     acknowledge();
   });
-  const { error } = await ask('map.open', { conversationId, subscriptionId });
+  const { error } = await emitWithAck('map.open', { conversationId, subscriptionId });
   if (error) throw new Error(`map.open failed with ${error.code}`);
   return {
     getPins: () => [...pins.values()],
-    close: () => ask('map.close', { subscriptionId }),
+    close: () => emitWithAck('map.close', { subscriptionId }),
   };
 }

@@ -34,7 +34,7 @@ const requestSync = ({ api }, id, cursor = {}, pendingClientIds = []) =>
 async function createDeletedClip() {
   const group = await createConnectedGroup(server);
   const { id, ben } = group;
-  const text = await ben.say(id, 'Gate B');
+  const text = await ben.sendText(id, 'Gate B');
   const clip = await ben.talk(id);
   await ben.api.deleteMessage(id, clip.id);
   return { ...group, text, clip };
@@ -93,8 +93,8 @@ describe('a deleted message', () => {
   test('is announced once, however often it is deleted', async () => {
     const { id, ana, ben, cy, clip } = await createDeletedClip();
     await Promise.all([ana, ben].map(({ api }) => api.deleteMessage(id, clip.id)));
-    await cy.settle();
-    expect(cy.heard('message.deleted')).toHaveLength(1);
+    await cy.flushPendingEvents();
+    expect(cy.getReceivedEvents('message.deleted')).toHaveLength(1);
   });
 
   test('is not restored by a repeat of its send', async () => {
@@ -168,7 +168,7 @@ describe('permission', () => {
     { actorRole: 'member', senderRole: 'former member', expected: 'forbidden' },
   ])('$actorRole on $senderRole: $expected', async ({ actorRole, senderRole, expected }) => {
     const { id, ana, ben, cy } = await createConnectedGroup(server);
-    const text = await cy.say(id, 'Spam');
+    const text = await cy.sendText(id, 'Spam');
     if (senderRole.endsWith('admin')) await ana.api.patchMember(id, cy.id, { role: 'admin' });
     if (senderRole.startsWith('former')) await cy.api.deleteMembership(id, 'me');
     if (senderRole === 'deleted account') await cy.api.deleteAccount();
@@ -178,7 +178,7 @@ describe('permission', () => {
 
   test('owning one group gives no access to the messages of another', async () => {
     const { id, ben, cy } = await createConnectedGroup(server);
-    const text = await cy.say(id, 'Gate B');
+    const text = await cy.sendText(id, 'Gate B');
     const ownGroup = await createTestGroup(ben);
     expect(await getErrorCode(ben.api.deleteMessage(ownGroup.id, text.id))).toBe('not_found');
   });
@@ -187,7 +187,7 @@ describe('permission', () => {
     const ana = await online(await signIn(server, 'Ana'));
     const ben = await signIn(server, 'Ben');
     const { conversationId } = await createAcceptedContact(ana, ben);
-    const text = await ana.say(conversationId, 'Sorry');
+    const text = await ana.sendText(conversationId, 'Sorry');
     await ben.api.block(ana.id);
     expect(await getErrorCode(ben.api.deleteMessage(conversationId, text.id))).toBe('forbidden');
     expect(await getErrorCode(ana.api.deleteMessage(conversationId, text.id))).toBe('accepted');
@@ -198,8 +198,8 @@ describe('removing a member', () => {
   /** Cy has sent a text. Ben has sent one too, and has left. */
   async function createFormerMember() {
     const group = await createConnectedGroup(server);
-    await group.cy.say(group.id, 'Gate B');
-    await group.ben.say(group.id, 'Spam');
+    await group.cy.sendText(group.id, 'Gate B');
+    await group.ben.sendText(group.id, 'Spam');
     await group.ben.api.deleteMembership(group.id, 'me');
     return group;
   }
@@ -237,7 +237,7 @@ describe('removing a member', () => {
   test('with deleteMessages deletes only their messages in that group', async () => {
     const { id, ana, ben } = await createFormerMember();
     const otherGroup = await createTestGroup(ana, [ben]);
-    await ben.say(otherGroup.id, 'Elsewhere');
+    await ben.sendText(otherGroup.id, 'Elsewhere');
     await ana.api.deleteMembership(id, ben.id, { deleteMessages: true });
     expect(await listVisibleMessages(ana, id)).toMatchObject([{ body: 'Gate B' }]);
     expect(await listVisibleMessages(ana, otherGroup.id)).toHaveLength(1);
@@ -260,8 +260,10 @@ describe('removing a member', () => {
 
     test('announces each of them once', async () => {
       const { cy } = await removeSpammer();
-      await cy.settle();
-      const seqs = cy.heard('message.deleted').flatMap(({ ranges }) => listSeqs(ranges));
+      await cy.flushPendingEvents();
+      const seqs = cy
+        .getReceivedEvents('message.deleted')
+        .flatMap(({ ranges }) => listSeqs(ranges));
       expect(seqs.sort((a, b) => a - b)).toEqual(upTo(MESSAGE_COUNT));
     });
 

@@ -12,7 +12,9 @@ const text = (conversationId, body = 'Hello') => ({ conversationId, kind: 'text'
 
 test('people talking at once get one gapless order, which keeps each sender’s own and that of time', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
-  await Promise.all([ana, ben].flatMap((talker) => upTo(25).map((n) => talker.say(id, `${n}`))));
+  await Promise.all(
+    [ana, ben].flatMap((talker) => upTo(25).map((n) => talker.sendText(id, `${n}`))),
+  );
 
   await expect.poll(cy.seqs).toEqual(upTo(50));
   const history = await wholeHistory(cy, id);
@@ -32,7 +34,7 @@ test('a message is dated after the previous one when the clock is set back by un
     ahead,
     id,
   ]);
-  expect(Date.parse((await ana.say(id, 'Later')).createdAt)).toBeGreaterThan(ahead.getTime());
+  expect(Date.parse((await ana.sendText(id, 'Later')).createdAt)).toBeGreaterThan(ahead.getTime());
 });
 
 test('a clip sent again, even from two sockets at once, is stored and delivered once', async () => {
@@ -50,7 +52,7 @@ test('a clip sent again, even from two sockets at once, is stored and delivered 
   );
 
   expect(new Set(copies.map((message) => message.id)).size).toBe(1);
-  await ben.receive(await ana.say(id, 'Next'));
+  await ben.receive(await ana.sendText(id, 'Next'));
   expect(ben.seqs()).toEqual([1, 2]);
   expect((await ben.api.conversation(id)).unreadCount).toBe(2);
 });
@@ -75,17 +77,19 @@ test('a send that makes no sense, or comes from an outsider, is answered and wri
   const secret = await createTestGroup(ana, [], { isPublic: false });
   const outsider = await online(await signIn(server, 'Olga'));
 
-  await expect(ana.say(id, 'x'.repeat(2001))).rejects.toThrow('up to 2,000 characters');
+  await expect(ana.sendText(id, 'x'.repeat(2001))).rejects.toThrow('up to 2,000 characters');
   await expect(ana.send({ conversationId: id, kind: 'location', lat: 91, lng: 0 })).rejects.toThrow(
     'not on the map',
   );
   ana.socket.emit('send', null);
   expect(await ana.next('ack')).toMatchObject({ error: { code: 'invalid' } });
-  expect(await ana.ask('error', 'no such event')).toMatchObject({ error: { code: 'invalid' } });
-  expect(await getErrorCode(outsider.say(id, 'Hi'))).toBe('not_a_member');
+  expect(await ana.emitWithAck('error', 'no such event')).toMatchObject({
+    error: { code: 'invalid' },
+  });
+  expect(await getErrorCode(outsider.sendText(id, 'Hi'))).toBe('not_a_member');
   const { error } = await outsider.trySend(text(secret.id));
   expect(error).toEqual((await outsider.trySend(text(randomUUID()))).error);
-  expect((await ana.say(id, '👨‍👩‍👧‍👦'.repeat(2000))).seq).toBe(1);
+  expect((await ana.sendText(id, '👨‍👩‍👧‍👦'.repeat(2000))).seq).toBe(1);
 });
 
 test('a flood of sends is cut to a bounded backlog, and each one is answered', async () => {
@@ -94,7 +98,7 @@ test('a flood of sends is cut to a bounded backlog, and each one is answered', a
     id,
   ]);
   const flood = Promise.all(upTo(120).map((n) => ana.trySend(text(id, `${n}`))));
-  await ana.settle();
+  await ana.flushPendingEvents();
   await lock.release();
 
   const acks = await flood;
@@ -108,7 +112,7 @@ test('a flood of sends is cut to a bounded backlog, and each one is answered', a
 
 test('history pages back and forth by seq', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await Promise.all(upTo(5).map((n) => ana.say(id, `${n}`)));
+  await Promise.all(upTo(5).map((n) => ana.sendText(id, `${n}`)));
   async function page(query) {
     const { items, next } = await ben.api.history(id, { limit: 2, ...query });
     return [items.map(({ seq }) => seq), next];
@@ -123,22 +127,22 @@ test('history pages back and forth by seq', async () => {
 
 test('unread counts others’ messages since joining, and only `read` lowers it, on every phone', async () => {
   const { id, ana } = await createConnectedGroup(server);
-  await ana.say(id, 'Before');
+  await ana.sendText(id, 'Before');
   const dee = await online(await signIn(server, 'Dee'));
   const tablet = await dee.connect();
   expect(await dee.api.join(id)).toMatchObject({ joinedSeq: 1, firstSeq: 1, unreadCount: 0 });
-  for (const talker of [ana, dee, ana]) await talker.say(id, 'After');
+  for (const talker of [ana, dee, ana]) await talker.sendText(id, 'After');
   await dee.api.history(id, {});
   const unread = async () =>
     Conversation.strict().parse((await dee.api.conversations()).items[0]).unreadCount;
 
   expect(await unread()).toBe(2);
-  await dee.ask('read', { conversationId: id, seq: 2 });
-  await dee.ask('read', { conversationId: id, seq: 0 });
+  await dee.emitWithAck('read', { conversationId: id, seq: 2 });
+  await dee.emitWithAck('read', { conversationId: id, seq: 0 });
   expect(await unread()).toBe(1);
   expect(await tablet.waitFor('read')).toEqual({ conversationId: id, seq: 2 });
-  await dee.ask('read', { conversationId: id, seq: 99 });
-  await ana.say(id, 'One more');
+  await dee.emitWithAck('read', { conversationId: id, seq: 99 });
+  await ana.sendText(id, 'One more');
   expect(await unread()).toBe(1);
 });
 
@@ -153,9 +157,9 @@ test('counting unread messages stops at the limit', async () => {
 
 test('of someone you blocked you get a seq and nothing else, while others hear them', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
-  await cy.say(id, 'Morning');
+  await cy.sendText(id, 'Morning');
   await ana.api.block(ben.id);
-  await ben.ask('member.speaking', { conversationId: id, speaking: true });
+  await ben.emitWithAck('member.speaking', { conversationId: id, speaking: true });
   const clip = await ben.talk(id);
 
   const hidden = { conversationId: id, seq: 2, hidden: true };
@@ -167,7 +171,9 @@ test('of someone you blocked you get a seq and nothing else, while others hear t
     lastMessage: { body: 'Morning' },
   });
   expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
-  expect([ana, cy].map(({ heard }) => heard('member.speaking').length)).toEqual([0, 1]);
+  expect(
+    [ana, cy].map(({ getReceivedEvents }) => getReceivedEvents('member.speaking').length),
+  ).toEqual([0, 1]);
 });
 
 test('a direct chat carries talk only while the two are contacts', async () => {
@@ -181,10 +187,10 @@ test('a direct chat carries talk only while the two are contacts', async () => {
   });
 
   await ben.api.deleteContact(contactId);
-  await expect(ana.say(conversationId, 'Hello?')).rejects.toThrow(READ_ONLY_REASON);
-  expect((await ana.ask('member.speaking', { conversationId, speaking: true })).error.code).toBe(
-    'read_only',
-  );
+  await expect(ana.sendText(conversationId, 'Hello?')).rejects.toThrow(READ_ONLY_REASON);
+  expect(
+    (await ana.emitWithAck('member.speaking', { conversationId, speaking: true })).error.code,
+  ).toBe('read_only');
   expect(await ana.api.conversation(conversationId)).toMatchObject({ canSend: false, lastSeq: 1 });
 });
 
@@ -193,12 +199,12 @@ test('starting and stopping are never swapped, and a talker who vanishes has sto
   const states = upTo(21).map((n) => n % 2 === 1);
   for (const speaking of states)
     ana.socket.emit('member.speaking', { conversationId: id, speaking });
-  await ana.settle();
+  await ana.flushPendingEvents();
   ana.close();
   const expected = [...states, false].map((speaking) => ({
     conversationId: id,
     userId: ana.id,
     speaking,
   }));
-  await expect.poll(() => ben.heard('member.speaking')).toEqual(expected);
+  await expect.poll(() => ben.getReceivedEvents('member.speaking')).toEqual(expected);
 });

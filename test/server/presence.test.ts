@@ -4,14 +4,14 @@ import { createAcceptedContact } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createConnectedGroup } from './crew';
 import { createConnectedPrivateGroup } from './privateGroup';
-import { meet } from './social';
+import { createConnectedUsers } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
 
 async function watchPresence(watcher, scope: string) {
-  await watcher.ask('presence.watch', { scope });
-  return watcher.heard('presence').at(-1);
+  await watcher.emitWithAck('presence.watch', { scope });
+  return watcher.getReceivedEvents('presence').at(-1);
 }
 
 const createPresence = (scope: string, onlineUsers) => ({
@@ -71,14 +71,14 @@ describe.concurrent('presence', () => {
   });
 
   test('covers accepted contacts but not pending requests', async () => {
-    const [ana, ben, cy] = await meet(server, 'Ana', 'Ben', 'Cy');
+    const [ana, ben, cy] = await createConnectedUsers(server, 'Ana', 'Ben', 'Cy');
     await createAcceptedContact(ana, ben);
     await ana.api.createContactRequest({ userCode: cy.user.userCode });
     expect(await watchPresence(ana, CONTACTS_SCOPE)).toEqual(createPresence(CONTACTS_SCOPE, [ben]));
   });
 
   test('ends in a direct chat when the contact is removed', async () => {
-    const [ana, ben] = await meet(server, 'Ana', 'Ben');
+    const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
     const { id: contactId, conversationId: chatId } = await createAcceptedContact(ana, ben);
     expect(await watchPresence(ana, chatId)).toEqual(createPresence(chatId, [ana, ben]));
     await ben.api.deleteContact(contactId);

@@ -16,7 +16,7 @@ const phones = {};
 /** What each phone has heard since the last time, as text. Any that was hung up on connects again. */
 function overhear() {
   const heardBy = async (name) => {
-    if (phones[name]?.socket.connected) await phones[name].settle().catch(() => {});
+    if (phones[name]?.socket.connected) await phones[name].flushPendingEvents().catch(() => {});
     if (!phones[name]?.socket.connected) {
       phones[name] = await people[name].connect();
       if (name === 'owner' || name === 'member') await phones[name].waitFor('call');
@@ -35,7 +35,7 @@ async function attempt({ name, isEvent }, actor: string, { query, body, ...rest 
       body: JSON.stringify(body),
     });
   const outcome = phones[actor]
-    ? await phones[actor].ask(name, body)
+    ? await phones[actor].emitWithAck(name, body)
     : await connectPhone(server.url, token).catch((refusal) => ({ error: refusal.toErrorBody() }));
   return { ...outcome, text: JSON.stringify(outcome) };
 }
@@ -67,8 +67,8 @@ async function expectRefused(row, id: string, refusals: [string, string][]) {
     expect(error?.code, actor).toBe(code);
     expectNoLeak(actor, text);
   }
-  for (const [, heard] of await overhear())
-    expect(JSON.parse(heard).filter(({ name }) => name !== 'ack')).toEqual([]);
+  for (const [, eventsJson] of await overhear())
+    expect(JSON.parse(eventsJson).filter(({ name }) => name !== 'ack')).toEqual([]);
   expect(await stage.everyRow()).toEqual(before);
 }
 
@@ -78,7 +78,7 @@ async function expectAccepted(row, id: string, actor: string) {
   expect(error, actor).toBeUndefined();
   // Signing in tells whoever holds the mailed code about that account.
   expectNoLeak(row.name === 'POST /auth/signin' ? 'signedOut' : actor, text);
-  for (const [listener, heard] of await overhear()) expectNoLeak(listener, heard);
+  for (const [listener, eventsJson] of await overhear()) expectNoLeak(listener, eventsJson);
 }
 
 test('every route and socket event of the running server has a row in the table', () => {
@@ -120,7 +120,7 @@ test('nobody can discard another’s upload or lift another’s block', async ()
   const mediaKey = await owner.upload('voice', SHORT_CLIP);
   const before = await stage.everyRow();
   await overhear();
-  await phones.blocked.ask('discard', { mediaKey });
+  await phones.blocked.emitWithAck('discard', { mediaKey });
   for (const { id } of [owner, blocked]) await blocked.api.unblock(id);
   expect(await stage.everyRow()).toEqual(before);
 });

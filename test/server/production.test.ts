@@ -99,11 +99,11 @@ test('on SIGTERM, sends that have arrived are acknowledged and delivered before 
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
-  const underWay = Promise.all(upTo(5).map((n) => ana.say(id, `${n}`)));
-  await ana.settle();
+  const underWay = Promise.all(upTo(5).map((n) => ana.sendText(id, `${n}`)));
+  await ana.flushPendingEvents();
   const exited = server.stop('SIGTERM');
   await expect.poll(() => server.logLines().join()).toContain('Finishing what is under way');
-  expect(await getErrorCode(ben.say(id, 'Too late'))).toBe('unavailable');
+  expect(await getErrorCode(ben.sendText(id, 'Too late'))).toBe('unavailable');
   await lock.release();
 
   expect((await underWay).map(({ seq }) => seq)).toEqual(upTo(5));
@@ -117,8 +117,8 @@ test('on SIGTERM, the server exits without waiting for a blocked query to time o
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
-  ana.say(id, 'Blocked').catch(() => {});
-  await ana.settle();
+  ana.sendText(id, 'Blocked').catch(() => {});
+  await ana.flushPendingEvents();
   // As a supervisor would: after the 8 s shutdown timeout, and before the 20 s query timeout.
   const killTimer = setTimeout(() => server.stop('SIGKILL'), 16_000);
   const exitCode = await server.stop('SIGTERM');

@@ -68,7 +68,7 @@ describe.concurrent('the clip push', () => {
 
     await expect.poll(controlMember.getPushCount).toBe(1);
     await expect.poll(frozen.getPushCount).toBe(1);
-    await frozen.ask('received', { messageId: last.id });
+    await frozen.emitWithAck('received', { messageId: last.id });
     await ana.talk(id);
     await expect.poll(frozen.getPushCount).toBe(2);
     expect([controlMember.getPushCount(), awake.getPushCount()]).toEqual([1, 0]);

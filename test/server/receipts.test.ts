@@ -6,13 +6,13 @@ import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode, online } from './crew';
 import { createConnectedPrivateGroup } from './privateGroup';
-import { eventsDuring, meet } from './social';
+import { eventsDuring, createConnectedUsers } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
 
 const reportHeard = (listener, ...clips) =>
-  listener.ask('heard', { messageIds: clips.map(({ id }) => id) });
+  listener.emitWithAck('heard', { messageIds: clips.map(({ id }) => id) });
 const listStoredRows = (conversationId) =>
   server.database.query('select seqs from heard_clips where conversation_id = $1', [
     conversationId,
@@ -43,8 +43,8 @@ describe.concurrent('receipts', () => {
     const { ana, ben, cy, clip } = await sendClip();
     await reportHeard(ben, clip);
     expect(await ana.waitFor('receipts')).toMatchObject({ messageId: clip.id, heardCount: 1 });
-    await cy.settle();
-    expect(cy.heard('receipts')).toEqual([]);
+    await cy.flushPendingEvents();
+    expect(cy.getReceivedEvents('receipts')).toEqual([]);
   });
 
   test('name nobody in a public group', async () => {
@@ -86,7 +86,7 @@ describe.concurrent('receipts', () => {
 
   test('do not count a member who joined after the clip', async () => {
     const { id, ana, clip, getReceipts } = await sendClip();
-    const [newcomer] = await meet(server, 'Newcomer');
+    const [newcomer] = await createConnectedUsers(server, 'Newcomer');
     await ana.api.patchGroup(id, { isPublic: true });
     await newcomer.api.join(id);
     await reportHeard(newcomer, clip);
@@ -147,7 +147,7 @@ describe.concurrent('a receipt changes and reveals nothing', () => {
 
   test('for a text', async () => {
     const group = await sendClip();
-    await expectIgnored(group, group.ben, await group.ana.say(group.id, 'Gate B'));
+    await expectIgnored(group, group.ben, await group.ana.sendText(group.id, 'Gate B'));
   });
 
   test('from the sender', async () => {
@@ -200,7 +200,7 @@ describe('the cleanup', () => {
     await reportHeard(ben, clip);
     await runCleanupAfterOneWeek();
     await reportHeard(ben, await ana.talk(id));
-    await ben.ask('read', { conversationId: id });
+    await ben.emitWithAck('read', { conversationId: id });
     await runCleanupAfterOneWeek();
     expect(await listStoredRows(id)).toEqual([{ seqs: '{[2,3)}' }]);
   });

@@ -30,7 +30,7 @@ async function createReportedClip() {
 
 test('the mail to support holds only the id and the reason', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const report = await sendReport(ana, { messageId: (await ben.say(id, 'Insult')).id });
+  const report = await sendReport(ana, { messageId: (await ben.sendText(id, 'Insult')).id });
   await expect
     .poll(() => listMails(report.id)[0])
     .toEqual({
@@ -78,9 +78,9 @@ test('a report of a person copies their photo', async () => {
 
 test('a report of a former member holds only their messages that the reporter can see', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
-  await ben.say(id, 'Visible');
-  await cy.say(id, 'From someone else');
-  await ben.say((await createTestGroup(ben)).id, 'In another group');
+  await ben.sendText(id, 'Visible');
+  await cy.sendText(id, 'From someone else');
+  await ben.sendText((await createTestGroup(ben)).id, 'In another group');
   await ben.api.deleteMembership(id, ben.id);
   const { messages } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
   expect(messages).toMatchObject([{ body: 'Visible' }]);
@@ -88,7 +88,7 @@ test('a report of a former member holds only their messages that the reporter ca
 
 test('an outsider’s report of a public group holds its details and no messages', async () => {
   const { id, ben } = await createConnectedGroup(server);
-  await ben.say(id, 'For members');
+  await ben.sendText(id, 'For members');
   const report = await sendReport(await signIn(server, 'Di'), { conversationId: id });
   expect(await getEvidence(report.id)).toMatchObject({
     conversation: { name: 'Fleet North' },
@@ -105,7 +105,7 @@ test('the sender of a contact request can be reported', async () => {
 test('a message from before the reporter’s history is refused like an unknown one', async () => {
   const ben = await online(await signIn(server, 'Ben'));
   const { id } = await createTestGroup(ben, [], { isPublic: false });
-  const message = await ben.say(id, 'Private');
+  const message = await ben.sendText(id, 'Private');
   await ben.api.patchGroup(id, { isPublic: true });
   const ana = await signIn(server, 'Ana');
   await ana.api.join(id);
@@ -116,7 +116,7 @@ test('a message from before the reporter’s history is refused like an unknown 
 
 test('a former member whose messages are all deleted cannot be reported', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await ben.say(id, 'Spam');
+  await ben.sendText(id, 'Spam');
   await ana.api.deleteMembership(id, ben.id, { deleteMessages: true });
   const newMember = await signIn(server, 'Di');
   await newMember.api.join(id);
@@ -125,7 +125,7 @@ test('a former member whose messages are all deleted cannot be reported', async 
 
 test('a deleted message cannot be reported', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const { id: messageId } = await ben.say(id, 'Spam');
+  const { id: messageId } = await ben.sendText(id, 'Spam');
   await ben.api.deleteMessage(id, messageId);
   expect(await getErrorCode(sendReport(ana, { messageId }))).toBe('not_found');
 });
@@ -144,9 +144,9 @@ test('a second report with another reason is stored', async () => {
 
 test('a second report of a person holds what they sent since the first', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await ben.say(id, 'Insult');
+  await ben.sendText(id, 'Insult');
   await sendReport(ana, { userId: ben.id });
-  await ben.say(id, 'Threat');
+  await ben.sendText(id, 'Threat');
   const { messages } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
   expect(messages).toMatchObject([{ body: 'Insult' }, { body: 'Threat' }]);
 });
@@ -166,7 +166,7 @@ test('concurrent repeats store one report, and do not count against the limit', 
 test('reports are rate-limited', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   for (let index = 0; index < REPORT_LIMIT; index++)
-    await sendReport(ana, { messageId: (await ben.say(id, 'Spam')).id });
+    await sendReport(ana, { messageId: (await ben.sendText(id, 'Spam')).id });
   expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('rate_limited');
 });
 

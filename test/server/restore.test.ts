@@ -26,7 +26,7 @@ test('restoring one dump twice within seconds reuses no seq or revision', async 
   vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(() => vi.useRealTimers());
   await detectRestore();
-  for (const body of ['1', '2', '3']) await ana.say(id, body);
+  for (const body of ['1', '2', '3']) await ana.sendText(id, body);
   const before = await ana.api.patchGroup(id, { name: 'Renamed' });
 
   await query(`delete from messages;
@@ -51,14 +51,14 @@ test('seqs stay within int32 when the clock is decades ahead', async () => {
   const { id, ana, detectRestore } = await startServerWithGroup();
   vi.useFakeTimers({ toFake: ['Date'], now: new Date('2099-01-01') });
   await detectRestore().finally(() => vi.useRealTimers());
-  expect((await ana.say(id, 'Hi')).seq).toBeLessThan(2 ** 31);
+  expect((await ana.sendText(id, 'Hi')).seq).toBeLessThan(2 ** 31);
 });
 
 test('history pages across the gap of a restore', async () => {
   const { id, ana, detectRestore } = await startServerWithGroup();
-  const [first, second] = [await ana.say(id, '1'), await ana.say(id, '2')];
+  const [first, second] = [await ana.sendText(id, '1'), await ana.sendText(id, '2')];
   await detectRestore();
-  const third = await ana.say(id, '3');
+  const third = await ana.sendText(id, '3');
 
   expect(await ana.api.history(id, { limit: 2 })).toEqual({
     items: [second, third],
@@ -74,9 +74,9 @@ test('history pages across the gap of a restore', async () => {
 test('a restore does not reveal when a public group talked while it was private', async () => {
   const { id, ana, query, detectRestore } = await startServerWithGroup();
   const formerlyPrivate = await createTestGroup(ana, [], { isPublic: false });
-  await ana.say(formerlyPrivate.id, 'Private');
+  await ana.sendText(formerlyPrivate.id, 'Private');
   await ana.api.patchGroup(formerlyPrivate.id, { isPublic: true });
-  await ana.say(id, 'Public');
+  await ana.sendText(id, 'Public');
   await detectRestore();
   expect(await query('select id from conversations where talked_hour is not null')).toEqual([
     { id },
@@ -85,11 +85,11 @@ test('a restore does not reveal when a public group talked while it was private'
 
 test('messages on both sides of a restore expire', async () => {
   const { id, ana, query, detectRestore, runCleanup } = await startServerWithGroup();
-  await ana.say(id, 'Before');
+  await ana.sendText(id, 'Before');
   await detectRestore();
-  await ana.say(id, 'After');
+  await ana.sendText(id, 'After');
   await query(`update messages set created_at = created_at - interval '181 days'`);
-  await ana.say(id, 'Recent');
+  await ana.sendText(id, 'Recent');
 
   await runCleanup();
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { addExtras } from './social';
+import { seedMembers } from './social';
 
 // Test databases have locale C, in which PostgreSQL knows no letters beyond ASCII.
 const server = await startTestServer({ limits: NO_LIMITS });
@@ -70,7 +70,7 @@ test('an exact name comes first, then a word’s start, any part, a tag and a ty
   const names = ['Camping', 'Lake camping', 'Wildcamping', 'Tents', 'Champing bits'];
   for (const [index, name] of names.entries()) {
     const { id } = await addGroup(name, name === 'Tents' ? ['camping'] : []);
-    await addExtras(server, id, index);
+    await seedMembers(server, id, index);
   }
   expect(await findNames('camping')).toEqual(names);
   expect((await findNames('#camp'))[0]).toBe('Tents');

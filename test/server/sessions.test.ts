@@ -46,7 +46,7 @@ test('signing out other phones disconnects only their sockets', async () => {
   const [current, lost] = await Promise.all([currentPhone.connect(), lostPhone.connect()]);
   await currentPhone.api.deleteOtherSessions();
   await expect.poll(() => lost.socket.connected).toBe(false);
-  expect(await current.settle()).toEqual({});
+  expect(await current.flushPendingEvents()).toEqual({});
 });
 
 test('signing out other phones ends their location shares', async () => {

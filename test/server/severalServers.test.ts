@@ -122,8 +122,8 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   test('count a member as online only while connected to the other server', async () => {
     const { id, ana, ben } = await apart();
     async function getOnlineCount() {
-      await ana.ask('presence.watch', { scope: id });
-      return ana.heard('presence').at(-1).onlineCount;
+      await ana.emitWithAck('presence.watch', { scope: id });
+      return ana.getReceivedEvents('presence').at(-1).onlineCount;
     }
     await expect.poll(getOnlineCount, { interval: 250 }).toBe(2);
     ben.close();
@@ -139,7 +139,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
 
   test('send a receipt to a sender on the other server', async () => {
     const { id, ana, ben } = await apart();
-    await ben.ask('heard', { messageIds: [(await ana.talk(id)).id] });
+    await ben.emitWithAck('heard', { messageIds: [(await ana.talk(id)).id] });
     expect(await ana.waitFor('receipts')).toMatchObject({ heardCount: 1 });
   });
 
@@ -153,9 +153,9 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   test('carry speaking, a clip and a video across', async () => {
     const { id, ana, ben } = await apart();
     const keysBefore = await bucket.keys();
-    await ana.ask('member.speaking', { conversationId: id, speaking: true });
+    await ana.emitWithAck('member.speaking', { conversationId: id, speaking: true });
     const { clip, mediaUrl } = await ben.receive(await ana.talk(id));
-    expect(ben.heard('member.speaking')).toEqual([
+    expect(ben.getReceivedEvents('member.speaking')).toEqual([
       { conversationId: id, userId: ana.id, speaking: true },
     ]);
     expect(
@@ -215,7 +215,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     const { ana } = await apart();
     const parts = [Buffer.alloc(MIB), Buffer.alloc(MIB)];
     const mediaKey = await uploadParts(ana, parts, { isComplete: false });
-    await ana.ask('discard', { mediaKey });
+    await ana.emitWithAck('discard', { mediaKey });
     expect(await getStoredKeys(mediaKey)).toEqual([]);
   });
 
@@ -235,8 +235,10 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     isolated.redis.cut();
     await ben.api.members(id);
     await cy.api.deleteMembership(id, cy.id);
-    await ben.settle();
-    expect(ben.heard('members.changed')).toMatchObject([{ patch: { removedIds: [cy.id] } }]);
+    await ben.flushPendingEvents();
+    expect(ben.getReceivedEvents('members.changed')).toMatchObject([
+      { patch: { removedIds: [cy.id] } },
+    ]);
   });
 
   test('send a rename to a group mate on the other server', async () => {
@@ -254,20 +256,20 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     });
     onTestFinished(listener.close);
     for (const speaking of [true, false])
-      await ana.ask('member.speaking', { conversationId: id, speaking });
+      await ana.emitWithAck('member.speaking', { conversationId: id, speaking });
     return { id, ana, listener };
   }
 
   test('send the deferred stop after a press without a clip', async () => {
     const { listener } = await pressAndRelease();
     await expect
-      .poll(() => listener.heard('member.speaking').map(({ speaking }) => speaking))
+      .poll(() => listener.getReceivedEvents('member.speaking').map(({ speaking }) => speaking))
       .toEqual([true, false]);
   });
 
   test('repeat a newer press after the clip that would end its indicator', async () => {
     const { id, ana, listener } = await pressAndRelease();
-    await ana.ask('member.speaking', { conversationId: id, speaking: true });
+    await ana.emitWithAck('member.speaking', { conversationId: id, speaking: true });
     const events = [];
     listener.socket.onAny((name, { speaking }) => events.push({ name, speaking }));
     await ana.talk(id);
@@ -283,7 +285,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await ben.waitFor('call');
     await ben.api.replyToCall(conversationId, { action: 'answer' });
     await expect
-      .poll(() => ana.heard('call').map(({ state }) => state))
+      .poll(() => ana.getReceivedEvents('call').map(({ state }) => state))
       .toEqual(['ringing', 'answered']);
   });
 
@@ -292,8 +294,8 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     const other = await createTestGroup(ana, [ben]);
     await ana.api.deleteMembership(id, ben.id);
     await ana.talk(id);
-    await ben.receive(await ana.say(other.id, 'Still in this one'));
-    expect(ben.heard('message')).toMatchObject([{ conversationId: other.id }]);
+    await ben.receive(await ana.sendText(other.id, 'Still in this one'));
+    expect(ben.getReceivedEvents('message')).toMatchObject([{ conversationId: other.id }]);
 
     await personAt(east.url, ben).api.signOut();
     await expect.poll(() => ben.socket.connected).toBe(false);
@@ -346,7 +348,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     const { id, ana, ben } = await apart();
     east.redis.silence();
     const chatter = setInterval(() => ana.socket.emit('read', { conversationId: id }), 500);
-    await ana.say(id, 'Anyone?').finally(() => clearInterval(chatter));
+    await ana.sendText(id, 'Anyone?').finally(() => clearInterval(chatter));
     await ben.waitFor('resync');
     await expect.poll(() => ana.talk(id).then(ben.receive)).toHaveProperty('clip');
   });
@@ -403,28 +405,28 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
 
   test('do not deliver messages from before their own start', async () => {
     const { id, ana, ben } = await apart();
-    await ana.say(id, 'Before');
+    await ana.sendText(id, 'Before');
     const added = await startOne();
     onTestFinished(() => closeServer(added));
     const listener = await online(personAt(added.url, ben));
-    await listener.receive(await runOnIsolatedServer(ana, ({ say }) => say(id, 'After')));
+    await listener.receive(await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'After')));
     expect(listener.seqs()).toEqual([2]);
   });
 
   test('keep an unpublished message from someone who joined after it', async () => {
     const { id, ana, ben } = await apart();
     const newcomer = await online(await signIn(west, 'Newcomer'));
-    const unpublished = await runOnIsolatedServer(ana, ({ say }) => say(id, 'Before'));
+    const unpublished = await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'Before'));
     await newcomer.api.join(id);
     await ben.receive(unpublished);
-    await newcomer.receive(await ana.say(id, 'After'));
+    await newcomer.receive(await ana.sendText(id, 'After'));
     expect(newcomer.seqs()).toEqual([2]);
   });
 
   test('keep an unpublished message from a socket whose sign-out was unpublished too', async () => {
     const { id, ana, ben } = await apart();
     await runOnIsolatedServer(ben, ({ api }) => api.signOut());
-    await runOnIsolatedServer(ana, ({ say }) => say(id, 'Private'));
+    await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'Private'));
     await expect.poll(() => ben.socket.connected).toBe(false);
     expect(ben.seqs()).toEqual([]);
   });

@@ -17,7 +17,7 @@ test('a pin follows its latest fix on every member’s map, and leaves no trail'
   const share = await ana.api.startShare(id, { minutes: 15 });
   expect([share.lat, minutesFromNow(share.expiresAt)]).toEqual([null, 15]);
   await Promise.all(
-    [1, 2, 3].map((lat) => ana.ask('location.update', { ...FIX, conversationId: id, lat })),
+    [1, 2, 3].map((lat) => ana.emitWithAck('location.update', { ...FIX, conversationId: id, lat })),
   );
 
   await expect.poll(map.getPins).toMatchObject([{ lat: 3 }]);
@@ -41,7 +41,7 @@ test('a pin goes at expiry though its phone is frozen, and a later fix is refuse
     `update shares set expires_at = expires_at - interval '16 minutes' where user_id = $1`,
     [ana.id],
   );
-  expect(await ana.ask('location.update', { ...FIX, conversationId: id })).toMatchObject({
+  expect(await ana.emitWithAck('location.update', { ...FIX, conversationId: id })).toMatchObject({
     error: { code: 'share_ended' },
   });
   expect(await pinsSeenBy(ben, id)).toEqual([]);

@@ -10,7 +10,7 @@ export const PICTURE = await sharp({
 export const FIX = { lat: 47.2, lng: 11.4, accuracyM: 5, ageMs: 0 };
 
 /** New people, each with an open socket. */
-export const meet = (server, ...names: string[]) =>
+export const createConnectedUsers = (server, ...names: string[]) =>
   Promise.all(names.map(async (name) => online(await signIn(server, name))));
 
 /** The reply, or the whole Problem if it is a refusal. */
@@ -19,15 +19,15 @@ export const replyTo = (request: Promise<unknown>) =>
 
 /** All that reaches a phone while `work` runs. */
 export async function eventsDuring(phone, work: () => Promise<unknown>) {
-  await phone.settle();
+  await phone.flushPendingEvents();
   const before = phone.events.length;
   await work();
-  await phone.settle();
+  await phone.flushPendingEvents();
   return phone.events.slice(before);
 }
 
 /** Adds members who never sign in, faster than joining would. */
-export const addExtras = (server, groupId: string, count: number) =>
+export const seedMembers = (server, groupId: string, count: number) =>
   server.database.query(
     `with extras as (
        insert into users (email, user_code, display_name, interest_tags)

@@ -66,17 +66,17 @@ test('a first sync returns conversations but no clips', async () => {
 });
 
 test.each([
-  ['a message', ({ id, ana }) => ana.say(id, 'Hi')],
+  ['a message', ({ id, ana }) => ana.sendText(id, 'Hi')],
   ['a rename', ({ id, ana }) => ana.api.patchGroup(id, { name: 'Renamed' })],
   ['a member’s leaving', ({ id, cy }) => cy.api.deleteMembership(id, cy.id)],
   ['a member’s account deletion', ({ cy }) => cy.api.deleteAccount()],
   ['a mute', ({ id, ben }) => ben.api.patchMember(id, ben.id, { muted: true })],
-  ['a read on another phone', ({ id, ben }) => ben.ask('read', { conversationId: id })],
+  ['a read on another phone', ({ id, ben }) => ben.emitWithAck('read', { conversationId: id })],
   ['a block of the last sender', ({ ana, ben }) => ben.api.block(ana.id)],
   ['a rename of the last sender', ({ ana }) => ana.api.patchAccount({ displayName: 'Anna' })],
 ])('returns a conversation after %s', async (_, applyChange) => {
   const group = await createConnectedGroup(server);
-  await group.ana.say(group.id, 'Unread');
+  await group.ana.sendText(group.id, 'Unread');
   const requestSync = await captureCursors(group.ben);
   await applyChange(group);
   expect((await requestSync()).conversations).toEqual([await group.ben.api.conversation(group.id)]);
@@ -121,7 +121,10 @@ test('returns a conversation whose notice names a deleted account', async () => 
 
 test('returns a conversation whose last message was removed', async () => {
   const { id, ben } = await createConnectedGroup(server);
-  const [keptMessage, removedMessage] = [await ben.say(id, 'Kept'), await ben.say(id, 'Removed')];
+  const [keptMessage, removedMessage] = [
+    await ben.sendText(id, 'Kept'),
+    await ben.sendText(id, 'Removed'),
+  ];
   const requestSync = await captureCursors(ben);
   await server.database.query('delete from messages where id = $1', [removedMessage.id]);
   expect((await requestSync()).conversations).toMatchObject([{ lastMessage: keptMessage }]);
@@ -132,7 +135,7 @@ test.each([
   ['stored lastSeq', { seq: 1, lastSeq: 0 }],
 ])('returns a conversation of which only the %s is behind', async (_, { seq, lastSeq }) => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await ana.say(id, 'Hi');
+  await ana.sendText(id, 'Hi');
   const checksum = computeConversationChecksum({ ...(await ben.api.conversation(id)), lastSeq });
   const cursors = encodeSyncCursors([{ key: getConversationKey(id), seq, checksum }]);
   expect((await ben.api.sync({ ...EMPTY_REQUEST, cursors })).conversations).toHaveLength(1);
@@ -249,7 +252,10 @@ test.each([
 
 test('confirms only the user’s own pending messages', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const [ownMessage, otherMessage] = [await ben.say(id, 'Own'), await ana.say(id, 'Other')];
+  const [ownMessage, otherMessage] = [
+    await ben.sendText(id, 'Own'),
+    await ana.sendText(id, 'Other'),
+  ];
   const pendingClientIds = [ownMessage.clientId, otherMessage.clientId, randomUUID()];
   const { sentMessages } = await ben.api.sync({ ...EMPTY_REQUEST, pendingClientIds });
   expect(sentMessages).toEqual([ownMessage]);

@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup } from './crew';
-import { meet } from './social';
+import { createConnectedUsers } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -10,7 +10,7 @@ afterAll(() => server.close());
 const getUnreadCount = async ({ api }, id) => (await api.conversation(id)).unreadCount;
 
 async function startCallFromAna() {
-  const [ana, ben] = await meet(server, 'Ana', 'Ben');
+  const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const contact = await createAcceptedContact(ana, ben);
   await ana.api.ring(contact.conversationId);
   return { id: contact.conversationId, contact, ana, ben };
@@ -20,8 +20,8 @@ test('blocking the caller of a ringing call never shows a missed call', async ()
   const { id, ana, ben } = await startCallFromAna();
   await ben.api.block(ana.id);
   await ben.api.unblock(ana.id);
-  await ben.settle();
-  expect(ben.heard('conversation').filter(({ notice }) => notice)).toEqual([]);
+  await ben.flushPendingEvents();
+  expect(ben.getReceivedEvents('conversation').filter(({ notice }) => notice)).toEqual([]);
   expect((await ben.api.conversation(id)).notice).toBeNull();
 });
 
@@ -38,12 +38,12 @@ test.each([
 
 test('after an unblock, only the messages sent during the block are not unread', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
-  await ana.say(id, 'Before the block');
+  await ana.sendText(id, 'Before the block');
   await ben.api.block(ana.id);
-  await cy.say(id, 'From another sender');
-  await ana.say(id, 'During the block');
+  await cy.sendText(id, 'From another sender');
+  await ana.sendText(id, 'During the block');
   await ben.api.unblock(ana.id);
-  await ana.say(id, 'After the block');
+  await ana.sendText(id, 'After the block');
   expect(await getUnreadCount(ben, id)).toBe(3);
 });
 
@@ -51,7 +51,7 @@ test('a second unblock keeps the messages of the first block read', async () => 
   const { id, ana, ben } = await createConnectedGroup(server);
   for (const text of ['First block', 'Second block']) {
     await ben.api.block(ana.id);
-    await ana.say(id, text);
+    await ana.sendText(id, text);
     await ben.api.unblock(ana.id);
   }
   expect(await getUnreadCount(ben, id)).toBe(0);

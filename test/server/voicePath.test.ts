@@ -29,10 +29,10 @@ test('a clip whose header is patched last reaches listeners whole, with the leng
   const { id, ana, ben } = await createConnectedGroup(server);
   const mediaKey = await ana.createUploadSlot();
   const levels = upTo(CLIP.waveformBars);
-  expect(await ana.ask('piece', piece(mediaKey))).toEqual({});
+  expect(await ana.emitWithAck('piece', piece(mediaKey))).toEqual({});
   const sent = await ana.send({
     conversationId: id,
-    ...ana.emitPieces(mediaKey, SPEECH),
+    ...ana.emitChunks(mediaKey, SPEECH),
     durationMs: 59_000,
     levels,
   });
@@ -57,7 +57,7 @@ test('clips stop riding along once a listener’s window is full, until that lis
   const ridesTo = async (message) =>
     Promise.all([ben, cy].map(async ({ receive }) => 'clip' in (await receive(message))));
   const earlier = [await ana.talk(id, SPEECH), await ana.talk(id, SPEECH)];
-  for (const message of earlier) await cy.ask('received', { messageId: message.id });
+  for (const message of earlier) await cy.emitWithAck('received', { messageId: message.id });
   expect(await ridesTo(await ana.talk(id, SPEECH))).toEqual([false, true]);
 });
 
@@ -94,12 +94,12 @@ test.each([
 test('nobody can fill, send or discard someone else’s slot', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const mediaKey = await ana.createUploadSlot();
-  expect((await ben.ask('piece', piece(mediaKey))).error.code).toBe('forbidden');
+  expect((await ben.emitWithAck('piece', piece(mediaKey))).error.code).toBe('forbidden');
   expect(
-    await getErrorCode(ben.send({ conversationId: id, ...ben.emitPieces(mediaKey, SPEECH) })),
+    await getErrorCode(ben.send({ conversationId: id, ...ben.emitChunks(mediaKey, SPEECH) })),
   ).toBe('forbidden');
-  await ben.ask('discard', { mediaKey });
-  const sent = await ana.send({ conversationId: id, ...ana.emitPieces(mediaKey, SHORT_CLIP) });
+  await ben.emitWithAck('discard', { mediaKey });
+  const sent = await ana.send({ conversationId: id, ...ana.emitChunks(mediaKey, SHORT_CLIP) });
   expect(SHORT_CLIP.equals((await ben.receive(sent)).clip)).toBe(true);
 });
 
@@ -108,10 +108,12 @@ test('a socket holds only so much: no piece past the size limit, and no more tha
   const [oldest, ...newer] = await Promise.all(
     upTo(SOCKET.maxOpenClips + 1).map(ana.createUploadSlot),
   );
-  expect((await ana.ask('piece', piece(oldest, CLIP.maxBytes - 15))).error.code).toBe('too_large');
+  expect((await ana.emitWithAck('piece', piece(oldest, CLIP.maxBytes - 15))).error.code).toBe(
+    'too_large',
+  );
   const [dropped, kept] = [oldest, ...newer].map((mediaKey) => ({
     conversationId: id,
-    ...ana.emitPieces(mediaKey, SHORT_CLIP),
+    ...ana.emitChunks(mediaKey, SHORT_CLIP),
   }));
   expect(await getErrorCode(ana.send(dropped))).toBe('upload_incomplete');
   expect(await getErrorCode(ana.send(kept))).toBe('accepted');
@@ -121,15 +123,17 @@ test('a cancelled hold leaves nothing behind, while a clip that was sent cannot 
   const { id, ana, ben } = await createConnectedGroup(server);
   const cancelled = await ana.createUploadSlot();
   const uploaded = await ana.upload('voice', SPEECH);
-  ana.emitPieces(cancelled, SPEECH);
-  await Promise.all([cancelled, uploaded].map((mediaKey) => ana.ask('discard', { mediaKey })));
-  await ben.settle();
+  ana.emitChunks(cancelled, SPEECH);
+  await Promise.all(
+    [cancelled, uploaded].map((mediaKey) => ana.emitWithAck('discard', { mediaKey })),
+  );
+  await ben.flushPendingEvents();
   expect([await listSlots(ana), ben.seqs()]).toEqual([[], []]);
   expect(storedKeys(server)).not.toContain(uploaded);
 
   const { mediaKey } = await ana.talk(id);
-  await ana.ask('discard', { mediaKey });
-  expect((await ana.ask('piece', piece(mediaKey))).error.code).toBe('conflict');
+  await ana.emitWithAck('discard', { mediaKey });
+  expect((await ana.emitWithAck('piece', piece(mediaKey))).error.code).toBe('conflict');
   expect(await getErrorCode(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
     'conflict',
   );
@@ -170,7 +174,7 @@ test('a listener who stops reading is dropped, and the others go on hearing', as
   const isDropped = () => server.logLines.some((line) => line.includes('not reading'));
   ws.pause();
   // The kernel's own buffers take several megabytes before the server holds anything.
-  for (let sent = 0; sent < 1000 && !isDropped(); sent++) await ana.say(id, '👨‍👩‍👧‍👦'.repeat(2000));
+  for (let sent = 0; sent < 1000 && !isDropped(); sent++) await ana.sendText(id, '👨‍👩‍👧‍👦'.repeat(2000));
   ws.resume();
 
   expect(isDropped()).toBe(true);

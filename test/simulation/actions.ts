@@ -37,7 +37,9 @@ export function observeSession({ time }: Scenario, actor: SimulatedClient) {
     }
   });
   session.queue.state.subscribe(({ waiting }, previous) => {
-    const previousIds = new Set([previous.begun, ...previous.waiting].map((clip) => clip?.id));
+    const previousIds = new Set(
+      [previous.startedClip, ...previous.waiting].map((clip) => clip?.id),
+    );
     for (const { id } of waiting) if (!previousIds.has(id)) actor.queuedAt.set(id, time.now());
   });
   const deletedKeys = new Set<string>();
@@ -88,14 +90,14 @@ export function bringToForeground(scenario: Scenario, actor: SimulatedClient) {
   actor.app = 'foreground';
 }
 
-const scheduleRandomly = ({ time, chance }: Scenario, maxDelayMs: number, run: () => void) =>
-  void time.setTimer(chance.between(0, chance.pick([maxDelayMs / 10, maxDelayMs])), run);
+const scheduleRandomly = ({ time, random }: Scenario, maxDelayMs: number, run: () => void) =>
+  void time.setTimer(random.between(0, random.pick([maxDelayMs / 10, maxDelayMs])), run);
 
 const recordClip = requireForeground((scenario, actor, conversationId) => {
-  const { chance, time } = scenario;
+  const { random, time } = scenario;
   const { microphone, session, client } = actor.phone;
   const sentMessage = recordSentMessage(scenario, actor, conversationId);
-  const holdMs = chance.oneIn(8) ? chance.between(4000, 6000) : chance.between(300, 2000);
+  const holdMs = random.oneIn(8) ? random.between(4000, 6000) : random.between(300, 2000);
   actor.isTalking = true;
   actor.holds.push({ from: time.now(), to: time.now() });
   microphone.words = sentMessage.words;
@@ -104,7 +106,7 @@ const recordClip = requireForeground((scenario, actor, conversationId) => {
   time.setTimer(holdMs, () => {
     if (actor.app === 'killed' || actor.phone.client !== client) return;
     sentMessage.wasCancelled =
-      session.pushToTalk.state.getState().phase !== 'idle' && chance.oneIn(10);
+      session.pushToTalk.state.getState().phase !== 'idle' && random.oneIn(10);
     session.pushToTalk[sentMessage.wasCancelled ? 'cancel' : 'release']();
   });
 });
@@ -118,10 +120,11 @@ const sendText = requireForeground((scenario, actor, conversationId) => {
 
 /** Sends clips that race with each other and with requests in flight. */
 const sendClipBurst: Action = (scenario, _actor, conversationId) => {
-  const { chance, dee, server } = scenario;
-  const sendClip = () => server.say(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
+  const { random, dee, server } = scenario;
+  const sendClip = () =>
+    server.sendClip(conversationId, dee, `Dee.${server.media.size}`, CLIP.minMs);
   for (
-    let remainingCount = chance.oneIn(200) ? 60 : chance.between(1, 4);
+    let remainingCount = random.oneIn(200) ? 60 : random.between(1, 4);
     remainingCount;
     remainingCount--
   )
@@ -134,10 +137,10 @@ export const reconnectDuringBurst: Action = (scenario, actor, conversationId) =>
 };
 
 const dropConnection: Action = (scenario, { phone }) => {
-  phone.link[scenario.chance.pick(['cut', 'cut', 'silence'] as const)]();
-  scheduleRandomly(scenario, scenario.chance.oneIn(50) ? 12 * MINUTE : 10 * SECOND, () => {
+  phone.link[scenario.random.pick(['cut', 'cut', 'silence'] as const)]();
+  scheduleRandomly(scenario, scenario.random.oneIn(50) ? 12 * MINUTE : 10 * SECOND, () => {
     phone.link.restore();
-    if (!scenario.chance.oneIn(3)) phone.noticeNetworkChange();
+    if (!scenario.random.oneIn(3)) phone.noticeNetworkChange();
   });
 };
 
@@ -145,7 +148,7 @@ const lockPhone: Action = (scenario, actor) => {
   if (actor.app !== 'foreground') return;
   actor.app = 'locked';
   actor.phone.lock();
-  if (scenario.chance.oneIn(3)) {
+  if (scenario.random.oneIn(3)) {
     stopApp(scenario, actor, 'suspended');
     actor.phone.suspend();
   } else actor.phone.freezeTimers();
@@ -191,8 +194,8 @@ const skipToNewest = requireForeground((_scenario, { phone, skippedIds }) => {
   phone.session.playback.skipToNewest();
 });
 
-const changeRate = requireForeground(({ chance }, { phone }) =>
-  phone.session.playback.setRate(chance.pick(PLAYBACK_RATES)),
+const changeRate = requireForeground(({ random }, { phone }) =>
+  phone.session.playback.setRate(random.pick(PLAYBACK_RATES)),
 );
 
 const findMember = ({ server }: Scenario, { phone }: SimulatedClient, id: string) =>
@@ -204,36 +207,36 @@ const changeMembershipLocally = requireForeground((scenario, actor, id) => {
   if (!member) ignoreRejection(memberships.join(id));
   else
     ignoreRejection(
-      scenario.chance.oneIn(3) ? memberships.leave(id) : memberships.setMuted(id, !member.muted),
+      scenario.random.oneIn(3) ? memberships.leave(id) : memberships.setMuted(id, !member.muted),
     );
 });
 
 /** A change by an admin or another phone, which also happens while this one is offline. Most are reverted. */
 const changeMembershipRemotely: Action = (scenario, actor, id) => {
-  const { chance, server } = scenario;
+  const { random, server } = scenario;
   const userId = actor.phone.id;
-  const otherId = chance.pick(
+  const otherId = random.pick(
     [...server.accounts.keys()].filter((candidate) => candidate !== userId),
   );
-  const setRestriction = chance.pick([
+  const setRestriction = random.pick([
     (isEnabled: boolean) => (isEnabled ? server.expel(id, userId) : server.admit(id, userId)),
     (isEnabled: boolean) =>
       findMember(scenario, actor, id) && server.setMuted(id, userId, isEnabled),
     (isEnabled: boolean) => server.setBlocked(userId, isEnabled ? [otherId] : []),
   ]);
   setRestriction(true);
-  if (!chance.oneIn(5)) scheduleRandomly(scenario, 10 * SECOND, () => setRestriction(false));
+  if (!random.oneIn(5)) scheduleRandomly(scenario, 10 * SECOND, () => setRestriction(false));
 };
 
 /** An admin deletes one of the newest messages, or every message of its sender. */
-const deleteMessages: Action = ({ chance, server }, _actor, conversationId) => {
+const deleteMessages: Action = ({ random, server }, _actor, conversationId) => {
   const messages = server
     .messagesIn(conversationId)
     .filter((candidate) => !server.isDeleted(candidate));
   if (!messages.length) return;
-  const target = chance.pick(messages.slice(-3));
+  const target = random.pick(messages.slice(-3));
   const sendersMessages = messages.filter(({ senderId }) => senderId === target.senderId);
-  server.deleteMessages(...(chance.oneIn(3) ? sendersMessages : [target]));
+  server.deleteMessages(...(random.oneIn(3) ? sendersMessages : [target]));
 };
 
 const WEIGHTED_ACTIONS: [Action, number][] = [

@@ -16,7 +16,7 @@ const getSentAt = (clip: Message) => Date.parse(clip.createdAt);
 
 /** Checks the playback invariants against the segments that the phone's speaker played. */
 export function checkListener(log: SimulationLog, actor: SimulatedClient) {
-  const segments = actor.phone.speaker.stretches.map((segment) => {
+  const segments = actor.phone.speaker.playbackSegments.map((segment) => {
     const clip = log.accepted.get(segment.words);
     ok(clip && segment.endedAt, `${segment.words} was never accepted, or never ended`);
     return { ...segment, clip } as PlayedSegment;
@@ -131,7 +131,7 @@ function checkNothingLost(
     const count = (unplayedCounts.get(clip.conversationId) ?? 0) + 1;
     unplayedCounts.set(clip.conversationId, count);
     ok(
-      count <= queue.marks[clip.conversationId].overflowed,
+      count <= queue.cursorStates[clip.conversationId].overflowed,
       `${words} was skipped without a user action or an overflow`,
     );
   }

@@ -16,7 +16,7 @@ const MAX_RESPONSE_DELAY_MS = SECOND;
 
 /** Injects a fault into one in `faultOdds` of the actor's events, sync requests and downloads. */
 export function injectFaults(
-  { chance, server, time }: TestEnvironment,
+  { random, server, time }: TestEnvironment,
   { phone, staleSpans }: SimulatedClient,
   faultOdds: number,
 ) {
@@ -27,19 +27,19 @@ export function injectFaults(
   }
 
   phone.link.refuses = (name, payload) => {
-    if (name === 'piece' && chance.oneIn(faultOdds * 10)) payload.bytes.fill(1);
+    if (name === 'piece' && random.oneIn(faultOdds * 10)) payload.bytes.fill(1);
     const canFail = name === SYNC_ROUTE || name.startsWith('GET /media/');
-    const shouldFail = canFail && chance.oneIn(faultOdds);
+    const shouldFail = canFail && random.oneIn(faultOdds);
     if (name === SYNC_ROUTE && shouldFail) openStaleSpan();
     else if (name === SYNC_ROUTE) closeStaleSpans();
     return shouldFail ? new ApiError('unavailable', 'Try again.') : undefined;
   };
 
-  phone.link.copiesOf = (name) => {
-    if (!FAULTY_EVENTS.includes(name) || !chance.oneIn(faultOdds)) return [0];
+  phone.link.getEventDelaysMs = (name) => {
+    if (!FAULTY_EVENTS.includes(name) || !random.oneIn(faultOdds)) return [0];
     if (MEMBERSHIP_EVENTS.includes(name)) openStaleSpan();
-    const delayMs = chance.between(1, MAX_EVENT_DELAY_MS);
-    const delaysMs = chance.pick([[], [delayMs], [0, delayMs]]);
+    const delayMs = random.between(1, MAX_EVENT_DELAY_MS);
+    const delaysMs = random.pick([[], [delayMs], [0, delayMs]]);
     // The real server also follows lost events with `resync`.
     if (name !== 'ack' && !delaysMs.length)
       time.setTimer(5 * delayMs, () => server.to(phone.id)('resync'));

@@ -45,25 +45,25 @@ const createSimulatedClient = (phone: TestClient) => ({
 /** Creates four users in three groups. Ana has two phones and Dee has none. `seed` determines the faults. */
 export async function createScenario(seed: number) {
   const environment = createTestEnvironment(seed);
-  const { chance, server } = environment;
+  const { random, server } = environment;
   const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
   const groups = ['North', 'South', 'East'].map((name) =>
-    server.group(name, [dee, ...others.filter(() => !chance.oneIn(5))]),
+    server.group(name, [dee, ...others.filter(() => !random.oneIn(5))]),
   );
   const actors: SimulatedClient[] = [];
   for (const name of ['Ana', 'Ana', 'Ben', 'Cy'])
     actors.push(createSimulatedClient(await environment.createTestClient(name)));
 
-  const maxDiskDelayMs = chance.pick([0, 5, 30, 150]);
-  const faultOdds = chance.pick([3, 10, Infinity]);
+  const maxDiskDelayMs = random.pick([0, 5, 30, 150]);
+  const faultOdds = random.pick([3, 10, Infinity]);
   for (const actor of actors) {
     const { phone } = actor;
-    const maxLatencyMs = chance.pick([5, 60, 500]);
-    phone.disk.delayMs = () => chance.between(0, maxDiskDelayMs);
-    phone.link.latencyMs = () => chance.between(1, maxLatencyMs);
-    phone.link.bytesPerMs = chance.pick([6, 125, Infinity]);
-    phone.microphone.startsInMs = chance.pick([0, 60, 400]);
-    phone.microphone.writesAsItGoes = !chance.oneIn(4);
+    const maxLatencyMs = random.pick([5, 60, 500]);
+    phone.disk.delayMs = () => random.between(0, maxDiskDelayMs);
+    phone.link.latencyMs = () => random.between(1, maxLatencyMs);
+    phone.link.bytesPerMs = random.pick([6, 125, Infinity]);
+    phone.microphone.startsInMs = random.pick([0, 60, 400]);
+    phone.microphone.writesAsItGoes = !random.oneIn(4);
     injectFaults(environment, actor, faultOdds);
   }
 

@@ -12,19 +12,19 @@ import { recordRestrictions } from './restrictions';
 /** Runs the scenario for `seed` and throws if an invariant is violated. Returns the count of heard clips. */
 export async function runSimulation(seed: number): Promise<number> {
   const scenario = await createScenario(seed);
-  const { actors, groups, chance, advanceTime } = scenario;
+  const { actors, groups, random, advanceTime } = scenario;
   const getRestrictions = recordRestrictions(scenario);
   actors.forEach((actor) => observeSession(scenario, actor));
 
-  for (let steps = chance.between(5, 55); steps; steps--) {
-    chance.pick(ACTIONS)(scenario, chance.pick(actors), chance.pick(groups));
+  for (let steps = random.between(5, 55); steps; steps--) {
+    random.pick(ACTIONS)(scenario, random.pick(actors), random.pick(groups));
     await advanceTime(
-      chance.oneIn(300) ? 11 * MINUTE : chance.between(1, chance.pick([50, 2 * SECOND])),
+      random.oneIn(300) ? 11 * MINUTE : random.between(1, random.pick([50, 2 * SECOND])),
     );
     actors.forEach(({ app, phone }) => app === 'locked' && phone.backgroundAudio?.onHeartbeat());
   }
   // Last, because a later sync would mask messages that this one lost.
-  reconnectDuringBurst(scenario, chance.pick(actors), chance.pick(groups));
+  reconnectDuringBurst(scenario, random.pick(actors), random.pick(groups));
   await endFaults(scenario);
 
   const log = { scenario, getRestrictions, accepted: indexAcceptedMessages(scenario) };
@@ -38,7 +38,7 @@ export async function runSimulation(seed: number): Promise<number> {
       throw new Error(`on phone ${index}, ${(cause as Error).message}`, { cause });
     }
   });
-  return actors.flatMap(({ phone }) => phone.speaker.heard()).length;
+  return actors.flatMap(({ phone }) => phone.speaker.getPlayedClips()).length;
 }
 
 /** Restores the links without a network event, so that each phone must reconnect by itself. */
@@ -46,7 +46,7 @@ async function endFaults(scenario: Scenario) {
   for (const actor of scenario.actors) {
     actor.phone.link.restore();
     actor.phone.link.refuses = () => undefined;
-    actor.phone.link.copiesOf = () => [0];
+    actor.phone.link.getEventDelaysMs = () => [0];
     if (actor.app !== 'foreground') bringToForeground(scenario, actor);
   }
   await scenario.advanceTime(2 * MINUTE);

@@ -143,14 +143,14 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
     const { session, speaker } = phone;
     expect(getPhoneView(session)).toMatchObject(expected.phone);
 
-    await expect.poll(speaker.heard).toEqual(['begun', 'waiting']);
+    await expect.poll(speaker.getPlayedClips).toEqual(['begun', 'waiting']);
     session.savedVoices.play(session.savedVoices.state.getState().voices[0]);
-    await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard']);
+    await expect.poll(speaker.getPlayedClips).toEqual(['begun', 'waiting', 'heard']);
     expect(gps.hasTask).toBe(true);
 
     link.restore();
     phone.noticeNetworkChange();
-    await expect.poll(speaker.heard).toEqual(['begun', 'waiting', 'heard', 'missed']);
+    await expect.poll(speaker.getPlayedClips).toEqual(['begun', 'waiting', 'heard', 'missed']);
     const failedItems = expected.phone.outbox.items.filter(({ failure }) => failure);
     await expect.poll(() => session.outbox.state.getState().items).toMatchObject(failedItems);
     const { lastSeq } = expected.server.conversations[expected.group];

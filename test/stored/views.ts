@@ -64,6 +64,7 @@ export function getPhoneView(session: ClientSession) {
   const { conversations } = session.conversationStore.state.getState();
   // The rest of the sharing state is not stored.
   const { shares, stopping } = session.sharing.state.getState();
+  const { cursorStates, startedClip, ...queue } = session.queue.state.getState();
   return {
     profile: session.profile.state.getState(),
     settings: session.settings.state.getState(),
@@ -77,7 +78,8 @@ export function getPhoneView(session: ClientSession) {
     pendingReceipts: session.heardReporter.getPendingReceipts(),
     lastOwnClips: session.lastOwnClips.state.getState(),
     outbox: session.outbox.state.getState(),
-    queue: session.queue.state.getState(),
+    // `marks` and `begun` are the keys in the fixtures.
+    queue: { ...queue, marks: cursorStates, begun: startedClip },
     savedVoices: session.savedVoices.state.getState(),
     sharing: { shares, stopping },
   };

@@ -28,9 +28,9 @@ async function addInheritedGroup(ana) {
   const { id } = await createTestGroup(formerOwner, [ana], { name: 'Inherited' });
   const socket = await formerOwner.connect();
   await ana.api.block(formerOwner.id);
-  await socket.say(id, 'Sent while blocked');
+  await socket.sendText(id, 'Sent while blocked');
   await ana.api.unblock(formerOwner.id);
-  await socket.say(id, 'Unread');
+  await socket.sendText(id, 'Unread');
   await formerOwner.api.patchMember(id, ana.id, { role: 'owner' });
   return id;
 }
@@ -99,7 +99,8 @@ async function populateServer() {
   await ben.api.invite(mutedGroupId, [ana.id]);
   await ana.api.patchMember(mutedGroupId, ana.id, { muted: true });
 
-  for (const person of [blocked, deletedUser]) await (await person.connect()).say(group, 'It’s me');
+  for (const person of [blocked, deletedUser])
+    await (await person.connect()).sendText(group, 'It’s me');
   await ana.api.block(blocked.id);
   await ben.api.deleteMembership(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
@@ -107,7 +108,7 @@ async function populateServer() {
   await deletedUser.api.deleteAccount();
   const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
   await blockedThenDeleted.api.join(group);
-  await (await blockedThenDeleted.connect()).say(group, 'Spam');
+  await (await blockedThenDeleted.connect()).sendText(group, 'Spam');
   await ana.api.block(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
   await blocked.api.createContactRequest({ userCode: ana.user.userCode });
@@ -131,7 +132,7 @@ async function populateServer() {
 
 async function fillQueue({ session, speaker }, sendClip) {
   const heard = await sendClip('heard');
-  await waitUntil(() => speaker.heard().length);
+  await waitUntil(() => speaker.getPlayedClips().length);
   await session.savedVoices.save(heard);
   speaker.fault = 'call';
   for (const words of ['skipped', 'begun', 'waiting']) await sendClip(words);

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { ApiError, SOCKET, type Ack, type Message, type ApiErrorBody } from '@farhail/protocol';
 import { io } from 'socket.io-client';
 
-const PATIENCE_MS = 30_000;
+const EVENT_TIMEOUT_MS = 30_000;
 
 /** A raw socket that remembers every event. Resolves after `welcome`, or rejects with the refusal. */
 export async function connectPhone(url: string, token?: string, options = {}) {
@@ -16,23 +16,23 @@ export async function connectPhone(url: string, token?: string, options = {}) {
   });
   const events: { name: string; payload: unknown }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
-  const heard = (name: string) =>
+  const getReceivedEvents = (name: string) =>
     events.filter((event) => event.name === name).map(({ payload }) => payload);
 
   function next(name: string, matches = (_payload) => true) {
     return new Promise((resolve, reject) => {
-      function settle(how, value) {
+      function flushPendingEvents(how, value) {
         clearTimeout(timer);
         socket.off(name, onEvent).off('disconnect', onEnd).off('connect_error', onEnd);
         how(value);
       }
-      const onEvent = (payload) => matches(payload) && settle(resolve, payload);
+      const onEvent = (payload) => matches(payload) && flushPendingEvents(resolve, payload);
       const onEnd = (reason) =>
-        settle(
+        flushPendingEvents(
           reject,
           reason.data ? ApiError.from(reason.data) : new Error(`No "${name}" came: ${reason}`),
         );
-      const timer = setTimeout(onEnd, PATIENCE_MS, 'waited too long');
+      const timer = setTimeout(onEnd, EVENT_TIMEOUT_MS, 'waited too long');
       socket.on(name, onEvent).on('disconnect', onEnd).on('connect_error', onEnd);
     });
   }
@@ -51,33 +51,34 @@ export async function connectPhone(url: string, token?: string, options = {}) {
     return ack.message;
   }
 
-  const ask = (name: string, payload?: unknown): Promise<{ error?: ApiErrorBody }> =>
-    socket.timeout(PATIENCE_MS).emitWithAck(name, payload);
+  const emitWithAck = (name: string, payload?: unknown): Promise<{ error?: ApiErrorBody }> =>
+    socket.timeout(EVENT_TIMEOUT_MS).emitWithAck(name, payload);
 
   return {
     welcome: await next('welcome'),
     socket,
     events,
     /** The payloads of every such event so far. */
-    heard,
+    getReceivedEvents,
     /** The next such event. */
     next,
     /** The first such event, whether it has come already or is still to come. */
     async waitFor(name: string, matches = (_payload) => true) {
-      const past = heard(name).filter(matches);
+      const past = getReceivedEvents(name).filter(matches);
       return past.length ? past[0] : next(name, matches);
     },
     /** Emits an event and resolves with its outcome: `{}` or `{ error }`. */
-    ask,
+    emitWithAck,
     /** A round trip: whatever the server had sent before it has arrived afterwards. */
-    settle: () => ask('received', { messageId: randomUUID() }),
+    flushPendingEvents: () => emitWithAck('received', { messageId: randomUUID() }),
     /** Resolves with the `ack`. A `clientId` is made up unless given. */
     trySend,
     /** Resolves with the message, or rejects with the refusal. */
     send,
-    say: (conversationId: string, body: string) => send({ conversationId, kind: 'text', body }),
+    sendText: (conversationId: string, body: string) =>
+      send({ conversationId, kind: 'text', body }),
     /** Emits a clip's pieces without waiting, and returns the fields that `send` needs for it. */
-    emitPieces(mediaKey: string, clip: Uint8Array) {
+    emitChunks(mediaKey: string, clip: Uint8Array) {
       for (let offset = 0; offset < clip.length; offset += SOCKET.maxChunkBytes)
         socket.emit('piece', {
           mediaKey,

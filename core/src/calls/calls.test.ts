@@ -3,15 +3,15 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
 async function calledByCy() {
-  const crew = await createGroupFixture();
-  const { ben, cy, south, server, time, advanceTime } = crew;
+  const fixture = await createGroupFixture();
+  const { ben, cy, south, server, time, advanceTime } = fixture;
   const expiresAt = new Date(time.now() + CALL_RING_MS).toISOString();
   const call = { id: server.newId(), conversationId: south, caller: { id: cy }, expiresAt };
   async function tell(state) {
     server.to(ben.id)('call', { ...call, state });
     await advanceTime(SECOND);
   }
-  return { ...crew, tell, incoming: () => ben.session.calls.state.getState().incoming };
+  return { ...fixture, tell, incoming: () => ben.session.calls.state.getState().incoming };
 }
 
 test('a locked phone rings again and again, and stops by itself if the network goes', async () => {

@@ -5,7 +5,7 @@ import type { PushToTalk } from '../talk/pushToTalk';
 import type { Scheduler } from '../time/scheduler';
 import type { Calls } from './calls';
 
-const RING_EVERY_MS = 6 * SECOND;
+const RING_INTERVAL_MS = 6 * SECOND;
 
 interface Dependencies {
   device: Device;
@@ -30,7 +30,7 @@ export function ringForCalls({
   function ring() {
     if (!conversationId) return;
     push.show({ kind: 'call', conversationId });
-    again.set(RING_EVERY_MS);
+    again.set(RING_INTERVAL_MS);
   }
 
   function settle() {

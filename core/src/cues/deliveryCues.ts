@@ -82,7 +82,7 @@ export function watchDeliveries(
 
   /** In driving mode the queue waits too, so that the result is spoken before the next clip. */
   function waitForConfirmation(item: Outgoing) {
-    if (connection.state.getState().link === 'offline') return reportWaiting(item);
+    if (connection.state.getState().status === 'offline') return reportWaiting(item);
     const releaseQueue = settings.state.getState().isDriving ? playback.acquireQueueLock() : null;
     const cancelTimeout = scheduler.after(CONFIRMATION_TIMEOUT_MS, () => reportWaiting(item));
     confirmationWaits.set(item.clientId, () => {

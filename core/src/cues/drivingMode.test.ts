@@ -132,7 +132,7 @@ test('speech that never ends does not block the queue', async () => {
   speechEngine.fault = 'neverEnds';
   sendClip(south, 'one');
   await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['one']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['one']);
 });
 
 test('skip to newest names the newest clip', async () => {
@@ -152,7 +152,7 @@ test('a clip that is tapped during its own intro still plays', async () => {
   await advanceTime();
   ben.session.playback.playNow(ben.session.queue.head());
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['one']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['one']);
 });
 
 test('the button does not move when the interrupted clip is deleted during a hold', async () => {
@@ -221,6 +221,6 @@ describe('during a phone call', () => {
     await advanceTime(MINUTE);
     ben.speaker.fault = null;
     await advanceTime(10 * SECOND);
-    expect([ben.speaker.heard(), getActiveId()]).toEqual([['one'], north]);
+    expect([ben.speaker.getPlayedClips(), getActiveId()]).toEqual([['one'], north]);
   });
 });

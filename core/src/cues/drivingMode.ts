@@ -43,7 +43,7 @@ export function createDrivingMode(dependencies: DrivingModeDependencies, cuePlay
   function formatAge(clip: LocalMessage): string | null {
     const now = scheduler.serverNow();
     const spokenAt = Date.parse(getSpokenAt(clip));
-    const isResuming = queue.state.getState().begun?.id === clip.id;
+    const isResuming = queue.state.getState().startedClip?.id === clip.id;
     if (isResuming || now - spokenAt <= OLD_CLIP_AGE_MS) return null;
     return formatDistanceStrict(spokenAt, now, { addSuffix: true, roundingMethod: 'floor' });
   }

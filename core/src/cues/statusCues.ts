@@ -85,8 +85,8 @@ export function watchConnection(
   const lossTimer = scheduler.createTimer(reportLoss);
   lossTimer.set(DISCONNECTED_DELAY_MS);
   connection.state.subscribe((current, previous) => {
-    if (current.link === 'online') lossTimer.clear();
-    else if (previous.link === 'online') lossTimer.set(DISCONNECTED_DELAY_MS);
+    if (current.status === 'online') lossTimer.clear();
+    else if (previous.status === 'online') lossTimer.set(DISCONNECTED_DELAY_MS);
     reportRecovery();
   });
 }

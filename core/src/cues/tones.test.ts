@@ -96,7 +96,7 @@ test('a tone waits for the playing clip', async () => {
   await advanceTime();
   server.post(north, cy, { kind: 'text' });
   await advanceTime(5 * SECOND);
-  const [clip] = ben.speaker.stretches;
+  const [clip] = ben.speaker.playbackSegments;
   expect(cues[0]).toMatchObject({ label: 'tone: message', startedAt: clip.endedAt });
 });
 
@@ -128,7 +128,7 @@ test('a clip cuts a tone and plays at once', async () => {
   await advanceTime(100);
   sendClip(north, 'one');
   await advanceTime(50);
-  expect(cues[0].endedAt).toBe(ben.speaker.stretches[0].startedAt);
+  expect(cues[0].endedAt).toBe(ben.speaker.playbackSegments[0].startedAt);
 });
 
 test('no tone plays with sounds off', async () => {

@@ -21,7 +21,7 @@ export interface FileStore {
   /** Removes a file, or a folder with all it holds. A missing one is no error. */
   remove(path: string): Promise<void>;
   /** A folder's files, oldest first. A missing folder is empty. */
-  list(folder: string): Promise<{ name: string; size: number }[]>;
+  list(directory: string): Promise<{ name: string; size: number }[]>;
 }
 
 export interface Upload {

@@ -85,9 +85,9 @@ test('messages that the phone never received are a gap, also after a restart', a
 });
 
 test('clips from a sync are shown offline', async () => {
-  const { ben, north, say, openChatOffline } = await createFixture();
+  const { ben, north, sendClip, openChatOffline } = await createFixture();
   ben.link.cut();
-  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words));
   await ben.reconnect();
   expect(await openChatOffline()).toEqual(['old', null, null, null]);
 });

@@ -5,12 +5,12 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 /** Ben opens muted North, which has the 1 s clips A, B and C, each followed by `textCount` texts. */
 async function openUnheardClips({ textCount = 1 } = {}) {
   const fixture = await createGroupFixture();
-  const { ben, cy, north, server, advanceTime, say } = fixture;
+  const { ben, cy, north, server, advanceTime, sendClip } = fixture;
   server.setMuted(north, ben.id, true);
   await advanceTime();
   ben.link.cut();
   const [clipA, clipB] = ['A', 'B', 'C'].map((words) => {
-    const clip = say(north, words);
+    const clip = sendClip(north, words);
     for (let index = 0; index < textCount; index++) server.post(north, cy, { body: 'Text' });
     return server.entryFor(ben.id, clip);
   });
@@ -19,7 +19,7 @@ async function openUnheardClips({ textCount = 1 } = {}) {
   await advanceTime(SECOND);
   async function playToEnd() {
     await advanceTime(MINUTE);
-    return ben.speaker.heard();
+    return ben.speaker.getPlayedClips();
   }
   const { playback, playFromChat } = ben.session;
   return { ...fixture, playback, playFromChat, clipA, clipB, playToEnd };
@@ -54,22 +54,22 @@ test('unheard clips outside the loaded page are played', async () => {
 });
 
 test('the queue makes no sound while the next page loads', async () => {
-  const { ben, south, say, playFromChat, clipA, playToEnd } = await openUnheardClips({
+  const { ben, south, sendClip, playFromChat, clipA, playToEnd } = await openUnheardClips({
     textCount: 250,
   });
   playFromChat(clipA);
-  say(south, 'live');
+  sendClip(south, 'live');
   await playToEnd();
-  expect(ben.speaker.stretches.map(({ words }) => words)).toEqual(['A', 'B', 'C', 'live']);
+  expect(ben.speaker.playbackSegments.map(({ words }) => words)).toEqual(['A', 'B', 'C', 'live']);
 });
 
 test('clips that are also queued play once', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
-  const [, clipB] = ['A', 'B', 'C'].map((words) => say(north, words));
+  const { ben, north, sendClip, advanceTime } = await createGroupFixture();
+  const [, clipB] = ['A', 'B', 'C'].map((words) => sendClip(north, words));
   await advanceTime();
   ben.session.playFromChat(clipB);
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual(['B', 'C', 'A']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['B', 'C', 'A']);
 });
 
 test.each([

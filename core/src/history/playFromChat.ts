@@ -60,7 +60,7 @@ export function createPlayFromChat(dependencies: Dependencies) {
     conversationId: string,
     afterSeq: number,
   ): Promise<Message | null> {
-    const unheardRanges = queue.state.getState().marks[conversationId]?.unheard ?? [];
+    const unheardRanges = queue.state.getState().cursorStates[conversationId]?.unheard ?? [];
     const [nextRange] = removeSeqsUpTo(unheardRanges, afterSeq);
     if (!nextRange) return null;
     const { messages, lastSeq } = await loadPage(conversationId, nextRange[0]);

@@ -39,7 +39,7 @@ export async function openReadTracker(dependencies: Dependencies) {
 
   async function sendPosition(conversationId: string, seq: number) {
     try {
-      await connection.ask('read', { conversationId, seq });
+      await connection.emitWithAck('read', { conversationId, seq });
     } catch (error) {
       logUnexpectedError(device.logger, 'Read position could not be sent', error);
       if (!isPermanentApiError(error)) return;
@@ -71,7 +71,7 @@ export async function openReadTracker(dependencies: Dependencies) {
   }
 
   function hasFirstSkippedClip({ id, firstSeq, lastSeq }: Conversation, { ranges }: TimelineState) {
-    const seq = queue.state.getState().marks[id]?.firstSkippedSeq ?? lastSeq;
+    const seq = queue.state.getState().cursorStates[id]?.firstSkippedSeq ?? lastSeq;
     return seq < firstSeq || hasSeq(ranges, seq);
   }
 

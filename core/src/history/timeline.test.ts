@@ -49,7 +49,7 @@ test('an own message is in the timeline before it leaves the outbox', async () =
   const { ben, north, advanceTime, getShownSeqs, timeline } = await createChatFixture(0);
   const shownWhenSent = [];
   timeline.subscribe();
-  ben.link.copiesOf = (name) => [name === 'message' ? 100 : 0];
+  ben.link.getEventDelaysMs = (name) => [name === 'message' ? 100 : 0];
   ben.session.outbox.state.subscribe(
     ({ items }) => items.length || shownWhenSent.push(...getShownSeqs()),
   );
@@ -127,8 +127,8 @@ test('closing one of two screens on the same Chat leaves the other whole', async
 });
 
 test('a page that arrives after its sender was deleted does not restore the name', async () => {
-  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'hello');
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(north, 'hello');
   await advanceTime();
   const timeline = ben.session.getTimeline(north);
   timeline.subscribe();

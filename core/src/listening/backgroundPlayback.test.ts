@@ -10,55 +10,55 @@ async function pulse({ ben, advanceTime }, seconds) {
 }
 
 test('a locked phone with frozen timers plays what arrives, and names it on the lock screen', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.freezeTimers();
-  say(north, 'short');
+  sendClip(north, 'short');
   await advanceTime();
-  say(south, 'long', 6000);
+  sendClip(south, 'long', 6000);
   expect(ben.lockScreen).toEqual(['North', 'Cy']);
   await advanceTime(10 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['short', 'long']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['short', 'long']);
   expect([ben.lockScreen, ben.tones]).toEqual([['Farhail', 'Listening'], []]);
 });
 
 test('with frozen timers a dead link is still noticed, and the outbox and queue move after it', async () => {
-  const crew = await createGroupFixture();
-  const { ana, ben, north, say } = crew;
+  const fixture = await createGroupFixture();
+  const { ana, ben, north, sendClip } = fixture;
   ben.link.silence();
   await ben.talk(north, 'from the tunnel');
   ben.lock();
   ben.freezeTimers();
-  say(north, 'missed');
-  await pulse(crew, 30);
+  sendClip(north, 'missed');
+  await pulse(fixture, 30);
   ben.link.restore();
-  await pulse(crew, 30);
+  await pulse(fixture, 30);
 
-  expect(ben.speaker.heard()).toEqual(['missed']);
-  expect(ana.speaker.heard()).toEqual(['missed', 'from the tunnel']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed']);
+  expect(ana.speaker.getPlayedClips()).toEqual(['missed', 'from the tunnel']);
 });
 
 test('with autoPlayLocked off, clips wait behind one tone and play on return', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
   ben.lock();
-  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words));
   await advanceTime(MINUTE);
-  expect([ben.backgroundAudio, ben.speaker.stretches]).toEqual([null, []]);
+  expect([ben.backgroundAudio, ben.speaker.playbackSegments]).toEqual([null, []]);
   expect(ben.tones).toEqual([{ kind: 'clip', conversationId: north }]);
 
   ben.unlock();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y', 'Z']);
 });
 
 test('missed clips add no tone to the one that the server pushed', async () => {
-  const { ben, north, say } = await createGroupFixture();
+  const { ben, north, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
   ben.lock();
   ben.link.cut();
-  ['X', 'Y'].forEach((words) => say(north, words));
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   ben.receivePush({ kind: 'clip', conversationId: north });
   await ben.reconnect();
 
@@ -69,29 +69,29 @@ test('missed clips add no tone to the one that the server pushed', async () => {
 test.each([10 * SECOND, 5 * MINUTE])(
   'an app frozen for %i ms confirms nothing, and a tap plays all',
   async (frozenMs) => {
-    const { ben, north, advanceTime, say } = await createGroupFixture();
+    const { ben, north, advanceTime, sendClip } = await createGroupFixture();
     ben.session.playback.pause();
     ben.lock();
     ben.suspend();
-    ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+    ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words));
     await advanceTime(frozenMs);
     expect(ben.link.emitted.map(({ name }) => name)).toEqual(['visibility']);
 
     ben.tapPush({ kind: 'clip', conversationId: north });
     await advanceTime(3500);
-    expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+    expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y', 'Z']);
   },
 );
 
 test('Pause on the lock screen lasts until Play or the return to the app', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   for (const [words, resume] of [
     ['X', () => ben.backgroundAudio.onPausedChange(false)],
     ['Y', ben.unlock],
   ]) {
     ben.backgroundAudio.onPausedChange(true);
-    say(north, words);
+    sendClip(north, words);
     await advanceTime(5 * SECOND);
     expect(ben.lockScreen).toEqual(['Farhail', 'Listening is paused']);
     resume();

@@ -6,16 +6,16 @@ import { isUnheard } from './queueState';
 /** Ben is 2.5 s into A. B and C wait. Each is a 4 s clip in North. */
 async function createBacklog() {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   ben.link.latencyMs = () => 0;
-  const [clipA, clipB, clipC] = ['A', 'B', 'C'].map((words) => say(north, words, 4 * SECOND));
+  const [clipA, clipB, clipC] = ['A', 'B', 'C'].map((words) => sendClip(north, words, 4 * SECOND));
   await advanceTime(2500);
   async function playToEnd() {
     await advanceTime(MINUTE);
-    return ben.speaker.heard();
+    return ben.speaker.getPlayedClips();
   }
   const { playback, queue } = ben.session;
-  const segments = ben.speaker.stretches;
+  const segments = ben.speaker.playbackSegments;
   return { ...fixture, playback, queue, segments, clipA, clipB, clipC, playToEnd };
 }
 
@@ -113,7 +113,7 @@ describe('the playback rate', () => {
   });
 
   test.each([
-    ['a clip that did not wait', ({ say, north }) => say(north, 'live'), 'live'],
+    ['a clip that did not wait', ({ sendClip, north }) => sendClip(north, 'live'), 'live'],
     ['Replay last', ({ playback }) => playback.replayLast(), 'C'],
   ])('does not apply to %s', async (_, startClip, words) => {
     const fixture = await createBacklog();
@@ -144,23 +144,23 @@ describe('an answered call', () => {
 
   test("plays the contact's waiting and new clips after the playing clip", async () => {
     const fixture = await createBacklog();
-    const { south, say, advanceTime, playToEnd } = fixture;
-    say(south, 'earlier');
+    const { south, sendClip, advanceTime, playToEnd } = fixture;
+    sendClip(south, 'earlier');
     await advanceTime();
     await answerCall(fixture);
-    say(south, 'stop');
+    sendClip(south, 'stop');
     expect(await playToEnd()).toEqual(['A', 'earlier', 'stop', 'B', 'C']);
   });
 
   test('has no priority once the clips that waited have played', async () => {
     const fixture = await createBacklog();
-    const { playback, north, south, say, advanceTime, playToEnd } = fixture;
+    const { playback, north, south, sendClip, advanceTime, playToEnd } = fixture;
     await answerCall(fixture);
     await playToEnd();
     playback.pause();
-    say(north, 'first');
+    sendClip(north, 'first');
     await advanceTime();
-    say(south, 'second');
+    sendClip(south, 'second');
     await advanceTime();
     playback.resume();
     expect((await playToEnd()).slice(-2)).toEqual(['first', 'second']);
@@ -169,7 +169,7 @@ describe('an answered call', () => {
   test('does not change which clip is the newest', async () => {
     const fixture = await createBacklog();
     await answerCall(fixture);
-    fixture.say(fixture.south, 'stop');
+    fixture.sendClip(fixture.south, 'stop');
     await fixture.advanceTime();
     fixture.playback.skipToNewest();
     expect(await fixture.playToEnd()).toEqual(['stop']);

@@ -26,8 +26,8 @@ export function selectClipsToBypass(queuedClips: Message[], source: ClipSource):
   const playableIndex = queuedClips.findIndex(({ id }) => source.isCached(id));
   if (playableIndex < 1) return [];
   // Two failing clips indicate an outage, in which each further clip would cost another timeout.
-  const isOutage = source.getFailureDurationMs(nextClip.id) > 0;
-  return isOutage ? queuedClips.slice(0, playableIndex) : [head];
+  const isDependencyError = source.getFailureDurationMs(nextClip.id) > 0;
+  return isDependencyError ? queuedClips.slice(0, playableIndex) : [head];
 }
 
 /** Lists the clips that left the queue because they kept failing to load, until they are heard. */

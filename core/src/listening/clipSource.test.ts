@@ -19,34 +19,34 @@ const openTestCache = (cache) =>
   });
 
 test('a short clip needs no download, and a long one needs exactly one', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'long', LONG_MS);
-  say(north, 'short', 3000);
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'long', LONG_MS);
+  sendClip(north, 'short', 3000);
   await advanceTime(10 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['long', 'short']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['long', 'short']);
   expect(getDownloads(ben)).toHaveLength(1);
 });
 
 test('waiting clips are prefetched, so they play offline', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ['X', 'Y', 'Z'].forEach((words) => say(north, words, LONG_MS));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words, LONG_MS));
   await advanceTime(SECOND);
   ben.link.cut();
   await advanceTime(20 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y', 'Z']);
 });
 
 test('a clip with a 61-minute-old signed URL is renewed and played', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
-  say(north, 'old');
+  sendClip(north, 'old');
   await advanceTime(61 * MINUTE);
   ben.disk.emptyCache();
   ben.session.playback.resume();
   await advanceTime(2 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['old']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['old']);
   expect(getDownloads(ben)).toHaveLength(2);
 });
 
@@ -54,46 +54,46 @@ test.each([
   ['corrupt', (server, clip) => server.media.set(clip.mediaKey, new Uint8Array(99))],
   ['missing', (server, clip) => server.media.delete(clip.mediaKey)],
 ])('a %s clip is skipped with a note, and never blocks the queue', async (_, damageClip) => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  const clip = say(north, 'bad', LONG_MS);
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const clip = sendClip(north, 'bad', LONG_MS);
   damageClip(server, clip);
-  say(north, 'good');
+  sendClip(north, 'good');
   await advanceTime(3 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['good']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['good']);
   expect(ben.notes).toMatchObject([{ kind: 'unplayable', senderName: 'Cy' }]);
   expect(isUnheard(ben.session.queue.state.getState(), clip)).toBe(true);
 });
 
 test('a damaged copy in the cache is downloaded again', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime();
   ben.disk.files.set(ben.disk.filesUnder('clips')[0], new Uint8Array(9));
   ben.session.playback.resume();
   await advanceTime(3 * SECOND);
-  expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
 });
 
 test('a download that fails once or twice is tried again', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.refuses = (route) =>
     route.startsWith('GET /media') && getDownloads(ben).length < 3
       ? new ApiError('unavailable', 'Busy.')
       : undefined;
-  say(north, 'X', LONG_MS);
+  sendClip(north, 'X', LONG_MS);
   await advanceTime(15 * SECOND);
-  expect([ben.speaker.heard(), ben.notes]).toEqual([['X'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
 });
 
 test.each(['cut', 'silence'])(
   'a clip whose download meets a %s waits for the network',
   async (fault) => {
-    const { ben, north, advanceTime, say } = await createGroupFixture();
+    const { ben, north, advanceTime, sendClip } = await createGroupFixture();
     ben.link.bytesPerMs = 20;
-    say(north, 'X', LONG_MS);
-    say(north, 'Y');
+    sendClip(north, 'X', LONG_MS);
+    sendClip(north, 'Y');
     await advanceTime(SECOND);
     ben.link[fault]();
     await advanceTime(5 * MINUTE);
@@ -101,13 +101,13 @@ test.each(['cut', 'silence'])(
 
     await ben.reconnect();
     await advanceTime(10 * SECOND);
-    expect([ben.speaker.heard(), ben.notes]).toEqual([['X', 'Y'], []]);
+    expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y'], []]);
   },
 );
 
 test('a replay that needs the network says so at once, and does not play later', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X');
   await advanceTime(2 * SECOND);
   ben.disk.emptyCache();
   ben.link.cut();
@@ -117,7 +117,7 @@ test('a replay that needs the network says so at once, and does not play later',
 
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test.each([

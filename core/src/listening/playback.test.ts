@@ -4,7 +4,7 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import { isUnheard } from './queueState';
 
 const getPlaybackSegments = (phone) =>
-  phone.speaker.stretches.map(({ words, fromMs }) => [words, fromMs]);
+  phone.speaker.playbackSegments.map(({ words, fromMs }) => [words, fromMs]);
 
 test('two people who talk at once are heard one after the other, with no gap', async () => {
   const { ana, ben, north, south, advanceTime, createTestClient } = await createGroupFixture();
@@ -15,18 +15,18 @@ test('two people who talk at once are heard one after the other, with no gap', a
   cy.session.pushToTalk.release();
   await advanceTime(10 * SECOND);
 
-  const [first, second] = ben.speaker.stretches;
-  expect(ben.speaker.heard()).toEqual(['shorter', 'longer']);
+  const [first, second] = ben.speaker.playbackSegments;
+  expect(ben.speaker.getPlayedClips()).toEqual(['shorter', 'longer']);
   expect(second.startedAt).toBe(first.endedAt);
 });
 
 test('a press silences the clip; after release it resumes a second earlier, then the next', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.latencyMs = () => 0;
-  say(north, 'X', 4000);
+  sendClip(north, 'X', 4000);
   await advanceTime(2500);
   ben.session.pushToTalk.press(north);
-  say(north, 'Y');
+  sendClip(north, 'Y');
   await advanceTime(3 * SECOND);
   expect(ben.speaker.sounding()).toEqual([]);
 
@@ -39,26 +39,26 @@ test('a press silences the clip; after release it resumes a second earlier, then
     ['X', 1500],
     ['Y', 0],
   ]);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
 });
 
 test('a player that never signals the end times out, and the next clip plays', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.speaker.fault = 'stuck';
-  say(north, 'stuck');
-  say(north, 'next');
+  sendClip(north, 'stuck');
+  sendClip(north, 'next');
   await advanceTime();
   ben.speaker.fault = null;
   await advanceTime(6 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['next']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['next']);
   expect(ben.notes).toEqual([{ kind: 'unplayable', senderName: 'Cy', conversationId: north }]);
 });
 
 test('a clip interrupted by a long phone call stays queued, and plays afterwards', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X', 4000);
-  say(north, 'Y');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X', 4000);
+  sendClip(north, 'Y');
   await advanceTime(3100);
   ben.speaker.fault = 'call';
   ben.speaker.interrupt();
@@ -76,8 +76,8 @@ test('a clip interrupted by a long phone call stays queued, and plays afterwards
 });
 
 test('an app suspended in mid-clip does not report a failure when it resumes', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X', 4000);
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X', 4000);
   await advanceTime(2 * SECOND);
   ben.suspend();
   ben.clockAheadMs = 20 * SECOND;
@@ -85,35 +85,35 @@ test('an app suspended in mid-clip does not report a failure when it resumes', a
   await advanceTime(5 * SECOND);
 
   expect(ben.notes).toEqual([]);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('Pause keeps clips waiting until Resume', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X');
   await advanceTime();
   ben.session.playback.pause();
-  say(north, 'Y');
+  sendClip(north, 'Y');
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual([]);
 
   ben.session.playback.resume();
   await advanceTime(3 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
 });
 
 test('a pause does not survive a restart', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime();
   await ben.restart();
   expect(ben.speaker.sounding()).toEqual(['X']);
 });
 
 test('Skip moves on, Skip all empties the queue, and skipped clips stay unheard', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  const clips = ['X', 'Y', 'Z'].map((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  const clips = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
   ben.session.playback.skip();
   await advanceTime();
@@ -121,22 +121,22 @@ test('Skip moves on, Skip all empties the queue, and skipped clips stay unheard'
 
   ben.session.playback.skipAll();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual([]);
   expect(clips.filter((clip) => isUnheard(ben.session.queue.state.getState(), clip))).toEqual(
     clips,
   );
 });
 
 test('Replay last suspends the queue, which then resumes', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X');
-  say(north, 'Y');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X');
+  sendClip(north, 'Y');
   await advanceTime(1500);
   ben.session.playback.replayLast();
   await advanceTime();
   expect(ben.speaker.sounding()).toEqual(['X']);
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'X', 'Y']);
 });
 
 test.each([
@@ -144,8 +144,8 @@ test.each([
   ['a block', ({ server, cy, ben }) => server.setBlocked(ben.id, [cy])],
 ])('Replay last has nothing to play after %s', async (_, revokeAccess) => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
-  say(north, 'X');
+  const { ben, north, advanceTime, sendClip } = fixture;
+  sendClip(north, 'X');
   await advanceTime(2 * SECOND);
   revokeAccess(fixture);
   await advanceTime();
@@ -153,26 +153,26 @@ test.each([
 });
 
 test('a waiting clip played by hand is not played again by the queue', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X');
-  say(north, 'Y');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X');
+  sendClip(north, 'Y');
   await advanceTime();
   ben.session.playback.replay(ben.session.queue.state.getState().waiting[0]);
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['Y', 'X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['Y', 'X']);
 });
 
 test('a video suspends the queue, which resumes when the video ends', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'X');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'X');
   await advanceTime();
   const releaseAudioFocus = ben.session.playback.acquireAudioFocus(() => {});
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual([]);
 
   releaseAudioFocus();
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test.each([
@@ -180,18 +180,18 @@ test.each([
   ['a replay', ({ session }, clip) => session.playback.replay(clip)],
   ['another video', ({ session }) => session.playback.acquireAudioFocus(() => {})],
 ])('%s stops a video', async (_, takeAudioFocus) => {
-  const { ben, north, say } = await createGroupFixture();
+  const { ben, north, sendClip } = await createGroupFixture();
   const stopVideo = vi.fn();
   ben.session.playback.acquireAudioFocus(stopVideo);
-  takeAudioFocus(ben, say(north, 'X'));
+  takeAudioFocus(ben, sendClip(north, 'X'));
   expect(stopVideo).toHaveBeenCalledOnce();
 });
 
 test('a playing clip changes only its progress, so no screen re-renders', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const onStateChange = vi.fn();
   const { playback, queue, conversationStore } = ben.session;
-  say(north, 'X', 4000);
+  sendClip(north, 'X', 4000);
   await advanceTime();
   [playback, queue, conversationStore].forEach(({ state }) => state.subscribe(onStateChange));
   await advanceTime(3000);
@@ -202,8 +202,8 @@ test('a playing clip changes only its progress, so no screen re-renders', async 
 
 /** Ben's phone is 1 s into a 4 s clip from Cy. */
 async function startClipFromCy() {
-  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
-  const message = say(north, 'hello', 4 * SECOND);
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const message = sendClip(north, 'hello', 4 * SECOND);
   await advanceTime(SECOND);
   const emitToBen = server.to(ben.id);
   const deleteSender = () => emitToBen('user.deleted', { userId: cy });
@@ -229,7 +229,7 @@ test('renaming the sender does not restart the playing clip', async () => {
   const { ben, advanceTime, deleteSender } = await startClipFromCy();
   deleteSender();
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.stretches).toMatchObject([{ fromMs: 0, reachedEnd: true }]);
+  expect(ben.speaker.playbackSegments).toMatchObject([{ fromMs: 0, reachedEnd: true }]);
 });
 
 test('renaming the sender keeps the position of a paused clip', async () => {

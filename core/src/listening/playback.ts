@@ -156,7 +156,7 @@ export function createPlayback(dependencies: Dependencies) {
     replayController.advance();
     if (isFirstListen && outcome !== 'unplayable') state.setState({ last: clip });
 
-    if (outcome === 'heard') queue.heard(clip);
+    if (outcome === 'heard') queue.markHeard(clip);
     else if (isFirstListen) queue.skip(clip.id);
     reconcileState();
     if (outcome === 'heard') sessionEvents.emit('clipHeard', clip);

@@ -10,53 +10,59 @@ const getUnheardFlags = (phone, clips) =>
   clips.map((clip) => isUnheard(getQueueState(phone), clip));
 
 test('a late, earlier clip goes ahead of waiting ones, never into the one playing', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === south ? SECOND : 0];
-  say(south, 'late');
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { conversationId }) => [
+    conversationId === south ? SECOND : 0,
+  ];
+  sendClip(south, 'late');
   await advanceTime();
-  say(north, 'playing', 3000);
-  say(north, 'waiting');
+  sendClip(north, 'playing', 3000);
+  sendClip(north, 'waiting');
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.stretches.map(({ words }) => words)).toEqual(['playing', 'late', 'waiting']);
+  expect(ben.speaker.playbackSegments.map(({ words }) => words)).toEqual([
+    'playing',
+    'late',
+    'waiting',
+  ]);
 });
 
 test('clips of the same millisecond wait in the same order on every phone', async () => {
-  const { ana, ben, north, south, advanceTime, say } = await createGroupFixture();
-  say(north, 'first');
+  const { ana, ben, north, south, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'first');
   await advanceTime();
-  ben.link.copiesOf = (_name, { conversationId }) => [conversationId === north ? 50 : 0];
-  say(north, 'north');
-  say(south, 'south');
+  ben.link.getEventDelaysMs = (_name, { conversationId }) => [conversationId === north ? 50 : 0];
+  sendClip(north, 'north');
+  sendClip(south, 'south');
   await advanceTime(5 * SECOND);
 
-  expect(ana.speaker.heard()).toHaveLength(3);
-  expect(ben.speaker.heard()).toEqual(ana.speaker.heard());
+  expect(ana.speaker.getPlayedClips()).toHaveLength(3);
+  expect(ben.speaker.getPlayedClips()).toEqual(ana.speaker.getPlayedClips());
 });
 
 test('of 120 missed clips the newest 50 play, and 70 are counted and still playable', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const words = Array.from({ length: 120 }, (_, index) => `clip ${index}`);
   ben.link.cut();
-  const clips = words.map((word) => say(north, word, 500));
+  const clips = words.map((word) => sendClip(north, word, 500));
   await ben.reconnect();
   await advanceTime(MINUTE);
 
-  expect(ben.speaker.heard()).toEqual(words.slice(70));
+  expect(ben.speaker.getPlayedClips()).toEqual(words.slice(70));
   expect(ben.tones).toEqual([]);
-  expect(getQueueState(ben).marks[north].overflowed).toBe(70);
+  expect(getQueueState(ben).cursorStates[north].overflowed).toBe(70);
   expect(getUnheardFlags(ben, clips)).toEqual(words.map((_, index) => index < 70));
 
   ben.session.readTracker.view(north);
   ben.session.getTimeline(north).loadFrom(clips[0].seq);
   ben.session.playback.replay(clips[0]);
   await advanceTime(SECOND);
-  expect(ben.speaker.heard().at(-1)).toBe('clip 0');
-  expect(getQueueState(ben).marks[north].overflowed).toBe(0);
+  expect(ben.speaker.getPlayedClips().at(-1)).toBe('clip 0');
+  expect(getQueueState(ben).cursorStates[north].overflowed).toBe(0);
 });
 
 test('of three skipped clips, the two not played from Chat keep their dots after a restart', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  const clips = ['X', 'Y', 'Z'].map((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  const clips = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
   ben.session.playback.skipAll();
   ben.session.readTracker.view(north);
@@ -66,41 +72,41 @@ test('of three skipped clips, the two not played from Chat keep their dots after
   await advanceTime(5 * SECOND);
 
   expect(getUnheardFlags(ben, clips)).toEqual([true, false, true]);
-  expect(ben.speaker.heard()).toEqual(['Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['Y']);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(0);
 });
 
 test('a restart in mid-clip, with no network, plays that clip and the rest, and no earlier one', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words));
   await advanceTime(1500);
   ben.link.cut();
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y', 'Z']);
 });
 
 test('a muted conversation never plays, even when active, and its unread count rises', async () => {
-  const { ben, north, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
+  const { ben, north, awaitWithFakeTime, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.selectConversation(north);
   await awaitWithFakeTime(ben.session.memberships.setMuted(north, true));
-  const clip = say(north, 'muted');
+  const clip = sendClip(north, 'muted');
   await advanceTime();
   await awaitWithFakeTime(ben.session.memberships.setMuted(north, false));
 
-  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.speaker.playbackSegments).toEqual([]);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
   expect(getUnheardFlags(ben, [clip])).toEqual([true]);
 });
 
 test('with receiveAll off only the active conversation plays, and the others count', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ receiveAll: false, tunedTo: north });
-  say(south, 'other');
-  say(north, 'active');
+  sendClip(south, 'other');
+  sendClip(north, 'active');
   await advanceTime(5 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['active']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['active']);
   expect(ben.session.conversationStore.find(south).unreadCount).toBe(1);
 });
 
@@ -112,23 +118,24 @@ test.each([
   ['turning receiveAll off', ({ ben }) => ben.session.settings.change({ receiveAll: false })],
 ])('%s takes waiting clips out of the queue at once', async (_, change) => {
   const fixture = await createGroupFixture();
-  const { ana, ben, north, south, advanceTime, say, server } = fixture;
-  server.say(north, ana.id, 'playing');
+  const { ana, ben, north, south, advanceTime, sendClip, server } = fixture;
+  server.sendClip(north, ana.id, 'playing');
   await advanceTime();
-  say(south, 'unwanted');
-  const expected = server.say(north, ana.id, 'wanted');
+  sendClip(south, 'unwanted');
+  const expected = server.sendClip(north, ana.id, 'wanted');
   await advanceTime();
   change(fixture);
   await advanceTime();
 
   expect(getQueueState(ben).waiting).toMatchObject([{ id: expected.id }]);
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['playing', 'wanted']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['playing', 'wanted']);
 });
 
 test('switching channel lets the present clip end, and muting does not', async () => {
-  const { ben, north, south, awaitWithFakeTime, advanceTime, say } = await createGroupFixture();
-  say(north, 'X', 4000);
+  const { ben, north, south, awaitWithFakeTime, advanceTime, sendClip } =
+    await createGroupFixture();
+  sendClip(north, 'X', 4000);
   await advanceTime();
   ben.session.settings.change({ receiveAll: false, tunedTo: south });
   expect(ben.speaker.sounding()).toEqual(['X']);
@@ -137,9 +144,9 @@ test('switching channel lets the present clip end, and muting does not', async (
 });
 
 test('each phone of one account hears a clip, and has its own dots', async () => {
-  const { ben, north, advanceTime, createTestClient, say } = await createGroupFixture();
+  const { ben, north, advanceTime, createTestClient, sendClip } = await createGroupFixture();
   const tablet = await createTestClient('Ben');
-  const clip = say(north, 'X');
+  const clip = sendClip(north, 'X');
   await advanceTime();
   expect([ben.speaker.sounding(), tablet.speaker.sounding()]).toEqual([['X'], ['X']]);
   tablet.session.playback.skip();

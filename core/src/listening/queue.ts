@@ -46,7 +46,7 @@ export async function openQueue({
   if (hasInvalidRecords) {
     // A conversation without a cursor counts as newly joined, so its history would play again.
     for (const { id, lastSeq } of conversationStore.state.getState().conversations)
-      loaded.marks[id] ??= createCursorState(lastSeq);
+      loaded.cursorStates[id] ??= createCursorState(lastSeq);
   }
   const state = createStore<QueueState>(() => loaded);
   const { getState } = state;
@@ -62,15 +62,17 @@ export async function openQueue({
     conversationId: string,
     getPatch: (current: CursorState) => Partial<CursorState>,
   ) {
-    const { marks } = getState();
-    const current = marks[conversationId];
-    return current ? { ...marks, [conversationId]: { ...current, ...getPatch(current) } } : marks;
+    const { cursorStates } = getState();
+    const current = cursorStates[conversationId];
+    return current
+      ? { ...cursorStates, [conversationId]: { ...current, ...getPatch(current) } }
+      : cursorStates;
   }
 
   function excludeClips(shouldExclude: (clip: Message) => boolean) {
-    const { begun, waiting } = getState();
+    const { startedClip, waiting } = getState();
     return {
-      begun: begun && shouldExclude(begun) ? null : begun,
+      startedClip: startedClip && shouldExclude(startedClip) ? null : startedClip,
       waiting: waiting.filter((clip) => !shouldExclude(clip)),
     };
   }
@@ -78,29 +80,32 @@ export async function openQueue({
   return {
     state,
     /** The clip to play or resume. */
-    head: (): Message | null => getState().begun ?? getState().waiting[0] ?? null,
+    head: (): Message | null => getState().startedClip ?? getState().waiting[0] ?? null,
     listClips: () => listQueuedClips(getState()),
     getNewestClip: () => sortByPlaybackOrder(listQueuedClips(getState())).at(-1),
     getCursor: (conversationId: string): number | undefined =>
-      getState().marks[conversationId]?.cursor,
+      getState().cursorStates[conversationId]?.cursor,
     markSynced: () => updateState({ hasSynced: true }),
 
     /** Gives each conversation a cursor of at least its `joinedSeq`. */
     trackConversations(conversations: Conversation[]) {
       // With a stored cursor, the first sync after a restart would not count as the first.
       if (!getState().hasSynced) return;
-      const marks = { ...getState().marks };
+      const cursorStates = { ...getState().cursorStates };
       for (const { id, joinedSeq } of conversations) {
-        const current = marks[id] ?? createCursorState(joinedSeq);
-        marks[id] = { ...current, cursor: Math.max(current.cursor, joinedSeq) };
+        const current = cursorStates[id] ?? createCursorState(joinedSeq);
+        cursorStates[id] = { ...current, cursor: Math.max(current.cursor, joinedSeq) };
       }
-      updateState({ marks });
+      updateState({ cursorStates });
     },
 
     removeConversation(conversationId: string) {
-      const marks = { ...getState().marks };
-      delete marks[conversationId];
-      updateState({ marks, ...excludeClips((clip) => clip.conversationId === conversationId) });
+      const cursorStates = { ...getState().cursorStates };
+      delete cursorStates[conversationId];
+      updateState({
+        cursorStates,
+        ...excludeClips((clip) => clip.conversationId === conversationId),
+      });
     },
 
     removeMessages({ conversationId, ranges }: DeletedMessages) {
@@ -109,7 +114,7 @@ export async function openQueue({
         .filter(isInConversation)
         .map(({ seq }) => seq);
       updateState({
-        marks: patchCursorState(conversationId, (current) =>
+        cursorStates: patchCursorState(conversationId, (current) =>
           removeDeletedSeqs(current, ranges, queuedSeqs),
         ),
         ...excludeClips((clip) => isInConversation(clip) && hasSeq(ranges, clip.seq)),
@@ -120,8 +125,8 @@ export async function openQueue({
     advanceCursors(updates: CursorUpdate[], clips: Message[]) {
       const context = getAutoplayContext();
       const autoplayClips = clips.filter((clip) => shouldAutoplay(clip, context));
-      const { marks, waiting } = applyQueueUpdate(getState(), updates, autoplayClips);
-      updateState({ marks, waiting: applyPriority(waiting, priority) });
+      const { cursorStates, waiting } = applyQueueUpdate(getState(), updates, autoplayClips);
+      updateState({ cursorStates, waiting: applyPriority(waiting, priority) });
     },
 
     /** Puts the conversation's clips, including later ones, ahead of the clips that wait now. */
@@ -134,41 +139,43 @@ export async function openQueue({
     /** Removes the clips that no longer qualify after a mute, a block or a change of settings. */
     prune() {
       const context = getAutoplayContext();
-      const { begun, waiting } = getState();
+      const { startedClip, waiting } = getState();
       // A started clip survives a change of the active conversation.
       const shouldKeepClip = (clip: Message) =>
-        clip === begun ? canContinuePlaying(clip, context) : shouldAutoplay(clip, context);
+        clip === startedClip ? canContinuePlaying(clip, context) : shouldAutoplay(clip, context);
       const kept = excludeClips((clip) => !shouldKeepClip(clip));
-      if (kept.begun !== begun || kept.waiting.length < waiting.length) updateState(kept);
+      if (kept.startedClip !== startedClip || kept.waiting.length < waiting.length)
+        updateState(kept);
     },
 
     mapClips(transform: SenderTransform) {
-      const { begun, waiting } = getState();
+      const { startedClip, waiting } = getState();
       updateState({
-        begun: begun && transform(begun),
+        startedClip: startedClip && transform(startedClip),
         waiting: waiting.map(transform),
       });
     },
 
     begin(messageId: string) {
-      const begun = getState().waiting.find((clip) => clip.id === messageId);
-      if (begun) updateState({ ...excludeClips((clip) => clip === begun), begun });
+      const startedClip = getState().waiting.find((clip) => clip.id === messageId);
+      if (startedClip)
+        updateState({ ...excludeClips((clip) => clip === startedClip), startedClip });
     },
 
     /** Returns a started clip that produced no sound to its position among the waiting ones. */
     requeueStartedClip() {
-      const { begun, waiting } = getState();
-      if (!begun) return;
-      const clips = sortByPlaybackOrder([begun, ...waiting]);
-      updateState({ begun: null, waiting: applyPriority(clips, priority) });
+      const { startedClip, waiting } = getState();
+      if (!startedClip) return;
+      const clips = sortByPlaybackOrder([startedClip, ...waiting]);
+      updateState({ startedClip: null, waiting: applyPriority(clips, priority) });
     },
 
     /** The clip played to its end, from the queue or as a replay. */
-    heard({ id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>) {
-      const marks = patchCursorState(conversationId, ({ unheard }) => ({
+    markHeard({ id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>) {
+      const cursorStates = patchCursorState(conversationId, ({ unheard }) => ({
         unheard: removeSeq(unheard, seq),
       }));
-      updateState({ marks, ...excludeClips((clip) => clip.id === id) });
+      updateState({ cursorStates, ...excludeClips((clip) => clip.id === id) });
     },
 
     /** A skipped clip stays unheard, and can be played from Chat. */
@@ -177,9 +184,9 @@ export async function openQueue({
     skipAllExcept: (messageId: string) => updateState(excludeClips(({ id }) => id !== messageId)),
 
     clearOverflow(conversationId: string) {
-      if (!getState().marks[conversationId]?.overflowed) return;
+      if (!getState().cursorStates[conversationId]?.overflowed) return;
       const patch = { overflowed: 0, firstSkippedSeq: undefined };
-      updateState({ marks: patchCursorState(conversationId, () => patch) });
+      updateState({ cursorStates: patchCursorState(conversationId, () => patch) });
     },
   };
 }

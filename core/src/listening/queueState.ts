@@ -19,9 +19,9 @@ export interface QueueState {
   /** False until the first sync, which starts every cursor at `lastSeq`. */
   hasSynced: boolean;
   /** By conversation id. */
-  marks: Record<string, CursorState>;
+  cursorStates: Record<string, CursorState>;
   /** The clip that has started and not ended. No other clip plays before it. */
-  begun: Message | null;
+  startedClip: Message | null;
   /** In play order. */
   waiting: Message[];
 }
@@ -33,33 +33,44 @@ export const QueueRecord = z.discriminatedUnion('type', [
 ]);
 type QueueRecord = z.infer<typeof QueueRecord>;
 
-export function toRecords({ hasSynced, marks, begun, waiting }: QueueState): QueueRecord[] {
+export function toRecords({
+  hasSynced,
+  cursorStates,
+  startedClip,
+  waiting,
+}: QueueState): QueueRecord[] {
   const records: QueueRecord[] = hasSynced ? [{ type: 'synced' }] : [];
-  for (const [conversationId, cursorState] of Object.entries(marks))
+  for (const [conversationId, cursorState] of Object.entries(cursorStates))
     records.push({ type: 'mark', conversationId, ...cursorState });
-  if (begun) records.push({ type: 'clip', state: 'playing', message: begun });
+  if (startedClip) records.push({ type: 'clip', state: 'playing', message: startedClip });
   for (const message of waiting) records.push({ type: 'clip', state: 'queued', message });
   return records;
 }
 
 export function fromRecords(records: QueueRecord[]): QueueState {
-  const state: QueueState = { hasSynced: records.length > 0, marks: {}, begun: null, waiting: [] };
+  const state: QueueState = {
+    hasSynced: records.length > 0,
+    cursorStates: {},
+    startedClip: null,
+    waiting: [],
+  };
   for (const record of records) {
-    if (record.type === 'mark') state.marks[record.conversationId] = CursorState.parse(record);
+    if (record.type === 'mark')
+      state.cursorStates[record.conversationId] = CursorState.parse(record);
     if (record.type !== 'clip') continue;
-    if (record.state === 'playing') state.begun = record.message;
+    if (record.state === 'playing') state.startedClip = record.message;
     else state.waiting.push(record.message);
   }
   return state;
 }
 
 /** Returns every queued clip in play order. */
-export const listQueuedClips = ({ begun, waiting }: QueueState): Message[] =>
-  begun ? [begun, ...waiting] : waiting;
+export const listQueuedClips = ({ startedClip, waiting }: QueueState): Message[] =>
+  startedClip ? [startedClip, ...waiting] : waiting;
 
 export function isUnheard(
-  { marks }: QueueState,
+  { cursorStates }: QueueState,
   { conversationId, seq }: Pick<Message, 'conversationId' | 'seq'>,
 ): boolean {
-  return hasSeq(marks[conversationId]?.unheard ?? [], seq);
+  return hasSeq(cursorStates[conversationId]?.unheard ?? [], seq);
 }

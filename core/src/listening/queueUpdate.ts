@@ -57,21 +57,21 @@ export function applyQueueUpdate(
   state: QueueState,
   updates: CursorUpdate[],
   clips: Message[],
-): Pick<QueueState, 'marks' | 'waiting'> {
-  const marks = { ...state.marks };
+): Pick<QueueState, 'cursorStates' | 'waiting'> {
+  const cursorStates = { ...state.cursorStates };
   const newClips = clips.filter(
-    ({ conversationId, seq }) => seq > (marks[conversationId]?.cursor ?? Infinity),
+    ({ conversationId, seq }) => seq > (cursorStates[conversationId]?.cursor ?? Infinity),
   );
   for (const update of updates) {
-    const cursorState = marks[update.conversationId];
-    if (cursorState) marks[update.conversationId] = advanceCursor(cursorState, update);
+    const cursorState = cursorStates[update.conversationId];
+    if (cursorState) cursorStates[update.conversationId] = advanceCursor(cursorState, update);
   }
-  if (!newClips.length) return { marks, waiting: state.waiting };
+  if (!newClips.length) return { cursorStates, waiting: state.waiting };
 
   const merged = sortByPlaybackOrder([...state.waiting, ...newClips]);
   for (const { conversationId, seq } of merged.slice(0, -QUEUE_LIMIT)) {
-    const cursorState = marks[conversationId];
-    if (cursorState) marks[conversationId] = addSkippedClips(cursorState, 1, seq);
+    const cursorState = cursorStates[conversationId];
+    if (cursorState) cursorStates[conversationId] = addSkippedClips(cursorState, 1, seq);
   }
-  return { marks, waiting: merged.slice(-QUEUE_LIMIT) };
+  return { cursorStates, waiting: merged.slice(-QUEUE_LIMIT) };
 }

@@ -6,13 +6,13 @@ import { NetworkError } from '../net/transport';
 const getSavedVoices = (phone) => phone.session.savedVoices.state.getState().voices;
 
 async function afterHearing() {
-  const crew = await createGroupFixture();
-  const clip = crew.say(crew.north, 'keep');
-  await crew.advanceTime(2 * SECOND);
+  const fixture = await createGroupFixture();
+  const clip = fixture.sendClip(fixture.north, 'keep');
+  await fixture.advanceTime(2 * SECOND);
   return {
-    ...crew,
+    ...fixture,
     clip,
-    save: () => crew.awaitWithFakeTime(crew.ben.session.savedVoices.save(clip)),
+    save: () => fixture.awaitWithFakeTime(fixture.ben.session.savedVoices.save(clip)),
   };
 }
 
@@ -30,7 +30,7 @@ test('a saved voice outlives the cache, the group and a restart, and plays offli
 
   ben.session.savedVoices.play(getSavedVoices(ben)[0]);
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['keep', 'keep']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['keep', 'keep']);
 });
 
 test('saving a voice again keeps the one copy, even on a full disk', async () => {

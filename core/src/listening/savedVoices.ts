@@ -21,7 +21,7 @@ interface Dependencies {
   device: Device;
   scheduler: Scheduler;
   recordStore: RecordStore;
-  folder: string;
+  directory: string;
   conversationStore: ConversationStore;
   source: ClipSource;
   playback: Playback;
@@ -31,7 +31,7 @@ export async function openSavedVoices({
   device,
   scheduler,
   recordStore,
-  folder,
+  directory,
   conversationStore,
   source,
   playback,
@@ -57,7 +57,7 @@ export async function openSavedVoices({
       const voice: SavedVoice = {
         message: Message.parse(message),
         conversationTitle: conversation ? getConversationTitle(conversation) : message.senderName,
-        localPath: `${folder}/${message.id}.m4a`,
+        localPath: `${directory}/${message.id}.m4a`,
         savedAt: new Date(scheduler.serverNow()).toISOString(),
       };
       await device.documents.copyFrom(await source.loadClip(message), voice.localPath);

@@ -11,7 +11,7 @@ export interface Cluster<Place> extends Position {
 }
 
 /** Groups the places that lie within `radius` pixels of each other at a whole zoom. */
-export function clustersOf<Place extends Position>(
+export function computeClusters<Place extends Position>(
   places: Place[],
   zoom: number,
   radius: number,

@@ -7,7 +7,7 @@ export interface Point {
 }
 
 /** What is in the middle of a map. The world is `WORLD_SIZE` wide at zoom 0, and doubles with each step. */
-export interface Viewpoint extends Point {
+export interface MapCamera extends Point {
   zoom: number;
 }
 
@@ -45,15 +45,15 @@ export function metresBetween(from: Position, to: Position): number {
 
 const worldSizeAt = (zoom: number) => WORLD_SIZE * 2 ** zoom;
 
-export const metresPerPixel = (view: Viewpoint): number =>
+export const metresPerPixel = (view: MapCamera): number =>
   (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toPosition(view).lat * DEGREE)) / worldSizeAt(view.zoom);
 
-export const zoomedBy = (view: Viewpoint, steps: number): Viewpoint => ({
+export const zoomedBy = (view: MapCamera, steps: number): MapCamera => ({
   ...view,
   zoom: clamp(view.zoom + steps, ZOOM.min, ZOOM.max),
 });
 
-export function isInView(position: Position, view: Viewpoint, { width, height }: Size): boolean {
+export function isInView(position: Position, view: MapCamera, { width, height }: Size): boolean {
   const { x, y } = toPoint(position);
   const scale = worldSizeAt(view.zoom);
   const eastward = x - view.x - Math.round(x - view.x);
@@ -61,11 +61,11 @@ export function isInView(position: Position, view: Viewpoint, { width, height }:
 }
 
 /** The closest view that holds every position, the short way round the world. */
-export function viewOfAll(
+export function fitBounds(
   positions: Position[],
   { width, height }: Size,
   closestZoom: number = ZOOM.street,
-): Viewpoint {
+): MapCamera {
   const points = positions.map(toPoint);
   const [first] = points;
   if (!first) return { x: 0.5, y: 0.5, zoom: ZOOM.min };

@@ -1,4 +1,4 @@
-export { clustersOf, type Cluster } from './clusters';
+export { computeClusters, type Cluster } from './clusters';
 export * from './geometry';
 export { isRoughFix, type OwnFix } from './locationTracker';
 export type { Pin } from './pins';

@@ -59,7 +59,7 @@ export function startLocationReporter(
     const payload = { ...position, ageMs: lastAttemptAt - takenAt };
     try {
       await (connection.isOnline()
-        ? connection.ask('location.update', { ...payload, conversationId })
+        ? connection.emitWithAck('location.update', { ...payload, conversationId })
         : api.updateSharedLocation(conversationId, payload));
       if (isSuperseded()) return;
       onPinChange(true);

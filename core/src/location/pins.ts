@@ -109,14 +109,14 @@ export function createPins(
   async function renewSubscription() {
     closeSubscription();
     if (!device.lifecycle.isVisible()) return;
-    const isOffline = connection.state.getState().link === 'offline';
+    const isOffline = connection.state.getState().status === 'offline';
     publishPins(state.getState().pins, isOffline ? 'failed' : 'loading');
     if (!connection.isOnline()) return;
 
     const subscriptionId = nextSubscriptionId++;
     subscription = { id: subscriptionId, details: new Map(), positions: new Map() };
     try {
-      await connection.ask('map.open', { conversationId, subscriptionId });
+      await connection.emitWithAck('map.open', { conversationId, subscriptionId });
     } catch (error) {
       logUnexpectedError(device.logger, 'Map subscription failed', error);
       if (subscription?.id === subscriptionId) state.setState({ status: 'failed' });

@@ -2,7 +2,7 @@ import { DAY, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
-const getConnectionStatus = (phone) => phone.session.connection.state.getState().link;
+const getConnectionStatus = (phone) => phone.session.connection.state.getState().status;
 
 test('an idle socket that receives pings stays open', async () => {
   const { ben, advanceTime } = await createGroupFixture();
@@ -11,15 +11,15 @@ test('an idle socket that receives pings stays open', async () => {
 });
 
 test('a connection that drops every packet is detected within 30 s, and missed clips arrive once', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.silence();
-  ['X', 'Y'].forEach((words) => say(north, words));
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   await advanceTime(30 * SECOND);
   expect(getConnectionStatus(ben)).toBe('offline');
 
   ben.link.restore();
   await advanceTime(MINUTE);
-  expect([getConnectionStatus(ben), ben.speaker.heard()]).toEqual(['online', ['X', 'Y']]);
+  expect([getConnectionStatus(ben), ben.speaker.getPlayedClips()]).toEqual(['online', ['X', 'Y']]);
 });
 
 test('clients reconnect after about 2, 4, 8 … 60 s, with jitter', async () => {
@@ -71,28 +71,31 @@ test('pressing the talk button keeps an open socket', async () => {
 });
 
 test('a change of network replaces the stale socket at once, with no warning', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const statuses = [];
-  ben.session.connection.state.subscribe(({ link }) => statuses.push(link));
+  ben.session.connection.state.subscribe(({ status }) => statuses.push(status));
   ben.link.silence();
-  say(north, 'X');
+  sendClip(north, 'X');
   await ben.reconnect();
   await advanceTime(SECOND);
-  expect([statuses, ben.speaker.heard()]).toEqual([['connecting', 'online'], ['X']]);
+  expect([statuses, ben.speaker.getPlayedClips()]).toEqual([['connecting', 'online'], ['X']]);
 });
 
 test.each([3 * DAY, -3 * DAY])(
   'a phone whose clock is %i ms off uses the server’s time',
   async (aheadMs) => {
-    const { ana, ben, north, advanceTime, say, time } = await createGroupFixture();
+    const { ana, ben, north, advanceTime, sendClip, time } = await createGroupFixture();
     ben.clockAheadMs = aheadMs;
     await ben.restart();
     expect(Math.abs(ben.session.scheduler.serverNow() - time.now())).toBeLessThan(SECOND);
 
-    say(north, 'X', 6000);
+    sendClip(north, 'X', 6000);
     await ben.talk(north, 'Y');
     await advanceTime(10 * SECOND);
-    expect([ben.speaker.heard(), ana.speaker.heard()]).toEqual([['X'], ['X', 'Y']]);
+    expect([ben.speaker.getPlayedClips(), ana.speaker.getPlayedClips()]).toEqual([
+      ['X'],
+      ['X', 'Y'],
+    ]);
   },
 );
 

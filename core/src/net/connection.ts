@@ -32,7 +32,7 @@ interface Dependencies {
 
 /** Keeps one socket to the server, and reconnects with backoff after a close or an idle timeout. */
 export function createConnection({ device, transport, scheduler, credentials }: Dependencies) {
-  const state = createStore<{ link: ConnectionStatus }>(() => ({ link: 'connecting' }));
+  const state = createStore<{ status: ConnectionStatus }>(() => ({ status: 'connecting' }));
   const events = createNanoEvents<ServerEvents>();
   const pendingRequests = new Set<(error: Error) => void>();
   const idleTimer = scheduler.createTimer(handleDisconnect);
@@ -42,8 +42,8 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   let failureCount = 0;
   let isClosed = false;
 
-  const isOnline = () => state.getState().link === 'online';
-  const isOffline = () => state.getState().link === 'offline';
+  const isOnline = () => state.getState().status === 'online';
+  const isOffline = () => state.getState().status === 'offline';
 
   function resetIdleTimer() {
     // Overdue timers run first: after a suspension or a clock jump, `idleTimer` closes the socket,
@@ -66,7 +66,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     });
   }
 
-  function disconnect(link: Exclude<ConnectionStatus, 'online'>) {
+  function disconnect(status: Exclude<ConnectionStatus, 'online'>) {
     idleTimer.clear();
     reconnectTimer.clear();
     socket?.disconnect();
@@ -74,7 +74,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     socketAbortController.abort();
     socketAbortController = new AbortController();
     pendingRequests.forEach((rejectRequest) => rejectRequest(new NetworkError()));
-    state.setState({ link });
+    state.setState({ status });
   }
 
   function handleDisconnect() {
@@ -109,7 +109,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   events.on('welcome', ({ serverTime }) => {
     failureCount = 0;
     scheduler.setServerTime(serverTime);
-    state.setState({ link: 'online' });
+    state.setState({ status: 'online' });
   });
 
   return {
@@ -121,7 +121,10 @@ export function createConnection({ device, transport, scheduler, credentials }: 
     /** Dropped while offline. */
     emit,
 
-    ask: <Name extends AckedEventName>(name: Name, payload: Parameters<ClientEvents[Name]>[0]) =>
+    emitWithAck: <Name extends AckedEventName>(
+      name: Name,
+      payload: Parameters<ClientEvents[Name]>[0],
+    ) =>
       whileOnline<void>((resolve, reject) => {
         const onAck: AckCallback = ({ error }) =>
           error ? reject(ApiError.from(error)) : resolve();

@@ -18,7 +18,7 @@ test('a clip uploads during the recording, so only its tail and header are left 
   await advanceTime(SECOND);
 
   expect(countSentBytes(ana) - bytesSentDuringHold).toBeLessThan(KIB);
-  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
 
     const contentBytes = ana.microphone.takes[0].bytes.filter((byte) => byte !== 0).length;
     expect(countSentBytes(ana)).toBe(contentBytes);
-    expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
   },
 );
 
@@ -55,7 +55,7 @@ test.each([
   Object.assign(ana.microphone, recorder);
   await ana.talk(north, 'whole', 9000);
   await advanceTime(SECOND);
-  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
 });
 
 test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent twice', async () => {
@@ -70,7 +70,7 @@ test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent 
   expect(countSentBytes(ana)).toBe(
     ana.microphone.takes.reduce((sum, { bytes }) => sum + bytes.length, 0),
   );
-  expect(ben.speaker.heard()).toEqual(words);
+  expect(ben.speaker.getPlayedClips()).toEqual(words);
 });
 
 test('a 40 s clip on a slow link is played before the 1 s clip that follows it', async () => {
@@ -79,7 +79,7 @@ test('a 40 s clip on a slow link is played before the 1 s clip that follows it',
   await ana.talk(north, 'long', 40 * SECOND);
   await ana.talk(north, 'short');
   await advanceTime(2 * MINUTE);
-  expect(ben.speaker.heard()).toEqual(['long', 'short']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['long', 'short']);
 });
 
 test.each([
@@ -97,8 +97,8 @@ test.each([
     ana.session.pushToTalk.release();
     await advanceTime(MINUTE);
 
-    expect(ben.speaker.heard()).toEqual(['hello']);
-    expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+    expect(ben.speaker.getPlayedClips()).toEqual(['hello']);
+    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
   },
 );
 
@@ -111,8 +111,8 @@ test('a clip whose hash does not match is sent again and played once', async () 
   expect(server.messagesIn(north)).toEqual([]);
   await advanceTime(10 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['intact']);
-  expect(haveSameBytes(ben.speaker.stretches[0], ana.microphone.takes[0])).toBe(true);
+  expect(ben.speaker.getPlayedClips()).toEqual(['intact']);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
   expect([...server.slots]).toEqual([]);
 });
 
@@ -125,7 +125,7 @@ test('a long clip deleted during its upload stops using bandwidth', async () => 
   await ana.talk(north, 'urgent');
   await advanceTime(15 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['urgent']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['urgent']);
   expect([...server.slots]).toEqual([]);
 });
 

@@ -74,7 +74,9 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
       const { mediaKey } = await slot;
       if (!isBroken()) await waitForWindowCapacity(bytes.length);
       if (isBroken()) return;
-      const confirmed = connection.ask('piece', { mediaKey, offset, bytes }).catch(recordFailure);
+      const confirmed = connection
+        .emitWithAck('piece', { mediaKey, offset, bytes })
+        .catch(recordFailure);
       inFlightChunks.push({ size: bytes.length, confirmed });
     }
 

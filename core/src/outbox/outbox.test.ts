@@ -34,7 +34,7 @@ test('three clips made offline outlive an emptied cache, and arrive in order', a
   ana.disk.emptyCache();
   await ana.reconnect();
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['one', 'two', 'three']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['one', 'two', 'three']);
 });
 
 test('a clip is stored before its send leaves', async () => {
@@ -56,27 +56,27 @@ test('a clip is stored before its send leaves', async () => {
 test('a clip sent again after a lost ack and a restart is heard once, and counts once', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ben.session.playback.pause();
-  ana.link.copiesOf = (name) => (name === 'welcome' ? [0] : []);
+  ana.link.getEventDelaysMs = (name) => (name === 'welcome' ? [0] : []);
   await ana.talk(north, 'once');
   expect(getOutboxStatuses(ana)).toEqual(['sending']);
 
-  ana.link.copiesOf = () => [0];
+  ana.link.getEventDelaysMs = () => [0];
   await ana.restart();
   await advanceTime(MINUTE);
   expect(server.messagesIn(north)).toHaveLength(1);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
   ben.session.playback.resume();
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual(['once']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['once']);
   expect([...getOutboxMessages(ana), ...server.slots]).toEqual([]);
 });
 
 test('a send that nothing answers is made again', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  ana.link.copiesOf = () => [];
+  ana.link.getEventDelaysMs = () => [];
   await ana.session.outbox.addText(north, 'Anyone?');
   await advanceTime();
-  ana.link.copiesOf = () => [0];
+  ana.link.getEventDelaysMs = () => [0];
   await advanceTime(MINUTE);
 
   expect(server.messagesIn(north)).toHaveLength(1);
@@ -112,7 +112,7 @@ test('after 10 minutes a message fails, holds nothing up, and is kept until retr
 
   ana.session.outbox.retryAll();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['new', 'old']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['new', 'old']);
 });
 
 test('a final refusal fails at once and says why, and deleting the message frees its file', async () => {
@@ -200,7 +200,7 @@ test('a message whose file has gone fails with the reason, and the next one is s
   expect(getOutboxMessages(ana)).toMatchObject([
     { failure: 'Its file is no longer on this phone.' },
   ]);
-  expect(ben.speaker.heard()).toEqual(['kept']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['kept']);
 });
 
 test('a text that is too long or cannot be stored is refused, and never sent later', async () => {

@@ -18,11 +18,11 @@ test('never sends a clip that was withdrawn offline', async () => {
 
 test('reports once that a withdrawn clip was sent when only its ack was lost', async () => {
   const { ana, north, advanceTime } = await createGroupFixture();
-  ana.link.copiesOf = () => [];
+  ana.link.getEventDelaysMs = () => [];
   await ana.talk(north, 'regret');
   ana.link.cut();
   ana.session.outbox.remove(getFirstItem(ana).clientId);
-  ana.link.copiesOf = () => [0];
+  ana.link.getEventDelaysMs = () => [0];
   await ana.reconnect();
   await advanceTime(MINUTE);
   expect(ana.notes).toEqual([{ kind: 'alreadySent' }]);

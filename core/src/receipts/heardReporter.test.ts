@@ -8,8 +8,8 @@ const getSentBatches = ({ link }) =>
 const getUnreadCount = (phone, id) => phone.session.conversationStore.find(id).unreadCount;
 
 test('a receipt leaves when the clip ends, and not before', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
-  const clip = say(north, 'Stop', 2 * SECOND);
+  const { ben, north, sendClip, advanceTime } = await createGroupFixture();
+  const clip = sendClip(north, 'Stop', 2 * SECOND);
   await advanceTime(SECOND);
   expect(getSentBatches(ben)).toEqual([]);
   await advanceTime(2 * SECOND);
@@ -17,8 +17,8 @@ test('a receipt leaves when the clip ends, and not before', async () => {
 });
 
 test('a skipped clip sends no receipt and stays unread', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
-  say(north, 'Stop');
+  const { ben, north, sendClip, advanceTime } = await createGroupFixture();
+  sendClip(north, 'Stop');
   await advanceTime();
   ben.session.playback.skip();
   await advanceTime(MINUTE);
@@ -30,10 +30,13 @@ describe('in steady talk', () => {
   /** Ben has just heard 12 clips of 4 s in North, which has `memberCount` members. */
   async function hearSteadyTalk(memberCount: number) {
     const fixture = await createGroupFixture();
-    const { server, ben, north, say, advanceTime } = fixture;
+    const { server, ben, north, sendClip, advanceTime } = fixture;
     const view = { ...server.getConversationView(north, ben.id), revision: 1000, memberCount };
     server.to(ben.id)('conversation', view);
-    const clipIds = Array.from({ length: 12 }, (_, index) => say(north, `${index}`, 4 * SECOND).id);
+    const clipIds = Array.from(
+      { length: 12 },
+      (_, index) => sendClip(north, `${index}`, 4 * SECOND).id,
+    );
     await advanceTime(49 * SECOND);
     return { ...fixture, clipIds };
   }
@@ -51,16 +54,16 @@ describe('in steady talk', () => {
   });
 
   test('a large group does not delay the receipts of another', async () => {
-    const { ben, south, say, advanceTime } = await hearSteadyTalk(500);
-    const clip = say(south, 'Stop');
+    const { ben, south, sendClip, advanceTime } = await hearSteadyTalk(500);
+    const clip = sendClip(south, 'Stop');
     await advanceTime(2 * SECOND);
     expect(getSentBatches(ben).flat()).toContain(clip.id);
   });
 });
 
 test('a receipt survives being offline and a restart', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
-  const clip = say(north, 'Stop');
+  const { ben, north, sendClip, advanceTime } = await createGroupFixture();
+  const clip = sendClip(north, 'Stop');
   await advanceTime();
   ben.link.cut();
   await advanceTime(2 * SECOND);
@@ -70,9 +73,9 @@ test('a receipt survives being offline and a restart', async () => {
 });
 
 test('a receipt is sent again after the server was unavailable', async () => {
-  const { server, ben, north, say, advanceTime } = await createGroupFixture();
+  const { server, ben, north, sendClip, advanceTime } = await createGroupFixture();
   ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
-  say(north, 'Stop');
+  sendClip(north, 'Stop');
   await advanceTime(2 * SECOND);
   ben.link.refuses = () => null;
   await advanceTime(HEARD_RATE.minIntervalMs);
@@ -80,30 +83,31 @@ test('a receipt is sent again after the server was unavailable', async () => {
 });
 
 test('a sync that overtakes the receipt does not make the clip unread again', async () => {
-  const { ben, north, say, advanceTime } = await createGroupFixture();
+  const { ben, north, sendClip, advanceTime } = await createGroupFixture();
   ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
-  say(north, 'Stop');
+  sendClip(north, 'Stop');
   await advanceTime(2 * SECOND);
   await ben.restart();
   expect(getUnreadCount(ben, north)).toBe(0);
 });
 
 test('a clip that both phones heard leaves an earlier text unread on each', async () => {
-  const { server, ben, cy, north, say, advanceTime, createTestClient } = await createGroupFixture();
+  const { server, ben, cy, north, sendClip, advanceTime, createTestClient } =
+    await createGroupFixture();
   const tablet = await createTestClient('Ben');
   server.post(north, cy, { body: 'Gate B' });
-  say(north, 'Stop');
+  sendClip(north, 'Stop');
   await advanceTime(3 * SECOND);
   expect([getUnreadCount(ben, north), getUnreadCount(tablet, north)]).toEqual([1, 1]);
 });
 
 test('an offline Chat with only a heard clip leaves a text that it lacks unread', async () => {
-  const { server, ben, cy, north, say, advanceTime } = await createGroupFixture();
+  const { server, ben, cy, north, sendClip, advanceTime } = await createGroupFixture();
   ben.link.cut();
   server.post(north, cy, { body: 'Gate B' });
-  say(north, 'One');
+  sendClip(north, 'One');
   await ben.reconnect();
-  say(north, 'Two');
+  sendClip(north, 'Two');
   await advanceTime(4 * SECOND);
   ben.link.cut();
   ben.session.readTracker.view(north);

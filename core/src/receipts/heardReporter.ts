@@ -83,7 +83,7 @@ export async function openHeardReporter(dependencies: Dependencies) {
     const batch = pendingReceipts.slice(0, RECEIPTS.maxMessageIds);
     const removeBatch = () => setPendingReceipts(pendingReceipts.slice(batch.length));
     try {
-      await connection.ask('heard', { messageIds: batch.map(({ id }) => id) });
+      await connection.emitWithAck('heard', { messageIds: batch.map(({ id }) => id) });
       removeBatch();
     } catch (error) {
       logUnexpectedError(device.logger, 'Receipts could not be sent', error);

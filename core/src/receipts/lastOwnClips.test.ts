@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
 test('the latest own clip is kept through a reply and a restart', async () => {
-  const { ana, north, say, advanceTime } = await createGroupFixture();
+  const { ana, north, sendClip, advanceTime } = await createGroupFixture();
   await ana.talk(north, 'first');
   await ana.talk(north, 'second');
-  say(north, 'reply');
+  sendClip(north, 'reply');
   await advanceTime();
   await ana.restart();
   expect(ana.session.lastOwnClips.state.getState().clips).toMatchObject([

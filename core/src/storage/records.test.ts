@@ -20,24 +20,24 @@ test('one unreadable message in the outbox does not cost the others', async () =
 });
 
 test('one unreadable clip in the queue does not cost the others', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  const [, damaged] = ['X', 'Y', 'Z'].map((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  const [, damaged] = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
   rewrite(ben, 'queue', (text) => text.replace(damaged.id, 'not an id'));
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Z']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Z']);
 });
 
 test('a phone whose every list is garbage starts afresh, still signed in', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  say(north, 'before');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'before');
   await advanceTime(2 * SECOND);
   for (const key of ben.disk.values.keys()) ben.disk.values.set(key, '{"\n[]\nnull');
   await ben.restart();
-  say(north, 'after');
+  sendClip(north, 'after');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['before', 'after']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['before', 'after']);
 });
 
 test('what a newer version stored is left untouched, and opens once it can be read', async () => {
@@ -56,10 +56,10 @@ test('what a newer version stored is left untouched, and opens once it can be re
 });
 
 test('stored data stops growing after one page of clips', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const sizes = [];
   for (let count = 1; count <= 90; count++) {
-    say(north, 'X', 500);
+    sendClip(north, 'X', 500);
     await advanceTime(HEARD_RATE.maxIntervalMs);
     sizes.push([...ben.disk.values.values()].join('').length);
   }

@@ -32,7 +32,7 @@ describe.each([
   /** Ben has heard one clip in North. */
   async function createHeardClipFixture() {
     const fixture = await createGroupFixture();
-    const clip = fixture.say(fixture.north, 'rude', 3 * SECOND);
+    const clip = fixture.sendClip(fixture.north, 'rude', 3 * SECOND);
     await fixture.advanceTime(SAVE_WAIT_MS);
     return { ...fixture, clip };
   }
@@ -50,9 +50,9 @@ describe.each([
 
   test('stops the playing clip, and the next one plays', async () => {
     const fixture = await createGroupFixture();
-    const { ben, north, say, advanceTime } = fixture;
-    const clip = say(north, 'rude', 3 * SECOND);
-    say(north, 'polite');
+    const { ben, north, sendClip, advanceTime } = fixture;
+    const clip = sendClip(north, 'rude', 3 * SECOND);
+    sendClip(north, 'polite');
     await advanceTime();
     await deleteMessages(fixture, clip);
     expect(ben.speaker.sounding()).toEqual(['polite']);
@@ -60,10 +60,10 @@ describe.each([
 
   test('removes a waiting clip from the queue', async () => {
     const fixture = await createGroupFixture();
-    const { ben, north, say, advanceTime } = fixture;
+    const { ben, north, sendClip, advanceTime } = fixture;
     ben.session.playback.pause();
-    const keptClip = say(north, 'polite');
-    const clip = say(north, 'rude');
+    const keptClip = sendClip(north, 'polite');
+    const clip = sendClip(north, 'rude');
     await advanceTime();
     await deleteMessages(fixture, clip);
     expect(ben.session.queue.listClips()).toMatchObject([{ id: keptClip.id }]);
@@ -85,8 +85,8 @@ describe.each([
 
   test('evicts only that clip from a cache that was filled before a restart', async () => {
     const fixture = await createHeardClipFixture();
-    const { ben, south, say, advanceTime } = fixture;
-    const clipWithSameSeq = say(south, 'polite');
+    const { ben, south, sendClip, advanceTime } = fixture;
+    const clipWithSameSeq = sendClip(south, 'polite');
     await advanceTime(SAVE_WAIT_MS);
     await ben.restart();
     await deleteMessages(fixture, fixture.clip);
@@ -136,9 +136,9 @@ describe.each([
 
   test('clears the count of skipped clips', async () => {
     const fixture = await createGroupFixture();
-    const { ben, north, say, advanceTime } = fixture;
+    const { ben, north, sendClip, advanceTime } = fixture;
     ben.session.playback.pause();
-    const [skippedClip] = Array.from({ length: QUEUE_LIMIT + 1 }, () => say(north, 'spam'));
+    const [skippedClip] = Array.from({ length: QUEUE_LIMIT + 1 }, () => sendClip(north, 'spam'));
     await advanceTime();
     await deleteMessages(fixture, skippedClip);
     expect(getCursorState(ben, north).overflowed).toBe(0);
@@ -157,11 +157,11 @@ describe.each([
 });
 
 test('a clip that arrives after its deletion never plays, and causes no sync', async () => {
-  const { server, ben, north, say, advanceTime } = await createGroupFixture();
+  const { server, ben, north, sendClip, advanceTime } = await createGroupFixture();
   delayEvents(ben, SECOND, 'message');
-  server.deleteMessages(say(north, 'rude'));
+  server.deleteMessages(sendClip(north, 'rude'));
   await advanceTime(SAVE_WAIT_MS);
-  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.speaker.playbackSegments).toEqual([]);
   expect(ben.disk.filesUnder('clips')).toEqual([]);
   expect(countSyncRequests(ben)).toBe(0);
 });

@@ -90,7 +90,7 @@ test('a late reply to leave does not remove a later membership', async () => {
 
 test('a late rename event does not undo a later rename', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { name }) => [name === 'First' ? SECOND : 0];
+  ben.link.getEventDelaysMs = (_name, { name }) => [name === 'First' ? SECOND : 0];
   server.renameGroup(north, 'First');
   server.renameGroup(north, 'Second');
   await advanceTime(2 * SECOND);
@@ -98,24 +98,24 @@ test('a late rename event does not undo a later rename', async () => {
 });
 
 test('a late removal event does not affect a later membership', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 1.5 * SECOND, 'conversation.gone');
   server.expel(north, ben.id);
   server.admit(north, ben.id);
-  ['X', 'Y'].forEach((words) => say(north, words));
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
   expect(ben.notes).toEqual([]);
 });
 
 test('a removal event does not drop a clip of a later membership that arrived before it', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation.gone', 'conversation');
   server.expel(north, ben.id);
   server.admit(north, ben.id);
-  say(north, 'X', 3 * SECOND);
+  sendClip(north, 'X', 3 * SECOND);
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('the newest of two removals wins when their events are reversed', async () => {
@@ -130,34 +130,34 @@ test('the newest of two removals wins when their events are reversed', async () 
 });
 
 test('a new membership moves the cursor past the messages sent before it', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'conversation.gone');
   server.expel(north, ben.id);
-  say(north, 'before');
+  sendClip(north, 'before');
   server.admit(north, ben.id);
-  say(north, 'since');
+  sendClip(north, 'since');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['since']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['since']);
   expect(countSyncRequests(ben)).toBe(0);
 });
 
 test('a reply that overtakes a message event does not count the message twice', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
   delayEvents(ben, SECOND, 'message');
-  say(north, 'X');
+  sendClip(north, 'X');
   void ben.session.memberships.dismissNotice(north);
   await advanceTime(5 * SECOND);
   expect(getConversation(ben, north).unreadCount).toBe(1);
 });
 
 test('a reply that overtakes message events does not reorder their clips', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   delayEvents(ben, 2 * SECOND, 'message');
-  say(north, 'older');
+  sendClip(north, 'older');
   await advanceTime();
-  say(south, 'newer');
+  sendClip(south, 'newer');
   void ben.session.memberships.dismissNotice(south);
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['older', 'newer']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['older', 'newer']);
 });

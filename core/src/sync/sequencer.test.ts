@@ -9,67 +9,67 @@ import {
 } from '../../../test/support/memory/syncHelpers';
 
 test('a repeated event plays once', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = () => [0, 4 * SECOND];
-  ['X', 'Y'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = () => [0, 4 * SECOND];
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
 });
 
 test('swapped events play in order without a request', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { seq }) => [seq === 1 ? 100 : 0];
-  ['X', 'Y', 'Z'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { seq }) => [seq === 1 ? 100 : 0];
+  ['X', 'Y', 'Z'].forEach((words) => sendClip(north, words));
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y', 'Z']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y', 'Z']);
   expect(countSyncRequests(ben)).toBe(0);
 });
 
 test('each gap is fetched before the clip behind it plays', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { seq }) => (seq % 2 ? [] : [0]);
-  ['1', '2'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { seq }) => (seq % 2 ? [] : [0]);
+  ['1', '2'].forEach((words) => sendClip(north, words));
   await advanceTime(5 * SECOND);
-  ['3', '4'].forEach((words) => say(north, words));
+  ['3', '4'].forEach((words) => sendClip(north, words));
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['1', '2', '3', '4']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['1', '2', '3', '4']);
 });
 
 test('a clip of an unknown conversation is fetched', async () => {
-  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'conversation');
-  say(server.group('East', [cy, ben.id]), 'X');
+  sendClip(server.group('East', [cy, ben.id]), 'X');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('a clip that arrives just before its conversation plays without a request', async () => {
-  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 100, 'conversation');
-  say(server.group('East', [cy, ben.id]), 'X');
+  sendClip(server.group('East', [cy, ben.id]), 'X');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
   expect(countSyncRequests(ben)).toBe(0);
 });
 
 test('a late message of a removed conversation causes only one request', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'message');
-  say(north, 'X');
+  sendClip(north, 'X');
   server.expel(north, ben.id);
   await advanceTime(10 * SECOND);
   expect(countSyncRequests(ben)).toBe(1);
 });
 
 test('a hidden message leaves no gap', async () => {
-  const { ana, ben, cy, north, advanceTime, say, server } = await createGroupFixture();
+  const { ana, ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   server.setBlocked(ben.id, [cy]);
   await advanceTime();
   ben.link.requests = [];
-  say(north, 'hidden');
-  server.say(north, ana.id, 'visible');
+  sendClip(north, 'hidden');
+  server.sendClip(north, ana.id, 'visible');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['visible']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['visible']);
   expect(ben.link.requests).toEqual([]);
 });
 
@@ -82,8 +82,8 @@ test('a live message moves its conversation to the top of the list', async () =>
 });
 
 test('only messages of others count as unread', async () => {
-  const { ben, south, advanceTime, say } = await createGroupFixture();
-  say(south, 'X');
+  const { ben, south, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(south, 'X');
   await ben.session.outbox.addText(south, 'Roger');
   await advanceTime();
   expect(getConversation(ben, south).unreadCount).toBe(1);
@@ -91,7 +91,7 @@ test('only messages of others count as unread', async () => {
 
 test('steady messages behind a gap do not postpone the sync', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { seq }) => (seq === 1 ? [] : [0]);
+  ben.link.getEventDelaysMs = (_name, { seq }) => (seq === 1 ? [] : [0]);
   for (let count = 0; count < 10; count++) {
     server.post(north, cy, { body: 'Hi' });
     await advanceTime(100);
@@ -100,9 +100,9 @@ test('steady messages behind a gap do not postpone the sync', async () => {
 });
 
 test('a gap causes no request after a disconnect', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  ben.link.copiesOf = (_name, { seq }) => (seq === 1 ? [] : [0]);
-  ['X', 'Y'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (_name, { seq }) => (seq === 1 ? [] : [0]);
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   await advanceTime(100);
   ben.link.cut();
   await advanceTime(SECOND);
@@ -111,16 +111,16 @@ test('a gap causes no request after a disconnect', async () => {
 
 test('the user’s own clip is neither played nor confirmed', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
-  server.say(north, ben.id, 'own');
+  server.sendClip(north, ben.id, 'own');
   await advanceTime();
-  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.speaker.playbackSegments).toEqual([]);
   expect(ben.link.emitted.filter(({ name }) => name === 'received')).toEqual([]);
 });
 
 test('a late message event does not restore the name of a deleted user', async () => {
-  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 100, 'message');
-  say(north, 'X');
+  sendClip(north, 'X');
   server.to(ben.id)('user.deleted', { userId: cy });
   await advanceTime();
   expect(ben.session.queue.head().senderName).toBe(DELETED_USER_NAME);

@@ -4,36 +4,36 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import { getConversation } from '../../../test/support/memory/syncHelpers';
 
 test('clips on both sides of a restore play once and in order', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   ben.link.cut();
-  const keptClip = say(north, 'kept');
+  const keptClip = sendClip(north, 'kept');
   server.restoreGroup(north, keptClip.seq);
-  say(north, 'missed');
+  sendClip(north, 'missed');
   await ben.reconnect();
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(5 * SECOND);
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['kept', 'missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['kept', 'missed', 'live']);
 });
 
 test('a member whose removal is undone by a restore hears new clips', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   const backup = structuredClone(server.groups.get(north));
   server.expel(north, ben.id);
   await advanceTime();
   ben.link.cut();
   server.groups.set(north, backup);
   server.restoreGroup(north, 0);
-  say(north, 'new');
+  sendClip(north, 'new');
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['new']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['new']);
 });
 
 test('reading the last message clears the count after a restore', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  const { seq } = say(north, 'X');
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const { seq } = sendClip(north, 'X');
   server.restoreGroup(north, seq);
   await ben.reconnect();
   server.to(ben.id)('read', { conversationId: north, seq });
@@ -55,14 +55,14 @@ test('an open timeline drops the messages that a restore removed', async () => {
 });
 
 test('new clips play and are listed after a rollback that the server did not detect', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   const backup = structuredClone(server.groups.get(north));
-  say(north, 'before');
+  sendClip(north, 'before');
   await advanceTime(2 * SECOND);
   server.groups.set(north, backup);
   await ben.reconnect();
-  const clip = say(north, 'after');
+  const clip = sendClip(north, 'after');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['before', 'after']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['before', 'after']);
   expect(getConversation(ben, north).lastMessage.id).toBe(clip.id);
 });

@@ -18,39 +18,39 @@ async function startSlowSync({ ben, server, time, advanceTime }, delayMs) {
   await advanceTime();
 }
 
-function sendMissedClip({ ben, say }, conversationId, words) {
+function sendMissedClip({ ben, sendClip }, conversationId, words) {
   dropEvents(ben, 'message');
-  const clip = say(conversationId, words);
+  const clip = sendClip(conversationId, words);
   dropEvents(ben);
   return clip;
 }
 
 test('a live clip waits for the older clips of a running sync', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, south, advanceTime, say } = fixture;
+  const { ben, north, south, advanceTime, sendClip } = fixture;
   sendMissedClip(fixture, south, 'missed');
   await startSlowSync(fixture, SECOND);
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(4 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
 });
 
 test('a live clip waits for the sync that follows a reconnect', async () => {
-  const { ben, north, south, advanceTime, say, time } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip, time } = await createGroupFixture();
   ben.link.cut();
-  say(south, 'missed');
+  sendClip(south, 'missed');
   delayReply(ben, SYNC_ROUTE, time);
   await ben.reconnect();
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(4 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
 });
 
 test('a live clip is confirmed without waiting for the sync', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   await startSlowSync(fixture, MINUTE);
-  const clip = say(north, 'live');
+  const clip = sendClip(north, 'live');
   await advanceTime();
   expect(ben.link.emitted.at(-1)).toMatchObject({
     name: 'received',
@@ -60,55 +60,55 @@ test('a live clip is confirmed without waiting for the sync', async () => {
 
 test('a live clip plays after 5 s of syncing', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   await startSlowSync(fixture, MINUTE);
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(5 * SECOND);
   expect(ben.speaker.sounding()).toEqual(['live']);
 });
 
 test('queued clips keep playing during a sync', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
-  ['X', 'Y'].forEach((words) => say(north, words));
+  const { ben, north, advanceTime, sendClip } = fixture;
+  ['X', 'Y'].forEach((words) => sendClip(north, words));
   await startSlowSync(fixture, MINUTE);
   await advanceTime(3 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X', 'Y']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
 });
 
 test('a disconnect leaves buffered clips to the next sync, which keeps their order', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, south, advanceTime, say } = fixture;
+  const { ben, north, south, advanceTime, sendClip } = fixture;
   sendMissedClip(fixture, south, 'missed');
   await startSlowSync(fixture, MINUTE);
-  say(north, 'buffered');
+  sendClip(north, 'buffered');
   await advanceTime();
   ben.link.cut();
   await advanceTime(10 * SECOND);
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'buffered']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'buffered']);
 });
 
 test('a gap does not restart a running sync', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   sendMissedClip(fixture, north, 'missed');
   await startSlowSync(fixture, 10 * SECOND);
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
   expect(countSyncRequests(ben)).toBe(1);
 });
 
 test('a gap that opens during a slow sync causes another sync', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   await startSlowSync(fixture, 10 * SECOND);
   sendMissedClip(fixture, north, 'missed');
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
 });
 
 test('the response of a superseded sync is ignored', async () => {
@@ -143,13 +143,13 @@ test('a rename is applied after the response that adds its conversation', async 
 
 /** Clips X and Y play live before a response arrives that contains only X. */
 async function overtakeSyncResponse({ isPaused = false } = {}) {
-  const { ben, north, advanceTime, say, server, time } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server, time } = await createGroupFixture();
   if (isPaused) ben.session.playback.pause();
   delayReply(ben, SYNC_ROUTE, time, 10 * SECOND);
   server.to(ben.id)('resync');
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime();
-  say(north, 'Y');
+  sendClip(north, 'Y');
   await advanceTime(15 * SECOND);
   return { ben, north };
 }
@@ -166,13 +166,13 @@ test('a late response does not lower the unread count', async () => {
 
 test('a late response adds only the clips that have not played live', async () => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say, server, time } = fixture;
+  const { ben, north, advanceTime, sendClip, server, time } = fixture;
   delayReply(ben, SYNC_ROUTE, time, 10 * SECOND);
   server.to(ben.id)('resync');
-  say(north, 'live');
+  sendClip(north, 'live');
   sendMissedClip(fixture, north, 'missed');
   await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['live', 'missed']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['live', 'missed']);
   expect(getCursorState(ben, north).unheard).toEqual([]);
 });
 
@@ -183,7 +183,7 @@ test('a late response plays nothing of a conversation that was since removed', a
   await startSlowSync(fixture, 10 * SECOND);
   server.expel(north, ben.id);
   await advanceTime(15 * SECOND);
-  expect(ben.speaker.heard()).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual([]);
 });
 
 test('a late response does not remove a conversation that was since joined again', async () => {

@@ -29,7 +29,10 @@ interface RequestedCursor extends SyncCursor {
 export function collectCursors({ conversationStore, queue }: LocalState): RequestedCursor[] {
   const { conversations } = conversationStore.state.getState();
   const conversationsById = new Map(conversations.map((stored) => [stored.id, stored]));
-  const ids = new Set([...conversationsById.keys(), ...Object.keys(queue.state.getState().marks)]);
+  const ids = new Set([
+    ...conversationsById.keys(),
+    ...Object.keys(queue.state.getState().cursorStates),
+  ]);
   return [...ids].map((conversationId) => {
     const conversation = conversationsById.get(conversationId);
     const seq = queue.getCursor(conversationId);

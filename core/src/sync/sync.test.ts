@@ -11,73 +11,73 @@ import {
 } from '../../../test/support/memory/syncHelpers';
 
 test('a resync fetches a clip whose event was lost', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'message');
-  say(north, 'X');
+  sendClip(north, 'X');
   server.to(ben.id)('resync');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('missed clips of all conversations play in server order', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.link.cut();
   for (const [index, conversationId] of [south, north, south, north].entries()) {
-    say(conversationId, `${index}`);
+    sendClip(conversationId, `${index}`);
     await advanceTime();
   }
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['0', '1', '2', '3']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['0', '1', '2', '3']);
 });
 
 test('missed clips in 40 groups take one request besides the audio', async () => {
-  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   const groupIds = Array.from({ length: 40 }, () => server.group('Depot', [cy, ben.id]));
   await advanceTime();
   ben.link.cut();
-  for (const groupId of groupIds) say(groupId, 'X');
+  for (const groupId of groupIds) sendClip(groupId, 'X');
   ben.link.requests = [];
   await ben.reconnect();
   await advanceTime(MINUTE);
 
-  expect(ben.speaker.heard()).toHaveLength(40);
+  expect(ben.speaker.getPlayedClips()).toHaveLength(40);
   expect(ben.link.requests.filter((route) => !route.includes('/media/'))).toEqual([SYNC_ROUTE]);
 });
 
 test('a new phone plays nothing from before its first sync', async () => {
-  const { south, advanceTime, createTestClient, say } = await createGroupFixture();
-  say(south, 'before');
+  const { south, advanceTime, createTestClient, sendClip } = await createGroupFixture();
+  sendClip(south, 'before');
   const tablet = await createTestClient('Ben');
-  say(south, 'after');
+  sendClip(south, 'after');
   await advanceTime(5 * SECOND);
-  expect(tablet.speaker.heard()).toEqual(['after']);
+  expect(tablet.speaker.getPlayedClips()).toEqual(['after']);
 });
 
 test('a new phone selects the most recent conversation', async () => {
-  const { south, createTestClient, say } = await createGroupFixture();
-  say(south, 'X');
+  const { south, createTestClient, sendClip } = await createGroupFixture();
+  sendClip(south, 'X');
   const tablet = await createTestClient('Ben');
   expect(tablet.session.settings.state.getState().tunedTo).toBe(south);
 });
 
 test('a phone that restarts before its first sync succeeds plays no history', async () => {
-  const { ben, north, south, advanceTime, awaitWithFakeTime, say, server } =
+  const { ben, north, south, advanceTime, awaitWithFakeTime, sendClip, server } =
     await createGroupFixture();
   await awaitWithFakeTime(ben.client.signOut());
-  say(north, 'history');
+  sendClip(north, 'history');
   failSyncRequests(ben, 1);
   await ben.signIn('Ben');
   server.setMuted(south, ben.id, true);
   await advanceTime();
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual([]);
+  expect(ben.speaker.getPlayedClips()).toEqual([]);
 });
 
 test('server events do not change the selected conversation', async () => {
-  const { ben, north, south, advanceTime, say, server } = await createGroupFixture();
-  say(south, 'X');
+  const { ben, north, south, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(south, 'X');
   server.group('Added', [ben.id]);
   server.expel(north, ben.id);
   await advanceTime();
@@ -86,15 +86,15 @@ test('server events do not change the selected conversation', async () => {
 });
 
 test('a member added while offline hears only the clips sent since', async () => {
-  const { ben, cy, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   ben.kill();
   const east = server.group('East', [cy]);
-  say(east, 'before');
+  sendClip(east, 'before');
   server.admit(east, ben.id);
-  say(east, 'since');
+  sendClip(east, 'since');
   await ben.restart();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['since']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['since']);
 });
 
 test.each([
@@ -103,17 +103,17 @@ test.each([
   ['a block', ({ server, cy, ben }) => server.setBlocked(ben.id, [cy])],
 ])('%s made while offline silences waiting and missed clips', async (_, applyChange) => {
   const fixture = await createGroupFixture();
-  const { ben, north, advanceTime, say } = fixture;
+  const { ben, north, advanceTime, sendClip } = fixture;
   ben.session.playback.pause();
-  say(north, 'waiting');
+  sendClip(north, 'waiting');
   await advanceTime();
   ben.link.cut();
-  say(north, 'missed');
+  sendClip(north, 'missed');
   applyChange(fixture);
   await ben.reconnect();
   ben.session.playback.resume();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.stretches).toEqual([]);
+  expect(ben.speaker.playbackSegments).toEqual([]);
 });
 
 test('a block removes that sender’s message from the preview', async () => {
@@ -125,8 +125,8 @@ test('a block removes that sender’s message from the preview', async () => {
 });
 
 test('a block applies even while sync requests fail', async () => {
-  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
-  say(north, 'X');
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(north, 'X');
   await advanceTime();
   failSyncRequests(ben);
   server.setBlocked(ben.id, [cy]);
@@ -135,20 +135,20 @@ test('a block applies even while sync requests fail', async () => {
 });
 
 test('a resync applies an unblock whose event was lost', async () => {
-  const { ben, cy, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   server.setBlocked(ben.id, [cy]);
   await advanceTime();
   dropEvents(ben, 'blocks.changed');
   server.setBlocked(ben.id, []);
   server.to(ben.id)('resync');
-  say(north, 'X');
+  sendClip(north, 'X');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
 test('a sync applies a read position set on another phone', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
-  const clip = say(north, 'X');
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const clip = sendClip(north, 'X');
   await advanceTime();
   server.readSeqs.set(north + ben.id, clip.seq);
   await ben.reconnect();
@@ -156,23 +156,23 @@ test('a sync applies a read position set on another phone', async () => {
 });
 
 test('with receiveAll off, clips of other conversations do not displace the active one’s', async () => {
-  const { ben, north, south, advanceTime, say } = await createGroupFixture();
+  const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ receiveAll: false, tunedTo: north });
   ben.link.cut();
-  say(north, 'active');
+  sendClip(north, 'active');
   await advanceTime();
-  for (let count = 0; count < SYNC_LIMITS.clips; count++) say(south, 'other');
+  for (let count = 0; count < SYNC_LIMITS.clips; count++) sendClip(south, 'other');
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['active']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['active']);
 });
 
 test('records the first of the missed clips that the server skipped', async () => {
-  const { ben, cy, north, say, server } = await createGroupFixture();
+  const { ben, cy, north, sendClip, server } = await createGroupFixture();
   ben.link.cut();
   const clips = Array.from({ length: 60 }, () => {
     for (const body of ['1', '2', '3']) server.post(north, cy, { body });
-    return say(north, 'X');
+    return sendClip(north, 'X');
   });
   await ben.reconnect();
   expect(getCursorState(ben, north)).toMatchObject({
@@ -182,12 +182,12 @@ test('records the first of the missed clips that the server skipped', async () =
 });
 
 test('records the first of the waiting clips that missed clips displace', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
-  const [firstClip] = ['X', 'Y'].map((words) => say(north, words));
+  const [firstClip] = ['X', 'Y'].map((words) => sendClip(north, words));
   await advanceTime();
   ben.link.cut();
-  for (let count = 0; count < 60; count++) say(north, 'missed');
+  for (let count = 0; count < 60; count++) sendClip(north, 'missed');
   await ben.reconnect();
   expect(getCursorState(ben, north)).toMatchObject({
     overflowed: 12,
@@ -196,23 +196,23 @@ test('records the first of the waiting clips that missed clips displace', async 
 });
 
 test('clearing the skipped clips also resets the first skipped seq', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.playback.pause();
-  const clips = Array.from({ length: SYNC_LIMITS.clips + 1 }, () => say(north, 'X'));
+  const clips = Array.from({ length: SYNC_LIMITS.clips + 1 }, () => sendClip(north, 'X'));
   await advanceTime();
   ben.session.queue.clearOverflow(north);
-  say(north, 'Y');
+  sendClip(north, 'Y');
   await advanceTime();
   expect(getCursorState(ben, north).firstSkippedSeq).toBe(clips[1].seq);
 });
 
 test('losing the conversation list does not count old clips as skipped', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
-  for (let count = 0; count < SYNC_LIMITS.clips; count++) say(north, 'heard');
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  for (let count = 0; count < SYNC_LIMITS.clips; count++) sendClip(north, 'heard');
   await advanceTime(2 * MINUTE);
   ben.kill();
   ben.disk.values.delete(`farhail.${ben.id}.conversations`);
-  say(north, 'missed');
+  sendClip(north, 'missed');
   await ben.restart();
   expect(getCursorState(ben, north).overflowed).toBe(0);
 });
@@ -229,15 +229,15 @@ test('a sync confirms a failed message that the server had stored', async () => 
 });
 
 test('a sync succeeds with more unsent messages than its request can list', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.refuses = (name) => (name === 'send' ? new ApiError('forbidden', 'No.') : undefined);
   ben.link.cut();
   for (let count = 0; count <= SYNC_LIMITS.pendingClientIds; count++)
     await ben.session.outbox.addText(north, 'Roger');
-  say(north, 'X');
+  sendClip(north, 'X');
   await ben.reconnect();
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
   expect(countSyncRequests(ben)).toBe(1);
 });
 

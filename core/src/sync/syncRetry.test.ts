@@ -10,13 +10,13 @@ import {
 } from '../../../test/support/memory/syncHelpers';
 
 test('a failed sync is retried until it succeeds', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.cut();
-  say(north, 'X');
+  sendClip(north, 'X');
   failSyncRequests(ben, 2);
   await ben.reconnect();
   await advanceTime(MINUTE);
-  expect(ben.speaker.heard()).toEqual(['X']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X']);
   expect(countSyncRequests(ben)).toBe(3);
 });
 
@@ -29,35 +29,35 @@ test('retries back off', async () => {
 });
 
 test('a live clip that follows its cursor plays at once after a failure', async () => {
-  const { ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   failSyncRequests(ben);
   server.to(ben.id)('resync');
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime();
   expect(ben.speaker.sounding()).toEqual(['live']);
 });
 
 test('a live clip does not wait for a retry that is in flight', async () => {
-  const { ben, north, advanceTime, say, time } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip, time } = await createGroupFixture();
   failSyncRequests(ben, 1);
   await ben.reconnect();
   delayReply(ben, SYNC_ROUTE, time, MINUTE);
   await advanceTime(2 * SECOND);
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime();
   expect(ben.speaker.sounding()).toEqual(['live']);
 });
 
 test('a live clip behind a gap shortens a long backoff', async () => {
-  const { ben, north, advanceTime, say } = await createGroupFixture();
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.link.cut();
-  say(north, 'missed');
+  sendClip(north, 'missed');
   failSyncRequests(ben, 6);
   await ben.reconnect();
   await advanceTime(65 * SECOND);
-  say(north, 'live');
+  sendClip(north, 'live');
   await advanceTime(11 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['missed', 'live']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
 });
 
 test('live messages behind a gap do not cause a request each', async () => {

@@ -5,7 +5,7 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 import { POST_ROLL_MS } from './capture';
 
 const getPhase = (phone) => phone.session.pushToTalk.state.getState().phase;
-const getPlayedBytes = (phone) => phone.speaker.stretches.map(({ bytes }) => bytes);
+const getPlayedBytes = (phone) => phone.speaker.playbackSegments.map(({ bytes }) => bytes);
 
 test('a clip is heard whole by the others, with its last word, and never by the talker', async () => {
   const { ana, ben, north, advanceTime, createTestClient } = await createGroupFixture();
@@ -14,7 +14,7 @@ test('a clip is heard whole by the others, with its last word, and never by the 
   await ana.talk(north, 'next');
   await advanceTime(10 * SECOND);
 
-  expect(ben.speaker.heard()).toEqual(['over', 'next']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['over', 'next']);
   expect(getPlayedBytes(ben)[0]).toEqual(encodeClip('over', 3000 + POST_ROLL_MS));
   expect([...getPlayedBytes(ana), ...getPlayedBytes(anasTablet)]).toEqual([]);
 });
@@ -63,7 +63,7 @@ test('a phone locked just after the release still sends its clip, though timers 
   ana.lock();
   ana.freezeTimers();
   await advanceTime(3 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['hello']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['hello']);
 });
 
 test('the press that opens the permission prompt sends nothing, and the next hold works', async () => {
@@ -76,7 +76,7 @@ test('the press that opens the permission prompt sends nothing, and the next hol
 
   await ana.talk(north, 'allowed');
   await advanceTime(2 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['allowed']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['allowed']);
 });
 
 test('a microphone allowed in system settings is noticed on return', async () => {
@@ -143,7 +143,7 @@ test('a hold interrupted while the finger rests on Cancel is not sent, and the n
   ana.microphone.interrupt();
   await ana.talk(north, 'meant');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['meant']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['meant']);
 });
 
 test('a hold of exactly half a second is sent', async () => {
@@ -185,7 +185,7 @@ test.each([
   ['fails to stop', 'finish'],
   ['leaves an empty file', 'empty'],
 ])('a recorder that %s is reported at once, and the session keeps working', async (_, fault) => {
-  const { ana, ben, north, advanceTime, say, server } = await createGroupFixture();
+  const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   ana.microphone.fault = fault;
   await ana.talk(north, 'lost');
   expect(ana.notes).toEqual([{ kind: 'recorderFailed' }]);
@@ -193,10 +193,10 @@ test.each([
 
   ana.microphone.fault = null;
   await ana.talk(north, 'again');
-  say(north, 'answer');
+  sendClip(north, 'answer');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['again', 'answer']);
-  expect(ana.speaker.heard()).toEqual(['answer']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['again', 'answer']);
+  expect(ana.speaker.getPlayedClips()).toEqual(['answer']);
 });
 
 test('a full disk is reported at once, and nobody gets half a clip', async () => {
@@ -242,7 +242,7 @@ test('a clock set back in mid-hold does not lose the clip', async () => {
   await advanceTime(SECOND);
   ana.session.pushToTalk.release();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.heard()).toEqual(['hello']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['hello']);
 });
 
 test('a press released before the recorder is ready gives no haptic', async () => {

@@ -1,5 +1,5 @@
 import type { ClientSession } from '@farhail/core';
-import { Pill, Text } from '@farhail/mobile/components/base';
+import { Button, Text } from '@farhail/mobile/components/base';
 import { showToast } from '@farhail/mobile/utils/toasts';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
@@ -59,7 +59,7 @@ function RadioTools({
     <>
       <Card title="On your own">
         <Hint>Hold the big button and speak, and Echo plays it back.</Hint>
-        <Pill
+        <Button
           label="Tune to Echo"
           kind="second"
           size="row"
@@ -70,9 +70,9 @@ function RadioTools({
       <Card title="This phone">
         <Hint>A hidden tab acts as a locked phone.</Hint>
         <View className="flex-row gap-2">
-          <Pill label="Empty cache" kind="second" size="row" onPress={cache.empty} />
+          <Button label="Empty cache" kind="second" size="row" onPress={cache.empty} />
           {tunedTo && (
-            <Pill
+            <Button
               label="Test push"
               kind="second"
               size="row"
@@ -111,7 +111,7 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
       {session && <RadioTools phone={phone} session={session} />}
       <Card title="A join link">
         <Hint>Copy an invitation in one tab, and tap its link in another.</Hint>
-        <Pill
+        <Button
           label="Open the copied link"
           kind="second"
           size="row"

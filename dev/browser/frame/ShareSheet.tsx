@@ -1,4 +1,4 @@
-import { Pill, Text } from '@farhail/mobile/components/base';
+import { Button, Text } from '@farhail/mobile/components/base';
 import { Modal, View } from 'react-native';
 
 /** Stand-in for the system share sheet. It is a modal, so that it covers the app's own sheets. */
@@ -21,8 +21,8 @@ export function ShareSheet({ text, onClose }: { text: string; onClose: () => voi
           <Text variant="second" tone="inkSoft">
             A phone would list its messaging apps here.
           </Text>
-          <Pill label="Copy" icon="content-copy" onPress={copyText} />
-          <Pill label="Close" kind="second" onPress={onClose} />
+          <Button label="Copy" icon="content-copy" onPress={copyText} />
+          <Button label="Close" kind="second" onPress={onClose} />
         </View>
       </View>
     </Modal>

@@ -1,4 +1,4 @@
-import { Pill, Row, Text } from '@farhail/mobile/components/base';
+import { Button, Row, Text } from '@farhail/mobile/components/base';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -37,7 +37,7 @@ export function SystemSettings({ onLeave }: { onLeave: () => void }) {
         A phone would show its switches here. In a browser, use the icon at the left of the address
         bar.
       </Text>
-      <Pill label="Back to Farhail" onPress={onLeave} className="mx-4" />
+      <Button label="Back to Farhail" onPress={onLeave} className="mx-4" />
     </View>
   );
 }

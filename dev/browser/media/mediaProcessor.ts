@@ -1,4 +1,4 @@
-import { redraw } from '@farhail/mobile/services/media/redraw';
+import { reencodeImage } from '@farhail/mobile/services/media/reencodeImage';
 import type { MediaProcessor } from '@farhail/mobile/services/media/types';
 import { SECOND } from '@farhail/protocol';
 import {
@@ -17,17 +17,17 @@ const openVideo = async (uri: string) =>
   new Input({ source: new BlobSource(await blobAt(uri)), formats: ALL_FORMATS });
 
 /** Phones read HEIC by themselves, and Chromium does not. */
-const redrawHeic: MediaProcessor['redraw'] = async (uri, fit) => {
+const redrawHeic: MediaProcessor['reencodeImage'] = async (uri, fit) => {
   const { heicTo } = await import('heic-to');
   const readable = URL.createObjectURL(
     await heicTo({ blob: await blobAt(uri), type: 'image/png' }),
   );
-  return redraw(readable, fit).finally(() => URL.revokeObjectURL(readable));
+  return reencodeImage(readable, fit).finally(() => URL.revokeObjectURL(readable));
 };
 
 export const browserMediaProcessor: MediaProcessor = {
   getSizeInBytes: async (uri) => (await blobAt(uri)).size,
-  redraw: (uri, fit) => redraw(uri, fit).catch(() => redrawHeic(uri, fit)),
+  reencodeImage: (uri, fit) => reencodeImage(uri, fit).catch(() => redrawHeic(uri, fit)),
   getDurationMs: async (uri) => (await (await openVideo(uri)).computeDuration()) * SECOND,
   discard: (uri) => URL.revokeObjectURL(uri),
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useInlineError } from '../../hooks/useInlineError';
 import { showToast } from '../../utils/toasts';
-import { ErrorLine } from './ErrorLine';
-import { Pill } from './Pill';
+import { InlineError } from './InlineError';
+import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
@@ -65,9 +65,9 @@ function ConfirmContent({
         {message}
       </Text>
       {children}
-      <ErrorLine message={failure} />
-      <Pill label={confirmLabel} kind={kind} onPress={() => attempt(onConfirm)} />
-      <Pill label="Cancel" kind="second" disabled={isPending} onPress={onClose} />
+      <InlineError message={failure} />
+      <Button label={confirmLabel} kind={kind} onPress={() => attempt(onConfirm)} />
+      <Button label="Cancel" kind="second" disabled={isPending} onPress={onClose} />
     </View>
   );
 }

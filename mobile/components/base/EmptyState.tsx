@@ -2,7 +2,7 @@ import { getUserErrorMessage } from '@farhail/core';
 import { Children, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Pill } from './Pill';
+import { Button } from './Button';
 import { Text } from './Text';
 
 const SHORT_WINDOW_HEIGHT = 680;
@@ -52,7 +52,7 @@ export function ErrorState({
 }) {
   return (
     <EmptyState icon="cloud-off" title={title} message={getUserErrorMessage(error)}>
-      <Pill label="Retry" onPress={onRetry} />
+      <Button label="Retry" onPress={onRetry} />
     </EmptyState>
   );
 }

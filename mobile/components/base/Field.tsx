@@ -1,7 +1,7 @@
 import { countCharacters, normalizeLine, normalizeMultilineText } from '@farhail/protocol';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { ErrorLine } from './ErrorLine';
+import { InlineError } from './InlineError';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -41,7 +41,7 @@ function Field({ label, max, hint, error, className = '', ...input }: FieldProps
         className={`rounded-lg border bg-well px-3 py-2.5 ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-inkRed focus:border-inkRed' : 'border-line focus:border-inkBlue'} ${className}`}
         {...input}
       />
-      <ErrorLine message={error} />
+      <InlineError message={error} />
       {!!hint && !error && (
         <Text variant="caption" tone="inkSoft">
           {hint}

@@ -4,7 +4,7 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { ConnectionStrip } from './ConnectionStrip';
+import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -54,7 +54,7 @@ export function Screen({ title, heading, back, actions, children }: Props) {
           {actions}
         </View>
       </View>
-      <ConnectionStrip />
+      <ConnectionBanner />
       <View className="flex-1">{children}</View>
     </View>
   );

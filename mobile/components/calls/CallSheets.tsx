@@ -7,7 +7,7 @@ import { useCalls } from '../../hooks/useCalls';
 import { useConversation } from '../../hooks/useConversation';
 import { announce } from '../../utils/announce';
 import { spoken } from '../../utils/words';
-import { Avatar, Pill, PulseRings, Sheet, TapGuard, Text } from '../base';
+import { Avatar, Button, PulseRings, Sheet, TapGuard, Text } from '../base';
 
 /** Renders over every screen. Swiping an incoming call away silences it without declining it. */
 export function CallSheets() {
@@ -42,8 +42,8 @@ function Incoming({ call }: { call: QuickCall }) {
   const { displayName, avatarUrl } = call.caller;
   return (
     <CallCard name={displayName} url={avatarUrl} status="is calling you" isRinging>
-      <Pill label="Answer" icon="call" onPress={() => calls.answer(call)} />
-      <Pill label="Decline" icon="call-end" kind="second" onPress={() => calls.decline(call)} />
+      <Button label="Answer" icon="call" onPress={() => calls.answer(call)} />
+      <Button label="Decline" icon="call-end" kind="second" onPress={() => calls.decline(call)} />
     </CallCard>
   );
 }
@@ -58,14 +58,14 @@ function Outgoing({ call: { conversationId, state } }: { call: QuickCall }) {
   if (state === 'declined' || state === 'missed') {
     return (
       <CallCard {...who} status={state === 'declined' ? 'declined your call' : 'didn’t answer'}>
-        <Pill label="Call again" icon="call" onPress={() => calls.ring(conversationId)} />
-        <Pill label="Back to Talk" kind="second" onPress={calls.hangUp} />
+        <Button label="Call again" icon="call" onPress={() => calls.ring(conversationId)} />
+        <Button label="Back to Talk" kind="second" onPress={calls.hangUp} />
       </CallCard>
     );
   }
   return (
     <CallCard {...who} status="Ringing…" isRinging>
-      <Pill label="Cancel" icon="call-end" kind="danger" onPress={calls.hangUp} />
+      <Button label="Cancel" icon="call-end" kind="danger" onPress={calls.hangUp} />
     </CallCard>
   );
 }

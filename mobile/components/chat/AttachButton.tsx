@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAttachmentDraft, type AttachmentDraftControls } from '../../hooks/useAttachmentDraft';
 import { getAnimationWarning } from '../../utils/attachments';
-import { ErrorLine, IconButton, Pill, Row, Sheet, Spinner, Text } from '../base';
+import { InlineError, IconButton, Button, Row, Sheet, Spinner, Text } from '../base';
 import {
   CameraLayer,
   DiscardCaptureSheet,
@@ -84,9 +84,9 @@ function AttachmentPreview({
           {animationWarning}
         </Text>
       )}
-      <ErrorLine message={failure} />
-      <Pill label={`Send ${attachment.kind}`} onPress={send} />
-      <Pill label="Cancel" kind="second" onPress={close} />
+      <InlineError message={failure} />
+      <Button label={`Send ${attachment.kind}`} onPress={send} />
+      <Button label="Cancel" kind="second" onPress={close} />
     </View>
   );
 }

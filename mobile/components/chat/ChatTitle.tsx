@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spoken } from '../../utils/words';
 import { Icon, Text, BasePressable } from '../base';
-import { Byline } from '../conversations';
+import { ConversationSubtitle } from '../conversations';
 
 /** A group's title leads to its members. */
 export function ChatTitle({ conversation }: { conversation: Conversation }) {
@@ -24,7 +24,7 @@ export function ChatTitle({ conversation }: { conversation: Conversation }) {
         {title}
       </Text>
       <View className="flex-row items-center">
-        <Byline conversation={conversation} />
+        <ConversationSubtitle conversation={conversation} />
         {isGroup && <Icon name="chevron-right" size={16} tone="inkSoft" />}
       </View>
     </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useDraft } from '../../hooks/useChat/useDraft';
 import { useMicrophoneDenied } from '../../hooks/usePushToTalk';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { Counter, ErrorLine, FootPanel, IconButton, Input, Text } from '../base';
+import { Counter, InlineError, FooterBar, IconButton, Input, Text } from '../base';
 import { HoldButton, RecordingMeter, MicrophoneDenied } from '../hold';
 import { AttachButton } from './AttachButton';
 
@@ -12,7 +12,7 @@ const COUNTER_THRESHOLD = 0.9;
 
 export function Composer({ conversation }: { conversation: Conversation }) {
   return (
-    <FootPanel>
+    <FooterBar>
       {conversation.canSend ? (
         <MessageInput conversationId={conversation.id} />
       ) : (
@@ -20,7 +20,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           {READ_ONLY_REASON}
         </Text>
       )}
-    </FootPanel>
+    </FooterBar>
   );
 }
 
@@ -41,7 +41,7 @@ function MessageInput({ conversationId }: { conversationId: string }) {
       {isDenied && <MicrophoneDenied />}
       {(length >= max * COUNTER_THRESHOLD || !!error) && (
         <View className="flex-row items-center justify-end gap-3 px-2 pb-1">
-          <ErrorLine message={error} className="flex-1" />
+          <InlineError message={error} className="flex-1" />
           <Counter count={length} max={max} />
         </View>
       )}

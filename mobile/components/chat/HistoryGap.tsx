@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useOffline } from '../../hooks/useOffline';
-import { ErrorLine, Pill, Spinner, Text } from '../base';
+import { InlineError, Button, Spinner, Text } from '../base';
 
 interface Props {
   status: 'idle' | 'loading' | 'failed';
@@ -29,8 +29,8 @@ function GapContent({ status, onLoad }: Props) {
   if (status === 'failed')
     return (
       <View className="self-stretch">
-        <ErrorLine message="These messages didn’t load." onRetry={onLoad} />
+        <InlineError message="These messages didn’t load." onRetry={onLoad} />
       </View>
     );
-  return <Pill label="Show messages in between" kind="link" size="row" onPress={onLoad} />;
+  return <Button label="Show messages in between" kind="link" size="row" onPress={onLoad} />;
 }

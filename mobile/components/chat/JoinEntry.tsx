@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { PersonSummary } from '../../hooks/useMemberCard';
 import type { JoinRow } from '../../utils/chatRows';
 import { counted, isolated, spoken } from '../../utils/words';
-import { Avatar, BasePressable, Pill, Text } from '../base';
+import { Avatar, BasePressable, Button, Text } from '../base';
 import { DaySeparator } from './DaySeparator';
 
 const INITIAL_JOIN_COUNT = 3;
@@ -25,7 +25,7 @@ export function JoinEntry({ row: { newcomers, joinedAt, startsDay }, onOpenCard 
       {startsDay && <DaySeparator timestamp={joinedAt} />}
       <View className="items-center gap-1">
         {hiddenCount > 0 && (
-          <Pill
+          <Button
             label={`${counted(hiddenCount, 'other')} joined`}
             icon="unfold-more"
             kind="link"

@@ -4,7 +4,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useConversation } from '../../hooks/useConversation';
 import { useCurrentFix } from '../../hooks/useCurrentFix';
 import { formatPublicGroupWarning, formatRoughPosition } from '../../utils/mapLabels';
-import { ErrorLine, Icon, Pill, Spinner, Text } from '../base';
+import { InlineError, Icon, Button, Spinner, Text } from '../base';
 
 interface Props {
   conversationId: string;
@@ -36,7 +36,7 @@ export function LocationConfirmation({ conversationId, onClose }: Props) {
       </Text>
       <View className="mb-1 min-h-12 justify-center rounded-lg bg-tile p-3">
         {errorMessage ? (
-          <ErrorLine message={errorMessage} onRetry={retry} />
+          <InlineError message={errorMessage} onRetry={retry} />
         ) : (
           <View aria-live="polite" className="flex-row items-center justify-center gap-2">
             {fix ? <Icon name="place" tone="inkBlue" /> : <Spinner tone="inkBlue" />}
@@ -46,8 +46,8 @@ export function LocationConfirmation({ conversationId, onClose }: Props) {
           </View>
         )}
       </View>
-      <Pill label="Send location" disabled={!fix} onPress={sendLocation} />
-      <Pill label="Cancel" kind="second" onPress={onClose} />
+      <Button label="Send location" disabled={!fix} onPress={sendLocation} />
+      <Button label="Cancel" kind="second" onPress={onClose} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { noticeSummary } from '../../utils/conversationWords';
 import { formatDayLabel, formatClockTime } from '../../utils/time';
 import { dotted } from '../../utils/words';
-import { Icon, IconButton, Pill, Text } from '../base';
+import { Icon, IconButton, Button, Text } from '../base';
 import { LeaveSheet } from '../members';
 
 export function NoticeBanner({
@@ -53,13 +53,13 @@ function MuteOrLeaveActions({ conversation }: { conversation: Conversation }) {
   const { id, muted } = conversation;
   return (
     <View className="flex-row gap-2 pb-0.5 pl-9">
-      <Pill
+      <Button
         label={muted ? 'Unmute' : 'Mute'}
         kind="second"
         size="row"
         onPress={() => memberships.setMuted(id, !muted)}
       />
-      <Pill label="Leave" kind="second" size="row" onPress={() => setLeaving(true)} />
+      <Button label="Leave" kind="second" size="row" onPress={() => setLeaving(true)} />
       <LeaveSheet group={conversation} open={isLeaving} onClose={() => setLeaving(false)} />
     </View>
   );

@@ -4,10 +4,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useServices } from '../../context/services';
-import { useNewestInView } from '../../hooks/useChat/useNewestInView';
+import { useAutoScroll } from '../../hooks/useChat/useAutoScroll';
 import type { ChatTimeline } from '../../hooks/useChat/useJoinRows';
 import { useTimelineTapGuard } from '../../hooks/useChat/useTimelineTapGuard';
-import { useChosen } from '../../hooks/useChosen';
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { useMemberRoles } from '../../hooks/useMemberRoles';
 import { useOffline } from '../../hooks/useOffline';
@@ -15,7 +15,7 @@ import { isJoinRow } from '../../utils/chatRows';
 import type { TimelineRow } from '../../utils/timelineRows';
 import {
   EmptyState,
-  ErrorLine,
+  InlineError,
   ErrorState,
   IconButton,
   SkeletonRows,
@@ -49,7 +49,7 @@ export function Timeline(props: Props) {
   const { conversation, timeline } = props;
   const { cardProps, ...cardOpeners } = useMemberCard();
   const messages = timeline.rows.flatMap((row) => (isJoinRow(row) ? [] : row.message));
-  const { chosen: selectedMessage, open, close } = useChosen(messages);
+  const { selected: selectedMessage, open, close } = useSelectedItem(messages);
   const openMessageSheet = useCallback(({ id }: LocalMessage) => open(id), [open]);
   return (
     <>
@@ -95,7 +95,7 @@ function Messages(props: ContentProps) {
   const { rows, startIndex, newest, older, loadOlder, loadFrom } = timeline;
   const gapStatus = newest === 'loading' || newest === 'refreshing' ? 'loading' : timeline.gap;
   const { hostProps } = useServices();
-  const { list, isScrolledBack, toEnd, onScroll, onResize } = useNewestInView(
+  const { list, isScrolledBack, toEnd, onScroll, onResize } = useAutoScroll(
     startIndex !== undefined,
   );
   const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
@@ -171,7 +171,7 @@ function OlderMessagesStatus({ newest, older, hasOldest, reload, loadOlder }: Ch
         </Text>
       )}
       {state === 'failed' && !isOffline && (
-        <ErrorLine
+        <InlineError
           message="Earlier messages didn’t load."
           onRetry={newest === 'ready' ? loadOlder : reload}
         />

@@ -8,7 +8,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
 import { spoken } from '../../utils/words';
-import { Avatar, BasePressable, Icon, IconButton, Pill, Text } from '../base';
+import { Avatar, BasePressable, Icon, IconButton, Button, Text } from '../base';
 import { getRoleBadgeLabel, RoleBadge } from '../members';
 import { HeardBy } from '../receipts';
 import { BUBBLES } from './bubbles';
@@ -124,7 +124,7 @@ function UnsentFooter({
       <Text variant="caption" tone={hasFailed ? 'inkRed' : 'inkSoft'} className="shrink text-right">
         {hasFailed ? `Not sent. ${message.failure}` : 'Sending'}
       </Text>
-      <Pill
+      <Button
         label="Delete"
         aria-label="Delete unsent message"
         kind="second"

@@ -5,7 +5,7 @@ import { useGroupWelcome } from '../../hooks/useGroupWelcome';
 import { formatSharedTags, formatTagLabel } from '../../utils/interests';
 import type { RosterEntry } from '../../utils/roster';
 import { counted, spoken } from '../../utils/words';
-import { Avatar, IconButton, Pill, Row, SectionTitle, Text } from '../base';
+import { Avatar, IconButton, Button, Row, SectionTitle, Text } from '../base';
 import { MemberCard } from '../members';
 
 interface Props {
@@ -19,7 +19,7 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
   const { closest, likeMindedCount, card, seeLikeMinded, invite } = useGroupWelcome(group.id);
   const others = group.memberCount - 1;
   const toLikeMinded = (
-    <Pill
+    <Button
       label={`${counted(likeMindedCount, 'member shares', 'members share')} your interests`}
       icon="interests"
       kind="link"
@@ -46,7 +46,7 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
             : 'Bring in your contacts, or hold the microphone to leave them a first clip.'}
         </Text>
         {!others && canInviteMember(group.role) && (
-          <Pill
+          <Button
             label="Invite contacts"
             icon="person-add"
             size="row"
@@ -87,7 +87,7 @@ function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
       aria-label={spoken(displayName, formatSharedTags(sharedTags))}
       leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
       title={displayName}
-      actions={step && <Pill {...step} icon={undefined} size="row" />}
+      actions={step && <Button {...step} icon={undefined} size="row" />}
       onPress={onOpen}
     >
       <Text variant="tag" tone="inkBlue">

@@ -1,6 +1,6 @@
 export { ChatTitle } from './ChatTitle';
 export { Composer } from './Composer';
-export { GoneChat } from './GoneChat';
+export { UnavailableChat } from './UnavailableChat';
 export { NoticeBanner } from './NoticeBanner';
 export { Timeline } from './Timeline';
 export { WelcomeCard } from './WelcomeCard';

@@ -6,7 +6,7 @@ import { getContactRelation, useContactChanges } from '../../hooks/useContacts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/usePresence';
 import { spoken } from '../../utils/words';
-import { IconButton, Pill, Row, type PillProps } from '../base';
+import { IconButton, Button, Row, type ButtonProps } from '../base';
 import { PresenceAvatar } from '../presence';
 import { TagList } from '../profile';
 
@@ -39,8 +39,8 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
       onPress={() => onMore(id)}
     />
   );
-  const answer = (label: string, change: typeof accept, look: Partial<PillProps>) => (
-    <Pill
+  const answer = (label: string, change: typeof accept, look: Partial<ButtonProps>) => (
+    <Button
       key={label + id}
       label={label}
       aria-label={spoken(label, name)}

@@ -5,7 +5,7 @@ import { useInlineError } from '../../hooks/useInlineError';
 import type { SheetAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
 import { counted, dotted } from '../../utils/words';
-import { ErrorLine, Pill, Sheet, Text } from '../base';
+import { InlineError, Button, Sheet, Text } from '../base';
 import { CardHeader } from '../profile';
 import { ActionConfirmSheet, ActionRows } from './SheetActions';
 
@@ -73,8 +73,10 @@ function Card({
           {step.note}
         </Text>
       )}
-      <ErrorLine message={failure} className="px-6" />
-      {step && <Pill {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />}
+      <InlineError message={failure} className="px-6" />
+      {step && (
+        <Button {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />
+      )}
       {actions.length > 0 && (
         <View className="border-t border-line px-2 pt-1">
           <ActionRows actions={actions} onSelect={selectAction} />

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useOffline } from '../../hooks/useOffline';
 import { useNewConversationActions } from '../../hooks/useNewConversationActions';
-import { EmptyState, ErrorState, Pill } from '../base';
+import { EmptyState, ErrorState, Button } from '../base';
 
 /** The loading, offline or empty state of the conversation list. */
 export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
@@ -30,7 +30,7 @@ export function NoConversations({ skeleton }: { skeleton: ReactNode }) {
       message="Start a group, find one that shares your interests, or use a code that someone gave you."
     >
       {actions.map(({ label, icon, navigate }, index) => (
-        <Pill
+        <Button
           key={label}
           label={label}
           icon={icon}

@@ -1,4 +1,4 @@
-export { Byline } from './Byline';
+export { ConversationSubtitle } from './ConversationSubtitle';
 export { ConversationAvatar } from './ConversationAvatar';
 export { ConversationRow } from './ConversationRow';
 export { MuteButton } from './MuteButton';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { GroupSearchState } from '../../hooks/useFindGroups';
-import { ErrorLine, Pill, SectionTitle, Spinner, Text, type PillProps } from '../base';
+import { InlineError, Button, SectionTitle, Spinner, Text, type ButtonProps } from '../base';
 import { RowList } from '../lists';
 import { GroupResultRow } from './GroupResultRow';
 import { listMatchReasons } from './matchReasons';
@@ -63,11 +63,11 @@ export function GroupResultList(searchState: GroupSearchState) {
   );
 }
 
-function PromptCard({ message, ...button }: PillProps & { message: string }) {
+function PromptCard({ message, ...button }: ButtonProps & { message: string }) {
   return (
     <View className="mx-4 mt-2 items-start gap-1 rounded-[20px] bg-mine px-4 pb-2 pt-3">
       <Text variant="second">{message}</Text>
-      <Pill size="row" {...button} />
+      <Button size="row" {...button} />
     </View>
   );
 }
@@ -88,7 +88,7 @@ function NextPage({ request }: GroupSearchState) {
         <Spinner label="Loading more groups" />
       ) : (
         request.isFetchNextPageError && (
-          <ErrorLine message="More groups didn’t load." onRetry={request.fetchNextPage} />
+          <InlineError message="More groups didn’t load." onRetry={request.fetchNextPage} />
         )
       )}
     </View>

@@ -4,7 +4,7 @@ import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { formatLocality, isLively, formatLastTalk } from '../../utils/groupLabels';
 import { formatSharedTags } from '../../utils/interests';
 import { counted, dotted, spoken } from '../../utils/words';
-import { Avatar, ErrorLine, Icon, Pill, Text, BasePressable } from '../base';
+import { Avatar, InlineError, Icon, Button, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
@@ -72,7 +72,7 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
           </Text>
         </View>
       </BasePressable>
-      <Pill
+      <Button
         label={label}
         aria-label={`${label} ${name}`}
         size="row"
@@ -82,7 +82,10 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
         onPress={() => onJoinOrOpen(group)}
         className="absolute right-4 top-3"
       />
-      <ErrorLine message={failure && (disabledReason ?? failure)} className="pb-2 pl-[76px] pr-4" />
+      <InlineError
+        message={failure && (disabledReason ?? failure)}
+        className="pb-2 pl-[76px] pr-4"
+      />
     </View>
   );
 }

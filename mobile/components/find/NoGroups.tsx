@@ -2,7 +2,7 @@ import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResponse } from '../../hooks/useFindGroups/useGroupSearch';
 import { formatTagLabel } from '../../utils/interests';
 import { isolated } from '../../utils/words';
-import { EmptyState, Pill } from '../base';
+import { EmptyState, Button } from '../base';
 
 export function NoGroups({
   response: { basis, q, tags },
@@ -10,7 +10,7 @@ export function NoGroups({
   clearFilters,
   pickInterests,
 }: GroupSearchState & { response: GroupSearchResponse }) {
-  const createButton = <Pill label="Create group" icon="group-add" onPress={startPublicGroup} />;
+  const createButton = <Button label="Create group" icon="group-add" onPress={startPublicGroup} />;
   if (basis !== 'search') {
     return (
       <EmptyState
@@ -19,7 +19,7 @@ export function NoGroups({
         message="Start a public group, and people who share its interests will find it here."
       >
         {createButton}
-        <Pill label="Pick interests" kind="second" onPress={pickInterests} />
+        <Button label="Pick interests" kind="second" onPress={pickInterests} />
       </EmptyState>
     );
   }
@@ -33,7 +33,7 @@ export function NoGroups({
       message="Be the first to start one, or try a wider search."
     >
       {createButton}
-      <Pill label="Clear filters" kind="second" onPress={clearFilters} />
+      <Button label="Clear filters" kind="second" onPress={clearFilters} />
     </EmptyState>
   );
 }

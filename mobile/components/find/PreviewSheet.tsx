@@ -6,11 +6,11 @@ import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { usePreview } from '../../hooks/useFindGroups/usePreview';
 import { formatLastTalk, formatLocality } from '../../utils/groupLabels';
 import { counted, dotted } from '../../utils/words';
-import { ErrorLine, Icon, IconButton, Pill, Sheet, Text } from '../base';
+import { InlineError, Icon, IconButton, Button, Sheet, Text } from '../base';
 import { CardHeader } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
 
-export function PreviewSheet({ preview: { chosen, close }, ...searchState }: GroupSearchState) {
+export function PreviewSheet({ preview: { selected, close }, ...searchState }: GroupSearchState) {
   const openReportSheet = useReportSheet();
 
   function reportGroup({ id, name }: GroupSearchResult) {
@@ -21,22 +21,22 @@ export function PreviewSheet({ preview: { chosen, close }, ...searchState }: Gro
   return (
     <Sheet
       untitled
-      open={!!chosen}
+      open={!!selected}
       onClose={close}
-      title={chosen?.name ?? ''}
+      title={selected?.name ?? ''}
       footer={
         <View className="gap-2 px-6">
-          {chosen && <JoinAction listing={chosen} joinOrOpen={searchState.joinOrOpen} />}
+          {selected && <JoinAction listing={selected} joinOrOpen={searchState.joinOrOpen} />}
         </View>
       }
     >
-      {chosen && <Preview {...searchState} listing={chosen} />}
-      {chosen && (
+      {selected && <Preview {...searchState} listing={selected} />}
+      {selected && (
         <View className="absolute right-2 top-0">
           <IconButton
             icon="outlined-flag"
             label="Report group"
-            onPress={() => reportGroup(chosen)}
+            onPress={() => reportGroup(selected)}
           />
         </View>
       )}
@@ -106,8 +106,8 @@ function JoinAction({
 
   return (
     <>
-      <ErrorLine message={disabledReason ?? failure} className="py-1" />
-      {!disabledReason && <Pill label={label} busy={group.isJoining} onPress={handleJoinPress} />}
+      <InlineError message={disabledReason ?? failure} className="py-1" />
+      {!disabledReason && <Button label={label} busy={group.isJoining} onPress={handleJoinPress} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Segments, Text } from '../base';
+import { SegmentedControl, Text } from '../base';
 
 const LABEL = 'Who can join';
 const OPTIONS = [
@@ -21,7 +21,7 @@ export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
       <Text aria-hidden variant="label">
         {LABEL}
       </Text>
-      <Segments label={LABEL} options={OPTIONS} value={isPublic} onChange={onChange} />
+      <SegmentedControl label={LABEL} options={OPTIONS} value={isPublic} onChange={onChange} />
       <Text variant="second" tone="inkSoft" className="min-h-10">
         {isPublic
           ? publicHint

@@ -1,4 +1,4 @@
-export { ChosenTray } from './ChosenTray';
-export { GroupGone } from './GroupGone';
+export { SelectedInvitees } from './SelectedInvitees';
+export { UnavailableGroup } from './UnavailableGroup';
 export { InviteeRow } from './InviteeRow';
 export { VisibilityField } from './VisibilityField';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
-import { Pill, Text } from '../base';
+import { Button, Text } from '../base';
 
 export function MicrophoneDenied({ stacked }: { stacked?: boolean }) {
   const recoverPermission = usePermissionRecovery(useClientSession().pushToTalk.requestAccess);
@@ -10,7 +10,7 @@ export function MicrophoneDenied({ stacked }: { stacked?: boolean }) {
       <Text variant="second" tone="inkSoft" tight className="shrink">
         Microphone is blocked
       </Text>
-      <Pill label="Open settings" size="row" onPress={recoverPermission} />
+      <Button label="Open settings" size="row" onPress={recoverPermission} />
     </View>
   );
 }

@@ -6,7 +6,16 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { spoken } from '../../utils/words';
-import { Avatar, Badge, Icon, IconButton, Pill, Text, BasePressable, type IconName } from '../base';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  IconButton,
+  Button,
+  Text,
+  BasePressable,
+  type IconName,
+} from '../base';
 import { MemberCard } from '../members';
 import { QueueSheet } from './QueueSheet';
 import { ClipTime, Waveform } from './Waveform';
@@ -47,7 +56,7 @@ export function Banner({ activeId }: { activeId?: string }) {
             />
           </View>
         )}
-        {unmute && <Pill label="Unmute" size="row" onPress={unmute} />}
+        {unmute && <Button label="Unmute" size="row" onPress={unmute} />}
         <QueueBadge />
       </View>
       <View className="h-6 justify-center px-3">

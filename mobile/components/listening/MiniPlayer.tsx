@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useBanner, type Headline } from '../../hooks/useBanner';
-import { useConversationFact } from '../../hooks/useConversation';
+import { useConversationSelector } from '../../hooks/useConversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { formatClipStatus } from '../../utils/playbackLabels';
 import { isolated } from '../../utils/words';
-import { Avatar, Icon, IconButton, Pill, Text, BasePressable, TapGuard } from '../base';
+import { Avatar, Icon, IconButton, Button, Text, BasePressable, TapGuard } from '../base';
 import { MemberCard } from '../members';
 
 const SUMMARY_CLASS = 'flex-1 flex-row items-center';
@@ -41,7 +41,7 @@ function PlayerBar({
   const phase = useStore(playback.state, (state) => state.phase);
   const navigateTo = useAppNavigation();
   // A saved voice outlives its conversation, without which there is no card.
-  const hasConversation = useConversationFact(clip?.conversationId, () => true);
+  const hasConversation = useConversationSelector(clip?.conversationId, () => true);
   if (!clip && !isPaused) return null;
   return (
     <View className={`flex-row items-center bg-mine pr-1.5 ${className}`}>
@@ -87,7 +87,7 @@ function PlayerBar({
             <IconButton icon="skip-next" label="Skip" tone="inkBlue" onPress={skip} />
           </>
         ) : (
-          <Pill label="Resume" kind="link" size="row" onPress={togglePause} />
+          <Button label="Resume" kind="link" size="row" onPress={togglePause} />
         )}
       </TapGuard>
     </View>

@@ -1,7 +1,7 @@
 import { PLAYBACK_RATES } from '@farhail/core';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
-import { Segments } from '../base';
+import { SegmentedControl } from '../base';
 
 const OPTIONS = PLAYBACK_RATES.map((rate) => ({ value: rate, label: `${rate}x` }));
 
@@ -9,7 +9,7 @@ export function PlaybackRateControl() {
   const { playback, settings } = useClientSession();
   const rate = useStore(settings.state, ({ playbackRate }) => playbackRate);
   return (
-    <Segments
+    <SegmentedControl
       label="Speed of waiting clips"
       options={OPTIONS}
       value={rate}

@@ -8,7 +8,7 @@ import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { formatClipHeading } from '../../utils/playbackLabels';
 import { formatMinutesSeconds } from '../../utils/time';
 import { counted, dotted, spoken } from '../../utils/words';
-import { Avatar, Icon, Pill, Row, Sheet, TapGuardProvider, Text } from '../base';
+import { Avatar, Icon, Button, Row, Sheet, TapGuardProvider, Text } from '../base';
 import { PlaybackRateControl } from './PlaybackRateControl';
 
 export function QueueSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
@@ -46,14 +46,14 @@ function WaitingClips({ onClose }: { onClose: () => void }) {
         </Text>
         <PlaybackRateControl />
         <View className="flex-row gap-2">
-          <Pill
+          <Button
             label="Skip to newest"
             kind="second"
             size="row"
             className="flex-1"
             onPress={() => runAndClose(playback.skipToNewest)}
           />
-          <Pill
+          <Button
             label="Skip all"
             kind="second"
             size="row"

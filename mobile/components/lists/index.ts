@@ -1,4 +1,4 @@
-export { Fetched } from './Fetched';
+export { QueryBoundary } from './QueryBoundary';
 export { ListCell } from './ListCell';
 export { NoMatch } from './NoMatch';
 export { RowList } from './RowList';

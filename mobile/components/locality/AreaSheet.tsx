@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { FormField, Pill, Sheet } from '../base';
+import { FormField, Button, Sheet } from '../base';
 
 const resolver = zodResolver(z.object({ area: Area }));
 
@@ -38,8 +38,8 @@ export function AreaSheet({ open, onClose, value, onChange }: Props) {
           enterKeyHint="done"
           onSubmitEditing={() => void submitForm()}
         />
-        <Pill label="Save" onPress={() => submitForm()} />
-        {!!value && <Pill label="Remove area" kind="second" onPress={() => saveArea('')} />}
+        <Button label="Save" onPress={() => submitForm()} />
+        {!!value && <Button label="Remove area" kind="second" onPress={() => saveArea('')} />}
       </View>
     </Sheet>
   );

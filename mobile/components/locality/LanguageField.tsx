@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { formatLanguage } from '../../utils/languages';
-import { BasePressable, ErrorLine, Icon, Text } from '../base';
+import { BasePressable, InlineError, Icon, Text } from '../base';
 import { LanguageSheet } from './LanguageSheet';
 
 interface Props {
@@ -33,7 +33,7 @@ export function LanguageField({ value, onChange, error }: Props) {
         </Text>
         <Icon name="arrow-drop-down" tone="inkSoft" />
       </BasePressable>
-      <ErrorLine message={error} />
+      <InlineError message={error} />
       <LanguageSheet
         open={isOpen}
         onClose={() => setOpen(false)}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMapTalk } from '../../hooks/useMapTalk';
 import type { StackRoutes } from '../../navigation/routes';
 import { counted } from '../../utils/words';
-import { ErrorLine, Text } from '../base';
+import { InlineError, Text } from '../base';
 import { MiniPlayer } from '../listening';
 import { PeopleMap } from './PeopleMap';
 
@@ -28,7 +28,7 @@ export const MapArea = memo(function MapArea({ conversationId, place }: StackRou
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0">
         <MiniPlayer />
         {status === 'failed' ? (
-          <ErrorLine
+          <InlineError
             message={pins.length ? 'Pins may be out of date.' : 'Pins didn’t load.'}
             onRetry={reload}
             className="border-b border-line bg-panel px-4"

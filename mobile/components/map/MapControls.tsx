@@ -1,4 +1,4 @@
-import { metresPerPixel, ZOOM, zoomedBy, type Viewpoint } from '@farhail/core';
+import { metresPerPixel, ZOOM, zoomedBy, type MapCamera } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDistance } from '../../utils/mapLabels';
@@ -11,8 +11,8 @@ function Floating({ children }: { children: ReactNode }) {
 }
 
 interface Props {
-  view: Viewpoint;
-  onGlide: (view: Viewpoint) => void;
+  view: MapCamera;
+  onGlide: (view: MapCamera) => void;
   onFit?: () => void;
   onLocate?: () => unknown;
 }
@@ -45,7 +45,7 @@ export function MapControls({ view, onGlide, onFit, onLocate }: Props) {
 }
 
 /** With no streets, only this tells how far apart the pins are. */
-export function ScaleBar({ view }: { view: Viewpoint }) {
+export function ScaleBar({ view }: { view: MapCamera }) {
   const longest = LONGEST_SCALE * metresPerPixel(view);
   const unit = 10 ** Math.floor(Math.log10(longest));
   const metres = unit * ([5, 2].find((step) => step * unit <= longest) ?? 1);

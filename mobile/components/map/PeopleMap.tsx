@@ -1,7 +1,7 @@
 import {
-  clustersOf,
+  computeClusters,
   isInView,
-  viewOfAll,
+  fitBounds,
   ZOOM,
   type Cluster,
   type OwnFix,
@@ -12,7 +12,7 @@ import { Suspense, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
-import { useViewpoint } from '../../hooks/useMapTalk/useViewpoint';
+import { useMapCamera } from '../../hooks/useMapTalk/useMapCamera';
 import type { SentPlace } from '../../navigation/routes';
 import { MARKER_BOX, type Marker } from './canvas';
 import { MapControls, ScaleBar } from './MapControls';
@@ -39,7 +39,7 @@ export function PeopleMap({ size, pins, own, place }: Props) {
   if (openIds.length && !opened.length) setOpenIds([]);
 
   const everyone = useMemo(() => [...pins, own, place].filter((one) => !!one), [pins, own, place]);
-  const { goal, view, room, onMove, glideTo, fitEveryone, handOver } = useViewpoint(
+  const { targetCamera, view, room, onMove, animateCamera, fitEveryone, syncCamera } = useMapCamera(
     size,
     everyone,
     place,
@@ -49,15 +49,15 @@ export function PeopleMap({ size, pins, own, place }: Props) {
   const people = useMemo(() => {
     function open({ members, splitsAt }: Cluster<Pin>) {
       if (splitsAt === null) return setOpenIds(members.map(({ userId }) => userId));
-      const closer = viewOfAll(members, room, ZOOM.max);
-      glideTo({ ...closer, zoom: Math.max(closer.zoom, splitsAt) });
+      const closer = fitBounds(members, room, ZOOM.max);
+      animateCamera({ ...closer, zoom: Math.max(closer.zoom, splitsAt) });
     }
-    return clustersOf(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
+    return computeClusters(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
       ...cluster,
       id: cluster.members[0].userId,
       content: <MemberMarker pins={cluster.members} onPress={() => open(cluster)} />,
     }));
-  }, [pins, zoom, room, glideTo]);
+  }, [pins, zoom, room, animateCamera]);
 
   // Past the edges too, so that a marker is there before it slides in.
   const reach = {
@@ -75,26 +75,28 @@ export function PeopleMap({ size, pins, own, place }: Props) {
       {StreetMap && (
         <Suspense>
           <StreetMap
-            goal={goal}
+            targetCamera={targetCamera}
             markers={hasStreets ? markers : []}
             onMove={onMove}
             onReady={() => {
               setHasStreets(true);
-              handOver();
+              syncCamera();
             }}
           />
         </Suspense>
       )}
-      {!hasStreets && <PlainMap goal={goal} markers={markers} onMove={onMove} size={size} />}
+      {!hasStreets && (
+        <PlainMap targetCamera={targetCamera} markers={markers} onMove={onMove} size={size} />
+      )}
       {!hasStreets && everyone.length > 0 && <ScaleBar view={view} />}
       <MapControls
         view={view}
-        onGlide={glideTo}
+        onGlide={animateCamera}
         onFit={everyone.length ? fitEveryone : undefined}
         onLocate={
           isDenied
             ? undefined
-            : async () => glideTo(viewOfAll([own ?? (await locationTracker.locate())], room))
+            : async () => animateCamera(fitBounds([own ?? (await locationTracker.locate())], room))
         }
       />
       <PinSheet pins={opened} own={own} onClose={() => setOpenIds([])} />

@@ -1,4 +1,4 @@
-import { toPoint, WORLD_SIZE, type Size, type Viewpoint } from '@farhail/core';
+import { toPoint, WORLD_SIZE, type Size, type MapCamera } from '@farhail/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -11,8 +11,8 @@ import { MARKER_BOX, type CanvasProps, type Marker } from './canvas';
 const CELL = 64;
 
 /** The map that needs no tiles: markers on a grid, with north up. */
-export function PlainMap({ goal, markers, onMove, size }: CanvasProps & { size: Size }) {
-  const { live, gesture } = usePanAndPinch(goal, size, onMove);
+export function PlainMap({ targetCamera, markers, onMove, size }: CanvasProps & { size: Size }) {
+  const { live, gesture } = usePanAndPinch(targetCamera, size, onMove);
   return (
     <GestureDetector gesture={gesture}>
       <View testID="plain-map" collapsable={false} className="absolute inset-0 bg-well">
@@ -26,7 +26,7 @@ export function PlainMap({ goal, markers, onMove, size }: CanvasProps & { size: 
 }
 
 interface Follower {
-  live: SharedValue<Viewpoint>;
+  live: SharedValue<MapCamera>;
 }
 
 const Placed = memo(function Placed({ marker, live }: Follower & { marker: Marker }) {

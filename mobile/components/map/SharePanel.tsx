@@ -5,7 +5,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useShareControl } from '../../hooks/useMapTalk/useShareControl';
 import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
 import { formatPublicGroupWarning, formatShortDuration } from '../../utils/mapLabels';
-import { ConfirmSheet, Pill, Segments, SwitchRow, Text } from '../base';
+import { ConfirmSheet, Button, SegmentedControl, SwitchRow, Text } from '../base';
 
 const DURATIONS = SHARING.minutes.map((value) => ({
   value,
@@ -32,7 +32,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
       <View className="px-4">
         {isRemote && (
           <HintRow text="Sharing from another phone.">
-            <Pill
+            <Button
               label="Stop"
               aria-label="Stop sharing"
               kind="second"
@@ -43,11 +43,11 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
         )}
         {needsPermission && (
           <HintRow text="To share, allow it in your settings.">
-            <Pill label="Open settings" size="row" onPress={recoverPermission} />
+            <Button label="Open settings" size="row" onPress={recoverPermission} />
           </HintRow>
         )}
         {!isRemote && !needsPermission && (
-          <Segments
+          <SegmentedControl
             label="Share for"
             options={DURATIONS}
             value={minutes}

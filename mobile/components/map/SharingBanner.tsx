@@ -8,7 +8,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { formatWaitReason } from '../../utils/mapLabels';
 import { formatClockTime } from '../../utils/time';
 import { counted, dotted, isolated } from '../../utils/words';
-import { Icon, Pill, Text, BasePressable } from '../base';
+import { Icon, Button, Text, BasePressable } from '../base';
 
 function formatHeading({ shares, located }: SharingState, isOffline: boolean) {
   if (!shares.length) return 'Other phone is sharing';
@@ -45,7 +45,7 @@ export function SharingBanner() {
           </Text>
         </View>
       </BasePressable>
-      <Pill
+      <Button
         label={isOnly ? 'Stop' : 'Stop all'}
         aria-label={isOnly ? 'Stop sharing' : 'Stop all sharing'}
         kind="second"

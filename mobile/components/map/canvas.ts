@@ -1,4 +1,4 @@
-import type { Viewpoint } from '@farhail/core';
+import type { MapCamera } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import type { ReactElement } from 'react';
 
@@ -15,11 +15,11 @@ export interface Marker extends Position {
 /** What the plain map and the street map have in common. */
 export interface CanvasProps {
   /** The map starts here, and glides to each new one. */
-  goal: Viewpoint;
+  targetCamera: MapCamera;
   /** Bottom first. */
   markers: Marker[];
   /** Called for each frame in which the user moves the map. */
-  onMove: (view: Viewpoint) => void;
+  onMove: (view: MapCamera) => void;
 }
 
 export interface StreetMapProps extends CanvasProps {

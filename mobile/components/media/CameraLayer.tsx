@@ -7,7 +7,7 @@ import { useCapture } from '../../hooks/useCapture';
 import type { MediaPicker } from '../../hooks/useMediaPicker';
 import type { CameraPreviewProps } from '../../services/media/types';
 import { formatMinutesSeconds } from '../../utils/time';
-import { ErrorLine, IconButton, Overlay, Segments, Text, BasePressable } from '../base';
+import { InlineError, IconButton, Overlay, SegmentedControl, Text, BasePressable } from '../base';
 import { MicrophoneDenied } from '../hold';
 import { DiscardCaptureSheet } from './DiscardCaptureSheet';
 
@@ -89,14 +89,14 @@ function CameraControls({
         <CameraPreview ref={cameraRef} facing={facing} {...view} />
       </View>
       <View className="items-center gap-3 p-4">
-        <ErrorLine message={failure} className="self-stretch" />
+        <InlineError message={failure} className="self-stretch" />
         {view.kind === 'video' && !view.hasSound && <MicrophoneDenied />}
         {picker.kinds.includes('video') && (
           <View className="min-h-11 w-52 justify-center">
             {isRecording ? (
               <RecordingTimer />
             ) : (
-              <Segments
+              <SegmentedControl
                 label="What to capture"
                 options={KINDS}
                 value={view.kind}

@@ -7,7 +7,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useMediaLink, type MediaLink } from '../../hooks/useMediaLink';
 import type { Size } from '../../services/media/types';
-import { EmptyState, Pill, Spinner } from '../base';
+import { EmptyState, Button, Spinner } from '../base';
 import { LinkedPicture } from './LinkedPicture';
 
 export function FullSize({ message }: { message: LocalMessage }) {
@@ -23,7 +23,7 @@ export function FullSize({ message }: { message: LocalMessage }) {
             : 'The connection broke, or this phone can’t open it.'
         }
       >
-        <Pill label="Retry" onPress={link.retry} />
+        <Button label="Retry" onPress={link.retry} />
       </EmptyState>
     );
   }

@@ -5,7 +5,7 @@ import { useKeepScreenAwake } from '../../hooks/useKeepScreenAwake';
 import { usePermissionRecovery } from '../../hooks/usePermissionRecovery';
 import type { MediaPicker } from '../../hooks/useMediaPicker';
 import type { MediaAsset, MediaAssetKind } from '../../services/media/types';
-import { ErrorLine, Pill, Row, Spinner, Text } from '../base';
+import { InlineError, Button, Row, Spinner, Text } from '../base';
 import { ProgressBar } from './ProgressBar';
 
 /** The library and the camera take the whole screen, so the sheet leaves for them. */
@@ -25,7 +25,9 @@ export function MediaPickerSteps({
   if (step.name !== 'menu') return null;
   return (
     <>
-      {step.failure && <ErrorLine {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />}
+      {step.failure && (
+        <InlineError {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />
+      )}
       {!step.denied.library && (
         <Row
           icon="photo-library"
@@ -66,7 +68,7 @@ function DeniedPermissions({
       <Text variant="second" tone="inkSoft" className="flex-1">
         Farhail isn’t allowed to use {blocked}.
       </Text>
-      <Pill label="Open settings" kind="second" size="row" onPress={recoverPermission} />
+      <Button label="Open settings" kind="second" size="row" onPress={recoverPermission} />
     </View>
   );
 }
@@ -88,7 +90,7 @@ function ConversionProgress({
         {kind === 'video' ? <ProgressBar label={label} fraction={fraction} /> : <Spinner />}
         <Text tone="inkSoft">{label}…</Text>
       </View>
-      <Pill label="Cancel" kind="second" onPress={onCancel} />
+      <Button label="Cancel" kind="second" onPress={onCancel} />
     </View>
   );
 }

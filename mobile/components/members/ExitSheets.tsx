@@ -5,7 +5,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MemberListing } from '../../hooks/useMemberList';
 import { isolated } from '../../utils/words';
-import { ConfirmSheet, Pill, Sheet, Text } from '../base';
+import { ConfirmSheet, Button, Sheet, Text } from '../base';
 
 interface LeaveProps {
   group: Conversation;
@@ -48,8 +48,8 @@ export function ExitSheets({
               ? 'You’re its only member, so the way to leave is to delete it.'
               : 'Before you leave, tap a member and choose Transfer ownership, or delete the group for everyone.'}
           </Text>
-          <Pill label={isAlone ? 'Keep the group' : 'Back to members'} onPress={close} />
-          <Pill label="Delete group" kind="second" onPress={() => setExit('delete')} />
+          <Button label={isAlone ? 'Keep the group' : 'Back to members'} onPress={close} />
+          <Button label="Delete group" kind="second" onPress={() => setExit('delete')} />
         </View>
       </Sheet>
       <ConfirmSheet

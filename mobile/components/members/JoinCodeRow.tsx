@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useJoinCodeActions, useJoinCodeQuery } from '../../hooks/useJoinCode';
 import { formatExpiry } from '../../utils/joinCodeLabels';
 import { showToast } from '../../utils/toasts';
-import { ConfirmSheet, ErrorLine, Pill, Row, Sheet, Spinner, TapGuard, Text } from '../base';
+import { ConfirmSheet, InlineError, Button, Row, Sheet, Spinner, TapGuard, Text } from '../base';
 
 /** Opens the group's join code, to share or end it. */
 export function JoinCodeRow({ groupId }: { groupId: string }) {
@@ -55,7 +55,7 @@ interface DetailsProps {
 
 function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
   const { data: status, error, refetch } = useJoinCodeQuery(groupId);
-  if (error) return <ErrorLine message={getUserErrorMessage(error)} onRetry={() => refetch()} />;
+  if (error) return <InlineError message={getUserErrorMessage(error)} onRetry={() => refetch()} />;
   if (!status) {
     return (
       <View className="h-32 justify-center">
@@ -70,7 +70,7 @@ function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
           Anyone with the code can join for {JOIN_CODE.ttlMs / DAY} days, without being your
           contact.
         </Text>
-        <Pill label="Make and share a code" icon="share" onPress={onShare} />
+        <Button label="Make and share a code" icon="share" onPress={onShare} />
       </TapGuard>
     );
   }
@@ -82,8 +82,8 @@ function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
       <Text variant="second" tone="inkSoft" className="pb-2 text-center">
         {`Anyone with it can join until\n${formatExpiry(status.expiresAt)}.`}
       </Text>
-      <Pill label="Share code" icon="share" onPress={onShare} />
-      <Pill label="End code" kind="second" onPress={onEnd} />
+      <Button label="Share code" icon="share" onPress={onShare} />
+      <Button label="End code" kind="second" onPress={onEnd} />
     </TapGuard>
   );
 }

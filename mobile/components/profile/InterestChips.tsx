@@ -18,7 +18,7 @@ export const InterestChips = memo(function InterestChips({ options, value, onCha
       key={tag}
       label={formatTagLabel(tag)}
       icon={INTEREST_ICONS[tag]}
-      chosen={value.includes(tag)}
+      selected={value.includes(tag)}
       disabled={value.length >= MAX_TAGS && !value.includes(tag)}
       onPress={() => onChange(toggleItem(value, tag))}
     />

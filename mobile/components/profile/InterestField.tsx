@@ -2,7 +2,7 @@ import { MAX_TAGS, type InterestTag } from '@farhail/protocol';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { INTEREST_SECTIONS } from '../../constants/interests';
-import { ErrorLine, Text } from '../base';
+import { InlineError, Text } from '../base';
 import { InterestChips } from './InterestChips';
 
 interface Props<Values extends FieldValues, Parsed> {
@@ -57,7 +57,7 @@ export function InterestField<Values extends FieldValues, Parsed>({
           </View>
         </View>
       ))}
-      <ErrorLine message={fieldState.error?.message} />
+      <InlineError message={fieldState.error?.message} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { OwnClip } from '@farhail/core';
 import type { ClipReceipts } from '@farhail/protocol';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useConversationFact } from '../../hooks/useConversation';
+import { useConversationSelector } from '../../hooks/useConversation';
 import { useMembers } from '../../hooks/useMembers';
 import { useReceiptPreview } from '../../hooks/useReceipts';
 import { Avatar, BasePressable, Text } from '../base';
@@ -24,8 +24,8 @@ interface Props {
 /** How many heard one of the user's clips. Outside public groups, a tap lists them. */
 export function HeardBy({ clip, showsAvatars }: Props) {
   const receipts = useReceiptPreview(clip);
-  const isDirect = useConversationFact(clip.conversationId, ({ type }) => type) === 'direct';
-  const isPublic = useConversationFact(
+  const isDirect = useConversationSelector(clip.conversationId, ({ type }) => type) === 'direct';
+  const isPublic = useConversationSelector(
     clip.conversationId,
     (conversation) => conversation.isPublic,
   );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useMembers } from '../../hooks/useMembers';
 import { useReceiptList } from '../../hooks/useReceipts';
 import { sortByName } from '../../utils/lists';
-import { Avatar, ErrorLine, Pill, Row, SectionTitle, Sheet, SkeletonRows, Text } from '../base';
+import { Avatar, InlineError, Button, Row, SectionTitle, Sheet, SkeletonRows, Text } from '../base';
 
 // A sheet does not virtualize its rows, and a group has up to 500 members.
 const ROWS_PER_PAGE = 30;
@@ -37,7 +37,7 @@ function RecipientList({ clip }: { clip: OwnClip }) {
     members.filter(({ userId }) => hasHeardByUser.get(userId) === hasHeard);
   return (
     <>
-      <ErrorLine
+      <InlineError
         message={error && getUserErrorMessage(error)}
         onRetry={() => Promise.all([receiptsQuery.refetch(), membersQuery.refetch()])}
         className="px-4"
@@ -68,7 +68,7 @@ function RecipientSection({ title, members }: { title: string; members: Member[]
         />
       ))}
       {members.length > rowCount && (
-        <Pill
+        <Button
           label="Show more"
           kind="second"
           size="row"

@@ -5,7 +5,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useInlineError } from '../../hooks/useInlineError';
 import { showToast } from '../../utils/toasts';
 import { isolated } from '../../utils/words';
-import { BasePressable, ErrorLine, Icon, Pill, Sheet, Text } from '../base';
+import { BasePressable, InlineError, Icon, Button, Sheet, Text } from '../base';
 
 export interface ReportSubject {
   /** The name of the message's sender, the person or the group. */
@@ -98,8 +98,8 @@ function SendAction({ reason, onSend }: SendActionProps) {
   const { attempt, failure } = useInlineError();
   return (
     <View className="gap-2 px-6">
-      <ErrorLine message={failure} />
-      <Pill
+      <InlineError message={failure} />
+      <Button
         label="Send report"
         disabled={!reason}
         onPress={() => reason && attempt(() => onSend(reason))}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useInlineError } from '../../hooks/useInlineError';
-import { ErrorLine, Pill, Sheet, Text } from '../base';
+import { InlineError, Button, Sheet, Text } from '../base';
 import { CommunityRules } from './CommunityRules';
 
 interface Props {
@@ -31,10 +31,10 @@ function RulesActions({ onAccept, onClose }: Omit<Props, 'open'>) {
   const { attempt, failure } = useInlineError();
   return (
     <View className="gap-2 px-6">
-      <ErrorLine message={failure} />
+      <InlineError message={failure} />
       <View className="flex-row gap-3">
-        <Pill label="Not now" kind="second" onPress={onClose} className="flex-1" />
-        <Pill label="I agree" onPress={() => attempt(onAccept)} className="flex-1" />
+        <Button label="Not now" kind="second" onPress={onClose} className="flex-1" />
+        <Button label="I agree" onPress={() => attempt(onAccept)} className="flex-1" />
       </View>
     </View>
   );

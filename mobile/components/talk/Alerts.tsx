@@ -14,7 +14,7 @@ import { counted, dotted, isolated } from '../../utils/words';
 import {
   Icon,
   IconButton,
-  Pill,
+  Button,
   Text,
   BasePressable,
   TapGuard,
@@ -57,7 +57,7 @@ export function Alerts() {
             text={`${formatItemCount(failed)} not sent`}
             onPress={() => openFirstChat(failed)}
           >
-            <Pill label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
+            <Button label="Retry all" kind="second" size="row" onPress={outbox.retryAll} />
           </Alert>
         )}
         {corruptCount > 0 && (
@@ -66,7 +66,7 @@ export function Alerts() {
             tone="inkRed"
             text={`${counted(corruptCount, 'damaged message')} can’t be sent`}
           >
-            <Pill
+            <Button
               label="Delete"
               aria-label={`Delete ${counted(corruptCount, 'damaged message')}`}
               kind="second"

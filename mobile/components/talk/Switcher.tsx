@@ -7,7 +7,7 @@ import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { conversationByline, conversationLabel } from '../../utils/conversationWords';
 import { spoken } from '../../utils/words';
 import { Badge, DropDown, Icon, Row, SearchField, Text, BasePressable } from '../base';
-import { Byline, ConversationAvatar, UnreadBadge } from '../conversations';
+import { ConversationSubtitle, ConversationAvatar, UnreadBadge } from '../conversations';
 import { NoMatch } from '../lists';
 
 const LABEL = 'Switch conversation';
@@ -50,7 +50,7 @@ export function SwitcherTitle({
           <Icon name="expand-more" />
           <Badge value={otherUnreadCount} />
         </View>
-        <Byline conversation={conversation} />
+        <ConversationSubtitle conversation={conversation} />
       </View>
     </BasePressable>
   );

@@ -2,14 +2,14 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { insertJoinRows, listNewcomers } from '../../utils/chatRows';
-import { useConversationFact } from '../useConversation';
+import { useConversationSelector } from '../useConversation';
 import { useMembers } from '../useMembers';
 import type { MessageTimeline } from './useTimeline';
 
 /** Returns the group's members who joined after the user. Empty for a direct chat. */
 function useNewcomers(conversationId: string) {
   const { conversationStore, userId } = useClientSession();
-  const isGroup = useConversationFact(conversationId, ({ type }) => type) === 'group';
+  const isGroup = useConversationSelector(conversationId, ({ type }) => type) === 'group';
   const { data: members } = useMembers(conversationId, { enabled: isGroup });
   const blockedIds = useStore(conversationStore.state, (state) => state.blockedIds);
   return useMemo(

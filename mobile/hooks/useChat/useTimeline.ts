@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useClientSession } from '../../context/clientSession';
 import type { StackRoutes } from '../../navigation/routes';
 import { buildTimelineRows } from '../../utils/timelineRows';
-import { useConversationFact } from '../useConversation';
+import { useConversationSelector } from '../useConversation';
 
 // The number of messages before `atSeq` that are loaded with it.
 const CONTEXT_MESSAGE_COUNT = 20;
@@ -13,7 +13,7 @@ const CONTEXT_MESSAGE_COUNT = 20;
 /** Returns Chat's message rows, and loads the page that has `atSeq`. */
 export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
   const { getTimeline, outbox, asLocalMessage } = useClientSession();
-  const firstSeq = useConversationFact(conversationId, (conversation) => conversation.firstSeq);
+  const firstSeq = useConversationSelector(conversationId, (conversation) => conversation.firstSeq);
   const timeline = useMemo(() => getTimeline(conversationId), [getTimeline, conversationId]);
   useEffect(() => (isMember ? timeline.subscribe() : undefined), [timeline, isMember]);
 

@@ -1,7 +1,7 @@
 import type { Contact } from '@farhail/protocol';
 import { useMemo } from 'react';
 import type { TabProps } from '../../navigation/routes';
-import { useChosen } from '../useChosen';
+import { useSelectedItem } from '../useSelectedItem';
 import { getContactRelation, useContacts, type ContactRelation } from '../useContacts';
 import { useCodeForm } from './useCodeForm';
 import { useContactCard } from './useContactCard';
@@ -20,13 +20,13 @@ const groupIntoSections = (contacts: Contact[]) =>
 
 export function useContactList({ navigation, route }: TabProps<'Contacts'>) {
   const request = useContacts();
-  const { chosen, open, close } = useChosen(request.data);
+  const { selected, open, close } = useSelectedItem(request.data);
   const isAdding = !!route.params?.adding;
   const setAdding = (adding: boolean) => navigation.setParams({ adding });
   return {
     request,
     rows: useMemo(() => groupIntoSections(request.data ?? []), [request.data]),
-    card: useContactCard(chosen),
+    card: useContactCard(selected),
     openCard: open,
     closeCard: close,
     isAdding,

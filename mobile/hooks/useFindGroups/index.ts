@@ -2,7 +2,7 @@ import { normalizeLine, type InterestTag } from '@farhail/protocol';
 import { useState } from 'react';
 import type { StackProps } from '../../navigation/routes';
 import { useAccount } from '../useAccount';
-import { useChosen } from '../useChosen';
+import { useSelectedItem } from '../useSelectedItem';
 import { useLocality } from '../useLocality';
 import { useServerNow } from '../useServerNow';
 import { useGroupSearch } from './useGroupSearch';
@@ -30,7 +30,7 @@ export function useFindGroups({ navigation }: StackProps<'FindGroups'>) {
     setText,
     tags,
     setTags,
-    preview: useChosen(groups),
+    preview: useSelectedItem(groups),
     now: useServerNow(),
     clearFilters() {
       setText('');

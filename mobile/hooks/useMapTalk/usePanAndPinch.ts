@@ -1,4 +1,4 @@
-import { WORLD_SIZE, ZOOM, type Size, type Viewpoint } from '@farhail/core';
+import { WORLD_SIZE, ZOOM, type Size, type MapCamera } from '@farhail/core';
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,13 +6,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { GLIDE_MS } from '../../components/map/canvas';
 
 /** The plain map's viewpoint. It follows fingers on the UI thread, however busy React is. */
-export function usePanAndPinch(goal: Viewpoint, size: Size, onMove: (view: Viewpoint) => void) {
-  const live = useSharedValue({ ...goal });
+export function usePanAndPinch(
+  targetCamera: MapCamera,
+  size: Size,
+  onMove: (view: MapCamera) => void,
+) {
+  const live = useSharedValue({ ...targetCamera });
 
   useEffect(() => {
-    const x = goal.x + Math.round(live.get().x - goal.x);
-    live.set(withTiming({ ...goal, x }, { duration: GLIDE_MS }));
-  }, [goal, live]);
+    const x = targetCamera.x + Math.round(live.get().x - targetCamera.x);
+    live.set(withTiming({ ...targetCamera, x }, { duration: GLIDE_MS }));
+  }, [targetCamera, live]);
 
   const gesture = useMemo(() => {
     /** Shifts the middle of the map by some pixels, and then takes on the zoom. */

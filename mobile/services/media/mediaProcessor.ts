@@ -3,14 +3,14 @@ import { File } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import { deleteIfExists } from '../files';
-import { redraw } from './redraw';
+import { reencodeImage } from './reencodeImage';
 import type { MediaProcessor } from './types';
 
 const VIDEO_LONG_EDGE_PX = 1280;
 const PROGRESS_EVERY_PERCENT = 2;
 
 export const mediaProcessor: MediaProcessor = {
-  redraw,
+  reencodeImage,
   getSizeInBytes: async (uri) => new File(uri).size,
   extractPosterFrame: (uri) => getThumbnailAsync(uri, { quality: 0.7 }),
   getDurationMs: async (uri) => (await getVideoMetaData(uri)).duration * SECOND,

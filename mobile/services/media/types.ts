@@ -30,7 +30,7 @@ export interface ConversionJob {
 export interface MediaProcessor {
   getSizeInBytes(uri: string): Promise<number>;
   /** `fit` is given the upright size. Transparency is kept. */
-  redraw(uri: string, fit: (size: Size) => Size): Promise<Picture & { contentType: string }>;
+  reencodeImage(uri: string, fit: (size: Size) => Size): Promise<Picture & { contentType: string }>;
   /** A video's first frame, upright, as a JPEG. Rejects if the file has no picture. */
   extractPosterFrame(uri: string): Promise<Picture>;
   /** Like `compress`, only for a file that gave a poster: iOS hangs or crashes on any other. */

@@ -1,4 +1,4 @@
-import { toPoint, toPosition, ZOOM, type Viewpoint } from '@farhail/core';
+import { toPoint, toPosition, ZOOM, type MapCamera } from '@farhail/core';
 import {
   Camera,
   MapView,
@@ -16,7 +16,7 @@ const ANCHOR = { x: 0.5, y: MARKER_BOX.anchorY / MARKER_BOX.height };
 // Beside the logo, since the app's own buttons take the right-hand corner.
 const ATTRIBUTION = { bottom: 8, left: 96 };
 
-function stopAt(view: Viewpoint) {
+function stopAt(view: MapCamera) {
   const { lat, lng } = toPosition(view);
   return { centerCoordinate: [lng, lat], zoomLevel: view.zoom };
 }
@@ -27,15 +27,15 @@ export async function prepareMapbox(token: string) {
   setTelemetryEnabled(false);
 }
 
-export function MapboxMap({ goal, markers, onMove, onReady }: StreetMapProps) {
+export function MapboxMap({ targetCamera, markers, onMove, onReady }: StreetMapProps) {
   const camera = useRef<Camera>(null);
   const isInHand = useRef(false);
-  const [start] = useState(() => stopAt(goal));
+  const [start] = useState(() => stopAt(targetCamera));
 
   useEffect(() => {
     isInHand.current = false;
-    camera.current?.setCamera({ ...stopAt(goal), animationDuration: GLIDE_MS });
-  }, [goal]);
+    camera.current?.setCamera({ ...stopAt(targetCamera), animationDuration: GLIDE_MS });
+  }, [targetCamera]);
 
   function follow({ properties: { center, zoom }, gestures }: MapState) {
     // A flung map goes on moving after the gesture has ended.

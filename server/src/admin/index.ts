@@ -3,7 +3,7 @@ import { Server } from 'socket.io';
 import { createServices } from '../createServices';
 import { openDatabase } from '../db/database';
 import { verifyMediaStore } from '../domain/media/verifyMediaStore';
-import { describeError, Outage } from '../faults';
+import { describeError, DependencyError } from '../errors';
 import { createSmtpMailer } from '../mail/smtpMailer';
 import { getSupportEmail, readSettings } from '../settings';
 import { explainStartFailure } from '../startFailure';
@@ -27,7 +27,7 @@ async function runCommand([name = '--help', ...args]: string[]): Promise<string[
     log,
   });
   try {
-    await database.db.execute('select 1').catch(Outage.of('database'));
+    await database.db.execute('select 1').catch(DependencyError.createRethrower('database'));
     // With the wrong store, a deletion would leave the message's file behind.
     await verifyMediaStore(services);
     return await command.run(services, ...args);

@@ -5,7 +5,7 @@ import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { backfillSearchColumns } from '../domain/discovery/searchColumns';
-import { Outage } from '../faults';
+import { DependencyError } from '../errors';
 import { detectRestore } from './detectRestore';
 
 const MIGRATION_LOCK = 7001;
@@ -35,7 +35,7 @@ export async function prepareDatabase(url: string, migrationsDirectory: string, 
     await drizzle(client, dialect).transaction((tx) => detectRestore(tx, log));
     await backfillSearchColumns(drizzle(client, dialect));
   } catch (error) {
-    throw new Outage('database', error);
+    throw new DependencyError('database', error);
   } finally {
     await client.end();
   }
@@ -66,7 +66,7 @@ export function openDatabase(url: string, log: Logger) {
 
   // Drizzle's own pooled transaction would hand a timed-out connection back, still in mid-query.
   const transact: Transact = async (work, config) => {
-    const client = await pool.connect().catch(Outage.of('database'));
+    const client = await pool.connect().catch(DependencyError.createRethrower('database'));
     const tx = handles.get(client) ?? drizzle(client, dialect);
     handles.set(client, tx);
     try {

@@ -31,7 +31,7 @@ async function raiseCounters(tx: Database, floor: number) {
   await tx.update(memberships).set({ revision: raise(memberships.revision) });
   const { rowCount } = await tx.update(conversations).set({
     lastSeq: raise(lastSeq),
-    // Keeps `talkedHour` null for a group whose only messages are from when it was private.
+    // Keeps `lastActiveHour` null for a group whose only messages are from when it was private.
     publicFromSeq: sql`case when ${publicFromSeq} > ${lastSeq} then ${raise(lastSeq)} + 1 else ${publicFromSeq} end`,
     lastRevision: raise(lastRevision),
     revision: raise(revision),

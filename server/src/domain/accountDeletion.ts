@@ -9,7 +9,7 @@ import { notifyContacts } from './contacts/contactList';
 import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
 import { createOwnerNotice } from './groups/ownerNotice';
 import { BY_SENIORITY, deleteConversationRow } from './groups/roster';
-import { clearLeftovers } from './leftovers';
+import { processDeletionBatch } from './leftovers';
 import { NEXT_METADATA_REVISION } from './revisions';
 import { recordDeletedAccountTokens } from './sessions';
 import { endShares } from './shares';
@@ -145,7 +145,7 @@ export async function eraseAccount(transaction: TransactionContext, userId: stri
   await recordDeletedAccountTokens(db, userId);
   await db.delete(users).where(eq(users.id, userId));
   const anonymousId = await copyBlocksToAnonymousId(transaction, userId);
-  await clearLeftovers(db, userId, anonymousId);
+  await processDeletionBatch(db, userId, anonymousId);
   await emitConversationViewsWhere(transaction, isAnyOf(conversationId, directIds));
   await emitConversationViewsWhere(
     transaction,

@@ -6,7 +6,7 @@ import { sessions, users } from '../db/schema';
 import type { QueryContext } from '../services';
 import { generateCode } from './generateCode';
 import { toAccount } from './people';
-import { createUnauthorizedError, type Caller } from './sessions';
+import { createUnauthorizedError, type Principal } from './sessions';
 
 export async function findOrRegister(db: Database, email: string) {
   // A second round is needed only if the random code is someone else's, or the account is just going.
@@ -31,7 +31,7 @@ const selectSignedIn = prepareQuery((db, sessionId) =>
 /** Refuses if the caller has signed out in the meantime. */
 export async function getAccount(
   { db, urlSigner }: QueryContext,
-  { sessionId }: Caller,
+  { sessionId }: Principal,
 ): Promise<Account> {
   const [row] = await selectSignedIn(db, sessionId);
   if (!row) throw createUnauthorizedError();

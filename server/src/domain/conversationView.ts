@@ -25,7 +25,7 @@ import { isHeardRowOfMember } from './heard/heardClips';
 import type { UrlSigner } from './urlSigner';
 import { toMessage } from './messageView';
 import { personColumns, toPerson } from './people';
-import { areInTouch, blockedBy } from './relations';
+import { areUnblockedContacts, blockedBy } from './relations';
 import { incrementMembershipRevisions } from './revisions';
 
 const lastMessages = alias(messages, 'last_messages');
@@ -85,7 +85,7 @@ function selectViews(db: Database, condition: SQL | undefined) {
       last: lastMessages,
       sender: { displayName: senders.displayName, avatarFile: senders.avatarFile },
       firstSeq: visibleFromSeq,
-      canSend: sql<boolean>`case when ${isDirect} then ${areInTouch(memberships.userId, users.id)} else true end`,
+      canSend: sql<boolean>`case when ${isDirect} then ${areUnblockedContacts(memberships.userId, users.id)} else true end`,
       unreadSeqs,
     })
     .from(memberships)

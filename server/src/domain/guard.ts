@@ -10,7 +10,7 @@ import {
   type ConversationRow,
   type MembershipRow,
 } from '../db/schema';
-import { areInTouch } from './relations';
+import { areUnblockedContacts } from './relations';
 
 export interface MemberAccess {
   conversation: ConversationRow;
@@ -92,7 +92,7 @@ export async function requireSender(
 ): Promise<MemberAccess> {
   const memberAccess = await requireMember(db, conversationId, userId);
   if (memberAccess.conversation.type === 'group') return memberAccess;
-  const inTouch = and(isMembership(conversationId, userId), areInTouch(userId, peerId));
+  const inTouch = and(isMembership(conversationId, userId), areUnblockedContacts(userId, peerId));
   if (!(await db.$count(memberships, inTouch))) throw new ApiError('read_only', READ_ONLY_REASON);
   return memberAccess;
 }

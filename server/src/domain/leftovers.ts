@@ -11,7 +11,11 @@ export const BATCH = 500;
  * their `senderId` to `anonymousId`. Blocks against `id` hide the unprocessed messages, so they are
  * deleted after the last batch.
  */
-export async function clearLeftovers(db: Database, id: string, anonymousId: string | null = null) {
+export async function processDeletionBatch(
+  db: Database,
+  id: string,
+  anonymousId: string | null = null,
+) {
   // In the order of an index, so that no batch reads through the table.
   const isNext = (key: PgColumn, holder: PgColumn, order: PgColumn) =>
     inArray(

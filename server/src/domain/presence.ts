@@ -5,7 +5,7 @@ import { prepareQuery } from '../db/prepareQuery';
 import { blocks, contacts, conversations, memberships } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import { peerId } from './guard';
-import { areInTouch } from './relations';
+import { areUnblockedContacts } from './relations';
 
 export interface PresenceWatcher {
   userId: string;
@@ -42,7 +42,7 @@ async function selectContactPairs(db: Database, userIds: string[]) {
 }
 
 // A read-only direct chat shows no presence, so that a block looks like a removed contact.
-const sharesPresence = sql`case when ${conversations.type} = 'direct' then ${areInTouch(memberships.userId, peerId)} else true end`;
+const sharesPresence = sql`case when ${conversations.type} = 'direct' then ${areUnblockedContacts(memberships.userId, peerId)} else true end`;
 
 const selectMemberLists = prepareQuery((db, conversationIds) =>
   db

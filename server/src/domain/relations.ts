@@ -20,7 +20,7 @@ export const isContactRowOf = (one: Someone, other: Someone) =>
   )`;
 
 /** Accepted contacts, neither of whom has blocked the other. */
-export const areInTouch = (one: Someone, other: Someone) =>
+export const areUnblockedContacts = (one: Someone, other: Someone) =>
   sql<boolean>`(
     exists (select from ${contacts} where ${isContactRowOf(one, other)} and ${eq(contacts.status, 'accepted')})
     and not ${eitherHasBlocked(one, other)}

@@ -24,7 +24,7 @@ import {
 import type { Services } from '../services';
 import { isHeardRowOfMember } from './heard/heardClips';
 import { trimHeardClips } from './heard/trimHeardClips';
-import { BATCH, clearLeftovers } from './leftovers';
+import { BATCH, processDeletionBatch } from './leftovers';
 import { eraseSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
 import { deleteEvidenceFiles } from './reports/evidenceFiles';
@@ -39,7 +39,8 @@ type CleanupStep = (services: Services, now: number) => Promise<boolean>;
 
 const finishDeletions: CleanupStep = async ({ db }) => {
   const [pendingDeletion] = await db.select().from(leftovers).limit(1);
-  if (pendingDeletion) await clearLeftovers(db, pendingDeletion.id, pendingDeletion.anonymousId);
+  if (pendingDeletion)
+    await processDeletionBatch(db, pendingDeletion.id, pendingDeletion.anonymousId);
   return Boolean(pendingDeletion);
 };
 
@@ -136,7 +137,7 @@ const deleteFormerMembersHeardClips: CleanupStep = ({ db }) =>
 
 /** An open socket counts as use. */
 const deleteIdleSessions: CleanupStep = async ({ db, connections }, now) => {
-  const connectedIds = connections.all().map(({ caller }) => caller.sessionId);
+  const connectedIds = connections.getAll().map(({ principal }) => principal.sessionId);
   await recordSessionUse(db, connectedIds);
   return deleteBatch(db, sessions, isSessionExpired(now));
 };

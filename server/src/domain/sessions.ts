@@ -7,7 +7,7 @@ import { deletedAccountTokens, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 
 /** The authenticated user and session of a request. */
-export interface Caller {
+export interface Principal {
   userId: string;
   sessionId: string;
 }
@@ -65,19 +65,19 @@ export async function recordSessionUse(db: Database, sessionIds: string[]) {
 const selectCaller = prepareQuery((db, tokenHash) =>
   db
     .select({
-      caller: { userId: sessions.userId, sessionId: sessions.id },
+      principal: { userId: sessions.userId, sessionId: sessions.id },
       isLastUseOutdated: isLastUseOlderThan('1 hour'),
     })
     .from(sessions)
     .where(eq(sessions.tokenHash, tokenHash)),
 );
 
-export async function requireCaller(db: Database, token: unknown): Promise<Caller> {
+export async function requirePrincipal(db: Database, token: unknown): Promise<Principal> {
   if (typeof token !== 'string') throw createUnauthorizedError();
   const tokenHash = hashToken(token);
   const [session] = await selectCaller(db, tokenHash);
-  if (session?.isLastUseOutdated) await recordSessionUse(db, [session.caller.sessionId]);
-  if (session) return session.caller;
+  if (session?.isLastUseOutdated) await recordSessionUse(db, [session.principal.sessionId]);
+  if (session) return session.principal;
   const matchCount = await db.$count(
     deletedAccountTokens,
     eq(deletedAccountTokens.tokenHash, tokenHash),

@@ -14,7 +14,7 @@ import { runInTransaction, lockUsers, type TransactionContext } from './transact
 import { lockConversation, requireSender } from './guard';
 import { personColumns, toPerson } from './people';
 import { eitherHasBlocked } from './relations';
-import { createUnauthorizedError, type Caller } from './sessions';
+import { createUnauthorizedError, type Principal } from './sessions';
 
 type ShareKey = Pick<ShareRow, 'conversationId' | 'userId'>;
 
@@ -59,12 +59,15 @@ const selectAccountShares = prepareQuery((db, userId, now) =>
 );
 
 /** Returns the live shares of all of the caller's phones. */
-export async function getAccountShares(db: Database, caller: Caller): Promise<AccountShare[]> {
-  const rows = await selectAccountShares(db, caller.userId, new Date());
+export async function getAccountShares(
+  db: Database,
+  principal: Principal,
+): Promise<AccountShare[]> {
+  const rows = await selectAccountShares(db, principal.userId, new Date());
   return rows.map(({ conversationId, expiresAt, sessionId }) => ({
     conversationId,
     expiresAt: expiresAt.toISOString(),
-    isCurrentSession: sessionId === caller.sessionId,
+    isCurrentSession: sessionId === principal.sessionId,
   }));
 }
 
@@ -74,7 +77,7 @@ const createShareEndedError = () =>
 /** Starting again sets a new end, and makes the caller's phone the one that shares. */
 export async function openShare(
   transaction: TransactionContext,
-  { userId, sessionId }: Caller,
+  { userId, sessionId }: Principal,
   conversationId: string,
   minutes: number,
 ) {
@@ -105,7 +108,7 @@ export async function openShare(
 /** Locks only the share's row, so that fixes never delay a clip. Open maps read it from there. */
 export async function recordFix(
   { db }: Services,
-  { userId, sessionId }: Caller,
+  { userId, sessionId }: Principal,
   { conversationId, ageMs, ...position }: LocationUpdate,
 ) {
   const updatedAt = new Date(Date.now() - ageMs);

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { prepareQuery } from '../db/prepareQuery';
 import { conversations, messages, users } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
-import { isOutage } from '../faults';
+import { isDependencyError } from '../errors';
 import type { QueryContext, Services } from '../services';
 import { getRecipients, listRecipientIds, type Recipients } from './recipients';
 import { lockConversation, requireSender } from './guard';
@@ -94,7 +94,7 @@ const allocateSeq = prepareQuery((tx, conversationId) =>
  */
 async function waitForQueries(queries: Promise<unknown>[]) {
   for (const result of await Promise.allSettled(queries))
-    if (result.status === 'rejected' && isOutage(result.reason)) throw result.reason;
+    if (result.status === 'rejected' && isDependencyError(result.reason)) throw result.reason;
 }
 
 async function insertMessage(
@@ -141,7 +141,7 @@ async function resyncAfterPendingCommit(
     await services.transact((tx) => lockConversation(tx, conversationId));
     services.notify(userIds, 'resync');
   } catch (error) {
-    if (!isOutage(error)) throw error;
+    if (!isDependencyError(error)) throw error;
     services.tasks.after(LOCK_RETRY_DELAY_MS, () =>
       resyncAfterPendingCommit(services, conversationId, userIds),
     );

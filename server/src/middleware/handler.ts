@@ -1,7 +1,7 @@
 import { ApiError, Id } from '@farhail/protocol';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
-import { parseBearerToken, requireCaller, type Caller } from '../domain/sessions';
+import { parseBearerToken, requirePrincipal, type Principal } from '../domain/sessions';
 import type { Rate } from '../limits';
 import type { Services } from '../services';
 import { getClientAddress } from './clientAddress';
@@ -29,22 +29,22 @@ function reply(response: Response, result: unknown) {
 /** An authenticated route. The result of `action` is the response body; its error, the error body. */
 export function createAuthenticatedHandler<Params = undefined, Query = undefined, Body = undefined>(
   schemas: Schemas<Params, Query, Body> & { rate?: Rate; maxBodyBytes?: number },
-  action: Action<{ params: Params; query: Query; body: Body; caller: Caller }>,
+  action: Action<{ params: Params; query: Query; body: Body; principal: Principal }>,
 ): Handler {
   const readJson = createJsonReader(schemas.maxBodyBytes);
   return async (request, response, services) => {
     const token = parseBearerToken(request.headers.authorization);
-    const caller = await requireCaller(services.db, token);
-    await services.limiter.consumeQuota(schemas.rate ?? 'requests', caller.userId);
+    const principal = await requirePrincipal(services.db, token);
+    await services.limiter.consumeQuota(schemas.rate ?? 'requests', principal.userId);
     const params = (schemas.params && parse(schemas.params, request.params)) as Params;
     const query = (schemas.query && parse(schemas.query, request.query)) as Query;
     const body = (schemas.body && parse(schemas.body, await readJson(request, response))) as Body;
     try {
-      reply(response, await action({ params, query, body, caller }, services));
+      reply(response, await action({ params, query, body, principal }, services));
     } catch (error) {
       // The session ended during the action. `requireCaller` throws the error that says why.
       if (error instanceof ApiError && error.code === 'unauthorized')
-        await requireCaller(services.db, token);
+        await requirePrincipal(services.db, token);
       throw error;
     }
   };

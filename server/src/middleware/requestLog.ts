@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
-import { describeError } from '../faults';
+import { describeError } from '../errors';
 
 /** One line for each request. Headers, queries and bodies hold secrets, so none of them is logged. */
 export const logRequests = (logger: Logger) =>

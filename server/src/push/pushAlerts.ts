@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, notBetween, or } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { memberships, sessions } from '../db/schema';
 import { isAnyOf } from '../db/sql';
-import { describeError } from '../faults';
+import { describeError } from '../errors';
 import type { Services } from '../services';
 
 /** The minimum time between two clip pushes to one session. */

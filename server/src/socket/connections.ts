@@ -1,13 +1,13 @@
 import type { Logger } from 'pino';
-import type { Caller } from '../domain/sessions';
+import type { Principal } from '../domain/sessions';
 import type { ClientSocket } from './io';
-import type { Lane } from './lane';
+import type { SerialQueue } from './serialQueue';
 import type { ChunkAssembler } from './chunkAssembler';
 import type { Receipts } from './receipts';
 
 /** One connected socket and its server-side state. */
 export interface ClientConnection {
-  caller: Caller;
+  principal: Principal;
   socket: ClientSocket;
   log: Logger;
   chunkAssembler: ChunkAssembler;
@@ -16,7 +16,7 @@ export interface ClientConnection {
   speakingIn: Set<string>;
   /** The conversations in which it stopped speaking, and whose stop event a clip may replace. */
   deferredStops: Set<string>;
-  lanes: Record<'sends' | 'speaking', Lane>;
+  queues: Record<'sends' | 'speaking', SerialQueue>;
 }
 
 export type ConnectionRegistry = ReturnType<typeof createConnectionRegistry>;
@@ -27,23 +27,23 @@ const NONE: readonly ClientConnection[] = [];
 export function createConnectionRegistry() {
   const connections = new Set<ClientConnection>();
   const byUser = new Map<string, readonly ClientConnection[]>();
-  const of = (userId: string) => byUser.get(userId) ?? NONE;
+  const getByUser = (userId: string) => byUser.get(userId) ?? NONE;
 
   return {
-    of,
-    all: () => [...connections],
+    getByUser,
+    getAll: () => [...connections],
     getUserIds: () => [...byUser.keys()],
 
     add(connection: ClientConnection) {
-      const { userId } = connection.caller;
+      const { userId } = connection.principal;
       connections.add(connection);
-      byUser.set(userId, [...of(userId), connection]);
+      byUser.set(userId, [...getByUser(userId), connection]);
     },
 
     remove(connection: ClientConnection) {
-      const { userId } = connection.caller;
+      const { userId } = connection.principal;
       connections.delete(connection);
-      const remaining = of(userId).filter((other) => other !== connection);
+      const remaining = getByUser(userId).filter((other) => other !== connection);
       if (remaining.length) byUser.set(userId, remaining);
       else byUser.delete(userId);
     },

@@ -34,7 +34,7 @@ export function deliverLocally(
   const emitMessage = (rooms: string[], delivery: MessageEventPayload) =>
     rooms.length && services.io.local.to(rooms).emit('message', delivery);
   const { id, conversationId, seq, kind } = message;
-  const listeners = listening.flatMap(services.connections.of);
+  const listeners = listening.flatMap(services.connections.getByUser);
   const now = performance.now();
   const socketsWithClip: ClientSocket[] = [];
   const roomsWithoutClip = quiet.map(userRoom);
@@ -60,12 +60,12 @@ function pushOnReceiptTimeout(
     const timedOut = listeners.filter(({ receipts }) => receipts.expire(id));
     if (!services.pushSender) return;
     // A session that has reconnected since then is running, and syncs by itself.
-    const hasReconnected = ({ socket, caller }: ClientConnection) =>
-      socket.disconnected && isConnectedLocally(services, caller.sessionId);
+    const hasReconnected = ({ socket, principal }: ClientConnection) =>
+      socket.disconnected && isConnectedLocally(services, principal.sessionId);
     const suspended = timedOut.filter((connection) => !hasReconnected(connection));
     await sendClipPush(
       services,
-      suspended.map(({ caller }) => caller.sessionId),
+      suspended.map(({ principal }) => principal.sessionId),
       conversationId,
     );
   });

@@ -4,14 +4,14 @@ import type { Services } from '../services';
 
 /** Disconnects this server's sockets whose session no longer exists. Retries until it succeeds. */
 export async function dropSignedOut(services: Services) {
-  const connected = services.connections.all();
+  const connected = services.connections.getAll();
   try {
     const live = await findExistingSessionIds(
       services.db,
-      connected.map(({ caller }) => caller.sessionId),
+      connected.map(({ principal }) => principal.sessionId),
     );
-    for (const { caller, socket } of connected)
-      if (!live.has(caller.sessionId)) socket.disconnect(true);
+    for (const { principal, socket } of connected)
+      if (!live.has(principal.sessionId)) socket.disconnect(true);
   } catch (error) {
     services.tasks.after(5 * SECOND, () => dropSignedOut(services));
     throw error;

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@farhail/protocol';
-import { parseBearerToken, requireCaller } from '../domain/sessions';
-import { problemFor } from '../faults';
+import { parseBearerToken, requirePrincipal } from '../domain/sessions';
+import { toErrorBody } from '../errors';
 import type { Services } from '../services';
 import type { ClientSocket } from './io';
 
@@ -16,15 +16,18 @@ async function identify(
   { db, limiter, limits, connections, tasks }: Services,
 ) {
   const { headers, auth } = socket.handshake;
-  const caller = await requireCaller(db, parseBearerToken(headers.authorization) ?? auth.token);
-  await limiter.consumeQuota('connections', caller.userId);
-  if (connections.of(caller.userId).length >= limits.socketsPerAccount)
+  const principal = await requirePrincipal(
+    db,
+    parseBearerToken(headers.authorization) ?? auth.token,
+  );
+  await limiter.consumeQuota('connections', principal.userId);
+  if (connections.getByUser(principal.userId).length >= limits.socketsPerAccount)
     throw new ApiError(
       'limit_reached',
       `An account can be connected from up to ${limits.socketsPerAccount} phones.`,
     );
   tasks.refuseIfStopping();
-  socket.data = caller;
+  socket.data = principal;
 }
 
 /** A refusal reaches the phone as `connect_error`, with the Problem as its `data`. */
@@ -33,7 +36,7 @@ export const checkHandshake =
     identify(socket, services).then(
       () => next(),
       (error) => {
-        const problem = problemFor(error, services.log);
+        const problem = toErrorBody(error, services.log);
         next(Object.assign(new Error(problem.message), { data: problem }));
       },
     );

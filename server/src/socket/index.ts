@@ -9,7 +9,7 @@ import { resetPushThrottle } from '../push/pushAlerts';
 import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
 import type { Io, ClientSocket } from './io';
-import { createLane } from './lane';
+import { createSerialQueue } from './serialQueue';
 import { sessionRoom, userRoom } from './notifier';
 import type { ClientConnection } from './connections';
 import { createClipBuffers, createChunkAssembler, type ClipBuffers } from './chunkAssembler';
@@ -48,30 +48,30 @@ function createClientConnection(
   clipBuffers: ClipBuffers,
   services: Services,
 ): ClientConnection {
-  const caller = socket.data;
+  const principal = socket.data;
   return {
-    caller,
+    principal,
     socket,
     log: services.log.child({ socketId: socket.id }),
     chunkAssembler: createChunkAssembler(clipBuffers, async (mediaKey) => {
-      await services.limiter.consumeQuota('events', caller.userId);
-      return reserveSlot(services, mediaKey, caller.userId);
+      await services.limiter.consumeQuota('events', principal.userId);
+      return reserveSlot(services, mediaKey, principal.userId);
     }),
     receipts: createReceipts(),
     speakingIn: new Set(),
     deferredStops: new Set(),
-    lanes: { sends: createLane(), speaking: createLane() },
+    queues: { sends: createSerialQueue(), speaking: createSerialQueue() },
   };
 }
 
 function handleConnection(connection: ClientConnection, services: Services) {
-  const { socket, caller } = connection;
+  const { socket, principal } = connection;
   const { connections, tasks } = services;
   connections.add(connection);
   void socket.join([
-    userRoom(caller.userId),
+    userRoom(principal.userId),
     getForegroundRoom(socket),
-    sessionRoom(caller.sessionId),
+    sessionRoom(principal.sessionId),
   ]);
   dropIfNotReading(connection);
 
@@ -91,12 +91,12 @@ function handleConnection(connection: ClientConnection, services: Services) {
 
 /** The account is read once the socket is in its rooms, so neither a change nor a sign-out slips by. */
 async function sendWelcome(connection: ClientConnection, services: Services) {
-  const { socket, caller } = connection;
+  const { socket, principal } = connection;
   try {
     const [user, blockedIds] = await Promise.all([
-      getAccount(services, caller),
-      getBlockedIds(services.db, caller.userId),
-      resetPushThrottle(services, caller.sessionId),
+      getAccount(services, principal),
+      getBlockedIds(services.db, principal.userId),
+      resetPushThrottle(services, principal.sessionId),
     ]);
     socket.emit('welcome', { serverTime: new Date().toISOString(), user, blockedIds });
   } catch (error) {

@@ -1,7 +1,7 @@
 import type { Message, ServerEvents } from '@farhail/protocol';
 import type { Server, Socket } from 'socket.io';
 import type { Recipients } from '../domain/recipients';
-import type { Caller } from '../domain/sessions';
+import type { Principal } from '../domain/sessions';
 
 /** Server-to-server events. They are encoded as JSON, so `clip` is base64. */
 interface PeerEvents {
@@ -15,5 +15,5 @@ interface PeerEvents {
 /** Client payloads are `unknown` until a schema has validated them. */
 type UnvalidatedEvents = Record<string, (...args: unknown[]) => void>;
 
-export type Io = Server<UnvalidatedEvents, ServerEvents, PeerEvents, Caller>;
-export type ClientSocket = Socket<UnvalidatedEvents, ServerEvents, PeerEvents, Caller>;
+export type Io = Server<UnvalidatedEvents, ServerEvents, PeerEvents, Principal>;
+export type ClientSocket = Socket<UnvalidatedEvents, ServerEvents, PeerEvents, Principal>;

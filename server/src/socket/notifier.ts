@@ -1,5 +1,5 @@
 import type { MemberListChange, ServerEvents } from '@farhail/protocol';
-import type { Caller } from '../domain/sessions';
+import type { Principal } from '../domain/sessions';
 import type { Io } from './io';
 
 export const userRoom = (userId: string) => `user:${userId}`;
@@ -16,7 +16,7 @@ export interface Notifier {
     ...args: Parameters<ServerEvents[Name]>
   ) => void;
   /** Subscribes the socket of `caller`, on any server, to `members.changed` until it disconnects. */
-  subscribeToMemberList: (caller: Caller, conversationId: string) => void;
+  subscribeToMemberList: (principal: Principal, conversationId: string) => void;
   /** Emits `members.changed` to the subscribed sockets of `memberIds`. */
   notifyMemberListSubscribers: (memberIds: string[], change: MemberListChange) => void;
   /** Disconnects the sockets of one session, or of a whole account, on any server. */

@@ -22,7 +22,7 @@ async function applyAction(services: Services, action: typeof operatorActions.$i
   await dropSignedOut(services);
   if (!action.conversationId) return;
   const memberIds = await getMemberIds(services.db, action.conversationId);
-  for (const { socket } of memberIds.flatMap(services.connections.of)) socket.emit('resync');
+  for (const { socket } of memberIds.flatMap(services.connections.getByUser)) socket.emit('resync');
 }
 
 /** Applies each later operator action to this server's sockets. It needs no Redis. */

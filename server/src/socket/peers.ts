@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farhail/protocol';
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { Logger } from 'pino';
-import { Outage } from '../faults';
+import { DependencyError } from '../errors';
 import type { Services } from '../services';
 import { deliverLocally, isConnectedLocally } from './delivery';
 import { dropSignedOut } from './dropSignedOut';
@@ -41,7 +41,7 @@ export async function openRedis(url: string, log: Logger) {
     for (const client of clients) await client.connect();
   } catch (error) {
     close();
-    throw new Outage('Redis server', error);
+    throw new DependencyError('Redis server', error);
   }
   hasStarted = true;
 

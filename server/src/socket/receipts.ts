@@ -11,16 +11,16 @@ export type Receipts = ReturnType<typeof createReceipts>;
 export function createReceipts() {
   const unconfirmed = new Map<string, { bytes: number; sentAt: number }>();
   let windowBytes = startBytes;
-  let bytesOnTheWay = 0;
+  let inFlightBytes = 0;
   let wasLate = false;
 
   return {
     /** Starts to wait for a receipt. Says whether `clipBytes` fit the window, and counts them if so. */
     expect(messageId: string, now: number, clipBytes = Infinity): boolean {
-      const fits = bytesOnTheWay + clipBytes <= windowBytes;
+      const fits = inFlightBytes + clipBytes <= windowBytes;
       const bytes = fits ? clipBytes : 0;
       unconfirmed.set(messageId, { bytes, sentAt: now });
-      bytesOnTheWay += bytes;
+      inFlightBytes += bytes;
       return fits;
     },
 
@@ -29,7 +29,7 @@ export function createReceipts() {
       const clip = unconfirmed.get(messageId);
       unconfirmed.delete(messageId);
       if (clip?.bytes) {
-        bytesOnTheWay -= clip.bytes;
+        inFlightBytes -= clip.bytes;
         const carried = (clip.bytes * SOCKET.receiptTimeoutMs) / (now - clip.sentAt);
         windowBytes = Math.min(Math.max(carried, minBytes), maxBytes);
       }

@@ -35,12 +35,12 @@ function emitSpeaking(
 }
 
 const isSpeaking = ({ connections }: Services, userId: string, conversationId: string) =>
-  connections.of(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
+  connections.getByUser(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
 
 /** Tells a conversation's other members that the user of `connection` started or stopped speaking. */
 export async function setSpeaking(
   { conversationId, speaking }: Speaking,
-  { caller: { userId }, speakingIn, deferredStops }: ClientConnection,
+  { principal: { userId }, speakingIn, deferredStops }: ClientConnection,
   services: Services,
 ) {
   // A user who was removed while speaking may still send the stop.
@@ -69,7 +69,7 @@ export function updateSpeakingAfterClip(
   recipients: Recipients,
 ) {
   if (!userId) return;
-  for (const { deferredStops } of services.connections.of(userId))
+  for (const { deferredStops } of services.connections.getByUser(userId))
     deferredStops.delete(conversationId);
   if (isSpeaking(services, userId, conversationId))
     emitSpeaking(services, IMPLICIT_STOP_PREFIX, recipients, {

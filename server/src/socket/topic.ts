@@ -1,6 +1,6 @@
 import type { ClientEvents, AckCallback } from '@farhail/protocol';
 import type { z } from 'zod';
-import { problemFor } from '../faults';
+import { toErrorBody } from '../errors';
 import type { Rate } from '../limits';
 import { parse } from '../middleware/parse';
 import type { Services } from '../services';
@@ -26,12 +26,12 @@ interface Options<Payload> {
   schema: z.ZodType<Payload>;
   /** Null for an event that costs less than the rate limiter. */
   rate?: Rate | null;
-  /** Events that share a lane are handled one at a time, in the order they arrived. */
-  lane?: keyof ClientConnection['lanes'];
+  /** Events that share a queue are handled one at a time, in the order they arrived. */
+  queue?: keyof ClientConnection['queues'];
 }
 
 export function createEventHandler<Payload>(
-  { schema, rate = 'events', lane }: Options<Payload>,
+  { schema, rate = 'events', queue }: Options<Payload>,
   action: (payload: Payload, connection: ClientConnection, services: Services) => unknown,
 ): EventHandler {
   return async (raw, connection, services) => {
@@ -39,13 +39,13 @@ export function createEventHandler<Payload>(
       services.tasks.refuseIfStopping();
       const payload = parse(schema, raw);
       const runAction = async () => {
-        if (rate) await services.limiter.consumeQuota(rate, connection.caller.userId);
+        if (rate) await services.limiter.consumeQuota(rate, connection.principal.userId);
         return action(payload, connection, services);
       };
-      await (lane ? connection.lanes[lane](runAction) : runAction());
+      await (queue ? connection.queues[queue](runAction) : runAction());
       return {};
     } catch (error) {
-      return { error: problemFor(error, connection.log) };
+      return { error: toErrorBody(error, connection.log) };
     }
   };
 }

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { access, constants, mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { describeError, Outage } from '../faults';
+import { describeError, DependencyError } from '../errors';
 import type { MediaStore } from './mediaStore';
 
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 } as const;
@@ -9,7 +9,7 @@ const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 } as const;
 export async function openDiskStore(root: string): Promise<MediaStore> {
   await mkdir(root, DIRECTORY_OPTIONS)
     .then(() => access(root, constants.W_OK))
-    .catch(Outage.of('media store'));
+    .catch(DependencyError.createRethrower('media store'));
   const getPath = (key: string) => join(root, key.slice(0, 2), key);
 
   return {

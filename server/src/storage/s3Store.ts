@@ -2,7 +2,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { MIB, SECOND } from '@farhail/protocol';
 import pLimit from 'p-limit';
-import { describeError, Outage } from '../faults';
+import { describeError, DependencyError } from '../errors';
 import type { MediaStore } from './mediaStore';
 
 const SILENCE_LIMIT_MS = 25 * SECOND;
@@ -41,16 +41,18 @@ export async function openS3Store({
     // The smallest that S3 allows.
     partSize: 5 * MIB,
   });
-  const exists = await client.bucketExists(bucket).catch(Outage.of('media store'));
-  if (!exists) throw new Outage('media store', `there is no bucket named ${bucket}`);
+  const exists = await client
+    .bucketExists(bucket)
+    .catch(DependencyError.createRethrower('media store'));
+  if (!exists) throw new DependencyError('media store', `there is no bucket named ${bucket}`);
 
   // Each file on its way holds a few parts in memory. Clips never wait in this line.
-  const inTurn = pLimit(2);
+  const limitConcurrency = pLimit(2);
 
   return {
     async put(key, content) {
       if (Buffer.isBuffer(content)) await client.putObject(bucket, key, content);
-      else await inTurn(() => client.fPutObject(bucket, key, content.path));
+      else await limitConcurrency(() => client.fPutObject(bucket, key, content.path));
     },
 
     async size(key) {

@@ -7,7 +7,7 @@ import {
   type ServerStorage,
   type TestServer,
 } from '../../support/server';
-import { TONES } from './ear';
+import { TONES } from './audioProbe';
 import { openPhone, type Phone } from './phone';
 import { webUrl } from './webApp';
 

@@ -1,5 +1,5 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { listenTo, TONES } from './ear';
+import { listenTo, TONES } from './audioProbe';
 import { webUrl } from './webApp';
 
 // The ear reads every 11 ms through a window of 21, and AAC smears each edge by a frame.
@@ -83,12 +83,12 @@ function createTalkControls(page: Page, hertz: number) {
 }
 
 async function createAudioAssertions(page: Page) {
-  const heard = await listenTo(page);
+  const getPlayedTones = await listenTo(page);
 
   /** The page has played exactly these notes: in order, never mixed, and whole unless `ms` is left out. */
   async function expectPlayedTones(...notes: Partial<Note>[]) {
     const played = () =>
-      heard().map(({ hertz, startMs, endMs }, at, spans) => {
+      getPlayedTones().map(({ hertz, startMs, endMs }, at, spans) => {
         const wantedMs = notes[at]?.ms;
         const isOff = Math.abs(endMs - startMs - wantedMs) > SLACK_MS;
         const isMixed = at > 0 && spans[at - 1].endMs - startMs > SLACK_MS / 2;
@@ -98,7 +98,7 @@ async function createAudioAssertions(page: Page) {
     await expect.poll(played, { intervals: [50] }).toEqual(notes);
   }
 
-  return { heard, expectPlayedTones };
+  return { getPlayedTones, expectPlayedTones };
 }
 
 /** Gives a page that has not loaded yet a tone for a voice, and an ear at its speaker. */

@@ -24,7 +24,7 @@ async function busyGroup({ owner, admin, member, blocked, removed, bystander }, 
   await admin.api.deleteMembership(id, removed.id);
   const phone = await online(owner);
   await phone.talk(id);
-  await phone.say(id, SECRET_WORDS);
+  await phone.sendText(id, SECRET_WORDS);
   phone.close();
   return id;
 }

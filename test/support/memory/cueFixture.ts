@@ -69,11 +69,14 @@ export async function createCueFixture(preferences = {}) {
     speechEngine,
     patchConversation,
     sendClip: (id: string, words: string, durationMs = 3000) =>
-      server.say(id, cy, words, durationMs),
+      server.sendClip(id, cy, words, durationMs),
     getActiveId: () => ben.session.settings.state.getState().tunedTo,
     /** Returns each clip, tone and utterance that started, in order. */
     getAudio: () =>
-      [...cues, ...ben.speaker.stretches.map((segment) => ({ ...segment, label: segment.words }))]
+      [
+        ...cues,
+        ...ben.speaker.playbackSegments.map((segment) => ({ ...segment, label: segment.words })),
+      ]
         .sort((a, b) => a.startedAt - b.startedAt)
         .map(({ label }) => label),
   };

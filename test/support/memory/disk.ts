@@ -14,8 +14,8 @@ export function createFakeDisk(clock: Clock) {
     /** Passes before an operation takes effect, and again before the app learns that it has. */
     delayMs: () => 0,
 
-    filesUnder: (folder: string) =>
-      [...disk.files.keys()].filter((uri) => uri.includes(`/${folder}/`)),
+    filesUnder: (directory: string) =>
+      [...disk.files.keys()].filter((uri) => uri.includes(`/${directory}/`)),
     emptyCache: () => disk.filesUnder('cache').forEach((uri) => disk.files.delete(uri)),
 
     attach(app: AppProcess) {

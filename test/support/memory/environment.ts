@@ -1,6 +1,6 @@
 import type { Device } from '@farhail/core';
 import { readFromDisk } from '../../../dev/headless/memoryStores';
-import { createChance } from './chance';
+import { createSeededRandom } from './seededRandom';
 import { createMemoryLink } from './link';
 import { createFakePhone } from './phone';
 import { createMemoryServer } from './server';
@@ -14,9 +14,9 @@ export type TestClient = Awaited<ReturnType<TestEnvironment['phoneOf']>>;
 
 /** The in-memory server and any number of phones, on one fake clock. */
 export function createTestEnvironment(seed = 1) {
-  const chance = createChance(seed);
+  const random = createSeededRandom(seed);
   const time = createFakeTime();
-  const server = createMemoryServer(time, chance);
+  const server = createMemoryServer(time, random);
   const advanceTime = (ms = A_MOMENT_MS) => time.advanceTime(ms);
 
   /** Lets a moment pass, since no request is answered while fake time stands still. */
@@ -34,7 +34,7 @@ export function createTestEnvironment(seed = 1) {
     const phone = createFakePhone({
       clock: time,
       transport: link.transport,
-      chance,
+      random,
       parts: { upload, ...parts },
     });
     const signIn = (as: string) =>
@@ -67,7 +67,7 @@ export function createTestEnvironment(seed = 1) {
     });
   }
 
-  return { chance, time, server, advanceTime, awaitWithFakeTime, createTestClient };
+  return { random, time, server, advanceTime, awaitWithFakeTime, createTestClient };
 }
 
 /** Ana and Ben, each with a phone, and Cy without one. All three are in North and in South. */
@@ -87,7 +87,7 @@ export async function createGroupFixture() {
     ana: await environment.createTestClient('Ana'),
     ben: await environment.createTestClient('Ben'),
     /** Cy talks. */
-    say: (conversationId: string, words: string, durationMs?: number) =>
-      server.say(conversationId, cy, words, durationMs),
+    sendClip: (conversationId: string, words: string, durationMs?: number) =>
+      server.sendClip(conversationId, cy, words, durationMs),
   };
 }

@@ -77,7 +77,7 @@ export function createMemoryLink(server: MemoryServer) {
 
     function emit(name, payload) {
       const send = () => down(() => listener?.onEvent(name, payload), payload?.clip?.length);
-      for (const delayMs of link.copiesOf(name, payload))
+      for (const delayMs of link.getEventDelaysMs(name, payload))
         if (delayMs) clock.setTimer(delayMs, send);
         else send();
     }
@@ -132,7 +132,7 @@ export function createMemoryLink(server: MemoryServer) {
     /** For each connection, each way. Only sound and files take room. */
     bytesPerMs: Infinity,
     /** A server event leaves once after each of these delays: none loses it, and two repeat it. */
-    copiesOf: (_name: string, _payload): number[] => [0],
+    getEventDelaysMs: (_name: string, _payload): number[] => [0],
     /** Sees each client event or route, as in `POST /media`, when it arrives, and may refuse it. */
     refuses: (_name: string, _payload): ApiError | undefined => undefined,
 

@@ -12,7 +12,7 @@ import type { PushAlert } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { headlessDevice } from '../../../dev/headless/device';
 import { createAppProcess } from './appProcess';
-import { createChance, type Chance } from './chance';
+import { createSeededRandom, type SeededRandom } from './seededRandom';
 import { createFakeDisk } from './disk';
 import { createFakeLogger, type LogEntry } from './logger';
 import { createFakeMicrophone, createFakeSpeaker, type decodeClip, type encodeClip } from './sound';
@@ -20,7 +20,7 @@ import { createFakeMicrophone, createFakeSpeaker, type decodeClip, type encodeCl
 export interface PhoneOptions {
   clock: Clock;
   transport: Transport;
-  chance?: Chance;
+  random?: SeededRandom;
   encode?: typeof encodeClip;
   decode?: typeof decodeClip;
   /** Used in place of the fake ones. */
@@ -33,7 +33,7 @@ export type FakePhone = ReturnType<typeof createFakePhone>;
 export function createFakePhone({
   clock,
   transport,
-  chance = createChance(randomInt(2 ** 31)),
+  random = createSeededRandom(randomInt(2 ** 31)),
   encode,
   decode,
   parts,
@@ -54,9 +54,9 @@ export function createFakePhone({
       player: speaker.attach(app),
       clock: { now: () => clock.now() + phone.clockAheadMs, setTimer: app.setTimer },
       logger: createFakeLogger(phone.logEntries),
-      random: chance.next,
+      random: random.next,
       crypto: {
-        randomUuid: chance.uuid,
+        randomUuid: random.uuid,
         // Web Crypto answers from another thread, which fake time cannot wait for.
         sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
       },
@@ -86,7 +86,7 @@ export function createFakePhone({
     microphone,
     speaker,
     client: undefined as unknown as Client,
-    pushToken: `push-${chance.uuid()}`,
+    pushToken: `push-${random.uuid()}`,
     clockAheadMs: 0,
     /** Set while the background audio session is on. */
     backgroundAudio: null as BackgroundAudioEvents | null,

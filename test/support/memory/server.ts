@@ -12,7 +12,7 @@ import {
   type Message,
   type MessageDeletion,
 } from '@farhail/protocol';
-import type { Chance } from './chance';
+import type { SeededRandom } from './seededRandom';
 import { encodeClip } from './sound';
 
 const RESTORE_COUNTER_GAP = 100_000;
@@ -41,7 +41,7 @@ export interface ServerSocket {
 export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
 /** The in-memory server's state and operations. It has groups only, and validates only membership. */
-export function createMemoryServer(clock: Clock, chance: Chance) {
+export function createMemoryServer(clock: Clock, random: SeededRandom) {
   const accounts = new Map<string, Account>();
   const blocks = new Map<string, string[]>();
   const groups = new Map<string, Group>();
@@ -146,7 +146,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     readSeqs: new Map<string, number>(),
     /** A message id followed by the id of a user who heard it. */
     receipts: new Set<string>(),
-    newId: chance.uuid,
+    newId: random.uuid,
     timestamp,
     blockedBy,
     to,
@@ -187,7 +187,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     person(displayName: string): string {
       const known = [...accounts.values()].find((account) => account.displayName === displayName);
       if (known) return known.id;
-      const id = chance.uuid();
+      const id = random.uuid();
       accounts.set(id, {
         id,
         displayName,
@@ -203,7 +203,7 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     },
 
     group(name: string, userIds: string[]): string {
-      const id = chance.uuid();
+      const id = random.uuid();
       groups.set(id, {
         name,
         createdAt: timestamp(),
@@ -269,8 +269,8 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     ): Message {
       const { group } = membership(conversationId, senderId);
       const message: Message = {
-        id: chance.uuid(),
-        clientId: chance.uuid(),
+        id: random.uuid(),
+        clientId: random.uuid(),
         conversationId,
         seq: ++group.lastSeq,
         senderId,
@@ -295,14 +295,14 @@ export function createMemoryServer(clock: Clock, chance: Chance) {
     },
 
     /** A clip from someone who needs no phone in the test. */
-    say(
+    sendClip(
       conversationId: string,
       senderId: string,
       words: string,
       durationMs = 1000,
       bytes = encodeClip(words, durationMs),
     ) {
-      const mediaKey = chance.uuid();
+      const mediaKey = random.uuid();
       media.set(mediaKey, bytes);
       return server.post(conversationId, senderId, { kind: 'voice', mediaKey, durationMs });
     },

@@ -43,7 +43,7 @@ export function createPinEmitter(
   link: ReturnType<typeof createMemoryLink>,
   onAcknowledge = () => {},
 ) {
-  link.copiesOf = (name) => (name === 'location' ? [] : [0]);
+  link.getEventDelaysMs = (name) => (name === 'location' ? [] : [0]);
   const { openSocket } = link.transport;
   let socketHandlers;
   link.transport.openSocket = (token, handlers) => {

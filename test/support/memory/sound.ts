@@ -116,12 +116,13 @@ export function createFakeSpeaker(
   decode = decodeClip,
 ) {
   const speaker = {
-    stretches: [] as PlaybackSegment[],
+    playbackSegments: [] as PlaybackSegment[],
     /** `call` refuses to play; `stuck` takes the file and is never heard from again. */
     fault: null as 'call' | 'stuck' | null,
     /** The words of each clip that played to its end. */
-    heard: () => speaker.stretches.filter((one) => one.reachedEnd).map((one) => one.words),
-    sounding: () => speaker.stretches.filter((one) => !one.endedAt).map((one) => one.words),
+    getPlayedClips: () =>
+      speaker.playbackSegments.filter((one) => one.reachedEnd).map((one) => one.words),
+    sounding: () => speaker.playbackSegments.filter((one) => !one.endedAt).map((one) => one.words),
     interrupt: () => {},
     /** The file that the app has preloaded. */
     preparedUri: null as string | null,
@@ -164,7 +165,7 @@ export function createFakeSpeaker(
             tell(() => (reachedMs < clip.durationMs ? onProgress(reachedMs) : onEnd('finished')));
           });
         let cancelStep = nextStep();
-        speaker.stretches.push(stretch);
+        speaker.playbackSegments.push(stretch);
         speaker.interrupt = () => {
           if (stretch.endedAt) return;
           halt();

@@ -8,7 +8,8 @@ export const countSyncRequests = (phone) =>
 
 export const getConversation = (phone, id: string) => phone.session.conversationStore.find(id);
 
-export const getCursorState = (phone, id: string) => phone.session.queue.state.getState().marks[id];
+export const getCursorState = (phone, id: string) =>
+  phone.session.queue.state.getState().cursorStates[id];
 
 export function failSyncRequests(phone, failureCount = Infinity) {
   phone.link.refuses = (route) =>
@@ -19,10 +20,10 @@ export function failSyncRequests(phone, failureCount = Infinity) {
 
 /** Drops the server events with these names, and delivers all others at once. */
 export function dropEvents(phone, ...eventNames: string[]) {
-  phone.link.copiesOf = (name) => (eventNames.includes(name) ? [] : [0]);
+  phone.link.getEventDelaysMs = (name) => (eventNames.includes(name) ? [] : [0]);
 }
 
 /** Delays the server events with these names, and delivers all others at once. */
 export function delayEvents(phone, delayMs: number, ...eventNames: string[]) {
-  phone.link.copiesOf = (name) => [eventNames.includes(name) ? delayMs : 0];
+  phone.link.getEventDelaysMs = (name) => [eventNames.includes(name) ? delayMs : 0];
 }

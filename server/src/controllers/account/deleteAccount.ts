@@ -6,7 +6,7 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const deleteAccount = createAuthenticatedHandler(
   {},
-  async ({ caller: { userId } }, services) => {
+  async ({ principal: { userId } }, services) => {
     const avatarSlots = await runInTransaction(services, async (transaction) => {
       const unused = await swapAvatar(transaction.db, userId, null);
       await eraseAccount(transaction, userId);

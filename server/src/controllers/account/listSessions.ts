@@ -5,16 +5,16 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listSessions = createAuthenticatedHandler(
   {},
-  async ({ caller }, { db }): Promise<Page<SessionSummary>> => {
+  async ({ principal }, { db }): Promise<Page<SessionSummary>> => {
     const rows = await db
       .select()
       .from(sessions)
-      .where(eq(sessions.userId, caller.userId))
-      .orderBy(desc(eq(sessions.id, caller.sessionId)), desc(sessions.lastUsedAt));
+      .where(eq(sessions.userId, principal.userId))
+      .orderBy(desc(eq(sessions.id, principal.sessionId)), desc(sessions.lastUsedAt));
     const items = rows.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
       id,
       deviceName,
-      isCurrent: id === caller.sessionId,
+      isCurrent: id === principal.sessionId,
       createdAt: createdAt.toISOString(),
       lastUsedAt: lastUsedAt.toISOString(),
     }));

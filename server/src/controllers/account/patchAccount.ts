@@ -4,7 +4,7 @@ import { users } from '../../db/schema';
 import { getAccount } from '../../domain/accounts';
 import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { emitProfileToContacts } from '../../domain/contacts/contactList';
-import { drawAvatar, swapAvatar } from '../../domain/media/avatars';
+import { createAvatarImage, swapAvatar } from '../../domain/media/avatars';
 import { eraseSlots } from '../../domain/media/slots';
 import { emitProfileChange } from '../../domain/profileChanges';
 import { assignPushToken } from '../../domain/sessions';
@@ -12,10 +12,10 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const patchAccount = createAuthenticatedHandler(
   { body: AccountPatch },
-  async ({ body, caller }, services) => {
+  async ({ body, principal }, services) => {
     const { avatarKey, pushToken, hasAcceptedRules, ...profile } = body;
-    const { userId, sessionId } = caller;
-    const avatar = avatarKey ? await drawAvatar(services, userId, avatarKey) : null;
+    const { userId, sessionId } = principal;
+    const avatar = avatarKey ? await createAvatarImage(services, userId, avatarKey) : null;
 
     const unusedSlots = await runInTransaction(services, async (transaction) => {
       const { db } = transaction;
@@ -29,7 +29,7 @@ export const patchAccount = createAuthenticatedHandler(
     });
     services.tasks.run(eraseSlots(services, unusedSlots));
 
-    const account = await getAccount(services, caller);
+    const account = await getAccount(services, principal);
     services.notify([userId], 'account', account);
     if (Object.keys(profile).length || avatarKey !== undefined) {
       await emitProfileChange(services, account);

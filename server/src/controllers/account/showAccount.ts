@@ -1,6 +1,6 @@
 import { getAccount } from '../../domain/accounts';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const showAccount = createAuthenticatedHandler({}, ({ caller }, services) =>
-  getAccount(services, caller),
+export const showAccount = createAuthenticatedHandler({}, ({ principal }, services) =>
+  getAccount(services, principal),
 );

@@ -1,6 +1,6 @@
 import { ApiError, CodeRequest } from '@farhail/protocol';
 import { generateSignInCode, storeSignInCode } from '../../domain/signInCodes';
-import { isOutage, Outage } from '../../faults';
+import { isDependencyError, DependencyError } from '../../errors';
 import type { Rate } from '../../limits';
 import { signInMail } from '../../mail/signInMail';
 import { createPublicHandler } from '../../middleware/handler';
@@ -30,12 +30,13 @@ export const mailCode = createPublicHandler(
       }
       const code = generateSignInCode();
       await mailer.send(signInMail(email, code)).catch((error: unknown) => {
-        throw error instanceof ApiError ? error : new Outage('mail server', error);
+        throw error instanceof ApiError ? error : new DependencyError('mail server', error);
       });
       await storeSignInCode(db, sign, { email, code, clientAddress });
     } catch (error) {
       // Only a usable code counts against the mailbox, and an outage counts against nobody.
-      if (isOutage(error)) countedQuotas.push({ rate: 'codesPerAddress', key: clientAddress });
+      if (isDependencyError(error))
+        countedQuotas.push({ rate: 'codesPerAddress', key: clientAddress });
       for (const { rate, key } of countedQuotas) await limiter.refund(rate, key);
       throw error;
     }

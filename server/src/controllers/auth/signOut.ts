@@ -6,7 +6,7 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const signOut = createAuthenticatedHandler(
   {},
-  async ({ caller: { sessionId } }, services) => {
+  async ({ principal: { sessionId } }, services) => {
     try {
       await runInTransaction(services, (transaction) =>
         deleteSessions(transaction, eq(sessions.id, sessionId)),

@@ -5,8 +5,8 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const block = createAuthenticatedHandler(
   { body: BlockRequest },
-  ({ body, caller }, services) =>
+  ({ body, principal }, services) =>
     runInTransaction(services, (transaction) =>
-      createBlock(transaction, caller.userId, body.userId),
+      createBlock(transaction, principal.userId, body.userId),
     ),
 );

@@ -6,12 +6,12 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listBlocks = createAuthenticatedHandler(
   {},
-  async ({ caller }, { db, urlSigner }): Promise<Page<PublicProfile>> => {
+  async ({ principal }, { db, urlSigner }): Promise<Page<PublicProfile>> => {
     const rows = await db
       .select(personColumns)
       .from(blocks)
       .innerJoin(users, eq(users.id, blocks.blockedId))
-      .where(eq(blocks.blockerId, caller.userId))
+      .where(eq(blocks.blockerId, principal.userId))
       .orderBy(desc(blocks.createdAt));
     return { items: rows.map((row) => toPerson(row, urlSigner)), next: null };
   },

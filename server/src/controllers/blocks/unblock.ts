@@ -5,8 +5,8 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const unblock = createAuthenticatedHandler(
   { params: BlockRequest },
-  ({ params, caller }, services) =>
+  ({ params, principal }, services) =>
     runInTransaction(services, (transaction) =>
-      deleteBlock(transaction, caller.userId, params.userId),
+      deleteBlock(transaction, principal.userId, params.userId),
     ),
 );

@@ -5,8 +5,8 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const replyToCall = createAuthenticatedHandler(
   { params: IdParams, body: CallReply },
-  ({ params, body, caller }, services) =>
+  ({ params, body, principal }, services) =>
     runInTransaction(services, (transaction) =>
-      applyCallReply(transaction, params.id, caller.userId, body),
+      applyCallReply(transaction, params.id, principal.userId, body),
     ),
 );

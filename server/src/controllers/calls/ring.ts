@@ -5,9 +5,9 @@ import { pushToUser } from '../../push/pushAlerts';
 
 export const ring = createAuthenticatedHandler(
   { params: IdParams, rate: 'calls' },
-  async ({ params: { id }, caller }, services) => {
+  async ({ params: { id }, principal }, services) => {
     const { call, newCalleeId } = await runInTransaction(services, (transaction) =>
-      placeCall(transaction, id, caller.userId),
+      placeCall(transaction, id, principal.userId),
     );
     if (newCalleeId)
       services.tasks.run(pushToUser(services, newCalleeId, { kind: 'call', conversationId: id }));

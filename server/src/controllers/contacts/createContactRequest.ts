@@ -9,7 +9,7 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 /** A wrong code counts against the rate too, which is what stops guessing. */
 export const createContactRequest = createAuthenticatedHandler(
   { body: ContactRequest, rate: 'contactRequests' },
-  ({ body, caller: { userId } }, services) =>
+  ({ body, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       const addresseeId = await requestContact(transaction, userId, body);
       return queryContacts(transaction, userId, isContactRowOf(userId, addresseeId)).then(

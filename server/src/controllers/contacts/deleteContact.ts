@@ -8,7 +8,7 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const deleteContact = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params, caller: { userId } }, services) =>
+  ({ params, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       const contactRecord = await lockContact(transaction, params.id, userId);
       const isAskingMe = contactRecord.status === 'pending' && contactRecord.addresseeId === userId;

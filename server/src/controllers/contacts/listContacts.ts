@@ -4,8 +4,8 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listContacts = createAuthenticatedHandler(
   {},
-  async ({ caller }, services): Promise<Page<Contact>> => ({
-    items: await queryContacts(services, caller.userId),
+  async ({ principal }, services): Promise<Page<Contact>> => ({
+    items: await queryContacts(services, principal.userId),
     next: null,
   }),
 );

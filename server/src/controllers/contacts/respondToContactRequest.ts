@@ -5,7 +5,7 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const respondToContactRequest = createAuthenticatedHandler(
   { params: IdParams, body: ContactAnswer },
-  ({ params, body: { status }, caller: { userId } }, services) =>
+  ({ params, body: { status }, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       const contactRecord = await lockContact(transaction, params.id, userId);
       if (contactRecord.addresseeId !== userId)

@@ -4,8 +4,8 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listConversations = createAuthenticatedHandler(
   {},
-  async ({ caller }, services): Promise<Page<Conversation>> => ({
-    items: await listConversationViews(services, caller.userId),
+  async ({ principal }, services): Promise<Page<Conversation>> => ({
+    items: await listConversationViews(services, principal.userId),
     next: null,
   }),
 );

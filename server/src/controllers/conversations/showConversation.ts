@@ -4,8 +4,8 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const showConversation = createAuthenticatedHandler(
   { params: IdParams },
-  async ({ params, caller }, services) => {
-    await requireMember(services.db, params.id, caller.userId);
-    return getConversationView(services, params.id, caller.userId);
+  async ({ params, principal }, services) => {
+    await requireMember(services.db, params.id, principal.userId);
+    return getConversationView(services, params.id, principal.userId);
   },
 );

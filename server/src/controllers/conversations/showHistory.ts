@@ -5,6 +5,6 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const showHistory = createAuthenticatedHandler(
   { params: IdParams, query: HistoryQuery },
-  async ({ params, query, caller }, services) =>
-    getHistoryPage(services, await requireMember(services.db, params.id, caller.userId), query),
+  async ({ params, query, principal }, services) =>
+    getHistoryPage(services, await requireMember(services.db, params.id, principal.userId), query),
 );

@@ -7,12 +7,12 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const showReceipts = createAuthenticatedHandler(
   { params: IdParams.extend({ messageId: Id }), query: ReceiptsQuery },
-  async ({ params, query, caller }, { db }): Promise<ClipReceipts> => {
-    await requireMember(db, params.id, caller.userId);
+  async ({ params, query, principal }, { db }): Promise<ClipReceipts> => {
+    await requireMember(db, params.id, principal.userId);
     const isOwnMessage = and(
       eq(messages.id, params.messageId),
       eq(messages.conversationId, params.id),
-      eq(messages.senderId, caller.userId),
+      eq(messages.senderId, principal.userId),
     );
     const [clip] = await listClipReceipts(db, isOwnMessage, query.limit);
     if (!clip) throw new ApiError('not_found', 'You can see who heard only your own recent clips.');

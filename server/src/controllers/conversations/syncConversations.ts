@@ -7,8 +7,8 @@ const MAX_SYNC_BODY_BYTES = MIB;
 
 export const syncConversations = createAuthenticatedHandler(
   { body: SyncRequest, maxBodyBytes: MAX_SYNC_BODY_BYTES },
-  ({ body, caller }, { transact, urlSigner }) =>
-    transact((db) => buildSyncResponse({ db, urlSigner }, caller.userId, body), {
+  ({ body, principal }, { transact, urlSigner }) =>
+    transact((db) => buildSyncResponse({ db, urlSigner }, principal.userId, body), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     }),

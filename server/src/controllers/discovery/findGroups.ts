@@ -5,6 +5,6 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const findGroups = createAuthenticatedHandler(
   { query: GroupQuery, rate: 'searches' },
-  async ({ query, caller }, services) =>
-    findGroupPage(services.db, await getAccount(services, caller), query),
+  async ({ query, principal }, services) =>
+    findGroupPage(services.db, await getAccount(services, principal), query),
 );

@@ -4,6 +4,6 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const previewGroup = createAuthenticatedHandler(
   { params: IdParams },
-  async ({ params, caller }, services) =>
-    getGroupPreview(services.db, await getAccount(services, caller), params.id),
+  async ({ params, principal }, services) =>
+    getGroupPreview(services.db, await getAccount(services, principal), params.id),
 );

@@ -19,7 +19,7 @@ async function findGroupByClientId({ db }: TransactionContext, ownerId: string, 
 
 export const createGroupConversation = createAuthenticatedHandler(
   { body: GroupCreation, rate: 'newGroups' },
-  ({ body: { clientId, ...details }, caller: { userId } }, services) =>
+  ({ body: { clientId, ...details }, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       // This lock also serializes concurrent requests with the same `clientId`.
       await lockUsers(transaction, userId);

@@ -5,9 +5,9 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const deleteGroup = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params, caller }, services) =>
+  ({ params, principal }, services) =>
     runInTransaction(services, async (transaction) => {
-      await lockOwnGroup(transaction, params.id, caller.userId);
+      await lockOwnGroup(transaction, params.id, principal.userId);
       await deleteConversationRow(transaction, params.id);
     }),
 );

@@ -5,7 +5,7 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const joinGroup = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params: { id }, caller: { userId } }, services) =>
+  ({ params: { id }, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       const { db } = transaction;
       await lockUsers(transaction, userId);

@@ -7,7 +7,7 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const patchGroup = createAuthenticatedHandler(
   { params: IdParams, body: GroupPatch },
-  ({ params: { id }, body, caller: { userId } }, services) =>
+  ({ params: { id }, body, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       await editDetails(transaction, await lockOwnGroup(transaction, id, userId), body);
       return emitOwnConversationView(transaction, id, userId);

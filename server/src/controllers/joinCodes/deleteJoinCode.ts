@@ -5,9 +5,9 @@ import { lockGroupAsAdmin } from './lockGroupAsAdmin';
 
 export const deleteJoinCode = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params: { id }, caller }, services) =>
+  ({ params: { id }, principal }, services) =>
     runInTransaction(services, async (transaction) => {
-      await lockGroupAsAdmin(transaction, id, caller.userId);
+      await lockGroupAsAdmin(transaction, id, principal.userId);
       await revokeJoinCode(transaction.db, id);
     }),
 );

@@ -7,7 +7,7 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const joinByCode = createAuthenticatedHandler(
   { body: JoinCodeRequest },
-  async ({ body: { joinCode }, caller: { userId } }, services) => {
+  async ({ body: { joinCode }, principal: { userId } }, services) => {
     const { id } = await verifyJoinCode(services, joinCode, userId);
     return runInTransaction(services, async (transaction) => {
       await lockUsers(transaction, userId);

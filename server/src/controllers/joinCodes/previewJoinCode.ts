@@ -5,7 +5,7 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const previewJoinCode = createAuthenticatedHandler(
   { body: JoinCodeRequest },
-  async ({ body: { joinCode }, caller: { userId } }, services): Promise<JoinCodePreview> => {
+  async ({ body: { joinCode }, principal: { userId } }, services): Promise<JoinCodePreview> => {
     const group = await verifyJoinCode(services, joinCode, userId);
     const { name, description, tags, isPublic, memberCount } = group;
     const standing = await getJoinEligibility(services.db, group, userId);

@@ -6,9 +6,9 @@ import { lockGroupAsAdmin } from './lockGroupAsAdmin';
 
 export const showJoinCode = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params: { id }, caller }, services) =>
+  ({ params: { id }, principal }, services) =>
     runInTransaction(services, async (transaction): Promise<JoinCodeStatus> => {
-      await lockGroupAsAdmin(transaction, id, caller.userId);
+      await lockGroupAsAdmin(transaction, id, principal.userId);
       return (await findActiveJoinCode(transaction.db, id)) ?? { joinCode: null };
     }),
 );

@@ -4,9 +4,9 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const createUploadSlot = createAuthenticatedHandler(
   { body: SlotRequest, rate: 'uploads' },
-  async ({ body: { kind, size }, caller }, services): Promise<UploadSlot> => {
+  async ({ body: { kind, size }, principal }, services): Promise<UploadSlot> => {
     if (size) checkSize(kind, size);
-    const { key } = await openSlot(services, caller.userId, kind);
+    const { key } = await openSlot(services, principal.userId, kind);
     return { mediaKey: key, uploadUrl: services.urlSigner.upload(key) };
   },
 );

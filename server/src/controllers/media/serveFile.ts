@@ -2,11 +2,11 @@ import { pipeline } from 'node:stream/promises';
 import { SIGNED_URL_TTL_MS, ApiError, SECOND } from '@farhail/protocol';
 import type { Request, Response } from 'express';
 import { CONTENT_TYPES, splitFileName, type Format } from '../../domain/media/formats';
-import { describeError, Outage } from '../../faults';
+import { describeError, DependencyError } from '../../errors';
 import type { Handler } from '../../middleware/handler';
 import type { ByteRange } from '../../storage/mediaStore';
 
-const throwStorageError = Outage.of('media store');
+const throwStorageError = DependencyError.createRethrower('media store');
 const createMissingFileError = () => new ApiError('not_found', 'This file is no longer available.');
 
 // The app caches clips itself, and could not remove a deleted one from the system's HTTP cache.

@@ -45,13 +45,13 @@ async function banMember(
 
 export const deleteMembership = createAuthenticatedHandler(
   { params: MemberParams, query: MemberRemovalQuery },
-  async ({ params, query, caller }, services) => {
-    const isLeaving = isOneself(params.userId, caller);
-    const userId = isLeaving ? caller.userId : params.userId;
+  async ({ params, query, principal }, services) => {
+    const isLeaving = isOneself(params.userId, principal);
+    const userId = isLeaving ? principal.userId : params.userId;
     await runInTransaction(services, (transaction) =>
       isLeaving
         ? endOwnMembership(transaction, params.id, userId)
-        : banMember(transaction, params.id, caller.userId, userId),
+        : banMember(transaction, params.id, principal.userId, userId),
     );
     if (query.deleteMessages)
       await deleteMessagesWhere(services, params.id, eq(messages.senderId, userId));

@@ -6,13 +6,13 @@ import { getAccount } from '../../domain/accounts';
 import { runInTransaction, lockUsers, type TransactionContext } from '../../domain/transaction';
 import { emitConversationViews, getConversationView } from '../../domain/conversationView';
 import { insertMemberships, lockGroup } from '../../domain/groups/roster';
-import { areInTouch } from '../../domain/relations';
+import { areUnblockedContacts } from '../../domain/relations';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 async function requireContacts({ db }: TransactionContext, userId: string, otherIds: string[]) {
   const inTouch = await db.$count(
     users,
-    and(isAnyOf(users.id, otherIds), areInTouch(userId, users.id)),
+    and(isAnyOf(users.id, otherIds), areUnblockedContacts(userId, users.id)),
   );
   if (inTouch < new Set(otherIds).size)
     throw new ApiError('forbidden', 'You can invite only your contacts.');
@@ -20,23 +20,23 @@ async function requireContacts({ db }: TransactionContext, userId: string, other
 
 export const invite = createAuthenticatedHandler(
   { params: IdParams, body: Invitation },
-  ({ params: { id }, body: { userIds }, caller }, services) =>
+  ({ params: { id }, body: { userIds }, principal }, services) =>
     runInTransaction(services, async (transaction) => {
-      await lockUsers(transaction, caller.userId, userIds);
-      const { conversation, membership } = await lockGroup(transaction, id, caller.userId);
+      await lockUsers(transaction, principal.userId, userIds);
+      const { conversation, membership } = await lockGroup(transaction, id, principal.userId);
       if (!canInviteMember(membership.role))
         throw new ApiError('forbidden', 'Only the owner and admins can invite.');
-      await requireContacts(transaction, caller.userId, userIds);
+      await requireContacts(transaction, principal.userId, userIds);
 
-      const { displayName } = await getAccount(transaction, caller);
+      const { displayName } = await getAccount(transaction, principal);
       const addedIds = await insertMemberships(transaction, conversation, userIds, {
-        invitedBy: caller.userId,
+        invitedBy: principal.userId,
         notice: { kind: 'added', byName: displayName, at: new Date().toISOString() },
       });
       await transaction.db
         .delete(removals)
         .where(and(eq(removals.conversationId, id), isAnyOf(removals.userId, addedIds)));
       await emitConversationViews(transaction, id, addedIds);
-      return getConversationView(transaction, id, caller.userId);
+      return getConversationView(transaction, id, principal.userId);
     }),
 );

@@ -5,10 +5,10 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const listMembers = createAuthenticatedHandler(
   { params: IdParams },
-  async ({ params, caller }, services): Promise<Page<Member>> => {
-    await requireMember(services.db, params.id, caller.userId);
+  async ({ params, principal }, services): Promise<Page<Member>> => {
+    await requireMember(services.db, params.id, principal.userId);
     // Before the query, so that a change is either in the reply or sent as an event.
-    services.subscribeToMemberList(caller, params.id);
+    services.subscribeToMemberList(principal, params.id);
     return { items: await listConversationMembers(services, params.id), next: null };
   },
 );

@@ -29,17 +29,17 @@ async function changeRole(
 
 export const patchMember = createAuthenticatedHandler(
   { params: MemberParams, body: MemberPatch },
-  ({ params: { id, userId }, body: { role, ...own }, caller }, services) =>
+  ({ params: { id, userId }, body: { role, ...own }, principal }, services) =>
     runInTransaction(services, async (transaction) => {
       const { db } = transaction;
       await lockConversation(db, id);
-      const standing = await requireMember(db, id, caller.userId);
-      const isOwn = isOneself(userId, caller);
+      const standing = await requireMember(db, id, principal.userId);
+      const isOwn = isOneself(userId, principal);
       if (Object.keys(own).length) {
         if (!isOwn) throw new ApiError('forbidden', 'You can change this only for yourself.');
-        await db.update(memberships).set(own).where(isMembership(id, caller.userId));
+        await db.update(memberships).set(own).where(isMembership(id, principal.userId));
       }
-      if (role) await changeRole(transaction, standing, isOwn ? caller.userId : userId, role);
-      return emitOwnConversationView(transaction, id, caller.userId);
+      if (role) await changeRole(transaction, standing, isOwn ? principal.userId : userId, role);
+      return emitOwnConversationView(transaction, id, principal.userId);
     }),
 );

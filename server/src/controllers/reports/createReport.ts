@@ -7,9 +7,9 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const createReport = createAuthenticatedHandler(
   { body: ReportRequest },
-  async ({ body, caller }, services): Promise<ReportReceipt> => {
+  async ({ body, principal }, services): Promise<ReportReceipt> => {
     const { report, isDuplicate } = await runInTransaction(services, (transaction) =>
-      storeReport(transaction, caller.userId, body),
+      storeReport(transaction, principal.userId, body),
     );
     if (!isDuplicate) services.tasks.run(mailReport(services, report));
     // Also for a duplicate, which completes a copy that failed.

@@ -4,8 +4,8 @@ import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listAccountShares = createAuthenticatedHandler(
   {},
-  async ({ caller }, { db }): Promise<Page<AccountShare>> => ({
-    items: await getAccountShares(db, caller),
+  async ({ principal }, { db }): Promise<Page<AccountShare>> => ({
+    items: await getAccountShares(db, principal),
     next: null,
   }),
 );

@@ -7,7 +7,7 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const listShares = createAuthenticatedHandler(
   { params: IdParams },
-  async ({ params: { id }, caller: { userId } }, services): Promise<Page<LocationShare>> => {
+  async ({ params: { id }, principal: { userId } }, services): Promise<Page<LocationShare>> => {
     await requireMember(services.db, id, userId);
     return {
       items: await getVisibleShares(services, userId, eq(shares.conversationId, id)),

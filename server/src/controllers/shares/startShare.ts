@@ -5,8 +5,8 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const startShare = createAuthenticatedHandler(
   { params: IdParams, body: ShareRequest },
-  ({ params, body, caller }, services) =>
+  ({ params, body, principal }, services) =>
     runInTransaction(services, (transaction) =>
-      openShare(transaction, caller, params.id, body.minutes),
+      openShare(transaction, principal, params.id, body.minutes),
     ),
 );

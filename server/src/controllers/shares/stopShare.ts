@@ -5,9 +5,9 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const stopShare = createAuthenticatedHandler(
   { params: IdParams },
-  ({ params, caller }, services) =>
+  ({ params, principal }, services) =>
     runInTransaction(services, async (transaction) => {
-      const { membership } = await requireMember(transaction.db, params.id, caller.userId);
+      const { membership } = await requireMember(transaction.db, params.id, principal.userId);
       await endShares(transaction, isShare(membership));
     }),
 );

@@ -4,6 +4,6 @@ import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const updateSharedLocation = createAuthenticatedHandler(
   { params: IdParams, body: LocationFix },
-  ({ params, body, caller }, services) =>
-    recordFix(services, caller, { ...body, conversationId: params.id }),
+  ({ params, body, principal }, services) =>
+    recordFix(services, principal, { ...body, conversationId: params.id }),
 );

@@ -9,7 +9,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { moment, tagList } from './columns';
+import { createTimestampColumn, createTagListColumn } from './columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -18,11 +18,11 @@ export const users = pgTable('users', {
   /** Empty until the profile is set up. */
   displayName: text().notNull().default(''),
   avatarFile: text(),
-  interestTags: tagList(),
+  interestTags: createTagListColumn(),
   hasAcceptedRules: boolean().notNull().default(false),
   /** Null unless the operator has suspended the account. Shown at sign-in. */
   suspensionReason: text(),
-  createdAt: moment().notNull().defaultNow(),
+  createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
 /** A foreign key to `users` that cascades on delete. */
@@ -42,8 +42,8 @@ export const sessions = pgTable(
     /** The time of the last clip push. `resetPushThrottle` clears it. */
     lastPushAt: timestamp('toned_at', { withTimezone: true, precision: 3 }),
     deviceName: text(),
-    lastUsedAt: moment().notNull().defaultNow(),
-    createdAt: moment().notNull().defaultNow(),
+    lastUsedAt: createTimestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.userId),
@@ -59,7 +59,7 @@ export const signInCodes = pgTable(
     /** Keyed hash of the network address that requested the code. */
     requesterHash: text(),
     tries: integer().notNull(),
-    expiresAt: moment().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.email, table.codeHash] })],
 );

@@ -2,7 +2,7 @@ import type { QuickCall } from '@farhail/protocol';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 import { conversationReference } from './conversations';
 
 /** The latest quick call of each direct conversation. */
@@ -14,7 +14,7 @@ export const calls = pgTable(
     callerId: userReference(),
     calleeId: userReference(),
     state: text().$type<QuickCall['state']>().notNull().default('ringing'),
-    expiresAt: moment().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.callerId),

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 
 export const contacts = pgTable(
   'contacts',
@@ -10,8 +10,8 @@ export const contacts = pgTable(
     requesterId: userReference(),
     addresseeId: userReference(),
     status: text().$type<'pending' | 'accepted' | 'declined'>().notNull().default('pending'),
-    createdAt: moment().notNull().defaultNow(),
-    answeredAt: moment(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+    answeredAt: createTimestampColumn(),
   },
   ({ requesterId, addresseeId }) => [
     uniqueIndex('contacts_pair_index').on(
@@ -30,7 +30,7 @@ export const blocks = pgTable(
     blockerId: userReference(),
     /** No foreign key: a block outlives the blocked account for as long as its messages exist. */
     blockedId: uuid().notNull(),
-    createdAt: moment().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),

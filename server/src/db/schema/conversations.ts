@@ -13,7 +13,7 @@ import {
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import { userReference, users } from './accounts';
-import { moment, tagList } from './columns';
+import { createTimestampColumn, createTagListColumn } from './columns';
 
 export const removeSpaces = (column: SQLWrapper) => sql`replace(${column}, ' ', '')`;
 
@@ -45,7 +45,7 @@ export const conversations = pgTable(
     /** An ISO 639-1 code. */
     language: text(),
     area: text(),
-    tags: tagList(),
+    tags: createTagListColumn(),
     ...searchColumns,
     isPublic: boolean().notNull().default(false),
     /** Set by the operator. The owner cannot make the group public. */
@@ -61,7 +61,7 @@ export const conversations = pgTable(
     /** The last seq when it last turned private. Receipts up to this one list no users. */
     lastPublicSeq: integer().notNull().default(0),
     lastSeq: integer().notNull().default(0),
-    lastMessageAt: moment(),
+    lastMessageAt: createTimestampColumn(),
     /** The counter for `revision`, `deletionRevision` and each membership's revision. */
     lastRevision: integer().notNull().default(1),
     /** The revision of the metadata. */
@@ -74,10 +74,10 @@ export const conversations = pgTable(
      * The hour of the last public message. Ranking indexes this instead of `lastMessageAt`, so only
      * an hour's first message touches any index of this table.
      */
-    talkedHour: moment().generatedAlwaysAs(
+    lastActiveHour: createTimestampColumn('talked_hour').generatedAlwaysAs(
       sql`case when is_public and last_seq >= public_from_seq then date_trunc('hour', last_message_at at time zone 'UTC') at time zone 'UTC' end`,
     ),
-    createdAt: moment().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => {
     const isListed = sql`${table.isPublic}`;
@@ -87,7 +87,7 @@ export const conversations = pgTable(
       index(name).using('gin', column).with({ fastupdate: 'off' }).where(isListed);
     return [
       index().on(table.ownerId),
-      index().on(table.talkedHour),
+      index().on(table.lastActiveHour),
       index('conversations_size_index').on(table.memberCount, table.id).where(isListed),
       index('conversations_name_index')
         .on(sql`length(${compactName})`, compactName)
@@ -99,7 +99,7 @@ export const conversations = pgTable(
       createGinIndex('conversations_area_tokens_index', table.areaTokens),
       createGinIndex('conversations_area_index', table.area.op('gin_trgm_ops')),
       // Not partial, because PostgreSQL never intersects two indexes that have the same predicate.
-      index().on(table.language, table.talkedHour),
+      index().on(table.language, table.lastActiveHour),
       index('conversations_tags_index').using('gin', table.tags).with({ fastupdate: 'off' }),
     ];
   },
@@ -126,7 +126,7 @@ export const memberships = pgTable(
     muted: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
     invitedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    joinedAt: moment()
+    joinedAt: createTimestampColumn()
       .notNull()
       .default(sql`clock_timestamp()`),
     /** The conversation's `lastSeq` at `joinedAt`. */

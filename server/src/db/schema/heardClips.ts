@@ -1,5 +1,5 @@
 import { customType, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 
 const integerMultirange = customType<{ data: string }>({ dataType: () => 'int4multirange' });
 
@@ -17,7 +17,7 @@ export const heardClips = pgTable(
     seqs: integerMultirange().notNull(),
     /** Every seq below this one was sent before `checkpointAt`. */
     checkpointSeq: integer().notNull().default(0),
-    checkpointAt: moment().notNull().defaultNow(),
+    checkpointAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [primaryKey({ columns: [table.conversationId, table.userId] })],
 );

@@ -1,6 +1,6 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { userReference } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 import { conversationReference } from './conversations';
 
 /** At most one code per group. An expired row stays until the next code replaces it. */
@@ -10,7 +10,7 @@ export const joinCodes = pgTable(
     conversationId: conversationReference().primaryKey(),
     code: text().notNull().unique(),
     createdBy: userReference(),
-    expiresAt: moment().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.createdBy)],
 );

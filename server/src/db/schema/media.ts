@@ -2,7 +2,7 @@ import type { MediaKind } from '@farhail/protocol';
 import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 import { messages } from './messages';
 
 /**
@@ -24,7 +24,7 @@ export const slots = pgTable(
     durationMs: integer(),
     messageId: uuid().references(() => messages.id, { onDelete: 'set null' }),
     avatarOf: uuid().references(() => users.id, { onDelete: 'set null' }),
-    createdAt: moment().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.ownerId, table.createdAt, table.size),

@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 
 /** `conversationId` and `senderId` have no foreign key: see `leftovers`. */
 export const messages = pgTable(
@@ -32,9 +32,9 @@ export const messages = pgTable(
     levels: smallint().array(),
     lat: doublePrecision(),
     lng: doublePrecision(),
-    createdAt: moment().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** Null unless the clip waited in an outbox. */
-    spokenAt: moment(),
+    spokenAt: createTimestampColumn(),
     /** Null unless deleted. The row stays, without content, to reserve its `seq` and `clientId`. */
     deletionRevision: integer(),
   },

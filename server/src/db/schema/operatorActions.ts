@@ -1,5 +1,5 @@
 import { integer, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 
 /** Operator commands run in a process without sockets. Servers poll this table for their changes. */
 export const operatorActions = pgTable('operator_actions', {
@@ -8,5 +8,5 @@ export const operatorActions = pgTable('operator_actions', {
   conversationId: uuid(),
   /** The media keys whose signed URLs must stop working. */
   revokedMediaKeys: uuid().array().notNull().default([]),
-  createdAt: moment().notNull().defaultNow(),
+  createdAt: createTimestampColumn().notNull().defaultNow(),
 });

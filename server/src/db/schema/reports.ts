@@ -1,7 +1,7 @@
 import type { ReportReason } from '@farhail/protocol';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 import type { ConversationRow } from './conversations';
 import type { StoredMessage } from './messages';
 
@@ -37,8 +37,8 @@ export const reports = pgTable(
     targetId: uuid().notNull(),
     evidence: jsonb().$type<Evidence>().notNull(),
     /** Null until the SMTP server has accepted the notification. */
-    mailedAt: moment(),
-    createdAt: moment().notNull().defaultNow(),
+    mailedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.reporterId, table.targetId), index().on(table.createdAt)],
 );

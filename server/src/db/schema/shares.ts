@@ -1,6 +1,6 @@
 import { doublePrecision, foreignKey, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from './accounts';
-import { moment } from './columns';
+import { createTimestampColumn } from './columns';
 import { memberships } from './conversations';
 
 /** A live location share. It holds the latest fix only, and goes with its membership. */
@@ -16,8 +16,8 @@ export const shares = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyM: doublePrecision(),
-    updatedAt: moment(),
-    expiresAt: moment().notNull(),
+    updatedAt: createTimestampColumn(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),

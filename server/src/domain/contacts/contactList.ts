@@ -5,7 +5,7 @@ import type { QueryContext, Services } from '../../services';
 import { emitConversationViewsWhere } from '../conversationView';
 import { personColumns, toPerson } from '../people';
 import { hasBlocked } from '../relations';
-import { pairKeyOf } from './directChats';
+import { computePairKey } from './directChats';
 
 const { id, requesterId, addresseeId, status, createdAt } = contacts;
 
@@ -28,7 +28,7 @@ export async function queryContacts(
   userId: string,
   condition?: SQL,
 ): Promise<Contact[]> {
-  const isDirectConversation = eq(conversations.pairKey, pairKeyOf(requesterId, addresseeId));
+  const isDirectConversation = eq(conversations.pairKey, computePairKey(requesterId, addresseeId));
   const rows = await db
     .select({
       id,

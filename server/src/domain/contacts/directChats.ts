@@ -8,7 +8,7 @@ import { endShares } from '../shares';
 
 export type Pair = [string, string];
 
-export const pairKeyOf = (one: string | SQLWrapper, other: string | SQLWrapper) =>
+export const computePairKey = (one: string | SQLWrapper, other: string | SQLWrapper) =>
   sql<string>`(least(${one}::uuid, ${other}::uuid) || ':' || greatest(${one}::uuid, ${other}::uuid))`;
 
 /** Locks the pair's one conversation, making it if they have none. */
@@ -16,7 +16,7 @@ async function lockDirectChat({ db }: TransactionContext, pair: Pair) {
   const memberCount = pair.length;
   const { id } = await db
     .insert(conversations)
-    .values({ type: 'direct', pairKey: pairKeyOf(...pair), memberCount })
+    .values({ type: 'direct', pairKey: computePairKey(...pair), memberCount })
     .onConflictDoUpdate({ target: conversations.pairKey, set: { memberCount } })
     .returning({ id: conversations.id })
     .then(getOnlyRow);

@@ -14,7 +14,7 @@ import { selectMemberProfile } from '../people';
 
 export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 
-const { id, name, description, tags, isPublic, memberCount, talkedHour, lastMessageAt } =
+const { id, name, description, tags, isPublic, memberCount, lastActiveHour, lastMessageAt } =
   conversations;
 const hasRoom = lt(memberCount, MAX_GROUP_MEMBERS);
 
@@ -43,7 +43,7 @@ export async function getListings(
       area: conversations.area,
       tags,
       memberCount,
-      talkedHour,
+      lastActiveHour,
       lastMessageAt,
       standing: sql<GroupListing['standing']>`case
         when ${id} = any(${selectGroupIds(memberships, user)}) then 'member'
@@ -54,7 +54,7 @@ export async function getListings(
     })
     .from(conversations)
     .where(and(isAnyOf(id, ids), eq(isPublic, true)));
-  return rows.map(({ talkedHour: talkedInPublic, ...row }) => ({
+  return rows.map(({ lastActiveHour: talkedInPublic, ...row }) => ({
     ...row,
     sharedTags: intersectTags(row.tags, user.interestTags),
     lastMessageAt: (talkedInPublic && row.lastMessageAt)?.toISOString() ?? null,

@@ -32,10 +32,10 @@ const ACTIVITY_PERIODS_MS = [DAY, 7 * DAY, 30 * DAY];
 /** A tier with fewer matches is sorted. With more, a scan of the size index soon fills a page. */
 export const MAX_SORTED_MATCHES = 600;
 
-const { id, isPublic, memberCount, talkedHour } = conversations;
+const { id, isPublic, memberCount, lastActiveHour } = conversations;
 const SIZE_ORDER = sql`${desc(memberCount)}, ${desc(id)}`;
 
-/** Newest first. `talkedHour` is rounded down, hence the extra hour. */
+/** Newest first. `lastActiveHour` is rounded down, hence the extra hour. */
 const getActivityCutoffs = () =>
   ACTIVITY_PERIODS_MS.map((periodMs) => new Date(Date.now() - periodMs - HOUR));
 
@@ -44,8 +44,8 @@ function getActivityBuckets() {
   const cutoffs = getActivityCutoffs();
   return [...cutoffs, undefined].map((since, index) => {
     const until = cutoffs[index - 1];
-    const isOlder = until && lte(talkedHour, until);
-    return since ? and(gt(talkedHour, since), isOlder) : or(isNull(talkedHour), isOlder);
+    const isOlder = until && lte(lastActiveHour, until);
+    return since ? and(gt(lastActiveHour, since), isOlder) : or(isNull(lastActiveHour), isOlder);
   });
 }
 
@@ -54,7 +54,7 @@ export const toBoolean = (condition: SQL | undefined) => sql`((${condition ?? sq
 
 function getFullOrder({ sortKeys = [] }: Tier, { areaParts, inLanguage }: Locality) {
   const cutoffs = sql.param(getActivityCutoffs().reverse());
-  const activityLevel = sql`coalesce(width_bucket(${talkedHour}, ${cutoffs}::timestamptz[]), 0)`;
+  const activityLevel = sql`coalesce(width_bucket(${lastActiveHour}, ${cutoffs}::timestamptz[]), 0)`;
   const keys = [...areaParts.map(toBoolean), ...sortKeys, toBoolean(inLanguage), activityLevel];
   return sql.join([...keys.map(desc), SIZE_ORDER], sql`, `);
 }

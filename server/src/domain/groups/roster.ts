@@ -13,7 +13,7 @@ import { getMemberIds } from '../recipients';
 import type { TransactionContext } from '../transaction';
 import { toConversationMetadata } from '../conversationView';
 import { isMembership, lockConversation, requireMember } from '../guard';
-import { clearLeftovers } from '../leftovers';
+import { processDeletionBatch } from '../leftovers';
 import { selectMemberProfile, toPerson } from '../people';
 import { NEXT_METADATA_REVISION } from '../revisions';
 import { endShares, isShare } from '../shares';
@@ -187,5 +187,5 @@ export async function deleteConversationRow(
     revision: lastRevision + 1,
     lastSeq,
   });
-  await clearLeftovers(db, conversationId);
+  await processDeletionBatch(db, conversationId);
 }

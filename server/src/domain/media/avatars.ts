@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { slots, users } from '../../db/schema';
 import { getOnlyRow } from '../../db/sql';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 import { finalizeUpload } from './finalizeUpload';
 import { inspectAvatar } from './pictures';
@@ -16,14 +16,17 @@ interface Avatar {
 }
 
 /** Stores a small copy of an uploaded photo, in a slot of its own. */
-export async function drawAvatar(
+export async function createAvatarImage(
   services: Services,
   ownerId: string,
   photoKey: string,
 ): Promise<Avatar> {
   const { db, store } = services;
   await lockSealedSlot(db, photoKey, ownerId, 'photo');
-  const photo = await store.read(photoKey).then(buffer).catch(Outage.of('media store'));
+  const photo = await store
+    .read(photoKey)
+    .then(buffer)
+    .catch(DependencyError.createRethrower('media store'));
   const slot = await db
     .insert(slots)
     .values({ ownerId, kind: 'photo', state: 'filling' })

@@ -1,6 +1,6 @@
 import type { Loudness, MediaKind } from '@farhail/protocol';
 import { slots, type SlotRow } from '../../db/schema';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 import { sizeOf, type Content } from '../../storage/mediaStore';
 import { fileName } from './formats';
@@ -23,7 +23,7 @@ export async function finalizeUpload(
   inspect: Inspect,
 ): Promise<SlotRow & { clip?: Buffer }> {
   const { content, format, ...metadata } = await inspect(upload);
-  await store.put(key, content).catch(Outage.of('media store'));
+  await store.put(key, content).catch(DependencyError.createRethrower('media store'));
   const [sealed] = await db
     .update(slots)
     .set({ ...metadata, state: 'sealed', size: sizeOf(content), file: fileName(key, format) })
@@ -31,7 +31,7 @@ export async function finalizeUpload(
     .returning();
   if (!sealed) {
     // The slot was discarded meanwhile, so no cleanup would find this file.
-    await store.remove(key).catch(Outage.of('media store'));
+    await store.remove(key).catch(DependencyError.createRethrower('media store'));
     throw createIncompleteUploadError();
   }
   const clip = kind === 'voice' && Buffer.isBuffer(content) ? content : undefined;

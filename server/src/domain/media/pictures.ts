@@ -11,7 +11,7 @@ const MAX_MEGAPIXELS = 120;
 const READABLE = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 
 // Each picture occupies one of Node's four worker threads, which clips need for their disk writes.
-const inTurn = pLimit(2);
+const limitConcurrency = pLimit(2);
 
 async function checkType(bytes: Buffer) {
   const type = await fileTypeFromBuffer(bytes);
@@ -45,7 +45,7 @@ async function redraw(bytes: Buffer, size: ResizeOptions): Promise<Inspected> {
 const inspector =
   (edgePx: number, fit: ResizeOptions['fit']): Inspect =>
   (upload: Content) =>
-    inTurn(async () => {
+    limitConcurrency(async () => {
       const bytes = Buffer.isBuffer(upload) ? upload : await readFile(upload.path);
       return redraw(bytes, { width: edgePx, height: edgePx, fit }).catch((error: unknown) => {
         throw error instanceof ApiError

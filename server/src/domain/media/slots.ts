@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { prepareQuery } from '../../db/prepareQuery';
 import { slots, type SlotRow } from '../../db/schema';
 import { subtractFromNow, isAnyOf, getOnlyRow } from '../../db/sql';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 import { deleteParts } from './uploadParts';
 
@@ -116,7 +116,7 @@ export async function eraseSlots(
 ) {
   const keys = consumedSlots.map(({ key }) => key);
   for (const key of keys) {
-    await store.remove(key).catch(Outage.of('media store'));
+    await store.remove(key).catch(DependencyError.createRethrower('media store'));
     await deleteParts(store, key);
     clipMemoryCache.delete(key);
   }

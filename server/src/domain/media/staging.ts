@@ -1,7 +1,7 @@
 import { rm, stat, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, type MediaKind } from '@farhail/protocol';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Content } from '../../storage/mediaStore';
 import { checkSize, createIncompleteUploadError } from './slots';
 import { createTempFilePath } from './tempFiles';
@@ -30,7 +30,7 @@ export async function stageUpload(
   const path = createTempFilePath();
   try {
     await writeFile(path, chunks, { mode: 0o600, flag: 'wx' }).catch((error: unknown) => {
-      throw error instanceof ApiError ? error : new Outage('media store', error);
+      throw error instanceof ApiError ? error : new DependencyError('media store', error);
     });
     return await accept({ path, size: (await stat(path)).size });
   } finally {

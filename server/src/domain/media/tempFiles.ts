@@ -3,7 +3,7 @@ import { lstat, readdir, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { UNUSED_SLOT_TTL_MS } from '@farhail/protocol';
-import { describeError } from '../../faults';
+import { describeError } from '../../errors';
 
 const FILE_PREFIX = 'farhail-upload-';
 // In a container, every run has the same pid.

@@ -1,10 +1,10 @@
 import { ApiError, MIN_UPLOAD_PART_BYTES } from '@farhail/protocol';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import { sizeOf, type Content, type MediaStore } from '../../storage/mediaStore';
 
 // Parts wait in the media store, so that each may arrive at a different server.
 const getPartKey = (slotKey: string, offset: number) => `${slotKey}.${offset}`;
-const throwStoreError = Outage.of('media store');
+const throwStoreError = DependencyError.createRethrower('media store');
 
 /** Returns the keys of a slot's parts in order. Each part starts where the previous one ends. */
 async function listPartKeys(store: MediaStore, slotKey: string) {

@@ -1,7 +1,7 @@
 import { desc, eq, isNotNull, and } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { messages, slots } from '../../db/schema';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 
 const SAMPLE_SIZE = 20;
@@ -28,8 +28,11 @@ export async function verifyMediaStore({ db, store }: Services) {
   const keys = await sampleMediaKeys(db);
   if (!keys.length) return;
   for (const key of keys) {
-    const size = await store.size(key).catch(Outage.of('media store'));
+    const size = await store.size(key).catch(DependencyError.createRethrower('media store'));
     if (size !== null) return;
   }
-  throw new Outage('media store', `it lacks the files that the database lists, such as ${keys[0]}`);
+  throw new DependencyError(
+    'media store',
+    `it lacks the files that the database lists, such as ${keys[0]}`,
+  );
 }

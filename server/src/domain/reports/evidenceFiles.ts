@@ -1,6 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 import type { Evidence, EvidenceFile } from '../../db/schema';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { MediaStore } from '../../storage/mediaStore';
 import { splitFileName } from '../media/formats';
 import { createTempFilePath } from '../media/tempFiles';
@@ -21,9 +21,11 @@ async function copyFile(store: MediaStore, { sourceFile, copyKey }: EvidenceFile
 }
 
 export async function copyEvidenceFiles(store: MediaStore, { files }: Evidence) {
-  for (const file of files) await copyFile(store, file).catch(Outage.of('media store'));
+  for (const file of files)
+    await copyFile(store, file).catch(DependencyError.createRethrower('media store'));
 }
 
 export async function deleteEvidenceFiles(store: MediaStore, { files }: Evidence) {
-  for (const { copyKey } of files) await store.remove(copyKey).catch(Outage.of('media store'));
+  for (const { copyKey } of files)
+    await store.remove(copyKey).catch(DependencyError.createRethrower('media store'));
 }

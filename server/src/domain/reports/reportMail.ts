@@ -1,6 +1,6 @@
 import { eq, isNull } from 'drizzle-orm';
 import { reports, type ReportRow } from '../../db/schema';
-import { Outage } from '../../faults';
+import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 
 /** The mail holds no user content, so that evidence never leaves the server. */
@@ -10,7 +10,7 @@ export async function mailReport(
 ) {
   await mailer
     .send({ to: supportEmail, subject: 'Farhail report', text: `Report: ${id}\nReason: ${reason}` })
-    .catch(Outage.of('mail server'));
+    .catch(DependencyError.createRethrower('mail server'));
   await db.update(reports).set({ mailedAt: new Date() }).where(eq(reports.id, id));
 }
 

@@ -7,7 +7,8 @@ export const callTopic: Topic = {
 
   afterStart: (services) => services.tasks.repeat(SECOND, () => endExpiredCalls(services)),
 
-  async afterWelcome({ caller, socket }, services) {
-    for (const call of await listRingingCalls(services, caller.userId)) socket.emit('call', call);
+  async afterWelcome({ principal, socket }, services) {
+    for (const call of await listRingingCalls(services, principal.userId))
+      socket.emit('call', call);
   },
 };

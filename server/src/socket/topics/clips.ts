@@ -11,17 +11,17 @@ export const clipTopic: Topic = {
 
     discard: createEventHandler(
       { schema: SlotDiscard },
-      ({ mediaKey }, { chunkAssembler, caller }, services) => {
+      ({ mediaKey }, { chunkAssembler, principal }, services) => {
         chunkAssembler.drop(mediaKey);
-        return discardSlot(services, mediaKey, caller.userId);
+        return discardSlot(services, mediaKey, principal.userId);
       },
     ),
 
     received: createEventHandler(
       { schema: Receipt, rate: null },
-      ({ messageId }, { receipts, caller }, services) =>
+      ({ messageId }, { receipts, principal }, services) =>
         receipts.confirm(messageId, performance.now()) &&
-        resetPushThrottle(services, caller.sessionId),
+        resetPushThrottle(services, principal.sessionId),
     ),
   },
 

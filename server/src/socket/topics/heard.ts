@@ -30,9 +30,12 @@ function getBatcher(services: Services): HeardBatcher {
 
 export const heardTopic: Topic = {
   events: {
-    heard: createEventHandler({ schema: HeardRequest }, ({ messageIds }, { caller }, services) => {
-      const addToBatch = getBatcher(services);
-      return addToBatch({ userId: caller.userId, messageIds });
-    }),
+    heard: createEventHandler(
+      { schema: HeardRequest },
+      ({ messageIds }, { principal }, services) => {
+        const addToBatch = getBatcher(services);
+        return addToBatch({ userId: principal.userId, messageIds });
+      },
+    ),
   },
 };

@@ -6,15 +6,15 @@ export const locationTopic: Topic = {
   events: {
     // One serial queue keeps the fixes in order. Clips use the other queue.
     'location.update': createEventHandler(
-      { schema: LocationUpdate, lane: 'speaking' },
-      (update, { caller }, services) => recordFix(services, caller, update),
+      { schema: LocationUpdate, queue: 'speaking' },
+      (update, { principal }, services) => recordFix(services, principal, update),
     ),
   },
 
   afterStart: (services) => services.tasks.repeat(SECOND, () => endExpiredShares(services)),
 
-  async afterWelcome({ caller, socket }, { db }) {
-    for (const { conversationId, isCurrentSession } of await getAccountShares(db, caller))
+  async afterWelcome({ principal, socket }, { db }) {
+    for (const { conversationId, isCurrentSession } of await getAccountShares(db, principal))
       if (!isCurrentSession) socket.emit('location.started', { conversationId });
   },
 };

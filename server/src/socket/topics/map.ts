@@ -19,7 +19,7 @@ const subscriptions = new WeakMap<ClientConnection, MapSubscription>();
 
 async function openMap(request: MapOpenRequest, connection: ClientConnection, services: Services) {
   const { conversationId, subscriptionId } = request;
-  const { userId } = connection.caller;
+  const { userId } = connection.principal;
   await requireMember(services.db, conversationId, userId);
   const [pins] = await getVisiblePins(services, [{ conversationId, userId }]);
   const stream = createPinStream((changes, onAck) =>
@@ -43,7 +43,7 @@ function closeMap({ subscriptionId }: MapCloseRequest, connection: ClientConnect
  */
 async function refreshOpenMaps(services: Services) {
   const openMaps = services.connections
-    .all()
+    .getAll()
     .flatMap((connection) => subscriptions.get(connection) ?? []);
   if (!openMaps.length) return;
 
@@ -60,9 +60,9 @@ async function refreshOpenMaps(services: Services) {
 export const mapTopic: Topic = {
   events: {
     // One serial queue keeps a close behind its open. Clips use the other queue.
-    'map.open': createEventHandler({ schema: MapOpenRequest, lane: 'speaking' }, openMap),
+    'map.open': createEventHandler({ schema: MapOpenRequest, queue: 'speaking' }, openMap),
     'map.close': createEventHandler(
-      { schema: MapCloseRequest, lane: 'speaking', rate: null },
+      { schema: MapCloseRequest, queue: 'speaking', rate: null },
       closeMap,
     ),
   },

@@ -16,7 +16,7 @@ const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId:
 /** Stores a clip that arrived in chunks and returns its slot. A clip sent by `PUT` is already stored. */
 async function storeClip(
   request: Extract<SendRequest, { kind: 'voice' }>,
-  { chunkAssembler, caller }: ClientConnection,
+  { chunkAssembler, principal }: ClientConnection,
   services: Services,
 ) {
   try {
@@ -26,16 +26,16 @@ async function storeClip(
     return await finalizeUpload(services, upload.slot, upload.bytes, inspect);
   } catch (error) {
     // A duplicate `send` returns the first message, even if its own upload failed.
-    const { duplicate } = await findDuplicateMessage(services, caller.userId, request.clientId);
+    const { duplicate } = await findDuplicateMessage(services, principal.userId, request.clientId);
     if (!duplicate) throw error;
     return undefined;
   }
 }
 
 const handleSendRequest = createEventHandler(
-  { schema: SendRequest, rate: 'sends', lane: 'sends' },
+  { schema: SendRequest, rate: 'sends', queue: 'sends' },
   async (request, connection, services) => {
-    const { userId } = connection.caller;
+    const { userId } = connection.principal;
     const slot =
       request.kind === 'voice' ? await storeClip(request, connection, services) : undefined;
     const { message, recipients } = await storeMessage(services, userId, request);
@@ -52,13 +52,13 @@ const send: EventHandler = async (payload, connection, services) => {
 
 const read = createEventHandler(
   { schema: ReadPosition },
-  async ({ conversationId, seq }, { caller, socket }, { db }) => {
+  async ({ conversationId, seq }, { principal, socket }, { db }) => {
     const readSeq = await advanceReadPosition(
       db,
-      await requireMember(db, conversationId, caller.userId),
+      await requireMember(db, conversationId, principal.userId),
       seq,
     );
-    socket.to(userRoom(caller.userId)).emit('read', { conversationId, seq: readSeq });
+    socket.to(userRoom(principal.userId)).emit('read', { conversationId, seq: readSeq });
   },
 );
 

@@ -20,7 +20,7 @@ const subscriptions = new WeakMap<ClientConnection, PresenceSubscription>();
 async function emitChangedPresence(services: Services, watchers: PresenceSubscription[]) {
   const { db, connections, remoteUsers } = services;
   const isOnline = (userId: string) =>
-    connections.of(userId).length > 0 || remoteUsers.hasUser(userId);
+    connections.getByUser(userId).length > 0 || remoteUsers.hasUser(userId);
   const getPresence = await loadPresence(db, watchers, isOnline);
   for (const watcher of watchers) {
     if (subscriptions.get(watcher.connection) !== watcher) continue;
@@ -38,7 +38,7 @@ async function watchPresence(
 ) {
   subscriptions.delete(connection);
   if (!scope) return;
-  const { userId } = connection.caller;
+  const { userId } = connection.principal;
   if (scope !== CONTACTS_SCOPE) await requireMember(services.db, scope, userId);
   const subscription = { connection, userId, scope };
   subscriptions.set(connection, subscription);
@@ -47,7 +47,7 @@ async function watchPresence(
 
 async function refreshPresence(services: Services) {
   const watchers = services.connections
-    .all()
+    .getAll()
     .flatMap((connection) => subscriptions.get(connection) ?? []);
   if (watchers.length) await emitChangedPresence(services, watchers);
 }
@@ -56,7 +56,7 @@ export const presenceTopic: Topic = {
   events: {
     // The serial queue makes the latest request win.
     'presence.watch': createEventHandler(
-      { schema: PresenceRequest, lane: 'speaking' },
+      { schema: PresenceRequest, queue: 'speaking' },
       watchPresence,
     ),
   },

@@ -57,7 +57,7 @@ test('listeners are told to resync only after a stalled commit has ended', async
   const commitLock = await hold('select pg_advisory_xact_lock(45)');
   onTestFinished(commitLock.release);
   postgres.loseAnswerTo('commit', 'Stalled');
-  expect(await getErrorCode(ana.say(id, 'Stalled'))).toBe('unavailable');
+  expect(await getErrorCode(ana.sendText(id, 'Stalled'))).toBe('unavailable');
 
   // Cancelling the wait for the conversation's lock has the same effect as its timeout.
   const cancelLockWaits = () =>
@@ -65,7 +65,7 @@ test('listeners are told to resync only after a stalled commit has ended', async
            where datname = current_database() and wait_event = 'transactionid'`);
   await expect.poll(cancelLockWaits).toHaveLength(1);
   await expect.poll(cancelLockWaits).toHaveLength(1);
-  expect(ben.heard('resync')).toEqual([]);
+  expect(ben.getReceivedEvents('resync')).toEqual([]);
 
   await commitLock.release();
   await ben.waitFor('resync');
@@ -91,14 +91,16 @@ test('database connections dropped during talk lose and double nothing', async (
     .poll(async () => (await wholeHistory(cy, id)).map(({ seq }) => seq))
     .toEqual(upTo(30));
   expect(cy.seqs()).toEqual([...new Set(cy.seqs())]);
-  await expect.poll(() => cy.seqs().length + cy.heard('resync').length).toBeGreaterThanOrEqual(30);
+  await expect
+    .poll(() => cy.seqs().length + cy.getReceivedEvents('resync').length)
+    .toBeGreaterThanOrEqual(30);
 });
 
 test('while the database is away the server says so, logs no address, and then carries on', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   postgres.cut();
   expect(await health()).toBe(503);
-  await expect(ana.say(id, 'Hello?')).rejects.toThrow('database is unavailable');
+  await expect(ana.sendText(id, 'Hello?')).rejects.toThrow('database is unavailable');
   expect(await getErrorCode(ana.api.requestCode(ana.email))).toBe('unavailable');
   expect(await getErrorCode(ana.connect())).toBe('unavailable');
 
@@ -115,7 +117,7 @@ test('while the media store is away no clip is acknowledged, text still flows, a
   await writeFile(home.mediaDir, 'not a folder');
   await expect(ana.talk(id)).rejects.toThrow('media store is unavailable');
   expect(await getErrorCode(ana.upload('voice', SHORT_CLIP))).toBe('unavailable');
-  await ana.say(id, 'Typing instead');
+  await ana.sendText(id, 'Typing instead');
 
   await rm(home.mediaDir);
   await rename(`${home.mediaDir}-away`, home.mediaDir);

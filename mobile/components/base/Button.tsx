@@ -16,7 +16,7 @@ const SIZES = {
   row: { shape: 'min-h-9 px-3.5 py-1', variant: 'label', icon: 18 },
 } as const;
 
-export interface PillProps {
+export interface ButtonProps {
   label: string;
   /** If it returns a promise, the pill is busy until that settles and toasts a rejection. */
   onPress?: () => unknown;
@@ -30,7 +30,7 @@ export interface PillProps {
   className?: string;
 }
 
-export function Pill({
+export function Button({
   label,
   onPress,
   kind = 'main',
@@ -39,7 +39,7 @@ export function Pill({
   disabled,
   className = '',
   ...props
-}: PillProps) {
+}: ButtonProps) {
   const action = useAction(onPress);
   const busy = props.busy || action.busy;
   const ground = disabled && kind !== 'link' ? 'bg-quiet' : KINDS[kind].ground;

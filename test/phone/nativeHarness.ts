@@ -30,13 +30,14 @@ export async function awaitWithFakeTime<Value>(work: Promise<Value>): Promise<Va
   return work;
 }
 
-export const empty = (folder: Directory) => folder.list().forEach((entry) => entry.delete());
+export const empty = (directory: Directory) => directory.list().forEach((entry) => entry.delete());
 
-export const filesIn = (folder: Directory): string[] =>
-  folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
+export const filesIn = (directory: Directory): string[] =>
+  directory.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
 
 /** The words of each clip that played to its end. */
-export const heard = () => os.sounds.filter((sound) => sound.reachedEnd).map(({ words }) => words);
+export const getPlayedClips = () =>
+  os.sounds.filter((sound) => sound.reachedEnd).map(({ words }) => words);
 
 export const playingNow = () => [...os.players].filter((player) => player.playing);
 

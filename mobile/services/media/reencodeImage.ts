@@ -4,7 +4,7 @@ import type { MediaProcessor } from './types';
 // As small as JPEG, which would turn transparency black. The server makes a JPEG or PNG of it.
 const AS_WEBP = { format: SaveFormat.WEBP, compress: 0.88 };
 
-export const redraw: MediaProcessor['redraw'] = async (uri, fit) => {
+export const reencodeImage: MediaProcessor['reencodeImage'] = async (uri, fit) => {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo takes tens of megabytes that the garbage collector cannot see.
   const inMemory: { release(): void }[] = [context];

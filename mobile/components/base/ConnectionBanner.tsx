@@ -13,7 +13,7 @@ const BACK_FOR_MS = 2 * SECOND;
 const SLIDE = { duration: 300 };
 const ONE_LINE = 28;
 
-export function ConnectionStrip() {
+export function ConnectionBanner() {
   const isOffline = useOffline();
   const isFocused = useIsFocused();
   const [isOpen, setOpen] = useState(isOffline);

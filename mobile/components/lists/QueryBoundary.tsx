@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ErrorLine, ErrorState, SkeletonRows } from '../base';
+import { InlineError, ErrorState, SkeletonRows } from '../base';
 
 interface Props {
   /** A plural that opens a sentence, such as "Members". */
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Stands in for a list from the server until it is there, and keeps it if a refresh fails. */
-export function Fetched({ what, request, children }: Props) {
+export function QueryBoundary({ what, request, children }: Props) {
   const { data, error, isRefetchError, refetch } = request;
   if (!data) {
     if (!error) return <SkeletonRows />;
@@ -19,7 +19,7 @@ export function Fetched({ what, request, children }: Props) {
   return (
     <>
       {isRefetchError && (
-        <ErrorLine message={`${what} may be out of date.`} onRetry={refetch} className="px-4" />
+        <InlineError message={`${what} may be out of date.`} onRetry={refetch} className="px-4" />
       )}
       {children}
     </>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Controls at a screen's foot. Their ground runs on under the home bar, which the screen keeps clear. */
-export function FootPanel({ children }: { children: ReactNode }) {
+export function FooterBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View

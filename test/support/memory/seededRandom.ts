@@ -1,7 +1,7 @@
-export type Chance = ReturnType<typeof createChance>;
+export type SeededRandom = ReturnType<typeof createSeededRandom>;
 
 /** Random choices that are the same for the same seed. */
-export function createChance(seed: number) {
+export function createSeededRandom(seed: number) {
   let state = seed;
 
   // The public-domain Mulberry32 generator.

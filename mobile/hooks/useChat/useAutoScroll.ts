@@ -10,7 +10,7 @@ const NEAR_END = 120;
  * Keeps the list at its end as messages and the keyboard come. Scrolling back stops that, until the
  * user returns or sends something.
  */
-export function useNewestInView(startsScrolledBack: boolean) {
+export function useAutoScroll(startsScrolledBack: boolean) {
   const { outbox } = useClientSession();
   const list = useRef<FlashListRef<ChatRow>>(null);
   const lastOffset = useRef(0);

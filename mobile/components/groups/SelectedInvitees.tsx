@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Avatar, Icon, BasePressable } from '../base';
 
 /** Those picked so far, newest first. A tap takes one out again. */
-export function ChosenTray({
+export function SelectedInvitees({
   people,
   onRemove,
 }: {

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { createLane } from './lane';
+import { createSerialQueue } from './serialQueue';
 
 test('a job added after the first one finished runs after those still queued', async () => {
-  const enqueueJob = createLane();
+  const enqueueJob = createSerialQueue();
   const finishedJobs = [];
   const addJob = (name, durationMs) =>
     enqueueJob(async () => {
@@ -20,7 +20,7 @@ test('a job added after the first one finished runs after those still queued', a
 });
 
 test('a lane accepts jobs after one has failed', async () => {
-  const enqueueJob = createLane();
+  const enqueueJob = createSerialQueue();
   await expect(enqueueJob(() => Promise.reject(new Error('job failed')))).rejects.toThrow();
   expect(await enqueueJob(async () => 'result')).toBe('result');
 });

@@ -6,7 +6,7 @@ import { isolated } from '../../utils/words';
 import { Text } from '../base';
 
 /** The line under a conversation's name in a header: who is talking, or else what it is. */
-export function Byline({ conversation }: { conversation: Conversation }) {
+export function ConversationSubtitle({ conversation }: { conversation: Conversation }) {
   const speakerIds = useSpeakers(conversation.id);
   const isLive = speakerIds.length > 0;
   return (

@@ -4,10 +4,13 @@ import pLimit from 'p-limit';
 const MAX_BACKLOG = 100;
 
 /** Runs its jobs one at a time, in the order given, and refuses more once too many are waiting. */
-export type Lane = <Result>(job: () => Promise<Result>, maxBacklog?: number) => Promise<Result>;
+export type SerialQueue = <Result>(
+  job: () => Promise<Result>,
+  maxBacklog?: number,
+) => Promise<Result>;
 
-export function createLane(): Lane {
-  // Allocated only while jobCount is above 0: each socket has two lanes, and most are idle.
+export function createSerialQueue(): SerialQueue {
+  // Allocated only while jobCount is above 0: each socket has two queues, and most are idle.
   let runSerially: pLimit.Limit | undefined;
   let jobCount = 0;
 

@@ -10,23 +10,23 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-tile">
       {options.map((option) => {
-        const chosen = option.value === value;
-        const tone = chosen ? 'white' : 'inkSoft';
+        const selected = option.value === value;
+        const tone = selected ? 'white' : 'inkSoft';
         return (
           <BasePressable
             key={option.label}
             role="radio"
             aria-label={option.label}
-            aria-checked={chosen}
+            aria-checked={selected}
             onPress={() => onChange(option.value)}
             className="flex-1 rounded-full p-[3px]"
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${chosen ? 'bg-fillBlue' : ''}`}
+              className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${selected ? 'bg-fillBlue' : ''}`}
             >
               {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
               <Text variant="label" tone={tone} tight>

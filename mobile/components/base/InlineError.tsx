@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { announce } from '../../utils/announce';
 import { Icon } from './Icon';
-import { Pill } from './Pill';
+import { Button } from './Button';
 import { Text } from './Text';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** An error beside content that stays. Without a message it draws nothing. */
-export function ErrorLine({ message, onRetry, className = '' }: Props) {
+export function InlineError({ message, onRetry, className = '' }: Props) {
   useEffect(() => {
     if (message) announce(message);
   }, [message]);
@@ -24,7 +24,7 @@ export function ErrorLine({ message, onRetry, className = '' }: Props) {
       <Text role="alert" variant="second" tone="inkRed" className="flex-1">
         {message}
       </Text>
-      {onRetry && <Pill label="Retry" kind="second" size="row" onPress={onRetry} />}
+      {onRetry && <Button label="Retry" kind="second" size="row" onPress={onRetry} />}
     </View>
   );
 }

@@ -1,21 +1,16 @@
 import { ERROR_STATUS, ApiError, SECOND, type ErrorResponse } from '@farhail/protocol';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
-import { problemFor } from '../faults';
+import { toErrorBody } from '../errors';
 
 export const refuseUnknownRoute: RequestHandler = () => {
   throw new ApiError('not_found', 'There is nothing at this address.');
 };
 
-export const replyWithProblem: ErrorRequestHandler = (
-  thrown: unknown,
-  request,
-  response,
-  _next,
-) => {
+export const handleError: ErrorRequestHandler = (thrown: unknown, request, response, _next) => {
   // The router throws this for a path with a broken escape.
   const error =
     thrown instanceof URIError ? new ApiError('invalid', 'The address is not valid.') : thrown;
-  const problem = problemFor(error, request.log);
+  const problem = toErrorBody(error, request.log);
   if (response.headersSent) return void response.destroy();
   if (problem.retryAfterMs)
     response.set('Retry-After', String(Math.ceil(problem.retryAfterMs / SECOND)));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { EmptyState, Pill, Screen } from '../base';
+import { EmptyState, Button, Screen } from '../base';
 
 /** Takes the place of a group's screen when the user loses the group while looking at it. */
-export function GroupGone({ title, children }: { title: string; children?: ReactNode }) {
+export function UnavailableGroup({ title, children }: { title: string; children?: ReactNode }) {
   const navigateTo = useAppNavigation();
   return (
     <Screen back title={title}>
@@ -12,7 +12,7 @@ export function GroupGone({ title, children }: { title: string; children?: React
         title="You’re no longer in this group"
         message="You left or were removed, or the group was deleted."
       >
-        <Pill label="Back to conversations" onPress={navigateTo.conversations} />
+        <Button label="Back to conversations" onPress={navigateTo.conversations} />
         {children}
       </EmptyState>
     </Screen>

@@ -1,4 +1,4 @@
-import { isInView, viewOfAll, type Size, type Viewpoint } from '@farhail/core';
+import { isInView, fitBounds, type Size, type MapCamera } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import { useCallback, useMemo, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
@@ -8,22 +8,26 @@ const CATCH_UP_EVERY_MS = 150;
 const MARGIN = { width: 170, height: 130 };
 
 interface Framing {
-  goal: Viewpoint;
-  view: Viewpoint;
+  targetCamera: MapCamera;
+  view: MapCamera;
   /** Those whom the map framed by itself. Null once the user has taken over. */
   framed: Position[] | null;
 }
 
 /** Where the map looks. It keeps `everyone` in view until the user moves it, or opened it `at` a place. */
-export function useViewpoint(size: Size, everyone: Position[], at?: Position) {
+export function useMapCamera(size: Size, everyone: Position[], at?: Position) {
   const room = useMemo(
     () => ({ width: size.width - MARGIN.width, height: size.height - MARGIN.height }),
     [size],
   );
-  const lookAt = (goal: Viewpoint, framed: Framing['framed']) => ({ goal, view: goal, framed });
-  const frameEveryone = () => lookAt(viewOfAll(everyone, room), everyone);
-  const [{ goal, view, framed }, setFraming] = useState<Framing>(() =>
-    at ? lookAt(viewOfAll([at], room), null) : frameEveryone(),
+  const lookAt = (targetCamera: MapCamera, framed: Framing['framed']) => ({
+    targetCamera,
+    view: targetCamera,
+    framed,
+  });
+  const frameEveryone = () => lookAt(fitBounds(everyone, room), everyone);
+  const [{ targetCamera, view, framed }, setFraming] = useState<Framing>(() =>
+    at ? lookAt(fitBounds([at], room), null) : frameEveryone(),
   );
 
   const hasOutgrown = (before: Position[]) =>
@@ -31,28 +35,28 @@ export function useViewpoint(size: Size, everyone: Position[], at?: Position) {
   if (framed && framed !== everyone && hasOutgrown(framed)) setFraming(frameEveryone());
 
   const onMove = useThrottledCallback(
-    (moved: Viewpoint) => setFraming((last) => ({ ...last, view: moved, framed: null })),
+    (moved: MapCamera) => setFraming((last) => ({ ...last, view: moved, framed: null })),
     CATCH_UP_EVERY_MS,
   );
-  const glideTo = useCallback(
-    (next: Viewpoint) => {
+  const animateCamera = useCallback(
+    (next: MapCamera) => {
       onMove.cancel();
-      setFraming({ goal: next, view: next, framed: null });
+      setFraming({ targetCamera: next, view: next, framed: null });
     },
     [onMove],
   );
 
   return {
-    goal,
+    targetCamera,
     view,
     room,
     onMove,
-    glideTo,
+    animateCamera,
     fitEveryone() {
       onMove.cancel();
       setFraming(frameEveryone());
     },
     /** Brings a map that has just appeared to where the last one was left. */
-    handOver: () => setFraming((last) => ({ ...last, goal: { ...last.view } })),
+    syncCamera: () => setFraming((last) => ({ ...last, targetCamera: { ...last.view } })),
   };
 }
