@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { headlessDevice } from '../../dev/headless/device';
 import { createGroupFixture } from '../../test/support/memory/environment';
 import { NetworkError } from './net/transport';
 
@@ -153,4 +154,14 @@ test('the push token is given to the server once', async () => {
   await ben.restart();
   await ben.reconnect();
   expect(patches).toEqual([{ pushToken: ben.pushToken }]);
+});
+
+test('a push registration that failed on the phone is retried after a reconnect', async () => {
+  const { createTestClient } = await createGroupFixture();
+  const register = vi.fn().mockRejectedValueOnce(new Error('Failed')).mockResolvedValue('token');
+  const phone = await createTestClient('Ben', {
+    push: { ...headlessDevice(new Map(), {}).push, register },
+  });
+  await phone.reconnect();
+  expect(phone.link.requests).toContain('PATCH /me');
 });

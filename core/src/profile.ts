@@ -24,15 +24,16 @@ export function createProfile(
   account: Account,
 ) {
   const state = createStore<Account>(() => account);
-  let pushToken: Promise<string | null> | null = null;
-  let pushTokenSent = false;
+  let pendingPushToken: Promise<string | null> | null = null;
+  let isPushTokenSent = false;
 
   async function registerForPush() {
     // The notification permission prompt waits until the user has a profile.
-    if (pushTokenSent || !state.getState().profileComplete) return;
-    const token = await (pushToken ??= device.push.register());
+    if (isPushTokenSent || !state.getState().profileComplete) return;
+    pendingPushToken ??= device.push.register().finally(() => (pendingPushToken = null));
+    const token = await pendingPushToken;
     if (token) await api.patchAccount({ pushToken: token });
-    pushTokenSent = true;
+    isPushTokenSent = true;
   }
 
   function applyAccount(user: Account) {
