@@ -144,6 +144,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
     /** Overwrites the stored copy, even with a lower revision or `lastSeq`. */
     replaceConversation(conversation: Conversation) {
       deletedSeqs.clearConversation(conversation.id);
+      recentlyHeardSeqs.delete(conversation.id);
       setList([conversation, ...excludeId(conversation.id)]);
     },
 

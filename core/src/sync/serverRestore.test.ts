@@ -66,3 +66,15 @@ test('new clips play and are listed after a rollback that the server did not det
   expect(ben.speaker.getPlayedClips()).toEqual(['before', 'after']);
   expect(getConversation(ben, north).lastMessage.id).toBe(clip.id);
 });
+
+test('a text that reuses the seq of a heard clip is unread after an undetected rollback', async () => {
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const backup = structuredClone(server.groups.get(north));
+  sendClip(north, 'before');
+  await advanceTime(2 * SECOND);
+  server.groups.set(north, backup);
+  await ben.reconnect();
+  server.post(north, cy, { body: 'after' });
+  await advanceTime();
+  expect(getConversation(ben, north).unreadCount).toBe(1);
+});
