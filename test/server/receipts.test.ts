@@ -131,6 +131,45 @@ describe.concurrent('receipts', () => {
   });
 });
 
+test.each(['ben', 'cy'])(
+  'removing %s from a public group does not reveal who heard',
+  async (removedName) => {
+    const group = await createConnectedGroup(server);
+    const { id, ana, ben } = group;
+    const clip = await ana.talk(id);
+    await reportHeard(ben, clip);
+    await ana.api.deleteMembership(id, group[removedName].id);
+    await server.runCleanup();
+    expect(await ana.api.getReceipts(id, clip.id)).toEqual({
+      heardCount: 1,
+      recipientCount: 1,
+      items: [],
+    });
+  },
+);
+
+test('recipientCount in a public group is never below heardCount', async () => {
+  const { id, ana, ben, cy } = await createConnectedGroup(server);
+  const clip = await ana.talk(id);
+  await Promise.all([reportHeard(ben, clip), reportHeard(cy, clip)]);
+  await ben.api.deleteMembership(id, 'me');
+  expect(await ana.api.getReceipts(id, clip.id)).toMatchObject({
+    heardCount: 2,
+    recipientCount: 2,
+  });
+});
+
+test('a former member of a private group is neither counted nor listed', async () => {
+  const { id, ben, cy, clip, getReceipts } = await sendClip();
+  await reportHeard(ben, clip);
+  await ben.api.deleteMembership(id, 'me');
+  expect(await getReceipts()).toEqual({
+    heardCount: 0,
+    recipientCount: 1,
+    items: [{ userId: cy.id, hasHeard: false }],
+  });
+});
+
 describe.concurrent('a receipt changes and reveals nothing', () => {
   async function expectIgnored({ id, ana }, reporter, message) {
     const events = await eventsDuring(ana, async () => {
@@ -192,6 +231,15 @@ describe('the cleanup', () => {
     await reportHeard(ben, clip);
     await ben.api.deleteAccount();
     await server.runCleanup();
+    expect(await listStoredRows(id)).toEqual([]);
+  });
+
+  test('deletes the heard clips of a former member once their receipts have expired', async () => {
+    const { id, ben, clip } = await sendClip();
+    await reportHeard(ben, clip);
+    await ben.api.deleteMembership(id, 'me');
+    await runCleanupAfterOneWeek();
+    await runCleanupAfterOneWeek();
     expect(await listStoredRows(id)).toEqual([]);
   });
 

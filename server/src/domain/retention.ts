@@ -12,7 +12,6 @@ import {
   conversations,
   heardClips,
   leftovers,
-  memberships,
   messages,
   operatorActions,
   reports,
@@ -22,7 +21,6 @@ import {
   users,
 } from '../db/schema';
 import type { Services } from '../services';
-import { isHeardRowOfMember } from './heard/heardClips';
 import { trimHeardClips } from './heard/trimHeardClips';
 import { BATCH, processDeletionBatch } from './leftovers';
 import { eraseSlots } from './media/slots';
@@ -132,8 +130,19 @@ const deleteUnusedBlocks: CleanupStep = ({ db }) =>
     ),
   );
 
-const deleteFormerMembersHeardClips: CleanupStep = ({ db }) =>
-  deleteBatch(db, heardClips, notExists(db.select().from(memberships).where(isHeardRowOfMember)));
+/** A former member's row counts in public receipts until `trimHeardClips` has emptied it. */
+const deleteUnusedHeardClips: CleanupStep = ({ db }) =>
+  deleteBatch(
+    db,
+    heardClips,
+    or(
+      sql`isempty(${heardClips.seqs})`,
+      notExists(db.select().from(users).where(eq(users.id, heardClips.userId))),
+      notExists(
+        db.select().from(conversations).where(eq(conversations.id, heardClips.conversationId)),
+      ),
+    ),
+  );
 
 /** An open socket counts as use. */
 const deleteIdleSessions: CleanupStep = async ({ db, connections }, now) => {
@@ -169,8 +178,8 @@ export async function runCleanup(services: Services, retentionClock: RetentionCl
     finishDeletions,
     expireMessages,
     deleteUnusedBlocks,
-    deleteFormerMembersHeardClips,
     trimHeardClips,
+    deleteUnusedHeardClips,
     deleteUnusedFiles,
     deleteExpiredReport,
   ]) {

@@ -6,7 +6,7 @@ const integerMultirange = customType<{ data: string }>({ dataType: () => 'int4mu
 /**
  * The clips that one member played to their end. Receipts and unread counts both derive from it.
  * No foreign keys: their checks would make a write wait for transactions that hold a conversation's
- * lock. The cleanup deletes the rows of former members.
+ * lock. The cleanup deletes the rows of deleted accounts and conversations.
  */
 export const heardClips = pgTable(
   'heard_clips',

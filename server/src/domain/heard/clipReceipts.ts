@@ -16,6 +16,17 @@ const hasHeard = hasHeardSeq(messages.seq);
 
 const wasNeverPublic = sql`not ${conversations.isPublic} and ${messages.seq} > ${conversations.lastPublicSeq}`;
 
+/**
+ * Null for a clip that was never public. Includes former members: otherwise an admin could remove
+ * one member, and read from the count whether they had heard the clip.
+ */
+const publicHeardCount = sql`case when not (${wasNeverPublic}) then (
+  select count(*) from ${heardClips}
+  where ${heardClips.conversationId} = ${messages.conversationId}
+    and ${heardClips.userId} <> ${messages.senderId}
+    and ${hasHeard}
+) end`;
+
 /** Empty if the group is public, or has been since the clip was sent. */
 function aggregateRecipientIds(condition: SQL, limit: number) {
   const { userId } = memberships;
@@ -34,7 +45,7 @@ export async function listClipReceipts(
     .select({
       messageId: messages.id,
       senderId: messages.senderId,
-      heardCount: sql<number>`(count(*) filter (where ${hasHeard}))::int`,
+      heardCount: sql<number>`coalesce(${publicHeardCount}, count(*) filter (where ${hasHeard}))::int`,
       recipientCount: count(memberships.userId),
       heardIds: aggregateRecipientIds(hasHeard, itemLimit),
       unheardIds: aggregateRecipientIds(not(hasHeard), itemLimit),
@@ -42,7 +53,7 @@ export async function listClipReceipts(
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .leftJoin(memberships, isRecipient)
-    .leftJoin(heardClips, isHeardRowOfMember)
+    .leftJoin(heardClips, and(wasNeverPublic, isHeardRowOfMember))
     .where(
       and(
         condition,
@@ -51,14 +62,18 @@ export async function listClipReceipts(
         gt(messages.createdAt, subtractFromNow(RECEIPTS.ttlMs)),
       ),
     )
-    .groupBy(messages.id);
+    .groupBy(messages.id, conversations.id);
 
   return rows.map(({ messageId, senderId, heardCount, recipientCount, heardIds, unheardIds }) => {
     const items = [
       ...heardIds.map((userId) => ({ userId, hasHeard: true })),
       ...unheardIds.map((userId) => ({ userId, hasHeard: false })),
     ].slice(0, itemLimit);
-    const receipts: ClipReceipts = { heardCount, recipientCount, items };
+    const receipts: ClipReceipts = {
+      heardCount,
+      recipientCount: Math.max(recipientCount, heardCount),
+      items,
+    };
     return { messageId, senderId, receipts };
   });
 }
