@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startFaultyProxy } from '../support/faultyProxy';
-import { createAcceptedContact } from '../support/people';
+import { createAcceptedContact, signIn } from '../support/people';
 import { createServerStorage, NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
@@ -70,6 +70,29 @@ test('listeners are told to resync only after a stalled commit has ended', async
   await commitLock.release();
   await ben.waitFor('resync');
   expect(await wholeHistory(ben, id)).toMatchObject([{ body: 'Stalled' }]);
+});
+
+test.each([
+  ['signOut', 'delete from "sessions"'],
+  ['deleteAccount', 'delete from "users"'],
+])(
+  '%s disconnects the socket even if the reply to its commit is lost',
+  async (method, statement) => {
+    const ana = await signIn(server, 'Ana');
+    const { socket } = await ana.connect();
+    postgres.loseAnswerTo('commit', statement);
+    expect(await getErrorCode(ana.api[method]())).not.toBe('accepted');
+    await expect.poll(() => socket.connected).toBe(false);
+  },
+);
+
+test('deleteOtherSessions disconnects them even if the reply to its commit is lost', async () => {
+  const currentPhone = await signIn(server, 'Ana');
+  const lostPhone = await signIn(server, undefined, { email: currentPhone.email });
+  const { socket } = await lostPhone.connect();
+  postgres.loseAnswerTo('commit', 'delete from "sessions"');
+  expect(await getErrorCode(currentPhone.api.deleteOtherSessions())).toBe('unavailable');
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 test('database connections dropped during talk lose and double nothing', async () => {

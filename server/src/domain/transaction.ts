@@ -17,11 +17,19 @@ export async function runInTransaction<Result>(
   const notifyMemberListSubscribers: TransactionContext['notifyMemberListSubscribers'] = (
     ...args
   ) => void pendingEmits.push(() => services.notifyMemberListSubscribers(...args));
-  const result = await services.transact((db) =>
-    callback({ ...services, db, notify, notifyMemberListSubscribers }),
-  );
-  pendingEmits.forEach((emitEvent) => emitEvent());
-  return result;
+  const pendingDisconnects: (() => void)[] = [];
+  const disconnectSockets: TransactionContext['disconnectSockets'] = (target) =>
+    void pendingDisconnects.push(() => services.disconnectSockets(target));
+  try {
+    const result = await services.transact((db) =>
+      callback({ ...services, db, notify, notifyMemberListSubscribers, disconnectSockets }),
+    );
+    pendingEmits.forEach((emitEvent) => emitEvent());
+    return result;
+  } finally {
+    // A COMMIT whose reply was lost may have succeeded. If it did not, the clients reconnect.
+    pendingDisconnects.forEach((disconnect) => disconnect());
+  }
 }
 
 /**

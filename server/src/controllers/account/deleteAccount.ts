@@ -10,9 +10,9 @@ export const deleteAccount = createAuthenticatedHandler(
     const avatarSlots = await runInTransaction(services, async (transaction) => {
       const unused = await swapAvatar(transaction.db, userId, null);
       await eraseAccount(transaction, userId);
+      transaction.disconnectSockets({ userId });
       return unused;
     });
-    services.disconnectSockets({ userId });
     services.tasks.run(eraseSlots(services, avatarSlots));
   },
 );

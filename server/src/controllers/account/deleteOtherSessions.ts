@@ -5,19 +5,15 @@ import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { deleteSessions } from '../../domain/sessionDeletion';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const deleteOtherSessions = createAuthenticatedHandler(
-  {},
-  async ({ principal }, services) => {
-    const sessionIds = await runInTransaction(services, async (transaction) => {
-      await lockUsers(transaction, principal.userId);
-      // Throws if another phone signed this one out while it waited for the lock.
-      await getAccount(transaction, principal);
-      const isOtherSession = and(
-        eq(sessions.userId, principal.userId),
-        ne(sessions.id, principal.sessionId),
-      );
-      return deleteSessions(transaction, isOtherSession);
-    });
-    for (const sessionId of sessionIds) services.disconnectSockets({ sessionId });
-  },
+export const deleteOtherSessions = createAuthenticatedHandler({}, ({ principal }, services) =>
+  runInTransaction(services, async (transaction) => {
+    await lockUsers(transaction, principal.userId);
+    // Throws if another phone signed this one out while it waited for the lock.
+    await getAccount(transaction, principal);
+    const isOtherSession = and(
+      eq(sessions.userId, principal.userId),
+      ne(sessions.id, principal.sessionId),
+    );
+    await deleteSessions(transaction, isOtherSession);
+  }),
 );
