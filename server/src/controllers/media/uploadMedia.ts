@@ -1,4 +1,5 @@
 import { LoudnessQuery, UploadPartQuery, type Loudness } from '@farhail/protocol';
+import type { Request } from 'express';
 import type { SlotRow } from '../../db/schema';
 import { finalizeUpload, getInspector } from '../../domain/media/finalizeUpload';
 import {
@@ -15,6 +16,16 @@ import type { Services } from '../../services';
 import { sizeOf } from '../../storage/mediaStore';
 
 type Body = AsyncIterable<Buffer>;
+
+/** Throws `upload_incomplete` if the connection closes before the end of the body. */
+async function* readBody(request: Request): Body {
+  try {
+    // Not destroyed on an error, so that the client gets the response instead of a reset.
+    yield* request.iterator({ destroyOnReturn: false }) as Body;
+  } catch (error) {
+    throw request.readableAborted ? createIncompleteUploadError() : error;
+  }
+}
 
 function appendPart({ db, store }: Services, { key, kind }: SlotRow, offset: number, body: Body) {
   return stageUpload(kind, body, async (part) => {
@@ -53,8 +64,7 @@ export const uploadMedia: Handler = async (request, response, services) => {
     // Only the last part counts as an upload, since clips share that limit.
     await services.limiter.consumeQuota(hasMore ? 'requests' : 'uploads', slot.ownerId ?? key);
     checkSize(slot.kind, offset + Number(request.headers['content-length'] ?? 0));
-    // Not destroyed on an error, so that the client gets the response instead of a reset.
-    const body = request.iterator({ destroyOnReturn: false }) as Body;
+    const body = readBody(request);
     if (hasMore) await appendPart(services, slot, offset, body);
     else await completeUpload(services, slot, offset, body, LoudnessQuery.parse(request.query));
   } catch (error) {

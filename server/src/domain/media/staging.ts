@@ -3,18 +3,15 @@ import { buffer } from 'node:stream/consumers';
 import { ApiError, type MediaKind } from '@farhail/protocol';
 import { DependencyError } from '../../errors';
 import type { Content } from '../../storage/mediaStore';
-import { checkSize, createIncompleteUploadError } from './slots';
+import { checkSize } from './slots';
 import { createTempFilePath } from './tempFiles';
 
 async function* enforceSizeLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>) {
   let size = 0;
-  try {
-    for await (const chunk of chunks) {
-      checkSize(kind, (size += chunk.length));
-      yield chunk;
-    }
-  } catch (error) {
-    throw error instanceof ApiError ? error : createIncompleteUploadError();
+  for await (const chunk of chunks) {
+    size += chunk.length;
+    checkSize(kind, size);
+    yield chunk;
   }
 }
 

@@ -32,6 +32,14 @@ export async function storePart(store: MediaStore, slotKey: string, offset: numb
 export const deletePart = (store: MediaStore, slotKey: string, offset: number) =>
   store.remove(getPartKey(slotKey, offset)).catch(throwStoreError);
 
+async function* readPart(store: MediaStore, partKey: string): AsyncIterable<Buffer> {
+  try {
+    yield* await store.read(partKey);
+  } catch (error) {
+    throwStoreError(error);
+  }
+}
+
 /** Yields the stored parts before `lastOffset`, then `lastPart`. */
 export async function* concatParts(
   store: MediaStore,
@@ -41,13 +49,12 @@ export async function* concatParts(
 ) {
   let offset = 0;
   while (offset < lastOffset) {
-    const partOffset = offset;
-    const chunks: AsyncIterable<Buffer> = await store.read(getPartKey(slotKey, partOffset));
-    for await (const chunk of chunks) {
-      offset += chunk.length;
-      yield chunk;
-    }
-    if (offset === partOffset) throw new Error(`The part at offset ${offset} is empty.`);
+    const partKey = getPartKey(slotKey, offset);
+    const size = await store.size(partKey).catch(throwStoreError);
+    if (!size)
+      throw new ApiError('upload_incomplete', 'A part of the upload is missing. Send it again.');
+    yield* readPart(store, partKey);
+    offset += size;
   }
   yield* lastPart;
 }
