@@ -102,6 +102,13 @@ test('the sender of a contact request can be reported', async () => {
   expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('accepted');
 });
 
+test('the sender of a contact request can be reported after being blocked', async () => {
+  const [ana, ben] = [await signIn(server, 'Ana'), await signIn(server, 'Ben')];
+  await ben.api.createContactRequest({ userCode: ana.user.userCode });
+  await ana.api.block(ben.id);
+  expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('accepted');
+});
+
 test('a message from before the reporter’s history is refused like an unknown one', async () => {
   const ben = await online(await signIn(server, 'Ben'));
   const { id } = await createTestGroup(ben, [], { isPublic: false });

@@ -11,6 +11,7 @@ import {
   users,
   type Evidence,
 } from '../../db/schema';
+import { isBlocking } from '../contacts/blocking';
 import { isListedFor } from '../contacts/contactList';
 import { isMembership, visibleFromSeq } from '../guard';
 import { isContactRowOf } from '../relations';
@@ -34,7 +35,7 @@ async function listVisibleMessages(db: Database, reporterId: string, condition: 
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })).reverse();
 }
 
-/** A person is visible as a fellow member, in Contacts, or as the sender of a message. */
+/** A person is visible as a fellow member, a contact, a blocked user or the sender of a message. */
 async function isUserVisible(db: Database, reporterId: string, userId: string) {
   const ownConversationIds = db
     .select({ id: memberships.conversationId })
@@ -47,6 +48,7 @@ async function isUserVisible(db: Database, reporterId: string, userId: string) {
   if (await db.$count(memberships, isFellowMember)) return true;
   if (await db.$count(contacts, and(isContactRowOf(reporterId, userId), isListedFor(reporterId))))
     return true;
+  if (await isBlocking(db, reporterId, userId)) return true;
   return (await listVisibleMessages(db, reporterId, eq(messages.senderId, userId))).length > 0;
 }
 
