@@ -129,7 +129,11 @@ test.each([
   { args: ['suspend', 'ben@example.com', 'unquoted', 'reason'], expected: 'Usage:' },
   { args: ['report', '12'], expected: '"12" is not an id.' },
   { args: ['delete-message', randomUUID()], expected: 'There is no message' },
-  { args: ['suspend', 'nobody@example.com'], expected: 'There is no account' },
+  { args: ['make-private', randomUUID()], expected: 'There is no group' },
+  {
+    args: ['suspend', 'nobody@example.com'],
+    expected: 'There is no account "nobody@example.com".',
+  },
 ])('a wrong $args.0 command exits with 1 and $expected', async ({ args, expected }) => {
   await expect(runAdmin(...args)).rejects.toMatchObject({
     code: 1,

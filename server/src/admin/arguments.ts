@@ -1,11 +1,12 @@
 import { Email, Id } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../db/schema';
+import { CommandError } from './commandError';
 import { quoteText } from './terminalText';
 
 export function parseId(argument: string) {
   const { data: id } = Id.safeParse(argument.trim());
-  if (!id) throw new Error(`${quoteText(argument)} is not an id.`);
+  if (!id) throw new CommandError(`${quoteText(argument)} is not an id.`);
   return id;
 }
 
@@ -15,5 +16,5 @@ export function parseAccount(argument: string) {
   if (email) return eq(users.email, email);
   const { data: id } = Id.safeParse(argument.trim());
   if (id) return eq(users.id, id);
-  throw new Error(`${quoteText(argument)} is neither an id nor an email address.`);
+  throw new CommandError(`${quoteText(argument)} is neither an id nor an email address.`);
 }

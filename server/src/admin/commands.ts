@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { CommandError } from './commandError';
 import {
   allowPublicGroup,
   deleteMessageAsOperator,
@@ -68,9 +69,10 @@ export const USAGE = [
 /** Throws the usage text unless a command `name` takes `argumentCount` arguments. */
 export function getCommand(name: string, argumentCount: number): Command {
   const command = COMMANDS.find((candidate) => candidate.name === name);
-  if (!command) throw new Error(USAGE);
+  if (!command) throw new CommandError(USAGE);
   const { parameters } = command;
   const requiredCount = parameters.filter((parameter) => !parameter.startsWith('[')).length;
-  if (argumentCount < requiredCount || argumentCount > parameters.length) throw new Error(USAGE);
+  if (argumentCount < requiredCount || argumentCount > parameters.length)
+    throw new CommandError(USAGE);
   return command;
 }

@@ -8,6 +8,7 @@ import { createSmtpMailer } from '../mail/smtpMailer';
 import { getSupportEmail, readSettings } from '../settings';
 import { explainStartFailure } from '../startFailure';
 import { openStore } from '../storage/openStore';
+import { CommandError } from './commandError';
 import { getCommand, USAGE } from './commands';
 
 async function runCommand([name = '--help', ...args]: string[]): Promise<string[]> {
@@ -40,6 +41,6 @@ async function runCommand([name = '--help', ...args]: string[]): Promise<string[
 try {
   console.log((await runCommand(process.argv.slice(2))).join('\n'));
 } catch (error) {
-  console.error(explainStartFailure(error));
+  console.error(error instanceof CommandError ? error.message : explainStartFailure(error));
   process.exitCode = 1;
 }

@@ -1,5 +1,5 @@
 import { createTextSchema } from '@farhail/protocol';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   conversations,
   joinCodes,
@@ -16,6 +16,7 @@ import { deleteMessagesWhere } from '../domain/messageDeletion';
 import { deleteSessions } from '../domain/sessionDeletion';
 import type { Services } from '../services';
 import { parseAccount, parseId } from './arguments';
+import { CommandError } from './commandError';
 import { quoteText } from './terminalText';
 
 const DEFAULT_SUSPENSION_REASON = 'It broke the community rules.';
@@ -31,15 +32,17 @@ async function publishAction(
 }
 
 async function lockGroupById({ db }: TransactionContext, groupId: string) {
-  const group = await lockConversation(db, parseId(groupId));
-  if (group.type !== 'group') throw new Error(`${group.id} is a direct conversation, not a group.`);
-  return group;
+  const id = parseId(groupId);
+  const isGroup = and(eq(conversations.id, id), eq(conversations.type, 'group'));
+  if (!(await db.$count(conversations, isGroup)))
+    throw new CommandError(`There is no group ${id}.`);
+  return lockConversation(db, id);
 }
 
 /** The lock waits for a sign-in in progress, whose session is then visible to this transaction. */
 async function lockAccount({ db }: TransactionContext, account: string) {
   const [user] = await db.select().from(users).where(parseAccount(account)).for('update');
-  if (!user) throw new Error(`There is no account ${quoteText(account)}.`);
+  if (!user) throw new CommandError(`There is no account ${quoteText(account)}.`);
   return user;
 }
 
@@ -47,7 +50,7 @@ export async function deleteMessageAsOperator(services: Services, messageId: str
   const { db } = services;
   const id = parseId(messageId);
   const [message] = await db.select().from(messages).where(eq(messages.id, id));
-  if (!message) throw new Error(`There is no message ${id}.`);
+  if (!message) throw new CommandError(`There is no message ${id}.`);
 
   const { conversationId } = message;
   const messageSlots = await db.select().from(slots).where(eq(slots.messageId, id));
@@ -83,7 +86,7 @@ export function suspendAccount(
   reason = DEFAULT_SUSPENSION_REASON,
 ) {
   const { data: suspensionReason, error } = SuspensionReason.safeParse(reason);
-  if (error) throw new Error(error.issues[0]?.message);
+  if (error) throw new CommandError(error.issues[0]?.message);
   return runInTransaction(services, async (transaction) => {
     const { id } = await lockAccount(transaction, account);
     await transaction.db.update(users).set({ suspensionReason }).where(eq(users.id, id));

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { reports, users, type Evidence, type EvidenceFile } from '../db/schema';
 import type { Services } from '../services';
 import { parseId } from './arguments';
+import { CommandError } from './commandError';
 import { quoteText } from './terminalText';
 
 export async function listReports({ db }: Services) {
@@ -73,7 +74,7 @@ async function exportFiles({ store }: Services, files: EvidenceFile[], outputDir
 export async function showReport(services: Services, reportId: string, outputDirectory?: string) {
   const id = parseId(reportId);
   const [report] = await services.db.select().from(reports).where(eq(reports.id, id));
-  if (!report) throw new Error(`There is no report ${id}.`);
+  if (!report) throw new CommandError(`There is no report ${id}.`);
 
   const { user, conversation, messages, files } = report.evidence;
   const lines = [
