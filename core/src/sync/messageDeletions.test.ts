@@ -184,6 +184,36 @@ test('a new last message that the phone lacks is fetched', async () => {
   expect(getConversation(newPhone, north).lastMessage.body).toBe('polite');
 });
 
+/** A new phone of Ben's, which has only the last of North's three texts. */
+async function createPhoneWithoutHistory() {
+  const fixture = await createGroupFixture();
+  const { server, north, cy, createTestClient } = fixture;
+  const [, second, third] = ['first', 'second', 'third'].map((body) =>
+    server.post(north, cy, { body }),
+  );
+  return { ...fixture, second, third, newPhone: await createTestClient('Ben') };
+}
+
+test('simultaneous deletions share one request for the new last message', async () => {
+  const { server, north, newPhone, second, third, advanceTime } = await createPhoneWithoutHistory();
+  server.deleteMessages(third);
+  server.deleteMessages(second);
+  await advanceTime(SECOND);
+  const refreshes = newPhone.link.requests.filter(
+    (route) => route === `GET /conversations/${north}`,
+  );
+  expect(refreshes).toHaveLength(1);
+});
+
+test('a later deletion fetches the last message again', async () => {
+  const { server, north, newPhone, second, third, advanceTime } = await createPhoneWithoutHistory();
+  for (const text of [third, second]) {
+    server.deleteMessages(text);
+    await advanceTime(SECOND);
+  }
+  expect(getConversation(newPhone, north).lastMessage.body).toBe('first');
+});
+
 test('a lost deletion arrives with the next sync, even after a later one', async () => {
   const fixture = await createGroupFixture();
   const { server, ben, north, cy } = fixture;
@@ -221,4 +251,28 @@ test('an unacknowledged message that was deleted leaves the outbox', async () =>
   dropEvents(ben);
   await advanceTime(MINUTE);
   expect(ben.session.outbox.state.getState().items).toEqual([]);
+});
+
+test.each([1, 2])(
+  'a deletion is applied again if the app is killed after %i of its writes',
+  async (writeCount) => {
+    const { server, ben, north, cy, advanceTime } = await createGroupFixture();
+    const text = server.post(north, cy, { body: 'rude' });
+    await advanceTime(SAVE_WAIT_MS);
+    // The delay passes twice per write.
+    ben.disk.delayMs = () => SECOND / 2;
+    server.deleteMessages(text);
+    await advanceTime(writeCount * SECOND);
+    ben.disk.delayMs = () => 0;
+    await ben.restart();
+    expect(getChatMessages(ben, north)).toEqual([]);
+  },
+);
+
+test('a deletion that arrives before its conversation still applies', async () => {
+  const { server, ben, cy, sendClip, advanceTime } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'conversation', 'message');
+  server.deleteMessages(sendClip(server.group('East', [cy, ben.id]), 'rude'));
+  await advanceTime(SAVE_WAIT_MS);
+  expect(ben.speaker.playbackSegments).toEqual([]);
 });

@@ -108,6 +108,27 @@ test('a late removal event does not affect a later membership', async () => {
   expect(ben.notes).toEqual([]);
 });
 
+/** Ben is removed from North and added again, and then receives the event of the removal. */
+async function receiveOutdatedRemoval() {
+  const fixture = await createGroupFixture();
+  const { ben, north, advanceTime, server } = fixture;
+  delayEvents(ben, SECOND, 'conversation.gone');
+  server.expel(north, ben.id);
+  server.admit(north, ben.id);
+  await advanceTime(2 * SECOND);
+  return fixture;
+}
+
+test('a removal event with an outdated revision keeps the cursor', async () => {
+  const { ben, north } = await receiveOutdatedRemoval();
+  expect(ben.session.queue.getCursor(north)).toBe(0);
+});
+
+test('a removal event with an outdated revision gives no notice', async () => {
+  const { ben } = await receiveOutdatedRemoval();
+  expect(ben.notes).toEqual([]);
+});
+
 test('a removal event does not drop a clip of a later membership that arrived before it', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation.gone', 'conversation');

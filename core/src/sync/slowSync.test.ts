@@ -228,3 +228,24 @@ test('a conversation that arrives before the first sync gets its cursor from tha
   await advanceTime(5 * SECOND);
   expect(getCursorState(ben, groupId)).toMatchObject({ cursor: 0 });
 });
+
+test('a late response does not queue a clip that was since deleted', async () => {
+  const fixture = await createGroupFixture();
+  const { ben, north, advanceTime, server } = fixture;
+  ben.session.playback.pause();
+  const clip = sendMissedClip(fixture, north, 'deleted');
+  await startSlowSync(fixture, SECOND);
+  server.deleteMessages(clip);
+  await advanceTime(2 * SECOND);
+  expect(ben.session.queue.listClips()).toEqual([]);
+});
+
+test('a profile change is applied after the older response', async () => {
+  const fixture = await createGroupFixture();
+  const { ben, cy, north, advanceTime, server } = fixture;
+  sendMissedClip(fixture, north, 'X');
+  await startSlowSync(fixture, SECOND);
+  server.to(ben.id)('user.changed', { id: cy, displayName: 'Cyrus', avatarUrl: null });
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north).lastMessage.senderName).toBe('Cyrus');
+});

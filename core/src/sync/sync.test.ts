@@ -272,3 +272,33 @@ test('a sync succeeds with receiveAll off and no selected conversation', async (
   await dee.reconnect();
   expect(getConversation(dee, east)).toBeDefined();
 });
+
+test('a sync waits until the server has the positions that were read offline', async () => {
+  const { ben, cy, north, advanceTime, server, time } = await createGroupFixture();
+  server.post(north, cy, { body: 'Hi' });
+  await advanceTime();
+  ben.link.cut();
+  const closeChat = ben.session.readTracker.view(north);
+  closeChat();
+  const { emitWithAck } = ben.session.connection;
+  ben.session.connection.emitWithAck = async (name, payload) => {
+    await new Promise((resolve) => time.setTimer(SECOND, resolve));
+    return emitWithAck(name, payload);
+  };
+  await ben.reconnect();
+  await advanceTime(SECOND / 2);
+  expect(getConversation(ben, north).unreadCount).toBe(0);
+});
+
+test('a clip that stalled offline plays on reconnect, without waiting for its retry timer', async () => {
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.session.playback.pause();
+  sendClip(north, 'X');
+  await advanceTime();
+  ben.disk.emptyCache();
+  ben.link.cut();
+  ben.session.playback.resume();
+  await advanceTime();
+  await ben.reconnect();
+  expect(ben.speaker.sounding()).toEqual(['X']);
+});
