@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '../demo/people';
 import { signInAs } from '../demo/signIn';
 import type { OpenHost } from '../host';
-import { claimPhone } from './claimPhone';
+import { acquireDeviceId } from './deviceId';
 import { Frame } from './frame/Frame';
 import { openBrowserPhone, type BrowserPhone } from './phone';
 
@@ -20,7 +20,7 @@ export const openHost: OpenHost = async (devServerUrl) => {
   const wanted = new URLSearchParams(location.search).get('as');
   const login = TEST_LOGINS.find((name) => name === wanted);
 
-  const phone = await openBrowserPhone(await claimPhone(login ?? 'phone'), serverUrl);
+  const phone = await openBrowserPhone(await acquireDeviceId(login ?? 'phone'), serverUrl);
   const { client } = phone.services;
   window.farhailPhone = phone;
   await client.start();
