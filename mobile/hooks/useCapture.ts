@@ -68,7 +68,10 @@ export function useCapture({ isFocused, accept, close }: MediaPicker) {
     failure,
     onReady: () =>
       setPhase((currentPhase) => (currentPhase === 'starting' ? 'ready' : currentPhase)),
-    onFailure: () => setFailure(START_FAILED_MESSAGE),
+    onFailure(error: Error) {
+      client.logger.warn('Camera could not start', { error });
+      setFailure(START_FAILED_MESSAGE);
+    },
 
     async setKind(requestedKind: MediaAssetKind) {
       const hasSound =

@@ -1,6 +1,7 @@
 import { createClient } from '@farhail/core';
 import { SECOND } from '@farhail/protocol';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { App } from '../../mobile/App';
 import { createNativeDevice, createNativeServices } from '../../mobile/services';
@@ -45,6 +46,8 @@ async function inChat() {
   return {
     system,
     group,
+    mediaProcessor: services.media.mediaProcessor,
+    readLog: () => harness.awaitWithFakeTime(device.logger.readLog()),
     session: client.state.getState().session,
     sent: () => server.messagesIn(group),
     benSays: (words) => act(async () => void server.sendClip(group, server.person('Ben'), words)),
@@ -174,6 +177,47 @@ test('a film is not lost when the phone is locked while it is being converted', 
   await tap('Send video');
   expect(sent()).toMatchObject([{ kind: 'video' }]);
   expect(filesIn(Paths.cache)).toEqual([]);
+});
+
+describe('a capture whose conversion failed', () => {
+  async function takePhotoThatFails() {
+    const { mediaProcessor } = await inChat();
+    jest.spyOn(mediaProcessor, 'reencodeImage').mockRejectedValueOnce(new Error('No space left'));
+    for (const name of ['Attach', 'Use the camera', 'Take photo']) await tap(name);
+  }
+
+  test('offers Retry, and no menu row that would abandon it', async () => {
+    await takePhotoThatFails();
+    expect(button('Retry')).toBeOnTheScreen();
+    for (const name of ['Choose a photo or video', 'Use the camera', /^Send my location/])
+      expect(button(name)).not.toBeOnTheScreen();
+  });
+
+  test('is deleted only after a confirmation', async () => {
+    await takePhotoThatFails();
+    await tap('Cancel');
+    expect(filesIn(Paths.cache)).toHaveLength(1);
+    await tap('Discard');
+    expect(filesIn(Paths.cache)).toEqual([]);
+  });
+});
+
+test('the camera’s mount error is logged', async () => {
+  const { readLog } = await inChat();
+  await tap('Attach');
+  await tap('Use the camera');
+  await fireEventAsync(screen.UNSAFE_getByType(CameraView), 'mountError', { message: 'In use' });
+  expect(await readLog()).toContain('In use');
+});
+
+test('the video player’s error is logged', async () => {
+  const { readLog } = await inChat();
+  await pickVideo();
+  await tap('Send video');
+  await tap('Play your video, 5 seconds');
+  album.inMemory.forEach((video) => video.setStatus('error', { message: 'No decoder' }));
+  await advanceTime();
+  expect(await readLog()).toContain('No decoder');
 });
 
 test('a phone that is locked with the camera set to film still plays clips', async () => {

@@ -39,6 +39,7 @@ async function renderApp({ permission = 'granted' } = {}) {
     gps,
     shareServer,
     advanceTime,
+    logEntries: phone.logEntries,
     getMessages: () => server.messagesIn(north),
     getRemainingMinutes: () =>
       Math.round(
@@ -83,6 +84,14 @@ describe('Send my location', () => {
     await act(async () => gps.fixAt(0));
     await advanceTime(3 * SECOND);
     expect(getMessages()).toEqual([]);
+  });
+
+  test('logs an unexpected error of the permission request', async () => {
+    const { gps, tap, logEntries } = await renderApp({ permission: 'undetermined' });
+    const error = new TypeError('Unexpected');
+    gps.locator.requestAccess = () => Promise.reject(error);
+    for (const name of ['Open chat', 'Attach', /^Send my location/]) await tap(name);
+    expect(logEntries.map(({ context }) => context?.error)).toContain(error);
   });
 
   test('sends the latest position once when confirmed', async () => {

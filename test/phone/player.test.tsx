@@ -72,6 +72,13 @@ test('a corrupt file fails, although its player never signals an end', async () 
   expect(os.players.size).toBe(0);
 });
 
+test('the native player’s error is logged', async () => {
+  const warn = jest.spyOn(device.logger, 'warn');
+  await play('one', { bytes: new Uint8Array(10) });
+  await advanceTime();
+  expect(warn).toHaveBeenCalledWith('Audio player failed', { error: expect.any(Error) });
+});
+
 async function prepare(words, bytes = encodeClip(words, 2000)) {
   await device.cache.write(`${words}.m4a`, bytes);
   device.player.prepare(device.cache.uri(`${words}.m4a`));

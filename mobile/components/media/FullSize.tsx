@@ -31,18 +31,24 @@ export function FullSize({ message }: { message: LocalMessage }) {
 }
 
 function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
-  const { VideoPlayback } = useServices().media;
+  const { client, media } = useServices();
   const { playback } = useClientSession();
   // It stops as the screen starts to leave, so that iOS's audio mode has settled before any hold.
   const isFocused = useIsFocused();
+
+  function handleFailure(error: Error) {
+    client.logger.warn('Video player failed', { error });
+    onFailure();
+  }
+
   return (
     <View className="flex-1 bg-[#000]">
       {isFocused && !!uri && (
-        <VideoPlayback
+        <media.VideoPlayback
           key={attempt}
           uri={uri}
           requestAudioFocus={playback.acquireAudioFocus}
-          onFailure={onFailure}
+          onFailure={handleFailure}
         />
       )}
     </View>

@@ -23,11 +23,22 @@ export function MediaPickerSteps({
   const { kinds, step, openSource, close } = picker;
   if (step.name === 'converting') return <ConversionProgress {...step} onCancel={close} />;
   if (step.name !== 'menu') return null;
+
+  const failureMessage = step.failure && (
+    <InlineError {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />
+  );
+  // A capture has no other copy, and each row of the menu would abandon it without a confirmation.
+  if (picker.pendingAsset?.source === 'camera') {
+    return (
+      <>
+        {failureMessage}
+        <Button label="Cancel" kind="second" onPress={close} className="mx-4 mt-1" />
+      </>
+    );
+  }
   return (
     <>
-      {step.failure && (
-        <InlineError {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />
-      )}
+      {failureMessage}
       {!step.denied.library && (
         <Row
           icon="photo-library"

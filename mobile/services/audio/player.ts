@@ -83,7 +83,10 @@ export function playSound(
   }
 
   function onStatus(status: AudioStatus) {
-    if (status.error) return end('failed');
+    if (status.error) {
+      logger.warn('Audio player failed', { error: new Error(status.error) });
+      return end('failed');
+    }
     if (status.didJustFinish) return end('finished');
     if (phase === 'loading') {
       if (status.isLoaded) void start();

@@ -49,7 +49,7 @@ export function CameraPreview({
       // The app never turns, but a phone held sideways should still give an upright picture.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
-      onMountError={onFailure}
+      onMountError={({ message }) => onFailure(new Error(message))}
     />
   );
 }

@@ -1,12 +1,12 @@
 import type { Disposer } from '@farhail/core';
-import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
+import { useVideoPlayer, VideoView, type StatusChangeEventPayload } from 'expo-video';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import type { VideoPlaybackProps } from './types';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 export function VideoPlayback({ uri, requestAudioFocus, onFailure }: VideoPlaybackProps) {
-  const fail = useEffectEvent(onFailure);
+  const reportFailure = useEffectEvent(onFailure);
   const player = useVideoPlayer(uri, (created) => {
     // As in the app's own audio mode. The default would stop the user's music permanently.
     created.audioMixingMode = 'mixWithOthers';
@@ -17,8 +17,8 @@ export function VideoPlayback({ uri, requestAudioFocus, onFailure }: VideoPlayba
     let releaseAudioFocus: Disposer | undefined;
     let hasStarted = false;
 
-    function onStatus({ status }: { status: VideoPlayerStatus }) {
-      if (status === 'error') fail();
+    function onStatus({ status, error }: StatusChangeEventPayload) {
+      if (status === 'error') reportFailure(new Error(error?.message));
       if (status !== 'readyToPlay' || hasStarted) return;
       hasStarted = true;
       player.play();

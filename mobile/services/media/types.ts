@@ -54,14 +54,14 @@ export interface CameraPreviewProps {
   facing: 'back' | 'front';
   hasSound: boolean;
   onReady: () => void;
-  onFailure: () => void;
+  onFailure: (error: Error) => void;
 }
 
 export interface VideoPlaybackProps {
   uri: string;
   /** Called when playback starts. The returned disposer is called when it stops. */
   requestAudioFocus: (pause: () => void) => Disposer;
-  onFailure: () => void;
+  onFailure: (error: Error) => void;
 }
 
 export interface MediaTools {

@@ -16,9 +16,9 @@ class VideoPlayer extends SharedObject {
   play = () => this.setPlaying(true);
   pause = () => this.setPlaying(false);
 
-  setStatus(status: string) {
+  setStatus(status: string, error?: { message: string }) {
     this.status = status;
-    this.emit('statusChange', { status });
+    this.emit('statusChange', { status, error });
   }
 
   release() {
