@@ -2,7 +2,7 @@ import { systemClock, type Device } from '@farhail/core';
 
 const noop = () => {};
 
-/** The parts of a device that are the same in Node and in a browser. */
+/** The device adapters that are the same in Node and in a browser. */
 export const commonDeviceAdapters: Pick<
   Device,
   | 'clock'

@@ -16,7 +16,7 @@ const host = openHost(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 
 function DevApp() {
   const { services, DevWrapper } = use(host);
-  // `Surround` uses the app's buttons, which need the services too.
+  // `DevWrapper` uses the app's buttons, which need the services too.
   return (
     <ServicesContext value={services}>
       <DevWrapper>

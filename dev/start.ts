@@ -9,14 +9,14 @@ const DATABASE_HINT = `DATABASE_URL, in the environment or in .env, names a role
 
 const ORPHAN_CHECK_MS = 200;
 
-const running: (() => Promise<void>)[] = [];
-let isEnding = false;
+const stopCallbacks: (() => Promise<void>)[] = [];
+let isShuttingDown = false;
 
-async function end(failure?: string) {
-  if (isEnding) return;
-  isEnding = true;
+async function shutDown(failure?: string) {
+  if (isShuttingDown) return;
+  isShuttingDown = true;
   if (failure) console.error(failure);
-  await Promise.allSettled(running.map((stop) => stop()));
+  await Promise.allSettled(stopCallbacks.map((stop) => stop()));
   process.exit(failure ? 1 : 0);
 }
 
@@ -29,9 +29,11 @@ async function start() {
 
   console.log('Starting Farhail. The first build takes about a minute.');
   const webApp = startWebApp(addresses);
-  running.push(webApp.stop);
-  // Ctrl-C reaches Expo too, which then ends well.
-  void webApp.succeeded.then((well) => end(well ? undefined : 'Expo stopped.'));
+  stopCallbacks.push(webApp.stop);
+  // Ctrl-C reaches Expo too, which then exits with code 0.
+  void webApp.succeeded.then((hasSucceeded) =>
+    shutDown(hasSucceeded ? undefined : 'Expo stopped.'),
+  );
 
   const server = await startDevServer({
     databaseUrl,
@@ -41,18 +43,20 @@ async function start() {
     mediaDir: fileURLToPath(new URL('.data/media', import.meta.url)),
     print: console.log,
   });
-  running.push(server.close);
+  stopCallbacks.push(server.close);
 
   await webApp.build();
   console.log(`\nFarhail is ready. Open ${addresses.webUrl}\n`);
   console.log(`Its API is on port ${addresses.port}. Sign-in codes show here. Ctrl-C stops both.`);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end());
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void shutDown());
 // npm passes a signal only to its shell, which dies without passing it on.
 const shell = process.ppid;
-setInterval(() => process.ppid === shell || void end(), ORPHAN_CHECK_MS);
+setInterval(() => process.ppid === shell || void shutDown(), ORPHAN_CHECK_MS);
 
 await start().catch((error: unknown) =>
-  end(explainStartFailure(error) + (error instanceof DependencyError ? ` ${DATABASE_HINT}` : '')),
+  shutDown(
+    explainStartFailure(error) + (error instanceof DependencyError ? ` ${DATABASE_HINT}` : ''),
+  ),
 );

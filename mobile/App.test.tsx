@@ -6,11 +6,11 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGroupFixture } from '../test/support/memory/environment';
 import { App } from './App';
 
-// The radio runs on the crew's clock. With the other timers stopped, nothing else can cause a render.
+// The session runs on the fixture's clock. With the other timers stopped, nothing else can cause a render.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
-const button = (name) => screen.getByRole('button', { name });
-const tap = (name) => fireEventAsync.press(button(name));
+const getButton = (name) => screen.getByRole('button', { name });
+const tap = (name) => fireEventAsync.press(getButton(name));
 const field = () => screen.getByLabelText('Message');
 const emitGestureEvent = (name, ...args) =>
   act(async () => getByGestureTestId('talk').handlers[name](...args));
@@ -135,8 +135,8 @@ test('a screen reader starts and sends with one activation each, and says nothin
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   const activate = () =>
     Platform.OS === 'ios'
-      ? fireEventAsync(button(/^Hold to talk/), 'accessibilityTap')
-      : fireEventAsync(button(/^Hold to talk/), 'accessibilityAction', {
+      ? fireEventAsync(getButton(/^Hold to talk/), 'accessibilityTap')
+      : fireEventAsync(getButton(/^Hold to talk/), 'accessibilityAction', {
           nativeEvent: { actionName: 'activate' },
         });
 
@@ -170,7 +170,7 @@ test('when the active conversation is gone, Talk asks for a choice and picks non
 
   await tap('Choose a conversation');
   await tap('South');
-  expect(button('South, Switch conversation')).toBeOnTheScreen();
+  expect(getButton('South, Switch conversation')).toBeOnTheScreen();
 });
 
 test('opening Chat clears the unread count, and only playing a clip clears its dot', async () => {
@@ -185,7 +185,7 @@ test('opening Chat clears the unread count, and only playing a clip clears its d
 
   await tap('Play clip from Cy, 2 seconds, unheard');
   await advanceTime(2500);
-  expect(button('Play clip from Cy, 2 seconds')).toBeOnTheScreen();
+  expect(getButton('Play clip from Cy, 2 seconds')).toBeOnTheScreen();
 });
 
 test('typed text outlasts leaving Chat, and a double tap on Send makes one bubble', async () => {
@@ -197,7 +197,7 @@ test('typed text outlasts leaving Chat, and a double tap on Send makes one bubbl
   expect(field()).toHaveDisplayValue('Gate 4');
 
   await act(async () => ana.link.cut());
-  const { onClick } = button('Send').props;
+  const { onClick } = getButton('Send').props;
   await act(async () => [onClick({}), onClick({})]);
   await advanceTime();
   expect(screen.getAllByLabelText('Sending')).toHaveLength(1);
@@ -226,7 +226,7 @@ test('a long press on a clip gives a haptic', async () => {
   await tap('Open chat');
   await advanceTime();
   const touch = { persist() {}, nativeEvent: {}, currentTarget: { measure() {} } };
-  await fireEventAsync(button(/^Play clip/), 'responderGrant', touch);
+  await fireEventAsync(getButton(/^Play clip/), 'responderGrant', touch);
   await act(async () => jest.advanceTimersByTime(600));
   expect(system.triggerHaptic).toHaveBeenCalledWith('longPress');
 });

@@ -4,7 +4,7 @@ const { PALETTES } = require('./constants/palette');
 const mapEntries = (palette, toEntry) => Object.fromEntries(Object.entries(palette).map(toEntry));
 const variables = (palette) => mapEntries(palette, ([token, colour]) => [`--${token}`, colour]);
 
-/** Token classes such as `bg-page` read a variable, so they follow the system's scheme by themselves. */
+/** Token classes such as `bg-surfaceBase` read a variable, so they follow the system's scheme by themselves. */
 const schemes = ({ addBase }) =>
   addBase({
     ':root': variables(PALETTES.light),

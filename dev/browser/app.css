@@ -8,7 +8,7 @@ textarea,
 
 input:placeholder-shown,
 textarea:placeholder-shown {
-  color: var(--ink);
+  color: var(--foreground);
 }
 
 /* A multiline TextInput grows with its text. */

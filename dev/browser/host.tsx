@@ -17,8 +17,8 @@ declare global {
 export const openHost: OpenHost = async (devServerUrl) => {
   if (!isSecureContext) throw new Error('Open Farhail at localhost: only there may a page record.');
   const serverUrl = window.farhailServerUrl ?? devServerUrl;
-  const wanted = new URLSearchParams(location.search).get('as');
-  const login = TEST_LOGINS.find((name) => name === wanted);
+  const requestedLogin = new URLSearchParams(location.search).get('as');
+  const login = TEST_LOGINS.find((name) => name === requestedLogin);
 
   const phone = await openBrowserPhone(await acquireDeviceId(login ?? 'phone'), serverUrl);
   const { client } = phone.services;

@@ -10,7 +10,7 @@ const isTabHidden = () => document.visibilityState === 'hidden';
 const showsApp = ({ isLocked, showsSettings }: Screen) => !isLocked && !showsSettings;
 
 /** A hidden tab is a locked phone, and the system settings cover the app as they do on a phone. */
-export function browserLifecycle() {
+export function createBrowserLifecycle() {
   const screen = createStore<Screen>(() => ({ isLocked: isTabHidden(), showsSettings: false }));
   document.addEventListener('visibilitychange', () => screen.setState({ isLocked: isTabHidden() }));
 

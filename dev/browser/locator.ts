@@ -11,21 +11,21 @@ const toLocationFix = ({ coords }: GeolocationPosition): LocationFix => ({
   ageMs: 0,
 });
 
-const askBrowser = () =>
+const requestPosition = () =>
   new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject),
   );
 
 /** The browser's geolocation. Its developer tools can set any position, under Sensors. */
-export function browserLocator(): LocationProvider {
+export function createBrowserLocationProvider(): LocationProvider {
   const events = createNanoEvents<{ fix: (fix: LocationFix) => void }>();
-  let watches = 0;
+  let watchCount = 0;
   let stopTask: Disposer | undefined;
   /** The position, for as long as a watch keeps it current. */
   let fix: LocationFix | null = null;
 
   // Beside an open watch, the browser would not answer until the position changes.
-  const locate = async () => fix ?? toLocationFix(await askBrowser());
+  const locate = async () => fix ?? toLocationFix(await requestPosition());
 
   async function permission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -34,7 +34,7 @@ export function browserLocator(): LocationProvider {
 
   /** A browser reports only a move, so the position is repeated as a resting phone would. */
   function watch() {
-    watches++;
+    watchCount++;
     const report = () => fix && events.emit('fix', fix);
     const timer = setInterval(report, REPEAT_INTERVAL_MS);
     const id = navigator.geolocation.watchPosition(
@@ -45,7 +45,7 @@ export function browserLocator(): LocationProvider {
       () => (fix = null),
     );
     return () => {
-      if (--watches === 0) fix = null;
+      if (--watchCount === 0) fix = null;
       clearInterval(timer);
       navigator.geolocation.clearWatch(id);
     };

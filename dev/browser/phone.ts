@@ -4,17 +4,17 @@ import type { Services } from '@farhail/mobile/services/types';
 import { createStore } from 'zustand/vanilla';
 import { commonDeviceAdapters } from '../commonDeviceAdapters';
 import { browserSpeech, createBrowserTonePlayer } from './audio/cues';
-import { browserMicrophone } from './audio/microphone';
-import { browserPlayer } from './audio/player';
+import { createBrowserMicrophone } from './audio/microphone';
+import { createBrowserPlayer } from './audio/player';
 import { createSpeaker } from './audio/speaker';
 import { createBrowserHostProps, suppressClickAfterMapDrag } from './input';
-import { browserLifecycle } from './lifecycle';
+import { createBrowserLifecycle } from './lifecycle';
 import { createBrowserLinks } from './links';
 import { createLocalPush } from './localPush';
-import { browserLocator } from './locator';
+import { createBrowserLocationProvider } from './locator';
 import { createBrowserLogger } from './logger';
-import { browserMedia } from './media';
-import { browserKeyValues, openBrowserFiles } from './stores';
+import { createBrowserMediaTools } from './media';
+import { createBrowserKeyValueStore, openBrowserFiles } from './stores';
 import { browserUpload } from './upload';
 
 export type BrowserPhone = Awaited<ReturnType<typeof openBrowserPhone>>;
@@ -23,7 +23,7 @@ export type BrowserPhone = Awaited<ReturnType<typeof openBrowserPhone>>;
 export async function openBrowserPhone(name: string, serverUrl: string) {
   const speaker = createSpeaker();
   const push = createLocalPush(`${name}:${crypto.randomUUID()}`, speaker.chime);
-  const { screen, lifecycle } = browserLifecycle();
+  const { screen, lifecycle } = createBrowserLifecycle();
   const { subscribeToLinks, openLink } = createBrowserLinks();
   const shareSheet = createStore<{ text: string | null }>(() => ({ text: null }));
   const [documents, cache] = await Promise.all([
@@ -31,30 +31,30 @@ export async function openBrowserPhone(name: string, serverUrl: string) {
     openBrowserFiles(`${name}/cache`),
   ]);
 
-  const storage = browserKeyValues(`${name}/storage`);
+  const storage = createBrowserKeyValueStore(`${name}/storage`);
   const logger = createBrowserLogger(storage);
 
   const device: Device = {
     ...commonDeviceAdapters,
     lifecycle,
-    secrets: browserKeyValues(`${name}/secrets`),
+    secrets: createBrowserKeyValueStore(`${name}/secrets`),
     storage,
     logger,
     documents,
     cache,
     upload: browserUpload,
-    microphone: browserMicrophone(speaker.context),
-    player: browserPlayer(speaker),
+    microphone: createBrowserMicrophone(speaker.context),
+    player: createBrowserPlayer(speaker),
     playTone: createBrowserTonePlayer(speaker),
     speech: browserSpeech,
     push: push.gateway,
-    locator: browserLocator(),
+    locator: createBrowserLocationProvider(),
   };
 
   const services: Services = {
     client: createClient(device, createServerTransport(serverUrl)),
     logger,
-    media: browserMedia(device.microphone),
+    media: createBrowserMediaTools(device.microphone),
     hostProps: createBrowserHostProps(),
     system: {
       deviceName: 'Browser',

@@ -1,7 +1,7 @@
 import type { FileStore, KeyValueStore } from '@farhail/core';
 import { createStore, delMany, entries, set } from 'idb-keyval';
 
-export function browserKeyValues(name: string): KeyValueStore {
+export function createBrowserKeyValueStore(name: string): KeyValueStore {
   return {
     get: async (key) => localStorage.getItem(`${name}/${key}`),
     set: async (key, value) => localStorage.setItem(`${name}/${key}`, value),
@@ -9,7 +9,7 @@ export function browserKeyValues(name: string): KeyValueStore {
   };
 }
 
-export const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+export const fetchBlob = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
 interface StoredFile {
   blob: Blob;
@@ -67,7 +67,7 @@ export async function openBrowserFiles(
       return new Uint8Array(await range.arrayBuffer());
     },
     write: (path, bytes) => put(path, new Blob([new Uint8Array(bytes)])),
-    copyFrom: async (uri, path) => put(path, await blobAt(uri)),
+    copyFrom: async (uri, path) => put(path, await fetchBlob(uri)),
     remove: (path) => removeAll([path, ...listEntries(path).map(([inner]) => inner)]),
     list: async (directory) =>
       listEntries(directory).map(([path, { blob }]) => ({

@@ -1,9 +1,9 @@
 import type { Uploader } from '@farhail/core';
 import axios from 'axios';
-import { blobAt } from './stores';
+import { fetchBlob } from './stores';
 
 export const browserUpload: Uploader = async ({ uri, url, contentType, signal, onProgress }) => {
-  const { status, data } = await axios.put<string>(url, await blobAt(uri), {
+  const { status, data } = await axios.put<string>(url, await fetchBlob(uri), {
     headers: { 'Content-Type': contentType },
     responseType: 'text',
     validateStatus: null,

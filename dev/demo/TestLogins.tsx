@@ -2,7 +2,7 @@ import type { Client } from '@farhail/core';
 import { Button, Text } from '@farhail/mobile/components/base';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { firstNameOf, TEST_LOGINS } from './people';
+import { getFirstName, TEST_LOGINS } from './people';
 import { signInAs } from './signIn';
 
 interface Props {
@@ -18,8 +18,8 @@ export function TestLogins({ client, serverUrl }: Props) {
           key={login}
           kind="second"
           size="row"
-          label={firstNameOf(login)}
-          aria-label={`Test login ${firstNameOf(login)}`}
+          label={getFirstName(login)}
+          aria-label={`Test login ${getFirstName(login)}`}
           onPress={() => signInAs(login, client, serverUrl)}
         />
       ))}
@@ -35,10 +35,10 @@ export function TestLoginBar({ bottomInset = 0, ...props }: Props & { bottomInse
     <View
       role="complementary"
       aria-label="Development tools"
-      className="flex-row items-center justify-between border-t border-line bg-panel px-3 pt-1"
+      className="flex-row items-center justify-between border-t border-divider bg-surfaceRaised px-3 pt-1"
       style={{ paddingBottom: bottomInset + 4 }}
     >
-      <Text variant="tag" tone="inkSoft" tight>
+      <Text variant="tag" tone="foregroundMuted" tight>
         Test logins
       </Text>
       <TestLogins {...props} />

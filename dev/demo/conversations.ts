@@ -2,7 +2,7 @@ import type { InterestTag } from '@farhail/protocol';
 import type clips from './clips/index.json';
 import { TEST_LOGINS, type DemoLogin } from './people';
 
-export type DemoLine = [speaker: DemoLogin, said: string | { clip: keyof typeof clips }];
+export type DemoLine = [speaker: DemoLogin, content: string | { clip: keyof typeof clips }];
 
 export interface DemoGroup {
   name: string;

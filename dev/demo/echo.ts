@@ -2,7 +2,10 @@ import type { ClientSession } from '@farhail/core';
 import { CLIP } from '@farhail/protocol';
 import { signInMember } from './member';
 
-function repeat(bytes: Uint8Array, { userId, playback, conversationStore, outbox }: ClientSession) {
+function echoClip(
+  bytes: Uint8Array,
+  { userId, playback, conversationStore, outbox }: ClientSession,
+) {
   const { clip } = playback.state.getState();
   const conversation = clip && conversationStore.find(clip.conversationId);
   // Invited to someone else's group, Echo stays quiet.
@@ -19,7 +22,7 @@ function repeat(bytes: Uint8Array, { userId, playback, conversationStore, outbox
 
 /** Echo is an ordinary member who sends back each clip, so that one person can try the whole path. */
 export async function startEcho(serverUrl: string): Promise<ClientSession> {
-  const echo = await signInMember('echo', serverUrl, repeat);
+  const echo = await signInMember('echo', serverUrl, echoClip);
   echo.connection.on('call', ({ state, conversationId }) => {
     if (state === 'ringing')
       echo.api.replyToCall(conversationId, { action: 'answer' }).catch(console.error);

@@ -9,17 +9,17 @@ import { readFromDisk, type MemoryDisk } from '../headless/memoryStores';
 import type { DemoLogin } from './people';
 import { signInAs } from './signIn';
 
-/** Signs a demo person in on a headless phone, which hands each clip to `hear` and is done with it. */
+/** Signs a demo person in on a headless phone, which passes each clip to `onClip` instead of playing it. */
 export async function signInMember(
   login: DemoLogin,
   serverUrl: string,
-  hear: (bytes: Uint8Array, session: ClientSession) => void = () => {},
+  onClip: (bytes: Uint8Array, session: ClientSession) => void = () => {},
 ): Promise<ClientSession> {
   const disk: MemoryDisk = new Map();
   const player: Player = {
     play(uri, _fromMs, { onEnd }) {
       const ending = setTimeout(() => {
-        hear(readFromDisk(disk, uri), session());
+        onClip(readFromDisk(disk, uri), getSession());
         onEnd('finished');
       });
       return {
@@ -41,13 +41,13 @@ export async function signInMember(
   });
   const client = createClient(device, createServerTransport(serverUrl));
 
-  function session() {
+  function getSession() {
     const state = client.state.getState();
     if (state.phase !== 'signedIn') throw new Error(`The server signed ${login} out.`);
     return state.session;
   }
 
   await signInAs(login, client, serverUrl);
-  await session().profile.acceptRules();
-  return session();
+  await getSession().profile.acceptRules();
+  return getSession();
 }

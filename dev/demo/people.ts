@@ -22,6 +22,6 @@ export type DemoLogin = keyof typeof DEMO_PEOPLE;
 /** The people offered as one-click logins. They are each other's contacts, and Echo's. */
 export const TEST_LOGINS = ['marta', 'ravi', 'noor'] as const satisfies DemoLogin[];
 
-export const emailOf = (login: DemoLogin) => `${login}@farhail.test`;
+export const getEmail = (login: DemoLogin) => `${login}@farhail.test`;
 
-export const firstNameOf = (login: DemoLogin) => DEMO_PEOPLE[login].displayName.replace(/ .*/, '');
+export const getFirstName = (login: DemoLogin) => DEMO_PEOPLE[login].displayName.replace(/ .*/, '');

@@ -5,9 +5,9 @@ import { DEMO_CHATS, DEMO_GROUPS, type DemoGroup, type DemoLine } from './conver
 import { signInMember } from './member';
 import { DEMO_PEOPLE, type DemoLogin } from './people';
 
-type Cast = Record<DemoLogin, ClientSession>;
+type SessionsByLogin = Record<DemoLogin, ClientSession>;
 
-function outboxDrained({ outbox }: ClientSession): Promise<void> {
+function waitUntilOutboxDrained({ outbox }: ClientSession): Promise<void> {
   return new Promise((resolve, reject) => {
     const unsubscribe = outbox.state.subscribe(({ items: [unsent] }) => {
       if (unsent && !unsent.failure) return;
@@ -18,43 +18,48 @@ function outboxDrained({ outbox }: ClientSession): Promise<void> {
   });
 }
 
-async function say(cast: Cast, conversationId: string, [speaker, said]: DemoLine) {
-  const { outbox } = cast[speaker];
-  const drained = outboxDrained(cast[speaker]);
-  if (typeof said === 'string') {
-    await outbox.addText(conversationId, said);
+async function sendLine(
+  sessions: SessionsByLogin,
+  conversationId: string,
+  [speaker, content]: DemoLine,
+) {
+  const { outbox } = sessions[speaker];
+  const drained = waitUntilOutboxDrained(sessions[speaker]);
+  if (typeof content === 'string') {
+    await outbox.addText(conversationId, content);
   } else {
-    const bytes = await readFile(new URL(`clips/${said.clip}.m4a`, import.meta.url));
-    await outbox.addClip(conversationId, { ...clips[said.clip], bytes, stream: null });
+    const bytes = await readFile(new URL(`clips/${content.clip}.m4a`, import.meta.url));
+    await outbox.addClip(conversationId, { ...clips[content.clip], bytes, stream: null });
   }
   await drained;
 }
 
-/** Makes two people contacts, and gives their direct conversation. */
-async function introduce(one: ClientSession, other: ClientSession) {
-  const ask = (from: ClientSession, to: ClientSession) =>
+/** Makes two users contacts, and returns their direct conversation. */
+async function createContact(one: ClientSession, other: ClientSession) {
+  const requestContact = (from: ClientSession, to: ClientSession) =>
     from.api.createContactRequest({ userCode: to.profile.state.getState().userCode });
   const { items } = await one.api.contacts();
-  const known = items.find(({ person }) => person.id === other.userId) ?? (await ask(one, other));
-  const { conversationId } = known.conversationId ? known : await ask(other, one);
+  const known =
+    items.find(({ person }) => person.id === other.userId) ?? (await requestContact(one, other));
+  const { conversationId } = known.conversationId ? known : await requestContact(other, one);
   return one.api.conversation(conversationId ?? '');
 }
 
-async function found(cast: Cast, { members, lines, ...details }: DemoGroup) {
+async function seedGroup(sessions: SessionsByLogin, { members, lines, ...details }: DemoGroup) {
   const [owner, ...others] = members;
-  const { api } = cast[owner];
+  const { api } = sessions[owner];
   const group =
     (await api.conversations()).items.find(({ name }) => name === details.name) ??
     (await api.createGroupConversation({ ...details, isPublic: true }));
-  for (const login of others.slice(group.memberCount - 1)) await cast[login].api.join(group.id);
-  for (const line of lines.slice(group.lastSeq)) await say(cast, group.id, line);
+  for (const login of others.slice(group.memberCount - 1)) await sessions[login].api.join(group.id);
+  for (const line of lines.slice(group.lastSeq)) await sendLine(sessions, group.id, line);
 }
 
-async function populate(cast: Cast) {
-  for (const group of DEMO_GROUPS) await found(cast, group);
+async function seedConversations(sessions: SessionsByLogin) {
+  for (const group of DEMO_GROUPS) await seedGroup(sessions, group);
   for (const { to, line } of DEMO_CHATS) {
-    const { id, lastSeq } = await introduce(cast[line[0]], cast[to]);
-    if (!lastSeq) await say(cast, id, line);
+    const { id, lastSeq } = await createContact(sessions[line[0]], sessions[to]);
+    if (!lastSeq) await sendLine(sessions, id, line);
   }
 }
 
@@ -64,15 +69,15 @@ async function populate(cast: Cast) {
  */
 export async function seedOnce(serverUrl: string, echo: ClientSession): Promise<void> {
   if (echo.profile.state.getState().interestTags.length) return;
-  const cast = { echo } as Cast;
+  const sessions = { echo } as SessionsByLogin;
   try {
     for (const login of Object.keys(DEMO_PEOPLE) as DemoLogin[]) {
-      cast[login] ??= await signInMember(login, serverUrl);
-      await cast[login].profile.save(DEMO_PEOPLE[login]);
+      sessions[login] ??= await signInMember(login, serverUrl);
+      await sessions[login].profile.save(DEMO_PEOPLE[login]);
     }
-    await populate(cast);
+    await seedConversations(sessions);
     await echo.profile.save({ interestTags: ['music'] });
   } finally {
-    for (const session of Object.values(cast)) if (session !== echo) await session.close();
+    for (const session of Object.values(sessions)) if (session !== echo) await session.close();
   }
 }

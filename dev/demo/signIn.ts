@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE } from '@farhail/protocol';
 import axios from 'axios';
-import { emailOf, type DemoLogin } from './people';
+import { getEmail, type DemoLogin } from './people';
 
 export interface InboxMail {
   to: string;
@@ -18,7 +18,7 @@ export async function readInbox(serverUrl: string, to?: string): Promise<InboxMa
   return data;
 }
 
-export const codeIn = (mail: InboxMail | null): string =>
+export const extractCode = (mail: InboxMail | null): string =>
   new RegExp(`\\b\\d{${SIGN_IN_CODE.digits}}\\b`).exec(mail?.text ?? '')?.[0] ?? '';
 
 /** The ordinary sign-in, with the mailed code read from the dev inbox. */
@@ -27,7 +27,7 @@ export async function signInAs<Entered>(
   door: Door<Entered>,
   serverUrl: string,
 ): Promise<Entered> {
-  const email = emailOf(login);
+  const email = getEmail(login);
   await door.requestCode(email);
-  return door.signIn(email, codeIn(await readInbox(serverUrl, email)));
+  return door.signIn(email, extractCode(await readInbox(serverUrl, email)));
 }

@@ -2,17 +2,21 @@ import type { Device } from '@farhail/core';
 import { commonDeviceAdapters } from '../commonDeviceAdapters';
 import { memoryFiles, memoryKeyValues, readFromDisk, type MemoryDisk } from './memoryStores';
 
-const nothing = () => {};
-const never = () => nothing;
+const noop = () => {};
+const noopSubscribe = () => noop;
 
-/** A phone with no screen, always awake, that keeps everything in memory. The caller brings the sound. */
+/** A device that is always in the foreground and stores everything in memory. `overrides` supplies audio. */
 export function headlessDevice(
   disk: MemoryDisk,
-  parts: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
+  overrides: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
 ): Device {
   return {
     ...commonDeviceAdapters,
-    lifecycle: { isVisible: () => true, onVisibleChange: never, onNetworkChange: never },
+    lifecycle: {
+      isVisible: () => true,
+      onVisibleChange: noopSubscribe,
+      onNetworkChange: noopSubscribe,
+    },
     secrets: memoryKeyValues(),
     storage: memoryKeyValues(),
     documents: memoryFiles(disk, 'documents'),
@@ -29,20 +33,20 @@ export function headlessDevice(
     },
     push: {
       register: async () => null,
-      onTap: never,
-      onReceive: never,
-      show: nothing,
-      dismiss: nothing,
+      onTap: noopSubscribe,
+      onReceive: noopSubscribe,
+      show: noop,
+      dismiss: noop,
     },
     locator: {
       permission: async () => 'denied',
       requestAccess: async () => 'denied',
-      locate: () => Promise.reject(new Error('A headless phone is nowhere.')),
-      watch: never,
+      locate: () => Promise.reject(new Error('A headless device has no location.')),
+      watch: noopSubscribe,
       startTask: async () => {},
       stopTask: async () => {},
-      onFix: never,
+      onFix: noopSubscribe,
     },
-    ...parts,
+    ...overrides,
   };
 }

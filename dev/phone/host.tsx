@@ -1,5 +1,5 @@
 import { createNativeServices } from '@farhail/mobile/services';
-import { startBehindSplash } from '@farhail/mobile/services/splash';
+import { startClientWithSplash } from '@farhail/mobile/services/splash';
 import { View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { TestLoginBar } from '../demo/TestLogins';
@@ -7,7 +7,7 @@ import type { OpenHost } from '../host';
 
 export const openHost: OpenHost = async (serverUrl) => {
   const services = createNativeServices(serverUrl);
-  void startBehindSplash(services.client);
+  void startClientWithSplash(services.client);
   return {
     services,
     DevWrapper: ({ children }) => (

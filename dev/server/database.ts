@@ -19,9 +19,9 @@ export function devDatabaseUrl(): string {
 export const siblingUrl = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-const nameOf = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
+const getDatabaseName = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
 
-/** Runs one statement on a connection of its own. `explainStartFailure` has words for its failures. */
+/** Runs one statement on a connection of its own. `explainStartFailure` formats its errors. */
 export async function queryOnce<Row extends object>(
   url: string,
   text: string,
@@ -38,10 +38,10 @@ export async function queryOnce<Row extends object>(
   }
 }
 
-/** Says whether it had to be created. */
+/** Returns whether the database was created. */
 export async function createDatabaseIfMissing(url: string): Promise<boolean> {
   const maintenance = siblingUrl(url, 'postgres');
-  const name = nameOf(url);
+  const name = getDatabaseName(url);
   const found = await queryOnce(maintenance, 'select from pg_database where datname = $1', [name]);
   if (found.length) return false;
   // Locale C exists everywhere and goes with UTF8, whatever the server was set up with.
@@ -54,7 +54,7 @@ export async function createDatabaseIfMissing(url: string): Promise<boolean> {
 
 export async function dropDatabase(url: string) {
   const maintenance = siblingUrl(url, 'postgres');
-  const name = nameOf(url);
+  const name = getDatabaseName(url);
   // `with (force)` would be refused whenever an autovacuum worker happens to be inside.
   await queryOnce(
     maintenance,

@@ -4,7 +4,7 @@ import { seedOnce } from '../demo/seed';
 import { createInbox } from './inbox';
 
 // Every click on a test login asks for a code.
-const CODES_ALLOWED = 10_000;
+const MAX_CODE_COUNT = 10_000;
 
 interface Settings extends Pick<
   ServerDependencies,
@@ -15,11 +15,11 @@ interface Settings extends Pick<
 }
 
 /** The real server, with an inbox for mail, the terminal for pushes, the demo data and Echo. */
-export async function startDevServer({ mediaDir, print, ...parts }: Settings) {
+export async function startDevServer({ mediaDir, print, ...dependencies }: Settings) {
   let isSeeded = false;
   const inbox = createInbox((line) => isSeeded && print(line));
   const server = await startServer({
-    ...parts,
+    ...dependencies,
     secret: 'no-secret-at-all-since-anyone-can-read-the-dev-inbox',
     mailer: inbox.mailer,
     supportEmail: 'support@example.com',
@@ -28,16 +28,16 @@ export async function startDevServer({ mediaDir, print, ...parts }: Settings) {
     store: await openDiskStore(mediaDir),
     log: createLog({ level: 'warn' }),
     limits: {
-      codesPerEmail: CODES_ALLOWED,
-      dailyCodesPerEmail: CODES_ALLOWED,
-      codesPerEmailAndAddress: CODES_ALLOWED,
-      dailyCodesPerEmailAndAddress: CODES_ALLOWED,
+      codesPerEmail: MAX_CODE_COUNT,
+      dailyCodesPerEmail: MAX_CODE_COUNT,
+      codesPerEmailAndAddress: MAX_CODE_COUNT,
+      dailyCodesPerEmailAndAddress: MAX_CODE_COUNT,
     },
   });
 
   const echo = await startEcho(server.url);
   await seedOnce(server.url, echo);
-  inbox.forgetLatest();
+  inbox.clearLatest();
   isSeeded = true;
 
   return {

@@ -1,7 +1,7 @@
 import { Email, ApiError } from '@farhail/protocol';
 import type { Mail, Mailer } from '@farhail/server';
 import { Router } from 'express';
-import { codeIn } from '../demo/signIn';
+import { extractCode } from '../demo/signIn';
 
 /** Keeps mail instead of sending it. `GET /dev/inbox` gives the last one, for `?to=` or for anyone. */
 export function createInbox(print: (line: string) => void) {
@@ -12,7 +12,7 @@ export function createInbox(print: (line: string) => void) {
     async send(mail) {
       byAddress.set(mail.to, mail);
       latest = mail;
-      print(`Sign-in code for ${mail.to}: ${codeIn(mail)}`);
+      print(`Sign-in code for ${mail.to}: ${extractCode(mail)}`);
     },
   };
 
@@ -24,5 +24,5 @@ export function createInbox(print: (line: string) => void) {
     response.json(mail);
   });
 
-  return { mailer, routes, forgetLatest: () => void (latest = null) };
+  return { mailer, routes, clearLatest: () => void (latest = null) };
 }

@@ -1,5 +1,10 @@
-/** Fills carry white in both schemes, and are too weak to be text. */
-const fills = { fillBlue: '#2563EB', fillRed: '#DC2626', fillGreen: '#15803D', white: '#FFFFFF' };
+/** Backgrounds for white content in both schemes. Their contrast is too low for text. */
+const fills = {
+  fillPrimary: '#2563EB',
+  fillError: '#DC2626',
+  fillSuccess: '#15803D',
+  white: '#FFFFFF',
+};
 
 /** Avatar backgrounds in both schemes. White has a contrast above 4.5 on each. */
 export const AVATAR_COLORS = [
@@ -18,42 +23,42 @@ export const AVATAR_COLORS = [
 
 const light = {
   ...fills,
-  page: '#FFFFFF',
-  bar: '#FFFFFF',
-  panel: '#F8FAFC',
-  well: '#F1F5F9',
-  tile: '#F1F5F9',
-  quiet: '#E2E8F0',
-  line: '#E2E8F0',
-  mine: '#E0F2FE',
-  mineEdge: '#93C5FD',
+  surfaceBase: '#FFFFFF',
+  surfaceHeader: '#FFFFFF',
+  surfaceRaised: '#F8FAFC',
+  surfaceInput: '#F1F5F9',
+  surfaceCard: '#F1F5F9',
+  surfaceMuted: '#E2E8F0',
+  divider: '#E2E8F0',
+  primaryContainer: '#E0F2FE',
+  primaryOutline: '#93C5FD',
   scrim: 'rgba(0, 0, 0, 0.55)',
-  ink: '#0F172A',
-  inkSoft: '#56657A',
-  inkBlue: '#1D4ED8',
-  inkRed: '#B91C1C',
-  inkGreen: '#166534',
+  foreground: '#0F172A',
+  foregroundMuted: '#56657A',
+  foregroundPrimary: '#1D4ED8',
+  foregroundError: '#B91C1C',
+  foregroundSuccess: '#166534',
 };
 
 export type Palette = typeof light;
 
 const dark: Palette = {
   ...fills,
-  page: '#121212',
-  bar: '#1B1B1B',
-  panel: '#1E1E1E',
-  well: '#202020',
-  tile: '#262626',
-  quiet: '#2F2F2F',
-  line: 'rgba(255, 255, 255, 0.1)',
-  mine: '#273346',
-  mineEdge: '#3B82F6',
+  surfaceBase: '#121212',
+  surfaceHeader: '#1B1B1B',
+  surfaceRaised: '#1E1E1E',
+  surfaceInput: '#202020',
+  surfaceCard: '#262626',
+  surfaceMuted: '#2F2F2F',
+  divider: 'rgba(255, 255, 255, 0.1)',
+  primaryContainer: '#273346',
+  primaryOutline: '#3B82F6',
   scrim: 'rgba(0, 0, 0, 0.75)',
-  ink: 'rgba(255, 255, 255, 0.88)',
-  inkSoft: 'rgba(255, 255, 255, 0.55)',
-  inkBlue: '#60A5FA',
-  inkRed: '#F87171',
-  inkGreen: '#4ADE80',
+  foreground: 'rgba(255, 255, 255, 0.88)',
+  foregroundMuted: 'rgba(255, 255, 255, 0.55)',
+  foregroundPrimary: '#60A5FA',
+  foregroundError: '#F87171',
+  foregroundSuccess: '#4ADE80',
 };
 
 /** Every colour in the app. Tailwind makes classes of them, and `usePalette` gives them to props. */

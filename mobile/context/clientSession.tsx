@@ -7,7 +7,7 @@ import { subscribeToReceipts } from '../utils/receiptQueries';
 
 const ClientSessionContext = createContext<ClientSession | null>(null);
 
-/** One account's radio and server data. Key it by account, so that the next one starts empty. */
+/** Provides one account's session and query cache. Key it by account, so that the next one starts empty. */
 export function ClientSessionProvider({
   session,
   children,
@@ -20,7 +20,7 @@ export function ClientSessionProvider({
 
   useEffect(() => subscribeToInvalidations(queries, session.connection), [session, queries]);
   useEffect(() => subscribeToReceipts(queries, session), [session, queries]);
-  // Screens let go of their queries after this clean-up, and each would start a timer.
+  // Screens unsubscribe from their queries after this cleanup, and each would start a timer.
   useEffect(() => () => queueMicrotask(() => queries.clear()), [queries]);
 
   return (
@@ -32,6 +32,6 @@ export function ClientSessionProvider({
 
 export function useClientSession(): ClientSession {
   const session = use(ClientSessionContext);
-  if (!session) throw new Error('useRadio works only on signed-in screens.');
+  if (!session) throw new Error('useClientSession needs a ClientSessionProvider');
   return session;
 }

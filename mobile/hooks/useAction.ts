@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { showFailure } from '../utils/toasts';
 import { useErrorLogger } from './useErrorLogger';
 
-/** Runs an action one at a time. While its promise is open it is busy, and a rejection is shown. */
+/** Runs `action` one call at a time. `busy` is true while it is pending, and `onFailure` gets a rejection. */
 export function useAction<Args extends unknown[]>(
   action: ((...args: Args) => unknown) | undefined,
   onFailure: (error: unknown) => void = showFailure,

@@ -1,9 +1,9 @@
 import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useClientSession } from '../context/clientSession';
-import type { SentPlace, StackNavigation } from '../navigation/routes';
+import type { SentLocation, StackNavigation } from '../navigation/routes';
 
-// Returns to the screen if it is already open, so that the stack never grows in circles.
+// Returns to the screen if it is already open, so that the stack has no duplicates.
 const REUSE = { pop: true };
 
 const FORM_ROUTES = ['GroupForm', 'InvitePicker', 'Profile'];
@@ -30,8 +30,8 @@ export function useAppNavigation() {
       },
       chat: (conversationId: string, atSeq?: number) =>
         navigation.navigate('Chat', { conversationId, atSeq }, REUSE),
-      map: (conversationId: string, place?: SentPlace) =>
-        navigation.navigate('MapTalk', { conversationId, place }, REUSE),
+      map: (conversationId: string, sentLocation?: SentLocation) =>
+        navigation.navigate('MapTalk', { conversationId, sentLocation }, REUSE),
       members: (conversationId: string, filter?: { likeMe: boolean }) =>
         navigation.navigate('Members', { conversationId, ...filter }, REUSE),
       invite: (conversationId: string) => navigation.navigate('InvitePicker', { conversationId }),

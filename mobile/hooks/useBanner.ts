@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
 import { useClientSession } from '../context/clientSession';
 import { formatClipHeading, getCurrentClip } from '../utils/playbackLabels';
-import { dotted, isolated } from '../utils/words';
+import { joinWithSeparator, isolateBidiText } from '../utils/textFormat';
 import { useConversationSelector, useConversationTitle } from './useConversation';
 
 export interface Headline {
@@ -40,7 +40,7 @@ export function useBanner(activeId: string | undefined) {
     if (isMuted) return { icon: 'volume-off', title: 'Muted', detail: 'Clips here won’t play' };
     const lastClipLabel =
       latestClip &&
-      `Last: ${dotted(...new Set([conversationTitle, latestClip.senderName].map((name) => name && isolated(name))))}`;
+      `Last: ${joinWithSeparator(...new Set([conversationTitle, latestClip.senderName].map((name) => name && isolateBidiText(name))))}`;
     return receiveAll
       ? {
           icon: 'sensors',

@@ -2,7 +2,7 @@ import type { PublicProfile } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import type { IconName } from '../components/base';
 import { useClientSession } from '../context/clientSession';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 import { useContactChanges } from './useContacts';
 
 export type ActionTarget = Pick<PublicProfile, 'id' | 'displayName'>;
@@ -15,14 +15,14 @@ export interface SheetAction {
   /** `run` opens another sheet, which replaces this one. */
   opensSheet?: boolean;
   /** A confirmation to show before `run`. */
-  question?: {
+  confirmation?: {
     title: string;
     message: string;
     /** Adds a switch, which starts off. `run` receives its value. */
     optionLabel?: string;
     confirmLabel: string;
     /** The toast after success. */
-    done: string;
+    successMessage: string;
   };
   run: (isOptionOn?: boolean) => unknown;
 }
@@ -37,17 +37,17 @@ export function useBlockAction(): (person: ActionTarget) => SheetAction {
   return ({ id, displayName }) => {
     if (blockedIds.includes(id))
       return { icon: 'lock-open', label: 'Unblock', run: () => unblock(id) };
-    const name = isolated(displayName);
+    const name = isolateBidiText(displayName);
     return {
       icon: 'block',
       label: 'Block',
       danger: true,
-      question: {
+      confirmation: {
         title: `Block ${name}?`,
         message:
           'You won’t hear or see their messages, even in groups, and they can’t be your contact or invite you. They won’t be told.',
         confirmLabel: 'Block',
-        done: `${name} is blocked.`,
+        successMessage: `${name} is blocked.`,
       },
       run: () => block(id),
     };

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 import { useServices } from '../context/services';
 import { showToast } from '../utils/toasts';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 import { useAppNavigation } from './useAppNavigation';
 
 const HAPTIC_INTERVAL_MS = SECOND;
@@ -37,7 +37,9 @@ export function useCalls() {
         const conversation = conversationStore.find(conversationId);
         navigateTo.talk();
         if (conversation && caller.id === userId)
-          showToast(`${isolated(getConversationTitle(conversation))} answered. Hold to talk.`);
+          showToast(
+            `${isolateBidiText(getConversationTitle(conversation))} answered. Hold to talk.`,
+          );
       }),
     [calls, conversationStore, navigateTo, userId],
   );

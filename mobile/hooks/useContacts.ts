@@ -11,12 +11,16 @@ export function getContactRelation({ status, requesterId, person }: Contact): Co
   return requesterId === person.id ? 'incoming' : 'outgoing';
 }
 
-const byName = ({ items }: Page<Contact>) => sortByName(items, ({ person }) => person.displayName);
+const sortContactsByName = ({ items }: Page<Contact>) =>
+  sortByName(items, ({ person }) => person.displayName);
 
 /** Contacts and open requests, from A to Z. */
 export function useContacts() {
   const { api } = useClientSession();
-  return useQuery({ queryKey: QUERY_KEYS.contacts, queryFn: () => api.contacts().then(byName) });
+  return useQuery({
+    queryKey: QUERY_KEYS.contacts,
+    queryFn: () => api.contacts().then(sortContactsByName),
+  });
 }
 
 /** How many contact requests wait for the user's answer. */
@@ -31,23 +35,27 @@ export function useBlocks() {
   });
 }
 
-/** Each change settles once the lists show it, so that a control never flicks back to its old state. */
+/** Each change resolves after its lists are refetched, so that no control shows its old state again. */
 export function useContactChanges() {
   const { api } = useClientSession();
   const queries = useQueryClient();
 
-  async function shown<Reply>(request: Promise<Reply>, lists = [QUERY_KEYS.contacts]) {
+  async function refreshAfter<Reply>(request: Promise<Reply>, lists = [QUERY_KEYS.contacts]) {
     const reply = await request;
     await Promise.all(lists.map((list) => refreshQueries(queries, list)));
     return reply;
   }
 
   return {
-    ask: (whom: ContactRequest) => shown(api.createContactRequest(whom)),
-    accept: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'accepted' })),
-    decline: ({ id }: Contact) => shown(api.respondToContactRequest(id, { status: 'declined' })),
-    drop: ({ id }: Contact) => shown(api.deleteContact(id)),
-    block: (userId: string) => shown(api.block(userId), [QUERY_KEYS.contacts, QUERY_KEYS.blocks]),
-    unblock: (userId: string) => shown(api.unblock(userId), [QUERY_KEYS.blocks]),
+    requestContact: (contactRequest: ContactRequest) =>
+      refreshAfter(api.createContactRequest(contactRequest)),
+    accept: ({ id }: Contact) =>
+      refreshAfter(api.respondToContactRequest(id, { status: 'accepted' })),
+    decline: ({ id }: Contact) =>
+      refreshAfter(api.respondToContactRequest(id, { status: 'declined' })),
+    deleteContact: ({ id }: Contact) => refreshAfter(api.deleteContact(id)),
+    block: (userId: string) =>
+      refreshAfter(api.block(userId), [QUERY_KEYS.contacts, QUERY_KEYS.blocks]),
+    unblock: (userId: string) => refreshAfter(api.unblock(userId), [QUERY_KEYS.blocks]),
   };
 }

@@ -3,14 +3,14 @@ import type { Conversation } from '@farhail/protocol';
 import { useStore } from 'zustand';
 import { useClientSession } from '../context/clientSession';
 
-/** One fact about a conversation. Unlike the whole of it, a fact stays the same as messages come. */
-export function useConversationSelector<Fact>(
+/** Returns the result of `selector`, and re-renders only when that result changes. */
+export function useConversationSelector<Value>(
   conversationId: string | null | undefined,
-  pick: (conversation: Conversation) => Fact,
-): Fact | undefined {
+  selector: (conversation: Conversation) => Value,
+): Value | undefined {
   return useStore(useClientSession().conversationStore.state, ({ conversations }) => {
     const conversation = conversations.find(({ id }) => id === conversationId);
-    return conversation && pick(conversation);
+    return conversation && selector(conversation);
   });
 }
 

@@ -6,12 +6,12 @@ const MAX_INTRODUCED_MEMBERS = 3;
 
 export function useGroupWelcome(conversationId: string) {
   const navigateTo = useAppNavigation();
-  const { likeMinded } = useRoster(conversationId);
+  const { matchingMembers } = useRoster(conversationId);
   return {
-    closest: likeMinded.slice(0, MAX_INTRODUCED_MEMBERS),
-    likeMindedCount: likeMinded.length,
+    introducedMembers: matchingMembers.slice(0, MAX_INTRODUCED_MEMBERS),
+    matchingMemberCount: matchingMembers.length,
     card: useMemberCard(),
-    seeLikeMinded: () => navigateTo.members(conversationId, { likeMe: true }),
+    openMatchingMembers: () => navigateTo.members(conversationId, { likeMe: true }),
     invite: () => navigateTo.invite(conversationId),
   };
 }

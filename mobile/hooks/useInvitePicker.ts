@@ -4,7 +4,7 @@ import { useClientSession } from '../context/clientSession';
 import type { StackProps } from '../navigation/routes';
 import { filterByName, toggleItem } from '../utils/lists';
 import { showToast } from '../utils/toasts';
-import { counted } from '../utils/words';
+import { formatCount } from '../utils/textFormat';
 import { useSubmission } from './useInlineError';
 import { useContacts } from './useContacts';
 import { useConversationSelector } from './useConversation';
@@ -54,7 +54,7 @@ export function useInvitePicker({
     const userIds = selectedPeople.map(({ id }) => id);
     await guard.trackSave(api.invite(conversationId, userIds));
     void members.refetch();
-    showToast(`${counted(selectedPeople.length, 'person', 'people')} added.`);
+    showToast(`${formatCount(selectedPeople.length, 'person', 'people')} added.`);
     finish();
   });
 

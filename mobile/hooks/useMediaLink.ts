@@ -31,7 +31,7 @@ export function useMediaLink(message: LocalMessage, part: keyof typeof PARTS) {
     /** Changes with each renewal, even one that gives the same link: a key for whatever loads it. */
     attempt,
     hasFailed: failedAttempt === attempt && !renewal.isFetching,
-    /** Why the link could not be renewed, if that was the trouble. */
+    /** The error of the last renewal, if it failed. */
     error: renewal.error,
     onFailure: () => setFailedAttempt(attempt),
     retry: () => (message.status === 'sent' ? renewal.refetch() : setFailedAttempt(null)),

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
 import { QUERY_KEYS, refreshQueries } from '../utils/queries';
 import type { PersonView } from '../utils/roster';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 import type { SheetAction } from './useBlockAction';
 import { useModerationActions } from './useModerationActions';
 
@@ -19,7 +19,7 @@ export function useMemberActions(
   const moderationActions = listModerationActions(member);
   if (member.isMe || !memberRole) return moderationActions;
 
-  const name = isolated(member.displayName);
+  const name = isolateBidiText(member.displayName);
   const refreshMembers = () => refreshQueries(queries, QUERY_KEYS.members(group.id));
   const createRoleAction = (role: Role, action: Omit<SheetAction, 'run'>) =>
     canChangeRole(group.role, memberRole, role) && {
@@ -31,32 +31,32 @@ export function useMemberActions(
     createRoleAction('admin', {
       icon: 'add-moderator',
       label: 'Make admin',
-      question: {
+      confirmation: {
         title: `Make ${name} an admin?`,
         message:
           'They’ll be able to invite, remove and promote members. Only the owner can dismiss an admin.',
         confirmLabel: 'Make admin',
-        done: `${name} is now an admin.`,
+        successMessage: `${name} is now an admin.`,
       },
     }),
     createRoleAction('member', {
       icon: 'remove-moderator',
       label: 'Dismiss as admin',
-      question: {
+      confirmation: {
         title: `Dismiss ${name} as admin?`,
         message: 'They stay in the group, but can no longer invite, remove or promote members.',
         confirmLabel: 'Dismiss',
-        done: `${name} is no longer an admin.`,
+        successMessage: `${name} is no longer an admin.`,
       },
     }),
     createRoleAction('owner', {
       icon: 'vpn-key',
       label: 'Transfer ownership',
-      question: {
+      confirmation: {
         title: `Make ${name} the owner?`,
         message: 'You stay in the group, but only they can edit it, delete it or hand it back.',
         confirmLabel: 'Transfer',
-        done: `${name} now owns the group.`,
+        successMessage: `${name} now owns the group.`,
       },
     }),
     ...moderationActions,

@@ -14,12 +14,12 @@ export type Exit = 'leave' | 'delete';
 export function useMemberList({ navigation, route }: StackProps<'Members'>) {
   const { conversationId } = route.params;
   const navigateTo = useAppNavigation();
-  const { request, everyone, likeMinded } = useRoster(conversationId);
+  const { request, allMembers, matchingMembers } = useRoster(conversationId);
   const [query, setQuery] = useState('');
   const [likeMe, setLikeMe] = useState(!!route.params.likeMe);
   const [exit, setExit] = useState<Exit | null>(null);
   const { openCard, cardProps } = useMemberCard();
-  const candidates = likeMe ? likeMinded : everyone;
+  const candidates = likeMe ? matchingMembers : allMembers;
   return {
     group: useConversation(conversationId),
     request,

@@ -2,7 +2,7 @@ import { canRemoveGroupMember, type Conversation } from '@farhail/protocol';
 import { useQueryClient } from '@tanstack/react-query';
 import { useClientSession } from '../context/clientSession';
 import { QUERY_KEYS, refreshQueries } from '../utils/queries';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 import { useBlockAction, type ActionTarget, type SheetAction } from './useBlockAction';
 import { useMemberRoles } from './useMemberRoles';
 import { useReportAction } from './useReportAction';
@@ -16,7 +16,7 @@ export function useModerationActions(conversation: Conversation) {
   const createReportAction = useReportAction();
 
   function createRemoveAction({ id, displayName }: ActionTarget): SheetAction {
-    const name = isolated(displayName);
+    const name = isolateBidiText(displayName);
     const effect = getRole(id)
       ? 'They stop hearing the group at once, and can’t come back unless invited.'
       : 'They have left. Once removed, they can’t come back unless invited.';
@@ -24,12 +24,12 @@ export function useModerationActions(conversation: Conversation) {
       icon: 'person-remove',
       label: 'Remove from group',
       danger: true,
-      question: {
+      confirmation: {
         title: `Remove ${name}?`,
         message: `${effect} If the group has a join code, it ends.`,
         optionLabel: 'Delete all their messages here',
         confirmLabel: 'Remove',
-        done: `${name} was removed.`,
+        successMessage: `${name} was removed.`,
       },
       async run(deleteMessages = false) {
         await api.deleteMembership(conversation.id, id, { deleteMessages });

@@ -4,7 +4,7 @@ import { useClientSession } from '../context/clientSession';
 import { postponeAnnouncements, resumeAnnouncements } from '../utils/announce';
 import { REPLAY_STALL_MESSAGES } from '../utils/playbackLabels';
 import { showToast } from '../utils/toasts';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 
 function formatNotice(notice: UserNotice): string {
   switch (notice.kind) {
@@ -21,17 +21,17 @@ function formatNotice(notice: UserNotice): string {
     case 'retryFailed':
       return `Not sent. ${notice.reason}`;
     case 'unplayable':
-      return `A clip from ${isolated(notice.senderName)} couldn’t be played.`;
+      return `A clip from ${isolateBidiText(notice.senderName)} couldn’t be played.`;
     case 'replayStalled':
       return REPLAY_STALL_MESSAGES[notice.reason];
     case 'shareCleared':
-      return `${isolated(getConversationTitle(notice.conversation))} is now public, so your location sharing ended.`;
+      return `${isolateBidiText(getConversationTitle(notice.conversation))} is now public, so your location sharing ended.`;
     case 'groupActivated':
-      return `You were added to ${isolated(getConversationTitle(notice.conversation))}. The talk button now sends there.`;
+      return `You were added to ${isolateBidiText(getConversationTitle(notice.conversation))}. The talk button now sends there.`;
     case 'removed':
-      return `You were removed from ${isolated(getConversationTitle(notice.conversation))}.`;
+      return `You were removed from ${isolateBidiText(getConversationTitle(notice.conversation))}.`;
     case 'deleted':
-      return `${isolated(getConversationTitle(notice.conversation))} was deleted.`;
+      return `${isolateBidiText(getConversationTitle(notice.conversation))} was deleted.`;
   }
 }
 

@@ -6,7 +6,7 @@ import { useAccount } from './useAccount';
 import { useConversationSelector } from './useConversation';
 import { useMembers } from './useMembers';
 
-/** A group's members, each with what they have in common with the user. Empty for a direct chat. */
+/** Returns the members, each with the interests shared with the user. Fetches only for a group. */
 export function useRoster(conversationId: string) {
   const type = useConversationSelector(conversationId, (conversation) => conversation.type);
   const request = useMembers(conversationId, { enabled: type === 'group' });
@@ -15,10 +15,10 @@ export function useRoster(conversationId: string) {
     useClientSession().conversationStore.state,
     (state) => state.blockedIds,
   );
-  const everyone = useMemo(
+  const allMembers = useMemo(
     () => buildMemberList(request.data ?? [], me, blockedIds),
     [request.data, me, blockedIds],
   );
-  const likeMinded = useMemo(() => filterBySharedInterests(everyone), [everyone]);
-  return { request, everyone, likeMinded };
+  const matchingMembers = useMemo(() => filterBySharedInterests(allMembers), [allMembers]);
+  return { request, allMembers, matchingMembers };
 }

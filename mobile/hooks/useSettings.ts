@@ -8,7 +8,7 @@ import { useAccount } from './useAccount';
 
 export function useSettings() {
   const { settings, conversationStore } = useClientSession();
-  const [question, ask] = useState<'signOut' | 'delete' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'signOut' | 'delete' | null>(null);
   const { logger, system } = useServices();
 
   async function shareLog() {
@@ -23,7 +23,7 @@ export function useSettings() {
     preferences: useStore(settings.state),
     change: settings.change,
     blockedCount: useStore(conversationStore.state, ({ blockedIds }) => blockedIds.length),
-    question,
-    ask,
+    activeSheet,
+    setActiveSheet,
   };
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { IconName, Tone } from '../components/base';
 import { useClientSession } from '../context/clientSession';
-import { isolated } from '../utils/words';
+import { isolateBidiText } from '../utils/textFormat';
 import { useConversationTitle } from './useConversation';
 import { usePushToTalkState, useIsOnCancel } from './usePushToTalk';
 import { useOffline } from './useOffline';
@@ -25,14 +25,14 @@ interface TalkStatus {
 }
 
 const CAPTIONS: Record<TalkPhase, Caption> = {
-  idle: { text: 'Hold to talk to', tone: 'ink', hasDestination: true },
-  opening: { text: 'Wait for the buzz', tone: 'inkSoft' },
-  recording: { text: 'Release to send to', tone: 'inkRed', hasDestination: true },
-  cancelling: { text: 'Nothing will be sent', tone: 'inkSoft' },
+  idle: { text: 'Hold to talk to', tone: 'foreground', hasDestination: true },
+  opening: { text: 'Wait for the buzz', tone: 'foregroundMuted' },
+  recording: { text: 'Release to send to', tone: 'foregroundError', hasDestination: true },
+  cancelling: { text: 'Nothing will be sent', tone: 'foregroundMuted' },
   // Whether there is a clip to send is known only once the microphone has closed.
-  closing: { text: '', tone: 'ink' },
-  sending: { text: 'Sending to', tone: 'inkSoft', icon: 'schedule', hasDestination: true },
-  sent: { text: 'Sent to', tone: 'inkGreen', icon: 'check', hasDestination: true },
+  closing: { text: '', tone: 'foreground' },
+  sending: { text: 'Sending to', tone: 'foregroundMuted', icon: 'schedule', hasDestination: true },
+  sent: { text: 'Sent to', tone: 'foregroundSuccess', icon: 'check', hasDestination: true },
 };
 
 const DURATIONS_MS = { closing: 3 * POST_ROLL_MS, sent: 2 * SECOND };
@@ -87,7 +87,7 @@ export function useTalkCaption(conversationId: string): Caption {
   const title = useConversationTitle(status.conversationId) ?? '';
   const caption = CAPTIONS[status.phase];
   return caption.hasDestination
-    ? { ...caption, text: `${caption.text} ${isolated(title)}` }
+    ? { ...caption, text: `${caption.text} ${isolateBidiText(title)}` }
     : caption;
 }
 

@@ -4,7 +4,8 @@ import { useClientSession } from '../context/clientSession';
 import { showToast } from '../utils/toasts';
 import { useErrorLogger } from './useErrorLogger';
 
-const NOT_SAVED = 'The clip wasn’t saved. Check that your phone has free space, and try again.';
+const SAVE_FAILED_MESSAGE =
+  'The clip wasn’t saved. Check that your phone has free space, and try again.';
 
 /** `toggle` saves `clip`, or calls `confirmDeletion` if it is saved. Returns null until it is sent. */
 export function useVoiceSaving(clip: LocalMessage, confirmDeletion: (voice: SavedVoice) => void) {
@@ -21,7 +22,7 @@ export function useVoiceSaving(clip: LocalMessage, confirmDeletion: (voice: Save
       () => 'Saved to Settings › Saved voices',
       (error: unknown) => {
         logError('Clip could not be saved', error);
-        return isRequestError(error) ? error.message : NOT_SAVED;
+        return isRequestError(error) ? error.message : SAVE_FAILED_MESSAGE;
       },
     );
 

@@ -41,7 +41,11 @@ export function Navigator() {
   const theme = {
     ...DefaultTheme,
     dark: palette === PALETTES.dark,
-    colors: { ...DefaultTheme.colors, background: palette.page, card: palette.bar },
+    colors: {
+      ...DefaultTheme.colors,
+      background: palette.surfaceBase,
+      card: palette.surfaceHeader,
+    },
   };
   return (
     <NavigationContainer theme={theme}>

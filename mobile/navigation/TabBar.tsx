@@ -4,7 +4,7 @@ import { Badge, Icon, Text, BasePressable, type IconName } from '../components/b
 import { MiniPlayer } from '../components/listening';
 import { useRequestCount } from '../hooks/useContacts';
 import { useUnreadTotal } from '../hooks/useUnreadTotal';
-import { counted } from '../utils/words';
+import { formatCount } from '../utils/textFormat';
 import type { TabRoutes } from './routes';
 
 interface Tab {
@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="navigation" className="bg-panel" style={{ paddingBottom: insets.bottom }}>
+    <View role="navigation" className="bg-surfaceRaised" style={{ paddingBottom: insets.bottom }}>
       {current !== 'Talk' && <MiniPlayer />}
       <View role="tablist" className="flex-row">
         {tabs.map((tab) => (
@@ -55,18 +55,18 @@ function TabButton({
   isCurrent,
   onPress,
 }: Tab & { isCurrent: boolean; onPress: () => void }) {
-  const tone = isCurrent ? 'inkBlue' : 'inkSoft';
+  const tone = isCurrent ? 'foregroundPrimary' : 'foregroundMuted';
   return (
     <BasePressable
       role="tab"
       aria-label={name}
       aria-selected={isCurrent}
-      accessibilityHint={count ? counted(count, countNoun) : undefined}
+      accessibilityHint={count ? formatCount(count, countNoun) : undefined}
       onPress={onPress}
       className="grow items-center gap-0.5 pb-1 pt-1.5"
     >
       <View
-        className={`h-7 w-14 items-center justify-center overflow-visible rounded-full ${isCurrent ? 'bg-mine' : 'bg-panel'}`}
+        className={`h-7 w-14 items-center justify-center overflow-visible rounded-full ${isCurrent ? 'bg-primaryContainer' : 'bg-surfaceRaised'}`}
       >
         <Icon name={icon} size={22} tone={tone} />
         <View className="absolute -top-1 left-8 w-12 items-start">

@@ -15,7 +15,7 @@ export type TabRoutes = {
 };
 
 /** A location message, as the map shows it. */
-export interface SentPlace extends Position {
+export interface SentLocation extends Position {
   id: string;
   senderName: string;
   when: string;
@@ -28,7 +28,7 @@ export type StackRoutes = {
   TalkOverForm: undefined;
   /** Opens at the message numbered `atSeq`, or else at the newest. */
   Chat: { conversationId: string; atSeq?: number };
-  MapTalk: { conversationId: string; place?: SentPlace };
+  MapTalk: { conversationId: string; sentLocation?: SentLocation };
   FindGroups: undefined;
   /** `joinCode` comes from a link, and is not validated yet. */
   JoinByCode: { joinCode: string } | undefined;

@@ -6,7 +6,7 @@ import { InlineError, Icon, Row, Screen, SectionTitle, Spinner, Text } from '../
 import { CommunityRules, IconList } from '../components/safety';
 import { useAbout } from '../hooks/useAbout';
 import type { StackProps } from '../navigation/routes';
-import { spoken } from '../utils/words';
+import { joinAccessibilityLabel } from '../utils/textFormat';
 
 const STORED_DATA = [
   {
@@ -46,7 +46,7 @@ export function AboutScreen({ navigation }: StackProps<'About'>) {
             <Image source={appIcon} accessibilityLabel="" style={{ width: 64, height: 64 }} />
           </View>
           <Text variant="header">Farhail</Text>
-          <Text variant="second" tone="inkSoft">
+          <Text variant="second" tone="foregroundMuted">
             Version {about.version}
           </Text>
         </View>
@@ -56,7 +56,7 @@ export function AboutScreen({ navigation }: StackProps<'About'>) {
           <Row
             icon="description"
             title="Licences"
-            trailing={<Icon name="chevron-right" tone="inkSoft" />}
+            trailing={<Icon name="chevron-right" tone="foregroundMuted" />}
             onPress={() => navigation.navigate('Licenses')}
           />
         </View>
@@ -94,8 +94,8 @@ function SupportRow({ serverInfo, copyAddress }: ReturnType<typeof useAbout>) {
       icon="mail-outline"
       title="Support"
       detail={data.supportEmail}
-      aria-label={spoken('Copy the support address', data.supportEmail)}
-      trailing={<Icon name="content-copy" size={20} tone="inkSoft" />}
+      aria-label={joinAccessibilityLabel('Copy the support address', data.supportEmail)}
+      trailing={<Icon name="content-copy" size={20} tone="foregroundMuted" />}
       onPress={() => copyAddress(data.supportEmail)}
     />
   );

@@ -1,7 +1,7 @@
 import { Avatar, EmptyState, Button, Row, Screen, Text } from '../components/base';
 import { QueryBoundary, RowList } from '../components/lists';
 import { useBlocks, useContactChanges } from '../hooks/useContacts';
-import { spoken } from '../utils/words';
+import { joinAccessibilityLabel } from '../utils/textFormat';
 
 export function BlockedPeopleScreen() {
   const blocks = useBlocks();
@@ -13,7 +13,7 @@ export function BlockedPeopleScreen() {
           <RowList
             data={blocks.data}
             ListHeaderComponent={
-              <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+              <Text variant="second" tone="foregroundMuted" className="px-4 pb-2 pt-4">
                 You don’t hear these people, and they can’t reach you. Unblocking someone doesn’t
                 make them a contact again.
               </Text>
@@ -26,7 +26,7 @@ export function BlockedPeopleScreen() {
                   <Button
                     key={id}
                     label="Unblock"
-                    aria-label={spoken('Unblock', displayName)}
+                    aria-label={joinAccessibilityLabel('Unblock', displayName)}
                     kind="second"
                     size="row"
                     onPress={() => unblock(id)}

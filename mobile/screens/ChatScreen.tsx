@@ -28,7 +28,7 @@ export function ChatScreen({ route }: StackProps<'Chat'>) {
           <IconButton
             icon="record-voice-over"
             label="Open in Talk"
-            tone="inkBlue"
+            tone="foregroundPrimary"
             onPress={() => navigateTo.talk(conversation.id)}
           />
         </>

@@ -19,7 +19,7 @@ export function ContactsScreen(props: TabProps<'Contacts'>) {
           <IconButton
             icon="person-add"
             label="Add contact"
-            tone="inkBlue"
+            tone="foregroundPrimary"
             onPress={() => setAdding(true)}
           />
         )

@@ -14,7 +14,7 @@ import { SelectedInvitees, UnavailableGroup, InviteeRow } from '../components/gr
 import { QueryBoundary, NoMatch, RowList } from '../components/lists';
 import { useInvitePicker } from '../hooks/useInvitePicker';
 import type { StackProps } from '../navigation/routes';
-import { counted } from '../utils/words';
+import { formatCount } from '../utils/textFormat';
 
 const TITLE = 'Invite contacts';
 
@@ -29,7 +29,7 @@ export function InvitePickerScreen({ route: { params } }: StackProps<'InvitePick
         params.isNewGroup && <Button label="Skip" kind="link" size="row" onPress={picker.finish} />
       }
     >
-      <View className="border-b border-line">
+      <View className="border-b border-divider">
         <Row
           icon="share"
           title="Share a join code"
@@ -89,12 +89,12 @@ function InviteeSelector({
       />
       {selectedPeople.length > 0 && (
         <TapGuard>
-          <View className="gap-2 border-t border-line px-4 py-3">
+          <View className="gap-2 border-t border-divider px-4 py-3">
             <TapGuard resetKey={selectedPeople.length}>
               <SelectedInvitees people={selectedPeople} onRemove={toggle} />
             </TapGuard>
             <Submit
-              label={`Invite ${counted(selectedPeople.length, 'person', 'people')}`}
+              label={`Invite ${formatCount(selectedPeople.length, 'person', 'people')}`}
               submission={submission}
             />
           </View>

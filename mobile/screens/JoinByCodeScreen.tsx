@@ -8,7 +8,7 @@ import { useAccount } from '../hooks/useAccount';
 import type { Submission } from '../hooks/useInlineError';
 import { useJoinByCode } from '../hooks/useJoinByCode';
 import type { StackProps } from '../navigation/routes';
-import { counted, dotted } from '../utils/words';
+import { formatCount, joinWithSeparator } from '../utils/textFormat';
 
 export function JoinByCodeScreen(props: StackProps<'JoinByCode'>) {
   const { control, preview, submission, isFromLink } = useJoinByCode(props);
@@ -60,9 +60,9 @@ function PreviewStep({
         <CardHeader
           isGroup
           name={name}
-          subtitle={dotted(
+          subtitle={joinWithSeparator(
             isPublic ? 'Public group' : 'Private group',
-            counted(memberCount, 'member'),
+            formatCount(memberCount, 'member'),
           )}
           description={description}
           tags={tags}
@@ -70,7 +70,7 @@ function PreviewStep({
         />
       </View>
       {!disabledReason && (
-        <Text variant="second" tone="inkSoft" className="text-center">
+        <Text variant="second" tone="foregroundMuted" className="text-center">
           {getJoinHint(preview)}
         </Text>
       )}

@@ -10,7 +10,7 @@ export function LicensesScreen() {
       <RowList
         data={licenses.packages}
         ListHeaderComponent={
-          <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+          <Text variant="second" tone="foregroundMuted" className="px-4 pb-2 pt-4">
             Farhail is built with this open-source software.
           </Text>
         }
@@ -19,7 +19,7 @@ export function LicensesScreen() {
         )}
       />
       <Sheet title={selected?.id ?? ''} open={!!selected} onClose={close}>
-        <Text variant="second" tone="inkSoft" className="px-6">
+        <Text variant="second" tone="foregroundMuted" className="px-6">
           {selected && licenses.texts[selected.textIndex]}
         </Text>
       </Sheet>

@@ -12,7 +12,7 @@ export function MapTalkScreen({ route: { params } }: StackProps<'MapTalk'>) {
   if (!conversation) return <UnavailableGroup title={TITLE} />;
   return (
     <Screen back title={TITLE} heading={<ChatTitle conversation={conversation} />}>
-      <MapArea key={params.place?.id} {...params} />
+      <MapArea key={params.sentLocation?.id} {...params} />
       <FooterBar>
         {conversation.canSend && <SharePanel conversation={conversation} />}
         <TalkBar conversation={conversation} />

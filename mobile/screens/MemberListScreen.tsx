@@ -13,7 +13,7 @@ import {
 import { useMemberList, type MemberListing } from '../hooks/useMemberList';
 import { usePresenceSubscription } from '../hooks/usePresence';
 import type { StackProps } from '../navigation/routes';
-import { counted } from '../utils/words';
+import { formatCount } from '../utils/textFormat';
 
 export function MemberListScreen(props: StackProps<'Members'>) {
   const list = useMemberList(props);
@@ -47,7 +47,7 @@ export function MemberListScreen(props: StackProps<'Members'>) {
             query ? (
               <NoMatch what={list.likeMe ? 'member like you' : 'member'} />
             ) : (
-              <NobodyLikeMe {...list} />
+              <NoSharedInterests {...list} />
             )
           }
         />
@@ -62,9 +62,15 @@ function Filter({ request, rows, likeMe, setLikeMe }: MemberListing) {
   const total = request.data?.length ?? 0;
   return (
     <View className="flex-row items-center justify-between gap-2 px-4 pt-1">
-      <Text role="heading" aria-level={2} variant="label" tone="inkBlue" className="shrink">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        tone="foregroundPrimary"
+        className="shrink"
+      >
         {rows.length < total && `${rows.length} of `}
-        {counted(total, 'member')}
+        {formatCount(total, 'member')}
       </Text>
       {(total > 1 || likeMe) && (
         <Chip
@@ -78,7 +84,7 @@ function Filter({ request, rows, likeMe, setLikeMe }: MemberListing) {
   );
 }
 
-function NobodyLikeMe({ pickInterests }: MemberListing) {
+function NoSharedInterests({ pickInterests }: MemberListing) {
   return (
     <EmptyState
       icon="interests"

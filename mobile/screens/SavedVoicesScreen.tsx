@@ -18,7 +18,7 @@ export function SavedVoicesScreen() {
         <RowList
           data={rows}
           ListHeaderComponent={
-            <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+            <Text variant="second" tone="foregroundMuted" className="px-4 pb-2 pt-4">
               These stay on this phone until you delete them, and play without a network.
             </Text>
           }

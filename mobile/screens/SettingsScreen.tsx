@@ -8,19 +8,20 @@ import { TagList } from '../components/profile';
 import { DeleteAccountSheet, MuteSection, SignOutSheet } from '../components/settings';
 import { useSettings } from '../hooks/useSettings';
 import type { TabProps } from '../navigation/routes';
-import { counted, spoken } from '../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../utils/textFormat';
 
-const CHEVRON = <Icon name="chevron-right" tone="inkSoft" />;
+const CHEVRON = <Icon name="chevron-right" tone="foregroundMuted" />;
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
-  const { account, preferences, change, blockedCount, question, ask, shareLog } = useSettings();
+  const { account, preferences, change, blockedCount, activeSheet, setActiveSheet, shareLog } =
+    useSettings();
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   return (
     <Screen title="Settings">
       <ScrollView ref={scrollView} contentContainerClassName="py-2">
         <Row
-          aria-label={spoken('Edit profile', account.displayName)}
+          aria-label={joinAccessibilityLabel('Edit profile', account.displayName)}
           leading={<Avatar name={account.displayName} url={account.avatarUrl} size={56} />}
           title={account.displayName}
           detail={account.email}
@@ -70,7 +71,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         <Row
           icon="block"
           title="Blocked people"
-          detail={blockedCount ? counted(blockedCount, 'person', 'people') : undefined}
+          detail={blockedCount ? formatCount(blockedCount, 'person', 'people') : undefined}
           trailing={CHEVRON}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
@@ -97,11 +98,16 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         />
 
         <SectionTitle>Account</SectionTitle>
-        <Row icon="logout" title="Sign out" onPress={() => ask('signOut')} />
-        <Row danger icon="delete-forever" title="Delete account" onPress={() => ask('delete')} />
+        <Row icon="logout" title="Sign out" onPress={() => setActiveSheet('signOut')} />
+        <Row
+          danger
+          icon="delete-forever"
+          title="Delete account"
+          onPress={() => setActiveSheet('delete')}
+        />
       </ScrollView>
-      <SignOutSheet open={question === 'signOut'} onClose={() => ask(null)} />
-      <DeleteAccountSheet open={question === 'delete'} onClose={() => ask(null)} />
+      <SignOutSheet open={activeSheet === 'signOut'} onClose={() => setActiveSheet(null)} />
+      <DeleteAccountSheet open={activeSheet === 'delete'} onClose={() => setActiveSheet(null)} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { MINUTE, SIGN_IN_CODE } from '@farhail/protocol';
 import { Image } from 'expo-image';
 import { use } from 'react';
 import { View } from 'react-native';
-import mark from '../assets/icon.png';
+import appIcon from '../assets/icon.png';
 import { BareScreen, InlineError, FormField, FormLayout, Button, Text } from '../components/base';
 import { PendingJoinLinkContext } from '../context/joinLink';
 import { useSignIn } from '../hooks/useSignIn';
@@ -26,7 +26,7 @@ export function SignInScreen({ endReason }: Props) {
     <BareScreen>
       <FormLayout centred>
         <View aria-hidden className="self-center overflow-hidden rounded-[22px]">
-          <Image source={mark} accessibilityLabel="" style={{ width: 88, height: 88 }} />
+          <Image source={appIcon} accessibilityLabel="" style={{ width: 88, height: 88 }} />
         </View>
         {signIn.sentTo ? (
           <CodeStep {...signIn} />
@@ -46,7 +46,7 @@ function AddressStep({ addressControl, run, running, failure, retry, endReason }
         <Text role="heading" variant="lead" className="text-center">
           Farhail
         </Text>
-        <Text tone="inkSoft" className="text-center">
+        <Text tone="foregroundMuted" className="text-center">
           {hasJoinLink
             ? 'You’re invited to a group. Sign in to see it.'
             : SUBTITLES[endReason ?? 'signedOut']}
@@ -78,7 +78,7 @@ function CodeStep({ codeControl, sentTo, run, running, failure, retry, changeAdd
         <Text role="heading" variant="lead" className="text-center">
           Check your email
         </Text>
-        <Text tone="inkSoft" className="text-center">
+        <Text tone="foregroundMuted" className="text-center">
           We sent a {SIGN_IN_CODE.digits}-digit code to <Text variant="rowTitle">{sentTo}</Text>
         </Text>
       </View>

@@ -13,7 +13,7 @@ export function SignedInPhonesScreen() {
         <RowList
           data={phones}
           ListHeaderComponent={
-            <Text variant="second" tone="inkSoft" className="px-4 pb-2 pt-4">
+            <Text variant="second" tone="foregroundMuted" className="px-4 pb-2 pt-4">
               A signed-in phone plays your groups and can talk as you. One that goes unused for{' '}
               {SESSION_IDLE_TIMEOUT_MS / DAY} days is signed out.
             </Text>
@@ -44,10 +44,10 @@ function PhoneRow({ phone, now }: { phone: SessionSummary; now: number }) {
   const { deviceName, isCurrent, createdAt, lastUsedAt } = phone;
   return (
     <Row icon="smartphone" title={deviceName ?? 'Phone'}>
-      <Text variant="second" tone={isCurrent ? 'inkGreen' : 'inkSoft'}>
+      <Text variant="second" tone={isCurrent ? 'foregroundSuccess' : 'foregroundMuted'}>
         {isCurrent ? 'This phone' : `Last used: ${formatDayLabel(lastUsedAt, now)}`}
       </Text>
-      <Text variant="second" tone="inkSoft">
+      <Text variant="second" tone="foregroundMuted">
         Signed in: {formatDayLabel(createdAt, now)}
       </Text>
     </Row>

@@ -43,7 +43,7 @@ function SenderHeading({ senderName, createdAt }: LocalMessage) {
       <Text role="heading" variant="rowTitle" tight numberOfLines={1} className="text-left">
         {senderName}
       </Text>
-      <Text variant="caption" tone="inkSoft" tight>
+      <Text variant="caption" tone="foregroundMuted" tight>
         {formatDayLabel(createdAt, useServerNow())}, {formatClockTime(createdAt)}
       </Text>
     </>

@@ -20,13 +20,13 @@ export const lifecycle: Lifecycle = {
   },
 
   onNetworkChange(handler) {
-    let known: string | undefined;
+    let lastState: string | undefined;
     // iOS opens with an event for the present state, but Android's first one may be a change.
-    void getNetworkStateAsync().then((state) => (known ??= formatNetworkState(state)));
+    void getNetworkStateAsync().then((state) => (lastState ??= formatNetworkState(state)));
     const subscription = addNetworkStateListener((state) => {
-      const before = known;
-      known = formatNetworkState(state);
-      if (before && before !== known) handler();
+      const previousState = lastState;
+      lastState = formatNetworkState(state);
+      if (previousState && previousState !== lastState) handler();
     });
     return () => subscription.remove();
   },

@@ -1,6 +1,6 @@
 import { DAY, getLanguageName, type GroupListing } from '@farhail/protocol';
 import { formatAge } from './time';
-import { dotted, isolated } from './words';
+import { joinWithSeparator, isolateBidiText } from './textFormat';
 
 type GroupActivity = Pick<GroupListing, 'lastMessageAt'>;
 
@@ -17,4 +17,4 @@ export const formatLocality = ({
   area,
   language,
 }: Pick<GroupListing, 'area' | 'language'>): string =>
-  dotted(area && isolated(area), language && getLanguageName(language));
+  joinWithSeparator(area && isolateBidiText(area), language && getLanguageName(language));

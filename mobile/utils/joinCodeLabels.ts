@@ -1,6 +1,6 @@
 import { createJoinLink, formatJoinCode, type ActiveJoinCode } from '@farhail/protocol';
 import { formatClockTime, formatDayAndMonth } from './time';
-import { isolated } from './words';
+import { isolateBidiText } from './textFormat';
 
 export const formatExpiry = (expiresAt: string): string =>
   `${formatDayAndMonth(expiresAt)}, ${formatClockTime(expiresAt)}`;
@@ -11,7 +11,7 @@ export const formatInvitation = (
   { joinCode, expiresAt }: ActiveJoinCode,
 ): string =>
   [
-    `Join “${isolated(groupName)}” on Farhail: ${createJoinLink(joinCode)}`,
+    `Join “${isolateBidiText(groupName)}” on Farhail: ${createJoinLink(joinCode)}`,
     `Or tap “Join with a code” in Farhail, and paste this message or type ${formatJoinCode(joinCode)}.`,
     `It works until ${formatExpiry(expiresAt)}.`,
   ].join('\n\n');

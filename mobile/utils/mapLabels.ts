@@ -1,7 +1,7 @@
 import { findShare, getConversationTitle, type Pin, type SharingState } from '@farhail/core';
 import { HOUR, MINUTE, type Conversation } from '@farhail/protocol';
 import { formatAge, formatClockTime } from './time';
-import { isolated } from './words';
+import { isolateBidiText } from './textFormat';
 
 /** Formats `ms` as "15 min" or "8 h". */
 export const formatShortDuration = (ms: number): string =>
@@ -21,7 +21,7 @@ export const formatRoughPosition = ({ accuracyM }: { accuracyM: number }): strin
   `Rough position, within ${formatDistance(accuracyM)}`;
 
 export const formatPublicGroupWarning = (conversation: Conversation): string =>
-  `Anyone can join ${isolated(getConversationTitle(conversation))} and see where you are.`;
+  `Anyone can join ${isolateBidiText(getConversationTitle(conversation))} and see where you are.`;
 
 /** Explains why a running share has no fresh pin. */
 export const formatWaitReason = (isOffline: boolean): string =>

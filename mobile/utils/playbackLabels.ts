@@ -2,7 +2,7 @@ import type { LocalMessage, PlaybackState, StallReason } from '@farhail/core';
 import { getSpokenAt } from '@farhail/protocol';
 import { isSameDay } from 'date-fns/isSameDay';
 import { formatAge, formatClockTime, formatDayAndMonth } from './time';
-import { dotted, isolated } from './words';
+import { joinWithSeparator, isolateBidiText } from './textFormat';
 
 const STALL_LABELS: Partial<Record<PlaybackState['phase'], string>> = {
   offline: 'Waiting for network',
@@ -30,13 +30,13 @@ export function formatClipHeading(
   phase?: PlaybackState['phase'],
 ) {
   const title = source ?? clip.senderName;
-  const sender = title === clip.senderName ? 'Direct' : isolated(clip.senderName);
+  const sender = title === clip.senderName ? 'Direct' : isolateBidiText(clip.senderName);
   const stallLabel = phase && STALL_LABELS[phase];
   return {
     title,
     detail: stallLabel
-      ? dotted(stallLabel, sender)
-      : dotted(sender, formatAge(getSpokenAt(clip), now)),
+      ? joinWithSeparator(stallLabel, sender)
+      : joinWithSeparator(sender, formatAge(getSpokenAt(clip), now)),
   };
 }
 

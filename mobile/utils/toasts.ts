@@ -2,11 +2,11 @@ import { toast } from '@backpackapp-io/react-native-toast';
 import { getUserErrorMessage } from '@farhail/core';
 import { announce } from './announce';
 
-const SHORTEST_MS = 2000;
+const MIN_DURATION_MS = 2000;
 const MS_PER_CHARACTER = 70;
 
 export function showToast(text: string) {
-  toast(text, { duration: Math.max(SHORTEST_MS, text.length * MS_PER_CHARACTER) });
+  toast(text, { duration: Math.max(MIN_DURATION_MS, text.length * MS_PER_CHARACTER) });
   announce(text);
 }
 

@@ -8,7 +8,7 @@ import { createNativeDevice, createNativeServices } from '../../mobile/services'
 import { createSeededRandom } from '../support/memory/seededRandom';
 import { createMemoryLink } from '../support/memory/link';
 import { createMemoryServer } from '../support/memory/server';
-import { album, emptyAlbum } from './fakes/media/album';
+import { album, resetAlbum } from './fakes/media/album';
 import * as harness from './nativeHarness';
 
 // The real sheet's animations cannot run here once time passes.
@@ -17,19 +17,19 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-const { filesIn, getPlayedClips, isIos, os } = harness;
+const { listFiles, getPlayedClips, isIos, os } = harness;
 const advanceTime = (ms) => act(() => harness.advanceTime(ms));
-const button = (name) => screen.queryByRole('button', { name });
+const queryButton = (name) => screen.queryByRole('button', { name });
 
 async function tap(name, role = 'button') {
   await fireEventAsync.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
-beforeEach(emptyAlbum);
+beforeEach(resetAlbum);
 
 /** The whole app on the real adapters, in the Chat of a group that Ana shares with Ben. */
-async function inChat() {
+async function openChat() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
   const group = server.group('Fleet North', ['Ana', 'Ben'].map(server.person));
   const link = createMemoryLink(server);
@@ -50,7 +50,8 @@ async function inChat() {
     readLog: () => harness.awaitWithFakeTime(device.logger.readLog()),
     session: client.state.getState().session,
     sent: () => server.messagesIn(group),
-    benSays: (words) => act(async () => void server.sendClip(group, server.person('Ben'), words)),
+    sendClipFromBen: (words) =>
+      act(async () => void server.sendClip(group, server.person('Ben'), words)),
   };
 }
 
@@ -60,34 +61,34 @@ async function pickVideo() {
   await tap('Choose a photo or video');
 }
 
-async function setCameraToFilm() {
+async function openCameraInVideoMode() {
   await tap('Attach');
   await tap('Use the camera');
   await tap('Video', 'radio');
 }
 
 test('with photos denied only the camera is offered, and with both denied only the settings', async () => {
-  const { system } = await inChat();
+  const { system } = await openChat();
   os.allowsPrompts = false;
-  const refuse = async (name) => {
+  const denyPermission = async (name) => {
     await tap(name);
     if (!isIos) await tap(name);
-    expect(button(name)).toBeNull();
+    expect(queryButton(name)).toBeNull();
   };
   await tap('Attach');
-  await refuse('Choose a photo or video');
-  await refuse('Use the camera');
+  await denyPermission('Choose a photo or video');
+  await denyPermission('Use the camera');
   expect(screen.getByText(/use your photos or the camera/)).toBeOnTheScreen();
 
   await tap('Open settings');
   expect(system.openSettings).toHaveBeenCalledTimes(1);
   album.library.granted = true;
   await tap('Attach');
-  expect(button('Choose a photo or video')).toBeOnTheScreen();
+  expect(queryButton('Choose a photo or video')).toBeOnTheScreen();
 });
 
-test('a video that a full phone cannot store stays on show, and goes at the second try', async () => {
-  const { sent } = await inChat();
+test('a video that a full phone cannot store stays in the preview, and is sent at the second attempt', async () => {
+  const { sent } = await openChat();
   await pickVideo();
   jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left'));
   await tap('Send video');
@@ -96,17 +97,17 @@ test('a video that a full phone cannot store stays on show, and goes at the seco
   await tap('Send video');
   await advanceTime();
   expect(sent()).toMatchObject([{ kind: 'video', durationMs: 5000 }]);
-  expect([...filesIn(Paths.cache), ...filesIn(Paths.document)]).toEqual([]);
+  expect([...listFiles(Paths.cache), ...listFiles(Paths.document)]).toEqual([]);
 });
 
 test('a playing video keeps clips waiting, stops for a hold, and is freed on leaving', async () => {
-  const { session, group, benSays, sent } = await inChat();
+  const { session, group, sendClipFromBen, sent } = await openChat();
   await pickVideo();
   await tap('Send video');
   await tap('Play your video, 5 seconds');
   const [video] = album.inMemory;
   expect(video).toMatchObject({ playing: true, audioMixingMode: 'mixWithOthers' });
-  await benSays('over');
+  await sendClipFromBen('over');
   await advanceTime(3 * SECOND);
   expect(getPlayedClips()).toEqual([]);
 
@@ -123,16 +124,16 @@ test('a playing video keeps clips waiting, stops for a hold, and is freed on lea
 });
 
 test('a video that fails again on a fresh link says so, lets clips play, and can be retried', async () => {
-  const { benSays } = await inChat();
+  const { sendClipFromBen } = await openChat();
   await pickVideo();
   await tap('Send video');
   await tap('Play your video, 5 seconds');
-  await benSays('over');
-  for (const playersLeft of [1, 0]) {
+  await sendClipFromBen('over');
+  for (const expectedPlayerCount of [1, 0]) {
     album.inMemory.forEach((video) => video.setStatus('error'));
     await advanceTime();
     await advanceTime();
-    expect(album.inMemory.size).toBe(playersLeft);
+    expect(album.inMemory.size).toBe(expectedPlayerCount);
   }
   await advanceTime(2 * SECOND);
   expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
@@ -144,16 +145,16 @@ test('a video that fails again on a fresh link says so, lets clips play, and can
 });
 
 test('the camera’s own photo is never refused for its size', async () => {
-  const { sent } = await inChat();
+  const { sent } = await openChat();
   for (const name of ['Attach', 'Use the camera', 'Take photo', 'Send photo']) await tap(name);
   expect(sent()).toMatchObject([{ kind: 'photo' }]);
 });
 
 test('filming ends by itself at the limit, and no clip plays into it', async () => {
-  const { benSays, sent } = await inChat();
-  await setCameraToFilm();
+  const { sendClipFromBen, sent } = await openChat();
+  await openCameraInVideoMode();
   await tap('Start filming');
-  await benSays('over');
+  await sendClipFromBen('over');
   await advanceTime(59 * SECOND);
   expect(getPlayedClips()).toEqual([]);
 
@@ -164,11 +165,11 @@ test('filming ends by itself at the limit, and no clip plays into it', async () 
   expect(getPlayedClips()).toEqual(['over']);
 });
 
-test('a film is not lost when the phone is locked while it is being converted', async () => {
-  const { sent } = await inChat();
-  await setCameraToFilm();
+test('a recorded video is not lost when the phone is locked while it is being converted', async () => {
+  const { sent } = await openChat();
+  await openCameraInVideoMode();
   await tap('Start filming');
-  await fireEventAsync.press(button('Stop filming'));
+  await fireEventAsync.press(queryButton('Stop filming'));
   await act(async () => harness.lock());
   await advanceTime();
   await act(async () => harness.unlock());
@@ -176,34 +177,34 @@ test('a film is not lost when the phone is locked while it is being converted', 
   if (isIos) await tap('Retry');
   await tap('Send video');
   expect(sent()).toMatchObject([{ kind: 'video' }]);
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(listFiles(Paths.cache)).toEqual([]);
 });
 
 describe('a capture whose conversion failed', () => {
   async function takePhotoThatFails() {
-    const { mediaProcessor } = await inChat();
+    const { mediaProcessor } = await openChat();
     jest.spyOn(mediaProcessor, 'reencodeImage').mockRejectedValueOnce(new Error('No space left'));
     for (const name of ['Attach', 'Use the camera', 'Take photo']) await tap(name);
   }
 
   test('offers Retry, and no menu row that would abandon it', async () => {
     await takePhotoThatFails();
-    expect(button('Retry')).toBeOnTheScreen();
+    expect(queryButton('Retry')).toBeOnTheScreen();
     for (const name of ['Choose a photo or video', 'Use the camera', /^Send my location/])
-      expect(button(name)).not.toBeOnTheScreen();
+      expect(queryButton(name)).not.toBeOnTheScreen();
   });
 
   test('is deleted only after a confirmation', async () => {
     await takePhotoThatFails();
     await tap('Cancel');
-    expect(filesIn(Paths.cache)).toHaveLength(1);
+    expect(listFiles(Paths.cache)).toHaveLength(1);
     await tap('Discard');
-    expect(filesIn(Paths.cache)).toEqual([]);
+    expect(listFiles(Paths.cache)).toEqual([]);
   });
 });
 
 test('the camera’s mount error is logged', async () => {
-  const { readLog } = await inChat();
+  const { readLog } = await openChat();
   await tap('Attach');
   await tap('Use the camera');
   await fireEventAsync(screen.UNSAFE_getByType(CameraView), 'mountError', { message: 'In use' });
@@ -211,7 +212,7 @@ test('the camera’s mount error is logged', async () => {
 });
 
 test('the video player’s error is logged', async () => {
-  const { readLog } = await inChat();
+  const { readLog } = await openChat();
   await pickVideo();
   await tap('Send video');
   await tap('Play your video, 5 seconds');
@@ -221,30 +222,30 @@ test('the video player’s error is logged', async () => {
 });
 
 test('a phone that is locked with the camera set to film still plays clips', async () => {
-  const { benSays } = await inChat();
-  await setCameraToFilm();
+  const { sendClipFromBen } = await openChat();
+  await openCameraInVideoMode();
   await act(async () => harness.lock());
-  await benSays('over');
+  await sendClipFromBen('over');
   await advanceTime(3 * SECOND);
   expect(getPlayedClips()).toEqual(['over']);
 });
 
 test('with the microphone denied the camera films without sound, and closing it keeps nothing', async () => {
-  await inChat();
+  await openChat();
   Object.assign(os.microphone, { granted: false, denials: 2 });
-  await setCameraToFilm();
+  await openCameraInVideoMode();
   await tap('Start filming');
-  expect(button('Stop filming')).toBeOnTheScreen();
+  expect(queryButton('Stop filming')).toBeOnTheScreen();
 
   await tap('Close the camera');
   await tap('Discard');
-  expect(button('Send video')).toBeNull();
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(queryButton('Send video')).toBeNull();
+  expect(listFiles(Paths.cache)).toEqual([]);
 });
 
 test('the screen stays awake while a video is recorded', async () => {
-  await inChat();
-  await setCameraToFilm();
+  await openChat();
+  await openCameraInVideoMode();
   await tap('Start filming');
   expect(os.keepAwakeTags.size).toBe(1);
   await tap('Close the camera');
@@ -253,10 +254,10 @@ test('the screen stays awake while a video is recorded', async () => {
 });
 
 test('the screen stays awake while a video is converted', async () => {
-  await inChat();
+  await openChat();
   album.choice = { type: 'video', width: 1920, height: 1080, seconds: 5 };
   await tap('Attach');
-  await fireEventAsync.press(button('Choose a photo or video'));
+  await fireEventAsync.press(queryButton('Choose a photo or video'));
   await advanceTime(100);
   expect(os.keepAwakeTags.size).toBe(1);
   await advanceTime();
@@ -265,18 +266,18 @@ test('the screen stays awake while a video is converted', async () => {
 
 if (isIos) {
   test('a video keeps its sound when the background loop restarts during the recording', async () => {
-    await inChat();
-    await setCameraToFilm();
+    await openChat();
+    await openCameraInVideoMode();
     await tap('Start filming');
-    harness.playingNow()[0].pause();
+    harness.getPlayingClips()[0].pause();
     await advanceTime();
     await tap('Stop filming');
-    const [recordedVideo] = album.facts.values();
+    const [recordedVideo] = album.metadata.values();
     expect(recordedVideo.hasSound).toBe(true);
   });
 } else {
   test('after a dismissed camera prompt, the settings link prompts again', async () => {
-    const { system } = await inChat();
+    const { system } = await openChat();
     os.dismissesPrompts = true;
     await tap('Attach');
     await tap('Use the camera');
@@ -284,12 +285,12 @@ if (isIos) {
     os.dismissesPrompts = false;
     await tap('Open settings');
     expect(system.openSettings).not.toHaveBeenCalled();
-    expect(button('Use the camera')).toBeOnTheScreen();
+    expect(queryButton('Use the camera')).toBeOnTheScreen();
   });
 
   test('after a dismissed microphone prompt, the settings link prompts again', async () => {
     os.microphone.granted = false;
-    const { system, session, group } = await inChat();
+    const { system, session, group } = await openChat();
     os.dismissesPrompts = true;
     await act(async () => session.pushToTalk.press(group));
     await advanceTime();
@@ -297,6 +298,6 @@ if (isIos) {
     os.dismissesPrompts = false;
     await tap('Open settings');
     expect(system.openSettings).not.toHaveBeenCalled();
-    expect(button(/^Hold to talk/)).toBeEnabled();
+    expect(queryButton(/^Hold to talk/)).toBeEnabled();
   });
 }

@@ -3,10 +3,10 @@ import { Paths } from 'expo-file-system';
 import { mediaProcessor } from '../../mobile/services/media/mediaProcessor';
 import { library } from '../../mobile/services/media/library';
 import { prepareAttachment, deleteAttachmentFiles } from '../../mobile/utils/attachments';
-import { album, emptyAlbum } from './fakes/media/album';
-import { filesIn, awaitWithFakeTime, advanceTime } from './nativeHarness';
+import { album, resetAlbum } from './fakes/media/album';
+import { listFiles, awaitWithFakeTime, advanceTime } from './nativeHarness';
 
-beforeEach(emptyAlbum);
+beforeEach(resetAlbum);
 
 const PHOTO = { type: 'image', width: 4032, height: 3024, hasLocation: true };
 const VIDEO = { type: 'video', width: 3840, height: 2160, seconds: 12.5, hasLocation: true };
@@ -26,13 +26,13 @@ test.each([
   ['a portrait one stored on its side', { isTurned: true }, { width: 1536, height: 2048 }],
   ['a photo 1 px high', { width: 9000, height: 1 }, { width: 2048, height: 1 }],
   ['a small transparent one', ...Array(2).fill({ width: 300, height: 200, isTransparent: true })],
-])('%s is resized to fit, and leaves no temporary file', async (_name, facts, expected) => {
-  const photo = await pickAndPrepare({ ...PHOTO, ...facts });
-  expect(album.facts.get(photo.uri)).toEqual({ type: 'image', ...expected });
+])('%s is resized to fit, and leaves no temporary file', async (_name, metadata, expected) => {
+  const photo = await pickAndPrepare({ ...PHOTO, ...metadata });
+  expect(album.metadata.get(photo.uri)).toEqual({ type: 'image', ...expected });
   expect(photo).toMatchObject({ kind: 'photo', width: expected.width, height: expected.height });
 
   deleteAttachmentFiles(mediaProcessor, photo);
-  expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
+  expect([...listFiles(Paths.cache), ...album.inMemory]).toEqual([]);
 });
 
 test('a video is compressed with progress, and gets a poster and its length in milliseconds', async () => {
@@ -42,12 +42,12 @@ test('a video is compressed with progress, and gets a poster and its length in m
   );
   const upright = { width: 720, height: 1280 };
   expect(video).toMatchObject({ kind: 'video', durationMs: 12_500, ...upright });
-  expect(album.facts.get(video.uri)).toEqual({ type: 'video', seconds: 12.5, ...upright });
-  expect(album.facts.get(video.posterUri)).toEqual({ type: 'image', ...upright });
+  expect(album.metadata.get(video.uri)).toEqual({ type: 'video', seconds: 12.5, ...upright });
+  expect(album.metadata.get(video.posterUri)).toEqual({ type: 'image', ...upright });
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 
   deleteAttachmentFiles(mediaProcessor, video);
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(listFiles(Paths.cache)).toEqual([]);
 });
 
 test.each([
@@ -56,10 +56,10 @@ test.each([
   ['This video is 1:01 long. Videos can be up to 60 seconds', { ...VIDEO, seconds: 61 }],
   ['This photo can’t be read', { ...PHOTO, fault: 'unreadable' }],
   ['This video can’t be read', { ...VIDEO, fault: 'unreadable' }],
-])('"%s" is thrown before anything is compressed', async (reason, facts) => {
-  await expect(awaitWithFakeTime(pickAndPrepare(facts))).rejects.toThrow(reason);
+])('"%s" is thrown before anything is compressed', async (reason, metadata) => {
+  await expect(awaitWithFakeTime(pickAndPrepare(metadata))).rejects.toThrow(reason);
   expect(album.compressions).toBe(0);
-  expect([...filesIn(Paths.cache), ...album.inMemory]).toEqual([]);
+  expect([...listFiles(Paths.cache), ...album.inMemory]).toEqual([]);
 });
 
 test('a video that will not compress is refused, since the original holds its location', async () => {
@@ -71,7 +71,7 @@ test('a failed conversion leaves no file behind', async () => {
   await expect(
     awaitWithFakeTime(pickAndPrepare({ ...VIDEO, fault: 'incompressible' })),
   ).rejects.toThrow();
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(listFiles(Paths.cache)).toEqual([]);
 });
 
 test('cancelling stops the compressor, or keeps it from starting', async () => {
@@ -84,7 +84,7 @@ test('cancelling stops the compressor, or keeps it from starting', async () => {
     awaitWithFakeTime(pickAndPrepare(VIDEO, { signal: cancel.signal })),
   ).rejects.toThrow();
   expect(album.compressions).toBe(1);
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(listFiles(Paths.cache)).toEqual([]);
 });
 
 test('a file of no known type is rejected, since it is the user’s own and not a copy', async () => {

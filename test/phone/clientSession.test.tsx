@@ -17,15 +17,15 @@ import {
   os,
   stallJavaScript,
   advanceTime,
-  playingNow,
+  getPlayingClips,
   receivePush,
-  takeCall,
+  startPhoneCall,
   tapNotification,
   unlock,
 } from './nativeHarness';
 
-/** The real radio on the real adapters, signed in as Ana, who shares a group with Ben. */
-async function signedIn() {
+/** A client session on the native adapters, signed in as Ana, who shares a group with Ben. */
+async function signInClient() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
   const ben = server.person('Ben');
   const group = server.group('Fleet North', [server.person('Ana'), ben]);
@@ -47,7 +47,7 @@ async function signedIn() {
     session,
     launch,
     signOut: () => awaitWithFakeTime(client.signOut()),
-    benSays: (...clip) => server.sendClip(group, ben, ...clip),
+    sendClipFromBen: (...clip) => server.sendClip(group, ben, ...clip),
     sent: () =>
       server
         .messagesIn(group)
@@ -63,14 +63,14 @@ async function signedIn() {
 }
 
 test('acceptance check 7: a clip that arrives while the phone is locked plays without unlocking', async () => {
-  const { benSays } = await signedIn();
+  const { sendClipFromBen } = await signInClient();
   const timer = jest.fn();
   lock({ freezeTimers: true });
   setTimeout(timer, 0);
   await advanceTime(5 * MINUTE);
 
-  benSays('short', SECOND);
-  benSays('long', 10 * SECOND);
+  sendClipFromBen('short', SECOND);
+  sendClipFromBen('long', 10 * SECOND);
   await advanceTime(12 * SECOND);
 
   expect(getPlayedClips()).toEqual(['short', 'long']);
@@ -78,11 +78,11 @@ test('acceptance check 7: a clip that arrives while the phone is locked plays wi
   expect(os.tones).toEqual([]);
 });
 
-test('with timers frozen, standby alone notices a dead link, reconnects and plays what was missed', async () => {
-  const { link, session, benSays } = await signedIn();
+test('with timers frozen, background audio alone detects a dead connection, reconnects and plays what was missed', async () => {
+  const { link, session, sendClipFromBen } = await signInClient();
   lock({ freezeTimers: true });
   link.silence();
-  benSays('missed');
+  sendClipFromBen('missed');
   await advanceTime(30 * SECOND);
   expect(session().connection.isOnline()).toBe(false);
   await advanceTime(2 * MINUTE);
@@ -92,8 +92,8 @@ test('with timers frozen, standby alone notices a dead link, reconnects and play
   expect(getPlayedClips()).toEqual(['missed']);
 });
 
-test('with timers frozen, standby alone sends the outbox, once and in order', async () => {
-  const { link, session, group, talk, sent } = await signedIn();
+test('with timers frozen, background audio alone sends the outbox, once and in order', async () => {
+  const { link, session, group, talk, sent } = await signInClient();
   link.cut();
   await talk('clip');
   await session().outbox.addText(group, 'text');
@@ -107,16 +107,16 @@ test('with timers frozen, standby alone sends the outbox, once and in order', as
 });
 
 test('with timers frozen, a clip that will not play does not block the next', async () => {
-  const { benSays } = await signedIn();
+  const { sendClipFromBen } = await signInClient();
   lock({ freezeTimers: true });
-  benSays('corrupt', SECOND, new Uint8Array(10));
-  benSays('next');
+  sendClipFromBen('corrupt', SECOND, new Uint8Array(10));
+  sendClipFromBen('next');
   await advanceTime(10 * SECOND);
   expect(getPlayedClips()).toEqual(['next']);
 });
 
 test('locking in mid-hold turns the microphone off and sends what was said', async () => {
-  const { session, group, sent } = await signedIn();
+  const { session, group, sent } = await signInClient();
   session().pushToTalk.press(group);
   await advanceTime(2 * SECOND);
   lock();
@@ -126,7 +126,7 @@ test('locking in mid-hold turns the microphone off and sends what was said', asy
 });
 
 test('a full-length hold on an app too busy to end it is still short enough to send', async () => {
-  const { session, group, server } = await signedIn();
+  const { session, group, server } = await signInClient();
   session().settings.change({ autoPlayLocked: false });
   session().pushToTalk.press(group);
   await advanceTime(CLIP.maxMs - 100);
@@ -138,7 +138,7 @@ test('a full-length hold on an app too busy to end it is still short enough to s
 });
 
 test('three clips made offline on one recorder path survive an emptied cache, in order', async () => {
-  const { link, talk, sent } = await signedIn();
+  const { link, talk, sent } = await signInClient();
   link.cut();
   changeNetwork('NONE');
   for (const words of ['one', 'two', 'three']) await talk(words);
@@ -152,13 +152,13 @@ test('three clips made offline on one recorder path survive an emptied cache, in
 });
 
 test('tapping the push tone of a closed app plays the stored queue, then what was missed', async () => {
-  const { session, group, launch, benSays } = await signedIn();
+  const { session, group, launch, sendClipFromBen } = await signInClient();
   session().playback.pause();
-  benSays('stored');
+  sendClipFromBen('stored');
   await advanceTime();
   lock();
   await awaitWithFakeTime(session().close());
-  benSays('missed');
+  sendClipFromBen('missed');
   await receivePush({ kind: 'clip', conversationId: group });
   expect(getPlayedClips()).toEqual([]);
 
@@ -170,14 +170,14 @@ test('tapping the push tone of a closed app plays the stored queue, then what wa
 });
 
 test('with locked auto-play off, clips wait behind one tone, and its tap resumes even a paused queue', async () => {
-  const { session, benSays } = await signedIn();
+  const { session, sendClipFromBen } = await signInClient();
   session().settings.change({ autoPlayLocked: false });
   session().playback.pause();
   lock();
-  benSays('one');
-  benSays('two');
+  sendClipFromBen('one');
+  sendClipFromBen('two');
   await advanceTime(5 * SECOND);
-  expect(playingNow()).toEqual([]);
+  expect(getPlayingClips()).toEqual([]);
   expect(os.tones).toEqual(['clip.wav']);
 
   tapNotification();
@@ -186,16 +186,16 @@ test('with locked auto-play off, clips wait behind one tone, and its tap resumes
 });
 
 test('an app that the system starts while the phone is locked still has its session', async () => {
-  const { session, launch } = await signedIn();
+  const { session, launch } = await signInClient();
   lock();
   await awaitWithFakeTime(session().close());
   await launch();
   expect(session().connection.isOnline()).toBe(true);
 });
 
-test('signing out ends standby and takes the token off the phone', async () => {
-  const { signOut } = await signedIn();
-  expect(playingNow()).toHaveLength(1);
+test('signing out stops background audio and deletes the token', async () => {
+  const { signOut } = await signInClient();
+  expect(getPlayingClips()).toHaveLength(1);
   await signOut();
   await advanceTime(5 * SECOND);
   expect([os.players.size, os.mediaService, os.keychain.size]).toEqual([0, null, 0]);
@@ -204,9 +204,9 @@ test('signing out ends standby and takes the token off the phone', async () => {
 const findPlayer = (words) => [...os.players].find(({ content }) => content?.words === words);
 
 test('the next clip plays on a player that was loaded during the previous clip', async () => {
-  const { benSays } = await signedIn();
-  benSays('one', 2 * SECOND);
-  benSays('two', 2 * SECOND);
+  const { sendClipFromBen } = await signInClient();
+  sendClipFromBen('one', 2 * SECOND);
+  sendClipFromBen('two', 2 * SECOND);
   await advanceTime(SECOND);
   const preloadedPlayer = findPlayer('two');
   await advanceTime(2 * SECOND);
@@ -214,9 +214,9 @@ test('the next clip plays on a player that was loaded during the previous clip',
 });
 
 test('skipping every clip releases the preloaded player', async () => {
-  const { session, benSays } = await signedIn();
-  benSays('one', 2 * SECOND);
-  benSays('two', 2 * SECOND);
+  const { session, sendClipFromBen } = await signInClient();
+  sendClipFromBen('one', 2 * SECOND);
+  sendClipFromBen('two', 2 * SECOND);
   await advanceTime(SECOND);
   session().playback.skipAll();
   await advanceTime();
@@ -225,7 +225,7 @@ test('skipping every clip releases the preloaded player', async () => {
 
 /** Signs in and holds the talk button for two seconds. */
 async function startHold() {
-  const app = await signedIn();
+  const app = await signInClient();
   const { pushToTalk } = app.session();
   pushToTalk.press(app.group);
   await advanceTime(2 * SECOND);
@@ -248,7 +248,7 @@ test('a hold that reaches the time limit ends with a warning haptic', async () =
 
 test('a hold whose recorder is interrupted ends with a warning haptic', async () => {
   await startHold();
-  takeCall();
+  startPhoneCall();
   await advanceTime(SECOND);
   expect(os.haptics).toEqual(['heavy', 'warning']);
 });
@@ -272,25 +272,25 @@ if (isIos) {
   test.each([true, false])(
     'a clip cut by a phone call is heard once afterwards (the system resumes sound: %s)',
     async (resumes) => {
-      const { benSays } = await signedIn();
+      const { sendClipFromBen } = await signInClient();
       lock();
-      benSays('one', 3 * SECOND);
+      sendClipFromBen('one', 3 * SECOND);
       await advanceTime(2 * SECOND);
-      const hangUp = takeCall();
+      const hangUp = startPhoneCall();
       await advanceTime(MINUTE);
       expect(getPlayedClips()).toEqual([]);
 
       hangUp({ resumes });
       await advanceTime(10 * SECOND);
       expect(getPlayedClips()).toEqual(['one']);
-      expect(playingNow()).toHaveLength(1);
+      expect(getPlayingClips()).toHaveLength(1);
     },
   );
 
   test('Control Centre over the app neither stops a clip nor sounds a tone', async () => {
-    const { session, benSays } = await signedIn();
+    const { session, sendClipFromBen } = await signInClient();
     session().settings.change({ autoPlayLocked: false });
-    benSays('one', 3 * SECOND);
+    sendClipFromBen('one', 3 * SECOND);
     await advanceTime(SECOND);
     moveAppTo('inactive');
     await advanceTime(3 * SECOND);
@@ -298,7 +298,7 @@ if (isIos) {
   });
 
   test('Control Centre over the app ends a hold, and sends what was said', async () => {
-    const { session, group, sent } = await signedIn();
+    const { session, group, sent } = await signInClient();
     session().pushToTalk.press(group);
     await advanceTime(2 * SECOND);
     moveAppTo('inactive');
@@ -306,22 +306,22 @@ if (isIos) {
     expect([os.recorders.size, sent()]).toEqual([0, ['hello']]);
   });
 
-  test('unplugging headphones does not end standby', async () => {
-    const { session } = await signedIn();
+  test('unplugging headphones does not stop background audio', async () => {
+    const { session } = await signInClient();
     lock();
-    playingNow()[0].pause();
+    getPlayingClips()[0].pause();
     await advanceTime(50);
-    expect(playingNow()).toHaveLength(1);
+    expect(getPlayingClips()).toHaveLength(1);
     expect(session().playback.state.getState().paused).toBe(false);
   });
 } else {
   test('the media service starts once, and the lock screen names who is talking', async () => {
-    const { benSays } = await signedIn();
+    const { sendClipFromBen } = await signInClient();
     lock();
     unlock();
     await advanceTime();
     lock();
-    benSays('one');
+    sendClipFromBen('one');
     await advanceTime();
     expect(os.mediaService.starts).toBe(1);
     expect(os.mediaService.metadata).toEqual({ title: 'Fleet North', artist: 'Ben' });
@@ -330,34 +330,34 @@ if (isIos) {
   test.each([
     ['its Play', () => os.mediaService.player.play()],
     ['opening the app', unlock],
-  ])('the lock screen’s Pause holds the queue until %s', async (_name, goOn) => {
-    const { benSays } = await signedIn();
+  ])('the lock screen’s Pause holds the queue until %s', async (_name, resumePlayback) => {
+    const { sendClipFromBen } = await signInClient();
     lock();
     os.mediaService.player.pause();
     await advanceTime();
-    benSays('one');
+    sendClipFromBen('one');
     await advanceTime(5 * SECOND);
-    expect(playingNow()).toEqual([]);
+    expect(getPlayingClips()).toEqual([]);
     expect(os.sounds).toEqual([]);
     expect(os.mediaService.metadata.artist).toBe('Listening is paused');
 
-    goOn();
+    resumePlayback();
     await advanceTime(2 * SECOND);
     expect(getPlayedClips()).toEqual(['one']);
-    expect(playingNow()).toHaveLength(1);
+    expect(getPlayingClips()).toHaveLength(1);
   });
 
   test('a headset Pause that reaches a clip’s player pauses listening until Play', async () => {
-    const { benSays } = await signedIn();
+    const { sendClipFromBen } = await signInClient();
     lock();
-    benSays('one', 3 * SECOND);
+    sendClipFromBen('one', 3 * SECOND);
     await advanceTime(SECOND);
-    playingNow()
+    getPlayingClips()
       .find(({ content }) => content.words === 'one')
       .mediaSession.pause();
     await advanceTime(10 * SECOND);
     expect(getPlayedClips()).toEqual([]);
-    expect(playingNow()).toEqual([]);
+    expect(getPlayingClips()).toEqual([]);
 
     os.mediaService.player.mediaSession.play();
     await advanceTime(4 * SECOND);
@@ -365,32 +365,32 @@ if (isIos) {
   });
 
   test('a headset Pause pauses listening when auto-play when locked is off', async () => {
-    const { session, benSays } = await signedIn();
+    const { session, sendClipFromBen } = await signInClient();
     session().settings.change({ autoPlayLocked: false });
-    benSays('one', 3 * SECOND);
+    sendClipFromBen('one', 3 * SECOND);
     await advanceTime(SECOND);
-    playingNow()[0].mediaSession.pause();
+    getPlayingClips()[0].mediaSession.pause();
     await advanceTime(10 * SECOND);
     expect(getPlayedClips()).toEqual([]);
     expect(session().playback.state.getState().paused).toBe(true);
   });
 
-  test('opening the app brings standby back after a car or the media panel stopped it', async () => {
-    await signedIn();
+  test('opening the app restarts background audio after a car or the media panel stopped it', async () => {
+    await signInClient();
     lock();
     os.mediaService.player.stopFromOutside();
     await advanceTime();
     unlock();
     await advanceTime();
-    expect(playingNow()).toMatchObject([{ isLoaded: true }]);
+    expect(getPlayingClips()).toMatchObject([{ isLoaded: true }]);
   });
 
-  test('Resume in the app, after Pause in the notification, brings standby back', async () => {
-    const { session } = await signedIn();
+  test('Resume in the app, after Pause in the notification, restarts background audio', async () => {
+    const { session } = await signInClient();
     os.mediaService.player.pause();
     await advanceTime();
     session().playback.resume();
     await advanceTime();
-    expect(playingNow()).toHaveLength(1);
+    expect(getPlayingClips()).toHaveLength(1);
   });
 }

@@ -11,8 +11,8 @@ import { awaitWithFakeTime, isIos, lock, os, advanceTime } from './nativeHarness
 let session;
 afterEach(() => awaitWithFakeTime(session.close()));
 
-/** The real radio on the real adapters. */
-async function signedIn() {
+/** A client session on the native adapters. */
+async function signInClient() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
   const group = server.group('Fleet North', [server.person('Ana')]);
   const link = createMemoryLink(server);
@@ -28,7 +28,7 @@ async function signedIn() {
 }
 
 test('a locked phone at rest reports each minute on frozen timers, and stops at 15 minutes', async () => {
-  const { share, sentFixes } = await signedIn();
+  const { share, sentFixes } = await signInClient();
   await share();
   lock({ freezeTimers: true });
   for (let ms = 0; ms < 16 * MINUTE; ms += 5 * SECOND) {
@@ -40,7 +40,7 @@ test('a locked phone at rest reports each minute on frozen timers, and stops at 
 });
 
 test('a fix keeps its age, and an error or a meaningless position sends nothing', async () => {
-  const { share, sentFixes } = await signedIn();
+  const { share, sentFixes } = await signInClient();
   await share();
   await loseSignal();
   walk(0, { accuracy: -1 });
@@ -51,7 +51,7 @@ test('a fix keeps its age, and an error or a meaningless position sends nothing'
 });
 
 test('a refused prompt starts no share, and Android may ask once more', async () => {
-  const { share, shares } = await signedIn();
+  const { share, shares } = await signInClient();
   os.allowsPrompts = false;
   await share();
   expect(shares()).toEqual([]);
@@ -61,7 +61,7 @@ test('a refused prompt starts no share, and Android may ask once more', async ()
 });
 
 test('with location switched off, sharing and locating both say so', async () => {
-  const { share, shares } = await signedIn();
+  const { share, shares } = await signInClient();
   gps().isOn = false;
   await expect(share()).rejects.toThrow('Check that location is on');
   await expect(awaitWithFakeTime(session.locationTracker.locate())).rejects.toThrow(
@@ -78,7 +78,7 @@ test('with location switched off, sharing and locating both say so', async () =>
 
 test('an open map follows the phone, and one closed at once leaves nothing running', async () => {
   gps().granted = true;
-  await signedIn();
+  await signInClient();
   const closeMap = createNativeDevice().locator.watch();
   await advanceTime();
   walk(0);

@@ -2,13 +2,13 @@ import { Paths } from 'expo-file-system';
 import { createNativeDevice } from '../../mobile/services';
 import { decodeClip, encodeClip } from '../support/memory/sound';
 import {
-  filesIn,
+  listFiles,
   awaitWithFakeTime,
   isIos,
   lock,
   os,
   advanceTime,
-  takeCall,
+  startPhoneCall,
   unlock,
 } from './nativeHarness';
 
@@ -19,7 +19,7 @@ async function openMicrophone(device = createNativeDevice()) {
 
 function expectRecorderReleased() {
   expect(os.recorders.size).toBe(0);
-  expect(filesIn(Paths.cache)).toEqual([]);
+  expect(listFiles(Paths.cache)).toEqual([]);
   if (isIos) expect(os.audioModes.at(-1).allowsRecording).toBe(false);
 }
 
@@ -126,7 +126,7 @@ test('the microphone counts as denied only when the system will not ask again', 
 if (isIos) {
   test('a phone call ends the hold, and what was said is kept', async () => {
     const { recording, onInterrupted } = await openMicrophone();
-    takeCall();
+    startPhoneCall();
     await advanceTime(100);
     expect(onInterrupted).toHaveBeenCalledTimes(1);
     expect(decodeClip(await awaitWithFakeTime(recording.finish())).words).toBe('hello');

@@ -23,7 +23,7 @@ afterEach(() => timers.uninstall());
 
 export const advanceTime = (ms = 400) => os.time.advanceTime(ms);
 
-/** Lets a moment pass, since native work does not end while the clock stands still. */
+/** Advances the fake clock, without which native work never completes. */
 export async function awaitWithFakeTime<Value>(work: Promise<Value>): Promise<Value> {
   work.catch(() => {});
   await advanceTime();
@@ -32,14 +32,14 @@ export async function awaitWithFakeTime<Value>(work: Promise<Value>): Promise<Va
 
 export const empty = (directory: Directory) => directory.list().forEach((entry) => entry.delete());
 
-export const filesIn = (directory: Directory): string[] =>
-  directory.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
+export const listFiles = (directory: Directory): string[] =>
+  directory.list().flatMap((entry) => (entry instanceof Directory ? listFiles(entry) : entry.name));
 
 /** The words of each clip that played to its end. */
 export const getPlayedClips = () =>
   os.sounds.filter((sound) => sound.reachedEnd).map(({ words }) => words);
 
-export const playingNow = () => [...os.players].filter((player) => player.playing);
+export const getPlayingClips = () => [...os.players].filter((player) => player.playing);
 
 export function moveAppTo(state: 'active' | 'inactive' | 'background') {
   AppState.currentState = state;
@@ -59,8 +59,8 @@ function pauseRecorders() {
 export function lock({ freezeTimers = !isIos } = {}) {
   os.isLocked = true;
   pauseRecorders();
-  const mayPlay = os.audioModes.at(-1)?.shouldPlayInBackground && (isIos || os.mediaService);
-  if (!mayPlay) playingNow().forEach((player) => player.pause());
+  const canPlay = os.audioModes.at(-1)?.shouldPlayInBackground && (isIos || os.mediaService);
+  if (!canPlay) getPlayingClips().forEach((player) => player.pause());
   if (freezeTimers) timers.freeze();
   if (isIos) moveAppTo('inactive');
   moveAppTo('background');
@@ -82,8 +82,8 @@ export async function stallJavaScript(ms: number) {
 }
 
 /** A phone call, as iOS handles it. The result hangs up. */
-export function takeCall() {
-  const interrupted = playingNow();
+export function startPhoneCall() {
+  const interrupted = getPlayingClips();
   os.isInCall = true;
   [...interrupted, ...os.recorders].forEach((device) => device.pause());
   return ({ resumes }: { resumes: boolean }) => {

@@ -1,7 +1,14 @@
 import { createNativeDevice } from '../../mobile/services';
 import { encodeClip } from '../support/memory/sound';
 import { LOAD_DELAY_MS } from './fakes/audioPlayer';
-import { getPlayedClips, isIos, os, advanceTime, playingNow, takeCall } from './nativeHarness';
+import {
+  getPlayedClips,
+  isIos,
+  os,
+  advanceTime,
+  getPlayingClips,
+  startPhoneCall,
+} from './nativeHarness';
 
 let device;
 beforeEach(() => void (device = createNativeDevice()));
@@ -41,7 +48,7 @@ test('a clip at rate 2 ends in half of its duration', async () => {
 });
 
 test.each([0, 23])(
-  'a clip stopped %i ms into loading stays silent and keeps its place',
+  'a clip stopped %i ms into loading stays silent and keeps its position',
   async (ms) => {
     const { stop, onEnd } = await play('one', { fromMs: 700 });
     await advanceTime(ms);
@@ -125,13 +132,13 @@ if (isIos) {
   test('a pause by the system is an interruption, not the end of the clip', async () => {
     const { onEnd } = await play('one');
     await advanceTime();
-    playingNow()[0].pause();
+    getPlayingClips()[0].pause();
     await advanceTime();
     expect(onEnd.mock.calls).toEqual([['interrupted']]);
   });
 
   test('a clip that cannot start during a phone call is interrupted, not failed', async () => {
-    takeCall();
+    startPhoneCall();
     const { onEnd } = await play('one');
     expect(onEnd).not.toHaveBeenCalled();
     await advanceTime();
@@ -141,7 +148,7 @@ if (isIos) {
   test('the system cannot restart an interrupted clip outside the queue', async () => {
     await play('one');
     await advanceTime();
-    const hangUp = takeCall();
+    const hangUp = startPhoneCall();
     await advanceTime();
     hangUp({ resumes: true });
     await advanceTime(3000);

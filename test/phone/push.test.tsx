@@ -6,7 +6,7 @@ import {
   moveAppTo,
   os,
   advanceTime,
-  playingNow,
+  getPlayingClips,
   receivePush,
   tapNotification,
 } from './nativeHarness';
@@ -32,7 +32,7 @@ test('clips and calls each have their own tone, from the very first notification
   expect(os.tones).toEqual(['clip.wav', 'call.wav']);
 });
 
-test('dismissing one kind takes down its pushed and local notifications, and no other', async () => {
+test('dismissing one kind removes its pushed and local notifications, and no other', async () => {
   const { push } = createNativeDevice();
   lock();
   await receivePush(clip);
@@ -56,7 +56,7 @@ test('with the app in front a pushed clip is received silently, and only a call 
   expect(os.tray.size).toBe(0);
 });
 
-test('a notification is shown while the app is on its way out of sight', async () => {
+test('a notification is shown while the app is moving to the background', async () => {
   const { push } = createNativeDevice();
   moveAppTo('inactive');
   push.show(clip);
@@ -88,7 +88,7 @@ test('with notifications denied, a call rings through a player until it is dismi
   os.allowsPrompts = false;
   push.show(call);
   await advanceTime();
-  expect(playingNow()).toHaveLength(1);
+  expect(getPlayingClips()).toHaveLength(1);
 
   push.dismiss('call');
   await advanceTime();

@@ -9,7 +9,7 @@ import { native } from './fakes/mapbox';
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./fakes/mapbox'));
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
-const button = (name, root = screen) => root.getByRole('button', { name });
+const getButton = (name, root = screen) => root.getByRole('button', { name });
 
 /** The whole app on Ana's phone, on the map of North, where Cy is sharing. */
 async function openMap(token) {
@@ -22,7 +22,7 @@ async function openMap(token) {
     <App services={{ ...createNativeServices('https://127.0.0.1'), client: ana.client }} />,
   );
   await act(() => advanceTime());
-  await fireEventAsync.press(button('Open map'));
+  await fireEventAsync.press(getButton('Open map'));
   const layout = { width: 390, height: 560 };
   await fireEventAsync(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout } });
   const details = [[0, cy, 'Cy', null, (time.now() + HOUR) / SECOND]];
@@ -33,7 +33,7 @@ async function openMap(token) {
 
 test('without a token Mapbox never starts, and the pins are on the plain map', async () => {
   await openMap(' ');
-  expect(button('Cy')).toBeOnTheScreen();
+  expect(getButton('Cy')).toBeOnTheScreen();
   expect(screen.queryByTestId('mapbox')).toBeNull();
   expect(native.token).toBeNull();
 });
@@ -42,23 +42,23 @@ test('Mapbox starts with no telemetry, gets the pins once it has a style, and ob
   await openMap('pk.test');
   const mapbox = () => screen.getByTestId('mapbox');
   expect(native).toMatchObject({ token: 'pk.test', hasTelemetry: false });
-  expect(button('Cy')).toBeOnTheScreen();
+  expect(getButton('Cy')).toBeOnTheScreen();
   expect(screen.queryByTestId('mapbox-marker')).toBeNull();
 
   await fireEventAsync(mapbox(), 'didFinishLoadingStyle');
   const marker = screen.getByTestId('mapbox-marker');
-  const stopAt = (lng, lat, zoomLevel) => ({
+  const toCameraStop = (lng, lat, zoomLevel) => ({
     centerCoordinate: [expect.closeTo(lng, 5), expect.closeTo(lat, 5)],
     zoomLevel,
   });
-  expect(button('Cy', within(marker))).toBe(button('Cy'));
+  expect(getButton('Cy', within(marker))).toBe(getButton('Cy'));
   expect(marker.props.coordinate).toEqual([11, 47]);
-  expect(native.cameraStops.at(-1)).toMatchObject(stopAt(11, 47, 15));
+  expect(native.cameraStops.at(-1)).toMatchObject(toCameraStop(11, 47, 15));
 
   await fireEventAsync(mapbox(), 'cameraChanged', {
     properties: { center: [12, 48], zoom: 9 },
     gestures: { isGestureActive: true },
   });
-  await fireEventAsync.press(button('Zoom in'));
-  expect(native.cameraStops.at(-1)).toMatchObject(stopAt(12, 48, 10));
+  await fireEventAsync.press(getButton('Zoom in'));
+  expect(native.cameraStops.at(-1)).toMatchObject(toCameraStop(12, 48, 10));
 });

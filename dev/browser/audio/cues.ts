@@ -1,11 +1,11 @@
 import type { PlayTone, SpeechSynthesizer } from '@farhail/core';
 import { TONE_ASSETS } from '@farhail/mobile/assets/tones';
 import { Asset } from 'expo-asset';
-import { browserPlayer } from './player';
+import { createBrowserPlayer } from './player';
 import type { Speaker } from './speaker';
 
 export function createBrowserTonePlayer(speaker: Speaker): PlayTone {
-  const player = browserPlayer(speaker);
+  const player = createBrowserPlayer(speaker);
   return (name, onEnd) => {
     const { uri } = Asset.fromModule(TONE_ASSETS[name]);
     const handle = player.play(uri, 0, { onProgress() {}, onEnd });

@@ -6,12 +6,12 @@ const openStream = () => navigator.mediaDevices.getUserMedia({ audio: true });
 const closeStream = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 function computeDecibels(samples: Float32Array): number {
-  // The small start keeps pure silence finite.
+  // The initial value keeps the logarithm of silence finite.
   const energy = samples.reduce((sum, sample) => sum + sample ** 2, 1e-12);
   return 10 * Math.log10(energy / samples.length);
 }
 
-export function browserMicrophone(context: AudioContext): Microphone {
+export function createBrowserMicrophone(context: AudioContext): Microphone {
   // Loaded now, so that a press waits only for the device.
   const tapLoaded = loadSampleTap(context);
 

@@ -67,7 +67,7 @@ function startTimeStretchedSound(
   return { stop };
 }
 
-export function browserPlayer({ context, turnOn }: Speaker): Player {
+export function createBrowserPlayer({ context, turnOn }: Speaker): Player {
   // Only one is kept: a decoded minute takes over 11 MB.
   let prepared: { uri: string; buffer: Promise<AudioBuffer | null> } | null = null;
 

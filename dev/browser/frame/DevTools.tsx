@@ -5,14 +5,14 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ECHO_GROUP } from '../../demo/conversations';
-import { DEMO_PEOPLE, emailOf, firstNameOf, TEST_LOGINS } from '../../demo/people';
+import { DEMO_PEOPLE, getEmail, getFirstName, TEST_LOGINS } from '../../demo/people';
 import { TestLogins } from '../../demo/TestLogins';
 import type { BrowserPhone } from '../phone';
 import { Inbox } from './Inbox';
 
 function Card({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View className="gap-1.5 rounded-[20px] border border-line bg-page p-4">
+    <View className="gap-1.5 rounded-[20px] border border-divider bg-surfaceBase p-4">
       <Text variant="rowTitle">{title}</Text>
       {children}
     </View>
@@ -21,13 +21,18 @@ function Card({ title, children }: PropsWithChildren<{ title: string }>) {
 
 function Hint({ children }: PropsWithChildren) {
   return (
-    <Text variant="second" tone="inkSoft">
+    <Text variant="second" tone="foregroundMuted">
       {children}
     </Text>
   );
 }
 
-async function tuneToEcho({ api, conversationStore, memberships, settings }: ClientSession) {
+async function selectEchoConversation({
+  api,
+  conversationStore,
+  memberships,
+  settings,
+}: ClientSession) {
   const known = conversationStore.state
     .getState()
     .conversations.find(
@@ -45,7 +50,7 @@ async function openCopiedLink({ openLink }: BrowserPhone) {
   else showToast('The clipboard has no farhail:// link.');
 }
 
-function RadioTools({
+function SessionTools({
   phone: { push, cache },
   session,
 }: {
@@ -63,7 +68,7 @@ function RadioTools({
           label="Tune to Echo"
           kind="second"
           size="row"
-          onPress={() => tuneToEcho(session)}
+          onPress={() => selectEchoConversation(session)}
           className="self-start"
         />
       </Card>
@@ -90,7 +95,7 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
   const state = useStore(services.client.state);
   const session = state.phase === 'signedIn' ? state.session : null;
   const [first, second] = TEST_LOGINS;
-  const other = session?.profile.state.getState().email === emailOf(second) ? first : second;
+  const other = session?.profile.state.getState().email === getEmail(second) ? first : second;
   return (
     <View className="gap-3">
       <View className="gap-1 px-1 pb-1">
@@ -108,7 +113,7 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
           </Card>
         </>
       )}
-      {session && <RadioTools phone={phone} session={session} />}
+      {session && <SessionTools phone={phone} session={session} />}
       <Card title="A join link">
         <Hint>Copy an invitation in one tab, and tap its link in another.</Hint>
         <Button
@@ -122,8 +127,8 @@ export function DevTools({ phone }: { phone: BrowserPhone }) {
       <Card title="A second person">
         <Hint>Each tab is a phone of its own.</Hint>
         <a href={`?as=${other}`} target="_blank" rel="noreferrer" className="self-start py-2">
-          <Text variant="label" tone="inkBlue" className="underline">
-            Open {firstNameOf(other)} in a new tab
+          <Text variant="label" tone="foregroundPrimary" className="underline">
+            Open {getFirstName(other)} in a new tab
           </Text>
         </a>
       </Card>

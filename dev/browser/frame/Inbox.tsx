@@ -1,7 +1,7 @@
 import { Text } from '@farhail/mobile/components/base';
 import { SECOND } from '@farhail/protocol';
 import { QueryClient, useQuery } from '@tanstack/react-query';
-import { codeIn, readInbox } from '../../demo/signIn';
+import { extractCode, readInbox } from '../../demo/signIn';
 
 const queries = new QueryClient();
 
@@ -12,12 +12,12 @@ export function Inbox({ serverUrl }: { serverUrl: string }) {
   );
   return (
     <>
-      <Text variant="second" tone="inkSoft">
+      <Text variant="second" tone="foregroundMuted">
         {mail ? `The latest, for ${mail.to}:` : 'Type any address. Its mail arrives here.'}
       </Text>
       {mail && (
         <Text selectable variant="lead" className="tracking-[6px]">
-          {codeIn(mail)}
+          {extractCode(mail)}
         </Text>
       )}
     </>

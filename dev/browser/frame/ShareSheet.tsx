@@ -11,14 +11,14 @@ export function ShareSheet({ text, onClose }: { text: string; onClose: () => voi
   return (
     <Modal transparent aria-label="Share sheet" onRequestClose={onClose}>
       <View className="flex-1 justify-end bg-scrim">
-        <View className="gap-3 rounded-t-[20px] bg-panel p-4">
+        <View className="gap-3 rounded-t-[20px] bg-surfaceRaised p-4">
           <Text role="heading" variant="header">
             Share
           </Text>
-          <Text selectable className="rounded-xl bg-well p-3">
+          <Text selectable className="rounded-xl bg-surfaceInput p-3">
             {text}
           </Text>
-          <Text variant="second" tone="inkSoft">
+          <Text variant="second" tone="foregroundMuted">
             A phone would list its messaging apps here.
           </Text>
           <Button label="Copy" icon="content-copy" onPress={copyText} />

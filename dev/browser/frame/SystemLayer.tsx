@@ -8,7 +8,7 @@ import { SystemSettings } from './SystemSettings';
 
 function Banner(props: RowProps) {
   return (
-    <View className="mt-2 overflow-hidden rounded-[20px] border border-line bg-panel shadow-lg">
+    <View className="mt-2 overflow-hidden rounded-[20px] border border-divider bg-surfaceRaised shadow-lg">
       <Row {...props} />
     </View>
   );

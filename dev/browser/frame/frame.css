@@ -11,12 +11,12 @@
   flex-direction: column;
   min-width: 0;
   min-height: 0;
-  background: var(--page);
+  background: var(--surfaceBase);
   color-scheme: light dark;
 }
 
 .framed {
-  background: radial-gradient(circle at 35% 50%, var(--mine), var(--well) 70%);
+  background: radial-gradient(circle at 35% 50%, var(--primaryContainer), var(--surfaceInput) 70%);
 }
 
 /* A React Native modal is put into the body, so it gets the screen's box too. */

@@ -7,13 +7,13 @@ import { browserLibrary } from './library';
 
 // On the web the library says that it can always ask again, though a browser asks only once.
 const PERMISSIONS = { granted: 'granted', denied: 'denied', undetermined: 'undetermined' } as const;
-const byStatus = ({ status }: PermissionResponse) => PERMISSIONS[status];
+const toPermission = ({ status }: PermissionResponse) => PERMISSIONS[status];
 
-export const browserMedia = (microphone: Access): MediaTools => ({
+export const createBrowserMediaTools = (microphone: Access): MediaTools => ({
   library: browserLibrary,
   camera: {
-    permission: () => Camera.getCameraPermissionsAsync().then(byStatus),
-    requestAccess: () => Camera.requestCameraPermissionsAsync().then(byStatus),
+    permission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+    requestAccess: () => Camera.requestCameraPermissionsAsync().then(toPermission),
   },
   microphone,
   mediaProcessor: browserMediaProcessor,

@@ -11,23 +11,23 @@ import {
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
-import { blobAt } from '../stores';
+import { fetchBlob } from '../stores';
 
 const openVideo = async (uri: string) =>
-  new Input({ source: new BlobSource(await blobAt(uri)), formats: ALL_FORMATS });
+  new Input({ source: new BlobSource(await fetchBlob(uri)), formats: ALL_FORMATS });
 
 /** Phones read HEIC by themselves, and Chromium does not. */
-const redrawHeic: MediaProcessor['reencodeImage'] = async (uri, fit) => {
+const reencodeHeicImage: MediaProcessor['reencodeImage'] = async (uri, fit) => {
   const { heicTo } = await import('heic-to');
   const readable = URL.createObjectURL(
-    await heicTo({ blob: await blobAt(uri), type: 'image/png' }),
+    await heicTo({ blob: await fetchBlob(uri), type: 'image/png' }),
   );
   return reencodeImage(readable, fit).finally(() => URL.revokeObjectURL(readable));
 };
 
 export const browserMediaProcessor: MediaProcessor = {
-  getSizeInBytes: async (uri) => (await blobAt(uri)).size,
-  reencodeImage: (uri, fit) => reencodeImage(uri, fit).catch(() => redrawHeic(uri, fit)),
+  getSizeInBytes: async (uri) => (await fetchBlob(uri)).size,
+  reencodeImage: (uri, fit) => reencodeImage(uri, fit).catch(() => reencodeHeicImage(uri, fit)),
   getDurationMs: async (uri) => (await (await openVideo(uri)).computeDuration()) * SECOND,
   discard: (uri) => URL.revokeObjectURL(uri),
 

@@ -58,7 +58,7 @@ export function Avatar({ name, url, size = 48, isGroup }: Props) {
 /** Replaces the avatar in a row that represents an action or a setting. */
 export function CircleIcon({
   icon,
-  tone = 'inkBlue',
+  tone = 'foregroundPrimary',
   size = 40,
 }: {
   icon: IconName;
@@ -67,7 +67,7 @@ export function CircleIcon({
 }) {
   return (
     <View
-      className={`items-center justify-center rounded-full ${tone === 'inkBlue' ? 'bg-mine' : 'bg-quiet'}`}
+      className={`items-center justify-center rounded-full ${tone === 'foregroundPrimary' ? 'bg-primaryContainer' : 'bg-surfaceMuted'}`}
       style={{ width: size, height: size }}
     >
       <Icon name={icon} size={22} tone={tone} />

@@ -3,10 +3,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const KINDS = {
-  red: { ground: 'bg-fillRed', tone: 'white' },
-  blue: { ground: 'bg-fillBlue', tone: 'white' },
-  tinted: { ground: 'bg-mine', tone: 'inkBlue' },
-  quiet: { ground: 'bg-quiet', tone: 'inkSoft' },
+  red: { backgroundClass: 'bg-fillError', tone: 'white' },
+  blue: { backgroundClass: 'bg-fillPrimary', tone: 'white' },
+  tinted: { backgroundClass: 'bg-primaryContainer', tone: 'foregroundPrimary' },
+  quiet: { backgroundClass: 'bg-surfaceMuted', tone: 'foregroundMuted' },
 } as const;
 
 const HIGHEST_COUNT = 99;
@@ -22,11 +22,11 @@ interface Props {
 
 export function Badge({ value, kind = 'red', icon, fixed }: Props) {
   if (!value) return null;
-  const { ground, tone } = KINDS[kind];
+  const { backgroundClass, tone } = KINDS[kind];
   const isCount = typeof value === 'number';
   return (
     <View
-      className={`min-w-5 flex-row items-center justify-center gap-1 rounded-full py-0.5 ${isCount ? 'px-1.5' : 'px-2'} ${ground}`}
+      className={`min-w-5 flex-row items-center justify-center gap-1 rounded-full py-0.5 ${isCount ? 'px-1.5' : 'px-2'} ${backgroundClass}`}
     >
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="tag" tone={tone} tight allowFontScaling={!fixed}>

@@ -5,20 +5,20 @@ import { Text } from './Text';
 import { BasePressable } from './BasePressable';
 
 const KINDS = {
-  main: { ground: 'bg-fillBlue', tone: 'white' },
-  second: { ground: 'bg-quiet', tone: 'ink' },
-  danger: { ground: 'bg-fillRed', tone: 'white' },
-  link: { ground: '', tone: 'inkBlue' },
+  main: { backgroundClass: 'bg-fillPrimary', tone: 'white' },
+  second: { backgroundClass: 'bg-surfaceMuted', tone: 'foreground' },
+  danger: { backgroundClass: 'bg-fillError', tone: 'white' },
+  link: { backgroundClass: '', tone: 'foregroundPrimary' },
 } as const;
 
 const SIZES = {
-  main: { shape: 'min-h-[52px] px-6 py-2', variant: 'rowTitle', icon: 22 },
-  row: { shape: 'min-h-9 px-3.5 py-1', variant: 'label', icon: 18 },
+  main: { shapeClass: 'min-h-[52px] px-6 py-2', variant: 'rowTitle', icon: 22 },
+  row: { shapeClass: 'min-h-9 px-3.5 py-1', variant: 'label', icon: 18 },
 } as const;
 
 export interface ButtonProps {
   label: string;
-  /** If it returns a promise, the pill is busy until that settles and toasts a rejection. */
+  /** If it returns a promise, the button is busy until that settles and toasts a rejection. */
   onPress?: () => unknown;
   kind?: keyof typeof KINDS;
   size?: keyof typeof SIZES;
@@ -42,8 +42,9 @@ export function Button({
 }: ButtonProps) {
   const action = useAction(onPress);
   const busy = props.busy || action.busy;
-  const ground = disabled && kind !== 'link' ? 'bg-quiet' : KINDS[kind].ground;
-  const tone = disabled ? 'inkSoft' : KINDS[kind].tone;
+  const backgroundClass =
+    disabled && kind !== 'link' ? 'bg-surfaceMuted' : KINDS[kind].backgroundClass;
+  const tone = disabled ? 'foregroundMuted' : KINDS[kind].tone;
   return (
     <BasePressable
       aria-label={props['aria-label'] ?? label}
@@ -52,7 +53,7 @@ export function Button({
       onPress={() => busy || action.run()}
       className={`justify-center rounded-full ${className}`}
     >
-      <View className={`justify-center rounded-full ${SIZES[size].shape} ${ground}`}>
+      <View className={`justify-center rounded-full ${SIZES[size].shapeClass} ${backgroundClass}`}>
         <View className={`flex-row items-center justify-center gap-1.5 ${busy ? 'opacity-0' : ''}`}>
           {icon && <Icon name={icon} size={SIZES[size].icon} tone={tone} />}
           <Text

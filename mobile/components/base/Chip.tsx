@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function Chip({ label, selected, onPress, icon, disabled }: Props) {
-  const mark = selected ? 'check' : icon;
+  const leadingIcon = selected ? 'check' : icon;
   return (
     <BasePressable
       role="checkbox"
@@ -23,10 +23,12 @@ export function Chip({ label, selected, onPress, icon, disabled }: Props) {
       className={`justify-center rounded-full ${disabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 ${selected ? 'bg-fillBlue' : 'bg-tile'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 ${selected ? 'bg-fillPrimary' : 'bg-surfaceCard'}`}
       >
-        {mark && <Icon name={mark} size={18} tone={selected ? 'white' : 'inkSoft'} />}
-        <Text variant="label" tone={selected ? 'white' : 'ink'}>
+        {leadingIcon && (
+          <Icon name={leadingIcon} size={18} tone={selected ? 'white' : 'foregroundMuted'} />
+        )}
+        <Text variant="label" tone={selected ? 'white' : 'foreground'}>
           {label}
         </Text>
       </View>

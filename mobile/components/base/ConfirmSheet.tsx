@@ -61,7 +61,7 @@ function ConfirmContent({
   const { attempt, failure } = useInlineError();
   return (
     <View className="gap-3 px-6">
-      <Text tone="inkSoft" className="pb-2 text-center">
+      <Text tone="foregroundMuted" className="pb-2 text-center">
         {message}
       </Text>
       {children}

@@ -7,40 +7,47 @@ import { useOffline } from '../../hooks/useOffline';
 import { announce } from '../../utils/announce';
 import { Text } from './Text';
 
-const OFFLINE = 'No network – clips will send when connected';
-const BACK = 'Connected';
-const BACK_FOR_MS = 2 * SECOND;
-const SLIDE = { duration: 300 };
-const ONE_LINE = 28;
+const OFFLINE_MESSAGE = 'No network – clips will send when connected';
+const RECONNECTED_MESSAGE = 'Connected';
+const RECONNECTED_DURATION_MS = 2 * SECOND;
+const SLIDE_ANIMATION = { duration: 300 };
+const MIN_HEIGHT = 28;
 
 export function ConnectionBanner() {
   const isOffline = useOffline();
   const isFocused = useIsFocused();
   const [isOpen, setOpen] = useState(isOffline);
-  const [height, setHeight] = useState(ONE_LINE);
+  const [height, setHeight] = useState(MIN_HEIGHT);
   if (isOffline && !isOpen) setOpen(true);
-  const words = isOpen && isFocused && (isOffline ? OFFLINE : BACK);
+  const message = isOpen && isFocused && (isOffline ? OFFLINE_MESSAGE : RECONNECTED_MESSAGE);
 
   useEffect(() => {
     if (isOffline || !isOpen) return;
-    const timer = setTimeout(() => setOpen(false), BACK_FOR_MS);
+    const timer = setTimeout(() => setOpen(false), RECONNECTED_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOffline, isOpen]);
 
   useEffect(() => {
-    if (words) announce(words);
-  }, [words]);
+    if (message) announce(message);
+  }, [message]);
 
-  const slide = useAnimatedStyle(() => ({ height: withTiming(isOpen ? height : 0, SLIDE) }));
+  const heightStyle = useAnimatedStyle(() => ({
+    height: withTiming(isOpen ? height : 0, SLIDE_ANIMATION),
+  }));
   return (
-    <Animated.View style={[{ overflow: 'hidden' }, slide]}>
+    <Animated.View style={[{ overflow: 'hidden' }, heightStyle]}>
       <View
         role="status"
-        onLayout={({ nativeEvent }) => setHeight(Math.max(ONE_LINE, nativeEvent.layout.height))}
-        className={`absolute inset-x-0 min-h-7 justify-center px-2 py-1 ${isOffline ? 'bg-quiet' : 'bg-fillGreen'}`}
+        onLayout={({ nativeEvent }) => setHeight(Math.max(MIN_HEIGHT, nativeEvent.layout.height))}
+        className={`absolute inset-x-0 min-h-7 justify-center px-2 py-1 ${isOffline ? 'bg-surfaceMuted' : 'bg-fillSuccess'}`}
       >
-        <Text variant="strip" tone={isOffline ? 'ink' : 'white'} tight className="text-center">
-          {words}
+        <Text
+          variant="strip"
+          tone={isOffline ? 'foreground' : 'white'}
+          tight
+          className="text-center"
+        >
+          {message}
         </Text>
       </View>
     </Animated.View>

@@ -27,7 +27,7 @@ export function DropDown({ open, onClose, label, narrow, children }: Props) {
         <Scrim onPress={onClose} />
       </TapGuard>
       <View
-        className={`mx-2 max-h-[72%] rounded-[20px] bg-panel shadow-lg ${narrow ? 'w-60 self-end' : ''}`}
+        className={`mx-2 max-h-[72%] rounded-[20px] bg-surfaceRaised shadow-lg ${narrow ? 'w-60 self-end' : ''}`}
         style={{ marginTop: top + HEADER_HEIGHT }}
       >
         <View className="shrink overflow-hidden rounded-[20px]">{children}</View>

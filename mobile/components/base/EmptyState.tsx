@@ -12,7 +12,7 @@ interface Props {
   icon: IconName;
   title: string;
   message: string;
-  /** The next steps, as pills. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 
@@ -26,14 +26,14 @@ export function EmptyState({ icon, title, message, children }: Props) {
       contentContainerClassName="grow items-center justify-center px-8 py-4"
     >
       {hasRoomForIcon && (
-        <View className="mb-4 size-20 items-center justify-center rounded-full bg-mine">
-          <Icon name={icon} size={40} tone="inkBlue" />
+        <View className="mb-4 size-20 items-center justify-center rounded-full bg-primaryContainer">
+          <Icon name={icon} size={40} tone="foregroundPrimary" />
         </View>
       )}
       <Text role="heading" variant="title" className="max-w-full text-center">
         {title}
       </Text>
-      <Text variant="second" tone="inkSoft" className="w-full max-w-80 pt-1.5 text-center">
+      <Text variant="second" tone="foregroundMuted" className="w-full max-w-80 pt-1.5 text-center">
         {message}
       </Text>
       {children && <View className="w-full max-w-80 gap-2.5 pt-6">{children}</View>}

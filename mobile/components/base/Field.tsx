@@ -15,14 +15,17 @@ interface FieldProps extends InputProps {
 
 export function Counter({ count, max }: { count: number; max: number }) {
   return (
-    <Text variant={count > max ? 'tag' : 'caption'} tone={count > max ? 'inkRed' : 'inkSoft'}>
+    <Text
+      variant={count > max ? 'tag' : 'caption'}
+      tone={count > max ? 'foregroundError' : 'foregroundMuted'}
+    >
       {count.toLocaleString('en')}/{max.toLocaleString('en')}
     </Text>
   );
 }
 
 function Field({ label, max, hint, error, className = '', ...input }: FieldProps) {
-  const tidy = input.multiline ? normalizeMultilineText : normalizeLine;
+  const normalizeText = input.multiline ? normalizeMultilineText : normalizeLine;
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end justify-between">
@@ -30,7 +33,7 @@ function Field({ label, max, hint, error, className = '', ...input }: FieldProps
           {label}
         </Text>
         {max !== undefined && (
-          <Counter count={countCharacters(tidy(input.value ?? ''))} max={max} />
+          <Counter count={countCharacters(normalizeText(input.value ?? ''))} max={max} />
         )}
       </View>
       <Input
@@ -38,12 +41,12 @@ function Field({ label, max, hint, error, className = '', ...input }: FieldProps
         aria-invalid={!!error}
         accessibilityHint={error ?? hint}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-lg border bg-well px-3 py-2.5 ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-inkRed focus:border-inkRed' : 'border-line focus:border-inkBlue'} ${className}`}
+        className={`rounded-lg border bg-surfaceInput px-3 py-2.5 ${input.multiline ? 'min-h-24' : 'min-h-12'} ${error ? 'border-foregroundError focus:border-foregroundError' : 'border-divider focus:border-foregroundPrimary'} ${className}`}
         {...input}
       />
       <InlineError message={error} />
       {!!hint && !error && (
-        <Text variant="caption" tone="inkSoft">
+        <Text variant="caption" tone="foregroundMuted">
           {hint}
         </Text>
       )}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Controls at a screen's foot. Their ground runs on under the home bar, which the screen keeps clear. */
+/** Controls at the bottom of a screen. The background extends under the bottom safe-area inset. */
 export function FooterBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="border-t border-line bg-panel"
+      className="border-t border-divider bg-surfaceRaised"
       style={{ marginBottom: -bottom, paddingBottom: bottom }}
     >
       {children}

@@ -4,12 +4,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TapGuardProvider } from './TapGuard';
 
-// Enough for a field's error, and for a pill that follows the field.
+// Enough for a field's error, and for a button that follows the field.
 const FIELD_BOTTOM_OFFSET = 120;
 
 interface Props {
   children: ReactNode;
-  /** Stays at the foot, and rides on the keyboard. */
+  /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   centred?: boolean;
   /** Disables the buttons among `children`, since a change made during a save would be lost. */
@@ -36,7 +36,7 @@ export function FormLayout({ children, footer, centred, isSaving = false }: Prop
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            className="gap-2 border-t border-line bg-page px-4 py-3"
+            className="gap-2 border-t border-divider bg-surfaceBase px-4 py-3"
           >
             {footer}
           </View>

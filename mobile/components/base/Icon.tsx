@@ -9,7 +9,7 @@ export type IconName = keyof typeof MaterialIcons.glyphMap;
 export function Icon({
   name,
   size = 24,
-  tone = 'ink',
+  tone = 'foreground',
 }: {
   name: IconName;
   size?: number;
@@ -19,6 +19,6 @@ export function Icon({
 }
 
 /** Without a label it is decoration, as inside a busy button. */
-export function Spinner({ tone = 'inkSoft', label }: { tone?: Tone; label?: string }) {
+export function Spinner({ tone = 'foregroundMuted', label }: { tone?: Tone; label?: string }) {
   return <ActivityIndicator aria-hidden={!label} aria-label={label} color={usePalette()[tone]} />;
 }

@@ -9,23 +9,23 @@ interface Props {
   /** If it returns a promise, the button is busy until that settles and toasts a rejection. */
   onPress: () => unknown;
   tone?: Tone;
-  /** A blue disc, for the main action. */
+  /** Draws a filled circle, for the main action. */
   filled?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = 'ink', filled, disabled }: Props) {
+export function IconButton({ icon, label, onPress, tone = 'foreground', filled, disabled }: Props) {
   const { run, busy } = useAction(onPress);
-  const ink = filled ? 'white' : tone;
+  const iconTone = filled ? 'white' : tone;
   return (
     <BasePressable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
       onPress={() => run()}
-      className={`items-center justify-center rounded-full ${filled ? 'bg-fillBlue' : ''} ${disabled ? 'opacity-40' : ''}`}
+      className={`items-center justify-center rounded-full ${filled ? 'bg-fillPrimary' : ''} ${disabled ? 'opacity-40' : ''}`}
     >
-      {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} />}
+      {busy ? <Spinner tone={iconTone} /> : <Icon name={icon} tone={iconTone} />}
     </BasePressable>
   );
 }

@@ -20,8 +20,8 @@ export function InlineError({ message, onRetry, className = '' }: Props) {
   if (!message) return null;
   return (
     <View className={`flex-row items-center gap-2 ${className}`}>
-      <Icon name="error-outline" size={18} tone="inkRed" />
-      <Text role="alert" variant="second" tone="inkRed" className="flex-1">
+      <Icon name="error-outline" size={18} tone="foregroundError" />
+      <Text role="alert" variant="second" tone="foregroundError" className="flex-1">
         {message}
       </Text>
       {onRetry && <Button label="Retry" kind="second" size="row" onPress={onRetry} />}

@@ -11,10 +11,10 @@ export function Input({ className = '', ...rest }: InputProps) {
   const palette = usePalette();
   return (
     <TextInput
-      placeholderTextColor={palette.inkSoft}
-      cursorColor={palette.inkBlue}
+      placeholderTextColor={palette.foregroundMuted}
+      cursorColor={palette.foregroundPrimary}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 font-regular text-[16px] text-ink ${className}`}
+      className={`min-w-0 font-regular text-[16px] text-foreground ${className}`}
       {...rest}
     />
   );

@@ -17,20 +17,20 @@ const SECOND_RING_AFTER_MS = 280;
 const STILL_AT = 0.5;
 
 interface Props {
-  colour: keyof Palette;
+  color: keyof Palette;
   /** How large the rings grow, as a multiple of the disc. */
   reach?: number;
 }
 
 /** Rings that spread from a disc. Put it before the disc, in a parent of the disc's size. */
-export function PulseRings({ colour, reach = 1.4 }: Props) {
+export function PulseRings({ color, reach = 1.4 }: Props) {
   return [0, SECOND_RING_AFTER_MS].map((delayMs) => (
-    <Ring key={delayMs} colour={colour} reach={reach} delayMs={delayMs} />
+    <Ring key={delayMs} color={color} reach={reach} delayMs={delayMs} />
   ));
 }
 
-function Ring({ colour, reach, delayMs }: Required<Props> & { delayMs: number }) {
-  const backgroundColor = usePalette()[colour];
+function Ring({ color, reach, delayMs }: Required<Props> & { delayMs: number }) {
+  const backgroundColor = usePalette()[color];
   const isStill = useReducedMotion();
   const spread = useSharedValue(isStill ? STILL_AT : 0);
 

@@ -17,7 +17,7 @@ export interface RowProps extends AccessibilityProps {
   danger?: boolean;
   /** More lines under the detail. */
   children?: ReactNode;
-  /** Marks at the right, which are part of the row's own target. */
+  /** Content at the right, inside the row's touch target. */
   trailing?: ReactNode;
   /** Controls at the right, which lie beside the row's target and never inside it. */
   actions?: ReactNode;
@@ -44,11 +44,11 @@ export function Row({
   const content = (
     <View className={shape}>
       {leading}
-      {icon && <CircleIcon icon={icon} tone={danger ? 'inkRed' : 'inkBlue'} />}
+      {icon && <CircleIcon icon={icon} tone={danger ? 'foregroundError' : 'foregroundPrimary'} />}
       <View className="flex-1 gap-0.5">
         <Text
           variant="rowTitle"
-          tone={danger ? 'inkRed' : 'ink'}
+          tone={danger ? 'foregroundError' : 'foreground'}
           numberOfLines={leading ? 1 : 2}
           ellipsizeMode={leading ? 'middle' : 'tail'}
           className="text-left"
@@ -58,7 +58,7 @@ export function Row({
         {!!detail && (
           <Text
             variant="second"
-            tone="inkSoft"
+            tone="foregroundMuted"
             numberOfLines={detailLines || undefined}
             className="text-left"
           >
@@ -76,7 +76,7 @@ export function Row({
         <BasePressable
           aria-busy={busy}
           onPress={() => run()}
-          className="flex-1 active:bg-quiet"
+          className="flex-1 active:bg-surfaceMuted"
           {...rest}
         >
           {content}
@@ -91,7 +91,13 @@ export function Row({
 
 export function SectionTitle({ children }: { children: string }) {
   return (
-    <Text role="heading" aria-level={2} variant="label" tone="inkBlue" className="px-4 pb-1 pt-4">
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone="foregroundPrimary"
+      className="px-4 pb-1 pt-4"
+    >
       {children}
     </Text>
   );

@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** Takes the title's place, as a search field does. */
+  /** Replaces the title, for example with a search field. */
   heading?: ReactNode;
   back?: boolean;
   /** Controls at the header's right. */
@@ -18,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A signed-in screen: header, connection strip and content, all clear of the phone's edges. */
+/** A signed-in screen: header, connection banner and content, all within the safe area. */
 export function Screen({ title, heading, back, actions, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const route = useRoute();
@@ -29,10 +29,10 @@ export function Screen({ title, heading, back, actions, children }: Props) {
       role="main"
       aria-label={title}
       testID={route.name}
-      className="flex-1 bg-page"
+      className="flex-1 bg-surfaceBase"
       style={{ paddingBottom: isAboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right }}
     >
-      <View className="border-b border-line bg-bar" style={{ paddingTop: top }}>
+      <View className="border-b border-divider bg-surfaceHeader" style={{ paddingTop: top }}>
         <View
           className={`min-h-14 flex-row items-center ${back ? 'pl-1' : 'pl-4'} ${actions ? 'pr-1.5' : 'pr-4'}`}
         >
@@ -64,7 +64,11 @@ export function Screen({ title, heading, back, actions, children }: Props) {
 export function BareScreen({ children }: { children?: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <View
+      role="main"
+      className="flex-1 bg-surfaceBase"
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
       {children}
     </View>
   );

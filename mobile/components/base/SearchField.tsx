@@ -14,8 +14,8 @@ interface Props extends InputProps {
 export function SearchField({ label, className = '', ...input }: Props) {
   return (
     <View className={`flex-row items-center gap-2 pl-3 ${className}`}>
-      <View className="absolute inset-x-0 inset-y-0.5 rounded-full border border-line bg-well" />
-      <Icon name="search" size={20} tone="inkSoft" />
+      <View className="absolute inset-x-0 inset-y-0.5 rounded-full border border-divider bg-surfaceInput" />
+      <Icon name="search" size={20} tone="foregroundMuted" />
       <Input
         role="searchbox"
         aria-label={label}
@@ -31,7 +31,7 @@ export function SearchField({ label, className = '', ...input }: Props) {
         <IconButton
           icon="close"
           label="Clear search"
-          tone="inkSoft"
+          tone="foregroundMuted"
           onPress={() => input.onChangeText('')}
         />
       )}

@@ -12,10 +12,10 @@ interface Props<Value> {
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-tile">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-surfaceCard">
       {options.map((option) => {
         const selected = option.value === value;
-        const tone = selected ? 'white' : 'inkSoft';
+        const tone = selected ? 'white' : 'foregroundMuted';
         return (
           <BasePressable
             key={option.label}
@@ -26,7 +26,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             className="flex-1 rounded-full p-[3px]"
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${selected ? 'bg-fillBlue' : ''}`}
+              className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${selected ? 'bg-fillPrimary' : ''}`}
             >
               {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
               <Text variant="label" tone={tone} tight>

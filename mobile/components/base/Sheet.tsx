@@ -94,7 +94,7 @@ function SlidingSheet({
   const footerContent = (
     <View
       pointerEvents={open ? 'auto' : 'none'}
-      className="bg-panel pt-3"
+      className="bg-surfaceRaised pt-3"
       style={bottomPadding}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
@@ -121,7 +121,7 @@ function SlidingSheet({
               handleComponent={Handle}
               footerComponent={footer ? Footer : undefined}
               backgroundComponent={null}
-              style={[styles.sheet, { backgroundColor: palette.panel }]}
+              style={[styles.sheet, { backgroundColor: palette.surfaceRaised }]}
               // By default the sheet is one element, which hides its content from screen readers.
               accessible={false}
               accessibilityRole={null}
@@ -156,7 +156,9 @@ function Footer(props: BottomSheetFooterProps) {
 }
 
 function Handle() {
-  return <View className="mb-3 mt-2.5 h-1 w-10 self-center rounded-full bg-inkSoft opacity-40" />;
+  return (
+    <View className="mb-3 mt-2.5 h-1 w-10 self-center rounded-full bg-foregroundMuted opacity-40" />
+  );
 }
 
 /** Keeps the last content while the sheet slides away, when its item is already deselected. */

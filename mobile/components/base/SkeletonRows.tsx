@@ -9,10 +9,10 @@ export function SkeletonRows({ count = 6 }: { count?: number }) {
           className="h-[72px] flex-row items-center gap-3 px-4"
           style={{ opacity: 1 - row / (count + 1) }}
         >
-          <View className="size-12 rounded-full bg-quiet" />
+          <View className="size-12 rounded-full bg-surfaceMuted" />
           <View className="flex-1 gap-2.5">
-            <View className={`h-3.5 rounded-full bg-quiet ${row % 2 ? 'w-2/5' : 'w-1/2'}`} />
-            <View className={`h-3 rounded-full bg-quiet ${row % 2 ? 'w-4/5' : 'w-2/3'}`} />
+            <View className={`h-3.5 rounded-full bg-surfaceMuted ${row % 2 ? 'w-2/5' : 'w-1/2'}`} />
+            <View className={`h-3 rounded-full bg-surfaceMuted ${row % 2 ? 'w-4/5' : 'w-2/3'}`} />
           </View>
         </View>
       ))}

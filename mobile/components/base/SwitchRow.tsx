@@ -29,8 +29,8 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
           <Switch
             value={isOn}
             onValueChange={toggle}
-            trackColor={{ false: palette.inkSoft, true: palette.fillBlue }}
-            ios_backgroundColor={palette.inkSoft}
+            trackColor={{ false: palette.foregroundMuted, true: palette.fillPrimary }}
+            ios_backgroundColor={palette.foregroundMuted}
             thumbColor={palette.white}
           />
         </View>

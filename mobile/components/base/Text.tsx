@@ -15,13 +15,13 @@ const VARIANTS = {
 };
 
 const TONES = {
-  ink: 'text-ink',
-  inkSoft: 'text-inkSoft',
-  inkBlue: 'text-inkBlue',
-  inkRed: 'text-inkRed',
-  inkGreen: 'text-inkGreen',
+  foreground: 'text-foreground',
+  foregroundMuted: 'text-foregroundMuted',
+  foregroundPrimary: 'text-foregroundPrimary',
+  foregroundError: 'text-foregroundError',
+  foregroundSuccess: 'text-foregroundSuccess',
   white: 'text-white',
-  page: 'text-page',
+  surfaceBase: 'text-surfaceBase',
 };
 
 /** The palette's colours for text and icons. */
@@ -33,13 +33,13 @@ export const TIGHT_FONT_SCALE = 1.3;
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
-  /** For text in a place that cannot grow much. */
+  /** Limits font scaling to `TIGHT_FONT_SCALE`. */
   tight?: boolean;
 }
 
 export function Text({
   variant = 'body',
-  tone = 'ink',
+  tone = 'foreground',
   tight,
   className = '',
   ...rest

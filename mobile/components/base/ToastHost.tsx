@@ -33,10 +33,10 @@ export function ToastHost() {
     >
       {newest?.visible && (
         <Animated.View key={newest.id} entering={FadeInUp.duration(150)}>
-          {/* The dark scheme's ink is translucent, so it needs a ground of its own. */}
-          <View className="rounded-[22px] bg-page shadow-lg">
-            <View className="rounded-[22px] bg-ink px-5 py-3">
-              <Text variant="label" tone="page" className="text-center">
+          {/* The dark `foreground` is translucent, so it needs an opaque background. */}
+          <View className="rounded-[22px] bg-surfaceBase shadow-lg">
+            <View className="rounded-[22px] bg-foreground px-5 py-3">
+              <Text variant="label" tone="surfaceBase" className="text-center">
                 {resolveValue(newest.message, newest)}
               </Text>
             </View>

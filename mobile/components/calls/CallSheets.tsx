@@ -6,7 +6,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useCalls } from '../../hooks/useCalls';
 import { useConversation } from '../../hooks/useConversation';
 import { announce } from '../../utils/announce';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, Button, PulseRings, Sheet, TapGuard, Text } from '../base';
 
 /** Renders over every screen. Swiping an incoming call away silences it without declining it. */
@@ -51,20 +51,23 @@ function Incoming({ call }: { call: QuickCall }) {
 function Outgoing({ call: { conversationId, state } }: { call: QuickCall }) {
   const { calls } = useClientSession();
   const conversation = useConversation(conversationId);
-  const who = {
+  const peerProps = {
     name: conversation ? getConversationTitle(conversation) : '',
     url: conversation?.peer?.avatarUrl,
   };
   if (state === 'declined' || state === 'missed') {
     return (
-      <CallCard {...who} status={state === 'declined' ? 'declined your call' : 'didn’t answer'}>
+      <CallCard
+        {...peerProps}
+        status={state === 'declined' ? 'declined your call' : 'didn’t answer'}
+      >
         <Button label="Call again" icon="call" onPress={() => calls.ring(conversationId)} />
         <Button label="Back to Talk" kind="second" onPress={calls.hangUp} />
       </CallCard>
     );
   }
   return (
-    <CallCard {...who} status="Ringing…" isRinging>
+    <CallCard {...peerProps} status="Ringing…" isRinging>
       <Button label="Cancel" icon="call-end" kind="danger" onPress={calls.hangUp} />
     </CallCard>
   );
@@ -79,17 +82,17 @@ interface CardProps {
 }
 
 function CallCard({ name, url, status, isRinging, children }: CardProps) {
-  useEffect(() => announce(spoken(name, status)), [name, status]);
+  useEffect(() => announce(joinAccessibilityLabel(name, status)), [name, status]);
   return (
     <View className="px-6 pt-5">
       <View className="self-center">
-        {isRinging && <PulseRings colour="fillBlue" />}
+        {isRinging && <PulseRings color="fillPrimary" />}
         <Avatar name={name} url={url} size={96} />
       </View>
       <Text role="heading" variant="lead" className="pt-5 text-center">
         {name}
       </Text>
-      <Text tone="inkSoft" className="text-center">
+      <Text tone="foregroundMuted" className="text-center">
         {status}
       </Text>
       <TapGuard resetKey={status}>

@@ -26,10 +26,15 @@ export function AttachButton({ conversationId }: { conversationId: string }) {
       {/* A picked video may first have to come from the cloud. */}
       {picker.step.name === 'library' ? (
         <View className="size-11 justify-center">
-          <Spinner tone="inkBlue" label="Opening your photos" />
+          <Spinner tone="foregroundPrimary" label="Opening your photos" />
         </View>
       ) : (
-        <IconButton icon="add-circle-outline" label="Attach" tone="inkBlue" onPress={picker.open} />
+        <IconButton
+          icon="add-circle-outline"
+          label="Attach"
+          tone="foregroundPrimary"
+          onPress={picker.open}
+        />
       )}
       <Sheet
         open={(!!draft || isInSheet(picker)) && !discardConfirmation.kind}
@@ -69,7 +74,7 @@ function AttachmentPreview({
   const animationWarning = getAnimationWarning(original);
   return (
     <View className="gap-3 px-6">
-      <View className="mb-1 h-60 overflow-hidden rounded-[18px] bg-quiet">
+      <View className="mb-1 h-60 overflow-hidden rounded-[18px] bg-surfaceMuted">
         <Image
           accessibilityLabel=""
           source={isVideo ? attachment.posterUri : attachment.uri}
@@ -80,7 +85,7 @@ function AttachmentPreview({
         {isVideo && <VideoLength durationMs={attachment.durationMs} />}
       </View>
       {animationWarning && (
-        <Text variant="second" tone="inkSoft" className="text-center">
+        <Text variant="second" tone="foregroundMuted" className="text-center">
           {animationWarning}
         </Text>
       )}

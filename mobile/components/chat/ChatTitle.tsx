@@ -2,7 +2,7 @@ import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Icon, Text, BasePressable } from '../base';
 import { ConversationSubtitle } from '../conversations';
 
@@ -25,14 +25,14 @@ export function ChatTitle({ conversation }: { conversation: Conversation }) {
       </Text>
       <View className="flex-row items-center">
         <ConversationSubtitle conversation={conversation} />
-        {isGroup && <Icon name="chevron-right" size={16} tone="inkSoft" />}
+        {isGroup && <Icon name="chevron-right" size={16} tone="foregroundMuted" />}
       </View>
     </>
   );
   if (!isGroup) return lines;
   return (
     <BasePressable
-      aria-label={spoken(title, 'Members')}
+      aria-label={joinAccessibilityLabel(title, 'Members')}
       onPress={() => navigateTo.members(conversation.id)}
       className="justify-center"
     >

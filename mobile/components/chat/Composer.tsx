@@ -16,7 +16,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
       {conversation.canSend ? (
         <MessageInput conversationId={conversation.id} />
       ) : (
-        <Text variant="second" tone="inkSoft" className="p-5 text-center">
+        <Text variant="second" tone="foregroundMuted" className="p-5 text-center">
           {READ_ONLY_REASON}
         </Text>
       )}
@@ -55,7 +55,7 @@ function MessageInput({ conversationId }: { conversationId: string }) {
             placeholder="Message"
             value={text}
             onChangeText={change}
-            className="max-h-32 min-h-11 rounded-[22px] border border-line bg-well px-4 py-[11px] focus:border-inkBlue"
+            className="max-h-32 min-h-11 rounded-[22px] border border-divider bg-surfaceInput px-4 py-[11px] focus:border-foregroundPrimary"
           />
           {/* Over the field and not in its place, so that an open keyboard stays and the button with it. */}
           <RecordingMeter className="absolute inset-0" />

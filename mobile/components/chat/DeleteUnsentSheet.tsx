@@ -1,7 +1,7 @@
 import { useClientSession } from '../../context/clientSession';
 import { ConfirmSheet } from '../base';
 
-/** Open while `clientIds` names something. */
+/** Open while `clientIds` is not empty. */
 export function DeleteUnsentSheet({
   clientIds,
   onClose,

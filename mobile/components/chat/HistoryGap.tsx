@@ -10,7 +10,7 @@ interface Props {
 /** Marks messages that are not on the phone, between two that are. */
 export function HistoryGap(props: Props) {
   return (
-    <View className="mx-3 mb-3 min-h-14 items-center justify-center rounded-2xl border border-dashed border-line px-3">
+    <View className="mx-3 mb-3 min-h-14 items-center justify-center rounded-2xl border border-dashed border-divider px-3">
       <GapContent {...props} />
     </View>
   );
@@ -20,7 +20,7 @@ function GapContent({ status, onLoad }: Props) {
   const isOffline = useOffline();
   if (isOffline) {
     return (
-      <Text variant="caption" tone="inkSoft" className="text-center">
+      <Text variant="caption" tone="foregroundMuted" className="text-center">
         Messages in between load when you’re connected.
       </Text>
     );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import type { PersonSummary } from '../../hooks/useMemberCard';
 import type { JoinRow } from '../../utils/chatRows';
-import { counted, isolated, spoken } from '../../utils/words';
+import { formatCount, isolateBidiText, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, BasePressable, Button, Text } from '../base';
 import { DaySeparator } from './DaySeparator';
 
@@ -26,7 +26,7 @@ export function JoinEntry({ row: { newcomers, joinedAt, startsDay }, onOpenCard 
       <View className="items-center gap-1">
         {hiddenCount > 0 && (
           <Button
-            label={`${counted(hiddenCount, 'other')} joined`}
+            label={`${formatCount(hiddenCount, 'other')} joined`}
             icon="unfold-more"
             kind="link"
             size="row"
@@ -44,14 +44,14 @@ export function JoinEntry({ row: { newcomers, joinedAt, startsDay }, onOpenCard 
 function JoinLine({ newcomer, onOpenCard }: Pick<Props, 'onOpenCard'> & { newcomer: Member }) {
   const { userId, displayName, avatarUrl, interestTags } = newcomer;
   const sharedTags = intersectTags(interestTags, useAccount().interestTags);
-  const title = `${isolated(displayName)} joined`;
+  const title = `${isolateBidiText(displayName)} joined`;
   const interests = sharedTags.length > 0 && `You both like ${sharedTags.join(', ')}`;
   return (
     <BasePressable
-      aria-label={spoken(title, interests)}
+      aria-label={joinAccessibilityLabel(title, interests)}
       accessibilityHint="Opens their card"
       onPress={() => onOpenCard({ id: userId, displayName, avatarUrl })}
-      className="max-w-full flex-row items-center gap-2 rounded-[22px] bg-tile py-1.5 pl-2 pr-4"
+      className="max-w-full flex-row items-center gap-2 rounded-[22px] bg-surfaceCard py-1.5 pl-2 pr-4"
     >
       <Avatar name={displayName} url={avatarUrl} size={28} />
       <View className="shrink">
@@ -59,7 +59,7 @@ function JoinLine({ newcomer, onOpenCard }: Pick<Props, 'onOpenCard'> & { newcom
           {title}
         </Text>
         {interests && (
-          <Text variant="caption" tone="inkBlue" className="text-left">
+          <Text variant="caption" tone="foregroundPrimary" className="text-left">
             {interests}
           </Text>
         )}

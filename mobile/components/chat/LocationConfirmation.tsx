@@ -30,16 +30,20 @@ export function LocationConfirmation({ conversationId, onClose }: Props) {
 
   return (
     <View className="gap-3 px-6">
-      <Text tone="inkSoft" className="text-center">
+      <Text tone="foregroundMuted" className="text-center">
         {conversation?.isPublic && `${formatPublicGroupWarning(conversation)} `}
         Your position is sent once, and stays in the chat.
       </Text>
-      <View className="mb-1 min-h-12 justify-center rounded-lg bg-tile p-3">
+      <View className="mb-1 min-h-12 justify-center rounded-lg bg-surfaceCard p-3">
         {errorMessage ? (
           <InlineError message={errorMessage} onRetry={retry} />
         ) : (
           <View aria-live="polite" className="flex-row items-center justify-center gap-2">
-            {fix ? <Icon name="place" tone="inkBlue" /> : <Spinner tone="inkBlue" />}
+            {fix ? (
+              <Icon name="place" tone="foregroundPrimary" />
+            ) : (
+              <Spinner tone="foregroundPrimary" />
+            )}
             <Text variant="second" className="shrink">
               {formatFixStatus(fix)}
             </Text>

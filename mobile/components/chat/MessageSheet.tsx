@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import type { SheetAction } from '../../hooks/useBlockAction';
 import { useMessageActions } from '../../hooks/useChat/useMessageActions';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { Sheet } from '../base';
 import { ActionConfirmSheet, ActionRows } from '../contacts';
 import { DeleteSavedVoiceSheet } from '../settings';
@@ -23,7 +23,7 @@ function formatTitle({ kind, senderId, senderName }: LocalMessage, userId: strin
   const label = KIND_LABELS[kind];
   return senderId === userId
     ? `Your ${label.toLowerCase()}`
-    : `${label} from ${isolated(senderName)}`;
+    : `${label} from ${isolateBidiText(senderName)}`;
 }
 
 interface Props {
@@ -41,7 +41,7 @@ export function MessageSheet({ conversation, message, onClose }: Props) {
 
   async function selectAction(action: SheetAction) {
     onClose();
-    if (action.question) setActionToConfirm(action);
+    if (action.confirmation) setActionToConfirm(action);
     else await action.run();
   }
 
@@ -73,7 +73,7 @@ function MessageActions({ conversation, message, onSelect }: ActionsProps) {
     <>
       <ActionRows actions={messageActions} onSelect={onSelect} />
       {messageActions.length > 0 && senderActions.length > 0 && (
-        <View className="my-1 h-px bg-line" />
+        <View className="my-1 h-px bg-divider" />
       )}
       <ActionRows actions={senderActions} onSelect={onSelect} />
     </>

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useServerNow } from '../../hooks/useServerNow';
-import { noticeSummary } from '../../utils/conversationWords';
+import { summarizeNotice } from '../../utils/conversationLabels';
 import { formatDayLabel, formatClockTime } from '../../utils/time';
-import { dotted } from '../../utils/words';
+import { joinWithSeparator } from '../../utils/textFormat';
 import { Icon, IconButton, Button, Text } from '../base';
 import { LeaveSheet } from '../members';
 
@@ -17,17 +17,23 @@ export function NoticeBanner({
   notice: Notice;
 }) {
   const { memberships } = useClientSession();
-  const { icon, text } = noticeSummary(notice);
-  const timeLabel = dotted(formatDayLabel(notice.at, useServerNow()), formatClockTime(notice.at));
+  const { icon, text } = summarizeNotice(notice);
+  const timeLabel = joinWithSeparator(
+    formatDayLabel(notice.at, useServerNow()),
+    formatClockTime(notice.at),
+  );
   return (
-    <View className="border-b border-line bg-panel py-1 pl-4 pr-1.5">
+    <View className="border-b border-divider bg-surfaceRaised py-1 pl-4 pr-1.5">
       <View className="flex-row items-center gap-3">
-        <Icon name={icon} tone={notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'} />
+        <Icon
+          name={icon}
+          tone={notice.kind === 'missedCall' ? 'foregroundError' : 'foregroundPrimary'}
+        />
         <View className="flex-1 py-1">
           <Text variant="label" tight>
             {text}
           </Text>
-          <Text variant="caption" tone="inkSoft" tight>
+          <Text variant="caption" tone="foregroundMuted" tight>
             {notice.kind === 'madePublic'
               ? 'Anyone can join and hear what is said from now on.'
               : timeLabel}
@@ -36,7 +42,7 @@ export function NoticeBanner({
         <IconButton
           icon="close"
           label="Dismiss notice"
-          tone="inkSoft"
+          tone="foregroundMuted"
           onPress={() => memberships.dismissNotice(conversation.id)}
         />
       </View>

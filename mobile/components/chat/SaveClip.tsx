@@ -8,7 +8,7 @@ import { DeleteSavedVoiceSheet } from '../settings';
 
 const REMOVE_LABEL = 'Remove from saved voices';
 
-/** Lies over a voice bubble's corner, level with its time, since a narrow phone has no room beside it. */
+/** Lies over a voice bubble's corner, level with its time, since a narrow phone has no space beside it. */
 export function SaveClipButton({ clip }: { clip: LocalMessage }) {
   const [voiceToDelete, setVoiceToDelete] = useState<SavedVoice>();
   const saving = useVoiceSaving(clip, setVoiceToDelete);
@@ -27,9 +27,9 @@ export function SaveClipButton({ clip }: { clip: LocalMessage }) {
         {busy ? (
           <Spinner />
         ) : saving.isSaved ? (
-          <Icon name="bookmark" size={20} tone="inkBlue" />
+          <Icon name="bookmark" size={20} tone="foregroundPrimary" />
         ) : (
-          <Icon name="bookmark-border" size={20} tone="inkSoft" />
+          <Icon name="bookmark-border" size={20} tone="foregroundMuted" />
         )}
       </BasePressable>
       <DeleteSavedVoiceSheet voice={voiceToDelete} onClose={() => setVoiceToDelete(undefined)} />

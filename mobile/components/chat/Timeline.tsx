@@ -95,7 +95,7 @@ function Messages(props: ContentProps) {
   const { rows, startIndex, newest, older, loadOlder, loadFrom } = timeline;
   const gapStatus = newest === 'loading' || newest === 'refreshing' ? 'loading' : timeline.gap;
   const { hostProps } = useServices();
-  const { list, isScrolledBack, toEnd, onScroll, onResize } = useAutoScroll(
+  const { list, isScrolledBack, scrollToNewest, onScroll, onResize } = useAutoScroll(
     startIndex !== undefined,
   );
   const isTapGuarded = useTimelineTapGuard(rows, isScrolledBack);
@@ -146,8 +146,12 @@ function Messages(props: ContentProps) {
         />
       </TapGuardProvider>
       {isScrolledBack && (
-        <View className="absolute bottom-3 right-2 rounded-full border border-line bg-panel shadow-md">
-          <IconButton icon="keyboard-arrow-down" label="Go to the newest message" onPress={toEnd} />
+        <View className="absolute bottom-3 right-2 rounded-full border border-divider bg-surfaceRaised shadow-md">
+          <IconButton
+            icon="keyboard-arrow-down"
+            label="Go to the newest message"
+            onPress={scrollToNewest}
+          />
         </View>
       )}
       <DeleteUnsentSheet
@@ -166,7 +170,7 @@ function OlderMessagesStatus({ newest, older, hasOldest, reload, loadOlder }: Ch
     <View className="min-h-11 justify-center px-4">
       {state === 'loading' && <Spinner label="Loading earlier messages" />}
       {state === 'failed' && isOffline && !hasOldest && (
-        <Text variant="caption" tone="inkSoft" className="text-center">
+        <Text variant="caption" tone="foregroundMuted" className="text-center">
           Earlier messages load when you’re connected.
         </Text>
       )}

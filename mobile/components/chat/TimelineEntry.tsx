@@ -7,7 +7,7 @@ import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useOffline } from '../../hooks/useOffline';
 import { formatClockTime } from '../../utils/time';
 import type { TimelineRow } from '../../utils/timelineRows';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, BasePressable, Icon, IconButton, Button, Text } from '../base';
 import { getRoleBadgeLabel, RoleBadge } from '../members';
 import { HeardBy } from '../receipts';
@@ -58,7 +58,7 @@ function SenderHeading({ message, senderRole, onOpenSender }: Props) {
   return (
     <BasePressable
       // The role comes first, where a display name cannot imitate it.
-      aria-label={spoken(getRoleBadgeLabel(senderRole), `About ${senderName}`)}
+      aria-label={joinAccessibilityLabel(getRoleBadgeLabel(senderRole), `About ${senderName}`)}
       disabled={!senderId}
       onPress={() => onOpenSender(message)}
       className="-mb-5 max-w-[90%] flex-row gap-3 self-start"
@@ -67,7 +67,7 @@ function SenderHeading({ message, senderRole, onOpenSender }: Props) {
       <View className="mb-6 min-h-5 shrink flex-row items-center gap-1.5">
         <Text
           variant="strip"
-          tone="inkSoft"
+          tone="foregroundMuted"
           numberOfLines={1}
           ellipsizeMode="middle"
           className="shrink"
@@ -121,7 +121,11 @@ function UnsentFooter({
   if (!showsDelete) return endsRun && <RunFooter message={message} />;
   return (
     <View className="w-full flex-row items-center justify-end gap-2">
-      <Text variant="caption" tone={hasFailed ? 'inkRed' : 'inkSoft'} className="shrink text-right">
+      <Text
+        variant="caption"
+        tone={hasFailed ? 'foregroundError' : 'foregroundMuted'}
+        className="shrink text-right"
+      >
         {hasFailed ? `Not sent. ${message.failure}` : 'Sending'}
       </Text>
       <Button
@@ -142,7 +146,7 @@ function DeliveryStatus({ message: { status, clientId } }: { message: LocalMessa
       <IconButton
         icon="refresh"
         label="Retry"
-        tone="inkRed"
+        tone="foregroundError"
         onPress={() => outbox.retry(clientId)}
       />
     );
@@ -150,14 +154,14 @@ function DeliveryStatus({ message: { status, clientId } }: { message: LocalMessa
   const isSent = status === 'sent';
   return (
     <View accessible role="img" aria-label={isSent ? 'Sent' : 'Sending'} className="p-1.5">
-      <Icon name={isSent ? 'check' : 'schedule'} size={16} tone="inkSoft" />
+      <Icon name={isSent ? 'check' : 'schedule'} size={16} tone="foregroundMuted" />
     </View>
   );
 }
 
 function RunFooter({ message }: { message: LocalMessage }) {
   return (
-    <Text variant="caption" tone="inkSoft" className="px-1">
+    <Text variant="caption" tone="foregroundMuted" className="px-1">
       {message.status === 'sending' ? 'Sending' : formatClockTime(message.createdAt)}
     </Text>
   );

@@ -1,22 +1,22 @@
 import type { Outgoing } from '@farhail/core';
 import { useState } from 'react';
-import { counted } from '../../utils/words';
+import { formatCount } from '../../utils/textFormat';
 import { Button } from '../base';
 import { UnavailableGroup } from '../groups';
 import { DeleteUnsentSheet } from './DeleteUnsentSheet';
 
 export function UnavailableChat({ unsent }: { unsent: Outgoing[] }) {
-  const [doomed, setDoomed] = useState<string[]>([]);
+  const [clientIdsToDelete, setClientIdsToDelete] = useState<string[]>([]);
   return (
     <UnavailableGroup title="Chat">
       {unsent.length > 0 && (
         <Button
-          label={`Delete ${counted(unsent.length, 'unsent message')}`}
+          label={`Delete ${formatCount(unsent.length, 'unsent message')}`}
           kind="second"
-          onPress={() => setDoomed(unsent.map(({ clientId }) => clientId))}
+          onPress={() => setClientIdsToDelete(unsent.map(({ clientId }) => clientId))}
         />
       )}
-      <DeleteUnsentSheet clientIds={doomed} onClose={() => setDoomed([])} />
+      <DeleteUnsentSheet clientIds={clientIdsToDelete} onClose={() => setClientIdsToDelete([])} />
     </UnavailableGroup>
   );
 }

@@ -4,7 +4,7 @@ import { useContactStep } from '../../hooks/useContactStep';
 import { useGroupWelcome } from '../../hooks/useGroupWelcome';
 import { formatSharedTags, formatTagLabel } from '../../utils/interests';
 import type { RosterEntry } from '../../utils/roster';
-import { counted, spoken } from '../../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, IconButton, Button, Row, SectionTitle, Text } from '../base';
 import { MemberCard } from '../members';
 
@@ -16,36 +16,37 @@ interface Props {
 
 /** Invites a first hello in a group's Chat, and introduces the members most like the user. */
 export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
-  const { closest, likeMindedCount, card, seeLikeMinded, invite } = useGroupWelcome(group.id);
-  const others = group.memberCount - 1;
-  const toLikeMinded = (
+  const { introducedMembers, matchingMemberCount, card, openMatchingMembers, invite } =
+    useGroupWelcome(group.id);
+  const otherMemberCount = group.memberCount - 1;
+  const matchingMembersButton = (
     <Button
-      label={`${counted(likeMindedCount, 'member shares', 'members share')} your interests`}
+      label={`${formatCount(matchingMemberCount, 'member shares', 'members share')} your interests`}
       icon="interests"
       kind="link"
       size="row"
-      onPress={seeLikeMinded}
+      onPress={openMatchingMembers}
     />
   );
 
-  // The answers need the room now, but the way to the people must not vanish with the card.
-  if (hasSpoken) return likeMindedCount > 0 && toLikeMinded;
+  // Replies need the space, so only the link to the matching members remains.
+  if (hasSpoken) return matchingMemberCount > 0 && matchingMembersButton;
   return (
     <View
       role="region"
       aria-label="Welcome"
-      className={`mx-3 mb-3 overflow-hidden rounded-[20px] border border-line bg-panel ${closest.length ? 'pb-1' : 'pb-4'}`}
+      className={`mx-3 mb-3 overflow-hidden rounded-[20px] border border-divider bg-surfaceRaised ${introducedMembers.length ? 'pb-1' : 'pb-4'}`}
     >
       <View className="gap-1 px-4 pt-3">
         <Text role="heading" variant="title" className="pr-8">
-          {others ? 'Say hello' : 'It’s just you so far'}
+          {otherMemberCount ? 'Say hello' : 'It’s just you so far'}
         </Text>
-        <Text variant="second" tone="inkSoft">
-          {others
+        <Text variant="second" tone="foregroundMuted">
+          {otherMemberCount
             ? 'Hold the microphone below and introduce yourself.'
             : 'Bring in your contacts, or hold the microphone to leave them a first clip.'}
         </Text>
-        {!others && canInviteMember(group.role) && (
+        {!otherMemberCount && canInviteMember(group.role) && (
           <Button
             label="Invite contacts"
             icon="person-add"
@@ -55,18 +56,23 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
           />
         )}
       </View>
-      {closest.length > 0 && <SectionTitle>Most in common with you</SectionTitle>}
-      {closest.map((member) => (
+      {introducedMembers.length > 0 && <SectionTitle>Most in common with you</SectionTitle>}
+      {introducedMembers.map((member) => (
         <Introduction
           key={member.id}
           member={member}
-          mayAsk={group.isPublic}
+          canRequestContact={group.isPublic}
           onOpen={() => card.openCard(group.id, member)}
         />
       ))}
-      {likeMindedCount > closest.length && toLikeMinded}
+      {matchingMemberCount > introducedMembers.length && matchingMembersButton}
       <View className="absolute right-0.5 top-0.5">
-        <IconButton icon="close" label="Dismiss welcome" tone="inkSoft" onPress={onDismiss} />
+        <IconButton
+          icon="close"
+          label="Dismiss welcome"
+          tone="foregroundMuted"
+          onPress={onDismiss}
+        />
       </View>
       <MemberCard {...card.cardProps} />
     </View>
@@ -75,22 +81,22 @@ export function WelcomeCard({ group, hasSpoken, onDismiss }: Props) {
 
 interface IntroductionProps {
   member: RosterEntry;
-  mayAsk: boolean;
+  canRequestContact: boolean;
   onOpen: () => void;
 }
 
-function Introduction({ member, mayAsk, onOpen }: IntroductionProps) {
+function Introduction({ member, canRequestContact, onOpen }: IntroductionProps) {
   const { displayName, avatarUrl, sharedTags } = member;
-  const step = useContactStep(member, mayAsk);
+  const step = useContactStep(member, canRequestContact);
   return (
     <Row
-      aria-label={spoken(displayName, formatSharedTags(sharedTags))}
+      aria-label={joinAccessibilityLabel(displayName, formatSharedTags(sharedTags))}
       leading={<Avatar name={displayName} url={avatarUrl} size={40} />}
       title={displayName}
       actions={step && <Button {...step} icon={undefined} size="row" />}
       onPress={onOpen}
     >
-      <Text variant="tag" tone="inkBlue">
+      <Text variant="tag" tone="foregroundPrimary">
         {sharedTags.map(formatTagLabel).join(', ')}
       </Text>
     </Row>

@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { getContactRelation, useContactChanges } from '../../hooks/useContacts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/usePresence';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { IconButton, Button, Row, type ButtonProps } from '../base';
 import { PresenceAvatar } from '../presence';
 import { TagList } from '../profile';
@@ -18,35 +18,39 @@ interface Props {
 /** A contact, who opens Talk, or a request with its answers. */
 export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Props) {
   const { id, person, conversationId } = contact;
-  const { accept, decline, drop } = useContactChanges();
+  const { accept, decline, deleteContact } = useContactChanges();
   const { interestTags } = useAccount();
   const navigateTo = useAppNavigation();
   const isOnline = useIsOnline(CONTACTS_SCOPE, person.id);
 
   const name = person.displayName;
-  const who = {
+  const personProps = {
     title: name,
     leading: <PresenceAvatar name={name} url={person.avatarUrl} isOnline={isOnline} />,
   };
   const tags = (
     <TagList tags={person.interestTags} shared={intersectTags(person.interestTags, interestTags)} />
   );
-  const more = (
+  const moreButton = (
     <IconButton
       icon="more-horiz"
       label={`More about ${name}`}
-      tone="inkSoft"
+      tone="foregroundMuted"
       onPress={() => onMore(id)}
     />
   );
-  const answer = (label: string, change: typeof accept, look: Partial<ButtonProps>) => (
+  const renderActionButton = (
+    label: string,
+    change: typeof accept,
+    buttonProps: Partial<ButtonProps>,
+  ) => (
     <Button
       key={label + id}
       label={label}
-      aria-label={spoken(label, name)}
+      aria-label={joinAccessibilityLabel(label, name)}
       size="row"
       onPress={() => change(contact)}
-      {...look}
+      {...buttonProps}
     />
   );
 
@@ -54,9 +58,9 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
     case 'contact':
       return (
         <Row
-          {...who}
-          aria-label={spoken(`Talk to ${name}`, isOnline && 'online')}
-          actions={more}
+          {...personProps}
+          aria-label={joinAccessibilityLabel(`Talk to ${name}`, isOnline && 'online')}
+          actions={moreButton}
           onPress={() => conversationId && navigateTo.talk(conversationId)}
         >
           {tags}
@@ -64,17 +68,21 @@ export const ContactEntry = memo(function ContactEntry({ contact, onMore }: Prop
       );
     case 'outgoing':
       return (
-        <Row {...who} detail="Requested" actions={answer('Take back', drop, { kind: 'second' })} />
+        <Row
+          {...personProps}
+          detail="Requested"
+          actions={renderActionButton('Take back', deleteContact, { kind: 'second' })}
+        />
       );
     case 'incoming':
       return (
         <>
-          <Row {...who} actions={more}>
+          <Row {...personProps} actions={moreButton}>
             {tags}
           </Row>
           <View className="-mt-1.5 flex-row gap-2 pb-1 pl-[76px] pr-4">
-            {answer('Accept', accept, { className: 'flex-1' })}
-            {answer('Decline', decline, { kind: 'second', className: 'flex-1' })}
+            {renderActionButton('Accept', accept, { className: 'flex-1' })}
+            {renderActionButton('Decline', decline, { kind: 'second', className: 'flex-1' })}
           </View>
         </>
       );

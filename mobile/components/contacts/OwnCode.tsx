@@ -16,9 +16,9 @@ export function OwnCode() {
   const shareCode = () => system.shareText(`Add me on Farhail with my code: ${userCode}`);
 
   return (
-    <View className="mx-4 mb-2 mt-4 flex-row flex-wrap items-center justify-between gap-x-2 rounded-[20px] bg-tile px-4 py-3">
+    <View className="mx-4 mb-2 mt-4 flex-row flex-wrap items-center justify-between gap-x-2 rounded-[20px] bg-surfaceCard px-4 py-3">
       <View>
-        <Text variant="strip" tone="inkSoft">
+        <Text variant="strip" tone="foregroundMuted">
           Your code
         </Text>
         <Text selectable variant="lead" tight className="tracking-[1px]">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useInlineError } from '../../hooks/useInlineError';
 import type { SheetAction } from '../../hooks/useBlockAction';
 import { useContactStep } from '../../hooks/useContactStep';
-import { counted, dotted } from '../../utils/words';
+import { formatCount, joinWithSeparator } from '../../utils/textFormat';
 import { InlineError, Button, Sheet, Text } from '../base';
 import { CardHeader } from '../profile';
 import { ActionConfirmSheet, ActionRows } from './SheetActions';
@@ -51,7 +51,7 @@ function Card({
   const { attempt, failure } = useInlineError();
 
   function selectAction(action: SheetAction) {
-    if (action.question) return onRequestConfirmation(action);
+    if (action.confirmation) return onRequestConfirmation(action);
     if (action.opensSheet) onClose();
     return attempt(action.run);
   }
@@ -61,9 +61,9 @@ function Card({
       <CardHeader
         name={person.displayName}
         avatarUrl={person.avatarUrl}
-        subtitle={dotted(
+        subtitle={joinWithSeparator(
           statusLabel,
-          sharedTags.length > 0 && counted(sharedTags.length, 'shared interest'),
+          sharedTags.length > 0 && formatCount(sharedTags.length, 'shared interest'),
         )}
         tags={person.interestTags}
         shared={sharedTags}
@@ -78,7 +78,7 @@ function Card({
         <Button {...step} onPress={() => attempt(() => step.onPress?.())} className="mx-6" />
       )}
       {actions.length > 0 && (
-        <View className="border-t border-line px-2 pt-1">
+        <View className="border-t border-divider px-2 pt-1">
           <ActionRows actions={actions} onSelect={selectAction} />
         </View>
       )}

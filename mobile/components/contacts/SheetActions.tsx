@@ -31,12 +31,17 @@ interface ConfirmProps {
 export function ActionConfirmSheet({ action, onClose }: ConfirmProps) {
   const [isOptionOn, setOptionOn] = useState(false);
   if (!action && isOptionOn) setOptionOn(false);
-  const { title = '', message = '', confirmLabel = '', done = '' } = action?.question ?? {};
-  const optionLabel = action?.question?.optionLabel;
+  const {
+    title = '',
+    message = '',
+    confirmLabel = '',
+    successMessage = '',
+  } = action?.confirmation ?? {};
+  const optionLabel = action?.confirmation?.optionLabel;
 
   async function runAction() {
     await action?.run(isOptionOn);
-    showToast(done);
+    showToast(successMessage);
   }
 
   return (

@@ -5,9 +5,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useSpeakers } from '../../hooks/useSpeakers';
-import { conversationLabel, latestIn, type Summary } from '../../utils/conversationWords';
+import {
+  formatConversationLabel,
+  summarizeLatestActivity,
+  type Summary,
+} from '../../utils/conversationLabels';
 import { formatTimeOrDay } from '../../utils/time';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Icon, Text, BasePressable, type Tone } from '../base';
 import { ConversationAvatar } from './ConversationAvatar';
 import { MuteButton } from './MuteButton';
@@ -19,28 +23,31 @@ interface Props {
   onOpen: (conversationId: string) => void;
 }
 
-function useSecondLine(conversation: Conversation): Summary & { at: string; tone: Tone } {
+function useActivitySummary(
+  conversation: Conversation,
+): Summary & { timestamp: string; tone: Tone } {
   const { outbox, userId } = useClientSession();
   const isLive = useSpeakers(conversation.id).length > 0;
   const hasFailed = useStore(outbox.state, ({ items }) =>
     items.some((item) => item.failure && item.conversationId === conversation.id),
   );
-  const latest = latestIn(conversation, userId);
-  if (isLive) return { ...latest, icon: 'graphic-eq', text: 'Talking…', tone: 'inkGreen' };
-  if (hasFailed) return { ...latest, icon: 'error-outline', text: 'Not sent', tone: 'inkRed' };
-  return { ...latest, tone: latest.isNotice ? 'inkBlue' : 'inkSoft' };
+  const latest = summarizeLatestActivity(conversation, userId);
+  if (isLive) return { ...latest, icon: 'graphic-eq', text: 'Talking…', tone: 'foregroundSuccess' };
+  if (hasFailed)
+    return { ...latest, icon: 'error-outline', text: 'Not sent', tone: 'foregroundError' };
+  return { ...latest, tone: latest.isNotice ? 'foregroundPrimary' : 'foregroundMuted' };
 }
 
 export const ConversationRow = memo(function ConversationRow({ conversation, now, onOpen }: Props) {
   const title = getConversationTitle(conversation);
-  const { icon, text, tone, at } = useSecondLine(conversation);
-  const when = formatTimeOrDay(at, now);
+  const { icon, text, tone, timestamp } = useActivitySummary(conversation);
+  const when = formatTimeOrDay(timestamp, now);
   // Large text leaves room for only a few letters beside the time.
   const titleLines = useWindowDimensions().fontScale > 1.2 ? 2 : 1;
   return (
     <View className="flex-row items-center pr-1.5">
       <BasePressable
-        aria-label={spoken(conversationLabel(conversation), text, when)}
+        aria-label={joinAccessibilityLabel(formatConversationLabel(conversation), text, when)}
         onPress={() => onOpen(conversation.id)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-1"
       >
@@ -56,7 +63,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, now
             >
               {title}
             </Text>
-            <Text variant="caption" tone="inkSoft" tight>
+            <Text variant="caption" tone="foregroundMuted" tight>
               {when}
             </Text>
           </View>

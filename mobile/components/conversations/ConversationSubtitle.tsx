@@ -1,8 +1,8 @@
 import type { Conversation } from '@farhail/protocol';
 import { useMembers } from '../../hooks/useMembers';
 import { useSpeakers } from '../../hooks/useSpeakers';
-import { conversationByline, shortName } from '../../utils/conversationWords';
-import { isolated } from '../../utils/words';
+import { formatConversationSubtitle, getShortName } from '../../utils/conversationLabels';
+import { isolateBidiText } from '../../utils/textFormat';
 import { Text } from '../base';
 
 /** The line under a conversation's name in a header: who is talking, or else what it is. */
@@ -12,22 +12,22 @@ export function ConversationSubtitle({ conversation }: { conversation: Conversat
   return (
     <Text
       variant={isLive ? 'tag' : 'caption'}
-      tone={isLive ? 'inkGreen' : 'inkSoft'}
+      tone={isLive ? 'foregroundSuccess' : 'foregroundMuted'}
       tight
       numberOfLines={1}
       className="shrink text-left"
     >
       {isLive ? (
-        <WhoIsTalking conversationId={conversation.id} speakerIds={speakerIds} />
+        <SpeakerLabel conversationId={conversation.id} speakerIds={speakerIds} />
       ) : (
-        conversationByline(conversation)
+        formatConversationSubtitle(conversation)
       )}
     </Text>
   );
 }
 
 /** A component of its own, so that the member list is fetched only once someone talks. */
-function WhoIsTalking({
+function SpeakerLabel({
   conversationId,
   speakerIds,
 }: {
@@ -36,5 +36,5 @@ function WhoIsTalking({
 }) {
   const speaker = useMembers(conversationId).data?.find(({ userId }) => userId === speakerIds[0]);
   if (speakerIds.length > 1) return `${speakerIds.length} people are talking`;
-  return `${speaker ? isolated(shortName(speaker.displayName)) : 'Someone'} is talking`;
+  return `${speaker ? isolateBidiText(getShortName(speaker.displayName)) : 'Someone'} is talking`;
 }

@@ -10,7 +10,7 @@ export function MuteButton({ conversation }: { conversation: Conversation }) {
   return (
     <IconButton
       icon={muted ? 'volume-off' : 'volume-up'}
-      tone={muted ? 'inkRed' : 'inkSoft'}
+      tone={muted ? 'foregroundError' : 'foregroundMuted'}
       label={`${muted ? 'Unmute' : 'Mute'} ${getConversationTitle(conversation)}`}
       onPress={() => memberships.setMuted(id, !muted)}
     />

@@ -65,7 +65,7 @@ export function GroupResultList(searchState: GroupSearchState) {
 
 function PromptCard({ message, ...button }: ButtonProps & { message: string }) {
   return (
-    <View className="mx-4 mt-2 items-start gap-1 rounded-[20px] bg-mine px-4 pb-2 pt-3">
+    <View className="mx-4 mt-2 items-start gap-1 rounded-[20px] bg-primaryContainer px-4 pb-2 pt-3">
       <Text variant="second">{message}</Text>
       <Button size="row" {...button} />
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { formatLocality, isLively, formatLastTalk } from '../../utils/groupLabels';
 import { formatSharedTags } from '../../utils/interests';
-import { counted, dotted, spoken } from '../../utils/words';
+import { formatCount, joinWithSeparator, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, InlineError, Icon, Button, Text, BasePressable } from '../base';
 import { TagList } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
@@ -17,17 +17,17 @@ interface Props {
   onJoinOrOpen: (group: GroupSearchResult) => void;
 }
 
-/** Not a plain `Row`: on a small phone, the description and tags need the room under the pill. */
+/** Not a plain `Row`: on a small phone, the description and tags need the space under the button. */
 export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }: Props) {
   const { id, name, description, tags, sharedTags, standing, failure } = group;
   const { label, disabledReason } = JOIN_STATUS_LABELS[standing];
-  const size = counted(group.memberCount, 'member');
+  const size = formatCount(group.memberCount, 'member');
   const lastTalk = formatLastTalk(group, now);
   const locality = formatLocality(group);
   return (
     <View>
       <BasePressable
-        aria-label={spoken(
+        aria-label={joinAccessibilityLabel(
           name,
           size,
           lastTalk,
@@ -36,7 +36,7 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
           formatSharedTags(sharedTags),
         )}
         onPress={() => onPreview(id)}
-        className="flex-row items-start gap-3 px-4 py-2.5 active:bg-quiet"
+        className="flex-row items-start gap-3 px-4 py-2.5 active:bg-surfaceMuted"
       >
         <Avatar isGroup name={name} />
         <View className="flex-1 gap-1">
@@ -45,18 +45,26 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
               {name}
             </Text>
             <View className="flex-row flex-wrap gap-x-2">
-              <Text variant="caption" tone="inkSoft">
+              <Text variant="caption" tone="foregroundMuted">
                 {size}
               </Text>
-              <Text variant="tag" tone={isLively(group, now) ? 'inkGreen' : 'inkSoft'}>
+              <Text
+                variant="tag"
+                tone={isLively(group, now) ? 'foregroundSuccess' : 'foregroundMuted'}
+              >
                 {lastTalk}
               </Text>
             </View>
           </View>
           {!!locality && (
             <View className="flex-row items-center gap-1">
-              <Icon name={group.area ? 'place' : 'language'} size={14} tone="inkSoft" />
-              <Text variant="caption" tone="inkSoft" numberOfLines={1} className="shrink text-left">
+              <Icon name={group.area ? 'place' : 'language'} size={14} tone="foregroundMuted" />
+              <Text
+                variant="caption"
+                tone="foregroundMuted"
+                numberOfLines={1}
+                className="shrink text-left"
+              >
                 {locality}
               </Text>
             </View>
@@ -67,8 +75,8 @@ export function GroupResultRow({ group, reasons, now, onPreview, onJoinOrOpen }:
             </Text>
           )}
           <TagList tags={tags} shared={sharedTags} fillTo={3} />
-          <Text variant="caption" tone="inkBlue" className="text-left">
-            {dotted(...reasons)}
+          <Text variant="caption" tone="foregroundPrimary" className="text-left">
+            {joinWithSeparator(...reasons)}
           </Text>
         </View>
       </BasePressable>

@@ -1,7 +1,7 @@
 import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResponse } from '../../hooks/useFindGroups/useGroupSearch';
 import { formatTagLabel } from '../../utils/interests';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { EmptyState, Button } from '../base';
 
 export function NoGroups({
@@ -23,9 +23,10 @@ export function NoGroups({
       </EmptyState>
     );
   }
-  const searchSummary = [...(q ? [`“${isolated(q)}”`] : []), ...tags.map(formatTagLabel)].join(
-    ' + ',
-  );
+  const searchSummary = [
+    ...(q ? [`“${isolateBidiText(q)}”`] : []),
+    ...tags.map(formatTagLabel),
+  ].join(' + ');
   return (
     <EmptyState
       icon="search-off"

@@ -5,7 +5,7 @@ import type { GroupSearchState } from '../../hooks/useFindGroups';
 import type { GroupSearchResult } from '../../hooks/useFindGroups/useJoining';
 import { usePreview } from '../../hooks/useFindGroups/usePreview';
 import { formatLastTalk, formatLocality } from '../../utils/groupLabels';
-import { counted, dotted } from '../../utils/words';
+import { formatCount, joinWithSeparator } from '../../utils/textFormat';
 import { InlineError, Icon, IconButton, Button, Sheet, Text } from '../base';
 import { CardHeader } from '../profile';
 import { JOIN_STATUS_LABELS } from './joinStatusLabels';
@@ -56,8 +56,8 @@ function Preview({
       <CardHeader
         isGroup
         name={name}
-        subtitle={dotted(
-          counted(group.memberCount, 'member'),
+        subtitle={joinWithSeparator(
+          formatCount(group.memberCount, 'member'),
           formatLastTalk(group, now),
           formatLocality(group),
         )}
@@ -66,19 +66,21 @@ function Preview({
         shared={sharedTags}
       />
       {interests.length > 0 && (
-        <View className="mx-6 flex-row items-center gap-3 rounded-[18px] bg-mine px-4 py-3">
-          <Icon name="interests" tone="inkBlue" />
+        <View className="mx-6 flex-row items-center gap-3 rounded-[18px] bg-primaryContainer px-4 py-3">
+          <Icon name="interests" tone="foregroundPrimary" />
           <View className="flex-1">
             <Text variant="label">
               {sharedTags.length
-                ? counted(sharedTags.length, 'shared interest')
+                ? formatCount(sharedTags.length, 'shared interest')
                 : 'Something new for you'}
             </Text>
-            {isPending && <View className="my-1 h-3 w-4/5 rounded-full bg-mineEdge opacity-40" />}
+            {isPending && (
+              <View className="my-1 h-3 w-4/5 rounded-full bg-primaryOutline opacity-40" />
+            )}
             {likeMindedCount !== undefined && (
-              <Text variant="second" tone="inkSoft">
+              <Text variant="second" tone="foregroundMuted">
                 {likeMindedCount
-                  ? counted(likeMindedCount, 'member shares', 'members share')
+                  ? formatCount(likeMindedCount, 'member shares', 'members share')
                   : 'No member shares'}{' '}
                 an interest with you
               </Text>

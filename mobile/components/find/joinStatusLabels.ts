@@ -1,7 +1,7 @@
 import { MAX_GROUP_MEMBERS } from '@farhail/protocol';
 import type { JoinStatus } from '../../hooks/useFindGroups/useJoining';
 
-/** What a group's pill reads, and why the group cannot be joined, if so. */
+/** The label of a group's join button, and the reason if it is disabled. */
 export const JOIN_STATUS_LABELS: Record<JoinStatus, { label: string; disabledReason?: string }> = {
   open: { label: 'Join' },
   member: { label: 'Open' },

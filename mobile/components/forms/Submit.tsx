@@ -1,7 +1,7 @@
 import type { Submission } from '../../hooks/useInlineError';
 import { InlineError, Button } from '../base';
 
-/** A form's main pill, under the reason why its last try failed. */
+/** A form's submit button, below the error of its last attempt. */
 export function Submit({ label, submission }: { label: string; submission: Submission }) {
   return (
     <>

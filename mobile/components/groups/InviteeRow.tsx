@@ -27,7 +27,7 @@ export function InviteeRow({
       trailing={
         <Icon
           name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-          tone={isSelected ? 'inkBlue' : 'inkSoft'}
+          tone={isSelected ? 'foregroundPrimary' : 'foregroundMuted'}
         />
       }
       onPress={() => onToggle(id)}

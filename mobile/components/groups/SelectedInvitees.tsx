@@ -2,7 +2,7 @@ import type { PublicProfile } from '@farhail/protocol';
 import { ScrollView, View } from 'react-native';
 import { Avatar, Icon, BasePressable } from '../base';
 
-/** Those picked so far, newest first. A tap takes one out again. */
+/** The selected people, newest first. A tap deselects one. */
 export function SelectedInvitees({
   people,
   onRemove,
@@ -25,7 +25,7 @@ export function SelectedInvitees({
           className="pr-1.5"
         >
           <Avatar name={displayName} url={avatarUrl} size={44} />
-          <View className="absolute right-0 top-0 rounded-full border-2 border-page bg-quiet">
+          <View className="absolute right-0 top-0 rounded-full border-2 border-surfaceBase bg-surfaceMuted">
             <Icon name="close" size={14} />
           </View>
         </BasePressable>

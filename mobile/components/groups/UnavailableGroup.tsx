@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { EmptyState, Button, Screen } from '../base';
 
-/** Takes the place of a group's screen when the user loses the group while looking at it. */
+/** Replaces a group's open screen when the user's membership ends. */
 export function UnavailableGroup({ title, children }: { title: string; children?: ReactNode }) {
   const navigateTo = useAppNavigation();
   return (

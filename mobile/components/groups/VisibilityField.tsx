@@ -22,7 +22,7 @@ export function VisibilityField({ isPublic, onChange, hasPrivatePast }: Props) {
         {LABEL}
       </Text>
       <SegmentedControl label={LABEL} options={OPTIONS} value={isPublic} onChange={onChange} />
-      <Text variant="second" tone="inkSoft" className="min-h-10">
+      <Text variant="second" tone="foregroundMuted" className="min-h-10">
         {isPublic
           ? publicHint
           : 'People need an invitation or a join code. The group never shows in Find groups.'}

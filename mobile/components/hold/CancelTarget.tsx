@@ -11,15 +11,15 @@ export const CANCEL_ZONE_Y = -CANCEL.gap + 12;
 export function CancelTarget({ left }: { left?: number }) {
   const { gap, width, height } = CANCEL;
   const isOnCancel = useIsOnCancel();
-  const tone = isOnCancel ? 'page' : 'ink';
+  const tone = isOnCancel ? 'surfaceBase' : 'foreground';
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute rounded-full bg-page shadow-md"
+      className="pointer-events-none absolute rounded-full bg-surfaceBase shadow-md"
       style={{ left, top: -gap - height, width, height }}
     >
       <View
-        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-line px-3 ${isOnCancel ? 'bg-ink' : 'bg-quiet'}`}
+        className={`flex-1 flex-row items-center justify-center gap-2 rounded-full border border-divider px-3 ${isOnCancel ? 'bg-foreground' : 'bg-surfaceMuted'}`}
       >
         <Icon name={isOnCancel ? 'delete' : 'close'} size={20} tone={tone} />
         <Text

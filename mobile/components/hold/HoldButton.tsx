@@ -11,9 +11,9 @@ const PRESSED_SCALE = 0.94;
 const RING_WIDTH = 14;
 
 export const BUTTON_VARIANTS = {
-  ready: { backgroundClass: 'bg-fillBlue', icon: 'mic', tone: 'white' },
-  live: { backgroundClass: 'bg-fillRed', icon: 'mic', tone: 'white' },
-  off: { backgroundClass: 'bg-quiet', icon: 'mic-off', tone: 'inkSoft' },
+  ready: { backgroundClass: 'bg-fillPrimary', icon: 'mic', tone: 'white' },
+  live: { backgroundClass: 'bg-fillError', icon: 'mic', tone: 'white' },
+  off: { backgroundClass: 'bg-surfaceMuted', icon: 'mic-off', tone: 'foregroundMuted' },
 } as const;
 
 interface Props {
@@ -47,7 +47,7 @@ function EnabledButton({ conversationId, size, atEdge }: Props) {
 
   return (
     <View>
-      {isRecording && <PulseRings colour="fillRed" reach={1 + (2 * RING_WIDTH) / size} />}
+      {isRecording && <PulseRings color="fillError" reach={1 + (2 * RING_WIDTH) / size} />}
       <GestureDetector gesture={gesture}>
         <Pressable role="button" aria-label={label} className="rounded-full" {...buttonProps}>
           <Animated.View style={pressedStyle}>

@@ -16,7 +16,7 @@ export function HoldCaption({ conversation: { id, canSend }, narrow }: Props) {
   const { text, tone, icon } = useTalkCaption(id);
   if (!canSend) {
     return (
-      <Text variant="second" tone="inkSoft" tight className="px-4 text-center">
+      <Text variant="second" tone="foregroundMuted" tight className="px-4 text-center">
         {READ_ONLY_REASON}
       </Text>
     );

@@ -7,7 +7,7 @@ export function MicrophoneDenied({ stacked }: { stacked?: boolean }) {
   const recoverPermission = usePermissionRecovery(useClientSession().pushToTalk.requestAccess);
   return (
     <View className={stacked ? 'items-end' : 'flex-row items-center justify-center gap-3'}>
-      <Text variant="second" tone="inkSoft" tight className="shrink">
+      <Text variant="second" tone="foregroundMuted" tight className="shrink">
         Microphone is blocked
       </Text>
       <Button label="Open settings" size="row" onPress={recoverPermission} />

@@ -23,7 +23,7 @@ export function RecordingMeter({ className = '' }: { className?: string }) {
   return (
     <View
       aria-hidden
-      className={`flex-row items-center justify-between gap-3 rounded-3xl bg-fillRed px-5 ${className}`}
+      className={`flex-row items-center justify-between gap-3 rounded-3xl bg-fillError px-5 ${className}`}
     >
       <LevelBars />
       <Timer startedAt={state.startedAt} />

@@ -5,7 +5,7 @@ import { useBanner, type Headline } from '../../hooks/useBanner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
-import { spoken } from '../../utils/words';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import {
   Avatar,
   Badge,
@@ -30,12 +30,16 @@ export function Banner({ activeId }: { activeId?: string }) {
     <View
       role="region"
       aria-label={clip ? 'Now playing' : 'Listening'}
-      className={`mx-4 rounded-[20px] border pt-1.5 ${clip ? 'border-mineEdge bg-mine' : 'border-tile bg-tile'}`}
+      className={`mx-4 rounded-[20px] border pt-1.5 ${clip ? 'border-primaryOutline bg-primaryContainer' : 'border-surfaceCard bg-surfaceCard'}`}
     >
       <View className="flex-row items-center gap-2 px-3">
         {clip ? (
           <BasePressable
-            aria-label={spoken(`About ${clip.senderName}`, headline.title, headline.detail)}
+            aria-label={joinAccessibilityLabel(
+              `About ${clip.senderName}`,
+              headline.title,
+              headline.detail,
+            )}
             onPress={() => openSenderCard(clip)}
             className="flex-1"
           >
@@ -51,7 +55,7 @@ export function Banner({ activeId }: { activeId?: string }) {
             <IconButton
               icon="chat-bubble-outline"
               label="Open this clip’s chat"
-              tone="inkBlue"
+              tone="foregroundPrimary"
               onPress={() => navigateTo.chat(clip.conversationId)}
             />
           </View>
@@ -60,7 +64,7 @@ export function Banner({ activeId }: { activeId?: string }) {
         <QueueBadge />
       </View>
       <View className="h-6 justify-center px-3">
-        {clip ? <Progress clip={clip} /> : <View className="h-px bg-line" />}
+        {clip ? <Progress clip={clip} /> : <View className="h-px bg-divider" />}
       </View>
       <View className="flex-row pb-1.5 pl-1 pr-1.5">
         <Control icon="replay" label="Replay last" isWide onPress={replayLast} />
@@ -89,12 +93,12 @@ function Heading({ icon, title, detail, isSilent, clip }: HeadingProps) {
       {clip ? (
         <SenderAvatar clip={clip} icon={icon} />
       ) : (
-        <Icon name={icon} tone={isSilent ? 'inkRed' : 'inkBlue'} />
+        <Icon name={icon} tone={isSilent ? 'foregroundError' : 'foregroundPrimary'} />
       )}
       <View className="flex-1">
         <Text
           variant="rowTitle"
-          tone={isSilent ? 'inkRed' : 'ink'}
+          tone={isSilent ? 'foregroundError' : 'foreground'}
           tight
           numberOfLines={1}
           ellipsizeMode="middle"
@@ -105,7 +109,7 @@ function Heading({ icon, title, detail, isSilent, clip }: HeadingProps) {
         </Text>
         <Text
           variant="second"
-          tone="inkSoft"
+          tone="foregroundMuted"
           tight
           numberOfLines={1}
           ellipsizeMode="middle"
@@ -122,8 +126,8 @@ function SenderAvatar({ clip, icon }: { clip: LocalMessage; icon: IconName }) {
   return (
     <View>
       <Avatar name={clip.senderName} url={clip.senderAvatarUrl} size={36} />
-      <View className="absolute -bottom-1 -right-1.5 rounded-full bg-mine p-px">
-        <Icon name={icon} size={16} tone="inkBlue" />
+      <View className="absolute -bottom-1 -right-1.5 rounded-full bg-primaryContainer p-px">
+        <Icon name={icon} size={16} tone="foregroundPrimary" />
       </View>
     </View>
   );
@@ -162,13 +166,13 @@ function Progress({ clip }: { clip: LocalMessage }) {
 
 /** Disabled without props. */
 function ReplyButton({ title, onPress }: { title?: string; onPress?: () => void }) {
-  const tone = title ? 'inkBlue' : 'inkSoft';
+  const tone = title ? 'foregroundPrimary' : 'foregroundMuted';
   return (
     <BasePressable
       aria-label={title ? `Reply to ${title}` : 'Reply'}
       disabled={!title}
       onPress={onPress}
-      className={`min-h-14 w-[38%] items-center justify-center rounded-[14px] border px-2 ${title ? 'border-mineEdge bg-page' : 'border-line opacity-50'}`}
+      className={`min-h-14 w-[38%] items-center justify-center rounded-[14px] border px-2 ${title ? 'border-primaryOutline bg-surfaceBase' : 'border-divider opacity-50'}`}
     >
       <View className="flex-row items-center gap-1">
         <Icon name="reply" tone={tone} />
@@ -179,7 +183,7 @@ function ReplyButton({ title, onPress }: { title?: string; onPress?: () => void 
       {title !== undefined && (
         <Text
           variant="tag"
-          tone="inkSoft"
+          tone="foregroundMuted"
           tight
           numberOfLines={1}
           ellipsizeMode="middle"
@@ -203,7 +207,7 @@ function Control({
   isWide?: boolean;
   onPress?: () => void;
 }) {
-  const tone = onPress ? 'inkBlue' : 'inkSoft';
+  const tone = onPress ? 'foregroundPrimary' : 'foregroundMuted';
   return (
     <BasePressable
       disabled={!onPress}

@@ -7,7 +7,7 @@ import { useConversationSelector } from '../../hooks/useConversation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberCard } from '../../hooks/useMemberCard';
 import { formatClipStatus } from '../../utils/playbackLabels';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { Avatar, Icon, IconButton, Button, Text, BasePressable, TapGuard } from '../base';
 import { MemberCard } from '../members';
 
@@ -44,7 +44,7 @@ function PlayerBar({
   const hasConversation = useConversationSelector(clip?.conversationId, () => true);
   if (!clip && !isPaused) return null;
   return (
-    <View className={`flex-row items-center bg-mine pr-1.5 ${className}`}>
+    <View className={`flex-row items-center bg-primaryContainer pr-1.5 ${className}`}>
       <TapGuard resetKey={!!clip}>
         {clip ? (
           <BasePressable
@@ -57,7 +57,7 @@ function PlayerBar({
           </BasePressable>
         ) : (
           <View className="ml-1.5 w-11 items-center">
-            <Icon name={headline.icon} size={20} tone="inkBlue" />
+            <Icon name={headline.icon} size={20} tone="foregroundPrimary" />
           </View>
         )}
         {clip && clip.conversationId === openConversationId ? (
@@ -81,10 +81,10 @@ function PlayerBar({
             <IconButton
               icon={isPaused ? 'play-arrow' : 'pause'}
               label={isPaused ? 'Resume' : 'Pause'}
-              tone="inkBlue"
+              tone="foregroundPrimary"
               onPress={togglePause}
             />
-            <IconButton icon="skip-next" label="Skip" tone="inkBlue" onPress={skip} />
+            <IconButton icon="skip-next" label="Skip" tone="foregroundPrimary" onPress={skip} />
           </>
         ) : (
           <Button label="Resume" kind="link" size="row" onPress={togglePause} />
@@ -96,9 +96,15 @@ function PlayerBar({
 
 function Summary({ title, detail }: Omit<Headline, 'icon'>) {
   return (
-    <Text variant="second" tone="inkSoft" tight numberOfLines={1} className="flex-1 text-left">
+    <Text
+      variant="second"
+      tone="foregroundMuted"
+      tight
+      numberOfLines={1}
+      className="flex-1 text-left"
+    >
       <Text variant="label" tight>
-        {isolated(title)}
+        {isolateBidiText(title)}
       </Text>
       {` · ${detail}`}
     </Text>

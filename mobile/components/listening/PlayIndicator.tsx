@@ -6,7 +6,7 @@ const LOADING_PHASES: ClipPhase[] = ['loading', 'offline', 'downloadFailed', 'st
 
 export function PlayIndicator({ phase }: { phase: ClipPhase }) {
   return (
-    <View className="size-11 items-center justify-center rounded-full bg-fillBlue">
+    <View className="size-11 items-center justify-center rounded-full bg-fillPrimary">
       {phase && LOADING_PHASES.includes(phase) ? (
         <Spinner tone="white" />
       ) : (

@@ -7,7 +7,7 @@ import { useRowTapGuard } from '../../hooks/useTapGuard';
 import { useWaitingClips } from '../../hooks/useWaitingClips';
 import { formatClipHeading } from '../../utils/playbackLabels';
 import { formatMinutesSeconds } from '../../utils/time';
-import { counted, dotted, spoken } from '../../utils/words';
+import { formatCount, joinWithSeparator, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, Icon, Button, Row, Sheet, TapGuardProvider, Text } from '../base';
 import { PlaybackRateControl } from './PlaybackRateControl';
 
@@ -33,16 +33,16 @@ function WaitingClips({ onClose }: { onClose: () => void }) {
 
   if (!clips.length) {
     return (
-      <Text tone="inkSoft" className="p-6 text-center">
+      <Text tone="foregroundMuted" className="p-6 text-center">
         No clips are waiting.
       </Text>
     );
   }
   return (
     <>
-      <View className="mb-1 gap-1 border-b border-line px-4 pb-2">
+      <View className="mb-1 gap-1 border-b border-divider px-4 pb-2">
         <Text variant="label" className="pb-1 text-center">
-          {dotted(counted(clips.length, 'clip'), formatMinutesSeconds(totalMs))}
+          {joinWithSeparator(formatCount(clips.length, 'clip'), formatMinutesSeconds(totalMs))}
         </Text>
         <PlaybackRateControl />
         <View className="flex-row gap-2">
@@ -61,7 +61,7 @@ function WaitingClips({ onClose }: { onClose: () => void }) {
             onPress={() => runAndClose(playback.skipAll)}
           />
         </View>
-        <Text variant="caption" tone="inkSoft" className="text-center">
+        <Text variant="caption" tone="foregroundMuted" className="text-center">
           Skipped clips stay in their chats.
         </Text>
       </View>
@@ -84,17 +84,17 @@ function WaitingClip({ clip, now, onPress }: { clip: Message; now: number; onPre
   const duration = formatMinutesSeconds(clip.durationMs ?? 0);
   return (
     <Row
-      aria-label={spoken('Play now', title, detail, duration)}
+      aria-label={joinAccessibilityLabel('Play now', title, detail, duration)}
       onPress={onPress}
       leading={<Avatar name={clip.senderName} url={clip.senderAvatarUrl} />}
       title={title}
       detail={detail}
       trailing={
         <View className="flex-row items-center gap-1">
-          <Text variant="tag" tone="inkSoft">
+          <Text variant="tag" tone="foregroundMuted">
             {duration}
           </Text>
-          <Icon name="play-arrow" tone="inkBlue" />
+          <Icon name="play-arrow" tone="foregroundPrimary" />
         </View>
       }
     />

@@ -16,11 +16,11 @@ import { formatMinutesSeconds } from '../../utils/time';
 import { NATURAL_WAVE_WIDTH, WAVE, waveformPath } from '../../utils/waveformPath';
 import { Text } from '../base';
 
-const GLIDE = { duration: 150, easing: Easing.linear };
+const PROGRESS_ANIMATION = { duration: 150, easing: Easing.linear };
 
 interface Props {
   clip: Pick<LocalMessage, 'levels' | 'durationMs'>;
-  /** Whether this is the clip that has the speaker. Only that one follows the progress. */
+  /** Whether this is the current clip. Only that one subscribes to the progress. */
   isCurrent: boolean;
 }
 
@@ -29,12 +29,12 @@ export function Waveform({
   isCurrent,
   width = NATURAL_WAVE_WIDTH,
 }: Props & { width?: number }) {
-  const { inkBlue } = usePalette();
+  const { foregroundPrimary } = usePalette();
   const bars = (
     <Svg width={width} height={WAVE.height}>
       <Path
         d={waveformPath(clip.levels, width)}
-        stroke={inkBlue}
+        stroke={foregroundPrimary}
         strokeWidth={WAVE.barWidth}
         strokeLinecap="round"
       />
@@ -56,26 +56,28 @@ function PlayedPart({ pointsPerMs, children }: { pointsPerMs: number; children: 
   useEffect(
     () =>
       progress.subscribe(({ positionMs }, before) =>
-        playedMs.set(positionMs > before.positionMs ? withTiming(positionMs, GLIDE) : positionMs),
+        playedMs.set(
+          positionMs > before.positionMs ? withTiming(positionMs, PROGRESS_ANIMATION) : positionMs,
+        ),
       ),
     [progress, playedMs],
   );
-  const reveal = useAnimatedStyle(() => ({ width: playedMs.get() * pointsPerMs }));
+  const widthStyle = useAnimatedStyle(() => ({ width: playedMs.get() * pointsPerMs }));
   return (
-    <Animated.View style={[{ position: 'absolute', overflow: 'hidden' }, reveal]}>
+    <Animated.View style={[{ position: 'absolute', overflow: 'hidden' }, widthStyle]}>
       {children}
     </Animated.View>
   );
 }
 
-/** A clip's length or, while it has the speaker, how far it has played. */
+/** The duration of `clip`, preceded by the playback position while `isCurrent`. */
 export function ClipTime({ clip, isCurrent }: Props) {
   const length = formatMinutesSeconds(clip.durationMs ?? 0);
   const played = useStore(useClientSession().playback.progress, ({ positionMs }) =>
     isCurrent ? formatMinutesSeconds(positionMs - (positionMs % SECOND)) : null,
   );
   return (
-    <Text variant="tag" tone="inkSoft" tight style={{ fontVariant: ['tabular-nums'] }}>
+    <Text variant="tag" tone="foregroundMuted" tight style={{ fontVariant: ['tabular-nums'] }}>
       {played ? `${played} / ${length}` : length}
     </Text>
   );

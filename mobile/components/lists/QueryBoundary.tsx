@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stands in for a list from the server until it is there, and keeps it if a refresh fails. */
+/** Shows a skeleton or an error until `request` has data, and keeps `children` if a refetch fails. */
 export function QueryBoundary({ what, request, children }: Props) {
   const { data, error, isRefetchError, refetch } = request;
   if (!data) {

@@ -26,12 +26,12 @@ export function LanguageField({ value, onChange, error }: Props) {
       <BasePressable
         aria-label={`Language: ${formatLanguage(value)}`}
         onPress={openSheet}
-        className={`min-h-12 flex-row items-center gap-2 rounded-lg border bg-well px-3 py-2.5 ${error ? 'border-inkRed' : 'border-line'}`}
+        className={`min-h-12 flex-row items-center gap-2 rounded-lg border bg-surfaceInput px-3 py-2.5 ${error ? 'border-foregroundError' : 'border-divider'}`}
       >
-        <Text tone={value ? 'ink' : 'inkSoft'} className="flex-1 text-left">
+        <Text tone={value ? 'foreground' : 'foregroundMuted'} className="flex-1 text-left">
           {formatLanguage(value)}
         </Text>
-        <Icon name="arrow-drop-down" tone="inkSoft" />
+        <Icon name="arrow-drop-down" tone="foregroundMuted" />
       </BasePressable>
       <InlineError message={error} />
       <LanguageSheet

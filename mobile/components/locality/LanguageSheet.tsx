@@ -38,7 +38,7 @@ function LanguageOptions({ value, onChange }: OptionsProps) {
       aria-checked={code === value}
       title={formatLanguage(code)}
       detail={nativeName === formatLanguage(code) ? undefined : nativeName}
-      trailing={code === value && <Icon name="check" tone="inkBlue" />}
+      trailing={code === value && <Icon name="check" tone="foregroundPrimary" />}
       onPress={() => onChange(code)}
     />
   );
@@ -56,7 +56,7 @@ function LanguageOptions({ value, onChange }: OptionsProps) {
           {languages.map(({ code, nativeName }) => renderOption(code, nativeName))}
         </View>
       ) : (
-        <Text variant="second" tone="inkSoft" className="px-6 py-8 text-center">
+        <Text variant="second" tone="foregroundMuted" className="px-6 py-8 text-center">
           No language has that name. Try its English name.
         </Text>
       )}

@@ -60,7 +60,7 @@ interface MenuChipProps {
 }
 
 function MenuChip({ icon, label, accessibleName, hasValue, onPress }: MenuChipProps) {
-  const iconTone = hasValue ? 'inkBlue' : 'inkSoft';
+  const iconTone = hasValue ? 'foregroundPrimary' : 'foregroundMuted';
   return (
     <BasePressable
       aria-label={accessibleName}
@@ -68,12 +68,12 @@ function MenuChip({ icon, label, accessibleName, hasValue, onPress }: MenuChipPr
       className="max-w-[58%] shrink justify-center rounded-full"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1 rounded-full border pl-2 pr-0.5 ${hasValue ? 'border-mineEdge bg-mine' : 'border-line'}`}
+        className={`min-h-9 flex-row items-center gap-1 rounded-full border pl-2 pr-0.5 ${hasValue ? 'border-primaryOutline bg-primaryContainer' : 'border-divider'}`}
       >
         <Icon name={icon} size={18} tone={iconTone} />
         <Text
           variant="label"
-          tone={hasValue ? 'inkBlue' : 'ink'}
+          tone={hasValue ? 'foregroundPrimary' : 'foreground'}
           numberOfLines={1}
           className="shrink"
         >

@@ -7,17 +7,21 @@ import { IconButton, Text } from '../base';
 const LONGEST_SCALE = 96;
 
 function Floating({ children }: { children: ReactNode }) {
-  return <View className="rounded-full border border-line bg-bar shadow-sm">{children}</View>;
+  return (
+    <View className="rounded-full border border-divider bg-surfaceHeader shadow-sm">
+      {children}
+    </View>
+  );
 }
 
 interface Props {
   view: MapCamera;
-  onGlide: (view: MapCamera) => void;
+  onAnimateCamera: (view: MapCamera) => void;
   onFit?: () => void;
   onLocate?: () => unknown;
 }
 
-export function MapControls({ view, onGlide, onFit, onLocate }: Props) {
+export function MapControls({ view, onAnimateCamera, onFit, onLocate }: Props) {
   return (
     <View pointerEvents="box-none" className="absolute bottom-2 right-2 gap-2">
       {(onFit || onLocate) && (
@@ -31,13 +35,13 @@ export function MapControls({ view, onGlide, onFit, onLocate }: Props) {
           icon="add"
           label="Zoom in"
           disabled={view.zoom >= ZOOM.max}
-          onPress={() => onGlide(zoomedBy(view, 1))}
+          onPress={() => onAnimateCamera(zoomedBy(view, 1))}
         />
         <IconButton
           icon="remove"
           label="Zoom out"
           disabled={view.zoom <= ZOOM.min}
-          onPress={() => onGlide(zoomedBy(view, -1))}
+          onPress={() => onAnimateCamera(zoomedBy(view, -1))}
         />
       </Floating>
     </View>
@@ -51,11 +55,11 @@ export function ScaleBar({ view }: { view: MapCamera }) {
   const metres = unit * ([5, 2].find((step) => step * unit <= longest) ?? 1);
   return (
     <View aria-hidden className="pointer-events-none absolute bottom-3 left-4">
-      <Text variant="caption" tone="inkSoft" tight>
+      <Text variant="caption" tone="foregroundMuted" tight>
         {formatDistance(metres)}
       </Text>
       <View
-        className="h-1.5 border-x border-b border-inkSoft"
+        className="h-1.5 border-x border-b border-foregroundMuted"
         style={{ width: (LONGEST_SCALE * metres) / longest }}
       />
     </View>

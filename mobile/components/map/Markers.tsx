@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { usePressWithoutDrag } from '../../hooks/useMapTalk/usePressWithoutDrag';
-import { shortName } from '../../utils/conversationWords';
+import { getShortName } from '../../utils/conversationLabels';
 import {
   formatDistance,
   formatRoughPosition,
@@ -12,7 +12,7 @@ import {
   formatShortDuration,
 } from '../../utils/mapLabels';
 import { getMonogram } from '../../utils/monogram';
-import { counted, spoken } from '../../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Avatar, Icon, PulseRings, Text, BasePressable } from '../base';
 import { MARKER_BOX } from './canvas';
 
@@ -37,12 +37,15 @@ function LabeledMarker({
     <View pointerEvents="box-none" className="items-center" style={MARKER_SIZE}>
       {children}
       {!!name && (
-        <View aria-hidden className="pointer-events-none items-center rounded-lg bg-page px-1.5">
+        <View
+          aria-hidden
+          className="pointer-events-none items-center rounded-lg bg-surfaceBase px-1.5"
+        >
           <Text variant="tag" tight numberOfLines={1} className="max-w-[72px]">
-            {shortName(name)}
+            {getShortName(name)}
           </Text>
           {!!detail && (
-            <Text variant="caption" tone="inkSoft" tight>
+            <Text variant="caption" tone="foregroundMuted" tight>
               {detail}
             </Text>
           )}
@@ -67,15 +70,25 @@ function MarkerAvatar({ pins }: { pins: [Pin, ...Pin[]] }) {
   if (pins.length === 1 && !isStale) {
     return (
       <MarkerCircle
-        className={`bg-page ${isRough ? 'border-dashed border-inkSoft' : 'border-page'}`}
+        className={`bg-surfaceBase ${isRough ? 'border-dashed border-foregroundMuted' : 'border-surfaceBase'}`}
       >
         <Avatar name={displayName} url={avatarUrl} size={isRough ? 32 : 40} />
       </MarkerCircle>
     );
   }
   return (
-    <MarkerCircle className={isStale ? 'border-inkSoft bg-quiet' : 'border-inkBlue bg-mine'}>
-      <Text variant="label" tone={isStale ? 'inkSoft' : 'inkBlue'} allowFontScaling={false}>
+    <MarkerCircle
+      className={
+        isStale
+          ? 'border-foregroundMuted bg-surfaceMuted'
+          : 'border-foregroundPrimary bg-primaryContainer'
+      }
+    >
+      <Text
+        variant="label"
+        tone={isStale ? 'foregroundMuted' : 'foregroundPrimary'}
+        allowFontScaling={false}
+      >
         {pins.length > 1 ? pins.length : getMonogram(displayName)}
       </Text>
     </MarkerCircle>
@@ -94,8 +107,8 @@ export function MemberMarker({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress
   return (
     <LabeledMarker name={name} detail={singlePin && formatPinDetail(singlePin)}>
       <BasePressable
-        aria-label={spoken(
-          name ?? counted(pins.length, 'person', 'people'),
+        aria-label={joinAccessibilityLabel(
+          name ?? formatCount(pins.length, 'person', 'people'),
           singlePin?.isStale && `last seen ${formatPinAge(singlePin)}`,
           singlePin && isRoughFix(singlePin) && formatRoughPosition(singlePin),
           isTalking && 'talking',
@@ -103,7 +116,7 @@ export function MemberMarker({ pins, onPress }: { pins: [Pin, ...Pin[]]; onPress
         {...pressHandlers}
         className="rounded-full"
       >
-        {isTalking && <PulseRings colour="inkGreen" reach={1.7} />}
+        {isTalking && <PulseRings color="foregroundSuccess" reach={1.7} />}
         <MarkerAvatar pins={pins} />
       </BasePressable>
     </LabeledMarker>
@@ -117,11 +130,11 @@ export function OwnLocationMarker({ fix }: { fix: OwnFix }) {
       <View
         accessible
         role="img"
-        aria-label={spoken('You are here', isRough && formatRoughPosition(fix))}
+        aria-label={joinAccessibilityLabel('You are here', isRough && formatRoughPosition(fix))}
         className="size-11 items-center justify-center"
       >
-        <View className="absolute inset-0 rounded-full bg-fillBlue opacity-20" />
-        <View className="size-5 rounded-full border-[3px] border-white bg-fillBlue" />
+        <View className="absolute inset-0 rounded-full bg-fillPrimary opacity-20" />
+        <View className="size-5 rounded-full border-[3px] border-white bg-fillPrimary" />
       </View>
     </LabeledMarker>
   );
@@ -131,8 +144,12 @@ export function OwnLocationMarker({ fix }: { fix: OwnFix }) {
 export function LocationMarker({ senderName, when }: { senderName: string; when: string }) {
   return (
     <LabeledMarker name={senderName} detail={when}>
-      <View accessible role="img" aria-label={spoken(`Location from ${senderName}`, when)}>
-        <MarkerCircle className="border-page bg-fillGreen">
+      <View
+        accessible
+        role="img"
+        aria-label={joinAccessibilityLabel(`Location from ${senderName}`, when)}
+      >
+        <MarkerCircle className="border-surfaceBase bg-fillSuccess">
           <Icon name="place" tone="white" />
         </MarkerCircle>
       </View>

@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useMapCamera } from '../../hooks/useMapTalk/useMapCamera';
-import type { SentPlace } from '../../navigation/routes';
+import type { SentLocation } from '../../navigation/routes';
 import { MARKER_BOX, type Marker } from './canvas';
 import { MapControls, ScaleBar } from './MapControls';
 import { OwnLocationMarker, MemberMarker, LocationMarker } from './Markers';
@@ -25,49 +25,51 @@ const CLUSTER_RADIUS = 60;
 interface Props {
   size: Size;
   pins: Pin[];
-  own: OwnFix | null;
-  place?: SentPlace;
+  ownFix: OwnFix | null;
+  sentLocation?: SentLocation;
 }
 
-export function PeopleMap({ size, pins, own, place }: Props) {
+export function PeopleMap({ size, pins, ownFix, sentLocation }: Props) {
   const { StreetMap } = useServices();
   const { locationTracker } = useClientSession();
   const isDenied = useStore(locationTracker.state, ({ permission }) => permission === 'denied');
   const [hasStreets, setHasStreets] = useState(false);
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const opened = pins.filter(({ userId }) => openIds.includes(userId));
-  if (openIds.length && !opened.length) setOpenIds([]);
+  const selectedPins = pins.filter(({ userId }) => openIds.includes(userId));
+  if (openIds.length && !selectedPins.length) setOpenIds([]);
 
-  const everyone = useMemo(() => [...pins, own, place].filter((one) => !!one), [pins, own, place]);
-  const { targetCamera, view, room, onMove, animateCamera, fitEveryone, syncCamera } = useMapCamera(
-    size,
-    everyone,
-    place,
+  const positions = useMemo(
+    () => [...pins, ownFix, sentLocation].filter((position) => !!position),
+    [pins, ownFix, sentLocation],
   );
+  const { targetCamera, view, paddedSize, onMove, animateCamera, fitAllPositions, syncCamera } =
+    useMapCamera(size, positions, sentLocation);
   const zoom = Math.floor(view.zoom);
 
-  const people = useMemo(() => {
-    function open({ members, splitsAt }: Cluster<Pin>) {
+  const memberMarkers = useMemo(() => {
+    function openCluster({ members, splitsAt }: Cluster<Pin>) {
       if (splitsAt === null) return setOpenIds(members.map(({ userId }) => userId));
-      const closer = fitBounds(members, room, ZOOM.max);
-      animateCamera({ ...closer, zoom: Math.max(closer.zoom, splitsAt) });
+      const clusterCamera = fitBounds(members, paddedSize, ZOOM.max);
+      animateCamera({ ...clusterCamera, zoom: Math.max(clusterCamera.zoom, splitsAt) });
     }
     return computeClusters(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
       ...cluster,
       id: cluster.members[0].userId,
-      content: <MemberMarker pins={cluster.members} onPress={() => open(cluster)} />,
+      content: <MemberMarker pins={cluster.members} onPress={() => openCluster(cluster)} />,
     }));
-  }, [pins, zoom, room, animateCamera]);
+  }, [pins, zoom, paddedSize, animateCamera]);
 
   // Past the edges too, so that a marker is there before it slides in.
-  const reach = {
+  const overscanSize = {
     width: size.width + 2 * MARKER_BOX.width,
     height: size.height + 2 * MARKER_BOX.width,
   };
   const markers: Marker[] = [
-    ...(own ? [{ ...own, id: 'own', content: <OwnLocationMarker fix={own} /> }] : []),
-    ...people.filter((marker) => isInView(marker, view, reach)),
-    ...(place ? [{ ...place, id: 'place', content: <LocationMarker {...place} /> }] : []),
+    ...(ownFix ? [{ ...ownFix, id: 'own', content: <OwnLocationMarker fix={ownFix} /> }] : []),
+    ...memberMarkers.filter((marker) => isInView(marker, view, overscanSize)),
+    ...(sentLocation
+      ? [{ ...sentLocation, id: 'place', content: <LocationMarker {...sentLocation} /> }]
+      : []),
   ];
 
   return (
@@ -88,18 +90,19 @@ export function PeopleMap({ size, pins, own, place }: Props) {
       {!hasStreets && (
         <PlainMap targetCamera={targetCamera} markers={markers} onMove={onMove} size={size} />
       )}
-      {!hasStreets && everyone.length > 0 && <ScaleBar view={view} />}
+      {!hasStreets && positions.length > 0 && <ScaleBar view={view} />}
       <MapControls
         view={view}
-        onGlide={animateCamera}
-        onFit={everyone.length ? fitEveryone : undefined}
+        onAnimateCamera={animateCamera}
+        onFit={positions.length ? fitAllPositions : undefined}
         onLocate={
           isDenied
             ? undefined
-            : async () => animateCamera(fitBounds([own ?? (await locationTracker.locate())], room))
+            : async () =>
+                animateCamera(fitBounds([ownFix ?? (await locationTracker.locate())], paddedSize))
         }
       />
-      <PinSheet pins={opened} own={own} onClose={() => setOpenIds([])} />
+      <PinSheet pins={selectedPins} ownFix={ownFix} onClose={() => setOpenIds([])} />
     </>
   );
 }

@@ -2,22 +2,22 @@ import { isRoughFix, metresBetween, type Pin } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import { memo } from 'react';
 import { formatDistance, formatRoughPosition, formatPinAge } from '../../utils/mapLabels';
-import { counted, dotted } from '../../utils/words';
+import { formatCount, joinWithSeparator } from '../../utils/textFormat';
 import { Avatar, Row, Sheet } from '../base';
 
 interface Props {
   pins: Pin[];
-  own: Position | null;
+  ownFix: Position | null;
   onClose: () => void;
 }
 
-/** Who is at a spot, how lately, and how far away. */
-export function PinSheet({ pins, own, onClose }: Props) {
+/** Lists `pins`, each with its age and distance. */
+export function PinSheet({ pins, ownFix, onClose }: Props) {
   return (
     <Sheet
       open={pins.length > 0}
       onClose={onClose}
-      title={`${counted(pins.length, 'person', 'people')} here`}
+      title={`${formatCount(pins.length, 'person', 'people')} here`}
       untitled={pins.length === 1}
     >
       {pins.map((pin) => (
@@ -25,8 +25,8 @@ export function PinSheet({ pins, own, onClose }: Props) {
           key={pin.userId}
           name={pin.displayName}
           url={pin.avatarUrl}
-          detail={dotted(
-            own && `${formatDistance(metresBetween(own, pin))} away`,
+          detail={joinWithSeparator(
+            ownFix && `${formatDistance(metresBetween(ownFix, pin))} away`,
             `Seen ${formatPinAge(pin)}`,
             isRoughFix(pin) && formatRoughPosition(pin),
           )}

@@ -8,69 +8,72 @@ import { usePanAndPinch } from '../../hooks/useMapTalk/usePanAndPinch';
 import { usePalette } from '../../hooks/usePalette';
 import { MARKER_BOX, type CanvasProps, type Marker } from './canvas';
 
-const CELL = 64;
+const CELL_SIZE = 64;
 
 /** The map that needs no tiles: markers on a grid, with north up. */
 export function PlainMap({ targetCamera, markers, onMove, size }: CanvasProps & { size: Size }) {
-  const { live, gesture } = usePanAndPinch(targetCamera, size, onMove);
+  const { liveCamera, gesture } = usePanAndPinch(targetCamera, size, onMove);
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="plain-map" collapsable={false} className="absolute inset-0 bg-well">
-        <Grid live={live} size={size} />
+      <View testID="plain-map" collapsable={false} className="absolute inset-0 bg-surfaceInput">
+        <Grid liveCamera={liveCamera} size={size} />
         {markers.map((marker) => (
-          <Placed key={marker.id} marker={marker} live={live} />
+          <PositionedMarker key={marker.id} marker={marker} liveCamera={liveCamera} />
         ))}
       </View>
     </GestureDetector>
   );
 }
 
-interface Follower {
-  live: SharedValue<MapCamera>;
+interface LiveCameraProps {
+  liveCamera: SharedValue<MapCamera>;
 }
 
-const Placed = memo(function Placed({ marker, live }: Follower & { marker: Marker }) {
+const PositionedMarker = memo(function PositionedMarker({
+  marker,
+  liveCamera,
+}: LiveCameraProps & { marker: Marker }) {
   const { x, y } = toPoint(marker);
-  const placement = useAnimatedStyle(() => {
-    const view = live.get();
+  const transformStyle = useAnimatedStyle(() => {
+    const view = liveCamera.get();
     const scale = WORLD_SIZE * 2 ** view.zoom;
     const eastward = x - view.x - Math.round(x - view.x);
     return { transform: [{ translateX: eastward * scale }, { translateY: (y - view.y) * scale }] };
   });
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.marker, placement]}>
+    <Animated.View pointerEvents="box-none" style={[styles.marker, transformStyle]}>
       {marker.content}
     </Animated.View>
   );
 });
 
 /** Shows that the map moves, even where there is no marker. */
-const Grid = memo(function Grid({ live, size }: Follower & { size: Size }) {
-  const cells = Math.ceil(Math.max(size.width, size.height) / CELL) + 1;
-  const side = cells * CELL;
-  const lines = Array.from({ length: cells }, (_, at) => at * CELL + 0.5)
+const Grid = memo(function Grid({ liveCamera, size }: LiveCameraProps & { size: Size }) {
+  const cellCount = Math.ceil(Math.max(size.width, size.height) / CELL_SIZE) + 1;
+  const side = cellCount * CELL_SIZE;
+  const lines = Array.from({ length: cellCount }, (_, index) => index * CELL_SIZE + 0.5)
     .map((offset) => `M${offset} 0V${side}M0 ${offset}H${side}`)
     .join('');
 
-  const placement = useAnimatedStyle(() => {
-    const { x, y, zoom } = live.get();
+  const transformStyle = useAnimatedStyle(() => {
+    const { x, y, zoom } = liveCamera.get();
     const scale = 2 ** (zoom % 1);
-    const firstLine = (middle: number, length: number) => {
+    const getFirstLineOffset = (middle: number, length: number) => {
       const edge = middle * WORLD_SIZE * 2 ** zoom - length / 2;
-      return Math.floor(edge / (CELL * scale)) * CELL * scale - edge;
+      return Math.floor(edge / (CELL_SIZE * scale)) * CELL_SIZE * scale - edge;
     };
     return {
       transform: [
-        { translateX: firstLine(x, size.width) },
-        { translateY: firstLine(y, size.height) },
+        { translateX: getFirstLineOffset(x, size.width) },
+        { translateY: getFirstLineOffset(y, size.height) },
         { scale },
       ],
     };
   });
   return (
-    <Animated.View aria-hidden style={[styles.grid, placement]}>
+    <Animated.View aria-hidden style={[styles.grid, transformStyle]}>
       <Svg width={side} height={side}>
-        <Path d={lines} stroke={usePalette().quiet} />
+        <Path d={lines} stroke={usePalette().surfaceMuted} />
       </Svg>
     </Animated.View>
   );

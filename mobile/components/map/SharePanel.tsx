@@ -69,7 +69,7 @@ export function SharePanel({ conversation }: { conversation: Conversation }) {
 function HintRow({ text, children }: { text: string; children: ReactNode }) {
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="second" tone="inkSoft" tight className="flex-1">
+      <Text variant="second" tone="foregroundMuted" tight className="flex-1">
         {text}
       </Text>
       {children}

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOffline } from '../../hooks/useOffline';
 import { formatWaitReason } from '../../utils/mapLabels';
 import { formatClockTime } from '../../utils/time';
-import { counted, dotted, isolated } from '../../utils/words';
+import { formatCount, joinWithSeparator, isolateBidiText } from '../../utils/textFormat';
 import { Icon, Button, Text, BasePressable } from '../base';
 
 function formatHeading({ shares, located }: SharingState, isOffline: boolean) {
@@ -22,26 +22,32 @@ export function SharingBanner() {
   const isOffline = useOffline();
   const shares = [...sharingState.remoteShares, ...sharingState.shares];
   const latest = shares.at(-1);
-  const title = isolated(useConversationTitle(latest?.conversationId) ?? '');
+  const title = isolateBidiText(useConversationTitle(latest?.conversationId) ?? '');
   const navigateTo = useAppNavigation();
   if (!latest) return null;
   const isOnly = shares.length === 1;
   return (
-    <View className="flex-row items-center gap-2 border-b border-line bg-panel pr-4">
+    <View className="flex-row items-center gap-2 border-b border-divider bg-surfaceRaised pr-4">
       <BasePressable
         accessibilityHint="Opens the map"
         onPress={() => navigateTo.map(latest.conversationId)}
         className="flex-1 flex-row items-center gap-3 py-1 pl-4"
       >
-        <Icon name="share-location" tone="inkBlue" />
+        <Icon name="share-location" tone="foregroundPrimary" />
         <View className="flex-1">
           <Text variant="label" tight numberOfLines={1} className="text-left">
             {formatHeading(sharingState, isOffline)}
           </Text>
-          <Text variant="caption" tone="inkSoft" tight numberOfLines={1} className="text-left">
+          <Text
+            variant="caption"
+            tone="foregroundMuted"
+            tight
+            numberOfLines={1}
+            className="text-left"
+          >
             {isOnly
-              ? dotted(`Until ${formatClockTime(latest.expiresAt)}`, title)
-              : `In ${counted(shares.length, 'conversation')}`}
+              ? joinWithSeparator(`Until ${formatClockTime(latest.expiresAt)}`, title)
+              : `In ${formatCount(shares.length, 'conversation')}`}
           </Text>
         </View>
       </BasePressable>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 /** Every marker is drawn in this box. Its position lies in the middle, `anchorY` below the top. */
 export const MARKER_BOX = { width: 120, height: 92, anchorY: 22 };
 
-export const GLIDE_MS = 250;
+export const CAMERA_ANIMATION_MS = 250;
 
 export interface Marker extends Position {
   id: string;
@@ -14,7 +14,7 @@ export interface Marker extends Position {
 
 /** What the plain map and the street map have in common. */
 export interface CanvasProps {
-  /** The map starts here, and glides to each new one. */
+  /** The initial camera. The map animates to each new value. */
   targetCamera: MapCamera;
   /** Bottom first. */
   markers: Marker[];

@@ -17,9 +17,9 @@ const KINDS = [
 ] as const;
 
 const SHUTTERS = {
-  photo: { label: 'Take photo', shape: 'size-14 rounded-full bg-fillBlue' },
-  video: { label: 'Start filming', shape: 'size-14 rounded-full bg-fillRed' },
-  filming: { label: 'Stop filming', shape: 'size-7 rounded-md bg-fillRed' },
+  photo: { label: 'Take photo', shape: 'size-14 rounded-full bg-fillPrimary' },
+  video: { label: 'Start filming', shape: 'size-14 rounded-full bg-fillError' },
+  filming: { label: 'Stop filming', shape: 'size-7 rounded-md bg-fillError' },
 };
 
 interface Props {
@@ -72,7 +72,7 @@ function CameraControls({
   const shutter = SHUTTERS[isRecording ? 'filming' : view.kind];
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <View className="flex-1 bg-surfaceBase" style={{ paddingTop: top, paddingBottom: bottom }}>
       <View className="min-h-14 flex-row items-center gap-1 px-1">
         <IconButton icon="close" label="Close the camera" onPress={onClose} />
         <Text role="heading" variant="header" tight className="flex-1">
@@ -85,7 +85,7 @@ function CameraControls({
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />
       </View>
-      <View className="flex-1 overflow-hidden bg-quiet">
+      <View className="flex-1 overflow-hidden bg-surfaceMuted">
         <CameraPreview ref={cameraRef} facing={facing} {...view} />
       </View>
       <View className="items-center gap-3 p-4">
@@ -109,7 +109,7 @@ function CameraControls({
           aria-label={shutter.label}
           disabled={!isUsable}
           onPress={pressShutter}
-          className={`size-[72px] items-center justify-center rounded-full border-[3px] border-inkSoft ${isUsable ? '' : 'opacity-40'}`}
+          className={`size-[72px] items-center justify-center rounded-full border-[3px] border-foregroundMuted ${isUsable ? '' : 'opacity-40'}`}
         >
           <View className={shutter.shape} />
         </BasePressable>
@@ -129,7 +129,7 @@ function RecordingTimer() {
     <Text
       role="timer"
       variant="rowTitle"
-      tone="inkRed"
+      tone="foregroundError"
       tight
       className="text-center"
       style={{ fontVariant: ['tabular-nums'] }}

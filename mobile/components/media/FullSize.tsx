@@ -27,10 +27,14 @@ export function FullSize({ message }: { message: LocalMessage }) {
       </EmptyState>
     );
   }
-  return message.kind === 'video' ? <Film link={link} /> : <Photo message={message} link={link} />;
+  return message.kind === 'video' ? (
+    <FullSizeVideo link={link} />
+  ) : (
+    <FullSizePhoto message={message} link={link} />
+  );
 }
 
-function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
+function FullSizeVideo({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
   const { client, media } = useServices();
   const { playback } = useClientSession();
   // It stops as the screen starts to leave, so that iOS's audio mode has settled before any hold.
@@ -55,22 +59,22 @@ function Film({ link: { uri, attempt, onFailure } }: { link: MediaLink }) {
   );
 }
 
-function Photo({ message, link }: { message: LocalMessage; link: MediaLink }) {
-  const [room, setRoom] = useState<Size>();
+function FullSizePhoto({ message, link }: { message: LocalMessage; link: MediaLink }) {
+  const [containerSize, setContainerSize] = useState<Size>();
   const [isLoaded, setLoaded] = useState(false);
   return (
     <View
       className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
     >
       {!isLoaded && (
         <View className="absolute inset-0 justify-center">
           <Spinner label="Loading the photo" />
         </View>
       )}
-      {room && (
+      {containerSize && (
         <ResumableZoom maxScale={4}>
-          <View style={fitContainer((message.width ?? 1) / (message.height ?? 1), room)}>
+          <View style={fitContainer((message.width ?? 1) / (message.height ?? 1), containerSize)}>
             <LinkedPicture
               link={link}
               label={`Photo from ${message.senderName}`}

@@ -25,7 +25,7 @@ export function MediaPickerSteps({
   if (step.name !== 'menu') return null;
 
   const failureMessage = step.failure && (
-    <InlineError {...step.failure} className="mx-4 mb-2 rounded-lg bg-tile p-3" />
+    <InlineError {...step.failure} className="mx-4 mb-2 rounded-lg bg-surfaceCard p-3" />
   );
   // A capture has no other copy, and each row of the menu would abandon it without a confirmation.
   if (picker.pendingAsset?.source === 'camera') {
@@ -75,8 +75,8 @@ function DeniedPermissions({
   const blocked = [library && 'your photos', camera && 'the camera'].filter(Boolean).join(' or ');
 
   return (
-    <View className="mx-4 mt-2 flex-row items-center gap-3 border-t border-line pt-3">
-      <Text variant="second" tone="inkSoft" className="flex-1">
+    <View className="mx-4 mt-2 flex-row items-center gap-3 border-t border-divider pt-3">
+      <Text variant="second" tone="foregroundMuted" className="flex-1">
         Farhail isn’t allowed to use {blocked}.
       </Text>
       <Button label="Open settings" kind="second" size="row" onPress={recoverPermission} />
@@ -99,7 +99,7 @@ function ConversionProgress({
     <View className="gap-3 px-6">
       <View className="items-center gap-3 py-8">
         {kind === 'video' ? <ProgressBar label={label} fraction={fraction} /> : <Spinner />}
-        <Text tone="inkSoft">{label}…</Text>
+        <Text tone="foregroundMuted">{label}…</Text>
       </View>
       <Button label="Cancel" kind="second" onPress={onCancel} />
     </View>

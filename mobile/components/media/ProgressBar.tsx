@@ -12,8 +12,8 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       className="h-1.5 w-full overflow-hidden rounded-full"
     >
-      <View className="absolute inset-0 bg-inkBlue opacity-20" />
-      <View className="h-full rounded-full bg-inkBlue" style={{ width: `${percent}%` }} />
+      <View className="absolute inset-0 bg-foregroundPrimary opacity-20" />
+      <View className="h-full rounded-full bg-foregroundPrimary" style={{ width: `${percent}%` }} />
     </View>
   );
 }

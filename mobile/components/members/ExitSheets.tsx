@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MemberListing } from '../../hooks/useMemberList';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { ConfirmSheet, Button, Sheet, Text } from '../base';
 
 interface LeaveProps {
@@ -19,7 +19,7 @@ export function LeaveSheet({ group, ...sheet }: LeaveProps) {
   return (
     <ConfirmSheet
       {...sheet}
-      title={`Leave ${isolated(getConversationTitle(group))}?`}
+      title={`Leave ${isolateBidiText(getConversationTitle(group))}?`}
       message={`You’ll stop hearing it and lose its history. ${group.isPublic ? 'You can join again from Find groups.' : 'You’ll need an invitation or a join code to come back.'}`}
       confirmLabel="Leave group"
       onConfirm={() => memberships.leave(group.id).then(navigateTo.conversations)}
@@ -43,7 +43,7 @@ export function ExitSheets({
       <LeaveSheet group={group} open={exit === 'leave' && !isOwner} onClose={close} />
       <Sheet title="You own this group" open={exit === 'leave' && isOwner} onClose={close}>
         <View className="gap-3 px-6">
-          <Text tone="inkSoft" className="pb-2 text-center">
+          <Text tone="foregroundMuted" className="pb-2 text-center">
             {isAlone
               ? 'You’re its only member, so the way to leave is to delete it.'
               : 'Before you leave, tap a member and choose Transfer ownership, or delete the group for everyone.'}
@@ -55,7 +55,7 @@ export function ExitSheets({
       <ConfirmSheet
         open={exit === 'delete'}
         onClose={close}
-        title={`Delete ${isolated(getConversationTitle(group))}?`}
+        title={`Delete ${isolateBidiText(getConversationTitle(group))}?`}
         message="The group and all its messages are deleted for every member. This can’t be undone."
         confirmLabel="Delete"
         onConfirm={() => memberships.deleteGroup(group.id).then(navigateTo.conversations)}

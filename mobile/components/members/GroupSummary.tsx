@@ -13,7 +13,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import type { MemberListing } from '../../hooks/useMemberList';
 import { formatLocality } from '../../utils/groupLabels';
-import { dotted } from '../../utils/words';
+import { joinWithSeparator } from '../../utils/textFormat';
 import { Icon, Row, Spinner, Text, BasePressable, type IconName } from '../base';
 import { CardHeader } from '../profile';
 
@@ -32,7 +32,10 @@ export function GroupSummary({ group, invite, edit, setExit }: Props) {
       <CardHeader
         isGroup
         name={name}
-        subtitle={dotted(group.isPublic ? 'Public group' : 'Private group', formatLocality(group))}
+        subtitle={joinWithSeparator(
+          group.isPublic ? 'Public group' : 'Private group',
+          formatLocality(group),
+        )}
         description={group.description}
         tags={tags}
         shared={intersectTags(tags, interestTags)}
@@ -75,13 +78,13 @@ interface TileProps {
 
 function Tile({ icon, verb, danger, onPress }: TileProps) {
   const { run, busy } = useAction(onPress);
-  const tone = danger ? 'inkRed' : 'inkBlue';
+  const tone = danger ? 'foregroundError' : 'foregroundPrimary';
   return (
     <BasePressable
       aria-label={`${verb} group`}
       aria-busy={busy}
       onPress={() => run()}
-      className="flex-1 items-center gap-0.5 rounded-[18px] bg-tile py-2"
+      className="flex-1 items-center gap-0.5 rounded-[18px] bg-surfaceCard py-2"
     >
       <View className="h-6 justify-center">
         {busy ? <Spinner tone={tone} /> : <Icon name={icon} size={22} tone={tone} />}

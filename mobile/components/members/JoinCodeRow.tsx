@@ -66,7 +66,7 @@ function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
   if (status.joinCode === null) {
     return (
       <TapGuard>
-        <Text tone="inkSoft" className="pb-2 text-center">
+        <Text tone="foregroundMuted" className="pb-2 text-center">
           Anyone with the code can join for {JOIN_CODE.ttlMs / DAY} days, without being your
           contact.
         </Text>
@@ -76,10 +76,15 @@ function JoinCodeDetails({ groupId, onShare, onEnd }: DetailsProps) {
   }
   return (
     <TapGuard>
-      <Text selectable variant="lead" tight className="rounded-[18px] bg-quiet py-4 text-center">
+      <Text
+        selectable
+        variant="lead"
+        tight
+        className="rounded-[18px] bg-surfaceMuted py-4 text-center"
+      >
         {formatJoinCode(status.joinCode)}
       </Text>
-      <Text variant="second" tone="inkSoft" className="pb-2 text-center">
+      <Text variant="second" tone="foregroundMuted" className="pb-2 text-center">
         {`Anyone with it can join until\n${formatExpiry(status.expiresAt)}.`}
       </Text>
       <Button label="Share code" icon="share" onPress={onShare} />

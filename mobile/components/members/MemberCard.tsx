@@ -7,7 +7,7 @@ import { useMemberActions } from '../../hooks/useMemberActions';
 import type { MemberCardTarget, PersonSummary } from '../../hooks/useMemberCard';
 import { useRoster } from '../../hooks/useRoster';
 import { createPersonView, ROLE_LABELS } from '../../utils/roster';
-import { dotted } from '../../utils/words';
+import { joinWithSeparator } from '../../utils/textFormat';
 import { PersonSheet } from '../contacts';
 
 interface SheetState {
@@ -31,16 +31,16 @@ function MemberSheet({
   const me = useAccount();
   const { conversationStore } = useClientSession();
   const blockedIds = useStore(conversationStore.state, (state) => state.blockedIds);
-  const { request, everyone } = useRoster(conversation.id);
+  const { request, allMembers } = useRoster(conversation.id);
 
-  const member = everyone.find(({ id }) => id === summary.id);
+  const member = allMembers.find(({ id }) => id === summary.id);
   const hasLeft = request.isSuccess && !member;
   const profile = [me, conversation.peer].find((known) => known?.id === summary.id);
   const person =
     member ?? createPersonView(profile ?? { ...summary, interestTags: [] }, me, blockedIds);
   const card = {
     person,
-    statusLabel: dotted(
+    statusLabel: joinWithSeparator(
       person.isMe && 'You',
       member && ROLE_LABELS[member.role],
       hasLeft && 'No longer in this group',

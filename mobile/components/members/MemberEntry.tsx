@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useIsOnline } from '../../hooks/usePresence';
 import { formatSharedTags } from '../../utils/interests';
 import type { RosterEntry } from '../../utils/roster';
-import { dotted, spoken } from '../../utils/words';
+import { joinWithSeparator, joinAccessibilityLabel } from '../../utils/textFormat';
 import { Row } from '../base';
 import { PresenceAvatar } from '../presence';
 import { TagList } from '../profile';
@@ -18,10 +18,10 @@ interface Props {
 export const MemberEntry = memo(function MemberEntry({ member, presenceScope, onOpen }: Props) {
   const { displayName, avatarUrl, interestTags, sharedTags, isMe, isBlocked } = member;
   const isOnline = useIsOnline(presenceScope, member.id);
-  const remark = dotted(isMe && 'You', isBlocked && 'Blocked');
+  const remark = joinWithSeparator(isMe && 'You', isBlocked && 'Blocked');
   return (
     <Row
-      aria-label={spoken(
+      aria-label={joinAccessibilityLabel(
         displayName,
         getRoleBadgeLabel(member.role),
         remark,

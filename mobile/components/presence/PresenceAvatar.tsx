@@ -12,7 +12,7 @@ export function PresenceAvatar({ isOnline, ...avatarProps }: Props) {
     <View>
       <Avatar {...avatarProps} />
       {isOnline && (
-        <View className="absolute -bottom-px -right-px h-4 w-4 rounded-full border-2 border-page bg-fillGreen" />
+        <View className="absolute -bottom-px -right-px h-4 w-4 rounded-full border-2 border-surfaceBase bg-fillSuccess" />
       )}
     </View>
   );

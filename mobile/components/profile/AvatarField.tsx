@@ -35,7 +35,7 @@ export function AvatarField({ hasPhoto, onChange, children }: Props) {
         className="rounded-full"
       >
         {children}
-        <View className="absolute -bottom-0.5 -right-0.5 size-9 items-center justify-center rounded-full border-[3px] border-page bg-quiet">
+        <View className="absolute -bottom-0.5 -right-0.5 size-9 items-center justify-center rounded-full border-[3px] border-surfaceBase bg-surfaceMuted">
           {picker.step.name === 'library' ? <Spinner /> : <Icon name="photo-camera" size={18} />}
         </View>
       </BasePressable>

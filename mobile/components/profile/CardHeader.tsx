@@ -33,7 +33,7 @@ export function CardHeader({
           {name}
         </Text>
         {!!subtitle && (
-          <Text variant="second" tone="inkSoft" className="text-center">
+          <Text variant="second" tone="foregroundMuted" className="text-center">
             {subtitle}
           </Text>
         )}

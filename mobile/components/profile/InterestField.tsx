@@ -40,16 +40,19 @@ export function InterestField<Values extends FieldValues, Parsed>({
     <View role="group" aria-label="Interests" className="gap-1.5">
       <View className="flex-row items-end justify-between">
         <Text variant="label">Interests</Text>
-        <Text variant={isFull ? 'tag' : 'caption'} tone={isFull ? 'inkBlue' : 'inkSoft'}>
+        <Text
+          variant={isFull ? 'tag' : 'caption'}
+          tone={isFull ? 'foregroundPrimary' : 'foregroundMuted'}
+        >
           {selectedTags.length} of {MAX_TAGS}
         </Text>
       </View>
-      <Text variant="second" tone="inkSoft">
+      <Text variant="second" tone="foregroundMuted">
         Pick up to {MAX_TAGS}. {hint}
       </Text>
       {listSections(ownInterests).map(({ heading, tags }) => (
         <View key={heading} className="pt-1.5">
-          <Text role="heading" aria-level={2} variant="strip" tone="inkSoft">
+          <Text role="heading" aria-level={2} variant="strip" tone="foregroundMuted">
             {heading}
           </Text>
           <View className="flex-row flex-wrap gap-x-2">

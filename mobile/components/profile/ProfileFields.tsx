@@ -43,8 +43,8 @@ function ProfilePicture({ control, avatarUrl }: ProfileEditing) {
   const name = normalizeLine(useWatch({ control, name: 'displayName' }));
   if (name || avatarUrl) return <Avatar name={name} url={avatarUrl} size={96} />;
   return (
-    <View className="size-24 items-center justify-center rounded-full bg-mine">
-      <Icon name="person" size={52} tone="inkBlue" />
+    <View className="size-24 items-center justify-center rounded-full bg-primaryContainer">
+      <Icon name="person" size={52} tone="foregroundPrimary" />
     </View>
   );
 }

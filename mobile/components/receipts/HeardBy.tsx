@@ -37,7 +37,7 @@ export function HeardBy({ clip, showsAvatars }: Props) {
   const caption = (
     <Text
       variant="strip"
-      tone={isPublic ? 'inkSoft' : 'inkBlue'}
+      tone={isPublic ? 'foregroundMuted' : 'foregroundPrimary'}
       tight
       numberOfLines={1}
       className="shrink"
@@ -77,7 +77,7 @@ function ListenerAvatars({ conversationId, listenerIds }: ListenerAvatarsProps) 
       {members
         .filter(({ userId }) => listenerIds.includes(userId))
         .map(({ userId, displayName, avatarUrl }) => (
-          <View key={userId} className="-ml-1.5 rounded-full border-2 border-page">
+          <View key={userId} className="-ml-1.5 rounded-full border-2 border-surfaceBase">
             <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} />
           </View>
         ))}

@@ -44,7 +44,7 @@ function RecipientList({ clip }: { clip: OwnClip }) {
       />
       {isLoading && !error && <SkeletonRows />}
       {!!receiptsQuery.data?.recipientCount && hasHeardByUser.size === 0 && (
-        <Text tone="inkSoft" className="p-6 text-center">
+        <Text tone="foregroundMuted" className="p-6 text-center">
           This clip has been in a public group, so you can see only how many heard it.
         </Text>
       )}

@@ -7,7 +7,7 @@ export function IconList({ items }: { items: readonly { icon: IconName; text: st
     <View className="gap-3">
       {items.map(({ icon, text }) => (
         <View key={text} className="flex-row gap-3">
-          <Icon name={icon} size={20} tone="inkBlue" />
+          <Icon name={icon} size={20} tone="foregroundPrimary" />
           <Text variant="second" className="flex-1">
             {text}
           </Text>

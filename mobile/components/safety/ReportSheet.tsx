@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import { useInlineError } from '../../hooks/useInlineError';
 import { showToast } from '../../utils/toasts';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { BasePressable, InlineError, Icon, Button, Sheet, Text } from '../base';
 
 export interface ReportSubject {
@@ -43,12 +43,16 @@ export function ReportSheet({ name, target, open, onClose }: Props) {
 
   return (
     <Sheet
-      title={target.messageId ? `Report ${isolated(name)}’s message` : `Report ${isolated(name)}`}
+      title={
+        target.messageId
+          ? `Report ${isolateBidiText(name)}’s message`
+          : `Report ${isolateBidiText(name)}`
+      }
       open={open}
       onClose={onClose}
       footer={<SendAction reason={selectedReason} onSend={sendReport} />}
     >
-      <Text variant="second" tone="inkSoft" className="px-6 pb-2 text-center">
+      <Text variant="second" tone="foregroundMuted" className="px-6 pb-2 text-center">
         Farhail’s support gets a copy of {describeEvidence(target)}. Nobody else learns who reported
         it.
       </Text>
@@ -78,11 +82,11 @@ function ReasonOption({ label, isSelected, onPress }: ReasonOptionProps) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="flex-row items-center gap-3 px-6 py-3 active:bg-quiet"
+      className="flex-row items-center gap-3 px-6 py-3 active:bg-surfaceMuted"
     >
       <Icon
         name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-        tone={isSelected ? 'inkBlue' : 'inkSoft'}
+        tone={isSelected ? 'foregroundPrimary' : 'foregroundMuted'}
       />
       <Text className="flex-1 text-left">{label}</Text>
     </BasePressable>

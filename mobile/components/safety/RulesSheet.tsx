@@ -18,7 +18,7 @@ export function RulesSheet({ open, onAccept, onClose }: Props) {
       footer={<RulesActions onAccept={onAccept} onClose={onClose} />}
     >
       <View className="gap-4 px-6">
-        <Text variant="second" tone="inkSoft" className="text-center">
+        <Text variant="second" tone="foregroundMuted" className="text-center">
           Anyone can join a public group, so everyone in one agrees to these.
         </Text>
         <CommunityRules />

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useClientSession } from '../../context/clientSession';
 import { useServices } from '../../context/services';
 import { useAccount } from '../../hooks/useAccount';
-import { counted } from '../../utils/words';
+import { formatCount } from '../../utils/textFormat';
 import { ConfirmSheet } from '../base';
 
 interface Props {
@@ -21,7 +21,7 @@ export function SignOutSheet(props: Props) {
       title="Sign out?"
       message={
         unsent
-          ? `You have ${counted(unsent, 'unsent message')}, which will be deleted if you sign out now.`
+          ? `You have ${formatCount(unsent, 'unsent message')}, which will be deleted if you sign out now.`
           : `This phone will stop playing clips until you sign in again with ${email}.`
       }
       confirmLabel={unsent ? 'Sign out anyway' : 'Sign out'}

@@ -2,7 +2,7 @@ import { getConversationTitle } from '@farhail/core';
 import type { Conversation } from '@farhail/protocol';
 import { memo } from 'react';
 import { useClientSession } from '../../context/clientSession';
-import { conversationByline } from '../../utils/conversationWords';
+import { formatConversationSubtitle } from '../../utils/conversationLabels';
 import { Avatar, SwitchRow } from '../base';
 
 export const GroupMuteRow = memo(function GroupMuteRow({ group }: { group: Conversation }) {
@@ -15,7 +15,7 @@ export const GroupMuteRow = memo(function GroupMuteRow({ group }: { group: Conve
       aria-label={`Mute ${title}`}
       leading={<Avatar isGroup name={title} size={40} />}
       title={title}
-      detail={conversationByline(group)}
+      detail={formatConversationSubtitle(group)}
       value={group.muted}
       onChange={(muted) => memberships.setMuted(group.id, muted)}
     />

@@ -16,7 +16,7 @@ export function MuteSection({ onOpenAll }: { onOpenAll: () => void }) {
           icon="volume-off"
           title="Choose groups to mute"
           detail={`${muted || 'None'} of ${total} muted`}
-          trailing={<Icon name="chevron-right" tone="inkSoft" />}
+          trailing={<Icon name="chevron-right" tone="foregroundMuted" />}
           onPress={onOpenAll}
         />
       ) : (

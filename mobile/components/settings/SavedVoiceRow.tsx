@@ -5,7 +5,7 @@ import { useClientSession } from '../../context/clientSession';
 import { useClipControl } from '../../hooks/useClipControl';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatDayLabel, formatClockTime, roundToSeconds } from '../../utils/time';
-import { counted, spoken } from '../../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../../utils/textFormat';
 import { IconButton, Row, Text } from '../base';
 import { ClipTime, PlayIndicator, Waveform } from '../listening';
 
@@ -19,15 +19,18 @@ export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete
   const { phase, actionLabel, onPress } = useClipControl(message, () => savedVoices.play(voice));
   const isCurrent = phase !== null;
   const conversationLabel = conversationTitle === senderName ? 'Direct' : conversationTitle;
-  const timeLabel = spoken(formatDayLabel(spokenAt, useServerNow()), formatClockTime(spokenAt));
+  const timeLabel = joinAccessibilityLabel(
+    formatDayLabel(spokenAt, useServerNow()),
+    formatClockTime(spokenAt),
+  );
 
   return (
     <Row
-      aria-label={spoken(
+      aria-label={joinAccessibilityLabel(
         `${actionLabel} clip from ${senderName}`,
         conversationLabel,
         timeLabel,
-        counted(roundToSeconds(durationMs ?? 0), 'second'),
+        formatCount(roundToSeconds(durationMs ?? 0), 'second'),
       )}
       leading={<PlayIndicator phase={phase} />}
       title={senderName}
@@ -36,13 +39,13 @@ export function SavedVoiceRow({ voice, onDelete }: { voice: SavedVoice; onDelete
       actions={
         <IconButton
           icon="delete-outline"
-          label={spoken(`Delete clip from ${senderName}`, timeLabel)}
-          tone="inkSoft"
+          label={joinAccessibilityLabel(`Delete clip from ${senderName}`, timeLabel)}
+          tone="foregroundMuted"
           onPress={onDelete}
         />
       }
     >
-      <Text variant="caption" tone="inkSoft" className="text-left">
+      <Text variant="caption" tone="foregroundMuted" className="text-left">
         {timeLabel}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 py-1">

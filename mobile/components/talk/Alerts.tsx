@@ -9,8 +9,8 @@ import { useLatestNotices } from '../../hooks/useLatestNotices';
 import { useOffline } from '../../hooks/useOffline';
 import { useSkippedClips } from '../../hooks/useSkippedClips';
 import { announce } from '../../utils/announce';
-import { noticeSummary } from '../../utils/conversationWords';
-import { counted, dotted, isolated } from '../../utils/words';
+import { summarizeNotice } from '../../utils/conversationLabels';
+import { formatCount, joinWithSeparator, isolateBidiText } from '../../utils/textFormat';
 import {
   Icon,
   IconButton,
@@ -23,7 +23,7 @@ import {
 } from '../base';
 
 const formatItemCount = (items: Outgoing[]) =>
-  counted(
+  formatCount(
     items.length,
     items.every(({ content }) => content.kind === 'voice') ? 'clip' : 'message',
   );
@@ -53,7 +53,7 @@ export function Alerts() {
         {failed.length > 0 && (
           <Alert
             icon="error-outline"
-            tone="inkRed"
+            tone="foregroundError"
             text={`${formatItemCount(failed)} not sent`}
             onPress={() => openFirstChat(failed)}
           >
@@ -63,12 +63,12 @@ export function Alerts() {
         {corruptCount > 0 && (
           <Alert
             icon="error-outline"
-            tone="inkRed"
-            text={`${counted(corruptCount, 'damaged message')} can’t be sent`}
+            tone="foregroundError"
+            text={`${formatCount(corruptCount, 'damaged message')} can’t be sent`}
           >
             <Button
               label="Delete"
-              aria-label={`Delete ${counted(corruptCount, 'damaged message')}`}
+              aria-label={`Delete ${formatCount(corruptCount, 'damaged message')}`}
               kind="second"
               size="row"
               onPress={outbox.deleteCorruptRecords}
@@ -78,7 +78,7 @@ export function Alerts() {
         {hasWaitingItems && (
           <Alert
             icon="schedule"
-            tone="inkSoft"
+            tone="foregroundMuted"
             text={`${formatItemCount(unsent)} waiting to send`}
             onPress={() => openFirstChat(unsent)}
           />
@@ -86,14 +86,14 @@ export function Alerts() {
         {bypassed.count > 0 && (
           <Alert
             icon="cloud-off"
-            tone="inkRed"
-            text={`${counted(bypassed.count, 'clip')} didn’t download`}
+            tone="foregroundError"
+            text={`${formatCount(bypassed.count, 'clip')} didn’t download`}
             onPress={bypassed.openFirstClip}
           >
             <IconButton
               icon="close"
               label="Dismiss download alert"
-              tone="inkSoft"
+              tone="foregroundMuted"
               onPress={bypassed.dismissAlert}
             />
           </Alert>
@@ -101,19 +101,21 @@ export function Alerts() {
         {skipped.count > 0 && (
           <Alert
             icon="history"
-            tone="inkBlue"
-            text={`${counted(skipped.count, 'older clip')} skipped`}
+            tone="foregroundPrimary"
+            text={`${formatCount(skipped.count, 'older clip')} skipped`}
             onPress={skipped.open}
           />
         )}
         {noticeConversations.map((conversation) => (
           <Alert
             key={conversation.id}
-            icon={noticeSummary(conversation.notice).icon}
-            tone={conversation.notice.kind === 'missedCall' ? 'inkRed' : 'inkBlue'}
-            text={dotted(
-              isolated(getConversationTitle(conversation)),
-              noticeSummary(conversation.notice).text,
+            icon={summarizeNotice(conversation.notice).icon}
+            tone={
+              conversation.notice.kind === 'missedCall' ? 'foregroundError' : 'foregroundPrimary'
+            }
+            text={joinWithSeparator(
+              isolateBidiText(getConversationTitle(conversation)),
+              summarizeNotice(conversation.notice).text,
             )}
             onPress={() => navigateTo.chat(conversation.id)}
           />

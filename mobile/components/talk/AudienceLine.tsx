@@ -36,8 +36,8 @@ function OnlineCount({ conversation: { id, type } }: { conversation: Conversatio
   if (!onlineCount) return null;
   return (
     <View className="flex-row items-center gap-1.5">
-      {onlineCount > 1 && <View className="h-2 w-2 rounded-full bg-fillGreen" />}
-      <Text variant="strip" tone="inkSoft" tight>
+      {onlineCount > 1 && <View className="h-2 w-2 rounded-full bg-fillSuccess" />}
+      <Text variant="strip" tone="foregroundMuted" tight>
         {formatOnlineCount(onlineCount, type)}
       </Text>
     </View>

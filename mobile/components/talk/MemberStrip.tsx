@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/usePresence';
 import { useMemberAvatars, type MemberAvatar } from '../../hooks/useMemberAvatars';
-import { shortName } from '../../utils/conversationWords';
-import { spoken } from '../../utils/words';
+import { getShortName } from '../../utils/conversationLabels';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Icon, PulseRings, Text, BasePressable } from '../base';
 import { PresenceAvatar } from '../presence';
 
@@ -29,7 +29,7 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
     <View className="flex-row justify-center pr-2">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="grow-0">
         <BasePressable
-          aria-label={spoken('Members', ...speakerLabels)}
+          aria-label={joinAccessibilityLabel('Members', ...speakerLabels)}
           onPress={openMembers}
           className="flex-row py-2.5 pl-2"
         >
@@ -40,14 +40,21 @@ export function MemberStrip({ conversation, size }: { conversation: Conversation
         onPress={shouldOfferInvite ? () => navigateTo.invite(conversation.id) : openMembers}
         className="py-2.5"
       >
-        <StripItem size={size} caption={shouldOfferInvite ? 'Invite' : 'See all'} tone="inkBlue">
-          <View className="flex-1 items-center justify-center rounded-full bg-tile">
+        <StripItem
+          size={size}
+          caption={shouldOfferInvite ? 'Invite' : 'See all'}
+          tone="foregroundPrimary"
+        >
+          <View className="flex-1 items-center justify-center rounded-full bg-surfaceCard">
             {overflowCount ? (
-              <Text variant="tag" tone="inkBlue" allowFontScaling={false}>
+              <Text variant="tag" tone="foregroundPrimary" allowFontScaling={false}>
                 +{overflowCount}
               </Text>
             ) : (
-              <Icon name={shouldOfferInvite ? 'person-add' : 'more-horiz'} tone="inkBlue" />
+              <Icon
+                name={shouldOfferInvite ? 'person-add' : 'more-horiz'}
+                tone="foregroundPrimary"
+              />
             )}
           </View>
         </StripItem>
@@ -66,7 +73,7 @@ export function StripSkeleton({ size }: { size: number }) {
     >
       {[0, 1, 2, 3].map((index) => (
         <StripItem key={index} size={size} caption={'\u00a0'}>
-          <View className="flex-1 rounded-full bg-quiet" />
+          <View className="flex-1 rounded-full bg-surfaceMuted" />
         </StripItem>
       ))}
     </View>
@@ -82,16 +89,16 @@ interface MemberStripItemProps {
 function MemberStripItem({ conversationId, avatar, size }: MemberStripItemProps) {
   const isOnline = useIsOnline(conversationId, avatar.id);
   const { displayName, avatarUrl, isSpeaking, isOwn } = avatar;
-  const name = isOwn ? 'You' : shortName(displayName);
+  const name = isOwn ? 'You' : getShortName(displayName);
   return (
     <StripItem
       size={size}
       caption={isSpeaking ? 'Talking' : name}
-      tone={isSpeaking ? 'inkGreen' : undefined}
+      tone={isSpeaking ? 'foregroundSuccess' : undefined}
     >
-      {isSpeaking && <PulseRings colour="inkGreen" />}
+      {isSpeaking && <PulseRings color="foregroundSuccess" />}
       {isSpeaking && (
-        <View className="absolute -inset-1 rounded-full border-2 border-inkGreen bg-page" />
+        <View className="absolute -inset-1 rounded-full border-2 border-foregroundSuccess bg-surfaceBase" />
       )}
       <PresenceAvatar name={displayName} url={avatarUrl} size={size} isOnline={isOnline} />
     </StripItem>
@@ -101,7 +108,7 @@ function MemberStripItem({ conversationId, avatar, size }: MemberStripItemProps)
 interface StripItemProps {
   size: number;
   caption: string;
-  tone?: 'inkGreen' | 'inkBlue';
+  tone?: 'foregroundSuccess' | 'foregroundPrimary';
   children: ReactNode;
 }
 
@@ -111,7 +118,7 @@ function StripItem({ size, caption, tone, children }: StripItemProps) {
       <View style={{ width: size, height: size }}>{children}</View>
       <Text
         variant={tone ? 'tag' : 'caption'}
-        tone={tone ?? 'inkSoft'}
+        tone={tone ?? 'foregroundMuted'}
         tight
         numberOfLines={1}
         ellipsizeMode="middle"

@@ -4,8 +4,11 @@ import { FlatList, View } from 'react-native';
 import { useSpeakers } from '../../hooks/useSpeakers';
 import { useSwitcherList } from '../../hooks/useSwitcherList';
 import { useUnreadTotal } from '../../hooks/useUnreadTotal';
-import { conversationByline, conversationLabel } from '../../utils/conversationWords';
-import { spoken } from '../../utils/words';
+import {
+  formatConversationSubtitle,
+  formatConversationLabel,
+} from '../../utils/conversationLabels';
+import { joinAccessibilityLabel } from '../../utils/textFormat';
 import { Badge, DropDown, Icon, Row, SearchField, Text, BasePressable } from '../base';
 import { ConversationSubtitle, ConversationAvatar, UnreadBadge } from '../conversations';
 import { NoMatch } from '../lists';
@@ -26,7 +29,7 @@ export function SwitcherTitle({
   const otherUnreadCount = useUnreadTotal(conversation.id);
   return (
     <BasePressable
-      aria-label={spoken(
+      aria-label={joinAccessibilityLabel(
         title,
         LABEL,
         otherUnreadCount > 0 && `${otherUnreadCount} unread in others`,
@@ -102,18 +105,21 @@ function SwitcherRow({ conversation, activeId, onSelect }: Props & { conversatio
   const isActive = id === activeId;
   const hasSpeakers = useSpeakers(id).length > 0;
   return (
-    <View className={isActive ? 'bg-mine' : ''}>
+    <View className={isActive ? 'bg-primaryContainer' : ''}>
       <Row
-        aria-label={spoken(conversationLabel(conversation), isActive && 'active')}
+        aria-label={joinAccessibilityLabel(
+          formatConversationLabel(conversation),
+          isActive && 'active',
+        )}
         leading={<ConversationAvatar conversation={conversation} />}
         title={getConversationTitle(conversation)}
-        detail={hasSpeakers ? 'Talking…' : conversationByline(conversation)}
+        detail={hasSpeakers ? 'Talking…' : formatConversationSubtitle(conversation)}
         onPress={() => onSelect(id)}
         trailing={
           <View className="flex-row items-center gap-2">
-            {muted && <Icon name="volume-off" size={20} tone="inkSoft" />}
+            {muted && <Icon name="volume-off" size={20} tone="foregroundMuted" />}
             <UnreadBadge conversation={conversation} />
-            {isActive && <Icon name="check" tone="inkBlue" />}
+            {isActive && <Icon name="check" tone="foregroundPrimary" />}
           </View>
         }
       />

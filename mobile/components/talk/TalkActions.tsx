@@ -14,7 +14,7 @@ export function TalkActions({ conversation }: { conversation: Conversation }) {
         <IconButton
           icon="call"
           label={`Call ${getConversationTitle(conversation)}`}
-          tone="inkBlue"
+          tone="foregroundPrimary"
           onPress={() => calls.ring(id)}
         />
       )}

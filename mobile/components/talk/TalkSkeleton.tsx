@@ -9,10 +9,10 @@ export function TalkSkeleton({ layout }: { layout: TalkLayout }) {
       style={{ paddingTop: layout.bottomPadding / 3, paddingBottom: layout.bottomPadding }}
     >
       <StripSkeleton size={layout.avatarSize} />
-      <View className="mx-4 h-[126px] rounded-[20px] bg-tile" />
+      <View className="mx-4 h-[126px] rounded-[20px] bg-surfaceCard" />
       <View className="flex-1 items-center justify-end pb-11">
         <View
-          className="rounded-full bg-quiet"
+          className="rounded-full bg-surfaceMuted"
           style={{ width: layout.buttonSize, height: layout.buttonSize }}
         />
       </View>

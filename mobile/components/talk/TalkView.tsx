@@ -60,8 +60,8 @@ export function TalkView({ conversation, layout, onStartDriving }: Props) {
               onPress={onStartDriving}
               className="items-center rounded-2xl p-2"
             >
-              <Icon name="directions-car" tone="inkSoft" />
-              <Text variant="tag" tone="inkSoft" tight>
+              <Icon name="directions-car" tone="foregroundMuted" />
+              <Text variant="tag" tone="foregroundMuted" tight>
                 Driving
               </Text>
             </BasePressable>

@@ -4,7 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useClientSession } from '../../context/clientSession';
 import type { ChatRow } from '../../utils/chatRows';
 
-const NEAR_END = 120;
+const END_THRESHOLD = 120;
 
 /**
  * Keeps the list at its end as messages and the keyboard come. Scrolling back stops that, until the
@@ -15,7 +15,7 @@ export function useAutoScroll(startsScrolledBack: boolean) {
   const list = useRef<FlashListRef<ChatRow>>(null);
   const lastOffset = useRef(0);
   const [isScrolledBack, setScrolledBack] = useState(startsScrolledBack);
-  const toEnd = () => list.current?.scrollToEnd({ animated: false });
+  const scrollToNewest = () => list.current?.scrollToEnd({ animated: false });
 
   useEffect(
     () =>
@@ -29,7 +29,7 @@ export function useAutoScroll(startsScrolledBack: boolean) {
     const offset = nativeEvent.contentOffset.y;
     const fromEnd = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height - offset;
     // Content that grows also moves the end away, so only a move upwards counts as the user's.
-    if (fromEnd <= NEAR_END) setScrolledBack(false);
+    if (fromEnd <= END_THRESHOLD) setScrolledBack(false);
     else if (offset < lastOffset.current) setScrolledBack(true);
     lastOffset.current = offset;
   }
@@ -37,10 +37,10 @@ export function useAutoScroll(startsScrolledBack: boolean) {
   return {
     list,
     isScrolledBack,
-    toEnd,
+    scrollToNewest,
     onScroll,
     onResize() {
-      if (!isScrolledBack) toEnd();
+      if (!isScrolledBack) scrollToNewest();
     },
   };
 }

@@ -31,14 +31,14 @@ export function useMessageActions(conversation: Conversation, message: LocalMess
       icon: 'delete-outline',
       label: 'Delete for everyone',
       danger: true,
-      question: {
+      confirmation: {
         title: 'Delete for everyone?',
         message:
           kind === 'voice'
             ? 'The clip stops playing and leaves the chat on every phone. Anyone who saved it keeps their copy.'
             : 'It leaves the chat on every phone. This can’t be undone.',
         confirmLabel: 'Delete',
-        done: 'Deleted for everyone.',
+        successMessage: 'Deleted for everyone.',
       },
       run: () => messageDeletions.deleteMessage(message),
     },

@@ -4,7 +4,7 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { showToast } from '../../utils/toasts';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { useSubmission } from '../useInlineError';
 import { useContactChanges } from '../useContacts';
 
@@ -14,7 +14,7 @@ export type CodeForm = ReturnType<typeof useCodeForm>;
 
 /** Each time `isOpen` becomes true, the errors are cleared and the typed code is kept. */
 export function useCodeForm(isOpen: boolean, onSent: () => void) {
-  const { ask } = useContactChanges();
+  const { requestContact } = useContactChanges();
   const { control, handleSubmit, reset, setError, setFocus } = useForm({
     resolver,
     defaultValues: { userCode: '' },
@@ -22,8 +22,8 @@ export function useCodeForm(isOpen: boolean, onSent: () => void) {
 
   async function send(request: { userCode: string }) {
     try {
-      const { status, person } = await ask(request);
-      const name = isolated(person.displayName);
+      const { status, person } = await requestContact(request);
+      const name = isolateBidiText(person.displayName);
       showToast(
         status === 'accepted' ? `${name} is now your contact.` : `Request sent to ${name}.`,
       );

@@ -1,6 +1,6 @@
 import { intersectTags, type Contact } from '@farhail/protocol';
 import type { PersonCard } from '../../components/contacts';
-import { isolated } from '../../utils/words';
+import { isolateBidiText } from '../../utils/textFormat';
 import { useAccount } from '../useAccount';
 import { useBlockAction, type SheetAction } from '../useBlockAction';
 import { useContactChanges } from '../useContacts';
@@ -9,15 +9,15 @@ import { useReportAction } from '../useReportAction';
 
 export function useContactCard(contact: Contact | undefined): PersonCard | undefined {
   const { interestTags } = useAccount();
-  const { drop } = useContactChanges();
-  const blockAction = useBlockAction();
+  const { deleteContact } = useContactChanges();
+  const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
   const navigateTo = useAppNavigation();
   if (!contact) return undefined;
 
   const { person, status, conversationId } = contact;
-  const name = isolated(person.displayName);
-  const onceAccepted: SheetAction[] = conversationId
+  const name = isolateBidiText(person.displayName);
+  const acceptedContactActions: SheetAction[] = conversationId
     ? [
         {
           icon: 'chat-bubble-outline',
@@ -28,14 +28,14 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
           icon: 'person-remove',
           label: 'Remove contact',
           danger: true,
-          question: {
+          confirmation: {
             title: `Remove ${name}?`,
             message:
               'Your chat stays, but neither of you can send to it until you are contacts again.',
             confirmLabel: 'Remove',
-            done: `${name} is no longer your contact.`,
+            successMessage: `${name} is no longer your contact.`,
           },
-          run: () => drop(contact),
+          run: () => deleteContact(contact),
         },
       ]
     : [];
@@ -45,8 +45,8 @@ export function useContactCard(contact: Contact | undefined): PersonCard | undef
     sharedTags: intersectTags(person.interestTags, interestTags),
     canRequestContact: false,
     actions: [
-      ...onceAccepted,
-      blockAction(person),
+      ...acceptedContactActions,
+      createBlockAction(person),
       createReportAction({ name: person.displayName, target: { userId: person.id } }),
     ],
   };

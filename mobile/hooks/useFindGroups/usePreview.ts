@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useClientSession } from '../../context/clientSession';
 import { getJoinStatusForError, type GroupSearchResult } from './useJoining';
 
-/** Starts from the row's data, and takes in what the server says of the group now. */
+/** Returns `listing`, merged with the group's current preview once that has loaded. */
 export function usePreview(listing: GroupSearchResult) {
   const { api } = useClientSession();
   const { data, error, isPending } = useQuery({

@@ -28,7 +28,7 @@ export function useMapTalk(conversationId: string) {
     // This phone is drawn as a dot, so the user's pin shows only if another phone reports it.
     pins: hasRemoteShare ? pins : otherPins,
     otherCount: otherPins.length,
-    own: fix,
+    ownFix: fix,
     isSharing: pins.some((pin) => pin.userId === userId),
     status,
     reload: pinStore.reload,

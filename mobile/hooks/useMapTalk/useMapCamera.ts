@@ -3,40 +3,43 @@ import type { Position } from '@farhail/protocol';
 import { useCallback, useMemo, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
-const CATCH_UP_EVERY_MS = 150;
+const MOVE_THROTTLE_MS = 150;
 // Keeps pins and their names clear of the edges and of the buttons.
 const MARGIN = { width: 170, height: 130 };
 
 interface Framing {
   targetCamera: MapCamera;
   view: MapCamera;
-  /** Those whom the map framed by itself. Null once the user has taken over. */
+  /** The positions that were framed automatically. Null once the user has moved the map. */
   framed: Position[] | null;
 }
 
-/** Where the map looks. It keeps `everyone` in view until the user moves it, or opened it `at` a place. */
-export function useMapCamera(size: Size, everyone: Position[], at?: Position) {
-  const room = useMemo(
+/** The camera state. Without `initialPosition`, it keeps `positions` in view until the user moves it. */
+export function useMapCamera(size: Size, positions: Position[], initialPosition?: Position) {
+  const paddedSize = useMemo(
     () => ({ width: size.width - MARGIN.width, height: size.height - MARGIN.height }),
     [size],
   );
-  const lookAt = (targetCamera: MapCamera, framed: Framing['framed']) => ({
+  const createFraming = (targetCamera: MapCamera, framed: Framing['framed']) => ({
     targetCamera,
     view: targetCamera,
     framed,
   });
-  const frameEveryone = () => lookAt(fitBounds(everyone, room), everyone);
+  const frameAllPositions = () => createFraming(fitBounds(positions, paddedSize), positions);
   const [{ targetCamera, view, framed }, setFraming] = useState<Framing>(() =>
-    at ? lookAt(fitBounds([at], room), null) : frameEveryone(),
+    initialPosition
+      ? createFraming(fitBounds([initialPosition], paddedSize), null)
+      : frameAllPositions(),
   );
 
-  const hasOutgrown = (before: Position[]) =>
-    everyone.length > before.length || everyone.some((one) => !isInView(one, view, size));
-  if (framed && framed !== everyone && hasOutgrown(framed)) setFraming(frameEveryone());
+  const needsReframing = (before: Position[]) =>
+    positions.length > before.length ||
+    positions.some((position) => !isInView(position, view, size));
+  if (framed && framed !== positions && needsReframing(framed)) setFraming(frameAllPositions());
 
   const onMove = useThrottledCallback(
     (moved: MapCamera) => setFraming((last) => ({ ...last, view: moved, framed: null })),
-    CATCH_UP_EVERY_MS,
+    MOVE_THROTTLE_MS,
   );
   const animateCamera = useCallback(
     (next: MapCamera) => {
@@ -49,14 +52,14 @@ export function useMapCamera(size: Size, everyone: Position[], at?: Position) {
   return {
     targetCamera,
     view,
-    room,
+    paddedSize,
     onMove,
     animateCamera,
-    fitEveryone() {
+    fitAllPositions() {
       onMove.cancel();
-      setFraming(frameEveryone());
+      setFraming(frameAllPositions());
     },
-    /** Brings a map that has just appeared to where the last one was left. */
+    /** Moves a newly mounted map to the camera of the previous one. */
     syncCamera: () => setFraming((last) => ({ ...last, targetCamera: { ...last.view } })),
   };
 }

@@ -7,7 +7,7 @@ import { reencodeImage } from './reencodeImage';
 import type { MediaProcessor } from './types';
 
 const VIDEO_LONG_EDGE_PX = 1280;
-const PROGRESS_EVERY_PERCENT = 2;
+const PROGRESS_STEP_PERCENT = 2;
 
 export const mediaProcessor: MediaProcessor = {
   reencodeImage,
@@ -21,8 +21,8 @@ export const mediaProcessor: MediaProcessor = {
     const cancel = () => Video.cancelCompression(id);
     const options = {
       maxSize: VIDEO_LONG_EDGE_PX,
-      progressDivider: PROGRESS_EVERY_PERCENT,
-      getCancellationId: (given: string) => (id = given),
+      progressDivider: PROGRESS_STEP_PERCENT,
+      getCancellationId: (cancellationId: string) => (id = cancellationId),
     };
     signal.addEventListener('abort', cancel);
     const compressed = await Video.compress(uri, options, onProgress).finally(() =>

@@ -10,13 +10,13 @@ import {
 } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GLIDE_MS, MARKER_BOX, type StreetMapProps } from '../../components/map/canvas';
+import { CAMERA_ANIMATION_MS, MARKER_BOX, type StreetMapProps } from '../../components/map/canvas';
 
 const ANCHOR = { x: 0.5, y: MARKER_BOX.anchorY / MARKER_BOX.height };
 // Beside the logo, since the app's own buttons take the right-hand corner.
 const ATTRIBUTION = { bottom: 8, left: 96 };
 
-function stopAt(view: MapCamera) {
+function toCameraStop(view: MapCamera) {
   const { lat, lng } = toPosition(view);
   return { centerCoordinate: [lng, lat], zoomLevel: view.zoom };
 }
@@ -29,19 +29,22 @@ export async function prepareMapbox(token: string) {
 
 export function MapboxMap({ targetCamera, markers, onMove, onReady }: StreetMapProps) {
   const camera = useRef<Camera>(null);
-  const isInHand = useRef(false);
-  const [start] = useState(() => stopAt(targetCamera));
+  const isUserPanning = useRef(false);
+  const [start] = useState(() => toCameraStop(targetCamera));
 
   useEffect(() => {
-    isInHand.current = false;
-    camera.current?.setCamera({ ...stopAt(targetCamera), animationDuration: GLIDE_MS });
+    isUserPanning.current = false;
+    camera.current?.setCamera({
+      ...toCameraStop(targetCamera),
+      animationDuration: CAMERA_ANIMATION_MS,
+    });
   }, [targetCamera]);
 
-  function follow({ properties: { center, zoom }, gestures }: MapState) {
+  function handleCameraChange({ properties: { center, zoom }, gestures }: MapState) {
     // A flung map goes on moving after the gesture has ended.
-    isInHand.current ||= gestures.isGestureActive;
+    isUserPanning.current ||= gestures.isGestureActive;
     const [lng = 0, lat = 0] = center;
-    if (isInHand.current) onMove({ ...toPoint({ lat, lng }), zoom });
+    if (isUserPanning.current) onMove({ ...toPoint({ lat, lng }), zoom });
   }
 
   return (
@@ -53,7 +56,7 @@ export function MapboxMap({ targetCamera, markers, onMove, onReady }: StreetMapP
       pitchEnabled={false}
       scaleBarEnabled={false}
       attributionPosition={ATTRIBUTION}
-      onCameraChanged={follow}
+      onCameraChanged={handleCameraChange}
       onDidFinishLoadingStyle={onReady}
     >
       <Camera

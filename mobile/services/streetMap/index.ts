@@ -4,7 +4,7 @@ import type { StreetMapProps } from '../../components/map/canvas';
 
 type StreetMap = ComponentType<StreetMapProps>;
 
-async function load(token: string): Promise<StreetMap> {
+async function loadMapbox(token: string): Promise<StreetMap> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { prepareMapbox, MapboxMap } = require('./MapboxMap') as typeof import('./MapboxMap');
   await prepareMapbox(token);
@@ -20,7 +20,7 @@ export function createStreetMap(
   if (!token) return undefined;
   return lazy(async () => {
     try {
-      return { default: await load(token) };
+      return { default: await loadMapbox(token) };
     } catch (error) {
       logger.error('Mapbox could not start', { error });
       return { default: () => null };

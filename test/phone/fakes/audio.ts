@@ -1,6 +1,6 @@
 import { AudioPlayer } from './audioPlayer';
 import { AudioRecorder } from './audioRecorder';
-import { isIos, natively, os } from './os';
+import { isIos, waitForNativeWork, os } from './os';
 import { createPermissionCalls } from './permission';
 
 export const AudioModule = { AudioRecorder };
@@ -10,7 +10,7 @@ export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
 export const createAudioPlayer = (source, options) => new AudioPlayer(source, options);
 
 export async function setAudioModeAsync(mode) {
-  await natively();
+  await waitForNativeWork();
   os.audioModes.push(mode);
   if (!isIos || mode.allowsRecording) return;
   for (const recorder of os.recorders) if (recorder.isRecording) recorder.finalizeFile();

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { decodeClip } from '../../support/memory/sound';
-import { isIos, natively, os, SharedObject } from './os';
+import { isIos, waitForNativeWork, os, SharedObject } from './os';
 
 export const LOAD_DELAY_MS = 20;
 const BUNDLED_SILENCE = { words: null, durationMs: 30_000 };
@@ -79,7 +79,7 @@ export class AudioPlayer extends SharedObject {
 
   async seekTo(seconds: number, before?: number, after?: number) {
     if (isIos && !this.isLoaded) throw new Error('The item is not ready to seek.');
-    await natively();
+    await waitForNativeWork();
     this.positionMs = isIos && (before !== 0 || after !== 0) ? 0 : seconds * 1000;
     this.report();
   }

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { encodeClip, padClip } from '../../support/memory/sound';
-import { isIos, natively, os, SharedObject } from './os';
+import { isIos, waitForNativeWork, os, SharedObject } from './os';
 
 const FLUSH_INTERVAL_MS = 100;
 const HEADER_BYTES = 32;
@@ -34,7 +34,7 @@ export class AudioRecorder extends SharedObject {
   }
 
   async prepareToRecordAsync() {
-    await natively(30);
+    await waitForNativeWork(30);
     if (!isIos && this.state !== 'idle') throw new Error('AudioRecorder has already been prepared');
     const file = new File(Paths.cache, 'Audio', `recording${this.options.extension}`);
     file.create({ intermediates: true, overwrite: true });
@@ -68,7 +68,7 @@ export class AudioRecorder extends SharedObject {
     this.isStopping = !isIos;
     const canHang = !isIos && os.androidApiLevel < ANDROID_10_API_LEVEL;
     if (canHang && this.state === 'paused') await new Promise(() => {});
-    await natively();
+    await waitForNativeWork();
     this.isStopping = false;
     if (isIos && (this.state === 'prepared' || this.state === 'idle')) return;
     this.finalizeFile();

@@ -1,4 +1,4 @@
-import { isIos, natively, os } from './os';
+import { isIos, waitForNativeWork, os } from './os';
 import { createPermissionCalls } from './permission';
 import { executors } from './taskManager';
 
@@ -30,7 +30,7 @@ const reading = ({ accuracy = 5, ageMs = 0 } = {}) => ({
   timestamp: Date.now() - ageMs,
 });
 
-/** Moves the phone north, and has the system tell whoever asked for such a step. */
+/** Moves the phone north, and notifies each subscriber whose distance interval is reached. */
 export function walk(metres: number, quality?: Parameters<typeof reading>[0]) {
   gps().latitude += metres / METRES_PER_DEGREE;
   if (!os.isLocked) gps().watches.forEach((watch) => watch(reading(quality)));
@@ -55,7 +55,7 @@ export const [getForegroundPermissionsAsync, requestForegroundPermissionsAsync] 
 export const hasServicesEnabledAsync = async () => gps().isOn;
 
 async function requireAccess({ needsService = true } = {}) {
-  await natively();
+  await waitForNativeWork();
   if (!gps().granted) throw new Error('Not authorized to use location services');
   if (needsService && !gps().isOn) throw new Error('Location services are disabled');
 }
@@ -79,6 +79,6 @@ export async function startLocationUpdatesAsync(name: string, options) {
 export const hasStartedLocationUpdatesAsync = async (name: string) => gps().tasks.has(name);
 
 export async function stopLocationUpdatesAsync(name: string) {
-  await natively();
+  await waitForNativeWork();
   if (!gps().tasks.delete(name)) throw new Error(`Task '${name}' not found`);
 }

@@ -1,12 +1,12 @@
-import { isIos, listen, natively, os } from './os';
+import { isIos, listen, waitForNativeWork, os } from './os';
 
 export const AndroidImportance = { HIGH: 6 };
 
 let handler = null;
-export const setNotificationHandler = (given) => void (handler = given);
+export const setNotificationHandler = (newHandler) => void (handler = newHandler);
 
 export async function setNotificationChannelAsync(id: string, channel) {
-  await natively();
+  await waitForNativeWork();
   // A channel's sound is fixed when it is created.
   if (!os.channels.has(id)) os.channels.set(id, channel);
 }
@@ -22,9 +22,9 @@ export async function getDevicePushTokenAsync() {
   return { data: os.pushToken };
 }
 
-/** Also how a push arrives. JavaScript hears of it only while the app is in front. */
+/** Also how a push arrives. JavaScript receives it only while the app is in the foreground. */
 export async function scheduleNotificationAsync({ identifier, content, trigger }) {
-  await natively();
+  await waitForNativeWork();
   // Without permission the call succeeds, and the system drops the notification.
   if (!os.allowsPrompts) return;
   const notification = { request: { identifier, content } };

@@ -50,7 +50,7 @@ const createInitialState = () => ({
   keychain: new Map(),
   pushToken: null as string | null,
   channels: new Map(),
-  /** Notifications on show, by identifier. */
+  /** Presented notifications, by identifier. */
   tray: new Map(),
   tones: [] as string[],
   lastTap: null,
@@ -62,7 +62,8 @@ export const os = createInitialState();
 export const reboot = () => Object.assign(os, createInitialState());
 
 /** Native work takes a moment, and needs no JavaScript timer. */
-export const natively = (ms = 5) => new Promise<void>((done) => os.time.setTimer(ms, done));
+export const waitForNativeWork = (ms = 5) =>
+  new Promise<void>((done) => os.time.setTimer(ms, done));
 
 export const listen = (event: string, listener) => ({ remove: os.events.on(event, listener) });
 

@@ -35,7 +35,7 @@ export function Bubble({
 }) {
   return (
     <View
-      className={`rounded-[18px] border-[1.2px] ${isOwn ? 'border-mineEdge bg-mine' : 'border-tile bg-tile'} ${className}`}
+      className={`rounded-[18px] border-[1.2px] ${isOwn ? 'border-primaryOutline bg-primaryContainer' : 'border-surfaceCard bg-surfaceCard'} ${className}`}
     >
       {children}
     </View>

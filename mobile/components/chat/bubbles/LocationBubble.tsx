@@ -30,14 +30,14 @@ export function LocationBubble({ message, isOwn, onMore }: BubbleProps) {
       className="rounded-[18px]"
     >
       <Bubble isOwn={isOwn} className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3">
-        <View className="size-11 items-center justify-center rounded-full bg-fillGreen">
+        <View className="size-11 items-center justify-center rounded-full bg-fillSuccess">
           <Icon name="place" tone="white" />
         </View>
         <View className="shrink">
           <Text variant="rowTitle" className="text-left">
             Location
           </Text>
-          <Text variant="caption" tone="inkSoft" className="text-left">
+          <Text variant="caption" tone="foregroundMuted" className="text-left">
             {formatDegrees(lat, 'N', 'S')}, {formatDegrees(lng, 'E', 'W')}
           </Text>
         </View>

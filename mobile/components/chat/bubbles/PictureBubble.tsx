@@ -8,7 +8,7 @@ import { useMediaLink } from '../../../hooks/useMediaLink';
 import type { StackNavigation } from '../../../navigation/routes';
 import { roundToSeconds } from '../../../utils/time';
 import { getRowKey } from '../../../utils/timelineRows';
-import { counted, spoken } from '../../../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../../../utils/textFormat';
 import { Icon, IconButton, Text, BasePressable } from '../../base';
 import { LinkedPicture, ProgressBar, VideoLength } from '../../media';
 import { DeleteUnsentSheet } from '../DeleteUnsentSheet';
@@ -44,9 +44,9 @@ function Preview({ message, isOwn, onMore }: BubbleProps) {
   const [isLoaded, setLoaded] = useState(false);
   return (
     <BasePressable
-      aria-label={spoken(
+      aria-label={joinAccessibilityLabel(
         `${isVideo ? 'Play' : 'Open'} ${isOwn ? `your ${kind}` : `${kind} from ${senderName}`}`,
-        isVideo && counted(roundToSeconds(durationMs ?? 0), 'second'),
+        isVideo && formatCount(roundToSeconds(durationMs ?? 0), 'second'),
       )}
       onPress={() => navigation.navigate('Viewer', { conversationId, rowKey: getRowKey(message) })}
       {...getLongPressProps(message, onMore)}
@@ -72,9 +72,9 @@ function Preview({ message, isOwn, onMore }: BubbleProps) {
 function PicturePlaceholder({ hasFailed }: { hasFailed: boolean }) {
   return (
     <>
-      <Icon name={hasFailed ? 'broken-image' : 'image'} size={32} tone="inkSoft" />
+      <Icon name={hasFailed ? 'broken-image' : 'image'} size={32} tone="foregroundMuted" />
       {hasFailed && (
-        <Text variant="caption" tone="inkSoft" tight>
+        <Text variant="caption" tone="foregroundMuted" tight>
           The photo didn’t load
         </Text>
       )}
@@ -90,7 +90,7 @@ function UploadProgress({ message: { clientId, kind } }: { message: LocalMessage
   return (
     <View className="flex-row items-center pl-3" style={{ width: FRAME.width }}>
       <View className="flex-1 gap-1 py-1.5">
-        <Text variant="tag" tone="inkSoft" tight style={{ fontVariant: ['tabular-nums'] }}>
+        <Text variant="tag" tone="foregroundMuted" tight style={{ fontVariant: ['tabular-nums'] }}>
           {percent === null ? 'Waiting to upload' : `Uploading ${percent}%`}
         </Text>
         <ProgressBar label={`Uploading the ${kind}`} fraction={(percent ?? 0) / 100} />
@@ -98,7 +98,7 @@ function UploadProgress({ message: { clientId, kind } }: { message: LocalMessage
       <IconButton
         icon="close"
         label={`Don’t send this ${kind}`}
-        tone="inkSoft"
+        tone="foregroundMuted"
         onPress={() => setConfirming(true)}
       />
       <DeleteUnsentSheet

@@ -5,7 +5,7 @@ import { useClientSession } from '../../../context/clientSession';
 import { useClipControl } from '../../../hooks/useClipControl';
 import { formatSpokenAt } from '../../../utils/playbackLabels';
 import { roundToSeconds } from '../../../utils/time';
-import { counted, spoken } from '../../../utils/words';
+import { formatCount, joinAccessibilityLabel } from '../../../utils/textFormat';
 import { BasePressable, Text } from '../../base';
 import { ClipTime, PlayIndicator, Waveform } from '../../listening';
 import { SaveClipButton } from '../SaveClip';
@@ -21,9 +21,9 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
   return (
     <View>
       <BasePressable
-        aria-label={spoken(
+        aria-label={joinAccessibilityLabel(
           `${actionLabel} ${isOwn ? 'your clip' : `clip from ${message.senderName}`}`,
-          counted(roundToSeconds(message.durationMs ?? 0), 'second'),
+          formatCount(roundToSeconds(message.durationMs ?? 0), 'second'),
           spokenAtLabel,
           isClipUnheard && 'unheard',
         )}
@@ -35,14 +35,14 @@ export function VoiceBubble({ message, isOwn, onMore }: BubbleProps) {
           <PlayIndicator phase={phase} />
           <View className="shrink gap-1">
             {spokenAtLabel && (
-              <Text variant="caption" tone="inkSoft">
+              <Text variant="caption" tone="foregroundMuted">
                 {spokenAtLabel}
               </Text>
             )}
             <Waveform clip={message} isCurrent={isCurrent} />
             <View className="flex-row items-center gap-1.5">
               <ClipTime clip={message} isCurrent={isCurrent} />
-              {isClipUnheard && <View className="size-2 rounded-full bg-inkRed" />}
+              {isClipUnheard && <View className="size-2 rounded-full bg-foregroundError" />}
             </View>
           </View>
         </Bubble>

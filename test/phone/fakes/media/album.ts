@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { createPermissionCalls } from '../permission';
 
 /** What a photo or video holds. `width` and `height` are as stored, before `isTurned` applies. */
-export interface Facts {
+export interface MediaMetadata {
   type: 'image' | 'video' | null;
   width: number;
   height: number;
@@ -16,9 +16,9 @@ export interface Facts {
 }
 
 const createInitialState = () => ({
-  facts: new Map<string, Facts>(),
+  metadata: new Map<string, MediaMetadata>(),
   /** What the user chooses next in the picker. */
-  choice: null as Facts | null,
+  choice: null as MediaMetadata | null,
   library: { granted: false, denials: 0 },
   camera: { granted: false, denials: 0 },
   /** Decoded pictures and players that have not been released. */
@@ -28,21 +28,21 @@ const createInitialState = () => ({
 
 /** The state beneath the fakes of the photo and video libraries. */
 export const album = createInitialState();
-export const emptyAlbum = () => void Object.assign(album, createInitialState());
+export const resetAlbum = () => void Object.assign(album, createInitialState());
 
-export function cached(facts: Facts) {
-  const file = new File(Paths.cache, `shot-${album.facts.size}`);
-  file.write(new Uint8Array(facts.bytes ?? 1));
-  album.facts.set(file.uri, facts);
+export function createCachedFile(metadata: MediaMetadata) {
+  const file = new File(Paths.cache, `shot-${album.metadata.size}`);
+  file.write(new Uint8Array(metadata.bytes ?? 1));
+  album.metadata.set(file.uri, metadata);
   return file.uri;
 }
 
 export function decode(uri: string) {
-  const facts = album.facts.get(uri);
-  if (!new File(uri).exists || facts.fault === 'unreadable') throw new Error('Could not load');
-  const { width, height, isTurned } = facts;
-  return { ...facts, ...(isTurned && { width: height, height: width }) };
+  const metadata = album.metadata.get(uri);
+  if (!new File(uri).exists || metadata.fault === 'unreadable') throw new Error('Could not load');
+  const { width, height, isTurned } = metadata;
+  return { ...metadata, ...(isTurned && { width: height, height: width }) };
 }
 
-export const permissionCalls = (name: 'library' | 'camera') =>
+export const createAlbumPermissionCalls = (name: 'library' | 'camera') =>
   createPermissionCalls(() => album[name]);

@@ -1,8 +1,9 @@
 import { Component } from 'react';
-import { isIos, natively, os } from '../os';
-import { cached, permissionCalls } from './album';
+import { isIos, waitForNativeWork, os } from '../os';
+import { createCachedFile, createAlbumPermissionCalls } from './album';
 
-const [getCameraPermissionsAsync, requestCameraPermissionsAsync] = permissionCalls('camera');
+const [getCameraPermissionsAsync, requestCameraPermissionsAsync] =
+  createAlbumPermissionCalls('camera');
 export const Camera = { getCameraPermissionsAsync, requestCameraPermissionsAsync };
 
 const OVERSHOOT_MS = 70;
@@ -12,7 +13,7 @@ export class CameraView extends Component {
   private onUnmount = () => {};
 
   componentDidMount() {
-    void natively().then(this.props.onCameraReady);
+    void waitForNativeWork().then(this.props.onCameraReady);
   }
 
   componentWillUnmount() {
@@ -21,7 +22,13 @@ export class CameraView extends Component {
 
   /** Fifty megapixels. */
   takePictureAsync = async () => ({
-    uri: cached({ type: 'image', width: 8160, height: 6120, isTurned: true, bytes: 14e6 }),
+    uri: createCachedFile({
+      type: 'image',
+      width: 8160,
+      height: 6120,
+      isTurned: true,
+      bytes: 14e6,
+    }),
   });
 
   async recordAsync({ maxDuration }) {
@@ -33,7 +40,7 @@ export class CameraView extends Component {
     await new Promise((resolve, reject) => {
       this.stopRecording = resolve;
       this.onUnmount = isIos ? () => reject(new Error('Camera unmounted')) : resolve;
-      void natively(maxDuration * 1000 + OVERSHOOT_MS).then(resolve);
+      void waitForNativeWork(maxDuration * 1000 + OVERSHOOT_MS).then(resolve);
     });
     const seconds = (os.time.now() - startedAt) / 1000;
     // On iOS the camera shares the app's audio session, and a playback-only category has no input.
@@ -41,7 +48,14 @@ export class CameraView extends Component {
       isIos && os.audioModes.slice(audioModeCount).some((audioMode) => !audioMode.allowsRecording);
     const hasSound = !mute && !lostInput;
     return {
-      uri: cached({ type: 'video', width: 1280, height: 720, isTurned: true, seconds, hasSound }),
+      uri: createCachedFile({
+        type: 'video',
+        width: 1280,
+        height: 720,
+        isTurned: true,
+        seconds,
+        hasSound,
+      }),
     };
   }
 

@@ -1,4 +1,4 @@
-import { album, cached, decode } from './album';
+import { album, createCachedFile, decode } from './album';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
@@ -17,7 +17,7 @@ function manipulate(uri: string) {
       async function saveAsync({ format = SaveFormat.JPEG }) {
         const keepsAlpha = isTransparent && format !== SaveFormat.JPEG;
         return {
-          uri: cached({ type: 'image', width, height, isTransparent: keepsAlpha }),
+          uri: createCachedFile({ type: 'image', width, height, isTransparent: keepsAlpha }),
           width,
           height,
         };

@@ -1,6 +1,6 @@
-import { cached, decode } from './album';
+import { createCachedFile, decode } from './album';
 
 export async function getThumbnailAsync(uri: string) {
   const { width, height } = decode(uri);
-  return { uri: cached({ type: 'image', width, height }), width, height };
+  return { uri: createCachedFile({ type: 'image', width, height }), width, height };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { natively, SharedObject } from '../os';
+import { waitForNativeWork, SharedObject } from '../os';
 import { album } from './album';
 
 class VideoPlayer extends SharedObject {
@@ -10,7 +10,7 @@ class VideoPlayer extends SharedObject {
   constructor() {
     super();
     album.inMemory.add(this);
-    void natively().then(() => this.setStatus('readyToPlay'));
+    void waitForNativeWork().then(() => this.setStatus('readyToPlay'));
   }
 
   play = () => this.setPlaying(true);

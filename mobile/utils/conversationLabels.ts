@@ -7,14 +7,19 @@ import {
 } from '@farhail/protocol';
 import type { IconName } from '../components/base';
 import { formatMinutesSeconds } from './time';
-import { counted, dotted, isolated, spoken } from './words';
+import {
+  formatCount,
+  joinWithSeparator,
+  isolateBidiText,
+  joinAccessibilityLabel,
+} from './textFormat';
 
 export interface Summary {
   icon?: IconName;
   text: string;
 }
 
-function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
+function summarizeMessage({ kind, body, durationMs }: LocalMessage): Summary {
   const length = formatMinutesSeconds(durationMs ?? 0);
   switch (kind) {
     case 'text':
@@ -30,11 +35,11 @@ function messageSummary({ kind, body, durationMs }: LocalMessage): Summary {
   }
 }
 
-export function noticeSummary(notice: Notice): Required<Summary> {
+export function summarizeNotice(notice: Notice): Required<Summary> {
   switch (notice.kind) {
     case 'added':
       if (notice.asOwner) return { icon: 'verified-user', text: 'You now own this group' };
-      return { icon: 'group-add', text: `${isolated(notice.byName)} added you` };
+      return { icon: 'group-add', text: `${isolateBidiText(notice.byName)} added you` };
     case 'madePublic':
       return { icon: 'public', text: 'This group is now public' };
     case 'missedCall':
@@ -43,35 +48,40 @@ export function noticeSummary(notice: Notice): Required<Summary> {
 }
 
 /** "128 members · Muted". */
-export const conversationByline = ({ type, memberCount, muted }: Conversation): string =>
-  dotted(type === 'group' ? counted(memberCount, 'member') : 'Direct', muted && 'Muted');
+export const formatConversationSubtitle = ({ type, memberCount, muted }: Conversation): string =>
+  joinWithSeparator(
+    type === 'group' ? formatCount(memberCount, 'member') : 'Direct',
+    muted && 'Muted',
+  );
 
 /** The newest thing that happened in a conversation, be it a message or a notice. */
-export function latestIn(
+export function summarizeLatestActivity(
   conversation: Conversation,
   userId: string,
-): Summary & { at: string; isNotice?: boolean } {
-  const { notice, lastMessage, lastMessageAt: at, type } = conversation;
-  if (notice && (!lastMessage || notice.at >= at)) {
-    return { ...noticeSummary(notice), at: notice.at, isNotice: true };
+): Summary & { timestamp: string; isNotice?: boolean } {
+  const { notice, lastMessage, lastMessageAt: timestamp, type } = conversation;
+  if (notice && (!lastMessage || notice.at >= timestamp)) {
+    return { ...summarizeNotice(notice), timestamp: notice.at, isNotice: true };
   }
-  if (!lastMessage) return { text: 'No messages yet', at };
+  if (!lastMessage) return { text: 'No messages yet', timestamp };
 
-  const { icon, text } = messageSummary(lastMessage);
+  const { icon, text } = summarizeMessage(lastMessage);
   const sender =
-    lastMessage.senderId === userId ? 'You' : type === 'group' && shortName(lastMessage.senderName);
-  return { icon, text: sender ? `${isolated(sender)}: ${text}` : text, at };
+    lastMessage.senderId === userId
+      ? 'You'
+      : type === 'group' && getShortName(lastMessage.senderName);
+  return { icon, text: sender ? `${isolateBidiText(sender)}: ${text}` : text, timestamp };
 }
 
 /** A person's name where only one word fits. */
-export function shortName(name: string): string {
+export function getShortName(name: string): string {
   if (name === DELETED_USER_NAME) return name;
   return name.split(' ').find((word) => /\p{L}/u.test(word) && !word.endsWith('.')) ?? name;
 }
 
 /** "Fleet North, 3 unread, muted". */
-export const conversationLabel = (conversation: Conversation): string =>
-  spoken(
+export const formatConversationLabel = (conversation: Conversation): string =>
+  joinAccessibilityLabel(
     getConversationTitle(conversation),
     conversation.unreadCount > 0 && `${conversation.unreadCount} unread`,
     conversation.muted && 'muted',

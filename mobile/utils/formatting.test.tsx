@@ -28,11 +28,17 @@ test('a clip just short of a minute reads 1:00, and the shortest one 0:01', () =
 });
 
 test('a clip has an age only once it is a minute old, and a day ends at midnight', () => {
-  const at = new Date(2027, 0, 6, 23, 59, 30);
-  const after = (seconds) => [at.toISOString(), at.getTime() + seconds * 1000];
-  expect([formatAge(...after(59)), formatAge(...after(170))]).toEqual([null, '2 minutes ago']);
-  expect([formatDayLabel(...after(29)), formatDayLabel(...after(31))]).toEqual([
-    'Today',
-    'Yesterday',
+  const createdAt = new Date(2027, 0, 6, 23, 59, 30);
+  const getArgumentsAfter = (seconds) => [
+    createdAt.toISOString(),
+    createdAt.getTime() + seconds * 1000,
+  ];
+  expect([formatAge(...getArgumentsAfter(59)), formatAge(...getArgumentsAfter(170))]).toEqual([
+    null,
+    '2 minutes ago',
   ]);
+  expect([
+    formatDayLabel(...getArgumentsAfter(29)),
+    formatDayLabel(...getArgumentsAfter(31)),
+  ]).toEqual(['Today', 'Yesterday']);
 });
