@@ -45,7 +45,7 @@ test('with no server, signing out or in fails clearly and changes nothing', asyn
   expect(ben.isSignedIn()).toBe(false);
 });
 
-test('a refused token returns to sign-in, and what was unsent goes when its owner is back', async () => {
+test('a rejected token returns to sign-in, and the outbox is sent when its owner signs in again', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ben.link.cut();
   await ben.talk(north, 'kept');
@@ -59,7 +59,7 @@ test('a refused token returns to sign-in, and what was unsent goes when its owne
   expect(ana.speaker.getPlayedClips()).toEqual(['kept']);
 });
 
-test('after a refused token, the next account sends nothing of the last one’s', async () => {
+test('after a rejected token, the next account sends nothing of the last one’s', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
   ben.link.cut();
   await ben.talk(north, 'Ben’s');

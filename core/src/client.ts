@@ -10,7 +10,7 @@ const TOKEN_KEY = 'farhail.token';
 
 export type ClientState =
   | { phase: 'starting' }
-  /** The phone's storage would not open. Nothing was overwritten, and `start` tries again. */
+  /** Storage could not be read. Nothing was overwritten, and `start` retries. */
   | { phase: 'unreadable' }
   /** `endReason` is null if no session has ended since launch. */
   | { phase: 'signedOut'; endReason: SessionEndReason | null }
@@ -119,7 +119,7 @@ export function createClient(device: Device, transport: Transport) {
       await startSession(authSession);
     },
 
-    /** Needs the server, since only it can end the token, its push tone and its location shares. */
+    /** Needs the server, since only it can revoke the token, its push token and its location shares. */
     signOut: async () => endSession?.('signedOut', ({ api }) => api.signOut()),
     deleteAccount: async () => endSession?.('accountDeleted', ({ api }) => api.deleteAccount()),
   };

@@ -1,7 +1,7 @@
 import type { Account, Message } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
 import { createCalls } from './calls/calls';
-import { ringForCalls } from './calls/ringer';
+import { startRinger } from './calls/ringer';
 import { startCues } from './cues';
 import type { Device } from './device';
 import { openDrafts } from './drafts';
@@ -46,10 +46,10 @@ import { trackReplyTarget } from './talk/replyTarget';
 import { trackSpeakers } from './talk/speakers';
 import { createScheduler } from './time/scheduler';
 
-/** Everything that one signed-in account does on one phone. Each part has a zustand `state`. */
+/** Everything that one signed-in account does on one phone. Each module has a zustand `state`. */
 export type ClientSession = Awaited<ReturnType<typeof openClientSession>>;
 
-/** Builds the parts from what the phone has stored, and switches on. It never waits for the network. */
+/** Creates the modules from stored data and starts them. Never waits for the network. */
 export async function openClientSession(
   device: Device,
   transport: Transport,
@@ -70,7 +70,7 @@ export async function openClientSession(
   const putFile = createPutFile(api, device.upload);
   const settings = await openSettings(recordStore);
   const conversationStore = await openConversationStore({ recordStore, scheduler, userId });
-  const base = {
+  const baseDependencies = {
     device,
     userId,
     recordStore,
@@ -89,36 +89,39 @@ export async function openClientSession(
     blockedIds: conversationStore.state.getState().blockedIds,
     hasMuted: (conversationId) => conversationStore.find(conversationId)?.muted ?? false,
   });
-  const queue = await openQueue({ ...base, getAutoplayContext });
-  const source = await openClipSource({ ...base, queue, directory: directories.clips });
+  const queue = await openQueue({ ...baseDependencies, getAutoplayContext });
+  const source = await openClipSource({ ...baseDependencies, queue, directory: directories.clips });
   const bypassedClips = await openBypassedClips({ recordStore, queue });
-  const playback = createPlayback({ ...base, queue, source, bypassedClips });
-  const listening = { ...base, queue, source, playback };
-  const savedVoices = await openSavedVoices({ ...listening, directory: directories.saved });
-  const timelines = await openTimelines(listening);
-  const readTracker = await openReadTracker({ ...listening, timelines });
-  const heardReporter = await openHeardReporter(base);
-  const lastOwnClips = await openLastOwnClips(base);
-  const presence = createPresence(base);
-
-  const streams = createClipStreams(base);
-  const outbox = await openOutbox({
-    ...base,
-    directory: directories.outbox,
-    messageSender: createMessageSender({ ...base, streams }),
+  const playback = createPlayback({ ...baseDependencies, queue, source, bypassedClips });
+  const playbackDependencies = { ...baseDependencies, queue, source, playback };
+  const savedVoices = await openSavedVoices({
+    ...playbackDependencies,
+    directory: directories.saved,
   });
-  const sync = createSync({ ...listening, readTracker, outbox });
-  const pushToTalk = createPushToTalk({ ...listening, streams, outbox });
-  const replyTarget = trackReplyTarget(listening);
-  const speakers = trackSpeakers(base);
-  const profile = createProfile(base, account);
+  const timelines = await openTimelines(playbackDependencies);
+  const readTracker = await openReadTracker({ ...playbackDependencies, timelines });
+  const heardReporter = await openHeardReporter(baseDependencies);
+  const lastOwnClips = await openLastOwnClips(baseDependencies);
+  const presence = createPresence(baseDependencies);
+
+  const streams = createClipStreams(baseDependencies);
+  const outbox = await openOutbox({
+    ...baseDependencies,
+    directory: directories.outbox,
+    messageSender: createMessageSender({ ...baseDependencies, streams }),
+  });
+  const sync = createSync({ ...playbackDependencies, readTracker, outbox });
+  const pushToTalk = createPushToTalk({ ...playbackDependencies, streams, outbox });
+  const replyTarget = trackReplyTarget(playbackDependencies);
+  const speakers = trackSpeakers(baseDependencies);
+  const profile = createProfile(baseDependencies, account);
   const drafts = await openDrafts(recordStore);
   await pushToTalk.checkPermission();
-  const calls = createCalls(base);
-  const locationTracker = await openLocationTracker(base);
-  const sharing = await openSharing({ ...base, locationTracker });
+  const calls = createCalls(baseDependencies);
+  const locationTracker = await openLocationTracker(baseDependencies);
+  const sharing = await openSharing({ ...baseDependencies, locationTracker });
 
-  const stopPrefetching = prefetchClips(listening);
+  const stopPrefetching = prefetchClips(playbackDependencies);
   subscribeToProfileChanges(sessionEvents, [
     conversationStore.mapLastMessages,
     timelines.mapMessages,
@@ -130,9 +133,9 @@ export async function openClientSession(
   });
   calls.onConnected(({ conversationId }) => queue.prioritizeConversation(conversationId));
   settings.state.subscribe(queue.prune);
-  manageDefaultDestination({ ...base, pushToTalk, outbox });
+  manageDefaultDestination({ ...baseDependencies, pushToTalk, outbox });
   conversationStore.state.subscribe(queue.prune);
-  startCues({ ...listening, outbox, readTracker, calls });
+  startCues({ ...playbackDependencies, outbox, readTracker, calls });
 
   function retryPendingWork() {
     scheduler.tick();
@@ -141,12 +144,12 @@ export async function openClientSession(
     playback.retryIfStalled();
   }
 
-  const attachments = [
+  const disposers = [
     stopPrefetching,
     speakers.stop,
     presence.stop,
-    manageBackgroundPlayback(listening),
-    ringForCalls({ ...base, calls, pushToTalk }),
+    manageBackgroundPlayback(playbackDependencies),
+    startRinger({ ...baseDependencies, calls, pushToTalk }),
     locationTracker.close,
     device.lifecycle.onNetworkChange(connection.reconnect),
     device.lifecycle.onVisibleChange((visible) => {
@@ -167,8 +170,8 @@ export async function openClientSession(
     profile,
     settings,
     conversationStore,
-    memberships: createMemberships({ ...base, sync }),
-    messageDeletions: createMessageDeletions({ ...listening, sync, timelines }),
+    memberships: createMemberships({ ...baseDependencies, sync }),
+    messageDeletions: createMessageDeletions({ ...playbackDependencies, sync, timelines }),
     readTracker,
     heardReporter,
     lastOwnClips,
@@ -181,14 +184,14 @@ export async function openClientSession(
     outbox,
     queue,
     playback,
-    playFromChat: createPlayFromChat({ ...listening, timelines }),
+    playFromChat: createPlayFromChat({ ...playbackDependencies, timelines }),
     bypassedClips,
     savedVoices,
     calls,
     locationTracker,
     sharing,
-    createPinStore: (conversationId: string) => createPins(base, conversationId),
-    /** Tries now whatever is waiting for a retry. */
+    createPinStore: (conversationId: string) => createPins(baseDependencies, conversationId),
+    /** Runs every scheduled retry immediately. */
     retryPendingWork,
     refreshSignedUrls: (message: Pick<Message, 'id' | 'conversationId' | 'seq'>) =>
       refreshSignedUrls(api, message),
@@ -197,7 +200,7 @@ export async function openClientSession(
 
     async close() {
       playback.silence();
-      attachments.forEach((detach) => detach());
+      disposers.forEach((dispose) => dispose());
       connection.close();
       await pushToTalk.interruptRecording();
       await sharing.close();

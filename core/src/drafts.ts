@@ -2,9 +2,9 @@ import { Id } from '@farhail/protocol';
 import { z } from 'zod';
 import type { RecordStore } from './storage/records';
 
-/** Text typed in Chat and not sent yet, by conversation. It outlives the app. */
+/** Unsent Chat text by conversation id, persisted across restarts. */
 export async function openDrafts(recordStore: RecordStore) {
-  const stored = recordStore.records('drafts', z.tuple([Id, z.string()]));
+  const stored = recordStore.openList('drafts', z.tuple([Id, z.string()]));
   const drafts = new Map(await stored.load());
 
   return {

@@ -39,7 +39,7 @@ const DEFAULTS: Preferences = {
 export type Settings = Awaited<ReturnType<typeof openSettings>>;
 
 export async function openSettings(recordStore: RecordStore) {
-  const stored = recordStore.records('settings', Preferences);
+  const stored = recordStore.openList('settings', Preferences);
   const [preferences = DEFAULTS] = await stored.load();
   const state = createStore<Preferences>(() => preferences);
 

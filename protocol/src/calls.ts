@@ -6,7 +6,7 @@ export interface QuickCall {
   id: string;
   conversationId: string;
   caller: PublicProfile;
-  /** A call that rang out, or that the caller gave up, is `missed`. */
+  /** A call that expired, or that the caller cancelled, is `missed`. */
   state: 'ringing' | 'answered' | 'declined' | 'missed';
   expiresAt: string;
 }

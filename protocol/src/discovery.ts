@@ -28,7 +28,7 @@ export const GroupQuery = z.object({
 });
 export type GroupQuery = z.infer<typeof GroupQuery>;
 
-/** All that a stranger sees of a public group. */
+/** The fields of a public group that a non-member can read. */
 export interface GroupListing {
   id: string;
   name: string;
@@ -63,6 +63,6 @@ export interface GroupResult extends GroupListing {
 }
 
 export interface GroupPage extends Page<GroupResult> {
-  /** Why these groups: `lively` stands in when no group matches the caller's interests. */
+  /** The source of the results. `lively` is the fallback if no group matches the caller's interests. */
   basis: 'search' | 'interests' | 'lively';
 }

@@ -18,7 +18,7 @@ import type { Presence, PresenceRequest } from './presence';
 import type { ClipReceipts, HeardClips, HeardRequest } from './receipts';
 import type { MessageDeletion } from './sync';
 
-/** A live message. A short clip rides along as `clip` when the listener's link has room for it. */
+/** A live message. A short clip is inlined as `clip` if it fits the recipient's window. */
 export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
 
 export const Receipt = z.object({ messageId: Id });
@@ -27,50 +27,50 @@ export type Receipt = z.infer<typeof Receipt>;
 export const Visibility = z.object({ visible: z.boolean() });
 export type Visibility = z.infer<typeof Visibility>;
 
-/** Any client event but `send` may pass a Socket.IO callback to learn how it went. */
-export type AckCallback = (outcome: { error?: ApiErrorBody }) => void;
+/** Any client event but `send` may pass a Socket.IO callback to receive its result. */
+export type AckCallback = (result: { error?: ApiErrorBody }) => void;
 
 export interface ClientEvents {
   /** Answered by `ack`. One socket's sends are handled in the order they arrive. */
   send: (request: SendRequest) => void;
-  piece: (piece: UploadChunk, outcome?: AckCallback) => void;
-  /** Gives up a slot and its pieces, after a cancelled or too-short hold. */
-  discard: (slot: SlotDiscard, outcome?: AckCallback) => void;
-  /** Confirms someone else's voice message: no push tone for it, and its bytes leave the window. */
-  received: (receipt: Receipt, outcome?: AckCallback) => void;
+  piece: (chunk: UploadChunk, callback?: AckCallback) => void;
+  /** Deletes an upload slot and its chunks, as after a cancelled or too-short recording. */
+  discard: (slot: SlotDiscard, callback?: AckCallback) => void;
+  /** Confirms someone else's voice message: no push for it, and its bytes leave the window. */
+  received: (receipt: Receipt, callback?: AckCallback) => void;
   /** The callback follows the commit. Ids that the caller did not receive as clips are ignored. */
-  heard: (request: HeardRequest, outcome?: AckCallback) => void;
+  heard: (request: HeardRequest, callback?: AckCallback) => void;
   /** Subscribes this socket to `presence`, replacing its previous subscription. */
-  'presence.watch': (request: PresenceRequest, outcome?: AckCallback) => void;
-  read: (mark: ReadPosition, outcome?: AckCallback) => void;
-  'member.speaking': (state: Speaking, outcome?: AckCallback) => void;
+  'presence.watch': (request: PresenceRequest, callback?: AckCallback) => void;
+  read: (position: ReadPosition, callback?: AckCallback) => void;
+  'member.speaking': (state: Speaking, callback?: AckCallback) => void;
   /** A socket starts as visible. One that is not gets no `member.speaking`, and all else as usual. */
-  visibility: (state: Visibility, outcome?: AckCallback) => void;
-  'location.update': (update: LocationUpdate, outcome?: AckCallback) => void;
+  visibility: (state: Visibility, callback?: AckCallback) => void;
+  'location.update': (update: LocationUpdate, callback?: AckCallback) => void;
   /** Subscribes this socket to one conversation's pins, replacing its previous subscription. */
-  'map.open': (request: MapOpenRequest, outcome?: AckCallback) => void;
-  'map.close': (request: MapCloseRequest, outcome?: AckCallback) => void;
+  'map.open': (request: MapOpenRequest, callback?: AckCallback) => void;
+  'map.close': (request: MapCloseRequest, callback?: AckCallback) => void;
 }
 
 export interface ServerEvents {
   /** Sent once the socket is listening: whatever is committed after it is delivered live. */
-  welcome: (hello: { serverTime: string; user: Account; blockedIds: string[] }) => void;
-  /** Live events may have been lost, so catch up as after a reconnect. */
+  welcome: (event: { serverTime: string; user: Account; blockedIds: string[] }) => void;
+  /** Live events may have been lost, so the client must sync as after a reconnect. */
   resync: () => void;
   ack: (ack: Ack) => void;
   /** Goes to every member's phones, the sender's too. */
-  message: (delivery: MessageEventPayload) => void;
+  message: (payload: MessageEventPayload) => void;
   'message.deleted': (deletion: MessageDeletion) => void;
   'member.speaking': (state: Speaking & { userId: string }) => void;
   /** Your own view of a conversation is new or changed: joined, role, mute, notice, canSend. */
   conversation: (conversation: Conversation) => void;
   /** A group's details, members or roles changed. */
-  'conversation.changed': (facts: ConversationMetadata) => void;
+  'conversation.changed': (metadata: ConversationMetadata) => void;
   'conversation.gone': (removal: ConversationRemoval) => void;
   /** Sent only to a socket whose session fetched that member list while it was connected. */
   'members.changed': (change: MemberListChange) => void;
   /** Another of your phones read up to `seq`. */
-  read: (mark: Required<ReadPosition>) => void;
+  read: (position: Required<ReadPosition>) => void;
   /** To an account with several phones: one of them played these clips to their end. */
   heard: (clips: HeardClips) => void;
   /** To the sender of a clip that gained listeners. */

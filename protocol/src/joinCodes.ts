@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { GroupListing } from './discovery';
 import { DAY } from './limits';
-import { withAsciiDigits } from './text';
+import { toAsciiDigits } from './text';
 
 /** A code is drawn from `USER_CODE.alphabet`, which gives it 59 random bits. */
 export const JOIN_CODE = { length: 12, ttlMs: 7 * DAY } as const;
@@ -24,7 +24,7 @@ export const parseJoinLink = (url: string): string | undefined =>
 
 /** Prefers the last link in `input`, because a group's name or a phone number can resemble a code. */
 function extractJoinCode(input: string): string {
-  const text = withAsciiDigits(input.normalize('NFKC').replace(/\p{Cf}/gu, '')).toUpperCase();
+  const text = toAsciiDigits(input.normalize('NFKC').replace(/\p{Cf}/gu, '')).toUpperCase();
   const linkedCode = [...text.matchAll(LINKED_CODE)].at(-1)?.[1];
   const candidate = linkedCode ?? text.match(FORMATTED_CODE)?.at(-1) ?? text;
   return candidate.replace(/[\s\p{P}]/gu, '');

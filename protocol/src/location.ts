@@ -3,10 +3,16 @@ import { Id } from './basics';
 import { DAY, SHARING } from './limits';
 import type { PublicProfile } from './people';
 
-const OFF_THE_MAP = 'That position is not on the map.';
+const INVALID_POSITION_MESSAGE = 'That position is not on the map.';
 export const Position = z.object({
-  lat: z.number(OFF_THE_MAP).min(-90, OFF_THE_MAP).max(90, OFF_THE_MAP),
-  lng: z.number(OFF_THE_MAP).min(-180, OFF_THE_MAP).max(180, OFF_THE_MAP),
+  lat: z
+    .number(INVALID_POSITION_MESSAGE)
+    .min(-90, INVALID_POSITION_MESSAGE)
+    .max(90, INVALID_POSITION_MESSAGE),
+  lng: z
+    .number(INVALID_POSITION_MESSAGE)
+    .min(-180, INVALID_POSITION_MESSAGE)
+    .max(180, INVALID_POSITION_MESSAGE),
 });
 export type Position = z.infer<typeof Position>;
 

@@ -5,7 +5,7 @@ import { CLIP, KIB, MIB, PHOTO, SECOND, SOCKET, VIDEO } from './limits';
 export const MediaKind = z.enum(['voice', 'photo', 'video']);
 export type MediaKind = z.infer<typeof MediaKind>;
 
-/** Each kind's size limit, and the words with which app and server both refuse what is past it. */
+/** Each kind's size limit, and the message with which the app and the server reject a larger file. */
 export const MEDIA_LIMITS = {
   voice: {
     maxBytes: CLIP.maxBytes,
@@ -20,7 +20,7 @@ export const MEDIA_LIMITS = {
 
 export const SlotRequest = z.object({
   kind: MediaKind,
-  /** A hint only: the server judges a file by its content. */
+  /** A hint only: the server detects the type from the content. */
   contentType: z.string().regex(/^[\x20-\x7e]{1,100}$/),
   size: z.int().positive().optional(),
 });
@@ -41,14 +41,14 @@ export const UploadPartQuery = z.object({
   hasMore: z.stringbool().default(false),
 });
 
-/** Part of a clip that is still being recorded. A later piece overwrites what it overlaps. */
+/** Part of a clip that is still being recorded. A later chunk overwrites what it overlaps. */
 export const UploadChunk = z.object({
   mediaKey: Id,
   offset: z.int().nonnegative(),
   bytes: z.custom<Uint8Array>(
     (value) =>
       value instanceof Uint8Array && value.length > 0 && value.length <= SOCKET.maxChunkBytes,
-    `A piece holds 1 to ${SOCKET.maxChunkBytes} bytes.`,
+    `A chunk must have 1 to ${SOCKET.maxChunkBytes} bytes.`,
   ),
 });
 export type UploadChunk = z.infer<typeof UploadChunk>;

@@ -19,7 +19,7 @@ export const Loudness = z
   .refine(({ speechDb, peakDb }) => speechDb <= peakDb);
 export type Loudness = z.infer<typeof Loudness>;
 
-/** An invalid value parses as undefined, so that it never costs the clip. */
+/** An invalid value parses as undefined, so that the clip is still accepted. */
 export const OptionalLoudness = Loudness.optional().catch(undefined);
 
 /** `&speechDb=&peakDb=`, appended to the `uploadUrl` of a clip. An invalid value parses as undefined. */
@@ -80,12 +80,12 @@ export const isVisible = <Entry extends HistoryEntry>(
   entry: Entry,
 ): entry is Exclude<Entry, HiddenMessage> => !('hidden' in entry);
 
-const Addressed = z.object({ clientId: Id, conversationId: Id });
+const SendRequestBase = z.object({ clientId: Id, conversationId: Id });
 const DurationMs = z.number().nonnegative().optional();
 
 export const SendRequest = z.discriminatedUnion('kind', [
-  Addressed.extend({ kind: z.literal('text'), body: MessageText }),
-  Addressed.extend({
+  SendRequestBase.extend({ kind: z.literal('text'), body: MessageText }),
+  SendRequestBase.extend({
     kind: z.literal('voice'),
     mediaKey: Id,
     durationMs: DurationMs,
@@ -93,18 +93,18 @@ export const SendRequest = z.discriminatedUnion('kind', [
     loudness: OptionalLoudness,
     /** The time since the release. An invalid value parses as undefined. */
     ageMs: z.number().nonnegative().max(HISTORY_RETENTION_MS).optional().catch(undefined),
-    /** Given when the clip came in pieces: what they must add up to. */
+    /** For a chunked upload: the size and hash of the assembled file. */
     size: z.int().positive().optional(),
     sha256: z.hash('sha256').toLowerCase().optional(),
   }),
-  Addressed.extend({ kind: z.literal('photo'), mediaKey: Id }),
-  Addressed.extend({
+  SendRequestBase.extend({ kind: z.literal('photo'), mediaKey: Id }),
+  SendRequestBase.extend({
     kind: z.literal('video'),
     mediaKey: Id,
     posterKey: Id.optional(),
     durationMs: DurationMs,
   }),
-  Addressed.extend({ kind: z.literal('location'), ...Position.shape }),
+  SendRequestBase.extend({ kind: z.literal('location'), ...Position.shape }),
 ]);
 export type SendRequest = z.infer<typeof SendRequest>;
 
@@ -112,7 +112,7 @@ export type Ack =
   { clientId: string; message: Message } | { clientId: string; error: ApiErrorBody };
 
 const Digits = z.string().regex(/^\d+$/, 'Expected a whole number.').transform(Number);
-const Bound = z
+const SeqBound = z
   .preprocess((value) => (value === '' ? undefined : value), Digits.pipe(Seq).optional())
   .optional();
 
@@ -122,8 +122,8 @@ const Bound = z
  */
 export const HistoryQuery = z
   .object({
-    before: Bound,
-    after: Bound,
+    before: SeqBound,
+    after: SeqBound,
     limit: Digits.pipe(z.int().min(1).max(PAGE_SIZE.maxMessages)).default(PAGE_SIZE.messages),
   })
   .refine(

@@ -56,10 +56,10 @@ test.each(['12345', '1234567', '12345O', 123456])('the code %j is rejected', (in
 });
 
 test('a user code is the same in any case and width, with any spaces and dashes', () => {
-  const wide = (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+  const toFullWidth = (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
   const keystroke = fc.tuple(
     fc.constantFrom(...USER_CODE.alphabet),
-    fc.constantFrom(String, wide, (letter) => letter.toLowerCase()),
+    fc.constantFrom(String, toFullWidth, (letter) => letter.toLowerCase()),
     fc.constantFrom('', '', ' ', '-', '–', '\u00A0', '\u200B'),
   );
   const keystrokes = fc.array(keystroke, {
@@ -77,9 +77,9 @@ test('a user code is the same in any case and width, with any spaces and dashes'
 });
 
 test('interests are counted without repeats, and come only from the list', () => {
-  const five = ['hiking', 'driving', 'travel', 'taxi', 'family'];
-  expect(InterestTags.parse([...five, ' Hiking '])).toEqual(five);
-  expect(getErrorMessage(InterestTags, [...five, 'music'])).toBe('Pick up to 5 interests.');
+  const fiveTags = ['hiking', 'driving', 'travel', 'taxi', 'family'];
+  expect(InterestTags.parse([...fiveTags, ' Hiking '])).toEqual(fiveTags);
+  expect(getErrorMessage(InterestTags, [...fiveTags, 'music'])).toBe('Pick up to 5 interests.');
   expect(getErrorMessage(InterestTags, ['knitting'])).toBe('Pick interests from the list.');
 });
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Id, Timestamp } from './basics';
 import { SIGN_IN_CODE, TEXT_LIMITS } from './limits';
 import { InterestTags, StoredInterestTags } from './tags';
-import { createTextSchema, foldForSearch, withAsciiDigits } from './text';
+import { createTextSchema, foldForSearch, toAsciiDigits } from './text';
 
 export const DELETED_USER_NAME = 'Deleted user';
 
@@ -56,7 +56,7 @@ export const Email = z
 const INVALID_SIGN_IN_CODE_MESSAGE = `The code has ${SIGN_IN_CODE.digits} digits.`;
 export const SignInCode = z
   .string(INVALID_SIGN_IN_CODE_MESSAGE)
-  .overwrite((text) => withAsciiDigits(stripSeparators(text)))
+  .overwrite((text) => toAsciiDigits(stripSeparators(text)))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), INVALID_SIGN_IN_CODE_MESSAGE);
 
 export const CodeRequest = z.object({ email: Email });
@@ -75,7 +75,7 @@ export const USER_CODE = { length: 8, alphabet: '23456789ABCDEFGHJKMNPQRSTUVWXYZ
 const INVALID_USER_CODE_MESSAGE = `A code has ${USER_CODE.length} letters and digits.`;
 export const UserCode = z
   .string(INVALID_USER_CODE_MESSAGE)
-  .overwrite((text) => withAsciiDigits(stripSeparators(text)).toUpperCase())
+  .overwrite((text) => toAsciiDigits(stripSeparators(text)).toUpperCase())
   .regex(new RegExp(`^[A-Z0-9]{${USER_CODE.length}}$`), INVALID_USER_CODE_MESSAGE);
 
 /** Gives the same result for names that differ only in case, spacing, accents or look-alike letters. */

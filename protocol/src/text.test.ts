@@ -152,15 +152,15 @@ test.each([
 
 test('text that the app has normalized is not changed again by the server', () => {
   assertProperty(typedTextArbitrary, (text) => {
-    for (const tidy of [normalizeLine, normalizeMultilineText, foldForSearch])
-      expect(tidy(tidy(text))).toBe(tidy(text));
+    for (const normalizeText of [normalizeLine, normalizeMultilineText, foldForSearch])
+      expect(normalizeText(normalizeText(text))).toBe(normalizeText(text));
   });
 });
 
 test('composed and decomposed spellings are stored and searched alike', () => {
   assertProperty(typedTextArbitrary, (text) => {
-    for (const tidy of [normalizeLine, foldForSearch])
-      expect(tidy(text.normalize('NFD'))).toBe(tidy(text.normalize('NFC')));
+    for (const normalizeText of [normalizeLine, foldForSearch])
+      expect(normalizeText(text.normalize('NFD'))).toBe(normalizeText(text.normalize('NFC')));
   });
 });
 

@@ -34,7 +34,7 @@ export const normalizeLine = (text: string): string =>
   normalizeMultilineText(text.replace(DIRECTION_MARKS, '')).replace(/\s+/g, ' ');
 
 /** Many keypads type their own script's digits, which Unicode always lists in runs from 0 to 9. */
-export const withAsciiDigits = (text: string): string =>
+export const toAsciiDigits = (text: string): string =>
   text.replace(/\p{Nd}/gu, (digit) => {
     const codePoint = digit.codePointAt(0) ?? 0;
     let index = 0;
@@ -97,7 +97,7 @@ const toHiragana = (katakana: string) =>
 /** The form in which text is searched: no case, accents or punctuation, and one space between words. */
 export function foldForSearch(text: string): string {
   return (
-    withAsciiDigits(text)
+    toAsciiDigits(text)
       // Typed as an apostrophe, it would decompose into a space.
       .replaceAll('´', '')
       .normalize('NFKD')

@@ -9,7 +9,7 @@ import { isPermanentApiError } from '../net/responses';
 import type { Settings } from '../settings';
 import type { Scheduler } from '../time/scheduler';
 
-// The server resends each ringing call after `welcome`. One that it leaves out ended meanwhile.
+// The server resends each ringing call after `welcome`. An omitted call has ended.
 const RESEND_TIMEOUT_MS = 5 * SECOND;
 
 export interface CallsState {
@@ -30,7 +30,7 @@ interface Dependencies {
 
 export type Calls = ReturnType<typeof createCalls>;
 
-/** Quick calls. An answered one is over at once: all it does is select its conversation on both clients. */
+/** Quick calls. Answering one ends it, and selects its conversation on both clients. */
 export function createCalls({
   device,
   userId,
@@ -42,7 +42,7 @@ export function createCalls({
   const state = createStore<CallsState>(() => ({ incoming: [], outgoing: null }));
   const events = createNanoEvents<{ connected: (call: QuickCall) => void }>();
   const timeouts = new Map<string, Disposer>();
-  // Replies and events overtake each other, and a call that is over must not ring again.
+  // Responses and events arrive in any order, and an ended call must not ring again.
   const endedCalls = new Map<string, QuickCall>();
   let firstWelcomeTime: number | null = null;
 
@@ -60,11 +60,11 @@ export function createCalls({
 
   async function handleTimeout(call: QuickCall) {
     if (!isPlacedHere(call)) return state.setState({ incoming: excludeIncoming(call) });
-    // Cancelling a call that is over changes nothing, and the reply tells how it ended.
+    // Cancelling an ended call has no effect, and the response has its final state.
     applyCallUpdate((await sendReply(call, 'cancel')) ?? { ...call, state: 'missed' });
   }
 
-  /** If the server cannot be told, the call rings out by itself. */
+  /** Resolves with null if the request fails. The call then expires on the server. */
   const sendReply = ({ conversationId }: QuickCall, action: 'decline' | 'cancel') =>
     api.replyToCall(conversationId, { action }).catch((error: unknown) => {
       logUnexpectedError(device.logger, 'Call reply failed', error);
@@ -83,7 +83,7 @@ export function createCalls({
     state.setState({ outgoing: null });
     if (!outgoing || endedCalls.has(outgoing.id)) return;
     endCall({ ...outgoing, state: 'missed' });
-    // A cancel that got lost leaves it ringing, and calling again then gives this same call.
+    // After a failed cancel the call still rings, and a new call request returns it again.
     void sendReply(outgoing, 'cancel').then((reply) => reply ?? endedCalls.delete(outgoing.id));
   }
 
@@ -129,7 +129,7 @@ export function createCalls({
     /** This phone placed or answered a call, and has selected its conversation. */
     onConnected: (handler: (call: QuickCall) => void): Disposer => events.on('connected', handler),
     hangUp,
-    /** Silences a call on this phone alone. The caller hears it ring out. */
+    /** Dismisses a call on this phone only. For the caller it rings until it expires. */
     ignore: endCall,
 
     async ring(conversationId: string) {

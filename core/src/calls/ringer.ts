@@ -16,39 +16,39 @@ interface Dependencies {
 
 /**
  * Rings through the system's notifications, which obey the silent switch and need no screen.
- * It waits while the user talks, or the tone would be in the clip.
+ * It pauses during a recording, which would otherwise capture the tone.
  */
-export function ringForCalls({
+export function startRinger({
   device: { push },
   scheduler,
   calls,
   pushToTalk,
 }: Dependencies): Disposer {
-  const again = scheduler.createTimer(ring);
+  const ringTimer = scheduler.createTimer(showCallAlert);
   let conversationId: string | undefined;
 
-  function ring() {
+  function showCallAlert() {
     if (!conversationId) return;
     push.show({ kind: 'call', conversationId });
-    again.set(RING_INTERVAL_MS);
+    ringTimer.set(RING_INTERVAL_MS);
   }
 
-  function settle() {
-    const before = conversationId;
+  function reconcileState() {
+    const previousId = conversationId;
     const isTalking = pushToTalk.state.getState().phase !== 'idle';
     conversationId = isTalking ? undefined : calls.state.getState().incoming[0]?.conversationId;
-    if (conversationId === before) return;
-    if (conversationId) again.set(MICROPHONE_OFF_DELAY_MS);
+    if (conversationId === previousId) return;
+    if (conversationId) ringTimer.set(MICROPHONE_OFF_DELAY_MS);
     else push.dismiss('call');
   }
 
-  const subscriptions = [
-    calls.state.subscribe(settle),
-    pushToTalk.state.subscribe(settle),
-    again.clear,
+  const disposers = [
+    calls.state.subscribe(reconcileState),
+    pushToTalk.state.subscribe(reconcileState),
+    ringTimer.clear,
   ];
   return () => {
-    subscriptions.forEach((cancel) => cancel());
+    disposers.forEach((dispose) => dispose());
     push.dismiss('call');
   };
 }

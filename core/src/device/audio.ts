@@ -11,8 +11,8 @@ export interface Microphone {
   permission(): Promise<Permission>;
   requestAccess(): Promise<Permission>;
   /**
-   * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once sound is really
-   * being captured. Never called before the last recording has finished or been given up.
+   * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once capture has
+   * started. Never called before the previous recording has finished or timed out.
    */
   open(events: RecordingEvents): Promise<Recording>;
 }
@@ -27,7 +27,7 @@ export interface RecordingEvents {
 }
 
 export interface Recording {
-  /** What the growing file holds from `offset` on. May be empty, and may still change. */
+  /** Returns the file's current bytes from `offset` on. They may be empty, and may still change. */
   readFrom(offset: number): Promise<Uint8Array>;
   /** Turns the microphone off, deletes the recorder's own file and returns the whole clip. */
   finish(): Promise<Uint8Array>;
@@ -49,18 +49,18 @@ export interface Player {
 export interface PlayerEvents {
   /** Several times a second while sound comes out. */
   onProgress(positionMs: number): void;
-  /** `failed` blames the file; `interrupted` blames the moment, as during a phone call. */
+  /** `failed`: the file is unplayable. `interrupted`: a temporary cause, such as a phone call. */
   onEnd(outcome: 'finished' | 'failed' | 'interrupted'): void;
 }
 
 export interface PlaybackHandle {
-  /** Silences it at once and returns the position reached, in milliseconds. */
+  /** Stops playback immediately and returns the position reached, in milliseconds. */
   stop(): number;
 }
 
 /** The background audio session that keeps the app alive while the phone is locked. */
 export interface BackgroundAudio {
-  /** Only called while the app is visible, and again at each return, so it must bear repeating. */
+  /** Only called while the app is visible, and on each return to the foreground. Idempotent. */
   start(events: BackgroundAudioEvents): void;
   stop(): void;
   /** Sets the two lines on the lock screen. */

@@ -6,17 +6,17 @@ export interface LocationProvider {
   /** Never prompts. */
   permission(): Promise<Permission>;
   requestAccess(): Promise<Permission>;
-  /** One fresh fix. Rejects when location is switched off, and may take for ever indoors. */
+  /** Requests one new fix. Rejects if location is off, and may never resolve indoors. */
   locate(): Promise<LocationFix>;
-  /** Brings fixes while the app is in front. */
+  /** Emits fixes while the app is in the foreground. */
   watch(): Disposer;
   /**
-   * Starts the task that brings a fix every few seconds, also to a locked phone. The task outlives
-   * the app. Only called while the app is visible, and again at each return.
+   * Starts the task that emits a fix every few seconds, also on a locked phone. The task outlives
+   * the app. Only called while the app is visible, and on each return to the foreground.
    */
   startTask(): Promise<void>;
-  /** A task that is not running is no error. */
+  /** Does nothing if the task is not running. */
   stopTask(): Promise<void>;
-  /** Hears the fixes of both `watch` and the task. */
+  /** Subscribes to the fixes of both `watch` and the task. */
   onFix(handler: (fix: LocationFix) => void): Disposer;
 }

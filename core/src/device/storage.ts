@@ -5,22 +5,22 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
 }
 
-/** Files under one root. Paths are relative to it, because iOS moves an app's folder on update. */
+/** Files under one root. Paths are relative to it, because iOS moves an app's directory on update. */
 export interface FileStore {
-  /** The address that players, images and uploads take. */
+  /** Returns the absolute URI, for players, images and uploads. */
   uri(path: string): string;
   exists(path: string): Promise<boolean>;
   read(path: string): Promise<Uint8Array>;
   getSize(path: string): Promise<number>;
   /** Reads `length` bytes at `offset`, without loading the rest of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
-  /** Makes missing folders, replaces an existing file, and never leaves half a file. */
+  /** Writes atomically. Creates missing directories, and replaces an existing file. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Like `write`, from a picked or captured file that is too large to read into memory. */
   copyFrom(uri: string, path: string): Promise<void>;
-  /** Removes a file, or a folder with all it holds. A missing one is no error. */
+  /** Removes a file, or a directory recursively. Does nothing if `path` is missing. */
   remove(path: string): Promise<void>;
-  /** A folder's files, oldest first. A missing folder is empty. */
+  /** Lists the files of `directory`, oldest first. A missing directory is empty. */
   list(directory: string): Promise<{ name: string; size: number }[]>;
 }
 
@@ -32,5 +32,5 @@ export interface Upload {
   onProgress(fraction: number): void;
 }
 
-/** Streams a file in one `PUT`. Resolves with any answer, and rejects when there is none. */
+/** Streams a file in one `PUT`. Resolves with any response, and rejects when there is none. */
 export type Uploader = (upload: Upload) => Promise<{ status: number; body: string }>;

@@ -1,18 +1,18 @@
 import type { PushAlert } from '@farhail/protocol';
 
-/** Undoes what returned it: a timer, a subscription or a claim. */
+/** Cancels a timer, ends a subscription or releases a lock. */
 export type Disposer = () => void;
 
 export interface Clock {
   now(): number;
   /** May be frozen while the phone is locked. */
-  setTimer(delayMs: number, run: () => void): Disposer;
+  setTimer(delayMs: number, callback: () => void): Disposer;
 }
 
 export const systemClock: Clock = {
   now: () => Date.now(),
-  setTimer(delayMs, run) {
-    const timer = setTimeout(run, delayMs);
+  setTimer(delayMs, callback) {
+    const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);
   },
 };
@@ -23,10 +23,10 @@ export interface Cryptography {
 }
 
 export interface Lifecycle {
-  /** Whether the app is in front on an unlocked screen. On iOS a system panel may cover it. */
+  /** Whether the app is in the foreground and unlocked. On iOS a system panel may cover it. */
   isVisible(): boolean;
   onVisibleChange(handler: (visible: boolean) => void): Disposer;
-  /** The network came, went or changed its kind. Never called for a repeat of the same state. */
+  /** The network connected, disconnected or changed type. Never repeats a state. */
   onNetworkChange(handler: () => void): Disposer;
 }
 
@@ -39,7 +39,7 @@ export type HapticKind =
   | 'incomingCall';
 
 export interface PushGateway {
-  /** Asks for permission, and gives this phone's push token if it can have one. */
+  /** Requests permission, and returns this phone's push token, or null if it has none. */
   register(): Promise<string | null>;
   /** Also called once for the tap that started the app. */
   onTap(handler: (alert: PushAlert) => void): Disposer;

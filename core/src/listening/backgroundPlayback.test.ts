@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
-async function pulse({ ben, advanceTime }, seconds) {
+async function emitHeartbeats({ ben, advanceTime }, seconds) {
   for (let second = 0; second < seconds; second++) {
     ben.backgroundAudio.onHeartbeat();
     await advanceTime(SECOND);
@@ -23,7 +23,7 @@ test('a locked phone with frozen timers plays what arrives, and names it on the 
   expect([ben.lockScreen, ben.tones]).toEqual([['Farhail', 'Listening'], []]);
 });
 
-test('with frozen timers a dead link is still noticed, and the outbox and queue move after it', async () => {
+test('with frozen timers a dead connection is detected, and the outbox and queue resume after it', async () => {
   const fixture = await createGroupFixture();
   const { ana, ben, north, sendClip } = fixture;
   ben.link.silence();
@@ -31,15 +31,15 @@ test('with frozen timers a dead link is still noticed, and the outbox and queue 
   ben.lock();
   ben.freezeTimers();
   sendClip(north, 'missed');
-  await pulse(fixture, 30);
+  await emitHeartbeats(fixture, 30);
   ben.link.restore();
-  await pulse(fixture, 30);
+  await emitHeartbeats(fixture, 30);
 
   expect(ben.speaker.getPlayedClips()).toEqual(['missed']);
   expect(ana.speaker.getPlayedClips()).toEqual(['missed', 'from the tunnel']);
 });
 
-test('with autoPlayLocked off, clips wait behind one tone and play on return', async () => {
+test('with autoPlayLocked off, waiting clips cause one notification and play on unlock', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
   ben.lock();

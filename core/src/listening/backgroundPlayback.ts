@@ -81,7 +81,7 @@ export function manageBackgroundPlayback({
     ),
     queue.state.subscribe(notifyOfWaitingClips),
     playback.state.subscribe((current, previous) => {
-      // Android's notification shade can pause the standby while the app stays in front.
+      // Android's notification shade can pause background audio while the app is visible.
       if (pausedFromLockScreen && !current.paused) reconcileState();
       else if (current.clip !== previous.clip || current.paused !== previous.paused)
         setLockScreenMetadata();

@@ -88,7 +88,7 @@ test('a download that fails once or twice is tried again', async () => {
 });
 
 test.each(['cut', 'silence'])(
-  'a clip whose download meets a %s waits for the network',
+  'a clip whose download is interrupted waits for the network (link.%s)',
   async (fault) => {
     const { ben, north, advanceTime, sendClip } = await createGroupFixture();
     ben.link.bytesPerMs = 20;
@@ -141,7 +141,7 @@ test.each([
   },
 );
 
-test('on a phone that has filled up, old clips make capacity for a new one', async () => {
+test('when the storage is full, old clips are evicted for a new one', async () => {
   const disk = new Map();
   const files = memoryFiles(disk, 'cache');
   const write = (path, bytes) =>

@@ -125,7 +125,7 @@ export async function openClipSource(dependencies: Dependencies) {
     isCached: cache.has,
 
     /** Caches the `bytes` inlined in a message event. After a failure, `loadClip` retries. */
-    keep(clip: Message, bytes: Uint8Array) {
+    cacheInlineClip(clip: Message, bytes: Uint8Array) {
       void Promise.allSettled([deduplicateLoad(clip, () => Promise.resolve(bytes))]);
     },
 

@@ -122,7 +122,7 @@ export function createPlayback(dependencies: Dependencies) {
       },
       onStart() {
         if (active) active.phase = 'playing';
-        if (item === queueItem) queue.begin(clip.id);
+        if (item === queueItem) queue.markStarted(clip.id);
         reconcileState();
       },
       onStall: (reason) => handleStall(item, reason),

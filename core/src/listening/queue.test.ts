@@ -60,7 +60,7 @@ test('of 120 missed clips the newest 50 play, and 70 are counted and still playa
   expect(getQueueState(ben).cursorStates[north].overflowed).toBe(0);
 });
 
-test('of three skipped clips, the two not played from Chat keep their dots after a restart', async () => {
+test('of three skipped clips, the two not played from Chat stay unheard after a restart', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const clips = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
@@ -121,18 +121,18 @@ test.each([
   const { ana, ben, north, south, advanceTime, sendClip, server } = fixture;
   server.sendClip(north, ana.id, 'playing');
   await advanceTime();
-  sendClip(south, 'unwanted');
-  const expected = server.sendClip(north, ana.id, 'wanted');
+  sendClip(south, 'removed');
+  const expected = server.sendClip(north, ana.id, 'retained');
   await advanceTime();
   change(fixture);
   await advanceTime();
 
   expect(getQueueState(ben).waiting).toMatchObject([{ id: expected.id }]);
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.getPlayedClips()).toEqual(['playing', 'wanted']);
+  expect(ben.speaker.getPlayedClips()).toEqual(['playing', 'retained']);
 });
 
-test('switching channel lets the present clip end, and muting does not', async () => {
+test('the playing clip survives a change of conversation, but not a mute', async () => {
   const { ben, north, south, awaitWithFakeTime, advanceTime, sendClip } =
     await createGroupFixture();
   sendClip(north, 'X', 4000);
@@ -143,7 +143,7 @@ test('switching channel lets the present clip end, and muting does not', async (
   expect(ben.speaker.sounding()).toEqual([]);
 });
 
-test('each phone of one account hears a clip, and has its own dots', async () => {
+test('each phone of one account hears a clip, and has its own unheard state', async () => {
   const { ben, north, advanceTime, createTestClient, sendClip } = await createGroupFixture();
   const tablet = await createTestClient('Ben');
   const clip = sendClip(north, 'X');
@@ -157,19 +157,19 @@ test('each phone of one account hears a clip, and has its own dots', async () =>
   ]);
 });
 
-test('dots are exactly the clips that came and were not heard, in whatever order they are played', () => {
+test('the unheard ranges hold exactly the received clips that were not heard, in any play order', () => {
   const seqs = Array.from({ length: 30 }, (_, index) => index + 1);
   fc.assert(
-    fc.property(fc.subarray(seqs), fc.shuffledSubarray(seqs), (came, heard) => {
-      const dots = heard.reduce(
+    fc.property(fc.subarray(seqs), fc.shuffledSubarray(seqs), (receivedSeqs, heardSeqs) => {
+      const unheardRanges = heardSeqs.reduce(
         removeSeq,
         appendRanges(
           [],
-          came.map((seq) => [seq, seq]),
+          receivedSeqs.map((seq) => [seq, seq]),
         ),
       );
-      expect(seqs.filter((seq) => hasSeq(dots, seq))).toEqual(
-        came.filter((seq) => !heard.includes(seq)),
+      expect(seqs.filter((seq) => hasSeq(unheardRanges, seq))).toEqual(
+        receivedSeqs.filter((seq) => !heardSeqs.includes(seq)),
       );
     }),
     { seed: 1 },

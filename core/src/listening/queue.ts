@@ -40,7 +40,7 @@ export async function openQueue({
   conversationStore,
   getAutoplayContext,
 }: Dependencies) {
-  const records = recordStore.records('queue', QueueRecord);
+  const records = recordStore.openList('queue', QueueRecord);
   let hasInvalidRecords = false;
   const loaded = fromRecords(await records.load(() => (hasInvalidRecords = true)));
   if (hasInvalidRecords) {
@@ -156,7 +156,7 @@ export async function openQueue({
       });
     },
 
-    begin(messageId: string) {
+    markStarted(messageId: string) {
       const startedClip = getState().waiting.find((clip) => clip.id === messageId);
       if (startedClip)
         updateState({ ...excludeClips((clip) => clip === startedClip), startedClip });

@@ -5,7 +5,7 @@ import { NetworkError } from '../net/transport';
 
 const getSavedVoices = (phone) => phone.session.savedVoices.state.getState().voices;
 
-async function afterHearing() {
+async function createHeardClipFixture() {
   const fixture = await createGroupFixture();
   const clip = fixture.sendClip(fixture.north, 'keep');
   await fixture.advanceTime(2 * SECOND);
@@ -17,7 +17,7 @@ async function afterHearing() {
 }
 
 test('a saved voice outlives the cache, the group and a restart, and plays offline', async () => {
-  const { ben, north, advanceTime, save, server } = await afterHearing();
+  const { ben, north, advanceTime, save, server } = await createHeardClipFixture();
   await save();
   server.expel(north, ben.id);
   await advanceTime();
@@ -34,7 +34,7 @@ test('a saved voice outlives the cache, the group and a restart, and plays offli
 });
 
 test('saving a voice again keeps the one copy, even on a full disk', async () => {
-  const { ben, save } = await afterHearing();
+  const { ben, save } = await createHeardClipFixture();
   await Promise.all([save(), save()]);
   ben.disk.isFull = true;
   await save();
@@ -42,8 +42,8 @@ test('saving a voice again keeps the one copy, even on a full disk', async () =>
   expect(ben.disk.filesUnder('saved')).toHaveLength(1);
 });
 
-test('a save that fails for want of network or room says so, and lists nothing', async () => {
-  const { ben, save } = await afterHearing();
+test('a save rejects and stores nothing when the phone is offline or its storage is full', async () => {
+  const { ben, save } = await createHeardClipFixture();
   ben.disk.isFull = true;
   await expect(save()).rejects.toThrow('No space');
   ben.disk.emptyCache();
@@ -53,7 +53,7 @@ test('a save that fails for want of network or room says so, and lists nothing',
 });
 
 test('deleting a saved voice stops it and frees its file', async () => {
-  const { ben, advanceTime, save } = await afterHearing();
+  const { ben, advanceTime, save } = await createHeardClipFixture();
   await save();
   ben.session.savedVoices.play(getSavedVoices(ben)[0]);
   await advanceTime();

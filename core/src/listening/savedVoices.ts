@@ -36,14 +36,14 @@ export async function openSavedVoices({
   source,
   playback,
 }: Dependencies) {
-  const stored = recordStore.records('saved', SavedVoice);
+  const stored = recordStore.openList('saved', SavedVoice);
   const loaded = await stored.load();
   /** Most recently saved first. */
   const state = createStore(() => ({ voices: loaded }));
-  const allBut = (messageId: string) =>
+  const excludeVoice = (messageId: string) =>
     state.getState().voices.filter((voice) => voice.message.id !== messageId);
 
-  function store(voices: SavedVoice[]) {
+  function storeVoices(voices: SavedVoice[]) {
     state.setState({ voices });
     return stored.save(() => state.getState().voices);
   }
@@ -61,8 +61,8 @@ export async function openSavedVoices({
         savedAt: new Date(scheduler.serverNow()).toISOString(),
       };
       await device.documents.copyFrom(await source.loadClip(message), voice.localPath);
-      await store([voice, ...allBut(message.id)]).catch(async (error: unknown) => {
-        state.setState({ voices: allBut(message.id) });
+      await storeVoices([voice, ...excludeVoice(message.id)]).catch(async (error: unknown) => {
+        state.setState({ voices: excludeVoice(message.id) });
         await device.documents.remove(voice.localPath);
         throw error;
       });
@@ -74,7 +74,7 @@ export async function openSavedVoices({
     async remove({ message, localPath }: SavedVoice) {
       if (playback.state.getState().clip?.fileUri === device.documents.uri(localPath))
         playback.skip();
-      await store(allBut(message.id));
+      await storeVoices(excludeVoice(message.id));
       await device.documents.remove(localPath);
     },
   };

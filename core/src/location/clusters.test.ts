@@ -5,33 +5,40 @@ import { computeClusters } from './clusters';
 import { isInView, fitBounds, ZOOM } from './geometry';
 
 const RADIUS = 72;
-const within = (limit) => double({ min: -limit, max: limit, noNaN: true });
+const createCoordinateArbitrary = (limit) => double({ min: -limit, max: limit, noNaN: true });
 
-test('at any zoom, everyone on Earth is in exactly one cluster', () => {
-  const crowd = array(record({ lat: within(90), lng: within(180) }), { maxLength: 40 });
+test('at any zoom, every position is in exactly one cluster', () => {
+  const positionLists = array(
+    record({ lat: createCoordinateArbitrary(90), lng: createCoordinateArbitrary(180) }),
+    { maxLength: 40 },
+  );
   assert(
-    property(crowd, integer({ min: ZOOM.min, max: ZOOM.max }), (places, zoom) => {
-      const members = computeClusters(places, zoom, RADIUS).flatMap((cluster) => cluster.members);
-      expect(members).toHaveLength(places.length);
-      expect(new Set(members).size).toBe(places.length);
+    property(positionLists, integer({ min: ZOOM.min, max: ZOOM.max }), (positions, zoom) => {
+      const members = computeClusters(positions, zoom, RADIUS).flatMap(
+        (cluster) => cluster.members,
+      );
+      expect(members).toHaveLength(positions.length);
+      expect(new Set(members).size).toBe(positions.length);
     }),
     { seed: 1 },
   );
 });
 
-test('a cluster knows the zoom that opens it, and that people at one spot never come apart', () => {
-  const places = [0, 0, 300].map(placeAt);
-  const [{ splitsAt }] = computeClusters(places, 5, RADIUS);
-  expect(computeClusters(places, splitsAt - 1, RADIUS)).toHaveLength(1);
-  expect(computeClusters(places, splitsAt, RADIUS)).toMatchObject([
-    { members: places.slice(0, 2), splitsAt: null },
-    { members: places.slice(2), splitsAt: null },
+test('a cluster has the zoom at which it splits, or null if its positions are identical', () => {
+  const positions = [0, 0, 300].map(placeAt);
+  const [{ splitsAt }] = computeClusters(positions, 5, RADIUS);
+  expect(computeClusters(positions, splitsAt - 1, RADIUS)).toHaveLength(1);
+  expect(computeClusters(positions, splitsAt, RADIUS)).toMatchObject([
+    { members: positions.slice(0, 2), splitsAt: null },
+    { members: positions.slice(2), splitsAt: null },
   ]);
 });
 
-test('two boats on either side of the date line are framed closely', () => {
-  const boats = [179.99, -179.99].map((lng) => ({ lat: -17, lng }));
-  const view = fitBounds(boats, { width: 200, height: 200 });
+test('fitBounds takes the shorter span across the antimeridian', () => {
+  const positions = [179.99, -179.99].map((lng) => ({ lat: -17, lng }));
+  const view = fitBounds(positions, { width: 200, height: 200 });
   expect(view.zoom).toBeGreaterThan(12);
-  expect(boats.filter((boat) => isInView(boat, view, { width: 201, height: 201 }))).toEqual(boats);
+  expect(
+    positions.filter((position) => isInView(position, view, { width: 201, height: 201 })),
+  ).toEqual(positions);
 });

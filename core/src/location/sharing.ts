@@ -22,8 +22,8 @@ interface Dependencies extends LocationReporterDependencies {
 export async function openSharing(dependencies: Dependencies) {
   const { device, recordStore, api, connection, scheduler, conversationStore, locationTracker } =
     dependencies;
-  const storedShares = recordStore.records('shares', OwnShare);
-  const storedStops = recordStore.records('share-stops', Id);
+  const storedShares = recordStore.openList('shares', OwnShare);
+  const storedStops = recordStore.openList('share-stops', Id);
   const [resumedShares, stopping] = await Promise.all([storedShares.load(), storedStops.load()]);
   const state = createStore<SharingState>(() => ({
     shares: resumedShares.filter(({ conversationId }) => !stopping.includes(conversationId)),

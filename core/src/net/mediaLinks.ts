@@ -1,7 +1,7 @@
 import { isVisible, ApiError, type Message } from '@farhail/protocol';
 import type { Api } from './api';
 
-/** The same message with newly signed links, since each lasts only an hour. */
+/** Fetches the message again for new signed URLs, which expire after an hour. */
 export async function refreshSignedUrls(
   api: Api,
   { id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>,

@@ -5,10 +5,10 @@ import { createGroupFixture } from '../../../test/support/memory/environment';
 const getOutboxMessages = ({ session }) =>
   session.outbox.state.getState().items.map(session.asLocalMessage);
 const getOutboxStatuses = (phone) => getOutboxMessages(phone).map(({ status }) => status);
-const refuseSends = (phone, refusal) =>
-  (phone.link.refuses = (name) => (name === 'send' ? refusal() : undefined));
+const rejectSends = (phone, createError) =>
+  (phone.link.refuses = (name) => (name === 'send' ? createError() : undefined));
 
-function pick(phone, size = 1000) {
+function createPickedFile(phone, size = 1000) {
   phone.disk.files.set('picked://file', new Uint8Array(size));
   return { uri: 'picked://file', contentType: 'image/jpeg', width: 4, height: 3 };
 }
@@ -71,7 +71,7 @@ test('a clip sent again after a lost ack and a restart is heard once, and counts
   expect([...getOutboxMessages(ana), ...server.slots]).toEqual([]);
 });
 
-test('a send that nothing answers is made again', async () => {
+test('a send without an ack is retried', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.getEventDelaysMs = () => [];
   await ana.session.outbox.addText(north, 'Anyone?');
@@ -83,22 +83,22 @@ test('a send that nothing answers is made again', async () => {
   expect(getOutboxMessages(ana)).toEqual([]);
 });
 
-test('a failing server is tried again after 2, 4, 8 … 60 s, each a little early at most', async () => {
+test('a failed send is retried after 2, 4, 8 … 60 s, less up to 10% of jitter', async () => {
   const { ana, north, advanceTime } = await createGroupFixture();
   ana.link.latencyMs = () => 0;
-  refuseSends(ana, () => new ApiError('internal', 'Something broke.'));
+  rejectSends(ana, () => new ApiError('internal', 'Something broke.'));
   await ana.session.outbox.addText(north, 'Hello');
   await advanceTime(3.1 * MINUTE);
 
-  const tries = ana.link.emitted.filter(({ name }) => name === 'send');
+  const attempts = ana.link.emitted.filter(({ name }) => name === 'send');
   [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) => {
-    const waitMs = tries[index + 1].at - tries[index].at;
+    const waitMs = attempts[index + 1].at - attempts[index].at;
     expect(waitMs).toBeLessThanOrEqual(seconds * SECOND);
     expect(waitMs).toBeGreaterThanOrEqual(seconds * SECOND * 0.9);
   });
 });
 
-test('after 10 minutes a message fails, holds nothing up, and is kept until retried', async () => {
+test('after 10 minutes a message fails, blocks no other, and is kept until retried', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'old');
@@ -115,7 +115,7 @@ test('after 10 minutes a message fails, holds nothing up, and is kept until retr
   expect(ben.speaker.getPlayedClips()).toEqual(['new', 'old']);
 });
 
-test('a final refusal fails at once and says why, and deleting the message frees its file', async () => {
+test('a permanent error fails the message at once with its reason, and removing it deletes its file', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   server.expel(north, ana.id);
   await ana.talk(north, 'too late');
@@ -132,7 +132,7 @@ test('a rate-limited outbox is slowed and never failed, even if the link drops f
   const { ana, north, advanceTime, server, time } = await createGroupFixture();
   const texts = Array.from({ length: 15 }, (_, index) => `Text ${index}`);
   let allowedAt = 0;
-  refuseSends(ana, () => {
+  rejectSends(ana, () => {
     if (time.now() < allowedAt)
       return new ApiError('rate_limited', 'Slow down.', allowedAt - time.now());
     allowedAt = time.now() + MINUTE;
@@ -146,23 +146,26 @@ test('a rate-limited outbox is slowed and never failed, even if the link drops f
   expect(server.messagesIn(north).map(({ body }) => body)).toEqual(texts);
 });
 
-test('a photo on a slow link never holds up voice or text', async () => {
+test('a photo on a slow link never blocks voice or text', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = 50;
-  await ana.session.outbox.addAttachment(north, { kind: 'photo', ...pick(ana, 2 * MIB) });
+  await ana.session.outbox.addAttachment(north, {
+    kind: 'photo',
+    ...createPickedFile(ana, 2 * MIB),
+  });
   await ana.talk(north, 'look');
   await ana.session.outbox.addText(north, 'Coming');
   await advanceTime(MINUTE);
   expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
 });
 
-test('a video whose upload dies in a tunnel is sent once afterwards, with its poster', async () => {
+test('a video whose upload loses its connection is sent once afterwards, with its poster', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   const video = {
     kind: 'video',
     durationMs: 5000,
     posterUri: 'picked://poster',
-    ...pick(ana, MIB),
+    ...createPickedFile(ana, MIB),
   };
   ana.disk.files.set(video.posterUri, new Uint8Array(7));
   ana.link.bytesPerMs = 100;
@@ -188,7 +191,7 @@ test('a text made while a clip is still being written to a slow disk follows the
   expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
 });
 
-test('a message whose file has gone fails with the reason, and the next one is sent', async () => {
+test('a message whose file is missing fails with the reason, and the next one is sent', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'gone');
@@ -203,7 +206,7 @@ test('a message whose file has gone fails with the reason, and the next one is s
   expect(ben.speaker.getPlayedClips()).toEqual(['kept']);
 });
 
-test('a text that is too long or cannot be stored is refused, and never sent later', async () => {
+test('a text that is too long or cannot be stored is rejected, and never sent later', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   await expect(ana.session.outbox.addText(north, 'x'.repeat(2001))).rejects.toThrow('2,000');
   ana.disk.isFull = true;
@@ -217,7 +220,7 @@ test('a text that is too long or cannot be stored is refused, and never sent lat
 test('a file that a crash left behind is cleared at the next launch', async () => {
   const { ana, north, advanceTime } = await createGroupFixture();
   ana.disk.delayMs = () => SECOND;
-  void ana.session.outbox.addAttachment(north, { kind: 'photo', ...pick(ana) });
+  void ana.session.outbox.addAttachment(north, { kind: 'photo', ...createPickedFile(ana) });
   await advanceTime(SECOND);
   expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
 

@@ -43,7 +43,7 @@ export async function openOutbox(dependencies: Dependencies) {
   const { device, scheduler, connection, recordStore, directory, messageSender, sessionEvents } =
     dependencies;
   // A corrupt record is rewritten as null, so it is counted until the user deletes it.
-  const stored = recordStore.records<Outgoing | null>('outbox', Outgoing);
+  const stored = recordStore.openList<Outgoing | null>('outbox', Outgoing);
   let corruptCount = 0;
   const loaded = (await stored.load(() => corruptCount++))
     .filter((item) => item !== null)
@@ -76,9 +76,9 @@ export async function openOutbox(dependencies: Dependencies) {
     `${directory}/${device.crypto.randomUuid()}.${extension}`;
   const removeFiles = (content: Content) => deleteFiles(device, getFilePaths(content));
 
-  function update(matches: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
+  function updateItems(isMatch: (item: Outgoing) => boolean, patch: Partial<Outgoing>) {
     state.setState({
-      items: items().map((item) => (matches(item) ? { ...item, ...patch } : item)),
+      items: items().map((item) => (isMatch(item) ? { ...item, ...patch } : item)),
     });
     stored.scheduleSave(getSnapshot);
   }
@@ -98,7 +98,7 @@ export async function openOutbox(dependencies: Dependencies) {
     void Promise.allSettled([stored.save(getSnapshot)]).then(() => removeFiles(item.content));
   }
 
-  function confirm(message: Message) {
+  function confirmMessage(message: Message) {
     if (withdrawnIds.delete(message.clientId)) sessionEvents.emit('note', { kind: 'alreadySent' });
     const item = findItem(message.clientId);
     if (!item) return;
@@ -106,13 +106,15 @@ export async function openOutbox(dependencies: Dependencies) {
     removeItem(item);
   }
 
-  async function send(item: Outgoing) {
+  async function sendItem(item: Outgoing) {
     const { clientId } = item;
     const abort = new AbortController();
     const onProgress = (fraction: number) => upload.setState({ clientId, fraction });
     attempts.set(clientId, abort);
     try {
-      confirm(await messageSender(item, { stream: takeStream(clientId), abort, onProgress }));
+      confirmMessage(
+        await messageSender(item, { stream: takeStream(clientId), abort, onProgress }),
+      );
     } catch (error) {
       // An earlier attempt arrived, and the message has been deleted since.
       if (error instanceof ApiError && error.code === 'message_deleted') removeItem(item);
@@ -123,9 +125,9 @@ export async function openOutbox(dependencies: Dependencies) {
     }
   }
 
-  function fail({ clientId, conversationId }: Outgoing, failure: string) {
+  function failItem({ clientId, conversationId }: Outgoing, failure: string) {
     takeStream(clientId)?.discard();
-    update((item) => item.clientId === clientId, { failure });
+    updateItems((item) => item.clientId === clientId, { failure });
     if (!retriedItems.some((item) => item.clientId === clientId)) return;
     // One notice per conversation: its other messages fail for the same reason.
     retriedItems = retriedItems.filter((item) => item.conversationId !== conversationId);
@@ -136,11 +138,11 @@ export async function openOutbox(dependencies: Dependencies) {
   const sendQueues = [false, true].map((isMediaQueue) => {
     const getPendingItems = () =>
       items().filter((item) => !item.failure && isPhotoOrVideo(item) === isMediaQueue);
-    return createSendQueue(dependencies, { getPendingItems, send, fail });
+    return createSendQueue(dependencies, { getPendingItems, sendItem, failItem });
   });
   const flushQueue = () => sendQueues.forEach((flushSendQueue) => flushSendQueue());
 
-  async function add(
+  async function addItem(
     conversationId: string,
     content: Content,
     prepare: () => Promise<unknown>,
@@ -170,9 +172,9 @@ export async function openOutbox(dependencies: Dependencies) {
     flushQueue();
   }
 
-  function retry(matches: (item: Outgoing) => boolean) {
-    retriedItems = items().filter((item) => item.failure !== null && matches(item));
-    update((item) => retriedItems.includes(item), {
+  function retry(isMatch: (item: Outgoing) => boolean) {
+    retriedItems = items().filter((item) => item.failure !== null && isMatch(item));
+    updateItems((item) => retriedItems.includes(item), {
       failure: null,
       tryingSince: scheduler.now(),
     });
@@ -181,13 +183,13 @@ export async function openOutbox(dependencies: Dependencies) {
 
   connection.state.subscribe(flushQueue);
   // After a lost ack, receiving the message confirms it.
-  sessionEvents.on('messages', (_conversationId, messages) => messages.forEach(confirm));
+  sessionEvents.on('messages', (_conversationId, messages) => messages.forEach(confirmMessage));
 
   return {
     state,
     upload,
     flushQueue,
-    confirm,
+    confirmMessage,
     /** The messages that the server may have stored without an `ack` reaching this phone. */
     getPendingClientIds: () => [...items().map(({ clientId }) => clientId), ...withdrawnIds],
     retry: (clientId: string) => retry((item) => item.clientId === clientId),
@@ -216,14 +218,18 @@ export async function openOutbox(dependencies: Dependencies) {
     },
 
     addText: async (conversationId: string, text: string) =>
-      add(conversationId, { kind: 'text', body: MessageText.parse(text) }, () => pendingClipWrite),
+      addItem(
+        conversationId,
+        { kind: 'text', body: MessageText.parse(text) },
+        () => pendingClipWrite,
+      ),
 
     addLocation: (conversationId: string, { lat, lng }: Position) =>
-      add(conversationId, { kind: 'location', lat, lng }, () => pendingClipWrite),
+      addItem(conversationId, { kind: 'location', lat, lng }, () => pendingClipWrite),
 
     addClip(conversationId: string, { bytes, stream, ...clip }: RecordedClip) {
       const path = createFilePath('m4a');
-      return add(
+      return addItem(
         conversationId,
         { kind: 'voice', path, ...clip },
         () => device.documents.write(path, bytes),
@@ -234,11 +240,12 @@ export async function openOutbox(dependencies: Dependencies) {
     addAttachment(conversationId: string, { uri, ...attachment }: Attachment) {
       const path = createFilePath(attachment.kind === 'photo' ? 'jpg' : 'mp4');
       const copy = () => device.documents.copyFrom(uri, path);
-      if (attachment.kind === 'photo') return add(conversationId, { ...attachment, path }, copy);
+      if (attachment.kind === 'photo')
+        return addItem(conversationId, { ...attachment, path }, copy);
 
       const { posterUri, ...video } = attachment;
       const posterPath = createFilePath('jpg');
-      return add(
+      return addItem(
         conversationId,
         { ...video, path, posterPath: posterUri && posterPath },
         async () => {

@@ -17,10 +17,10 @@ export interface SendQueueDependencies {
 }
 
 interface SendQueueHandlers {
-  /** What is still sending, oldest first. */
+  /** Returns the items that have not failed, oldest first. */
   getPendingItems(): Outgoing[];
-  send(item: Outgoing): Promise<void>;
-  fail(item: Outgoing, reason: string): void;
+  sendItem(item: Outgoing): Promise<void>;
+  failItem(item: Outgoing, reason: string): void;
 }
 
 /** Sends messages one at a time, in order, with backoff. The returned function flushes the queue. */
@@ -38,7 +38,7 @@ export function createSendQueue(
     const getRemainingMs = (item: Outgoing) =>
       Math.max(item.tryingSince, lastResponseTime) + SEND_TIMEOUT_MS - scheduler.now();
     for (const item of handlers.getPendingItems())
-      if (getRemainingMs(item) <= 0) handlers.fail(item, SEND_TIMEOUT_REASON);
+      if (getRemainingMs(item) <= 0) handlers.failItem(item, SEND_TIMEOUT_REASON);
     if (handlers.getPendingItems().length)
       retryTimer.set(Math.min(delayMs, ...handlers.getPendingItems().map(getRemainingMs)));
     else failureCount = 0;
@@ -51,7 +51,7 @@ export function createSendQueue(
         if (!connection.isOnline()) return scheduleRetryOrFail(Infinity);
         const connectionSignal = connection.signal();
         try {
-          await handlers.send(item);
+          await handlers.sendItem(item);
           lastResponseTime = scheduler.now();
           failureCount = 0;
         } catch (error) {
@@ -60,7 +60,7 @@ export function createSendQueue(
             lastResponseTime = scheduler.now();
             return retryTimer.set(error.retryAfterMs ?? computeBackoffMs(1, device.random()));
           }
-          if (isPermanentApiError(error)) handlers.fail(item, error.message);
+          if (isPermanentApiError(error)) handlers.failItem(item, error.message);
           // A lost socket has its own backoff, and may be back already.
           else if (!connectionSignal.aborted && handlers.getPendingItems()[0] === item)
             return scheduleRetryOrFail(computeBackoffMs(++failureCount, device.random()));

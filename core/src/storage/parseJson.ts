@@ -1,4 +1,4 @@
-/** The value, or undefined if the text is not JSON. */
+/** Returns the parsed value, or undefined if `text` is not JSON. */
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

@@ -3,33 +3,33 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { HEARD_RATE } from '../receipts/heardReporter';
 
-function rewrite(phone, list, change) {
-  const key = `farhail.${phone.id}.${list}`;
+function rewriteStoredList(phone, listName, transform) {
+  const key = `farhail.${phone.id}.${listName}`;
   phone.kill();
-  phone.disk.values.set(key, change(phone.disk.values.get(key)));
+  phone.disk.values.set(key, transform(phone.disk.values.get(key)));
 }
 
-test('one unreadable message in the outbox does not cost the others', async () => {
+test('one unreadable message in the outbox does not affect the others', async () => {
   const { ana, north, server } = await createGroupFixture();
   ana.link.cut();
   for (const text of ['One', 'Two', 'Three']) await ana.session.outbox.addText(north, text);
-  rewrite(ana, 'outbox', (text) => text.replace('"Two"', '\0\0'));
+  rewriteStoredList(ana, 'outbox', (text) => text.replace('"Two"', '\0\0'));
   ana.link.restore();
   await ana.restart();
   expect(server.messagesIn(north).map(({ body }) => body)).toEqual(['One', 'Three']);
 });
 
-test('one unreadable clip in the queue does not cost the others', async () => {
+test('one unreadable clip in the queue does not affect the others', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const [, damaged] = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
-  rewrite(ben, 'queue', (text) => text.replace(damaged.id, 'not an id'));
+  rewriteStoredList(ben, 'queue', (text) => text.replace(damaged.id, 'not an id'));
   await ben.restart();
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Z']);
 });
 
-test('a phone whose every list is garbage starts afresh, still signed in', async () => {
+test('a phone whose lists are all corrupt starts with empty state, still signed in', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   sendClip(north, 'before');
   await advanceTime(2 * SECOND);
@@ -42,7 +42,7 @@ test('a phone whose every list is garbage starts afresh, still signed in', async
 
 test('what a newer version stored is left untouched, and opens once it can be read', async () => {
   const { ben, awaitWithFakeTime } = await createGroupFixture();
-  rewrite(ben, 'queue', (text) => text.replace('{"format":1}', '{"format":2}'));
+  rewriteStoredList(ben, 'queue', (text) => text.replace('{"format":1}', '{"format":2}'));
   const before = new Map(ben.disk.values);
   await ben.restart();
   expect(ben.client.state.getState()).toEqual({ phase: 'unreadable' });

@@ -29,7 +29,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
   const getStorageKey = (name: string) => `${prefix}.${name}`;
   const listNames = new Set<string>();
 
-  function records<Item>(name: string, schema: z.ZodType<Item>): RecordList<Item> {
+  function openList<Item>(name: string, schema: z.ZodType<Item>): RecordList<Item> {
     let getLatestSnapshot: () => Item[];
     let nextWrite: Promise<void> | null = null;
     let cancelRetry: Disposer | undefined;
@@ -40,7 +40,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
       void Promise.allSettled([save(getSnapshot)]);
 
     function save(getSnapshot: () => Item[]): Promise<void> {
-      if (isClosed) return Promise.reject(new Error('The account is signed out.'));
+      if (isClosed) return Promise.reject(new Error(`List "${name}" cannot be saved after close.`));
       getLatestSnapshot = getSnapshot;
       if (nextWrite) return nextWrite;
       nextWrite = writeQueue.then(() => {
@@ -82,7 +82,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
 
   /** Returns a list that the server can supply again. If it cannot be read, it loads as empty. */
   function openCache<Item>(name: string, schema: z.ZodType<Item>): RecordList<Item> {
-    const list = records(name, schema);
+    const list = openList(name, schema);
     return {
       ...list,
       load: (onInvalidRecord) =>
@@ -94,7 +94,7 @@ export function createRecordStore({ storage, clock, logger }: Device, prefix: st
   }
 
   return {
-    records,
+    openList,
     openCache,
 
     /** Resolves once every write that is queued now has been attempted. */

@@ -116,6 +116,6 @@ export function applySyncResponse(
   queue.advanceCursors(updates, clips);
 
   for (const { conversationId } of updates) sessionEvents.emit('messagesMissed', conversationId);
-  for (const message of response.sentMessages) outbox.confirm(message);
+  for (const message of response.sentMessages) outbox.confirmMessage(message);
   sessionEvents.emit('senders', listSenders(response));
 }

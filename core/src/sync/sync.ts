@@ -137,7 +137,7 @@ export function createSync(dependencies: Dependencies) {
   function acceptDelivery(payload: MessageEventPayload): HistoryEntry {
     if (!isVisible(payload)) return payload;
     const { clip, ...message } = payload;
-    if (clip) source.keep(message, new Uint8Array(clip));
+    if (clip) source.cacheInlineClip(message, new Uint8Array(clip));
     if (isOthersClip(message, userId)) connection.emit('received', { messageId: message.id });
     return message;
   }

@@ -224,7 +224,7 @@ test('the waveform follows how loud the talker really was', async () => {
   );
 });
 
-test('the speaking indicator clears by itself when the talker vanishes', async () => {
+test('the speaking indicator times out when the talker’s app is killed', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.session.pushToTalk.press(north);
   await advanceTime(SECOND);

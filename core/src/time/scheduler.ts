@@ -9,26 +9,26 @@ interface Deadline {
 }
 
 /**
- * Delays that also end on a locked phone. Android freezes JavaScript timers there,
+ * Timers that also fire on a locked phone. Android freezes JavaScript timers there,
  * so whatever still wakes the app (player status, socket pings, location) calls `tick`.
  */
 export function createScheduler(clock: Clock) {
   const deadlines = new Set<Deadline>();
-  let serverAheadMs = 0;
-  let stopped = false;
+  let serverOffsetMs = 0;
+  let isStopped = false;
   let lastReading = clock.now();
-  let setBackMs = 0;
+  let monotonicOffsetMs = 0;
 
-  /** For durations. It never runs backwards, even when the phone's clock is set back. */
+  /** For durations. Monotonic, even if the phone's clock is set back. */
   function now() {
     const reading = clock.now();
-    setBackMs += Math.max(0, lastReading - reading);
+    monotonicOffsetMs += Math.max(0, lastReading - reading);
     lastReading = reading;
-    return reading + setBackMs;
+    return reading + monotonicOffsetMs;
   }
 
-  function after(delayMs: number, run: () => void): Disposer {
-    if (stopped) return () => {};
+  function after(delayMs: number, callback: () => void): Disposer {
+    if (isStopped) return () => {};
     const cancel = () => {
       deadlines.delete(deadline);
       cancelTimer();
@@ -36,7 +36,7 @@ export function createScheduler(clock: Clock) {
     const fire = () => {
       if (!deadlines.has(deadline)) return;
       cancel();
-      run();
+      callback();
     };
     const deadline: Deadline = { dueAt: now() + delayMs, fire, cancel };
     const cancelTimer = clock.setTimer(delayMs, fire);
@@ -47,32 +47,32 @@ export function createScheduler(clock: Clock) {
   return {
     after,
     now,
-    /** For ages and expiry, whatever the phone's own clock says. */
-    serverNow: () => now() + serverAheadMs,
+    /** The server's time, for ages and expiry. */
+    serverNow: () => now() + serverOffsetMs,
 
     setServerTime(serverTime: string) {
-      serverAheadMs = Date.parse(serverTime) - now();
+      serverOffsetMs = Date.parse(serverTime) - now();
     },
 
-    /** One deadline that can be moved: setting it again replaces the last. */
-    createTimer(run: () => void) {
+    /** Returns a resettable timer: `set` replaces its pending deadline. */
+    createTimer(callback: () => void) {
       let cancel: Disposer | undefined;
       return {
         clear: () => cancel?.(),
         set(delayMs: number) {
           cancel?.();
-          cancel = after(delayMs, run);
+          cancel = after(delayMs, callback);
         },
       };
     },
 
     tick() {
-      const due = [...deadlines].filter(({ dueAt }) => dueAt <= now());
-      due.sort((a, b) => a.dueAt - b.dueAt).forEach((deadline) => deadline.fire());
+      const dueDeadlines = [...deadlines].filter(({ dueAt }) => dueAt <= now());
+      dueDeadlines.sort((a, b) => a.dueAt - b.dueAt).forEach((deadline) => deadline.fire());
     },
 
     stop() {
-      stopped = true;
+      isStopped = true;
       deadlines.forEach((deadline) => deadline.cancel());
     },
   };
