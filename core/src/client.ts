@@ -1,8 +1,9 @@
-import { Account, ApiError, type Session } from '@farhail/protocol';
+import { Account, type Session } from '@farhail/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from './device';
+import { isRequestError } from './logging/unexpectedErrors';
 import { createApi } from './net/api';
-import { NetworkError, type Transport, type UnauthorizedReason } from './net/transport';
+import type { Transport, UnauthorizedReason } from './net/transport';
 import { openClientSession, type ClientSession } from './clientSession';
 import { createRecordStore } from './storage/records';
 
@@ -84,7 +85,7 @@ export function createClient(device: Device, transport: Transport) {
     try {
       return { token, user: await createApi(transport, { token, onUnauthorized() {} }).account() };
     } catch (error) {
-      if (error instanceof ApiError || error instanceof NetworkError) return null;
+      if (isRequestError(error)) return null;
       throw error;
     }
   }

@@ -5,7 +5,7 @@ import type { Playback } from '../listening/playback';
 import type { Queue } from '../listening/queue';
 import { isUnheard } from '../listening/queueState';
 import { isOthersClip } from '../listening/rules';
-import { removeSeqsUpTo } from '../listening/seqRanges';
+import { findRange, removeSeqsUpTo } from '../listening/seqRanges';
 import type { LocalMessage } from '../localMessage';
 import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Api } from '../net/api';
@@ -41,7 +41,7 @@ export function createPlayFromChat(dependencies: Dependencies) {
   /** Returns the messages from `firstSeq` on: those in the timeline, or else one fetched page. */
   async function loadPage(conversationId: string, firstSeq: number): Promise<HistoryPage> {
     const { messages, ranges } = timelines.getTimeline(conversationId).state.getState();
-    const range = ranges.find(([first, last]) => first <= firstSeq && firstSeq <= last);
+    const range = findRange(ranges, firstSeq);
     if (range) {
       const [, lastSeq] = range;
       const isInPage = ({ seq }: Message) => firstSeq <= seq && seq <= lastSeq;

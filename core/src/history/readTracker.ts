@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { Device, Disposer } from '../device';
 import type { Queue } from '../listening/queue';
-import { hasSeq } from '../listening/seqRanges';
+import { findRange, hasSeq } from '../listening/seqRanges';
 import { logUnexpectedError } from '../logging/unexpectedErrors';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
@@ -59,7 +59,7 @@ export async function openReadTracker(dependencies: Dependencies) {
   /** The messages after the last gap must include the server's newest page, or every unread one. */
   function canMarkRead(conversation: Conversation, timeline: TimelineState): boolean {
     const { lastSeq, unreadCount, unreadRanges } = conversation;
-    const range = timeline.ranges.find(([first, last]) => first <= lastSeq && lastSeq <= last);
+    const range = findRange(timeline.ranges, lastSeq);
     if (!range || unreadCount === 0) return false;
     if (timeline.newest === 'ready' && range[0] <= timeline.newestPageSeq) return true;
     if (unreadRanges.some(([first]) => first < range[0])) return false;

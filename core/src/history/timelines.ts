@@ -2,6 +2,7 @@ import { SECOND, type Conversation, type Message } from '@farhail/protocol';
 import { shallow } from 'zustand/vanilla/shallow';
 import { anonymizeMessage } from '../conversations/anonymizeMessage';
 import type { Queue } from '../listening/queue';
+import { findRange } from '../listening/seqRanges';
 import type { Connection } from '../net/connection';
 import type { SessionEventEmitter } from '../sessionEvents';
 import type { RecordStore } from '../storage/records';
@@ -159,7 +160,7 @@ export async function openTimelines(dependencies: Dependencies) {
     /** Returns the newest message up to `lastSeq`, unless a gap may hide a newer one. */
     findLastMessage({ id, lastSeq }: Conversation): Message | undefined {
       const { messages, ranges } = entries.get(id)?.timeline.state.getState() ?? EMPTY_HISTORY;
-      const range = ranges.find(([first, last]) => first <= lastSeq && lastSeq <= last);
+      const range = findRange(ranges, lastSeq);
       return range && messages.filter(({ seq }) => range[0] <= seq && seq <= lastSeq).at(-1);
     },
 

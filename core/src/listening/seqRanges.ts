@@ -3,8 +3,11 @@ import { SYNC_LIMITS, type SeqRange } from '@farhail/protocol';
 /** A set of seqs as ascending ranges, so that months of a muted group stay small. */
 export type SeqRanges = SeqRange[];
 
+export const findRange = (ranges: SeqRanges, seq: number): SeqRange | undefined =>
+  ranges.find(([first, last]) => first <= seq && seq <= last);
+
 export const hasSeq = (ranges: SeqRanges, seq: number): boolean =>
-  ranges.some(([first, last]) => first <= seq && seq <= last);
+  findRange(ranges, seq) !== undefined;
 
 /** All of `added` must lie above `ranges`. Drops the oldest ranges past the limit. */
 export function appendRanges(ranges: SeqRanges, added: SeqRanges): SeqRanges {
@@ -31,8 +34,5 @@ export function removeRange(ranges: SeqRanges, [firstRemoved, lastRemoved]: SeqR
 
 export const removeSeq = (ranges: SeqRanges, seq: number) => removeRange(ranges, [seq, seq]);
 
-export function removeSeqsUpTo(ranges: SeqRanges, maxSeq: number): SeqRanges {
-  return ranges
-    .filter(([, last]) => last > maxSeq)
-    .map(([first, last]) => [Math.max(first, maxSeq + 1), last]);
-}
+export const removeSeqsUpTo = (ranges: SeqRanges, maxSeq: number) =>
+  removeRange(ranges, [0, maxSeq]);
