@@ -10,7 +10,7 @@ import {
   users,
 } from '../db/schema';
 import { runInTransaction, type TransactionContext } from '../domain/transaction';
-import { updateConversationRow } from '../domain/groups/roster';
+import { updateConversationRow } from '../domain/groups/conversationRows';
 import { lockConversation } from '../domain/guard';
 import { deleteMessagesWhere } from '../domain/messageDeletion';
 import { deleteSessions } from '../domain/sessionDeletion';

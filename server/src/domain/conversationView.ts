@@ -97,34 +97,19 @@ function selectViews(db: Database, condition: SQL | undefined) {
     .where(condition);
 }
 
-export function toConversationMetadata(conversation: ConversationRow): ConversationMetadata {
-  const {
-    id,
-    type,
-    name,
-    description,
-    language,
-    area,
-    tags,
-    isPublic,
-    ownerId,
-    memberCount,
-    revision,
-  } = conversation;
-  return {
-    id,
-    type,
-    name,
-    description,
-    language,
-    area,
-    tags,
-    isPublic,
-    ownerId,
-    memberCount,
-    revision,
-  };
-}
+export const toConversationMetadata = (row: ConversationRow): ConversationMetadata => ({
+  id: row.id,
+  type: row.type,
+  name: row.name,
+  description: row.description,
+  language: row.language,
+  area: row.area,
+  tags: row.tags,
+  isPublic: row.isPublic,
+  ownerId: row.ownerId,
+  memberCount: row.memberCount,
+  revision: row.revision,
+});
 
 function toView(
   row: Awaited<ReturnType<typeof selectViews>>[number],

@@ -114,10 +114,8 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
   return (rowCount ?? 0) >= BATCH;
 }
 
-const deleteExpired =
-  (table: typeof signInCodes): CleanupStep =>
-  ({ db }, now) =>
-    deleteBatch(db, table, lt(table.expiresAt, new Date(now)));
+const deleteExpiredSignInCodes: CleanupStep = ({ db }, now) =>
+  deleteBatch(db, signInCodes, lt(signInCodes.expiresAt, new Date(now)));
 
 /** Deletes blocks against deleted accounts that have no messages left to hide. */
 const deleteUnusedBlocks: CleanupStep = ({ db }) =>
@@ -172,7 +170,7 @@ export async function runCleanup(services: Services, retentionClock: RetentionCl
   services.tasks.run(deleteAbandonedTempFiles(now));
   services.tasks.run(retryReportMails(services));
   for (const runStep of [
-    deleteExpired(signInCodes),
+    deleteExpiredSignInCodes,
     deleteIdleSessions,
     deleteOldOperatorActions,
     finishDeletions,

@@ -6,7 +6,7 @@ import { runInTransaction, lockUsers, type TransactionContext } from '../../doma
 import { emitOwnConversationView, getConversationView } from '../../domain/conversationView';
 import { updateSearchColumns } from '../../domain/discovery/searchColumns';
 import { toDetailColumns } from '../../domain/groups/details';
-import { insertMemberships } from '../../domain/groups/roster';
+import { insertMemberships } from '../../domain/groups/memberships';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
 async function findGroupByClientId({ db }: TransactionContext, ownerId: string, clientId: string) {

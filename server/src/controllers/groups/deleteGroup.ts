@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../domain/transaction';
 import { lockOwnGroup } from '../../domain/groups/roles';
-import { deleteConversationRow } from '../../domain/groups/roster';
+import { deleteConversationRow } from '../../domain/groups/conversationRows';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const deleteGroup = createAuthenticatedHandler(

@@ -1,6 +1,6 @@
 import { ApiError, canInviteMember } from '@farhail/protocol';
 import type { TransactionContext } from '../../domain/transaction';
-import { lockGroup } from '../../domain/groups/roster';
+import { lockGroup } from '../../domain/groups/conversationRows';
 
 export async function lockGroupAsAdmin(
   transaction: TransactionContext,

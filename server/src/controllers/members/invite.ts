@@ -5,7 +5,8 @@ import { isAnyOf } from '../../db/sql';
 import { getAccount } from '../../domain/accounts';
 import { runInTransaction, lockUsers, type TransactionContext } from '../../domain/transaction';
 import { emitConversationViews, getConversationView } from '../../domain/conversationView';
-import { insertMemberships, lockGroup } from '../../domain/groups/roster';
+import { lockGroup } from '../../domain/groups/conversationRows';
+import { insertMemberships } from '../../domain/groups/memberships';
 import { areUnblockedContacts } from '../../domain/relations';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

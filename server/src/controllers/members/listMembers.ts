@@ -1,5 +1,5 @@
 import type { Member, Page } from '@farhail/protocol';
-import { listConversationMembers } from '../../domain/groups/roster';
+import { listConversationMembers } from '../../domain/groups/memberList';
 import { requireMember } from '../../domain/guard';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

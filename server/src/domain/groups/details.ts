@@ -5,7 +5,7 @@ import type { TransactionContext } from '../transaction';
 import { emitConversationViews } from '../conversationView';
 import { updateSearchColumns } from '../discovery/searchColumns';
 import { endAllShares } from '../shares';
-import { updateConversationRow } from './roster';
+import { updateConversationRow } from './conversationRows';
 
 /** Returns the column values for `details`. Empty optional text is stored as null. */
 export function toDetailColumns({ description, area, ...details }: GroupPatch) {

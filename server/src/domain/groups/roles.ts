@@ -7,7 +7,8 @@ import { emitConversationViews } from '../conversationView';
 import { isMembership } from '../guard';
 import { revokeJoinCodeCreatedBy } from './joinCodes';
 import { createOwnerNotice } from './ownerNotice';
-import { emitMemberChanges, lockGroup, updateConversationRow } from './roster';
+import { lockGroup, updateConversationRow } from './conversationRows';
+import { emitMemberChanges } from './memberList';
 
 export async function lockOwnGroup(
   transaction: TransactionContext,

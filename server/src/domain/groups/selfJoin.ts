@@ -5,7 +5,7 @@ import { memberships, removals, type ConversationRow } from '../../db/schema';
 import type { TransactionContext } from '../transaction';
 import { emitOwnConversationView } from '../conversationView';
 import { isMembership } from '../guard';
-import { insertMemberships } from './roster';
+import { insertMemberships } from './memberships';
 
 async function wasRemoved(db: Database, groupId: string, userId: string) {
   const isRemoval = and(eq(removals.conversationId, groupId), eq(removals.userId, userId));
