@@ -26,7 +26,7 @@ async function main() {
 
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
-      log.info({ signal }, 'Finishing what is under way');
+      log.info({ signal }, 'Shutting down');
       void server.close().then(() => process.exit(0));
     });
   }

@@ -1,4 +1,4 @@
-// What an entry point other than index.ts needs to run the server with parts of its own.
+// What an entry point other than index.ts needs to run the server with its own dependencies.
 export { pino as createLog } from 'pino';
 export { DependencyError } from './errors';
 export { DEFAULT_LIMITS, type Limits } from './limits';

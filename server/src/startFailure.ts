@@ -7,19 +7,19 @@ const DATABASE_ADVICE: Record<string, string> = {
   ECONNREFUSED: 'No PostgreSQL server answers at DATABASE_URL. Start it, or correct the address.',
 };
 
-const SETTINGS_OF: Record<DependencyError['dependency'], string> = {
+const SETTINGS_BY_DEPENDENCY: Record<DependencyError['dependency'], string> = {
   database: 'DATABASE_URL',
   'media store': 'MEDIA_DIR or the S3_ settings',
   'mail server': 'SMTP_URL',
   'Redis server': 'REDIS_URL',
 };
 
-/** Why the server could not start, as one line that says what to do. */
+/** Returns one line that says why the server could not start, and what to do. */
 export function explainStartFailure(error: unknown): string {
   const { code = '', message } = describeError(error);
   if (error instanceof DependencyError) {
     const advice = error.dependency === 'database' ? DATABASE_ADVICE[code] : undefined;
-    return `${advice ?? `Can’t use the ${error.dependency}. Check ${SETTINGS_OF[error.dependency]}.`} (${message})`;
+    return `${advice ?? `Can’t use the ${error.dependency}. Check ${SETTINGS_BY_DEPENDENCY[error.dependency]}.`} (${message})`;
   }
   // The other URLs are validated with the settings; this one is left to the PostgreSQL driver.
   if (code === 'ERR_INVALID_URL')

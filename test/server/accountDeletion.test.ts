@@ -27,7 +27,7 @@ test('when the owner deletes the account the group has a new owner, and old clip
   expect((await download(server, clip.mediaUrl)).status).toBe(200);
 });
 
-test('an admin inherits before a longer-standing member, and the last one out takes the group along', async () => {
+test('an admin inherits before an older member, and deleting the last member deletes the group', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await ana.api.patchMember(id, cy.id, { role: 'admin' });
   await ana.api.deleteAccount();
@@ -36,7 +36,7 @@ test('an admin inherits before a longer-standing member, and the last one out ta
   expect(await server.database.query('select from conversations where id = $1', [id])).toEqual([]);
 });
 
-test('every token and socket ends, and the address starts afresh', async () => {
+test('every token and socket ends, and the address then gets a new account', async () => {
   const { ana } = await createConnectedGroup(server);
   const tablet = await signIn(server, undefined, { email: ana.email });
   const sockets = [ana.socket, (await tablet.connect()).socket];
@@ -45,8 +45,8 @@ test('every token and socket ends, and the address starts afresh', async () => {
   await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
   for (const attempt of [ana.api.account, tablet.api.account, ana.connect])
     expect(await getErrorCode(attempt())).toBe('unauthorized');
-  const again = await signIn(server, undefined, { email: ana.email });
-  expect([again.user.profileComplete, (await again.api.conversations()).items]).toEqual([
+  const newAccount = await signIn(server, undefined, { email: ana.email });
+  expect([newAccount.user.profileComplete, (await newAccount.api.conversations()).items]).toEqual([
     false,
     [],
   ]);
@@ -71,7 +71,7 @@ test('a direct chat turns read-only on the other phone, and its call stops ringi
   await expect(ben.sendText(id, 'Wait')).rejects.toThrow(READ_ONLY_REASON);
 });
 
-test('nothing in the database names the person afterwards, and their picture is gone', async () => {
+test('no row identifies the user afterwards, and their avatar is deleted', async () => {
   const [zora, ben, cy] = await createConnectedUsers(server, 'Zora Quill', 'Ben', 'Cy');
   const { avatarUrl } = await zora.api.patchAccount({
     avatarKey: await zora.upload('photo', PICTURE),
@@ -93,12 +93,12 @@ test('nothing in the database names the person afterwards, and their picture is 
     `select schema_to_xml('public', false, false, '')::text as everything`,
   );
   expect(everything).toContain(ben.email);
-  for (const trace of [zora.id, zora.email, zora.user.userCode, 'Zora Quill', 'zoras-phone'])
-    expect(everything.includes(trace), trace).toBe(false);
+  for (const identifier of [zora.id, zora.email, zora.user.userCode, 'Zora Quill', 'zoras-phone'])
+    expect(everything.includes(identifier), identifier).toBe(false);
   await expect.poll(async () => (await download(server, avatarUrl)).status).toBe(404);
 });
 
-test('deleting an account in the midst of its own and others’ changes leaves every group whole', async () => {
+test('deleting an account during concurrent changes leaves every group consistent', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await createAcceptedContact(ana, ben);
   const [open, closed] = [await createTestGroup(cy), await createTestGroup(ana)];
@@ -114,17 +114,17 @@ test('deleting an account in the midst of its own and others’ changes leaves e
   ];
   for (const code of await Promise.all(attempts.map(getErrorCode)))
     expect(['accepted', 'unauthorized', 'forbidden', 'not_found']).toContain(code);
-  const broken = await server.database.query(
+  const inconsistentGroups = await server.database.query(
     `select id from conversations left join memberships on conversation_id = id where type = 'group' group by id
      having count(user_id) <> member_count or count(*) filter (where role = 'owner' and user_id = owner_id) <> 1`,
   );
-  expect(broken).toEqual([]);
+  expect(inconsistentGroups).toEqual([]);
 });
 
-test('a deletion goes through while another phone is saving the profile', async () => {
+test('a deletion succeeds while another phone is saving the profile', async () => {
   const { id, ben } = await createConnectedGroup(server);
   const { hold, query } = server.database;
-  const untilWaiting = (count) =>
+  const waitForBlockedQueries = (count) =>
     expect
       .poll(() =>
         query(
@@ -135,22 +135,24 @@ test('a deletion goes through while another phone is saving the profile', async 
 
   const busyGroup = await hold('select from conversations where id = $1 for update', [id]);
   const deletion = getErrorCode(ben.api.deleteAccount());
-  await untilWaiting(1);
-  const saving = getErrorCode(ben.api.patchAccount({ pushToken: 'bens-tablet', avatarKey: null }));
-  await untilWaiting(2);
+  await waitForBlockedQueries(1);
+  const pendingPatch = getErrorCode(
+    ben.api.patchAccount({ pushToken: 'bens-tablet', avatarKey: null }),
+  );
+  await waitForBlockedQueries(2);
   await busyGroup.release();
-  expect([await deletion, await saving]).toEqual(['accepted', 'unauthorized']);
+  expect([await deletion, await pendingPatch]).toEqual(['accepted', 'unauthorized']);
 });
 
-test('asking for an upload slot just as the account goes is no fault', async () => {
+test('a slot request during the account’s deletion causes no server error', async () => {
   const ana = await signIn(server);
   const headers = { Authorization: `Bearer ${ana.token}`, 'Content-Type': 'application/json' };
-  const asking = request(`${server.url}/media`, { method: 'POST', headers });
-  const replied = once(asking, 'response');
+  const slotRequest = request(`${server.url}/media`, { method: 'POST', headers });
+  const pendingResponse = once(slotRequest, 'response');
   // The token is checked before the body is read.
-  asking.flushHeaders();
+  slotRequest.flushHeaders();
   await ana.api.deleteAccount();
-  asking.end(JSON.stringify({ kind: 'voice', contentType: 'audio/mp4' }));
-  const [reply] = await replied;
+  slotRequest.end(JSON.stringify({ kind: 'voice', contentType: 'audio/mp4' }));
+  const [reply] = await pendingResponse;
   expect([200, 401]).toContain(reply.resume().statusCode);
 });

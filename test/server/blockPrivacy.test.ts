@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
-import { eventsDuring } from './social';
+import { captureEvents } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -25,7 +25,7 @@ test.each(['userId', 'userCode'])(
     const body = field === 'userId' ? { userId: ana.id } : { userCode: ana.user.userCode };
     async function observeRequest(requester) {
       const responses = [];
-      const events = await eventsDuring(requester, async () => {
+      const events = await captureEvents(requester, async () => {
         responses.push(await requester.api.createContactRequest(body));
         responses.push(await requester.api.createContactRequest(body));
       });
@@ -37,7 +37,7 @@ test.each(['userId', 'userCode'])(
 
 test('the blocker neither hears of the request nor lists it', async () => {
   const { ana, ben } = await createFixture();
-  expect(await eventsDuring(ana, () => requestContact(ben, ana))).toEqual([]);
+  expect(await captureEvents(ana, () => requestContact(ben, ana))).toEqual([]);
   expect(await listContacts(ana)).toEqual([]);
 });
 
@@ -57,7 +57,7 @@ test('the blocked user can cancel the request', async () => {
 test('the blocker’s new name reaches the blocked requester like any other', async () => {
   const { ana, ben } = await createFixture();
   await requestContact(ben, ana);
-  const events = await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' }));
+  const events = await captureEvents(ben, () => ana.api.patchAccount({ displayName: 'Anna' }));
   expect(events.map(({ name }) => name)).toContain('contacts.changed');
 });
 
@@ -71,12 +71,12 @@ test('the request is listed once the block ends', async () => {
 test('ending the block makes the blocker’s phones reload their contacts', async () => {
   const { ana, ben } = await createFixture();
   await requestContact(ben, ana);
-  const events = await eventsDuring(ana, () => ana.api.unblock(ben.id));
+  const events = await captureEvents(ana, () => ana.api.unblock(ben.id));
   expect(events.map(({ name }) => name)).toContain('contacts.changed');
 });
 
 test('ending the block sends the blocked user no event', async () => {
   const { ana, ben } = await createFixture();
   await requestContact(ben, ana);
-  expect(await eventsDuring(ben, () => ana.api.unblock(ben.id))).toEqual([]);
+  expect(await captureEvents(ben, () => ana.api.unblock(ben.id))).toEqual([]);
 });

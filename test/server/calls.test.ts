@@ -8,41 +8,41 @@ import { createConnectedUsers } from './social';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-async function contacts() {
+async function createContactPair() {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const contact = await createAcceptedContact(ana, ben);
   return { id: contact.conversationId, contact, ana, ben };
 }
 
-async function secondServer() {
+async function startSecondServer() {
   const other = await startTestServer({ home: server.home });
   onTestFinished(() => other.close());
   return other;
 }
 
-const letRingOut = (id: string) =>
+const expireCall = (id: string) =>
   server.database.query(
     `update calls set expires_at = expires_at - interval '30 seconds' where conversation_id = $1`,
     [id],
   );
 
-async function statesHeardBy(phone) {
+async function getReceivedCallStates(phone) {
   await phone.flushPendingEvents();
   return phone.getReceivedEvents('call').map(({ state }) => state);
 }
 
 test('a call rings for 30 s, once however often it is placed, by push too and on a phone that connects late', async () => {
-  const { id, ana, ben } = await contacts();
+  const { id, ana, ben } = await createContactPair();
   await ben.api.patchAccount({ pushToken: 'bens-phone' });
   const before = Date.now();
   const call = await ana.api.ring(id);
   expect(call).toMatchObject({ state: 'ringing', caller: { displayName: 'Ana' } });
   expect(Date.parse(call.expiresAt) - CALL_RING_MS).toSatisfy(
-    (at) => at >= before && at <= Date.now(),
+    (startTime) => startTime >= before && startTime <= Date.now(),
   );
   expect(await ana.api.ring(id)).toEqual(call);
 
-  expect(await statesHeardBy(ben)).toEqual(['ringing']);
+  expect(await getReceivedCallStates(ben)).toEqual(['ringing']);
   expect(await (await ben.connect()).waitFor('call')).toEqual(call);
   await expect
     .poll(() => server.pushes)
@@ -54,35 +54,36 @@ test.each([
   ['declined', 'ben', 'decline', undefined],
   ['missed', 'ana', 'cancel', 'missedCall'],
 ])(
-  'both phones hear that a call is %s when %s chooses to %s it',
-  async (state, who, action, notice) => {
-    const pair = await contacts();
+  'both phones are notified that a call is %s when %s chooses to %s it',
+  async (state, actorName, action, notice) => {
+    const pair = await createContactPair();
     const { id, ana, ben } = pair;
     await ana.api.ring(id);
-    const other = pair[who] === ana ? ben : ana;
+    const other = pair[actorName] === ana ? ben : ana;
     expect(await getErrorCode(other.api.replyToCall(id, { action }))).toBe('forbidden');
-    await pair[who].api.replyToCall(id, { action });
+    await pair[actorName].api.replyToCall(id, { action });
     expect(await ana.api.replyToCall(id, { action: 'cancel' })).toMatchObject({ state });
-    for (const phone of [ana, ben]) expect(await statesHeardBy(phone)).toEqual(['ringing', state]);
+    for (const phone of [ana, ben])
+      expect(await getReceivedCallStates(phone)).toEqual(['ringing', state]);
     expect((await ben.api.conversation(id)).notice?.kind).toBe(notice);
   },
 );
 
-test('a call rings out as missed though the server that placed it is gone, and cannot then be answered', async () => {
-  const { id, ana, ben } = await contacts();
-  const other = await secondServer();
+test('a call expires as missed after the server that placed it has exited, and cannot then be answered', async () => {
+  const { id, ana, ben } = await createContactPair();
+  const other = await startSecondServer();
   await personAt(other.url, ana).api.ring(id);
   await other.close();
-  await letRingOut(id);
+  await expireCall(id);
 
   expect(await getErrorCode(ben.api.replyToCall(id, { action: 'answer' }))).toBe('conflict');
   await ben.waitFor('conversation', ({ notice }) => notice?.kind === 'missedCall');
-  expect(await statesHeardBy(ana)).toEqual(['missed']);
+  expect(await getReceivedCallStates(ana)).toEqual(['missed']);
   expect((await ana.api.conversation(id)).notice).toBeNull();
 });
 
-test('calling back settles a missed call', async () => {
-  const { id, ana, ben } = await contacts();
+test('calling back clears a missed call', async () => {
+  const { id, ana, ben } = await createContactPair();
   const missed = await ana.api.ring(id);
   await ana.api.replyToCall(id, { action: 'cancel' });
   expect((await ben.api.ring(id)).id).not.toBe(missed.id);
@@ -90,20 +91,20 @@ test('calling back settles a missed call', async () => {
 });
 
 test('two people who call each other at once, on two servers, are in one answered call', async () => {
-  const { id, ana, ben } = await contacts();
-  const other = await secondServer();
+  const { id, ana, ben } = await createContactPair();
+  const other = await startSecondServer();
   const calls = await Promise.all([ana.api.ring(id), personAt(other.url, ben).api.ring(id)]);
   expect(calls.map(({ state }) => state).toSorted()).toEqual(['answered', 'ringing']);
   expect(calls[0].id).toBe(calls[1].id);
 });
 
 test('only a contact can be called, and a call stops ringing when the contact ends', async () => {
-  const { id, contact, ana, ben } = await contacts();
+  const { id, contact, ana, ben } = await createContactPair();
   expect(await getErrorCode(ana.api.ring((await createTestGroup(ana, [ben])).id))).toBe(
     'forbidden',
   );
   await ana.api.ring(id);
   await ben.api.deleteContact(contact.id);
-  expect(await statesHeardBy(ben)).toEqual(['ringing', 'missed']);
+  expect(await getReceivedCallStates(ben)).toEqual(['ringing', 'missed']);
   expect(await getErrorCode(ana.api.ring(id))).toBe('read_only');
 });

@@ -4,16 +4,23 @@ import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
-import { eventsDuring, FIX, createConnectedUsers, replyTo, pinsSeenBy, sharePin } from './social';
+import {
+  captureEvents,
+  FIX,
+  createConnectedUsers,
+  getResponseOrError,
+  listVisibleShares,
+  sharePin,
+} from './social';
 
 const REQUESTS_ALLOWED = 10;
 const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOWED } });
 afterAll(() => server.close());
 
-const emitWithAck = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
+const requestContact = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
 const listContacts = async (person) => (await person.api.contacts()).items;
 
-test('a request by a sloppily typed code arrives live, and accepting opens a direct chat', async () => {
+test('a request by a code with spaces and lower case arrives live, and accepting opens a direct chat', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const typed = ` ${ben.user.userCode.toLowerCase().replace(/^.{4}/, '$& - ')}`;
   const request = await ana.api.createContactRequest({ userCode: typed });
@@ -22,7 +29,7 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
     conversationId: null,
     person: { id: ben.id },
   });
-  expect(await emitWithAck(ana, ben)).toEqual(request);
+  expect(await requestContact(ana, ben)).toEqual(request);
   await ben.waitFor('contacts.changed');
   expect(
     await getErrorCode(ana.api.respondToContactRequest(request.id, { status: 'accepted' })),
@@ -42,31 +49,35 @@ test('a request by a sloppily typed code arrives live, and accepting opens a dir
   await ben.receive(await ana.talk(chat.id));
 });
 
-test('your own code and an unknown one each get their own message, and guessing is cut off', async () => {
+test('your own code and an unknown one each get their own message, and guesses are rate-limited', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
-  expect(await getErrorCode(emitWithAck(ana, ana))).toBe('own_code');
+  expect(await getErrorCode(requestContact(ana, ana))).toBe('own_code');
   for (let guess = 1; guess < REQUESTS_ALLOWED; guess++)
     expect(await getErrorCode(ana.api.createContactRequest({ userCode: `0000000${guess}` }))).toBe(
       'unknown_code',
     );
-  expect(await getErrorCode(emitWithAck(ana, ben))).toBe('rate_limited');
+  expect(await getErrorCode(requestContact(ana, ben))).toBe('rate_limited');
 });
 
-test('someone can be asked without their code only from a public group that both are in', async () => {
+test('a request by userId requires a common public group', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   expect(await ben.api.createContactRequest({ userId: cy.id })).toMatchObject({
     status: 'pending',
   });
   await ana.api.patchGroup(id, { isPublic: false });
   await createTestGroup(ana);
-  const refusal = await replyTo(ben.api.createContactRequest({ userId: ana.id }));
-  expect(refusal.code).toBe('forbidden');
-  expect(await replyTo(ben.api.createContactRequest({ userId: randomUUID() }))).toEqual(refusal);
+  const rejection = await getResponseOrError(ben.api.createContactRequest({ userId: ana.id }));
+  expect(rejection.code).toBe('forbidden');
+  expect(await getResponseOrError(ben.api.createContactRequest({ userId: randomUUID() }))).toEqual(
+    rejection,
+  );
 });
 
-test('two people who ask each other at once become contacts with one direct chat', async () => {
+test('concurrent mutual requests create one contact and one direct chat', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
-  await Promise.all([1, 2, 3, 4].flatMap(() => [emitWithAck(ana, ben), emitWithAck(ben, ana)]));
+  await Promise.all(
+    [1, 2, 3, 4].flatMap(() => [requestContact(ana, ben), requestContact(ben, ana)]),
+  );
   const [{ conversationId }] = await listContacts(ana);
   for (const person of [ana, ben]) {
     expect(await listContacts(person)).toMatchObject([{ status: 'accepted', conversationId }]);
@@ -74,30 +85,32 @@ test('two people who ask each other at once become contacts with one direct chat
   }
 });
 
-test('a declined request cannot be repeated for 7 days, whatever the asker tries', async () => {
+test('a declined request cannot be repeated for 7 days, even after a block and an unblock', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
-  const { id } = await emitWithAck(ana, ben);
+  const { id } = await requestContact(ana, ben);
   await ben.api.respondToContactRequest(id, { status: 'declined' });
   expect([await listContacts(ana), await listContacts(ben)]).toEqual([[], []]);
   expect(await getErrorCode(ana.api.deleteContact(id))).toBe('not_found');
   await ana.api.block(ben.id);
   await ana.api.unblock(ben.id);
 
-  const declinedAgo = (time) =>
+  const setDeclineAge = (time) =>
     server.database.query('update contacts set answered_at = now() - $2::interval where id = $1', [
       id,
       time,
     ]);
-  await declinedAgo('167 hours');
-  expect(await getErrorCode(emitWithAck(ana, ben))).toBe('forbidden');
-  await declinedAgo('169 hours');
-  expect(await emitWithAck(ana, ben)).toMatchObject({ status: 'pending' });
+  await setDeclineAge('167 hours');
+  expect(await getErrorCode(requestContact(ana, ben))).toBe('forbidden');
+  await setDeclineAge('169 hours');
+  expect(await requestContact(ana, ben)).toMatchObject({ status: 'pending' });
 });
 
-test('whoever declined can ask at once, and can take that request back', async () => {
+test('the user who declined can send a request at once, and can cancel it', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
-  await ben.api.respondToContactRequest((await emitWithAck(ana, ben)).id, { status: 'declined' });
-  const request = await emitWithAck(ben, ana);
+  await ben.api.respondToContactRequest((await requestContact(ana, ben)).id, {
+    status: 'declined',
+  });
+  const request = await requestContact(ben, ana);
   expect(request).toMatchObject({ status: 'pending', requesterId: ben.id });
   await ben.api.deleteContact(request.id);
   expect(
@@ -140,30 +153,30 @@ test('a direct chat keeps its two members', async () => {
   expect(await getErrorCode(cy.api.join(id))).toBe('not_found');
 });
 
-test('a new name reaches the other half of a direct chat, and a push token reaches nobody', async () => {
+test('a new name reaches the peer of a direct chat, and a push token reaches nobody', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   await createAcceptedContact(ana, ben);
   expect(
-    await eventsDuring(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
+    await captureEvents(ben, () => ana.api.patchAccount({ displayName: 'Anna' })),
   ).toMatchObject([
     { name: 'user.changed', payload: { displayName: 'Anna' } },
     { name: 'conversation', payload: { peer: { displayName: 'Anna' } } },
     { name: 'contacts.changed' },
   ]);
-  expect(await eventsDuring(ben, () => ana.api.patchAccount({ pushToken: 'anas' }))).toEqual([]);
+  expect(await captureEvents(ben, () => ana.api.patchAccount({ pushToken: 'anas' }))).toEqual([]);
 });
 
 test('a blocked person cannot invite or talk directly, and is silent for the blocker alone', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const { conversationId } = await createAcceptedContact(ana, ben);
-  const bens = await createTestGroup(ben);
+  const bensGroup = await createTestGroup(ben);
   await ana.api.block(ben.id);
   expect(await ana.waitFor('blocks.changed')).toEqual({ blockedIds: [ben.id] });
   expect((await ana.api.blocks()).items).toMatchObject([{ displayName: 'Ben' }]);
 
-  expect(await getErrorCode(ben.api.invite(bens.id, [ana.id]))).toBe('forbidden');
+  expect(await getErrorCode(ben.api.invite(bensGroup.id, [ana.id]))).toBe('forbidden');
   expect(await getErrorCode(ben.talk(conversationId))).toBe('read_only');
-  await expect(emitWithAck(ana, ben)).rejects.toThrow(/Unblock/);
+  await expect(requestContact(ana, ben)).rejects.toThrow(/Unblock/);
   const clip = await ben.talk(id);
   expect(await ana.receive(clip)).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
   expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
@@ -173,7 +186,7 @@ test('a blocked person cannot invite or talk directly, and is silent for the blo
   expect(await createAcceptedContact(ben, ana)).toMatchObject({ conversationId });
 });
 
-test('neither side of a block sees the other’s pin, until it is lifted', async () => {
+test('neither side of a block sees the other’s pin, until it is removed', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await sharePin(ana, id);
   await sharePin(ben, id);
@@ -183,22 +196,22 @@ test('neither side of a block sees the other’s pin, until it is lifted', async
     [ben, ana],
   ]) {
     expect(
-      await eventsDuring(one, () => other.api.updateSharedLocation(id, { ...FIX, lat: 1 })),
+      await captureEvents(one, () => other.api.updateSharedLocation(id, { ...FIX, lat: 1 })),
     ).toEqual([]);
-    expect(await pinsSeenBy(one, id)).toMatchObject([{ userId: one.id }]);
+    expect(await listVisibleShares(one, id)).toMatchObject([{ userId: one.id }]);
   }
-  expect(await pinsSeenBy(cy, id)).toHaveLength(2);
+  expect(await listVisibleShares(cy, id)).toHaveLength(2);
   await ana.api.unblock(ben.id);
-  expect(await pinsSeenBy(ben, id)).toHaveLength(2);
+  expect(await listVisibleShares(ben, id)).toHaveLength(2);
 });
 
-/** All that Ben hears as Ana turns away from him, and is then told when he tries to reach her. */
-async function asBenSeesIt(begin, turnAway, { asksAgain }) {
+/** Returns the events that Ben receives during `endContact`, and the responses to his later requests. */
+async function captureBensView(createContact, endContact, { requestsAgain }) {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const tie = await begin(ben, ana);
-  const own = await createTestGroup(ben);
-  const events = await eventsDuring(ben, () => turnAway(ana.api, tie.id, ben.id));
-  const chat = tie.conversationId ?? randomUUID();
+  const contact = await createContact(ben, ana);
+  const bensGroup = await createTestGroup(ben);
+  const events = await captureEvents(ben, () => endContact(ana.api, contact.id, ben.id));
+  const chat = contact.conversationId ?? randomUUID();
   const { api } = ben;
   const attempts = [
     ...[
@@ -210,33 +223,40 @@ async function asBenSeesIt(begin, turnAway, { asksAgain }) {
       api.previewGroup(id),
     ],
     ...[
-      api.invite(own.id, [ana.id]),
-      api.deleteContact(tie.id),
+      api.invite(bensGroup.id, [ana.id]),
+      api.deleteContact(contact.id),
       api.ring(chat),
       api.startShare(chat, { minutes: 15 }),
       ben.sendText(chat, 'Why?'),
     ],
-    ...(asksAgain ? [emitWithAck(ben, ana), api.createContactRequest({ userId: ana.id })] : []),
+    ...(requestsAgain
+      ? [requestContact(ben, ana), api.createContactRequest({ userId: ana.id })]
+      : []),
   ];
-  const replies = await Promise.all(attempts.map(replyTo));
+  const replies = await Promise.all(attempts.map(getResponseOrError));
   return JSON.stringify({ events, replies }, null, 1).replace(
     /[\da-f-]{36}|\d{4}-[\d-]+T[\d:.]+Z/g,
     '',
   );
 }
 
-const block = (api, _tieId, userId) => api.block(userId);
+const blockUser = (api, _contactId, userId) => api.block(userId);
 
 test('to a contact, being blocked looks exactly like being removed', async () => {
-  const remove = (api, tieId) => api.deleteContact(tieId);
-  const blocked = await asBenSeesIt(createAcceptedContact, block, { asksAgain: false });
-  expect(blocked).toBe(await asBenSeesIt(createAcceptedContact, remove, { asksAgain: false }));
+  const deleteContact = (api, contactId) => api.deleteContact(contactId);
+  const blocked = await captureBensView(createAcceptedContact, blockUser, { requestsAgain: false });
+  expect(blocked).toBe(
+    await captureBensView(createAcceptedContact, deleteContact, { requestsAgain: false }),
+  );
   expect(blocked).toContain(READ_ONLY_REASON);
 });
 
-test('to someone who asks, being blocked looks exactly like being declined', async () => {
-  const decline = (api, tieId) => api.respondToContactRequest(tieId, { status: 'declined' });
-  const blocked = await asBenSeesIt(emitWithAck, block, { asksAgain: true });
-  expect(blocked).toBe(await asBenSeesIt(emitWithAck, decline, { asksAgain: true }));
+test('to a requester, being blocked looks exactly like being declined', async () => {
+  const declineRequest = (api, contactId) =>
+    api.respondToContactRequest(contactId, { status: 'declined' });
+  const blocked = await captureBensView(requestContact, blockUser, { requestsAgain: true });
+  expect(blocked).toBe(
+    await captureBensView(requestContact, declineRequest, { requestsAgain: true }),
+  );
   expect(blocked).not.toMatch(/block/i);
 });

@@ -10,7 +10,7 @@ export const SHORT_CLIP = await toServedClip(fixture('audio/tone-700hz-1s.m4a'))
 /** About 26 KB, so two fit a new listener's window. */
 export const SPEECH = await toServedClip(fixture('audio/speech-3s.m4a'));
 
-/** The same recording, grown to `size` by a box that players skip. */
+/** Pads `mp4` to `size` with a `free` box. */
 export function padded(mp4: Buffer, size: number) {
   const file = Buffer.concat([mp4], size);
   file.writeUInt32BE(size - mp4.length, mp4.length);
@@ -18,7 +18,7 @@ export function padded(mp4: Buffer, size: number) {
   return file;
 }
 
-/** A person and their open socket, as one. */
+/** Connects `person`, and returns their API and socket helpers in one object. */
 export async function online(person) {
   const phone = await person.connect();
   const createUploadSlot = async () =>
@@ -37,7 +37,7 @@ export async function online(person) {
         'message',
         (entry) => entry.conversationId === conversationId && entry.seq === seq,
       ),
-    /** Sends a clip as the app does: its pieces, and `send` right behind them. */
+    /** Sends a clip as the app does: its chunks, then `send` without waiting. */
     talk: async (conversationId: string, clip = SHORT_CLIP, extra = {}) =>
       phone.send({ conversationId, ...phone.emitChunks(await createUploadSlot(), clip), ...extra }),
   };
@@ -51,7 +51,7 @@ export async function createConnectedGroup(server) {
   return { id, ana, ben, cy };
 }
 
-export const upTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
+export const createRange = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 
 export const storedKeys = ({ home }) =>
   readdirSync(home.mediaDir, { recursive: true, withFileTypes: true })
@@ -67,7 +67,7 @@ export async function download({ url }, link: string, headers = {}) {
   };
 }
 
-export async function wholeHistory({ api }, conversationId: string) {
+export async function getFullHistory({ api }, conversationId: string) {
   const entries = [];
   for (let after = 0; after !== null;) {
     const { items, next } = await api.history(conversationId, { after, limit: 200 });
@@ -77,7 +77,7 @@ export async function wholeHistory({ api }, conversationId: string) {
   return entries;
 }
 
-/** The code of the refusal that an attempt ends in. */
+/** Resolves with the error code of `attempt`, or `accepted`. */
 export const getErrorCode = (attempt: Promise<unknown>) =>
   attempt.then(
     () => 'accepted',

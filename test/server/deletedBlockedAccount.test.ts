@@ -1,10 +1,10 @@
 import { DELETED_USER_NAME } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
-import { BATCH } from '../../server/src/domain/leftovers';
+import { CLEANUP_BATCH_SIZE } from '../../server/src/domain/pendingDeletions';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, wholeHistory } from './crew';
+import { createConnectedGroup, getFullHistory } from './crew';
 
-const MULTI_BATCH_COUNT = BATCH + 20;
+const MULTI_BATCH_COUNT = CLEANUP_BATCH_SIZE + 20;
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -28,7 +28,7 @@ async function createGroupWithBlock(messageCount = 1) {
 }
 
 async function countHiddenMessages(member, groupId) {
-  const entries = await wholeHistory(member, groupId);
+  const entries = await getFullHistory(member, groupId);
   return entries.filter((entry) => entry.hidden).length;
 }
 
@@ -53,18 +53,18 @@ test.each([
 test('other members get those messages without a senderId', async () => {
   const { groupId, otherMember, sender } = await createGroupWithBlock();
   await sender.api.deleteAccount();
-  expect(await wholeHistory(otherMember, groupId)).toMatchObject([
+  expect(await getFullHistory(otherMember, groupId)).toMatchObject([
     { senderId: null, senderName: DELETED_USER_NAME },
   ]);
 });
 
-test('messages past the first batch are hidden before the sweep', async () => {
+test('messages past the first batch are hidden before the cleanup', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock(MULTI_BATCH_COUNT);
   await sender.api.deleteAccount();
   expect(await countHiddenMessages(blocker, groupId)).toBe(MULTI_BATCH_COUNT);
 });
 
-test('messages past the first batch are hidden after the sweep', async () => {
+test('messages past the first batch are hidden after the cleanup', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock(MULTI_BATCH_COUNT);
   await sender.api.deleteAccount();
   await server.runCleanup();
@@ -94,7 +94,7 @@ test('blockedIds omits a deleted account', async () => {
   expect(await event).toEqual({ blockedIds: [otherMember.id] });
 });
 
-test('the sweep deletes a block once the deleted account has no messages', async () => {
+test('the cleanup deletes a block once the deleted account has no messages', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock();
   await sender.api.deleteAccount();
   await blocker.api.deleteGroup(groupId);
@@ -102,7 +102,7 @@ test('the sweep deletes a block once the deleted account has no messages', async
   expect(await selectBlockRows(blocker.id)).toHaveLength(0);
 });
 
-test('the sweep keeps a block against an existing account that has no messages', async () => {
+test('the cleanup keeps a block against an existing account that has no messages', async () => {
   const { blocker } = await createGroupWithBlock(0);
   await server.runCleanup();
   expect(await selectBlockRows(blocker.id)).toHaveLength(1);

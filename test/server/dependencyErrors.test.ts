@@ -9,8 +9,8 @@ import {
   download,
   getErrorCode,
   SHORT_CLIP,
-  upTo,
-  wholeHistory,
+  createRange,
+  getFullHistory,
 } from './crew';
 
 const home = await createServerStorage();
@@ -27,10 +27,10 @@ afterAll(async () => {
   await home.remove();
 });
 
-const log = () => server.logLines.join('');
-const health = async () => (await fetch(`${server.url}/health`)).status;
+const getLog = () => server.logLines.join('');
+const getHealthStatus = async () => (await fetch(`${server.url}/health`)).status;
 
-test('when the answer to a commit is lost, listeners are told to catch up and the retry is no second message', async () => {
+test('when the reply to a commit is lost, listeners get resync and the retry stores no duplicate', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const request = {
     clientId: randomUUID(),
@@ -42,8 +42,8 @@ test('when the answer to a commit is lost, listeners are told to catch up and th
   expect(await getErrorCode(ana.send(request))).toBe('unavailable');
 
   await ben.waitFor('resync');
-  const caughtUp = await wholeHistory(ben, id);
-  expect(caughtUp).toEqual([await ana.send(request)]);
+  const history = await getFullHistory(ben, id);
+  expect(history).toEqual([await ana.send(request)]);
 });
 
 test('listeners are told to resync only after a stalled commit has ended', async () => {
@@ -69,7 +69,7 @@ test('listeners are told to resync only after a stalled commit has ended', async
 
   await commitLock.release();
   await ben.waitFor('resync');
-  expect(await wholeHistory(ben, id)).toMatchObject([{ body: 'Stalled' }]);
+  expect(await getFullHistory(ben, id)).toMatchObject([{ body: 'Stalled' }]);
 });
 
 test.each([
@@ -95,46 +95,46 @@ test('deleteOtherSessions disconnects them even if the reply to its commit is lo
   await expect.poll(() => socket.connected).toBe(false);
 });
 
-test('database connections dropped during talk lose and double nothing', async () => {
+test('database connections dropped during sends lose and duplicate no clip', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const outcomes = new Set();
   cy.socket.on('message', ({ seq }) => seq % 2 && postgres.dropConnections());
 
-  async function talkOn(talker) {
-    for (const clientId of upTo(15).map(() => randomUUID())) {
+  async function sendClipsWithRetry(talker) {
+    for (const clientId of createRange(15).map(() => randomUUID())) {
       for (let outcome; outcome !== 'accepted'; outcomes.add(outcome))
         outcome = await getErrorCode(talker.talk(id, SHORT_CLIP, { clientId }));
     }
   }
-  await Promise.all([ana, ben].map(talkOn));
+  await Promise.all([ana, ben].map(sendClipsWithRetry));
   cy.socket.off('message');
 
   expect([...outcomes].sort()).toEqual(['accepted', 'unavailable']);
   await expect
-    .poll(async () => (await wholeHistory(cy, id)).map(({ seq }) => seq))
-    .toEqual(upTo(30));
+    .poll(async () => (await getFullHistory(cy, id)).map(({ seq }) => seq))
+    .toEqual(createRange(30));
   expect(cy.seqs()).toEqual([...new Set(cy.seqs())]);
   await expect
     .poll(() => cy.seqs().length + cy.getReceivedEvents('resync').length)
     .toBeGreaterThanOrEqual(30);
 });
 
-test('while the database is away the server says so, logs no address, and then carries on', async () => {
+test('while the database is down the server returns unavailable, logs no address, and then recovers', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   postgres.cut();
-  expect(await health()).toBe(503);
+  expect(await getHealthStatus()).toBe(503);
   await expect(ana.sendText(id, 'Hello?')).rejects.toThrow('database is unavailable');
   expect(await getErrorCode(ana.api.requestCode(ana.email))).toBe('unavailable');
   expect(await getErrorCode(ana.connect())).toBe('unavailable');
 
   postgres.restore();
-  await expect.poll(health).toBe(200);
+  await expect.poll(getHealthStatus).toBe(200);
   expect(await ben.receive(await ana.talk(id))).toMatchObject({ seq: 1 });
-  expect(log()).toContain('The database is unavailable');
-  expect(log()).not.toContain('@example.com');
+  expect(getLog()).toContain('The database is unavailable');
+  expect(getLog()).not.toContain('@example.com');
 });
 
-test('while the media store is away no clip is acknowledged, text still flows, and then clips do too', async () => {
+test('while the media store is down clips fail and texts succeed, and clips then recover', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await rename(home.mediaDir, `${home.mediaDir}-away`);
   await writeFile(home.mediaDir, 'not a folder');
@@ -148,13 +148,13 @@ test('while the media store is away no clip is acknowledged, text still flows, a
   expect([seq, (await download(server, mediaUrl)).status]).toEqual([2, 200]);
 });
 
-test('a failing push sender costs no clip, and its token stays out of the log', async () => {
+test('a failing push sender drops no clip, and its token stays out of the log', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   cy.close();
   await cy.api.patchAccount({ pushToken: 'token-of-cy' });
   await ben.receive(await ana.talk(id));
-  await expect.poll(log).toContain('A push failed');
-  expect(log()).not.toContain('token-of-cy');
+  await expect.poll(getLog).toContain('A push failed');
+  expect(getLog()).not.toContain('token-of-cy');
 });
 
 test('a cancelled query in a direct send is reported as unavailable', async () => {
@@ -164,12 +164,12 @@ test('a cancelled query in a direct send is reported as unavailable', async () =
   const lock = await home.database.hold('select from slots where key = $1 for update', [mediaKey]);
   onTestFinished(lock.release);
 
-  const refusal = getErrorCode(ana.send({ conversationId, kind: 'voice', mediaKey }));
+  const rejection = getErrorCode(ana.send({ conversationId, kind: 'voice', mediaKey }));
   const cancelBlockedQueries = () =>
     home.database.query(
       `select pg_cancel_backend(pid) from pg_stat_activity
        where datname = current_database() and wait_event_type = 'Lock'`,
     );
   await expect.poll(cancelBlockedQueries).toHaveLength(1);
-  expect(await refusal).toBe('unavailable');
+  expect(await rejection).toBe('unavailable');
 });

@@ -6,7 +6,7 @@ import { createTestGroup, signIn } from '../support/people';
 import { seedGroups } from '../support/search/seedGroups';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { getErrorCode } from './crew';
-import { seedMembers, createConnectedUsers, replyTo } from './social';
+import { seedMembers, createConnectedUsers, getResponseOrError } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -71,7 +71,7 @@ test('groups I am in, full ones and ones I was removed from are not suggested, a
   expect(items.map(({ standing }) => standing)).toEqual(['full', 'open', 'member', 'removed']);
 });
 
-test('with no interests or no match lively groups stand in, and new interests count at once', async () => {
+test('with no interests or no match active groups are suggested, and new interests count at once', async () => {
   await addGroup('Quiet anglers', ['fishing'], { members: 40 });
   await addGroup('Busy band', ['music'], { talked: '1 hour' });
   const newcomer = await signIn(server, 'Newcomer');
@@ -119,11 +119,11 @@ test('in a group of 200 the preview counts the three who share my tags, and join
 
   await me.api.join(id);
   expect(await me.api.previewGroup(id)).toMatchObject({ standing: 'member', likeMindedCount: 3 });
-  const alike = (await me.api.members(id)).items.filter(
+  const matchingMembers = (await me.api.members(id)).items.filter(
     ({ userId, interestTags }) => userId !== me.id && intersectTags(interestTags, INTERESTS).length,
   );
-  expect(alike).toHaveLength(3);
-  expect(await me.api.createContactRequest({ userId: alike[0].userId })).toMatchObject({
+  expect(matchingMembers).toHaveLength(3);
+  expect(await me.api.createContactRequest({ userId: matchingMembers[0].userId })).toMatchObject({
     status: 'pending',
   });
 });
@@ -140,8 +140,8 @@ test('a private group looks as if it did not exist, to its owner’s search too'
       { tags: INTERESTS },
     ])
       expect(await person.api.findGroups(search)).toMatchObject({ items: [], next: null });
-  expect(await replyTo(me.api.previewGroup(id))).toEqual(
-    await replyTo(me.api.previewGroup(randomUUID())),
+  expect(await getResponseOrError(me.api.previewGroup(id))).toEqual(
+    await getResponseOrError(me.api.previewGroup(randomUUID())),
   );
 });
 
@@ -179,10 +179,11 @@ async function fetchAllPages(search, afterEachPage = async () => {}) {
 test('the order is the same among very many matches as among few', async () => {
   await seedHikingGroups(MAX_SORTED_MATCHES + 100);
   const listings = await fetchAllPages({ q: 'hill' });
-  const day = ({ lastMessageAt }) => Math.round((Date.now() - Date.parse(lastMessageAt)) / DAY);
+  const getIdleDays = ({ lastMessageAt }) =>
+    Math.round((Date.now() - Date.parse(lastMessageAt)) / DAY);
   expect(new Set(listings.map(({ id }) => id)).size).toBe(MAX_SORTED_MATCHES + 100);
   expect(listings).toEqual(
-    listings.toSorted((a, b) => day(a) - day(b) || b.memberCount - a.memberCount),
+    listings.toSorted((a, b) => getIdleDays(a) - getIdleDays(b) || b.memberCount - a.memberCount),
   );
 });
 
@@ -190,11 +191,11 @@ test.each([[{}], [{ q: 'walk' }], [{ tags: ['hiking'] }]])(
   'pages of %j have no repeats or holes while groups talk, grow and shrink between them',
   async (search) => {
     await seedHikingGroups(90);
-    const reshuffle = () =>
+    const changeRanking = () =>
       query(
         `update conversations set member_count = 1 + member_count * 31 % 97, last_message_at = now() - member_count % 40 * interval '1 day'`,
       );
-    const ids = (await fetchAllPages(search, reshuffle)).map(({ id }) => id);
+    const ids = (await fetchAllPages(search, changeRanking)).map(({ id }) => id);
     expect([ids.length, new Set(ids).size]).toEqual([90, 90]);
   },
 );

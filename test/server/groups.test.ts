@@ -5,18 +5,18 @@ import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
 import {
   seedMembers,
-  eventsDuring,
+  captureEvents,
   FIX,
   createConnectedUsers,
-  replyTo,
-  pinsSeenBy,
+  getResponseOrError,
+  listVisibleShares,
   sharePin,
 } from './social';
 
 const server = await startTestServer({ limits: { groupsPerAccount: 3 } });
 afterAll(() => server.close());
 
-test('a new group is private, and its details are tidied', async () => {
+test('a new group is private, and its details are normalized', async () => {
   const ana = await signIn(server, 'Ana');
   const { body } = await ana.request('POST', '/conversations', {
     name: '  Fleet \n North ',
@@ -51,19 +51,19 @@ test('joining twice, even at once, changes nothing', async () => {
   expect(await ana.api.join(id)).toMatchObject({ role: 'owner', memberCount: 4 });
 });
 
-test('of 20 people racing for the 500th place, one gets it', async () => {
+test('of 20 concurrent joins to a group of 499, one succeeds', async () => {
   const [ana, friend] = await createConnectedUsers(server, 'Ana', 'Friend');
   await createAcceptedContact(ana, friend);
   const { id } = await createTestGroup(ana);
   await seedMembers(server, id, MAX_GROUP_MEMBERS - 2);
-  const racers = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
+  const joiners = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
 
-  const codes = await Promise.all(racers.map((racer) => getErrorCode(racer.api.join(id))));
+  const codes = await Promise.all(joiners.map((joiner) => getErrorCode(joiner.api.join(id))));
   expect(codes.toSorted()).toEqual(['accepted', ...Array(19).fill('group_full')]);
   expect((await ana.api.members(id)).items).toHaveLength(MAX_GROUP_MEMBERS);
   expect(await getErrorCode(ana.api.invite(id, [friend.id]))).toBe('group_full');
 
-  const winner = racers[codes.indexOf('accepted')];
+  const winner = joiners[codes.indexOf('accepted')];
   expect((await winner.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
   await winner.api.deleteMembership(id, winner.id);
   expect((await friend.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
@@ -109,13 +109,13 @@ test('someone removed while connected gets no further clip, pin or link, and can
   });
   expect(await ben.waitFor('location.ended')).toEqual({ conversationId: id, userId: ben.id });
 
-  const afterwards = await eventsDuring(ben, async () => {
+  const laterEvents = await captureEvents(ben, async () => {
     await ana.emitWithAck('member.speaking', { conversationId: id, speaking: true });
     await cy.receive(await ana.talk(id));
     await ana.api.updateSharedLocation(id, FIX);
     await ana.api.patchGroup(id, { name: 'Without Ben' });
   });
-  expect(afterwards).toEqual([]);
+  expect(laterEvents).toEqual([]);
   expect(await getErrorCode(ben.api.history(id, {}))).toBe('not_a_member');
   expect(await getErrorCode(ben.api.join(id))).toBe('removed');
 
@@ -144,9 +144,9 @@ test('a stranger who joins a group that turned public gets none of the earlier m
     firstSeq: 2,
     unreadCount: 0,
   });
-  expect(await pinsSeenBy(stranger, id)).toEqual([]);
+  expect(await listVisibleShares(stranger, id)).toEqual([]);
   await ana.sendText(id, 'Welcome');
-  // Saving the form again is not a second turn.
+  // Saving `isPublic` again must not move the start of the public history.
   await ana.api.patchGroup(id, { isPublic: true });
   await stranger.api.deleteMembership(id, stranger.id);
   await stranger.api.join(id);
@@ -155,18 +155,20 @@ test('a stranger who joins a group that turned public gets none of the earlier m
   expect((await ben.api.history(id, {})).items).toHaveLength(2);
 });
 
-test('handing a group over leaves one owner, and the former one free to go', async () => {
+test('an ownership transfer leaves one owner, and lets the previous one leave', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const codes = await Promise.all(
-    [ben, cy].map((heir) => getErrorCode(ana.api.patchMember(id, heir.id, { role: 'owner' }))),
+    [ben, cy].map((newOwner) =>
+      getErrorCode(ana.api.patchMember(id, newOwner.id, { role: 'owner' })),
+    ),
   );
   expect(codes.toSorted()).toEqual(['accepted', 'forbidden']);
-  const [heir, other] = codes[0] === 'accepted' ? [ben, cy] : [cy, ben];
+  const [newOwner, other] = codes[0] === 'accepted' ? [ben, cy] : [cy, ben];
 
-  await heir.waitFor('conversation', ({ role }) => role === 'owner');
-  await other.waitFor('conversation.changed', ({ ownerId }) => ownerId === heir.id);
+  await newOwner.waitFor('conversation', ({ role }) => role === 'owner');
+  await other.waitFor('conversation.changed', ({ ownerId }) => ownerId === newOwner.id);
   expect((await ana.api.members(id)).items).toMatchObject([
-    { userId: heir.id, role: 'owner' },
+    { userId: newOwner.id, role: 'owner' },
     { userId: ana.id, role: 'admin' },
     { userId: other.id, role: 'member' },
   ]);
@@ -175,7 +177,7 @@ test('handing a group over leaves one owner, and the former one free to go', asy
   await other.waitFor('conversation.changed', ({ memberCount }) => memberCount === 2);
 });
 
-test('a deleted group goes from every phone, and from search', async () => {
+test('a deleted group is removed from every phone, and from search', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await ben.talk(id);
   await sharePin(ben, id);
@@ -188,7 +190,7 @@ test('a deleted group goes from every phone, and from search', async () => {
   expect(await getErrorCode(ben.api.previewGroup(id))).toBe('not_found');
 });
 
-test('an account is held to its number of groups, however it gets into them', async () => {
+test('groupsPerAccount applies to every way of entering a group', async () => {
   const [ana, ben, cy] = await createConnectedUsers(server, 'Ana', 'Ben', 'Cy');
   await createAcceptedContact(ana, cy);
   const groups = await Promise.all(
@@ -197,7 +199,7 @@ test('an account is held to its number of groups, however it gets into them', as
   const codes = await Promise.all(groups.slice(1).map(({ id }) => getErrorCode(cy.api.join(id))));
   expect(codes.toSorted()).toEqual(['accepted', 'accepted', 'accepted', 'limit_reached']);
   expect(await getErrorCode(createTestGroup(cy))).toBe('limit_reached');
-  expect((await replyTo(ana.api.invite(groups[0].id, [cy.id]))).message).toMatch(
+  expect((await getResponseOrError(ana.api.invite(groups[0].id, [cy.id]))).message).toMatch(
     /3 groups, and Cy/,
   );
 });

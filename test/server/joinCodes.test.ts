@@ -3,7 +3,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { getErrorCode, online } from './crew';
-import { seedMembers, replyTo } from './social';
+import { seedMembers, getResponseOrError } from './social';
 
 const WRONG_CODE = 'AAAA-BBBB-CCCC';
 const WRONG_CODE_LIMIT = 4;
@@ -127,19 +127,19 @@ test.each(['previewJoinCode', 'joinByCode'])(
   '%s gives one answer for a wrong, an ended and an expired code',
   async (method) => {
     const { dana, nia, id, joinCode: endedCode } = await createFixture();
-    const wrongCodeError = await replyTo(nia.api[method](WRONG_CODE));
+    const wrongCodeError = await getResponseOrError(nia.api[method](WRONG_CODE));
     expect(wrongCodeError.code).toBe('unknown_code');
 
     await dana.api.deleteJoinCode(id);
-    expect(await replyTo(nia.api[method](endedCode))).toEqual(wrongCodeError);
+    expect(await getResponseOrError(nia.api[method](endedCode))).toEqual(wrongCodeError);
 
     const { joinCode: expiredCode } = await dana.api.createJoinCode(id);
     vi.setSystemTime(Date.now() + 7 * DAY);
-    expect(await replyTo(nia.api[method](expiredCode))).toEqual(wrongCodeError);
+    expect(await getResponseOrError(nia.api[method](expiredCode))).toEqual(wrongCodeError);
   },
 );
 
-test('after too many wrong codes, even the right one is refused', async () => {
+test('after too many wrong codes, even the right one is rejected', async () => {
   const { nia, joinCode } = await createFixture();
   for (let count = 0; count < WRONG_CODE_LIMIT; count++)
     expect(await getErrorCode(nia.api.previewJoinCode(WRONG_CODE))).toBe('unknown_code');
@@ -166,7 +166,7 @@ test('the code survives when another member leaves', async () => {
   expect(await dana.api.getJoinCode(id)).toMatchObject({ joinCode });
 });
 
-test('a removed member is refused a later code, with the reason', async () => {
+test('a removed member cannot use a later code, with the reason', async () => {
   const { dana, nia, id, joinCode: firstCode } = await createFixture();
   await nia.api.joinByCode(firstCode);
   await dana.api.deleteMembership(id, nia.id);
@@ -175,7 +175,7 @@ test('a removed member is refused a later code, with the reason', async () => {
   expect(await getErrorCode(nia.api.joinByCode(joinCode))).toBe('removed');
 });
 
-test('a full group is refused, with the reason', async () => {
+test('a full group is rejected, with the reason', async () => {
   const { nia, id, joinCode } = await createFixture();
   await seedMembers(server, id, MAX_GROUP_MEMBERS - 1);
   expect((await nia.api.previewJoinCode(joinCode)).standing).toBe('full');
@@ -192,7 +192,7 @@ test.each([
   expect(await getErrorCode(fixture.nia.api.joinByCode(fixture.joinCode))).toBe('unknown_code');
 });
 
-test('a code survives when its maker hands the group over and stays an admin', async () => {
+test('a code survives when its creator transfers ownership and stays an admin', async () => {
   const { dana, nia, id, joinCode } = await createFixture();
   await nia.api.joinByCode(joinCode);
   await dana.api.patchMember(id, nia.id, { role: 'owner' });

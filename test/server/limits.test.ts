@@ -2,7 +2,7 @@ import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
 import { createServerStorage, startTestServer } from '../support/server';
-import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo } from './crew';
+import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, createRange } from './crew';
 
 const home = await createServerStorage();
 afterAll(home.remove);
@@ -19,13 +19,14 @@ const requestCode = ({ url }, email, headers = {}) =>
 test('two hundred drivers behind one address all sign in', async () => {
   const server = await startServerWith();
   const users = [];
-  while (users.length < 200) users.push(...(await Promise.all(upTo(20).map(() => signIn(server)))));
+  while (users.length < 200)
+    users.push(...(await Promise.all(createRange(20).map(() => signIn(server)))));
   expect(new Set(users.map(({ user }) => user.userCode)).size).toBe(200);
 });
 
 test('one client gets five codes an hour for a mailbox, however it is typed', async () => {
   const server = await startServerWith();
-  await Promise.all(upTo(5).map(() => requestCode(server, 'busy@example.com')));
+  await Promise.all(createRange(5).map(() => requestCode(server, 'busy@example.com')));
   const { status, headers, body } = await requestCode(server, 'BUSY@example.com');
   expect([status, server.mails.length]).toEqual([429, 5]);
   expect(body.error.message).toMatch(/Try again in (59|60) minutes/);
@@ -45,7 +46,7 @@ test.each([
   expect(statuses).toEqual(expected);
 });
 
-test('someone who sends or uploads too fast is told when to go on, and nobody else is slowed', async () => {
+test('someone who sends or uploads too fast is told when to retry, and nobody else is slowed', async () => {
   const { id, ana, ben } = await createConnectedGroup(
     await startServerWith({ limits: { sends: 1, uploads: 1 } }),
   );
@@ -112,7 +113,7 @@ test('a slot too old to count against the daily voice limit cannot be filled', a
   expect(error.code).toBe('upload_incomplete');
 });
 
-test('an account has only so many sockets, and a body or a frame only so many bytes', async () => {
+test('sockets per account, body size and frame size are limited', async () => {
   const ana = await online(
     await signIn(await startServerWith({ limits: { socketsPerAccount: 1 } })),
   );

@@ -1,31 +1,31 @@
 import { ERROR_STATUS, ApiErrorBody } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { setStage } from './surface/stage';
+import { createScenario } from './surface/scenario';
 import { callRoute, ROWS } from './surface/table';
 
-const stage = await setStage();
-const { server, people, groups } = stage;
+const scenario = await createScenario();
+const { server, people, groups } = scenario;
 let phone = await people.owner.connect();
 const bystander = await people.bystander.connect();
-afterEach(() => stage.reset());
+afterEach(() => scenario.reset());
 afterAll(() => server.close());
 
 // Values are JSON text, since some of them are too deep for JSON.stringify or cannot come out of it.
-const DEEP = '['.repeat(20_000) + ']'.repeat(20_000);
-/** Wrong in any field, so always refused. */
-const POISON = [
+const DEEPLY_NESTED_JSON = '['.repeat(20_000) + ']'.repeat(20_000);
+/** Invalid in any field, so always rejected. */
+const INVALID_JSON_VALUES = [
   '"ab\\u0000cd"',
   '"ab\\ud83d"',
   '1e999',
   '-1e308',
-  DEEP,
+  DEEPLY_NESTED_JSON,
   '{"length":1e9,"toString":1}',
   `"${'9'.repeat(33_000)}"`,
 ];
-const URL_POISON = ['ab%00cd', '9'.repeat(3000)];
-/** May happen to be right for a field, but must never do harm. */
-const oddJson = fc.oneof(
+const INVALID_URL_VALUES = ['ab%00cd', '9'.repeat(3000)];
+/** May be valid for a field, but must never cause a server error. */
+const jsonArbitrary = fc.oneof(
   fc.json({ stringUnit: 'binary' }),
   fc.string({ unit: 'binary' }).map((text) => JSON.stringify(text)),
   fc.constantFrom(
@@ -42,7 +42,7 @@ const oddJson = fc.oneof(
     '{"__proto__":{"id":1}}',
   ),
 );
-const oddUrlPart = fc.oneof(
+const urlPartArbitrary = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1 }).map(encodeURIComponent),
   fc.constantFrom(
     '%',
@@ -57,10 +57,10 @@ const oddUrlPart = fc.oneof(
   ),
 );
 
-const HOLE = '<hole>';
+const PLACEHOLDER = '<hole>';
 let nextAckId = 1e6;
 
-/** Writes the packet by hand: the client would refuse or repair much of what is tried here. */
+/** Writes the raw packet, since the client would reject or repair many of these values. */
 async function emitText(name: string, json: string, bytes?: Buffer) {
   if (!phone.socket.connected) phone = await people.owner.connect();
   const { io } = phone.socket;
@@ -77,97 +77,118 @@ async function emitText(name: string, json: string, bytes?: Buffer) {
   });
 }
 
-/** Sends a use of a route or an event with `value` where its hole is. */
-async function submit({ name, isEvent }, { params = {}, query = {}, body, file }, value: string) {
-  const jsonOf = (data) => JSON.stringify(data)?.replace(`"${HOLE}"`, () => value);
-  if (isEvent && Buffer.isBuffer(body.bytes) && value !== DEEP)
-    return emitText(name, jsonOf({ ...body, bytes: { _placeholder: true, num: 0 } }), body.bytes);
-  if (isEvent) return emitText(name, jsonOf(body));
-  const filled = (fields) =>
-    Object.entries(fields).map(([key, given]) => [key, given === HOLE ? value : given]);
-  const search = filled(query)
+/** Sends a request or an event with `value` in place of its placeholder. */
+async function submitRequest(
+  { name, isEvent },
+  { params = {}, query = {}, body, file },
+  value: string,
+) {
+  const toJson = (data) => JSON.stringify(data)?.replace(`"${PLACEHOLDER}"`, () => value);
+  if (isEvent && Buffer.isBuffer(body.bytes) && value !== DEEPLY_NESTED_JSON)
+    return emitText(name, toJson({ ...body, bytes: { _placeholder: true, num: 0 } }), body.bytes);
+  if (isEvent) return emitText(name, toJson(body));
+  const fillPlaceholder = (fields) =>
+    Object.entries(fields).map(([key, fieldValue]) => [
+      key,
+      fieldValue === PLACEHOLDER ? value : fieldValue,
+    ]);
+  const search = fillPlaceholder(query)
     .map((pair) => pair.join('='))
     .join('&');
   const reply = await callRoute(server, name, people.owner.token, {
-    params: Object.fromEntries(filled(params)),
+    params: Object.fromEntries(fillPlaceholder(params)),
     search,
-    body: jsonOf(body),
+    body: toJson(body),
     file,
   });
   if (reply.error) expect(reply.status).toBe(ERROR_STATUS[reply.error.code]);
   return reply;
 }
 
-/** A copy of the use for each place that a value can go: a field, a list's item, or the whole body. */
-function holesIn(use) {
-  const holes = use.body ? [{ part: 'body', key: '', use: { ...use, body: HOLE } }] : [];
+/** Returns a copy of `request` for each position of the placeholder: a field, a list item or the body. */
+function listRequestTemplates(request) {
+  const templates = request.body
+    ? [{ part: 'body', key: '', request: { ...request, body: PLACEHOLDER } }]
+    : [];
   for (const part of ['params', 'query', 'body'])
-    for (const [key, given] of Object.entries(use[part] ?? {}))
-      for (const hole of Array.isArray(given) ? [HOLE, given.with(0, HOLE)] : [HOLE])
-        holes.push({ part, key, use: { ...use, [part]: { ...use[part], [key]: hole } } });
-  return holes;
+    for (const [key, fieldValue] of Object.entries(request[part] ?? {}))
+      for (const placeholder of Array.isArray(fieldValue)
+        ? [PLACEHOLDER, fieldValue.with(0, PLACEHOLDER)]
+        : [PLACEHOLDER])
+        templates.push({
+          part,
+          key,
+          request: { ...request, [part]: { ...request[part], [key]: placeholder } },
+        });
+  return templates;
 }
 
-function expectClearRefusal(error, what = '') {
-  expect(error, `${what} was accepted`).toBeDefined();
+function expectClientError(error, label = '') {
+  expect(error, `${label} was accepted`).toBeDefined();
   const { code, message } = ApiErrorBody.parse(error);
-  expect(ERROR_STATUS[code], `${what}: ${message}`).toBeLessThan(500);
-  expect(message, what).toMatch(/^\p{Lu}.{8,120}\.$/u);
+  expect(ERROR_STATUS[code], `${label}: ${message}`).toBeLessThan(500);
+  expect(message, label).toMatch(/^\p{Lu}.{8,120}\.$/u);
 }
 
-const uses = await Promise.all(ROWS.map((row) => row.use({ ...stage, id: groups.private })));
+const validRequests = await Promise.all(
+  ROWS.map((row) => row.createRequest({ ...scenario, id: groups.private })),
+);
 
-test.each(ROWS.filter((_, at) => holesIn(uses[at]).length))(
-  '$name refuses malformed values clearly',
+test.each(ROWS.filter((_, index) => listRequestTemplates(validRequests[index]).length))(
+  '$name rejects malformed values clearly',
   async (row) => {
-    const holes = holesIn(await row.use({ ...stage, id: groups.private }));
-    for (const { part, key, use } of holes)
-      for (const value of part === 'body' ? POISON : URL_POISON) {
-        // Unknown fields are ignored, so any object is a fair body for a PATCH.
+    const templates = listRequestTemplates(
+      await row.createRequest({ ...scenario, id: groups.private }),
+    );
+    for (const { part, key, request } of templates)
+      for (const value of part === 'body' ? INVALID_JSON_VALUES : INVALID_URL_VALUES) {
+        // Unknown fields are ignored, so any object is a valid body for a PATCH.
         if (!key && value.startsWith('{')) continue;
-        expectClearRefusal(
-          (await submit(row, use, value)).error,
+        expectClientError(
+          (await submitRequest(row, request, value)).error,
           `${part}.${key} = ${value.slice(0, 30)}`,
         );
       }
 
-    const isHarmless = fc.asyncProperty(
-      fc.nat(holes.length - 1),
-      oddJson,
-      oddUrlPart,
-      async (at, json, urlPart) => {
-        const { error } = await submit(
+    const property = fc.asyncProperty(
+      fc.nat(templates.length - 1),
+      jsonArbitrary,
+      urlPartArbitrary,
+      async (index, json, urlPart) => {
+        const { error } = await submitRequest(
           row,
-          holes[at].use,
-          holes[at].part === 'body' ? json : urlPart,
+          templates[index].request,
+          templates[index].part === 'body' ? json : urlPart,
         );
-        if (error) expectClearRefusal(error, holes[at].key);
+        if (error) expectClientError(error, templates[index].key);
       },
     );
-    await fc.assert(isHarmless, {
+    await fc.assert(property, {
       seed: Number(process.env.FUZZ_SEED ?? 7),
-      numRuns: Number(process.env.FUZZ_RUNS ?? 6) * holes.length,
+      numRuns: Number(process.env.FUZZ_RUNS ?? 6) * templates.length,
     });
   },
 );
 
-test('broken JSON, strange tokens and unknown events are refused clearly too', async () => {
+test('broken JSON, strange tokens and unknown events are rejected clearly too', async () => {
   for (const body of ['{"name":', '', '\0', Buffer.from([0xff, 0xfe])])
-    expectClearRefusal(
+    expectClientError(
       (await callRoute(server, 'POST /conversations', people.owner.token, { body })).error,
     );
   for (const token of ['%00', 'ÿ'.repeat(5000), 'a b'])
-    expectClearRefusal((await callRoute(server, 'GET /me', token, {})).error);
+    expectClientError((await callRoute(server, 'GET /me', token, {})).error);
   for (const name of ['__proto__', 'constructor', 'error', ''])
-    expectClearRefusal((await emitText(name, DEEP)).error, name);
+    expectClientError((await emitText(name, DEEPLY_NESTED_JSON)).error, name);
 });
 
 test('a binary frame too deep for Socket.IO to read ends only its own socket', async () => {
-  await expect(emitText('piece', DEEP, Buffer.from('clip'))).rejects.toThrow('The socket closed');
+  await expect(emitText('piece', DEEPLY_NESTED_JSON, Buffer.from('clip'))).rejects.toThrow(
+    'The socket closed',
+  );
   expect(await bystander.flushPendingEvents()).toEqual({});
 });
 
-test('after all that others still talk, and the server has logged no failure', async () => {
+test('afterwards other users can still send, and the server has logged no failure', async () => {
   expect(await bystander.sendText(groups.private, 'Still here')).toMatchObject({
     body: 'Still here',
   });

@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createConnectedGroup } from './crew';
 import { openMap } from './mapClient';
-import { eventsDuring, FIX, sharePin } from './social';
+import { captureEvents, FIX, sharePin } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -29,7 +29,7 @@ test('a map receives the current pins when it opens', async () => {
 
 test('a phone with no open map receives nothing about another member’s share', async () => {
   const { id, ana, ben, moveAna } = await createSharingGroup();
-  const events = await eventsDuring(ben, async () => {
+  const events = await captureEvents(ben, async () => {
     await ana.api.startShare(id, { minutes: 60 });
     await moveAna();
     await ana.api.stopShare(id);
@@ -40,7 +40,7 @@ test('a phone with no open map receives nothing about another member’s share',
 test('a closed map receives nothing', async () => {
   const { id, ben, moveAna } = await createSharingGroup();
   await (await openMap(ben, id)).close();
-  expect(await eventsDuring(ben, moveAna)).toEqual([]);
+  expect(await captureEvents(ben, moveAna)).toEqual([]);
 });
 
 test('closing a replaced subscription leaves the newer one open', async () => {
@@ -55,7 +55,7 @@ test('closing a replaced subscription leaves the newer one open', async () => {
 test('a socket that has not acknowledged a batch receives no other', async () => {
   const { id, ben, moveAna } = await createSharingGroup();
   await ben.emitWithAck('map.open', { conversationId: id, subscriptionId: 1 });
-  expect(await eventsDuring(ben, moveAna)).toEqual([]);
+  expect(await captureEvents(ben, moveAna)).toEqual([]);
 });
 
 test('a removed member’s open map is emptied and receives no later fix', async () => {
@@ -70,7 +70,7 @@ test('a removed member’s open map is emptied and receives no later fix', async
 test.each([
   ['sharer', 'ana', 'cy'],
   ['viewer', 'cy', 'ana'],
-])('a block by the %s hides the pin until it is lifted', async (_role, blocker, blocked) => {
+])('a block by the %s hides the pin until it is removed', async (_role, blocker, blocked) => {
   const group = await createSharingGroup();
   await group[blocker].api.block(group[blocked].id);
   await expect.poll(group.map.getPins).toEqual([]);

@@ -21,7 +21,7 @@ const { id, ana, ben } = await createConnectedGroup(server);
 
 const MOVIE = fixture('media/video-2s.mp4');
 const FRAGMENTED = fixture('media/fragmented-2s.mp4');
-const picture = (width, height, alpha?) =>
+const createImage = (width, height, alpha?) =>
   sharp({
     create: {
       width,
@@ -30,9 +30,9 @@ const picture = (width, height, alpha?) =>
       background: { r: 200, g: 30, b: 30, alpha: alpha ?? 1 },
     },
   });
-const JPEG = await picture(1200, 900).jpeg().toBuffer();
+const JPEG = await createImage(1200, 900).jpeg().toBuffer();
 
-async function share(kind, bytes, extra = {}) {
+async function sendAttachment(kind, bytes, extra = {}) {
   const message = await ana.send({
     conversationId: id,
     kind,
@@ -44,17 +44,17 @@ async function share(kind, bytes, extra = {}) {
 
 const createUploadSlot = (kind, size?) =>
   ana.api.createUploadSlot({ kind, contentType: 'text/html', size });
-const put = (link, body) => fetch(server.url + link, { method: 'PUT', body, duplex: 'half' });
+const putUpload = (link, body) => fetch(server.url + link, { method: 'PUT', body, duplex: 'half' });
 
 test('a large sideways photo arrives upright, 2,048 px long and without its position', async () => {
-  const photo = await picture(4000, 3000)
+  const photo = await createImage(4000, 3000)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 4/1 0/1' } })
     .jpeg()
     .toBuffer();
   expect(await sharp(photo).metadata()).toMatchObject({ orientation: 6, exif: expect.any(Buffer) });
 
-  const { message, bytes, headers } = await share('photo', photo);
+  const { message, bytes, headers } = await sendAttachment('photo', photo);
   const { width, height, exif, orientation } = await sharp(bytes).metadata();
   expect({ width, height, exif, orientation }).toEqual({ width: 1536, height: 2048 });
   expect(message).toMatchObject({ width, height });
@@ -68,9 +68,9 @@ test('a large sideways photo arrives upright, 2,048 px long and without its posi
 test.each(['png', 'webp'])(
   'a small see-through %s keeps its size and its transparency',
   async (format) => {
-    const { bytes } = await share(
+    const { bytes } = await sendAttachment(
       'photo',
-      await picture(300, 200, 0.5).toFormat(format).toBuffer(),
+      await createImage(300, 200, 0.5).toFormat(format).toBuffer(),
     );
     expect(await sharp(bytes).metadata()).toMatchObject({ width: 300, height: 200 });
     expect((await sharp(bytes).stats()).isOpaque).toBe(false);
@@ -91,7 +91,7 @@ test.each([
   ['sound alone', 'video', SHORT_CLIP, 'MP4 or MOV'],
   ['half a video', 'video', MOVIE.subarray(0, MOVIE.length / 2), 'whole'],
   ['a 61 s video', 'video', fixture('media/silent-61s.mp4'), '60 seconds'],
-])('%s sent as a %s is refused with the cause', async (_, kind, bytes, cause) => {
+])('%s sent as a %s is rejected with the cause', async (_, kind, bytes, cause) => {
   await expect(ana.upload(kind, bytes)).rejects.toThrow(cause);
 });
 
@@ -102,7 +102,7 @@ test.each([
   ['silent-60s.mp4', 60_000, 'video/mp4'],
 ])('%s arrives unchanged, with its true length and its poster', async (name, durationMs, type) => {
   const video = fixture(`media/${name}`);
-  const { message, bytes, headers } = await share('video', video, {
+  const { message, bytes, headers } = await sendAttachment('video', video, {
     posterKey: await ana.upload('photo', JPEG),
     durationMs: 5,
   });
@@ -135,31 +135,35 @@ test.each([
   ['photo', 11],
   ['video', 70],
 ])(
-  'a %s of %i MB is refused with the limit, whatever size was declared',
+  'a %s of %i MB is rejected with the limit, whatever size was declared',
   async (kind, megabytes) => {
     const error = { code: 'too_large', message: MEDIA_LIMITS[kind].refusal };
     await expect(createUploadSlot(kind, megabytes * MIB)).rejects.toMatchObject(error);
     const { mediaKey, uploadUrl } = await createUploadSlot(kind, 1000);
-    const unannounced = Readable.from(Array(megabytes).fill(Buffer.alloc(MIB)));
-    for (const body of [Buffer.alloc(megabytes * MIB), unannounced])
-      expect(await (await put(uploadUrl, body)).json()).toEqual({ error });
+    const chunkedBody = Readable.from(Array(megabytes).fill(Buffer.alloc(MIB)));
+    for (const body of [Buffer.alloc(megabytes * MIB), chunkedBody])
+      expect(await (await putUpload(uploadUrl, body)).json()).toEqual({ error });
     expect(storedKeys(server)).not.toContain(mediaKey);
   },
 );
 
-test('a damaged recording is accepted or refused, and never troubles the server', async () => {
+test('a damaged recording is accepted or rejected, and causes no server error', async () => {
   const originals = fc.constantFrom(['voice', SHORT_CLIP], ['video', MOVIE], ['video', FRAGMENTED]);
-  const dents = fc.array(fc.tuple(fc.nat(800), fc.constantFrom(0, 1, 127, 255)), {
+  const byteChangesArbitrary = fc.array(fc.tuple(fc.nat(800), fc.constantFrom(0, 1, 127, 255)), {
     minLength: 1,
     maxLength: 6,
   });
-  const property = fc.asyncProperty(originals, dents, async ([kind, original], changes) => {
-    const damaged = Buffer.from(original);
-    for (const [offset, byte] of changes) damaged[original.indexOf('moov') + offset] = byte;
-    expect(['accepted', 'bad_media', 'too_large']).toContain(
-      await getErrorCode(ana.upload(kind, damaged)),
-    );
-  });
+  const property = fc.asyncProperty(
+    originals,
+    byteChangesArbitrary,
+    async ([kind, original], changes) => {
+      const damaged = Buffer.from(original);
+      for (const [offset, byte] of changes) damaged[original.indexOf('moov') + offset] = byte;
+      expect(['accepted', 'bad_media', 'too_large']).toContain(
+        await getErrorCode(ana.upload(kind, damaged)),
+      );
+    },
+  );
   await fc.assert(property, { seed: 6, numRuns: 60 });
 });
 
@@ -178,9 +182,10 @@ test('an interrupted upload cannot be sent; tried again it serves one message, a
   await expect.poll(state).toBe('open');
   expect(await getErrorCode(ana.send(photo))).toBe('upload_incomplete');
 
-  expect([(await put(uploadUrl, JPEG)).status, (await put(uploadUrl, JPEG)).status]).toEqual([
-    204, 409,
-  ]);
+  expect([
+    (await putUpload(uploadUrl, JPEG)).status,
+    (await putUpload(uploadUrl, JPEG)).status,
+  ]).toEqual([204, 409]);
   expect(await getErrorCode(ben.send(photo))).toBe('forbidden');
   expect(await getErrorCode(ben.api.patchAccount({ avatarKey: mediaKey }))).toBe('forbidden');
   expect(await getErrorCode(ana.send({ ...photo, kind: 'voice' }))).toBe('bad_media');
@@ -190,8 +195,8 @@ test('an interrupted upload cannot be sent; tried again it serves one message, a
   ]);
 });
 
-test('a link is refused when it is altered, used the other way or an hour old', async () => {
-  const { message, status } = await share('photo', JPEG);
+test('a link is rejected when it is altered, used the other way or an hour old', async () => {
+  const { message, status } = await sendAttachment('photo', JPEG);
   const { mediaKey, uploadUrl } = await createUploadSlot('photo');
   const { mediaUrl } = message;
   const altered = [
@@ -204,7 +209,7 @@ test('a link is refused when it is altered, used the other way or an hour old', 
   ];
   expect(status).toBe(200);
   for (const link of altered) expect((await download(server, link)).status).toBe(403);
-  expect((await put(mediaUrl, JPEG)).status).toBe(403);
+  expect((await putUpload(mediaUrl, JPEG)).status).toBe(403);
 
   const clock = vi.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + SIGNED_URL_TTL_MS);
   onTestFinished(() => clock.mockRestore());
@@ -215,14 +220,14 @@ test('an avatar is small, and neither its original nor the one before is kept', 
   const originals = [await ben.upload('photo', JPEG), await ben.upload('photo', JPEG)];
   const before = await ben.api.patchAccount({ avatarKey: originals[0] });
   const { avatarUrl } = await ben.api.patchAccount({ avatarKey: originals[1] });
-  const statusOf = async (link) => (await download(server, link)).status;
+  const getDownloadStatus = async (link) => (await download(server, link)).status;
 
   expect(await sharp((await download(server, avatarUrl)).bytes).metadata()).toMatchObject({
     width: 320,
     height: 320,
   });
-  await expect.poll(() => statusOf(before.avatarUrl)).toBe(404);
+  await expect.poll(() => getDownloadStatus(before.avatarUrl)).toBe(404);
   await expect.poll(() => storedKeys(server).filter((key) => originals.includes(key))).toEqual([]);
   expect((await ben.api.patchAccount({ avatarKey: null })).avatarUrl).toBeNull();
-  await expect.poll(() => statusOf(avatarUrl)).toBe(404);
+  await expect.poll(() => getDownloadStatus(avatarUrl)).toBe(404);
 });

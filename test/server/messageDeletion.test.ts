@@ -10,8 +10,8 @@ import {
   getErrorCode,
   online,
   storedKeys,
-  upTo,
-  wholeHistory,
+  createRange,
+  getFullHistory,
 } from './crew';
 import { PICTURE } from './social';
 
@@ -19,7 +19,7 @@ const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
 
 const listVisibleMessages = async (person, id) =>
-  (await wholeHistory(person, id)).filter(isVisible);
+  (await getFullHistory(person, id)).filter(isVisible);
 
 /** Syncs one conversation from seq 0, unless `cursor` says otherwise. */
 const requestSync = ({ api }, id, cursor = {}, pendingClientIds = []) =>
@@ -43,7 +43,7 @@ async function createDeletedClip() {
 describe('a deleted message', () => {
   test('is a hidden entry in history', async () => {
     const { id, cy, clip } = await createDeletedClip();
-    const [, entry] = await wholeHistory(cy, id);
+    const [, entry] = await getFullHistory(cy, id);
     expect(entry).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
   });
 
@@ -264,7 +264,7 @@ describe('removing a member', () => {
       const seqs = cy
         .getReceivedEvents('message.deleted')
         .flatMap(({ ranges }) => listSeqs(ranges));
-      expect(seqs.sort((a, b) => a - b)).toEqual(upTo(MESSAGE_COUNT));
+      expect(seqs.sort((a, b) => a - b)).toEqual(createRange(MESSAGE_COUNT));
     });
 
     test('adds one range to a sync', async () => {

@@ -3,50 +3,63 @@ import { Conversation, MAX_UNREAD_COUNT, Message, READ_ONLY_REASON } from '@farh
 import { afterAll, expect, test } from 'vitest';
 import { createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, upTo, wholeHistory } from './crew';
+import {
+  createConnectedGroup,
+  online,
+  getErrorCode,
+  SHORT_CLIP,
+  createRange,
+  getFullHistory,
+} from './crew';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
 
-const text = (conversationId, body = 'Hello') => ({ conversationId, kind: 'text', body });
+const createTextRequest = (conversationId, body = 'Hello') => ({
+  conversationId,
+  kind: 'text',
+  body,
+});
 
 test('people talking at once get one gapless order, which keeps each sender’s own and that of time', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await Promise.all(
-    [ana, ben].flatMap((talker) => upTo(25).map((n) => talker.sendText(id, `${n}`))),
+    [ana, ben].flatMap((talker) => createRange(25).map((n) => talker.sendText(id, `${n}`))),
   );
 
-  await expect.poll(cy.seqs).toEqual(upTo(50));
-  const history = await wholeHistory(cy, id);
+  await expect.poll(cy.seqs).toEqual(createRange(50));
+  const history = await getFullHistory(cy, id);
   const times = history.map(({ createdAt }) => createdAt);
   expect(times).toEqual([...new Set(times)].sort());
   for (const talker of [ana, ben]) {
     const own = history.filter(({ senderId }) => senderId === talker.id);
-    expect(own.map(({ body }) => Number(body))).toEqual(upTo(25));
+    expect(own.map(({ body }) => Number(body))).toEqual(createRange(25));
   }
   expect(Message.strict().parse(history[0])).toEqual(history[0]);
 });
 
 test('a message is dated after the previous one when the clock is set back by under a minute', async () => {
   const { id, ana } = await createConnectedGroup(server);
-  const ahead = new Date(Date.now() + 50_000);
+  const futureDate = new Date(Date.now() + 50_000);
   await server.database.query('update conversations set last_message_at = $1 where id = $2', [
-    ahead,
+    futureDate,
     id,
   ]);
-  expect(Date.parse((await ana.sendText(id, 'Later')).createdAt)).toBeGreaterThan(ahead.getTime());
+  expect(Date.parse((await ana.sendText(id, 'Later')).createdAt)).toBeGreaterThan(
+    futureDate.getTime(),
+  );
 });
 
 test('a clip sent again, even from two sockets at once, is stored and delivered once', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const again = await ana.connect();
+  const secondConnection = await ana.connect();
   const request = {
     clientId: randomUUID(),
     conversationId: id,
     kind: 'voice',
     mediaKey: await ana.upload('voice', SHORT_CLIP),
   };
-  const copies = await Promise.all([ana.send(request), again.send(request)]);
+  const copies = await Promise.all([ana.send(request), secondConnection.send(request)]);
   copies.push(
     await ana.talk(id, SHORT_CLIP, { clientId: request.clientId, sha256: '0'.repeat(64) }),
   );
@@ -59,7 +72,7 @@ test('a clip sent again, even from two sockets at once, is stored and delivered 
 
 test('a duplicate send returns the stored message after its sender was removed', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const request = { ...text(id), clientId: randomUUID() };
+  const request = { ...createTextRequest(id), clientId: randomUUID() };
   const expected = await ben.send(request);
   await ana.api.deleteMembership(id, ben.id);
   expect(await ben.send(request)).toEqual(expected);
@@ -67,12 +80,12 @@ test('a duplicate send returns the stored message after its sender was removed',
 
 test('two people may use the same clientId', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const request = { ...text(id), clientId: randomUUID() };
+  const request = { ...createTextRequest(id), clientId: randomUUID() };
   await ana.send(request);
   expect(await ben.send(request)).toMatchObject({ seq: 2, senderId: ben.id });
 });
 
-test('a send that makes no sense, or comes from an outsider, is answered and writes nothing', async () => {
+test('an invalid send, or one from an outsider, is answered and writes nothing', async () => {
   const { id, ana } = await createConnectedGroup(server);
   const secret = await createTestGroup(ana, [], { isPublic: false });
   const outsider = await online(await signIn(server, 'Olga'));
@@ -87,23 +100,25 @@ test('a send that makes no sense, or comes from an outsider, is answered and wri
     error: { code: 'invalid' },
   });
   expect(await getErrorCode(outsider.sendText(id, 'Hi'))).toBe('not_a_member');
-  const { error } = await outsider.trySend(text(secret.id));
-  expect(error).toEqual((await outsider.trySend(text(randomUUID()))).error);
+  const { error } = await outsider.trySend(createTextRequest(secret.id));
+  expect(error).toEqual((await outsider.trySend(createTextRequest(randomUUID()))).error);
   expect((await ana.sendText(id, '👨‍👩‍👧‍👦'.repeat(2000))).seq).toBe(1);
 });
 
-test('a flood of sends is cut to a bounded backlog, and each one is answered', async () => {
+test('a burst of sends is limited to a bounded backlog, and each one is answered', async () => {
   const { id, ana } = await createConnectedGroup(server);
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
-  const flood = Promise.all(upTo(120).map((n) => ana.trySend(text(id, `${n}`))));
+  const pendingSends = Promise.all(
+    createRange(120).map((n) => ana.trySend(createTextRequest(id, `${n}`))),
+  );
   await ana.flushPendingEvents();
   await lock.release();
 
-  const acks = await flood;
+  const acks = await pendingSends;
   const accepted = acks.filter(({ message }) => message);
-  expect(accepted.map(({ message }) => message.seq)).toEqual(upTo(accepted.length));
+  expect(accepted.map(({ message }) => message.seq)).toEqual(createRange(accepted.length));
   expect(acks.at(-1).error).toMatchObject({
     code: 'rate_limited',
     retryAfterMs: expect.any(Number),
@@ -112,17 +127,17 @@ test('a flood of sends is cut to a bounded backlog, and each one is answered', a
 
 test('history pages back and forth by seq', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await Promise.all(upTo(5).map((n) => ana.sendText(id, `${n}`)));
-  async function page(query) {
+  await Promise.all(createRange(5).map((n) => ana.sendText(id, `${n}`)));
+  async function getPage(query) {
     const { items, next } = await ben.api.history(id, { limit: 2, ...query });
     return [items.map(({ seq }) => seq), next];
   }
-  expect(await page({})).toEqual([[4, 5], 4]);
-  expect(await page({ before: 4 })).toEqual([[2, 3], 2]);
-  expect(await page({ before: 2 })).toEqual([[1], null]);
-  expect(await page({ after: 1 })).toEqual([[2, 3], 3]);
-  expect(await page({ after: 3 })).toEqual([[4, 5], null]);
-  expect(await page({ after: 2 ** 31 - 1 })).toEqual([[], null]);
+  expect(await getPage({})).toEqual([[4, 5], 4]);
+  expect(await getPage({ before: 4 })).toEqual([[2, 3], 2]);
+  expect(await getPage({ before: 2 })).toEqual([[1], null]);
+  expect(await getPage({ after: 1 })).toEqual([[2, 3], 3]);
+  expect(await getPage({ after: 3 })).toEqual([[4, 5], null]);
+  expect(await getPage({ after: 2 ** 31 - 1 })).toEqual([[], null]);
 });
 
 test('unread counts others’ messages since joining, and only `read` lowers it, on every phone', async () => {
@@ -133,17 +148,17 @@ test('unread counts others’ messages since joining, and only `read` lowers it,
   expect(await dee.api.join(id)).toMatchObject({ joinedSeq: 1, firstSeq: 1, unreadCount: 0 });
   for (const talker of [ana, dee, ana]) await talker.sendText(id, 'After');
   await dee.api.history(id, {});
-  const unread = async () =>
+  const getUnreadCount = async () =>
     Conversation.strict().parse((await dee.api.conversations()).items[0]).unreadCount;
 
-  expect(await unread()).toBe(2);
+  expect(await getUnreadCount()).toBe(2);
   await dee.emitWithAck('read', { conversationId: id, seq: 2 });
   await dee.emitWithAck('read', { conversationId: id, seq: 0 });
-  expect(await unread()).toBe(1);
+  expect(await getUnreadCount()).toBe(1);
   expect(await tablet.waitFor('read')).toEqual({ conversationId: id, seq: 2 });
   await dee.emitWithAck('read', { conversationId: id, seq: 99 });
   await ana.sendText(id, 'One more');
-  expect(await unread()).toBe(1);
+  expect(await getUnreadCount()).toBe(1);
 });
 
 test('counting unread messages stops at the limit', async () => {
@@ -155,7 +170,7 @@ test('counting unread messages stops at the limit', async () => {
   });
 });
 
-test('of someone you blocked you get a seq and nothing else, while others hear them', async () => {
+test('a blocked sender’s message reaches the blocker as only a seq, and others in full', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await cy.sendText(id, 'Morning');
   await ana.api.block(ben.id);
@@ -164,7 +179,7 @@ test('of someone you blocked you get a seq and nothing else, while others hear t
 
   const hidden = { conversationId: id, seq: 2, hidden: true };
   expect(await ana.receive(clip)).toEqual(hidden);
-  expect((await wholeHistory(ana, id))[1]).toEqual(hidden);
+  expect((await getFullHistory(ana, id))[1]).toEqual(hidden);
   expect(await ana.api.conversation(id)).toMatchObject({
     lastSeq: 2,
     unreadCount: 1,
@@ -176,7 +191,7 @@ test('of someone you blocked you get a seq and nothing else, while others hear t
   ).toEqual([0, 1]);
 });
 
-test('a direct chat carries talk only while the two are contacts', async () => {
+test('a direct chat accepts clips only while the two are contacts', async () => {
   const { ana, ben } = await createConnectedGroup(server);
   await ana.api.createContactRequest({ userId: ben.id });
   const { id: contactId, conversationId } = await ben.api.createContactRequest({ userId: ana.id });
@@ -194,9 +209,9 @@ test('a direct chat carries talk only while the two are contacts', async () => {
   expect(await ana.api.conversation(conversationId)).toMatchObject({ canSend: false, lastSeq: 1 });
 });
 
-test('starting and stopping are never swapped, and a talker who vanishes has stopped', async () => {
+test('speaking events keep their order, and a disconnect emits the stop', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const states = upTo(21).map((n) => n % 2 === 1);
+  const states = createRange(21).map((n) => n % 2 === 1);
   for (const speaking of states)
     ana.socket.emit('member.speaking', { conversationId: id, speaking });
   await ana.flushPendingEvents();

@@ -10,21 +10,21 @@ import {
   online,
   getErrorCode,
   SHORT_CLIP,
-  upTo,
-  wholeHistory,
+  createRange,
+  getFullHistory,
 } from './crew';
 
 const server = await startBuiltServer();
 afterAll(server.close);
 
-/** All that a server which cannot start prints. */
-async function complaintWith(settings) {
+/** Returns the output of a server that cannot start. */
+async function getStartupError(settings) {
   const { exited, logLines } = await runBuiltServer(settings);
   expect([await exited, logLines.length]).toEqual([1, 1]);
   return logLines[0];
 }
 
-test('someone signs in by real mail and is heard, and the log tells of it without a secret', async () => {
+test('someone signs in by real mail and is heard, and the log records it without a secret', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const { mediaUrl } = await ben.receive(await ana.talk(id));
   await ana.api.patchAccount({ pushToken: 'token-of-ana' });
@@ -32,8 +32,8 @@ test('someone signs in by real mail and is heard, and the log tells of it withou
   expect(bytes.equals(SHORT_CLIP)).toBe(true);
   expect(server.smtp.mails[0].from).toBe('codes@farhail.example');
 
-  const requestIds = () => server.logLines().map((line) => JSON.parse(line).req?.id);
-  await expect.poll(requestIds).toContain(headers.get('X-Request-Id'));
+  const getRequestIds = () => server.logLines().map((line) => JSON.parse(line).req?.id);
+  await expect.poll(getRequestIds).toContain(headers.get('X-Request-Id'));
   const secrets = [
     ana.email,
     `"${server.codeFor(ana.email)}"`,
@@ -52,30 +52,32 @@ test('the production server has no inbox and lets no web page in', async () => {
 });
 
 test('every missing or wrong setting is named, in one line', async () => {
-  expect(await complaintWith({ SECRET: 'short', PORT: 'eighty', S3_BUCKET: 'talk' })).toMatch(
+  expect(await getStartupError({ SECRET: 'short', PORT: 'eighty', S3_BUCKET: 'talk' })).toMatch(
     /DATABASE_URL is not set; SECRET must have at least 32.*SMTP_URL is not.*MAIL_FROM is not.*PORT must.*S3_ENDPOINT is not/,
   );
 });
 
-test('no database, a refused login and a port in use each get one line that says what to do', async () => {
+test('no database, a rejected login and a port in use each get one line that says what to do', async () => {
   const { url } = server.database;
   const closed = await startFaultyProxy(url);
   await closed.close();
-  const withDatabase = (DATABASE_URL) => complaintWith({ ...server.settings, DATABASE_URL });
+  const getDatabaseError = (DATABASE_URL) => getStartupError({ ...server.settings, DATABASE_URL });
 
-  expect(await withDatabase(closed.url)).toContain('No PostgreSQL server answers');
-  expect(await withDatabase(siblingUrl(url, 'farhail_never_made'))).toContain(
+  expect(await getDatabaseError(closed.url)).toContain('No PostgreSQL server answers');
+  expect(await getDatabaseError(siblingUrl(url, 'farhail_never_made'))).toContain(
     'does not exist. Create it',
   );
   expect(
-    await withDatabase(Object.assign(new URL(url), { username: 'farhail_nobody' }).href),
+    await getDatabaseError(Object.assign(new URL(url), { username: 'farhail_nobody' }).href),
   ).toContain('refused the login');
-  expect(await complaintWith(server.settings)).toContain(`Port ${server.settings.PORT} is in use`);
+  expect(await getStartupError(server.settings)).toContain(
+    `Port ${server.settings.PORT} is in use`,
+  );
 });
 
 test('an unencoded # in the database password gets one line that says what to do', async () => {
   const DATABASE_URL = 'postgres://farhail:top#secret@127.0.0.1/farhail';
-  expect(await complaintWith({ ...server.settings, DATABASE_URL })).toContain(
+  expect(await getStartupError({ ...server.settings, DATABASE_URL })).toContain(
     'DATABASE_URL is not a valid URL. Percent-encode its password.',
   );
 });
@@ -99,16 +101,16 @@ test('on SIGTERM, sends that have arrived are acknowledged and delivered before 
   const lock = await server.database.hold('select from conversations where id = $1 for update', [
     id,
   ]);
-  const underWay = Promise.all(upTo(5).map((n) => ana.sendText(id, `${n}`)));
+  const pendingSends = Promise.all(createRange(5).map((n) => ana.sendText(id, `${n}`)));
   await ana.flushPendingEvents();
   const exited = server.stop('SIGTERM');
-  await expect.poll(() => server.logLines().join()).toContain('Finishing what is under way');
+  await expect.poll(() => server.logLines().join()).toContain('Shutting down');
   expect(await getErrorCode(ben.sendText(id, 'Too late'))).toBe('unavailable');
   await lock.release();
 
-  expect((await underWay).map(({ seq }) => seq)).toEqual(upTo(5));
+  expect((await pendingSends).map(({ seq }) => seq)).toEqual(createRange(5));
   expect(await exited).toBe(0);
-  expect(ben.seqs()).toEqual(upTo(5));
+  expect(ben.seqs()).toEqual(createRange(5));
   await server.start();
 });
 
@@ -129,25 +131,25 @@ test('on SIGTERM, the server exits without waiting for a blocked query to time o
   expect(exitCode).toBe(0);
 });
 
-test('killed in mid-talk and started again, it has every acknowledged clip, once', async () => {
+test('after SIGKILL during sends and a restart, the server has every acknowledged clip, once', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const outboxes = [ana, ben].map((talker) => ({
     talker,
-    unsent: upTo(10).map(() => randomUUID()),
+    unsent: createRange(10).map(() => randomUUID()),
   }));
   const acknowledged = [];
-  async function drain({ talker, unsent }) {
+  async function flushOutbox({ talker, unsent }) {
     const { talk } = await online(talker);
     for (; unsent.length; unsent.shift())
       acknowledged.push(await talk(id, SHORT_CLIP, { clientId: unsent[0] }));
   }
   const killed = cy.receive({ conversationId: id, seq: 7 }).then(() => server.stop('SIGKILL'));
-  await Promise.allSettled([killed, ...outboxes.map(drain)]);
+  await Promise.allSettled([killed, ...outboxes.map(flushOutbox)]);
   await server.start();
-  await Promise.all(outboxes.map(drain));
+  await Promise.all(outboxes.map(flushOutbox));
 
-  const history = await wholeHistory(cy, id);
-  expect(history.map(({ seq }) => seq)).toEqual(upTo(20));
+  const history = await getFullHistory(cy, id);
+  expect(history.map(({ seq }) => seq)).toEqual(createRange(20));
   expect(new Set(history.map((message) => message.id))).toEqual(
     new Set(acknowledged.map((message) => message.id)),
   );

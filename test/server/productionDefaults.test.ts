@@ -10,7 +10,7 @@ import { buildServer, runBuiltServer, startBuiltServer } from '../support/builtS
 import { rawRequest, signIn } from '../support/people';
 import { lastCode } from '../support/server';
 import { startSmtpListener } from '../support/smtp';
-import { createConnectedGroup, upTo } from './crew';
+import { createConnectedGroup, createRange } from './crew';
 
 async function startServer(options = {}) {
   const server = await startBuiltServer(options);
@@ -37,7 +37,7 @@ async function startServerWithSmallLogFile() {
   const readLog = () => readFile(logPath, 'utf8');
   await expect.poll(readLog).toContain('Farhail is listening');
   const getHealthStatus = async () => (await rawRequest(url, 'GET', '/health')).status;
-  const fillLog = () => Promise.all(upTo(20).map(getHealthStatus));
+  const fillLog = () => Promise.all(createRange(20).map(getHealthStatus));
   return { child, logPath, readLog, getHealthStatus, fillLog };
 }
 
@@ -89,7 +89,7 @@ test('200 people sign in at once through an SMTP server that allows 10 connectio
     return (await rawRequest(url, 'POST', '/auth/signin', { body })).status;
   }
   const statuses = await Promise.all(
-    upTo(200).map((index) => getSignInStatus(`user${index}@example.com`)),
+    createRange(200).map((index) => getSignInStatus(`user${index}@example.com`)),
   );
   expect(new Set(statuses)).toEqual(new Set([200]));
 });

@@ -56,9 +56,12 @@ describe.concurrent('the clip push', () => {
     expect,
   }) => {
     const { id, ana, ben, cy } = await createConnectedGroup(server);
-    const [frozen, awake] = await Promise.all([registerPushToken(ben), registerPushToken(cy)]);
-    awake.socket.on('message', (message) =>
-      awake.socket.emit('received', { messageId: message.id }),
+    const [suspendedPhone, runningPhone] = await Promise.all([
+      registerPushToken(ben),
+      registerPushToken(cy),
+    ]);
+    runningPhone.socket.on('message', (message) =>
+      runningPhone.socket.emit('received', { messageId: message.id }),
     );
     await ana.talk(id);
     await ana.talk(id);
@@ -67,11 +70,11 @@ describe.concurrent('the clip push', () => {
     const last = await ana.talk(id);
 
     await expect.poll(controlMember.getPushCount).toBe(1);
-    await expect.poll(frozen.getPushCount).toBe(1);
-    await frozen.emitWithAck('received', { messageId: last.id });
+    await expect.poll(suspendedPhone.getPushCount).toBe(1);
+    await suspendedPhone.emitWithAck('received', { messageId: last.id });
     await ana.talk(id);
-    await expect.poll(frozen.getPushCount).toBe(2);
-    expect([controlMember.getPushCount(), awake.getPushCount()]).toEqual([1, 0]);
+    await expect.poll(suspendedPhone.getPushCount).toBe(2);
+    expect([controlMember.getPushCount(), runningPhone.getPushCount()]).toEqual([1, 0]);
   });
 
   test('is sent again to a phone that has connected and disconnected since its last push', async ({

@@ -6,7 +6,7 @@ import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode, online } from './crew';
 import { createConnectedPrivateGroup } from './privateGroup';
-import { eventsDuring, createConnectedUsers } from './social';
+import { captureEvents, createConnectedUsers } from './social';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -124,7 +124,7 @@ describe.concurrent('receipts', () => {
     expect(await listStoredRows(id)).toEqual([{ seqs: '{[1,4)}' }]);
   });
 
-  test('are refused past the limit for one event', async () => {
+  test('are rejected past the limit for one event', async () => {
     const { ben, clip } = await sendClip();
     const { error } = await reportHeard(ben, ...Array(RECEIPTS.maxMessageIds + 1).fill(clip));
     expect(error.code).toBe('invalid');
@@ -172,7 +172,7 @@ test('a former member of a private group is neither counted nor listed', async (
 
 describe.concurrent('a receipt changes and reveals nothing', () => {
   async function expectIgnored({ id, ana }, reporter, message) {
-    const events = await eventsDuring(ana, async () => {
+    const events = await captureEvents(ana, async () => {
       expect(await reportHeard(reporter, message)).toEqual({});
     });
     expect(events).toEqual([]);

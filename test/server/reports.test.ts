@@ -3,7 +3,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTestGroup, personAt, signIn } from '../support/people';
 import { startTestServer, SUPPORT_EMAIL } from '../support/server';
 import { createConnectedGroup, getErrorCode, online, storedKeys } from './crew';
-import { eventsDuring, PICTURE, replyTo } from './social';
+import { captureEvents, PICTURE, getResponseOrError } from './social';
 
 const REPORT_LIMIT = 3;
 const server = await startTestServer({ limits: { reports: REPORT_LIMIT } });
@@ -42,7 +42,7 @@ test('the mail to support holds only the id and the reason', async () => {
 
 test('the reported person receives no event', async () => {
   const { ana, ben } = await createConnectedGroup(server);
-  expect(await eventsDuring(ben, () => sendReport(ana, { userId: ben.id }))).toEqual([]);
+  expect(await captureEvents(ben, () => sendReport(ana, { userId: ben.id }))).toEqual([]);
 });
 
 test('the evidence outlives the message and its sender', async () => {
@@ -109,16 +109,16 @@ test('the sender of a contact request can be reported after being blocked', asyn
   expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('accepted');
 });
 
-test('a message from before the reporter’s history is refused like an unknown one', async () => {
+test('a message from before the reporter’s history is rejected like an unknown one', async () => {
   const ben = await online(await signIn(server, 'Ben'));
   const { id } = await createTestGroup(ben, [], { isPublic: false });
   const message = await ben.sendText(id, 'Private');
   await ben.api.patchGroup(id, { isPublic: true });
   const ana = await signIn(server, 'Ana');
   await ana.api.join(id);
-  const error = await replyTo(sendReport(ana, { messageId: message.id }));
+  const error = await getResponseOrError(sendReport(ana, { messageId: message.id }));
   expect(error.code).toBe('not_found');
-  expect(error).toEqual(await replyTo(sendReport(ana, { messageId: randomUUID() })));
+  expect(error).toEqual(await getResponseOrError(sendReport(ana, { messageId: randomUUID() })));
 });
 
 test('a former member whose messages are all deleted cannot be reported', async () => {

@@ -9,7 +9,7 @@ import {
   getErrorCode,
   SHORT_CLIP,
   storedKeys,
-  wholeHistory,
+  getFullHistory,
 } from './crew';
 
 const server = await startTestServer();
@@ -22,7 +22,7 @@ const ageMessages = (conversationId, days) =>
     [conversationId, days],
   );
 
-test('two servers sweeping at once remove what is over 180 days old, with its files, and no more', async () => {
+test('concurrent cleanups on two servers remove what is over 180 days old, with its files, and no more', async () => {
   const second = await startTestServer({ home: server.home });
   onTestFinished(second.close);
   const { id, ana, ben } = await createConnectedGroup(server);
@@ -33,7 +33,7 @@ test('two servers sweeping at once remove what is over 180 days old, with its fi
   await ageMessages(id, 179);
 
   await Promise.all([server.runCleanup(), second.runCleanup()]);
-  expect((await wholeHistory(ben, id)).map(({ seq }) => seq)).toEqual([kept.seq]);
+  expect((await getFullHistory(ben, id)).map(({ seq }) => seq)).toEqual([kept.seq]);
   expect(await query('select seq from messages where conversation_id = $1', [id])).toEqual([
     { seq: kept.seq },
   ]);
@@ -51,7 +51,7 @@ test('two servers sweeping at once remove what is over 180 days old, with its fi
   expect((await download(server, kept.mediaUrl)).status).toBe(404);
 });
 
-test('an upload that nobody sent goes after a day, and an expired code at once', async () => {
+test('an unsent upload is deleted after a day, and an expired code at once', async () => {
   const { ana } = await createConnectedGroup(server);
   const [abandoned, fresh] = [
     await ana.upload('voice', SHORT_CLIP),
@@ -69,32 +69,32 @@ test('an upload that nobody sent goes after a day, and an expired code at once',
   expect(await query('select email from sign_in_codes')).toEqual([{ email: 'new@example.com' }]);
 });
 
-test('the files of a deleted group and a deleted account’s avatar go, but that person’s clips stay', async () => {
+test('the files of a deleted group and a deleted account’s avatar are deleted, but that person’s clips stay', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const doomed = await createTestGroup(ana);
-  const lost = await ana.talk(doomed.id);
+  const deletedGroup = await createTestGroup(ana);
+  const deletedClip = await ana.talk(deletedGroup.id);
   const kept = await ben.talk(id);
   const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
   const { avatarUrl } = await ben.api.patchAccount({ avatarKey: await ben.upload('photo', photo) });
-  const statuses = () =>
+  const getStatuses = () =>
     Promise.all(
-      [lost.mediaUrl, avatarUrl, kept.mediaUrl].map(
+      [deletedClip.mediaUrl, avatarUrl, kept.mediaUrl].map(
         async (link) => (await download(server, link)).status,
       ),
     );
   await query(`update slots set created_at = now() - interval '2 days'`);
   await server.runCleanup();
-  expect(await statuses()).toEqual([200, 200, 200]);
+  expect(await getStatuses()).toEqual([200, 200, 200]);
 
-  await ana.api.deleteGroup(doomed.id);
+  await ana.api.deleteGroup(deletedGroup.id);
   await ben.api.deleteAccount();
   await server.runCleanup();
-  expect(await statuses()).toEqual([404, 404, 200]);
+  expect(await getStatuses()).toEqual([404, 404, 200]);
 });
 
-test('a long history is out of sight as soon as its sender or group is deleted, and then swept', async () => {
+test('a long history is hidden as soon as its sender or group is deleted, and then cleaned up', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await fillWithTexts(id, 1200);
   await query(
@@ -112,7 +112,7 @@ test('a long history is out of sight as soon as its sender or group is deleted, 
 
   await ben.api.deleteAccount();
   expect(
-    (await wholeHistory(ana, id)).map(({ senderId, senderName }) => [senderId, senderName]),
+    (await getFullHistory(ana, id)).map(({ senderId, senderName }) => [senderId, senderName]),
   ).toEqual(Array(1200).fill([null, DELETED_USER_NAME]));
   await Promise.all([server.runCleanup(), server.runCleanup()]);
   expect([await isStored(ben.id), await isStored(id)]).toEqual([false, true]);

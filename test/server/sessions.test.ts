@@ -3,7 +3,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup, personAt, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { getErrorCode } from './crew';
-import { pinsSeenBy, sharePin } from './social';
+import { listVisibleShares, sharePin } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -56,7 +56,7 @@ test('signing out other phones ends their location shares', async () => {
   await sharePin(lostPhone, id);
   await currentPhone.api.deleteOtherSessions();
   await connection.waitFor('location.ended');
-  expect(await pinsSeenBy(currentPhone, id)).toEqual([]);
+  expect(await listVisibleShares(currentPhone, id)).toEqual([]);
 });
 
 test('one of two phones that sign each other out stays signed in', async () => {

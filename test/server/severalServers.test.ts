@@ -23,18 +23,25 @@ import {
   padded,
   getErrorCode,
   SHORT_CLIP,
-  upTo,
-  wholeHistory,
+  createRange,
+  getFullHistory,
 } from './crew';
 import { openMap } from './mapClient';
 import { sharePin } from './social';
 
-const NEEDED = ['TEST_REDIS_URL', 'TEST_S3_ENDPOINT', 'TEST_S3_ACCESS_KEY', 'TEST_S3_SECRET_KEY'];
-const missing = NEEDED.filter((name) => !process.env[name]);
-const [redisUrl, endpoint, accessKey, secretKey] = NEEDED.map((name) => process.env[name]);
+const REQUIRED_SETTINGS = [
+  'TEST_REDIS_URL',
+  'TEST_S3_ENDPOINT',
+  'TEST_S3_ACCESS_KEY',
+  'TEST_S3_SECRET_KEY',
+];
+const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+const [redisUrl, endpoint, accessKey, secretKey] = REQUIRED_SETTINGS.map(
+  (name) => process.env[name],
+);
 
 test.runIf(process.env.CI)('CI has the Redis and the S3 store that two servers need', () => {
-  expect(missing).toEqual([]);
+  expect(missingSettings).toEqual([]);
 });
 
 async function createBucket() {
@@ -48,19 +55,19 @@ async function createBucket() {
   });
   const name = `farhail-test-${randomUUID()}`;
   await client.makeBucket(name);
-  const keys = async () =>
+  const listKeys = async () =>
     (await client.listObjectsV2(name).toArray()).map((object) => object.name);
   async function remove() {
-    await client.removeObjects(name, await keys());
+    await client.removeObjects(name, await listKeys());
     await client.removeBucket(name);
   }
-  return { name, keys, remove };
+  return { name, listKeys, remove };
 }
 
-describe.skipIf(missing.length)('two servers on one database, Redis and S3 store', () => {
+describe.skipIf(missingSettings.length)('two servers on one database, Redis and S3 store', () => {
   let home, bucket, east, west;
 
-  async function startOne() {
+  async function startPeerServer() {
     const [redis, s3] = await Promise.all([
       startFaultyProxy(redisUrl, 6379),
       startFaultyProxy(endpoint, 80),
@@ -89,7 +96,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
 
   beforeAll(async () => {
     [home, bucket] = await Promise.all([createServerStorage(), createBucket()]);
-    [east, west] = await Promise.all([startOne(), startOne()]);
+    [east, west] = await Promise.all([startPeerServer(), startPeerServer()]);
   });
 
   afterAll(async () => {
@@ -98,7 +105,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   /** Ana is connected to the east server and Ben to the west one. */
-  async function apart() {
+  async function createCrossServerGroup() {
     const [ana, ben] = await Promise.all([
       signIn(east, 'Ana').then(online),
       signIn(west, 'Ben').then(online),
@@ -107,20 +114,20 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   }
 
   test('give one order, and take a message sent to both only once', async () => {
-    const { id, ana, ben } = await apart();
-    const anaInTheWest = await personAt(west.url, ana).connect();
-    const requests = upTo(10).map((n) => ({
+    const { id, ana, ben } = await createCrossServerGroup();
+    const westConnection = await personAt(west.url, ana).connect();
+    const requests = createRange(10).map((n) => ({
       clientId: randomUUID(),
       conversationId: id,
       kind: 'text',
       body: `${n}`,
     }));
-    await Promise.all([ana, anaInTheWest, ben].flatMap(({ send }) => requests.map(send)));
-    for (const { seqs } of [ana, ben]) await expect.poll(seqs).toEqual(upTo(20));
+    await Promise.all([ana, westConnection, ben].flatMap(({ send }) => requests.map(send)));
+    for (const { seqs } of [ana, ben]) await expect.poll(seqs).toEqual(createRange(20));
   });
 
   test('count a member as online only while connected to the other server', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     async function getOnlineCount() {
       await ana.emitWithAck('presence.watch', { scope: id });
       return ana.getReceivedEvents('presence').at(-1).onlineCount;
@@ -130,29 +137,29 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await expect.poll(getOnlineCount, { interval: 250 }).toBe(1);
   });
 
-  test('refuse the link of a deleted clip that the other server has in memory', async () => {
-    const { id, ana, ben } = await apart();
+  test('reject the link of a deleted clip that the other server has in memory', async () => {
+    const { id, ana, ben } = await createCrossServerGroup();
     const clip = await ben.talk(id);
     await ana.api.deleteMessage(id, clip.id);
     await expect.poll(async () => (await download(west, clip.mediaUrl)).status).toBe(404);
   });
 
   test('send a receipt to a sender on the other server', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     await ben.emitWithAck('heard', { messageIds: [(await ana.talk(id)).id] });
     expect(await ana.waitFor('receipts')).toMatchObject({ heardCount: 1 });
   });
 
   test('show a pin on a map that is open on the other server', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const map = await openMap(ben, id);
     await sharePin(ana, id);
     await expect.poll(map.getPins).toMatchObject([{ userId: ana.id }]);
   });
 
-  test('carry speaking, a clip and a video across', async () => {
-    const { id, ana, ben } = await apart();
-    const keysBefore = await bucket.keys();
+  test('relay speaking, a clip and a video', async () => {
+    const { id, ana, ben } = await createCrossServerGroup();
+    const keysBefore = await bucket.listKeys();
     await ana.emitWithAck('member.speaking', { conversationId: id, speaking: true });
     const { clip, mediaUrl } = await ben.receive(await ana.talk(id));
     expect(ben.getReceivedEvents('member.speaking')).toEqual([
@@ -178,7 +185,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
 
     await ana.api.deleteGroup(id);
     await west.runCleanup();
-    expect(await bucket.keys()).toEqual(keysBefore);
+    expect(await bucket.listKeys()).toEqual(keysBefore);
     expect((await download(east, sent.mediaUrl)).status).toBe(404);
   });
 
@@ -197,10 +204,10 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   }
 
   const getStoredKeys = async (mediaKey) =>
-    (await bucket.keys()).filter((key) => key.startsWith(mediaKey));
+    (await bucket.listKeys()).filter((key) => key.startsWith(mediaKey));
 
   test('assemble one file from parts that arrive at both', async () => {
-    const { id, ana } = await apart();
+    const { id, ana } = await createCrossServerGroup();
     const video = padded(fixture('media/video-2s.mp4'), 3 * MIB);
     const parts = [0, 1, 2].map((index) => video.subarray(index * MIB, (index + 1) * MIB));
 
@@ -212,7 +219,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('delete the parts of a discarded upload', async () => {
-    const { ana } = await apart();
+    const { ana } = await createCrossServerGroup();
     const parts = [Buffer.alloc(MIB), Buffer.alloc(MIB)];
     const mediaKey = await uploadParts(ana, parts, { isComplete: false });
     await ana.emitWithAck('discard', { mediaKey });
@@ -220,7 +227,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('patch a member list that was fetched from the other server', async () => {
-    const { id, ben } = await apart();
+    const { id, ben } = await createCrossServerGroup();
     await personAt(east.url, ben).api.members(id);
     await (await signIn(east, 'Cy')).api.join(id);
     expect(await ben.waitFor('members.changed')).toMatchObject({
@@ -229,10 +236,10 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('patch a member list on one server while it has no Redis', async () => {
-    const isolated = await startOne();
-    onTestFinished(() => closeServer(isolated));
-    const { id, ben, cy } = await createConnectedGroup(isolated);
-    isolated.redis.cut();
+    const isolatedServer = await startPeerServer();
+    onTestFinished(() => closeServer(isolatedServer));
+    const { id, ben, cy } = await createConnectedGroup(isolatedServer);
+    isolatedServer.redis.cut();
     await ben.api.members(id);
     await cy.api.deleteMembership(id, cy.id);
     await ben.flushPendingEvents();
@@ -242,14 +249,14 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('send a rename to a group mate on the other server', async () => {
-    const { ana, ben } = await apart();
+    const { ana, ben } = await createCrossServerGroup();
     await ana.api.patchAccount({ displayName: 'Anabel' });
     expect(await ben.waitFor('user.changed')).toMatchObject({ displayName: 'Anabel' });
   });
 
   /** Ana has pressed and released on the east server. The app's socket listens on the west one. */
   async function pressAndRelease() {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const listener = await connectPhone(west.url, ben.token, {
       auth: { clipFrames: true },
       parser: clipFrameParser,
@@ -279,7 +286,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('relay a call and its answer', async () => {
-    const { ana, ben } = await apart();
+    const { ana, ben } = await createCrossServerGroup();
     const { conversationId } = await createAcceptedContact(ana, ben);
     await ana.api.ring(conversationId);
     await ben.waitFor('call');
@@ -290,7 +297,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('honour a removal and a sign-out made on the other', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const other = await createTestGroup(ana, [ben]);
     await ana.api.deleteMembership(id, ben.id);
     await ana.talk(id);
@@ -301,24 +308,27 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await expect.poll(() => ben.socket.connected).toBe(false);
   });
 
-  test('sound one tone for an absent or frozen phone, and none for one that confirms to the other', async () => {
-    const { id, ana, ben } = await apart();
-    const [absent, frozen] = await Promise.all([
+  test('send one push to an offline or suspended phone, and none to one that confirms to the other', async () => {
+    const { id, ana, ben } = await createCrossServerGroup();
+    const [offlineUser, suspendedUser] = await Promise.all([
       signIn(west, 'Absent'),
       signIn(west, 'Frozen').then(online),
     ]);
-    for (const { api, user } of [ben, absent, frozen])
+    for (const { api, user } of [ben, offlineUser, suspendedUser])
       await Promise.all([api.join(id), api.patchAccount({ pushToken: user.displayName })]);
     ben.socket.on('message', (message) => ben.socket.emit('received', { messageId: message.id }));
     await ana.talk(id);
-    const tones = () => [east, west].map(({ pushes }) => pushes.map(({ pushToken }) => pushToken));
-    await expect.poll(tones).toEqual([['Absent'], ['Frozen']]);
+    const getPushTokens = () =>
+      [east, west].map(({ pushes }) => pushes.map(({ pushToken }) => pushToken));
+    await expect.poll(getPushTokens).toEqual([['Absent'], ['Frozen']]);
   });
 
   test('count limits together', async () => {
     const body = { email: `${randomUUID()}@example.com` };
     const replies = await Promise.all(
-      upTo(14).map((n) => rawRequest((n % 2 ? east : west).url, 'POST', '/auth/code', { body })),
+      createRange(14).map((n) =>
+        rawRequest((n % 2 ? east : west).url, 'POST', '/auth/code', { body }),
+      ),
     );
     expect(replies.filter(({ status }) => status === 204)).toHaveLength(5);
   });
@@ -326,17 +336,17 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   test.each(['talker', 'listener'])(
     'have phones catch up, and end a missed sign-out, after the %s’s server lost Redis',
     async (side) => {
-      const { id, ana, ben } = await apart();
-      const leaver = await online(await signIn(west, 'Leaver'));
+      const { id, ana, ben } = await createCrossServerGroup();
+      const signedOutUser = await online(await signIn(west, 'Leaver'));
       const { redis } = side === 'talker' ? east : west;
       redis.cut();
       const missed = await ana.talk(id);
-      await personAt(east.url, leaver).api.signOut();
+      await personAt(east.url, signedOutUser).api.signOut();
       redis.restore();
 
       await ben.waitFor('resync');
-      expect(await wholeHistory(ben, id)).toMatchObject([{ id: missed.id }]);
-      await expect.poll(() => leaver.socket.connected).toBe(false);
+      expect(await getFullHistory(ben, id)).toMatchObject([{ id: missed.id }]);
+      await expect.poll(() => signedOutUser.socket.connected).toBe(false);
       await ben.receive(missed);
       // Only a message that came through Redis carries its clip.
       expect(await ben.receive(await ana.talk(id))).toHaveProperty('clip');
@@ -345,33 +355,33 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   );
 
   test('notice a Redis link that has gone silent, and deliver all the same', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     east.redis.silence();
-    const chatter = setInterval(() => ana.socket.emit('read', { conversationId: id }), 500);
-    await ana.sendText(id, 'Anyone?').finally(() => clearInterval(chatter));
+    const readTimer = setInterval(() => ana.socket.emit('read', { conversationId: id }), 500);
+    await ana.sendText(id, 'Anyone?').finally(() => clearInterval(readTimer));
     await ben.waitFor('resync');
     await expect.poll(() => ana.talk(id).then(ben.receive)).toHaveProperty('clip');
   });
 
   /** Runs `action` as `person` on a third server, which never reaches Redis and then exits. */
   async function runOnIsolatedServer(person, action) {
-    const isolated = await startTestServer({ home });
+    const isolatedServer = await startTestServer({ home });
     try {
-      return await action(await online(personAt(isolated.url, person)));
+      return await action(await online(personAt(isolatedServer.url, person)));
     } finally {
-      await isolated.close();
+      await isolatedServer.close();
     }
   }
 
   test('deliver a clip once whose server exited without publishing it', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     await ana.talk(id);
     await ben.receive(await runOnIsolatedServer(ana, ({ talk }) => talk(id)));
     expect(ben.seqs()).toEqual([1, 2]);
   });
 
   test('deliver an unpublished clip whose sender has deleted their account', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const unpublished = await runOnIsolatedServer(ana, ({ talk }) => talk(id));
     await ana.api.deleteAccount();
     expect(await ben.receive(unpublished)).toMatchObject({ id: unpublished.id });
@@ -385,9 +395,9 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
     await query(
       `alter database ${new URL(url).pathname.slice(1)} set search_path = public, pg_catalog`,
     );
-    const isolated = await startTestServer({ home: ownHome });
-    onTestFinished(isolated.close);
-    const { id, ana, ben } = await createConnectedGroup(isolated);
+    const isolatedServer = await startTestServer({ home: ownHome });
+    onTestFinished(isolatedServer.close);
+    const { id, ana, ben } = await createConnectedGroup(isolatedServer);
     await ana.talk(id);
     await query(`update messages set created_at = created_at - interval '1 hour'`);
     await query(
@@ -404,9 +414,9 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('do not deliver messages from before their own start', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     await ana.sendText(id, 'Before');
-    const added = await startOne();
+    const added = await startPeerServer();
     onTestFinished(() => closeServer(added));
     const listener = await online(personAt(added.url, ben));
     await listener.receive(await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'After')));
@@ -414,7 +424,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('keep an unpublished message from someone who joined after it', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const newcomer = await online(await signIn(west, 'Newcomer'));
     const unpublished = await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'Before'));
     await newcomer.api.join(id);
@@ -424,7 +434,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('keep an unpublished message from a socket whose sign-out was unpublished too', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     await runOnIsolatedServer(ben, ({ api }) => api.signOut());
     await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'Private'));
     await expect.poll(() => ben.socket.connected).toBe(false);
@@ -432,7 +442,7 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('disconnect a suspended account from both', async () => {
-    const { ana } = await apart();
+    const { ana } = await createCrossServerGroup();
     const westConnection = await personAt(west.url, ana).connect();
     const settings = {
       ...getAdminSettings(home),
@@ -446,18 +456,18 @@ describe.skipIf(missing.length)('two servers on one database, Redis and S3 store
   });
 
   test('copy a report’s clip on the repeat if the store was unavailable', async () => {
-    const { id, ana, ben } = await apart();
+    const { id, ana, ben } = await createCrossServerGroup();
     const report = { reason: 'abuse', messageId: (await ben.talk(id)).id };
     east.s3.cut();
     expect(await getErrorCode(ana.api.createReport(report))).toBe('unavailable');
     east.s3.restore();
     await ana.api.createReport(report);
     const [{ evidence }] = await home.database.query('select evidence from reports');
-    expect(await bucket.keys()).toContain(evidence.files[0].copyKey);
+    expect(await bucket.listKeys()).toContain(evidence.files[0].copyKey);
   });
 
-  test('say so while the store is away, and carry on after', async () => {
-    const { id, ana, ben } = await apart();
+  test('return unavailable while the store is down, and then recover', async () => {
+    const { id, ana, ben } = await createCrossServerGroup();
     east.s3.cut();
     expect(await getErrorCode(ana.talk(id))).toBe('unavailable');
     expect(

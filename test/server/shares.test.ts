@@ -4,24 +4,26 @@ import { createAcceptedContact, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createConnectedGroup, getErrorCode } from './crew';
 import { openMap } from './mapClient';
-import { FIX, pinsSeenBy, sharePin } from './social';
+import { FIX, listVisibleShares, sharePin } from './social';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const minutesFromNow = (time: string) => Math.round((Date.parse(time) - Date.now()) / MINUTE);
+const getMinutesUntil = (time: string) => Math.round((Date.parse(time) - Date.now()) / MINUTE);
 
-test('a pin follows its latest fix on every member’s map, and leaves no trail', async () => {
+test('a pin follows its latest fix on every member’s map, and no earlier fix is stored', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const map = await openMap(ben, id);
   const share = await ana.api.startShare(id, { minutes: 15 });
-  expect([share.lat, minutesFromNow(share.expiresAt)]).toEqual([null, 15]);
+  expect([share.lat, getMinutesUntil(share.expiresAt)]).toEqual([null, 15]);
   await Promise.all(
     [1, 2, 3].map((lat) => ana.emitWithAck('location.update', { ...FIX, conversationId: id, lat })),
   );
 
   await expect.poll(map.getPins).toMatchObject([{ lat: 3 }]);
-  expect(await pinsSeenBy(ben, id)).toMatchObject([{ lat: 3, person: { displayName: 'Ana' } }]);
+  expect(await listVisibleShares(ben, id)).toMatchObject([
+    { lat: 3, person: { displayName: 'Ana' } },
+  ]);
   expect((await ben.api.history(id, {})).items).toEqual([]);
 });
 
@@ -30,11 +32,11 @@ test('a 10-minute-old fix keeps its true age, and an older one never moves the p
   await ana.api.startShare(id, { minutes: 60 });
   await ana.api.updateSharedLocation(id, { ...FIX, ageMs: 10 * MINUTE });
   await ana.api.updateSharedLocation(id, { ...FIX, lat: 0, ageMs: 12 * MINUTE });
-  const [pin] = await pinsSeenBy(ben, id);
-  expect([pin.lat, minutesFromNow(pin.updatedAt)]).toEqual([FIX.lat, -10]);
+  const [pin] = await listVisibleShares(ben, id);
+  expect([pin.lat, getMinutesUntil(pin.updatedAt)]).toEqual([FIX.lat, -10]);
 });
 
-test('a pin goes at expiry though its phone is frozen, and a later fix is refused', async () => {
+test('a pin is removed at expiry while its phone is suspended, and a later fix is rejected', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ana, id);
   await server.database.query(
@@ -44,7 +46,7 @@ test('a pin goes at expiry though its phone is frozen, and a later fix is refuse
   expect(await ana.emitWithAck('location.update', { ...FIX, conversationId: id })).toMatchObject({
     error: { code: 'share_ended' },
   });
-  expect(await pinsSeenBy(ben, id)).toEqual([]);
+  expect(await listVisibleShares(ben, id)).toEqual([]);
   expect(await ana.waitFor('location.ended')).toEqual({ conversationId: id, userId: ana.id });
   expect(await ana.api.startShare(id, { minutes: 15 })).toMatchObject({ lat: null });
 });
@@ -52,24 +54,24 @@ test('a pin goes at expiry though its phone is frozen, and a later fix is refuse
 test('no fix restarts a stopped share, even one that races the stop', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ana, id);
-  const move = () => getErrorCode(ana.api.updateSharedLocation(id, FIX));
-  await Promise.all([move(), move(), ana.api.stopShare(id), move(), move()]);
-  expect(await move()).toBe('share_ended');
-  expect(await pinsSeenBy(ben, id)).toEqual([]);
+  const sendFix = () => getErrorCode(ana.api.updateSharedLocation(id, FIX));
+  await Promise.all([sendFix(), sendFix(), ana.api.stopShare(id), sendFix(), sendFix()]);
+  expect(await sendFix()).toBe('share_ended');
+  expect(await listVisibleShares(ben, id)).toEqual([]);
 });
 
 test.each([
   ['leaving', ({ api }, id) => api.deleteMembership(id, 'me').then(() => api.join(id))],
   ['signing out', ({ api }) => api.signOut()],
   ['deleting the account', ({ api }) => api.deleteAccount()],
-])('%s takes the pin away', async (_way, end) => {
+])('%s removes the pin', async (_way, end) => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await sharePin(ben, id);
   const map = await openMap(ana, id);
   expect(map.getPins()).toHaveLength(1);
   await end(ben, id);
   await expect.poll(map.getPins).toEqual([]);
-  expect(await pinsSeenBy(ana, id)).toEqual([]);
+  expect(await listVisibleShares(ana, id)).toEqual([]);
 });
 
 test('a share belongs to the phone that last started it', async () => {
@@ -79,7 +81,7 @@ test('a share belongs to the phone that last started it', async () => {
   await sharePin(ben, id);
   expect(await getErrorCode(tablet.api.updateSharedLocation(id, FIX))).toBe('share_ended');
   await tablet.api.signOut();
-  expect(await pinsSeenBy(ana, id)).toHaveLength(1);
+  expect(await listVisibleShares(ana, id)).toHaveLength(1);
 });
 
 test('a share in a direct chat ends with the contact', async () => {
@@ -89,10 +91,10 @@ test('a share in a direct chat ends with the contact', async () => {
   await ana.api.deleteContact(id);
   await ana.waitFor('location.ended');
   expect(await getErrorCode(ana.api.updateSharedLocation(conversationId, FIX))).toBe('read_only');
-  expect(await pinsSeenBy(ben, conversationId)).toEqual([]);
+  expect(await listVisibleShares(ben, conversationId)).toEqual([]);
 });
 
-test('impossible coordinates and durations are refused', async () => {
+test('impossible coordinates and durations are rejected', async () => {
   const { id, ana } = await createConnectedGroup(server);
   expect(await getErrorCode(ana.api.startShare(id, { minutes: 600 }))).toBe('invalid');
   await sharePin(ana, id);

@@ -3,18 +3,18 @@ import { afterAll, expect, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
 import { connectPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
-import { online, getErrorCode, upTo } from './crew';
+import { online, getErrorCode, createRange } from './crew';
 
 const PAGE = 'http://localhost:8081';
 const server = await startTestServer({ allowedOrigins: [PAGE] });
 afterAll(server.close);
 
-const post = (path, body) => rawRequest(server.url, 'POST', path, { body });
-const tryCode = (email, code) => post('/auth/signin', { email, code });
-const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+const postJson = (path, body) => rawRequest(server.url, 'POST', path, { body });
+const tryCode = (email, code) => postJson('/auth/signin', { email, code });
+const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
-async function askCode(email) {
-  await post('/auth/code', { email });
+async function requestSignInCode(email) {
+  await postJson('/auth/code', { email });
   return server.codeFor(email);
 }
 
@@ -35,14 +35,14 @@ test('a new address gets an account, whose profile is complete once it has a nam
 
 test('an address and a code work as people type them', async () => {
   const { id } = await signIn(server, 'Dana', { email: 'dana@example.com' });
-  await post('/auth/code', { email: ' Dana@Example.COM ' });
+  await postJson('/auth/code', { email: ' Dana@Example.COM ' });
   const spaced = server.codeFor('dana@example.com').replace(/^.../, '$& ');
   expect((await tryCode('DANA@example.com', spaced)).body.user.id).toBe(id);
 });
 
 test('a code works once, even when it is tried several times at once', async () => {
-  const code = await askCode('once@example.com');
-  const replies = await Promise.all(upTo(4).map(() => tryCode('once@example.com', code)));
+  const code = await requestSignInCode('once@example.com');
+  const replies = await Promise.all(createRange(4).map(() => tryCode('once@example.com', code)));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
 });
 
@@ -51,13 +51,13 @@ test.each([
   [SIGN_IN_CODE.maxTries, 400],
 ])('after %i wrong tries the right code is answered with %i', async (wrongTries, status) => {
   const email = `tries${wrongTries}@example.com`;
-  const code = await askCode(email);
-  await Promise.all(upTo(wrongTries).map(() => tryCode(email, otherThan(code))));
+  const code = await requestSignInCode(email);
+  await Promise.all(createRange(wrongTries).map(() => tryCode(email, getWrongCode(code))));
   expect((await tryCode(email, code)).status).toBe(status);
 });
 
-test('a code that is ten minutes old is refused like one that was never sent', async () => {
-  const code = await askCode('late@example.com');
+test('a code that is ten minutes old is rejected like one that was never sent', async () => {
+  const code = await requestSignInCode('late@example.com');
   await server.database.query(
     `update sign_in_codes set expires_at = expires_at - interval '10 minutes'`,
   );
@@ -80,7 +80,7 @@ test('signing out ends that phone’s token and socket, and leaves the other pho
 
 test('neither a token nor a code can be read from the database', async () => {
   const { token } = await signIn(server);
-  const code = await askCode('stored@example.com');
+  const code = await requestSignInCode('stored@example.com');
   const rows = await server.database.query(
     'select token_hash as kept from sessions union select code_hash from sign_in_codes',
   );
@@ -88,20 +88,23 @@ test('neither a token nor a code can be read from the database', async () => {
   expect(rows.filter(({ kept }) => kept.includes(token) || kept.includes(code))).toEqual([]);
 });
 
-test('only a listed page may use the server from a browser, while a phone’s own Origin is no obstacle', async () => {
+test('only a listed page may use the server from a browser, while a phone’s own Origin is accepted', async () => {
   const { token } = await signIn(server);
-  const fromPage = (Origin) =>
+  const connectFromOrigin = (Origin) =>
     connectPhone(server.url, undefined, { auth: { token }, extraHeaders: { Origin } });
   const fromPhone = connectPhone(server.url, undefined, {
     extraHeaders: { Origin: server.url, Authorization: `Bearer ${token}` },
   });
-  const allowedFor = async (Origin) =>
+  const getAllowedOrigin = async (Origin) =>
     (await rawRequest(server.url, 'GET', '/health', { headers: { Origin } })).headers.get(
       'Access-Control-Allow-Origin',
     );
 
   expect(await getErrorCode(fromPhone)).toBe('accepted');
-  expect(await getErrorCode(fromPage(PAGE))).toBe('accepted');
-  await expect(fromPage('https://other.example')).rejects.toThrow('websocket error');
-  expect([await allowedFor(PAGE), await allowedFor('https://other.example')]).toEqual([PAGE, null]);
+  expect(await getErrorCode(connectFromOrigin(PAGE))).toBe('accepted');
+  await expect(connectFromOrigin('https://other.example')).rejects.toThrow('websocket error');
+  expect([await getAllowedOrigin(PAGE), await getAllowedOrigin('https://other.example')]).toEqual([
+    PAGE,
+    null,
+  ]);
 });

@@ -4,7 +4,7 @@ import { DEFAULT_LIMITS } from '@farhail/server';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { rawRequest } from '../support/people';
 import { startTestServer } from '../support/server';
-import { upTo } from './crew';
+import { createRange } from './crew';
 
 const OWNER_ADDRESS = '192.0.2.1';
 const OTHER_ADDRESS = '198.51.100.1';
@@ -16,20 +16,20 @@ const createEmail = () => `${randomUUID()}@example.com`;
 
 /** Calls the sign-in routes for `email` through a proxy that reports `address`. */
 function createClient(email, address, { url, codeFor, mails } = server) {
-  const post = (path, body) =>
+  const postJson = (path, body) =>
     rawRequest(url, 'POST', path, { body, headers: { 'X-Forwarded-For': address } });
-  const submitCode = (code) => post('/auth/signin', { email, code });
+  const submitCode = (code) => postJson('/auth/signin', { email, code });
   return {
     submitCode,
     async requestCode() {
-      const { status } = await post('/auth/code', { email });
+      const { status } = await postJson('/auth/code', { email });
       return { status, code: codeFor(email) };
     },
     async submitWrongCodes(count) {
       const wrongCode = ['000000', '000001'].find((code) =>
         mails.every(({ text }) => !text.includes(code)),
       );
-      await Promise.all(upTo(count).map(() => submitCode(wrongCode)));
+      await Promise.all(createRange(count).map(() => submitCode(wrongCode)));
     },
   };
 }
@@ -81,7 +81,7 @@ test('a code entered after five wrong ones is rejected with that reason', async 
 
 test('the owner signs in after another address has requested ten codes', async () => {
   const email = createEmail();
-  await Promise.all(upTo(10).map(createClient(email, OTHER_ADDRESS).requestCode));
+  await Promise.all(createRange(10).map(createClient(email, OTHER_ADDRESS).requestCode));
   const owner = createClient(email, OWNER_ADDRESS);
   const { status, code } = await owner.requestCode();
   expect(status).toBe(204);
@@ -104,7 +104,9 @@ test('a code is accepted after the phone has changed network', async () => {
 
 test('many addresses together get no more codes than the limit of the mailbox', async () => {
   const email = createEmail();
-  await Promise.all(upTo(20).map((host) => createClient(email, `203.0.113.${host}`).requestCode()));
+  await Promise.all(
+    createRange(20).map((host) => createClient(email, `203.0.113.${host}`).requestCode()),
+  );
   expect(server.mails.filter(({ to }) => to === email)).toHaveLength(DEFAULT_LIMITS.codesPerEmail);
 });
 

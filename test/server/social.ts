@@ -13,12 +13,12 @@ export const FIX = { lat: 47.2, lng: 11.4, accuracyM: 5, ageMs: 0 };
 export const createConnectedUsers = (server, ...names: string[]) =>
   Promise.all(names.map(async (name) => online(await signIn(server, name))));
 
-/** The reply, or the whole Problem if it is a refusal. */
-export const replyTo = (request: Promise<unknown>) =>
-  request.catch((refusal) => refusal.toErrorBody());
+/** Resolves with the response of `request`, or with its error body. */
+export const getResponseOrError = (request: Promise<unknown>) =>
+  request.catch((rejection) => rejection.toErrorBody());
 
-/** All that reaches a phone while `work` runs. */
-export async function eventsDuring(phone, work: () => Promise<unknown>) {
+/** Returns the events that `phone` receives while `work` runs. */
+export async function captureEvents(phone, work: () => Promise<unknown>) {
   await phone.flushPendingEvents();
   const before = phone.events.length;
   await work();
@@ -43,5 +43,5 @@ export async function sharePin(person, conversationId: string) {
   await person.api.updateSharedLocation(conversationId, FIX);
 }
 
-export const pinsSeenBy = async (person, conversationId: string) =>
+export const listVisibleShares = async (person, conversationId: string) =>
   (await person.api.shares(conversationId)).items;

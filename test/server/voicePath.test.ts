@@ -14,7 +14,7 @@ import {
   SHORT_CLIP,
   SPEECH,
   storedKeys,
-  upTo,
+  createRange,
 } from './crew';
 
 const BARE_AAC = fixture('media/tone-1s.aac');
@@ -22,14 +22,18 @@ const BARE_AAC = fixture('media/tone-1s.aac');
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
 
-const piece = (mediaKey, offset = 0, bytes = Buffer.alloc(16, 1)) => ({ mediaKey, offset, bytes });
+const createChunk = (mediaKey, offset = 0, bytes = Buffer.alloc(16, 1)) => ({
+  mediaKey,
+  offset,
+  bytes,
+});
 const listSlots = ({ id }) => server.database.query('select from slots where owner_id = $1', [id]);
 
 test('a clip whose header is patched last reaches listeners whole, with the length that the file has', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const mediaKey = await ana.createUploadSlot();
-  const levels = upTo(CLIP.waveformBars);
-  expect(await ana.emitWithAck('piece', piece(mediaKey))).toEqual({});
+  const levels = createRange(CLIP.waveformBars);
+  expect(await ana.emitWithAck('piece', createChunk(mediaKey))).toEqual({});
   const sent = await ana.send({
     conversationId: id,
     ...ana.emitChunks(mediaKey, SPEECH),
@@ -44,7 +48,7 @@ test('a clip whose header is patched last reaches listeners whole, with the leng
   expect(SPEECH.equals((await download(server, message.mediaUrl)).bytes)).toBe(true);
 });
 
-test('a clip does not ride along to its sender, or to someone who muted the group', async () => {
+test('a clip is not sent inline to its sender, or to someone who muted the group', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await cy.api.patchMember(id, 'me', { muted: true });
   const sent = await ana.talk(id);
@@ -52,16 +56,16 @@ test('a clip does not ride along to its sender, or to someone who muted the grou
   expect(deliveries.map((delivery) => 'clip' in delivery)).toEqual([false, true, false]);
 });
 
-test('clips stop riding along once a listener’s window is full, until that listener confirms them', async () => {
+test('clips are not sent inline once a listener’s window is full, until that listener confirms them', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
-  const ridesTo = async (message) =>
+  const getInlineDeliveries = async (message) =>
     Promise.all([ben, cy].map(async ({ receive }) => 'clip' in (await receive(message))));
   const earlier = [await ana.talk(id, SPEECH), await ana.talk(id, SPEECH)];
   for (const message of earlier) await cy.emitWithAck('received', { messageId: message.id });
-  expect(await ridesTo(await ana.talk(id, SPEECH))).toEqual([false, true]);
+  expect(await getInlineDeliveries(await ana.talk(id, SPEECH))).toEqual([false, true]);
 });
 
-test('a crowd downloads a long new clip without the disk or the database', async () => {
+test('concurrent downloads of a long new clip need neither the disk nor the database', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const long = await toServedClip((await recordPackets(createSpeechPackets(CLIP.maxMs))).bytes);
   const delivery = await ben.receive(await ana.talk(id, long));
@@ -69,7 +73,7 @@ test('a crowd downloads a long new clip without the disk or the database', async
 
   await rm(server.home.mediaDir, { recursive: true });
   const lock = await server.database.hold('lock table slots, messages, sessions');
-  const copies = await Promise.all(upTo(20).map(() => download(server, delivery.mediaUrl)));
+  const copies = await Promise.all(createRange(20).map(() => download(server, delivery.mediaUrl)));
   await lock.release();
   expect(copies.filter(({ bytes }) => bytes.equals(long))).toHaveLength(20);
 });
@@ -79,11 +83,11 @@ test.each([
   ['more bytes', { size: SHORT_CLIP.length + 40 * KIB }],
   ['fewer bytes', { size: SHORT_CLIP.length - 1 }],
 ])(
-  'pieces that should add up to %s are refused, and the clip sent again is heard once',
-  async (_, claim) => {
+  'chunks that should add up to %s are rejected, and the clip sent again is heard once',
+  async (_, declaredFields) => {
     const { id, ana, ben } = await createConnectedGroup(server);
     const clientId = crypto.randomUUID();
-    expect(await getErrorCode(ana.talk(id, SHORT_CLIP, { clientId, ...claim }))).toBe(
+    expect(await getErrorCode(ana.talk(id, SHORT_CLIP, { clientId, ...declaredFields }))).toBe(
       'upload_incomplete',
     );
     await ben.receive(await ana.talk(id, SHORT_CLIP, { clientId }));
@@ -94,7 +98,7 @@ test.each([
 test('nobody can fill, send or discard someone else’s slot', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const mediaKey = await ana.createUploadSlot();
-  expect((await ben.emitWithAck('piece', piece(mediaKey))).error.code).toBe('forbidden');
+  expect((await ben.emitWithAck('piece', createChunk(mediaKey))).error.code).toBe('forbidden');
   expect(
     await getErrorCode(ben.send({ conversationId: id, ...ben.emitChunks(mediaKey, SPEECH) })),
   ).toBe('forbidden');
@@ -103,12 +107,12 @@ test('nobody can fill, send or discard someone else’s slot', async () => {
   expect(SHORT_CLIP.equals((await ben.receive(sent)).clip)).toBe(true);
 });
 
-test('a socket holds only so much: no piece past the size limit, and no more than a few clips', async () => {
+test('a socket buffers no chunk past the size limit, and a bounded number of clips', async () => {
   const { id, ana } = await createConnectedGroup(server);
   const [oldest, ...newer] = await Promise.all(
-    upTo(SOCKET.maxOpenClips + 1).map(ana.createUploadSlot),
+    createRange(SOCKET.maxOpenClips + 1).map(ana.createUploadSlot),
   );
-  expect((await ana.emitWithAck('piece', piece(oldest, CLIP.maxBytes - 15))).error.code).toBe(
+  expect((await ana.emitWithAck('piece', createChunk(oldest, CLIP.maxBytes - 15))).error.code).toBe(
     'too_large',
   );
   const [dropped, kept] = [oldest, ...newer].map((mediaKey) => ({
@@ -119,7 +123,7 @@ test('a socket holds only so much: no piece past the size limit, and no more tha
   expect(await getErrorCode(ana.send(kept))).toBe('accepted');
 });
 
-test('a cancelled hold leaves nothing behind, while a clip that was sent cannot be discarded or overwritten', async () => {
+test('a discarded slot is deleted, while a clip that was sent cannot be discarded or overwritten', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const cancelled = await ana.createUploadSlot();
   const uploaded = await ana.upload('voice', SPEECH);
@@ -133,7 +137,7 @@ test('a cancelled hold leaves nothing behind, while a clip that was sent cannot 
 
   const { mediaKey } = await ana.talk(id);
   await ana.emitWithAck('discard', { mediaKey });
-  expect((await ana.emitWithAck('piece', piece(mediaKey))).error.code).toBe('conflict');
+  expect((await ana.emitWithAck('piece', createChunk(mediaKey))).error.code).toBe('conflict');
   expect(await getErrorCode(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
     'conflict',
   );
@@ -151,7 +155,7 @@ test.each([
   ['video', 'bad_media', fixture('media/video-2s.mp4')],
   ['half a file', 'bad_media', SPEECH.subarray(0, 12_000)],
   ['plain text', 'bad_media', Buffer.from('Not a recording')],
-])('a clip of %s is %s, in pieces and by PUT alike', async (_, outcome, clip) => {
+])('a clip of %s is %s, in chunks and by PUT', async (_, outcome, clip) => {
   const { id, ana } = await createConnectedGroup(server);
   expect(await getErrorCode(ana.talk(id, clip))).toBe(outcome);
   expect(await getErrorCode(ana.upload('voice', clip))).toBe(outcome);
@@ -168,7 +172,7 @@ test('a clip recorded as .aac reaches listeners as the .m4a that phones play', a
   expect(Math.abs(durationMs - 1000)).toBeLessThan(100);
 });
 
-test('a listener who stops reading is dropped, and the others go on hearing', async () => {
+test('a listener who stops reading is disconnected, and the others still receive clips', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const { ws } = ben.socket.io.engine.transport;
   const isDropped = () => server.logLines.some((line) => line.includes('not reading'));

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@farhail/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup } from '../support/people';
 import { createServerStorage, startTestServer } from '../support/server';
-import { createConnectedGroup, SHORT_CLIP, storedKeys, wholeHistory } from './crew';
+import { createConnectedGroup, SHORT_CLIP, storedKeys, getFullHistory } from './crew';
 
 const YEAR = 365 * DAY;
 
@@ -41,7 +41,7 @@ test('a start with the clock a year ahead deletes no message or file', async () 
   const clip = await ana.talk(id);
   shiftWallClock(YEAR);
   const server = await startServer();
-  expect(await wholeHistory(ana, id)).toMatchObject([{ id: clip.id }]);
+  expect(await getFullHistory(ana, id)).toMatchObject([{ id: clip.id }]);
   expect(storedKeys(server)).toEqual([clip.mediaKey]);
 });
 
@@ -60,7 +60,7 @@ test('an upgrade with the clock a year ahead deletes no message', async () => {
   await query('delete from retention_cutoff');
   await shiftMessageTimes(id, -YEAR);
   await startServer();
-  expect(await wholeHistory(ana, id)).toMatchObject([{ id: clip.id }]);
+  expect(await getFullHistory(ana, id)).toMatchObject([{ id: clip.id }]);
 });
 
 test('two servers together advance the cutoff by one hour per ten minutes', async () => {
@@ -102,7 +102,7 @@ test('a message dated a year back does not expire the messages before it', async
   await ana.talk(id);
   await query(`update messages set created_at = created_at - interval '1 year' where seq = 2`);
   await server.runCleanup();
-  expect(await wholeHistory(ana, id)).toMatchObject([{ seq: 1 }, { seq: 2 }]);
+  expect(await getFullHistory(ana, id)).toMatchObject([{ seq: 1 }, { seq: 2 }]);
 });
 
 test('clips sort in sending order after the database clock was a day ahead', async () => {

@@ -17,7 +17,7 @@ const dialect = { casing: 'snake_case' } as const;
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 
 export type Transact = <Result>(
-  work: (tx: Database) => Promise<Result>,
+  callback: (tx: Database) => Promise<Result>,
   config?: PgTransactionConfig,
 ) => Promise<Result>;
 
@@ -45,7 +45,7 @@ export function openDatabase(url: string, log: Logger) {
   const pool = new Pool({
     connectionString: url,
     max: 10,
-    // The first clip after a quiet spell should not wait for a new connection.
+    // The first clip after an idle period should not wait for a new connection.
     min: 3,
     keepAlive: true,
     // Queries that a transaction starts together share one round trip.
@@ -54,7 +54,7 @@ export function openDatabase(url: string, log: Logger) {
     options: '-c jit=off',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // A server that vanishes in a transaction must not keep a conversation locked.
+    // A server that crashes in a transaction must not keep a conversation locked.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
@@ -65,12 +65,12 @@ export function openDatabase(url: string, log: Logger) {
   const handles = new WeakMap<PoolClient, NodePgDatabase>();
 
   // Drizzle's own pooled transaction would hand a timed-out connection back, still in mid-query.
-  const transact: Transact = async (work, config) => {
+  const transact: Transact = async (callback, config) => {
     const client = await pool.connect().catch(DependencyError.createRethrower('database'));
     const tx = handles.get(client) ?? drizzle(client, dialect);
     handles.set(client, tx);
     try {
-      const result = await tx.transaction(() => work(tx), config);
+      const result = await tx.transaction(() => callback(tx), config);
       client.release();
       return result;
     } catch (error) {

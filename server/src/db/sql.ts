@@ -6,7 +6,7 @@ export const isAnyOf = (column: SQLWrapper, ids: readonly string[] | Placeholder
 
 export const subtractFromNow = (ms: number) => new Date(Date.now() - ms);
 
-/** The row of a statement that always gives exactly one. */
+/** Returns the row of a statement that always yields exactly one. */
 export function getOnlyRow<Row>([row]: Row[]): Row {
   if (!row) throw new Error('A statement that always returns a row returned none.');
   return row;

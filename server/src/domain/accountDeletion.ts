@@ -9,8 +9,8 @@ import { notifyContacts } from './contacts/contactList';
 import { emitConversationViewsWhere, toConversationMetadata } from './conversationView';
 import { createOwnerNotice } from './groups/ownerNotice';
 import { deleteConversationRow } from './groups/conversationRows';
-import { BY_SENIORITY } from './groups/memberList';
-import { processDeletionBatch } from './leftovers';
+import { MEMBER_ORDER } from './groups/memberList';
+import { processDeletionBatch } from './pendingDeletions';
 import { NEXT_METADATA_REVISION } from './revisions';
 import { recordDeletedAccountTokens } from './sessions';
 import { endShares } from './shares';
@@ -32,7 +32,7 @@ function assignNewOwners({ db }: TransactionContext, groupIds: string[]) {
     .selectDistinctOn([conversationId], { conversationId, userId: memberships.userId })
     .from(memberships)
     .where(isAnyOf(conversationId, groupIds))
-    .orderBy(conversationId, ...BY_SENIORITY);
+    .orderBy(conversationId, ...MEMBER_ORDER);
   return db
     .update(memberships)
     .set({ role: 'owner', notice: createOwnerNotice(DELETED_USER_NAME) })
@@ -121,7 +121,7 @@ async function copyBlocksToAnonymousId(
 }
 
 /** Deleting the user row cascades to its sessions, contacts and own blocks. Messages are anonymised. */
-export async function eraseAccount(transaction: TransactionContext, userId: string) {
+export async function deleteAccountData(transaction: TransactionContext, userId: string) {
   const { db } = transaction;
   await lockUsers(transaction, userId);
   const lockedConversations = await lockUserConversations(transaction, userId);

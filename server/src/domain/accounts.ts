@@ -8,8 +8,8 @@ import { generateCode } from './generateCode';
 import { toAccount } from './people';
 import { createUnauthorizedError, type Principal } from './sessions';
 
-export async function findOrRegister(db: Database, email: string) {
-  // A second round is needed only if the random code is someone else's, or the account is just going.
+export async function findOrInsertUser(db: Database, email: string) {
+  // Repeats only if the random code is already taken, or the account is being deleted.
   for (;;) {
     await db
       .insert(users)
@@ -20,7 +20,7 @@ export async function findOrRegister(db: Database, email: string) {
   }
 }
 
-const selectSignedIn = prepareQuery((db, sessionId) =>
+const selectSessionUser = prepareQuery((db, sessionId) =>
   db
     .select({ user: users })
     .from(sessions)
@@ -28,12 +28,12 @@ const selectSignedIn = prepareQuery((db, sessionId) =>
     .where(eq(sessions.id, sessionId)),
 );
 
-/** Refuses if the caller has signed out in the meantime. */
+/** Throws `unauthorized` if the session no longer exists. */
 export async function getAccount(
   { db, urlSigner }: QueryContext,
   { sessionId }: Principal,
 ): Promise<Account> {
-  const [row] = await selectSignedIn(db, sessionId);
+  const [row] = await selectSessionUser(db, sessionId);
   if (!row) throw createUnauthorizedError();
   return toAccount(row.user, urlSigner);
 }

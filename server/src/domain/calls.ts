@@ -17,7 +17,7 @@ import { runInTransaction, type TransactionContext } from './transaction';
 import { emitOwnConversationView } from './conversationView';
 import { isMembership, lockConversation, requireSender } from './guard';
 import type { UrlSigner } from './urlSigner';
-import { personColumns, toPerson } from './people';
+import { personColumns, toPublicProfile } from './people';
 
 const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } as const;
 type Outcome = (typeof OUTCOMES)[CallReply['action']];
@@ -43,7 +43,7 @@ const toCall = (
   urlSigner: UrlSigner,
 ): QuickCall => ({
   ...row,
-  caller: toPerson(row.caller, urlSigner),
+  caller: toPublicProfile(row.caller, urlSigner),
   expiresAt: row.expiresAt.toISOString(),
 });
 

@@ -20,11 +20,11 @@ import {
 } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import type { QueryContext, Services } from '../services';
-import { isMembership, noSuchConversation, peerId, visibleFromSeq } from './guard';
+import { isMembership, createConversationNotFoundError, peerId, visibleFromSeq } from './guard';
 import { isHeardRowOfMember } from './heard/heardClips';
 import type { UrlSigner } from './urlSigner';
 import { toMessage } from './messageView';
-import { personColumns, toPerson } from './people';
+import { personColumns, toPublicProfile } from './people';
 import { areUnblockedContacts, blockedBy } from './relations';
 import { incrementMembershipRevisions } from './revisions';
 
@@ -119,7 +119,7 @@ function toView(
   const { role, muted, notice, joinedAt, joinedSeq } = membership;
   return {
     ...toConversationMetadata(conversation),
-    peer: peer && toPerson(peer, urlSigner),
+    peer: peer && toPublicProfile(peer, urlSigner),
     canSend,
     role,
     muted,
@@ -141,7 +141,7 @@ const selectUserViews = prepareQuery((db, userId) =>
   selectViews(db, eq(memberships.userId, userId)),
 );
 
-/** All of a person's conversations, most recently active first. */
+/** Returns the conversations of `userId`, most recently active first. */
 export async function listConversationViews(
   { db, urlSigner }: QueryContext,
   userId: string,
@@ -158,7 +158,7 @@ export async function getConversationView(
   userId: string,
 ): Promise<Conversation> {
   const [row] = await selectViews(db, isMembership(conversationId, userId));
-  if (!row) throw noSuchConversation();
+  if (!row) throw createConversationNotFoundError();
   return toView(row, urlSigner);
 }
 

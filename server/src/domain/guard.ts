@@ -19,7 +19,7 @@ export interface MemberAccess {
   firstSeq: number;
 }
 
-export const noSuchConversation = () =>
+export const createConversationNotFoundError = () =>
   new ApiError('not_found', 'This conversation is no longer available.');
 
 export const isMembership = (conversationId: string | SQLWrapper, userId: string | SQLWrapper) =>
@@ -27,16 +27,16 @@ export const isMembership = (conversationId: string | SQLWrapper, userId: string
 
 export const visibleFromSeq = sql<number>`greatest(${conversations.firstSeq}, ${memberships.firstSeq})`;
 
-const others = alias(memberships, 'others');
+const peerMemberships = alias(memberships, 'others');
 
 /** In a query on `memberships`: the other person of a direct conversation, if they still exist. */
 export const peerId = sql<string | null>`${new QueryBuilder({ casing: 'snake_case' })
-  .select({ id: others.userId })
-  .from(others)
+  .select({ id: peerMemberships.userId })
+  .from(peerMemberships)
   .where(
     and(
-      eq(others.conversationId, memberships.conversationId),
-      ne(others.userId, memberships.userId),
+      eq(peerMemberships.conversationId, memberships.conversationId),
+      ne(peerMemberships.userId, memberships.userId),
     ),
   )
   .limit(1)}`;
@@ -55,7 +55,7 @@ const selectForUpdate = prepareQuery((tx, id) =>
  */
 export async function lockConversation(tx: Database, id: string): Promise<ConversationRow> {
   const [conversation] = await selectForUpdate(tx, id);
-  if (!conversation) throw noSuchConversation();
+  if (!conversation) throw createConversationNotFoundError();
   return conversation;
 }
 
@@ -71,7 +71,7 @@ const selectMemberAccess = prepareQuery((db, conversationId, userId) =>
     .where(eq(conversations.id, conversationId)),
 );
 
-/** The one membership guard. To an outsider, anything but a public group looks like nothing at all. */
+/** Throws for a non-member: `not_a_member` in a public group, and otherwise `not_found`. */
 export async function requireMember(
   db: Database,
   conversationId: string,
@@ -81,10 +81,10 @@ export async function requireMember(
   if (row?.membership) return { ...row, membership: row.membership };
   throw row?.conversation.isPublic
     ? new ApiError('not_a_member', 'You are not a member of this group.')
-    : noSuchConversation();
+    : createConversationNotFoundError();
 }
 
-/** The guard for whatever reaches the others: a direct conversation also needs the two to be in touch. */
+/** Like `requireMember`, and in a direct conversation both must be unblocked contacts. */
 export async function requireSender(
   db: Database,
   conversationId: string,
@@ -92,7 +92,11 @@ export async function requireSender(
 ): Promise<MemberAccess> {
   const memberAccess = await requireMember(db, conversationId, userId);
   if (memberAccess.conversation.type === 'group') return memberAccess;
-  const inTouch = and(isMembership(conversationId, userId), areUnblockedContacts(userId, peerId));
-  if (!(await db.$count(memberships, inTouch))) throw new ApiError('read_only', READ_ONLY_REASON);
+  const isPeerAContact = and(
+    isMembership(conversationId, userId),
+    areUnblockedContacts(userId, peerId),
+  );
+  if (!(await db.$count(memberships, isPeerAContact)))
+    throw new ApiError('read_only', READ_ONLY_REASON);
   return memberAccess;
 }

@@ -5,7 +5,7 @@ import { isAnyOf, getOnlyRow } from '../db/sql';
 import type { Services } from '../services';
 import { runInTransaction, type TransactionContext } from './transaction';
 import { lockConversation } from './guard';
-import { eraseSlots } from './media/slots';
+import { deleteSlots } from './media/slots';
 import { getMemberIds } from './recipients';
 import { NEXT_DELETION_REVISION } from './revisions';
 import { listDeletions } from './sync/listDeletions';
@@ -65,7 +65,7 @@ async function deleteMessageBatch(
   return { seqs: batch.map(({ seq }) => seq), detachedSlots };
 }
 
-/** Makes every server refuse the signed URLs of `mediaKeys`. */
+/** Makes every server reject the signed URLs of `mediaKeys`. */
 function revokeMediaKeys({ io, hasPeers, revokedMediaKeys }: Services, mediaKeys: string[]) {
   revokedMediaKeys.addKeys(mediaKeys);
   if (hasPeers && mediaKeys.length) io.serverSideEmit('revokeMediaKeys', mediaKeys);
@@ -89,7 +89,7 @@ export async function deleteMessagesWhere(
       services,
       detachedSlots.map(({ key }) => key),
     );
-    services.tasks.run(eraseSlots(services, detachedSlots));
+    services.tasks.run(deleteSlots(services, detachedSlots));
     if (seqs.length < BATCH_SIZE) return;
     batchCondition = and(condition, lt(messages.seq, Math.min(...seqs)));
     await sleep(BATCH_INTERVAL_MS);

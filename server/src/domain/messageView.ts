@@ -2,12 +2,12 @@ import { ApiError, DELETED_USER_NAME, type Message } from '@farhail/protocol';
 import type { StoredMessage } from '../db/schema';
 import type { UrlSigner } from './urlSigner';
 import { splitFileName } from './media/formats';
-import type { PersonRow } from './people';
+import type { ProfileRow } from './people';
 
 /** Throws `message_deleted` for a deleted message, which is the answer to a repeat of its `send`. */
 export function toMessage(
   { mediaFile, posterFile, createdAt, spokenAt, deletionRevision, ...stored }: StoredMessage,
-  sender: Pick<PersonRow, 'displayName' | 'avatarFile'> | null,
+  sender: Pick<ProfileRow, 'displayName' | 'avatarFile'> | null,
   urlSigner: UrlSigner,
 ): Message {
   if (deletionRevision !== null) throw new ApiError('message_deleted', 'This message was deleted.');

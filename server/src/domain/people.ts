@@ -5,7 +5,7 @@ import { memberships, users } from '../db/schema';
 import type { UrlSigner } from './urlSigner';
 
 type UserRow = typeof users.$inferSelect;
-export type PersonRow = Pick<UserRow, keyof typeof personColumns>;
+export type ProfileRow = Pick<UserRow, keyof typeof personColumns>;
 
 /** The only `users` columns that other users may read. */
 export const personColumns = {
@@ -27,8 +27,8 @@ export const selectMemberProfile = (db: Database) =>
     .limit(1)
     .as('profile');
 
-export function toPerson(
-  { id, displayName, avatarFile, interestTags }: PersonRow,
+export function toPublicProfile(
+  { id, displayName, avatarFile, interestTags }: ProfileRow,
   urlSigner: UrlSigner,
 ): PublicProfile {
   return { id, displayName, avatarUrl: urlSigner.download(avatarFile), interestTags };
@@ -36,7 +36,7 @@ export function toPerson(
 
 export function toAccount(user: UserRow, urlSigner: UrlSigner): Account {
   return {
-    ...toPerson(user, urlSigner),
+    ...toPublicProfile(user, urlSigner),
     email: user.email,
     userCode: user.userCode,
     profileComplete: user.displayName !== '',

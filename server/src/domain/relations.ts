@@ -4,30 +4,30 @@ import { prepareQuery } from '../db/prepareQuery';
 import { blocks, contacts, users } from '../db/schema';
 
 /** A user id, or a column that holds one. */
-type Someone = string | SQLWrapper;
+type UserIdExpression = string | SQLWrapper;
 
-export const hasBlocked = (blocker: Someone, blocked: Someone) =>
-  sql<boolean>`exists (select from ${blocks} where ${eq(blocks.blockerId, blocker)} and ${eq(blocks.blockedId, blocked)})`;
+export const hasBlocked = (blockerId: UserIdExpression, blockedId: UserIdExpression) =>
+  sql<boolean>`exists (select from ${blocks} where ${eq(blocks.blockerId, blockerId)} and ${eq(blocks.blockedId, blockedId)})`;
 
-export const eitherHasBlocked = (one: Someone, other: Someone) =>
-  sql<boolean>`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
+export const eitherHasBlocked = (firstId: UserIdExpression, secondId: UserIdExpression) =>
+  sql<boolean>`(${hasBlocked(firstId, secondId)} or ${hasBlocked(secondId, firstId)})`;
 
 /** Matches the one `contacts` row of two people, whoever asked. */
-export const isContactRowOf = (one: Someone, other: Someone) =>
+export const isContactRowOf = (firstId: UserIdExpression, secondId: UserIdExpression) =>
   sql<boolean>`(
-    least(${contacts.requesterId}, ${contacts.addresseeId}) = least(${one}::uuid, ${other}::uuid) and
-    greatest(${contacts.requesterId}, ${contacts.addresseeId}) = greatest(${one}::uuid, ${other}::uuid)
+    least(${contacts.requesterId}, ${contacts.addresseeId}) = least(${firstId}::uuid, ${secondId}::uuid) and
+    greatest(${contacts.requesterId}, ${contacts.addresseeId}) = greatest(${firstId}::uuid, ${secondId}::uuid)
   )`;
 
 /** Accepted contacts, neither of whom has blocked the other. */
-export const areUnblockedContacts = (one: Someone, other: Someone) =>
+export const areUnblockedContacts = (firstId: UserIdExpression, secondId: UserIdExpression) =>
   sql<boolean>`(
-    exists (select from ${contacts} where ${isContactRowOf(one, other)} and ${eq(contacts.status, 'accepted')})
-    and not ${eitherHasBlocked(one, other)}
+    exists (select from ${contacts} where ${isContactRowOf(firstId, secondId)} and ${eq(contacts.status, 'accepted')})
+    and not ${eitherHasBlocked(firstId, secondId)}
   )`;
 
-export const blockedBy = (blocker: Someone) =>
-  sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blocker)})`;
+export const blockedBy = (blockerId: UserIdExpression) =>
+  sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blockerId)})`;
 
 // The join excludes blocks against deleted accounts.
 const selectBlocked = prepareQuery((db, userId) =>

@@ -11,7 +11,7 @@ import {
   blocks,
   conversations,
   heardClips,
-  leftovers,
+  pendingDeletions,
   messages,
   operatorActions,
   reports,
@@ -22,8 +22,8 @@ import {
 } from '../db/schema';
 import type { Services } from '../services';
 import { trimHeardClips } from './heard/trimHeardClips';
-import { BATCH, processDeletionBatch } from './leftovers';
-import { eraseSlots } from './media/slots';
+import { CLEANUP_BATCH_SIZE, processDeletionBatch } from './pendingDeletions';
+import { deleteSlots } from './media/slots';
 import { deleteAbandonedTempFiles } from './media/tempFiles';
 import { deleteEvidenceFiles } from './reports/evidenceFiles';
 import { retryReportMails } from './reports/reportMail';
@@ -36,7 +36,7 @@ const storedMessages = alias(messages, 'stored_messages');
 type CleanupStep = (services: Services, now: number) => Promise<boolean>;
 
 const finishDeletions: CleanupStep = async ({ db }) => {
-  const [pendingDeletion] = await db.select().from(leftovers).limit(1);
+  const [pendingDeletion] = await db.select().from(pendingDeletions).limit(1);
   if (pendingDeletion)
     await processDeletionBatch(db, pendingDeletion.id, pendingDeletion.anonymousId);
   return Boolean(pendingDeletion);
@@ -70,9 +70,10 @@ const expireMessages: CleanupStep = ({ transact }, now) =>
       .from(messages)
       .where(isInConversation)
       .orderBy(messages.seq)
-      .limit(BATCH + 1);
+      .limit(CLEANUP_BATCH_SIZE + 1);
     const firstRetained =
-      oldestMessages.find(({ createdAt }) => createdAt >= cutoff) ?? oldestMessages[BATCH];
+      oldestMessages.find(({ createdAt }) => createdAt >= cutoff) ??
+      oldestMessages[CLEANUP_BATCH_SIZE];
     const firstSeq = firstRetained?.seq ?? conversation.lastSeq + 1;
     await tx.delete(messages).where(and(isInConversation, lt(messages.seq, firstSeq)));
     await tx.update(conversations).set({ firstSeq }).where(eq(conversations.id, conversation.id));
@@ -90,15 +91,15 @@ const deleteUnusedFiles: CleanupStep = async (services, now) => {
     .select({ key: slots.key })
     .from(slots)
     .where(and(isNull(slots.messageId), isNull(slots.avatarOf), isAbandoned))
-    .limit(BATCH)
+    .limit(CLEANUP_BATCH_SIZE)
     .for('update', { skipLocked: true });
   const consumedSlots = await db
     .update(slots)
     .set({ state: 'spent' })
     .where(inArray(slots.key, batch))
     .returning({ key: slots.key });
-  await eraseSlots(services, consumedSlots);
-  return consumedSlots.length >= BATCH;
+  await deleteSlots(services, consumedSlots);
+  return consumedSlots.length >= CLEANUP_BATCH_SIZE;
 };
 
 /** Deletes up to `BATCH` rows that match `condition`, and returns whether more may remain. */
@@ -108,10 +109,10 @@ async function deleteBatch(db: Database, table: PgTable, condition: SQL | undefi
     .select({ rowId })
     .from(table)
     .where(condition)
-    .limit(BATCH)
+    .limit(CLEANUP_BATCH_SIZE)
     .for('update', { skipLocked: true });
   const { rowCount } = await db.delete(table).where(inArray(rowId, batch));
-  return (rowCount ?? 0) >= BATCH;
+  return (rowCount ?? 0) >= CLEANUP_BATCH_SIZE;
 }
 
 const deleteExpiredSignInCodes: CleanupStep = ({ db }, now) =>

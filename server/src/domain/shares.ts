@@ -12,7 +12,7 @@ import { memberships, sessions, shares, users, type ShareRow } from '../db/schem
 import type { QueryContext, Services } from '../services';
 import { runInTransaction, lockUsers, type TransactionContext } from './transaction';
 import { lockConversation, requireSender } from './guard';
-import { personColumns, toPerson } from './people';
+import { personColumns, toPublicProfile } from './people';
 import { eitherHasBlocked } from './relations';
 import { createUnauthorizedError, type Principal } from './sessions';
 
@@ -45,7 +45,7 @@ export async function getVisibleShares(
     );
   return rows.map(({ share: { sessionId, updatedAt, expiresAt, ...share }, person }) => ({
     ...share,
-    person: toPerson(person, urlSigner),
+    person: toPublicProfile(person, urlSigner),
     updatedAt: updatedAt?.toISOString() ?? null,
     expiresAt: expiresAt.toISOString(),
   }));
@@ -74,8 +74,8 @@ export async function getAccountShares(
 const createShareEndedError = () =>
   new ApiError('share_ended', 'You are no longer sharing your location here.');
 
-/** Starting again sets a new end, and makes the caller's phone the one that shares. */
-export async function openShare(
+/** A repeat updates `expiresAt`, and moves the share to the caller's session. */
+export async function upsertShare(
   transaction: TransactionContext,
   { userId, sessionId }: Principal,
   conversationId: string,
@@ -128,20 +128,20 @@ export async function recordFix(
 }
 
 export async function endShares({ db, notify }: TransactionContext, condition: SQL | undefined) {
-  const ended = await db
+  const endedShares = await db
     .delete(shares)
     .where(condition)
     .returning({ conversationId: shares.conversationId, userId: shares.userId });
-  for (const key of ended) notify([key.userId], 'location.ended', key);
+  for (const key of endedShares) notify([key.userId], 'location.ended', key);
 }
 
 /** Ends every share of a group that turns public, with an event that tells each sharer why. */
 export async function endAllShares({ db, notify }: TransactionContext, conversationId: string) {
-  const ended = await db
+  const endedShares = await db
     .delete(shares)
     .where(eq(shares.conversationId, conversationId))
     .returning({ userId: shares.userId });
-  const sharerIds = ended.map(({ userId }) => userId);
+  const sharerIds = endedShares.map(({ userId }) => userId);
   notify(sharerIds, 'location.cleared', { conversationId });
 }
 

@@ -47,7 +47,7 @@ export async function lockUsers(
     .where(isAnyOf(users.id, [callerId, ...otherIds]))
     .orderBy(users.id)
     .for('no key update');
-  const found = new Set(rows.map(({ id }) => id));
-  if (!found.has(callerId)) throw createUnauthorizedError();
-  return found;
+  const existingIds = new Set(rows.map(({ id }) => id));
+  if (!existingIds.has(callerId)) throw createUnauthorizedError();
+  return existingIds;
 }

@@ -1,7 +1,7 @@
 import { MINUTE, SIGN_IN_CODE } from '@farhail/protocol';
 import type { Mail } from './mailer';
 
-export const signInMail = (to: string, code: string): Mail => ({
+export const createSignInMail = (to: string, code: string): Mail => ({
   to,
   subject: 'Your Farhail sign-in code',
   text: [

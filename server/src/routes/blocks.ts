@@ -1,10 +1,10 @@
-import { block } from '../controllers/blocks/block';
+import { blockUser } from '../controllers/blocks/blockUser';
 import { listBlocks } from '../controllers/blocks/listBlocks';
-import { unblock } from '../controllers/blocks/unblock';
+import { unblockUser } from '../controllers/blocks/unblockUser';
 import type { Route } from './route';
 
 export const blockRoutes: Route[] = [
   ['get', '/blocks', listBlocks],
-  ['post', '/blocks', block],
-  ['delete', '/blocks/:userId', unblock],
+  ['post', '/blocks', blockUser],
+  ['delete', '/blocks/:userId', unblockUser],
 ];

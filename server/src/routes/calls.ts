@@ -1,8 +1,8 @@
 import { replyToCall } from '../controllers/calls/replyToCall';
-import { ring } from '../controllers/calls/ring';
+import { startQuickCall } from '../controllers/calls/startQuickCall';
 import type { Route } from './route';
 
 export const callRoutes: Route[] = [
-  ['post', '/conversations/:id/call', ring],
+  ['post', '/conversations/:id/call', startQuickCall],
   ['patch', '/conversations/:id/call', replyToCall],
 ];

@@ -2,35 +2,49 @@ import { randomUUID } from 'node:crypto';
 import { CLIP, encodeSyncCursors, getConversationKey } from '@farhail/protocol';
 import { SHORT_CLIP } from '../crew';
 import { FIX, PICTURE } from '../social';
-import { SIGNED_IN } from './stage';
+import { SIGNED_IN } from './scenario';
 
 export const ACTORS = ['nobody', 'signedOut', ...SIGNED_IN];
 
 /** Stands for `not_a_member` in a public group, and for `not_found` in a private one. */
 export const OUTSIDE = 'outside';
-const [yes, no, unseen] = ['accepted', 'forbidden', 'not_found'];
+const [ACCEPTED, FORBIDDEN, NOT_FOUND] = ['accepted', 'forbidden', 'not_found'];
 
-const signedIn = (...codes: string[]) => ['unauthorized', 'unauthorized', ...codes];
-const ANYONE = ACTORS.map(() => yes);
-const ANY_ACCOUNT = signedIn(yes, yes, yes, yes, yes, yes);
-const MEMBERS = signedIn(OUTSIDE, OUTSIDE, yes, yes, yes, yes);
-const ADMINS = signedIn(OUTSIDE, OUTSIDE, no, no, yes, yes);
-const OWNER = signedIn(OUTSIDE, OUTSIDE, no, no, no, yes);
-const THE_PAIR = signedIn(unseen, unseen, unseen, yes, unseen, yes);
-const THE_UPLOADER = signedIn(no, no, no, no, no, yes);
-const NOBODY_PAST_A_BLOCK = signedIn(unseen, unseen, 'read_only', unseen, unseen, 'read_only');
+const requireSignIn = (...codes: string[]) => ['unauthorized', 'unauthorized', ...codes];
+const ANYONE = ACTORS.map(() => ACCEPTED);
+const ANY_ACCOUNT = requireSignIn(ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED);
+const MEMBERS = requireSignIn(OUTSIDE, OUTSIDE, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED);
+const ADMINS = requireSignIn(OUTSIDE, OUTSIDE, FORBIDDEN, FORBIDDEN, ACCEPTED, ACCEPTED);
+const OWNER = requireSignIn(OUTSIDE, OUTSIDE, FORBIDDEN, FORBIDDEN, FORBIDDEN, ACCEPTED);
+const DIRECT_CHAT_MEMBERS = requireSignIn(
+  NOT_FOUND,
+  NOT_FOUND,
+  NOT_FOUND,
+  ACCEPTED,
+  NOT_FOUND,
+  ACCEPTED,
+);
+const UPLOADER = requireSignIn(FORBIDDEN, FORBIDDEN, FORBIDDEN, FORBIDDEN, FORBIDDEN, ACCEPTED);
+const READ_ONLY_AFTER_BLOCK = requireSignIn(
+  NOT_FOUND,
+  NOT_FOUND,
+  'read_only',
+  NOT_FOUND,
+  NOT_FOUND,
+  'read_only',
+);
 
-const nothing = () => ({});
-const inGroup =
+const createEmptyRequest = () => ({});
+const buildGroupRequest =
   (body?: object) =>
   ({ id }) => ({ params: { id }, body });
-const aboutGroup =
+const buildGroupEvent =
   (payload: object) =>
   ({ id }) => ({ body: { conversationId: id, ...payload } });
-const onBystander =
+const buildMemberRequest =
   (body?: object) =>
   ({ id, people }) => ({ params: { id, userId: people.bystander.id }, body });
-const inDirectChat =
+const buildDirectChatRequest =
   (body?: object) =>
   ({ contact }) => ({ params: { id: contact.conversationId }, body });
 export const message = (
@@ -41,7 +55,7 @@ export const message = (
 });
 
 export const VOICE_SLOT = { kind: 'voice', contentType: CLIP.contentType, size: SHORT_CLIP.length };
-const ownersSlot = ({ people }) => people.owner.api.createUploadSlot(VOICE_SLOT);
+const createOwnersSlot = ({ people }) => people.owner.api.createUploadSlot(VOICE_SLOT);
 
 export function signedLink(param: string, link: string) {
   const [path, query] = link.split('?');
@@ -67,7 +81,7 @@ const withJoinCode =
     return { body: { joinCode } };
   };
 
-/** Refers to a text of `senderName`. Unlike a clip's file, its row comes back when the stage is reset. */
+/** Refers to a text of `senderName`. Unlike a clip's file, its row comes back when the scenario is reset. */
 const createTextParams =
   (senderName: string) =>
   async ({ server, people, id }) => {
@@ -78,23 +92,23 @@ const createTextParams =
     return { params: { id, messageId: text?.id ?? randomUUID() } };
   };
 
-async function mailedCode({ server, people }) {
+async function createSignInRequest({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
   return { body: { email, code: server.codeFor(email), deviceName: 'Pixel 8' } };
 }
 
 /**
- * Every route and socket event: what each of `ACTORS` gets, and a well-formed use of it, made from
- * the stage and a group's `id`. A row with `OUTSIDE` in it holds for both groups.
+ * Every route and socket event: what each of `ACTORS` gets, and a valid request for it, made from
+ * the scenario and a group's `id`. A row with `OUTSIDE` in it holds for both groups.
  */
 const TABLE = [
-  ['GET /health', ANYONE, nothing],
-  ['GET /about', ANY_ACCOUNT, nothing],
+  ['GET /health', ANYONE, createEmptyRequest],
+  ['GET /about', ANY_ACCOUNT, createEmptyRequest],
   ['POST /auth/code', ANYONE, ({ people }) => ({ body: { email: people.owner.email } })],
-  ['POST /auth/signin', ANYONE, mailedCode],
-  ['POST /auth/signout', ANY_ACCOUNT, nothing],
-  ['GET /me', ANY_ACCOUNT, nothing],
+  ['POST /auth/signin', ANYONE, createSignInRequest],
+  ['POST /auth/signout', ANY_ACCOUNT, createEmptyRequest],
+  ['GET /me', ANY_ACCOUNT, createEmptyRequest],
   [
     'PATCH /me',
     ANY_ACCOUNT,
@@ -109,19 +123,19 @@ const TABLE = [
   ],
   [
     'PATCH /me',
-    THE_UPLOADER,
+    UPLOADER,
     async ({ people }) => ({ body: { avatarKey: await people.owner.upload('photo', PICTURE) } }),
   ],
-  ['DELETE /me', ANY_ACCOUNT, nothing],
-  ['GET /me/sessions', ANY_ACCOUNT, nothing],
-  ['DELETE /me/other-sessions', ANY_ACCOUNT, nothing],
+  ['DELETE /me', ANY_ACCOUNT, createEmptyRequest],
+  ['GET /me/sessions', ANY_ACCOUNT, createEmptyRequest],
+  ['DELETE /me/other-sessions', ANY_ACCOUNT, createEmptyRequest],
 
   ['POST /media', ANY_ACCOUNT, () => ({ body: VOICE_SLOT })],
   [
     'PUT /media/:key',
     ANYONE,
-    async (stage) => ({
-      ...signedLink('key', (await ownersSlot(stage)).uploadUrl),
+    async (scenario) => ({
+      ...signedLink('key', (await createOwnersSlot(scenario)).uploadUrl),
       file: SHORT_CLIP,
     }),
   ],
@@ -144,7 +158,7 @@ const TABLE = [
       },
     }),
   ],
-  ['GET /conversations', ANY_ACCOUNT, nothing],
+  ['GET /conversations', ANY_ACCOUNT, createEmptyRequest],
   [
     'POST /conversations',
     ANY_ACCOUNT,
@@ -158,14 +172,14 @@ const TABLE = [
       },
     }),
   ],
-  ['GET /conversations/:id', MEMBERS, inGroup()],
-  ['GET /conversations/:id', THE_PAIR, inDirectChat()],
+  ['GET /conversations/:id', MEMBERS, buildGroupRequest()],
+  ['GET /conversations/:id', DIRECT_CHAT_MEMBERS, buildDirectChatRequest()],
   [
     'PATCH /conversations/:id',
     OWNER,
-    inGroup({ name: 'Ours', description: null, tags: ['taxi'], isPublic: false }),
+    buildGroupRequest({ name: 'Ours', description: null, tags: ['taxi'], isPublic: false }),
   ],
-  ['DELETE /conversations/:id', OWNER, inGroup()],
+  ['DELETE /conversations/:id', OWNER, buildGroupRequest()],
   [
     'GET /conversations/:id/messages',
     MEMBERS,
@@ -173,42 +187,50 @@ const TABLE = [
   ],
   [
     'GET /conversations/:id/messages',
-    THE_PAIR,
-    (stage) => ({ ...inDirectChat()(stage), query: { after: '0' } }),
+    DIRECT_CHAT_MEMBERS,
+    (scenario) => ({ ...buildDirectChatRequest()(scenario), query: { after: '0' } }),
   ],
   ['DELETE /conversations/:id/messages/:messageId', OWNER, createTextParams('owner')],
   [
     'GET /conversations/:id/messages/:messageId/receipts',
-    signedIn(OUTSIDE, OUTSIDE, unseen, unseen, unseen, yes),
-    async (stage) => ({
-      params: { id: stage.id, messageId: await getOwnersClipId(stage) },
+    requireSignIn(OUTSIDE, OUTSIDE, NOT_FOUND, NOT_FOUND, NOT_FOUND, ACCEPTED),
+    async (scenario) => ({
+      params: { id: scenario.id, messageId: await getOwnersClipId(scenario) },
       query: { limit: '3' },
     }),
   ],
-  ['POST /conversations/:id/join', signedIn(unseen, unseen, yes, yes, yes, yes), inGroup()],
   [
     'POST /conversations/:id/join',
-    signedIn(yes, 'removed', yes, yes, yes, yes),
+    requireSignIn(NOT_FOUND, NOT_FOUND, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED),
+    buildGroupRequest(),
+  ],
+  [
+    'POST /conversations/:id/join',
+    requireSignIn(ACCEPTED, 'removed', ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED),
     ({ groups }) => ({ params: { id: groups.public } }),
   ],
-  ['GET /conversations/:id/join-code', ADMINS, inGroup()],
-  ['POST /conversations/:id/join-code', ADMINS, inGroup()],
-  ['DELETE /conversations/:id/join-code', ADMINS, inGroup()],
+  ['GET /conversations/:id/join-code', ADMINS, buildGroupRequest()],
+  ['POST /conversations/:id/join-code', ADMINS, buildGroupRequest()],
+  ['DELETE /conversations/:id/join-code', ADMINS, buildGroupRequest()],
   ['POST /join-codes/preview', ANY_ACCOUNT, withJoinCode('private')],
-  ['POST /join-codes/join', signedIn(yes, 'removed', yes, yes, yes, yes), withJoinCode('public')],
-  ['GET /conversations/:id/members', MEMBERS, inGroup()],
+  [
+    'POST /join-codes/join',
+    requireSignIn(ACCEPTED, 'removed', ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED),
+    withJoinCode('public'),
+  ],
+  ['GET /conversations/:id/members', MEMBERS, buildGroupRequest()],
   [
     'POST /conversations/:id/members',
     ADMINS,
     ({ id, people }) => ({ params: { id }, body: { userIds: [people.friend.id] } }),
   ],
-  ['PATCH /conversations/:id/members/:userId', ADMINS, onBystander({ role: 'admin' })],
+  ['PATCH /conversations/:id/members/:userId', ADMINS, buildMemberRequest({ role: 'admin' })],
   [
     'PATCH /conversations/:id/members/:userId',
     MEMBERS,
     ({ id }) => ({ params: { id, userId: 'me' }, body: { muted: true, notice: null } }),
   ],
-  ['DELETE /conversations/:id/members/:userId', ADMINS, onBystander()],
+  ['DELETE /conversations/:id/members/:userId', ADMINS, buildMemberRequest()],
   [
     'DELETE /conversations/:id/members/:userId',
     ADMINS,
@@ -220,26 +242,26 @@ const TABLE = [
 
   ['GET /groups', ANY_ACCOUNT, () => ({ query: { q: 'fleet', tags: '', cursor: '' } })],
   ['GET /groups/:id', ANY_ACCOUNT, ({ groups }) => ({ params: { id: groups.public } })],
-  ['GET /groups/:id', signedIn(...SIGNED_IN.map(() => unseen)), inGroup()],
+  ['GET /groups/:id', requireSignIn(...SIGNED_IN.map(() => NOT_FOUND)), buildGroupRequest()],
 
-  ['GET /contacts', ANY_ACCOUNT, nothing],
+  ['GET /contacts', ANY_ACCOUNT, createEmptyRequest],
   [
     'POST /contacts',
-    signedIn(yes, yes, yes, yes, yes, 'own_code'),
+    requireSignIn(ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED, 'own_code'),
     ({ people }) => ({ body: { userCode: people.owner.user.userCode } }),
   ],
   [
     'POST /contacts',
-    signedIn(no, no, yes, yes, yes, 'own_code'),
+    requireSignIn(FORBIDDEN, FORBIDDEN, ACCEPTED, ACCEPTED, ACCEPTED, 'own_code'),
     ({ people }) => ({ body: { userId: people.owner.id } }),
   ],
   [
     'PATCH /contacts/:id',
-    signedIn(unseen, unseen, unseen, unseen, unseen, yes),
+    requireSignIn(NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, ACCEPTED),
     ({ request: { id } }) => ({ params: { id }, body: { status: 'accepted' } }),
   ],
-  ['DELETE /contacts/:id', THE_PAIR, ({ contact: { id } }) => ({ params: { id } })],
-  ['GET /blocks', ANY_ACCOUNT, nothing],
+  ['DELETE /contacts/:id', DIRECT_CHAT_MEMBERS, ({ contact: { id } }) => ({ params: { id } })],
+  ['GET /blocks', ANY_ACCOUNT, createEmptyRequest],
   ['POST /blocks', ANY_ACCOUNT, ({ people }) => ({ body: { userId: people.bystander.id } })],
   [
     'DELETE /blocks/:userId',
@@ -248,45 +270,49 @@ const TABLE = [
   ],
   [
     'POST /reports',
-    signedIn(unseen, unseen, yes, yes, yes, 'invalid'),
-    async (stage) => ({ body: { reason: 'abuse', messageId: await getOwnersClipId(stage) } }),
+    requireSignIn(NOT_FOUND, NOT_FOUND, ACCEPTED, ACCEPTED, ACCEPTED, 'invalid'),
+    async (scenario) => ({ body: { reason: 'abuse', messageId: await getOwnersClipId(scenario) } }),
   ],
   [
     'POST /reports',
-    signedIn(unseen, unseen, yes, yes, yes, yes),
+    requireSignIn(NOT_FOUND, NOT_FOUND, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED),
     ({ people }) => ({ body: { reason: 'spam', userId: people.bystander.id } }),
   ],
-  ['POST /reports', signedIn(unseen, unseen, yes, yes, yes, yes), aboutGroup({ reason: 'other' })],
+  [
+    'POST /reports',
+    requireSignIn(NOT_FOUND, NOT_FOUND, ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED),
+    buildGroupEvent({ reason: 'other' }),
+  ],
   [
     'POST /reports',
     ANY_ACCOUNT,
     ({ groups }) => ({ body: { reason: 'violence', conversationId: groups.public } }),
   ],
 
-  ['GET /me/shares', ANY_ACCOUNT, nothing],
-  ['GET /conversations/:id/shares', MEMBERS, inGroup()],
-  ['POST /conversations/:id/shares', MEMBERS, inGroup({ minutes: 60 })],
-  ['PATCH /conversations/:id/shares', MEMBERS, inGroup(FIX)],
-  ['DELETE /conversations/:id/shares', MEMBERS, inGroup()],
-  ['POST /conversations/:id/call', THE_PAIR, inDirectChat()],
+  ['GET /me/shares', ANY_ACCOUNT, createEmptyRequest],
+  ['GET /conversations/:id/shares', MEMBERS, buildGroupRequest()],
+  ['POST /conversations/:id/shares', MEMBERS, buildGroupRequest({ minutes: 60 })],
+  ['PATCH /conversations/:id/shares', MEMBERS, buildGroupRequest(FIX)],
+  ['DELETE /conversations/:id/shares', MEMBERS, buildGroupRequest()],
+  ['POST /conversations/:id/call', DIRECT_CHAT_MEMBERS, buildDirectChatRequest()],
   [
     'POST /conversations/:id/call',
-    NOBODY_PAST_A_BLOCK,
+    READ_ONLY_AFTER_BLOCK,
     ({ blockedChat: id }) => ({ params: { id } }),
   ],
   [
     'PATCH /conversations/:id/call',
-    signedIn(unseen, unseen, unseen, no, unseen, yes),
-    inDirectChat({ action: 'answer' }),
+    requireSignIn(NOT_FOUND, NOT_FOUND, NOT_FOUND, FORBIDDEN, NOT_FOUND, ACCEPTED),
+    buildDirectChatRequest({ action: 'answer' }),
   ],
 
   ['send', MEMBERS, ({ id }) => message(id)],
   [
     'send',
-    THE_PAIR,
+    DIRECT_CHAT_MEMBERS,
     ({ contact }) => message(contact.conversationId, { kind: 'location', lat: 1, lng: 2 }),
   ],
-  ['send', NOBODY_PAST_A_BLOCK, ({ blockedChat }) => message(blockedChat)],
+  ['send', READ_ONLY_AFTER_BLOCK, ({ blockedChat }) => message(blockedChat)],
   [
     'send',
     OWNER,
@@ -302,39 +328,43 @@ const TABLE = [
   ],
   [
     'piece',
-    THE_UPLOADER,
-    async (stage) => ({
-      body: { mediaKey: (await ownersSlot(stage)).mediaKey, offset: 0, bytes: Buffer.from('clip') },
+    UPLOADER,
+    async (scenario) => ({
+      body: {
+        mediaKey: (await createOwnersSlot(scenario)).mediaKey,
+        offset: 0,
+        bytes: Buffer.from('clip'),
+      },
     }),
   ],
   // Naming someone else's slot or clip is harmless: both act only on the caller's own.
   [
     'discard',
     ANY_ACCOUNT,
-    async (stage) => ({ body: { mediaKey: (await ownersSlot(stage)).mediaKey } }),
+    async (scenario) => ({ body: { mediaKey: (await createOwnersSlot(scenario)).mediaKey } }),
   ],
   ['received', ANY_ACCOUNT, () => ({ body: { messageId: randomUUID() } })],
   // An id that the caller cannot see is ignored like an unknown one: see receipts.test.ts.
   [
     'heard',
     ANY_ACCOUNT,
-    async (stage) => ({ body: { messageIds: [await getOwnersClipId(stage)] } }),
+    async (scenario) => ({ body: { messageIds: [await getOwnersClipId(scenario)] } }),
   ],
   ['presence.watch', MEMBERS, ({ id }) => ({ body: { scope: id } })],
   ['presence.watch', ANY_ACCOUNT, () => ({ body: { scope: 'contacts' } })],
   ['presence.watch', ANY_ACCOUNT, () => ({ body: { scope: null } })],
-  ['read', MEMBERS, aboutGroup({ seq: 1 })],
-  ['member.speaking', MEMBERS, aboutGroup({ speaking: false })],
+  ['read', MEMBERS, buildGroupEvent({ seq: 1 })],
+  ['member.speaking', MEMBERS, buildGroupEvent({ speaking: false })],
   ['visibility', ANY_ACCOUNT, () => ({ body: { visible: true } })],
-  ['location.update', MEMBERS, aboutGroup(FIX)],
-  ['map.open', MEMBERS, aboutGroup({ subscriptionId: 1 })],
+  ['location.update', MEMBERS, buildGroupEvent(FIX)],
+  ['map.open', MEMBERS, buildGroupEvent({ subscriptionId: 1 })],
   ['map.close', ANY_ACCOUNT, () => ({ body: { subscriptionId: 1 } })],
 ];
 
-export const ROWS = TABLE.map(([name, expected, use]) => ({
+export const ROWS = TABLE.map(([name, expected, createRequest]) => ({
   name,
   expected,
-  use,
+  createRequest,
   isEvent: !name.includes(' '),
 }));
 

@@ -1,18 +1,18 @@
-import { eraseAccount } from '../../domain/accountDeletion';
+import { deleteAccountData } from '../../domain/accountDeletion';
 import { runInTransaction } from '../../domain/transaction';
-import { swapAvatar } from '../../domain/media/avatars';
-import { eraseSlots } from '../../domain/media/slots';
+import { replaceAvatar } from '../../domain/media/avatars';
+import { deleteSlots } from '../../domain/media/slots';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const deleteAccount = createAuthenticatedHandler(
   {},
   async ({ principal: { userId } }, services) => {
     const avatarSlots = await runInTransaction(services, async (transaction) => {
-      const unused = await swapAvatar(transaction.db, userId, null);
-      await eraseAccount(transaction, userId);
+      const unusedSlots = await replaceAvatar(transaction.db, userId, null);
+      await deleteAccountData(transaction, userId);
       transaction.disconnectSockets({ userId });
-      return unused;
+      return unusedSlots;
     });
-    services.tasks.run(eraseSlots(services, avatarSlots));
+    services.tasks.run(deleteSlots(services, avatarSlots));
   },
 );

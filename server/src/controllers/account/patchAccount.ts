@@ -4,8 +4,8 @@ import { users } from '../../db/schema';
 import { getAccount } from '../../domain/accounts';
 import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { emitProfileToContacts } from '../../domain/contacts/contactList';
-import { createAvatarImage, swapAvatar } from '../../domain/media/avatars';
-import { eraseSlots } from '../../domain/media/slots';
+import { createAvatarImage, replaceAvatar } from '../../domain/media/avatars';
+import { deleteSlots } from '../../domain/media/slots';
 import { emitProfileChange } from '../../domain/profileChanges';
 import { assignPushToken } from '../../domain/sessions';
 import { createAuthenticatedHandler } from '../../middleware/handler';
@@ -25,9 +25,9 @@ export const patchAccount = createAuthenticatedHandler(
       if (hasAcceptedRules)
         await db.update(users).set({ hasAcceptedRules }).where(eq(users.id, userId));
       if (pushToken !== undefined) await assignPushToken(db, sessionId, pushToken);
-      return avatarKey === undefined ? [] : swapAvatar(db, userId, avatar);
+      return avatarKey === undefined ? [] : replaceAvatar(db, userId, avatar);
     });
-    services.tasks.run(eraseSlots(services, unusedSlots));
+    services.tasks.run(deleteSlots(services, unusedSlots));
 
     const account = await getAccount(services, principal);
     services.notify([userId], 'account', account);

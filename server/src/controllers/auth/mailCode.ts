@@ -2,7 +2,7 @@ import { ApiError, CodeRequest } from '@farhail/protocol';
 import { generateSignInCode, storeSignInCode } from '../../domain/signInCodes';
 import { isDependencyError, DependencyError } from '../../errors';
 import type { Rate } from '../../limits';
-import { signInMail } from '../../mail/signInMail';
+import { createSignInMail } from '../../mail/signInMail';
 import { createPublicHandler } from '../../middleware/handler';
 
 interface Quota {
@@ -29,7 +29,7 @@ export const mailCode = createPublicHandler(
         await limiter.consumeQuota(quota.rate, quota.key);
       }
       const code = generateSignInCode();
-      await mailer.send(signInMail(email, code)).catch((error: unknown) => {
+      await mailer.send(createSignInMail(email, code)).catch((error: unknown) => {
         throw error instanceof ApiError ? error : new DependencyError('mail server', error);
       });
       await storeSignInCode(db, sign, { email, code, clientAddress });

@@ -1,5 +1,5 @@
 import { ApiError, SignInRequest, type Session } from '@farhail/protocol';
-import { findOrRegister } from '../../domain/accounts';
+import { findOrInsertUser } from '../../domain/accounts';
 import { toAccount } from '../../domain/people';
 import { openSession } from '../../domain/sessions';
 import { redeemSignInCode, type CodeRejection } from '../../domain/signInCodes';
@@ -18,7 +18,7 @@ export const signIn = createPublicHandler(
       const status = await redeemSignInCode(tx, sign, { email, code, clientAddress });
       // Throwing here would roll back the count of wrong tries.
       if (status !== 'accepted') return { rejection: status };
-      const user = await findOrRegister(tx, email);
+      const user = await findOrInsertUser(tx, email);
       if (user.suspensionReason)
         throw new ApiError(
           'forbidden',

@@ -1,7 +1,7 @@
 import type { Page, PublicProfile } from '@farhail/protocol';
 import { desc, eq } from 'drizzle-orm';
 import { blocks, users } from '../../db/schema';
-import { personColumns, toPerson } from '../../domain/people';
+import { personColumns, toPublicProfile } from '../../domain/people';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listBlocks = createAuthenticatedHandler(
@@ -13,6 +13,6 @@ export const listBlocks = createAuthenticatedHandler(
       .innerJoin(users, eq(users.id, blocks.blockedId))
       .where(eq(blocks.blockerId, principal.userId))
       .orderBy(desc(blocks.createdAt));
-    return { items: rows.map((row) => toPerson(row, urlSigner)), next: null };
+    return { items: rows.map((row) => toPublicProfile(row, urlSigner)), next: null };
   },
 );

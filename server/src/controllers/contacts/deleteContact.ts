@@ -11,8 +11,9 @@ export const deleteContact = createAuthenticatedHandler(
   ({ params, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
       const contactRecord = await lockContact(transaction, params.id, userId);
-      const isAskingMe = contactRecord.status === 'pending' && contactRecord.addresseeId === userId;
-      await (isAskingMe
+      const isIncomingRequest =
+        contactRecord.status === 'pending' && contactRecord.addresseeId === userId;
+      await (isIncomingRequest
         ? setContactStatus(transaction, contactRecord, 'declined')
         : deleteContactRow(transaction, contactRecord));
     }),

@@ -1,7 +1,7 @@
 import { GroupPatch } from '@farhail/protocol';
 import { runInTransaction } from '../../domain/transaction';
 import { emitOwnConversationView } from '../../domain/conversationView';
-import { editDetails } from '../../domain/groups/details';
+import { updateGroupDetails } from '../../domain/groups/details';
 import { lockOwnGroup } from '../../domain/groups/roles';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
@@ -9,7 +9,7 @@ export const patchGroup = createAuthenticatedHandler(
   { params: IdParams, body: GroupPatch },
   ({ params: { id }, body, principal: { userId } }, services) =>
     runInTransaction(services, async (transaction) => {
-      await editDetails(transaction, await lockOwnGroup(transaction, id, userId), body);
+      await updateGroupDetails(transaction, await lockOwnGroup(transaction, id, userId), body);
       return emitOwnConversationView(transaction, id, userId);
     }),
 );

@@ -8,7 +8,7 @@ import {
   reopenSlot,
   reserveSlot,
 } from '../../domain/media/slots';
-import { stageUpload } from '../../domain/media/staging';
+import { bufferUpload } from '../../domain/media/bufferUpload';
 import { concatParts, deletePart, deleteParts, storePart } from '../../domain/media/uploadParts';
 import type { Handler } from '../../middleware/handler';
 import { parse } from '../../middleware/parse';
@@ -28,7 +28,7 @@ async function* readBody(request: Request): Body {
 }
 
 function appendPart({ db, store }: Services, { key, kind }: SlotRow, offset: number, body: Body) {
-  return stageUpload(kind, body, async (part) => {
+  return bufferUpload(kind, body, async (part) => {
     const receivedBytes = offset + sizeOf(part);
     checkSize(kind, receivedBytes);
     await storePart(store, key, offset, part);
@@ -49,7 +49,7 @@ async function completeUpload(
   const { store, tasks } = services;
   const inspect = getInspector(slot.kind, loudness);
   const file = concatParts(store, slot.key, offset, body);
-  await stageUpload(slot.kind, file, (upload) => finalizeUpload(services, slot, upload, inspect));
+  await bufferUpload(slot.kind, file, (upload) => finalizeUpload(services, slot, upload, inspect));
   if (offset > 0) tasks.run(deleteParts(store, slot.key));
 }
 

@@ -8,7 +8,7 @@ import { deleteMembershipRow } from '../../domain/groups/memberships';
 import { isMembership } from '../../domain/guard';
 import { deleteMessagesWhere } from '../../domain/messageDeletion';
 import { createAuthenticatedHandler } from '../../middleware/handler';
-import { isOneself, MemberParams } from './memberParams';
+import { isOwnUserId, MemberParams } from './memberParams';
 
 async function endOwnMembership(transaction: TransactionContext, groupId: string, userId: string) {
   const { conversation, membership } = await lockGroup(transaction, groupId, userId);
@@ -47,7 +47,7 @@ async function banMember(
 export const deleteMembership = createAuthenticatedHandler(
   { params: MemberParams, query: MemberRemovalQuery },
   async ({ params, query, principal }, services) => {
-    const isLeaving = isOneself(params.userId, principal);
+    const isLeaving = isOwnUserId(params.userId, principal);
     const userId = isLeaving ? principal.userId : params.userId;
     await runInTransaction(services, (transaction) =>
       isLeaving

@@ -5,5 +5,5 @@ import { IdParams } from '../../middleware/handler';
 
 export const MemberParams = IdParams.extend({ userId: Id.or(z.literal('me')) });
 
-export const isOneself = (userId: string, principal: Principal) =>
+export const isOwnUserId = (userId: string, principal: Principal) =>
   userId === 'me' || userId === principal.userId;

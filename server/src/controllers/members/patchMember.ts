@@ -10,7 +10,7 @@ import {
   type MemberAccess,
 } from '../../domain/guard';
 import { createAuthenticatedHandler } from '../../middleware/handler';
-import { isOneself, MemberParams } from './memberParams';
+import { isOwnUserId, MemberParams } from './memberParams';
 
 async function changeRole(
   transaction: TransactionContext,
@@ -18,28 +18,29 @@ async function changeRole(
   userId: string,
   role: Role,
 ) {
-  const current = await getMemberRole(transaction, conversation.id, userId);
-  if (!canChangeRole(membership.role, current, role))
+  const currentRole = await getMemberRole(transaction, conversation.id, userId);
+  if (!canChangeRole(membership.role, currentRole, role))
     throw new ApiError(
       'forbidden',
-      current === role ? 'They already have that role.' : 'You cannot give them that role.',
+      currentRole === role ? 'They already have that role.' : 'You cannot give them that role.',
     );
   await assignRole(transaction, conversation, userId, role);
 }
 
 export const patchMember = createAuthenticatedHandler(
   { params: MemberParams, body: MemberPatch },
-  ({ params: { id, userId }, body: { role, ...own }, principal }, services) =>
+  ({ params: { id, userId }, body: { role, ...ownFields }, principal }, services) =>
     runInTransaction(services, async (transaction) => {
       const { db } = transaction;
       await lockConversation(db, id);
-      const standing = await requireMember(db, id, principal.userId);
-      const isOwn = isOneself(userId, principal);
-      if (Object.keys(own).length) {
+      const memberAccess = await requireMember(db, id, principal.userId);
+      const isOwn = isOwnUserId(userId, principal);
+      if (Object.keys(ownFields).length) {
         if (!isOwn) throw new ApiError('forbidden', 'You can change this only for yourself.');
-        await db.update(memberships).set(own).where(isMembership(id, principal.userId));
+        await db.update(memberships).set(ownFields).where(isMembership(id, principal.userId));
       }
-      if (role) await changeRole(transaction, standing, isOwn ? principal.userId : userId, role);
+      if (role)
+        await changeRole(transaction, memberAccess, isOwn ? principal.userId : userId, role);
       return emitOwnConversationView(transaction, id, principal.userId);
     }),
 );

@@ -1,12 +1,12 @@
 import { ShareRequest } from '@farhail/protocol';
 import { runInTransaction } from '../../domain/transaction';
-import { openShare } from '../../domain/shares';
+import { upsertShare } from '../../domain/shares';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const startShare = createAuthenticatedHandler(
   { params: IdParams, body: ShareRequest },
   ({ params, body, principal }, services) =>
     runInTransaction(services, (transaction) =>
-      openShare(transaction, principal, params.id, body.minutes),
+      upsertShare(transaction, principal, params.id, body.minutes),
     ),
 );

@@ -26,7 +26,7 @@ export const users = pgTable('users', {
 });
 
 /** A foreign key to `users` that cascades on delete. */
-export const userReference = () =>
+export const createUserIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
@@ -36,7 +36,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: userReference(),
+    userId: createUserIdColumn(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     pushToken: text(),
     /** The time of the last clip push. `resetPushThrottle` clears it. */

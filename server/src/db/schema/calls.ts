@@ -1,18 +1,18 @@
 import type { QuickCall } from '@farhail/protocol';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { userReference } from './accounts';
+import { createUserIdColumn } from './accounts';
 import { createTimestampColumn } from './columns';
-import { conversationReference } from './conversations';
+import { createConversationIdColumn } from './conversations';
 
 /** The latest quick call of each direct conversation. */
 export const calls = pgTable(
   'calls',
   {
-    conversationId: conversationReference().primaryKey(),
+    conversationId: createConversationIdColumn().primaryKey(),
     id: uuid().notNull().defaultRandom(),
-    callerId: userReference(),
-    calleeId: userReference(),
+    callerId: createUserIdColumn(),
+    calleeId: createUserIdColumn(),
     state: text().$type<QuickCall['state']>().notNull().default('ringing'),
     expiresAt: createTimestampColumn().notNull(),
   },

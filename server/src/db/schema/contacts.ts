@@ -1,14 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { userReference } from './accounts';
+import { createUserIdColumn } from './accounts';
 import { createTimestampColumn } from './columns';
 
 export const contacts = pgTable(
   'contacts',
   {
     id: uuid().primaryKey().defaultRandom(),
-    requesterId: userReference(),
-    addresseeId: userReference(),
+    requesterId: createUserIdColumn(),
+    addresseeId: createUserIdColumn(),
     status: text().$type<'pending' | 'accepted' | 'declined'>().notNull().default('pending'),
     createdAt: createTimestampColumn().notNull().defaultNow(),
     answeredAt: createTimestampColumn(),
@@ -27,7 +27,7 @@ export type ContactRecord = typeof contacts.$inferSelect;
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: userReference(),
+    blockerId: createUserIdColumn(),
     /** No foreign key: a block outlives the blocked account for as long as its messages exist. */
     blockedId: uuid().notNull(),
     createdAt: createTimestampColumn().notNull().defaultNow(),

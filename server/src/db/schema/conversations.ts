@@ -12,7 +12,7 @@ import {
   uuid,
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
-import { userReference, users } from './accounts';
+import { createUserIdColumn, users } from './accounts';
 import { createTimestampColumn, createTagListColumn } from './columns';
 
 export const removeSpaces = (column: SQLWrapper) => sql`replace(${column}, ' ', '')`;
@@ -112,7 +112,7 @@ export const conversationColumns = Object.fromEntries(
 ) as Pick<typeof conversations, keyof ConversationRow>;
 
 /** A foreign key to `conversations` that cascades on delete. */
-export const conversationReference = () =>
+export const createConversationIdColumn = () =>
   uuid()
     .notNull()
     .references(() => conversations.id, { onDelete: 'cascade' });
@@ -120,8 +120,8 @@ export const conversationReference = () =>
 export const memberships = pgTable(
   'memberships',
   {
-    conversationId: conversationReference(),
-    userId: userReference(),
+    conversationId: createConversationIdColumn(),
+    userId: createUserIdColumn(),
     role: text().$type<Role>().notNull().default('member'),
     muted: boolean().notNull().default(false),
     notice: jsonb().$type<Notice>(),
@@ -146,10 +146,10 @@ export const memberships = pgTable(
 );
 export type MembershipRow = typeof memberships.$inferSelect;
 
-/** People who were removed from a group, and can come back only by invitation. */
+/** Users who were removed from a group, and can rejoin only by invitation. */
 export const removals = pgTable(
   'removals',
-  { conversationId: conversationReference(), userId: userReference() },
+  { conversationId: createConversationIdColumn(), userId: createUserIdColumn() },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
     index().on(table.userId),

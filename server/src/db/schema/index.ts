@@ -5,7 +5,7 @@ export * from './conversations';
 export * from './databaseIdentity';
 export * from './heardClips';
 export * from './joinCodes';
-export * from './leftovers';
+export * from './pendingDeletions';
 export * from './media';
 export * from './messages';
 export * from './operatorActions';

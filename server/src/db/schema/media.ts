@@ -7,7 +7,7 @@ import { messages } from './messages';
 
 /**
  * Every upload slot, and so every stored file. A row outlives whatever used it, which is how the
- * sweep finds the files of deleted messages, groups and accounts.
+ * cleanup finds the files of deleted messages, groups and accounts.
  */
 export const slots = pgTable(
   'slots',
@@ -15,7 +15,7 @@ export const slots = pgTable(
     key: uuid().primaryKey().defaultRandom(),
     ownerId: uuid(),
     kind: text().$type<MediaKind>().notNull(),
-    /** `filling` has one writer, `sealed` is checked and stored, `spent` was claimed or given up. */
+    /** `filling` has one writer, `sealed` is checked and stored, `spent` was used or discarded. */
     state: text().$type<'open' | 'filling' | 'sealed' | 'spent'>().notNull().default('open'),
     size: integer().notNull().default(0),
     file: text(),

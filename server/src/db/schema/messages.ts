@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from './columns';
 
-/** `conversationId` and `senderId` have no foreign key: see `leftovers`. */
+/** `conversationId` and `senderId` have no foreign key: see `pendingDeletions`. */
 export const messages = pgTable(
   'messages',
   {

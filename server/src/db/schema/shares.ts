@@ -3,7 +3,7 @@ import { sessions } from './accounts';
 import { createTimestampColumn } from './columns';
 import { memberships } from './conversations';
 
-/** A live location share. It holds the latest fix only, and goes with its membership. */
+/** A live location share. It holds only the latest fix, and is deleted with its membership. */
 export const shares = pgTable(
   'shares',
   {

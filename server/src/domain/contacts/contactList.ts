@@ -3,7 +3,7 @@ import { and, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { contacts, conversations, memberships, users } from '../../db/schema';
 import type { QueryContext, Services } from '../../services';
 import { emitConversationViewsWhere } from '../conversationView';
-import { personColumns, toPerson } from '../people';
+import { personColumns, toPublicProfile } from '../people';
 import { hasBlocked } from '../relations';
 import { computePairKey } from './directChats';
 
@@ -47,7 +47,7 @@ export async function queryContacts(
   return rows.map((row) => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
-    person: toPerson(row.person, urlSigner),
+    person: toPublicProfile(row.person, urlSigner),
   }));
 }
 

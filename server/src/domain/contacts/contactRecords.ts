@@ -10,7 +10,7 @@ const getUserPair = ({ requesterId, addresseeId }: ContactRecord): Pair => [
   addresseeId,
 ];
 
-/** Locks the two people of one of the caller's contacts or requests. */
+/** Locks both users of the contact or request `id`, which must be listed for `userId`. */
 export async function lockContact(transaction: TransactionContext, id: string, userId: string) {
   async function readRecord() {
     const [contactRecord] = await transaction.db

@@ -8,10 +8,10 @@ import { endShares } from '../shares';
 
 export type Pair = [string, string];
 
-export const computePairKey = (one: string | SQLWrapper, other: string | SQLWrapper) =>
-  sql<string>`(least(${one}::uuid, ${other}::uuid) || ':' || greatest(${one}::uuid, ${other}::uuid))`;
+export const computePairKey = (firstId: string | SQLWrapper, secondId: string | SQLWrapper) =>
+  sql<string>`(least(${firstId}::uuid, ${secondId}::uuid) || ':' || greatest(${firstId}::uuid, ${secondId}::uuid))`;
 
-/** Locks the pair's one conversation, making it if they have none. */
+/** Locks the direct conversation of `pair`, and creates it if there is none. */
 async function lockDirectChat({ db }: TransactionContext, pair: Pair) {
   const memberCount = pair.length;
   const { id } = await db
@@ -23,7 +23,7 @@ async function lockDirectChat({ db }: TransactionContext, pair: Pair) {
   return id;
 }
 
-/** For two who have just become contacts. */
+/** Call when `pair` have become contacts. */
 export async function openDirectChat(transaction: TransactionContext, pair: Pair) {
   const conversationId = await lockDirectChat(transaction, pair);
   await transaction.db
@@ -33,7 +33,7 @@ export async function openDirectChat(transaction: TransactionContext, pair: Pair
   await emitConversationViews(transaction, conversationId, pair);
 }
 
-/** For two who are no longer contacts: the history stays, and all that is live ends. */
+/** Call when `pair` are no longer contacts. Ends their shares and call, and keeps the history. */
 export async function closeDirectChat(transaction: TransactionContext, pair: Pair) {
   const conversationId = await lockDirectChat(transaction, pair);
   await endShares(transaction, eq(shares.conversationId, conversationId));

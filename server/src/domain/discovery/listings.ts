@@ -16,14 +16,14 @@ export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 
 const { id, name, description, tags, isPublic, memberCount, lastActiveHour, lastMessageAt } =
   conversations;
-const hasRoom = lt(memberCount, MAX_GROUP_MEMBERS);
+const hasCapacity = lt(memberCount, MAX_GROUP_MEMBERS);
 
 const selectGroupIds = (table: typeof memberships | typeof removals, user: RequestingUser) =>
   sql`array(select ${table.conversationId} from ${table} where ${eq(table.userId, user.id)})`;
 
 export const matchJoinableGroups = (user: RequestingUser) =>
   and(
-    hasRoom,
+    hasCapacity,
     sql`${id} <> all(${selectGroupIds(memberships, user)})`,
     sql`${id} <> all(${selectGroupIds(removals, user)})`,
   );
@@ -48,20 +48,20 @@ export async function getListings(
       standing: sql<GroupListing['standing']>`case
         when ${id} = any(${selectGroupIds(memberships, user)}) then 'member'
         when ${id} = any(${selectGroupIds(removals, user)}) then 'removed'
-        when ${hasRoom} then 'open'
+        when ${hasCapacity} then 'open'
         else 'full'
       end`,
     })
     .from(conversations)
     .where(and(isAnyOf(id, ids), eq(isPublic, true)));
-  return rows.map(({ lastActiveHour: talkedInPublic, ...row }) => ({
+  return rows.map(({ lastActiveHour: lastPublicActivity, ...row }) => ({
     ...row,
     sharedTags: intersectTags(row.tags, user.interestTags),
-    lastMessageAt: (talkedInPublic && row.lastMessageAt)?.toISOString() ?? null,
+    lastMessageAt: (lastPublicActivity && row.lastMessageAt)?.toISOString() ?? null,
   }));
 }
 
-async function countLikeMindedMembers(db: Database, user: RequestingUser, groupId: string) {
+async function countSharedInterestMembers(db: Database, user: RequestingUser, groupId: string) {
   if (!user.interestTags.length) return 0;
   const profile = selectMemberProfile(db);
   const { total } = await db
@@ -86,5 +86,5 @@ export async function getGroupPreview(
 ): Promise<GroupPreview> {
   const [listing] = await getListings(db, user, [groupId]);
   if (!listing) throw new ApiError('not_found', 'This group is no longer available.');
-  return { ...listing, likeMindedCount: await countLikeMindedMembers(db, user, groupId) };
+  return { ...listing, likeMindedCount: await countSharedInterestMembers(db, user, groupId) };
 }

@@ -42,10 +42,12 @@ const getActivityCutoffs = () =>
 /** Most recently active first. Each group is in exactly one bucket. */
 function getActivityBuckets() {
   const cutoffs = getActivityCutoffs();
-  return [...cutoffs, undefined].map((since, index) => {
-    const until = cutoffs[index - 1];
-    const isOlder = until && lte(lastActiveHour, until);
-    return since ? and(gt(lastActiveHour, since), isOlder) : or(isNull(lastActiveHour), isOlder);
+  return [...cutoffs, undefined].map((startTime, index) => {
+    const endTime = cutoffs[index - 1];
+    const isOlder = endTime && lte(lastActiveHour, endTime);
+    return startTime
+      ? and(gt(lastActiveHour, startTime), isOlder)
+      : or(isNull(lastActiveHour), isOlder);
   });
 }
 

@@ -4,7 +4,7 @@ import type { Locality } from './locality';
 import { toBoolean, type Tier } from './ranking';
 import { countSharedTags, matchAnyTag, matchSharedTags } from './tagMatching';
 
-const LIVELY_TIER: Tier = { match: 'lively', condition: undefined, isFallback: true };
+const ACTIVE_GROUPS_TIER: Tier = { match: 'lively', condition: undefined, isFallback: true };
 
 /**
  * Ranks the groups that share an interest: those in the user's area, those in their language, then
@@ -14,7 +14,7 @@ export function buildSuggestionTiers(
   interests: InterestTag[],
   { inArea, inLanguage }: Locality,
 ): Tier[] {
-  if (!interests.length) return [LIVELY_TIER];
+  if (!interests.length) return [ACTIVE_GROUPS_TIER];
   const areaTier: Tier = {
     match: 'interest',
     condition: and(inArea, matchAnyTag(interests)),
@@ -29,6 +29,6 @@ export function buildSuggestionTiers(
     ...(inArea ? [areaTier] : []),
     ...(inLanguage ? splitBySharedCount(inLanguage) : []),
     ...splitBySharedCount(),
-    LIVELY_TIER,
+    ACTIVE_GROUPS_TIER,
   ];
 }

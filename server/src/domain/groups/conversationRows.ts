@@ -6,7 +6,7 @@ import { getMemberIds } from '../recipients';
 import type { TransactionContext } from '../transaction';
 import { toConversationMetadata } from '../conversationView';
 import { lockConversation, requireMember } from '../guard';
-import { processDeletionBatch } from '../leftovers';
+import { processDeletionBatch } from '../pendingDeletions';
 import { NEXT_METADATA_REVISION } from '../revisions';
 
 /** Locks a group, and returns the `MemberAccess` of `userId`. */

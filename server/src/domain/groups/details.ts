@@ -17,7 +17,7 @@ export function toDetailColumns({ description, area, ...details }: GroupPatch) {
 }
 
 /** Edits a locked group. If it turns public, earlier messages stay visible only to its members. */
-export async function editDetails(
+export async function updateGroupDetails(
   transaction: TransactionContext,
   group: ConversationRow,
   patch: GroupPatch,

@@ -5,13 +5,13 @@ import { isAnyOf } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { getMemberIds } from '../recipients';
 import type { TransactionContext } from '../transaction';
-import { selectMemberProfile, toPerson } from '../people';
+import { selectMemberProfile, toPublicProfile } from '../people';
 
 // A larger patch would delay the clips behind it on a slow socket.
 const MAX_PATCH_MEMBERS = 10;
 
 /** The owner, then admins, then by time of joining. */
-export const BY_SENIORITY = [
+export const MEMBER_ORDER = [
   sql`array_position(${sql.param(Role.options)}::text[], ${memberships.role})`,
   memberships.joinedAt,
   memberships.userId,
@@ -30,9 +30,9 @@ export async function listConversationMembers(
     .from(memberships)
     .innerJoinLateral(profile, sql`true`)
     .where(and(eq(memberships.conversationId, conversationId), condition))
-    .orderBy(...BY_SENIORITY);
+    .orderBy(...MEMBER_ORDER);
   return rows.map((row) => {
-    const { id, ...person } = toPerson(row, urlSigner);
+    const { id, ...person } = toPublicProfile(row, urlSigner);
     return { userId: id, ...person, role: row.role, joinedAt: row.joinedAt.toISOString() };
   });
 }

@@ -3,7 +3,7 @@ import { inArray, lt, sql } from 'drizzle-orm';
 import { conversations, heardClips, memberships } from '../../db/schema';
 import type { Services } from '../../services';
 import { visibleFromSeq } from '../guard';
-import { BATCH } from '../leftovers';
+import { CLEANUP_BATCH_SIZE } from '../pendingDeletions';
 import { isHeardRowOfMember } from './heardClips';
 
 /** No seq below this one counts as unread, heard or not. */
@@ -24,7 +24,7 @@ export async function trimHeardClips({ db }: Services, now: number): Promise<boo
     .select({ rowId })
     .from(heardClips)
     .where(lt(checkpointAt, new Date(now - RECEIPTS.ttlMs)))
-    .limit(BATCH)
+    .limit(CLEANUP_BATCH_SIZE)
     .for('update', { skipLocked: true });
   const { rowCount } = await db
     .update(heardClips)
@@ -34,5 +34,5 @@ export async function trimHeardClips({ db }: Services, now: number): Promise<boo
       checkpointAt: new Date(now),
     })
     .where(inArray(rowId, batch));
-  return (rowCount ?? 0) >= BATCH;
+  return (rowCount ?? 0) >= CLEANUP_BATCH_SIZE;
 }

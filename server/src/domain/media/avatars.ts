@@ -36,20 +36,20 @@ export async function createAvatarImage(
   return { photoKey, key, file };
 }
 
-/** Returns the slots that this leaves unused: the avatar before, and the full-size photo. */
-export async function swapAvatar(tx: Database, userId: string, avatar: Avatar | null) {
+/** Returns the slots that become unused: the previous avatar and the full-size photo. */
+export async function replaceAvatar(tx: Database, userId: string, avatar: Avatar | null) {
   await tx
     .update(users)
     .set({ avatarFile: avatar?.file ?? null })
     .where(eq(users.id, userId));
-  const former = await tx
+  const previousSlots = await tx
     .update(slots)
     .set({ avatarOf: null })
     .where(eq(slots.avatarOf, userId))
     .returning();
-  if (!avatar) return former;
+  if (!avatar) return previousSlots;
   const photo = await lockSealedSlot(tx, avatar.photoKey, userId, 'photo');
   await markSlotsConsumed(tx, [photo.key]);
   await markSlotsConsumed(tx, [avatar.key], { avatarOf: userId });
-  return [...former, photo];
+  return [...previousSlots, photo];
 }

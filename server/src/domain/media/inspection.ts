@@ -10,5 +10,5 @@ export interface Inspected {
   durationMs?: number;
 }
 
-/** Judges a file by its content alone, and rejects with an `ApiError` that names what is wrong. */
+/** Validates a file by its content alone, and rejects with an `ApiError` that names what is wrong. */
 export type Inspect = (upload: Content) => Promise<Inspected>;

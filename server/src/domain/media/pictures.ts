@@ -10,7 +10,7 @@ const AVATAR_EDGE_PX = 320;
 const MAX_MEGAPIXELS = 120;
 const SUPPORTED_EXTENSIONS = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 
-// Each picture occupies one of Node's four worker threads, which clips need for their disk writes.
+// Each image occupies one of Node's four worker threads, which clips need for their disk writes.
 const limitConcurrency = pLimit(2);
 
 async function checkType(bytes: Buffer) {

@@ -23,7 +23,7 @@ const insertSlot = prepareQuery((db, ownerId, kind) =>
   db.insert(slots).values({ ownerId, kind }).returning(),
 );
 
-export async function openSlot(
+export async function createSlot(
   { db, checkQuota }: Services,
   ownerId: string,
   kind: MediaKind,
@@ -110,7 +110,7 @@ export async function markSlotsConsumed(
 }
 
 /** Deletes files before rows, so that the next cleanup retries if the store is unavailable. */
-export async function eraseSlots(
+export async function deleteSlots(
   { db, store, clipMemoryCache }: Services,
   consumedSlots: Pick<SlotRow, 'key'>[],
 ) {
@@ -130,5 +130,5 @@ export async function discardSlot(services: Services, key: string, ownerId: stri
     .set({ state: 'spent' })
     .where(and(eq(slots.key, key), eq(slots.ownerId, ownerId), ne(slots.state, 'spent')))
     .returning({ key: slots.key });
-  await eraseSlots(services, consumedSlots);
+  await deleteSlots(services, consumedSlots);
 }

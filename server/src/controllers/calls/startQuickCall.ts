@@ -3,7 +3,7 @@ import { runInTransaction } from '../../domain/transaction';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 import { pushToUser } from '../../push/pushAlerts';
 
-export const ring = createAuthenticatedHandler(
+export const startQuickCall = createAuthenticatedHandler(
   { params: IdParams, rate: 'calls' },
   async ({ params: { id }, principal }, services) => {
     const { call, newCalleeId } = await runInTransaction(services, (transaction) =>

@@ -3,7 +3,7 @@ import { runInTransaction } from '../../domain/transaction';
 import { deleteBlock } from '../../domain/contacts/blocking';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const unblock = createAuthenticatedHandler(
+export const unblockUser = createAuthenticatedHandler(
   { params: BlockRequest },
   ({ params, principal }, services) =>
     runInTransaction(services, (transaction) =>

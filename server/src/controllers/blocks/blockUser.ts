@@ -3,7 +3,7 @@ import { runInTransaction } from '../../domain/transaction';
 import { createBlock } from '../../domain/contacts/blocking';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
-export const block = createAuthenticatedHandler(
+export const blockUser = createAuthenticatedHandler(
   { body: BlockRequest },
   ({ body, principal }, services) =>
     runInTransaction(services, (transaction) =>

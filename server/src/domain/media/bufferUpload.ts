@@ -16,20 +16,20 @@ async function* enforceSizeLimit(kind: MediaKind, chunks: AsyncIterable<Buffer>)
 }
 
 /** Buffers an upload while `accept` runs: a clip in memory, anything larger in a temporary file. */
-export async function stageUpload(
+export async function bufferUpload(
   kind: MediaKind,
   body: AsyncIterable<Buffer>,
-  accept: (upload: Content) => Promise<unknown>,
+  processUpload: (upload: Content) => Promise<unknown>,
 ) {
   const chunks = enforceSizeLimit(kind, body);
-  if (kind === 'voice') return accept(await buffer(chunks));
+  if (kind === 'voice') return processUpload(await buffer(chunks));
 
   const path = createTempFilePath();
   try {
     await writeFile(path, chunks, { mode: 0o600, flag: 'wx' }).catch((error: unknown) => {
       throw error instanceof ApiError ? error : new DependencyError('media store', error);
     });
-    return await accept({ path, size: (await stat(path)).size });
+    return await processUpload({ path, size: (await stat(path)).size });
   } finally {
     await rm(path, { force: true });
   }

@@ -1,10 +1,10 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
-import { blocks, leftovers, messages, slots } from '../db/schema';
+import { blocks, pendingDeletions, messages, slots } from '../db/schema';
 
-/** The most rows that one statement clears away. */
-export const BATCH = 500;
+/** The maximum number of rows that one cleanup statement changes. */
+export const CLEANUP_BATCH_SIZE = 500;
 
 /**
  * Processes one batch. If `id` was a conversation, deletes its messages; if it was an account, sets
@@ -17,33 +17,35 @@ export async function processDeletionBatch(
   anonymousId: string | null = null,
 ) {
   // In the order of an index, so that no batch reads through the table.
-  const isNext = (key: PgColumn, holder: PgColumn, order: PgColumn) =>
+  const matchNextBatch = (key: PgColumn, referenceColumn: PgColumn, order: PgColumn) =>
     inArray(
       key,
       db
         .select({ key })
         .from(key.table)
-        .where(eq(holder, id))
+        .where(eq(referenceColumn, id))
         .orderBy(order)
-        .limit(BATCH)
+        .limit(CLEANUP_BATCH_SIZE)
         .for('update'),
     );
-  const cleared = [
-    await db.delete(messages).where(isNext(messages.id, messages.conversationId, messages.seq)),
+  const results = [
+    await db
+      .delete(messages)
+      .where(matchNextBatch(messages.id, messages.conversationId, messages.seq)),
     await db
       .update(messages)
       .set({ senderId: anonymousId })
-      .where(isNext(messages.id, messages.senderId, messages.clientId)),
+      .where(matchNextBatch(messages.id, messages.senderId, messages.clientId)),
     await db
       .update(slots)
       .set({ ownerId: null })
-      .where(isNext(slots.key, slots.ownerId, slots.createdAt)),
+      .where(matchNextBatch(slots.key, slots.ownerId, slots.createdAt)),
   ];
-  // The sweep goes on with whatever remains.
-  if (cleared.some(({ rowCount }) => (rowCount ?? 0) >= BATCH)) {
-    await db.insert(leftovers).values({ id, anonymousId }).onConflictDoNothing();
+  // The cleanup processes the remaining rows.
+  if (results.some(({ rowCount }) => (rowCount ?? 0) >= CLEANUP_BATCH_SIZE)) {
+    await db.insert(pendingDeletions).values({ id, anonymousId }).onConflictDoNothing();
     return;
   }
   await db.delete(blocks).where(eq(blocks.blockedId, id));
-  await db.delete(leftovers).where(eq(leftovers.id, id));
+  await db.delete(pendingDeletions).where(eq(pendingDeletions.id, id));
 }

@@ -11,15 +11,15 @@ import { areUnblockedContacts } from '../../domain/relations';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 async function requireContacts({ db }: TransactionContext, userId: string, otherIds: string[]) {
-  const inTouch = await db.$count(
+  const contactCount = await db.$count(
     users,
     and(isAnyOf(users.id, otherIds), areUnblockedContacts(userId, users.id)),
   );
-  if (inTouch < new Set(otherIds).size)
+  if (contactCount < new Set(otherIds).size)
     throw new ApiError('forbidden', 'You can invite only your contacts.');
 }
 
-export const invite = createAuthenticatedHandler(
+export const inviteMembers = createAuthenticatedHandler(
   { params: IdParams, body: Invitation },
   ({ params: { id }, body: { userIds }, principal }, services) =>
     runInTransaction(services, async (transaction) => {
