@@ -162,6 +162,7 @@ test('a clip that arrives after its deletion never plays, and causes no sync', a
   server.deleteMessages(sendClip(north, 'rude'));
   await advanceTime(SAVE_WAIT_MS);
   expect(ben.speaker.playbackSegments).toEqual([]);
+  expect(ben.notes).toEqual([]);
   expect(ben.disk.filesUnder('clips')).toEqual([]);
   expect(countSyncRequests(ben)).toBe(0);
 });

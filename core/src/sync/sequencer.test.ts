@@ -125,3 +125,20 @@ test('a late message event does not restore the name of a deleted user', async (
   await advanceTime();
   expect(ben.session.queue.head().senderName).toBe(DELETED_USER_NAME);
 });
+
+test('a queued clip loses the name of a sender who is deleted', async () => {
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(north, 'X');
+  await advanceTime();
+  server.to(ben.id)('user.deleted', { userId: cy });
+  await advanceTime();
+  expect(ben.session.queue.listClips()).toMatchObject([{ senderName: DELETED_USER_NAME }]);
+});
+
+test('a clip whose event has no inline audio plays without a player failure', async () => {
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  sendClip(north, 'long', 5 * SECOND);
+  await advanceTime(10 * SECOND);
+  expect(ben.speaker.getPlayedClips()).toEqual(['long']);
+  expect(ben.logEntries).toEqual([]);
+});

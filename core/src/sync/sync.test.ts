@@ -302,3 +302,21 @@ test('a clip that stalled offline plays on reconnect, without waiting for its re
   await ben.reconnect();
   expect(ben.speaker.sounding()).toEqual(['X']);
 });
+
+test('a sync marks an empty conversation list as loaded', async () => {
+  const { createTestClient } = await createGroupFixture();
+  const dee = await createTestClient('Dee');
+  expect(dee.session.conversationStore.state.getState().isKnown).toBe(true);
+});
+
+test('a sync applies a sender’s new name to the clips that were already queued', async () => {
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  ben.session.playback.pause();
+  sendClip(north, 'X');
+  await advanceTime();
+  ben.link.cut();
+  server.accounts.get(cy).displayName = 'Cyrus';
+  server.post(north, cy, { body: 'Hi' });
+  await ben.reconnect();
+  expect(ben.session.queue.listClips()).toMatchObject([{ senderName: 'Cyrus' }]);
+});
