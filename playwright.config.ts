@@ -12,7 +12,7 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   // Generous, because a timeout is only there to end a hang: no test measures speed.
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 30_000 },
   use: { launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

@@ -3,6 +3,7 @@ import { createTestGroup, expect, signIn, test as base } from './support';
 import { choose, fixture, twoHalves } from './support/pictures';
 import { buttonIn, getSheet } from './support/social';
 import { tapOutsideSheet } from './support/strayTaps';
+import { expectToast } from './support/transientText';
 
 const test = base.extend({
   ann: async ({ server }, provide) => provide(await signIn(server, 'Ann')),
@@ -140,10 +141,9 @@ test('picking a GIF as a profile photo says that it becomes a still', async ({
 }) => {
   const phone = await createTestClient(await signIn(server));
   await phone.button('Add profile photo').click();
+  const gif = await createImageFile('gif');
 
-  await choose(phone, await createImageFile('gif'));
-
-  await expect(phone.page.getByText('A GIF becomes a still picture.').first()).toBeVisible();
+  await expectToast(phone.page, 'A GIF becomes a still picture.', () => choose(phone, gif));
 });
 
 for (const { name, fixtureName, kind } of [

@@ -1,6 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { buttonIn, labelsFromTheTop, openMembers, getSheet } from './support/social';
+import { expectToast } from './support/transientText';
 
 test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and sees its bubble', async ({
   server,
@@ -13,8 +14,7 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   ]);
 
   await bos.openTab('Contacts');
-  await bos.button('Copy your code').click();
-  await expect(bos.page.getByText('Your code is copied.')).toBeVisible();
+  await expectToast(bos.page, 'Your code is copied.', () => bos.button('Copy your code').click());
   const code = await bos.page.evaluate(() => navigator.clipboard.readText());
   await anns.button('Add contact').click();
   await anns.page
@@ -31,9 +31,8 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   expect(durationMs).toBeGreaterThanOrEqual(3000);
   await bos.openTab('Conversations');
   await buttonIn(bos.screen('Conversations'), /^Ann/).click();
-  await expect(
-    bos.screen('Chat').getByText(`0:0${Math.round(durationMs / 1000)}`, { exact: true }),
-  ).toBeVisible();
+  const seconds = String(Math.round(durationMs / 1000)).padStart(2, '0');
+  await expect(bos.screen('Chat').getByText(`0:${seconds}`, { exact: true })).toBeVisible();
 });
 
 test('requests arrive live and can be accepted, declined or taken back, and a contact can be removed', async ({

@@ -2,6 +2,7 @@ import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
 import { labelsFromTheTop } from './support/social';
 import { installToneVoice } from './support/toneVoice';
+import { expectToast } from './support/transientText';
 
 const PITCHES = { Sent: 1900, Waiting: 2300, 'Fleet North': 500, Depot: 900, Hikers: 1300 };
 const CLIP_HERTZ = 700;
@@ -77,8 +78,8 @@ test('a driver in three groups answers each by ear, also through a loss of netwo
   await expectPhrases('Sent', 'Hikers');
 
   link.cut();
-  await sendTone(bo, depot, CLIP_HERTZ, 2000);
   await waitForTone();
+  await sendTone(bo, depot, CLIP_HERTZ, 2000);
   link.restore();
   await driver.noticeNetwork();
   await expectPhrases('Depot', 'clip');
@@ -122,10 +123,9 @@ test('a new member’s button moves from the inviter to the group', async ({
   const phone = await createTestClient(dee);
   await expect(phone.talkButton).toHaveAccessibleName('Hold to talk to Ann');
 
-  await Promise.all([
-    expect(phone.page.getByRole('status').getByText('You were added to Fleet North')).toBeVisible(),
+  await expectToast(phone.page, 'You were added to Fleet North', () =>
     ann.api.invite(group.id, [dee.id]),
-  ]);
+  );
   await expect(phone.talkButton).toHaveAccessibleName('Hold to talk to Fleet North');
 });
 

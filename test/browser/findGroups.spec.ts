@@ -140,6 +140,8 @@ test('scrolling reaches every group, also after a page or the search has failed'
   await expect(search).toHaveValue('depot');
   await phone.page.route(/cursor=/, (route) => route.abort(), { times: 1 });
   await buttonIn(find, 'Retry').click();
+  // Otherwise the first scroll could recycle the top rows before they are read.
+  await expect(buttonIn(find, GROUP_ROW).first()).toBeEnabled();
 
   await expect
     .poll(() => scroll().then(() => find.textContent()), { intervals: [100] })

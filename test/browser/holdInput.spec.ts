@@ -1,5 +1,5 @@
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/touchInput';
+import { centreOf, fingerOn, waitUntilStable } from './support/touchInput';
 
 const FIRST_NOTE = { hertz: 700, ms: 1000 };
 const LAST_NOTE = { hertz: 1300, ms: 1000 };
@@ -22,6 +22,7 @@ test('a second finger that taps the button does not end the hold', async ({
   const devtools = await talker.context.newCDPSession(talker.page);
   const dispatchTouch = (type, touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await waitUntilStable(talker.talkButton);
   const first = { id: 1, ...(await centreOf(talker.talkButton)) };
   const second = { ...first, id: 2, x: first.x + 40 };
 

@@ -2,6 +2,7 @@ import { createJoinLink } from '@farhail/protocol';
 import { createTestGroup, expect, signIn, test } from './support';
 import { buttonIn, openMembers, getSheet } from './support/social';
 import { webUrl } from './support/webApp';
+import { expectToast } from './support/transientText';
 
 const PRIVATE_GROUP = { name: 'Night Shift', isPublic: false };
 // On a phone: choose the drivers' chat, then Send.
@@ -142,8 +143,9 @@ test('a code that the owner ends is refused from an open preview', async ({
   await openMembers(owner);
   await owner.button('Join code').click();
   await owner.button('End code').click();
-  await buttonIn(getSheet(owner, 'End this code?'), 'End code').click();
-  await expect(owner.page.getByText('The join code has ended.').first()).toBeVisible();
+  await expectToast(owner.page, 'The join code has ended.', () =>
+    buttonIn(getSheet(owner, 'End this code?'), 'End code').click(),
+  );
 
   await newcomer.button('Join').click();
   await expect(newcomer.page.getByRole('alert')).toContainText('That code doesn’t work');

@@ -1,4 +1,9 @@
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
+import { expectTransientText } from './support/transientText';
+
+/** `expectPlayedTones` has a tolerance, so it can resolve just before the clip ends. */
+const waitUntilQueueEnds = ({ page }) =>
+  expect(page.getByRole('region', { name: 'Listening', exact: true })).toBeVisible();
 
 test('acceptance check 4, ordered floor: two who talk at once are heard whole, one after the other, in server order', async ({
   server,
@@ -32,12 +37,10 @@ test('acceptance check 6, all-channel reception: another group plays under its o
   const cys = await createTestClient(cy);
   await expect(cys.screen('Talk')).toContainText('G1');
 
-  const banner = cys.page.getByRole('region', { name: 'Now playing' });
-  const [fromG2] = await Promise.all([
-    sendTone(ann, g2, 700, 2500),
-    expect(banner).toContainText('G2'),
-  ]);
+  const banner = { selector: '[role=region][aria-label="Now playing"]', text: 'G2' };
+  const fromG2 = await expectTransientText(cys.page, banner, () => sendTone(ann, g2, 700, 2500));
   await cys.expectPlayedTones(fromG2);
+  await waitUntilQueueEnds(cys);
 
   await cys.openTab('Conversations');
   await cys.button('Mute G2').click();
@@ -62,8 +65,8 @@ test('Pause holds clips back, and Skip, Replay last and Skip all each do as they
   await cys.button('Skip').click();
   await cys.button('Resume').click();
   await cys.expectPlayedTones(second);
+  await waitUntilQueueEnds(cys);
 
-  await expect(cys.button('Replay last')).toBeEnabled();
   await cys.button('Pause').click();
   await sendTone(ann, group, 500);
   await sendTone(ann, group, 900);

@@ -4,6 +4,7 @@ import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { buttonIn } from './support/social';
+import { expectToast } from './support/transientText';
 
 // Longer than an assertion's timeout, so that the clip cannot end by itself.
 const LONG_CLIP_MS = 55_000;
@@ -49,9 +50,8 @@ test('a long press deletes an own message', async ({ server, createTestClient })
   await phone.button('Open chat').click();
   await longPress(phone, phone.button('Your location'));
   await phone.button('Delete for everyone').click();
-  await phone.button('Delete').click();
+  await expectToast(phone.page, 'Deleted for everyone.', () => phone.button('Delete').click());
 
-  await expect(phone.page.getByText('Deleted for everyone.').first()).toBeVisible();
   expect((await ann.api.history(group.id, {})).items).toMatchObject([{ hidden: true }]);
 });
 

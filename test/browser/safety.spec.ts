@@ -4,6 +4,7 @@ import { createTestGroup, expect, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { buttonIn, openMembers, getSheet } from './support/social';
+import { expectToast } from './support/transientText';
 
 const signInWithoutConsent = (server) => signIn(server, 'Nia', { hasAcceptedRules: undefined });
 const listGroups = async ({ api }) => (await api.conversations()).items;
@@ -17,8 +18,7 @@ async function openFindGroups(phone) {
 
 async function submitReport({ page, button }) {
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
-  await button('Send report').click();
-  await expect(page.getByText('Report sent. Thank you.').first()).toBeVisible();
+  await expectToast(page, 'Report sent. Thank you.', () => button('Send report').click());
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

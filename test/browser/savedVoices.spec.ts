@@ -1,4 +1,5 @@
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
+import { longPress } from './support/longPress';
 
 test('acceptance check 9, save and replay: a saved clip plays with no cache, group or network', async ({
   server,
@@ -15,10 +16,7 @@ test('acceptance check 9, save and replay: a saved clip plays with no cache, gro
   await bos.button('Open chat').click();
   const bubble = (length: string) => bos.button(`Play clip from Ann, ${length}`);
   await bubble('1 second').locator('..').getByRole('button', { name: 'Save clip' }).click();
-  await bubble('2 seconds').hover();
-  await bos.page.mouse.down();
-  await expect(bos.button('Save')).toBeVisible();
-  await bos.page.mouse.up();
+  await longPress(bos, bubble('2 seconds'));
   await bos.button('Save').click();
   await expect(bos.screen('Chat').getByLabel('Remove from saved voices')).toHaveCount(2);
 

@@ -5,6 +5,7 @@ import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
 import { choose, twoHalves } from './support/pictures';
+import { expectTransientText } from './support/transientText';
 
 const EMAIL = 'ann@example.com';
 const POSITION = { lat: 47, lng: 11 };
@@ -98,7 +99,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await checkPage(page.getByText('Release to send'));
   await page.getByText('Slide here to cancel').hover({ force: true });
   await phone.release();
-  await sendTone(bo, group, 700, 40_000);
+  await sendTone(bo, group, 700, 58_000);
   await sendTone(bo, group, 900, 3000);
   await checkPage(page.getByRole('region', { name: 'Now playing' }));
   await openAndCheck('Driving mode', button('Exit driving mode'));
@@ -192,12 +193,16 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await openAndCheck('Not heard yet', dialog.getByText('Cy', { exact: true }));
   await checkSheet();
   await checkSheet('Call Cy');
+  // Until the server has the cancellation, Cy's call would answer Ann's.
+  await expect
+    .poll(() => cy.api.conversation(directId))
+    .toMatchObject({ notice: { kind: 'missedCall' } });
   await cy.api.ring(directId);
   await button('Answer').waitFor();
 
   link.cut();
-  await tap('Answer');
-  await expect(dialog.getByRole('status')).toContainText('reach Farhail');
+  const toastInSheet = { selector: '[role=dialog] [role=status]', text: 'reach Farhail' };
+  await expectTransientText(page, toastInSheet, () => tap('Answer'));
   await checkSheet();
   await phone.talk(700);
   await checkPage(button('1 clip waiting to send'));

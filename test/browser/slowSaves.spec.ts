@@ -1,6 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test as base } from './support';
 import { buttonIn, openMembers } from './support/social';
+import { expectToast } from './support/transientText';
 
 const STILL_SAVING = 'Your changes are still being saved.';
 
@@ -41,9 +42,8 @@ test('Back during a profile save says that it is saving, and leaves once it is s
   await phone.page.getByLabel('Display name').fill('Annie');
   await phone.button('Save').click();
 
-  await phone.button('Back').click();
+  await expectToast(phone.page, STILL_SAVING, () => phone.button('Back').click());
 
-  await expect(phone.page.getByText(STILL_SAVING)).toBeVisible();
   resume();
   await expect(phone.button('Edit profile, Annie')).toBeVisible();
 });
@@ -54,9 +54,7 @@ test('Back during a group save says that it is saving', async ({ owner: { phone,
   await phone.page.getByLabel('Group name').fill('Fleet South');
   await phone.button('Save').click();
 
-  await phone.button('Back').click();
-
-  await expect(phone.page.getByText(STILL_SAVING)).toBeVisible();
+  await expectToast(phone.page, STILL_SAVING, () => phone.button('Back').click());
 });
 
 test('Back during an invitation says that it is saving', async ({
@@ -69,9 +67,7 @@ test('Back during an invitation says that it is saving', async ({
   await phone.page.getByRole('checkbox', { name: 'Bo' }).click();
   await phone.button('Invite 1 person').click();
 
-  await phone.button('Back').click();
-
-  await expect(phone.page.getByText(STILL_SAVING)).toBeVisible();
+  await expectToast(phone.page, STILL_SAVING, () => phone.button('Back').click());
 });
 
 test('a form takes no changes while it is saving', async ({ owner: { phone } }) => {

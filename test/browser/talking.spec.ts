@@ -1,6 +1,7 @@
 import { parseBuffer } from 'music-metadata';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/touchInput';
+import { centreOf, fingerOn, waitUntilStable } from './support/touchInput';
+import { expectToast } from './support/transientText';
 
 const test = base.extend({
   async pair({ server, createTestClient }, provide) {
@@ -29,10 +30,7 @@ test('acceptance check 5, too-short press: 0.3 s sends nothing and shows the hin
     addEventListener('pointerdown', () => stopAt(now() + 300), once);
     addEventListener('pointerup', () => setTimeout(() => (Date.now = now)), once);
   });
-  await Promise.all([
-    talker.talkButton.click({ delay: 300 }),
-    expect(page.getByRole('status').getByText('Hold to talk')).toBeVisible(),
-  ]);
+  await expectToast(page, 'Hold to talk', () => talker.talkButton.click({ delay: 300 }));
 
   await listener.expectPlayedTones(await talker.talk());
   expect(await clips()).toHaveLength(1);
@@ -78,6 +76,7 @@ for (const screen of ['Talk', 'Chat']) {
       await talker.button('Open chat').click();
       await expect(talker.screen('Chat').getByText('Line 30')).toBeInViewport();
     }
+    await waitUntilStable(talker.talkButton);
     const button = await talker.talkButton.boundingBox();
     const notes = [
       { hertz: 700, ms: 600 },

@@ -16,6 +16,7 @@ async function deliverClipFrame() {
     parser: clipFrameParser,
   });
   onTestFinished(listener.close);
+  await listener.flushPendingEvents();
   const frames = [];
   listener.socket.io.engine.on('message', (frame) => frames.push(frame));
   const message = await ana.talk(groupId);

@@ -90,6 +90,8 @@ export async function livePhone(
       const { pushToTalk } = phone.session;
       phone.microphone.words = words;
       pushToTalk.press(conversationId);
+      // The minimum length counts from the start of the recording.
+      await waitUntil(() => pushToTalk.state.getState().phase !== 'opening');
       await sleep(CLIP.minMs + 50);
       await inMidHold();
       pushToTalk.release();

@@ -38,6 +38,8 @@ async function sendClipsAcrossRestart({ isRestored }) {
   const nextHome = isRestored ? await restoreCopy(home) : home;
   await ana.talk(id, '2');
   await expect.poll(ben.speaker.getPlayedClips).toHaveLength(2);
+  // Without its ack, Ana would send the clip again to the restored server.
+  await expect.poll(ana.unsent).toEqual([]);
   ben.link.cut();
 
   await server.close();

@@ -4,6 +4,8 @@ import axe from 'axe-core';
 const MIN_TARGET_SIZE = 44;
 /** The longest that `useRowTapGuard` disables a row. */
 const MAX_TAP_GUARD_MS = 1000;
+/** Allows several attempts, each of which takes seconds on a slow machine. */
+const CHECK_TIMEOUT_MS = 90_000;
 const CONTROL_SELECTOR = 'input, textarea, [role=button], [role=tab], [aria-checked]';
 
 const findSmallTargets = (page: Page) =>
@@ -67,4 +69,6 @@ async function findAccessibilityViolations(page: Page) {
  * misjudges the background of an element that moves, and Reanimated's animations are not observable.
  */
 export const expectAccessible = (page: Page, message?: string) =>
-  expect.poll(() => findAccessibilityViolations(page), { message }).toEqual([]);
+  expect
+    .poll(() => findAccessibilityViolations(page), { message, timeout: CHECK_TIMEOUT_MS })
+    .toEqual([]);

@@ -8,6 +8,7 @@ import {
   type TestServer,
 } from '../../support/server';
 import { TONES } from './audioProbe';
+import { excludeInactiveControlsFromHitTests } from './hitTesting';
 import { openPhone, type Phone } from './phone';
 import { webUrl } from './webApp';
 
@@ -59,6 +60,7 @@ export const test = base.extend<Fixtures>({
         serverUrl: via.url,
         token: person?.token,
         hertz: TONES[opened++ % TONES.length],
+        initScript: excludeInactiveControlsFromHitTests,
         onPageError: (error) => pageErrors.push(error),
         ...options,
       }),

@@ -16,6 +16,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   token?: string;
   /** What it hums unless told otherwise. */
   hertz?: number;
+  /** Runs in each page before the app. */
+  initScript?(): void;
   onPageError(error: Error): void;
 }
 
@@ -127,7 +129,7 @@ function ignoreHotReloads() {
 /** The app on a phone-sized page with storage of its own. */
 export async function openPhone(
   browser: Browser,
-  { serverUrl, token, hertz, onPageError, ...options }: PhoneOptions,
+  { serverUrl, token, hertz, initScript, onPageError, ...options }: PhoneOptions,
 ) {
   const localStorage = token ? [{ name: 'phone-1/secrets/farhail.token', value: token }] : [];
   const context = await browser.newContext({
@@ -143,6 +145,7 @@ export async function openPhone(
   });
   await context.addInitScript((url) => (window.farhailServerUrl = url), serverUrl);
   await context.addInitScript(ignoreHotReloads);
+  if (initScript) await context.addInitScript(initScript);
 
   const phone = await equip(await context.newPage(), hertz);
   await phone.page.goto(webUrl());

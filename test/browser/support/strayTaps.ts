@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { restoreDefaultHitTests } from './hitTesting';
 
 export const waitUntilTappable = (target: Locator) => target.click({ trial: true });
 
@@ -8,6 +9,7 @@ export const waitUntilTappable = (target: Locator) => target.click({ trial: true
  * Resolves with the label of what the second tap hit.
  */
 export async function tapTwice(target: Locator) {
+  await target.page().evaluate(restoreDefaultHitTests);
   await waitUntilTappable(target);
   return target.evaluate(async (element: HTMLElement) => {
     const { x, y, width, height } = element.getBoundingClientRect();

@@ -12,6 +12,9 @@ export async function centreOf(target: Locator): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Resolves once `target` is visible and has the same box in two consecutive frames. */
+export const waitUntilStable = (target: Locator) => target.scrollIntoViewIfNeeded();
+
 /** Puts a finger down. Unlike a mouse, a real touch can scroll a list or be cancelled. */
 export async function fingerOn(target: Locator) {
   const page = target.page();
@@ -19,7 +22,7 @@ export async function fingerOn(target: Locator) {
   const touch = (type: string, ...touchPoints: Point[]) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await target.scrollIntoViewIfNeeded();
+  await waitUntilStable(target);
   let at = await centreOf(target);
   await touch('touchStart', at);
 
