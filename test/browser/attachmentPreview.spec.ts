@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { choose, fixture, twoHalves } from './support/pictures';
-import { buttonIn, getSheet } from './support/social';
+import { pickFile, readMediaFixture, createTwoColourImage } from './support/pictures';
+import { getButton, getSheet } from './support/social';
 import { tapOutsideSheet } from './support/strayTaps';
 import { expectToast } from './support/transientText';
 
@@ -47,8 +47,8 @@ test('a recording survives a tap outside its preview', async ({ phone }) => {
 test('a recording survives Cancel unless Discard is confirmed', async ({ phone }) => {
   await recordVideo(phone);
 
-  await buttonIn(getSheet(phone, 'Send this video?'), 'Cancel').click();
-  await buttonIn(getSheet(phone, 'Discard this video?'), 'Cancel').click();
+  await getButton(getSheet(phone, 'Send this video?'), 'Cancel').click();
+  await getButton(getSheet(phone, 'Discard this video?'), 'Cancel').click();
 
   await expectVideoCanBeSent(phone);
 });
@@ -56,7 +56,7 @@ test('a recording survives Cancel unless Discard is confirmed', async ({ phone }
 test('Discard drops a recording', async ({ phone }) => {
   await recordVideo(phone);
 
-  await buttonIn(getSheet(phone, 'Send this video?'), 'Cancel').click();
+  await getButton(getSheet(phone, 'Send this video?'), 'Cancel').click();
   await phone.button('Discard').click();
 
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
@@ -70,7 +70,7 @@ for (const [control, closeCamera] of [
     await startRecording(phone);
 
     await closeCamera(phone);
-    await buttonIn(getSheet(phone, 'Discard this video?'), 'Cancel').click();
+    await getButton(getSheet(phone, 'Discard this video?'), 'Cancel').click();
 
     await phone.button('Stop filming').click();
     await expectVideoCanBeSent(phone);
@@ -92,7 +92,7 @@ for (const [state, startCapture] of [
 
     await bo.api.ring(conversationId);
     await phone.button('Answer').click();
-    await buttonIn(phone.screen('Talk'), 'Back').click();
+    await getButton(phone.screen('Talk'), 'Back').click();
 
     await expectVideoCanBeSent(phone);
   });
@@ -109,7 +109,7 @@ test('the preview opens fully when the photo is picked while the menu is closing
         return { kind: 'photo', uri, source: 'library' };
       };
     },
-    [...(await twoHalves(200, 100).jpeg().toBuffer())],
+    [...(await createTwoColourImage(200, 100).jpeg().toBuffer())],
   );
 
   await phone.button(/^Choose a photo/).click();
@@ -121,7 +121,7 @@ test('the preview opens fully when the photo is picked while the menu is closing
 const createImageFile = async (format) => ({
   name: `wave.${format}`,
   mimeType: `image/${format}`,
-  buffer: await twoHalves(200, 100).toFormat(format).toBuffer(),
+  buffer: await createTwoColourImage(200, 100).toFormat(format).toBuffer(),
 });
 
 for (const [format, notice] of [
@@ -129,7 +129,7 @@ for (const [format, notice] of [
   ['webp', 'If this picture is animated, it becomes a still.'],
 ]) {
   test(`the preview of a .${format} file says that it becomes a still`, async ({ phone }) => {
-    await choose(phone, await createImageFile(format));
+    await pickFile(phone, await createImageFile(format));
 
     await expect(getSheet(phone, 'Send this photo?')).toContainText(notice);
   });
@@ -143,7 +143,7 @@ test('picking a GIF as a profile photo says that it becomes a still', async ({
   await phone.button('Add profile photo').click();
   const gif = await createImageFile('gif');
 
-  await expectToast(phone.page, 'A GIF becomes a still picture.', () => choose(phone, gif));
+  await expectToast(phone.page, 'A GIF becomes a still picture.', () => pickFile(phone, gif));
 });
 
 for (const { name, fixtureName, kind } of [
@@ -151,7 +151,7 @@ for (const { name, fixtureName, kind } of [
   { name: 'IMG_2.MOV', fixtureName: 'silent-2s.mov', kind: 'video' },
 ]) {
   test(`${name} opens as a ${kind} when the browser does not know its type`, async ({ phone }) => {
-    await choose(phone, { ...fixture(fixtureName, 'application/octet-stream'), name });
+    await pickFile(phone, { ...readMediaFixture(fixtureName, 'application/octet-stream'), name });
 
     await expect(phone.button(`Send ${kind}`)).toBeVisible();
   });

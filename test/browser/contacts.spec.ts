@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
-import { buttonIn, labelsFromTheTop, openMembers, getSheet } from './support/social';
+import { getButton, getLabelsInScreenOrder, openMembers, getSheet } from './support/social';
 import { expectToast } from './support/transientText';
 
 test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and sees its bubble', async ({
@@ -8,31 +8,33 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   createTestClient,
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
-  const [anns, bos] = await Promise.all([
+  const [annPhone, boPhone] = await Promise.all([
     createTestClient(ann),
     createTestClient(bo, { permissions: ['clipboard-read', 'clipboard-write'] }),
   ]);
 
-  await bos.openTab('Contacts');
-  await expectToast(bos.page, 'Your code is copied.', () => bos.button('Copy your code').click());
-  const code = await bos.page.evaluate(() => navigator.clipboard.readText());
-  await anns.button('Add contact').click();
-  await anns.page
+  await boPhone.openTab('Contacts');
+  await expectToast(boPhone.page, 'Your code is copied.', () =>
+    boPhone.button('Copy your code').click(),
+  );
+  const code = await boPhone.page.evaluate(() => navigator.clipboard.readText());
+  await annPhone.button('Add contact').click();
+  await annPhone.page
     .getByLabel('Their code')
     .fill(` ${code.slice(0, 4)} – ${code.slice(4)} `.toLowerCase());
-  await anns.button('Send request').click();
-  await bos.button('Accept, Ann').click();
+  await annPhone.button('Send request').click();
+  await boPhone.button('Accept, Ann').click();
 
-  await anns.button(/^Talk to Bo/).click();
-  await bos.expectPlayedTones(await anns.talk(3000));
+  await annPhone.button(/^Talk to Bo/).click();
+  await boPhone.expectPlayedTones(await annPhone.talk(3000));
 
-  // The hold also lasts for as long as the test takes to start the tone and to let go.
+  // The hold also lasts for as long as the test takes to start the tone and to release.
   const { durationMs } = (await bo.api.conversations()).items[0].lastMessage;
   expect(durationMs).toBeGreaterThanOrEqual(3000);
-  await bos.openTab('Conversations');
-  await buttonIn(bos.screen('Conversations'), /^Ann/).click();
+  await boPhone.openTab('Conversations');
+  await getButton(boPhone.screen('Conversations'), /^Ann/).click();
   const seconds = String(Math.round(durationMs / 1000)).padStart(2, '0');
-  await expect(bos.screen('Chat').getByText(`0:${seconds}`, { exact: true })).toBeVisible();
+  await expect(boPhone.screen('Chat').getByText(`0:${seconds}`, { exact: true })).toBeVisible();
 });
 
 test('requests arrive live and can be accepted, declined or taken back, and a contact can be removed', async ({
@@ -46,28 +48,28 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
   await nia.api.createContactRequest({ userCode: dee.user.userCode });
   const phone = await createTestClient(nia);
   const tab = phone.page.getByRole('tab', { name: 'Contacts' });
-  const contacts = () => labelsFromTheTop(phone.button(/^Talk to /));
+  const getContactLabels = () => getLabelsInScreenOrder(phone.button(/^Talk to /));
 
   // The first request comes while the list is still loading, and the second once it is shown.
   await phone.page.route('**/contacts', () => {}, { times: 1 });
   await Promise.all([phone.page.waitForRequest('**/contacts'), phone.page.reload()]);
   await phone.untilListening();
-  for (const [before, asker] of [emile, cy].entries()) {
-    await asker.api.createContactRequest({ userCode: nia.user.userCode });
-    await expect(tab).toContainText(String(before + 1));
+  for (const [index, requester] of [emile, cy].entries()) {
+    await requester.api.createContactRequest({ userCode: nia.user.userCode });
+    await expect(tab).toContainText(String(index + 1));
   }
   await tab.click();
-  for (const answer of ['Accept, Émile', 'Decline, Cy', 'Take back, Dee']) {
-    await phone.button(answer).click();
-    await expect(phone.button(answer)).toBeHidden();
+  for (const label of ['Accept, Émile', 'Decline, Cy', 'Take back, Dee']) {
+    await phone.button(label).click();
+    await expect(phone.button(label)).toBeHidden();
   }
   await expect(tab).not.toContainText(/\d/);
-  await expect.poll(contacts).toEqual(['Talk to bo', 'Talk to Émile', 'Talk to Zed']);
+  await expect.poll(getContactLabels).toEqual(['Talk to bo', 'Talk to Émile', 'Talk to Zed']);
 
   await phone.button('More about Zed').click();
   await phone.button(/Remove contact/).click();
-  await buttonIn(getSheet(phone, 'Remove Zed?'), 'Remove').click();
-  await expect.poll(contacts).toEqual(['Talk to bo', 'Talk to Émile']);
+  await getButton(getSheet(phone, 'Remove Zed?'), 'Remove').click();
+  await expect.poll(getContactLabels).toEqual(['Talk to bo', 'Talk to Émile']);
   for (const stranger of [cy, dee, zed]) expect((await stranger.api.contacts()).items).toEqual([]);
 });
 
@@ -80,16 +82,16 @@ test('a blocked member is not heard until they are unblocked in Settings', async
   const phone = await createTestClient(ann);
 
   const members = await openMembers(phone);
-  await buttonIn(members, 'Bo').click();
-  await buttonIn(getSheet(phone, 'Bo'), 'Block').click();
-  await buttonIn(getSheet(phone, 'Block Bo?'), 'Block').click();
-  await expect(buttonIn(members, 'Bo, Blocked')).toBeVisible();
+  await getButton(members, 'Bo').click();
+  await getButton(getSheet(phone, 'Bo'), 'Block').click();
+  await getButton(getSheet(phone, 'Block Bo?'), 'Block').click();
+  await expect(getButton(members, 'Bo, Blocked')).toBeVisible();
   await sendTone(bo, group, 700, 1000);
   await sendTone(cy, group, 1100, 1000);
   await phone.expectPlayedTones({ hertz: 1100, ms: 1000 });
 
-  await buttonIn(members, 'Back').click();
-  await buttonIn(phone.screen('Chat'), 'Back').click();
+  await getButton(members, 'Back').click();
+  await getButton(phone.screen('Chat'), 'Back').click();
   await phone.openTab('Settings');
   await phone.button(/^Blocked people/).click();
   await phone.button('Unblock, Bo').click();

@@ -1,6 +1,6 @@
 import { startDevServer } from '../../dev/server/devServer';
 import { test as base } from './support';
-import { equip } from './support/phone';
+import { createPhoneControls } from './support/phone';
 import { webUrl } from './support/webApp';
 
 const WIDE = { viewport: { width: 1280, height: 720 } };
@@ -51,10 +51,10 @@ test('a second tab is a second person, also after a reload, whose clips wait for
   await marta.button(/^Ridge Ramblers/).click();
   const link = marta.page.getByRole('link', { name: 'Open Ravi in a new tab' });
 
-  const ravi = await equip(await marta.context.newPage());
+  const ravi = await createPhoneControls(await marta.context.newPage());
   await ravi.page.goto(await link.evaluate(({ href }) => href));
   await ravi.untilListening();
-  // Any look at the page from here would count as a touch, so the page itself tells.
+  // A locator or `evaluate` would count as a user gesture, so the page reports via the console.
   await ravi.page.addInitScript(() =>
     setInterval(() => {
       if (document.body?.innerText.includes('Tap to turn on sound')) console.debug('offered');
@@ -62,9 +62,9 @@ test('a second tab is a second person, also after a reload, whose clips wait for
   );
   await ravi.page.reload();
 
-  const note = await marta.talk();
+  const tone = await marta.talk();
   await ravi.page.waitForEvent('console', (line) => line.text() === 'offered');
   await ravi.expectPlayedTones();
   await ravi.page.mouse.click(1, 1);
-  await ravi.expectPlayedTones(note);
+  await ravi.expectPlayedTones(tone);
 });

@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { labelsFromTheTop } from './support/social';
+import { getLabelsInScreenOrder } from './support/social';
 import { installToneVoice } from './support/toneVoice';
 import { expectToast } from './support/transientText';
 
@@ -15,8 +15,8 @@ async function createPrivateGroup(owner, member, name: string) {
   return group;
 }
 
-/** Follows what comes out of the speaker of `phone`. */
-async function listenToSpeaker({ page, getPlayedTones }) {
+/** Returns assertions on the audio output of `phone`. */
+async function observeAudioOutput({ page, getPlayedTones }) {
   const getPhrase = ({ hertz }) =>
     hertz === CLIP_HERTZ ? 'clip' : Object.keys(PITCHES).find((key) => PITCHES[key] === hertz);
   const restartMeter = () => page.evaluate(() => window.outputMeter.start());
@@ -44,7 +44,7 @@ async function listenToSpeaker({ page, getPlayedTones }) {
   };
 }
 
-test('a driver in three groups answers each by ear, also through a loss of network', async ({
+test('a driver in three groups answers each by audio cues alone, also through a loss of network', async ({
   server,
   link,
   createTestClient,
@@ -60,7 +60,7 @@ test('a driver in three groups answers each by ear, also through a loss of netwo
     createTestClient(dee, { via: link }),
     ...[ann, bo, cy].map((person) => createTestClient(person)),
   ]);
-  const { expectPhrases, waitForTone } = await listenToSpeaker(driver);
+  const { expectPhrases, waitForTone } = await observeAudioOutput(driver);
   await driver.button('Driving mode').click();
 
   await sendTone(ann, fleet, CLIP_HERTZ, 2000);
@@ -81,14 +81,14 @@ test('a driver in three groups answers each by ear, also through a loss of netwo
   await waitForTone();
   await sendTone(bo, depot, CLIP_HERTZ, 2000);
   link.restore();
-  await driver.noticeNetwork();
+  await driver.dispatchOnlineEvent();
   await expectPhrases('Depot', 'clip');
 
   link.cut();
   const depotAnswer = await driver.talk(1500, ANSWER_HERTZ);
   await expectPhrases('Waiting', 'Depot');
   link.restore();
-  await driver.noticeNetwork();
+  await driver.dispatchOnlineEvent();
   await expectPhrases('Sent', 'Depot');
 
   await depotPhone.expectPlayedTones(depotAnswer);
@@ -149,7 +149,7 @@ test.describe('a switcher with many empty direct chats', () => {
     createTestClient,
   }) => {
     const { rows } = await openSwitcher(server, createTestClient);
-    const getFirstLabels = async () => (await labelsFromTheTop(rows)).slice(0, 2);
+    const getFirstLabels = async () => (await getLabelsInScreenOrder(rows)).slice(0, 2);
     await expect.poll(getFirstLabels).toEqual(['Fleet North', 'Dépôt']);
   });
 

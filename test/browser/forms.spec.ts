@@ -1,15 +1,15 @@
 import { NetworkError } from '@farhail/core';
 import { createAcceptedContact } from '../support/people';
 import { expect, signIn, test } from './support';
-import { buttonIn, doubleTap, getSheet } from './support/social';
+import { getButton, doubleTap, getSheet } from './support/social';
 
-const NO_SERVER = new NetworkError().message;
+const NETWORK_ERROR_MESSAGE = new NetworkError().message;
 
-/** The server does what it is asked, and the phone never learns of it. */
-const loseNextReply = (page, path) =>
+/** Forwards the next request for `path` to the server, and drops its response. */
+const dropNextResponse = (page, path) =>
   page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
-test('the profile form refuses bad input under its field and keeps what was typed', async ({
+test('the profile form rejects invalid input under its field and keeps what was typed', async ({
   server,
   link,
   createTestClient,
@@ -32,9 +32,9 @@ test('the profile form refuses bad input under its field and keeps what was type
 
   link.cut();
   await button('Save').click();
-  await expect(alert).toHaveText(NO_SERVER);
+  await expect(alert).toHaveText(NETWORK_ERROR_MESSAGE);
   await button('Sign out').click();
-  await buttonIn(getSheet(phone, 'Sign out?'), 'Cancel').click();
+  await getButton(getSheet(phone, 'Sign out?'), 'Cancel').click();
   link.restore();
   await button('Save').click();
   await phone.openTab('Settings');
@@ -62,33 +62,33 @@ test('a group is created and a contact invited once, through bad input, double t
   await button('Create group').click();
   await createAcceptedContact(ann, bo);
   const form = screen('New group');
-  const create = buttonIn(form, 'Create group');
+  const createButton = getButton(form, 'Create group');
 
   await form.getByLabel('Group name').fill('   ');
   await form.getByLabel('Description').fill('x'.repeat(201));
-  await create.click();
+  await createButton.click();
   await expect(form.getByRole('alert')).toHaveText([
     'The name needs at least 2 characters.',
     'The description can have up to 200 characters.',
   ]);
 
-  await loseNextReply(page, '/conversations');
+  await dropNextResponse(page, '/conversations');
   await form.getByLabel('Group name').fill('  Fleet   North ');
   await form.getByLabel('Description').fill('Days');
-  await doubleTap(create);
-  await expect(form.getByRole('alert')).toHaveText([NO_SERVER]);
+  await doubleTap(createButton);
+  await expect(form.getByRole('alert')).toHaveText([NETWORK_ERROR_MESSAGE]);
 
   await form.getByLabel('Description').fill(' Nights\n');
-  await doubleTap(create);
+  await doubleTap(createButton);
 
   const picker = screen('Invite contacts');
   await picker.getByRole('checkbox', { name: 'Bo' }).click();
-  await expect(buttonIn(picker, 'Don’t invite Bo')).toBeVisible();
+  await expect(getButton(picker, 'Don’t invite Bo')).toBeVisible();
   await page.route('**/members', (route) => route.abort());
-  await buttonIn(picker, 'Invite 1 person').click();
-  await expect(picker.getByRole('alert')).toHaveText(NO_SERVER);
+  await getButton(picker, 'Invite 1 person').click();
+  await expect(picker.getByRole('alert')).toHaveText(NETWORK_ERROR_MESSAGE);
   await page.unroute('**/members');
-  await doubleTap(buttonIn(picker, 'Invite 1 person'));
+  await doubleTap(getButton(picker, 'Invite 1 person'));
 
   await expect(screen('Talk')).toContainText(/Fleet North.*2 members/);
   const groups = (await ann.api.conversations()).items.filter(({ type }) => type === 'group');
@@ -104,22 +104,22 @@ test('a short code, your own and an unknown one each get their own message, and 
   const phone = await createTestClient(ann, { via: link });
   await phone.button('Add contact').click();
   const sheet = getSheet(phone, 'Add a contact');
-  async function isRefused(code, words) {
+  async function expectRejection(code, message) {
     await sheet.getByLabel('Their code').fill(code);
     await sheet.getByLabel('Their code').press('Enter');
-    await expect(sheet.getByRole('alert')).toHaveText([words]);
+    await expect(sheet.getByRole('alert')).toHaveText([message]);
   }
 
-  await isRefused('ABC', 'A code has 8 letters and digits.');
-  await isRefused(ann.user.userCode, /your own/);
-  await isRefused('2222-2222', /Nobody|No one/);
+  await expectRejection('ABC', 'A code has 8 letters and digits.');
+  await expectRejection(ann.user.userCode, /your own/);
+  await expectRejection('2222-2222', /Nobody|No one/);
   link.cut();
-  await isRefused(bo.user.userCode, NO_SERVER);
+  await expectRejection(bo.user.userCode, NETWORK_ERROR_MESSAGE);
 
   link.restore();
   const posts = [];
   phone.page.on('request', (request) => request.method() === 'POST' && posts.push(request.url()));
-  await doubleTap(buttonIn(sheet, 'Send request'));
+  await doubleTap(getButton(sheet, 'Send request'));
   await expect(phone.button('Take back, Bo')).toBeVisible();
   // The socket reconnects at any time, and then posts to /sync.
   expect(posts.filter((url) => url === `${link.url}/contacts`)).toHaveLength(1);

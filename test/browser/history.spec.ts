@@ -39,7 +39,7 @@ test('after an offline restart, Chat shows the received messages and marks the g
   link.cut();
   await sendTexts('Text 3', 'Text 4');
   link.restore();
-  await phone.noticeNetwork();
+  await phone.dispatchOnlineEvent();
   await waitUntilStored(phone, 'Text 4');
 
   link.cut();
@@ -66,7 +66,7 @@ test('the skipped-clips alert opens Chat at the first skipped clip, 240 messages
     await sendTexts(`After clip ${index}`, 'Second', 'Third');
   }
   link.restore();
-  await phone.noticeNetwork();
+  await phone.dispatchOnlineEvent();
 
   await phone.button(/10 older clips skipped/).click();
   await expect(phone.screen('Chat').getByText('After clip 1', { exact: true })).toBeInViewport();

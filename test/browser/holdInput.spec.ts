@@ -1,8 +1,8 @@
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { centreOf, fingerOn, waitUntilStable } from './support/touchInput';
+import { centreOf, startTouch, waitUntilStable } from './support/touchInput';
 
-const FIRST_NOTE = { hertz: 700, ms: 1000 };
-const LAST_NOTE = { hertz: 1300, ms: 1000 };
+const FIRST_TONE = { hertz: 700, ms: 1000 };
+const LAST_TONE = { hertz: 1300, ms: 1000 };
 
 const test = base.extend({
   async pair({ server, createTestClient }, provide) {
@@ -27,14 +27,14 @@ test('a second finger that taps the button does not end the hold', async ({
   const second = { ...first, id: 2, x: first.x + 40 };
 
   await dispatchTouch('touchStart', [first]);
-  await talker.untilGoAhead();
-  await talker.hum(FIRST_NOTE);
+  await talker.waitUntilRecording();
+  await talker.hum(FIRST_TONE);
   await dispatchTouch('touchStart', [first, second]);
   await dispatchTouch('touchEnd', [second]);
-  await talker.hum(LAST_NOTE);
+  await talker.hum(LAST_TONE);
   await dispatchTouch('touchEnd', []);
 
-  await listener.expectPlayedTones(FIRST_NOTE, LAST_NOTE);
+  await listener.expectPlayedTones(FIRST_TONE, LAST_TONE);
 });
 
 for (const [screen, buttonName] of [['Talk'], ['Chat', 'Open chat'], ['Map talk', 'Open map']]) {
@@ -42,14 +42,14 @@ for (const [screen, buttonName] of [['Talk'], ['Chat', 'Open chat'], ['Map talk'
     pair: { talker, listener },
   }) => {
     if (buttonName) await talker.button(buttonName).click();
-    const finger = await fingerOn(talker.talkButton);
-    await talker.untilGoAhead();
-    await talker.hum(FIRST_NOTE);
+    const touch = await startTouch(talker.talkButton);
+    await talker.waitUntilRecording();
+    await talker.hum(FIRST_TONE);
     const target = await talker.page.getByText('Slide here to cancel').locator('..').boundingBox();
-    await finger.slideTo({ x: target.x + target.width / 2, y: target.y - 20 });
-    await finger.lift();
+    await touch.moveTo({ x: target.x + target.width / 2, y: target.y - 20 });
+    await touch.end();
 
-    await listener.expectPlayedTones(await talker.talk(LAST_NOTE.ms, LAST_NOTE.hertz));
+    await listener.expectPlayedTones(await talker.talk(LAST_TONE.ms, LAST_TONE.hertz));
   });
 }
 
@@ -59,11 +59,11 @@ for (const key of ['Space', 'Enter']) {
   }) => {
     await talker.talkButton.focus();
     await talker.page.keyboard.down(key);
-    await talker.untilGoAhead();
-    await talker.hum(FIRST_NOTE);
+    await talker.waitUntilRecording();
+    await talker.hum(FIRST_TONE);
     await talker.page.keyboard.up(key);
 
-    await listener.expectPlayedTones(FIRST_NOTE);
+    await listener.expectPlayedTones(FIRST_TONE);
     expect(await talker.isMicrophoneOn()).toBe(false);
   });
 }
@@ -72,9 +72,9 @@ test('a screen reader starts a clip with one click, and sends it with another', 
   pair: { talker, listener },
 }) => {
   await talker.talkButton.dispatchEvent('click');
-  await talker.untilGoAhead();
-  await talker.hum(FIRST_NOTE);
+  await talker.waitUntilRecording();
+  await talker.hum(FIRST_TONE);
   await talker.talkButton.dispatchEvent('click');
 
-  await listener.expectPlayedTones(FIRST_NOTE);
+  await listener.expectPlayedTones(FIRST_TONE);
 });

@@ -1,6 +1,6 @@
 import { createJoinLink } from '@farhail/protocol';
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, openMembers, getSheet } from './support/social';
+import { getButton, openMembers, getSheet } from './support/social';
 import { webUrl } from './support/webApp';
 import { expectToast } from './support/transientText';
 
@@ -81,7 +81,7 @@ test('a dispatcher puts 25 drivers into three groups in at most 20 taps', async 
     await button('Create group').click();
     await expect(page.getByLabel('Group name')).toBeFocused();
     await page.keyboard.insertText(name);
-    await buttonIn(phone.screen('New group'), 'Create group').click();
+    await getButton(phone.screen('New group'), 'Create group').click();
     await button(/^Share a join code/).click();
     invitations.push(await readInvitation(phone));
   }
@@ -96,7 +96,7 @@ test('a dispatcher puts 25 drivers into three groups in at most 20 taps', async 
   expect(groups.map(({ memberCount }) => memberCount)).toEqual([26, 26, 26]);
 });
 
-test('a wrong code is refused under its field, and can be corrected', async ({
+test('a wrong code is rejected under its field, and can be corrected', async ({
   server,
   createTestClient,
 }) => {
@@ -129,7 +129,7 @@ test('a link opened in the running app joins only after a tap, and makes the gro
   await expect(phone.screen('Talk').getByRole('heading', { name: 'Night Shift' })).toBeVisible();
 });
 
-test('a code that the owner ends is refused from an open preview', async ({
+test('a code that the owner ends is rejected from an open preview', async ({
   server,
   createTestClient,
 }) => {
@@ -144,7 +144,7 @@ test('a code that the owner ends is refused from an open preview', async ({
   await owner.button('Join code').click();
   await owner.button('End code').click();
   await expectToast(owner.page, 'The join code has ended.', () =>
-    buttonIn(getSheet(owner, 'End this code?'), 'End code').click(),
+    getButton(getSheet(owner, 'End this code?'), 'End code').click(),
   );
 
   await newcomer.button('Join').click();

@@ -12,19 +12,23 @@ test('acceptance check 4, ordered floor: two who talk at once are heard whole, o
   const people = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => signIn(server, name)));
   const [ann, bo, cy] = people;
   const group = await createTestGroup(ann, [bo, cy]);
-  const [anns, bos, cys] = await Promise.all(people.map((person) => createTestClient(person)));
+  const [annPhone, boPhone, cyPhone] = await Promise.all(
+    people.map((person) => createTestClient(person)),
+  );
 
-  await Promise.all([anns.press(), bos.press()]);
-  const said = { [ann.id]: { hertz: 700, ms: 2000 }, [bo.id]: { hertz: 1100, ms: 2000 } };
-  await Promise.all([anns.hum(said[ann.id]), bos.hum(said[bo.id])]);
-  await Promise.all([anns.release(), bos.release()]);
+  await Promise.all([annPhone.press(), boPhone.press()]);
+  const tonesBySender = { [ann.id]: { hertz: 700, ms: 2000 }, [bo.id]: { hertz: 1100, ms: 2000 } };
+  await Promise.all([annPhone.hum(tonesBySender[ann.id]), boPhone.hum(tonesBySender[bo.id])]);
+  await Promise.all([annPhone.release(), boPhone.release()]);
 
-  const history = async () => (await cy.api.history(group.id, {})).items;
-  await expect.poll(history).toHaveLength(2);
-  await cys.expectPlayedTones(...(await history()).map(({ senderId }) => said[senderId]));
-  await anns.expectPlayedTones(said[bo.id]);
-  await bos.expectPlayedTones(said[ann.id]);
-  await anns.expectPlayedTones(said[bo.id], await sendTone(cy, group, 1700));
+  const listMessages = async () => (await cy.api.history(group.id, {})).items;
+  await expect.poll(listMessages).toHaveLength(2);
+  await cyPhone.expectPlayedTones(
+    ...(await listMessages()).map(({ senderId }) => tonesBySender[senderId]),
+  );
+  await annPhone.expectPlayedTones(tonesBySender[bo.id]);
+  await boPhone.expectPlayedTones(tonesBySender[ann.id]);
+  await annPhone.expectPlayedTones(tonesBySender[bo.id], await sendTone(cy, group, 1700));
 });
 
 test('acceptance check 6, all-channel reception: another group plays under its own name, and once muted only counts', async ({
@@ -34,20 +38,22 @@ test('acceptance check 6, all-channel reception: another group plays under its o
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
   const g2 = await createTestGroup(ann, [cy], { name: 'G2' });
   const g1 = await createTestGroup(ann, [cy], { name: 'G1' });
-  const cys = await createTestClient(cy);
-  await expect(cys.screen('Talk')).toContainText('G1');
+  const cyPhone = await createTestClient(cy);
+  await expect(cyPhone.screen('Talk')).toContainText('G1');
 
   const banner = { selector: '[role=region][aria-label="Now playing"]', text: 'G2' };
-  const fromG2 = await expectTransientText(cys.page, banner, () => sendTone(ann, g2, 700, 2500));
-  await cys.expectPlayedTones(fromG2);
-  await waitUntilQueueEnds(cys);
+  const fromG2 = await expectTransientText(cyPhone.page, banner, () =>
+    sendTone(ann, g2, 700, 2500),
+  );
+  await cyPhone.expectPlayedTones(fromG2);
+  await waitUntilQueueEnds(cyPhone);
 
-  await cys.openTab('Conversations');
-  await cys.button('Mute G2').click();
-  await expect(cys.button(/^G2, muted/)).toBeVisible();
+  await cyPhone.openTab('Conversations');
+  await cyPhone.button('Mute G2').click();
+  await expect(cyPhone.button(/^G2, muted/)).toBeVisible();
   await sendTone(ann, g2, 1100);
-  await cys.expectPlayedTones(fromG2, await sendTone(ann, g1, 1700));
-  await expect(cys.button(/^G2, 1 unread, muted/)).toBeVisible();
+  await cyPhone.expectPlayedTones(fromG2, await sendTone(ann, g1, 1700));
+  await expect(cyPhone.button(/^G2, 1 unread, muted/)).toBeVisible();
 });
 
 test('Pause holds clips back, and Skip, Replay last and Skip all each do as they say', async ({
@@ -56,28 +62,28 @@ test('Pause holds clips back, and Skip, Replay last and Skip all each do as they
 }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
   const group = await createTestGroup(ann, [cy]);
-  const cys = await createTestClient(cy);
+  const cyPhone = await createTestClient(cy);
 
-  await cys.button('Pause').click();
+  await cyPhone.button('Pause').click();
   await sendTone(ann, group, 700);
   const second = await sendTone(ann, group, 1100);
-  await expect(cys.button('2 waiting')).toBeVisible();
-  await cys.button('Skip').click();
-  await cys.button('Resume').click();
-  await cys.expectPlayedTones(second);
-  await waitUntilQueueEnds(cys);
+  await expect(cyPhone.button('2 waiting')).toBeVisible();
+  await cyPhone.button('Skip').click();
+  await cyPhone.button('Resume').click();
+  await cyPhone.expectPlayedTones(second);
+  await waitUntilQueueEnds(cyPhone);
 
-  await cys.button('Pause').click();
+  await cyPhone.button('Pause').click();
   await sendTone(ann, group, 500);
   await sendTone(ann, group, 900);
-  await cys.button('2 waiting').click();
-  await cys.button('Skip all').click();
-  await cys.button('Resume').click();
-  await cys.button('Replay last').click();
-  await cys.expectPlayedTones(second, second, await sendTone(ann, group, 1700));
+  await cyPhone.button('2 waiting').click();
+  await cyPhone.button('Skip all').click();
+  await cyPhone.button('Resume').click();
+  await cyPhone.button('Replay last').click();
+  await cyPhone.expectPlayedTones(second, second, await sendTone(ann, group, 1700));
 
-  await cys.button('Open chat').click();
-  await expect(cys.button(/^Play clip from Ann.*unheard$/)).toHaveCount(3);
+  await cyPhone.button('Open chat').click();
+  await expect(cyPhone.button(/^Play clip from Ann.*unheard$/)).toHaveCount(3);
 });
 
 test('Reply sends the next clip to the group that was just heard', async ({
@@ -87,12 +93,12 @@ test('Reply sends the next clip to the group that was just heard', async ({
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
   const shared = await createTestGroup(ann, [cy], { name: 'Shared' });
   await createTestGroup(cy, [], { name: 'Alone' });
-  const [anns, cys] = await Promise.all([createTestClient(ann), createTestClient(cy)]);
+  const [annPhone, cyPhone] = await Promise.all([createTestClient(ann), createTestClient(cy)]);
 
-  await cys.talk(600, 500);
-  await cys.expectPlayedTones(await sendTone(ann, shared, 700));
-  await cys.button('Reply to Shared').click();
-  await anns.expectPlayedTones(await cys.talk());
+  await cyPhone.talk(600, 500);
+  await cyPhone.expectPlayedTones(await sendTone(ann, shared, 700));
+  await cyPhone.button('Reply to Shared').click();
+  await annPhone.expectPlayedTones(await cyPhone.talk());
 });
 
 test('a clip that arrives during a hold waits for the release', async ({
@@ -101,21 +107,24 @@ test('a clip that arrives during a hold waits for the release', async ({
 }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
   const group = await createTestGroup(ann, [cy]);
-  const cys = await createTestClient(cy);
+  const cyPhone = await createTestClient(cy);
 
-  await cys.press();
-  const note = await sendTone(ann, group, 1100);
-  await cys.hum({ hertz: 700, ms: 1000 });
-  await cys.expectPlayedTones();
-  await cys.release();
-  await cys.expectPlayedTones(note);
+  await cyPhone.press();
+  const tone = await sendTone(ann, group, 1100);
+  await cyPhone.hum({ hertz: 700, ms: 1000 });
+  await cyPhone.expectPlayedTones();
+  await cyPhone.release();
+  await cyPhone.expectPlayedTones(tone);
 });
 
 test('a hidden tab goes on playing, like a locked phone', async ({ server, createTestClient }) => {
   const [ann, cy] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Cy')]);
   const group = await createTestGroup(ann, [cy]);
-  const cys = await createTestClient(cy);
+  const cyPhone = await createTestClient(cy);
 
-  await cys.setLocked(true);
-  await cys.expectPlayedTones(await sendTone(ann, group, 700), await sendTone(ann, group, 1100));
+  await cyPhone.setLocked(true);
+  await cyPhone.expectPlayedTones(
+    await sendTone(ann, group, 700),
+    await sendTone(ann, group, 1100),
+  );
 });

@@ -1,19 +1,19 @@
 import { CATALOG } from '../support/search/catalog';
 import { seedGroups } from '../support/search/seedGroups';
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, labelsFromTheTop, getSheet } from './support/social';
+import { getButton, getLabelsInScreenOrder, getSheet } from './support/social';
 
 const GROUP_ROW = /, \d+ members?, /;
 
 async function getFirstRowLabel(phone) {
-  const [label] = await labelsFromTheTop(buttonIn(phone.screen('Find groups'), GROUP_ROW));
+  const [label] = await getLabelsInScreenOrder(getButton(phone.screen('Find groups'), GROUP_ROW));
   return label;
 }
 
 async function submitArea(phone, area) {
   await phone.button('Add your area').click();
   await getSheet(phone, 'Your area').getByLabel('Town or region').fill(area);
-  await buttonIn(getSheet(phone, 'Your area'), 'Save').click();
+  await getButton(getSheet(phone, 'Your area'), 'Save').click();
 }
 
 /** Resolves once the sheet has unmounted: until then it traps the focus, and `fill` types nothing. */
@@ -99,8 +99,8 @@ test('a group started from an empty search is public, with the words, interests,
   await saveArea(phone, 'Leeds');
   await phone.screen('Find groups').getByRole('searchbox').fill('Moor Walkers');
   await expect(phone.screen('Find groups')).toContainText('Be the first to start one');
-  await buttonIn(phone.screen('Find groups'), 'Create group').click();
-  await buttonIn(phone.screen('New group'), 'Create group').click();
+  await getButton(phone.screen('Find groups'), 'Create group').click();
+  await getButton(phone.screen('New group'), 'Create group').click();
   await expect(phone.screen('Invite contacts')).toBeVisible();
 
   const stranger = await signIn(server, 'Bo');

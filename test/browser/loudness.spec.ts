@@ -23,7 +23,7 @@ function analyzeSpeech(blocks) {
 }
 
 const test = base.extend({
-  /** A new talker speaks from the go-ahead to the release. Resolves once the listener has played it. */
+  /** A new member records speech at `gainDb`. Resolves once the listener has played it. */
   async sendSpeech({ server, createTestClient }, provide) {
     const owner = await signIn(server, 'Bo');
     const group = await createTestGroup(owner);
@@ -54,7 +54,7 @@ const test = base.extend({
       });
       await talker.context.close();
       const outputBlocks = await page.evaluate(() => window.outputMeter.blocks);
-      return { spoken: analyzeSpeech(inputBlocks), played: analyzeSpeech(outputBlocks) };
+      return { input: analyzeSpeech(inputBlocks), output: analyzeSpeech(outputBlocks) };
     });
   },
 });
@@ -63,12 +63,12 @@ test('two talkers 20 dB apart play within 4 dB, without clipping', async ({ send
   const loud = await sendSpeech(LOUD_GAIN_DB);
   const quiet = await sendSpeech(QUIET_GAIN_DB);
 
-  expect(loud.spoken.levelDb - quiet.spoken.levelDb).toBeCloseTo(20);
-  expect(Math.abs(loud.played.levelDb - quiet.played.levelDb)).toBeLessThan(4);
-  expect(Math.max(loud.played.peak, quiet.played.peak)).toBeLessThan(1);
+  expect(loud.input.levelDb - quiet.input.levelDb).toBeCloseTo(20);
+  expect(Math.abs(loud.output.levelDb - quiet.output.levelDb)).toBeLessThan(4);
+  expect(Math.max(loud.output.peak, quiet.output.peak)).toBeLessThan(1);
 });
 
-test('a raised clip plays from its first word to its last', async ({ sendSpeech }) => {
-  const { spoken, played } = await sendSpeech(QUIET_GAIN_DB);
-  expect(Math.abs(played.durationMs - spoken.durationMs)).toBeLessThan(DURATION_TOLERANCE_MS);
+test('an amplified clip plays from its first word to its last', async ({ sendSpeech }) => {
+  const { input, output } = await sendSpeech(QUIET_GAIN_DB);
+  expect(Math.abs(output.durationMs - input.durationMs)).toBeLessThan(DURATION_TOLERANCE_MS);
 });

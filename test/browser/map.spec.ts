@@ -1,28 +1,34 @@
 import { MINUTE } from '@farhail/protocol';
 import { placeAt } from '../support/memory/locator';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, fingerOn } from './support/touchInput';
+import { centreOf, startTouch } from './support/touchInput';
 
-const geolocationAt = (metres) => ({ latitude: placeAt(metres).lat, longitude: placeAt(0).lng });
-const LOCATED = { permissions: ['microphone', 'geolocation'], geolocation: geolocationAt(0) };
+const createGeolocation = (metres) => ({
+  latitude: placeAt(metres).lat,
+  longitude: placeAt(0).lng,
+});
+const GEOLOCATION_OPTIONS = {
+  permissions: ['microphone', 'geolocation'],
+  geolocation: createGeolocation(0),
+};
 
 const test = base.extend({
   async fixture({ server }, provide) {
     const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
     const { id } = await createTestGroup(ann, [bo]);
 
-    /** One more member, who shares and needs no phone. */
-    async function sharer(name, metresNorth, fixOverrides = {}) {
+    /** Adds a member who shares a location through the API. */
+    async function addSharingMember(name, metresNorth, fixOverrides = {}) {
       const { api } = await signIn(server, name);
       await api.join(id);
       await api.startShare(id, { minutes: 60 });
       await api.updateSharedLocation(id, { ...placeAt(metresNorth), ...fixOverrides });
     }
-    await provide({ ann, bo, id, sharer });
+    await provide({ ann, bo, id, addSharingMember });
   },
 });
 
-const shareSwitch = ({ page }) => page.getByRole('switch', { name: 'Share my location' });
+const getShareSwitch = ({ page }) => page.getByRole('switch', { name: 'Share my location' });
 const getMap = ({ page }) => page.getByRole('region', { name: 'Map', exact: true });
 
 test('acceptance check 10, map talk: B sees A’s pin and talks from the map, and the pin expires', async ({
@@ -30,85 +36,93 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
   server,
   createTestClient,
 }) => {
-  const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
-  await Promise.all([anns, bos].map((phone) => phone.button('Open map').click()));
-  await expect(getMap(bos)).toContainText('Nobody is sharing');
+  const [annPhone, boPhone] = await Promise.all([
+    createTestClient(ann, GEOLOCATION_OPTIONS),
+    createTestClient(bo),
+  ]);
+  await Promise.all([annPhone, boPhone].map((phone) => phone.button('Open map').click()));
+  await expect(getMap(boPhone)).toContainText('Nobody is sharing');
 
-  await shareSwitch(anns).click();
-  await expect(anns.page.getByRole('dialog')).toContainText('Anyone can join Fleet North');
+  await getShareSwitch(annPhone).click();
+  await expect(annPhone.page.getByRole('dialog')).toContainText('Anyone can join Fleet North');
   expect((await bo.api.shares(id)).items).toEqual([]);
-  await anns.button('Share for 15 min').click();
-  await expect(bos.button('Ann')).toBeInViewport();
-  await expect(shareSwitch(anns)).toBeChecked();
-  await expect(anns.page.getByRole('img', { name: 'You are here' })).toBeInViewport();
+  await annPhone.button('Share for 15 min').click();
+  await expect(boPhone.button('Ann')).toBeInViewport();
+  await expect(getShareSwitch(annPhone)).toBeChecked();
+  await expect(annPhone.page.getByRole('img', { name: 'You are here' })).toBeInViewport();
 
-  await anns.expectPlayedTones(await bos.talk(2000));
+  await annPhone.expectPlayedTones(await boPhone.talk(2000));
 
   await server.database.query(`update shares set expires_at = expires_at - interval '15 minutes'`);
-  await expect(bos.button('Ann')).toBeHidden();
-  await expect(getMap(bos)).toContainText('Nobody is sharing');
-  await expect(shareSwitch(anns)).not.toBeChecked();
+  await expect(boPhone.button('Ann')).toBeHidden();
+  await expect(getMap(boPhone)).toContainText('Nobody is sharing');
+  await expect(getShareSwitch(annPhone)).not.toBeChecked();
 });
 
 test('a share goes on after a restart, and Talk shows it until Stop', async ({
   fixture: { ann, id },
   createTestClient,
 }) => {
-  const shared = async () => (await ann.api.shares(id)).items;
-  const anns = await createTestClient(ann, LOCATED);
-  await anns.button('Open map').click();
-  await anns.page.getByRole('radio', { name: '8 h' }).click();
-  await shareSwitch(anns).click();
-  await anns.button('Share for 8 h').click();
-  await expect.poll(shared).toMatchObject([{ lat: placeAt(0).lat }]);
-  expect(Date.parse((await shared())[0].expiresAt)).toBeGreaterThan(Date.now() + 470 * MINUTE);
+  const listShares = async () => (await ann.api.shares(id)).items;
+  const annPhone = await createTestClient(ann, GEOLOCATION_OPTIONS);
+  await annPhone.button('Open map').click();
+  await annPhone.page.getByRole('radio', { name: '8 h' }).click();
+  await getShareSwitch(annPhone).click();
+  await annPhone.button('Share for 8 h').click();
+  await expect.poll(listShares).toMatchObject([{ lat: placeAt(0).lat }]);
+  expect(Date.parse((await listShares())[0].expiresAt)).toBeGreaterThan(Date.now() + 470 * MINUTE);
 
-  await anns.context.setGeolocation(geolocationAt(500));
-  await anns.page.reload();
-  await expect.poll(shared).toMatchObject([{ lat: placeAt(500).lat }]);
-  await expect(anns.screen('Talk')).toContainText('Sharing your location');
-  await anns.button('Stop sharing').click();
-  await expect.poll(shared).toEqual([]);
-  await expect(anns.screen('Talk')).not.toContainText('Sharing your location');
+  await annPhone.context.setGeolocation(createGeolocation(500));
+  await annPhone.page.reload();
+  await expect.poll(listShares).toMatchObject([{ lat: placeAt(500).lat }]);
+  await expect(annPhone.screen('Talk')).toContainText('Sharing your location');
+  await annPhone.button('Stop sharing').click();
+  await expect.poll(listShares).toEqual([]);
+  await expect(annPhone.screen('Talk')).not.toContainText('Sharing your location');
 });
 
 test('with location denied the map says why, and shows a 10-minute-old fix grey with its age', async ({
-  fixture: { ann, sharer },
+  fixture: { ann, addSharingMember },
   createTestClient,
 }) => {
-  const anns = await createTestClient(ann);
-  await anns.button('Open map').click();
-  await expect(anns.screen('Map talk')).toContainText('Location is blocked');
-  await expect(shareSwitch(anns)).not.toBeChecked();
+  const annPhone = await createTestClient(ann);
+  await annPhone.button('Open map').click();
+  await expect(annPhone.screen('Map talk')).toContainText('Location is blocked');
+  await expect(getShareSwitch(annPhone)).not.toBeChecked();
 
-  await sharer('Cy', 0, { ageMs: 10.1 * MINUTE });
-  const pin = anns.button('Cy, last seen 10 minutes ago');
+  await addSharingMember('Cy', 0, { ageMs: 10.1 * MINUTE });
+  const pin = annPhone.button('Cy, last seen 10 minutes ago');
   await expect(pin.locator('> div')).toHaveCSS('background-color', 'rgb(226, 232, 240)');
-  await expect(getMap(anns)).toContainText('10 min ago');
+  await expect(getMap(annPhone)).toContainText('10 min ago');
 
-  await anns.button('Open settings').click();
-  await expect(anns.page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
+  await annPhone.button('Open settings').click();
+  await expect(annPhone.page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
 });
 
 test('a pin with 3 km accuracy is shown as rough', async ({
-  fixture: { ann, sharer },
+  fixture: { ann, addSharingMember },
   createTestClient,
 }) => {
-  await sharer('Cy', 0, { accuracyM: 3000 });
-  const anns = await createTestClient(ann);
-  await anns.button('Open map').click();
-  await expect(getMap(anns)).toContainText('±3 km');
-  await anns.button(/^Cy, Rough position/).click();
-  await expect(anns.page.getByRole('dialog')).toContainText('Rough position, within 3 km');
+  await addSharingMember('Cy', 0, { accuracyM: 3000 });
+  const annPhone = await createTestClient(ann);
+  await annPhone.button('Open map').click();
+  await expect(getMap(annPhone)).toContainText('±3 km');
+  await annPhone.button(/^Cy, Rough position/).click();
+  await expect(annPhone.page.getByRole('dialog')).toContainText('Rough position, within 3 km');
 });
 
 test('the plain map opens clusters, lists people at one spot, pans, pinches and fits everyone', async ({
-  fixture: { ann, sharer },
+  fixture: { ann, addSharingMember },
   createTestClient,
 }) => {
-  await Promise.all([sharer('Cy', 0), sharer('Di', 0), sharer('Ed', 300), sharer('Flo', 90_000)]);
-  const anns = await createTestClient(ann, { hasTouch: true });
-  const { page, button } = anns;
+  await Promise.all([
+    addSharingMember('Cy', 0),
+    addSharingMember('Di', 0),
+    addSharingMember('Ed', 300),
+    addSharingMember('Flo', 90_000),
+  ]);
+  const annPhone = await createTestClient(ann, { hasTouch: true });
+  const { page, button } = annPhone;
   await button('Open map').click();
   await button('3 people').tap();
   await expect(button('Ed')).toBeInViewport();
@@ -120,11 +134,11 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
   // Flo enters the viewport during the animation, and `hover` then waits for its end.
   await expect(button('Flo')).toBeInViewport();
   await button('3 people').hover();
-  const gap = async () =>
+  const measurePinGap = async () =>
     (await centreOf(button('3 people'))).y - (await centreOf(button('Flo'))).y;
-  const fitted = await gap();
+  const fittedGap = await measurePinGap();
   await button('Zoom out').click();
-  await expect.poll(gap).toBeCloseTo(fitted / 2, 0);
+  await expect.poll(measurePinGap).toBeCloseTo(fittedGap / 2, 0);
 
   const { x, y } = await centreOf(button('Flo'));
   await page.mouse.move(x, y);
@@ -134,66 +148,73 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
   await expect.poll(async () => (await centreOf(button('Flo'))).x).toBeLessThan(x - 80);
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  const devtools = await anns.context.newCDPSession(page);
-  const middle = await centreOf(getMap(anns));
+  const devtools = await annPhone.context.newCDPSession(page);
+  const mapCentre = await centreOf(getMap(annPhone));
   for (let spread = 60; spread <= 130; spread += 10) {
     await devtools.send('Input.dispatchTouchEvent', {
       type: spread === 60 ? 'touchStart' : 'touchMove',
-      touchPoints: [-1, 1].map((side, id) => ({ id, x: middle.x + side * spread, y: middle.y })),
+      touchPoints: [-1, 1].map((side, id) => ({
+        id,
+        x: mapCentre.x + side * spread,
+        y: mapCentre.y,
+      })),
     });
   }
-  await expect.poll(gap).toBeGreaterThan(fitted * 0.65);
+  await expect.poll(measurePinGap).toBeGreaterThan(fittedGap * 0.65);
 });
 
 test('a hold that drifts over the map and back makes one whole clip and leaves the map where it was', async ({
-  fixture: { ann, bo, sharer },
+  fixture: { ann, bo, addSharingMember },
   createTestClient,
 }) => {
-  await sharer('Cy', 0);
-  const [anns, bos] = await Promise.all([
+  await addSharingMember('Cy', 0);
+  const [annPhone, boPhone] = await Promise.all([
     createTestClient(ann, { hasTouch: true }),
     createTestClient(bo),
   ]);
-  await anns.button('Open map').click();
+  await annPhone.button('Open map').click();
   // This notice resizes the map, which then animates to its only pin.
-  await expect(anns.screen('Map talk')).toContainText('Location is blocked');
-  const pin = await centreOf(getMap(anns));
-  await expect.poll(() => centreOf(anns.button('Cy'))).toEqual(pin);
-  const notes = [
+  await expect(annPhone.screen('Map talk')).toContainText('Location is blocked');
+  const pin = await centreOf(getMap(annPhone));
+  await expect.poll(() => centreOf(annPhone.button('Cy'))).toEqual(pin);
+  const tones = [
     { hertz: 700, ms: 600 },
     { hertz: 1300, ms: 1000 },
   ];
 
-  const buttonCentre = await centreOf(anns.talkButton);
-  const finger = await fingerOn(anns.talkButton);
-  await anns.untilGoAhead();
-  await anns.hum(notes[0]);
-  await finger.slideTo(pin);
-  await anns.hum(notes[1]);
-  expect(await centreOf(anns.button('Cy'))).toEqual(pin);
+  const buttonCentre = await centreOf(annPhone.talkButton);
+  const touch = await startTouch(annPhone.talkButton);
+  await annPhone.waitUntilRecording();
+  await annPhone.hum(tones[0]);
+  await touch.moveTo(pin);
+  await annPhone.hum(tones[1]);
+  expect(await centreOf(annPhone.button('Cy'))).toEqual(pin);
   // The pin is above Cancel, so lifting there would discard the clip.
-  await finger.slideTo(buttonCentre);
-  await finger.lift();
+  await touch.moveTo(buttonCentre);
+  await touch.end();
 
-  await bos.expectPlayedTones(...notes);
+  await boPhone.expectPlayedTones(...tones);
 });
 
 test('a location sent from Chat opens the map at that place, and starts no share', async ({
-  fixture: { ann, bo, sharer },
+  fixture: { ann, bo, addSharingMember },
   createTestClient,
 }) => {
-  await sharer('Cy', 90_000);
-  const [anns, bos] = await Promise.all([createTestClient(ann, LOCATED), createTestClient(bo)]);
-  await Promise.all([anns, bos].map((phone) => phone.button('Open chat').click()));
-  await anns.button('Attach').click();
-  await anns.button(/^Send my location/).click();
-  await anns.button('Send location').click();
+  await addSharingMember('Cy', 90_000);
+  const [annPhone, boPhone] = await Promise.all([
+    createTestClient(ann, GEOLOCATION_OPTIONS),
+    createTestClient(bo),
+  ]);
+  await Promise.all([annPhone, boPhone].map((phone) => phone.button('Open chat').click()));
+  await annPhone.button('Attach').click();
+  await annPhone.button(/^Send my location/).click();
+  await annPhone.button('Send location').click();
 
-  await expect(bos.button('Location from Ann')).toContainText('47.0000° N, 11.0000° E');
-  await bos.button('Location from Ann').click();
-  await expect(getMap(bos)).toContainText('1 person sharing');
+  await expect(boPhone.button('Location from Ann')).toContainText('47.0000° N, 11.0000° E');
+  await boPhone.button('Location from Ann').click();
+  await expect(getMap(boPhone)).toContainText('1 person sharing');
   // This notice resizes the map.
-  await expect(bos.screen('Map talk')).toContainText('Location is blocked');
-  const marker = getMap(bos).getByRole('img', { name: 'Location from Ann' });
-  await expect.poll(() => centreOf(marker)).toEqual(await centreOf(getMap(bos)));
+  await expect(boPhone.screen('Map talk')).toContainText('Location is blocked');
+  const marker = getMap(boPhone).getByRole('img', { name: 'Location from Ann' });
+  await expect.poll(() => centreOf(marker)).toEqual(await centreOf(getMap(boPhone)));
 });

@@ -1,5 +1,5 @@
 import { expect, createTestGroup, signIn, test } from './support';
-import { seedMembersWithTags, buttonIn, labelsFromTheTop, getSheet } from './support/social';
+import { seedMembersWithTags, getButton, getLabelsInScreenOrder, getSheet } from './support/social';
 
 test('someone who knows nobody is talking in a group within three taps and one for the rules, and ends up with a contact', async ({
   server,
@@ -7,8 +7,8 @@ test('someone who knows nobody is talking in a group within three taps and one f
 }) => {
   const ann = await signIn(server, 'Ann', { interestTags: ['hiking'] });
   await createTestGroup(ann, [], { name: 'Hill Walkers', tags: ['hiking', 'camping'] });
-  const [anns, nias] = await Promise.all([createTestClient(ann), createTestClient()]);
-  const { page, button } = nias;
+  const [annPhone, niaPhone] = await Promise.all([createTestClient(ann), createTestClient()]);
+  const { page, button } = niaPhone;
 
   await page.getByLabel('Email address').fill('nia@example.com');
   await button('Send code').click();
@@ -28,21 +28,21 @@ test('someone who knows nobody is talking in a group within three taps and one f
   await button('Find groups').click();
   await button('Join Hill Walkers').click();
   await button('I agree').click();
-  await expect(nias.screen('Chat')).toContainText('Say hello');
-  const hello = await nias.talk();
+  await expect(niaPhone.screen('Chat')).toContainText('Say hello');
+  const hello = await niaPhone.talk();
   expect(await taps.jsonValue()).toEqual({ count: 4 });
-  await anns.expectPlayedTones(hello);
+  await annPhone.expectPlayedTones(hello);
 
   await button('1 member shares your interests').click();
   await button('Ann, Owner, in common: hiking').click();
   await button('Add contact, Ann').click();
   await expect(button('Requested, Ann')).toBeDisabled();
-  await expect(anns.page.getByRole('tab', { name: 'Contacts' })).toContainText('1');
-  await anns.openTab('Contacts');
-  await anns.button('Accept, Nia').click();
+  await expect(annPhone.page.getByRole('tab', { name: 'Contacts' })).toContainText('1');
+  await annPhone.openTab('Contacts');
+  await annPhone.button('Accept, Nia').click();
 
   await button('Talk, Ann').click();
-  await anns.expectPlayedTones(hello, await nias.talk(1000, 1900));
+  await annPhone.expectPlayedTones(hello, await niaPhone.talk(1000, 1900));
   const direct = (await ann.api.conversations()).items.find(({ type }) => type === 'direct');
   expect(direct.lastMessage).toMatchObject({ kind: 'voice', senderName: 'Nia' });
 });
@@ -57,8 +57,8 @@ test('in a group of 200, the three who share my tags come first, with those tags
     tags: ['hiking', 'driving'],
   });
   await seedMembersWithTags(server, group.id, 196);
-  const kindred = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
-  for (const [name, interestTags] of Object.entries(kindred))
+  const tagsByName = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
+  for (const [name, interestTags] of Object.entries(tagsByName))
     await (await signIn(server, name, { interestTags })).api.join(group.id);
   const phone = await createTestClient(
     await signIn(server, 'Nia', { interestTags: ['hiking', 'driving'] }),
@@ -67,33 +67,38 @@ test('in a group of 200, the three who share my tags come first, with those tags
   await phone.button('Find groups').click();
   await phone.button(/^Hill Walkers, 200 members/).click();
   const preview = getSheet(phone, 'Hill Walkers');
-  for (const words of [
+  for (const text of [
     'Weekend routes and lifts',
     '2 shared interests',
     '3 members share an interest with you',
   ])
-    await expect(preview).toContainText(words);
-  await buttonIn(preview, 'Join').click();
+    await expect(preview).toContainText(text);
+  await getButton(preview, 'Join').click();
 
-  const three = [
+  const expectedLabels = [
     'Zoë, in common: hiking, driving',
     'Ann, in common: hiking',
     'Cy, in common: driving',
   ];
   const chat = phone.screen('Chat');
-  await expect.poll(() => labelsFromTheTop(buttonIn(chat, /in common/))).toEqual(three);
-  await expect(buttonIn(chat, /^Zoë/)).toContainText(/Hiking.*Driving/);
-  await expect(buttonIn(chat, /^Add contact, /)).toHaveCount(3);
-  await expect(buttonIn(chat, 'Mute Hill Walkers')).toBeVisible();
-  await buttonIn(chat, 'Add contact, Zoë').click();
-  await expect(buttonIn(chat, 'Requested, Zoë')).toBeDisabled();
+  await expect
+    .poll(() => getLabelsInScreenOrder(getButton(chat, /in common/)))
+    .toEqual(expectedLabels);
+  await expect(getButton(chat, /^Zoë/)).toContainText(/Hiking.*Driving/);
+  await expect(getButton(chat, /^Add contact, /)).toHaveCount(3);
+  await expect(getButton(chat, 'Mute Hill Walkers')).toBeVisible();
+  await getButton(chat, 'Add contact, Zoë').click();
+  await expect(getButton(chat, 'Requested, Zoë')).toBeDisabled();
 
-  await buttonIn(chat, /, Members$/).click();
+  await getButton(chat, /, Members$/).click();
   const members = phone.screen('Members');
-  const rows = () => labelsFromTheTop(buttonIn(members, /^(Owen|Nia|Member|Zoë|Ann|Cy)/));
-  await expect.poll(async () => (await rows()).slice(0, 4)).toEqual(['Owen, Owner', ...three]);
+  const getRowLabels = () =>
+    getLabelsInScreenOrder(getButton(members, /^(Owen|Nia|Member|Zoë|Ann|Cy)/));
+  await expect
+    .poll(async () => (await getRowLabels()).slice(0, 4))
+    .toEqual(['Owen, Owner', ...expectedLabels]);
   await members.getByRole('checkbox', { name: 'Like me' }).click();
-  await expect.poll(rows).toEqual(three);
+  await expect.poll(getRowLabels).toEqual(expectedLabels);
   await members.getByRole('searchbox').fill(' ZOE ');
-  await expect.poll(rows).toEqual([three[0]]);
+  await expect.poll(getRowLabels).toEqual([expectedLabels[0]]);
 });

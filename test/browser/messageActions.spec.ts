@@ -3,7 +3,7 @@ import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
-import { buttonIn } from './support/social';
+import { getButton } from './support/social';
 import { expectToast } from './support/transientText';
 
 // Longer than an assertion's timeout, so that the clip cannot end by itself.
@@ -38,7 +38,7 @@ for (const tab of ['Talk', 'Conversations']) {
 
     await phone.button(/^About Sam/).click();
     await phone.button('Block').click();
-    await buttonIn(phone.page.getByRole('dialog', { name: /^Block/ }), 'Block').click();
+    await getButton(phone.page.getByRole('dialog', { name: /^Block/ }), 'Block').click();
     await expect.poll(getLastHertz).toBe(1100);
   });
 }
@@ -89,7 +89,10 @@ test('a message in a read-only direct chat offers Block', async ({ server, creat
   ]);
 });
 
-test('an open photo goes when it is deleted', async ({ server, createTestClient }) => {
+test('an open photo is removed when its message is deleted', async ({
+  server,
+  createTestClient,
+}) => {
   const { ann, bo, sam, group, send } = await seedGroup(server);
   const photo = await send({ kind: 'photo', mediaKey: await sam.upload('photo', PICTURE) });
   const phone = await createTestClient(bo);

@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { seedMembersWithTags, buttonIn, getSheet } from './support/social';
+import { seedMembersWithTags, getButton, getSheet } from './support/social';
 
 const HIKER = { interestTags: ['hiking'] };
 
@@ -31,7 +31,7 @@ test('an open Chat shows a join with the shared interests, and it opens the card
 
   await nia.api.join(group.id);
   await phone.button('Nia joined, You both like hiking').click();
-  await expect(buttonIn(getSheet(phone, 'Nia'), 'Add contact, Nia')).toBeVisible();
+  await expect(getButton(getSheet(phone, 'Nia'), 'Add contact, Nia')).toBeVisible();
 });
 
 test('200 joins take three lines and a count', async ({ server, createTestClient }) => {
@@ -54,11 +54,11 @@ test('the card of a sender who has left can block them', async ({ server, create
   await phone.button('About Nia').click();
   await expect(getSheet(phone, 'Nia')).toContainText('No longer in this group');
   await phone.button('Block').click();
-  await buttonIn(getSheet(phone, 'Block Nia?'), 'Block').click();
+  await getButton(getSheet(phone, 'Block Nia?'), 'Block').click();
   await expect(phone.screen('Chat')).not.toContainText('Buy my boots');
 });
 
-test('the banner opens the card of the clip’s sender, which outlasts the clip', async ({
+test('the banner opens the card of the clip’s sender, which stays open after the clip', async ({
   server,
   createTestClient,
 }) => {
@@ -115,8 +115,8 @@ test('Members opened from the shared interests has the group’s name, Mute and 
 
   const members = phone.screen('Members');
   await expect(members.getByRole('heading', { name: 'Hill Walkers' })).toBeVisible();
-  await expect(buttonIn(members, 'Mute group')).toBeVisible();
-  await expect(buttonIn(members, 'Leave group')).toBeVisible();
+  await expect(getButton(members, 'Mute group')).toBeVisible();
+  await expect(getButton(members, 'Leave group')).toBeVisible();
 });
 
 test('Join stays in view under a long description on a small phone', async ({
@@ -128,5 +128,5 @@ test('Join stays in view under a long description on a small phone', async ({
   const phone = await createTestClient(nia, { viewport: { width: 320, height: 568 } });
   await phone.button('Find groups').click();
   await phone.button(/^Hill Walkers/).click();
-  await expect(buttonIn(getSheet(phone, 'Hill Walkers'), 'Join')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(getSheet(phone, 'Hill Walkers'), 'Join')).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,7 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
-import { buttonIn, openMembers, getSheet } from './support/social';
+import { getButton, openMembers, getSheet } from './support/social';
 
 async function createPrivateGroup(server, names: string[]) {
   const people = await Promise.all(names.map((name) => signIn(server, name)));
@@ -22,17 +22,17 @@ test('a dispatcher watches "Heard by" rise for those who listened, and not for o
   );
   for (const driver of [ann, bo, cy]) await driver.button('Pause').click();
 
-  const note = await dispatcher.talk(1500);
+  const tone = await dispatcher.talk(1500);
   await cy.button('Skip').click();
   await expect(dispatcher.button('Heard by 0 of 3')).toBeVisible();
 
   await ann.button('Resume').click();
-  await ann.expectPlayedTones({ hertz: note.hertz });
+  await ann.expectPlayedTones({ hertz: tone.hertz });
   await expect(dispatcher.button('Heard by 1 of 3')).toBeVisible();
 
   await dispatcher.button('Open chat').click();
   await bo.button('Resume').click();
-  await buttonIn(dispatcher.screen('Chat'), 'Heard by 2 of 3').click();
+  await getButton(dispatcher.screen('Chat'), 'Heard by 2 of 3').click();
   await expect(getSheet(dispatcher, 'Who heard your clip')).toContainText(
     /Not heard yet \(1\).*Cy.*Heard \(2\).*Ann.*Bo/,
   );
@@ -52,6 +52,6 @@ test('Talk, Contacts and Members show who is online', async ({ server, createTes
 
   await phone.openTab('Talk');
   const members = await openMembers(phone);
-  await expect(buttonIn(members, 'Ann, online')).toBeVisible();
-  await expect(buttonIn(members, 'Bo')).toBeVisible();
+  await expect(getButton(members, 'Ann, online')).toBeVisible();
+  await expect(getButton(members, 'Bo')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import { createTestGroup, expect, signIn, test } from './support';
-import { buttonIn, getSheet } from './support/social';
+import { getButton, getSheet } from './support/social';
 
 async function closeAfterError(sheet) {
   await expect(sheet.getByRole('alert')).toBeVisible();
-  await buttonIn(sheet, 'Close').click({ position: { x: 10, y: 10 } });
+  await getButton(sheet, 'Close').click({ position: { x: 10, y: 10 } });
   await expect(sheet).toBeHidden();
 }
 
@@ -39,11 +39,11 @@ test('a group’s preview reopens without its last error', async ({ server, crea
   await phone.button('Find groups').click();
   await phone.button(/^Fleet North, /).click();
   await phone.page.route(`**/${group.id}/*`, (route) => route.abort());
-  await buttonIn(sheet, 'Join').click();
+  await getButton(sheet, 'Join').click();
   await closeAfterError(sheet);
 
   await phone.button(/^Fleet North, /).click();
 
-  await expect(buttonIn(sheet, 'Join')).toBeVisible();
+  await expect(getButton(sheet, 'Join')).toBeVisible();
   await expect(sheet.getByRole('alert')).toBeHidden();
 });

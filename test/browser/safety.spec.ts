@@ -3,7 +3,7 @@ import { SUPPORT_EMAIL } from '../support/server';
 import { createTestGroup, expect, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
-import { buttonIn, openMembers, getSheet } from './support/social';
+import { getButton, openMembers, getSheet } from './support/social';
 import { expectToast } from './support/transientText';
 
 const signInWithoutConsent = (server) => signIn(server, 'Nia', { hasAcceptedRules: undefined });
@@ -13,7 +13,7 @@ const listReports = (server) =>
 
 async function openFindGroups(phone) {
   await phone.openTab('Conversations');
-  await buttonIn(phone.screen('Conversations'), 'Find groups').first().click();
+  await getButton(phone.screen('Conversations'), 'Find groups').first().click();
 }
 
 async function submitReport({ page, button }) {
@@ -75,7 +75,7 @@ test.describe('community rules', () => {
     await button('Create group').click();
     await page.getByLabel('Group name').fill('Hills');
     await page.getByRole('radio', { name: 'Public' }).click();
-    await buttonIn(screen('New group'), 'Create group').click();
+    await getButton(screen('New group'), 'Create group').click();
     await button('I agree').click();
     await expect.poll(() => listGroups(nia)).toMatchObject([{ isPublic: true }]);
   });
@@ -116,7 +116,7 @@ test.describe('reports', () => {
 
   test('a member’s card reports the person', async ({ server, createTestClient }) => {
     const { bo, phone } = await createFixture(server, createTestClient);
-    await buttonIn(await openMembers(phone), /^Bo/).click();
+    await getButton(await openMembers(phone), /^Bo/).click();
     await phone.button('Report').click();
     await submitReport(phone);
     expect(await listReports(server)).toEqual([{ reason: 'spam', type: 'person', id: bo.id }]);
@@ -148,7 +148,7 @@ test.describe('reports', () => {
     createTestClient,
   }) => {
     const { phone } = await createFixture(server, createTestClient, { via: link });
-    await buttonIn(await openMembers(phone), 'Report group').click();
+    await getButton(await openMembers(phone), 'Report group').click();
     const reason = phone.page.getByRole('radio', { name: 'Something else' });
     await reason.click();
     link.cut();

@@ -8,35 +8,35 @@ test('acceptance check 9, save and replay: a saved clip plays with no cache, gro
 }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const group = await createTestGroup(ann, [bo]);
-  const bos = await createTestClient(bo, { via: link });
+  const boPhone = await createTestClient(bo, { via: link });
   const short = await sendTone(ann, group, 500);
   const long = await sendTone(ann, group, 1100, 2000);
-  await bos.expectPlayedTones(short, long);
+  await boPhone.expectPlayedTones(short, long);
 
-  await bos.button('Open chat').click();
-  const bubble = (length: string) => bos.button(`Play clip from Ann, ${length}`);
-  await bubble('1 second').locator('..').getByRole('button', { name: 'Save clip' }).click();
-  await longPress(bos, bubble('2 seconds'));
-  await bos.button('Save').click();
-  await expect(bos.screen('Chat').getByLabel('Remove from saved voices')).toHaveCount(2);
+  await boPhone.button('Open chat').click();
+  const getBubble = (length: string) => boPhone.button(`Play clip from Ann, ${length}`);
+  await getBubble('1 second').locator('..').getByRole('button', { name: 'Save clip' }).click();
+  await longPress(boPhone, getBubble('2 seconds'));
+  await boPhone.button('Save').click();
+  await expect(boPhone.screen('Chat').getByLabel('Remove from saved voices')).toHaveCount(2);
 
   await ann.api.deleteGroup(group.id);
-  await expect(bubble('1 second')).toBeHidden();
+  await expect(getBubble('1 second')).toBeHidden();
   link.cut();
-  await bos.emptyCache();
-  await bos.page.reload();
-  await bos.openTab('Settings');
-  await bos.button('Saved voices').click();
-  await bos.button(/^Play clip from Ann, Fleet North, .*, 1 second$/).click();
-  await bos.expectPlayedTones(short, long, short);
+  await boPhone.emptyCache();
+  await boPhone.page.reload();
+  await boPhone.openTab('Settings');
+  await boPhone.button('Saved voices').click();
+  await boPhone.button(/^Play clip from Ann, Fleet North, .*, 1 second$/).click();
+  await boPhone.expectPlayedTones(short, long, short);
 
-  for (const left of [1, 0]) {
-    await bos
+  for (const remainingCount of [1, 0]) {
+    await boPhone
       .button(/^Delete clip/)
       .first()
       .click();
-    await bos.button('Delete').click();
-    await expect(bos.button(/^Delete clip/)).toHaveCount(left);
+    await boPhone.button('Delete').click();
+    await expect(boPhone.button(/^Delete clip/)).toHaveCount(remainingCount);
   }
-  await expect(bos.page.getByText('No saved voices')).toBeVisible();
+  await expect(boPhone.page.getByText('No saved voices')).toBeVisible();
 });

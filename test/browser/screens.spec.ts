@@ -4,7 +4,7 @@ import { routeNames } from '../support/routeNames';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
 import { longPress } from './support/longPress';
-import { choose, twoHalves } from './support/pictures';
+import { pickFile, createTwoColourImage } from './support/pictures';
 import { expectTransientText } from './support/transientText';
 
 const EMAIL = 'ann@example.com';
@@ -15,7 +15,7 @@ const SMALL_PHONE = {
   geolocation: { latitude: 47.002, longitude: 11.002 },
 };
 
-/** Gives every screen of Ann's something to show. She owns Fleet North, where Bo has been busy. */
+/** Seeds data for each of Ann's screens. She owns Fleet North, which has Bo's messages. */
 async function seedScreenData(server, photo) {
   const interestTags = ['hiking', 'driving'];
   const ann = await signIn(server, 'Ann', { email: EMAIL, interestTags });
@@ -54,7 +54,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   test.setTimeout(15 * MINUTE);
   const phone = await createTestClient(null, { ...SMALL_PHONE, via: link });
   const { page, button, screen, openTab } = phone;
-  const photo = await twoHalves(400, 200).jpeg().toBuffer();
+  const photo = await createTwoColourImage(400, 200).jpeg().toBuffer();
   const visitedRoutes = new Set();
   const dialog = page.getByRole('dialog');
   const tap = (name) => button(name).click();
@@ -62,7 +62,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   /** Checks the page, once `landmark` shows that its content is there. */
   async function checkPage(landmark) {
     await expect(landmark).toBeVisible();
-    // A sheet that gives way to another loses its role while it slides out.
+    // A sheet that is replaced by another loses its role while it slides out.
     await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     await expectAccessible(page, `beside ${landmark}`);
     visitedRoutes.add(await page.getByRole('main').getAttribute('data-testid'));
@@ -125,7 +125,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await checkSheet();
   await checkAndGoBack('Open photo from Bo', screen('Photo').getByAltText('Photo from Bo'));
   await openAndCheck('Attach', dialog);
-  await choose(phone, { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await pickFile(phone, { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: photo });
   await checkPage(button('Send photo'));
   await tap('Cancel');
   await tap('Attach');

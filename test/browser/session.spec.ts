@@ -1,6 +1,6 @@
 import { expect, createTestGroup, signIn, test } from './support';
 
-test('acceptance check 1, empty start: a new user signs in, sets up a profile and is offered three ways in', async ({
+test('acceptance check 1, empty start: a new user signs in, sets up a profile and is offered three first actions', async ({
   server,
   createTestClient,
 }) => {
@@ -19,14 +19,14 @@ test('acceptance check 1, empty start: a new user signs in, sets up a profile an
     await expect(screen('Talk').getByRole('button', { name })).toBeVisible();
 });
 
-test('a refused token returns to Sign-in, and is forgotten', async ({
+test('a rejected token returns to Sign-in, and is deleted', async ({
   server,
   link,
   createTestClient,
 }) => {
   const ann = await signIn(server, 'Ann');
   await createTestGroup(ann);
-  const { page, talkButton, noticeNetwork } = await createTestClient(ann, { via: link });
+  const { page, talkButton, dispatchOnlineEvent } = await createTestClient(ann, { via: link });
 
   link.cut();
   await ann.api.signOut();
@@ -34,7 +34,7 @@ test('a refused token returns to Sign-in, and is forgotten', async ({
   await expect(talkButton).toBeEnabled();
 
   link.restore();
-  await noticeNetwork();
+  await dispatchOnlineEvent();
   await expect(page.getByText('Your session has ended')).toBeVisible();
 
   link.cut();

@@ -1,5 +1,5 @@
 import { expect, createTestGroup, signIn, test } from './support';
-import { buttonIn, getSheet } from './support/social';
+import { getButton, getSheet } from './support/social';
 
 test('one group among 200 is muted by a search and a tap', async ({ server, createTestClient }) => {
   const ann = await signIn(server, 'Ann');
@@ -26,7 +26,7 @@ test('one group among 200 is muted by a search and a tap', async ({ server, crea
   expect((await ann.api.conversation(targetGroup.id)).muted).toBe(true);
 });
 
-test('signing out warns of unsent messages, loses none while the server is away, and ends the session', async ({
+test('signing out warns of unsent messages, loses none while the server is unreachable, and ends the session', async ({
   server,
   link,
   createTestClient,
@@ -34,21 +34,21 @@ test('signing out warns of unsent messages, loses none while the server is away,
   const ann = await signIn(server, 'Ann');
   const group = await createTestGroup(ann);
   const phone = await createTestClient(ann, { via: link });
-  const question = getSheet(phone, 'Sign out?');
+  const confirmSheet = getSheet(phone, 'Sign out?');
 
   link.cut();
   await phone.talk();
   await phone.openTab('Settings');
   await phone.button('Sign out').click();
-  await expect(question).toContainText('You have 1 unsent message');
-  await buttonIn(question, 'Sign out anyway').click();
-  await expect(question.getByRole('alert')).toBeVisible();
+  await expect(confirmSheet).toContainText('You have 1 unsent message');
+  await getButton(confirmSheet, 'Sign out anyway').click();
+  await expect(confirmSheet.getByRole('alert')).toBeVisible();
 
   link.restore();
-  await phone.noticeNetwork();
-  await expect(question).not.toContainText('unsent');
+  await phone.dispatchOnlineEvent();
+  await expect(confirmSheet).not.toContainText('unsent');
   expect((await ann.api.conversation(group.id)).lastSeq).toBe(1);
-  await buttonIn(question, 'Sign out').click();
+  await getButton(confirmSheet, 'Sign out').click();
 
   await expect(phone.page.getByLabel('Email address')).toBeVisible();
   await expect(ann.api.account()).rejects.toMatchObject({ code: 'unauthorized' });
@@ -64,10 +64,10 @@ test('deleting the account asks first, and leaves the group to its other member'
 
   await phone.openTab('Settings');
   await phone.button('Delete account').click();
-  const question = getSheet(phone, 'Delete your account?');
-  await expect(question).toContainText('This can’t be undone.');
+  const confirmSheet = getSheet(phone, 'Delete your account?');
+  await expect(confirmSheet).toContainText('This can’t be undone.');
   expect((await ann.api.account()).id).toBe(ann.id);
-  await buttonIn(question, 'Delete account').click();
+  await getButton(confirmSheet, 'Delete account').click();
 
   await expect(phone.page.getByLabel('Email address')).toBeVisible();
   expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'owner', memberCount: 1 });

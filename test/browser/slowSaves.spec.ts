@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { buttonIn, openMembers } from './support/social';
+import { getButton, openMembers } from './support/social';
 import { expectToast } from './support/transientText';
 
 const STILL_SAVING = 'Your changes are still being saved.';
@@ -31,7 +31,7 @@ async function openProfile(phone) {
 }
 
 async function openGroupForm(phone) {
-  await buttonIn(await openMembers(phone), 'Edit group').click();
+  await getButton(await openMembers(phone), 'Edit group').click();
 }
 
 test('Back during a profile save says that it is saving, and leaves once it is saved', async ({
@@ -62,7 +62,7 @@ test('Back during an invitation says that it is saving', async ({
   owner: { ann, phone },
 }) => {
   await createAcceptedContact(ann, await signIn(server, 'Bo'));
-  await buttonIn(await openMembers(phone), 'Invite contacts').click();
+  await getButton(await openMembers(phone), 'Invite contacts').click();
   await pauseWrites(phone, '/members');
   await phone.page.getByRole('checkbox', { name: 'Bo' }).click();
   await phone.button('Invite 1 person').click();
@@ -82,7 +82,7 @@ test('a form takes no changes while it is saving', async ({ owner: { phone } }) 
 });
 
 test('a confirmed action offers no Cancel while it runs', async ({ owner: { phone, group } }) => {
-  await buttonIn(await openMembers(phone), 'Delete group').click();
+  await getButton(await openMembers(phone), 'Delete group').click();
   await pauseWrites(phone, `/conversations/${group.id}`);
 
   await phone.button('Delete').click();

@@ -1,6 +1,6 @@
 import { createAcceptedContact } from '../support/people';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { buttonIn, openMembers, getSheet } from './support/social';
+import { getButton, openMembers, getSheet } from './support/social';
 import { tapOutsideSheet, tapTwice, waitUntilTappable } from './support/strayTaps';
 
 /** Records each request other than a GET that the phone sends from now on. */
@@ -108,7 +108,7 @@ test('Make admin asks first', async ({ server, createTestClient }) => {
   const [ann, bo] = await Promise.all([signIn(server, 'Ann'), signIn(server, 'Bo')]);
   const group = await createTestGroup(ann, [bo]);
   const phone = await createTestClient(ann);
-  await buttonIn(await openMembers(phone), 'Bo').click();
+  await getButton(await openMembers(phone), 'Bo').click();
 
   await phone.button('Make admin').click();
 
@@ -121,7 +121,7 @@ test('a double tap takes one person out of an invitation', async ({ server, crea
   for (const name of ['Bo', 'Cy']) await createAcceptedContact(ann, await signIn(server, name));
   await createTestGroup(ann);
   const phone = await createTestClient(ann);
-  await buttonIn(await openMembers(phone), 'Invite contacts').click();
+  await getButton(await openMembers(phone), 'Invite contacts').click();
   for (const name of ['Bo', 'Cy']) await phone.page.getByRole('checkbox', { name }).click();
 
   await tapTwice(phone.button('Don’t invite Cy'));
@@ -152,7 +152,7 @@ test.describe('in Chat', () => {
     await phone.button('Save clip').click();
 
     await phone.button('Remove from saved voices').click();
-    await buttonIn(getSheet(phone, 'Delete this saved voice?'), 'Delete').click();
+    await getButton(getSheet(phone, 'Delete this saved voice?'), 'Delete').click();
 
     await expect(phone.button('Save clip')).toBeVisible();
   });

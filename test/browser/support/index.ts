@@ -16,14 +16,14 @@ export { expect };
 export { createTestGroup, signIn } from '../../support/people';
 export { sendTone } from './clips';
 
-type Link = Awaited<ReturnType<typeof startLinkProxy>>;
+type LinkProxy = Awaited<ReturnType<typeof startLinkProxy>>;
 
 interface Fixtures {
-  /** A database and a media folder that are this test's alone. */
+  /** This test's own database and media directory. */
   home: ServerStorage;
   server: TestServer;
-  /** A way to the server that the test can cut. */
-  link: Link;
+  /** A proxy to the server that the test can disconnect. */
+  link: LinkProxy;
   /** Opens a phone with a tone of its own: signed in as `person`, or on Sign-in without one. */
   createTestClient(
     person?: TestPerson | null,
@@ -32,7 +32,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+  // Playwright reads a fixture's dependencies from this pattern, so it must be there even when empty.
   // eslint-disable-next-line no-empty-pattern
   async home({}, provide) {
     const home = await createServerStorage();
@@ -54,12 +54,12 @@ export const test = base.extend<Fixtures>({
 
   async createTestClient({ browser, server }, provide) {
     const pageErrors: Error[] = [];
-    let opened = 0;
+    let clientCount = 0;
     await provide((person, { via = server, ...options } = {}) =>
       openPhone(browser, {
         serverUrl: via.url,
         token: person?.token,
-        hertz: TONES[opened++ % TONES.length],
+        hertz: TONES[clientCount++ % TONES.length],
         initScript: excludeInactiveControlsFromHitTests,
         onPageError: (error) => pageErrors.push(error),
         ...options,

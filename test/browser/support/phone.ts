@@ -1,11 +1,11 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import { listenTo, TONES } from './audioProbe';
+import { attachAudioProbe, TONES } from './audioProbe';
 import { webUrl } from './webApp';
 
-// The ear reads every 11 ms through a window of 21, and AAC smears each edge by a frame.
-const SLACK_MS = 80;
+// The probe reads a 21 ms window every 11 ms, and AAC smears each edge by a frame.
+const DURATION_TOLERANCE_MS = 80;
 
-export interface Note {
+export interface Tone {
   hertz: number;
   ms: number;
 }
@@ -14,7 +14,7 @@ export interface PhoneOptions extends BrowserContextOptions {
   serverUrl: string;
   /** Without one, the phone opens on Sign-in. */
   token?: string;
-  /** What it hums unless told otherwise. */
+  /** The default frequency of its recordings. */
   hertz?: number;
   /** Runs in each page before the app. */
   initScript?(): void;
@@ -25,7 +25,7 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 function createLocators(page: Page) {
   return {
-    /** Hidden tabs stay in the page, so look for things inside their screen. */
+    /** Hidden tabs stay in the page, so locators need their screen as a scope. */
     screen: (name: string) => page.getByRole('main', { name, exact: true }),
     button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
@@ -37,11 +37,11 @@ function createSystemControls(page: Page) {
     emptyCache: () => page.evaluate(() => window.farhailPhone.cache.empty()),
     setLocked: (isLocked: boolean) =>
       page.evaluate((isLocked) => window.farhailPhone.screen.setState({ isLocked }), isLocked),
-    /** What a phone is told when its network comes back. */
-    noticeNetwork: () => page.evaluate(() => dispatchEvent(new Event('online'))),
+    /** Simulates the system's network change event. */
+    dispatchOnlineEvent: () => page.evaluate(() => dispatchEvent(new Event('online'))),
     isMicrophoneOn: () => page.evaluate(() => window.fakeMicrophone.isMicrophoneOn()),
 
-    /** On a new phone, only what is said after this plays by itself. */
+    /** A new phone autoplays only the clips sent after its first sync. */
     untilListening: () =>
       page.waitForFunction(() => {
         const session = window.farhailPhone?.services.client.state.getState().session;
@@ -53,29 +53,29 @@ function createSystemControls(page: Page) {
 function createTalkControls(page: Page, hertz: number) {
   const talkButton = page.getByRole('button', { name: 'Hold to talk' });
   const release = () => page.mouse.up();
-  const hum = (...notes: Note[]) =>
-    page.evaluate((notes) => window.fakeMicrophone.playTones(notes), notes);
-  const untilGoAhead = () =>
+  const hum = (...tones: Tone[]) =>
+    page.evaluate((tones) => window.fakeMicrophone.playTones(tones), tones);
+  const waitUntilRecording = () =>
     page.waitForFunction(() => document.body.textContent.includes('Slide here to cancel'));
 
   async function press() {
     await talkButton.hover();
     await page.mouse.down();
-    await untilGoAhead();
+    await waitUntilRecording();
   }
 
   return {
     hertz,
     talkButton,
-    untilGoAhead,
-    /** Resolves at the go-ahead, with the button still held. */
+    waitUntilRecording,
+    /** Resolves when the recording starts, with the button still held. */
     press,
-    /** The microphone hears silence except during this. */
+    /** The microphone's input is silent except during this. */
     hum,
     release,
 
-    /** A whole hold. Resolves with the note that listeners should hear. */
-    async talk(ms = 1000, pitch = hertz): Promise<Note> {
+    /** Records and sends a clip. Resolves with the tone that listeners should play. */
+    async talk(ms = 1000, pitch = hertz): Promise<Tone> {
       await press();
       await hum({ hertz: pitch, ms });
       await release();
@@ -85,26 +85,27 @@ function createTalkControls(page: Page, hertz: number) {
 }
 
 async function createAudioAssertions(page: Page) {
-  const getPlayedTones = await listenTo(page);
+  const getPlayedTones = await attachAudioProbe(page);
 
-  /** The page has played exactly these notes: in order, never mixed, and whole unless `ms` is left out. */
-  async function expectPlayedTones(...notes: Partial<Note>[]) {
-    const played = () =>
-      getPlayedTones().map(({ hertz, startMs, endMs }, at, spans) => {
-        const wantedMs = notes[at]?.ms;
-        const isOff = Math.abs(endMs - startMs - wantedMs) > SLACK_MS;
-        const isMixed = at > 0 && spans[at - 1].endMs - startMs > SLACK_MS / 2;
-        const ms = isOff ? Math.round(endMs - startMs) : wantedMs;
-        return { hertz, ms, ...(isMixed && { isMixed }) };
+  /** Asserts that exactly `tones` have played, in order, without overlap, and for `ms` if it is set. */
+  async function expectPlayedTones(...tones: Partial<Tone>[]) {
+    const describePlayedTones = () =>
+      getPlayedTones().map(({ hertz, startMs, endMs }, index, spans) => {
+        const expectedMs = tones[index]?.ms;
+        const isOutOfTolerance = Math.abs(endMs - startMs - expectedMs) > DURATION_TOLERANCE_MS;
+        const isOverlapping =
+          index > 0 && spans[index - 1].endMs - startMs > DURATION_TOLERANCE_MS / 2;
+        const ms = isOutOfTolerance ? Math.round(endMs - startMs) : expectedMs;
+        return { hertz, ms, ...(isOverlapping && { isOverlapping }) };
       });
-    await expect.poll(played, { intervals: [50] }).toEqual(notes);
+    await expect.poll(describePlayedTones, { intervals: [50] }).toEqual(tones);
   }
 
   return { getPlayedTones, expectPlayedTones };
 }
 
-/** Gives a page that has not loaded yet a tone for a voice, and an ear at its speaker. */
-export async function equip(page: Page, hertz = TONES[0]) {
+/** Installs the fake microphone and the audio probe in `page`, which must not have loaded yet. */
+export async function createPhoneControls(page: Page, hertz = TONES[0]) {
   return {
     page,
     context: page.context(),
@@ -126,7 +127,7 @@ function ignoreHotReloads() {
   };
 }
 
-/** The app on a phone-sized page with storage of its own. */
+/** Opens the app in a phone-sized page with its own storage. */
 export async function openPhone(
   browser: Browser,
   { serverUrl, token, hertz, initScript, onPageError, ...options }: PhoneOptions,
@@ -138,16 +139,17 @@ export async function openPhone(
     storageState: { cookies: [], origins: [{ origin: webUrl(), localStorage }] },
     ...options,
   });
-  context.on('weberror', (failure) => onPageError(failure.error()));
+  context.on('weberror', (webError) => onPageError(webError.error()));
   // React only logs an error that a boundary has caught.
-  context.on('console', (line) => {
-    if (line.type() === 'error' && /Error: /.test(line.text())) onPageError(new Error(line.text()));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && /Error: /.test(message.text()))
+      onPageError(new Error(message.text()));
   });
   await context.addInitScript((url) => (window.farhailServerUrl = url), serverUrl);
   await context.addInitScript(ignoreHotReloads);
   if (initScript) await context.addInitScript(initScript);
 
-  const phone = await equip(await context.newPage(), hertz);
+  const phone = await createPhoneControls(await context.newPage(), hertz);
   await phone.page.goto(webUrl());
   if (token) await phone.untilListening();
   return phone;

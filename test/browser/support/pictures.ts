@@ -10,25 +10,25 @@ export interface PickedFile {
   buffer: Buffer;
 }
 
-export const fixture = (name: string, mimeType: string): PickedFile => ({
+export const readMediaFixture = (name: string, mimeType: string): PickedFile => ({
   name,
   mimeType,
   buffer: readFileSync(new URL(`../../fixtures/media/${name}`, import.meta.url)),
 });
 
-/** Red on the left, and on the right blue or see-through. */
-export const twoHalves = (width: number, height: number, right = '#00f') =>
+/** The left half is red, and the right half has the colour `right`. */
+export const createTwoColourImage = (width: number, height: number, right = '#00f') =>
   sharp({ create: { width: width / 2, height, channels: 3, background: '#f00' } }).extend({
     right: width / 2,
     background: right,
   });
 
-/** Readers stop at the end of the picture, so what follows only adds to the size. */
-export const paddedTo = (megabytes: number, bytes: Buffer) =>
+/** Decoders ignore trailing bytes, so the padding changes only the file size. */
+export const padToMegabytes = (megabytes: number, bytes: Buffer) =>
   Buffer.concat([bytes], megabytes * MIB);
 
-/** A picture's size, and the colours of its first and last pixel, as in `f00f`. */
-export async function describePicture(bytes: Buffer) {
+/** Returns an image's size, and the colours of its first and last pixel, as in `f00f`. */
+export async function inspectImage(bytes: Buffer) {
   const { format, width, height, exif } = await sharp(bytes).metadata();
   const pixels = await sharp(bytes).ensureAlpha().raw().toBuffer();
   const corners = [pixels.subarray(0, 4), pixels.subarray(-4)].map((pixel) =>
@@ -37,14 +37,14 @@ export async function describePicture(bytes: Buffer) {
   return { format, width, height, corners, hasMetadata: !!exif };
 }
 
-/** From an open menu. `file` may also be a path. */
-export async function choose({ page }: Phone, file: PickedFile | string) {
+/** Picks `file`, which may be a path, from an open attachment menu. */
+export async function pickFile({ page }: Phone, file: PickedFile | string) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a photo' }).click();
   await (await chooser).setFiles(file);
 }
 
-export const expectDrawn = (within: Locator, width: number) =>
+export const expectImageLoaded = (within: Locator, width: number) =>
   expect
     .poll(() => within.locator('img').evaluateAll((all) => all.map((img) => img.naturalWidth)))
     .toEqual([width]);

@@ -6,30 +6,30 @@ import type { Phone } from './phone';
 /** Adds members who never sign in, named "Member 1" and so on. */
 export const seedMembersWithTags = (server: TestServer, groupId: string, size: number) =>
   server.database.query(
-    `with crowd as (
+    `with new_users as (
        insert into users (email, user_code, display_name, interest_tags)
        select gen_random_uuid(), gen_random_uuid(), 'Member ' || n, '{taxi}' from generate_series(1, $2::int) n
        returning id
      ), counted as (update conversations set member_count = member_count + $2 where id = $1)
-     insert into memberships (conversation_id, user_id) select $1, id from crowd`,
+     insert into memberships (conversation_id, user_id) select $1, id from new_users`,
     [groupId, size],
   );
 
-export const buttonIn = (scope: Locator, name: string | RegExp) =>
+export const getButton = (scope: Locator, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
 
 export const getSheet = ({ page }: Phone, name: string) =>
   page.getByRole('dialog', { name, exact: true });
 
 /** Lists recycle their rows, so the order on screen is not the order in the page. */
-export const labelsFromTheTop = (rows: Locator) =>
+export const getLabelsInScreenOrder = (rows: Locator) =>
   rows.evaluateAll((elements) =>
     elements
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((element) => element.getAttribute('aria-label')),
   );
 
-/** Two taps with no time between them for anything to redraw. */
+/** Clicks `target` twice with no render in between. */
 export async function doubleTap(target: Locator) {
   await expect(target).toBeEnabled();
   await target.evaluate((element: HTMLElement) => {
@@ -38,9 +38,9 @@ export async function doubleTap(target: Locator) {
   });
 }
 
-/** From Talk to the members of its group. */
+/** Navigates from Talk to the Members screen of its group, and returns that screen. */
 export async function openMembers({ button, screen }: Phone) {
   await button('Open chat').click();
-  await buttonIn(screen('Chat'), /, Members$/).click();
+  await getButton(screen('Chat'), /, Members$/).click();
   return screen('Members');
 }

@@ -126,9 +126,9 @@ function installProbe(measureBlock, worklet, prefix) {
   window.fakeMicrophone = {
     isMicrophoneOn: () => tracks.some((track) => track.readyState === 'live'),
 
-    playTones(notes) {
+    playTones(tones) {
       const { sampleRate } = microphoneInput.context;
-      const samples = notes.flatMap(({ hertz, ms }) =>
+      const samples = tones.flatMap(({ hertz, ms }) =>
         Array.from({ length: (ms * sampleRate) / 1000 }, (_, index) =>
           Math.sin((2 * Math.PI * hertz * index) / sampleRate),
         ),

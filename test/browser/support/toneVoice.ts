@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 
 /**
  * Headless Chromium has no voice, and system speech would bypass the audio probe. This voice plays
- * one note for each key of `pitches` that an utterance contains, in the order of the keys.
+ * one tone for each key of `pitches` that an utterance contains, in the order of the keys.
  */
 export const installToneVoice = (page: Page, pitches: Record<string, number>) =>
   page.evaluate((pitches) => {
     const { context } = window.farhailPhone.speaker;
     const { sampleRate } = context;
-    const renderNote = (hertz) =>
+    const renderTone = (hertz) =>
       Array.from(
         { length: 0.3 * sampleRate },
         (_, index) => 0.3 * Math.sin((2 * Math.PI * hertz * index) / sampleRate),
@@ -19,7 +19,7 @@ export const installToneVoice = (page: Page, pitches: Record<string, number>) =>
     speechSynthesis.speak = (utterance) => {
       const samples = Object.entries(pitches)
         .filter(([phrase]) => utterance.text.includes(phrase))
-        .flatMap(([, hertz]) => renderNote(hertz));
+        .flatMap(([, hertz]) => renderTone(hertz));
       const buffer = new AudioBuffer({ length: samples.length, sampleRate });
       buffer.getChannelData(0).set(samples);
       source = new AudioBufferSourceNode(context, { buffer });

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-const SLIDE_STEPS = 8;
+const MOVE_STEP_COUNT = 8;
 
 interface Point {
   x: number;
@@ -15,25 +15,28 @@ export async function centreOf(target: Locator): Promise<Point> {
 /** Resolves once `target` is visible and has the same box in two consecutive frames. */
 export const waitUntilStable = (target: Locator) => target.scrollIntoViewIfNeeded();
 
-/** Puts a finger down. Unlike a mouse, a real touch can scroll a list or be cancelled. */
-export async function fingerOn(target: Locator) {
+/** Starts a touch on `target`. Unlike a mouse, a real touch can scroll a list or be cancelled. */
+export async function startTouch(target: Locator) {
   const page = target.page();
   const devtools = await page.context().newCDPSession(page);
-  const touch = (type: string, ...touchPoints: Point[]) =>
+  const dispatchTouch = (type: string, ...touchPoints: Point[]) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   await waitUntilStable(target);
-  let at = await centreOf(target);
-  await touch('touchStart', at);
+  let position = await centreOf(target);
+  await dispatchTouch('touchStart', position);
 
   return {
-    async slideTo(goal: Point) {
-      for (let left = SLIDE_STEPS; left > 0; left--) {
-        at = { x: at.x + (goal.x - at.x) / left, y: at.y + (goal.y - at.y) / left };
-        await touch('touchMove', at);
+    async moveTo(destination: Point) {
+      for (let remainingSteps = MOVE_STEP_COUNT; remainingSteps > 0; remainingSteps--) {
+        position = {
+          x: position.x + (destination.x - position.x) / remainingSteps,
+          y: position.y + (destination.y - position.y) / remainingSteps,
+        };
+        await dispatchTouch('touchMove', position);
       }
     },
-    lift: () => touch('touchEnd'),
-    cancel: () => touch('touchCancel'),
+    end: () => dispatchTouch('touchEnd'),
+    cancel: () => dispatchTouch('touchCancel'),
   };
 }
