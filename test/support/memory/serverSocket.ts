@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { UploadChunk, ApiError, SendRequest, SOCKET, type ClientEvents } from '@farhail/protocol';
-import type { MemoryServer, ServerSocket } from './server';
+import type { MemoryServer } from './server';
+import type { ServerSocket } from './serverState';
 
 /** The server's end of one socket. Upload chunks are discarded when it closes. */
 export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
   const { userId, emit } = socket;
   const openClips = new Map<string, UploadChunk[]>();
 
-  function assemble({ mediaKey, size = 0, sha256 }: Extract<SendRequest, { kind: 'voice' }>) {
+  function assembleClip({ mediaKey, size = 0, sha256 }: Extract<SendRequest, { kind: 'voice' }>) {
     const file = Buffer.alloc(size);
     for (const { offset, bytes } of openClips.get(mediaKey) ?? [])
       Buffer.from(bytes).copy(file, offset);
@@ -16,16 +17,16 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       server.media.set(mediaKey, new Uint8Array(file));
   }
 
-  function write(request: SendRequest) {
+  function handleSend(request: SendRequest) {
     const messages = server.messagesIn(request.conversationId);
-    const first = messages.find(
-      (one) => one.clientId === request.clientId && one.senderId === userId,
+    const duplicate = messages.find(
+      (message) => message.clientId === request.clientId && message.senderId === userId,
     );
-    if (first && server.isDeleted(first))
+    if (duplicate && server.isDeleted(duplicate))
       throw new ApiError('message_deleted', 'This message was deleted.');
-    if (first) return first;
+    if (duplicate) return duplicate;
     server.membership(request.conversationId, userId);
-    if (request.kind === 'voice') assemble(request);
+    if (request.kind === 'voice') assembleClip(request);
     if (
       'mediaKey' in request &&
       !(server.media.has(request.mediaKey) && server.slots.delete(request.mediaKey))
@@ -38,17 +39,17 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
     send(request) {
       const { clientId } = request;
       try {
-        const message = write(SendRequest.parse(request));
+        const message = handleSend(SendRequest.parse(request));
         emit('ack', { clientId, message: { ...message, ...server.entryFor(userId, message) } });
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         emit('ack', { clientId, error: error.toErrorBody() });
       }
     },
-    piece(piece) {
-      openClips.set(piece.mediaKey, [
-        ...(openClips.get(piece.mediaKey) ?? []),
-        UploadChunk.parse(piece),
+    piece(chunk) {
+      openClips.set(chunk.mediaKey, [
+        ...(openClips.get(chunk.mediaKey) ?? []),
+        UploadChunk.parse(chunk),
       ]);
       if (openClips.size > SOCKET.maxOpenClips) openClips.delete([...openClips.keys()][0]);
     },

@@ -1,0 +1,73 @@
+import { SOCKET, type Message } from '@farhail/protocol';
+import type { ServerState } from './serverState';
+import type { ServerViews } from './serverViews';
+import { encodeClip } from './sound';
+
+/** The in-memory server's operations on messages. */
+export function createMessageOperations(
+  state: ServerState,
+  { entryFor, getDeletion }: ServerViews,
+) {
+  const { accounts, groups, media, deletionRevisions } = state;
+
+  /** Assigns a message its `seq`, stores it and delivers it. */
+  function post(
+    conversationId: string,
+    senderId: string,
+    { ageMs, ...content }: Partial<Message> & { ageMs?: number },
+  ): Message {
+    const { group } = state.membership(conversationId, senderId);
+    const message: Message = {
+      id: state.newId(),
+      clientId: state.newId(),
+      conversationId,
+      seq: ++group.lastSeq,
+      senderId,
+      senderName: accounts.get(senderId)!.displayName,
+      senderAvatarUrl: null,
+      kind: 'text',
+      ...{ body: null, mediaKey: null, mediaUrl: null, posterUrl: null, lat: null, lng: null },
+      ...{ width: null, height: null, durationMs: null, levels: null },
+      status: 'sent',
+      createdAt: state.timestamp(),
+      ...content,
+    };
+    if (ageMs) message.spokenAt = new Date(Date.parse(message.createdAt) - ageMs).toISOString();
+    group.messages.push(message);
+    const clip = message.kind === 'voice' ? media.get(message.mediaKey!) : undefined;
+    for (const userId of group.members.keys()) {
+      const entry = entryFor(userId, message);
+      const isInline = clip && clip.length <= SOCKET.windowBytes && userId !== senderId;
+      state.to(userId)('message', isInline && 'id' in entry ? { ...entry, clip } : entry);
+    }
+    return message;
+  }
+
+  return {
+    post,
+
+    /** Stores and delivers a clip from `senderId`, who needs no client. */
+    sendClip(
+      conversationId: string,
+      senderId: string,
+      words: string,
+      durationMs = 1000,
+      bytes = encodeClip(words, durationMs),
+    ) {
+      const mediaKey = state.newId();
+      media.set(mediaKey, bytes);
+      return post(conversationId, senderId, { kind: 'voice', mediaKey, durationMs });
+    },
+
+    /** Deletes `messages` of one group. `messagesIn` and `media` keep them, for a test's checks. */
+    deleteMessages(...messages: Message[]) {
+      const [{ conversationId }] = messages;
+      const group = groups.get(conversationId)!;
+      const afterRevision = group.deletionRevision;
+      group.deletionRevision = ++group.lastRevision;
+      for (const { id } of messages) deletionRevisions.set(id, group.deletionRevision);
+      for (const userId of group.members.keys())
+        state.to(userId)('message.deleted', getDeletion(conversationId, afterRevision));
+    },
+  };
+}
