@@ -7,59 +7,61 @@ let server;
 beforeAll(async () => void (server = await startTestServer({ limits: NO_LIMITS })));
 afterAll(() => server.close());
 
-const callsOn = (phone) => phone.session.calls.state.getState();
-const QUIET = { incoming: [], outgoing: null };
+const getCallState = (phone) => phone.session.calls.state.getState();
+const NO_CALLS = { incoming: [], outgoing: null };
 
-async function twoContacts() {
+async function createContactPair() {
   const people = await Promise.all([signIn(server, 'Ana'), signIn(server, 'Ben')]);
   const { conversationId: id } = await createAcceptedContact(...people);
   const phones = await Promise.all(people.map((person) => livePhone(server, person)));
-  const connections = [0, 0];
-  phones.forEach((phone, at) => {
+  const connectionCounts = [0, 0];
+  phones.forEach((phone, index) => {
     onTestFinished(phone.switchOff);
-    phone.session.calls.onConnected(() => connections[at]++);
+    phone.session.calls.onConnected(() => connectionCounts[index]++);
   });
-  return { id, phones, connections };
+  return { id, phones, connectionCounts };
 }
 
 test('two people who call each other at once are connected', async () => {
-  const { id, phones, connections } = await twoContacts();
+  const { id, phones, connectionCounts } = await createContactPair();
   await Promise.all(phones.map(({ session }) => session.calls.ring(id)));
-  await expect.poll(() => connections).toEqual([1, 1]);
-  expect(phones.map(callsOn)).toEqual([QUIET, QUIET]);
+  await expect.poll(() => connectionCounts).toEqual([1, 1]);
+  expect(phones.map(getCallState)).toEqual([NO_CALLS, NO_CALLS]);
 });
 
-test('a caller who was off the network for the answer is connected on return', async () => {
-  const { id, phones, connections } = await twoContacts();
+test('a caller who was offline during the answer is connected after reconnecting', async () => {
+  const { id, phones, connectionCounts } = await createContactPair();
   const [ana, ben] = phones;
   await ana.session.calls.ring(id);
   ana.link.cut();
-  await waitUntil(() => callsOn(ben).incoming.length);
-  await ben.session.calls.answer(callsOn(ben).incoming[0]);
+  await waitUntil(() => getCallState(ben).incoming.length);
+  await ben.session.calls.answer(getCallState(ben).incoming[0]);
   ana.link.restore();
   ana.noticeNetworkChange();
-  await expect.poll(() => connections).toEqual([1, 1]);
+  await expect.poll(() => connectionCounts).toEqual([1, 1]);
 });
 
-test('answering a call that was just given up says so, and connects nobody', async () => {
-  const { id, phones, connections } = await twoContacts();
+test('answering a call that was just cancelled fails, and connects nobody', async () => {
+  const { id, phones, connectionCounts } = await createContactPair();
   const [ana, ben] = phones;
   await ana.session.calls.ring(id);
-  await waitUntil(() => callsOn(ben).incoming.length);
+  await waitUntil(() => getCallState(ben).incoming.length);
   ben.traffic.lost.add('call');
   ana.session.calls.hangUp();
   await waitUntil(() => ben.session.conversationStore.find(id).notice);
-  await expect(ben.session.calls.answer(callsOn(ben).incoming[0])).rejects.toThrow('has ended');
-  expect(phones.map(callsOn)).toEqual([QUIET, QUIET]);
-  expect(connections).toEqual([0, 0]);
+  await expect(ben.session.calls.answer(getCallState(ben).incoming[0])).rejects.toThrow(
+    'has ended',
+  );
+  expect(phones.map(getCallState)).toEqual([NO_CALLS, NO_CALLS]);
+  expect(connectionCounts).toEqual([0, 0]);
 });
 
 test('a caller who restarts the app sees the ringing call, and is connected by the answer', async () => {
-  const { id, phones } = await twoContacts();
+  const { id, phones } = await createContactPair();
   const [ana, ben] = phones;
   await ana.session.calls.ring(id);
   await ana.launch();
-  await expect.poll(() => callsOn(ana).outgoing).toMatchObject({ state: 'ringing' });
+  await expect.poll(() => getCallState(ana).outgoing).toMatchObject({ state: 'ringing' });
 
   const connectedCall = new Promise((resolve) => ana.session.calls.onConnected(resolve));
   await ben.session.api.replyToCall(id, { action: 'answer' });
@@ -67,16 +69,16 @@ test('a caller who restarts the app sees the ringing call, and is connected by t
 });
 
 test('a running client ignores a call that its account places elsewhere', async () => {
-  const { id, phones } = await twoContacts();
+  const { id, phones } = await createContactPair();
   const [ana] = phones;
   const callEvent = new Promise((resolve) => ana.session.connection.on('call', resolve));
   await ana.session.api.ring(id);
   await callEvent;
-  expect(callsOn(ana).outgoing).toBeNull();
+  expect(getCallState(ana).outgoing).toBeNull();
 });
 
 test('a missed call moves its conversation to the top of the list', async () => {
-  const { id, phones } = await twoContacts();
+  const { id, phones } = await createContactPair();
   const [ana, ben] = phones;
   const { conversationStore, memberships } = ben.session;
   await memberships.create({ name: 'Newer group' });

@@ -2,7 +2,7 @@ import { onTestFinished } from 'vitest';
 import { createTestGroup, signIn } from '../support/people';
 import { livePhone } from './livePhone';
 
-/** One group on a real server, with a phone for each member until the test ends. */
+/** Creates a group on `server`, with a phone for each member until the test ends. */
 export async function createGroupWithClients(
   server: Parameters<typeof signIn>[0],
   ...names: string[]
@@ -12,9 +12,9 @@ export async function createGroupWithClients(
   const phones = await Promise.all([owner, ...others].map((person) => livePhone(server, person)));
   phones.forEach((phone) => onTestFinished(phone.switchOff));
 
-  async function stored(after = 0) {
+  async function listStoredMessages(after = 0) {
     const { items, next } = await owner.api.history(id, { after });
-    return next === null ? items : [...items, ...(await stored(next))];
+    return next === null ? items : [...items, ...(await listStoredMessages(next))];
   }
-  return { id, owner, phones, stored };
+  return { id, owner, phones, listStoredMessages };
 }

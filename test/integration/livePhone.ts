@@ -12,7 +12,7 @@ const TONE = await toServedClip(
 );
 const LABEL_BYTES = 64;
 // Playback is short, since no test here decodes the audio.
-const PLAYS_FOR_MS = 20;
+const PLAYBACK_DURATION_MS = 20;
 
 /** An M4A file whose last audio bytes are replaced by `words`, which the server's remux preserves. */
 export function clipSaying(words: string) {
@@ -22,48 +22,52 @@ export function clipSaying(words: string) {
 
 export function decode(bytes: Uint8Array) {
   const words = Buffer.from(bytes.subarray(-LABEL_BYTES)).toString().trimEnd();
-  return Buffer.compare(bytes, clipSaying(words)) ? null : { words, durationMs: PLAYS_FOR_MS };
+  return Buffer.compare(bytes, clipSaying(words))
+    ? null
+    : { words, durationMs: PLAYBACK_DURATION_MS };
 }
 
 export async function waitUntil(isDone: () => unknown) {
   while (!isDone()) await sleep(2);
 }
 
-/** The real radio on a fake phone, signed in to a real server through a link of its own. */
+/** Returns the real client on a fake device, signed in to `server` through its own link proxy. */
 export async function livePhone(
   server: Parameters<typeof signIn>[0],
   { email }: TestPerson,
   { shape, parts }: { shape?: LinkShape; parts?: PhoneOptions['parts'] } = {},
 ) {
   const link = await startLinkProxy(server.url, shape);
-  const wire = createServerTransport(link.url);
+  const serverTransport = createServerTransport(link.url);
   const traffic = {
     dials: 0,
     requests: [] as string[],
-    /** Server events by name, and requests by path, that get lost. */
+    /** Server events by name, and requests by path, to drop. */
     lost: new Set<string>(),
-    damagesNextPiece: false,
+    corruptsNextChunk: false,
   };
   const transport: Transport = {
-    ...wire,
+    ...serverTransport,
     request(call) {
       traffic.requests.push(call.path);
-      return traffic.lost.has(call.path) ? Promise.reject(new NetworkError()) : wire.request(call);
+      return traffic.lost.has(call.path)
+        ? Promise.reject(new NetworkError())
+        : serverTransport.request(call);
     },
     openSocket(token, handlers) {
       traffic.dials++;
-      const line = wire.openSocket(token, {
+      const socket = serverTransport.openSocket(token, {
         ...handlers,
         onEvent: (name, ...args) => traffic.lost.has(name) || handlers.onEvent(name, ...args),
       });
       return {
-        ...line,
+        ...socket,
         emit(name, ...args) {
-          if (name === 'piece' && traffic.damagesNextPiece) {
-            traffic.damagesNextPiece = false;
+          if (name === 'piece' && traffic.corruptsNextChunk) {
+            traffic.corruptsNextChunk = false;
             args[0].bytes.reverse();
           }
-          line.emit(name, ...args);
+          socket.emit(name, ...args);
         },
       };
     },
@@ -86,14 +90,14 @@ export async function livePhone(
     unsent: () => phone.session.outbox.state.getState().items,
 
     /** Resolves once the clip is stored. */
-    async talk(conversationId: string, words: string, inMidHold = async () => {}) {
+    async talk(conversationId: string, words: string, duringRecording = async () => {}) {
       const { pushToTalk } = phone.session;
       phone.microphone.words = words;
       pushToTalk.press(conversationId);
       // The minimum length counts from the start of the recording.
       await waitUntil(() => pushToTalk.state.getState().phase !== 'opening');
       await sleep(CLIP.minMs + 50);
-      await inMidHold();
+      await duringRecording();
       pushToTalk.release();
       await pushToTalk.interruptRecording();
     },

@@ -41,17 +41,17 @@ function expireSignedUrls() {
 }
 
 test('a video sent in parts is stored whole, as one file', async () => {
-  const { id: groupId, phones, stored } = await createGroupWithClients(server, 'Ana');
+  const { id: groupId, phones, listStoredMessages } = await createGroupWithClients(server, 'Ana');
   await sendVideo(phones[0], groupId);
-  await expect.poll(stored).toHaveLength(1);
+  await expect.poll(listStoredMessages).toHaveLength(1);
 
-  const [{ mediaKey, mediaUrl }] = await stored();
+  const [{ mediaKey, mediaUrl }] = await listStoredMessages();
   expect((await download(server, mediaUrl)).bytes.equals(VIDEO_BYTES)).toBe(true);
   await expect.poll(() => getStoredKeys(mediaKey)).toEqual([mediaKey]);
 });
 
 test('a video upload waits until the clip being recorded is sent', async () => {
-  const { id: groupId, phones, stored } = await createGroupWithClients(server, 'Ana');
+  const { id: groupId, phones, listStoredMessages } = await createGroupWithClients(server, 'Ana');
   const [talker] = phones;
   const keysBefore = storedKeys(server);
 
@@ -61,7 +61,7 @@ test('a video upload waits until the clip being recorded is sent', async () => {
     expect(storedKeys(server)).toEqual(keysBefore);
   });
 
-  await expect.poll(stored).toMatchObject([{ kind: 'voice' }, { kind: 'video' }]);
+  await expect.poll(listStoredMessages).toMatchObject([{ kind: 'voice' }, { kind: 'video' }]);
 });
 
 test('a part that does not start where the last one ended is rejected', async () => {

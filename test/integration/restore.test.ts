@@ -6,7 +6,7 @@ import { createGroupWithClients } from './groupFixture';
 
 const isPgDumpMissing = !process.env.CI && spawnSync('pg_dump', ['--version']).status !== 0;
 
-async function createTemporaryHome() {
+async function createTemporaryStorage() {
   const home = await createServerStorage();
   onTestFinished(home.remove);
   return home;
@@ -20,7 +20,7 @@ async function startServer(home, port = 0) {
 
 /** Dumps `source` now, and restores the dump into a new database and media directory. */
 async function restoreCopy(source) {
-  const copy = await createTemporaryHome();
+  const copy = await createTemporaryStorage();
   const dump = execFileSync('pg_dump', ['--format', 'custom', source.database.url]);
   execFileSync('pg_restore', ['--no-owner', '--dbname', copy.database.url], { input: dump });
   cpSync(source.mediaDir, copy.mediaDir, { recursive: true });
@@ -29,13 +29,13 @@ async function restoreCopy(source) {
 
 /** Ben hears two clips and goes offline. The server restarts, and Ana sends two more clips. */
 async function sendClipsAcrossRestart({ isRestored }) {
-  const home = await createTemporaryHome();
+  const home = await createTemporaryStorage();
   const server = await startServer(home);
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   await ana.talk(id, '1');
   await expect.poll(ben.speaker.getPlayedClips).toHaveLength(1);
-  const nextHome = isRestored ? await restoreCopy(home) : home;
+  const nextStorage = isRestored ? await restoreCopy(home) : home;
   await ana.talk(id, '2');
   await expect.poll(ben.speaker.getPlayedClips).toHaveLength(2);
   // Without its ack, Ana would send the clip again to the restored server.
@@ -43,7 +43,7 @@ async function sendClipsAcrossRestart({ isRestored }) {
   ben.link.cut();
 
   await server.close();
-  await startServer(nextHome, Number(new URL(server.url).port));
+  await startServer(nextStorage, Number(new URL(server.url).port));
   ana.noticeNetworkChange();
   for (const words of ['3', '4']) await ana.talk(id, words);
   await expect.poll(ana.unsent).toEqual([]);

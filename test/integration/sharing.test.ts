@@ -24,17 +24,17 @@ async function createSharingPair() {
   phones.forEach((phone) => onTestFinished(phone.switchOff));
   const [phone, viewer] = phones;
   const pinStore = viewer.session.createPinStore(id);
-  const pins = () => pinStore.state.getState().pins;
+  const getPins = () => pinStore.state.getState().pins;
   pinStore.subscribe();
 
   await phone.session.sharing.start(id, 15);
   gps.fixAt(0);
-  await expect.poll(pins).toMatchObject([matchPinAt(0)]);
+  await expect.poll(getPins).toMatchObject([matchPinAt(0)]);
   expect(gps.hasTask).toBe(true);
-  return { ana, ben, id, gps, phone, viewer, pins };
+  return { ana, ben, id, gps, phone, viewer, getPins };
 }
 
-/** Locks the phone, freezes its timers, and moves on both its clock and the server's. */
+/** Locks the phone, freezes its timers, and advances both its clock and the server's. */
 function lockAndAdvanceClock(phone, ms) {
   phone.lock();
   phone.freezeTimers();
@@ -43,7 +43,7 @@ function lockAndAdvanceClock(phone, ms) {
 }
 
 test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone and the task stops', async () => {
-  const { id, gps, phone, pins } = await createSharingPair();
+  const { id, gps, phone, getPins } = await createSharingPair();
   lockAndAdvanceClock(phone, 16 * MINUTE);
   phone.traffic.requests.length = 0;
   gps.fixAt(500);
@@ -52,48 +52,48 @@ test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone an
   await expect(phone.session.api.updateSharedLocation(id, placeAt(500))).rejects.toMatchObject({
     code: 'share_ended',
   });
-  await expect.poll(pins).toEqual([]);
+  await expect.poll(getPins).toEqual([]);
 });
 
 test('a locked phone that has lost its socket still moves its pin', async () => {
-  const { gps, phone, pins } = await createSharingPair();
+  const { gps, phone, getPins } = await createSharingPair();
   lockAndAdvanceClock(phone, MINUTE);
   gps.fixAt(500);
-  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
+  await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.connection.isOnline()).toBe(false);
 });
 
-test('a share goes on after the phone restarts', async () => {
-  const { gps, phone, pins } = await createSharingPair();
+test('a share continues after the phone restarts', async () => {
+  const { gps, phone, getPins } = await createSharingPair();
   gps.hasTask = false;
   await phone.launch();
   gps.fixAt(500);
-  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
+  await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(gps.hasTask).toBe(true);
 });
 
 test('Stop with no network ends the task at once, and the pin when the network is back', async () => {
-  const { id, gps, phone, pins } = await createSharingPair();
+  const { id, gps, phone, getPins } = await createSharingPair();
   phone.link.cut();
   phone.session.sharing.stop(id);
   await waitUntil(() => !gps.hasTask);
   // Stored after the stop, so the stop is stored too.
   await phone.session.outbox.addText(id, 'Off the map');
   await phone.launch();
-  expect(pins()).toHaveLength(1);
+  expect(getPins()).toHaveLength(1);
 
   phone.link.restore();
   phone.noticeNetworkChange();
-  await expect.poll(pins).toEqual([]);
+  await expect.poll(getPins).toEqual([]);
   expect(gps.hasTask).toBe(false);
 });
 
 test('stopping and at once starting again leaves the new share running', async () => {
-  const { id, gps, phone, pins } = await createSharingPair();
+  const { id, gps, phone, getPins } = await createSharingPair();
   phone.session.sharing.stop(id);
   gps.fixAt(500);
   await phone.session.sharing.start(id, 60);
-  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
+  await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.sharing.state.getState().shares).toMatchObject([{ minutes: 60 }]);
   expect(gps.hasTask).toBe(true);
 });
@@ -103,11 +103,11 @@ test.each([
   ['leaves', ({ phone, id }) => phone.session.memberships.leave(id)],
   ['is removed', ({ ana, ben, id }) => ben.api.deleteMembership(id, ana.id)],
   ['stops on another phone', ({ ana, id }) => ana.api.stopShare(id)],
-])('when the sharer %s, the task stops and the pin goes', async (_, end) => {
+])('when the sharer %s, the task stops and the pin is removed', async (_, end) => {
   const pair = await createSharingPair();
   await end(pair);
   await expect.poll(() => pair.gps.hasTask).toBe(false);
-  await expect.poll(pair.pins).toEqual([]);
+  await expect.poll(pair.getPins).toEqual([]);
 });
 
 /** Ana signs in on a second phone while her first one shares. */
@@ -124,10 +124,10 @@ async function createSecondPhone() {
 }
 
 test('a second phone stops the first phone’s share', async () => {
-  const { id, gps, pins, secondPhone } = await createSecondPhone();
+  const { id, gps, getPins, secondPhone } = await createSecondPhone();
   secondPhone.session.sharing.stop(id);
   await expect.poll(() => gps.hasTask).toBe(false);
-  await expect.poll(pins).toEqual([]);
+  await expect.poll(getPins).toEqual([]);
 });
 
 test('a second phone drops a share that ended while it was offline', async () => {
@@ -146,10 +146,10 @@ test('the first phone stops its task when a second phone takes over the share', 
 });
 
 test('an open map shows a move that it missed while offline', async () => {
-  const { id, phone, viewer, pins } = await createSharingPair();
+  const { id, phone, viewer, getPins } = await createSharingPair();
   viewer.link.cut();
   await phone.session.api.updateSharedLocation(id, placeAt(500));
   viewer.link.restore();
   viewer.noticeNetworkChange();
-  await expect.poll(pins).toMatchObject([matchPinAt(500)]);
+  await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
 });

@@ -8,7 +8,7 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-test('a frozen app with an open socket gets one tone for three clips, and a tap plays them all', async () => {
+test('a frozen app with an open socket gets one push for three clips, and a tap plays them all', async () => {
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben', 'Cy');
   const [ana, ben] = phones;
   ben.lock();
@@ -26,58 +26,58 @@ test('a frozen app with an open socket gets one tone for three clips, and a tap 
   expect([ben.tones, ben.traffic.dials]).toEqual([[], 1]);
 });
 
-test('a locked phone hears a clip but is spared its speaking indicator, until it is unlocked', async () => {
+test('a locked phone plays a clip but receives no speaking events until it is unlocked', async () => {
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   const indicators = [];
-  const untilServerKnows = () => ben.session.connection.emitWithAck('read', { conversationId: id });
+  const waitForRoundTrip = () => ben.session.connection.emitWithAck('read', { conversationId: id });
   ben.session.connection.on('member.speaking', ({ speaking }) => indicators.push(speaking));
   ben.lock();
-  await untilServerKnows();
-  await ana.talk(id, 'pocket');
-  await expect.poll(ben.speaker.getPlayedClips).toEqual(['pocket']);
+  await waitForRoundTrip();
+  await ana.talk(id, 'locked');
+  await expect.poll(ben.speaker.getPlayedClips).toEqual(['locked']);
   expect(indicators).toEqual([]);
 
   ben.unlock();
-  await untilServerKnows();
-  await ana.talk(id, 'hand');
+  await waitForRoundTrip();
+  await ana.talk(id, 'unlocked');
   await expect.poll(() => indicators).toContain(true);
 });
 
 test.each(['before', 'after'])(
   'a link cut in mid-hold, and back %s the release, loses nothing',
   async (when) => {
-    const { id, phones, stored } = await createGroupWithClients(server, 'Ana', 'Ben');
+    const { id, phones, listStoredMessages } = await createGroupWithClients(server, 'Ana', 'Ben');
     const [ana, ben] = phones;
-    const speakers = () => ben.session.speakers.getState()[id];
+    const getSpeakerIds = () => ben.session.speakers.getState()[id];
     async function reconnect() {
       ana.link.restore();
       ana.noticeNetworkChange();
       await expect.poll(ana.session.connection.isOnline).toBe(true);
     }
-    await ana.talk(id, 'tunnel', async () => {
-      await expect.poll(speakers).toHaveLength(1);
+    await ana.talk(id, 'offline', async () => {
+      await expect.poll(getSpeakerIds).toHaveLength(1);
       ana.link.cut();
-      await expect.poll(speakers).toEqual([]);
+      await expect.poll(getSpeakerIds).toEqual([]);
       if (when === 'before') await reconnect();
     });
     if (when === 'after') await reconnect();
     await ana.talk(id, 'next');
 
-    await expect.poll(ben.speaker.getPlayedClips).toEqual(['tunnel', 'next']);
-    expect(await stored()).toHaveLength(2);
+    await expect.poll(ben.speaker.getPlayedClips).toEqual(['offline', 'next']);
+    expect(await listStoredMessages()).toHaveLength(2);
   },
 );
 
-test('a clip damaged on its way is sent again and heard once', async () => {
-  const { id, phones, stored } = await createGroupWithClients(server, 'Ana', 'Ben');
+test('a clip corrupted in transit is sent again and heard once', async () => {
+  const { id, phones, listStoredMessages } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
-  ana.traffic.damagesNextPiece = true;
+  ana.traffic.corruptsNextChunk = true;
   await ana.talk(id, 'intact');
 
   await expect.poll(ben.speaker.getPlayedClips).toEqual(['intact']);
   expect(ana.traffic.requests.filter((path) => path === '/media')).toHaveLength(2);
-  expect(await stored()).toHaveLength(1);
+  expect(await listStoredMessages()).toHaveLength(1);
 });
 
 test('a phone signs itself out when its account is deleted on another', async () => {

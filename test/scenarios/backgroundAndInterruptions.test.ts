@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
-test('a phone call that takes the network too is followed by every clip, in order', async () => {
+test('a phone call that also cuts the network is followed by every clip, in order', async () => {
   const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.speaker.fault = 'call';
@@ -19,7 +19,7 @@ test('a phone call that takes the network too is followed by every clip, in orde
   expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y', 'Z'], []]);
 });
 
-test('a late, earlier clip goes ahead of one that a phone call has kept silent', async () => {
+test('a late, earlier clip plays before one that a phone call has blocked', async () => {
   const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.speaker.fault = 'call';
   ben.link.getEventDelaysMs = (_name, { conversationId }) => [
@@ -72,7 +72,7 @@ test('a clip paused before its first progress event resumes before a late, earli
   expect(ben.speaker.getPlayedClips()).toEqual(['paused', 'late']);
 });
 
-test('with locked auto-play off, a replay cut by a phone call does not sound from the pocket', async () => {
+test('with locked auto-play off, a replay cut by a phone call does not resume while locked', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.session.settings.change({ autoPlayLocked: false });
   sendClip(north, 'X', 3 * SECOND);
@@ -162,24 +162,24 @@ test('clips made before and after a restart that reset the clock keep their orde
   expect(ben.speaker.getPlayedClips()).toEqual(['before', 'after']);
 });
 
-test('an app killed again and again as it starts still hears each missed clip once', async () => {
+test('an app killed repeatedly during startup still hears each missed clip once', async () => {
   const { ben, north, south, advanceTime, sendClip } = await createGroupFixture();
   ben.kill();
-  const said = ['W', 'X', 'Y', 'Z'];
-  for (const [index, words] of said.entries()) {
+  const expectedClips = ['W', 'X', 'Y', 'Z'];
+  for (const [index, words] of expectedClips.entries()) {
     sendClip(index % 2 ? north : south, words);
     await advanceTime();
   }
   ben.disk.delayMs = () => 2;
-  for (let livesMs = 0; livesMs < 200; livesMs += 3) {
+  for (let uptimeMs = 0; uptimeMs < 200; uptimeMs += 3) {
     void ben.launch();
-    await advanceTime(livesMs);
+    await advanceTime(uptimeMs);
   }
   await advanceTime(10 * SECOND);
-  expect(ben.speaker.getPlayedClips()).toEqual(said);
+  expect(ben.speaker.getPlayedClips()).toEqual(expectedClips);
 });
 
-test('a damaged cursor neither replays a group’s history nor loses what was missed', async () => {
+test('a corrupt cursor neither replays a group’s history nor loses what was missed', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   sendClip(north, 'before');
   await advanceTime(MINUTE);
@@ -192,7 +192,7 @@ test('a damaged cursor neither replays a group’s history nor loses what was mi
   expect(ben.speaker.getPlayedClips()).toEqual(['before', 'missed']);
 });
 
-test('a clip heard on a full phone is not played again after room is made and the app restarts', async () => {
+test('a clip heard with a full disk is not played again after space is freed and the app restarts', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   sendClip(north, 'X', 3 * SECOND);
   await advanceTime(SECOND);
@@ -205,7 +205,7 @@ test('a clip heard on a full phone is not played again after room is made and th
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
-test('an unsent clip deleted on a full phone is not sent after a restart', async () => {
+test('an unsent clip deleted with a full disk is not sent after a restart', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'regretted');

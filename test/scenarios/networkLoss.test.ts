@@ -2,14 +2,14 @@ import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
-test('opening the app after a tunnel does not wait for the try that went into it', async () => {
+test('opening the app after an outage does not wait for a stalled connection attempt', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.link.silence();
   sendClip(north, 'X');
   await advanceTime(5 * MINUTE);
-  const tries = ben.link.dialledAt.length;
-  while (ben.link.dialledAt.length === tries) await advanceTime(SECOND);
+  const attemptCount = ben.link.dialledAt.length;
+  while (ben.link.dialledAt.length === attemptCount) await advanceTime(SECOND);
 
   ben.link.restore();
   ben.unlock();
@@ -17,7 +17,7 @@ test('opening the app after a tunnel does not wait for the try that went into it
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
-test('an app opened just before the end of a long tunnel is back within seconds of it', async () => {
+test('an app opened just before the end of a long outage reconnects within seconds', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   ben.lock();
   ben.link.cut();
@@ -30,21 +30,21 @@ test('an app opened just before the end of a long tunnel is back within seconds 
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
-test('a link that drops every few seconds doubles and reorders nothing, either way', async () => {
+test('a link that drops every few seconds duplicates and reorders nothing, in either direction', async () => {
   const { ana, ben, north, south, advanceTime } = await createGroupFixture();
-  const said = Array.from({ length: 12 }, (_, index) => `clip ${index}`);
+  const expectedClips = Array.from({ length: 12 }, (_, index) => `clip ${index}`);
   for (const { link } of [ana, ben]) link.latencyMs = () => 150;
-  for (const [index, words] of said.entries()) {
+  for (const [index, words] of expectedClips.entries()) {
     await ana.talk(index % 2 ? north : south, words, index % 3 ? 600 : 5 * SECOND);
     await advanceTime(70 * index);
     for (const phone of [ana, ben]) phone.link.cut();
     for (const phone of [ana, ben]) await phone.reconnect();
   }
   await advanceTime(MINUTE);
-  expect(ben.speaker.getPlayedClips()).toEqual(said);
+  expect(ben.speaker.getPlayedClips()).toEqual(expectedClips);
 });
 
-test('a clip begun as the network returns does not overtake those made in the tunnel', async () => {
+test('a clip begun as the network returns does not overtake those recorded offline', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   await ana.talk(north, 'long', 20 * SECOND);
@@ -56,7 +56,7 @@ test('a clip begun as the network returns does not overtake those made in the tu
   expect(ben.speaker.getPlayedClips()).toEqual(['long', 'short', 'out']);
 });
 
-test('a clip that failed only because its ack was lost clears itself, unrepeated', async () => {
+test('a clip that failed only because its ack was lost leaves the outbox without a duplicate', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.getEventDelaysMs = () => [];
   await ana.talk(north, 'over');
@@ -90,17 +90,17 @@ test('two phones of one person talk at once, and each clip is heard once, by the
   expect(Object.values(phones).flatMap(({ speaker }) => speaker.playbackSegments)).toEqual([]);
 });
 
-test('a group muted on the other phone during a tunnel stays silent after it', async () => {
+test('a group muted on the other phone during an outage stays silent after it', async () => {
   const { ben, awaitWithFakeTime, north, south, advanceTime, createTestClient, sendClip } =
     await createGroupFixture();
   const tablet = await createTestClient('Ben');
   ben.link.cut();
   sendClip(north, 'chatter');
-  sendClip(south, 'wanted');
+  sendClip(south, 'expected');
   await awaitWithFakeTime(tablet.session.memberships.setMuted(north, true));
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.playbackSegments.map(({ words }) => words)).toEqual(['wanted']);
+  expect(ben.speaker.playbackSegments.map(({ words }) => words)).toEqual(['expected']);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../support/memory/environment';
 
-test('a finger that slips off and lands again makes two clips, and no sound gets in between', async () => {
+test('a release and an immediate second press make two clips, with no playback in between', async () => {
   const { ana, ben, north, advanceTime, sendClip } = await createGroupFixture();
   ana.microphone.words = 'first half';
   ana.session.pushToTalk.press(north);
@@ -21,7 +21,7 @@ test('a finger that slips off and lands again makes two clips, and no sound gets
   expect(ana.speaker.getPlayedClips()).toEqual(['X']);
 });
 
-test('a button that a rough road keeps tapping sends nothing, and the clip still ends once', async () => {
+test('repeated short presses send nothing, and the playing clip still ends once', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   sendClip(north, 'X', 4 * SECOND);
   await advanceTime(2 * SECOND);
@@ -44,27 +44,21 @@ test('a text sent while the recorder is still closing its file follows the clip'
 test.each([
   ['starting', 'startsInMs'],
   ['closing its file', 'closesInMs'],
-])(
-  'a recorder that hangs in %s is reported, and does not leave the phone deaf',
-  async (_, step) => {
-    const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
-    ana.microphone[step] = MINUTE;
-    await ana.talk(north, 'lost');
-    sendClip(north, 'X');
-    await advanceTime(15 * SECOND);
-    expect([ana.notes, ana.speaker.getPlayedClips()]).toEqual([
-      [{ kind: 'recorderFailed' }],
-      ['X'],
-    ]);
+])('a recorder that hangs in %s is reported, and does not block playback', async (_, step) => {
+  const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  ana.microphone[step] = MINUTE;
+  await ana.talk(north, 'lost');
+  sendClip(north, 'X');
+  await advanceTime(15 * SECOND);
+  expect([ana.notes, ana.speaker.getPlayedClips()]).toEqual([[{ kind: 'recorderFailed' }], ['X']]);
 
-    await advanceTime(MINUTE);
-    expect([ana.microphone.isOn, server.slots.size]).toEqual([false, 0]);
-    ana.microphone[step] = 0;
-    await ana.talk(north, 'again');
-    await advanceTime(2 * SECOND);
-    expect(ben.speaker.getPlayedClips()).toEqual(['X', 'again']);
-  },
-);
+  await advanceTime(MINUTE);
+  expect([ana.microphone.isOn, server.slots.size]).toEqual([false, 0]);
+  ana.microphone[step] = 0;
+  await ana.talk(north, 'again');
+  await advanceTime(2 * SECOND);
+  expect(ben.speaker.getPlayedClips()).toEqual(['X', 'again']);
+});
 
 test('an app suspended while the recorder closes its file sends the clip when it wakes', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
@@ -87,7 +81,7 @@ test('a press that reaches the app just after the lock button opens no microphon
   expect(ana.microphone.isOn).toBe(false);
 });
 
-test('a hold cancelled straight after a good one takes nothing from it', async () => {
+test('a cancelled recording does not affect the upload of the previous clip', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = 4;
   await ana.talk(north, 'meant', 10 * SECOND);

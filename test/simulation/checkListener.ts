@@ -40,19 +40,19 @@ function checkPlaybackAllowed(
   const { phone, staleSpans, queuedAt } = actor;
   const { words, bytes, clip, startedAt } = segment;
   const { nonMember, muted, blocked } = getRestrictions(phone.id, clip);
-  const coversUntil =
-    (until: number) =>
+  const createSpanMatcher =
+    (endTime: number) =>
     ({ from, to }: Span) =>
-      from < getSentAt(clip) && until < to;
+      from < getSentAt(clip) && endTime < to;
   ok(
     !Buffer.compare(bytes, scenario.server.media.get(clip.mediaKey!)!),
     `${words} had the wrong bytes`,
   );
   ok(clip.senderId !== phone.id, `${words} was played to its sender`);
-  ok(!nonMember.some(coversUntil(getSentAt(clip))), `${words} was played to a non-member`);
-  ok(!blocked.some(coversUntil(startedAt)), `${words} was played though blocked`);
+  ok(!nonMember.some(createSpanMatcher(getSentAt(clip))), `${words} was played to a non-member`);
+  ok(!blocked.some(createSpanMatcher(startedAt)), `${words} was played though blocked`);
   ok(
-    !muted.some(coversUntil(startedAt)) || isWithinSpans(staleSpans, queuedAt.get(clip.id)!),
+    !muted.some(createSpanMatcher(startedAt)) || isWithinSpans(staleSpans, queuedAt.get(clip.id)!),
     `${words} was played though muted`,
   );
 }

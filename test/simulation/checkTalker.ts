@@ -10,8 +10,8 @@ export interface SimulationLog {
   accepted: Map<string, Message>;
 }
 
-export const isWithinSpans = (spans: Span[], at: number) =>
-  spans.some(({ from, to }) => from <= at && at <= to);
+export const isWithinSpans = (spans: Span[], time: number) =>
+  spans.some(({ from, to }) => from <= time && time <= to);
 
 /** Checks that no message is lost, altered or reordered, and that no cancelled clip is sent. */
 export function checkTalker(

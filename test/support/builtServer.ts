@@ -8,13 +8,13 @@ import { createServerStorage, lastCode, TEST_SECRET, type ServerStorage } from '
 import { startSmtpListener } from './smtp';
 
 const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
-const KEPT_LOG_LINES = 10_000;
+const MAX_LOG_LINES = 10_000;
 
-let built: Promise<unknown> | undefined;
+let buildPromise: Promise<unknown> | undefined;
 
 /** Builds the production bundle, once per process, and returns its path. */
 export async function buildServer() {
-  await (built ??= promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIR }));
+  await (buildPromise ??= promisify(execFile)(process.execPath, ['build.js'], { cwd: SERVER_DIR }));
   return `${SERVER_DIR}/dist/index.js`;
 }
 
@@ -25,10 +25,10 @@ export async function runBuiltServer(env: Record<string, string>, nodeArgs: stri
     cwd: SERVER_DIR,
     env,
   });
-  const abandon = () => child.kill('SIGKILL');
-  process.once('exit', abandon);
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
   const exited = once(child, 'close').then(([code]) => {
-    process.off('exit', abandon);
+    process.off('exit', killChild);
     return code as number | null;
   });
 
@@ -37,7 +37,7 @@ export async function runBuiltServer(env: Record<string, string>, nodeArgs: stri
     void exited.then(() => resolve(null));
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
-        if (logLines.push(line) > 2 * KEPT_LOG_LINES) logLines.splice(0, KEPT_LOG_LINES);
+        if (logLines.push(line) > 2 * MAX_LOG_LINES) logLines.splice(0, MAX_LOG_LINES);
         if (line.includes('Farhail is listening')) resolve(JSON.parse(line).url);
       });
     }

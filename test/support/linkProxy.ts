@@ -13,7 +13,7 @@ export const LINKS = {
   twoG: { roundTripMs: 500, upBitsPerSecond: 50e3, downBitsPerSecond: 50e3 },
 } satisfies Record<string, LinkShape>;
 
-// Bytes are passed on in bursts of this much airtime, so a slow transfer trickles and is not silent.
+// Bytes are forwarded in bursts of this transmission time, so a slow transfer makes steady progress.
 const BURST_MS = 100;
 
 interface Burst {
@@ -22,67 +22,75 @@ interface Burst {
   deliver(): void;
 }
 
-/** One direction of the link. Connections take turns, so a download slows the socket but never stops it. */
-function direction(bitsPerSecond: number, delayMs: number) {
+/** One direction of the link. Connections are served round-robin, so a download slows the socket but never stops it. */
+function createChannel(bitsPerSecond: number, delayMs: number) {
   const bytesPerMs = bitsPerSecond / 8000;
-  // A Map keeps insertion order, so the first entry has the next turn.
-  const waiting = new Map<Socket, Burst[]>();
-  const onTheWay: { dueAt: number; deliver(): void }[] = [];
+  // A Map keeps insertion order, so the first entry is served next.
+  const burstQueues = new Map<Socket, Burst[]>();
+  const inFlight: { dueAt: number; deliver(): void }[] = [];
   let freeAt = 0;
   let byteCount = 0;
-  let nextTurn: NodeJS.Timeout | undefined;
+  let transmitTimer: NodeJS.Timeout | undefined;
 
   function deliverDue() {
-    while (onTheWay.length && onTheWay[0].dueAt <= performance.now() + 0.5)
-      onTheWay.shift()?.deliver();
-    if (onTheWay.length) setTimeout(deliverDue, onTheWay[0].dueAt - performance.now()).unref();
+    while (inFlight.length && inFlight[0].dueAt <= performance.now() + 0.5)
+      inFlight.shift()?.deliver();
+    if (inFlight.length) setTimeout(deliverDue, inFlight[0].dueAt - performance.now()).unref();
   }
 
-  /** Books airtime a burst ahead, so that a late timer wastes none. */
+  /** Schedules one burst ahead, so that a late timer wastes no bandwidth. */
   function transmit() {
-    clearTimeout(nextTurn);
-    for (const [from, bursts] of waiting) {
+    clearTimeout(transmitTimer);
+    for (const [from, bursts] of burstQueues) {
       const waitMs = freeAt - BURST_MS - performance.now();
-      if (waitMs > 0) return void (nextTurn = setTimeout(transmit, waitMs).unref());
+      if (waitMs > 0) return void (transmitTimer = setTimeout(transmit, waitMs).unref());
       const { size, queuedAt, deliver } = bursts.shift()!;
-      waiting.delete(from);
-      if (bursts.length) waiting.set(from, bursts);
+      burstQueues.delete(from);
+      if (bursts.length) burstQueues.set(from, bursts);
       freeAt = Math.max(freeAt, queuedAt) + size / bytesPerMs;
-      if (onTheWay.push({ dueAt: freeAt + delayMs, deliver }) === 1) deliverDue();
+      if (inFlight.push({ dueAt: freeAt + delayMs, deliver }) === 1) deliverDue();
     }
   }
 
-  function carry(from: Socket, size: number, deliver: () => void) {
+  function enqueueBurst(from: Socket, size: number, deliver: () => void) {
     byteCount += size;
-    if (!waiting.has(from)) waiting.set(from, []);
-    waiting.get(from)!.push({ size, queuedAt: performance.now(), deliver });
+    if (!burstQueues.has(from)) burstQueues.set(from, []);
+    burstQueues.get(from)!.push({ size, queuedAt: performance.now(), deliver });
     transmit();
   }
 
-  return { carry, burstBytes: Math.ceil(bytesPerMs * BURST_MS), getByteCount: () => byteCount };
+  return {
+    enqueueBurst,
+    burstBytes: Math.ceil(bytesPerMs * BURST_MS),
+    getByteCount: () => byteCount,
+  };
 }
 
 /** One phone's link to a server on loopback: shaped like a mobile network, and able to fail. */
 export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS.loopback) {
-  const up = direction(shape.upBitsPerSecond, shape.roundTripMs / 2);
-  const down = direction(shape.downBitsPerSecond, shape.roundTripMs / 2);
+  const up = createChannel(shape.upBitsPerSecond, shape.roundTripMs / 2);
+  const down = createChannel(shape.downBitsPerSecond, shape.roundTripMs / 2);
   const sockets = new Set<Socket>();
-  const deaf = new WeakSet<Socket>();
+  const silencedSockets = new WeakSet<Socket>();
   let condition: 'open' | 'cut' | 'silent' = 'open';
 
-  function relay(from: Socket, to: Socket, { carry, burstBytes }: typeof up) {
+  function relayData(from: Socket, to: Socket, { enqueueBurst, burstBytes }: typeof up) {
     sockets.add(from);
-    if (condition === 'silent') deaf.add(from);
+    if (condition === 'silent') silencedSockets.add(from);
     from.on('error', () => {});
     from.on('data', (bytes) => {
       for (let start = 0; start < bytes.length; start += burstBytes) {
         const burst = bytes.subarray(start, start + burstBytes);
-        carry(from, burst.length, () => !deaf.has(from) && to.writable && to.write(burst));
+        enqueueBurst(
+          from,
+          burst.length,
+          () => !silencedSockets.has(from) && to.writable && to.write(burst),
+        );
       }
     });
     from.on('close', () => {
       sockets.delete(from);
-      carry(from, 0, () => !deaf.has(from) && to.end());
+      enqueueBurst(from, 0, () => !silencedSockets.has(from) && to.end());
     });
   }
 
@@ -93,12 +101,12 @@ export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS
       port: Number(new URL(serverUrl).port),
       noDelay: true,
     });
-    relay(phone, server, up);
-    relay(server, phone, down);
+    relayData(phone, server, up);
+    relayData(server, phone, down);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
-  /** Ends every connection and refuses new ones, like airplane mode. */
+  /** Ends every connection and rejects new ones, like airplane mode. */
   function cut() {
     condition = 'cut';
     sockets.forEach((socket) => socket.destroy());
@@ -109,10 +117,10 @@ export async function startLinkProxy(serverUrl: string, shape: LinkShape = LINKS
     /** Returns how many bytes have entered the link in each direction. */
     getByteCounts: () => ({ up: up.getByteCount(), down: down.getByteCount() }),
     cut,
-    /** Drops all traffic and closes nothing, like a tunnel. Those connections never recover. */
+    /** Drops all traffic and closes nothing. Those connections never recover. */
     silence() {
       condition = 'silent';
-      sockets.forEach((socket) => deaf.add(socket));
+      sockets.forEach((socket) => silencedSockets.add(socket));
     },
     restore() {
       condition = 'open';

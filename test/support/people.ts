@@ -17,7 +17,7 @@ interface Server {
 
 export type TestPerson = ReturnType<typeof personAt>;
 
-/** Any request, for when the status matters or the input is one that `api` would not send. */
+/** Sends any request, for tests of the status or of input that `api` would not send. */
 export async function rawRequest(
   url: string,
   method: string,
@@ -42,7 +42,7 @@ export async function rawRequest(
   };
 }
 
-/** A session as used at `url`, which may be a proxy or a second server. */
+/** Returns API helpers for a session at `url`, which may be a proxy or a second server. */
 export function personAt(url: string, { token, user }: { token: string; user: Account }) {
   const api = createApi(createServerTransport(url), { token, onUnauthorized() {} });
   return {
@@ -55,7 +55,7 @@ export function personAt(url: string, { token, user }: { token: string; user: Ac
       rawRequest(url, method, path, { token, body }),
     connect: () => connectPhone(url, token),
 
-    /** The plain flow: a slot and a `PUT`. Resolves with the mediaKey, or rejects with the refusal. */
+    /** Uploads with a slot and a `PUT`. Resolves with the media key, or rejects with an `ApiError`. */
     async upload(kind: MediaKind, bytes: Uint8Array) {
       const { mediaKey, uploadUrl } = await api.createUploadSlot({
         kind,
@@ -77,9 +77,9 @@ export async function signIn(
   displayName?: string,
   { email = `${randomUUID()}@example.com`, ...profile }: AccountPatch & { email?: string } = {},
 ) {
-  const guest = createApi(createServerTransport(server.url));
-  await guest.requestCode(email);
-  const person = personAt(server.url, await guest.signIn(email, server.codeFor(email)));
+  const anonymousApi = createApi(createServerTransport(server.url));
+  await anonymousApi.requestCode(email);
+  const person = personAt(server.url, await anonymousApi.signIn(email, server.codeFor(email)));
   if (!displayName) return person;
   return {
     ...person,
@@ -87,7 +87,7 @@ export async function signIn(
   };
 }
 
-/** A public group that `members` have joined. Resolves with the owner's view of it. */
+/** Creates a public group that `members` have joined. Resolves with the owner's view of it. */
 export async function createTestGroup(
   owner: TestPerson,
   members: TestPerson[] = [],
@@ -103,8 +103,8 @@ export async function createTestGroup(
   return owner.api.conversation(id);
 }
 
-/** Makes two people contacts. Resolves with the contact as `other` lists it, with its `conversationId`. */
-export async function createAcceptedContact(one: TestPerson, other: TestPerson) {
-  await one.api.createContactRequest({ userCode: other.user.userCode });
-  return other.api.createContactRequest({ userCode: one.user.userCode });
+/** Connects two users. Resolves with the contact as `addressee` lists it, with `conversationId`. */
+export async function createAcceptedContact(requester: TestPerson, addressee: TestPerson) {
+  await requester.api.createContactRequest({ userCode: addressee.user.userCode });
+  return addressee.api.createContactRequest({ userCode: requester.user.userCode });
 }

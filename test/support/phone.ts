@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 
 const EVENT_TIMEOUT_MS = 30_000;
 
-/** A raw socket that remembers every event. Resolves after `welcome`, or rejects with the refusal. */
+/** A raw socket that records every event. Resolves after `welcome`, or rejects with an `ApiError`. */
 export async function connectPhone(url: string, token?: string, options = {}) {
   const extraHeaders = token ? { Authorization: `Bearer ${token}` } : {};
   const socket = io(url, {
@@ -21,18 +21,20 @@ export async function connectPhone(url: string, token?: string, options = {}) {
 
   function next(name: string, matches = (_payload) => true) {
     return new Promise((resolve, reject) => {
-      function flushPendingEvents(how, value) {
+      function finishWait(settle, value) {
         clearTimeout(timer);
         socket.off(name, onEvent).off('disconnect', onEnd).off('connect_error', onEnd);
-        how(value);
+        settle(value);
       }
-      const onEvent = (payload) => matches(payload) && flushPendingEvents(resolve, payload);
+      const onEvent = (payload) => matches(payload) && finishWait(resolve, payload);
       const onEnd = (reason) =>
-        flushPendingEvents(
+        finishWait(
           reject,
-          reason.data ? ApiError.from(reason.data) : new Error(`No "${name}" came: ${reason}`),
+          reason.data
+            ? ApiError.from(reason.data)
+            : new Error(`No "${name}" event was received: ${reason}`),
         );
-      const timer = setTimeout(onEnd, EVENT_TIMEOUT_MS, 'waited too long');
+      const timer = setTimeout(onEnd, EVENT_TIMEOUT_MS, 'timeout');
       socket.on(name, onEvent).on('disconnect', onEnd).on('connect_error', onEnd);
     });
   }
@@ -58,11 +60,11 @@ export async function connectPhone(url: string, token?: string, options = {}) {
     welcome: await next('welcome'),
     socket,
     events,
-    /** The payloads of every such event so far. */
+    /** Returns the payloads of all `name` events so far. */
     getReceivedEvents,
-    /** The next such event. */
+    /** Resolves with the next matching `name` event. */
     next,
-    /** The first such event, whether it has come already or is still to come. */
+    /** Resolves with the first matching `name` event, past or future. */
     async waitFor(name: string, matches = (_payload) => true) {
       const past = getReceivedEvents(name).filter(matches);
       return past.length ? past[0] : next(name, matches);
@@ -71,13 +73,13 @@ export async function connectPhone(url: string, token?: string, options = {}) {
     emitWithAck,
     /** A round trip: whatever the server had sent before it has arrived afterwards. */
     flushPendingEvents: () => emitWithAck('received', { messageId: randomUUID() }),
-    /** Resolves with the `ack`. A `clientId` is made up unless given. */
+    /** Resolves with the `ack`. A `clientId` is generated unless given. */
     trySend,
-    /** Resolves with the message, or rejects with the refusal. */
+    /** Resolves with the message, or rejects with an `ApiError`. */
     send,
     sendText: (conversationId: string, body: string) =>
       send({ conversationId, kind: 'text', body }),
-    /** Emits a clip's pieces without waiting, and returns the fields that `send` needs for it. */
+    /** Emits a clip's chunks without waiting, and returns the fields that `send` needs for it. */
     emitChunks(mediaKey: string, clip: Uint8Array) {
       for (let offset = 0; offset < clip.length; offset += SOCKET.maxChunkBytes)
         socket.emit('piece', {

@@ -15,12 +15,12 @@ import { createTestDatabase } from './database';
 export const TEST_SECRET = 'a-secret-that-only-tests-ever-use';
 export const SUPPORT_EMAIL = 'support@farhail.example';
 
-/** Pass as `limits` where a test or benchmark does more than a person could. */
+/** Pass as `limits` where a test or benchmark would exceed the rate limits. */
 export const NO_LIMITS = Object.fromEntries(
   Object.keys(DEFAULT_LIMITS).map((name) => [name, 1e15]),
 );
 
-/** What a server keeps. Two servers, or one before and after a restart, can share it. */
+/** A database and a media directory. Several servers, or restarts of one, can share them. */
 export type ServerStorage = Awaited<ReturnType<typeof createServerStorage>>;
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -37,14 +37,14 @@ export async function createServerStorage() {
   };
 }
 
-/** The code in the last mail to an address. */
+/** Returns the sign-in code in the last mail to `email`. */
 export const lastCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
   mails.findLast(({ to }) => to === email)?.text.match(/code is (\d+)/)?.[1];
 
-/** The real server in this process, on a free port, with its mail, pushes and log kept for the test. */
+/** The real server in this process, on a free port, with its mail, pushes and log recorded. */
 export async function startTestServer({
   home: sharedHome,
-  ...parts
+  ...overrides
 }: Partial<ServerDependencies> & { home?: ServerStorage } = {}) {
   const home = sharedHome ?? (await createServerStorage());
   const mails: Mail[] = [];
@@ -68,7 +68,7 @@ export async function startTestServer({
         },
       },
     ),
-    ...parts,
+    ...overrides,
   });
   return {
     ...server,

@@ -2,16 +2,16 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP listener on loopback that keeps what it is sent, headers and all. */
+/** A real SMTP listener on loopback that records each mail with its headers. */
 export async function startSmtpListener({ maxClients }: { maxClients?: number } = {}) {
   const mails: { from: string; to: string; text: string }[] = [];
-  let refusal: Error | undefined;
+  let rejection: Error | undefined;
   const listener = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     maxClients,
-    onRcptTo: (_address, _session, done) => done(refusal),
+    onRcptTo: (_address, _session, done) => done(rejection),
     async onData(stream, { envelope }, done) {
       mails.push({
         from: envelope.mailFrom.address,
@@ -27,9 +27,9 @@ export async function startSmtpListener({ maxClients }: { maxClients?: number } 
   return {
     url: `smtp://127.0.0.1:${listener.server.address().port}`,
     mails,
-    refuseWith: (responseCode: number, words: string) =>
-      void (refusal = Object.assign(new Error(words), { responseCode })),
-    accept: () => void (refusal = undefined),
+    refuseWith: (responseCode: number, message: string) =>
+      void (rejection = Object.assign(new Error(message), { responseCode })),
+    accept: () => void (rejection = undefined),
     close: () => new Promise((resolve) => listener.close(resolve)),
   };
 }

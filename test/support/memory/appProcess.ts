@@ -2,20 +2,20 @@ import type { Clock, SocketHandle, Transport } from '@farhail/core';
 
 export type AppProcess = ReturnType<typeof createAppProcess>;
 
-/** One run of the app, and what a phone can do to it: freeze its timers, suspend it or kill it. */
+/** Simulates one app process, which can have its timers frozen, be suspended or be killed. */
 export function createAppProcess(clock: Clock) {
-  const lines = new Set<SocketHandle>();
+  const sockets = new Set<SocketHandle>();
   const timerCancellers = new Set<() => void>();
   let state: 'running' | 'timersFrozen' | 'suspended' | 'dead' = 'running';
-  let held: { work(): void; isTimer: boolean }[] = [];
+  let deferredCallbacks: { callback(): void; isTimer: boolean }[] = [];
 
-  function run(work: () => void, isTimer = false) {
-    if (state === 'running' || (state === 'timersFrozen' && !isTimer)) work();
-    else if (state !== 'dead') held.push({ work, isTimer });
+  function run(callback: () => void, isTimer = false) {
+    if (state === 'running' || (state === 'timersFrozen' && !isTimer)) callback();
+    else if (state !== 'dead') deferredCallbacks.push({ callback, isTimer });
   }
 
-  /** The same result, as soon as the app is able to take it. */
-  const receive = <Value>(promise: Promise<Value>) =>
+  /** Settles like `promise`, but only while the process can run. */
+  const deferUntilRunning = <Value>(promise: Promise<Value>) =>
     new Promise<Value>((resolve, reject) => {
       promise.then(
         (value) => run(() => resolve(value)),
@@ -25,30 +25,30 @@ export function createAppProcess(clock: Clock) {
 
   return {
     run,
-    receive,
+    deferUntilRunning,
     isDead: () => state === 'dead',
 
-    become(next: typeof state) {
+    setState(nextState: typeof state) {
       if (state === 'dead') return;
-      state = next;
-      if (next === 'dead') {
-        lines.forEach((line) => line.disconnect());
+      state = nextState;
+      if (nextState === 'dead') {
+        sockets.forEach((socket) => socket.disconnect());
         timerCancellers.forEach((cancel) => cancel());
       }
-      const waiting = held;
-      held = [];
-      waiting.forEach(({ work, isTimer }) => run(work, isTimer));
+      const pendingCallbacks = deferredCallbacks;
+      deferredCallbacks = [];
+      pendingCallbacks.forEach(({ callback, isTimer }) => run(callback, isTimer));
     },
 
-    setTimer(delayMs: number, work: () => void) {
-      let cancelled = false;
+    setTimer(delayMs: number, callback: () => void) {
+      let isCancelled = false;
       const cancel = clock.setTimer(delayMs, () => {
         timerCancellers.delete(cancel);
-        run(() => cancelled || work(), true);
+        run(() => isCancelled || callback(), true);
       });
       timerCancellers.add(cancel);
       return () => {
-        cancelled = true;
+        isCancelled = true;
         timerCancellers.delete(cancel);
         cancel();
       };
@@ -57,20 +57,20 @@ export function createAppProcess(clock: Clock) {
     connect: (transport: Transport): Transport => ({
       resolve: transport.resolve,
       request: (request) =>
-        state === 'dead' ? new Promise(() => {}) : receive(transport.request(request)),
+        state === 'dead' ? new Promise(() => {}) : deferUntilRunning(transport.request(request)),
       openSocket(token, handlers) {
-        const whileOpen = (work: () => void) => run(() => lines.has(line) && work());
-        const line = transport.openSocket(token, {
-          onEvent: (name, ...args) => whileOpen(() => handlers.onEvent(name, ...args)),
-          onPing: () => whileOpen(handlers.onPing),
-          onClose: (reason) => whileOpen(() => handlers.onClose(reason)),
+        const runIfOpen = (callback: () => void) => run(() => sockets.has(socket) && callback());
+        const socket = transport.openSocket(token, {
+          onEvent: (name, ...args) => runIfOpen(() => handlers.onEvent(name, ...args)),
+          onPing: () => runIfOpen(handlers.onPing),
+          onClose: (reason) => runIfOpen(() => handlers.onClose(reason)),
         });
-        lines.add(line);
+        sockets.add(socket);
         return {
-          emit: line.emit,
+          emit: socket.emit,
           disconnect() {
-            lines.delete(line);
-            line.disconnect();
+            sockets.delete(socket);
+            socket.disconnect();
           },
         };
       },

@@ -2,16 +2,16 @@ import type { Clock } from '@farhail/core';
 import { memoryFiles, memoryKeyValues, type MemoryDisk } from '../../../dev/headless/memoryStores';
 import type { AppProcess } from './appProcess';
 
-const WRITES = ['set', 'write', 'copyFrom'];
+const WRITE_METHODS = ['set', 'write', 'copyFrom'];
 
-/** What a phone keeps between runs of the app. It can be slow, and it can be full. */
+/** Storage that persists across app launches. It can simulate latency and a full disk. */
 export function createFakeDisk(clock: Clock) {
   const disk = {
     files: new Map() as MemoryDisk,
     values: new Map<string, string>(),
     secrets: new Map<string, string>(),
     isFull: false,
-    /** Passes before an operation takes effect, and again before the app learns that it has. */
+    /** The delay before an operation takes effect, and again before it resolves. */
     delayMs: () => 0,
 
     filesUnder: (directory: string) =>
@@ -19,19 +19,22 @@ export function createFakeDisk(clock: Clock) {
     emptyCache: () => disk.filesUnder('cache').forEach((uri) => disk.files.delete(uri)),
 
     attach(app: AppProcess) {
-      function pause() {
+      function waitForDisk() {
         const ms = disk.delayMs();
-        return app.receive(new Promise<void>((go) => (ms ? clock.setTimer(ms, go) : go())));
+        return app.deferUntilRunning(
+          new Promise<void>((resolve) => (ms ? clock.setTimer(ms, resolve) : resolve())),
+        );
       }
 
-      function slowed<Store extends object>(store: Store): Store {
-        const operations = Object.entries(store).map(([name, operate]) => [
+      function addLatency<Store extends object>(store: Store): Store {
+        const operations = Object.entries(store).map(([name, runOperation]) => [
           name,
           async (...args: unknown[]) => {
-            await pause();
-            if (disk.isFull && WRITES.includes(name)) throw new Error('No space left on device.');
-            const result = await operate(...args);
-            await pause();
+            await waitForDisk();
+            if (disk.isFull && WRITE_METHODS.includes(name))
+              throw new Error('No space left on device.');
+            const result = await runOperation(...args);
+            await waitForDisk();
             return result;
           },
         ]);
@@ -39,10 +42,10 @@ export function createFakeDisk(clock: Clock) {
       }
 
       return {
-        secrets: slowed(memoryKeyValues(disk.secrets)),
-        storage: slowed(memoryKeyValues(disk.values)),
-        documents: slowed(memoryFiles(disk.files, 'documents')),
-        cache: slowed(memoryFiles(disk.files, 'cache')),
+        secrets: addLatency(memoryKeyValues(disk.secrets)),
+        storage: addLatency(memoryKeyValues(disk.values)),
+        documents: addLatency(memoryFiles(disk.files, 'documents')),
+        cache: addLatency(memoryFiles(disk.files, 'cache')),
       };
     },
   };

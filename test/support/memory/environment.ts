@@ -6,27 +6,27 @@ import { createFakePhone } from './phone';
 import { createMemoryServer } from './server';
 import { createFakeTime } from './time';
 
-// Enough for several round trips on a link that nobody has slowed.
-const A_MOMENT_MS = 200;
+// Enough for several round trips at the default latency.
+const DEFAULT_STEP_MS = 200;
 
 export type TestEnvironment = ReturnType<typeof createTestEnvironment>;
-export type TestClient = Awaited<ReturnType<TestEnvironment['phoneOf']>>;
+export type TestClient = Awaited<ReturnType<TestEnvironment['createTestClient']>>;
 
 /** The in-memory server and any number of phones, on one fake clock. */
 export function createTestEnvironment(seed = 1) {
   const random = createSeededRandom(seed);
   const time = createFakeTime();
   const server = createMemoryServer(time, random);
-  const advanceTime = (ms = A_MOMENT_MS) => time.advanceTime(ms);
+  const advanceTime = (ms = DEFAULT_STEP_MS) => time.advanceTime(ms);
 
-  /** Lets a moment pass, since no request is answered while fake time stands still. */
-  async function awaitWithFakeTime<Value>(work: Promise<Value>): Promise<Value> {
-    work.catch(() => {});
+  /** Advances the fake clock, without which no request completes, and returns `promise`. */
+  async function awaitWithFakeTime<Value>(promise: Promise<Value>): Promise<Value> {
+    promise.catch(() => {});
     await advanceTime();
-    return work;
+    return promise;
   }
 
-  /** A new phone, signed in and caught up. The same name again gives that person a second one. */
+  /** Returns a signed-in, synced client. The same `name` again gives that user a second one. */
   async function createTestClient(name: string, parts?: Partial<Device>) {
     const link = createMemoryLink(server);
     const upload: Device['upload'] = ({ uri, url, signal }) =>
@@ -37,8 +37,8 @@ export function createTestEnvironment(seed = 1) {
       random,
       parts: { upload, ...parts },
     });
-    const signIn = (as: string) =>
-      awaitWithFakeTime(phone.client.signIn(`${as}@example.com`, '000000'));
+    const signIn = (userName: string) =>
+      awaitWithFakeTime(phone.client.signIn(`${userName}@example.com`, '000000'));
     await phone.launch();
     await signIn(name);
 
@@ -49,7 +49,7 @@ export function createTestEnvironment(seed = 1) {
       signIn,
       restart: () => awaitWithFakeTime(phone.launch()),
 
-      /** Holds the button, lets go, and waits a moment. */
+      /** Records for `holdMs`, releases the button, and advances the clock. */
       async talk(conversationId: string, words: string, holdMs = 1000) {
         phone.microphone.words = words;
         phone.session.pushToTalk.press(conversationId);
@@ -58,7 +58,7 @@ export function createTestEnvironment(seed = 1) {
         await advanceTime();
       },
 
-      /** The network is back, and the phone says so. */
+      /** Restores the link and emits the network change event. */
       async reconnect() {
         link.restore();
         phone.noticeNetworkChange();
@@ -74,10 +74,10 @@ export function createTestEnvironment(seed = 1) {
 export async function createGroupFixture() {
   const environment = createTestEnvironment();
   const { server } = environment;
-  const everyone = ['Ana', 'Ben', 'Cy'].map(server.person);
-  const south = server.group('South', everyone);
+  const userIds = ['Ana', 'Ben', 'Cy'].map(server.person);
+  const south = server.group('South', userIds);
   await environment.advanceTime();
-  const north = server.group('North', everyone);
+  const north = server.group('North', userIds);
   const cy = server.person('Cy');
   return {
     ...environment,
@@ -86,7 +86,7 @@ export async function createGroupFixture() {
     cy,
     ana: await environment.createTestClient('Ana'),
     ben: await environment.createTestClient('Ben'),
-    /** Cy talks. */
+    /** Sends a clip as Cy. */
     sendClip: (conversationId: string, words: string, durationMs?: number) =>
       server.sendClip(conversationId, cy, words, durationMs),
   };

@@ -7,37 +7,37 @@ import {
 } from '@farhail/core';
 import { SOCKET, type ApiError } from '@farhail/protocol';
 import type { MemoryServer } from './server';
-import { answerRequest, refusalReply } from './serverRoutes';
+import { handleRequest, createErrorResponse } from './serverRoutes';
 import { acceptSocket } from './serverSocket';
 
-/** One phone's way to the in-memory server. Set its fields to make it slow or faulty. */
+/** One client's network link to the in-memory server. Set its fields to make it slow or faulty. */
 export function createMemoryLink(server: MemoryServer) {
   const { clock } = server;
-  const connections = new Set<{ isDeaf: boolean; reset(): void }>();
+  const connections = new Set<{ dropsTraffic: boolean; reset(): void }>();
   let condition: 'open' | 'cut' | 'silent' = 'open';
 
-  /** Like TCP: in order each way, until it breaks. */
+  /** Opens a connection that, like TCP, delivers in order in each direction until it is reset. */
   function connect(onReset: () => void) {
     const close = () => connections.delete(connection);
-    const connection = { isDeaf: condition !== 'open', reset: () => close() && onReset() };
-    const direction = () => {
+    const connection = { dropsTraffic: condition !== 'open', reset: () => close() && onReset() };
+    const createChannel = () => {
       let freeAt = 0;
       let lastDueAt = 0;
       return (deliver: () => void, size = 0) => {
         freeAt = Math.max(freeAt, clock.now()) + size / link.bytesPerMs;
         lastDueAt = Math.max(lastDueAt, freeAt + link.latencyMs());
         clock.setTimer(lastDueAt - clock.now(), () => {
-          if (connections.has(connection) && !connection.isDeaf) deliver();
+          if (connections.has(connection) && !connection.dropsTraffic) deliver();
         });
       };
     };
     connections.add(connection);
     if (condition === 'cut') clock.setTimer(0, connection.reset);
-    return { up: direction(), down: direction(), reset: connection.reset, close };
+    return { up: createChannel(), down: createChannel(), reset: connection.reset, close };
   }
 
-  function exchange<Reply extends { status: number; data?: unknown }>(
-    answer: () => Reply,
+  function simulateRequest<Reply extends { status: number; data?: unknown }>(
+    createResponse: () => Reply,
     { signal, timeoutMs, size }: { signal?: AbortSignal; timeoutMs?: number; size?: number },
   ) {
     return new Promise<Reply>((resolve, reject) => {
@@ -46,32 +46,32 @@ export function createMemoryLink(server: MemoryServer) {
       signal?.addEventListener('abort', reset);
       if (signal?.aborted) reset();
       up(() => {
-        const reply = answer();
-        const arrive = () => {
+        const reply = createResponse();
+        const deliverResponse = () => {
           close();
           cancelTimeout?.();
           signal?.removeEventListener('abort', reset);
           resolve(reply);
         };
-        down(arrive, reply.data instanceof Uint8Array ? reply.data.length : 0);
+        down(deliverResponse, reply.data instanceof Uint8Array ? reply.data.length : 0);
       }, size);
     });
   }
 
   function openSocket(token: string, handlers: SocketHandlers): SocketHandle {
     let listener: SocketHandlers | null = handlers;
-    let accepted: ReturnType<typeof acceptSocket> | undefined;
+    let serverSocket: ReturnType<typeof acceptSocket> | undefined;
     let stopPings = () => {};
     const { up, down, reset } = connect(() => {
       stopPings();
-      accepted?.close();
+      serverSocket?.close();
       listener?.onClose('lost');
     });
 
-    function pingLater() {
+    function schedulePing() {
       stopPings = clock.setTimer(SOCKET.pingIntervalMs, () => {
         down(() => listener?.onPing());
-        pingLater();
+        schedulePing();
       });
     }
 
@@ -86,30 +86,30 @@ export function createMemoryLink(server: MemoryServer) {
     up(() => {
       const userId = server.tokens.get(token);
       if (!userId) return down(() => listener?.onClose('refused'));
-      accepted = acceptSocket(server, { userId, emit });
-      pingLater();
+      serverSocket = acceptSocket(server, { userId, emit });
+      schedulePing();
     });
 
     return {
-      emit(name, payload, outcome) {
+      emit(name, payload, onAck) {
         const size = payload.bytes?.length ?? 0;
         link.emitted.push({ name, payload, at: clock.now() });
         link.mostUnconfirmed = Math.max(link.mostUnconfirmed, (link.unconfirmed += size));
         up(() => {
           const error = link.refuses(name, payload)?.toErrorBody();
-          if (!error) accepted?.events[name]?.(payload);
+          if (!error) serverSocket?.events[name]?.(payload);
           else if (name === 'send') emit('ack', { clientId: payload.clientId, error });
-          if (!outcome) return;
+          if (!onAck) return;
           down(() => {
             link.unconfirmed -= size;
-            if (listener) outcome({ error });
+            if (listener) onAck({ error });
           });
         }, size);
       },
       disconnect() {
         listener = null;
         stopPings();
-        // What is already on its way still arrives.
+        // Data in flight is still delivered.
         up(reset);
         clock.setTimer(SOCKET.idleTimeoutMs, reset);
       },
@@ -119,32 +119,32 @@ export function createMemoryLink(server: MemoryServer) {
   function request(call: HttpRequest) {
     const route = `${call.method} ${call.path}`;
     link.requests.push(route);
-    return exchange(() => {
-      const refusal = link.refuses(route, call.body);
-      return refusal ? refusalReply(refusal) : answerRequest(server, call);
+    return simulateRequest(() => {
+      const apiError = link.refuses(route, call.body);
+      return apiError ? createErrorResponse(apiError) : handleRequest(server, call);
     }, call);
   }
 
   const link = {
     transport: { openSocket, request, resolve: (url) => url } satisfies Transport,
-    /** One way. */
+    /** The one-way latency. */
     latencyMs: () => 10,
-    /** For each connection, each way. Only sound and files take room. */
+    /** Per connection and direction. Only clips and files count. */
     bytesPerMs: Infinity,
-    /** A server event leaves once after each of these delays: none loses it, and two repeat it. */
+    /** A server event is sent once after each delay: `[]` drops it, and two delays duplicate it. */
     getEventDelaysMs: (_name: string, _payload): number[] => [0],
-    /** Sees each client event or route, as in `POST /media`, when it arrives, and may refuse it. */
+    /** Called with each client event or route, such as `POST /media`. A returned error rejects it. */
     refuses: (_name: string, _payload): ApiError | undefined => undefined,
 
     requests: [] as string[],
     emitted: [] as { name: string; payload; at: number }[],
     dialledAt: [] as number[],
-    /** Bytes of pieces, now and at the most. */
+    /** The current and the peak size of unacknowledged upload chunks. */
     unconfirmed: 0,
     mostUnconfirmed: 0,
 
     put: (url: string, bytes: Uint8Array, signal: AbortSignal) =>
-      exchange(
+      simulateRequest(
         () => {
           const [mediaKey] = url.split('/').at(-1)!.split('&');
           const earlierParts = server.media.get(mediaKey) ?? new Uint8Array();
@@ -154,15 +154,15 @@ export function createMemoryLink(server: MemoryServer) {
         { signal, size: bytes.length },
       ),
 
-    /** Ends every connection and refuses new ones, like airplane mode. */
+    /** Ends every connection and rejects new ones, like airplane mode. */
     cut() {
       condition = 'cut';
       [...connections].forEach((connection) => connection.reset());
     },
-    /** Drops all traffic and closes nothing, like a tunnel. Those connections never recover. */
+    /** Drops all traffic and closes nothing. Those connections never recover. */
     silence() {
       condition = 'silent';
-      connections.forEach((connection) => (connection.isDeaf = true));
+      connections.forEach((connection) => (connection.dropsTraffic = true));
     },
     restore: () => void (condition = 'open'),
   };

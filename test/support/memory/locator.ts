@@ -9,7 +9,7 @@ export const placeAt = (metresNorth: number) => ({
   accuracyM: 5,
 });
 
-/** A phone's location service. Like the real one's, its task outlives the app. */
+/** A fake location provider. As on a phone, its background task survives an app restart. */
 export function createFakeLocator() {
   const events = createNanoEvents();
   const gps = {

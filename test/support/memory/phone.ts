@@ -23,13 +23,13 @@ export interface PhoneOptions {
   random?: SeededRandom;
   encode?: typeof encodeClip;
   decode?: typeof decodeClip;
-  /** Used in place of the fake ones. */
+  /** Replaces these fake device adapters. */
   parts?: Partial<Device>;
 }
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
 
-/** A phone that runs the real radio, with a handle on all that can happen to one. */
+/** Runs the real client on a fake device, with controls for its lifecycle and system events. */
 export function createFakePhone({
   clock,
   transport,
@@ -43,11 +43,12 @@ export function createFakePhone({
   const speaker = createFakeSpeaker(clock, disk.files, decode);
   let app = createAppProcess(clock);
   let system = createNanoEvents();
-  let visible = true;
+  let isVisible = true;
 
-  const announce = (event: string, value?: unknown) => app.run(() => system.emit(event, value));
+  const emitSystemEvent = (event: string, value?: unknown) =>
+    app.run(() => system.emit(event, value));
 
-  const device = (): Device =>
+  const createDevice = (): Device =>
     headlessDevice(disk.files, {
       ...disk.attach(app),
       microphone: microphone.attach(app),
@@ -61,7 +62,7 @@ export function createFakePhone({
         sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
       },
       lifecycle: {
-        isVisible: () => visible,
+        isVisible: () => isVisible,
         onVisibleChange: (handler) => system.on('visible', handler),
         onNetworkChange: (handler) => system.on('network', handler),
       },
@@ -111,8 +112,8 @@ export function createFakePhone({
       phone.kill();
       app = createAppProcess(clock);
       system = createNanoEvents();
-      visible = true;
-      phone.client = createClient(device(), app.connect(transport));
+      isVisible = true;
+      phone.client = createClient(createDevice(), app.connect(transport));
       phone.client.state.subscribe((state) => {
         if (state.phase === 'signedIn')
           state.session.sessionEvents.on('note', (note) => phone.notes.push(note));
@@ -120,35 +121,35 @@ export function createFakePhone({
       return phone.client.start();
     },
 
-    /** Ends the app between any two steps, with no warning. */
+    /** Terminates the app process without running any cleanup. */
     kill() {
-      app.become('dead');
+      app.setState('dead');
       speaker.interrupt();
       microphone.isOn = false;
       phone.backgroundAudio = null;
     },
 
-    lock: () => announce('visible', (visible = false)),
+    lock: () => emitSystemEvent('visible', (isVisible = false)),
     /** As on locked Android: events still arrive, but no timer fires. */
-    freezeTimers: () => app.become('timersFrozen'),
+    freezeTimers: () => app.setState('timersFrozen'),
     /** As on iOS: nothing runs, and the socket stays open. */
-    suspend: () => app.become('suspended'),
+    suspend: () => app.setState('suspended'),
 
     unlock() {
-      app.become('running');
-      announce('visible', (visible = true));
+      app.setState('running');
+      emitSystemEvent('visible', (isVisible = true));
     },
 
-    noticeNetworkChange: () => announce('network'),
+    noticeNetworkChange: () => emitSystemEvent('network'),
 
     receivePush(alert: PushAlert) {
       phone.tones.push(alert);
-      announce('push', alert);
+      emitSystemEvent('push', alert);
     },
 
     tapPush(alert: PushAlert) {
       phone.unlock();
-      announce('tap', alert);
+      emitSystemEvent('tap', alert);
     },
   };
   return phone;

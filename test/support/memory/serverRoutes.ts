@@ -9,33 +9,33 @@ import {
 import type { MemoryServer } from './server';
 import { buildSyncResponse } from './serverSync';
 
-export const refusalReply = (refusal: ApiError) => ({
-  status: ERROR_STATUS[refusal.code],
-  data: { error: refusal.toErrorBody() },
+export const createErrorResponse = (apiError: ApiError) => ({
+  status: ERROR_STATUS[apiError.code],
+  data: { error: apiError.toErrorBody() },
 });
 
 /** Handles the routes that the core calls. */
-export function answerRequest(server: MemoryServer, request: HttpRequest) {
+export function handleRequest(server: MemoryServer, request: HttpRequest) {
   try {
-    for (const [route, answer] of Object.entries(routes(server, request))) {
+    for (const [route, handleRoute] of Object.entries(createRoutes(server, request))) {
       const pattern = `^${route.replace(/:\w+/g, '([^/]+)')}$`;
       const match = `${request.method} ${request.path}`.match(pattern);
-      if (match) return { status: 200, data: answer(match[1], match[2]) };
+      if (match) return { status: 200, data: handleRoute(match[1], match[2]) };
     }
     throw new ApiError('not_found', 'There is no such route.');
   } catch (error) {
-    if (error instanceof ApiError) return refusalReply(error);
+    if (error instanceof ApiError) return createErrorResponse(error);
     throw error;
   }
 }
 
-function routes(
+function createRoutes(
   server: MemoryServer,
   { token = '', query, body }: HttpRequest,
-): Record<string, (first: string, second: string) => unknown> {
+): Record<string, (...params: string[]) => unknown> {
   const fields = body as { email: string; name: string; muted: boolean };
 
-  function me() {
+  function requireUserId() {
     const userId = server.tokens.get(token);
     if (!userId) throw new ApiError('unauthorized', 'Sign in again.');
     return userId;
@@ -49,27 +49,28 @@ function routes(
       return server.media.get(key);
     },
     'POST /media'() {
-      const mediaKey = me() && server.newId();
+      const mediaKey = requireUserId() && server.newId();
       server.slots.add(mediaKey);
       return { mediaKey, uploadUrl: `/media/${mediaKey}` };
     },
-    'POST /sync': () => buildSyncResponse(server, me(), SyncRequest.parse(body)),
-    'GET /conversations': () => ({ items: server.listViews(me()), next: null }),
-    'GET /conversations/:id': (id) => server.getConversationView(id, me()),
-    'GET /conversations/:id/messages': (id) => history(server, id, me(), query ?? {}),
+    'POST /sync': () => buildSyncResponse(server, requireUserId(), SyncRequest.parse(body)),
+    'GET /conversations': () => ({ items: server.listViews(requireUserId()), next: null }),
+    'GET /conversations/:id': (id) => server.getConversationView(id, requireUserId()),
+    'GET /conversations/:id/messages': (id) =>
+      getHistoryPage(server, id, requireUserId(), query ?? {}),
     'DELETE /conversations/:id/messages/:messageId': (id, messageId) =>
       server.deleteMessages(server.messagesIn(id).find((message) => message.id === messageId)!),
     'POST /conversations': () =>
-      server.getConversationView(server.group(fields.name, [me()]), me()),
+      server.getConversationView(server.group(fields.name, [requireUserId()]), requireUserId()),
     'POST /conversations/:id/join'(id) {
-      server.admit(id, me());
-      return server.getConversationView(id, me());
+      server.admit(id, requireUserId());
+      return server.getConversationView(id, requireUserId());
     },
     'PATCH /conversations/:id/members/:me'(id) {
-      server.setMuted(id, me(), fields.muted);
-      return server.getConversationView(id, me());
+      server.setMuted(id, requireUserId(), fields.muted);
+      return server.getConversationView(id, requireUserId());
     },
-    'DELETE /conversations/:id/members/:me': (id) => server.expel(id, me(), 'left'),
+    'DELETE /conversations/:id/members/:me': (id) => server.expel(id, requireUserId(), 'left'),
     'POST /auth/code'() {},
     'POST /auth/signin'() {
       const user = server.accounts.get(server.person(fields.email.split('@')[0]))!;
@@ -77,15 +78,15 @@ function routes(
       server.tokens.set(session.token, user.id);
       return session;
     },
-    'POST /auth/signout': () => me() && server.tokens.delete(token),
-    'GET /me': () => server.accounts.get(me()),
+    'POST /auth/signout': () => requireUserId() && server.tokens.delete(token),
+    'GET /me': () => server.accounts.get(requireUserId()),
     'GET /me/shares': () => ({ items: [], next: null }),
-    'PATCH /me': () => server.accounts.get(me()),
-    'DELETE /me': () => me() && server.tokens.delete(token),
+    'PATCH /me': () => server.accounts.get(requireUserId()),
+    'DELETE /me': () => requireUserId() && server.tokens.delete(token),
   };
 }
 
-function history(
+function getHistoryPage(
   server: MemoryServer,
   id: string,
   userId: string,

@@ -8,7 +8,7 @@ const PADDING_BYTES = 56_215;
 const LEVEL_INTERVAL_MS = 50;
 const PROGRESS_INTERVAL_MS = 250;
 
-/** Stands for an AAC file: as large as one, with its length and words in a header. */
+/** Returns a fake AAC file of realistic size, with `durationMs` and `words` in its header. */
 export function encodeClip(words: string, durationMs: number): Uint8Array {
   const file = Buffer.alloc(HEADER_BYTES + durationMs * BYTES_PER_MS, `${words}~`);
   file.write(`${durationMs}|${words}|`.padEnd(HEADER_BYTES));
@@ -30,17 +30,17 @@ export function decodeClip(bytes: Uint8Array): { words: string; durationMs: numb
   return extraBytes === 0 || extraBytes === PADDING_BYTES ? { words, durationMs } : null;
 }
 
-/** A recorder that writes as it goes and patches its header last, as an MP4 muxer does. */
+/** A recorder that writes incrementally and patches its header last, as an MP4 muxer does. */
 export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
   const microphone = {
-    /** What the next recording holds. */
+    /** The content of the next recording. */
     words: 'hello',
     decibels: -20,
     permission: 'granted' as Permission,
-    /** What the user says to the prompt, a second after it opens. */
+    /** The result of the permission prompt, one second after it opens. */
     answer: 'granted' as Permission,
     startsInMs: 0,
-    /** How long it takes to close its file, after the sound has stopped. */
+    /** The time to finalize the file after the capture has stopped. */
     closesInMs: 0,
     writesAsItGoes: true,
     hasPadding: false,
@@ -51,7 +51,8 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
     interrupt: () => {},
 
     attach(app: AppProcess): Microphone {
-      const wait = (ms: number) => app.receive(new Promise<void>((go) => clock.setTimer(ms, go)));
+      const wait = (ms: number) =>
+        app.deferUntilRunning(new Promise<void>((resolve) => clock.setTimer(ms, resolve)));
       return {
         meterType: 'peak',
         permission: async () => microphone.permission,
@@ -63,27 +64,27 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
           if (microphone.startsInMs) await wait(microphone.startsInMs);
           await onReady();
           const startedAt = clock.now();
-          const soFar = () => {
+          const getRecordedBytes = () => {
             const bytes = encode(words, clock.now() - startedAt);
             return microphone.hasPadding ? padClip(bytes) : bytes;
           };
-          const measure = () => {
+          const reportLevel = () => {
             onLevel(microphone.decibels);
-            stopMeter = app.setTimer(LEVEL_INTERVAL_MS, measure);
+            stopMeter = app.setTimer(LEVEL_INTERVAL_MS, reportLevel);
           };
-          let stopMeter = app.setTimer(LEVEL_INTERVAL_MS, measure);
+          let stopMeter = app.setTimer(LEVEL_INTERVAL_MS, reportLevel);
           microphone.interrupt = () => app.run(onInterrupted);
           return {
             async readFrom(offset) {
               if (microphone.fault === 'read') throw new Error('The file is locked.');
               if (!microphone.writesAsItGoes) return new Uint8Array();
-              return soFar().fill(0, 0, HEADER_BYTES).slice(offset);
+              return getRecordedBytes().fill(0, 0, HEADER_BYTES).slice(offset);
             },
             async finish() {
               microphone.isOn = false;
               stopMeter();
               if (microphone.fault === 'finish') throw new Error('The recorder stopped badly.');
-              const bytes = microphone.fault === 'empty' ? new Uint8Array() : soFar();
+              const bytes = microphone.fault === 'empty' ? new Uint8Array() : getRecordedBytes();
               microphone.takes.push({ words, bytes });
               if (microphone.closesInMs) await wait(microphone.closesInMs);
               return bytes;
@@ -96,7 +97,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
   return microphone;
 }
 
-/** One unbroken stretch of sound. */
+/** An uninterrupted interval of playback. */
 export interface PlaybackSegment {
   words: string;
   bytes: Uint8Array;
@@ -109,7 +110,7 @@ export interface PlaybackSegment {
   wasUnreported?: boolean;
 }
 
-/** A speaker that plays what the file really holds, and keeps a record of it. */
+/** A player that decodes each file and logs the segments that it plays. */
 export function createFakeSpeaker(
   clock: Clock,
   files: Map<string, Uint8Array>,
@@ -117,12 +118,17 @@ export function createFakeSpeaker(
 ) {
   const speaker = {
     playbackSegments: [] as PlaybackSegment[],
-    /** `call` refuses to play; `stuck` takes the file and is never heard from again. */
+    /** `call` ends each playback as interrupted; `stuck` emits no events. */
     fault: null as 'call' | 'stuck' | null,
     /** The words of each clip that played to its end. */
     getPlayedClips: () =>
-      speaker.playbackSegments.filter((one) => one.reachedEnd).map((one) => one.words),
-    sounding: () => speaker.playbackSegments.filter((one) => !one.endedAt).map((one) => one.words),
+      speaker.playbackSegments
+        .filter((segment) => segment.reachedEnd)
+        .map((segment) => segment.words),
+    sounding: () =>
+      speaker.playbackSegments
+        .filter((segment) => !segment.endedAt)
+        .map((segment) => segment.words),
     interrupt: () => {},
     /** The file that the app has preloaded. */
     preparedUri: null as string | null,
@@ -130,18 +136,18 @@ export function createFakeSpeaker(
     attach: (app: AppProcess): Player => ({
       prepare: (uri) => void (speaker.preparedUri = uri),
       play(uri, fromMs, { onProgress, onEnd }, rate = 1) {
-        let stopped = false;
-        const tell = (news: () => void) => app.run(() => stopped || news());
+        let isStopped = false;
+        const emitEvent = (callback: () => void) => app.run(() => isStopped || callback());
         const bytes = files.get(uri);
         const clip = bytes && decode(bytes);
         if (!clip || speaker.fault) {
           const outcome = speaker.fault ? 'interrupted' : 'failed';
-          if (speaker.fault !== 'stuck') clock.setTimer(0, () => tell(() => onEnd(outcome)));
-          return { stop: () => ((stopped = true), fromMs) };
+          if (speaker.fault !== 'stuck') clock.setTimer(0, () => emitEvent(() => onEnd(outcome)));
+          return { stop: () => ((isStopped = true), fromMs) };
         }
 
         const startedAt = clock.now();
-        const stretch: PlaybackSegment = {
+        const segment: PlaybackSegment = {
           words: clip.words,
           bytes,
           fromMs,
@@ -150,33 +156,35 @@ export function createFakeSpeaker(
           endedAt: null,
           reachedEnd: false,
         };
-        const position = () => fromMs + rate * ((stretch.endedAt ?? clock.now()) - startedAt);
-        const getRemainingMs = () => Math.ceil((clip.durationMs - position()) / rate);
-        const halt = () => {
+        const getPositionMs = () => fromMs + rate * ((segment.endedAt ?? clock.now()) - startedAt);
+        const getRemainingMs = () => Math.ceil((clip.durationMs - getPositionMs()) / rate);
+        const endSegment = () => {
           cancelStep();
-          stretch.endedAt ??= clock.now();
+          segment.endedAt ??= clock.now();
         };
-        const nextStep = () =>
+        const scheduleStep = () =>
           clock.setTimer(Math.min(PROGRESS_INTERVAL_MS, getRemainingMs()), () => {
-            const reachedMs = position();
-            stretch.reachedEnd = reachedMs >= clip.durationMs;
-            if (stretch.reachedEnd) halt();
-            else cancelStep = nextStep();
-            tell(() => (reachedMs < clip.durationMs ? onProgress(reachedMs) : onEnd('finished')));
+            const reachedMs = getPositionMs();
+            segment.reachedEnd = reachedMs >= clip.durationMs;
+            if (segment.reachedEnd) endSegment();
+            else cancelStep = scheduleStep();
+            emitEvent(() =>
+              reachedMs < clip.durationMs ? onProgress(reachedMs) : onEnd('finished'),
+            );
           });
-        let cancelStep = nextStep();
-        speaker.playbackSegments.push(stretch);
+        let cancelStep = scheduleStep();
+        speaker.playbackSegments.push(segment);
         speaker.interrupt = () => {
-          if (stretch.endedAt) return;
-          halt();
-          stretch.wasUnreported = fromMs === 0 && position() < rate * PROGRESS_INTERVAL_MS;
-          tell(() => onEnd('interrupted'));
+          if (segment.endedAt) return;
+          endSegment();
+          segment.wasUnreported = fromMs === 0 && getPositionMs() < rate * PROGRESS_INTERVAL_MS;
+          emitEvent(() => onEnd('interrupted'));
         };
         return {
           stop() {
-            stopped = true;
-            halt();
-            return position();
+            isStopped = true;
+            endSegment();
+            return getPositionMs();
           },
         };
       },

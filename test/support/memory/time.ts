@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers';
 
-// Taken now, so that a test runner's fake timers do not replace it.
-const nextTurn = setImmediate;
-const promisesSettled = () => new Promise((resolve) => nextTurn(resolve));
+// Captured at import, so that a test runner's fake timers do not replace it.
+const realSetImmediate = setImmediate;
+const flushPromises = () => new Promise((resolve) => realSetImmediate(resolve));
 
-/** A `Clock` that moves only when told to. */
+/** A `Clock` that advances only through `advanceTime`. */
 export function createFakeTime(start = Date.parse('2030-06-01T08:00:00Z')) {
   // The next one due is last.
   const timers: { dueAt: number; run(): void }[] = [];
@@ -25,12 +25,12 @@ export function createFakeTime(start = Date.parse('2030-06-01T08:00:00Z')) {
     /** Runs each timer that falls due, and lets its promises settle before the next. */
     async advanceTime(ms: number) {
       const end = now + ms;
-      await promisesSettled();
+      await flushPromises();
       for (let timer; (timer = timers.at(-1)) && timer.dueAt <= end;) {
         timers.pop();
         now = timer.dueAt;
         timer.run();
-        await promisesSettled();
+        await flushPromises();
       }
       now = end;
     },
