@@ -86,9 +86,11 @@ export async function findMissedClips(
   if (!backlogs.length) return { clips: [], missedClips: [] };
   const autoplayBacklogs = backlogs.filter(({ shouldAutoplay }) => shouldAutoplay);
   const autoplayIds = new Set(autoplayBacklogs.map(({ conversationId }) => conversationId));
-  const clipRows = await selectNewestClips(db, userId, JSON.stringify(autoplayBacklogs));
+  const [clipRows, summaries] = await Promise.all([
+    selectNewestClips(db, userId, JSON.stringify(autoplayBacklogs)),
+    selectClipSummaries(db, userId, JSON.stringify(backlogs)),
+  ]);
   const clips = clipRows.map(({ message, sender }) => toMessage(message, sender, urlSigner));
-  const summaries = await selectClipSummaries(db, userId, JSON.stringify(backlogs));
   const missedClips = summaries.map((summary): MissedClips => ({
     conversationId: summary.conversationId,
     ranges: summary.ranges.slice(-SYNC_LIMITS.unheardRanges),

@@ -37,7 +37,11 @@ export async function buildSyncResponse(
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const cursors = new Map(decodeSyncCursors(request.cursors).map((cursor) => [cursor.key, cursor]));
-  const views = await listConversationViews(context, userId);
+  const [views, blockedIds, sentMessages] = await Promise.all([
+    listConversationViews(context, userId),
+    getBlockedIds(context.db, userId),
+    listSentMessages(context, userId, request.pendingClientIds),
+  ]);
   const currentKeys = new Set(views.map(({ id }) => getConversationKey(id)));
 
   function hasChanged(view: Conversation) {
@@ -62,12 +66,17 @@ export async function buildSyncResponse(
       : [];
   }
 
+  const [{ clips, missedClips }, deletions] = await Promise.all([
+    findMissedClips(context, userId, views.flatMap(getBacklog)),
+    listDeletions(context.db, views.flatMap(getOutdatedDeletionCursor)),
+  ]);
   return {
     conversations: views.filter(hasChanged),
     goneKeys: [...cursors.keys()].filter((key) => !currentKeys.has(key)),
-    blockedIds: await getBlockedIds(context.db, userId),
-    ...(await findMissedClips(context, userId, views.flatMap(getBacklog))),
-    deletions: await listDeletions(context.db, views.flatMap(getOutdatedDeletionCursor)),
-    sentMessages: await listSentMessages(context, userId, request.pendingClientIds),
+    blockedIds,
+    clips,
+    missedClips,
+    deletions,
+    sentMessages,
   };
 }
