@@ -144,6 +144,18 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     await expect.poll(async () => (await download(west, clip.mediaUrl)).status).toBe(404);
   });
 
+  test('stop serving a cached clip that was deleted while Redis was down', async () => {
+    const { id, ana, ben } = await createCrossServerGroup();
+    const isolatedServer = await startPeerServer();
+    onTestFinished(() => closeServer(isolatedServer));
+    const clip = await ben.talk(id);
+    isolatedServer.redis.cut();
+    await personAt(isolatedServer.url, ana).api.deleteMessage(id, clip.id);
+    await expect
+      .poll(async () => (await fetch(west.url + clip.mediaUrl)).status, { interval: 250 })
+      .toBe(404);
+  });
+
   test('send a receipt to a sender on the other server', async () => {
     const { id, ana, ben } = await createCrossServerGroup();
     await ben.emitWithAck('heard', { messageIds: [(await ana.talk(id)).id] });

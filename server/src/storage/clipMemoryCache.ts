@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { MIB, MINUTE } from '@farhail/protocol';
+import { MIB, SECOND } from '@farhail/protocol';
 import { LRUCache } from 'lru-cache';
 import type { MediaStore } from './mediaStore';
 
@@ -10,7 +10,8 @@ export const createClipMemoryCache = (store: MediaStore): ClipMemoryCache =>
   new LRUCache<string, Buffer>({
     maxSize: 24 * MIB,
     sizeCalculation: (clip) => Math.max(clip.length, 1),
-    ttl: 2 * MINUTE,
+    // Also bounds how long a server that missed a revocation can serve a deleted clip.
+    ttl: 10 * SECOND,
     // A read that is pushed out of the cache still answers those who wait for it.
     ignoreFetchAbort: true,
     fetchMethod: async (key) =>
