@@ -47,7 +47,7 @@ async function openApp() {
 
 test('the haptic and "Release to send" wait until a slow microphone is capturing', async () => {
   const { ana, advanceTime } = await openApp();
-  ana.microphone.startsInMs = 700;
+  ana.microphone.startDelayMs = 700;
   await finger.down();
   await advanceTime(600);
   expect(ana.haptics).toEqual([]);
@@ -70,7 +70,7 @@ test('the press that asks for the microphone sends nothing, and says to hold aga
   await finger.up();
   await advanceTime(1500);
   expect(screen.getByText(/Hold again to talk/)).toBeOnTheScreen();
-  expect(server.messagesIn(north)).toEqual([]);
+  expect(server.listMessages(north)).toEqual([]);
 });
 
 test.each([
@@ -83,7 +83,7 @@ test.each([
   await interrupt();
   await advanceTime();
   expect(ana.microphone.isOn).toBe(false);
-  expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }]);
+  expect(server.listMessages(north)).toMatchObject([{ kind: 'voice' }]);
 });
 
 test('a finger that drifts 60 past the edge still sends, and one that lifts on Cancel does not', async () => {
@@ -99,7 +99,7 @@ test('a finger that drifts 60 past the edge still sends, and one that lifts on C
     await finger.up({ y });
     await advanceTime(500);
   }
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
 });
 
 test('a hold continues when one of two fingers lifts', async () => {
@@ -118,7 +118,7 @@ test('when the system cancels the touch, the recording stops and is sent', async
   await emitGestureEvent('onTouchesCancelled', {}, stateManager);
   await advanceTime();
   expect(ana.microphone.isOn).toBe(false);
-  expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }]);
+  expect(server.listMessages(north)).toMatchObject([{ kind: 'voice' }]);
 });
 
 test('entering the cancel zone gives one haptic, however far the finger moves in it', async () => {
@@ -141,14 +141,14 @@ test('a screen reader starts and sends with one activation each, and says nothin
         });
 
   await activate();
-  server.expel(south, ana.id);
+  server.removeMembership(south, ana.id);
   await advanceTime(1000);
   expect(announce).not.toHaveBeenCalled();
 
   await activate();
   await advanceTime(1000);
   expect(announce.mock.calls).toEqual([['You were removed from South.']]);
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
 });
 
 test('a playing clip redraws only when its second changes', async () => {
@@ -164,7 +164,7 @@ test('a playing clip redraws only when its second changes', async () => {
 
 test('when the active conversation is gone, Talk asks for a choice and picks none', async () => {
   const { server, north, ana, advanceTime } = await openApp();
-  server.expel(north, ana.id);
+  server.removeMembership(north, ana.id);
   await advanceTime();
   expect(screen.queryByRole('button', { name: /^Hold to talk/ })).toBeNull();
 
@@ -205,7 +205,7 @@ test('typed text outlasts leaving Chat, and a double tap on Send makes one bubbl
   await act(ana.reconnect);
   expect(screen.getAllByText('Gate 4')).toHaveLength(1);
   expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
 });
 
 test('text that a full phone cannot store returns to the field', async () => {

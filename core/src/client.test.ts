@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test, vi } from 'vitest';
-import { headlessDevice } from '../../dev/headless/device';
+import { createHeadlessDevice } from '../../dev/headless/device';
 import { createGroupFixture } from '../../test/support/memory/environment';
 import { NetworkError } from './net/transport';
 
@@ -16,7 +16,7 @@ async function createFixtureWithStoredData() {
   ben.session.playback.pause();
   await awaitWithFakeTime(ben.session.savedVoices.save(sendClip(north, 'private')));
   ben.session.drafts.set(north, 'Half a thought');
-  server.expel(south, ben.id);
+  server.removeMembership(south, ben.id);
   await ben.talk(south, 'unsent');
   return fixture;
 }
@@ -67,7 +67,7 @@ test('after a rejected token, the next account sends nothing of the last one’s
   await ben.reconnect();
   await ben.signIn('Cy');
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north)).toEqual([]);
+  expect(server.listMessages(north)).toEqual([]);
 });
 
 test('signing out stops the sound, the microphone, the background session and the socket', async () => {
@@ -88,7 +88,7 @@ test('signing out stops the sound, the microphone, the background session and th
     false,
     null,
   ]);
-  expect([server.sockets.size, ben.link.dialledAt.length]).toEqual([1, 1]);
+  expect([server.sockets.size, ben.link.connectAttemptTimes.length]).toEqual([1, 1]);
   expect([...ben.disk.files]).toEqual([]);
 });
 
@@ -150,7 +150,7 @@ test('starting twice opens one session, so a clip is not played twice', async ()
 test('the push token is given to the server once', async () => {
   const { ben } = await createGroupFixture();
   const patches = [];
-  ben.link.refuses = (route, body) => void (route === 'PATCH /me' && patches.push(body));
+  ben.link.getInjectedError = (route, body) => void (route === 'PATCH /me' && patches.push(body));
   await ben.restart();
   await ben.reconnect();
   expect(patches).toEqual([{ pushToken: ben.pushToken }]);
@@ -160,7 +160,7 @@ test('a push registration that failed on the phone is retried after a reconnect'
   const { createTestClient } = await createGroupFixture();
   const register = vi.fn().mockRejectedValueOnce(new Error('Failed')).mockResolvedValue('token');
   const phone = await createTestClient('Ben', {
-    push: { ...headlessDevice(new Map(), {}).push, register },
+    push: { ...createHeadlessDevice(new Map(), {}).push, register },
   });
   await phone.reconnect();
   expect(phone.link.requests).toContain('PATCH /me');

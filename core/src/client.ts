@@ -83,7 +83,10 @@ export function createClient(device: Device, transport: Transport) {
     const [cachedUser] = await accountCache.load();
     if (cachedUser) return { token, user: cachedUser };
     try {
-      return { token, user: await createApi(transport, { token, onUnauthorized() {} }).account() };
+      return {
+        token,
+        user: await createApi(transport, { token, onUnauthorized() {} }).getAccount(),
+      };
     } catch (error) {
       if (isRequestError(error)) return null;
       throw error;

@@ -28,7 +28,7 @@ import type { Transport } from './net/transport';
 import { createClipStreams } from './outbox/clipStreams';
 import { createMessageSender } from './outbox/messageSender';
 import { openOutbox } from './outbox/outbox';
-import { asLocalMessage, type Outgoing } from './outbox/outgoing';
+import { toLocalMessage, type Outgoing } from './outbox/outgoing';
 import { createPresence } from './presence/presence';
 import { createProfile } from './profile';
 import { subscribeToProfileChanges } from './profileChanges';
@@ -195,11 +195,11 @@ export async function openClientSession(
     retryPendingWork,
     refreshSignedUrls: (message: Pick<Message, 'id' | 'conversationId' | 'seq'>) =>
       refreshSignedUrls(api, message),
-    asLocalMessage: (item: Outgoing) =>
-      asLocalMessage(item, profile.state.getState(), device.documents),
+    toLocalMessage: (item: Outgoing) =>
+      toLocalMessage(item, profile.state.getState(), device.documents),
 
     async close() {
-      playback.silence();
+      playback.acquireMuteLock();
       disposers.forEach((dispose) => dispose());
       connection.close();
       await pushToTalk.interruptRecording();

@@ -57,7 +57,11 @@ export function createProfile(
     async save({ avatar, ...fields }: ProfileChange) {
       const avatarKey =
         avatar &&
-        (await putFile('photo', { ...avatar, signal: connection.signal(), onProgress() {} }));
+        (await putFile('photo', {
+          ...avatar,
+          signal: connection.getAbortSignal(),
+          onProgress() {},
+        }));
       applyAccount(await api.patchAccount({ ...fields, avatarKey }));
     },
   };

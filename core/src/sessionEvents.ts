@@ -26,7 +26,7 @@ export type UserNotice =
 
 /** Events between the session's modules and the UI. */
 export type SessionEventEmitter = Emitter<{
-  note: (note: UserNotice) => void;
+  notice: (notice: UserNotice) => void;
   /** Live messages of one conversation, own ones too: each once, in order. */
   messages: (conversationId: string, messages: Message[]) => void;
   /** A sync moved the conversation's cursor past messages that `messages` did not carry. */

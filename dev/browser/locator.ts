@@ -27,7 +27,7 @@ export function createBrowserLocationProvider(): LocationProvider {
   // Beside an open watch, the browser would not answer until the position changes.
   const locate = async () => fix ?? toLocationFix(await requestPosition());
 
-  async function permission() {
+  async function getPermission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'prompt' ? 'undetermined' : state;
   }
@@ -52,8 +52,8 @@ export function createBrowserLocationProvider(): LocationProvider {
   }
 
   return {
-    permission,
-    requestAccess: () => locate().then(permission, permission),
+    getPermission,
+    requestAccess: () => locate().then(getPermission, getPermission),
     locate,
     watch,
     startTask: async () => void (stopTask ??= watch()),

@@ -4,7 +4,7 @@ import {
   type Player,
   type ClientSession,
 } from '@farhail/core';
-import { headlessDevice } from '../headless/device';
+import { createHeadlessDevice } from '../headless/device';
 import { readFromDisk, type MemoryDisk } from '../headless/memoryStores';
 import type { DemoLogin } from './people';
 import { signInAs } from './signIn';
@@ -30,11 +30,11 @@ export async function signInMember(
       };
     },
   };
-  const device = headlessDevice(disk, {
+  const device = createHeadlessDevice(disk, {
     player,
     microphone: {
       meterType: 'peak',
-      permission: async () => 'denied',
+      getPermission: async () => 'denied',
       requestAccess: async () => 'denied',
       open: () => Promise.reject(new Error('Demo people have no microphone.')),
     },

@@ -38,20 +38,21 @@ async function sendLine(
 async function createContact(one: ClientSession, other: ClientSession) {
   const requestContact = (from: ClientSession, to: ClientSession) =>
     from.api.createContactRequest({ userCode: to.profile.state.getState().userCode });
-  const { items } = await one.api.contacts();
+  const { items } = await one.api.listContacts();
   const known =
     items.find(({ person }) => person.id === other.userId) ?? (await requestContact(one, other));
   const { conversationId } = known.conversationId ? known : await requestContact(other, one);
-  return one.api.conversation(conversationId ?? '');
+  return one.api.getConversation(conversationId ?? '');
 }
 
 async function seedGroup(sessions: SessionsByLogin, { members, lines, ...details }: DemoGroup) {
   const [owner, ...others] = members;
   const { api } = sessions[owner];
   const group =
-    (await api.conversations()).items.find(({ name }) => name === details.name) ??
+    (await api.listConversations()).items.find(({ name }) => name === details.name) ??
     (await api.createGroupConversation({ ...details, isPublic: true }));
-  for (const login of others.slice(group.memberCount - 1)) await sessions[login].api.join(group.id);
+  for (const login of others.slice(group.memberCount - 1))
+    await sessions[login].api.joinGroup(group.id);
   for (const line of lines.slice(group.lastSeq)) await sendLine(sessions, group.id, line);
 }
 

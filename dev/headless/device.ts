@@ -1,12 +1,17 @@
 import type { Device } from '@farhail/core';
 import { commonDeviceAdapters } from '../commonDeviceAdapters';
-import { memoryFiles, memoryKeyValues, readFromDisk, type MemoryDisk } from './memoryStores';
+import {
+  createMemoryFileStore,
+  createMemoryKeyValueStore,
+  readFromDisk,
+  type MemoryDisk,
+} from './memoryStores';
 
 const noop = () => {};
 const noopSubscribe = () => noop;
 
 /** A device that is always in the foreground and stores everything in memory. `overrides` supplies audio. */
-export function headlessDevice(
+export function createHeadlessDevice(
   disk: MemoryDisk,
   overrides: Pick<Device, 'microphone' | 'player'> & Partial<Device>,
 ): Device {
@@ -17,10 +22,10 @@ export function headlessDevice(
       onVisibleChange: noopSubscribe,
       onNetworkChange: noopSubscribe,
     },
-    secrets: memoryKeyValues(),
-    storage: memoryKeyValues(),
-    documents: memoryFiles(disk, 'documents'),
-    cache: memoryFiles(disk, 'cache'),
+    secrets: createMemoryKeyValueStore(),
+    storage: createMemoryKeyValueStore(),
+    documents: createMemoryFileStore(disk, 'documents'),
+    cache: createMemoryFileStore(disk, 'cache'),
     async upload({ uri, url, contentType, signal }) {
       const body = new Uint8Array(readFromDisk(disk, uri));
       const reply = await fetch(url, {
@@ -39,7 +44,7 @@ export function headlessDevice(
       dismiss: noop,
     },
     locator: {
-      permission: async () => 'denied',
+      getPermission: async () => 'denied',
       requestAccess: async () => 'denied',
       locate: () => Promise.reject(new Error('A headless device has no location.')),
       watch: noopSubscribe,

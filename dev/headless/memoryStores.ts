@@ -1,6 +1,6 @@
 import type { FileStore, KeyValueStore } from '@farhail/core';
 
-export function memoryKeyValues(values = new Map<string, string>()): KeyValueStore {
+export function createMemoryKeyValueStore(values = new Map<string, string>()): KeyValueStore {
   return {
     get: async (key) => values.get(key) ?? null,
     set: async (key, value) => void values.set(key, value),
@@ -17,7 +17,7 @@ export function readFromDisk(disk: MemoryDisk, uri: string): Uint8Array {
   return bytes;
 }
 
-export function memoryFiles(disk: MemoryDisk, root: string): FileStore {
+export function createMemoryFileStore(disk: MemoryDisk, root: string): FileStore {
   const uri = (path: string) => `memory://${root}/${path}`;
   const listEntries = (directory: string) =>
     [...disk].filter(([key]) => key.startsWith(`${uri(directory)}/`));

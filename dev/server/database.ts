@@ -16,7 +16,7 @@ export function devDatabaseUrl(): string {
 }
 
 /** Another database on the same server. */
-export const siblingUrl = (url: string, name: string) =>
+export const getSiblingUrl = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
 const getDatabaseName = (url: string) => decodeURIComponent(new URL(url).pathname.slice(1));
@@ -40,7 +40,7 @@ export async function queryOnce<Row extends object>(
 
 /** Returns whether the database was created. */
 export async function createDatabaseIfMissing(url: string): Promise<boolean> {
-  const maintenance = siblingUrl(url, 'postgres');
+  const maintenance = getSiblingUrl(url, 'postgres');
   const name = getDatabaseName(url);
   const found = await queryOnce(maintenance, 'select from pg_database where datname = $1', [name]);
   if (found.length) return false;
@@ -53,7 +53,7 @@ export async function createDatabaseIfMissing(url: string): Promise<boolean> {
 }
 
 export async function dropDatabase(url: string) {
-  const maintenance = siblingUrl(url, 'postgres');
+  const maintenance = getSiblingUrl(url, 'postgres');
   const name = getDatabaseName(url);
   // `with (force)` would be refused whenever an autovacuum worker happens to be inside.
   await queryOnce(

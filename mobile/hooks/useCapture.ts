@@ -19,7 +19,7 @@ function subscribeToAppState(notify: () => void) {
 function useMuteWhileFilming(isVideoMode: boolean) {
   const { playback } = useClientSession();
   const shouldMute = useSyncExternalStore(subscribeToAppState, isInForeground) && isVideoMode;
-  useEffect(() => (shouldMute ? playback.silence() : undefined), [shouldMute, playback]);
+  useEffect(() => (shouldMute ? playback.acquireMuteLock() : undefined), [shouldMute, playback]);
 }
 
 /** The state of an open camera. A capture that finishes after it unmounts is discarded. */

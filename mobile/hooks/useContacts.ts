@@ -19,7 +19,7 @@ export function useContacts() {
   const { api } = useClientSession();
   return useQuery({
     queryKey: QUERY_KEYS.contacts,
-    queryFn: () => api.contacts().then(sortContactsByName),
+    queryFn: () => api.listContacts().then(sortContactsByName),
   });
 }
 
@@ -31,7 +31,8 @@ export function useBlocks() {
   const { api } = useClientSession();
   return useQuery({
     queryKey: QUERY_KEYS.blocks,
-    queryFn: async () => sortByName((await api.blocks()).items, ({ displayName }) => displayName),
+    queryFn: async () =>
+      sortByName((await api.listBlocks()).items, ({ displayName }) => displayName),
   });
 }
 
@@ -55,7 +56,7 @@ export function useContactChanges() {
       refreshAfter(api.respondToContactRequest(id, { status: 'declined' })),
     deleteContact: ({ id }: Contact) => refreshAfter(api.deleteContact(id)),
     block: (userId: string) =>
-      refreshAfter(api.block(userId), [QUERY_KEYS.contacts, QUERY_KEYS.blocks]),
-    unblock: (userId: string) => refreshAfter(api.unblock(userId), [QUERY_KEYS.blocks]),
+      refreshAfter(api.blockUser(userId), [QUERY_KEYS.contacts, QUERY_KEYS.blocks]),
+    unblock: (userId: string) => refreshAfter(api.unblockUser(userId), [QUERY_KEYS.blocks]),
   };
 }

@@ -5,6 +5,6 @@ import { useClientSession } from '../context/clientSession';
 export function useHasElapsed(delayMs: number): boolean {
   const { scheduler } = useClientSession();
   const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => scheduler.after(delayMs, () => setHasElapsed(true)), [scheduler, delayMs]);
+  useEffect(() => scheduler.runAfter(delayMs, () => setHasElapsed(true)), [scheduler, delayMs]);
   return hasElapsed;
 }

@@ -52,7 +52,7 @@ export function useInvitePicker({
 
   const submission = useSubmission(async () => {
     const userIds = selectedPeople.map(({ id }) => id);
-    await guard.trackSave(api.invite(conversationId, userIds));
+    await guard.trackSave(api.inviteMembers(conversationId, userIds));
     void members.refetch();
     showToast(`${formatCount(selectedPeople.length, 'person', 'people')} added.`);
     finish();

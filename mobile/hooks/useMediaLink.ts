@@ -24,7 +24,7 @@ export function useMediaLink(message: LocalMessage, part: keyof typeof PARTS) {
   });
   const attempt = renewal.dataUpdatedAt;
   const link = (renewal.data ?? message)[PARTS[part].link];
-  const uri = message[PARTS[part].own] ?? (link && api.resolve(link));
+  const uri = message[PARTS[part].own] ?? (link && api.resolveUrl(link));
 
   return {
     uri,

@@ -45,7 +45,7 @@ export function useMediaPicker(
 
   async function showMenu(failure?: Failure) {
     const isDenied = async (source: MediaAsset['source']) =>
-      (await media[source].permission()) === 'denied';
+      (await media[source].getPermission()) === 'denied';
     const denied = { library: await isDenied('library'), camera: await isDenied('camera') };
     Keyboard.dismiss();
     setStep({ name: 'menu', denied, failure });

@@ -40,7 +40,7 @@ export function useNoticeToasts() {
   const { sessionEvents, pushToTalk, scheduler } = useClientSession();
 
   useEffect(
-    () => sessionEvents.on('note', (notice) => showToast(formatNotice(notice))),
+    () => sessionEvents.on('notice', (notice) => showToast(formatNotice(notice))),
     [sessionEvents],
   );
 

@@ -21,7 +21,7 @@ test('Chat names the sender of its own playing clip', async () => {
 test.each(['Pause', 'Skip'])('%s in Chat silences the playing clip', async (label) => {
   const { ana, pressButton } = await playClipInChat();
   await pressButton(label);
-  expect(ana.speaker.sounding()).toEqual([]);
+  expect(ana.speaker.getPlayingClips()).toEqual([]);
 });
 
 test('a paused replay resumes from its bubble', async () => {
@@ -54,7 +54,7 @@ test('a saved voice can be paused and resumed', async () => {
   await pressButton(/^Play clip from Cy/);
   await advanceTime(5 * SECOND);
   await pressButton('Pause');
-  expect(ana.speaker.sounding()).toEqual([]);
+  expect(ana.speaker.getPlayingClips()).toEqual([]);
   await pressButton('Resume');
   expect(ana.speaker.playbackSegments.at(-1)).toMatchObject({ fromMs: 5 * SECOND, endedAt: null });
 });

@@ -41,7 +41,7 @@ test('an unexpected error in a button’s action is logged', async () => {
 
 test('an unexpected error in a query is logged', async () => {
   const { session, tapControl, getLoggedErrors } = await openApp();
-  session.api.blocks = () => Promise.reject(error);
+  session.api.listBlocks = () => Promise.reject(error);
   await tapControl('Settings', 'tab');
   await tapControl('Blocked people');
   expect(getLoggedErrors()).toContain(error);

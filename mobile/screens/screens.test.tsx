@@ -66,9 +66,14 @@ test('every screen mounts with its content', async () => {
   }
   const visitAndGoBack = (opener, content) => visit(opener, content).then(() => tap('Back'));
 
-  server.post(north, cy, { kind: 'photo', mediaKey: server.newId(), width: 4, height: 3 });
+  server.storeMessage(north, cy, {
+    kind: 'photo',
+    mediaKey: server.createId(),
+    width: 4,
+    height: 3,
+  });
   sendClip(north, 'hello');
-  server.to(ana.id)('conversation', {
+  server.createEmitter(ana.id)('conversation', {
     ...server.getConversationView(north, ana.id),
     role: 'owner',
   });
@@ -84,7 +89,7 @@ test('every screen mounts with its content', async () => {
   await tap('Back');
   await tap('Back');
 
-  for (const name of ['East', 'West', 'Yard', 'Depot']) server.group(name, [ana.id]);
+  for (const name of ['East', 'West', 'Yard', 'Depot']) server.insertGroup(name, [ana.id]);
   await visit('Conversations', 'Depot', 'tab');
   await visitAndGoBack('Find groups', 'Hills');
   await tap('New conversation');

@@ -8,9 +8,9 @@ async function renderStatusApp() {
   const app = await renderApp();
   const { ana, server, advanceTime } = app;
   async function sendNotice(conversationId, notice) {
-    server.to(ana.id)('conversation', {
+    server.createEmitter(ana.id)('conversation', {
       ...server.getConversationView(conversationId, ana.id),
-      notice: { ...notice, at: server.timestamp() },
+      notice: { ...notice, at: server.getTimestamp() },
     });
     await advanceTime();
   }
@@ -43,7 +43,7 @@ test('Talk shows a missed call beside the notice of a more active conversation',
   const { north, south, cy, server, advanceTime, sendNotice } = await renderStatusApp();
   await sendNotice(north, { kind: 'added', byName: 'Cy' });
   await sendNotice(south, { kind: 'missedCall' });
-  server.post(north, cy, { body: 'Newer than the call' });
+  server.storeMessage(north, cy, { body: 'Newer than the call' });
   await advanceTime();
   expect(screen.getByText('South · Missed call')).toBeOnTheScreen();
   expect(screen.getByText('North · Cy added you')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ test('Talk tells a member who has become the owner', async () => {
 
 test('the sign-in screen says that the account was deleted', async () => {
   const { ana, advanceTime } = await renderStatusApp();
-  ana.link.refuses = () =>
+  ana.link.getInjectedError = () =>
     ApiError.from({ code: 'unauthorized', message: 'Deleted.', accountDeleted: true });
   await act(ana.reconnect);
   await advanceTime();

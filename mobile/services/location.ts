@@ -45,7 +45,7 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({
 );
 
 export const createLocationProvider = (logger: Logger): LocationProvider => ({
-  permission: () => Location.getForegroundPermissionsAsync().then(toPermission),
+  getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
   requestAccess: () => Location.requestForegroundPermissionsAsync().then(toPermission),
   locate: () =>
     Location.getCurrentPositionAsync({ accuracy: WATCH_OPTIONS.accuracy }).then(toLocationFix),

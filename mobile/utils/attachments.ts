@@ -17,7 +17,7 @@ const COMPRESSION_FAILED_MESSAGE =
   'This video couldn’t be converted. Check that your phone has free space, and keep Farhail open meanwhile.';
 
 const createTooLargeError = (kind: MediaAssetKind, formattedSize: string) =>
-  new ApiError('too_large', `This ${kind} is ${formattedSize}. ${MEDIA_LIMITS[kind].refusal}`);
+  new ApiError('too_large', `This ${kind} is ${formattedSize}. ${MEDIA_LIMITS[kind].errorMessage}`);
 
 const createBadMediaHandler =
   (reason: string) =>

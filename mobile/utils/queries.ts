@@ -54,7 +54,7 @@ export const createMembersQuery = ({ api, connection }: ClientSession, conversat
         }),
       ];
       try {
-        const { items } = await api.members(conversationId);
+        const { items } = await api.listMembers(conversationId);
         return updates.reduce((members, applyUpdate) => applyUpdate(members), items);
       } finally {
         subscriptions.forEach((unsubscribe) => unsubscribe());

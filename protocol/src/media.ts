@@ -9,14 +9,17 @@ export type MediaKind = z.infer<typeof MediaKind>;
 export const MEDIA_LIMITS = {
   voice: {
     maxBytes: CLIP.maxBytes,
-    refusal: `Clips can be up to ${CLIP.maxMs / SECOND} seconds and ${CLIP.maxBytes / MIB} MB.`,
+    errorMessage: `Clips can be up to ${CLIP.maxMs / SECOND} seconds and ${CLIP.maxBytes / MIB} MB.`,
   },
-  photo: { maxBytes: PHOTO.maxBytes, refusal: `Photos can be up to ${PHOTO.maxBytes / MIB} MB.` },
+  photo: {
+    maxBytes: PHOTO.maxBytes,
+    errorMessage: `Photos can be up to ${PHOTO.maxBytes / MIB} MB.`,
+  },
   video: {
     maxBytes: VIDEO.maxBytes,
-    refusal: `Videos can be up to ${VIDEO.maxMs / SECOND} seconds and ${VIDEO.maxBytes / MIB} MB.`,
+    errorMessage: `Videos can be up to ${VIDEO.maxMs / SECOND} seconds and ${VIDEO.maxBytes / MIB} MB.`,
   },
-} as const satisfies Record<MediaKind, { maxBytes: number; refusal: string }>;
+} as const satisfies Record<MediaKind, { maxBytes: number; errorMessage: string }>;
 
 export const SlotRequest = z.object({
   kind: MediaKind,

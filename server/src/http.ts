@@ -4,7 +4,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { refuseUnknownRoute, handleError } from './middleware/errorHandlers';
+import { handleUnknownRoute, handleError } from './middleware/errorHandlers';
 import { logRequests } from './middleware/requestLog';
 import { routes } from './routes';
 import type { Services } from './services';
@@ -20,7 +20,7 @@ export interface HttpOptions {
 
 export function createHttpServer() {
   const app = express().disable('etag').disable('x-powered-by');
-  // A video on a slow link takes long, so it is silence that ends a request.
+  // A video on a slow link takes long, so only an idle timeout ends a request early.
   const server = createServer({ requestTimeout: 3 * HOUR, keepAliveTimeout: 1.25 * MINUTE }, app);
   return { app, server: server.setTimeout(2 * MINUTE) };
 }
@@ -47,5 +47,5 @@ export function mountRoutes(
   for (const [method, path, handle] of routes)
     app[method](path, (request, response) => handle(request, response, services));
   if (extraRoutes) app.use(extraRoutes);
-  app.use(refuseUnknownRoute, handleError);
+  app.use(handleUnknownRoute, handleError);
 }

@@ -19,7 +19,7 @@ import type { Services } from './services';
 import { acceptConnections, createIo } from './socket';
 import { pollOperatorActions } from './socket/operatorActions';
 import { openRedis, joinPeers } from './socket/peers';
-import { listeners, topics } from './socket/topics';
+import { eventHandlers, topics } from './socket/topics';
 import type { MediaStore } from './storage/mediaStore';
 
 // Resolves to the same directory from src/ and from the bundle in dist/.
@@ -111,7 +111,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   return {
     url: getServerUrl(server),
     routes: routes.map(([method, path]) => `${method.toUpperCase()} ${path}`),
-    events: [...listeners.keys()],
+    events: [...eventHandlers.keys()],
     runCleanup: () => runCleanup(services, retentionClock),
     close,
   };

@@ -25,10 +25,11 @@ export function createTasks(log: Logger) {
     timers.add(timer);
   }
 
-  /** Runs now, and again `pauseMs` after each run ends. */
-  function repeat(pauseMs: number, work: () => Promise<unknown>) {
-    const round = (): Promise<unknown> => work().finally(() => after(pauseMs, round));
-    run(round());
+  /** Runs now, and again `intervalMs` after each run ends. */
+  function repeat(intervalMs: number, work: () => Promise<unknown>) {
+    const runAndReschedule = (): Promise<unknown> =>
+      work().finally(() => after(intervalMs, runAndReschedule));
+    run(runAndReschedule());
   }
 
   return {
@@ -37,7 +38,7 @@ export function createTasks(log: Logger) {
     repeat,
     isStopping: () => isStopping,
 
-    refuseIfStopping() {
+    throwIfStopping() {
       if (isStopping) throw new ApiError('unavailable', 'The server is restarting.');
     },
 

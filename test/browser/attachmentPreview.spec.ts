@@ -90,7 +90,7 @@ for (const [state, startCapture] of [
     const { conversationId } = await createAcceptedContact(ann, bo);
     await startCapture(phone);
 
-    await bo.api.ring(conversationId);
+    await bo.api.startQuickCall(conversationId);
     await phone.button('Answer').click();
     await getButton(phone.screen('Talk'), 'Back').click();
 

@@ -12,7 +12,7 @@ test('answering from a changed form opens Talk, and Back returns to the typed te
   await button(/^Edit profile/).click();
   await page.getByLabel('Display name').fill('Bo Unsaved');
 
-  await ann.api.ring(conversationId);
+  await ann.api.startQuickCall(conversationId);
   await button('Answer').click();
   await expect(button(/^Hold to talk/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -45,7 +45,7 @@ test('the caller can cancel, and is told of a decline and of no answer', async (
   await annPhone.button('Cancel').click();
   await expect(getOutgoingSheet(annPhone)).toBeHidden();
   await expect
-    .poll(() => bo.api.conversation(id))
+    .poll(() => bo.api.getConversation(id))
     .toMatchObject({ notice: { kind: 'missedCall' } });
 
   await annPhone.button('Call Bo').click();
@@ -61,7 +61,7 @@ test('a locked phone rings with a notification that leads to Decline, and a miss
   const boPhone = await createTestClient(bo);
   const notification = boPhone.button(/A contact is calling you/);
   await boPhone.setLocked(true);
-  await ann.api.ring(id);
+  await ann.api.startQuickCall(id);
   await expect(notification).toBeVisible();
   await boPhone.setLocked(false);
   const socket = await ann.connect();
@@ -71,7 +71,7 @@ test('a locked phone rings with a notification that leads to Decline, and a miss
   await expect(getIncomingSheet(boPhone)).toBeHidden();
 
   await boPhone.setLocked(true);
-  await ann.api.ring(id);
+  await ann.api.startQuickCall(id);
   await expect(notification).toBeVisible();
   await ann.api.replyToCall(id, { action: 'cancel' });
   await expect(notification).toBeHidden();

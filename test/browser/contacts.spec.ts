@@ -29,7 +29,7 @@ test('acceptance check 3, direct talk: a contact hears a 3 s clip by itself and 
   await boPhone.expectPlayedTones(await annPhone.talk(3000));
 
   // The hold also lasts for as long as the test takes to start the tone and to release.
-  const { durationMs } = (await bo.api.conversations()).items[0].lastMessage;
+  const { durationMs } = (await bo.api.listConversations()).items[0].lastMessage;
   expect(durationMs).toBeGreaterThanOrEqual(3000);
   await boPhone.openTab('Conversations');
   await getButton(boPhone.screen('Conversations'), /^Ann/).click();
@@ -53,7 +53,7 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
   // The first request comes while the list is still loading, and the second once it is shown.
   await phone.page.route('**/contacts', () => {}, { times: 1 });
   await Promise.all([phone.page.waitForRequest('**/contacts'), phone.page.reload()]);
-  await phone.untilListening();
+  await phone.waitUntilSynced();
   for (const [index, requester] of [emile, cy].entries()) {
     await requester.api.createContactRequest({ userCode: nia.user.userCode });
     await expect(tab).toContainText(String(index + 1));
@@ -70,7 +70,8 @@ test('requests arrive live and can be accepted, declined or taken back, and a co
   await phone.button(/Remove contact/).click();
   await getButton(getSheet(phone, 'Remove Zed?'), 'Remove').click();
   await expect.poll(getContactLabels).toEqual(['Talk to bo', 'Talk to Émile']);
-  for (const stranger of [cy, dee, zed]) expect((await stranger.api.contacts()).items).toEqual([]);
+  for (const stranger of [cy, dee, zed])
+    expect((await stranger.api.listContacts()).items).toEqual([]);
 });
 
 test('a blocked member is not heard until they are unblocked in Settings', async ({

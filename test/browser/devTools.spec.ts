@@ -1,18 +1,18 @@
 import { startDevServer } from '../../dev/server/devServer';
 import { test as base } from './support';
 import { createPhoneControls } from './support/phone';
-import { webUrl } from './support/webApp';
+import { getWebUrl } from './support/webApp';
 
 const WIDE = { viewport: { width: 1280, height: 720 } };
 
 const test = base.extend({
-  async server({ home }, provide) {
+  async server({ serverStorage }, provide) {
     const server = await startDevServer({
-      databaseUrl: home.database.url,
-      mediaDir: home.mediaDir,
+      databaseUrl: serverStorage.database.url,
+      mediaDir: serverStorage.mediaDir,
       host: '127.0.0.1',
       port: 0,
-      allowedOrigins: [webUrl()],
+      allowedOrigins: [getWebUrl()],
       print() {},
     });
     await provide(server);
@@ -53,7 +53,7 @@ test('a second tab is a second person, also after a reload, whose clips wait for
 
   const ravi = await createPhoneControls(await marta.context.newPage());
   await ravi.page.goto(await link.evaluate(({ href }) => href));
-  await ravi.untilListening();
+  await ravi.waitUntilSynced();
   // A locator or `evaluate` would count as a user gesture, so the page reports via the console.
   await ravi.page.addInitScript(() =>
     setInterval(() => {

@@ -11,7 +11,7 @@ const ANSWER_HERTZ = 1100;
 async function createPrivateGroup(owner, member, name: string) {
   await createAcceptedContact(owner, member);
   const group = await createTestGroup(owner, [], { name, isPublic: false });
-  await owner.api.invite(group.id, [member.id]);
+  await owner.api.inviteMembers(group.id, [member.id]);
   return group;
 }
 
@@ -124,7 +124,7 @@ test('a new member’s button moves from the inviter to the group', async ({
   await expect(phone.talkButton).toHaveAccessibleName('Hold to talk to Ann');
 
   await expectToast(phone.page, 'You were added to Fleet North', () =>
-    ann.api.invite(group.id, [dee.id]),
+    ann.api.inviteMembers(group.id, [dee.id]),
   );
   await expect(phone.talkButton).toHaveAccessibleName('Hold to talk to Fleet North');
 });

@@ -38,7 +38,7 @@ test('the profile form rejects invalid input under its field and keeps what was 
   link.restore();
   await button('Save').click();
   await phone.openTab('Settings');
-  expect(await nia.api.account()).toMatchObject({
+  expect(await nia.api.getAccount()).toMatchObject({
     displayName: 'Nia Adé',
     interestTags: ['hiking', 'driving', 'travel', 'taxi', 'family'],
   });
@@ -91,7 +91,7 @@ test('a group is created and a contact invited once, through bad input, double t
   await doubleTap(getButton(picker, 'Invite 1 person'));
 
   await expect(screen('Talk')).toContainText(/Fleet North.*2 members/);
-  const groups = (await ann.api.conversations()).items.filter(({ type }) => type === 'group');
+  const groups = (await ann.api.listConversations()).items.filter(({ type }) => type === 'group');
   expect(groups).toMatchObject([{ name: 'Fleet North', description: 'Nights', isPublic: false }]);
 });
 

@@ -1,10 +1,14 @@
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createTestGroup, expect, sendTone, signIn, test } from './support';
-import { webUrl } from './support/webApp';
+import { getWebUrl } from './support/webApp';
 
 test.use({
-  async server({ home }, provide) {
-    const server = await startTestServer({ home, allowedOrigins: [webUrl()], limits: NO_LIMITS });
+  async server({ serverStorage }, provide) {
+    const server = await startTestServer({
+      serverStorage,
+      allowedOrigins: [getWebUrl()],
+      limits: NO_LIMITS,
+    });
     await provide(server);
     await server.close();
   },

@@ -1,5 +1,5 @@
 import { createTestGroup, expect, signIn, test as base } from './support';
-import { centreOf, startTouch, waitUntilStable } from './support/touchInput';
+import { getCentre, startTouch, waitUntilStable } from './support/touchInput';
 
 const FIRST_TONE = { hertz: 700, ms: 1000 };
 const LAST_TONE = { hertz: 1300, ms: 1000 };
@@ -23,15 +23,15 @@ test('a second finger that taps the button does not end the hold', async ({
   const dispatchTouch = (type, touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   await waitUntilStable(talker.talkButton);
-  const first = { id: 1, ...(await centreOf(talker.talkButton)) };
+  const first = { id: 1, ...(await getCentre(talker.talkButton)) };
   const second = { ...first, id: 2, x: first.x + 40 };
 
   await dispatchTouch('touchStart', [first]);
   await talker.waitUntilRecording();
-  await talker.hum(FIRST_TONE);
+  await talker.playInputTones(FIRST_TONE);
   await dispatchTouch('touchStart', [first, second]);
   await dispatchTouch('touchEnd', [second]);
-  await talker.hum(LAST_TONE);
+  await talker.playInputTones(LAST_TONE);
   await dispatchTouch('touchEnd', []);
 
   await listener.expectPlayedTones(FIRST_TONE, LAST_TONE);
@@ -44,7 +44,7 @@ for (const [screen, buttonName] of [['Talk'], ['Chat', 'Open chat'], ['Map talk'
     if (buttonName) await talker.button(buttonName).click();
     const touch = await startTouch(talker.talkButton);
     await talker.waitUntilRecording();
-    await talker.hum(FIRST_TONE);
+    await talker.playInputTones(FIRST_TONE);
     const target = await talker.page.getByText('Slide here to cancel').locator('..').boundingBox();
     await touch.moveTo({ x: target.x + target.width / 2, y: target.y - 20 });
     await touch.end();
@@ -60,7 +60,7 @@ for (const key of ['Space', 'Enter']) {
     await talker.talkButton.focus();
     await talker.page.keyboard.down(key);
     await talker.waitUntilRecording();
-    await talker.hum(FIRST_TONE);
+    await talker.playInputTones(FIRST_TONE);
     await talker.page.keyboard.up(key);
 
     await listener.expectPlayedTones(FIRST_TONE);
@@ -73,7 +73,7 @@ test('a screen reader starts a clip with one click, and sends it with another', 
 }) => {
   await talker.talkButton.dispatchEvent('click');
   await talker.waitUntilRecording();
-  await talker.hum(FIRST_TONE);
+  await talker.playInputTones(FIRST_TONE);
   await talker.talkButton.dispatchEvent('click');
 
   await listener.expectPlayedTones(FIRST_TONE);

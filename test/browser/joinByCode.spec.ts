@@ -1,7 +1,7 @@
 import { createJoinLink } from '@farhail/protocol';
 import { createTestGroup, expect, signIn, test } from './support';
 import { getButton, openMembers, getSheet } from './support/social';
-import { webUrl } from './support/webApp';
+import { getWebUrl } from './support/webApp';
 import { expectToast } from './support/transientText';
 
 const PRIVATE_GROUP = { name: 'Night Shift', isPublic: false };
@@ -41,12 +41,12 @@ test('a new account goes from a shared link to being heard in a private group', 
   await owner.button('Back').click();
 
   const { page, button, screen } = newcomer;
-  await page.goto(`${webUrl()}?${new URLSearchParams({ link })}`);
+  await page.goto(`${getWebUrl()}?${new URLSearchParams({ link })}`);
   await expect(page.getByText('You’re invited to a group')).toBeVisible();
   await page.getByLabel('Email address').fill('nia@example.com');
   await button('Send code').click();
   await button('Sign in').waitFor();
-  await page.getByRole('textbox', { name: 'Code' }).fill(server.codeFor('nia@example.com'));
+  await page.getByRole('textbox', { name: 'Code' }).fill(server.getSignInCode('nia@example.com'));
   await button('Sign in').click();
   await page.getByLabel('Display name').fill('Nia');
   await button('Save').click();
@@ -92,7 +92,7 @@ test('a dispatcher puts 25 drivers into three groups in at most 20 taps', async 
     const driver = await signIn(server, `Driver ${index}`);
     for (const invitation of invitations) await driver.api.joinByCode(invitation);
   }
-  const { items: groups } = await dana.api.conversations();
+  const { items: groups } = await dana.api.listConversations();
   expect(groups.map(({ memberCount }) => memberCount)).toEqual([26, 26, 26]);
 });
 
@@ -124,7 +124,7 @@ test('a link opened in the running app joins only after a tap, and makes the gro
 
   await openLink(phone, createJoinLink(joinCode));
   await expect(phone.button('Join')).toBeEnabled();
-  expect((await dana.api.conversation(id)).memberCount).toBe(1);
+  expect((await dana.api.getConversation(id)).memberCount).toBe(1);
   await phone.button('Join').click();
   await expect(phone.screen('Talk').getByRole('heading', { name: 'Night Shift' })).toBeVisible();
 });

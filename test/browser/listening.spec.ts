@@ -18,10 +18,13 @@ test('acceptance check 4, ordered floor: two who talk at once are heard whole, o
 
   await Promise.all([annPhone.press(), boPhone.press()]);
   const tonesBySender = { [ann.id]: { hertz: 700, ms: 2000 }, [bo.id]: { hertz: 1100, ms: 2000 } };
-  await Promise.all([annPhone.hum(tonesBySender[ann.id]), boPhone.hum(tonesBySender[bo.id])]);
+  await Promise.all([
+    annPhone.playInputTones(tonesBySender[ann.id]),
+    boPhone.playInputTones(tonesBySender[bo.id]),
+  ]);
   await Promise.all([annPhone.release(), boPhone.release()]);
 
-  const listMessages = async () => (await cy.api.history(group.id, {})).items;
+  const listMessages = async () => (await cy.api.getHistory(group.id, {})).items;
   await expect.poll(listMessages).toHaveLength(2);
   await cyPhone.expectPlayedTones(
     ...(await listMessages()).map(({ senderId }) => tonesBySender[senderId]),
@@ -111,7 +114,7 @@ test('a clip that arrives during a hold waits for the release', async ({
 
   await cyPhone.press();
   const tone = await sendTone(ann, group, 1100);
-  await cyPhone.hum({ hertz: 700, ms: 1000 });
+  await cyPhone.playInputTones({ hertz: 700, ms: 1000 });
   await cyPhone.expectPlayedTones();
   await cyPhone.release();
   await cyPhone.expectPlayedTones(tone);

@@ -36,7 +36,7 @@ const test = base.extend({
 
     await provide(async (gainDb) => {
       const person = await signIn(server, 'Ann');
-      await person.api.join(group.id);
+      await person.api.joinGroup(group.id);
       const talker = await createTestClient(person);
       await page.evaluate(() => window.outputMeter.start());
 

@@ -1,11 +1,11 @@
 import { MINUTE } from '@farhail/protocol';
-import { placeAt } from '../support/memory/locator';
+import { createPosition } from '../support/memory/locator';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, startTouch } from './support/touchInput';
+import { getCentre, startTouch } from './support/touchInput';
 
 const createGeolocation = (metres) => ({
-  latitude: placeAt(metres).lat,
-  longitude: placeAt(0).lng,
+  latitude: createPosition(metres).lat,
+  longitude: createPosition(0).lng,
 });
 const GEOLOCATION_OPTIONS = {
   permissions: ['microphone', 'geolocation'],
@@ -20,9 +20,9 @@ const test = base.extend({
     /** Adds a member who shares a location through the API. */
     async function addSharingMember(name, metresNorth, fixOverrides = {}) {
       const { api } = await signIn(server, name);
-      await api.join(id);
+      await api.joinGroup(id);
       await api.startShare(id, { minutes: 60 });
-      await api.updateSharedLocation(id, { ...placeAt(metresNorth), ...fixOverrides });
+      await api.updateSharedLocation(id, { ...createPosition(metresNorth), ...fixOverrides });
     }
     await provide({ ann, bo, id, addSharingMember });
   },
@@ -45,7 +45,7 @@ test('acceptance check 10, map talk: B sees A’s pin and talks from the map, an
 
   await getShareSwitch(annPhone).click();
   await expect(annPhone.page.getByRole('dialog')).toContainText('Anyone can join Fleet North');
-  expect((await bo.api.shares(id)).items).toEqual([]);
+  expect((await bo.api.listShares(id)).items).toEqual([]);
   await annPhone.button('Share for 15 min').click();
   await expect(boPhone.button('Ann')).toBeInViewport();
   await expect(getShareSwitch(annPhone)).toBeChecked();
@@ -63,18 +63,18 @@ test('a share goes on after a restart, and Talk shows it until Stop', async ({
   fixture: { ann, id },
   createTestClient,
 }) => {
-  const listShares = async () => (await ann.api.shares(id)).items;
+  const listShares = async () => (await ann.api.listShares(id)).items;
   const annPhone = await createTestClient(ann, GEOLOCATION_OPTIONS);
   await annPhone.button('Open map').click();
   await annPhone.page.getByRole('radio', { name: '8 h' }).click();
   await getShareSwitch(annPhone).click();
   await annPhone.button('Share for 8 h').click();
-  await expect.poll(listShares).toMatchObject([{ lat: placeAt(0).lat }]);
+  await expect.poll(listShares).toMatchObject([{ lat: createPosition(0).lat }]);
   expect(Date.parse((await listShares())[0].expiresAt)).toBeGreaterThan(Date.now() + 470 * MINUTE);
 
   await annPhone.context.setGeolocation(createGeolocation(500));
   await annPhone.page.reload();
-  await expect.poll(listShares).toMatchObject([{ lat: placeAt(500).lat }]);
+  await expect.poll(listShares).toMatchObject([{ lat: createPosition(500).lat }]);
   await expect(annPhone.screen('Talk')).toContainText('Sharing your location');
   await annPhone.button('Stop sharing').click();
   await expect.poll(listShares).toEqual([]);
@@ -135,21 +135,21 @@ test('the plain map opens clusters, lists people at one spot, pans, pinches and 
   await expect(button('Flo')).toBeInViewport();
   await button('3 people').hover();
   const measurePinGap = async () =>
-    (await centreOf(button('3 people'))).y - (await centreOf(button('Flo'))).y;
+    (await getCentre(button('3 people'))).y - (await getCentre(button('Flo'))).y;
   const fittedGap = await measurePinGap();
   await button('Zoom out').click();
   await expect.poll(measurePinGap).toBeCloseTo(fittedGap / 2, 0);
 
-  const { x, y } = await centreOf(button('Flo'));
+  const { x, y } = await getCentre(button('Flo'));
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x - 120, y, { steps: 12 });
   await page.mouse.up();
-  await expect.poll(async () => (await centreOf(button('Flo'))).x).toBeLessThan(x - 80);
+  await expect.poll(async () => (await getCentre(button('Flo'))).x).toBeLessThan(x - 80);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   const devtools = await annPhone.context.newCDPSession(page);
-  const mapCentre = await centreOf(getMap(annPhone));
+  const mapCentre = await getCentre(getMap(annPhone));
   for (let spread = 60; spread <= 130; spread += 10) {
     await devtools.send('Input.dispatchTouchEvent', {
       type: spread === 60 ? 'touchStart' : 'touchMove',
@@ -175,20 +175,20 @@ test('a hold that drifts over the map and back makes one whole clip and leaves t
   await annPhone.button('Open map').click();
   // This notice resizes the map, which then animates to its only pin.
   await expect(annPhone.screen('Map talk')).toContainText('Location is blocked');
-  const pin = await centreOf(getMap(annPhone));
-  await expect.poll(() => centreOf(annPhone.button('Cy'))).toEqual(pin);
+  const pin = await getCentre(getMap(annPhone));
+  await expect.poll(() => getCentre(annPhone.button('Cy'))).toEqual(pin);
   const tones = [
     { hertz: 700, ms: 600 },
     { hertz: 1300, ms: 1000 },
   ];
 
-  const buttonCentre = await centreOf(annPhone.talkButton);
+  const buttonCentre = await getCentre(annPhone.talkButton);
   const touch = await startTouch(annPhone.talkButton);
   await annPhone.waitUntilRecording();
-  await annPhone.hum(tones[0]);
+  await annPhone.playInputTones(tones[0]);
   await touch.moveTo(pin);
-  await annPhone.hum(tones[1]);
-  expect(await centreOf(annPhone.button('Cy'))).toEqual(pin);
+  await annPhone.playInputTones(tones[1]);
+  expect(await getCentre(annPhone.button('Cy'))).toEqual(pin);
   // The pin is above Cancel, so lifting there would discard the clip.
   await touch.moveTo(buttonCentre);
   await touch.end();
@@ -216,5 +216,5 @@ test('a location sent from Chat opens the map at that place, and starts no share
   // This notice resizes the map.
   await expect(boPhone.screen('Map talk')).toContainText('Location is blocked');
   const marker = getMap(boPhone).getByRole('img', { name: 'Location from Ann' });
-  await expect.poll(() => centreOf(marker)).toEqual(await centreOf(getMap(boPhone)));
+  await expect.poll(() => getCentre(marker)).toEqual(await getCentre(getMap(boPhone)));
 });

@@ -17,7 +17,7 @@ async function openGroupChat(server, createTestClient, options = {}) {
   const group = await createTestGroup(ann, [bo]);
   const annPhone = await createTestClient(ann, options);
   await annPhone.button('Open chat').click();
-  const listMessages = async () => (await bo.api.history(group.id, {})).items;
+  const listMessages = async () => (await bo.api.getHistory(group.id, {})).items;
 
   /** Confirms the preview, and resolves with the message and its file as Bo gets them. */
   async function confirmPreview() {
@@ -25,7 +25,7 @@ async function openGroupChat(server, createTestClient, options = {}) {
     await annPhone.button(/^Send (photo|video)$/).click();
     await expect.poll(listMessages).toHaveLength(length + 1);
     const message = (await listMessages()).at(-1);
-    return { ...message, bytes: Buffer.from(await bo.api.download(message.mediaUrl, 30_000)) };
+    return { ...message, bytes: Buffer.from(await bo.api.downloadMedia(message.mediaUrl, 30_000)) };
   }
 
   async function attachFile(file) {

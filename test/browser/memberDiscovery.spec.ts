@@ -13,7 +13,7 @@ test('someone who knows nobody is talking in a group within three taps and one f
   await page.getByLabel('Email address').fill('nia@example.com');
   await button('Send code').click();
   await button('Sign in').waitFor();
-  await page.getByRole('textbox', { name: 'Code' }).fill(server.codeFor('nia@example.com'));
+  await page.getByRole('textbox', { name: 'Code' }).fill(server.getSignInCode('nia@example.com'));
   await button('Sign in').click();
   await page.getByLabel('Display name').fill('Nia');
   for (const name of ['Hiking', 'Driving']) await page.getByRole('checkbox', { name }).click();
@@ -43,7 +43,7 @@ test('someone who knows nobody is talking in a group within three taps and one f
 
   await button('Talk, Ann').click();
   await annPhone.expectPlayedTones(hello, await niaPhone.talk(1000, 1900));
-  const direct = (await ann.api.conversations()).items.find(({ type }) => type === 'direct');
+  const direct = (await ann.api.listConversations()).items.find(({ type }) => type === 'direct');
   expect(direct.lastMessage).toMatchObject({ kind: 'voice', senderName: 'Nia' });
 });
 
@@ -59,7 +59,7 @@ test('in a group of 200, the three who share my tags come first, with those tags
   await seedMembersWithTags(server, group.id, 196);
   const tagsByName = { Ann: ['hiking', 'taxi'], Zoë: ['hiking', 'driving'], Cy: ['driving'] };
   for (const [name, interestTags] of Object.entries(tagsByName))
-    await (await signIn(server, name, { interestTags })).api.join(group.id);
+    await (await signIn(server, name, { interestTags })).api.joinGroup(group.id);
   const phone = await createTestClient(
     await signIn(server, 'Nia', { interestTags: ['hiking', 'driving'] }),
   );

@@ -1,4 +1,4 @@
-import { PICTURE } from '../server/social';
+import { PICTURE } from '../server/userHelpers';
 import { createAcceptedContact } from '../support/people';
 import { expect, createTestGroup, sendTone, signIn, test } from './support';
 import { expectAccessible } from './support/accessibility';
@@ -52,7 +52,7 @@ test('a long press deletes an own message', async ({ server, createTestClient })
   await phone.button('Delete for everyone').click();
   await expectToast(phone.page, 'Deleted for everyone.', () => phone.button('Delete').click());
 
-  expect((await ann.api.history(group.id, {})).items).toMatchObject([{ hidden: true }]);
+  expect((await ann.api.getHistory(group.id, {})).items).toMatchObject([{ hidden: true }]);
 });
 
 test('the owner removes someone who left, with their messages', async ({
@@ -71,7 +71,7 @@ test('the owner removes someone who left, with their messages', async ({
   await phone.button('Remove').click();
 
   await expect(phone.page.getByText(/^Buy /)).toHaveCount(0);
-  await expect(sam.api.join(group.id)).rejects.toMatchObject({ code: 'removed' });
+  await expect(sam.api.joinGroup(group.id)).rejects.toMatchObject({ code: 'removed' });
 });
 
 test('a message in a read-only direct chat offers Block', async ({ server, createTestClient }) => {

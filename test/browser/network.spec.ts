@@ -25,7 +25,7 @@ test('acceptance check 8, offline outbox: a clip and a text survive a restart, a
   await annPhone.button('Send').click();
   await expect(getStatusIcons('Sending')).toHaveCount(2);
 
-  await annPhone.emptyCache();
+  await annPhone.clearCache();
   await annPhone.page.reload();
   await annPhone.button('Open chat').click();
   await expect(getStatusIcons('Sending')).toHaveCount(2);
@@ -35,7 +35,7 @@ test('acceptance check 8, offline outbox: a clip and a text survive a restart, a
   await expect(getStatusIcons('Sent')).toHaveCount(2);
   await expect(getStatusIcons('Sending')).toHaveCount(0);
   await boPhone.expectPlayedTones(tone, await annPhone.talk(600, 1300));
-  const { items } = await bo.api.history(group.id, {});
+  const { items } = await bo.api.getHistory(group.id, {});
   expect(items.map(({ kind, body }) => body ?? kind)).toEqual(['voice', 'In the tunnel', 'voice']);
 });
 

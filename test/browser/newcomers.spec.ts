@@ -29,7 +29,7 @@ test('an open Chat shows a join with the shared interests, and it opens the card
   await phone.button('Open chat').click();
   await expect(phone.screen('Chat')).toContainText('It’s just you so far');
 
-  await nia.api.join(group.id);
+  await nia.api.joinGroup(group.id);
   await phone.button('Nia joined, You both like hiking').click();
   await expect(getButton(getSheet(phone, 'Nia'), 'Add contact, Nia')).toBeVisible();
 });
@@ -45,7 +45,7 @@ test('200 joins take three lines and a count', async ({ server, createTestClient
 
 test('the card of a sender who has left can block them', async ({ server, createTestClient }) => {
   const { ann, nia, group } = await createFixture(server);
-  await nia.api.join(group.id);
+  await nia.api.joinGroup(group.id);
   await sendText(nia, group.id, 'Buy my boots');
   await nia.api.deleteMembership(group.id, nia.id);
   const phone = await createTestClient(ann);
@@ -63,7 +63,7 @@ test('the banner opens the card of the clip’s sender, which stays open after t
   createTestClient,
 }) => {
   const { ann, nia, group } = await createFixture(server);
-  await nia.api.join(group.id);
+  await nia.api.joinGroup(group.id);
   const phone = await createTestClient(ann);
   await sendTone(nia, group, 700, 50_000);
   await phone.button(/^About Nia/).click();
@@ -81,7 +81,7 @@ test('a new member of a private group is not asked to say hello', async ({
 }) => {
   const { ann, nia, group } = await createFixture(server, { isPublic: false });
   await createAcceptedContact(ann, nia);
-  await ann.api.invite(group.id, [nia.id]);
+  await ann.api.inviteMembers(group.id, [nia.id]);
   const phone = await createTestClient(nia);
   await phone.openTab('Conversations');
   await phone.button(/^Hill Walkers/).click();
@@ -94,7 +94,7 @@ test('the owner of a public group is not asked to say hello', async ({
   createTestClient,
 }) => {
   const { ann, nia, group } = await createFixture(server);
-  await nia.api.join(group.id);
+  await nia.api.joinGroup(group.id);
   const phone = await createTestClient(ann);
   await phone.button('Open chat').click();
   await expect(phone.screen('Chat')).toContainText('Nia joined');
@@ -107,8 +107,8 @@ test('Members opened from the shared interests has the group’s name, Mute and 
 }) => {
   const { nia, group } = await createFixture(server);
   for (const name of ['Bo', 'Cy', 'Di'])
-    await (await signIn(server, name, HIKER)).api.join(group.id);
-  await nia.api.join(group.id);
+    await (await signIn(server, name, HIKER)).api.joinGroup(group.id);
+  await nia.api.joinGroup(group.id);
   const phone = await createTestClient(nia);
   await phone.button('Open chat').click();
   await phone.button('4 members share your interests').click();

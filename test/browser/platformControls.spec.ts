@@ -2,7 +2,7 @@ import { createTestGroup, expect, signIn, test } from './support';
 
 test('Share opens the share sheet with the contact code', async ({ server, createTestClient }) => {
   const ann = await signIn(server, 'Ann');
-  const { userCode } = await ann.api.account();
+  const { userCode } = await ann.api.getAccount();
   const { page, openTab, button } = await createTestClient(ann);
 
   await openTab('Contacts');

@@ -7,7 +7,7 @@ import { getButton, openMembers, getSheet } from './support/social';
 import { expectToast } from './support/transientText';
 
 const signInWithoutConsent = (server) => signIn(server, 'Nia', { hasAcceptedRules: undefined });
-const listGroups = async ({ api }) => (await api.conversations()).items;
+const listGroups = async ({ api }) => (await api.listConversations()).items;
 const listReports = (server) =>
   server.database.query('select reason, target_type as type, target_id as id from reports');
 

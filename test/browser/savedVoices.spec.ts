@@ -23,7 +23,7 @@ test('acceptance check 9, save and replay: a saved clip plays with no cache, gro
   await ann.api.deleteGroup(group.id);
   await expect(getBubble('1 second')).toBeHidden();
   link.cut();
-  await boPhone.emptyCache();
+  await boPhone.clearCache();
   await boPhone.page.reload();
   await boPhone.openTab('Settings');
   await boPhone.button('Saved voices').click();

@@ -29,10 +29,10 @@ async function seedScreenData(server, photo) {
   for (const name of ['Depot', 'Harbour', 'Night Shift', 'Yard'])
     await createTestGroup(bo, [ann], { name });
   const direct = await createAcceptedContact(ann, cy);
-  await cy.api.invite((await createTestGroup(cy, [], { name: 'Lake Tour' })).id, [ann.id]);
+  await cy.api.inviteMembers((await createTestGroup(cy, [], { name: 'Lake Tour' })).id, [ann.id]);
   await di.api.createContactRequest({ userCode: ann.user.userCode });
   await ed.api.createContactRequest({ userCode: ann.user.userCode });
-  await ann.api.block(ed.id);
+  await ann.api.blockUser(ed.id);
 
   const boSocket = await bo.connect();
   const send = (content) => boSocket.send({ conversationId: group.id, ...content });
@@ -80,7 +80,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await page.getByLabel('Email address').fill(EMAIL);
   await checkPage(button('Send code'));
   await openAndCheck('Send code', button('Sign in'));
-  await page.getByLabel('Code', { exact: true }).fill(server.codeFor(EMAIL));
+  await page.getByLabel('Code', { exact: true }).fill(server.getSignInCode(EMAIL));
   await tap('Sign in');
   await openAndCheck('Save', page.getByRole('alert'));
   await page.getByLabel('Display name').fill('Ann');
@@ -170,7 +170,7 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await openTab('Settings');
   await checkPage(button('Saved voices'));
   await openAndCheck(/^Edit profile/, button('Save'));
-  await cy.api.ring(directId);
+  await cy.api.startQuickCall(directId);
   await checkAndGoBack('Answer', button(/^Hold to talk/));
   await tap('Back');
   await checkAndGoBack('Saved voices', button(/^Play clip/));
@@ -195,9 +195,9 @@ test('every screen and main sheet passes axe in light and dark, with targets of 
   await checkSheet('Call Cy');
   // Until the server has the cancellation, Cy's call would answer Ann's.
   await expect
-    .poll(() => cy.api.conversation(directId))
+    .poll(() => cy.api.getConversation(directId))
     .toMatchObject({ notice: { kind: 'missedCall' } });
-  await cy.api.ring(directId);
+  await cy.api.startQuickCall(directId);
   await button('Answer').waitFor();
 
   link.cut();

@@ -9,7 +9,7 @@ test('acceptance check 1, empty start: a new user signs in, sets up a profile an
   await button('Send code').click();
   const code = page.getByRole('textbox', { name: 'Code' });
   await code.waitFor();
-  await code.fill(server.codeFor('new@example.com'));
+  await code.fill(server.getSignInCode('new@example.com'));
   await button('Sign in').click();
 
   await page.getByLabel('Display name').fill('Nia');

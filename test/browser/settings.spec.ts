@@ -23,7 +23,7 @@ test('one group among 200 is muted by a search and a tap', async ({ server, crea
   await button('Back').click();
 
   await expect(button(/^Choose groups to mute/)).toContainText('1 of 200 muted');
-  expect((await ann.api.conversation(targetGroup.id)).muted).toBe(true);
+  expect((await ann.api.getConversation(targetGroup.id)).muted).toBe(true);
 });
 
 test('signing out warns of unsent messages, loses none while the server is unreachable, and ends the session', async ({
@@ -47,11 +47,11 @@ test('signing out warns of unsent messages, loses none while the server is unrea
   link.restore();
   await phone.dispatchOnlineEvent();
   await expect(confirmSheet).not.toContainText('unsent');
-  expect((await ann.api.conversation(group.id)).lastSeq).toBe(1);
+  expect((await ann.api.getConversation(group.id)).lastSeq).toBe(1);
   await getButton(confirmSheet, 'Sign out').click();
 
   await expect(phone.page.getByLabel('Email address')).toBeVisible();
-  await expect(ann.api.account()).rejects.toMatchObject({ code: 'unauthorized' });
+  await expect(ann.api.getAccount()).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
 test('deleting the account asks first, and leaves the group to its other member', async ({
@@ -66,9 +66,9 @@ test('deleting the account asks first, and leaves the group to its other member'
   await phone.button('Delete account').click();
   const confirmSheet = getSheet(phone, 'Delete your account?');
   await expect(confirmSheet).toContainText('This can’t be undone.');
-  expect((await ann.api.account()).id).toBe(ann.id);
+  expect((await ann.api.getAccount()).id).toBe(ann.id);
   await getButton(confirmSheet, 'Delete account').click();
 
   await expect(phone.page.getByLabel('Email address')).toBeVisible();
-  expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'owner', memberCount: 1 });
+  expect(await bo.api.getConversation(group.id)).toMatchObject({ role: 'owner', memberCount: 1 });
 });

@@ -15,7 +15,7 @@ test('the right code after five wrong ones shows why it is rejected', async ({
   await page.getByLabel('Email address').fill(EMAIL);
   await button('Send code').click();
   await button('Sign in').waitFor();
-  const rightCode = server.codeFor(EMAIL);
+  const rightCode = server.getSignInCode(EMAIL);
   const wrongCode = rightCode === '000000' ? '000001' : '000000';
 
   for (let index = 0; index < SIGN_IN_CODE.maxTries; index++) await submitCode(wrongCode);

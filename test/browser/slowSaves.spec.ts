@@ -98,7 +98,7 @@ test('saving an interest keeps a rename from another phone', async ({ owner: { a
   await phone.button('Save').click();
 
   await expect(phone.screen('Settings')).toBeVisible();
-  expect(await ann.api.account()).toMatchObject({
+  expect(await ann.api.getAccount()).toMatchObject({
     displayName: 'Annie',
     interestTags: ['camping'],
   });
@@ -115,7 +115,7 @@ test('saving a description keeps the other changes from another phone', async ({
   await phone.button('Save').click();
 
   await expect(phone.screen('Members')).toBeVisible();
-  expect(await ann.api.conversation(group.id)).toMatchObject({
+  expect(await ann.api.getConversation(group.id)).toMatchObject({
     ...otherChanges,
     description: 'Nights',
   });
@@ -134,7 +134,7 @@ test('a name can be changed back after a save whose reply was lost', async ({
   await phone.button('Save').click();
 
   await expect(phone.screen('Settings')).toBeVisible();
-  expect(await ann.api.account()).toMatchObject({ displayName: 'Ann' });
+  expect(await ann.api.getAccount()).toMatchObject({ displayName: 'Ann' });
 });
 
 test('a mute that is switched off again before its reply ends up off', async ({
@@ -153,5 +153,5 @@ test('a mute that is switched off again before its reply ends up off', async ({
   await unmuteResponse;
 
   await expect(muteSwitch).not.toBeChecked();
-  expect(await ann.api.conversation(group.id)).toMatchObject({ muted: false });
+  expect(await ann.api.getConversation(group.id)).toMatchObject({ muted: false });
 });

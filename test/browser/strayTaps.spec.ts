@@ -95,7 +95,7 @@ test.describe('a ringing call', () => {
   test('survives the callee’s tap above its sheet', async ({ server, createTestClient }) => {
     const { ann, bo, conversationId } = await createContacts(server);
     const callee = await createTestClient(bo);
-    await ann.api.ring(conversationId);
+    await ann.api.startQuickCall(conversationId);
 
     await tapOutsideSheet(callee.button('Answer'));
 
@@ -113,7 +113,7 @@ test('Make admin asks first', async ({ server, createTestClient }) => {
   await phone.button('Make admin').click();
 
   await expect(getSheet(phone, 'Make Bo an admin?')).toBeVisible();
-  expect(await bo.api.conversation(group.id)).toMatchObject({ role: 'member' });
+  expect(await bo.api.getConversation(group.id)).toMatchObject({ role: 'member' });
 });
 
 test('a double tap takes one person out of an invitation', async ({ server, createTestClient }) => {

@@ -1,6 +1,6 @@
 import { parseBuffer } from 'music-metadata';
 import { expect, createTestGroup, signIn, test as base } from './support';
-import { centreOf, startTouch, waitUntilStable } from './support/touchInput';
+import { getCentre, startTouch, waitUntilStable } from './support/touchInput';
 import { expectToast } from './support/transientText';
 
 const test = base.extend({
@@ -12,7 +12,7 @@ const test = base.extend({
       createTestClient(bo),
     ]);
     const listClips = async () =>
-      (await bo.api.history(group.id, {})).items.filter(({ kind }) => kind === 'voice');
+      (await bo.api.getHistory(group.id, {})).items.filter(({ kind }) => kind === 'voice');
     await provide({ bo, group, talker, listener, listClips });
   },
 });
@@ -42,7 +42,7 @@ test('a clip is stored as mono AAC at 48 kHz and about 64 kbit/s, with its wavef
   await listener.expectPlayedTones(await talker.talk(3000));
 
   const [{ mediaUrl, levels }] = await listClips();
-  const { format } = await parseBuffer(await bo.api.download(mediaUrl, 30_000));
+  const { format } = await parseBuffer(await bo.api.downloadMedia(mediaUrl, 30_000));
   expect(format).toMatchObject({ codec: 'MPEG-4/AAC', numberOfChannels: 1, sampleRate: 48_000 });
   // The silence around the tone takes almost no bits, however long a busy machine makes it.
   const bits = format.bitrate * format.duration;
@@ -60,7 +60,7 @@ test('a tone in the last 200 ms before release is heard whole, ahead of the next
     { hertz: 1900, ms: 200 },
   ];
   await talker.press();
-  await talker.hum(...tones);
+  await talker.playInputTones(...tones);
   await talker.release();
   await listener.expectPlayedTones(...tones, await talker.talk(600, 1300));
 });
@@ -85,9 +85,9 @@ for (const screen of ['Talk', 'Chat']) {
 
     const touch = await startTouch(talker.talkButton);
     await talker.waitUntilRecording();
-    await talker.hum(tones[0]);
+    await talker.playInputTones(tones[0]);
     await touch.moveTo({ x: button.x, y: button.y - 60 });
-    await talker.hum(tones[1]);
+    await talker.playInputTones(tones[1]);
     await touch.end();
 
     await listener.expectPlayedTones(...tones);
@@ -100,8 +100,8 @@ test('a clip that is slid onto Cancel reaches nobody', async ({
 }) => {
   const touch = await startTouch(talker.talkButton);
   await talker.waitUntilRecording();
-  await talker.hum({ hertz: 1300, ms: 1200 });
-  await touch.moveTo(await centreOf(talker.page.getByText('Slide here to cancel')));
+  await talker.playInputTones({ hertz: 1300, ms: 1200 });
+  await touch.moveTo(await getCentre(talker.page.getByText('Slide here to cancel')));
   await expect(talker.page.getByText('Release to cancel')).toBeVisible();
   await touch.end();
 
@@ -118,7 +118,7 @@ test('a touch that the system cancels sends what was said, and ends the hold for
   await expect(indicator).toBeVisible();
   expect(await talker.isMicrophoneOn()).toBe(true);
   // An interrupted recording has no post-roll, so 100 ms of silence follows the tone.
-  await talker.hum(tone, { hertz: 0, ms: 100 });
+  await talker.playInputTones(tone, { hertz: 0, ms: 100 });
   await touch.cancel();
 
   await listener.expectPlayedTones(tone);

@@ -12,7 +12,7 @@ async function createUncachedClip() {
   listener.session.playback.pause();
   await sender.talk(groupId, 'hello');
   await expect.poll(() => listener.speaker.preparedUri).toBeTruthy();
-  listener.disk.emptyCache();
+  listener.disk.clearCache();
   const [clip] = listener.session.queue.listClips();
   return { listener, sender, clip };
 }
@@ -29,5 +29,5 @@ test('a queued clip whose file the server no longer has is skipped', async () =>
   listener.traffic.lost.add('message.deleted');
   await sender.session.messageDeletions.deleteMessage(clip);
   listener.session.playback.resume();
-  await expect.poll(() => listener.notes).toMatchObject([{ kind: 'unplayable' }]);
+  await expect.poll(() => listener.notices).toMatchObject([{ kind: 'unplayable' }]);
 });

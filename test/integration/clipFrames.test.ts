@@ -1,6 +1,6 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { clipFrameParser } from '../../core/src/net/clipFrameParser';
-import { createConnectedGroup, SHORT_CLIP } from '../server/crew';
+import { createConnectedGroup, SHORT_CLIP } from '../server/groupHelpers';
 import { connectPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
 

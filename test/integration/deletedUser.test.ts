@@ -47,7 +47,7 @@ test('a closed timeline renames that sender', async () => {
 test('a closed timeline removes the messages of a blocked sender who deletes the account', async () => {
   const { groupId, listener, sender } = await deliverClip();
   const timeline = await openAndCloseTimeline(listener.session.getTimeline(groupId));
-  await listener.session.api.block(sender.session.userId);
+  await listener.session.api.blockUser(sender.session.userId);
   await sender.client.deleteAccount();
   await expect.poll(() => timeline.state.getState().messages).toEqual([]);
 });
@@ -72,13 +72,13 @@ test('the last played clip renames that sender', async () => {
 test('a queued clip renames that sender', async () => {
   const { listener, sender } = await deliverClip({ isPaused: true });
   await sender.client.deleteAccount();
-  await expect.poll(() => listener.session.queue.head().senderName).toBe(DELETED_USER_NAME);
+  await expect.poll(() => listener.session.queue.getHead().senderName).toBe(DELETED_USER_NAME);
 });
 
 test('a deleted account is removed from blockedIds', async () => {
   const { listener, sender } = await deliverClip();
   const getBlockedIds = () => listener.session.conversationStore.state.getState().blockedIds;
-  await listener.session.api.block(sender.session.userId);
+  await listener.session.api.blockUser(sender.session.userId);
   await expect.poll(getBlockedIds).toHaveLength(1);
   await sender.client.deleteAccount();
   await expect.poll(getBlockedIds).toEqual([]);

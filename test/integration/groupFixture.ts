@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { createTestGroup, signIn } from '../support/people';
-import { livePhone } from './livePhone';
+import { createLiveClient } from './liveClient';
 
 /** Creates a group on `server`, with a phone for each member until the test ends. */
 export async function createGroupWithClients(
@@ -9,11 +9,13 @@ export async function createGroupWithClients(
 ) {
   const [owner, ...others] = await Promise.all(names.map((name) => signIn(server, name)));
   const { id } = await createTestGroup(owner, others);
-  const phones = await Promise.all([owner, ...others].map((person) => livePhone(server, person)));
-  phones.forEach((phone) => onTestFinished(phone.switchOff));
+  const phones = await Promise.all(
+    [owner, ...others].map((person) => createLiveClient(server, person)),
+  );
+  phones.forEach((phone) => onTestFinished(phone.shutDown));
 
   async function listStoredMessages(after = 0) {
-    const { items, next } = await owner.api.history(id, { after });
+    const { items, next } = await owner.api.getHistory(id, { after });
     return next === null ? items : [...items, ...(await listStoredMessages(next))];
   }
   return { id, owner, phones, listStoredMessages };

@@ -1,14 +1,14 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createConnectedGroup } from '../server/crew';
+import { createConnectedGroup } from '../server/groupHelpers';
 import { startTestServer } from '../support/server';
-import { clipSaying, livePhone } from './livePhone';
+import { createLabelledClip, createLiveClient } from './liveClient';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 async function openPhone(person) {
-  const phone = await livePhone(server, person);
-  onTestFinished(phone.switchOff);
+  const phone = await createLiveClient(server, person);
+  onTestFinished(phone.shutDown);
   return phone.session;
 }
 
@@ -16,7 +16,7 @@ test('a heard clip is not unread on a new phone, but the text before it is', asy
   const { id, ana, ben } = await createConnectedGroup(server);
   await openPhone(ben);
   await ana.sendText(id, 'Gate B');
-  await ana.talk(id, clipSaying('Stop'));
+  await ana.talk(id, createLabelledClip('Stop'));
   await ana.waitFor('receipts');
 
   const newPhone = await openPhone(ben);
@@ -32,7 +32,7 @@ test('replaying a muted group’s clip clears the badge on the other phone', asy
   const phone = await openPhone(ben);
   const tablet = await openPhone(ben);
   const getTabletCount = () => tablet.conversationStore.find(id).unreadCount;
-  const clip = await ana.talk(id, clipSaying('Stop'));
+  const clip = await ana.talk(id, createLabelledClip('Stop'));
   await expect.poll(getTabletCount).toBe(1);
 
   phone.playback.replay(clip);

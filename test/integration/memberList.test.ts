@@ -5,10 +5,10 @@ import {
   createQueryClient,
   subscribeToInvalidations,
 } from '../../mobile/utils/queries';
-import { createConnectedGroup } from '../server/crew';
+import { createConnectedGroup } from '../server/groupHelpers';
 import { createAcceptedContact, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { livePhone } from './livePhone';
+import { createLiveClient } from './liveClient';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -20,10 +20,10 @@ const getNames = (members) => members?.map(({ displayName }) => displayName);
 /** Ana's group with Ben and Cy. Ben runs the app's session and query cache. */
 async function createFixture() {
   const group = await createConnectedGroup(server);
-  const { session, traffic, switchOff } = await livePhone(server, group.ben);
+  const { session, traffic, shutDown } = await createLiveClient(server, group.ben);
   const queryClient = createQueryClient();
   subscribeToInvalidations(queryClient, session.connection);
-  onTestFinished(switchOff);
+  onTestFinished(shutDown);
   const query = createMembersQuery(session, group.id);
   const getMembers = () => queryClient.getQueryData(query.queryKey);
   return {
@@ -41,7 +41,7 @@ async function createFixture() {
 }
 
 test.each([
-  ['a join', async ({ id }) => (await signIn(server, 'Dee')).api.join(id)],
+  ['a join', async ({ id }) => (await signIn(server, 'Dee')).api.joinGroup(id)],
   ['a leave', ({ id, cy }) => cy.api.deleteMembership(id, cy.id)],
   ['a removal', ({ id, ana, cy }) => ana.api.deleteMembership(id, cy.id)],
   ['a promotion', ({ id, ana, cy }) => ana.api.patchMember(id, cy.id, { role: 'admin' })],
@@ -53,7 +53,7 @@ test.each([
 
   await makeChange(fixture);
 
-  const { items: expected } = await fixture.ana.api.members(fixture.id);
+  const { items: expected } = await fixture.ana.api.listMembers(fixture.id);
   await expect.poll(fixture.getMembers).toEqual(expected);
   expect(fixture.countRequests()).toBe(1);
 });
@@ -83,7 +83,7 @@ test('the list shows the new owner after the owner deletes the account', async (
 test('a patch that arrives before an older reply is applied to that reply', async () => {
   const { id, cy, session, queryClient } = await createFixture();
   async function fetchOutdatedMembers() {
-    const reply = await session.api.members(id);
+    const reply = await session.api.listMembers(id);
     await Promise.all([
       waitForEvent(session, 'members.changed'),
       cy.api.deleteMembership(id, cy.id),
@@ -91,7 +91,7 @@ test('a patch that arrives before an older reply is applied to that reply', asyn
     return reply;
   }
 
-  const query = createMembersQuery({ ...session, api: { members: fetchOutdatedMembers } }, id);
+  const query = createMembersQuery({ ...session, api: { listMembers: fetchOutdatedMembers } }, id);
 
   expect(getNames(await queryClient.fetchQuery(query))).toEqual(['Ana', 'Ben']);
 });
@@ -101,7 +101,7 @@ test('after rejoining, the list has the changes made in between', async () => {
   await fetchMembers();
   await ben.api.deleteMembership(id, ben.id);
   await cy.api.deleteMembership(id, cy.id);
-  await Promise.all([waitForEvent(session, 'members.changed'), ben.api.join(id)]);
+  await Promise.all([waitForEvent(session, 'members.changed'), ben.api.joinGroup(id)]);
 
   expect(getNames(await fetchMembers())).toEqual(['Ana', 'Ben']);
 });
@@ -115,9 +115,9 @@ test('a socket whose session has not fetched the list gets no patch', async () =
 
 test('a removed member who had fetched the list gets no patch', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await ben.api.members(id);
+  await ben.api.listMembers(id);
   await ana.api.deleteMembership(id, ben.id);
-  await (await signIn(server, 'Dee')).api.join(id);
+  await (await signIn(server, 'Dee')).api.joinGroup(id);
   await ben.flushPendingEvents();
   expect(ben.getReceivedEvents('members.changed')).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startBuiltServer } from '../support/builtServer';
 import { createTestGroup, signIn } from '../support/people';
 import { runAdminCommand } from '../support/runAdmin';
-import { clipSaying, livePhone } from './livePhone';
+import { createLabelledClip, createLiveClient } from './liveClient';
 
 const server = await startBuiltServer();
 afterAll(server.close);
@@ -11,8 +11,8 @@ afterAll(server.close);
 async function createFixture() {
   const [ana, ben] = [await signIn(server, 'Ana'), await signIn(server, 'Ben')];
   const { id: groupId } = await createTestGroup(ben, [ana]);
-  const phone = await livePhone(server, ana);
-  onTestFinished(phone.switchOff);
+  const phone = await createLiveClient(server, ana);
+  onTestFinished(phone.shutDown);
   return { ana, ben, groupId, phone };
 }
 
@@ -20,14 +20,14 @@ test('delete-message takes a clip out of a connected phone’s queue', async () 
   const { ben, groupId, phone } = await createFixture();
   // A phone call keeps the clip queued.
   phone.speaker.fault = 'call';
-  const mediaKey = await ben.upload('voice', clipSaying('insult'));
+  const mediaKey = await ben.upload('voice', createLabelledClip('insult'));
   const clip = await (
     await ben.connect()
   ).send({ conversationId: groupId, kind: 'voice', mediaKey });
-  await expect.poll(() => phone.session.queue.head()?.id).toBe(clip.id);
+  await expect.poll(() => phone.session.queue.getHead()?.id).toBe(clip.id);
 
   await runAdminCommand(server.settings, 'delete-message', clip.id);
-  await expect.poll(() => phone.session.queue.head()?.id).toBeUndefined();
+  await expect.poll(() => phone.session.queue.getHead()?.id).toBeUndefined();
 });
 
 test('make-private reaches a connected phone', async () => {

@@ -1,7 +1,7 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { livePhone, waitUntil } from './livePhone';
+import { createLiveClient, waitUntil } from './liveClient';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -9,8 +9,8 @@ afterAll(() => server.close());
 /** Returns a signed-in client with stored data, and a second session of the same account. */
 async function createClientWithData() {
   const otherSession = await signIn(server, 'Ana');
-  const client = await livePhone(server, otherSession);
-  onTestFinished(client.switchOff);
+  const client = await createLiveClient(server, otherSession);
+  onTestFinished(client.shutDown);
   client.session.settings.change({ receiveAll: false });
   const getStoredKeys = () =>
     [...client.disk.values.keys()].filter((key) => key.includes(otherSession.id));

@@ -1,7 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MIB, MIN_UPLOAD_PART_BYTES, PHOTO, SECOND, SIGNED_URL_TTL_MS } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { download, fixture, getErrorCode, online, padded, storedKeys } from '../server/crew';
+import {
+  downloadMedia,
+  readFixture,
+  getErrorCode,
+  connectUser,
+  padMp4,
+  listStoredKeys,
+} from '../server/groupHelpers';
 import { signIn } from '../support/people';
 import { startTestServer } from '../support/server';
 import { createGroupWithClients } from './groupFixture';
@@ -9,10 +16,11 @@ import { createGroupWithClients } from './groupFixture';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const VIDEO_BYTES = padded(fixture('media/video-2s.mp4'), 3 * MIB);
+const VIDEO_BYTES = padMp4(readFixture('media/video-2s.mp4'), 3 * MIB);
 const FIRST_PART = VIDEO_BYTES.subarray(0, MIN_UPLOAD_PART_BYTES);
 
-const getStoredKeys = (mediaKey) => storedKeys(server).filter((key) => key.startsWith(mediaKey));
+const getStoredKeys = (mediaKey) =>
+  listStoredKeys(server).filter((key) => key.startsWith(mediaKey));
 
 function sendVideo(phone, groupId, bytes = VIDEO_BYTES) {
   phone.disk.files.set('picked', bytes);
@@ -21,7 +29,7 @@ function sendVideo(phone, groupId, bytes = VIDEO_BYTES) {
 }
 
 async function createSlot(kind = 'video', targetServer = server) {
-  const owner = await online(await signIn(targetServer, 'Ana'));
+  const owner = await connectUser(await signIn(targetServer, 'Ana'));
   const { mediaKey, uploadUrl } = await owner.api.createUploadSlot({
     kind,
     contentType: 'video/mp4',
@@ -46,19 +54,19 @@ test('a video sent in parts is stored whole, as one file', async () => {
   await expect.poll(listStoredMessages).toHaveLength(1);
 
   const [{ mediaKey, mediaUrl }] = await listStoredMessages();
-  expect((await download(server, mediaUrl)).bytes.equals(VIDEO_BYTES)).toBe(true);
+  expect((await downloadMedia(server, mediaUrl)).bytes.equals(VIDEO_BYTES)).toBe(true);
   await expect.poll(() => getStoredKeys(mediaKey)).toEqual([mediaKey]);
 });
 
 test('a video upload waits until the clip being recorded is sent', async () => {
   const { id: groupId, phones, listStoredMessages } = await createGroupWithClients(server, 'Ana');
   const [talker] = phones;
-  const keysBefore = storedKeys(server);
+  const keysBefore = listStoredKeys(server);
 
   await talker.talk(groupId, 'hello', async () => {
     await sendVideo(talker, groupId);
     await sleep(SECOND);
-    expect(storedKeys(server)).toEqual(keysBefore);
+    expect(listStoredKeys(server)).toEqual(keysBefore);
   });
 
   await expect.poll(listStoredMessages).toMatchObject([{ kind: 'voice' }, { kind: 'video' }]);
@@ -95,7 +103,7 @@ test('discarding a slot deletes its parts', async () => {
 test('a failed upload leaves no parts that count against the quota', async () => {
   const { id: groupId, owner, phones } = await createGroupWithClients(server, 'Ana');
   await sendVideo(phones[0], groupId, Buffer.alloc(MIB));
-  await expect.poll(() => phones[0].unsent()[0].failure).not.toBeNull();
+  await expect.poll(() => phones[0].getOutboxItems()[0].failure).not.toBeNull();
 
   const getSlots = () => server.database.query('select from slots where owner_id = $1', [owner.id]);
   await expect.poll(getSlots).toEqual([]);

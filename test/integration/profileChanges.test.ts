@@ -74,9 +74,9 @@ test('a sync response that predates a rename does not restore the old name', asy
   const { groupId, listener, sender, session, renameSender } = await deliverClip({
     isPaused: true,
   });
-  const { sync } = session.api;
-  session.api.sync = async (...args) => {
-    const response = await sync(...args);
+  const { syncConversations } = session.api;
+  session.api.syncConversations = async (...args) => {
+    const response = await syncConversations(...args);
     const renameEvent = new Promise((resolve) => session.connection.on('user.changed', resolve));
     await Promise.all([renameEvent, renameSender()]);
     return response;

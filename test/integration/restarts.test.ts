@@ -39,7 +39,9 @@ test(
       const talk = () =>
         clips.length < 4 * (killCount + 1) ? phone.talk(id, appendLabel(clips)) : sleep(50);
       const sendText = () =>
-        phone.unsent().length < 3 ? phone.session.outbox.addText(id, appendLabel(texts)) : sleep(1);
+        phone.getOutboxItems().length < 3
+          ? phone.session.outbox.addText(id, appendLabel(texts))
+          : sleep(1);
       return [talk, sendText].map(async (sendNext) => {
         while (isRunning) await sendNext();
       });
@@ -57,7 +59,7 @@ test(
       isRunning = false;
       await Promise.all(traffic);
     }
-    await expect.poll(() => talkers.flatMap((phone) => phone.unsent())).toEqual([]);
+    await expect.poll(() => talkers.flatMap((phone) => phone.getOutboxItems())).toEqual([]);
     await expect
       .poll(listener.speaker.getPlayedClips)
       .toHaveLength(sentByTalker.flatMap(({ clips }) => clips).length);

@@ -7,13 +7,13 @@ import { createGroupWithClients } from './groupFixture';
 const isPgDumpMissing = !process.env.CI && spawnSync('pg_dump', ['--version']).status !== 0;
 
 async function createTemporaryStorage() {
-  const home = await createServerStorage();
-  onTestFinished(home.remove);
-  return home;
+  const serverStorage = await createServerStorage();
+  onTestFinished(serverStorage.remove);
+  return serverStorage;
 }
 
-async function startServer(home, port = 0) {
-  const server = await startTestServer({ home, port });
+async function startServer(serverStorage, port = 0) {
+  const server = await startTestServer({ serverStorage, port });
   onTestFinished(server.close);
   return server;
 }
@@ -29,24 +29,24 @@ async function restoreCopy(source) {
 
 /** Ben hears two clips and goes offline. The server restarts, and Ana sends two more clips. */
 async function sendClipsAcrossRestart({ isRestored }) {
-  const home = await createTemporaryStorage();
-  const server = await startServer(home);
+  const serverStorage = await createTemporaryStorage();
+  const server = await startServer(serverStorage);
   const { id, phones } = await createGroupWithClients(server, 'Ana', 'Ben');
   const [ana, ben] = phones;
   await ana.talk(id, '1');
   await expect.poll(ben.speaker.getPlayedClips).toHaveLength(1);
-  const nextStorage = isRestored ? await restoreCopy(home) : home;
+  const nextStorage = isRestored ? await restoreCopy(serverStorage) : serverStorage;
   await ana.talk(id, '2');
   await expect.poll(ben.speaker.getPlayedClips).toHaveLength(2);
   // Without its ack, Ana would send the clip again to the restored server.
-  await expect.poll(ana.unsent).toEqual([]);
+  await expect.poll(ana.getOutboxItems).toEqual([]);
   ben.link.cut();
 
   await server.close();
   await startServer(nextStorage, Number(new URL(server.url).port));
   ana.noticeNetworkChange();
   for (const words of ['3', '4']) await ana.talk(id, words);
-  await expect.poll(ana.unsent).toEqual([]);
+  await expect.poll(ana.getOutboxItems).toEqual([]);
   ben.link.restore();
   ben.noticeNetworkChange();
   await expect.poll(ben.speaker.getPlayedClips).toContain('4');

@@ -1,16 +1,16 @@
 import { MINUTE } from '@farhail/protocol';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { createFakeLocator, placeAt } from '../support/memory/locator';
+import { createFakeLocator, createPosition } from '../support/memory/locator';
 import { createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { livePhone, waitUntil } from './livePhone';
+import { createLiveClient, waitUntil } from './liveClient';
 
 let server;
 beforeAll(async () => void (server = await startTestServer({ limits: NO_LIMITS })));
 afterAll(() => server.close());
 
 // Pins are rounded to five decimals.
-const matchPinAt = (metresNorth) => ({ lat: expect.closeTo(placeAt(metresNorth).lat, 4) });
+const matchPinAt = (metresNorth) => ({ lat: expect.closeTo(createPosition(metresNorth).lat, 4) });
 
 /** Ana shares for 15 minutes in Ben's group, and Ben has the map open. */
 async function createSharingPair() {
@@ -18,17 +18,17 @@ async function createSharingPair() {
   const { id } = await createTestGroup(ben, [ana]);
   const gps = createFakeLocator();
   const phones = await Promise.all([
-    livePhone(server, ana, { parts: { locator: gps.locator } }),
-    livePhone(server, ben),
+    createLiveClient(server, ana, { deviceOverrides: { locator: gps.locator } }),
+    createLiveClient(server, ben),
   ]);
-  phones.forEach((phone) => onTestFinished(phone.switchOff));
+  phones.forEach((phone) => onTestFinished(phone.shutDown));
   const [phone, viewer] = phones;
   const pinStore = viewer.session.createPinStore(id);
   const getPins = () => pinStore.state.getState().pins;
   pinStore.subscribe();
 
   await phone.session.sharing.start(id, 15);
-  gps.fixAt(0);
+  gps.emitFix(0);
   await expect.poll(getPins).toMatchObject([matchPinAt(0)]);
   expect(gps.hasTask).toBe(true);
   return { ana, ben, id, gps, phone, viewer, getPins };
@@ -46,10 +46,12 @@ test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone an
   const { id, gps, phone, getPins } = await createSharingPair();
   lockAndAdvanceClock(phone, 16 * MINUTE);
   phone.traffic.requests.length = 0;
-  gps.fixAt(500);
+  gps.emitFix(500);
   await expect.poll(() => gps.hasTask).toBe(false);
   expect(phone.traffic.requests).toEqual([]);
-  await expect(phone.session.api.updateSharedLocation(id, placeAt(500))).rejects.toMatchObject({
+  await expect(
+    phone.session.api.updateSharedLocation(id, createPosition(500)),
+  ).rejects.toMatchObject({
     code: 'share_ended',
   });
   await expect.poll(getPins).toEqual([]);
@@ -58,7 +60,7 @@ test('with timers frozen, a fix at 16 minutes reaches nobody, the pin is gone an
 test('a locked phone that has lost its socket still moves its pin', async () => {
   const { gps, phone, getPins } = await createSharingPair();
   lockAndAdvanceClock(phone, MINUTE);
-  gps.fixAt(500);
+  gps.emitFix(500);
   await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.connection.isOnline()).toBe(false);
 });
@@ -67,7 +69,7 @@ test('a share continues after the phone restarts', async () => {
   const { gps, phone, getPins } = await createSharingPair();
   gps.hasTask = false;
   await phone.launch();
-  gps.fixAt(500);
+  gps.emitFix(500);
   await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(gps.hasTask).toBe(true);
 });
@@ -91,7 +93,7 @@ test('Stop with no network ends the task at once, and the pin when the network i
 test('stopping and at once starting again leaves the new share running', async () => {
   const { id, gps, phone, getPins } = await createSharingPair();
   phone.session.sharing.stop(id);
-  gps.fixAt(500);
+  gps.emitFix(500);
   await phone.session.sharing.start(id, 60);
   await expect.poll(getPins).toMatchObject([matchPinAt(500)]);
   expect(phone.session.sharing.state.getState().shares).toMatchObject([{ minutes: 60 }]);
@@ -113,10 +115,10 @@ test.each([
 /** Ana signs in on a second phone while her first one shares. */
 async function createSecondPhone() {
   const pair = await createSharingPair();
-  const secondPhone = await livePhone(server, pair.ana, {
-    parts: { locator: createFakeLocator().locator },
+  const secondPhone = await createLiveClient(server, pair.ana, {
+    deviceOverrides: { locator: createFakeLocator().locator },
   });
-  onTestFinished(secondPhone.switchOff);
+  onTestFinished(secondPhone.shutDown);
   const { sharing } = secondPhone.session;
   const getRemoteShares = () => sharing.state.getState().remoteShares;
   await expect.poll(getRemoteShares).toMatchObject([{ conversationId: pair.id }]);
@@ -148,7 +150,7 @@ test('the first phone stops its task when a second phone takes over the share', 
 test('an open map shows a move that it missed while offline', async () => {
   const { id, phone, viewer, getPins } = await createSharingPair();
   viewer.link.cut();
-  await phone.session.api.updateSharedLocation(id, placeAt(500));
+  await phone.session.api.updateSharedLocation(id, createPosition(500));
   viewer.link.restore();
   viewer.noticeNetworkChange();
   await expect.poll(getPins).toMatchObject([matchPinAt(500)]);

@@ -1,7 +1,7 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createConnectedGroup } from '../server/crew';
+import { createConnectedGroup } from '../server/groupHelpers';
 import { startTestServer } from '../support/server';
-import { livePhone } from './livePhone';
+import { createLiveClient } from './liveClient';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -9,8 +9,8 @@ afterAll(() => server.close());
 /** Ana is speaking, and Ben's app shows it. */
 async function startSpeaking() {
   const { id: conversationId, ana, ben } = await createConnectedGroup(server);
-  const { session, switchOff } = await livePhone(server, ben);
-  onTestFinished(switchOff);
+  const { session, shutDown } = await createLiveClient(server, ben);
+  onTestFinished(shutDown);
   const setSpeaking = (speaking) =>
     ana.emitWithAck('member.speaking', { conversationId, speaking });
   const getSpeakerIds = () => session.speakers.getState()[conversationId];

@@ -14,7 +14,7 @@ test('a frozen app with an open socket gets one push for three clips, and a tap 
   ben.lock();
   ben.suspend();
   for (const words of ['one', 'two', 'three']) await ana.talk(id, words);
-  await expect.poll(ana.unsent).toEqual([]);
+  await expect.poll(ana.getOutboxItems).toEqual([]);
   await sleep(SOCKET.receiptTimeoutMs + 300);
   await expect
     .poll(() => server.pushes)
@@ -23,7 +23,7 @@ test('a frozen app with an open socket gets one push for three clips, and a tap 
 
   ben.tapPush(server.pushes[0]);
   await expect.poll(ben.speaker.getPlayedClips).toEqual(['one', 'two', 'three']);
-  expect([ben.tones, ben.traffic.dials]).toEqual([[], 1]);
+  expect([ben.tones, ben.traffic.connectAttemptCount]).toEqual([[], 1]);
 });
 
 test('a locked phone plays a clip but receives no speaking events until it is unlocked', async () => {

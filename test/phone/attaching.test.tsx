@@ -31,7 +31,7 @@ beforeEach(resetAlbum);
 /** The whole app on the real adapters, in the Chat of a group that Ana shares with Ben. */
 async function openChat() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
-  const group = server.group('Fleet North', ['Ana', 'Ben'].map(server.person));
+  const group = server.insertGroup('Fleet North', ['Ana', 'Ben'].map(server.getOrCreateUser));
   const link = createMemoryLink(server);
   const device = createNativeDevice();
   device.upload = ({ uri, url, signal }) => link.put(url, new File(uri).bytesSync(), signal);
@@ -49,9 +49,9 @@ async function openChat() {
     mediaProcessor: services.media.mediaProcessor,
     readLog: () => harness.awaitWithFakeTime(device.logger.readLog()),
     session: client.state.getState().session,
-    sent: () => server.messagesIn(group),
+    sent: () => server.listMessages(group),
     sendClipFromBen: (words) =>
-      act(async () => void server.sendClip(group, server.person('Ben'), words)),
+      act(async () => void server.sendClip(group, server.getOrCreateUser('Ben'), words)),
   };
 }
 

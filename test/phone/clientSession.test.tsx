@@ -27,8 +27,8 @@ import {
 /** A client session on the native adapters, signed in as Ana, who shares a group with Ben. */
 async function signInClient() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
-  const ben = server.person('Ben');
-  const group = server.group('Fleet North', [server.person('Ana'), ben]);
+  const ben = server.getOrCreateUser('Ben');
+  const group = server.insertGroup('Fleet North', [server.getOrCreateUser('Ana'), ben]);
   const link = createMemoryLink(server);
   let client;
 
@@ -50,7 +50,7 @@ async function signInClient() {
     sendClipFromBen: (...clip) => server.sendClip(group, ben, ...clip),
     sent: () =>
       server
-        .messagesIn(group)
+        .listMessages(group)
         .map(({ body, mediaKey }) => body ?? decodeClip(server.media.get(mediaKey)).words),
     async talk(words) {
       os.microphone.words = words;
@@ -133,7 +133,7 @@ test('a full-length hold on an app too busy to end it is still short enough to s
   await stallJavaScript(3 * SECOND);
   await advanceTime(2 * SECOND);
 
-  const [{ mediaKey }] = server.messagesIn(group);
+  const [{ mediaKey }] = server.listMessages(group);
   expect(decodeClip(server.media.get(mediaKey)).durationMs).toBeLessThan(CLIP.maxMs + 800);
 });
 

@@ -9,8 +9,8 @@ import { advanceTime, awaitWithFakeTime, lock, os } from './nativeHarness';
 /** Runs the client on the native adapters, then locks the phone and freezes its timers. */
 async function startLockedPhone(preferences = {}) {
   const server = createMemoryServer(os.time, createSeededRandom(1));
-  const ben = server.person('Ben');
-  const groupId = server.group('Fleet North', [server.person('Ana'), ben]);
+  const ben = server.getOrCreateUser('Ben');
+  const groupId = server.insertGroup('Fleet North', [server.getOrCreateUser('Ana'), ben]);
   const link = createMemoryLink(server);
   const client = createClient(createNativeDevice(), link.transport);
   await awaitWithFakeTime(client.start());

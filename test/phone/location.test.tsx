@@ -14,7 +14,7 @@ afterEach(() => awaitWithFakeTime(session.close()));
 /** A client session on the native adapters. */
 async function signInClient() {
   const server = createMemoryServer(os.time, createSeededRandom(1));
-  const group = server.group('Fleet North', [server.person('Ana')]);
+  const group = server.insertGroup('Fleet North', [server.getOrCreateUser('Ana')]);
   const link = createMemoryLink(server);
   const client = createClient(createNativeDevice(), link.transport);
   await awaitWithFakeTime(client.start());
@@ -28,24 +28,24 @@ async function signInClient() {
 }
 
 test('a locked phone at rest reports each minute on frozen timers, and stops at 15 minutes', async () => {
-  const { share, sentFixes } = await signInClient();
+  const { share, getSentFixes } = await signInClient();
   await share();
   lock({ freezeTimers: true });
   for (let ms = 0; ms < 16 * MINUTE; ms += 5 * SECOND) {
     walk(0);
     await advanceTime(5 * SECOND);
   }
-  expect(sentFixes()).toHaveLength(15);
+  expect(getSentFixes()).toHaveLength(15);
   expect(gps().tasks.size).toBe(0);
 });
 
 test('a fix keeps its age, and an error or a meaningless position sends nothing', async () => {
-  const { share, sentFixes } = await signInClient();
+  const { share, getSentFixes } = await signInClient();
   await share();
   await loseSignal();
   walk(0, { accuracy: -1 });
   walk(0, { ageMs: 30 * SECOND });
-  expect(sentFixes()).toMatchObject([
+  expect(getSentFixes()).toMatchObject([
     { payload: { lat: 47, lng: 11, accuracyM: 5, ageMs: 30 * SECOND } },
   ]);
 });

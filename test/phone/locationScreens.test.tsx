@@ -3,7 +3,7 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { App } from '../../mobile/App';
 import { createNativeServices } from '../../mobile/services';
 import { createGroupFixture } from '../support/memory/environment';
-import { createFakeLocator, placeAt } from '../support/memory/locator';
+import { createFakeLocator, createPosition } from '../support/memory/locator';
 import { grantShares } from '../support/memory/shares';
 
 // The real sheet's animations cannot run here once time passes.
@@ -40,7 +40,7 @@ async function renderApp({ permission = 'granted' } = {}) {
     shareServer,
     advanceTime,
     logEntries: phone.logEntries,
-    getMessages: () => server.messagesIn(north),
+    getMessages: () => server.listMessages(north),
     getRemainingMinutes: () =>
       Math.round(
         (Date.parse(shareServer.shares.get(north).expiresAt) - server.clock.now()) / MINUTE,
@@ -54,7 +54,7 @@ async function renderApp({ permission = 'granted' } = {}) {
     async shareFromOtherPhone() {
       const expiresAt = new Date(server.clock.now() + HOUR).toISOString();
       shareServer.shares.set(north, { conversationId: north, expiresAt, isCurrentSession: false });
-      server.to(phone.id)('location.started', { conversationId: north });
+      server.createEmitter(phone.id)('location.started', { conversationId: north });
       await advanceTime(SECOND);
     },
   };
@@ -71,7 +71,7 @@ describe('Send my location', () => {
 
   test('sends nothing before it is confirmed', async () => {
     const { gps, advanceTime, getMessages } = await openConfirmation();
-    await act(async () => gps.fixAt(0));
+    await act(async () => gps.emitFix(0));
     await advanceTime(3 * SECOND);
     expect(getMessages()).toEqual([]);
   });
@@ -81,7 +81,7 @@ describe('Send my location', () => {
     await tap('Send location');
     await tap('Cancel');
     await advanceTime(5 * SECOND);
-    await act(async () => gps.fixAt(0));
+    await act(async () => gps.emitFix(0));
     await advanceTime(3 * SECOND);
     expect(getMessages()).toEqual([]);
   });
@@ -96,11 +96,11 @@ describe('Send my location', () => {
 
   test('sends the latest position once when confirmed', async () => {
     const { gps, tap, advanceTime, getMessages } = await openConfirmation();
-    await act(async () => gps.fixAt(0));
+    await act(async () => gps.emitFix(0));
     await advanceTime(5 * SECOND);
-    await act(async () => gps.fixAt(100));
+    await act(async () => gps.emitFix(100));
     await tap('Send location');
-    expect(getMessages()).toMatchObject([{ kind: 'location', lat: placeAt(100).lat }]);
+    expect(getMessages()).toMatchObject([{ kind: 'location', lat: createPosition(100).lat }]);
   });
 
   test('warns that anyone can join a public group', async () => {
@@ -154,7 +154,7 @@ describe('Share my location', () => {
     await tap('Back');
     expect(screen.getByText('Waiting for your position')).toBeOnTheScreen();
 
-    await act(async () => gps.fixAt(0));
+    await act(async () => gps.emitFix(0));
     await advanceTime(SECOND);
     expect(screen.getByText('Sharing your location')).toBeOnTheScreen();
   });

@@ -115,12 +115,12 @@ test('the microphone counts as denied only when the system will not ask again', 
   const { microphone } = createNativeDevice();
   os.microphone.granted = false;
   os.allowsPrompts = false;
-  expect(await microphone.permission()).toBe('undetermined');
+  expect(await microphone.getPermission()).toBe('undetermined');
   expect(await microphone.requestAccess()).toBe(isIos ? 'denied' : 'undetermined');
   expect(await microphone.requestAccess()).toBe('denied');
 
   os.microphone.granted = true;
-  expect(await microphone.permission()).toBe('granted');
+  expect(await microphone.getPermission()).toBe('granted');
 });
 
 if (isIos) {

@@ -16,7 +16,7 @@ test('a phone call that also cuts the network is followed by every clip, in orde
   ben.speaker.fault = null;
   await ben.reconnect();
   await advanceTime(5 * SECOND);
-  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y', 'Z'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X', 'Y', 'Z'], []]);
 });
 
 test('a late, earlier clip plays before one that a phone call has blocked', async () => {
@@ -97,11 +97,11 @@ test('with locked auto-play off, locking in mid-clip loses none of it', async ()
   ben.lock();
   ben.suspend();
   await advanceTime(2 * HOUR);
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.unlock();
   await advanceTime(8 * SECOND);
 
-  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X'], []]);
   expect(ben.speaker.playbackSegments[1].fromMs / SECOND).toBeCloseTo(4, 0);
 });
 
@@ -115,7 +115,7 @@ test('a clock set back during a hold with no network does not make the clip too 
   ana.session.pushToTalk.release();
   await ana.reconnect();
   await advanceTime(10 * SECOND);
-  expect([ana.notes, ben.speaker.getPlayedClips()]).toEqual([[], ['hello']]);
+  expect([ana.notices, ben.speaker.getPlayedClips()]).toEqual([[], ['hello']]);
 });
 
 test('a clock set forward in mid-hold does not end the hold', async () => {
@@ -146,7 +146,7 @@ test.each([DAY, -DAY])(
       ben.backgroundAudio.onHeartbeat();
     }
     expect(ben.speaker.playbackSegments).toHaveLength(2);
-    expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y'], []]);
+    expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X', 'Y'], []]);
   },
 );
 
@@ -215,5 +215,5 @@ test('an unsent clip deleted with a full disk is not sent after a restart', asyn
   ana.link.restore();
   await ana.restart();
   await advanceTime(5 * SECOND);
-  expect(server.messagesIn(north)).toEqual([]);
+  expect(server.listMessages(north)).toEqual([]);
 });

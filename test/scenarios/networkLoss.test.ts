@@ -8,8 +8,8 @@ test('opening the app after an outage does not wait for a stalled connection att
   ben.link.silence();
   sendClip(north, 'X');
   await advanceTime(5 * MINUTE);
-  const attemptCount = ben.link.dialledAt.length;
-  while (ben.link.dialledAt.length === attemptCount) await advanceTime(SECOND);
+  const attemptCount = ben.link.connectAttemptTimes.length;
+  while (ben.link.connectAttemptTimes.length === attemptCount) await advanceTime(SECOND);
 
   ben.link.restore();
   ben.unlock();
@@ -104,7 +104,7 @@ test('a group muted on the other phone during an outage stays silent after it', 
 });
 
 test.each([
-  ['is removed', ({ server, north, ben }) => server.expel(north, ben.id)],
+  ['is removed', ({ server, north, ben }) => server.removeMembership(north, ben.id)],
   ['blocks the talker', ({ server, ben, cy }) => server.setBlocked(ben.id, [cy])],
 ])('a replay ends when the listener %s', async (_, change) => {
   const fixture = await createGroupFixture();
@@ -113,8 +113,8 @@ test.each([
   await advanceTime(4 * SECOND);
   ben.session.playback.replayLast();
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['X']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['X']);
   change(fixture);
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual([]);
+  expect(ben.speaker.getPlayingClips()).toEqual([]);
 });

@@ -29,28 +29,31 @@ test('repeated short presses send nothing, and the playing clip still ends once'
   await advanceTime(6 * SECOND);
 
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
-  expect([server.messagesIn(north).length, server.slots.size]).toEqual([1, 0]);
+  expect([server.listMessages(north).length, server.slots.size]).toEqual([1, 0]);
 });
 
 test('a text sent while the recorder is still closing its file follows the clip', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  ana.microphone.closesInMs = 2 * SECOND;
+  ana.microphone.finalizeDelayMs = 2 * SECOND;
   await ana.talk(north, 'the gate code is');
   void ana.session.outbox.addText(north, '4711');
   await advanceTime(3 * SECOND);
-  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
+  expect(server.listMessages(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
 });
 
 test.each([
-  ['starting', 'startsInMs'],
-  ['closing its file', 'closesInMs'],
+  ['starting', 'startDelayMs'],
+  ['closing its file', 'finalizeDelayMs'],
 ])('a recorder that hangs in %s is reported, and does not block playback', async (_, step) => {
   const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   ana.microphone[step] = MINUTE;
   await ana.talk(north, 'lost');
   sendClip(north, 'X');
   await advanceTime(15 * SECOND);
-  expect([ana.notes, ana.speaker.getPlayedClips()]).toEqual([[{ kind: 'recorderFailed' }], ['X']]);
+  expect([ana.notices, ana.speaker.getPlayedClips()]).toEqual([
+    [{ kind: 'recorderFailed' }],
+    ['X'],
+  ]);
 
   await advanceTime(MINUTE);
   expect([ana.microphone.isOn, server.slots.size]).toEqual([false, 0]);
@@ -62,14 +65,14 @@ test.each([
 
 test('an app suspended while the recorder closes its file sends the clip when it wakes', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
-  ana.microphone.closesInMs = MINUTE + SECOND;
+  ana.microphone.finalizeDelayMs = MINUTE + SECOND;
   await ana.talk(north, 'over');
   ana.lock();
   ana.suspend();
   await advanceTime(MINUTE);
   ana.unlock();
   await advanceTime(5 * SECOND);
-  expect([ana.notes, ben.speaker.getPlayedClips()]).toEqual([[], ['over']]);
+  expect([ana.notices, ben.speaker.getPlayedClips()]).toEqual([[], ['over']]);
 });
 
 test('a press that reaches the app just after the lock button opens no microphone', async () => {

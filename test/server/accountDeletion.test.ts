@@ -4,8 +4,8 @@ import { DELETED_USER_NAME, READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, download, getErrorCode } from './crew';
-import { createConnectedUsers, PICTURE, sharePin } from './social';
+import { createConnectedGroup, downloadMedia, getErrorCode } from './groupHelpers';
+import { createConnectedUsers, PICTURE, sharePin } from './userHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -21,17 +21,17 @@ test('when the owner deletes the account the group has a new owner, and old clip
     ownerId: ben.id,
     memberCount: 2,
   });
-  const [clip] = (await cy.api.history(id, {})).items;
+  const [clip] = (await cy.api.getHistory(id, {})).items;
   expect(clip).toMatchObject({ senderId: null, senderName: DELETED_USER_NAME });
   await server.runCleanup();
-  expect((await download(server, clip.mediaUrl)).status).toBe(200);
+  expect((await downloadMedia(server, clip.mediaUrl)).status).toBe(200);
 });
 
 test('an admin inherits before an older member, and deleting the last member deletes the group', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await ana.api.patchMember(id, cy.id, { role: 'admin' });
   await ana.api.deleteAccount();
-  expect((await ben.api.conversation(id)).ownerId).toBe(cy.id);
+  expect((await ben.api.getConversation(id)).ownerId).toBe(cy.id);
   await Promise.all([ben.api.deleteAccount(), cy.api.deleteAccount()]);
   expect(await server.database.query('select from conversations where id = $1', [id])).toEqual([]);
 });
@@ -43,20 +43,20 @@ test('every token and socket ends, and the address then gets a new account', asy
   await tablet.api.deleteAccount();
 
   await expect.poll(() => sockets.map(({ connected }) => connected)).toEqual([false, false]);
-  for (const attempt of [ana.api.account, tablet.api.account, ana.connect])
+  for (const attempt of [ana.api.getAccount, tablet.api.getAccount, ana.connect])
     expect(await getErrorCode(attempt())).toBe('unauthorized');
   const newAccount = await signIn(server, undefined, { email: ana.email });
-  expect([newAccount.user.profileComplete, (await newAccount.api.conversations()).items]).toEqual([
-    false,
-    [],
-  ]);
+  expect([
+    newAccount.user.profileComplete,
+    (await newAccount.api.listConversations()).items,
+  ]).toEqual([false, []]);
 });
 
 test('a direct chat turns read-only on the other phone, and its call stops ringing', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
   const { conversationId: id } = await createAcceptedContact(ana, ben);
   await ana.sendText(id, 'Goodbye');
-  await ben.api.ring(id);
+  await ben.api.startQuickCall(id);
   await ben.flushPendingEvents();
   const listChanged = ben.next('contacts.changed');
   await ana.api.deleteAccount();
@@ -67,7 +67,7 @@ test('a direct chat turns read-only on the other phone, and its call stops ringi
   });
   await ben.waitFor('call', ({ state }) => state === 'missed');
   await listChanged;
-  expect((await ben.api.contacts()).items).toEqual([]);
+  expect((await ben.api.listContacts()).items).toEqual([]);
   await expect(ben.sendText(id, 'Wait')).rejects.toThrow(READ_ONLY_REASON);
 });
 
@@ -79,13 +79,13 @@ test('no row identifies the user afterwards, and their avatar is deleted', async
   });
   const { conversationId } = await createAcceptedContact(zora, ben);
   const { id } = await createTestGroup(zora, [cy]);
-  await zora.api.invite(id, [ben.id]);
+  await zora.api.inviteMembers(id, [ben.id]);
   await Promise.all([
     zora.talk(id),
     sharePin(zora, id),
-    zora.api.ring(conversationId),
-    zora.api.block(cy.id),
-    cy.api.block(zora.id),
+    zora.api.startQuickCall(conversationId),
+    zora.api.blockUser(cy.id),
+    cy.api.blockUser(zora.id),
   ]);
   await zora.api.deleteAccount();
 
@@ -95,7 +95,7 @@ test('no row identifies the user afterwards, and their avatar is deleted', async
   expect(everything).toContain(ben.email);
   for (const identifier of [zora.id, zora.email, zora.user.userCode, 'Zora Quill', 'zoras-phone'])
     expect(everything.includes(identifier), identifier).toBe(false);
-  await expect.poll(async () => (await download(server, avatarUrl)).status).toBe(404);
+  await expect.poll(async () => (await downloadMedia(server, avatarUrl)).status).toBe(404);
 });
 
 test('deleting an account during concurrent changes leaves every group consistent', async () => {
@@ -103,8 +103,8 @@ test('deleting an account during concurrent changes leaves every group consisten
   await createAcceptedContact(ana, ben);
   const [open, closed] = [await createTestGroup(cy), await createTestGroup(ana)];
   const attempts = [
-    ben.api.join(open.id),
-    ana.api.invite(closed.id, [ben.id]),
+    ben.api.joinGroup(open.id),
+    ana.api.inviteMembers(closed.id, [ben.id]),
     ben.api.deleteAccount(),
     ben.api.createGroupConversation({ name: 'Last words' }),
     ana.api.patchMember(id, ben.id, { role: 'owner' }),

@@ -4,10 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startBuiltServer } from '../support/builtServer';
-import { personAt, signIn } from '../support/people';
+import { createTestPerson, signIn } from '../support/people';
 import { runAdminCommand } from '../support/runAdmin';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, download, getErrorCode, storedKeys } from './crew';
+import { createConnectedGroup, downloadMedia, getErrorCode, listStoredKeys } from './groupHelpers';
 
 const server = await startBuiltServer();
 afterAll(server.close);
@@ -32,7 +32,7 @@ test('reports lists each report with its reason and target', async () => {
 test('report saves the clip of a message that was deleted since', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const clip = await ben.talk(id);
-  const { bytes } = await download(server, clip.mediaUrl);
+  const { bytes } = await downloadMedia(server, clip.mediaUrl);
   const report = await ana.api.createReport({ reason: 'abuse', messageId: clip.id });
   await ben.request('DELETE', `/conversations/${id}/messages/${clip.id}`);
   const outputDirectory = await mkdtemp(join(tmpdir(), 'farhail-evidence-'));
@@ -59,26 +59,26 @@ test('delete-message makes connected members sync, and hides the message', async
   const message = await ben.sendText(id, 'Insult');
   await runAdmin('delete-message', message.id);
   await ana.waitFor('resync');
-  expect((await ana.api.history(id, {})).items).toMatchObject([{ hidden: true }]);
+  expect((await ana.api.getHistory(id, {})).items).toMatchObject([{ hidden: true }]);
 });
 
 test('delete-message erases the file and revokes links that a server has cached', async () => {
   const { id, ben } = await createConnectedGroup(server);
   const clip = await ben.talk(id);
-  await download(server, clip.mediaUrl);
+  await downloadMedia(server, clip.mediaUrl);
   await runAdmin('delete-message', clip.id);
   await ben.waitFor('resync');
-  expect(storedKeys(server)).not.toContain(clip.mediaKey);
-  expect((await download(server, clip.mediaUrl)).status).toBe(404);
+  expect(listStoredKeys(server)).not.toContain(clip.mediaKey);
+  expect((await downloadMedia(server, clip.mediaUrl)).status).toBe(404);
 });
 
 test('make-private makes connected members sync, and hides the group from outsiders', async () => {
   const { id, ben } = await createConnectedGroup(server);
-  const { revision } = await ben.api.conversation(id);
+  const { revision } = await ben.api.getConversation(id);
   await runAdmin('make-private', id);
   await ben.waitFor('resync');
-  expect((await ben.api.conversation(id)).revision).toBeGreaterThan(revision);
-  expect(await getErrorCode((await signIn(server, 'Di')).api.join(id))).toBe('not_found');
+  expect((await ben.api.getConversation(id)).revision).toBeGreaterThan(revision);
+  expect(await getErrorCode((await signIn(server, 'Di')).api.joinGroup(id))).toBe('not_found');
 });
 
 test('the owner cannot undo make-private until allow-public', async () => {
@@ -90,10 +90,10 @@ test('the owner cannot undo make-private until allow-public', async () => {
 });
 
 test('suspend disconnects only that account, on every running server', async () => {
-  const secondServer = await startTestServer({ home: server.home });
+  const secondServer = await startTestServer({ serverStorage: server.serverStorage });
   onTestFinished(secondServer.close);
   const { ana, ben } = await createConnectedGroup(server);
-  const secondConnection = await personAt(secondServer.url, ben).connect();
+  const secondConnection = await createTestPerson(secondServer.url, ben).connect();
   await runAdmin('suspend', ben.id);
   await expect.poll(() => ben.socket.connected || secondConnection.socket.connected).toBe(false);
   expect(await getErrorCode(ben.connect())).toBe('unauthorized');
@@ -121,7 +121,7 @@ test('restore lets the account sign in to its groups again', async () => {
   await runAdmin('suspend', ben.id);
   await runAdmin('restore', ben.id);
   const { api } = await signIn(server, undefined, { email: ben.email });
-  expect((await api.conversations()).items).toMatchObject([{ id }]);
+  expect((await api.listConversations()).items).toMatchObject([{ id }]);
 });
 
 test.each([

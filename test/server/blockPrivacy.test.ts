@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode } from './crew';
-import { captureEvents } from './social';
+import { createConnectedGroup, getErrorCode } from './groupHelpers';
+import { captureEvents } from './userHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -9,12 +9,12 @@ afterAll(() => server.close());
 /** Ana has blocked Ben, and not Cy. */
 async function createFixture() {
   const group = await createConnectedGroup(server);
-  await group.ana.api.block(group.ben.id);
+  await group.ana.api.blockUser(group.ben.id);
   return group;
 }
 
 const requestContact = (from, to) => from.api.createContactRequest({ userId: to.id });
-const listContacts = async ({ api }) => (await api.contacts()).items;
+const listContacts = async ({ api }) => (await api.listContacts()).items;
 const stripIdsAndDates = (value) =>
   JSON.stringify(value).replace(/[\da-f-]{36}|\d{4}-[\d-]+T[\d:.]+Z/g, '');
 
@@ -64,19 +64,19 @@ test('the blocker’s new name reaches the blocked requester like any other', as
 test('the request is listed once the block ends', async () => {
   const { ana, ben } = await createFixture();
   const { id } = await requestContact(ben, ana);
-  await ana.api.unblock(ben.id);
+  await ana.api.unblockUser(ben.id);
   expect(await listContacts(ana)).toMatchObject([{ id, status: 'pending' }]);
 });
 
 test('ending the block makes the blocker’s phones reload their contacts', async () => {
   const { ana, ben } = await createFixture();
   await requestContact(ben, ana);
-  const events = await captureEvents(ana, () => ana.api.unblock(ben.id));
+  const events = await captureEvents(ana, () => ana.api.unblockUser(ben.id));
   expect(events.map(({ name }) => name)).toContain('contacts.changed');
 });
 
 test('ending the block sends the blocked user no event', async () => {
   const { ana, ben } = await createFixture();
   await requestContact(ben, ana);
-  expect(await captureEvents(ben, () => ana.api.unblock(ben.id))).toEqual([]);
+  expect(await captureEvents(ben, () => ana.api.unblockUser(ben.id))).toEqual([]);
 });

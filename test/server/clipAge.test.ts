@@ -1,7 +1,7 @@
 import { MINUTE } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup, SHORT_CLIP } from './crew';
+import { createConnectedGroup, SHORT_CLIP } from './groupHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -17,7 +17,7 @@ test('history keeps spokenAt, and is not ordered by it', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await ben.talk(id, SHORT_CLIP);
   await ana.talk(id, SHORT_CLIP, { ageMs: MINUTE });
-  const { items } = await ben.api.history(id, {});
+  const { items } = await ben.api.getHistory(id, {});
   expect(items.map(({ spokenAt }) => spokenAt)).toEqual([undefined, expect.any(String)]);
 });
 

@@ -4,7 +4,14 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { readAudio } from '../support/m4a';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import { createSpeechPackets, recordPackets, toAppleLayout } from '../support/speech';
-import { createConnectedGroup, download, fixture, getErrorCode, padded, SPEECH } from './crew';
+import {
+  createConnectedGroup,
+  downloadMedia,
+  readFixture,
+  getErrorCode,
+  padMp4,
+  SPEECH,
+} from './groupHelpers';
 
 /** 15 dB under the target, which is 10 gain steps. */
 const QUIET = { speechDb: -35, peakDb: -22 };
@@ -20,7 +27,7 @@ async function sendByPut(file, { loudness = {} } = {}) {
   await fetch(url, { method: 'PUT', body: file });
   return ana.send({ conversationId: id, kind: 'voice', mediaKey: slot.mediaKey });
 }
-const downloadClip = async ({ mediaUrl }) => (await download(server, mediaUrl)).bytes;
+const downloadClip = async ({ mediaUrl }) => (await downloadMedia(server, mediaUrl)).bytes;
 
 /** Returns the distinct changes of `global_gain`, for files without fill elements. */
 async function getGainChanges(original, message) {
@@ -62,7 +69,7 @@ test('a 2 s clip in Apple’s layout is delivered inline', async () => {
 });
 
 test('trailing zeros need no chunks', async () => {
-  const file = padded(SPEECH, 200 * KIB);
+  const file = padMp4(SPEECH, 200 * KIB);
   const withoutZeros = file.subarray(0, file.findLastIndex((byte) => byte !== 0) + 1);
   const sha256 = createHash('sha256').update(file).digest('hex');
   const message = await sendInChunks(withoutZeros, { size: file.length, sha256 });
@@ -70,7 +77,7 @@ test('trailing zeros need no chunks', async () => {
 });
 
 test('an ADTS clip gets the same gain as an M4A clip', async () => {
-  const adts = fixture('media/tone-1s.aac');
+  const adts = readFixture('media/tone-1s.aac');
   const unchanged = await downloadClip(await sendInChunks(adts));
   expect(await getGainChanges(unchanged, await sendInChunks(adts, { loudness: QUIET }))).toEqual([
     10,

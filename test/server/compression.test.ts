@@ -1,8 +1,8 @@
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startLinkProxy } from '../support/linkProxy';
-import { personAt } from '../support/people';
+import { createTestPerson } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, download } from './crew';
+import { createConnectedGroup, downloadMedia } from './groupHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -13,7 +13,7 @@ test('the app’s HTTP client receives a JSON reply compressed', async () => {
   const link = await startLinkProxy(server.url);
   onTestFinished(link.close);
 
-  const page = await personAt(link.url, ana).api.history(groupId, {});
+  const page = await createTestPerson(link.url, ana).api.getHistory(groupId, {});
 
   expect(link.getByteCounts().down).toBeLessThan(JSON.stringify(page).length / 3);
 });
@@ -22,7 +22,7 @@ test('a clip download is not compressed', async () => {
   const { id: groupId, ana } = await createConnectedGroup(server);
   const { mediaUrl } = await ana.talk(groupId);
 
-  const { headers } = await download(server, mediaUrl, { 'Accept-Encoding': 'gzip' });
+  const { headers } = await downloadMedia(server, mediaUrl, { 'Accept-Encoding': 'gzip' });
 
   expect(headers.get('Content-Encoding')).toBeNull();
 });

@@ -3,7 +3,7 @@ import { READ_ONLY_REASON } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode } from './crew';
+import { createConnectedGroup, getErrorCode } from './groupHelpers';
 import {
   captureEvents,
   FIX,
@@ -11,14 +11,14 @@ import {
   getResponseOrError,
   listVisibleShares,
   sharePin,
-} from './social';
+} from './userHelpers';
 
 const REQUESTS_ALLOWED = 10;
 const server = await startTestServer({ limits: { contactRequests: REQUESTS_ALLOWED } });
 afterAll(() => server.close());
 
 const requestContact = (from, to) => from.api.createContactRequest({ userCode: to.user.userCode });
-const listContacts = async (person) => (await person.api.contacts()).items;
+const listContacts = async (person) => (await person.api.listContacts()).items;
 
 test('a request by a code with spaces and lower case arrives live, and accepting opens a direct chat', async () => {
   const [ana, ben] = await createConnectedUsers(server, 'Ana', 'Ben');
@@ -81,7 +81,7 @@ test('concurrent mutual requests create one contact and one direct chat', async 
   const [{ conversationId }] = await listContacts(ana);
   for (const person of [ana, ben]) {
     expect(await listContacts(person)).toMatchObject([{ status: 'accepted', conversationId }]);
-    expect((await person.api.conversations()).items).toMatchObject([{ id: conversationId }]);
+    expect((await person.api.listConversations()).items).toMatchObject([{ id: conversationId }]);
   }
 });
 
@@ -91,8 +91,8 @@ test('a declined request cannot be repeated for 7 days, even after a block and a
   await ben.api.respondToContactRequest(id, { status: 'declined' });
   expect([await listContacts(ana), await listContacts(ben)]).toEqual([[], []]);
   expect(await getErrorCode(ana.api.deleteContact(id))).toBe('not_found');
-  await ana.api.block(ben.id);
-  await ana.api.unblock(ben.id);
+  await ana.api.blockUser(ben.id);
+  await ana.api.unblockUser(ben.id);
 
   const setDeclineAge = (time) =>
     server.database.query('update contacts set answered_at = now() - $2::interval where id = $1', [
@@ -142,7 +142,7 @@ test('a direct chat keeps its two members', async () => {
   await createAcceptedContact(ana, cy);
   const { api } = ana;
   const attempts = [
-    api.invite(id, [cy.id]),
+    api.inviteMembers(id, [cy.id]),
     api.deleteMembership(id, ana.id),
     api.deleteMembership(id, ben.id),
     api.patchMember(id, ben.id, { role: 'owner' }),
@@ -150,7 +150,7 @@ test('a direct chat keeps its two members', async () => {
     api.deleteGroup(id),
   ];
   expect(new Set(await Promise.all(attempts.map(getErrorCode)))).toEqual(new Set(['forbidden']));
-  expect(await getErrorCode(cy.api.join(id))).toBe('not_found');
+  expect(await getErrorCode(cy.api.joinGroup(id))).toBe('not_found');
 });
 
 test('a new name reaches the peer of a direct chat, and a push token reaches nobody', async () => {
@@ -170,18 +170,18 @@ test('a blocked person cannot invite or talk directly, and is silent for the blo
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   const { conversationId } = await createAcceptedContact(ana, ben);
   const bensGroup = await createTestGroup(ben);
-  await ana.api.block(ben.id);
+  await ana.api.blockUser(ben.id);
   expect(await ana.waitFor('blocks.changed')).toEqual({ blockedIds: [ben.id] });
-  expect((await ana.api.blocks()).items).toMatchObject([{ displayName: 'Ben' }]);
+  expect((await ana.api.listBlocks()).items).toMatchObject([{ displayName: 'Ben' }]);
 
-  expect(await getErrorCode(ben.api.invite(bensGroup.id, [ana.id]))).toBe('forbidden');
+  expect(await getErrorCode(ben.api.inviteMembers(bensGroup.id, [ana.id]))).toBe('forbidden');
   expect(await getErrorCode(ben.talk(conversationId))).toBe('read_only');
   await expect(requestContact(ana, ben)).rejects.toThrow(/Unblock/);
   const clip = await ben.talk(id);
   expect(await ana.receive(clip)).toEqual({ conversationId: id, seq: clip.seq, hidden: true });
   expect(await cy.receive(clip)).toMatchObject({ id: clip.id });
 
-  await ana.api.unblock(ben.id);
+  await ana.api.unblockUser(ben.id);
   expect(await listContacts(ana)).toEqual([]);
   expect(await createAcceptedContact(ben, ana)).toMatchObject({ conversationId });
 });
@@ -190,7 +190,7 @@ test('neither side of a block sees the other’s pin, until it is removed', asyn
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await sharePin(ana, id);
   await sharePin(ben, id);
-  await ana.api.block(ben.id);
+  await ana.api.blockUser(ben.id);
   for (const [one, other] of [
     [ana, ben],
     [ben, ana],
@@ -201,7 +201,7 @@ test('neither side of a block sees the other’s pin, until it is removed', asyn
     expect(await listVisibleShares(one, id)).toMatchObject([{ userId: one.id }]);
   }
   expect(await listVisibleShares(cy, id)).toHaveLength(2);
-  await ana.api.unblock(ben.id);
+  await ana.api.unblockUser(ben.id);
   expect(await listVisibleShares(ben, id)).toHaveLength(2);
 });
 
@@ -215,17 +215,17 @@ async function captureBensView(createContact, endContact, { requestsAgain }) {
   const { api } = ben;
   const attempts = [
     ...[
-      api.contacts(),
-      api.blocks(),
-      api.conversations(),
-      api.members(id),
-      api.members(chat).then(({ items }) => items.find(({ userId }) => userId === ana.id)),
+      api.listContacts(),
+      api.listBlocks(),
+      api.listConversations(),
+      api.listMembers(id),
+      api.listMembers(chat).then(({ items }) => items.find(({ userId }) => userId === ana.id)),
       api.previewGroup(id),
     ],
     ...[
-      api.invite(bensGroup.id, [ana.id]),
+      api.inviteMembers(bensGroup.id, [ana.id]),
       api.deleteContact(contact.id),
-      api.ring(chat),
+      api.startQuickCall(chat),
       api.startShare(chat, { minutes: 15 }),
       ben.sendText(chat, 'Why?'),
     ],
@@ -240,7 +240,7 @@ async function captureBensView(createContact, endContact, { requestsAgain }) {
   );
 }
 
-const blockUser = (api, _contactId, userId) => api.block(userId);
+const blockUser = (api, _contactId, userId) => api.blockUser(userId);
 
 test('to a contact, being blocked looks exactly like being removed', async () => {
   const deleteContact = (api, contactId) => api.deleteContact(contactId);

@@ -2,7 +2,7 @@ import { DELETED_USER_NAME } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { CLEANUP_BATCH_SIZE } from '../../server/src/domain/pendingDeletions';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getFullHistory } from './crew';
+import { createConnectedGroup, getFullHistory } from './groupHelpers';
 
 const MULTI_BATCH_COUNT = CLEANUP_BATCH_SIZE + 20;
 
@@ -17,7 +17,7 @@ async function createGroupWithBlock(messageCount = 1) {
     ben: sender,
     cy: otherMember,
   } = await createConnectedGroup(server);
-  await blocker.api.block(sender.id);
+  await blocker.api.blockUser(sender.id);
   await server.database.query(
     `with updated as (update conversations set last_seq = $3 where id = $1)
      insert into messages (conversation_id, seq, sender_id, client_id, kind, body, created_at)
@@ -47,7 +47,7 @@ test.each([
 ])('the blocker’s %s excludes those messages', async (field, expected) => {
   const { groupId, blocker, sender } = await createGroupWithBlock();
   await sender.api.deleteAccount();
-  expect(await blocker.api.conversation(groupId)).toHaveProperty(field, expected);
+  expect(await blocker.api.getConversation(groupId)).toHaveProperty(field, expected);
 });
 
 test('other members get those messages without a senderId', async () => {
@@ -74,7 +74,7 @@ test('messages past the first batch are hidden after the cleanup', async () => {
 test('unblocking a deleted account reveals no message', async () => {
   const { groupId, blocker, sender } = await createGroupWithBlock(MULTI_BATCH_COUNT);
   await sender.api.deleteAccount();
-  await blocker.api.unblock(sender.id);
+  await blocker.api.unblockUser(sender.id);
   expect(await countHiddenMessages(blocker, groupId)).toBe(MULTI_BATCH_COUNT);
 });
 
@@ -90,7 +90,7 @@ test('blockedIds omits a deleted account', async () => {
   await sender.api.deleteAccount();
   await blocker.flushPendingEvents();
   const event = blocker.next('blocks.changed');
-  await blocker.api.block(otherMember.id);
+  await blocker.api.blockUser(otherMember.id);
   expect(await event).toEqual({ blockedIds: [otherMember.id] });
 });
 

@@ -6,17 +6,17 @@ import { createAcceptedContact, signIn } from '../support/people';
 import { createServerStorage, NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  download,
+  downloadMedia,
   getErrorCode,
   SHORT_CLIP,
   createRange,
   getFullHistory,
-} from './crew';
+} from './groupHelpers';
 
-const home = await createServerStorage();
-const postgres = await startFaultyProxy(home.database.url);
+const serverStorage = await createServerStorage();
+const postgres = await startFaultyProxy(serverStorage.database.url);
 const server = await startTestServer({
-  home,
+  serverStorage,
   databaseUrl: postgres.url,
   limits: NO_LIMITS,
   pushSender: { send: (pushToken) => Promise.reject(new Error(`Unknown token ${pushToken}`)) },
@@ -24,7 +24,7 @@ const server = await startTestServer({
 afterAll(async () => {
   await server.close();
   await postgres.close();
-  await home.remove();
+  await serverStorage.remove();
 });
 
 const getLog = () => server.logLines.join('');
@@ -48,7 +48,7 @@ test('when the reply to a commit is lost, listeners get resync and the retry sto
 
 test('listeners are told to resync only after a stalled commit has ended', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  const { query, hold } = home.database;
+  const { query, hold } = serverStorage.database;
   await query(`
     create function stall_commit() returns trigger language plpgsql
       as 'begin perform pg_advisory_xact_lock(45); return null; end';
@@ -136,16 +136,16 @@ test('while the database is down the server returns unavailable, logs no address
 
 test('while the media store is down clips fail and texts succeed, and clips then recover', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
-  await rename(home.mediaDir, `${home.mediaDir}-away`);
-  await writeFile(home.mediaDir, 'not a folder');
+  await rename(serverStorage.mediaDir, `${serverStorage.mediaDir}-away`);
+  await writeFile(serverStorage.mediaDir, 'not a folder');
   await expect(ana.talk(id)).rejects.toThrow('media store is unavailable');
   expect(await getErrorCode(ana.upload('voice', SHORT_CLIP))).toBe('unavailable');
   await ana.sendText(id, 'Typing instead');
 
-  await rm(home.mediaDir);
-  await rename(`${home.mediaDir}-away`, home.mediaDir);
+  await rm(serverStorage.mediaDir);
+  await rename(`${serverStorage.mediaDir}-away`, serverStorage.mediaDir);
   const { seq, mediaUrl } = await ben.receive(await ana.talk(id));
-  expect([seq, (await download(server, mediaUrl)).status]).toEqual([2, 200]);
+  expect([seq, (await downloadMedia(server, mediaUrl)).status]).toEqual([2, 200]);
 });
 
 test('a failing push sender drops no clip, and its token stays out of the log', async () => {
@@ -161,12 +161,14 @@ test('a cancelled query in a direct send is reported as unavailable', async () =
   const { ana, ben } = await createConnectedGroup(server);
   const { conversationId } = await createAcceptedContact(ana, ben);
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
-  const lock = await home.database.hold('select from slots where key = $1 for update', [mediaKey]);
+  const lock = await serverStorage.database.hold('select from slots where key = $1 for update', [
+    mediaKey,
+  ]);
   onTestFinished(lock.release);
 
   const rejection = getErrorCode(ana.send({ conversationId, kind: 'voice', mediaKey }));
   const cancelBlockedQueries = () =>
-    home.database.query(
+    serverStorage.database.query(
       `select pg_cancel_backend(pid) from pg_stat_activity
        where datname = current_database() and wait_event_type = 'Lock'`,
     );

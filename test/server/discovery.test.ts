@@ -5,8 +5,8 @@ import { MAX_SORTED_MATCHES } from '../../server/src/domain/discovery/ranking';
 import { createTestGroup, signIn } from '../support/people';
 import { seedGroups } from '../support/search/seedGroups';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { getErrorCode } from './crew';
-import { seedMembers, createConnectedUsers, getResponseOrError } from './social';
+import { getErrorCode } from './groupHelpers';
+import { seedMembers, createConnectedUsers, getResponseOrError } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -61,7 +61,7 @@ test('8 members who talked today come before 300 silent for 90 days, and within 
 });
 
 test('groups I am in, full ones and ones I was removed from are not suggested, and search says why', async () => {
-  await me.api.join(await addGroup('Club mine', INTERESTS));
+  await me.api.joinGroup(await addGroup('Club mine', INTERESTS));
   await addGroup('Club full', INTERESTS, { members: MAX_GROUP_MEMBERS });
   await addGroup('Club open', INTERESTS, { members: 9 });
   const { id } = await createTestGroup(owner, [me], { name: 'Club former', tags: INTERESTS });
@@ -102,7 +102,7 @@ test('a search and tag chips must all hold', async () => {
 test('in a group of 200 the preview counts the three who share my tags, and joining shows who they are', async () => {
   const id = await addGroup('Big', ['travel'], { members: 197 });
   for (const interestTags of [['hiking'], ['driving', 'music'], INTERESTS])
-    await (await signIn(server, 'Like me', { interestTags })).api.join(id);
+    await (await signIn(server, 'Like me', { interestTags })).api.joinGroup(id);
   expect(await me.api.previewGroup(id)).toEqual({
     id,
     name: 'Big',
@@ -117,9 +117,9 @@ test('in a group of 200 the preview counts the three who share my tags, and join
     likeMindedCount: 3,
   });
 
-  await me.api.join(id);
+  await me.api.joinGroup(id);
   expect(await me.api.previewGroup(id)).toMatchObject({ standing: 'member', likeMindedCount: 3 });
-  const matchingMembers = (await me.api.members(id)).items.filter(
+  const matchingMembers = (await me.api.listMembers(id)).items.filter(
     ({ userId, interestTags }) => userId !== me.id && intersectTags(interestTags, INTERESTS).length,
   );
   expect(matchingMembers).toHaveLength(3);

@@ -2,7 +2,7 @@ import { MAX_GROUP_MEMBERS } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode } from './crew';
+import { createConnectedGroup, getErrorCode } from './groupHelpers';
 import {
   seedMembers,
   captureEvents,
@@ -11,7 +11,7 @@ import {
   getResponseOrError,
   listVisibleShares,
   sharePin,
-} from './social';
+} from './userHelpers';
 
 const server = await startTestServer({ limits: { groupsPerAccount: 3 } });
 afterAll(() => server.close());
@@ -47,8 +47,8 @@ test('an edit reaches every member, and leaves the other details alone', async (
 test('joining twice, even at once, changes nothing', async () => {
   const { id, ana } = await createConnectedGroup(server);
   const dee = await signIn(server, 'Dee');
-  await Promise.all([dee.api.join(id), dee.api.join(id)]);
-  expect(await ana.api.join(id)).toMatchObject({ role: 'owner', memberCount: 4 });
+  await Promise.all([dee.api.joinGroup(id), dee.api.joinGroup(id)]);
+  expect(await ana.api.joinGroup(id)).toMatchObject({ role: 'owner', memberCount: 4 });
 });
 
 test('of 20 concurrent joins to a group of 499, one succeeds', async () => {
@@ -58,15 +58,15 @@ test('of 20 concurrent joins to a group of 499, one succeeds', async () => {
   await seedMembers(server, id, MAX_GROUP_MEMBERS - 2);
   const joiners = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
 
-  const codes = await Promise.all(joiners.map((joiner) => getErrorCode(joiner.api.join(id))));
+  const codes = await Promise.all(joiners.map((joiner) => getErrorCode(joiner.api.joinGroup(id))));
   expect(codes.toSorted()).toEqual(['accepted', ...Array(19).fill('group_full')]);
-  expect((await ana.api.members(id)).items).toHaveLength(MAX_GROUP_MEMBERS);
-  expect(await getErrorCode(ana.api.invite(id, [friend.id]))).toBe('group_full');
+  expect((await ana.api.listMembers(id)).items).toHaveLength(MAX_GROUP_MEMBERS);
+  expect(await getErrorCode(ana.api.inviteMembers(id, [friend.id]))).toBe('group_full');
 
   const winner = joiners[codes.indexOf('accepted')];
-  expect((await winner.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
+  expect((await winner.api.joinGroup(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
   await winner.api.deleteMembership(id, winner.id);
-  expect((await friend.api.join(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
+  expect((await friend.api.joinGroup(id)).memberCount).toBe(MAX_GROUP_MEMBERS);
 });
 
 test('an invited contact is added at once, is told by whom, and sees the history as read', async () => {
@@ -74,7 +74,7 @@ test('an invited contact is added at once, is told by whom, and sees the history
   await createAcceptedContact(ana, ben);
   const { id } = await createTestGroup(ana, [], { isPublic: false });
   await ana.sendText(id, 'Earlier');
-  await ana.api.invite(id, [ben.id, ben.id]);
+  await ana.api.inviteMembers(id, [ben.id, ben.id]);
 
   expect(await ben.waitFor('conversation', (view) => view.id === id)).toMatchObject({
     notice: { kind: 'added', byName: 'Ana' },
@@ -84,8 +84,8 @@ test('an invited contact is added at once, is told by whom, and sees the history
     lastMessage: { body: 'Earlier' },
   });
   await ben.api.patchMember(id, ben.id, { notice: null, muted: true });
-  await ana.api.invite(id, [ben.id]);
-  expect(await ben.api.conversation(id)).toMatchObject({ notice: null, muted: true });
+  await ana.api.inviteMembers(id, [ben.id]);
+  expect(await ben.api.getConversation(id)).toMatchObject({ notice: null, muted: true });
 });
 
 test('an invitation that includes a stranger adds nobody', async () => {
@@ -93,8 +93,8 @@ test('an invitation that includes a stranger adds nobody', async () => {
   await createAcceptedContact(ana, ben);
   await ana.api.createContactRequest({ userCode: stranger.user.userCode });
   const { id } = await createTestGroup(ana);
-  expect(await getErrorCode(ana.api.invite(id, [ben.id, stranger.id]))).toBe('forbidden');
-  expect((await ana.api.members(id)).items).toHaveLength(1);
+  expect(await getErrorCode(ana.api.inviteMembers(id, [ben.id, stranger.id]))).toBe('forbidden');
+  expect((await ana.api.listMembers(id)).items).toHaveLength(1);
 });
 
 test('someone removed while connected gets no further clip, pin or link, and cannot join until invited', async () => {
@@ -116,20 +116,20 @@ test('someone removed while connected gets no further clip, pin or link, and can
     await ana.api.patchGroup(id, { name: 'Without Ben' });
   });
   expect(laterEvents).toEqual([]);
-  expect(await getErrorCode(ben.api.history(id, {}))).toBe('not_a_member');
-  expect(await getErrorCode(ben.api.join(id))).toBe('removed');
+  expect(await getErrorCode(ben.api.getHistory(id, {}))).toBe('not_a_member');
+  expect(await getErrorCode(ben.api.joinGroup(id))).toBe('removed');
 
   await createAcceptedContact(ana, ben);
-  await ana.api.invite(id, [ben.id]);
+  await ana.api.inviteMembers(id, [ben.id]);
   await ben.api.deleteMembership(id, ben.id);
-  expect(await ben.api.join(id)).toMatchObject({ memberCount: 3 });
+  expect(await ben.api.joinGroup(id)).toMatchObject({ memberCount: 3 });
 });
 
 test('a stranger who joins a group that turned public gets none of the earlier messages or pins', async () => {
   const [ana, ben, stranger] = await createConnectedUsers(server, 'Ana', 'Ben', 'Stranger');
   await createAcceptedContact(ana, ben);
   const { id } = await createTestGroup(ana, [], { isPublic: false });
-  await ana.api.invite(id, [ben.id]);
+  await ana.api.inviteMembers(id, [ben.id]);
   await ana.sendText(id, 'The gate code is 4711');
   await sharePin(ben, id);
 
@@ -139,7 +139,7 @@ test('a stranger who joins a group that turned public gets none of the earlier m
   expect(await getErrorCode(ben.api.updateSharedLocation(id, FIX))).toBe('share_ended');
 
   expect((await stranger.api.previewGroup(id)).lastMessageAt).toBeNull();
-  expect(await stranger.api.join(id)).toMatchObject({
+  expect(await stranger.api.joinGroup(id)).toMatchObject({
     lastMessage: null,
     firstSeq: 2,
     unreadCount: 0,
@@ -149,10 +149,10 @@ test('a stranger who joins a group that turned public gets none of the earlier m
   // Saving `isPublic` again must not move the start of the public history.
   await ana.api.patchGroup(id, { isPublic: true });
   await stranger.api.deleteMembership(id, stranger.id);
-  await stranger.api.join(id);
+  await stranger.api.joinGroup(id);
   for (const query of [{}, { after: 0 }])
-    expect((await stranger.api.history(id, query)).items).toMatchObject([{ body: 'Welcome' }]);
-  expect((await ben.api.history(id, {})).items).toHaveLength(2);
+    expect((await stranger.api.getHistory(id, query)).items).toMatchObject([{ body: 'Welcome' }]);
+  expect((await ben.api.getHistory(id, {})).items).toHaveLength(2);
 });
 
 test('an ownership transfer leaves one owner, and lets the previous one leave', async () => {
@@ -167,7 +167,7 @@ test('an ownership transfer leaves one owner, and lets the previous one leave', 
 
   await newOwner.waitFor('conversation', ({ role }) => role === 'owner');
   await other.waitFor('conversation.changed', ({ ownerId }) => ownerId === newOwner.id);
-  expect((await ana.api.members(id)).items).toMatchObject([
+  expect((await ana.api.listMembers(id)).items).toMatchObject([
     { userId: newOwner.id, role: 'owner' },
     { userId: ana.id, role: 'admin' },
     { userId: other.id, role: 'member' },
@@ -186,7 +186,7 @@ test('a deleted group is removed from every phone, and from search', async () =>
     conversationId: id,
     reason: 'deleted',
   });
-  expect((await ben.api.conversations()).items).toEqual([]);
+  expect((await ben.api.listConversations()).items).toEqual([]);
   expect(await getErrorCode(ben.api.previewGroup(id))).toBe('not_found');
 });
 
@@ -196,10 +196,12 @@ test('groupsPerAccount applies to every way of entering a group', async () => {
   const groups = await Promise.all(
     [ana, ana, ben, ben, ben].map((owner) => createTestGroup(owner)),
   );
-  const codes = await Promise.all(groups.slice(1).map(({ id }) => getErrorCode(cy.api.join(id))));
+  const codes = await Promise.all(
+    groups.slice(1).map(({ id }) => getErrorCode(cy.api.joinGroup(id))),
+  );
   expect(codes.toSorted()).toEqual(['accepted', 'accepted', 'accepted', 'limit_reached']);
   expect(await getErrorCode(createTestGroup(cy))).toBe('limit_reached');
-  expect((await getResponseOrError(ana.api.invite(groups[0].id, [cy.id]))).message).toMatch(
+  expect((await getResponseOrError(ana.api.inviteMembers(groups[0].id, [cy.id]))).message).toMatch(
     /3 groups, and Cy/,
   );
 });

@@ -2,8 +2,8 @@ import { createJoinLink, DAY, MAX_GROUP_MEMBERS, MINUTE } from '@farhail/protoco
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { getErrorCode, online } from './crew';
-import { seedMembers, getResponseOrError } from './social';
+import { getErrorCode, connectUser } from './groupHelpers';
+import { seedMembers, getResponseOrError } from './userHelpers';
 
 const WRONG_CODE = 'AAAA-BBBB-CCCC';
 const WRONG_CODE_LIMIT = 4;
@@ -14,7 +14,7 @@ afterEach(() => vi.useRealTimers());
 
 /** Dana owns a group with a join code. Nia is neither a member nor Dana's contact. */
 async function createFixture({ isPublic = false } = {}) {
-  const dana = await online(await signIn(server, 'Dana'));
+  const dana = await connectUser(await signIn(server, 'Dana'));
   const nia = await signIn(server, 'Nia');
   const { id } = await createTestGroup(dana, [], { isPublic, tags: ['driving'] });
   const { joinCode } = await dana.api.createJoinCode(id);
@@ -59,14 +59,14 @@ test('the history of a private group starts at the join', async () => {
   await dana.sendText(id, 'Before');
   expect(await nia.api.joinByCode(joinCode)).toMatchObject({ lastMessage: null, unreadCount: 0 });
   await dana.sendText(id, 'After');
-  expect((await nia.api.history(id, { after: 0 })).items).toMatchObject([{ body: 'After' }]);
+  expect((await nia.api.getHistory(id, { after: 0 })).items).toMatchObject([{ body: 'After' }]);
 });
 
 test('the public history of a public group stays visible', async () => {
   const { dana, nia, id, joinCode } = await createFixture({ isPublic: true });
   await dana.sendText(id, 'Before');
   await nia.api.joinByCode(joinCode);
-  expect((await nia.api.history(id, {})).items).toMatchObject([{ body: 'Before' }]);
+  expect((await nia.api.getHistory(id, {})).items).toMatchObject([{ body: 'Before' }]);
 });
 
 test('a member who uses the code keeps their role and history', async () => {
@@ -79,7 +79,7 @@ test('a join is not unread and is not the last message', async () => {
   const { dana, nia, id, joinCode } = await createFixture();
   const { seq, createdAt } = await dana.sendText(id, 'Before');
   await nia.api.joinByCode(joinCode);
-  expect(await dana.api.conversation(id)).toMatchObject({
+  expect(await dana.api.getConversation(id)).toMatchObject({
     unreadCount: 0,
     lastSeq: seq,
     lastMessage: { body: 'Before' },

@@ -2,13 +2,19 @@ import { KIB } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
 import { createServerStorage, startTestServer } from '../support/server';
-import { createConnectedGroup, online, getErrorCode, SHORT_CLIP, createRange } from './crew';
+import {
+  createConnectedGroup,
+  connectUser,
+  getErrorCode,
+  SHORT_CLIP,
+  createRange,
+} from './groupHelpers';
 
-const home = await createServerStorage();
-afterAll(home.remove);
+const serverStorage = await createServerStorage();
+afterAll(serverStorage.remove);
 
 async function startServerWith(overrides = {}) {
-  const server = await startTestServer({ home, ...overrides });
+  const server = await startTestServer({ serverStorage, ...overrides });
   onTestFinished(server.close);
   return server;
 }
@@ -84,7 +90,7 @@ test('an account at its daily voice limit is told so, and a discarded clip frees
 });
 
 async function insertOldSlot(owner, kind, size) {
-  const [{ key }] = await home.database.query(
+  const [{ key }] = await serverStorage.database.query(
     `insert into slots (owner_id, kind, size, avatar_of, created_at)
      values ($1, $2, $3, $1, now() - interval '2 days') returning key`,
     [owner.id, kind, size],
@@ -98,12 +104,12 @@ test('an old photo counts against storage until it is deleted', async () => {
     ana.api.createUploadSlot({ kind: 'photo', contentType: 'image/jpeg' });
   const key = await insertOldSlot(ana, 'photo', KIB);
   expect(await getErrorCode(createPhotoSlot())).toBe('limit_reached');
-  await home.database.query('delete from slots where key = $1', [key]);
+  await serverStorage.database.query('delete from slots where key = $1', [key]);
   expect(await getErrorCode(createPhotoSlot())).toBe('accepted');
 });
 
 test('a slot too old to count against the daily voice limit cannot be filled', async () => {
-  const ana = await online(await signIn(await startServerWith()));
+  const ana = await connectUser(await signIn(await startServerWith()));
   const key = await insertOldSlot(ana, 'voice', 0);
   const { error } = await ana.emitWithAck('piece', {
     mediaKey: key,
@@ -114,7 +120,7 @@ test('a slot too old to count against the daily voice limit cannot be filled', a
 });
 
 test('sockets per account, body size and frame size are limited', async () => {
-  const ana = await online(
+  const ana = await connectUser(
     await signIn(await startServerWith({ limits: { socketsPerAccount: 1 } })),
   );
   expect(await getErrorCode(ana.connect())).toBe('limit_reached');

@@ -1,8 +1,8 @@
 import { ERROR_STATUS, ApiErrorBody } from '@farhail/protocol';
 import * as fc from 'fast-check';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { createScenario } from './surface/scenario';
-import { callRoute, ROWS } from './surface/table';
+import { createScenario } from './apiMatrix/scenario';
+import { callRoute, ROWS } from './apiMatrix/table';
 
 const scenario = await createScenario();
 const { server, people, groups } = scenario;

@@ -1,8 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup } from './crew';
+import { createConnectedGroup } from './groupHelpers';
 import { openMap } from './mapClient';
-import { captureEvents, FIX, sharePin } from './social';
+import { captureEvents, FIX, sharePin } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -72,9 +72,9 @@ test.each([
   ['viewer', 'cy', 'ana'],
 ])('a block by the %s hides the pin until it is removed', async (_role, blocker, blocked) => {
   const group = await createSharingGroup();
-  await group[blocker].api.block(group[blocked].id);
+  await group[blocker].api.blockUser(group[blocked].id);
   await expect.poll(group.map.getPins).toEqual([]);
-  await group[blocker].api.unblock(group[blocked].id);
+  await group[blocker].api.unblockUser(group[blocked].id);
   await expect.poll(group.map.getPins).toHaveLength(1);
 });
 

@@ -7,20 +7,20 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  download,
-  fixture,
-  padded,
+  downloadMedia,
+  readFixture,
+  padMp4,
   getErrorCode,
   SHORT_CLIP,
-  storedKeys,
-} from './crew';
+  listStoredKeys,
+} from './groupHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
 const { id, ana, ben } = await createConnectedGroup(server);
 
-const MOVIE = fixture('media/video-2s.mp4');
-const FRAGMENTED = fixture('media/fragmented-2s.mp4');
+const MOVIE = readFixture('media/video-2s.mp4');
+const FRAGMENTED = readFixture('media/fragmented-2s.mp4');
 const createImage = (width, height, alpha?) =>
   sharp({
     create: {
@@ -39,7 +39,7 @@ async function sendAttachment(kind, bytes, extra = {}) {
     mediaKey: await ana.upload(kind, bytes),
     ...extra,
   });
-  return { message, ...(await download(server, message.mediaUrl)) };
+  return { message, ...(await downloadMedia(server, message.mediaUrl)) };
 }
 
 const createUploadSlot = (kind, size?) =>
@@ -78,7 +78,7 @@ test.each(['png', 'webp'])(
 );
 
 test.each([
-  ['a HEIC photo', 'photo', fixture('media/photo.heic'), 'HEIC'],
+  ['a HEIC photo', 'photo', readFixture('media/photo.heic'), 'HEIC'],
   [
     'an SVG',
     'photo',
@@ -90,7 +90,7 @@ test.each([
   ['a web page', 'video', Buffer.from('<html><script></script></html>'), 'MP4 or MOV'],
   ['sound alone', 'video', SHORT_CLIP, 'MP4 or MOV'],
   ['half a video', 'video', MOVIE.subarray(0, MOVIE.length / 2), 'whole'],
-  ['a 61 s video', 'video', fixture('media/silent-61s.mp4'), '60 seconds'],
+  ['a 61 s video', 'video', readFixture('media/silent-61s.mp4'), '60 seconds'],
 ])('%s sent as a %s is rejected with the cause', async (_, kind, bytes, cause) => {
   await expect(ana.upload(kind, bytes)).rejects.toThrow(cause);
 });
@@ -101,34 +101,38 @@ test.each([
   ['fragmented-2s.mp4', 2000, 'video/mp4'],
   ['silent-60s.mp4', 60_000, 'video/mp4'],
 ])('%s arrives unchanged, with its true length and its poster', async (name, durationMs, type) => {
-  const video = fixture(`media/${name}`);
+  const video = readFixture(`media/${name}`);
   const { message, bytes, headers } = await sendAttachment('video', video, {
     posterKey: await ana.upload('photo', JPEG),
     durationMs: 5,
   });
   expect([bytes.equals(video), headers.get('Content-Type')]).toEqual([true, type]);
   expect(Math.abs(message.durationMs - durationMs)).toBeLessThanOrEqual(200);
-  expect(await sharp((await download(server, message.posterUrl)).bytes).metadata()).toMatchObject({
+  expect(
+    await sharp((await downloadMedia(server, message.posterUrl)).bytes).metadata(),
+  ).toMatchObject({
     width: message.width,
     height: 900,
   });
 });
 
 test('a video of the largest size can be fetched in ranges', async () => {
-  const video = padded(MOVIE, VIDEO.maxBytes);
+  const video = padMp4(MOVIE, VIDEO.maxBytes);
   const { mediaUrl } = await ana.send({
     conversationId: id,
     kind: 'video',
     mediaKey: await ana.upload('video', video),
   });
-  const middle = await download(server, mediaUrl, { Range: 'bytes=100-299' });
+  const middle = await downloadMedia(server, mediaUrl, { Range: 'bytes=100-299' });
   expect([middle.status, middle.headers.get('Content-Range')]).toEqual([
     206,
     `bytes 100-299/${video.length}`,
   ]);
   expect(middle.bytes).toEqual(video.subarray(100, 300));
-  expect((await download(server, mediaUrl, { Range: 'bytes=-10' })).bytes).toHaveLength(10);
-  expect((await download(server, mediaUrl, { Range: `bytes=${video.length}-` })).status).toBe(416);
+  expect((await downloadMedia(server, mediaUrl, { Range: 'bytes=-10' })).bytes).toHaveLength(10);
+  expect((await downloadMedia(server, mediaUrl, { Range: `bytes=${video.length}-` })).status).toBe(
+    416,
+  );
 });
 
 test.each([
@@ -137,13 +141,13 @@ test.each([
 ])(
   'a %s of %i MB is rejected with the limit, whatever size was declared',
   async (kind, megabytes) => {
-    const error = { code: 'too_large', message: MEDIA_LIMITS[kind].refusal };
+    const error = { code: 'too_large', message: MEDIA_LIMITS[kind].errorMessage };
     await expect(createUploadSlot(kind, megabytes * MIB)).rejects.toMatchObject(error);
     const { mediaKey, uploadUrl } = await createUploadSlot(kind, 1000);
     const chunkedBody = Readable.from(Array(megabytes).fill(Buffer.alloc(MIB)));
     for (const body of [Buffer.alloc(megabytes * MIB), chunkedBody])
       expect(await (await putUpload(uploadUrl, body)).json()).toEqual({ error });
-    expect(storedKeys(server)).not.toContain(mediaKey);
+    expect(listStoredKeys(server)).not.toContain(mediaKey);
   },
 );
 
@@ -208,26 +212,28 @@ test('a link is rejected when it is altered, used the other way or an hour old',
     uploadUrl,
   ];
   expect(status).toBe(200);
-  for (const link of altered) expect((await download(server, link)).status).toBe(403);
+  for (const link of altered) expect((await downloadMedia(server, link)).status).toBe(403);
   expect((await putUpload(mediaUrl, JPEG)).status).toBe(403);
 
   const clock = vi.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + SIGNED_URL_TTL_MS);
   onTestFinished(() => clock.mockRestore());
-  expect((await download(server, mediaUrl)).status).toBe(403);
+  expect((await downloadMedia(server, mediaUrl)).status).toBe(403);
 });
 
 test('an avatar is small, and neither its original nor the one before is kept', async () => {
   const originals = [await ben.upload('photo', JPEG), await ben.upload('photo', JPEG)];
   const before = await ben.api.patchAccount({ avatarKey: originals[0] });
   const { avatarUrl } = await ben.api.patchAccount({ avatarKey: originals[1] });
-  const getDownloadStatus = async (link) => (await download(server, link)).status;
+  const getDownloadStatus = async (link) => (await downloadMedia(server, link)).status;
 
-  expect(await sharp((await download(server, avatarUrl)).bytes).metadata()).toMatchObject({
+  expect(await sharp((await downloadMedia(server, avatarUrl)).bytes).metadata()).toMatchObject({
     width: 320,
     height: 320,
   });
   await expect.poll(() => getDownloadStatus(before.avatarUrl)).toBe(404);
-  await expect.poll(() => storedKeys(server).filter((key) => originals.includes(key))).toEqual([]);
+  await expect
+    .poll(() => listStoredKeys(server).filter((key) => originals.includes(key)))
+    .toEqual([]);
   expect((await ben.api.patchAccount({ avatarKey: null })).avatarUrl).toBeNull();
   await expect.poll(() => getDownloadStatus(avatarUrl)).toBe(404);
 });

@@ -2,7 +2,7 @@ import { KIB } from '@farhail/protocol';
 import { DEFAULT_LIMITS } from '@farhail/server';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode } from './crew';
+import { createConnectedGroup, getErrorCode } from './groupHelpers';
 
 const BYTES_PER_HOUR_OF_TALK = 60 * 500 * KIB;
 

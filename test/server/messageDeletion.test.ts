@@ -5,15 +5,15 @@ import { createAcceptedContact, createTestGroup, signIn } from '../support/peopl
 import { NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  download,
-  fixture,
+  downloadMedia,
+  readFixture,
   getErrorCode,
-  online,
-  storedKeys,
+  connectUser,
+  listStoredKeys,
   createRange,
   getFullHistory,
-} from './crew';
-import { PICTURE } from './social';
+} from './groupHelpers';
+import { PICTURE } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -23,7 +23,7 @@ const listVisibleMessages = async (person, id) =>
 
 /** Syncs one conversation from seq 0, unless `cursor` says otherwise. */
 const requestSync = ({ api }, id, cursor = {}, pendingClientIds = []) =>
-  api.sync({
+  api.syncConversations({
     cursors: encodeSyncCursors([{ key: getConversationKey(id), seq: 0, checksum: 0, ...cursor }]),
     isFirstSync: false,
     autoplay: 'all',
@@ -54,13 +54,13 @@ describe('a deleted message', () => {
       ranges: [[2, 2]],
       hasImages: false,
       afterRevision: 0,
-      revision: (await cy.api.conversation(id)).deletionRevision,
+      revision: (await cy.api.getConversation(id)).deletionRevision,
     });
   });
 
   test('is neither unread nor the last message', async () => {
     const { id, cy, text } = await createDeletedClip();
-    expect(await cy.api.conversation(id)).toMatchObject({
+    expect(await cy.api.getConversation(id)).toMatchObject({
       unreadCount: 1,
       lastMessage: { id: text.id },
     });
@@ -68,21 +68,21 @@ describe('a deleted message', () => {
 
   test('has a link that no longer works', async () => {
     const { clip } = await createDeletedClip();
-    expect((await download(server, clip.mediaUrl)).status).toBe(404);
+    expect((await downloadMedia(server, clip.mediaUrl)).status).toBe(404);
   });
 
   test('has a poster link that no longer works', async () => {
     const { id, ben } = await createConnectedGroup(server);
-    const mediaKey = await ben.upload('video', fixture('media/video-2s.mp4'));
+    const mediaKey = await ben.upload('video', readFixture('media/video-2s.mp4'));
     const posterKey = await ben.upload('photo', PICTURE);
     const video = await ben.send({ conversationId: id, kind: 'video', mediaKey, posterKey });
     await ben.api.deleteMessage(id, video.id);
-    expect((await download(server, video.posterUrl)).status).toBe(404);
+    expect((await downloadMedia(server, video.posterUrl)).status).toBe(404);
   });
 
   test('loses its file without a cleanup', async () => {
     const { clip } = await createDeletedClip();
-    await expect.poll(() => storedKeys(server)).not.toContain(clip.mediaKey);
+    await expect.poll(() => listStoredKeys(server)).not.toContain(clip.mediaKey);
   });
 
   test('has no receipts', async () => {
@@ -139,7 +139,7 @@ describe('a sync', () => {
 
   test('returns only the deletions after the cursor', async () => {
     const { id, ben, cy, text } = await createDeletedClip();
-    const { deletionRevision } = await cy.api.conversation(id);
+    const { deletionRevision } = await cy.api.getConversation(id);
     await ben.api.deleteMessage(id, text.id);
     const { deletions } = await requestSync(cy, id, { deletionRevision });
     expect(deletions).toMatchObject([{ ranges: [[1, 1]], afterRevision: deletionRevision }]);
@@ -184,11 +184,11 @@ describe('permission', () => {
   });
 
   test('in a read-only direct chat, only the sender can delete', async () => {
-    const ana = await online(await signIn(server, 'Ana'));
+    const ana = await connectUser(await signIn(server, 'Ana'));
     const ben = await signIn(server, 'Ben');
     const { conversationId } = await createAcceptedContact(ana, ben);
     const text = await ana.sendText(conversationId, 'Sorry');
-    await ben.api.block(ana.id);
+    await ben.api.blockUser(ana.id);
     expect(await getErrorCode(ben.api.deleteMessage(conversationId, text.id))).toBe('forbidden');
     expect(await getErrorCode(ana.api.deleteMessage(conversationId, text.id))).toBe('accepted');
   });
@@ -207,7 +207,7 @@ describe('removing a member', () => {
   test('who has left keeps them from joining again', async () => {
     const { id, ana, ben } = await createFormerMember();
     await ana.api.deleteMembership(id, ben.id);
-    expect(await getErrorCode(ben.api.join(id))).toBe('removed');
+    expect(await getErrorCode(ben.api.joinGroup(id))).toBe('removed');
   });
 
   test('who has left ends the join code', async () => {
@@ -220,7 +220,7 @@ describe('removing a member', () => {
   test('twice leaves the member count correct', async () => {
     const { id, ana, ben } = await createConnectedGroup(server);
     await Promise.all([1, 2].map(() => ana.api.deleteMembership(id, ben.id)));
-    expect((await ana.api.conversation(id)).memberCount).toBe(2);
+    expect((await ana.api.getConversation(id)).memberCount).toBe(2);
   });
 
   test('fails for an unknown account', async () => {

@@ -5,12 +5,12 @@ import { createTestGroup, signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  online,
+  connectUser,
   getErrorCode,
   SHORT_CLIP,
   createRange,
   getFullHistory,
-} from './crew';
+} from './groupHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -67,7 +67,7 @@ test('a clip sent again, even from two sockets at once, is stored and delivered 
   expect(new Set(copies.map((message) => message.id)).size).toBe(1);
   await ben.receive(await ana.sendText(id, 'Next'));
   expect(ben.seqs()).toEqual([1, 2]);
-  expect((await ben.api.conversation(id)).unreadCount).toBe(2);
+  expect((await ben.api.getConversation(id)).unreadCount).toBe(2);
 });
 
 test('a duplicate send returns the stored message after its sender was removed', async () => {
@@ -88,7 +88,7 @@ test('two people may use the same clientId', async () => {
 test('an invalid send, or one from an outsider, is answered and writes nothing', async () => {
   const { id, ana } = await createConnectedGroup(server);
   const secret = await createTestGroup(ana, [], { isPublic: false });
-  const outsider = await online(await signIn(server, 'Olga'));
+  const outsider = await connectUser(await signIn(server, 'Olga'));
 
   await expect(ana.sendText(id, 'x'.repeat(2001))).rejects.toThrow('up to 2,000 characters');
   await expect(ana.send({ conversationId: id, kind: 'location', lat: 91, lng: 0 })).rejects.toThrow(
@@ -129,7 +129,7 @@ test('history pages back and forth by seq', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await Promise.all(createRange(5).map((n) => ana.sendText(id, `${n}`)));
   async function getPage(query) {
-    const { items, next } = await ben.api.history(id, { limit: 2, ...query });
+    const { items, next } = await ben.api.getHistory(id, { limit: 2, ...query });
     return [items.map(({ seq }) => seq), next];
   }
   expect(await getPage({})).toEqual([[4, 5], 4]);
@@ -143,13 +143,13 @@ test('history pages back and forth by seq', async () => {
 test('unread counts others’ messages since joining, and only `read` lowers it, on every phone', async () => {
   const { id, ana } = await createConnectedGroup(server);
   await ana.sendText(id, 'Before');
-  const dee = await online(await signIn(server, 'Dee'));
+  const dee = await connectUser(await signIn(server, 'Dee'));
   const tablet = await dee.connect();
-  expect(await dee.api.join(id)).toMatchObject({ joinedSeq: 1, firstSeq: 1, unreadCount: 0 });
+  expect(await dee.api.joinGroup(id)).toMatchObject({ joinedSeq: 1, firstSeq: 1, unreadCount: 0 });
   for (const talker of [ana, dee, ana]) await talker.sendText(id, 'After');
-  await dee.api.history(id, {});
+  await dee.api.getHistory(id, {});
   const getUnreadCount = async () =>
-    Conversation.strict().parse((await dee.api.conversations()).items[0]).unreadCount;
+    Conversation.strict().parse((await dee.api.listConversations()).items[0]).unreadCount;
 
   expect(await getUnreadCount()).toBe(2);
   await dee.emitWithAck('read', { conversationId: id, seq: 2 });
@@ -164,7 +164,7 @@ test('unread counts others’ messages since joining, and only `read` lowers it,
 test('counting unread messages stops at the limit', async () => {
   const { id, ben } = await createConnectedGroup(server);
   await server.database.fillWithTexts(id, MAX_UNREAD_COUNT + 5);
-  expect(await ben.api.conversation(id)).toMatchObject({
+  expect(await ben.api.getConversation(id)).toMatchObject({
     unreadCount: MAX_UNREAD_COUNT,
     lastMessage: { senderName: 'Deleted user' },
   });
@@ -173,14 +173,14 @@ test('counting unread messages stops at the limit', async () => {
 test('a blocked sender’s message reaches the blocker as only a seq, and others in full', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);
   await cy.sendText(id, 'Morning');
-  await ana.api.block(ben.id);
+  await ana.api.blockUser(ben.id);
   await ben.emitWithAck('member.speaking', { conversationId: id, speaking: true });
   const clip = await ben.talk(id);
 
   const hidden = { conversationId: id, seq: 2, hidden: true };
   expect(await ana.receive(clip)).toEqual(hidden);
   expect((await getFullHistory(ana, id))[1]).toEqual(hidden);
-  expect(await ana.api.conversation(id)).toMatchObject({
+  expect(await ana.api.getConversation(id)).toMatchObject({
     lastSeq: 2,
     unreadCount: 1,
     lastMessage: { body: 'Morning' },
@@ -196,7 +196,7 @@ test('a direct chat accepts clips only while the two are contacts', async () => 
   await ana.api.createContactRequest({ userId: ben.id });
   const { id: contactId, conversationId } = await ben.api.createContactRequest({ userId: ana.id });
   await ben.receive(await ana.talk(conversationId));
-  expect(await ana.api.conversation(conversationId)).toMatchObject({
+  expect(await ana.api.getConversation(conversationId)).toMatchObject({
     canSend: true,
     peer: { id: ben.id },
   });
@@ -206,7 +206,10 @@ test('a direct chat accepts clips only while the two are contacts', async () => 
   expect(
     (await ana.emitWithAck('member.speaking', { conversationId, speaking: true })).error.code,
   ).toBe('read_only');
-  expect(await ana.api.conversation(conversationId)).toMatchObject({ canSend: false, lastSeq: 1 });
+  expect(await ana.api.getConversation(conversationId)).toMatchObject({
+    canSend: false,
+    lastSeq: 1,
+  });
 });
 
 test('speaking events keep their order, and a disconnect emits the stop', async () => {

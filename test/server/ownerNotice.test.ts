@@ -1,12 +1,12 @@
 import { DELETED_USER_NAME } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup } from './crew';
+import { createConnectedGroup } from './groupHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const getNotice = async ({ api }, id) => (await api.conversation(id)).notice;
+const getNotice = async ({ api }, id) => (await api.getConversation(id)).notice;
 
 test('only the member who inherits a group gets a notice', async () => {
   const { id, ana, ben, cy } = await createConnectedGroup(server);

@@ -2,9 +2,9 @@ import { CONTACTS_SCOPE, getPresenceKey } from '@farhail/protocol';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createAcceptedContact } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup } from './crew';
+import { createConnectedGroup } from './groupHelpers';
 import { createConnectedPrivateGroup } from './privateGroup';
-import { createConnectedUsers } from './social';
+import { createConnectedUsers } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -58,14 +58,14 @@ describe.concurrent('presence', () => {
 
   test('ignores blocks in a public group, where the count would reveal them', async () => {
     const { id, ana, ben } = await createConnectedGroup(server);
-    await ben.api.block(ana.id);
+    await ben.api.blockUser(ana.id);
     expect(await watchPresence(ana, id)).toMatchObject({ onlineCount: 3 });
     expect(await watchPresence(ben, id)).toMatchObject({ onlineCount: 3 });
   });
 
   test('shows both sides of a block to each other as offline', async () => {
     const { id, ana, ben, cy } = await createConnectedPrivateGroup(server);
-    await ben.api.block(ana.id);
+    await ben.api.blockUser(ana.id);
     expect(await watchPresence(ana, id)).toEqual(createPresence(id, [ana, cy]));
     expect(await watchPresence(ben, id)).toEqual(createPresence(id, [ben, cy]));
   });

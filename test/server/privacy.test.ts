@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '@farhail/protocol';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { connectPhone } from '../support/phone';
-import { SHORT_CLIP } from './crew';
-import { SECRET_TEXT, createScenario, SIGNED_IN } from './surface/scenario';
-import { ACTORS, callRoute, OUTSIDE, ROWS } from './surface/table';
+import { SHORT_CLIP } from './groupHelpers';
+import { SECRET_TEXT, createScenario, SIGNED_IN } from './apiMatrix/scenario';
+import { ACTORS, callRoute, OUTSIDE, ROWS } from './apiMatrix/table';
 
 const scenario = await createScenario();
 const { server, people, groups } = scenario;
@@ -133,7 +133,7 @@ test('nobody can discard another’s upload or remove another’s block', async 
   const before = await scenario.listAllRows();
   await drainEvents();
   await phones.blocked.emitWithAck('discard', { mediaKey });
-  for (const { id } of [owner, blocked]) await blocked.api.unblock(id);
+  for (const { id } of [owner, blocked]) await blocked.api.unblockUser(id);
   expect(await scenario.listAllRows()).toEqual(before);
 });
 

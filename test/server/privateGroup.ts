@@ -1,4 +1,4 @@
-import { createConnectedGroup } from './crew';
+import { createConnectedGroup } from './groupHelpers';
 
 /** Like `createConnectedGroup`, but the group is private. */
 export async function createConnectedPrivateGroup(server) {

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { siblingUrl } from '../../dev/server/database';
+import { getSiblingUrl } from '../../dev/server/database';
 import { runBuiltServer, startBuiltServer } from '../support/builtServer';
 import { startFaultyProxy } from '../support/faultyProxy';
 import { rawRequest, signIn } from '../support/people';
 import {
   createConnectedGroup,
-  download,
-  online,
+  downloadMedia,
+  connectUser,
   getErrorCode,
   SHORT_CLIP,
   createRange,
   getFullHistory,
-} from './crew';
+} from './groupHelpers';
 
 const server = await startBuiltServer();
 afterAll(server.close);
@@ -28,7 +28,7 @@ test('someone signs in by real mail and is heard, and the log records it without
   const { id, ana, ben } = await createConnectedGroup(server);
   const { mediaUrl } = await ben.receive(await ana.talk(id));
   await ana.api.patchAccount({ pushToken: 'token-of-ana' });
-  const { bytes, headers } = await download(server, mediaUrl);
+  const { bytes, headers } = await downloadMedia(server, mediaUrl);
   expect(bytes.equals(SHORT_CLIP)).toBe(true);
   expect(server.smtp.mails[0].from).toBe('codes@farhail.example');
 
@@ -36,7 +36,7 @@ test('someone signs in by real mail and is heard, and the log records it without
   await expect.poll(getRequestIds).toContain(headers.get('X-Request-Id'));
   const secrets = [
     ana.email,
-    `"${server.codeFor(ana.email)}"`,
+    `"${server.getSignInCode(ana.email)}"`,
     ana.token,
     'token-of-ana',
     mediaUrl.split('signature=')[1],
@@ -64,7 +64,7 @@ test('no database, a rejected login and a port in use each get one line that say
   const getDatabaseError = (DATABASE_URL) => getStartupError({ ...server.settings, DATABASE_URL });
 
   expect(await getDatabaseError(closed.url)).toContain('No PostgreSQL server answers');
-  expect(await getDatabaseError(siblingUrl(url, 'farhail_never_made'))).toContain(
+  expect(await getDatabaseError(getSiblingUrl(url, 'farhail_never_made'))).toContain(
     'does not exist. Create it',
   );
   expect(
@@ -84,10 +84,10 @@ test('an unencoded # in the database password gets one line that says what to do
 
 test('while mail is down sign-in says so, and those tries count against nobody', async () => {
   const email = 'patient@example.com';
-  server.smtp.refuseWith(451, `4.3.0 <${email}>: try again later`);
+  server.smtp.rejectRecipients(451, `4.3.0 <${email}>: try again later`);
   for (let attemptCount = 0; attemptCount < 10; attemptCount++)
     await expect(signIn(server, 'Pat', { email })).rejects.toThrow('mail server is unavailable');
-  server.smtp.refuseWith(550, '5.1.1 No such mailbox');
+  server.smtp.rejectRecipients(550, '5.1.1 No such mailbox');
   await expect(signIn(server)).rejects.toThrow('Check its spelling');
   server.smtp.accept();
 
@@ -139,7 +139,7 @@ test('after SIGKILL during sends and a restart, the server has every acknowledge
   }));
   const acknowledged = [];
   async function flushOutbox({ talker, unsent }) {
-    const { talk } = await online(talker);
+    const { talk } = await connectUser(talker);
     for (; unsent.length; unsent.shift())
       acknowledged.push(await talk(id, SHORT_CLIP, { clientId: unsent[0] }));
   }
@@ -154,5 +154,5 @@ test('after SIGKILL during sends and a restart, the server has every acknowledge
     new Set(acknowledged.map((message) => message.id)),
   );
   for (const { mediaUrl } of history)
-    expect((await download(server, mediaUrl)).bytes.equals(SHORT_CLIP)).toBe(true);
+    expect((await downloadMedia(server, mediaUrl)).bytes.equals(SHORT_CLIP)).toBe(true);
 });

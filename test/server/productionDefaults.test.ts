@@ -8,9 +8,9 @@ import { KIB, MIB } from '@farhail/protocol';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildServer, runBuiltServer, startBuiltServer } from '../support/builtServer';
 import { rawRequest, signIn } from '../support/people';
-import { lastCode } from '../support/server';
+import { findLastSignInCode } from '../support/server';
 import { startSmtpListener } from '../support/smtp';
-import { createConnectedGroup, createRange } from './crew';
+import { createConnectedGroup, createRange } from './groupHelpers';
 
 async function startServer(options = {}) {
   const server = await startBuiltServer(options);
@@ -85,7 +85,7 @@ test('200 people sign in at once through an SMTP server that allows 10 connectio
   // Raw requests have no timeout, so the result does not depend on the machine's speed.
   async function getSignInStatus(email) {
     await rawRequest(url, 'POST', '/auth/code', { body: { email } });
-    const body = { email, code: lastCode(smtp.mails, email) };
+    const body = { email, code: findLastSignInCode(smtp.mails, email) };
     return (await rawRequest(url, 'POST', '/auth/signin', { body })).status;
   }
   const statuses = await Promise.all(
@@ -153,7 +153,7 @@ test('a starting server keeps the partial upload of a running one', async () => 
   const TMPDIR = await createTempDirectory();
   const first = await startServer({ env: { TMPDIR } });
   const fileName = await startPartialUpload(first, TMPDIR);
-  const second = await startServer({ home: first.home, env: { TMPDIR } });
+  const second = await startServer({ serverStorage: first.serverStorage, env: { TMPDIR } });
   // Shutdown waits for the cleanup that began at startup.
   await second.stop();
   expect(await readdir(TMPDIR)).toEqual([fileName]);

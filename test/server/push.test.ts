@@ -1,7 +1,7 @@
 import { afterAll, describe, test } from 'vitest';
 import { signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, online } from './crew';
+import { createConnectedGroup, connectUser } from './groupHelpers';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -18,7 +18,7 @@ async function registerPushToken(phone, pushToken = crypto.randomUUID()) {
 /** A member whose phone has a push token and no socket. */
 async function createOfflineMember(conversationId) {
   const member = await registerPushToken(await signIn(server, 'Away'));
-  await member.api.join(conversationId);
+  await member.api.joinGroup(conversationId);
   return member;
 }
 
@@ -38,7 +38,7 @@ describe.concurrent('the clip push', () => {
       await signIn(server, undefined, { email: ben.email }),
     );
     await muted.api.patchMember(id, 'me', { muted: true });
-    await blocking.api.block(ana.id);
+    await blocking.api.blockUser(ana.id);
     await signedOut.api.signOut();
     await ana.talk(id);
 
@@ -66,7 +66,7 @@ describe.concurrent('the clip push', () => {
     await ana.talk(id);
     await ana.talk(id);
     // This phone misses only the last clip, so its push shows that every receipt timeout has passed.
-    const controlMember = await online(await createOfflineMember(id));
+    const controlMember = await connectUser(await createOfflineMember(id));
     const last = await ana.talk(id);
 
     await expect.poll(controlMember.getPushCount).toBe(1);
@@ -92,7 +92,7 @@ describe.concurrent('the clip push', () => {
   test('is sent after the clock was a year ahead for the previous push', async ({ expect }) => {
     const { id, ana } = await createConnectedGroup(server);
     const offline = await createOfflineMember(id);
-    await server.home.database.query(
+    await server.serverStorage.database.query(
       `update sessions set toned_at = now() + interval '1 year' where user_id = $1`,
       [offline.id],
     );

@@ -4,9 +4,9 @@ import { Client } from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode, online } from './crew';
+import { createConnectedGroup, getErrorCode, connectUser } from './groupHelpers';
 import { createConnectedPrivateGroup } from './privateGroup';
-import { captureEvents, createConnectedUsers } from './social';
+import { captureEvents, createConnectedUsers } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(() => server.close());
@@ -72,7 +72,7 @@ describe.concurrent('receipts', () => {
 
   test('count an account with two phones once', async () => {
     const { ben, clip, getReceipts } = await sendClip();
-    const tablet = await online(await signIn(server, undefined, { email: ben.email }));
+    const tablet = await connectUser(await signIn(server, undefined, { email: ben.email }));
     await Promise.all([reportHeard(ben, clip), reportHeard(tablet, clip)]);
     expect(await getReceipts()).toMatchObject({ heardCount: 1 });
   });
@@ -88,7 +88,7 @@ describe.concurrent('receipts', () => {
     const { id, ana, clip, getReceipts } = await sendClip();
     const [newcomer] = await createConnectedUsers(server, 'Newcomer');
     await ana.api.patchGroup(id, { isPublic: true });
-    await newcomer.api.join(id);
+    await newcomer.api.joinGroup(id);
     await reportHeard(newcomer, clip);
     expect(await getReceipts()).toMatchObject({ heardCount: 0, recipientCount: 2 });
   });
@@ -97,14 +97,14 @@ describe.concurrent('receipts', () => {
     const { id, ana, ben, cy, getReceipts } = await sendClip();
     const expected = await getReceipts();
     await ben.api.patchMember(id, 'me', { muted: true });
-    await cy.api.block(ana.id);
+    await cy.api.blockUser(ana.id);
     expect(await ana.api.getReceipts(id, (await ana.talk(id)).id)).toEqual(expected);
   });
 
   test('keep a listener who later blocks the sender', async () => {
     const { ana, ben, clip, getReceipts } = await sendClip();
     await reportHeard(ben, clip);
-    await ben.api.block(ana.id);
+    await ben.api.blockUser(ana.id);
     expect(await getReceipts()).toMatchObject({ heardCount: 1 });
   });
 
@@ -202,7 +202,7 @@ describe.concurrent('a receipt changes and reveals nothing', () => {
 
   test('from a member who blocked the sender', async () => {
     const group = await sendClip();
-    await group.ben.api.block(group.ana.id);
+    await group.ben.api.blockUser(group.ana.id);
     await expectIgnored(group, group.ben, group.clip);
   });
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createTestGroup, personAt, signIn } from '../support/people';
+import { createTestGroup, createTestPerson, signIn } from '../support/people';
 import { startTestServer, SUPPORT_EMAIL } from '../support/server';
-import { createConnectedGroup, getErrorCode, online, storedKeys } from './crew';
-import { captureEvents, PICTURE, getResponseOrError } from './social';
+import { createConnectedGroup, getErrorCode, connectUser, listStoredKeys } from './groupHelpers';
+import { captureEvents, PICTURE, getResponseOrError } from './userHelpers';
 
 const REPORT_LIMIT = 3;
 const server = await startTestServer({ limits: { reports: REPORT_LIMIT } });
@@ -50,8 +50,8 @@ test('the evidence outlives the message and its sender', async () => {
   await ben.request('DELETE', `/conversations/${id}/messages/${clip.id}`);
   await ben.api.deleteAccount();
   await server.runCleanup();
-  expect(storedKeys(server)).not.toContain(clip.mediaKey);
-  expect(storedKeys(server)).toContain(copyKey);
+  expect(listStoredKeys(server)).not.toContain(clip.mediaKey);
+  expect(listStoredKeys(server)).toContain(copyKey);
   expect(await getEvidence(reportId)).toMatchObject({ user: { displayName: 'Ben' } });
 });
 
@@ -65,7 +65,7 @@ test.each([
     [reportId, ageDays],
   );
   await server.runCleanup();
-  expect(storedKeys(server).includes(copyKey)).toBe(isKept);
+  expect(listStoredKeys(server).includes(copyKey)).toBe(isKept);
   expect(Boolean(await getEvidence(reportId))).toBe(isKept);
 });
 
@@ -73,7 +73,7 @@ test('a report of a person copies their photo', async () => {
   const { ana, ben } = await createConnectedGroup(server);
   await ben.api.patchAccount({ avatarKey: await ben.upload('photo', PICTURE) });
   const { files } = await getEvidence((await sendReport(ana, { userId: ben.id })).id);
-  expect(storedKeys(server)).toContain(files[0].copyKey);
+  expect(listStoredKeys(server)).toContain(files[0].copyKey);
 });
 
 test('a report of a former member holds only their messages that the reporter can see', async () => {
@@ -105,17 +105,17 @@ test('the sender of a contact request can be reported', async () => {
 test('the sender of a contact request can be reported after being blocked', async () => {
   const [ana, ben] = [await signIn(server, 'Ana'), await signIn(server, 'Ben')];
   await ben.api.createContactRequest({ userCode: ana.user.userCode });
-  await ana.api.block(ben.id);
+  await ana.api.blockUser(ben.id);
   expect(await getErrorCode(sendReport(ana, { userId: ben.id }))).toBe('accepted');
 });
 
 test('a message from before the reporter’s history is rejected like an unknown one', async () => {
-  const ben = await online(await signIn(server, 'Ben'));
+  const ben = await connectUser(await signIn(server, 'Ben'));
   const { id } = await createTestGroup(ben, [], { isPublic: false });
   const message = await ben.sendText(id, 'Private');
   await ben.api.patchGroup(id, { isPublic: true });
   const ana = await signIn(server, 'Ana');
-  await ana.api.join(id);
+  await ana.api.joinGroup(id);
   const error = await getResponseOrError(sendReport(ana, { messageId: message.id }));
   expect(error.code).toBe('not_found');
   expect(error).toEqual(await getResponseOrError(sendReport(ana, { messageId: randomUUID() })));
@@ -126,7 +126,7 @@ test('a former member whose messages are all deleted cannot be reported', async 
   await ben.sendText(id, 'Spam');
   await ana.api.deleteMembership(id, ben.id, { deleteMessages: true });
   const newMember = await signIn(server, 'Di');
-  await newMember.api.join(id);
+  await newMember.api.joinGroup(id);
   expect(await getErrorCode(sendReport(newMember, { userId: ben.id }))).toBe('not_found');
 });
 
@@ -180,9 +180,9 @@ test('reports are rate-limited', async () => {
 test('a report made while mail is down is mailed by a later cleanup', async () => {
   const { ana, ben } = await createConnectedGroup(server);
   const mailer = { send: () => Promise.reject(new Error('ECONNREFUSED')) };
-  const serverWithoutMail = await startTestServer({ home: server.home, mailer });
+  const serverWithoutMail = await startTestServer({ serverStorage: server.serverStorage, mailer });
   onTestFinished(serverWithoutMail.close);
-  const report = await sendReport(personAt(serverWithoutMail.url, ana), { userId: ben.id });
+  const report = await sendReport(createTestPerson(serverWithoutMail.url, ana), { userId: ben.id });
   await server.runCleanup();
   await expect.poll(() => listMails(report.id)).toHaveLength(1);
 });

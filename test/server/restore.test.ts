@@ -2,7 +2,7 @@ import { SECOND } from '@farhail/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup } from './crew';
+import { createConnectedGroup } from './groupHelpers';
 
 /** Starts a server with a group. `detectRestore` runs the startup step of a restored database. */
 async function startServerWithGroup() {
@@ -10,7 +10,7 @@ async function startServerWithGroup() {
   onTestFinished(server.close);
   async function detectRestore() {
     await server.database.query(`update database_identity set value = ''`);
-    await (await startTestServer({ home: server.home })).close();
+    await (await startTestServer({ serverStorage: server.serverStorage })).close();
   }
   const { database, runCleanup } = server;
   return {
@@ -34,7 +34,7 @@ test('restoring one dump twice within seconds reuses no seq or revision', async 
     update memberships set revision = 1`);
   vi.setSystemTime(Date.now() + 2 * SECOND);
   await detectRestore();
-  const after = await ana.api.conversation(id);
+  const after = await ana.api.getConversation(id);
 
   for (const field of ['lastSeq', 'revision', 'membershipRevision'])
     expect(after[field], field).toBeGreaterThan(before[field]);
@@ -43,7 +43,7 @@ test('restoring one dump twice within seconds reuses no seq or revision', async 
 test('revisions keep rising after a restore', async () => {
   const { id, ana, detectRestore } = await startServerWithGroup();
   await detectRestore();
-  const { revision } = await ana.api.conversation(id);
+  const { revision } = await ana.api.getConversation(id);
   expect((await ana.api.patchGroup(id, { name: 'Renamed' })).revision).toBeGreaterThan(revision);
 });
 
@@ -60,15 +60,18 @@ test('history pages across the gap of a restore', async () => {
   await detectRestore();
   const third = await ana.sendText(id, '3');
 
-  expect(await ana.api.history(id, { limit: 2 })).toEqual({
+  expect(await ana.api.getHistory(id, { limit: 2 })).toEqual({
     items: [second, third],
     next: second.seq,
   });
-  expect(await ana.api.history(id, { before: third.seq })).toEqual({
+  expect(await ana.api.getHistory(id, { before: third.seq })).toEqual({
     items: [first, second],
     next: null,
   });
-  expect(await ana.api.history(id, { after: second.seq })).toEqual({ items: [third], next: null });
+  expect(await ana.api.getHistory(id, { after: second.seq })).toEqual({
+    items: [third],
+    next: null,
+  });
 });
 
 test('a restore does not reveal when a public group talked while it was private', async () => {

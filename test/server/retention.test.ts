@@ -5,12 +5,12 @@ import { createTestGroup } from '../support/people';
 import { startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  download,
+  downloadMedia,
   getErrorCode,
   SHORT_CLIP,
-  storedKeys,
+  listStoredKeys,
   getFullHistory,
-} from './crew';
+} from './groupHelpers';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -23,7 +23,7 @@ const ageMessages = (conversationId, days) =>
   );
 
 test('concurrent cleanups on two servers remove what is over 180 days old, with its files, and no more', async () => {
-  const second = await startTestServer({ home: server.home });
+  const second = await startTestServer({ serverStorage: server.serverStorage });
   onTestFinished(second.close);
   const { id, ana, ben } = await createConnectedGroup(server);
   await fillWithTexts(id, 1200);
@@ -37,18 +37,18 @@ test('concurrent cleanups on two servers remove what is over 180 days old, with 
   expect(await query('select seq from messages where conversation_id = $1', [id])).toEqual([
     { seq: kept.seq },
   ]);
-  expect(await ben.api.conversation(id)).toMatchObject({ firstSeq: kept.seq, unreadCount: 1 });
-  expect(storedKeys(server)).not.toContain(expired.mediaKey);
-  expect((await download(server, kept.mediaUrl)).status).toBe(200);
+  expect(await ben.api.getConversation(id)).toMatchObject({ firstSeq: kept.seq, unreadCount: 1 });
+  expect(listStoredKeys(server)).not.toContain(expired.mediaKey);
+  expect((await downloadMedia(server, kept.mediaUrl)).status).toBe(200);
 
   await ageMessages(id, 2);
   await server.runCleanup();
-  expect(await ben.api.conversation(id)).toMatchObject({
+  expect(await ben.api.getConversation(id)).toMatchObject({
     firstSeq: kept.seq + 1,
     lastSeq: kept.seq,
     lastMessage: null,
   });
-  expect((await download(server, kept.mediaUrl)).status).toBe(404);
+  expect((await downloadMedia(server, kept.mediaUrl)).status).toBe(404);
 });
 
 test('an unsent upload is deleted after a day, and an expired code at once', async () => {
@@ -65,7 +65,7 @@ test('an unsent upload is deleted after a day, and an expired code at once', asy
   await ana.api.requestCode('new@example.com');
 
   await server.runCleanup();
-  expect(storedKeys(server).filter((key) => [abandoned, fresh].includes(key))).toEqual([fresh]);
+  expect(listStoredKeys(server).filter((key) => [abandoned, fresh].includes(key))).toEqual([fresh]);
   expect(await query('select email from sign_in_codes')).toEqual([{ email: 'new@example.com' }]);
 });
 
@@ -81,7 +81,7 @@ test('the files of a deleted group and a deleted account’s avatar are deleted,
   const getStatuses = () =>
     Promise.all(
       [deletedClip.mediaUrl, avatarUrl, kept.mediaUrl].map(
-        async (link) => (await download(server, link)).status,
+        async (link) => (await downloadMedia(server, link)).status,
       ),
     );
   await query(`update slots set created_at = now() - interval '2 days'`);
@@ -118,7 +118,7 @@ test('a long history is hidden as soon as its sender or group is deleted, and th
   expect([await isStored(ben.id), await isStored(id)]).toEqual([false, true]);
 
   await ana.api.deleteGroup(id);
-  expect(await getErrorCode(ana.api.history(id, {}))).toBe('not_found');
+  expect(await getErrorCode(ana.api.getHistory(id, {}))).toBe('not_found');
   await Promise.all([server.runCleanup(), server.runCleanup()]);
   expect(await isStored(id)).toBe(false);
 });

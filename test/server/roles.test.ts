@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { getErrorCode } from './crew';
+import { getErrorCode } from './groupHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -49,7 +49,7 @@ test.each([
   [
     'invite a contact',
     [ACCEPTED, ACCEPTED, FORBIDDEN],
-    ({ api }, id) => api.invite(id, [friend.id]),
+    ({ api }, id) => api.inviteMembers(id, [friend.id]),
   ],
   ['remove a member', [ACCEPTED, ACCEPTED, FORBIDDEN], createRemoveAction(otherMember)],
   ['remove an admin', [ACCEPTED, FORBIDDEN, FORBIDDEN], createRemoveAction(otherAdmin)],

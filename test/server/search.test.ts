@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { signIn } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { seedMembers } from './social';
+import { seedMembers } from './userHelpers';
 
 // Test databases have locale C, in which PostgreSQL knows no letters beyond ASCII.
 const server = await startTestServer({ limits: NO_LIMITS });

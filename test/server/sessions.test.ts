@@ -1,9 +1,9 @@
 import { DAY } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { createTestGroup, personAt, signIn } from '../support/people';
+import { createTestGroup, createTestPerson, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { getErrorCode } from './crew';
-import { listVisibleShares, sharePin } from './social';
+import { getErrorCode } from './groupHelpers';
+import { listVisibleShares, sharePin } from './userHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -13,8 +13,8 @@ async function createFixture() {
   const currentPhone = await signIn(server, 'Ana');
   const { api, email } = currentPhone;
   await api.requestCode(email);
-  const session = await api.signIn(email, server.codeFor(email), 'Google Pixel 8');
-  return { currentPhone, lostPhone: personAt(server.url, session) };
+  const session = await api.signIn(email, server.getSignInCode(email), 'Google Pixel 8');
+  return { currentPhone, lostPhone: createTestPerson(server.url, session) };
 }
 
 const setIdleDays = ({ id }, dayCount) =>
@@ -36,9 +36,9 @@ test('signing out other phones revokes only the account’s other tokens', async
   const ben = await signIn(server, 'Ben');
   const { currentPhone, lostPhone } = await createFixture();
   await currentPhone.api.deleteOtherSessions();
-  expect(await getErrorCode(lostPhone.api.account())).toBe('unauthorized');
-  expect(await getErrorCode(currentPhone.api.account())).toBe('accepted');
-  expect(await getErrorCode(ben.api.account())).toBe('accepted');
+  expect(await getErrorCode(lostPhone.api.getAccount())).toBe('unauthorized');
+  expect(await getErrorCode(currentPhone.api.getAccount())).toBe('accepted');
+  expect(await getErrorCode(ben.api.getAccount())).toBe('accepted');
 });
 
 test('signing out other phones disconnects only their sockets', async () => {
@@ -72,7 +72,7 @@ test.each([
   const ana = await signIn(server, 'Ana');
   await setIdleDays(ana, idleDays);
   await server.runCleanup();
-  expect(await getErrorCode(ana.api.account())).toBe(expected);
+  expect(await getErrorCode(ana.api.getAccount())).toBe(expected);
 });
 
 test('a request counts as use', async () => {
@@ -87,7 +87,7 @@ test('an open socket counts as use', async () => {
   await ana.connect();
   await setIdleDays(ana, 181);
   await server.runCleanup();
-  expect(await getErrorCode(ana.api.account())).toBe('accepted');
+  expect(await getErrorCode(ana.api.getAccount())).toBe('accepted');
 });
 
 test('a server clock that is a year ahead of the database ends no session', async () => {
@@ -97,5 +97,5 @@ test('a server clock that is a year ahead of the database ends no session', asyn
   onTestFinished(serverWithWrongClock.close);
   const ana = await signIn(serverWithWrongClock, 'Ana');
   await serverWithWrongClock.runCleanup();
-  expect(await getErrorCode(ana.api.account())).toBe('accepted');
+  expect(await getErrorCode(ana.api.getAccount())).toBe('accepted');
 });

@@ -8,7 +8,7 @@ import { startFaultyProxy } from '../support/faultyProxy';
 import {
   createAcceptedContact,
   createTestGroup,
-  personAt,
+  createTestPerson,
   rawRequest,
   signIn,
 } from '../support/people';
@@ -17,17 +17,17 @@ import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
 import { createServerStorage, startTestServer } from '../support/server';
 import {
   createConnectedGroup,
-  download,
-  fixture,
-  online,
-  padded,
+  downloadMedia,
+  readFixture,
+  connectUser,
+  padMp4,
   getErrorCode,
   SHORT_CLIP,
   createRange,
   getFullHistory,
-} from './crew';
+} from './groupHelpers';
 import { openMap } from './mapClient';
-import { sharePin } from './social';
+import { sharePin } from './userHelpers';
 
 const REQUIRED_SETTINGS = [
   'TEST_REDIS_URL',
@@ -65,7 +65,7 @@ async function createBucket() {
 }
 
 describe.skipIf(missingSettings.length)('two servers on one database, Redis and S3 store', () => {
-  let home, bucket, east, west;
+  let serverStorage, bucket, east, west;
 
   async function startPeerServer() {
     const [redis, s3] = await Promise.all([
@@ -80,7 +80,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     });
     return {
       ...(await startTestServer({
-        home,
+        serverStorage,
         store,
         redisUrl: redis.url,
         limits: { codesPerAddress: 1e9, signInsPerAddress: 1e9 },
@@ -95,27 +95,27 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
   }
 
   beforeAll(async () => {
-    [home, bucket] = await Promise.all([createServerStorage(), createBucket()]);
+    [serverStorage, bucket] = await Promise.all([createServerStorage(), createBucket()]);
     [east, west] = await Promise.all([startPeerServer(), startPeerServer()]);
   });
 
   afterAll(async () => {
     for (const server of [east, west]) await closeServer(server);
-    await Promise.all([home.remove(), bucket.remove()]);
+    await Promise.all([serverStorage.remove(), bucket.remove()]);
   });
 
   /** Ana is connected to the east server and Ben to the west one. */
   async function createCrossServerGroup() {
     const [ana, ben] = await Promise.all([
-      signIn(east, 'Ana').then(online),
-      signIn(west, 'Ben').then(online),
+      signIn(east, 'Ana').then(connectUser),
+      signIn(west, 'Ben').then(connectUser),
     ]);
     return { ana, ben, id: (await createTestGroup(ana, [ben])).id };
   }
 
   test('give one order, and take a message sent to both only once', async () => {
     const { id, ana, ben } = await createCrossServerGroup();
-    const westConnection = await personAt(west.url, ana).connect();
+    const westConnection = await createTestPerson(west.url, ana).connect();
     const requests = createRange(10).map((n) => ({
       clientId: randomUUID(),
       conversationId: id,
@@ -141,7 +141,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     const { id, ana, ben } = await createCrossServerGroup();
     const clip = await ben.talk(id);
     await ana.api.deleteMessage(id, clip.id);
-    await expect.poll(async () => (await download(west, clip.mediaUrl)).status).toBe(404);
+    await expect.poll(async () => (await downloadMedia(west, clip.mediaUrl)).status).toBe(404);
   });
 
   test('stop serving a cached clip that was deleted while Redis was down', async () => {
@@ -150,7 +150,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     onTestFinished(() => closeServer(isolatedServer));
     const clip = await ben.talk(id);
     isolatedServer.redis.cut();
-    await personAt(isolatedServer.url, ana).api.deleteMessage(id, clip.id);
+    await createTestPerson(isolatedServer.url, ana).api.deleteMessage(id, clip.id);
     await expect
       .poll(async () => (await fetch(west.url + clip.mediaUrl)).status, { interval: 250 })
       .toBe(404);
@@ -178,27 +178,27 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
       { conversationId: id, userId: ana.id, speaking: true },
     ]);
     expect(
-      [clip, (await download(west, mediaUrl)).bytes].map((bytes) => SHORT_CLIP.equals(bytes)),
+      [clip, (await downloadMedia(west, mediaUrl)).bytes].map((bytes) => SHORT_CLIP.equals(bytes)),
     ).toEqual([true, true]);
 
-    const video = padded(fixture('media/video-2s.mp4'), 12 * MIB);
+    const video = padMp4(readFixture('media/video-2s.mp4'), 12 * MIB);
     const sent = await ana.send({
       conversationId: id,
       kind: 'video',
       mediaKey: await ana.upload('video', video),
     });
-    expect((await download(west, sent.mediaUrl)).bytes.equals(video)).toBe(true);
-    expect((await download(west, sent.mediaUrl, { Range: 'bytes=0-1' })).bytes).toEqual(
+    expect((await downloadMedia(west, sent.mediaUrl)).bytes.equals(video)).toBe(true);
+    expect((await downloadMedia(west, sent.mediaUrl, { Range: 'bytes=0-1' })).bytes).toEqual(
       video.subarray(0, 2),
     );
-    expect((await download(west, sent.mediaUrl, { Range: 'bytes=40-99' })).bytes).toEqual(
+    expect((await downloadMedia(west, sent.mediaUrl, { Range: 'bytes=40-99' })).bytes).toEqual(
       video.subarray(40, 100),
     );
 
     await ana.api.deleteGroup(id);
     await west.runCleanup();
     expect(await bucket.listKeys()).toEqual(keysBefore);
-    expect((await download(east, sent.mediaUrl)).status).toBe(404);
+    expect((await downloadMedia(east, sent.mediaUrl)).status).toBe(404);
   });
 
   /** Uploads `parts` to the two servers alternately, and returns the media key. */
@@ -220,13 +220,13 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
 
   test('assemble one file from parts that arrive at both', async () => {
     const { id, ana } = await createCrossServerGroup();
-    const video = padded(fixture('media/video-2s.mp4'), 3 * MIB);
+    const video = padMp4(readFixture('media/video-2s.mp4'), 3 * MIB);
     const parts = [0, 1, 2].map((index) => video.subarray(index * MIB, (index + 1) * MIB));
 
     const mediaKey = await uploadParts(ana, parts);
 
     const { mediaUrl } = await ana.send({ conversationId: id, kind: 'video', mediaKey });
-    expect((await download(west, mediaUrl)).bytes.equals(video)).toBe(true);
+    expect((await downloadMedia(west, mediaUrl)).bytes.equals(video)).toBe(true);
     await expect.poll(() => getStoredKeys(mediaKey)).toEqual([mediaKey]);
   });
 
@@ -240,8 +240,8 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
 
   test('patch a member list that was fetched from the other server', async () => {
     const { id, ben } = await createCrossServerGroup();
-    await personAt(east.url, ben).api.members(id);
-    await (await signIn(east, 'Cy')).api.join(id);
+    await createTestPerson(east.url, ben).api.listMembers(id);
+    await (await signIn(east, 'Cy')).api.joinGroup(id);
     expect(await ben.waitFor('members.changed')).toMatchObject({
       patch: { members: [{ displayName: 'Cy' }] },
     });
@@ -252,7 +252,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     onTestFinished(() => closeServer(isolatedServer));
     const { id, ben, cy } = await createConnectedGroup(isolatedServer);
     isolatedServer.redis.cut();
-    await ben.api.members(id);
+    await ben.api.listMembers(id);
     await cy.api.deleteMembership(id, cy.id);
     await ben.flushPendingEvents();
     expect(ben.getReceivedEvents('members.changed')).toMatchObject([
@@ -300,7 +300,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
   test('relay a call and its answer', async () => {
     const { ana, ben } = await createCrossServerGroup();
     const { conversationId } = await createAcceptedContact(ana, ben);
-    await ana.api.ring(conversationId);
+    await ana.api.startQuickCall(conversationId);
     await ben.waitFor('call');
     await ben.api.replyToCall(conversationId, { action: 'answer' });
     await expect
@@ -316,7 +316,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     await ben.receive(await ana.sendText(other.id, 'Still in this one'));
     expect(ben.getReceivedEvents('message')).toMatchObject([{ conversationId: other.id }]);
 
-    await personAt(east.url, ben).api.signOut();
+    await createTestPerson(east.url, ben).api.signOut();
     await expect.poll(() => ben.socket.connected).toBe(false);
   });
 
@@ -324,10 +324,10 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     const { id, ana, ben } = await createCrossServerGroup();
     const [offlineUser, suspendedUser] = await Promise.all([
       signIn(west, 'Absent'),
-      signIn(west, 'Frozen').then(online),
+      signIn(west, 'Frozen').then(connectUser),
     ]);
     for (const { api, user } of [ben, offlineUser, suspendedUser])
-      await Promise.all([api.join(id), api.patchAccount({ pushToken: user.displayName })]);
+      await Promise.all([api.joinGroup(id), api.patchAccount({ pushToken: user.displayName })]);
     ben.socket.on('message', (message) => ben.socket.emit('received', { messageId: message.id }));
     await ana.talk(id);
     const getPushTokens = () =>
@@ -349,11 +349,11 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     'have phones catch up, and end a missed sign-out, after the %s’s server lost Redis',
     async (side) => {
       const { id, ana, ben } = await createCrossServerGroup();
-      const signedOutUser = await online(await signIn(west, 'Leaver'));
+      const signedOutUser = await connectUser(await signIn(west, 'Leaver'));
       const { redis } = side === 'talker' ? east : west;
       redis.cut();
       const missed = await ana.talk(id);
-      await personAt(east.url, signedOutUser).api.signOut();
+      await createTestPerson(east.url, signedOutUser).api.signOut();
       redis.restore();
 
       await ben.waitFor('resync');
@@ -377,9 +377,9 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
 
   /** Runs `action` as `person` on a third server, which never reaches Redis and then exits. */
   async function runOnIsolatedServer(person, action) {
-    const isolatedServer = await startTestServer({ home });
+    const isolatedServer = await startTestServer({ serverStorage });
     try {
-      return await action(await online(personAt(isolatedServer.url, person)));
+      return await action(await connectUser(createTestPerson(isolatedServer.url, person)));
     } finally {
       await isolatedServer.close();
     }
@@ -407,7 +407,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     await query(
       `alter database ${new URL(url).pathname.slice(1)} set search_path = public, pg_catalog`,
     );
-    const isolatedServer = await startTestServer({ home: ownHome });
+    const isolatedServer = await startTestServer({ serverStorage: ownHome });
     onTestFinished(isolatedServer.close);
     const { id, ana, ben } = await createConnectedGroup(isolatedServer);
     await ana.talk(id);
@@ -416,9 +416,9 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
       `create function public.now() returns timestamptz language sql
        as $$ select pg_catalog.now() - interval '1 year' $$`,
     );
-    const polling = await startTestServer({ home: ownHome, redisUrl });
+    const polling = await startTestServer({ serverStorage: ownHome, redisUrl });
     onTestFinished(polling.close);
-    const listener = await online(personAt(polling.url, ben));
+    const listener = await connectUser(createTestPerson(polling.url, ben));
 
     await query('drop function public.now()');
     await listener.receive(await ana.talk(id));
@@ -430,16 +430,16 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     await ana.sendText(id, 'Before');
     const added = await startPeerServer();
     onTestFinished(() => closeServer(added));
-    const listener = await online(personAt(added.url, ben));
+    const listener = await connectUser(createTestPerson(added.url, ben));
     await listener.receive(await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'After')));
     expect(listener.seqs()).toEqual([2]);
   });
 
   test('keep an unpublished message from someone who joined after it', async () => {
     const { id, ana, ben } = await createCrossServerGroup();
-    const newcomer = await online(await signIn(west, 'Newcomer'));
+    const newcomer = await connectUser(await signIn(west, 'Newcomer'));
     const unpublished = await runOnIsolatedServer(ana, ({ sendText }) => sendText(id, 'Before'));
-    await newcomer.api.join(id);
+    await newcomer.api.joinGroup(id);
     await ben.receive(unpublished);
     await newcomer.receive(await ana.sendText(id, 'After'));
     expect(newcomer.seqs()).toEqual([2]);
@@ -455,9 +455,9 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
 
   test('disconnect a suspended account from both', async () => {
     const { ana } = await createCrossServerGroup();
-    const westConnection = await personAt(west.url, ana).connect();
+    const westConnection = await createTestPerson(west.url, ana).connect();
     const settings = {
-      ...getAdminSettings(home),
+      ...getAdminSettings(serverStorage),
       S3_ENDPOINT: endpoint,
       S3_BUCKET: bucket.name,
       S3_ACCESS_KEY: accessKey,
@@ -474,7 +474,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     expect(await getErrorCode(ana.api.createReport(report))).toBe('unavailable');
     east.s3.restore();
     await ana.api.createReport(report);
-    const [{ evidence }] = await home.database.query('select evidence from reports');
+    const [{ evidence }] = await serverStorage.database.query('select evidence from reports');
     expect(await bucket.listKeys()).toContain(evidence.files[0].copyKey);
   });
 
@@ -483,7 +483,7 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     east.s3.cut();
     expect(await getErrorCode(ana.talk(id))).toBe('unavailable');
     expect(
-      await getErrorCode(ana.upload('video', padded(fixture('media/video-2s.mp4'), 6 * MIB))),
+      await getErrorCode(ana.upload('video', padMp4(readFixture('media/video-2s.mp4'), 6 * MIB))),
     ).toBe('unavailable');
     east.s3.restore();
     expect(await ben.receive(await ana.talk(id))).toMatchObject({ seq: 1 });

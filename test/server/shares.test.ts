@@ -2,9 +2,9 @@ import { MINUTE } from '@farhail/protocol';
 import { afterAll, expect, test } from 'vitest';
 import { createAcceptedContact, signIn } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createConnectedGroup, getErrorCode } from './crew';
+import { createConnectedGroup, getErrorCode } from './groupHelpers';
 import { openMap } from './mapClient';
-import { FIX, listVisibleShares, sharePin } from './social';
+import { FIX, listVisibleShares, sharePin } from './userHelpers';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -24,7 +24,7 @@ test('a pin follows its latest fix on every member’s map, and no earlier fix i
   expect(await listVisibleShares(ben, id)).toMatchObject([
     { lat: 3, person: { displayName: 'Ana' } },
   ]);
-  expect((await ben.api.history(id, {})).items).toEqual([]);
+  expect((await ben.api.getHistory(id, {})).items).toEqual([]);
 });
 
 test('a 10-minute-old fix keeps its true age, and an older one never moves the pin', async () => {
@@ -61,7 +61,7 @@ test('no fix restarts a stopped share, even one that races the stop', async () =
 });
 
 test.each([
-  ['leaving', ({ api }, id) => api.deleteMembership(id, 'me').then(() => api.join(id))],
+  ['leaving', ({ api }, id) => api.deleteMembership(id, 'me').then(() => api.joinGroup(id))],
   ['signing out', ({ api }) => api.signOut()],
   ['deleting the account', ({ api }) => api.deleteAccount()],
 ])('%s removes the pin', async (_way, end) => {

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { rawRequest, signIn } from '../support/people';
 import { connectPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
-import { online, getErrorCode, createRange } from './crew';
+import { connectUser, getErrorCode, createRange } from './groupHelpers';
 
 const PAGE = 'http://localhost:8081';
 const server = await startTestServer({ allowedOrigins: [PAGE] });
@@ -15,7 +15,7 @@ const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 async function requestSignInCode(email) {
   await postJson('/auth/code', { email });
-  return server.codeFor(email);
+  return server.getSignInCode(email);
 }
 
 test('a new address gets an account, whose profile is complete once it has a name', async () => {
@@ -25,7 +25,7 @@ test('a new address gets an account, whose profile is complete once it has a nam
     userCode: expect.stringMatching(/^[2-9A-Z]{8}$/),
   });
   await api.patchAccount({ displayName: '  Zoë   Li ', interestTags: ['Hiking'] });
-  expect(await api.account()).toMatchObject({
+  expect(await api.getAccount()).toMatchObject({
     displayName: 'Zoë Li',
     interestTags: ['hiking'],
     profileComplete: true,
@@ -36,7 +36,7 @@ test('a new address gets an account, whose profile is complete once it has a nam
 test('an address and a code work as people type them', async () => {
   const { id } = await signIn(server, 'Dana', { email: 'dana@example.com' });
   await postJson('/auth/code', { email: ' Dana@Example.COM ' });
-  const spaced = server.codeFor('dana@example.com').replace(/^.../, '$& ');
+  const spaced = server.getSignInCode('dana@example.com').replace(/^.../, '$& ');
   expect((await tryCode('DANA@example.com', spaced)).body.user.id).toBe(id);
 });
 
@@ -67,12 +67,12 @@ test('a code that is ten minutes old is rejected like one that was never sent', 
 });
 
 test('signing out ends that phone’s token and socket, and leaves the other phone alone', async () => {
-  const first = await online(await signIn(server, 'Eve'));
-  const second = await online(await signIn(server, undefined, { email: first.email }));
+  const first = await connectUser(await signIn(server, 'Eve'));
+  const second = await connectUser(await signIn(server, undefined, { email: first.email }));
   await first.api.signOut();
 
   await expect.poll(() => first.socket.connected).toBe(false);
-  expect(await getErrorCode(first.api.account())).toBe('unauthorized');
+  expect(await getErrorCode(first.api.getAccount())).toBe('unauthorized');
   expect(await getErrorCode(first.connect())).toBe('unauthorized');
   await second.api.patchAccount({ displayName: 'Evelyn' });
   expect(await second.waitFor('account')).toMatchObject({ id: first.id, displayName: 'Evelyn' });

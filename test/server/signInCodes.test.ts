@@ -4,7 +4,7 @@ import { DEFAULT_LIMITS } from '@farhail/server';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { rawRequest } from '../support/people';
 import { startTestServer } from '../support/server';
-import { createRange } from './crew';
+import { createRange } from './groupHelpers';
 
 const OWNER_ADDRESS = '192.0.2.1';
 const OTHER_ADDRESS = '198.51.100.1';
@@ -15,7 +15,7 @@ afterAll(server.close);
 const createEmail = () => `${randomUUID()}@example.com`;
 
 /** Calls the sign-in routes for `email` through a proxy that reports `address`. */
-function createClient(email, address, { url, codeFor, mails } = server) {
+function createClient(email, address, { url, getSignInCode, mails } = server) {
   const postJson = (path, body) =>
     rawRequest(url, 'POST', path, { body, headers: { 'X-Forwarded-For': address } });
   const submitCode = (code) => postJson('/auth/signin', { email, code });
@@ -23,7 +23,7 @@ function createClient(email, address, { url, codeFor, mails } = server) {
     submitCode,
     async requestCode() {
       const { status } = await postJson('/auth/code', { email });
-      return { status, code: codeFor(email) };
+      return { status, code: getSignInCode(email) };
     },
     async submitWrongCodes(count) {
       const wrongCode = ['000000', '000001'].find((code) =>
@@ -36,7 +36,7 @@ function createClient(email, address, { url, codeFor, mails } = server) {
 
 async function startServerWithOneCodePerAddress(overrides = {}) {
   const limitedServer = await startTestServer({
-    home: server.home,
+    serverStorage: server.serverStorage,
     trustProxy: 1,
     limits: { codesPerAddress: 1 },
     ...overrides,

@@ -9,8 +9,8 @@ import {
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
-import { createConnectedGroup } from './crew';
-import { PICTURE } from './social';
+import { createConnectedGroup } from './groupHelpers';
+import { PICTURE } from './userHelpers';
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -20,7 +20,7 @@ const getSeqs = (messages) => messages.map(({ seq }) => seq);
 
 /** Records the user's current cursors. The result requests a sync from them. */
 async function captureCursors({ api }) {
-  const { items } = await api.conversations();
+  const { items } = await api.listConversations();
   const cursors = encodeSyncCursors(
     items.map((conversation) => ({
       key: getConversationKey(conversation.id),
@@ -28,7 +28,7 @@ async function captureCursors({ api }) {
       checksum: computeConversationChecksum(conversation),
     })),
   );
-  return (overrides = {}) => api.sync({ ...EMPTY_REQUEST, cursors, ...overrides });
+  return (overrides = {}) => api.syncConversations({ ...EMPTY_REQUEST, cursors, ...overrides });
 }
 
 /** Fills an empty conversation with one message for each `[sender, kind]`. */
@@ -61,7 +61,7 @@ test('returns nothing when nothing changed', async () => {
 test('a first sync returns conversations but no clips', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await ana.talk(id);
-  const response = await ben.api.sync({ ...EMPTY_REQUEST, isFirstSync: true });
+  const response = await ben.api.syncConversations({ ...EMPTY_REQUEST, isFirstSync: true });
   expect(response).toMatchObject({ conversations: [{ id }], clips: [], missedClips: [] });
 });
 
@@ -72,14 +72,16 @@ test.each([
   ['a member’s account deletion', ({ cy }) => cy.api.deleteAccount()],
   ['a mute', ({ id, ben }) => ben.api.patchMember(id, ben.id, { muted: true })],
   ['a read on another phone', ({ id, ben }) => ben.emitWithAck('read', { conversationId: id })],
-  ['a block of the last sender', ({ ana, ben }) => ben.api.block(ana.id)],
+  ['a block of the last sender', ({ ana, ben }) => ben.api.blockUser(ana.id)],
   ['a rename of the last sender', ({ ana }) => ana.api.patchAccount({ displayName: 'Anna' })],
 ])('returns a conversation after %s', async (_, applyChange) => {
   const group = await createConnectedGroup(server);
   await group.ana.sendText(group.id, 'Unread');
   const requestSync = await captureCursors(group.ben);
   await applyChange(group);
-  expect((await requestSync()).conversations).toEqual([await group.ben.api.conversation(group.id)]);
+  expect((await requestSync()).conversations).toEqual([
+    await group.ben.api.getConversation(group.id),
+  ]);
 });
 
 test('another member’s mute is not a change', async () => {
@@ -112,11 +114,11 @@ test('returns a conversation whose notice names a deleted account', async () => 
   const { id } = await createTestGroup(ana, [cy]);
   await ana.api.patchMember(id, cy.id, { role: 'admin' });
   await createAcceptedContact(cy, ben);
-  await cy.api.invite(id, [ben.id]);
+  await cy.api.inviteMembers(id, [ben.id]);
   await cy.api.deleteMembership(id, cy.id);
   const requestSync = await captureCursors(ben);
   await cy.api.deleteAccount();
-  expect((await requestSync()).conversations).toContainEqual(await ben.api.conversation(id));
+  expect((await requestSync()).conversations).toContainEqual(await ben.api.getConversation(id));
 });
 
 test('returns a conversation whose last message was removed', async () => {
@@ -136,9 +138,11 @@ test.each([
 ])('returns a conversation of which only the %s is behind', async (_, { seq, lastSeq }) => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await ana.sendText(id, 'Hi');
-  const checksum = computeConversationChecksum({ ...(await ben.api.conversation(id)), lastSeq });
+  const checksum = computeConversationChecksum({ ...(await ben.api.getConversation(id)), lastSeq });
   const cursors = encodeSyncCursors([{ key: getConversationKey(id), seq, checksum }]);
-  expect((await ben.api.sync({ ...EMPTY_REQUEST, cursors })).conversations).toHaveLength(1);
+  expect(
+    (await ben.api.syncConversations({ ...EMPTY_REQUEST, cursors })).conversations,
+  ).toHaveLength(1);
 });
 
 test('a removed member gets only the conversation’s key', async () => {
@@ -171,23 +175,23 @@ test('keeps a conversation’s clips in seq order after a clock correction', asy
     `update messages set created_at = now() + interval '1 day' where id = $1`,
     [firstClip.id],
   );
-  expect(getSeqs((await ben.api.sync(EMPTY_REQUEST)).clips)).toEqual([1, 2]);
+  expect(getSeqs((await ben.api.syncConversations(EMPTY_REQUEST)).clips)).toEqual([1, 2]);
 });
 
 test('returns no clip from before the user joined', async () => {
   const { ana, ben } = await createConnectedGroup(server);
   const { id } = await createTestGroup(ana);
   await ana.talk(id);
-  await ben.api.join(id);
+  await ben.api.joinGroup(id);
   await ana.talk(id);
-  expect(getSeqs((await ben.api.sync(EMPTY_REQUEST)).clips)).toEqual([2]);
+  expect(getSeqs((await ben.api.syncConversations(EMPTY_REQUEST)).clips)).toEqual([2]);
 });
 
 test('returns no clip of a blocked sender', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await ana.talk(id);
-  await ben.api.block(ana.id);
-  expect(await ben.api.sync(EMPTY_REQUEST)).toMatchObject({
+  await ben.api.blockUser(ana.id);
+  expect(await ben.api.syncConversations(EMPTY_REQUEST)).toMatchObject({
     blockedIds: [ana.id],
     clips: [],
     missedClips: [],
@@ -203,7 +207,7 @@ test('returns the newest 50 clips, and where the skipped ones start', async () =
       [ana, 'voice'],
     ]),
   );
-  const { clips, missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  const { clips, missedClips } = await ben.api.syncConversations(EMPTY_REQUEST);
   expect(getSeqs(clips)).toEqual(Array.from({ length: 50 }, (_, index) => 22 + 2 * index));
   expect(missedClips).toEqual([
     { conversationId: id, ranges: [[2, 120]], skipped: { count: 10, firstSeq: 2 } },
@@ -216,7 +220,7 @@ test('the user’s own clips are neither returned nor inside a range', async () 
     id,
     [ana, ana, ben, ana].map((sender) => [sender, 'voice']),
   );
-  const { clips, missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  const { clips, missedClips } = await ben.api.syncConversations(EMPTY_REQUEST);
   expect(getSeqs(clips)).toEqual([1, 2, 4]);
   expect(missedClips[0].ranges).toEqual([
     [1, 2],
@@ -233,7 +237,7 @@ test('limits the number of ranges', async () => {
       [ben, 'voice'],
     ]),
   );
-  const { missedClips } = await ben.api.sync(EMPTY_REQUEST);
+  const { missedClips } = await ben.api.syncConversations(EMPTY_REQUEST);
   expect(missedClips[0].ranges).toHaveLength(SYNC_LIMITS.unheardRanges);
 });
 
@@ -244,7 +248,7 @@ test.each([
   const { id, ana, ben } = await createConnectedGroup(server);
   await ben.api.patchMember(id, ben.id, { muted });
   await ana.talk(id);
-  expect(await ben.api.sync({ ...EMPTY_REQUEST, autoplay })).toMatchObject({
+  expect(await ben.api.syncConversations({ ...EMPTY_REQUEST, autoplay })).toMatchObject({
     clips: [],
     missedClips: [{ ranges: [[1, 1]], skipped: null }],
   });
@@ -257,7 +261,7 @@ test('confirms only the user’s own pending messages', async () => {
     await ana.sendText(id, 'Other'),
   ];
   const pendingClientIds = [ownMessage.clientId, otherMessage.clientId, randomUUID()];
-  const { sentMessages } = await ben.api.sync({ ...EMPTY_REQUEST, pendingClientIds });
+  const { sentMessages } = await ben.api.syncConversations({ ...EMPTY_REQUEST, pendingClientIds });
   expect(sentMessages).toEqual([ownMessage]);
 });
 
@@ -277,7 +281,7 @@ test('the last clip matches lastSeq while clips keep arriving', async () => {
     )
     .finally(() => (isInserting = false));
   while (isInserting) {
-    const { conversations, clips } = await ben.api.sync(EMPTY_REQUEST);
+    const { conversations, clips } = await ben.api.syncConversations(EMPTY_REQUEST);
     expect(clips.at(-1).seq).toBe(conversations[0].lastSeq);
   }
   await insertion;
@@ -287,7 +291,7 @@ test('accepts the cursors of 5,000 conversations', async () => {
   const { ben } = await createConnectedGroup(server);
   const keys = Array.from({ length: 5000 }, () => getConversationKey(randomUUID()));
   const cursors = encodeSyncCursors(keys.map((key) => ({ key, seq: 1, checksum: 1 })));
-  expect((await ben.api.sync({ ...EMPTY_REQUEST, cursors })).goneKeys).toEqual(keys);
+  expect((await ben.api.syncConversations({ ...EMPTY_REQUEST, cursors })).goneKeys).toEqual(keys);
 });
 
 test('a removal’s revision lies between those of the old and the next membership', async () => {
@@ -296,7 +300,7 @@ test('a removal’s revision lies between those of the old and the next membersh
   await ben.api.deleteMembership(id, ben.id);
   const { revision } = await ben.waitFor('conversation.gone');
   expect(revision).toBeGreaterThan(oldView.membershipRevision);
-  expect(revision).toBeLessThan((await ben.api.join(id)).membershipRevision);
+  expect(revision).toBeLessThan((await ben.api.joinGroup(id)).membershipRevision);
 });
 
 test('a deletion’s revision is above that of every membership', async () => {

@@ -3,22 +3,22 @@ import { openDiskStore } from '@farhail/server';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { signIn } from '../support/people';
 import { createServerStorage, startTestServer } from '../support/server';
-import { fixture, getErrorCode, padded } from './crew';
+import { readFixture, getErrorCode, padMp4 } from './groupHelpers';
 
 vi.mock('sharp', () => {
   throw new Error('Could not load the sharp module');
 });
 
-const VIDEO_BYTES = padded(fixture('media/video-2s.mp4'), 4 * MIN_UPLOAD_PART_BYTES);
+const VIDEO_BYTES = padMp4(readFixture('media/video-2s.mp4'), 4 * MIN_UPLOAD_PART_BYTES);
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 
-const home = await createServerStorage();
-const store = await openDiskStore(home.mediaDir);
-const server = await startTestServer({ home, store });
+const serverStorage = await createServerStorage();
+const store = await openDiskStore(serverStorage.mediaDir);
+const server = await startTestServer({ serverStorage, store });
 afterEach(() => vi.restoreAllMocks());
 afterAll(async () => {
   await server.close();
-  await home.remove();
+  await serverStorage.remove();
 });
 
 /** Uploads the first part of a video. `putLastPart` resolves with an error code, or `accepted`. */

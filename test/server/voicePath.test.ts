@@ -7,17 +7,17 @@ import { NO_LIMITS, startTestServer } from '../support/server';
 import { createSpeechPackets, recordPackets } from '../support/speech';
 import {
   createConnectedGroup,
-  download,
-  fixture,
-  padded,
+  downloadMedia,
+  readFixture,
+  padMp4,
   getErrorCode,
   SHORT_CLIP,
   SPEECH,
-  storedKeys,
+  listStoredKeys,
   createRange,
-} from './crew';
+} from './groupHelpers';
 
-const BARE_AAC = fixture('media/tone-1s.aac');
+const BARE_AAC = readFixture('media/tone-1s.aac');
 
 const server = await startTestServer({ limits: NO_LIMITS });
 afterAll(server.close);
@@ -45,7 +45,7 @@ test('a clip whose header is patched last reaches listeners whole, with the leng
   expect(message).toEqual(sent);
   expect(message).toMatchObject({ senderName: 'Ana', durationMs: 3000, levels });
   expect(SPEECH.equals(clip)).toBe(true);
-  expect(SPEECH.equals((await download(server, message.mediaUrl)).bytes)).toBe(true);
+  expect(SPEECH.equals((await downloadMedia(server, message.mediaUrl)).bytes)).toBe(true);
 });
 
 test('a clip is not sent inline to its sender, or to someone who muted the group', async () => {
@@ -71,9 +71,11 @@ test('concurrent downloads of a long new clip need neither the disk nor the data
   const delivery = await ben.receive(await ana.talk(id, long));
   expect(delivery).not.toHaveProperty('clip');
 
-  await rm(server.home.mediaDir, { recursive: true });
+  await rm(server.serverStorage.mediaDir, { recursive: true });
   const lock = await server.database.hold('lock table slots, messages, sessions');
-  const copies = await Promise.all(createRange(20).map(() => download(server, delivery.mediaUrl)));
+  const copies = await Promise.all(
+    createRange(20).map(() => downloadMedia(server, delivery.mediaUrl)),
+  );
   await lock.release();
   expect(copies.filter(({ bytes }) => bytes.equals(long))).toHaveLength(20);
 });
@@ -133,7 +135,7 @@ test('a discarded slot is deleted, while a clip that was sent cannot be discarde
   );
   await ben.flushPendingEvents();
   expect([await listSlots(ana), ben.seqs()]).toEqual([[], []]);
-  expect(storedKeys(server)).not.toContain(uploaded);
+  expect(listStoredKeys(server)).not.toContain(uploaded);
 
   const { mediaKey } = await ana.talk(id);
   await ana.emitWithAck('discard', { mediaKey });
@@ -141,18 +143,18 @@ test('a discarded slot is deleted, while a clip that was sent cannot be discarde
   expect(await getErrorCode(ana.send({ conversationId: id, kind: 'voice', mediaKey }))).toBe(
     'conflict',
   );
-  expect(storedKeys(server)).toContain(mediaKey);
+  expect(listStoredKeys(server)).toContain(mediaKey);
 });
 
 test.each([
-  ['just under half a second', 'accepted', fixture('media/silence-0.48s.m4a')],
-  ['just over a minute', 'accepted', fixture('media/silence-60.3s.m4a')],
-  ['a tenth of a second', 'bad_media', fixture('media/silence-0.1s.m4a')],
-  ['62 seconds', 'too_large', fixture('media/silence-62s.m4a')],
-  ['too many bytes', 'too_large', padded(SPEECH, CLIP.maxBytes + 1)],
+  ['just under half a second', 'accepted', readFixture('media/silence-0.48s.m4a')],
+  ['just over a minute', 'accepted', readFixture('media/silence-60.3s.m4a')],
+  ['a tenth of a second', 'bad_media', readFixture('media/silence-0.1s.m4a')],
+  ['62 seconds', 'too_large', readFixture('media/silence-62s.m4a')],
+  ['too many bytes', 'too_large', padMp4(SPEECH, CLIP.maxBytes + 1)],
   ['over a minute of .aac', 'too_large', Buffer.concat(Array(70).fill(BARE_AAC))],
-  ['MP3 sound', 'bad_media', fixture('media/mp3-inside.m4a')],
-  ['video', 'bad_media', fixture('media/video-2s.mp4')],
+  ['MP3 sound', 'bad_media', readFixture('media/mp3-inside.m4a')],
+  ['video', 'bad_media', readFixture('media/video-2s.mp4')],
   ['half a file', 'bad_media', SPEECH.subarray(0, 12_000)],
   ['plain text', 'bad_media', Buffer.from('Not a recording')],
 ])('a clip of %s is %s, in chunks and by PUT', async (_, outcome, clip) => {
@@ -164,7 +166,7 @@ test.each([
 test('a clip recorded as .aac reaches listeners as the .m4a that phones play', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   const { clip, mediaUrl, durationMs } = await ben.receive(await ana.talk(id, BARE_AAC));
-  expect((await download(server, mediaUrl)).bytes).toEqual(clip);
+  expect((await downloadMedia(server, mediaUrl)).bytes).toEqual(clip);
   expect((await parseBuffer(clip)).format).toMatchObject({
     codec: 'MPEG-4/AAC',
     sampleRate: CLIP.sampleRate,

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@farhail/protocol';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestGroup } from '../support/people';
 import { createServerStorage, startTestServer } from '../support/server';
-import { createConnectedGroup, SHORT_CLIP, storedKeys, getFullHistory } from './crew';
+import { createConnectedGroup, SHORT_CLIP, listStoredKeys, getFullHistory } from './groupHelpers';
 
 const YEAR = 365 * DAY;
 
@@ -10,15 +10,15 @@ const YEAR = 365 * DAY;
 async function createFixture() {
   vi.useFakeTimers({ toFake: ['Date', 'performance'] });
   onTestFinished(() => vi.useRealTimers());
-  const home = await createServerStorage();
-  onTestFinished(home.remove);
-  const { query } = home.database;
+  const serverStorage = await createServerStorage();
+  onTestFinished(serverStorage.remove);
+  const { query } = serverStorage.database;
   return {
     query,
     getCutoffTime: async () =>
       (await query('select value from retention_cutoff'))[0].value.getTime(),
     async startServer() {
-      const server = await startTestServer({ home });
+      const server = await startTestServer({ serverStorage });
       onTestFinished(server.close);
       await server.runCleanup();
       return server;
@@ -42,7 +42,7 @@ test('a start with the clock a year ahead deletes no message or file', async () 
   shiftWallClock(YEAR);
   const server = await startServer();
   expect(await getFullHistory(ana, id)).toMatchObject([{ id: clip.id }]);
-  expect(storedKeys(server)).toEqual([clip.mediaKey]);
+  expect(listStoredKeys(server)).toEqual([clip.mediaKey]);
 });
 
 test('a start with the clock a year ahead deletes no unsent upload', async () => {
@@ -50,7 +50,7 @@ test('a start with the clock a year ahead deletes no unsent upload', async () =>
   const { ana } = await createConnectedGroup(await startServer());
   const mediaKey = await ana.upload('voice', SHORT_CLIP);
   shiftWallClock(YEAR);
-  expect(storedKeys(await startServer())).toEqual([mediaKey]);
+  expect(listStoredKeys(await startServer())).toEqual([mediaKey]);
 });
 
 test('an upgrade with the clock a year ahead deletes no message', async () => {

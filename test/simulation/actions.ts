@@ -65,7 +65,7 @@ export function observeSession({ time }: Scenario, actor: SimulatedClient) {
   session.outbox.state.subscribe(({ items }) => {
     for (const { body, fileUri } of items
       .filter((item) => item.failure)
-      .map(session.asLocalMessage)) {
+      .map(session.toLocalMessage)) {
       const words = body ?? decodeClip(disk.files.get(fileUri!)!)!.words;
       actor.sentMessages.find((sentMessage) => sentMessage.words === words)!.hasFailed = true;
     }
@@ -219,7 +219,8 @@ const changeMembershipRemotely: Action = (scenario, actor, id) => {
     [...server.accounts.keys()].filter((candidate) => candidate !== userId),
   );
   const setRestriction = random.pick([
-    (isEnabled: boolean) => (isEnabled ? server.expel(id, userId) : server.admit(id, userId)),
+    (isEnabled: boolean) =>
+      isEnabled ? server.removeMembership(id, userId) : server.addMembership(id, userId),
     (isEnabled: boolean) =>
       findMember(scenario, actor, id) && server.setMuted(id, userId, isEnabled),
     (isEnabled: boolean) => server.setBlocked(userId, isEnabled ? [otherId] : []),
@@ -231,7 +232,7 @@ const changeMembershipRemotely: Action = (scenario, actor, id) => {
 /** An admin deletes one of the newest messages, or every message of its sender. */
 const deleteMessages: Action = ({ random, server }, _actor, conversationId) => {
   const messages = server
-    .messagesIn(conversationId)
+    .listMessages(conversationId)
     .filter((candidate) => !server.isDeleted(candidate));
   if (!messages.length) return;
   const target = random.pick(messages.slice(-3));

@@ -17,5 +17,5 @@ export function checkConvergence({ server }: Scenario, { phone }: SimulatedClien
     summarizeConversations(conversations),
     summarizeConversations(server.listViews(phone.id)),
   );
-  deepStrictEqual(blockedIds, server.blockedBy(phone.id));
+  deepStrictEqual(blockedIds, server.getBlockedIds(phone.id));
 }

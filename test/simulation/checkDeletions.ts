@@ -10,7 +10,7 @@ export function checkDeletions(
   const storedText = [...phone.disk.values.values(), ...phone.disk.files.keys()].join();
   const messages = server.listViews(phone.id).flatMap(({ id, joinedSeq }) =>
     // A phone receives no deletions while its user is not a member.
-    server.messagesIn(id).filter(({ seq }) => seq > joinedSeq),
+    server.listMessages(id).filter(({ seq }) => seq > joinedSeq),
   );
   for (const { id, seq } of messages.filter(server.isDeleted))
     ok(!storedText.includes(id), `the deleted message with seq ${seq} is still stored`);

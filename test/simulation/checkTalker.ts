@@ -34,7 +34,7 @@ export function checkTalker(
     ok(!wasCancelled, `${words} was sent though it was cancelled`);
     ok(message.conversationId === conversationId, `${words} went to the wrong group`);
     if (message.kind === 'voice') {
-      const recording = phone.microphone.takes.find((candidate) => candidate.words === words)!;
+      const recording = phone.microphone.recordings.find((candidate) => candidate.words === words)!;
       ok(
         !Buffer.compare(recording.bytes, scenario.server.media.get(message.mediaKey!)!),
         `${words} was stored with different bytes`,

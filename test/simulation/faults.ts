@@ -26,7 +26,7 @@ export function injectFaults(
     for (const span of staleSpans) span.to = Math.min(span.to, time.now() + MAX_RESPONSE_DELAY_MS);
   }
 
-  phone.link.refuses = (name, payload) => {
+  phone.link.getInjectedError = (name, payload) => {
     if (name === 'piece' && random.oneIn(faultOdds * 10)) payload.bytes.fill(1);
     const canFail = name === SYNC_ROUTE || name.startsWith('GET /media/');
     const shouldFail = canFail && random.oneIn(faultOdds);
@@ -42,7 +42,7 @@ export function injectFaults(
     const delaysMs = random.pick([[], [delayMs], [0, delayMs]]);
     // The real server also follows lost events with `resync`.
     if (name !== 'ack' && !delaysMs.length)
-      time.setTimer(5 * delayMs, () => server.to(phone.id)('resync'));
+      time.setTimer(5 * delayMs, () => server.createEmitter(phone.id)('resync'));
     return delaysMs;
   };
 }

@@ -22,7 +22,7 @@ export function recordRestrictions({ server, time, groups }: Scenario) {
       updateSpan(['muted', userId, id], !!member?.muted);
     }
     for (const otherId of server.accounts.keys())
-      updateSpan(['blocked', userId, otherId], server.blockedBy(userId).includes(otherId));
+      updateSpan(['blocked', userId, otherId], server.getBlockedIds(userId).includes(otherId));
   }
 
   for (const userId of server.accounts.keys()) {

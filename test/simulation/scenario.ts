@@ -46,9 +46,9 @@ const createSimulatedClient = (phone: TestClient) => ({
 export async function createScenario(seed: number) {
   const environment = createTestEnvironment(seed);
   const { random, server } = environment;
-  const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.person);
+  const [dee, ...others] = ['Dee', 'Ana', 'Ben', 'Cy'].map(server.getOrCreateUser);
   const groups = ['North', 'South', 'East'].map((name) =>
-    server.group(name, [dee, ...others.filter(() => !random.oneIn(5))]),
+    server.insertGroup(name, [dee, ...others.filter(() => !random.oneIn(5))]),
   );
   const actors: SimulatedClient[] = [];
   for (const name of ['Ana', 'Ana', 'Ben', 'Cy'])
@@ -62,8 +62,8 @@ export async function createScenario(seed: number) {
     phone.disk.delayMs = () => random.between(0, maxDiskDelayMs);
     phone.link.latencyMs = () => random.between(1, maxLatencyMs);
     phone.link.bytesPerMs = random.pick([6, 125, Infinity]);
-    phone.microphone.startsInMs = random.pick([0, 60, 400]);
-    phone.microphone.writesAsItGoes = !random.oneIn(4);
+    phone.microphone.startDelayMs = random.pick([0, 60, 400]);
+    phone.microphone.writesIncrementally = !random.oneIn(4);
     injectFaults(environment, actor, faultOdds);
   }
 

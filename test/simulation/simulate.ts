@@ -45,7 +45,7 @@ export async function runSimulation(seed: number): Promise<number> {
 async function endFaults(scenario: Scenario) {
   for (const actor of scenario.actors) {
     actor.phone.link.restore();
-    actor.phone.link.refuses = () => undefined;
+    actor.phone.link.getInjectedError = () => undefined;
     actor.phone.link.getEventDelaysMs = () => [0];
     if (actor.app !== 'foreground') bringToForeground(scenario, actor);
   }
@@ -56,7 +56,7 @@ async function endFaults(scenario: Scenario) {
 
 function indexAcceptedMessages({ server, groups }: Scenario) {
   const accepted = new Map<string, Message>();
-  for (const message of groups.flatMap(server.messagesIn)) {
+  for (const message of groups.flatMap(server.listMessages)) {
     const words = message.body ?? decodeClip(server.media.get(message.mediaKey!)!)!.words;
     ok(!accepted.has(words), `${words} was sent twice`);
     accepted.set(words, message);

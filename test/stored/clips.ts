@@ -1,7 +1,7 @@
-import { decode } from '../integration/livePhone';
-import { fixture } from '../server/crew';
+import { decode } from '../integration/liveClient';
+import { readFixture } from '../server/groupHelpers';
 
-const TONE = fixture('audio/tone-700hz-1s.m4a');
+const TONE = readFixture('audio/tone-700hz-1s.m4a');
 const BOX_HEADER_BYTES = 8;
 const PLAYBACK_MS = 20;
 

@@ -8,7 +8,7 @@ import { decodeStoredClip } from './clips';
 import { startLinkProxy } from '../support/linkProxy';
 import { createFakeLocator } from '../support/memory/locator';
 import { createFakePhone } from '../support/memory/phone';
-import { personAt, signIn } from '../support/people';
+import { createTestPerson, signIn } from '../support/people';
 import { createServerStorage, startTestServer, type ServerStorage } from '../support/server';
 import { getFixture, listReleases } from './fixture';
 import { getEvidenceHashes, getPhoneView, getServerView } from './views';
@@ -23,23 +23,23 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
   const expected = fixture.expected();
 
   async function restoreHome() {
-    const home = await createServerStorage();
-    onTestFinished(home.remove);
-    await fixture.restoreServer(home);
-    return home;
+    const serverStorage = await createServerStorage();
+    onTestFinished(serverStorage.remove);
+    await fixture.restoreServer(serverStorage);
+    return serverStorage;
   }
 
   /** Sets the date to `writtenAt`, so that the fixture's messages and shares have not expired. */
-  async function startUpgradedServer(home?: ServerStorage) {
+  async function startUpgradedServer(serverStorage?: ServerStorage) {
     vi.useFakeTimers({
       toFake: ['Date'],
       now: new Date(expected.writtenAt),
       shouldAdvanceTime: true,
     });
     onTestFinished(() => vi.useRealTimers());
-    const server = await startTestServer({ home: home ?? (await restoreHome()) });
+    const server = await startTestServer({ serverStorage: serverStorage ?? (await restoreHome()) });
     onTestFinished(server.close);
-    return { server, ana: personAt(server.url, expected.session) };
+    return { server, ana: createTestPerson(server.url, expected.session) };
   }
 
   test('its migrations are unchanged, and later ones are dated after them', async () => {
@@ -84,18 +84,18 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
 
   test('the server treats its dump as restored', async () => {
     const { ana } = await startUpgradedServer();
-    const { lastSeq } = await ana.api.conversation(expected.group);
+    const { lastSeq } = await ana.api.getConversation(expected.group);
     expect(lastSeq).toBeGreaterThan(expected.server.conversations[expected.group].lastSeq);
   });
 
   test('a session that was created a year earlier survives the first cleanup', async () => {
-    const home = await restoreHome();
-    await home.database.query(
+    const serverStorage = await restoreHome();
+    await serverStorage.database.query(
       `update public.sessions set created_at = created_at - interval '1 year'`,
     );
-    const { server, ana } = await startUpgradedServer(home);
+    const { server, ana } = await startUpgradedServer(serverStorage);
     await server.runCleanup();
-    expect((await ana.api.account()).id).toBe(ana.id);
+    expect((await ana.api.getAccount()).id).toBe(ana.id);
   });
 
   // Releases before 1.1 had no moderation.
@@ -104,7 +104,7 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
 
     test('the operator can save the evidence of its report', async () => {
       const { server } = await startUpgradedServer();
-      expect(await getEvidenceHashes(server.home, reportId)).toEqual(evidenceHashes);
+      expect(await getEvidenceHashes(server.serverStorage, reportId)).toEqual(evidenceHashes);
     });
 
     test('its suspended account cannot sign in', async () => {
@@ -131,7 +131,7 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
       clock: systemClock,
       transport: createServerTransport(link.url),
       decode: decodeStoredClip,
-      parts: { locator: gps.locator },
+      deviceOverrides: { locator: gps.locator },
     });
     onTestFinished(phone.kill);
     fixture.restorePhone(phone);
@@ -154,7 +154,7 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
     const failedItems = expected.phone.outbox.items.filter(({ failure }) => failure);
     await expect.poll(() => session.outbox.state.getState().items).toMatchObject(failedItems);
     const { lastSeq } = expected.server.conversations[expected.group];
-    const { items } = await ana.api.history(expected.group, { after: lastSeq });
+    const { items } = await ana.api.getHistory(expected.group, { after: lastSeq });
     expect(items.map(({ kind }) => kind).sort()).toEqual([
       'location',
       'photo',
@@ -163,7 +163,7 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
       'voice',
     ]);
     const { mediaUrl } = items.find(({ kind }) => kind === 'voice');
-    expect(await ana.api.download(mediaUrl, MINUTE)).toEqual(
+    expect(await ana.api.downloadMedia(mediaUrl, MINUTE)).toEqual(
       new Uint8Array(await toServedClip(unsentClip)),
     );
   });

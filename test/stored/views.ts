@@ -15,41 +15,41 @@ const hashBytes = (bytes: Uint8Array) => createHash('sha256').update(bytes).dige
 /** Returns one user's API responses, with each signed URL replaced by the hash of its file. */
 export async function getServerView({ api }: TestPerson) {
   const conversations = {};
-  for (const conversation of (await api.conversations()).items) {
+  for (const conversation of (await api.listConversations()).items) {
     const { id } = conversation;
     conversations[id] = {
       ...conversation,
-      members: (await api.members(id)).items,
-      messages: (await api.history(id, {})).items,
-      shares: (await api.shares(id)).items,
+      members: (await api.listMembers(id)).items,
+      messages: (await api.getHistory(id, {})).items,
+      shares: (await api.listShares(id)).items,
       joinCode: conversation.role === 'member' ? null : await api.getJoinCode(id),
     };
   }
   let text = JSON.stringify({
-    account: await api.account(),
+    account: await api.getAccount(),
     // Keyed by id, because a request can change `lastUsedAt` and with it the order.
     deviceNames: Object.fromEntries(
       (await api.listSessions()).items.map(({ id, deviceName }) => [id, deviceName]),
     ),
-    contacts: (await api.contacts()).items,
-    blocks: (await api.blocks()).items,
+    contacts: (await api.listContacts()).items,
+    blocks: (await api.listBlocks()).items,
     foundByName: (await api.findGroups({ q: 'otztal' })).items,
     foundByArea: (await api.findGroups({ q: 'tirol' })).items,
     foundByTag: (await api.findGroups({ tags: ['hiking'] })).items,
     conversations,
   });
   for (const url of new Set(text.match(SIGNED_URL_PATTERN))) {
-    const file = await api.download(url, MINUTE);
+    const file = await api.downloadMedia(url, MINUTE);
     text = text.replaceAll(url, hashBytes(file));
   }
   return JSON.parse(text);
 }
 
 /** Returns the hash of each file that the `report` command saves for `reportId`, by file name. */
-export async function getEvidenceHashes(home: ServerStorage, reportId: string) {
+export async function getEvidenceHashes(serverStorage: ServerStorage, reportId: string) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'farhail-evidence-'));
   try {
-    await runAdminCommand(getAdminSettings(home), 'report', reportId, outputDirectory);
+    await runAdminCommand(getAdminSettings(serverStorage), 'report', reportId, outputDirectory);
     const hashes = {};
     for (const name of await readdir(outputDirectory))
       hashes[name] = hashBytes(await readFile(join(outputDirectory, name)));

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CLIP, SECOND } from '@farhail/protocol';
-import { clipSaying, livePhone, waitUntil } from '../integration/livePhone';
+import { createLabelledClip, createLiveClient, waitUntil } from '../integration/liveClient';
 import { createFakeLocator } from '../support/memory/locator';
 import { createAcceptedContact, createTestGroup, signIn } from '../support/people';
 import { getAdminSettings, runAdminCommand } from '../support/runAdmin';
@@ -27,9 +27,9 @@ async function addInheritedGroup(ana) {
   const formerOwner = await signIn(server, 'Former owner');
   const { id } = await createTestGroup(formerOwner, [ana], { name: 'Inherited' });
   const socket = await formerOwner.connect();
-  await ana.api.block(formerOwner.id);
+  await ana.api.blockUser(formerOwner.id);
   await socket.sendText(id, 'Sent while blocked');
-  await ana.api.unblock(formerOwner.id);
+  await ana.api.unblockUser(formerOwner.id);
   await socket.sendText(id, 'Unread');
   await formerOwner.api.patchMember(id, ana.id, { role: 'owner' });
   return id;
@@ -37,7 +37,8 @@ async function addInheritedGroup(ana) {
 
 /** Adds a report whose evidence outlives its message, a suspension and a forced-private group. */
 async function addModerationData(ana) {
-  const runAdmin = (...args: string[]) => runAdminCommand(getAdminSettings(server.home), ...args);
+  const runAdmin = (...args: string[]) =>
+    runAdminCommand(getAdminSettings(server.serverStorage), ...args);
   const spammer = await signIn(server, 'Suspended');
   const { id: groupId } = await createTestGroup(ana, [spammer], {
     name: 'Forced private',
@@ -52,7 +53,7 @@ async function addModerationData(ana) {
   await runAdmin('suspend', spammer.id, 'You sent spam.');
   return {
     reportId,
-    evidenceHashes: await getEvidenceHashes(server.home, reportId),
+    evidenceHashes: await getEvidenceHashes(server.serverStorage, reportId),
     suspendedEmail: spammer.email,
     forcedPrivateGroupId: groupId,
   };
@@ -61,7 +62,7 @@ async function addModerationData(ana) {
 /** Adds a session with a `deviceName`, and an unused sign-in code. */
 async function addSignInData({ api, email }) {
   await api.requestCode(email);
-  await api.signIn(email, server.codeFor(email), 'Google Pixel 8');
+  await api.signIn(email, server.getSignInCode(email), 'Google Pixel 8');
   await api.requestCode('not-registered@example.com');
 }
 
@@ -96,24 +97,24 @@ async function populateServer() {
     name: 'Night shift',
     isPublic: false,
   });
-  await ben.api.invite(mutedGroupId, [ana.id]);
+  await ben.api.inviteMembers(mutedGroupId, [ana.id]);
   await ana.api.patchMember(mutedGroupId, ana.id, { muted: true });
 
   for (const person of [blocked, deletedUser])
     await (await person.connect()).sendText(group, 'It’s me');
-  await ana.api.block(blocked.id);
+  await ana.api.blockUser(blocked.id);
   await ben.api.deleteMembership(group, removed.id);
   await ben.api.patchMember(group, ana.id, { role: 'admin' });
   await ana.api.createJoinCode(group);
   await deletedUser.api.deleteAccount();
   const blockedThenDeleted = await signIn(server, 'Blocked, then deleted');
-  await blockedThenDeleted.api.join(group);
+  await blockedThenDeleted.api.joinGroup(group);
   await (await blockedThenDeleted.connect()).sendText(group, 'Spam');
-  await ana.api.block(blockedThenDeleted.id);
+  await ana.api.blockUser(blockedThenDeleted.id);
   await blockedThenDeleted.api.deleteAccount();
   await blocked.api.createContactRequest({ userCode: ana.user.userCode });
   await requester.api.createContactRequest({ userCode: ana.user.userCode });
-  await ben.api.ring(direct);
+  await ben.api.startQuickCall(direct);
   await ben.api.replyToCall(direct, { action: 'cancel' });
 
   const socket = await ben.connect();
@@ -126,7 +127,7 @@ async function populateServer() {
   await sendMedia('photo', picture);
   await sendMedia('video', video, { posterKey: await ben.upload('photo', picture) });
   const sendClip = (words: string) =>
-    sendMedia('voice', clipSaying(words), { levels: LEVELS, ageMs: 60_000 });
+    sendMedia('voice', createLabelledClip(words), { levels: LEVELS, ageMs: 60_000 });
   return { ana, group, direct, sendClip };
 }
 
@@ -137,7 +138,7 @@ async function fillQueue({ session, speaker }, sendClip) {
   speaker.fault = 'call';
   for (const words of ['skipped', 'begun', 'waiting']) await sendClip(words);
   await waitUntil(() => session.queue.state.getState().waiting.length === 2);
-  session.bypassedClips.add(session.queue.head());
+  session.bypassedClips.add(session.queue.getHead());
   session.playback.skip();
   return heard;
 }
@@ -172,7 +173,7 @@ try {
   await server.database.query('insert into leftovers (id) values ($1)', [randomUUID()]);
 
   const gps = createFakeLocator();
-  const phone = await livePhone(server, ana, { parts: { locator: gps.locator } });
+  const phone = await createLiveClient(server, ana, { deviceOverrides: { locator: gps.locator } });
   const { session } = phone;
   session.settings.change({
     searchLanguage: 'de',
@@ -186,38 +187,38 @@ try {
   });
   session.drafts.set(direct, 'Half a\nthought');
   await phone.talk(direct, 'sent');
-  await waitUntil(() => !phone.unsent().length);
+  await waitUntil(() => !phone.getOutboxItems().length);
   const heardClip = await fillQueue(phone, sendClip);
 
   const { id: deletedGroupId } = await createTestGroup(ana);
   await ana.api.deleteGroup(deletedGroupId);
   await session.outbox.addText(deletedGroupId, 'Refused');
   await session.outbox.addClip(deletedGroupId, {
-    bytes: clipSaying('refused'),
+    bytes: createLabelledClip('refused'),
     durationMs: SECOND,
     levels: LEVELS,
     loudness: { speechDb: -30, peakDb: -12 },
     stream: null,
   });
-  await waitUntil(() => phone.unsent().every(({ failure }) => failure));
+  await waitUntil(() => phone.getOutboxItems().every(({ failure }) => failure));
 
   for (const id of [group, direct]) await session.sharing.start(id, 480);
-  gps.fixAt(0);
-  while (!(await ana.api.shares(direct)).items[0].lat) await sleep(20);
+  gps.emitFix(0);
+  while (!(await ana.api.listShares(direct)).items[0].lat) await sleep(20);
 
   phone.link.cut();
   session.sharing.stop(direct);
   await waitUntil(() => !session.connection.isOnline());
   session.sessionEvents.emit('clipHeard', heardClip);
-  session.readTracker.view(inheritedGroupId)();
+  session.readTracker.viewConversation(inheritedGroupId)();
   await fillOutbox(phone, group);
   await sendClip('missed');
   session.settings.change({ isDriving: true });
   await sleep(SAVE_DELAY_MS);
-  await phone.switchOff();
+  await phone.shutDown();
 
   await assertNoEmptyTable();
-  getFixture(version).write(server.home, phone, {
+  getFixture(version).write(server.serverStorage, phone, {
     writtenAt: new Date(),
     group,
     moderation,

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Limits } from '@farhail/server';
-import { createServerStorage, lastCode, TEST_SECRET, type ServerStorage } from './server';
+import { createServerStorage, findLastSignInCode, TEST_SECRET, type ServerStorage } from './server';
 import { startSmtpListener } from './smtp';
 
 const SERVER_DIR = fileURLToPath(new URL('../../server', import.meta.url));
@@ -46,7 +46,7 @@ export async function runBuiltServer(env: Record<string, string>, nodeArgs: stri
 }
 
 interface Options {
-  home?: ServerStorage;
+  serverStorage?: ServerStorage;
   limits?: Partial<Limits>;
   env?: Record<string, string>;
   nodeArgs?: string[];
@@ -56,19 +56,19 @@ export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;
 
 /** The production server as a child process, mailing its codes to a real SMTP listener. */
 export async function startBuiltServer({
-  home: sharedHome,
+  serverStorage: sharedStorage,
   limits = {},
   env,
   nodeArgs,
 }: Options = {}) {
-  const home = sharedHome ?? (await createServerStorage());
+  const serverStorage = sharedStorage ?? (await createServerStorage());
   const smtp = await startSmtpListener();
   const settings = {
-    DATABASE_URL: home.database.url,
+    DATABASE_URL: serverStorage.database.url,
     SECRET: TEST_SECRET,
     SMTP_URL: smtp.url,
     MAIL_FROM: 'Farhail <codes@farhail.example>',
-    MEDIA_DIR: home.mediaDir,
+    MEDIA_DIR: serverStorage.mediaDir,
     PORT: '0',
     LIMITS: Object.entries(limits)
       .map((pair) => pair.join('='))
@@ -92,18 +92,18 @@ export async function startBuiltServer({
   async function close() {
     await stop();
     await smtp.close();
-    if (!sharedHome) await home.remove();
+    if (!sharedStorage) await serverStorage.remove();
   }
 
   return {
     url: await start().catch((error) => close().then(() => Promise.reject(error))),
-    home,
-    database: home.database,
+    serverStorage,
+    database: serverStorage.database,
     settings,
     smtp,
     pid: () => run.child.pid,
     logLines: () => run.logLines,
-    codeFor: (email: string) => lastCode(smtp.mails, email),
+    getSignInCode: (email: string) => findLastSignInCode(smtp.mails, email),
     /** Resolves with the exit code. */
     stop,
     /** Starts it again, on the same port and data. */

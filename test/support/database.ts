@@ -6,14 +6,14 @@ import {
   devDatabaseUrl,
   dropDatabase,
   queryOnce,
-  siblingUrl,
+  getSiblingUrl,
 } from '../../dev/server/database';
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
 /** An empty throwaway database on the server at `DATABASE_URL`. A server migrates it when it starts. */
 export async function createTestDatabase() {
-  const url = siblingUrl(devDatabaseUrl(), `farhail_test_${randomBytes(6).toString('hex')}`);
+  const url = getSiblingUrl(devDatabaseUrl(), `farhail_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(url).catch((error) => {
     throw new Error(`${explainStartFailure(error)} Tests need a role with CREATEDB.`);
   });

@@ -12,10 +12,10 @@ import { connectPhone } from './phone';
 /** The in-process server or the built one. */
 interface Server {
   url: string;
-  codeFor(email: string): string | undefined;
+  getSignInCode(email: string): string | undefined;
 }
 
-export type TestPerson = ReturnType<typeof personAt>;
+export type TestPerson = ReturnType<typeof createTestPerson>;
 
 /** Sends any request, for tests of the status or of input that `api` would not send. */
 export async function rawRequest(
@@ -43,7 +43,7 @@ export async function rawRequest(
 }
 
 /** Returns API helpers for a session at `url`, which may be a proxy or a second server. */
-export function personAt(url: string, { token, user }: { token: string; user: Account }) {
+export function createTestPerson(url: string, { token, user }: { token: string; user: Account }) {
   const api = createApi(createServerTransport(url), { token, onUnauthorized() {} });
   return {
     id: user.id,
@@ -79,7 +79,10 @@ export async function signIn(
 ) {
   const anonymousApi = createApi(createServerTransport(server.url));
   await anonymousApi.requestCode(email);
-  const person = personAt(server.url, await anonymousApi.signIn(email, server.codeFor(email)));
+  const person = createTestPerson(
+    server.url,
+    await anonymousApi.signIn(email, server.getSignInCode(email)),
+  );
   if (!displayName) return person;
   return {
     ...person,
@@ -99,8 +102,8 @@ export async function createTestGroup(
     isPublic: true,
     ...details,
   });
-  for (const member of members) await member.api.join(id);
-  return owner.api.conversation(id);
+  for (const member of members) await member.api.joinGroup(id);
+  return owner.api.getConversation(id);
 }
 
 /** Connects two users. Resolves with the contact as `addressee` lists it, with `conversationId`. */

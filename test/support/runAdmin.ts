@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { buildServer } from './builtServer';
 import { TEST_SECRET, type ServerStorage } from './server';
 
-/** Returns the settings for an operator command on the database and media directory of `home`. */
+/** Returns the settings for an operator command on the given database and media directory. */
 export const getAdminSettings = ({ database, mediaDir }: ServerStorage) => ({
   DATABASE_URL: database.url,
   MEDIA_DIR: mediaDir,

@@ -38,27 +38,27 @@ export async function createServerStorage() {
 }
 
 /** Returns the sign-in code in the last mail to `email`. */
-export const lastCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
+export const findLastSignInCode = (mails: Pick<Mail, 'to' | 'text'>[], email: string) =>
   mails.findLast(({ to }) => to === email)?.text.match(/code is (\d+)/)?.[1];
 
 /** The real server in this process, on a free port, with its mail, pushes and log recorded. */
 export async function startTestServer({
-  home: sharedHome,
+  serverStorage: sharedStorage,
   ...overrides
-}: Partial<ServerDependencies> & { home?: ServerStorage } = {}) {
-  const home = sharedHome ?? (await createServerStorage());
+}: Partial<ServerDependencies> & { serverStorage?: ServerStorage } = {}) {
+  const serverStorage = sharedStorage ?? (await createServerStorage());
   const mails: Mail[] = [];
   const pushes: ({ pushToken: string } & PushAlert)[] = [];
   const logLines: string[] = [];
   const server = await startServer({
-    databaseUrl: home.database.url,
+    databaseUrl: serverStorage.database.url,
     secret: TEST_SECRET,
     host: '127.0.0.1',
     port: 0,
     mailer: { send: async (mail) => void mails.push(mail) },
     supportEmail: SUPPORT_EMAIL,
     pushSender: { send: async (pushToken, alert) => void pushes.push({ pushToken, ...alert }) },
-    store: await openDiskStore(home.mediaDir),
+    store: await openDiskStore(serverStorage.mediaDir),
     log: createLog(
       {},
       {
@@ -72,15 +72,15 @@ export async function startTestServer({
   });
   return {
     ...server,
-    home,
-    database: home.database,
+    serverStorage,
+    database: serverStorage.database,
     mails,
     pushes,
     logLines,
-    codeFor: (email: string) => lastCode(mails, email),
+    getSignInCode: (email: string) => findLastSignInCode(mails, email),
     async close() {
       await server.close();
-      if (!sharedHome) await home.remove();
+      if (!sharedStorage) await serverStorage.remove();
     },
   };
 }

@@ -27,7 +27,7 @@ export async function startSmtpListener({ maxClients }: { maxClients?: number } 
   return {
     url: `smtp://127.0.0.1:${listener.server.address().port}`,
     mails,
-    refuseWith: (responseCode: number, message: string) =>
+    rejectRecipients: (responseCode: number, message: string) =>
       void (rejection = Object.assign(new Error(message), { responseCode })),
     accept: () => void (rejection = undefined),
     close: () => new Promise((resolve) => listener.close(resolve)),

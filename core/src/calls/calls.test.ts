@@ -6,9 +6,9 @@ async function createCallFixture() {
   const fixture = await createGroupFixture();
   const { ben, cy, south, server, time, advanceTime } = fixture;
   const expiresAt = new Date(time.now() + CALL_RING_MS).toISOString();
-  const call = { id: server.newId(), conversationId: south, caller: { id: cy }, expiresAt };
+  const call = { id: server.createId(), conversationId: south, caller: { id: cy }, expiresAt };
   async function emitCallState(state) {
-    server.to(ben.id)('call', { ...call, state });
+    server.createEmitter(ben.id)('call', { ...call, state });
     await advanceTime(SECOND);
   }
   return {

@@ -54,7 +54,7 @@ export function createCalls({
     timeouts.get(call.id)?.();
     timeouts.set(
       call.id,
-      scheduler.after(delayMs, () => void handleTimeout(call)),
+      scheduler.runAfter(delayMs, () => void handleTimeout(call)),
     );
   }
 
@@ -94,7 +94,7 @@ export function createCalls({
     events.emit('connected', call);
   }
 
-  /** Returns whether this user placed `call` before the app started, so no `ring` here tracks it. */
+  /** Returns whether this user placed `call` before the app started, so no `placeCall` here tracks it. */
   function wasPlacedBeforeLaunch({ caller, expiresAt }: QuickCall): boolean {
     if (caller.id !== userId || firstWelcomeTime === null) return false;
     return Date.parse(expiresAt) - CALL_RING_MS < firstWelcomeTime;
@@ -132,8 +132,8 @@ export function createCalls({
     /** Dismisses a call on this phone only. For the caller it rings until it expires. */
     ignore: endCall,
 
-    async ring(conversationId: string) {
-      const call = await api.ring(conversationId);
+    async placeCall(conversationId: string) {
+      const call = await api.startQuickCall(conversationId);
       state.setState({ outgoing: call });
       applyCallUpdate(call.state === 'ringing' ? (endedCalls.get(call.id) ?? call) : call);
     },

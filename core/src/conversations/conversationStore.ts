@@ -68,7 +68,7 @@ export async function openConversationStore({ recordStore, scheduler, userId }: 
   }
 
   function setList(conversations: Conversation[], { deferSave = false } = {}) {
-    if (deferSave) cancelDeferredSave ??= scheduler.after(DEFERRED_SAVE_DELAY_MS, saveList);
+    if (deferSave) cancelDeferredSave ??= scheduler.runAfter(DEFERRED_SAVE_DELAY_MS, saveList);
     else saveList();
     state.setState({ conversations: [...conversations].sort(compareByActivity) });
   }

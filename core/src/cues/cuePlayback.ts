@@ -34,16 +34,16 @@ export function startCuePlayback(
   function playTone() {
     if (!tone) return finish(false);
     stop();
-    cancelTimeout = scheduler.after(TONE_END_TIMEOUT_MS, () => finish(false));
+    cancelTimeout = scheduler.runAfter(TONE_END_TIMEOUT_MS, () => finish(false));
     stopSound = device.playTone(tone, () => finish(false));
   }
 
   function speakText(speechText: string) {
-    cancelTimeout = scheduler.after(SPEECH_START_TIMEOUT_MS, playTone);
+    cancelTimeout = scheduler.runAfter(SPEECH_START_TIMEOUT_MS, playTone);
     stopSound = device.speech.speak(speechText, {
       onStart() {
         cancelTimeout?.();
-        cancelTimeout = scheduler.after(SPEECH_END_TIMEOUT_MS, playTone);
+        cancelTimeout = scheduler.runAfter(SPEECH_END_TIMEOUT_MS, playTone);
       },
       onEnd: (outcome) => (outcome === 'finished' ? finish(true) : playTone()),
     });

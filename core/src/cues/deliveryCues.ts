@@ -84,7 +84,7 @@ export function watchDeliveries(
   function waitForConfirmation(item: Outgoing) {
     if (connection.state.getState().status === 'offline') return reportWaiting(item);
     const releaseQueue = settings.state.getState().isDriving ? playback.acquireQueueLock() : null;
-    const cancelTimeout = scheduler.after(CONFIRMATION_TIMEOUT_MS, () => reportWaiting(item));
+    const cancelTimeout = scheduler.runAfter(CONFIRMATION_TIMEOUT_MS, () => reportWaiting(item));
     confirmationWaits.set(item.clientId, () => {
       cancelTimeout();
       releaseQueue?.();
@@ -102,7 +102,7 @@ export function watchDeliveries(
   sessionEvents.on('sent', (message) => {
     if (message.kind === 'voice') reportSent(message);
   });
-  sessionEvents.on('note', ({ kind }) => {
+  sessionEvents.on('notice', ({ kind }) => {
     if (NOT_SENT_NOTICES.includes(kind))
       cuePlayer.enqueueCue({ key: 'notRecorded', tone: 'notSent', getSpeech: () => 'Not sent' });
   });

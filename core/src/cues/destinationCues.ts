@@ -33,7 +33,7 @@ export function watchDestination(
     });
   }
 
-  sessionEvents.on('note', ({ kind }) => {
+  sessionEvents.on('notice', ({ kind }) => {
     if (kind === 'groupActivated') reportChange();
   });
   calls.onConnected(({ caller }) => {

@@ -150,7 +150,7 @@ test('a clip that is tapped during its own intro still plays', async () => {
   const { ben, south, sendClip, advanceTime } = await startDriving();
   sendClip(south, 'one');
   await advanceTime();
-  ben.session.playback.playNow(ben.session.queue.head());
+  ben.session.playback.playNow(ben.session.queue.getHead());
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['one']);
 });
@@ -184,12 +184,12 @@ test('a public group is named again after the queue has ended', async () => {
 test('a contact who answers the user’s call is named at once, even in mid-clip', async () => {
   const { server, time, ben, north, south, sendClip, advanceTime, getAudio } = await startDriving();
   const expiresAt = new Date(time.now() + CALL_RING_MS).toISOString();
-  const call = { id: server.newId(), conversationId: south, caller: { id: ben.id }, expiresAt };
-  vi.spyOn(ben.session.api, 'ring').mockResolvedValue({ ...call, state: 'ringing' });
-  await ben.session.calls.ring(south);
+  const call = { id: server.createId(), conversationId: south, caller: { id: ben.id }, expiresAt };
+  vi.spyOn(ben.session.api, 'startQuickCall').mockResolvedValue({ ...call, state: 'ringing' });
+  await ben.session.calls.placeCall(south);
   sendClip(north, 'long', 20 * SECOND);
   await advanceTime(5 * SECOND);
-  server.to(ben.id)('call', { ...call, state: 'answered' });
+  server.createEmitter(ben.id)('call', { ...call, state: 'answered' });
   await advanceTime(SPEECH_MS / 2);
   expect(getAudio().at(-1)).toBe('speech: Now talking to South');
 });
@@ -199,7 +199,7 @@ test('a clip resumes after the announcement of a new group has interrupted it', 
     await startDriving();
   sendClip(north, 'long', 20 * SECOND);
   await advanceTime(5 * SECOND);
-  const notice = { kind: 'added', byName: 'Cy', at: server.timestamp() };
+  const notice = { kind: 'added', byName: 'Cy', at: server.getTimestamp() };
   patchConversation(south, { isPublic: false, notice, membershipRevision: 1001 });
   await advanceTime(5 * SECOND);
   expect(getAudio().slice(2)).toEqual(['speech: Now talking to South', 'speech: North', 'long']);

@@ -61,11 +61,11 @@ test.each([
 
 test('texts and photos play a tone at most once a minute', async () => {
   const { server, cy, north, south, cues, advanceTime } = await createCueFixture();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(59 * SECOND);
-  server.post(south, cy, { kind: 'text' });
+  server.storeMessage(south, cy, { kind: 'text' });
   await advanceTime(2 * SECOND);
-  server.post(south, cy, { kind: 'photo' });
+  server.storeMessage(south, cy, { kind: 'photo' });
   await advanceTime();
   expect(cues.map(({ startedAt }) => startedAt - cues[0].startedAt)).toEqual([0, 61 * SECOND]);
 });
@@ -73,7 +73,7 @@ test('texts and photos play a tone at most once a minute', async () => {
 test('a text that arrived while offline plays its tone after the sync', async () => {
   const { server, ben, cy, north, advanceTime, getAudio } = await createCueFixture();
   ben.link.cut();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(SECOND);
   await ben.reconnect();
   expect(getAudio()).toEqual(['tone: message']);
@@ -81,11 +81,11 @@ test('a text that arrived while offline plays its tone after the sync', async ()
 
 test.each([
   ['is muted', ({ patchConversation, north }) => patchConversation(north, { muted: true })],
-  ['is on screen', ({ ben, north }) => ben.session.readTracker.view(north)],
+  ['is on screen', ({ ben, north }) => ben.session.readTracker.viewConversation(north)],
 ])('a text plays no tone if its conversation %s', async (_name, prepare) => {
   const fixture = await createCueFixture();
   prepare(fixture);
-  fixture.server.post(fixture.north, fixture.cy, { kind: 'text' });
+  fixture.server.storeMessage(fixture.north, fixture.cy, { kind: 'text' });
   await fixture.advanceTime();
   expect(fixture.getAudio()).toEqual([]);
 });
@@ -94,7 +94,7 @@ test('a tone waits for the playing clip', async () => {
   const { server, ben, cy, north, cues, sendClip, advanceTime } = await createCueFixture();
   sendClip(north, 'one');
   await advanceTime();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(5 * SECOND);
   const [clip] = ben.speaker.playbackSegments;
   expect(cues[0]).toMatchObject({ label: 'tone: message', startedAt: clip.endedAt });
@@ -103,7 +103,7 @@ test('a tone waits for the playing clip', async () => {
 test('a tone waits until the microphone has closed', async () => {
   const { server, ben, cy, north, advanceTime, getAudio } = await createCueFixture();
   ben.session.pushToTalk.press(north);
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(SECOND);
   ben.session.pushToTalk.release();
   await advanceTime(50);
@@ -114,7 +114,7 @@ test('a tone waits until the microphone has closed', async () => {
 
 test('a press cuts a tone and records at once', async () => {
   const { server, ben, cy, north, cues, time, advanceTime } = await createCueFixture();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(100);
   ben.session.pushToTalk.press(north);
   expect(cues[0].endedAt).toBe(time.now());
@@ -124,7 +124,7 @@ test('a press cuts a tone and records at once', async () => {
 
 test('a clip cuts a tone and plays at once', async () => {
   const { server, ben, cy, north, cues, sendClip, advanceTime } = await createCueFixture();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime(100);
   sendClip(north, 'one');
   await advanceTime(50);
@@ -146,7 +146,7 @@ test('no tone plays on a locked phone with auto-play when locked off', async () 
     autoPlayLocked: false,
   });
   ben.lock();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime();
   expect(getAudio()).toEqual([]);
 });
@@ -155,7 +155,7 @@ test('no tone plays on a locked phone whose queue is paused', async () => {
   const { server, ben, cy, north, advanceTime, getAudio } = await createCueFixture();
   ben.lock();
   ben.session.playback.pause();
-  server.post(north, cy, { kind: 'text' });
+  server.storeMessage(north, cy, { kind: 'text' });
   await advanceTime();
   expect(getAudio()).toEqual([]);
 });

@@ -8,7 +8,7 @@ export type MeterType = 'peak' | 'average';
 export interface Microphone {
   meterType: MeterType;
   /** Never prompts. */
-  permission(): Promise<Permission>;
+  getPermission(): Promise<Permission>;
   requestAccess(): Promise<Permission>;
   /**
    * Starts an AAC recording (mono, 48 kHz, 64 kbit/s, in MP4) and resolves once capture has

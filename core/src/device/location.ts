@@ -4,7 +4,7 @@ import type { Disposer } from './system';
 
 export interface LocationProvider {
   /** Never prompts. */
-  permission(): Promise<Permission>;
+  getPermission(): Promise<Permission>;
   requestAccess(): Promise<Permission>;
   /** Requests one new fix. Rejects if location is off, and may never resolve indoors. */
   locate(): Promise<LocationFix>;

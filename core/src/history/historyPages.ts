@@ -17,7 +17,7 @@ export async function fetchPageBefore(
   limit?: number,
 ): Promise<HistoryPage> {
   const { api, conversationId, signal } = request;
-  const { items, next } = await api.history(conversationId, { before, limit }, signal);
+  const { items, next } = await api.getHistory(conversationId, { before, limit }, signal);
   const messages = items.filter(isVisible);
   const lastSeq = before === undefined ? (items.at(-1)?.seq ?? 0) : before - 1;
   if (messages.length > 0 || next === null) return { messages, firstSeq: next ?? 0, lastSeq };
@@ -28,6 +28,6 @@ export async function fetchPageBefore(
 export async function fetchPageFrom(request: PageRequest, firstSeq: number): Promise<HistoryPage> {
   const { api, conversationId, signal } = request;
   const query = { after: firstSeq - 1, limit: FORWARD_PAGE_SIZE };
-  const { items } = await api.history(conversationId, query, signal);
+  const { items } = await api.getHistory(conversationId, query, signal);
   return { messages: items.filter(isVisible), firstSeq, lastSeq: items.at(-1)?.seq ?? firstSeq };
 }

@@ -12,14 +12,14 @@ async function createFixture() {
   const { ben, cy, north, server, advanceTime } = fixture;
 
   async function sendTexts(bodies, { conversationId = north, senderId = cy } = {}) {
-    bodies.forEach((body) => server.post(conversationId, senderId, { body }));
+    bodies.forEach((body) => server.storeMessage(conversationId, senderId, { body }));
     await advanceTime();
   }
 
   /** Returns the body of each message shown, with 'GAP' wherever Chat shows one. */
   async function openChatOffline(conversationId = north) {
     ben.link.cut();
-    ben.session.readTracker.view(conversationId);
+    ben.session.readTracker.viewConversation(conversationId);
     await advanceTime();
     const { messages, ranges } = ben.session.getTimeline(conversationId).state.getState();
     return messages.flatMap(({ seq, body }, index) =>
@@ -40,7 +40,7 @@ async function createFixture() {
   }
 
   await sendTexts(['old']);
-  const closeChat = ben.session.readTracker.view(north);
+  const closeChat = ben.session.readTracker.viewConversation(north);
   await advanceTime();
   closeChat();
   const getUnreadCount = () => ben.session.conversationStore.find(north).unreadCount;
@@ -146,7 +146,7 @@ test('a hidden message becomes a gap when its sender is unblocked', async () => 
 
 test('a deleted sender is anonymous in the stored page', async () => {
   const { ben, cy, north, server, restartOffline } = await createFixture();
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await restartOffline();
   const { messages } = ben.session.getTimeline(north).state.getState();
   expect(messages).toMatchObject([{ senderName: DELETED_USER_NAME }]);
@@ -156,14 +156,14 @@ test('a removal deletes the stored page', async () => {
   const { ben, north, server, advanceTime, sendTexts, getStoredText } = await createFixture();
   await sendTexts(['Gate code']);
   await advanceTime(SAVE_WAIT_MS);
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime(SAVE_WAIT_MS);
   expect(getStoredText()).not.toContain('Gate code');
 });
 
 async function fillGroups({ ben, cy, server, advanceTime, sendTexts }, bodies) {
   for (let index = 0; index < 30; index++) {
-    const conversationId = server.group(`Group ${index}`, [cy, ben.id]);
+    const conversationId = server.insertGroup(`Group ${index}`, [cy, ben.id]);
     await advanceTime();
     await sendTexts(bodies, { conversationId });
   }
@@ -188,7 +188,7 @@ test('30 groups of the longest texts use under half of the 6 MB that Android all
 
 test('an own message after a gap does not mark the gap read', async () => {
   const { ben, north, sendTexts, advanceTime, getUnreadCount } = await createFixture();
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   await advanceTime();
   ben.link.cut();
   await sendTexts(['A', 'B', 'C']);
@@ -196,7 +196,7 @@ test('an own message after a gap does not mark the gap read', async () => {
   failSyncRequests(ben);
   await ben.reconnect();
 
-  ben.link.refuses = (route) =>
+  ben.link.getInjectedError = (route) =>
     route.endsWith('/messages') ? new ApiError('unavailable', 'Busy.') : undefined;
   await advanceTime(5 * SECOND);
 

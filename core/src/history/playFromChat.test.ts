@@ -11,11 +11,12 @@ async function openUnheardClips({ textCount = 1 } = {}) {
   ben.link.cut();
   const [clipA, clipB] = ['A', 'B', 'C'].map((words) => {
     const clip = sendClip(north, words);
-    for (let index = 0; index < textCount; index++) server.post(north, cy, { body: 'Text' });
-    return server.entryFor(ben.id, clip);
+    for (let index = 0; index < textCount; index++)
+      server.storeMessage(north, cy, { body: 'Text' });
+    return server.getHistoryEntry(ben.id, clip);
   });
   await ben.reconnect();
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   await advanceTime(SECOND);
   async function playToEnd() {
     await advanceTime(MINUTE);
@@ -109,6 +110,6 @@ test('a page that cannot be loaded ends playback with a notice', async () => {
   await advanceTime(SECOND / 2);
   ben.link.cut();
   await advanceTime(2 * SECOND);
-  expect(ben.notes).toEqual([{ kind: 'replayStalled', reason: 'offline' }]);
+  expect(ben.notices).toEqual([{ kind: 'replayStalled', reason: 'offline' }]);
   expect(playback.state.getState().clip).toBeNull();
 });

@@ -49,7 +49,7 @@ export function createPlayFromChat(dependencies: Dependencies) {
     }
     if (!connection.isOnline()) throw new NetworkError();
     const abortController = new AbortController();
-    const cancelTimeout = scheduler.after(PAGE_TIMEOUT_MS, () => abortController.abort());
+    const cancelTimeout = scheduler.runAfter(PAGE_TIMEOUT_MS, () => abortController.abort());
     const request = { api, conversationId, signal: abortController.signal };
     const page = await fetchPageFrom(request, firstSeq).finally(cancelTimeout);
     const isEndOfHistory = page.messages.length === 0 && page.lastSeq === firstSeq;
@@ -76,7 +76,10 @@ export function createPlayFromChat(dependencies: Dependencies) {
       return await findUnheardClip(conversationId, seq);
     } catch (error) {
       logUnexpectedError(device.logger, 'Next unheard clip could not be loaded', error);
-      sessionEvents.emit('note', { kind: 'replayStalled', reason: source.getFailureReason(error) });
+      sessionEvents.emit('notice', {
+        kind: 'replayStalled',
+        reason: source.getFailureReason(error),
+      });
       return null;
     }
   }

@@ -7,7 +7,7 @@ test('an open Chat clears the count on all of one’s phones, but not while lock
   const { ben, north, advanceTime, createTestClient, sendClip } = await createGroupFixture();
   const tablet = await createTestClient('Ben');
   const getCounts = () => [getUnreadCount(ben, north), getUnreadCount(tablet, north)];
-  const close = ben.session.readTracker.view(north);
+  const close = ben.session.readTracker.viewConversation(north);
   ben.lock();
   sendClip(north, 'X');
   await advanceTime();
@@ -29,7 +29,7 @@ test('a Chat read offline stays read after the reconnect', async () => {
   sendClip(north, 'X');
   await advanceTime();
   ben.link.cut();
-  ben.session.readTracker.view(north)();
+  ben.session.readTracker.viewConversation(north)();
   sendClip(north, 'Y');
   await ben.reconnect();
   expect(getUnreadCount(ben, north)).toBe(1);
@@ -41,7 +41,7 @@ test('the skipped count stays until Chat has loaded the first skipped clip', asy
   ben.link.cut();
   for (let index = 0; index < 60; index++) sendClip(north, `clip ${index}`);
   await ben.reconnect();
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   await advanceTime();
   expect(getSkippedCount()).toBe(10);
 

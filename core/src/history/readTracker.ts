@@ -83,7 +83,7 @@ export async function openReadTracker(dependencies: Dependencies) {
       conversationId === viewedConversationId && device.lifecycle.isVisible(),
 
     /** Call while a conversation's Chat is the focused screen. A locked phone reads nothing. */
-    view(conversationId: string): Disposer {
+    viewConversation(conversationId: string): Disposer {
       const timeline = timelines.getTimeline(conversationId);
       function updateReadState() {
         const conversation = conversationStore.find(conversationId);

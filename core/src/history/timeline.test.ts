@@ -8,7 +8,9 @@ const listSeqs = (last, first = 1) =>
 async function createChatFixture(messageCount) {
   const fixture = await createGroupFixture();
   const sendTexts = (count, senderId = fixture.cy) =>
-    listSeqs(count).forEach(() => fixture.server.post(fixture.north, senderId, { body: 'Hi' }));
+    listSeqs(count).forEach(() =>
+      fixture.server.storeMessage(fixture.north, senderId, { body: 'Hi' }),
+    );
   sendTexts(messageCount);
   await fixture.advanceTime();
   const timeline = fixture.ben.session.getTimeline(fixture.north);
@@ -132,7 +134,7 @@ test('a page that arrives after its sender was deleted does not restore the name
   await advanceTime();
   const timeline = ben.session.getTimeline(north);
   timeline.subscribe();
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await advanceTime();
   expect(timeline.state.getState()).toMatchObject({
     newest: 'ready',

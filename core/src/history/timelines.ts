@@ -87,7 +87,7 @@ export async function openTimelines(dependencies: Dependencies) {
   }
 
   function scheduleSave() {
-    if (!isSaveScheduled) scheduler.after(SAVE_DELAY_MS, saveEntries);
+    if (!isSaveScheduled) scheduler.runAfter(SAVE_DELAY_MS, saveEntries);
     isSaveScheduled = true;
   }
 

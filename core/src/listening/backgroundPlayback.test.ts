@@ -96,7 +96,7 @@ test('Pause on the lock screen lasts until Play or the return to the app', async
     expect(ben.lockScreen).toEqual(['Farhail', 'Listening is paused']);
     resume();
     await advanceTime();
-    expect(ben.speaker.sounding()).toEqual([words]);
+    expect(ben.speaker.getPlayingClips()).toEqual([words]);
     await advanceTime(SECOND);
   }
 });

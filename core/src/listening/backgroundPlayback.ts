@@ -45,7 +45,7 @@ export function manageBackgroundPlayback({
   }
 
   function notifyOfWaitingClips() {
-    const clip = queue.head();
+    const clip = queue.getHead();
     if (!releaseQueue || !clip || hasNotified) return;
     hasNotified = true;
     push.show({ kind: 'clip', conversationId: clip.conversationId });

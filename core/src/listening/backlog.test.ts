@@ -137,7 +137,7 @@ describe('an answered call', () => {
   /** South stands for the caller's direct chat. */
   async function answerCall({ ben, cy, south, server, time }) {
     const expiresAt = new Date(time.now() + CALL_RING_MS).toISOString();
-    const call = { id: server.newId(), conversationId: south, caller: { id: cy }, expiresAt };
+    const call = { id: server.createId(), conversationId: south, caller: { id: cy }, expiresAt };
     vi.spyOn(ben.session.api, 'replyToCall').mockResolvedValue({ ...call, state: 'answered' });
     await ben.session.calls.answer(call);
   }

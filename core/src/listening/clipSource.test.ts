@@ -1,6 +1,6 @@
 import { MIB, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { memoryFiles } from '../../../dev/headless/memoryStores';
+import { createMemoryFileStore } from '../../../dev/headless/memoryStores';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import { createFakeLogger } from '../../../test/support/memory/logger';
 import { CLIP_CACHE, openClipCache } from './clipCache';
@@ -42,7 +42,7 @@ test('a clip with a 61-minute-old signed URL is renewed and played', async () =>
   ben.session.playback.pause();
   sendClip(north, 'old');
   await advanceTime(61 * MINUTE);
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.session.playback.resume();
   await advanceTime(2 * SECOND);
 
@@ -61,7 +61,7 @@ test.each([
   await advanceTime(3 * SECOND);
 
   expect(ben.speaker.getPlayedClips()).toEqual(['good']);
-  expect(ben.notes).toMatchObject([{ kind: 'unplayable', senderName: 'Cy' }]);
+  expect(ben.notices).toMatchObject([{ kind: 'unplayable', senderName: 'Cy' }]);
   expect(isUnheard(ben.session.queue.state.getState(), clip)).toBe(true);
 });
 
@@ -70,21 +70,21 @@ test('a damaged copy in the cache is downloaded again', async () => {
   ben.session.playback.pause();
   sendClip(north, 'X');
   await advanceTime();
-  ben.disk.files.set(ben.disk.filesUnder('clips')[0], new Uint8Array(9));
+  ben.disk.files.set(ben.disk.listFiles('clips')[0], new Uint8Array(9));
   ben.session.playback.resume();
   await advanceTime(3 * SECOND);
-  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X'], []]);
 });
 
 test('a download that fails once or twice is tried again', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
-  ben.link.refuses = (route) =>
+  ben.link.getInjectedError = (route) =>
     route.startsWith('GET /media') && getDownloads(ben).length < 3
       ? new ApiError('unavailable', 'Busy.')
       : undefined;
   sendClip(north, 'X', LONG_MS);
   await advanceTime(15 * SECOND);
-  expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X'], []]);
+  expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X'], []]);
 });
 
 test.each(['cut', 'silence'])(
@@ -101,7 +101,7 @@ test.each(['cut', 'silence'])(
 
     await ben.reconnect();
     await advanceTime(10 * SECOND);
-    expect([ben.speaker.getPlayedClips(), ben.notes]).toEqual([['X', 'Y'], []]);
+    expect([ben.speaker.getPlayedClips(), ben.notices]).toEqual([['X', 'Y'], []]);
   },
 );
 
@@ -109,11 +109,11 @@ test('a replay that needs the network says so at once, and does not play later',
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   sendClip(north, 'X');
   await advanceTime(2 * SECOND);
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.link.cut();
   ben.session.playback.replayLast();
   await advanceTime();
-  expect(ben.notes).toEqual([{ kind: 'replayStalled', reason: 'offline' }]);
+  expect(ben.notices).toEqual([{ kind: 'replayStalled', reason: 'offline' }]);
 
   await ben.reconnect();
   await advanceTime(5 * SECOND);
@@ -127,7 +127,7 @@ test.each([
   'the cache keeps to its $limit over restarts, and evicts the least recently used',
   async ({ bytes, capacity }) => {
     const disk = new Map();
-    const open = () => openTestCache(memoryFiles(disk, 'cache'));
+    const open = () => openTestCache(createMemoryFileStore(disk, 'cache'));
     const clip = new Uint8Array(bytes);
     const before = await open();
     for (let index = 0; index < capacity; index++) await before.put(createClip(`${index}`), clip);
@@ -143,7 +143,7 @@ test.each([
 
 test('when the storage is full, old clips are evicted for a new one', async () => {
   const disk = new Map();
-  const files = memoryFiles(disk, 'cache');
+  const files = createMemoryFileStore(disk, 'cache');
   const write = (path, bytes) =>
     disk.size < 3 ? files.write(path, bytes) : Promise.reject(new Error('Full.'));
   const cache = await openTestCache({ ...files, write });

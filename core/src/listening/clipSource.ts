@@ -60,9 +60,9 @@ export async function openClipSource(dependencies: Dependencies) {
 
   async function downloadClip(clip: LocalMessage): Promise<Uint8Array> {
     if (!connection.isOnline()) throw new NetworkError();
-    const signal = connection.signal();
+    const signal = connection.getAbortSignal();
     const downloadMedia = ({ mediaUrl }: LocalMessage) =>
-      api.download(mediaUrl ?? '', computeDownloadTimeoutMs(clip), signal);
+      api.downloadMedia(mediaUrl ?? '', computeDownloadTimeoutMs(clip), signal);
     try {
       return await downloadMedia(clip);
     } catch (error) {

@@ -28,11 +28,11 @@ test('a press silences the clip; after release it resumes a second earlier, then
   ben.session.pushToTalk.press(north);
   sendClip(north, 'Y');
   await advanceTime(3 * SECOND);
-  expect(ben.speaker.sounding()).toEqual([]);
+  expect(ben.speaker.getPlayingClips()).toEqual([]);
 
   ben.session.pushToTalk.release();
   await advanceTime(0);
-  expect([ben.microphone.isOn, ben.speaker.sounding()]).toEqual([true, []]);
+  expect([ben.microphone.isOn, ben.speaker.getPlayingClips()]).toEqual([true, []]);
   await advanceTime(10 * SECOND);
   expect(getPlaybackSegments(ben)).toEqual([
     ['X', 0],
@@ -52,7 +52,7 @@ test('a player that never signals the end times out, and the next clip plays', a
   await advanceTime(6 * SECOND);
 
   expect(ben.speaker.getPlayedClips()).toEqual(['next']);
-  expect(ben.notes).toEqual([{ kind: 'unplayable', senderName: 'Cy', conversationId: north }]);
+  expect(ben.notices).toEqual([{ kind: 'unplayable', senderName: 'Cy', conversationId: north }]);
 });
 
 test('a clip interrupted by a long phone call stays queued, and plays afterwards', async () => {
@@ -72,7 +72,7 @@ test('a clip interrupted by a long phone call stays queued, and plays afterwards
     ['X', 2000],
     ['Y', 0],
   ]);
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
 });
 
 test('an app suspended in mid-clip does not report a failure when it resumes', async () => {
@@ -84,7 +84,7 @@ test('an app suspended in mid-clip does not report a failure when it resumes', a
   ben.unlock();
   await advanceTime(5 * SECOND);
 
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
 
@@ -108,7 +108,7 @@ test('a pause does not survive a restart', async () => {
   sendClip(north, 'X');
   await advanceTime();
   await ben.restart();
-  expect(ben.speaker.sounding()).toEqual(['X']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['X']);
 });
 
 test('Skip moves on, Skip all empties the queue, and skipped clips stay unheard', async () => {
@@ -117,7 +117,7 @@ test('Skip moves on, Skip all empties the queue, and skipped clips stay unheard'
   await advanceTime();
   ben.session.playback.skip();
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['Y']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['Y']);
 
   ben.session.playback.skipAll();
   await advanceTime(5 * SECOND);
@@ -134,13 +134,13 @@ test('Replay last suspends the queue, which then resumes', async () => {
   await advanceTime(1500);
   ben.session.playback.replayLast();
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['X']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['X']);
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X', 'X', 'Y']);
 });
 
 test.each([
-  ['a removal', ({ server, north, ben }) => server.expel(north, ben.id)],
+  ['a removal', ({ server, north, ben }) => server.removeMembership(north, ben.id)],
   ['a block', ({ server, cy, ben }) => server.setBlocked(ben.id, [cy])],
 ])('Replay last has nothing to play after %s', async (_, revokeAccess) => {
   const fixture = await createGroupFixture();
@@ -205,7 +205,7 @@ async function startClipFromCy() {
   const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   const message = sendClip(north, 'hello', 4 * SECOND);
   await advanceTime(SECOND);
-  const emitToBen = server.to(ben.id);
+  const emitToBen = server.createEmitter(ben.id);
   const deleteSender = () => emitToBen('user.deleted', { userId: cy });
   return { ben, playback: ben.session.playback, message, advanceTime, deleteSender, emitToBen };
 }

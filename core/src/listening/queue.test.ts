@@ -52,7 +52,7 @@ test('of 120 missed clips the newest 50 play, and 70 are counted and still playa
   expect(getQueueState(ben).cursorStates[north].overflowed).toBe(70);
   expect(getUnheardFlags(ben, clips)).toEqual(words.map((_, index) => index < 70));
 
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   ben.session.getTimeline(north).loadFrom(clips[0].seq);
   ben.session.playback.replay(clips[0]);
   await advanceTime(SECOND);
@@ -65,7 +65,7 @@ test('of three skipped clips, the two not played from Chat stay unheard after a 
   const clips = ['X', 'Y', 'Z'].map((words) => sendClip(north, words));
   await advanceTime();
   ben.session.playback.skipAll();
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   ben.session.playback.replay(clips[1]);
   await advanceTime(2 * SECOND);
   await ben.restart();
@@ -113,7 +113,7 @@ test('with receiveAll off only the active conversation plays, and the others cou
 test.each([
   ['muting', ({ ben, south }) => ben.session.memberships.setMuted(south, true)],
   ['leaving', ({ ben, south }) => ben.session.memberships.leave(south)],
-  ['a removal', ({ ben, south, server }) => server.expel(south, ben.id)],
+  ['a removal', ({ ben, south, server }) => server.removeMembership(south, ben.id)],
   ['a block', ({ ben, cy, server }) => server.setBlocked(ben.id, [cy])],
   ['turning receiveAll off', ({ ben }) => ben.session.settings.change({ receiveAll: false })],
 ])('%s takes waiting clips out of the queue at once', async (_, change) => {
@@ -138,9 +138,9 @@ test('the playing clip survives a change of conversation, but not a mute', async
   sendClip(north, 'X', 4000);
   await advanceTime();
   ben.session.settings.change({ receiveAll: false, tunedTo: south });
-  expect(ben.speaker.sounding()).toEqual(['X']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['X']);
   await awaitWithFakeTime(ben.session.memberships.setMuted(north, true));
-  expect(ben.speaker.sounding()).toEqual([]);
+  expect(ben.speaker.getPlayingClips()).toEqual([]);
 });
 
 test('each phone of one account hears a clip, and has its own unheard state', async () => {
@@ -148,7 +148,7 @@ test('each phone of one account hears a clip, and has its own unheard state', as
   const tablet = await createTestClient('Ben');
   const clip = sendClip(north, 'X');
   await advanceTime();
-  expect([ben.speaker.sounding(), tablet.speaker.sounding()]).toEqual([['X'], ['X']]);
+  expect([ben.speaker.getPlayingClips(), tablet.speaker.getPlayingClips()]).toEqual([['X'], ['X']]);
   tablet.session.playback.skip();
   await advanceTime(2 * SECOND);
   expect([getUnheardFlags(ben, [clip]), getUnheardFlags(tablet, [clip])]).toEqual([

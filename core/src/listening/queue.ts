@@ -80,7 +80,7 @@ export async function openQueue({
   return {
     state,
     /** The clip to play or resume. */
-    head: (): Message | null => getState().startedClip ?? getState().waiting[0] ?? null,
+    getHead: (): Message | null => getState().startedClip ?? getState().waiting[0] ?? null,
     listClips: () => listQueuedClips(getState()),
     getNewestClip: () => sortByPlaybackOrder(listQueuedClips(getState())).at(-1),
     getCursor: (conversationId: string): number | undefined =>

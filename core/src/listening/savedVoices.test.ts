@@ -19,9 +19,9 @@ async function createHeardClipFixture() {
 test('a saved voice outlives the cache, the group and a restart, and plays offline', async () => {
   const { ben, north, advanceTime, save, server } = await createHeardClipFixture();
   await save();
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime();
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.link.cut();
   await ben.restart();
   expect(getSavedVoices(ben)).toMatchObject([
@@ -39,17 +39,17 @@ test('saving a voice again keeps the one copy, even on a full disk', async () =>
   ben.disk.isFull = true;
   await save();
   expect(getSavedVoices(ben)).toHaveLength(1);
-  expect(ben.disk.filesUnder('saved')).toHaveLength(1);
+  expect(ben.disk.listFiles('saved')).toHaveLength(1);
 });
 
 test('a save rejects and stores nothing when the phone is offline or its storage is full', async () => {
   const { ben, save } = await createHeardClipFixture();
   ben.disk.isFull = true;
   await expect(save()).rejects.toThrow('No space');
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.link.cut();
   await expect(save()).rejects.toThrow(NetworkError);
-  expect([...getSavedVoices(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+  expect([...getSavedVoices(ben), ...ben.disk.listFiles('saved')]).toEqual([]);
 });
 
 test('deleting a saved voice stops it and frees its file', async () => {
@@ -58,8 +58,8 @@ test('deleting a saved voice stops it and frees its file', async () => {
   ben.session.savedVoices.play(getSavedVoices(ben)[0]);
   await advanceTime();
   await ben.session.savedVoices.remove(getSavedVoices(ben)[0]);
-  expect(ben.speaker.sounding()).toEqual([]);
+  expect(ben.speaker.getPlayingClips()).toEqual([]);
 
   await ben.restart();
-  expect([...getSavedVoices(ben), ...ben.disk.filesUnder('saved')]).toEqual([]);
+  expect([...getSavedVoices(ben), ...ben.disk.listFiles('saved')]).toEqual([]);
 });

@@ -15,9 +15,9 @@ const countDownloads = (phone) =>
 
 /** Answers 503 to downloads of `mediaKey`, or to all. Returns a function that ends the failures. */
 function failDownloads(phone, mediaKey = '') {
-  phone.link.refuses = (route) =>
+  phone.link.getInjectedError = (route) =>
     route.startsWith(`GET /media/${mediaKey}`) ? new ApiError('unavailable', 'Busy.') : undefined;
-  return () => (phone.link.refuses = () => undefined);
+  return () => (phone.link.getInjectedError = () => undefined);
 }
 
 /** Queues a clip whose download returns 503, followed by one that can play. */
@@ -68,9 +68,9 @@ test('several failing clips share one 60 s wait', async () => {
 
 test('clips whose downloads time out do not each delay a playable clip', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
-  ben.session.api.download = (_url, timeoutMs) =>
+  ben.session.api.downloadMedia = (_url, timeoutMs) =>
     new Promise((_resolve, reject) =>
-      ben.session.scheduler.after(timeoutMs, () => reject(new NetworkError())),
+      ben.session.scheduler.runAfter(timeoutMs, () => reject(new NetworkError())),
     );
   for (let index = 0; index < 12; index++) sendClip(north, `clip ${index}`, LONG_MS);
   sendClip(north, 'inline');
@@ -85,7 +85,7 @@ test('a live clip plays at once when the clip ahead has already failed for 60 s'
   await advanceTime(2 * MINUTE);
   sendClip(north, 'inline');
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['inline']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['inline']);
 });
 
 test('a clip whose first prefetch failed also goes ahead', async () => {
@@ -161,7 +161,7 @@ test('a clip that cannot be stored is downloaded only once', async () => {
 test('an unexpected download error is logged once', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
   const error = new TypeError('Unexpected');
-  ben.session.api.download = () => Promise.reject(error);
+  ben.session.api.downloadMedia = () => Promise.reject(error);
   sendClip(north, 'X', LONG_MS);
   await advanceTime(MINUTE);
   const errorEntries = ben.logEntries.filter(({ level }) => level === 'error');

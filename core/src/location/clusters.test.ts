@@ -1,6 +1,6 @@
 import { array, assert, double, integer, property, record } from 'fast-check';
 import { expect, test } from 'vitest';
-import { placeAt } from '../../../test/support/memory/locator';
+import { createPosition } from '../../../test/support/memory/locator';
 import { computeClusters } from './clusters';
 import { isInView, fitBounds, ZOOM } from './geometry';
 
@@ -25,12 +25,12 @@ test('at any zoom, every position is in exactly one cluster', () => {
 });
 
 test('a cluster has the zoom at which it splits, or null if its positions are identical', () => {
-  const positions = [0, 0, 300].map(placeAt);
-  const [{ splitsAt }] = computeClusters(positions, 5, RADIUS);
-  expect(computeClusters(positions, splitsAt - 1, RADIUS)).toHaveLength(1);
-  expect(computeClusters(positions, splitsAt, RADIUS)).toMatchObject([
-    { members: positions.slice(0, 2), splitsAt: null },
-    { members: positions.slice(2), splitsAt: null },
+  const positions = [0, 0, 300].map(createPosition);
+  const [{ expansionZoom }] = computeClusters(positions, 5, RADIUS);
+  expect(computeClusters(positions, expansionZoom - 1, RADIUS)).toHaveLength(1);
+  expect(computeClusters(positions, expansionZoom, RADIUS)).toMatchObject([
+    { members: positions.slice(0, 2), expansionZoom: null },
+    { members: positions.slice(2), expansionZoom: null },
   ]);
 });
 

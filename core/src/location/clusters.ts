@@ -7,7 +7,7 @@ export interface Cluster<Item> extends Position {
   /** In input order, so the first is a stable key for the cluster. */
   members: [Item, ...Item[]];
   /** The zoom at which the cluster splits. Null for one item, or several at one position. */
-  splitsAt: number | null;
+  expansionZoom: number | null;
 }
 
 /** Groups the `items` that are within `radius` pixels of each other at an integer `zoom`. */
@@ -35,7 +35,7 @@ export function computeClusters<Item extends Position>(
     const leaves = isLeaf
       ? [{ properties }]
       : clusterIndex.getLeaves(properties.cluster_id, Infinity);
-    const splitsAt = isLeaf
+    const expansionZoom = isLeaf
       ? Infinity
       : clusterIndex.getClusterExpansionZoom(properties.cluster_id);
     const itemIndexes = leaves.map((leaf) => leaf.properties.itemIndex).sort((a, b) => a - b);
@@ -43,7 +43,7 @@ export function computeClusters<Item extends Position>(
       lat,
       lng,
       members: itemIndexes.map((itemIndex) => items[itemIndex]) as Cluster<Item>['members'],
-      splitsAt: splitsAt > ZOOM.max ? null : splitsAt,
+      expansionZoom: expansionZoom > ZOOM.max ? null : expansionZoom,
     };
   });
 }

@@ -36,7 +36,7 @@ export const toPosition = ({ x, y }: Point): Position => ({
   lng: (x - Math.floor(x) - 0.5) * 360,
 });
 
-export function metresBetween(from: Position, to: Position): number {
+export function computeDistanceMetres(from: Position, to: Position): number {
   const haversine = (degrees: number) => Math.sin((degrees * DEGREE) / 2) ** 2;
   const longitudeScale = Math.cos(from.lat * DEGREE) * Math.cos(to.lat * DEGREE);
   const arc = haversine(to.lat - from.lat) + longitudeScale * haversine(to.lng - from.lng);
@@ -45,11 +45,11 @@ export function metresBetween(from: Position, to: Position): number {
 
 const getWorldSize = (zoom: number) => WORLD_SIZE * 2 ** zoom;
 
-export const metresPerPixel = (camera: MapCamera): number =>
+export const computeMetresPerPixel = (camera: MapCamera): number =>
   (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toPosition(camera).lat * DEGREE)) /
   getWorldSize(camera.zoom);
 
-export const zoomedBy = (camera: MapCamera, steps: number): MapCamera => ({
+export const zoomCamera = (camera: MapCamera, steps: number): MapCamera => ({
   ...camera,
   zoom: clamp(camera.zoom + steps, ZOOM.min, ZOOM.max),
 });

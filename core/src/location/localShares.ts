@@ -64,7 +64,7 @@ export function createLocalShares(
         onPinChange: (hasFreshPin) => setLocated(conversationId, hasFreshPin),
         onRejected: endShare,
       });
-    const cancelExpiry = scheduler.after(endsAt - scheduler.now(), endShare);
+    const cancelExpiry = scheduler.runAfter(endsAt - scheduler.now(), endShare);
     running.set(conversationId, { reporter, cancelExpiry });
     state.setState(({ shares }) => ({ shares: [...excludeShare(shares, conversationId), share] }));
     reporter.sendLatestFix();

@@ -5,7 +5,7 @@ import type { Api } from '../net/api';
 import type { Connection } from '../net/connection';
 import { isPermanentApiError } from '../net/responses';
 import type { Scheduler } from '../time/scheduler';
-import { metresBetween } from './geometry';
+import { computeDistanceMetres } from './geometry';
 import type { OwnFix, LocationTracker } from './locationTracker';
 
 export interface LocationReporterDependencies {
@@ -43,7 +43,7 @@ export function startLocationReporter(
     const { fix } = locationTracker.state.getState();
     // The system caches its last position, and the user never agreed to share that one.
     if (!fix || fix === sentFix || fix.takenAt < startedAt - SHARING.stationaryIntervalMs) return;
-    const isStationary = sentFix && metresBetween(sentFix, fix) <= SHARING.movedMetres;
+    const isStationary = sentFix && computeDistanceMetres(sentFix, fix) <= SHARING.movedMetres;
     const intervalMs = isStationary ? SHARING.stationaryIntervalMs : SHARING.movingIntervalMs;
     const delayMs = lastAttemptAt + intervalMs - scheduler.now();
     if (delayMs > 0) sendTimer.set(delayMs);

@@ -35,7 +35,7 @@ export async function openLocationTracker({
   device: Device;
   scheduler: Scheduler;
 }) {
-  const permission = await locator.permission();
+  const permission = await locator.getPermission();
   const state = createStore<{ permission: Permission; fix: OwnFix | null }>(() => ({
     permission,
     fix: null,
@@ -67,7 +67,7 @@ export async function openLocationTracker({
       recordFix(fix);
     }),
     lifecycle.onVisibleChange((visible) => {
-      if (visible) void locator.permission().then(setPermission);
+      if (visible) void locator.getPermission().then(setPermission);
     }),
   ];
 
@@ -82,7 +82,7 @@ export async function openLocationTracker({
       if (!(await requestPermission()))
         throw new ApiError('forbidden', 'Location is blocked. Allow it in your phone’s settings.');
       const fix = await new Promise<LocationFix>((resolve, reject) => {
-        const cancelTimeout = scheduler.after(LOCATE_TIMEOUT_MS, () =>
+        const cancelTimeout = scheduler.runAfter(LOCATE_TIMEOUT_MS, () =>
           reject(createNoPositionError()),
         );
         const handleError = (error: unknown) => {

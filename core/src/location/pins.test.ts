@@ -110,7 +110,7 @@ test('reports a failure while offline', async () => {
 
 test('reports a failure when map.open is rejected', async () => {
   const { ben, pinStore, advanceTime } = await openMap();
-  ben.link.refuses = () => new ApiError('unavailable', 'Try again.');
+  ben.link.getInjectedError = () => new ApiError('unavailable', 'Try again.');
   await Promise.all([pinStore.reload(), advanceTime()]);
   expect(pinStore.state.getState().status).toBe('failed');
 });

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { createFakeLocator, placeAt } from '../../../test/support/memory/locator';
+import { createFakeLocator, createPosition } from '../../../test/support/memory/locator';
 import { grantShares } from '../../../test/support/memory/shares';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
@@ -19,37 +19,37 @@ test.each([
 ])(
   'a phone that is %s reports at its interval, given a fix each second',
   async (_, speed, seconds) => {
-    const { gps, share, advanceTime, time, sentFixes } = await createSharer();
+    const { gps, share, advanceTime, time, getSentFixes } = await createSharer();
     await share();
     const start = time.now();
     for (let second = 0; second < 130; second++) {
-      gps.fixAt(second * speed);
+      gps.emitFix(second * speed);
       await advanceTime(SECOND);
     }
-    expect(sentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
+    expect(getSentFixes().map(({ at }) => (at - start) / SECOND)).toEqual(seconds);
   },
 );
 
 test('a move within the interval is sent at the end of it, with its true age', async () => {
-  const { gps, share, advanceTime, sentFixes } = await createSharer();
+  const { gps, share, advanceTime, getSentFixes } = await createSharer();
   await share();
-  gps.fixAt(0);
+  gps.emitFix(0);
   await advanceTime(5 * SECOND);
-  gps.fixAt(100);
-  gps.fixAt(50, 2 * SECOND);
+  gps.emitFix(100);
+  gps.emitFix(50, 2 * SECOND);
   await advanceTime(2 * MINUTE);
-  expect(sentFixes().map(({ payload }) => payload)).toMatchObject([
-    { ...placeAt(0), ageMs: 0 },
-    { ...placeAt(100), ageMs: 10 * SECOND },
+  expect(getSentFixes().map(({ payload }) => payload)).toMatchObject([
+    { ...createPosition(0), ageMs: 0 },
+    { ...createPosition(100), ageMs: 10 * SECOND },
   ]);
 });
 
 test('where the phone was before the share began is never sent', async () => {
-  const { gps, share, advanceTime, sentFixes } = await createSharer();
+  const { gps, share, advanceTime, getSentFixes } = await createSharer();
   await share();
-  gps.fixAt(0, HOUR);
+  gps.emitFix(0, HOUR);
   await advanceTime(2 * MINUTE);
-  expect(sentFixes()).toEqual([]);
+  expect(getSentFixes()).toEqual([]);
 });
 
 test('the task runs until the last share ends, by the server’s clock', async () => {
@@ -73,20 +73,20 @@ test.each([
   ['read_only', false],
   ['unavailable', true],
 ])('after a fix is rejected with %s, the task keeps running: %s', async (code, expectedHasTask) => {
-  const { gps, phone, share, advanceTime, sentFixes } = await createSharer();
+  const { gps, phone, share, advanceTime, getSentFixes } = await createSharer();
   await share();
-  phone.link.refuses = () => new ApiError(code, 'No.');
-  gps.fixAt(0);
+  phone.link.getInjectedError = () => new ApiError(code, 'No.');
+  gps.emitFix(0);
   await advanceTime(20 * SECOND);
   expect(gps.hasTask).toBe(expectedHasTask);
-  expect(sentFixes()).toHaveLength(expectedHasTask ? 2 : 1);
+  expect(getSentFixes()).toHaveLength(expectedHasTask ? 2 : 1);
 });
 
 test('location.cleared stops the location task', async () => {
   const { gps, phone, share, server, shareServer, north, advanceTime } = await createSharer();
   await share();
   shareServer.shares.clear();
-  server.to(phone.id)('location.cleared', { conversationId: north });
+  server.createEmitter(phone.id)('location.cleared', { conversationId: north });
   await advanceTime(SECOND);
   expect(gps.hasTask).toBe(false);
 });
@@ -95,9 +95,9 @@ test('location.cleared notifies the user only where they were sharing', async ()
   const { phone, share, server, north, south, advanceTime } = await createSharer();
   await share(north);
   for (const conversationId of [north, south])
-    server.to(phone.id)('location.cleared', { conversationId });
+    server.createEmitter(phone.id)('location.cleared', { conversationId });
   await advanceTime(SECOND);
-  expect(phone.notes).toMatchObject([{ kind: 'shareCleared', conversation: { id: north } }]);
+  expect(phone.notices).toMatchObject([{ kind: 'shareCleared', conversation: { id: north } }]);
 });
 
 test('a share that expired while the app was not running stops its task at the next launch', async () => {
@@ -140,7 +140,7 @@ test('a phone that finds no position says so', async () => {
 test('a share counts as located only until its last accepted fix is stale', async () => {
   const { gps, phone, share, north, advanceTime } = await createSharer();
   await share();
-  gps.fixAt(0);
+  gps.emitFix(0);
   await advanceTime(4.9 * MINUTE);
   expect(phone.session.sharing.state.getState().located).toEqual([north]);
   await advanceTime(0.2 * MINUTE);
@@ -148,20 +148,20 @@ test('a share counts as located only until its last accepted fix is stale', asyn
 });
 
 test('a share stopped during its start request sends no fix', async () => {
-  const { gps, phone, share, north, shareServer, advanceTime, sentFixes } = await createSharer();
+  const { gps, phone, share, north, shareServer, advanceTime, getSentFixes } = await createSharer();
   shareServer.startDelayMs = 4 * SECOND;
-  gps.fixAt(0);
+  gps.emitFix(0);
   void share();
   await advanceTime(SECOND);
   phone.session.sharing.stop(north);
   await advanceTime(MINUTE);
-  expect(sentFixes()).toEqual([]);
+  expect(getSentFixes()).toEqual([]);
 });
 
 test('a share whose start response was lost is stopped on the server', async () => {
   const { phone, server, north, shareServer, advanceTime } = await createSharer();
   await phone.session.api.startShare(north, { minutes: 480 });
-  server.to(phone.id)('location.started', { conversationId: north });
+  server.createEmitter(phone.id)('location.started', { conversationId: north });
   await advanceTime(SECOND);
   expect(shareServer.shares.size).toBe(0);
 });

@@ -163,7 +163,7 @@ export async function openSharing(dependencies: Dependencies) {
   connection.on('location.cleared', ({ conversationId }) => {
     const conversation = conversationStore.find(conversationId);
     if (conversation && findShare(state.getState().shares, conversationId))
-      dependencies.sessionEvents.emit('note', { kind: 'shareCleared', conversation });
+      dependencies.sessionEvents.emit('notice', { kind: 'shareCleared', conversation });
     scheduleSync();
   });
   conversationStore.state.subscribe(({ isKnown }) => {

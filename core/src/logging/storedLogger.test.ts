@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '@farhail/protocol';
 import { expect, test, vi } from 'vitest';
-import { memoryKeyValues } from '../../../dev/headless/memoryStores';
+import { createMemoryKeyValueStore } from '../../../dev/headless/memoryStores';
 import { systemClock } from '../device';
 import { createStoredLogger, MAX_LOG_LENGTH } from './storedLogger';
 
-const createLogger = (storage = memoryKeyValues()) =>
+const createLogger = (storage = createMemoryKeyValueStore()) =>
   createStoredLogger({ storage, clock: { ...systemClock, now: () => 0 } });
 
 test('an entry has its time, level, values, error and stack', async () => {
@@ -17,7 +17,7 @@ test('an entry has its time, level, values, error and stack', async () => {
 });
 
 test('entries survive a restart, in order', async () => {
-  const storage = memoryKeyValues();
+  const storage = createMemoryKeyValueStore();
   const firstLogger = createLogger(storage);
   firstLogger.info('First');
   await firstLogger.readLog();
@@ -29,7 +29,7 @@ test('entries survive a restart, in order', async () => {
 test('a repeated entry is logged once a minute', async () => {
   let now = 0;
   const logger = createStoredLogger({
-    storage: memoryKeyValues(),
+    storage: createMemoryKeyValueStore(),
     clock: { ...systemClock, now: () => now },
   });
   for (now of [0, 2000, 4000, 60_000]) logger.warn('Retry failed');
@@ -37,7 +37,7 @@ test('a repeated entry is logged once a minute', async () => {
 });
 
 test('a full log drops its oldest entries whole', async () => {
-  const storage = memoryKeyValues();
+  const storage = createMemoryKeyValueStore();
   const logger = createLogger(storage);
   for (let index = 0; index < 5000; index++) logger.info('Entry', { index });
   expect(await logger.readLog()).toMatch(/^1970-.*index=4999\n$/s);
@@ -45,7 +45,7 @@ test('a full log drops its oldest entries whole', async () => {
 });
 
 test('an entry that could not be written is still readable', async () => {
-  const storage = memoryKeyValues();
+  const storage = createMemoryKeyValueStore();
   vi.spyOn(storage, 'set').mockRejectedValue(new Error('No space left on device.'));
   const logger = createLogger(storage);
   logger.info('Entry');

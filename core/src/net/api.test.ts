@@ -13,7 +13,7 @@ test('requestCode times out later than the server’s attempt to mail the code',
 /** Returns a download that is answered with `status` and `text`, as an ArrayBuffer like on a phone. */
 function downloadWithResponse(status, text) {
   const data = new TextEncoder().encode(text).buffer;
-  return createApi({ request: async () => ({ status, data }) }).download('/media/clip', 1000);
+  return createApi({ request: async () => ({ status, data }) }).downloadMedia('/media/clip', 1000);
 }
 
 test('a failed download rejects with the error in its binary body', async () => {

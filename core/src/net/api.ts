@@ -80,32 +80,32 @@ export function createApi(transport: Transport, credentials?: Credentials) {
     sendRequest<ResponseBody>('GET', path, { timeoutMs: LIST_TIMEOUT_MS, ...options });
 
   return {
-    resolve: (url: string) => transport.resolve(url),
+    resolveUrl: (url: string) => transport.resolveUrl(url),
 
     requestCode: (email: string) =>
       sendRequest('POST', '/auth/code', { body: { email }, timeoutMs: CODE_REQUEST_TIMEOUT_MS }),
     signIn: (email: string, code: string, deviceName?: string) =>
       sendRequest<Session>('POST', '/auth/signin', { body: { email, code, deviceName } }),
     signOut: () => sendRequest('POST', '/auth/signout'),
-    account: () => sendRequest<Account>('GET', '/me'),
+    getAccount: () => sendRequest<Account>('GET', '/me'),
     patchAccount: (body: AccountPatch) => sendRequest<Account>('PATCH', '/me', { body }),
     deleteAccount: () => sendRequest('DELETE', '/me'),
     listSessions: () => fetchList<Page<SessionSummary>>('/me/sessions'),
     deleteOtherSessions: () => sendRequest('DELETE', '/me/other-sessions'),
     getServerInfo: () => sendRequest<ServerInfo>('GET', '/about'),
 
-    sync: (body: SyncRequest, signal?: AbortSignal) =>
+    syncConversations: (body: SyncRequest, signal?: AbortSignal) =>
       sendRequest<SyncResponse>('POST', '/sync', { body, signal, timeoutMs: LIST_TIMEOUT_MS }),
-    conversations: (signal?: AbortSignal) =>
+    listConversations: (signal?: AbortSignal) =>
       fetchList<Page<Conversation>>('/conversations', { signal }),
-    conversation: (id: string) => sendRequest<Conversation>('GET', `/conversations/${id}`),
+    getConversation: (id: string) => sendRequest<Conversation>('GET', `/conversations/${id}`),
     createGroupConversation: (body: GroupCreation) =>
       sendRequest<Conversation>('POST', '/conversations', { body }),
     patchGroup: (id: string, body: GroupPatch) =>
       sendRequest<Conversation>('PATCH', `/conversations/${id}`, { body }),
     deleteGroup: (id: string) => sendRequest('DELETE', `/conversations/${id}`),
-    join: (id: string) => sendRequest<Conversation>('POST', `/conversations/${id}/join`),
-    history: (id: string, query: Partial<HistoryQuery>, signal?: AbortSignal) =>
+    joinGroup: (id: string) => sendRequest<Conversation>('POST', `/conversations/${id}/join`),
+    getHistory: (id: string, query: Partial<HistoryQuery>, signal?: AbortSignal) =>
       fetchList<Page<HistoryEntry, number>>(`/conversations/${id}/messages`, { query, signal }),
     deleteMessage: (id: string, messageId: string) =>
       sendRequest('DELETE', `/conversations/${id}/messages/${messageId}`),
@@ -115,8 +115,8 @@ export function createApi(transport: Transport, credentials?: Credentials) {
       }),
 
     /** Returns all members: the owner, then admins, then the rest by join time. */
-    members: (id: string) => fetchList<Page<Member>>(`/conversations/${id}/members`),
-    invite: (id: string, userIds: string[]) =>
+    listMembers: (id: string) => fetchList<Page<Member>>(`/conversations/${id}/members`),
+    inviteMembers: (id: string, userIds: string[]) =>
       sendRequest<Conversation>('POST', `/conversations/${id}/members`, { body: { userIds } }),
     patchMember: (id: string, userId: string, body: MemberPatch) =>
       sendRequest<Conversation>('PATCH', `/conversations/${id}/members/${userId}`, { body }),
@@ -145,21 +145,21 @@ export function createApi(transport: Transport, credentials?: Credentials) {
       }),
     previewGroup: (id: string) => sendRequest<GroupPreview>('GET', `/groups/${id}`),
 
-    contacts: () => fetchList<Page<Contact>>('/contacts'),
+    listContacts: () => fetchList<Page<Contact>>('/contacts'),
     createContactRequest: (body: ContactRequest) =>
       sendRequest<Contact>('POST', '/contacts', { body }),
     respondToContactRequest: (id: string, body: ContactAnswer) =>
       sendRequest('PATCH', `/contacts/${id}`, { body }),
     /** Removes a contact, or cancels an outgoing request. */
     deleteContact: (id: string) => sendRequest('DELETE', `/contacts/${id}`),
-    blocks: () => fetchList<Page<PublicProfile>>('/blocks'),
-    block: (userId: string) => sendRequest('POST', '/blocks', { body: { userId } }),
-    unblock: (userId: string) => sendRequest('DELETE', `/blocks/${userId}`),
+    listBlocks: () => fetchList<Page<PublicProfile>>('/blocks'),
+    blockUser: (userId: string) => sendRequest('POST', '/blocks', { body: { userId } }),
+    unblockUser: (userId: string) => sendRequest('DELETE', `/blocks/${userId}`),
     createReport: (body: ReportRequest) => sendRequest<ReportReceipt>('POST', '/reports', { body }),
 
     createUploadSlot: (body: SlotRequest, signal?: AbortSignal) =>
       sendRequest<UploadSlot>('POST', '/media', { body, signal }),
-    download: async (url: string, timeoutMs: number, signal?: AbortSignal) =>
+    downloadMedia: async (url: string, timeoutMs: number, signal?: AbortSignal) =>
       new Uint8Array(
         await sendRequest<WireBytes>('GET', url, {
           token: undefined,
@@ -169,7 +169,7 @@ export function createApi(transport: Transport, credentials?: Credentials) {
         }),
       ),
 
-    shares: (id: string) => fetchList<Page<LocationShare>>(`/conversations/${id}/shares`),
+    listShares: (id: string) => fetchList<Page<LocationShare>>(`/conversations/${id}/shares`),
     listAccountShares: () => sendRequest<Page<AccountShare>>('GET', '/me/shares'),
     startShare: (id: string, body: ShareRequest) =>
       sendRequest<LocationShare>('POST', `/conversations/${id}/shares`, { body }),
@@ -178,7 +178,7 @@ export function createApi(transport: Transport, credentials?: Credentials) {
       sendRequest('PATCH', `/conversations/${id}/shares`, { body }),
     stopShare: (id: string) => sendRequest('DELETE', `/conversations/${id}/shares`),
 
-    ring: (id: string) => sendRequest<QuickCall>('POST', `/conversations/${id}/call`),
+    startQuickCall: (id: string) => sendRequest<QuickCall>('POST', `/conversations/${id}/call`),
     replyToCall: (id: string, body: CallReply) =>
       sendRequest<QuickCall>('PATCH', `/conversations/${id}/call`, { body }),
   };

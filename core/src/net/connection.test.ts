@@ -7,7 +7,7 @@ const getConnectionStatus = (phone) => phone.session.connection.state.getState()
 test('an idle socket that receives pings stays open', async () => {
   const { ben, advanceTime } = await createGroupFixture();
   await advanceTime(10 * MINUTE);
-  expect([getConnectionStatus(ben), ben.link.dialledAt.length]).toEqual(['online', 1]);
+  expect([getConnectionStatus(ben), ben.link.connectAttemptTimes.length]).toEqual(['online', 1]);
 });
 
 test('a connection that drops every packet is detected within 30 s, and missed clips arrive once', async () => {
@@ -25,16 +25,18 @@ test('a connection that drops every packet is detected within 30 s, and missed c
 test('clients reconnect after about 2, 4, 8 … 60 s, with jitter', async () => {
   const { ana, ben, advanceTime, time } = await createGroupFixture();
   for (const { link } of [ana, ben]) {
-    link.dialledAt = [time.now()];
+    link.connectAttemptTimes = [time.now()];
     link.cut();
   }
   await advanceTime(3.1 * MINUTE);
 
-  const { dialledAt } = ben.link;
+  const { connectAttemptTimes } = ben.link;
   [2, 4, 8, 16, 32, 60, 60].forEach((seconds, index) =>
-    expect((dialledAt[index + 1] - dialledAt[index]) / (seconds * SECOND)).toBeCloseTo(0.95, 1),
+    expect(
+      (connectAttemptTimes[index + 1] - connectAttemptTimes[index]) / (seconds * SECOND),
+    ).toBeCloseTo(0.95, 1),
   );
-  expect(ana.link.dialledAt).not.toEqual(dialledAt);
+  expect(ana.link.connectAttemptTimes).not.toEqual(connectAttemptTimes);
 });
 
 test.each([
@@ -49,7 +51,7 @@ test.each([
   ana.link.restore();
   ana[triggerName]();
   await advanceTime();
-  expect([getConnectionStatus(ana), server.messagesIn(north).length]).toEqual(['online', 1]);
+  expect([getConnectionStatus(ana), server.listMessages(north).length]).toEqual(['online', 1]);
 });
 
 test('pressing the talk button reconnects without waiting for the backoff', async () => {
@@ -67,7 +69,7 @@ test('pressing the talk button reconnects without waiting for the backoff', asyn
 test('pressing the talk button keeps an open socket', async () => {
   const { ana, north } = await createGroupFixture();
   await ana.talk(north, 'hello');
-  expect(ana.link.dialledAt).toHaveLength(1);
+  expect(ana.link.connectAttemptTimes).toHaveLength(1);
 });
 
 test('a change of network replaces the stale socket at once, with no warning', async () => {

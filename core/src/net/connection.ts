@@ -135,7 +135,7 @@ export function createConnection({ device, transport, scheduler, credentials }: 
       }),
 
     /** Aborts when the current socket closes, so that requests do not hang without a network. */
-    signal: () => socketAbortController.signal,
+    getAbortSignal: () => socketAbortController.signal,
 
     /** Connects now, unless online or on the first attempt. A later attempt may be stalled. */
     connect() {

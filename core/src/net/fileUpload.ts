@@ -18,7 +18,7 @@ export async function uploadToUrl(upload: Uploader, request: Upload) {
 export function createPutFile(api: Api, upload: Uploader): PutFile {
   return async (kind, file) => {
     const slot = await api.createUploadSlot({ kind, contentType: file.contentType }, file.signal);
-    await uploadToUrl(upload, { ...file, url: api.resolve(slot.uploadUrl) });
+    await uploadToUrl(upload, { ...file, url: api.resolveUrl(slot.uploadUrl) });
     return slot.mediaKey;
   };
 }

@@ -7,7 +7,7 @@ export async function refreshSignedUrls(
   { id, conversationId, seq }: Pick<Message, 'id' | 'conversationId' | 'seq'>,
   signal?: AbortSignal,
 ): Promise<Message> {
-  const { items } = await api.history(conversationId, { after: seq - 1, limit: 1 }, signal);
+  const { items } = await api.getHistory(conversationId, { after: seq - 1, limit: 1 }, signal);
   const message = items.filter(isVisible).find((item) => item.id === id);
   if (!message) throw new ApiError('not_found', 'This message is no longer available.');
   return message;

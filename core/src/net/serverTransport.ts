@@ -12,7 +12,7 @@ export function createServerTransport(serverUrl: string): Transport {
   const http = create({ baseURL, allowAbsoluteUrls: false, maxRedirects: 0, validateStatus: null });
 
   return {
-    resolve: (url) => baseURL + url,
+    resolveUrl: (url) => baseURL + url,
 
     request: ({ method, path, timeoutMs, token, query, body, binary, signal }) =>
       http

@@ -46,5 +46,5 @@ export interface Transport {
   request(request: HttpRequest): Promise<{ status: number; data: unknown }>;
   openSocket(token: string, handlers: SocketHandlers): SocketHandle;
   /** Makes a URL from a response absolute. */
-  resolve(url: string): string;
+  resolveUrl(url: string): string;
 }

@@ -11,7 +11,7 @@ async function recordOfflineClip({ clockAheadMs = 0 } = {}) {
   await ana.talk(north, 'late');
   const releasedAt = time.now();
   const getSpokenAtErrorMs = () =>
-    Math.abs(Date.parse(server.messagesIn(north)[0].spokenAt) - releasedAt);
+    Math.abs(Date.parse(server.listMessages(north)[0].spokenAt) - releasedAt);
   return { ana, advanceTime, getSpokenAtErrorMs };
 }
 
@@ -19,7 +19,7 @@ test('a clip that is sent immediately has no spokenAt', async () => {
   const { ana, north, server, advanceTime } = await createGroupFixture();
   await ana.talk(north, 'live');
   await advanceTime(SECOND);
-  expect(server.messagesIn(north)[0].spokenAt).toBeUndefined();
+  expect(server.listMessages(north)[0].spokenAt).toBeUndefined();
 });
 
 test.each([0, HOUR, -HOUR])(

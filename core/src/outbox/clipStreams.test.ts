@@ -18,7 +18,7 @@ test('a clip uploads during the recording, so only its tail and header are left 
   await advanceTime(SECOND);
 
   expect(countSentBytes(ana) - bytesSentDuringHold).toBeLessThan(KIB);
-  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.recordings[0])).toBe(true);
 });
 
 test.each([
@@ -34,9 +34,9 @@ test.each([
     ana.link.restore();
     await advanceTime(MINUTE);
 
-    const contentBytes = ana.microphone.takes[0].bytes.filter((byte) => byte !== 0).length;
+    const contentBytes = ana.microphone.recordings[0].bytes.filter((byte) => byte !== 0).length;
     expect(countSentBytes(ana)).toBe(contentBytes);
-    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
+    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.recordings[0])).toBe(true);
   },
 );
 
@@ -48,27 +48,27 @@ test('`send` is emitted directly after the last chunk', async () => {
 });
 
 test.each([
-  ['writes nothing until it stops', { writesAsItGoes: false }],
+  ['writes nothing until it stops', { writesIncrementally: false }],
   ['cannot be read while it records', { fault: 'read' }],
 ])('the whole file is delivered if the recorder %s', async (_, recorder) => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   Object.assign(ana.microphone, recorder);
   await ana.talk(north, 'whole', 9000);
   await advanceTime(SECOND);
-  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.recordings[0])).toBe(true);
 });
 
 test('on a slow link never more than 32 KiB is unconfirmed, and no clip is sent twice', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   const words = ['a', 'b', 'c', 'd', 'e', 'f', 'g'];
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
-  ana.microphone.writesAsItGoes = false;
+  ana.microphone.writesIncrementally = false;
   for (const word of words) await ana.talk(north, word, word === 'a' ? CLIP.maxMs : 3000);
   await advanceTime(4 * MINUTE);
 
-  expect(ana.link.mostUnconfirmed).toBe(SOCKET.windowBytes);
+  expect(ana.link.maxUnconfirmedBytes).toBe(SOCKET.windowBytes);
   expect(countSentBytes(ana)).toBe(
-    ana.microphone.takes.reduce((sum, { bytes }) => sum + bytes.length, 0),
+    ana.microphone.recordings.reduce((sum, { bytes }) => sum + bytes.length, 0),
   );
   expect(ben.speaker.getPlayedClips()).toEqual(words);
 });
@@ -98,28 +98,28 @@ test.each([
     await advanceTime(MINUTE);
 
     expect(ben.speaker.getPlayedClips()).toEqual(['hello']);
-    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
+    expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.recordings[0])).toBe(true);
   },
 );
 
 test('a clip whose hash does not match is sent again and played once', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   let chunkCount = 0;
-  ana.link.refuses = (name, chunk) =>
+  ana.link.getInjectedError = (name, chunk) =>
     void (name === 'piece' && ++chunkCount === 2 && chunk.bytes.fill(0));
   await ana.talk(north, 'intact');
-  expect(server.messagesIn(north)).toEqual([]);
+  expect(server.listMessages(north)).toEqual([]);
   await advanceTime(10 * SECOND);
 
   expect(ben.speaker.getPlayedClips()).toEqual(['intact']);
-  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.takes[0])).toBe(true);
+  expect(haveSameBytes(ben.speaker.playbackSegments[0], ana.microphone.recordings[0])).toBe(true);
   expect([...server.slots]).toEqual([]);
 });
 
 test('a long clip deleted during its upload stops using bandwidth', async () => {
   const { ana, ben, north, advanceTime, server } = await createGroupFixture();
   ana.link.bytesPerMs = TWO_G_BYTES_PER_MS;
-  ana.microphone.writesAsItGoes = false;
+  ana.microphone.writesIncrementally = false;
   await ana.talk(north, 'deleted', CLIP.maxMs);
   ana.session.outbox.remove(ana.session.outbox.state.getState().items[0].clientId);
   await ana.talk(north, 'urgent');

@@ -9,12 +9,12 @@ import { findChangedRanges } from './changedRanges';
 /** The chunked upload of one clip. It is valid only on the socket that it started on. */
 export interface ClipStream {
   /** Bytes appended so far. */
-  length(): number;
+  getByteCount(): number;
   append(bytes: Uint8Array): void;
   /** Uploads the new and changed ranges of the finalized `file`. */
   complete(file: Uint8Array): void;
   /** Resolves with the mediaKey once every chunk is emitted, so that `send` can follow at once. */
-  flushed(): Promise<string>;
+  waitUntilFlushed(): Promise<string>;
   isBroken(): boolean;
   /** Call after the server has acknowledged `send`. */
   close(): void;
@@ -55,7 +55,7 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
   }
 
   function open(): ClipStream {
-    const signal = connection.signal();
+    const signal = connection.getAbortSignal();
     const slot = api.createUploadSlot({ kind: 'voice', contentType: CLIP.contentType }, signal);
     const appendedSpans: Span[] = [];
     let length = 0;
@@ -94,7 +94,7 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
 
     const stream: ClipStream = {
       isBroken,
-      length: () => length,
+      getByteCount: () => length,
       append(bytes) {
         const span = { offset: length, bytes };
         appendedSpans.push(span);
@@ -106,7 +106,7 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
           enqueueChanges({ offset, bytes: file.subarray(offset, offset + bytes.length) }, bytes);
         enqueueChanges({ offset: length, bytes: file.subarray(length) });
       },
-      async flushed() {
+      async waitUntilFlushed() {
         const { mediaKey } = await slot;
         await lastChunkSent;
         if (isBroken()) throw failure ?? new NetworkError();

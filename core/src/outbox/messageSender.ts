@@ -29,7 +29,7 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
       .whileOnline<Message>((resolve, reject) => {
         if (abort.signal.aborted) throw new NetworkError();
         disposers.push(
-          scheduler.after(ACK_TIMEOUT_MS, () => reject(new NetworkError())),
+          scheduler.runAfter(ACK_TIMEOUT_MS, () => reject(new NetworkError())),
           connection.on('ack', (ack) => {
             if (ack.clientId !== request.clientId) return;
             if ('error' in ack) reject(ApiError.from(ack.error));
@@ -56,7 +56,7 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
     }
     const [mediaKey, digest] = await Promise.all([
       // A clip that is deleted, or already confirmed, must stop uploading.
-      runWithAbortHandler(attempt.abort.signal, stream.discard, stream.flushed),
+      runWithAbortHandler(attempt.abort.signal, stream.discard, stream.waitUntilFlushed),
       device.crypto.sha256(bytes),
     ]);
     const waitMs = scheduler.now() - queuedAt;
@@ -111,7 +111,7 @@ export function createMessageSender(dependencies: PartUploadDependencies): Messa
 
   return (item, attempt) =>
     runWithAbortHandler(
-      connection.signal(),
+      connection.getAbortSignal(),
       () => attempt.abort.abort(),
       () => sendItem(item, attempt),
     ).finally(() => attempt.stream?.discard());

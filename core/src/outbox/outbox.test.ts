@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 
 const getOutboxMessages = ({ session }) =>
-  session.outbox.state.getState().items.map(session.asLocalMessage);
+  session.outbox.state.getState().items.map(session.toLocalMessage);
 const getOutboxStatuses = (phone) => getOutboxMessages(phone).map(({ status }) => status);
 const rejectSends = (phone, createError) =>
-  (phone.link.refuses = (name) => (name === 'send' ? createError() : undefined));
+  (phone.link.getInjectedError = (name) => (name === 'send' ? createError() : undefined));
 
 function createPickedFile(phone, size = 1000) {
   phone.disk.files.set('picked://file', new Uint8Array(size));
@@ -23,15 +23,15 @@ test('a clip and a text made offline survive a restart, and are each sent once',
 
   await ana.reconnect();
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north)).toMatchObject([{ kind: 'voice' }, { body: 'On my way' }]);
-  expect([...getOutboxMessages(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+  expect(server.listMessages(north)).toMatchObject([{ kind: 'voice' }, { body: 'On my way' }]);
+  expect([...getOutboxMessages(ana), ...ana.disk.listFiles('outbox')]).toEqual([]);
 });
 
 test('three clips made offline outlive an emptied cache, and arrive in order', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
   ana.link.cut();
   for (const words of ['one', 'two', 'three']) await ana.talk(north, words);
-  ana.disk.emptyCache();
+  ana.disk.clearCache();
   await ana.reconnect();
   await advanceTime(10 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['one', 'two', 'three']);
@@ -41,7 +41,7 @@ test('a clip is stored before its send leaves', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   const storedAtSend = [];
   ana.disk.delayMs = () => SECOND;
-  ana.link.refuses = (name, request) =>
+  ana.link.getInjectedError = (name, request) =>
     void (
       name === 'send' &&
       storedAtSend.push([...ana.disk.values.values()].join().includes(request.clientId))
@@ -50,7 +50,7 @@ test('a clip is stored before its send leaves', async () => {
   await advanceTime(10 * SECOND);
 
   expect(storedAtSend).toEqual([true]);
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
 });
 
 test('a clip sent again after a lost ack and a restart is heard once, and counts once', async () => {
@@ -63,7 +63,7 @@ test('a clip sent again after a lost ack and a restart is heard once, and counts
   ana.link.getEventDelaysMs = () => [0];
   await ana.restart();
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
   expect(ben.session.conversationStore.find(north).unreadCount).toBe(1);
   ben.session.playback.resume();
   await advanceTime(MINUTE);
@@ -79,7 +79,7 @@ test('a send without an ack is retried', async () => {
   ana.link.getEventDelaysMs = () => [0];
   await advanceTime(MINUTE);
 
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
   expect(getOutboxMessages(ana)).toEqual([]);
 });
 
@@ -117,7 +117,7 @@ test('after 10 minutes a message fails, blocks no other, and is kept until retri
 
 test('a permanent error fails the message at once with its reason, and removing it deletes its file', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  server.expel(north, ana.id);
+  server.removeMembership(north, ana.id);
   await ana.talk(north, 'too late');
   expect(getOutboxMessages(ana)).toMatchObject([
     { status: 'failed', failure: 'You are not in this conversation.' },
@@ -125,7 +125,7 @@ test('a permanent error fails the message at once with its reason, and removing 
 
   ana.session.outbox.remove(getOutboxMessages(ana)[0].clientId);
   await advanceTime();
-  expect([...getOutboxMessages(ana), ...ana.disk.filesUnder('outbox')]).toEqual([]);
+  expect([...getOutboxMessages(ana), ...ana.disk.listFiles('outbox')]).toEqual([]);
 });
 
 test('a rate-limited outbox is slowed and never failed, even if the link drops for a moment', async () => {
@@ -143,7 +143,7 @@ test('a rate-limited outbox is slowed and never failed, even if the link drops f
   await ana.reconnect();
   await advanceTime(5 * MINUTE);
 
-  expect(server.messagesIn(north).map(({ body }) => body)).toEqual(texts);
+  expect(server.listMessages(north).map(({ body }) => body)).toEqual(texts);
 });
 
 test('a photo on a slow link never blocks voice or text', async () => {
@@ -156,7 +156,7 @@ test('a photo on a slow link never blocks voice or text', async () => {
   await ana.talk(north, 'look');
   await ana.session.outbox.addText(north, 'Coming');
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
+  expect(server.listMessages(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
 });
 
 test('a video whose upload loses its connection is sent once afterwards, with its poster', async () => {
@@ -176,10 +176,10 @@ test('a video whose upload loses its connection is sent once afterwards, with it
   await advanceTime(MINUTE);
 
   const sizes = server
-    .messagesIn(north)
+    .listMessages(north)
     .map((sent) => [sent.mediaKey, sent.posterKey].map((key) => server.media.get(key).length));
   expect(sizes).toEqual([[MIB, 7]]);
-  expect(ana.disk.filesUnder('outbox')).toEqual([]);
+  expect(ana.disk.listFiles('outbox')).toEqual([]);
 });
 
 test('a text made while a clip is still being written to a slow disk follows the clip', async () => {
@@ -188,7 +188,7 @@ test('a text made while a clip is still being written to a slow disk follows the
   await ana.talk(north, 'first');
   void ana.session.outbox.addText(north, 'Second');
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
+  expect(server.listMessages(north).map(({ kind }) => kind)).toEqual(['voice', 'text']);
 });
 
 test('a message whose file is missing fails with the reason, and the next one is sent', async () => {
@@ -214,7 +214,7 @@ test('a text that is too long or cannot be stored is rejected, and never sent la
   ana.disk.isFull = false;
   await ana.session.outbox.addLocation(north, { lat: 47, lng: 11 });
   await advanceTime();
-  expect(server.messagesIn(north)).toMatchObject([{ kind: 'location', lat: 47, lng: 11 }]);
+  expect(server.listMessages(north)).toMatchObject([{ kind: 'location', lat: 47, lng: 11 }]);
 });
 
 test('a file that a crash left behind is cleared at the next launch', async () => {
@@ -222,11 +222,11 @@ test('a file that a crash left behind is cleared at the next launch', async () =
   ana.disk.delayMs = () => SECOND;
   void ana.session.outbox.addAttachment(north, { kind: 'photo', ...createPickedFile(ana) });
   await advanceTime(SECOND);
-  expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
+  expect(ana.disk.listFiles('outbox')).toHaveLength(1);
 
   ana.disk.delayMs = () => 0;
   await ana.restart();
-  expect(ana.disk.filesUnder('outbox')).toEqual([]);
+  expect(ana.disk.listFiles('outbox')).toEqual([]);
 });
 
 test('a message made while the clock was far ahead still fails after 10 minutes', async () => {

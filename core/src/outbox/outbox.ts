@@ -99,7 +99,8 @@ export async function openOutbox(dependencies: Dependencies) {
   }
 
   function confirmMessage(message: Message) {
-    if (withdrawnIds.delete(message.clientId)) sessionEvents.emit('note', { kind: 'alreadySent' });
+    if (withdrawnIds.delete(message.clientId))
+      sessionEvents.emit('notice', { kind: 'alreadySent' });
     const item = findItem(message.clientId);
     if (!item) return;
     sessionEvents.emit('sent', message);
@@ -131,7 +132,7 @@ export async function openOutbox(dependencies: Dependencies) {
     if (!retriedItems.some((item) => item.clientId === clientId)) return;
     // One notice per conversation: its other messages fail for the same reason.
     retriedItems = retriedItems.filter((item) => item.conversationId !== conversationId);
-    sessionEvents.emit('note', { kind: 'retryFailed', reason: failure });
+    sessionEvents.emit('notice', { kind: 'retryFailed', reason: failure });
   }
 
   // Photos and videos have a separate queue, so they never block voice or text.
@@ -199,7 +200,7 @@ export async function openOutbox(dependencies: Dependencies) {
     remove(clientId: string) {
       if (withdrawnIds.has(clientId)) return;
       const item = findItem(clientId);
-      if (!item) return sessionEvents.emit('note', { kind: 'alreadySent' });
+      if (!item) return sessionEvents.emit('notice', { kind: 'alreadySent' });
       withdrawnIds.add(clientId);
       removeItem(item);
     },

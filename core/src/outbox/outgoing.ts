@@ -97,7 +97,7 @@ const NO_CONTENT = {
   lng: null,
 };
 
-export function asLocalMessage(
+export function toLocalMessage(
   item: Outgoing,
   sender: PublicProfile,
   documents: FileStore,

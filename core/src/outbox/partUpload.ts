@@ -52,7 +52,7 @@ export async function uploadInParts(
       await device.cache.write(partPath, await device.documents.readRange(path, offset, length));
       await uploadToUrl(device.upload, {
         uri: device.cache.uri(partPath),
-        url: api.resolve(`${uploadUrl}&offset=${offset}&hasMore=${offset + length < size}`),
+        url: api.resolveUrl(`${uploadUrl}&offset=${offset}&hasMore=${offset + length < size}`),
         contentType,
         signal,
         onProgress: (fraction) => onProgress((offset + fraction * length) / size),

@@ -49,7 +49,7 @@ export function createSendQueue(
     try {
       for (let item; (item = handlers.getPendingItems()[0]);) {
         if (!connection.isOnline()) return scheduleRetryOrFail(Infinity);
-        const connectionSignal = connection.signal();
+        const connectionSignal = connection.getAbortSignal();
         try {
           await handlers.sendItem(item);
           lastResponseTime = scheduler.now();

@@ -12,8 +12,8 @@ test('never sends a clip that was withdrawn offline', async () => {
   ana.session.outbox.remove(getFirstItem(ana).clientId);
   await ana.reconnect();
   await advanceTime(MINUTE);
-  expect(server.messagesIn(north)).toEqual([]);
-  expect(ana.notes).toEqual([]);
+  expect(server.listMessages(north)).toEqual([]);
+  expect(ana.notices).toEqual([]);
 });
 
 test('reports once that a withdrawn clip was sent when only its ack was lost', async () => {
@@ -25,7 +25,7 @@ test('reports once that a withdrawn clip was sent when only its ack was lost', a
   ana.link.getEventDelaysMs = () => [0];
   await ana.reconnect();
   await advanceTime(MINUTE);
-  expect(ana.notes).toEqual([{ kind: 'alreadySent' }]);
+  expect(ana.notices).toEqual([{ kind: 'alreadySent' }]);
 });
 
 test('reports that a message was sent when it is withdrawn after its ack', async () => {
@@ -34,7 +34,7 @@ test('reports that a message was sent when it is withdrawn after its ack', async
   const { clientId } = getFirstItem(ana);
   await advanceTime();
   ana.session.outbox.remove(clientId);
-  expect(ana.notes).toEqual([{ kind: 'alreadySent' }]);
+  expect(ana.notices).toEqual([{ kind: 'alreadySent' }]);
 });
 
 test('gives its age as the reason for a clip that is 11 minutes old at launch', async () => {
@@ -50,12 +50,14 @@ test('gives its age as the reason for a clip that is 11 minutes old at launch', 
 
 test('reports the reason once when retried messages are rejected again', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  server.expel(north, ana.id);
+  server.removeMembership(north, ana.id);
   for (const words of ['one', 'two']) await ana.talk(north, words);
-  ana.notes.length = 0;
+  ana.notices.length = 0;
   ana.session.outbox.retryAll();
   await advanceTime(SECOND);
-  expect(ana.notes).toEqual([{ kind: 'retryFailed', reason: 'You are not in this conversation.' }]);
+  expect(ana.notices).toEqual([
+    { kind: 'retryFailed', reason: 'You are not in this conversation.' },
+  ]);
 });
 
 async function createClientWithCorruptClip(corrupt = (text) => text.replace('"voice"', '\0')) {
@@ -73,20 +75,20 @@ test('keeps the audio and the count of a corrupt record across saves and restart
   const { ana, north } = await createClientWithCorruptClip();
   await ana.session.outbox.addText(north, 'Rewrites the list');
   await ana.restart();
-  expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
+  expect(ana.disk.listFiles('outbox')).toHaveLength(1);
   expect(getOutboxState(ana).corruptCount).toBe(1);
 });
 
 test('keeps the audio when the whole list is corrupt', async () => {
   const { ana } = await createClientWithCorruptClip(() => '\0\0\0');
-  expect(ana.disk.filesUnder('outbox')).toHaveLength(1);
+  expect(ana.disk.listFiles('outbox')).toHaveLength(1);
 });
 
 test('deleteCorruptRecords deletes the corrupt record and its audio, and no other', async () => {
   const { ana, north, awaitWithFakeTime } = await createClientWithCorruptClip();
   await ana.talk(north, 'valid');
   await awaitWithFakeTime(ana.session.outbox.deleteCorruptRecords());
-  expect(ana.disk.filesUnder('outbox')).toEqual([
+  expect(ana.disk.listFiles('outbox')).toEqual([
     expect.stringContaining(getFirstItem(ana).content.path),
   ]);
   await ana.restart();

@@ -32,7 +32,11 @@ test('a screen that closes late does not end the next screen’s subscription', 
 test('an offline phone shows nobody as online', async () => {
   const { server, ben, cy, north, advanceTime } = await createGroupFixture();
   const isCyOnline = () => isUserOnline(ben.session.presence.state.getState()[north], cy);
-  server.to(ben.id)('presence', { scope: north, onlineCount: 1, onlineKeys: getPresenceKey(cy) });
+  server.createEmitter(ben.id)('presence', {
+    scope: north,
+    onlineCount: 1,
+    onlineKeys: getPresenceKey(cy),
+  });
   await advanceTime();
   expect(isCyOnline()).toBe(true);
 

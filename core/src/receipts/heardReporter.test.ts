@@ -32,7 +32,7 @@ describe('in steady talk', () => {
     const fixture = await createGroupFixture();
     const { server, ben, north, sendClip, advanceTime } = fixture;
     const view = { ...server.getConversationView(north, ben.id), revision: 1000, memberCount };
-    server.to(ben.id)('conversation', view);
+    server.createEmitter(ben.id)('conversation', view);
     const clipIds = Array.from(
       { length: 12 },
       (_, index) => sendClip(north, `${index}`, 4 * SECOND).id,
@@ -74,17 +74,19 @@ test('a receipt survives being offline and a restart', async () => {
 
 test('a receipt is sent again after the server was unavailable', async () => {
   const { server, ben, north, sendClip, advanceTime } = await createGroupFixture();
-  ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
+  ben.link.getInjectedError = (name) =>
+    name === 'heard' ? new ApiError('unavailable', 'Later.') : null;
   sendClip(north, 'Stop');
   await advanceTime(2 * SECOND);
-  ben.link.refuses = () => null;
+  ben.link.getInjectedError = () => null;
   await advanceTime(HEARD_RATE.minIntervalMs);
   expect(server.getConversationView(north, ben.id).unreadCount).toBe(0);
 });
 
 test('a sync that overtakes the receipt does not make the clip unread again', async () => {
   const { ben, north, sendClip, advanceTime } = await createGroupFixture();
-  ben.link.refuses = (name) => (name === 'heard' ? new ApiError('unavailable', 'Later.') : null);
+  ben.link.getInjectedError = (name) =>
+    name === 'heard' ? new ApiError('unavailable', 'Later.') : null;
   sendClip(north, 'Stop');
   await advanceTime(2 * SECOND);
   await ben.restart();
@@ -95,7 +97,7 @@ test('a clip that both phones heard leaves an earlier text unread on each', asyn
   const { server, ben, cy, north, sendClip, advanceTime, createTestClient } =
     await createGroupFixture();
   const tablet = await createTestClient('Ben');
-  server.post(north, cy, { body: 'Gate B' });
+  server.storeMessage(north, cy, { body: 'Gate B' });
   sendClip(north, 'Stop');
   await advanceTime(3 * SECOND);
   expect([getUnreadCount(ben, north), getUnreadCount(tablet, north)]).toEqual([1, 1]);
@@ -104,13 +106,13 @@ test('a clip that both phones heard leaves an earlier text unread on each', asyn
 test('an offline Chat with only a heard clip leaves a text that it lacks unread', async () => {
   const { server, ben, cy, north, sendClip, advanceTime } = await createGroupFixture();
   ben.link.cut();
-  server.post(north, cy, { body: 'Gate B' });
+  server.storeMessage(north, cy, { body: 'Gate B' });
   sendClip(north, 'One');
   await ben.reconnect();
   sendClip(north, 'Two');
   await advanceTime(4 * SECOND);
   ben.link.cut();
-  ben.session.readTracker.view(north);
+  ben.session.readTracker.viewConversation(north);
   await advanceTime();
   expect(getUnreadCount(ben, north)).toBe(1);
 });

@@ -16,7 +16,7 @@ test('one unreadable message in the outbox does not affect the others', async ()
   rewriteStoredList(ana, 'outbox', (text) => text.replace('"Two"', '\0\0'));
   ana.link.restore();
   await ana.restart();
-  expect(server.messagesIn(north).map(({ body }) => body)).toEqual(['One', 'Three']);
+  expect(server.listMessages(north).map(({ body }) => body)).toEqual(['One', 'Three']);
 });
 
 test('one unreadable clip in the queue does not affect the others', async () => {

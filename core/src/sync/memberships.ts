@@ -52,7 +52,7 @@ export function createMemberships({
     /** Returns a `clientId` for `create`. */
     createClientId: () => device.crypto.randomUuid(),
     create: (group: GroupCreation) => applyAndSelect(api.createGroupConversation(group)),
-    join: (id: string) => applyAndSelect(api.join(id)),
+    join: (id: string) => applyAndSelect(api.joinGroup(id)),
     joinByCode: (joinCode: string) => applyAndSelect(api.joinByCode(joinCode)),
     edit: (id: string, patch: GroupPatch) => applyReply(api.patchGroup(id, patch)),
     setMuted: (id: string, muted: boolean) => patchOwnMembership(id, { muted }),

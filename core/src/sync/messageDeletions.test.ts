@@ -41,8 +41,8 @@ describe.each([
   async function deleteLastText() {
     const fixture = await createGroupFixture();
     const { server, north, cy, advanceTime } = fixture;
-    server.post(north, cy, { body: 'polite' });
-    const text = server.post(north, cy, { body: 'rude' });
+    server.storeMessage(north, cy, { body: 'polite' });
+    const text = server.storeMessage(north, cy, { body: 'rude' });
     await advanceTime(SAVE_WAIT_MS);
     await deleteMessages(fixture, text);
     return fixture;
@@ -55,7 +55,7 @@ describe.each([
     sendClip(north, 'polite');
     await advanceTime();
     await deleteMessages(fixture, clip);
-    expect(ben.speaker.sounding()).toEqual(['polite']);
+    expect(ben.speaker.getPlayingClips()).toEqual(['polite']);
   });
 
   test('removes a waiting clip from the queue', async () => {
@@ -74,7 +74,7 @@ describe.each([
     fixture.ben.session.playback.replayLast();
     await fixture.advanceTime();
     await deleteMessages(fixture, fixture.clip);
-    expect(fixture.ben.speaker.sounding()).toEqual([]);
+    expect(fixture.ben.speaker.getPlayingClips()).toEqual([]);
   });
 
   test('clears Replay last', async () => {
@@ -90,7 +90,7 @@ describe.each([
     await advanceTime(SAVE_WAIT_MS);
     await ben.restart();
     await deleteMessages(fixture, fixture.clip);
-    expect(ben.disk.filesUnder('clips')).toEqual([expect.stringContaining(clipWithSameSeq.id)]);
+    expect(ben.disk.listFiles('clips')).toEqual([expect.stringContaining(clipWithSameSeq.id)]);
   });
 
   test('leaves a saved voice playable', async () => {
@@ -101,7 +101,7 @@ describe.each([
     await deleteMessages(fixture, clip);
     savedVoices.play(savedVoices.state.getState().voices[0]);
     await advanceTime();
-    expect(ben.speaker.sounding()).toEqual(['rude']);
+    expect(ben.speaker.getPlayingClips()).toEqual(['rude']);
   });
 
   test('lowers the unread count', async () => {
@@ -127,8 +127,8 @@ describe.each([
   test('counts the unread messages that were past the limit', async () => {
     const fixture = await createGroupFixture();
     const { server, ben, north, cy, advanceTime } = fixture;
-    const spam = Array.from({ length: MAX_UNREAD_COUNT }, () => server.post(north, cy, {}));
-    server.post(north, cy, { body: 'polite' });
+    const spam = Array.from({ length: MAX_UNREAD_COUNT }, () => server.storeMessage(north, cy, {}));
+    server.storeMessage(north, cy, { body: 'polite' });
     await advanceTime();
     await deleteMessages(fixture, ...spam);
     expect(getConversation(ben, north).unreadCount).toBe(1);
@@ -162,15 +162,15 @@ test('a clip that arrives after its deletion never plays, and causes no sync', a
   server.deleteMessages(sendClip(north, 'rude'));
   await advanceTime(SAVE_WAIT_MS);
   expect(ben.speaker.playbackSegments).toEqual([]);
-  expect(ben.notes).toEqual([]);
-  expect(ben.disk.filesUnder('clips')).toEqual([]);
+  expect(ben.notices).toEqual([]);
+  expect(ben.disk.listFiles('clips')).toEqual([]);
   expect(countSyncRequests(ben)).toBe(0);
 });
 
 test('a new last message that the phone already has costs no request', async () => {
   const fixture = await createGroupFixture();
   const { server, ben, north, cy, advanceTime } = fixture;
-  const [, lastText] = ['polite', 'rude'].map((body) => server.post(north, cy, { body }));
+  const [, lastText] = ['polite', 'rude'].map((body) => server.storeMessage(north, cy, { body }));
   await advanceTime();
   await deleteWhileOnline(fixture, lastText);
   expect(ben.link.requests).not.toContain(`GET /conversations/${north}`);
@@ -178,7 +178,7 @@ test('a new last message that the phone already has costs no request', async () 
 
 test('a new last message that the phone lacks is fetched', async () => {
   const { server, north, cy, advanceTime, createTestClient } = await createGroupFixture();
-  const [, lastText] = ['polite', 'rude'].map((body) => server.post(north, cy, { body }));
+  const [, lastText] = ['polite', 'rude'].map((body) => server.storeMessage(north, cy, { body }));
   const newPhone = await createTestClient('Ben');
   server.deleteMessages(lastText);
   await advanceTime(SECOND);
@@ -190,7 +190,7 @@ async function createPhoneWithoutHistory() {
   const fixture = await createGroupFixture();
   const { server, north, cy, createTestClient } = fixture;
   const [, second, third] = ['first', 'second', 'third'].map((body) =>
-    server.post(north, cy, { body }),
+    server.storeMessage(north, cy, { body }),
   );
   return { ...fixture, second, third, newPhone: await createTestClient('Ben') };
 }
@@ -218,7 +218,9 @@ test('a later deletion fetches the last message again', async () => {
 test('a lost deletion arrives with the next sync, even after a later one', async () => {
   const fixture = await createGroupFixture();
   const { server, ben, north, cy } = fixture;
-  const [first, second] = ['first', 'second'].map((body) => server.post(north, cy, { body }));
+  const [first, second] = ['first', 'second'].map((body) =>
+    server.storeMessage(north, cy, { body }),
+  );
   dropEvents(ben, 'message.deleted');
   await deleteWhileOnline(fixture, first);
   dropEvents(ben);
@@ -229,7 +231,7 @@ test('a lost deletion arrives with the next sync, even after a later one', async
 
 test('the user’s own deletion applies without its event', async () => {
   const { server, ben, north, advanceTime, awaitWithFakeTime } = await createGroupFixture();
-  const text = server.post(north, ben.id, { body: 'typo' });
+  const text = server.storeMessage(north, ben.id, { body: 'typo' });
   await advanceTime();
   dropEvents(ben, 'message.deleted');
   await awaitWithFakeTime(ben.session.messageDeletions.deleteMessage(text));
@@ -240,7 +242,7 @@ test('a deleted own clip no longer has receipts on Talk', async () => {
   const fixture = await createGroupFixture();
   const { server, ben, north } = fixture;
   await ben.talk(north, 'oops');
-  await deleteWhileOnline(fixture, ...server.messagesIn(north));
+  await deleteWhileOnline(fixture, ...server.listMessages(north));
   expect(ben.session.lastOwnClips.state.getState().clips).toEqual([]);
 });
 
@@ -248,7 +250,7 @@ test('an unacknowledged message that was deleted leaves the outbox', async () =>
   const { server, ben, north, advanceTime, awaitWithFakeTime } = await createGroupFixture();
   dropEvents(ben, 'ack', 'message');
   await awaitWithFakeTime(ben.session.outbox.addText(north, 'rude'));
-  server.deleteMessages(...server.messagesIn(north));
+  server.deleteMessages(...server.listMessages(north));
   dropEvents(ben);
   await advanceTime(MINUTE);
   expect(ben.session.outbox.state.getState().items).toEqual([]);
@@ -258,7 +260,7 @@ test.each([1, 2])(
   'a deletion is applied again if the app is killed after %i of its writes',
   async (writeCount) => {
     const { server, ben, north, cy, advanceTime } = await createGroupFixture();
-    const text = server.post(north, cy, { body: 'rude' });
+    const text = server.storeMessage(north, cy, { body: 'rude' });
     await advanceTime(SAVE_WAIT_MS);
     // The delay passes twice per write.
     ben.disk.delayMs = () => SECOND / 2;
@@ -273,7 +275,7 @@ test.each([1, 2])(
 test('a deletion that arrives before its conversation still applies', async () => {
   const { server, ben, cy, sendClip, advanceTime } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation', 'message');
-  server.deleteMessages(sendClip(server.group('East', [cy, ben.id]), 'rude'));
+  server.deleteMessages(sendClip(server.insertGroup('East', [cy, ben.id]), 'rude'));
   await advanceTime(SAVE_WAIT_MS);
   expect(ben.speaker.playbackSegments).toEqual([]);
 });

@@ -33,7 +33,7 @@ export function createMessageDeletions(dependencies: Dependencies) {
   async function refreshConversation(conversationId: string) {
     scheduledIds.delete(conversationId);
     try {
-      sync.upsertConversation(await api.conversation(conversationId));
+      sync.upsertConversation(await api.getConversation(conversationId));
     } catch (error) {
       // The next sync corrects the conversation.
       logUnexpectedError(device.logger, 'Conversation could not be refreshed', error);
@@ -44,7 +44,7 @@ export function createMessageDeletions(dependencies: Dependencies) {
     if (scheduledIds.has(id)) return;
     scheduledIds.add(id);
     const delayMs = device.random() * memberCount * REFRESH_JITTER_MS_PER_MEMBER;
-    scheduler.after(delayMs, () => void refreshConversation(id));
+    scheduler.runAfter(delayMs, () => void refreshConversation(id));
   }
 
   /** Corrects the last message and unread count after a deletion. `previous` is from before it. */

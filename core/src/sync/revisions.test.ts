@@ -11,25 +11,25 @@ import {
 
 test('a removed member loses the group and gets a notice', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime();
   expect(getConversation(ben, north)).toBeUndefined();
-  expect(ben.notes).toMatchObject([{ kind: 'removed', conversation: { name: 'North' } }]);
+  expect(ben.notices).toMatchObject([{ kind: 'removed', conversation: { name: 'North' } }]);
 });
 
 test('leaving on another phone gives no notice', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
-  server.expel(north, ben.id, 'left');
+  server.removeMembership(north, ben.id, 'left');
   await advanceTime();
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
 });
 
 test('the removal of an unknown conversation gives no notice', async () => {
   const { ben, advanceTime, server } = await createGroupFixture();
   dropEvents(ben, 'conversation');
-  server.expel(server.group('East', [ben.id]), ben.id);
+  server.removeMembership(server.insertGroup('East', [ben.id]), ben.id);
   await advanceTime();
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
 });
 
 test('the reply to create adds and selects the group without its event', async () => {
@@ -73,7 +73,7 @@ test('a late reply to mute does not undo a later removal', async () => {
   delayReply(ben, 'PATCH /conversations', time);
   void ben.session.memberships.setMuted(north, true);
   await advanceTime();
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime(2 * SECOND);
   expect(getConversation(ben, north)).toBeUndefined();
 });
@@ -83,7 +83,7 @@ test('a late reply to leave does not remove a later membership', async () => {
   delayReply(ben, 'DELETE /conversations', time);
   void ben.session.memberships.leave(north);
   await advanceTime();
-  server.admit(north, ben.id);
+  server.addMembership(north, ben.id);
   await advanceTime(2 * SECOND);
   expect(getConversation(ben, north)).toBeDefined();
 });
@@ -100,12 +100,12 @@ test('a late rename event does not undo a later rename', async () => {
 test('a late removal event does not affect a later membership', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 1.5 * SECOND, 'conversation.gone');
-  server.expel(north, ben.id);
-  server.admit(north, ben.id);
+  server.removeMembership(north, ben.id);
+  server.addMembership(north, ben.id);
   ['X', 'Y'].forEach((words) => sendClip(north, words));
   await advanceTime(10 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X', 'Y']);
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
 });
 
 /** Ben is removed from North and added again, and then receives the event of the removal. */
@@ -113,8 +113,8 @@ async function receiveOutdatedRemoval() {
   const fixture = await createGroupFixture();
   const { ben, north, advanceTime, server } = fixture;
   delayEvents(ben, SECOND, 'conversation.gone');
-  server.expel(north, ben.id);
-  server.admit(north, ben.id);
+  server.removeMembership(north, ben.id);
+  server.addMembership(north, ben.id);
   await advanceTime(2 * SECOND);
   return fixture;
 }
@@ -126,14 +126,14 @@ test('a removal event with an outdated revision keeps the cursor', async () => {
 
 test('a removal event with an outdated revision gives no notice', async () => {
   const { ben } = await receiveOutdatedRemoval();
-  expect(ben.notes).toEqual([]);
+  expect(ben.notices).toEqual([]);
 });
 
 test('a removal event does not drop a clip of a later membership that arrived before it', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation.gone', 'conversation');
-  server.expel(north, ben.id);
-  server.admit(north, ben.id);
+  server.removeMembership(north, ben.id);
+  server.addMembership(north, ben.id);
   sendClip(north, 'X', 3 * SECOND);
   await advanceTime(10 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
@@ -142,10 +142,10 @@ test('a removal event does not drop a clip of a later membership that arrived be
 test('the newest of two removals wins when their events are reversed', async () => {
   const { ben, north, advanceTime, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'conversation.gone', 'conversation');
-  server.expel(north, ben.id);
-  server.admit(north, ben.id);
+  server.removeMembership(north, ben.id);
+  server.addMembership(north, ben.id);
   delayEvents(ben, 0);
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime(2 * SECOND);
   expect(getConversation(ben, north)).toBeUndefined();
 });
@@ -153,9 +153,9 @@ test('the newest of two removals wins when their events are reversed', async () 
 test('a new membership moves the cursor past the messages sent before it', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'conversation.gone');
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   sendClip(north, 'before');
-  server.admit(north, ben.id);
+  server.addMembership(north, ben.id);
   sendClip(north, 'since');
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['since']);

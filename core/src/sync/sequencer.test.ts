@@ -38,7 +38,7 @@ test('each gap is fetched before the clip behind it plays', async () => {
 test('a clip of an unknown conversation is fetched', async () => {
   const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'conversation');
-  sendClip(server.group('East', [cy, ben.id]), 'X');
+  sendClip(server.insertGroup('East', [cy, ben.id]), 'X');
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
@@ -46,7 +46,7 @@ test('a clip of an unknown conversation is fetched', async () => {
 test('a clip that arrives just before its conversation plays without a request', async () => {
   const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 100, 'conversation');
-  sendClip(server.group('East', [cy, ben.id]), 'X');
+  sendClip(server.insertGroup('East', [cy, ben.id]), 'X');
   await advanceTime(5 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
   expect(countSyncRequests(ben)).toBe(0);
@@ -56,7 +56,7 @@ test('a late message of a removed conversation causes only one request', async (
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, SECOND, 'message');
   sendClip(north, 'X');
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime(10 * SECOND);
   expect(countSyncRequests(ben)).toBe(1);
 });
@@ -75,7 +75,7 @@ test('a hidden message leaves no gap', async () => {
 
 test('a live message moves its conversation to the top of the list', async () => {
   const { ben, cy, south, advanceTime, server } = await createGroupFixture();
-  server.post(south, cy, { body: 'Hi' });
+  server.storeMessage(south, cy, { body: 'Hi' });
   await advanceTime();
   const [firstConversation] = ben.session.conversationStore.state.getState().conversations;
   expect(firstConversation).toMatchObject({ id: south, lastMessage: { body: 'Hi' } });
@@ -93,7 +93,7 @@ test('steady messages behind a gap do not postpone the sync', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
   ben.link.getEventDelaysMs = (_name, { seq }) => (seq === 1 ? [] : [0]);
   for (let count = 0; count < 10; count++) {
-    server.post(north, cy, { body: 'Hi' });
+    server.storeMessage(north, cy, { body: 'Hi' });
     await advanceTime(100);
   }
   expect(countSyncRequests(ben)).toBe(1);
@@ -121,16 +121,16 @@ test('a late message event does not restore the name of a deleted user', async (
   const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   delayEvents(ben, 100, 'message');
   sendClip(north, 'X');
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await advanceTime();
-  expect(ben.session.queue.head().senderName).toBe(DELETED_USER_NAME);
+  expect(ben.session.queue.getHead().senderName).toBe(DELETED_USER_NAME);
 });
 
 test('a queued clip loses the name of a sender who is deleted', async () => {
   const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
   sendClip(north, 'X');
   await advanceTime();
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await advanceTime();
   expect(ben.session.queue.listClips()).toMatchObject([{ senderName: DELETED_USER_NAME }]);
 });

@@ -35,7 +35,7 @@ export function createSequencer({ scheduler, getCursor, onEntry, onGapTimeout }:
     }
 
     if (!outOfOrderEntries.length) return clearGapTimer();
-    cancelGapTimer ??= scheduler.after(GAP_TIMEOUT_MS, () => {
+    cancelGapTimer ??= scheduler.runAfter(GAP_TIMEOUT_MS, () => {
       clearGapTimer();
       onGapTimeout();
     });

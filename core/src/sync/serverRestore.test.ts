@@ -20,7 +20,7 @@ test('clips on both sides of a restore play once and in order', async () => {
 test('a member whose removal is undone by a restore hears new clips', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   const backup = structuredClone(server.groups.get(north));
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime();
   ben.link.cut();
   server.groups.set(north, backup);
@@ -36,7 +36,7 @@ test('reading the last message clears the count after a restore', async () => {
   const { seq } = sendClip(north, 'X');
   server.restoreGroup(north, seq);
   await ben.reconnect();
-  server.to(ben.id)('read', { conversationId: north, seq });
+  server.createEmitter(ben.id)('read', { conversationId: north, seq });
   await advanceTime();
   expect(getConversation(ben, north).unreadCount).toBe(0);
 });
@@ -45,11 +45,11 @@ test('an open timeline drops the messages that a restore removed', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
   const timeline = ben.session.getTimeline(north);
   timeline.subscribe();
-  server.post(north, cy, { body: 'removed' });
+  server.storeMessage(north, cy, { body: 'removed' });
   await advanceTime();
   server.restoreGroup(north, 0);
   await ben.reconnect();
-  server.post(north, cy, { body: 'new' });
+  server.storeMessage(north, cy, { body: 'new' });
   await advanceTime();
   expect(timeline.state.getState().messages.map(({ body }) => body)).toEqual(['new']);
 });
@@ -74,7 +74,7 @@ test('a text that reuses the seq of a heard clip is unread after an undetected r
   await advanceTime(2 * SECOND);
   server.groups.set(north, backup);
   await ben.reconnect();
-  server.post(north, cy, { body: 'after' });
+  server.storeMessage(north, cy, { body: 'after' });
   await advanceTime();
   expect(getConversation(ben, north).unreadCount).toBe(1);
 });

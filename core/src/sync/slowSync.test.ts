@@ -14,7 +14,7 @@ import {
 /** Starts a sync on Ben's phone. The server takes its snapshot now, and replies after `delayMs`. */
 async function startSlowSync({ ben, server, time, advanceTime }, delayMs) {
   delayReply(ben, SYNC_ROUTE, time, delayMs);
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   await advanceTime();
 }
 
@@ -64,7 +64,7 @@ test('a live clip plays after 5 s of syncing', async () => {
   await startSlowSync(fixture, MINUTE);
   sendClip(north, 'live');
   await advanceTime(5 * SECOND);
-  expect(ben.speaker.sounding()).toEqual(['live']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['live']);
 });
 
 test('queued clips keep playing during a sync', async () => {
@@ -125,7 +125,7 @@ test('a read event is applied after the older response', async () => {
   const { ben, north, advanceTime, server } = fixture;
   const { seq } = sendMissedClip(fixture, north, 'X');
   await startSlowSync(fixture, SECOND);
-  server.to(ben.id)('read', { conversationId: north, seq });
+  server.createEmitter(ben.id)('read', { conversationId: north, seq });
   await advanceTime(2 * SECOND);
   expect(getConversation(ben, north).unreadCount).toBe(0);
 });
@@ -134,7 +134,7 @@ test('a rename is applied after the response that adds its conversation', async 
   const fixture = await createGroupFixture();
   const { ben, advanceTime, server } = fixture;
   dropEvents(ben, 'conversation');
-  const east = server.group('East', [ben.id]);
+  const east = server.insertGroup('East', [ben.id]);
   await startSlowSync(fixture, SECOND);
   server.renameGroup(east, 'Renamed');
   await advanceTime(2 * SECOND);
@@ -146,7 +146,7 @@ async function overtakeSyncResponse({ isPaused = false } = {}) {
   const { ben, north, advanceTime, sendClip, server, time } = await createGroupFixture();
   if (isPaused) ben.session.playback.pause();
   delayReply(ben, SYNC_ROUTE, time, 10 * SECOND);
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   sendClip(north, 'X');
   await advanceTime();
   sendClip(north, 'Y');
@@ -168,7 +168,7 @@ test('a late response adds only the clips that have not played live', async () =
   const fixture = await createGroupFixture();
   const { ben, north, advanceTime, sendClip, server, time } = fixture;
   delayReply(ben, SYNC_ROUTE, time, 10 * SECOND);
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   sendClip(north, 'live');
   sendMissedClip(fixture, north, 'missed');
   await advanceTime(15 * SECOND);
@@ -181,7 +181,7 @@ test('a late response plays nothing of a conversation that was since removed', a
   const { ben, north, advanceTime, server } = fixture;
   sendMissedClip(fixture, north, 'missed');
   await startSlowSync(fixture, 10 * SECOND);
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await advanceTime(15 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual([]);
 });
@@ -190,7 +190,7 @@ test('a late response does not remove a conversation that was since joined again
   const fixture = await createGroupFixture();
   const { ben, north, advanceTime, server } = fixture;
   dropEvents(ben, 'conversation.gone', 'conversation');
-  server.expel(north, ben.id, 'left');
+  server.removeMembership(north, ben.id, 'left');
   await startSlowSync(fixture, SECOND);
   void ben.session.memberships.join(north);
   await advanceTime(2 * SECOND);
@@ -203,9 +203,9 @@ test('a late response does not restore the name of a deleted user', async () => 
   ben.session.playback.pause();
   sendMissedClip(fixture, north, 'X');
   await startSlowSync(fixture, SECOND);
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await advanceTime(2 * SECOND);
-  expect(ben.session.queue.head().senderName).toBe(DELETED_USER_NAME);
+  expect(ben.session.queue.getHead().senderName).toBe(DELETED_USER_NAME);
   expect(getConversation(ben, north).lastMessage.senderName).toBe(DELETED_USER_NAME);
 });
 
@@ -214,7 +214,7 @@ test('a late response does not restore the block of a deleted user', async () =>
   delayReply(ben, SYNC_ROUTE, time);
   server.setBlocked(ben.id, [cy]);
   await advanceTime();
-  server.to(ben.id)('user.deleted', { userId: cy });
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
   await advanceTime(2 * SECOND);
   expect(ben.session.conversationStore.state.getState().blockedIds).toEqual([]);
 });
@@ -224,7 +224,7 @@ test('a conversation that arrives before the first sync gets its cursor from tha
   await awaitWithFakeTime(ben.client.signOut());
   failSyncRequests(ben, 1);
   await ben.signIn('Ben');
-  const groupId = server.group('Added', [ben.id]);
+  const groupId = server.insertGroup('Added', [ben.id]);
   await advanceTime(5 * SECOND);
   expect(getCursorState(ben, groupId)).toMatchObject({ cursor: 0 });
 });
@@ -245,7 +245,7 @@ test('a profile change is applied after the older response', async () => {
   const { ben, cy, north, advanceTime, server } = fixture;
   sendMissedClip(fixture, north, 'X');
   await startSlowSync(fixture, SECOND);
-  server.to(ben.id)('user.changed', { id: cy, displayName: 'Cyrus', avatarUrl: null });
+  server.createEmitter(ben.id)('user.changed', { id: cy, displayName: 'Cyrus', avatarUrl: null });
   await advanceTime(2 * SECOND);
   expect(getConversation(ben, north).lastMessage.senderName).toBe('Cyrus');
 });

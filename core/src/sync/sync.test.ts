@@ -14,7 +14,7 @@ test('a resync fetches a clip whose event was lost', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   dropEvents(ben, 'message');
   sendClip(north, 'X');
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   await advanceTime(2 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
 });
@@ -33,7 +33,7 @@ test('missed clips of all conversations play in server order', async () => {
 
 test('missed clips in 40 groups take one request besides the audio', async () => {
   const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
-  const groupIds = Array.from({ length: 40 }, () => server.group('Depot', [cy, ben.id]));
+  const groupIds = Array.from({ length: 40 }, () => server.insertGroup('Depot', [cy, ben.id]));
   await advanceTime();
   ben.link.cut();
   for (const groupId of groupIds) sendClip(groupId, 'X');
@@ -78,8 +78,8 @@ test('a phone that restarts before its first sync succeeds plays no history', as
 test('server events do not change the selected conversation', async () => {
   const { ben, north, south, advanceTime, sendClip, server } = await createGroupFixture();
   sendClip(south, 'X');
-  server.group('Added', [ben.id]);
-  server.expel(north, ben.id);
+  server.insertGroup('Added', [ben.id]);
+  server.removeMembership(north, ben.id);
   await advanceTime();
   await ben.restart();
   expect(ben.session.settings.state.getState().tunedTo).toBe(north);
@@ -88,9 +88,9 @@ test('server events do not change the selected conversation', async () => {
 test('a member added while offline hears only the clips sent since', async () => {
   const { ben, cy, advanceTime, sendClip, server } = await createGroupFixture();
   ben.kill();
-  const east = server.group('East', [cy]);
+  const east = server.insertGroup('East', [cy]);
   sendClip(east, 'before');
-  server.admit(east, ben.id);
+  server.addMembership(east, ben.id);
   sendClip(east, 'since');
   await ben.restart();
   await advanceTime(5 * SECOND);
@@ -98,7 +98,7 @@ test('a member added while offline hears only the clips sent since', async () =>
 });
 
 test.each([
-  ['a removal', ({ server, north, ben }) => server.expel(north, ben.id)],
+  ['a removal', ({ server, north, ben }) => server.removeMembership(north, ben.id)],
   ['a mute', ({ server, north, ben }) => server.setMuted(north, ben.id, true)],
   ['a block', ({ server, cy, ben }) => server.setBlocked(ben.id, [cy])],
 ])('%s made while offline silences waiting and missed clips', async (_, applyChange) => {
@@ -118,7 +118,7 @@ test.each([
 
 test('a block removes that sender’s message from the preview', async () => {
   const { ben, cy, north, advanceTime, server } = await createGroupFixture();
-  server.post(north, cy, { body: 'Rude words' });
+  server.storeMessage(north, cy, { body: 'Rude words' });
   server.setBlocked(ben.id, [cy]);
   await advanceTime();
   expect(getConversation(ben, north).lastMessage).toBeNull();
@@ -131,7 +131,7 @@ test('a block applies even while sync requests fail', async () => {
   failSyncRequests(ben);
   server.setBlocked(ben.id, [cy]);
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual([]);
+  expect(ben.speaker.getPlayingClips()).toEqual([]);
 });
 
 test('a resync applies an unblock whose event was lost', async () => {
@@ -140,7 +140,7 @@ test('a resync applies an unblock whose event was lost', async () => {
   await advanceTime();
   dropEvents(ben, 'blocks.changed');
   server.setBlocked(ben.id, []);
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   sendClip(north, 'X');
   await advanceTime(2 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['X']);
@@ -171,7 +171,7 @@ test('records the first of the missed clips that the server skipped', async () =
   const { ben, cy, north, sendClip, server } = await createGroupFixture();
   ben.link.cut();
   const clips = Array.from({ length: 60 }, () => {
-    for (const body of ['1', '2', '3']) server.post(north, cy, { body });
+    for (const body of ['1', '2', '3']) server.storeMessage(north, cy, { body });
     return sendClip(north, 'X');
   });
   await ben.reconnect();
@@ -230,7 +230,8 @@ test('a sync confirms a failed message that the server had stored', async () => 
 
 test('a sync succeeds with more unsent messages than its request can list', async () => {
   const { ben, north, advanceTime, sendClip } = await createGroupFixture();
-  ben.link.refuses = (name) => (name === 'send' ? new ApiError('forbidden', 'No.') : undefined);
+  ben.link.getInjectedError = (name) =>
+    name === 'send' ? new ApiError('forbidden', 'No.') : undefined;
   ben.link.cut();
   for (let count = 0; count <= SYNC_LIMITS.pendingClientIds; count++)
     await ben.session.outbox.addText(north, 'Roger');
@@ -248,7 +249,7 @@ test('a sync reports missed messages only for the conversations that have some',
     reportedIds.push(conversationId),
   );
   ben.link.cut();
-  server.post(north, cy, { body: 'Hi' });
+  server.storeMessage(north, cy, { body: 'Hi' });
   server.renameGroup(south, 'Renamed');
   await ben.reconnect();
   expect(reportedIds).toEqual([north]);
@@ -258,7 +259,7 @@ test('a sync removes a stored conversation that has no cursor', async () => {
   const { ben, north, server } = await createGroupFixture();
   ben.kill();
   ben.disk.values.delete(`farhail.${ben.id}.queue`);
-  server.expel(north, ben.id);
+  server.removeMembership(north, ben.id);
   await ben.restart();
   expect(getConversation(ben, north)).toBeUndefined();
 });
@@ -268,17 +269,17 @@ test('a sync succeeds with receiveAll off and no selected conversation', async (
   const dee = await createTestClient('Dee');
   dee.session.settings.change({ receiveAll: false });
   dee.link.cut();
-  const east = server.group('East', [dee.id]);
+  const east = server.insertGroup('East', [dee.id]);
   await dee.reconnect();
   expect(getConversation(dee, east)).toBeDefined();
 });
 
 test('a sync waits until the server has the positions that were read offline', async () => {
   const { ben, cy, north, advanceTime, server, time } = await createGroupFixture();
-  server.post(north, cy, { body: 'Hi' });
+  server.storeMessage(north, cy, { body: 'Hi' });
   await advanceTime();
   ben.link.cut();
-  const closeChat = ben.session.readTracker.view(north);
+  const closeChat = ben.session.readTracker.viewConversation(north);
   closeChat();
   const { emitWithAck } = ben.session.connection;
   ben.session.connection.emitWithAck = async (name, payload) => {
@@ -295,12 +296,12 @@ test('a clip that stalled offline plays on reconnect, without waiting for its re
   ben.session.playback.pause();
   sendClip(north, 'X');
   await advanceTime();
-  ben.disk.emptyCache();
+  ben.disk.clearCache();
   ben.link.cut();
   ben.session.playback.resume();
   await advanceTime();
   await ben.reconnect();
-  expect(ben.speaker.sounding()).toEqual(['X']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['X']);
 });
 
 test('a sync marks an empty conversation list as loaded', async () => {
@@ -316,7 +317,7 @@ test('a sync applies a sender’s new name to the clips that were already queued
   await advanceTime();
   ben.link.cut();
   server.accounts.get(cy).displayName = 'Cyrus';
-  server.post(north, cy, { body: 'Hi' });
+  server.storeMessage(north, cy, { body: 'Hi' });
   await ben.reconnect();
   expect(ben.session.queue.listClips()).toMatchObject([{ senderName: 'Cyrus' }]);
 });

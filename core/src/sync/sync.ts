@@ -85,7 +85,7 @@ export function createSync(dependencies: Dependencies) {
     try {
       await readTracker.flush();
       const cursors = collectCursors(dependencies);
-      const response = await api.sync(buildSyncRequest(dependencies, cursors), signal);
+      const response = await api.syncConversations(buildSyncRequest(dependencies, cursors), signal);
       if (signal.aborted) return;
       applySyncResponse(dependencies, cursors, response);
       transitionTo({ phase: 'live' });
@@ -130,7 +130,7 @@ export function createSync(dependencies: Dependencies) {
     const conversation = conversationStore.find(conversationId);
     const wasRemoved = removeConversation(conversationId, revision);
     if (wasRemoved && conversation && reason !== 'left')
-      sessionEvents.emit('note', { kind: reason, conversation });
+      sessionEvents.emit('notice', { kind: reason, conversation });
   }
 
   /** Caches the inline audio and sends the receipt, which must never wait in the buffer. */

@@ -31,10 +31,10 @@ test('retries back off', async () => {
 test('a live clip that follows its cursor plays at once after a failure', async () => {
   const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   failSyncRequests(ben);
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   sendClip(north, 'live');
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['live']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['live']);
 });
 
 test('a live clip does not wait for a retry that is in flight', async () => {
@@ -45,7 +45,7 @@ test('a live clip does not wait for a retry that is in flight', async () => {
   await advanceTime(2 * SECOND);
   sendClip(north, 'live');
   await advanceTime();
-  expect(ben.speaker.sounding()).toEqual(['live']);
+  expect(ben.speaker.getPlayingClips()).toEqual(['live']);
 });
 
 test('a live clip behind a gap shortens a long backoff', async () => {
@@ -64,9 +64,9 @@ test('live messages behind a gap do not cause a request each', async () => {
   const { ben, cy, advanceTime, server } = await createGroupFixture();
   failSyncRequests(ben);
   dropEvents(ben, 'conversation');
-  const east = server.group('East', [cy, ben.id]);
+  const east = server.insertGroup('East', [cy, ben.id]);
   for (let count = 0; count < 60; count++) {
-    server.post(east, cy, { body: 'Hi' });
+    server.storeMessage(east, cy, { body: 'Hi' });
     await advanceTime(SECOND);
   }
   expect(countSyncRequests(ben)).toBeGreaterThan(6);
@@ -84,8 +84,8 @@ test('a disconnect cancels the scheduled retry', async () => {
 
 test('a request aborted by a newer sync does not count as a failure', async () => {
   const { ben, advanceTime, server } = await createGroupFixture();
-  server.to(ben.id)('resync');
-  server.to(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
+  server.createEmitter(ben.id)('resync');
   await advanceTime(MINUTE);
   expect(countSyncRequests(ben)).toBe(2);
 });

@@ -90,7 +90,7 @@ export async function captureClip(
 
   const postRoll = Promise.race([
     press.forceStopRequested,
-    new Promise<void>((done) => scheduler.after(POST_ROLL_MS, done)),
+    new Promise<void>((done) => scheduler.runAfter(POST_ROLL_MS, done)),
   ]);
   // The uplink would otherwise be idle until the file is finalized.
   poller?.startPolling(POST_ROLL_POLL_INTERVAL_MS);
@@ -101,15 +101,15 @@ export async function captureClip(
       return new Uint8Array();
     });
     await lastRead;
-    const note = await storeClip({ device, outbox }, conversationId, {
+    const notice = await storeClip({ device, outbox }, conversationId, {
       bytes,
       durationMs,
       levels: computeWaveform(readings),
       loudness: measureLoudness(readings, device.microphone.meterType),
       stream,
     });
-    if (note) stream?.discard();
-    return note ?? (isDigitalSilence(readings) ? { kind: 'silentClip' } : null);
+    if (notice) stream?.discard();
+    return notice ?? (isDigitalSilence(readings) ? { kind: 'silentClip' } : null);
   });
 }
 
@@ -146,10 +146,10 @@ function createRecordingPoller(
   /** Reads now, and then every `intervalMs`. */
   function startPolling(intervalMs: number) {
     lastRead = lastRead
-      .then(async () => stream.append(await recording.readFrom(stream.length())))
+      .then(async () => stream.append(await recording.readFrom(stream.getByteCount())))
       // Bytes that cannot be read now are sent from the finished file.
       .catch((error: unknown) => device.logger.warn('Reading the recording failed', { error }));
-    cancelNextPoll = scheduler.after(intervalMs, () => startPolling(intervalMs));
+    cancelNextPoll = scheduler.runAfter(intervalMs, () => startPolling(intervalMs));
   }
 
   /** Resolves when the last read has ended. */

@@ -1,6 +1,6 @@
 import { SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
-import { memoryKeyValues } from '../../../dev/headless/memoryStores';
+import { createMemoryKeyValueStore } from '../../../dev/headless/memoryStores';
 import { createCueFixture } from '../../../test/support/memory/cueFixture';
 
 /** Ben has selected nothing. `addToGroup` is a dispatcher's invitation. */
@@ -8,8 +8,8 @@ async function createNewMember() {
   const fixture = await createCueFixture();
   const { server, ben, cy, patchConversation, advanceTime } = fixture;
   async function addToGroup(name: string, isPublic = false) {
-    const id = server.group(name, [ben.id, cy]);
-    const notice = { kind: 'added', byName: 'Cy', at: server.timestamp() };
+    const id = server.insertGroup(name, [ben.id, cy]);
+    const notice = { kind: 'added', byName: 'Cy', at: server.getTimestamp() };
     patchConversation(id, { isPublic, notice });
     await advanceTime();
     return id;
@@ -28,7 +28,7 @@ test('only the first private group becomes active', async () => {
 test('the change is announced', async () => {
   const { ben, addToGroup } = await createNewMember();
   await addToGroup('Fleet');
-  expect(ben.notes).toMatchObject([{ kind: 'groupActivated', conversation: { name: 'Fleet' } }]);
+  expect(ben.notices).toMatchObject([{ kind: 'groupActivated', conversation: { name: 'Fleet' } }]);
 });
 
 test('the change waits for the end of a hold', async () => {
@@ -60,7 +60,7 @@ test('the active conversation stored by an earlier release counts as selected', 
     tunedTo: south,
     dismissedWelcomes: [],
   };
-  const storage = memoryKeyValues();
+  const storage = createMemoryKeyValueStore();
   await storage.set(`farhail.${ben.id}.settings`, `{"format":1}\n${JSON.stringify(stored)}`);
   const upgradedPhone = await createTestClient('Ben', { storage });
   await addToGroup('Fleet');

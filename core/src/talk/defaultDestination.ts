@@ -36,7 +36,7 @@ export function manageDefaultDestination(dependencies: Dependencies) {
     if (firstGroup) {
       settings.selectConversation(firstGroup.id);
       if (tunedTo && tunedTo !== firstGroup.id)
-        sessionEvents.emit('note', { kind: 'groupActivated', conversation: firstGroup });
+        sessionEvents.emit('notice', { kind: 'groupActivated', conversation: firstGroup });
     } else if (mostRecent && !tunedTo) {
       settings.change({ tunedTo: mostRecent.id, isSelectionProvisional: true });
     }

@@ -29,8 +29,8 @@ test('a clip goes to the conversation shown at the press', async () => {
   ana.session.pushToTalk.release();
   await advanceTime();
 
-  expect(server.messagesIn(north)).toMatchObject([{ durationMs: 4000 + POST_ROLL_MS }]);
-  expect(server.messagesIn(south)).toEqual([]);
+  expect(server.listMessages(north)).toMatchObject([{ durationMs: 4000 + POST_ROLL_MS }]);
+  expect(server.listMessages(south)).toEqual([]);
 });
 
 test.each([
@@ -72,7 +72,7 @@ test('the press that opens the permission prompt sends nothing, and the next hol
   await ana.restart();
   await ana.talk(north, 'prompt', 600);
   await advanceTime(2 * SECOND);
-  expect([getPhase(ana), ana.microphone.isOn, ana.notes]).toEqual(['idle', false, []]);
+  expect([getPhase(ana), ana.microphone.isOn, ana.notices]).toEqual(['idle', false, []]);
 
   await ana.talk(north, 'allowed');
   await advanceTime(2 * SECOND);
@@ -94,7 +94,7 @@ test('a microphone allowed in system settings is noticed on return', async () =>
 
 test('the recording phase waits for a slow recorder, and all that follows it is in the clip', async () => {
   const { ana, ben, north, advanceTime } = await createGroupFixture();
-  ana.microphone.startsInMs = 700;
+  ana.microphone.startDelayMs = 700;
   ana.session.pushToTalk.press(north);
   expect(getPhase(ana)).toBe('opening');
   await advanceTime(699);
@@ -110,13 +110,13 @@ test('the recording phase waits for a slow recorder, and all that follows it is 
 
 test('a recorder that starts after the release is stopped', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  ana.microphone.startsInMs = 700;
+  ana.microphone.startDelayMs = 700;
   await ana.talk(north, 'late', 300);
   await advanceTime(SECOND);
 
   expect([getPhase(ana), ana.microphone.isOn]).toEqual(['idle', false]);
-  expect(ana.notes).toEqual([{ kind: 'tooShort' }]);
-  expect(server.messagesIn(north)).toEqual([]);
+  expect(ana.notices).toEqual([{ kind: 'tooShort' }]);
+  expect(server.listMessages(north)).toEqual([]);
 });
 
 test.each([
@@ -130,9 +130,9 @@ test.each([
   ana.session.pushToTalk[end]();
   await advanceTime(SECOND);
 
-  expect(ana.notes).toEqual(notes);
+  expect(ana.notices).toEqual(notes);
   expect(ana.microphone.isOn).toBe(false);
-  expect([...server.slots, ...server.messagesIn(north), ...ana.disk.files]).toEqual([]);
+  expect([...server.slots, ...server.listMessages(north), ...ana.disk.files]).toEqual([]);
 });
 
 test('a hold interrupted while the finger rests on Cancel is not sent, and the next one is', async () => {
@@ -149,7 +149,7 @@ test('a hold interrupted while the finger rests on Cancel is not sent, and the n
 test('a hold of exactly half a second is sent', async () => {
   const { ana, north, server } = await createGroupFixture();
   await ana.talk(north, 'yes', CLIP.minMs);
-  expect(server.messagesIn(north)).toHaveLength(1);
+  expect(server.listMessages(north)).toHaveLength(1);
 });
 
 test('at 60 s the clip is sent once, and the finger still down records nothing more', async () => {
@@ -161,13 +161,13 @@ test('at 60 s the clip is sent once, and the finger still down records nothing m
   await advanceTime(5 * SECOND);
   ana.session.pushToTalk.release();
   await advanceTime(SECOND);
-  expect(server.messagesIn(north)).toMatchObject([{ durationMs: CLIP.maxMs }]);
-  expect(ana.notes).toEqual([]);
+  expect(server.listMessages(north)).toMatchObject([{ durationMs: CLIP.maxMs }]);
+  expect(ana.notices).toEqual([]);
 });
 
 test('holds and taps in quick succession never open the microphone twice', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
-  ana.microphone.startsInMs = 80;
+  ana.microphone.startDelayMs = 80;
   for (const holdMs of [1000, 20, 0, 90, 1000, 1000]) {
     ana.session.pushToTalk.press(north);
     await advanceTime(holdMs);
@@ -175,8 +175,8 @@ test('holds and taps in quick succession never open the microphone twice', async
   }
   await advanceTime(SECOND);
 
-  expect(server.messagesIn(north)).toHaveLength(3);
-  expect(ana.notes).toEqual(Array(3).fill({ kind: 'tooShort' }));
+  expect(server.listMessages(north)).toHaveLength(3);
+  expect(ana.notices).toEqual(Array(3).fill({ kind: 'tooShort' }));
   expect(ana.microphone.isOn).toBe(false);
 });
 
@@ -188,7 +188,7 @@ test.each([
   const { ana, ben, north, advanceTime, sendClip, server } = await createGroupFixture();
   ana.microphone.fault = fault;
   await ana.talk(north, 'lost');
-  expect(ana.notes).toEqual([{ kind: 'recorderFailed' }]);
+  expect(ana.notices).toEqual([{ kind: 'recorderFailed' }]);
   expect([...server.slots]).toEqual([]);
 
   ana.microphone.fault = null;
@@ -204,8 +204,8 @@ test('a full disk is reported at once, and nobody gets half a clip', async () =>
   ana.disk.isFull = true;
   await ana.talk(north, 'no room');
 
-  expect(ana.notes).toEqual([{ kind: 'clipNotStored' }]);
-  expect([...server.slots, ...server.messagesIn(north)]).toEqual([]);
+  expect(ana.notices).toEqual([{ kind: 'clipNotStored' }]);
+  expect([...server.slots, ...server.listMessages(north)]).toEqual([]);
 });
 
 test('the waveform follows how loud the talker really was', async () => {
@@ -219,7 +219,7 @@ test('the waveform follows how loud the talker really was', async () => {
   await ana.session.pushToTalk.interruptRecording();
   await advanceTime();
 
-  expect(server.messagesIn(north)[0].levels).toEqual(
+  expect(server.listMessages(north)[0].levels).toEqual(
     [0, 50, 100].flatMap((level) => Array(8).fill(level)),
   );
 });
@@ -247,7 +247,7 @@ test('a clock set back in mid-hold does not lose the clip', async () => {
 
 test('a press released before the recorder is ready gives no haptic', async () => {
   const { ana, north, advanceTime } = await createGroupFixture();
-  ana.microphone.startsInMs = 700;
+  ana.microphone.startDelayMs = 700;
   await ana.talk(north, 'late', 300);
   await advanceTime(SECOND);
   expect(ana.haptics).toEqual([]);
@@ -264,13 +264,13 @@ test('a clip of digital silence is sent with a warning', async () => {
   const { ana, north, server } = await createGroupFixture();
   ana.microphone.decibels = -160;
   await ana.talk(north, 'silence', 5 * SECOND);
-  expect(server.messagesIn(north)).toHaveLength(1);
-  expect(ana.notes).toEqual([{ kind: 'silentClip' }]);
+  expect(server.listMessages(north)).toHaveLength(1);
+  expect(ana.notices).toEqual([{ kind: 'silentClip' }]);
 });
 
 test('a very quiet clip is sent without a warning', async () => {
   const { ana, north } = await createGroupFixture();
   ana.microphone.decibels = -70;
   await ana.talk(north, 'whisper');
-  expect(ana.notes).toEqual([]);
+  expect(ana.notices).toEqual([]);
 });

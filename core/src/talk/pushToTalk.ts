@@ -38,7 +38,7 @@ export function createPushToTalk(dependencies: Dependencies) {
 
   function reportFailure(error: unknown) {
     device.logger.error('Microphone call failed', { error });
-    sessionEvents.emit('note', { kind: 'recorderFailed' });
+    sessionEvents.emit('notice', { kind: 'recorderFailed' });
   }
 
   async function storePermission(result: Promise<Permission>): Promise<Permission> {
@@ -46,17 +46,17 @@ export function createPushToTalk(dependencies: Dependencies) {
     return access.getState().permission;
   }
   const requestAccess = () => storePermission(device.microphone.requestAccess());
-  const checkPermission = () => storePermission(device.microphone.permission());
+  const checkPermission = () => storePermission(device.microphone.getPermission());
 
   async function recordPress(press: Press) {
     const { conversationId } = press;
     try {
-      const note = await captureClip(dependencies, press, {
+      const notice = await captureClip(dependencies, press, {
         onRecordingStarted: (startedAt) =>
           state.setState({ phase: 'recording', conversationId, startedAt }, true),
         onLevel: (level) => meter.setState({ level }),
       });
-      if (note) sessionEvents.emit('note', note);
+      if (notice) sessionEvents.emit('notice', notice);
     } catch (error) {
       press.end('interrupted');
       reportFailure(error);
@@ -92,7 +92,7 @@ export function createPushToTalk(dependencies: Dependencies) {
         scheduler.now,
         () => cancelTargetState.getState().isOnCancel,
       );
-      const unmutePlayback = playback.silence();
+      const unmutePlayback = playback.acquireMuteLock();
       const releaseKeepAwake = device.keepScreenAwake();
       latestPress = press;
       pendingPresses.add(press);

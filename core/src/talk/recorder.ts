@@ -13,8 +13,8 @@ export async function startRecording(
   const runWithTimeout = <Result>(step: Promise<Result>) =>
     new Promise<Result>((resolve, reject) => {
       // Two timers, so that half the timeout remains after the app was suspended.
-      let cancel = scheduler.after(RECORDER_TIMEOUT_MS / 2, () => {
-        cancel = scheduler.after(RECORDER_TIMEOUT_MS / 2, () =>
+      let cancel = scheduler.runAfter(RECORDER_TIMEOUT_MS / 2, () => {
+        cancel = scheduler.runAfter(RECORDER_TIMEOUT_MS / 2, () =>
           reject(new Error('The recorder timed out.')),
         );
       });

@@ -22,7 +22,7 @@ export function trackReplyTarget({ scheduler, playback, conversationStore }: Dep
     // A saved voice outlives its conversation.
     if (!conversationStore.find(conversationId)) return;
     const setTarget = () => state.setState({ conversationId });
-    if (state.getState().conversationId) scheduler.after(RETARGET_DELAY_MS, setTarget);
+    if (state.getState().conversationId) scheduler.runAfter(RETARGET_DELAY_MS, setTarget);
     else setTarget();
   });
 

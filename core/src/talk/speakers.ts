@@ -25,7 +25,7 @@ export function trackSpeakers({ device, connection, scheduler }: Dependencies) {
     if (speaking) {
       timeoutDisposers.set(
         key,
-        scheduler.after(SPEAKING_TIMEOUT_MS, () => setSpeaking(conversationId, userId, false)),
+        scheduler.runAfter(SPEAKING_TIMEOUT_MS, () => setSpeaking(conversationId, userId, false)),
       );
     }
     const otherSpeakerIds = state.getState()[conversationId]?.filter((id) => id !== userId) ?? [];

@@ -27,7 +27,7 @@ export function createScheduler(clock: Clock) {
     return reading + monotonicOffsetMs;
   }
 
-  function after(delayMs: number, callback: () => void): Disposer {
+  function runAfter(delayMs: number, callback: () => void): Disposer {
     if (isStopped) return () => {};
     const cancel = () => {
       deadlines.delete(deadline);
@@ -45,7 +45,7 @@ export function createScheduler(clock: Clock) {
   }
 
   return {
-    after,
+    runAfter,
     now,
     /** The server's time, for ages and expiry. */
     serverNow: () => now() + serverOffsetMs,
@@ -61,7 +61,7 @@ export function createScheduler(clock: Clock) {
         clear: () => cancel?.(),
         set(delayMs: number) {
           cancel?.();
-          cancel = after(delayMs, callback);
+          cancel = runAfter(delayMs, callback);
         },
       };
     },

@@ -18,7 +18,7 @@ export function createBrowserMicrophone(context: AudioContext): Microphone {
   return {
     meterType: 'average',
 
-    async permission() {
+    async getPermission() {
       const { state } = await navigator.permissions.query({ name: 'microphone' });
       return state === 'prompt' ? 'undetermined' : state;
     },

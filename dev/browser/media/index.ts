@@ -12,7 +12,7 @@ const toPermission = ({ status }: PermissionResponse) => PERMISSIONS[status];
 export const createBrowserMediaTools = (microphone: Access): MediaTools => ({
   library: browserLibrary,
   camera: {
-    permission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+    getPermission: () => Camera.getCameraPermissionsAsync().then(toPermission),
     requestAccess: () => Camera.requestCameraPermissionsAsync().then(toPermission),
   },
   microphone,

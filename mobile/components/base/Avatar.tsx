@@ -45,7 +45,7 @@ export function Avatar({ name, url, size = 48, isGroup }: Props) {
         <Image
           alt=""
           accessibilityLabel=""
-          source={{ uri: url.startsWith('/') ? api.resolve(url) : url, cacheKey }}
+          source={{ uri: url.startsWith('/') ? api.resolveUrl(url) : url, cacheKey }}
           recyclingKey={cacheKey}
           onLoad={() => setLoadedKey(cacheKey)}
           style={StyleSheet.absoluteFill}

@@ -61,7 +61,7 @@ function Outgoing({ call: { conversationId, state } }: { call: QuickCall }) {
         {...peerProps}
         status={state === 'declined' ? 'declined your call' : 'didn’t answer'}
       >
-        <Button label="Call again" icon="call" onPress={() => calls.ring(conversationId)} />
+        <Button label="Call again" icon="call" onPress={() => calls.placeCall(conversationId)} />
         <Button label="Back to Talk" kind="second" onPress={calls.hangUp} />
       </CallCard>
     );

@@ -1,4 +1,4 @@
-import { metresPerPixel, ZOOM, zoomedBy, type MapCamera } from '@farhail/core';
+import { computeMetresPerPixel, ZOOM, zoomCamera, type MapCamera } from '@farhail/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDistance } from '../../utils/mapLabels';
@@ -35,13 +35,13 @@ export function MapControls({ view, onAnimateCamera, onFit, onLocate }: Props) {
           icon="add"
           label="Zoom in"
           disabled={view.zoom >= ZOOM.max}
-          onPress={() => onAnimateCamera(zoomedBy(view, 1))}
+          onPress={() => onAnimateCamera(zoomCamera(view, 1))}
         />
         <IconButton
           icon="remove"
           label="Zoom out"
           disabled={view.zoom <= ZOOM.min}
-          onPress={() => onAnimateCamera(zoomedBy(view, -1))}
+          onPress={() => onAnimateCamera(zoomCamera(view, -1))}
         />
       </Floating>
     </View>
@@ -50,7 +50,7 @@ export function MapControls({ view, onAnimateCamera, onFit, onLocate }: Props) {
 
 /** With no streets, only this tells how far apart the pins are. */
 export function ScaleBar({ view }: { view: MapCamera }) {
-  const longest = LONGEST_SCALE * metresPerPixel(view);
+  const longest = LONGEST_SCALE * computeMetresPerPixel(view);
   const unit = 10 ** Math.floor(Math.log10(longest));
   const metres = unit * ([5, 2].find((step) => step * unit <= longest) ?? 1);
   return (

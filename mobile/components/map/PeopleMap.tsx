@@ -47,10 +47,10 @@ export function PeopleMap({ size, pins, ownFix, sentLocation }: Props) {
   const zoom = Math.floor(view.zoom);
 
   const memberMarkers = useMemo(() => {
-    function openCluster({ members, splitsAt }: Cluster<Pin>) {
-      if (splitsAt === null) return setOpenIds(members.map(({ userId }) => userId));
+    function openCluster({ members, expansionZoom }: Cluster<Pin>) {
+      if (expansionZoom === null) return setOpenIds(members.map(({ userId }) => userId));
       const clusterCamera = fitBounds(members, paddedSize, ZOOM.max);
-      animateCamera({ ...clusterCamera, zoom: Math.max(clusterCamera.zoom, splitsAt) });
+      animateCamera({ ...clusterCamera, zoom: Math.max(clusterCamera.zoom, expansionZoom) });
     }
     return computeClusters(pins, zoom, CLUSTER_RADIUS).map((cluster) => ({
       ...cluster,

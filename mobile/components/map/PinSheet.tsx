@@ -1,4 +1,4 @@
-import { isRoughFix, metresBetween, type Pin } from '@farhail/core';
+import { isRoughFix, computeDistanceMetres, type Pin } from '@farhail/core';
 import type { Position } from '@farhail/protocol';
 import { memo } from 'react';
 import { formatDistance, formatRoughPosition, formatPinAge } from '../../utils/mapLabels';
@@ -26,7 +26,7 @@ export function PinSheet({ pins, ownFix, onClose }: Props) {
           name={pin.displayName}
           url={pin.avatarUrl}
           detail={joinWithSeparator(
-            ownFix && `${formatDistance(metresBetween(ownFix, pin))} away`,
+            ownFix && `${formatDistance(computeDistanceMetres(ownFix, pin))} away`,
             `Seen ${formatPinAge(pin)}`,
             isRoughFix(pin) && formatRoughPosition(pin),
           )}

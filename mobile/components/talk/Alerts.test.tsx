@@ -10,7 +10,7 @@ const getDeleteButton = () => screen.getByRole('button', { name: 'Delete 1 damag
 
 test('Delete is briefly disabled when it moves to the position of Retry all', async () => {
   const { server, ana, south, advanceTime, pressButton } = await renderApp();
-  server.expel(south, ana.id);
+  server.removeMembership(south, ana.id);
   await act(async () => {
     ana.session.outbox.state.setState({ corruptCount: 1 });
     void ana.session.outbox.addText(south, 'Rejected');

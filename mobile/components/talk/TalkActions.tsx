@@ -15,7 +15,7 @@ export function TalkActions({ conversation }: { conversation: Conversation }) {
           icon="call"
           label={`Call ${getConversationTitle(conversation)}`}
           tone="foregroundPrimary"
-          onPress={() => calls.ring(id)}
+          onPress={() => calls.placeCall(id)}
         />
       )}
       <IconButton icon="map" label="Open map" onPress={() => navigateTo.map(id)} />

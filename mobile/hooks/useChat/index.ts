@@ -18,7 +18,7 @@ export function useChat(params: StackRoutes['Chat']) {
   const welcome = useWelcome(conversation, messageTimeline);
   useFocusEffect(
     useCallback(
-      () => (isMember ? readTracker.view(conversationId) : undefined),
+      () => (isMember ? readTracker.viewConversation(conversationId) : undefined),
       [readTracker, conversationId, isMember],
     ),
   );

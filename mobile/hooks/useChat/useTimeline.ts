@@ -12,7 +12,7 @@ const CONTEXT_MESSAGE_COUNT = 20;
 
 /** Returns Chat's message rows, and loads the page that has `atSeq`. */
 export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMember: boolean) {
-  const { getTimeline, outbox, asLocalMessage } = useClientSession();
+  const { getTimeline, outbox, toLocalMessage } = useClientSession();
   const firstSeq = useConversationSelector(conversationId, (conversation) => conversation.firstSeq);
   const timeline = useMemo(() => getTimeline(conversationId), [getTimeline, conversationId]);
   useEffect(() => (isMember ? timeline.subscribe() : undefined), [timeline, isMember]);
@@ -24,8 +24,8 @@ export function useTimeline({ conversationId, atSeq }: StackRoutes['Chat'], isMe
   );
   const hasOldest = (ranges[0]?.[0] ?? Infinity) <= (firstSeq ?? 0);
   const rows = useMemo(
-    () => buildTimelineRows(messages, unsent.map(asLocalMessage), hasOldest, ranges),
-    [messages, unsent, asLocalMessage, hasOldest, ranges],
+    () => buildTimelineRows(messages, unsent.map(toLocalMessage), hasOldest, ranges),
+    [messages, unsent, toLocalMessage, hasOldest, ranges],
   );
 
   const isTargetMissing = atSeq !== undefined && !hasSeq(ranges, atSeq);

@@ -39,7 +39,7 @@ export function createMicrophone(session: AudioSession, logger: Logger): Microph
   return {
     // expo-audio reads `maxAmplitude` on Android and `averagePower` on iOS.
     meterType: Platform.OS === 'android' ? 'peak' : 'average',
-    permission: () => getRecordingPermissionsAsync().then(toPermission),
+    getPermission: () => getRecordingPermissionsAsync().then(toPermission),
     requestAccess: () => requestRecordingPermissionsAsync().then(toPermission),
     open: (events) => openRecording(session, logger, events),
   };

@@ -7,7 +7,7 @@ import type { Access, MediaTools } from './types';
 import { CameraPreview } from './CameraPreview';
 
 const camera: Access = {
-  permission: () => Camera.getCameraPermissionsAsync().then(toPermission),
+  getPermission: () => Camera.getCameraPermissionsAsync().then(toPermission),
   requestAccess: () => Camera.requestCameraPermissionsAsync().then(toPermission),
 };
 

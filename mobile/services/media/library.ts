@@ -9,7 +9,7 @@ import type { MediaTools } from './types';
 const MEDIA_TYPES = { photo: 'images', video: 'videos' } as const;
 
 export const library: MediaTools['library'] = {
-  permission: () => getMediaLibraryPermissionsAsync().then(toPermission),
+  getPermission: () => getMediaLibraryPermissionsAsync().then(toPermission),
   requestAccess: () => requestMediaLibraryPermissionsAsync().then(toPermission),
 
   async pick(kinds) {

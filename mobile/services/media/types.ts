@@ -40,7 +40,7 @@ export interface MediaProcessor {
   discard(uri: string): void;
 }
 
-export type Access = Pick<Microphone, 'permission' | 'requestAccess'>;
+export type Access = Pick<Microphone, 'getPermission' | 'requestAccess'>;
 
 export interface CameraHandle {
   takePhoto(): Promise<string>;

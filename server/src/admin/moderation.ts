@@ -11,7 +11,7 @@ import {
 } from '../db/schema';
 import { runInTransaction, type TransactionContext } from '../domain/transaction';
 import { updateConversationRow } from '../domain/groups/conversationRows';
-import { lockConversation } from '../domain/guard';
+import { lockConversation } from '../domain/memberAccess';
 import { deleteMessagesWhere } from '../domain/messageDeletion';
 import { deleteSessions } from '../domain/sessionDeletion';
 import type { Services } from '../services';

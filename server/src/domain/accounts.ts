@@ -5,7 +5,7 @@ import { prepareQuery } from '../db/prepareQuery';
 import { sessions, users } from '../db/schema';
 import type { QueryContext } from '../services';
 import { generateCode } from './generateCode';
-import { toAccount } from './people';
+import { toAccount } from './profiles';
 import { createUnauthorizedError, type Principal } from './sessions';
 
 export async function findOrInsertUser(db: Database, email: string) {

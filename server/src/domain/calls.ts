@@ -15,9 +15,9 @@ import type { QueryContext, Services } from '../services';
 import { getMemberIds } from './recipients';
 import { runInTransaction, type TransactionContext } from './transaction';
 import { emitOwnConversationView } from './conversationView';
-import { isMembership, lockConversation, requireSender } from './guard';
+import { isMembership, lockConversation, requireSender } from './memberAccess';
 import type { UrlSigner } from './urlSigner';
-import { personColumns, toPublicProfile } from './people';
+import { profileColumns, toPublicProfile } from './profiles';
 
 const OUTCOMES = { answer: 'answered', decline: 'declined', cancel: 'missed' } as const;
 type Outcome = (typeof OUTCOMES)[CallReply['action']];
@@ -32,7 +32,7 @@ export const isCallWith = (userId: string | SQLWrapper) =>
 function selectCalls(db: Database, condition: SQL | undefined) {
   const { id, conversationId, state, expiresAt } = calls;
   return db
-    .select({ id, conversationId, state, expiresAt, caller: personColumns })
+    .select({ id, conversationId, state, expiresAt, caller: profileColumns })
     .from(calls)
     .innerJoin(users, eq(users.id, calls.callerId))
     .where(condition);

@@ -20,12 +20,17 @@ import {
 } from '../db/schema';
 import { isAnyOf } from '../db/sql';
 import type { QueryContext, Services } from '../services';
-import { isMembership, createConversationNotFoundError, peerId, visibleFromSeq } from './guard';
+import {
+  isMembership,
+  createConversationNotFoundError,
+  peerId,
+  visibleFromSeq,
+} from './memberAccess';
 import { isHeardRowOfMember } from './heard/heardClips';
 import type { UrlSigner } from './urlSigner';
 import { toMessage } from './messageView';
-import { personColumns, toPublicProfile } from './people';
-import { areUnblockedContacts, blockedBy } from './relations';
+import { profileColumns, toPublicProfile } from './profiles';
+import { areUnblockedContacts, selectBlockedIds } from './relations';
 import { incrementMembershipRevisions } from './revisions';
 
 const lastMessages = alias(messages, 'last_messages');
@@ -37,7 +42,7 @@ const isVisibleToMember = and(
   gte(messages.seq, visibleFromSeq),
   isNotDeleted,
   // As `not exists`, this would be a join, for which PostgreSQL reads and sorts the whole history.
-  sql`(${messages.senderId} = any(${blockedBy(memberships.userId)})) is not true`,
+  sql`(${messages.senderId} = any(${selectBlockedIds(memberships.userId)})) is not true`,
 );
 
 const canBeUnread = and(
@@ -81,7 +86,7 @@ function selectViews(db: Database, condition: SQL | undefined) {
     .select({
       conversation: conversationColumns,
       membership: memberships,
-      peer: personColumns,
+      peer: profileColumns,
       last: lastMessages,
       sender: { displayName: senders.displayName, avatarFile: senders.avatarFile },
       firstSeq: visibleFromSeq,

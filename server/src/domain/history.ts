@@ -4,9 +4,9 @@ import type { Database } from '../db/database';
 import { prepareQuery } from '../db/prepareQuery';
 import { memberships, messages, users } from '../db/schema';
 import type { QueryContext } from '../services';
-import { isMembership, type MemberAccess } from './guard';
+import { isMembership, type MemberAccess } from './memberAccess';
 import { toMessage } from './messageView';
-import { personColumns } from './people';
+import { profileColumns } from './profiles';
 import { hasBlocked } from './relations';
 
 const prepareRangeQuery = (order: SQL) =>
@@ -14,7 +14,7 @@ const prepareRangeQuery = (order: SQL) =>
     db
       .select({
         message: messages,
-        sender: personColumns,
+        sender: profileColumns,
         isHidden: hasBlocked(userId, messages.senderId),
       })
       .from(messages)

@@ -4,7 +4,7 @@ import { conversations, isNotDeleted, messages, slots } from '../db/schema';
 import { isAnyOf, getOnlyRow } from '../db/sql';
 import type { Services } from '../services';
 import { runInTransaction, type TransactionContext } from './transaction';
-import { lockConversation } from './guard';
+import { lockConversation } from './memberAccess';
 import { deleteSlots } from './media/slots';
 import { getMemberIds } from './recipients';
 import { NEXT_DELETION_REVISION } from './revisions';

@@ -2,7 +2,7 @@ import { ApiError, DELETED_USER_NAME, type Message } from '@farhail/protocol';
 import type { StoredMessage } from '../db/schema';
 import type { UrlSigner } from './urlSigner';
 import { splitFileName } from './media/formats';
-import type { ProfileRow } from './people';
+import type { ProfileRow } from './profiles';
 
 /** Throws `message_deleted` for a deleted message, which is the answer to a repeat of its `send`. */
 export function toMessage(

@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { prepareQuery } from '../db/prepareQuery';
 import { blocks, contacts, conversations, memberships } from '../db/schema';
 import { isAnyOf } from '../db/sql';
-import { peerId } from './guard';
+import { peerId } from './memberAccess';
 import { areUnblockedContacts } from './relations';
 
 export interface PresenceWatcher {

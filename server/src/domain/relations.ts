@@ -26,7 +26,7 @@ export const areUnblockedContacts = (firstId: UserIdExpression, secondId: UserId
     and not ${eitherHasBlocked(firstId, secondId)}
   )`;
 
-export const blockedBy = (blockerId: UserIdExpression) =>
+export const selectBlockedIds = (blockerId: UserIdExpression) =>
   sql`array(select ${blocks.blockedId} from ${blocks} where ${eq(blocks.blockerId, blockerId)})`;
 
 // The join excludes blocks against deleted accounts.

@@ -62,7 +62,7 @@ export async function recordSessionUse(db: Database, sessionIds: string[]) {
     .where(inArray(sessions.id, outdatedIds));
 }
 
-const selectCaller = prepareQuery((db, tokenHash) =>
+const selectPrincipal = prepareQuery((db, tokenHash) =>
   db
     .select({
       principal: { userId: sessions.userId, sessionId: sessions.id },
@@ -75,7 +75,7 @@ const selectCaller = prepareQuery((db, tokenHash) =>
 export async function requirePrincipal(db: Database, token: unknown): Promise<Principal> {
   if (typeof token !== 'string') throw createUnauthorizedError();
   const tokenHash = hashToken(token);
-  const [session] = await selectCaller(db, tokenHash);
+  const [session] = await selectPrincipal(db, tokenHash);
   if (session?.isLastUseOutdated) await recordSessionUse(db, [session.principal.sessionId]);
   if (session) return session.principal;
   const matchCount = await db.$count(
@@ -85,7 +85,7 @@ export async function requirePrincipal(db: Database, token: unknown): Promise<Pr
   throw matchCount > 0 ? createAccountDeletedError() : createUnauthorizedError();
 }
 
-/** Makes `requireCaller` report the deletion for each token of `userId` once its sessions are gone. */
+/** Makes `requirePrincipal` report the deletion for each token of `userId` once its sessions are gone. */
 export async function recordDeletedAccountTokens(tx: Database, userId: string) {
   const tokenHashes = tx
     .select({ tokenHash: sessions.tokenHash })

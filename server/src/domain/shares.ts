@@ -11,8 +11,8 @@ import { prepareQuery } from '../db/prepareQuery';
 import { memberships, sessions, shares, users, type ShareRow } from '../db/schema';
 import type { QueryContext, Services } from '../services';
 import { runInTransaction, lockUsers, type TransactionContext } from './transaction';
-import { lockConversation, requireSender } from './guard';
-import { personColumns, toPublicProfile } from './people';
+import { lockConversation, requireSender } from './memberAccess';
+import { profileColumns, toPublicProfile } from './profiles';
 import { eitherHasBlocked } from './relations';
 import { createUnauthorizedError, type Principal } from './sessions';
 
@@ -31,7 +31,7 @@ export async function getVisibleShares(
   condition: SQL | undefined,
 ): Promise<LocationShare[]> {
   const rows = await db
-    .select({ share: shares, person: personColumns })
+    .select({ share: shares, person: profileColumns })
     .from(shares)
     .innerJoin(users, eq(users.id, shares.userId))
     .innerJoin(memberships, eq(memberships.conversationId, shares.conversationId))

@@ -7,10 +7,10 @@ import { getOnlyRow } from '../db/sql';
 import { isDependencyError } from '../errors';
 import type { QueryContext, Services } from '../services';
 import { getRecipients, listRecipientIds, type Recipients } from './recipients';
-import { lockConversation, requireSender } from './guard';
-import { lockSealedSlot, markSlotsConsumed } from './media/slots';
+import { lockConversation, requireSender } from './memberAccess';
+import { lockStoredSlot, markSlotsConsumed } from './media/slots';
 import { toMessage } from './messageView';
-import { personColumns } from './people';
+import { profileColumns } from './profiles';
 import { createUnauthorizedError } from './sessions';
 
 const LOCK_RETRY_DELAY_MS = SECOND;
@@ -23,7 +23,7 @@ export interface StoreMessageResult {
 
 const selectDuplicateMessage = prepareQuery((db, senderId, clientId) =>
   db
-    .select({ sender: personColumns, message: messages })
+    .select({ sender: profileColumns, message: messages })
     .from(users)
     .leftJoin(messages, and(eq(messages.senderId, users.id), eq(messages.clientId, clientId)))
     .where(eq(users.id, senderId)),
@@ -47,9 +47,9 @@ export async function findDuplicateMessage(
 async function getMessageContent(tx: Database, senderId: string, request: SendRequest) {
   if (request.kind === 'text') return { slotKeys: [], body: request.body };
   if (request.kind === 'location') return { slotKeys: [], lat: request.lat, lng: request.lng };
-  const media = await lockSealedSlot(tx, request.mediaKey, senderId, request.kind);
+  const media = await lockStoredSlot(tx, request.mediaKey, senderId, request.kind);
   const posterKey = request.kind === 'video' ? request.posterKey : undefined;
-  const poster = posterKey ? await lockSealedSlot(tx, posterKey, senderId, 'photo') : undefined;
+  const poster = posterKey ? await lockStoredSlot(tx, posterKey, senderId, 'photo') : undefined;
   return {
     slotKeys: poster ? [media.key, poster.key] : [media.key],
     mediaFile: media.file,

@@ -2,7 +2,7 @@ import { ERROR_STATUS, ApiError, SECOND, type ErrorResponse } from '@farhail/pro
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { toErrorBody } from '../errors';
 
-export const refuseUnknownRoute: RequestHandler = () => {
+export const handleUnknownRoute: RequestHandler = () => {
   throw new ApiError('not_found', 'There is nothing at this address.');
 };
 
@@ -10,9 +10,9 @@ export const handleError: ErrorRequestHandler = (thrown: unknown, request, respo
   // The router throws this for a path with a broken escape.
   const error =
     thrown instanceof URIError ? new ApiError('invalid', 'The address is not valid.') : thrown;
-  const problem = toErrorBody(error, request.log);
+  const errorBody = toErrorBody(error, request.log);
   if (response.headersSent) return void response.destroy();
-  if (problem.retryAfterMs)
-    response.set('Retry-After', String(Math.ceil(problem.retryAfterMs / SECOND)));
-  response.status(ERROR_STATUS[problem.code]).json({ error: problem } satisfies ErrorResponse);
+  if (errorBody.retryAfterMs)
+    response.set('Retry-After', String(Math.ceil(errorBody.retryAfterMs / SECOND)));
+  response.status(ERROR_STATUS[errorBody.code]).json({ error: errorBody } satisfies ErrorResponse);
 };

@@ -20,7 +20,7 @@ interface Schemas<Params, Query, Body> {
 
 type Action<Input> = (input: Input, services: Services) => Promise<unknown>;
 
-function reply(response: Response, result: unknown) {
+function sendResult(response: Response, result: unknown) {
   response.set('Cache-Control', 'no-store');
   if (result === undefined) response.status(204).end();
   else response.json(result);
@@ -40,9 +40,9 @@ export function createAuthenticatedHandler<Params = undefined, Query = undefined
     const query = (schemas.query && parse(schemas.query, request.query)) as Query;
     const body = (schemas.body && parse(schemas.body, await readJson(request, response))) as Body;
     try {
-      reply(response, await action({ params, query, body, principal }, services));
+      sendResult(response, await action({ params, query, body, principal }, services));
     } catch (error) {
-      // The session ended during the action. `requireCaller` throws the error that says why.
+      // The session ended during the action. `requirePrincipal` throws the error that says why.
       if (error instanceof ApiError && error.code === 'unauthorized')
         await requirePrincipal(services.db, token);
       throw error;
@@ -60,6 +60,6 @@ export function createPublicHandler<Body>(
     const clientAddress = getClientAddress(request);
     await services.limiter.consumeQuota(schemas.rate, clientAddress);
     const body = parse(schemas.body, await readJson(request, response));
-    reply(response, await action({ body, clientAddress }, services));
+    sendResult(response, await action({ body, clientAddress }, services));
   };
 }

@@ -4,7 +4,7 @@ import { listPushTargets, sendClipPush } from '../push/pushAlerts';
 import type { Services } from '../services';
 import { emitWithClip } from './clipFrames';
 import type { ClientSocket } from './io';
-import { sessionRoom, userRoom } from './notifier';
+import { getSessionRoom, getUserRoom } from './notifier';
 import type { ClientConnection } from './connections';
 import { updateSpeakingAfterClip } from './speakingIndicator';
 
@@ -37,7 +37,7 @@ export function deliverLocally(
   const listeners = listening.flatMap(services.connections.getByUser);
   const now = performance.now();
   const socketsWithClip: ClientSocket[] = [];
-  const roomsWithoutClip = quiet.map(userRoom);
+  const roomsWithoutClip = quiet.map(getUserRoom);
   for (const { socket, receipts } of listeners) {
     const fitsWindow = kind === 'voice' && receipts.expect(id, now, clip?.length);
     if (fitsWindow) socketsWithClip.push(socket);
@@ -45,7 +45,7 @@ export function deliverLocally(
   }
   if (clip) emitWithClip(services.io, socketsWithClip, message, clip);
   emitMessage(roomsWithoutClip, message);
-  emitMessage(blocking.map(userRoom), { conversationId, seq, hidden: true });
+  emitMessage(blocking.map(getUserRoom), { conversationId, seq, hidden: true });
   if (services.hasPeers) services.deliveredMessages.set(id, Date.parse(message.createdAt));
   if (kind === 'voice' && listeners.length) pushOnReceiptTimeout(services, message, listeners);
 }
@@ -72,7 +72,7 @@ function pushOnReceiptTimeout(
 }
 
 export const isConnectedLocally = ({ io }: Services, sessionId: string) =>
-  io.sockets.adapter.rooms.has(sessionRoom(sessionId));
+  io.sockets.adapter.rooms.has(getSessionRoom(sessionId));
 
 async function pushToOfflineSessions(
   services: Services,

@@ -11,7 +11,7 @@ export const isAllowedOrigin = (
   allowed: string[],
 ) => !origin || Boolean(parseBearerToken(authorization)) || allowed.includes(origin);
 
-async function identify(
+async function authenticateSocket(
   socket: ClientSocket,
   { db, limiter, limits, connections, tasks }: Services,
 ) {
@@ -26,18 +26,18 @@ async function identify(
       'limit_reached',
       `An account can be connected from up to ${limits.socketsPerAccount} phones.`,
     );
-  tasks.refuseIfStopping();
+  tasks.throwIfStopping();
   socket.data = principal;
 }
 
-/** A refusal reaches the phone as `connect_error`, with the Problem as its `data`. */
+/** A rejection reaches the client as `connect_error`, with the error body as its `data`. */
 export const checkHandshake =
   (services: Services) => (socket: ClientSocket, next: (error?: Error) => void) => {
-    identify(socket, services).then(
+    authenticateSocket(socket, services).then(
       () => next(),
       (error) => {
-        const problem = toErrorBody(error, services.log);
-        next(Object.assign(new Error(problem.message), { data: problem }));
+        const errorBody = toErrorBody(error, services.log);
+        next(Object.assign(new Error(errorBody.message), { data: errorBody }));
       },
     );
   };

@@ -10,12 +10,12 @@ import type { Services } from '../services';
 import { checkHandshake, isAllowedOrigin } from './handshake';
 import type { Io, ClientSocket } from './io';
 import { createSerialQueue } from './serialQueue';
-import { sessionRoom, userRoom } from './notifier';
+import { getSessionRoom, getUserRoom } from './notifier';
 import type { ClientConnection } from './connections';
 import { createClipBuffers, createChunkAssembler, type ClipBuffers } from './chunkAssembler';
 import { createReceipts } from './receipts';
 import { getForegroundRoom } from './speakingIndicator';
-import { listeners, topics } from './topics';
+import { eventHandlers, topics } from './topics';
 
 const MAX_UNWRITTEN_BYTES = MIB;
 const UNKNOWN_EVENT: ApiErrorBody = {
@@ -69,15 +69,15 @@ function handleConnection(connection: ClientConnection, services: Services) {
   const { connections, tasks } = services;
   connections.add(connection);
   void socket.join([
-    userRoom(principal.userId),
+    getUserRoom(principal.userId),
     getForegroundRoom(socket),
-    sessionRoom(principal.sessionId),
+    getSessionRoom(principal.sessionId),
   ]);
-  dropIfNotReading(connection);
+  disconnectIfNotReading(connection);
 
   socket.onAny((name: string, ...args: unknown[]) => {
     const ackCallback = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;
-    const handle = listeners.get(name);
+    const handle = eventHandlers.get(name);
     if (handle) tasks.run(handle(args[0], connection, services).then(ackCallback));
     else ackCallback?.({ error: UNKNOWN_EVENT });
   });
@@ -89,7 +89,7 @@ function handleConnection(connection: ClientConnection, services: Services) {
   tasks.run(sendWelcome(connection, services));
 }
 
-/** The account is read once the socket is in its rooms, so neither a change nor a sign-out slips by. */
+/** The account is read once the socket is in its rooms, so no change or sign-out is missed. */
 async function sendWelcome(connection: ClientConnection, services: Services) {
   const { socket, principal } = connection;
   try {
@@ -106,8 +106,8 @@ async function sendWelcome(connection: ClientConnection, services: Services) {
   for (const topic of topics) await topic.afterWelcome?.(connection, services);
 }
 
-/** Events for a phone that does not read would pile up here. Once dropped, it catches up by itself. */
-function dropIfNotReading({ socket: { conn }, log }: ClientConnection) {
+/** Bounds the write buffer of a client that does not read. It syncs when it reconnects. */
+function disconnectIfNotReading({ socket: { conn }, log }: ClientConnection) {
   let unwrittenBytes = 0;
   conn.on('drain', () => (unwrittenBytes = 0));
   conn.on('packetCreate', ({ data }: { data?: string | Buffer }) => {

@@ -5,10 +5,10 @@ import { isNotDeleted, memberships, messages, users } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 import { getRecipients, getMemberIds } from '../domain/recipients';
 import { toMessage } from '../domain/messageView';
-import { personColumns } from '../domain/people';
+import { profileColumns } from '../domain/profiles';
 import type { Services } from '../services';
 import { deliverLocally } from './delivery';
-import { dropSignedOut } from './dropSignedOut';
+import { disconnectEndedSessions } from './disconnectEndedSessions';
 
 const POLL_INTERVAL_MS = 3 * SECOND;
 // A younger message may still be in transit through Redis.
@@ -32,7 +32,7 @@ const selectMessagesBetween = (db: Database, startTime: number, endTime: number)
 async function deliverStoredMessage(services: Services, messageId: string) {
   const { db, urlSigner } = services;
   const [row] = await db
-    .select({ message: messages, sender: personColumns })
+    .select({ message: messages, sender: profileColumns })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(and(eq(messages.id, messageId), isNotDeleted));
@@ -68,7 +68,7 @@ export async function pollMissedMessages(services: Services) {
     const recent = await selectMessagesBetween(db, startTime, now - MIN_AGE_MS);
     const missed = recent.filter(({ id }) => !deliveredMessages.has(id));
     // Sign-outs were lost along with these messages.
-    if (missed.length) await dropSignedOut(services);
+    if (missed.length) await disconnectEndedSessions(services);
     for (const { id } of missed) await deliverStoredMessage(services, id);
 
     lastPollTime = now;

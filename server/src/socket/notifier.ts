@@ -2,8 +2,8 @@ import type { MemberListChange, ServerEvents } from '@farhail/protocol';
 import type { Principal } from '../domain/sessions';
 import type { Io } from './io';
 
-export const userRoom = (userId: string) => `user:${userId}`;
-export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
+export const getUserRoom = (userId: string) => `user:${userId}`;
+export const getSessionRoom = (sessionId: string) => `session:${sessionId}`;
 /** Per user, so that a former member is no longer addressed without having to leave the room. */
 const getMemberListRoom = (conversationId: string, userId: string) =>
   `members:${conversationId}:${userId}`;
@@ -15,7 +15,7 @@ export interface Notifier {
     name: Name,
     ...args: Parameters<ServerEvents[Name]>
   ) => void;
-  /** Subscribes the socket of `caller`, on any server, to `members.changed` until it disconnects. */
+  /** Subscribes the socket of `principal`, on any server, to `members.changed` until it disconnects. */
   subscribeToMemberList: (principal: Principal, conversationId: string) => void;
   /** Emits `members.changed` to the subscribed sockets of `memberIds`. */
   notifyMemberListSubscribers: (memberIds: string[], change: MemberListChange) => void;
@@ -26,14 +26,14 @@ export interface Notifier {
 export const createNotifier = (io: Io): Notifier => ({
   notify(userIds, name, ...args) {
     // Socket.IO treats an empty room list as a broadcast to all sockets.
-    if (userIds.length) io.to(userIds.map(userRoom)).emit(name, ...(args as never));
+    if (userIds.length) io.to(userIds.map(getUserRoom)).emit(name, ...(args as never));
   },
 
   subscribeToMemberList({ sessionId, userId }, conversationId) {
     const room = getMemberListRoom(conversationId, userId);
     // The second call reaches even this server's own sockets only through Redis.
-    io.local.in(sessionRoom(sessionId)).socketsJoin(room);
-    io.in(sessionRoom(sessionId)).socketsJoin(room);
+    io.local.in(getSessionRoom(sessionId)).socketsJoin(room);
+    io.in(getSessionRoom(sessionId)).socketsJoin(room);
   },
 
   notifyMemberListSubscribers(memberIds, change) {
@@ -42,7 +42,8 @@ export const createNotifier = (io: Io): Notifier => ({
   },
 
   disconnectSockets(target) {
-    const room = 'sessionId' in target ? sessionRoom(target.sessionId) : userRoom(target.userId);
+    const room =
+      'sessionId' in target ? getSessionRoom(target.sessionId) : getUserRoom(target.userId);
     // The second call reaches even this server's own sockets only through Redis.
     io.local.in(room).disconnectSockets(true);
     io.in(room).disconnectSockets(true);

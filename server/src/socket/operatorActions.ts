@@ -5,7 +5,7 @@ import { operatorActions } from '../db/schema';
 import { getOnlyRow } from '../db/sql';
 import { getMemberIds } from '../domain/recipients';
 import type { Services } from '../services';
-import { dropSignedOut } from './dropSignedOut';
+import { disconnectEndedSessions } from './disconnectEndedSessions';
 
 const POLL_INTERVAL_MS = SECOND;
 
@@ -19,7 +19,7 @@ const selectActionsAfter = prepareQuery((db, actionId) =>
 
 async function applyAction(services: Services, action: typeof operatorActions.$inferSelect) {
   services.revokedMediaKeys.addKeys(action.revokedMediaKeys);
-  await dropSignedOut(services);
+  await disconnectEndedSessions(services);
   if (!action.conversationId) return;
   const memberIds = await getMemberIds(services.db, action.conversationId);
   for (const { socket } of memberIds.flatMap(services.connections.getByUser)) socket.emit('resync');

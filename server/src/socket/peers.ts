@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { DependencyError } from '../errors';
 import type { Services } from '../services';
 import { deliverLocally, isConnectedLocally } from './delivery';
-import { dropSignedOut } from './dropSignedOut';
+import { disconnectEndedSessions } from './disconnectEndedSessions';
 import { pollMissedMessages } from './missedMessages';
 import { ONLINE_USERS_INTERVAL_MS } from './remoteUsers';
 
@@ -107,5 +107,5 @@ async function reconnectOnPingTimeout(commands: Redis['commands']) {
 /** Emits `resync` to this server's sockets, and disconnects those whose sign-out it missed. */
 function resyncLocalClients(services: Services) {
   services.io.local.emit('resync');
-  services.tasks.run(dropSignedOut(services));
+  services.tasks.run(disconnectEndedSessions(services));
 }

@@ -5,7 +5,7 @@ const { startBytes, minBytes, maxBytes } = SOCKET.listenerWindow;
 export type Receipts = ReturnType<typeof createReceipts>;
 
 /**
- * The clips that one socket has been told of and has not confirmed. The bytes that rode along with
+ * The clips that one socket has been told of and has not confirmed. The bytes sent inline with
  * them stay within a window: what this link was last seen to carry in the time a receipt may take.
  */
 export function createReceipts() {

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 const MAX_BACKLOG = 100;
 
-/** Runs its jobs one at a time, in the order given, and refuses more once too many are waiting. */
+/** Runs its jobs one at a time, in the order given, and rejects more once too many are waiting. */
 export type SerialQueue = <Result>(
   job: () => Promise<Result>,
   maxBacklog?: number,

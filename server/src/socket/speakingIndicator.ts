@@ -1,5 +1,5 @@
 import { SECOND, type Message, type Speaking } from '@farhail/protocol';
-import { requireSender } from '../domain/guard';
+import { requireSender } from '../domain/memberAccess';
 import { getRecipients, type Recipients } from '../domain/recipients';
 import type { Services } from '../services';
 import { usesClipFrames } from './clipFrames';

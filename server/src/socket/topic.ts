@@ -36,7 +36,7 @@ export function createEventHandler<Payload>(
 ): EventHandler {
   return async (raw, connection, services) => {
     try {
-      services.tasks.refuseIfStopping();
+      services.tasks.throwIfStopping();
       const payload = parse(schema, raw);
       const runAction = async () => {
         if (rate) await services.limiter.consumeQuota(rate, connection.principal.userId);

@@ -12,7 +12,7 @@ export const createClipMemoryCache = (store: MediaStore): ClipMemoryCache =>
     sizeCalculation: (clip) => Math.max(clip.length, 1),
     // Also bounds how long a server that missed a revocation can serve a deleted clip.
     ttl: 10 * SECOND,
-    // A read that is pushed out of the cache still answers those who wait for it.
+    // A pending read that is evicted still resolves for its callers.
     ignoreFetchAbort: true,
     fetchMethod: async (key) =>
       (await store.size(key)) === null ? undefined : buffer(await store.read(key)),

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { describeError, DependencyError } from '../errors';
 import type { MediaStore } from './mediaStore';
 
-const SILENCE_LIMIT_MS = 25 * SECOND;
+const IDLE_TIMEOUT_MS = 25 * SECOND;
 
 export interface S3Settings {
   endpoint: string;
@@ -15,11 +15,11 @@ export interface S3Settings {
   region?: string;
 }
 
-/** The client has no timeout of its own, and a store that goes silent would hold up a talker for ever. */
-const impatient = (transport: typeof http | typeof https) => ({
+/** The client has no timeout of its own, and an unresponsive store would block a send indefinitely. */
+const addRequestTimeout = (transport: typeof http | typeof https) => ({
   request: ((options: http.RequestOptions, onResponse: () => void) => {
-    const request = transport.request({ ...options, timeout: SILENCE_LIMIT_MS }, onResponse);
-    return request.on('timeout', () => request.destroy(new Error('The store stopped answering.')));
+    const request = transport.request({ ...options, timeout: IDLE_TIMEOUT_MS }, onResponse);
+    return request.on('timeout', () => request.destroy(new Error('The S3 request timed out.')));
   }) as typeof http.request,
 });
 
@@ -37,7 +37,7 @@ export async function openS3Store({
     endPoint: hostname,
     port: port ? Number(port) : undefined,
     useSSL,
-    transport: impatient(useSSL ? https : http),
+    transport: addRequestTimeout(useSSL ? https : http),
     // The smallest that S3 allows.
     partSize: 5 * MIB,
   });
@@ -46,7 +46,7 @@ export async function openS3Store({
     .catch(DependencyError.createRethrower('media store'));
   if (!exists) throw new DependencyError('media store', `there is no bucket named ${bucket}`);
 
-  // Each file on its way holds a few parts in memory. Clips never wait in this line.
+  // Each file upload holds a few parts in memory. Clips bypass this limit.
   const limitConcurrency = pLimit(2);
 
   return {

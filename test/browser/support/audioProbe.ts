@@ -14,7 +14,7 @@ export interface ToneSpan {
   hertz: number;
   startMs: number;
   endMs: number;
-  heardAt: number;
+  detectedAt: number;
 }
 
 /** Call it before `page` loads. Resolves with a getter for the tones played so far, across reloads. */
@@ -28,7 +28,7 @@ export async function attachAudioProbe(page: Page): Promise<() => ToneSpan[]> {
       const ms = createdAt + audioMs;
       const lastSpan = spans.findLast((span) => span.hertz === hertz);
       if (lastSpan && ms - lastSpan.endMs <= MAX_READING_GAP_MS) lastSpan.endMs = ms;
-      else spans.push({ hertz, startMs: ms, endMs: ms, heardAt: wallMs });
+      else spans.push({ hertz, startMs: ms, endMs: ms, detectedAt: wallMs });
     }
   });
   await page.addInitScript(createSoundProbeScript(TONES, LOG_PREFIX));

@@ -10,7 +10,7 @@ import {
 import { TONES } from './audioProbe';
 import { excludeInactiveControlsFromHitTests } from './hitTesting';
 import { openPhone, type Phone } from './phone';
-import { webUrl } from './webApp';
+import { getWebUrl } from './webApp';
 
 export { expect };
 export { createTestGroup, signIn } from '../../support/people';
@@ -20,7 +20,7 @@ type LinkProxy = Awaited<ReturnType<typeof startLinkProxy>>;
 
 interface Fixtures {
   /** This test's own database and media directory. */
-  home: ServerStorage;
+  serverStorage: ServerStorage;
   server: TestServer;
   /** A proxy to the server that the test can disconnect. */
   link: LinkProxy;
@@ -34,14 +34,14 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // Playwright reads a fixture's dependencies from this pattern, so it must be there even when empty.
   // eslint-disable-next-line no-empty-pattern
-  async home({}, provide) {
-    const home = await createServerStorage();
-    await provide(home);
-    await home.remove();
+  async serverStorage({}, provide) {
+    const serverStorage = await createServerStorage();
+    await provide(serverStorage);
+    await serverStorage.remove();
   },
 
-  async server({ home }, provide) {
-    const server = await startTestServer({ home, allowedOrigins: [webUrl()] });
+  async server({ serverStorage }, provide) {
+    const server = await startTestServer({ serverStorage, allowedOrigins: [getWebUrl()] });
     await provide(server);
     await server.close();
   },

@@ -1,6 +1,6 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { attachAudioProbe, TONES } from './audioProbe';
-import { webUrl } from './webApp';
+import { getWebUrl } from './webApp';
 
 // The probe reads a 21 ms window every 11 ms, and AAC smears each edge by a frame.
 const DURATION_TOLERANCE_MS = 80;
@@ -34,7 +34,7 @@ function createLocators(page: Page) {
 
 function createSystemControls(page: Page) {
   return {
-    emptyCache: () => page.evaluate(() => window.farhailPhone.cache.empty()),
+    clearCache: () => page.evaluate(() => window.farhailPhone.cache.empty()),
     setLocked: (isLocked: boolean) =>
       page.evaluate((isLocked) => window.farhailPhone.screen.setState({ isLocked }), isLocked),
     /** Simulates the system's network change event. */
@@ -42,7 +42,7 @@ function createSystemControls(page: Page) {
     isMicrophoneOn: () => page.evaluate(() => window.fakeMicrophone.isMicrophoneOn()),
 
     /** A new phone autoplays only the clips sent after its first sync. */
-    untilListening: () =>
+    waitUntilSynced: () =>
       page.waitForFunction(() => {
         const session = window.farhailPhone?.services.client.state.getState().session;
         return session?.connection.isOnline() && session.queue.state.getState().hasSynced;
@@ -53,7 +53,7 @@ function createSystemControls(page: Page) {
 function createTalkControls(page: Page, hertz: number) {
   const talkButton = page.getByRole('button', { name: 'Hold to talk' });
   const release = () => page.mouse.up();
-  const hum = (...tones: Tone[]) =>
+  const playInputTones = (...tones: Tone[]) =>
     page.evaluate((tones) => window.fakeMicrophone.playTones(tones), tones);
   const waitUntilRecording = () =>
     page.waitForFunction(() => document.body.textContent.includes('Slide here to cancel'));
@@ -71,13 +71,13 @@ function createTalkControls(page: Page, hertz: number) {
     /** Resolves when the recording starts, with the button still held. */
     press,
     /** The microphone's input is silent except during this. */
-    hum,
+    playInputTones,
     release,
 
     /** Records and sends a clip. Resolves with the tone that listeners should play. */
     async talk(ms = 1000, pitch = hertz): Promise<Tone> {
       await press();
-      await hum({ hertz: pitch, ms });
+      await playInputTones({ hertz: pitch, ms });
       await release();
       return { hertz: pitch, ms };
     },
@@ -136,7 +136,7 @@ export async function openPhone(
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     permissions: ['microphone'],
-    storageState: { cookies: [], origins: [{ origin: webUrl(), localStorage }] },
+    storageState: { cookies: [], origins: [{ origin: getWebUrl(), localStorage }] },
     ...options,
   });
   context.on('weberror', (webError) => onPageError(webError.error()));
@@ -150,7 +150,7 @@ export async function openPhone(
   if (initScript) await context.addInitScript(initScript);
 
   const phone = await createPhoneControls(await context.newPage(), hertz);
-  await phone.page.goto(webUrl());
-  if (token) await phone.untilListening();
+  await phone.page.goto(getWebUrl());
+  if (token) await phone.waitUntilSynced();
   return phone;
 }

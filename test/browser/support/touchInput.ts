@@ -7,7 +7,7 @@ interface Point {
   y: number;
 }
 
-export async function centreOf(target: Locator): Promise<Point> {
+export async function getCentre(target: Locator): Promise<Point> {
   const { x, y, width, height } = await target.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -23,7 +23,7 @@ export async function startTouch(target: Locator) {
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   await waitUntilStable(target);
-  let position = await centreOf(target);
+  let position = await getCentre(target);
   await dispatchTouch('touchStart', position);
 
   return {

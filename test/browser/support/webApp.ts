@@ -6,7 +6,7 @@ import express from 'express';
 import { runExpo } from '../../../dev/launch/expo';
 
 /** `WEB_URL` names an app that is already running, such as that of `npm run dev`. */
-export const webUrl = () => new URL(process.env.WEB_URL || process.env.EXPORTED_WEB_URL).origin;
+export const getWebUrl = () => new URL(process.env.WEB_URL || process.env.EXPORTED_WEB_URL).origin;
 
 /** Exports the app and serves it, unless `WEB_URL` is set. Resolves with a function that stops it. */
 export default async function serveWebApp() {

@@ -55,7 +55,7 @@ export function createAppProcess(clock: Clock) {
     },
 
     connect: (transport: Transport): Transport => ({
-      resolve: transport.resolve,
+      resolveUrl: transport.resolveUrl,
       request: (request) =>
         state === 'dead' ? new Promise(() => {}) : deferUntilRunning(transport.request(request)),
       openSocket(token, handlers) {

@@ -35,9 +35,9 @@ export async function createCueFixture(preferences = {}) {
     return () => disposers.forEach((dispose) => dispose());
   }
 
-  const [benId, cy] = ['Ben', 'Cy'].map(server.person);
+  const [benId, cy] = ['Ben', 'Cy'].map(server.getOrCreateUser);
   const [north, south, hikers] = ['North', 'South', 'Hikers'].map((name) =>
-    server.group(name, [benId, cy]),
+    server.insertGroup(name, [benId, cy]),
   );
   const ben = await environment.createTestClient('Ben', {
     playTone,
@@ -47,7 +47,7 @@ export async function createCueFixture(preferences = {}) {
   /** The revisions are above the server's, so that no sync reverts `fields`. */
   function patchConversation(id: string, fields: object) {
     const revisions = { revision: 1000, membershipRevision: 1000 };
-    server.to(benId)('conversation', {
+    server.createEmitter(benId)('conversation', {
       ...server.getConversationView(id, benId),
       ...revisions,
       ...fields,

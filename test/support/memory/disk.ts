@@ -1,5 +1,9 @@
 import type { Clock } from '@farhail/core';
-import { memoryFiles, memoryKeyValues, type MemoryDisk } from '../../../dev/headless/memoryStores';
+import {
+  createMemoryFileStore,
+  createMemoryKeyValueStore,
+  type MemoryDisk,
+} from '../../../dev/headless/memoryStores';
 import type { AppProcess } from './appProcess';
 
 const WRITE_METHODS = ['set', 'write', 'copyFrom'];
@@ -14,9 +18,9 @@ export function createFakeDisk(clock: Clock) {
     /** The delay before an operation takes effect, and again before it resolves. */
     delayMs: () => 0,
 
-    filesUnder: (directory: string) =>
+    listFiles: (directory: string) =>
       [...disk.files.keys()].filter((uri) => uri.includes(`/${directory}/`)),
-    emptyCache: () => disk.filesUnder('cache').forEach((uri) => disk.files.delete(uri)),
+    clearCache: () => disk.listFiles('cache').forEach((uri) => disk.files.delete(uri)),
 
     attach(app: AppProcess) {
       function waitForDisk() {
@@ -42,10 +46,10 @@ export function createFakeDisk(clock: Clock) {
       }
 
       return {
-        secrets: addLatency(memoryKeyValues(disk.secrets)),
-        storage: addLatency(memoryKeyValues(disk.values)),
-        documents: addLatency(memoryFiles(disk.files, 'documents')),
-        cache: addLatency(memoryFiles(disk.files, 'cache')),
+        secrets: addLatency(createMemoryKeyValueStore(disk.secrets)),
+        storage: addLatency(createMemoryKeyValueStore(disk.values)),
+        documents: addLatency(createMemoryFileStore(disk.files, 'documents')),
+        cache: addLatency(createMemoryFileStore(disk.files, 'cache')),
       };
     },
   };

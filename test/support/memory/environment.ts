@@ -27,7 +27,7 @@ export function createTestEnvironment(seed = 1) {
   }
 
   /** Returns a signed-in, synced client. The same `name` again gives that user a second one. */
-  async function createTestClient(name: string, parts?: Partial<Device>) {
+  async function createTestClient(name: string, deviceOverrides?: Partial<Device>) {
     const link = createMemoryLink(server);
     const upload: Device['upload'] = ({ uri, url, signal }) =>
       link.put(url, readFromDisk(phone.disk.files, uri), signal);
@@ -35,7 +35,7 @@ export function createTestEnvironment(seed = 1) {
       clock: time,
       transport: link.transport,
       random,
-      parts: { upload, ...parts },
+      deviceOverrides: { upload, ...deviceOverrides },
     });
     const signIn = (userName: string) =>
       awaitWithFakeTime(phone.client.signIn(`${userName}@example.com`, '000000'));
@@ -44,7 +44,7 @@ export function createTestEnvironment(seed = 1) {
 
     return Object.assign(phone, {
       name,
-      id: server.person(name),
+      id: server.getOrCreateUser(name),
       link,
       signIn,
       restart: () => awaitWithFakeTime(phone.launch()),
@@ -74,11 +74,11 @@ export function createTestEnvironment(seed = 1) {
 export async function createGroupFixture() {
   const environment = createTestEnvironment();
   const { server } = environment;
-  const userIds = ['Ana', 'Ben', 'Cy'].map(server.person);
-  const south = server.group('South', userIds);
+  const userIds = ['Ana', 'Ben', 'Cy'].map(server.getOrCreateUser);
+  const south = server.insertGroup('South', userIds);
   await environment.advanceTime();
-  const north = server.group('North', userIds);
-  const cy = server.person('Cy');
+  const north = server.insertGroup('North', userIds);
+  const cy = server.getOrCreateUser('Cy');
   return {
     ...environment,
     north,

@@ -82,7 +82,7 @@ export function createMemoryLink(server: MemoryServer) {
         else send();
     }
 
-    link.dialledAt.push(clock.now());
+    link.connectAttemptTimes.push(clock.now());
     up(() => {
       const userId = server.tokens.get(token);
       if (!userId) return down(() => listener?.onClose('refused'));
@@ -94,14 +94,17 @@ export function createMemoryLink(server: MemoryServer) {
       emit(name, payload, onAck) {
         const size = payload.bytes?.length ?? 0;
         link.emitted.push({ name, payload, at: clock.now() });
-        link.mostUnconfirmed = Math.max(link.mostUnconfirmed, (link.unconfirmed += size));
+        link.maxUnconfirmedBytes = Math.max(
+          link.maxUnconfirmedBytes,
+          (link.unconfirmedBytes += size),
+        );
         up(() => {
-          const error = link.refuses(name, payload)?.toErrorBody();
+          const error = link.getInjectedError(name, payload)?.toErrorBody();
           if (!error) serverSocket?.events[name]?.(payload);
           else if (name === 'send') emit('ack', { clientId: payload.clientId, error });
           if (!onAck) return;
           down(() => {
-            link.unconfirmed -= size;
+            link.unconfirmedBytes -= size;
             if (listener) onAck({ error });
           });
         }, size);
@@ -120,13 +123,13 @@ export function createMemoryLink(server: MemoryServer) {
     const route = `${call.method} ${call.path}`;
     link.requests.push(route);
     return simulateRequest(() => {
-      const apiError = link.refuses(route, call.body);
+      const apiError = link.getInjectedError(route, call.body);
       return apiError ? createErrorResponse(apiError) : handleRequest(server, call);
     }, call);
   }
 
   const link = {
-    transport: { openSocket, request, resolve: (url) => url } satisfies Transport,
+    transport: { openSocket, request, resolveUrl: (url) => url } satisfies Transport,
     /** The one-way latency. */
     latencyMs: () => 10,
     /** Per connection and direction. Only clips and files count. */
@@ -134,14 +137,14 @@ export function createMemoryLink(server: MemoryServer) {
     /** A server event is sent once after each delay: `[]` drops it, and two delays duplicate it. */
     getEventDelaysMs: (_name: string, _payload): number[] => [0],
     /** Called with each client event or route, such as `POST /media`. A returned error rejects it. */
-    refuses: (_name: string, _payload): ApiError | undefined => undefined,
+    getInjectedError: (_name: string, _payload): ApiError | undefined => undefined,
 
     requests: [] as string[],
     emitted: [] as { name: string; payload; at: number }[],
-    dialledAt: [] as number[],
+    connectAttemptTimes: [] as number[],
     /** The current and the peak size of unacknowledged upload chunks. */
-    unconfirmed: 0,
-    mostUnconfirmed: 0,
+    unconfirmedBytes: 0,
+    maxUnconfirmedBytes: 0,
 
     put: (url: string, bytes: Uint8Array, signal: AbortSignal) =>
       simulateRequest(

@@ -3,7 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 
 const METRES_PER_DEGREE = 111_195;
 
-export const placeAt = (metresNorth: number) => ({
+export const createPosition = (metresNorth: number) => ({
   lat: 47 + metresNorth / METRES_PER_DEGREE,
   lng: 11,
   accuracyM: 5,
@@ -15,13 +15,13 @@ export function createFakeLocator() {
   const gps = {
     permission: 'granted' as Permission,
     hasTask: false,
-    fixAt: (metresNorth: number, ageMs = 0) =>
-      events.emit('fix', { ...placeAt(metresNorth), ageMs }),
+    emitFix: (metresNorth: number, ageMs = 0) =>
+      events.emit('fix', { ...createPosition(metresNorth), ageMs }),
     emitRoughFix: (metresNorth: number) =>
-      events.emit('fix', { ...placeAt(metresNorth), accuracyM: 3000, ageMs: 0 }),
+      events.emit('fix', { ...createPosition(metresNorth), accuracyM: 3000, ageMs: 0 }),
 
     locator: {
-      permission: async () => gps.permission,
+      getPermission: async () => gps.permission,
       requestAccess: async () => gps.permission,
       locate: () => new Promise((resolve) => events.on('fix', resolve)),
       watch: () => () => {},

@@ -10,7 +10,7 @@ import {
 } from '@farhail/core';
 import type { PushAlert } from '@farhail/protocol';
 import { createNanoEvents } from 'nanoevents';
-import { headlessDevice } from '../../../dev/headless/device';
+import { createHeadlessDevice } from '../../../dev/headless/device';
 import { createAppProcess } from './appProcess';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 import { createFakeDisk } from './disk';
@@ -24,7 +24,7 @@ export interface PhoneOptions {
   encode?: typeof encodeClip;
   decode?: typeof decodeClip;
   /** Replaces these fake device adapters. */
-  parts?: Partial<Device>;
+  deviceOverrides?: Partial<Device>;
 }
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
@@ -36,7 +36,7 @@ export function createFakePhone({
   random = createSeededRandom(randomInt(2 ** 31)),
   encode,
   decode,
-  parts,
+  deviceOverrides,
 }: PhoneOptions) {
   const disk = createFakeDisk(clock);
   const microphone = createFakeMicrophone(clock, encode);
@@ -49,7 +49,7 @@ export function createFakePhone({
     app.run(() => system.emit(event, value));
 
   const createDevice = (): Device =>
-    headlessDevice(disk.files, {
+    createHeadlessDevice(disk.files, {
       ...disk.attach(app),
       microphone: microphone.attach(app),
       player: speaker.attach(app),
@@ -79,7 +79,7 @@ export function createFakePhone({
         dismiss() {},
       },
       triggerHaptic: async (kind) => void phone.haptics.push(kind),
-      ...parts,
+      ...deviceOverrides,
     });
 
   const phone = {
@@ -95,7 +95,7 @@ export function createFakePhone({
     /** Every notification that sounded. */
     tones: [] as PushAlert[],
     haptics: [] as string[],
-    notes: [] as UserNotice[],
+    notices: [] as UserNotice[],
     /** Every entry logged, across launches. */
     logEntries: [] as LogEntry[],
 
@@ -116,7 +116,7 @@ export function createFakePhone({
       phone.client = createClient(createDevice(), app.connect(transport));
       phone.client.state.subscribe((state) => {
         if (state.phase === 'signedIn')
-          state.session.sessionEvents.on('note', (note) => phone.notes.push(note));
+          state.session.sessionEvents.on('notice', (notice) => phone.notices.push(notice));
       });
       return phone.client.start();
     },

@@ -6,10 +6,10 @@ export function createAccountOperations(state: ServerState) {
 
   return {
     /** Returns the id of the user `displayName`, who signs in as `<name>@example.com` with any code. */
-    person(displayName: string): string {
+    getOrCreateUser(displayName: string): string {
       const known = [...accounts.values()].find((account) => account.displayName === displayName);
       if (known) return known.id;
-      const id = state.newId();
+      const id = state.createId();
       accounts.set(id, {
         id,
         displayName,
@@ -19,14 +19,14 @@ export function createAccountOperations(state: ServerState) {
         userCode: 'ABCD2345',
         profileComplete: true,
         hasAcceptedRules: true,
-        createdAt: state.timestamp(),
+        createdAt: state.getTimestamp(),
       });
       return id;
     },
 
     setBlocked(userId: string, blockedIds: string[]) {
       blocks.set(userId, blockedIds);
-      state.to(userId)('blocks.changed', { blockedIds });
+      state.createEmitter(userId)('blocks.changed', { blockedIds });
     },
   };
 }

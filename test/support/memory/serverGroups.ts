@@ -12,31 +12,31 @@ export function createGroupOperations(state: ServerState, { getConversationView 
     const group = groups.get(conversationId)!;
     group.revision = ++group.lastRevision;
     for (const userId of group.members.keys())
-      state.to(userId)(
+      state.createEmitter(userId)(
         'conversation.changed',
         ConversationMetadata.parse(getConversationView(conversationId, userId)),
       );
   }
 
-  function admit(conversationId: string, userId: string) {
+  function addMembership(conversationId: string, userId: string) {
     const group = groups.get(conversationId)!;
     if (group.members.has(userId)) return;
     group.members.set(userId, {
       joinedSeq: group.lastSeq,
-      joinedAt: state.timestamp(),
+      joinedAt: state.getTimestamp(),
       muted: false,
       membershipRevision: ++group.lastRevision,
     });
     emitMetadata(conversationId);
-    state.to(userId)('conversation', getConversationView(conversationId, userId));
+    state.createEmitter(userId)('conversation', getConversationView(conversationId, userId));
   }
 
   return {
-    group(name: string, userIds: string[]): string {
-      const id = state.newId();
+    insertGroup(name: string, userIds: string[]): string {
+      const id = state.createId();
       groups.set(id, {
         name,
-        createdAt: state.timestamp(),
+        createdAt: state.getTimestamp(),
         members: new Map(),
         messages: [],
         firstSeq: 1,
@@ -45,7 +45,7 @@ export function createGroupOperations(state: ServerState, { getConversationView 
         lastRevision: 1,
         deletionRevision: 0,
       });
-      userIds.forEach((userId) => admit(id, userId));
+      userIds.forEach((userId) => addMembership(id, userId));
       return id;
     },
 
@@ -64,13 +64,17 @@ export function createGroupOperations(state: ServerState, { getConversationView 
       for (const member of group.members.values()) member.membershipRevision = group.lastRevision;
     },
 
-    admit,
+    addMembership,
 
-    expel(conversationId: string, userId: string, reason: 'left' | 'removed' = 'removed') {
+    removeMembership(
+      conversationId: string,
+      userId: string,
+      reason: 'left' | 'removed' = 'removed',
+    ) {
       const group = groups.get(conversationId)!;
       if (!group.members.delete(userId)) return;
       emitMetadata(conversationId);
-      state.to(userId)('conversation.gone', {
+      state.createEmitter(userId)('conversation.gone', {
         conversationId,
         reason,
         revision: group.revision,
@@ -79,10 +83,10 @@ export function createGroupOperations(state: ServerState, { getConversationView 
     },
 
     setMuted(conversationId: string, userId: string, muted: boolean) {
-      const { group, member } = state.membership(conversationId, userId);
+      const { group, member } = state.getMembership(conversationId, userId);
       member.muted = muted;
       member.membershipRevision = ++group.lastRevision;
-      state.to(userId)('conversation', getConversationView(conversationId, userId));
+      state.createEmitter(userId)('conversation', getConversationView(conversationId, userId));
     },
   };
 }

@@ -6,20 +6,20 @@ import { encodeClip } from './sound';
 /** The in-memory server's operations on messages. */
 export function createMessageOperations(
   state: ServerState,
-  { entryFor, getDeletion }: ServerViews,
+  { getHistoryEntry, getDeletion }: ServerViews,
 ) {
   const { accounts, groups, media, deletionRevisions } = state;
 
   /** Assigns a message its `seq`, stores it and delivers it. */
-  function post(
+  function storeMessage(
     conversationId: string,
     senderId: string,
     { ageMs, ...content }: Partial<Message> & { ageMs?: number },
   ): Message {
-    const { group } = state.membership(conversationId, senderId);
+    const { group } = state.getMembership(conversationId, senderId);
     const message: Message = {
-      id: state.newId(),
-      clientId: state.newId(),
+      id: state.createId(),
+      clientId: state.createId(),
       conversationId,
       seq: ++group.lastSeq,
       senderId,
@@ -29,22 +29,25 @@ export function createMessageOperations(
       ...{ body: null, mediaKey: null, mediaUrl: null, posterUrl: null, lat: null, lng: null },
       ...{ width: null, height: null, durationMs: null, levels: null },
       status: 'sent',
-      createdAt: state.timestamp(),
+      createdAt: state.getTimestamp(),
       ...content,
     };
     if (ageMs) message.spokenAt = new Date(Date.parse(message.createdAt) - ageMs).toISOString();
     group.messages.push(message);
     const clip = message.kind === 'voice' ? media.get(message.mediaKey!) : undefined;
     for (const userId of group.members.keys()) {
-      const entry = entryFor(userId, message);
+      const entry = getHistoryEntry(userId, message);
       const isInline = clip && clip.length <= SOCKET.windowBytes && userId !== senderId;
-      state.to(userId)('message', isInline && 'id' in entry ? { ...entry, clip } : entry);
+      state.createEmitter(userId)(
+        'message',
+        isInline && 'id' in entry ? { ...entry, clip } : entry,
+      );
     }
     return message;
   }
 
   return {
-    post,
+    storeMessage,
 
     /** Stores and delivers a clip from `senderId`, who needs no client. */
     sendClip(
@@ -54,12 +57,12 @@ export function createMessageOperations(
       durationMs = 1000,
       bytes = encodeClip(words, durationMs),
     ) {
-      const mediaKey = state.newId();
+      const mediaKey = state.createId();
       media.set(mediaKey, bytes);
-      return post(conversationId, senderId, { kind: 'voice', mediaKey, durationMs });
+      return storeMessage(conversationId, senderId, { kind: 'voice', mediaKey, durationMs });
     },
 
-    /** Deletes `messages` of one group. `messagesIn` and `media` keep them, for a test's checks. */
+    /** Deletes `messages` of one group. `listMessages` and `media` keep them, for a test's checks. */
     deleteMessages(...messages: Message[]) {
       const [{ conversationId }] = messages;
       const group = groups.get(conversationId)!;
@@ -67,7 +70,7 @@ export function createMessageOperations(
       group.deletionRevision = ++group.lastRevision;
       for (const { id } of messages) deletionRevisions.set(id, group.deletionRevision);
       for (const userId of group.members.keys())
-        state.to(userId)('message.deleted', getDeletion(conversationId, afterRevision));
+        state.createEmitter(userId)('message.deleted', getDeletion(conversationId, afterRevision));
     },
   };
 }

@@ -49,7 +49,7 @@ function createRoutes(
       return server.media.get(key);
     },
     'POST /media'() {
-      const mediaKey = requireUserId() && server.newId();
+      const mediaKey = requireUserId() && server.createId();
       server.slots.add(mediaKey);
       return { mediaKey, uploadUrl: `/media/${mediaKey}` };
     },
@@ -59,22 +59,26 @@ function createRoutes(
     'GET /conversations/:id/messages': (id) =>
       getHistoryPage(server, id, requireUserId(), query ?? {}),
     'DELETE /conversations/:id/messages/:messageId': (id, messageId) =>
-      server.deleteMessages(server.messagesIn(id).find((message) => message.id === messageId)!),
+      server.deleteMessages(server.listMessages(id).find((message) => message.id === messageId)!),
     'POST /conversations': () =>
-      server.getConversationView(server.group(fields.name, [requireUserId()]), requireUserId()),
+      server.getConversationView(
+        server.insertGroup(fields.name, [requireUserId()]),
+        requireUserId(),
+      ),
     'POST /conversations/:id/join'(id) {
-      server.admit(id, requireUserId());
+      server.addMembership(id, requireUserId());
       return server.getConversationView(id, requireUserId());
     },
     'PATCH /conversations/:id/members/:me'(id) {
       server.setMuted(id, requireUserId(), fields.muted);
       return server.getConversationView(id, requireUserId());
     },
-    'DELETE /conversations/:id/members/:me': (id) => server.expel(id, requireUserId(), 'left'),
+    'DELETE /conversations/:id/members/:me': (id) =>
+      server.removeMembership(id, requireUserId(), 'left'),
     'POST /auth/code'() {},
     'POST /auth/signin'() {
-      const user = server.accounts.get(server.person(fields.email.split('@')[0]))!;
-      const session = { token: server.newId(), user };
+      const user = server.accounts.get(server.getOrCreateUser(fields.email.split('@')[0]))!;
+      const session = { token: server.createId(), user };
       server.tokens.set(session.token, user.id);
       return session;
     },
@@ -92,11 +96,11 @@ function getHistoryPage(
   userId: string,
   { after, before = Infinity, limit = PAGE_SIZE.messages }: Partial<HistoryQuery>,
 ) {
-  const { messages, firstSeq } = server.membership(id, userId).group;
+  const { messages, firstSeq } = server.getMembership(id, userId).group;
   const range = messages.filter(({ seq }) => seq >= firstSeq && seq > (after ?? 0) && seq < before);
   const page = after === undefined ? range.slice(-limit) : range.slice(0, limit);
   return {
-    items: page.map((message) => server.entryFor(userId, message)),
+    items: page.map((message) => server.getHistoryEntry(userId, message)),
     next: range.length > limit ? page.at(after === undefined ? 0 : -1)!.seq : null,
   };
 }

@@ -18,21 +18,21 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
   }
 
   function handleSend(request: SendRequest) {
-    const messages = server.messagesIn(request.conversationId);
+    const messages = server.listMessages(request.conversationId);
     const duplicate = messages.find(
       (message) => message.clientId === request.clientId && message.senderId === userId,
     );
     if (duplicate && server.isDeleted(duplicate))
       throw new ApiError('message_deleted', 'This message was deleted.');
     if (duplicate) return duplicate;
-    server.membership(request.conversationId, userId);
+    server.getMembership(request.conversationId, userId);
     if (request.kind === 'voice') assembleClip(request);
     if (
       'mediaKey' in request &&
       !(server.media.has(request.mediaKey) && server.slots.delete(request.mediaKey))
     )
       throw new ApiError('upload_incomplete', 'The upload did not finish.');
-    return server.post(request.conversationId, userId, request);
+    return server.storeMessage(request.conversationId, userId, request);
   }
 
   const events: Partial<ClientEvents> = {
@@ -40,7 +40,10 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
       const { clientId } = request;
       try {
         const message = handleSend(SendRequest.parse(request));
-        emit('ack', { clientId, message: { ...message, ...server.entryFor(userId, message) } });
+        emit('ack', {
+          clientId,
+          message: { ...message, ...server.getHistoryEntry(userId, message) },
+        });
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         emit('ack', { clientId, error: error.toErrorBody() });
@@ -59,14 +62,14 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
     },
     read({ conversationId, seq = server.groups.get(conversationId)!.lastSeq }) {
       server.readSeqs.set(conversationId + userId, seq);
-      server.to(userId)('read', { conversationId, seq });
+      server.createEmitter(userId)('read', { conversationId, seq });
     },
     heard({ messageIds }) {
       for (const [conversationId, { messages }] of server.groups) {
         const clips = messages.filter(({ id }) => messageIds.includes(id));
         for (const { id } of clips) server.receipts.add(id + userId);
         const seqs = clips.map(({ seq }) => seq);
-        if (seqs.length) server.to(userId)('heard', { conversationId, seqs });
+        if (seqs.length) server.createEmitter(userId)('heard', { conversationId, seqs });
       }
     },
     visibility() {},
@@ -81,15 +84,16 @@ export function acceptSocket(server: MemoryServer, socket: ServerSocket) {
     },
     'member.speaking'(state) {
       for (const memberId of server.groups.get(state.conversationId)!.members.keys())
-        if (memberId !== userId) server.to(memberId)('member.speaking', { ...state, userId });
+        if (memberId !== userId)
+          server.createEmitter(memberId)('member.speaking', { ...state, userId });
     },
   };
 
   server.sockets.add(socket);
   emit('welcome', {
-    serverTime: server.timestamp(),
+    serverTime: server.getTimestamp(),
     user: server.accounts.get(userId)!,
-    blockedIds: server.blockedBy(userId),
+    blockedIds: server.getBlockedIds(userId),
   });
   return { events, close: () => void server.sockets.delete(socket) };
 }

@@ -50,19 +50,19 @@ export function createServerState(clock: Clock, random: SeededRandom) {
     /** A message id followed by the id of a user who heard it. */
     receipts: new Set<string>(),
 
-    newId: random.uuid,
-    timestamp: () => new Date(clock.now()).toISOString(),
-    blockedBy: (userId: string) => blocks.get(userId) ?? [],
-    messagesIn: (conversationId: string) => groups.get(conversationId)!.messages,
+    createId: random.uuid,
+    getTimestamp: () => new Date(clock.now()).toISOString(),
+    getBlockedIds: (userId: string) => blocks.get(userId) ?? [],
+    listMessages: (conversationId: string) => groups.get(conversationId)!.messages,
     isDeleted: ({ id }: Message) => deletionRevisions.has(id),
 
     /** Returns a function that emits to every socket of `userId`. */
-    to(userId: string): ServerSocket['emit'] {
+    createEmitter(userId: string): ServerSocket['emit'] {
       return (name, ...args) =>
         sockets.forEach((socket) => socket.userId === userId && socket.emit(name, ...args));
     },
 
-    membership(conversationId: string, userId: string) {
+    getMembership(conversationId: string, userId: string) {
       const group = groups.get(conversationId);
       const member = group?.members.get(userId);
       if (!group || !member)

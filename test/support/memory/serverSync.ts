@@ -23,8 +23,8 @@ export function buildSyncResponse(
     cursors.find(({ key }) => key === getConversationKey(id));
   const listMessages = ({ id }: Conversation) =>
     server
-      .messagesIn(id)
-      .map((message) => server.entryFor(userId, message))
+      .listMessages(id)
+      .map((message) => server.getHistoryEntry(userId, message))
       .filter(isVisible);
   const shouldAutoplay = ({ id, muted }: Conversation) =>
     !muted && (request.autoplay === 'all' || request.autoplay.includes(id));
@@ -68,7 +68,7 @@ export function buildSyncResponse(
     goneKeys: cursors
       .map(({ key }) => key)
       .filter((key) => !views.some(({ id }) => getConversationKey(id) === key)),
-    blockedIds: server.blockedBy(userId),
+    blockedIds: server.getBlockedIds(userId),
     clips,
     missedClips: views.flatMap(summarizeMissedClips),
     deletions: views.flatMap(listDeletions),

@@ -16,7 +16,7 @@ export function createServerViews(state: ServerState) {
   const { clock, groups, deletionRevisions } = state;
 
   const isHiddenFrom = (userId: string, { id, senderId }: Message) =>
-    deletionRevisions.has(id) || state.blockedBy(userId).includes(senderId!);
+    deletionRevisions.has(id) || state.getBlockedIds(userId).includes(senderId!);
 
   function getDeletion(conversationId: string, afterRevision: number): MessageDeletion {
     const { messages, deletionRevision } = groups.get(conversationId)!;
@@ -30,7 +30,7 @@ export function createServerViews(state: ServerState) {
     };
   }
 
-  function entryFor(userId: string, message: Message): HistoryEntry {
+  function getHistoryEntry(userId: string, message: Message): HistoryEntry {
     const { conversationId, seq, mediaKey } = message;
     if (isHiddenFrom(userId, message)) return { conversationId, seq, hidden: true };
     return {
@@ -40,7 +40,7 @@ export function createServerViews(state: ServerState) {
   }
 
   function getConversationView(id: string, userId: string): Conversation {
-    const { group, member } = state.membership(id, userId);
+    const { group, member } = state.getMembership(id, userId);
     const visible = group.messages.filter((message) => !isHiddenFrom(userId, message));
     const readSeq = Math.max(member.joinedSeq, state.readSeqs.get(id + userId) ?? 0);
     const unreadSeqs = visible
@@ -69,7 +69,7 @@ export function createServerViews(state: ServerState) {
       deletionRevision: group.deletionRevision,
       unreadCount: unreadSeqs.length,
       unreadRanges: toSeqRanges(unreadSeqs),
-      lastMessage: visible.length ? (entryFor(userId, visible.at(-1)) as Message) : null,
+      lastMessage: visible.length ? (getHistoryEntry(userId, visible.at(-1)) as Message) : null,
       lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
       revision: group.revision,
     };
@@ -80,5 +80,5 @@ export function createServerViews(state: ServerState) {
       .filter(([, { members }]) => members.has(userId))
       .map(([id]) => getConversationView(id, userId));
 
-  return { getDeletion, entryFor, getConversationView, listViews };
+  return { getDeletion, getHistoryEntry, getConversationView, listViews };
 }

@@ -34,7 +34,7 @@ export function grantShares(link: ReturnType<typeof createMemoryLink>, { clock }
 
   return {
     shareServer,
-    sentFixes: () => link.emitted.filter(({ name }) => name === 'location.update'),
+    getSentFixes: () => link.emitted.filter(({ name }) => name === 'location.update'),
   };
 }
 

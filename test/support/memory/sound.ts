@@ -39,15 +39,15 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
     permission: 'granted' as Permission,
     /** The result of the permission prompt, one second after it opens. */
     answer: 'granted' as Permission,
-    startsInMs: 0,
+    startDelayMs: 0,
     /** The time to finalize the file after the capture has stopped. */
-    closesInMs: 0,
-    writesAsItGoes: true,
+    finalizeDelayMs: 0,
+    writesIncrementally: true,
     hasPadding: false,
     fault: null as 'open' | 'read' | 'finish' | 'empty' | null,
     isOn: false,
     /** Every finished recording. */
-    takes: [] as { words: string; bytes: Uint8Array }[],
+    recordings: [] as { words: string; bytes: Uint8Array }[],
     interrupt: () => {},
 
     attach(app: AppProcess): Microphone {
@@ -55,13 +55,13 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
         app.deferUntilRunning(new Promise<void>((resolve) => clock.setTimer(ms, resolve)));
       return {
         meterType: 'peak',
-        permission: async () => microphone.permission,
+        getPermission: async () => microphone.permission,
         requestAccess: () => wait(1000).then(() => (microphone.permission = microphone.answer)),
         async open({ onReady, onLevel, onInterrupted }) {
           const { words } = microphone;
           if (microphone.isOn || microphone.fault === 'open') throw new Error('No microphone.');
           microphone.isOn = true;
-          if (microphone.startsInMs) await wait(microphone.startsInMs);
+          if (microphone.startDelayMs) await wait(microphone.startDelayMs);
           await onReady();
           const startedAt = clock.now();
           const getRecordedBytes = () => {
@@ -77,7 +77,7 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
           return {
             async readFrom(offset) {
               if (microphone.fault === 'read') throw new Error('The file is locked.');
-              if (!microphone.writesAsItGoes) return new Uint8Array();
+              if (!microphone.writesIncrementally) return new Uint8Array();
               return getRecordedBytes().fill(0, 0, HEADER_BYTES).slice(offset);
             },
             async finish() {
@@ -85,8 +85,8 @@ export function createFakeMicrophone(clock: Clock, encode = encodeClip) {
               stopMeter();
               if (microphone.fault === 'finish') throw new Error('The recorder stopped badly.');
               const bytes = microphone.fault === 'empty' ? new Uint8Array() : getRecordedBytes();
-              microphone.takes.push({ words, bytes });
-              if (microphone.closesInMs) await wait(microphone.closesInMs);
+              microphone.recordings.push({ words, bytes });
+              if (microphone.finalizeDelayMs) await wait(microphone.finalizeDelayMs);
               return bytes;
             },
           };
@@ -125,7 +125,7 @@ export function createFakeSpeaker(
       speaker.playbackSegments
         .filter((segment) => segment.reachedEnd)
         .map((segment) => segment.words),
-    sounding: () =>
+    getPlayingClips: () =>
       speaker.playbackSegments
         .filter((segment) => !segment.endedAt)
         .map((segment) => segment.words),

@@ -12,7 +12,7 @@ export const getCursorState = (phone, id: string) =>
   phone.session.queue.state.getState().cursorStates[id];
 
 export function failSyncRequests(phone, failureCount = Infinity) {
-  phone.link.refuses = (route) =>
+  phone.link.getInjectedError = (route) =>
     route === SYNC_ROUTE && failureCount-- > 0
       ? new ApiError('unavailable', 'Try again.')
       : undefined;

@@ -1,6 +1,6 @@
 import { ApiError, SignInRequest, type Session } from '@farhail/protocol';
 import { findOrInsertUser } from '../../domain/accounts';
-import { toAccount } from '../../domain/people';
+import { toAccount } from '../../domain/profiles';
 import { openSession } from '../../domain/sessions';
 import { redeemSignInCode, type CodeRejection } from '../../domain/signInCodes';
 import { createPublicHandler } from '../../middleware/handler';

@@ -1,14 +1,14 @@
 import type { Page, PublicProfile } from '@farhail/protocol';
 import { desc, eq } from 'drizzle-orm';
 import { blocks, users } from '../../db/schema';
-import { personColumns, toPublicProfile } from '../../domain/people';
+import { profileColumns, toPublicProfile } from '../../domain/profiles';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const listBlocks = createAuthenticatedHandler(
   {},
   async ({ principal }, { db, urlSigner }): Promise<Page<PublicProfile>> => {
     const rows = await db
-      .select(personColumns)
+      .select(profileColumns)
       .from(blocks)
       .innerJoin(users, eq(users.id, blocks.blockedId))
       .where(eq(blocks.blockerId, principal.userId))

@@ -1,7 +1,7 @@
 import { ApiError, canRemoveGroupMember, Id } from '@farhail/protocol';
 import { and, eq, gte } from 'drizzle-orm';
 import { memberships, messages } from '../../db/schema';
-import { isMembership, requireMember } from '../../domain/guard';
+import { isMembership, requireMember } from '../../domain/memberAccess';
 import { deleteMessagesWhere } from '../../domain/messageDeletion';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

@@ -1,5 +1,5 @@
 import { getConversationView } from '../../domain/conversationView';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const showConversation = createAuthenticatedHandler(

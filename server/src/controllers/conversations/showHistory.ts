@@ -1,5 +1,5 @@
 import { HistoryQuery } from '@farhail/protocol';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { getHistoryPage } from '../../domain/history';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

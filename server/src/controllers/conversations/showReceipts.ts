@@ -1,7 +1,7 @@
 import { ApiError, Id, ReceiptsQuery, type ClipReceipts } from '@farhail/protocol';
 import { and, eq } from 'drizzle-orm';
 import { messages } from '../../db/schema';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { listClipReceipts } from '../../domain/heard/clipReceipts';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

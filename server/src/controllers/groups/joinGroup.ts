@@ -1,6 +1,6 @@
 import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { joinLockedGroup } from '../../domain/groups/selfJoin';
-import { lockConversation, requireMember } from '../../domain/guard';
+import { lockConversation, requireMember } from '../../domain/memberAccess';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const joinGroup = createAuthenticatedHandler(

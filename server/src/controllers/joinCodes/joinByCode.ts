@@ -2,7 +2,7 @@ import { JoinCodeRequest } from '@farhail/protocol';
 import { runInTransaction, lockUsers } from '../../domain/transaction';
 import { getGroupByJoinCode, verifyJoinCode } from '../../domain/groups/joinCodes';
 import { joinLockedGroup } from '../../domain/groups/selfJoin';
-import { lockConversation } from '../../domain/guard';
+import { lockConversation } from '../../domain/memberAccess';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 
 export const joinByCode = createAuthenticatedHandler(

@@ -5,7 +5,7 @@ import { runInTransaction, lockUsers, type TransactionContext } from '../../doma
 import { revokeJoinCode } from '../../domain/groups/joinCodes';
 import { lockGroup } from '../../domain/groups/conversationRows';
 import { deleteMembershipRow } from '../../domain/groups/memberships';
-import { isMembership } from '../../domain/guard';
+import { isMembership } from '../../domain/memberAccess';
 import { deleteMessagesWhere } from '../../domain/messageDeletion';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 import { isOwnUserId, MemberParams } from './memberParams';

@@ -1,6 +1,6 @@
 import type { Member, Page } from '@farhail/protocol';
 import { listConversationMembers } from '../../domain/groups/memberList';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 
 export const listMembers = createAuthenticatedHandler(

@@ -8,7 +8,7 @@ import {
   lockConversation,
   requireMember,
   type MemberAccess,
-} from '../../domain/guard';
+} from '../../domain/memberAccess';
 import { createAuthenticatedHandler } from '../../middleware/handler';
 import { isOwnUserId, MemberParams } from './memberParams';
 

@@ -1,7 +1,7 @@
 import type { LocationShare, Page } from '@farhail/protocol';
 import { eq } from 'drizzle-orm';
 import { shares } from '../../db/schema';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { getVisibleShares } from '../../domain/shares';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../domain/transaction';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { endShares, isShare } from '../../domain/shares';
 import { createAuthenticatedHandler, IdParams } from '../../middleware/handler';
 

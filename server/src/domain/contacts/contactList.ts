@@ -3,7 +3,7 @@ import { and, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { contacts, conversations, memberships, users } from '../../db/schema';
 import type { QueryContext, Services } from '../../services';
 import { emitConversationViewsWhere } from '../conversationView';
-import { personColumns, toPublicProfile } from '../people';
+import { profileColumns, toPublicProfile } from '../profiles';
 import { hasBlocked } from '../relations';
 import { computePairKey } from './directChats';
 
@@ -36,7 +36,7 @@ export async function queryContacts(
       addresseeId,
       status: sql<Contact['status']>`${status}`,
       createdAt,
-      person: personColumns,
+      person: profileColumns,
       conversationId: conversations.id,
     })
     .from(contacts)

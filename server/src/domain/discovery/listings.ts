@@ -10,7 +10,7 @@ import { and, arrayOverlaps, count, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { conversations, memberships, removals } from '../../db/schema';
 import { isAnyOf, getOnlyRow } from '../../db/sql';
-import { selectMemberProfile } from '../people';
+import { selectMemberProfile } from '../profiles';
 
 export type RequestingUser = Pick<PublicProfile, 'id' | 'interestTags'>;
 

@@ -5,7 +5,7 @@ import { getOnlyRow } from '../../db/sql';
 import { getMemberIds } from '../recipients';
 import type { TransactionContext } from '../transaction';
 import { toConversationMetadata } from '../conversationView';
-import { lockConversation, requireMember } from '../guard';
+import { lockConversation, requireMember } from '../memberAccess';
 import { processDeletionBatch } from '../pendingDeletions';
 import { NEXT_METADATA_REVISION } from '../revisions';
 

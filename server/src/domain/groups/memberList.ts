@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/sql';
 import type { QueryContext } from '../../services';
 import { getMemberIds } from '../recipients';
 import type { TransactionContext } from '../transaction';
-import { selectMemberProfile, toPublicProfile } from '../people';
+import { selectMemberProfile, toPublicProfile } from '../profiles';
 
 // A larger patch would delay the clips behind it on a slow socket.
 const MAX_PATCH_MEMBERS = 10;

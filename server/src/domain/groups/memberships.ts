@@ -9,7 +9,7 @@ import {
 } from '../../db/schema';
 import { isAnyOf } from '../../db/sql';
 import type { TransactionContext } from '../transaction';
-import { isMembership } from '../guard';
+import { isMembership } from '../memberAccess';
 import { endShares, isShare } from '../shares';
 import { updateConversationRow } from './conversationRows';
 import { revokeJoinCode, revokeJoinCodeCreatedBy } from './joinCodes';

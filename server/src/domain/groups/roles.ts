@@ -4,7 +4,7 @@ import { memberships, users, type ConversationRow } from '../../db/schema';
 import { getOnlyRow } from '../../db/sql';
 import type { TransactionContext } from '../transaction';
 import { emitConversationViews } from '../conversationView';
-import { isMembership } from '../guard';
+import { isMembership } from '../memberAccess';
 import { revokeJoinCodeCreatedBy } from './joinCodes';
 import { createOwnerNotice } from './ownerNotice';
 import { lockGroup, updateConversationRow } from './conversationRows';

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { memberships, removals, type ConversationRow } from '../../db/schema';
 import type { TransactionContext } from '../transaction';
 import { emitOwnConversationView } from '../conversationView';
-import { isMembership } from '../guard';
+import { isMembership } from '../memberAccess';
 import { insertMemberships } from './memberships';
 
 async function wasRemoved(db: Database, groupId: string, userId: string) {

@@ -3,7 +3,7 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { heardClips, memberships, messages, sessions } from '../../db/schema';
 import { getOnlyRow } from '../../db/sql';
-import { isMembership } from '../guard';
+import { isMembership } from '../memberAccess';
 import { hasBlocked } from '../relations';
 
 /** Joins `heardClips` and `memberships`. */

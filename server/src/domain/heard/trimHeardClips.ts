@@ -2,7 +2,7 @@ import { RECEIPTS } from '@farhail/protocol';
 import { inArray, lt, sql } from 'drizzle-orm';
 import { conversations, heardClips, memberships } from '../../db/schema';
 import type { Services } from '../../services';
-import { visibleFromSeq } from '../guard';
+import { visibleFromSeq } from '../memberAccess';
 import { CLEANUP_BATCH_SIZE } from '../pendingDeletions';
 import { isHeardRowOfMember } from './heardClips';
 

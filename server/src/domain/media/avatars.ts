@@ -6,8 +6,8 @@ import { getOnlyRow } from '../../db/sql';
 import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
 import { finalizeUpload } from './finalizeUpload';
-import { inspectAvatar } from './pictures';
-import { lockSealedSlot, markSlotsConsumed } from './slots';
+import { inspectAvatar } from './images';
+import { lockStoredSlot, markSlotsConsumed } from './slots';
 
 interface Avatar {
   photoKey: string;
@@ -22,7 +22,7 @@ export async function createAvatarImage(
   photoKey: string,
 ): Promise<Avatar> {
   const { db, store } = services;
-  await lockSealedSlot(db, photoKey, ownerId, 'photo');
+  await lockStoredSlot(db, photoKey, ownerId, 'photo');
   const photo = await store
     .read(photoKey)
     .then(buffer)
@@ -48,7 +48,7 @@ export async function replaceAvatar(tx: Database, userId: string, avatar: Avatar
     .where(eq(slots.avatarOf, userId))
     .returning();
   if (!avatar) return previousSlots;
-  const photo = await lockSealedSlot(tx, avatar.photoKey, userId, 'photo');
+  const photo = await lockStoredSlot(tx, avatar.photoKey, userId, 'photo');
   await markSlotsConsumed(tx, [photo.key]);
   await markSlotsConsumed(tx, [avatar.key], { avatarOf: userId });
   return [...previousSlots, photo];

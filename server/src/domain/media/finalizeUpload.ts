@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 import { sizeOf, type Content } from '../../storage/mediaStore';
 import { fileName } from './formats';
 import type { Inspect } from './inspection';
-import { inspectPhoto } from './pictures';
+import { inspectPhoto } from './images';
 import { inspectClip, inspectVideo } from './recordings';
 import { createIncompleteUploadError, isSlotIn } from './slots';
 

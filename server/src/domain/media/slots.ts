@@ -9,7 +9,7 @@ import type { Services } from '../../services';
 import { deleteParts } from './uploadParts';
 
 export const createTooLargeError = (kind: MediaKind) =>
-  new ApiError('too_large', MEDIA_LIMITS[kind].refusal);
+  new ApiError('too_large', MEDIA_LIMITS[kind].errorMessage);
 export const createIncompleteUploadError = () =>
   new ApiError('upload_incomplete', 'The upload did not finish. Send it again.');
 const createNotOwnerError = () => new ApiError('forbidden', 'That upload is not yours.');
@@ -81,7 +81,7 @@ const lockSlot = prepareQuery((tx, key) =>
 );
 
 /** Locks a sealed slot for the one message or avatar that it will serve. */
-export async function lockSealedSlot(
+export async function lockStoredSlot(
   tx: Database,
   key: string,
   ownerId: string,

@@ -13,7 +13,7 @@ import {
 } from '../../db/schema';
 import { isBlocking } from '../contacts/blocking';
 import { isListedFor } from '../contacts/contactList';
-import { isMembership, visibleFromSeq } from '../guard';
+import { isMembership, visibleFromSeq } from '../memberAccess';
 import { isContactRowOf } from '../relations';
 
 const RECENT_MESSAGE_COUNT = 5;

@@ -10,7 +10,7 @@ import { prepareQuery } from '../../db/prepareQuery';
 import { isNotDeleted, messages } from '../../db/schema';
 import type { QueryContext } from '../../services';
 import { toMessage } from '../messageView';
-import { blockedBy } from '../relations';
+import { selectBlockedIds } from '../relations';
 import { playOrderTime, selectMessages } from './selectMessages';
 
 /** A conversation that has messages above `afterSeq`. */
@@ -32,7 +32,7 @@ const isBacklogClip = (userId: Placeholder) => sql`
   and ${messages.seq} > backlog."afterSeq"
   and ${messages.kind} = 'voice'
   and ${isNotDeleted}
-  and (${messages.senderId} = any(${blockedBy(userId)})) is not true`;
+  and (${messages.senderId} = any(${selectBlockedIds(userId)})) is not true`;
 
 const isSentBy = (userId: Placeholder) =>
   sql`(${messages.senderId} is not distinct from ${userId})`;

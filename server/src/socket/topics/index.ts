@@ -18,4 +18,4 @@ export const topics = [
   presenceTopic,
 ];
 
-export const listeners = new Map(topics.flatMap(({ events }) => Object.entries(events)));
+export const eventHandlers = new Map(topics.flatMap(({ events }) => Object.entries(events)));

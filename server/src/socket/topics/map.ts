@@ -1,5 +1,5 @@
 import { MapCloseRequest, MapOpenRequest, SECOND } from '@farhail/protocol';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { getVisiblePins } from '../../domain/mapPins';
 import type { Services } from '../../services';
 import type { ClientConnection } from '../connections';

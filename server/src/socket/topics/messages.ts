@@ -1,12 +1,12 @@
 import { ReadPosition, SendRequest } from '@farhail/protocol';
 import { z } from 'zod';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { advanceReadPosition } from '../../domain/history';
 import { finalizeUpload, getInspector } from '../../domain/media/finalizeUpload';
 import { findDuplicateMessage, storeMessage } from '../../domain/storeMessage';
 import type { Services } from '../../services';
 import { deliverMessage } from '../delivery';
-import { userRoom } from '../notifier';
+import { getUserRoom } from '../notifier';
 import type { ClientConnection } from '../connections';
 import { createEventHandler, type EventHandler, type Topic } from '../topic';
 
@@ -58,7 +58,7 @@ const read = createEventHandler(
       await requireMember(db, conversationId, principal.userId),
       seq,
     );
-    socket.to(userRoom(principal.userId)).emit('read', { conversationId, seq: readSeq });
+    socket.to(getUserRoom(principal.userId)).emit('read', { conversationId, seq: readSeq });
   },
 );
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { CONTACTS_SCOPE, PresenceRequest, SECOND, type Presence } from '@farhail/protocol';
-import { requireMember } from '../../domain/guard';
+import { requireMember } from '../../domain/memberAccess';
 import { loadPresence, type PresenceWatcher } from '../../domain/presence';
 import type { Services } from '../../services';
 import type { ClientConnection } from '../connections';

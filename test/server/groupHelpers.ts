@@ -3,15 +3,15 @@ import { CLIP } from '@farhail/protocol';
 import { toServedClip } from '../support/m4a';
 import { createTestGroup, signIn } from '../support/people';
 
-export const fixture = (path: string) =>
+export const readFixture = (path: string) =>
   readFileSync(new URL(`../fixtures/${path}`, import.meta.url));
 
-export const SHORT_CLIP = await toServedClip(fixture('audio/tone-700hz-1s.m4a'));
+export const SHORT_CLIP = await toServedClip(readFixture('audio/tone-700hz-1s.m4a'));
 /** About 26 KB, so two fit a new listener's window. */
-export const SPEECH = await toServedClip(fixture('audio/speech-3s.m4a'));
+export const SPEECH = await toServedClip(readFixture('audio/speech-3s.m4a'));
 
 /** Pads `mp4` to `size` with a `free` box. */
-export function padded(mp4: Buffer, size: number) {
+export function padMp4(mp4: Buffer, size: number) {
   const file = Buffer.concat([mp4], size);
   file.writeUInt32BE(size - mp4.length, mp4.length);
   file.write('free', mp4.length + 4);
@@ -19,7 +19,7 @@ export function padded(mp4: Buffer, size: number) {
 }
 
 /** Connects `person`, and returns their API and socket helpers in one object. */
-export async function online(person) {
+export async function connectUser(person) {
   const phone = await person.connect();
   const createUploadSlot = async () =>
     (await person.api.createUploadSlot({ kind: 'voice', contentType: CLIP.contentType })).mediaKey;
@@ -47,18 +47,18 @@ export async function online(person) {
 export async function createConnectedGroup(server) {
   const people = await Promise.all(['Ana', 'Ben', 'Cy'].map((name) => signIn(server, name)));
   const { id } = await createTestGroup(people[0], people.slice(1));
-  const [ana, ben, cy] = await Promise.all(people.map(online));
+  const [ana, ben, cy] = await Promise.all(people.map(connectUser));
   return { id, ana, ben, cy };
 }
 
 export const createRange = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 
-export const storedKeys = ({ home }) =>
-  readdirSync(home.mediaDir, { recursive: true, withFileTypes: true })
+export const listStoredKeys = ({ serverStorage }) =>
+  readdirSync(serverStorage.mediaDir, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map(({ name }) => name);
 
-export async function download({ url }, link: string, headers = {}) {
+export async function downloadMedia({ url }, link: string, headers = {}) {
   const response = await fetch(url + link, { headers });
   return {
     status: response.status,
@@ -70,7 +70,7 @@ export async function download({ url }, link: string, headers = {}) {
 export async function getFullHistory({ api }, conversationId: string) {
   const entries = [];
   for (let after = 0; after !== null;) {
-    const { items, next } = await api.history(conversationId, { after, limit: 200 });
+    const { items, next } = await api.getHistory(conversationId, { after, limit: 200 });
     entries.push(...items);
     after = next;
   }

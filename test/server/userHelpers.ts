@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { signIn } from '../support/people';
-import { online } from './crew';
+import { connectUser } from './groupHelpers';
 
 export const PICTURE = await sharp({
   create: { width: 8, height: 8, channels: 3, background: 'blue' },
@@ -11,7 +11,7 @@ export const FIX = { lat: 47.2, lng: 11.4, accuracyM: 5, ageMs: 0 };
 
 /** New people, each with an open socket. */
 export const createConnectedUsers = (server, ...names: string[]) =>
-  Promise.all(names.map(async (name) => online(await signIn(server, name))));
+  Promise.all(names.map(async (name) => connectUser(await signIn(server, name))));
 
 /** Resolves with the response of `request`, or with its error body. */
 export const getResponseOrError = (request: Promise<unknown>) =>
@@ -44,4 +44,4 @@ export async function sharePin(person, conversationId: string) {
 }
 
 export const listVisibleShares = async (person, conversationId: string) =>
-  (await person.api.shares(conversationId)).items;
+  (await person.api.listShares(conversationId)).items;

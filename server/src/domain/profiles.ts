@@ -5,10 +5,10 @@ import { memberships, users } from '../db/schema';
 import type { UrlSigner } from './urlSigner';
 
 type UserRow = typeof users.$inferSelect;
-export type ProfileRow = Pick<UserRow, keyof typeof personColumns>;
+export type ProfileRow = Pick<UserRow, keyof typeof profileColumns>;
 
 /** The only `users` columns that other users may read. */
-export const personColumns = {
+export const profileColumns = {
   id: users.id,
   displayName: users.displayName,
   avatarFile: users.avatarFile,
@@ -21,7 +21,7 @@ export const personColumns = {
  */
 export const selectMemberProfile = (db: Database) =>
   db
-    .select(personColumns)
+    .select(profileColumns)
     .from(users)
     .where(eq(users.id, memberships.userId))
     .limit(1)

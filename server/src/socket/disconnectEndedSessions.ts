@@ -3,7 +3,7 @@ import { findExistingSessionIds } from '../domain/sessions';
 import type { Services } from '../services';
 
 /** Disconnects this server's sockets whose session no longer exists. Retries until it succeeds. */
-export async function dropSignedOut(services: Services) {
+export async function disconnectEndedSessions(services: Services) {
   const connected = services.connections.getAll();
   try {
     const live = await findExistingSessionIds(
@@ -13,7 +13,7 @@ export async function dropSignedOut(services: Services) {
     for (const { principal, socket } of connected)
       if (!live.has(principal.sessionId)) socket.disconnect(true);
   } catch (error) {
-    services.tasks.after(5 * SECOND, () => dropSignedOut(services));
+    services.tasks.after(5 * SECOND, () => disconnectEndedSessions(services));
     throw error;
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CLIP, encodeSyncCursors, getConversationKey } from '@farhail/protocol';
-import { SHORT_CLIP } from '../crew';
-import { FIX, PICTURE } from '../social';
+import { SHORT_CLIP } from '../groupHelpers';
+import { FIX, PICTURE } from '../userHelpers';
 import { SIGNED_IN } from './scenario';
 
 export const ACTORS = ['nobody', 'signedOut', ...SIGNED_IN];
@@ -47,7 +47,7 @@ const buildMemberRequest =
 const buildDirectChatRequest =
   (body?: object) =>
   ({ contact }) => ({ params: { id: contact.conversationId }, body });
-export const message = (
+export const createSendRequest = (
   conversationId: string,
   content: object = { kind: 'text', body: 'Hello' },
 ) => ({
@@ -57,7 +57,7 @@ export const message = (
 export const VOICE_SLOT = { kind: 'voice', contentType: CLIP.contentType, size: SHORT_CLIP.length };
 const createOwnersSlot = ({ people }) => people.owner.api.createUploadSlot(VOICE_SLOT);
 
-export function signedLink(param: string, link: string) {
+export function parseSignedUrl(param: string, link: string) {
   const [path, query] = link.split('?');
   return {
     params: { [param]: path.split('/').at(-1) },
@@ -95,7 +95,7 @@ const createTextParams =
 async function createSignInRequest({ server, people }) {
   const { email, api } = people.signedOut;
   await api.requestCode(email);
-  return { body: { email, code: server.codeFor(email), deviceName: 'Pixel 8' } };
+  return { body: { email, code: server.getSignInCode(email), deviceName: 'Pixel 8' } };
 }
 
 /**
@@ -135,7 +135,7 @@ const TABLE = [
     'PUT /media/:key',
     ANYONE,
     async (scenario) => ({
-      ...signedLink('key', (await createOwnersSlot(scenario)).uploadUrl),
+      ...parseSignedUrl('key', (await createOwnersSlot(scenario)).uploadUrl),
       file: SHORT_CLIP,
     }),
   ],
@@ -143,7 +143,7 @@ const TABLE = [
     'GET /media/:file',
     ANYONE,
     async ({ id, people }) =>
-      signedLink('file', (await people.owner.api.history(id, {})).items[0].mediaUrl),
+      parseSignedUrl('file', (await people.owner.api.getHistory(id, {})).items[0].mediaUrl),
   ],
 
   [
@@ -306,18 +306,19 @@ const TABLE = [
     buildDirectChatRequest({ action: 'answer' }),
   ],
 
-  ['send', MEMBERS, ({ id }) => message(id)],
+  ['send', MEMBERS, ({ id }) => createSendRequest(id)],
   [
     'send',
     DIRECT_CHAT_MEMBERS,
-    ({ contact }) => message(contact.conversationId, { kind: 'location', lat: 1, lng: 2 }),
+    ({ contact }) =>
+      createSendRequest(contact.conversationId, { kind: 'location', lat: 1, lng: 2 }),
   ],
-  ['send', READ_ONLY_AFTER_BLOCK, ({ blockedChat }) => message(blockedChat)],
+  ['send', READ_ONLY_AFTER_BLOCK, ({ blockedChat }) => createSendRequest(blockedChat)],
   [
     'send',
     OWNER,
     async ({ id, people }) =>
-      message(id, {
+      createSendRequest(id, {
         kind: 'voice',
         mediaKey: await people.owner.upload('voice', SHORT_CLIP),
         durationMs: 1000,

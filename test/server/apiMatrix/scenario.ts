@@ -1,7 +1,7 @@
 import { createAcceptedContact, createTestGroup, signIn } from '../../support/people';
 import { NO_LIMITS, startTestServer } from '../../support/server';
-import { online } from '../crew';
-import { PICTURE, sharePin } from '../social';
+import { connectUser } from '../groupHelpers';
+import { PICTURE, sharePin } from '../userHelpers';
 
 /** The owner has blocked `blocked`, who is still in both groups. `member` is the owner's contact. */
 export const SIGNED_IN = ['stranger', 'removed', 'blocked', 'member', 'admin', 'owner'];
@@ -25,7 +25,7 @@ async function createActiveGroup(
   await owner.api.patchMember(id, admin.id, { role: 'admin' });
   for (const person of [owner, admin, member, blocked, removed]) await sharePin(person, id);
   await admin.api.deleteMembership(id, removed.id);
-  const phone = await online(owner);
+  const phone = await connectUser(owner);
   await phone.talk(id);
   await phone.sendText(id, SECRET_TEXT);
   phone.close();
@@ -75,11 +75,11 @@ export async function createScenario() {
 
   for (const name of SIGNED_IN) await createAcceptedContact(people[name], friend);
   const contact = await createAcceptedContact(owner, member);
-  await member.api.ring(contact.conversationId);
+  await member.api.startQuickCall(contact.conversationId);
   await server.database.query(`update calls set expires_at = now() + interval '1 day'`);
   const request = await requester.api.createContactRequest({ userCode: owner.user.userCode });
   const { conversationId: blockedChat } = await createAcceptedContact(owner, blocked);
-  await owner.api.block(blocked.id);
+  await owner.api.blockUser(blocked.id);
   await server.database.query(`update shares set expires_at = now() + interval '1 day'`);
   return {
     server,

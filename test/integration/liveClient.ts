@@ -15,14 +15,14 @@ const LABEL_BYTES = 64;
 const PLAYBACK_DURATION_MS = 20;
 
 /** An M4A file whose last audio bytes are replaced by `words`, which the server's remux preserves. */
-export function clipSaying(words: string) {
+export function createLabelledClip(words: string) {
   const label = Buffer.from(words.padEnd(LABEL_BYTES));
   return new Uint8Array(Buffer.concat([TONE.subarray(0, -LABEL_BYTES), label], TONE.length));
 }
 
 export function decode(bytes: Uint8Array) {
   const words = Buffer.from(bytes.subarray(-LABEL_BYTES)).toString().trimEnd();
-  return Buffer.compare(bytes, clipSaying(words))
+  return Buffer.compare(bytes, createLabelledClip(words))
     ? null
     : { words, durationMs: PLAYBACK_DURATION_MS };
 }
@@ -32,15 +32,18 @@ export async function waitUntil(isDone: () => unknown) {
 }
 
 /** Returns the real client on a fake device, signed in to `server` through its own link proxy. */
-export async function livePhone(
+export async function createLiveClient(
   server: Parameters<typeof signIn>[0],
   { email }: TestPerson,
-  { shape, parts }: { shape?: LinkShape; parts?: PhoneOptions['parts'] } = {},
+  {
+    shape,
+    deviceOverrides,
+  }: { shape?: LinkShape; deviceOverrides?: PhoneOptions['deviceOverrides'] } = {},
 ) {
   const link = await startLinkProxy(server.url, shape);
   const serverTransport = createServerTransport(link.url);
   const traffic = {
-    dials: 0,
+    connectAttemptCount: 0,
     requests: [] as string[],
     /** Server events by name, and requests by path, to drop. */
     lost: new Set<string>(),
@@ -55,7 +58,7 @@ export async function livePhone(
         : serverTransport.request(call);
     },
     openSocket(token, handlers) {
-      traffic.dials++;
+      traffic.connectAttemptCount++;
       const socket = serverTransport.openSocket(token, {
         ...handlers,
         onEvent: (name, ...args) => traffic.lost.has(name) || handlers.onEvent(name, ...args),
@@ -75,19 +78,19 @@ export async function livePhone(
   const phone = createFakePhone({
     clock: systemClock,
     transport,
-    encode: clipSaying,
+    encode: createLabelledClip,
     decode,
-    parts,
+    deviceOverrides,
   });
   await phone.launch();
   await phone.client.requestCode(email);
-  await phone.client.signIn(email, server.codeFor(email)!);
+  await phone.client.signIn(email, server.getSignInCode(email)!);
   await waitUntil(() => phone.session.queue.state.getState().hasSynced);
 
   return Object.assign(phone, {
     link,
     traffic,
-    unsent: () => phone.session.outbox.state.getState().items,
+    getOutboxItems: () => phone.session.outbox.state.getState().items,
 
     /** Resolves once the clip is stored. */
     async talk(conversationId: string, words: string, duringRecording = async () => {}) {
@@ -102,7 +105,7 @@ export async function livePhone(
       await pushToTalk.interruptRecording();
     },
 
-    switchOff() {
+    shutDown() {
       phone.kill();
       return link.close();
     },
