@@ -18,8 +18,9 @@ import type { Presence, PresenceRequest } from './presence';
 import type { ClipReceipts, HeardClips, HeardRequest } from './receipts';
 import type { MessageDeletion } from './sync';
 
-/** A live message. A short clip is inlined as `clip` if it fits the recipient's window. */
-export type MessageEventPayload = (Message & { clip?: WireBytes }) | HiddenMessage;
+/** A live message. `clip` is inline if it fits the listener's window; `skipReceipt` waives `received`. */
+export type MessageEventPayload =
+  (Message & { clip?: WireBytes; skipReceipt?: true }) | HiddenMessage;
 
 export const Receipt = z.object({ messageId: Id });
 export type Receipt = z.infer<typeof Receipt>;
@@ -38,7 +39,7 @@ export interface ClientEvents {
   discard: (slot: SlotDiscard, callback?: AckCallback) => void;
   /** Confirms someone else's voice message: no push for it, and its bytes leave the window. */
   received: (receipt: Receipt, callback?: AckCallback) => void;
-  /** The callback follows the commit. Ids that the caller did not receive as clips are ignored. */
+  /** The callback follows the commit. Ids that the principal did not receive as clips are ignored. */
   heard: (request: HeardRequest, callback?: AckCallback) => void;
   /** Subscribes this socket to `presence`, replacing its previous subscription. */
   'presence.watch': (request: PresenceRequest, callback?: AckCallback) => void;

@@ -142,3 +142,15 @@ test('a clip whose event has no inline audio plays without a player failure', as
   expect(ben.speaker.getPlayedClips()).toEqual(['long']);
   expect(ben.logEntries).toEqual([]);
 });
+
+test('a clip with `skipReceipt` plays and is not confirmed', async () => {
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  ben.link.getEventDelaysMs = (name, payload) => {
+    if (name === 'message') payload.skipReceipt = true;
+    return [0];
+  };
+  sendClip(north, 'waived');
+  await advanceTime(5 * SECOND);
+  expect(ben.speaker.getPlayedClips()).toEqual(['waived']);
+  expect(ben.link.emitted.filter(({ name }) => name === 'received')).toEqual([]);
+});

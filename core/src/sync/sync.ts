@@ -136,9 +136,10 @@ export function createSync(dependencies: Dependencies) {
   /** Caches the inline audio and sends the receipt, which must never wait in the buffer. */
   function acceptDelivery(payload: MessageEventPayload): HistoryEntry {
     if (!isVisible(payload)) return payload;
-    const { clip, ...message } = payload;
+    const { clip, skipReceipt, ...message } = payload;
     if (clip) source.cacheInlineClip(message, new Uint8Array(clip));
-    if (isOthersClip(message, userId)) connection.emit('received', { messageId: message.id });
+    if (isOthersClip(message, userId) && !skipReceipt)
+      connection.emit('received', { messageId: message.id });
     return message;
   }
 

@@ -74,6 +74,7 @@ function handleConnection(connection: ClientConnection, services: Services) {
     getSessionRoom(principal.sessionId),
   ]);
   disconnectIfNotReading(connection);
+  socket.conn.on('packet', () => connection.receipts.recordPacket(performance.now()));
 
   socket.onAny((name: string, ...args: unknown[]) => {
     const ackCallback = typeof args.at(-1) === 'function' ? (args.pop() as AckCallback) : undefined;

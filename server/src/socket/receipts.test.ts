@@ -28,3 +28,32 @@ test('a missed receipt shrinks the window, and its bytes still count', () => {
   receipts.confirm('never sent', 6000);
   expect(hasRoomForExactly(receipts, 8)).toBe(true);
 });
+
+/** Returns receipts whose only clip was confirmed at time 0, after `roundTripMs`. */
+function createMeasuredReceipts(roundTripMs = 150) {
+  const receipts = createReceipts();
+  receipts.expect('first', -roundTripMs, 24 * KIB);
+  receipts.confirm('first', 0);
+  return receipts;
+}
+
+test('a fast receipt waives those of the next 64 KiB', () => {
+  const receipts = createMeasuredReceipts();
+  const results = [40 * KIB, 24 * KIB, 1].map((bytes) => receipts.consumeWaiver(0, bytes));
+  expect(results).toEqual([true, true, false]);
+});
+
+test('a waiver expires after 30 s', () => {
+  const receipts = createMeasuredReceipts();
+  expect([29_999, 30_000].map((now) => receipts.consumeWaiver(now, 1))).toEqual([true, false]);
+});
+
+test('a slow receipt waives none', () => {
+  expect(createMeasuredReceipts(1000).consumeWaiver(0, 1)).toBe(false);
+});
+
+test('no receipt is waived while another is pending', () => {
+  const receipts = createMeasuredReceipts();
+  receipts.expect('pending', 0, 200 * KIB);
+  expect(receipts.consumeWaiver(0, 1)).toBe(false);
+});
