@@ -12,9 +12,9 @@ import type { Services } from './services';
 export interface HttpOptions {
   /** Browser origins that may use the server. Phones need none. */
   allowedOrigins?: string[];
-  /** How many reverse proxies stand in front, or their addresses. */
+  /** The number of reverse proxies, or their addresses. */
   trustProxy?: number | string;
-  /** Gets the requests that none of Farhail's own routes match. */
+  /** Handles the requests that none of Farhail's own routes match. */
   extraRoutes?: RequestHandler;
 }
 
@@ -38,7 +38,7 @@ export function mountRoutes(
         useDefaults: false,
         directives: { defaultSrc: ["'none'"], sandbox: [] },
       },
-      // A page's <img> and <video> send no Origin, so the list below cannot let them in.
+      // A page's <img> and <video> send no Origin, so CORS cannot allow them.
       crossOriginResourcePolicy: { policy: allowedOrigins.length ? 'cross-origin' : 'same-origin' },
     }),
   );

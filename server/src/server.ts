@@ -31,7 +31,7 @@ export interface ServerDependencies extends HttpOptions {
   databaseUrl: string;
   secret: string;
   host: string;
-  /** 0 takes any free port. */
+  /** 0 selects any free port. */
   port: number;
   mailer: Mailer;
   /** Receives a mail for each report, and is shown in the app. */
@@ -39,7 +39,7 @@ export interface ServerDependencies extends HttpOptions {
   store: MediaStore;
   log: Logger;
   pushSender?: PushSender;
-  /** Joins the other servers that use this Redis. */
+  /** Connects this server to the others that use this Redis. */
   redisUrl?: string;
   limits?: Partial<Limits>;
   /** Runs after the migrations. If it rejects, the server does not start. */
@@ -127,7 +127,7 @@ async function drain(server: Server, { io, tasks }: Services, deadline: Promise<
   const closed = new Promise((resolve) => server.close(resolve));
   await Promise.race([tasks.drain(), deadline]);
   io.local.disconnectSockets(true);
-  // A kept-alive connection would stay open after its last reply.
+  // A kept-alive connection would stay open after its last response.
   const idleConnectionTimer = setInterval(() => server.closeIdleConnections(), 50);
   await Promise.race([closed.then(tasks.drain), deadline]);
   clearInterval(idleConnectionTimer);

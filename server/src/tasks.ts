@@ -4,7 +4,7 @@ import { toErrorBody } from './errors';
 
 export type Tasks = ReturnType<typeof createTasks>;
 
-/** Work that no HTTP reply waits for. Failures are logged, and closing the server waits for it. */
+/** Runs background tasks. Their failures are logged, and shutdown waits for them. */
 export function createTasks(log: Logger) {
   const running = new Set<Promise<unknown>>();
   const timers = new Set<NodeJS.Timeout>();
@@ -15,7 +15,7 @@ export function createTasks(log: Logger) {
     running.add(task);
   }
 
-  /** Never runs if the server closes first. */
+  /** Runs `work` after `delayMs`, unless the server closes first. */
   function after(delayMs: number, work: () => Promise<unknown>) {
     if (isStopping) return;
     const timer = setTimeout(() => {
@@ -25,7 +25,7 @@ export function createTasks(log: Logger) {
     timers.add(timer);
   }
 
-  /** Runs now, and again `intervalMs` after each run ends. */
+  /** Runs `work` now, and again `intervalMs` after each run ends. */
   function repeat(intervalMs: number, work: () => Promise<unknown>) {
     const runAndReschedule = (): Promise<unknown> =>
       work().finally(() => after(intervalMs, runAndReschedule));

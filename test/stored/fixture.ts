@@ -20,7 +20,7 @@ export function getFixture(release: string) {
     writeFileSync(resolvePath(name), `${JSON.stringify(value, null, 2)}\n`);
 
   return {
-    expected: () =>
+    readExpected: () =>
       JSON.parse(readText('expected.json'), (key, value) =>
         REMOVED_FIELDS.includes(key) ? undefined : value,
       ),

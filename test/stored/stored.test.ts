@@ -20,9 +20,9 @@ const hashMigration = (sql) =>
 
 describe.each(listReleases())('data stored by Farhail %s', (release) => {
   const fixture = getFixture(release);
-  const expected = fixture.expected();
+  const expected = fixture.readExpected();
 
-  async function restoreHome() {
+  async function restoreServerStorage() {
     const serverStorage = await createServerStorage();
     onTestFinished(serverStorage.remove);
     await fixture.restoreServer(serverStorage);
@@ -37,13 +37,15 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
       shouldAdvanceTime: true,
     });
     onTestFinished(() => vi.useRealTimers());
-    const server = await startTestServer({ serverStorage: serverStorage ?? (await restoreHome()) });
+    const server = await startTestServer({
+      serverStorage: serverStorage ?? (await restoreServerStorage()),
+    });
     onTestFinished(server.close);
     return { server, ana: createTestPerson(server.url, expected.session) };
   }
 
   test('its migrations are unchanged, and later ones are dated after them', async () => {
-    const { database } = await restoreHome();
+    const { database } = await restoreServerStorage();
     const released = await database.query(
       'select hash, created_at::float8 as "when" from drizzle.__drizzle_migrations order by id',
     );
@@ -89,7 +91,7 @@ describe.each(listReleases())('data stored by Farhail %s', (release) => {
   });
 
   test('a session that was created a year earlier survives the first cleanup', async () => {
-    const serverStorage = await restoreHome();
+    const serverStorage = await restoreServerStorage();
     await serverStorage.database.query(
       `update public.sessions set created_at = created_at - interval '1 year'`,
     );

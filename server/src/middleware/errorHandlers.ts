@@ -7,7 +7,7 @@ export const handleUnknownRoute: RequestHandler = () => {
 };
 
 export const handleError: ErrorRequestHandler = (thrown: unknown, request, response, _next) => {
-  // The router throws this for a path with a broken escape.
+  // The router throws this for a path with invalid percent-encoding.
   const error =
     thrown instanceof URIError ? new ApiError('invalid', 'The address is not valid.') : thrown;
   const errorBody = toErrorBody(error, request.log);

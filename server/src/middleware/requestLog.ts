@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 import { describeError } from '../errors';
 
-/** One line for each request. Headers, queries and bodies hold secrets, so none of them is logged. */
+/** Logs one line per request. Omits headers, queries and bodies, which contain secrets. */
 export const logRequests = (logger: Logger) =>
   pinoHttp<Request, Response>({
     logger,

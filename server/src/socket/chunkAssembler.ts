@@ -25,7 +25,7 @@ export const createClipBuffers = (): ClipBuffers =>
 /** Assembles one socket's chunked clip uploads. */
 export function createChunkAssembler(
   buffers: ClipBuffers,
-  reserve: (mediaKey: string) => OpenClip,
+  reserveSlot: (mediaKey: string) => OpenClip,
 ) {
   const clips = new Map<string, OpenClip>();
 
@@ -38,7 +38,7 @@ export function createChunkAssembler(
   function openClip(mediaKey: string) {
     const [oldest] = clips.keys();
     if (oldest && clips.size >= SOCKET.maxOpenClips) drop(oldest);
-    const clip = reserve(mediaKey);
+    const clip = reserveSlot(mediaKey);
     clip.catch(() => buffers.delete(clip));
     clips.set(mediaKey, clip);
     buffers.set(clip, Buffer.alloc(INITIAL_BUFFER_BYTES));

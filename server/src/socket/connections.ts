@@ -12,7 +12,7 @@ export interface ClientConnection {
   log: Logger;
   chunkAssembler: ChunkAssembler;
   receipts: Receipts;
-  /** The conversations whose members were told that it is speaking. */
+  /** The conversations in which its speaking indicator is active. */
   speakingIn: Set<string>;
   /** The conversations in which it stopped speaking, and whose stop event a clip may replace. */
   deferredStops: Set<string>;
@@ -21,13 +21,13 @@ export interface ClientConnection {
 
 export type ConnectionRegistry = ReturnType<typeof createConnectionRegistry>;
 
-const NONE: readonly ClientConnection[] = [];
+const NO_CONNECTIONS: readonly ClientConnection[] = [];
 
 /** This server's connections, indexed by user id. */
 export function createConnectionRegistry() {
   const connections = new Set<ClientConnection>();
   const byUser = new Map<string, readonly ClientConnection[]>();
-  const getByUser = (userId: string) => byUser.get(userId) ?? NONE;
+  const getByUser = (userId: string) => byUser.get(userId) ?? NO_CONNECTIONS;
 
   return {
     getByUser,

@@ -6,12 +6,12 @@ import type { Services } from '../services';
 export async function disconnectEndedSessions(services: Services) {
   const connected = services.connections.getAll();
   try {
-    const live = await findExistingSessionIds(
+    const existingSessionIds = await findExistingSessionIds(
       services.db,
       connected.map(({ principal }) => principal.sessionId),
     );
     for (const { principal, socket } of connected)
-      if (!live.has(principal.sessionId)) socket.disconnect(true);
+      if (!existingSessionIds.has(principal.sessionId)) socket.disconnect(true);
   } catch (error) {
     services.tasks.after(5 * SECOND, () => disconnectEndedSessions(services));
     throw error;

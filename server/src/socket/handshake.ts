@@ -8,8 +8,8 @@ import type { ClientSocket } from './io';
 /** React Native sends an Origin too, but only a phone can set the bearer header on a WebSocket. */
 export const isAllowedOrigin = (
   { headers: { origin, authorization } }: IncomingMessage,
-  allowed: string[],
-) => !origin || Boolean(parseBearerToken(authorization)) || allowed.includes(origin);
+  allowedOrigins: string[],
+) => !origin || Boolean(parseBearerToken(authorization)) || allowedOrigins.includes(origin);
 
 async function authenticateSocket(
   socket: ClientSocket,

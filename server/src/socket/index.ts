@@ -31,8 +31,8 @@ export const createIo = (server: HttpServer, allowedOrigins: string[] = []): Io 
     connectTimeout: 30 * SECOND,
     pingInterval: SOCKET.pingIntervalMs,
     pingTimeout: SOCKET.idleTimeoutMs - SOCKET.pingIntervalMs,
-    allowRequest: (request: IncomingMessage, decide) =>
-      decide(null, isAllowedOrigin(request, allowedOrigins)),
+    allowRequest: (request: IncomingMessage, callback) =>
+      callback(null, isAllowedOrigin(request, allowedOrigins)),
   });
 
 export function acceptConnections(services: Services) {
@@ -114,7 +114,7 @@ function disconnectIfNotReading({ socket: { conn }, log }: ClientConnection) {
   conn.on('packetCreate', ({ data }: { data?: string | Buffer }) => {
     unwrittenBytes += data?.length ?? 0;
     if (unwrittenBytes <= MAX_UNWRITTEN_BYTES) return;
-    log.warn('Dropped a socket that is not reading');
+    log.warn('Closed a socket whose client is not reading');
     conn.close(true);
   });
 }

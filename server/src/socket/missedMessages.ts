@@ -11,7 +11,7 @@ import { deliverLocally } from './delivery';
 import { disconnectEndedSessions } from './disconnectEndedSessions';
 
 const POLL_INTERVAL_MS = 3 * SECOND;
-// A younger message may still be in transit through Redis.
+// A more recent message may still be in transit through Redis.
 const MIN_AGE_MS = 3 * SECOND;
 // `createdAt` is set before the commit, so consecutive polls overlap by more than the query timeouts.
 const OVERLAP_MS = 2 * MINUTE;
@@ -50,13 +50,13 @@ async function deliverStoredMessage(services: Services, messageId: string) {
 
 /**
  * Polls the database for messages that never came through Redis, and delivers them. Their server
- * was cut off from Redis, or exited after the commit, and may never be able to report that.
+ * was disconnected from Redis, or exited after the commit, and may never be able to report that.
  */
 export async function pollMissedMessages(services: Services) {
   const { db, deliveredMessages, tasks } = services;
   let lastPollTime = await getDatabaseTime(db);
   let lastPollUptimeMs = performance.now();
-  // Phones fetch messages from before this server's start when they connect.
+  // Clients fetch messages from before this server's start when they connect.
   const earlierMessages = await selectMessagesBetween(db, lastPollTime - OVERLAP_MS, lastPollTime);
   for (const { id, createdAt } of earlierMessages) deliveredMessages.set(id, createdAt.getTime());
 

@@ -75,7 +75,7 @@ export async function joinPeers(services: Services, { commands, subscriptions }:
   // Events in both directions were lost while Redis was disconnected.
   function onReady() {
     if (!commands.isReady || !subscriptions.isReady) return;
-    log.info('The Redis server is back');
+    log.info('Reconnected to the Redis server');
     io.serverSideEmit('recover');
     resyncLocalClients(services);
   }
@@ -100,7 +100,7 @@ async function reconnectOnPingTimeout(commands: Redis['commands']) {
   const reply = commands.ping().catch(() => 'already reconnecting');
   if (await Promise.race([reply, sleep(IDLE_TIMEOUT_MS, null, { ref: false })])) return;
   commands.destroy();
-  // It keeps trying until it connects or the server closes.
+  // Retries until it connects or the server closes.
   commands.connect().catch(() => {});
 }
 

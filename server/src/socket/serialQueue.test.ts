@@ -19,7 +19,7 @@ test('a job added after the first one finished runs after those still queued', a
   expect(finishedJobs).toEqual(['first', 'second', 'third']);
 });
 
-test('a lane accepts jobs after one has failed', async () => {
+test('a queue accepts jobs after one has failed', async () => {
   const enqueueJob = createSerialQueue();
   await expect(enqueueJob(() => Promise.reject(new Error('job failed')))).rejects.toThrow();
   expect(await enqueueJob(async () => 'result')).toBe('result');

@@ -37,7 +37,7 @@ function emitSpeaking(
 const isSpeaking = ({ connections }: Services, userId: string, conversationId: string) =>
   connections.getByUser(userId).some(({ speakingIn }) => speakingIn.has(conversationId));
 
-/** Tells a conversation's other members that the user of `connection` started or stopped speaking. */
+/** Emits `member.speaking` for the user of `connection` to the conversation's other members. */
 export async function setSpeaking(
   { conversationId, speaking }: Speaking,
   { principal: { userId }, speakingIn, deferredStops }: ClientConnection,

@@ -34,10 +34,10 @@ export function createEventHandler<Payload>(
   { schema, rate = 'events', queue }: Options<Payload>,
   action: (payload: Payload, connection: ClientConnection, services: Services) => unknown,
 ): EventHandler {
-  return async (raw, connection, services) => {
+  return async (rawPayload, connection, services) => {
     try {
       services.tasks.throwIfStopping();
-      const payload = parse(schema, raw);
+      const payload = parse(schema, rawPayload);
       const runAction = async () => {
         if (rate) await services.limiter.consumeQuota(rate, connection.principal.userId);
         return action(payload, connection, services);

@@ -5,7 +5,7 @@ import type { MediaStore } from './mediaStore';
 
 export type ClipMemoryCache = LRUCache<string, Buffer>;
 
-/** A whole group downloads a new clip in the same instant: they share one copy, read at most once. */
+/** Concurrent downloads of a new clip share one buffer and at most one read from `store`. */
 export const createClipMemoryCache = (store: MediaStore): ClipMemoryCache =>
   new LRUCache<string, Buffer>({
     maxSize: 24 * MIB,

@@ -6,18 +6,18 @@ export type Content = Buffer | { path: string; size: number };
 export const sizeOf = (content: Content) =>
   Buffer.isBuffer(content) ? content.length : content.size;
 
-/** Both ends are included, as in HTTP. */
+/** `start` and `end` are inclusive, as in HTTP. */
 export interface ByteRange {
   start: number;
   end: number;
 }
 
 export interface MediaStore {
-  /** Resolves once the file would survive a power cut. */
+  /** Resolves once the file is durably stored. */
   put(key: string, content: Content): Promise<void>;
   /** Null if there is no such file. */
   size(key: string): Promise<number | null>;
   read(key: string, range?: ByteRange): Promise<Readable>;
-  /** Removing a missing file is no error. */
+  /** Resolves even if `key` does not exist. */
   remove(key: string): Promise<void>;
 }

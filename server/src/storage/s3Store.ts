@@ -28,7 +28,7 @@ export async function openS3Store({
   bucket,
   ...account
 }: S3Settings): Promise<MediaStore> {
-  // Loaded on demand: a server that stores on disk should not pay its memory.
+  // Loaded on demand: a server that stores on disk does not need this module.
   const { Client } = await import('minio');
   const { hostname, port, protocol } = new URL(endpoint);
   const useSSL = protocol === 'https:';

@@ -5,8 +5,8 @@ import { createEventHandler, type Topic } from '../topic';
 
 export const clipTopic: Topic = {
   events: {
-    piece: createEventHandler({ schema: UploadChunk, rate: null }, (piece, { chunkAssembler }) =>
-      chunkAssembler.add(piece),
+    piece: createEventHandler({ schema: UploadChunk, rate: null }, (chunk, { chunkAssembler }) =>
+      chunkAssembler.add(chunk),
     ),
 
     discard: createEventHandler(

@@ -11,7 +11,7 @@ import type { ClientConnection } from '../connections';
 import { createEventHandler, type EventHandler, type Topic } from '../topic';
 
 /** Extracts the `clientId` for an `ack`, even from an invalid request. */
-const AckAddress = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
+const AckClientId = z.object({ clientId: z.string().max(100) }).catch({ clientId: '' });
 
 /** Stores a clip that arrived in chunks and returns its slot. A clip sent by `PUT` is already stored. */
 async function storeClip(
@@ -44,13 +44,13 @@ const handleSendRequest = createEventHandler(
   },
 );
 
-const send: EventHandler = async (payload, connection, services) => {
+const handleSend: EventHandler = async (payload, connection, services) => {
   const { error } = await handleSendRequest(payload, connection, services);
-  if (error) connection.socket.emit('ack', { ...AckAddress.parse(payload), error });
+  if (error) connection.socket.emit('ack', { ...AckClientId.parse(payload), error });
   return { error };
 };
 
-const read = createEventHandler(
+const handleRead = createEventHandler(
   { schema: ReadPosition },
   async ({ conversationId, seq }, { principal, socket }, { db }) => {
     const readSeq = await advanceReadPosition(
@@ -62,4 +62,4 @@ const read = createEventHandler(
   },
 );
 
-export const messageTopic: Topic = { events: { send, read } };
+export const messageTopic: Topic = { events: { send: handleSend, read: handleRead } };
