@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 /** Bytes in memory, or a file on this machine that is too large for that. */
 export type Content = Buffer | { path: string; size: number };
 
-export const sizeOf = (content: Content) =>
+export const getContentSize = (content: Content) =>
   Buffer.isBuffer(content) ? content.length : content.size;
 
 /** `start` and `end` are inclusive, as in HTTP. */

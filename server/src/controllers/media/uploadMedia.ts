@@ -13,7 +13,7 @@ import { concatParts, deletePart, deleteParts, storePart } from '../../domain/me
 import type { Handler } from '../../middleware/handler';
 import { parse } from '../../middleware/parse';
 import type { Services } from '../../services';
-import { sizeOf } from '../../storage/mediaStore';
+import { getContentSize } from '../../storage/mediaStore';
 
 type Body = AsyncIterable<Buffer>;
 
@@ -29,7 +29,7 @@ async function* readBody(request: Request): Body {
 
 function appendPart({ db, store }: Services, { key, kind }: SlotRow, offset: number, body: Body) {
   return bufferUpload(kind, body, async (part) => {
-    const receivedBytes = offset + sizeOf(part);
+    const receivedBytes = offset + getContentSize(part);
     checkSize(kind, receivedBytes);
     await storePart(store, key, offset, part);
     if (await reopenSlot(db, key, receivedBytes)) return;

@@ -2,7 +2,7 @@ import type { Loudness, MediaKind } from '@farhail/protocol';
 import { slots, type SlotRow } from '../../db/schema';
 import { DependencyError } from '../../errors';
 import type { Services } from '../../services';
-import { sizeOf, type Content } from '../../storage/mediaStore';
+import { getContentSize, type Content } from '../../storage/mediaStore';
 import { fileName } from './formats';
 import type { Inspect } from './inspection';
 import { inspectPhoto } from './images';
@@ -26,7 +26,12 @@ export async function finalizeUpload(
   await store.put(key, content).catch(DependencyError.createRethrower('media store'));
   const [sealed] = await db
     .update(slots)
-    .set({ ...metadata, state: 'sealed', size: sizeOf(content), file: fileName(key, format) })
+    .set({
+      ...metadata,
+      state: 'sealed',
+      size: getContentSize(content),
+      file: fileName(key, format),
+    })
     .where(isSlotIn('filling', key))
     .returning();
   if (!sealed) {

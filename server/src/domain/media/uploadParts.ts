@@ -1,6 +1,6 @@
 import { ApiError, MIN_UPLOAD_PART_BYTES } from '@farhail/protocol';
 import { DependencyError } from '../../errors';
-import { sizeOf, type Content, type MediaStore } from '../../storage/mediaStore';
+import { getContentSize, type Content, type MediaStore } from '../../storage/mediaStore';
 
 // Parts wait in the media store, so that each may arrive at a different server.
 const getPartKey = (slotKey: string, offset: number) => `${slotKey}.${offset}`;
@@ -21,7 +21,7 @@ async function listPartKeys(store: MediaStore, slotKey: string) {
 
 /** Stores a part other than the last. */
 export async function storePart(store: MediaStore, slotKey: string, offset: number, part: Content) {
-  if (sizeOf(part) < MIN_UPLOAD_PART_BYTES)
+  if (getContentSize(part) < MIN_UPLOAD_PART_BYTES)
     throw new ApiError(
       'invalid',
       `Each part but the last needs ${MIN_UPLOAD_PART_BYTES} bytes or more.`,
