@@ -9,6 +9,7 @@ import { SOCKET, type ApiError } from '@farhail/protocol';
 import type { MemoryServer } from './server';
 import { handleRequest, createErrorResponse } from './serverRoutes';
 import { acceptSocket } from './serverSocket';
+import { copyPayload, toResponseData } from './wireFormat';
 
 /** One client's network link to the in-memory server. Set its fields to make it slow or faulty. */
 export function createMemoryLink(server: MemoryServer) {
@@ -53,7 +54,7 @@ export function createMemoryLink(server: MemoryServer) {
           signal?.removeEventListener('abort', reset);
           resolve(reply);
         };
-        down(deliverResponse, reply.data instanceof Uint8Array ? reply.data.length : 0);
+        down(deliverResponse, reply.data instanceof ArrayBuffer ? reply.data.byteLength : 0);
       }, size);
     });
   }
@@ -76,8 +77,10 @@ export function createMemoryLink(server: MemoryServer) {
     }
 
     function emit(name, payload) {
-      const send = () => down(() => listener?.onEvent(name, payload), payload?.clip?.length);
-      for (const delayMs of link.getEventDelaysMs(name, payload))
+      const delaysMs = link.getEventDelaysMs(name, payload);
+      const received = copyPayload(payload);
+      const send = () => down(() => listener?.onEvent(name, received), payload?.clip?.length);
+      for (const delayMs of delaysMs)
         if (delayMs) clock.setTimer(delayMs, send);
         else send();
     }
@@ -98,10 +101,12 @@ export function createMemoryLink(server: MemoryServer) {
           link.maxUnconfirmedBytes,
           (link.unconfirmedBytes += size),
         );
+        const received = copyPayload(payload);
         up(() => {
-          const error = link.getInjectedError(name, payload)?.toErrorBody();
-          if (!error) serverSocket?.events[name]?.(payload);
-          else if (name === 'send') emit('ack', { clientId: payload.clientId, error });
+          const apiError =
+            link.getInjectedError(name, received) ?? serverSocket?.handleEvent(name, received);
+          const error = apiError?.toErrorBody();
+          if (error && name === 'send') emit('ack', { clientId: payload.clientId, error });
           if (!onAck) return;
           down(() => {
             link.unconfirmedBytes -= size;
@@ -122,9 +127,13 @@ export function createMemoryLink(server: MemoryServer) {
   function request(call: HttpRequest) {
     const route = `${call.method} ${call.path}`;
     link.requests.push(route);
+    const body = copyPayload(call.body);
     return simulateRequest(() => {
-      const apiError = link.getInjectedError(route, call.body);
-      return apiError ? createErrorResponse(apiError) : handleRequest(server, call);
+      const apiError = link.getInjectedError(route, body);
+      const { status, data } = apiError
+        ? createErrorResponse(apiError)
+        : handleRequest(server, { ...call, body });
+      return { status, data: toResponseData(data, call.binary) };
     }, call);
   }
 

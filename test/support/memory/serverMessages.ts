@@ -10,8 +10,8 @@ export function createMessageOperations(
 ) {
   const { accounts, groups, media, deletionRevisions } = state;
 
-  /** Assigns a message its `seq`, stores it and delivers it. */
-  function storeMessage(
+  /** Assigns a message its `seq` and stores it. */
+  function insertMessage(
     conversationId: string,
     senderId: string,
     { ageMs, ...content }: Partial<Message> & { ageMs?: number },
@@ -34,19 +34,32 @@ export function createMessageOperations(
     };
     if (ageMs) message.spokenAt = new Date(Date.parse(message.createdAt) - ageMs).toISOString();
     group.messages.push(message);
+    return message;
+  }
+
+  function deliverMessage(message: Message) {
     const clip = message.kind === 'voice' ? media.get(message.mediaKey!) : undefined;
-    for (const userId of group.members.keys()) {
+    for (const [userId, { muted }] of groups.get(message.conversationId)!.members) {
       const entry = getHistoryEntry(userId, message);
-      const isInline = clip && clip.length <= SOCKET.windowBytes && userId !== senderId;
+      const isListening = !muted && userId !== message.senderId;
+      const isInline = isListening && clip && clip.length <= SOCKET.windowBytes;
       state.createEmitter(userId)(
         'message',
         isInline && 'id' in entry ? { ...entry, clip } : entry,
       );
     }
+  }
+
+  /** Inserts and delivers a message. */
+  function storeMessage(...args: Parameters<typeof insertMessage>): Message {
+    const message = insertMessage(...args);
+    deliverMessage(message);
     return message;
   }
 
   return {
+    insertMessage,
+    deliverMessage,
     storeMessage,
 
     /** Stores and delivers a clip from `senderId`, who needs no client. */
@@ -68,7 +81,10 @@ export function createMessageOperations(
       const group = groups.get(conversationId)!;
       const afterRevision = group.deletionRevision;
       group.deletionRevision = ++group.lastRevision;
-      for (const { id } of messages) deletionRevisions.set(id, group.deletionRevision);
+      for (const { id, mediaKey } of messages) {
+        deletionRevisions.set(id, group.deletionRevision);
+        if (mediaKey) state.revokedMediaKeys.add(mediaKey);
+      }
       for (const userId of group.members.keys())
         state.createEmitter(userId)('message.deleted', getDeletion(conversationId, afterRevision));
     },

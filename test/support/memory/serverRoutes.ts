@@ -1,11 +1,5 @@
 import type { HttpRequest } from '@farhail/core';
-import {
-  ERROR_STATUS,
-  PAGE_SIZE,
-  ApiError,
-  SyncRequest,
-  type HistoryQuery,
-} from '@farhail/protocol';
+import { ERROR_STATUS, ApiError, HistoryQuery, SlotRequest, SyncRequest } from '@farhail/protocol';
 import type { MemoryServer } from './server';
 import { buildSyncResponse } from './serverSync';
 
@@ -14,13 +8,18 @@ export const createErrorResponse = (apiError: ApiError) => ({
   data: { error: apiError.toErrorBody() },
 });
 
+const toQueryStrings = (query: HttpRequest['query'] = {}) =>
+  Object.fromEntries(Object.entries(query).map(([name, value]) => [name, value?.toString()]));
+
 /** Handles the routes that the core calls. */
 export function handleRequest(server: MemoryServer, request: HttpRequest) {
   try {
     for (const [route, handleRoute] of Object.entries(createRoutes(server, request))) {
       const pattern = `^${route.replace(/:\w+/g, '([^/]+)')}$`;
       const match = `${request.method} ${request.path}`.match(pattern);
-      if (match) return { status: 200, data: handleRoute(match[1], match[2]) };
+      if (!match) continue;
+      const data = handleRoute(match[1], match[2]);
+      return { status: data === undefined ? 204 : 200, data };
     }
     throw new ApiError('not_found', 'There is no such route.');
   } catch (error) {
@@ -41,14 +40,21 @@ function createRoutes(
     return userId;
   }
 
+  function revokeToken() {
+    requireUserId();
+    server.tokens.delete(token);
+  }
+
   return {
     'GET /media/:key/:expiry'(key, expiry) {
       if (Number(expiry) < server.clock.now())
         throw new ApiError('bad_link', 'The link has expired.');
-      if (!server.media.has(key)) throw new ApiError('not_found', 'The file is gone.');
+      if (!server.media.has(key) || server.revokedMediaKeys.has(key))
+        throw new ApiError('not_found', 'The file is gone.');
       return server.media.get(key);
     },
     'POST /media'() {
+      SlotRequest.parse(body);
       const mediaKey = requireUserId() && server.createId();
       server.slots.add(mediaKey);
       return { mediaKey, uploadUrl: `/media/${mediaKey}` };
@@ -57,7 +63,7 @@ function createRoutes(
     'GET /conversations': () => ({ items: server.listViews(requireUserId()), next: null }),
     'GET /conversations/:id': (id) => server.getConversationView(id, requireUserId()),
     'GET /conversations/:id/messages': (id) =>
-      getHistoryPage(server, id, requireUserId(), query ?? {}),
+      getHistoryPage(server, id, requireUserId(), HistoryQuery.parse(toQueryStrings(query))),
     'DELETE /conversations/:id/messages/:messageId': (id, messageId) =>
       server.deleteMessages(server.listMessages(id).find((message) => message.id === messageId)!),
     'POST /conversations': () =>
@@ -82,11 +88,11 @@ function createRoutes(
       server.tokens.set(session.token, user.id);
       return session;
     },
-    'POST /auth/signout': () => requireUserId() && server.tokens.delete(token),
+    'POST /auth/signout': revokeToken,
     'GET /me': () => server.accounts.get(requireUserId()),
     'GET /me/shares': () => ({ items: [], next: null }),
     'PATCH /me': () => server.accounts.get(requireUserId()),
-    'DELETE /me': () => requireUserId() && server.tokens.delete(token),
+    'DELETE /me': revokeToken,
   };
 }
 
@@ -94,7 +100,7 @@ function getHistoryPage(
   server: MemoryServer,
   id: string,
   userId: string,
-  { after, before = Infinity, limit = PAGE_SIZE.messages }: Partial<HistoryQuery>,
+  { after, before = Infinity, limit }: HistoryQuery,
 ) {
   const { messages, firstSeq } = server.getMembership(id, userId).group;
   const range = messages.filter(({ seq }) => seq >= firstSeq && seq > (after ?? 0) && seq < before);

@@ -21,6 +21,7 @@ interface Group {
 export interface ServerSocket {
   userId: string;
   emit: SocketHandlers['onEvent'];
+  isInBackground?: boolean;
 }
 
 export type ServerState = ReturnType<typeof createServerState>;
@@ -39,6 +40,8 @@ export function createServerState(clock: Clock, random: SeededRandom) {
     blocks,
     groups,
     media: new Map<string, Uint8Array>(),
+    /** The media keys of deleted messages. */
+    revokedMediaKeys: new Set<string>(),
     /** By the id of the deleted message. */
     deletionRevisions,
     sockets,

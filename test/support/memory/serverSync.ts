@@ -5,13 +5,26 @@ import {
   isVisible,
   SYNC_LIMITS,
   type Conversation,
+  type Message,
+  type SeqRange,
   type SyncRequest,
   type SyncResponse,
 } from '@farhail/protocol';
 import { sortByPlaybackOrder } from '../../../core/src/listening/rules';
 import type { MemoryServer } from './server';
 
-/** The in-memory `POST /sync`. It returns a range for each clip. */
+/** A range spans the other messages between its clips. Only a clip in `ownClips` ends it. */
+function toClipRanges(missedClips: Message[], ownClips: Message[]): SeqRange[] {
+  const ranges: SeqRange[] = [];
+  for (const { seq } of missedClips) {
+    const range = ranges.at(-1);
+    if (range && !ownClips.some((own) => range[1] < own.seq && own.seq < seq)) range[1] = seq;
+    else ranges.push([seq, seq]);
+  }
+  return ranges.slice(-SYNC_LIMITS.unheardRanges);
+}
+
+/** The in-memory `POST /sync`. */
 export function buildSyncResponse(
   server: MemoryServer,
   userId: string,
@@ -49,9 +62,12 @@ export function buildSyncResponse(
     const missed = listMissedClips(view);
     if (!missed.length) return [];
     const count = missed.length - clips.filter((clip) => clip.conversationId === view.id).length;
+    const ownClips = listMessages(view).filter(
+      ({ kind, senderId }) => kind === 'voice' && senderId === userId,
+    );
     return {
       conversationId: view.id,
-      ranges: missed.map(({ seq }) => [seq, seq]),
+      ranges: toClipRanges(missed, ownClips),
       skipped: shouldAutoplay(view) && count ? { count, firstSeq: missed[0].seq } : null,
     };
   }

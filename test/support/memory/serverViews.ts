@@ -70,7 +70,7 @@ export function createServerViews(state: ServerState) {
       unreadCount: unreadSeqs.length,
       unreadRanges: toSeqRanges(unreadSeqs),
       lastMessage: visible.length ? (getHistoryEntry(userId, visible.at(-1)) as Message) : null,
-      lastMessageAt: group.messages.at(-1)?.createdAt ?? group.createdAt,
+      lastMessageAt: visible.at(-1)?.createdAt ?? group.createdAt,
       revision: group.revision,
     };
   }
