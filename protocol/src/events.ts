@@ -54,7 +54,7 @@ export interface ClientEvents {
 }
 
 export interface ServerEvents {
-  /** Sent once the socket is listening: whatever is committed after it is delivered live. */
+  /** Whatever is committed after this event is delivered live. Live events can also precede it. */
   welcome: (event: { serverTime: string; user: Account; blockedIds: string[] }) => void;
   /** Live events may have been lost, so the client must sync as after a reconnect. */
   resync: () => void;

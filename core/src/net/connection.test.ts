@@ -1,6 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { delayEvents } from '../../../test/support/memory/syncHelpers';
 
 const getConnectionStatus = (phone) => phone.session.connection.state.getState().status;
 
@@ -81,6 +82,27 @@ test('a change of network replaces the stale socket at once, with no warning', a
   await ben.reconnect();
   await advanceTime(SECOND);
   expect([statuses, ben.speaker.getPlayedClips()]).toEqual([['connecting', 'online'], ['X']]);
+});
+
+test('a clip that arrives before `welcome` gets its receipt', async () => {
+  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'welcome');
+  await ben.reconnect();
+  const clip = sendClip(north, 'X');
+  await advanceTime(SECOND);
+
+  const receipts = ben.link.emitted.filter(({ name }) => name === 'received');
+  expect(receipts).toMatchObject([{ payload: { messageId: clip.id } }]);
+});
+
+test('an account change that arrives before `welcome` is not reverted by it', async () => {
+  const { ben, server, advanceTime } = await createGroupFixture();
+  delayEvents(ben, SECOND, 'welcome');
+  await ben.reconnect();
+  server.createEmitter(ben.id)('account', { ...server.accounts.get(ben.id), displayName: 'Benny' });
+  await advanceTime(SECOND);
+
+  expect(ben.session.profile.state.getState().displayName).toBe('Benny');
 });
 
 test.each([3 * DAY, -3 * DAY])(

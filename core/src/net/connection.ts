@@ -55,13 +55,20 @@ export function createConnection({ device, transport, scheduler, credentials }: 
   function openSocket() {
     reconnectTimer.clear();
     idleTimer.set(CONNECT_TIMEOUT_MS);
+    // The server can send events before `welcome`. They are deferred until after it, since `emit`
+    // would drop a reply to them, and `welcome` would overwrite them with older data.
+    const deferredEvents: (() => void)[] = [];
     socket = transport.openSocket(credentials.token, {
       onPing: resetIdleTimer,
       onClose: (reason) =>
         reason === 'lost' ? handleDisconnect() : credentials.onUnauthorized(reason),
       onEvent(name, ...args) {
         resetIdleTimer();
-        if (socket) events.emit(name, ...args);
+        if (!socket) return;
+        const dispatchEvent = () => events.emit(name, ...args);
+        if (name !== 'welcome' && !isOnline()) return void deferredEvents.push(dispatchEvent);
+        dispatchEvent();
+        deferredEvents.splice(0).forEach((dispatchDeferredEvent) => dispatchDeferredEvent());
       },
     });
   }
