@@ -48,6 +48,16 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
     return wasOpen;
   }
 
+  /** Resolves once no clip is being recorded or sent. Rejects with `NetworkError` when `signal` aborts. */
+  async function waitUntilIdle(signal: AbortSignal) {
+    if (openStreams.size > 0 && !signal.aborted)
+      await new Promise<void>((resolve) => {
+        idleCallbacks.push(resolve);
+        signal.addEventListener('abort', () => resolve());
+      });
+    if (signal.aborted) throw new NetworkError();
+  }
+
   async function waitForWindowCapacity(size: number) {
     while (inFlightChunks.reduce((sum, chunk) => sum + chunk.size, size) > SOCKET.windowBytes) {
       await inFlightChunks.shift()?.confirmed;
@@ -124,10 +134,7 @@ export function createClipStreams({ api, connection, device }: Dependencies) {
 
   return {
     open,
-    /** Resolves once no clip is being recorded or sent. */
-    async waitUntilIdle() {
-      if (openStreams.size > 0) await new Promise<void>((resolve) => idleCallbacks.push(resolve));
-    },
+    waitUntilIdle,
     /** Opens a stream for a clip being recorded, unless offline. One stream is reserved for the outbox. */
     openForRecording: (): ClipStream | null =>
       connection.isOnline() && openStreams.size < SOCKET.maxOpenClips - 1 ? open() : null,

@@ -159,6 +159,20 @@ test('a photo on a slow link never blocks voice or text', async () => {
   expect(server.listMessages(north).map(({ kind }) => kind)).toEqual(['voice', 'text', 'photo']);
 });
 
+test('withdrawing a photo that waits for a recording ends its upload at once', async () => {
+  const { ana, north, advanceTime } = await createGroupFixture();
+  const { outbox, pushToTalk } = ana.session;
+  pushToTalk.press(north);
+  await advanceTime(SECOND);
+  await outbox.addAttachment(north, { kind: 'photo', ...createPickedFile(ana) });
+  await advanceTime();
+
+  outbox.remove(outbox.state.getState().items[0].clientId);
+  await advanceTime();
+
+  expect(ana.link.emitted.map(({ name }) => name)).toContain('discard');
+});
+
 test('a video whose upload loses its connection is sent once afterwards, with its poster', async () => {
   const { ana, north, advanceTime, server } = await createGroupFixture();
   const video = {

@@ -46,7 +46,7 @@ export async function uploadInParts(
   let offset = 0;
   try {
     do {
-      await streams.waitUntilIdle();
+      await streams.waitUntilIdle(signal);
       const startedAt = scheduler.now();
       const length = Math.min(partBytes, size - offset);
       await device.cache.write(partPath, await device.documents.readRange(path, offset, length));
