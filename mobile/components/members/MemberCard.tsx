@@ -34,6 +34,7 @@ function MemberSheet({
   const { request, allMembers } = useRoster(conversation.id);
 
   const member = allMembers.find(({ id }) => id === summary.id);
+  const role = conversation.type === 'group' ? member?.role : undefined;
   const hasLeft = request.isSuccess && !member;
   const profile = [me, conversation.peer].find((known) => known?.id === summary.id);
   const person =
@@ -42,13 +43,13 @@ function MemberSheet({
     person,
     statusLabel: joinWithSeparator(
       person.isMe && 'You',
-      member && ROLE_LABELS[member.role],
+      role && ROLE_LABELS[role],
       hasLeft && 'No longer in this group',
       person.isBlocked && 'Blocked',
     ),
     sharedTags: person.sharedTags,
     canRequestContact: conversation.isPublic && !!member && !person.isMe && !person.isBlocked,
-    actions: useMemberActions(conversation, person, member?.role),
+    actions: useMemberActions(conversation, person, role),
   };
   return <PersonSheet card={isOpen ? card : undefined} onClose={onClose} />;
 }
