@@ -52,7 +52,7 @@ export function createMessageDeletions(dependencies: Dependencies) {
     const conversation = previous && conversationStore.find(previous.id);
     if (!conversation) return;
     const lastMessage = conversation.lastMessage ?? timelines.findLastMessage(conversation);
-    if (lastMessage && !conversation.lastMessage)
+    if (lastMessage)
       sync.upsertConversation({
         ...conversation,
         lastMessage,
