@@ -39,6 +39,12 @@ async function createWaivedListener() {
   return { listener, link, deliverClip, getPushCount, sendClip: () => ana.talk(groupId) };
 }
 
+test('the clip after an exhausted waiver needs a receipt', async () => {
+  const { deliverClip } = await createWaivedListener();
+  await deliverClip();
+  expect((await deliverClip()).event).not.toHaveProperty('skipReceipt');
+});
+
 test('a background app is asked for every receipt', async () => {
   const { listener, deliverClip } = await createWaivedListener();
   await listener.emitWithAck('visibility', { visible: false });

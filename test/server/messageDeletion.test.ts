@@ -150,6 +150,17 @@ describe('a sync', () => {
     expect((await requestSync(ben, id, {}, [clip.clientId])).sentMessages).toEqual([]);
   });
 
+  test('returns no deletions for a conversation without a cursor', async () => {
+    const { cy } = await createDeletedClip();
+    expect((await requestSync(cy, randomUUID())).deletions).toEqual([]);
+  });
+
+  test('returns no deletion whose row no longer exists', async () => {
+    const { id, cy, clip } = await createDeletedClip();
+    await server.database.query('delete from messages where id = $1', [clip.id]);
+    expect((await requestSync(cy, id)).deletions).toEqual([]);
+  });
+
   test('returns no deletions to an outsider', async () => {
     const { id } = await createDeletedClip();
     expect((await requestSync(await signIn(server, 'Dee'), id)).deletions).toEqual([]);

@@ -6,6 +6,7 @@ import {
   HOUR,
   SYNC_LIMITS,
 } from '@farhail/protocol';
+import { Client } from 'pg';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createAcceptedContact, createTestGroup } from '../support/people';
 import { NO_LIMITS, startTestServer } from '../support/server';
@@ -26,9 +27,19 @@ async function captureCursors({ api }) {
       key: getConversationKey(conversation.id),
       seq: conversation.lastSeq,
       checksum: computeConversationChecksum(conversation),
+      deletionRevision: conversation.deletionRevision,
     })),
   );
   return (overrides = {}) => api.syncConversations({ ...EMPTY_REQUEST, cursors, ...overrides });
+}
+
+/** Returns the text of the statements that the server runs during `sendRequest`. */
+async function captureSql(sendRequest) {
+  const querySpy = vi.spyOn(Client.prototype, 'query');
+  await sendRequest();
+  const statements = querySpy.mock.calls.map(([query]) => query.text);
+  querySpy.mockRestore();
+  return statements.join('\n');
 }
 
 /** Fills an empty conversation with one message for each `[sender, kind]`. */
@@ -56,6 +67,21 @@ test('returns nothing when nothing changed', async () => {
     deletions: [],
     sentMessages: [],
   });
+});
+
+test.each([
+  ['missed clips', '"afterSeq"'],
+  ['deletions', '"afterRevision"'],
+  ['sent messages', '"client_id" = any'],
+])('runs no query for %s when nothing changed', async (_, sqlFragment) => {
+  const { id, ben } = await createConnectedGroup(server);
+  const requestOutdatedSync = await captureCursors(ben);
+  const message = await ben.sendText(id, 'Hi');
+  await ben.api.deleteMessage(id, message.id);
+  const requestCurrentSync = await captureCursors(ben);
+  const pendingClientIds = [message.clientId];
+  expect(await captureSql(() => requestOutdatedSync({ pendingClientIds }))).toContain(sqlFragment);
+  expect(await captureSql(requestCurrentSync)).not.toContain(sqlFragment);
 });
 
 test('a first sync returns conversations but no clips', async () => {
@@ -214,6 +240,33 @@ test('returns the newest 50 clips, and where the skipped ones start', async () =
   ]);
 });
 
+/** Ben missed 30 clips in one group, and then 30 in a group whose id sorts before it. */
+async function syncTwoBacklogs() {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  const otherGroup = await createTestGroup(ana, [ben]);
+  const [newerId, olderId] = [id, otherGroup.id].sort();
+  for (const groupId of [olderId, newerId])
+    await insertMessages(groupId, repeatEntries(30, [[ana, 'voice']]));
+  return { olderId, newerId, ...(await ben.api.syncConversations(EMPTY_REQUEST)) };
+}
+
+test('returns the newest 50 clips across conversations', async () => {
+  const { olderId, newerId, clips } = await syncTwoBacklogs();
+  expect(clips.map(({ conversationId }) => conversationId)).toEqual([
+    ...Array(20).fill(olderId),
+    ...Array(30).fill(newerId),
+  ]);
+});
+
+test('counts the skipped clips of each conversation separately', async () => {
+  const { olderId, newerId, missedClips } = await syncTwoBacklogs();
+  const entries = missedClips.map(({ conversationId, skipped }) => [conversationId, skipped]);
+  expect(Object.fromEntries(entries)).toEqual({
+    [olderId]: { count: 10, firstSeq: 1 },
+    [newerId]: null,
+  });
+});
+
 test('the user’s own clips are neither returned nor inside a range', async () => {
   const { id, ana, ben } = await createConnectedGroup(server);
   await insertMessages(
@@ -252,6 +305,13 @@ test.each([
     clips: [],
     missedClips: [{ ranges: [[1, 1]], skipped: null }],
   });
+});
+
+test('returns the clips of a conversation that is listed in autoplay', async () => {
+  const { id, ana, ben } = await createConnectedGroup(server);
+  await ana.talk(id);
+  const { clips } = await ben.api.syncConversations({ ...EMPTY_REQUEST, autoplay: [id] });
+  expect(getSeqs(clips)).toEqual([1]);
 });
 
 test('confirms only the user’s own pending messages', async () => {

@@ -1,6 +1,7 @@
-import { SECOND } from '@farhail/protocol';
+import { ApiError, SECOND } from '@farhail/protocol';
 import { expect, test } from 'vitest';
 import { createGroupFixture } from '../../../test/support/memory/environment';
+import { getConversation } from '../../../test/support/memory/syncHelpers';
 
 test('a Mute that is slow to reach the server does not undo the Unmute that followed it', async () => {
   const { ben, server, north, time, advanceTime } = await createGroupFixture();
@@ -16,4 +17,11 @@ test('a Mute that is slow to reach the server does not undo the Unmute that foll
   await advanceTime(2 * SECOND);
 
   expect(server.getConversationView(north, ben.id).muted).toBe(false);
+});
+
+test('a rejected leave keeps the group', async () => {
+  const { ben, north, awaitWithFakeTime } = await createGroupFixture();
+  ben.link.getInjectedError = () => new ApiError('forbidden', 'No.');
+  await expect(awaitWithFakeTime(ben.session.memberships.leave(north))).rejects.toThrow('No.');
+  expect(getConversation(ben, north)).toBeDefined();
 });

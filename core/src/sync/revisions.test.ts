@@ -182,3 +182,14 @@ test('a reply that overtakes message events does not reorder their clips', async
   await advanceTime(10 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['older', 'newer']);
 });
+
+test('a late reply to mute does not undo a later leave whose event was lost', async () => {
+  const { ben, north, advanceTime, time } = await createGroupFixture();
+  dropEvents(ben, 'conversation.gone');
+  delayReply(ben, 'PATCH /conversations', time);
+  void ben.session.memberships.setMuted(north, true);
+  await advanceTime();
+  void ben.session.memberships.leave(north);
+  await advanceTime(2 * SECOND);
+  expect(getConversation(ben, north)).toBeUndefined();
+});

@@ -154,3 +154,21 @@ test('a clip with `skipReceipt` plays and is not confirmed', async () => {
   expect(ben.speaker.getPlayedClips()).toEqual(['waived']);
   expect(ben.link.emitted.filter(({ name }) => name === 'received')).toEqual([]);
 });
+
+test('a hidden message does not count as unread', async () => {
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  server.setBlocked(ben.id, [cy]);
+  await advanceTime();
+  sendClip(north, 'hidden');
+  await advanceTime();
+  expect(getConversation(ben, north).unreadCount).toBe(0);
+});
+
+test('the last played clip loses the name of a sender who is deleted', async () => {
+  const { ben, cy, north, advanceTime, sendClip, server } = await createGroupFixture();
+  sendClip(north, 'X');
+  await advanceTime(2 * SECOND);
+  server.createEmitter(ben.id)('user.deleted', { userId: cy });
+  await advanceTime();
+  expect(ben.session.playback.state.getState().last.senderName).toBe(DELETED_USER_NAME);
+});

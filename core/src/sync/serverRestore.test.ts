@@ -78,3 +78,15 @@ test('a text that reuses the seq of a heard clip is unread after an undetected r
   await advanceTime();
   expect(getConversation(ben, north).unreadCount).toBe(1);
 });
+
+test('a clip that reuses the seq of a deleted one plays after an undetected rollback', async () => {
+  const { ben, north, advanceTime, sendClip, server } = await createGroupFixture();
+  const backup = structuredClone(server.groups.get(north));
+  server.deleteMessages(sendClip(north, 'deleted'));
+  await advanceTime(2 * SECOND);
+  server.groups.set(north, backup);
+  await ben.reconnect();
+  sendClip(north, 'after');
+  await advanceTime(2 * SECOND);
+  expect(ben.speaker.getPlayedClips()).toEqual(['after']);
+});

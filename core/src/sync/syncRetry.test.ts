@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@farhail/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { delayReply } from '../../../test/support/memory/delayReply';
 import { createGroupFixture } from '../../../test/support/memory/environment';
 import {
@@ -48,16 +48,40 @@ test('a live clip does not wait for a retry that is in flight', async () => {
   expect(ben.speaker.getPlayingClips()).toEqual(['live']);
 });
 
-test('a live clip behind a gap shortens a long backoff', async () => {
-  const { ben, north, advanceTime, sendClip } = await createGroupFixture();
+/** Ben reconnects after missing a clip, and his next `failureCount` sync requests fail. */
+async function reconnectWithGap(failureCount) {
+  const fixture = await createGroupFixture();
+  const { ben, north, sendClip } = fixture;
   ben.link.cut();
   sendClip(north, 'missed');
-  failSyncRequests(ben, 6);
+  failSyncRequests(ben, failureCount);
   await ben.reconnect();
+  return fixture;
+}
+
+test('a live clip behind a gap shortens a long backoff', async () => {
+  const { ben, north, advanceTime, sendClip } = await reconnectWithGap(6);
   await advanceTime(65 * SECOND);
   sendClip(north, 'live');
   await advanceTime(11 * SECOND);
   expect(ben.speaker.getPlayedClips()).toEqual(['missed', 'live']);
+});
+
+test('a live clip behind a gap does not extend a short backoff', async () => {
+  const { ben, north, advanceTime, sendClip } = await reconnectWithGap(1);
+  sendClip(north, 'live');
+  await advanceTime(2 * SECOND);
+  expect(countSyncRequests(ben)).toBe(2);
+});
+
+test('a gap after `earliestRetryTime` passes no negative delay to the clock', async () => {
+  const { north, advanceTime, sendClip, time } = await reconnectWithGap(6);
+  await advanceTime(80 * SECOND);
+  const setTimerSpy = vi.spyOn(time, 'setTimer');
+  sendClip(north, 'live');
+  await advanceTime(SECOND);
+  const delaysMs = setTimerSpy.mock.calls.map(([delayMs]) => delayMs);
+  expect(Math.min(...delaysMs)).toBe(0);
 });
 
 test('live messages behind a gap do not cause a request each', async () => {
@@ -99,4 +123,13 @@ test('an unexpected error in a sync is logged as an error', async () => {
     message: 'Sync request failed',
     context: { error: expect.any(TypeError), attemptCount: 1 },
   });
+});
+
+test('a request error in a sync is logged as a warning', async () => {
+  const { ben } = await createGroupFixture();
+  failSyncRequests(ben);
+  await ben.reconnect();
+  expect(ben.logEntries).toContainEqual(
+    expect.objectContaining({ level: 'warn', message: 'Sync request failed' }),
+  );
 });

@@ -57,3 +57,46 @@ test('no receipt is waived while another is pending', () => {
   receipts.expect('pending', 0, 200 * KIB);
   expect(receipts.consumeWaiver(0, 1)).toBe(false);
 });
+
+test('a confirmed clip does not time out', () => {
+  expect(createMeasuredReceipts().expire('first')).toBe(false);
+});
+
+test('only the first receipt after a timeout is reported as such', () => {
+  const receipts = createReceipts();
+  receipts.expect('late', 0, KIB);
+  receipts.expire('late');
+  expect(['late', 'next'].map((id) => receipts.confirm(id, 6000))).toEqual([true, false]);
+});
+
+test('a late receipt frees its bytes', () => {
+  const receipts = createReceipts();
+  receipts.expect('late', 0, 24 * KIB);
+  receipts.expire('late');
+  receipts.confirm('late', 6000);
+  expect(hasRoomForExactly(receipts, 32)).toBe(true);
+});
+
+test('a timed-out clip without inline bytes does not prevent later waivers', () => {
+  const receipts = createReceipts();
+  receipts.expect('not inline', 0);
+  receipts.expire('not inline');
+  receipts.expect('fast', 6000, 24 * KIB);
+  receipts.confirm('fast', 6150);
+  expect(receipts.consumeWaiver(6150, 1)).toBe(true);
+});
+
+test.each([
+  [1000, true],
+  [1001, false],
+])('with the last packet at %i, a waived clip sent at 1000 times out: %s', (packetAt, expected) => {
+  const receipts = createMeasuredReceipts();
+  receipts.recordPacket(packetAt);
+  expect(receipts.expireIfIdle(1000)).toBe(expected);
+});
+
+test('the timeout of a waived clip ends the waiver', () => {
+  const receipts = createMeasuredReceipts();
+  receipts.expireIfIdle(1000);
+  expect(receipts.consumeWaiver(16_000, 1)).toBe(false);
+});
