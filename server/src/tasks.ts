@@ -16,7 +16,7 @@ export function createTasks(log: Logger) {
   }
 
   /** Runs `work` after `delayMs`, unless the server closes first. */
-  function after(delayMs: number, work: () => Promise<unknown>) {
+  function runAfter(delayMs: number, work: () => Promise<unknown>) {
     if (isStopping) return;
     const timer = setTimeout(() => {
       timers.delete(timer);
@@ -28,13 +28,13 @@ export function createTasks(log: Logger) {
   /** Runs `work` now, and again `intervalMs` after each run ends. */
   function repeat(intervalMs: number, work: () => Promise<unknown>) {
     const runAndReschedule = (): Promise<unknown> =>
-      work().finally(() => after(intervalMs, runAndReschedule));
+      work().finally(() => runAfter(intervalMs, runAndReschedule));
     run(runAndReschedule());
   }
 
   return {
     run,
-    after,
+    runAfter,
     repeat,
     isStopping: () => isStopping,
 

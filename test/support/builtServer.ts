@@ -101,7 +101,7 @@ export async function startBuiltServer({
     database: serverStorage.database,
     settings,
     smtp,
-    pid: () => run.child.pid,
+    getPid: () => run.child.pid,
     logLines: () => run.logLines,
     getSignInCode: (email: string) => findLastSignInCode(smtp.mails, email),
     /** Resolves with the exit code. */

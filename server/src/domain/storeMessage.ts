@@ -142,7 +142,7 @@ async function resyncAfterPendingCommit(
     services.notify(userIds, 'resync');
   } catch (error) {
     if (!isDependencyError(error)) throw error;
-    services.tasks.after(LOCK_RETRY_DELAY_MS, () =>
+    services.tasks.runAfter(LOCK_RETRY_DELAY_MS, () =>
       resyncAfterPendingCommit(services, conversationId, userIds),
     );
   }

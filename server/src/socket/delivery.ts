@@ -73,11 +73,11 @@ function deliverClip(
   }
   emitMessage(services, roomsWithoutClip, message);
 
-  tasks.after(SOCKET.receiptTimeoutMs, () => {
+  tasks.runAfter(SOCKET.receiptTimeoutMs, () => {
     const timedOut = listeners.filter(({ receipts }) => receipts.expire(message.id));
     return pushToSuspendedSessions(services, message, timedOut);
   });
-  tasks.after(WAIVED_RECEIPT_TIMEOUT_MS, () => {
+  tasks.runAfter(WAIVED_RECEIPT_TIMEOUT_MS, () => {
     const timedOut = waivedListeners.filter(({ receipts }) => receipts.expireIfIdle(sentAt));
     return pushToSuspendedSessions(services, message, timedOut);
   });

@@ -13,7 +13,7 @@ export async function disconnectEndedSessions(services: Services) {
     for (const { principal, socket } of connected)
       if (!existingSessionIds.has(principal.sessionId)) socket.disconnect(true);
   } catch (error) {
-    services.tasks.after(5 * SECOND, () => disconnectEndedSessions(services));
+    services.tasks.runAfter(5 * SECOND, () => disconnectEndedSessions(services));
     throw error;
   }
 }

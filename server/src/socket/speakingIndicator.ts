@@ -56,7 +56,7 @@ export async function setSpeaking(
   if (speaking) return emitSpeaking(services, IMPLICIT_STOP_PREFIX, recipients, event);
 
   deferredStops.add(conversationId);
-  services.tasks.after(DEFERRED_STOP_DELAY_MS, async () => {
+  services.tasks.runAfter(DEFERRED_STOP_DELAY_MS, async () => {
     if (deferredStops.delete(conversationId) && !isSpeaking(services, userId, conversationId))
       emitSpeaking(services, IMPLICIT_STOP_PREFIX, recipients, event);
   });

@@ -9,7 +9,7 @@ const MAX_READING_GAP_MS = 35;
 // A click is broadband, so it briefly triggers every frequency.
 const MIN_TONE_MS = 100;
 
-/** A continuous tone. `startMs` and `endMs` follow the audio clock; `heardAt` is wall time. */
+/** A continuous tone. `startMs` and `endMs` follow the audio clock; `detectedAt` is wall time. */
 export interface ToneSpan {
   hertz: number;
   startMs: number;

@@ -14,7 +14,7 @@ export function createFakeTime(start = Date.parse('2030-06-01T08:00:00Z')) {
     now: () => now,
 
     setTimer(delayMs: number, run: () => void) {
-      const timer = { dueAt: now + Math.max(0, Math.ceil(delayMs)), run };
+      const timer = { dueAt: now + Math.max(0, Math.ceil(delayMs) || 0), run };
       timers.splice(timers.findLastIndex(({ dueAt }) => dueAt > timer.dueAt) + 1, 0, timer);
       return () => {
         const index = timers.indexOf(timer);
