@@ -37,9 +37,9 @@ function createMeasuredReceipts(roundTripMs = 150) {
   return receipts;
 }
 
-test('a fast receipt waives those of the next 64 KiB', () => {
+test('a fast receipt waives those of the next 256 KiB', () => {
   const receipts = createMeasuredReceipts();
-  const results = [40 * KIB, 24 * KIB, 1].map((bytes) => receipts.consumeWaiver(0, bytes));
+  const results = [232 * KIB, 24 * KIB, 1].map((bytes) => receipts.consumeWaiver(0, bytes));
   expect(results).toEqual([true, true, false]);
 });
 

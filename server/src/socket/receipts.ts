@@ -2,8 +2,8 @@ import { SECOND, SOCKET } from '@farhail/protocol';
 
 const { startBytes, minBytes, maxBytes } = SOCKET.listenerWindow;
 
-/** A fast receipt waives those of the next clips, for no more bytes than an unmeasured link gets. */
-const WAIVER = { bytes: startBytes, ttlMs: 30 * SECOND };
+/** A fast receipt waives those of the next clips, for up to one full window. */
+const WAIVER = { bytes: maxBytes, ttlMs: 30 * SECOND };
 
 export type Receipts = ReturnType<typeof createReceipts>;
 
