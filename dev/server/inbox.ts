@@ -3,16 +3,21 @@ import type { Mail, Mailer } from '@farhail/server';
 import { Router } from 'express';
 import { extractCode } from '../demo/signIn';
 
-/** Keeps mail instead of sending it. `GET /dev/inbox` gives the last one, for `?to=` or for anyone. */
+/**
+ * Prints mail instead of sending it. `GET /dev/inbox` returns the latest sign-in mail, for `?to=` or
+ * for any address.
+ */
 export function createInbox(print: (line: string) => void) {
   const byAddress = new Map<string, Mail>();
   let latest: Mail | null = null;
 
   const mailer: Mailer = {
     async send(mail) {
+      const code = extractCode(mail);
+      if (!code) return print(`Mail to ${mail.to}:\n${mail.text}`);
       byAddress.set(mail.to, mail);
       latest = mail;
-      print(`Sign-in code for ${mail.to}: ${extractCode(mail)}`);
+      print(`Sign-in code for ${mail.to}: ${code}`);
     },
   };
 
