@@ -290,3 +290,13 @@ test('a deletion that arrives before its conversation still applies', async () =
   await advanceTime(SAVE_WAIT_MS);
   expect(ben.speaker.playbackSegments).toEqual([]);
 });
+
+test('a deleted clip is not left in the cache if its conversation was still unknown', async () => {
+  const fixture = await createGroupFixture();
+  const { server, ben, cy, sendClip, advanceTime } = fixture;
+  dropEvents(ben, 'conversation');
+  const clip = sendClip(server.insertGroup('East', [cy, ben.id]), 'rude');
+  await advanceTime(200);
+  await deleteWhileOffline(fixture, clip);
+  expect([...ben.disk.files.keys()].join()).not.toContain(clip.id);
+});

@@ -137,7 +137,9 @@ export function createSync(dependencies: Dependencies) {
   function acceptDelivery(payload: MessageEventPayload): HistoryEntry {
     if (!isVisible(payload)) return payload;
     const { clip, skipReceipt, ...message } = payload;
-    if (clip) source.cacheInlineClip(message, new Uint8Array(clip));
+    // A sync returns no deletions for an unknown conversation, so nothing would evict its clip.
+    if (clip && conversationStore.find(message.conversationId))
+      source.cacheInlineClip(message, new Uint8Array(clip));
     if (isOthersClip(message, userId) && !skipReceipt)
       connection.emit('received', { messageId: message.id });
     return message;
