@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
-import { devDatabaseUrl } from './server/database';
+import { getDevDatabaseUrl } from './server/database';
 
 async function takePort() {
   const holder = createServer().listen(0, '127.0.0.1');
@@ -12,7 +12,7 @@ async function takePort() {
 }
 
 /** What `npm run dev` says before it gives up. `settings` is given a port where nothing listens. */
-async function complaintWith(settings: (deadPort: string) => Record<string, string>) {
+async function getStartupError(settings: (deadPort: string) => Record<string, string>) {
   const taken = await Promise.all([takePort(), takePort(), takePort()]);
   await Promise.all(taken.map(({ release }) => release()));
   const [PORT, WEB_PORT, deadPort] = taken.map(({ port }) => port);
@@ -28,16 +28,18 @@ async function complaintWith(settings: (deadPort: string) => Record<string, stri
 }
 
 test('without a database, one line says how to name one', async () => {
-  const line = await complaintWith((port) => ({ DATABASE_URL: `postgres://127.0.0.1:${port}/x` }));
+  const line = await getStartupError((port) => ({
+    DATABASE_URL: `postgres://127.0.0.1:${port}/x`,
+  }));
   expect(line).toMatch(/^No PostgreSQL server answers.*CREATEDB.*defaults to postgres:/);
 });
 
 test('a refused login gets one line that does not repeat the password', async () => {
-  const url = Object.assign(new URL(devDatabaseUrl()), {
+  const url = Object.assign(new URL(getDevDatabaseUrl()), {
     username: 'farhail_nobody',
     password: 'hunter2',
   });
-  const line = await complaintWith(() => ({ DATABASE_URL: url.href }));
+  const line = await getStartupError(() => ({ DATABASE_URL: url.href }));
   expect(line).toMatch(/^PostgreSQL refused the login.*CREATEDB/);
   expect(line).not.toContain('hunter2');
 });
@@ -45,7 +47,7 @@ test('a refused login gets one line that does not repeat the password', async ()
 test('a port in use gets one line that names its setting', async () => {
   const { port, release } = await takePort();
   onTestFinished(release);
-  expect(await complaintWith(() => ({ WEB_PORT: port }))).toMatch(
+  expect(await getStartupError(() => ({ WEB_PORT: port }))).toMatch(
     new RegExp(`^Port ${port} is in use.*set WEB_PORT`),
   );
 });

@@ -2,7 +2,11 @@ import { fileURLToPath } from 'node:url';
 import { explainStartFailure, DependencyError } from '@farhail/server';
 import { readAddresses } from './launch/addresses';
 import { startWebApp } from './launch/webApp';
-import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, devDatabaseUrl } from './server/database';
+import {
+  createDatabaseIfMissing,
+  DEFAULT_DATABASE_URL,
+  getDevDatabaseUrl,
+} from './server/database';
 import { startDevServer } from './server/devServer';
 
 const DATABASE_HINT = `DATABASE_URL, in the environment or in .env, names a role with CREATEDB; it defaults to ${DEFAULT_DATABASE_URL}.`;
@@ -22,7 +26,7 @@ async function shutDown(failure?: string) {
 
 async function start() {
   const addresses = await readAddresses();
-  const databaseUrl = devDatabaseUrl();
+  const databaseUrl = getDevDatabaseUrl();
   if (!URL.canParse(databaseUrl))
     throw new Error(`That is no PostgreSQL address. ${DATABASE_HINT}`);
   await createDatabaseIfMissing(databaseUrl);

@@ -7,9 +7,9 @@ export interface InboxMail {
   text: string;
 }
 
-interface Door<Entered> {
+interface AuthClient<Result> {
   requestCode(email: string): Promise<void>;
-  signIn(email: string, code: string): Promise<Entered>;
+  signIn(email: string, code: string): Promise<Result>;
 }
 
 /** The last mail that the dev server sent to an address or, without one, to anyone. */
@@ -22,12 +22,12 @@ export const extractCode = (mail: InboxMail | null): string =>
   new RegExp(`\\b\\d{${SIGN_IN_CODE.digits}}\\b`).exec(mail?.text ?? '')?.[0] ?? '';
 
 /** The ordinary sign-in, with the mailed code read from the dev inbox. */
-export async function signInAs<Entered>(
+export async function signInAs<Result>(
   login: DemoLogin,
-  door: Door<Entered>,
+  authClient: AuthClient<Result>,
   serverUrl: string,
-): Promise<Entered> {
+): Promise<Result> {
   const email = getEmail(login);
-  await door.requestCode(email);
-  return door.signIn(email, extractCode(await readInbox(serverUrl, email)));
+  await authClient.requestCode(email);
+  return authClient.signIn(email, extractCode(await readInbox(serverUrl, email)));
 }

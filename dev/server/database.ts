@@ -8,7 +8,7 @@ export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432
 const ENV_FILE = new URL('../../.env', import.meta.url);
 
 /** `DATABASE_URL` from the environment, else from `.env`, else the default. Its role needs CREATEDB. */
-export function devDatabaseUrl(): string {
+export function getDevDatabaseUrl(): string {
   const file: NodeJS.Dict<string> = existsSync(ENV_FILE)
     ? { ...parseEnv(readFileSync(ENV_FILE, 'utf8')) }
     : {};

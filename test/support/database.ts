@@ -3,7 +3,7 @@ import { explainStartFailure } from '@farhail/server';
 import { Client } from 'pg';
 import {
   createDatabaseIfMissing,
-  devDatabaseUrl,
+  getDevDatabaseUrl,
   dropDatabase,
   queryOnce,
   getSiblingUrl,
@@ -13,7 +13,7 @@ export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
 
 /** An empty throwaway database on the server at `DATABASE_URL`. A server migrates it when it starts. */
 export async function createTestDatabase() {
-  const url = getSiblingUrl(devDatabaseUrl(), `farhail_test_${randomBytes(6).toString('hex')}`);
+  const url = getSiblingUrl(getDevDatabaseUrl(), `farhail_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(url).catch((error) => {
     throw new Error(`${explainStartFailure(error)} Tests need a role with CREATEDB.`);
   });
