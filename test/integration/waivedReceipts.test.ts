@@ -1,3 +1,4 @@
+import { SOCKET } from '@farhail/protocol';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { clipFrameParser } from '../../core/src/net/clipFrameParser';
 import { createConnectedGroup, SPEECH } from '../server/groupHelpers';
@@ -14,7 +15,7 @@ function confirmClips({ socket }) {
   });
 }
 
-/** Sends clips until a receipt is waived. The waiver then covers one more clip. */
+/** Sends clips until a receipt is waived. */
 async function createWaivedListener() {
   const { id: groupId, ana, ben, cy: stockClient } = await createConnectedGroup(server);
   const pushToken = crypto.randomUUID();
@@ -41,7 +42,8 @@ async function createWaivedListener() {
 
 test('the clip after an exhausted waiver needs a receipt', async () => {
   const { deliverClip } = await createWaivedListener();
-  await deliverClip();
+  const waivedClipCount = Math.floor(SOCKET.listenerWindow.maxBytes / SPEECH.length);
+  for (let clipCount = 1; clipCount < waivedClipCount; clipCount++) await deliverClip();
   expect((await deliverClip()).event).not.toHaveProperty('skipReceipt');
 });
 

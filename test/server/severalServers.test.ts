@@ -420,7 +420,10 @@ describe.skipIf(missingSettings.length)('two servers on one database, Redis and 
     onTestFinished(polling.close);
     const listener = await connectUser(createTestPerson(polling.url, ben));
 
-    await query('drop function public.now()');
+    await query(
+      `create or replace function public.now() returns timestamptz language sql
+       as $$ select pg_catalog.now() $$`,
+    );
     await listener.receive(await ana.talk(id));
     expect(listener.seqs()).toEqual([2]);
   });
